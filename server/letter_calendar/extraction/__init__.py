@@ -1,0 +1,1 @@
+"""Turns emails, images and PDFs into event candidates. Pure: no Flask and no SQLAlchemy."""

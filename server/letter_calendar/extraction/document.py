@@ -1,0 +1,29 @@
+"""What the readers of emails, images and PDFs hand to the later stages."""
+
+from dataclasses import dataclass
+
+from letter_calendar.extraction.types import PageBox, PagePreview, TextSpan
+
+
+@dataclass(frozen=True)
+class LayoutWord:
+    span: TextSpan
+    box: PageBox
+    confidence: float
+    """From 0 to 1; 1 for a PDF's text layer."""
+
+
+@dataclass(frozen=True)
+class PagedDocument:
+    """The text of images or PDF pages in reading order.
+
+    A line break ends a printed line, an empty line ends a block and a tab separates table cells.
+    """
+
+    text: str
+    words: tuple[LayoutWord, ...]
+    pages: tuple[PagePreview, ...]
+    headline_spans: tuple[TextSpan, ...] = ()
+    """Text set in larger or bolder type than the body, the most prominent first."""
+    ignored_spans: tuple[TextSpan, ...] = ()
+    """Text that describes no event: letterheads, status-bar clocks and chat timestamps."""
