@@ -1,0 +1,1 @@
+"""Reads photos, screenshots and PDFs into text with its layout."""
