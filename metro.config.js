@@ -1,11 +1,10 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path')
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config')
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// The server's virtual environment has thousands of files that Metro would crawl and watch.
+const serverDirectory = path.join(__dirname, 'server', path.sep)
+const serverFilePattern = new RegExp(`^${serverDirectory.replace(/\W/g, '\\$&')}`)
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: [serverFilePattern] },
+})
