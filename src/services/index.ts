@@ -1,0 +1,2 @@
+export { ServicesContext, useServices } from './context'
+export type * from './types'
