@@ -11,9 +11,7 @@ export interface Entitlement {
 
 /** `completed` does not imply Plus: send the receipt to the server and read the tier it returns. */
 export type BillingResult =
-  | ({ status: 'completed' } & Entitlement)
-  | { status: 'cancelled' }
-  | { status: 'unavailable' }
+  ({ status: 'completed' } & Entitlement) | { status: 'cancelled' } | { status: 'unavailable' }
 
 /** Each method rejects when the operation fails. */
 export interface Billing {
