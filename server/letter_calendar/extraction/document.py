@@ -11,13 +11,18 @@ class LayoutWord:
     box: PageBox
     confidence: float
     """From 0 to 1; 1 for a PDF's text layer."""
+    is_repaired: bool = False
+    """Whether a look-alike character in a date or time was replaced, such as O by 0."""
+    is_disputed: bool = False
+    """Whether another OCR pass plausibly read a different date or time here."""
 
 
 @dataclass(frozen=True)
 class PagedDocument:
     """The text of images or PDF pages in reading order.
 
-    A line break ends a printed line, an empty line ends a block and a tab separates table cells.
+    A line break ends a line, an empty line ends a block and a tab separates table cells. Wrapped
+    lines of a paragraph, a headline or a cell, and the parts of a date badge, are joined by spaces.
     """
 
     text: str

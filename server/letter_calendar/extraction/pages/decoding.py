@@ -1,0 +1,66 @@
+"""Converts between image files and pixel arrays."""
+
+import math
+from io import BytesIO
+
+import numpy as np
+from PIL import Image, ImageOps
+
+from letter_calendar.extraction.pages.geometry import Pixels, compute_scale, resize_image
+from letter_calendar.extraction.pages.validation import IMAGE_FORMATS, DamagedFileError
+from letter_calendar.extraction.types import PagePreview
+
+# A 12 or 48 MP photo is reduced by a whole factor to 3 MP or more, where 9 pt print stays legible.
+MIN_REDUCED_PIXELS = 3_000_000
+# About twice the pixels of a phone's screen width on an A4 page, so that zooming in stays sharp.
+PREVIEW_PIXELS = 2_400_000
+PREVIEW_JPEG_QUALITY = 80
+# OpenCV's warps and the JPEG format both limit the length of a side.
+MAX_SIDE_LENGTH = 16_000
+# Transparent images whose visible pixels are this bright were made for a dark background.
+LIGHT_ARTWORK_LUMINANCE = 200
+SIXTEEN_BIT_MODE = "I;16"
+
+
+def decode_image(content: bytes) -> Pixels:
+    """Return the opaque RGB pixels of a validated image, turned as its EXIF tag says."""
+    try:
+        with Image.open(BytesIO(content), formats=IMAGE_FORMATS) as source:
+            factor = _compute_reduction_factor(source)
+            source.draft("RGB", (max(source.width // factor, 1), max(source.height // factor, 1)))
+            image = _convert_to_8_bit_color(source).reduce(_compute_reduction_factor(source))
+            image.info = source.info
+            ImageOps.exif_transpose(image, in_place=True)
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+        raise DamagedFileError(f"cannot decode the image: {error!r}") from error
+    return _remove_transparency(image)
+
+
+def create_preview(image: Pixels) -> PagePreview:
+    preview = Image.fromarray(resize_image(image, min(compute_scale(image, PREVIEW_PIXELS), 1)))
+    output = BytesIO()
+    preview.save(output, "JPEG", quality=PREVIEW_JPEG_QUALITY)
+    return PagePreview(output.getvalue(), preview.width, preview.height)
+
+
+def _compute_reduction_factor(image: Image.Image) -> int:
+    area_factor = math.isqrt(image.width * image.height // MIN_REDUCED_PIXELS)
+    return max(area_factor, math.ceil(max(image.size) / MAX_SIDE_LENGTH))
+
+
+def _convert_to_8_bit_color(image: Image.Image) -> Image.Image:
+    if image.mode == SIXTEEN_BIT_MODE:
+        # `convert` would clip 16-bit values instead of scaling them.
+        image = image.point(lambda value: value / 256).convert("L")
+    mode = "RGBA" if image.has_transparency_data else "RGB"
+    return image if image.mode == mode else image.convert(mode)
+
+
+def _remove_transparency(image: Image.Image) -> Pixels:
+    if image.mode == "RGB":
+        return np.asarray(image)
+    alpha = np.asarray(image.getchannel("A"))
+    luminance = np.asarray(image.convert("L"))
+    is_light = alpha.any() and luminance[alpha > 0].min() >= LIGHT_ARTWORK_LUMINANCE
+    background = Image.new("RGBA", image.size, "black" if is_light else "white")
+    return np.asarray(Image.alpha_composite(background, image).convert("RGB"))

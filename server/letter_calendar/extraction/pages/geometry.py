@@ -1,0 +1,83 @@
+"""Rectangles and pixel arrays."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+
+Pixels = MatLike
+"""An 8-bit image: height × width when grey, height × width × 3 when RGB."""
+
+
+@dataclass(frozen=True)
+class Box:
+    """An axis-aligned rectangle in pixels, with y growing downwards."""
+
+    left: float
+    top: float
+    right: float
+    bottom: float
+
+    @property
+    def width(self) -> float:
+        return self.right - self.left
+
+    @property
+    def height(self) -> float:
+        return self.bottom - self.top
+
+    @property
+    def area(self) -> float:
+        return self.width * self.height
+
+    @property
+    def center_x(self) -> float:
+        return (self.left + self.right) / 2
+
+    @property
+    def center_y(self) -> float:
+        return (self.top + self.bottom) / 2
+
+    def measure_x_overlap(self, other: "Box") -> float:
+        """Return the shared width; a negative value is the gap between the boxes."""
+        return min(self.right, other.right) - max(self.left, other.left)
+
+    def measure_y_overlap(self, other: "Box") -> float:
+        """Return the shared height; a negative value is the gap between the boxes."""
+        return min(self.bottom, other.bottom) - max(self.top, other.top)
+
+    def measure_shared_area(self, other: "Box") -> float:
+        return max(self.measure_x_overlap(other), 0) * max(self.measure_y_overlap(other), 0)
+
+    def measure_overlap_ratio(self, other: "Box") -> float:
+        """Return the share of the smaller box that the other box covers."""
+        return self.measure_shared_area(other) / max(min(self.area, other.area), 1)
+
+    def is_level_with(self, other: "Box") -> bool:
+        """Return whether the boxes share at least half of the lower box's height."""
+        return self.measure_y_overlap(other) >= min(self.height, other.height) / 2
+
+
+def enclose_boxes(boxes: Iterable[Box]) -> Box:
+    lefts, tops, rights, bottoms = zip(
+        *((box.left, box.top, box.right, box.bottom) for box in boxes), strict=True
+    )
+    return Box(min(lefts), min(tops), max(rights), max(bottoms))
+
+
+def enclose_points(points: MatLike) -> Box:
+    """Return the bounding box of an n × 2 array of x and y coordinates."""
+    return Box(*np.min(points, axis=0).tolist(), *np.max(points, axis=0).tolist())
+
+
+def resize_image(image: Pixels, scale: float) -> Pixels:
+    height, width = image.shape[:2]
+    size = (max(round(width * scale), 1), max(round(height * scale), 1))
+    return cv2.resize(image, size, interpolation=cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC)
+
+
+def compute_scale(image: Pixels, pixel_count: float) -> float:
+    """Return the factor that resizes `image` to `pixel_count` pixels."""
+    return float(np.sqrt(pixel_count / (image.shape[0] * image.shape[1])))

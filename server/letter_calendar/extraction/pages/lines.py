@@ -1,0 +1,77 @@
+"""Words and lines with their position on the page, from OCR or from a PDF's text layer."""
+
+import re
+from dataclasses import dataclass
+from functools import cached_property
+from statistics import median
+
+from letter_calendar.extraction.pages.geometry import Box, enclose_boxes
+
+# Proportions of common Latin typefaces, in ems.
+X_HEIGHT = 0.53
+ASCENDER_HEIGHT = 0.73
+DESCENDER_DEPTH = 0.21
+
+ASCENDER = re.compile(r"[A-Z0-9bdfhijklt!?&£$#%/()@'’\"]")
+DESCENDER = re.compile(r"[gjpqy()@]")
+
+
+@dataclass(frozen=True)
+class Word:
+    text: str
+    box: Box
+    font_size: float
+    """The em size in pixels."""
+    confidence: float = 1.0
+    stroke_width: float = 0.0
+    """The mean width of the letters' strokes in pixels."""
+    is_repaired: bool = False
+    is_disputed: bool = False
+
+    @property
+    def character_count(self) -> int:
+        """The number of letters and digits."""
+        return sum(character.isalnum() for character in self.text)
+
+
+@dataclass(frozen=True)
+class Line:
+    """One or more words in reading order."""
+
+    words: tuple[Word, ...]
+
+    @cached_property
+    def text(self) -> str:
+        return " ".join(word.text for word in self.words)
+
+    @cached_property
+    def box(self) -> Box:
+        return enclose_boxes(word.box for word in self.words)
+
+    @cached_property
+    def character_count(self) -> int:
+        return sum(word.character_count for word in self.words)
+
+    @cached_property
+    def font_size(self) -> float:
+        return median(word.font_size for word in self._repeat_words_by_length())
+
+    @cached_property
+    def stroke_width(self) -> float:
+        return median(word.stroke_width for word in self._repeat_words_by_length())
+
+    @cached_property
+    def confidence(self) -> float:
+        words = self._repeat_words_by_length()
+        return sum(word.confidence for word in words) / len(words)
+
+    def _repeat_words_by_length(self) -> list[Word]:
+        repeated_words = [word for word in self.words for _ in range(word.character_count)]
+        return repeated_words or list(self.words)
+
+
+def estimate_font_size(text: str, ink_height: float) -> float:
+    """Return the em size at which `text` is `ink_height` pixels tall."""
+    height_above_baseline = ASCENDER_HEIGHT if ASCENDER.search(text) else X_HEIGHT
+    depth_below_baseline = DESCENDER_DEPTH if DESCENDER.search(text) else 0
+    return ink_height / (height_above_baseline + depth_below_baseline)

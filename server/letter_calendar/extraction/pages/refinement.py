@@ -1,0 +1,125 @@
+"""Places an event's evidence on the page, and holds events whose words were hard to read."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from letter_calendar.extraction.document import LayoutWord, PagedDocument
+from letter_calendar.extraction.pages.geometry import Box, enclose_boxes
+from letter_calendar.extraction.pages.vocabulary import (
+    DATE_PATTERN,
+    WEEKDAY_NAMES,
+    WEEKDAY_PATTERN,
+    get_temporal_value,
+)
+from letter_calendar.extraction.types import (
+    Evidence,
+    EvidenceField,
+    ExtractedEvent,
+    HoldReason,
+    PageBox,
+    TextSpan,
+)
+
+# Below AUTO_FILE_THRESHOLD, so an event with a doubtful word always waits in Review.
+HELD_CONFIDENCE = 0.7
+# A wrong digit looks like a right one, whereas a wrong letter in a name is evident and harmless.
+MIN_TIME_CONFIDENCE = 0.8
+MIN_NAME_CONFIDENCE = 0.6
+# A misread day or month agrees with the printed weekday only one time in seven.
+MIN_CROSS_CHECKED_CONFIDENCE = 0.4
+
+HOLD_REASONS = {
+    EvidenceField.TITLE: HoldReason(
+        "unclear_title", "The title was hard to read. Please check it."
+    ),
+    EvidenceField.TIME: HoldReason(
+        "unclear_time", "The date or time was hard to read. Please check it."
+    ),
+    EvidenceField.LOCATION: HoldReason(
+        "unclear_location", "The place was hard to read. Please check it."
+    ),
+}
+
+
+def refine_events(
+    events: Sequence[ExtractedEvent], document: PagedDocument
+) -> tuple[ExtractedEvent, ...]:
+    """Return `events` with one box per line of evidence, held where the OCR is doubtful.
+
+    The events' evidence spans must be offsets into `document.text`.
+    """
+    return tuple(_refine_event(event, document) for event in events)
+
+
+def _refine_event(event: ExtractedEvent, document: PagedDocument) -> ExtractedEvent:
+    boxes = tuple(
+        Evidence(evidence.field, box=box)
+        for evidence in event.evidence
+        if evidence.span
+        for box in _enclose_lines(_find_words(document, [evidence.span]))
+    )
+    reasons = tuple(
+        reason for field, reason in HOLD_REASONS.items() if _is_doubtful(event, field, document)
+    )
+    return replace(
+        event,
+        evidence=event.evidence + boxes,
+        hold_reasons=event.hold_reasons + reasons,
+        confidence=min(event.confidence, HELD_CONFIDENCE) if reasons else event.confidence,
+    )
+
+
+def _is_doubtful(event: ExtractedEvent, field: EvidenceField, document: PagedDocument) -> bool:
+    spans = [item.span for item in event.evidence if item.field is field and item.span]
+    words = _find_words(document, spans)
+    if field is not EvidenceField.TIME:
+        return any(
+            word.confidence < MIN_NAME_CONFIDENCE
+            for word in words
+            if any(map(str.isalnum, _get_text(document, word.span)))
+        )
+    cross_checked_words = _find_words(document, _find_cross_checked_dates(event, spans, document))
+    return any(
+        word.confidence < MIN_CROSS_CHECKED_CONFIDENCE
+        if word in cross_checked_words
+        else word.confidence < MIN_TIME_CONFIDENCE or word.is_repaired or word.is_disputed
+        for word in words
+        if get_temporal_value(_get_text(document, word.span))
+    )
+
+
+def _find_cross_checked_dates(
+    event: ExtractedEvent, spans: Sequence[TextSpan], document: PagedDocument
+) -> list[TextSpan]:
+    """Return the spans of the weekday and the date, if the start falls on that printed weekday."""
+    weekdays, dates = (
+        [match for span in spans for match in pattern.finditer(document.text, span.start, span.end)]
+        for pattern in (WEEKDAY_PATTERN, DATE_PATTERN)
+    )
+    start_weekday = WEEKDAY_NAMES[event.start.weekday()]
+    if not weekdays or not start_weekday.startswith(weekdays[0].group().lower()[:3]):
+        return []
+    return [TextSpan(*match.span()) for match in (weekdays[0], *dates[:1])]
+
+
+def _find_words(document: PagedDocument, spans: Sequence[TextSpan]) -> list[LayoutWord]:
+    return [
+        word
+        for word in document.words
+        if any(word.span.start < span.end and span.start < word.span.end for span in spans)
+    ]
+
+
+def _get_text(document: PagedDocument, span: TextSpan) -> str:
+    return document.text[span.start : span.end]
+
+
+def _enclose_lines(words: Sequence[LayoutWord]) -> list[PageBox]:
+    lines: list[tuple[int, Box]] = []
+    for word in words:
+        page_index, left, top = word.box.page_index, word.box.left, word.box.top
+        box = Box(left, top, left + word.box.width, top + word.box.height)
+        if lines and lines[-1][0] == page_index and lines[-1][1].is_level_with(box):
+            box = enclose_boxes([lines.pop()[1], box])
+        lines.append((page_index, box))
+    return [PageBox(index, box.left, box.top, box.width, box.height) for index, box in lines]

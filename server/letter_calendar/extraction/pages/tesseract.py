@@ -1,0 +1,89 @@
+"""Runs Tesseract on a batch of images."""
+
+import os
+from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
+from enum import IntEnum
+from functools import partial
+from itertools import groupby
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import pytesseract
+from PIL import Image
+
+from letter_calendar.extraction.pages.geometry import Box, Pixels
+from letter_calendar.extraction.pages.lines import Line, Word, estimate_font_size
+from letter_calendar.extraction.types import UnreadableItemError
+
+TIMEOUT_SECONDS = 60
+PROCESS_COUNT = 2
+# Below this, starting a second process costs more time than it saves.
+MIN_PIXELS_PER_PROCESS = 150_000
+# The images are already dark on light, so Tesseract need not retry doubtful lines inverted.
+OPTIONS = "--dpi 300 -c tessedit_do_invert=0"
+
+# Tesseract's OpenMP threads spin while they wait, which stalls it on a busy machine.
+os.environ["OMP_THREAD_LIMIT"] = "1"
+
+
+class Segmentation(IntEnum):
+    """Tesseract's page segmentation modes."""
+
+    SINGLE_LINE = 7
+    SPARSE_TEXT = 11
+    RAW_LINE = 13
+
+
+def recognize_images(images: Sequence[Pixels], segmentation: Segmentation) -> list[list[Line]]:
+    """Return the lines of each grey image, in that image's coordinates."""
+    if not images:
+        return []
+    pixel_count = sum(image.size for image in images)
+    process_count = min(PROCESS_COUNT, len(images), pixel_count // MIN_PIXELS_PER_PROCESS + 1)
+    batches = [images[index::process_count] for index in range(process_count)]
+    with ThreadPoolExecutor(process_count) as executor:
+        results = list(executor.map(partial(_recognize_batch, segmentation=segmentation), batches))
+    return [results[index % process_count][index // process_count] for index in range(len(images))]
+
+
+def _recognize_batch(images: Sequence[Pixels], segmentation: Segmentation) -> list[list[Line]]:
+    rows = [row for row in _run_tesseract(images, segmentation) if row["text"].strip()]
+    lines_by_image: list[list[Line]] = [[] for _ in images]
+    for (page_number, *_), line_rows in groupby(rows, key=_get_line_key):
+        lines_by_image[page_number - 1].append(Line(tuple(map(_parse_word, line_rows))))
+    return lines_by_image
+
+
+def _run_tesseract(images: Sequence[Pixels], segmentation: Segmentation) -> list[dict[str, str]]:
+    """Return the rows of Tesseract's TSV output. One multi-page TIFF loads the model only once."""
+    first_frame, *other_frames = (Image.fromarray(image) for image in images)
+    with TemporaryDirectory() as directory:
+        path = Path(directory) / "images.tiff"
+        first_frame.save(path, save_all=True, append_images=other_frames)
+        try:
+            output: str = pytesseract.image_to_data(
+                str(path), "eng", f"--psm {segmentation.value} {OPTIONS}", timeout=TIMEOUT_SECONDS
+            )
+        except RuntimeError as error:  # pytesseract's type for both a timeout and a crash.
+            raise UnreadableItemError(
+                f"Tesseract failed or exceeded {TIMEOUT_SECONDS=}: {error}",
+                "This page couldn’t be read. Please try a clearer photo.",
+            ) from error
+    header, *rows = (row.split("\t") for row in output.rstrip("\n").split("\n"))
+    return [dict(zip(header, row, strict=True)) for row in rows]
+
+
+def _get_line_key(row: dict[str, str]) -> list[int]:
+    return [int(row[column]) for column in ("page_num", "block_num", "par_num", "line_num")]
+
+
+def _parse_word(row: dict[str, str]) -> Word:
+    left, top, width, height = (int(row[column]) for column in ("left", "top", "width", "height"))
+    text = row["text"].strip()
+    return Word(
+        text=text,
+        box=Box(left, top, left + width, top + height),
+        font_size=estimate_font_size(text, height),
+        confidence=float(row["conf"]) / 100,
+    )
