@@ -35,8 +35,9 @@ export const createFakeServices = ({
   fetch: respond = rejectRequest,
 }: Options = {}) => {
   const network = new FakeNetwork()
-  const fetch: Services['fetch'] = network.requireConnection((input, init) =>
-    respond(input instanceof Request && !init ? input : new Request(input as RequestInfo, init)),
+  const fetch: Services['fetch'] = network.requireConnection(
+    (input: RequestInfo | URL, init?: RequestInit) =>
+      respond(input instanceof Request && !init ? input : new Request(input as RequestInfo, init)),
   )
   const uploader = new FakeUploader(({ url, headers, fields, files }) =>
     fetch(url, { method: 'POST', headers, body: JSON.stringify({ ...fields, files }) }),

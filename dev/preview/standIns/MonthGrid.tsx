@@ -1,0 +1,60 @@
+import {
+  addMonths,
+  eachDayOfInterval,
+  endOfMonth,
+  format,
+  isSameDay,
+  isSameMonth,
+  isToday,
+  set,
+  startOfDay,
+  startOfMonth,
+  startOfWeek,
+} from 'date-fns'
+import { useState } from 'react'
+
+import type { DateTimePickerProps } from '@/services'
+
+import { device } from './device'
+
+export const MonthGrid = ({ value, minimumDate, onChange }: DateTimePickerProps) => {
+  const [month, setMonth] = useState(() => startOfMonth(value))
+  const days = eachDayOfInterval({
+    start: startOfWeek(month, { weekStartsOn: device.getFirstWeekday() }),
+    end: endOfMonth(month),
+  })
+
+  const selectDay = (day: Date) =>
+    onChange(set(day, { hours: value.getHours(), minutes: value.getMinutes() }))
+
+  return (
+    <div className="month">
+      <header>
+        <strong>{format(month, 'MMMM yyyy')}</strong>
+        <button aria-label="Previous month" onClick={() => setMonth(addMonths(month, -1))}>
+          ‹
+        </button>
+        <button aria-label="Next month" onClick={() => setMonth(addMonths(month, 1))}>
+          ›
+        </button>
+      </header>
+      <div className="month-days">
+        {days.slice(0, 7).map(day => (
+          <small key={day.getDay()}>{format(day, 'EEE')}</small>
+        ))}
+        {days.map(day => (
+          <button
+            key={day.getTime()}
+            aria-label={format(day, 'd MMMM yyyy')}
+            aria-pressed={isSameDay(day, value)}
+            aria-current={isToday(day) && 'date'}
+            data-outside={!isSameMonth(day, month)}
+            disabled={minimumDate && day < startOfDay(minimumDate)}
+            onClick={() => selectDay(day)}>
+            {day.getDate()}
+          </button>
+        ))}
+      </div>
+    </div>
+  )
+}
