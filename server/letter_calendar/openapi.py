@@ -1,0 +1,27 @@
+"""Adjusts APIFlask's OpenAPI document so that it describes the API's real responses."""
+
+import json
+import re
+from typing import Any
+
+from letter_calendar.schemas import ErrorResponse
+
+# APIFlask repeats a nested model under each parent: "#/components/schemas/EventPage.EventView".
+NESTED_SCHEMA_REFERENCE = re.compile(r"(#/components/schemas/)\w+\.")
+ERROR_RESPONSE = {
+    "description": "Error",
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}},
+}
+
+
+def process_document(document: Any) -> dict[str, Any]:
+    flattened: dict[str, Any] = json.loads(NESTED_SCHEMA_REFERENCE.sub(r"\1", json.dumps(document)))
+    schemas = flattened["components"]["schemas"]
+    flattened["components"]["schemas"] = {
+        **{name.rpartition(".")[2]: schema for name, schema in schemas.items()},
+        "ErrorResponse": ErrorResponse.model_json_schema(),
+    }
+    for operations in flattened["paths"].values():
+        for operation in operations.values():
+            operation["responses"]["default"] = ERROR_RESPONSE
+    return flattened
