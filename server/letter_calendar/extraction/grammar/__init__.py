@@ -1,0 +1,1 @@
+"""Finds dates, times, durations, zones and recurrences in folded text."""

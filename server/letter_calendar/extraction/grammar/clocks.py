@@ -1,0 +1,123 @@
+"""Finds everything that could be one reading of a clock, from "19:30" to a bare "7"."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from enum import IntEnum
+
+from letter_calendar.extraction.grammar.vocabulary import (
+    CARDINAL,
+    HOUR_WORD,
+    MERIDIEM,
+    parse_number,
+)
+from letter_calendar.extraction.types import TextSpan
+
+MINUTES_PER_HALF_DAY = 12 * 60
+
+
+class ClockForm(IntEnum):
+    """How much the spelling alone says that this is a time."""
+
+    BARE = 0
+    """"7" or "1930": usually a quantity."""
+    DOTTED = 1
+    """"7.30": also a price or a section number."""
+    EXPLICIT = 2
+
+
+@dataclass(frozen=True)
+class Clock:
+    span: TextSpan
+    form: ClockForm
+    minutes: int
+    """Minutes since midnight, or since either 12 o'clock if `is_half_day_known` is false."""
+    is_half_day_known: bool
+
+
+SUFFIX = (
+    rf"(?P<oclock> ?o'? ?clock|-?ish)?(?: ?(?P<meridiem>{MERIDIEM}|noon\b|midday\b|midnight\b)"
+    r"|(?P<letter>[ap])\b|(?P<hours> ?(?:hrs|hours|h)\b)"
+    r"| (?:in the |at |(?=tonight))(?P<day_part>morning|afternoon|evening|night|(?=tonight)))?"
+)
+# 7.30pm, 19:30:00, 18h30, 645pm
+DIGIT_CLOCK = re.compile(
+    r"(?<![\w#])(?<!\d[:.,])(?P<hour>2[0-4]|[01]?\d)"
+    rf"(?:(?P<separator>[:.h]?|[ ;](?=\d\d ?{MERIDIEM}))(?P<minute>[0-5]\d)(?::[0-5]\d)?)?"
+    rf"{SUFFIX}(?![\d%]|[:.,]\d|(?<=\d)(?!z\b|[ecmp][sd]?t\b|gmt|bst|utc|to|til)[a-z])"
+)
+# half past six, quarter to 8, nine-thirty in the morning
+WORD_CLOCK = re.compile(
+    r"\b(?:(?P<offset>half|(?:a )?quarter|five|ten|twenty(?:[ -]five)?)(?: minutes)?"
+    r"[ -](?P<direction>past|after|(?<=quarter.)to|(?<=half.)(?=\w)|(?<=minutes )to)[ -]?"
+    rf"(?P<offset_hour>{HOUR_WORD}|1[0-2]|[1-9])"
+    rf"|(?P<hour>{HOUR_WORD})(?:[ -](?P<minute>(?=fif|twen|thir|for){CARDINAL}))?)\b{SUFFIX}"
+)
+# midday
+NAMED_CLOCK = re.compile(r"\b(?:noon|mid-?day|midnight)\b(?! year| mass| meal| supervisor)")
+
+
+def find_clocks(text: str) -> list[Clock]:
+    candidates = sorted(
+        [*_find_digit_clocks(text), *_find_word_clocks(text), *_find_named_clocks(text)],
+        key=lambda clock: clock.span.start,
+    )
+    clocks: list[Clock] = []
+    for candidate in candidates:
+        if not clocks or candidate.span.start >= clocks[-1].span.end:
+            clocks.append(candidate)
+    return clocks
+
+
+def _find_digit_clocks(text: str) -> Iterator[Clock]:
+    for match in DIGIT_CLOCK.finditer(text):
+        hour, minute, separator = int(match["hour"]), match["minute"], match["separator"]
+        is_duration = match["hours"] and (not minute or len(match["hour"]) == 1)
+        is_seat_or_pence = match["letter"] and hour > 12
+        is_compact = minute and not separator and not match["meridiem"]
+        if is_duration or is_seat_or_pence or (is_compact and len(match["hour"]) == 1):
+            continue
+        is_marked = any(match[name] for name in ("meridiem", "hours", "oclock"))
+        if is_marked or separator in {":", "h"} or match["day_part"] is not None:
+            form = ClockForm.EXPLICIT
+        else:
+            form = ClockForm.DOTTED if separator else ClockForm.BARE
+        is_24_hour = hour > 12 or match["hour"].startswith("0") or is_compact or separator == "h"
+        yield _create_clock(match, form, hour * 60 + int(minute or 0), bool(is_24_hour))
+
+
+def _find_word_clocks(text: str) -> Iterator[Clock]:
+    for match in WORD_CLOCK.finditer(text):
+        if match["hours"]:
+            continue
+        if offset_words := match["offset"]:
+            named_offsets = {"half": 30, "quarter": 15, "a quarter": 15}
+            offset = named_offsets.get(offset_words) or parse_number(offset_words)
+            sign = -1 if match["direction"] == "to" else 1
+            minutes = parse_number(match["offset_hour"]) * 60 + sign * offset
+        else:
+            minute = parse_number(match["minute"]) if match["minute"] else 0
+            minutes = parse_number(match["hour"]) * 60 + minute
+        is_marked = any(match[name] for name in ("meridiem", "oclock", "day_part", "direction"))
+        unmarked_form = ClockForm.DOTTED if offset_words or match["minute"] else ClockForm.BARE
+        yield _create_clock(match, ClockForm.EXPLICIT if is_marked else unmarked_form, minutes)
+
+
+def _find_named_clocks(text: str) -> Iterator[Clock]:
+    for match in NAMED_CLOCK.finditer(text):
+        minutes = 0 if match.group() == "midnight" else MINUTES_PER_HALF_DAY
+        yield Clock(TextSpan(*match.span()), ClockForm.EXPLICIT, minutes, is_half_day_known=True)
+
+
+def _create_clock(
+    match: re.Match[str], form: ClockForm, minutes: int, is_24_hour: bool = False
+) -> Clock:
+    span = TextSpan(*match.span())
+    marker = match["meridiem"] or match["letter"] or match["day_part"]
+    if marker is None or minutes >= 13 * 60:
+        is_known = is_24_hour or minutes >= 13 * 60
+        modulus = MINUTES_PER_HALF_DAY * (2 if is_known else 1)
+        return Clock(span, form, minutes % modulus, is_known)
+    is_morning = marker in {"morning", "midnight"} or (marker != "afternoon" and marker[:1] == "a")
+    minutes = minutes % MINUTES_PER_HALF_DAY + (0 if is_morning else MINUTES_PER_HALF_DAY)
+    return Clock(span, form, minutes, is_half_day_known=True)

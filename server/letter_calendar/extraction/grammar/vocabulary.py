@@ -1,0 +1,78 @@
+"""The spellings of months, weekdays and numbers. Add a new spelling here."""
+
+from letter_calendar.extraction.patterns import join_terms
+
+MONTH_NAMES = (
+    "january", "february", "march", "april", "may", "june",
+    "july", "august", "september", "october", "november", "december",
+)  # fmt: skip
+WEEKDAY_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
+WEEKDAY_ABBREVIATIONS = ("mon", "tue", "tues", "wed", "weds", "thu", "thur", "thurs", "fri", "sat", "sun")  # fmt: skip
+
+CARDINAL_WORDS = (
+    "one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten", "eleven",
+    "twelve", "thirteen", "fourteen", "fifteen", "sixteen", "seventeen", "eighteen", "nineteen",
+)  # fmt: skip
+ORDINAL_WORDS = (
+    "first", "second", "third", "fourth", "fifth", "sixth", "seventh", "eighth", "ninth", "tenth",
+    "eleventh", "twelfth", "thirteenth", "fourteenth", "fifteenth", "sixteenth", "seventeenth",
+    "eighteenth", "nineteenth",
+)  # fmt: skip
+TENS_WORDS = {"twenty": 20, "thirty": 30, "forty": 40, "fifty": 50, "sixty": 60, "ninety": 90}
+NUMBER_VALUES = {
+    **{word: value for value, word in enumerate(CARDINAL_WORDS, start=1)},
+    **{word: value for value, word in enumerate(ORDINAL_WORDS, start=1)},
+    **TENS_WORDS,
+    **{"twentieth": 20, "thirtieth": 30, "a": 1, "an": 1, "oh": 0},
+}
+# Month and day of the holidays that people write in place of a date.
+FIXED_HOLIDAYS = {
+    "christmas eve": (12, 24),
+    "christmas day": (12, 25),
+    "boxing day": (12, 26),
+    "new year's eve": (12, 31),
+    "new year's day": (1, 1),
+    "valentine's day": (2, 14),
+    "st patrick's day": (3, 17),
+    "halloween": (10, 31),
+}
+
+MONTH = join_terms({*MONTH_NAMES, *(name[:3] for name in MONTH_NAMES), "sept"})
+FULL_WEEKDAY = join_terms(WEEKDAY_NAMES)
+WEEKDAY = join_terms(WEEKDAY_NAMES + WEEKDAY_ABBREVIATIONS)
+HOUR_WORD = join_terms(CARDINAL_WORDS[:12])
+# forty-five
+CARDINAL = (
+    rf"(?:{join_terms(TENS_WORDS)}(?:[ -]{join_terms(CARDINAL_WORDS[:9])})?"
+    rf"|{join_terms(CARDINAL_WORDS)})"
+)
+# twenty-first
+ORDINAL = rf"(?:(?:twenty[ -]|thirty[ -])?{join_terms(ORDINAL_WORDS)}|twentieth|thirtieth)"
+# p.m.
+MERIDIEM = r"(?:[ap]\.? ?m\b\.?)"
+RANGE_WORD = join_terms("to, until, till, 'til, til, through to, through, thru")
+# Words after which a number identifies something and is neither a day nor an hour.
+NUMBERED_NOUNS = r"""
+    years?, yrs?, grades?, class, rooms?, rm, week, term, round, level, floor, ages?, aged, pitch
+    field, court, gate, platform, seats?, row, table, unit, suite, stage, chapters?, pages?, no\.
+    number, version, release, section, clause, size, under, lot, ref, order, invoice, flight, route
+    scored?, won, lost, drew, issue, volume, vol\.?, psalm, john, luke, matthew, extension, ext\.?
+"""
+# Words before which a number is a quantity.
+UNIT_NOUNS = r"""
+    years?, yrs?, months?, weeks?, days?, hours?, minutes?, mins?, seconds?, people, persons?
+    guests?, adults?, children, kids, players?, miles?, km, kg, lbs?, cups?, tsp, tbsp, inch(?:es)?
+    percent, per, each, price, off, size, stars?, points?, pounds?, dollars?, euros?, gbp, usd
+"""
+
+
+def parse_number(text: str) -> int:
+    """Return the value of digits or number words, cardinal or ordinal: "21st", "twenty-one"."""
+    if text[0].isdigit():
+        return int(text.rstrip("stndrh "))
+    return sum(NUMBER_VALUES[word] for word in text.replace("-", " ").split())
+
+
+def parse_weekday(name: str) -> int:
+    """Return 0 for any spelling of Monday, up to 6 for Sunday."""
+    return [weekday[:3] for weekday in WEEKDAY_NAMES].index(name[:3])

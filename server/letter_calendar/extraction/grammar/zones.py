@@ -1,0 +1,82 @@
+"""Reads the time zone that follows a time."""
+
+import re
+from dataclasses import dataclass
+from zoneinfo import ZoneInfo
+
+from letter_calendar.extraction.patterns import join_terms, split_terms
+
+# People write "EST" in July too, so an abbreviation names a region and not a fixed offset.
+ZONE_SPELLINGS = {
+    "UTC": "utc, z",
+    "Europe/London": "gmt, bst, uk time, uk, london time, british summer time, greenwich mean time",
+    "Europe/Dublin": "irish time, dublin time, irish standard time",
+    "Europe/Paris": "cet, cest, central european, paris time, french time, brussels time",
+    "Europe/Berlin": "berlin time, german time, amsterdam time, madrid time, rome time",
+    "Europe/Athens": "eet, eest, athens time",
+    "America/St_Johns": "nst, ndt, newfoundland time",
+    "America/Halifax": "ast, adt, atlantic time, halifax time",
+    "America/New_York": "et, est, edt, eastern, new york time, ny time, toronto time, boston time",
+    "America/Chicago": "ct, cst, cdt, central, chicago time, winnipeg time",
+    "America/Denver": "mt, mst, mdt, mountain, denver time, calgary time",
+    "America/Phoenix": "arizona time",
+    "America/Los_Angeles": "pt, pst, pdt, pacific, la time, california time, vancouver time",
+    "America/Anchorage": "akst, akdt, alaska time",
+    "Pacific/Honolulu": "hst, hawaii time",
+    "Australia/Sydney": "aest, aedt, aet, australian eastern, sydney time, melbourne time",
+    "Australia/Brisbane": "brisbane time, queensland time, qld time",
+    "Australia/Adelaide": "acst, acdt, adelaide time",
+    "Australia/Perth": "awst, perth time",
+    "Pacific/Auckland": "nzst, nzdt, nzt, nz time, auckland time, new zealand time",
+    "Asia/Kolkata": "ist, india time, india standard time",
+    "Asia/Singapore": "sgt, singapore time",
+    "Asia/Hong_Kong": "hkt, hong kong time",
+    "Asia/Tokyo": "jst, tokyo time, japan time",
+    "Asia/Dubai": "dubai time",
+    "Africa/Johannesburg": "sast",
+}
+ZONE_KEYS = {name: key for key, names in ZONE_SPELLINGS.items() for name in split_terms(names)}
+# Abbreviations that a reader in one of these zones takes as their own.
+LOCAL_READINGS = {
+    "ist": {"Europe/Dublin", "Asia/Jerusalem"},
+    "mst": {"America/Phoenix"},
+    "cst": {"America/Regina", "Asia/Shanghai"},
+    "aest": {"Australia/Brisbane"},
+    "acst": {"Australia/Darwin"},
+    "gmt": {"Europe/Dublin"},
+}
+
+# " (UTC+2)"
+OFFSET = re.compile(r"[ ,(]{0,3}(?:utc|gmt) ?(?P<hours>[+-](?:1[0-2]|0?\d))(?::?00)?(?![\d:])\)?")
+# " Eastern Standard Time"
+NAMED_ZONE = re.compile(
+    rf"[ ,(\[]{{0,3}}(?:us )?(?P<name>{join_terms(ZONE_KEYS)})"
+    r"(?P<suffix>(?: standard| daylight| summer)? time)?(?![\w'])(?: \(us (?:and|&) canada\))?[)\]]?"
+)
+# "7pm, Central Library" and "2pm Mt Eden" name a venue and no zone.
+VENUE_CONTINUATION = re.compile(r"\.? (?!(?:on|in|at|to|for|and|via|with|or|until|if|so)\b)[a-z]")
+VENUE_WORDS = {"central", "eastern", "mountain", "pacific", "mt", "pt", "ct", "uk"}
+
+
+@dataclass(frozen=True)
+class ZoneMention:
+    name: str
+    key: str
+    end: int
+
+    def get_zone(self, account_zone: ZoneInfo) -> ZoneInfo:
+        is_local = account_zone.key in LOCAL_READINGS.get(self.name, ())
+        return account_zone if is_local else ZoneInfo(self.key)
+
+
+def match_zone(text: str, position: int) -> ZoneMention | None:
+    if match := OFFSET.match(text, position):
+        # The sign of an Etc zone is the reverse of its offset's.
+        return ZoneMention(match.group(), f"Etc/GMT{-int(match['hours']):+d}", match.end())
+    match = NAMED_ZONE.match(text, position)
+    if not match:
+        return None
+    may_be_venue = match["name"] in VENUE_WORDS and not match["suffix"]
+    if may_be_venue and VENUE_CONTINUATION.match(text, match.end()):
+        return None
+    return ZoneMention(match["name"], ZONE_KEYS[match["name"]], match.end())

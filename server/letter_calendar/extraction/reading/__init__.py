@@ -1,0 +1,1 @@
+"""Turns the bytes of an email into messages of clean text, with their attachments."""

@@ -1,0 +1,113 @@
+"""Lays the messages of an email out as one text, and gives each its own reference date."""
+
+import re
+from dataclasses import dataclass
+from datetime import date
+from email.message import Message
+from email.utils import parsedate_to_datetime
+
+from letter_calendar.extraction import limits
+from letter_calendar.extraction.grammar.date_ranges import find_dates
+from letter_calendar.extraction.grammar.folding import fold_text
+from letter_calendar.extraction.passage import Passage
+from letter_calendar.extraction.reading.mime import MessageParts, read_header
+from letter_calendar.extraction.reading.thread import MessageKind, ThreadMessage, split_thread
+from letter_calendar.extraction.types import ExtractionContext
+
+SECTION_SEPARATOR = "\n\n———\n\n"
+MAX_SENDER_LENGTH = 100
+# Re: Fwd: [External]
+SUBJECT_PREFIXES = re.compile(r"(?:(?:re|fwd?|aw|wg|tr) ?: *|\[(?:ext\w*|secure)\] *)+", re.I)
+# The " <jo@example.com>" of "Jo Bloggs <jo@example.com>"
+ADDRESS_START = re.compile(r"[<\[(]| on behalf of | via ")
+
+
+@dataclass(frozen=True)
+class Section:
+    kind: MessageKind
+    passage: Passage
+    offset: int
+    """Where `passage.text` starts in `EmailText.text`."""
+
+
+@dataclass(frozen=True)
+class EmailText:
+    text: str
+    sections: list[Section]
+    """Newest first; never empty."""
+
+    @property
+    def original(self) -> Section:
+        """The innermost forwarded message, or the email itself if it forwards nothing."""
+        return [item for item in self.sections if item.kind is not MessageKind.QUOTED][-1]
+
+
+def lay_out_email(parts: MessageParts, context: ExtractionContext) -> EmailText:
+    received_date = context.received_at.astimezone(context.timezone).date()
+    sections: list[Section] = []
+    offset = 0
+    for message_parts in parts.flatten():
+        sent_date = _read_sent_date(message_parts.message, context) or received_date
+        subject = read_header(message_parts.message, "subject")
+        sender = read_header(message_parts.message, "from")
+        thread = split_thread("\n\n".join(message_parts.texts), subject, sender)
+        if message_parts is not parts:
+            thread[0].kind = MessageKind.FORWARDED
+        for message in thread:
+            is_wrapper = message is thread[0] and _forwards_message(message_parts, thread)
+            if is_wrapper and not message.body:
+                continue
+            passage = _create_passage(message, sent_date, context.locale, not is_wrapper)
+            sections.append(Section(message.kind, passage, offset))
+            offset += len(passage.text) + len(SECTION_SEPARATOR)
+            limits.TEXT_LENGTH.enforce(offset)
+    return EmailText(SECTION_SEPARATOR.join(item.passage.text for item in sections), sections)
+
+
+def _forwards_message(parts: MessageParts, thread: list[ThreadMessage]) -> bool:
+    has_inline_forward = any(message.kind is MessageKind.FORWARDED for message in thread[1:])
+    return has_inline_forward or bool(parts.attached_messages)
+
+
+def _read_sent_date(message: Message, context: ExtractionContext) -> date | None:
+    try:
+        sent_at = parsedate_to_datetime(read_header(message, "date"))
+        sent_date = (sent_at.astimezone(context.timezone) if sent_at.tzinfo else sent_at).date()
+    except (ValueError, OverflowError):
+        return None
+    # A message cannot have been sent after it arrived; its sender's clock is wrong.
+    return min(sent_date, context.received_at.astimezone(context.timezone).date())
+
+
+def _create_passage(
+    message: ThreadMessage, outer_date: date, locale: str, shows_subject: bool
+) -> Passage:
+    subject = message.subject if shows_subject else ""
+    if prefixes := SUBJECT_PREFIXES.match(subject):
+        subject = subject[prefixes.end() :]
+    quoted_date = _read_quoted_date(message.sent_date_text, outer_date, locale)
+    # A forward without a header block hides when the original was written.
+    is_bare_forward = re.match(r"fwd?:", message.subject, re.IGNORECASE) and shows_subject
+    return Passage(
+        text="\n\n".join(filter(None, [subject, message.body])),
+        reference_date=quoted_date or outer_date,
+        subject_length=len(subject),
+        sender=_read_sender_name(message.sender),
+        is_reference_date_known=bool(quoted_date)
+        or (message.quote_depth == 0 and not message.sent_date_text and not is_bare_forward),
+    )
+
+
+def _read_quoted_date(text: str, outer_date: date, locale: str) -> date | None:
+    """Read the date of a forwarded header or an attribution, in the order that is not future."""
+    for candidate_locale in (locale, "en-US", "en-GB"):
+        for mention in find_dates(fold_text(text), outer_date, candidate_locale)[:1]:
+            # The forwarder's zone can be a day ahead of the account's.
+            if mention.expression.year and (mention.first_date - outer_date).days <= 1:
+                return mention.first_date
+    return None
+
+
+def _read_sender_name(header: str) -> str | None:
+    name = ADDRESS_START.split(header, maxsplit=1)[0].strip(" \t\"'*")
+    return (name or header.strip(" <>"))[:MAX_SENDER_LENGTH] or None

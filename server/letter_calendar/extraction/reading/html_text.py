@@ -1,0 +1,113 @@
+"""Renders HTML as text: a line per block, and a tab between the cells of a table row."""
+
+import re
+from dataclasses import dataclass
+
+from selectolax.lexbor import LexborHTMLParser, LexborNode
+
+from letter_calendar.extraction import limits
+
+# Struck-out text is a date or price that no longer applies.
+SKIPPED_TAGS = {"head", "script", "style", "title", "template", "svg", "s", "del", "strike"}
+PARAGRAPH_TAGS = {"p", "h1", "h2", "h3", "h4", "h5", "h6", "table", "ul", "ol", "dl", "hr", "pre"}
+LINE_TAGS = {"div", "li", "dt", "dd", "section", "article", "header", "footer", "center", "address"}
+CELL_TAGS = {"td", "th"}
+CAPTURED_TAGS = CELL_TAGS | {"tr", "blockquote"}
+# A longer cell is a column of the page's layout rather than a value.
+MAX_DATA_CELL_LENGTH = 200
+
+# Marks of a block's edge. Adjacent marks collapse into one break, unlike <br>.
+LINE_EDGE, PARAGRAPH_EDGE, CELL_EDGE = "\x01", "\x02", "\x03"
+BREAK_RUN = re.compile(f"[ \n{LINE_EDGE}{PARAGRAPH_EDGE}]+")
+WHITESPACE = re.compile(r"[\s\x01-\x03]+")
+# display: none
+HIDDEN_STYLE = re.compile(r"display: ?none|text-decoration: ?line-through", re.IGNORECASE)
+# <div or </div, for the elements that the parser does not close implicitly
+NESTING_TAG = re.compile(r"<(/?)(?:div|table|span|blockquote|[uod]l|section|center)\b", re.I)
+
+
+@dataclass(frozen=True)
+class HtmlContent:
+    text: str
+    json_ld_scripts: list[str]
+
+
+def convert_html(html: str) -> HtmlContent:
+    _enforce_depth_limit(html)
+    tree = LexborHTMLParser(html)
+    scripts = [node.text() for node in tree.css('script[type="application/ld+json" i]')]
+    return HtmlContent(_render_tree(tree.body) if tree.body else "", scripts)
+
+
+def _enforce_depth_limit(html: str) -> None:
+    depth = 0
+    for closing_slash in NESTING_TAG.findall(html):
+        depth = max(0, depth - 1) if closing_slash else depth + 1
+        limits.HTML_DEPTH.enforce(depth)
+
+
+def _render_tree(root: LexborNode) -> str:
+    """Traverse without recursion. A string on the stack is the tag of an element to close."""
+    buffers: list[list[str]] = [[]]
+    stack: list[LexborNode | str] = [root]
+    preformatted_depth = 0
+    while stack:
+        node = stack.pop()
+        if isinstance(node, str):
+            preformatted_depth -= node == "pre"
+            closing = _render_captured(node, buffers.pop()) if node in CAPTURED_TAGS else ""
+            buffers[-1].append(closing or _get_edge(node))
+        elif node.tag == "-text":
+            text = node.text_content or ""
+            buffers[-1].append(text if preformatted_depth else WHITESPACE.sub(" ", text))
+        elif node.tag == "br":
+            buffers[-1].append("\n")
+        elif node.is_element_node and node.tag and not _is_hidden(node):
+            preformatted_depth += node.tag == "pre"
+            buffers[-1].append(_get_edge(node.tag) + ("• " if node.tag == "li" else ""))
+            if node.tag in CAPTURED_TAGS:
+                buffers.append([])
+            stack.append(node.tag)
+            stack.extend(reversed(list(node.iter(include_text=True))))
+    return _collapse_breaks("".join(buffers[0])).replace("•\n\n", "• ").replace("•\n", "• ")
+
+
+def _is_hidden(node: LexborNode) -> bool:
+    style = node.attributes.get("style") or ""
+    return node.tag in SKIPPED_TAGS or HIDDEN_STYLE.search(style) is not None
+
+
+def _get_edge(tag: str) -> str:
+    return PARAGRAPH_EDGE if tag in PARAGRAPH_TAGS else LINE_EDGE if tag in LINE_TAGS else ""
+
+
+def _render_captured(tag: str, pieces: list[str]) -> str:
+    content = "".join(pieces)
+    if tag in CELL_TAGS:
+        return content + CELL_EDGE
+    if tag == "blockquote":
+        return LINE_EDGE + "> " + _collapse_breaks(content).replace("\n", "\n> ") + LINE_EDGE
+    return _render_row(content.split(CELL_EDGE)[:-1])
+
+
+def _render_row(raw_cells: list[str]) -> str:
+    if len(raw_cells) > 1:
+        cells = [_collapse_breaks(cell) for cell in raw_cells]
+        filled_cells = [cell for cell in cells if cell]
+        is_short = all(len(cell) <= MAX_DATA_CELL_LENGTH and "\t" not in cell for cell in cells)
+        if is_short and len(filled_cells) > 1 and any("\n" not in cell for cell in filled_cells):
+            row = "\t".join(re.sub(r",?\n+", ", ", cell) for cell in cells)
+            return LINE_EDGE + row + LINE_EDGE
+        return PARAGRAPH_EDGE + PARAGRAPH_EDGE.join(cells) + PARAGRAPH_EDGE
+    return LINE_EDGE + "".join(raw_cells) + LINE_EDGE
+
+
+def _collapse_breaks(text: str) -> str:
+    return BREAK_RUN.sub(_render_break, text).strip(" \n")
+
+
+def _render_break(match: re.Match[str]) -> str:
+    run = match.group().replace(" ", "")
+    if PARAGRAPH_EDGE in run or run.count("\n") > 1 or f"{LINE_EDGE}\n" in run:
+        return "\n\n"
+    return "\n" if run else " "

@@ -1,0 +1,49 @@
+"""Makes decoded text fit to show and to search."""
+
+import re
+import unicodedata
+
+# A longer address is a tracking link, and only its host tells the reader anything.
+MAX_URL_LENGTH = 100
+
+# Control characters, zero-width padding, direction marks and lone surrogates.
+INVISIBLE_CHARACTERS = re.compile(
+    "[\x00-\x08\x0b-\x1f\x7f-\x9f\xad\u034f\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069"
+    "\ufeff\ufffc\ud800-\udfff]"
+)
+TYPOGRAPHIC_SPACES = re.compile("[\xa0\u2000-\u200a\u202f\u205f\u3000]")
+LINE_BREAK = re.compile("\r\n?|[\u2028\u2029]")
+# https://click.example.com/track?id=...
+LONG_URL = re.compile(rf"(https?://[^\s/<>]{{1,100}})/[^\s<>]{{{MAX_URL_LENGTH},}}")
+# [image: Logo], [cid:image001.png@01D9] and <mailto:jo@example.com>
+CLIENT_PLACEHOLDER = re.compile(r"\[(?:image|cid):[^\]\n]{0,200}\]|<(?:mailto|tel):[^>\n]{0,200}>")
+REPEATED_EMPTY_LINES = re.compile(r"\n{3,}")
+QUOTE_PREFIX = re.compile(r"(?: {0,3}>)+ ?")
+
+
+def clean_text(text: str) -> str:
+    text = INVISIBLE_CHARACTERS.sub("", LINE_BREAK.sub("\n", text))
+    text = unicodedata.normalize("NFC", TYPOGRAPHIC_SPACES.sub(" ", text))
+    text = CLIENT_PLACEHOLDER.sub("", LONG_URL.sub(r"\1/…", text))
+    text = "\n".join(line.rstrip() for line in text.split("\n"))
+    return REPEATED_EMPTY_LINES.sub("\n\n", text).strip("\n")
+
+
+def split_quote_prefix(line: str) -> tuple[int, str]:
+    """Return the quote depth of `line` and its text without the `>` marks."""
+    match = QUOTE_PREFIX.match(line)
+    return (match.group().count(">"), line[match.end() :]) if match else (0, line)
+
+
+def unwrap_flowed_text(text: str, deletes_space: bool) -> str:
+    """Join the lines of a `format=flowed` body, where a trailing space is a soft break."""
+    pieces: list[str] = []
+    open_depth: int | None = None
+    for line in LINE_BREAK.sub("\n", text).split("\n"):
+        depth, content = split_quote_prefix(line)
+        if depth != open_depth:
+            pieces.append("\n" + "> " * depth)
+        is_soft = content.endswith(" ") and content.strip() not in {"", "--"}
+        pieces.append(content[:-1] if is_soft and deletes_space else content)
+        open_depth = depth if is_soft else None
+    return "".join(pieces)
