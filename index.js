@@ -1,9 +1,6 @@
-/**
- * @format
- */
+// The release entry point. Babel replaces API_BASE_URL at build time; see docs/phone.md.
+import { createNativeServices, registerApp } from '@/services/native'
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { App } from './App'
 
-AppRegistry.registerComponent(appName, () => App);
+registerApp(App, createNativeServices(process.env.API_BASE_URL))

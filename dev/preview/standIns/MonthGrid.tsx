@@ -6,7 +6,6 @@ import {
   isSameDay,
   isSameMonth,
   isToday,
-  set,
   startOfDay,
   startOfMonth,
   startOfWeek,
@@ -14,6 +13,7 @@ import {
 import { useState } from 'react'
 
 import type { DateTimePickerProps } from '@/services'
+import { mergePickedValue } from '@/services/mergePickedValue'
 
 import { device } from './device'
 
@@ -23,9 +23,6 @@ export const MonthGrid = ({ value, minimumDate, onChange }: DateTimePickerProps)
     start: startOfWeek(month, { weekStartsOn: device.getFirstWeekday() }),
     end: endOfMonth(month),
   })
-
-  const selectDay = (day: Date) =>
-    onChange(set(day, { hours: value.getHours(), minutes: value.getMinutes() }))
 
   return (
     <div className="month">
@@ -50,7 +47,7 @@ export const MonthGrid = ({ value, minimumDate, onChange }: DateTimePickerProps)
             aria-current={isToday(day) && 'date'}
             data-outside={!isSameMonth(day, month)}
             disabled={minimumDate && day < startOfDay(minimumDate)}
-            onClick={() => selectDay(day)}>
+            onClick={() => onChange(mergePickedValue(value, day, 'date'))}>
             {day.getDate()}
           </button>
         ))}

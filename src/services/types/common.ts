@@ -5,7 +5,7 @@ export type PermissionStatus = 'undetermined' | 'granted' | 'denied'
 
 export interface Permission {
   getPermission(): Promise<PermissionStatus>
-  /** Shows the system prompt if it is still available, and resolves with the resulting status. */
+  /** Shows the system prompt if it is still available, and resolves with `granted` or `denied`. */
   requestPermission(): Promise<PermissionStatus>
 }
 

@@ -4,7 +4,8 @@ import type { Permission, Unsubscribe } from './common'
 export interface PushService extends Permission {
   /**
    * Starts delivery without prompting. Resolves with the token for `PUT /me/push-token`, or null
-   * when permission is missing or the platform polls instead (Android).
+   * when permission is missing or the platform polls instead (Android). Rejects when the push
+   * service or the server is unreachable. Call it at every signed-in launch and after a grant.
    */
   register(): Promise<string | null>
   /** Reports taps. A tap made before any listener exists (a cold start) goes to the first one. */

@@ -1,0 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import notifee from 'react-native-notify-kit'
+
+import type { components } from '@/api/schema'
+
+import { fetchOrThrow } from '../../fetchOrThrow'
+import type { Services } from '../../types'
+import { createChannel, createNotification } from './content'
+
+type Schemas = components['schemas']
+type Review = Schemas['ReviewView']
+
+export type PollServices = Pick<Services, 'apiBaseUrl' | 'fetch' | 'tokenStorage'>
+
+interface SeenReviews {
+  userId: string
+  reviewIds: string[]
+}
+
+const SEEN_REVIEWS_KEY = 'notifications/seen-reviews'
+
+const fetchAccount = async ({ apiBaseUrl, fetch, tokenStorage }: PollServices) => {
+  const token = await tokenStorage.getToken()
+  if (!token) {
+    return null
+  }
+  const getJson = async <Body>(path: string) => {
+    const headers = { Authorization: `Bearer ${token}` }
+    return (await (await fetchOrThrow(fetch, apiBaseUrl + path, headers)).json()) as Body
+  }
+
+  const me = await getJson<Schemas['Me']>('/me')
+  let page = await getJson<Schemas['ReviewPage']>('/reviews')
+  const reviews = [...page.items]
+  while (page.nextCursor) {
+    page = await getJson(`/reviews?cursor=${encodeURIComponent(page.nextCursor)}`)
+    reviews.push(...page.items)
+  }
+  return { me, reviews }
+}
+
+const readSeenReviews = async (): Promise<SeenReviews | null> =>
+  JSON.parse((await AsyncStorage.getItem(SEEN_REVIEWS_KEY)) ?? 'null')
+
+const saveSeenReviews = (userId: string, reviews: Review[]) => {
+  const seen: SeenReviews = { userId, reviewIds: reviews.map(review => review.id) }
+  return AsyncStorage.setItem(SEEN_REVIEWS_KEY, JSON.stringify(seen))
+}
+
+const displayReview = ({ id, kind, proposed }: Review) =>
+  notifee.displayNotification(
+    createNotification('reviews', {
+      id: `review:${id}`,
+      title: kind === 'update' ? 'Change to review' : 'New event to review',
+      body: proposed.title,
+      data: { reviewId: id },
+    }),
+  )
+
+/** Records the pending items without notifying, for when the user has the app open. */
+export const markReviewsSeen = async (services: PollServices) => {
+  const account = await fetchAccount(services)
+  if (account) {
+    await saveSeenReviews(account.me.id, account.reviews)
+  }
+}
+
+/** Shows one notification for each item that has appeared since this account's last check. */
+export const notifyOfNewReviews = async (services: PollServices) => {
+  const account = await fetchAccount(services)
+  if (!account) {
+    return
+  }
+  const { me, reviews } = account
+  const seen = await readSeenReviews()
+  if (me.notificationsOn && seen?.userId === me.id) {
+    await createChannel('reviews')
+    const newReviews = reviews.filter(review => !seen.reviewIds.includes(review.id))
+    await Promise.all(newReviews.map(displayReview))
+  }
+  await saveSeenReviews(me.id, reviews)
+}
