@@ -1,45 +1,35 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import type { ComponentProps } from 'react'
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { AppNavigator } from '@/navigation/AppNavigator'
+import type { Services } from '@/services'
+import { AppProvider } from '@/store/AppProvider'
+import { createStyleHook } from '@/theme'
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
+interface Props {
+  services: Services
+  /** Lets the entry point navigate. */
+  navigationRef?: ComponentProps<typeof AppNavigator>['ref']
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
+export const App = ({ services, navigationRef }: Props) => {
+  const styles = useStyles()
+  const isDark = useColorScheme() === 'dark'
   return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <SafeAreaProvider>
+        <AppProvider services={services}>
+          <AppNavigator ref={navigationRef} />
+        </AppProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
 }
 
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    root: { flex: 1, backgroundColor: colors.background },
+  }),
+)

@@ -1,0 +1,32 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
+import { HeaderTextButton } from '@/components/HeaderButtons'
+import { typography, useColors } from '@/theme'
+
+/** The header shares the screen's background, as in the system's grouped lists. */
+export const useStackOptions = (): NativeStackNavigationOptions => {
+  const colors = useColors()
+  const { fontSize, fontWeight } = typography.bodyStrong
+  return {
+    headerShadowVisible: false,
+    headerStyle: { backgroundColor: colors.background },
+    headerTintColor: colors.action,
+    headerTitleAlign: 'center',
+    headerTitleStyle: { color: colors.text, fontSize, fontWeight },
+  }
+}
+
+/** For a screen that shows its title in its content. `title` still labels the back button. */
+export const getLargeTitleOptions = (title: string): NativeStackNavigationOptions => ({
+  title,
+  headerTitle: '',
+})
+
+export const getModalOptions = ({
+  navigation,
+}: {
+  navigation: { goBack: () => void }
+}): NativeStackNavigationOptions => ({
+  presentation: 'modal',
+  headerBackVisible: false,
+  headerLeft: () => <HeaderTextButton label="Close" onPress={() => navigation.goBack()} />,
+})

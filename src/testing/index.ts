@@ -1,0 +1,4 @@
+export * from './factories'
+export * from './FakeServer'
+export * from './renderApp'
+export * from './createDeferred'
