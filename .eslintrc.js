@@ -1,7 +1,8 @@
 const iconIndexRestriction = {
   name: 'lucide-react-native',
-  allowImportNames: ['LucideIcon'],
-  message: 'Import icons singly, from lucide-react-native/icons/<name>: the index bundles them all.',
+  allowTypeImports: true,
+  message:
+    'Import icons singly, from lucide-react-native/icons/<name>: the index bundles them all.',
 }
 
 const testFiles = ['**/*.test.ts', '**/*.test.tsx', 'src/testing/**']
@@ -24,7 +25,7 @@ module.exports = {
       files: ['src/**', 'App.tsx', 'index.js'],
       excludedFiles: testFiles,
       rules: {
-        'no-restricted-imports': [
+        '@typescript-eslint/no-restricted-imports': [
           'error',
           {
             paths: [iconIndexRestriction],
