@@ -53,6 +53,11 @@ export default defineConfig({
     ],
   },
   optimizeDeps: {
+    // A dependency found after start-up forces a page reload, which fails a running test. So scan
+    // the imports at every start, and serve the icons, each its own import, without bundling.
+    force: true,
+    exclude: ['lucide-react-native'],
+    include: ['react-native-svg'],
     rolldownOptions: {
       moduleTypes,
       resolve: { extensions },
