@@ -26,6 +26,7 @@ body,
 }
 
 body {
+  background: var(--surface);
   color: var(--text);
   -webkit-font-smoothing: antialiased;
 }

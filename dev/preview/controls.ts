@@ -1,3 +1,6 @@
+import { createNavigationContainerRef } from '@react-navigation/native'
+
+import type { RootStackParamList } from '@/navigation/types'
 import type { EventAlertTarget } from '@/services'
 
 import { createDevApi } from '../devApi'
@@ -15,6 +18,7 @@ export const createControls = (services: PreviewServices) => {
   const devApi = createDevApi(services)
 
   return {
+    navigation: createNavigationContainerRef<RootStackParamList>(),
     listSamples: devApi.listSamples,
     forwardSample: devApi.sendSample,
     listPushes: devApi.listPushes,

@@ -11,7 +11,7 @@ window.preview = createControls(services)
 
 export const Phone = () => (
   <div className="phone">
-    <App services={services} />
+    <App services={services} navigationRef={window.preview.navigation} />
     <SystemBars />
     <DialogHost dialogs={services.dialogs} />
   </div>

@@ -1,8 +1,8 @@
 // What the simulated camera sees. Dates are counted from today, so the events are always upcoming.
 import { addDays, format, nextSaturday, nextThursday } from 'date-fns'
 
-export const SCENE_WIDTH = 1500
-export const SCENE_HEIGHT = 2600
+export const SCENE_WIDTH = 1650
+export const SCENE_HEIGHT = 2200
 
 const SHEET_WIDTH = 920
 const SHEET_HEIGHT = 1300
@@ -99,6 +99,7 @@ const drawSheet = (context: CanvasRenderingContext2D, sheet: Sheet) => {
   context.fillRect(0, 0, SHEET_WIDTH, SHEET_HEIGHT)
   context.shadowColor = 'transparent'
 
+  context.textRendering = 'geometricPrecision'
   context.textAlign = sheet.alignment
   const x = sheet.alignment === 'center' ? SHEET_WIDTH / 2 : SHEET_MARGIN
   for (const { text, baseline, size, weight = 400, color = sheet.inkColor } of sheet.lines) {
