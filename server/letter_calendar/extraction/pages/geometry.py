@@ -40,6 +40,9 @@ class Box:
     def center_y(self) -> float:
         return (self.top + self.bottom) / 2
 
+    def scale_by(self, factor: float) -> "Box":
+        return Box(self.left * factor, self.top * factor, self.right * factor, self.bottom * factor)
+
     def measure_x_overlap(self, other: "Box") -> float:
         """Return the shared width; a negative value is the gap between the boxes."""
         return min(self.right, other.right) - max(self.left, other.left)
@@ -81,3 +84,7 @@ def resize_image(image: Pixels, scale: float) -> Pixels:
 def compute_scale(image: Pixels, pixel_count: float) -> float:
     """Return the factor that resizes `image` to `pixel_count` pixels."""
     return float(np.sqrt(pixel_count / (image.shape[0] * image.shape[1])))
+
+
+def convert_to_grey(image: Pixels) -> Pixels:
+    return cv2.cvtColor(image, cv2.COLOR_RGB2GRAY)

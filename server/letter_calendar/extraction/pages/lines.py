@@ -1,7 +1,8 @@
 """Words and lines with their position on the page, from OCR or from a PDF's text layer."""
 
 import re
-from dataclasses import dataclass
+from collections.abc import Iterable
+from dataclasses import dataclass, replace
 from functools import cached_property
 from statistics import median
 
@@ -65,6 +66,14 @@ class Line:
         words = self._repeat_words_by_length()
         return sum(word.confidence for word in words) / len(words)
 
+    def scale_by(self, factor: float) -> "Line":
+        return Line(
+            tuple(
+                replace(word, box=word.box.scale_by(factor), font_size=word.font_size * factor)
+                for word in self.words
+            )
+        )
+
     def _repeat_words_by_length(self) -> list[Word]:
         repeated_words = [word for word in self.words for _ in range(word.character_count)]
         return repeated_words or list(self.words)
@@ -75,3 +84,7 @@ def estimate_font_size(text: str, ink_height: float) -> float:
     height_above_baseline = ASCENDER_HEIGHT if ASCENDER.search(text) else X_HEIGHT
     depth_below_baseline = DESCENDER_DEPTH if DESCENDER.search(text) else 0
     return ink_height / (height_above_baseline + depth_below_baseline)
+
+
+def join_lines(lines: Iterable[Line]) -> Line:
+    return Line(tuple(word for line in lines for word in line.words))

@@ -23,6 +23,8 @@ RENDERED_PIXELS = 3_900_000
 MIN_DECODED_SHARE = 0.9
 # A character further than this from the previous one, in line heights, starts another word.
 MAX_CHARACTER_GAP = 0.5
+# Text at a steeper angle is left to OCR, which levels each line.
+MAX_TILT_DEGREES = 3
 # PDFium reports the hyphen at the end of a line as this control character.
 LINE_END_HYPHEN = "\x02"
 
@@ -77,13 +79,13 @@ def _read_characters(page: pdfium.PdfPage, converter: pdfium.PdfPosConv) -> Iter
         (x1, y1), (x2, y2) = converter.to_bitmap(left, top), converter.to_bitmap(right, bottom)
         return Box(min(x1, x2), min(y1, y2), max(x1, x2), max(y1, y2))
 
+    rotation = page.get_rotation()
     with closing(page.get_textpage()) as text_page:
         for index in range(text_page.count_chars()):
-            if _is_invisible(text_page, index):
-                continue
-            code_point = pdfium_c.FPDFText_GetUnicode(text_page, index)
+            text = chr(pdfium_c.FPDFText_GetUnicode(text_page, index))
+            is_skipped = _is_invisible(text_page, index) or _is_tilted(text_page, index, rotation)
             yield _Character(
-                text=chr(code_point).replace(LINE_END_HYPHEN, "-"),
+                text=" " if is_skipped else text.replace(LINE_END_HYPHEN, "-"),
                 ink_box=convert_box(*text_page.get_charbox(index)),
                 advance_box=convert_box(*text_page.get_charbox(index, loose=True)),
             )
@@ -94,6 +96,13 @@ def _is_invisible(text_page: pdfium.PdfTextPage, index: int) -> bool:
     text_object = pdfium_c.FPDFText_GetTextObject(text_page, index)
     render_mode = pdfium_c.FPDFTextObj_GetTextRenderMode(text_object)
     return bool(render_mode == pdfium_c.FPDF_TEXTRENDERMODE_INVISIBLE)
+
+
+def _is_tilted(text_page: pdfium.PdfTextPage, index: int, page_rotation: int) -> bool:
+    matrix = pdfium_c.FS_MATRIX()
+    pdfium_c.FPDFText_GetMatrix(text_page, index, matrix)
+    tilt = math.degrees(math.atan2(matrix.b, matrix.a)) - page_rotation
+    return abs(math.remainder(tilt, 360)) > MAX_TILT_DEGREES
 
 
 def _is_decoded(characters: list[_Character]) -> bool:

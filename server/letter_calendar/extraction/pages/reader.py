@@ -1,38 +1,70 @@
 """Reads images and PDFs as the pages of one item."""
 
-from collections.abc import Callable, Sequence
+import time
+from collections.abc import Callable, Iterator, Sequence
 
-import cv2
+from letter_calendar.extraction.document import PagedDocument
+from letter_calendar.extraction.pages.alignment import crop_to_sheet
+from letter_calendar.extraction.pages.decoding import decode_image
+from letter_calendar.extraction.pages.geometry import Box
+from letter_calendar.extraction.pages.layout.composition import PageContent, compose_document
+from letter_calendar.extraction.pages.passes import (
+    FURTHER_PASSES,
+    Page,
+    read_image_page,
+    read_text_page,
+)
+from letter_calendar.extraction.pages.pdf import read_pdf
+from letter_calendar.extraction.pages.validation import (
+    PDF_MEDIA_TYPE,
+    validate_file,
+    validate_page_count,
+)
 
-from letter_calendar.extraction.document import LayoutWord, PagedDocument
-from letter_calendar.extraction.pages.decoding import create_preview, decode_image
-from letter_calendar.extraction.pages.pdf import PdfPage, read_pdf
-from letter_calendar.extraction.pages.tesseract import Segmentation, recognize_images
-from letter_calendar.extraction.pages.validation import PDF_MEDIA_TYPE, validate_file
-from letter_calendar.extraction.types import PageBox, TextSpan
+# No further pass starts after this long. What is still doubtful then waits in Review.
+FURTHER_PASS_DEADLINE_SECONDS = 45
 
 
 def read_pages(
     files: Sequence[bytes], is_sufficient: Callable[[PagedDocument], bool]
 ) -> PagedDocument:
-    pages: list[PdfPage] = []
+    """Read `files` with the cheapest pass, then with further ones until `is_sufficient`.
+
+    Raises `UnreadableItemError` for a file that is refused, damaged or takes too long.
+    """
+    deadline = time.monotonic() + FURTHER_PASS_DEADLINE_SECONDS
+    validate_page_count(len(files))
+    pages: list[Page] = []
     for content in files:
-        is_pdf = validate_file(content) == PDF_MEDIA_TYPE
-        pages += read_pdf(content) if is_pdf else [PdfPage(decode_image(content), ())]
-    text = ""
-    words = []
-    for index, page in enumerate(pages):
-        grey = cv2.cvtColor(page.image, cv2.COLOR_RGB2GRAY)
-        height, width = grey.shape
-        flat = cv2.divide(grey, cv2.medianBlur(grey, 101), scale=255)
-        for line in page.lines or recognize_images([flat], Segmentation.SPARSE_TEXT)[0]:
-            for word in line.words:
-                box = word.box
-                page_box = PageBox(
-                    index, box.left / width, box.top / height, box.width / width, box.height / height
-                )
-                span = TextSpan(len(text), len(text) + len(word.text))
-                words.append(LayoutWord(span, page_box, word.confidence))
-                text += word.text + " "
-            text = text[:-1] + "\n"
-    return PagedDocument(text, tuple(words), tuple(create_preview(page.image) for page in pages))
+        for page in _read_file(content):
+            pages.append(page)
+            validate_page_count(len(pages))
+    document = _compose(pages)
+    for run_pass in FURTHER_PASSES:
+        if is_sufficient(document):
+            break
+        pages = [run_pass(page) if time.monotonic() < deadline else page for page in pages]
+        document = _compose(pages)
+    return document
+
+
+def _read_file(content: bytes) -> Iterator[Page]:
+    if validate_file(content) != PDF_MEDIA_TYPE:
+        yield read_image_page(crop_to_sheet(decode_image(content)))
+        return
+    for page in read_pdf(content):
+        if page.lines:
+            yield read_text_page(page.image, page.lines)
+        else:
+            yield read_image_page(crop_to_sheet(page.image))
+
+
+def _compose(pages: Sequence[Page]) -> PagedDocument:
+    return compose_document(
+        [
+            PageContent(
+                page.lines, Box(0, 0, page.image.shape[1], page.image.shape[0]), page.preview
+            )
+            for page in pages
+        ]
+    )

@@ -30,7 +30,6 @@ os.environ["OMP_THREAD_LIMIT"] = "1"
 class Segmentation(IntEnum):
     """Tesseract's page segmentation modes."""
 
-    SINGLE_LINE = 7
     SPARSE_TEXT = 11
     RAW_LINE = 13
 

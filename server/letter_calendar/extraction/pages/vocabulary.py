@@ -1,4 +1,4 @@
-"""Patterns that recognise the parts of a date or time, for layout and OCR repair."""
+"""Patterns that recognise dates, times and labels, for layout and OCR repair."""
 
 import re
 
@@ -29,6 +29,18 @@ TIME_PATTERN = re.compile(  # 7pm
 # Matches the characters that decide a date or time: "3", "Mar" and "p" in "3rd March, 7pm".
 VALUE_PATTERN = re.compile(
     rf"\d|(?<![a-z])(?:{MONTH}|{WEEKDAY}|[ap](?=\.?m\b))(?![a-ln-z])", re.IGNORECASE
+)
+
+LABEL_PATTERN = re.compile(  # "Appointment time:"
+    r"(?:\w+ )?(?:dates?|days?|times?|when|where|what|who|venue|location|place|address|event"
+    r"|activity|cost|price|fee|subject|re|from|to|starts?|ends?|departs?|returns?)(?: of \w+)?:?",
+    re.IGNORECASE,
+)
+ORGANIZATION_PATTERN = re.compile(  # The last word of "Oakmere Primary School"
+    r"(?:school|academy|college|university|nursery|council|trust|hospitals?|surgery|practice"
+    r"|clinic|dental|health|cent(?:re|er)|district|association|society|department|library"
+    r"|church|elementary|ltd|inc)\.?",
+    re.IGNORECASE,
 )
 
 

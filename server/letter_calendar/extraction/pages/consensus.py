@@ -1,0 +1,164 @@
+"""Merges several OCR readings of a page into one, and drops what is not text."""
+
+import math
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+
+from letter_calendar.extraction.pages.lines import Line, Word
+from letter_calendar.extraction.pages.repair import repair_line
+from letter_calendar.extraction.pages.vocabulary import get_temporal_value, has_date_or_time
+
+# Tesseract reads pictures as short words below this confidence.
+NOISE_CONFIDENCE = 0.35
+MIN_LINE_CONFIDENCE = 0.55
+MIN_SHORT_LINE_CONFIDENCE = 0.75
+MAX_SHORT_LINE_LENGTH = 4
+MAX_FRAGMENT_LENGTH = 2
+MEANINGFUL_FRAGMENT = re.compile(  # "7", "th" or "PM"
+    r"\d\d?[.,]?|[ap]\.?m\.?|at|to|of|in|on|st|nd|rd|th|[&@]", re.IGNORECASE
+)
+MEANINGFUL_SYMBOL = re.compile(r"[-–—&@£$€]")
+FRAME_CHARACTERS = "|_[]{}\\~«»‘"
+
+# Readings compete when they share this much of the smaller box and their sizes are comparable.
+MIN_RIVAL_OVERLAP = 0.45
+MAX_RIVAL_SIZE_RATIO = 1.8
+MIN_SAME_WORD_OVERLAP = 0.7
+# Readings of the same pixels are not independent, so a confirmation counts for less than the first.
+CONFIRMATION_WEIGHT = 0.7
+# Another value disputes a word when its readings have this share of the word's total confidence.
+MIN_DISPUTE_SHARE = 0.34
+MIN_DISPUTE_CONFIDENCE = 0.5
+
+
+def merge_readings(readings: Sequence[Line]) -> list[Line]:
+    """Return the best reading of each printed line, with each word put to a vote."""
+    candidates = [line for line in map(_trim_noise, map(repair_line, readings)) if line.words]
+    merged_lines: list[Line] = []
+    for line in sorted(candidates, key=_score_reading, reverse=True):
+        if any(_is_hidden_by(line, other) for other in merged_lines):
+            continue
+        rivals = [other for other in candidates if _is_rival(line, other)]
+        voted_line = Line(tuple(_vote_on_word(word, rivals) for word in line.words))
+        if _is_text(voted_line):
+            merged_lines.append(voted_line)
+    return merged_lines
+
+
+def _trim_noise(line: Line) -> Line:
+    """Remove the frames and icons that were read at the ends of a line."""
+    indices = [index for index, word in enumerate(line.words) if not _is_noise(word)]
+    words = line.words[indices[0] : indices[-1] + 1] if indices else ()
+    return Line(
+        tuple(replace(word, text=word.text.strip(FRAME_CHARACTERS) or word.text) for word in words)
+    )
+
+
+def _is_noise(word: Word) -> bool:
+    if word.character_count == 0:
+        return not MEANINGFUL_SYMBOL.fullmatch(word.text) or word.confidence < MIN_LINE_CONFIDENCE
+    is_fragment = word.character_count <= MAX_FRAGMENT_LENGTH
+    is_meaningful = MEANINGFUL_FRAGMENT.fullmatch(word.text.strip(FRAME_CHARACTERS))
+    return is_fragment and not is_meaningful and word.confidence < MIN_LINE_CONFIDENCE
+
+
+def _is_text(line: Line) -> bool:
+    if has_date_or_time(line.text):
+        return True
+    if line.character_count <= MAX_FRAGMENT_LENGTH:
+        is_meaningful = MEANINGFUL_FRAGMENT.fullmatch(line.text) is not None
+        return is_meaningful and line.confidence >= MIN_LINE_CONFIDENCE
+    is_short = max(word.character_count for word in line.words) <= MAX_SHORT_LINE_LENGTH
+    return line.confidence >= (MIN_SHORT_LINE_CONFIDENCE if is_short else MIN_LINE_CONFIDENCE)
+
+
+def _score_reading(line: Line) -> float:
+    return line.character_count * (line.confidence - NOISE_CONFIDENCE)
+
+
+def _is_rival(line: Line, other: Line) -> bool:
+    if line.box.measure_overlap_ratio(other.box) < MIN_RIVAL_OVERLAP:
+        return False
+    smaller, larger = sorted((line.font_size, other.font_size))
+    return larger <= MAX_RIVAL_SIZE_RATIO * smaller
+
+
+def _is_hidden_by(line: Line, better_line: Line) -> bool:
+    """Lines of different sizes may overlap, as a stamp does a paragraph, if both are clear."""
+    if line.box.measure_overlap_ratio(better_line.box) < MIN_RIVAL_OVERLAP:
+        return False
+    is_clear = (
+        line.character_count > MAX_SHORT_LINE_LENGTH
+        and line.confidence >= MIN_SHORT_LINE_CONFIDENCE
+    )
+    return not is_clear or _is_rival(line, better_line) or line.text in better_line.text
+
+
+def _vote_on_word(word: Word, readings: Sequence[Line]) -> Word:
+    """Return the spelling with the most confidence. `readings` includes the word's own line."""
+    if word.character_count == 0:
+        return word
+    # The words of each reading at this position; they may be split differently.
+    ballots = [ballot for line in readings if (ballot := _find_overlapping_words(word, line))]
+    spellings = [word, *(b.words[0] for b in ballots if _is_same_extent(word, b))]
+    winner = max(
+        spellings,
+        key=lambda spelling: (
+            _sum_confidence(_find_support(spelling, ballots)),
+            spelling.confidence,
+        ),
+    )
+    support = _find_support(winner, ballots) or [Line((winner,))]
+    best, *others = sorted((ballot.confidence for ballot in support), reverse=True)
+    doubt = (1 - best) * math.prod(1 - CONFIRMATION_WEIGHT * other for other in others)
+    return replace(
+        winner,
+        confidence=1 - doubt,
+        is_repaired=all(any(word.is_repaired for word in ballot.words) for ballot in support),
+        is_disputed=_is_disputed(winner, ballots, _sum_confidence(support)),
+    )
+
+
+def _find_overlapping_words(word: Word, line: Line) -> Line | None:
+    words = tuple(
+        other
+        for other in line.words
+        if other.character_count and word.box.measure_overlap_ratio(other.box) >= MIN_RIVAL_OVERLAP
+    )
+    return Line(words) if words else None
+
+
+def _is_same_extent(word: Word, ballot: Line) -> bool:
+    width = max(word.box.width, ballot.box.width)
+    shared_width = word.box.measure_x_overlap(ballot.box)
+    return len(ballot.words) == 1 and shared_width >= MIN_SAME_WORD_OVERLAP * width
+
+
+def _find_support(word: Word, ballots: Sequence[Line]) -> list[Line]:
+    return [
+        ballot
+        for ballot in ballots
+        if _normalize(word.text) == _normalize(ballot.text)
+        or (not _is_same_extent(word, ballot) and _normalize(word.text) in _normalize(ballot.text))
+    ]
+
+
+def _is_disputed(word: Word, ballots: Sequence[Line], support_confidence: float) -> bool:
+    value = get_temporal_value(word.text)
+    dissent = [
+        ballot
+        for ballot in ballots
+        if _is_same_extent(word, ballot)
+        and ballot.confidence >= MIN_DISPUTE_CONFIDENCE
+        and get_temporal_value(ballot.text) not in ("", value)
+    ]
+    return bool(dissent) and _sum_confidence(dissent) >= MIN_DISPUTE_SHARE * support_confidence
+
+
+def _sum_confidence(ballots: Sequence[Line]) -> float:
+    return sum(ballot.confidence for ballot in ballots)
+
+
+def _normalize(text: str) -> str:
+    return "".join(filter(str.isalnum, text)).lower()

@@ -1,0 +1,1 @@
+"""Orders the positioned lines of a page into blocks, rows and cells."""

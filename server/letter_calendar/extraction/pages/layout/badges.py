@@ -1,0 +1,61 @@
+"""Joins a date that is set in separate pieces, such as SAT over 13 over MAR."""
+
+import re
+from collections.abc import Sequence
+from itertools import combinations
+
+from letter_calendar.extraction.pages.lines import Line, join_lines
+from letter_calendar.extraction.pages.vocabulary import DAY, MONTH, ORDINAL_SUFFIX, WEEKDAY, YEAR
+
+# In the order in which a joined badge is written.
+PART_PATTERNS = tuple(
+    re.compile(rf"{part}[.,]?", re.IGNORECASE)
+    for part in (WEEKDAY, rf"{DAY}(?:[-–]{DAY})?", ORDINAL_SUFFIX, MONTH, YEAR)
+)
+DAY_PART, MONTH_PART = 1, 3
+# Distances in ems of the larger piece. A weekday may stand well beside the day, between rules.
+MAX_STACKED_GAP = 1.1
+MAX_SIDE_GAP = 1.6
+
+
+def join_date_badges(lines: Sequence[Line]) -> list[Line]:
+    """Return `lines` with the pieces of each date replaced by one line."""
+    pieces = [line for line in lines if _get_parts(line)]
+    groups = {piece: [piece] for piece in pieces}
+    for first, second in sorted(combinations(pieces, 2), key=lambda p: _measure_distance(*p)):
+        if _measure_distance(first, second) > 1:
+            break
+        if not _get_parts(join_lines(groups[first])) & _get_parts(join_lines(groups[second])):
+            group = groups[first] + groups[second]
+            groups.update(dict.fromkeys(group, group))
+
+    result = [line for line in lines if line not in groups]
+    for piece, group in groups.items():
+        if len(group) == 1 or not {DAY_PART, MONTH_PART} <= _get_parts(join_lines(group)):
+            result.append(piece)
+        elif piece is group[0]:
+            result.append(join_lines(sorted(group, key=lambda line: min(_get_parts(line)))))
+    return result
+
+
+def _get_parts(line: Line) -> set[int]:
+    """Return the indices into PART_PATTERNS of the line's words; none if it has another word."""
+    parts = set()
+    for text in line.text.split():
+        matches = [index for index, pattern in enumerate(PART_PATTERNS) if pattern.fullmatch(text)]
+        if not matches:
+            return set()
+        parts.add(matches[0])
+    return parts
+
+
+def _measure_distance(first: Line, second: Line) -> float:
+    """Return the gap between two pieces as a share of the largest gap within a badge."""
+    font_size = max(first.font_size, second.font_size)
+    x_gap, y_gap = (
+        -first.box.measure_x_overlap(second.box),
+        -first.box.measure_y_overlap(second.box),
+    )
+    if x_gap < 0:
+        return y_gap / (MAX_STACKED_GAP * font_size)
+    return x_gap / (MAX_SIDE_GAP * font_size) if y_gap < 0 else float("inf")

@@ -1,0 +1,108 @@
+"""Writes the lines of all pages as one `PagedDocument`."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+
+from letter_calendar.extraction.document import LayoutWord, PagedDocument
+from letter_calendar.extraction.pages.geometry import Box
+from letter_calendar.extraction.pages.layout.badges import join_date_badges
+from letter_calendar.extraction.pages.layout.furniture import (
+    find_ignored_words,
+    split_off_timestamps,
+)
+from letter_calendar.extraction.pages.layout.headlines import BodyStyle, score_headline
+from letter_calendar.extraction.pages.layout.reading_order import Block, arrange_blocks
+from letter_calendar.extraction.pages.layout.segments import join_neighbors, split_at_gaps
+from letter_calendar.extraction.pages.lines import Line, Word
+from letter_calendar.extraction.types import PageBox, PagePreview, TextSpan
+
+BLOCK_SEPARATOR = "\n\n"
+
+
+@dataclass(frozen=True)
+class PageContent:
+    lines: Sequence[Line]
+    bounds: Box
+    preview: PagePreview
+
+
+def compose_document(pages: Sequence[PageContent]) -> PagedDocument:
+    writer = _DocumentWriter()
+    for page_index, page in enumerate(pages):
+        if segments := split_at_gaps(page.lines):
+            _write_page(writer, segments, page_index, page.bounds)
+    return PagedDocument(
+        text=writer.text,
+        words=tuple(writer.words),
+        pages=tuple(page.preview for page in pages),
+        headline_spans=tuple(span for _, span in sorted(writer.headlines, key=lambda x: -x[0])),
+        ignored_spans=tuple(writer.ignored_spans),
+    )
+
+
+@dataclass
+class _DocumentWriter:
+    text: str = ""
+    words: list[LayoutWord] = field(default_factory=list)
+    headlines: list[tuple[float, TextSpan]] = field(default_factory=list)
+    ignored_spans: list[TextSpan] = field(default_factory=list)
+
+    def write_line(self, line: Line, separator: str, page_index: int, bounds: Box) -> TextSpan:
+        self.text += separator if self.text else ""
+        start = len(self.text)
+        for word, next_word in zip(line.words, (*line.words[1:], None), strict=True):
+            is_hyphenated = next_word is not None and _is_hyphenated(word, next_word)
+            text = word.text.removesuffix("-") if is_hyphenated else word.text
+            span = TextSpan(len(self.text), len(self.text) + len(text))
+            box = _convert_box(word.box, page_index, bounds)
+            self.words.append(
+                LayoutWord(span, box, word.confidence, word.is_repaired, word.is_disputed)
+            )
+            self.text += text if is_hyphenated or next_word is None else f"{text} "
+        return TextSpan(start, len(self.text))
+
+
+def _write_page(
+    writer: _DocumentWriter, segments: Sequence[Line], page_index: int, bounds: Box
+) -> None:
+    body = BodyStyle.measure(segments)
+    content, timestamps = split_off_timestamps(segments, bounds, body)
+    lines = join_neighbors(join_date_badges(content))
+    ignored_words = find_ignored_words(lines, bounds, body)
+    ignored_words.update(word for line in timestamps for word in line.words)
+    # Timestamps go last, so that they do not interrupt the messages.
+    blocks = [*arrange_blocks(lines, body), [[line] for line in timestamps]]
+    for separator, cell, is_whole_row in _list_cells(blocks):
+        span = writer.write_line(cell, separator, page_index, bounds)
+        if ignored_words.issuperset(cell.words):
+            writer.ignored_spans.append(span)
+        elif (score := score_headline(cell, body)) and (is_whole_row or body.is_display(cell)):
+            writer.headlines.append((score, span))
+
+
+def _list_cells(blocks: Sequence[Block]) -> list[tuple[str, Line, bool]]:
+    """Return each cell with the separator before it and whether it is alone in its row."""
+    cells = []
+    for block in blocks:
+        separator = BLOCK_SEPARATOR
+        for row in block:
+            for cell in row:
+                if cell is None:
+                    separator += "\t"
+                else:
+                    cells.append((separator, cell, len(row) - row.count(None) == 1))
+                    separator = "\t"
+            separator = "\n"
+    return cells
+
+
+def _is_hyphenated(word: Word, next_word: Word) -> bool:
+    """Detect a word that is broken over two lines, such as "Feb-" and "ruary"."""
+    is_broken = word.text.endswith("-") and word.text[:-1].isalpha()
+    return is_broken and next_word.text[0].islower() and next_word.box.left < word.box.left
+
+
+def _convert_box(box: Box, page_index: int, bounds: Box) -> PageBox:
+    left, right = (min(max(x / bounds.width, 0), 1) for x in (box.left, box.right))
+    top, bottom = (min(max(y / bounds.height, 0), 1) for y in (box.top, box.bottom))
+    return PageBox(page_index, left, top, right - left, bottom - top)

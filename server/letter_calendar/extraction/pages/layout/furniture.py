@@ -1,0 +1,115 @@
+"""Finds text that describes no event: letterheads, status bars and chat timestamps."""
+
+import re
+from collections.abc import Sequence
+
+from letter_calendar.extraction.pages.geometry import Box
+from letter_calendar.extraction.pages.layout.headlines import BodyStyle
+from letter_calendar.extraction.pages.layout.paragraphs import SALUTATION
+from letter_calendar.extraction.pages.lines import Line, Word
+from letter_calendar.extraction.pages.vocabulary import (
+    CLOCK,
+    DATE_PATTERN,
+    MERIDIEM,
+    NAMED_DATE,
+    ORGANIZATION_PATTERN,
+    WEEKDAY,
+    YEAR,
+)
+
+# Shares of the page's height.
+STATUS_BAR_HEIGHT = 0.05
+LETTERHEAD_HEIGHT = 0.2
+MIN_PHONE_ASPECT_RATIO = 1.7
+# Timestamps are set smaller than this multiple of the messages' size.
+MAX_TIMESTAMP_SIZE = 0.9
+MAX_OFF_CENTER_SHARE = 0.04
+
+STAMP = rf"{CLOCK}(?: ?{MERIDIEM})?"
+DELIVERY_MARKS = r"(?: ?[^\d\s]{1,3})?"  # Ticks are read as "vW" or "//".
+TIMESTAMP = re.compile(rf"(?:(?:read|delivered|edited) )?{STAMP}{DELIVERY_MARKS}", re.IGNORECASE)
+DAY_SEPARATOR = re.compile(  # "Tuesday 7 Sept • 10:02"
+    rf"(?:(?:today|yesterday|{WEEKDAY}|{NAMED_DATE}|{YEAR}|at|{STAMP})\W*)+|last seen .*",
+    re.IGNORECASE,
+)
+CLOCK_PATTERN = re.compile(CLOCK)
+FAX_HEADER = re.compile(r"\bfax\b|\bp\. ?\d+/\d+", re.IGNORECASE)  # "P.001/001"
+CONTACT_DETAIL = re.compile(  # "Tel 01632 960500" or "office@school.example"
+    r"\b(?:tel|telephone|phone|fax|e-?mail|head ?teacher|principal)\b|\w@\w|www\.|\d{3}[ )-]+\d{3}",
+    re.IGNORECASE,
+)
+
+
+def split_off_timestamps(
+    lines: Sequence[Line], page: Box, body: BodyStyle
+) -> tuple[list[Line], list[Line]]:
+    """Return the content lines, and the status bar, fax header and chat timestamps."""
+    top_lines = [line for line in lines if line.box.center_y < STATUS_BAR_HEIGHT * page.height]
+    top_text = " ".join(line.text for line in top_lines)
+    has_status_bar = CLOCK_PATTERN.search(top_text) and (
+        _is_phone_screen(page) or FAX_HEADER.search(top_text)
+    )
+    stamps = top_lines if has_status_bar and not any(map(body.is_display, top_lines)) else []
+    content = [line for line in lines if line not in stamps]
+    if not _is_phone_screen(page):
+        return content, stamps
+    messages = []
+    for line in content:
+        index = _find_timestamp_start(line, content, body)
+        messages += [Line(line.words[:index])] if index > 0 else []
+        stamps += [Line(line.words[index:])] if index < len(line.words) else []
+    return messages, stamps
+
+
+def find_ignored_words(lines: Sequence[Line], page: Box, body: BodyStyle) -> set[Word]:
+    """Return the words of the letterhead, and of a chat's day separators."""
+    ignored_lines = _find_letterhead(lines, page)
+    if _is_phone_screen(page):
+        ignored_lines += [line for line in lines if _is_day_separator(line, page, body)]
+    return {word for line in ignored_lines for word in line.words}
+
+
+def _is_phone_screen(page: Box) -> bool:
+    return page.height >= MIN_PHONE_ASPECT_RATIO * page.width
+
+
+def _is_small(line: Line, body: BodyStyle) -> bool:
+    return line.font_size <= MAX_TIMESTAMP_SIZE * body.font_size
+
+
+def _find_timestamp_start(line: Line, lines: Sequence[Line], body: BodyStyle) -> int:
+    """Return the index of the word at which a trailing timestamp starts, or the word count."""
+    for index in range(len(line.words)):
+        tail = Line(line.words[index:])
+        if TIMESTAMP.fullmatch(tail.text) and _is_small(tail, body):
+            # A time among other small print is content, such as the value beside a label.
+            neighbors = [Line(line.words[:index])] if index else lines
+            if not any(
+                other is not line and other.box.is_level_with(tail.box) and _is_small(other, body)
+                for other in neighbors
+            ):
+                return index
+    return len(line.words)
+
+
+def _is_day_separator(line: Line, page: Box, body: BodyStyle) -> bool:
+    is_centered = abs(line.box.center_x - page.center_x) <= MAX_OFF_CENTER_SHARE * page.width
+    is_placed = is_centered or line.text.lower().startswith("last seen")
+    return is_placed and _is_small(line, body) and DAY_SEPARATOR.fullmatch(line.text) is not None
+
+
+def _find_letterhead(lines: Sequence[Line], page: Box) -> list[Line]:
+    """Return the sender's name and contact details above the salutation of a letter."""
+    salutation_tops = [line.box.top for line in lines if SALUTATION.fullmatch(line.text)]
+    if not salutation_tops or _is_phone_screen(page):
+        return []
+    bottom = min(*salutation_tops, LETTERHEAD_HEIGHT * page.height)
+    return [
+        line
+        for line in lines
+        if line.box.bottom <= bottom
+        and not DATE_PATTERN.search(line.text)
+        and (
+            CONTACT_DETAIL.search(line.text) or ORGANIZATION_PATTERN.fullmatch(line.words[-1].text)
+        )
+    ]

@@ -1,0 +1,145 @@
+"""Groups the lines of one column into blocks and undoes their wrapping."""
+
+import re
+from collections.abc import Sequence
+from itertools import pairwise
+
+from letter_calendar.extraction.pages.layout.bands import measure_gap
+from letter_calendar.extraction.pages.layout.headlines import BodyStyle, is_slogan
+from letter_calendar.extraction.pages.lines import Line, join_lines
+from letter_calendar.extraction.pages.vocabulary import (
+    DATE_PATTERN,
+    LABEL_PATTERN,
+    MERIDIEM,
+    WEEKDAY_PATTERN,
+    has_date_or_time,
+)
+
+# Gaps in ems of the smaller line.
+MAX_BLOCK_GAP = 0.95
+BLOCK_GAP_EXCESS = 0.45
+MAX_LINE_SPACING_GAP = 1.5
+MAX_WRAPPED_SIZE_RATIO = 1.25
+MAX_WRAPPED_WEIGHT_RATIO = 1.25
+
+MIN_PROSE_WORD_COUNT = 4
+MIN_LOWERCASE_SHARE = 0.4
+# The lines of one headline, such as "Pancake" over "BREAKFAST", may differ in size and typeface.
+MAX_HEADLINE_SIZE_RATIO = 1.9
+MAX_MIXED_HEADLINE_WORD_COUNT = 6
+MAX_HEADLINE_WORD_COUNT = 12
+MAX_HEADLINE_GAP = 0.8
+
+OPEN_ENDING = re.compile(  # "will be held on"
+    r"(?:\b(?:a|an|and|at|by|for|from|in|of|on|or|our|the|to|until|with|your)|[&@–-])$",
+    re.IGNORECASE,
+)
+SENTENCE_END = re.compile(r"[.!?:]$")
+LIST_MARKER = re.compile(r"[^\w\s(\"“‘'£$€&]|\d\d?[.)] |[eo] [A-Z]")  # "• Bring", read as "e Bring"
+MERIDIEM_START = re.compile(MERIDIEM, re.IGNORECASE)
+SALUTATION = re.compile(r"(?:Dear|To whom)\b.{0,60}", re.IGNORECASE)
+
+
+def group_paragraphs(lines: Sequence[Line], body: BodyStyle) -> list[list[Line]]:
+    """Return the blocks of `lines`, which run from top to bottom, with wrapped lines joined."""
+    if not lines:
+        return []
+    right_edge = max(line.box.right for line in lines)
+    gaps = [measure_gap([upper], [lower]) for upper, lower in pairwise(lines)]
+    max_gap = _find_max_block_gap(lines, gaps)
+    blocks = [[lines[0]]]
+    for gap, (upper, lower) in zip(gaps, pairwise(lines), strict=True):
+        paragraph = blocks[-1][-1]
+        if _continues_headline(paragraph, upper, lower, body) or (
+            gap <= max_gap and _is_wrapped(paragraph, upper, lower, right_edge)
+        ):
+            blocks[-1][-1] = join_lines([paragraph, lower])
+        elif gap <= max_gap:
+            blocks[-1].append(lower)
+        else:
+            blocks.append([lower])
+    return blocks
+
+
+def is_prose(line: Line) -> bool:
+    lowercase_count = sum(word.text[0].islower() for word in line.words)
+    word_count = len(line.words)
+    return (
+        word_count >= MIN_PROSE_WORD_COUNT and lowercase_count >= MIN_LOWERCASE_SHARE * word_count
+    )
+
+
+def is_unfinished(upper: Line, lower: Line) -> bool:
+    """Return whether the words show that `upper` runs on into `lower`."""
+    if OPEN_ENDING.search(upper.text) or MERIDIEM_START.match(lower.text):
+        return True
+    if SENTENCE_END.search(upper.text):
+        return False
+    last_text, first_text = upper.words[-1].text, lower.words[0].text
+    is_split_date = DATE_PATTERN.fullmatch(f"{last_text} {first_text}".rstrip(".,")) or (
+        WEEKDAY_PATTERN.fullmatch(last_text.rstrip(",")) and DATE_PATTERN.match(lower.text)
+    )
+    return bool(is_split_date) or (first_text.rstrip(".,").isalpha() and first_text.islower())
+
+
+def _find_max_block_gap(lines: Sequence[Line], gaps: Sequence[float]) -> float:
+    """Return the widest gap within a block, which depends on the line spacing of the prose."""
+    wrapped_gaps = sorted(
+        gap
+        for gap, (upper, lower) in zip(gaps, pairwise(lines), strict=True)
+        if gap <= MAX_LINE_SPACING_GAP and is_prose(upper) and is_unfinished(upper, lower)
+    )
+    return (
+        wrapped_gaps[len(wrapped_gaps) // 2] + BLOCK_GAP_EXCESS if wrapped_gaps else MAX_BLOCK_GAP
+    )
+
+
+def _is_wrapped(paragraph: Line, upper: Line, lower: Line, right_edge: float) -> bool:
+    if (
+        _compute_ratio(upper.font_size, lower.font_size) > MAX_WRAPPED_SIZE_RATIO
+        or SALUTATION.fullmatch(upper.text)
+        or _starts_item(paragraph, lower)
+    ):
+        return False
+    if is_unfinished(upper, lower):
+        return True
+    # The next word did not fit on the line.
+    is_full = upper.box.right + lower.words[0].box.width + 2 * upper.font_size > right_edge
+    is_same_weight = (
+        _compute_ratio(upper.words[-1].stroke_width, lower.words[0].stroke_width)
+        <= MAX_WRAPPED_WEIGHT_RATIO
+    )
+    is_heading = paragraph is upper and not is_same_weight and not is_full
+    return is_prose(paragraph) and not is_heading and (is_full or upper.text.endswith(","))
+
+
+def _starts_item(paragraph: Line, line: Line) -> bool:
+    label, colon, _ = line.text.partition(":")
+    is_dated_list = all(
+        DATE_PATTERN.match(text) or WEEKDAY_PATTERN.match(text)
+        for text in (paragraph.text, line.text)
+    )
+    is_labelled = colon and LABEL_PATTERN.fullmatch(label)
+    return bool(is_dated_list or is_labelled or LIST_MARKER.match(line.text))
+
+
+def _continues_headline(headline: Line, upper: Line, lower: Line, body: BodyStyle) -> bool:
+    if not all(body.is_display(line) for line in (upper, lower)):
+        return False
+    if any(has_date_or_time(x.text) or WEEKDAY_PATTERN.fullmatch(x.text) for x in (upper, lower)):
+        return False
+    size_ratio = _compute_ratio(upper.font_size, lower.font_size)
+    word_count = len(headline.words) + len(lower.words)
+    if lower.box.top - upper.box.bottom > MAX_HEADLINE_GAP * max(upper.font_size, lower.font_size):
+        return False
+    if size_ratio <= MAX_WRAPPED_SIZE_RATIO:
+        return word_count <= MAX_HEADLINE_WORD_COUNT
+    return (
+        size_ratio <= MAX_HEADLINE_SIZE_RATIO
+        and word_count <= MAX_MIXED_HEADLINE_WORD_COUNT
+        and not any(is_slogan(line) for line in (headline, lower))
+    )
+
+
+def _compute_ratio(first: float, second: float) -> float:
+    return max(first, second) / max(min(first, second), 1e-6)

@@ -1,0 +1,131 @@
+"""Tells a table from side-by-side columns of text, and reads it row by row."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+from itertools import pairwise
+from statistics import median
+
+from letter_calendar.extraction.pages.layout.bands import (
+    Band,
+    flatten_bands,
+    measure_gap,
+    split_into_bands,
+    split_into_columns,
+)
+from letter_calendar.extraction.pages.layout.paragraphs import is_prose, is_unfinished
+from letter_calendar.extraction.pages.lines import Line, join_lines
+from letter_calendar.extraction.pages.vocabulary import (
+    DATE_PATTERN,
+    LABEL_PATTERN,
+    TIME_PATTERN,
+    WEEKDAY_PATTERN,
+    has_date_or_time,
+)
+
+Row = list[Line | None]
+"""The cells of one row; None is an empty cell."""
+
+MIN_PROSE_SHARE = 0.5
+# Two short blocks side by side, such as an address and a reference, can be level by chance.
+MIN_UNLABELLED_ROWS = 4
+MIN_FILLED_ROW_SHARE = 0.7
+MAX_KEY_WORD_COUNT = 7
+MIN_KEY_SHARE = 0.5
+# In ems: the lines of one cell are this close, and this much closer than rows are.
+MAX_WRAPPED_GAP = 0.8
+MIN_ROW_GAP_EXCESS = 0.4
+DAY_NUMBER = re.compile(r"\d\d?(?:st|nd|rd|th)?")
+
+
+def is_table(bands: Sequence[Band]) -> bool:
+    columns = split_into_columns(flatten_bands(bands))
+    if sum(is_prose_column(column) for column in columns) > 1:
+        return False
+    filled_bands = [band for band in bands if len(split_into_columns(band)) > 1]
+    if _has_key_column(columns, filled_bands) or _is_header(filled_bands[0]):
+        return True
+    if any(_count_matches(DATE_PATTERN, band) > 1 for band in bands):
+        return False  # Cards side by side, each with its own date.
+    level_count = sum(len(band) == len(split_into_columns(band)) for band in filled_bands)
+    is_single_row = len(bands) == level_count == 1
+    return is_single_row or level_count >= max(
+        MIN_UNLABELLED_ROWS, MIN_FILLED_ROW_SHARE * len(bands)
+    )
+
+
+def is_prose_column(column: Sequence[Line]) -> bool:
+    return len(column) > 2 and sum(map(is_prose, column)) >= MIN_PROSE_SHARE * len(column)
+
+
+def read_rows(bands: Sequence[Band]) -> list[Row]:
+    columns = split_into_columns(flatten_bands(bands))
+    gaps = [measure_gap(upper, lower) for upper, lower in pairwise(bands)]
+    key_gaps = [gap for gap, band in zip(gaps, bands[1:], strict=True) if gap > MAX_WRAPPED_GAP]
+    row_gap = median(key_gaps) if key_gaps else 0
+    rows = [list(bands[0])]
+    for gap, band in zip(gaps, bands[1:], strict=True):
+        has_key = any(line in columns[0] for line in band)
+        is_tight = gap <= MAX_WRAPPED_GAP and (not has_key or gap <= row_gap - MIN_ROW_GAP_EXCESS)
+        if is_tight and not _repeats_value(rows[-1], band, columns):
+            rows[-1] += band
+        else:
+            rows.append(list(band))
+    return [[_join_cell([x for x in row if x in column]) for column in columns] for row in rows]
+
+
+def _has_key_column(columns: Sequence[Sequence[Line]], filled_bands: Sequence[Band]) -> bool:
+    """Detect a first column of labels, or any column of dates or times, with values beside it."""
+    level_lines = set(flatten_bands(filled_bands))
+    for column in columns:
+        cells = [line for line in column if line in level_lines]
+        short_cells = [cell for cell in cells if len(cell.words) <= MAX_KEY_WORD_COUNT]
+        patterns = (DATE_PATTERN, TIME_PATTERN, WEEKDAY_PATTERN)
+        key_count = max(_count_matches(pattern, short_cells) for pattern in patterns)
+        if column is columns[0]:
+            label_count = sum(
+                _is_label(cell) or bool(DAY_NUMBER.fullmatch(cell.text)) for cell in cells
+            )
+            key_count = max(key_count, label_count)
+        if key_count >= max(2, MIN_KEY_SHARE * len(cells)):
+            return True
+    return False
+
+
+def _is_header(band: Band) -> bool:
+    return sum(map(_is_label, band)) > 1 and not has_date_or_time(join_lines(band).text)
+
+
+def _is_label(line: Line) -> bool:
+    return line.text.endswith(":") or LABEL_PATTERN.fullmatch(line.text) is not None
+
+
+def _count_matches(pattern: re.Pattern[str], lines: Sequence[Line]) -> int:
+    return sum(pattern.search(line.text) is not None for line in lines)
+
+
+def _repeats_value(row: Sequence[Line], band: Band, columns: Sequence[Sequence[Line]]) -> bool:
+    """Detect that `band` puts a second label, date or time into a cell, and so starts a row."""
+    for column in columns:
+        cell, addition = ([line for line in lines if line in column] for lines in (row, band))
+        if not cell or not addition or is_unfinished(cell[-1], addition[0]):
+            continue
+        if _is_label(cell[0]) and _is_label(addition[0]):
+            return True
+        for pattern in (DATE_PATTERN, TIME_PATTERN):
+            if _count_matches(pattern, cell) and _count_matches(pattern, addition):
+                return True
+    return False
+
+
+def _join_cell(lines: Sequence[Line]) -> Line | None:
+    """Join the lines of a cell, with a comma between those that are complete by themselves."""
+    if not lines:
+        return None
+    parts = [join_lines(sorted(band, key=lambda x: x.box.left)) for band in split_into_bands(lines)]
+    for index, (part, next_part) in enumerate(pairwise(list(parts))):
+        last_word = part.words[-1]
+        is_complete = len(part.words) > 1 and not is_unfinished(part, next_part)
+        if is_complete and last_word.text[-1].isalnum():
+            parts[index] = Line((*part.words[:-1], replace(last_word, text=f"{last_word.text},")))
+    return join_lines(parts)

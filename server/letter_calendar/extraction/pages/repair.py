@@ -1,0 +1,133 @@
+"""Repairs OCR confusions, only where the result is part of a date or time."""
+
+import re
+from dataclasses import replace
+
+from rapidfuzz import process
+from rapidfuzz.distance import Levenshtein
+
+from letter_calendar.extraction.pages.lines import Line, Word
+from letter_calendar.extraction.pages.vocabulary import (
+    DATE_PATTERN,
+    DAY,
+    MERIDIEM,
+    MONTH,
+    MONTH_NAMES,
+    ORDINAL_SUFFIX,
+    WEEKDAY,
+    WEEKDAY_NAMES,
+    WEEKDAY_PATTERN,
+)
+
+DIGITS_BY_LOOK_ALIKE = str.maketrans("OoQIlLi|!]SsBZ", "00011111115582")
+DIGIT = r"[\dOoQIlLi|!\]SsBZ]"
+MINUTES = rf"[:.]{DIGIT}{{2}}"
+START = r"(?<![^\W_])"
+END = r"(?![^\W_])"
+
+# Each pattern's `number` is repaired if it then matches the pattern beside it in full.
+NUMBER_REPAIRS = tuple(
+    (re.compile(context), re.compile(valid_number))
+    for context, valid_number in (
+        # "1O:3Oam"
+        (
+            rf"{START}(?P<number>{DIGIT}{{1,2}}(?:{MINUTES})?) ?(?i:{MERIDIEM})",
+            r"(?:1[0-2]|0?[1-9])(?:[:.][0-5]\d)?",
+        ),
+        # "l9:45"
+        (rf"{START}(?P<number>{DIGIT}{{1,2}}:{DIGIT}{{2}}){END}", r"(?:2[0-3]|[01]?\d):[0-5]\d"),
+        # "2Oth March"
+        (rf"{START}(?P<number>{DIGIT}{{1,2}})(?i:{ORDINAL_SUFFIX}? {MONTH})\b", DAY),
+        # "March 2Oth"
+        (rf"\b(?i:{MONTH})\.? (?P<number>{DIGIT}{{1,2}})(?i:{ORDINAL_SUFFIX})?{END}", DAY),
+        # "March 2O27"
+        (rf"(?:\b(?i:{MONTH})|\d,|\dth,) (?P<number>{DIGIT}{{4}}){END}", r"20[2-4]\d"),
+        # "O3/1l/27"
+        (rf"{START}(?P<number>{DIGIT}{{1,2}}/{DIGIT}{{1,2}}/{DIGIT}{{2,4}}){END}", r"[\d/]+"),
+    )
+)
+# English that the patterns above would take for a time or a date.
+ORDINARY_PHRASE = re.compile(
+    r"(?:[Ii] am|Sam|SAM|[Ll]iam|LIAM|[Ss]lam|SLAM|[Ss]pam|Siam|(?i:(?:is|so|i) ma[ry]\w*))"
+    rf"|(?i:{MONTH}\.? (?:is|so|i|list|lost|both))"
+)
+TIME_RANGE_TAIL = re.compile(r" ?(?:[-–—]|to|until|till?) ?\d")  # " - 3pm"
+
+# These replace punctuation or spacing and leave every digit as it was read.
+SPELLING_REPAIRS = tuple(
+    (re.compile(pattern, re.IGNORECASE), replacement)
+    for pattern, replacement in (
+        (r"(?<=\d)([ap])(?:rn|nn|in|rm|mn)\b", r"\1m"),  # "7prn"
+        (rf"(?<=\d)[;,](?=[0-5]\d ?{MERIDIEM})", ":"),  # "7;30pm"
+        (r"(?<=[\dm])[~=_–—-]{2,}(?=\d)|(?<=[\dm])[~=](?=\d)", "-"),  # "7—-9pm"
+        (rf"\b(at|from|on|{MONTH}|{WEEKDAY})(?=\d)", r"\1 "),  # "AT1PM"
+        (rf"(?<=\d)({ORDINAL_SUFFIX}?)(?={MONTH}\b)", r"\1 "),  # "3rdMarch"
+    )
+)
+# A raised ordinal suffix is read as a symbol: 12" or 3°.
+RAISED_SUFFIX = re.compile(r"(?<=\d)(?:[\"”“™°*®'’%^]+(?:th|h|t|d)?|tn|ih|t|h)(?=[,.]?$)")
+# With one wrong letter, shorter names are too close to ordinary words.
+MIN_FUZZY_NAME_LENGTH = 6
+CALENDAR_NAMES = MONTH_NAMES + WEEKDAY_NAMES
+
+
+def repair_line(line: Line) -> Line:
+    words = [_repair_word(line, index) for index in range(len(line.words))]
+    text = " ".join(word.text for word in words)
+    repaired_text = text
+    for context, valid_number in NUMBER_REPAIRS:
+        repaired_text = _repair_numbers(repaired_text, context, valid_number)
+    repaired_words = []
+    start = 0
+    for word in words:
+        # Number repairs replace one character by one, so the offsets stay valid.
+        word_text = repaired_text[start : start + len(word.text)]
+        is_changed = word_text != word.text
+        repaired_words.append(
+            replace(word, text=word_text, is_repaired=True) if is_changed else word
+        )
+        start += len(word.text) + 1
+    return Line(tuple(repaired_words))
+
+
+def _repair_word(line: Line, index: int) -> Word:
+    word = line.words[index]
+    neighbors = Line(line.words[max(index - 1, 0) : index + 2]).text
+    text = word.text
+    for pattern, replacement in SPELLING_REPAIRS:
+        text = pattern.sub(replacement, text)
+    without_suffix = RAISED_SUFFIX.sub("", text)
+    context = neighbors.replace(word.text, without_suffix)
+    if DATE_PATTERN.search(context) or WEEKDAY_PATTERN.search(context):
+        text = without_suffix
+    if any(map(str.isdigit, neighbors)) and (name := _find_misread_name(text)):
+        return replace(word, text=name, is_repaired=True)
+    return replace(word, text=text)
+
+
+def _find_misread_name(text: str) -> str | None:
+    """Return `text` as the month or weekday that it differs from by one character, if any."""
+    letters = text.rstrip(",.").lower()
+    if len(letters) < MIN_FUZZY_NAME_LENGTH or letters.startswith(CALENDAR_NAMES):
+        return None
+    match = process.extractOne(
+        letters.replace("rn", "m"), CALENDAR_NAMES, scorer=Levenshtein.distance, score_cutoff=1
+    )
+    # Names such as "Sundae" and "Mondal" are capitalised too, but a repair is held for review.
+    return match[0].title() + text[len(letters) :] if match and not text.islower() else None
+
+
+def _repair_numbers(text: str, context: re.Pattern[str], valid_number: re.Pattern[str]) -> str:
+    def repair_match(match: re.Match[str]) -> str:
+        number = match["number"].translate(DIGITS_BY_LOOK_ALIKE)
+        is_ordinary = ORDINARY_PHRASE.fullmatch(match[0].rstrip("."))
+        is_in_time_range = TIME_RANGE_TAIL.match(text, match.end())
+        if not valid_number.fullmatch(number) or (is_ordinary and not is_in_time_range):
+            return match[0]
+        return (
+            text[match.start() : match.start("number")]
+            + number
+            + text[match.end("number") : match.end()]
+        )
+
+    return context.sub(repair_match, text)
