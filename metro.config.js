@@ -6,5 +6,7 @@ const serverDirectory = path.join(__dirname, 'server', path.sep)
 const serverFilePattern = new RegExp(`^${serverDirectory.replace(/\W/g, '\\$&')}`)
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel writes API_BASE_URL into the entry points, so cached output must not outlive its value.
+  cacheVersion: process.env.API_BASE_URL ?? '',
   resolver: { blockList: [serverFilePattern] },
 })

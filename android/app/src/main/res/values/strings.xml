@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">LetterCalendar</string>
+    <string name="app_name">Letter Calendar</string>
 </resources>
