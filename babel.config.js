@@ -8,4 +8,18 @@ const checkReleaseAddress = ({ API_BASE_URL }) => {
   }
 }
 
+module.exports = api => {
+  if (api.env('production')) {
+    checkReleaseAddress(process.env)
+  }
+
+  return {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+      ['module-resolver', { alias: { '@': './src' } }],
+      ['transform-inline-environment-variables', { include: ['API_BASE_URL'] }],
+      // The worklets plugin has to be the last one.
+      'react-native-worklets/plugin',
+    ],
+  }
 }
