@@ -17,6 +17,7 @@ export type ResourceName =
   | 'me'
   | 'config'
   | 'timezones'
+  | 'notificationPermission'
   | 'calendars'
   | 'events'
   | 'invites'

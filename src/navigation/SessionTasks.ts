@@ -1,4 +1,11 @@
+import { useEntitlementRefresh } from '@/features/account/hooks/useEntitlementRefresh'
+import { useNotificationTap } from '@/features/account/hooks/useNotificationTap'
+import { usePushRegistration } from '@/features/account/hooks/usePushRegistration'
+
 /** Runs the hooks that work for as long as an account is signed in, whichever screen is open. */
 export const SessionTasks = () => {
+  useEntitlementRefresh()
+  usePushRegistration()
+  useNotificationTap()
   return null
 }

@@ -12,6 +12,8 @@ interface SessionState {
   /** An account without a token means that its session has expired. */
   account: Account | null
   token: string | null
+  /** The item of a tapped notification, kept in case the session turns out to have expired. */
+  tappedReviewId: string | null
   restoreSession: () => Promise<void>
   startSession: (account: Account, token: string) => Promise<void>
   /** Does nothing if `token` belongs to an earlier session. */
@@ -33,6 +35,7 @@ export const createSessionStore = ({ tokenStorage, eventAlerts }: Services) => {
         isRestored: false,
         account: null,
         token: null,
+        tappedReviewId: null,
 
         restoreSession: async () => {
           await store.persist.rehydrate()
@@ -46,7 +49,7 @@ export const createSessionStore = ({ tokenStorage, eventAlerts }: Services) => {
           const expiredAccount = get().account
           if (expiredAccount && expiredAccount.id !== account.id) {
             // Forgotten first, so that a crash cannot leave the new token with the old account.
-            set({ account: null })
+            set({ account: null, tappedReviewId: null })
             await deleteAccountData(expiredAccount)
           }
           await tokenStorage.setToken(token)
@@ -62,7 +65,7 @@ export const createSessionStore = ({ tokenStorage, eventAlerts }: Services) => {
 
         endSession: async () => {
           const { account } = get()
-          set({ account: null, token: null })
+          set({ account: null, token: null, tappedReviewId: null })
           await Promise.all([tokenStorage.clearToken(), deleteAccountData(account)])
         },
       }),

@@ -1,0 +1,44 @@
+import { useCalendars } from '@/api/resources'
+import { ChoiceSheet } from '@/components/ChoiceSheet'
+import { ListRow } from '@/components/ListRow'
+import { Footnote } from '@/components/Section'
+import type { Calendar } from '@/types/api'
+import { usePreferenceSheet } from '../hooks/usePreferenceSheet'
+
+const getRestriction = ({ status, canEdit }: Calendar) => {
+  if (canEdit) {
+    return undefined
+  }
+  return status === 'on_hold' ? 'On hold' : 'Read-only'
+}
+
+export const DefaultCalendarRow = ({ calendarId }: { calendarId: string | null }) => {
+  const calendars = useCalendars().data ?? []
+  const defaultCalendar = calendars.find(({ id }) => id === calendarId)
+  const { rowProps, sheetProps, saveChanges } = usePreferenceSheet()
+
+  return (
+    <>
+      <ListRow
+        {...(calendars.length > 0 && rowProps)}
+        title="Default calendar"
+        value={calendarId === null ? 'None' : defaultCalendar?.name}
+        valueDotColor={defaultCalendar?.color}
+      />
+      <ChoiceSheet
+        {...sheetProps}
+        title="Default calendar"
+        choices={calendars.map(calendar => ({
+          value: calendar.id,
+          label: calendar.name,
+          detail: getRestriction(calendar),
+          dotColor: calendar.color,
+          disabled: !calendar.canEdit,
+        }))}
+        selectedValue={defaultCalendar?.id}
+        onSelect={defaultCalendarId => saveChanges({ defaultCalendarId })}>
+        <Footnote>Events from forwarded emails go here.</Footnote>
+      </ChoiceSheet>
+    </>
+  )
+}
