@@ -88,6 +88,10 @@ export const createDateFormat = ({ locale, uses24HourClock }: Settings) => {
     formatMonth: createFormatter({ month: 'short' }),
     /** "Sat" */
     formatWeekday: createFormatter({ weekday: 'short' }),
+    /** "Saturday" */
+    formatLongWeekday: createFormatter({ weekday: 'long' }),
+    /** "S" */
+    formatWeekdayInitial: createFormatter({ weekday: 'narrow' }),
     /** "9:12 am" today, otherwise "9 Jan, 9:12 am" */
     formatTimestamp: (date: Date) =>
       isToday(date) ? formatTime(date) : `${formatShortDate(date)}, ${formatTime(date)}`,
