@@ -34,7 +34,9 @@ class ApiError(Exception):
 
 class NotFoundError(ApiError):
     def __init__(self, resource_name: str) -> None:
-        super().__init__(HTTPStatus.NOT_FOUND, "not_found", f"This {resource_name} is no longer here")
+        super().__init__(
+            HTTPStatus.NOT_FOUND, "not_found", f"This {resource_name} is no longer here"
+        )
 
 
 class ForbiddenError(ApiError):
@@ -66,7 +68,7 @@ def convert_api_error(error: ApiError) -> ResponseReturnValue:
     return error.response.model_dump(exclude_none=True), error.status
 
 
-def convert_http_error(error: HTTPError) -> ResponseReturnValue:
+def convert_http_error(error: HTTPError) -> tuple[dict[str, Any], int, Any]:
     """Convert the errors that Flask and APIFlask raise, schema validation among them."""
     status = HTTPStatus(error.status_code)
     if status == HTTPStatus.UNPROCESSABLE_ENTITY:

@@ -4,14 +4,19 @@ import json
 import re
 from typing import Any
 
-from letter_calendar.schemas import ErrorResponse
+from letter_calendar.schemas import ApiModel, ErrorResponse
 
 # APIFlask repeats a nested model under each parent: "#/components/schemas/EventPage.EventView".
 NESTED_SCHEMA_REFERENCE = re.compile(r"(#/components/schemas/)\w+\.")
-ERROR_RESPONSE = {
-    "description": "Error",
-    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}},
-}
+
+
+def describe_response(
+    status: int | str, description: str, schema: type[ApiModel]
+) -> dict[int | str, Any]:
+    """Return the OpenAPI entry of a response other than a route's main one."""
+    reference = {"$ref": f"#/components/schemas/{schema.__name__}"}
+    content = {"application/json": {"schema": reference}}
+    return {status: {"description": description, "content": content}}
 
 
 def process_document(document: Any) -> dict[str, Any]:
@@ -23,5 +28,5 @@ def process_document(document: Any) -> dict[str, Any]:
     }
     for operations in flattened["paths"].values():
         for operation in operations.values():
-            operation["responses"]["default"] = ERROR_RESPONSE
+            operation["responses"] |= describe_response("default", "Error", ErrorResponse)
     return flattened
