@@ -14,7 +14,7 @@ ScanStatus = Literal["added", "review", "duplicate", "failed", "processing"]
 
 
 class ScanUpload(ApiModel):
-    file: List[UploadFile] = Field(description="One PDF, or up to 10 images.")  # noqa: UP006
+    file: List[UploadFile] = Field(min_length=1, description="One PDF, or up to 10 images.")  # noqa: UP006
     calendar_id: UUID | None = Field(None, description="Absent means the default calendar.")
     kind: Literal["photo", "camera", "pdf", "screenshot"] = "photo"
 

@@ -1,0 +1,54 @@
+"""Compares a proposal with the new events that already wait in Review."""
+
+from collections.abc import Sequence
+from dataclasses import asdict
+from datetime import date
+from zoneinfo import ZoneInfo
+
+from letter_calendar.enums import ReviewKind
+from letter_calendar.events.moments import get_local_date, is_same_moment
+from letter_calendar.extraction.types import HoldReason
+from letter_calendar.ingestion.proposals import Proposal
+from letter_calendar.ingestion.similarity import is_equivalent, is_similar
+from letter_calendar.reviews.models import ReviewItem
+
+LATER_CANCELLED = HoldReason("later_cancelled", "A later message says that this is cancelled")
+LATER_CHANGED = HoldReason("later_changed", "A later message gives other details for this")
+SIMILAR_PENDING = HoldReason("similar_pending", "A similar event is also waiting in Review")
+
+
+def find_identical_review(reviews: Sequence[ReviewItem], proposal: Proposal) -> ReviewItem | None:
+    proposed = proposal.fields
+    if proposal.is_cancellation:
+        return None
+    for review in reviews:
+        pending = review.extracted_fields
+        if (
+            review.kind == ReviewKind.NEW
+            and is_same_moment(pending.start, proposed.start)
+            and (proposal.extracted.end is None or is_same_moment(pending.end, proposed.end))
+            and pending.rrule == proposed.rrule
+            and is_equivalent(pending.title, proposed.title)
+            and (not proposed.location or is_equivalent(pending.location or "", proposed.location))
+        ):
+            return review
+    return None
+
+
+def flag_superseded_reviews(reviews: Sequence[ReviewItem], proposal: Proposal) -> list[HoldReason]:
+    """Warn on each pending event that `proposal` contradicts; return the proposal's own reasons."""
+    zone = ZoneInfo(proposal.fields.timezone)
+    moments = (proposal.fields.start, proposal.extracted.previous_start)
+    days: set[date] = {get_local_date(moment, zone) for moment in moments if moment}
+    superseded = [
+        review
+        for review in reviews
+        if review.kind == ReviewKind.NEW
+        and get_local_date(review.extracted_fields.start, zone) in days
+        and is_similar(review.extracted_fields.title, proposal.fields.title)
+    ]
+    warning = asdict(LATER_CANCELLED if proposal.is_cancellation else LATER_CHANGED)
+    for review in superseded:
+        if warning not in review.reasons:
+            review.reasons = [warning, *review.reasons]
+    return [SIMILAR_PENDING] if superseded else []
