@@ -3,6 +3,7 @@
 import asyncio
 import json
 import logging
+import os
 import shutil
 from pathlib import Path
 
@@ -10,11 +11,13 @@ import click
 import flask_migrate
 from apiflask import APIFlask
 from redis import Redis
+from sqlalchemy import make_url
 
 from dev import prerequisites
 from dev.settings import API_PORT, HOST, load_settings
 
 WORKER_COUNT = 2
+OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
 
 def create_app() -> APIFlask:
@@ -85,10 +88,32 @@ def run_scheduler() -> None:
     create_app().extensions["celery"].start(arguments)
 
 
+def format_openapi(app: APIFlask) -> str:
+    return json.dumps(app.spec, indent=2, sort_keys=True) + "\n"
+
+
 @main.command("openapi")
-@click.argument("output_path", type=click.Path(path_type=Path))
-def write_openapi(output_path: Path) -> None:
-    output_path.write_text(json.dumps(create_app().spec, indent=2, sort_keys=True) + "\n")
+def write_openapi() -> None:
+    OPENAPI_PATH.write_text(format_openapi(create_app()))
+
+
+@main.command("check")
+def check_generated_files() -> None:
+    """Fail if openapi.json differs from the routes, or the migrations from the models."""
+    url = make_url(load_settings().database_url).set(
+        database=f"letter_calendar_check_{os.getpid()}"
+    )
+    database_url = os.environ["DATABASE_URL"] = url.render_as_string(hide_password=False)
+    app = create_app()
+    if OPENAPI_PATH.read_text() != format_openapi(app):
+        raise SystemExit(f"{OPENAPI_PATH.name} is stale. Run `npm run api:generate`.")
+    prerequisites.create_database(database_url)
+    try:
+        with app.app_context():
+            flask_migrate.upgrade()
+            flask_migrate.check()
+    finally:
+        prerequisites.drop_database(database_url)
 
 
 main()
