@@ -10,7 +10,7 @@ CUE_WINDOW = 100
 
 def split_terms(terms: str) -> list[str]:
     """Split a vocabulary that is written as comma-separated terms over several lines."""
-    return [term.strip() for term in re.split(r"[,\n]", terms) if term.strip()]
+    return [term.strip() for term in re.split(r", |\n", terms) if term.strip()]
 
 
 def join_terms(terms: str | Iterable[str]) -> str:

@@ -49,7 +49,7 @@ CARDINAL = (
 # twenty-first
 ORDINAL = rf"(?:(?:twenty[ -]|thirty[ -])?{join_terms(ORDINAL_WORDS)}|twentieth|thirtieth)"
 # p.m.
-MERIDIEM = r"(?:[ap]\.? ?m\b\.?)"
+MERIDIEM = r"(?:[ap]\. ?m\b\.?|[ap] ?m\b)"
 RANGE_WORD = join_terms("to, until, till, 'til, til, through to, through, thru")
 # Words after which a number identifies something and is neither a day nor an hour.
 NUMBERED_NOUNS = r"""

@@ -1,29 +1,96 @@
-"""Reads the events of one passage."""
+"""Runs the stages of interpretation over one passage."""
 
-from datetime import datetime
+from collections.abc import Iterator
+from dataclasses import replace
 
-from letter_calendar.extraction.grammar.date_ranges import find_dates
-from letter_calendar.extraction.grammar.folding import fold_text
-from letter_calendar.extraction.grammar.times import find_times
+from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.grammar.recurrences import RecurrenceMention
+from letter_calendar.extraction.interpretation.analysis import Analysis, analyze_passage
+from letter_calendar.extraction.interpretation.anchors import Anchor, select_anchors
+from letter_calendar.extraction.interpretation.assembly import assemble_event
+from letter_calendar.extraction.interpretation.changes import find_change, link_moved_dates
+from letter_calendar.extraction.interpretation.date_roles import classify_dates
+from letter_calendar.extraction.interpretation.draft import Draft
+from letter_calendar.extraction.interpretation.locations import choose_location
+from letter_calendar.extraction.interpretation.schedules import Schedule, choose_schedule
+from letter_calendar.extraction.interpretation.scopes import Scope, build_scopes
+from letter_calendar.extraction.interpretation.series import Series, extract_series
+from letter_calendar.extraction.interpretation.titles import choose_title
+from letter_calendar.extraction.interpretation.vocabulary import cues
 from letter_calendar.extraction.passage import Passage
-from letter_calendar.extraction.types import (
-    MISSING_TIME_CODE,
-    ExtractedEvent,
-    ExtractionContext,
-    HoldReason,
-)
+from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, ExtractionContext
+
+# With no time either, a date whose best title scores less is only mentioned in passing.
+MIN_UNTIMED_TITLE_SCORE = 5.0
+# This many different sales phrases make an item an advert.
+MIN_PROMOTION_PHRASE_COUNT = 2
 
 
 def read_events(passage: Passage, context: ExtractionContext) -> list[ExtractedEvent]:
-    folded = fold_text(passage.text)
-    dates = find_dates(folded, passage.reference_date, context.locale)
-    times = find_times(folded, [mention.span for mention in dates])
-    upcoming = [item.first_date for item in dates if item.first_date >= passage.reference_date]
-    if not upcoming:
-        return []
-    title = passage.text.split("\n")[0][:80]
-    if not times:
-        reason = HoldReason(MISSING_TIME_CODE, "No time given")
-        return [ExtractedEvent(title, upcoming[0], 0.7, hold_reasons=(reason,))]
-    start = datetime.combine(upcoming[0], times[0].start, context.timezone)
-    return [ExtractedEvent(title, start, 0.9)]
+    analysis = analyze_passage(passage, context.locale)
+    dates = link_moved_dates(classify_dates(analysis), analysis)
+    dates, series_by_span = extract_series(dates, analysis)
+    anchors = select_anchors(dates, analysis)
+    reasons = []
+    if len(anchors) == 2 and anchors[0].sentence.is_subject and not anchors[1].sentence.is_subject:
+        subject_anchor = anchors.pop(0)
+        if subject_anchor.mention.is_calendar_date and not anchors[0].date.is_new_value:
+            reasons.append(hold_reasons.SUBJECT_CONFLICT)
+    elif len(anchors) > 2:
+        anchors = [anchor for anchor in anchors if not anchor.sentence.is_subject] or anchors
+    drafts = [
+        draft
+        for scope in build_scopes(anchors, analysis)
+        for draft in _draft_events(scope, _get_series(scope.anchor, series_by_span), analysis)
+    ]
+    is_promotion = bool(drafts) and len(set(cues.PROMOTION_WORDS.findall(analysis.masked))) >= MIN_PROMOTION_PHRASE_COUNT
+    if is_promotion:
+        reasons.append(hold_reasons.PROMOTION)
+    return [
+        hold_reasons.hold_event(assemble_event(draft, analysis, context.timezone), reasons)
+        for draft in drafts
+        if _is_event(draft, is_promotion)
+    ]
+
+
+def _get_series(anchor: Anchor, series_by_span: dict) -> Series | None:
+    spans = [item.mention.span for item in (anchor, *anchor.repeats)]
+    return next((series_by_span[span] for span in spans if span in series_by_span), None)
+
+
+def _draft_events(scope: Scope, series: Series | None, analysis: Analysis) -> Iterator[Draft]:
+    if series and (sentence := analysis.get_sentence(series.recurrence.span)) is not scope.anchor.sentence:
+        repeat = Anchor(replace(scope.anchor.date, sentence=sentence), sentence.span)
+        scope.anchor.repeats.append(repeat)
+        scope = replace(scope, nearby=[sentence, *(item for item in scope.nearby if item is not sentence)])
+    schedule = choose_schedule(scope, analysis)
+    location = choose_location(scope, analysis)
+    title = choose_title(scope, location.text if location else None, analysis)
+    mention = scope.anchor.mention
+    if not series and mention.last_date and schedule.start and schedule.start.mention.duration:
+        series = Series(RecurrenceMention(mention.span, "DAILY"), last_date=mention.last_date)
+    change_kind = _find_change_kind(scope, schedule, analysis)
+    draft = Draft(scope, schedule, title, location, None if change_kind is ChangeKind.CANCELLED else series, change_kind)
+    yield draft
+    for alternative in schedule.alternatives:
+        yield replace(draft, schedule=Schedule(start=alternative, rivals=schedule.alternatives))
+
+
+def _find_change_kind(scope: Scope, schedule: Schedule, analysis: Analysis) -> ChangeKind | None:
+    anchor = scope.anchor
+    if anchor.date.is_new_value or schedule.superseded or (schedule.start and schedule.start.is_new_value):
+        return ChangeKind.MOVED
+    if own := find_change(anchor.sentence, analysis, anchor.clause):
+        return own
+    radius = 6 if scope.is_sole else 1
+    sentences = [item for item in scope.nearby if item.is_subject or item is scope.heading or scope.measure_distance(item) <= radius]
+    kinds = [find_change(sentence, analysis) for sentence in sentences]
+    return next(filter(None, kinds), None)
+
+
+def _is_event(draft: Draft, is_promotion: bool) -> bool:
+    if draft.schedule.start:
+        return not is_promotion or draft.title.is_confident
+    if is_promotion:
+        return False
+    return draft.title.score >= MIN_UNTIMED_TITLE_SCORE or draft.change_kind is not None

@@ -1,0 +1,81 @@
+"""Extracts the events of images and PDFs."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+from datetime import date
+
+from letter_calendar.extraction import hold_reasons, limits
+from letter_calendar.extraction.document import PagedDocument
+from letter_calendar.extraction.grammar.date_ranges import DateMention, find_dates
+from letter_calendar.extraction.grammar.folding import fold_text
+from letter_calendar.extraction.interpretation.events import read_events
+from letter_calendar.extraction.merging import select_upcoming
+from letter_calendar.extraction.pages.reader import read_pages
+from letter_calendar.extraction.pages.refinement import refine_events
+from letter_calendar.extraction.passage import Passage
+from letter_calendar.extraction.types import ExtractedEvent, Extraction, ExtractionContext
+
+# A letter's own date is above its first paragraph, within this many characters.
+LETTER_HEAD_LENGTH = 700
+# A letter older than this is not being scanned for its events; the date is something else.
+MAX_LETTER_AGE_DAY_COUNT = 180
+# Reasons that a better reading of the page could remove.
+READING_CODES = {
+    hold_reasons.MISSING_TIME.code,
+    hold_reasons.UNCERTAIN_TITLE.code,
+    hold_reasons.UNCERTAIN_LOCATION.code,
+    "weekday_conflict",
+    "unclear_time",
+    "unclear_title",
+    "unclear_location",
+}
+# What precedes a letter's date on its line: nothing, "Date:" or another cell.
+LETTER_DATE_LEAD = re.compile(r"(?:^|[\n\t|])(?:(?:date|dated|issued|letter date|date issued):?[ \t]*| *)\Z")
+SALUTATION = re.compile(r"^(?:dear|to all|hello|hi)\b", re.MULTILINE)
+
+
+def extract_documents(files: Sequence[bytes], context: ExtractionContext, sent_date: date) -> Extraction:
+    """Read `files` as the pages of one item. `sent_date` applies if it has no date of its own."""
+
+    def is_sufficient(document: PagedDocument) -> bool:
+        events = _read_document(document, context, sent_date)
+        codes = {reason.code for event in events for reason in event.hold_reasons}
+        return any(event.location for event in events) and codes.isdisjoint(READING_CODES)
+
+    document = read_pages(files, is_sufficient)
+    return Extraction(_read_document(document, context, sent_date), document.text, pages=document.pages)
+
+
+def _read_document(
+    document: PagedDocument, context: ExtractionContext, sent_date: date
+) -> tuple[ExtractedEvent, ...]:
+    limits.TEXT_LENGTH.enforce(len(document.text))
+    passage = Passage(
+        document.text,
+        sent_date,
+        is_reference_date_known=False,
+        is_document=True,
+        headline_spans=document.headline_spans,
+        ignored_spans=document.ignored_spans,
+    )
+    if letter_date := _find_letter_date(document.text, sent_date, context.locale):
+        passage = replace(
+            passage,
+            reference_date=letter_date.first_date,
+            is_reference_date_known=True,
+            ignored_spans=(*document.ignored_spans, letter_date.span),
+        )
+    return refine_events(select_upcoming(read_events(passage, context), context), document)
+
+
+def _find_letter_date(text: str, sent_date: date, locale: str) -> DateMention | None:
+    head = fold_text(text[:LETTER_HEAD_LENGTH])
+    for mention in find_dates(head, sent_date, locale):
+        is_alone = LETTER_DATE_LEAD.search(head, 0, mention.span.start) and head[mention.span.end :][:1] in "\n\t"
+        age = (sent_date - mention.first_date).days
+        # A flyer photographed on the day of its event has today's date too, but no salutation.
+        is_past = 0 < age <= MAX_LETTER_AGE_DAY_COUNT or (age == 0 and SALUTATION.search(head))
+        if is_alone and mention.expression.year and not mention.last_date and is_past:
+            return mention
+    return None

@@ -1,0 +1,102 @@
+"""Finds phrases that say how often something repeats."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from letter_calendar.extraction.grammar.vocabulary import (
+    CARDINAL,
+    FULL_WEEKDAY,
+    RANGE_WORD,
+    WEEKDAY,
+    parse_number,
+    parse_weekday,
+)
+from letter_calendar.extraction.types import TextSpan
+
+WORKING_WEEKDAYS = (0, 1, 2, 3, 4)
+
+DAY_PART = r"(?: (?:morning|afternoon|arvo|evening|night|lunchtime)s?)"
+# Monday, Wednesday and Friday
+WEEKDAY_LIST = rf"{WEEKDAY}s?(?:(?:,? and | ?[,&/-] ?| {RANGE_WORD} ){WEEKDAY}s?){{0,6}}\b"
+POSITION = r"(?:first|second|third|fourth|last|1st|2nd|3rd|4th)"
+# the first and third Saturday of every month
+MONTHLY_WEEKDAY = re.compile(
+    rf"\b(?:(?:the |(?P<every>every ))?(?P<positions>{POSITION}(?: (?:and|&) {POSITION})?) "
+    rf"(?P<weekdays>{WEEKDAY})s?{DAY_PART}?"
+    r"(?: (?:(?:of|in) )?(?:every|each|the) month|,? monthly|(?(every)\b|(?!))))"
+)
+# every other Tuesday, Thursdays, Monday evenings
+WEEKLY_WEEKDAY = re.compile(
+    rf"\b(?:(?:every|each|(?P<alternate>every other|alternate|alternating)|(?:weekly|(?P<fortnightly>fortnightly)) on) "
+    rf"|(?={FULL_WEEKDAY}(?:s\b| (?:morning|afternoon|evening|night|lunchtime)s)))"
+    rf"(?P<weekdays>{WEEKDAY_LIST}){DAY_PART}?"
+)
+# every two weeks, fortnightly, each day
+PLAIN_FREQUENCY = re.compile(
+    r"\b(?:(?P<adverb>daily|nightly|(?:bi-?)?weekly|fortnightly|monthly)"
+    rf"|(?:every|each|once a) (?:(?P<interval>other|[2-9]|{CARDINAL}) )?"
+    r"(?P<unit>weekday|day|morning|evening|week|fortnight|month)s?)\b"
+)
+FREQUENCIES = {
+    **dict.fromkeys(["daily", "nightly", "day", "weekday", "morning", "evening"], ("DAILY", 1)),
+    **dict.fromkeys(["weekly", "week"], ("WEEKLY", 1)),
+    **dict.fromkeys(["biweekly", "bi-weekly", "fortnightly", "fortnight"], ("WEEKLY", 2)),
+    **dict.fromkeys(["monthly", "month"], ("MONTHLY", 1)),
+}
+
+
+@dataclass(frozen=True)
+class RecurrenceMention:
+    span: TextSpan
+    frequency: str
+    """An RFC 5545 FREQ value."""
+    interval: int = 1
+    weekdays: tuple[int, ...] = ()
+    positions: tuple[int, ...] = ()
+    """Which of a month's such weekdays: 1 for the first, -1 for the last."""
+
+
+def find_recurrences(text: str) -> list[RecurrenceMention]:
+    candidates = [
+        *(_read_monthly_weekday(match) for match in MONTHLY_WEEKDAY.finditer(text)),
+        *(_read_weekly_weekday(match) for match in WEEKLY_WEEKDAY.finditer(text)),
+        *(_read_plain_frequency(match) for match in PLAIN_FREQUENCY.finditer(text)),
+    ]
+    mentions: list[RecurrenceMention] = []
+    for candidate in sorted(candidates, key=lambda item: (item.span.start, -item.span.end)):
+        if not mentions or candidate.span.start >= mentions[-1].span.end:
+            mentions.append(candidate)
+    return mentions
+
+
+def _parse_weekdays(text: str) -> Iterator[int]:
+    weekdays = [parse_weekday(name) for name in re.findall(WEEKDAY, text)]
+    is_range = len(weekdays) == 2 and re.search(f"-| {RANGE_WORD} ", text)
+    if is_range and weekdays[0] < weekdays[1]:
+        return iter(range(weekdays[0], weekdays[1] + 1))
+    return iter(dict.fromkeys(weekdays))
+
+
+def _read_monthly_weekday(match: re.Match[str]) -> RecurrenceMention:
+    words = re.findall(POSITION, match["positions"])
+    return RecurrenceMention(
+        TextSpan(*match.span()),
+        "MONTHLY",
+        weekdays=tuple(_parse_weekdays(match["weekdays"])),
+        positions=tuple(-1 if word == "last" else parse_number(word) for word in words),
+    )
+
+
+def _read_weekly_weekday(match: re.Match[str]) -> RecurrenceMention:
+    interval = 2 if match["alternate"] or match["fortnightly"] else 1
+    weekdays = tuple(_parse_weekdays(match["weekdays"]))
+    return RecurrenceMention(TextSpan(*match.span()), "WEEKLY", interval, weekdays)
+
+
+def _read_plain_frequency(match: re.Match[str]) -> RecurrenceMention:
+    frequency, interval = FREQUENCIES[match["adverb"] or match["unit"]]
+    if stated_interval := match["interval"]:
+        interval *= 2 if stated_interval == "other" else parse_number(stated_interval)
+    weekdays = WORKING_WEEKDAYS if match["unit"] == "weekday" else ()
+    return RecurrenceMention(TextSpan(*match.span()), frequency, interval, weekdays)

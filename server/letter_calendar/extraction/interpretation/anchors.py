@@ -1,0 +1,194 @@
+"""Picks the dates that events hang on, and merges repeated mentions of one event."""
+
+import re
+from dataclasses import dataclass, field
+from datetime import time
+from itertools import groupby, pairwise
+
+from letter_calendar.extraction import limits
+from letter_calendar.extraction.grammar.date_ranges import DateMention
+from letter_calendar.extraction.interpretation.analysis import DATE_MASK, TIME_MASK, Analysis
+from letter_calendar.extraction.interpretation.changes import find_change
+from letter_calendar.extraction.interpretation.date_roles import ClassifiedDate, DateRole
+from letter_calendar.extraction.interpretation.layout import Sentence
+from letter_calendar.extraction.interpretation.phrases import list_content_words
+from letter_calendar.extraction.interpretation.time_roles import TimeRole, classify_times
+from letter_calendar.extraction.interpretation.vocabulary import cues
+from letter_calendar.extraction.interpretation.vocabulary.event_nouns import EVENT_NOUN
+from letter_calendar.extraction.types import TextSpan
+
+# A stay or a trip whose start and end are stated apart lasts at most this long.
+MAX_STAY_DAY_COUNT = 31
+MAX_END_SENTENCE_DISTANCE = 4
+MAX_REPEAT_COUNT = 10
+
+# Between the dates of "5 and 12 March", which share everything else in their clause.
+LIST_LINK = re.compile(r"[ ,&/+]{0,3}(?:(?:and|or) )?(?:on )?")
+# Where one event's clause ends and the next begins, the strongest first.
+CLAUSE_BREAKS = tuple(
+    re.compile(pattern)
+    for pattern in (r";", r"\b(?:and|or|but|then|while|with|followed by)\b|&", r"[|\t]", r",", r"\(| - ")
+)
+
+
+@dataclass
+class Anchor:
+    date: ClassifiedDate
+    clause: TextSpan
+    """The part of the date's sentence that describes this event and no other."""
+    end: "Anchor | None" = None
+    """The separately stated end of an event of several days."""
+    repeats: list["Anchor"] = field(default_factory=list)
+
+    @property
+    def mention(self) -> DateMention:
+        return self.date.mention
+
+    @property
+    def sentence(self) -> Sentence:
+        return self.date.sentence
+
+
+def select_anchors(dates: list[ClassifiedDate], analysis: Analysis) -> list[Anchor]:
+    """Return one anchor per event, in text order."""
+    anchors = _attach_ends(split_clauses(dates, analysis), analysis)
+    anchors = [anchor for anchor in anchors if anchor.date.role is DateRole.EVENT]
+    # The most informative mention of an event represents it.
+    ranked = sorted(
+        anchors,
+        key=lambda anchor: (
+            not anchor.date.is_new_value,
+            anchor.sentence.is_subject,
+            not anchor.mention.is_calendar_date,
+            _get_start_time(anchor, analysis) is None,
+        ),
+    )
+    selected: list[Anchor] = []
+    for anchor in ranked:
+        original = next((item for item in selected if _is_repeat(anchor, item, analysis)), None)
+        if original:
+            original.repeats = [*original.repeats, anchor][:MAX_REPEAT_COUNT]
+        elif anchor.mention.is_calendar_date or _is_relative_event(anchor, selected, analysis):
+            selected.append(anchor)
+            limits.EVENT_COUNT.enforce(len(selected))
+    return sorted(selected, key=lambda anchor: anchor.mention.span.start)
+
+
+def split_clauses(dates: list[ClassifiedDate], analysis: Analysis) -> list[Anchor]:
+    anchors: list[Anchor] = []
+    for sentence, sentence_dates in groupby(dates, key=lambda item: item.sentence):
+        lists: list[list[ClassifiedDate]] = []
+        for item in sentence_dates:
+            link_start = lists[-1][-1].mention.span.end if lists else None
+            if link_start and LIST_LINK.fullmatch(analysis.masked, link_start, item.mention.span.start):
+                lists[-1].append(item)
+            else:
+                lists.append([item])
+        breaks = [_find_break(first[-1], second[0], analysis) for first, second in pairwise(lists)]
+        bounds = pairwise([sentence.span.start, *breaks, sentence.span.end])
+        for items, (start, end) in zip(lists, bounds, strict=True):
+            anchors += [Anchor(item, TextSpan(start, end)) for item in items]
+    return anchors
+
+
+def _find_break(first: ClassifiedDate, second: ClassifiedDate, analysis: Analysis) -> int:
+    start, end = first.mention.span.end, second.mention.span.start
+    cell = second.sentence.get_cell(end)
+    if cell and cell.span.start > start:
+        return cell.span.start
+    for pattern in CLAUSE_BREAKS:
+        if matches := list(pattern.finditer(analysis.masked, start, end)):
+            return matches[-1].start()
+    time_before = re.search(rf"{TIME_MASK}+ (?:on )?\Z", analysis.masked[start:end])
+    return start + time_before.start() if time_before else end
+
+
+def _attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
+    remaining: list[Anchor] = []
+    for anchor in anchors:
+        previous = remaining[-1] if remaining else None
+        if previous and _is_end_of(anchor, previous, analysis):
+            previous.end = anchor
+        else:
+            remaining.append(anchor)
+    return remaining
+
+
+def _is_end_of(anchor: Anchor, previous: Anchor, analysis: Analysis) -> bool:
+    day_count = (anchor.mention.first_date - previous.mention.first_date).days
+    distance = anchor.sentence.index - previous.sentence.index
+    if previous.end or previous.mention.last_date or previous.date.role is not DateRole.EVENT:
+        return False
+    if anchor.date.is_new_value or not 0 <= day_count <= MAX_STAY_DAY_COUNT:
+        return False
+    before = analysis.get_text_before(anchor.mention.span)
+    match = cues.END_DATE_BEFORE.search(before)
+    if not match or distance > MAX_END_SENTENCE_DISTANCE:
+        return False
+    if distance == 0:
+        return not list_content_words(before[: match.start()].rsplit(DATE_MASK, 1)[-1])[3:]
+    # On a line of its own, "Check-out: 18 April" is an end but "Term ends: 18 April" is an event.
+    subject_words = list_content_words(before[: match.start()])
+    return match.group()[0].isalpha() and not subject_words and not match.group().startswith(("to", "until"))
+
+
+def _get_start_time(anchor: Anchor, analysis: Analysis) -> time | None:
+    if TIME_MASK not in analysis.get_masked(anchor.clause):
+        return None
+    times = classify_times(anchor.clause, analysis)
+    starts = (item for item in times if item.role in {TimeRole.PLAIN, TimeRole.START})
+    return next((item.mention.start for item in starts), None)
+
+
+def _is_repeat(anchor: Anchor, original: Anchor, analysis: Analysis) -> bool:
+    mention, first_date = anchor.mention, original.mention.first_date
+    last_date = original.end.mention.first_date if original.end else original.mention.last_date
+    if not mention.is_calendar_date and original.mention.is_calendar_date:
+        stated = mention.expression
+        is_bare_weekday = stated.weekday is not None and not stated.modifier and not stated.day_offset
+        day_count = min(7, ((last_date or first_date) - first_date).days + 1)
+        if is_bare_weekday and (mention.first_date - first_date).days % 7 < day_count:
+            return True
+    if mention.first_date != first_date:
+        return False
+    if mention.last_date and last_date and mention.last_date != last_date:
+        return False
+    start_time, original_time = (_get_start_time(item, analysis) for item in (anchor, original))
+    words, original_words = (
+        set(list_content_words(analysis.get_masked(item.clause))) for item in (anchor, original)
+    )
+    if anchor.sentence.is_subject or original.date.is_new_value:
+        return True
+    if start_time and original_time:
+        is_same_time = start_time == original_time
+        are_entries = not anchor.sentence.is_prose and not original.sentence.is_prose
+        return is_same_time and not (are_entries and words and original_words and not words & original_words)
+    are_entries = not anchor.sentence.is_prose and not original.sentence.is_prose
+    are_adjacent = abs(anchor.sentence.index - original.sentence.index) <= 2
+    return not (are_entries and are_adjacent and words and original_words and words != original_words)
+
+
+def _is_relative_event(anchor: Anchor, selected: list[Anchor], analysis: Analysis) -> bool:
+    """"Friday" and "today" are common in prose, so they need more than a calendar date does."""
+    text = analysis.get_masked(anchor.clause)
+    stated = anchor.mention.expression
+    if anchor.sentence.is_signature or analysis.masked[anchor.mention.span.end :][:1] == "s":
+        return False
+    if anchor.date.is_new_value or find_change(anchor.sentence, analysis, anchor.clause):
+        return True
+    has_calendar_date = any(item.mention.is_calendar_date for item in selected)
+    has_event_noun = EVENT_NOUN.search(analysis.get_masked(anchor.sentence.span)) is not None
+    times = [item for item in classify_times(anchor.clause, analysis) if item.role is not TimeRole.UNRELATED]
+    if times:
+        return not has_calendar_date or (has_event_noun and (anchor.sentence.is_prose or bool(stated.modifier)))
+    is_today = stated.day_offset == 0 and "tonight" not in analysis.folded[anchor.mention.span.start : anchor.mention.span.end]
+    if has_calendar_date or is_today:
+        return False
+    following = analysis.sentences[anchor.sentence.index + 1 : anchor.sentence.index + 3]
+    has_nearby_time = any(
+        item.role is not TimeRole.UNRELATED and DATE_MASK not in analysis.get_masked(sentence.span)
+        for sentence in following
+        for item in classify_times(sentence.span, analysis)
+    )
+    is_announced = cues.FUTURE_WORDS.search(text) and (has_event_noun or stated.modifier)
+    return has_nearby_time or bool(is_announced and not selected)

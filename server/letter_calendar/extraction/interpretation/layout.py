@@ -1,0 +1,190 @@
+"""Divides a passage into lines, labelled cells and sentences."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass, replace
+
+from letter_calendar.extraction.interpretation.vocabulary.labels import (
+    LOCATION_SYMBOLS,
+    LabelKind,
+    classify_label,
+)
+from letter_calendar.extraction.interpretation.vocabulary.words import (
+    ABBREVIATIONS,
+    BOILERPLATE,
+    GREETING,
+    SENTENCE_WORDS,
+    SIGN_OFF,
+)
+from letter_calendar.extraction.types import TextSpan
+
+# Text without punctuation is cut here, which bounds the work per sentence.
+MAX_SENTENCE_LENGTH = 600
+# A line with more words is a sentence even if it has no pronoun or auxiliary verb.
+MAX_FRAGMENT_WORD_COUNT = 16
+MAX_SIGN_OFF_LENGTH = 25
+
+LINE = re.compile(r"[^\n]+")
+WORD = re.compile(r"[^\W_](?:[\w'&-]{0,40}\w)?'?")
+SENTENCE_END = re.compile(r"(?<![.!?])[.!?]{1,9}[\"')]? +")
+# The "Venue: " of "Time: 7pm | Venue: Town Hall"
+INLINE_LABEL = re.compile(r"(?<![\w'])((?:[a-z'/&.-]{1,15} ){0,2}[a-z'/&.-]{2,15}) ?(?::|(?<=when|here)\?) *")
+LABEL_PUNCTUATION = " \t:?|-"
+
+
+@dataclass(frozen=True)
+class Cell:
+    """A table cell, the value of a "Label: value" pair, or a whole line that has neither."""
+
+    span: TextSpan
+    label: str = ""
+    kind: LabelKind | None = None
+
+
+@dataclass(frozen=True)
+class Sentence:
+    """A sentence of prose, a fragment such as a heading, or a whole table row."""
+
+    index: int
+    span: TextSpan
+    line_index: int
+    block_index: int
+    cells: tuple[Cell, ...]
+    is_prose: bool
+    is_whole_line: bool
+    is_subject: bool
+    is_greeting: bool
+    is_signature: bool
+    """True for a sign-off and the fragments after it."""
+    is_boilerplate: bool
+
+    def get_cell(self, position: int) -> Cell | None:
+        return next((cell for cell in self.cells if cell.span.start <= position < cell.span.end), None)
+
+
+def split_sentences(masked: str, subject_length: int) -> list[Sentence]:
+    sentences: list[Sentence] = []
+    block_index = 0
+    is_signature = False
+    for line_index, (line, cells) in enumerate(_split_lines(masked)):
+        block_index += masked[max(0, line.start - 2) : line.start] == "\n\n"
+        is_subject = line.start < subject_length
+        is_row = "\t" in masked[line.start : line.end]
+        spans = list(_split_line(masked, line, splits_at_punctuation=not (is_subject or is_row)))
+        for span in spans:
+            text = masked[span.start : span.end]
+            words = WORD.findall(text)
+            is_prose = not is_row and (
+                len(words) > MAX_FRAGMENT_WORD_COUNT or not SENTENCE_WORDS.isdisjoint(words)
+            )
+            sign_off = SIGN_OFF.match(text) if len(text) <= MAX_SIGN_OFF_LENGTH else None
+            is_sign_off = bool(sign_off and len(spans) == 1 and len(text) - sign_off.end() <= 2)
+            is_signature = (is_sign_off and line_index > 2) or text == "--" or (is_signature and not is_prose)
+            sentence = Sentence(
+                index=len(sentences),
+                span=span,
+                line_index=line_index,
+                block_index=block_index,
+                cells=_clip_cells(cells, span) if span.start - line.start < MAX_SENTENCE_LENGTH else (),
+                is_prose=is_prose,
+                is_whole_line=len(spans) == 1,
+                is_subject=is_subject,
+                is_greeting=len(words) <= 8 and GREETING.match(text) is not None,
+                is_signature=is_signature,
+                is_boilerplate="©" in text or BOILERPLATE.search(text) is not None,
+            )
+            sentences.append(sentence)
+    return sentences
+
+
+def _clip_cells(cells: list[Cell], span: TextSpan) -> tuple[Cell, ...]:
+    return tuple(
+        replace(cell, span=TextSpan(cell.span.start, min(cell.span.end, span.end)))
+        for cell in cells
+        if span.start <= cell.span.start < span.end
+    )
+
+
+def _split_line(masked: str, line: TextSpan, splits_at_punctuation: bool) -> Iterator[TextSpan]:
+    matches = SENTENCE_END.finditer(masked, line.start, line.end) if splits_at_punctuation else ()
+    ends = [match.end() for match in matches if not _is_abbreviation(masked, match.start())]
+    start = line.start
+    for end in [*ends, line.end]:
+        for piece_start in range(start, end, MAX_SENTENCE_LENGTH):
+            piece = masked[piece_start : min(end, piece_start + MAX_SENTENCE_LENGTH)]
+            if piece.strip():
+                yield TextSpan(piece_start, piece_start + len(piece.rstrip()))
+        start = end
+
+
+def _is_abbreviation(masked: str, period_position: int) -> bool:
+    word = re.split(r"[\s(]", masked[max(0, period_position - 8) : period_position])[-1]
+    is_initial = len(word) == 1 and word.isalnum()
+    is_list_number = word.isdigit() and masked[period_position - len(word) - 1] == "\n"
+    return masked[period_position] == "." and (word in ABBREVIATIONS or (is_initial and word.isalpha()) or is_list_number)
+
+
+def _split_lines(masked: str) -> Iterator[tuple[TextSpan, list[Cell]]]:
+    """Yield each line with its cells. A header row or a lone label passes its labels down."""
+    column_labels: list[str] = []
+    pending_label = ""
+    for match in LINE.finditer(masked):
+        line = TextSpan(*match.span())
+        texts = [text.strip(LABEL_PUNCTUATION) for text in match.group().split("\t")]
+        if not any(texts):
+            continue
+        if len(texts) == 1:
+            label = re.sub(r"^\W+", "", texts[0])
+            if classify_label(label) and not pending_label:
+                pending_label = label
+                yield line, [Cell(line, label, LabelKind.OTHER)]
+                continue
+            yield line, _split_inline_labels(masked, line, pending_label)
+        elif _is_header_row(texts):
+            column_labels = texts
+            yield line, [Cell(line, "", LabelKind.OTHER)]
+        else:
+            yield line, _split_row(masked, line, texts, column_labels)
+        pending_label = ""
+
+
+def _is_header_row(texts: list[str]) -> bool:
+    label_count = sum(classify_label(text) is not None for text in texts)
+    has_values = any(re.search(r"[\x00-\x03\d]", text) for text in texts)
+    return not has_values and label_count >= 2 and label_count * 2 >= len(texts)
+
+
+def _split_row(masked: str, line: TextSpan, texts: list[str], columns: list[str]) -> list[Cell]:
+    spans = []
+    start = line.start
+    for text in masked[line.start : line.end].split("\t"):
+        spans.append(TextSpan(start, start + len(text)))
+        start += len(text) + 1
+    labels = [re.sub(r"^\W+", "", text) for text in texts]
+    if len(columns) >= len(spans) > 2 or (len(columns) == len(spans) and not classify_label(labels[0])):
+        return [Cell(span, label, classify_label(label)) for span, label in zip(spans, columns, strict=False)]
+    if len(spans) % 2 == 0 and all(classify_label(label) for label in labels[::2]):
+        pairs = zip(spans[1::2], labels[::2], strict=True)
+        return [Cell(span, label, classify_label(label)) for span, label in pairs]
+    if texts[0] and texts[0][0] in LOCATION_SYMBOLS:
+        return [Cell(TextSpan(spans[1].start, line.end), "where", LabelKind.LOCATION)]
+    return [cell for span in spans for cell in _split_inline_labels(masked, span, "")]
+
+
+def _split_inline_labels(masked: str, line: TextSpan, first_label: str) -> list[Cell]:
+    if line.end > line.start and masked[line.start] in LOCATION_SYMBOLS:
+        first_label = "where"
+    cells = [Cell(line, first_label, classify_label(first_label))]
+    for match in INLINE_LABEL.finditer(masked, line.start, min(line.end, line.start + MAX_SENTENCE_LENGTH)):
+        before = masked[cells[-1].span.start : match.start()]
+        is_first = not WORD.search(before)
+        words = match[1].split(" ")
+        # After another value, the label is the last words that are one: "Town Hall Time:".
+        labels = [match[1]] if is_first or not cells[-1].kind else [" ".join(words[index:]) for index in reversed(range(len(words)))]
+        label = next(filter(classify_label, labels), None)
+        if label and (is_first or cells[-1].kind or before.rstrip()[-1:] in "|.,\x01\x02"):
+            previous = cells.pop()
+            if before.strip(" |-") and re.search(r"[\w\x00-\x03]", before):
+                cells.append(replace(previous, span=TextSpan(previous.span.start, match.end(1) - len(label))))
+            cells.append(Cell(TextSpan(match.end(), line.end), label, classify_label(label)))
+    return cells

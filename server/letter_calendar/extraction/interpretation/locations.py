@@ -1,0 +1,242 @@
+"""Chooses an event's location. It is always text of the item, never a guess."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from letter_calendar.extraction.interpretation.analysis import Analysis
+from letter_calendar.extraction.interpretation.layout import WORD, Sentence
+from letter_calendar.extraction.interpretation.phrases import (
+    find_event_nouns,
+    has_case,
+    is_address,
+    is_capitalized,
+    is_place,
+    read_name,
+    restore_case,
+    split_parts,
+    trim_span,
+)
+from letter_calendar.extraction.interpretation.scopes import Scope
+from letter_calendar.extraction.interpretation.vocabulary.labels import LabelKind
+from letter_calendar.extraction.interpretation.vocabulary.notices import NOTICE_WORDS
+from letter_calendar.extraction.interpretation.vocabulary.venue_nouns import (
+    ONLINE_VENUE,
+    PREMISES_NOUN,
+    VAGUE_VENUE,
+    VENUE_NOUN,
+)
+from letter_calendar.extraction.interpretation.vocabulary.words import SENTENCE_WORDS
+from letter_calendar.extraction.patterns import compile_terms
+from letter_calendar.extraction.types import TextSpan
+
+MAX_LOCATION_LENGTH = 150
+MAX_CONTINUATION_COUNT = 4
+# A candidate that scores less is more likely some other place that the item mentions.
+MIN_SCORE = 3.0
+# A location that scores less is shown, and its event is held.
+CONFIDENT_SCORE = 5.0
+
+LABELLED_SCORE = 11.0
+# A venue noun or an address, against a name that is only capitalized.
+VENUE_SCORE = 9.0
+NAME_SCORE = 7.0
+TOWN_SCORE = 5.0
+ONLINE_SCORE = 7.5
+PREMISES_SCORE = 5.0
+OTHER_LINE_PENALTY = 1.0
+OTHER_SENTENCE_PENALTY = 2.5
+PENALTY_PER_SENTENCE = 0.2
+
+PREPOSITION = re.compile(r"(?<![\w@])(?:(at|@|in|on|outside|inside|to|from|by|visiting|venue is|address is) )")
+# "Tickets are on sale at", "Parking is available in"
+SIDE_ERRAND = compile_terms(r"""
+    park(?:ing)? (?:is|at|in|on), parking, tickets? (?:\w+ )?(?:available|from|on sale|sold), available
+    hand(?:ed)?, return(?:ed)?, donations?, forms?, contact, e-?mail, call, phone, ring, pay, sign up
+    afterwards, followed by, refreshments, questions, enquiries, lost property, posted, left, bring
+""")
+CONTINUATION_LINK = re.compile(r", ?| - | \(| \| | (?:at|in|on|of) (?:the )?")
+PLACEHOLDER = re.compile(r"tb[acd]|n/a|none|to be \w+|home|away|see below|online")
+
+
+@dataclass(frozen=True)
+class Location:
+    text: str
+    span: TextSpan | None
+    score: float
+
+    @property
+    def is_confident(self) -> bool:
+        return self.score >= CONFIDENT_SCORE
+
+
+def choose_location(scope: Scope, analysis: Analysis) -> Location | None:
+    candidates = [*_find_candidates(scope, analysis), *_find_premises(scope, analysis)]
+    best = max(candidates, key=lambda item: item.score, default=None)
+    return best if best and best.score >= MIN_SCORE else None
+
+
+def _create_location(span: TextSpan, score: float, analysis: Analysis) -> Location:
+    lines = analysis.passage.text[span.start : span.end].replace("*", "")
+    is_wrapped = "\n" not in analysis.get_masked(span)
+    text = " ".join((lines if is_wrapped else re.sub(r",?\n+", ", ", lines)).replace("\t", ", ").split())
+    if len(text) > MAX_LOCATION_LENGTH:
+        text = text[:MAX_LOCATION_LENGTH].rsplit(" ", 1)[0].rstrip(",")
+    text += ")" * (text.count("(") > text.count(")"))
+    return Location(restore_case(text), span, score)
+
+
+def _find_candidates(scope: Scope, analysis: Analysis) -> Iterator[Location]:
+    anchor = scope.anchor
+    yield from _find_in_sentence(anchor.sentence, anchor.clause, 0, scope, analysis)
+    if anchor.clause != anchor.sentence.span:
+        yield from _find_in_sentence(anchor.sentence, anchor.sentence.span, 2, scope, analysis)
+    for sentence in [*scope.nearby, *scope.shared]:
+        if sentence.is_signature or sentence.is_greeting:
+            continue
+        distance = 3 if sentence in scope.shared else scope.measure_distance(sentence)
+        penalty = OTHER_SENTENCE_PENALTY if sentence.is_prose or sentence.is_subject else OTHER_LINE_PENALTY
+        penalty += PENALTY_PER_SENTENCE * min(distance, 15)
+        yield from _find_in_sentence(sentence, sentence.span, penalty, scope, analysis)
+
+
+def _find_in_sentence(
+    sentence: Sentence, span: TextSpan, penalty: float, scope: Scope, analysis: Analysis
+) -> Iterator[Location]:
+    is_own = sentence is scope.anchor.sentence
+    for cell in sentence.cells:
+        if cell.kind in {LabelKind.LOCATION, LabelKind.ORIGIN} and (value := _read_value(cell.span, analysis)):
+            is_part = cell.label in {"room", "court", "pitch", "field", "department", "from"}
+            score = LABELLED_SCORE - penalty - is_part
+            if cell.label != "from" or is_own:
+                yield _create_location(_extend_over_lines(value, sentence, analysis), score, analysis)
+    if sentence.cells and all(cell.kind not in {None, LabelKind.DATE, LabelKind.TIME, LabelKind.TITLE} for cell in sentence.cells):
+        return
+    if online := ONLINE_VENUE.search(analysis.masked, span.start, span.end):
+        yield _create_location(TextSpan(*online.span()), ONLINE_SCORE - penalty, analysis)
+    found = [*_find_after_prepositions(span, is_own, analysis), *_find_bare(sentence, span, scope, analysis)]
+    for name, score in found:
+        full = _extend_over_lines(_extend_name(name, span.end, analysis), sentence, analysis)
+        address_bonus = 0.5 * is_address(full, analysis)
+        yield _create_location(full, score + address_bonus - penalty, analysis)
+
+
+def _read_value(span: TextSpan, analysis: Analysis) -> TextSpan | None:
+    stop = re.compile(r"[\x00-\x03]|\b(?:view|get|see) (?:map|directions)").search(analysis.masked, span.start, span.end)
+    value = trim_span(TextSpan(span.start, stop.start() if stop else span.end), analysis)
+    return None if value is None or PLACEHOLDER.fullmatch(analysis.get_masked(value)) else value
+
+
+def _find_after_prepositions(
+    span: TextSpan, is_own: bool, analysis: Analysis
+) -> Iterator[tuple[TextSpan, float]]:
+    masked = analysis.masked
+    for match in PREPOSITION.finditer(masked, span.start, span.end):
+        name = read_name(match.end(), span.end, analysis)
+        if name is None:
+            continue
+        preposition, text = match[1], analysis.get_masked(name)
+        is_cased = has_case(name, analysis)
+        is_name = (is_capitalized(name, analysis) or not is_cased) and not text[0].isdigit()
+        if is_place(name, analysis):
+            is_vague = VAGUE_VENUE.fullmatch(text) and not (text == "office" and "my " in masked[match.end() : name.start])
+            score = TOWN_SCORE if is_vague else VENUE_SCORE + 0.25 * is_name
+            name = name if not is_vague or name.start == match.end() else TextSpan(match.end(), name.end)
+            score -= {"to": 1, "from": 1.5, "by": 3, "on": 0.5}.get(preposition, 0)
+        elif preposition in {"at", "@", "visiting"} and is_name and not NOTICE_WORDS.fullmatch(text):
+            score = NAME_SCORE - bool(find_event_nouns(name, analysis)) * 3 - (0 if is_cased else 1.5)
+            score += 1.5 * bool(VENUE_NOUN.search(text))
+        elif preposition in {"in", "to"} and is_name and is_cased and is_own and not find_event_nouns(name, analysis):
+            is_trip = re.search(r"(?:trip|visit|excursion|going|outing) \Z", masked[span.start : match.start()])
+            score = VENUE_SCORE if is_trip else TOWN_SCORE if preposition == "in" else 0
+        else:
+            continue
+        lead = masked[max(span.start, match.start() - 45) : match.end()]
+        is_errand = SIDE_ERRAND.search(lead) and not re.search("[\x01\x02]", lead[-20:])
+        yield name, score - 4 * bool(is_errand)
+
+
+def _find_bare(
+    sentence: Sentence, span: TextSpan, scope: Scope, analysis: Analysis
+) -> Iterator[tuple[TextSpan, float]]:
+    """Find a place that stands between separators: "Saturday, 7pm, The Saffron Door"."""
+    is_own = sentence is scope.anchor.sentence
+    if sentence.is_prose and not is_own:
+        return
+    for part in split_parts(span, analysis):
+        words = WORD.findall(analysis.get_masked(part))
+        cell = sentence.get_cell(part.start)
+        is_value = not sentence.cells or (cell and cell.kind in {None, LabelKind.DATE, LabelKind.TIME, LabelKind.TITLE})
+        name = read_name(part.start, part.end, analysis)
+        if not is_value or name is None or name.end != part.end or not SENTENCE_WORDS.isdisjoint(words):
+            continue
+        before = analysis.masked[max(span.start, part.start - 4) : part.start]
+        follows_time = re.search(r"[\x01\x02] ?[,|\t-] ?\Z", before) is not None
+        if is_place(part, analysis) and not VAGUE_VENUE.fullmatch(analysis.get_masked(name)):
+            is_letterhead = not is_own and sentence.index <= 2 and scope.measure_distance(sentence) > 2
+            yield part, VENUE_SCORE - 0.25 - 3 * (is_letterhead or sentence.is_subject)
+        elif is_capitalized(name, analysis) and not find_event_nouns(part, analysis) and not NOTICE_WORDS.fullmatch(words[-1]):
+            following = TextSpan(part.end, _extend_name(part, span.end, analysis).end)
+            if following.end > following.start and is_address(following, analysis):
+                yield part, VENUE_SCORE
+            elif is_own and follows_time and (sentence.is_prose or _has_name_before(part, span, analysis)):
+                yield part, NAME_SCORE - 1
+            elif is_own and "," in before and _has_name_before(part, span, analysis) and part.end == span.end and "\x02" in analysis.get_masked(span):
+                yield part, NAME_SCORE - 1.5
+            elif sentence.is_whole_line and not is_own and part == trim_span(span, analysis) and sentence.index > scope.anchor.sentence.index and _extend_over_lines(part, sentence, analysis) != part:
+                yield part, VENUE_SCORE
+
+
+def _has_name_before(part: TextSpan, span: TextSpan, analysis: Analysis) -> bool:
+    return any(True for _ in split_parts(TextSpan(span.start, part.start), analysis))
+
+
+def _extend_name(name: TextSpan, limit: int, analysis: Analysis) -> TextSpan:
+    """Take in the rest of "the Council Chamber, Eastmere Civic Centre, 2 High Street"."""
+    end = name.end
+    for _ in range(MAX_CONTINUATION_COUNT):
+        link = CONTINUATION_LINK.match(analysis.masked, end, limit)
+        following = read_name(link.end(), limit, analysis) if link else None
+        if not link or not following:
+            break
+        is_closed = re.compile(r"[,.)!\n]|$| [\x01\x02(-]| (?:on|at|from)\b").match(analysis.masked, following.end, limit)
+        is_town = is_closed and is_capitalized(following, analysis) and has_case(following, analysis) and link.group() in {", ", " in ", " at ", " at the "}
+        is_numbered = is_closed and link.group() == ", " and re.match(r"\d+ \w", analysis.get_masked(following))
+        if not (is_place(following, analysis) or ((is_town or is_numbered) and not find_event_nouns(following, analysis))):
+            break
+        end = following.end
+    return TextSpan(name.start, end)
+
+
+def _extend_over_lines(span: TextSpan, sentence: Sentence, analysis: Analysis) -> TextSpan:
+    """Take in the address on the lines below a venue's name."""
+    if sentence.span.end - span.end > 1 or sentence.is_prose or "\x01" in analysis.get_masked(sentence.span):
+        return span
+    end = span.end
+    for following in analysis.sentences[sentence.index + 1 : sentence.index + 4]:
+        text = analysis.get_masked(following.span)
+        is_other_field = any(cell.kind for cell in following.cells) or re.search("[\x00-\x03\t]", text)
+        if following.is_prose or is_other_field or not following.is_whole_line:
+            break
+        is_same_block = following.block_index == sentence.block_index
+        if not (is_address(following.span, analysis) or (is_same_block and is_place(following.span, analysis))):
+            break
+        end = following.span.end
+    return TextSpan(span.start, end)
+
+
+def _find_premises(scope: Scope, analysis: Analysis) -> Iterator[Location]:
+    """A booking with a clinic, salon or restaurant that names no other place is at its premises."""
+    sentences = [scope.anchor.sentence, *scope.nearby, *scope.shared]
+    text = " ".join(analysis.get_masked(item.span) for item in sentences)
+    if not re.search(r"\b(?:appointments?|appt|booked|booking|reservation|table|check-in)\b", text):
+        return
+    for sentence in sentences:
+        part = next(split_parts(sentence.span, analysis), None)
+        is_name = part and not sentence.is_prose and not sentence.is_subject and is_capitalized(part, analysis)
+        if part and is_name and PREMISES_NOUN.search(analysis.get_masked(part)) and is_place(part, analysis):
+            full = _extend_over_lines(_extend_name(part, sentence.span.end, analysis), sentence, analysis)
+            yield _create_location(full, PREMISES_SCORE + 0.25, analysis)
+    sender = analysis.passage.sender
+    if sender and "@" not in sender and PREMISES_NOUN.search(sender.lower()):
+        yield Location(sender, None, PREMISES_SCORE)

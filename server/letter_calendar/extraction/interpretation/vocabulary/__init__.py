@@ -1,0 +1,1 @@
+"""Word lists. Terms are comma-separated, in lower case, and can be regular expressions."""

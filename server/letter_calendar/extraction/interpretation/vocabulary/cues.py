@@ -1,0 +1,183 @@
+"""Words around a date or a time that tell what it is for.
+
+`…_BEFORE` matches the end of the text before a mention, and `…_AFTER` the start of the text after
+it. The others match anywhere in a sentence.
+"""
+
+import re
+
+from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
+
+# Dates that are not events
+
+STAMP_BEFORE = compile_ending(r"""
+    (?:ordered|placed|issued|sent|paid|posted|printed|received|dated|updated|created|purchased)(?: on| at)?
+    (?:generated|processed|signed|published|revised on|submitted|billed|charged|debited|taken)(?: on)?
+    (?:order|issue|invoice|statement|purchase|payment|billing|transaction|letter|renewal|expiry) date
+    date (?:of (?:birth|issue|letter|purchase|order|notice)|issued|sent|printed|ordered|paid)
+    born(?: on)?(?: or \w+)?, d\.?o\.?b\.?, as (?:of|at), since, effective(?: from| on| date)?
+    (?:billing|statement|cover|policy) period, valid(?: \w+)?, expir\w+(?: on)?, renews?(?: on)?
+    week (?:of|commencing|beginning|ending|starting), w/[ceb], (?:on sale|available)(?: from| on)?
+    after, prior to, ahead of, version, (?:take|takes|into) effect(?: on| from)?
+""")
+# A sentence about money or an account, whose date nobody attends.
+ACCOUNT_WORDS = compile_terms(r"""
+    direct debit, auto-?pay, (?:will|to) be (?:charged|billed|debited|taken|collected from)
+    subscription, auto-?renew\w*, will renew, renews, your (?:bill|statement|balance|plan|trial)
+    interest rate, prices? (?:will )?(?:rise|increase|change|go up), terms of (?:service|use)
+    password, sign-?in, log-?in attempt, points, next (?:payment|billing), minimum payment
+""")
+DEADLINE_BEFORE = compile_ending(r"""
+    (?:by|before|no later than|until|till|through|thru)(?: the)?(?: \x02+)?(?: on)?
+    by (?:the )?(?:end|close) of(?: \w+)?(?: on)?, (?:due|overdue)(?: date| back| in)?(?: is| on)?
+    (?:deadline|closing date|cut-?off|last (?:date|chance|day to))[^.\x01]*, rsvp, r\.s\.v\.p\.?
+    (?:close|closes|closing)(?: at)?(?: \x02+)?(?: on)?
+""")
+DEADLINE_AFTER = compile_opening(r"(?:is the )?deadline, at the latest")
+PAST_WORDS = compile_terms(r"""
+    was, were, had, did, took, went, came, won, lost, held our, attended, visited, enjoyed, raised
+    received, died, passed away, played, joined, met, spoke, voted, approved, launched, began, ago
+    thanks? (?:you )?(?:so much |again )?(?:to|for), last (?:week|month|term|year), well done
+    congratulations, started, finished, ended, completed, shipped, happened, lovely to, great to
+""")
+FUTURE_WORDS = compile_terms(r"""
+    will, \w+'ll, shall, is, are, \w+'re, it's, going to, upcoming, next, coming, booked, scheduled
+    confirmed, join, invited?, save the date, see you, takes? place, starts?, begins?, planned
+""")
+OPENING_HOURS = compile_terms(r"""
+    (?:opening|office|business|store|shop|kitchen|reception|cent(?:re|er)|our|normal|regular) (?:hours|times)
+    (?:are|is|'re|lines|office|now|desk) open, open (?:daily|from|every|weekdays|mon\w*|7|seven)
+    ^hours, weekdays, days a week, (?:call|phone|ring|contact) (?:us|the|our), helpline, out of hours
+    customer (?:service|support|care), support is available, box office
+""")
+PROMOTION_WORDS = compile_terms(r"""
+    \d+ ?% off, save (?:up to )?(?:\d+ ?%|\x00+), \x00+ off, shop (?:now|the|our|all), buy now
+    (?:promo|discount|coupon|voucher) code, use code, free (?:shipping|delivery|returns), deals?
+    (?:sale|offer)s? (?:ends?|starts?|valid|runs|expires), limited[ -]time, while (?:stocks?|supplies) lasts?
+    flash sale, clearance, black friday, on sale, pre-?sale, special offers?, exclusive offers?
+    order now, new arrivals, bonus points, cashback, best ?sellers?, at checkout, offers?(?= \w+ only)
+""")
+# "From 1 March" starts a period; it is an event only with a time or a recurrence.
+PERIOD_START_BEFORE = compile_ending(r"from, starting(?: on| from)?, beginning(?: on)?, commencing")
+END_DATE_BEFORE = compile_ending(r"""
+    (?:to|until|till|through|-)(?: \x02+)?(?: on)?
+    (?:finish\w*|ends?|ending|return\w*|back|check(?:ing)?[ -]?out|collect\w*)(?: date| time)?(?: to \w+)?(?: is| at| by| around)?(?: \x02+)?(?: on)?
+""")
+EXCEPTION_BEFORE = compile_terms(r"""
+    except, excluding, apart from, other than, skipping, not on, break (?:on|for), half[ -]term
+    no (?:\w+ )?(?:class|session|lesson|training|practice|club|rehearsal|meeting)(?:e?s)?
+""")
+SERIES_END_BEFORE = compile_ending(r"""
+    (?:until|till|through|thru|to|up to|ending|ends?|finishing|finish(?:es)?)(?: and including)?(?: on)?
+    (?:last|final) (?:\w+ )?(?:one|class|session|lesson|day|date|week|practice)(?: is| will be| being)?(?: on)?
+    end date
+""")
+
+# Changes
+
+MOVE_VERB = r"""(?:moved|moving|move|rescheduled?|rescheduling|postponed?|changed?|changing|re-?booked
+|re-?arranged?|switch(?:ed)?|push(?:ed)?|brought forward|bring\w* forward|put back|shifted|deferred
+|delayed|bumped|amended)""".replace("\n", "")
+# "has been moved to", "rebooked your install for"
+NEW_VALUE_BEFORE = re.compile(
+    rf"(?:(?<!your )(?<!the )\b{MOVE_VERB}\b[^.]{{0,80}}\b(?:to|for|until|till)(?: the)?(?: \x02+)?(?: on)?[ :]{{0,3}}"
+    r"|\b(?:(?:will|is|are|it's|we'll) now(?! (?:confirmed|booked|open|available|live|full|able))|now (?:be|on|at|takes?|starts?)"
+    r"|(?:new|revised|rescheduled|rearranged|updated|correct|replacement) (?:\w+ )?(?:date|time|day|appointment|slot|details))\b[^.\x01]{0,50}"
+    r"|^\W{0,3}(?:new|now)[:\t][^.\x01]{0,30})\Z"
+)
+NEW_VALUE_AFTER = re.compile(r"[^.\x01]{0,30}\binstead\b(?! of)")
+OLD_VALUE_BEFORE = re.compile(
+    rf"(?:\b{MOVE_VERB}\b[^.]{{0,50}}\bfrom(?: the)?|\b(?:instead of|rather than|not)(?: on| at| the usual)?"
+    r"|\b(?:originally|previously|(?:original|previous|old) (?:\w+ )?(?:date|time|appointment|booking|slot))\b[^.\x01]{0,40}"
+    r"|\b(?:was|were) (?:due|scheduled|planned|booked|meant|supposed|going)\b[^.\x01]{0,30}"
+    r"|\b(?:can't|cannot|can no longer) (?:do|make)|(?:^\W{0,3}|\()(?:was|previous|original|old)\b[^.\x01]{0,30})"
+    r"[ \t:]{0,3}(?:\x02+ on )?\Z"
+)
+MOVE_WORDS = compile_terms(r"""
+    (?:been|is|are|was|has|have|'ve|'s|had to|having to) (?:now |being )?(?:moved?|moving|re-?scheduled?|re-?arranged?|re-?booked|brought forward|put back|pushed back)
+    rescheduled, rearranged, postponed, (?:time|date|venue|schedule|room|location) (?:change|has changed)
+    change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|venue|appointment|booking|flight|schedule|plan|location)
+    new (?:date|time|venue|start time), has (?:been )?changed, correction
+""")
+CANCELLATION_WORDS = compile_terms(r"""
+    cancell?ed, call(?:ed|ing)? (?:it )?off, (?:is|are|'s) off(?= *[.!,]| *$| \x01| due| because| as)
+    (?:had|have|having|decided|need|forced|decision|going) to (?:cancel|postpone), postponed
+    (?:must|are|'re|am|'m) (?:cancel|cancell?ing|postponing), cancellation (?:of|confirm\w+)
+    (?:will not|won't|not|no longer)(?: be)? (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held|meet(?:ing)?)
+""")
+# "No training next Wednesday"
+NO_EVENT = re.compile(
+    r"\bno (?:[\w'-]+ ){0,2}?(?:training|practice|class|lesson|session|club|rehearsal|meeting|match"
+    r"|game|choir|swimming|football|yoga|scouts|cubs|brownies)(?:e?s)?\b"
+)
+CONDITION_WORDS = compile_terms(r"""
+    if, unless, should (?:you|the|it|we), in (?:the )?(?:event|case) of, in case, policy, otherwise
+    (?:may|might|can|could|cannot|can't) be, (?:need|wish|want|like) to (?:cancel|reschedule|change)
+    fees?, charged?, within \d+ \w+, hours'? notice, (?:not|n't) (?:been )?(?:cancell?ed|changed|moved)
+    rain date, reserves? the right
+""")
+
+# Doubt
+
+TENTATIVE_WORDS = compile_terms(r"""
+    tb[cad], to be (?:confirmed|decided|announced|determined|finali[sz]ed), provisional(?:ly)?
+    tentative(?:ly)?, pencill?(?:ed|ing)?(?: \w+)? in, unconfirmed, not (?:yet )?(?:been )?confirmed
+    (?:will|'ll|to) confirm (?:the |nearer|closer|once|as soon|when|later|by|next), will confirm
+    subject to (?:\w+ )?(?:confirmation|approval|availability|numbers), awaiting \w+, wait ?list(?:ed)?
+    pending, proposed (?:date|time), waiting list, not (?:yet )?(?:final|definite|set in stone)
+""")
+HEDGE_WORDS = compile_terms(r"""
+    maybe, perhaps, possibly, probably, might, hopefully, hoping to, hope to, thinking (?:of|about)
+    aiming (?:for|to), likely, depend(?:s|ing), could, how about, what about, propos\w+, suggest\w*
+    (?:are|is) (?:you|anyone) (?:\w+ )?(?:free|around|available), would .* (?:work|suit), shall we
+    does .* (?:work|suit), (?:i|we) can (?:do|offer), (?:i'm|i am|we're|we are) (?:free|available)
+    requested, estimated, expected, looking at
+""")
+OPTION_WORDS = compile_terms(r"""
+    either, whichever, alternatively, options?(?: \w)?(?=:), one of (?:the|these), choose, pick (?:one|a)
+    which (?:\w+ )?(?:suits?|works?|you|is best), available (?:slots|times|dates), preference
+    (?:slots|times|dates) (?:are )?available, any of (?:the|these), prefer(?:red)?, availability
+""")
+BACKUP_DATE_BEFORE = compile_terms(r"rain date, (?:reserve|back-?up|alternate) (?:date|day), if (?:it rains|wet)")
+
+# Times
+
+ARRIVAL_WORDS = r"""
+    doors?, gates?, arrive, arrivals?, arriving, check[ -]?in, registration, register, sign[ -]?in
+    meet(?! the), meeting at, gather\w*, assemble, warm[ -]?ups?, report\w*, be (?:there|here|at|in)
+    drop(?:ped)?[ -]?off, lobby, boarding, refreshments, seated, call time, get (?:there|here), set[ -]?up
+"""
+START_WORDS = r"""
+    start\w*, begin\w*, commenc\w+, kick(?:s|ing)?[ -]?off, ko, k\.o, depart\w*, leav(?:es?|ing), show ?time
+    show, curtain, sets? off, first (?:pitch|whistle|race|question), tip[ -]?off, face[ -]?off, throw[ -]?in
+    appointment, performance, ceremony, on stage, tee
+"""
+END_WORDS = r"""
+    finish\w*, end(?:s|ing)?, until, till, til, return\w*, back, home, collect(?:ed)?, pick(?:ed)?[ -]?up
+    conclud\w+, carriages, arrives, wraps? up, done, over, check[ -]?out, curfew, lands?, dismiss\w+
+    arriv\w+ back, collection
+"""
+UNRELATED_TIME_WORDS = r"""
+    clocks?, deadline, clos(?:es?|ing), last (?:entry|orders|admission), interval, nothing (?:to eat)?
+    fast\w*, eat, served, parking, bell, cancel\w*, rsvp, announced, no food
+"""
+TIME_CUE = re.compile(
+    "|".join(
+        rf"(?P<{name}>{compile_terms(terms).pattern})"
+        for name, terms in {
+            "end": END_WORDS,
+            "arrival": ARRIVAL_WORDS,
+            "start": START_WORDS,
+            "unrelated": UNRELATED_TIME_WORDS,
+        }.items()
+    )
+)
+START_AFTER = compile_opening(r"start, ko, k\.o, kick[ -]?off, show, sharp, departure, tip[ -]?off")
+ARRIVAL_AFTER = compile_opening(r"arrival, doors, meet, registration, check[ -]?in, warm[ -]?up")
+END_AFTER = compile_opening(r"finish, end, close, pick[ -]?up, collection")
+LIMIT_BEFORE = compile_ending("by, before, after, no later than")
+DURATION_BEFORE = compile_ending(r"""
+    (?:lasts?|lasting|runs?|running|takes?|duration|length|run(?:ning)? ?time)(?: for| is| of)?:?(?: about| around| approx\w*\.?| roughly)?
+    (?:scheduled|booked) for, \x02+,? \(?(?:for )?(?:about |approx\w*\.? )?
+""".replace("\\x02+,?", "\\x02+\\W?"))
+SHARED_DETAIL_WORDS = compile_terms("all, both, each, every")

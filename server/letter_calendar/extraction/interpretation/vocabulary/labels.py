@@ -1,0 +1,72 @@
+"""What forms and table headers call their fields."""
+
+import re
+from enum import Enum, auto
+
+from letter_calendar.extraction.patterns import join_terms
+
+
+class LabelKind(Enum):
+    TITLE = auto()
+    DATE = auto()
+    TIME = auto()
+    DURATION = auto()
+    LOCATION = auto()
+    OPPONENT = auto()
+    ORIGIN = auto()
+    DESTINATION = auto()
+    PERSON = auto()
+    OTHER = auto()
+
+
+LABEL_TERMS = {
+    LabelKind.TITLE: r"""
+        what, what's on, title, topic, subject, re, occasion, activity, purpose, details of event
+        (?:event|meeting|course|class|session|webinar|appointment|visit|service|job)(?: name| title| type)?
+        type(?: of \w+)?, reason(?: for \w+)?, services?(?: booked)?, treatment, procedure, exam, test
+        performance, show, film, movie, production, programme, program, workshop, lesson, tour, trip
+        experience, fixture, match, game, work, description, specialty, speciality, paper, holiday
+    """,
+    LabelKind.DATE: r"""
+        when, days?, appt, (?:\w+ )?dates?, (?:\w+ )?(?:date|day) ?(?:and|&|/) ?time, date of \w+
+        check[ -]?in, check[ -]?out, pick[ -]?up, drop[ -]?off, return, starts?, ends?, begins
+        original(?:ly)?, previous(?:ly)?, new, was, now, deadline, due, rsvp(?: by)?
+    """,
+    LabelKind.TIME: r"""
+        (?:\w+ )?times?, (?:\w+ )?(?:window|slot), ko, k\.o\.?, kick[ -]?off, finish(?:es)?, meet
+        depart(?:s|ure|ing)?, arriv(?:es?|al|ing), doors(?: open)?, hours, boarding, leaves?
+    """,
+    LabelKind.DURATION: r"duration, length, run(?:ning)? ?time",
+    LabelKind.LOCATION: r"""
+        where, place, site, ground, (?:\w+ )?(?:location|venue), room, office, clinic, department
+        (?:(?:service|delivery|property|site|venue|clinic|job|installation|collection) )?address
+        deliver(?:ing|y)? to, meeting (?:point|place), meet at, field, pitch, court, rink, hospital
+        (?:test )?cent(?:re|er), cinema, theat(?:re|er), restaurant, hotel, branch, store, property
+        building, campus, facility, practice, salon, studio, report to, courthouse
+    """,
+    LabelKind.OPPONENT: r"opponents?, opposition, versus, vs?\.?, against",
+    LabelKind.ORIGIN: r"from, origin, departing from",
+    LabelKind.DESTINATION: r"to, destination, going to",
+    LabelKind.PERSON: r"""
+        who, with, name, (?:patient|student|child|guest|customer|pet|pupil|client)(?:'s)?(?: name)?
+        provider, clinician, doctor, consultant, practitioner, teacher, instructor, stylist, staff
+        host, organi[sz]er, speakers?, attendees?, invitees?, passengers?, technician, engineer, coach
+    """,
+    LabelKind.OTHER: r"""
+        price, cost, fees?, total, amount, balance, paid, payment, deposit, qty, quantity, items?
+        seats?, row, section, tickets?, guests, party size, status, notes?, phone, tel, e-?mail, web
+        (?:\w+ )?(?:ref(?:erence)?|number|no\.?|id|code|#), order, contact, dress(?: code)?, bring
+        flight, train, vehicle, h/a, home/away, round, week, ages?, parking, passcode, plan, website
+    """,
+}
+LABEL_PATTERNS = {kind: re.compile(join_terms(terms)) for kind, terms in LABEL_TERMS.items()}
+# Labels that end like another kind's label: "running time" is no time of day.
+PRECEDENCE = (LabelKind.DURATION, *LABEL_TERMS)
+MAX_LABEL_LENGTH = 30
+LOCATION_SYMBOLS = "📍🏠🏢🏫📌"
+
+
+def classify_label(label: str) -> LabelKind | None:
+    if len(label) > MAX_LABEL_LENGTH:
+        return None
+    return next((kind for kind in PRECEDENCE if LABEL_PATTERNS[kind].fullmatch(label)), None)

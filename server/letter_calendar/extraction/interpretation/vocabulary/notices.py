@@ -1,0 +1,40 @@
+"""Words of subjects and headings that announce an event without naming it."""
+
+import re
+
+from letter_calendar.extraction.patterns import join_terms
+
+NOTICE_TERMS = r"""
+    reminders?, confirmations?, confirmed, invitations?, invites?, updates?, updated, information
+    info, details?, notice, notification, important, urgent, action, required, news, newsletter
+    bulletin, message, letter, e-?tickets?, tickets?, order, receipt, ref, reference, number, no
+    dates?, times?, diary, calendar, schedule, upcoming, key, save, new, change, changes, changed
+    cancell?ed, cancellation, postponed, rescheduled, moved, correction, summary, registration
+    thanks, welcome, hello, fyi, re, fwd?, request, accepted, final, friendly, quick, note, issue
+    parents, carers, guardians, families, everyone, sharp, start, starts, doors, open, free, entry
+    admission, all, rsvp, tbc, home, away, morning, afternoon, evening, onwards, ko, kick-off, late
+    venue, location, where, when, what, itinerary, week, month, term, coming, soon, approx, online
+"""
+NOTICE_WORDS = re.compile(join_terms(NOTICE_TERMS))
+# "Reminder about your ", "You're invited to "
+NOTICE_PREFIX = re.compile(
+    "(?:"
+    + join_terms(r"""
+        (?:a |just a )?(?:friendly |final |quick )?reminder(?: of| about| for| that)?, don't (?:forget|miss)
+        (?:booking |order |registration )?(?:confirmation|confirmed)(?: of| for)?, confirming
+        (?:you're|you are) (?:invited|registered|going|booked|confirmed|coming|in|signed up)(?: in)? (?:to see|to|for)
+        (?:an |updated )?invitation(?: to| for)?, join us (?:for|at), save the date(?: for)?, come to
+        (?:e-?)?tickets? (?:for|to), (?:information|details|update|notice|news) (?:about|for|on|of)
+        (?:thanks|thank you) for (?:registering|booking|signing up)(?: for)?, welcome to, see you at
+        (?:change|changes|cancellation) (?:to|of), new (?:date|time) for, registration for, your, our
+        cancell?ed, postponed, rescheduled, important, upcoming, booking for
+    """)
+    + " )+"
+)
+# " is confirmed", " reminder", " #1234"
+NOTICE_SUFFIX = re.compile(
+    r" (?:(?:is|are|has been|have been|was|will be)\b.*"
+    r"|(?:(?:booking |order )?(?:confirmation|confirmed)|reminder|details|information|info|update|invitation|invite"
+    r"|letter|tickets?|booked|scheduled|cancell?ed|postponed|rescheduled|moved|dates|schedule|fixtures)"
+    r"(?: (?:#|no\.? |ref )?\w*\d[\w-]*)?|#[\w-]+)\Z"
+)

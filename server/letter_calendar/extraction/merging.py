@@ -1,0 +1,64 @@
+"""Combines the events that different parts of one item give."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import replace
+from datetime import date, datetime, timedelta
+
+from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext, TextSpan
+
+
+def get_day(value: date) -> date:
+    return value.date() if isinstance(value, datetime) else value
+
+
+def select_upcoming(events: Iterable[ExtractedEvent], context: ExtractionContext) -> list[ExtractedEvent]:
+    """Drop the events that were over before the day on which the item arrived."""
+    today = context.received_at.astimezone(context.timezone).date()
+
+    def is_upcoming(event: ExtractedEvent) -> bool:
+        exclusive_days = timedelta(days=event.is_all_day and event.end is not None)
+        return bool(event.rrule) or get_day(event.end or event.start) - exclusive_days >= today
+
+    return list(filter(is_upcoming, events))
+
+
+def remove_duplicates(events: Iterable[ExtractedEvent]) -> list[ExtractedEvent]:
+    unique: dict[tuple[date, str], ExtractedEvent] = {}
+    for event in events:
+        unique.setdefault((event.start, event.title.casefold()), event)
+    return list(unique.values())
+
+
+def shift_evidence(event: ExtractedEvent, offset: int, page_offset: int = 0) -> ExtractedEvent:
+    evidence = tuple(
+        replace(
+            item,
+            span=item.span and TextSpan(item.span.start + offset, item.span.end + offset),
+            box=item.box and replace(item.box, page_index=item.box.page_index + page_offset),
+        )
+        for item in event.evidence
+    )
+    return replace(event, evidence=evidence)
+
+
+def merge_sources(first: Sequence[ExtractedEvent], second: Sequence[ExtractedEvent]) -> list[ExtractedEvent]:
+    """Combine a body's events with an attachment's. On one day, they describe the same event."""
+    merged = list(first)
+    for event in second:
+        same_day = [i for i, item in enumerate(first) if get_day(item.start) == get_day(event.start)]
+        index = next((i for i in same_day if first[i].start == event.start), next(iter(same_day), None))
+        is_one_of_several = sum(get_day(item.start) == get_day(event.start) for item in second) > 1
+        if index is None or (is_one_of_several and not merged[index].is_all_day and merged[index].start != event.start):
+            merged.append(event)
+        else:
+            merged[index] = _merge_pair(merged[index], event)
+    return merged
+
+
+def _merge_pair(first: ExtractedEvent, second: ExtractedEvent) -> ExtractedEvent:
+    best, other = sorted([first, second], key=lambda event: (event.is_all_day, not event.change_kind, -event.confidence))
+    if other.is_all_day or other.start == best.start:
+        end = best.end or (other.end if other.start == best.start else None)
+        return replace(best, end=end, location=best.location or other.location)
+    return hold_reasons.hold_event(best, [hold_reasons.CONFLICTING_SOURCES])

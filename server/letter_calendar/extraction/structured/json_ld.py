@@ -1,0 +1,153 @@
+"""Reads the schema.org events and reservations that an HTML body embeds as JSON-LD."""
+
+import html
+import json
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+from zoneinfo import ZoneInfo
+
+from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.structured.stated_event import (
+    MAX_LOCATION_LENGTH,
+    MAX_TITLE_LENGTH,
+    STRUCTURED_CONFIDENCE,
+    attach_zone,
+    clean_field,
+    hold_stated_event,
+    select_valid_end,
+)
+from letter_calendar.extraction.types import ChangeKind, ExtractedEvent
+
+Node = dict[str, object]
+
+
+@dataclass(frozen=True)
+class Mapping:
+    """Where a type keeps each field. A path is dotted, and the first that has a value is used."""
+
+    title_format: str
+    name: tuple[str, ...]
+    start: tuple[str, ...]
+    end: tuple[str, ...]
+    place: tuple[str, ...]
+
+
+def _map_journey(title_format: str, stop: str) -> Mapping:
+    return Mapping(
+        title_format,
+        name=(f"reservationFor.arrival{stop}.name", f"reservationFor.arrival{stop}.iataCode"),
+        start=("reservationFor.departureTime",),
+        end=("reservationFor.arrivalTime",),
+        place=(f"reservationFor.departure{stop}",),
+    )
+
+
+EVENT_MAPPING = Mapping("{}", ("name",), ("startDate",), ("endDate",), ("location",))
+RESERVATION_MAPPING = Mapping(
+    "{}",
+    name=("reservationFor.name",),
+    start=("reservationFor.startDate", "startTime"),
+    end=("reservationFor.endDate", "endTime"),
+    place=("reservationFor.location", "provider"),
+)
+MAPPINGS = {
+    "FlightReservation": _map_journey("Flight to {}", "Airport"),
+    "TrainReservation": _map_journey("Train to {}", "Station"),
+    "BusReservation": _map_journey("Bus to {}", "BusStop"),
+    "FoodEstablishmentReservation": Mapping(
+        "Table at {}", ("reservationFor.name",), ("startTime",), ("endTime",), ("reservationFor",)
+    ),
+    "LodgingReservation": Mapping(
+        "Stay at {}",
+        name=("reservationFor.name",),
+        start=("checkinTime", "checkinDate"),
+        end=("checkoutTime", "checkoutDate"),
+        place=("reservationFor",),
+    ),
+    "RentalCarReservation": Mapping(
+        "Car hire: {}",
+        name=("reservationFor.rentalCompany.name", "provider.name", "reservationFor.name"),
+        start=("pickupTime",),
+        end=("dropoffTime",),
+        place=("pickupLocation",),
+    ),
+}
+PLACE_PATHS = ("name", "iataCode", "address", "address.streetAddress", "address.addressLocality")
+STATUS_PATHS = ("reservationStatus", "eventStatus", "reservationFor.eventStatus")
+
+
+def read_json_ld_events(script: str, account_zone: ZoneInfo) -> list[ExtractedEvent]:
+    """Markup that is malformed gives no events, since the visible text states the same facts."""
+    try:
+        document = json.loads(script, strict=False)
+        events = [_read_event(node, account_zone) for node in _list_nodes(document)]
+    except (ValueError, RecursionError, OverflowError):
+        return []
+    return [event for event in events if event]
+
+
+def _list_nodes(value: object) -> Iterator[Node]:
+    if isinstance(value, list):
+        for item in value:
+            yield from _list_nodes(item)
+    elif isinstance(value, dict):
+        yield value
+        yield from _list_nodes([value.get("@graph"), value.get("subReservation")])
+
+
+def _get_value(node: object, path: str) -> object:
+    for key in path.split("."):
+        node = node.get(key) if isinstance(node, dict) else None
+        node = node[0] if isinstance(node, list) and node else node
+    return node
+
+
+def _get_texts(node: object, paths: tuple[str, ...]) -> list[str]:
+    values = (_get_value(node, path) for path in paths)
+    return [html.unescape(value) for value in values if isinstance(value, str) and value]
+
+
+def _read_moment(node: Node, paths: tuple[str, ...], account_zone: ZoneInfo) -> date | None:
+    for text in _get_texts(node, paths):
+        is_date = len(text) == len("2027-01-31")
+        return attach_zone((date if is_date else datetime).fromisoformat(text), account_zone)
+    return None
+
+
+def _read_place(node: Node, paths: tuple[str, ...]) -> str | None:
+    place = next(filter(None, (_get_value(node, path) for path in paths)), None)
+    parts = [place] if isinstance(place, str) else _get_texts(place, PLACE_PATHS)
+    return clean_field(", ".join(dict.fromkeys(parts)), MAX_LOCATION_LENGTH)
+
+
+def _read_event(node: Node, account_zone: ZoneInfo) -> ExtractedEvent | None:
+    type_name = str(_get_value(node, "@type")).rsplit("/", 1)[-1]
+    if type_name.endswith("Reservation"):
+        mapping = MAPPINGS.get(type_name, RESERVATION_MAPPING)
+    elif type_name.endswith(("Event", "Festival")) and type_name != "SaleEvent":
+        mapping = EVENT_MAPPING
+    else:
+        return None
+    start = _read_moment(node, mapping.start, account_zone)
+    names = _get_texts(node, mapping.name)
+    title = clean_field(mapping.title_format.format(names[0]), MAX_TITLE_LENGTH) if names else None
+    if start is None or title is None:
+        return None
+    end = _read_moment(node, mapping.end, account_zone)
+    if end and not isinstance(end, datetime):
+        end += timedelta(days=1)
+    status = " ".join(_get_texts(node, STATUS_PATHS))
+    is_cancelled = "Cancelled" in status or "Postponed" in status
+    moved_kind = ChangeKind.MOVED if "Rescheduled" in status else None
+    event = ExtractedEvent(
+        title=title,
+        start=start,
+        end=select_valid_end(start, end),
+        confidence=STRUCTURED_CONFIDENCE,
+        location=_read_place(node, mapping.place),
+        change_kind=ChangeKind.CANCELLED if is_cancelled else moved_kind,
+        previous_start=_read_moment(node, ("previousStartDate", "reservationFor.previousStartDate"), account_zone),
+    )
+    is_pending = "Pending" in status or "Hold" in status
+    return hold_stated_event(event, [hold_reasons.TENTATIVE] if is_pending else [])

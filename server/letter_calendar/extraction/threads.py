@@ -1,0 +1,79 @@
+"""Decides which messages of a thread give the email's events."""
+
+from dataclasses import replace
+
+from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.interpretation.analysis import analyze_passage
+from letter_calendar.extraction.interpretation.changes import find_change
+from letter_calendar.extraction.interpretation.events import read_events
+from letter_calendar.extraction.merging import get_day, select_upcoming, shift_evidence
+from letter_calendar.extraction.reading.automatic_replies import AUTOMATIC_SUBJECT
+from letter_calendar.extraction.reading.email_text import EmailText, Section
+from letter_calendar.extraction.reading.thread import MessageKind
+from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, ExtractionContext
+
+# Replies further down a thread than this have been overtaken.
+MAX_QUOTED_COUNT = 5
+
+
+def read_thread_events(email_text: EmailText, context: ExtractionContext) -> list[ExtractedEvent]:
+    """Prefer what was forwarded to the note above it, and the newest reply to those it quotes."""
+    current = [item for item in email_text.sections if item.kind is not MessageKind.QUOTED]
+    quoted = [item for item in email_text.sections if item.kind is MessageKind.QUOTED][:MAX_QUOTED_COUNT]
+    events: list[ExtractedEvent] = []
+    for section in reversed(current):
+        section_events = _read_section(section, context)
+        if section.passage.subject_length or not events:
+            events += section_events
+        else:
+            events = _apply_note(events, section, section_events, context)
+    earlier = next(filter(None, (_read_section(section, context) for section in quoted)), [])
+    if events:
+        return [_complete_from_earlier(event, earlier) for event in events]
+    held = [hold_reasons.hold_event(event, [hold_reasons.EARLIER_MESSAGE]) for event in earlier]
+    return _apply_note(held, email_text.original, [], context) if held else []
+
+
+def _read_section(section: Section, context: ExtractionContext) -> list[ExtractedEvent]:
+    passage = section.passage
+    if AUTOMATIC_SUBJECT.match(passage.text, 0, passage.subject_length):
+        return []
+    events = select_upcoming(read_events(passage, context), context)
+    return [shift_evidence(event, section.offset) for event in events]
+
+
+def _apply_note(
+    events: list[ExtractedEvent], note: Section, note_events: list[ExtractedEvent], context: ExtractionContext
+) -> list[ExtractedEvent]:
+    """Let a later message correct or cancel the events below it."""
+    analysis = analyze_passage(note.passage, context.locale)
+    changes = {find_change(sentence, analysis) for sentence in analysis.sentences} - {None}
+    moved = [event for event in note_events if event.change_kind is ChangeKind.MOVED]
+    if len(events) == 1 and moved:
+        return [_complete_from_earlier(moved[0], events)]
+    if len(events) == 1 and changes == {ChangeKind.CANCELLED}:
+        cancelled = replace(events[0], change_kind=ChangeKind.CANCELLED)
+        return [hold_reasons.hold_event(cancelled, [hold_reasons.CANCELLED])]
+    starts = {event.start for event in events}
+    differing = [event for event in note_events if not event.is_all_day and event.start not in starts]
+    has_new_time = any(item.start not in {getattr(start, "time", lambda: None)() for start in starts} for item in analysis.times)
+    if changes or differing or has_new_time:
+        return [hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES]) for event in events]
+    return events
+
+
+def _complete_from_earlier(event: ExtractedEvent, earlier: list[ExtractedEvent]) -> ExtractedEvent:
+    """A reply such as "Tuesday at 3 works" leaves the title and the place to the message it quotes."""
+    same_day = [item for item in earlier if get_day(item.start) == get_day(event.start)]
+    source = next(iter(same_day or earlier), None)
+    if source is None or not (same_day or event.change_kind or len(earlier) == 1):
+        return event
+    completed = replace(event, location=event.location or source.location)
+    if hold_reasons.UNCERTAIN_TITLE in event.hold_reasons and hold_reasons.UNCERTAIN_TITLE not in source.hold_reasons:
+        completed = replace(completed, title=source.title)
+    if event.change_kind is ChangeKind.MOVED and not event.previous_start and source.start != event.start:
+        completed = replace(completed, previous_start=source.start)
+    if event.is_all_day and same_day and not source.is_all_day:
+        timed = replace(source, change_kind=event.change_kind, title=completed.title)
+        return hold_reasons.hold_event(timed, [hold_reasons.EARLIER_MESSAGE])
+    return completed
