@@ -32,3 +32,5 @@ class PagedDocument:
     """Text set in larger or bolder type than the body, the most prominent first."""
     ignored_spans: tuple[TextSpan, ...] = ()
     """Text that describes no event: letterheads, status-bar clocks and chat timestamps."""
+    unread_boxes: tuple[PageBox, ...] = ()
+    """Large type that no OCR pass could read. It may be the title."""

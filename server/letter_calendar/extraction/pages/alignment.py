@@ -6,7 +6,7 @@ from collections.abc import Sequence
 import cv2
 import numpy as np
 
-from letter_calendar.extraction.pages.geometry import Pixels, convert_to_grey
+from letter_calendar.extraction.pages.geometry import Box, Pixels, convert_to_grey
 from letter_calendar.extraction.pages.glyphs import Floats
 from letter_calendar.extraction.pages.lines import Line
 from letter_calendar.extraction.pages.regions import TextRegion, detect_regions
@@ -17,7 +17,7 @@ from letter_calendar.extraction.pages.strips import StripStyle, read_regions
 SURROUNDINGS_PIXELS = 600_000
 MAX_GLYPHS_OUTSIDE_SHEET = 7
 # Text this close to the frame, as a share of the photo, is cut off and belongs to another sheet.
-FRAME_MARGIN = 0.02
+FRAME_MARGIN = 0.01
 # Below this skew the two ends of a table row stay level enough.
 MIN_SKEW = math.radians(0.5)
 
@@ -84,16 +84,31 @@ def _count_legible_characters(lines: Sequence[Line]) -> int:
 def _has_text_outside(image: Pixels, corners: Floats) -> bool:
     """Detect that `corners` outline a panel or a picture on the page instead of the page."""
     grey = convert_to_grey(image)
-    cv2.fillConvexPoly(grey, corners.astype(np.int32), cv2.mean(grey))
     height, width = grey.shape
     glyph_count = sum(
         region.glyph_count
         for region in detect_regions(grey, SURROUNDINGS_PIXELS)
         if region.is_regular
-        and min(region.box.left, width - region.box.right) > FRAME_MARGIN * width
-        and min(region.box.top, height - region.box.bottom) > FRAME_MARGIN * height
+        and not _is_inside(region, corners)
+        and not _is_cut_off(region, corners, Box(0, 0, width, height))
     )
     return glyph_count > MAX_GLYPHS_OUTSIDE_SHEET
+
+
+def _is_inside(region: TextRegion, corners: Floats) -> bool:
+    ends = region.map_to_page(np.array([-region.width, region.width]) / 2, np.zeros(2))
+    return all(
+        cv2.pointPolygonTest(corners, point, measureDist=True) >= -region.height
+        for point in zip(*ends, strict=True)
+    )
+
+
+def _is_cut_off(region: TextRegion, corners: Floats, frame: Box) -> bool:
+    """Detect text on a neighbouring sheet, which runs out of the photo."""
+    box = region.box
+    margin = min(box.left, box.top, frame.right - box.right, frame.bottom - box.bottom)
+    is_outside = cv2.pointPolygonTest(corners, (box.center_x, box.center_y), measureDist=False) < 0
+    return is_outside and margin <= FRAME_MARGIN * frame.width
 
 
 def _rotate_image(image: Pixels, angle: float) -> Pixels:

@@ -5,6 +5,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
+from letter_calendar.extraction.pages.lexicon import is_english, measure_english_share
 from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.repair import repair_line
 from letter_calendar.extraction.pages.vocabulary import get_temporal_value, has_date_or_time
@@ -12,11 +13,13 @@ from letter_calendar.extraction.pages.vocabulary import get_temporal_value, has_
 # Tesseract reads pictures as short words below this confidence.
 NOISE_CONFIDENCE = 0.35
 MIN_LINE_CONFIDENCE = 0.55
-MIN_SHORT_LINE_CONFIDENCE = 0.75
+MIN_SHORT_LINE_CONFIDENCE = 0.7
+MIN_UNKNOWN_SHORT_CONFIDENCE = 0.85
+MIN_ENGLISH_SHARE = 0.6
 MAX_SHORT_LINE_LENGTH = 4
 MAX_FRAGMENT_LENGTH = 2
 MEANINGFUL_FRAGMENT = re.compile(  # "7", "th" or "PM"
-    r"\d\d?[.,]?|[ap]\.?m\.?|at|to|of|in|on|st|nd|rd|th|[&@]", re.IGNORECASE
+    r"\d\d?[.,]?|[ap]\.?m\.?|(?:at|to|of|in|on|re):?|st|nd|rd|th", re.IGNORECASE
 )
 MEANINGFUL_SYMBOL = re.compile(r"[-–—&@£$€]")
 FRAME_CHARACTERS = "|_[]{}\\~«»‘"
@@ -25,6 +28,8 @@ FRAME_CHARACTERS = "|_[]{}\\~«»‘"
 MIN_RIVAL_OVERLAP = 0.45
 MAX_RIVAL_SIZE_RATIO = 1.8
 MIN_SAME_WORD_OVERLAP = 0.7
+# A word of the dictionary, a date or a time outvotes another spelling of similar confidence.
+PLAUSIBLE_SPELLING_WEIGHT = 1.4
 # Readings of the same pixels are not independent, so a confirmation counts for less than the first.
 CONFIRMATION_WEIGHT = 0.7
 # Another value disputes a word when its readings have this share of the word's total confidence.
@@ -41,7 +46,8 @@ def merge_readings(readings: Sequence[Line]) -> list[Line]:
             continue
         rivals = [other for other in candidates if _is_rival(line, other)]
         voted_line = Line(tuple(_vote_on_word(word, rivals) for word in line.words))
-        if _is_text(voted_line):
+        # Agreement proves nothing here, since a picture is misread the same way each time.
+        if _is_text(line) or has_date_or_time(voted_line.text):
             merged_lines.append(voted_line)
     return merged_lines
 
@@ -69,12 +75,25 @@ def _is_text(line: Line) -> bool:
     if line.character_count <= MAX_FRAGMENT_LENGTH:
         is_meaningful = MEANINGFUL_FRAGMENT.fullmatch(line.text) is not None
         return is_meaningful and line.confidence >= MIN_LINE_CONFIDENCE
+    has_english = measure_english_share(line.text) >= MIN_ENGLISH_SHARE
     is_short = max(word.character_count for word in line.words) <= MAX_SHORT_LINE_LENGTH
-    return line.confidence >= (MIN_SHORT_LINE_CONFIDENCE if is_short else MIN_LINE_CONFIDENCE)
+    if has_english:
+        return line.confidence >= (MIN_SHORT_LINE_CONFIDENCE if is_short else NOISE_CONFIDENCE)
+    return line.confidence >= (
+        MIN_UNKNOWN_SHORT_CONFIDENCE if is_short else MIN_SHORT_LINE_CONFIDENCE
+    )
 
 
 def _score_reading(line: Line) -> float:
-    return line.character_count * (line.confidence - NOISE_CONFIDENCE)
+    return sum(
+        word.character_count * (word.confidence * _weigh_spelling(word) - NOISE_CONFIDENCE)
+        for word in line.words
+    )
+
+
+def _weigh_spelling(word: Word) -> float:
+    is_plausible = is_english(word.text) or has_date_or_time(word.text)
+    return PLAUSIBLE_SPELLING_WEIGHT if is_plausible else 1
 
 
 def _is_rival(line: Line, other: Line) -> bool:
@@ -102,13 +121,7 @@ def _vote_on_word(word: Word, readings: Sequence[Line]) -> Word:
     # The words of each reading at this position; they may be split differently.
     ballots = [ballot for line in readings if (ballot := _find_overlapping_words(word, line))]
     spellings = [word, *(b.words[0] for b in ballots if _is_same_extent(word, b))]
-    winner = max(
-        spellings,
-        key=lambda spelling: (
-            _sum_confidence(_find_support(spelling, ballots)),
-            spelling.confidence,
-        ),
-    )
+    winner = max(spellings, key=lambda spelling: _count_votes(spelling, ballots))
     support = _find_support(winner, ballots) or [Line((winner,))]
     best, *others = sorted((ballot.confidence for ballot in support), reverse=True)
     doubt = (1 - best) * math.prod(1 - CONFIRMATION_WEIGHT * other for other in others)
@@ -118,6 +131,11 @@ def _vote_on_word(word: Word, readings: Sequence[Line]) -> Word:
         is_repaired=all(any(word.is_repaired for word in ballot.words) for ballot in support),
         is_disputed=_is_disputed(winner, ballots, _sum_confidence(support)),
     )
+
+
+def _count_votes(word: Word, ballots: Sequence[Line]) -> tuple[float, float]:
+    """Return the weighted support of a spelling, then its own confidence to break ties."""
+    return _weigh_spelling(word) * _sum_confidence(_find_support(word, ballots)), word.confidence
 
 
 def _find_overlapping_words(word: Word, line: Line) -> Line | None:

@@ -12,9 +12,11 @@ from letter_calendar.extraction.pages.geometry import Box, enclose_boxes
 X_HEIGHT = 0.53
 ASCENDER_HEIGHT = 0.73
 DESCENDER_DEPTH = 0.21
+SHORT_DESCENDER_DEPTH = 0.12
 
 ASCENDER = re.compile(r"[A-Z0-9bdfhijklt!?&£$#%/()@'’\"]")
 DESCENDER = re.compile(r"[gjpqy()@]")
+SHORT_DESCENDER = re.compile(r"[,;/Q]")
 
 
 @dataclass(frozen=True)
@@ -50,6 +52,13 @@ class Line:
         return enclose_boxes(word.box for word in self.words)
 
     @cached_property
+    def em_box(self) -> Box:
+        """The box that the line would have if it had both ascenders and descenders."""
+        top = self.box.top - (ASCENDER_HEIGHT - _get_ascent(self.text)) * self.font_size
+        bottom = self.box.bottom + (DESCENDER_DEPTH - _get_descent(self.text)) * self.font_size
+        return Box(self.box.left, top, self.box.right, bottom)
+
+    @cached_property
     def character_count(self) -> int:
         return sum(word.character_count for word in self.words)
 
@@ -81,9 +90,17 @@ class Line:
 
 def estimate_font_size(text: str, ink_height: float) -> float:
     """Return the em size at which `text` is `ink_height` pixels tall."""
-    height_above_baseline = ASCENDER_HEIGHT if ASCENDER.search(text) else X_HEIGHT
-    depth_below_baseline = DESCENDER_DEPTH if DESCENDER.search(text) else 0
-    return ink_height / (height_above_baseline + depth_below_baseline)
+    return ink_height / (_get_ascent(text) + _get_descent(text))
+
+
+def _get_ascent(text: str) -> float:
+    return ASCENDER_HEIGHT if ASCENDER.search(text) else X_HEIGHT
+
+
+def _get_descent(text: str) -> float:
+    if DESCENDER.search(text):
+        return DESCENDER_DEPTH
+    return SHORT_DESCENDER_DEPTH if SHORT_DESCENDER.search(text) else 0
 
 
 def join_lines(lines: Iterable[Line]) -> Line:

@@ -38,10 +38,14 @@ DISPLAY_STYLES = (
     StripStyle(stretch=1.7),
     StripStyle(stretch=0.7),
     StripStyle(thinning=2, stretch=1.2),
+    StripStyle(white_level=0.55, stretch=1.1),
+    StripStyle(tilt=0.09, shear=0.2),
 )
 # Lines this tall, as a share of the page's longer side, may be in a decorative typeface.
 MIN_DISPLAY_HEIGHT = 0.016
-MAX_REREAD_COUNT = 60
+# The most text-like regions come first; beyond these counts a busy picture supplies the rest.
+MAX_REREAD_COUNT = 50
+MAX_DISPLAY_COUNT = 12
 
 # A word this confident is not read again, and neither is a region that such words cover.
 SETTLED_CONFIDENCE = 0.88
@@ -49,6 +53,11 @@ MIN_SETTLED_COVERAGE = 0.7
 MIN_TEXT_LAYER_COVERAGE = 0.3
 # Between the scales of the first pass, so that letters which merged or broke up there may not.
 COLOR_DETECTION_PIXELS = 1.6 * DETECTION_PIXELS
+
+MIN_UNREAD_HEIGHT = 0.035
+MIN_UNREAD_ASPECT_RATIO = 2
+MIN_UNREAD_CLARITY = 0.8
+MAX_UNREAD_COVERAGE = 0.25
 
 SPARSE_PIXELS = 3_000_000
 SPARSE_STROKE_WIDTH = 41
@@ -74,6 +83,19 @@ class Page:
             if _measure_coverage(line.box, self.text_layer) < MIN_TEXT_LAYER_COVERAGE
         ]
         return [*self.text_layer, *recognized_lines]
+
+    @property
+    def unread_boxes(self) -> list[Box]:
+        """The large lines that are evidently text but have no usable reading."""
+        return [
+            region.box
+            for region in self.regions
+            if region.height >= MIN_UNREAD_HEIGHT * max(self.image.shape)
+            and region.width >= MIN_UNREAD_ASPECT_RATIO * region.height
+            and not region.is_short
+            and region.clarity >= MIN_UNREAD_CLARITY
+            and _measure_coverage(region.box, self.lines) < MAX_UNREAD_COVERAGE
+        ]
 
     def add_readings(self, readings: Sequence[Line]) -> "Page":
         return replace(self, readings=(*self.readings, *readings)) if readings else self
@@ -115,7 +137,7 @@ def reread_display_type(page: Page) -> Page:
         region
         for region in _find_unsettled_regions(page.regions, _find_settled_lines(page))
         if region.height >= MIN_DISPLAY_HEIGHT * max(page.image.shape)
-    ]
+    ][:MAX_DISPLAY_COUNT]
     return page.add_readings(read_regions(convert_to_grey(page.image), regions, DISPLAY_STYLES))
 
 

@@ -60,11 +60,9 @@ def _read_file(content: bytes) -> Iterator[Page]:
 
 
 def _compose(pages: Sequence[Page]) -> PagedDocument:
-    return compose_document(
-        [
-            PageContent(
-                page.lines, Box(0, 0, page.image.shape[1], page.image.shape[0]), page.preview
-            )
-            for page in pages
-        ]
-    )
+    return compose_document([_get_content(page) for page in pages])
+
+
+def _get_content(page: Page) -> PageContent:
+    height, width = page.image.shape[:2]
+    return PageContent(page.lines, page.unread_boxes, Box(0, 0, width, height), page.preview)

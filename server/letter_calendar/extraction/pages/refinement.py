@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
 from letter_calendar.extraction.pages.geometry import Box, enclose_boxes
+from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.pages.vocabulary import (
     DATE_PATTERN,
     WEEKDAY_NAMES,
@@ -23,8 +24,9 @@ from letter_calendar.extraction.types import (
 # Below AUTO_FILE_THRESHOLD, so an event with a doubtful word always waits in Review.
 HELD_CONFIDENCE = 0.7
 # A wrong digit looks like a right one, whereas a wrong letter in a name is evident and harmless.
-MIN_TIME_CONFIDENCE = 0.8
-MIN_NAME_CONFIDENCE = 0.6
+MIN_TIME_CONFIDENCE = 0.85
+MIN_NAME_CONFIDENCE = 0.75
+MIN_KNOWN_WORD_CONFIDENCE = 0.55
 # A misread day or month agrees with the printed weekday only one time in seven.
 MIN_CROSS_CHECKED_CONFIDENCE = 0.4
 
@@ -72,12 +74,10 @@ def _refine_event(event: ExtractedEvent, document: PagedDocument) -> ExtractedEv
 def _is_doubtful(event: ExtractedEvent, field: EvidenceField, document: PagedDocument) -> bool:
     spans = [item.span for item in event.evidence if item.field is field and item.span]
     words = _find_words(document, spans)
+    if field is EvidenceField.TITLE and _is_outranked_by_unread_text(words, document):
+        return True
     if field is not EvidenceField.TIME:
-        return any(
-            word.confidence < MIN_NAME_CONFIDENCE
-            for word in words
-            if any(map(str.isalnum, _get_text(document, word.span)))
-        )
+        return any(_is_garbled(word, document) for word in words)
     cross_checked_words = _find_words(document, _find_cross_checked_dates(event, spans, document))
     return any(
         word.confidence < MIN_CROSS_CHECKED_CONFIDENCE
@@ -85,6 +85,21 @@ def _is_doubtful(event: ExtractedEvent, field: EvidenceField, document: PagedDoc
         else word.confidence < MIN_TIME_CONFIDENCE or word.is_repaired or word.is_disputed
         for word in words
         if get_temporal_value(_get_text(document, word.span))
+    )
+
+
+def _is_garbled(word: LayoutWord, document: PagedDocument) -> bool:
+    text = _get_text(document, word.span)
+    min_confidence = MIN_KNOWN_WORD_CONFIDENCE if is_english(text) else MIN_NAME_CONFIDENCE
+    return any(map(str.isalnum, text)) and word.confidence < min_confidence
+
+
+def _is_outranked_by_unread_text(words: Sequence[LayoutWord], document: PagedDocument) -> bool:
+    return any(
+        all(
+            box.page_index == word.box.page_index and box.height > word.box.height for word in words
+        )
+        for box in document.unread_boxes
     )
 
 

@@ -37,6 +37,8 @@ WORD_LINKS = LinkLimits(max_gap=2.2, max_offset=0.35, max_height_ratio=1.5)
 # With fewer glyphs, or a smaller rise in glyph heights, ascenders pass for a tilt.
 MIN_GLYPHS_FOR_SLOPE = 4
 MIN_RISE = 0.2
+MIN_GLYPHS_FOR_CURVE = 7
+MIN_SAG = 0.35
 ALIGNMENT_TOLERANCE = 0.13
 # Small marks in short chains are mostly specks, or the dots and accents of larger type.
 MIN_SHORT_CHAIN_HEIGHT = 11
@@ -46,6 +48,7 @@ MIN_SMALL_CHAIN_LENGTH = 2.2
 SAMPLE_HEIGHT = 20
 SAMPLE_MARGIN = 3
 MIN_CLARITY = 0.62
+MIN_SHORT_CLARITY = 0.74
 
 # Cork, wood grain and foliage do not reach all four of these at once.
 MIN_REGULAR_GLYPH_COUNT = 5
@@ -77,6 +80,8 @@ class TextRegion:
     glyph_count: int
     alignment: float
     """The share of glyphs that stand on one baseline or reach one height."""
+    sag: float = 0.0
+    """How far the ends of an arched or curled line lie below its center."""
     is_light: bool = False
     clarity: float = 0.0
     """1 when the surroundings are evenly of the background's tone, 0 when of the ink's."""
@@ -88,7 +93,9 @@ class TextRegion:
 
     @property
     def rectangle(self) -> cv2.typing.RotatedRect:
-        return (self.center_x, self.center_y), (self.width, self.height), math.degrees(self.angle)
+        center = self.map_to_page(np.zeros(1), np.full(1, self.sag / 2))
+        size = (self.width, self.height + abs(self.sag))
+        return (float(center[0][0]), float(center[1][0])), size, math.degrees(self.angle)
 
     @property
     def is_short(self) -> bool:
@@ -107,14 +114,23 @@ class TextRegion:
     @property
     def text_likelihood(self) -> float:
         """A score that grows with the length and regularity of the line."""
-        return math.sqrt(self.width) * self.glyph_count * self.alignment * self.clarity**2
+        regularity = self.alignment * self.clarity**2 * min(self.contrast / MIN_REGULAR_CONTRAST, 1)
+        return math.sqrt(self.width) * self.glyph_count * regularity
 
-    def create_transform(self, scale: float, size: tuple[int, int]) -> Floats:
-        """Return the affine map to page pixels from a level crop of `size`, centered on the line."""
-        cos, sin = math.cos(self.angle) / scale, math.sin(self.angle) / scale
-        rotation = np.array([[cos, -sin], [sin, cos]])
-        offset = np.array([self.center_x, self.center_y]) - rotation @ np.array(size) / 2
-        return np.column_stack([rotation, offset])
+    def map_to_page(self, along: Floats, across: Floats) -> tuple[Floats, Floats]:
+        """Return the page's x and y of points given by their offsets from the line's center."""
+        across = across + self.sag * (2 * along / self.width) ** 2
+        cos, sin = math.cos(self.angle), math.sin(self.angle)
+        return (
+            self.center_x + along * cos - across * sin,
+            self.center_y + along * sin + across * cos,
+        )
+
+    def crop_from(self, image: Pixels, scale: float, size: tuple[int, int]) -> Pixels:
+        """Return the line straight, level and centered in an image of `size` (width, height)."""
+        along, across = ((np.arange(n, dtype=np.float32) - n / 2) / scale for n in size)
+        x, y = self.map_to_page(along[np.newaxis], across[:, np.newaxis])
+        return cv2.remap(image, x, y, cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
 
     def scale_by(self, factor: float) -> "TextRegion":
         return replace(
@@ -123,6 +139,7 @@ class TextRegion:
             center_y=self.center_y * factor,
             width=self.width * factor,
             height=self.height * factor,
+            sag=self.sag * factor,
         )
 
 
@@ -144,11 +161,6 @@ def detect_regions(grey: Pixels, pixel_count: float = DETECTION_PIXELS) -> list[
     return _remove_stray_marks(_remove_overlapping(regions))
 
 
-def crop_region(image: Pixels, transform: Floats, size: tuple[int, int]) -> Pixels:
-    flags = cv2.INTER_CUBIC | cv2.WARP_INVERSE_MAP
-    return cv2.warpAffine(image, transform, size, flags=flags, borderMode=cv2.BORDER_REPLICATE)
-
-
 def _detect_dark_regions(grey: Pixels) -> Iterator[TextRegion]:
     glyphs = find_glyphs(grey)
     words = [chain for chain in link_marks(glyphs, LETTER_LINKS) if _is_plausible(glyphs, chain)]
@@ -157,7 +169,8 @@ def _detect_dark_regions(grey: Pixels) -> Iterator[TextRegion]:
     for word_indices in link_marks(_summarize_chains(glyphs, words), WORD_LINKS):
         chain = np.concatenate([words[index] for index in word_indices])
         region = _measure_surroundings(grey, _fit_region(glyphs, chain))
-        if region.clarity >= MIN_CLARITY and region.contrast >= MIN_CONTRAST:
+        min_clarity = MIN_SHORT_CLARITY if region.is_short else MIN_CLARITY
+        if region.clarity >= min_clarity and region.contrast >= MIN_CONTRAST:
             yield region
 
 
@@ -188,7 +201,9 @@ def _fit_region(glyphs: Marks, chain: Indices) -> TextRegion:
     x = (glyphs.left[chain] + glyphs.right[chain] - left - right) / 2
     bottoms = glyphs.left_y[chain] + heights / 2
     slope = _fit_baseline_slope(x, bottoms, float(heights.mean()))
-    bottoms = bottoms - slope * x
+    arch = (2 * x / (right - left)) ** 2
+    slope, sag = _fit_curve(x, arch, bottoms, slope, float(heights.mean()))
+    bottoms = bottoms - slope * x - sag * arch
     tops = bottoms - heights
     tolerance = max(ALIGNMENT_TOLERANCE * heights.mean(), 1)
     angle = math.atan(slope)
@@ -198,6 +213,7 @@ def _fit_region(glyphs: Marks, chain: Indices) -> TextRegion:
         width=(right - left) / math.cos(angle),
         height=float(bottoms.max() - tops.min()) * math.cos(angle),
         angle=angle,
+        sag=sag,
         glyph_count=len(chain),
         alignment=max(
             float(np.mean(np.abs(edges - np.sort(edges)[len(edges) // 2]) <= tolerance))
@@ -216,11 +232,28 @@ def _fit_baseline_slope(x: Floats, bottoms: Floats, glyph_height: float) -> floa
     return slope if abs(slope) * np.ptp(x) >= MIN_RISE * glyph_height else 0.0
 
 
+def _fit_curve(
+    x: Floats, arch: Floats, bottoms: Floats, slope: float, glyph_height: float
+) -> tuple[float, float]:
+    """Return the slope and sag of a parabola, if it fits far better than the straight `slope`."""
+    if len(x) < MIN_GLYPHS_FOR_CURVE:
+        return slope, 0.0
+    terms = np.column_stack([x, arch, np.ones_like(x)])
+    coefficients = np.linalg.lstsq(terms, bottoms)[0]
+    curved_error, straight_error = (
+        np.median(np.abs(residuals - np.median(residuals)))
+        for residuals in (bottoms - terms @ coefficients, bottoms - slope * x)
+    )
+    curved_slope, sag, _ = coefficients.tolist()
+    is_curved = abs(sag) >= MIN_SAG * glyph_height and curved_error < straight_error / 2
+    return (curved_slope, sag) if is_curved else (slope, 0.0)
+
+
 def _measure_surroundings(grey: Pixels, region: TextRegion) -> TextRegion:
     """Add clarity and contrast. They expose textures, and the gaps between light letters."""
     scale = SAMPLE_HEIGHT / region.height
     size = (math.ceil(region.width * scale), SAMPLE_HEIGHT + 2 * SAMPLE_MARGIN)
-    sample = crop_region(grey, region.create_transform(scale, size), size)
+    sample = region.crop_from(grey, scale, size)
     tones = np.sort(sample[SAMPLE_MARGIN:-SAMPLE_MARGIN], axis=None)
     ink, background = int(tones[len(tones) // 25]), int(tones[len(tones) * 4 // 5])
     contrast = max(background - ink, 1)
@@ -233,12 +266,7 @@ def _remove_overlapping(regions: list[TextRegion]) -> list[TextRegion]:
     """Keep the most text-like of the regions that several scales found at one position."""
     kept: list[TextRegion] = []
     for region in sorted(regions, key=lambda region: -region.text_likelihood):
-        # A coarse scale merges a paragraph or a badge into a few blobs, which hide nothing.
-        rivals = [
-            other
-            for other in kept
-            if not other.is_short or other.height < MAX_RIVAL_HEIGHT_RATIO * region.height
-        ]
+        rivals = [other for other in kept if _can_hide(other, region)]
         shared_area = sum(_measure_shared_area(region, other) for other in rivals)
         max_share = MAX_SHARED_AREA_OF_SHORT if region.is_short else MAX_SHARED_AREA
         if shared_area <= max_share * region.width * region.height:
@@ -246,6 +274,15 @@ def _remove_overlapping(regions: list[TextRegion]) -> list[TextRegion]:
         if len(kept) == MAX_REGION_COUNT:
             break
     return kept
+
+
+def _can_hide(region: TextRegion, other: TextRegion) -> bool:
+    """A coarse scale sees a badge, a banner or a paragraph as a few blobs, which hide no text."""
+    if region.height < MAX_RIVAL_HEIGHT_RATIO * other.height:
+        return True
+    return not region.is_short and (
+        other.is_short or (other.is_light == region.is_light and not other.is_regular)
+    )
 
 
 def _remove_stray_marks(regions: list[TextRegion]) -> list[TextRegion]:

@@ -19,8 +19,10 @@ from letter_calendar.extraction.pages.vocabulary import (
     WEEKDAY_PATTERN,
 )
 
-DIGITS_BY_LOOK_ALIKE = str.maketrans("OoQIlLi|!]SsBZ", "00011111115582")
-DIGIT = r"[\dOoQIlLi|!\]SsBZ]"
+DIGITS_BY_LOOK_ALIKE = str.maketrans("OoQIlLi|!]tfSsBZ", "0001111111115582")
+DIGIT = r"[\dOoQIlLi|!\]tfSsBZ]"
+# The flag of a 1 makes it a 4 or a 7, and no hour or day starts with those: "41 AM".
+IMPOSSIBLE_TENS = re.compile(r"^[47](?=\d(?![\d/]))")
 MINUTES = rf"[:.]{DIGIT}{{2}}"
 START = r"(?<![^\W_])"
 END = r"(?![^\W_])"
@@ -46,12 +48,13 @@ NUMBER_REPAIRS = tuple(
         (rf"{START}(?P<number>{DIGIT}{{1,2}}/{DIGIT}{{1,2}}/{DIGIT}{{2,4}}){END}", r"[\d/]+"),
     )
 )
-# English that the patterns above would take for a time or a date.
-ORDINARY_PHRASE = re.compile(
-    r"(?:[Ii] am|Sam|SAM|[Ll]iam|LIAM|[Ss]lam|SLAM|[Ss]pam|Siam|(?i:(?:is|so|i) ma[ry]\w*))"
-    rf"|(?i:{MONTH}\.? (?:is|so|i|list|lost|both))"
+# "I am", "Liam" and "May is" are English. Without a true digit, a number needs a time beside it.
+RANGE_SEPARATOR = r" ?(?:[-–—]|to|until|till?) ?"
+TIME_BEFORE = re.compile(rf"(?:\d(?: ?{MERIDIEM})?{RANGE_SEPARATOR}|time:? |@ ?)$", re.IGNORECASE)
+TIME_AFTER = re.compile(rf"{RANGE_SEPARATOR}(?:\d|noon)", re.IGNORECASE)
+ORDINAL_DATE = re.compile(
+    rf"[IlL|i]{{1,2}}(?:st|th) (?i:{MONTH})|(?i:{MONTH}) [Il|]{{1,2}}(?:st|th)"
 )
-TIME_RANGE_TAIL = re.compile(r" ?(?:[-–—]|to|until|till?) ?\d")  # " - 3pm"
 
 # These replace punctuation or spacing and leave every digit as it was read.
 SPELLING_REPAIRS = tuple(
@@ -60,12 +63,14 @@ SPELLING_REPAIRS = tuple(
         (r"(?<=\d)([ap])(?:rn|nn|in|rm|mn)\b", r"\1m"),  # "7prn"
         (rf"(?<=\d)[;,](?=[0-5]\d ?{MERIDIEM})", ":"),  # "7;30pm"
         (r"(?<=[\dm])[~=_–—-]{2,}(?=\d)|(?<=[\dm])[~=](?=\d)", "-"),  # "7—-9pm"
+        (rf"\b(1[0-2]|[1-9])(00|15|30|45)(?={MERIDIEM})", r"\1:\2"),  # "930am"
         (rf"\b(at|from|on|{MONTH}|{WEEKDAY})(?=\d)", r"\1 "),  # "AT1PM"
         (rf"(?<=\d)({ORDINAL_SUFFIX}?)(?={MONTH}\b)", r"\1 "),  # "3rdMarch"
     )
 )
 # A raised ordinal suffix is read as a symbol: 12" or 3°.
 RAISED_SUFFIX = re.compile(r"(?<=\d)(?:[\"”“™°*®'’%^]+(?:th|h|t|d)?|tn|ih|t|h)(?=[,.]?$)")
+PRONOUN_CONTEXT = re.compile(r"\| (?:am|can|have|will|would|was|hope|write|enclose|look)\b")
 # With one wrong letter, shorter names are too close to ordinary words.
 MIN_FUZZY_NAME_LENGTH = 6
 CALENDAR_NAMES = MONTH_NAMES + WEEKDAY_NAMES
@@ -96,6 +101,8 @@ def _repair_word(line: Line, index: int) -> Word:
     text = word.text
     for pattern, replacement in SPELLING_REPAIRS:
         text = pattern.sub(replacement, text)
+    if text == "|" and PRONOUN_CONTEXT.search(neighbors):
+        text = "I"
     without_suffix = RAISED_SUFFIX.sub("", text)
     context = neighbors.replace(word.text, without_suffix)
     if DATE_PATTERN.search(context) or WEEKDAY_PATTERN.search(context):
@@ -119,15 +126,17 @@ def _find_misread_name(text: str) -> str | None:
 
 def _repair_numbers(text: str, context: re.Pattern[str], valid_number: re.Pattern[str]) -> str:
     def repair_match(match: re.Match[str]) -> str:
-        number = match["number"].translate(DIGITS_BY_LOOK_ALIKE)
-        is_ordinary = ORDINARY_PHRASE.fullmatch(match[0].rstrip("."))
-        is_in_time_range = TIME_RANGE_TAIL.match(text, match.end())
-        if not valid_number.fullmatch(number) or (is_ordinary and not is_in_time_range):
-            return match[0]
-        return (
-            text[match.start() : match.start("number")]
-            + number
-            + text[match.end("number") : match.end()]
+        number = IMPOSSIBLE_TENS.sub("1", match["number"].translate(DIGITS_BY_LOOK_ALIKE))
+        is_numeric = (
+            any(map(str.isdigit, match["number"]))
+            or TIME_BEFORE.search(text, 0, match.start())
+            or TIME_AFTER.match(text, match.end())
+            or ORDINAL_DATE.fullmatch(match[0])
+            or match[0].lower().endswith("pm")
         )
+        if not is_numeric or not valid_number.fullmatch(number):
+            return match[0]
+        start, end = match.span("number")
+        return text[match.start() : start] + number + text[end : match.end()]
 
     return context.sub(repair_match, text)

@@ -28,7 +28,8 @@ UNSUPPORTED_PENALTY = 2
 # A camera held over the sheet does not distort its corners further than this from 90°.
 MAX_CORNER_COSINE = math.sin(math.radians(17))
 # An exactly level rectangle is a panel or a border of a digital design, not a photographed sheet.
-MIN_PHOTO_TILT = math.radians(0.6)
+MIN_PHOTO_TILT = math.radians(0.3)
+MIN_LEVEL_SIDE_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -78,7 +79,7 @@ def find_sheet(image: Pixels) -> Floats | None:
                 best_score, best_corners = score, corners
     if best_corners is None or _is_level(best_corners):
         return None
-    return best_corners / scale
+    return best_corners / np.float32(scale)
 
 
 def rectify_sheet(image: Pixels, corners: Floats) -> Pixels:
@@ -153,4 +154,5 @@ def _get_sides(corners: Floats) -> Floats:
 
 def _is_level(corners: Floats) -> bool:
     extents = np.abs(_get_sides(corners))
-    return bool(np.all(extents.min(axis=1) <= MIN_PHOTO_TILT * extents.max(axis=1)))
+    is_side_level = extents.min(axis=1) <= MIN_PHOTO_TILT * extents.max(axis=1)
+    return bool(is_side_level.sum() >= MIN_LEVEL_SIDE_COUNT)

@@ -10,7 +10,7 @@ import numpy as np
 from letter_calendar.extraction.pages.geometry import Pixels, enclose_points, resize_image
 from letter_calendar.extraction.pages.glyphs import Floats, measure_darkness
 from letter_calendar.extraction.pages.lines import Line, Word, estimate_font_size
-from letter_calendar.extraction.pages.regions import TextRegion, crop_region
+from letter_calendar.extraction.pages.regions import TextRegion
 from letter_calendar.extraction.pages.tesseract import Segmentation, recognize_images
 
 TEXT_HEIGHT = 36
@@ -21,8 +21,7 @@ MAX_STROKE_WIDTH = 25
 # Ink is scaled to the darkest stroke within this width, which evens out glare and mixed colours.
 PEAK_WINDOW = 61
 MIN_PEAK_SHARE = 0.5
-# Shares of the peak darkness that become white and black.
-WHITE_LEVEL = 0.15
+# The share of the peak darkness that becomes black.
 BLACK_LEVEL = 0.9
 INK_THRESHOLD = 110
 # Longer than a dash or the bar of a T, so only underlines and table rules match.
@@ -41,6 +40,10 @@ class StripStyle:
     """The horizontal scale; above 1 it widens condensed type."""
     shear: float = 0.0
     """The horizontal shift per pixel of height that sets italic and script type upright."""
+    tilt: float = 0.0
+    """The vertical shift per pixel of width, for a word too short to measure its slope."""
+    white_level: float = 0.15
+    """The share of the peak darkness that becomes white; more erases drop shadows and textures."""
     thinning: int = 0
     """Pixels taken off the width of each stroke, which opens up heavy type."""
 
@@ -49,9 +52,9 @@ class StripStyle:
 class _Strip:
     ink: Pixels
     """255 on the text and 0 elsewhere."""
+    region: TextRegion
     transform: Floats
-    """The affine map from strip pixels to page pixels."""
-    page_pixels_per_pixel: float
+    """The affine map from strip pixels to offsets from the region's center."""
 
 
 def read_regions(
@@ -76,32 +79,38 @@ def _cut_strip(grey: Pixels, region: TextRegion, style: StripStyle) -> _Strip:
     width = region.width * scale + 2 * HORIZONTAL_MARGIN
     height = TEXT_HEIGHT + 2 * VERTICAL_MARGIN
     crop_size = (round(width / reduction), round(height / reduction))
-    crop = crop_region(grey, region.create_transform(scale / reduction, crop_size), crop_size)
+    crop = region.crop_from(grey, scale / reduction, crop_size)
     crop = resize_image(cv2.bitwise_not(crop) if region.is_light else crop, reduction)
-    ink = _remove_clutter(_normalize_ink(crop))
+    ink = _remove_clutter(_normalize_ink(crop, style.white_level))
 
     styled_ink, styling = _apply_style(ink, style)
-    unstyling = np.vstack([cv2.invertAffineTransform(styling), [0, 0, 1]])
-    transform = region.create_transform(scale, (round(width), height)) @ unstyling
-    return _Strip(styled_ink, transform, 1 / scale)
+    transform = cv2.invertAffineTransform(styling) - [[0, 0, width / 2], [0, 0, height / 2]]
+    return _Strip(styled_ink, region, transform / scale)
 
 
 def _apply_style(ink: Pixels, style: StripStyle) -> tuple[Pixels, Floats]:
     """Return the styled strip, trimmed to its ink, and the affine map that produced it."""
-    left, top, width, height = cv2.boundingRect((ink > INK_THRESHOLD).astype(np.uint8))
-    x_offset = style.padding + 1 - style.stretch * left - style.shear * (top + height / 2)
-    styling = np.array([[style.stretch, style.shear, x_offset], [0, 1, style.padding - top]])
-    size = (math.ceil(width * style.stretch) + 2 * style.padding + 2, height + 2 * style.padding)
+    distortion = np.array([[style.stretch, style.shear], [style.tilt, 1]])
+    ink_points = (
+        np.argwhere(ink > INK_THRESHOLD)[:, ::-1] if ink.max() > INK_THRESHOLD else [[0, 0]]
+    )
+    bounds = enclose_points(ink_points @ distortion.T)
+    x_padding, y_padding = style.padding + 1, style.padding
+    styling = np.column_stack([distortion, (x_padding - bounds.left, y_padding - bounds.top)])
+    size = (
+        math.ceil(bounds.width) + 2 * x_padding + 1,
+        math.ceil(bounds.height) + 2 * y_padding + 1,
+    )
     thinned = cv2.erode(ink, np.ones((style.thinning + 1, style.thinning + 1), np.uint8))
     return cv2.warpAffine(thinned, styling, size), styling
 
 
-def _normalize_ink(crop: Pixels) -> Pixels:
+def _normalize_ink(crop: Pixels, white_level: float) -> Pixels:
     darkness = measure_darkness(crop, MAX_STROKE_WIDTH).astype(np.float32)
     column_peaks = darkness[VERTICAL_MARGIN:-VERTICAL_MARGIN].max(axis=0, keepdims=True)
     peaks = cv2.blur(cv2.dilate(column_peaks, np.ones((1, PEAK_WINDOW))), (PEAK_WINDOW // 2, 1))
     levels = darkness / np.maximum(peaks, max(MIN_PEAK_SHARE * float(np.median(peaks)), 1))
-    ink: Pixels = np.interp(levels, (WHITE_LEVEL, BLACK_LEVEL), (0, 255)).astype(np.uint8)
+    ink: Pixels = np.interp(levels, (white_level, BLACK_LEVEL), (0, 255)).astype(np.uint8)
     return ink
 
 
@@ -132,8 +141,9 @@ def _place_word(word: Word, strip: _Strip) -> Word:
     x, top, width, height = cv2.boundingRect(is_ink.astype(np.uint8))
     left = start + x
     corners = np.array([[x, y, 1] for x in (left, left + width) for y in (top, top + height)])
+    page_corners = strip.region.map_to_page(*strip.transform @ corners.T)
     return replace(
         word,
-        box=enclose_points(corners @ strip.transform.T),
-        font_size=estimate_font_size(word.text, max(height, 1) * strip.page_pixels_per_pixel),
+        box=enclose_points(np.column_stack(page_corners)),
+        font_size=estimate_font_size(word.text, max(height, 1) * strip.region.height / TEXT_HEIGHT),
     )

@@ -1,5 +1,6 @@
 """Runs Tesseract on a batch of images."""
 
+import math
 import os
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
@@ -50,7 +51,7 @@ def _recognize_batch(images: Sequence[Pixels], segmentation: Segmentation) -> li
     rows = [row for row in _run_tesseract(images, segmentation) if row["text"].strip()]
     lines_by_image: list[list[Line]] = [[] for _ in images]
     for (page_number, *_), line_rows in groupby(rows, key=_get_line_key):
-        lines_by_image[page_number - 1].append(Line(tuple(map(_parse_word, line_rows))))
+        lines_by_image[page_number - 1].append(_parse_line(list(line_rows)))
     return lines_by_image
 
 
@@ -77,12 +78,18 @@ def _get_line_key(row: dict[str, str]) -> list[int]:
     return [int(row[column]) for column in ("page_num", "block_num", "par_num", "line_num")]
 
 
-def _parse_word(row: dict[str, str]) -> Word:
+def _parse_line(rows: Sequence[dict[str, str]]) -> Line:
+    # Tesseract sometimes extends a word's box over the words that follow it.
+    limits = [*(int(row["left"]) - 1 for row in rows[1:]), math.inf]
+    return Line(tuple(map(_parse_word, rows, limits)))
+
+
+def _parse_word(row: dict[str, str], max_right: float) -> Word:
     left, top, width, height = (int(row[column]) for column in ("left", "top", "width", "height"))
     text = row["text"].strip()
     return Word(
         text=text,
-        box=Box(left, top, left + width, top + height),
+        box=Box(left, top, max(min(left + width, max_right), left + 1), top + height),
         font_size=estimate_font_size(text, height),
         confidence=float(row["conf"]) / 100,
     )

@@ -5,7 +5,14 @@ from collections.abc import Sequence
 from itertools import combinations
 
 from letter_calendar.extraction.pages.lines import Line, join_lines
-from letter_calendar.extraction.pages.vocabulary import DAY, MONTH, ORDINAL_SUFFIX, WEEKDAY, YEAR
+from letter_calendar.extraction.pages.vocabulary import (
+    DAY,
+    MONTH,
+    NUMERIC_DATE,
+    ORDINAL_SUFFIX,
+    WEEKDAY,
+    YEAR,
+)
 
 # In the order in which a joined badge is written.
 PART_PATTERNS = tuple(
@@ -13,6 +20,7 @@ PART_PATTERNS = tuple(
     for part in (WEEKDAY, rf"{DAY}(?:[-–]{DAY})?", ORDINAL_SUFFIX, MONTH, YEAR)
 )
 DAY_PART, MONTH_PART = 1, 3
+NUMERIC_DATE_PATTERN = re.compile(NUMERIC_DATE)
 # Distances in ems of the larger piece. A weekday may stand well beside the day, between rules.
 MAX_STACKED_GAP = 1.1
 MAX_SIDE_GAP = 1.6
@@ -43,9 +51,11 @@ def _get_parts(line: Line) -> set[int]:
     parts = set()
     for text in line.text.split():
         matches = [index for index, pattern in enumerate(PART_PATTERNS) if pattern.fullmatch(text)]
+        if NUMERIC_DATE_PATTERN.fullmatch(text):
+            matches = [DAY_PART, MONTH_PART]
         if not matches:
             return set()
-        parts.add(matches[0])
+        parts.update(matches)
     return parts
 
 

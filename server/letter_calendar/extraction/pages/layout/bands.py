@@ -30,7 +30,7 @@ def flatten_bands(bands: Sequence[Band]) -> list[Line]:
 
 def measure_gap(upper: Sequence[Line], lower: Sequence[Line]) -> float:
     """Return the blank height between two groups of lines, in ems of the smaller type."""
-    upper_box, lower_box = (enclose_boxes(line.box for line in band) for band in (upper, lower))
+    upper_box, lower_box = (enclose_boxes(line.em_box for line in band) for band in (upper, lower))
     font_size = min(join_lines(band).font_size for band in (upper, lower))
     return (lower_box.top - upper_box.bottom) / font_size
 

@@ -12,7 +12,12 @@ from letter_calendar.extraction.pages.layout.furniture import (
 )
 from letter_calendar.extraction.pages.layout.headlines import BodyStyle, score_headline
 from letter_calendar.extraction.pages.layout.reading_order import Block, arrange_blocks
-from letter_calendar.extraction.pages.layout.segments import join_neighbors, split_at_gaps
+from letter_calendar.extraction.pages.layout.segments import (
+    close_letter_spacing,
+    join_neighbors,
+    remove_stray_fragments,
+    split_at_gaps,
+)
 from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.types import PageBox, PagePreview, TextSpan
 
@@ -22,6 +27,7 @@ BLOCK_SEPARATOR = "\n\n"
 @dataclass(frozen=True)
 class PageContent:
     lines: Sequence[Line]
+    unread_boxes: Sequence[Box]
     bounds: Box
     preview: PagePreview
 
@@ -29,7 +35,7 @@ class PageContent:
 def compose_document(pages: Sequence[PageContent]) -> PagedDocument:
     writer = _DocumentWriter()
     for page_index, page in enumerate(pages):
-        if segments := split_at_gaps(page.lines):
+        if segments := split_at_gaps([close_letter_spacing(line) for line in page.lines]):
             _write_page(writer, segments, page_index, page.bounds)
     return PagedDocument(
         text=writer.text,
@@ -37,6 +43,11 @@ def compose_document(pages: Sequence[PageContent]) -> PagedDocument:
         pages=tuple(page.preview for page in pages),
         headline_spans=tuple(span for _, span in sorted(writer.headlines, key=lambda x: -x[0])),
         ignored_spans=tuple(writer.ignored_spans),
+        unread_boxes=tuple(
+            _convert_box(box, page_index, page.bounds)
+            for page_index, page in enumerate(pages)
+            for box in page.unread_boxes
+        ),
     )
 
 
@@ -67,7 +78,7 @@ def _write_page(
 ) -> None:
     body = BodyStyle.measure(segments)
     content, timestamps = split_off_timestamps(segments, bounds, body)
-    lines = join_neighbors(join_date_badges(content))
+    lines = remove_stray_fragments(join_neighbors(join_date_badges(content)))
     ignored_words = find_ignored_words(lines, bounds, body)
     ignored_words.update(word for line in timestamps for word in line.words)
     # Timestamps go last, so that they do not interrupt the messages.
@@ -76,7 +87,9 @@ def _write_page(
         span = writer.write_line(cell, separator, page_index, bounds)
         if ignored_words.issuperset(cell.words):
             writer.ignored_spans.append(span)
-        elif (score := score_headline(cell, body)) and (is_whole_row or body.is_display(cell)):
+        elif (score := score_headline(cell, body, bounds)) and (
+            is_whole_row or body.is_display(cell)
+        ):
             writer.headlines.append((score, span))
 
 

@@ -15,6 +15,7 @@ from letter_calendar.extraction.pages.vocabulary import (
     ORGANIZATION_PATTERN,
     WEEKDAY,
     YEAR,
+    has_date_or_time,
 )
 
 # Shares of the page's height.
@@ -24,12 +25,18 @@ MIN_PHONE_ASPECT_RATIO = 1.7
 # Timestamps are set smaller than this multiple of the messages' size.
 MAX_TIMESTAMP_SIZE = 0.9
 MAX_OFF_CENTER_SHARE = 0.04
+# In ems below the closing of a letter.
+MAX_SIGNATURE_DISTANCE = 4
 
 STAMP = rf"{CLOCK}(?: ?{MERIDIEM})?"
 DELIVERY_MARKS = r"(?: ?[^\d\s]{1,3})?"  # Ticks are read as "vW" or "//".
 TIMESTAMP = re.compile(rf"(?:(?:read|delivered|edited) )?{STAMP}{DELIVERY_MARKS}", re.IGNORECASE)
 DAY_SEPARATOR = re.compile(  # "Tuesday 7 Sept • 10:02"
     rf"(?:(?:today|yesterday|{WEEKDAY}|{NAMED_DATE}|{YEAR}|at|{STAMP})\W*)+|last seen .*",
+    re.IGNORECASE,
+)
+CLOSING = re.compile(  # "With best wishes,"
+    r"(?:\w+ ){0,2}(?:sincerely|faithfully|truly|regards|wishes|warmly|yours|thanks|directors),?",
     re.IGNORECASE,
 )
 CLOCK_PATTERN = re.compile(CLOCK)
@@ -62,8 +69,8 @@ def split_off_timestamps(
 
 
 def find_ignored_words(lines: Sequence[Line], page: Box, body: BodyStyle) -> set[Word]:
-    """Return the words of the letterhead, and of a chat's day separators."""
-    ignored_lines = _find_letterhead(lines, page)
+    """Return the words of the letterhead, the signature and a chat's day separators."""
+    ignored_lines = _find_letterhead(lines, page) + _find_signatures(lines, body)
     if _is_phone_screen(page):
         ignored_lines += [line for line in lines if _is_day_separator(line, page, body)]
     return {word for line in ignored_lines for word in line.words}
@@ -112,4 +119,18 @@ def _find_letterhead(lines: Sequence[Line], page: Box) -> list[Line]:
         and (
             CONTACT_DETAIL.search(line.text) or ORGANIZATION_PATTERN.fullmatch(line.words[-1].text)
         )
+    ]
+
+
+def _find_signatures(lines: Sequence[Line], body: BodyStyle) -> list[Line]:
+    """Return the handwriting under "Yours sincerely", which would pass for a headline."""
+    closings = [line for line in lines if CLOSING.fullmatch(line.text)]
+    return [
+        line
+        for line in lines
+        for closing in closings
+        if line.font_size > body.font_size
+        and not has_date_or_time(line.text)
+        and line.box.measure_x_overlap(closing.box) > 0
+        and 0 < line.box.center_y - closing.box.center_y <= MAX_SIGNATURE_DISTANCE * body.font_size
     ]

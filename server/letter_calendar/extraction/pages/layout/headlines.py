@@ -1,11 +1,14 @@
 """Finds the text that is set larger or bolder than the body, and ranks it as a title."""
 
+import math
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
 
+from letter_calendar.extraction.pages.geometry import Box
+from letter_calendar.extraction.pages.lexicon import measure_english_share
 from letter_calendar.extraction.pages.lines import Line
 from letter_calendar.extraction.pages.vocabulary import (
     DATE_PATTERN,
@@ -13,6 +16,7 @@ from letter_calendar.extraction.pages.vocabulary import (
     ORGANIZATION_PATTERN,
     TIME_PATTERN,
     WEEKDAY_PATTERN,
+    has_date_or_time,
 )
 
 # Below the median, since on a flyer half of the characters may be in large type.
@@ -27,17 +31,38 @@ MIN_LETTER_COUNT = 3
 
 # Factors on the font size of text that is prominent but seldom names the event.
 SLOGAN_WEIGHT = 0.3
-ORGANIZATION_WEIGHT = 0.6
+PLACE_WEIGHT = 0.6
+DATED_WEIGHT = 0.6
+SINGLE_WORD_WEIGHT = 0.85
+GARBLED_WEIGHT = 0.4
+BOTTOM_WEIGHT = 0.6
 BOLD_WEIGHT = 1.1
+# Below any other headline, however large the slogan is.
+MAX_SLOGAN_SCORE = 0.7
+MIN_ENGLISH_SHARE = 0.5
+MIN_NAME_CONFIDENCE = 0.92
 
+VENUE = re.compile(r"hall|room|auditorium|street|road|avenue|lane|building|campus", re.IGNORECASE)
+SLOGAN_OPENINGS = (
+    r"(?:please |come (?:and |& )?)?join (?:us|in|the fun)",
+    r"(?:you|we)(?:['’]re| are| need)",
+    r"(?:all|everyone) (?:are |is )?welcome",
+    r"(?:book|register|sign up|apply|enrol+) (?:now|today)",
+    r"come (?:along|one|and)|get (?:ready|your|involved)",
+    r"don['’]t|let['’]s|it['’]s|do you|are you",
+    r"save the date|have your|calling all|mark your|coming soon|postponed",
+    r"featuring|thank you|free (?:entry|admission|food)|(?:hosted|sponsored|presented|powered) by",
+)
+SLOGAN_ENDINGS = (r"\?", r"\bpresents?:?", r"\binvites? you(?: to(?: our| the| an?)?)?")
+STANDALONE_SLOGANS = (
+    r"free(?: event)?",
+    r"new|attention|notice|important|reminder|welcome|memo(?:randum)?",
+    r"cancell?ed|rescheduled|sold out",
+)
 SLOGAN = re.compile(
-    r"(?:(?:please |come (?:and |& )?)?join (?:us|in|the fun)|you(?:['’]re| are)\b|save the date"
-    r"|(?:all|everyone) (?:are |is )?welcome|don['’]t|do you|are you|have your|we(?:['’]re| are| need)\b"
-    r"|let['’]s|it['’]s|calling all|mark your|coming soon|(?:book|register|sign up|apply|enrol+) (?:now|today)"
-    r"|come (?:along|one|and)|get (?:ready|your|involved)).*"
-    r"|.*(?:\?|\bpresents?:?|\binvites? you(?: to)?)"
-    r"|(?:free(?: entry| admission| event)?|new|attention|notice|important|reminder|welcome"
-    r"|memo(?:randum)?|cancell?ed|postponed\b.*|rescheduled|sold out)\W*",
+    rf"(?:{'|'.join(SLOGAN_OPENINGS)})\b.*"
+    rf"|.*(?:{'|'.join(SLOGAN_ENDINGS)})"
+    rf"|(?:{'|'.join(STANDALONE_SLOGANS)})\W*",
     re.IGNORECASE,
 )
 CONTACT_OR_PRICE = re.compile(r"www\.|https?:|\w@\w|\.(?:com|org|edu)\b|^\W*[£$€]\d", re.IGNORECASE)
@@ -67,16 +92,26 @@ def is_slogan(line: Line) -> bool:
     return SLOGAN.fullmatch(line.text) is not None
 
 
-def score_headline(line: Line, body: BodyStyle) -> float:
+def score_headline(line: Line, body: BodyStyle, page: Box) -> float:
     """Return the prominence of `line` relative to the body, or 0 if it is no headline."""
     size = line.font_size / body.font_size
     if (size < MIN_HEADLINE_SIZE and not body.is_bold(line)) or not _can_name_event(line):
         return 0
     if is_slogan(line):
-        return SLOGAN_WEIGHT * min(size, 1 / SLOGAN_WEIGHT)
-    if ORGANIZATION_PATTERN.fullmatch(line.words[-1].text):
-        return ORGANIZATION_WEIGHT * size
-    return BOLD_WEIGHT * size if body.is_bold(line) else size
+        return min(SLOGAN_WEIGHT * size, MAX_SLOGAN_SCORE)
+    last_word = line.words[-1].text.rstrip(",")
+    is_place = ORGANIZATION_PATTERN.fullmatch(last_word) or VENUE.fullmatch(last_word)
+    is_unknown = measure_english_share(line.text) < MIN_ENGLISH_SHARE
+    conditional_weights = (
+        (body.is_bold(line), BOLD_WEIGHT),
+        (is_place, PLACE_WEIGHT),
+        (has_date_or_time(line.text), DATED_WEIGHT),
+        (len(line.words) == 1, SINGLE_WORD_WEIGHT),
+        (is_unknown and line.confidence < MIN_NAME_CONFIDENCE, GARBLED_WEIGHT),
+    )
+    position_weight = 1 - (1 - BOTTOM_WEIGHT) * line.box.center_y / page.height
+    weights = (weight for applies, weight in conditional_weights if applies)
+    return size * position_weight * math.prod(weights)
 
 
 def _can_name_event(line: Line) -> bool:

@@ -16,13 +16,17 @@ from letter_calendar.extraction.pages.vocabulary import (
 )
 
 # Gaps in ems of the smaller line.
-MAX_BLOCK_GAP = 0.95
+MAX_BLOCK_GAP = 0.85
 BLOCK_GAP_EXCESS = 0.45
 MAX_LINE_SPACING_GAP = 1.5
 MAX_WRAPPED_SIZE_RATIO = 1.25
-MAX_WRAPPED_WEIGHT_RATIO = 1.25
+# The size of a line of one or two words is a rough estimate.
+MAX_UNFINISHED_SIZE_RATIO = 1.45
+MAX_INDENT = 2.5
 
 MIN_PROSE_WORD_COUNT = 4
+# A shorter line that happens to fill the width is an item of a list on a flyer.
+MIN_FULL_LINE_WORD_COUNT = 8
 MIN_LOWERCASE_SHARE = 0.4
 # The lines of one headline, such as "Pancake" over "BREAKFAST", may differ in size and typeface.
 MAX_HEADLINE_SIZE_RATIO = 1.9
@@ -37,7 +41,7 @@ OPEN_ENDING = re.compile(  # "will be held on"
 SENTENCE_END = re.compile(r"[.!?:]$")
 LIST_MARKER = re.compile(r"[^\w\s(\"“‘'£$€&]|\d\d?[.)] |[eo] [A-Z]")  # "• Bring", read as "e Bring"
 MERIDIEM_START = re.compile(MERIDIEM, re.IGNORECASE)
-SALUTATION = re.compile(r"(?:Dear|To whom)\b.{0,60}", re.IGNORECASE)
+SALUTATION = re.compile(r"(?:Dear|To whom)\b(?: \S+){1,5}(?:(?: \S+){1,5}[,:])?", re.IGNORECASE)
 
 
 def group_paragraphs(lines: Sequence[Line], body: BodyStyle) -> list[list[Line]]:
@@ -51,7 +55,7 @@ def group_paragraphs(lines: Sequence[Line], body: BodyStyle) -> list[list[Line]]
     for gap, (upper, lower) in zip(gaps, pairwise(lines), strict=True):
         paragraph = blocks[-1][-1]
         if _continues_headline(paragraph, upper, lower, body) or (
-            gap <= max_gap and _is_wrapped(paragraph, upper, lower, right_edge)
+            gap <= max_gap and _is_wrapped(paragraph, upper, lower, right_edge, body)
         ):
             blocks[-1][-1] = join_lines([paragraph, lower])
         elif gap <= max_gap:
@@ -94,23 +98,23 @@ def _find_max_block_gap(lines: Sequence[Line], gaps: Sequence[float]) -> float:
     )
 
 
-def _is_wrapped(paragraph: Line, upper: Line, lower: Line, right_edge: float) -> bool:
-    if (
-        _compute_ratio(upper.font_size, lower.font_size) > MAX_WRAPPED_SIZE_RATIO
-        or SALUTATION.fullmatch(upper.text)
-        or _starts_item(paragraph, lower)
-    ):
+def _is_wrapped(
+    paragraph: Line, upper: Line, lower: Line, right_edge: float, body: BodyStyle
+) -> bool:
+    if SALUTATION.fullmatch(upper.text) or _starts_item(paragraph, lower):
         return False
+    size_ratio = _compute_ratio(upper.font_size, lower.font_size)
     if is_unfinished(upper, lower):
-        return True
-    # The next word did not fit on the line.
-    is_full = upper.box.right + lower.words[0].box.width + 2 * upper.font_size > right_edge
-    is_same_weight = (
-        _compute_ratio(upper.words[-1].stroke_width, lower.words[0].stroke_width)
-        <= MAX_WRAPPED_WEIGHT_RATIO
+        return size_ratio <= MAX_UNFINISHED_SIZE_RATIO
+    is_heading = body.is_bold(paragraph) and not body.is_bold(lower)
+    if size_ratio > MAX_WRAPPED_SIZE_RATIO or is_heading or not is_prose(paragraph):
+        return False
+    has_no_room = upper.box.right + lower.words[0].box.width + 2 * upper.font_size > right_edge
+    is_flush_left = abs(upper.box.left - lower.box.left) <= MAX_INDENT * upper.font_size
+    is_running_text = len(paragraph.words) >= MIN_FULL_LINE_WORD_COUNT or (
+        lower.text.endswith(".") and not SENTENCE_END.search(upper.text)
     )
-    is_heading = paragraph is upper and not is_same_weight and not is_full
-    return is_prose(paragraph) and not is_heading and (is_full or upper.text.endswith(","))
+    return upper.text.endswith(",") or (has_no_room and is_flush_left and is_running_text)
 
 
 def _starts_item(paragraph: Line, line: Line) -> bool:
@@ -118,7 +122,7 @@ def _starts_item(paragraph: Line, line: Line) -> bool:
     is_dated_list = all(
         DATE_PATTERN.match(text) or WEEKDAY_PATTERN.match(text)
         for text in (paragraph.text, line.text)
-    )
+    ) and not WEEKDAY_PATTERN.fullmatch(paragraph.text.rstrip(","))
     is_labelled = colon and LABEL_PATTERN.fullmatch(label)
     return bool(is_dated_list or is_labelled or LIST_MARKER.match(line.text))
 

@@ -11,9 +11,14 @@ from letter_calendar.extraction.pages.layout.bands import (
     split_into_columns,
 )
 from letter_calendar.extraction.pages.layout.headlines import BodyStyle
-from letter_calendar.extraction.pages.layout.paragraphs import MAX_BLOCK_GAP, group_paragraphs
+from letter_calendar.extraction.pages.layout.paragraphs import (
+    MAX_BLOCK_GAP,
+    group_paragraphs,
+    is_prose,
+    is_unfinished,
+)
 from letter_calendar.extraction.pages.layout.tables import Row, is_prose_column, is_table, read_rows
-from letter_calendar.extraction.pages.lines import Line
+from letter_calendar.extraction.pages.lines import Line, join_lines
 
 Block = list[Row]
 
@@ -37,7 +42,21 @@ def _arrange_columns(bands: Sequence[Band], body: BodyStyle) -> list[Block]:
     if is_table(bands):
         return [read_rows(bands)]
     columns = split_into_columns(flatten_bands(bands))
-    return [block for column in columns for block in arrange_blocks(column, body)]
+    blocks: list[Block] = []
+    for column in columns:
+        column_blocks = arrange_blocks(column, body)
+        if blocks and (paragraph := _join_across_columns(blocks[-1][-1], column_blocks[0][0])):
+            blocks[-1][-1:] = [[paragraph], *column_blocks.pop(0)[1:]]
+        blocks += column_blocks
+    return blocks
+
+
+def _join_across_columns(last_row: Row, first_row: Row) -> Line | None:
+    """Return the paragraph that runs from the foot of one column to the head of the next."""
+    match last_row, first_row:
+        case [Line() as start], [Line() as end] if is_prose(start) and is_unfinished(start, end):
+            return join_lines([start, end])
+    return None
 
 
 def _order_band(band: Band) -> list[Line]:
@@ -61,28 +80,34 @@ def _split_into_sections(bands: Sequence[Band]) -> list[Sequence[Band]]:
 
 def _find_section_end(bands: Sequence[Band], start: int) -> int:
     end = start + 1
-    if _count_columns(bands[start:end]) == 1:
-        return end
-    while end < len(bands) and _continues_section(bands[start:end], bands[end]):
-        end += 1
-    if any(map(is_prose_column, split_into_columns(flatten_bands(bands[start:end])))):
-        return end
-    # Short lines that follow the last row after a gap, such as a salutation, only fit by chance.
-    last_row = max(index for index in range(start, end) if _count_columns([bands[index]]) > 1)
-    gap_indices = (
-        index
-        for index in range(last_row + 1, end)
-        if measure_gap(bands[index - 1], bands[index]) > MAX_BLOCK_GAP
-    )
-    return next(gap_indices, end)
+    if _count_columns(bands[start:end]) > 1:
+        while end < len(bands) and _continues_section(bands[start:end], bands[end]):
+            end += 1
+    return end
 
 
 def _continues_section(section: Sequence[Band], band: Band) -> bool:
+    columns = split_into_columns(flatten_bands(section))
     column_count = _count_columns([*section, band])
-    if column_count == 1 or measure_gap(section[-1], band) > MAX_SECTION_GAP:
+    gap = measure_gap(section[-1], band)
+    # A band that closes a gutter starts another arrangement.
+    if column_count < len(columns) or gap > MAX_SECTION_GAP:
         return False
-    # A band that closes one of several gutters starts another arrangement.
-    return column_count >= _count_columns(section) or len(section) == 1
+    if gap <= MAX_BLOCK_GAP or any(map(is_prose_column, columns)):
+        return True
+    # After a gap, a salutation or the columns under a masthead fit the gutter only by chance.
+    band_columns = split_into_columns(band)
+    return len(band_columns) > 1 and any(
+        _is_aligned(line, other)
+        for line in band_columns[-1]
+        for column in columns[1:]
+        for other in column
+    )
+
+
+def _is_aligned(line: Line, other: Line) -> bool:
+    offsets = (line.box.left - other.box.left, line.box.center_x - other.box.center_x)
+    return min(map(abs, offsets)) <= line.font_size
 
 
 def _belongs_above(previous: Sequence[Band], section: Sequence[Band]) -> bool:

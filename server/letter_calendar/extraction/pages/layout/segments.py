@@ -1,8 +1,11 @@
 """Cuts and joins lines so that each is one run of text, within one column or cell."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from itertools import pairwise
+from statistics import median
 
+from letter_calendar.extraction.pages.geometry import enclose_boxes
 from letter_calendar.extraction.pages.lines import Line, Word, join_lines
 
 # Gaps in ems. Justified and letter-spaced text stays below the first.
@@ -13,8 +16,34 @@ MAX_JOINED_GAP = 0.75
 MIN_ALIGNED_STARTS = 2
 ALIGNMENT_TOLERANCE = 0.25
 MAX_ALIGNED_DISTANCE = 4
-# Each step of a price or a time in mixed sizes, such as a large 7 and a small PM, stays within this.
+# A time or a date may mix sizes, such as a large 7 and a small PM.
 MAX_JOINED_SIZE_RATIO = 2.6
+
+MIN_SPACED_LETTER_COUNT = 4
+MIN_SPACED_LETTER_SHARE = 0.6
+WORD_GAP_EXCESS = 0.2
+
+MAX_FRAGMENT_LENGTH = 2
+MIN_FRAGMENT_CONFIDENCE = 0.75
+CONNECTIVES = ("at", "to", "of", "am", "pm")
+
+
+def close_letter_spacing(line: Line) -> Line:
+    """Join "S P R I N G  F A I R" into words, which are told apart by their wider gaps."""
+    letter_count = sum(len(word.text) == 1 and word.text.isalpha() for word in line.words)
+    if letter_count < max(MIN_SPACED_LETTER_COUNT, MIN_SPACED_LETTER_SHARE * len(line.words)):
+        return line
+    gaps = [word.box.left - previous.box.right for previous, word in pairwise(line.words)]
+    max_gap = min(median(gaps) + WORD_GAP_EXCESS * line.font_size, MIN_CELL_GAP * line.font_size)
+    words = [line.words[0]]
+    for gap, word in zip(gaps, line.words[1:], strict=True):
+        if gap <= max_gap:
+            start = words.pop()
+            box = enclose_boxes([start.box, word.box])
+            confidence = min(start.confidence, word.confidence)
+            word = replace(start, text=start.text + word.text, box=box, confidence=confidence)
+        words.append(word)
+    return Line(tuple(words))
 
 
 def split_at_gaps(lines: Sequence[Line]) -> list[Line]:
@@ -31,7 +60,7 @@ def split_at_gaps(lines: Sequence[Line]) -> list[Line]:
                 words = []
             words.append(word)
         segments.append(Line(tuple(words)))
-    return [segment for segment in segments if segment.character_count or segment.text in "&@-–"]
+    return [segment for segment in segments if segment.character_count]
 
 
 def join_neighbors(lines: Sequence[Line]) -> list[Line]:
@@ -46,6 +75,24 @@ def join_neighbors(lines: Sequence[Line]) -> list[Line]:
         else:
             joined_lines.append(line)
     return joined_lines
+
+
+def remove_stray_fragments(lines: Sequence[Line]) -> list[Line]:
+    """Drop lone digits and letter pairs, which icons are read as, unless they are table cells."""
+    long_lines = [line for line in lines if line.character_count > MAX_FRAGMENT_LENGTH]
+
+    def is_cell(line: Line) -> bool:
+        return line.confidence >= MIN_FRAGMENT_CONFIDENCE and any(
+            abs(line.em_box.top - other.em_box.top) <= ALIGNMENT_TOLERANCE * other.font_size
+            and abs(line.font_size - other.font_size) <= ALIGNMENT_TOLERANCE * other.font_size
+            for other in long_lines
+        )
+
+    return [
+        line
+        for line in lines
+        if line in long_lines or is_cell(line) or line.text.lower() in CONNECTIVES
+    ]
 
 
 def _find_words_after_gaps(line: Line) -> list[Word]:

@@ -33,7 +33,7 @@ MIN_FILLED_ROW_SHARE = 0.7
 MAX_KEY_WORD_COUNT = 7
 MIN_KEY_SHARE = 0.5
 # In ems: the lines of one cell are this close, and this much closer than rows are.
-MAX_WRAPPED_GAP = 0.8
+MAX_WRAPPED_GAP = 0.65
 MIN_ROW_GAP_EXCESS = 0.4
 DAY_NUMBER = re.compile(r"\d\d?(?:st|nd|rd|th)?")
 
@@ -61,8 +61,7 @@ def is_prose_column(column: Sequence[Line]) -> bool:
 def read_rows(bands: Sequence[Band]) -> list[Row]:
     columns = split_into_columns(flatten_bands(bands))
     gaps = [measure_gap(upper, lower) for upper, lower in pairwise(bands)]
-    key_gaps = [gap for gap, band in zip(gaps, bands[1:], strict=True) if gap > MAX_WRAPPED_GAP]
-    row_gap = median(key_gaps) if key_gaps else 0
+    row_gap = median([gap for gap in gaps if gap > MAX_WRAPPED_GAP] or [0])
     rows = [list(bands[0])]
     for gap, band in zip(gaps, bands[1:], strict=True):
         has_key = any(line in columns[0] for line in band)
