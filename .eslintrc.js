@@ -12,6 +12,7 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: ['android/', 'ios/', 'server/', 'build/', 'dist/', 'src/api/schema.d.ts'],
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.ts', '*.tsx'],
       rules: {

@@ -7,7 +7,7 @@ export class FakePushService extends FakePermission implements PushService {
   token: string | null = 'dev-push-token'
   private taps = createTapChannel<string>()
 
-  register = async () => ((await this.getPermission()) === 'granted' ? this.token : null)
+  register = async () => (this.permission === 'granted' ? this.token : null)
 
   onOpen = this.taps.subscribe
 

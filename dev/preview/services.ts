@@ -1,5 +1,6 @@
 import type { Services, TokenStorage } from '@/services'
 
+import { createDevPushService } from '../createDevPushService'
 import { createFakeServices } from '../fakes'
 import { phoneSettings } from './settings'
 import { DateTimePicker } from './standIns/DateTimePicker'
@@ -16,13 +17,12 @@ export const createPreviewServices = () => {
     apiBaseUrl: import.meta.env.PUBLIC_URL,
     fetch: request => window.fetch(request),
   })
-  const { billing, dialogs, network, push } = fakes
+  const { billing, dialogs, network } = fakes
 
   const applySettings = () => {
-    const { isOffline, billingOutcome, notificationPermission } = phoneSettings.getState()
+    const { isOffline, billingOutcome } = phoneSettings.getState()
     const isConnected = navigator.onLine && !isOffline
     billing.outcome = billingOutcome
-    push.permission = notificationPermission
     if (isConnected !== network.isConnected) {
       network.setConnected(isConnected)
     }
@@ -49,7 +49,7 @@ export const createPreviewServices = () => {
     imageLoader: { loadImage: network.requireConnection(loadImage) },
     tokenStorage,
     browser: createBrowser(dialogs),
-    push: Object.assign(push, createPermission('notificationPermission', dialogs)),
+    push: createDevPushService(createPermission('notificationPermission', dialogs), tokenStorage),
     camera: { ...createPermission('cameraPermission', dialogs), Viewfinder },
     filePicker,
     captureStorage,

@@ -72,7 +72,9 @@ export const AccountPanel = ({ getControls }: Props) => {
       </section>
       <section>
         <h2>Tap a push notification</h2>
-        {account.pushes.length === 0 && <p>None sent to this account yet.</p>}
+        {account.pushes.length === 0 && (
+          <p>None yet. Allow notifications above, then forward an email that needs review.</p>
+        )}
         {account.pushes.map(({ reviewId, title, body }) => (
           <button key={reviewId} onClick={() => getControls()?.tapPush(reviewId)}>
             {title}: {body}
