@@ -76,6 +76,8 @@ def _find_letter_date(text: str, sent_date: date, locale: str) -> DateMention | 
         age = (sent_date - mention.first_date).days
         # A flyer photographed on the day of its event has today's date too, but no salutation.
         is_past = 0 < age <= MAX_LETTER_AGE_DAY_COUNT or (age == 0 and SALUTATION.search(head))
-        if is_alone and mention.expression.year and not mention.last_date and is_past:
+        is_in_row = "\t" in head[: mention.span.start].rsplit("\n", 1)[-1]
+        is_event_row = is_in_row and age > 14 and not SALUTATION.search(head, mention.span.end)
+        if is_alone and not is_event_row and mention.expression.year and not mention.last_date and is_past:
             return mention
     return None

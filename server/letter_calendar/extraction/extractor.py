@@ -62,6 +62,10 @@ class RuleBasedExtractor:
         has_unread_attachments = bool(documents) and not context.reads_attachments
         return replace(extraction, events=tuple(events), has_unread_attachments=has_unread_attachments)
 
+    def read_email_text(self, message: bytes, context: ExtractionContext) -> Extraction:
+        email_text = lay_out_email(collect_parts(parse_message(message)), context)
+        return Extraction(text=email_text.text, sender=email_text.original.passage.sender)
+
     def extract_files(self, files: Sequence[bytes], context: ExtractionContext) -> Extraction:
         from letter_calendar.extraction.documents import extract_documents
 

@@ -7,18 +7,22 @@ from datetime import date, datetime, timedelta
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext, TextSpan
 
+# An item that arrives this soon after its event may be meant to record it.
+LATE_ARRIVAL_GRACE = timedelta(hours=1)
+
 
 def get_day(value: date) -> date:
     return value.date() if isinstance(value, datetime) else value
 
 
 def select_upcoming(events: Iterable[ExtractedEvent], context: ExtractionContext) -> list[ExtractedEvent]:
-    """Drop the events that were over before the day on which the item arrived."""
+    """Drop the events that were over when the item arrived."""
     today = context.received_at.astimezone(context.timezone).date()
 
     def is_upcoming(event: ExtractedEvent) -> bool:
-        exclusive_days = timedelta(days=event.is_all_day and event.end is not None)
-        return bool(event.rrule) or get_day(event.end or event.start) - exclusive_days >= today
+        if isinstance(end := event.end or event.start, datetime):
+            return bool(event.rrule) or end + LATE_ARRIVAL_GRACE >= context.received_at
+        return bool(event.rrule) or (end > today if event.end else end >= today)
 
     return list(filter(is_upcoming, events))
 

@@ -26,7 +26,7 @@ def compile_terms(terms: str) -> re.Pattern[str]:
 
 def compile_ending(terms: str) -> re.Pattern[str]:
     """Match any term as the last words of a text, ignoring trailing separators."""
-    return re.compile(rf"(?<!\w){join_terms(terms)}[ \t:,(-]{{0,6}}\Z")
+    return re.compile(rf"(?<!\w)(?<!\w-){join_terms(terms)}[ \t:,(-]{{0,6}}\Z")
 
 
 def compile_opening(terms: str) -> re.Pattern[str]:

@@ -134,5 +134,8 @@ class Extractor(Protocol):
     def extract_email(self, message: bytes, context: ExtractionContext) -> Extraction:
         """Read one RFC 5322 message. Raises `UnreadableItemError`."""
 
+    def read_email_text(self, message: bytes, context: ExtractionContext) -> Extraction:
+        """Return only `text` and `sender`, reading no attachment. Raises `UnreadableItemError`."""
+
     def extract_files(self, files: Sequence[bytes], context: ExtractionContext) -> Extraction:
         """Read images or PDFs as the pages of one item. Raises `UnreadableItemError`."""

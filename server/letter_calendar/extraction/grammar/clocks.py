@@ -81,7 +81,7 @@ def _find_digit_clocks(text: str) -> Iterator[Clock]:
         if is_marked or separator in {":", "h"} or match["day_part"] is not None:
             form = ClockForm.EXPLICIT
         else:
-            form = ClockForm.DOTTED if separator else ClockForm.BARE
+            form = ClockForm.DOTTED if separator or match["letter"] else ClockForm.BARE
         is_24_hour = hour > 12 or match["hour"].startswith("0") or is_compact or separator == "h"
         yield _create_clock(match, form, hour * 60 + int(minute or 0), bool(is_24_hour))
 

@@ -128,6 +128,11 @@ SHORT_NUMERIC_BEFORE = re.compile(
 SHORT_NUMERIC_AFTER = re.compile(rf"[ ,]{{1,2}}(?:at |@|from |\d\d?(?:[:.]\d\d| ?{MERIDIEM}))")
 # What makes "sat" or "sun" a weekday: "Sat 7pm".
 ABBREVIATION_AFTER = re.compile(r"\.?,? (?:at |@ ?|from )?\d| (?:morning|night|arvo|evening)")
+# The weekday in "Palm Sunday" is part of a name.
+FEAST_NAME_BEFORE = compile_ending("""
+    palm, easter, mothering, remembrance, advent, maundy, good, holy, ash, shrove, black, cyber
+    giving, taco, super, pancake, bowl
+""")
 
 
 def find_date_expressions(text: str) -> list[DateExpression]:
@@ -213,6 +218,8 @@ def _find_relative_weekdays(text: str) -> Iterator[DateExpression]:
         modifier = match["leading_week"] or match["trailing_week"] or match["modifier"]
         is_unambiguous = modifier or re.fullmatch(FULL_WEEKDAY, match["weekday"])
         if not is_unambiguous and not ABBREVIATION_AFTER.match(text, match.end()):
+            continue
+        if search_before(FEAST_NAME_BEFORE, text, match.start(), window=14):
             continue
         week_count = parse_number(match["week_count"]) if match["week_count"] else 0
         start = match.start("weekday") if match["modifier"] == "on" else match.start()

@@ -54,7 +54,7 @@ NAMED_ZONE = re.compile(
     r"(?P<suffix>(?: standard| daylight| summer)? time)?(?![\w'])(?: \(us (?:and|&) canada\))?[)\]]?"
 )
 # "7pm, Central Library" and "2pm Mt Eden" name a venue and no zone.
-VENUE_CONTINUATION = re.compile(r"\.? (?!(?:on|in|at|to|for|and|via|with|or|until|if|so)\b)[a-z]")
+VENUE_CONTINUATION = re.compile(r"(?:(?<=mt)\.)? (?!(?:on|in|at|to|for|and|via|with|or|until|if|so)\b)[a-z]")
 VENUE_WORDS = {"central", "eastern", "mountain", "pacific", "mt", "pt", "ct", "uk"}
 
 

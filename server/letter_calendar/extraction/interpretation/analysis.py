@@ -1,5 +1,6 @@
 """Runs the grammar and the layout over a passage, and answers questions about positions in it."""
 
+import re
 from bisect import bisect_right
 from dataclasses import dataclass
 from datetime import date
@@ -9,7 +10,7 @@ from letter_calendar.extraction.grammar.folding import MASK, fold_text
 from letter_calendar.extraction.grammar.recurrences import RecurrenceMention, find_recurrences
 from letter_calendar.extraction.grammar.times import TimeMention, find_times
 from letter_calendar.extraction.grammar.vocabulary import WEEKDAY_ABBREVIATIONS
-from letter_calendar.extraction.interpretation.layout import Sentence, split_sentences
+from letter_calendar.extraction.interpretation.layout import Sentence, mark_trailing_signature, split_sentences
 from letter_calendar.extraction.interpretation.line_wraps import join_wrapped_lines
 from letter_calendar.extraction.interpretation.spans import mask_spans, select_within, slice_text
 from letter_calendar.extraction.passage import Passage
@@ -18,6 +19,8 @@ from letter_calendar.extraction.types import TextSpan
 
 # Vocabularies refer to a date as \x01+ and to a time as \x02+.
 DATE_MASK, TIME_MASK, RECURRENCE_MASK = "\x01", "\x02", "\x03"
+# A line that the next one completes: "has been moved to"
+LEAD_IN_ENDING = re.compile(r"\b(?:to|on|by|for|until|at|is|be|now):?\Z")
 
 
 @dataclass(frozen=True)
@@ -52,6 +55,10 @@ class Analysis:
         start = max(sentence.span.start, span.start - CUE_WINDOW)
         if cell and cell.label:
             return f"{cell.label}: {self.masked[max(start, cell.span.start) : span.start]}"
+        if span.start == sentence.span.start and sentence.index:
+            previous = self.get_masked(self.sentences[sentence.index - 1].span)
+            if LEAD_IN_ENDING.search(previous[-12:]):
+                return previous[-CUE_WINDOW:] + " "
         return self.masked[start : span.start]
 
     def get_text_after(self, span: TextSpan) -> str:
@@ -76,6 +83,8 @@ def analyze_passage(passage: Passage, locale: str) -> Analysis:
     ]
     masked = mask_spans(folded, masks)
     sentences = split_sentences(masked, passage.subject_length)
+    if not passage.is_document:
+        sentences = mark_trailing_signature(sentences, masked)
     return Analysis(passage, folded, masked, sentences, dates, times, recurrences)
 
 

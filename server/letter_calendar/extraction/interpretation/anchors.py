@@ -74,13 +74,23 @@ def select_anchors(dates: list[ClassifiedDate], analysis: Analysis) -> list[Anch
     return sorted(selected, key=lambda anchor: anchor.mention.span.start)
 
 
+def select_deadlines(dates: list[ClassifiedDate], analysis: Analysis) -> list[Anchor]:
+    """Return the first deadline that asks the reader to do something, if there is one."""
+    return [
+        anchor
+        for anchor in split_clauses(dates, analysis)
+        if anchor.date.role is DateRole.DEADLINE and anchor.mention.is_calendar_date
+        if cues.OBLIGATION_WORDS.search(analysis.get_masked(anchor.sentence.span))
+    ][:1]
+
+
 def split_clauses(dates: list[ClassifiedDate], analysis: Analysis) -> list[Anchor]:
     anchors: list[Anchor] = []
     for sentence, sentence_dates in groupby(dates, key=lambda item: item.sentence):
         lists: list[list[ClassifiedDate]] = []
         for item in sentence_dates:
             link_start = lists[-1][-1].mention.span.end if lists else None
-            if link_start and LIST_LINK.fullmatch(analysis.masked, link_start, item.mention.span.start):
+            if link_start and (LIST_LINK.fullmatch(analysis.masked, link_start, item.mention.span.start) or _is_same_day(lists[-1][-1].mention, item.mention)):
                 lists[-1].append(item)
             else:
                 lists.append([item])
@@ -89,6 +99,12 @@ def split_clauses(dates: list[ClassifiedDate], analysis: Analysis) -> list[Ancho
         for items, (start, end) in zip(lists, bounds, strict=True):
             anchors += [Anchor(item, TextSpan(start, end)) for item in items]
     return anchors
+
+
+def _is_same_day(first: DateMention, second: DateMention) -> bool:
+    """Whether one mention only restates the other, like the "Friday" in "5 March, Friday club"."""
+    is_same_weekday = first.first_date.weekday() == second.first_date.weekday()
+    return is_same_weekday and first.is_calendar_date != second.is_calendar_date
 
 
 def _find_break(first: ClassifiedDate, second: ClassifiedDate, analysis: Analysis) -> int:
@@ -180,7 +196,7 @@ def _is_relative_event(anchor: Anchor, selected: list[Anchor], analysis: Analysi
     has_event_noun = EVENT_NOUN.search(analysis.get_masked(anchor.sentence.span)) is not None
     times = [item for item in classify_times(anchor.clause, analysis) if item.role is not TimeRole.UNRELATED]
     if times:
-        return not has_calendar_date or (has_event_noun and (anchor.sentence.is_prose or bool(stated.modifier)))
+        return not has_calendar_date or has_event_noun
     is_today = stated.day_offset == 0 and "tonight" not in analysis.folded[anchor.mention.span.start : anchor.mention.span.end]
     if has_calendar_date or is_today:
         return False

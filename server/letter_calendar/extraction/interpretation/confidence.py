@@ -90,6 +90,8 @@ def _check_time(draft: Draft) -> Iterator[HoldReason]:
         yield hold_reasons.UNCERTAIN_END
     if schedule.start.mention.start < EARLIEST_USUAL_START:
         yield hold_reasons.NIGHT_TIME
+    if draft.is_flight and not schedule.start.mention.zone:
+        yield hold_reasons.LOCAL_TIMES
     if draft.scope.anchor.mention.last_date:
         yield hold_reasons.SEVERAL_DAYS
 

@@ -1,5 +1,6 @@
 """Decides what each date of a passage is for."""
 
+import re
 from dataclasses import dataclass
 from enum import Enum, auto
 
@@ -12,6 +13,8 @@ from letter_calendar.extraction.interpretation.analysis import (
     Analysis,
 )
 from letter_calendar.extraction.interpretation.layout import Sentence
+from letter_calendar.extraction.interpretation.spans import select_within
+from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.interpretation.vocabulary import cues
 from letter_calendar.extraction.interpretation.vocabulary.event_nouns import SPECIFIC_NOUN
 
@@ -65,11 +68,11 @@ def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
         role = DateRole.PAST
     elif is_new and not cues.ACCOUNT_WORDS.search(text):
         return ClassifiedDate(mention, sentence, DateRole.EVENT, is_new_value=True)
-    elif _is_stamp(sentence, text, before):
+    elif _is_stamp(sentence, text, before) or _is_timestamp(mention, analysis):
         role = DateRole.STAMP
     elif _is_recent_past(mention, sentence, before, after, analysis):
         role = DateRole.PAST
-    elif _is_opening_day(mention, text):
+    elif _is_opening_day(mention, sentence, analysis):
         role = DateRole.OPENING_HOURS
     elif cues.DEADLINE_BEFORE.search(before) or cues.DEADLINE_AFTER.match(after):
         role = DateRole.DEADLINE
@@ -89,6 +92,14 @@ def _is_stamp(sentence: Sentence, text: str, before: str) -> bool:
     return bool(is_commercial) and not (TIME_MASK in text and SPECIFIC_NOUN.search(text))
 
 
+def _is_timestamp(mention: DateMention, analysis: Analysis) -> bool:
+    """Whether this is the moment at which the item was made: today, at an unrounded time."""
+    following = select_within(analysis.times, TextSpan(mention.span.end, mention.span.end + 6))
+    is_today = mention.first_date == analysis.reference_date
+    is_record = re.search(r"ed (?:on|at):? \Z", analysis.get_text_before(mention.span))
+    return is_today and (bool(is_record) or any(item.start.minute % 5 for item in following))
+
+
 def _is_recent_past(
     mention: DateMention, sentence: Sentence, before: str, after: str, analysis: Analysis
 ) -> bool:
@@ -97,7 +108,7 @@ def _is_recent_past(
     is_weekday_confirmed = mention.is_calendar_date and mention.expression.weekday is not None
     if day_count > 0 and (mention.expression.year or (is_weekday_confirmed and not mention.doubt)):
         return False
-    clause = before.rsplit(DATE_MASK, 1)[-1] + " " + after.split(DATE_MASK, 1)[0]
+    clause = before.rsplit(DATE_MASK, 1)[-1] + " " + re.split(f"{DATE_MASK}|, (?:and|but|so) ", after)[0]
     is_future_tense = cues.FUTURE_WORDS.search(clause) is not None
     if cues.PAST_WORDS.search(clause):
         if mention.is_calendar_date and day_count > 0:
@@ -108,7 +119,18 @@ def _is_recent_past(
     return is_distant and day_count > JUST_PASSED_DAY_COUNT and not (is_future_tense or is_timed) and RECURRENCE_MASK not in clause
 
 
-def _is_opening_day(mention: DateMention, text: str) -> bool:
+def is_about_opening_hours(sentence: Sentence, analysis: Analysis) -> bool:
+    """Whether the sentence, or the heading of the list that it is in, gives opening hours."""
+    span = sentence.span
+    if cues.WEEKDAY_RANGE.search(analysis.folded, span.start, span.end):
+        return True
+    preceding = [] if sentence.is_prose else analysis.sentences[max(0, sentence.index - 7) : sentence.index]
+    headings = [item for item in preceding if item.block_index >= sentence.block_index - 1 and not item.is_prose]
+    return any(cues.OPENING_HOURS.search(analysis.get_masked(item.span)) for item in [sentence, *headings])
+
+
+def _is_opening_day(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:
     if mention.is_calendar_date or mention.expression.modifier:
         return False
-    return mention.last_date is not None or cues.OPENING_HOURS.search(text) is not None
+    is_closed_day = analysis.get_masked(sentence.span).endswith((": closed", "\tclosed"))
+    return mention.last_date is not None or is_closed_day or is_about_opening_hours(sentence, analysis)

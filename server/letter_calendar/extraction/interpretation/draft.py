@@ -18,3 +18,4 @@ class Draft:
     location: Location | None
     series: Series | None
     change_kind: ChangeKind | None
+    is_flight: bool = False

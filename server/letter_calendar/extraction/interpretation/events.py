@@ -6,16 +6,20 @@ from dataclasses import replace
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.grammar.recurrences import RecurrenceMention
 from letter_calendar.extraction.interpretation.analysis import Analysis, analyze_passage
-from letter_calendar.extraction.interpretation.anchors import Anchor, select_anchors
+from letter_calendar.extraction.interpretation.anchors import Anchor, select_anchors, select_deadlines
+from letter_calendar.extraction.interpretation.agendas import expand_agendas
+from letter_calendar.extraction.interpretation.journeys import apply_journey, find_travel_mode
 from letter_calendar.extraction.interpretation.assembly import assemble_event
 from letter_calendar.extraction.interpretation.changes import find_change, link_moved_dates
-from letter_calendar.extraction.interpretation.date_roles import classify_dates
+from letter_calendar.extraction.interpretation.date_roles import DateRole, classify_dates
 from letter_calendar.extraction.interpretation.draft import Draft
 from letter_calendar.extraction.interpretation.locations import choose_location
 from letter_calendar.extraction.interpretation.schedules import Schedule, choose_schedule
 from letter_calendar.extraction.interpretation.scopes import Scope, build_scopes
 from letter_calendar.extraction.interpretation.series import Series, extract_series
-from letter_calendar.extraction.interpretation.titles import choose_title
+from letter_calendar.extraction.interpretation.titles import Title, choose_title
+from letter_calendar.extraction.interpretation.layout import Sentence
+from letter_calendar.extraction.interpretation.phrases import list_content_words
 from letter_calendar.extraction.interpretation.vocabulary import cues
 from letter_calendar.extraction.passage import Passage
 from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, ExtractionContext
@@ -38,11 +42,14 @@ def read_events(passage: Passage, context: ExtractionContext) -> list[ExtractedE
             reasons.append(hold_reasons.SUBJECT_CONFLICT)
     elif len(anchors) > 2:
         anchors = [anchor for anchor in anchors if not anchor.sentence.is_subject] or anchors
+    anchors = expand_agendas(anchors, analysis) or select_deadlines(dates, analysis)
     drafts = [
         draft
         for scope in build_scopes(anchors, analysis)
         for draft in _draft_events(scope, _get_series(scope.anchor, series_by_span), analysis)
     ]
+    if drafts and (mode := find_travel_mode(analysis)):
+        drafts = [apply_journey(draft, mode, analysis) for draft in drafts]
     is_promotion = bool(drafts) and len(set(cues.PROMOTION_WORDS.findall(analysis.masked))) >= MIN_PROMOTION_PHRASE_COUNT
     if is_promotion:
         reasons.append(hold_reasons.PROMOTION)
@@ -65,18 +72,20 @@ def _draft_events(scope: Scope, series: Series | None, analysis: Analysis) -> It
         scope = replace(scope, nearby=[sentence, *(item for item in scope.nearby if item is not sentence)])
     schedule = choose_schedule(scope, analysis)
     location = choose_location(scope, analysis)
-    title = choose_title(scope, location.text if location else None, analysis)
+    title = choose_title(scope, location, analysis)
+    if scope.anchor.date.role is DateRole.DEADLINE:
+        title = replace(title, text=f"Deadline: {title.text}"[:80])
     mention = scope.anchor.mention
     if not series and mention.last_date and schedule.start and schedule.start.mention.duration:
         series = Series(RecurrenceMention(mention.span, "DAILY"), last_date=mention.last_date)
-    change_kind = _find_change_kind(scope, schedule, analysis)
+    change_kind = _find_change_kind(scope, schedule, title, analysis)
     draft = Draft(scope, schedule, title, location, None if change_kind is ChangeKind.CANCELLED else series, change_kind)
     yield draft
     for alternative in schedule.alternatives:
         yield replace(draft, schedule=Schedule(start=alternative, rivals=schedule.alternatives))
 
 
-def _find_change_kind(scope: Scope, schedule: Schedule, analysis: Analysis) -> ChangeKind | None:
+def _find_change_kind(scope: Scope, schedule: Schedule, title: Title, analysis: Analysis) -> ChangeKind | None:
     anchor = scope.anchor
     if anchor.date.is_new_value or schedule.superseded or (schedule.start and schedule.start.is_new_value):
         return ChangeKind.MOVED
@@ -84,8 +93,16 @@ def _find_change_kind(scope: Scope, schedule: Schedule, analysis: Analysis) -> C
         return own
     radius = 6 if scope.is_sole else 1
     sentences = [item for item in scope.nearby if item.is_subject or item is scope.heading or scope.measure_distance(item) <= radius]
-    kinds = [find_change(sentence, analysis) for sentence in sentences]
+    kinds = [find_change(item, analysis) for item in sentences if _may_refer_to(item, anchor, title, analysis)]
     return next(filter(None, kinds), None)
+
+
+def _may_refer_to(sentence: Sentence, anchor: Anchor, title: Title, analysis: Analysis) -> bool:
+    """A later sentence that cancels something else, such as a club, leaves the event as it is."""
+    text = analysis.get_masked(sentence.span)
+    shares_word = not set(list_content_words(text)).isdisjoint(list_content_words(title.text.lower()))
+    is_later_prose = sentence.is_prose and sentence.index > anchor.sentence.index
+    return not is_later_prose or shares_word or cues.BACK_REFERENCE.search(text) is not None
 
 
 def _is_event(draft: Draft, is_promotion: bool) -> bool:

@@ -97,6 +97,20 @@ def split_sentences(masked: str, subject_length: int) -> list[Sentence]:
     return sentences
 
 
+def mark_trailing_signature(sentences: list[Sentence], masked: str) -> list[Sentence]:
+    """Treat the fragments after an email's last sentence as a signature, even with no sign-off."""
+    start = len(sentences)
+    for sentence in reversed(sentences):
+        text = masked[sentence.span.start : sentence.span.end]
+        has_value = re.search(r"[\x01-\x03\t]", text) or any(cell.kind is LabelKind.LOCATION for cell in sentence.cells)
+        if has_value or text.endswith(":"):
+            return sentences
+        if sentence.is_prose and not sentence.is_boilerplate and len(text) > MAX_SIGN_OFF_LENGTH:
+            break
+        start -= sentence.is_whole_line
+    return [*sentences[:start], *(replace(item, is_signature=True) for item in sentences[start:])] if start else sentences
+
+
 def _clip_cells(cells: list[Cell], span: TextSpan) -> tuple[Cell, ...]:
     return tuple(
         replace(cell, span=TextSpan(cell.span.start, min(cell.span.end, span.end)))

@@ -105,10 +105,10 @@ def _find_in_sentence(
 ) -> Iterator[Location]:
     is_own = sentence is scope.anchor.sentence
     for cell in sentence.cells:
-        if cell.kind in {LabelKind.LOCATION, LabelKind.ORIGIN} and (value := _read_value(cell.span, analysis)):
-            is_part = cell.label in {"room", "court", "pitch", "field", "department", "from"}
+        if cell.kind in {LabelKind.LOCATION, LabelKind.ORIGIN, LabelKind.DESTINATION} and (value := _read_value(cell.span, analysis)):
+            is_part = cell.label in {"school", "room", "court", "pitch", "field", "department", "from"}
             score = LABELLED_SCORE - penalty - is_part
-            if cell.label != "from" or is_own:
+            if cell.label not in {"from", "to"} or is_own:
                 yield _create_location(_extend_over_lines(value, sentence, analysis), score, analysis)
     if sentence.cells and all(cell.kind not in {None, LabelKind.DATE, LabelKind.TIME, LabelKind.TITLE} for cell in sentence.cells):
         return
@@ -117,7 +117,7 @@ def _find_in_sentence(
     found = [*_find_after_prepositions(span, is_own, analysis), *_find_bare(sentence, span, scope, analysis)]
     for name, score in found:
         full = _extend_over_lines(_extend_name(name, span.end, analysis), sentence, analysis)
-        address_bonus = 0.5 * is_address(full, analysis)
+        address_bonus = is_address(full, analysis) * (0.5 if score > NAME_SCORE else 3)
         yield _create_location(full, score + address_bonus - penalty, analysis)
 
 
@@ -138,11 +138,13 @@ def _find_after_prepositions(
         preposition, text = match[1], analysis.get_masked(name)
         is_cased = has_case(name, analysis)
         is_name = (is_capitalized(name, analysis) or not is_cased) and not text[0].isdigit()
-        if is_place(name, analysis):
+        if is_place(name, analysis, is_expected=preposition in {"at", "@", "in", "outside"}):
             is_vague = VAGUE_VENUE.fullmatch(text) and not (text == "office" and "my " in masked[match.end() : name.start])
             score = TOWN_SCORE if is_vague else VENUE_SCORE + 0.25 * is_name
             name = name if not is_vague or name.start == match.end() else TextSpan(match.end(), name.end)
             score -= {"to": 1, "from": 1.5, "by": 3, "on": 0.5}.get(preposition, 0)
+        elif preposition.endswith(" is") or (preposition in {"at", "@"} and re.match(r"\d+ [A-Z]", analysis.get_original(TextSpan(name.start, name.start + 8)))):
+            name, score = TextSpan(name.start, (read_name(name.end + 1, span.end, analysis) or name).end) if text.isdigit() else name, NAME_SCORE + 1
         elif preposition in {"at", "@", "visiting"} and is_name and not NOTICE_WORDS.fullmatch(text):
             score = NAME_SCORE - bool(find_event_nouns(name, analysis)) * 3 - (0 if is_cased else 1.5)
             score += 1.5 * bool(VENUE_NOUN.search(text))
@@ -153,7 +155,7 @@ def _find_after_prepositions(
             continue
         lead = masked[max(span.start, match.start() - 45) : match.end()]
         is_errand = SIDE_ERRAND.search(lead) and not re.search("[\x01\x02]", lead[-20:])
-        yield name, score - 4 * bool(is_errand)
+        yield name, score - 4 * bool(is_errand) - 3 * (lead.count("(") > lead.count(")"))
 
 
 def _find_bare(
@@ -161,7 +163,7 @@ def _find_bare(
 ) -> Iterator[tuple[TextSpan, float]]:
     """Find a place that stands between separators: "Saturday, 7pm, The Saffron Door"."""
     is_own = sentence is scope.anchor.sentence
-    if sentence.is_prose and not is_own:
+    if sentence.is_prose and not is_own and "\x02" not in analysis.get_masked(span):
         return
     for part in split_parts(span, analysis):
         words = WORD.findall(analysis.get_masked(part))
@@ -172,9 +174,9 @@ def _find_bare(
             continue
         before = analysis.masked[max(span.start, part.start - 4) : part.start]
         follows_time = re.search(r"[\x01\x02] ?[,|\t-] ?\Z", before) is not None
-        if is_place(part, analysis) and not VAGUE_VENUE.fullmatch(analysis.get_masked(name)):
+        if is_place(part, analysis, is_expected=follows_time and _has_name_before(part, span, analysis)) and not VAGUE_VENUE.fullmatch(analysis.get_masked(name)):
             is_letterhead = not is_own and sentence.index <= 2 and scope.measure_distance(sentence) > 2
-            yield part, VENUE_SCORE - 0.25 - 3 * (is_letterhead or sentence.is_subject)
+            yield part, VENUE_SCORE - 0.25 - 3 * (is_letterhead or sentence.is_subject) - before.endswith("(")
         elif is_capitalized(name, analysis) and not find_event_nouns(part, analysis) and not NOTICE_WORDS.fullmatch(words[-1]):
             following = TextSpan(part.end, _extend_name(part, span.end, analysis).end)
             if following.end > following.start and is_address(following, analysis):

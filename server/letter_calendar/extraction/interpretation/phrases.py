@@ -31,7 +31,7 @@ MINOR_WORDS = {"of", "the", "and", "a", "an", "in", "on", "at", "to", "for", "wi
 # What separates two words of one name: " ", " & " or the ". " of "St. Mary's".
 WORD_GAP = re.compile(r" {1,2}| ?[&+/] ?|\. ?| #")
 # What separates the parts of "Quiz night | Town Hall, 7pm (bring a pen)".
-PART_BREAK = re.compile(r"[\x00-\x03\t|,;()\[\]]+| -+ |^- | / |: | {3,}|[!?]+ ")
+PART_BREAK = re.compile(r"\x01+'s\b|[\x00-\x03\t|,;()\[\]]+| -+ |^- | / |: | {3,}|[!?]+ ")
 
 
 def list_content_words(masked_text: str) -> list[str]:
@@ -125,7 +125,13 @@ def read_name(start: int, limit: int, analysis: Analysis) -> TextSpan | None:
 
 def find_event_nouns(span: TextSpan, analysis: Analysis) -> list[re.Match[str]]:
     matches = EVENT_NOUN.finditer(analysis.masked, span.start, span.end)
-    return [match for match in matches if not NON_EVENT_HEAD.match(analysis.masked, match.end())]
+    addresses = [match.span() for match in STREET_ADDRESS.finditer(analysis.masked, span.start, span.end) if STOP_WORDS.isdisjoint(match.group().split()[1:-1])]
+    return [
+        match
+        for match in matches
+        if not NON_EVENT_HEAD.match(analysis.masked, match.end())
+        if not any(start < match.start() < end for start, end in addresses)
+    ]
 
 
 def is_address(span: TextSpan, analysis: Analysis) -> bool:
@@ -135,8 +141,11 @@ def is_address(span: TextSpan, analysis: Analysis) -> bool:
     return is_street or POSTAL_CODE.search(text) is not None
 
 
-def is_place(span: TextSpan, analysis: Analysis) -> bool:
-    """Whether the first part of `span` names a place: "Town Hall" does, "Town Hall quiz" does not."""
+def is_place(span: TextSpan, analysis: Analysis, is_expected: bool = False) -> bool:
+    """Whether the first part of `span` names a place: "Town Hall" does, "Town Hall quiz" does not.
+
+    A word that can name either, like the "Club" of "Bowling Club", counts only if `is_expected`.
+    """
     part = next(split_parts(span, analysis), None)
     if part is None:
         return False
@@ -148,7 +157,7 @@ def is_place(span: TextSpan, analysis: Analysis) -> bool:
         return False
     venue_end = max(match.end() for match in venues)
     nouns = find_event_nouns(part, analysis)
-    if nouns and (nouns[-1].end() - part.start >= venue_end or re.search(r" (?:at|in|to) ", text[nouns[0].end() - part.start :])):
+    if nouns and (nouns[-1].end() - part.start >= venue_end + is_expected or re.search(r" (?:at|in|to) ", text[nouns[0].end() - part.start :])):
         return False
     trailing_words = [word for word in list_content_words(text[venue_end:]) if len(word) > 2]
     return not trailing_words or text[venue_end:].startswith((" of ", " on ", " at "))

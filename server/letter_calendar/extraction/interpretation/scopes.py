@@ -71,7 +71,7 @@ def build_scopes(anchors: list[Anchor], analysis: Analysis) -> list[Scope]:
         index = anchor.sentence.index
         section = sentences[starts[index] : ends[index]]
         headings = [item for item in section if _is_title_line(item, analysis)]
-        is_own_heading = headings and (headings[0].index < index or _is_date_line(anchor.sentence, analysis))
+        is_own_heading = headings and (headings[0].index < index or is_date_line(anchor.sentence, analysis))
         scopes.append(
             Scope(
                 anchor,
@@ -116,7 +116,7 @@ def _is_title_line(sentence: Sentence, analysis: Analysis) -> bool:
     return is_heading(sentence, analysis) and not is_place(sentence.span, analysis)
 
 
-def _is_date_line(sentence: Sentence, analysis: Analysis) -> bool:
+def is_date_line(sentence: Sentence, analysis: Analysis) -> bool:
     """Whether the sentence gives a date, perhaps with a time and a place, but names no event."""
     if sentence.is_prose:
         return False
@@ -130,7 +130,7 @@ def _is_date_line(sentence: Sentence, analysis: Analysis) -> bool:
 def _has_dates_as_headings(anchor_indexes: list[int], analysis: Analysis) -> bool:
     """Whether each event's name follows its date line, as in an agenda."""
     sentences = analysis.sentences
-    date_lines = [sentences[i] for i in anchor_indexes if _is_date_line(sentences[i], analysis)]
+    date_lines = [sentences[i] for i in anchor_indexes if is_date_line(sentences[i], analysis)]
     if len(date_lines) < 2 or len(date_lines) * 2 <= len(anchor_indexes):
         return False
     votes = 0
@@ -138,7 +138,7 @@ def _has_dates_as_headings(anchor_indexes: list[int], analysis: Analysis) -> boo
         previous = sentences[line.index - 1] if line.index else None
         following = sentences[line.index + 1] if line.index + 1 < len(sentences) else None
         for neighbour, direction in ((previous, -1), (following, 1)):
-            if neighbour and not neighbour.is_subject and not _is_date_line(neighbour, analysis):
+            if neighbour and not neighbour.is_subject and not is_date_line(neighbour, analysis):
                 is_name = is_heading(neighbour, analysis) or (direction == 1 and not neighbour.is_prose and TIME_MASK in analysis.get_masked(neighbour.span))
                 votes += direction * is_name * (2 if neighbour.block_index == line.block_index else 1)
     return votes > 0
@@ -154,7 +154,7 @@ def _find_section_start(index: int, previous_index: int, analysis: Analysis) -> 
     start = index
     while start > floor and sentences[start - 1].line_index == anchor.line_index:
         start -= 1
-    if not anchor.is_prose and start == index and not _is_date_line(anchor, analysis):
+    if not anchor.is_prose and start == index and not is_date_line(anchor, analysis):
         is_in_list = index - previous_index == 1 or (
             index + 1 < len(sentences) and DATE_MASK in analysis.get_masked(sentences[index + 1].span)
         )
@@ -180,12 +180,13 @@ def _find_section_start(index: int, previous_index: int, analysis: Analysis) -> 
 def _find_section_end(index: int, next_start: int, analysis: Analysis) -> int:
     sentences = analysis.sentences
     anchor = sentences[index]
-    is_entry = not anchor.is_prose and not _is_date_line(anchor, analysis)
+    is_entry = not anchor.is_prose and not is_date_line(anchor, analysis)
     for sentence in sentences[index + 1 : min(next_start, index + SECTION_RADIUS)]:
         if sentence.block_index == anchor.block_index:
             continue
         is_next_topic = _is_title_line(sentence, analysis) and sentence.index > index + 1
-        is_next_paragraph = sentence.is_prose and (is_entry or sentence.block_index > anchor.block_index + 1)
+        is_next_paragraph = sentence.is_prose and (is_entry or anchor.is_prose or sentence.block_index > anchor.block_index + 1)
+        is_next_topic = is_next_topic or (anchor.is_prose and sentence.block_index > anchor.block_index and not any(cell.kind for cell in sentence.cells) and not sentence.is_prose and sentence.index > index + 1)
         if is_next_topic or is_next_paragraph or sentence.is_signature:
             return sentence.index
     return max(index + 1, min(next_start, index + SECTION_RADIUS))

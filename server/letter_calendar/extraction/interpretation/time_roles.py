@@ -4,7 +4,8 @@ from dataclasses import dataclass
 from enum import Enum, auto
 
 from letter_calendar.extraction.grammar.times import TimeMention
-from letter_calendar.extraction.interpretation.analysis import TIME_MASK, Analysis
+from letter_calendar.extraction.interpretation.analysis import DATE_MASK, TIME_MASK, Analysis
+from letter_calendar.extraction.interpretation.date_roles import is_about_opening_hours
 from letter_calendar.extraction.interpretation.layout import Sentence
 from letter_calendar.extraction.interpretation.spans import select_within
 from letter_calendar.extraction.interpretation.vocabulary import cues
@@ -45,7 +46,6 @@ def classify_times(span: TextSpan, analysis: Analysis) -> list[ClassifiedTime]:
 
 def _classify_time(mention: TimeMention, analysis: Analysis) -> ClassifiedTime:
     sentence = analysis.get_sentence(mention.span)
-    text = analysis.get_masked(sentence.span)
     before = analysis.get_text_before(mention.span)
     if cues.OLD_VALUE_BEFORE.search(before):
         return ClassifiedTime(mention, sentence, TimeRole.SUPERSEDED)
@@ -53,7 +53,7 @@ def _classify_time(mention: TimeMention, analysis: Analysis) -> ClassifiedTime:
         role, cue = _read_cue(before, analysis.get_text_after(mention.span))
         return ClassifiedTime(mention, sentence, role, cue, is_new_value=True)
     has_calendar_date = any(item.is_calendar_date for item in select_within(analysis.dates, sentence.span))
-    if sentence.is_boilerplate or (cues.OPENING_HOURS.search(text) and not has_calendar_date):
+    if sentence.is_boilerplate or (is_about_opening_hours(sentence, analysis) and not has_calendar_date):
         return ClassifiedTime(mention, sentence, TimeRole.UNRELATED)
     role, cue = _read_cue(before, analysis.get_text_after(mention.span))
     if mention.duration and role is TimeRole.END:
@@ -69,6 +69,9 @@ def _read_cue(before: str, after: str) -> tuple[TimeRole, str]:
         if match and after[0] == " " and TIME_MASK not in after[: match.end() + 12].split(",")[0].split(" for ")[0]:
             return role, match.group().strip()
     matches = list(cues.TIME_CUE.finditer(own_text))
+    # In "the fair returns on Friday at 6pm", the cue is about the day and not the time.
+    if matches and DATE_MASK in own_text[matches[-1].end() :] and not cues.DAY_SPANNING_CUE.match(matches[-1].group()):
+        return TimeRole.PLAIN, ""
     if matches:
         return TimeRole[str(matches[-1].lastgroup).upper()], matches[-1].group()
     return (TimeRole.UNRELATED if cues.LIMIT_BEFORE.search(own_text) else TimeRole.PLAIN), ""

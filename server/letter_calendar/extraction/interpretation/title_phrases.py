@@ -58,6 +58,9 @@ INTRODUCTION = re.compile(
 )
 # "Closing Month-End in 3 Days"
 QUOTED_NAME = re.compile(r"\"([^\"\x00-\x03]{4,70})\"|(?<!\w)'([^'\x00-\x03]{4,70})'(?!\w)")
+# The words before the name in "our webinar, Closing Month-End"
+APPOSITION_LEAD = re.compile(r"\b(?:webinar|workshop|talk|production|play|musical|show|course)(?:,|:| of| called| entitled) ")
+CAPITALIZED_NAME = re.compile(r"[A-Z][\w'’-]{1,20}(?: (?:(?:of|the|and|in|to|for|a|with) ){0,2}[A-Z\d][\w'’-]{0,20}){1,7}")
 # "will be visiting Brackwell Roman Villa"
 VISIT_VERB = re.compile(r"\b(?:visiting|will visit|going to|off to|travell?ing to) ")
 # "school is closed", "water will be shut off"
@@ -70,6 +73,8 @@ TASK_VERB = re.compile(
     r"\b(?:fix|repair|install|fit|replace|service|inspect|measure(?: up)?|clean|collect|deliver"
     r"|discuss|review|look at|check|survey|sweep|paint|view) (?=the |your |our )"
 )
+# The words before a venue: "at the "
+PLACE_LEAD = re.compile(r"\b(?:at|in|outside) (?:the |our )?\Z")
 
 
 class PhraseKind(Enum):
@@ -156,6 +161,9 @@ def _build_noun_phrase(
     end = _extend_name(noun.end(), sentence.end, analysis)
     if end > noun.end() and is_place(TextSpan(start, end), analysis):
         return None
+    lead = masked[max(sentence.start, start - 25) : start]
+    if PLACE_LEAD.search(lead) and is_place(TextSpan(start, end), analysis, is_expected=True):
+        return None
     is_introduced = any(name.start <= noun.start() < name.end for name in named)
     has_specific = any(item["specific"] for item in EVENT_NOUN.finditer(masked, start, end))
     if PERIOD_NOUN.fullmatch(noun.group()) and not has_specific:
@@ -207,6 +215,10 @@ def _find_named_spans(span: TextSpan, analysis: Analysis) -> Iterator[TextSpan]:
         name = trim_span(TextSpan(*match.span()), analysis)
         if name and is_capitalized(name, analysis):
             yield name
+    for match in APPOSITION_LEAD.finditer(masked, span.start, span.end):
+        name = CAPITALIZED_NAME.match(analysis.passage.text, match.end(), span.end)
+        if name and has_case(span, analysis) and "\x01" not in masked[name.start() : name.end()]:
+            yield TextSpan(*name.span())
     for match in INTRODUCTION.finditer(masked, span.start, span.end):
         name = read_name(match.end(), span.end, analysis)
         if name and not is_place(name, analysis) and _is_nameable(name, analysis):

@@ -6,6 +6,7 @@ it. The others match anywhere in a sentence.
 
 import re
 
+from letter_calendar.extraction.grammar.vocabulary import WEEKDAY
 from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
 
 # Dates that are not events
@@ -18,7 +19,7 @@ STAMP_BEFORE = compile_ending(r"""
     born(?: on)?(?: or \w+)?, d\.?o\.?b\.?, as (?:of|at), since, effective(?: from| on| date)?
     (?:billing|statement|cover|policy) period, valid(?: \w+)?, expir\w+(?: on)?, renews?(?: on)?
     week (?:of|commencing|beginning|ending|starting), w/[ceb], (?:on sale|available)(?: from| on)?
-    after, prior to, ahead of, version, (?:take|takes|into) effect(?: on| from)?
+    following (?:the|your|our) \w+(?: \w+)? on, (?:recording|minutes) of the, after, prior to, ahead of, version, (?:take|takes|into) effect(?: on| from)?
 """)
 # A sentence about money or an account, whose date nobody attends.
 ACCOUNT_WORDS = compile_terms(r"""
@@ -31,11 +32,13 @@ DEADLINE_BEFORE = compile_ending(r"""
     (?:by|before|no later than|until|till|through|thru)(?: the)?(?: \x02+)?(?: on)?
     by (?:the )?(?:end|close) of(?: \w+)?(?: on)?, (?:due|overdue)(?: date| back| in)?(?: is| on)?
     (?:deadline|closing date|cut-?off|last (?:date|chance|day to))[^.\x01]*, rsvp, r\.s\.v\.p\.?
-    (?:close|closes|closing)(?: at)?(?: \x02+)?(?: on)?
+    (?:entries|entry|bookings?|orders?|registrations?|applications?|nominations?|survey|sales?|poll|voting|consultation|window|form|sign-?ups?|portal)(?: will)? (?:close|closes|open|opens)(?: at)?(?: \x02+)?(?: on)?
 """)
 DEADLINE_AFTER = compile_opening(r"(?:is the )?deadline, at the latest")
+# What makes a deadline worth a calendar entry, when the item has no other event.
+OBLIGATION_WORDS = compile_terms("deadline, due, rsvp, submit\\w*, return\\w*, pay, complete, apply, reply, register")
 PAST_WORDS = compile_terms(r"""
-    was, were, had, did, took, went, came, won, lost, held our, attended, visited, enjoyed, raised
+    was, were, had, made, did, took, went, came, won, lost, held our, attended, visited, enjoyed, raised
     received, died, passed away, played, joined, met, spoke, voted, approved, launched, began, ago
     thanks? (?:you )?(?:so much |again )?(?:to|for), last (?:week|month|term|year), well done
     congratulations, started, finished, ended, completed, shipped, happened, lovely to, great to
@@ -50,6 +53,8 @@ OPENING_HOURS = compile_terms(r"""
     ^hours, weekdays, days a week, (?:call|phone|ring|contact) (?:us|the|our), helpline, out of hours
     customer (?:service|support|care), support is available, box office
 """)
+# Mon-Fri
+WEEKDAY_RANGE = re.compile(rf"\b{WEEKDAY}s?\.?(?: ?- ?| to | through | thru ){WEEKDAY}s?\b")
 PROMOTION_WORDS = compile_terms(r"""
     \d+ ?% off, save (?:up to )?(?:\d+ ?%|\x00+), \x00+ off, shop (?:now|the|our|all), buy now
     (?:promo|discount|coupon|voucher) code, use code, free (?:shipping|delivery|returns), deals?
@@ -85,7 +90,7 @@ NEW_VALUE_BEFORE = re.compile(
     r"|(?:new|revised|rescheduled|rearranged|updated|correct|replacement) (?:\w+ )?(?:date|time|day|appointment|slot|details))\b[^.\x01]{0,50}"
     r"|^\W{0,3}(?:new|now)[:\t][^.\x01]{0,30})\Z"
 )
-NEW_VALUE_AFTER = re.compile(r"[^.\x01]{0,30}\binstead\b(?! of)")
+NEW_VALUE_AFTER = re.compile(r"[^.,\x01]{0,30}\binstead(?:[.!]|\Z)")
 OLD_VALUE_BEFORE = re.compile(
     rf"(?:\b{MOVE_VERB}\b[^.]{{0,50}}\bfrom(?: the)?|\b(?:instead of|rather than|not)(?: on| at| the usual)?"
     r"|\b(?:originally|previously|(?:original|previous|old) (?:\w+ )?(?:date|time|appointment|booking|slot))\b[^.\x01]{0,40}"
@@ -110,6 +115,7 @@ NO_EVENT = re.compile(
     r"\bno (?:[\w'-]+ ){0,2}?(?:training|practice|class|lesson|session|club|rehearsal|meeting|match"
     r"|game|choir|swimming|football|yoga|scouts|cubs|brownies)(?:e?s)?\b"
 )
+BACK_REFERENCE = compile_terms("it, this, that, event, appointment, booking, session, meeting, we")
 CONDITION_WORDS = compile_terms(r"""
     if, unless, should (?:you|the|it|we), in (?:the )?(?:event|case) of, in case, policy, otherwise
     (?:may|might|can|could|cannot|can't) be, (?:need|wish|want|like) to (?:cancel|reschedule|change)
@@ -172,6 +178,7 @@ TIME_CUE = re.compile(
         }.items()
     )
 )
+DAY_SPANNING_CUE = compile_terms(f"{ARRIVAL_WORDS}{START_WORDS} finish\\w*, ends?, deadline, clocks?")
 START_AFTER = compile_opening(r"start, ko, k\.o, kick[ -]?off, show, sharp, departure, tip[ -]?off")
 ARRIVAL_AFTER = compile_opening(r"arrival, doors, meet, registration, check[ -]?in, warm[ -]?up")
 END_AFTER = compile_opening(r"finish, end, close, pick[ -]?up, collection")

@@ -37,7 +37,8 @@ SPECIFIC_NOUNS = r"""
     stand-?up, retro, retrospective, demo, briefing, onboarding, appraisal, hearing, mediation
     jury (?:duty|service), deposition, election, flight, ferry, cruise, book club, story ?time
     clean-?up, litter[ -]?pick, working bee, blood drive, trunk[ -]or[ -]treat, egg hunt, meet-?up
-    mixer, coffee morning, graduations?, photos, photographs, pictures, vacation, tutoring
+    mixer, coffee morning, repair caf[eé], plunge, remembrance, (?:first|last) day of (?:\w+ )?(?:school|term|classes)
+    photos, photographs, pictures, vacation, tutoring
 """
 # These need a modifier to make a title ("Budget meeting"), or are also verbs or common nouns.
 GENERIC_NOUNS = r"""

@@ -42,7 +42,7 @@ LABEL_TERMS = {
         (?:(?:service|delivery|property|site|venue|clinic|job|installation|collection) )?address
         deliver(?:ing|y)? to, meeting (?:point|place), meet at, field, pitch, court, rink, hospital
         (?:test )?cent(?:re|er), cinema, theat(?:re|er), restaurant, hotel, branch, store, property
-        building, campus, facility, practice, salon, studio, report to, courthouse
+        school, building, campus, facility, practice, salon, studio, report to, courthouse
     """,
     LabelKind.OPPONENT: r"opponents?, opposition, versus, vs?\.?, against",
     LabelKind.ORIGIN: r"from, origin, departing from",

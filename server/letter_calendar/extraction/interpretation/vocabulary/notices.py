@@ -13,7 +13,7 @@ NOTICE_TERMS = r"""
     thanks, welcome, hello, fyi, re, fwd?, request, accepted, final, friendly, quick, note, issue
     parents, carers, guardians, families, everyone, sharp, start, starts, doors, open, free, entry
     admission, all, rsvp, tbc, home, away, morning, afternoon, evening, onwards, ko, kick-off, late
-    venue, location, where, when, what, itinerary, week, month, term, coming, soon, approx, online
+    first, second, third, meet, share, permission, form, venue, location, where, when, what, itinerary, week, month, term, coming, soon, approx, online
 """
 NOTICE_WORDS = re.compile(join_terms(NOTICE_TERMS))
 # "Reminder about your ", "You're invited to "
@@ -35,6 +35,6 @@ NOTICE_PREFIX = re.compile(
 NOTICE_SUFFIX = re.compile(
     r" (?:(?:is|are|has been|have been|was|will be)\b.*"
     r"|(?:(?:booking |order )?(?:confirmation|confirmed)|reminder|details|information|info|update|invitation|invite"
-    r"|letter|tickets?|booked|scheduled|cancell?ed|postponed|rescheduled|moved|dates|schedule|fixtures)"
+    r"|(?:permission |consent )?(?:form|slip)|letter|tickets?|booked|scheduled|cancell?ed|postponed|rescheduled|moved|dates|schedule|fixtures)"
     r"(?: (?:#|no\.? |ref )?\w*\d[\w-]*)?|#[\w-]+)\Z"
 )

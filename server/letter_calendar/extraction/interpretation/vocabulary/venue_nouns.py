@@ -8,7 +8,7 @@ from letter_calendar.extraction.patterns import compile_terms, join_terms
 PREMISES_NOUNS = r"""
     clinic, surgery, practice, hospital, infirmary, dental, dentistry, dentists?, orthodontics
     medical, health, healthcare, imaging, pediatrics, physio, physiotherapy, therapy, opticians?
-    optometry, vets?, veterinary, pharmacy, salon, spa, barbers?, garage, motors, autos?, studios?
+    optometry, vets?, veterinary, pharmacy, sal[oó]n, spa, barbers?, garage, motors, autos?, studios?
     restaurant, bistro, brasserie, trattoria, grill, kitchen, caf[eé], hotel, inn, lodge, resort
 """
 VENUE_NOUNS = (
@@ -28,7 +28,7 @@ VENUE_NOUNS = (
     trailhead, campsite, campground, zoo, aquarium, vineyard, winery, brewery, pub, bar, tavern, arms
     taproom, diner, pizzeria, bakery, shop, store, mall, market, plaza, square, station, airport
     terminal, depot, car park, parking lot, entrance, gates?, memorial, ymca, legion, exchange, venue
-    tower, bandstand, racecourse, showgrounds?, fairgrounds?, allotments?, orchard, ranch, terrace
+    undercroft, crypt, vestry, shed, tower, bandstand, racecourse, showgrounds?, fairgrounds?, allotments?, orchard, ranch, terrace
 """
 )
 STREET_NOUNS = r"""
