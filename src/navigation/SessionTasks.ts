@@ -1,11 +1,13 @@
 import { useEntitlementRefresh } from '@/features/account/hooks/useEntitlementRefresh'
 import { useNotificationTap } from '@/features/account/hooks/useNotificationTap'
 import { usePushRegistration } from '@/features/account/hooks/usePushRegistration'
+import { useEventAlerts } from '@/features/events/hooks/useEventAlerts'
 
 /** Runs the hooks that work for as long as an account is signed in, whichever screen is open. */
 export const SessionTasks = () => {
   useEntitlementRefresh()
   usePushRegistration()
   useNotificationTap()
+  useEventAlerts()
   return null
 }

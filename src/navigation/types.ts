@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
-import type { EventFields } from '@/types/api'
+import type { CalendarEvent, EventFields, Evidence } from '@/types/api'
 
 /** The limit that led the user to Upgrade. */
 export type UpgradeReason = 'calendars' | 'hold' | 'emails' | 'scan' | 'attachments' | 'coOwners'
@@ -38,6 +38,11 @@ export interface EventParams {
   occurrenceDate?: string | null
 }
 
+export interface EventDetailParams extends EventParams {
+  /** The event as a list has it, which is shown until its details load, and offline. */
+  listedEvent?: CalendarEvent
+}
+
 export interface NewEventParams {
   calendarId?: string
   initialFields?: Partial<EventFields>
@@ -51,9 +56,9 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   ReviewDetail: { reviewId: string }
   Camera: { calendarId: string | null }
-  EventDetail: EventParams
+  EventDetail: EventDetailParams
   EventEditor: EventParams | NewEventParams
-  Original: { sourceItemId: string }
+  Original: { sourceItemId: string; evidence?: Evidence[] }
   Upgrade: { reason: UpgradeReason } | undefined
 }
 

@@ -19,7 +19,7 @@ const FIELDS_WITH_ERROR_TEXT = ['title', 'location', 'notes', 'start', 'end', 'r
 /** The state of the form groups. `initialValues` is read once, so a reload never loses a draft. */
 export const useEventForm = (initialValues: EventValues) => {
   const { haptics } = useServices()
-  const [original] = useState(() => createDraft(initialValues))
+  const [original, setOriginal] = useState(() => createDraft(initialValues))
   const [draft, setDraft] = useState(original)
   const [wasSubmitted, setWasSubmitted] = useState(false)
   const [serverErrors, setServerErrors] = useState<DraftErrors>({})
@@ -49,6 +49,11 @@ export const useEventForm = (initialValues: EventValues) => {
     update: (values: Partial<EventDraft>) => changeDraft(current => ({ ...current, ...values })),
     setStart: (start: Date) => changeDraft(current => moveStart(current, start)),
     setAllDay: (allDay: boolean) => changeDraft(current => switchAllDay(current, allDay)),
+    /** Starts again from `latestValues`, with the user's changes still applied. */
+    rebase: (latestValues: EventValues) => {
+      setOriginal(createDraft(latestValues))
+      changeDraft(current => createDraft({ ...latestValues, ...getChanges(original, current) }))
+    },
     /** Shows every error, and returns whether there is none. */
     validate: () => {
       const isValid = Object.keys(ownErrors).length === 0

@@ -1,10 +1,11 @@
-import { eachDayOfInterval, endOfWeek, getDay, startOfWeek } from 'date-fns'
+import { getDay } from 'date-fns'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Touchable } from '@/components/Touchable'
 import { useDateFormat } from '@/hooks/useDateFormat'
 import { useServices } from '@/services'
 import { createStyleHook, MIN_TOUCH_SIZE, spacing } from '@/theme'
+import { listWeekDays } from '@/utils/listWeekDays'
 
 interface Props {
   /** `Date.getDay` numbers. The last one cannot be deselected. */
@@ -16,11 +17,7 @@ export const WeekdayPicker = ({ weekdays, onChange }: Props) => {
   const styles = useStyles()
   const { device, haptics } = useServices()
   const { formatWeekdayInitial, formatLongWeekday } = useDateFormat()
-  const weekOptions = { weekStartsOn: device.getFirstWeekday() }
-  const days = eachDayOfInterval({
-    start: startOfWeek(new Date(), weekOptions),
-    end: endOfWeek(new Date(), weekOptions),
-  })
+  const days = listWeekDays(new Date(), device.getFirstWeekday())
 
   const toggleWeekday = (weekday: number) => {
     const otherWeekdays = weekdays.filter(other => other !== weekday)

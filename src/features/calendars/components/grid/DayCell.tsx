@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Touchable } from '@/components/Touchable'
+import { useDateFormat } from '@/hooks/useDateFormat'
+import { createStyleHook, MIN_TOUCH_SIZE } from '@/theme'
+import { parseApiDate } from '@/utils/eventDates'
+import { formatCount } from '@/utils/formatCount'
+
+const MAX_DOT_COUNT = 3
+
+interface Props {
+  date: string
+  eventCount: number
+  dotColor: string
+  isSelected: boolean
+  isToday: boolean
+  onSelect: (date: string) => void
+}
+
+export const DayCell = ({ date, eventCount, dotColor, isSelected, isToday, onSelect }: Props) => {
+  const styles = useStyles()
+  const { formatLongDay } = useDateFormat()
+  const day = parseApiDate(date)
+  const labelParts = [
+    isToday && 'Today',
+    formatLongDay(day),
+    eventCount > 0 && formatCount(eventCount, 'event'),
+  ]
+  const unselectedColor = isToday ? 'action' : 'text'
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-selected={isSelected}
+      onPress={() => onSelect(date)}
+      style={styles.cell}>
+      <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
+        <AppText
+          variant={isSelected || isToday ? 'bodyStrong' : 'body'}
+          color={isSelected ? 'onAction' : unselectedColor}
+          maxFontSizeMultiplier={1.3}>
+          {day.getDate()}
+        </AppText>
+      </View>
+      <View style={styles.dots}>
+        {Array.from({ length: Math.min(eventCount, MAX_DOT_COUNT) }, (_, index) => (
+          <View key={index} style={[styles.dot, { backgroundColor: dotColor }]} />
+        ))}
+      </View>
+    </Touchable>
+  )
+}
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    cell: { alignSelf: 'stretch', alignItems: 'center', gap: 2, height: MIN_TOUCH_SIZE },
+    circle: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      width: 34,
+      height: 34,
+      borderRadius: 17,
+    },
+    today: { backgroundColor: colors.actionSurface },
+    selected: { backgroundColor: colors.action },
+    dots: { flexDirection: 'row', gap: 2 },
+    dot: { width: 5, height: 5, borderRadius: 2.5 },
+  }),
+)

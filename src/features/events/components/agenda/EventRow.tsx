@@ -1,0 +1,95 @@
+import Repeat from 'lucide-react-native/icons/repeat'
+import { memo } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Separator } from '@/components/Card'
+import { ColorBar } from '@/components/ColorMark'
+import { Touchable } from '@/components/Touchable'
+import { useDateFormat } from '@/hooks/useDateFormat'
+import { createStyleHook, radius, spacing, useColors } from '@/theme'
+import { useOpenEvent } from '../../hooks/useOpenEvent'
+import { describeSpan, describeTimes } from '../../utils/describeEventDay'
+import { type EventDay, isSeries } from '../../utils/eventDays'
+import { SOURCE_KINDS } from '@/features/review/utils/sourceKinds'
+
+/** Fits "11:00 AM" at the default text size. */
+const TIME_COLUMN_WIDTH = 70
+
+interface Props {
+  eventDay: EventDay
+  calendarColor: string | undefined
+  /** Given where the list mixes calendars. */
+  calendarName?: string
+  isPast: boolean
+  isFirst: boolean
+  isLast: boolean
+}
+
+/** One row of a day's card. The first and last rows draw the card's corners. */
+export const EventRow = memo(function EventRowContent(props: Props) {
+  const { eventDay, calendarColor, calendarName, isPast, isFirst, isLast } = props
+  const { event } = eventDay
+  const styles = useStyles()
+  const colors = useColors()
+  const dateFormat = useDateFormat()
+  const openEvent = useOpenEvent()
+  const { fontScale } = useWindowDimensions()
+
+  const times = describeTimes(eventDay, dateFormat)
+  const details = [describeSpan(eventDay, dateFormat), calendarName, event.location].filter(Boolean)
+  const Icon = isSeries(event) ? Repeat : event.sourceKind && SOURCE_KINDS[event.sourceKind].icon
+  const textColor = isPast ? 'textSecondary' : 'text'
+  const spokenTime = times.join(eventDay.dayIndex === 0 ? ' to ' : ' ')
+  const spokenParts = [event.title, spokenTime, ...details, isSeries(event) && 'repeats']
+
+  return (
+    <View style={[styles.container, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Separator />}
+      <Touchable
+        feedback="highlight"
+        aria-label={spokenParts.filter(Boolean).join(', ')}
+        onPress={() => openEvent(event)}
+        style={styles.row}>
+        <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
+          <AppText variant="subhead" color={textColor}>
+            {times[0]}
+          </AppText>
+          {times[1] ? (
+            <AppText variant="caption" color="textSecondary">
+              {times[1]}
+            </AppText>
+          ) : null}
+        </View>
+        <ColorBar color={isPast || !calendarColor ? colors.decoration : calendarColor} width={4} />
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong" color={textColor} numberOfLines={2}>
+            {event.title}
+          </AppText>
+          {details.length > 0 && (
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {details.join(' · ')}
+            </AppText>
+          )}
+        </View>
+        {Icon && <Icon size={16} color={colors.textSecondary} />}
+      </Touchable>
+    </View>
+  )
+})
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    container: { backgroundColor: colors.surface, overflow: 'hidden' },
+    first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+    last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      minHeight: 56,
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+    },
+    texts: { flex: 1 },
+  }),
+)

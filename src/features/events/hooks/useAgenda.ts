@@ -1,0 +1,67 @@
+import { useMemo, useState } from 'react'
+import { useCurrentTime } from '@/hooks/useCurrentTime'
+import type { CalendarEvent } from '@/types/api'
+import { formatApiDate } from '@/utils/eventDates'
+import { createAgendaRows, getStartDate, listDaysBefore, listDaysFrom } from '../utils/agendaRows'
+import { type AgendaScope, useEventsFrom, usePastEvents } from './useEventPages'
+
+const NO_EVENTS: CalendarEvent[] = []
+
+const isLoadedThrough = ({ data, hasMore }: ReturnType<typeof useEventsFrom>, date: string) => {
+  const lastEvent = data?.at(-1)
+  return (
+    data !== undefined && (!hasMore || (lastEvent !== undefined && getStartDate(lastEvent) > date))
+  )
+}
+
+/**
+ * The rows of an agenda that starts today or on a selected day. `fallbackEvents` are listed until
+ * the first page has loaded, which offline it never does.
+ */
+export const useAgenda = (scope: AgendaScope, fallbackEvents = NO_EVENTS) => {
+  const now = useCurrentTime()
+  const today = formatApiDate(now)
+  const [selectedDate, setSelectedDate] = useState<string | null>(null)
+  const [isPastRequested, setIsPastRequested] = useState(false)
+  const firstDate = selectedDate ?? today
+
+  const upcoming = useEventsFrom(scope, null)
+  const needsOwnPages =
+    selectedDate !== null && (selectedDate < today || !isLoadedThrough(upcoming, selectedDate))
+  const fromSelectedDate = useEventsFrom(scope, selectedDate, needsOwnPages)
+  const pages = needsOwnPages ? fromSelectedDate : upcoming
+
+  const hasOnlyPastMatches = 'searchText' in scope && upcoming.data?.length === 0
+  const isPastShown = selectedDate === null && (isPastRequested || hasOnlyPastMatches)
+  const pastPages = usePastEvents(scope, isPastShown)
+
+  const events = pages.data ?? (selectedDate ? NO_EVENTS : fallbackEvents)
+  const pastEvents = (isPastShown && pastPages.data) || NO_EVENTS
+  const requiredDate = (pages.data && selectedDate) || undefined
+  const { rows, hasUpcomingRows } = useMemo(() => {
+    const pastDays = listDaysBefore([...pastEvents].reverse(), today)
+    const upcomingDays = listDaysFrom(events, firstDate, pages.hasMore)
+    return {
+      rows: createAgendaRows([...pastDays, ...upcomingDays], requiredDate),
+      hasUpcomingRows: upcomingDays.length > 0,
+    }
+  }, [events, pastEvents, today, firstDate, requiredDate, pages.hasMore])
+
+  return {
+    now,
+    today,
+    rows,
+    hasUpcomingRows,
+    events,
+    pages,
+    pastPages,
+    firstDate,
+    isDateSelected: selectedDate !== null,
+    isPastShown,
+    hasOnlyPastMatches,
+    selectDate: (date: string) => setSelectedDate(date === today ? null : date),
+    togglePast: () => setIsPastRequested(!isPastRequested),
+  }
+}
+
+export type Agenda = ReturnType<typeof useAgenda>
