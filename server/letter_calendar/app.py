@@ -28,6 +28,7 @@ from letter_calendar.reviews import routes as review_routes
 from letter_calendar.services import Services
 from letter_calendar.sharing import routes as sharing_routes
 from letter_calendar.task_queue import create_celery
+from letter_calendar.web.pages import register_web_pages
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_REQUEST_BYTES = 256 * 1024
@@ -65,6 +66,7 @@ def create_app(services: Services) -> APIFlask:
 
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
+    register_web_pages(app, settings)
     register_error_handlers(app)
     app.spec_processor(process_document)
     app.after_request(commit_successful_request)
