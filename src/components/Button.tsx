@@ -16,6 +16,7 @@ const variants = {
   tinted: { foreground: 'action', background: 'actionSurface', border: 'actionSurface' },
   secondary: { foreground: 'text', background: 'surface', border: 'separator' },
   destructive: { foreground: 'danger', background: 'surface', border: 'separator' },
+  overlay: { foreground: 'onInverse', background: 'inverseSurface', border: 'inverseSurface' },
 } satisfies Record<string, Record<string, ColorName>>
 
 interface Props {

@@ -2,6 +2,7 @@ import { useEntitlementRefresh } from '@/features/account/hooks/useEntitlementRe
 import { useNotificationTap } from '@/features/account/hooks/useNotificationTap'
 import { usePushRegistration } from '@/features/account/hooks/usePushRegistration'
 import { useEventAlerts } from '@/features/events/hooks/useEventAlerts'
+import { useCaptureUploads } from '@/features/scan/hooks/useCaptureUploads'
 
 /** Runs the hooks that work for as long as an account is signed in, whichever screen is open. */
 export const SessionTasks = () => {
@@ -9,5 +10,6 @@ export const SessionTasks = () => {
   usePushRegistration()
   useNotificationTap()
   useEventAlerts()
+  useCaptureUploads()
   return null
 }

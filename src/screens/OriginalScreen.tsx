@@ -1,8 +1,38 @@
+import { StyleSheet, View } from 'react-native'
+import { ResourceView } from '@/components/ResourceView'
 import { Screen } from '@/components/Screen'
-import { Skeleton } from '@/components/Skeleton'
+import { ScreenFrame } from '@/components/ScreenFrame'
+import { OriginalViewer } from '@/features/review/components/OriginalViewer'
+import { useSourceItem } from '@/features/review/hooks/useSourceItem'
+import { useBottomInset } from '@/hooks/useBottomInset'
+import type { RootScreenProps } from '@/navigation/types'
+import { spacing } from '@/theme'
+import type { Evidence } from '@/types/api'
 
-export const OriginalScreen = () => (
-  <Screen title="Original">
-    <Skeleton />
-  </Screen>
-)
+const NO_EVIDENCE: Evidence[] = []
+
+export const OriginalScreen = ({ route }: RootScreenProps<'Original'>) => {
+  const { sourceItemId, evidence = NO_EVIDENCE } = route.params
+  const resource = useSourceItem(sourceItemId)
+  const bottomInset = useBottomInset()
+  const item = resource.data
+
+  if (!item) {
+    return (
+      <Screen>
+        <ResourceView resource={resource}>{() => null}</ResourceView>
+      </Screen>
+    )
+  }
+  return (
+    <ScreenFrame>
+      <View style={[styles.content, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
+        <OriginalViewer source={item} original={item.original} evidence={evidence} />
+      </View>
+    </ScreenFrame>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+})

@@ -3,6 +3,7 @@ import { useStore } from 'zustand'
 import type { ApiClient } from '@/api/client'
 import type { CaptureQueueStore } from './captureQueueStore'
 import { type ConnectionStore, selectIsOnline } from './connectionStore'
+import type { ScanStore } from './scanStore'
 import type { SessionStore } from './sessionStore'
 import type { ToastStore } from './toastStore'
 
@@ -11,6 +12,7 @@ export interface AppContextValue {
   sessionStore: SessionStore
   connectionStore: ConnectionStore
   toastStore: ToastStore
+  scanStore: ScanStore
   apiClient: ApiClient
   /** Null unless an account is signed in or its session has expired. */
   captureQueueStore: CaptureQueueStore | null

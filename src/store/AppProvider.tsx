@@ -10,6 +10,7 @@ import { AppContext } from './AppContext'
 import { createCaptureQueueStore } from './captureQueueStore'
 import { createConnectionStore } from './connectionStore'
 import { monitorConnection } from './monitorConnection'
+import { createScanStore } from './scanStore'
 import { createSessionStore, type SessionStore } from './sessionStore'
 import { createToastStore } from './toastStore'
 
@@ -25,6 +26,7 @@ const createSessionScope = (services: Services, sessionStore: SessionStore) => {
       sessionStore,
       connectionStore,
       toastStore: createToastStore(),
+      scanStore: createScanStore(),
       apiClient: createApiClient({ services, connectionStore, ...credentials }),
       captureQueueStore: account && createCaptureQueueStore(account.id),
     },

@@ -63,11 +63,22 @@ export const elevatedDarkColors: Colors = {
   background: '#1C1C1E',
   surface: '#2C2C2E',
   fill: '#3A3A3C',
+  textSecondary: '#AEAEB2',
   separator: '#48484A',
 }
 
 /** Marks where each extracted field was found in the original. */
 export const evidenceColors = { title: '#8E7CF0', time: '#00ADF5', location: '#50CEBB' }
+
+/** The camera, and controls that lie on a picture, look the same in both colour schemes. */
+export const mediaColors = {
+  background: '#000000',
+  foreground: '#FFFFFF',
+  control: 'rgba(44, 44, 46, 0.8)',
+}
+
+/** The flyer that the Scan screen draws. */
+export const illustrationColors = { paperTop: '#14365C', paperBottom: '#1F6091', accent: '#FFD66B' }
 
 export type Tone = 'neutral' | 'action' | 'success' | 'warning' | 'danger'
 

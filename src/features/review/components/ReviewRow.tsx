@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native'
+import { ActivityIndicator, StyleSheet, Text } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Chip } from '@/components/Chip'
+import { useDateFormat } from '@/hooks/useDateFormat'
+import { useColors } from '@/theme'
+import type { Review } from '@/types/api'
+import { formatAge, formatTimeAgo } from '@/utils/dateFormat'
+import { useQuickApproval, useRejection } from '../hooks/useReviewDecisions'
+import { describeExpiry, getReviewKind, summarizeReview } from '../utils/describeReview'
+import { SOURCE_KINDS } from '../utils/sourceKinds'
+import { ItemRow } from './ItemRow'
+import { SwipeRow } from './SwipeRow'
+
+export const ReviewRow = ({ review }: { review: Review }) => {
+  const navigation = useNavigation()
+  const colors = useColors()
+  const approval = useQuickApproval()
+  const rejection = useRejection(review)
+  const { prefix = '', before, after } = summarizeReview(review, useDateFormat())
+  const kind = getReviewKind(review)
+  const sourceKind = SOURCE_KINDS[review.source?.kind ?? 'email']
+  const createdAt = new Date(review.createdAt)
+  const expiry = describeExpiry(review)
+  const isPending = approval.isPending || rejection.isPending
+
+  const approve = review.canQuickApprove ? () => approval.run([review]) : undefined
+  const reject = review.canReject ? () => rejection.run() : undefined
+  const actions = [
+    { name: 'approve', label: 'Approve', run: approve },
+    { name: 'reject', label: 'Reject', run: reject },
+  ].filter(action => action.run)
+  const spokenParts = [
+    review.proposed.title,
+    kind.title,
+    before ? `${prefix}from ${before} to ${after}` : `${prefix}${after}`,
+    `${sourceKind.label}, ${formatTimeAgo(createdAt)}`,
+    expiry,
+  ]
+
+  return (
+    <SwipeRow onApprove={approve} onReject={reject}>
+      <ItemRow
+        icon={sourceKind.icon}
+        title={review.proposed.title}
+        subtitle={
+          <>
+            {prefix}
+            {before ? <Text style={styles.replaced}>{before}</Text> : null}
+            {before ? ' → ' : null}
+            {after}
+          </>
+        }
+        note={
+          expiry && (
+            <AppText variant="captionStrong" color="warning">
+              {expiry}
+            </AppText>
+          )
+        }
+        trailing={
+          isPending ? (
+            <ActivityIndicator color={colors.textSecondary} />
+          ) : (
+            <>
+              <Chip label={kind.label} tone={kind.tone} />
+              <AppText variant="caption" color="textSecondary">
+                {formatAge(createdAt)}
+              </AppText>
+            </>
+          )
+        }
+        aria-label={spokenParts.filter(Boolean).join(', ')}
+        aria-busy={isPending}
+        disabled={isPending}
+        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          actions.find(({ name }) => name === actionName)?.run?.()
+        }
+        onPress={() => navigation.navigate('ReviewDetail', { reviewId: review.id })}
+      />
+    </SwipeRow>
+  )
+}
+
+const styles = StyleSheet.create({
+  replaced: { textDecorationLine: 'line-through' },
+})

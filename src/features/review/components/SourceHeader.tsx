@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { IconTile } from '@/components/IconTile'
+import { useDateFormat } from '@/hooks/useDateFormat'
+import { spacing } from '@/theme'
+import type { SourceSummary } from '@/types/api'
+import { getSourceTitle, SOURCE_KINDS } from '../utils/sourceKinds'
+
+export const SourceHeader = ({ source }: { source: SourceSummary }) => {
+  const receivedAt = useDateFormat().formatDayAndTime(new Date(source.receivedAt))
+  return (
+    <View accessible style={styles.row}>
+      <IconTile icon={SOURCE_KINDS[source.kind].icon} />
+      <View style={styles.texts}>
+        <AppText variant="subheadStrong" numberOfLines={3}>
+          {getSourceTitle(source)}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          {[source.sender, receivedAt].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.gap,
+  },
+  texts: { flex: 1 },
+})

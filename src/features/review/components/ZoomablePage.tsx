@@ -1,0 +1,91 @@
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import Animated from 'react-native-reanimated'
+import { AppText } from '@/components/AppText'
+import { TextButton } from '@/components/TextButton'
+import { evidenceColors, useColors } from '@/theme'
+import type { Schemas } from '@/types/api'
+import { useAuthenticatedImage } from '../hooks/useAuthenticatedImage'
+import { usePageZoom } from '../hooks/usePageZoom'
+import { type FieldBox, getFocusTransform, type Size } from '../utils/pageFocus'
+
+// In points, at the initial scale.
+const BOX_PADDING = 3.5
+const BOX_BORDER_WIDTH = 1.5
+const BOX_RADIUS = 5
+
+const getBoxStyle = (box: FieldBox, page: Size, scale: number) => {
+  const padding = BOX_PADDING / scale
+  return {
+    left: box.left * page.width - padding,
+    top: box.top * page.height - padding,
+    width: box.width * page.width + 2 * padding,
+    height: box.height * page.height + 2 * padding,
+    borderWidth: BOX_BORDER_WIDTH / scale,
+    borderRadius: BOX_RADIUS / scale,
+    borderColor: evidenceColors[box.field],
+    backgroundColor: `${evidenceColors[box.field]}26`,
+  }
+}
+
+interface Props {
+  page: Schemas['PageView']
+  label: string
+  boxes: FieldBox[]
+  /** Read once: remount the component when it changes. */
+  viewport: Size
+  isInline: boolean
+}
+
+export const ZoomablePage = ({ page, label, boxes, viewport, isInline }: Props) => {
+  const colors = useColors()
+  const { uri, hasFailed, retry } = useAuthenticatedImage(page.path)
+  const initialTransform = getFocusTransform(page, viewport, boxes)
+  const { gesture, pageStyle } = usePageZoom({ page, viewport, initialTransform, isInline })
+
+  if (hasFailed) {
+    return (
+      <View style={styles.viewport}>
+        <AppText variant="subhead">Couldn't load this page</AppText>
+        <TextButton label="Retry" variant="bodyStrong" onPress={retry} />
+      </View>
+    )
+  }
+  if (!uri) {
+    return (
+      <View style={styles.viewport}>
+        <ActivityIndicator aria-label="Loading page" color={colors.textSecondary} />
+      </View>
+    )
+  }
+
+  // Laid out at its pixel size and scaled down, since a phone decodes an image at its view's size.
+  const frame = {
+    left: (viewport.width - page.width) / 2,
+    top: (viewport.height - page.height) / 2,
+    width: page.width,
+    height: page.height,
+  }
+  return (
+    <GestureDetector gesture={gesture}>
+      <View accessible role="img" aria-label={label} collapsable={false} style={styles.viewport}>
+        <Animated.View style={[styles.layer, frame, pageStyle]}>
+          <Image source={{ uri }} style={styles.image} />
+          {boxes.map((box, index) => (
+            <View
+              key={index}
+              testID={`evidence-box-${box.field}`}
+              style={[styles.layer, getBoxStyle(box, page, initialTransform.scale)]}
+            />
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  )
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  layer: { position: 'absolute' },
+  image: { width: '100%', height: '100%' },
+})

@@ -1,0 +1,48 @@
+import { useState } from 'react'
+import { Card } from '@/components/Card'
+import { ChoiceSheet } from '@/components/ChoiceSheet'
+import { ListRow } from '@/components/ListRow'
+import type { Calendar } from '@/types/api'
+
+const getRestriction = (calendar: Calendar) => {
+  if (calendar.canEdit) {
+    return undefined
+  }
+  return calendar.status === 'on_hold' ? 'On hold' : 'Read-only'
+}
+
+interface Props {
+  calendars: Calendar[]
+  target: Calendar | undefined
+  onSelect: (calendarId: string) => void
+}
+
+/** A calendar that accepts no events can be chosen, so that the screen can give its reason. */
+export const ScanTargetRow = ({ calendars, target, onSelect }: Props) => {
+  const [isSheetVisible, setIsSheetVisible] = useState(false)
+  return (
+    <>
+      <Card>
+        <ListRow
+          title="Add to"
+          value={target?.name ?? 'Choose in Review'}
+          valueDotColor={target?.color}
+          onPress={calendars.length > 0 ? () => setIsSheetVisible(true) : undefined}
+        />
+      </Card>
+      <ChoiceSheet
+        isVisible={isSheetVisible}
+        title="Add to"
+        choices={calendars.map(calendar => ({
+          value: calendar.id,
+          label: calendar.name,
+          detail: getRestriction(calendar),
+          dotColor: calendar.color,
+        }))}
+        selectedValue={target?.id}
+        onSelect={onSelect}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  )
+}
