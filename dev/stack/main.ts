@@ -13,8 +13,6 @@ import { getServerCommand, type Listener, listProcesses } from './processes'
 import { readSettings, toEnvironment } from './settings'
 
 const POLL_INTERVAL_MS = 250
-// Gives the worker time to finish its current task before it is killed.
-const KILL_TIMEOUT_MS = 10_000
 
 const waitUntilListening = async ({ host, port }: Listener) => {
   for (;;) {
@@ -59,7 +57,6 @@ const runStack = async () => {
       prefix: 'name',
       prefixColors: 'auto',
       killOthersOn: ['failure', 'success'],
-      killTimeout: KILL_TIMEOUT_MS,
     },
   )
   Promise.all(listeners.map(waitUntilListening)).then(() => printSummary(listeners))

@@ -47,13 +47,21 @@ const saveSeenReviews = (userId: string, reviews: Review[]) => {
   return AsyncStorage.setItem(SEEN_REVIEWS_KEY, JSON.stringify(seen))
 }
 
-const displayReview = ({ id, kind, proposed }: Review) =>
+/** The same wording as the server's push. */
+const getTitle = ({ kind, isCancellation }: Review) => {
+  if (isCancellation) {
+    return 'Cancellation to review'
+  }
+  return kind === 'update' ? 'Update to review' : 'New event to review'
+}
+
+const displayReview = (review: Review) =>
   notifee.displayNotification(
     createNotification('reviews', {
-      id: `review:${id}`,
-      title: kind === 'update' ? 'Change to review' : 'New event to review',
-      body: proposed.title,
-      data: { reviewId: id },
+      id: `review:${review.id}`,
+      title: getTitle(review),
+      body: (review.current ?? review.proposed).title,
+      data: { reviewId: review.id },
     }),
   )
 
