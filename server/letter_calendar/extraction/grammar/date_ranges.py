@@ -47,7 +47,7 @@ TRAILING_DAY = re.compile(
 # After a comma, a day is followed by more of the list; a house number is followed by its street.
 LIST_CONTINUATION = re.compile(r"[,.;)\n\t]|$| (?:and|or|at|from|&|\()")
 RANGE_LINK = re.compile(rf" {{0,2}}(?:-{{1,2}}|{RANGE_WORD}|up to and including) {{0,2}}(?:the )?")
-BETWEEN = re.compile(r"\bbetween \Z")
+BETWEEN = re.compile(r"\bbetween (?:the (?:hours|dates) of )?\Z")
 # In "moved from 3 May to 10 May", the two values are not a range.
 MOVED_FROM = re.compile(
     r"\b(?:mov(?:ed?|ing)|chang(?:ed?|ing)|reschedul\w+|postponed|switch\w*|pushed|shifted"
@@ -188,7 +188,7 @@ def _merge_pair(
             return replace(previous, span=span)
     is_range = RANGE_LINK.fullmatch(text, link_start, link_end) or (
         text[link_start : link_start + 6] == " and " + text[link_end]
-        and search_before(BETWEEN, text, previous.span.start, window=10)
+        and search_before(BETWEEN, text, previous.span.start, window=25)
     )
     if not is_range or search_before(MOVED_FROM, text, previous.span.start):
         return None

@@ -106,7 +106,7 @@ def _replace_year(value: date, year: int) -> date | None:
 def _resolve_day_month(
     expression: DateExpression, day: int, month_name: str, reference_date: date
 ) -> ResolvedDate | None:
-    day_month = _parse_day_month(day, month_name)
+    day_month = _parse_day_month(day, month_name[:3])
     if day_month is None:
         return None
     first_year = reference_date.year

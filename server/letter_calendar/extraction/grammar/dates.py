@@ -106,7 +106,7 @@ RELATIVE_WEEKDAY = re.compile(
 )
 # the day after tomorrow, in three days, two weeks today
 RELATIVE_DAY = re.compile(
-    r"\b(?:(?:the )?day after tomorrow|tomorrow|tmrw|tmr|today|tonight|yesterday"
+    r"\b(?:(?:the )?day after tomorrow|tomorrow(?: night)?|tmrw|tmr|today|tonight|yesterday"
     r"|this (?:morning|afternoon|arvo|evening)"
     rf"|(?:in |(?=\w+ \w+ (?:from )?(?:today|tomorrow|now)))(?P<count>\d\d?|a|{CARDINAL}) "
     r"(?P<unit>day|week|fortnight)s?(?:'? time| (?:from )?(?:today|tomorrow|now))?)\b"
@@ -125,6 +125,8 @@ SHORT_NUMERIC_BEFORE = re.compile(
     r"(?:\b(?:on|from|to|by|for|until|through|thru|is|starting|starts|beginning|due|and|or|of|one)"
     r" |[:(\t\n|,&-] {0,3}|[ap]m |^)\Z"
 )
+# The "3/18" of "3/18 Wattle St" is a unit and a house number.
+STREET_AFTER = re.compile(r" (?!at |in |on )[a-z']{2,20}(?: [a-z]{2,20})? (?:st|street|rd|road|ave|avenue|pde|parade|dr|drive|cres|crescent|lane|place)\b")
 SHORT_NUMERIC_AFTER = re.compile(rf"[ ,]{{1,2}}(?:at |@|from |\d\d?(?:[:.]\d\d| ?{MERIDIEM}))")
 # What makes "sat" or "sun" a weekday: "Sat 7pm".
 ABBREVIATION_AFTER = re.compile(r"\.?,? (?:at |@ ?|from )?\d| (?:morning|night|arvo|evening)")
@@ -182,6 +184,8 @@ def _find_numeric_dates(text: str) -> Iterator[DateExpression]:
                 or search_before(SHORT_NUMERIC_BEFORE, text, match.start(), window=12)
                 or SHORT_NUMERIC_AFTER.match(text, match.end())
             )
+            if not has_weekday and STREET_AFTER.match(text, match.end()):
+                continue
             is_labelled = text[match.start() - 2 : match.start()] in {": ", ", ", "- "}
             if has_weekday or (has_context and (is_labelled or not is_identifier)):
                 pair = int(match["first"]), int(match["second"])

@@ -41,7 +41,7 @@ PREPOSITION_BEFORE = compile_ending(
 )
 HOUR_PREPOSITION_BEFORE = compile_ending("at, @, at about, at around, until, till, til")
 DATE_BEFORE = re.compile(
-    rf"(?:{DATE_MASK}|days?)(?: (?:morning|afternoon|arvo|evening|night)s?)?[ \t,|:(-]{{0,4}}\Z"
+    rf"(?:{DATE_MASK}|days?|morning|afternoon|arvo|evening|night)(?:'?s)?[ \t,|:(-]{{0,4}}\Z"
 )
 CELL_START = re.compile(r"(?:^|[\t\n]|[,|] ?)\Z")
 # What follows an hour, where a quantity would be followed by its noun: "at 3." or "at 3 in the".
@@ -53,6 +53,8 @@ UNIT_AFTER = re.compile(rf" ?(?:{join_terms(UNIT_NOUNS)}|m|k|x)\b")
 EVENING_WORDS = compile_terms(
     "evenings?, tonight, nights?, dinner, supper, drinks, pub, pints?, disco, gig, after work"
 )
+# These make the evening the better guess, without settling it.
+LEISURE_WORDS = compile_terms("quiz, curry, concert, show, film, party, bar, restaurant, choir, book club")
 MORNING_WORDS = compile_terms("(?<!good )mornings?, breakfast, brunch, sunrise, before school")
 
 
@@ -147,7 +149,7 @@ def _read_pair(first: Clock, second: Clock, text: str) -> TimeMention | None:
     span = TextSpan(first.span.start, second.span.end)
     if link[1] - link[0] > 20 or (first.form is ClockForm.BARE and _is_identifier(text, span.start)):
         return None
-    is_between = text[slice(*link)] == " and " and search_before(BETWEEN, text, span.start, 10)
+    is_between = text[slice(*link)] == " and " and search_before(BETWEEN, text, span.start, 25)
     if RANGE_LINK.fullmatch(text, *link) or is_between:
         if _is_time_range(first, second, text) and not search_before(MOVED_FROM, text, span.start):
             return _read_range(first, second, span, text)
@@ -200,7 +202,8 @@ def _read_clock(clock: Clock, text: str) -> TimeMention:
     nearby = text[max(0, clock.span.start - 120) : clock.span.end + 40]
     is_evening, is_morning = bool(EVENING_WORDS.search(nearby)), bool(MORNING_WORDS.search(nearby))
     is_cued = is_evening != is_morning and clock.minutes >= 5 * 60
-    is_afternoon = is_evening if is_cued else clock.minutes < FIRST_MORNING_MINUTE
+    first_morning_minute = AMBIGUOUS_MINUTES.stop if LEISURE_WORDS.search(nearby) else FIRST_MORNING_MINUTE
+    is_afternoon = is_evening if is_cued else clock.minutes < first_morning_minute
     is_unusual = is_cued and is_evening and clock.minutes >= AMBIGUOUS_MINUTES.stop
     return TimeMention(
         clock.span,

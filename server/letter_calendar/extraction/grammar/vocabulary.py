@@ -6,6 +6,10 @@ MONTH_NAMES = (
     "january", "february", "march", "april", "may", "june",
     "july", "august", "september", "october", "november", "december",
 )  # fmt: skip
+MONTH_ABBREVIATIONS = (*(name[:3] for name in MONTH_NAMES if name != "may"), "sept")
+# A misspelling keeps the first three letters of a month, or the first two of a weekday.
+MONTH_MISSPELLINGS = ("jan[uar]{2,4}y", "feb[rua]{2,4}y", "(?:sep|nov|dec)[temb]{2,5}r", "oct[obe]{2}r")
+WEEKDAY_MISSPELLINGS = ("we[dnes]{3,5}day", "tu[es]{1,2}day", "th[urs]{2,3}day", "sat[uer]{1,2}day")
 WEEKDAY_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
 WEEKDAY_ABBREVIATIONS = ("mon", "tue", "tues", "wed", "weds", "thu", "thur", "thurs", "fri", "sat", "sun")  # fmt: skip
 
@@ -37,9 +41,9 @@ FIXED_HOLIDAYS = {
     "halloween": (10, 31),
 }
 
-MONTH = join_terms({*MONTH_NAMES, *(name[:3] for name in MONTH_NAMES), "sept"})
-FULL_WEEKDAY = join_terms(WEEKDAY_NAMES)
-WEEKDAY = join_terms(WEEKDAY_NAMES + WEEKDAY_ABBREVIATIONS)
+MONTH = join_terms([*MONTH_NAMES, *MONTH_MISSPELLINGS, *MONTH_ABBREVIATIONS])
+FULL_WEEKDAY = join_terms(WEEKDAY_NAMES + WEEKDAY_MISSPELLINGS)
+WEEKDAY = join_terms(WEEKDAY_NAMES + WEEKDAY_MISSPELLINGS + WEEKDAY_ABBREVIATIONS)
 HOUR_WORD = join_terms(CARDINAL_WORDS[:12])
 # forty-five
 CARDINAL = (
@@ -75,4 +79,4 @@ def parse_number(text: str) -> int:
 
 def parse_weekday(name: str) -> int:
     """Return 0 for any spelling of Monday, up to 6 for Sunday."""
-    return [weekday[:3] for weekday in WEEKDAY_NAMES].index(name[:3])
+    return [weekday[:2] for weekday in WEEKDAY_NAMES].index(name[:2])

@@ -82,7 +82,7 @@ def analyze_passage(passage: Passage, locale: str) -> Analysis:
         *((mention.span, DATE_MASK) for mention in dates),
     ]
     masked = mask_spans(folded, masks)
-    sentences = split_sentences(masked, passage.subject_length)
+    sentences = split_sentences(passage.text, masked, passage.subject_length)
     if not passage.is_document:
         sentences = mark_trailing_signature(sentences, masked)
     return Analysis(passage, folded, masked, sentences, dates, times, recurrences)

@@ -1,7 +1,7 @@
 """Picks the dates that events hang on, and merges repeated mentions of one event."""
 
 import re
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import time
 from itertools import groupby, pairwise
 
@@ -21,13 +21,14 @@ from letter_calendar.extraction.types import TextSpan
 MAX_STAY_DAY_COUNT = 31
 MAX_END_SENTENCE_DISTANCE = 4
 MAX_REPEAT_COUNT = 10
+STARTING_ROLES = {DateRole.EVENT, DateRole.PERIOD_START}
 
 # Between the dates of "5 and 12 March", which share everything else in their clause.
 LIST_LINK = re.compile(r"[ ,&/+]{0,3}(?:(?:and|or) )?(?:on )?")
 # Where one event's clause ends and the next begins, the strongest first.
 CLAUSE_BREAKS = tuple(
     re.compile(pattern)
-    for pattern in (r";", r"\b(?:and|or|but|then|while|with|followed by)\b|&", r"[|\t]", r",", r"\(| - ")
+    for pattern in (r";", r"\b(?:and|or|but|so|then|while|followed by)\b|&", r"[|\t]", r",", r"\(| - ")
 )
 
 
@@ -125,6 +126,7 @@ def _attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
         previous = remaining[-1] if remaining else None
         if previous and _is_end_of(anchor, previous, analysis):
             previous.end = anchor
+            previous.date = replace(previous.date, role=DateRole.EVENT)
         else:
             remaining.append(anchor)
     return remaining
@@ -133,19 +135,22 @@ def _attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
 def _is_end_of(anchor: Anchor, previous: Anchor, analysis: Analysis) -> bool:
     day_count = (anchor.mention.first_date - previous.mention.first_date).days
     distance = anchor.sentence.index - previous.sentence.index
-    if previous.end or previous.mention.last_date or previous.date.role is not DateRole.EVENT:
+    if previous.end or previous.mention.last_date or previous.date.role not in STARTING_ROLES:
         return False
-    if anchor.date.is_new_value or not 0 <= day_count <= MAX_STAY_DAY_COUNT:
+    if anchor.date.is_new_value or not 0 <= day_count <= MAX_STAY_DAY_COUNT or distance > MAX_END_SENTENCE_DISTANCE:
         return False
-    before = analysis.get_text_before(anchor.mention.span)
-    match = cues.END_DATE_BEFORE.search(before)
-    if not match or distance > MAX_END_SENTENCE_DISTANCE:
+    start_lead, lead = (analysis.get_text_before(item.mention.span).rsplit(DATE_MASK, 1)[-1] for item in (previous, anchor))
+    is_field = not anchor.sentence.is_prose and len(list_content_words(lead)) <= 3
+    if (is_field or day_count <= 7) and any(first.search(start_lead) and last.search(lead) for first, last in cues.START_END_LEADS):
+        return True
+    match = cues.END_DATE_BEFORE.search(lead)
+    if not match or (match.group().startswith("return") and cues.OUTWARD_LEG.search(start_lead)):
         return False
+    subject_words = list_content_words(lead[: match.start()])
     if distance == 0:
-        return not list_content_words(before[: match.start()].rsplit(DATE_MASK, 1)[-1])[3:]
+        return len(subject_words) <= 3
     # On a line of its own, "Check-out: 18 April" is an end but "Term ends: 18 April" is an event.
-    subject_words = list_content_words(before[: match.start()])
-    return match.group()[0].isalpha() and not subject_words and not match.group().startswith(("to", "until"))
+    return not subject_words and not match.group().startswith(("to", "until", "-"))
 
 
 def _get_start_time(anchor: Anchor, analysis: Analysis) -> time | None:
@@ -196,7 +201,8 @@ def _is_relative_event(anchor: Anchor, selected: list[Anchor], analysis: Analysi
     has_event_noun = EVENT_NOUN.search(analysis.get_masked(anchor.sentence.span)) is not None
     times = [item for item in classify_times(anchor.clause, analysis) if item.role is not TimeRole.UNRELATED]
     if times:
-        return not has_calendar_date or has_event_noun
+        is_habit = not stated.modifier and cues.HABIT_WORDS.search(text) is not None
+        return not is_habit and (not has_calendar_date or has_event_noun)
     is_today = stated.day_offset == 0 and "tonight" not in analysis.folded[anchor.mention.span.start : anchor.mention.span.end]
     if has_calendar_date or is_today:
         return False

@@ -22,6 +22,7 @@ def link_moved_dates(dates: list[ClassifiedDate], analysis: Analysis) -> list[Cl
             old_index = _find_old_index(linked, index, analysis)
             if old_index is not None:
                 _link_pair(linked, old_index, index)
+    _link_announced_move(linked, analysis)
     used_spans = {item.superseded.span for item in linked if item.superseded}
     for index, item in enumerate(dates):
         if item.role is DateRole.SUPERSEDED and item.mention.span not in used_spans:
@@ -38,6 +39,22 @@ def link_moved_dates(dates: list[ClassifiedDate], analysis: Analysis) -> list[Cl
         else item
         for item in linked
     ]
+
+
+def _link_announced_move(dates: list[ClassifiedDate], analysis: Analysis) -> None:
+    """Link "your appointment on 1 May has been rearranged" to the one other date that follows."""
+    indexes = [i for i, item in enumerate(dates) if item.role is DateRole.EVENT and not item.sentence.is_subject]
+    if len(indexes) != 2 or any(item.superseded for item in dates):
+        return
+    old, new = (dates[index] for index in indexes)
+    is_new_time_given = cues.NEW_VALUE_BEFORE.search(analysis.get_masked(old.sentence.span).rstrip("\x02. "))
+    if old.is_new_value or is_new_time_given or old.mention.first_date == new.mention.first_date:
+        return
+    between = analysis.sentences[old.sentence.index : new.sentence.index + 1][:MAX_MOVE_SENTENCE_DISTANCE]
+    change = find_change(old.sentence, analysis)
+    is_replaced = any(cues.REPLACEMENT_WORDS.search(analysis.get_masked(item.span)) for item in between)
+    if change and is_replaced:
+        _link_pair(dates, *indexes)
 
 
 def _link_pair(dates: list[ClassifiedDate], old_index: int, new_index: int) -> None:

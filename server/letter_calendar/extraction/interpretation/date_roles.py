@@ -22,6 +22,9 @@ from letter_calendar.extraction.interpretation.vocabulary.event_nouns import SPE
 PAST_TENSE_DAY_COUNT = 120
 # With no word about the future, a date without a year that is this far ahead has just passed.
 JUST_PASSED_DAY_COUNT = 300
+LIST_WINDOW = 400
+
+CLAUSE_END = re.compile(f"{DATE_MASK}|,? (?:and|but|so) ")
 
 
 class DateRole(Enum):
@@ -70,7 +73,7 @@ def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
         return ClassifiedDate(mention, sentence, DateRole.EVENT, is_new_value=True)
     elif _is_stamp(sentence, text, before) or _is_timestamp(mention, analysis):
         role = DateRole.STAMP
-    elif _is_recent_past(mention, sentence, before, after, analysis):
+    elif _is_recent_past(mention, before, after, analysis):
         role = DateRole.PAST
     elif _is_opening_day(mention, sentence, analysis):
         role = DateRole.OPENING_HOURS
@@ -84,7 +87,8 @@ def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
 
 
 def _is_stamp(sentence: Sentence, text: str, before: str) -> bool:
-    if sentence.is_boilerplate or cues.STAMP_BEFORE.search(before):
+    is_in_quoted_name = before.count('"') % 2 == 1 and TIME_MASK not in text
+    if sentence.is_boilerplate or is_in_quoted_name or cues.STAMP_BEFORE.search(before):
         return True
     if cues.BACKUP_DATE_BEFORE.search(before.rsplit(DATE_MASK, 1)[-1]):
         return True
@@ -96,27 +100,34 @@ def _is_timestamp(mention: DateMention, analysis: Analysis) -> bool:
     """Whether this is the moment at which the item was made: today, at an unrounded time."""
     following = select_within(analysis.times, TextSpan(mention.span.end, mention.span.end + 6))
     is_today = mention.first_date == analysis.reference_date
-    is_record = re.search(r"ed (?:on|at):? \Z", analysis.get_text_before(mention.span))
+    is_record = re.search(r"ed (?:on|at)[:\t ]{1,2}\Z", analysis.get_text_before(mention.span))
     return is_today and (bool(is_record) or any(item.start.minute % 5 for item in following))
 
 
-def _is_recent_past(
-    mention: DateMention, sentence: Sentence, before: str, after: str, analysis: Analysis
-) -> bool:
+def _is_recent_past(mention: DateMention, before: str, after: str, analysis: Analysis) -> bool:
     """Whether a date that resolved to the future, for lack of a year, is really behind us."""
+    stated = mention.expression
     day_count = (mention.first_date - analysis.reference_date).days
-    is_weekday_confirmed = mention.is_calendar_date and mention.expression.weekday is not None
-    if day_count > 0 and (mention.expression.year or (is_weekday_confirmed and not mention.doubt)):
+    is_weekday_confirmed = mention.is_calendar_date and stated.weekday is not None and not mention.doubt
+    if day_count > 0 and (stated.year or is_weekday_confirmed or stated.modifier or stated.day_offset):
         return False
-    clause = before.rsplit(DATE_MASK, 1)[-1] + " " + re.split(f"{DATE_MASK}|, (?:and|but|so) ", after)[0]
-    is_future_tense = cues.FUTURE_WORDS.search(clause) is not None
-    if cues.PAST_WORDS.search(clause):
-        if mention.is_calendar_date and day_count > 0:
-            return day_count > (JUST_PASSED_DAY_COUNT if is_future_tense else PAST_TENSE_DAY_COUNT)
-        return not is_future_tense and not mention.expression.modifier and not mention.expression.day_offset
-    is_timed = TIME_MASK in clause and sentence.is_prose
-    is_distant = mention.doubt is DateDoubt.DISTANT_WITHOUT_YEAR
-    return is_distant and day_count > JUST_PASSED_DAY_COUNT and not (is_future_tense or is_timed) and RECURRENCE_MASK not in clause
+    before = before.rsplit(DATE_MASK, 1)[-1]
+    clause = f"{before} {CLAUSE_END.split(after)[0]}"
+    is_announced = cues.FUTURE_WORDS.search(before[-45:]) is not None
+    if cues.PAST_ACTION_BEFORE.search(before) and not is_announced:
+        return True
+    if cues.PAST_WORDS.search(clause) and not cues.FUTURE_WORDS.search(clause):
+        return not (mention.is_calendar_date and TIME_MASK in clause and 0 < day_count < PAST_TENSE_DAY_COUNT)
+    if day_count <= JUST_PASSED_DAY_COUNT or not mention.is_calendar_date:
+        return False
+    return not (is_announced and not cues.PAST_WORDS.search(clause)) and not _continues_list(mention, analysis)
+
+
+def _continues_list(mention: DateMention, analysis: Analysis) -> bool:
+    """Whether the date follows one shortly before it, like the last row of a year's calendar."""
+    window = TextSpan(mention.span.start - LIST_WINDOW, mention.span.start)
+    gaps = [(mention.first_date - item.first_date).days for item in select_within(analysis.dates, window)]
+    return len(gaps) > 1 and gaps[0] > 365 - JUST_PASSED_DAY_COUNT and 0 < gaps[-1] < PAST_TENSE_DAY_COUNT
 
 
 def is_about_opening_hours(sentence: Sentence, analysis: Analysis) -> bool:

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import replace
+from datetime import date
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.grammar.recurrences import RecurrenceMention
@@ -56,7 +57,7 @@ def read_events(passage: Passage, context: ExtractionContext) -> list[ExtractedE
     return [
         hold_reasons.hold_event(assemble_event(draft, analysis, context.timezone), reasons)
         for draft in drafts
-        if _is_event(draft, is_promotion)
+        if _is_event(draft, is_promotion, passage.reference_date)
     ]
 
 
@@ -105,9 +106,14 @@ def _may_refer_to(sentence: Sentence, anchor: Anchor, title: Title, analysis: An
     return not is_later_prose or shares_word or cues.BACK_REFERENCE.search(text) is not None
 
 
-def _is_event(draft: Draft, is_promotion: bool) -> bool:
+def _is_event(draft: Draft, is_promotion: bool, reference_date: date) -> bool:
     if draft.schedule.start:
         return not is_promotion or draft.title.is_confident
     if is_promotion:
         return False
-    return draft.title.score >= MIN_UNTIMED_TITLE_SCORE or draft.change_kind is not None
+    anchor = draft.scope.anchor
+    cell = anchor.sentence.get_cell(anchor.mention.span.start)
+    if anchor.mention.first_date == reference_date and not (anchor.mention.last_date or draft.change_kind):
+        return False
+    is_announced = anchor.sentence.is_prose and anchor.mention.is_calendar_date and anchor.mention.expression.weekday is not None
+    return bool(cell and cell.kind) or (is_announced and draft.scope.is_sole) or anchor.end is not None or draft.title.score >= MIN_UNTIMED_TITLE_SCORE or draft.change_kind is not None

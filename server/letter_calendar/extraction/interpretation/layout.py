@@ -12,6 +12,7 @@ from letter_calendar.extraction.interpretation.vocabulary.labels import (
 from letter_calendar.extraction.interpretation.vocabulary.words import (
     ABBREVIATIONS,
     BOILERPLATE,
+    DETERMINERS,
     GREETING,
     SENTENCE_WORDS,
     SIGN_OFF,
@@ -62,7 +63,7 @@ class Sentence:
         return next((cell for cell in self.cells if cell.span.start <= position < cell.span.end), None)
 
 
-def split_sentences(masked: str, subject_length: int) -> list[Sentence]:
+def split_sentences(original: str, masked: str, subject_length: int) -> list[Sentence]:
     sentences: list[Sentence] = []
     block_index = 0
     is_signature = False
@@ -75,7 +76,7 @@ def split_sentences(masked: str, subject_length: int) -> list[Sentence]:
             text = masked[span.start : span.end]
             words = WORD.findall(text)
             is_prose = not is_row and (
-                len(words) > MAX_FRAGMENT_WORD_COUNT or not SENTENCE_WORDS.isdisjoint(words)
+                len(words) > MAX_FRAGMENT_WORD_COUNT or not (SENTENCE_WORDS.isdisjoint(words) or _is_title_case(original[span.start : span.end], words))
             )
             sign_off = SIGN_OFF.match(text) if len(text) <= MAX_SIGN_OFF_LENGTH else None
             is_sign_off = bool(sign_off and len(spans) == 1 and len(text) - sign_off.end() <= 2)
@@ -111,6 +112,13 @@ def mark_trailing_signature(sentences: list[Sentence], masked: str) -> list[Sent
     return [*sentences[:start], *(replace(item, is_signature=True) for item in sentences[start:])] if start else sentences
 
 
+def _is_title_case(text: str, words: list[str]) -> bool:
+    """Whether `text` is set like "The Importance of Being Earnest", and addresses nobody."""
+    long_words = [word for word in text.split() if len(word) > 3 and word[0].isalpha()]
+    is_capitalized = len(long_words) > 1 and all(word[0].isupper() for word in long_words)
+    return is_capitalized and not text.isupper() and not any(word.startswith(("you", "thank", "we'")) for word in words) and {"is", "are", "has"}.isdisjoint(text.split())
+
+
 def _clip_cells(cells: list[Cell], span: TextSpan) -> tuple[Cell, ...]:
     return tuple(
         replace(cell, span=TextSpan(cell.span.start, min(cell.span.end, span.end)))
@@ -133,6 +141,9 @@ def _split_line(masked: str, line: TextSpan, splits_at_punctuation: bool) -> Ite
 
 def _is_abbreviation(masked: str, period_position: int) -> bool:
     word = re.split(r"[\s(]", masked[max(0, period_position - 8) : period_position])[-1]
+    next_word = WORD.search(masked, period_position, period_position + 14)
+    if next_word and (next_word.group() in SENTENCE_WORDS or next_word.group() in DETERMINERS - {"a"}):
+        return False
     is_initial = len(word) == 1 and word.isalnum()
     is_list_number = word.isdigit() and masked[period_position - len(word) - 1] == "\n"
     return masked[period_position] == "." and (word in ABBREVIATIONS or (is_initial and word.isalpha()) or is_list_number)

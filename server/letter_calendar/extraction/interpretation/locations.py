@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from letter_calendar.extraction.interpretation.analysis import Analysis
 from letter_calendar.extraction.interpretation.layout import WORD, Sentence
@@ -12,17 +12,20 @@ from letter_calendar.extraction.interpretation.phrases import (
     is_address,
     is_capitalized,
     is_place,
+    list_content_words,
     read_name,
     restore_case,
     split_parts,
     trim_span,
 )
 from letter_calendar.extraction.interpretation.scopes import Scope
+from letter_calendar.extraction.interpretation.spans import is_overlapping
 from letter_calendar.extraction.interpretation.vocabulary.labels import LabelKind
 from letter_calendar.extraction.interpretation.vocabulary.notices import NOTICE_WORDS
 from letter_calendar.extraction.interpretation.vocabulary.venue_nouns import (
     ONLINE_VENUE,
     PREMISES_NOUN,
+    STREET_NAME,
     VAGUE_VENUE,
     VENUE_NOUN,
 )
@@ -36,6 +39,8 @@ MAX_CONTINUATION_COUNT = 4
 MIN_SCORE = 3.0
 # A location that scores less is shown, and its event is held.
 CONFIDENT_SCORE = 5.0
+# Two different places that score closer than this leave the choice in doubt.
+MIN_MARGIN = 0.7
 
 LABELLED_SCORE = 11.0
 # A venue noun or an address, against a name that is only capitalized.
@@ -48,14 +53,19 @@ OTHER_LINE_PENALTY = 1.0
 OTHER_SENTENCE_PENALTY = 2.5
 PENALTY_PER_SENTENCE = 0.2
 
-PREPOSITION = re.compile(r"(?<![\w@])(?:(at|@|in|on|outside|inside|to|from|by|visiting|venue is|address is) )")
+PREPOSITION = re.compile(r"(?<![\w@])(?:(at|@|in|on|outside|inside|to|from|by|of|off|near|visiting|venue is|address is) )")
 # "Tickets are on sale at", "Parking is available in"
 SIDE_ERRAND = compile_terms(r"""
     park(?:ing)? (?:is|at|in|on), parking, tickets? (?:\w+ )?(?:available|from|on sale|sold), available
     hand(?:ed)?, return(?:ed)?, donations?, forms?, contact, e-?mail, call, phone, ring, pay, sign up
     afterwards, followed by, refreshments, questions, enquiries, lost property, posted, left, bring
 """)
+# A booking that does not take place at the sender's address.
+HOME_VISIT = compile_terms("engineer, technician, deliver\\w*, your (?:home|property), video, phone call, online")
 CONTINUATION_LINK = re.compile(r", ?| - | \(| \| | (?:at|in|on|of) (?:the )?")
+# Labels that give the whole place, unlike "Room" or "Department".
+PRIMARY_LABEL = re.compile(r"where|location|venue|address|place|point")
+PERSON_TITLE = re.compile(r"(?:dr|mr|mrs|ms|miss|prof)\b")
 PLACEHOLDER = re.compile(r"tb[acd]|n/a|none|to be \w+|home|away|see below|online")
 
 
@@ -73,7 +83,15 @@ class Location:
 def choose_location(scope: Scope, analysis: Analysis) -> Location | None:
     candidates = [*_find_candidates(scope, analysis), *_find_premises(scope, analysis)]
     best = max(candidates, key=lambda item: item.score, default=None)
-    return best if best and best.score >= MIN_SCORE else None
+    if best is None or best.score < MIN_SCORE:
+        return None
+    has_rival = any(item.score > best.score - MIN_MARGIN and not _is_same_place(item, best) for item in candidates)
+    return replace(best, score=MIN_SCORE) if has_rival else best
+
+
+def _is_same_place(first: Location, second: Location) -> bool:
+    first_words, second_words = (set(list_content_words(item.text.lower())) for item in (first, second))
+    return not first_words.isdisjoint(second_words)
 
 
 def _create_location(span: TextSpan, score: float, analysis: Analysis) -> Location:
@@ -106,8 +124,11 @@ def _find_in_sentence(
     is_own = sentence is scope.anchor.sentence
     for cell in sentence.cells:
         if cell.kind in {LabelKind.LOCATION, LabelKind.ORIGIN, LabelKind.DESTINATION} and (value := _read_value(cell.span, analysis)):
-            is_part = cell.label in {"school", "room", "court", "pitch", "field", "department", "from"}
-            score = LABELLED_SCORE - penalty - is_part
+            is_primary = PRIMARY_LABEL.search(cell.label) is not None
+            is_person = PERSON_TITLE.match(analysis.get_masked(value)) and not is_place(value, analysis)
+            score = LABELLED_SCORE - penalty - (0 if is_primary else 1 if is_place(value, analysis) else 2.5) - 6 * bool(is_person)
+            if re.search(r"\b(?:king|queen|double|twin|adults?|beds?)\b", analysis.get_masked(value)) and cell.label == "room":
+                continue
             if cell.label not in {"from", "to"} or is_own:
                 yield _create_location(_extend_over_lines(value, sentence, analysis), score, analysis)
     if sentence.cells and all(cell.kind not in {None, LabelKind.DATE, LabelKind.TIME, LabelKind.TITLE} for cell in sentence.cells):
@@ -115,10 +136,15 @@ def _find_in_sentence(
     if online := ONLINE_VENUE.search(analysis.masked, span.start, span.end):
         yield _create_location(TextSpan(*online.span()), ONLINE_SCORE - penalty, analysis)
     found = [*_find_after_prepositions(span, is_own, analysis), *_find_bare(sentence, span, scope, analysis)]
+    if is_own:
+        found += [(name, TOWN_SCORE - 0.5) for name in _find_objects(span, analysis)]
     for name, score in found:
         full = _extend_over_lines(_extend_name(name, span.end, analysis), sentence, analysis)
-        address_bonus = is_address(full, analysis) * (0.5 if score > NAME_SCORE else 3)
-        yield _create_location(full, score + address_bonus - penalty, analysis)
+        rest = TextSpan(name.end, full.end)
+        is_confirmed = is_address(rest, analysis) or STREET_NAME.search(analysis.get_masked(rest)) or VENUE_NOUN.search(analysis.get_masked(rest))
+        if is_confirmed and score >= TOWN_SCORE:
+            score = max(score, VENUE_SCORE) + 0.5
+        yield _create_location(full, score - penalty, analysis)
 
 
 def _read_value(span: TextSpan, analysis: Analysis) -> TextSpan | None:
@@ -142,7 +168,7 @@ def _find_after_prepositions(
             is_vague = VAGUE_VENUE.fullmatch(text) and not (text == "office" and "my " in masked[match.end() : name.start])
             score = TOWN_SCORE if is_vague else VENUE_SCORE + 0.25 * is_name
             name = name if not is_vague or name.start == match.end() else TextSpan(match.end(), name.end)
-            score -= {"to": 1, "from": 1.5, "by": 3, "on": 0.5}.get(preposition, 0)
+            score -= {"to": 1, "from": 1.5, "by": 3, "of": 3.5, "off": 2, "near": 2, "on": 0.5}.get(preposition, 0)
         elif preposition.endswith(" is") or (preposition in {"at", "@"} and re.match(r"\d+ [A-Z]", analysis.get_original(TextSpan(name.start, name.start + 8)))):
             name, score = TextSpan(name.start, (read_name(name.end + 1, span.end, analysis) or name).end) if text.isdigit() else name, NAME_SCORE + 1
         elif preposition in {"at", "@", "visiting"} and is_name and not NOTICE_WORDS.fullmatch(text):
@@ -153,9 +179,18 @@ def _find_after_prepositions(
             score = VENUE_SCORE if is_trip else TOWN_SCORE if preposition == "in" else 0
         else:
             continue
+        score = max(score, VENUE_SCORE - 1) if is_address(name, analysis) else score
         lead = masked[max(span.start, match.start() - 45) : match.end()]
         is_errand = SIDE_ERRAND.search(lead) and not re.search("[\x01\x02]", lead[-20:])
         yield name, score - 4 * bool(is_errand) - 3 * (lead.count("(") > lead.count(")"))
+
+
+def _find_objects(span: TextSpan, analysis: Analysis) -> Iterator[TextSpan]:
+    """Find a place that no preposition introduces: "the Book Fair takes over the library"."""
+    for article in re.compile(r"(?<=\w )the ").finditer(analysis.masked, span.start, span.end):
+        name = read_name(article.end(), span.end, analysis)
+        if name and is_place(name, analysis) and not VAGUE_VENUE.fullmatch(analysis.get_masked(name)):
+            yield name
 
 
 def _find_bare(
@@ -175,7 +210,7 @@ def _find_bare(
         before = analysis.masked[max(span.start, part.start - 4) : part.start]
         follows_time = re.search(r"[\x01\x02] ?[,|\t-] ?\Z", before) is not None
         if is_place(part, analysis, is_expected=follows_time and _has_name_before(part, span, analysis)) and not VAGUE_VENUE.fullmatch(analysis.get_masked(name)):
-            is_letterhead = not is_own and sentence.index <= 2 and scope.measure_distance(sentence) > 2
+            is_letterhead = any(item.is_greeting and item.index > sentence.index for item in scope.nearby) and sentence.index < scope.anchor.sentence.index
             yield part, VENUE_SCORE - 0.25 - 3 * (is_letterhead or sentence.is_subject) - before.endswith("(")
         elif is_capitalized(name, analysis) and not find_event_nouns(part, analysis) and not NOTICE_WORDS.fullmatch(words[-1]):
             following = TextSpan(part.end, _extend_name(part, span.end, analysis).end)
@@ -212,9 +247,13 @@ def _extend_name(name: TextSpan, limit: int, analysis: Analysis) -> TextSpan:
 
 def _extend_over_lines(span: TextSpan, sentence: Sentence, analysis: Analysis) -> TextSpan:
     """Take in the address on the lines below a venue's name."""
-    if sentence.span.end - span.end > 1 or sentence.is_prose or "\x01" in analysis.get_masked(sentence.span):
+    if sentence.span.end - span.end > 15 or sentence.is_prose or re.search("[\x01\x02]", analysis.get_masked(sentence.span)):
         return span
-    end = span.end
+    start, end = span.start, span.end
+    for above in analysis.sentences[max(0, sentence.index - 2) : sentence.index][::-1]:
+        if not _is_address_head(above, TextSpan(start, end), analysis):
+            break
+        start = above.span.start
     for following in analysis.sentences[sentence.index + 1 : sentence.index + 4]:
         text = analysis.get_masked(following.span)
         is_other_field = any(cell.kind for cell in following.cells) or re.search("[\x00-\x03\t]", text)
@@ -224,14 +263,24 @@ def _extend_over_lines(span: TextSpan, sentence: Sentence, analysis: Analysis) -
         if not (is_address(following.span, analysis) or (is_same_block and is_place(following.span, analysis))):
             break
         end = following.span.end
-    return TextSpan(span.start, end)
+    return TextSpan(start, end)
+
+
+def _is_address_head(line: Sentence, address: TextSpan, analysis: Analysis) -> bool:
+    """Whether `line` is the venue's name or street, directly above the rest of its address."""
+    text = analysis.get_masked(line.span)
+    is_plain = line.is_whole_line and not line.is_prose and not line.is_subject and not line.cells[0].kind if line.cells else False
+    if not is_plain or address.start - line.span.end > 1 or re.search("[\x00-\x03\t]", text) or not is_address(address, analysis):
+        return False
+    is_headline = any(is_overlapping(line.span, span) for span in analysis.passage.headline_spans[:1])
+    return is_place(line.span, analysis) or not (is_headline or find_event_nouns(line.span, analysis))
 
 
 def _find_premises(scope: Scope, analysis: Analysis) -> Iterator[Location]:
     """A booking with a clinic, salon or restaurant that names no other place is at its premises."""
     sentences = [scope.anchor.sentence, *scope.nearby, *scope.shared]
     text = " ".join(analysis.get_masked(item.span) for item in sentences)
-    if not re.search(r"\b(?:appointments?|appt|booked|booking|reservation|table|check-in)\b", text):
+    if not re.search(r"\b(?:appointments?|appt|booked|booking|reservation|table|check-in|reminder (?:of|about|that) your)\b", text):
         return
     for sentence in sentences:
         part = next(split_parts(sentence.span, analysis), None)
@@ -239,6 +288,9 @@ def _find_premises(scope: Scope, analysis: Analysis) -> Iterator[Location]:
         if part and is_name and PREMISES_NOUN.search(analysis.get_masked(part)) and is_place(part, analysis):
             full = _extend_over_lines(_extend_name(part, sentence.span.end, analysis), sentence, analysis)
             yield _create_location(full, PREMISES_SCORE + 0.25, analysis)
+        elif part and is_name and sentence.is_signature and is_address(sentence.span, analysis) and not HOME_VISIT.search(text):
+            full = _extend_over_lines(_extend_name(part, sentence.span.end, analysis), sentence, analysis)
+            yield _create_location(full, MIN_SCORE + 0.5, analysis)
     sender = analysis.passage.sender
     if sender and "@" not in sender and PREMISES_NOUN.search(sender.lower()):
         yield Location(sender, None, PREMISES_SCORE)

@@ -19,7 +19,9 @@ from letter_calendar.extraction.interpretation.vocabulary.words import (
     ABBREVIATIONS,
     ACRONYMS,
     DETERMINERS,
+    OTHER_FUNCTION_WORDS,
     STOP_WORDS,
+    VERBS,
 )
 from letter_calendar.extraction.types import TextSpan
 
@@ -27,6 +29,7 @@ MAX_NAME_WORD_COUNT = 8
 # Inside a name when capitalized words follow: "Museum of Natural History".
 NAME_LINKS = {"of", "of the", "and", "and the", "on the", "upon", "in the", "at the"}
 MINOR_WORDS = {"of", "the", "and", "a", "an", "in", "on", "at", "to", "for", "with", "v", "vs"}
+NAME_STARTS = OTHER_FUNCTION_WORDS - {"and", "or", "but", "hi", "hello", "dear", "hey", "next", "upcoming"} | VERBS - {"join", "confirm", "confirmed", "cancelled", "canceled", "postponed", "rescheduled", "reminder"}
 
 # What separates two words of one name: " ", " & " or the ". " of "St. Mary's".
 WORD_GAP = re.compile(r" {1,2}| ?[&+/] ?|\. ?| #")
@@ -73,7 +76,8 @@ def trim_stop_words(span: TextSpan, analysis: Analysis) -> TextSpan | None:
 def _is_name_word(word: re.Match[str], words: list[re.Match[str]], analysis: Analysis) -> bool:
     """Whether a stop word is part of a name, like the "Out" of "Dine Out" or the "No" of "No school"."""
     if word is words[0]:
-        return word.group() in {"no", "bring", "all", "get", "make", "take", "run", "go"} and len(words) > 1
+        is_name_start = word.group() in NAME_STARTS and len(words) > 1 and analysis.passage.text[words[1].start()].isupper()
+        return is_name_start or word.group() in {"no", "bring", "all", "get", "make", "take", "run", "go"} and len(words) > 1
     is_title_case = analysis.passage.text[word.start() : word.end()].istitle()
     return (is_title_case and word.group() not in MINOR_WORDS) or word.group() in {"run", "out", "up", "off", "begins", "starts", "ends", "returns", "resumes", "opens", "closes", "due", "finishes"}
 

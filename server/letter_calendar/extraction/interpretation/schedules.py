@@ -15,12 +15,15 @@ from letter_calendar.extraction.interpretation.time_roles import (
     classify_times,
 )
 from letter_calendar.extraction.interpretation.vocabulary import cues
+from letter_calendar.extraction.interpretation.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.interpretation.vocabulary.labels import LabelKind
 from letter_calendar.extraction.types import TextSpan
 
 MAIN_ROLES = {TimeRole.PLAIN, TimeRole.START}
 # Doors open, or people are asked to arrive, at most this long before the start.
 MAX_ARRIVAL_LEAD = timedelta(hours=2, minutes=30)
+DEFAULT_LENGTH = timedelta(hours=1)
+MIN_STATED_DURATION = timedelta(minutes=5)
 MAX_STATED_DURATION = timedelta(hours=12)
 # A time without a label or a start verb is trusted within this many sentences of the date.
 MAX_PLAIN_TIME_DISTANCE = 2
@@ -151,7 +154,10 @@ def _is_attached(item: ClassifiedTime, scope: Scope, analysis: Analysis) -> bool
         return True
     if any(repeat.sentence is sentence for repeat in scope.anchor.repeats):
         return True
-    if item.role is TimeRole.START or is_bare:
+    before = analysis.get_text_before(item.mention.span)
+    subject = before[: before.rfind(item.cue)]
+    is_about_event = not list_content_words(subject) or cues.EVENT_SUBJECT.search(subject) or EVENT_NOUN.search(subject)
+    if (item.role is TimeRole.START and is_about_event) or is_bare:
         return distance <= 3 * MAX_PLAIN_TIME_DISTANCE
     return distance <= MAX_PLAIN_TIME_DISTANCE + (0 if sentence.is_prose else 2)
 
@@ -183,8 +189,11 @@ def _is_rival(item: ClassifiedTime, start: ClassifiedTime, own: list[ClassifiedT
     if item in own or item.sentence.is_subject:
         return True
     if start in own:
-        return item.role is TimeRole.START and scope.measure_distance(item.sentence) <= 3
-    return not _has_time_label(start) or _has_time_label(item)
+        is_close = scope.measure_distance(item.sentence) <= 3
+        return is_close and (item.role is TimeRole.START or start.role is TimeRole.ARRIVAL or _has_time_label(item))
+    if _has_time_label(start):
+        return _has_time_label(item)
+    return scope.measure_distance(item.sentence) <= scope.measure_distance(start.sentence) + 2
 
 
 def _choose_end(
@@ -205,6 +214,7 @@ def _choose_end(
     ends = [
         item
         for item in others
+        if item.sentence.block_index == start.sentence.block_index or "\x03" not in analysis.get_masked(item.sentence.span)
         if item.role is TimeRole.END or (item.cue.startswith("arriv") and start.cue.startswith(("depart", "leav")))
         if item.mention.start > start.mention.start or item.mention.start <= time(3) or scope.anchor.mention.last_date
     ]
@@ -214,14 +224,22 @@ def _choose_end(
         return
     spans = [scope.anchor.clause, *(item.span for item in [*scope.nearby, *scope.shared])]
     durations = [item for span in spans for item in find_durations(analysis.masked, span)]
+    durations = [item for item in durations if _may_be_event_length(item, analysis)]
     schedule.duration = next((item for item in durations if _is_event_length(item, analysis)), None)
+    chosen_length = schedule.duration.length if schedule.duration else DEFAULT_LENGTH
+    schedule.is_end_doubtful = any(item.length != chosen_length for item in durations)
+
+
+def _may_be_event_length(duration: DurationMention, analysis: Analysis) -> bool:
+    before, after = analysis.get_text_before(duration.span), analysis.get_text_after(duration.span)
+    is_other = cues.OTHER_DURATION_AFTER.match(after) or (cues.OTHER_DURATION_BEFORE.search(before) and not cues.DURATION_BEFORE.search(before))
+    is_plausible = MIN_STATED_DURATION <= duration.length <= MAX_STATED_DURATION
+    return is_plausible and not is_other and not after.startswith("'") and "parking" not in before
 
 
 def _is_event_length(duration: DurationMention, analysis: Analysis) -> bool:
-    if not timedelta(minutes=5) <= duration.length <= MAX_STATED_DURATION:
-        return False
     after = analysis.get_text_after(duration.span)
-    if re.match(r" (?:before|early|earlier|prior|after|ahead|in advance|late|notice|of|to|from|away|interval|break)\b|'", after):
+    if after.startswith(" to "):
         return False
     if cues.DURATION_BEFORE.search(analysis.get_text_before(duration.span)):
         return True

@@ -46,7 +46,7 @@ def is_heading(sentence: Sentence, analysis: Analysis) -> bool:
     if is_excluded or sentence.is_boilerplate or not sentence.is_whole_line or text.endswith((".", ",")):
         return False
     has_value = any(mask in text for mask in (DATE_MASK, TIME_MASK, "\t", "\x00"))
-    is_short = len(WORD.findall(text)) <= (5 if sentence.is_prose else MAX_HEADING_WORD_COUNT)
+    is_short = len(WORD.findall(text)) <= (7 if sentence.is_prose else MAX_HEADING_WORD_COUNT)
     return is_short and not has_value and bool(list_content_words(text))
 
 

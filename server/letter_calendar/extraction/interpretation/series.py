@@ -23,6 +23,8 @@ from letter_calendar.extraction.types import TextSpan
 WEEKDAY_CODES = ("MO", "TU", "WE", "TH", "FR", "SA", "SU")
 # The first date, last date and exceptions are within this many sentences of "every Tuesday".
 SERIES_RADIUS = 6
+# An item with this many dates is a newsletter.
+MAX_ROUTINE_DATE_COUNT = 6
 # Longer than any break in a term.
 MAX_EXCLUDED_DAY_COUNT = 62
 
@@ -90,12 +92,18 @@ def extract_series(
         if not _is_schedule(recurrence, sentence, analysis):
             continue
         window = _get_window(sentence, analysis)
+        related = [span for span, item in series_by_span.items() if window.start <= item.recurrence.span.start < window.end]
+        if related and not recurrence.weekdays:
+            stated = series_by_span[related[-1]]
+            if analysis.get_sentence(stated.recurrence.span) is sentence:
+                series_by_span[related[-1]] = replace(stated, recurrence=replace(stated.recurrence, interval=recurrence.interval))
+            continue
         nearby = [remaining[item.span] for item in select_within(analysis.dates, window) if item.span in remaining]
         nearby.sort(key=lambda item: abs(item.sentence.index - sentence.index))
         first = _find_first_date(recurrence, sentence, nearby, analysis)
         if first and first.mention.span in series_by_span and first.sentence is sentence:
             continue
-        if first is None and not _can_start_undated(recurrence, sentence, nearby, analysis):
+        if first is None and not _can_start_undated(recurrence, sentence, analysis):
             continue
         earliest = first.mention.first_date if first else analysis.reference_date + timedelta(days=1)
         series, used = _read_bounds(Series(recurrence, is_start_stated=bool(first)), first, earliest, nearby, window, analysis)
@@ -152,13 +160,13 @@ def _find_first_date(
 
 
 def _can_start_undated(
-    recurrence: RecurrenceMention, sentence: Sentence, nearby: list[ClassifiedDate], analysis: Analysis
+    recurrence: RecurrenceMention, sentence: Sentence, analysis: Analysis
 ) -> bool:
     """A routine that a newsletter mentions in passing is not an event; one that it is about is."""
-    has_dated_event = any(item.role is DateRole.EVENT and item.mention.is_calendar_date for item in nearby)
+    has_dated_event = any(item.is_calendar_date and item.first_date >= analysis.reference_date for item in analysis.dates[:MAX_ROUTINE_DATE_COUNT])
     is_timed = TIME_MASK in analysis.get_masked(sentence.span)
     is_named = bool(find_event_nouns(sentence.span, analysis)) or not sentence.is_prose or "every" in analysis.folded[recurrence.span.start : recurrence.span.end]
-    return bool(recurrence.weekdays) and len(recurrence.weekdays) < 5 and is_timed and is_named and not has_dated_event and len(analysis.dates) < 4
+    return bool(recurrence.weekdays) and len(recurrence.weekdays) < 5 and is_timed and is_named and not has_dated_event and len(analysis.dates) < MAX_ROUTINE_DATE_COUNT
 
 
 def _read_bounds(

@@ -73,6 +73,7 @@ TASK_VERB = re.compile(
     r"\b(?:fix|repair|install|fit|replace|service|inspect|measure(?: up)?|clean|collect|deliver"
     r"|discuss|review|look at|check|survey|sweep|paint|view) (?=the |your |our )"
 )
+NEXT_WORD = re.compile(r" ([^\W_][\w'-]{0,40})")
 # The words before a venue: "at the "
 PLACE_LEAD = re.compile(r"\b(?:at|in|outside) (?:the |our )?\Z")
 
@@ -165,6 +166,10 @@ def _build_noun_phrase(
     if PLACE_LEAD.search(lead) and is_place(TextSpan(start, end), analysis, is_expected=True):
         return None
     is_introduced = any(name.start <= noun.start() < name.end for name in named)
+    next_word = NEXT_WORD.match(masked, end)
+    is_modifier = next_word and next_word[1] not in STOP_WORDS and not next_word[1].endswith(("s", "ed", "ing", "ly")) and not next_word[1][0].isdigit()
+    if is_modifier and not noun["specific"] and not is_name and not STANDALONE_NOUN.fullmatch(noun.group()):
+        return None
     has_specific = any(item["specific"] for item in EVENT_NOUN.finditer(masked, start, end))
     if PERIOD_NOUN.fullmatch(noun.group()) and not has_specific:
         if not has_modifier or not (is_name or is_introduced):
@@ -184,7 +189,7 @@ def _build_noun_phrase(
 
 def _extend_name(end: int, limit: int, analysis: Analysis) -> int:
     """Take in the capitalized words and numbers after a noun: "Expo North 2027"."""
-    while match := re.compile(r" ([^\W_][\w'-]*)").match(analysis.masked, end, limit):
+    while match := NEXT_WORD.match(analysis.masked, end, limit):
         word = analysis.passage.text[match.start(1) : match.end(1)]
         if match[1] in STOP_WORDS or not (word.istitle() or re.fullmatch(r"20\d\d", word)):
             break

@@ -40,7 +40,8 @@ ENTRY_SCORE = 8.0
 HEADLINE_SCORE = 7.5
 HEADING_SCORE = 6.5
 SUBJECT_SCORE = 5.0
-NEARBY_LINE_SCORE = 4.5
+NEARBY_LINE_SCORE = 4.0
+WHOLE_SUBJECT_SCORE = 2.0
 PHRASE_SCORES = {
     PhraseKind.SPECIFIC: 8.0,
     PhraseKind.MODIFIED: 7.5,
@@ -54,14 +55,16 @@ INTRODUCED_BONUS = 1.0
 AGREEMENT_BONUS = 1.5
 OTHER_SENTENCE_PENALTY = 2.0
 PENALTY_PER_SENTENCE = 0.15
+PENALTY_PER_CHARACTER = 0.005
 # "Dinner" after the date is more often a detail of the event than its name.
 AFTER_DATE_PENALTY = 0.75
 # In "as part of Book Week" and "after the concert", the phrase is not what takes place.
 BACKGROUND_PENALTY = 2.5
 VENUE_PENALTY = 4.0
 
+STAY_LEAD = re.compile(r"\A\W*(?:check[ -]?in|arriv)")
 BACKGROUND_LEAD = re.compile(
-    r"\b(?:(?:part of|end of|start of|after|before|during|following|since|ahead of|because of|due to|thanks for"
+    r"\b(?:(?:part of|end of|start of|after|before|during|following|since|ahead of|because of|due to|thanks for|at"
     r"|instead of|followed by|including|includes|bring|last|previous|recent|per|with|without|no)(?: (?:the|our|your|a|an))?"
     r"|last \w+'s|\w+ this) \Z"
 )
@@ -72,6 +75,8 @@ class Title:
     text: str
     span: TextSpan | None
     score: float
+    is_phrase: bool = False
+    """True for words from inside a sentence, false for a line or a cell of its own."""
 
     @property
     def is_confident(self) -> bool:
@@ -93,6 +98,9 @@ def choose_title(scope: Scope, location: Location | None, analysis: Analysis) ->
             for item in scored
         ]
     best = max(scored, key=lambda item: item.score, default=Title("Event", None, 0))
+    is_stay = scope.anchor.end and STAY_LEAD.search(analysis.get_text_before(scope.anchor.mention.span))
+    if is_stay and location:
+        return Title(f"Stay at {location.text.split(',')[0]}"[:MAX_TITLE_LENGTH], location.span, ENTRY_SCORE)
     if not _list_distinctive_words(best.text):
         best = _qualify_generic(best, scope, location, analysis)
     return replace(best, text=restore_case(best.text))
@@ -113,13 +121,15 @@ def _list_distinctive_words(text: str) -> set[str]:
 
 def _reward_agreement(title: Title, candidates: list[Title], analysis: Analysis) -> Title:
     words = _list_distinctive_words(title.text)
-    if not words:
+    if not words or title.span is None:
         return replace(title, score=min(title.score, PHRASE_SCORES[PhraseKind.GENERIC] + 1))
-    sentence = analysis.get_sentence(title.span) if title.span else None
+    sentence = analysis.get_sentence(title.span)
+    has_noun = bool(find_event_nouns(title.span, analysis))
     is_confirmed = any(
-        other.span and analysis.get_sentence(other.span) is not sentence
+        # A subject that is repeated as a heading, or a name that is signed twice, confirms nothing.
+        analysis.get_sentence(other.span) is not sentence and (has_noun or other.is_phrase or title.is_phrase)
         for other in candidates
-        if words & _list_distinctive_words(other.text)
+        if other.span and words & _list_distinctive_words(other.text)
     )
     return replace(title, score=title.score + AGREEMENT_BONUS * is_confirmed)
 
@@ -149,8 +159,12 @@ def _find_labelled(scope: Scope, analysis: Analysis) -> Iterator[Title]:
 
 def _read_line_name(span: TextSpan, analysis: Analysis) -> TextSpan | None:
     """Return the name in a heading, subject or entry, without its date, place and notice words."""
-    names = [name for part in split_parts(span, analysis) if (name := _strip_notice(part, analysis))]
-    names = [name for name in names if not is_place(name, analysis)] or []
+    parts = list(split_parts(span, analysis))
+    # In "You're all set, Helen", what follows the comma is the reader's name.
+    if len(parts) > 1 and _is_sentence(parts[0], analysis) and analysis.masked[parts[0].end] == ",":
+        parts.pop(1)
+    names = [name for part in parts if (name := _strip_notice(part, analysis))]
+    names = [name for name in names if not is_place(name, analysis)]
     if not names:
         return None
     index = next((i for i, name in enumerate(names[:3]) if find_event_nouns(name, analysis)), 0)
@@ -177,16 +191,22 @@ def _strip_notice(part: TextSpan, analysis: Analysis) -> TextSpan | None:
             end = link.start()
             break
     name = trim_stop_words(TextSpan(start, end), analysis) if start < end else None
-    if name is None:
+    if name is None or _is_sentence(TextSpan(start, end), analysis):
         return None
     words = WORD.findall(analysis.get_masked(name))
     is_reference = all(NOTICE_WORDS.fullmatch(word) or re.search(r"\d\d\d|^\d+$", word) for word in words)
-    is_sentence = not (SENTENCE_WORDS - {"starts", "begins", "returns"}).isdisjoint(words) and not analysis.get_original(name).istitle()
-    return None if is_reference or is_sentence else name
+    return None if is_reference else name
+
+
+def _is_sentence(span: TextSpan, analysis: Analysis) -> bool:
+    words = set(WORD.findall(analysis.get_masked(span))) - {"starts", "begins", "returns"}
+    is_line_of_prose = analysis.get_sentence(span).is_prose
+    return is_line_of_prose and not SENTENCE_WORDS.isdisjoint(words)
 
 
 def _score_line(name: TextSpan, base_score: float, analysis: Analysis) -> Title:
-    bonus = EVENT_NOUN_BONUS * bool(find_event_nouns(name, analysis))
+    nouns = find_event_nouns(name, analysis)
+    bonus = EVENT_NOUN_BONUS * bool(nouns) * (1 if any(noun["specific"] for noun in nouns) else 2 / 3)
     return _create_title(name, base_score + bonus, analysis)
 
 
@@ -227,8 +247,11 @@ def _find_in_headings(scope: Scope, analysis: Analysis) -> Iterator[Title]:
             distance = scope.measure_distance(sentence)
             lines.append((sentence.span, NEARBY_LINE_SCORE - PENALTY_PER_SENTENCE * min(distance, 10)))
     for span, score in lines:
-        if trim_span(span, analysis) and (name := _read_line_name(span, analysis)):
+        if name := _read_line_name(span, analysis):
             yield _score_line(name, score, analysis)
+    subject = next(split_parts(TextSpan(0, passage.subject_length), analysis), None)
+    if subject and _list_distinctive_words(analysis.get_masked(subject)):
+        yield _create_title(subject, WHOLE_SUBJECT_SCORE, analysis)
 
 
 def _find_in_sentences(scope: Scope, analysis: Analysis) -> Iterator[Title]:
@@ -256,6 +279,7 @@ def _find_in_sentences(scope: Scope, analysis: Analysis) -> Iterator[Title]:
                 score -= 1.5
             if search_before(BACKGROUND_LEAD, analysis.masked, phrase.span.start, window=25):
                 score -= BACKGROUND_PENALTY
-            if sentence is anchor.sentence and phrase.span.start > anchor.mention.span.start:
-                score -= AFTER_DATE_PENALTY
-            yield _create_title(phrase.span, score, analysis, phrase.prefix)
+            if sentence is anchor.sentence:
+                gap = anchor.mention.span.start - phrase.span.end
+                score -= AFTER_DATE_PENALTY if gap < 0 else min(gap * PENALTY_PER_CHARACTER, AFTER_DATE_PENALTY)
+            yield replace(_create_title(phrase.span, score, analysis, phrase.prefix), is_phrase=sentence.is_prose)

@@ -38,18 +38,25 @@ DEADLINE_AFTER = compile_opening(r"(?:is the )?deadline, at the latest")
 # What makes a deadline worth a calendar entry, when the item has no other event.
 OBLIGATION_WORDS = compile_terms("deadline, due, rsvp, submit\\w*, return\\w*, pay, complete, apply, reply, register")
 PAST_WORDS = compile_terms(r"""
-    was, were, had, made, did, took, went, came, won, lost, held our, attended, visited, enjoyed, raised
+    was, were, had, made, fell, got, showed, said, saw, left, thanks again for, did, took, went, came, won, lost, held our, attended, visited, enjoyed, raised
     received, died, passed away, played, joined, met, spoke, voted, approved, launched, began, ago
     thanks? (?:you )?(?:so much |again )?(?:to|for), last (?:week|month|term|year), well done
     congratulations, started, finished, ended, completed, shipped, happened, lovely to, great to
 """)
+# "since you joined on", "was taken on"
+PAST_ACTION_BEFORE = compile_ending(r"""
+    last (?:year|term|season|time)[^.\x01]*
+    (?:joined|sent|received|took place|died|passed away|came|visited|attended|went|met|wrote|spoke)(?: [\w']+){0,4} on
+    (?:was|were) (?:last )?(?!scheduled|planned|booked|arranged|expected|moved|changed)\w+(?:ed|en|d|t) on
+""")
 FUTURE_WORDS = compile_terms(r"""
     will, \w+'ll, shall, is, are, \w+'re, it's, going to, upcoming, next, coming, booked, scheduled
-    confirmed, join, invited?, save the date, see you, takes? place, starts?, begins?, planned
+    confirmed, \w+'ve, ha(?:s|ve) been, hope, hoping, join, invited?, save the date, see you, takes? place, starts?, begins?, planned
 """)
+HABIT_WORDS = compile_terms("usually, normally, always, often, favou?rite, typically, most")
 OPENING_HOURS = compile_terms(r"""
     (?:opening|office|business|store|shop|kitchen|reception|cent(?:re|er)|our|normal|regular) (?:hours|times)
-    (?:are|is|'re|lines|office|now|desk) open, open (?:daily|from|every|weekdays|mon\w*|7|seven)
+    (?:are|is|'re|lines|office|now|desk) open, (?<!be )open (?:daily|from|every|weekdays|mon\w*|7|seven)
     ^hours, weekdays, days a week, (?:call|phone|ring|contact) (?:us|the|our), helpline, out of hours
     customer (?:service|support|care), support is available, box office
 """)
@@ -68,6 +75,21 @@ END_DATE_BEFORE = compile_ending(r"""
     (?:to|until|till|through|-)(?: \x02+)?(?: on)?
     (?:finish\w*|ends?|ending|return\w*|back|check(?:ing)?[ -]?out|collect\w*)(?: date| time)?(?: to \w+)?(?: is| at| by| around)?(?: \x02+)?(?: on)?
 """)
+# The words before the first date of a stay or a journey, and those before its last date.
+START_END_LEADS = (
+    (compile_terms("arriv\\w+, check[ -]?in"), compile_terms("depart\\w*, check[ -]?out")),
+    (compile_terms("depart\\w*, leav\\w+"), compile_terms("arriv\\w+, lands?")),
+    (compile_terms("pick[ -]?up"), compile_terms("drop[ -]?off")),
+    (compile_terms("drop[ -]?off"), compile_terms("pick[ -]?up")),
+    (compile_opening("from"), compile_opening("to, until")),
+)
+OUTWARD_LEG = compile_terms("outward, outbound, out, departing flight, flight, train")
+# A length of time that is not the event's: "within 48 hours", "15 minutes early".
+OTHER_DURATION_BEFORE = compile_ending("within, least, than, every, up to, in, after, last, next, delayed by")
+OTHER_DURATION_AFTER = compile_opening(r"""
+    before\w*, early, earlier, prior, after, ahead, in advance, late, notice, from, away, interval
+    break, or more, of (?:your|the|free), walk, drive, each way, for (?:parking|check|security)
+""")
 EXCEPTION_BEFORE = compile_terms(r"""
     except, excluding, apart from, other than, skipping, not on, break (?:on|for), half[ -]term
     no (?:\w+ )?(?:class|session|lesson|training|practice|club|rehearsal|meeting)(?:e?s)?
@@ -82,7 +104,7 @@ SERIES_END_BEFORE = compile_ending(r"""
 
 MOVE_VERB = r"""(?:moved|moving|move|rescheduled?|rescheduling|postponed?|changed?|changing|re-?booked
 |re-?arranged?|switch(?:ed)?|push(?:ed)?|brought forward|bring\w* forward|put back|shifted|deferred
-|delayed|bumped|amended)""".replace("\n", "")
+|delayed|bumped|amended|(?:put|bring|brought)(?: [\w']+){1,3} (?:back|forward))""".replace("\n", "")
 # "has been moved to", "rebooked your install for"
 NEW_VALUE_BEFORE = re.compile(
     rf"(?:(?<!your )(?<!the )\b{MOVE_VERB}\b[^.]{{0,80}}\b(?:to|for|until|till)(?: the)?(?: \x02+)?(?: on)?[ :]{{0,3}}"
@@ -99,11 +121,12 @@ OLD_VALUE_BEFORE = re.compile(
     r"[ \t:]{0,3}(?:\x02+ on )?\Z"
 )
 MOVE_WORDS = compile_terms(r"""
-    (?:been|is|are|was|has|have|'ve|'s|had to|having to) (?:now |being )?(?:moved?|moving|re-?scheduled?|re-?arranged?|re-?booked|brought forward|put back|pushed back)
+    (?:been|be|is|are|was|has|have|'ve|'s|had to|having to) (?:now |being )?(?:moved?|moving|re-?scheduled?|re-?arranged?|re-?booked|brought forward|put back|pushed back)
     rescheduled, rearranged, postponed, (?:time|date|venue|schedule|room|location) (?:change|has changed)
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|venue|appointment|booking|flight|schedule|plan|location)
     new (?:date|time|venue|start time), has (?:been )?changed, correction
 """)
+REPLACEMENT_WORDS = compile_terms(r"new, instead, re-?booked, re-?scheduled, re-?arranged, replacement, now")
 CANCELLATION_WORDS = compile_terms(r"""
     cancell?ed, call(?:ed|ing)? (?:it )?off, (?:is|are|'s) off(?= *[.!,]| *$| \x01| due| because| as)
     (?:had|have|having|decided|need|forced|decision|going) to (?:cancel|postpone), postponed
@@ -118,7 +141,7 @@ NO_EVENT = re.compile(
 BACK_REFERENCE = compile_terms("it, this, that, event, appointment, booking, session, meeting, we")
 CONDITION_WORDS = compile_terms(r"""
     if, unless, should (?:you|the|it|we), in (?:the )?(?:event|case) of, in case, policy, otherwise
-    (?:may|might|can|could|cannot|can't) be, (?:need|wish|want|like) to (?:cancel|reschedule|change)
+    (?:may|might|can|could|cannot|can't|must) be, less than, (?:need|wish|want|like) to (?:cancel|reschedule|change)
     fees?, charged?, within \d+ \w+, hours'? notice, (?:not|n't) (?:been )?(?:cancell?ed|changed|moved)
     rain date, reserves? the right
 """)
@@ -155,17 +178,17 @@ ARRIVAL_WORDS = r"""
 """
 START_WORDS = r"""
     start\w*, begin\w*, commenc\w+, kick(?:s|ing)?[ -]?off, ko, k\.o, depart\w*, leav(?:es?|ing), show ?time
-    show, curtain, sets? off, first (?:pitch|whistle|race|question), tip[ -]?off, face[ -]?off, throw[ -]?in
+    show, under ?way, curtain, sets? off, first (?:pitch|whistle|race|question), tip[ -]?off, face[ -]?off, throw[ -]?in
     appointment, performance, ceremony, on stage, tee
 """
 END_WORDS = r"""
     finish\w*, end(?:s|ing)?, until, till, til, return\w*, back, home, collect(?:ed)?, pick(?:ed)?[ -]?up
     conclud\w+, carriages, arrives, wraps? up, done, over, check[ -]?out, curfew, lands?, dismiss\w+
-    arriv\w+ back, collection
+    out(?= by), arriv\w+ back, collection
 """
 UNRELATED_TIME_WORDS = r"""
-    clocks?, deadline, clos(?:es?|ing), last (?:entry|orders|admission), interval, nothing (?:to eat)?
-    fast\w*, eat, served, parking, bell, cancel\w*, rsvp, announced, no food
+    clocks?, deadline, clos(?:es?|ing), last (?:entry|orders|admission), interval, nothing to eat, not eat
+    fast\w*, served, parking, bell, cancel\w*, rsvp, announced, no food
 """
 TIME_CUE = re.compile(
     "|".join(
@@ -184,7 +207,9 @@ ARRIVAL_AFTER = compile_opening(r"arrival, doors, meet, registration, check[ -]?
 END_AFTER = compile_opening(r"finish, end, close, pick[ -]?up, collection")
 LIMIT_BEFORE = compile_ending("by, before, after, no later than")
 DURATION_BEFORE = compile_ending(r"""
-    (?:lasts?|lasting|runs?|running|takes?|duration|length|run(?:ning)? ?time)(?: for| is| of)?:?(?: about| around| approx\w*\.?| roughly)?
-    (?:scheduled|booked) for, \x02+,? \(?(?:for )?(?:about |approx\w*\.? )?
-""".replace("\\x02+,?", "\\x02+\\W?"))
+    (?:lasts?|lasting|runs?|running|takes?|needs?|allow|duration|length|run(?:ning)? ?time)(?: for| is| of)?:?(?: about| around| approx\w*\.?| roughly)?
+    (?:scheduled|booked|blocked(?: out)?|set aside)(?: for)?, \x02+\W? \(?(?:for )?(?:about |approx\w*\.? )?
+""")
+# What can start or leave at an event's start time, besides the event itself.
+EVENT_SUBJECT = compile_terms("it, we, coach(?:es)?, bus(?:es)?, children, students, pupils, fun, action, things")
 SHARED_DETAIL_WORDS = compile_terms("all, both, each, every")

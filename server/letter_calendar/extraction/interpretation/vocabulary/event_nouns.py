@@ -9,7 +9,7 @@ SPECIFIC_NOUNS = r"""
     assembly, assemblies, nativity, disco, prom, graduation, commencement, prize[ -]?giving
     open (?:house|day|evening|morning|night|mic), parents'? evening, sports day, field day, inset
     half[ -]term, recess, orientation, induction, residential, excursion, incursion, field trip
-    stay (?:and|&) play, show (?:and|&) tell, meet the \w+, back[ -]to[ -]school night, spelling bee
+    stay (?:and|&) play, show (?:and|&) tell, meet the (?:\w+ )?(?:teachers?|tutors?|team|author|candidates|head), back[ -]to[ -]school night, spelling bee
     exams?, examinations?, mocks, auditions?, rehearsals?, read-through, recitals?, concerts?, gig
     showcase, musical, pantomime, panto, matinee, screening, premiere, exhibition, festival, fest
     fair, fayre, fete, fête, bazaar, carnival, parade, fireworks, bonfire, barbecue, bbq, barbie
@@ -31,7 +31,7 @@ SPECIFIC_NOUNS = r"""
     physio, physiotherapy, therapy, counsell?ing, massage, facial, manicure, pedicure, haircut
     groom, grooming, filling, extraction, root canal, cleaning, physical, eye test, follow-up
     mot, inspection, installation, install, repairs?, tune-up, fitting, fumigation, maintenance
-    oil change, valuation, viewing, walk-?through, outage, shut-?off, shutdown, closure, removal
+    oil change, scale (?:and|&) polish, interruption, valuation, viewing, walk-?through, outage, shut-?off, shutdown, closure, removal
     delivery, interview, webinar, seminar, workshop, masterclass, conference, summit, symposium
     convention, expo, hackathon, lecture, keynote, agm, egm, all-hands, town hall meeting, offsite
     stand-?up, retro, retrospective, demo, briefing, onboarding, appraisal, hearing, mediation
@@ -50,7 +50,7 @@ GENERIC_NOUNS = r"""
     presentations?, discussion, panel, forum, debate, chat, sync, kick-?off, launch, opening, closing
     reception, celebrations?, social, gathering, dance, walk, run, ride, swim, drive, sale, club
     nights?, evening, morning, afternoon, days?, week, weekend, break, holidays?, meal, tea, move
-    survey, works, stay, programme, program, group, conferences, workshops, interviews, parties
+    table, survey, works, stay, programme, program, group, conferences, workshops, interviews, parties
 """
 # A generic noun that is not an event without a modifier that is a name: "Picture Day", "quiz night".
 PERIOD_NOUN = re.compile(r"nights?|evening|morning|afternoon|days?|week|weekend|break")
@@ -58,7 +58,7 @@ PERIOD_NOUN = re.compile(r"nights?|evening|morning|afternoon|days?|week|weekend|
 STANDALONE_NOUN = re.compile(
     r"(?:appointment|appt|meeting|session|event|class|lesson|course|call|visit|trip|tour|booking"
     r"|reservation|consultation|assessment|procedure|match|game|fixture|race|practice|performance"
-    r"|show|talk|presentation|service|collection|test|move|closing|reception|review|stay|walk)(?:e?s)?"
+    r"|show|talk|presentation|service|collection|test|move|closing|reception|review|stay|walk|swim|table)(?:e?s)?"
 )
 SPECIFIC_NOUN = re.compile(rf"(?<![\w'-]){join_terms(SPECIFIC_NOUNS)}(?![\w-])")
 EVENT_NOUN = re.compile(

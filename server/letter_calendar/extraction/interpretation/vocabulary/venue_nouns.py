@@ -28,7 +28,7 @@ VENUE_NOUNS = (
     trailhead, campsite, campground, zoo, aquarium, vineyard, winery, brewery, pub, bar, tavern, arms
     taproom, diner, pizzeria, bakery, shop, store, mall, market, plaza, square, station, airport
     terminal, depot, car park, parking lot, entrance, gates?, memorial, ymca, legion, exchange, venue
-    undercroft, crypt, vestry, shed, tower, bandstand, racecourse, showgrounds?, fairgrounds?, allotments?, orchard, ranch, terrace
+    undercroft, crypt, vestry, yard, shelter, cottage, cabin, lot, shed, tower, bandstand, racecourse, showgrounds?, fairgrounds?, allotments?, orchard, ranch, terrace
 """
 )
 STREET_NOUNS = r"""
@@ -41,13 +41,13 @@ VENUE_NOUN = compile_terms(VENUE_NOUNS)
 PREMISES_NOUN = compile_terms(PREMISES_NOUNS)
 # 18 Mercer Row
 STREET_ADDRESS = re.compile(
-    rf"(?<![\w.:])\d{{1,5}}[a-z]?(?:[/-]\d{{1,4}})?,? (?:[\w'.-]{{1,20}} ){{1,3}}{join_terms(STREET_NOUNS)}\b"
+    rf"(?<![\w.:])\d{{1,5}}[a-z]?(?:[/-]\d{{1,4}})?,? (?!x )(?:[\w'.-]{{1,20}} ){{1,3}}(?!row \w\b){join_terms(STREET_NOUNS)}\b"
 )
 # Kiln Lane
 STREET_NAME = re.compile(r"\w (?:street|st|road|rd|avenue|ave|lane|drive|boulevard|blvd|way)\b")
 # SW1A 1AA, K1A 0B1, NY 10001, NSW 2000
 POSTAL_CODE = re.compile(
-    r"\b(?:[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}|[a-z]\d[a-z] \d[a-z]\d|[a-z]{2} \d{5}"
+    r"\b(?:p\.?o\.? box \d+|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}|[a-z]\d[a-z] \d[a-z]\d|[a-z]{2} \d{5}"
     r"|(?:nsw|vic|qld|wa|sa|tas|act|nt) \d{4})\b"
 )
 ONLINE_VENUE = compile_terms("zoom, (?:microsoft|ms) teams, (?<=on )teams, (?<=via )teams, google meet, webex, skype")
@@ -55,5 +55,5 @@ ONLINE_VENUE = compile_terms("zoom, (?:microsoft|ms) teams, (?<=on )teams, (?<=v
 VAGUE_VENUE = re.compile(
     r"school|home|class|office|rooms?|club|course|practice|venue|building|store|shop|house|health"
     r"|nursery|gates?|entrance|cent(?:re|er)|department|unit|floor|therapy|market|medical|green"
-    r"|common|exchange|track|block|reserve|college|classrooms?|surgery|clinic|bar|hospital|primary"
+    r"|lot|common|exchange|track|block|reserve|college|classrooms?|surgery|clinic|bar|hospital|primary"
 )
