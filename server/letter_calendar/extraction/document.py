@@ -14,7 +14,7 @@ class LayoutWord:
     is_repaired: bool = False
     """Whether a look-alike character in a date or time was replaced, such as O by 0."""
     is_disputed: bool = False
-    """Whether another OCR pass plausibly read a different date or time here."""
+    """Whether another OCR pass read a different date, time or English word here."""
 
 
 @dataclass(frozen=True)

@@ -5,6 +5,8 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
+from rapidfuzz import fuzz
+
 from letter_calendar.extraction.pages.lexicon import is_english, measure_english_share
 from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.repair import repair_line
@@ -19,7 +21,7 @@ MIN_ENGLISH_SHARE = 0.6
 MAX_SHORT_LINE_LENGTH = 4
 MAX_FRAGMENT_LENGTH = 2
 MEANINGFUL_FRAGMENT = re.compile(  # "7", "th" or "PM"
-    r"\d\d?[.,]?|[ap]\.?m\.?|(?:at|to|of|in|on|re):?|st|nd|rd|th", re.IGNORECASE
+    r"\d\d?[.,]?|an|[ap]\.?m\.?|(?:at|to|of|in|on|re):?|st|nd|rd|th", re.IGNORECASE
 )
 MEANINGFUL_SYMBOL = re.compile(r"[-–—&@£$€]")
 FRAME_CHARACTERS = "|_[]{}\\~«»‘"
@@ -27,6 +29,7 @@ FRAME_CHARACTERS = "|_[]{}\\~«»‘"
 # Readings compete when they share this much of the smaller box and their sizes are comparable.
 MIN_RIVAL_OVERLAP = 0.45
 MAX_RIVAL_SIZE_RATIO = 1.8
+MIN_REPEATED_TEXT_RATIO = 70
 MIN_SAME_WORD_OVERLAP = 0.7
 # A word of the dictionary, a date or a time outvotes another spelling of similar confidence.
 PLAUSIBLE_SPELLING_WEIGHT = 1.4
@@ -45,7 +48,7 @@ def merge_readings(readings: Sequence[Line]) -> list[Line]:
         if any(_is_hidden_by(line, other) for other in merged_lines):
             continue
         rivals = [other for other in candidates if _is_rival(line, other)]
-        voted_line = Line(tuple(_vote_on_word(word, rivals) for word in line.words))
+        voted_line = repair_line(Line(tuple(_vote_on_word(word, rivals) for word in line.words)))
         # Agreement proves nothing here, since a picture is misread the same way each time.
         if _is_text(line) or has_date_or_time(voted_line.text):
             merged_lines.append(voted_line)
@@ -54,19 +57,25 @@ def merge_readings(readings: Sequence[Line]) -> list[Line]:
 
 def _trim_noise(line: Line) -> Line:
     """Remove the frames and icons that were read at the ends of a line."""
-    indices = [index for index, word in enumerate(line.words) if not _is_noise(word)]
+    indices = [index for index, word in enumerate(line.words) if not _is_noise(word, line)]
     words = line.words[indices[0] : indices[-1] + 1] if indices else ()
     return Line(
         tuple(replace(word, text=word.text.strip(FRAME_CHARACTERS) or word.text) for word in words)
     )
 
 
-def _is_noise(word: Word) -> bool:
+def _is_noise(word: Word, line: Line) -> bool:
+    if word.character_count > MAX_FRAGMENT_LENGTH:
+        return False
     if word.character_count == 0:
         return not MEANINGFUL_SYMBOL.fullmatch(word.text) or word.confidence < MIN_LINE_CONFIDENCE
-    is_fragment = word.character_count <= MAX_FRAGMENT_LENGTH
     is_meaningful = MEANINGFUL_FRAGMENT.fullmatch(word.text.strip(FRAME_CHARACTERS))
-    return is_fragment and not is_meaningful and word.confidence < MIN_LINE_CONFIDENCE
+    if is_meaningful and (
+        has_date_or_time(line.text) or line.character_count == word.character_count
+    ):
+        return False
+    is_plausible = is_meaningful or is_english(word.text) or word.text in ("A", "a", "I")
+    return word.confidence < (MIN_LINE_CONFIDENCE if is_plausible else MIN_UNKNOWN_SHORT_CONFIDENCE)
 
 
 def _is_text(line: Line) -> bool:
@@ -74,7 +83,7 @@ def _is_text(line: Line) -> bool:
         return True
     if line.character_count <= MAX_FRAGMENT_LENGTH:
         is_meaningful = MEANINGFUL_FRAGMENT.fullmatch(line.text) is not None
-        return is_meaningful and line.confidence >= MIN_LINE_CONFIDENCE
+        return is_meaningful and line.confidence >= NOISE_CONFIDENCE
     has_english = measure_english_share(line.text) >= MIN_ENGLISH_SHARE
     is_short = max(word.character_count for word in line.words) <= MAX_SHORT_LINE_LENGTH
     if has_english:
@@ -86,7 +95,7 @@ def _is_text(line: Line) -> bool:
 
 def _score_reading(line: Line) -> float:
     return sum(
-        word.character_count * (word.confidence * _weigh_spelling(word) - NOISE_CONFIDENCE)
+        max(word.character_count, 1) * (word.confidence * _weigh_spelling(word) - NOISE_CONFIDENCE)
         for word in line.words
     )
 
@@ -97,10 +106,10 @@ def _weigh_spelling(word: Word) -> float:
 
 
 def _is_rival(line: Line, other: Line) -> bool:
-    if line.box.measure_overlap_ratio(other.box) < MIN_RIVAL_OVERLAP:
-        return False
-    smaller, larger = sorted((line.font_size, other.font_size))
-    return larger <= MAX_RIVAL_SIZE_RATIO * smaller
+    return (
+        line.box.measure_overlap_ratio(other.box) >= MIN_RIVAL_OVERLAP
+        and line.measure_size_ratio(other) <= MAX_RIVAL_SIZE_RATIO
+    )
 
 
 def _is_hidden_by(line: Line, better_line: Line) -> bool:
@@ -111,7 +120,8 @@ def _is_hidden_by(line: Line, better_line: Line) -> bool:
         line.character_count > MAX_SHORT_LINE_LENGTH
         and line.confidence >= MIN_SHORT_LINE_CONFIDENCE
     )
-    return not is_clear or _is_rival(line, better_line) or line.text in better_line.text
+    is_repeated = fuzz.partial_ratio(line.text, better_line.text) >= MIN_REPEATED_TEXT_RATIO
+    return not is_clear or is_repeated or _is_rival(line, better_line)
 
 
 def _vote_on_word(word: Word, readings: Sequence[Line]) -> Word:
@@ -163,15 +173,20 @@ def _find_support(word: Word, ballots: Sequence[Line]) -> list[Line]:
 
 
 def _is_disputed(word: Word, ballots: Sequence[Line], support_confidence: float) -> bool:
-    value = get_temporal_value(word.text)
     dissent = [
         ballot
         for ballot in ballots
         if _is_same_extent(word, ballot)
         and ballot.confidence >= MIN_DISPUTE_CONFIDENCE
-        and get_temporal_value(ballot.text) not in ("", value)
+        and _is_plausible_alternative(ballot.text, word.text)
     ]
     return bool(dissent) and _sum_confidence(dissent) >= MIN_DISPUTE_SHARE * support_confidence
+
+
+def _is_plausible_alternative(alternative: str, text: str) -> bool:
+    if value := get_temporal_value(text):
+        return get_temporal_value(alternative) not in ("", value)
+    return is_english(alternative) and _normalize(alternative) != _normalize(text)
 
 
 def _sum_confidence(ballots: Sequence[Line]) -> float:

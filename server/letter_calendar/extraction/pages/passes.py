@@ -28,7 +28,7 @@ from letter_calendar.extraction.pages.regions import DETECTION_PIXELS, TextRegio
 from letter_calendar.extraction.pages.strips import StripStyle, read_regions
 from letter_calendar.extraction.pages.strokes import measure_stroke_width
 from letter_calendar.extraction.pages.tesseract import Segmentation, recognize_images
-from letter_calendar.extraction.pages.vocabulary import has_date_or_time
+from letter_calendar.extraction.pages.vocabulary import DATE_PATTERN, TIME_PATTERN, has_date_or_time
 from letter_calendar.extraction.types import PagePreview
 
 PLAIN_STYLE = StripStyle()
@@ -55,12 +55,15 @@ MIN_TEXT_LAYER_COVERAGE = 0.3
 COLOR_DETECTION_PIXELS = 1.6 * DETECTION_PIXELS
 
 MIN_UNREAD_HEIGHT = 0.035
-MIN_UNREAD_ASPECT_RATIO = 2
 MIN_UNREAD_CLARITY = 0.8
 MAX_UNREAD_COVERAGE = 0.25
+# Ornate type is misread as many different letters, a picture or a row of shapes as few.
+MIN_UNREAD_LETTER_COUNT = 7
 
 SPARSE_PIXELS = 3_000_000
 SPARSE_STROKE_WIDTH = 41
+# Tesseract finds words in any texture, with less confidence than this.
+MIN_SPARSE_CONFIDENCE = 0.75
 
 
 @dataclass(frozen=True)
@@ -91,10 +94,9 @@ class Page:
             region.box
             for region in self.regions
             if region.height >= MIN_UNREAD_HEIGHT * max(self.image.shape)
-            and region.width >= MIN_UNREAD_ASPECT_RATIO * region.height
-            and not region.is_short
             and region.clarity >= MIN_UNREAD_CLARITY
             and _measure_coverage(region.box, self.lines) < MAX_UNREAD_COVERAGE
+            and any(_is_garbled_text_of(region, reading) for reading in self.readings)
         ]
 
     def add_readings(self, readings: Sequence[Line]) -> "Page":
@@ -153,8 +155,9 @@ def read_color_channels(page: Page) -> Page:
 
 
 def read_sparse_text(page: Page) -> Page:
-    """Let Tesseract search the whole page in both polarities for lines that detection missed."""
-    if page.text_layer:
+    """Let Tesseract search the whole page in both polarities for a date or time not yet found."""
+    text = " ".join(line.text for line in page.lines)
+    if page.text_layer or (DATE_PATTERN.search(text) and TIME_PATTERN.search(text)):
         return page
     scale = compute_scale(page.image, SPARSE_PIXELS)
     grey = resize_image(convert_to_grey(page.image), scale)
@@ -163,7 +166,9 @@ def read_sparse_text(page: Page) -> Page:
         for image in (grey, cv2.bitwise_not(grey))
     ]
     lines = [line for lines in recognize_images(images, Segmentation.SPARSE_TEXT) for line in lines]
-    return page.add_readings([line.scale_by(1 / scale) for line in lines])
+    return page.add_readings(
+        [line.scale_by(1 / scale) for line in lines if line.confidence >= MIN_SPARSE_CONFIDENCE]
+    )
 
 
 FURTHER_PASSES: tuple[Callable[[Page], Page], ...] = (
@@ -177,6 +182,12 @@ FURTHER_PASSES: tuple[Callable[[Page], Page], ...] = (
 def _read_regions_once(image: Pixels, regions: Sequence[TextRegion]) -> Page:
     readings = read_regions(convert_to_grey(image), regions, [PLAIN_STYLE])
     return Page(image, create_preview(image), tuple(regions), tuple(readings))
+
+
+def _is_garbled_text_of(region: TextRegion, reading: Line) -> bool:
+    letters = set(filter(str.isalpha, reading.text.lower()))
+    is_same_line = region.box.measure_shared_area(reading.box) >= region.box.area / 2
+    return is_same_line and len(letters) >= MIN_UNREAD_LETTER_COUNT
 
 
 def _find_settled_lines(page: Page) -> list[Line]:

@@ -25,8 +25,8 @@ from letter_calendar.extraction.types import (
 HELD_CONFIDENCE = 0.7
 # A wrong digit looks like a right one, whereas a wrong letter in a name is evident and harmless.
 MIN_TIME_CONFIDENCE = 0.85
-MIN_NAME_CONFIDENCE = 0.75
-MIN_KNOWN_WORD_CONFIDENCE = 0.55
+MIN_NAME_CONFIDENCE = 0.8
+MIN_KNOWN_WORD_CONFIDENCE = 0.65
 # A misread day or month agrees with the printed weekday only one time in seven.
 MIN_CROSS_CHECKED_CONFIDENCE = 0.4
 
@@ -91,15 +91,21 @@ def _is_doubtful(event: ExtractedEvent, field: EvidenceField, document: PagedDoc
 def _is_garbled(word: LayoutWord, document: PagedDocument) -> bool:
     text = _get_text(document, word.span)
     min_confidence = MIN_KNOWN_WORD_CONFIDENCE if is_english(text) else MIN_NAME_CONFIDENCE
-    return any(map(str.isalnum, text)) and word.confidence < min_confidence
+    return any(map(str.isalnum, text)) and (word.confidence < min_confidence or word.is_disputed)
 
 
-def _is_outranked_by_unread_text(words: Sequence[LayoutWord], document: PagedDocument) -> bool:
+def _is_outranked_by_unread_text(title: Sequence[LayoutWord], document: PagedDocument) -> bool:
+    """Detect larger text above or next to the title that is unreadable and may be the real one."""
+    if not title:
+        return False
+    headline = _find_words(document, document.headline_spans[:1])
+    garbled_boxes = [word.box for word in headline if _is_garbled(word, document)]
+    title_box = max((word.box for word in title), key=lambda box: box.height)
     return any(
-        all(
-            box.page_index == word.box.page_index and box.height > word.box.height for word in words
-        )
-        for box in document.unread_boxes
+        box.page_index == title_box.page_index
+        and box.height > title_box.height
+        and box.top < title_box.top + title_box.height + box.height
+        for box in (*document.unread_boxes, *garbled_boxes)
     )
 
 

@@ -13,6 +13,7 @@ from letter_calendar.extraction.pages.vocabulary import (
     MERIDIEM,
     MONTH,
     MONTH_NAMES,
+    MONTH_PATTERN,
     ORDINAL_SUFFIX,
     WEEKDAY,
     WEEKDAY_NAMES,
@@ -50,7 +51,9 @@ NUMBER_REPAIRS = tuple(
 )
 # "I am", "Liam" and "May is" are English. Without a true digit, a number needs a time beside it.
 RANGE_SEPARATOR = r" ?(?:[-–—]|to|until|till?) ?"
-TIME_BEFORE = re.compile(rf"(?:\d(?: ?{MERIDIEM})?{RANGE_SEPARATOR}|time:? |@ ?)$", re.IGNORECASE)
+TIME_BEFORE = re.compile(
+    rf"(?:\d(?: ?{MERIDIEM})?{RANGE_SEPARATOR}|time:? |@ ?|\bat )$", re.IGNORECASE
+)
 TIME_AFTER = re.compile(rf"{RANGE_SEPARATOR}(?:\d|noon)", re.IGNORECASE)
 ORDINAL_DATE = re.compile(
     rf"[IlL|i]{{1,2}}(?:st|th) (?i:{MONTH})|(?i:{MONTH}) [Il|]{{1,2}}(?:st|th)"
@@ -61,15 +64,18 @@ SPELLING_REPAIRS = tuple(
     (re.compile(pattern, re.IGNORECASE), replacement)
     for pattern, replacement in (
         (r"(?<=\d)([ap])(?:rn|nn|in|rm|mn)\b", r"\1m"),  # "7prn"
+        (r"^(\d\d)!$", r"\1"),  # The rule beside the day of a date badge.
         (rf"(?<=\d)[;,](?=[0-5]\d ?{MERIDIEM})", ":"),  # "7;30pm"
         (r"(?<=[\dm])[~=_–—-]{2,}(?=\d)|(?<=[\dm])[~=](?=\d)", "-"),  # "7—-9pm"
         (rf"\b(1[0-2]|[1-9])(00|15|30|45)(?={MERIDIEM})", r"\1:\2"),  # "930am"
-        (rf"\b(at|from|on|{MONTH}|{WEEKDAY})(?=\d)", r"\1 "),  # "AT1PM"
+        (r"(?<=\dam|\dpm)(to|until|till?)(?=\d|$)", r" \1"),  # "10AMto6PM"
+        (rf"\b(at|to|until|till?|from|on|{MONTH}|{WEEKDAY})(?=\d)", r"\1 "),  # "AT1PM"
         (rf"(?<=\d)({ORDINAL_SUFFIX}?)(?={MONTH}\b)", r"\1 "),  # "3rdMarch"
     )
 )
 # A raised ordinal suffix is read as a symbol: 12" or 3°.
 RAISED_SUFFIX = re.compile(r"(?<=\d)(?:[\"”“™°*®'’%^]+(?:th|h|t|d)?|tn|ih|t|h)(?=[,.]?$)")
+SUFFIX_AS_DIGIT = re.compile(r"(?<=^[0-3]\d)[17][\"”™*]+")  # 167" for 16ᵀᴴ
 PRONOUN_CONTEXT = re.compile(r"\| (?:am|can|have|will|would|was|hope|write|enclose|look)\b")
 # With one wrong letter, shorter names are too close to ordinary words.
 MIN_FUZZY_NAME_LENGTH = 6
@@ -101,6 +107,8 @@ def _repair_word(line: Line, index: int) -> Word:
     text = word.text
     for pattern, replacement in SPELLING_REPAIRS:
         text = pattern.sub(replacement, text)
+    if MONTH_PATTERN.search(neighbors) and SUFFIX_AS_DIGIT.search(text):
+        return replace(word, text=SUFFIX_AS_DIGIT.sub("", text), is_repaired=True)
     if text == "|" and PRONOUN_CONTEXT.search(neighbors):
         text = "I"
     without_suffix = RAISED_SUFFIX.sub("", text)
@@ -129,7 +137,7 @@ def _repair_numbers(text: str, context: re.Pattern[str], valid_number: re.Patter
         number = IMPOSSIBLE_TENS.sub("1", match["number"].translate(DIGITS_BY_LOOK_ALIKE))
         is_numeric = (
             any(map(str.isdigit, match["number"]))
-            or TIME_BEFORE.search(text, 0, match.start())
+            or (TIME_BEFORE.search(text, 0, match.start()) and not match[0].istitle())
             or TIME_AFTER.match(text, match.end())
             or ORDINAL_DATE.fullmatch(match[0])
             or match[0].lower().endswith("pm")

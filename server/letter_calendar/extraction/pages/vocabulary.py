@@ -39,7 +39,7 @@ LABEL_PATTERN = re.compile(  # "Appointment time:"
 ORGANIZATION_PATTERN = re.compile(  # The last word of "Oakmere Primary School"
     r"(?:school|academy|college|university|nursery|council|trust|hospitals?|surgery|practice"
     r"|clinic|dental|health|cent(?:re|er)|district|association|society|department|library"
-    r"|church|elementary|ltd|inc)\.?",
+    r"|church|elementary|primary|ltd|inc)\.?",
     re.IGNORECASE,
 )
 

@@ -10,7 +10,11 @@ from letter_calendar.extraction.pages.layout.furniture import (
     find_ignored_words,
     split_off_timestamps,
 )
-from letter_calendar.extraction.pages.layout.headlines import BodyStyle, score_headline
+from letter_calendar.extraction.pages.layout.headlines import (
+    BodyStyle,
+    join_headlines,
+    score_headline,
+)
 from letter_calendar.extraction.pages.layout.reading_order import Block, arrange_blocks
 from letter_calendar.extraction.pages.layout.segments import (
     close_letter_spacing,
@@ -19,6 +23,7 @@ from letter_calendar.extraction.pages.layout.segments import (
     split_at_gaps,
 )
 from letter_calendar.extraction.pages.lines import Line, Word
+from letter_calendar.extraction.pages.vocabulary import has_date_or_time
 from letter_calendar.extraction.types import PageBox, PagePreview, TextSpan
 
 BLOCK_SEPARATOR = "\n\n"
@@ -78,19 +83,27 @@ def _write_page(
 ) -> None:
     body = BodyStyle.measure(segments)
     content, timestamps = split_off_timestamps(segments, bounds, body)
-    lines = remove_stray_fragments(join_neighbors(join_date_badges(content)))
+    lines = join_neighbors(join_date_badges(content))
     ignored_words = find_ignored_words(lines, bounds, body)
+    lines = remove_stray_fragments(join_headlines(lines, body))
     ignored_words.update(word for line in timestamps for word in line.words)
     # Timestamps go last, so that they do not interrupt the messages.
     blocks = [*arrange_blocks(lines, body), [[line] for line in timestamps]]
     for separator, cell, is_whole_row in _list_cells(blocks):
         span = writer.write_line(cell, separator, page_index, bounds)
-        if ignored_words.issuperset(cell.words):
+        if _is_ignored(cell, ignored_words):
             writer.ignored_spans.append(span)
         elif (score := score_headline(cell, body, bounds)) and (
             is_whole_row or body.is_display(cell)
         ):
             writer.headlines.append((score, span))
+
+
+def _is_ignored(cell: Line, ignored_words: set[Word]) -> bool:
+    """A wrapped name is ignored with its last line, but no date is for being near such a line."""
+    return ignored_words.issuperset(cell.words) or (
+        cell.words[-1] in ignored_words and not has_date_or_time(cell.text)
+    )
 
 
 def _list_cells(blocks: Sequence[Block]) -> list[tuple[str, Line, bool]]:

@@ -41,8 +41,9 @@ CLOSING = re.compile(  # "With best wishes,"
 )
 CLOCK_PATTERN = re.compile(CLOCK)
 FAX_HEADER = re.compile(r"\bfax\b|\bp\. ?\d+/\d+", re.IGNORECASE)  # "P.001/001"
-CONTACT_DETAIL = re.compile(  # "Tel 01632 960500" or "office@school.example"
-    r"\b(?:tel|telephone|phone|fax|e-?mail|head ?teacher|principal)\b|\w@\w|www\.|\d{3}[ )-]+\d{3}",
+CONTACT_DETAIL = re.compile(  # "Tel 01632 960500", "PO Box 4" or a postcode
+    r"\b(?:tel|telephone|phone|fax|e-?mail|head ?teacher|principal)\b|\w@\w|www\.|\d{3}[ )-]+\d{3}"
+    r"|\bp\.? ?o\.? box\b|\b[a-z]{1,2}\d\d? \d[a-z]{2}\b|, [a-z]{2} \d{5}\b",
     re.IGNORECASE,
 )
 
@@ -70,7 +71,7 @@ def split_off_timestamps(
 
 def find_ignored_words(lines: Sequence[Line], page: Box, body: BodyStyle) -> set[Word]:
     """Return the words of the letterhead, the signature and a chat's day separators."""
-    ignored_lines = _find_letterhead(lines, page) + _find_signatures(lines, body)
+    ignored_lines = _find_letterhead(lines, page, body) + _find_signatures(lines, body)
     if _is_phone_screen(page):
         ignored_lines += [line for line in lines if _is_day_separator(line, page, body)]
     return {word for line in ignored_lines for word in line.words}
@@ -105,21 +106,22 @@ def _is_day_separator(line: Line, page: Box, body: BodyStyle) -> bool:
     return is_placed and _is_small(line, body) and DAY_SEPARATOR.fullmatch(line.text) is not None
 
 
-def _find_letterhead(lines: Sequence[Line], page: Box) -> list[Line]:
+def _find_letterhead(lines: Sequence[Line], page: Box, body: BodyStyle) -> list[Line]:
     """Return the sender's name and contact details above the salutation of a letter."""
     salutation_tops = [line.box.top for line in lines if SALUTATION.fullmatch(line.text)]
     if not salutation_tops or _is_phone_screen(page):
         return []
     bottom = min(*salutation_tops, LETTERHEAD_HEIGHT * page.height)
-    return [
-        line
-        for line in lines
-        if line.box.bottom <= bottom
-        and not DATE_PATTERN.search(line.text)
-        and (
-            CONTACT_DETAIL.search(line.text) or ORGANIZATION_PATTERN.fullmatch(line.words[-1].text)
-        )
+    head = [
+        line for line in lines if line.box.bottom <= bottom and not DATE_PATTERN.search(line.text)
     ]
+    details = [line for line in head if CONTACT_DETAIL.search(line.text)]
+    names = [line for line in head if ORGANIZATION_PATTERN.fullmatch(line.words[-1].text)]
+    # Without a word such as "School", the name is the large line that heads the details.
+    if details and not any(map(body.is_display, names)):
+        details_top = min(line.box.bottom for line in details)
+        names += [line for line in head if body.is_display(line) and line.box.top < details_top]
+    return details + names
 
 
 def _find_signatures(lines: Sequence[Line], body: BodyStyle) -> list[Line]:

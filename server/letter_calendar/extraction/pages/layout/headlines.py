@@ -9,7 +9,7 @@ import numpy as np
 
 from letter_calendar.extraction.pages.geometry import Box
 from letter_calendar.extraction.pages.lexicon import measure_english_share
-from letter_calendar.extraction.pages.lines import Line
+from letter_calendar.extraction.pages.lines import Line, join_lines
 from letter_calendar.extraction.pages.vocabulary import (
     DATE_PATTERN,
     LABEL_PATTERN,
@@ -28,6 +28,13 @@ MIN_BOLD_SIZE = 0.9
 MIN_BOLD_STROKE = 1.22
 MAX_WORD_COUNT = 16
 MIN_LETTER_COUNT = 3
+
+# The lines of a short headline, such as "Pancake" over "BREAKFAST", may differ in size.
+MAX_SAME_SIZE_RATIO = 1.25
+MAX_MIXED_SIZE_RATIO = 2.0
+MAX_MIXED_WORD_COUNT = 6
+MAX_LINE_GAP = 0.8
+CONNECTIVES = re.compile(r"(?:(?:an?|the|of|and|with|for)(?: |$))+", re.IGNORECASE)
 
 # Factors on the font size of text that is prominent but seldom names the event.
 SLOGAN_WEIGHT = 0.3
@@ -92,6 +99,19 @@ def is_slogan(line: Line) -> bool:
     return SLOGAN.fullmatch(line.text) is not None
 
 
+def join_headlines(lines: Sequence[Line], body: BodyStyle) -> list[Line]:
+    """Return `lines` with the stacked lines of each headline joined into one."""
+    stacks: list[list[Line]] = []
+    for line in sorted(lines, key=lambda line: line.box.center_y):
+        above = [stack for stack in stacks if stack[-1].box.measure_x_overlap(line.box) > 0]
+        nearest = max(above, key=lambda stack: stack[-1].box.center_y, default=None)
+        if nearest and _continues_headline(nearest, line, body):
+            nearest.append(line)
+        else:
+            stacks.append([line])
+    return [join_lines(stack) for stack in stacks]
+
+
 def score_headline(line: Line, body: BodyStyle, page: Box) -> float:
     """Return the prominence of `line` relative to the body, or 0 if it is no headline."""
     size = line.font_size / body.font_size
@@ -112,6 +132,28 @@ def score_headline(line: Line, body: BodyStyle, page: Box) -> float:
     position_weight = 1 - (1 - BOTTOM_WEIGHT) * line.box.center_y / page.height
     weights = (weight for applies, weight in conditional_weights if applies)
     return size * position_weight * math.prod(weights)
+
+
+def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> bool:
+    gap = line.box.top - stack[-1].box.bottom
+    # Small words such as "of the" stand between the large lines of a headline.
+    parts = [part for part in (*stack, line) if not CONNECTIVES.fullmatch(part.text)]
+    if (
+        not parts
+        or gap > MAX_LINE_GAP * max(stack[-1].font_size, line.font_size)
+        or not all(map(body.is_display, parts))
+        or any(has_date_or_time(x.text) or WEEKDAY_PATTERN.fullmatch(x.text) for x in parts)
+    ):
+        return False
+    size_ratio = max(part.measure_size_ratio(parts[-1]) for part in parts)
+    word_count = len(join_lines(parts).words)
+    if size_ratio <= MAX_SAME_SIZE_RATIO:
+        return word_count <= MAX_WORD_COUNT
+    return (
+        size_ratio <= MAX_MIXED_SIZE_RATIO
+        and word_count <= MAX_MIXED_WORD_COUNT
+        and not any(map(is_slogan, parts))
+    )
 
 
 def _can_name_event(line: Line) -> bool:

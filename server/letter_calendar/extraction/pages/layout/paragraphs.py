@@ -5,14 +5,13 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 from letter_calendar.extraction.pages.layout.bands import measure_gap
-from letter_calendar.extraction.pages.layout.headlines import BodyStyle, is_slogan
+from letter_calendar.extraction.pages.layout.headlines import BodyStyle
 from letter_calendar.extraction.pages.lines import Line, join_lines
 from letter_calendar.extraction.pages.vocabulary import (
     DATE_PATTERN,
     LABEL_PATTERN,
     MERIDIEM,
     WEEKDAY_PATTERN,
-    has_date_or_time,
 )
 
 # Gaps in ems of the smaller line.
@@ -28,11 +27,6 @@ MIN_PROSE_WORD_COUNT = 4
 # A shorter line that happens to fill the width is an item of a list on a flyer.
 MIN_FULL_LINE_WORD_COUNT = 8
 MIN_LOWERCASE_SHARE = 0.4
-# The lines of one headline, such as "Pancake" over "BREAKFAST", may differ in size and typeface.
-MAX_HEADLINE_SIZE_RATIO = 1.9
-MAX_MIXED_HEADLINE_WORD_COUNT = 6
-MAX_HEADLINE_WORD_COUNT = 12
-MAX_HEADLINE_GAP = 0.8
 
 OPEN_ENDING = re.compile(  # "will be held on"
     r"(?:\b(?:a|an|and|at|by|for|from|in|of|on|or|our|the|to|until|with|your)|[&@–-])$",
@@ -54,9 +48,7 @@ def group_paragraphs(lines: Sequence[Line], body: BodyStyle) -> list[list[Line]]
     blocks = [[lines[0]]]
     for gap, (upper, lower) in zip(gaps, pairwise(lines), strict=True):
         paragraph = blocks[-1][-1]
-        if _continues_headline(paragraph, upper, lower, body) or (
-            gap <= max_gap and _is_wrapped(paragraph, upper, lower, right_edge, body)
-        ):
+        if gap <= max_gap and _is_wrapped(paragraph, upper, lower, right_edge, body):
             blocks[-1][-1] = join_lines([paragraph, lower])
         elif gap <= max_gap:
             blocks[-1].append(lower)
@@ -103,7 +95,7 @@ def _is_wrapped(
 ) -> bool:
     if SALUTATION.fullmatch(upper.text) or _starts_item(paragraph, lower):
         return False
-    size_ratio = _compute_ratio(upper.font_size, lower.font_size)
+    size_ratio = upper.measure_size_ratio(lower)
     if is_unfinished(upper, lower):
         return size_ratio <= MAX_UNFINISHED_SIZE_RATIO
     is_heading = body.is_bold(paragraph) and not body.is_bold(lower)
@@ -125,25 +117,3 @@ def _starts_item(paragraph: Line, line: Line) -> bool:
     ) and not WEEKDAY_PATTERN.fullmatch(paragraph.text.rstrip(","))
     is_labelled = colon and LABEL_PATTERN.fullmatch(label)
     return bool(is_dated_list or is_labelled or LIST_MARKER.match(line.text))
-
-
-def _continues_headline(headline: Line, upper: Line, lower: Line, body: BodyStyle) -> bool:
-    if not all(body.is_display(line) for line in (upper, lower)):
-        return False
-    if any(has_date_or_time(x.text) or WEEKDAY_PATTERN.fullmatch(x.text) for x in (upper, lower)):
-        return False
-    size_ratio = _compute_ratio(upper.font_size, lower.font_size)
-    word_count = len(headline.words) + len(lower.words)
-    if lower.box.top - upper.box.bottom > MAX_HEADLINE_GAP * max(upper.font_size, lower.font_size):
-        return False
-    if size_ratio <= MAX_WRAPPED_SIZE_RATIO:
-        return word_count <= MAX_HEADLINE_WORD_COUNT
-    return (
-        size_ratio <= MAX_HEADLINE_SIZE_RATIO
-        and word_count <= MAX_MIXED_HEADLINE_WORD_COUNT
-        and not any(is_slogan(line) for line in (headline, lower))
-    )
-
-
-def _compute_ratio(first: float, second: float) -> float:
-    return max(first, second) / max(min(first, second), 1e-6)

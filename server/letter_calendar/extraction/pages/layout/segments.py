@@ -7,6 +7,7 @@ from statistics import median
 
 from letter_calendar.extraction.pages.geometry import enclose_boxes
 from letter_calendar.extraction.pages.lines import Line, Word, join_lines
+from letter_calendar.extraction.pages.vocabulary import has_date_or_time
 
 # Gaps in ems. Justified and letter-spaced text stays below the first.
 MIN_CELL_GAP = 1.6
@@ -25,7 +26,7 @@ WORD_GAP_EXCESS = 0.2
 
 MAX_FRAGMENT_LENGTH = 2
 MIN_FRAGMENT_CONFIDENCE = 0.75
-CONNECTIVES = ("at", "to", "of", "am", "pm")
+TIME_WORDS = ("at", "to", "am", "pm")
 
 
 def close_letter_spacing(line: Line) -> Line:
@@ -88,11 +89,14 @@ def remove_stray_fragments(lines: Sequence[Line]) -> list[Line]:
             for other in long_lines
         )
 
-    return [
-        line
-        for line in lines
-        if line in long_lines or is_cell(line) or line.text.lower() in CONNECTIVES
-    ]
+    def is_part_of_time(line: Line) -> bool:
+        return line.text.lower() in TIME_WORDS and any(
+            line.box.measure_y_overlap(other.box) > -other.font_size
+            and any(map(str.isdigit, other.text))
+            for other in long_lines
+        )
+
+    return [line for line in lines if line in long_lines or is_cell(line) or is_part_of_time(line)]
 
 
 def _find_words_after_gaps(line: Line) -> list[Word]:
@@ -117,6 +121,14 @@ def _is_continued_by(line: Line, other: Line) -> bool:
     end, start = line.words[-1].box, other.words[0].box
     if start.center_x <= end.right or not end.is_level_with(start):
         return False
-    smaller, larger = sorted((line.font_size, other.font_size))
-    is_close = start.left - end.right < MAX_JOINED_GAP * smaller
-    return is_close and larger <= MAX_JOINED_SIZE_RATIO * smaller
+    is_close = start.left - end.right < MAX_JOINED_GAP * min(line.font_size, other.font_size)
+    is_icon = any(
+        part.character_count <= MAX_FRAGMENT_LENGTH and part.confidence < MIN_FRAGMENT_CONFIDENCE
+        for part in (line, other)
+    )
+    is_temporal = has_date_or_time(f"{line.text} {other.text}")
+    return (
+        is_close
+        and (is_temporal or not is_icon)
+        and line.measure_size_ratio(other) <= MAX_JOINED_SIZE_RATIO
+    )

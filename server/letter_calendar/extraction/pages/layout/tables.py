@@ -1,7 +1,7 @@
 """Tells a table from side-by-side columns of text, and reads it row by row."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import replace
 from itertools import pairwise
 from statistics import median
@@ -27,11 +27,11 @@ Row = list[Line | None]
 """The cells of one row; None is an empty cell."""
 
 MIN_PROSE_SHARE = 0.5
-# Two short blocks side by side, such as an address and a reference, can be level by chance.
-MIN_UNLABELLED_ROWS = 4
-MIN_FILLED_ROW_SHARE = 0.7
 MAX_KEY_WORD_COUNT = 7
+MIN_KEY_COUNT = 2
 MIN_KEY_SHARE = 0.5
+# In ems; enough for a cell that is centered beside one of two lines.
+MAX_ROW_OFFSET = 0.75
 # In ems: the lines of one cell are this close, and this much closer than rows are.
 MAX_WRAPPED_GAP = 0.65
 MIN_ROW_GAP_EXCESS = 0.4
@@ -43,15 +43,8 @@ def is_table(bands: Sequence[Band]) -> bool:
     if sum(is_prose_column(column) for column in columns) > 1:
         return False
     filled_bands = [band for band in bands if len(split_into_columns(band)) > 1]
-    if _has_key_column(columns, filled_bands) or _is_header(filled_bands[0]):
-        return True
-    if any(_count_matches(DATE_PATTERN, band) > 1 for band in bands):
-        return False  # Cards side by side, each with its own date.
-    level_count = sum(len(band) == len(split_into_columns(band)) for band in filled_bands)
-    is_single_row = len(bands) == level_count == 1
-    return is_single_row or level_count >= max(
-        MIN_UNLABELLED_ROWS, MIN_FILLED_ROW_SHARE * len(bands)
-    )
+    is_single_row = len(bands) == 1 and len(bands[0]) == len(columns)
+    return is_single_row or _is_header(filled_bands[0]) or _has_key_column(columns, filled_bands)
 
 
 def is_prose_column(column: Sequence[Line]) -> bool:
@@ -75,20 +68,44 @@ def read_rows(bands: Sequence[Band]) -> list[Row]:
 
 def _has_key_column(columns: Sequence[Sequence[Line]], filled_bands: Sequence[Band]) -> bool:
     """Detect a first column of labels, or any column of dates or times, with values beside it."""
-    level_lines = set(flatten_bands(filled_bands))
-    for column in columns:
-        cells = [line for line in column if line in level_lines]
-        short_cells = [cell for cell in cells if len(cell.words) <= MAX_KEY_WORD_COUNT]
-        patterns = (DATE_PATTERN, TIME_PATTERN, WEEKDAY_PATTERN)
-        key_count = max(_count_matches(pattern, short_cells) for pattern in patterns)
-        if column is columns[0]:
-            label_count = sum(
-                _is_label(cell) or bool(DAY_NUMBER.fullmatch(cell.text)) for cell in cells
-            )
-            key_count = max(key_count, label_count)
-        if key_count >= max(2, MIN_KEY_SHARE * len(cells)):
-            return True
-    return False
+    first_cells = [line for line in flatten_bands(filled_bands) if line in columns[0]]
+    has_labelled_date = any(
+        _is_label(cell)
+        and not _is_label(line)
+        and has_date_or_time(line.text)
+        and _is_in_row(cell, line)
+        for cell in first_cells
+        for line in flatten_bands(filled_bands)
+    )
+    # Further columns may be a separate block, which is level with the first only by chance.
+    further_cells = (
+        [line for line in column if any(_is_in_row(line, cell) for cell in first_cells)]
+        for column in columns[1:]
+    )
+    return (
+        has_labelled_date
+        or _is_mostly(first_cells, _is_label)
+        or _is_mostly(first_cells, lambda cell: DAY_NUMBER.fullmatch(cell.text))
+        or any(_is_temporal_column(cells) for cells in (first_cells, *further_cells))
+    )
+
+
+def _is_temporal_column(cells: Sequence[Line]) -> bool:
+    short_cells = [cell for cell in cells if len(cell.words) <= MAX_KEY_WORD_COUNT]
+    patterns = (DATE_PATTERN, TIME_PATTERN, WEEKDAY_PATTERN)
+    key_count = max(_count_matches(pattern, short_cells) for pattern in patterns)
+    return key_count >= max(MIN_KEY_COUNT, MIN_KEY_SHARE * len(cells))
+
+
+def _is_mostly(cells: Sequence[Line], is_key: Callable[[Line], object]) -> bool:
+    return sum(bool(is_key(cell)) for cell in cells) >= max(
+        MIN_KEY_COUNT, MIN_KEY_SHARE * len(cells)
+    )
+
+
+def _is_in_row(line: Line, other: Line) -> bool:
+    offset = abs(line.em_box.center_y - other.em_box.center_y)
+    return offset <= MAX_ROW_OFFSET * max(line.font_size, other.font_size)
 
 
 def _is_header(band: Band) -> bool:
