@@ -35,6 +35,7 @@ OPEN_ENDED_SERIES = HoldReason("open_ended_series", "This repeats, and no end da
 UNCERTAIN_SERIES = HoldReason("uncertain_series", "Please check how this repeats")
 MOVED = HoldReason("moved", "This changes an earlier plan")
 CANCELLED = HoldReason("cancelled", "This has been cancelled")
+POSSIBLE_CHANGE = HoldReason("possible_change", "This also mentions a change or a cancellation")
 EARLIER_MESSAGE = HoldReason("earlier_message", "This is from an earlier message in the thread")
 CONFLICTING_SOURCES = HoldReason("conflicting_sources", "Another part of the email says otherwise")
 

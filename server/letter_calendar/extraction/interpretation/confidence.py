@@ -9,6 +9,7 @@ from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.interpretation.analysis import Analysis
 from letter_calendar.extraction.interpretation.date_roles import DateRole
 from letter_calendar.extraction.interpretation.draft import Draft
+from letter_calendar.extraction.interpretation.leftovers import has_unused_name, may_have_missed_location
 from letter_calendar.extraction.interpretation.time_roles import TimeRole
 from letter_calendar.extraction.interpretation.vocabulary import cues
 from letter_calendar.extraction.types import ChangeKind, HoldReason
@@ -51,7 +52,7 @@ def list_hold_reasons(draft: Draft, analysis: Analysis) -> list[HoldReason]:
         *_check_time(draft),
         *_check_commitment(draft, analysis),
         *_check_series(draft),
-        *_check_names(draft),
+        *_check_names(draft, analysis),
     ]
 
 
@@ -116,8 +117,11 @@ def _check_series(draft: Draft) -> Iterator[HoldReason]:
         yield hold_reasons.UNCERTAIN_SERIES
 
 
-def _check_names(draft: Draft) -> Iterator[HoldReason]:
-    if not draft.title.is_confident:
+def _check_names(draft: Draft, analysis: Analysis) -> Iterator[HoldReason]:
+    title, location = draft.title, draft.location
+    if not title.is_confident or (not title.has_event_noun and has_unused_name(draft, analysis)):
         yield hold_reasons.UNCERTAIN_TITLE
-    if draft.location and not draft.location.is_confident:
+    if location and not location.is_confident:
+        yield hold_reasons.UNCERTAIN_LOCATION
+    elif not location and draft.schedule.start and may_have_missed_location(draft, analysis):
         yield hold_reasons.UNCERTAIN_LOCATION

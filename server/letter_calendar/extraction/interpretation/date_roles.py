@@ -23,6 +23,7 @@ PAST_TENSE_DAY_COUNT = 120
 # With no word about the future, a date without a year that is this far ahead has just passed.
 JUST_PASSED_DAY_COUNT = 300
 LIST_WINDOW = 400
+VERSION_LINE_COUNT = 3
 
 CLAUSE_END = re.compile(f"{DATE_MASK}|,? (?:and|but|so) ")
 
@@ -60,7 +61,10 @@ def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
     after = analysis.get_text_after(mention.span)
     cell = sentence.get_cell(mention.span.start)
     row_start = analysis.masked[sentence.span.start : mention.span.start] if cell else before
-    is_new = not cues.CONDITION_WORDS.search(before) and bool(
+    heading = _find_version_heading(sentence, analysis)
+    if heading and heading["old"]:
+        return ClassifiedDate(mention, sentence, DateRole.SUPERSEDED)
+    is_new = bool(heading) or not cues.CONDITION_WORDS.search(before) and bool(
         cues.NEW_VALUE_BEFORE.search(before)
         or cues.NEW_VALUE_BEFORE.search(row_start)
         or cues.NEW_VALUE_AFTER.match(after)
@@ -84,6 +88,16 @@ def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
     else:
         role = DateRole.EVENT
     return ClassifiedDate(mention, sentence, role)
+
+
+def _find_version_heading(sentence: Sentence, analysis: Analysis) -> re.Match[str] | None:
+    """Find the "Previous details" or "New details" that heads the lines of a changed booking."""
+    for above in reversed(analysis.sentences[max(1, sentence.index - VERSION_LINE_COUNT) : sentence.index]):
+        text = analysis.get_masked(above.span)
+        match = cues.VERSION_HEADING.fullmatch(text)
+        if match or above.is_prose or sentence.is_prose or DATE_MASK in text:
+            return match
+    return None
 
 
 def _is_stamp(sentence: Sentence, text: str, before: str) -> bool:

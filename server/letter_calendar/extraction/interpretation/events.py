@@ -27,6 +27,7 @@ from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, Extract
 
 # With no time either, a date whose best title scores less is only mentioned in passing.
 MIN_UNTIMED_TITLE_SCORE = 5.0
+SOLE_CHANGE_RADIUS = 12
 # This many different sales phrases make an item an advert.
 MIN_PROMOTION_PHRASE_COUNT = 2
 
@@ -54,11 +55,21 @@ def read_events(passage: Passage, context: ExtractionContext) -> list[ExtractedE
     is_promotion = bool(drafts) and len(set(cues.PROMOTION_WORDS.findall(analysis.masked))) >= MIN_PROMOTION_PHRASE_COUNT
     if is_promotion:
         reasons.append(hold_reasons.PROMOTION)
+    if drafts and not any(draft.change_kind for draft in drafts) and _has_unattached_change(analysis):
+        reasons.append(hold_reasons.POSSIBLE_CHANGE)
     return [
         hold_reasons.hold_event(assemble_event(draft, analysis, context.timezone), reasons)
         for draft in drafts
         if _is_event(draft, is_promotion, passage.reference_date)
     ]
+
+
+def _has_unattached_change(analysis: Analysis) -> bool:
+    return any(
+        find_change(sentence, analysis)
+        or (cues.CHANGE_HINT.search(text := analysis.get_masked(sentence.span)) and not cues.CONDITION_WORDS.search(text) and not sentence.is_boilerplate)
+        for sentence in analysis.sentences
+    )
 
 
 def _get_series(anchor: Anchor, series_by_span: dict) -> Series | None:
@@ -92,7 +103,9 @@ def _find_change_kind(scope: Scope, schedule: Schedule, title: Title, analysis: 
         return ChangeKind.MOVED
     if own := find_change(anchor.sentence, analysis, anchor.clause):
         return own
-    radius = 6 if scope.is_sole else 1
+    if introduced := next(filter(None, (find_change(item, analysis) for item in scope.shared if item.is_prose and item.index < anchor.sentence.index)), None):
+        return introduced
+    radius = SOLE_CHANGE_RADIUS if scope.is_sole else 1
     sentences = [item for item in scope.nearby if item.is_subject or item is scope.heading or scope.measure_distance(item) <= radius]
     kinds = [find_change(item, analysis) for item in sentences if _may_refer_to(item, anchor, title, analysis)]
     return next(filter(None, kinds), None)

@@ -33,10 +33,12 @@ LEG_RADIUS = 8
 ROUTE_LINK = re.compile(r"(?: \([a-z]{3}\))?(?: to | ?(?:→|->|>|✈\ufe0f?|➔|➜) ?)")
 # Albany (ALB)
 AIRPORT_CODE = re.compile(r" \([a-z]{3}\)")
+# The " (Swartz Bay)" of "Victoria (Swartz Bay)"
+STOP_DETAIL = re.compile(r" \([a-z ]{3,30}\)")
 DEPARTURE_WORD = re.compile(r"\b(?:depart(?:s|ing|ure)?|leaves?|dep)\b")
 ARRIVAL_WORD = re.compile(r"\b(?:arriv(?:es?|ing|al)|arr)\b")
 # The capitalized words that end a text: the origin before a route link.
-TRAILING_NAME = re.compile(r"(?:[A-Z][\w'’.-]{0,20} ){0,3}[A-Z][\w'’.-]{1,20}\Z")
+TRAILING_NAME = re.compile(r"\b(?:[A-Z][A-Za-z'’.-]{0,20} ){0,3}[A-Z][\w'’.-]{1,20}\Z")
 
 
 @dataclass(frozen=True)
@@ -61,6 +63,8 @@ def apply_journey(draft: Draft, mode: str, analysis: Analysis) -> Draft:
     )
     if route is None:
         return replace(draft, is_flight=mode == FLIGHT and FLIGHT.lower() in draft.title.text.lower())
+    if detail := STOP_DETAIL.match(analysis.masked, route.origin.end):
+        route = replace(route, origin=TextSpan(route.origin.start, detail.end()))
     origin, destination = (restore_case(analysis.get_original(span)) for span in (route.origin, route.destination))
     schedule = draft.schedule
     times = [item for sentence in sentences for item in classify_times(sentence.span, analysis)]

@@ -30,6 +30,7 @@ WORD = re.compile(r"[^\W_](?:[\w'&-]{0,40}\w)?'?")
 SENTENCE_END = re.compile(r"(?<![.!?])[.!?]{1,9}[\"')]? +")
 # The "Venue: " of "Time: 7pm | Venue: Town Hall"
 INLINE_LABEL = re.compile(r"(?<![\w'])((?:[a-z'/&.-]{1,15} ){0,2}[a-z'/&.-]{2,15}) ?(?::|(?<=when|here)\?) *")
+PARENTHESIS = re.compile(r"(?<= )\([^()]{1,80}\)")
 LABEL_PUNCTUATION = " \t:?|-"
 
 
@@ -74,7 +75,7 @@ def split_sentences(original: str, masked: str, subject_length: int) -> list[Sen
         spans = list(_split_line(masked, line, splits_at_punctuation=not (is_subject or is_row)))
         for span in spans:
             text = masked[span.start : span.end]
-            words = WORD.findall(text)
+            words = WORD.findall(PARENTHESIS.sub("", text))
             is_prose = not is_row and (
                 len(words) > MAX_FRAGMENT_WORD_COUNT or not (SENTENCE_WORDS.isdisjoint(words) or _is_title_case(original[span.start : span.end], words))
             )
@@ -104,10 +105,10 @@ def mark_trailing_signature(sentences: list[Sentence], masked: str) -> list[Sent
     for sentence in reversed(sentences):
         text = masked[sentence.span.start : sentence.span.end]
         has_value = re.search(r"[\x01-\x03\t]", text) or any(cell.kind is LabelKind.LOCATION for cell in sentence.cells)
+        if sentence.is_prose and not sentence.is_boilerplate and len(text) > MAX_SIGN_OFF_LENGTH and text[-1] in ".!?)":
+            break
         if has_value or text.endswith(":"):
             return sentences
-        if sentence.is_prose and not sentence.is_boilerplate and len(text) > MAX_SIGN_OFF_LENGTH:
-            break
         start -= sentence.is_whole_line
     return [*sentences[:start], *(replace(item, is_signature=True) for item in sentences[start:])] if start else sentences
 
@@ -191,6 +192,8 @@ def _split_row(masked: str, line: TextSpan, texts: list[str], columns: list[str]
     if len(spans) % 2 == 0 and all(classify_label(label) for label in labels[::2]):
         pairs = zip(spans[1::2], labels[::2], strict=True)
         return [Cell(span, label, classify_label(label)) for span, label in pairs]
+    if (kind := classify_label(labels[0])) and kind is not LabelKind.OTHER and "\x01" not in texts[0]:
+        return [Cell(TextSpan(spans[1].start, line.end), labels[0], kind)]
     if texts[0] and texts[0][0] in LOCATION_SYMBOLS:
         return [Cell(TextSpan(spans[1].start, line.end), "where", LabelKind.LOCATION)]
     return [cell for span in spans for cell in _split_inline_labels(masked, span, "")]

@@ -38,7 +38,7 @@ MAX_CONTINUATION_COUNT = 4
 # A candidate that scores less is more likely some other place that the item mentions.
 MIN_SCORE = 3.0
 # A location that scores less is shown, and its event is held.
-CONFIDENT_SCORE = 5.0
+CONFIDENT_SCORE = 5.1
 # Two different places that score closer than this leave the choice in doubt.
 MIN_MARGIN = 0.7
 
@@ -48,7 +48,7 @@ VENUE_SCORE = 9.0
 NAME_SCORE = 7.0
 TOWN_SCORE = 5.0
 ONLINE_SCORE = 7.5
-PREMISES_SCORE = 5.0
+PREMISES_SCORE = 5.2
 OTHER_LINE_PENALTY = 1.0
 OTHER_SENTENCE_PENALTY = 2.5
 PENALTY_PER_SENTENCE = 0.2
@@ -62,6 +62,8 @@ SIDE_ERRAND = compile_terms(r"""
 """)
 # A booking that does not take place at the sender's address.
 HOME_VISIT = compile_terms("engineer, technician, deliver\\w*, your (?:home|property), video, phone call, online")
+# The words before the place in "at 7pm in our loft" and "is at my place".
+FAMILIAR_LEAD = re.compile(r"(?:[\x01\x02] (?:at|in) (?:the|our|my)|at (?:our|my)) \Z")
 CONTINUATION_LINK = re.compile(r", ?| - | \(| \| | (?:at|in|on|of) (?:the )?")
 # Labels that give the whole place, unlike "Room" or "Department".
 PRIMARY_LABEL = re.compile(r"where|location|venue|address|place|point")
@@ -170,13 +172,15 @@ def _find_after_prepositions(
             name = name if not is_vague or name.start == match.end() else TextSpan(match.end(), name.end)
             score -= {"to": 1, "from": 1.5, "by": 3, "of": 3.5, "off": 2, "near": 2, "on": 0.5}.get(preposition, 0)
         elif preposition.endswith(" is") or (preposition in {"at", "@"} and re.match(r"\d+ [A-Z]", analysis.get_original(TextSpan(name.start, name.start + 8)))):
-            name, score = TextSpan(name.start, (read_name(name.end + 1, span.end, analysis) or name).end) if text.isdigit() else name, NAME_SCORE + 1
+            name, score = _read_numbered_name(name.start, span.end, analysis) or name, NAME_SCORE + 1
         elif preposition in {"at", "@", "visiting"} and is_name and not NOTICE_WORDS.fullmatch(text):
             score = NAME_SCORE - bool(find_event_nouns(name, analysis)) * 3 - (0 if is_cased else 1.5)
             score += 1.5 * bool(VENUE_NOUN.search(text))
         elif preposition in {"in", "to"} and is_name and is_cased and is_own and not find_event_nouns(name, analysis):
             is_trip = re.search(r"(?:trip|visit|excursion|going|outing) \Z", masked[span.start : match.start()])
             score = VENUE_SCORE if is_trip else TOWN_SCORE if preposition == "in" else 0
+        elif preposition in {"at", "in"} and is_own and FAMILIAR_LEAD.search(masked, max(0, match.start() - 3), name.start) and not find_event_nouns(name, analysis):
+            name, score = TextSpan(match.end(), name.end), TOWN_SCORE
         else:
             continue
         score = max(score, VENUE_SCORE - 1) if is_address(name, analysis) else score
@@ -205,6 +209,8 @@ def _find_bare(
         cell = sentence.get_cell(part.start)
         is_value = not sentence.cells or (cell and cell.kind in {None, LabelKind.DATE, LabelKind.TIME, LabelKind.TITLE})
         name = read_name(part.start, part.end, analysis)
+        if name and analysis.masked.startswith((" in ", " on "), name.end) and is_capitalized(name, analysis):
+            part = TextSpan(part.start, name.end)
         if not is_value or name is None or name.end != part.end or not SENTENCE_WORDS.isdisjoint(words):
             continue
         before = analysis.masked[max(span.start, part.start - 4) : part.start]
@@ -233,7 +239,7 @@ def _extend_name(name: TextSpan, limit: int, analysis: Analysis) -> TextSpan:
     end = name.end
     for _ in range(MAX_CONTINUATION_COUNT):
         link = CONTINUATION_LINK.match(analysis.masked, end, limit)
-        following = read_name(link.end(), limit, analysis) if link else None
+        following = _read_numbered_name(link.end(), limit, analysis) if link else None
         if not link or not following:
             break
         is_closed = re.compile(r"[,.)!\n]|$| [\x01\x02(-]| (?:on|at|from)\b").match(analysis.masked, following.end, limit)
@@ -243,6 +249,13 @@ def _extend_name(name: TextSpan, limit: int, analysis: Analysis) -> TextSpan:
             break
         end = following.end
     return TextSpan(name.start, end)
+
+
+def _read_numbered_name(start: int, limit: int, analysis: Analysis) -> TextSpan | None:
+    """Like `read_name`, but read on through the article of "4 The Crescent"."""
+    name = read_name(start, limit, analysis)
+    street = read_name(name.end + 1, limit, analysis) if name and analysis.get_masked(name).isdigit() else None
+    return TextSpan(name.start, street.end) if name and street else name
 
 
 def _extend_over_lines(span: TextSpan, sentence: Sentence, analysis: Analysis) -> TextSpan:

@@ -34,7 +34,7 @@ NAME_STARTS = OTHER_FUNCTION_WORDS - {"and", "or", "but", "hi", "hello", "dear",
 # What separates two words of one name: " ", " & " or the ". " of "St. Mary's".
 WORD_GAP = re.compile(r" {1,2}| ?[&+/] ?|\. ?| #")
 # What separates the parts of "Quiz night | Town Hall, 7pm (bring a pen)".
-PART_BREAK = re.compile(r"\x01+'s\b|[\x00-\x03\t|,;()\[\]]+| -+ |^- | / |: | {3,}|[!?]+ ")
+PART_BREAK = re.compile(r"\x01+'s\b|[\x00-\x03\t|,;()\[\]]+| -+ |^- | / |: | {2,}|[!?]+ ")
 
 
 def list_content_words(masked_text: str) -> list[str]:

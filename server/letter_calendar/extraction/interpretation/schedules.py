@@ -252,4 +252,4 @@ def _is_event_length(duration: DurationMention, analysis: Analysis) -> bool:
         return True
     # "Haircut (45 min)"
     sentence = analysis.get_sentence(duration.span)
-    return not sentence.is_prose and re.search(r"(?:^|[(|,\t-] ?)\Z", analysis.get_text_before(duration.span)) is not None and not after.strip(" ).")[:1].isalpha()
+    return not sentence.is_prose and not analysis.get_masked(sentence.span).startswith(("-", "|")) and re.search(r"(?:^|[(|,\t-] ?)\Z", analysis.get_text_before(duration.span)) is not None and not after.strip(" ).")[:1].isalpha()

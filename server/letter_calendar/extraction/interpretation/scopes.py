@@ -6,6 +6,7 @@ from letter_calendar.extraction.interpretation.analysis import DATE_MASK, TIME_M
 from letter_calendar.extraction.interpretation.anchors import Anchor
 from letter_calendar.extraction.interpretation.layout import WORD, Sentence
 from letter_calendar.extraction.interpretation.phrases import is_place, list_content_words
+from letter_calendar.extraction.interpretation.spans import select_within
 from letter_calendar.extraction.interpretation.vocabulary import cues
 from letter_calendar.extraction.interpretation.vocabulary.labels import LabelKind
 
@@ -98,7 +99,7 @@ def _order_nearby(anchor: Anchor, section: list[Sentence], analysis: Analysis) -
     own = [item.sentence for item in anchor.repeats]
     if anchor.date.superseded:
         own.append(analysis.get_sentence(anchor.date.superseded.span))
-    undated = [item for item in section if DATE_MASK not in analysis.get_masked(item.span)]
+    undated = [item for item in section if not _has_own_date(item, analysis)]
     by_index = {item.index: item for item in [*undated, *own] if not item.is_boilerplate}
     by_index.pop(anchor.sentence.index, None)
     origin = anchor.sentence
@@ -110,6 +111,13 @@ def _order_nearby(anchor: Anchor, section: list[Sentence], analysis: Analysis) -
             abs(item.index - origin.index - 0.25),
         ),
     )
+
+
+def _has_own_date(sentence: Sentence, analysis: Analysis) -> bool:
+    """An untimed "today" or "Friday" in passing does not count."""
+    dates = select_within(analysis.dates, sentence.span)
+    is_timed = TIME_MASK in analysis.get_masked(sentence.span)
+    return any(is_timed or item.is_calendar_date for item in dates)
 
 
 def _is_title_line(sentence: Sentence, analysis: Analysis) -> bool:

@@ -40,7 +40,7 @@ COMPLEMENT_LINK = re.compile(r" (?:with|w/|against|vs?\.?|versus|to|for|of|on|ab
 PREDICATE = re.compile(
     r"(?: (?:is|are|will be|has been|have been|will)|'s)(?: (?:now|still|also|all|being))?"
     r"(?: (?:held|back|happening|scheduled|booked|planned|set|confirmed|arranged|coming up|taking place|take place|run|start|begin|due))?"
-    r"(?: (?:on|for|from|at|this|in)\b| ?[\x01\x02\x03])"
+    r"(?: (?:on|for|from|at|this|in)\b(?=[^.]{0,50}[\x01-\x03]|:)| ?[\x01\x02\x03])"
     r"| (?:takes? place|starts?|begins?|runs?|meets?|returns?|kicks off|falls|resumes?)\b"
 )
 # The words before the name in "you are invited to Sports Day"
@@ -50,7 +50,7 @@ INTRODUCTION = re.compile(
         invited? (?:\w+ )?to(?: attend| join us (?:for|at))?, join (?:us|me) (?:\w+ )?(?:for|at)
         (?:booked|down|you|set)(?: in)? for, tickets? (?:for|to), (?:place|spot|seat|space)s? (?:on|at|in|for)
         (?:register\w*|registration|sign(?:ed|ing)? up|enroll?(?:ed|ment)|booking|entry) (?:for|in|on)
-        (?:holding|hosting|having|running|organi[sz]ing|throwing|hold|host|celebrating|presents?)
+        (?:carry(?:ing)? out|conduct(?:ing)?|perform(?:ing)?|holding|hosting|having|running|organi[sz]ing|throwing|hold|host|celebrating|presents?)
         you're (?:going|coming) to(?: see)?, calendars? for, date for, (?:come|welcome you) (?:along )?to
         (?:don't|do not) (?:forget|miss), reminder (?:of|about|for), taking part in, forward to
     """)
@@ -170,6 +170,7 @@ def _build_noun_phrase(
     is_modifier = next_word and next_word[1] not in STOP_WORDS and not next_word[1].endswith(("s", "ed", "ing", "ly")) and not next_word[1][0].isdigit()
     if is_modifier and not noun["specific"] and not is_name and not STANDALONE_NOUN.fullmatch(noun.group()):
         return None
+    is_introduced = is_introduced or (masked.startswith((": ", " - "), end) and not WORD.search(masked, sentence.start, start))
     has_specific = any(item["specific"] for item in EVENT_NOUN.finditer(masked, start, end))
     if PERIOD_NOUN.fullmatch(noun.group()) and not has_specific:
         if not has_modifier or not (is_name or is_introduced):
@@ -181,8 +182,9 @@ def _build_noun_phrase(
     for name in named:
         if name.start <= noun.start() < name.end:
             span = TextSpan(min(start, name.start), max(complement_end, name.end)) if is_name else span
+    is_background = (is_modifier and not is_name and not is_introduced) or (not has_modifier and lead.endswith("at the "))
     if has_specific:
-        return TitlePhrase(span, PhraseKind.SPECIFIC, is_introduced)
+        return TitlePhrase(span, PhraseKind.ACTION if is_background else PhraseKind.SPECIFIC, is_introduced)
     is_modified = has_modifier or span.end > noun.end()
     return TitlePhrase(span, PhraseKind.MODIFIED if is_modified else PhraseKind.GENERIC, is_introduced)
 

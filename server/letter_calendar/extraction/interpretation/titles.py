@@ -19,7 +19,7 @@ from letter_calendar.extraction.interpretation.phrases import (
 )
 from letter_calendar.extraction.interpretation.scopes import Scope, is_heading
 from letter_calendar.extraction.interpretation.title_phrases import PhraseKind, find_title_phrases
-from letter_calendar.extraction.interpretation.vocabulary.event_nouns import STANDALONE_NOUN
+from letter_calendar.extraction.interpretation.vocabulary.event_nouns import SPECIALTY, STANDALONE_NOUN
 from letter_calendar.extraction.interpretation.vocabulary.labels import LabelKind
 from letter_calendar.extraction.interpretation.vocabulary.notices import (
     NOTICE_PREFIX,
@@ -62,9 +62,12 @@ AFTER_DATE_PENALTY = 0.75
 BACKGROUND_PENALTY = 2.5
 VENUE_PENALTY = 4.0
 
+# "21 March - ": what follows is the event's name.
+DATED_ENTRY = re.compile(r"\W{0,3}\x01+(?: -|:) ")
+OPPONENT_LEAD = re.compile(r"(?:(?:home|away) )?(?:vs?\.?|versus|against) (?=\w)")
 STAY_LEAD = re.compile(r"\A\W*(?:check[ -]?in|arriv)")
 BACKGROUND_LEAD = re.compile(
-    r"\b(?:(?:part of|end of|start of|after|before|during|following|since|ahead of|because of|due to|thanks for|at"
+    r"\b(?:(?:part of|end of|start of|after|before|during|following|since|ahead of|because of|due to|thanks for"
     r"|instead of|followed by|including|includes|bring|last|previous|recent|per|with|without|no)(?: (?:the|our|your|a|an))?"
     r"|last \w+'s|\w+ this) \Z"
 )
@@ -75,6 +78,7 @@ class Title:
     text: str
     span: TextSpan | None
     score: float
+    has_event_noun: bool = False
     is_phrase: bool = False
     """True for words from inside a sentence, false for a line or a cell of its own."""
 
@@ -103,11 +107,15 @@ def choose_title(scope: Scope, location: Location | None, analysis: Analysis) ->
         return Title(f"Stay at {location.text.split(',')[0]}"[:MAX_TITLE_LENGTH], location.span, ENTRY_SCORE)
     if not _list_distinctive_words(best.text):
         best = _qualify_generic(best, scope, location, analysis)
+    elif not best.is_confident and not best.has_event_noun:
+        generic = max((item for item in scored if item.has_event_noun and not _list_distinctive_words(item.text)), key=lambda item: item.score, default=None)
+        best = replace(best, text=f"{generic.text}: {best.text}"[:MAX_TITLE_LENGTH]) if generic else best
     return replace(best, text=restore_case(best.text))
 
 
 def _create_title(span: TextSpan, score: float, analysis: Analysis, prefix: str = "") -> Title:
-    return Title(prefix + analysis.get_original(span).replace("*", ""), span, score)
+    text = prefix + analysis.get_original(span).replace("*", "")
+    return Title(text, span, score, has_event_noun=bool(prefix or find_event_nouns(span, analysis)))
 
 
 def _list_distinctive_words(text: str) -> set[str]:
@@ -124,10 +132,9 @@ def _reward_agreement(title: Title, candidates: list[Title], analysis: Analysis)
     if not words or title.span is None:
         return replace(title, score=min(title.score, PHRASE_SCORES[PhraseKind.GENERIC] + 1))
     sentence = analysis.get_sentence(title.span)
-    has_noun = bool(find_event_nouns(title.span, analysis))
     is_confirmed = any(
         # A subject that is repeated as a heading, or a name that is signed twice, confirms nothing.
-        analysis.get_sentence(other.span) is not sentence and (has_noun or other.is_phrase or title.is_phrase)
+        analysis.get_sentence(other.span) is not sentence and (title.has_event_noun or other.is_phrase or title.is_phrase)
         for other in candidates
         if other.span and words & _list_distinctive_words(other.text)
     )
@@ -136,6 +143,10 @@ def _reward_agreement(title: Title, candidates: list[Title], analysis: Analysis)
 
 def _qualify_generic(title: Title, scope: Scope, location: Location | None, analysis: Analysis) -> Title:
     """Turn "Appointment" into "Appointment at Larch House Dental"."""
+    sentences = [scope.anchor.sentence, *scope.nearby]
+    specialties = (SPECIALTY.search(analysis.masked, item.span.start, item.span.end) for item in sentences)
+    if (specialty := next(filter(None, specialties), None)) and "appointment" in title.text.lower():
+        return replace(title, text=f"{specialty.group()} appointment", score=CONFIDENT_SCORE)
     if location:
         text = f"{title.text} at {location.text.split(',')[0]}"
     elif analysis.passage.sender:
@@ -213,8 +224,12 @@ def _score_line(name: TextSpan, base_score: float, analysis: Analysis) -> Title:
 def _find_in_entry(scope: Scope, analysis: Analysis) -> Iterator[Title]:
     """Read a list entry such as "Fri 12 Feb - Swimming carnival, 9.30am, Olympic Pool"."""
     sentence, clause = scope.anchor.sentence, scope.anchor.clause
-    if sentence.is_prose or sentence.is_subject:
+    is_dated_entry = DATED_ENTRY.match(analysis.masked, clause.start, clause.end) is not None
+    if (sentence.is_prose and not is_dated_entry) or sentence.is_subject:
         return
+    for part in split_parts(clause, analysis):
+        if opponent := OPPONENT_LEAD.match(analysis.masked, part.start, part.end):
+            yield _create_title(TextSpan(opponent.end(), part.end), LABELLED_SCORE, analysis, prefix="Match v ")
     cells = [cell for cell in sentence.cells if cell.kind is None]
     if not sentence.is_whole_line or not cells:
         if sentence.cells or scope.is_sole:
@@ -237,11 +252,11 @@ def _find_in_headings(scope: Scope, analysis: Analysis) -> Iterator[Title]:
         bonus = -1.5 if is_remote else is_below_date * (0.5 if scope.is_sole else 1.5)
         lines.append((scope.heading.span, HEADING_SCORE + bonus))
     shared_penalty = 0 if scope.is_sole else 1.5
-    if passage.subject_length:
+    if passage.subject_length and not analysis.sentences[0].is_greeting:
         lines.append((TextSpan(0, passage.subject_length), SUBJECT_SCORE - shared_penalty))
     for rank, span in enumerate(passage.headline_spans[:4]):
-        is_letterhead = any(item.is_greeting and item.span.start > span.start for item in scope.nearby)
-        lines.append((span, HEADLINE_SCORE - rank * 0.75 - shared_penalty * 1.5 - 3 * is_letterhead))
+        is_letterhead = any(item.is_greeting for item in scope.nearby)
+        lines.append((span, HEADLINE_SCORE - rank * 0.75 - shared_penalty * 1.5 - 3.5 * is_letterhead))
     for sentence in [*scope.nearby, *scope.shared]:
         if sentence is not scope.heading and is_heading(sentence, analysis):
             distance = scope.measure_distance(sentence)
@@ -258,7 +273,7 @@ def _find_in_sentences(scope: Scope, analysis: Analysis) -> Iterator[Title]:
     anchor = scope.anchor
     sources: list[tuple[Sentence, TextSpan, float]] = [(anchor.sentence, anchor.clause, 0)]
     if anchor.clause != anchor.sentence.span:
-        sources.append((anchor.sentence, anchor.sentence.span, 1.0))
+        sources.append((anchor.sentence, anchor.sentence.span, OTHER_SENTENCE_PENALTY + 0.25))
     repeated = {item.sentence.index for item in anchor.repeats}
     for sentence in [*scope.nearby, *scope.shared]:
         distance = min(scope.measure_distance(sentence), 10)

@@ -120,6 +120,17 @@ OLD_VALUE_BEFORE = re.compile(
     r"|\b(?:can't|cannot|can no longer) (?:do|make)|(?:^\W{0,3}|\()(?:was|previous|original|old)\b[^.\x01]{0,30})"
     r"[ \t:]{0,3}(?:\x02+ on )?\Z"
 )
+# "Previous flight details", "Your new appointment is:"
+VERSION_HEADING = re.compile(
+    r"(?:your |the )?(?:(?P<old>previous|original|old)|new|updated|revised|rescheduled) "
+    r"(?:(?:flight|appointment|booking|itinerary|schedule|date|time|details|and|is|are|was) ?){1,4}:?"
+)
+# Anywhere in an item, these hint at a change that the precise cues may have missed.
+CHANGE_HINT = compile_terms(r"""
+    regret, we(?:'re| are) (?:very |so |really )?sorry to, apologies for (?:the|any) (?:change|confusion|short)
+    no longer, instead of, (?:have|'ve) changed, scrapped, abandoned, suspended, amendment, mistake
+    (?:sorry|apolog\w+)[^.]* (?:wrong|error), can(?:no|')t (?:go ahead|make)
+""")
 MOVE_WORDS = compile_terms(r"""
     (?:been|be|is|are|was|has|have|'ve|'s|had to|having to) (?:now |being )?(?:moved?|moving|re-?scheduled?|re-?arranged?|re-?booked|brought forward|put back|pushed back)
     rescheduled, rearranged, postponed, (?:time|date|venue|schedule|room|location) (?:change|has changed)
@@ -208,7 +219,7 @@ END_AFTER = compile_opening(r"finish, end, close, pick[ -]?up, collection")
 LIMIT_BEFORE = compile_ending("by, before, after, no later than")
 DURATION_BEFORE = compile_ending(r"""
     (?:lasts?|lasting|runs?|running|takes?|needs?|allow|duration|length|run(?:ning)? ?time)(?: for| is| of)?:?(?: about| around| approx\w*\.?| roughly)?
-    (?:scheduled|booked|blocked(?: out)?|set aside)(?: for)?, \x02+\W? \(?(?:for )?(?:about |approx\w*\.? )?
+    keep it to, (?:scheduled|booked|blocked(?: out)?|set aside)(?: for)?, \x02+\W? \(?(?:for )?(?:about |approx\w*\.? )?
 """)
 # What can start or leave at an event's start time, besides the event itself.
 EVENT_SUBJECT = compile_terms("it, we, coach(?:es)?, bus(?:es)?, children, students, pupils, fun, action, things")

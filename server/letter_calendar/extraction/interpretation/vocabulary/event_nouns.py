@@ -31,7 +31,7 @@ SPECIFIC_NOUNS = r"""
     physio, physiotherapy, therapy, counsell?ing, massage, facial, manicure, pedicure, haircut
     groom, grooming, filling, extraction, root canal, cleaning, physical, eye test, follow-up
     mot, inspection, installation, install, repairs?, tune-up, fitting, fumigation, maintenance
-    oil change, scale (?:and|&) polish, interruption, valuation, viewing, walk-?through, outage, shut-?off, shutdown, closure, removal
+    oil change, scale (?:and|&) polish, interruption, testing, valuation, viewing, walk-?through, outage, shut-?off, shutdown, closure, removal
     delivery, interview, webinar, seminar, workshop, masterclass, conference, summit, symposium
     convention, expo, hackathon, lecture, keynote, agm, egm, all-hands, town hall meeting, offsite
     stand-?up, retro, retrospective, demo, briefing, onboarding, appraisal, hearing, mediation
@@ -60,6 +60,8 @@ STANDALONE_NOUN = re.compile(
     r"|reservation|consultation|assessment|procedure|match|game|fixture|race|practice|performance"
     r"|show|talk|presentation|service|collection|test|move|closing|reception|review|stay|walk|swim|table)(?:e?s)?"
 )
+# The hospital department that says what an appointment is for.
+SPECIALTY = re.compile(r"\b(?!techn|apol|bio|geo|soci|eco)(?:[a-z]{3,14}ology|orthopa?edics?|pa?ediatrics?|podiatry|antenatal|maternity|fracture)\b")
 SPECIFIC_NOUN = re.compile(rf"(?<![\w'-]){join_terms(SPECIFIC_NOUNS)}(?![\w-])")
 EVENT_NOUN = re.compile(
     rf"(?<![\w'])(?:(?P<specific>{join_terms(SPECIFIC_NOUNS)})|{join_terms(GENERIC_NOUNS)})(?![\w-])"

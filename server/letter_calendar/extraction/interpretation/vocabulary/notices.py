@@ -13,7 +13,7 @@ NOTICE_TERMS = r"""
     thanks, welcome, hello, fyi, re, fwd?, request, accepted, final, friendly, quick, note, issue
     parents, carers, guardians, families, everyone, sharp, start, starts, doors, open, free, entry
     admission, all, rsvp, tbc, home, away, morning, afternoon, evening, onwards, ko, kick-off, late
-    enrol+ment, quote, accepted, first, second, third, meet, share, permission, form, venue, location, where, when, what, itinerary, week, month, term, coming, soon, approx, online
+    enrol+ment, quote, accepted, r(?:oun)?d, wk, first, second, third, meet, share, permission, form, venue, location, where, when, what, itinerary, week, month, term, coming, soon, approx, online
 """
 NOTICE_WORDS = re.compile(join_terms(NOTICE_TERMS))
 # "Reminder about your ", "You're invited to "

@@ -28,7 +28,7 @@ VENUE_NOUNS = (
     trailhead, campsite, campground, zoo, aquarium, vineyard, winery, brewery, pub, bar, tavern, arms
     taproom, diner, pizzeria, bakery, shop, store, mall, market, plaza, square, station, airport
     terminal, depot, car park, parking lot, entrance, gates?, memorial, ymca, legion, exchange, venue
-    undercroft, crypt, vestry, yard, shelter, cottage, cabin, lot, shed, tower, bandstand, racecourse, showgrounds?, fairgrounds?, allotments?, orchard, ranch, terrace
+    undercroft, crypt, vestry, yard, backyard, taverna, osteria, shelter, cottage, cabin, lot, shed, tower, bandstand, racecourse, showgrounds?, fairgrounds?, allotments?, orchard, ranch, terrace
 """
 )
 STREET_NOUNS = r"""
@@ -51,9 +51,10 @@ POSTAL_CODE = re.compile(
     r"|(?:nsw|vic|qld|wa|sa|tas|act|nt) \d{4})\b"
 )
 ONLINE_VENUE = compile_terms("zoom, (?:microsoft|ms) teams, (?<=on )teams, (?<=via )teams, google meet, webex, skype")
+REMOTE_EVENT = compile_terms("calls?, webinar, online, virtual(?:ly)?, video, phone, livestream, dial, link")
 # With no name beside them, these are too vague to be a location: "in school", "at home".
 VAGUE_VENUE = re.compile(
     r"school|home|class|office|rooms?|club|course|practice|venue|building|store|shop|house|health"
     r"|nursery|gates?|entrance|cent(?:re|er)|department|unit|floor|therapy|market|medical|green"
-    r"|lot|common|exchange|track|block|reserve|college|classrooms?|surgery|clinic|bar|hospital|primary"
+    r"|(?:top|ground) floor|offices|lot|common|exchange|track|block|reserve|college|classrooms?|surgery|clinic|bar|hospital|primary"
 )
