@@ -10,7 +10,7 @@ from letter_calendar.extraction.document import PagedDocument
 from letter_calendar.extraction.grammar.date_ranges import DateMention, find_dates
 from letter_calendar.extraction.grammar.folding import fold_text
 from letter_calendar.extraction.interpretation.events import read_events
-from letter_calendar.extraction.merging import select_upcoming
+from letter_calendar.extraction.merging import remove_duplicates, select_upcoming
 from letter_calendar.extraction.pages.reader import read_pages
 from letter_calendar.extraction.pages.refinement import refine_events
 from letter_calendar.extraction.passage import Passage
@@ -66,7 +66,7 @@ def _read_document(
             is_reference_date_known=True,
             ignored_spans=(*document.ignored_spans, letter_date.span),
         )
-    return refine_events(select_upcoming(read_events(passage, context), context), document)
+    return refine_events(remove_duplicates(select_upcoming(read_events(passage, context), context)), document)
 
 
 def _find_letter_date(text: str, sent_date: date, locale: str) -> DateMention | None:

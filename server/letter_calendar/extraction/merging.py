@@ -28,10 +28,23 @@ def select_upcoming(events: Iterable[ExtractedEvent], context: ExtractionContext
 
 
 def remove_duplicates(events: Iterable[ExtractedEvent]) -> list[ExtractedEvent]:
-    unique: dict[tuple[date, str], ExtractedEvent] = {}
+    """Of the events that share a start and most of a title, keep the most confident."""
+    unique: list[ExtractedEvent] = []
     for event in events:
-        unique.setdefault((event.start, event.title.casefold()), event)
-    return list(unique.values())
+        index = next((i for i, item in enumerate(unique) if _is_duplicate(event, item)), None)
+        if index is None:
+            unique.append(event)
+        elif event.confidence > unique[index].confidence:
+            unique[index] = event
+    return unique
+
+
+def _is_duplicate(first: ExtractedEvent, second: ExtractedEvent) -> bool:
+    if first.start != second.start or first.uid != second.uid:
+        return False
+    first_words, second_words = (set(event.title.casefold().split()) for event in (first, second))
+    is_same_place = not first.is_all_day and first.location and first.location == second.location
+    return first_words <= second_words or second_words <= first_words or bool(is_same_place and first_words & second_words)
 
 
 def shift_evidence(event: ExtractedEvent, offset: int, page_offset: int = 0) -> ExtractedEvent:

@@ -1,8 +1,10 @@
 """Decides which messages of a thread give the email's events."""
 
 from dataclasses import replace
+from datetime import datetime
 
 from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.grammar.times import TimeMention
 from letter_calendar.extraction.interpretation.analysis import analyze_passage
 from letter_calendar.extraction.interpretation.changes import find_change
 from letter_calendar.extraction.interpretation.events import read_events
@@ -56,10 +58,21 @@ def _apply_note(
         return [hold_reasons.hold_event(cancelled, [hold_reasons.CANCELLED])]
     starts = {event.start for event in events}
     differing = [event for event in note_events if not event.is_all_day and event.start not in starts]
-    has_new_time = any(item.start not in {getattr(start, "time", lambda: None)() for start in starts} for item in analysis.times)
+    known_times = {value.time() for event in events for value in (event.start, event.end) if isinstance(value, datetime)}
+    has_new_time = any(item.start not in known_times for item in analysis.times)
+    if len(events) == 1 and len(analysis.times) == 1 and has_new_time and hold_reasons.EARLIER_MESSAGE in events[0].hold_reasons:
+        events = [_apply_time(events[0], analysis.times[0], context)]
     if changes or differing or has_new_time:
         return [hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES]) for event in events]
     return events
+
+
+def _apply_time(event: ExtractedEvent, mention: TimeMention, context: ExtractionContext) -> ExtractedEvent:
+    """Give `event` the time of a reply such as "11:30 sounds fine", which names no day."""
+    zone = mention.zone.get_zone(context.timezone) if mention.zone else context.timezone
+    start = datetime.combine(get_day(event.start), mention.start, zone)
+    reasons = tuple(reason for reason in event.hold_reasons if reason != hold_reasons.MISSING_TIME)
+    return replace(event, start=start, end=start + mention.duration if mention.duration else None, note=None, hold_reasons=reasons)
 
 
 def _complete_from_earlier(event: ExtractedEvent, earlier: list[ExtractedEvent]) -> ExtractedEvent:

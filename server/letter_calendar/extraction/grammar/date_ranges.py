@@ -51,7 +51,7 @@ BETWEEN = re.compile(r"\bbetween (?:the (?:hours|dates) of )?\Z")
 # In "moved from 3 May to 10 May", the two values are not a range.
 MOVED_FROM = re.compile(
     r"\b(?:mov(?:ed?|ing)|chang(?:ed?|ing)|reschedul\w+|postponed|switch\w*|pushed|shifted"
-    r"|brought forward|rearranged|put back)\b[^.\n]{0,50}\bfrom (?:the )?\Z"
+    r"|adjust\w*|brought forward|rearranged|put back)\b[^.\n]{0,70}\bfrom (?:the )?\Z"
 )
 # "tomorrow (Tuesday 12 January)" names one date twice.
 APPOSITION_LINK = re.compile(r"(?: (?:morning|afternoon|evening|night))?[ ,(:-]{1,3}")

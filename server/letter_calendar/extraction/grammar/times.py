@@ -13,7 +13,7 @@ from letter_calendar.extraction.grammar.clocks import (
 from letter_calendar.extraction.grammar.date_ranges import BETWEEN, MOVED_FROM
 from letter_calendar.extraction.grammar.dates import NUMBERED_NOUN_BEFORE
 from letter_calendar.extraction.grammar.vocabulary import RANGE_WORD, UNIT_NOUNS
-from letter_calendar.extraction.grammar.zones import ZoneMention, match_zone
+from letter_calendar.extraction.grammar.zones import ZoneMention, find_general_zone, match_zone
 from letter_calendar.extraction.patterns import (
     compile_ending,
     compile_terms,
@@ -90,7 +90,8 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
         index += 1
         while mention and index < len(clocks) and clocks[index].span.start < mention.span.end:
             index += 1
-    return mentions
+    general_zone = find_general_zone(text) if mentions else None
+    return [replace(item, zone=item.zone or general_zone) for item in mentions] if general_zone else mentions
 
 
 def _mask_dates(text: str, spans: list[TextSpan]) -> str:

@@ -8,8 +8,8 @@ from letter_calendar.extraction.patterns import join_terms, split_terms
 
 # People write "EST" in July too, so an abbreviation names a region and not a fixed offset.
 ZONE_SPELLINGS = {
-    "UTC": "utc, z",
-    "Europe/London": "gmt, bst, uk time, uk, london time, british summer time, greenwich mean time",
+    "UTC": "utc, gmt, z, greenwich mean time",
+    "Europe/London": "bst, uk time, uk, london time, british summer time",
     "Europe/Dublin": "irish time, dublin time, irish standard time",
     "Europe/Paris": "cet, cest, central european, paris time, french time, brussels time",
     "Europe/Berlin": "berlin time, german time, amsterdam time, madrid time, rome time",
@@ -43,18 +43,19 @@ LOCAL_READINGS = {
     "cst": {"America/Regina", "Asia/Shanghai"},
     "aest": {"Australia/Brisbane"},
     "acst": {"Australia/Darwin"},
-    "gmt": {"Europe/Dublin"},
+    "gmt": {"Europe/Dublin", "Europe/London"},
 }
 
 # " (UTC+2)"
-OFFSET = re.compile(r"[ ,(]{0,3}(?:utc|gmt) ?(?P<hours>[+-](?:1[0-2]|0?\d))(?::?00)?(?![\d:])\)?")
+OFFSET = re.compile(r"[ ,(]{0,3}(?:(?:utc|gmt) ?|(?=\+\d\d:?00)|(?<=:\d\d:\d\d)|(?<=:\d\d:\d\d ))(?P<hours>[+-](?:1[0-2]|0?\d))(?::?00)?(?![\d:])\)?")
 # " Eastern Standard Time"
 NAMED_ZONE = re.compile(
-    rf"[ ,(\[]{{0,3}}(?:us )?(?P<name>{join_terms(ZONE_KEYS)})"
+    rf"[ \t,(\[]{{0,3}}(?:us )?(?P<name>{join_terms(ZONE_KEYS)})"
     r"(?P<suffix>(?: standard| daylight| summer)? time)?(?![\w'])(?: \(us (?:and|&) canada\))?[)\]]?"
 )
 # "7pm, Central Library" and "2pm Mt Eden" name a venue and no zone.
 VENUE_CONTINUATION = re.compile(r"(?:(?<=mt)\.)? (?!(?:on|in|at|to|for|and|via|with|or|until|if|so)\b)[a-z]")
+GENERAL_ZONE_LEAD = re.compile(r"\b(?:all times?(?: (?:are|shown|listed|given|below|in)){0,4}:?|time ?zone(?: is)?:?)(?=[ \t])")
 VENUE_WORDS = {"central", "eastern", "mountain", "pacific", "mt", "pt", "ct", "uk"}
 
 
@@ -67,6 +68,12 @@ class ZoneMention:
     def get_zone(self, account_zone: ZoneInfo) -> ZoneInfo:
         is_local = account_zone.key in LOCAL_READINGS.get(self.name, ())
         return account_zone if is_local else ZoneInfo(self.key)
+
+
+def find_general_zone(text: str) -> ZoneMention | None:
+    """Find the zone that a remark such as "All times are Eastern" gives to every time."""
+    lead = GENERAL_ZONE_LEAD.search(text)
+    return match_zone(text, lead.end()) if lead else None
 
 
 def match_zone(text: str, position: int) -> ZoneMention | None:

@@ -14,7 +14,7 @@ from letter_calendar.extraction.interpretation.layout import Sentence
 from letter_calendar.extraction.interpretation.phrases import list_content_words
 from letter_calendar.extraction.interpretation.time_roles import TimeRole, classify_times
 from letter_calendar.extraction.interpretation.vocabulary import cues
-from letter_calendar.extraction.interpretation.vocabulary.event_nouns import EVENT_NOUN
+from letter_calendar.extraction.interpretation.vocabulary.event_nouns import EVENT_NOUN, SPECIFIC_NOUN
 from letter_calendar.extraction.types import TextSpan
 
 # A stay or a trip whose start and end are stated apart lasts at most this long.
@@ -141,7 +141,8 @@ def _is_end_of(anchor: Anchor, previous: Anchor, analysis: Analysis) -> bool:
         return False
     start_lead, lead = (analysis.get_text_before(item.mention.span).rsplit(DATE_MASK, 1)[-1] for item in (previous, anchor))
     is_field = not anchor.sentence.is_prose and len(list_content_words(lead)) <= 3
-    if (is_field or day_count <= 7) and any(first.search(start_lead) and last.search(lead) for first, last in cues.START_END_LEADS):
+    is_span = is_field and not (SPECIFIC_NOUN.search(lead) or "term" in lead or "school" in lead)
+    if (is_span or (anchor.sentence.is_prose and day_count <= 7)) and any(first.search(start_lead) and last.search(lead) for first, last in cues.START_END_LEADS):
         return True
     match = cues.END_DATE_BEFORE.search(lead)
     if not match or (match.group().startswith("return") and cues.OUTWARD_LEG.search(start_lead)):

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from datetime import time
+from datetime import time, timedelta
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
@@ -20,6 +20,8 @@ BASE_CONFIDENCE = 0.88
 CONFIRMATION_WEIGHT = 0.025
 # Few events start before this, so such a time is more often a misreading or a timestamp.
 EARLIEST_USUAL_START = time(5)
+# A longer range is more often an old and a new time than one event.
+MAX_USUAL_LENGTH = timedelta(hours=14)
 # A "to be confirmed" this near, in sentences, is taken to be about the event.
 TENTATIVE_RADIUS = 4
 
@@ -50,6 +52,7 @@ def list_hold_reasons(draft: Draft, analysis: Analysis) -> list[HoldReason]:
         *([CHANGE_REASONS[draft.change_kind]] if draft.change_kind else []),
         *_check_date(draft, analysis),
         *_check_time(draft),
+        *_check_zone(draft, analysis),
         *_check_commitment(draft, analysis),
         *_check_series(draft),
         *_check_names(draft, analysis),
@@ -87,7 +90,7 @@ def _check_time(draft: Draft) -> Iterator[HoldReason]:
         yield hold_reasons.SEVERAL_TIMES
     if schedule.is_start_remote or schedule.start.role is TimeRole.END:
         yield hold_reasons.UNCERTAIN_TIME
-    if schedule.is_end_doubtful:
+    if schedule.is_end_doubtful or (schedule.start.mention.duration or timedelta()) > MAX_USUAL_LENGTH:
         yield hold_reasons.UNCERTAIN_END
     if schedule.start.mention.start < EARLIEST_USUAL_START:
         yield hold_reasons.NIGHT_TIME
@@ -95,6 +98,15 @@ def _check_time(draft: Draft) -> Iterator[HoldReason]:
         yield hold_reasons.LOCAL_TIMES
     if draft.scope.anchor.mention.last_date:
         yield hold_reasons.SEVERAL_DAYS
+
+
+def _check_zone(draft: Draft, analysis: Analysis) -> Iterator[HoldReason]:
+    """Hold a time without a zone of its own when the text around it speaks of one."""
+    start = draft.schedule.start
+    if start and not start.mention.zone:
+        sentences = [draft.scope.anchor.sentence, *draft.scope.nearby]
+        if any(cues.ZONE_WORDS.search(analysis.get_masked(item.span)) for item in sentences):
+            yield hold_reasons.UNKNOWN_ZONE
 
 
 def _check_commitment(draft: Draft, analysis: Analysis) -> Iterator[HoldReason]:

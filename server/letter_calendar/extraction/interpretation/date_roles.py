@@ -132,6 +132,8 @@ def _is_recent_past(mention: DateMention, before: str, after: str, analysis: Ana
         return True
     if cues.PAST_WORDS.search(clause) and not cues.FUTURE_WORDS.search(clause):
         return not (mention.is_calendar_date and TIME_MASK in clause and 0 < day_count < PAST_TENSE_DAY_COUNT)
+    if mention.doubt is DateDoubt.DISTANT_WITHOUT_YEAR and (cues.PAST_PARTICIPLE_BEFORE.search(before) or cues.PAST_WORDS.search(analysis.get_text_before(mention.span))):
+        return True
     if day_count <= JUST_PASSED_DAY_COUNT or not mention.is_calendar_date:
         return False
     return not (is_announced and not cues.PAST_WORDS.search(clause)) and not _continues_list(mention, analysis)
@@ -140,7 +142,7 @@ def _is_recent_past(mention: DateMention, before: str, after: str, analysis: Ana
 def _continues_list(mention: DateMention, analysis: Analysis) -> bool:
     """Whether the date follows one shortly before it, like the last row of a year's calendar."""
     window = TextSpan(mention.span.start - LIST_WINDOW, mention.span.start)
-    gaps = [(mention.first_date - item.first_date).days for item in select_within(analysis.dates, window)]
+    gaps = [(mention.first_date - item.first_date).days for item in select_within(analysis.dates, window) if item.first_date >= analysis.reference_date]
     return len(gaps) > 1 and gaps[0] > 365 - JUST_PASSED_DAY_COUNT and 0 < gaps[-1] < PAST_TENSE_DAY_COUNT
 
 

@@ -83,7 +83,7 @@ def _draft_events(scope: Scope, series: Series | None, analysis: Analysis) -> It
         scope.anchor.repeats.append(repeat)
         scope = replace(scope, nearby=[sentence, *(item for item in scope.nearby if item is not sentence)])
     schedule = choose_schedule(scope, analysis)
-    location = choose_location(scope, analysis)
+    location = choose_location(scope, schedule.start.sentence if schedule.start else None, analysis)
     title = choose_title(scope, location, analysis)
     if scope.anchor.date.role is DateRole.DEADLINE:
         title = replace(title, text=f"Deadline: {title.text}"[:80])

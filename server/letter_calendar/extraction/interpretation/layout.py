@@ -69,7 +69,7 @@ def split_sentences(original: str, masked: str, subject_length: int) -> list[Sen
     block_index = 0
     is_signature = False
     for line_index, (line, cells) in enumerate(_split_lines(masked)):
-        block_index += masked[max(0, line.start - 2) : line.start] == "\n\n"
+        block_index += "\n\n" in masked[sentences[-1].span.end if sentences else 0 : line.start]
         is_subject = line.start < subject_length
         is_row = "\t" in masked[line.start : line.end]
         spans = list(_split_line(masked, line, splits_at_punctuation=not (is_subject or is_row)))
@@ -155,9 +155,9 @@ def _split_lines(masked: str) -> Iterator[tuple[TextSpan, list[Cell]]]:
     column_labels: list[str] = []
     pending_label = ""
     for match in LINE.finditer(masked):
-        line = TextSpan(*match.span())
+        line = TextSpan(match.end() - len(match.group().lstrip(" ")), match.end())
         texts = [text.strip(LABEL_PUNCTUATION) for text in match.group().split("\t")]
-        if not any(texts):
+        if not re.search(r"[\w\x00-\x03]", match.group()) and match.group() != "--":
             continue
         if len(texts) == 1:
             label = re.sub(r"^\W+", "", texts[0])

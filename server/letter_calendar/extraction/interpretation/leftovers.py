@@ -25,7 +25,7 @@ from letter_calendar.extraction.types import TextSpan
 # How many sentences on either side of the date are examined.
 RADIUS = 2
 
-PLACE_PREPOSITION = re.compile(r"\b(?:at|in|outside) ")
+PLACE_PREPOSITION = re.compile(r"\b(?:at|in|outside|(?<=[\x01\x02] )from) ")
 
 
 def has_unused_name(draft: Draft, analysis: Analysis) -> bool:

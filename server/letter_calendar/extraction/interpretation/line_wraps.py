@@ -4,8 +4,9 @@ import re
 
 from letter_calendar.extraction.grammar.vocabulary import MONTH, WEEKDAY
 
-# Mail clients wrap plain text at between 60 and 80 columns.
-MIN_WRAP_COLUMN = 60
+# Mail clients wrap plain text at between 50 and 100 columns, most of them just above the default.
+MIN_WRAP_COLUMN = 50
+DEFAULT_WRAP_COLUMN = 68
 MAX_WRAP_COLUMN = 100
 # A shorter line was ended on purpose, whatever follows it.
 MIN_CONTINUED_LENGTH = 35
@@ -35,12 +36,15 @@ def join_wrapped_lines(text: str, folded: str) -> str:
 
 def _join_block(lines: list[str], original_lines: list[str]) -> str:
     has_sentences = any(SENTENCE_END.search(line) for line in lines)
+    # In a paragraph of several lines, the longest one shows the column at which it was wrapped.
+    longest = max(map(len, lines))
+    wrap_column = min(DEFAULT_WRAP_COLUMN, max(MIN_WRAP_COLUMN, longest)) if len(lines) > 2 else DEFAULT_WRAP_COLUMN
     pieces = [lines[0]]
     entry_start = lines[0]
     for line, next_line, next_original in zip(lines, lines[1:], original_lines[1:], strict=False):
         is_next_entry = bool(TEMPORAL_START.match(entry_start) and TEMPORAL_START.match(next_line))
         is_wrapped = _is_badge(line, next_line) or (
-            not is_next_entry and _is_wrapped(line, next_line, next_original, has_sentences)
+            not is_next_entry and _is_wrapped(line, next_line, next_original, wrap_column if has_sentences else None)
         )
         pieces += [" " if is_wrapped else "\n", next_line]
         entry_start = entry_start if is_wrapped else next_line
@@ -51,7 +55,8 @@ def _is_badge(line: str, next_line: str) -> bool:
     return bool(BADGE_LINE.fullmatch(line) and BADGE_CONTINUATION.match(next_line))
 
 
-def _is_wrapped(line: str, next_line: str, next_original: str, has_sentences: bool) -> bool:
+def _is_wrapped(line: str, next_line: str, next_original: str, wrap_column: int | None) -> bool:
+    """`wrap_column` is None for a block without sentences, such as a list or an address."""
     if len(line) < MIN_CONTINUED_LENGTH or "\t" in line or "\t" in next_line or not next_line:
         return False
     if OPEN_ENDING.search(line[-6:]):
@@ -61,5 +66,5 @@ def _is_wrapped(line: str, next_line: str, next_original: str, has_sentences: bo
     if next_original.lstrip()[:1].islower():
         return True
     next_word_length = len(next_line.split(" ", 1)[0])
-    is_full = MIN_WRAP_COLUMN + 8 < len(line) + 1 + next_word_length and len(line) <= MAX_WRAP_COLUMN
-    return is_full and has_sentences and not next_line.startswith("  ") and not line.endswith(":")
+    is_full = wrap_column is not None and wrap_column < len(line) + 1 + next_word_length
+    return is_full and len(line) <= MAX_WRAP_COLUMN and not next_line.startswith("  ") and not line.endswith(":")

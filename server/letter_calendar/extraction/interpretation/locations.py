@@ -25,6 +25,7 @@ from letter_calendar.extraction.interpretation.vocabulary.notices import NOTICE_
 from letter_calendar.extraction.interpretation.vocabulary.venue_nouns import (
     ONLINE_VENUE,
     PREMISES_NOUN,
+    ROOM_CODE,
     STREET_NAME,
     VAGUE_VENUE,
     VENUE_NOUN,
@@ -49,6 +50,7 @@ NAME_SCORE = 7.0
 TOWN_SCORE = 5.0
 ONLINE_SCORE = 7.5
 PREMISES_SCORE = 5.2
+TIME_SENTENCE_PENALTY = 0.4
 OTHER_LINE_PENALTY = 1.0
 OTHER_SENTENCE_PENALTY = 2.5
 PENALTY_PER_SENTENCE = 0.2
@@ -60,8 +62,9 @@ SIDE_ERRAND = compile_terms(r"""
     hand(?:ed)?, return(?:ed)?, donations?, forms?, contact, e-?mail, call, phone, ring, pay, sign up
     afterwards, followed by, refreshments, questions, enquiries, lost property, posted, left, bring
 """)
+BOOKING_WORDS = compile_terms("appointments?, appt, booked, booking, reservation, table, check-in, reminder (?:of|about|that) your")
 # A booking that does not take place at the sender's address.
-HOME_VISIT = compile_terms("engineer, technician, deliver\\w*, your (?:home|property), video, phone call, online")
+HOME_VISIT = compile_terms("engineer, technician, deliver\\w*, your (?:home|property), video (?:call|consultation), (?:tele)?phone (?:call|consultation|appointment)")
 # The words before the place in "at 7pm in our loft" and "is at my place".
 FAMILIAR_LEAD = re.compile(r"(?:[\x01\x02] (?:at|in) (?:the|our|my)|at (?:our|my)) \Z")
 CONTINUATION_LINK = re.compile(r", ?| - | \(| \| | (?:at|in|on|of) (?:the )?")
@@ -82,8 +85,9 @@ class Location:
         return self.score >= CONFIDENT_SCORE
 
 
-def choose_location(scope: Scope, analysis: Analysis) -> Location | None:
-    candidates = [*_find_candidates(scope, analysis), *_find_premises(scope, analysis)]
+def choose_location(scope: Scope, time_sentence: Sentence | None, analysis: Analysis) -> Location | None:
+    """`time_sentence` gives the event's start time, and often its place too."""
+    candidates = [*_find_candidates(scope, time_sentence, analysis), *_find_premises(scope, analysis)]
     best = max(candidates, key=lambda item: item.score, default=None)
     if best is None or best.score < MIN_SCORE:
         return None
@@ -106,7 +110,7 @@ def _create_location(span: TextSpan, score: float, analysis: Analysis) -> Locati
     return Location(restore_case(text), span, score)
 
 
-def _find_candidates(scope: Scope, analysis: Analysis) -> Iterator[Location]:
+def _find_candidates(scope: Scope, time_sentence: Sentence | None, analysis: Analysis) -> Iterator[Location]:
     anchor = scope.anchor
     yield from _find_in_sentence(anchor.sentence, anchor.clause, 0, scope, analysis)
     if anchor.clause != anchor.sentence.span:
@@ -117,6 +121,7 @@ def _find_candidates(scope: Scope, analysis: Analysis) -> Iterator[Location]:
         distance = 3 if sentence in scope.shared else scope.measure_distance(sentence)
         penalty = OTHER_SENTENCE_PENALTY if sentence.is_prose or sentence.is_subject else OTHER_LINE_PENALTY
         penalty += PENALTY_PER_SENTENCE * min(distance, 15)
+        penalty = min(penalty, TIME_SENTENCE_PENALTY) if sentence is time_sentence else penalty
         yield from _find_in_sentence(sentence, sentence.span, penalty, scope, analysis)
 
 
@@ -166,7 +171,9 @@ def _find_after_prepositions(
         preposition, text = match[1], analysis.get_masked(name)
         is_cased = has_case(name, analysis)
         is_name = (is_capitalized(name, analysis) or not is_cased) and not text[0].isdigit()
-        if is_place(name, analysis, is_expected=preposition in {"at", "@", "in", "outside"}):
+        if preposition in {"at", "in"} and ROOM_CODE.fullmatch(text) and not text.isdigit():
+            score = VENUE_SCORE - 0.5
+        elif is_place(name, analysis, is_expected=preposition in {"at", "@", "in", "outside"}):
             is_vague = VAGUE_VENUE.fullmatch(text) and not (text == "office" and "my " in masked[match.end() : name.start])
             score = TOWN_SCORE if is_vague else VENUE_SCORE + 0.25 * is_name
             name = name if not is_vague or name.start == match.end() else TextSpan(match.end(), name.end)
@@ -174,7 +181,8 @@ def _find_after_prepositions(
         elif preposition.endswith(" is") or (preposition in {"at", "@"} and re.match(r"\d+ [A-Z]", analysis.get_original(TextSpan(name.start, name.start + 8)))):
             name, score = _read_numbered_name(name.start, span.end, analysis) or name, NAME_SCORE + 1
         elif preposition in {"at", "@", "visiting"} and is_name and not NOTICE_WORDS.fullmatch(text):
-            score = NAME_SCORE - bool(find_event_nouns(name, analysis)) * 3 - (0 if is_cased else 1.5)
+            is_event = any(is_capitalized(TextSpan(*noun.span()), analysis) or noun["specific"] for noun in find_event_nouns(name, analysis))
+            score = NAME_SCORE - is_event * (3 + 2 * bool(VENUE_NOUN.search(text))) - (0 if is_cased else 1.5)
             score += 1.5 * bool(VENUE_NOUN.search(text))
         elif preposition in {"in", "to"} and is_name and is_cased and is_own and not find_event_nouns(name, analysis):
             is_trip = re.search(r"(?:trip|visit|excursion|going|outing) \Z", masked[span.start : match.start()])
@@ -202,7 +210,7 @@ def _find_bare(
 ) -> Iterator[tuple[TextSpan, float]]:
     """Find a place that stands between separators: "Saturday, 7pm, The Saffron Door"."""
     is_own = sentence is scope.anchor.sentence
-    if sentence.is_prose and not is_own and "\x02" not in analysis.get_masked(span):
+    if sentence.is_prose and not is_own and "\x02" not in analysis.get_masked(span) and not is_address(span, analysis):
         return
     for part in split_parts(span, analysis):
         words = WORD.findall(analysis.get_masked(part))
@@ -218,6 +226,8 @@ def _find_bare(
         if is_place(part, analysis, is_expected=follows_time and _has_name_before(part, span, analysis)) and not VAGUE_VENUE.fullmatch(analysis.get_masked(name)):
             is_letterhead = any(item.is_greeting and item.index > sentence.index for item in scope.nearby) and sentence.index < scope.anchor.sentence.index
             yield part, VENUE_SCORE - 0.25 - 3 * (is_letterhead or sentence.is_subject) - before.endswith("(")
+        elif ROOM_CODE.fullmatch(analysis.get_masked(part)) and is_capitalized(part, analysis) and (follows_time or _is_below_time(sentence, analysis)):
+            yield part, NAME_SCORE + 0.5
         elif is_capitalized(name, analysis) and not find_event_nouns(part, analysis) and not NOTICE_WORDS.fullmatch(words[-1]):
             following = TextSpan(part.end, _extend_name(part, span.end, analysis).end)
             if following.end > following.start and is_address(following, analysis):
@@ -228,6 +238,11 @@ def _find_bare(
                 yield part, NAME_SCORE - 1.5
             elif sentence.is_whole_line and not is_own and part == trim_span(span, analysis) and sentence.index > scope.anchor.sentence.index and _extend_over_lines(part, sentence, analysis) != part:
                 yield part, VENUE_SCORE
+
+
+def _is_below_time(sentence: Sentence, analysis: Analysis) -> bool:
+    above = analysis.sentences[sentence.index - 1]
+    return above.block_index == sentence.block_index and not above.is_prose and re.search("[\x01\x02]", analysis.get_masked(above.span)) is not None
 
 
 def _has_name_before(part: TextSpan, span: TextSpan, analysis: Analysis) -> bool:
@@ -267,13 +282,15 @@ def _extend_over_lines(span: TextSpan, sentence: Sentence, analysis: Analysis) -
         if not _is_address_head(above, TextSpan(start, end), analysis):
             break
         start = above.span.start
-    for following in analysis.sentences[sentence.index + 1 : sentence.index + 4]:
+    below = analysis.sentences[sentence.index + 1 : sentence.index + 4]
+    for following in below:
         text = analysis.get_masked(following.span)
         is_other_field = any(cell.kind for cell in following.cells) or re.search("[\x00-\x03\t]", text)
         if following.is_prose or is_other_field or not following.is_whole_line:
             break
         is_same_block = following.block_index == sentence.block_index
-        if not (is_address(following.span, analysis) or (is_same_block and is_place(following.span, analysis))):
+        leads_to_address = any(item.index > following.index and item.block_index == sentence.block_index and is_address(item.span, analysis) for item in below)
+        if not (is_address(following.span, analysis) or leads_to_address or (is_same_block and is_place(following.span, analysis))):
             break
         end = following.span.end
     return TextSpan(start, end)
@@ -286,24 +303,22 @@ def _is_address_head(line: Sentence, address: TextSpan, analysis: Analysis) -> b
     if not is_plain or address.start - line.span.end > 1 or re.search("[\x00-\x03\t]", text) or not is_address(address, analysis):
         return False
     is_headline = any(is_overlapping(line.span, span) for span in analysis.passage.headline_spans[:1])
-    return is_place(line.span, analysis) or not (is_headline or find_event_nouns(line.span, analysis))
+    return is_place(line.span, analysis) or not (is_headline or line.is_signature or find_event_nouns(line.span, analysis))
 
 
 def _find_premises(scope: Scope, analysis: Analysis) -> Iterator[Location]:
     """A booking with a clinic, salon or restaurant that names no other place is at its premises."""
     sentences = [scope.anchor.sentence, *scope.nearby, *scope.shared]
     text = " ".join(analysis.get_masked(item.span) for item in sentences)
-    if not re.search(r"\b(?:appointments?|appt|booked|booking|reservation|table|check-in|reminder (?:of|about|that) your)\b", text):
+    if not BOOKING_WORDS.search(text) or HOME_VISIT.search(text):
         return
     for sentence in sentences:
         part = next(split_parts(sentence.span, analysis), None)
-        is_name = part and not sentence.is_prose and not sentence.is_subject and is_capitalized(part, analysis)
-        if part and is_name and PREMISES_NOUN.search(analysis.get_masked(part)) and is_place(part, analysis):
+        if not part or sentence.is_prose or sentence.is_subject or not is_capitalized(part, analysis):
+            continue
+        if PREMISES_NOUN.search(analysis.get_masked(part)) and is_place(part, analysis, is_expected=True):
             full = _extend_over_lines(_extend_name(part, sentence.span.end, analysis), sentence, analysis)
             yield _create_location(full, PREMISES_SCORE + 0.25, analysis)
-        elif part and is_name and sentence.is_signature and is_address(sentence.span, analysis) and not HOME_VISIT.search(text):
-            full = _extend_over_lines(_extend_name(part, sentence.span.end, analysis), sentence, analysis)
-            yield _create_location(full, MIN_SCORE + 0.5, analysis)
     sender = analysis.passage.sender
     if sender and "@" not in sender and PREMISES_NOUN.search(sender.lower()):
         yield Location(sender, None, PREMISES_SCORE)

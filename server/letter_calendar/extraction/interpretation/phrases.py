@@ -161,9 +161,12 @@ def is_place(span: TextSpan, analysis: Analysis, is_expected: bool = False) -> b
         return False
     venue_end = max(match.end() for match in venues)
     nouns = find_event_nouns(part, analysis)
+    is_expected = is_expected and not (nouns and " " in nouns[-1].group())
+    if text.startswith("no "):
+        return False
     if nouns and (nouns[-1].end() - part.start >= venue_end + is_expected or re.search(r" (?:at|in|to) ", text[nouns[0].end() - part.start :])):
         return False
-    trailing_words = [word for word in list_content_words(text[venue_end:]) if len(word) > 2]
+    trailing_words = [word for word in list_content_words(text[venue_end:]) if len(word) > 2 and not re.search(r"\d", word)]
     return not trailing_words or text[venue_end:].startswith((" of ", " on ", " at "))
 
 
@@ -179,4 +182,5 @@ def _restore_word_case(match: re.Match[str]) -> str:
     is_acronym = word in ACRONYMS or not (re.search("[aeiouy]", word) or word in ABBREVIATIONS or word[0].isdigit() or word == "rd")
     if word in MINOR_WORDS:
         return word
+    is_acronym = is_acronym or (bool(re.search(r"\d", word)) and not re.fullmatch(r"\d+(?:st|nd|rd|th)", word))
     return match.group() if is_acronym else word.capitalize()

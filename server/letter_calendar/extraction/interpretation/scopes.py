@@ -9,6 +9,7 @@ from letter_calendar.extraction.interpretation.phrases import is_place, list_con
 from letter_calendar.extraction.interpretation.spans import select_within
 from letter_calendar.extraction.interpretation.vocabulary import cues
 from letter_calendar.extraction.interpretation.vocabulary.labels import LabelKind
+from letter_calendar.extraction.interpretation.vocabulary.notices import BUTTON_LABEL
 
 # The details of an item's only event are within this many sentences of its date.
 SOLE_EVENT_RADIUS = 30
@@ -48,7 +49,9 @@ def is_heading(sentence: Sentence, analysis: Analysis) -> bool:
         return False
     has_value = any(mask in text for mask in (DATE_MASK, TIME_MASK, "\t", "\x00"))
     is_short = len(WORD.findall(text)) <= (7 if sentence.is_prose else MAX_HEADING_WORD_COUNT)
-    return is_short and not has_value and bool(list_content_words(text))
+    is_continuation = analysis.passage.text[sentence.span.start].islower() and len(text.split()) > 4
+    is_button = BUTTON_LABEL.match(text) is not None and len(text.split()) <= 5
+    return is_short and not (has_value or is_continuation or is_button) and bool(list_content_words(text))
 
 
 def build_scopes(anchors: list[Anchor], analysis: Analysis) -> list[Scope]:

@@ -9,7 +9,7 @@ from itertools import count
 
 from letter_calendar.extraction import limits
 from letter_calendar.extraction.reading.html_text import convert_html
-from letter_calendar.extraction.reading.plain_text import clean_text, unwrap_flowed_text
+from letter_calendar.extraction.reading.plain_text import clean_text, expand_indentation, unwrap_flowed_text
 from letter_calendar.extraction.types import UnreadableItemError
 
 CALENDAR_TYPES = {"text/calendar", "text/x-vcalendar", "application/ics"}
@@ -119,7 +119,7 @@ def _collect_leaf(part: Message, parts: MessageParts) -> None:
         text = _decode_text(part, payload)
         if str(part.get_param("format")).lower() == "flowed":
             text = unwrap_flowed_text(text, str(part.get_param("delsp")).lower() == "yes")
-        _append_text(text, parts)
+        _append_text(expand_indentation(text), parts)
 
 
 def _append_text(text: str, parts: MessageParts) -> None:

@@ -18,6 +18,7 @@ LONG_URL = re.compile(rf"(https?://[^\s/<>]{{1,100}})/[^\s<>]{{{MAX_URL_LENGTH},
 # [image: Logo], [cid:image001.png@01D9] and <mailto:jo@example.com>
 CLIENT_PLACEHOLDER = re.compile(r"\[(?:image|cid):[^\]\n]{0,200}\]|<(?:mailto|tel):[^>\n]{0,200}>")
 REPEATED_EMPTY_LINES = re.compile(r"\n{3,}")
+INDENTATION = re.compile(r"^[ \t>]+", re.MULTILINE)
 QUOTE_PREFIX = re.compile(r"(?: {0,3}>)+ ?")
 
 
@@ -27,6 +28,11 @@ def clean_text(text: str) -> str:
     text = CLIENT_PLACEHOLDER.sub("", LONG_URL.sub(r"\1/…", text))
     text = "\n".join(line.rstrip() for line in text.split("\n"))
     return REPEATED_EMPTY_LINES.sub("\n\n", text).strip("\n")
+
+
+def expand_indentation(text: str) -> str:
+    """In plain text, a tab at the start of a line indents it and does not end a table cell."""
+    return INDENTATION.sub(lambda match: match.group().replace("\t", "  "), text)
 
 
 def split_quote_prefix(line: str) -> tuple[int, str]:

@@ -49,11 +49,13 @@ PAST_ACTION_BEFORE = compile_ending(r"""
     (?:joined|sent|received|took place|died|passed away|came|visited|attended|went|met|wrote|spoke)(?: [\w']+){0,4} on
     (?:was|were) (?:last )?(?!scheduled|planned|booked|arranged|expected|moved|changed)\w+(?:ed|en|d|t) on
 """)
+# Too loose for any date, but enough for one that would be most of a year away: "the card you used on"
+PAST_PARTICIPLE_BEFORE = compile_ending(r"(?!scheduled|planned|booked|arranged|confirmed)\w+(?:ed|old|aid)(?: [\w']+){0,3} on")
 FUTURE_WORDS = compile_terms(r"""
     will, \w+'ll, shall, is, are, \w+'re, it's, going to, upcoming, next, coming, booked, scheduled
     confirmed, \w+'ve, ha(?:s|ve) been, hope, hoping, join, invited?, save the date, see you, takes? place, starts?, begins?, planned
 """)
-HABIT_WORDS = compile_terms("usually, normally, always, often, favou?rite, typically, most")
+HABIT_WORDS = compile_terms("usually, normally, always, often, favou?rite, typically")
 OPENING_HOURS = compile_terms(r"""
     (?:opening|office|business|store|shop|kitchen|reception|cent(?:re|er)|our|normal|regular) (?:hours|times)
     (?:are|is|'re|lines|office|now|desk) open, (?<!be )open (?:daily|from|every|weekdays|mon\w*|7|seven)
@@ -81,6 +83,7 @@ START_END_LEADS = (
     (compile_terms("depart\\w*, leav\\w+"), compile_terms("arriv\\w+, lands?")),
     (compile_terms("pick[ -]?up"), compile_terms("drop[ -]?off")),
     (compile_terms("drop[ -]?off"), compile_terms("pick[ -]?up")),
+    (compile_terms("start\\w*, begin\\w*"), compile_terms("end, ends, finish\\w*")),
     (compile_opening("from"), compile_opening("to, until")),
 )
 OUTWARD_LEG = compile_terms("outward, outbound, out, departing flight, flight, train")
@@ -104,7 +107,7 @@ SERIES_END_BEFORE = compile_ending(r"""
 
 MOVE_VERB = r"""(?:moved|moving|move|rescheduled?|rescheduling|postponed?|changed?|changing|re-?booked
 |re-?arranged?|switch(?:ed)?|push(?:ed)?|brought forward|bring\w* forward|put back|shifted|deferred
-|delayed|bumped|amended|(?:put|bring|brought)(?: [\w']+){1,3} (?:back|forward))""".replace("\n", "")
+|delayed|adjust(?:ed)?|bumped|amended|(?:put|bring|brought)(?: [\w']+){1,3} (?:back|forward))""".replace("\n", "")
 # "has been moved to", "rebooked your install for"
 NEW_VALUE_BEFORE = re.compile(
     rf"(?:(?<!your )(?<!the )\b{MOVE_VERB}\b[^.]{{0,80}}\b(?:to|for|until|till)(?: the)?(?: \x02+)?(?: on)?[ :]{{0,3}}"
@@ -114,7 +117,7 @@ NEW_VALUE_BEFORE = re.compile(
 )
 NEW_VALUE_AFTER = re.compile(r"[^.,\x01]{0,30}\binstead(?:[.!]|\Z)")
 OLD_VALUE_BEFORE = re.compile(
-    rf"(?:\b{MOVE_VERB}\b[^.]{{0,50}}\bfrom(?: the)?|\b(?:instead of|rather than|not)(?: on| at| the usual)?"
+    rf"(?:\b{MOVE_VERB}\b[^.]{{0,70}}\bfrom(?: the)?|\b(?:instead of|rather than|not)(?: on| at| the usual)?"
     r"|\b(?:originally|previously|(?:original|previous|old) (?:\w+ )?(?:date|time|appointment|booking|slot))\b[^.\x01]{0,40}"
     r"|\b(?:was|were) (?:due|scheduled|planned|booked|meant|supposed|going)\b[^.\x01]{0,30}"
     r"|\b(?:can't|cannot|can no longer) (?:do|make)|(?:^\W{0,3}|\()(?:was|previous|original|old)\b[^.\x01]{0,30})"
@@ -223,4 +226,8 @@ DURATION_BEFORE = compile_ending(r"""
 """)
 # What can start or leave at an event's start time, besides the event itself.
 EVENT_SUBJECT = compile_terms("it, we, coach(?:es)?, bus(?:es)?, children, students, pupils, fun, action, things")
+ZONE_WORDS = compile_terms(r"""
+    time ?zone, utc, (?:summer|standard|daylight|eastern|pacific|central|mountain) time
+    \x02+ \(?(?!start|finish|lunch|tea|local|arrival|end|on|in|this|same|any)\w+ time
+""")
 SHARED_DETAIL_WORDS = compile_terms("all, both, each, every")

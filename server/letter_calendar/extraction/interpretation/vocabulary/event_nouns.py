@@ -33,7 +33,7 @@ SPECIFIC_NOUNS = r"""
     mot, inspection, installation, install, repairs?, tune-up, fitting, fumigation, maintenance
     oil change, scale (?:and|&) polish, interruption, testing, valuation, viewing, walk-?through, outage, shut-?off, shutdown, closure, removal
     delivery, interview, webinar, seminar, workshop, masterclass, conference, summit, symposium
-    convention, expo, hackathon, lecture, keynote, agm, egm, all-hands, town hall meeting, offsite
+    colloquium, sprint, roundtable, q&a, social, defen[cs]e, convention, expo, hackathon, lecture, keynote, agm, egm, all-hands, town hall meeting, offsite
     stand-?up, retro, retrospective, demo, briefing, onboarding, appraisal, hearing, mediation
     jury (?:duty|service), deposition, election, flight, ferry, cruise, book club, story ?time
     clean-?up, litter[ -]?pick, working bee, blood drive, trunk[ -]or[ -]treat, egg hunt, meet-?up
@@ -48,7 +48,7 @@ GENERIC_NOUNS = r"""
     pick-?up, drop-?in, match(?:es)?, games?, fixtures?, finals?, races?, meet, practices?, friendly
     competition, contest, challenge, shows?, performances?, plays?, production, film, movie, talks?
     presentations?, discussion, panel, forum, debate, chat, sync, kick-?off, launch, opening, closing
-    reception, celebrations?, social, gathering, dance, walk, run, ride, swim, drive, sale, club
+    reception, celebrations?, series, gathering, dance, walk, run, ride, swim, drive, sale, club
     nights?, evening, morning, afternoon, days?, week, weekend, break, holidays?, meal, tea, move
     table, survey, works, stay, programme, program, group, conferences, workshops, interviews, parties
 """
@@ -62,6 +62,8 @@ STANDALONE_NOUN = re.compile(
 )
 # The hospital department that says what an appointment is for.
 SPECIALTY = re.compile(r"\b(?!techn|apol|bio|geo|soci|eco)(?:[a-z]{3,14}ology|orthopa?edics?|pa?ediatrics?|podiatry|antenatal|maternity|fracture)\b")
+# On its own and away from the date, this is what an event serves or includes.
+AMENITY = re.compile(r"breakfast|lunch|dinner|supper|coffee|drinks|raffle|photos|photographs|pictures|awards|training|maintenance|music")
 SPECIFIC_NOUN = re.compile(rf"(?<![\w'-]){join_terms(SPECIFIC_NOUNS)}(?![\w-])")
 EVENT_NOUN = re.compile(
     rf"(?<![\w'])(?:(?P<specific>{join_terms(SPECIFIC_NOUNS)})|{join_terms(GENERIC_NOUNS)})(?![\w-])"
@@ -72,5 +74,5 @@ NON_EVENT_HEAD = re.compile(
     r" (?:money|box(?:es)?|rooms?|halls?|cent(?:re|er)|fees?|menu|kit|bags?|shoes|staff|team"
     r"|ground|pitch|field|court|pool|place|street|road|lane|square|park|shop|number|reference|ref"
     r"|address|policy|forms?|link|id|code|office|desk|area|charges?|manager|coordinator|secretary"
-    r"|committee|lead|leader|teachers?|provider|notes|results?|suite|studio|theat(?:re|er)|house)\b"
+    r"|provided|included|served|(?:will be|is|are) (?:provided|included|served|available)|committee|lead|leader|teachers?|provider|notes|results?|suite|studio|theat(?:re|er)|house)\b"
 )

@@ -28,7 +28,7 @@ LABEL_TERMS = {
         experience, fixture, match, game, work, description, specialty, speciality, paper, holiday
     """,
     LabelKind.DATE: r"""
-        when, days?, appt, (?:\w+ )?dates?, (?:\w+ )?(?:date|day) ?(?:and|&|/) ?time, date of \w+
+        when, days?, appt, (?:\w+ )?dates?, (?:\w+ ){0,2}(?:date|day) ?(?:and|&|/) ?time, date of \w+
         check[ -]?in, check[ -]?out, pick[ -]?up, drop[ -]?off, return, starts?, ends?, begins
         original(?:ly)?, previous(?:ly)?, new, was, now, deadline, due, rsvp(?: by)?
     """,

@@ -50,6 +50,8 @@ POSTAL_CODE = re.compile(
     r"\b(?:p\.?o\.? box \d+|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}|[a-z]\d[a-z] \d[a-z]\d|[a-z]{2} \d{5}"
     r"|(?:nsw|vic|qld|wa|sa|tas|act|nt) \d{4})\b"
 )
+# E19-202, Wean 7500, EB 5C2
+ROOM_CODE = re.compile(r"(?!20\d\d)(?:[a-z]{2,10} (?!20\d\d)|[a-z]{1,3})?\d{1,5}(?:[a-z-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)")
 ONLINE_VENUE = compile_terms("zoom, (?:microsoft|ms) teams, (?<=on )teams, (?<=via )teams, google meet, webex, skype")
 REMOTE_EVENT = compile_terms("calls?, webinar, online, virtual(?:ly)?, video, phone, livestream, dial, link")
 # With no name beside them, these are too vague to be a location: "in school", "at home".
