@@ -10,21 +10,24 @@ from letter_calendar.extraction.document import PagedDocument
 from letter_calendar.extraction.grammar.date_ranges import DateMention, find_dates
 from letter_calendar.extraction.grammar.folding import fold_text
 from letter_calendar.extraction.interpretation.events import read_events
-from letter_calendar.extraction.merging import remove_duplicates, select_upcoming
+from letter_calendar.extraction.merging import get_day, remove_duplicates, select_upcoming
 from letter_calendar.extraction.pages.reader import read_pages
 from letter_calendar.extraction.pages.refinement import refine_events
 from letter_calendar.extraction.passage import Passage
-from letter_calendar.extraction.types import ExtractedEvent, Extraction, ExtractionContext
+from letter_calendar.extraction.types import Evidence, EvidenceField, ExtractedEvent, Extraction, ExtractionContext
 
 # A letter's own date is above its first paragraph, within this many characters.
 LETTER_HEAD_LENGTH = 700
 # A letter older than this is not being scanned for its events; the date is something else.
 MAX_LETTER_AGE_DAY_COUNT = 180
+# The furthest that "a week on Friday" reaches.
+MAX_RELATIVE_DAY_COUNT = 14
 # Reasons that a better reading of the page could remove.
 READING_CODES = {
     hold_reasons.MISSING_TIME.code,
     hold_reasons.UNCERTAIN_TITLE.code,
     hold_reasons.UNCERTAIN_LOCATION.code,
+    hold_reasons.UNKNOWN_SENT_DATE.code,
     "weekday_conflict",
     "unclear_time",
     "unclear_title",
@@ -66,7 +69,17 @@ def _read_document(
             is_reference_date_known=True,
             ignored_spans=(*document.ignored_spans, letter_date.span),
         )
-    return refine_events(remove_duplicates(select_upcoming(read_events(passage, context), context)), document)
+    events = remove_duplicates(select_upcoming(read_events(passage, context), context))
+    if letter_date:
+        events = [_cite_letter_date(event, letter_date) for event in events]
+    return refine_events(events, document)
+
+
+def _cite_letter_date(event: ExtractedEvent, letter_date: DateMention) -> ExtractedEvent:
+    """"This Friday" counts from the letter's date, so a misreading of that date must hold it too."""
+    if (get_day(event.start) - letter_date.first_date).days > MAX_RELATIVE_DAY_COUNT:
+        return event
+    return replace(event, evidence=(*event.evidence, Evidence(EvidenceField.TIME, letter_date.span)))
 
 
 def _find_letter_date(text: str, sent_date: date, locale: str) -> DateMention | None:

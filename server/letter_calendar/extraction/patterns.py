@@ -31,7 +31,7 @@ def compile_ending(terms: str) -> re.Pattern[str]:
 
 def compile_opening(terms: str) -> re.Pattern[str]:
     """With `match`, find any term as the first words of a text, ignoring leading separators."""
-    return re.compile(rf"[ \t:,()-]{{0,6}}{join_terms(terms)}(?!\w)")
+    return re.compile(rf"[ \t:,()|-]{{0,6}}{join_terms(terms)}(?!\w)")
 
 
 def search_before(

@@ -30,7 +30,7 @@ FIRST_MORNING_MINUTE = 8 * 60
 # Between these, a time without am or pm is common in both the morning and the evening.
 AMBIGUOUS_MINUTES = range(6 * 60 + 30, 9 * 60)
 
-RANGE_LINK = re.compile(rf" {{0,2}}(?:-{{1,2}}|~|{RANGE_WORD}) {{0,2}}(?:approx\.? |about |around )?")
+RANGE_LINK = re.compile(rf" {{0,2}}(?:\n?(?:-{{1,2}}>?|>>|[~→]|{RANGE_WORD})\n?) {{0,2}}(?:approx\.? |about |around )?")
 # 7 for 7.30pm
 ARRIVAL_LINK = re.compile(r" for (?:an? )?")
 # 2 or 3pm

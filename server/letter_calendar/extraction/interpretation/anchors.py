@@ -162,6 +162,16 @@ def _get_start_time(anchor: Anchor, analysis: Analysis) -> time | None:
     return next((item.mention.start for item in starts), None)
 
 
+def _list_heading_words(anchor: Anchor, analysis: Analysis) -> set[str]:
+    """Return the words of the heading that is directly above the anchor's date or dates."""
+    for above in reversed(analysis.sentences[max(1, anchor.sentence.index - 2) : anchor.sentence.index]):
+        text = analysis.get_masked(above.span)
+        if DATE_MASK not in text or list_content_words(text):
+            is_heading = above.is_whole_line and not above.is_prose and not above.is_greeting and not any(cell.kind for cell in above.cells)
+            return set(list_content_words(text)) if is_heading and DATE_MASK not in text else set()
+    return set()
+
+
 def _is_repeat(anchor: Anchor, original: Anchor, analysis: Analysis) -> bool:
     mention, first_date = anchor.mention, original.mention.first_date
     last_date = original.end.mention.first_date if original.end else original.mention.last_date
@@ -181,6 +191,9 @@ def _is_repeat(anchor: Anchor, original: Anchor, analysis: Analysis) -> bool:
     )
     if anchor.sentence.is_subject or original.date.is_new_value:
         return True
+    headings = [_list_heading_words(item, analysis) for item in (anchor, original)]
+    if all(headings) and headings[0].isdisjoint(headings[1] | original_words) and not (words and original_words and words & original_words) and len(analysis.dates) > 3:
+        return False
     if start_time and original_time:
         is_same_time = start_time == original_time
         are_entries = not anchor.sentence.is_prose and not original.sentence.is_prose

@@ -9,7 +9,7 @@ from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.interpretation.analysis import Analysis
 from letter_calendar.extraction.interpretation.date_roles import DateRole
 from letter_calendar.extraction.interpretation.draft import Draft
-from letter_calendar.extraction.interpretation.leftovers import has_unused_name, may_have_missed_location
+from letter_calendar.extraction.interpretation.leftovers import has_unused_name, is_remote, may_have_missed_location
 from letter_calendar.extraction.interpretation.time_roles import TimeRole
 from letter_calendar.extraction.interpretation.vocabulary import cues
 from letter_calendar.extraction.types import ChangeKind, HoldReason
@@ -135,5 +135,5 @@ def _check_names(draft: Draft, analysis: Analysis) -> Iterator[HoldReason]:
         yield hold_reasons.UNCERTAIN_TITLE
     if location and not location.is_confident:
         yield hold_reasons.UNCERTAIN_LOCATION
-    elif not location and draft.schedule.start and may_have_missed_location(draft, analysis):
+    elif not location and draft.schedule.start and (analysis.passage.is_document or may_have_missed_location(draft, analysis)) and not is_remote(draft, analysis):
         yield hold_reasons.UNCERTAIN_LOCATION

@@ -16,6 +16,7 @@ from letter_calendar.extraction.interpretation.phrases import (
     read_name,
     split_parts,
 )
+from letter_calendar.extraction.interpretation.scopes import Scope
 from letter_calendar.extraction.interpretation.spans import is_overlapping
 from letter_calendar.extraction.interpretation.vocabulary import cues
 from letter_calendar.extraction.interpretation.vocabulary.notices import NOTICE_WORDS
@@ -34,13 +35,20 @@ def has_unused_name(draft: Draft, analysis: Analysis) -> bool:
     return any(_is_unused_name(part, anchor.sentence, draft, analysis) for part in split_parts(anchor.clause, analysis))
 
 
+def is_remote(draft: Draft, analysis: Analysis) -> bool:
+    """Whether the event is a call or a webinar, which needs no location."""
+    texts = [analysis.get_masked(item.span) for item in _list_close_sentences(draft.scope)]
+    return REMOTE_EVENT.search(" ".join([draft.title.text.lower(), *texts])) is not None
+
+
+def _list_close_sentences(scope: Scope) -> list[Sentence]:
+    return [scope.anchor.sentence, *(item for item in scope.nearby if scope.measure_distance(item) <= RADIUS)]
+
+
 def may_have_missed_location(draft: Draft, analysis: Analysis) -> bool:
     """For an event with no location: whether the text near its date could still name one."""
     scope = draft.scope
-    sentences = [scope.anchor.sentence, *(item for item in scope.nearby if scope.measure_distance(item) <= RADIUS)]
-    if REMOTE_EVENT.search(" ".join([draft.title.text.lower(), *(analysis.get_masked(item.span) for item in sentences)])):
-        return False
-    for sentence in sentences:
+    for sentence in _list_close_sentences(scope):
         if sentence.is_signature or sentence.is_greeting or sentence.is_subject:
             continue
         if any(_is_unused_name(part, sentence, draft, analysis) for part in split_parts(sentence.span, analysis)):

@@ -53,7 +53,7 @@ PREMISES_SCORE = 5.2
 TIME_SENTENCE_PENALTY = 0.4
 OTHER_LINE_PENALTY = 1.0
 OTHER_SENTENCE_PENALTY = 2.5
-PENALTY_PER_SENTENCE = 0.2
+PENALTY_PER_SENTENCE = 0.25
 
 PREPOSITION = re.compile(r"(?<![\w@])(?:(at|@|in|on|outside|inside|to|from|by|of|off|near|visiting|venue is|address is) )")
 # "Tickets are on sale at", "Parking is available in"
@@ -71,6 +71,8 @@ CONTINUATION_LINK = re.compile(r", ?| - | \(| \| | (?:at|in|on|of) (?:the )?")
 # Labels that give the whole place, unlike "Room" or "Department".
 PRIMARY_LABEL = re.compile(r"where|location|venue|address|place|point")
 PERSON_TITLE = re.compile(r"(?:dr|mr|mrs|ms|miss|prof)\b")
+# The first line of the address that a letter or a card was posted to.
+ADDRESSEE = re.compile(r"(?:(?:mr|mrs|ms|miss)\b[^\n,]{1,40}|(?:the )?\w+ (?:family|household|residents?))\n")
 PLACEHOLDER = re.compile(r"tb[acd]|n/a|none|to be \w+|home|away|see below|online")
 
 
@@ -133,7 +135,7 @@ def _find_in_sentence(
         if cell.kind in {LabelKind.LOCATION, LabelKind.ORIGIN, LabelKind.DESTINATION} and (value := _read_value(cell.span, analysis)):
             is_primary = PRIMARY_LABEL.search(cell.label) is not None
             is_person = PERSON_TITLE.match(analysis.get_masked(value)) and not is_place(value, analysis)
-            score = LABELLED_SCORE - penalty - (0 if is_primary else 1 if is_place(value, analysis) else 2.5) - 6 * bool(is_person)
+            score = LABELLED_SCORE - penalty - (0 if is_primary or is_own else 1 if is_place(value, analysis) else 2.5) - 6 * bool(is_person)
             if re.search(r"\b(?:king|queen|double|twin|adults?|beds?)\b", analysis.get_masked(value)) and cell.label == "room":
                 continue
             if cell.label not in {"from", "to"} or is_own:
@@ -151,7 +153,8 @@ def _find_in_sentence(
         is_confirmed = is_address(rest, analysis) or STREET_NAME.search(analysis.get_masked(rest)) or VENUE_NOUN.search(analysis.get_masked(rest))
         if is_confirmed and score >= TOWN_SCORE:
             score = max(score, VENUE_SCORE) + 0.5
-        yield _create_location(full, score - penalty, analysis)
+        if not ADDRESSEE.match(analysis.get_masked(full)):
+            yield _create_location(full, score - penalty, analysis)
 
 
 def _read_value(span: TextSpan, analysis: Analysis) -> TextSpan | None:
@@ -223,7 +226,10 @@ def _find_bare(
             continue
         before = analysis.masked[max(span.start, part.start - 4) : part.start]
         follows_time = re.search(r"[\x01\x02] ?[,|\t-] ?\Z", before) is not None
-        if is_place(part, analysis, is_expected=follows_time and _has_name_before(part, span, analysis)) and not VAGUE_VENUE.fullmatch(analysis.get_masked(name)):
+        is_lone_noun = VENUE_NOUN.fullmatch(analysis.get_masked(name)) and not (follows_time or sentence.is_whole_line and not is_own and _is_below_time(sentence, analysis))
+        is_venue_line = not is_own and part == trim_span(span, analysis) and _is_below_time(sentence, analysis) and VENUE_NOUN.search(analysis.get_masked(part)) and not find_event_nouns(part, analysis) and is_capitalized(part, analysis)
+        is_expected = follows_time and _has_name_before(part, span, analysis)
+        if (is_venue_line or is_place(part, analysis, is_expected)) and not is_lone_noun and not VAGUE_VENUE.fullmatch(analysis.get_masked(name)):
             is_letterhead = any(item.is_greeting and item.index > sentence.index for item in scope.nearby) and sentence.index < scope.anchor.sentence.index
             yield part, VENUE_SCORE - 0.25 - 3 * (is_letterhead or sentence.is_subject) - before.endswith("(")
         elif ROOM_CODE.fullmatch(analysis.get_masked(part)) and is_capitalized(part, analysis) and (follows_time or _is_below_time(sentence, analysis)):

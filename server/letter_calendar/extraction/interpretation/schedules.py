@@ -56,7 +56,7 @@ def choose_schedule(scope: Scope, analysis: Analysis) -> Schedule:
     nearby = [item for sentence in scope.nearby for item in classify_times(sentence.span, analysis)]
     nearby = [item for item in nearby if not item.sentence.is_signature]
     if not any(item.role is not TimeRole.UNRELATED for item in own + nearby):
-        nearby = [item for sentence in scope.shared for item in classify_times(sentence.span, analysis)]
+        nearby = [item for sentence in scope.shared if not sentence.is_subject for item in classify_times(sentence.span, analysis)]
     schedule = Schedule()
     own, nearby = _set_superseded_aside(schedule, anchor, own, nearby, analysis)
     schedule.start = _choose_start(own, nearby, scope, analysis) or schedule.superseded
@@ -150,8 +150,11 @@ def _is_attached(item: ClassifiedTime, scope: Scope, analysis: Analysis) -> bool
     sentence = item.sentence
     distance = scope.measure_distance(sentence)
     is_bare = len(list_content_words(analysis.get_masked(sentence.span))) <= 1
-    if _has_time_label(item) or sentence.is_subject or sentence in scope.shared:
+    if _has_time_label(item) or sentence.is_subject:
         return True
+    if sentence in scope.shared:
+        text = analysis.get_masked(sentence.span)
+        return text.endswith(":") or cues.SHARED_DETAIL_WORDS.search(text) is not None or (is_bare and sentence.index < scope.anchor.sentence.index)
     if any(repeat.sentence is sentence for repeat in scope.anchor.repeats):
         return True
     before = analysis.get_text_before(item.mention.span)

@@ -21,6 +21,15 @@ SHARED_SENTENCE_COUNT = 4
 
 
 @dataclass(frozen=True)
+class Section:
+    """A range of sentence indexes about one event, or about one event on several dates."""
+
+    start: int
+    end: int
+    date_indexes: tuple[int, ...]
+
+
+@dataclass(frozen=True)
 class Scope:
     anchor: Anchor
     nearby: list[Sentence]
@@ -30,6 +39,8 @@ class Scope:
     """Sentences about this event and its neighbours alike, such as a list's introduction."""
     is_sole: bool
     """True when the passage has no other event."""
+    section_count: int = 1
+    """1 when all of the passage's events share one description."""
 
     def measure_distance(self, sentence: Sentence) -> int:
         mentions = [self.anchor, *self.anchor.repeats]
@@ -55,37 +66,42 @@ def is_heading(sentence: Sentence, analysis: Analysis) -> bool:
 
 
 def build_scopes(anchors: list[Anchor], analysis: Analysis) -> list[Scope]:
-    if len(anchors) == 1:
-        return [_build_sole_scope(anchors[0], analysis)]
-    sentences = analysis.sentences
-    anchor_indexes = sorted({anchor.sentence.index for anchor in anchors})
-    starts = {
-        index: _find_section_start(index, previous_index, analysis)
-        for previous_index, index in zip([-1, *anchor_indexes], anchor_indexes, strict=False)
-    }
-    if _has_dates_as_headings(anchor_indexes, analysis):
-        starts = {index: index for index in anchor_indexes}
-    next_starts = [*(starts[index] for index in anchor_indexes[1:]), len(sentences)]
-    ends = {
-        index: _find_section_end(index, next_start, analysis)
-        for index, next_start in zip(anchor_indexes, next_starts, strict=True)
-    } if anchors else {}
+    if len(anchors) <= 1:
+        return [_build_sole_scope(anchor, analysis) for anchor in anchors]
+    sections = _divide_sections(sorted({anchor.sentence.index for anchor in anchors}), analysis)
+    shared_by_section = _find_shared(sections, analysis)
+    section_by_index = {index: section for section in sections for index in section.date_indexes}
     scopes = []
     for anchor in anchors:
-        index = anchor.sentence.index
-        section = sentences[starts[index] : ends[index]]
-        headings = [item for item in section if _is_title_line(item, analysis)]
-        is_own_heading = headings and (headings[0].index < index or is_date_line(anchor.sentence, analysis))
-        scopes.append(
-            Scope(
-                anchor,
-                nearby=_order_nearby(anchor, section, analysis),
-                heading=headings[0] if is_own_heading else None,
-                shared=_find_shared(index, starts, ends, analysis),
-                is_sole=False,
-            )
-        )
+        section = section_by_index[anchor.sentence.index]
+        sentences = analysis.sentences[section.start : section.end]
+        heading = next((item for item in sentences if _is_title_line(item, analysis)), None)
+        if heading and heading.index > anchor.sentence.index and not is_date_line(anchor.sentence, analysis):
+            heading = None
+        shared = [] if heading and anchor.sentence.is_prose else shared_by_section[section]
+        scopes.append(Scope(anchor, _order_nearby(anchor, sentences, analysis), heading, shared, False, len(sections)))
     return scopes
+
+
+def _divide_sections(date_indexes: list[int], analysis: Analysis) -> list[Section]:
+    """Adjacent lines that give only dates, such as a play's performances, form one section."""
+    sentences = analysis.sentences
+    runs: list[list[int]] = []
+    for index in date_indexes:
+        is_adjacent = bool(runs) and runs[-1][-1] == index - 1
+        if is_adjacent and all(is_date_line(sentences[i], analysis) for i in (index - 1, index)):
+            runs[-1].append(index)
+        else:
+            runs.append([index])
+    if _has_dates_as_headings([run[0] for run in runs], analysis):
+        starts = [run[0] for run in runs]
+    else:
+        previous_indexes = [-1, *(run[-1] for run in runs[:-1])]
+        starts = [_find_section_start(run[0], previous, analysis) for run, previous in zip(runs, previous_indexes, strict=True)]
+    return [
+        Section(start, _find_section_end(run[-1], next_start, analysis), tuple(run))
+        for run, start, next_start in zip(runs, starts, [*starts[1:], len(sentences)], strict=True)
+    ]
 
 
 def _build_sole_scope(anchor: Anchor, analysis: Analysis) -> Scope:
@@ -203,31 +219,33 @@ def _find_section_end(index: int, next_start: int, analysis: Analysis) -> int:
     return max(index + 1, min(next_start, index + SECTION_RADIUS))
 
 
-def _find_shared(
-    index: int, starts: dict[int, int], ends: dict[int, int], analysis: Analysis
-) -> list[Sentence]:
-    """Return the sentences around the run of adjacent sections that holds sentence `index`."""
-    start_by_end = {ends[key]: starts[key] for key in starts}
-    end_by_start = {starts[key]: ends[key] for key in starts}
-    run_start, run_end = starts[index], ends[index]
-    while start_by_end.get(run_start, run_start) < run_start:
-        run_start = start_by_end[run_start]
-    while end_by_start.get(run_end, run_end) > run_end:
-        run_end = end_by_start[run_end]
+def _find_shared(sections: list[Section], analysis: Analysis) -> dict[Section, list[Sentence]]:
+    """Give each list of adjacent sections the sentences that introduce it and sum it up."""
+    lists: list[list[Section]] = []
+    for section in sections:
+        if lists and lists[-1][-1].end == section.start:
+            lists[-1].append(section)
+        else:
+            lists.append([section])
+    shared: dict[Section, list[Sentence]] = {}
+    floors = [0, *(entries[-1].end for entries in lists[:-1])]
+    ceilings = [*(entries[0].start for entries in lists[1:]), len(analysis.sentences)]
+    for entries, floor, ceiling in zip(lists, floors, ceilings, strict=True):
+        shared |= dict.fromkeys(entries, _list_shared_sentences(entries, floor, ceiling, analysis))
+    return shared
+
+
+def _list_shared_sentences(entries: list[Section], floor: int, ceiling: int, analysis: Analysis) -> list[Sentence]:
     sentences = analysis.sentences
-    first_anchor = min(key for key in starts if key >= run_start)
-    last_anchor = max(key for key in starts if key < run_end)
-    before = sentences[max(0, run_start - SHARED_SENTENCE_COUNT) : first_anchor][::-1]
-    is_list = first_anchor != last_anchor
+    first, last = sentences[entries[0].date_indexes[0]], sentences[entries[-1].date_indexes[-1]]
+    if first is last and len(entries[0].date_indexes) == 1 and floor > 0:
+        return []
+    introduction_end = entries[0].start if is_date_line(first, analysis) else first.index
+    before = sentences[max(floor, entries[0].start - SHARED_SENTENCE_COUNT) : introduction_end]
     after = [
         item
-        for item in sentences[last_anchor + 1 : run_end + SHARED_SENTENCE_COUNT]
+        for item in sentences[last.index + 1 : min(ceiling, entries[-1].end + SHARED_SENTENCE_COUNT)]
         if cues.SHARED_DETAIL_WORDS.search(analysis.get_masked(item.span))
-        or (item.index >= run_end and any(cell.label for cell in item.cells))
-        or (is_list and not item.is_prose and item.block_index != sentences[last_anchor].block_index and not item.is_signature)
+        or (not item.is_prose and not item.is_signature and item.block_index != last.block_index and (item.index >= entries[-1].end or len(entries) > 1))
     ]
-    return [
-        item
-        for item in [*before, *after]
-        if is_list and not item.is_boilerplate and DATE_MASK not in analysis.get_masked(item.span)
-    ]
+    return [item for item in [*reversed(before), *after] if not item.is_boilerplate and not _has_own_date(item, analysis)]

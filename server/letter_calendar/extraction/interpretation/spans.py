@@ -31,8 +31,9 @@ def is_overlapping(first: TextSpan, second: TextSpan) -> bool:
 
 
 def mask_spans(text: str, spans: Sequence[tuple[TextSpan, str]]) -> str:
-    """Fill each span with its one-character mask. The length does not change."""
+    """Fill each span with its one-character mask. The length and the tabs stay as they are."""
     characters = list(text)
     for span, mask in spans:
-        characters[span.start : span.end] = mask * (span.end - span.start)
+        cells = text[span.start : span.end].split("\t")
+        characters[span.start : span.end] = "\t".join(mask * len(cell) for cell in cells)
     return "".join(characters)

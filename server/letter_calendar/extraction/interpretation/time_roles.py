@@ -66,7 +66,7 @@ def _read_cue(before: str, after: str) -> tuple[TimeRole, str]:
     for pattern, role in ROLES_AFTER:
         match = pattern.match(after)
         # In "Doors 7pm, show 8pm", "show" belongs to the next time.
-        if match and after[0] == " " and TIME_MASK not in after[: match.end() + 12].split(",")[0].split(" for ")[0]:
+        if match and after[0] in " \t" and TIME_MASK not in after[: match.end() + 12].split(",")[0].split(" for ")[0]:
             return role, match.group().strip()
     matches = list(cues.TIME_CUE.finditer(own_text))
     # In "the fair returns on Friday at 6pm", the cue is about the day and not the time.

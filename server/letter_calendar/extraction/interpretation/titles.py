@@ -17,7 +17,8 @@ from letter_calendar.extraction.interpretation.phrases import (
     trim_span,
     trim_stop_words,
 )
-from letter_calendar.extraction.interpretation.scopes import Scope, is_heading
+from letter_calendar.extraction.interpretation.scopes import Scope, is_date_line, is_heading
+from letter_calendar.extraction.interpretation.spans import is_overlapping
 from letter_calendar.extraction.interpretation.title_phrases import MAX_TITLE_LENGTH, PhraseKind, find_title_phrases
 from letter_calendar.extraction.interpretation.vocabulary.event_nouns import AMENITY, SPECIALTY, STANDALONE_NOUN
 from letter_calendar.extraction.interpretation.vocabulary.labels import LabelKind
@@ -31,6 +32,7 @@ from letter_calendar.extraction.interpretation.vocabulary.words import SENTENCE_
 from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
 
+MAX_LETTER_HEAD_SENTENCE_COUNT = 20
 # A title that scores less is a guess, and its event is held.
 CONFIDENT_SCORE = 7.0
 
@@ -105,6 +107,8 @@ def choose_title(scope: Scope, location: Location | None, analysis: Analysis) ->
         ]
     best = max(scored, key=lambda item: item.score, default=Title("Event", None, 0))
     best = _prefer_fuller_name(best, scored, scope)
+    if _is_flyer(scope, analysis):
+        best = _lead_with_headline(best, analysis)
     is_stay = scope.anchor.end and STAY_LEAD.search(analysis.get_text_before(scope.anchor.mention.span))
     if is_stay and location:
         return Title(f"Stay at {location.text.split(',')[0]}"[:MAX_TITLE_LENGTH], location.span, ENTRY_SCORE)
@@ -114,6 +118,31 @@ def choose_title(scope: Scope, location: Location | None, analysis: Analysis) ->
         generic = max((item for item in scored if item.has_event_noun and item.text.lower() != "event" and not _list_distinctive_words(item.text)), key=lambda item: item.score, default=None)
         best = replace(best, text=f"{generic.text}: {best.text}"[:MAX_TITLE_LENGTH]) if generic else best
     return replace(best, text=restore_case(best.text))
+
+
+def _is_flyer(scope: Scope, analysis: Analysis) -> bool:
+    """Whether this is a page with headlines that announces one event, on one date or on several."""
+    is_letter = any(sentence.is_greeting for sentence in analysis.sentences[:MAX_LETTER_HEAD_SENTENCE_COUNT])
+    anchor = scope.anchor.sentence
+    has_one_event = scope.is_sole or (scope.section_count == 1 and is_date_line(anchor, analysis))
+    return bool(analysis.passage.headline_spans) and has_one_event and not is_letter and not any(cell.kind for cell in anchor.cells)
+
+
+def _lead_with_headline(best: Title, analysis: Analysis) -> Title:
+    """A flyer's largest text is its name, and a smaller line can say what kind of event it is."""
+    headlines = analysis.passage.headline_spans
+    name = _read_line_name(headlines[0], analysis)
+    if name is None or best.span is None or is_overlapping(headlines[0], best.span):
+        is_prominent = best.span and any(is_overlapping(span, best.span) for span in headlines[:3])
+        return best if is_prominent or best.is_phrase else replace(best, score=min(best.score, HEADING_SCORE))
+    top = _create_title(name, best.score, analysis)
+    if _list_distinctive_words(top.text) & _list_distinctive_words(best.text) and best.has_event_noun:
+        return best
+    joined = f"{restore_case(top.text)}: {restore_case(best.text)}"
+    is_both_needed = best.has_event_noun and not top.has_event_noun and len(joined) <= MAX_TITLE_LENGTH
+    if is_both_needed:
+        return replace(top, text=joined, has_event_noun=True)
+    return top if top.has_event_noun else replace(best, score=min(best.score, HEADING_SCORE))
 
 
 def _prefer_fuller_name(best: Title, candidates: list[Title], scope: Scope) -> Title:
@@ -174,7 +203,7 @@ def _find_labelled(scope: Scope, analysis: Analysis) -> Iterator[Title]:
         for cell in sentence.cells:
             if sentence in scope.shared and "\t" in analysis.get_masked(sentence.span) and len(sentence.cells) > 1:
                 continue
-            if cell.kind is LabelKind.TITLE and (name := _read_line_name(cell.span, analysis)):
+            if cell.kind is LabelKind.TITLE and (name := _read_line_name(cell.span, analysis) or (sentence is scope.anchor.sentence and _read_place_like_name(cell.span, analysis))):
                 yield _create_title(name, score, analysis)
             elif cell.kind is LabelKind.OPPONENT and (name := trim_stop_words(cell.span, analysis)):
                 yield _create_title(name, score, analysis, prefix="Match v ")
@@ -201,6 +230,11 @@ def _read_line_name(span: TextSpan, analysis: Analysis) -> TextSpan | None:
         if gap in {": ", " - "} and length <= MAX_TITLE_LENGTH:
             start, end = min(start, other.start), max(end, other.end)
     return TextSpan(start, end)
+
+
+def _read_place_like_name(span: TextSpan, analysis: Analysis) -> TextSpan | None:
+    """Under the label "Event", even "Robot Lab" is a name."""
+    return trim_span(span, analysis) if is_place(span, analysis) else None
 
 
 def _strip_notice(part: TextSpan, analysis: Analysis) -> TextSpan | None:
@@ -268,10 +302,12 @@ def _find_in_headings(scope: Scope, analysis: Analysis) -> Iterator[Title]:
         is_remote = scope.is_sole and any(item.is_prose for item in between)
         bonus = -1.5 if is_remote else is_below_date * (0.5 if scope.is_sole else 1.5)
         lines.append((scope.heading.span, HEADING_SCORE + bonus))
-    shared_penalty = 0 if scope.is_sole else 1.5
+    shared_penalty = 0 if scope.section_count == 1 else 1.5
     if passage.subject_length and not analysis.sentences[0].is_greeting:
         lines.append((TextSpan(0, passage.subject_length), SUBJECT_SCORE - shared_penalty))
     for rank, span in enumerate(passage.headline_spans[:4]):
+        if BUTTON_LABEL.match(analysis.masked, span.start, span.end):
+            continue
         is_letterhead = any(item.is_greeting for item in scope.nearby)
         lines.append((span, HEADLINE_SCORE - rank * 0.75 - shared_penalty * 1.5 - 3.5 * is_letterhead))
     for sentence in [*scope.nearby, *scope.shared]:

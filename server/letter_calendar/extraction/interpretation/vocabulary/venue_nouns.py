@@ -53,7 +53,7 @@ POSTAL_CODE = re.compile(
 # E19-202, Wean 7500, EB 5C2
 ROOM_CODE = re.compile(r"(?!20\d\d)(?:[a-z]{2,10} (?!20\d\d)|[a-z]{1,3})?\d{1,5}(?:[a-z-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)")
 ONLINE_VENUE = compile_terms("zoom, (?:microsoft|ms) teams, (?<=on )teams, (?<=via )teams, google meet, webex, skype")
-REMOTE_EVENT = compile_terms("calls?, webinar, online, virtual(?:ly)?, video, phone, livestream, dial, link")
+REMOTE_EVENT = compile_terms("(?<!please )(?<!or )calls?(?! (?:us|the|\\d|\\x00|me|our)), webinar, online (?:event|meeting|session|course), virtual(?:ly)?, video, livestream, dial[ -]in, (?:the|join|joining) link")
 # With no name beside them, these are too vague to be a location: "in school", "at home".
 VAGUE_VENUE = re.compile(
     r"school|home|class|office|rooms?|club|course|practice|venue|building|store|shop|house|health"
