@@ -1,0 +1,1 @@
+"""A private production deployment on loopback, for the fault tests and the benchmarks."""
