@@ -49,7 +49,7 @@ body {
   flex-direction: column;
   align-items: center;
   min-height: 100dvh;
-  padding: clamp(32px, 12vh, 144px) 16px 8px;
+  padding: clamp(32px, 9vmin, 144px) 16px 8px;
   background: var(--background);
   color: var(--text);
   font:
@@ -150,17 +150,14 @@ header .icon-tile,
   list-style: none;
 }
 
-.card > * {
-  display: flex;
-  align-items: center;
-  gap: 12px;
-}
-
 .card > * + * {
   border-top: 1px solid var(--separator);
 }
 
 .card li {
+  display: flex;
+  align-items: center;
+  gap: 12px;
   padding: 12px 16px 12px 0;
 }
 
@@ -178,15 +175,26 @@ header .icon-tile,
   outline: 2px solid var(--danger);
 }
 
+.field {
+  display: grid;
+  grid-template-columns: 1fr auto;
+}
+
 .field label {
-  flex: none;
-  width: 4.75em;
+  padding-top: 10px;
+  color: var(--text-secondary);
+  font-size: 0.8125rem;
+}
+
+.field button {
+  grid-area: 1 / 2 / span 2;
 }
 
 .field input {
-  flex: 1;
+  grid-column: 1;
   min-width: 0;
-  min-height: 52px;
+  min-height: 44px;
+  margin-top: -6px;
   border: 0;
   outline: 0;
   background: none;

@@ -84,7 +84,11 @@ def handle_email_form(template_name: str, purpose: TokenPurpose) -> ResponseRetu
         limiter.shared_limit(LINKS_PER_ADDRESS, scope="links", key_func=lambda: hash_token(email)),
     ):
         send_account_link(email, purpose)
-    session["link_request"] = {"email": email, "form_url": url_for(str(request.endpoint))}
+    session["link_request"] = {
+        "email": email,
+        "form_url": url_for(str(request.endpoint)),
+        "is_repeat": session.get("link_request", {}).get("email") == email,
+    }
     return redirect(url_for(".show_link_sent"), HTTPStatus.SEE_OTHER)
 
 

@@ -31,7 +31,7 @@ class PasswordForm(FlaskForm):  # type: ignore[misc]  # Flask-WTF has no type in
             Length(min=MIN_PASSWORD_LENGTH, message="Use at least %(min)d characters"),
             Length(max=MAX_PASSWORD_LENGTH, message="Use at most %(max)d characters"),
         ],
-        description=f"At least {MIN_PASSWORD_LENGTH} characters. A few unrelated words work well.",
+        description=f"At least {MIN_PASSWORD_LENGTH} characters. A few words work well.",
         # With `maxlength`, a browser would truncate a pasted password without saying so.
         render_kw={"autocomplete": "new-password", "maxlength": False},
     )

@@ -6,8 +6,8 @@
 {% endblock %}
 {% block content %}
   <ol class="card">
-    {{ components.render_row("calendar-sync", "Create a calendar", "For the family, a school or a club") }}
-    {{ components.render_row("mail", "Forward your first email", "The app shows your own forwarding address") }}
+    {{ components.render_row("calendar-days", "Create a calendar", "For the family, a school or a club") }}
+    {{ components.render_row("mail", "Forward your first email", "The app shows where to send it") }}
   </ol>
   {{ components.render_app_link() }}
 {% endblock %}

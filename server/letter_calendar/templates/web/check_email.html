@@ -2,7 +2,7 @@
 {% block emblem %}{{ components.render_icon("mail-check") }}{% endblock %}
 {% block heading %}Check your email{% endblock %}
 {% block introduction %}
-  We’ve sent a link to <strong>{{ email }}</strong>. Open it to choose your password.
+  We’ve sent {{ "another" if is_repeat else "a" }} link to <strong>{{ email }}</strong>. Open it to choose your password.
 {% endblock %}
 {% block content %}
   <form method="post" action="{{ form_url }}">
