@@ -6,7 +6,12 @@ from io import BytesIO
 import numpy as np
 from PIL import Image, ImageOps
 
-from letter_calendar.extraction.pages.geometry import Pixels, compute_scale, resize_image
+from letter_calendar.extraction.pages.geometry import (
+    MAX_SIDE_LENGTH,
+    Pixels,
+    compute_scale,
+    resize_image,
+)
 from letter_calendar.extraction.pages.validation import IMAGE_FORMATS, DamagedFileError
 from letter_calendar.extraction.types import PagePreview
 
@@ -15,8 +20,6 @@ MIN_REDUCED_PIXELS = 3_000_000
 # About twice the pixels of a phone's screen width on an A4 page, so that zooming in stays sharp.
 PREVIEW_PIXELS = 2_400_000
 PREVIEW_JPEG_QUALITY = 80
-# OpenCV's warps and the JPEG format both limit the length of a side.
-MAX_SIDE_LENGTH = 16_000
 # Transparent images whose visible pixels are this bright were made for a dark background.
 LIGHT_ARTWORK_LUMINANCE = 200
 SIXTEEN_BIT_MODE = "I;16"

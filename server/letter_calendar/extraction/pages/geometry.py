@@ -1,5 +1,6 @@
 """Rectangles and pixel arrays."""
 
+import math
 from collections.abc import Iterable
 from dataclasses import dataclass
 
@@ -9,6 +10,9 @@ from cv2.typing import MatLike
 
 Pixels = MatLike
 """An 8-bit image: height × width when grey, height × width × 3 when RGB."""
+
+# OpenCV's warps and Tesseract both fail on a side of 32,767 pixels.
+MAX_SIDE_LENGTH = 16_000
 
 
 @dataclass(frozen=True)
@@ -82,8 +86,9 @@ def resize_image(image: Pixels, scale: float) -> Pixels:
 
 
 def compute_scale(image: Pixels, pixel_count: float) -> float:
-    """Return the factor that resizes `image` to `pixel_count` pixels."""
-    return float(np.sqrt(pixel_count / (image.shape[0] * image.shape[1])))
+    """Return the factor that resizes `image` to `pixel_count` pixels, within MAX_SIDE_LENGTH."""
+    height, width = image.shape[:2]
+    return min(math.sqrt(pixel_count / (height * width)), MAX_SIDE_LENGTH / max(height, width))
 
 
 def convert_to_grey(image: Pixels) -> Pixels:

@@ -11,8 +11,7 @@ import numpy as np
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
-from letter_calendar.extraction.pages.decoding import MAX_SIDE_LENGTH
-from letter_calendar.extraction.pages.geometry import Box, Pixels, enclose_boxes
+from letter_calendar.extraction.pages.geometry import MAX_SIDE_LENGTH, Box, Pixels, enclose_boxes
 from letter_calendar.extraction.pages.lines import Line, Word, estimate_font_size
 from letter_calendar.extraction.pages.strokes import measure_stroke_width
 from letter_calendar.extraction.pages.validation import DamagedFileError, validate_page_count

@@ -4,11 +4,11 @@ import time
 from collections.abc import Callable, Iterator, Sequence
 
 from letter_calendar.extraction.document import PagedDocument
-from letter_calendar.extraction.pages.alignment import crop_to_sheet
 from letter_calendar.extraction.pages.decoding import decode_image
 from letter_calendar.extraction.pages.geometry import Box
 from letter_calendar.extraction.pages.layout.composition import PageContent, compose_document
-from letter_calendar.extraction.pages.passes import (
+from letter_calendar.extraction.pages.ocr.alignment import crop_to_sheet
+from letter_calendar.extraction.pages.ocr.passes import (
     FURTHER_PASSES,
     Page,
     read_image_page,

@@ -10,6 +10,7 @@ from letter_calendar.extraction.pages.vocabulary import (
     MONTH,
     NUMERIC_DATE,
     ORDINAL_SUFFIX,
+    TIME_PATTERN,
     WEEKDAY,
     YEAR,
 )
@@ -19,11 +20,13 @@ PART_PATTERNS = tuple(
     re.compile(rf"{part}[.,]?", re.IGNORECASE)
     for part in (WEEKDAY, rf"{DAY}(?:[-–]{DAY})?", ORDINAL_SUFFIX, MONTH, YEAR)
 )
-DAY_PART, MONTH_PART = 1, 3
+WEEKDAY_PART, DAY_PART, MONTH_PART = 0, 1, 3
 NUMERIC_DATE_PATTERN = re.compile(NUMERIC_DATE)
 # Distances in ems of the larger piece. A weekday may stand well beside the day, between rules.
 MAX_STACKED_GAP = 1.1
 MAX_SIDE_GAP = 1.6
+# In an evenly spaced list, a weekday belongs to the date below it.
+LOWER_WEEKDAY_PENALTY = 0.2
 
 
 def join_date_badges(lines: Sequence[Line]) -> list[Line]:
@@ -47,9 +50,9 @@ def join_date_badges(lines: Sequence[Line]) -> list[Line]:
 
 
 def _get_parts(line: Line) -> set[int]:
-    """Return the indices into PART_PATTERNS of the line's words; none if it has another word."""
+    """Return the indices into PART_PATTERNS of a line that holds only those and a time."""
     parts = set()
-    for text in line.text.split():
+    for text in TIME_PATTERN.sub("", line.text).split():
         matches = [index for index, pattern in enumerate(PART_PATTERNS) if pattern.fullmatch(text)]
         if NUMERIC_DATE_PATTERN.fullmatch(text):
             matches = [DAY_PART, MONTH_PART]
@@ -67,5 +70,7 @@ def _measure_distance(first: Line, second: Line) -> float:
         -first.box.measure_y_overlap(second.box),
     )
     if x_gap < 0:
-        return y_gap / (MAX_STACKED_GAP * font_size)
+        lower = max(first, second, key=lambda line: line.box.center_y)
+        penalty = LOWER_WEEKDAY_PENALTY if _get_parts(lower) == {WEEKDAY_PART} else 0
+        return y_gap / (MAX_STACKED_GAP * font_size) + penalty
     return x_gap / (MAX_SIDE_GAP * font_size) if y_gap < 0 else float("inf")

@@ -88,7 +88,7 @@ def _write_page(
     lines = remove_stray_fragments(join_headlines(lines, body))
     ignored_words.update(word for line in timestamps for word in line.words)
     # Timestamps go last, so that they do not interrupt the messages.
-    blocks = [*arrange_blocks(lines, body), [[line] for line in timestamps]]
+    blocks: list[Block] = [*arrange_blocks(lines, body), [[line] for line in timestamps]]
     for separator, cell, is_whole_row in _list_cells(blocks):
         span = writer.write_line(cell, separator, page_index, bounds)
         if _is_ignored(cell, ignored_words):

@@ -3,6 +3,8 @@
 import re
 from collections.abc import Sequence
 
+from rapidfuzz import fuzz
+
 from letter_calendar.extraction.pages.geometry import Box
 from letter_calendar.extraction.pages.layout.headlines import BodyStyle
 from letter_calendar.extraction.pages.layout.paragraphs import SALUTATION
@@ -25,7 +27,10 @@ MIN_PHONE_ASPECT_RATIO = 1.7
 # Timestamps are set smaller than this multiple of the messages' size.
 MAX_TIMESTAMP_SIZE = 0.9
 MAX_OFF_CENTER_SHARE = 0.04
-# In ems below the closing of a letter.
+MIN_SIGNATURE_SIZE = 1.15
+# RapidFuzz's similarity, out of 100, of a misread signature to the printed name.
+MIN_NAME_RATIO = 65
+# In ems from the closing of a letter or the printed name.
 MAX_SIGNATURE_DISTANCE = 4
 
 STAMP = rf"{CLOCK}(?: ?{MERIDIEM})?"
@@ -36,7 +41,7 @@ DAY_SEPARATOR = re.compile(  # "Tuesday 7 Sept • 10:02"
     re.IGNORECASE,
 )
 CLOSING = re.compile(  # "With best wishes,"
-    r"(?:\w+ ){0,2}(?:sincerely|faithfully|truly|regards|wishes|warmly|yours|thanks|directors),?",
+    r"(?:\w+ ){0,2}(?:sincerely|faithfully|truly|regards|wishes|warmly|yours|thanks),?",
     re.IGNORECASE,
 )
 CLOCK_PATTERN = re.compile(CLOCK)
@@ -125,14 +130,22 @@ def _find_letterhead(lines: Sequence[Line], page: Box, body: BodyStyle) -> list[
 
 
 def _find_signatures(lines: Sequence[Line], body: BodyStyle) -> list[Line]:
-    """Return the handwriting under "Yours sincerely", which would pass for a headline."""
-    closings = [line for line in lines if CLOSING.fullmatch(line.text)]
+    """Return handwriting, which passes for a headline: under a closing or over the same name."""
+
+    def is_just_above(upper: Line, lower: Line) -> bool:
+        distance = (lower.box.center_y - upper.box.center_y) / body.font_size
+        return 0 < distance <= MAX_SIGNATURE_DISTANCE and upper.box.measure_x_overlap(lower.box) > 0
+
+    if not any(SALUTATION.fullmatch(line.text) for line in lines):
+        return []
     return [
         line
         for line in lines
-        for closing in closings
-        if line.font_size > body.font_size
+        if line.font_size > MIN_SIGNATURE_SIZE * body.font_size
         and not has_date_or_time(line.text)
-        and line.box.measure_x_overlap(closing.box) > 0
-        and 0 < line.box.center_y - closing.box.center_y <= MAX_SIGNATURE_DISTANCE * body.font_size
+        and any(
+            (is_just_above(other, line) and CLOSING.fullmatch(other.text))
+            or (is_just_above(line, other) and fuzz.ratio(line.text, other.text) >= MIN_NAME_RATIO)
+            for other in lines
+        )
     ]

@@ -26,6 +26,7 @@ WORD_GAP_EXCESS = 0.2
 
 MAX_FRAGMENT_LENGTH = 2
 MIN_FRAGMENT_CONFIDENCE = 0.75
+MIN_JOINED_FRAGMENT_CONFIDENCE = 0.92
 TIME_WORDS = ("at", "to", "am", "pm")
 
 
@@ -123,7 +124,8 @@ def _is_continued_by(line: Line, other: Line) -> bool:
         return False
     is_close = start.left - end.right < MAX_JOINED_GAP * min(line.font_size, other.font_size)
     is_icon = any(
-        part.character_count <= MAX_FRAGMENT_LENGTH and part.confidence < MIN_FRAGMENT_CONFIDENCE
+        part.character_count <= MAX_FRAGMENT_LENGTH
+        and part.confidence < MIN_JOINED_FRAGMENT_CONFIDENCE
         for part in (line, other)
     )
     is_temporal = has_date_or_time(f"{line.text} {other.text}")

@@ -13,7 +13,7 @@ Indices = NDArray[np.intp]
 
 # The sizes that one scale looks for, in pixels. Larger type is found at a smaller scale.
 MIN_GLYPH_HEIGHT = 6
-MAX_GLYPH_HEIGHT = 56
+MAX_GLYPH_HEIGHT = 80
 MAX_STROKE_WIDTH = 19
 # Longer than any stroke of a glyph, so only underlines and table rules match.
 MIN_RULE_LENGTH = 71

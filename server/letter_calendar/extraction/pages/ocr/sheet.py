@@ -8,7 +8,7 @@ import cv2
 import numpy as np
 
 from letter_calendar.extraction.pages.geometry import Pixels, compute_scale, resize_image
-from letter_calendar.extraction.pages.glyphs import Floats
+from letter_calendar.extraction.pages.ocr.glyphs import Floats
 
 SEARCH_PIXELS = 190_000
 # Wider than print and wood grain at the search size, so the filter leaves only large edges.
@@ -49,7 +49,7 @@ class _Edge:
         """Return the number of edge pixels between two points of the line."""
         last_index = len(self.cumulative_support) - 1
         first, second = (
-            min(max(round((point - self.origin) @ self.direction), 0), last_index)
+            min(max(round(float((point - self.origin) @ self.direction)), 0), last_index)
             for point in (start, end)
         )
         return abs(float(self.cumulative_support[second] - self.cumulative_support[first]))

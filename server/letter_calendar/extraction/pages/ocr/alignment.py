@@ -7,11 +7,12 @@ import cv2
 import numpy as np
 
 from letter_calendar.extraction.pages.geometry import Box, Pixels, convert_to_grey
-from letter_calendar.extraction.pages.glyphs import Floats
 from letter_calendar.extraction.pages.lines import Line
-from letter_calendar.extraction.pages.regions import TextRegion, detect_regions
-from letter_calendar.extraction.pages.sheet import find_sheet, rectify_sheet
-from letter_calendar.extraction.pages.strips import StripStyle, read_regions
+from letter_calendar.extraction.pages.ocr.detection import detect_regions
+from letter_calendar.extraction.pages.ocr.glyphs import Floats
+from letter_calendar.extraction.pages.ocr.regions import TextRegion
+from letter_calendar.extraction.pages.ocr.sheet import find_sheet, rectify_sheet
+from letter_calendar.extraction.pages.ocr.strips import StripStyle, read_regions
 
 # A coarse search is enough to notice that cropping to the sheet would cut off text.
 SURROUNDINGS_PIXELS = 600_000

@@ -6,6 +6,7 @@ from dataclasses import replace
 from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
+from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.vocabulary import (
     DATE_PATTERN,
@@ -22,8 +23,6 @@ from letter_calendar.extraction.pages.vocabulary import (
 
 DIGITS_BY_LOOK_ALIKE = str.maketrans("OoQIlLi|!]tfSsBZ", "0001111111115582")
 DIGIT = r"[\dOoQIlLi|!\]tfSsBZ]"
-# The flag of a 1 makes it a 4 or a 7, and no hour or day starts with those: "41 AM".
-IMPOSSIBLE_TENS = re.compile(r"^[47](?=\d(?![\d/]))")
 MINUTES = rf"[:.]{DIGIT}{{2}}"
 START = r"(?<![^\W_])"
 END = r"(?![^\W_])"
@@ -59,6 +58,11 @@ ORDINAL_DATE = re.compile(
     rf"[IlL|i]{{1,2}}(?:st|th) (?i:{MONTH})|(?i:{MONTH}) [Il|]{{1,2}}(?:st|th)"
 )
 
+# The flag of a 1 makes it a 4 or a 7, and no hour starts with those: "41 AM".
+IMPOSSIBLE_HOUR_TENS = re.compile(
+    rf"(?<![\d:.])[47](?=[012](?:[:.]\d\d)? ?{MERIDIEM})", re.IGNORECASE
+)
+
 # These replace punctuation or spacing and leave every digit as it was read.
 SPELLING_REPAIRS = tuple(
     (re.compile(pattern, re.IGNORECASE), replacement)
@@ -66,7 +70,7 @@ SPELLING_REPAIRS = tuple(
         (r"(?<=\d)([ap])(?:rn|nn|in|rm|mn)\b", r"\1m"),  # "7prn"
         (r"^(\d\d)!$", r"\1"),  # The rule beside the day of a date badge.
         (rf"(?<=\d)[;,](?=[0-5]\d ?{MERIDIEM})", ":"),  # "7;30pm"
-        (r"(?<=[\dm])[~=_–—-]{2,}(?=\d)|(?<=[\dm])[~=](?=\d)", "-"),  # "7—-9pm"
+        (r"(?:^|(?<=[\dm]))[~=_–—-]{2,}(?=\d)|(?<=[\dm])[~=](?=\d)", "-"),  # "7—-9pm"
         (rf"\b(1[0-2]|[1-9])(00|15|30|45)(?={MERIDIEM})", r"\1:\2"),  # "930am"
         (r"(?<=\dam|\dpm)(to|until|till?)(?=\d|$)", r" \1"),  # "10AMto6PM"
         (rf"\b(at|to|until|till?|from|on|{MONTH}|{WEEKDAY})(?=\d)", r"\1 "),  # "AT1PM"
@@ -85,7 +89,7 @@ CALENDAR_NAMES = MONTH_NAMES + WEEKDAY_NAMES
 def repair_line(line: Line) -> Line:
     words = [_repair_word(line, index) for index in range(len(line.words))]
     text = " ".join(word.text for word in words)
-    repaired_text = text
+    repaired_text = IMPOSSIBLE_HOUR_TENS.sub("1", text)
     for context, valid_number in NUMBER_REPAIRS:
         repaired_text = _repair_numbers(repaired_text, context, valid_number)
     repaired_words = []
@@ -123,18 +127,21 @@ def _repair_word(line: Line, index: int) -> Word:
 def _find_misread_name(text: str) -> str | None:
     """Return `text` as the month or weekday that it differs from by one character, if any."""
     letters = text.rstrip(",.").lower()
-    if len(letters) < MIN_FUZZY_NAME_LENGTH or letters.startswith(CALENDAR_NAMES):
+    if (
+        len(letters) < MIN_FUZZY_NAME_LENGTH
+        or letters.startswith(CALENDAR_NAMES)
+        or is_english(letters)
+    ):
         return None
     match = process.extractOne(
         letters.replace("rn", "m"), CALENDAR_NAMES, scorer=Levenshtein.distance, score_cutoff=1
     )
-    # Names such as "Sundae" and "Mondal" are capitalised too, but a repair is held for review.
     return match[0].title() + text[len(letters) :] if match and not text.islower() else None
 
 
 def _repair_numbers(text: str, context: re.Pattern[str], valid_number: re.Pattern[str]) -> str:
     def repair_match(match: re.Match[str]) -> str:
-        number = IMPOSSIBLE_TENS.sub("1", match["number"].translate(DIGITS_BY_LOOK_ALIKE))
+        number = match["number"].translate(DIGITS_BY_LOOK_ALIKE)
         is_numeric = (
             any(map(str.isdigit, match["number"]))
             or (TIME_BEFORE.search(text, 0, match.start()) and not match[0].istitle())

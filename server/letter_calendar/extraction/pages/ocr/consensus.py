@@ -9,7 +9,7 @@ from rapidfuzz import fuzz
 
 from letter_calendar.extraction.pages.lexicon import is_english, measure_english_share
 from letter_calendar.extraction.pages.lines import Line, Word
-from letter_calendar.extraction.pages.repair import repair_line
+from letter_calendar.extraction.pages.ocr.repair import repair_line
 from letter_calendar.extraction.pages.vocabulary import get_temporal_value, has_date_or_time
 
 # Tesseract reads pictures as short words below this confidence.
@@ -32,9 +32,9 @@ MAX_RIVAL_SIZE_RATIO = 1.8
 MIN_REPEATED_TEXT_RATIO = 70
 MIN_SAME_WORD_OVERLAP = 0.7
 # A word of the dictionary, a date or a time outvotes another spelling of similar confidence.
-PLAUSIBLE_SPELLING_WEIGHT = 1.4
+PLAUSIBLE_SPELLING_WEIGHT = 1.3
 # Readings of the same pixels are not independent, so a confirmation counts for less than the first.
-CONFIRMATION_WEIGHT = 0.7
+CONFIRMATION_WEIGHT = 0.6
 # Another value disputes a word when its readings have this share of the word's total confidence.
 MIN_DISPUTE_SHARE = 0.34
 MIN_DISPUTE_CONFIDENCE = 0.5
@@ -133,11 +133,9 @@ def _vote_on_word(word: Word, readings: Sequence[Line]) -> Word:
     spellings = [word, *(b.words[0] for b in ballots if _is_same_extent(word, b))]
     winner = max(spellings, key=lambda spelling: _count_votes(spelling, ballots))
     support = _find_support(winner, ballots) or [Line((winner,))]
-    best, *others = sorted((ballot.confidence for ballot in support), reverse=True)
-    doubt = (1 - best) * math.prod(1 - CONFIRMATION_WEIGHT * other for other in others)
     return replace(
         winner,
-        confidence=1 - doubt,
+        confidence=_combine_confidence(support),
         is_repaired=all(any(word.is_repaired for word in ballot.words) for ballot in support),
         is_disputed=_is_disputed(winner, ballots, _sum_confidence(support)),
     )
@@ -145,7 +143,14 @@ def _vote_on_word(word: Word, readings: Sequence[Line]) -> Word:
 
 def _count_votes(word: Word, ballots: Sequence[Line]) -> tuple[float, float]:
     """Return the weighted support of a spelling, then its own confidence to break ties."""
-    return _weigh_spelling(word) * _sum_confidence(_find_support(word, ballots)), word.confidence
+    return _weigh_spelling(word) * _combine_confidence(
+        _find_support(word, ballots)
+    ), word.confidence
+
+
+def _combine_confidence(ballots: Sequence[Line]) -> float:
+    best, *others = sorted((ballot.confidence for ballot in ballots), reverse=True) or [0.0]
+    return 1 - (1 - best) * math.prod(1 - CONFIRMATION_WEIGHT * other for other in others)
 
 
 def _find_overlapping_words(word: Word, line: Line) -> Line | None:

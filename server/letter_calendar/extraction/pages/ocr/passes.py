@@ -7,13 +7,6 @@ from functools import cached_property
 import cv2
 import numpy as np
 
-from letter_calendar.extraction.pages.alignment import (
-    find_quarter_turns,
-    is_legible,
-    remove_skew,
-    turn_image,
-)
-from letter_calendar.extraction.pages.consensus import merge_readings
 from letter_calendar.extraction.pages.decoding import create_preview
 from letter_calendar.extraction.pages.geometry import (
     Box,
@@ -22,12 +15,20 @@ from letter_calendar.extraction.pages.geometry import (
     convert_to_grey,
     resize_image,
 )
-from letter_calendar.extraction.pages.glyphs import measure_darkness
 from letter_calendar.extraction.pages.lines import Line
-from letter_calendar.extraction.pages.regions import DETECTION_PIXELS, TextRegion, detect_regions
-from letter_calendar.extraction.pages.strips import StripStyle, read_regions
+from letter_calendar.extraction.pages.ocr.alignment import (
+    find_quarter_turns,
+    is_legible,
+    remove_skew,
+    turn_image,
+)
+from letter_calendar.extraction.pages.ocr.consensus import merge_readings
+from letter_calendar.extraction.pages.ocr.detection import DETECTION_PIXELS, detect_regions
+from letter_calendar.extraction.pages.ocr.glyphs import measure_darkness
+from letter_calendar.extraction.pages.ocr.regions import TextRegion
+from letter_calendar.extraction.pages.ocr.strips import StripStyle, read_regions
+from letter_calendar.extraction.pages.ocr.tesseract import Segmentation, recognize_images
 from letter_calendar.extraction.pages.strokes import measure_stroke_width
-from letter_calendar.extraction.pages.tesseract import Segmentation, recognize_images
 from letter_calendar.extraction.pages.vocabulary import DATE_PATTERN, TIME_PATTERN, has_date_or_time
 from letter_calendar.extraction.types import PagePreview
 

@@ -8,10 +8,10 @@ import cv2
 import numpy as np
 
 from letter_calendar.extraction.pages.geometry import Pixels, enclose_points, resize_image
-from letter_calendar.extraction.pages.glyphs import Floats, measure_darkness
 from letter_calendar.extraction.pages.lines import Line, Word, estimate_font_size
-from letter_calendar.extraction.pages.regions import TextRegion
-from letter_calendar.extraction.pages.tesseract import Segmentation, recognize_images
+from letter_calendar.extraction.pages.ocr.glyphs import Floats, measure_darkness
+from letter_calendar.extraction.pages.ocr.regions import TextRegion
+from letter_calendar.extraction.pages.ocr.tesseract import Segmentation, recognize_images
 
 TEXT_HEIGHT = 36
 VERTICAL_MARGIN = 9

@@ -1,0 +1,1 @@
+"""Turns the pixels of a page into positioned lines of text."""

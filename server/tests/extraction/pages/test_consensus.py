@@ -1,0 +1,46 @@
+from letter_calendar.extraction.pages.ocr.consensus import merge_readings
+from tests.extraction.pages.factories import create_line
+
+
+def merge_last_word(*readings):
+    lines = [create_line(text, confidence=confidence) for text, confidence in readings]
+    (line,) = merge_readings(lines)
+    return line.words[-1]
+
+
+def test_agreement_raises_confidence():
+    assert merge_last_word(("at 7pm", 0.8), ("at 7pm", 0.8)).confidence > 0.85
+
+
+def test_majority_corrects_the_most_confident_reading():
+    assert merge_last_word(("at 1pm", 0.85), ("at 7pm", 0.8), ("at 7pm", 0.8)).text == "7pm"
+
+
+def test_different_digit_disputes_the_word():
+    assert merge_last_word(("at 3pm", 0.9), ("at 8pm", 0.8)).is_disputed
+
+
+def test_different_punctuation_is_no_dispute():
+    assert not merge_last_word(("at 7.30pm", 0.9), ("at 7:30pm", 0.8)).is_disputed
+
+
+def test_repair_is_cleared_by_a_reading_that_needed_none():
+    assert not merge_last_word(("at 1Oam", 0.9), ("at 10am", 0.6)).is_repaired
+
+
+def test_english_word_outvotes_a_misspelling():
+    assert merge_last_word(("JONKYARD", 0.87), ("JUNKYARD", 0.8)).text == "JUNKYARD"
+
+
+def test_picture_read_as_letters_is_dropped():
+    assert merge_readings([create_line("wvv Xo", confidence=0.6)] * 3) == []
+
+
+def test_frame_at_the_end_of_a_line_is_trimmed():
+    assert merge_readings([create_line("| Town Hall |")])[0].text == "Town Hall"
+
+
+def test_stamp_across_a_line_is_kept():
+    readings = [create_line("Concert on Friday"), create_line("CANCELLED", y=370, size=80)]
+
+    assert {line.text for line in merge_readings(readings)} == {"Concert on Friday", "CANCELLED"}

@@ -1,0 +1,111 @@
+from dataclasses import replace
+from datetime import UTC, datetime
+
+import pytest
+
+from letter_calendar.extraction.pages.geometry import Box
+from letter_calendar.extraction.pages.refinement import refine_events
+from letter_calendar.extraction.types import (
+    AUTO_FILE_THRESHOLD,
+    Evidence,
+    EvidenceField,
+    ExtractedEvent,
+    TextSpan,
+)
+from tests.extraction.pages.factories import compose, create_column, create_line, get_texts
+
+FLYER_LINES = [
+    *create_column(["Quiz", "Night"], y=200, size=60),
+    create_line("Friday 5 March at 7pm", y=500),
+    create_line("Oakmere Hall", y=600),
+    create_line("Bring your friends along", y=700),
+]
+FLYER = compose(FLYER_LINES)
+
+
+def change_word(text, **changes):
+    words = [
+        replace(word, **changes) if get_texts(FLYER, [word.span]) == [text] else word
+        for word in FLYER.words
+    ]
+    return replace(FLYER, words=tuple(words))
+
+
+def refine(document, time_text="Friday 5 March at 7pm", day=5):
+    texts = {
+        EvidenceField.TITLE: "Quiz Night",
+        EvidenceField.TIME: time_text,
+        EvidenceField.LOCATION: "Oakmere Hall",
+    }
+    evidence = tuple(
+        Evidence(field, TextSpan(start := document.text.index(text), start + len(text)))
+        for field, text in texts.items()
+    )
+    start = datetime(2027, 3, day, 19, tzinfo=UTC)
+    return refine_events([ExtractedEvent("Quiz Night", start, 0.95, evidence=evidence)], document)[
+        0
+    ]
+
+
+def get_codes(event):
+    return [reason.code for reason in event.hold_reasons]
+
+
+def test_clear_event_keeps_its_confidence():
+    event = refine(FLYER)
+
+    assert (event.confidence, event.hold_reasons) == (0.95, ())
+
+
+def test_each_printed_line_of_evidence_gets_one_box():
+    boxes = [(item.field, item.box.top * 1414) for item in refine(FLYER).evidence if item.box]
+
+    assert [(field, round(top)) for field, top in boxes] == [
+        (EvidenceField.TITLE, 200),
+        (EvidenceField.TITLE, 275),
+        (EvidenceField.TIME, 500),
+        (EvidenceField.LOCATION, 600),
+    ]
+
+
+@pytest.mark.parametrize(
+    "doubt", [{"confidence": 0.7}, {"is_repaired": True}, {"is_disputed": True}]
+)
+def test_doubtful_time_holds_the_event(doubt):
+    event = refine(change_word("7pm", **doubt))
+
+    assert get_codes(event) == ["unclear_time"]
+    assert event.confidence < AUTO_FILE_THRESHOLD
+
+
+def test_repaired_day_is_accepted_when_the_weekday_agrees():
+    assert get_codes(refine(change_word("5", is_repaired=True))) == []
+
+
+def test_repaired_day_without_a_weekday_is_held():
+    event = refine(change_word("5", is_repaired=True), time_text="5 March at 7pm")
+
+    assert get_codes(event) == ["unclear_time"]
+
+
+def test_repaired_day_that_contradicts_the_weekday_is_held():
+    assert get_codes(refine(change_word("5", is_repaired=True), day=6)) == ["unclear_time"]
+
+
+def test_garbled_title_holds_the_event():
+    assert get_codes(refine(change_word("Quiz", confidence=0.4))) == ["unclear_title"]
+
+
+def test_name_needs_more_confidence_than_an_english_word():
+    assert get_codes(refine(change_word("Hall", confidence=0.7))) == []
+    assert get_codes(refine(change_word("Oakmere", confidence=0.7))) == ["unclear_location"]
+
+
+def test_doubtful_word_outside_the_evidence_is_harmless():
+    assert get_codes(refine(change_word("friends", confidence=0.1))) == []
+
+
+def test_unread_larger_text_above_the_title_holds_the_event():
+    document = compose(FLYER_LINES, unread_boxes=[Box(100, 40, 900, 160)])
+
+    assert get_codes(refine(document)) == ["unclear_title"]

@@ -1,0 +1,63 @@
+import pytest
+
+from letter_calendar.extraction.pages.ocr.repair import repair_line
+from tests.extraction.pages.factories import create_line
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("1O:3Oam", "10:30am"),
+        ("llam - 3pm", "11am - 3pm"),
+        ("8am-ipm", "8am-1pm"),
+        ("41 AM", "11 AM"),
+        ("l9:45", "19:45"),
+        ("2Oth March", "20th March"),
+        ("March l2, 2O27", "March 12, 2027"),
+        ("O3/1l/27", "03/11/27"),
+        ("5 Novernber", "5 November"),
+        ('JULY 167"', "JULY 16"),
+    ],
+)
+def test_look_alike_in_a_date_or_time_is_repaired_and_marked(text, expected):
+    line = repair_line(create_line(text))
+
+    assert line.text == expected
+    assert any(word.is_repaired for word in line.words)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("7prn", "7pm"),
+        ("7;30pm", "7:30pm"),
+        ("930am", "9:30am"),
+        ("10AMto6PM", "10AM to 6PM"),
+        ('October 10", 2026', "October 10, 2026"),
+    ],
+)
+def test_punctuation_is_repaired_without_a_mark(text, expected):
+    line = repair_line(create_line(text))
+
+    assert line.text == expected
+    assert not any(word.is_repaired for word in line.words)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "I am sorry",
+        "Iam sorry",
+        "Liam and Sam",
+        "Poetry slam",
+        "May is busy",
+        "so may I",
+        "Room 1O",
+        "42 Marsh Lane",
+        "42 May Street",
+        "Ice cream Sundae 2 for 1",
+        'a 12" pizza',
+    ],
+)
+def test_other_text_is_left_alone(text):
+    assert repair_line(create_line(text)).text == text
