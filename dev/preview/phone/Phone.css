@@ -33,6 +33,34 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline field starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* Draws React Native Web's switch (track, thumb, checkbox) as iOS does. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > :nth-child(2) {
+    left: 2px !important;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    background: #ffffff !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    left: 22px !important;
+  }
+}
+
 .phone {
   display: flex;
   flex-direction: column;
