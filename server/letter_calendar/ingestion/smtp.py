@@ -5,7 +5,7 @@ import logging
 import signal
 import ssl
 from collections.abc import Callable
-from typing import Any
+from typing import Any, cast
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
 from flask import Flask
@@ -18,18 +18,35 @@ logger = logging.getLogger(__name__)
 
 # Gmail allows 25 MB of attachments, which is 34 MB in base64.
 MAX_MESSAGE_BYTES = 40 * 1024 * 1024
+# aiosmtpd holds about 160 bytes for each line. The largest message in base64 has 540,000.
+MAX_LINE_COUNT = 1_000_000
 MAX_RECIPIENTS = 100
+END_OF_DATA = b"\r\n.\r\n"
 
 REPLY_ACCEPTED = "250 2.0.0 OK"
 REPLY_TEMPORARY_FAILURE = "451 4.3.0 Temporary failure, try again later"
 REPLY_RATE_LIMITED = "450 4.2.1 This address is receiving too much mail, try again later"
 REPLY_TOO_MANY_RECIPIENTS = "452 4.5.3 Too many recipients"
 REPLY_UNKNOWN_RECIPIENT = "550 5.1.1 No such address here"
+REPLY_TOO_MANY_LINES = "552 5.3.4 Message has too many lines"
 
 
-class LongLineSMTP(SMTP):
+class InboundProtocol(SMTP):
     # Real senders exceed the 1,000 bytes a line that RFC 5321 allows.
     line_length_limit = MAX_MESSAGE_BYTES
+    line_count = 0
+    last_bytes = b""
+
+    def data_received(self, data: bytes) -> None:
+        """Past MAX_LINE_COUNT, discard the rest of the message and then refuse it."""
+        self.line_count += data.count(b"\n")
+        self.last_bytes = (self.last_bytes + data)[-len(END_OF_DATA) :]
+        if self.line_count <= MAX_LINE_COUNT:
+            super().data_received(data)
+        elif self.last_bytes == END_OF_DATA:
+            transport = cast(asyncio.Transport, self.transport)
+            transport.write(f"{REPLY_TOO_MANY_LINES}\r\n".encode())
+            transport.close()
 
 
 class InboundHandler:
@@ -39,8 +56,15 @@ class InboundHandler:
         self.app = app
 
     async def handle_RCPT(  # noqa: N802
-        self, server: SMTP, session: Session, envelope: Envelope, address: str, options: list[str]
+        self,
+        server: InboundProtocol,
+        session: Session,
+        envelope: Envelope,
+        address: str,
+        options: list[str],
     ) -> str:
+        # One connection can carry many messages, and each has its own limit.
+        server.line_count = 0
         if len(envelope.rcpt_tos) >= MAX_RECIPIENTS:
             return REPLY_TOO_MANY_RECIPIENTS
         reply = await self.run_in_thread(check_recipient, address)
@@ -96,7 +120,7 @@ async def start_receiver(app: Flask, settings: Settings) -> asyncio.Server:
     logging.getLogger("mail.log").setLevel(logging.ERROR)
 
     def create_protocol() -> SMTP:
-        return LongLineSMTP(
+        return InboundProtocol(
             handler,
             hostname=settings.inbound_domain,
             ident="Letter Calendar",
