@@ -9,10 +9,12 @@ import type {
   Invite,
   Me,
   Member,
+  Outcome,
   Review,
   ReviewDetail,
   Schemas,
   SourceItem,
+  SourceItemDetail,
   SourceSummary,
 } from '@/types/api'
 
@@ -193,5 +195,42 @@ export const createInvite = (overrides: Partial<Invite> = {}): Invite => ({
   calendarColor: '#8E7CF0',
   ownerEmail: 'coach@example.com',
   invitedAt: formatNow(),
+  ...overrides,
+})
+
+export const createOutcome = (overrides: Partial<Outcome> = {}): Outcome => ({
+  id: 'outcome-1',
+  kind: 'added',
+  message: 'Added to Family',
+  fields: createEventFields(),
+  calendarId: 'calendar-1',
+  eventId: 'event-1',
+  reviewId: null,
+  source: createSourceSummary(),
+  createdAt: formatNow(),
+  ...overrides,
+})
+
+export const createScanResult = (
+  overrides: Partial<Schemas['ScanResult']> = {},
+): Schemas['ScanResult'] => ({
+  status: 'added',
+  sourceItemId: 'source-1',
+  eventId: 'event-1',
+  reviewId: null,
+  eventIds: ['event-1'],
+  reviewIds: [],
+  error: null,
+  ...overrides,
+})
+
+/** A scan that added one event. */
+export const createSourceItemDetail = (
+  overrides: Partial<SourceItemDetail> = {},
+): SourceItemDetail => ({
+  ...createSourceItem({ kind: 'camera', subject: null, sender: null }),
+  original: { bodyText: null, pages: [] },
+  result: createScanResult(),
+  outcomes: [createOutcome()],
   ...overrides,
 })

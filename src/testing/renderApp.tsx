@@ -68,6 +68,7 @@ export const createTestApp = ({
   const launch = () => renderWhenReady(<App services={services} navigationRef={navigation} />)
 
   return {
+    me,
     server,
     services,
     /** Renders the whole app. */
@@ -94,6 +95,7 @@ export const createTestApp = ({
       name: Name,
       params?: RootStackParamList[Name],
     ) => act(async () => navigation.dispatch({ type: 'NAVIGATE', payload: { name, params } })),
+    goBack: () => act(async () => navigation.goBack()),
     getCurrentRoute: () => navigation.getCurrentRoute(),
     setConnected: (isConnected: boolean) =>
       act(async () => services.network.setConnected(isConnected)),
@@ -114,9 +116,11 @@ jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
   return { remove: () => appStateListeners.delete(listener) }
 })
 
+export const setAppState = (state: AppStateStatus) =>
+  act(async () => appStateListeners.forEach(listener => listener(state)))
+
 /** Sends the app to the background and brings it back. */
 export const returnToForeground = async () => {
-  for (const state of ['background', 'active'] as const) {
-    await act(async () => appStateListeners.forEach(listener => listener(state)))
-  }
+  await setAppState('background')
+  await setAppState('active')
 }

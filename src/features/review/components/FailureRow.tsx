@@ -16,7 +16,6 @@ import { useServices } from '@/services'
 import { useShowToast } from '@/store/AppContext'
 import { spacing } from '@/theme'
 import type { Schemas, SourceItem } from '@/types/api'
-import { formatAge } from '@/utils/dateFormat'
 import { getSourceTitle } from '../utils/sourceKinds'
 import { ItemRow } from './ItemRow'
 
@@ -77,11 +76,7 @@ export const FailureRow = ({ item }: { item: SourceItem }) => {
             </AppText>
           )
         }
-        trailing={
-          <AppText variant="caption" color="textSecondary">
-            {formatAge(new Date(item.receivedAt))}
-          </AppText>
-        }
+        receivedAt={item.receivedAt}
         aria-label={`${reason}, ${sourceTitle}`}
         accessibilityHint="Opens the original"
         onPress={() => navigation.navigate('Original', { sourceItemId: item.id })}

@@ -1,35 +1,29 @@
 import { useNavigation } from '@react-navigation/native'
-import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Card } from '@/components/Card'
 import { TextButton } from '@/components/TextButton'
 import { spacing } from '@/theme'
+import { useMarkedText } from '../hooks/useMarkedText'
 import { getMainPart, type OriginalProps } from '../utils/originalParts'
-import { listExcerpts, listHighlights } from '../utils/textRanges'
+import { listExcerpts } from '../utils/textRanges'
 import { HighlightedText } from './HighlightedText'
 import { PagePreview } from './PagePreview'
 import { SourceHeader } from './SourceHeader'
 
-const TextPreview = ({ source, original, evidence }: OriginalProps) => {
+const TextPreview = (props: OriginalProps) => {
+  const { source, original, evidence } = props
   const navigation = useNavigation()
-  const text = original.bodyText ?? ''
-  const highlights = useMemo(() => listHighlights(text, evidence), [text, evidence])
-  const excerpts = listExcerpts(text, highlights)
-  const isAbridged = excerpts[0]?.start !== 0 || excerpts[0].end !== text.length
+  const { heading, body } = useMarkedText(props)
+  const excerpts = listExcerpts(body.text, body.highlights)
+  const isAbridged = excerpts[0]?.start !== 0 || excerpts[0].end !== body.text.length
 
   return (
     <Card>
-      <SourceHeader source={source} />
-      {text ? (
+      <SourceHeader source={source} heading={heading} />
+      {body.text ? (
         <View style={styles.body}>
           {excerpts.map(range => (
-            <HighlightedText
-              key={range.start}
-              text={text}
-              range={range}
-              highlights={highlights}
-              isExcerpt={isAbridged}
-            />
+            <HighlightedText key={range.start} markedText={body} range={range} isExcerpt />
           ))}
         </View>
       ) : null}

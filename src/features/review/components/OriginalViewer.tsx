@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { Card } from '@/components/Card'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { spacing } from '@/theme'
+import { useMarkedText } from '../hooks/useMarkedText'
 import { getMainPart, type OriginalPart, type OriginalProps } from '../utils/originalParts'
 import { SOURCE_KINDS } from '../utils/sourceKinds'
 import { PageViewer } from './PageViewer'
@@ -13,6 +14,7 @@ import { TextViewer } from './TextViewer'
 export const OriginalViewer = (props: OriginalProps) => {
   const { source, original, evidence } = props
   const [chosenPart, setChosenPart] = useState<OriginalPart | null>(null)
+  const { heading, body } = useMarkedText(props)
   const part = chosenPart ?? getMainPart(props)
   const segments: { value: OriginalPart; label: string }[] =
     source.kind === 'email'
@@ -34,8 +36,8 @@ export const OriginalViewer = (props: OriginalProps) => {
         <PageViewer pages={original.pages} evidence={evidence} />
       ) : (
         <Card style={styles.card}>
-          <SourceHeader source={source} />
-          <TextViewer text={original.bodyText ?? ''} evidence={evidence} />
+          <SourceHeader source={source} heading={heading} />
+          <TextViewer body={body} />
         </Card>
       )}
     </View>

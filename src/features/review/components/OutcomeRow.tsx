@@ -1,7 +1,6 @@
 import { AppText } from '@/components/AppText'
 import { useDateFormat } from '@/hooks/useDateFormat'
 import type { Outcome } from '@/types/api'
-import { formatAge } from '@/utils/dateFormat'
 import { useOpenOutcome } from '../hooks/useOpenOutcome'
 import { formatStart } from '../utils/describeReview'
 import { SOURCE_KINDS } from '../utils/sourceKinds'
@@ -23,11 +22,7 @@ export const OutcomeRow = ({ outcome }: { outcome: Outcome }) => {
           {message}
         </AppText>
       }
-      trailing={
-        <AppText variant="caption" color="textSecondary">
-          {formatAge(new Date(createdAt))}
-        </AppText>
-      }
+      receivedAt={createdAt}
       aria-label={`${fields.title}, ${start}, ${message}`}
       onPress={useOpenOutcome(outcome)}
     />

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
-import { ActivityIndicator, View } from 'react-native'
+import { View } from 'react-native'
 import { Card } from '@/components/Card'
 import { GlowingBorder } from '@/components/GlowingBorder'
-import { useColors } from '@/theme'
 import type { SourceItem } from '@/types/api'
 import { getSourceTitle, SOURCE_KINDS } from '../utils/sourceKinds'
 import { ItemRow } from './ItemRow'
@@ -10,7 +9,6 @@ import { ItemRow } from './ItemRow'
 /** The items that the server is still reading. */
 export const ProcessingCard = ({ items }: { items: SourceItem[] }) => {
   const navigation = useNavigation()
-  const colors = useColors()
   return (
     <View>
       <Card>
@@ -20,7 +18,8 @@ export const ProcessingCard = ({ items }: { items: SourceItem[] }) => {
             icon={SOURCE_KINDS[item.kind].icon}
             title={getSourceTitle(item)}
             subtitle="Reading…"
-            trailing={<ActivityIndicator aria-hidden color={colors.action} />}
+            receivedAt={item.receivedAt}
+            isBusy
             aria-label={`${getSourceTitle(item)}, being read`}
             onPress={() => navigation.navigate('Original', { sourceItemId: item.id })}
           />

@@ -78,7 +78,13 @@ export const ReviewNotices = ({ review, reviewForm, readOnlyCalendar }: Props) =
   const { form, current, hasEditedTime } = reviewForm
   const { formatTime } = useDateFormat()
   const expiry = describeExpiry(review)
-  const reasons = review.reasons.filter(({ code }) => code !== 'no_calendar' || !form.calendarId)
+  // These reasons are settled, or repeat the banner about the target event.
+  const hiddenCodes = [
+    form.calendarId && 'no_calendar',
+    review.current && 'moved',
+    review.current && 'cancelled',
+  ]
+  const reasons = review.reasons.filter(({ code }) => !hiddenCodes.includes(code))
   // The server compared the proposed time, so its answer says nothing about an edited one.
   const overlaps = (hasEditedTime ? [] : review.overlappingEvents).map(
     ({ title, start, end }) =>
@@ -93,7 +99,9 @@ export const ReviewNotices = ({ review, reviewForm, readOnlyCalendar }: Props) =
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          message={reasons.map(({ message }) => message).join('\n')}
+          message={reasons
+            .map(({ message }) => (reasons.length > 1 ? `• ${message}` : message))
+            .join('\n')}
         />
       )}
       {overlaps.length > 0 && (

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
-import { ActivityIndicator, StyleSheet, Text } from 'react-native'
+import { StyleSheet, Text } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Chip } from '@/components/Chip'
 import { useDateFormat } from '@/hooks/useDateFormat'
-import { useColors } from '@/theme'
 import type { Review } from '@/types/api'
-import { formatAge, formatTimeAgo } from '@/utils/dateFormat'
+import { formatTimeAgo } from '@/utils/dateFormat'
 import { useQuickApproval, useRejection } from '../hooks/useReviewDecisions'
 import { describeExpiry, getReviewKind, summarizeReview } from '../utils/describeReview'
 import { SOURCE_KINDS } from '../utils/sourceKinds'
@@ -14,13 +13,11 @@ import { SwipeRow } from './SwipeRow'
 
 export const ReviewRow = ({ review }: { review: Review }) => {
   const navigation = useNavigation()
-  const colors = useColors()
   const approval = useQuickApproval()
   const rejection = useRejection(review)
   const { prefix = '', before, after } = summarizeReview(review, useDateFormat())
   const kind = getReviewKind(review)
   const sourceKind = SOURCE_KINDS[review.source?.kind ?? 'email']
-  const createdAt = new Date(review.createdAt)
   const expiry = describeExpiry(review)
   const isPending = approval.isPending || rejection.isPending
 
@@ -34,7 +31,7 @@ export const ReviewRow = ({ review }: { review: Review }) => {
     review.proposed.title,
     kind.title,
     before ? `${prefix}from ${before} to ${after}` : `${prefix}${after}`,
-    `${sourceKind.label}, ${formatTimeAgo(createdAt)}`,
+    `${sourceKind.label}, ${formatTimeAgo(new Date(review.createdAt))}`,
     expiry,
   ]
 
@@ -58,20 +55,10 @@ export const ReviewRow = ({ review }: { review: Review }) => {
             </AppText>
           )
         }
-        trailing={
-          isPending ? (
-            <ActivityIndicator color={colors.textSecondary} />
-          ) : (
-            <>
-              <Chip label={kind.label} tone={kind.tone} />
-              <AppText variant="caption" color="textSecondary">
-                {formatAge(createdAt)}
-              </AppText>
-            </>
-          )
-        }
+        chip={<Chip label={kind.label} tone={kind.tone} />}
+        receivedAt={review.createdAt}
         aria-label={spokenParts.filter(Boolean).join(', ')}
-        aria-busy={isPending}
+        isBusy={isPending}
         disabled={isPending}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>

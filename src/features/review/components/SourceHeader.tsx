@@ -4,18 +4,23 @@ import { IconTile } from '@/components/IconTile'
 import { useDateFormat } from '@/hooks/useDateFormat'
 import { spacing } from '@/theme'
 import type { SourceSummary } from '@/types/api'
-import { getSourceTitle, SOURCE_KINDS } from '../utils/sourceKinds'
+import { SOURCE_KINDS } from '../utils/sourceKinds'
+import type { MarkedText } from '../utils/textRanges'
+import { HighlightedText } from './HighlightedText'
 
-export const SourceHeader = ({ source }: { source: SourceSummary }) => {
+interface Props {
+  source: SourceSummary
+  heading: MarkedText
+}
+
+export const SourceHeader = ({ source, heading }: Props) => {
   const receivedAt = useDateFormat().formatDayAndTime(new Date(source.receivedAt))
   return (
     <View accessible style={styles.row}>
       <IconTile icon={SOURCE_KINDS[source.kind].icon} />
       <View style={styles.texts}>
-        <AppText variant="subheadStrong" numberOfLines={3}>
-          {getSourceTitle(source)}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+        <HighlightedText markedText={heading} variant="subheadStrong" numberOfLines={4} />
+        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
           {[source.sender, receivedAt].filter(Boolean).join(' · ')}
         </AppText>
       </View>

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check'
 import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useRef } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import Swipeable, {
   type SwipeableMethods,
   SwipeDirection,
 } from 'react-native-gesture-handler/ReanimatedSwipeable'
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated'
 import { AppText } from '@/components/AppText'
 import { createStyleHook, useColors } from '@/theme'
 
@@ -19,17 +20,27 @@ const ACTIONS = {
   reject: { label: 'Reject', icon: X, color: 'danger' },
 } as const
 
-const SwipeAction = ({ name }: { name: keyof typeof ACTIONS }) => {
+interface ActionProps {
+  name: keyof typeof ACTIONS
+  /** From 0, hidden behind the row, to 1. */
+  progress: SharedValue<number>
+}
+
+const SwipeAction = ({ name, progress }: ActionProps) => {
   const styles = useStyles()
   const colors = useColors()
   const { label, icon: Icon, color } = ACTIONS[name]
+  // While hidden, its colour would still show at the row's antialiased edges.
+  const visibilityStyle = useAnimatedStyle(() => ({ opacity: progress.value > 0 ? 1 : 0 }))
   return (
-    <View aria-hidden style={[styles.action, { backgroundColor: colors[color] }]}>
+    <Animated.View
+      aria-hidden
+      style={[styles.action, { backgroundColor: colors[color] }, visibilityStyle]}>
       <Icon size={20} color={colors.surface} strokeWidth={2.5} />
       <AppText variant="captionStrong" color="surface" maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
-    </View>
+    </Animated.View>
   )
 }
 
@@ -58,8 +69,12 @@ export const SwipeRow = ({ onApprove, onReject, children }: Props) => {
       rightThreshold={ACTION_THRESHOLD}
       overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={onApprove && (() => <SwipeAction name="approve" />)}
-      renderRightActions={onReject && (() => <SwipeAction name="reject" />)}
+      renderLeftActions={
+        onApprove && (progress => <SwipeAction name="approve" progress={progress} />)
+      }
+      renderRightActions={
+        onReject && (progress => <SwipeAction name="reject" progress={progress} />)
+      }
       onSwipeableWillOpen={runAction}
       childrenContainerStyle={styles.row}>
       {children}

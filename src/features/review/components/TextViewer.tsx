@@ -3,8 +3,7 @@ import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-nati
 import { AppText } from '@/components/AppText'
 import { TextButton } from '@/components/TextButton'
 import { spacing } from '@/theme'
-import type { Evidence } from '@/types/api'
-import { listHighlights, splitIntoBlocks } from '../utils/textRanges'
+import { type MarkedText, splitIntoBlocks } from '../utils/textRanges'
 import { HighlightedText } from './HighlightedText'
 
 /** How many blocks are rendered on each side of the evidence, and added by each button press. */
@@ -13,19 +12,10 @@ const BLOCK_BATCH_SIZE = 12
 /** Keeps a few lines above the evidence in view, in points. */
 const SCROLL_MARGIN = 140
 
-interface Props {
-  text: string
-  evidence: Evidence[]
-}
-
 /** A scrolling text that starts at its evidence. Of a very long one, only a part is rendered. */
-export const TextViewer = ({ text, evidence }: Props) => {
+export const TextViewer = ({ body }: { body: MarkedText }) => {
   const scrollView = useRef<ScrollView>(null)
-  const highlights = useMemo(() => listHighlights(text, evidence), [text, evidence])
-  const { blocks, focusIndex } = useMemo(
-    () => splitIntoBlocks(text, highlights),
-    [text, highlights],
-  )
+  const { blocks, focusIndex } = useMemo(() => splitIntoBlocks(body.text, body.highlights), [body])
   const [startIndex, setStartIndex] = useState(Math.max(focusIndex - BLOCK_BATCH_SIZE, 0))
   const [endIndex, setEndIndex] = useState(focusIndex + BLOCK_BATCH_SIZE)
   // The block to bring into view once it has been laid out.
@@ -48,7 +38,7 @@ export const TextViewer = ({ text, evidence }: Props) => {
       {blocks.slice(startIndex, endIndex).map((range, index) => (
         <Fragment key={range.start}>
           {startIndex + index === anchorIndex && <View onLayout={scrollToAnchor} />}
-          <HighlightedText text={text} range={range} highlights={highlights} />
+          <HighlightedText markedText={body} range={range} />
         </Fragment>
       ))}
       {endIndex < blocks.length && (

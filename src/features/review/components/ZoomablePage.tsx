@@ -9,6 +9,8 @@ import { useAuthenticatedImage } from '../hooks/useAuthenticatedImage'
 import { usePageZoom } from '../hooks/usePageZoom'
 import { type FieldBox, getFocusTransform, type Size } from '../utils/pageFocus'
 
+const BACKDROP_BLUR_RADIUS = 30
+
 // In points, at the initial scale.
 const BOX_PADDING = 3.5
 const BOX_BORDER_WIDTH = 1.5
@@ -68,7 +70,15 @@ export const ZoomablePage = ({ page, label, boxes, viewport, isInline }: Props) 
   }
   return (
     <GestureDetector gesture={gesture}>
-      <View accessible role="img" aria-label={label} collapsable={false} style={styles.viewport}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        collapsable={false}
+        style={[styles.viewport, isInline && { backgroundColor: colors.decoration }]}>
+        {isInline && (
+          <Image source={{ uri }} blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />
+        )}
         <Animated.View style={[styles.layer, frame, pageStyle]}>
           <Image source={{ uri }} style={styles.image} />
           {boxes.map((box, index) => (
@@ -86,6 +96,8 @@ export const ZoomablePage = ({ page, label, boxes, viewport, isInline }: Props) 
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  // Wider than the viewport, since a blur fades towards its edges.
+  backdrop: { position: 'absolute', width: '140%', height: '140%', opacity: 0.55 },
   layer: { position: 'absolute' },
   image: { width: '100%', height: '100%' },
 })

@@ -8,6 +8,11 @@ export interface TextRange {
 
 export type Highlight = TextRange & Pick<Evidence, 'field'>
 
+export interface MarkedText {
+  text: string
+  highlights: Highlight[]
+}
+
 /** A text up to this long is shown whole, rather than as excerpts. */
 const MAX_UNABRIDGED_LENGTH = 360
 const MAX_UNABRIDGED_LINE_COUNT = 12
@@ -44,6 +49,31 @@ export const listHighlights = (text: string, evidence: Evidence[]): Highlight[] 
     }
   }
   return highlights
+}
+
+/** Moves the highlights by `distance` onto `text`, and drops those that then lie outside it. */
+const moveHighlights = (highlights: Highlight[], distance: number, text: string): MarkedText => ({
+  text,
+  highlights: highlights
+    .map(({ field, start, end }) => ({
+      field,
+      start: Math.max(start + distance, 0),
+      end: Math.min(end + distance, text.length),
+    }))
+    .filter(({ start, end }) => start < end),
+})
+
+/** An email's text repeats its subject as the first line. That line moves into the heading. */
+export const separateHeading = (heading: string, { text, highlights }: MarkedText) => {
+  const [firstLine = ''] = text.split('\n', 1)
+  if (!firstLine || !heading.endsWith(firstLine)) {
+    return { heading: { text: heading, highlights: [] }, body: { text, highlights } }
+  }
+  const bodyText = text.slice(firstLine.length).trimStart()
+  return {
+    heading: moveHighlights(highlights, heading.length - firstLine.length, heading),
+    body: moveHighlights(highlights, bodyText.length - text.length, bodyText),
+  }
 }
 
 /** Splits `range` into consecutive parts, each of them plain or inside one highlight. */

@@ -85,7 +85,7 @@ export const QueuedCaptureRow = ({ capture, calendars }: Props) => {
     <View style={styles.container}>
       <View style={styles.row}>
         <View style={styles.thumbnail}>
-          <FilePreview file={firstFile} resizeMode="cover" iconSize={THUMBNAIL_SIZE} />
+          <FilePreview file={firstFile} iconSize={THUMBNAIL_SIZE} />
         </View>
         <View accessible style={styles.texts}>
           <AppText variant="bodyStrong" numberOfLines={2}>

@@ -33,7 +33,7 @@ export const ScanProgress = ({ scan, onClose }: Props) => {
     <>
       <View>
         <View style={[styles.preview, { height }]}>
-          <FilePreview file={scan.firstFile} resizeMode="contain" iconSize={88} />
+          <FilePreview file={scan.firstFile} iconSize={88} />
         </View>
         {isReading && <GlowingBorder />}
       </View>
