@@ -27,6 +27,7 @@ LOCAL_TIMES = HoldReason("local_times", "Travel times are local, so please check
 UNKNOWN_ZONE = HoldReason("unknown_zone", "Please check the time zone")
 OPTIONS = HoldReason("options", "More than one option is offered")
 TENTATIVE = HoldReason("tentative", "This doesn't sound confirmed yet")
+NEGATED = HoldReason("negated", "This may not be going ahead")
 DEADLINE = HoldReason("deadline", "This is a deadline")
 PROMOTION = HoldReason("promotion", "This looks like an advert")
 UNCERTAIN_TITLE = HoldReason("uncertain_title", "Please check the title")

@@ -21,7 +21,7 @@ def join_terms(terms: str | Iterable[str]) -> str:
 
 def compile_terms(terms: str) -> re.Pattern[str]:
     """Match any term as whole words."""
-    return re.compile(rf"\b{join_terms(terms)}(?!\w)")
+    return re.compile(rf"(?<!\w){join_terms(terms)}(?!\w)")
 
 
 def compile_ending(terms: str) -> re.Pattern[str]:

@@ -49,18 +49,18 @@ DIGIT_CLOCK = re.compile(
 )
 # half past six, quarter to 8, nine-thirty in the morning
 WORD_CLOCK = re.compile(
-    r"\b(?:(?P<offset>half|(?:a )?quarter|five|ten|twenty(?:[ -]five)?)(?: minutes)?"
-    r"[ -](?P<direction>past|after|(?<=quarter.)to|(?<=half.)(?=\w)|(?<=minutes )to)[ -]?"
+    rf"\b(?:(?P<offset>half|(?:a )?quarter|[1-5]?\d|{CARDINAL})(?: min(?:ute)?s?)?"
+    r"[ -](?P<direction>past|(?<!\d )after|(?<=quarter.)to|(?<=half.)(?=\w)|(?<=minutes )to)[ -]?"
     rf"(?P<offset_hour>{HOUR_WORD}|1[0-2]|[1-9])"
     rf"|(?P<hour>{HOUR_WORD})(?:[ -](?P<minute>(?=fif|twen|thir|for){CARDINAL}))?)\b{SUFFIX}"
 )
 # midday
-NAMED_CLOCK = re.compile(r"\b(?:noon|mid-?day|midnight)\b(?! year| mass| meal| supervisor)")
+NAMED_CLOCK = re.compile(r"\b(?:noon(?:ish)?|mid-?day|midnight)\b(?! year| mass| meal| supervisor)")
 
 
 def find_clocks(text: str) -> list[Clock]:
     candidates = sorted(
-        [*_find_digit_clocks(text), *_find_word_clocks(text), *_find_named_clocks(text)],
+        [*_find_word_clocks(text), *_find_digit_clocks(text), *_find_named_clocks(text)],
         key=lambda clock: clock.span.start,
     )
     clocks: list[Clock] = []

@@ -47,6 +47,8 @@ TRAILING_DAY = re.compile(
 # After a comma, a day is followed by more of the list; a house number is followed by its street.
 LIST_CONTINUATION = re.compile(r"[,.;)\n\t]|$| (?:and|or|at|from|&|\()")
 RANGE_LINK = re.compile(rf" {{0,2}}(?:-{{1,2}}|{RANGE_WORD}|up to and including) {{0,2}}(?:the )?")
+# The words before the weekday in "Next week we have a trip on Tuesday"
+NEXT_WEEK = re.compile(r"\bnext week\b[^.\n]{0,80}\Z")
 BETWEEN = re.compile(r"\bbetween (?:the (?:hours|dates) of )?\Z")
 # In "moved from 3 May to 10 May", the two values are not a range.
 MOVED_FROM = re.compile(
@@ -81,6 +83,8 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
     mentions: list[DateMention] = []
     for expression in expressions:
         previous = mentions[-1] if mentions else None
+        if _is_bare_weekday(expression) and search_before(NEXT_WEEK, text, expression.span.start):
+            expression = replace(expression, modifier="next week")
         if previous and (merged := _merge_pair(previous, expression, text, conventions)):
             mentions[-1] = merged
         elif resolved := resolve_date(expression, _localize(conventions, expression, previous)):
@@ -88,6 +92,10 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
                 DateMention(expression.span, expression, resolved.value, doubt=resolved.doubt)
             )
     return mentions
+
+
+def _is_bare_weekday(expression: DateExpression) -> bool:
+    return expression == DateExpression(expression.span, weekday=expression.weekday) and expression.weekday is not None
 
 
 def _localize(

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
+from itertools import zip_longest
 
 from letter_calendar.extraction.grammar.vocabulary import (
     CARDINAL,
@@ -68,7 +69,7 @@ DAY_MONTH = re.compile(
 )
 # Thursday, January 28th, 2027
 MONTH_DAY = re.compile(
-    rf"{WEEKDAY_PREFIX}?\b(?P<month>{MONTH})[. -]{{0,3}}(?:the )?{DAY}(?!\w|/\d|,\d{{3}}\b){NOT_CLOCK}"
+    rf"{WEEKDAY_PREFIX}?\b(?P<month>{MONTH})(?:[. /-]{{0,3}}|, (?=\d+(?:st|nd|rd|th)))(?:the )?{DAY}(?!\w|/\d|,\d{{3}}\b){NOT_CLOCK}"
     rf"{YEAR_SUFFIX}?{WEEKDAY_SUFFIX}?"
 )
 # 2027-02-03
@@ -90,7 +91,7 @@ SHORT_NUMERIC_DATE = re.compile(
 # Tuesday the 26th
 WEEKDAY_DAY = re.compile(
     rf"{WEEKDAY_PREFIX}(?:the )?(?P<day>{DAY_DIGITS}{ORDINAL_SUFFIX}|(?<=the ){ORDINAL}\b"
-    rf"|(?<=[a-z] ){DAY_DIGITS}(?= at \d| ?@))(?! (?:grade|floor|birthday|annual))"
+    rf"|(?<=[a-z] )(?:{DAY_DIGITS}(?= (?:at|from|between) \d| ?@)|(?:1[3-9]|2\d|3[01])(?=[,\t\n]|[.:] | - [a-z]|$)))(?! (?:grade|floor|birthday|annual))"
 )
 # the 24th
 BARE_DAY = re.compile(
@@ -108,11 +109,17 @@ RELATIVE_WEEKDAY = re.compile(
 RELATIVE_DAY = re.compile(
     r"\b(?:(?:the )?day after tomorrow|tomorrow(?: night)?|tmrw|tmr|today|tonight|yesterday"
     r"|this (?:morning|afternoon|arvo|evening)"
-    rf"|(?:in |(?=\w+ \w+ (?:from )?(?:today|tomorrow|now)))(?P<count>\d\d?|a|{CARDINAL}) "
-    r"(?P<unit>day|week|fortnight)s?(?:'? time| (?:from )?(?:today|tomorrow|now))?)\b"
+    rf"|(?:in |(?=\w+ \w+ (?:from |after )?(?:today|tomorrow|now)))(?P<count>\d\d?|a|{CARDINAL}) "
+    r"(?P<unit>day|week|fortnight)s?(?:'? time| (?:from |after )?(?:today|tomorrow|now))?)\b"
 )
 # on Christmas Eve
 HOLIDAY = re.compile(rf"(?<=\bon ){join_terms(FIXED_HOLIDAYS)}\b")
+
+# "February 2027" on a line of its own
+MONTH_HEADING = re.compile(rf"^ {{0,4}}(?P<month>{MONTH})(?: (?P<year>20\d\d))?:? {{0,4}}$", re.MULTILINE)
+# The "Tue 9th" that starts "Tue 9th - Safer Internet Day"
+ENTRY_DAY = re.compile(rf"\n[ |-]{{0,4}}(?P<entry>{WEEKDAY_PREFIX}?(?=\d){DAY})(?![\w/]){NOT_CLOCK}(?! grade)")
+MAX_MONTH_LIST_LENGTH = 1_500
 
 DAYS_PER_UNIT = {"day": 1, "week": 7, "fortnight": 14}
 NUMBERED_NOUN_BEFORE = compile_ending(NUMBERED_NOUNS)
@@ -142,6 +149,7 @@ def find_date_expressions(text: str) -> list[DateExpression]:
     candidates = [
         *_find_named_month_dates(text),
         *_find_numeric_dates(text),
+        *_find_days_under_months(text),
         *(_read_components(match) for match in WEEKDAY_DAY.finditer(text)),
         *(_read_components(match) for match in BARE_DAY.finditer(text)),
         *_find_relative_weekdays(text),
@@ -156,6 +164,17 @@ def find_date_expressions(text: str) -> list[DateExpression]:
             is_taken[start:end] = b"\x01" * (end - start)
             expressions.append(candidate)
     return sorted(expressions, key=lambda expression: expression.span.start)
+
+
+def _find_days_under_months(text: str) -> Iterator[DateExpression]:
+    """Read a list whose entries give only the day, under a heading that gives the month."""
+    headings = list(MONTH_HEADING.finditer(text))
+    for heading, next_heading in zip_longest(headings, headings[1:]):
+        end = min(heading.end() + MAX_MONTH_LIST_LENGTH, next_heading.start() if next_heading else len(text))
+        for entry in ENTRY_DAY.finditer(text, heading.end(), end):
+            if entry["weekday"] or not entry["day"].isdigit() or text.startswith(("\t", " - ", ":"), entry.end()):
+                span = TextSpan(entry.start("entry"), entry.end())
+                yield replace(_read_components(entry), span=span, month_name=heading["month"], year=read_year(heading))
 
 
 def _find_named_month_dates(text: str) -> list[DateExpression]:
@@ -237,7 +256,7 @@ def _find_relative_weekdays(text: str) -> Iterator[DateExpression]:
 
 def _read_relative_day(match: re.Match[str]) -> DateExpression:
     words = match.group()
-    offset = ("tomorrow" in words or "tmr" in words) + ("after" in words) - ("yesterday" in words)
+    offset = ("tomorrow" in words or "tmr" in words) + ("day after" in words) - ("yesterday" in words)
     if match["count"]:
         offset += parse_number(match["count"]) * DAYS_PER_UNIT[match["unit"]]
     return DateExpression(TextSpan(*match.span()), day_offset=offset)

@@ -43,7 +43,8 @@ HOUR_PREPOSITION_BEFORE = compile_ending("at, @, at about, at around, until, til
 DATE_BEFORE = re.compile(
     rf"(?:{DATE_MASK}|days?|morning|afternoon|arvo|evening|night)(?:'?s)?[ \t,|:(-]{{0,4}}\Z"
 )
-CELL_START = re.compile(r"(?:^|[\t\n]|[,|] ?)\Z")
+DATE_AFTER = re.compile(rf" (?:on )?{DATE_MASK}")
+CELL_START = re.compile(r"(?:^|[\t\n]|[,|] ?|[.!?] )\Z")
 # What follows an hour, where a quantity would be followed by its noun: "at 3." or "at 3 in the".
 HOUR_CONTINUATION = re.compile(
     rf"[.,;!?)\n\t]|$| [(|{DATE_MASK}-]| (?:on|at|in|and|or|for|if|so|then|sharp|with|as|but|to"
@@ -178,7 +179,7 @@ def _is_time_range(first: Clock, second: Clock, text: str) -> bool:
     is_closed = second.form is not ClockForm.BARE or HOUR_CONTINUATION.match(text, second.span.end)
     if second.is_half_day_known and first.form is not ClockForm.BARE:
         return bool(is_closed)
-    has_context = first.form is not ClockForm.BARE or _has_time_context(text, first.span.start, False)
+    has_context = first.form is not ClockForm.BARE or DATE_AFTER.match(text, second.span.end) or _has_time_context(text, first.span.start, False)
     return bool(is_closed and has_context) or (first.is_half_day_known and second.is_half_day_known and text[first.span.end - 1] in "mpa")
 
 

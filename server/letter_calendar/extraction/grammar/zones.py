@@ -48,6 +48,17 @@ LOCAL_READINGS = {
 
 # " (UTC+2)"
 OFFSET = re.compile(r"[ ,(]{0,3}(?:(?:utc|gmt) ?|(?=\+\d\d:?00)|(?<=:\d\d:\d\d)|(?<=:\d\d:\d\d ))(?P<hours>[+-](?:1[0-2]|0?\d))(?::?00)?(?![\d:])\)?")
+REGION_KEYS = {
+    **{name: key for name, key in ZONE_KEYS.items() if len(name) > 4},
+    **dict.fromkeys(["dublin", "london", "edinburgh"], "Europe/London"),
+    **dict.fromkeys(["amsterdam", "brussels", "belgrade", "sarajevo"], "Europe/Paris"),
+    **dict.fromkeys(["canberra", "sydney"], "Australia/Sydney"),
+    "auckland": "Pacific/Auckland",
+}
+# The " Brussels, Copenhagen, Madrid, Paris" after "(UTC+01:00)"
+REGION_AFTER_OFFSET = re.compile(
+    rf" (?P<name>{join_terms(REGION_KEYS)})(?:(?: standard)? time)?(?:, [a-z]{{4,12}}){{0,5}}(?: \(us (?:and|&) canada\))?"
+)
 # " Eastern Standard Time"
 NAMED_ZONE = re.compile(
     rf"[ \t,(\[]{{0,3}}(?:us )?(?P<name>{join_terms(ZONE_KEYS)})"
@@ -78,6 +89,9 @@ def find_general_zone(text: str) -> ZoneMention | None:
 
 def match_zone(text: str, position: int) -> ZoneMention | None:
     if match := OFFSET.match(text, position):
+        # Outlook writes a region's standard offset all year, and then its name.
+        if region := REGION_AFTER_OFFSET.match(text, match.end()):
+            return ZoneMention(region["name"], REGION_KEYS[region["name"]], region.end())
         # The sign of an Etc zone is the reverse of its offset's.
         return ZoneMention(match.group(), f"Etc/GMT{-int(match['hours']):+d}", match.end())
     match = NAMED_ZONE.match(text, position)

@@ -207,7 +207,7 @@ def _is_relative_event(anchor: Anchor, selected: list[Anchor], analysis: Analysi
     """"Friday" and "today" are common in prose, so they need more than a calendar date does."""
     text = analysis.get_masked(anchor.clause)
     stated = anchor.mention.expression
-    if anchor.sentence.is_signature or analysis.masked[anchor.mention.span.end :][:1] == "s":
+    if anchor.sentence.is_signature or analysis.masked.startswith("s", anchor.mention.span.end):
         return False
     if anchor.date.is_new_value or find_change(anchor.sentence, analysis, anchor.clause):
         return True
@@ -216,7 +216,7 @@ def _is_relative_event(anchor: Anchor, selected: list[Anchor], analysis: Analysi
     times = [item for item in classify_times(anchor.clause, analysis) if item.role is not TimeRole.UNRELATED]
     if times:
         is_habit = not stated.modifier and cues.HABIT_WORDS.search(text) is not None
-        return not is_habit and (not has_calendar_date or has_event_noun)
+        return not is_habit and (not has_calendar_date or has_event_noun or bool(stated.modifier))
     is_today = stated.day_offset == 0 and "tonight" not in analysis.folded[anchor.mention.span.start : anchor.mention.span.end]
     if has_calendar_date or is_today:
         return False

@@ -54,7 +54,7 @@ def list_hold_reasons(draft: Draft, analysis: Analysis) -> list[HoldReason]:
         *_check_time(draft),
         *_check_zone(draft, analysis),
         *_check_commitment(draft, analysis),
-        *_check_series(draft),
+        *_check_series(draft, analysis),
         *_check_names(draft, analysis),
     ]
 
@@ -75,6 +75,13 @@ def _check_date(draft: Draft, analysis: Analysis) -> Iterator[HoldReason]:
         yield DATE_DOUBT_REASONS[anchor.mention.doubt]
     if not anchor.mention.is_calendar_date and not analysis.passage.is_reference_date_known:
         yield hold_reasons.UNKNOWN_SENT_DATE
+    span = anchor.mention.span
+    if cues.OFFSET_BEFORE.search(analysis.get_text_before(span)) or cues.OFFSET_AFTER.match(analysis.get_text_after(span)):
+        yield hold_reasons.AMBIGUOUS_WEEK
+    stated = anchor.mention.expression
+    if stated.day is None and stated.weekday is not None and not stated.modifier and not anchor.mention.is_calendar_date:
+        if cues.OTHER_WEEK.search(analysis.folded) or (not draft.scope.is_sole and not anchor.sentence.is_prose):
+            yield hold_reasons.AMBIGUOUS_WEEK
     if anchor.date.role is DateRole.DEADLINE:
         yield hold_reasons.DEADLINE
 
@@ -88,7 +95,7 @@ def _check_time(draft: Draft) -> Iterator[HoldReason]:
         yield hold_reasons.AMBIGUOUS_HALF_DAY
     if schedule.rivals or schedule.alternatives:
         yield hold_reasons.SEVERAL_TIMES
-    if schedule.is_start_remote or schedule.start.role is TimeRole.END:
+    if schedule.is_start_remote or schedule.start.role in {TimeRole.END, TimeRole.UNRELATED}:
         yield hold_reasons.UNCERTAIN_TIME
     if schedule.is_end_doubtful or (schedule.start.mention.duration or timedelta()) > MAX_USUAL_LENGTH:
         yield hold_reasons.UNCERTAIN_END
@@ -117,16 +124,22 @@ def _check_commitment(draft: Draft, analysis: Analysis) -> Iterator[HoldReason]:
     is_question = own_text.rstrip(" \"')").endswith("?")
     if is_question or cues.HEDGE_WORDS.search(own_text) or any(map(cues.TENTATIVE_WORDS.search, texts)):
         yield hold_reasons.TENTATIVE
+    if not draft.change_kind and cues.NEGATION_WORDS.search(analysis.get_masked(scope.anchor.clause)):
+        yield hold_reasons.NEGATED
     is_choice = not scope.is_sole and any(map(cues.OPTION_WORDS.search, texts))
     if is_choice or ALTERNATIVE_LINK.search(own_text):
         yield hold_reasons.OPTIONS
 
 
-def _check_series(draft: Draft) -> Iterator[HoldReason]:
+def _check_series(draft: Draft, analysis: Analysis) -> Iterator[HoldReason]:
     if draft.series and not draft.series.has_end:
         yield hold_reasons.OPEN_ENDED_SERIES
     elif draft.series and not draft.series.is_start_stated:
         yield hold_reasons.UNCERTAIN_SERIES
+    elif not draft.series and draft.schedule.start:
+        sentences = [draft.scope.anchor.sentence, *(item for item in draft.scope.nearby if draft.scope.measure_distance(item) <= 1)]
+        if any(cues.SERIES_HINT.search(analysis.get_masked(item.span)) for item in sentences):
+            yield hold_reasons.UNCERTAIN_SERIES
 
 
 def _check_names(draft: Draft, analysis: Analysis) -> Iterator[HoldReason]:

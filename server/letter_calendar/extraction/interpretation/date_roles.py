@@ -106,8 +106,8 @@ def _is_stamp(sentence: Sentence, text: str, before: str) -> bool:
         return True
     if cues.BACKUP_DATE_BEFORE.search(before.rsplit(DATE_MASK, 1)[-1]):
         return True
-    is_commercial = cues.ACCOUNT_WORDS.search(text) or cues.PROMOTION_WORDS.search(text)
-    return bool(is_commercial) and not (TIME_MASK in text and SPECIFIC_NOUN.search(text))
+    match = cues.ACCOUNT_WORDS.search(text) or cues.PROMOTION_WORDS.search(text)
+    return match is not None and not (TIME_MASK in text and SPECIFIC_NOUN.search(text.replace(match.group(), "")))
 
 
 def _is_timestamp(mention: DateMention, analysis: Analysis) -> bool:

@@ -38,6 +38,10 @@ def read_events(passage: Passage, context: ExtractionContext) -> list[ExtractedE
     dates, series_by_span = extract_series(dates, analysis)
     anchors = select_anchors(dates, analysis)
     reasons = []
+    if anchors and (recommendation := cues.RECOMMENDATION_WORDS.search(analysis.masked)):
+        own = [anchor for anchor in anchors if anchor.mention.span.start < recommendation.start()]
+        anchors = own or anchors
+        reasons += [] if own else [hold_reasons.PROMOTION]
     if len(anchors) == 2 and anchors[0].sentence.is_subject and not anchors[1].sentence.is_subject:
         subject_anchor = anchors.pop(0)
         if subject_anchor.mention.is_calendar_date and not anchors[0].date.is_new_value:
@@ -86,7 +90,7 @@ def _draft_events(scope: Scope, series: Series | None, analysis: Analysis) -> It
     location = choose_location(scope, schedule.start.sentence if schedule.start else None, analysis)
     title = choose_title(scope, location, analysis)
     if scope.anchor.date.role is DateRole.DEADLINE:
-        title = replace(title, text=f"Deadline: {title.text}"[:80])
+        title = title if "deadline" in title.text.lower() else replace(title, text=f"Deadline: {title.text}"[:80])
     mention = scope.anchor.mention
     if not series and mention.last_date and schedule.start and schedule.start.mention.duration:
         series = Series(RecurrenceMention(mention.span, "DAILY"), last_date=mention.last_date)

@@ -76,7 +76,7 @@ def apply_journey(draft: Draft, mode: str, analysis: Analysis) -> Draft:
         schedule = replace(schedule, end=arrival, rivals=rivals, alternatives=[])
     return replace(
         draft,
-        title=Title(f"{mode} to {destination}", route.destination, LABELLED_SCORE),
+        title=Title(f"{mode} to {destination}", route.destination, LABELLED_SCORE, has_event_noun=True),
         location=Location(origin, route.origin, LABELLED_SCORE),
         schedule=schedule,
         is_flight=mode == FLIGHT,

@@ -31,6 +31,7 @@ SENTENCE_END = re.compile(r"(?<![.!?])[.!?]{1,9}[\"')]? +")
 # The "Venue: " of "Time: 7pm | Venue: Town Hall"
 INLINE_LABEL = re.compile(r"(?<![\w'])((?:[a-z'/&.-]{1,15} ){0,2}[a-z'/&.-]{2,15}) ?(?::|(?<=when|here)\?) *")
 PARENTHESIS = re.compile(r"(?<= )\([^()]{1,80}\)")
+CONTENT = re.compile(r"[\w\x00-\x03]")
 LABEL_PUNCTUATION = " \t:?|-"
 
 
@@ -68,11 +69,11 @@ def split_sentences(original: str, masked: str, subject_length: int) -> list[Sen
     sentences: list[Sentence] = []
     block_index = 0
     is_signature = False
-    for line_index, (line, cells) in enumerate(_split_lines(masked)):
+    for line_index, (line, cells) in enumerate(_split_lines(masked, subject_length)):
         block_index += "\n\n" in masked[sentences[-1].span.end if sentences else 0 : line.start]
         is_subject = line.start < subject_length
         is_row = "\t" in masked[line.start : line.end]
-        spans = list(_split_line(masked, line, splits_at_punctuation=not (is_subject or is_row)))
+        spans = list(_split_line(original, masked, line, splits_at_punctuation=not (is_subject or is_row)))
         for span in spans:
             text = masked[span.start : span.end]
             words = WORD.findall(PARENTHESIS.sub("", text))
@@ -128,9 +129,9 @@ def _clip_cells(cells: list[Cell], span: TextSpan) -> tuple[Cell, ...]:
     )
 
 
-def _split_line(masked: str, line: TextSpan, splits_at_punctuation: bool) -> Iterator[TextSpan]:
+def _split_line(original: str, masked: str, line: TextSpan, splits_at_punctuation: bool) -> Iterator[TextSpan]:
     matches = SENTENCE_END.finditer(masked, line.start, line.end) if splits_at_punctuation else ()
-    ends = [match.end() for match in matches if not _is_abbreviation(masked, match.start())]
+    ends = [match.end() for match in matches if not _is_abbreviation(masked, match.start()) and not _is_inside_name(original, match)]
     start = line.start
     for end in [*ends, line.end]:
         for piece_start in range(start, end, MAX_SENTENCE_LENGTH):
@@ -138,6 +139,12 @@ def _split_line(masked: str, line: TextSpan, splits_at_punctuation: bool) -> Ite
             if piece.strip():
                 yield TextSpan(piece_start, piece_start + len(piece.rstrip()))
         start = end
+
+
+def _is_inside_name(original: str, end_mark: re.Match[str]) -> bool:
+    """Whether the mark is part of a name, like the "!" of "Oliver! is on Friday"."""
+    is_after_name = re.search(r"\w [A-Z]\w+\Z", original[max(0, end_mark.start() - 20) : end_mark.start()])
+    return bool(is_after_name) and end_mark.group() == "! " and original[end_mark.end() : end_mark.end() + 1].islower()
 
 
 def _is_abbreviation(masked: str, period_position: int) -> bool:
@@ -150,22 +157,23 @@ def _is_abbreviation(masked: str, period_position: int) -> bool:
     return masked[period_position] == "." and (word in ABBREVIATIONS or (is_initial and word.isalpha()) or is_list_number)
 
 
-def _split_lines(masked: str) -> Iterator[tuple[TextSpan, list[Cell]]]:
+def _split_lines(masked: str, subject_length: int) -> Iterator[tuple[TextSpan, list[Cell]]]:
     """Yield each line with its cells. A header row or a lone label passes its labels down."""
     column_labels: list[str] = []
     pending_label = ""
     for match in LINE.finditer(masked):
         line = TextSpan(match.end() - len(match.group().lstrip(" ")), match.end())
         texts = [text.strip(LABEL_PUNCTUATION) for text in match.group().split("\t")]
-        if not re.search(r"[\w\x00-\x03]", match.group()) and match.group() != "--":
+        if not CONTENT.search(match.group()) and match.group() != "--":
             continue
         if len(texts) == 1:
             label = re.sub(r"^\W+", "", texts[0])
-            if classify_label(label) and not pending_label:
+            if classify_label(label) and not pending_label and line.start >= subject_length:
                 pending_label = label
                 yield line, [Cell(line, label, LabelKind.OTHER)]
                 continue
-            yield line, _split_inline_labels(masked, line, pending_label)
+            is_value = len(SENTENCE_WORDS.intersection(WORD.findall(label[:MAX_SENTENCE_LENGTH]))) < 2 and not label.endswith((".", "!"))
+            yield line, _split_inline_labels(masked, line, pending_label if is_value else "")
         elif _is_header_row(texts):
             column_labels = texts
             yield line, [Cell(line, "", LabelKind.OTHER)]
@@ -204,15 +212,21 @@ def _split_inline_labels(masked: str, line: TextSpan, first_label: str) -> list[
         first_label = "where"
     cells = [Cell(line, first_label, classify_label(first_label))]
     for match in INLINE_LABEL.finditer(masked, line.start, min(line.end, line.start + MAX_SENTENCE_LENGTH)):
-        before = masked[cells[-1].span.start : match.start()]
-        is_first = not WORD.search(before)
-        words = match[1].split(" ")
-        # After another value, the label is the last words that are one: "Town Hall Time:".
-        labels = [match[1]] if is_first or not cells[-1].kind else [" ".join(words[index:]) for index in reversed(range(len(words)))]
-        label = next(filter(classify_label, labels), None)
-        if label and (is_first or cells[-1].kind or before.rstrip()[-1:] in "|.,\x01\x02"):
-            previous = cells.pop()
-            if before.strip(" |-") and re.search(r"[\w\x00-\x03]", before):
-                cells.append(replace(previous, span=TextSpan(previous.span.start, match.end(1) - len(label))))
+        previous = cells[-1]
+        if label := _select_label(match, previous, masked):
+            value_before = TextSpan(previous.span.start, match.end(1) - len(label))
+            is_empty = not CONTENT.search(masked, value_before.start, value_before.end)
+            cells[-1:] = [] if is_empty else [replace(previous, span=value_before)]
             cells.append(Cell(TextSpan(match.end(), line.end), label, classify_label(label)))
     return cells
+
+
+def _select_label(match: re.Match[str], previous: Cell, masked: str) -> str | None:
+    """A label follows a separator, or another label's value: the "Time" of "Venue: Hall Time:"."""
+    words = match[1].split(" ")
+    labels = [" ".join(words[index:]) for index in range(len(words))]
+    for label in filter(classify_label, labels):
+        before = masked[previous.span.start : match.end(1) - len(label)].rstrip()
+        if not before[-1:].isalnum() or (previous.kind and label == labels[-1]):
+            return label
+    return None

@@ -55,7 +55,7 @@ OTHER_LINE_PENALTY = 1.0
 OTHER_SENTENCE_PENALTY = 2.5
 PENALTY_PER_SENTENCE = 0.25
 
-PREPOSITION = re.compile(r"(?<![\w@])(?:(at|@|in|on|outside|inside|to|from|by|of|off|near|visiting|venue is|address is) )")
+PREPOSITION = re.compile(r"(?<![\w@])(?:(at|@|in|on|outside|inside|to|from|by|of|off|near|visiting|visit|venue is|address is) )")
 # "Tickets are on sale at", "Parking is available in"
 SIDE_ERRAND = compile_terms(r"""
     park(?:ing)? (?:is|at|in|on), parking, tickets? (?:\w+ )?(?:available|from|on sale|sold), available
@@ -159,6 +159,9 @@ def _find_in_sentence(
 
 def _read_value(span: TextSpan, analysis: Analysis) -> TextSpan | None:
     stop = re.compile(r"[\x00-\x03]|\b(?:view|get|see) (?:map|directions)").search(analysis.masked, span.start, span.end)
+    online = ONLINE_VENUE.search(analysis.masked, span.start, span.end)
+    if online and not SENTENCE_WORDS.isdisjoint(analysis.get_masked(span).split()):
+        return TextSpan(*online.span())
     value = trim_span(TextSpan(span.start, stop.start() if stop else span.end), analysis)
     return None if value is None or PLACEHOLDER.fullmatch(analysis.get_masked(value)) else value
 
@@ -183,7 +186,7 @@ def _find_after_prepositions(
             score -= {"to": 1, "from": 1.5, "by": 3, "of": 3.5, "off": 2, "near": 2, "on": 0.5}.get(preposition, 0)
         elif preposition.endswith(" is") or (preposition in {"at", "@"} and re.match(r"\d+ [A-Z]", analysis.get_original(TextSpan(name.start, name.start + 8)))):
             name, score = _read_numbered_name(name.start, span.end, analysis) or name, NAME_SCORE + 1
-        elif preposition in {"at", "@", "visiting"} and is_name and not NOTICE_WORDS.fullmatch(text):
+        elif preposition in {"at", "@", "visiting", "visit"} and is_name and not NOTICE_WORDS.fullmatch(text):
             is_event = any(is_capitalized(TextSpan(*noun.span()), analysis) or noun["specific"] for noun in find_event_nouns(name, analysis))
             score = NAME_SCORE - is_event * (3 + 2 * bool(VENUE_NOUN.search(text))) - (0 if is_cased else 1.5)
             score += 1.5 * bool(VENUE_NOUN.search(text))
@@ -204,7 +207,7 @@ def _find_objects(span: TextSpan, analysis: Analysis) -> Iterator[TextSpan]:
     """Find a place that no preposition introduces: "the Book Fair takes over the library"."""
     for article in re.compile(r"(?<=\w )the ").finditer(analysis.masked, span.start, span.end):
         name = read_name(article.end(), span.end, analysis)
-        if name and is_place(name, analysis) and not VAGUE_VENUE.fullmatch(analysis.get_masked(name)):
+        if name and is_place(name, analysis) and not analysis.masked.startswith((" is ", " are ", " will "), name.end) and not VAGUE_VENUE.fullmatch(analysis.get_masked(name)):
             yield name
 
 
@@ -225,7 +228,7 @@ def _find_bare(
         if not is_value or name is None or name.end != part.end or not SENTENCE_WORDS.isdisjoint(words):
             continue
         before = analysis.masked[max(span.start, part.start - 4) : part.start]
-        follows_time = re.search(r"[\x01\x02] ?[,|\t-] ?\Z", before) is not None
+        follows_time = re.search(r"[\x01\x02] ?[,|\t(-] ?\Z", before) is not None
         is_lone_noun = VENUE_NOUN.fullmatch(analysis.get_masked(name)) and not (follows_time or sentence.is_whole_line and not is_own and _is_below_time(sentence, analysis))
         is_venue_line = not is_own and part == trim_span(span, analysis) and _is_below_time(sentence, analysis) and VENUE_NOUN.search(analysis.get_masked(part)) and not find_event_nouns(part, analysis) and is_capitalized(part, analysis)
         is_expected = follows_time and _has_name_before(part, span, analysis)
@@ -236,7 +239,7 @@ def _find_bare(
             yield part, NAME_SCORE + 0.5
         elif is_capitalized(name, analysis) and not find_event_nouns(part, analysis) and not NOTICE_WORDS.fullmatch(words[-1]):
             following = TextSpan(part.end, _extend_name(part, span.end, analysis).end)
-            if following.end > following.start and is_address(following, analysis):
+            if following.end > following.start and (is_address(following, analysis) or STREET_NAME.search(analysis.get_masked(following))):
                 yield part, VENUE_SCORE
             elif is_own and follows_time and (sentence.is_prose or _has_name_before(part, span, analysis)):
                 yield part, NAME_SCORE - 1
@@ -265,7 +268,7 @@ def _extend_name(name: TextSpan, limit: int, analysis: Analysis) -> TextSpan:
             break
         is_closed = re.compile(r"[,.)!\n]|$| [\x01\x02(-]| (?:on|at|from)\b").match(analysis.masked, following.end, limit)
         is_town = is_closed and is_capitalized(following, analysis) and has_case(following, analysis) and link.group() in {", ", " in ", " at ", " at the "}
-        is_numbered = is_closed and link.group() == ", " and re.match(r"\d+ \w", analysis.get_masked(following))
+        is_numbered = is_closed and link.group() == ", " and re.match(r"\d+ [A-Z]", analysis.get_original(following))
         if not (is_place(following, analysis) or ((is_town or is_numbered) and not find_event_nouns(following, analysis))):
             break
         end = following.end

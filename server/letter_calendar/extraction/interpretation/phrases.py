@@ -161,8 +161,7 @@ def is_place(span: TextSpan, analysis: Analysis, is_expected: bool = False) -> b
         return False
     venue_end = max(match.end() for match in venues)
     nouns = find_event_nouns(part, analysis)
-    is_expected = is_expected and not (nouns and " " in nouns[-1].group())
-    if text.startswith("no "):
+    if text.startswith("no ") or (nouns and " " in nouns[-1].group() and nouns[-1].end() - part.start >= venue_end):
         return False
     if nouns and (nouns[-1].end() - part.start >= venue_end + is_expected or re.search(r" (?:at|in|to) ", text[nouns[0].end() - part.start :])):
         return False

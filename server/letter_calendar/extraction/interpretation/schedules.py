@@ -135,8 +135,11 @@ def _choose_start(
     labelled = [item for item in attached if _has_time_label(item)]
     arrivals = [item for item in nearby if item.role is TimeRole.ARRIVAL]
     is_range = scope.anchor.mention.last_date is not None
-    remote = nearby_main if scope.is_sole and not is_range else []
-    own_other = [item for item in own if item.role is TimeRole.END and not scope.anchor.end and not is_range]
+    remote = nearby_main if scope.is_sole else []
+    own_other = [item for item in own if (item.role is TimeRole.END or item.cue.startswith("clos")) and not scope.anchor.end and not is_range]
+    if is_range:
+        # The doors or the keynote of a conference do not give its days a start time.
+        return next((item for item in attached if item.mention.duration or item in labelled), None)
     return next(iter([*labelled, *attached, *arrivals, *own_other, *remote]), None)
 
 
@@ -179,7 +182,7 @@ def _list_alternatives(
     listed = [start]
     for item in others:
         link = listed[-1].mention.span.end, item.mention.span.start
-        if link[0] < link[1] and item.role is TimeRole.PLAIN and TIME_LIST_LINK.fullmatch(analysis.masked, *link):
+        if link[0] < link[1] and (item.role is TimeRole.PLAIN and item.mention.zone in (None, start.mention.zone) or not start.mention.zone and item.role is TimeRole.PLAIN) and TIME_LIST_LINK.fullmatch(analysis.masked, *link):
             listed.append(item)
     return listed[1:]
 
@@ -206,7 +209,8 @@ def _choose_end(
         schedule.end = next(iter(classify_times(scope.anchor.end.clause, analysis)), None)
         following = analysis.sentences[scope.anchor.end.sentence.index + 1 :][:1]
         if schedule.end is None and following and not following[0].is_prose:
-            schedule.end = next(iter(classify_times(following[0].span, analysis)), None)
+            # Below "Check-in | Check-out" columns, the end's time is the row's last.
+            schedule.end = next(reversed(classify_times(following[0].span, analysis)), None)
         return
     if start.mention.duration:
         return

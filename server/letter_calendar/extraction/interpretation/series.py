@@ -135,7 +135,7 @@ def _is_schedule(recurrence: RecurrenceMention, sentence: Sentence, analysis: An
         re.search(r"\b(?:our|the|a|next|your|this) \Z", analysis.get_text_before(recurrence.span))
         or find_event_nouns(TextSpan(recurrence.span.end, end), analysis)
     )
-    is_labelled = re.match(r"\W*(?:repeats?|frequency|recur\w+|occurs)", text)
+    is_labelled = re.search(r"\b(?:repeats?|frequency|recur\w+|occurs|are|meets?|runs?|held)\W{1,3}\x03", text)
     if is_adjective:
         return "\x01" in text and bool(SERIES_START.search(text))
     return TIME_MASK in text or "\x01" in text or bool(is_labelled)

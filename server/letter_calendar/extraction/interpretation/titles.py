@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 
 from letter_calendar.extraction.interpretation.analysis import Analysis
 from letter_calendar.extraction.interpretation.layout import WORD, Sentence
-from letter_calendar.extraction.interpretation.locations import Location
+from letter_calendar.extraction.interpretation.locations import NAME_SCORE, Location
 from letter_calendar.extraction.interpretation.phrases import (
     find_event_nouns,
     is_capitalized,
@@ -69,10 +69,12 @@ DATED_ENTRY = re.compile(r"\W{0,3}\x01+(?: -|:) ")
 OPPONENT_LEAD = re.compile(r"(?:(?:home|away) )?(?:vs?\.?|versus|against) (?=\w)")
 # The "[members] " that a mailing list puts before a subject.
 LIST_TAGS = re.compile(r"(?:\[[^\]\n]{1,40}\] ?)+(?=\S)")
+# With the name of its venue, one of these is a whole title.
+BOOKING_NOUN = re.compile(r"appointment|reservation|booking|table")
 STAY_LEAD = re.compile(r"\A\W*(?:check[ -]?in|arriv)")
 BACKGROUND_LEAD = re.compile(
     r"\b(?:(?:part of|end of|start of|after|before|during|following|since|ahead of|because of|due to|thanks for"
-    r"|instead of|followed by|including|includes|bring|last|previous|recent|per|with|without|no)(?: (?:the|our|your|a|an))?"
+    r"|instead of|followed by|including|includes|bring|last|previous|recent|per|with|without)(?: (?:the|our|your|a|an))?"
     r"|last \w+'s|\w+ this) \Z"
 )
 
@@ -116,7 +118,7 @@ def choose_title(scope: Scope, location: Location | None, analysis: Analysis) ->
         best = _qualify_generic(best, scope, location, analysis)
     elif not best.is_confident and not best.has_event_noun:
         generic = max((item for item in scored if item.has_event_noun and item.text.lower() != "event" and not _list_distinctive_words(item.text)), key=lambda item: item.score, default=None)
-        best = replace(best, text=f"{generic.text}: {best.text}"[:MAX_TITLE_LENGTH]) if generic else best
+        best = replace(best, text=f"{generic.text}: {best.text}"[:MAX_TITLE_LENGTH]) if generic and generic.text.lower() not in best.text.lower() else best
     return replace(best, text=restore_case(best.text))
 
 
@@ -190,6 +192,8 @@ def _qualify_generic(title: Title, scope: Scope, location: Location | None, anal
         return replace(title, text=f"{specialty.group()} appointment", score=CONFIDENT_SCORE)
     if location:
         text = f"{title.text} at {location.text.split(',')[0]}"
+        is_booking = BOOKING_NOUN.search(title.text.lower()) and location.text[0].isalpha() and location.score >= NAME_SCORE
+        title = replace(title, score=CONFIDENT_SCORE, has_event_noun=True) if is_booking else title
     elif analysis.passage.sender:
         text = f"{title.text} – {analysis.passage.sender}"
     else:
@@ -289,7 +293,7 @@ def _find_in_entry(scope: Scope, analysis: Analysis) -> Iterator[Title]:
     end = min(clause.end, cells[-1].span.end) if cells else clause.end
     name = _read_line_name(TextSpan(start, end), analysis) if start < end else None
     if name:
-        is_detail = scope.is_sole or (scope.heading and name.start > scope.anchor.mention.span.start)
+        is_detail = scope.is_sole or not (sentence.is_whole_line or is_dated_entry) or (scope.heading and not is_dated_entry and name.start > scope.anchor.mention.span.start)
         yield _score_line(name, ENTRY_SCORE - 3 * bool(is_detail), analysis)
 
 
@@ -297,7 +301,7 @@ def _find_in_headings(scope: Scope, analysis: Analysis) -> Iterator[Title]:
     passage = analysis.passage
     lines: list[tuple[TextSpan, float]] = []
     if scope.heading:
-        is_below_date = not scope.anchor.sentence.is_prose and scope.measure_distance(scope.heading) <= 3
+        is_below_date = not scope.anchor.sentence.is_prose and not scope.heading.is_prose and scope.measure_distance(scope.heading) <= 3
         between = analysis.sentences[scope.heading.index + 1 : scope.anchor.sentence.index + 1]
         is_remote = scope.is_sole and any(item.is_prose for item in between)
         bonus = -1.5 if is_remote else is_below_date * (0.5 if scope.is_sole else 1.5)
@@ -326,7 +330,8 @@ def _find_in_sentences(scope: Scope, analysis: Analysis) -> Iterator[Title]:
     anchor = scope.anchor
     sources: list[tuple[Sentence, TextSpan, float]] = [(anchor.sentence, anchor.clause, 0)]
     if anchor.clause != anchor.sentence.span:
-        sources.append((anchor.sentence, anchor.sentence.span, OTHER_SENTENCE_PENALTY + 0.25))
+        is_elliptical = len(list_content_words(analysis.get_masked(anchor.clause))) <= 2
+        sources.append((anchor.sentence, anchor.sentence.span, 0.5 if is_elliptical else OTHER_SENTENCE_PENALTY + 0.25))
     repeated = {item.sentence.index for item in anchor.repeats}
     for sentence in [*scope.nearby, *scope.shared]:
         distance = min(scope.measure_distance(sentence), 10)

@@ -24,7 +24,7 @@ STAMP_BEFORE = compile_ending(r"""
 # A sentence about money or an account, whose date nobody attends.
 ACCOUNT_WORDS = compile_terms(r"""
     direct debit, auto-?pay, (?:will|to) be (?:charged|billed|debited|taken|collected from)
-    subscription, auto-?renew\w*, will renew, renews, your (?:bill|statement|balance|plan|trial)
+    subscription, auto-?renew\w*, will renew, renews, your (?:free )?(?:bill|statement|balance|plan|trial)
     interest rate, prices? (?:will )?(?:rise|increase|change|go up), terms of (?:service|use)
     password, sign-?in, log-?in attempt, points, next (?:payment|billing), minimum payment
 """)
@@ -71,11 +71,17 @@ PROMOTION_WORDS = compile_terms(r"""
     flash sale, clearance, black friday, on sale, pre-?sale, special offers?, exclusive offers?
     order now, new arrivals, bonus points, cashback, best ?sellers?, at checkout, offers?(?= \w+ only)
 """)
+# What follows this was not booked or announced for the reader; it is being sold to them.
+RECOMMENDATION_WORDS = compile_terms(r"""
+    you (?:might|may) (?:also )?(?:like|enjoy|be interested), recommended (?:for you|events|shows), picked for you
+    (?:top|more|popular|similar|trending) (?:events|shows|picks|gigs), (?:events|shows|happening) near you
+    (?:fans|customers|people) also \w+, also on sale, just announced, more like this
+""")
 # "From 1 March" starts a period; it is an event only with a time or a recurrence.
 PERIOD_START_BEFORE = compile_ending(r"from, starting(?: on| from)?, beginning(?: on)?, commencing")
 END_DATE_BEFORE = compile_ending(r"""
     (?:to|until|till|through|-)(?: \x02+)?(?: on)?
-    (?:finish\w*|ends?|ending|return\w*|back|check(?:ing)?[ -]?out|collect\w*)(?: date| time)?(?: to \w+)?(?: is| at| by| around)?(?: \x02+)?(?: on)?
+    (?:finish\w*|ends?|ending|return\w*|re-?open\w*|back|check(?:ing)?[ -]?out|collect\w*)(?: date| time)?(?: to \w+)?(?: is| at| by| around)?(?: \x02+)?(?: on)?
 """)
 # The words before the first date of a stay or a journey, and those before its last date.
 START_END_LEADS = (
@@ -84,6 +90,7 @@ START_END_LEADS = (
     (compile_terms("pick[ -]?up"), compile_terms("drop[ -]?off")),
     (compile_terms("drop[ -]?off"), compile_terms("pick[ -]?up")),
     (compile_terms("start\\w*, begin\\w*"), compile_terms("end, ends, finish\\w*")),
+    (compile_terms("between"), compile_opening("and")),
     (compile_opening("from"), compile_opening("to, until")),
 )
 OUTWARD_LEG = compile_terms("outward, outbound, out, departing flight, flight, train")
@@ -131,8 +138,8 @@ VERSION_HEADING = re.compile(
 # Anywhere in an item, these hint at a change that the precise cues may have missed.
 CHANGE_HINT = compile_terms(r"""
     regret, we(?:'re| are) (?:very |so |really )?sorry to, apologies for (?:the|any) (?:change|confusion|short)
-    no longer, instead of, (?:have|'ve) changed, scrapped, abandoned, suspended, amendment, mistake
-    (?:sorry|apolog\w+)[^.]* (?:wrong|error), can(?:no|')t (?:go ahead|make)
+    no longer, (?:have|'ve) changed, scrapped, abandoned, suspended, amendment, mistake
+    (?:sorry|apolog\w+)[^.]* (?:wrong|error), can(?:no|')t go ahead
 """)
 MOVE_WORDS = compile_terms(r"""
     (?:been|be|is|are|was|has|have|'ve|'s|had to|having to) (?:now |being )?(?:moved?|moving|re-?scheduled?|re-?arranged?|re-?booked|brought forward|put back|pushed back)
@@ -145,7 +152,7 @@ CANCELLATION_WORDS = compile_terms(r"""
     cancell?ed, call(?:ed|ing)? (?:it )?off, (?:is|are|'s) off(?= *[.!,]| *$| \x01| due| because| as)
     (?:had|have|having|decided|need|forced|decision|going) to (?:cancel|postpone), postponed
     (?:must|are|'re|am|'m) (?:cancel|cancell?ing|postponing), cancellation (?:of|confirm\w+)
-    (?:will not|won't|not|no longer)(?: be)? (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held|meet(?:ing)?)
+    (?:will not|won't|(?<!do )not|no longer)(?: be)? (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held|meet(?:ing)?)
 """)
 # "No training next Wednesday"
 NO_EVENT = re.compile(
@@ -168,6 +175,19 @@ TENTATIVE_WORDS = compile_terms(r"""
     (?:will|'ll|to) confirm (?:the |nearer|closer|once|as soon|when|later|by|next), will confirm
     subject to (?:\w+ )?(?:confirmation|approval|availability|numbers), awaiting \w+, wait ?list(?:ed)?
     pending, proposed (?:date|time), waiting list, not (?:yet )?(?:final|definite|set in stone)
+""")
+NEGATION_WORDS = compile_terms(r"""
+    (?:won't|will not|can't|cannot|couldn't|isn't|aren't|not)(?: be)? (?:able|attend\w*|com(?:e|ing)|mak\w+|do|join\w*|available|free|there|on|required|needed)
+    unable, declined, unsuccessful, for example, e\.g, if you, missed, no need, sold out, fully booked
+""")
+# The event is some way from the date that follows: "two weeks after", "the following"
+OFFSET_BEFORE = compile_ending(r"(?:days?|weeks?|months?|night|evening) (?:from|after|before), following, first, second, third")
+OFFSET_AFTER = compile_opening(r"\w+ (?:weeks?|months?) (?:from|after|later), (?:of|in) (?:next|the following) month, after next")
+OTHER_WEEK = compile_terms("(?:next|following|that) week, week (?:of|after|beginning|commencing|starting), w/[cb]")
+# "a six-week course", "weekly from then on"
+SERIES_HINT = compile_terms(r"""
+    \w+[ -]week (?:\w+ )?(?:course|block|term|programme|program|series), for (?:\d+|\w+) weeks, thereafter
+    (?:\d+|two|three|four|five|six|eight|ten) (?:\w+ )?(?:sessions|classes|lessons), repeats, recurring
 """)
 HEDGE_WORDS = compile_terms(r"""
     maybe, perhaps, possibly, probably, might, hopefully, hoping to, hope to, thinking (?:of|about)
@@ -196,7 +216,7 @@ START_WORDS = r"""
     appointment, performance, ceremony, on stage, tee
 """
 END_WORDS = r"""
-    finish\w*, end(?:s|ing)?, until, till, til, return\w*, back, home, collect(?:ed)?, pick(?:ed)?[ -]?up
+    finish\w*, end(?:s|ing)?, until, till, til, return\w*, back, (?<=be )home, home(?= by), collect(?:ed)?, pick(?:ed)?[ -]?up
     conclud\w+, carriages, arrives, wraps? up, done, over, check[ -]?out, curfew, lands?, dismiss\w+
     out(?= by), arriv\w+ back, collection
 """

@@ -2,6 +2,7 @@
 
 import re
 
+from letter_calendar.extraction.grammar.vocabulary import MONTH
 from letter_calendar.extraction.patterns import compile_opening, join_terms
 
 NOTICE_TERMS = r"""
@@ -15,7 +16,7 @@ NOTICE_TERMS = r"""
     admission, all, rsvp, tbc, home, away, morning, afternoon, evening, onwards, ko, kick-off, late
     enrol+ment, quote, accepted, r(?:oun)?d, wk, agenda, edition, featuring, presents, details, first, second, third, meet, share, permission, form, venue, location, where, when, what, itinerary, week, month, term, coming, soon, approx, online
 """
-NOTICE_WORDS = re.compile(join_terms(NOTICE_TERMS))
+NOTICE_WORDS = re.compile(f"{join_terms(NOTICE_TERMS)}|{MONTH}")
 BUTTON_LABEL = compile_opening(r"""
     track, view, manage, add to, get (?:directions|tickets|the), download, reserve, confirm, click, modify
     book (?:now|an?|your|online|tickets), (?:order|register|buy|apply|shop|rsvp) (?:now|here|online|today|tickets)
@@ -42,5 +43,5 @@ NOTICE_SUFFIX = re.compile(
     r" (?:(?:is|are|has been|have been|was|will be)\b.*"
     r"|(?:(?:booking |order )?(?:confirmation|confirmed)|reminder|details|information|info|update|invitation|invite"
     r"|(?:permission |consent )?(?:form|slip)|letter|tickets?|booked|scheduled|cancell?ed|postponed|rescheduled|moved|dates|schedule|fixtures)"
-    r"(?: (?:#|no\.? |ref )?\w*\d[\w-]*)?|#[\w-]+)\Z"
+    r"(?: (?:#|no\.? |ref )?\w*\d[\w-]*)?|(?:for )?(?:this|next) (?:week|month|term)|#[\w-]+)\Z"
 )
