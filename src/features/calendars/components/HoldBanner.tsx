@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
+import { StyleSheet } from 'react-native'
 import { useCalendars } from '@/api/resources'
 import { useAction } from '@/api/useAction'
 import { Button } from '@/components/Button'
 import { useConfirmedAction } from '@/hooks/useConfirmedAction'
 import { useServices } from '@/services'
 import { useIsOnline, useShowToast } from '@/store/AppContext'
+import { spacing } from '@/theme'
 import type { Calendar } from '@/types/api'
 import { ReadOnlyBanner } from './ReadOnlyBanner'
 
@@ -52,7 +54,13 @@ export const HoldBanner = ({ calendar }: { calendar: Calendar }) => {
         disabled={!isOnline}
         isPending={activate.isPending}
         onPress={confirmAndActivate}
+        style={styles.keepButton}
       />
     </ReadOnlyBanner>
   )
 }
+
+const styles = StyleSheet.create({
+  // Keeps the label on one line on a 320 pt screen.
+  keepButton: { paddingHorizontal: spacing.xs },
+})

@@ -38,7 +38,7 @@ export const InviteCard = ({ invite }: { invite: Invite }) => {
         <Chip label="Invitation" />
       </View>
       <AppText variant="subhead" color="textSecondary">
-        {invite.ownerEmail} invited you to add and update its events as a co-owner.
+        {invite.ownerEmail} invited you to co-own this calendar.
       </AppText>
       <ButtonRow>
         <Button

@@ -16,7 +16,7 @@ export const SearchResults = ({ searchText }: { searchText: string }) => {
     <EmptyState
       icon={SearchX}
       title={noMatchesTitle}
-      message="Check the spelling, or try fewer words."
+      message="Check the spelling or try one word."
     />
   ) : (
     agenda.pastPages.data && <AgendaNote text="No upcoming events match" />

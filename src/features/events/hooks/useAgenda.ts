@@ -37,7 +37,9 @@ export const useAgenda = (scope: AgendaScope, fallbackEvents = NO_EVENTS) => {
 
   const events = pages.data ?? (selectedDate ? NO_EVENTS : fallbackEvents)
   const pastEvents = (isPastShown && pastPages.data) || NO_EVENTS
-  const requiredDate = (pages.data && selectedDate) || undefined
+  // Even without events, a selected day is listed, and so is today where it ends the past.
+  const isFirstDateRequired = selectedDate !== null || (isPastShown && 'calendarId' in scope)
+  const requiredDate = pages.data && isFirstDateRequired ? firstDate : undefined
   const { rows, hasUpcomingRows } = useMemo(() => {
     const pastDays = listDaysBefore([...pastEvents].reverse(), today)
     const upcomingDays = listDaysFrom(events, firstDate, pages.hasMore)

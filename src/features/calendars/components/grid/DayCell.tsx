@@ -41,7 +41,7 @@ export const DayCell = ({ date, eventCount, dotColor, isSelected, isToday, onSel
           {day.getDate()}
         </AppText>
       </View>
-      <View style={styles.dots}>
+      <View style={[styles.dots, (isSelected || isToday) && styles.dotsBelowCircle]}>
         {Array.from({ length: Math.min(eventCount, MAX_DOT_COUNT) }, (_, index) => (
           <View key={index} style={[styles.dot, { backgroundColor: dotColor }]} />
         ))}
@@ -52,7 +52,7 @@ export const DayCell = ({ date, eventCount, dotColor, isSelected, isToday, onSel
 
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({
-    cell: { alignSelf: 'stretch', alignItems: 'center', gap: 2, height: MIN_TOUCH_SIZE },
+    cell: { alignSelf: 'stretch', alignItems: 'center', height: MIN_TOUCH_SIZE },
     circle: {
       alignItems: 'center',
       justifyContent: 'center',
@@ -62,7 +62,8 @@ const useStyles = createStyleHook(colors =>
     },
     today: { backgroundColor: colors.actionSurface },
     selected: { backgroundColor: colors.action },
-    dots: { flexDirection: 'row', gap: 2 },
+    dots: { flexDirection: 'row', gap: 2, marginTop: -2 },
+    dotsBelowCircle: { marginTop: 2 },
     dot: { width: 5, height: 5, borderRadius: 2.5 },
   }),
 )

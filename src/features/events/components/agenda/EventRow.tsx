@@ -6,14 +6,15 @@ import { Separator } from '@/components/Card'
 import { ColorBar } from '@/components/ColorMark'
 import { Touchable } from '@/components/Touchable'
 import { useDateFormat } from '@/hooks/useDateFormat'
+import { useServices } from '@/services'
 import { createStyleHook, radius, spacing, useColors } from '@/theme'
 import { useOpenEvent } from '../../hooks/useOpenEvent'
 import { describeSpan, describeTimes } from '../../utils/describeEventDay'
 import { type EventDay, isSeries } from '../../utils/eventDays'
 import { SOURCE_KINDS } from '@/features/review/utils/sourceKinds'
 
-/** Fits "11:00 AM" at the default text size. */
-const TIME_COLUMN_WIDTH = 70
+/** These fit "10:00 AM" and "All day" at the default text size. */
+const TIME_COLUMN_WIDTHS = { hours12: 70, hours24: 48 }
 
 interface Props {
   eventDay: EventDay
@@ -34,6 +35,8 @@ export const EventRow = memo(function EventRowContent(props: Props) {
   const dateFormat = useDateFormat()
   const openEvent = useOpenEvent()
   const { fontScale } = useWindowDimensions()
+  const { device } = useServices()
+  const timeColumnWidth = TIME_COLUMN_WIDTHS[device.uses24HourClock() ? 'hours24' : 'hours12']
 
   const times = describeTimes(eventDay, dateFormat)
   const details = [describeSpan(eventDay, dateFormat), calendarName, event.location].filter(Boolean)
@@ -50,7 +53,7 @@ export const EventRow = memo(function EventRowContent(props: Props) {
         aria-label={spokenParts.filter(Boolean).join(', ')}
         onPress={() => openEvent(event)}
         style={styles.row}>
-        <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
+        <View style={{ minWidth: timeColumnWidth * fontScale }}>
           <AppText variant="subhead" color={textColor}>
             {times[0]}
           </AppText>

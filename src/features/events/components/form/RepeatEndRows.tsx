@@ -29,7 +29,7 @@ export const RepeatEndRows = ({ rule, start, onChange }: Props) => {
   const until = getRepeatUntil(rule)
   const count = getRepeatCount(rule)
   const countChoices: Choice<RepeatEnd>[] = count
-    ? [{ value: 'count', label: `After ${formatCount(count, 'time')}` }]
+    ? [{ value: 'count', label: `After ${formatCount(count, 'event')}` }]
     : []
   const changeUntil = (lastDay: Date | null) => onChange(setRepeatUntil(rule, lastDay))
 
