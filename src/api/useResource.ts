@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native'
 import {
   keepPreviousData,
   useInfiniteQuery,
+  useIsRestoring,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query'
@@ -53,12 +54,13 @@ type QueryResult<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'dataUpda
 const useQueryAsResource = <Data>(query: QueryResult<Data>): Resource<Data> => {
   const { data, error, dataUpdatedAt, isEnabled, isFetching, refetch } = query
   const navigation = useContext(NavigationContext)
+  const isRestoring = useIsRestoring()
 
   useEffect(() => {
-    if (isEnabled) {
+    if (isEnabled && !isRestoring) {
       return navigation?.addListener('focus', () => refetch({ cancelRefetch: false }))
     }
-  }, [navigation, isEnabled, refetch])
+  }, [navigation, isEnabled, isRestoring, refetch])
 
   return {
     data: hasStatus(error, 404) ? undefined : data,

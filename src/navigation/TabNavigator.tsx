@@ -7,6 +7,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import Inbox from 'lucide-react-native/icons/inbox'
 import ScanLine from 'lucide-react-native/icons/scan-line'
 import Settings from 'lucide-react-native/icons/settings'
+import { StyleSheet } from 'react-native'
 import { useColors } from '@/theme'
 import { SessionTasks } from './SessionTasks'
 import { CalendarsStack, ReviewStack, ScanStack, SettingsStack } from './tabStacks'
@@ -30,6 +31,8 @@ export const TabNavigator = () => {
       <Tabs.Navigator
         screenOptions={{
           headerShown: false,
+          tabBarIconStyle: styles.icon,
+          tabBarLabelStyle: styles.label,
           tabBarActiveTintColor: colors.action,
           tabBarInactiveTintColor: colors.textSecondary,
         }}>
@@ -57,3 +60,8 @@ export const TabNavigator = () => {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  icon: { height: 25 },
+  label: { flexShrink: 0, fontSize: 11, lineHeight: 14 },
+})

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ScreenFrame } from '@/components/ScreenFrame'
 import { useScrollProps } from '@/components/useScrollProps'
@@ -9,16 +9,21 @@ import { SignInForm } from '@/features/account/components/SignInForm'
 import { useSession } from '@/store/AppContext'
 import { spacing } from '@/theme'
 
+/** The form hangs from the top, not the centre, so it stays still when an error appears. */
+const TOP_SPACE_FRACTION = 0.1
+
 export const SignInScreen = () => {
   const isSessionExpired = useSession().account !== null
   const scrollProps = useScrollProps({})
   const { top } = useSafeAreaInsets()
+  const windowHeight = useWindowDimensions().height
   return (
     <ScreenFrame>
       <ScrollView
         {...scrollProps}
         style={{ marginTop: top }}
         contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}>
+        <View style={[styles.spacer, { maxHeight: windowHeight * TOP_SPACE_FRACTION }]} />
         <BrandHeader
           title="Letter Calendar"
           message={'Emails, letters and flyers,\nstraight into your calendar.'}
@@ -32,5 +37,6 @@ export const SignInScreen = () => {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: spacing.gap, maxWidth: 440, paddingTop: spacing.md },
+  content: { gap: spacing.gap, maxWidth: 440 },
+  spacer: { flexGrow: 1 },
 })

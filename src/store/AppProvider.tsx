@@ -18,8 +18,10 @@ const createSessionScope = (services: Services, sessionStore: SessionStore) => {
   const { account, token, expireSession } = sessionStore.getState()
   const connectionStore = createConnectionStore()
   const credentials = token ? { token, onUnauthorized: () => expireSession(token) } : {}
-  const isSessionActive = () => sessionStore.getState().token === token
+  const lifetime = { isMounted: false }
+  const isSessionActive = () => lifetime.isMounted && sessionStore.getState().token === token
   return {
+    lifetime,
     queryClient: createQueryClient(),
     persistOptions: account && token ? createPersistOptions(account.id, isSessionActive) : null,
     context: {
@@ -41,7 +43,7 @@ interface SessionScopeProps {
 /** Owns one session's client and cache, so a late response cannot reach the next account. */
 const SessionScope = ({ sessionStore, children }: SessionScopeProps) => {
   const services = useServices()
-  const [{ context, queryClient, persistOptions }] = useState(() =>
+  const [{ context, lifetime, queryClient, persistOptions }] = useState(() =>
     createSessionScope(services, sessionStore),
   )
 
@@ -49,7 +51,13 @@ const SessionScope = ({ sessionStore, children }: SessionScopeProps) => {
     () => monitorConnection(context.connectionStore, services.network, context.apiClient.api),
     [context, services],
   )
-  useEffect(() => context.toastStore.getState().hideToast, [context])
+  useEffect(() => {
+    lifetime.isMounted = true
+    return () => {
+      lifetime.isMounted = false
+      context.toastStore.getState().hideToast()
+    }
+  }, [context, lifetime])
 
   return (
     <AppContext value={context}>

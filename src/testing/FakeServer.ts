@@ -51,6 +51,8 @@ const createRoutePattern = (route: string) =>
 export class FakeServer {
   /** While false, requests fail as they do when the server is down. */
   isReachable = true
+  /** A request with this token is refused with 401. */
+  expiredToken: string | null = null
   private handlers = new Map<Route, (request: never) => unknown>()
   private requests: ReceivedRequest[] = []
 
@@ -67,6 +69,9 @@ export class FakeServer {
   fetch = async (request: Request): Promise<Response> => {
     if (!this.isReachable) {
       throw new TypeError('Network request failed')
+    }
+    if (request.headers.get('Authorization') === `Bearer ${this.expiredToken}`) {
+      return createErrorResponse(401)
     }
     const url = new URL(request.url)
     const target = `${request.method} ${url.pathname}`

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { notifyManager } from '@tanstack/react-query'
-import { act, configure } from '@testing-library/react-native'
+import { configure } from '@testing-library/react-native'
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -10,8 +9,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 )
 
-// The query cache updates components from a timer, which React only accepts inside act.
-notifyManager.setNotifyFunction(notify => act(notify))
+// The navigators and the query cache update components from their own timers, which no test can
+// wrap in act. Tests wait for the outcome with findBy and waitFor instead.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
+})
 
 configure({ asyncUtilTimeout: 10_000 })
 

@@ -9,7 +9,7 @@ export const SessionExpiredBanner = () => {
     <Banner
       icon={Clock}
       title="Your session has expired."
-      message={captureCount > 0 ? describeWaitingCaptures(captureCount) : 'Sign in to carry on.'}
+      message={captureCount > 0 ? describeWaitingCaptures(captureCount) : 'Sign in again.'}
     />
   )
 }

@@ -18,8 +18,7 @@ const STILL_FREE_MESSAGES: Record<PurchaseKind, string> = {
 
 const BILLING_STATUS_MESSAGES = {
   cancelled: "Cancelled. You haven't been charged.",
-  unavailable:
-    "Plus can't be bought in the app yet. Ask whoever runs your Letter Calendar service.",
+  unavailable: "Plus can't be bought in the app. Ask whoever runs this service.",
 }
 
 export interface PurchaseOutcome {

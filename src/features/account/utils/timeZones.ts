@@ -15,9 +15,16 @@ const normalizeName = (text: string) =>
     .trim()
     .toLowerCase()
 
+/** Leaves out names such as "Etc/GMT+5", whose sign is the reverse of what users expect. */
+const isPlaceZone = (zone: string) =>
+  zone === 'UTC' || (zone.includes('/') && !zone.startsWith('Etc/'))
+
 /** The zones whose name contains `query`, with any of `pinnedZones` first. */
 export const searchZones = (zones: string[], query: string, pinnedZones: string[]) => {
   const searchText = normalizeName(query)
-  const orderedZones = new Set([...pinnedZones.filter(zone => zones.includes(zone)), ...zones])
+  const orderedZones = new Set([
+    ...pinnedZones.filter(zone => zones.includes(zone)),
+    ...zones.filter(isPlaceZone),
+  ])
   return [...orderedZones].filter(zone => normalizeName(zone).includes(searchText))
 }
