@@ -33,6 +33,15 @@ textarea {
   outline: none;
 }
 
+/* On a phone, icons keep their size in a row and long unbroken text wraps. */
+svg {
+  flex-shrink: 0;
+}
+
+:where([dir='auto']) {
+  min-width: 0;
+}
+
 /* A phone's multiline field starts at one line and grows with its text. */
 textarea {
   field-sizing: content;
