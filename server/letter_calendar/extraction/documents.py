@@ -14,7 +14,13 @@ from letter_calendar.extraction.merging import get_day, remove_duplicates, selec
 from letter_calendar.extraction.pages.reader import read_pages
 from letter_calendar.extraction.pages.refinement import refine_events
 from letter_calendar.extraction.passage import Passage
-from letter_calendar.extraction.types import Evidence, EvidenceField, ExtractedEvent, Extraction, ExtractionContext
+from letter_calendar.extraction.types import (
+    Evidence,
+    EvidenceField,
+    ExtractedEvent,
+    Extraction,
+    ExtractionContext,
+)
 
 # A letter's own date is above its first paragraph, within this many characters.
 LETTER_HEAD_LENGTH = 700
@@ -34,11 +40,15 @@ READING_CODES = {
     "unclear_location",
 }
 # What precedes a letter's date on its line: nothing, "Date:" or another cell.
-LETTER_DATE_LEAD = re.compile(r"(?:^|[\n\t|])(?:(?:date|dated|issued|letter date|date issued):?[ \t]*| *)\Z")
+LETTER_DATE_LEAD = re.compile(
+    r"(?:^|[\n\t|])(?:(?:date|dated|issued|letter date|date issued):?[ \t]*| *)\Z"
+)
 SALUTATION = re.compile(r"^(?:dear|to all|hello|hi)\b", re.MULTILINE)
 
 
-def extract_documents(files: Sequence[bytes], context: ExtractionContext, sent_date: date) -> Extraction:
+def extract_documents(
+    files: Sequence[bytes], context: ExtractionContext, sent_date: date
+) -> Extraction:
     """Read `files` as the pages of one item. `sent_date` applies if it has no date of its own."""
 
     def is_sufficient(document: PagedDocument) -> bool:
@@ -47,7 +57,9 @@ def extract_documents(files: Sequence[bytes], context: ExtractionContext, sent_d
         return any(event.location for event in events) and codes.isdisjoint(READING_CODES)
 
     document = read_pages(files, is_sufficient)
-    return Extraction(_read_document(document, context, sent_date), document.text, pages=document.pages)
+    return Extraction(
+        _read_document(document, context, sent_date), document.text, pages=document.pages
+    )
 
 
 def _read_document(
@@ -76,21 +88,32 @@ def _read_document(
 
 
 def _cite_letter_date(event: ExtractedEvent, letter_date: DateMention) -> ExtractedEvent:
-    """"This Friday" counts from the letter's date, so a misreading of that date must hold it too."""
+    """ "This Friday" counts from the letter's date, so a misreading of that date must hold it too."""
     if (get_day(event.start) - letter_date.first_date).days > MAX_RELATIVE_DAY_COUNT:
         return event
-    return replace(event, evidence=(*event.evidence, Evidence(EvidenceField.TIME, letter_date.span)))
+    return replace(
+        event, evidence=(*event.evidence, Evidence(EvidenceField.TIME, letter_date.span))
+    )
 
 
 def _find_letter_date(text: str, sent_date: date, locale: str) -> DateMention | None:
     head = fold_text(text[:LETTER_HEAD_LENGTH])
     for mention in find_dates(head, sent_date, locale):
-        is_alone = LETTER_DATE_LEAD.search(head, 0, mention.span.start) and head[mention.span.end :][:1] in "\n\t"
+        is_alone = (
+            LETTER_DATE_LEAD.search(head, 0, mention.span.start)
+            and head[mention.span.end :][:1] in "\n\t"
+        )
         age = (sent_date - mention.first_date).days
         # A flyer photographed on the day of its event has today's date too, but no salutation.
         is_past = 0 < age <= MAX_LETTER_AGE_DAY_COUNT or (age == 0 and SALUTATION.search(head))
         is_in_row = "\t" in head[: mention.span.start].rsplit("\n", 1)[-1]
         is_event_row = is_in_row and age > 14 and not SALUTATION.search(head, mention.span.end)
-        if is_alone and not is_event_row and mention.expression.year and not mention.last_date and is_past:
+        if (
+            is_alone
+            and not is_event_row
+            and mention.expression.year
+            and not mention.last_date
+            and is_past
+        ):
             return mention
     return None

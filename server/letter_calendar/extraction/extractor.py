@@ -60,7 +60,9 @@ class RuleBasedExtractor:
         if errors and not events:
             raise errors[0]
         has_unread_attachments = bool(documents) and not context.reads_attachments
-        return replace(extraction, events=tuple(events), has_unread_attachments=has_unread_attachments)
+        return replace(
+            extraction, events=tuple(events), has_unread_attachments=has_unread_attachments
+        )
 
     def read_email_text(self, message: bytes, context: ExtractionContext) -> Extraction:
         email_text = lay_out_email(collect_parts(parse_message(message)), context)
@@ -69,7 +71,9 @@ class RuleBasedExtractor:
     def extract_files(self, files: Sequence[bytes], context: ExtractionContext) -> Extraction:
         from letter_calendar.extraction.documents import extract_documents
 
-        return extract_documents(files, context, context.received_at.astimezone(context.timezone).date())
+        return extract_documents(
+            files, context, context.received_at.astimezone(context.timezone).date()
+        )
 
 
 def _read_stated_events(
@@ -82,12 +86,16 @@ def _read_stated_events(
             from letter_calendar.extraction.structured.calendar_parts import read_calendar_events
 
             try:
-                events += read_calendar_events(calendar, read_header(parts.message, "subject"), context.timezone)
+                events += read_calendar_events(
+                    calendar, read_header(parts.message, "subject"), context.timezone
+                )
             except UnreadableItemError as error:
                 errors.append(error)
     if not events:
         scripts = [script for parts in messages for script in parts.json_ld_scripts]
-        events = [event for script in scripts for event in read_json_ld_events(script, context.timezone)]
+        events = [
+            event for script in scripts for event in read_json_ld_events(script, context.timezone)
+        ]
     return select_upcoming(events, context)
 
 
@@ -108,13 +116,17 @@ def _add_documents(
         from letter_calendar.extraction.documents import extract_documents
 
         try:
-            attached = extract_documents([content], context, email_text.original.passage.reference_date)
+            attached = extract_documents(
+                [content], context, email_text.original.passage.reference_date
+            )
         except UnreadableItemError as error:
             errors.append(error)
             continue
         if attached.events:
             offset = len(extraction.text) + len(SECTION_SEPARATOR)
-            events = [shift_evidence(event, offset, len(extraction.pages)) for event in attached.events]
+            events = [
+                shift_evidence(event, offset, len(extraction.pages)) for event in attached.events
+            ]
             extraction = replace(
                 extraction,
                 events=tuple(merge_sources(extraction.events, events)),

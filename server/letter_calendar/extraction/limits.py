@@ -23,8 +23,10 @@ MIME_PART_COUNT = Limit("mime_part_count", 500, "This email has too many attachm
 # Markup and inline images make an HTML body many times the size of its text.
 TEXT_PART_SIZE = Limit("text_part_size", 10_000_000, "This email is too long to read")
 # The HTML parser's time grows with the square of the number of unclosed elements.
-HTML_DEPTH = Limit("html_depth", 5_000, "This email's layout is too complex to read")
+HTML_DEPTH = Limit("html_depth", 2_000, "This email's layout is too complex to read")
 TEXT_LENGTH = Limit("text_length", 2_000_000, "This is too long to read")
+# A year of timetables has a few thousand.
+MENTION_COUNT = Limit("mention_count", 30_000, "This has too many dates and times to read")
 # Each PDF or image can take seconds of OCR.
 DOCUMENT_COUNT = Limit("document_count", 20, "This email has too many PDFs and images to read")
 # A school's calendar for a whole year has about 150 entries.

@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
 from datetime import date, datetime, timedelta
+from itertools import pairwise
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext, TextSpan
@@ -15,7 +16,9 @@ def get_day(value: date) -> date:
     return value.date() if isinstance(value, datetime) else value
 
 
-def select_upcoming(events: Iterable[ExtractedEvent], context: ExtractionContext) -> list[ExtractedEvent]:
+def select_upcoming(
+    events: Iterable[ExtractedEvent], context: ExtractionContext
+) -> list[ExtractedEvent]:
     """Drop the events that were over when the item arrived."""
     today = context.received_at.astimezone(context.timezone).date()
 
@@ -44,7 +47,29 @@ def _is_duplicate(first: ExtractedEvent, second: ExtractedEvent) -> bool:
         return False
     first_words, second_words = (set(event.title.casefold().split()) for event in (first, second))
     is_same_place = not first.is_all_day and first.location and first.location == second.location
-    return first_words <= second_words or second_words <= first_words or bool(is_same_place and first_words & second_words)
+    return (
+        first_words <= second_words
+        or second_words <= first_words
+        or bool(is_same_place and first_words & second_words)
+    )
+
+
+def hold_split_events(events: Sequence[ExtractedEvent]) -> list[ExtractedEvent]:
+    """Hold neighbours such as "Power off" and "Power back", which may be one event's two ends."""
+    held = list(events)
+    for index, (first, second) in enumerate(pairwise(events)):
+        is_same_day = get_day(first.start) == get_day(second.start) and not (
+            first.end or first.is_all_day
+        )
+        first_words, second_words = (
+            event.title.casefold().split()[:1] for event in (first, second)
+        )
+        if is_same_day and first_words == second_words and first.location == second.location:
+            held[index : index + 2] = [
+                hold_reasons.hold_event(event, [hold_reasons.SEVERAL_TIMES])
+                for event in held[index : index + 2]
+            ]
+    return held
 
 
 def shift_evidence(event: ExtractedEvent, offset: int, page_offset: int = 0) -> ExtractedEvent:
@@ -59,14 +84,24 @@ def shift_evidence(event: ExtractedEvent, offset: int, page_offset: int = 0) -> 
     return replace(event, evidence=evidence)
 
 
-def merge_sources(first: Sequence[ExtractedEvent], second: Sequence[ExtractedEvent]) -> list[ExtractedEvent]:
+def merge_sources(
+    first: Sequence[ExtractedEvent], second: Sequence[ExtractedEvent]
+) -> list[ExtractedEvent]:
     """Combine a body's events with an attachment's. On one day, they describe the same event."""
     merged = list(first)
     for event in second:
-        same_day = [i for i, item in enumerate(first) if get_day(item.start) == get_day(event.start)]
-        index = next((i for i in same_day if first[i].start == event.start), next(iter(same_day), None))
+        same_day = [
+            i for i, item in enumerate(first) if get_day(item.start) == get_day(event.start)
+        ]
+        index = next(
+            (i for i in same_day if first[i].start == event.start), next(iter(same_day), None)
+        )
         is_one_of_several = sum(get_day(item.start) == get_day(event.start) for item in second) > 1
-        if index is None or (is_one_of_several and not merged[index].is_all_day and merged[index].start != event.start):
+        if index is None or (
+            is_one_of_several
+            and not merged[index].is_all_day
+            and merged[index].start != event.start
+        ):
             merged.append(event)
         else:
             merged[index] = _merge_pair(merged[index], event)
@@ -74,7 +109,10 @@ def merge_sources(first: Sequence[ExtractedEvent], second: Sequence[ExtractedEve
 
 
 def _merge_pair(first: ExtractedEvent, second: ExtractedEvent) -> ExtractedEvent:
-    best, other = sorted([first, second], key=lambda event: (event.is_all_day, not event.change_kind, -event.confidence))
+    best, other = sorted(
+        [first, second],
+        key=lambda event: (event.is_all_day, not event.change_kind, -event.confidence),
+    )
     if other.is_all_day or other.start == best.start:
         end = best.end or (other.end if other.start == best.start else None)
         return replace(best, end=end, location=best.location or other.location)

@@ -21,7 +21,9 @@ MAX_QUOTED_COUNT = 5
 def read_thread_events(email_text: EmailText, context: ExtractionContext) -> list[ExtractedEvent]:
     """Prefer what was forwarded to the note above it, and the newest reply to those it quotes."""
     current = [item for item in email_text.sections if item.kind is not MessageKind.QUOTED]
-    quoted = [item for item in email_text.sections if item.kind is MessageKind.QUOTED][:MAX_QUOTED_COUNT]
+    quoted = [item for item in email_text.sections if item.kind is MessageKind.QUOTED][
+        :MAX_QUOTED_COUNT
+    ]
     events: list[ExtractedEvent] = []
     for section in reversed(current):
         section_events = _read_section(section, context)
@@ -45,7 +47,10 @@ def _read_section(section: Section, context: ExtractionContext) -> list[Extracte
 
 
 def _apply_note(
-    events: list[ExtractedEvent], note: Section, note_events: list[ExtractedEvent], context: ExtractionContext
+    events: list[ExtractedEvent],
+    note: Section,
+    note_events: list[ExtractedEvent],
+    context: ExtractionContext,
 ) -> list[ExtractedEvent]:
     """Let a later message correct or cancel the events below it."""
     analysis = analyze_passage(note.passage, context.locale)
@@ -57,22 +62,44 @@ def _apply_note(
         cancelled = replace(events[0], change_kind=ChangeKind.CANCELLED)
         return [hold_reasons.hold_event(cancelled, [hold_reasons.CANCELLED])]
     starts = {event.start for event in events}
-    differing = [event for event in note_events if not event.is_all_day and event.start not in starts]
-    known_times = {value.time() for event in events for value in (event.start, event.end) if isinstance(value, datetime)}
+    differing = [
+        event for event in note_events if not event.is_all_day and event.start not in starts
+    ]
+    known_times = {
+        value.time()
+        for event in events
+        for value in (event.start, event.end)
+        if isinstance(value, datetime)
+    }
     has_new_time = any(item.start not in known_times for item in analysis.times)
-    if len(events) == 1 and len(analysis.times) == 1 and has_new_time and hold_reasons.EARLIER_MESSAGE in events[0].hold_reasons:
+    if (
+        len(events) == 1
+        and len(analysis.times) == 1
+        and has_new_time
+        and hold_reasons.EARLIER_MESSAGE in events[0].hold_reasons
+    ):
         events = [_apply_time(events[0], analysis.times[0], context)]
     if changes or differing or has_new_time:
-        return [hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES]) for event in events]
+        return [
+            hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES]) for event in events
+        ]
     return events
 
 
-def _apply_time(event: ExtractedEvent, mention: TimeMention, context: ExtractionContext) -> ExtractedEvent:
+def _apply_time(
+    event: ExtractedEvent, mention: TimeMention, context: ExtractionContext
+) -> ExtractedEvent:
     """Give `event` the time of a reply such as "11:30 sounds fine", which names no day."""
     zone = mention.zone.get_zone(context.timezone) if mention.zone else context.timezone
     start = datetime.combine(get_day(event.start), mention.start, zone)
     reasons = tuple(reason for reason in event.hold_reasons if reason != hold_reasons.MISSING_TIME)
-    return replace(event, start=start, end=start + mention.duration if mention.duration else None, note=None, hold_reasons=reasons)
+    return replace(
+        event,
+        start=start,
+        end=start + mention.duration if mention.duration else None,
+        note=None,
+        hold_reasons=reasons,
+    )
 
 
 def _complete_from_earlier(event: ExtractedEvent, earlier: list[ExtractedEvent]) -> ExtractedEvent:
@@ -82,9 +109,16 @@ def _complete_from_earlier(event: ExtractedEvent, earlier: list[ExtractedEvent])
     if source is None or not (same_day or event.change_kind or len(earlier) == 1):
         return event
     completed = replace(event, location=event.location or source.location)
-    if hold_reasons.UNCERTAIN_TITLE in event.hold_reasons and hold_reasons.UNCERTAIN_TITLE not in source.hold_reasons:
+    if (
+        hold_reasons.UNCERTAIN_TITLE in event.hold_reasons
+        and hold_reasons.UNCERTAIN_TITLE not in source.hold_reasons
+    ):
         completed = replace(completed, title=source.title)
-    if event.change_kind is ChangeKind.MOVED and not event.previous_start and source.start != event.start:
+    if (
+        event.change_kind is ChangeKind.MOVED
+        and not event.previous_start
+        and source.start != event.start
+    ):
         completed = replace(completed, previous_start=source.start)
     if event.is_all_day and same_day and not source.is_all_day:
         timed = replace(source, change_kind=event.change_kind, title=completed.title)

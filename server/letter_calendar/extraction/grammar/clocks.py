@@ -78,7 +78,9 @@ def _find_digit_clocks(text: str) -> Iterator[Clock]:
         is_compact = minute and not separator and not match["meridiem"]
         if is_duration or is_seat_or_pence or (is_compact and len(match["hour"]) == 1):
             continue
-        is_marked = any(match[name] for name in ("meridiem", "hours", "oclock")) or (is_compact and match_zone(text, match.end()))
+        is_marked = any(match[name] for name in ("meridiem", "hours", "oclock")) or (
+            is_compact and match_zone(text, match.end())
+        )
         if is_marked or separator in {":", "h"} or match["day_part"] is not None:
             form = ClockForm.EXPLICIT
         else:

@@ -95,7 +95,10 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
 
 
 def _is_bare_weekday(expression: DateExpression) -> bool:
-    return expression == DateExpression(expression.span, weekday=expression.weekday) and expression.weekday is not None
+    return (
+        expression == DateExpression(expression.span, weekday=expression.weekday)
+        and expression.weekday is not None
+    )
 
 
 def _localize(
@@ -153,7 +156,9 @@ def _find_leading_days(expression: DateExpression, text: str, floor: int) -> lis
 
 def _find_trailing_days(expression: DateExpression, text: str) -> list[DateExpression]:
     days = [expression]
-    is_month_first = re.search(r"\d(?:st|nd|rd|th)?\Z", text[expression.span.start : expression.span.end])
+    is_month_first = re.search(
+        r"\d(?:st|nd|rd|th)?\Z", text[expression.span.start : expression.span.end]
+    )
     while is_month_first and not days[-1].year:
         match = TRAILING_DAY.match(text, days[-1].span.end)
         if not match or parse_number(match["day"]) <= (days[-1].day or 0):

@@ -110,7 +110,9 @@ def _resolve_day_month(
     if day_month is None:
         return None
     first_year = reference_date.year
-    years = [expression.year] if expression.year else range(first_year, first_year + MAX_YEAR_SEARCH)
+    years = (
+        [expression.year] if expression.year else range(first_year, first_year + MAX_YEAR_SEARCH)
+    )
     candidates = filter(None, (_replace_year(day_month, year) for year in years))
     value = next((item for item in candidates if expression.year or item >= reference_date), None)
     if value is None:
@@ -162,7 +164,9 @@ def _resolve_day(day: int, weekday: int | None, reference_date: date) -> Resolve
     return ResolvedDate(upcoming[0], DateDoubt.WEEKDAY_CONFLICT)
 
 
-def _resolve_weekday(expression: DateExpression, weekday: int, reference_date: date) -> ResolvedDate:
+def _resolve_weekday(
+    expression: DateExpression, weekday: int, reference_date: date
+) -> ResolvedDate:
     offset_in_week = weekday - reference_date.weekday()
     offset = offset_in_week % 7
     is_ambiguous = False

@@ -116,9 +116,13 @@ RELATIVE_DAY = re.compile(
 HOLIDAY = re.compile(rf"(?<=\bon ){join_terms(FIXED_HOLIDAYS)}\b")
 
 # "February 2027" on a line of its own
-MONTH_HEADING = re.compile(rf"^ {{0,4}}(?P<month>{MONTH})(?: (?P<year>20\d\d))?:? {{0,4}}$", re.MULTILINE)
+MONTH_HEADING = re.compile(
+    rf"^ {{0,4}}(?P<month>{MONTH})(?: (?P<year>20\d\d))?:? {{0,4}}$", re.MULTILINE
+)
 # The "Tue 9th" that starts "Tue 9th - Safer Internet Day"
-ENTRY_DAY = re.compile(rf"\n[ |-]{{0,4}}(?P<entry>{WEEKDAY_PREFIX}?(?=\d){DAY})(?![\w/]){NOT_CLOCK}(?! grade)")
+ENTRY_DAY = re.compile(
+    rf"\n[ |-]{{0,4}}(?P<entry>{WEEKDAY_PREFIX}?(?=\d){DAY})(?![\w/]){NOT_CLOCK}(?! grade)"
+)
 MAX_MONTH_LIST_LENGTH = 1_500
 
 DAYS_PER_UNIT = {"day": 1, "week": 7, "fortnight": 14}
@@ -133,7 +137,9 @@ SHORT_NUMERIC_BEFORE = re.compile(
     r" |[:(\t\n|,&-] {0,3}|[ap]m |^)\Z"
 )
 # The "3/18" of "3/18 Wattle St" is a unit and a house number.
-STREET_AFTER = re.compile(r" (?!at |in |on )[a-z']{2,20}(?: [a-z]{2,20})? (?:st|street|rd|road|ave|avenue|pde|parade|dr|drive|cres|crescent|lane|place)\b")
+STREET_AFTER = re.compile(
+    r" (?!at |in |on )[a-z']{2,20}(?: [a-z]{2,20})? (?:st|street|rd|road|ave|avenue|pde|parade|dr|drive|cres|crescent|lane|place)\b"
+)
 SHORT_NUMERIC_AFTER = re.compile(rf"[ ,]{{1,2}}(?:at |@|from |\d\d?(?:[:.]\d\d| ?{MERIDIEM}))")
 # What makes "sat" or "sun" a weekday: "Sat 7pm".
 ABBREVIATION_AFTER = re.compile(r"\.?,? (?:at |@ ?|from )?\d| (?:morning|night|arvo|evening)")
@@ -170,11 +176,23 @@ def _find_days_under_months(text: str) -> Iterator[DateExpression]:
     """Read a list whose entries give only the day, under a heading that gives the month."""
     headings = list(MONTH_HEADING.finditer(text))
     for heading, next_heading in zip_longest(headings, headings[1:]):
-        end = min(heading.end() + MAX_MONTH_LIST_LENGTH, next_heading.start() if next_heading else len(text))
+        end = min(
+            heading.end() + MAX_MONTH_LIST_LENGTH,
+            next_heading.start() if next_heading else len(text),
+        )
         for entry in ENTRY_DAY.finditer(text, heading.end(), end):
-            if entry["weekday"] or not entry["day"].isdigit() or text.startswith(("\t", " - ", ":"), entry.end()):
+            if (
+                entry["weekday"]
+                or not entry["day"].isdigit()
+                or text.startswith(("\t", " - ", ":"), entry.end())
+            ):
                 span = TextSpan(entry.start("entry"), entry.end())
-                yield replace(_read_components(entry), span=span, month_name=heading["month"], year=read_year(heading))
+                yield replace(
+                    _read_components(entry),
+                    span=span,
+                    month_name=heading["month"],
+                    year=read_year(heading),
+                )
 
 
 def _find_named_month_dates(text: str) -> list[DateExpression]:
@@ -256,7 +274,9 @@ def _find_relative_weekdays(text: str) -> Iterator[DateExpression]:
 
 def _read_relative_day(match: re.Match[str]) -> DateExpression:
     words = match.group()
-    offset = ("tomorrow" in words or "tmr" in words) + ("day after" in words) - ("yesterday" in words)
+    offset = (
+        ("tomorrow" in words or "tmr" in words) + ("day after" in words) - ("yesterday" in words)
+    )
     if match["count"]:
         offset += parse_number(match["count"]) * DAYS_PER_UNIT[match["unit"]]
     return DateExpression(TextSpan(*match.span()), day_offset=offset)

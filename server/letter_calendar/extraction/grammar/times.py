@@ -30,16 +30,20 @@ FIRST_MORNING_MINUTE = 8 * 60
 # Between these, a time without am or pm is common in both the morning and the evening.
 AMBIGUOUS_MINUTES = range(6 * 60 + 30, 9 * 60)
 
-RANGE_LINK = re.compile(rf" {{0,2}}(?:\n?(?:-{{1,2}}>?|>>|[~→]|{RANGE_WORD})\n?) {{0,2}}(?:approx\.? |about |around )?")
+RANGE_LINK = re.compile(
+    rf" {{0,2}}(?:\n?(?:-{{1,2}}>?|>>|[~→]|{RANGE_WORD})\n?) {{0,2}}(?:approx\.? |about |around )?"
+)
 # 7 for 7.30pm
 ARRIVAL_LINK = re.compile(r" for (?:an? )?")
 # 2 or 3pm
 ALTERNATIVE_LINK = re.compile(r",? (?:or|and|&) ")
 PREPOSITION_BEFORE = compile_ending(
-    r"""at, @, from, between, around, about, until, till, til, by, say, for an?, times?, starts?
+    r"""at, @, from, between, around, about, until, till, til, by, say, for(?: an?)?, times?, starts?
     starting, kick[ -]?off, ko, doors, doors open, meet, arrive, departs?, finish, ends?"""
 )
-HOUR_PREPOSITION_BEFORE = compile_ending("at, @, at about, at around, until, till, til")
+HOUR_PREPOSITION_BEFORE = compile_ending(
+    "at, @, (?:come|over|round|there) for, around, at about, at around, until, till, til"
+)
 DATE_BEFORE = re.compile(
     rf"(?:{DATE_MASK}|days?|morning|afternoon|arvo|evening|night)(?:'?s)?[ \t,|:(-]{{0,4}}\Z"
 )
@@ -55,7 +59,9 @@ EVENING_WORDS = compile_terms(
     "evenings?, tonight, nights?, dinner, supper, drinks, pub, pints?, disco, gig, after work"
 )
 # These make the evening the better guess, without settling it.
-LEISURE_WORDS = compile_terms("quiz, curry, concert, show, film, party, bar, restaurant, choir, book club")
+LEISURE_WORDS = compile_terms(
+    "quiz, curry, concert, show, film, party, bar, restaurant, choir, book club"
+)
 MORNING_WORDS = compile_terms("(?<!good )mornings?, breakfast, brunch, sunrise, before school")
 
 
@@ -92,7 +98,11 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
         while mention and index < len(clocks) and clocks[index].span.start < mention.span.end:
             index += 1
     general_zone = find_general_zone(text) if mentions else None
-    return [replace(item, zone=item.zone or general_zone) for item in mentions] if general_zone else mentions
+    return (
+        [replace(item, zone=item.zone or general_zone) for item in mentions]
+        if general_zone
+        else mentions
+    )
 
 
 def _mask_dates(text: str, spans: list[TextSpan]) -> str:
@@ -113,7 +123,9 @@ def _append_mention(mentions: list[TimeMention], mention: TimeMention, text: str
     previous = mentions[-1] if mentions else None
     if previous and not previous.duration and (previous.zone or previous.arrival):
         is_range = RANGE_LINK.fullmatch(text, previous.span.end, mention.span.start)
-        is_same_zone = not mention.zone or not previous.zone or mention.zone.key == previous.zone.key
+        is_same_zone = (
+            not mention.zone or not previous.zone or mention.zone.key == previous.zone.key
+        )
         if is_range and is_same_zone and not search_before(MOVED_FROM, text, previous.span.start):
             minutes = (_to_minutes(mention.start) - _to_minutes(previous.start)) % MINUTES_PER_DAY
             span = TextSpan(previous.span.start, mention.span.end)
@@ -149,7 +161,9 @@ def _has_time_context(text: str, start: int, allows_cell: bool) -> bool:
 def _read_pair(first: Clock, second: Clock, text: str) -> TimeMention | None:
     link = first.span.end, second.span.start
     span = TextSpan(first.span.start, second.span.end)
-    if link[1] - link[0] > 20 or (first.form is ClockForm.BARE and _is_identifier(text, span.start)):
+    if link[1] - link[0] > 20 or (
+        first.form is ClockForm.BARE and _is_identifier(text, span.start)
+    ):
         return None
     is_between = text[slice(*link)] == " and " and search_before(BETWEEN, text, span.start, 25)
     if RANGE_LINK.fullmatch(text, *link) or is_between:
@@ -169,18 +183,28 @@ def _read_pair(first: Clock, second: Clock, text: str) -> TimeMention | None:
 
 def _is_time_range(first: Clock, second: Clock, text: str) -> bool:
     is_bare_day = [
-        clock.form is ClockForm.BARE and clock.is_half_day_known and clock.span.end - clock.span.start == 2
+        clock.form is ClockForm.BARE
+        and clock.is_half_day_known
+        and clock.span.end - clock.span.start == 2
         for clock in (first, second)
     ]
-    if any(is_bare_day) or (text[second.span.end - 1].isdigit() and UNIT_AFTER.match(text, second.span.end)):
+    if any(is_bare_day) or (
+        text[second.span.end - 1].isdigit() and UNIT_AFTER.match(text, second.span.end)
+    ):
         return False
     if second.form is ClockForm.EXPLICIT or min(first.form, second.form) is ClockForm.DOTTED:
         return True
     is_closed = second.form is not ClockForm.BARE or HOUR_CONTINUATION.match(text, second.span.end)
     if second.is_half_day_known and first.form is not ClockForm.BARE:
         return bool(is_closed)
-    has_context = first.form is not ClockForm.BARE or DATE_AFTER.match(text, second.span.end) or _has_time_context(text, first.span.start, False)
-    return bool(is_closed and has_context) or (first.is_half_day_known and second.is_half_day_known and text[first.span.end - 1] in "mpa")
+    has_context = (
+        first.form is not ClockForm.BARE
+        or DATE_AFTER.match(text, second.span.end)
+        or _has_time_context(text, first.span.start, False)
+    )
+    return bool(is_closed and has_context) or (
+        first.is_half_day_known and second.is_half_day_known and text[first.span.end - 1] in "mpa"
+    )
 
 
 def _read_range(first: Clock, second: Clock, span: TextSpan, text: str) -> TimeMention:
@@ -204,7 +228,9 @@ def _read_clock(clock: Clock, text: str) -> TimeMention:
     nearby = text[max(0, clock.span.start - 120) : clock.span.end + 40]
     is_evening, is_morning = bool(EVENING_WORDS.search(nearby)), bool(MORNING_WORDS.search(nearby))
     is_cued = is_evening != is_morning and clock.minutes >= 5 * 60
-    first_morning_minute = AMBIGUOUS_MINUTES.stop if LEISURE_WORDS.search(nearby) else FIRST_MORNING_MINUTE
+    first_morning_minute = (
+        AMBIGUOUS_MINUTES.stop if LEISURE_WORDS.search(nearby) else FIRST_MORNING_MINUTE
+    )
     is_afternoon = is_evening if is_cued else clock.minutes < first_morning_minute
     is_unusual = is_cued and is_evening and clock.minutes >= AMBIGUOUS_MINUTES.stop
     return TimeMention(

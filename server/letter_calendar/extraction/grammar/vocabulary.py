@@ -8,7 +8,12 @@ MONTH_NAMES = (
 )  # fmt: skip
 MONTH_ABBREVIATIONS = (*(name[:3] for name in MONTH_NAMES if name != "may"), "sept")
 # A misspelling keeps the first three letters of a month, or the first two of a weekday.
-MONTH_MISSPELLINGS = ("jan[uar]{2,4}y", "feb[rua]{2,4}y", "(?:sep|nov|dec)[temb]{2,5}r", "oct[obe]{2}r")
+MONTH_MISSPELLINGS = (
+    "jan[uar]{2,4}y",
+    "feb[rua]{2,4}y",
+    "(?:sep|nov|dec)[temb]{2,5}r",
+    "oct[obe]{2}r",
+)
 WEEKDAY_MISSPELLINGS = ("we[dnes]{3,5}day", "tu[es]{1,2}day", "th[urs]{2,3}day", "sat[uer]{1,2}day")
 WEEKDAY_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
 WEEKDAY_ABBREVIATIONS = ("mon", "tue", "tues", "wed", "weds", "thu", "thur", "thurs", "fri", "sat", "sun")  # fmt: skip

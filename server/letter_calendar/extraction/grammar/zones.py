@@ -47,7 +47,9 @@ LOCAL_READINGS = {
 }
 
 # " (UTC+2)"
-OFFSET = re.compile(r"[ ,(]{0,3}(?:(?:utc|gmt) ?|(?=\+\d\d:?00)|(?<=:\d\d:\d\d)|(?<=:\d\d:\d\d ))(?P<hours>[+-](?:1[0-2]|0?\d))(?::?00)?(?![\d:])\)?")
+OFFSET = re.compile(
+    r"[ ,(]{0,3}(?:(?:utc|gmt) ?|(?=\+\d\d:?00)|(?<=:\d\d:\d\d)|(?<=:\d\d:\d\d ))(?P<hours>[+-](?:1[0-2]|0?\d))(?::?00)?(?![\d:])\)?"
+)
 REGION_KEYS = {
     **{name: key for name, key in ZONE_KEYS.items() if len(name) > 4},
     **dict.fromkeys(["dublin", "london", "edinburgh"], "Europe/London"),
@@ -65,8 +67,12 @@ NAMED_ZONE = re.compile(
     r"(?P<suffix>(?: standard| daylight| summer)? time)?(?![\w'])(?: \(us (?:and|&) canada\))?[)\]]?"
 )
 # "7pm, Central Library" and "2pm Mt Eden" name a venue and no zone.
-VENUE_CONTINUATION = re.compile(r"(?:(?<=mt)\.)? (?!(?:on|in|at|to|for|and|via|with|or|until|if|so)\b)[a-z]")
-GENERAL_ZONE_LEAD = re.compile(r"\b(?:all times?(?: (?:are|shown|listed|given|below|in)){0,4}:?|time ?zone(?: is)?:?)(?=[ \t])")
+VENUE_CONTINUATION = re.compile(
+    r"(?:(?<=mt)\.)? (?!(?:on|in|at|to|for|and|via|with|or|until|if|so)\b)[a-z]"
+)
+GENERAL_ZONE_LEAD = re.compile(
+    r"\b(?:all times?(?: (?:are|shown|listed|given|below|in)){0,4}:?|time ?zone(?: is)?:?)(?=[ \t])"
+)
 VENUE_WORDS = {"central", "eastern", "mountain", "pacific", "mt", "pt", "ct", "uk"}
 
 

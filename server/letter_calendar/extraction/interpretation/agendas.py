@@ -3,11 +3,15 @@
 from dataclasses import replace
 from itertools import takewhile
 
-from letter_calendar.extraction.interpretation.analysis import DATE_MASK, TIME_MASK, Analysis
+from letter_calendar.extraction.interpretation.analysis import (
+    DATE_MASK,
+    TIME_MASK,
+    Analysis,
+    TimeRole,
+)
 from letter_calendar.extraction.interpretation.anchors import Anchor
 from letter_calendar.extraction.interpretation.layout import Sentence
 from letter_calendar.extraction.interpretation.scopes import is_date_line
-from letter_calendar.extraction.interpretation.time_roles import TimeRole, classify_times
 
 MAX_ENTRY_COUNT = 30
 
@@ -35,6 +39,6 @@ def _list_entries(anchor: Anchor, analysis: Analysis) -> list[Sentence]:
 
 
 def _is_entry(sentence: Sentence, analysis: Analysis) -> bool:
-    times = classify_times(sentence.span, analysis)
+    times = analysis.list_times(sentence.span)
     has_start = any(item.role is TimeRole.PLAIN for item in times)
     return has_start and not sentence.is_prose and not is_date_line(sentence, analysis)

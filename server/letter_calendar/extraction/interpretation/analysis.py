@@ -2,15 +2,22 @@
 
 import re
 from bisect import bisect_right
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from enum import Enum, auto
 
+from letter_calendar.extraction import limits
 from letter_calendar.extraction.grammar.date_ranges import DateMention, find_dates
 from letter_calendar.extraction.grammar.folding import MASK, fold_text
 from letter_calendar.extraction.grammar.recurrences import RecurrenceMention, find_recurrences
 from letter_calendar.extraction.grammar.times import TimeMention, find_times
 from letter_calendar.extraction.grammar.vocabulary import WEEKDAY_ABBREVIATIONS
-from letter_calendar.extraction.interpretation.layout import Sentence, mark_trailing_signature, split_sentences
+from letter_calendar.extraction.interpretation.layout import (
+    Sentence,
+    mark_trailing_signature,
+    split_sentences,
+)
 from letter_calendar.extraction.interpretation.line_wraps import join_wrapped_lines
 from letter_calendar.extraction.interpretation.spans import mask_spans, select_within, slice_text
 from letter_calendar.extraction.passage import Passage
@@ -23,6 +30,28 @@ DATE_MASK, TIME_MASK, RECURRENCE_MASK = "\x01", "\x02", "\x03"
 LEAD_IN_ENDING = re.compile(r"\b(?:to|on|by|for|until|at|is|be|now):?\Z")
 
 
+class TimeRole(Enum):
+    PLAIN = auto()
+    START = auto()
+    ARRIVAL = auto()
+    END = auto()
+    SUPERSEDED = auto()
+    UNRELATED = auto()
+
+
+@dataclass(frozen=True)
+class ClassifiedTime:
+    mention: TimeMention
+    sentence: Sentence
+    role: TimeRole
+    cue: str = ""
+    is_new_value: bool = False
+
+    @property
+    def span(self) -> TextSpan:
+        return self.mention.span
+
+
 @dataclass(frozen=True)
 class Analysis:
     passage: Passage
@@ -33,6 +62,8 @@ class Analysis:
     dates: list[DateMention]
     times: list[TimeMention]
     recurrences: list[RecurrenceMention]
+    classified_times: Sequence[ClassifiedTime] = ()
+    """`times` with their roles, which need the rest of the analysis to be decided."""
 
     @property
     def reference_date(self) -> date:
@@ -41,6 +72,9 @@ class Analysis:
     def get_sentence(self, span: TextSpan) -> Sentence:
         index = bisect_right(self.sentences, span.start, key=lambda item: item.span.start)
         return self.sentences[max(0, index - 1)]
+
+    def list_times(self, span: TextSpan) -> list[ClassifiedTime]:
+        return list(select_within(self.classified_times, span))
 
     def get_masked(self, span: TextSpan) -> str:
         return slice_text(self.masked, span)
@@ -76,6 +110,7 @@ def analyze_passage(passage: Passage, locale: str) -> Analysis:
         if mention.is_calendar_date or not _is_in_recurrence(mention, recurrences)
     ]
     times = find_times(folded, [mention.span for mention in dates])
+    limits.MENTION_COUNT.enforce(len(dates) + len(times) + len(recurrences))
     masks = [
         *((mention.span, RECURRENCE_MASK) for mention in recurrences),
         *((_exclude_full_stop(mention.span, passage.text), TIME_MASK) for mention in times),
@@ -96,7 +131,9 @@ def _is_in_recurrence(mention: DateMention, recurrences: list[RecurrenceMention]
 def _exclude_full_stop(span: TextSpan, text: str) -> TextSpan:
     """The last period of "7 p.m." also ends the sentence when a capitalized word follows."""
     following = text[span.end : span.end + 6].lstrip()
-    is_next_sentence = following[:2].istitle() and following[:3].lower() not in WEEKDAY_ABBREVIATIONS
+    is_next_sentence = (
+        following[:2].istitle() and following[:3].lower() not in WEEKDAY_ABBREVIATIONS
+    )
     if text[span.end - 1] == "." and is_next_sentence:
         return TextSpan(span.start, span.end - 1)
     return span

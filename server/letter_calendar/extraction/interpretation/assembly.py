@@ -5,14 +5,13 @@ from datetime import UTC, date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction.hold_reasons import check_clock_change, hold_event
-from letter_calendar.extraction.interpretation.analysis import Analysis
+from letter_calendar.extraction.interpretation.analysis import Analysis, ClassifiedTime
 from letter_calendar.extraction.interpretation.confidence import (
     compute_confidence,
     list_hold_reasons,
 )
 from letter_calendar.extraction.interpretation.draft import Draft
 from letter_calendar.extraction.interpretation.schedules import Schedule
-from letter_calendar.extraction.interpretation.time_roles import ClassifiedTime
 from letter_calendar.extraction.types import ChangeKind, Evidence, EvidenceField, ExtractedEvent
 
 ONE_DAY = timedelta(days=1)
@@ -61,7 +60,11 @@ def _compute_end(draft: Draft, start: date | datetime, zone: ZoneInfo) -> date |
         return start + range_length
     if schedule.duration:
         return (start.astimezone(UTC) + schedule.duration.length).astimezone(zone)
-    return datetime.combine(last_date, start.timetz()) if last_date and last_date > start.date() else None
+    return (
+        datetime.combine(last_date, start.timetz())
+        if last_date and last_date > start.date()
+        else None
+    )
 
 
 def _compute_previous_start(draft: Draft, zone: ZoneInfo) -> date | datetime | None:
@@ -76,7 +79,9 @@ def _write_note(schedule: Schedule) -> str | None:
     arrival = arrival or (schedule.start.mention.arrival if schedule.start else None)
     if arrival is None:
         return None
-    is_doors = schedule.arrival is not None and schedule.arrival.cue.startswith(("door", "gate", "lobby"))
+    is_doors = schedule.arrival is not None and schedule.arrival.cue.startswith(
+        ("door", "gate", "lobby")
+    )
     clock = f"{arrival.hour % 12 or 12}:{arrival.minute:02}"
     return f"{'Doors' if is_doors else 'Arrive'} {clock}"
 
@@ -87,7 +92,9 @@ def _list_evidence(draft: Draft) -> Iterator[Evidence]:
         yield Evidence(EvidenceField.TITLE, draft.title.span)
     mentions = [item.mention for item in (anchor, anchor.end, schedule.start, schedule.end) if item]
     spans = [mention.span for mention in mentions]
-    spans += [item.span for item in (schedule.duration, draft.series and draft.series.recurrence) if item]
+    spans += [
+        item.span for item in (schedule.duration, draft.series and draft.series.recurrence) if item
+    ]
     yield from (Evidence(EvidenceField.TIME, span) for span in dict.fromkeys(spans))
     if draft.location and draft.location.span:
         yield Evidence(EvidenceField.LOCATION, draft.location.span)

@@ -43,16 +43,26 @@ def link_moved_dates(dates: list[ClassifiedDate], analysis: Analysis) -> list[Cl
 
 def _link_announced_move(dates: list[ClassifiedDate], analysis: Analysis) -> None:
     """Link "your appointment on 1 May has been rearranged" to the one other date that follows."""
-    indexes = [i for i, item in enumerate(dates) if item.role is DateRole.EVENT and not item.sentence.is_subject]
+    indexes = [
+        i
+        for i, item in enumerate(dates)
+        if item.role is DateRole.EVENT and not item.sentence.is_subject
+    ]
     if len(indexes) != 2 or any(item.superseded for item in dates):
         return
     old, new = (dates[index] for index in indexes)
-    is_new_time_given = cues.NEW_VALUE_BEFORE.search(analysis.get_masked(old.sentence.span).rstrip("\x02. "))
+    is_new_time_given = cues.NEW_VALUE_BEFORE.search(
+        analysis.get_masked(old.sentence.span).rstrip("\x02. ")
+    )
     if old.is_new_value or is_new_time_given or old.mention.first_date == new.mention.first_date:
         return
-    between = analysis.sentences[old.sentence.index : new.sentence.index + 1][:MAX_MOVE_SENTENCE_DISTANCE]
+    between = analysis.sentences[old.sentence.index : new.sentence.index + 1][
+        :MAX_MOVE_SENTENCE_DISTANCE
+    ]
     change = find_change(old.sentence, analysis)
-    is_replaced = any(cues.REPLACEMENT_WORDS.search(analysis.get_masked(item.span)) for item in between)
+    is_replaced = any(
+        cues.REPLACEMENT_WORDS.search(analysis.get_masked(item.span)) for item in between
+    )
     if change and is_replaced:
         _link_pair(dates, *indexes)
 
@@ -85,13 +95,17 @@ def _find_old_index(dates: list[ClassifiedDate], index: int, analysis: Analysis)
         if other_index > index or other.is_new_value or other.role is not DateRole.EVENT:
             continue
         is_announced = other.sentence is new.sentence or find_change(other.sentence, analysis)
-        is_only_other = sum(item.role is DateRole.EVENT for item in dates[:NEIGHBOUR_COUNT * 2]) == 2
+        is_only_other = (
+            sum(item.role is DateRole.EVENT for item in dates[: NEIGHBOUR_COUNT * 2]) == 2
+        )
         if is_announced or (is_only_other and not other.sentence.is_subject):
             return other_index
     return None
 
 
-def find_change(sentence: Sentence, analysis: Analysis, clause: TextSpan | None = None) -> ChangeKind | None:
+def find_change(
+    sentence: Sentence, analysis: Analysis, clause: TextSpan | None = None
+) -> ChangeKind | None:
     """Return the change that a sentence announces. One that it only allows for does not count."""
     text = analysis.get_masked(clause or sentence.span)
     if sentence.is_boilerplate:

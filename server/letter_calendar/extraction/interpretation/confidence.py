@@ -6,11 +6,14 @@ from datetime import time, timedelta
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
-from letter_calendar.extraction.interpretation.analysis import Analysis
+from letter_calendar.extraction.interpretation.analysis import Analysis, TimeRole
 from letter_calendar.extraction.interpretation.date_roles import DateRole
 from letter_calendar.extraction.interpretation.draft import Draft
-from letter_calendar.extraction.interpretation.leftovers import has_unused_name, is_remote, may_have_missed_location
-from letter_calendar.extraction.interpretation.time_roles import TimeRole
+from letter_calendar.extraction.interpretation.leftovers import (
+    has_unused_name,
+    is_remote,
+    may_have_missed_location,
+)
 from letter_calendar.extraction.interpretation.vocabulary import cues
 from letter_calendar.extraction.types import ChangeKind, HoldReason
 
@@ -30,7 +33,10 @@ DATE_DOUBT_REASONS = {
     DateDoubt.DISTANT_WITHOUT_YEAR: hold_reasons.MISSING_YEAR,
     DateDoubt.AMBIGUOUS_WEEK: hold_reasons.AMBIGUOUS_WEEK,
 }
-CHANGE_REASONS = {ChangeKind.MOVED: hold_reasons.MOVED, ChangeKind.CANCELLED: hold_reasons.CANCELLED}
+CHANGE_REASONS = {
+    ChangeKind.MOVED: hold_reasons.MOVED,
+    ChangeKind.CANCELLED: hold_reasons.CANCELLED,
+}
 ALTERNATIVE_LINK = re.compile(r"[\x01\x02],? or\b|\bor (?:on |at |the )?[\x01\x02]|^or\b")
 
 
@@ -76,11 +82,20 @@ def _check_date(draft: Draft, analysis: Analysis) -> Iterator[HoldReason]:
     if not anchor.mention.is_calendar_date and not analysis.passage.is_reference_date_known:
         yield hold_reasons.UNKNOWN_SENT_DATE
     span = anchor.mention.span
-    if cues.OFFSET_BEFORE.search(analysis.get_text_before(span)) or cues.OFFSET_AFTER.match(analysis.get_text_after(span)):
+    if cues.OFFSET_BEFORE.search(analysis.get_text_before(span)) or cues.OFFSET_AFTER.match(
+        analysis.get_text_after(span)
+    ):
         yield hold_reasons.AMBIGUOUS_WEEK
     stated = anchor.mention.expression
-    if stated.day is None and stated.weekday is not None and not stated.modifier and not anchor.mention.is_calendar_date:
-        if cues.OTHER_WEEK.search(analysis.folded) or (not draft.scope.is_sole and not anchor.sentence.is_prose):
+    if (
+        stated.day is None
+        and stated.weekday is not None
+        and not stated.modifier
+        and not anchor.mention.is_calendar_date
+    ):
+        if cues.OTHER_WEEK.search(analysis.folded) or (
+            not draft.scope.is_sole and not anchor.sentence.is_prose
+        ):
             yield hold_reasons.AMBIGUOUS_WEEK
     if anchor.date.role is DateRole.DEADLINE:
         yield hold_reasons.DEADLINE
@@ -97,13 +112,16 @@ def _check_time(draft: Draft) -> Iterator[HoldReason]:
         yield hold_reasons.SEVERAL_TIMES
     if schedule.is_start_remote or schedule.start.role in {TimeRole.END, TimeRole.UNRELATED}:
         yield hold_reasons.UNCERTAIN_TIME
-    if schedule.is_end_doubtful or (schedule.start.mention.duration or timedelta()) > MAX_USUAL_LENGTH:
+    if (
+        schedule.is_end_doubtful
+        or (schedule.start.mention.duration or timedelta()) > MAX_USUAL_LENGTH
+    ):
         yield hold_reasons.UNCERTAIN_END
     if schedule.start.mention.start < EARLIEST_USUAL_START:
         yield hold_reasons.NIGHT_TIME
     if draft.is_flight and not schedule.start.mention.zone:
         yield hold_reasons.LOCAL_TIMES
-    if draft.scope.anchor.mention.last_date:
+    if draft.scope.anchor.mention.last_date or (draft.scope.anchor.end and not schedule.end):
         yield hold_reasons.SEVERAL_DAYS
 
 
@@ -119,12 +137,22 @@ def _check_zone(draft: Draft, analysis: Analysis) -> Iterator[HoldReason]:
 def _check_commitment(draft: Draft, analysis: Analysis) -> Iterator[HoldReason]:
     scope = draft.scope
     own_text = analysis.get_masked(scope.anchor.sentence.span)
-    close = [item for item in scope.nearby if item.is_subject or scope.measure_distance(item) <= TENTATIVE_RADIUS]
+    close = [
+        item
+        for item in scope.nearby
+        if item.is_subject or scope.measure_distance(item) <= TENTATIVE_RADIUS
+    ]
     texts = [own_text, *(analysis.get_masked(item.span) for item in [*close, *scope.shared])]
     is_question = own_text.rstrip(" \"')").endswith("?")
-    if is_question or cues.HEDGE_WORDS.search(own_text) or any(map(cues.TENTATIVE_WORDS.search, texts)):
+    if (
+        is_question
+        or cues.HEDGE_WORDS.search(own_text)
+        or any(map(cues.TENTATIVE_WORDS.search, texts))
+    ):
         yield hold_reasons.TENTATIVE
-    if not draft.change_kind and cues.NEGATION_WORDS.search(analysis.get_masked(scope.anchor.clause)):
+    if not draft.change_kind and cues.NEGATION_WORDS.search(
+        analysis.get_masked(scope.anchor.clause)
+    ):
         yield hold_reasons.NEGATED
     is_choice = not scope.is_sole and any(map(cues.OPTION_WORDS.search, texts))
     if is_choice or ALTERNATIVE_LINK.search(own_text):
@@ -137,7 +165,10 @@ def _check_series(draft: Draft, analysis: Analysis) -> Iterator[HoldReason]:
     elif draft.series and not draft.series.is_start_stated:
         yield hold_reasons.UNCERTAIN_SERIES
     elif not draft.series and draft.schedule.start:
-        sentences = [draft.scope.anchor.sentence, *(item for item in draft.scope.nearby if draft.scope.measure_distance(item) <= 1)]
+        sentences = [
+            draft.scope.anchor.sentence,
+            *(item for item in draft.scope.nearby if draft.scope.measure_distance(item) <= 1),
+        ]
         if any(cues.SERIES_HINT.search(analysis.get_masked(item.span)) for item in sentences):
             yield hold_reasons.UNCERTAIN_SERIES
 
@@ -146,7 +177,10 @@ def _check_names(draft: Draft, analysis: Analysis) -> Iterator[HoldReason]:
     title, location = draft.title, draft.location
     if not title.is_confident or (not title.has_event_noun and has_unused_name(draft, analysis)):
         yield hold_reasons.UNCERTAIN_TITLE
-    if location and not location.is_confident:
-        yield hold_reasons.UNCERTAIN_LOCATION
-    elif not location and draft.schedule.start and (analysis.passage.is_document or may_have_missed_location(draft, analysis)) and not is_remote(draft, analysis):
+    if (location and not location.is_confident) or (
+        not location
+        and draft.schedule.start
+        and (analysis.passage.is_document or may_have_missed_location(draft, analysis))
+        and not is_remote(draft, analysis)
+    ):
         yield hold_reasons.UNCERTAIN_LOCATION

@@ -8,15 +8,14 @@ from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.interpretation.analysis import (
     DATE_MASK,
-    RECURRENCE_MASK,
     TIME_MASK,
     Analysis,
 )
 from letter_calendar.extraction.interpretation.layout import Sentence
 from letter_calendar.extraction.interpretation.spans import select_within
-from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.interpretation.vocabulary import cues
 from letter_calendar.extraction.interpretation.vocabulary.event_nouns import SPECIFIC_NOUN
+from letter_calendar.extraction.types import TextSpan
 
 # In a sentence about the past, a date without a year that is this far ahead is last year's.
 PAST_TENSE_DAY_COUNT = 120
@@ -64,10 +63,13 @@ def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
     heading = _find_version_heading(sentence, analysis)
     if heading and heading["old"]:
         return ClassifiedDate(mention, sentence, DateRole.SUPERSEDED)
-    is_new = bool(heading) or not cues.CONDITION_WORDS.search(before) and bool(
-        cues.NEW_VALUE_BEFORE.search(before)
-        or cues.NEW_VALUE_BEFORE.search(row_start)
-        or cues.NEW_VALUE_AFTER.match(after)
+    is_new = bool(heading) or (
+        not cues.CONDITION_WORDS.search(before)
+        and bool(
+            cues.NEW_VALUE_BEFORE.search(before)
+            or cues.NEW_VALUE_BEFORE.search(row_start)
+            or cues.NEW_VALUE_AFTER.match(after)
+        )
     )
     if cues.OLD_VALUE_BEFORE.search(before) or cues.OLD_VALUE_BEFORE.search(row_start):
         return ClassifiedDate(mention, sentence, DateRole.SUPERSEDED)
@@ -92,7 +94,9 @@ def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
 
 def _find_version_heading(sentence: Sentence, analysis: Analysis) -> re.Match[str] | None:
     """Find the "Previous details" or "New details" that heads the lines of a changed booking."""
-    for above in reversed(analysis.sentences[max(1, sentence.index - VERSION_LINE_COUNT) : sentence.index]):
+    for above in reversed(
+        analysis.sentences[max(1, sentence.index - VERSION_LINE_COUNT) : sentence.index]
+    ):
         text = analysis.get_masked(above.span)
         match = cues.VERSION_HEADING.fullmatch(text)
         if match or above.is_prose or sentence.is_prose or DATE_MASK in text:
@@ -107,7 +111,9 @@ def _is_stamp(sentence: Sentence, text: str, before: str) -> bool:
     if cues.BACKUP_DATE_BEFORE.search(before.rsplit(DATE_MASK, 1)[-1]):
         return True
     match = cues.ACCOUNT_WORDS.search(text) or cues.PROMOTION_WORDS.search(text)
-    return match is not None and not (TIME_MASK in text and SPECIFIC_NOUN.search(text.replace(match.group(), "")))
+    return match is not None and not (
+        TIME_MASK in text and SPECIFIC_NOUN.search(text.replace(match.group(), ""))
+    )
 
 
 def _is_timestamp(mention: DateMention, analysis: Analysis) -> bool:
@@ -122,8 +128,12 @@ def _is_recent_past(mention: DateMention, before: str, after: str, analysis: Ana
     """Whether a date that resolved to the future, for lack of a year, is really behind us."""
     stated = mention.expression
     day_count = (mention.first_date - analysis.reference_date).days
-    is_weekday_confirmed = mention.is_calendar_date and stated.weekday is not None and not mention.doubt
-    if day_count > 0 and (stated.year or is_weekday_confirmed or stated.modifier or stated.day_offset):
+    is_weekday_confirmed = (
+        mention.is_calendar_date and stated.weekday is not None and not mention.doubt
+    )
+    if day_count > 0 and (
+        stated.year or is_weekday_confirmed or stated.modifier or stated.day_offset
+    ):
         return False
     before = before.rsplit(DATE_MASK, 1)[-1]
     clause = f"{before} {CLAUSE_END.split(after)[0]}"
@@ -131,19 +141,36 @@ def _is_recent_past(mention: DateMention, before: str, after: str, analysis: Ana
     if cues.PAST_ACTION_BEFORE.search(before) and not is_announced:
         return True
     if cues.PAST_WORDS.search(clause) and not cues.FUTURE_WORDS.search(clause):
-        return not (mention.is_calendar_date and TIME_MASK in clause and 0 < day_count < PAST_TENSE_DAY_COUNT)
-    if mention.doubt is DateDoubt.DISTANT_WITHOUT_YEAR and (cues.PAST_PARTICIPLE_BEFORE.search(before) or cues.PAST_WORDS.search(analysis.get_text_before(mention.span))):
+        return not (
+            mention.is_calendar_date
+            and TIME_MASK in clause
+            and 0 < day_count < PAST_TENSE_DAY_COUNT
+        )
+    if mention.doubt is DateDoubt.DISTANT_WITHOUT_YEAR and (
+        cues.PAST_PARTICIPLE_BEFORE.search(before)
+        or cues.PAST_WORDS.search(analysis.get_text_before(mention.span))
+    ):
         return True
     if day_count <= JUST_PASSED_DAY_COUNT or not mention.is_calendar_date:
         return False
-    return not (is_announced and not cues.PAST_WORDS.search(clause)) and not _continues_list(mention, analysis)
+    return not (is_announced and not cues.PAST_WORDS.search(clause)) and not _continues_list(
+        mention, analysis
+    )
 
 
 def _continues_list(mention: DateMention, analysis: Analysis) -> bool:
     """Whether the date follows one shortly before it, like the last row of a year's calendar."""
     window = TextSpan(mention.span.start - LIST_WINDOW, mention.span.start)
-    gaps = [(mention.first_date - item.first_date).days for item in select_within(analysis.dates, window) if item.first_date >= analysis.reference_date]
-    return len(gaps) > 1 and gaps[0] > 365 - JUST_PASSED_DAY_COUNT and 0 < gaps[-1] < PAST_TENSE_DAY_COUNT
+    gaps = [
+        (mention.first_date - item.first_date).days
+        for item in select_within(analysis.dates, window)
+        if item.first_date >= analysis.reference_date
+    ]
+    return (
+        len(gaps) > 1
+        and gaps[0] > 365 - JUST_PASSED_DAY_COUNT
+        and 0 < gaps[-1] < PAST_TENSE_DAY_COUNT
+    )
 
 
 def is_about_opening_hours(sentence: Sentence, analysis: Analysis) -> bool:
@@ -151,13 +178,23 @@ def is_about_opening_hours(sentence: Sentence, analysis: Analysis) -> bool:
     span = sentence.span
     if cues.WEEKDAY_RANGE.search(analysis.folded, span.start, span.end):
         return True
-    preceding = [] if sentence.is_prose else analysis.sentences[max(0, sentence.index - 7) : sentence.index]
-    headings = [item for item in preceding if item.block_index >= sentence.block_index - 1 and not item.is_prose]
-    return any(cues.OPENING_HOURS.search(analysis.get_masked(item.span)) for item in [sentence, *headings])
+    preceding = (
+        [] if sentence.is_prose else analysis.sentences[max(0, sentence.index - 7) : sentence.index]
+    )
+    headings = [
+        item
+        for item in preceding
+        if item.block_index >= sentence.block_index - 1 and not item.is_prose
+    ]
+    return any(
+        cues.OPENING_HOURS.search(analysis.get_masked(item.span)) for item in [sentence, *headings]
+    )
 
 
 def _is_opening_day(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:
     if mention.is_calendar_date or mention.expression.modifier:
         return False
     is_closed_day = analysis.get_masked(sentence.span).endswith((": closed", "\tclosed"))
-    return mention.last_date is not None or is_closed_day or is_about_opening_hours(sentence, analysis)
+    return (
+        mention.last_date is not None or is_closed_day or is_about_opening_hours(sentence, analysis)
+    )

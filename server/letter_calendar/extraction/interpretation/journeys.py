@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass, replace
 
-from letter_calendar.extraction.interpretation.analysis import Analysis
+from letter_calendar.extraction.interpretation.analysis import Analysis, TimeRole
 from letter_calendar.extraction.interpretation.draft import Draft
 from letter_calendar.extraction.interpretation.layout import Sentence
 from letter_calendar.extraction.interpretation.locations import Location
@@ -13,7 +13,6 @@ from letter_calendar.extraction.interpretation.phrases import (
     restore_case,
     split_parts,
 )
-from letter_calendar.extraction.interpretation.time_roles import TimeRole, classify_times
 from letter_calendar.extraction.interpretation.titles import LABELLED_SCORE, Title
 from letter_calendar.extraction.interpretation.vocabulary.labels import LabelKind
 from letter_calendar.extraction.patterns import compile_terms
@@ -22,7 +21,9 @@ from letter_calendar.extraction.types import TextSpan
 FLIGHT = "Flight"
 MODE_WORDS = {
     FLIGHT: compile_terms(r"flights?, airlines?, airways, boarding pass"),
-    "Train": compile_terms(r"your trains?, rail, railways?, railcard, train (?:tickets?|to|\d+)"),
+    "Train": compile_terms(
+        r"your trains?, rail, trainline, amtrak, eurostar, coach \w\W* seat, railways?, railcard, train (?:tickets?|to|\d+)"
+    ),
     "Ferry": compile_terms(r"ferry, ferries, sailing, crossing"),
     "Coach": compile_terms(r"(?:coach|bus) (?:tickets?|booking|journey)"),
 }
@@ -62,12 +63,16 @@ def apply_journey(draft: Draft, mode: str, analysis: Analysis) -> Draft:
         or _read_stop_route(sentences, analysis)
     )
     if route is None:
-        return replace(draft, is_flight=mode == FLIGHT and FLIGHT.lower() in draft.title.text.lower())
+        return replace(
+            draft, is_flight=mode == FLIGHT and FLIGHT.lower() in draft.title.text.lower()
+        )
     if detail := STOP_DETAIL.match(analysis.masked, route.origin.end):
         route = replace(route, origin=TextSpan(route.origin.start, detail.end()))
-    origin, destination = (restore_case(analysis.get_original(span)) for span in (route.origin, route.destination))
+    origin, destination = (
+        restore_case(analysis.get_original(span)) for span in (route.origin, route.destination)
+    )
     schedule = draft.schedule
-    times = [item for sentence in sentences for item in classify_times(sentence.span, analysis)]
+    times = [item for sentence in sentences for item in analysis.list_times(sentence.span)]
     start = schedule.start
     if start and not schedule.end and not start.mention.duration:
         later = (item for item in times if item.mention.span.start > start.mention.span.start)
@@ -76,7 +81,9 @@ def apply_journey(draft: Draft, mode: str, analysis: Analysis) -> Draft:
         schedule = replace(schedule, end=arrival, rivals=rivals, alternatives=[])
     return replace(
         draft,
-        title=Title(f"{mode} to {destination}", route.destination, LABELLED_SCORE, has_event_noun=True),
+        title=Title(
+            f"{mode} to {destination}", route.destination, LABELLED_SCORE, has_event_noun=True
+        ),
         location=Location(origin, route.origin, LABELLED_SCORE),
         schedule=schedule,
         is_flight=mode == FLIGHT,
@@ -86,7 +93,15 @@ def apply_journey(draft: Draft, mode: str, analysis: Analysis) -> Draft:
 def _read_labelled_route(sentences: list[Sentence], analysis: Analysis) -> Route | None:
     cells = [cell for sentence in sentences for cell in sentence.cells]
     origin, destination = (
-        next((part for cell in cells if cell.kind is kind for part in split_parts(cell.span, analysis)), None)
+        next(
+            (
+                part
+                for cell in cells
+                if cell.kind is kind
+                for part in split_parts(cell.span, analysis)
+            ),
+            None,
+        )
         for kind in (LabelKind.ORIGIN, LabelKind.DESTINATION)
     )
     return Route(origin, destination) if origin and destination else None
@@ -107,13 +122,17 @@ def _read_name_before(end: int, sentence: Sentence, analysis: Analysis) -> TextS
     match = TRAILING_NAME.search(analysis.passage.text, max(sentence.span.start, end - 80), end)
     parts = list(split_parts(TextSpan(*match.span()), analysis)) if match else []
     name = read_name(parts[-1].start, end, analysis) if parts else None
-    is_mode = name and re.search(r"flight|train|trip|welcome|ticket|journey|add|go\b|back", analysis.get_masked(name))
+    is_mode = name and re.search(
+        r"flight|train|trip|welcome|ticket|journey|add|go\b|back", analysis.get_masked(name)
+    )
     return None if is_mode else name
 
 
 def _read_stop_route(sentences: list[Sentence], analysis: Analysis) -> Route | None:
     """Read stops that have a line each: "Departs 09:06 Leeds", or "Albany (ALB) 7:05 AM"."""
-    origin, destination = (_find_stop(word, sentences, analysis) for word in (DEPARTURE_WORD, ARRIVAL_WORD))
+    origin, destination = (
+        _find_stop(word, sentences, analysis) for word in (DEPARTURE_WORD, ARRIVAL_WORD)
+    )
     if origin and destination:
         return Route(origin, destination)
     airports = [
@@ -125,7 +144,9 @@ def _read_stop_route(sentences: list[Sentence], analysis: Analysis) -> Route | N
     return Route(*airports[:2]) if len(airports) > 1 else None
 
 
-def _find_stop(word: re.Pattern[str], sentences: list[Sentence], analysis: Analysis) -> TextSpan | None:
+def _find_stop(
+    word: re.Pattern[str], sentences: list[Sentence], analysis: Analysis
+) -> TextSpan | None:
     for sentence in sentences:
         match = word.search(analysis.masked, sentence.span.start, sentence.span.end)
         spans = [cell.span for cell in sentence.cells if word.match(cell.label)]
@@ -133,6 +154,10 @@ def _find_stop(word: re.Pattern[str], sentences: list[Sentence], analysis: Analy
         for part in (part for span in spans for part in split_parts(span, analysis)):
             lead = re.compile(r"(?:from|at|in|into) ").match(analysis.masked, part.start)
             name = read_name(lead.end() if lead else part.start, part.end, analysis)
-            if name and is_capitalized(name, analysis) and not ARRIVAL_WORD.match(analysis.get_masked(name)):
+            if (
+                name
+                and is_capitalized(name, analysis)
+                and not ARRIVAL_WORD.match(analysis.get_masked(name))
+            ):
                 return name
     return None

@@ -32,7 +32,10 @@ PLACE_PREPOSITION = re.compile(r"\b(?:at|in|outside|(?<=[\x01\x02] )from) ")
 def has_unused_name(draft: Draft, analysis: Analysis) -> bool:
     """Whether the date's own line has a capitalized part that is neither title nor location."""
     anchor = draft.scope.anchor
-    return any(_is_unused_name(part, anchor.sentence, draft, analysis) for part in split_parts(anchor.clause, analysis))
+    return any(
+        _is_unused_name(part, anchor.sentence, draft, analysis)
+        for part in split_parts(anchor.clause, analysis)
+    )
 
 
 def is_remote(draft: Draft, analysis: Analysis) -> bool:
@@ -42,7 +45,10 @@ def is_remote(draft: Draft, analysis: Analysis) -> bool:
 
 
 def _list_close_sentences(scope: Scope) -> list[Sentence]:
-    return [scope.anchor.sentence, *(item for item in scope.nearby if scope.measure_distance(item) <= RADIUS)]
+    return [
+        scope.anchor.sentence,
+        *(item for item in scope.nearby if scope.measure_distance(item) <= RADIUS),
+    ]
 
 
 def may_have_missed_location(draft: Draft, analysis: Analysis) -> bool:
@@ -51,12 +57,21 @@ def may_have_missed_location(draft: Draft, analysis: Analysis) -> bool:
     for sentence in _list_close_sentences(scope):
         if sentence.is_signature or sentence.is_greeting or sentence.is_subject:
             continue
-        if any(_is_unused_name(part, sentence, draft, analysis) for part in split_parts(sentence.span, analysis)):
+        if any(
+            _is_unused_name(part, sentence, draft, analysis)
+            for part in split_parts(sentence.span, analysis)
+        ):
             return True
-        for preposition in PLACE_PREPOSITION.finditer(analysis.masked, sentence.span.start, sentence.span.end):
+        for preposition in PLACE_PREPOSITION.finditer(
+            analysis.masked, sentence.span.start, sentence.span.end
+        ):
             name = read_name(preposition.end(), sentence.span.end, analysis)
             is_own = sentence is scope.anchor.sentence
-            if name and not _is_used(name, draft) and (is_own or is_capitalized(name, analysis) or is_place(name, analysis)):
+            if (
+                name
+                and not _is_used(name, draft)
+                and (is_own or is_capitalized(name, analysis) or is_place(name, analysis))
+            ):
                 return True
     return False
 
@@ -71,8 +86,20 @@ def _is_unused_name(part: TextSpan, sentence: Sentence, draft: Draft, analysis: 
     cell = sentence.get_cell(part.start)
     is_labelled = bool(sentence.cells) and (cell is None or cell.kind is not None)
     is_aside = analysis.masked[part.start - 1 : part.start] == "("
-    words = [word for word in list_content_words(cues.TIME_CUE.sub("", text)) if not NOTICE_WORDS.fullmatch(word)]
-    is_name = bool(words) and is_capitalized(part, analysis) and not find_event_nouns(part, analysis)
+    words = [
+        word
+        for word in list_content_words(cues.TIME_CUE.sub("", text))
+        if not NOTICE_WORDS.fullmatch(word)
+    ]
+    is_name = (
+        bool(words) and is_capitalized(part, analysis) and not find_event_nouns(part, analysis)
+    )
     if sentence.is_prose:
-        is_name = is_name and part.start > sentence.span.start and len(list_content_words(text)) * 2 > len(WORD.findall(text))
-    return is_name and not (is_labelled or is_aside or _is_used(part, draft) or text.startswith(("with ", "w/")))
+        is_name = (
+            is_name
+            and part.start > sentence.span.start
+            and len(list_content_words(text)) * 2 > len(WORD.findall(text))
+        )
+    return is_name and not (
+        is_labelled or is_aside or _is_used(part, draft) or text.startswith(("with ", "w/"))
+    )

@@ -29,7 +29,26 @@ MAX_NAME_WORD_COUNT = 8
 # Inside a name when capitalized words follow: "Museum of Natural History".
 NAME_LINKS = {"of", "of the", "and", "and the", "on the", "upon", "in the", "at the"}
 MINOR_WORDS = {"of", "the", "and", "a", "an", "in", "on", "at", "to", "for", "with", "v", "vs"}
-NAME_STARTS = OTHER_FUNCTION_WORDS - {"and", "or", "but", "hi", "hello", "dear", "hey", "next", "upcoming"} | VERBS - {"join", "confirm", "confirmed", "cancelled", "canceled", "postponed", "rescheduled", "reminder"}
+NAME_STARTS = OTHER_FUNCTION_WORDS - {
+    "and",
+    "or",
+    "but",
+    "hi",
+    "hello",
+    "dear",
+    "hey",
+    "next",
+    "upcoming",
+} | VERBS - {
+    "join",
+    "confirm",
+    "confirmed",
+    "cancelled",
+    "canceled",
+    "postponed",
+    "rescheduled",
+    "reminder",
+}
 
 # What separates two words of one name: " ", " & " or the ". " of "St. Mary's".
 WORD_GAP = re.compile(r" {1,2}| ?[&+/] ?|\. ?| #")
@@ -38,7 +57,9 @@ PART_BREAK = re.compile(r"\x01+'s\b|[\x00-\x03\t|,;()\[\]]+| -+ |^- | / |: | {2,
 
 
 def list_content_words(masked_text: str) -> list[str]:
-    return [word for word in WORD.findall(masked_text) if word not in STOP_WORDS and not word.isdigit()]
+    return [
+        word for word in WORD.findall(masked_text) if word not in STOP_WORDS and not word.isdigit()
+    ]
 
 
 def is_capitalized(span: TextSpan, analysis: Analysis) -> bool:
@@ -69,17 +90,42 @@ def trim_span(span: TextSpan, analysis: Analysis) -> TextSpan | None:
 
 def trim_stop_words(span: TextSpan, analysis: Analysis) -> TextSpan | None:
     words = list(WORD.finditer(analysis.masked, span.start, span.end))
-    content = [word for word in words if word.group() not in STOP_WORDS or _is_name_word(word, words, analysis)]
+    content = [
+        word
+        for word in words
+        if word.group() not in STOP_WORDS or _is_name_word(word, words, analysis)
+    ]
     return TextSpan(content[0].start(), content[-1].end()) if content else None
 
 
 def _is_name_word(word: re.Match[str], words: list[re.Match[str]], analysis: Analysis) -> bool:
     """Whether a stop word is part of a name, like the "Out" of "Dine Out" or the "No" of "No school"."""
     if word is words[0]:
-        is_name_start = word.group() in NAME_STARTS and len(words) > 1 and analysis.passage.text[words[1].start()].isupper()
-        return is_name_start or word.group() in {"no", "bring", "all", "get", "make", "take", "run", "go"} and len(words) > 1
+        is_name_start = (
+            word.group() in NAME_STARTS
+            and len(words) > 1
+            and analysis.passage.text[words[1].start()].isupper()
+        )
+        return is_name_start or (
+            word.group() in {"no", "bring", "all", "get", "make", "take", "run", "go"}
+            and len(words) > 1
+        )
     is_title_case = analysis.passage.text[word.start() : word.end()].istitle()
-    return (is_title_case and word.group() not in MINOR_WORDS) or word.group() in {"run", "out", "up", "off", "begins", "starts", "ends", "returns", "resumes", "opens", "closes", "due", "finishes"}
+    return (is_title_case and word.group() not in MINOR_WORDS) or word.group() in {
+        "run",
+        "out",
+        "up",
+        "off",
+        "begins",
+        "starts",
+        "ends",
+        "returns",
+        "resumes",
+        "opens",
+        "closes",
+        "due",
+        "finishes",
+    }
 
 
 def is_joined(masked: str, left: re.Match[str], right: re.Match[str]) -> bool:
@@ -102,22 +148,37 @@ def read_name(start: int, limit: int, analysis: Analysis) -> TextSpan | None:
 
     def is_proper(index: int) -> bool:
         word = words[index]
-        return is_cased and len(word.group()) > 1 and is_capitalized(TextSpan(*word.span()), analysis)
+        return (
+            is_cased and len(word.group()) > 1 and is_capitalized(TextSpan(*word.span()), analysis)
+        )
 
     count = 0
     while count < min(len(words), MAX_NAME_WORD_COUNT):
         if count and not is_joined(masked, words[count - 1], words[count]):
             break
         word = words[count].group()
-        if word not in STOP_WORDS or (is_proper(count) and word not in MINOR_WORDS) or (count and word == "a" and is_cased and analysis.passage.text[words[count].start()] == "A"):
+        if (
+            word not in STOP_WORDS
+            or (is_proper(count) and word not in MINOR_WORDS)
+            or (
+                count
+                and word == "a"
+                and is_cased
+                and analysis.passage.text[words[count].start()] == "A"
+            )
+        ):
             count += 1
             continue
         link_length = next(
             (
                 length
                 for length in (2, 1)
-                if count and count + length < len(words) and is_proper(count - 1) and is_proper(count + length)
-                if masked[words[count - 1].end() : words[count + length].start()].strip() in NAME_LINKS - {"in the", "at the", "and the"}
+                if count
+                and count + length < len(words)
+                and is_proper(count - 1)
+                and is_proper(count + length)
+                if masked[words[count - 1].end() : words[count + length].start()].strip()
+                in NAME_LINKS - {"in the", "at the", "and the"}
             ),
             0,
         )
@@ -129,7 +190,11 @@ def read_name(start: int, limit: int, analysis: Analysis) -> TextSpan | None:
 
 def find_event_nouns(span: TextSpan, analysis: Analysis) -> list[re.Match[str]]:
     matches = EVENT_NOUN.finditer(analysis.masked, span.start, span.end)
-    addresses = [match.span() for match in STREET_ADDRESS.finditer(analysis.masked, span.start, span.end) if STOP_WORDS.isdisjoint(match.group().split()[1:-1])]
+    addresses = [
+        match.span()
+        for match in STREET_ADDRESS.finditer(analysis.masked, span.start, span.end)
+        if STOP_WORDS.isdisjoint(match.group().split()[1:-1])
+    ]
     return [
         match
         for match in matches
@@ -161,11 +226,20 @@ def is_place(span: TextSpan, analysis: Analysis, is_expected: bool = False) -> b
         return False
     venue_end = max(match.end() for match in venues)
     nouns = find_event_nouns(part, analysis)
-    if text.startswith("no ") or (nouns and " " in nouns[-1].group() and nouns[-1].end() - part.start >= venue_end):
+    if text.startswith("no ") or (
+        nouns and " " in nouns[-1].group() and nouns[-1].end() - part.start >= venue_end
+    ):
         return False
-    if nouns and (nouns[-1].end() - part.start >= venue_end + is_expected or re.search(r" (?:at|in|to) ", text[nouns[0].end() - part.start :])):
+    if nouns and (
+        nouns[-1].end() - part.start >= venue_end + is_expected
+        or re.search(r" (?:at|in|to) ", text[nouns[0].end() - part.start :])
+    ):
         return False
-    trailing_words = [word for word in list_content_words(text[venue_end:]) if len(word) > 2 and not re.search(r"\d", word)]
+    trailing_words = [
+        word
+        for word in list_content_words(text[venue_end:])
+        if len(word) > 2 and not re.search(r"\d", word)
+    ]
     return not trailing_words or text[venue_end:].startswith((" of ", " on ", " at "))
 
 
@@ -178,8 +252,12 @@ def restore_case(text: str) -> str:
 
 def _restore_word_case(match: re.Match[str]) -> str:
     word = match.group().lower()
-    is_acronym = word in ACRONYMS or not (re.search("[aeiouy]", word) or word in ABBREVIATIONS or word[0].isdigit() or word == "rd")
+    is_acronym = word in ACRONYMS or not (
+        re.search("[aeiouy]", word) or word in ABBREVIATIONS or word[0].isdigit() or word == "rd"
+    )
     if word in MINOR_WORDS:
         return word
-    is_acronym = is_acronym or (bool(re.search(r"\d", word)) and not re.fullmatch(r"\d+(?:st|nd|rd|th)", word))
+    is_acronym = is_acronym or (
+        bool(re.search(r"\d", word)) and not re.fullmatch(r"\d+(?:st|nd|rd|th)", word)
+    )
     return match.group() if is_acronym else word.capitalize()

@@ -5,15 +5,10 @@ from dataclasses import dataclass, field
 from datetime import date, datetime, time, timedelta
 
 from letter_calendar.extraction.grammar.durations import DurationMention, find_durations
-from letter_calendar.extraction.interpretation.analysis import Analysis
+from letter_calendar.extraction.interpretation.analysis import Analysis, ClassifiedTime, TimeRole
 from letter_calendar.extraction.interpretation.anchors import Anchor
 from letter_calendar.extraction.interpretation.phrases import find_event_nouns, list_content_words
 from letter_calendar.extraction.interpretation.scopes import Scope
-from letter_calendar.extraction.interpretation.time_roles import (
-    ClassifiedTime,
-    TimeRole,
-    classify_times,
-)
 from letter_calendar.extraction.interpretation.vocabulary import cues
 from letter_calendar.extraction.interpretation.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.interpretation.vocabulary.labels import LabelKind
@@ -53,10 +48,15 @@ def measure_gap(first: time, second: time) -> timedelta:
 def choose_schedule(scope: Scope, analysis: Analysis) -> Schedule:
     anchor = scope.anchor
     own = _list_own_times(anchor, analysis)
-    nearby = [item for sentence in scope.nearby for item in classify_times(sentence.span, analysis)]
+    nearby = [item for sentence in scope.nearby for item in analysis.list_times(sentence.span)]
     nearby = [item for item in nearby if not item.sentence.is_signature]
     if not any(item.role is not TimeRole.UNRELATED for item in own + nearby):
-        nearby = [item for sentence in scope.shared if not sentence.is_subject for item in classify_times(sentence.span, analysis)]
+        nearby = [
+            item
+            for sentence in scope.shared
+            if not sentence.is_subject
+            for item in analysis.list_times(sentence.span)
+        ]
     schedule = Schedule()
     own, nearby = _set_superseded_aside(schedule, anchor, own, nearby, analysis)
     schedule.start = _choose_start(own, nearby, scope, analysis) or schedule.superseded
@@ -71,18 +71,20 @@ def choose_schedule(scope: Scope, analysis: Analysis) -> Schedule:
     schedule.rivals = [
         item
         for item in others
-        if item.role in MAIN_ROLES and item not in schedule.alternatives and item is not schedule.arrival
+        if item.role in MAIN_ROLES
+        and item not in schedule.alternatives
+        and item is not schedule.arrival
         if item is not schedule.end and _is_rival(item, start, own, scope)
     ]
     return schedule
 
 
 def _list_own_times(anchor: Anchor, analysis: Analysis) -> list[ClassifiedTime]:
-    own = classify_times(anchor.clause, analysis)
+    own = analysis.list_times(anchor.clause)
     if own or anchor.end:
         return own
     # In "Monday 3rd for Year 1 and Tuesday 4th for Year 2, both at 9am", the time is shared.
-    in_sentence = classify_times(anchor.sentence.span, analysis)
+    in_sentence = analysis.list_times(anchor.sentence.span)
     is_shared = cues.SHARED_DETAIL_WORDS.search(analysis.get_masked(anchor.sentence.span))
     return in_sentence if anchor.date.superseded or (len(in_sentence) == 1 and is_shared) else []
 
@@ -94,7 +96,7 @@ def _set_superseded_aside(
     nearby: list[ClassifiedTime],
     analysis: Analysis,
 ) -> tuple[list[ClassifiedTime], list[ClassifiedTime]]:
-    in_sentence = classify_times(anchor.sentence.span, analysis) if anchor.date.superseded else own
+    in_sentence = analysis.list_times(anchor.sentence.span) if anchor.date.superseded else own
     times = [*in_sentence, *nearby]
     first_new = next((item for item in times if item.is_new_value), None)
     old_date = anchor.date.superseded
@@ -105,14 +107,23 @@ def _set_superseded_aside(
             return not item.is_new_value
         if old_date and item.sentence is analysis.get_sentence(old_date.span):
             new_span = anchor.mention.span
-            to_old = min(abs(position - old_date.span.end), abs(old_date.span.start - item.mention.span.end))
+            to_old = min(
+                abs(position - old_date.span.end), abs(old_date.span.start - item.mention.span.end)
+            )
             to_new = min(abs(position - new_span.end), abs(new_span.start - item.mention.span.end))
             return item.sentence is not anchor.sentence or to_old < to_new
-        return first_new is not None and position < first_new.mention.span.start and item.role in MAIN_ROLES and not item.sentence.is_subject
+        return (
+            first_new is not None
+            and position < first_new.mention.span.start
+            and item.role in MAIN_ROLES
+            and not item.sentence.is_subject
+        )
 
     old = [item for item in times if is_old(item)]
     schedule.superseded = next(iter(old), None)
-    return [item for item in in_sentence if item not in old], [item for item in nearby if item not in old]
+    return [item for item in in_sentence if item not in old], [
+        item for item in nearby if item not in old
+    ]
 
 
 def _choose_start(
@@ -122,8 +133,14 @@ def _choose_start(
     if own_main:
         first = own_main[0]
         # In "from 6pm, with the show starting at 7pm", the start verb decides.
-        later = (item for item in own_main if item.role is TimeRole.START and _is_shortly_before(first, item))
-        return first if first.role is TimeRole.START or first.mention.duration else next(later, first)
+        later = (
+            item
+            for item in own_main
+            if item.role is TimeRole.START and _is_shortly_before(first, item)
+        )
+        return (
+            first if first.role is TimeRole.START or first.mention.duration else next(later, first)
+        )
     own_arrival = next((item for item in own if item.role is TimeRole.ARRIVAL), None)
     if own_arrival and own_arrival.mention.duration:
         return own_arrival
@@ -136,7 +153,13 @@ def _choose_start(
     arrivals = [item for item in nearby if item.role is TimeRole.ARRIVAL]
     is_range = scope.anchor.mention.last_date is not None
     remote = nearby_main if scope.is_sole else []
-    own_other = [item for item in own if (item.role is TimeRole.END or item.cue.startswith("clos")) and not scope.anchor.end and not is_range]
+    own_other = [
+        item
+        for item in own
+        if (item.role is TimeRole.END or item.cue.startswith("clos"))
+        and not scope.anchor.end
+        and not is_range
+    ]
     if is_range:
         # The doors or the keynote of a conference do not give its days a start time.
         return next((item for item in attached if item.mention.duration or item in labelled), None)
@@ -157,12 +180,20 @@ def _is_attached(item: ClassifiedTime, scope: Scope, analysis: Analysis) -> bool
         return True
     if sentence in scope.shared:
         text = analysis.get_masked(sentence.span)
-        return text.endswith(":") or cues.SHARED_DETAIL_WORDS.search(text) is not None or (is_bare and sentence.index < scope.anchor.sentence.index)
+        return (
+            text.endswith(":")
+            or cues.SHARED_DETAIL_WORDS.search(text) is not None
+            or (is_bare and sentence.index < scope.anchor.sentence.index)
+        )
     if any(repeat.sentence is sentence for repeat in scope.anchor.repeats):
         return True
     before = analysis.get_text_before(item.mention.span)
     subject = before[: before.rfind(item.cue)]
-    is_about_event = not list_content_words(subject) or cues.EVENT_SUBJECT.search(subject) or EVENT_NOUN.search(subject)
+    is_about_event = (
+        not list_content_words(subject)
+        or cues.EVENT_SUBJECT.search(subject)
+        or EVENT_NOUN.search(subject)
+    )
     if (item.role is TimeRole.START and is_about_event) or is_bare:
         return distance <= 3 * MAX_PLAIN_TIME_DISTANCE
     return distance <= MAX_PLAIN_TIME_DISTANCE + (0 if sentence.is_prose else 2)
@@ -182,12 +213,21 @@ def _list_alternatives(
     listed = [start]
     for item in others:
         link = listed[-1].mention.span.end, item.mention.span.start
-        if link[0] < link[1] and (item.role is TimeRole.PLAIN and item.mention.zone in (None, start.mention.zone) or not start.mention.zone and item.role is TimeRole.PLAIN) and TIME_LIST_LINK.fullmatch(analysis.masked, *link):
+        if (
+            link[0] < link[1]
+            and (
+                (item.role is TimeRole.PLAIN and item.mention.zone in (None, start.mention.zone))
+                or (not start.mention.zone and item.role is TimeRole.PLAIN)
+            )
+            and TIME_LIST_LINK.fullmatch(analysis.masked, *link)
+        ):
             listed.append(item)
     return listed[1:]
 
 
-def _is_rival(item: ClassifiedTime, start: ClassifiedTime, own: list[ClassifiedTime], scope: Scope) -> bool:
+def _is_rival(
+    item: ClassifiedTime, start: ClassifiedTime, own: list[ClassifiedTime], scope: Scope
+) -> bool:
     gap = measure_gap(start.mention.start, item.mention.start)
     is_other_zone = item.mention.zone is not None and item.mention.zone != start.mention.zone
     if not gap or is_other_zone or timedelta() < gap <= (start.mention.duration or timedelta()):
@@ -196,34 +236,48 @@ def _is_rival(item: ClassifiedTime, start: ClassifiedTime, own: list[ClassifiedT
         return True
     if start in own:
         is_close = scope.measure_distance(item.sentence) <= 3
-        return is_close and (item.role is TimeRole.START or start.role is TimeRole.ARRIVAL or _has_time_label(item))
+        return is_close and (
+            item.role is TimeRole.START or start.role is TimeRole.ARRIVAL or _has_time_label(item)
+        )
     if _has_time_label(start):
         return _has_time_label(item)
     return scope.measure_distance(item.sentence) <= scope.measure_distance(start.sentence) + 2
 
 
 def _choose_end(
-    schedule: Schedule, start: ClassifiedTime, others: list[ClassifiedTime], scope: Scope, analysis: Analysis
+    schedule: Schedule,
+    start: ClassifiedTime,
+    others: list[ClassifiedTime],
+    scope: Scope,
+    analysis: Analysis,
 ) -> None:
     if scope.anchor.end:
-        schedule.end = next(iter(classify_times(scope.anchor.end.clause, analysis)), None)
+        schedule.end = next(iter(analysis.list_times(scope.anchor.end.clause)), None)
         following = analysis.sentences[scope.anchor.end.sentence.index + 1 :][:1]
         if schedule.end is None and following and not following[0].is_prose:
             # Below "Check-in | Check-out" columns, the end's time is the row's last.
-            schedule.end = next(reversed(classify_times(following[0].span, analysis)), None)
+            schedule.end = next(reversed(analysis.list_times(following[0].span)), None)
         return
     if start.mention.duration:
         return
-    same_start = (item for item in others if item.mention.start == start.mention.start and item.mention.duration)
+    same_start = (
+        item
+        for item in others
+        if item.mention.start == start.mention.start and item.mention.duration
+    )
     if ranged := next(same_start, None):
         schedule.start = ranged
         return
     ends = [
         item
         for item in others
-        if item.sentence.block_index == start.sentence.block_index or "\x03" not in analysis.get_masked(item.sentence.span)
-        if item.role is TimeRole.END or (item.cue.startswith("arriv") and start.cue.startswith(("depart", "leav")))
-        if item.mention.start > start.mention.start or item.mention.start <= time(3) or scope.anchor.mention.last_date
+        if item.sentence.block_index == start.sentence.block_index
+        or "\x03" not in analysis.get_masked(item.sentence.span)
+        if item.role is TimeRole.END
+        or (item.cue.startswith("arriv") and start.cue.startswith(("depart", "leav")))
+        if item.mention.start > start.mention.start
+        or item.mention.start <= time(3)
+        or scope.anchor.mention.last_date
     ]
     if ends:
         schedule.end = ends[0]
@@ -239,7 +293,9 @@ def _choose_end(
 
 def _may_be_event_length(duration: DurationMention, analysis: Analysis) -> bool:
     before, after = analysis.get_text_before(duration.span), analysis.get_text_after(duration.span)
-    is_other = cues.OTHER_DURATION_AFTER.match(after) or (cues.OTHER_DURATION_BEFORE.search(before) and not cues.DURATION_BEFORE.search(before))
+    is_other = cues.OTHER_DURATION_AFTER.match(after) or (
+        cues.OTHER_DURATION_BEFORE.search(before) and not cues.DURATION_BEFORE.search(before)
+    )
     is_plausible = MIN_STATED_DURATION <= duration.length <= MAX_STATED_DURATION
     return is_plausible and not is_other and not after.startswith("'") and "parking" not in before
 
@@ -259,4 +315,9 @@ def _is_event_length(duration: DurationMention, analysis: Analysis) -> bool:
         return True
     # "Haircut (45 min)"
     sentence = analysis.get_sentence(duration.span)
-    return not sentence.is_prose and not analysis.get_masked(sentence.span).startswith(("-", "|")) and re.search(r"(?:^|[(|,\t-] ?)\Z", analysis.get_text_before(duration.span)) is not None and not after.strip(" ).")[:1].isalpha()
+    return (
+        not sentence.is_prose
+        and not analysis.get_masked(sentence.span).startswith(("-", "|"))
+        and re.search(r"(?:^|[(|,\t-] ?)\Z", analysis.get_text_before(duration.span)) is not None
+        and not after.strip(" ).")[:1].isalpha()
+    )

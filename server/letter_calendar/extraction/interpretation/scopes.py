@@ -56,13 +56,22 @@ def is_heading(sentence: Sentence, analysis: Analysis) -> bool:
     if any(cell.kind for cell in sentence.cells):
         return sentence.cells[0].kind is LabelKind.TITLE
     is_excluded = sentence.is_subject or sentence.is_greeting or sentence.is_signature
-    if is_excluded or sentence.is_boilerplate or not sentence.is_whole_line or text.endswith((".", ",")):
+    if (
+        is_excluded
+        or sentence.is_boilerplate
+        or not sentence.is_whole_line
+        or text.endswith((".", ","))
+    ):
         return False
     has_value = any(mask in text for mask in (DATE_MASK, TIME_MASK, "\t", "\x00"))
     is_short = len(WORD.findall(text)) <= (7 if sentence.is_prose else MAX_HEADING_WORD_COUNT)
     is_continuation = analysis.passage.text[sentence.span.start].islower() and len(text.split()) > 4
     is_button = BUTTON_LABEL.match(text) is not None and len(text.split()) <= 5
-    return is_short and not (has_value or is_continuation or is_button) and bool(list_content_words(text))
+    return (
+        is_short
+        and not (has_value or is_continuation or is_button)
+        and bool(list_content_words(text))
+    )
 
 
 def build_scopes(anchors: list[Anchor], analysis: Analysis) -> list[Scope]:
@@ -76,10 +85,23 @@ def build_scopes(anchors: list[Anchor], analysis: Analysis) -> list[Scope]:
         section = section_by_index[anchor.sentence.index]
         sentences = analysis.sentences[section.start : section.end]
         heading = next((item for item in sentences if _is_title_line(item, analysis)), None)
-        if heading and heading.index > anchor.sentence.index and not is_date_line(anchor.sentence, analysis):
+        if (
+            heading
+            and heading.index > anchor.sentence.index
+            and not is_date_line(anchor.sentence, analysis)
+        ):
             heading = None
         shared = [] if heading and anchor.sentence.is_prose else shared_by_section[section]
-        scopes.append(Scope(anchor, _order_nearby(anchor, sentences, analysis), heading, shared, False, len(sections)))
+        scopes.append(
+            Scope(
+                anchor,
+                _order_nearby(anchor, sentences, analysis),
+                heading,
+                shared,
+                False,
+                len(sections),
+            )
+        )
     return scopes
 
 
@@ -97,7 +119,10 @@ def _divide_sections(date_indexes: list[int], analysis: Analysis) -> list[Sectio
         starts = [run[0] for run in runs]
     else:
         previous_indexes = [-1, *(run[-1] for run in runs[:-1])]
-        starts = [_find_section_start(run[0], previous, analysis) for run, previous in zip(runs, previous_indexes, strict=True)]
+        starts = [
+            _find_section_start(run[0], previous, analysis)
+            for run, previous in zip(runs, previous_indexes, strict=True)
+        ]
     return [
         Section(start, _find_section_end(run[-1], next_start, analysis), tuple(run))
         for run, start, next_start in zip(runs, starts, [*starts[1:], len(sentences)], strict=True)
@@ -147,7 +172,9 @@ def is_date_line(sentence: Sentence, analysis: Analysis) -> bool:
     """Whether the sentence gives a date, perhaps with a time and a place, but names no event."""
     if sentence.is_prose:
         return False
-    unlabelled = [cell for cell in sentence.cells if cell.kind in {None, LabelKind.TITLE, LabelKind.OPPONENT}]
+    unlabelled = [
+        cell for cell in sentence.cells if cell.kind in {None, LabelKind.TITLE, LabelKind.OPPONENT}
+    ]
     return not any(
         list_content_words(analysis.get_masked(cell.span)) and not is_place(cell.span, analysis)
         for cell in unlabelled
@@ -166,8 +193,14 @@ def _has_dates_as_headings(anchor_indexes: list[int], analysis: Analysis) -> boo
         following = sentences[line.index + 1] if line.index + 1 < len(sentences) else None
         for neighbour, direction in ((previous, -1), (following, 1)):
             if neighbour and not neighbour.is_subject and not is_date_line(neighbour, analysis):
-                is_name = is_heading(neighbour, analysis) or (direction == 1 and not neighbour.is_prose and TIME_MASK in analysis.get_masked(neighbour.span))
-                votes += direction * is_name * (2 if neighbour.block_index == line.block_index else 1)
+                is_name = is_heading(neighbour, analysis) or (
+                    direction == 1
+                    and not neighbour.is_prose
+                    and TIME_MASK in analysis.get_masked(neighbour.span)
+                )
+                votes += (
+                    direction * is_name * (2 if neighbour.block_index == line.block_index else 1)
+                )
     return votes > 0
 
 
@@ -183,7 +216,8 @@ def _find_section_start(index: int, previous_index: int, analysis: Analysis) -> 
         start -= 1
     if not anchor.is_prose and start == index and not is_date_line(anchor, analysis):
         is_in_list = index - previous_index == 1 or (
-            index + 1 < len(sentences) and DATE_MASK in analysis.get_masked(sentences[index + 1].span)
+            index + 1 < len(sentences)
+            and DATE_MASK in analysis.get_masked(sentences[index + 1].span)
         )
         if is_in_list:
             return start
@@ -195,11 +229,18 @@ def _find_section_start(index: int, previous_index: int, analysis: Analysis) -> 
             break
         if _is_title_line(candidate, analysis):
             above = sentences[candidate.index - 1]
-            is_subtitle = candidate.index > floor and above.block_index == candidate.block_index and (
-                above.block_index != sentences[max(0, previous_index)].block_index
+            is_subtitle = (
+                candidate.index > floor
+                and above.block_index == candidate.block_index
+                and (above.block_index != sentences[max(0, previous_index)].block_index)
             )
-            return above.index if is_subtitle and _is_title_line(above, analysis) else candidate.index
-        if DATE_MASK in analysis.get_masked(candidate.span) and candidate.block_index != anchor.block_index:
+            return (
+                above.index if is_subtitle and _is_title_line(above, analysis) else candidate.index
+            )
+        if (
+            DATE_MASK in analysis.get_masked(candidate.span)
+            and candidate.block_index != anchor.block_index
+        ):
             break
     return start
 
@@ -212,8 +253,16 @@ def _find_section_end(index: int, next_start: int, analysis: Analysis) -> int:
         if sentence.block_index == anchor.block_index:
             continue
         is_next_topic = _is_title_line(sentence, analysis) and sentence.index > index + 1
-        is_next_paragraph = sentence.is_prose and (is_entry or anchor.is_prose or sentence.block_index > anchor.block_index + 1)
-        is_next_topic = is_next_topic or (anchor.is_prose and sentence.block_index > anchor.block_index and not any(cell.kind for cell in sentence.cells) and not sentence.is_prose and sentence.index > index + 1)
+        is_next_paragraph = sentence.is_prose and (
+            is_entry or anchor.is_prose or sentence.block_index > anchor.block_index + 1
+        )
+        is_next_topic = is_next_topic or (
+            anchor.is_prose
+            and sentence.block_index > anchor.block_index
+            and not any(cell.kind for cell in sentence.cells)
+            and not sentence.is_prose
+            and sentence.index > index + 1
+        )
         if is_next_topic or is_next_paragraph or sentence.is_signature:
             return sentence.index
     return max(index + 1, min(next_start, index + SECTION_RADIUS))
@@ -235,7 +284,9 @@ def _find_shared(sections: list[Section], analysis: Analysis) -> dict[Section, l
     return shared
 
 
-def _list_shared_sentences(entries: list[Section], floor: int, ceiling: int, analysis: Analysis) -> list[Sentence]:
+def _list_shared_sentences(
+    entries: list[Section], floor: int, ceiling: int, analysis: Analysis
+) -> list[Sentence]:
     sentences = analysis.sentences
     first, last = sentences[entries[0].date_indexes[0]], sentences[entries[-1].date_indexes[-1]]
     if first is last and len(entries[0].date_indexes) == 1 and floor > 0:
@@ -244,8 +295,19 @@ def _list_shared_sentences(entries: list[Section], floor: int, ceiling: int, ana
     before = sentences[max(floor, entries[0].start - SHARED_SENTENCE_COUNT) : introduction_end]
     after = [
         item
-        for item in sentences[last.index + 1 : min(ceiling, entries[-1].end + SHARED_SENTENCE_COUNT)]
+        for item in sentences[
+            last.index + 1 : min(ceiling, entries[-1].end + SHARED_SENTENCE_COUNT)
+        ]
         if cues.SHARED_DETAIL_WORDS.search(analysis.get_masked(item.span))
-        or (not item.is_prose and not item.is_signature and item.block_index != last.block_index and (item.index >= entries[-1].end or len(entries) > 1))
+        or (
+            not item.is_prose
+            and not item.is_signature
+            and item.block_index != last.block_index
+            and (item.index >= entries[-1].end or len(entries) > 1)
+        )
     ]
-    return [item for item in [*reversed(before), *after] if not item.is_boilerplate and not _has_own_date(item, analysis)]
+    return [
+        item
+        for item in [*reversed(before), *after]
+        if not item.is_boilerplate and not _has_own_date(item, analysis)
+    ]

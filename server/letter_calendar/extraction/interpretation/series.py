@@ -14,7 +14,7 @@ from letter_calendar.extraction.grammar.vocabulary import CARDINAL, parse_number
 from letter_calendar.extraction.interpretation.analysis import TIME_MASK, Analysis
 from letter_calendar.extraction.interpretation.date_roles import ClassifiedDate, DateRole
 from letter_calendar.extraction.interpretation.layout import Sentence
-from letter_calendar.extraction.interpretation.phrases import find_event_nouns
+from letter_calendar.extraction.interpretation.phrases import find_event_nouns, list_content_words
 from letter_calendar.extraction.interpretation.spans import select_within
 from letter_calendar.extraction.interpretation.vocabulary import cues
 from letter_calendar.extraction.patterns import compile_terms
@@ -33,7 +33,9 @@ COUNT = re.compile(
     rf"\b(?P<count>\d\d?|{CARDINAL})[ -](?:consecutive |\x03+ )?"
     r"(?P<unit>week|day|session|lesson|class|month|\x03)(?:e?s)?\b(?! (?:before|after|notice|in advance|ago|old|a week))"
 )
-SERIES_START = compile_terms("from, start\\w*, begin\\w*, commenc\\w+, first, resum\\w+, back, kicks? off")
+SERIES_START = compile_terms(
+    "from, start\\w*, begin\\w*, commenc\\w+, first, resum\\w+, back, kicks? off"
+)
 
 
 @dataclass(frozen=True)
@@ -92,21 +94,40 @@ def extract_series(
         if not _is_schedule(recurrence, sentence, analysis):
             continue
         window = _get_window(sentence, analysis)
-        related = [span for span, item in series_by_span.items() if window.start <= item.recurrence.span.start < window.end]
+        related = [
+            span
+            for span, item in series_by_span.items()
+            if window.start <= item.recurrence.span.start < window.end
+        ]
         if related and not recurrence.weekdays:
             stated = series_by_span[related[-1]]
             if analysis.get_sentence(stated.recurrence.span) is sentence:
-                series_by_span[related[-1]] = replace(stated, recurrence=replace(stated.recurrence, interval=recurrence.interval))
+                series_by_span[related[-1]] = replace(
+                    stated, recurrence=replace(stated.recurrence, interval=recurrence.interval)
+                )
             continue
-        nearby = [remaining[item.span] for item in select_within(analysis.dates, window) if item.span in remaining]
+        nearby = [
+            remaining[item.span]
+            for item in select_within(analysis.dates, window)
+            if item.span in remaining
+        ]
         nearby.sort(key=lambda item: abs(item.sentence.index - sentence.index))
         first = _find_first_date(recurrence, sentence, nearby, analysis)
         if first and first.mention.span in series_by_span and first.sentence is sentence:
             continue
         if first is None and not _can_start_undated(recurrence, sentence, analysis):
             continue
-        earliest = first.mention.first_date if first else analysis.reference_date + timedelta(days=1)
-        series, used = _read_bounds(Series(recurrence, is_start_stated=bool(first)), first, earliest, nearby, window, analysis)
+        earliest = (
+            first.mention.first_date if first else analysis.reference_date + timedelta(days=1)
+        )
+        series, used = _read_bounds(
+            Series(recurrence, is_start_stated=bool(first)),
+            first,
+            earliest,
+            nearby,
+            window,
+            analysis,
+        )
         start = _create_start(recurrence, sentence, first, earliest, series_by_span)
         for item in used:
             del remaining[item.mention.span]
@@ -116,18 +137,26 @@ def extract_series(
 
 
 def _get_window(sentence: Sentence, analysis: Analysis) -> TextSpan:
-    nearby = analysis.sentences[max(0, sentence.index - SERIES_RADIUS) : sentence.index + SERIES_RADIUS + 1]
+    nearby = analysis.sentences[
+        max(0, sentence.index - SERIES_RADIUS) : sentence.index + SERIES_RADIUS + 1
+    ]
     return TextSpan(nearby[0].span.start, nearby[-1].span.end)
 
 
 def _is_schedule(recurrence: RecurrenceMention, sentence: Sentence, analysis: Analysis) -> bool:
     text = analysis.get_masked(sentence.span)
-    is_other = cues.OPENING_HOURS.search(text) or cues.ACCOUNT_WORDS.search(text) or cues.PROMOTION_WORDS.search(text)
+    is_other = (
+        cues.OPENING_HOURS.search(text)
+        or cues.ACCOUNT_WORDS.search(text)
+        or cues.PROMOTION_WORDS.search(text)
+    )
     if sentence.is_boilerplate or sentence.is_signature or is_other:
         return False
     if recurrence.weekdays:
         following = analysis.sentences[sentence.index : sentence.index + 3]
-        return any(TIME_MASK in analysis.get_masked(item.span) for item in following) or "\x01" in text
+        return (
+            any(TIME_MASK in analysis.get_masked(item.span) for item in following) or "\x01" in text
+        )
     # "Our monthly meeting is on 3 May" announces one meeting.
     next_word = re.match(r" [\w-]+(?: [\w-]+)?", analysis.get_text_after(recurrence.span))
     end = recurrence.span.end + (next_word.end() if next_word else 0)
@@ -135,26 +164,55 @@ def _is_schedule(recurrence: RecurrenceMention, sentence: Sentence, analysis: An
         re.search(r"\b(?:our|the|a|next|your|this) \Z", analysis.get_text_before(recurrence.span))
         or find_event_nouns(TextSpan(recurrence.span.end, end), analysis)
     )
-    is_labelled = re.search(r"\b(?:repeats?|frequency|recur\w+|occurs|are|meets?|runs?|held)\W{1,3}\x03", text)
+    is_labelled = re.search(
+        r"\b(?:repeats?|frequency|recur\w+|occurs|are|meets?|runs?|held)\W{1,3}\x03", text
+    )
     if is_adjective:
         return "\x01" in text and bool(SERIES_START.search(text))
     return TIME_MASK in text or "\x01" in text or bool(is_labelled)
 
 
 def _find_first_date(
-    recurrence: RecurrenceMention, sentence: Sentence, nearby: list[ClassifiedDate], analysis: Analysis
+    recurrence: RecurrenceMention,
+    sentence: Sentence,
+    nearby: list[ClassifiedDate],
+    analysis: Analysis,
 ) -> ClassifiedDate | None:
     for item in nearby:
         before = analysis.get_text_before(item.mention.span)
-        if item.role not in {DateRole.EVENT, DateRole.PERIOD_START, DateRole.STAMP} or cues.EXCEPTION_BEFORE.search(before):
+        if item.role not in {
+            DateRole.EVENT,
+            DateRole.PERIOD_START,
+            DateRole.STAMP,
+        } or cues.EXCEPTION_BEFORE.search(before):
             continue
-        if cues.SERIES_END_BEFORE.search(before) or (item.role is DateRole.STAMP and not re.search(r"week|w/[cb]", before[-20:])):
+        if cues.SERIES_END_BEFORE.search(before) or (
+            item.role is DateRole.STAMP and not re.search(r"week|w/[cb]", before[-20:])
+        ):
             continue
-        is_on_weekday = not recurrence.weekdays or item.mention.first_date.weekday() in recurrence.weekdays
-        is_cued = SERIES_START.search(before[-50:]) or item.mention.last_date
+        is_on_weekday = (
+            not recurrence.weekdays or item.mention.first_date.weekday() in recurrence.weekdays
+        )
+        is_cued = SERIES_START.search(before[-50:]) or (
+            (
+                item.mention.last_date
+                and abs(item.sentence.block_index - sentence.block_index) <= 1
+                and abs(item.sentence.index - sentence.index) <= 2
+                and len(list_content_words(analysis.get_masked(item.sentence.span))) <= 1
+            )
+            or (item.sentence.block_index == sentence.block_index and item.mention.last_date)
+        )
         distance = abs(item.sentence.index - sentence.index)
-        is_date_field = not item.sentence.is_prose and distance <= 2 and TIME_MASK not in analysis.get_masked(item.sentence.span)
-        if distance == 0 or (is_on_weekday and (is_cued or is_date_field)) or (item.role is not DateRole.EVENT and distance <= 2):
+        is_date_field = (
+            not item.sentence.is_prose
+            and distance <= 2
+            and TIME_MASK not in analysis.get_masked(item.sentence.span)
+        )
+        if (
+            distance == 0
+            or (is_on_weekday and (is_cued or is_date_field))
+            or (item.role is not DateRole.EVENT and distance <= 2)
+        ):
             return item
     return None
 
@@ -163,10 +221,24 @@ def _can_start_undated(
     recurrence: RecurrenceMention, sentence: Sentence, analysis: Analysis
 ) -> bool:
     """A routine that a newsletter mentions in passing is not an event; one that it is about is."""
-    has_dated_event = any(item.is_calendar_date and item.first_date >= analysis.reference_date for item in analysis.dates[:MAX_ROUTINE_DATE_COUNT])
+    has_dated_event = any(
+        item.is_calendar_date and item.first_date >= analysis.reference_date
+        for item in analysis.dates[:MAX_ROUTINE_DATE_COUNT]
+    )
     is_timed = TIME_MASK in analysis.get_masked(sentence.span)
-    is_named = bool(find_event_nouns(sentence.span, analysis)) or not sentence.is_prose or "every" in analysis.folded[recurrence.span.start : recurrence.span.end]
-    return bool(recurrence.weekdays) and len(recurrence.weekdays) < 5 and is_timed and is_named and not has_dated_event and len(analysis.dates) < MAX_ROUTINE_DATE_COUNT
+    is_named = (
+        bool(find_event_nouns(sentence.span, analysis))
+        or not sentence.is_prose
+        or "every" in analysis.folded[recurrence.span.start : recurrence.span.end]
+    )
+    return (
+        bool(recurrence.weekdays)
+        and len(recurrence.weekdays) < 5
+        and is_timed
+        and is_named
+        and not has_dated_event
+        and len(analysis.dates) < MAX_ROUTINE_DATE_COUNT
+    )
 
 
 def _read_bounds(
@@ -185,20 +257,33 @@ def _read_bounds(
         before = analysis.get_text_before(mention.span)
         if item is first or mention.first_date < earliest:
             continue
-        if cues.EXCEPTION_BEFORE.search(before) or cues.EXCEPTION_BEFORE.search(analysis.get_text_after(mention.span)[:25]):
-            day_count = min(((mention.last_date or mention.first_date) - mention.first_date).days, MAX_EXCLUDED_DAY_COUNT)
-            excluded += [mention.first_date + timedelta(days=offset) for offset in range(day_count + 1)]
+        if cues.EXCEPTION_BEFORE.search(before) or cues.EXCEPTION_BEFORE.search(
+            analysis.get_text_after(mention.span)[:25]
+        ):
+            day_count = min(
+                ((mention.last_date or mention.first_date) - mention.first_date).days,
+                MAX_EXCLUDED_DAY_COUNT,
+            )
+            excluded += [
+                mention.first_date + timedelta(days=offset) for offset in range(day_count + 1)
+            ]
             used.append(item)
         elif last_date is None and cues.SERIES_END_BEFORE.search(before):
             last_date = mention.first_date
             used.append(item)
-    weekdays = series.recurrence.weekdays or (range(7) if series.recurrence.frequency == "DAILY" else [earliest.weekday()])
+    weekdays = series.recurrence.weekdays or (
+        range(7) if series.recurrence.frequency == "DAILY" else [earliest.weekday()]
+    )
     excluded_dates = tuple(sorted({value for value in excluded if value.weekday() in weekdays}))
-    count = None if last_date else _read_count(series.recurrence, window, len(excluded_dates), analysis)
+    count = (
+        None if last_date else _read_count(series.recurrence, window, len(excluded_dates), analysis)
+    )
     return replace(series, last_date=last_date, count=count, excluded_dates=excluded_dates), used
 
 
-def _read_count(recurrence: RecurrenceMention, window: TextSpan, excluded_count: int, analysis: Analysis) -> int | None:
+def _read_count(
+    recurrence: RecurrenceMention, window: TextSpan, excluded_count: int, analysis: Analysis
+) -> int | None:
     """RFC 5545 counts excluded dates too, so they are added to the number of sessions."""
     period = {"DAILY": "day", "WEEKLY": "week", "MONTHLY": "month"}[recurrence.frequency]
     for match in COUNT.finditer(analysis.masked, window.start, window.end):
@@ -223,4 +308,6 @@ def _create_start(
         mention = replace(first.mention, first_date=first_date, last_date=None)
         return replace(first, mention=mention, role=DateRole.EVENT)
     expression = DateExpression(recurrence.span, weekday=first_date.weekday(), day=first_date.day)
-    return ClassifiedDate(DateMention(recurrence.span, expression, first_date), sentence, DateRole.EVENT)
+    return ClassifiedDate(
+        DateMention(recurrence.span, expression, first_date), sentence, DateRole.EVENT
+    )

@@ -20,6 +20,7 @@ from letter_calendar.extraction.interpretation.phrases import (
 )
 from letter_calendar.extraction.interpretation.spans import is_overlapping
 from letter_calendar.extraction.interpretation.vocabulary.event_nouns import (
+    AMBIGUOUS_NOUN,
     EVENT_NOUN,
     PERIOD_NOUN,
     STANDALONE_NOUN,
@@ -62,8 +63,12 @@ INTRODUCTION = re.compile(
 # "Closing Month-End in 3 Days"
 QUOTED_NAME = re.compile(r"\"([^\"\x00-\x03]{4,70})\"|(?<!\w)'([^'\x00-\x03]{4,70})'(?!\w)")
 # The words before the name in "our webinar, Closing Month-End"
-APPOSITION_LEAD = re.compile(r"\b(?:webinar|workshop|talk|production|play|musical|show|course)(?:,|:| of| called| entitled) ")
-CAPITALIZED_NAME = re.compile(r"[A-Z][\w'’-]{1,20}(?: (?:(?:of|the|and|in|to|for|a|with) ){0,2}[A-Z\d][\w'’-]{0,20}){1,7}")
+APPOSITION_LEAD = re.compile(
+    r"\b(?:webinar|workshop|talk|production|play|musical|show|course)(?:,|:| of| called| entitled) "
+)
+CAPITALIZED_NAME = re.compile(
+    r"[A-Z][\w'’-]{1,20}(?: (?:(?:of|the|and|in|to|for|a|with) ){0,2}[A-Z\d][\w'’-]{0,20}){1,7}"
+)
 # "will be visiting Brackwell Roman Villa"
 VISIT_VERB = re.compile(r"\b(?:visiting|will visit|going to|off to|travell?ing to) ")
 # "school is closed", "water will be shut off"
@@ -72,7 +77,9 @@ STATE_CHANGE = re.compile(
     r"|delivered|collected|interrupted|unavailable|returns?|breaks? up|finish(?:es)?|ends?|dismissed)\b"
 )
 # "Your parcel from Wren Cycles will be delivered"
-DELIVERY = re.compile(r"your [^.]{3,80} (?:will be delivered|will arrive|is arriving|is due to arrive)")
+DELIVERY = re.compile(
+    r"your [^.]{3,80} (?:will be delivered|will arrive|is arriving|is due to arrive)"
+)
 # "Ava is turning 5"
 BIRTHDAY = re.compile(r"\b(?!s?he |who )[a-z]{2,20} (?:is turning|turns) (?:\d\d?|[a-z]{3,6})\b")
 # "to fix the water heater"
@@ -123,7 +130,14 @@ def find_title_phrases(span: TextSpan, analysis: Analysis) -> list[TitlePhrase]:
     actions = list(_find_actions(span, analysis))
     # In "the surgery will be closed", the noun alone would say the opposite of what happens.
     closures = [action.span for action in actions if action.is_introduced]
-    return [*(item for item in phrases if not any(is_overlapping(item.span, closure) for closure in closures)), *actions]
+    return [
+        *(
+            item
+            for item in phrases
+            if not any(is_overlapping(item.span, closure) for closure in closures)
+        ),
+        *actions,
+    ]
 
 
 def _read_modifiers(end: int, floor: int, analysis: Analysis) -> tuple[int, str]:
@@ -137,12 +151,28 @@ def _read_modifiers(end: int, floor: int, analysis: Analysis) -> tuple[int, str]
         word = previous.group()
         if not is_joined(masked, previous, words[index]):
             return _skip_fillers(words, index, analysis), ""
-        is_name = is_cased and index > 1 and analysis.passage.text[previous.start() : previous.end()].istitle()
-        is_link = word in {"and", "of", "the", "to", "for", "in"} and index > 1 and is_cased and all(
-            is_capitalized(TextSpan(*item.span()), analysis) for item in (words[index - 2], words[index])
-        ) and words[index - 2].group() not in STOP_WORDS and is_joined(masked, words[index - 2], previous)
+        is_name = (
+            is_cased
+            and index > 1
+            and analysis.passage.text[previous.start() : previous.end()].istitle()
+        )
+        is_link = (
+            word in {"and", "of", "the", "to", "for", "in"}
+            and index > 1
+            and is_cased
+            and all(
+                is_capitalized(TextSpan(*item.span()), analysis)
+                for item in (words[index - 2], words[index])
+            )
+            and words[index - 2].group() not in STOP_WORDS
+            and is_joined(masked, words[index - 2], previous)
+        )
         is_link = is_link or masked[previous.end()] == "/"
-        if word in STOP_WORDS and not is_link and not (is_name and word not in DETERMINERS | SENTENCE_WORDS):
+        if (
+            word in STOP_WORDS
+            and not is_link
+            and not (is_name and word not in DETERMINERS | SENTENCE_WORDS)
+        ):
             break
         index -= 1
     return _skip_fillers(words, index, analysis), words[index - 1].group() if index > 0 else ""
@@ -152,9 +182,13 @@ def _skip_fillers(words: list[re.Match[str]], index: int, analysis: Analysis) ->
     while index < len(words) - 1:
         word = words[index]
         duration = DURATION.match(analysis.masked, word.start())
-        is_filler = word.group() in FILLER_ADJECTIVES and not analysis.passage.text[word.start()].isupper()
+        is_filler = (
+            word.group() in FILLER_ADJECTIVES and not analysis.passage.text[word.start()].isupper()
+        )
         if duration:
-            index = next((i for i, item in enumerate(words) if item.start() > duration.end()), len(words) - 1)
+            index = next(
+                (i for i, item in enumerate(words) if item.start() > duration.end()), len(words) - 1
+            )
         elif is_filler or word.group() == "s":
             index += 1
         else:
@@ -169,7 +203,11 @@ def _build_noun_phrase(
     start, word_before = _read_modifiers(noun.start(), sentence.start, analysis)
     has_modifier = start < noun.start()
     is_verb = not has_modifier and word_before in SENTENCE_WORDS | {"to"} - {"have", "is"}
-    if VERB_LIKE_NOUN.fullmatch(noun.group()) and re.search(r"[^']s \Z", masked[start : noun.start()]) and not is_capitalized(TextSpan(*noun.span()), analysis):
+    if (
+        VERB_LIKE_NOUN.fullmatch(noun.group())
+        and re.search(r"[^']s \Z", masked[start : noun.start()])
+        and not is_capitalized(TextSpan(*noun.span()), analysis)
+    ):
         return None
     is_name = has_case(sentence, analysis) and is_capitalized(TextSpan(*noun.span()), analysis)
     if is_verb and not (noun["specific"] and (is_name or word_before == "to")):
@@ -182,11 +220,33 @@ def _build_noun_phrase(
         return None
     is_introduced = any(name.start <= noun.start() < name.end for name in named)
     next_word = NEXT_WORD.match(masked, end)
-    is_modifier = next_word and next_word[1] not in STOP_WORDS and not next_word[1].endswith(("s", "ed", "ing", "ly")) and not next_word[1][0].isdigit()
-    if is_modifier and not noun["specific"] and not is_name and not STANDALONE_NOUN.fullmatch(noun.group()):
+    is_modifier = (
+        next_word
+        and next_word[1] not in STOP_WORDS
+        and not next_word[1].endswith(("s", "ed", "ing", "ly"))
+        and not next_word[1][0].isdigit()
+    )
+    if (
+        is_modifier
+        and not noun["specific"]
+        and not is_name
+        and not STANDALONE_NOUN.fullmatch(noun.group())
+    ):
         return None
-    is_introduced = is_introduced or (masked.startswith((": ", " - "), end) and not WORD.search(masked, sentence.start, start))
+    is_introduced = is_introduced or (
+        masked.startswith((": ", " - "), end) and not WORD.search(masked, sentence.start, start)
+    )
     has_specific = any(item["specific"] for item in EVENT_NOUN.finditer(masked, start, end))
+    is_determined = (
+        word_before in DETERMINERS
+        or word_before in {"", "for"}
+        or "'" in masked[start : noun.start()]
+        or is_capitalized(TextSpan(start, end), analysis)
+    )
+    if AMBIGUOUS_NOUN.fullmatch(noun.group()) and not (
+        has_specific or is_determined or is_introduced
+    ):
+        return None
     if PERIOD_NOUN.fullmatch(noun.group()) and not has_specific:
         if not has_modifier or not (is_name or is_introduced):
             return None
@@ -195,16 +255,27 @@ def _build_noun_phrase(
     complement_end = _read_complement(end, sentence.end, analysis)
     span = TextSpan(start, complement_end)
     for name in named:
-        if NAME_GAP.fullmatch(masked, end, max(end, name.start)) and name.end - start <= MAX_TITLE_LENGTH:
+        if (
+            NAME_GAP.fullmatch(masked, end, max(end, name.start))
+            and name.end - start <= MAX_TITLE_LENGTH
+        ):
             span = TextSpan(start, name.end + (masked[name.start - 1] in "\"'"))
             has_specific = is_introduced = True
         if name.start <= noun.start() < name.end:
-            span = TextSpan(min(start, name.start), max(complement_end, name.end)) if is_name else span
-    is_background = (is_modifier and not is_name and not is_introduced) or (not has_modifier and lead.endswith("at the "))
+            span = (
+                TextSpan(min(start, name.start), max(complement_end, name.end)) if is_name else span
+            )
+    is_background = (is_modifier and not is_name and not is_introduced) or (
+        not has_modifier and lead.endswith("at the ")
+    )
     if has_specific:
-        return TitlePhrase(span, PhraseKind.ACTION if is_background else PhraseKind.SPECIFIC, is_introduced)
+        return TitlePhrase(
+            span, PhraseKind.ACTION if is_background else PhraseKind.SPECIFIC, is_introduced
+        )
     is_modified = has_modifier or span.end > noun.end()
-    return TitlePhrase(span, PhraseKind.MODIFIED if is_modified else PhraseKind.GENERIC, is_introduced)
+    return TitlePhrase(
+        span, PhraseKind.MODIFIED if is_modified else PhraseKind.GENERIC, is_introduced
+    )
 
 
 def _extend_name(end: int, limit: int, analysis: Analysis) -> int:
@@ -248,7 +319,12 @@ def _find_named_spans(span: TextSpan, analysis: Analysis) -> Iterator[TextSpan]:
         name = read_name(match.end(), span.end, analysis)
         if name and not is_place(name, analysis) and _is_nameable(name, analysis):
             longer = CAPITALIZED_NAME.match(analysis.passage.text, name.start, span.end)
-            if longer and longer.end() > name.end and masked.startswith((" to ", " for "), name.end) and "\x01" not in masked[name.end : longer.end()]:
+            if (
+                longer
+                and longer.end() > name.end
+                and masked.startswith((" to ", " for "), name.end)
+                and "\x01" not in masked[name.end : longer.end()]
+            ):
                 name = TextSpan(*longer.span())
             yield name
     for match in PREDICATE.finditer(masked, span.start + 1, span.end):
@@ -260,7 +336,8 @@ def _find_named_spans(span: TextSpan, analysis: Analysis) -> Iterator[TextSpan]:
 def _is_nameable(name: TextSpan, analysis: Analysis) -> bool:
     text = analysis.get_masked(name)
     return not text.isdigit() and not re.search(
-        r"\b(?:date|time|details?|children|students|pupils|parents|families|doors|tickets|people|staff|place|deadline|coach|bus|weather|cost|year|term|team|information)\Z", text
+        r"\b(?:date|time|details?|children|students|pupils|parents|families|doors|tickets|people|staff|place|deadline|coach|bus|weather|cost|year|term|team|information)\Z",
+        text,
     )
 
 
@@ -283,8 +360,12 @@ def _find_actions(span: TextSpan, analysis: Analysis) -> Iterator[TitlePhrase]:
             yield TitlePhrase(name, PhraseKind.MODIFIED, prefix="Visit to ")
     for match in STATE_CHANGE.finditer(masked, span.start + 1, span.end):
         if subject := _read_subject(match.start(), span.start, analysis):
-            yield TitlePhrase(TextSpan(subject.start, match.end()), PhraseKind.ACTION, is_introduced=bool(re.search("clos|shut|open", match.group())))
-    if DELIVERY.match(masked, span.start, span.end) and (name := read_name(span.start, span.end, analysis)):
+            is_closure = re.search("clos|shut|open|off", match.group()) is not None
+            kind = PhraseKind.MODIFIED if is_closure else PhraseKind.ACTION
+            yield TitlePhrase(TextSpan(subject.start, match.end()), kind, is_introduced=is_closure)
+    if DELIVERY.match(masked, span.start, span.end) and (
+        name := read_name(span.start, span.end, analysis)
+    ):
         yield TitlePhrase(name, PhraseKind.ACTION, prefix="Delivery: ")
     for match in BIRTHDAY.finditer(masked, span.start, span.end):
         yield TitlePhrase(TextSpan(*match.span()), PhraseKind.SPECIFIC)

@@ -55,7 +55,9 @@ def lay_out_email(parts: MessageParts, context: ExtractionContext) -> EmailText:
             thread[0].kind = MessageKind.FORWARDED
         for message in thread:
             is_wrapper = message is thread[0] and _forwards_message(message_parts, thread)
-            if not message.body and (is_wrapper or (message is not thread[0] and message is not thread[-1])):
+            if not message.body and (
+                is_wrapper or (message is not thread[0] and message is not thread[-1])
+            ):
                 continue
             passage = _create_passage(message, sent_date, context.locale, not is_wrapper)
             sections.append(Section(message.kind, passage, offset))

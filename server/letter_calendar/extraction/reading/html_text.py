@@ -13,6 +13,8 @@ PARAGRAPH_TAGS = {"p", "h1", "h2", "h3", "h4", "h5", "h6", "table", "ul", "ol", 
 LINE_TAGS = {"div", "li", "dt", "dd", "section", "article", "header", "footer", "center", "address"}
 CELL_TAGS = {"td", "th"}
 CAPTURED_TAGS = CELL_TAGS | {"tr", "blockquote"}
+# Each level of cells or quotes copies its text once more, so deeper ones are plain blocks.
+MAX_CAPTURE_DEPTH = 40
 # A longer cell is a column of the page's layout rather than a value.
 MAX_DATA_CELL_LENGTH = 200
 
@@ -63,11 +65,13 @@ def _render_tree(root: LexborNode) -> str:
         elif node.tag == "br":
             buffers[-1].append("\n")
         elif node.is_element_node and node.tag and not _is_hidden(node):
-            preformatted_depth += node.tag == "pre"
-            buffers[-1].append(_get_edge(node.tag) + ("• " if node.tag == "li" else ""))
-            if node.tag in CAPTURED_TAGS:
+            is_too_deep = node.tag in CAPTURED_TAGS and len(buffers) > MAX_CAPTURE_DEPTH
+            tag = "div" if is_too_deep else node.tag
+            preformatted_depth += tag == "pre"
+            buffers[-1].append(_get_edge(tag) + ("• " if tag == "li" else ""))
+            if tag in CAPTURED_TAGS:
                 buffers.append([])
-            stack.append(node.tag)
+            stack.append(tag)
             stack.extend(reversed(list(node.iter(include_text=True))))
     return _collapse_breaks("".join(buffers[0])).replace("•\n\n", "• ").replace("•\n", "• ")
 

@@ -9,7 +9,11 @@ from itertools import count
 
 from letter_calendar.extraction import limits
 from letter_calendar.extraction.reading.html_text import convert_html
-from letter_calendar.extraction.reading.plain_text import clean_text, expand_indentation, unwrap_flowed_text
+from letter_calendar.extraction.reading.plain_text import (
+    clean_text,
+    expand_indentation,
+    unwrap_flowed_text,
+)
 from letter_calendar.extraction.types import UnreadableItemError
 
 CALENDAR_TYPES = {"text/calendar", "text/x-vcalendar", "application/ics"}
@@ -73,9 +77,11 @@ def collect_parts(message: Message) -> MessageParts:
 
 
 def _collect_part(part: Message, parts: MessageParts) -> None:
-    children = [child for child in part.get_payload() if isinstance(child, Message)] if (
-        part.is_multipart()
-    ) else []
+    children = (
+        [child for child in part.get_payload() if isinstance(child, Message)]
+        if (part.is_multipart())
+        else []
+    )
     if part.get_content_type() == "message/rfc822":
         parts.attached_messages.extend(collect_parts(child) for child in children)
     elif part.get_content_type() == "multipart/alternative":

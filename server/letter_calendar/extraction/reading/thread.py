@@ -21,7 +21,8 @@ MAX_ATTRIBUTION_LENGTH = 300
 HEADER_LINE = re.compile(rf"\s{{0,16}}\*?({'|'.join(HEADER_NAMES)}) ?:\*?(.*)", re.IGNORECASE)
 # ---------- Forwarded message ---------
 FORWARD_MARKER = re.compile(
-    r"[\s-]{0,30}(?:begin )?forwarded (?:message|e-?mail|(?=by ))(?: ?(?:from|by) .{1,200})?[\s:-]{0,30}", re.I
+    r"[\s-]{0,30}(?:begin )?forwarded (?:message|e-?mail|(?=by ))(?: ?(?:from|by) .{1,200})?[\s:-]{0,30}",
+    re.I,
 )
 # -----Original Message-----
 ORIGINAL_MARKER = re.compile(r"[\s-]{0,30}original (?:message|appointment)[\s-]{0,30}", re.I)
@@ -29,9 +30,13 @@ ORIGINAL_MARKER = re.compile(r"[\s-]{0,30}original (?:message|appointment)[\s-]{
 RUN_ON_HEADERS = re.compile(r"-- ?From: ", re.IGNORECASE)
 RUN_ON_HEADER_NAME = re.compile(r"(?=(?:From|To|Cc|Sent|Subject): )", re.IGNORECASE)
 # On Tue, 12 Jan 2027 at 09:14, Jo <jo@example.com> wrote:
-ATTRIBUTION = re.compile(r"\s{0,8}on (.{0,60}\d.{0,200})\b(?:wrote|said|mentioned) ?:\s*", re.IGNORECASE)
+ATTRIBUTION = re.compile(
+    r"\s{0,8}on (.{0,60}\d.{0,200})\b(?:wrote|said|mentioned) ?:\s*", re.IGNORECASE
+)
 # "Jo Bloggs on 03/04/2027 09:14 AM": Lotus Notes puts this above its To and Subject lines.
-NOTES_TIMESTAMP = re.compile(r".{0,100}\d\d/\d\d/\d{2,4} \d\d:\d\d(?::\d\d)?(?: [ap]m)?\s{0,8}", re.I)
+NOTES_TIMESTAMP = re.compile(
+    r".{0,100}\d\d/\d\d/\d{2,4} \d\d:\d\d(?::\d\d)?(?: [ap]m)?\s{0,8}", re.I
+)
 # FW: Sports day
 FORWARD_SUBJECT = re.compile(r"(?:\[[^\]]{1,30}\] ?)?\[?(?:fwd?|wg|tr|rv)\b", re.IGNORECASE)
 
@@ -99,7 +104,9 @@ def _split_lines(body: str) -> list[str]:
 
 def _infer_kind(parent: ThreadMessage) -> MessageKind:
     is_empty_forward = parent.kind is MessageKind.FORWARDED and parent.quote_depth is None
-    is_forward = is_empty_forward or (parent.kind is not MessageKind.QUOTED and FORWARD_SUBJECT.match(parent.subject))
+    is_forward = is_empty_forward or (
+        parent.kind is not MessageKind.QUOTED and FORWARD_SUBJECT.match(parent.subject)
+    )
     return MessageKind.FORWARDED if is_forward else MessageKind.QUOTED
 
 
@@ -113,7 +120,9 @@ def _read_opening(
     if NOTES_TIMESTAMP.fullmatch(line):
         headers, body_index = _read_headers(lines, index + 1)
         if {"to", "subject"} <= headers.keys():
-            return ThreadMessage(_infer_kind(parent), headers["subject"], sent_date_text=line), body_index
+            return ThreadMessage(
+                _infer_kind(parent), headers["subject"], sent_date_text=line
+            ), body_index
     if not has_marker and not HEADER_LINE.match(line):
         return _read_attribution(lines, index, parent)
     headers, body_index = _read_headers(lines, index + has_marker)

@@ -22,11 +22,15 @@ from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, Unreada
 # These answer or query an invitation, and add nothing to a calendar.
 RESPONSE_METHODS = {"REPLY", "REFRESH", "DECLINECOUNTER"}
 # Canceled: Budget review
-STATUS_PREFIX = re.compile(r"^(?:(?:cancell?ed|updated)(?: event| invitation)?|invitation|fwd?): ?", re.I)
+STATUS_PREFIX = re.compile(
+    r"^(?:(?:cancell?ed|updated)(?: event| invitation)?|invitation|fwd?): ?", re.I
+)
 UPDATE_SUBJECT = re.compile(r"\b(?:updated|rescheduled|moved|changed?|new time|postponed)\b", re.I)
 
 
-def read_calendar_events(content: str, subject: str, account_zone: ZoneInfo) -> list[ExtractedEvent]:
+def read_calendar_events(
+    content: str, subject: str, account_zone: ZoneInfo
+) -> list[ExtractedEvent]:
     limits.EVENT_COUNT.enforce(content.upper().count("BEGIN:VEVENT"))
     try:
         return [
@@ -42,7 +46,9 @@ def read_calendar_events(content: str, subject: str, account_zone: ZoneInfo) -> 
         ) from error
 
 
-def _read_event(component: Component, method: str, subject: str, account_zone: ZoneInfo) -> ExtractedEvent:
+def _read_event(
+    component: Component, method: str, subject: str, account_zone: ZoneInfo
+) -> ExtractedEvent:
     stated_start = component["DTSTART"].dt
     start = attach_zone(stated_start, account_zone)
     status = str(component.get("STATUS", "")).upper()
@@ -53,7 +59,9 @@ def _read_event(component: Component, method: str, subject: str, account_zone: Z
     if method == "CANCEL" or status == "CANCELLED":
         change_kind = ChangeKind.CANCELLED
     else:
-        change_kind = ChangeKind.MOVED if recurrence_id or is_update or method == "COUNTER" else None
+        change_kind = (
+            ChangeKind.MOVED if recurrence_id or is_update or method == "COUNTER" else None
+        )
     event = ExtractedEvent(
         title=STATUS_PREFIX.sub("", summary or subject[:MAX_TITLE_LENGTH]) or "Event",
         start=start,
@@ -93,6 +101,8 @@ def _read_excluded_dates(component: Component, start: date) -> tuple[date, ...]:
     zone = start.tzinfo if isinstance(start, datetime) else None
     values = [item.dt for listing in _list_values(component, "EXDATE") for item in listing.dts]
     return tuple(
-        (value.astimezone(zone) if value.tzinfo and zone else value).date() if isinstance(value, datetime) else value
+        (value.astimezone(zone) if value.tzinfo and zone else value).date()
+        if isinstance(value, datetime)
+        else value
         for value in values
     )

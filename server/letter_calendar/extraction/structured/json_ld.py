@@ -147,7 +147,9 @@ def _read_event(node: Node, account_zone: ZoneInfo) -> ExtractedEvent | None:
         confidence=STRUCTURED_CONFIDENCE,
         location=_read_place(node, mapping.place),
         change_kind=ChangeKind.CANCELLED if is_cancelled else moved_kind,
-        previous_start=_read_moment(node, ("previousStartDate", "reservationFor.previousStartDate"), account_zone),
+        previous_start=_read_moment(
+            node, ("previousStartDate", "reservationFor.previousStartDate"), account_zone
+        ),
     )
     is_pending = "Pending" in status or "Hold" in status
     return hold_stated_event(event, [hold_reasons.TENTATIVE] if is_pending else [])

@@ -43,4 +43,6 @@ def hold_stated_event(event: ExtractedEvent, reasons: list[HoldReason]) -> Extra
         (rule and "UNTIL=" not in rule and "COUNT=" not in rule, hold_reasons.OPEN_ENDED_SERIES),
     ]
     failed = [reason for applies, reason in checks if applies]
-    return hold_reasons.hold_event(event, [*failed, *reasons, *hold_reasons.check_clock_change(event.start)])
+    return hold_reasons.hold_event(
+        event, [*failed, *reasons, *hold_reasons.check_clock_change(event.start)]
+    )

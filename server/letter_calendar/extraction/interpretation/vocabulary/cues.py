@@ -19,7 +19,7 @@ STAMP_BEFORE = compile_ending(r"""
     born(?: on)?(?: or \w+)?, d\.?o\.?b\.?, as (?:of|at), since, effective(?: from| on| date)?
     (?:billing|statement|cover|policy) period, valid(?: \w+)?, expir\w+(?: on)?, renews?(?: on)?
     week (?:of|commencing|beginning|ending|starting), w/[ceb], (?:on sale|available)(?: from| on)?
-    following (?:the|your|our) \w+(?: \w+)? on, (?:recording|minutes) of the, after, prior to, ahead of, version, (?:take|takes|into) effect(?: on| from)?
+    following (?:the|your|our) \w+(?: \w+)? on, (?:recording|minutes) of the, after(?: \x02+ on)?, prior to, ahead of, version, (?:take|takes|into) effect(?: on| from)?
 """)
 # A sentence about money or an account, whose date nobody attends.
 ACCOUNT_WORDS = compile_terms(r"""
@@ -36,7 +36,9 @@ DEADLINE_BEFORE = compile_ending(r"""
 """)
 DEADLINE_AFTER = compile_opening(r"(?:is the )?deadline, at the latest")
 # What makes a deadline worth a calendar entry, when the item has no other event.
-OBLIGATION_WORDS = compile_terms("deadline, due, rsvp, submit\\w*, return\\w*, pay, complete, apply, reply, register")
+OBLIGATION_WORDS = compile_terms(
+    "deadline, due, rsvp, submit\\w*, return\\w*, pay, complete, apply, reply, register"
+)
 PAST_WORDS = compile_terms(r"""
     was, were, had, made, fell, got, showed, said, saw, left, thanks again for, did, took, went, came, won, lost, held our, attended, visited, enjoyed, raised
     received, died, passed away, played, joined, met, spoke, voted, approved, launched, began, ago
@@ -50,12 +52,16 @@ PAST_ACTION_BEFORE = compile_ending(r"""
     (?:was|were) (?:last )?(?!scheduled|planned|booked|arranged|expected|moved|changed)\w+(?:ed|en|d|t) on
 """)
 # Too loose for any date, but enough for one that would be most of a year away: "the card you used on"
-PAST_PARTICIPLE_BEFORE = compile_ending(r"(?!scheduled|planned|booked|arranged|confirmed)\w+(?:ed|old|aid)(?: [\w']+){0,3} on")
+PAST_PARTICIPLE_BEFORE = compile_ending(
+    r"(?!scheduled|planned|booked|arranged|confirmed)\w+(?:ed|old|aid)(?: [\w']+){0,3} on"
+)
 FUTURE_WORDS = compile_terms(r"""
     will, \w+'ll, shall, is, are, \w+'re, it's, going to, upcoming, next, coming, booked, scheduled
     confirmed, \w+'ve, ha(?:s|ve) been, hope, hoping, join, invited?, save the date, see you, takes? place, starts?, begins?, planned
 """)
-HABIT_WORDS = compile_terms("usually, normally, always, often, favou?rite, typically")
+HABIT_WORDS = compile_terms(
+    "usually, normally, always, often, favou?rite, typically, continues, as (?:usual|normal)"
+)
 OPENING_HOURS = compile_terms(r"""
     (?:opening|office|business|store|shop|kitchen|reception|cent(?:re|er)|our|normal|regular) (?:hours|times)
     (?:are|is|'re|lines|office|now|desk) open, (?<!be )open (?:daily|from|every|weekdays|mon\w*|7|seven)
@@ -69,8 +75,15 @@ PROMOTION_WORDS = compile_terms(r"""
     (?:promo|discount|coupon|voucher) code, use code, free (?:shipping|delivery|returns), deals?
     (?:sale|offer)s? (?:ends?|starts?|valid|runs|expires), limited[ -]time, while (?:stocks?|supplies) lasts?
     flash sale, clearance, black friday, on sale, pre-?sale, special offers?, exclusive offers?
-    order now, new arrivals, bonus points, cashback, best ?sellers?, at checkout, offers?(?= \w+ only)
+    upgrade (?:for|now|today), (?:for|from) (?:just|only) \x00+, order now, new arrivals, bonus points, cashback, best ?sellers?, at checkout, offers?(?= \w+ only)
 """)
+BOOKED_WORDS = compile_terms(
+    "your (?:booking|tickets?|reservation|appointment|registration), confirm(?:ed|ation), you(?:'re| are) (?:registered|booked|going)"
+)
+# "If that doesn't work, we also have Friday" offers a fallback and announces nothing.
+FALLBACK_OPENING = compile_opening(
+    "if (?:that|this|not|neither|it), otherwise, failing that, cancellations?"
+)
 # What follows this was not booked or announced for the reader; it is being sold to them.
 RECOMMENDATION_WORDS = compile_terms(r"""
     you (?:might|may) (?:also )?(?:like|enjoy|be interested), recommended (?:for you|events|shows), picked for you
@@ -90,12 +103,15 @@ START_END_LEADS = (
     (compile_terms("pick[ -]?up"), compile_terms("drop[ -]?off")),
     (compile_terms("drop[ -]?off"), compile_terms("pick[ -]?up")),
     (compile_terms("start\\w*, begin\\w*"), compile_terms("end, ends, finish\\w*")),
+    (compile_terms("off"), compile_terms("back on, restored")),
     (compile_terms("between"), compile_opening("and")),
     (compile_opening("from"), compile_opening("to, until")),
 )
 OUTWARD_LEG = compile_terms("outward, outbound, out, departing flight, flight, train")
 # A length of time that is not the event's: "within 48 hours", "15 minutes early".
-OTHER_DURATION_BEFORE = compile_ending("within, least, than, every, up to, in, after, last, next, delayed by")
+OTHER_DURATION_BEFORE = compile_ending(
+    "within, least, than, every, up to, in, after, last, next, delayed by"
+)
 OTHER_DURATION_AFTER = compile_opening(r"""
     before\w*, early, earlier, prior, after, ahead, in advance, late, notice, from, away, interval
     break, or more, of (?:your|the|free), walk, drive, each way, for (?:parking|check|security)
@@ -114,7 +130,9 @@ SERIES_END_BEFORE = compile_ending(r"""
 
 MOVE_VERB = r"""(?:moved|moving|move|rescheduled?|rescheduling|postponed?|changed?|changing|re-?booked
 |re-?arranged?|switch(?:ed)?|push(?:ed)?|brought forward|bring\w* forward|put back|shifted|deferred
-|delayed|adjust(?:ed)?|bumped|amended|(?:put|bring|brought)(?: [\w']+){1,3} (?:back|forward))""".replace("\n", "")
+|delayed|adjust(?:ed)?|bumped|amended|(?:put|bring|brought)(?: [\w']+){1,3} (?:back|forward))""".replace(
+    "\n", ""
+)
 # "has been moved to", "rebooked your install for"
 NEW_VALUE_BEFORE = re.compile(
     rf"(?:(?<!your )(?<!the )\b{MOVE_VERB}\b[^.]{{0,80}}\b(?:to|for|until|till)(?: the)?(?: \x02+)?(?: on)?[ :]{{0,3}}"
@@ -147,7 +165,9 @@ MOVE_WORDS = compile_terms(r"""
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|venue|appointment|booking|flight|schedule|plan|location)
     new (?:date|time|venue|start time), has (?:been )?changed, correction
 """)
-REPLACEMENT_WORDS = compile_terms(r"new, instead, re-?booked, re-?scheduled, re-?arranged, replacement, now")
+REPLACEMENT_WORDS = compile_terms(
+    r"new, instead, re-?booked, re-?scheduled, re-?arranged, replacement, now"
+)
 CANCELLATION_WORDS = compile_terms(r"""
     cancell?ed, call(?:ed|ing)? (?:it )?off, (?:is|are|'s) off(?= *[.!,]| *$| \x01| due| because| as)
     (?:had|have|having|decided|need|forced|decision|going) to (?:cancel|postpone), postponed
@@ -164,7 +184,7 @@ CONDITION_WORDS = compile_terms(r"""
     if, unless, should (?:you|the|it|we), in (?:the )?(?:event|case) of, in case, policy, otherwise
     (?:may|might|can|could|cannot|can't|must) be, less than, (?:need|wish|want|like) to (?:cancel|reschedule|change)
     fees?, charged?, within \d+ \w+, hours'? notice, (?:not|n't) (?:been )?(?:cancell?ed|changed|moved)
-    rain date, reserves? the right
+    after \x02+, rain date, reserves? the right
 """)
 
 # Doubt
@@ -181,9 +201,15 @@ NEGATION_WORDS = compile_terms(r"""
     unable, declined, unsuccessful, for example, e\.g, if you, missed, no need, sold out, fully booked
 """)
 # The event is some way from the date that follows: "two weeks after", "the following"
-OFFSET_BEFORE = compile_ending(r"(?:days?|weeks?|months?|night|evening) (?:from|after|before), following, first, second, third")
-OFFSET_AFTER = compile_opening(r"\w+ (?:weeks?|months?) (?:from|after|later), (?:of|in) (?:next|the following) month, after next")
-OTHER_WEEK = compile_terms("(?:next|following|that) week, week (?:of|after|beginning|commencing|starting), w/[cb]")
+OFFSET_BEFORE = compile_ending(
+    r"(?:days?|weeks?|months?|night|evening) (?:from|after|before), following, first, second, third"
+)
+OFFSET_AFTER = compile_opening(
+    r"\w+ (?:weeks?|months?) (?:from|after|later), (?:of|in) (?:next|the following) month, after next"
+)
+OTHER_WEEK = compile_terms(
+    "(?:next|following|that) week, week (?:of|after|beginning|commencing|starting), w/[cb]"
+)
 # "a six-week course", "weekly from then on"
 SERIES_HINT = compile_terms(r"""
     \w+[ -]week (?:\w+ )?(?:course|block|term|programme|program|series), for (?:\d+|\w+) weeks, thereafter
@@ -201,7 +227,9 @@ OPTION_WORDS = compile_terms(r"""
     which (?:\w+ )?(?:suits?|works?|you|is best), available (?:slots|times|dates), preference
     (?:slots|times|dates) (?:are )?available, any of (?:the|these), prefer(?:red)?, availability
 """)
-BACKUP_DATE_BEFORE = compile_terms(r"rain date, (?:reserve|back-?up|alternate) (?:date|day), if (?:it rains|wet)")
+BACKUP_DATE_BEFORE = compile_terms(
+    r"rain date, (?:reserve|back-?up|alternate) (?:date|day), if (?:it rains|wet)"
+)
 
 # Times
 
@@ -235,7 +263,9 @@ TIME_CUE = re.compile(
         }.items()
     )
 )
-DAY_SPANNING_CUE = compile_terms(f"{ARRIVAL_WORDS}{START_WORDS} finish\\w*, ends?, deadline, clocks?")
+DAY_SPANNING_CUE = compile_terms(
+    f"{ARRIVAL_WORDS}{START_WORDS} finish\\w*, ends?, deadline, clocks?"
+)
 START_AFTER = compile_opening(r"start, ko, k\.o, kick[ -]?off, show, sharp, departure, tip[ -]?off")
 ARRIVAL_AFTER = compile_opening(r"arrival, doors, meet, registration, check[ -]?in, warm[ -]?up")
 END_AFTER = compile_opening(r"finish, end, close, pick[ -]?up, collection")
@@ -245,7 +275,9 @@ DURATION_BEFORE = compile_ending(r"""
     keep it to, (?:scheduled|booked|blocked(?: out)?|set aside)(?: for)?, \x02+\W? \(?(?:for )?(?:about |approx\w*\.? )?
 """)
 # What can start or leave at an event's start time, besides the event itself.
-EVENT_SUBJECT = compile_terms("it, we, coach(?:es)?, bus(?:es)?, children, students, pupils, fun, action, things")
+EVENT_SUBJECT = compile_terms(
+    "it, we, coach(?:es)?, bus(?:es)?, children, students, pupils, fun, action, things"
+)
 ZONE_WORDS = compile_terms(r"""
     time ?zone, utc, (?:summer|standard|daylight|eastern|pacific|central|mountain) time
     \x02+ \(?(?!start|finish|lunch|tea|local|arrival|end|on|in|this|same|any)\w+ time

@@ -31,7 +31,7 @@ SPECIFIC_NOUNS = r"""
     physio, physiotherapy, therapy, counsell?ing, massage, facial, manicure, pedicure, haircut
     groom, grooming, filling, extraction, root canal, cleaning, physical, eye test, follow-up
     mot, inspection, installation, install, repairs?, tune-up, fitting, fumigation, maintenance
-    oil change, scale (?:and|&) polish, interruption, testing, dismissal, no school, scouts, cubs, beavers, brownies, valuation, viewing, walk-?through, outage, shut-?off, shutdown, closure, removal
+    oil change, scale (?:and|&) polish, interruption, testing, dismissal, no school, scouts, cubs, beavers, brownies, (?<='s )\d\d?(?:st|nd|rd|th)(?! \w), power cut, tourney, valuation, viewing, walk-?through, outage, shut-?off, shutdown, closure, removal
     delivery, interview, webinar, seminar, workshop, masterclass, conference, summit, symposium
     colloquium, sprint, roundtable, q&a, social, defen[cs]e, convention, expo, hackathon, lecture, keynote, agm, egm, all-hands, town hall meeting, offsite
     stand-?up, retro, retrospective, demo, briefing, onboarding, appraisal, hearing, mediation
@@ -61,11 +61,19 @@ STANDALONE_NOUN = re.compile(
     r"|show|talk|presentation|service|collection|test|move|closing|reception|review|stay|walk|swim|table)(?:e?s)?"
 )
 # The hospital department that says what an appointment is for.
-SPECIALTY = re.compile(r"\b(?!techn|apol|bio|geo|soci|eco)(?:[a-z]{3,14}ology|orthopa?edics?|pa?ediatrics?|podiatry|antenatal|maternity|fracture)\b")
+SPECIALTY = re.compile(
+    r"\b(?!techn|apol|bio|geo|soci|eco)(?:[a-z]{3,14}ology|orthopa?edics?|pa?ediatrics?|podiatry|antenatal|maternity|fracture)\b"
+)
 # On its own and away from the date, this is what an event serves or includes.
-AMENITY = re.compile(r"breakfast|lunch|dinner|supper|coffee|drinks|raffle|photos|photographs|pictures|awards|training|maintenance|music")
+AMENITY = re.compile(
+    r"breakfast|lunch|dinner|supper|coffee|drinks|raffle|photos|photographs|pictures|awards|training|maintenance|music"
+)
 # After another event noun and before a date, these are verbs: "lessons run every Tuesday".
 VERB_LIKE_NOUN = re.compile(r"(?:run|meet|move|visit|play|show)s?")
+# These are as often verbs, and count as nouns only after a determiner or in a name.
+AMBIGUOUS_NOUN = re.compile(
+    r"(?:work|run|check|play|show|move|drive|walk|meet|review|call|talk|test|stay|visit|ride|group|launch|table|survey|challenge|final|opening|closing)s?"
+)
 SPECIFIC_NOUN = re.compile(rf"(?<![\w'-]){join_terms(SPECIFIC_NOUNS)}(?![\w-])")
 EVENT_NOUN = re.compile(
     rf"(?<![\w'])(?:(?P<specific>{join_terms(SPECIFIC_NOUNS)}s?)|{join_terms(GENERIC_NOUNS)})(?![\w-])"

@@ -14,13 +14,13 @@ NOTICE_TERMS = r"""
     thanks, welcome, hello, fyi, re, fwd?, request, accepted, final, friendly, quick, note, issue
     parents, carers, guardians, families, everyone, sharp, start, starts, doors, open, free, entry
     admission, all, rsvp, tbc, home, away, morning, afternoon, evening, onwards, ko, kick-off, late
-    enrol+ment, quote, accepted, r(?:oun)?d, wk, agenda, edition, featuring, presents, details, first, second, third, meet, share, permission, form, venue, location, where, when, what, itinerary, week, month, term, coming, soon, approx, online
+    enrol+ment, quote, accepted, r(?:oun)?d, wk, outbound, outward, inbound, x, agenda, edition, featuring, presents, details, first, second, third, meet, share, permission, form, venue, location, where, when, what, itinerary, week, month, term, coming, soon, approx, online
 """
 NOTICE_WORDS = re.compile(f"{join_terms(NOTICE_TERMS)}|{MONTH}")
 BUTTON_LABEL = compile_opening(r"""
     track, view, manage, add to, get (?:directions|tickets|the), download, reserve, confirm, click, modify
     book (?:now|an?|your|online|tickets), (?:order|register|buy|apply|shop|rsvp) (?:now|here|online|today|tickets)
-    place your, see our, read more, learn more, find out, sign (?:in|up), log in, scan (?:me|here|the|to), reschedule, cancel
+    see (?:menu|map|more|all), \d+ ?x, place your, see our, read more, learn more, find out, sign (?:in|up), log in, scan (?:me|here|the|to), reschedule, cancel
     (?:presented|sponsored|hosted|organi[sz]ed|supported|powered) by, follow us, contact, for more
 """)
 # "Reminder about your ", "You're invited to "

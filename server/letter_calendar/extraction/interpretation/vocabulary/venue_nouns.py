@@ -28,7 +28,10 @@ VENUE_NOUNS = (
     trailhead, campsite, campground, zoo, aquarium, vineyard, winery, brewery, pub, bar, tavern, arms
     taproom, diner, pizzeria, bakery, shop, store, mall, market, plaza, square, station, airport
     terminal, depot, car park, parking lot, entrance, gates?, memorial, ymca, legion, exchange, venue
-    undercroft, crypt, vestry, yard, backyard, taverna, osteria, shelter, cottage, cabin, lot, shed, tower, bandstand, racecourse, showgrounds?, fairgrounds?, allotments?, orchard, ranch, terrace
+    undercroft, crypt, vestry, arboretum, conservatory, observatory, planetarium, boathouse, bowl, alley, lanes, warehouse, mill
+    workspace, makerspace, rooftop, patio, deck, lawn, paddock, stables, velodrome, sportsplex, guildhall
+    basilica, oratory, priory, presbytery, rectory, refectory, hostel, motel, suites, clubroom
+    yard, backyard, taverna, osteria, shelter, cottage, cabin, lot, shed, tower, bandstand, racecourse, showgrounds?, fairgrounds?, allotments?, orchard, ranch, terrace
 """
 )
 STREET_NOUNS = r"""
@@ -51,9 +54,15 @@ POSTAL_CODE = re.compile(
     r"|(?:nsw|vic|qld|wa|sa|tas|act|nt) \d{4})\b"
 )
 # E19-202, Wean 7500, EB 5C2
-ROOM_CODE = re.compile(r"(?!20\d\d)(?:[a-z]{2,10} (?!20\d\d)|[a-z]{1,3})?\d{1,5}(?:[a-z-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)")
-ONLINE_VENUE = compile_terms("zoom, (?:microsoft|ms) teams, (?<=on )teams, (?<=via )teams, google meet, webex, skype")
-REMOTE_EVENT = compile_terms("(?<!please )(?<!or )calls?(?! (?:us|the|\\d|\\x00|me|our)), webinar, online (?:event|meeting|session|course), virtual(?:ly)?, video, livestream, dial[ -]in, (?:the|join|joining) link")
+ROOM_CODE = re.compile(
+    r"(?!20\d\d)(?:[a-z]{2,10} (?!20\d\d)|[a-z]{1,3})?\d{1,5}(?:[a-z-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)"
+)
+ONLINE_VENUE = compile_terms(
+    "zoom, (?:microsoft|ms) teams, (?<=on )teams, (?<=via )teams, google meet, webex, skype"
+)
+REMOTE_EVENT = compile_terms(
+    "(?<!please )(?<!or )calls?(?! (?:us|the|\\d|\\x00|me|our)), webinar, online (?:event|meeting|session|course), virtual(?:ly)?, video, livestream, dial[ -]in, (?:the|join|joining) link"
+)
 # With no name beside them, these are too vague to be a location: "in school", "at home".
 VAGUE_VENUE = re.compile(
     r"school|home|class|office|rooms?|club|course|practice|venue|building|store|shop|house|health"

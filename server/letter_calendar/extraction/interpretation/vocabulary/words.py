@@ -3,7 +3,9 @@
 from letter_calendar.extraction.patterns import compile_opening, compile_terms, split_terms
 
 DETERMINERS = frozenset(
-    split_terms("a, an, the, our, your, my, his, her, their, its, this, that, these, those, another")
+    split_terms(
+        "a, an, the, our, your, my, his, her, their, its, this, that, these, those, another"
+    )
 )
 PREPOSITIONS = frozenset(
     split_terms("""
@@ -30,7 +32,7 @@ OTHER_FUNCTION_WORDS = frozenset(
         while, unless, although, though, whether, not, no, yes, also, just, only, still, now, again
         very, really, already, always, never, soon, there, here, all, any, some, each, every, both
         more, most, much, many, such, own, other, everyone, everybody, anyone, someone, may, too
-        next, upcoming, forthcoming, following, usual, usually, currently, unfortunately, sadly
+        next, upcoming, forthcoming, previous, longer, following, usual, usually, currently, unfortunately, sadly
         however, instead, sharp, approx, approximately, promptly, tbc, tba, tbd, hi, hello, dear
         hey, ok, okay, well, finally, originally, previously, once, below, above, attached, onwards
         later, earlier, shortly, directly, afterwards, successfully, warmly, cordially, etc, same
@@ -51,7 +53,7 @@ VERBS = frozenset(
         rescheduled, reserved, run, said, say, says, scheduled, see, seeing, send, sent, start
         starting, take, taking, tell, think, throwing, try, use, using, visiting, want, wants, wear
         rebooked, resume, resumes, commence, commences, commencing, receive, received, registered
-        lasts, departs, opens, closes, gather, provide, provided, required, due, set, made, attends
+        lasts, departs, opens, closes, gather, provide, provided, note, required, due, set, made, attends
     """)
 )
 STOP_WORDS = DETERMINERS | PREPOSITIONS | SENTENCE_WORDS | OTHER_FUNCTION_WORDS | VERBS
