@@ -1,10 +1,13 @@
 """The application factory that the API, the SMTP receiver and the workers share."""
 
+from functools import partial
 from http import HTTPStatus
 from pathlib import Path
+from typing import Any
 
 from apiflask import APIFlask
-from flask import Response
+from flask import Response, request
+from flask.json.provider import DefaultJSONProvider
 from flask_migrate import Migrate
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -23,6 +26,7 @@ from letter_calendar.events import routes as event_routes
 from letter_calendar.feeds import routes as feed_routes
 from letter_calendar.ingestion import routes as ingestion_routes
 from letter_calendar.ingestion.commands import receive_mail
+from letter_calendar.logs import describe_error
 from letter_calendar.openapi import process_document
 from letter_calendar.reviews import routes as review_routes
 from letter_calendar.services import Services
@@ -48,9 +52,28 @@ BLUEPRINTS = (
 )
 
 
+class JsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        """Report JSON that is nested too deeply as malformed, which Flask answers with 400."""
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError as error:
+            raise ValueError("JSON nesting exceeds the recursion limit") from error
+
+
+class Application(APIFlask):
+    json_provider_class = JsonProvider
+
+    def log_exception(self, exc_info: Any) -> None:
+        """Log the route and not the path, which can hold a feed's or a link's token."""
+        self.logger.error(
+            "%s %s raised %s", request.method, request.url_rule, describe_error(exc_info[1])
+        )
+
+
 def create_app(services: Services) -> APIFlask:
     settings = services.settings
-    app = APIFlask(
+    app = Application(
         "letter_calendar", title="Letter Calendar", version="1.0.0", docs_path=None, spec_path=None
     )
     app.config.update(build_flask_config(settings))
@@ -68,7 +91,7 @@ def create_app(services: Services) -> APIFlask:
         app.register_blueprint(blueprint)
     register_web_pages(app, settings)
     register_error_handlers(app)
-    app.spec_processor(process_document)
+    app.spec_processor(partial(process_document, BLUEPRINTS))
     app.after_request(commit_successful_request)
     app.after_request(add_default_headers)
     app.cli.add_command(users_group)

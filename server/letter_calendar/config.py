@@ -1,16 +1,19 @@
 """The server's settings, read from environment variables of the same names in upper case."""
 
 from pathlib import Path
+from urllib.parse import urlsplit
 
 from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+RELAY_PORTS_BY_SCHEME = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
-    database_url: str
-    redis_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
+    redis_url: str = Field(pattern=r"^rediss?://")
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = Field(pattern=r"^https?://")
     inbound_domain: str
@@ -22,7 +25,7 @@ class Settings(BaseSettings):
     smtp_certificate_file: Path | None = None
     smtp_key_file: Path | None = None
 
-    push_gateway_url: str | None = None
+    push_gateway_url: str | None = Field(default=None, pattern=r"^https?://")
     apns_topic: str = "com.lettercalendar.app"
     checkout_url: str | None = None
 
@@ -44,6 +47,13 @@ class Settings(BaseSettings):
 class ProductionSettings(Settings):
     mail_relay_url: SecretStr
     mail_sender: str
+
+    @field_validator("mail_relay_url")
+    @classmethod
+    def validate_relay_scheme(cls, url: SecretStr) -> SecretStr:
+        if urlsplit(url.get_secret_value()).scheme not in RELAY_PORTS_BY_SCHEME:
+            raise ValueError(f"the scheme must be one of {', '.join(RELAY_PORTS_BY_SCHEME)}")
+        return url
 
 
 def load_production_settings() -> ProductionSettings:

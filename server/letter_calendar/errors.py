@@ -5,6 +5,7 @@ from typing import Any
 
 from apiflask import APIFlask, HTTPError
 from flask.typing import ResponseReturnValue
+from flask_limiter import RateLimitExceeded
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
@@ -66,6 +67,13 @@ class InvalidInputError(ApiError):
 
 def convert_api_error(error: ApiError) -> ResponseReturnValue:
     return error.response.model_dump(exclude_none=True), error.status
+
+
+def convert_rate_limit_error(error: RateLimitExceeded) -> ResponseReturnValue:
+    """Show the `error_message` that the route's limit declares."""
+    status = HTTPStatus.TOO_MANY_REQUESTS
+    message = error.description if error.limit.error_message else MESSAGES_BY_STATUS[status]
+    return convert_api_error(ApiError(status, "too_many_requests", str(message)))
 
 
 def convert_http_error(error: HTTPError) -> tuple[dict[str, Any], int, Any]:

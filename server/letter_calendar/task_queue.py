@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session, SessionTransaction
 
 from letter_calendar.config import Settings
 from letter_calendar.database import db
+from letter_calendar.logs import describe_error
 
 logger = logging.getLogger(__name__)
 
@@ -43,11 +44,18 @@ PERIODS_IN_SECONDS_BY_TASK = {
 }
 
 
+class TaskError(Exception):
+    """Replaces a task's exception, whose message Celery would log."""
+
+
 def create_celery(app: Flask, settings: Settings) -> "Celery[Any]":
     class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context():
-                return self.run(*args, **kwargs)
+                try:
+                    return self.run(*args, **kwargs)
+                except Exception as error:
+                    raise TaskError(describe_error(error)) from None
 
     celery = Celery(app.name, task_cls=AppContextTask, include=TASK_MODULES)
     celery.conf.update(
@@ -78,6 +86,12 @@ def dispatch_after_commit(task_name: str, *args: str, queue: str = DEFAULT_QUEUE
     """Send a task once the current transaction commits; a rollback discards it."""
     db.session.connection()
     db.session.info.setdefault("pending_tasks", []).append((task_name, args, queue))
+
+
+def count_queued_tasks(queue: str) -> int:
+    with current_app.extensions["celery"].connection_for_read() as connection:
+        task_count: int = connection.default_channel.queue_declare(queue).message_count
+    return task_count
 
 
 @event.listens_for(Session, "after_commit")

@@ -2,10 +2,12 @@
 
 from apiflask import APIBlueprint, HTTPTokenAuth
 from flask import g
+from flask_limiter import RateLimitExceeded
 
 from letter_calendar.accounts.models import User, UserSession
 from letter_calendar.accounts.sessions import resume_session
 from letter_calendar.billing.service import expire_entitlement
+from letter_calendar.errors import convert_rate_limit_error
 
 authentication = HTTPTokenAuth()
 
@@ -21,9 +23,13 @@ def verify_token(token: str) -> User | None:
 authentication.verify_token(verify_token)
 
 
-def create_private_blueprint(name: str) -> APIBlueprint:
-    """Return a blueprint whose routes all require a session."""
-    blueprint = APIBlueprint(name, __name__)
+class PrivateBlueprint(APIBlueprint):
+    """A blueprint whose routes all require a session."""
+
+
+def create_private_blueprint(name: str) -> PrivateBlueprint:
+    blueprint = PrivateBlueprint(name, __name__)
+    blueprint.register_error_handler(RateLimitExceeded, convert_rate_limit_error)
 
     @blueprint.before_request
     @blueprint.auth_required(authentication)

@@ -7,10 +7,11 @@ import click
 from flask.cli import AppGroup
 from pydantic import TypeAdapter, ValidationError
 
+from letter_calendar.accounts.models import User
 from letter_calendar.accounts.service import create_verified_user
 from letter_calendar.accounts.sessions import find_user_by_email
 from letter_calendar.billing.service import set_entitlement
-from letter_calendar.database import db
+from letter_calendar.database import db, get_current_time
 from letter_calendar.enums import Tier
 from letter_calendar.schemas import EmailAddress, LocaleTag, TimezoneName
 from letter_calendar.services import Entitlement
@@ -26,6 +27,12 @@ def validate_argument(name: str, value_type: Any, value: str) -> str:
     return validated_value
 
 
+def find_verified_user(email: str) -> User | None:
+    """Anyone can type any address into the sign-up page, so an unverified one is no account."""
+    user = find_user_by_email(email)
+    return user if user and user.verified_at else None
+
+
 @users_group.command("create")
 @click.argument("email")
 @click.password_option()
@@ -33,7 +40,7 @@ def validate_argument(name: str, value_type: Any, value: str) -> str:
 @click.option("--locale", help="BCP 47 tag. Default: the device's, at the first sign-in.")
 def create_user(email: str, password: str, timezone: str | None, locale: str | None) -> None:
     """Create a verified account."""
-    if find_user_by_email(email):
+    if find_verified_user(email):
         raise click.ClickException(f"An account with {email=} exists")
     user = create_verified_user(
         validate_argument("email", EmailAddress, email),
@@ -51,9 +58,12 @@ def create_user(email: str, password: str, timezone: str | None, locale: str | N
 @click.option("--until", type=click.DateTime(), help="When Plus ends, in UTC. Default: never.")
 def set_tier(email: str, tier: str, until: datetime | None) -> None:
     """Store an account's entitlement."""
-    user = find_user_by_email(email)
+    user = find_verified_user(email)
     if user is None:
         raise click.ClickException(f"No account has {email=}")
-    set_entitlement(user, Entitlement(Tier(tier), until and until.replace(tzinfo=UTC)))
+    expires_at = until and until.replace(tzinfo=UTC)
+    if expires_at and (tier != Tier.PLUS or expires_at <= get_current_time()):
+        raise click.UsageError(f"--until={until} needs the tier plus and a time in the future")
+    set_entitlement(user, Entitlement(Tier(tier), expires_at))
     db.session.commit()
     click.echo(f"{user.email} is on {user.tier}")

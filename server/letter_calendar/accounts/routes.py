@@ -64,7 +64,11 @@ def reset_inbound_address() -> Me:
 
 @blueprint.get("/me/export")
 @blueprint.output(FileSchema(), content_type="application/zip")
-@limiter.limit(EXPORT_RATE_LIMIT, key_func=get_rate_limit_key)
+@limiter.limit(
+    EXPORT_RATE_LIMIT,
+    key_func=get_rate_limit_key,
+    error_message="You’ve exported your data a lot. Try again in an hour.",
+)
 def export_data() -> Response:
     return send_file(
         build_export(get_user()), as_attachment=True, download_name="letter-calendar.zip"

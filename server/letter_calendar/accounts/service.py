@@ -15,6 +15,7 @@ def create_verified_user(
     email: str, password: str, timezone: str | None = None, locale: str | None = None
 ) -> User:
     """`email` is normalized. A missing zone or locale is taken from the first sign-in."""
+    db.session.execute(delete(User).filter_by(email=email, verified_at=None))
     user = User(
         email=email,
         password_hash=generate_password_hash(password),

@@ -17,6 +17,13 @@ from letter_calendar.feeds.timezones import build_timezone
 
 PRODUCT_ID = "-//Letter Calendar//Feed//EN"
 REFRESH_INTERVAL = timedelta(minutes=15)
+TEXT_ESCAPES = str.maketrans({"\\": r"\\", ";": r"\;", ",": r"\,", "\n": r"\n"})
+
+
+class LiteralText(icalendar.vText):
+    def to_ical(self) -> bytes:
+        r"""Escape as RFC 5545 does. icalendar would turn the `\N` in "C:\Notes" into a newline."""
+        return self.translate(TEXT_ESCAPES).encode()
 
 
 def build_feed(calendar: Calendar, events: Sequence[Event]) -> bytes:
@@ -26,8 +33,8 @@ def build_feed(calendar: Calendar, events: Sequence[Event]) -> bytes:
     feed.add("CALSCALE", "GREGORIAN")
     feed.add("METHOD", "PUBLISH")
     # Each property is given in its standard form and in the older one that most apps read.
-    feed.add("NAME", calendar.name)
-    feed.add("X-WR-CALNAME", icalendar.vText(calendar.name))
+    feed.add("NAME", LiteralText(calendar.name))
+    feed.add("X-WR-CALNAME", LiteralText(calendar.name))
     feed.add("X-APPLE-CALENDAR-COLOR", calendar.color)
     feed.add("REFRESH-INTERVAL", REFRESH_INTERVAL, parameters={"VALUE": "DURATION"})
     feed.add("X-PUBLISHED-TTL", icalendar.vDuration(REFRESH_INTERVAL))
@@ -84,17 +91,17 @@ def build_component(event: Event, fields: EventFields) -> icalendar.Event:
     component.add("SEQUENCE", event.sequence)
     component.add("DTSTAMP", event.updated_at.astimezone(UTC))
     component.add("LAST-MODIFIED", event.updated_at.astimezone(UTC))
-    component.add("SUMMARY", fields.title)
+    component.add("SUMMARY", LiteralText(fields.title))
     component.add("DTSTART", convert_for_feed(fields.start, zone, is_series=bool(fields.rrule)))
     component.add("DTEND", convert_for_feed(fields.end, zone, is_series=bool(fields.rrule)))
     if fields.location:
-        component.add("LOCATION", fields.location)
+        component.add("LOCATION", LiteralText(fields.location))
     if fields.notes:
-        component.add("DESCRIPTION", fields.notes)
+        component.add("DESCRIPTION", LiteralText(fields.notes))
     if fields.alert_minutes is not None:
         alarm = icalendar.Alarm()
         alarm.add("ACTION", "DISPLAY")
-        alarm.add("DESCRIPTION", fields.title)
+        alarm.add("DESCRIPTION", LiteralText(fields.title))
         alarm.add("TRIGGER", timedelta(minutes=-fields.alert_minutes))
         component.add_component(alarm)
     return component

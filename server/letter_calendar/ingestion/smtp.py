@@ -13,6 +13,7 @@ from flask import Flask
 from letter_calendar.config import Settings
 from letter_calendar.database import db
 from letter_calendar.ingestion.emails import accept_email, find_recipient, has_reached_hourly_limit
+from letter_calendar.logs import describe_error
 
 logger = logging.getLogger(__name__)
 
@@ -76,7 +77,7 @@ class InboundHandler:
         return await self.run_in_thread(store_message, envelope.rcpt_tos, envelope.original_content)
 
     async def handle_exception(self, error: Exception) -> str:
-        logger.error("SMTP command failed", exc_info=error)
+        logger.error("SMTP command raised %s", describe_error(error))
         return REPLY_TEMPORARY_FAILURE
 
     async def run_in_thread(self, function: Callable[..., str], *args: Any) -> str:

@@ -8,6 +8,7 @@ from typing import TypeVar
 from sqlalchemy import select
 
 from letter_calendar.database import db, get_current_time
+from letter_calendar.logs import describe_error
 from letter_calendar.notifications.models import OutboxEntry
 from letter_calendar.services import DeliveryError, RecipientRefusedError
 
@@ -36,8 +37,10 @@ def deliver_due_entries(entry_class: type[Entry], send_entry: Callable[[Entry], 
             send_entry(entry)
         except RecipientRefusedError as error:
             logger.warning("Dropping %s id=%s: %s", entry_class.__name__, entry.id, error)
-        except DeliveryError as error:
-            logger.warning("Postponing %s id=%s: %s", entry_class.__name__, entry.id, error)
+        except Exception as error:
+            # Left due, an entry that raises unexpectedly would block all the entries after it.
+            cause = error if isinstance(error, DeliveryError) else describe_error(error)
+            logger.warning("Postponing %s id=%s: %s", entry_class.__name__, entry.id, cause)
             postpone_entry(entry)
             db.session.commit()
             return

@@ -8,7 +8,7 @@ from letter_calendar.enums import ReviewKind
 from letter_calendar.notifications.models import PendingPush
 from letter_calendar.reviews.models import ReviewItem
 from letter_calendar.reviews.queries import select_pending_reviews
-from letter_calendar.services import Push, get_services
+from letter_calendar.services import Push, RecipientRefusedError, get_services
 from letter_calendar.sharing.models import CalendarMember
 from letter_calendar.task_queue import dispatch_after_commit
 
@@ -45,12 +45,22 @@ def send_pending_push(entry: PendingPush) -> None:
     is_pending = db.session.scalar(pending_reviews.where(ReviewItem.id == review.id)) is not None
     if not (is_pending and session.push_token and session.user.notifications_on):
         return
-    get_services().notifier.send_push(
-        Push(
-            token=session.push_token,
-            platform=session.push_platform,
-            title=get_push_title(review),
-            body=review.target_event.title if review.target_event else review.proposed["title"],
-            review_id=str(review.id),
-        )
+    push = Push(
+        token=session.push_token,
+        platform=session.push_platform,
+        title=get_push_title(review),
+        body=review.target_event.title if review.target_event else review.proposed["title"],
+        review_id=str(review.id),
     )
+    try:
+        get_services().notifier.send_push(push)
+    except RecipientRefusedError:
+        remove_push_token(push.token)
+        raise
+
+
+def remove_push_token(token: str) -> None:
+    """Skip a locked session: a sign-out holds it while it waits for this outbox entry."""
+    statement = select(UserSession).filter_by(push_token=token)
+    for session in db.session.scalars(statement.with_for_update(of=UserSession, skip_locked=True)):
+        session.push_token = None

@@ -4,10 +4,11 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 from urllib.parse import unquote, urlsplit
 
+from letter_calendar.config import RELAY_PORTS_BY_SCHEME
 from letter_calendar.services import DeliveryError, Mail, RecipientRefusedError
+from letter_calendar.text import clean_line
 
 TIMEOUT_SECONDS = 10
-DEFAULT_PORTS = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 FIRST_PERMANENT_REPLY_CODE = 500
 
 
@@ -17,8 +18,6 @@ class RelayMailer:
     def __init__(self, relay_url: str, sender: str) -> None:
         self.relay = urlsplit(relay_url)
         self.sender = sender
-        if self.relay.scheme not in DEFAULT_PORTS:
-            raise ValueError(f"MAIL_RELAY_URL scheme must be one of {', '.join(DEFAULT_PORTS)}")
 
     def send_mail(self, mail: Mail) -> None:
         try:
@@ -39,7 +38,8 @@ class RelayMailer:
             raise DeliveryError(f"mail relay request failed: {type(error).__name__}") from error
 
     def open_connection(self) -> smtplib.SMTP:
-        host, port = self.relay.hostname or "", self.relay.port or DEFAULT_PORTS[self.relay.scheme]
+        host = self.relay.hostname or ""
+        port = self.relay.port or RELAY_PORTS_BY_SCHEME[self.relay.scheme]
         if self.relay.scheme == "smtps":
             context = ssl.create_default_context()
             return smtplib.SMTP_SSL(host, port, timeout=TIMEOUT_SECONDS, context=context)
@@ -49,7 +49,8 @@ class RelayMailer:
         message = EmailMessage()
         message["From"] = self.sender
         message["To"] = mail.recipient
-        message["Subject"] = mail.subject
+        # The email package decodes an encoded word in a header value, line breaks included.
+        message["Subject"] = clean_line(mail.subject).replace("=?", "= ?")
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=parseaddr(self.sender)[1].rpartition("@")[2])
         message["Auto-Submitted"] = "auto-generated"
