@@ -22,7 +22,7 @@ def build_calendar_views(
     calendars: UserCalendars, calendar_ids: Collection[UUID]
 ) -> list[CalendarView]:
     accesses = [calendars.get_access(calendar_id) for calendar_id in calendar_ids]
-    is_upcoming = build_ends_after_condition(get_current_time())
+    is_upcoming = build_ends_after_condition(get_current_time(), calendars.user.zone)
     events_by_calendar = defaultdict(list)
     for occurrence in list_first_occurrences(calendar_ids, [is_upcoming], UPCOMING_EVENT_COUNT):
         view = build_event_view(calendars, occurrence.event, occurrence.occurrence_date)

@@ -1,30 +1,46 @@
 """Queries over the occurrence index."""
 
 from collections.abc import Collection, Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, select, true, tuple_
+from sqlalchemy import ColumnElement, func, select, true, tuple_
 from sqlalchemy.orm import aliased
 
 from letter_calendar.accounts.models import User
 from letter_calendar.calendars.models import Calendar
 from letter_calendar.database import db
 from letter_calendar.events.models import Occurrence
-from letter_calendar.events.moments import convert_to_instant
+from letter_calendar.events.moments import convert_to_instant, get_local_date
 from letter_calendar.events.schemas import AgendaQuery, SearchQuery
 from letter_calendar.pagination import SortKey, decode_cursor, split_page
 from letter_calendar.text import fold_text
+
+# Between UTC+14 and UTC-12.
+MAX_ZONE_DIFFERENCE = timedelta(hours=26)
 
 
 def get_sort_key(occurrence: Occurrence) -> SortKey:
     return occurrence.starts_at, occurrence.id
 
 
-def build_ends_after_condition(instant: datetime) -> ColumnElement[bool]:
-    """An occurrence without a duration that starts at `instant` counts too."""
-    return (Occurrence.ends_at >= instant) & (
-        (Occurrence.ends_at > instant) | (Occurrence.starts_at == instant)
+def build_ends_after_condition(instant: datetime, zone: ZoneInfo) -> ColumnElement[bool]:
+    """An all-day occurrence ends at midnight in `zone`. One without a duration at `instant` counts.
+
+    The first term follows from the second, and lets the index do most of the filtering.
+    """
+    return (Occurrence.ends_at >= instant - MAX_ZONE_DIFFERENCE) & func.coalesce(
+        Occurrence.end_date > get_local_date(instant, zone),
+        (Occurrence.ends_at > instant) | (Occurrence.starts_at == instant),
+    )
+
+
+def build_starts_before_condition(instant: datetime, zone: ZoneInfo) -> ColumnElement[bool]:
+    """An all-day occurrence starts at midnight in `zone`."""
+    return (Occurrence.starts_at < instant + MAX_ZONE_DIFFERENCE) & func.coalesce(
+        Occurrence.start_date <= get_local_date(instant - timedelta.resolution, zone),
+        Occurrence.starts_at < instant,
     )
 
 
@@ -63,11 +79,11 @@ def list_agenda_page(
     is_descending = query.order == "desc"
     conditions = build_search_conditions(query) if isinstance(query, SearchQuery) else []
     if query.range_start:
-        conditions.append(
-            build_ends_after_condition(convert_to_instant(query.range_start, user.zone))
-        )
+        range_start = convert_to_instant(query.range_start, user.zone)
+        conditions.append(build_ends_after_condition(range_start, user.zone))
     if query.range_end:
-        conditions.append(Occurrence.starts_at < convert_to_instant(query.range_end, user.zone))
+        range_end = convert_to_instant(query.range_end, user.zone)
+        conditions.append(build_starts_before_condition(range_end, user.zone))
     if query.cursor:
         sort_key, cursor = tuple_(Occurrence.starts_at, Occurrence.id), decode_cursor(query.cursor)
         conditions.append(sort_key < cursor if is_descending else sort_key > cursor)
@@ -85,12 +101,12 @@ def build_search_conditions(query: SearchQuery) -> list[ColumnElement[bool]]:
 
 
 def list_occurrences_between(
-    calendar_ids: Collection[UUID], start: datetime, end: datetime
+    calendar_ids: Collection[UUID], start: datetime, end: datetime, zone: ZoneInfo
 ) -> Sequence[Occurrence]:
     statement = (
         select(Occurrence)
         .where(Occurrence.calendar_id.in_(calendar_ids))
-        .where(build_ends_after_condition(start), Occurrence.starts_at < end)
+        .where(build_ends_after_condition(start, zone), build_starts_before_condition(end, zone))
         .order_by(Occurrence.starts_at, Occurrence.id)
     )
     return db.session.scalars(statement).all()

@@ -88,3 +88,13 @@ def apply_changes(
         duration = get_duration(fields.start, fields.end)
         values["end"] = add_duration(changes["start"], duration) if stays_same_form else None
     return build_fields(values, fields.timezone, is_occurrence=is_occurrence)
+
+
+def apply_proposed_changes(
+    fields: EventFields, changes: FieldValues, *, is_occurrence: bool
+) -> EventFields:
+    """Like `apply_changes`, but a start after the end of the series makes it a single event."""
+    try:
+        return apply_changes(fields, changes, is_occurrence=is_occurrence)
+    except InvalidInputError:
+        return apply_changes(fields, {**changes, "rrule": None})

@@ -47,6 +47,8 @@ class Event(Entity):
     )
     source_uid: Mapped[str | None] = mapped_column(index=True)
     """The UID of the calendar part that the event came from."""
+    source_title: Mapped[str | None]
+    """The title that the event arrived with. Later items are matched against it too."""
     external_uid: Mapped[str] = mapped_column(unique=True, default=generate_external_uid)
     """The UID in the feed."""
     sequence: Mapped[int] = mapped_column(default=0)
@@ -57,6 +59,9 @@ class Event(Entity):
     deleted: Mapped[bool] = mapped_column(default=False)
 
     source_item: Mapped[SourceItem | None] = relationship(lazy="joined")
+
+    def has_uid(self, uid: str) -> bool:
+        return uid in (self.source_uid, self.external_uid)
 
     @property
     def fields(self) -> EventFields:
@@ -127,6 +132,9 @@ class Occurrence(Base):
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
     """An all-day occurrence runs between midnights in the event's zone."""
+    start_date: Mapped[date | None]
+    end_date: Mapped[date | None]
+    """The dates of an all-day occurrence, which are the same in every zone."""
     search_text: Mapped[str]
     has_alert: Mapped[bool]
 

@@ -60,12 +60,21 @@ def is_live(event: Event, occurrence_date: date | None) -> bool:
     return not event.deleted and (occurrence_date is None or has_occurrence(event, occurrence_date))
 
 
+def is_empty_series(event: Event) -> bool:
+    """Whether every occurrence is deleted."""
+    if event.rrule is None:
+        return False
+    deleted_dates = {day for day, exception in event.exceptions.items() if exception is None}
+    dates = iterate_dates(event.rrule, event.fields.start, ZoneInfo(event.timezone))
+    return all(day in deleted_dates for day in dates)
+
+
 def index_occurrences(event: Event) -> None:
     db.session.execute(delete(Occurrence).where(Occurrence.event_id == event.id))
     fields_by_date = {} if event.deleted else expand_event(event)
     rows = [build_row(event, day, fields) for day, fields in fields_by_date.items()]
     if rows:
-        db.session.execute(insert(Occurrence), rows)
+        db.session.execute(insert(Occurrence).execution_options(render_nulls=True), rows)
 
 
 def expand_event(event: Event) -> dict[date | None, EventFields]:
@@ -95,6 +104,8 @@ def build_row(event: Event, occurrence_date: date | None, fields: EventFields) -
         "occurrence_date": occurrence_date,
         "starts_at": convert_to_instant(fields.start, zone),
         "ends_at": convert_to_instant(fields.end, zone),
+        "start_date": fields.start if fields.all_day else None,
+        "end_date": fields.end if fields.all_day else None,
         "search_text": fold_text(" ".join(text for text in texts if text)),
         "has_alert": fields.alert_minutes is not None,
     }

@@ -95,6 +95,11 @@ def convert_until_to_utc(rule: str, zone: tzinfo) -> str:
     return format_rule(parts)
 
 
+def end_rule_on(rule: str, last_date: date) -> str:
+    parts = {name: value for name, value in parse_rule(rule).items() if name != "COUNT"}
+    return format_rule(parts | {"UNTIL": f"{last_date:%Y%m%d}"})
+
+
 def has_end(rule: str) -> bool:
     return not parse_rule(rule).keys().isdisjoint({"COUNT", "UNTIL"})
 

@@ -1,14 +1,12 @@
-from collections.abc import Iterable
+from collections.abc import Mapping
+from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
-
-from sqlalchemy import select
 
 from letter_calendar.accounts.models import User
 from letter_calendar.calendars.access import UserCalendars, lock_calendars
 from letter_calendar.calendars.models import Calendar
 from letter_calendar.database import db, get_current_time
-from letter_calendar.enums import ReviewState
 from letter_calendar.errors import ConflictError, InvalidInputError, NotFoundError
 from letter_calendar.events.fields import (
     FieldValues,
@@ -20,15 +18,27 @@ from letter_calendar.events.models import Event
 from letter_calendar.events.occurrences import (
     get_occurrence_fields,
     index_occurrences,
+    is_empty_series,
     is_live,
     list_dates_until,
     shift_to_date,
 )
 from letter_calendar.events.schemas import EventChanges, EventFields, NewEvent
-from letter_calendar.reviews.models import ReviewItem
+from letter_calendar.reviews.synchronization import synchronize_pending_updates
 
 # A series passes a change of these on to an edited occurrence that had not changed them itself.
 INHERITED_FIELD_NAMES = ("title", "location", "notes", "alert_minutes")
+
+Exceptions = Mapping[date, EventFields | None]
+
+
+@dataclass(frozen=True)
+class EventSource:
+    """The item that an event came from, and how its sender identifies the event."""
+
+    item_id: UUID | None
+    uid: str | None
+    title: str | None
 
 
 def get_event(calendars: UserCalendars, event_id: UUID, occurrence_date: date | None) -> Event:
@@ -68,26 +78,28 @@ def publish_event(
     calendar: Calendar,
     fields: EventFields,
     *,
-    source_item_id: UUID | None = None,
-    source_uid: str | None = None,
-    excluded_dates: Iterable[date] = (),
+    source: EventSource | None = None,
+    exceptions: Exceptions | None = None,
     sequence: int = 0,
 ) -> Event:
     """Add an event to a locked, writable calendar."""
-    event = Event(
-        calendar_id=calendar.id,
-        created_by=user.id,
-        source_item_id=source_item_id,
-        source_uid=source_uid,
-        sequence=sequence,
-    )
+    event = Event(calendar_id=calendar.id, created_by=user.id, sequence=sequence)
     event.fields = fields
-    event.exceptions = keep_valid_exceptions(fields, dict.fromkeys(excluded_dates))
+    event.exceptions = keep_valid_exceptions(fields, exceptions or {})
+    if source:
+        record_source(event, source)
     db.session.add(event)
     db.session.flush()
     index_occurrences(event)
     calendar.invalidate_feed()
     return event
+
+
+def record_source(event: Event, source: EventSource) -> None:
+    """An event keeps the first source that it has."""
+    event.source_item_id = event.source_item_id or source.item_id
+    event.source_uid = event.source_uid or source.uid
+    event.source_title = event.source_title or source.title
 
 
 def edit_event(
@@ -143,7 +155,7 @@ def inherit_series_changes(
 
 
 def keep_valid_exceptions(
-    series: EventFields, exceptions: dict[date, EventFields | None]
+    series: EventFields, exceptions: Exceptions
 ) -> dict[date, EventFields | None]:
     dates = set(list_dates_until(series, max(exceptions, default=date.min)))
     return {day: exception for day, exception in exceptions.items() if day in dates}
@@ -160,19 +172,9 @@ def remove_event(calendars: UserCalendars, event: Event, occurrence_date: date |
 
 
 def record_change(calendar: Calendar, event: Event) -> None:
+    event.deleted = event.deleted or is_empty_series(event)
     event.sequence += 1
     event.updated_at = get_current_time()
     index_occurrences(event)
     calendar.invalidate_feed()
     synchronize_pending_updates(event)
-
-
-def synchronize_pending_updates(event: Event) -> None:
-    """A pending update follows its event to another calendar, and expires with its target."""
-    is_pending = ReviewItem.state == ReviewState.PENDING
-    for review in db.session.scalars(
-        select(ReviewItem).where(ReviewItem.target_event_id == event.id, is_pending)
-    ):
-        review.calendar_id = event.calendar_id
-        if not is_live(event, review.occurrence_date):
-            review.state = ReviewState.EXPIRED

@@ -3,7 +3,7 @@
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from letter_calendar.events.fields import apply_changes
+from letter_calendar.events.fields import apply_proposed_changes
 from letter_calendar.events.moments import (
     get_duration,
     get_local_date,
@@ -14,14 +14,14 @@ from letter_calendar.events.recurrence import has_end, list_first_dates
 from letter_calendar.events.schemas import EventFields
 from letter_calendar.ingestion.matching import Target
 from letter_calendar.ingestion.proposals import Proposal
-from letter_calendar.ingestion.similarity import is_equivalent
+from letter_calendar.ingestion.similarity import is_new_location
 
 
 def compute_changes(proposal: Proposal, target: Target) -> dict[str, Any]:
     """Return only what the item changes. The user's title, notes and duration stay."""
     proposed, current = proposal.fields, target.fields
-    changes = {} if repeats_series(proposed, current) else compute_time_changes(proposal, target)
-    if proposed.location and not is_equivalent(proposed.location, current.location or ""):
+    changes = {} if repeats_series(proposal, current) else compute_time_changes(proposal, target)
+    if is_new_location(proposed.location, current.location):
         changes["location"] = proposed.location
     if proposed.notes and not current.notes and changes:
         changes["notes"] = proposed.notes
@@ -38,7 +38,8 @@ def compute_time_changes(proposal: Proposal, target: Target) -> dict[str, Any]:
         values["end"] = proposed.end
     if proposed.rrule:
         values["rrule"] = proposed.rrule
-    updated = apply_changes(current, values, is_occurrence=target.occurrence_date is not None)
+    is_occurrence = target.occurrence_date is not None
+    updated = apply_proposed_changes(current, values, is_occurrence=is_occurrence)
     is_unchanged = (
         is_same_moment(updated.start, current.start)
         and is_same_moment(updated.end, current.end)
@@ -47,8 +48,9 @@ def compute_time_changes(proposal: Proposal, target: Target) -> dict[str, Any]:
     return {} if is_unchanged else values
 
 
-def repeats_series(proposed: EventFields, current: EventFields) -> bool:
-    """Whether `proposed` describes the rest of the `current` series, as a reminder does."""
+def repeats_series(proposal: Proposal, current: EventFields) -> bool:
+    """Whether `proposal` describes the rest of the `current` series, as a reminder does."""
+    proposed = proposal.fields
     if not (proposed.rrule and current.rrule):
         return False
     zone = ZoneInfo(current.timezone)
@@ -59,8 +61,10 @@ def repeats_series(proposed: EventFields, current: EventFields) -> bool:
     ]
     if not has_end(proposed.rrule):
         proposed_dates = proposed_dates[: len(remaining_dates)]
-    has_same_time = proposed.all_day or (
-        is_same_moment(move_to_date(current.start, first_day, zone), proposed.start)
-        and get_duration(current.start, current.end) == get_duration(proposed.start, proposed.end)
+    has_same_time = proposed.all_day or is_same_moment(
+        move_to_date(current.start, first_day, zone), proposed.start
     )
-    return has_same_time and proposed_dates == remaining_dates
+    has_same_duration = proposal.extracted.end is None or (
+        get_duration(current.start, current.end) == get_duration(proposed.start, proposed.end)
+    )
+    return has_same_time and has_same_duration and proposed_dates == remaining_dates

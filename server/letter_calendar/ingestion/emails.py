@@ -20,11 +20,15 @@ from letter_calendar.extraction.forwarding_confirmation import (
     ForwardingConfirmation,
     find_forwarding_confirmation,
 )
-from letter_calendar.ingestion.intake import add_item, find_accepted_item, queue_item
+from letter_calendar.ingestion.intake import (
+    add_item,
+    find_accepted_item,
+    queue_email_text,
+    queue_item,
+)
 from letter_calendar.ingestion.media import store_originals
 from letter_calendar.ingestion.models import SourceItem
 from letter_calendar.services import get_settings
-from letter_calendar.task_queue import EMAIL_QUEUE, dispatch_after_commit
 from letter_calendar.text import clean_line
 
 MONTHLY_LIMIT_MESSAGE = "monthly limit reached"
@@ -86,7 +90,7 @@ def accept_email(user: User, message: bytes) -> SourceItem:
         item.mark_failed(FailureCode.MONTHLY_LIMIT, MONTHLY_LIMIT_MESSAGE)
     add_item(user, item)
     if item.error:
-        dispatch_after_commit("store_email_text", str(item.id), queue=EMAIL_QUEUE)
+        queue_email_text(item)
     else:
         queue_item(item)
     return item
@@ -104,7 +108,11 @@ def compute_digest(headers: dict[str, str], body: bytes) -> str:
 
 
 def decode_subject(raw_subject: str) -> str | None:
-    subject = str(policy.default.header_fetch_parse("subject", raw_subject))
+    """A subject that cannot be decoded is kept as it is, because raising would refuse the mail."""
+    try:
+        subject = str(policy.default.header_fetch_parse("subject", raw_subject))
+    except UnicodeError:
+        subject = raw_subject
     return clean_line(subject)[:MAX_SUBJECT_LENGTH] or None
 
 

@@ -27,6 +27,11 @@ def add_item(user: User, item: SourceItem) -> None:
 
 
 def queue_item(item: SourceItem) -> None:
-    item.queued_at = get_current_time()
+    item.queued_at, item.claimed_until = get_current_time(), None
     queue = EMAIL_QUEUE if item.kind == SourceKind.EMAIL else SCAN_QUEUE
     dispatch_after_commit("process_item", str(item.id), queue=queue)
+
+
+def queue_email_text(item: SourceItem) -> None:
+    """Have the text of an email that is not extracted stored for its card."""
+    dispatch_after_commit("store_email_text", str(item.id), queue=EMAIL_QUEUE)

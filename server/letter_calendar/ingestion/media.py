@@ -1,5 +1,6 @@
 """Originals and their previews, in a directory per item under MEDIA_STORAGE_URL."""
 
+import logging
 import os
 import uuid
 from collections.abc import Sequence
@@ -15,6 +16,8 @@ from letter_calendar.database import db, get_current_time
 from letter_calendar.ingestion.models import MediaDeletion, SourceItem
 from letter_calendar.services import get_settings
 from letter_calendar.task_queue import dispatch_after_commit
+
+logger = logging.getLogger(__name__)
 
 # Far longer than any request takes between storing its files and committing its item.
 UNCLAIMED_MEDIA_LIFETIME = timedelta(hours=1)
@@ -60,7 +63,12 @@ def keep_media(media_key: str) -> None:
 
 
 def read_originals(item: SourceItem) -> list[bytes]:
-    return [read_file(f"{item.media_key}/original-{index}") for index in range(item.file_count)]
+    """Return no file if the storage has lost one of them."""
+    try:
+        return [read_file(f"{item.media_key}/original-{index}") for index in range(item.file_count)]
+    except FileNotFoundError:
+        logger.error("Originals of item id=%s are missing", item.id)
+        return []
 
 
 def store_preview(item: SourceItem, page_index: int, jpeg: bytes) -> None:

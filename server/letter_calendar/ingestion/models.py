@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
@@ -69,6 +69,10 @@ class Outcome(Entity):
     kind: Mapped[OutcomeKind]
     extracted: Mapped[dict[str, Any]]
     """The event as it was read, as `EventFields` in JSON."""
+    evidence: Mapped[list[dict[str, Any]]] = mapped_column(default=list)
+    start_date: Mapped[date] = mapped_column(index=True)
+    previous_date: Mapped[date | None] = mapped_column(index=True)
+    """The date that the item says the event has moved from."""
     event_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("events.id", ondelete="CASCADE"), index=True
     )

@@ -1,15 +1,12 @@
-"""Compares a proposal with the new events that already wait in Review."""
+"""Compares a proposal with the items that already wait in Review."""
 
 from collections.abc import Sequence
-from dataclasses import asdict
-from datetime import date
-from zoneinfo import ZoneInfo
 
 from letter_calendar.enums import ReviewKind
 from letter_calendar.events.moments import get_local_date, is_same_moment
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.ingestion.proposals import Proposal
-from letter_calendar.ingestion.similarity import is_equivalent, is_similar
+from letter_calendar.ingestion.similarity import is_equivalent, is_new_location, is_similar
 from letter_calendar.reviews.models import ReviewItem
 
 LATER_CANCELLED = HoldReason("later_cancelled", "A later message says that this is cancelled")
@@ -29,7 +26,7 @@ def find_identical_review(reviews: Sequence[ReviewItem], proposal: Proposal) -> 
             and (proposal.extracted.end is None or is_same_moment(pending.end, proposed.end))
             and pending.rrule == proposed.rrule
             and is_equivalent(pending.title, proposed.title)
-            and (not proposed.location or is_equivalent(pending.location or "", proposed.location))
+            and not is_new_location(proposed.location, pending.location)
         ):
             return review
     return None
@@ -37,18 +34,13 @@ def find_identical_review(reviews: Sequence[ReviewItem], proposal: Proposal) -> 
 
 def flag_superseded_reviews(reviews: Sequence[ReviewItem], proposal: Proposal) -> list[HoldReason]:
     """Warn on each pending event that `proposal` contradicts; return the proposal's own reasons."""
-    zone = ZoneInfo(proposal.fields.timezone)
-    moments = (proposal.fields.start, proposal.extracted.previous_start)
-    days: set[date] = {get_local_date(moment, zone) for moment in moments if moment}
-    superseded = [
+    similar_reviews = [
         review
         for review in reviews
-        if review.kind == ReviewKind.NEW
-        and get_local_date(review.extracted_fields.start, zone) in days
+        if get_local_date(review.extracted_fields.start, proposal.zone) in proposal.search_dates
         and is_similar(review.extracted_fields.title, proposal.fields.title)
     ]
-    warning = asdict(LATER_CANCELLED if proposal.is_cancellation else LATER_CHANGED)
-    for review in superseded:
-        if warning not in review.reasons:
-            review.reasons = [warning, *review.reasons]
-    return [SIMILAR_PENDING] if superseded else []
+    for review in similar_reviews:
+        if not review.is_cancellation:
+            review.add_reason(LATER_CANCELLED if proposal.is_cancellation else LATER_CHANGED)
+    return [SIMILAR_PENDING] if similar_reviews else []

@@ -1,7 +1,6 @@
 """Takes an accepted item through extraction to its outcome. Every step can be repeated safely."""
 
 import logging
-import traceback
 from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
@@ -16,11 +15,17 @@ from letter_calendar.enums import FailureCode, OutcomeKind, SourceKind, SourceSt
 from letter_calendar.errors import NotFoundError
 from letter_calendar.extraction.types import Extraction, ExtractionContext, UnreadableItemError
 from letter_calendar.ingestion.filing import file_events
-from letter_calendar.ingestion.intake import queue_item
+from letter_calendar.ingestion.intake import queue_email_text, queue_item
 from letter_calendar.ingestion.media import read_originals, store_preview
 from letter_calendar.ingestion.models import SourceItem
+from letter_calendar.logs import describe_error
 from letter_calendar.services import get_services, get_settings
-from letter_calendar.task_queue import HARD_TIMEOUT_MARGIN_SECONDS
+from letter_calendar.task_queue import (
+    EMAIL_QUEUE,
+    HARD_TIMEOUT_MARGIN_SECONDS,
+    SCAN_QUEUE,
+    count_queued_tasks,
+)
 from letter_calendar.text import clean_line, replace_unstorable_characters
 
 logger = logging.getLogger(__name__)
@@ -28,6 +33,8 @@ logger = logging.getLogger(__name__)
 # An attempt is lost when its worker dies, which can also be a deployment rather than the item.
 MAX_ATTEMPTS = 3
 REQUEUE_DELAY = timedelta(seconds=30)
+# While a queue has a backlog, a waiting item's task is most likely in it.
+BACKLOG_REQUEUE_DELAY = timedelta(minutes=15)
 MAX_REQUEUED_ITEMS = 500
 
 UNREADABLE_MESSAGE = "This couldn’t be read"
@@ -54,12 +61,8 @@ def process_item(item_id: UUID) -> None:
         return
     expire_entitlement(item.user)
     context = build_context(item)
-    try:
-        # The files are read before the claim, so that a storage outage uses up no attempt.
-        originals = read_originals(item)
-    except FileNotFoundError:
-        logger.exception("Originals of item id=%s are missing", item_id)
-        originals = []
+    # The files are read before the claim, so that a storage outage uses up no attempt.
+    originals = read_originals(item)
     if not claim_item(item):
         return
     try:
@@ -67,6 +70,9 @@ def process_item(item_id: UUID) -> None:
     except UnreadableItemError as error:
         logger.info("Item id=%s is unreadable: %s", item_id, type(error).__name__)
         record_unreadable_item(item, error.user_message)
+    except Exception as error:
+        logger.error("Extraction of item id=%s raised %s", item_id, describe_error(error))
+        retry_item(item)
     else:
         record_extraction(item, extraction)
     db.session.commit()
@@ -75,11 +81,13 @@ def process_item(item_id: UUID) -> None:
 def store_email_text(item_id: UUID) -> None:
     """Give the card of an email that is not extracted its original."""
     item = db.session.get(SourceItem, item_id)
-    if item is None:
+    originals = read_originals(item) if item else []
+    if item is None or not originals:
         return
     with suppress(UnreadableItemError):
-        [message] = read_originals(item)
-        store_original(item, get_services().extractor.read_email_text(message, build_context(item)))
+        store_original(
+            item, get_services().extractor.read_email_text(originals[0], build_context(item))
+        )
     db.session.commit()
 
 
@@ -116,15 +124,8 @@ def run_extractor(
         if item.kind == SourceKind.EMAIL:
             return extractor.extract_email(originals[0], context)
         return extractor.extract_files(originals, context)
-    except UnreadableItemError:
-        raise
     except SoftTimeLimitExceeded as error:
         raise UnreadableItemError("extraction timed out", TIMEOUT_MESSAGE) from error
-    except Exception as error:
-        # The exception's message can quote the item, so only its type and its stack are logged.
-        stack = "".join(traceback.format_tb(error.__traceback__))
-        logger.error("%s while extracting item id=%s\n%s", type(error).__name__, item.id, stack)
-        raise UnreadableItemError("the extractor raised", UNREADABLE_MESSAGE) from error
 
 
 def lock_unfinished_item(item: SourceItem) -> UserCalendars | None:
@@ -144,6 +145,13 @@ def lock_unfinished_item(item: SourceItem) -> UserCalendars | None:
 def record_unreadable_item(item: SourceItem, message: str) -> None:
     if lock_unfinished_item(item):
         item.mark_failed(FailureCode.UNREADABLE, message)
+        if item.kind == SourceKind.EMAIL:
+            queue_email_text(item)
+
+
+def retry_item(item: SourceItem) -> None:
+    if lock_unfinished_item(item):
+        queue_item(item)
 
 
 def record_extraction(item: SourceItem, extraction: Extraction) -> None:
@@ -178,13 +186,21 @@ def find_failure(extraction: Extraction, outcome_kinds: set[OutcomeKind]) -> Fai
     return FailureCode.NO_DATE
 
 
+def get_requeue_delay(queue: str) -> timedelta:
+    return BACKLOG_REQUEUE_DELAY if count_queued_tasks(queue) else REQUEUE_DELAY
+
+
 def requeue_stalled_items() -> None:
     """Queue again the items whose task or worker was lost."""
+    now = get_current_time()
+    is_email = SourceItem.kind == SourceKind.EMAIL
+    has_lost_worker = SourceItem.claimed_until.is_not(None)
+    has_lost_task = (is_email & (SourceItem.queued_at < now - get_requeue_delay(EMAIL_QUEUE))) | (
+        ~is_email & (SourceItem.queued_at < now - get_requeue_delay(SCAN_QUEUE))
+    )
     stalled_items = db.session.scalars(
         select(SourceItem)
-        .where(
-            build_claimable_condition(), SourceItem.queued_at < get_current_time() - REQUEUE_DELAY
-        )
+        .where(build_claimable_condition(), has_lost_worker | has_lost_task)
         .order_by(SourceItem.queued_at)
         .limit(MAX_REQUEUED_ITEMS)
         .with_for_update(key_share=True, skip_locked=True)

@@ -100,8 +100,10 @@ def get_source_item(source_item_id: UUID) -> SourceItemDetail:
 def get_media(source_item_id: UUID, query_data: MediaQuery) -> Response:
     item = service.get_visible_item(load_calendars(get_user()), source_item_id)
     if query_data.page is None:
-        original = BytesIO(read_originals(item)[0])
-        return send_file(original, as_attachment=True, download_name="original")
+        originals = read_originals(item)
+        if not originals:
+            raise NotFoundError("original")
+        return send_file(BytesIO(originals[0]), as_attachment=True, download_name="original")
     if query_data.page >= len(item.page_sizes):
         raise NotFoundError("page")
     return Response(read_preview(item, query_data.page), mimetype="image/jpeg")

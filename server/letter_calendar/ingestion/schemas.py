@@ -7,6 +7,7 @@ from pydantic import Field
 
 from letter_calendar.enums import FailureCode, OutcomeKind, SourceStatus
 from letter_calendar.events.schemas import EventFields, SourceSummary
+from letter_calendar.extraction.types import EvidenceField
 from letter_calendar.pagination import PageQuery
 from letter_calendar.schemas import ApiModel
 
@@ -33,6 +34,29 @@ class ScanResult(ApiModel):
     error: str | None
 
 
+class SpanView(ApiModel):
+    """Code point offsets into `original.bodyText`; `end` is exclusive."""
+
+    start: int
+    end: int
+
+
+class BoxView(ApiModel):
+    """A rectangle on `original.pages[pageIndex]`, in fractions of the page's size."""
+
+    page_index: int
+    left: float
+    top: float
+    width: float
+    height: float
+
+
+class EvidenceView(ApiModel):
+    field: EvidenceField
+    span: SpanView | None
+    box: BoxView | None
+
+
 class OutcomeView(ApiModel):
     """What became of one event in an item."""
 
@@ -44,6 +68,7 @@ class OutcomeView(ApiModel):
     event_id: UUID | None = Field(description="Null once the event is deleted.")
     review_id: UUID | None
     source: SourceSummary
+    evidence: list[EvidenceView] = Field(default_factory=list)
     created_at: datetime
 
 

@@ -15,29 +15,31 @@ NUMBER = re.compile(r"\d+")
 FILLER_WORDS = frozenset({"a", "an", "and", "at", "for", "of", "our", "the", "to", "with", "your"})
 
 
-def list_keywords(text: str) -> str:
-    return " ".join(word for word in WORD.findall(fold_text(text)) if word not in FILLER_WORDS)
+def extract_keywords(text: str) -> frozenset[str]:
+    """A text without a keyword, such as an emoji, is its own keyword."""
+    folded_text = fold_text(text)
+    return frozenset(WORD.findall(folded_text)) - FILLER_WORDS or frozenset([folded_text])
 
 
 def compute_similarity(first: str, second: str) -> float:
-    """Return 0 to 100. A text that contains all the words of the other scores 100."""
+    """Return 0 to 100. A text that contains all the keywords of the other scores 100."""
     first_numbers, second_numbers = set(NUMBER.findall(first)), set(NUMBER.findall(second))
     if first_numbers - second_numbers and second_numbers - first_numbers:
         # "Year 3 trip" is not "Year 4 trip".
         return 0
-    if fold_text(first) == fold_text(second):
-        return 100
-    return fuzz.token_set_ratio(list_keywords(first), list_keywords(second))
+    return fuzz.token_set_ratio(*(" ".join(extract_keywords(text)) for text in (first, second)))
 
 
 def is_similar(first: str, second: str) -> bool:
+    """Enough to propose an update, which the user checks."""
     return compute_similarity(first, second) >= MIN_SIMILARITY
 
 
 def is_equivalent(first: str, second: str) -> bool:
-    """Whether one text only repeats the other, possibly with more words.
+    """Enough to drop an event as a duplicate. "Swimming gala" is only similar to "Swimming"."""
+    return extract_keywords(first) == extract_keywords(second)
 
-    Stricter than `is_similar`: "Tom’s swimming lesson" is similar to "Ana’s swimming lesson",
-    and treating it as a repetition would drop an event.
-    """
-    return compute_similarity(first, second) == 100
+
+def is_new_location(proposed: str | None, current: str | None) -> bool:
+    """Whether `proposed` has a keyword that `current` lacks, as "Sports hall" has for "Hall"."""
+    return bool(proposed and extract_keywords(proposed) - extract_keywords(current or ""))

@@ -8,6 +8,7 @@ from letter_calendar.events.schemas import EventFields
 from letter_calendar.events.views import build_page_path, build_source_summary
 from letter_calendar.ingestion.models import Outcome, SourceItem
 from letter_calendar.ingestion.schemas import (
+    EvidenceView,
     Original,
     OutcomeView,
     PageView,
@@ -85,6 +86,7 @@ def build_outcome_view(calendars: UserCalendars, outcome: Outcome) -> OutcomeVie
         event_id=event.id if event else None,
         review_id=outcome.review_id,
         source=build_source_summary(outcome.source_item),
+        evidence=[EvidenceView(**evidence) for evidence in outcome.evidence],
         created_at=outcome.created_at,
     )
 

@@ -1,3 +1,4 @@
+from dataclasses import asdict
 from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
@@ -7,10 +8,11 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from letter_calendar.database import Entity, get_current_time
 from letter_calendar.enums import ReviewKind, ReviewState
-from letter_calendar.events.fields import apply_changes, get_stated_values
+from letter_calendar.events.fields import apply_proposed_changes, get_stated_values
 from letter_calendar.events.models import Event
 from letter_calendar.events.occurrences import get_occurrence_fields
 from letter_calendar.events.schemas import EventChanges, EventFields
+from letter_calendar.extraction.types import HoldReason
 from letter_calendar.ingestion.models import SourceItem
 
 REVIEW_LIFETIME = timedelta(days=30)
@@ -53,6 +55,9 @@ class ReviewItem(Entity):
         ForeignKey("events.id", ondelete="SET NULL"), index=True
     )
     """The event that approval published."""
+    decided_by: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     source_item: Mapped[SourceItem] = relationship(lazy="joined", innerjoin=True)
@@ -77,9 +82,13 @@ class ReviewItem(Entity):
         has_expired = self.state == ReviewState.PENDING and self.expires_at <= get_current_time()
         return ReviewState.EXPIRED if has_expired else self.state
 
+    def add_reason(self, reason: HoldReason) -> None:
+        if asdict(reason) not in self.reasons:
+            self.reasons = [asdict(reason), *self.reasons]
+
     def get_updated_fields(self, target: Event) -> EventFields:
         """Return the target as it is now, with this update's changes."""
-        return apply_changes(
+        return apply_proposed_changes(
             get_occurrence_fields(target, self.occurrence_date),
             get_stated_values(EventChanges.model_validate(self.changes)),
             is_occurrence=self.occurrence_date is not None,

@@ -6,8 +6,7 @@ from pydantic import Field
 
 from letter_calendar.enums import ReviewKind, ReviewState
 from letter_calendar.events.schemas import EventChanges, EventFields, EventView, SourceSummary
-from letter_calendar.extraction.types import EvidenceField
-from letter_calendar.ingestion.schemas import Original
+from letter_calendar.ingestion.schemas import EvidenceView, Original
 from letter_calendar.schemas import ApiModel
 
 ChangedField = Literal["start", "end", "location", "notes", "rrule"]
@@ -16,29 +15,6 @@ ChangedField = Literal["start", "end", "location", "notes", "rrule"]
 class ReasonView(ApiModel):
     code: str
     message: str
-
-
-class SpanView(ApiModel):
-    """Code point offsets into `original.bodyText`; `end` is exclusive."""
-
-    start: int
-    end: int
-
-
-class BoxView(ApiModel):
-    """A rectangle on `original.pages[pageIndex]`, in fractions of the page's size."""
-
-    page_index: int
-    left: float
-    top: float
-    width: float
-    height: float
-
-
-class EvidenceView(ApiModel):
-    field: EvidenceField
-    span: SpanView | None
-    box: BoxView | None
 
 
 class ReviewView(ApiModel):

@@ -12,7 +12,15 @@ from letter_calendar.errors import ConflictError, ForbiddenError, InvalidInputEr
 from letter_calendar.events.fields import apply_changes, get_stated_values
 from letter_calendar.events.models import Event
 from letter_calendar.events.occurrences import is_live
-from letter_calendar.events.service import edit_event, publish_event, remove_event, require_sequence
+from letter_calendar.events.service import (
+    EventSource,
+    edit_event,
+    publish_event,
+    record_source,
+    remove_event,
+    require_sequence,
+)
+from letter_calendar.events.splitting import split_off_earlier_occurrences
 from letter_calendar.extraction.types import MISSING_TIME_CODE
 from letter_calendar.pagination import PageQuery, fetch_newest_page
 from letter_calendar.reviews.models import ReviewItem
@@ -90,7 +98,7 @@ def quick_approve_reviews(user: User, review_ids: Sequence[UUID]) -> None:
 
 
 def publish_review(calendars: UserCalendars, review: ReviewItem, approval: Approval) -> None:
-    review.state = ReviewState.APPROVED
+    review.state, review.decided_by = ReviewState.APPROVED, calendars.user.id
     if review.target_event and not approval.as_new_event:
         apply_update(calendars, review, review.target_event, approval)
         review.event_id = review.target_event.id
@@ -108,9 +116,8 @@ def publish_new_event(calendars: UserCalendars, review: ReviewItem, approval: Ap
         calendars.user,
         calendars.get_writable(calendar_id),
         apply_changes(review.extracted_fields, get_stated_values(approval)),
-        source_item_id=review.source_item_id,
-        source_uid=review.source_uid,
-        excluded_dates=map(date.fromisoformat, review.excluded_dates),
+        source=build_event_source(review),
+        exceptions=dict.fromkeys(map(date.fromisoformat, review.excluded_dates)),
         sequence=APPROVED_SEQUENCE,
     )
 
@@ -127,14 +134,23 @@ def apply_update(
         get_stated_values(approval),
         is_occurrence=review.occurrence_date is not None,
     )
+    # A sender who uses the series' UID states the whole series; anyone else, what is to come.
+    if "rrule" in review.changes and not (review.source_uid and event.has_uid(review.source_uid)):
+        split_off_earlier_occurrences(calendars, event, fields.start)
     edit_event(calendars, event, review.occurrence_date, dict(fields), approval.calendar_id)
-    event.source_item_id = event.source_item_id or review.source_item_id
-    event.source_uid = event.source_uid or review.source_uid
+    for day in map(date.fromisoformat, review.excluded_dates):
+        if is_live(event, day):
+            remove_event(calendars, event, day)
+    record_source(event, build_event_source(review))
+
+
+def build_event_source(review: ReviewItem) -> EventSource:
+    return EventSource(review.source_item_id, review.source_uid, review.extracted_fields.title)
 
 
 def reject_review(user: User, review_id: UUID) -> ReviewItem:
     review = get_pending_review(lock_calendars(user), review_id)
-    review.state = ReviewState.REJECTED
+    review.state, review.decided_by = ReviewState.REJECTED, user.id
     return review
 
 
@@ -143,11 +159,14 @@ def reopen_review(user: User, review_id: UUID) -> ReviewItem:
     calendars = lock_calendars(user)
     review = get_decidable_review(calendars, review_id)
     event = db.session.get(Event, review.event_id) if review.event_id else None
-    if review.expires_at <= get_current_time() or not can_reopen(review, event):
+    # Reopening shows the original again, which nobody may do against its sender's decision.
+    is_permitted = user.id in (review.decided_by, review.source_item.user_id)
+    has_expired = review.expires_at <= get_current_time()
+    if not is_permitted or has_expired or not can_reopen(review, event):
         raise ConflictError("already_handled", "That can no longer be undone")
     if event:
         remove_event(calendars, event, None)
-    review.state, review.event_id = ReviewState.PENDING, None
+    review.state, review.event_id, review.decided_by = ReviewState.PENDING, None, None
     return review
 
 

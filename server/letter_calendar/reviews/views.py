@@ -10,11 +10,11 @@ from letter_calendar.events.views import (
     build_occurrence_views,
     build_source_summary,
 )
+from letter_calendar.ingestion.schemas import EvidenceView
 from letter_calendar.ingestion.views import build_original
 from letter_calendar.reviews.models import ReviewItem
 from letter_calendar.reviews.schemas import (
     ChangedField,
-    EvidenceView,
     ReasonView,
     ReviewDetail,
     ReviewView,
@@ -71,7 +71,7 @@ def build_review_detail(calendars: UserCalendars, review: ReviewItem) -> ReviewD
         **dict(view),
         extracted=review.extracted_fields,
         original=build_original(review.source_item) if view.source else None,
-        evidence=[EvidenceView(**evidence) for evidence in review.evidence],
+        evidence=[EvidenceView(**evidence) for evidence in review.evidence if view.source],
         overlapping_events=list_overlapping_events(calendars, view),
     )
 
@@ -82,7 +82,7 @@ def list_overlapping_events(calendars: UserCalendars, review: ReviewView) -> lis
     is_open = review.state == ReviewState.PENDING and not review.is_cancellation
     if not (is_open and isinstance(start, datetime) and isinstance(end, datetime)):
         return []
-    occurrences = list_occurrences_between(calendars.accesses, start, end)
+    occurrences = list_occurrences_between(calendars.accesses, start, end, calendars.user.zone)
     return [
         event
         for event in build_occurrence_views(calendars, occurrences)

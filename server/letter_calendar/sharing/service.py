@@ -9,16 +9,15 @@ from letter_calendar.accounts.models import User
 from letter_calendar.calendars.access import load_calendars, lock_calendars
 from letter_calendar.calendars.holds import repair_default_calendar
 from letter_calendar.database import db, get_current_time
-from letter_calendar.enums import MemberState, ReviewKind, ReviewState
+from letter_calendar.enums import MemberState
 from letter_calendar.errors import (
     ConflictError,
     InvalidInputError,
     NotFoundError,
     PlusRequiredError,
 )
-from letter_calendar.ingestion.models import SourceItem
 from letter_calendar.notifications.mail import queue_mail
-from letter_calendar.reviews.models import ReviewItem
+from letter_calendar.reviews.synchronization import withdraw_reviews
 from letter_calendar.services import Mail, get_settings
 from letter_calendar.sharing.models import CalendarMember
 
@@ -68,22 +67,6 @@ def remove_member(user: User, calendar_id: UUID, member_id: UUID) -> None:
     if former_user:
         withdraw_reviews(former_user, calendar_id)
         repair_default_calendar(former_user)
-
-
-def withdraw_reviews(former_user: User, calendar_id: UUID) -> None:
-    """Give a former member their pending items back, as new events that need a calendar."""
-    reviews = db.session.scalars(
-        select(ReviewItem)
-        .join(ReviewItem.source_item)
-        .where(SourceItem.user_id == former_user.id, ReviewItem.calendar_id == calendar_id)
-        .where(ReviewItem.state == ReviewState.PENDING)
-    )
-    for review in reviews.all():
-        if review.is_cancellation:
-            review.state = ReviewState.EXPIRED
-        else:
-            review.kind, review.changes = ReviewKind.NEW, {}
-            review.calendar_id = review.target_event_id = review.occurrence_date = None
 
 
 def select_invites(user: User) -> Select[CalendarMember]:

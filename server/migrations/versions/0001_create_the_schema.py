@@ -265,6 +265,7 @@ def upgrade() -> None:
         sa.Column("indexed_until", sa.Date(), nullable=True),
         sa.Column("source_item_id", sa.Uuid(), nullable=True),
         sa.Column("source_uid", sa.Text(), nullable=True),
+        sa.Column("source_title", sa.Text(), nullable=True),
         sa.Column("external_uid", sa.Text(), nullable=False),
         sa.Column("sequence", sa.Integer(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=True),
@@ -306,6 +307,8 @@ def upgrade() -> None:
         sa.Column("occurrence_date", sa.Date(), nullable=True),
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
         sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("has_alert", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -350,6 +353,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(kind = 'update') = (target_event_id IS NOT NULL)",
@@ -367,6 +371,12 @@ def upgrade() -> None:
             ["calendars.id"],
             name=op.f("fk_review_items_calendar_id"),
             ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["decided_by"],
+            ["users.id"],
+            name=op.f("fk_review_items_decided_by"),
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["event_id"], ["events.id"], name=op.f("fk_review_items_event_id"), ondelete="SET NULL"
@@ -393,6 +403,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("state = 'pending'"),
     )
+    op.create_index("ix_review_items_decided_by", "review_items", ["decided_by"], unique=False)
     op.create_index("ix_review_items_event_id", "review_items", ["event_id"], unique=False)
     op.create_index(
         "ix_review_items_source_item_id", "review_items", ["source_item_id"], unique=False
@@ -410,6 +421,9 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("extracted", postgresql.JSONB(), nullable=False),
+        sa.Column("evidence", postgresql.JSONB(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("previous_date", sa.Date(), nullable=True),
         sa.Column("event_id", sa.Uuid(), nullable=True),
         sa.Column("review_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -431,8 +445,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outcomes")),
     )
     op.create_index("ix_outcomes_event_id", "outcomes", ["event_id"], unique=False)
+    op.create_index("ix_outcomes_previous_date", "outcomes", ["previous_date"], unique=False)
     op.create_index("ix_outcomes_review_id", "outcomes", ["review_id"], unique=False)
     op.create_index("ix_outcomes_source_item_id", "outcomes", ["source_item_id"], unique=False)
+    op.create_index("ix_outcomes_start_date", "outcomes", ["start_date"], unique=False)
     op.create_table(
         "pending_pushes",
         sa.Column("id", sa.Uuid(), nullable=False),
