@@ -24,3 +24,6 @@ export const scanWithCamera = async () => {
   await pressButton('Take photo')
   await pressButton('Use photo')
 }
+
+export const getSentKeys = (app: TestApp) =>
+  app.server.getRequests('POST /scan').map(({ headers }) => headers.get('Idempotency-Key'))

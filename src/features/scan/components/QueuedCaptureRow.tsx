@@ -93,7 +93,7 @@ export const QueuedCaptureRow = ({ capture, calendars }: Props) => {
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {refusal || isDraft || progress !== null
-              ? timestamp
+              ? `Scanned ${timestamp}`
               : `${timestamp} · ${describeWait(capture, isOnline)}`}
           </AppText>
         </View>

@@ -15,11 +15,14 @@ import { useCaptureActions } from './useCaptureActions'
 import { useScanReporter } from './useScanReporter'
 import { useScanVisibility } from './useScanVisibility'
 
-export const UPLOAD_RETRY_INTERVAL_MS = 30_000
+export const UPLOAD_RETRY_INTERVAL_MS = 15_000
 
-/** Clears temporary failures at launch, when the connection returns and then periodically. */
+/**
+ * Clears temporary failures at launch, when the device reconnects and then periodically. It ignores
+ * the server's reachability, which would loop while uploads fail and other requests succeed.
+ */
 const useUploadRetries = () => {
-  const isOnline = useIsOnline()
+  const { isDeviceConnected } = useStore(useAppContext().connectionStore)
   const { captures, updateCapture } = useCaptureQueue()
   const clearTemporaryFailures = useEffectEvent(() =>
     captures
@@ -30,12 +33,12 @@ const useUploadRetries = () => {
   const hasCaptures = captures.length > 0
 
   useEffect(() => {
-    if (isOnline && hasCaptures) {
+    if (isDeviceConnected && hasCaptures) {
       clearTemporaryFailures()
       const timer = setInterval(() => clearTemporaryFailures(), UPLOAD_RETRY_INTERVAL_MS)
       return () => clearInterval(timer)
     }
-  }, [isOnline, hasCaptures])
+  }, [isDeviceConnected, hasCaptures])
 }
 
 /** Uploads the account's queued captures, one at a time, for as long as its session lasts. */
