@@ -1,7 +1,9 @@
 """Places an event's evidence on the page, and holds events whose words were hard to read."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
+from statistics import fmean
 
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
 from letter_calendar.extraction.pages.geometry import Box, enclose_boxes
@@ -25,10 +27,16 @@ from letter_calendar.extraction.types import (
 HELD_CONFIDENCE = 0.7
 # A wrong digit looks like a right one, whereas a wrong letter in a name is evident and harmless.
 MIN_TIME_CONFIDENCE = 0.85
-MIN_NAME_CONFIDENCE = 0.8
+MIN_PLACE_NAME_CONFIDENCE = 0.8
+MIN_TITLE_NAME_CONFIDENCE = 0.9
 MIN_KNOWN_WORD_CONFIDENCE = 0.65
+MIN_MEAN_TITLE_CONFIDENCE = 0.82
+# Unread type of this share of the title's height may be another line of the same headline.
+MIN_UNREAD_HEIGHT_SHARE = 0.8
 # A misread day or month agrees with the printed weekday only one time in seven.
 MIN_CROSS_CHECKED_CONFIDENCE = 0.4
+
+MISREAD_CASE = re.compile(r"[A-Z]{2}[a-rt-z]|^[a-z][A-Z]{2}")  # "NIGHt" or "wARP", but not "DJs"
 
 HOLD_REASONS = {
     EvidenceField.TITLE: HoldReason(
@@ -74,10 +82,10 @@ def _refine_event(event: ExtractedEvent, document: PagedDocument) -> ExtractedEv
 def _is_doubtful(event: ExtractedEvent, field: EvidenceField, document: PagedDocument) -> bool:
     spans = [item.span for item in event.evidence if item.field is field and item.span]
     words = _find_words(document, spans)
-    if field is EvidenceField.TITLE and _is_outranked_by_unread_text(words, document):
-        return True
-    if field is not EvidenceField.TIME:
-        return any(_is_garbled(word, document) for word in words)
+    if field is EvidenceField.TITLE:
+        return bool(words) and _is_title_doubtful(words, document)
+    if field is EvidenceField.LOCATION:
+        return any(_is_garbled(word, document, MIN_PLACE_NAME_CONFIDENCE) for word in words)
     cross_checked_words = _find_words(document, _find_cross_checked_dates(event, spans, document))
     return any(
         word.confidence < MIN_CROSS_CHECKED_CONFIDENCE
@@ -88,22 +96,35 @@ def _is_doubtful(event: ExtractedEvent, field: EvidenceField, document: PagedDoc
     )
 
 
-def _is_garbled(word: LayoutWord, document: PagedDocument) -> bool:
+def _is_title_doubtful(title: Sequence[LayoutWord], document: PagedDocument) -> bool:
+    return (
+        fmean(word.confidence for word in title) < MIN_MEAN_TITLE_CONFIDENCE
+        or any(_is_garbled(word, document, MIN_TITLE_NAME_CONFIDENCE) for word in title)
+        or _is_outranked_by_unread_text(title, document)
+    )
+
+
+def _is_garbled(word: LayoutWord, document: PagedDocument, min_name_confidence: float) -> bool:
+    """`min_name_confidence` applies to a word that the dictionary cannot confirm."""
     text = _get_text(document, word.span)
-    min_confidence = MIN_KNOWN_WORD_CONFIDENCE if is_english(text) else MIN_NAME_CONFIDENCE
-    return any(map(str.isalnum, text)) and (word.confidence < min_confidence or word.is_disputed)
+    if not any(map(str.isalnum, text)):
+        return False
+    if is_english(text):
+        return word.confidence < MIN_KNOWN_WORD_CONFIDENCE or word.is_disputed
+    is_miscased = word.confidence < 1 and MISREAD_CASE.search(text) is not None
+    return word.confidence < min_name_confidence or word.is_disputed or is_miscased
 
 
 def _is_outranked_by_unread_text(title: Sequence[LayoutWord], document: PagedDocument) -> bool:
-    """Detect larger text above or next to the title that is unreadable and may be the real one."""
-    if not title:
-        return False
+    """Detect large text above or next to the title that is unreadable and may be the real one."""
     headline = _find_words(document, document.headline_spans[:1])
-    garbled_boxes = [word.box for word in headline if _is_garbled(word, document)]
+    garbled_boxes = [
+        word.box for word in headline if _is_garbled(word, document, MIN_PLACE_NAME_CONFIDENCE)
+    ]
     title_box = max((word.box for word in title), key=lambda box: box.height)
     return any(
         box.page_index == title_box.page_index
-        and box.height > title_box.height
+        and box.height >= MIN_UNREAD_HEIGHT_SHARE * title_box.height
         and box.top < title_box.top + title_box.height + box.height
         for box in (*document.unread_boxes, *garbled_boxes)
     )

@@ -28,6 +28,8 @@ MIN_BOLD_SIZE = 0.9
 MIN_BOLD_STROKE = 1.22
 MAX_WORD_COUNT = 16
 MIN_LETTER_COUNT = 3
+MAX_PICTURE_WORD_LENGTH = 4
+MIN_SHORT_WORD_CONFIDENCE = 0.8
 
 # The lines of a short headline, such as "Pancake" over "BREAKFAST", may differ in size.
 MAX_SAME_SIZE_RATIO = 1.25
@@ -43,6 +45,9 @@ DATED_WEIGHT = 0.6
 SINGLE_WORD_WEIGHT = 0.85
 GARBLED_WEIGHT = 0.4
 BOTTOM_WEIGHT = 0.6
+# The foot of a flyer holds its sponsors' logos.
+FOOTER_TOP = 0.86
+FOOTER_WEIGHT = 0.6
 BOLD_WEIGHT = 1.1
 # Below any other headline, however large the slogan is.
 MAX_SLOGAN_SCORE = 0.7
@@ -115,6 +120,8 @@ def join_headlines(lines: Sequence[Line], body: BodyStyle) -> list[Line]:
 def score_headline(line: Line, body: BodyStyle, page: Box) -> float:
     """Return the prominence of `line` relative to the body, or 0 if it is no headline."""
     size = line.font_size / body.font_size
+    if _is_picture(line):
+        return 0
     if (size < MIN_HEADLINE_SIZE and not body.is_bold(line)) or not _can_name_event(line):
         return 0
     if is_slogan(line):
@@ -127,11 +134,12 @@ def score_headline(line: Line, body: BodyStyle, page: Box) -> float:
         (is_place, PLACE_WEIGHT),
         (has_date_or_time(line.text), DATED_WEIGHT),
         (len(line.words) == 1, SINGLE_WORD_WEIGHT),
+        (line.box.center_y >= FOOTER_TOP * page.height, FOOTER_WEIGHT),
         (is_unknown and line.confidence < MIN_NAME_CONFIDENCE, GARBLED_WEIGHT),
     )
     position_weight = 1 - (1 - BOTTOM_WEIGHT) * line.box.center_y / page.height
     weights = (weight for applies, weight in conditional_weights if applies)
-    return size * position_weight * math.prod(weights)
+    return size * line.confidence * position_weight * math.prod(weights)
 
 
 def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> bool:
@@ -154,6 +162,12 @@ def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> b
         and word_count <= MAX_MIXED_WORD_COUNT
         and not any(map(is_slogan, parts))
     )
+
+
+def _is_picture(line: Line) -> bool:
+    """Detect the short, doubtful words that OCR finds in a picture."""
+    is_short = max(word.character_count for word in line.words) <= MAX_PICTURE_WORD_LENGTH
+    return is_short and line.confidence < MIN_SHORT_WORD_CONFIDENCE
 
 
 def _can_name_event(line: Line) -> bool:

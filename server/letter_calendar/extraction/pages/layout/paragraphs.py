@@ -42,19 +42,14 @@ def group_paragraphs(lines: Sequence[Line], body: BodyStyle) -> list[list[Line]]
     """Return the blocks of `lines`, which run from top to bottom, with wrapped lines joined."""
     if not lines:
         return []
-    right_edge = max(line.box.right for line in lines)
     gaps = [measure_gap([upper], [lower]) for upper, lower in pairwise(lines)]
     max_gap = _find_max_block_gap(lines, gaps)
     blocks = [[lines[0]]]
-    for gap, (upper, lower) in zip(gaps, pairwise(lines), strict=True):
-        paragraph = blocks[-1][-1]
-        if gap <= max_gap and _is_wrapped(paragraph, upper, lower, right_edge, body):
-            blocks[-1][-1] = join_lines([paragraph, lower])
-        elif gap <= max_gap:
-            blocks[-1].append(lower)
-        else:
-            blocks.append([lower])
-    return blocks
+    for gap, line in zip(gaps, lines[1:], strict=True):
+        if gap > max_gap:
+            blocks.append([])
+        blocks[-1].append(line)
+    return [_unwrap_lines(block, body) for block in blocks]
 
 
 def is_prose(line: Line) -> bool:
@@ -90,6 +85,17 @@ def _find_max_block_gap(lines: Sequence[Line], gaps: Sequence[float]) -> float:
     )
 
 
+def _unwrap_lines(block: Sequence[Line], body: BodyStyle) -> list[Line]:
+    right_edge = max(line.box.right for line in block)
+    paragraphs = [block[0]]
+    for upper, lower in pairwise(block):
+        if _is_wrapped(paragraphs[-1], upper, lower, right_edge, body):
+            paragraphs[-1] = join_lines([paragraphs[-1], lower])
+        else:
+            paragraphs.append(lower)
+    return paragraphs
+
+
 def _is_wrapped(
     paragraph: Line, upper: Line, lower: Line, right_edge: float, body: BodyStyle
 ) -> bool:
@@ -104,7 +110,7 @@ def _is_wrapped(
     has_no_room = upper.box.right + lower.words[0].box.width + 2 * upper.font_size > right_edge
     is_flush_left = abs(upper.box.left - lower.box.left) <= MAX_INDENT * upper.font_size
     is_running_text = len(paragraph.words) >= MIN_FULL_LINE_WORD_COUNT or (
-        lower.text.endswith(".") and not SENTENCE_END.search(upper.text)
+        lower.text.endswith((".", "?")) and not SENTENCE_END.search(upper.text)
     )
     return upper.text.endswith(",") or (has_no_room and is_flush_left and is_running_text)
 

@@ -23,7 +23,8 @@ MAX_FRAGMENT_LENGTH = 2
 MEANINGFUL_FRAGMENT = re.compile(  # "7", "th" or "PM"
     r"\d\d?[.,]?|an|[ap]\.?m\.?|(?:at|to|of|in|on|re):?|st|nd|rd|th", re.IGNORECASE
 )
-MEANINGFUL_SYMBOL = re.compile(r"[-–—&@£$€]")
+MEANINGFUL_SYMBOL = re.compile(r"[&@£$€]")
+SHAPES_READ_AS_LETTERS = re.compile(r"[AOVWDCQ ]+", re.IGNORECASE)  # Bunting, dots and triangles
 FRAME_CHARACTERS = "|_[]{}\\~«»‘"
 
 # Readings compete when they share this much of the smaller box and their sizes are comparable.
@@ -50,7 +51,7 @@ def merge_readings(readings: Sequence[Line]) -> list[Line]:
         rivals = [other for other in candidates if _is_rival(line, other)]
         voted_line = repair_line(Line(tuple(_vote_on_word(word, rivals) for word in line.words)))
         # Agreement proves nothing here, since a picture is misread the same way each time.
-        if _is_text(line) or has_date_or_time(voted_line.text):
+        if _is_text(line) or _is_temporal(voted_line):
             merged_lines.append(voted_line)
     return merged_lines
 
@@ -68,7 +69,9 @@ def _is_noise(word: Word, line: Line) -> bool:
     if word.character_count > MAX_FRAGMENT_LENGTH:
         return False
     if word.character_count == 0:
-        return not MEANINGFUL_SYMBOL.fullmatch(word.text) or word.confidence < MIN_LINE_CONFIDENCE
+        is_open_range = word.text in "-–—" and has_date_or_time(line.text)
+        is_meaningful_symbol = is_open_range or MEANINGFUL_SYMBOL.fullmatch(word.text)
+        return not is_meaningful_symbol or word.confidence < MIN_LINE_CONFIDENCE
     is_meaningful = MEANINGFUL_FRAGMENT.fullmatch(word.text.strip(FRAME_CHARACTERS))
     if is_meaningful and (
         has_date_or_time(line.text) or line.character_count == word.character_count
@@ -78,14 +81,21 @@ def _is_noise(word: Word, line: Line) -> bool:
     return word.confidence < (MIN_LINE_CONFIDENCE if is_plausible else MIN_UNKNOWN_SHORT_CONFIDENCE)
 
 
+def _is_temporal(line: Line) -> bool:
+    """Even a doubtful date or time is kept, so that the event is held instead of lost."""
+    return has_date_or_time(line.text) and any(map(str.isdigit, line.text))
+
+
 def _is_text(line: Line) -> bool:
-    if has_date_or_time(line.text):
+    if _is_temporal(line):
         return True
     if line.character_count <= MAX_FRAGMENT_LENGTH:
         is_meaningful = MEANINGFUL_FRAGMENT.fullmatch(line.text) is not None
         return is_meaningful and line.confidence >= NOISE_CONFIDENCE
     has_english = measure_english_share(line.text) >= MIN_ENGLISH_SHARE
     is_short = max(word.character_count for word in line.words) <= MAX_SHORT_LINE_LENGTH
+    if not has_english and SHAPES_READ_AS_LETTERS.fullmatch(line.text):
+        return False
     if has_english:
         return line.confidence >= (MIN_SHORT_LINE_CONFIDENCE if is_short else NOISE_CONFIDENCE)
     return line.confidence >= (

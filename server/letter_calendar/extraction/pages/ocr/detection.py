@@ -106,6 +106,7 @@ def _summarize_chains(glyphs: Marks, chains: Sequence[Indices]) -> Marks:
             glyphs.left_y[chain[:end_length]].mean(),
             glyphs.left_y[chain[-end_length:]].mean(),
             glyphs.height[chain].max(),
+            glyphs.tone[chain].mean(),
         )
         for chain in chains
     ]
@@ -127,12 +128,14 @@ def _remove_overlapping(regions: list[TextRegion]) -> list[TextRegion]:
 
 
 def _can_hide(region: TextRegion, other: TextRegion) -> bool:
-    """A coarse scale sees a badge, a banner or a paragraph as a few blobs, which hide no text."""
+    """Return whether `region` makes `other` redundant where the two overlap."""
+    if region.is_light != other.is_light:
+        # Either may be the drop shadow or the outline of the other, so OCR decides.
+        return other.is_short and not region.is_short
     if region.height < MAX_RIVAL_HEIGHT_RATIO * other.height:
         return True
-    return not region.is_short and (
-        other.is_short or (other.is_light == region.is_light and not other.is_regular)
-    )
+    # A coarse scale sees a badge or a paragraph as a few blobs, which hide no text.
+    return not region.is_short and not other.is_regular
 
 
 def _remove_stray_marks(regions: list[TextRegion]) -> list[TextRegion]:

@@ -29,6 +29,8 @@ ATTACHMENT_WINDOW = 5
 MAX_ATTACHED_SHARE = 0.04
 # Bounds the time spent on a photo of gravel or fabric. A dense page has about 5,000 glyphs.
 MAX_GLYPH_COUNT = 12_000
+# Letters of one line share their ink; the parts of a picture beside them mostly do not.
+MAX_TONE_DIFFERENCE = 55
 LINK_BATCH_SIZE = 128
 
 
@@ -42,6 +44,8 @@ class Marks:
     """The vertical center at the left end."""
     right_y: Floats
     height: Floats
+    tone: Floats
+    """The mean grey level of the ink."""
 
 
 @dataclass(frozen=True)
@@ -71,6 +75,8 @@ def find_glyphs(grey: Pixels) -> Marks:
     count, labels, statistics, _ = cv2.connectedComponentsWithStats(cv2.subtract(ink, rules))
     left, top, width, height, area = statistics[1:].astype(np.float32).T
     attached_area = np.bincount(labels[_find_attached_pixels(grey, darkness, ink)], minlength=count)
+    is_ink = ink > 0
+    tone = np.bincount(labels[is_ink], weights=grey[is_ink], minlength=count)[1:] / area
     is_glyph = (
         (height >= MIN_GLYPH_HEIGHT)
         & (height <= MAX_GLYPH_HEIGHT)
@@ -81,7 +87,7 @@ def find_glyphs(grey: Pixels) -> Marks:
     )
     kept = np.flatnonzero(is_glyph)[np.argsort(-area[is_glyph])[:MAX_GLYPH_COUNT]]
     center_y = (top + height / 2)[kept]
-    return Marks(left[kept], (left + width)[kept], center_y, center_y, height[kept])
+    return Marks(left[kept], (left + width)[kept], center_y, center_y, height[kept], tone[kept])
 
 
 def link_marks(marks: Marks, limits: LinkLimits) -> list[Indices]:
@@ -135,6 +141,7 @@ def _compute_link_costs(
         & (gap > -taller)
         & (gap <= limits.max_gap * taller)
         & (offset <= limits.max_offset * taller)
+        & (np.abs(marks.tone[first] - marks.tone[second]) <= MAX_TONE_DIFFERENCE)
         & (taller <= limits.max_height_ratio * shorter)
     )
     return np.where(is_linkable, gap + offset, np.inf)

@@ -47,19 +47,23 @@ MIN_DISPLAY_HEIGHT = 0.016
 # The most text-like regions come first; beyond these counts a busy picture supplies the rest.
 MAX_REREAD_COUNT = 50
 MAX_DISPLAY_COUNT = 12
+MAX_COLOR_COUNT = 20
 
 # A word this confident is not read again, and neither is a region that such words cover.
 SETTLED_CONFIDENCE = 0.88
 MIN_SETTLED_COVERAGE = 0.7
 MIN_TEXT_LAYER_COVERAGE = 0.3
 # Between the scales of the first pass, so that letters which merged or broke up there may not.
-COLOR_DETECTION_PIXELS = 1.6 * DETECTION_PIXELS
+COLOR_DETECTION_PIXELS = 0.63 * DETECTION_PIXELS
+# Raising darker tones to this level erases the picture and the shadows behind light type.
+HIGHLIGHT_LEVEL = 160
 
-MIN_UNREAD_HEIGHT = 0.035
-MIN_UNREAD_CLARITY = 0.8
+# Unread type matters from this share of the page's longer side, where it may be the title.
+MIN_UNREAD_HEIGHT = 0.03
+MIN_UNREAD_CLARITY = 0.68
 MAX_UNREAD_COVERAGE = 0.25
 # Ornate type is misread as many different letters, a picture or a row of shapes as few.
-MIN_UNREAD_LETTER_COUNT = 7
+MIN_UNREAD_LETTER_COUNT = 6
 
 SPARSE_PIXELS = 3_000_000
 SPARSE_STROKE_WIDTH = 41
@@ -145,12 +149,14 @@ def reread_display_type(page: Page) -> Page:
 
 
 def read_color_channels(page: Page) -> Page:
-    """Find text that differs from its background in hue more than in brightness."""
+    """Find text that differs from its background in hue, or only by being the brightest."""
     red, green, blue = cv2.split(page.image)
     # White text stands out from any colour in the darkest channel, and black in the brightest.
-    for channel in (cv2.min(cv2.min(red, green), blue), cv2.max(cv2.max(red, green), blue)):
+    darkest, brightest = cv2.min(cv2.min(red, green), blue), cv2.max(cv2.max(red, green), blue)
+    highlights = np.maximum(convert_to_grey(page.image), HIGHLIGHT_LEVEL)
+    for channel in (darkest, brightest, highlights):
         regions = detect_regions(channel, COLOR_DETECTION_PIXELS)
-        regions = _find_unsettled_regions(regions, _find_settled_lines(page))
+        regions = _find_unsettled_regions(regions, _find_settled_lines(page))[:MAX_COLOR_COUNT]
         page = page.add_readings(read_regions(channel, regions, (PLAIN_STYLE, CHECK_STYLES[0])))
     return page
 

@@ -68,18 +68,20 @@ SPELLING_REPAIRS = tuple(
     (re.compile(pattern, re.IGNORECASE), replacement)
     for pattern, replacement in (
         (r"(?<=\d)([ap])(?:rn|nn|in|rm|mn)\b", r"\1m"),  # "7prn"
+        (r"^[,.°](?=[a-z]{2}|\d$)|(?<=[:.]\d\d)°$", ""),  # Specks: ",2" or "7.30°"
         (r"^(\d\d)!$", r"\1"),  # The rule beside the day of a date badge.
         (rf"(?<=\d)[;,](?=[0-5]\d ?{MERIDIEM})", ":"),  # "7;30pm"
         (r"(?:^|(?<=[\dm]))[~=_–—-]{2,}(?=\d)|(?<=[\dm])[~=](?=\d)", "-"),  # "7—-9pm"
         (rf"\b(1[0-2]|[1-9])(00|15|30|45)(?={MERIDIEM})", r"\1:\2"),  # "930am"
         (r"(?<=\dam|\dpm)(to|until|till?)(?=\d|$)", r" \1"),  # "10AMto6PM"
         (rf"\b(at|to|until|till?|from|on|{MONTH}|{WEEKDAY})(?=\d)", r"\1 "),  # "AT1PM"
+        (rf"(?<=\d)[\"”“™°*'’]+(?={MONTH}\b)", " "),  # 21"NOVEMBER
         (rf"(?<=\d)({ORDINAL_SUFFIX}?)(?={MONTH}\b)", r"\1 "),  # "3rdMarch"
     )
 )
 # A raised ordinal suffix is read as a symbol: 12" or 3°.
 RAISED_SUFFIX = re.compile(r"(?<=\d)(?:[\"”“™°*®'’%^]+(?:th|h|t|d)?|tn|ih|t|h)(?=[,.]?$)")
-SUFFIX_AS_DIGIT = re.compile(r"(?<=^[0-3]\d)[17][\"”™*]+")  # 167" for 16ᵀᴴ
+SUFFIX_AS_DIGIT = re.compile(r"(?<=^[0-3]\d)\d[\"”™*]*(?=,?$)")  # 167" for 16ᵀᴴ
 PRONOUN_CONTEXT = re.compile(r"\| (?:am|can|have|will|would|was|hope|write|enclose|look)\b")
 # With one wrong letter, shorter names are too close to ordinary words.
 MIN_FUZZY_NAME_LENGTH = 6
@@ -111,7 +113,8 @@ def _repair_word(line: Line, index: int) -> Word:
     text = word.text
     for pattern, replacement in SPELLING_REPAIRS:
         text = pattern.sub(replacement, text)
-    if MONTH_PATTERN.search(neighbors) and SUFFIX_AS_DIGIT.search(text):
+    is_after_month = index > 0 and MONTH_PATTERN.fullmatch(line.words[index - 1].text)
+    if is_after_month and SUFFIX_AS_DIGIT.search(text):
         return replace(word, text=SUFFIX_AS_DIGIT.sub("", text), is_repaired=True)
     if text == "|" and PRONOUN_CONTEXT.search(neighbors):
         text = "I"
