@@ -112,3 +112,22 @@ def set_tier(user, tier, *options):
 
 def collect_values(items, key):
     return [item[key] for item in items]
+
+
+def sign_in(user, **fields):
+    credentials = {"email": user.email, "password": PASSWORD} | fields
+    return user.app.test_client().post("/session", json=credentials)
+
+
+def list_starts(user, **query):
+    return collect_values(list_events(user, **query), "start")
+
+
+def approve_only_review(user, **edits):
+    [review] = list_reviews(user)
+    return read_json(approve_review(user, review, **edits))
+
+
+def approve_all_reviews(user):
+    for review in list_reviews(user):
+        read_json(approve_review(user, review))

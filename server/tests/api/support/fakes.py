@@ -34,6 +34,10 @@ class FakeExtractor:
                 return reader()
         return Extraction()
 
+    def read_email_text(self, message, context):
+        texts = [text for text in self.readers_by_text if text.encode() in message]
+        return Extraction(text="".join(texts))
+
     def extract_files(self, files, context):
         return self.extract_email(b"".join(files), context)
 
