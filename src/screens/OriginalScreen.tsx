@@ -4,15 +4,13 @@ import { Screen } from '@/components/Screen'
 import { ScreenFrame } from '@/components/ScreenFrame'
 import { OriginalViewer } from '@/features/review/components/OriginalViewer'
 import { useSourceItem } from '@/features/review/hooks/useSourceItem'
+import { listItemEvidence } from '@/features/review/utils/originalParts'
 import { useBottomInset } from '@/hooks/useBottomInset'
 import type { RootScreenProps } from '@/navigation/types'
 import { spacing } from '@/theme'
-import type { Evidence } from '@/types/api'
-
-const NO_EVIDENCE: Evidence[] = []
 
 export const OriginalScreen = ({ route }: RootScreenProps<'Original'>) => {
-  const { sourceItemId, evidence = NO_EVIDENCE } = route.params
+  const { sourceItemId, evidence } = route.params
   const resource = useSourceItem(sourceItemId)
   const bottomInset = useBottomInset()
   const item = resource.data
@@ -27,7 +25,11 @@ export const OriginalScreen = ({ route }: RootScreenProps<'Original'>) => {
   return (
     <ScreenFrame>
       <View style={[styles.content, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
-        <OriginalViewer source={item} original={item.original} evidence={evidence} />
+        <OriginalViewer
+          source={item}
+          original={item.original}
+          evidence={evidence ?? listItemEvidence(item)}
+        />
       </View>
     </ScreenFrame>
   )

@@ -19,7 +19,12 @@ export const SourceHeader = ({ source, heading }: Props) => {
     <View accessible style={styles.row}>
       <IconTile icon={SOURCE_KINDS[source.kind].icon} />
       <View style={styles.texts}>
-        <HighlightedText markedText={heading} variant="subheadStrong" numberOfLines={4} />
+        <HighlightedText
+          markedText={heading}
+          variant="subheadStrong"
+          numberOfLines={4}
+          selectable={false}
+        />
         <AppText variant="caption" color="textSecondary" numberOfLines={3}>
           {[source.sender, receivedAt].filter(Boolean).join(' · ')}
         </AppText>

@@ -1,4 +1,4 @@
-import type { Evidence, Schemas, SourceSummary } from '@/types/api'
+import type { Evidence, Schemas, SourceItemDetail, SourceSummary } from '@/types/api'
 
 export interface OriginalProps {
   source: SourceSummary
@@ -14,3 +14,7 @@ export const getMainPart = ({ source, original, evidence }: OriginalProps): Orig
     source.kind !== 'email' || !original.bodyText || evidence.some(({ box }) => box !== null)
   return prefersPages && original.pages.length > 0 ? 'pages' : 'text'
 }
+
+/** Where each of the item's events was read. */
+export const listItemEvidence = ({ outcomes }: SourceItemDetail): Evidence[] =>
+  outcomes.flatMap(outcome => outcome.evidence ?? [])

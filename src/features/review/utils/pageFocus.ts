@@ -58,17 +58,16 @@ const getBounds = (boxes: FieldBox[], page: Size) => {
 export const getFocusTransform = (page: Size, viewport: Size, boxes: FieldBox[]): PageTransform => {
   const fitScale = getFitScale(page, viewport)
   const mainBox = findMainBox(boxes)
-  if (!mainBox) {
+  const legibleScale = LEGIBLE_BOX_HEIGHT / Math.min(...boxes.map(box => box.height * page.height))
+  if (!mainBox || legibleScale <= fitScale) {
     return { scale: fitScale, x: 0, y: 0 }
   }
 
   const mainBounds = getBounds([mainBox], page)
   const allBounds = getBounds(boxes, page)
-  const legibleScale = LEGIBLE_BOX_HEIGHT / Math.min(...boxes.map(box => box.height * page.height))
   const widestScale = (MAX_VIEWPORT_FRACTION * viewport.width) / allBounds.width
   // A page that must be cropped anyway also fills the viewport's width.
-  const zoomedScale = Math.max(Math.min(legibleScale, widestScale), viewport.width / page.width)
-  const scale = legibleScale <= fitScale ? fitScale : zoomedScale
+  const scale = Math.max(Math.min(legibleScale, widestScale), viewport.width / page.width)
 
   const hasRoomForAll = allBounds.height * scale <= MAX_VIEWPORT_FRACTION * viewport.height
   const { centerY } = hasRoomForAll ? allBounds : mainBounds

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button'
 import { ResourceView } from '@/components/ResourceView'
 import { PagePreview } from '@/features/review/components/PagePreview'
 import { useSourceItem } from '@/features/review/hooks/useSourceItem'
+import { listItemEvidence } from '@/features/review/utils/originalParts'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import type { SourceItemDetail } from '@/types/api'
 import { describeScanResult } from '../utils/describeScanResult'
@@ -42,7 +43,11 @@ export const ScanResult = ({ sourceItemId, isUndone, calendarId, onClose }: Prop
         {item => (
           <>
             {item.original.pages.length > 0 && (
-              <PagePreview sourceItemId={item.id} pages={item.original.pages} evidence={[]} />
+              <PagePreview
+                sourceItemId={item.id}
+                pages={item.original.pages}
+                evidence={listItemEvidence(item)}
+              />
             )}
             {isUndone && (
               <Banner icon={Undo2} title="Undone." message="What this scan added was removed." />

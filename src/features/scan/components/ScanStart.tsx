@@ -30,6 +30,12 @@ export const ScanStart = ({ me, calendars, chosenCalendarId, onChooseCalendar }:
   return (
     <>
       {fileError ? <Banner tone="danger" icon={FileX} message={fileError} /> : null}
+      <CaptureQueueSection calendars={calendars} />
+      {me.canScan ? (
+        <ScanChoices calendarId={target?.id ?? null} disabled={target?.canEdit === false} />
+      ) : (
+        <ScanUpgradeCard />
+      )}
       {target && refusal ? (
         <Banner
           tone="warning"
@@ -38,12 +44,6 @@ export const ScanStart = ({ me, calendars, chosenCalendarId, onChooseCalendar }:
           message={refusal}
         />
       ) : null}
-      <CaptureQueueSection calendars={calendars} />
-      {me.canScan ? (
-        <ScanChoices calendarId={target?.id ?? null} disabled={target?.canEdit === false} />
-      ) : (
-        <ScanUpgradeCard />
-      )}
       {(me.canScan || hasHeldCalendar) && (
         <ScanTargetRow calendars={calendars} target={target} onSelect={onChooseCalendar} />
       )}

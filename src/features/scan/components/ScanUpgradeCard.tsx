@@ -8,7 +8,7 @@ export const ScanUpgradeCard = () => {
   return (
     <ScanHero
       title="Scan letters with Plus"
-      message="Snap a letter or flyer, or pick a PDF or screenshot. We'll find the date, time and place.">
+      message="Turn letters, flyers, PDFs and screenshots into calendar events.">
       <Button
         label="Upgrade to Plus"
         icon={Sparkles}
