@@ -62,6 +62,8 @@ def create_celery(app: Flask, settings: Settings) -> "Celery[Any]":
         broker_url=settings.redis_url,
         broker_connection_max_retries=None,
         broker_transport_options={
+            # Without this, each request that queues a task waits 6 s for a broker that is down.
+            "max_retries": 0,
             "socket_timeout": BROKER_TIMEOUT_SECONDS,
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
         },

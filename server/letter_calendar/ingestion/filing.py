@@ -27,7 +27,7 @@ from letter_calendar.text import clean_line
 NO_CALENDAR = HoldReason("no_calendar", "Choose a calendar for this event")
 UNMATCHED_MOVE = HoldReason("unmatched_move", "This changes an event that isn’t in your calendars")
 SIMILAR_EVENT = HoldReason("similar_event", "A similar event is already in your calendar")
-SUPERSEDED = HoldReason("superseded", "This event has been moved or cancelled before")
+SUPERSEDED = HoldReason("superseded", "This event may already have been moved or cancelled")
 OTHER_TITLE = HoldReason("other_title", "The name is different. Check that it’s the same event.")
 
 

@@ -24,7 +24,7 @@ def list_earlier_outcomes(calendars: UserCalendars, dates: Sequence[date]) -> Se
     The outcome of an event that the user deleted or rejected does not, so it can be sent again.
     """
     is_own_item = SourceItem.user_id == calendars.user.id
-    is_visible_event = Event.calendar_id.in_(calendars.accesses)
+    is_matchable_event = Event.calendar_id.in_(calendars.writable_ids)
     return db.session.scalars(
         select(Outcome)
         .join(Outcome.source_item)
@@ -33,7 +33,7 @@ def list_earlier_outcomes(calendars: UserCalendars, dates: Sequence[date]) -> Se
         .where(is_own_item | SourceItem.calendar_id.in_(calendars.accesses))
         .where(Outcome.start_date.in_(dates) | Outcome.previous_date.in_(dates))
         .where(
-            (is_visible_event & (~Event.deleted | ReviewItem.is_cancellation))
+            (is_matchable_event & (~Event.deleted | ReviewItem.is_cancellation))
             | (is_own_item & (Outcome.kind == OutcomeKind.UNMATCHED_CANCELLATION))
             | (is_own_item & Outcome.previous_date.in_(dates) & build_pending_condition())
         )

@@ -17,7 +17,7 @@ from letter_calendar.events.moments import convert_to_instant, get_local_date, i
 from letter_calendar.events.occurrences import get_occurrence_fields, has_occurrence
 from letter_calendar.events.recurrence import list_first_dates
 from letter_calendar.events.schemas import EventFields
-from letter_calendar.ingestion.proposals import Proposal
+from letter_calendar.ingestion.proposals import Proposal, list_consecutive_dates
 from letter_calendar.ingestion.similarity import compute_similarity, is_equivalent, is_similar
 
 
@@ -119,15 +119,20 @@ def can_add_target(proposal: Proposal, targets: Sequence[Target], target: Target
 
 
 def widen_to_series(proposal: Proposal, targets: list[Target]) -> list[Target]:
-    """A series updates a whole series, and cancels a whole series if it has all of its dates."""
+    """A series updates the whole event, and cancels it if it has all of the event's dates."""
     if not targets or proposal.fields.rrule is None:
         return targets
     event = targets[0].event
-    if proposal.is_cancellation and event.rrule:
-        dates = list_first_dates(event.rrule, event.fields.start, ZoneInfo(event.timezone))
-        if not proposal.dates.issuperset(dates):
-            return targets
-    return targets if proposal.is_cancellation and not event.rrule else [Target(event, None)]
+    if proposal.is_cancellation and not cancels_whole_series(proposal, event):
+        return targets
+    return [Target(event, None)]
+
+
+def cancels_whole_series(proposal: Proposal, event: Event) -> bool:
+    if event.rrule is None:
+        return False
+    dates = list_first_dates(event.rrule, event.fields.start, ZoneInfo(event.timezone))
+    return proposal.dates.issuperset(dates)
 
 
 def find_by_uid(calendars: UserCalendars, proposal: Proposal) -> list[Target]:
@@ -172,7 +177,8 @@ def find_by_title(calendars: UserCalendars, proposal: Proposal) -> list[Target]:
 
 def is_on_dates(fields: EventFields, dates: frozenset[date], zone: ZoneInfo) -> bool:
     first_date, end_date = get_local_date(fields.start, zone), get_local_date(fields.end, zone)
-    return first_date in dates or any(first_date < day < end_date for day in dates)
+    day_count = max(1, (end_date - first_date).days)
+    return not dates.isdisjoint(list_consecutive_dates(first_date, day_count))
 
 
 def has_superseded_time(proposal: Proposal, target: Target) -> bool:
