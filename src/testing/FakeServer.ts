@@ -24,7 +24,9 @@ type RequestBody<R extends Route> = Operations[R] extends { requestBody?: infer 
   ? JsonOf<Holder>
   : never
 
-type ResponseBody<R extends Route> = Operations[R] extends { responses: { 200: infer Holder } }
+type ResponseBody<R extends Route> = Operations[R] extends {
+  responses: { 200: infer Holder } | { 201: infer Holder }
+}
   ? JsonOf<Holder>
   : void
 

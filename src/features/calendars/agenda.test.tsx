@@ -31,7 +31,7 @@ const createManyEvents = (eventCount: number) =>
 
 const openAgenda = async (events = EVENTS) => {
   const app = await openCalendar(createTestApp(), events)
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull())
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen())
   return app
 }
 

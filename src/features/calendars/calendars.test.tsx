@@ -132,7 +132,7 @@ describe('invitations', () => {
 
     await pressButton(/^Decline/)
 
-    await waitFor(() => expect(screen.queryByText('Invitation')).toBeNull())
+    await waitFor(() => expect(screen.queryByText('Invitation')).not.toBeOnTheScreen())
     expect(app.server.getRequests('POST /invites/{invite_id}/decline')).toHaveLength(1)
   })
 })

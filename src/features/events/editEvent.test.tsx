@@ -73,7 +73,9 @@ test('deleting returns to Calendar Detail without asking about the draft', async
 
 test('typing does not render the agenda again', async () => {
   await openEditor()
-  await waitFor(() => expect(screen.queryByLabelText('Loading', { hidden: true })).toBeNull())
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Loading', { hidden: true })).not.toBeOnTheScreen(),
+  )
   const listProps = screen.UNSAFE_getByType(FlatList).props
 
   enterValue('Title', 'Orthodontist')

@@ -1,4 +1,5 @@
 import { isSameDay, isSameMonth, max, startOfDay } from 'date-fns'
+import { memo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Touchable } from '@/components/Touchable'
@@ -28,7 +29,7 @@ interface Props {
   now: Date
 }
 
-export const UpcomingEventRow = ({ event, now }: Props) => {
+export const UpcomingEventRow = memo(function UpcomingEventRowContent({ event, now }: Props) {
   const dateFormat = useDateFormat()
   const openEvent = useOpenEvent()
   const { fontScale } = useWindowDimensions()
@@ -64,7 +65,7 @@ export const UpcomingEventRow = ({ event, now }: Props) => {
       </AppText>
     </Touchable>
   )
-}
+})
 
 const styles = StyleSheet.create({
   row: {

@@ -8,7 +8,7 @@ import { AgendaNote } from './agenda/AgendaNote'
 
 export const SearchResults = ({ searchText }: { searchText: string }) => {
   const agenda = useAgenda({ searchText })
-  const hasNoMatches = agenda.hasOnlyPastMatches && agenda.pastPages.data?.length === 0
+  const { hasNoMatches } = agenda
   const noMatchesTitle = `No results for “${searchText}”`
   useAnnouncement(hasNoMatches ? noMatchesTitle : null)
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { useCurrentTime } from '@/hooks/useCurrentTime'
 import type { CalendarEvent } from '@/types/api'
 import { formatApiDate } from '@/utils/eventDates'
@@ -23,6 +23,10 @@ export const useAgenda = (scope: AgendaScope, fallbackEvents = NO_EVENTS) => {
   const today = formatApiDate(now)
   const [selectedDate, setSelectedDate] = useState<string | null>(null)
   const [isPastRequested, setIsPastRequested] = useState(false)
+  const selectDate = useCallback(
+    (date: string) => setSelectedDate(date === today ? null : date),
+    [today],
+  )
   const firstDate = selectedDate ?? today
 
   const upcoming = useEventsFrom(scope, null)
@@ -31,8 +35,8 @@ export const useAgenda = (scope: AgendaScope, fallbackEvents = NO_EVENTS) => {
   const fromSelectedDate = useEventsFrom(scope, selectedDate, needsOwnPages)
   const pages = needsOwnPages ? fromSelectedDate : upcoming
 
-  const hasOnlyPastMatches = 'searchText' in scope && upcoming.data?.length === 0
-  const isPastShown = selectedDate === null && (isPastRequested || hasOnlyPastMatches)
+  const hasNoUpcomingMatches = 'searchText' in scope && upcoming.data?.length === 0
+  const isPastShown = selectedDate === null && (isPastRequested || hasNoUpcomingMatches)
   const pastPages = usePastEvents(scope, isPastShown)
 
   const events = pages.data ?? (selectedDate ? NO_EVENTS : fallbackEvents)
@@ -60,8 +64,9 @@ export const useAgenda = (scope: AgendaScope, fallbackEvents = NO_EVENTS) => {
     firstDate,
     isDateSelected: selectedDate !== null,
     isPastShown,
-    hasOnlyPastMatches,
-    selectDate: (date: string) => setSelectedDate(date === today ? null : date),
+    hasNoUpcomingMatches,
+    hasNoMatches: hasNoUpcomingMatches && pastPages.data?.length === 0,
+    selectDate,
     togglePast: () => setIsPastRequested(!isPastRequested),
   }
 }

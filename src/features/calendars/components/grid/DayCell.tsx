@@ -1,7 +1,9 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Touchable } from '@/components/Touchable'
 import { useDateFormat } from '@/hooks/useDateFormat'
+import { useServices } from '@/services'
 import { createStyleHook, MIN_TOUCH_SIZE } from '@/theme'
 import { parseApiDate } from '@/utils/eventDates'
 import { formatCount } from '@/utils/formatCount'
@@ -17,7 +19,9 @@ interface Props {
   onSelect: (date: string) => void
 }
 
-export const DayCell = ({ date, eventCount, dotColor, isSelected, isToday, onSelect }: Props) => {
+export const DayCell = memo(function DayCellContent(props: Props) {
+  const { date, eventCount, dotColor, isSelected, isToday, onSelect } = props
+  const { haptics } = useServices()
   const styles = useStyles()
   const { formatLongDay } = useDateFormat()
   const day = parseApiDate(date)
@@ -27,11 +31,17 @@ export const DayCell = ({ date, eventCount, dotColor, isSelected, isToday, onSel
     eventCount > 0 && formatCount(eventCount, 'event'),
   ]
   const unselectedColor = isToday ? 'action' : 'text'
+
+  const selectDate = () => {
+    haptics.trigger('selection')
+    onSelect(date)
+  }
+
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
-      onPress={() => onSelect(date)}
+      onPress={selectDate}
       style={styles.cell}>
       <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
         <AppText
@@ -48,7 +58,7 @@ export const DayCell = ({ date, eventCount, dotColor, isSelected, isToday, onSel
       </View>
     </Touchable>
   )
-}
+})
 
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({

@@ -39,7 +39,7 @@ interface Props {
 
 /** A month, or one week of it, with a dot for each event. Pressing a day starts the agenda there. */
 export const MonthGrid = ({ calendar, agenda }: Props) => {
-  const { device, haptics } = useServices()
+  const { device } = useServices()
   const { formatMonthAndYear, formatWeekdayInitial } = useDateFormat()
   const isTallWindow = useWindowDimensions().height >= MIN_EXPANDED_WINDOW_HEIGHT
   const [isExpanded, setIsExpanded] = useState(isTallWindow && calendar.canEdit)
@@ -66,10 +66,6 @@ export const MonthGrid = ({ calendar, agenda }: Props) => {
     },
   })
 
-  const selectDate = (date: string) => {
-    haptics.trigger('selection')
-    agenda.selectDate(date)
-  }
   const renderDay = (date: string) => (
     <DayCell
       date={date}
@@ -77,7 +73,7 @@ export const MonthGrid = ({ calendar, agenda }: Props) => {
       dotColor={calendar.color}
       isSelected={date === agenda.firstDate}
       isToday={date === agenda.today}
-      onSelect={selectDate}
+      onSelect={agenda.selectDate}
     />
   )
   const renderWeek = (renderCell: (day: Date) => ReactNode) => (

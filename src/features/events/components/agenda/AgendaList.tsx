@@ -48,9 +48,9 @@ export const AgendaList = ({ agenda, title, header, emptyState, showsCalendarNam
     title,
     onRefresh: () => invalidate(['events', 'calendars']),
   })
-  const { rows, pages, isPastShown, hasOnlyPastMatches } = agenda
+  const { rows, pages, isPastShown, hasNoUpcomingMatches, hasNoMatches } = agenda
   // The button shares the first day's header, unless something else comes first.
-  const hasOwnRangeHeader = !hasOnlyPastMatches && (isPastShown || rows.length === 0)
+  const hasOwnRangeHeader = !hasNoUpcomingMatches && (isPastShown || rows.length === 0)
   const rangeButton = <RangeButton agenda={agenda} />
 
   const describeDate = (date: string) => {
@@ -89,7 +89,6 @@ export const AgendaList = ({ agenda, title, header, emptyState, showsCalendarNam
   )
 
   const rangeTitle = agenda.isDateSelected ? describeDate(agenda.firstDate) : 'Upcoming'
-  const hasNoMatches = hasOnlyPastMatches && agenda.pastPages.data?.length === 0
 
   return (
     <Animated.FlatList
