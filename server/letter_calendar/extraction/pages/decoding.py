@@ -17,6 +17,9 @@ from letter_calendar.extraction.types import PagePreview
 
 # A 12 or 48 MP photo is reduced by a whole factor to 3 MP or more, where 9 pt print stays legible.
 MIN_REDUCED_PIXELS = 3_000_000
+# Bounds the memory of ten pages, which are all kept for further passes.
+MAX_DECODED_PIXELS = 6_000_000
+BAND_HEIGHT = 128
 # About twice the pixels of a phone's screen width on an A4 page, so that zooming in stays sharp.
 PREVIEW_PIXELS = 2_400_000
 PREVIEW_JPEG_QUALITY = 80
@@ -31,12 +34,13 @@ def decode_image(content: bytes) -> Pixels:
         with Image.open(BytesIO(content), formats=IMAGE_FORMATS) as source:
             factor = _compute_reduction_factor(source)
             source.draft("RGB", (max(source.width // factor, 1), max(source.height // factor, 1)))
-            image = _convert_to_8_bit_color(source).reduce(_compute_reduction_factor(source))
+            image = _reduce_in_bands(source)
             image.info = source.info
             ImageOps.exif_transpose(image, in_place=True)
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
         raise DamagedFileError(f"cannot decode the image: {error!r}") from error
-    return _remove_transparency(image)
+    pixels = _remove_transparency(image)
+    return resize_image(pixels, min(compute_scale(pixels, MAX_DECODED_PIXELS), 1))
 
 
 def create_preview(image: Pixels) -> PagePreview:
@@ -51,12 +55,23 @@ def _compute_reduction_factor(image: Image.Image) -> int:
     return max(area_factor, math.ceil(max(image.size) / MAX_SIDE_LENGTH))
 
 
-def _convert_to_8_bit_color(image: Image.Image) -> Image.Image:
-    if image.mode == SIXTEEN_BIT_MODE:
+def _reduce_in_bands(source: Image.Image) -> Image.Image:
+    """Convert and reduce a band at a time, since each step copies the pixels that it is given."""
+    factor = _compute_reduction_factor(source)
+    size = (math.ceil(source.width / factor), math.ceil(source.height / factor))
+    reduced = Image.new("RGBA" if source.has_transparency_data else "RGB", size)
+    for top in range(0, reduced.height, BAND_HEIGHT):
+        bottom = min((top + BAND_HEIGHT) * factor, source.height)
+        band = source.crop((0, top * factor, source.width, bottom))
+        reduced.paste(_convert_band(band, reduced.mode).reduce(factor), (0, top))
+    return reduced
+
+
+def _convert_band(band: Image.Image, mode: str) -> Image.Image:
+    if band.mode == SIXTEEN_BIT_MODE:
         # `convert` would clip 16-bit values instead of scaling them.
-        image = image.point(lambda value: value / 256).convert("L")
-    mode = "RGBA" if image.has_transparency_data else "RGB"
-    return image if image.mode == mode else image.convert(mode)
+        band = band.point(lambda value: value / 256).convert("L")
+    return band.convert(mode)
 
 
 def _remove_transparency(image: Image.Image) -> Pixels:

@@ -31,7 +31,7 @@ class Word:
     is_repaired: bool = False
     is_disputed: bool = False
 
-    @property
+    @cached_property
     def character_count(self) -> int:
         """The number of letters and digits."""
         return sum(character.isalnum() for character in self.text)

@@ -5,12 +5,17 @@ from io import BytesIO
 import cv2
 import numpy as np
 from PIL import Image, ImageDraw, ImageFont
+from pillow_heif import register_heif_opener
 from pypdf import PdfWriter
 from pypdf.generic import ContentStream, DictionaryObject, NameObject
 
 A4_POINTS = (595, 842)
 SHEET_CORNERS = ((0.16, 0.08), (0.9, 0.12), (0.88, 0.93), (0.07, 0.88))
 """Where `photograph` puts the sheet, as shares of the photo's width and height."""
+SHADOW = ((0.95, 0.9), (0.85, 0.55), (0.7, 0.5))
+EVEN_LIGHT = ((0.95, 0.93), (0.92, 0.88))
+
+register_heif_opener()
 
 
 def draw_page(lines, size=(900, 1200), background="white", ink="black"):
@@ -21,8 +26,8 @@ def draw_page(lines, size=(900, 1200), background="white", ink="black"):
     return image
 
 
-def photograph(page, size=(1200, 1600)):
-    """Return `page` as seen at an angle on a wooden table, under a shadow, with sensor noise."""
+def photograph(page, size=(1200, 1600), brightness_grid=SHADOW):
+    """Return `page` as seen at an angle on a wooden table, with sensor noise."""
     width, height = size
     random = np.random.default_rng(0)
     grain = cv2.resize(random.normal(1, 0.08, (height // 8, 6)).astype(np.float32), size)
@@ -32,7 +37,7 @@ def photograph(page, size=(1200, 1600)):
         page_corners, np.float32(SHEET_CORNERS) * np.float32(size)
     )
     cv2.warpPerspective(np.asarray(page), transform, size, photo, borderMode=cv2.BORDER_TRANSPARENT)
-    light = cv2.resize(np.float32([[0.95, 0.9], [0.85, 0.55], [0.7, 0.5]]), size)
+    light = cv2.resize(np.float32(brightness_grid), size)
     noise = 3 * random.standard_normal((height, width, 1), np.float32)
     pixels = cv2.GaussianBlur(photo, (3, 3), 0) * light[..., np.newaxis] + noise
     return Image.fromarray(pixels.clip(0, 255).astype(np.uint8))

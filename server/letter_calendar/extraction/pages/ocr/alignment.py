@@ -15,7 +15,7 @@ from letter_calendar.extraction.pages.ocr.sheet import find_sheet, rectify_sheet
 from letter_calendar.extraction.pages.ocr.strips import StripStyle, read_regions
 
 # A coarse search is enough to notice that cropping to the sheet would cut off text.
-SURROUNDINGS_PIXELS = 600_000
+SURROUNDINGS_PIXELS = 400_000
 MAX_GLYPHS_OUTSIDE_SHEET = 7
 # Text this close to the frame, as a share of the photo, is cut off and belongs to another sheet.
 FRAME_MARGIN = 0.01

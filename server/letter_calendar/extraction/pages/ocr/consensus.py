@@ -49,7 +49,7 @@ def merge_readings(readings: Sequence[Line]) -> list[Line]:
         if any(_is_hidden_by(line, other) for other in merged_lines):
             continue
         rivals = [other for other in candidates if _is_rival(line, other)]
-        voted_line = repair_line(Line(tuple(_vote_on_word(word, rivals) for word in line.words)))
+        voted_line = _vote_on_line(line, rivals) if len(rivals) > 1 else line
         # Agreement proves nothing here, since a picture is misread the same way each time.
         if _is_text(line) or _is_temporal(voted_line):
             merged_lines.append(voted_line)
@@ -132,6 +132,11 @@ def _is_hidden_by(line: Line, better_line: Line) -> bool:
     )
     is_repeated = fuzz.partial_ratio(line.text, better_line.text) >= MIN_REPEATED_TEXT_RATIO
     return not is_clear or is_repeated or _is_rival(line, better_line)
+
+
+def _vote_on_line(line: Line, readings: Sequence[Line]) -> Line:
+    # A word taken from another reading may complete a date that needs repair.
+    return repair_line(Line(tuple(_vote_on_word(word, readings) for word in line.words)))
 
 
 def _vote_on_word(word: Word, readings: Sequence[Line]) -> Word:

@@ -18,9 +18,9 @@ from letter_calendar.extraction.pages.lines import Line, Word, estimate_font_siz
 from letter_calendar.extraction.types import UnreadableItemError
 
 TIMEOUT_SECONDS = 60
-PROCESS_COUNT = 2
-# Below this, starting a second process costs more time than it saves.
-MIN_PIXELS_PER_PROCESS = 150_000
+PROCESS_COUNT = min(os.cpu_count() or 1, 4)
+# Below this, starting another process costs more time than it saves.
+MIN_PIXELS_PER_PROCESS = 120_000
 # The images are already dark on light, so Tesseract need not retry doubtful lines inverted.
 OPTIONS = "--dpi 300 -c tessedit_do_invert=0"
 
