@@ -2,6 +2,7 @@
 
 import os
 import secrets
+import signal
 import subprocess
 import sys
 from collections.abc import Iterator
@@ -135,6 +136,8 @@ def read_environment_without_settings() -> dict[str, str]:
 @contextmanager
 def run_deployment(*, memory_cap: int | None = None, **variables: str) -> Iterator[Deployment]:
     """`memory_cap` is in bytes for each of the product's processes."""
+    # The servers do not get this process's signals, so SIGTERM must unwind as Ctrl-C does.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     with TemporaryDirectory(prefix="letter-calendar-") as directory:
         deployment = Deployment(Path(directory), variables, memory_cap)
         try:

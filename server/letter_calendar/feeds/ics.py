@@ -6,6 +6,7 @@ from datetime import UTC, date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 import icalendar
+from pydantic import BaseModel
 
 from letter_calendar.calendars.models import Calendar
 from letter_calendar.database import get_current_time
@@ -17,6 +18,7 @@ from letter_calendar.feeds.timezones import build_timezone
 
 PRODUCT_ID = "-//Letter Calendar//Feed//EN"
 REFRESH_INTERVAL = timedelta(minutes=15)
+FEED_END = b"END:VCALENDAR\r\n"
 TEXT_ESCAPES = str.maketrans({"\\": r"\\", ";": r"\;", ",": r"\,", "\n": r"\n"})
 
 
@@ -26,7 +28,28 @@ class LiteralText(icalendar.vText):
         return self.translate(TEXT_ESCAPES).encode()
 
 
-def build_feed(calendar: Calendar, events: Sequence[Event]) -> bytes:
+class RenderedEvent(BaseModel):
+    """An event's part of the feed."""
+
+    text: str
+    zoned_years: set[tuple[str, int]]
+    """The name of the zone and the year of each local time in `text`."""
+
+
+def render_event(event: Event) -> RenderedEvent:
+    components = list(build_components(event))
+    return RenderedEvent(
+        text="".join(component.to_ical().decode() for component in components),
+        zoned_years={
+            (moment.tzinfo.key, moment.year)
+            for component in components
+            for moment in (component.DTSTART, component.DTEND)
+            if isinstance(moment, datetime) and isinstance(moment.tzinfo, ZoneInfo)
+        },
+    )
+
+
+def build_feed(calendar: Calendar, events: Sequence[RenderedEvent]) -> bytes:
     feed = icalendar.Calendar()
     feed.add("VERSION", "2.0")
     feed.add("PRODID", PRODUCT_ID)
@@ -38,26 +61,21 @@ def build_feed(calendar: Calendar, events: Sequence[Event]) -> bytes:
     feed.add("X-APPLE-CALENDAR-COLOR", calendar.color)
     feed.add("REFRESH-INTERVAL", REFRESH_INTERVAL, parameters={"VALUE": "DURATION"})
     feed.add("X-PUBLISHED-TTL", icalendar.vDuration(REFRESH_INTERVAL))
-    components = [component for event in events for component in build_components(event)]
-    for timezone in build_timezones(components, calendar.owner.zone):
+    for timezone in build_timezones(events, calendar.owner.zone):
         feed.add_component(timezone)
-    for component in components:
-        feed.add_component(component)
-    content: bytes = feed.to_ical()
-    return content
+    header: bytes = feed.to_ical().removesuffix(FEED_END)
+    return header + "".join(event.text for event in events).encode() + FEED_END
 
 
 def build_timezones(
-    components: Sequence[icalendar.Event], fallback_zone: ZoneInfo
+    events: Sequence[RenderedEvent], fallback_zone: ZoneInfo
 ) -> list[icalendar.Timezone]:
     """Return a VTIMEZONE per zone in use, and one for an empty feed, which needs a component."""
     current_year = get_current_time().year
     years_by_zone: dict[str, set[int]] = defaultdict(lambda: {current_year})
-    for component in components:
-        for moment in (component.DTSTART, component.DTEND):
-            if isinstance(moment, datetime) and isinstance(moment.tzinfo, ZoneInfo):
-                years_by_zone[moment.tzinfo.key].add(moment.year)
-    if not components:
+    for name, year in sorted({pair for event in events for pair in event.zoned_years}):
+        years_by_zone[name].add(year)
+    if not events:
         years_by_zone[fallback_zone.key].add(current_year)
     return [build_timezone(name, min(years), max(years)) for name, years in years_by_zone.items()]
 
