@@ -50,7 +50,7 @@ export const ReviewGroupSection = ({ group: { isOneItem, reviews }, isPartial }:
       }
       footnote={
         approvable.length > 0 && remainingCount > 0
-          ? `“${label}” adds only what is marked “no time given” and needs no other check.`
+          ? `“${label}” adds those that lack only a time. Open the rest to check them.`
           : undefined
       }>
       {card}

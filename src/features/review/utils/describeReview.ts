@@ -2,7 +2,7 @@ import { differenceInHours, isSameDay } from 'date-fns'
 import type { Tone } from '@/theme'
 import type { EventFields, Review } from '@/types/api'
 import type { DateFormat } from '@/utils/dateFormat'
-import { parseApiDate } from '@/utils/eventDates'
+import { isSingleDay, parseApiDate } from '@/utils/eventDates'
 import { formatCount } from '@/utils/formatCount'
 
 const MISSING_TIME_CODE = 'missing_time'
@@ -52,7 +52,11 @@ export const summarizeReview = (review: Review, format: DateFormat): ReviewSumma
   const { current, proposed, changedFields, reasons } = review
   const start = formatStart(proposed, format)
   if (!current || review.isCancellation) {
-    const lacksTime = proposed.allDay && reasons.some(({ code }) => code === MISSING_TIME_CODE)
+    // Nobody expects a time for an event of several days.
+    const lacksTime =
+      proposed.allDay &&
+      isSingleDay(proposed) &&
+      reasons.some(({ code }) => code === MISSING_TIME_CODE)
     return { after: lacksTime ? `${start} · no time given` : start }
   }
 

@@ -1,4 +1,4 @@
-import { type FieldBox, getFocusTransform, type PageTransform } from './pageFocus'
+import { type FieldBox, getFocusTransform, listBoxes, type PageTransform } from './pageFocus'
 
 const page = { width: 1200, height: 1600 }
 const viewport = { width: 360, height: 240 }
@@ -48,4 +48,22 @@ test('the time stays in view when the boxes are too far apart', () => {
   const titleBox = createBox({ field: 'title', top: 0.05 })
 
   expect(isInView(timeBox, getFocusTransform(page, viewport, [titleBox, timeBox]))).toBe(true)
+})
+
+test("a flyer's title is not cropped when it can stay in view", () => {
+  const boxes = [
+    createBox({ field: 'title', top: 0.2, height: 0.2 }),
+    createBox({ top: 0.8, height: 0.04 }),
+  ]
+
+  const transform = getFocusTransform(page, viewport, boxes)
+
+  expect(boxes.map(box => isInView(box, transform))).toEqual([true, true])
+})
+
+test('a box that several events share is listed once', () => {
+  const { field, ...box } = createBox({})
+  const evidence = { field, box, span: null }
+
+  expect(listBoxes([evidence, evidence])).toHaveLength(1)
 })

@@ -20,8 +20,11 @@ const LEGIBLE_BOX_HEIGHT = 11
 /** Leaves a margin around the boxes. */
 const MAX_VIEWPORT_FRACTION = 0.9
 
-export const listBoxes = (evidence: Evidence[]): FieldBox[] =>
-  evidence.flatMap(({ field, box }) => (box ? [{ field, ...box }] : []))
+/** Each box once: the events of one item can share one, such as its venue. */
+export const listBoxes = (evidence: Evidence[]): FieldBox[] => {
+  const boxes = evidence.flatMap(({ field, box }) => (box ? [{ field, ...box }] : []))
+  return [...new Map(boxes.map(box => [JSON.stringify(box), box])).values()]
+}
 
 /** The box that matters most: the date and time, if it has one. */
 export const findMainBox = (boxes: FieldBox[]): FieldBox | undefined =>
@@ -66,11 +69,12 @@ export const getFocusTransform = (page: Size, viewport: Size, boxes: FieldBox[])
   const mainBounds = getBounds([mainBox], page)
   const allBounds = getBounds(boxes, page)
   const widestScale = (MAX_VIEWPORT_FRACTION * viewport.width) / allBounds.width
-  // A page that must be cropped anyway also fills the viewport's width.
-  const scale = Math.max(Math.min(legibleScale, widestScale), viewport.width / page.width)
+  const tallestScale = (MAX_VIEWPORT_FRACTION * viewport.height) / allBounds.height
+  // A page that must be cropped anyway grows towards the viewport's width while its boxes fit.
+  const fillScale = Math.min(viewport.width / page.width, tallestScale)
+  const scale = Math.max(Math.min(legibleScale, widestScale), fillScale, fitScale)
 
-  const hasRoomForAll = allBounds.height * scale <= MAX_VIEWPORT_FRACTION * viewport.height
-  const { centerY } = hasRoomForAll ? allBounds : mainBounds
+  const { centerY } = scale <= tallestScale ? allBounds : mainBounds
   return {
     scale,
     x: clampOffset(-allBounds.centerX * scale, page.width * scale, viewport.width),
