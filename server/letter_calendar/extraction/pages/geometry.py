@@ -93,3 +93,20 @@ def compute_scale(image: Pixels, pixel_count: float) -> float:
 
 def convert_to_grey(image: Pixels) -> Pixels:
     return cv2.cvtColor(image, cv2.COLOR_RGB2GRAY)
+
+
+def rotate_image(image: Pixels, angle: float) -> tuple[Pixels, MatLike]:
+    """Return the image turned anticlockwise by `angle` radians, uncropped, and the affine map."""
+    height, width = image.shape[:2]
+    transform = cv2.getRotationMatrix2D((width / 2, height / 2), math.degrees(angle), 1)
+    size = np.abs(transform[:, :2]) @ (width, height)
+    transform[:, 2] += (size - (width, height)) / 2
+    border = np.concatenate([image[0], image[-1], image[:, 0], image[:, -1]])
+    rotated = cv2.warpAffine(
+        image,
+        transform,
+        size.round().astype(int).tolist(),
+        flags=cv2.INTER_CUBIC,
+        borderValue=np.median(border, axis=0).tolist(),
+    )
+    return rotated, transform

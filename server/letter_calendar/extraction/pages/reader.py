@@ -65,4 +65,6 @@ def _compose(pages: Sequence[Page]) -> PagedDocument:
 
 def _get_content(page: Page) -> PageContent:
     height, width = page.image.shape[:2]
-    return PageContent(page.lines, page.unread_boxes, Box(0, 0, width, height), page.preview)
+    return PageContent(
+        page.lines, page.unread_boxes, Box(0, 0, width, height), page.preview, page.stamp
+    )

@@ -2,7 +2,7 @@
 
 import pytesseract
 import pytest
-from PIL import Image, ImageDraw
+from PIL import Image, ImageChops, ImageDraw
 
 from letter_calendar.extraction.pages.reader import read_pages
 from letter_calendar.extraction.pages.validation import OversizedFileError
@@ -71,6 +71,14 @@ def test_rotated_page_is_turned_upright(degrees):
 
     assert document.text == FLYER_TEXT
     assert document.pages[0].height > document.pages[0].width
+
+
+@pytest.mark.parametrize("degrees", [-25, 15, 40])
+def test_red_stamp_across_the_text_is_read(degrees):
+    stamp = draw_page([(120, 540, 115, "CANCELLED")], ink=(210, 30, 40))
+    stamp = stamp.rotate(degrees, Image.Resampling.BICUBIC, fillcolor="white")
+
+    assert read_once(ImageChops.multiply(FLYER, stamp)).text.startswith("CANCELLED\n")
 
 
 def test_very_large_headline_is_read():

@@ -35,11 +35,15 @@ class PageContent:
     unread_boxes: Sequence[Box]
     bounds: Box
     preview: PagePreview
+    stamp: Line | None = None
+    """Written before the other lines, whose layout it is no part of."""
 
 
 def compose_document(pages: Sequence[PageContent]) -> PagedDocument:
     writer = _DocumentWriter()
     for page_index, page in enumerate(pages):
+        if page.stamp:
+            writer.write_line(page.stamp, BLOCK_SEPARATOR, page_index, page.bounds)
         if segments := split_at_gaps([close_letter_spacing(line) for line in page.lines]):
             _write_page(writer, segments, page_index, page.bounds)
     return PagedDocument(

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 import cv2
 import numpy as np
 
-from letter_calendar.extraction.pages.geometry import Box, Pixels, convert_to_grey
+from letter_calendar.extraction.pages.geometry import Box, Pixels, convert_to_grey, rotate_image
 from letter_calendar.extraction.pages.lines import Line
 from letter_calendar.extraction.pages.ocr.detection import detect_regions
 from letter_calendar.extraction.pages.ocr.glyphs import Floats
@@ -48,7 +48,7 @@ def remove_skew(image: Pixels) -> tuple[Pixels, list[TextRegion]]:
     ]
     if not angles or abs(skew := float(np.median(angles))) < MIN_SKEW:
         return image, regions
-    level_image = _rotate_image(image, skew)
+    level_image, _ = rotate_image(image, skew)
     return level_image, detect_regions(convert_to_grey(level_image))
 
 
@@ -110,19 +110,3 @@ def _is_cut_off(region: TextRegion, corners: Floats, frame: Box) -> bool:
     margin = min(box.left, box.top, frame.right - box.right, frame.bottom - box.bottom)
     is_outside = cv2.pointPolygonTest(corners, (box.center_x, box.center_y), measureDist=False) < 0
     return is_outside and margin <= FRAME_MARGIN * frame.width
-
-
-def _rotate_image(image: Pixels, angle: float) -> Pixels:
-    """Rotate anticlockwise by `angle` radians, on a canvas that keeps the corners."""
-    height, width = image.shape[:2]
-    transform = cv2.getRotationMatrix2D((width / 2, height / 2), math.degrees(angle), 1)
-    size = np.abs(transform[:, :2]) @ (width, height)
-    transform[:, 2] += (size - (width, height)) / 2
-    border = np.concatenate([image[0], image[-1], image[:, 0], image[:, -1]])
-    return cv2.warpAffine(
-        image,
-        transform,
-        size.round().astype(int).tolist(),
-        flags=cv2.INTER_CUBIC,
-        borderValue=np.median(border, axis=0).tolist(),
-    )

@@ -26,6 +26,7 @@ from letter_calendar.extraction.pages.ocr.consensus import merge_readings
 from letter_calendar.extraction.pages.ocr.detection import DETECTION_PIXELS, detect_regions
 from letter_calendar.extraction.pages.ocr.glyphs import measure_darkness
 from letter_calendar.extraction.pages.ocr.regions import TextRegion
+from letter_calendar.extraction.pages.ocr.stamps import read_stamp
 from letter_calendar.extraction.pages.ocr.strips import StripStyle, read_regions
 from letter_calendar.extraction.pages.ocr.tesseract import Segmentation, recognize_images
 from letter_calendar.extraction.pages.strokes import measure_stroke_width
@@ -80,6 +81,7 @@ class Page:
     regions: tuple[TextRegion, ...]
     readings: tuple[Line, ...]
     """The output of all OCR passes, so a printed line may be here several times."""
+    stamp: Line | None
     text_layer: tuple[Line, ...] = ()
 
     @cached_property
@@ -188,7 +190,7 @@ FURTHER_PASSES: tuple[Callable[[Page], Page], ...] = (
 
 def _read_regions_once(image: Pixels, regions: Sequence[TextRegion]) -> Page:
     readings = read_regions(convert_to_grey(image), regions, [PLAIN_STYLE])
-    return Page(image, create_preview(image), tuple(regions), tuple(readings))
+    return Page(image, create_preview(image), tuple(regions), tuple(readings), read_stamp(image))
 
 
 def _is_garbled_text_of(region: TextRegion, reading: Line) -> bool:
