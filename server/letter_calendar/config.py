@@ -3,7 +3,7 @@
 from pathlib import Path
 from urllib.parse import urlsplit
 
-from pydantic import Field, SecretStr, ValidationError, field_validator
+from pydantic import Field, SecretStr, ValidationError, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 RELAY_PORTS_BY_SCHEME = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
@@ -42,6 +42,13 @@ class Settings(BaseSettings):
     @classmethod
     def remove_trailing_slash(cls, url: str) -> str:
         return url.rstrip("/")
+
+    @field_validator("oidc_client_id")
+    @classmethod
+    def require_client_id(cls, client_id: str | None, info: ValidationInfo) -> str | None:
+        if client_id is None and info.data.get("oidc_discovery_url"):
+            raise ValueError("required when OIDC_DISCOVERY_URL is set")
+        return client_id
 
 
 class ProductionSettings(Settings):

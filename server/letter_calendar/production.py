@@ -11,6 +11,8 @@ from letter_calendar.notifications.relay_mailer import RelayMailer
 from letter_calendar.services import Services
 
 logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+# httpx logs the URL of each request, and PUSH_GATEWAY_URL can hold a password.
+logging.getLogger("httpx").setLevel(logging.WARNING)
 
 settings = load_production_settings()
 app = create_app(

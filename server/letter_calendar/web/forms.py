@@ -33,5 +33,9 @@ class PasswordForm(FlaskForm):  # type: ignore[misc]  # Flask-WTF has no type in
         ],
         description=f"At least {MIN_PASSWORD_LENGTH} characters. A few words work well.",
         # With `maxlength`, a browser would truncate a pasted password without saying so.
-        render_kw={"autocomplete": "new-password", "maxlength": False},
+        render_kw={
+            "autocomplete": "new-password",
+            "placeholder": "New password",
+            "maxlength": False,
+        },
     )

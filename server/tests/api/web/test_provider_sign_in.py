@@ -2,8 +2,9 @@ from threading import Thread
 
 import pytest
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
-from pydantic import SecretStr
+from pydantic import SecretStr, ValidationError
 
+from letter_calendar.config import Settings
 from letter_calendar.web.provider import create_provider_client
 from tests.api.support.client import get_me, read_json
 from tests.api.web.provider import CLIENT_ID, CLIENT_SECRET, LocalProvider, parse_query
@@ -152,3 +153,10 @@ def test_start_without_a_configured_provider_is_not_found(browser, configure_pro
     configure_provider(None)
 
     assert browser.send_request(START_URL).response.status_code == 404
+
+
+def test_provider_without_a_client_id_is_an_invalid_setting(settings, provider):
+    values = settings.model_dump(exclude_unset=True)
+
+    with pytest.raises(ValidationError, match="oidc_client_id"):
+        Settings(**values, oidc_discovery_url=provider.url)

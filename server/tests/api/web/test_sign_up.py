@@ -115,6 +115,14 @@ def test_unverified_user_gets_a_new_link(browser, request_link, worker, mailer):
     assert [mail.subject for mail in mailer.sent] == ["Confirm your email for Letter Calendar"] * 2
 
 
+def test_page_confirms_that_another_link_was_sent(browser):
+    browser.open_page("/sign-up").submit_form(email=EMAIL)
+
+    browser.submit_form()
+
+    assert browser.get_text("header p").startswith(f"We’ve sent another link to {EMAIL}")
+
+
 def test_new_link_postpones_the_deletion_of_an_unverified_user(
     browser, request_link, clock, worker
 ):
