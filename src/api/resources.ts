@@ -4,7 +4,8 @@ import { getData } from './client'
 import { ApiError } from './errors'
 import { type Resource, usePagedResource, useResource } from './useResource'
 
-export const useMe = () => useResource({ key: ['me'], load: api => getData(api.GET('/me')) })
+export const useMe = (pollIntervalMs?: number) =>
+  useResource({ key: ['me'], load: api => getData(api.GET('/me')), pollIntervalMs })
 
 export const useCalendars = () =>
   useResource({

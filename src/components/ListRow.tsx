@@ -62,7 +62,7 @@ export const ListRow = ({
         {value ? (
           <View style={styles.value}>
             {valueDotColor ? <ColorDot color={valueDotColor} /> : null}
-            <AppText color="textSecondary" numberOfLines={1} style={styles.valueText}>
+            <AppText color="textSecondary" numberOfLines={2} style={styles.valueText}>
               {value}
             </AppText>
           </View>

@@ -1,3 +1,4 @@
+import { useInboxPolling } from '@/api/useInboxPolling'
 import { useEntitlementRefresh } from '@/features/account/hooks/useEntitlementRefresh'
 import { useNotificationTap } from '@/features/account/hooks/useNotificationTap'
 import { usePushRegistration } from '@/features/account/hooks/usePushRegistration'
@@ -6,6 +7,7 @@ import { useCaptureUploads } from '@/features/scan/hooks/useCaptureUploads'
 
 /** Runs the hooks that work for as long as an account is signed in, whichever screen is open. */
 export const SessionTasks = () => {
+  useInboxPolling()
   useEntitlementRefresh()
   usePushRegistration()
   useNotificationTap()

@@ -1,5 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { createReview, createReviewPage, createTestApp, returnToForeground } from '@/testing'
+import { POLL_INTERVAL_MS } from '@/api/useInboxPolling'
+import {
+  createCalendar,
+  createEvent,
+  createMe,
+  createPage,
+  createReview,
+  createReviewPage,
+  createTestApp,
+  returnToForeground,
+} from '@/testing'
 
 test('a saved session opens Calendars', async () => {
   const app = createTestApp()
@@ -54,4 +64,37 @@ test('the Review badge updates when the app returns to the foreground', async ()
   await returnToForeground()
 
   expect(await screen.findByLabelText('Review, 2 pending')).toBeOnTheScreen()
+})
+
+describe('while the app is open', () => {
+  // With fake timers, a running animation requests frames without end, so these use real ones.
+  const withinTwoPolls = { timeout: 2 * POLL_INTERVAL_MS, interval: 250 }
+
+  const launchLoadedApp = async () => {
+    const app = createTestApp()
+    app.server.on('GET /reviews', createReviewPage([], { pendingCount: 2 }))
+    await app.launch()
+    await screen.findByText('Family')
+    await screen.findByLabelText('Review, 2 pending')
+    return app
+  }
+
+  test('a new pending item reaches the badge', async () => {
+    const app = await launchLoadedApp()
+
+    app.server.on('GET /reviews', createReviewPage([], { pendingCount: 3 }))
+
+    expect(await screen.findByLabelText('Review, 3 pending', {}, withinTwoPolls)).toBeOnTheScreen()
+  })
+
+  test('an event filed from an email appears in Calendars', async () => {
+    const app = await launchLoadedApp()
+    const upcomingEvents = [createEvent({ title: 'Book swap' })]
+
+    app.server
+      .on('GET /me', createMe({ emailsProcessed: app.me.emailsProcessed + 1 }))
+      .on('GET /calendars', createPage([createCalendar({ upcomingEvents })]))
+
+    expect(await screen.findByText('Book swap', {}, withinTwoPolls)).toBeOnTheScreen()
+  })
 })

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { createCaptureQueueStore } from '@/store/captureQueueStore'
+import type { Me } from '@/types/api'
 import { SESSION_TOKEN, type TestApp } from './renderApp'
 
 export const submitSignIn = (email = 'sam@example.com', password = 'correct horse') => {
@@ -25,5 +26,13 @@ export const queueCapture = async ({ services, me }: TestApp) => {
     storedNames: [storedName],
     calendarId: 'calendar-1',
     capturedAt: new Date().toISOString(),
+  })
+}
+
+/** Has the server accept a change to the account, and answer with `me` from then on. */
+export const acceptAccountChange = ({ server }: TestApp, me: Me) => {
+  server.on('PATCH /me', () => {
+    server.on('GET /me', me)
+    return me
   })
 }

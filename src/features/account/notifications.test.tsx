@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import {
+  acceptAccountChange,
   createErrorResponse,
   createMe,
   createReviewDetail,
@@ -18,7 +19,7 @@ const getSavedTokens = (app: TestApp) =>
 const openSettings = async (app: TestApp) => {
   await app.launch()
   await app.navigate('Tabs', { screen: 'SettingsTab' })
-  return screen.findByRole('switch', { name: 'Notifications' })
+  return screen.findByLabelText('Notifications')
 }
 
 describe('permission', () => {
@@ -32,7 +33,7 @@ describe('permission', () => {
 
   test('is requested when notifications are switched on', async () => {
     const app = createTestApp({ me: createMe({ notificationsOn: false }) })
-    app.server.on('PATCH /me', createMe())
+    acceptAccountChange(app, createMe())
     const notificationsSwitch = await openSettings(app)
 
     fireEvent(notificationsSwitch, 'valueChange', true)
@@ -47,18 +48,18 @@ describe('permission', () => {
 
     fireEvent.press(await screen.findByRole('button', { name: 'Notify me' }))
 
-    await waitFor(() => expect(screen.queryByText('Notify me')).toBeNull())
+    await waitFor(() => expect(screen.queryByText('Notify me')).not.toBeOnTheScreen())
     expect(app.services.push.permission).toBe('granted')
   })
 
   test('is not requested when the prompt is declined', async () => {
     const app = createTestApp()
-    app.server.on('PATCH /me', createMe({ notificationsOn: false }))
+    acceptAccountChange(app, createMe({ notificationsOn: false }))
     await app.renderScreen(<NotificationPrompt />)
 
     fireEvent.press(await screen.findByRole('button', { name: 'No thanks' }))
 
-    await waitFor(() => expect(screen.queryByText('Notify me')).toBeNull())
+    await waitFor(() => expect(screen.queryByText('Notify me')).not.toBeOnTheScreen())
     expect(app.services.push.permission).toBe('undetermined')
   })
 
@@ -81,7 +82,9 @@ describe('permission', () => {
 
     await returnToForeground()
 
-    await waitFor(() => expect(screen.queryByText(/Notifications are turned off/)).toBeNull())
+    await waitFor(() =>
+      expect(screen.queryByText(/Notifications are turned off/)).not.toBeOnTheScreen(),
+    )
   })
 })
 

@@ -60,7 +60,7 @@ describe('an expired session', () => {
     submitSignIn('alex@example.com')
 
     await waitForRoute(app, 'Calendars')
-    expect(screen.queryByText('Family')).toBeNull()
+    expect(screen.queryByText('Family')).not.toBeOnTheScreen()
     expect(await AsyncStorage.getItem(RESOURCES_KEY)).toBeNull()
   })
 })

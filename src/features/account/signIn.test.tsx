@@ -140,7 +140,7 @@ describe('with a provider', () => {
 
     await waitFor(() => expect(app.server.getRequests('GET /config')).toHaveLength(1))
 
-    expect(screen.queryByRole('button', { name: /Continue with/ })).toBeNull()
+    expect(screen.queryByRole('button', { name: /Continue with/ })).not.toBeOnTheScreen()
   })
 
   test("the one-time code is exchanged with the challenge's verifier", async () => {
@@ -172,6 +172,6 @@ describe('with a provider', () => {
 
     await screen.findByRole('button', { name: 'Continue with Oakfield ID', busy: false })
 
-    expect(screen.queryByRole('alert')).toBeNull()
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen()
   })
 })

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import {
   createDeferred,
   createFreeMe,
   createMe,
   createTestApp,
+  pressButton,
   returnToForeground,
 } from '@/testing'
 import { PLUS_RECEIPT } from '../../../dev/fakes'
@@ -27,8 +28,6 @@ const openUpgrade = async () => {
   return app
 }
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }))
-
 test('Upgrade names the reason that led to it', async () => {
   await openUpgrade()
 
@@ -38,7 +37,7 @@ test('Upgrade names the reason that led to it', async () => {
 test('buying shows success', async () => {
   await openUpgrade()
 
-  pressButton('Buy Plus')
+  await pressButton('Buy Plus')
 
   expect(await screen.findByRole('heading', { name: 'You have Plus' })).toBeOnTheScreen()
 })
@@ -48,7 +47,7 @@ test('buying reloads the calendars, so held ones become active', async () => {
   const getLoadCount = () => app.server.getRequests('GET /calendars').length
   const initialLoadCount = getLoadCount()
 
-  pressButton('Buy Plus')
+  await pressButton('Buy Plus')
 
   await screen.findByRole('heading', { name: 'You have Plus' })
   await waitFor(() => expect(getLoadCount()).toBeGreaterThan(initialLoadCount))
@@ -58,7 +57,7 @@ test('a completed purchase that the server does not confirm is not Plus', async 
   const app = await openUpgrade()
   app.server.on('POST /entitlement/refresh', createFreeMe())
 
-  pressButton('Buy Plus')
+  await pressButton('Buy Plus')
 
   expect(await screen.findByText(/Plus isn't active yet/)).toBeOnTheScreen()
 })
@@ -67,7 +66,7 @@ test('Restore is disabled while buying', async () => {
   const app = await openUpgrade()
   app.services.billing.buy = () => createDeferred<never>().promise
 
-  pressButton('Buy Plus')
+  await pressButton('Buy Plus')
 
   expect(screen.getByRole('button', { name: 'Buy Plus' })).toBeBusy()
   expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeDisabled()
@@ -81,7 +80,7 @@ test.each([
   const app = await openUpgrade()
   app.services.billing.outcome = outcome
 
-  pressButton('Buy Plus')
+  await pressButton('Buy Plus')
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
 })
@@ -90,7 +89,7 @@ test('restoring an earlier purchase shows success', async () => {
   const app = await openUpgrade()
   app.services.billing.receipt = PLUS_RECEIPT
 
-  pressButton('Restore purchases')
+  await pressButton('Restore purchases')
 
   expect(await screen.findByRole('heading', { name: 'You have Plus' })).toBeOnTheScreen()
 })
@@ -98,7 +97,7 @@ test('restoring an earlier purchase shows success', async () => {
 test('restoring without a purchase says that there is nothing to restore', async () => {
   await openUpgrade()
 
-  pressButton('Restore purchases')
+  await pressButton('Restore purchases')
 
   expect(await screen.findByText(/Nothing to restore/)).toBeOnTheScreen()
 })
@@ -107,7 +106,7 @@ test('offline, no purchase starts', async () => {
   const app = await openUpgrade()
   await app.setConnected(false)
 
-  pressButton('Buy Plus')
+  await pressButton('Buy Plus')
 
   expect(screen.getByText("You're offline")).toBeOnTheScreen()
   expect(app.services.billing.receipt).toBeNull()

@@ -8,6 +8,7 @@ import {
   createMember,
   createPage,
   createTestApp,
+  pressButton,
 } from '@/testing'
 import type { Member } from '@/types/api'
 
@@ -24,13 +25,11 @@ const openShare = async (members: Member[] = [], app = createTestApp()) => {
   return app
 }
 
-const pressButton = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }))
-
 describe('feed', () => {
   test('Copy puts the link on the clipboard', async () => {
     const app = await openShare()
 
-    pressButton('Copy')
+    await pressButton('Copy')
 
     expect(app.services.clipboard.text).toBe(FEED_URL)
     expect(screen.getByText('Link copied')).toBeOnTheScreen()
@@ -40,7 +39,7 @@ describe('feed', () => {
     const app = await openShare()
     await app.setConnected(false)
 
-    pressButton('Share')
+    await pressButton('Share')
 
     await waitFor(() => expect(app.services.shareSheet.sharedTexts).toEqual([FEED_URL]))
   })
@@ -48,7 +47,7 @@ describe('feed', () => {
   test('a calendar app is opened with its subscription link', async () => {
     const app = await openShare()
 
-    pressButton('Add to Google Calendar, Can take up to a day to refresh')
+    await pressButton('Add to Google Calendar, Can take up to a day to refresh')
 
     expect(app.services.links.openedUrls).toEqual([expect.stringMatching(/google.*kT9xQ2v/)])
   })
@@ -65,7 +64,7 @@ describe('feed', () => {
     const app = await openShare()
     app.services.links.openUrl = () => Promise.reject(new Error('No handler'))
 
-    pressButton('Add to Outlook')
+    await pressButton('Add to Outlook')
 
     expect(await screen.findByText(/Copy the link instead/)).toBeOnTheScreen()
   })
@@ -76,7 +75,7 @@ describe('feed', () => {
     app.server
       .on('POST /calendars/{calendar_id}/feed-token', calendar)
       .on('GET /calendars', createPage([calendar]))
-    pressButton('Reset link')
+    await pressButton('Reset link')
 
     await app.chooseDialogButton('Reset link')
 
@@ -88,7 +87,7 @@ describe('feed', () => {
     const app = await openShare()
     await app.setConnected(false)
 
-    pressButton('Reset link')
+    await pressButton('Reset link')
 
     expect(screen.getByText("You're offline")).toBeOnTheScreen()
     expect(app.services.dialogs.current).toBeUndefined()
@@ -97,9 +96,9 @@ describe('feed', () => {
 
 describe('co-owners', () => {
   const invite = async (email: string) => {
-    pressButton('Invite by email')
+    await pressButton('Invite by email')
     fireEvent.changeText(await screen.findByLabelText('Email'), email)
-    pressButton('Send invitation')
+    await pressButton('Send invitation')
   }
 
   test.each([
@@ -152,10 +151,12 @@ describe('co-owners', () => {
     app.server.on('DELETE /calendars/{calendar_id}/members/{member_id}', () => {
       app.server.on('GET /calendars/{calendar_id}/members', createPage())
     })
-    pressButton('Remove partner@example.com')
+    await pressButton('Remove partner@example.com')
 
     await app.chooseDialogButton('Remove')
 
-    await waitFor(() => expect(screen.queryByText('partner@example.com')).toBeNull())
+    await waitFor(() =>
+      expect(screen.queryByLabelText('partner@example.com')).not.toBeOnTheScreen(),
+    )
   })
 })

@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy'
 import Mail from 'lucide-react-native/icons/mail'
-import { StyleSheet } from 'react-native'
-import { AppText } from '@/components/AppText'
+import { StyleSheet, View } from 'react-native'
+import { EmailText } from '@/components/EmailText'
 import { IconTile } from '@/components/IconTile'
 import { Touchable } from '@/components/Touchable'
 import { useCopyText } from '@/hooks/useCopyText'
@@ -17,9 +17,9 @@ export const InboundAddressRow = ({ address }: { address: string }) => {
       onPress={() => copyText(address, 'Address copied')}
       style={styles.row}>
       <IconTile icon={Mail} />
-      <AppText variant="subheadStrong" style={styles.address}>
-        {address}
-      </AppText>
+      <View style={styles.address}>
+        <EmailText address={address} />
+      </View>
       <Copy size={20} color={colors.action} />
     </Touchable>
   )
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.gap,
+    gap: 10,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },

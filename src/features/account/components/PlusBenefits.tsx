@@ -12,7 +12,7 @@ const BENEFITS = [
   {
     icon: CalendarDays,
     title: 'Unlimited calendars',
-    subtitle: 'School, clubs and family, kept apart',
+    subtitle: 'For school, clubs and family',
   },
   { icon: Mail, title: 'Unlimited emails', subtitle: 'No monthly limit' },
   { icon: Users, title: 'Invite co-owners', subtitle: 'Keep a calendar up to date together' },

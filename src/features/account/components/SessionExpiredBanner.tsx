@@ -9,7 +9,11 @@ export const SessionExpiredBanner = () => {
     <Banner
       icon={Clock}
       title="Your session has expired."
-      message={captureCount > 0 ? describeWaitingCaptures(captureCount) : 'Sign in again.'}
+      message={
+        captureCount > 0
+          ? describeWaitingCaptures(captureCount)
+          : 'Sign in again to pick up where you left off.'
+      }
     />
   )
 }

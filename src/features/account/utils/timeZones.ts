@@ -4,7 +4,11 @@ const getNameParts = (zone: string) => zone.replaceAll('_', ' ').split('/')
 export const getZoneCity = (zone: string) => getNameParts(zone).at(-1) ?? zone
 
 /** "America/Argentina/Buenos_Aires" gives "America, Argentina". */
-export const getZoneRegion = (zone: string) => getNameParts(zone).slice(0, -1).join(', ')
+export const getZoneRegion = (zone: string) =>
+  getNameParts(zone)
+    .slice(0, -1)
+    .filter(part => part !== 'Etc')
+    .join(', ')
 
 /** Lowercase and without accents, as zone names are, so "São Paulo" finds "Sao_Paulo". */
 const normalizeName = (text: string) =>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useAction } from '@/api/useAction'
 import { AppText } from '@/components/AppText'
+import { EmailText } from '@/components/EmailText'
 import { TextButton } from '@/components/TextButton'
 import { useConfirmedAction } from '@/hooks/useConfirmedAction'
 import { createStyleHook, spacing } from '@/theme'
@@ -49,7 +50,7 @@ export const MemberRow = ({ calendarId, member }: Props) => {
         </AppText>
       </View>
       <View style={styles.texts}>
-        <AppText variant="subheadStrong">{member.inviteEmail}</AppText>
+        <EmailText address={member.inviteEmail} />
         <AppText variant="caption" color="textSecondary">
           {describeMember(member)}
         </AppText>
