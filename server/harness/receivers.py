@@ -49,7 +49,7 @@ class PushGateway:
                 notifications.extend(json.loads(body)["notifications"])
                 self.send_response_only(200)
                 self.end_headers()
-                self.wfile.write(b'{"success": "ok", "logs": []}')
+                self.wfile.write(b'{"success": "ok", "counts": 1, "logs": []}')
 
         self.server = HTTPServer((HOST, self.port), Handler)
         Thread(target=self.server.serve_forever, daemon=True).start()
