@@ -12,6 +12,7 @@ from letter_calendar.enums import OutcomeKind, ReviewKind
 from letter_calendar.events.occurrences import has_occurrence
 from letter_calendar.events.schemas import EventChanges
 from letter_calendar.events.service import EventSource, publish_event
+from letter_calendar.extraction.hold_reasons import POSSIBLE_CHANGE
 from letter_calendar.extraction.types import MISSING_TIME_CODE, ExtractedEvent, HoldReason
 from letter_calendar.ingestion.changes import compute_changes
 from letter_calendar.ingestion.history import is_superseded, list_earlier_outcomes
@@ -88,6 +89,9 @@ class Filing:
         ]:
             for day in new_gaps:
                 self.hold_update(proposal, Target(event, day), changes=None)
+        elif POSSIBLE_CHANGE in proposal.reasons:
+            # The item may be about a change that was not understood, so someone has to read it.
+            self.hold_update(proposal, target, changes={})
         elif target.has_same_uid(proposal) or target.has_equivalent_title(proposal):
             self.add_outcome(proposal, OutcomeKind.DUPLICATE, event_id=event.id)
         else:

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from letter_calendar.enums import ReviewKind
 from letter_calendar.events.moments import get_local_date, is_same_moment
+from letter_calendar.extraction.hold_reasons import POSSIBLE_CHANGE
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.ingestion.proposals import Proposal
 from letter_calendar.ingestion.similarity import is_equivalent, is_new_location, is_similar
@@ -20,8 +21,10 @@ def find_identical_review(reviews: Sequence[ReviewItem], proposal: Proposal) -> 
         return None
     for review in reviews:
         pending = review.extracted_fields
+        adds_doubt = POSSIBLE_CHANGE in proposal.reasons and not review.has_reason(POSSIBLE_CHANGE)
         if (
             review.kind == ReviewKind.NEW
+            and not adds_doubt
             and is_same_moment(pending.start, proposed.start)
             and (proposal.extracted.end is None or is_same_moment(pending.end, proposed.end))
             and pending.rrule == proposed.rrule

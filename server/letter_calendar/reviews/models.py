@@ -82,8 +82,11 @@ class ReviewItem(Entity):
         has_expired = self.state == ReviewState.PENDING and self.expires_at <= get_current_time()
         return ReviewState.EXPIRED if has_expired else self.state
 
+    def has_reason(self, reason: HoldReason) -> bool:
+        return asdict(reason) in self.reasons
+
     def add_reason(self, reason: HoldReason) -> None:
-        if asdict(reason) not in self.reasons:
+        if not self.has_reason(reason):
             self.reasons = [asdict(reason), *self.reasons]
 
     def get_updated_fields(self, target: Event) -> EventFields:

@@ -4,6 +4,7 @@ from datetime import date
 
 import pytest
 
+from letter_calendar.extraction.hold_reasons import POSSIBLE_CHANGE
 from letter_calendar.extraction.types import ChangeKind
 from tests.api.support.client import (
     approve_review,
@@ -65,6 +66,15 @@ def test_repeated_proposal_adds_nothing_and_says_so(user, deliver_email):
 
     assert count_events_and_reviews(user) == (0, 1)
     assert collect_values(list_recent_outcomes(user), "kind") == ["duplicate"]
+
+
+@pytest.mark.parametrize("confidence", [0.95, 0.5], ids=["filed", "pending"])
+def test_repetition_that_also_mentions_a_change_has_to_be_read(user, deliver_email, confidence):
+    deliver_email(user, build_event(confidence=confidence))
+
+    deliver_email(user, build_event(hold_reasons=(POSSIBLE_CHANGE,)))
+
+    assert "possible_change" in collect_values(list_reviews(user)[0]["reasons"], "code")
 
 
 def test_repeated_update_waits_once(user, deliver_email):
