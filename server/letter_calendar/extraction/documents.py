@@ -9,7 +9,7 @@ from letter_calendar.extraction import hold_reasons, limits
 from letter_calendar.extraction.document import PagedDocument
 from letter_calendar.extraction.grammar.date_ranges import DateMention, find_dates
 from letter_calendar.extraction.grammar.folding import fold_text
-from letter_calendar.extraction.interpretation.events import read_events
+from letter_calendar.extraction.interpretation import read_events
 from letter_calendar.extraction.merging import get_day, remove_duplicates, select_upcoming
 from letter_calendar.extraction.pages.reader import read_pages
 from letter_calendar.extraction.pages.refinement import refine_events

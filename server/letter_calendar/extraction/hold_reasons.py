@@ -5,7 +5,12 @@ from dataclasses import replace
 from datetime import UTC, date, datetime
 
 from letter_calendar.extraction.grammar.vocabulary import MONTH_NAMES, WEEKDAY_NAMES
-from letter_calendar.extraction.types import MISSING_TIME_CODE, ExtractedEvent, HoldReason
+from letter_calendar.extraction.types import (
+    MISSING_TIME_CODE,
+    ChangeKind,
+    ExtractedEvent,
+    HoldReason,
+)
 
 # Each reason multiplies the confidence by this, so one reason is enough to fall below
 # AUTO_FILE_THRESHOLD and several rank an event lower.
@@ -36,6 +41,7 @@ OPEN_ENDED_SERIES = HoldReason("open_ended_series", "This repeats, and no end da
 UNCERTAIN_SERIES = HoldReason("uncertain_series", "Please check how this repeats")
 MOVED = HoldReason("moved", "This changes an earlier plan")
 CANCELLED = HoldReason("cancelled", "This has been cancelled")
+CHANGE_REASONS = {ChangeKind.MOVED: MOVED, ChangeKind.CANCELLED: CANCELLED}
 POSSIBLE_CHANGE = HoldReason("possible_change", "This also mentions a change or a cancellation")
 EARLIER_MESSAGE = HoldReason("earlier_message", "This is from an earlier message in the thread")
 CONFLICTING_SOURCES = HoldReason("conflicting_sources", "Another part of the email says otherwise")

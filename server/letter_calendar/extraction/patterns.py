@@ -29,9 +29,9 @@ def compile_ending(terms: str) -> re.Pattern[str]:
     return re.compile(rf"(?<!\w)(?<!\w-){join_terms(terms)}[ \t:,(-]{{0,6}}\Z")
 
 
-def compile_opening(terms: str) -> re.Pattern[str]:
+def compile_opening(terms: str, separators: str = " \t:,()|-") -> re.Pattern[str]:
     """With `match`, find any term as the first words of a text, ignoring leading separators."""
-    return re.compile(rf"[ \t:,()|-]{{0,6}}{join_terms(terms)}(?!\w)")
+    return re.compile(rf"[{separators}]{{0,6}}{join_terms(terms)}(?!\w)")
 
 
 def search_before(

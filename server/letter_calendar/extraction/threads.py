@@ -5,13 +5,13 @@ from datetime import datetime
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.grammar.times import TimeMention
-from letter_calendar.extraction.interpretation.analysis import analyze_passage
-from letter_calendar.extraction.interpretation.changes import find_change
-from letter_calendar.extraction.interpretation.events import read_events
+from letter_calendar.extraction.interpretation import read_events
+from letter_calendar.extraction.layout.analysis import analyze_passage
 from letter_calendar.extraction.merging import get_day, select_upcoming, shift_evidence
 from letter_calendar.extraction.reading.automatic_replies import AUTOMATIC_SUBJECT
 from letter_calendar.extraction.reading.email_text import EmailText, Section
 from letter_calendar.extraction.reading.thread import MessageKind
+from letter_calendar.extraction.roles.changes import find_change
 from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, ExtractionContext
 
 # Replies further down a thread than this have been overtaken.
@@ -54,7 +54,7 @@ def _apply_note(
 ) -> list[ExtractedEvent]:
     """Let a later message correct or cancel the events below it."""
     analysis = analyze_passage(note.passage, context.locale)
-    changes = {find_change(sentence, analysis) for sentence in analysis.sentences} - {None}
+    changes = {find_change(sentence) for sentence in analysis.sentences} - {None}
     moved = [event for event in note_events if event.change_kind is ChangeKind.MOVED]
     if len(events) == 1 and moved:
         return [_complete_from_earlier(moved[0], events)]

@@ -24,6 +24,7 @@ from letter_calendar.extraction.grammar.dates import (
 )
 from letter_calendar.extraction.grammar.vocabulary import (
     MONTH,
+    MOVE_VERB,
     RANGE_WORD,
     UNIT_NOUNS,
     parse_number,
@@ -51,10 +52,7 @@ RANGE_LINK = re.compile(rf" {{0,2}}(?:-{{1,2}}|{RANGE_WORD}|up to and including)
 NEXT_WEEK = re.compile(r"\bnext week\b[^.\n]{0,80}\Z")
 BETWEEN = re.compile(r"\bbetween (?:the (?:hours|dates) of )?\Z")
 # In "moved from 3 May to 10 May", the two values are not a range.
-MOVED_FROM = re.compile(
-    r"\b(?:mov(?:ed?|ing)|chang(?:ed?|ing)|reschedul\w+|postponed|switch\w*|pushed|shifted"
-    r"|adjust\w*|brought forward|rearranged|put back)\b[^.\n]{0,70}\bfrom (?:the )?\Z"
-)
+MOVED_FROM = re.compile(rf"(?<!your )(?<!the )\b{MOVE_VERB}\b[^.\n]{{0,70}}\bfrom (?:the )?\Z")
 # "tomorrow (Tuesday 12 January)" names one date twice.
 APPOSITION_LINK = re.compile(r"(?: (?:morning|afternoon|evening|night))?[ ,(:-]{1,3}")
 
@@ -75,6 +73,11 @@ class DateMention:
         has_day = stated.day is not None and (stated.month_name or stated.weekday is not None)
         return bool(has_day or stated.numeric_pair)
 
+    @property
+    def is_weekday_confirmed(self) -> bool:
+        """Whether the text gives both a day and a weekday, and they agree."""
+        return self.is_calendar_date and self.expression.weekday is not None and not self.doubt
+
 
 def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention]:
     """Return the dates and date ranges of folded `text` in order."""
@@ -83,7 +86,7 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
     mentions: list[DateMention] = []
     for expression in expressions:
         previous = mentions[-1] if mentions else None
-        if _is_bare_weekday(expression) and search_before(NEXT_WEEK, text, expression.span.start):
+        if expression.is_bare_weekday and search_before(NEXT_WEEK, text, expression.span.start):
             expression = replace(expression, modifier="next week")
         if previous and (merged := _merge_pair(previous, expression, text, conventions)):
             mentions[-1] = merged
@@ -92,13 +95,6 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
                 DateMention(expression.span, expression, resolved.value, doubt=resolved.doubt)
             )
     return mentions
-
-
-def _is_bare_weekday(expression: DateExpression) -> bool:
-    return (
-        expression == DateExpression(expression.span, weekday=expression.weekday)
-        and expression.weekday is not None
-    )
 
 
 def _localize(

@@ -40,6 +40,10 @@ class DateExpression:
     day_offset: int | None = None
     """Days after the reference date, or after the weekday if there is one."""
 
+    @property
+    def is_bare_weekday(self) -> bool:
+        return self.weekday is not None and self == DateExpression(self.span, self.weekday)
+
 
 # The number before this is an hour: the "7" of "7pm" and "7:30".
 NOT_CLOCK = rf"(?![:.]\d\d(?!\d)| ?{MERIDIEM}| o'clock| noon)"

@@ -1,9 +1,16 @@
 """Folds text into the one form that every pattern is written for, keeping each offset."""
 
 import re
+from collections.abc import Iterable
+
+from letter_calendar.extraction.types import TextSpan
 
 # Stands where an address or a number was, so that the words on either side are not adjacent.
 MASK = "\x00"
+# These stand where mentions were, so that a cue can say "a date" or "a time".
+DATE_MASK = "\x01"
+TIME_MASK = "\x02"
+RECURRENCE_MASK = "\x03"
 
 CHARACTER_FOLDS = str.maketrans(
     {
@@ -32,3 +39,12 @@ def fold_text(text: str) -> str:
     """Lower the case, unify dashes, quotes and bullets, and mask links, prices and phones."""
     folded = text.translate(CHARACTER_FOLDS).lower()
     return NON_TEMPORAL_TEXT.sub(lambda match: MASK * len(match.group()), folded)
+
+
+def mask_spans(text: str, masks: Iterable[tuple[TextSpan, str]]) -> str:
+    """Fill each span with its one-character mask. The length and the tabs stay as they are."""
+    characters = list(text)
+    for span, mask in masks:
+        cells = text[span.start : span.end].split("\t")
+        characters[span.start : span.end] = "\t".join(mask * len(cell) for cell in cells)
+    return "".join(characters)

@@ -12,6 +12,7 @@ from letter_calendar.extraction.grammar.clocks import (
 )
 from letter_calendar.extraction.grammar.date_ranges import BETWEEN, MOVED_FROM
 from letter_calendar.extraction.grammar.dates import NUMBERED_NOUN_BEFORE
+from letter_calendar.extraction.grammar.folding import DATE_MASK, mask_spans
 from letter_calendar.extraction.grammar.vocabulary import RANGE_WORD, UNIT_NOUNS
 from letter_calendar.extraction.grammar.zones import ZoneMention, find_general_zone, match_zone
 from letter_calendar.extraction.patterns import (
@@ -23,13 +24,12 @@ from letter_calendar.extraction.patterns import (
 from letter_calendar.extraction.types import TextSpan
 
 MINUTES_PER_DAY = 2 * MINUTES_PER_HALF_DAY
-# Stands where a date was, so that its digits are no time and a time beside it is recognized.
-DATE_MASK = "\x01"
 # Without am or pm, an earlier hour than this is in the afternoon: nobody meets at 3 at night.
 FIRST_MORNING_MINUTE = 8 * 60
 # Between these, a time without am or pm is common in both the morning and the evening.
 AMBIGUOUS_MINUTES = range(6 * 60 + 30, 9 * 60)
 
+DAY_PARTS = ("night", "evening", "morning")
 RANGE_LINK = re.compile(
     rf" {{0,2}}(?:\n?(?:-{{1,2}}>?|>>|[~→]|{RANGE_WORD})\n?) {{0,2}}(?:approx\.? |about |around )?"
 )
@@ -106,16 +106,16 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
 
 
 def _mask_dates(text: str, spans: list[TextSpan]) -> str:
-    pieces, position = [], 0
-    for span in spans:
-        # "tonight" and "this evening" stay, since they give the half of the day. So does the
-        # length, with the "t" of an ISO timestamp masked too.
-        if text[span.start : span.end].endswith(("tonight", "evening", "morning")):
-            continue
-        end = span.end + (text[span.end : span.end + 1] == "t")
-        pieces += [text[position : span.start], DATE_MASK * (end - max(span.start, position))]
-        position = end
-    return "".join([*pieces, text[position:]])
+    """Hide the digits of dates, and the "T" of an ISO timestamp.
+
+    "Tonight" and "this morning" stay, since they give the half of the day.
+    """
+    dates = [span for span in spans if not text.endswith(DAY_PARTS, 0, span.end)]
+    masks = [
+        (TextSpan(span.start, span.end + text.startswith("t", span.end)), DATE_MASK)
+        for span in dates
+    ]
+    return mask_spans(text, masks)
 
 
 def _append_mention(mentions: list[TimeMention], mention: TimeMention, text: str) -> None:

@@ -1,0 +1,73 @@
+"""Finds text near an event's date that its title and location leave unexplained.
+
+A name that nothing accounts for may be the real title or place, so the event is held.
+"""
+
+import re
+
+from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
+from letter_calendar.extraction.layout.names import read_name, split_parts
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_place
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.titles.line_names import COMPANION
+from letter_calendar.extraction.vocabulary.location_cues import REMOTE_EVENT
+from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
+from letter_calendar.extraction.vocabulary.time_cues import TIME_CUE
+
+# How many sentences on either side of the date are examined.
+RADIUS = 2
+
+PLACE_PREPOSITION = re.compile(r"\b(?:at|in|outside|(?<=[\x01\x02] )from) ")
+
+
+def has_unused_name(draft: Draft) -> bool:
+    """Whether the date's own line has a capitalized part that is neither title nor location."""
+    anchor = draft.scope.anchor
+    return any(_is_unused_name(part, anchor.sentence, draft) for part in split_parts(anchor.clause))
+
+
+def may_have_missed_location(draft: Draft) -> bool:
+    """For an event with no location: whether the item could still name one."""
+    close = draft.scope.list_close(RADIUS)
+    if REMOTE_EVENT.search(" ".join([draft.title.text.lower(), *(item.text for item in close)])):
+        return False
+    # A letter or a flyer nearly always names a place, so none means that it was misread.
+    if draft.scope.analysis.passage.is_document:
+        return True
+    body = [
+        item for item in close if not (item.is_signature or item.is_greeting or item.is_subject)
+    ]
+    return any(
+        _has_unused_place(sentence, draft)
+        or any(_is_unused_name(part, sentence, draft) for part in split_parts(sentence))
+        for sentence in body
+    )
+
+
+def _has_unused_place(sentence: Sentence, draft: Draft) -> bool:
+    is_own = sentence is draft.scope.anchor.sentence
+    names = (
+        read_name(sentence.slice(match.end())) for match in sentence.find_all(PLACE_PREPOSITION)
+    )
+    return any(
+        is_own or name.is_capitalized or is_place(name)
+        for name in names
+        if name and not _is_used(name, draft)
+    )
+
+
+def _is_used(name: Excerpt, draft: Draft) -> bool:
+    used = [draft.title.excerpt, draft.location.span if draft.location else None]
+    return any(name.overlaps(bounds) for bounds in used if bounds)
+
+
+def _is_unused_name(part: Excerpt, sentence: Sentence, draft: Draft) -> bool:
+    is_aside = part.get_text_before(1) == "(" or part.match(COMPANION)
+    if is_aside or sentence.get_label_kind(part.start) or _is_used(part, draft):
+        return False
+    words = list_content_words(TIME_CUE.sub("", part.text))
+    if not part.is_capitalized or all(map(NOTICE_WORD.fullmatch, words)) or find_event_nouns(part):
+        return False
+    is_mostly_names = len(part.list_content_words()) * 2 > len(part.list_words())
+    return not sentence.is_prose or (part.start > sentence.start and is_mostly_names)

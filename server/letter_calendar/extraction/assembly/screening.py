@@ -1,0 +1,73 @@
+"""Drops the dates that are advertised or mentioned in passing, and are not the reader's events."""
+
+from dataclasses import dataclass
+
+from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.grouping.anchors import Anchor
+from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.types import HoldReason
+from letter_calendar.extraction.vocabulary import doubt_cues
+from letter_calendar.extraction.vocabulary.date_cues import FALLBACK_OPENING
+
+# With no time either, a date whose best title scores less is only mentioned in passing.
+MIN_UNTIMED_TITLE_SCORE = 5.0
+# This many different sales phrases, counting an unsubscribe link as one, make an item an advert.
+MIN_PROMOTION_PHRASE_COUNT = 2
+
+
+@dataclass(frozen=True)
+class Screening:
+    anchors: list[Anchor]
+    """Those that are worth drafting."""
+    reasons: list[HoldReason]
+    """Reasons to hold every event of the passage."""
+
+    def is_event(self, draft: Draft) -> bool:
+        title = draft.title
+        if hold_reasons.PROMOTION in self.reasons:
+            is_concrete = title.has_event_noun or draft.location is not None
+            return draft.schedule.start is not None and title.is_confident and is_concrete
+        return bool(draft.schedule.start or draft.change_kind) or _is_untimed_event(draft)
+
+
+def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
+    is_promotion = _is_promotion(analysis)
+    if recommendation := analysis.whole.search(doubt_cues.RECOMMENDATION_WORDS):
+        booked = [anchor for anchor in anchors if anchor.sentence.start < recommendation.start()]
+        anchors, is_promotion = booked or anchors, is_promotion or not booked
+    reasons = [hold_reasons.PROMOTION] if is_promotion else []
+    anchors = [item for item in anchors if not item.sentence.match(FALLBACK_OPENING)] or anchors
+    in_body = [anchor for anchor in anchors if not anchor.sentence.is_subject]
+    has_subject_date = any(
+        item.sentence.is_subject and item.mention.is_calendar_date for item in anchors
+    )
+    if has_subject_date and len(in_body) == 1 and not in_body[0].date.is_new_value:
+        reasons.append(hold_reasons.SUBJECT_CONFLICT)
+    return Screening(in_body or anchors, reasons)
+
+
+def _is_promotion(analysis: Analysis) -> bool:
+    text = analysis.whole.text
+    is_bulk = "unsubscribe" in text and not doubt_cues.BOOKED_WORDS.search(text)
+    return (
+        len(set(doubt_cues.PROMOTION_WORDS.findall(text))) + is_bulk >= MIN_PROMOTION_PHRASE_COUNT
+    )
+
+
+def _is_untimed_event(draft: Draft) -> bool:
+    scope, title = draft.scope, draft.title
+    mention, sentence = scope.anchor.mention, scope.anchor.sentence
+    if scope.anchor.end:
+        return True
+    if mention.first_date == scope.analysis.passage.reference_date and not mention.last_date:
+        return False
+    if sentence.get_label_kind(mention.span.start):
+        return True
+    is_named = title.score >= MIN_UNTIMED_TITLE_SCORE
+    if scope.is_sole:
+        return is_named or (sentence.is_prose and mention.is_weekday_confirmed)
+    is_named_by_subject = (
+        title.excerpt is None or scope.analysis.get_sentence(title.excerpt).is_subject
+    )
+    return is_named and not (is_named_by_subject and sentence.is_prose)

@@ -1,0 +1,80 @@
+"""Attaches a separately stated end, such as "Check-out: 18 April", to the date that it ends."""
+
+from dataclasses import replace
+
+from letter_calendar.extraction.grammar.folding import DATE_MASK
+from letter_calendar.extraction.grouping.anchors import Anchor
+from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.excerpts import list_content_words
+from letter_calendar.extraction.roles.changes import find_change
+from letter_calendar.extraction.roles.dates import DateRole
+from letter_calendar.extraction.vocabulary import date_cues
+from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN
+
+# A stay lasts at most this long; one that is told in prose, at most a week.
+MAX_DAY_COUNT = 31
+MAX_PROSE_DAY_COUNT = 7
+MAX_SENTENCE_DISTANCE = 4
+# More words than "Event end date" before a date describe an event of its own.
+MAX_LEAD_WORD_COUNT = 3
+
+
+def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
+    remaining: list[Anchor] = []
+    for anchor in anchors:
+        start = remaining[-1] if remaining else None
+        if start and _can_end(start, anchor) and _is_cued_as_end(start, anchor, analysis):
+            remaining[-1] = replace(
+                start, end=anchor, date=replace(start.date, role=DateRole.EVENT)
+            )
+        else:
+            remaining.append(anchor)
+    return remaining
+
+
+def _count_days(start: Anchor, end: Anchor) -> int:
+    return (end.mention.first_date - start.mention.first_date).days
+
+
+def _can_end(start: Anchor, end: Anchor) -> bool:
+    is_open = start.end is None and start.mention.last_date is None
+    is_near = end.sentence.index - start.sentence.index <= MAX_SENTENCE_DISTANCE
+    # "No Cubs on the 17th. We are back on the 24th" is two events.
+    is_resumption = start.sentence is not end.sentence and find_change(start.sentence) is not None
+    return (
+        is_open
+        and is_near
+        and not is_resumption
+        and start.date.role in {DateRole.EVENT, DateRole.PERIOD_START}
+        and end.date.role not in {DateRole.STAMP, DateRole.SUPERSEDED}
+        and not end.date.is_new_value
+        and 0 <= _count_days(start, end) <= MAX_DAY_COUNT
+    )
+
+
+def _is_cued_as_end(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
+    start_lead, end_lead = (
+        analysis.get_text_before(item.mention.span).rsplit(DATE_MASK, 1)[-1]
+        for item in (start, end)
+    )
+    is_paired = any(
+        start_cue.search(start_lead) and end_cue.search(end_lead)
+        for start_cue, end_cue in date_cues.START_END_LEADS
+    )
+    if end.sentence.is_prose:
+        is_paired = is_paired and _count_days(start, end) <= MAX_PROSE_DAY_COUNT
+    if is_paired and (end.sentence.is_prose or _is_bare_label(end_lead)):
+        return True
+    cue = date_cues.END_DATE_BEFORE.search(end_lead)
+    if not cue or (cue.group().startswith("return") and date_cues.OUTWARD_LEG.search(start_lead)):
+        return False
+    subject_words = list_content_words(end_lead[: cue.start()])
+    if start.sentence is end.sentence:
+        return len(subject_words) <= MAX_LEAD_WORD_COUNT
+    return not subject_words and not cue.group().startswith(("to", "until", "-"))
+
+
+def _is_bare_label(lead: str) -> bool:
+    """ "End date" is one, but "Term ends" names an event."""
+    names_event = SPECIFIC_NOUN.search(lead) or date_cues.TERM_WORDS.search(lead)
+    return len(list_content_words(lead)) <= MAX_LEAD_WORD_COUNT and not names_event

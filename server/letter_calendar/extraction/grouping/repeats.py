@@ -1,0 +1,71 @@
+"""Decides whether two mentions of a date are about the same event."""
+
+from datetime import time
+
+from letter_calendar.extraction.grouping.anchors import Anchor
+from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.headings import is_heading
+
+# An item with fewer dates is about one event, whatever its headings say.
+MIN_NEWSLETTER_DATE_COUNT = 4
+# Two entries of one list are at most this many sentences apart.
+MAX_ENTRY_DISTANCE = 2
+
+
+def get_start_time(anchor: Anchor) -> time | None:
+    return next((item.value for item in anchor.times if item.is_main), None)
+
+
+def is_repeat(anchor: Anchor, original: Anchor, analysis: Analysis) -> bool:
+    if _is_weekday_of(anchor, original):
+        return True
+    mention, original_mention = anchor.mention, original.mention
+    if mention.first_date != original_mention.first_date:
+        return False
+    if mention.last_date and original_mention.last_date not in {None, mention.last_date}:
+        return False
+    if anchor.sentence.is_subject or original.date.is_new_value:
+        return True
+    return not _is_distinct(anchor, original, analysis)
+
+
+def _is_weekday_of(anchor: Anchor, original: Anchor) -> bool:
+    """Whether a bare "Wednesday" falls on one of the days that `original` names in full."""
+    if not anchor.mention.expression.is_bare_weekday or not original.mention.is_calendar_date:
+        return False
+    first_date = original.mention.first_date
+    last_date = original.end.mention.first_date if original.end else original.mention.last_date
+    offset = (anchor.mention.first_date - first_date).days % 7
+    return offset <= ((last_date or first_date) - first_date).days
+
+
+def _is_distinct(first: Anchor, second: Anchor, analysis: Analysis) -> bool:
+    """Whether two anchors on one day differ in time, in heading or as entries of a list."""
+    first_time, second_time = get_start_time(first), get_start_time(second)
+    if first_time and second_time and first_time != second_time:
+        return True
+    first_words, second_words = (set(item.clause.list_content_words()) for item in (first, second))
+    if len(analysis.dates) >= MIN_NEWSLETTER_DATE_COUNT and first_words.isdisjoint(second_words):
+        first_heading, second_heading = (
+            _list_heading_words(item, analysis) for item in (first, second)
+        )
+        if (
+            first_heading
+            and second_heading
+            and first_heading.isdisjoint(second_heading | second_words)
+        ):
+            return True
+    if first.sentence.is_prose or second.sentence.is_prose or not (first_words and second_words):
+        return False
+    if first_time and second_time:
+        return first_words.isdisjoint(second_words)
+    is_in_one_list = abs(first.sentence.index - second.sentence.index) <= MAX_ENTRY_DISTANCE
+    return is_in_one_list and first_words != second_words
+
+
+def _list_heading_words(anchor: Anchor, analysis: Analysis) -> set[str]:
+    """Return the words of the heading that is directly above the anchor's date or dates."""
+    for above in analysis.list_above(anchor.sentence, 2):
+        if words := above.list_content_words():
+            return set(words) if is_heading(above) and not above.is_prose else set()
+    return set()

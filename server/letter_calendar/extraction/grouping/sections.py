@@ -1,0 +1,136 @@
+"""Divides a passage that has several events into one section for each."""
+
+from dataclasses import dataclass
+
+from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.headings import (
+    is_date_line,
+    is_entry,
+    is_heading,
+    is_title_line,
+)
+from letter_calendar.extraction.layout.sentences import Sentence
+
+# Among several events, the details of one are within this many sentences of its date.
+SECTION_RADIUS = 8
+
+
+@dataclass(frozen=True, eq=False)
+class Section:
+    """A range of sentence indexes about one event, or about one event on several dates."""
+
+    start: int
+    end: int
+    date_sentences: list[Sentence]
+
+
+def divide_sections(date_sentences: list[Sentence], analysis: Analysis) -> list[Section]:
+    runs = _group_date_lines(date_sentences)
+    if _has_dates_as_headings([run[0] for run in runs], analysis):
+        starts = [run[0].index for run in runs]
+    else:
+        previous_dates = [None, *(run[-1] for run in runs[:-1])]
+        starts = [
+            find_section_start(run[0], previous, analysis)
+            for run, previous in zip(runs, previous_dates, strict=True)
+        ]
+    next_starts = [*starts[1:], len(analysis.sentences)]
+    return [
+        Section(start, _find_section_end(run[-1], next_start, analysis), run)
+        for run, start, next_start in zip(runs, starts, next_starts, strict=True)
+    ]
+
+
+def find_section_start(dated: Sentence, previous: Sentence | None, analysis: Analysis) -> int:
+    """Go back from `dated` to its heading, or else to the start of its line.
+
+    `previous` is the sentence with the previous event's date.
+    """
+    if previous and previous.line_index == dated.line_index:
+        return dated.index
+    reach = min(SECTION_RADIUS, dated.index - previous.index - 1) if previous else SECTION_RADIUS
+    above = analysis.list_above(dated, reach)
+    same_line = [item for item in above if item.line_index == dated.line_index]
+    is_in_list = reach == 0 or any(item.has_date for item in analysis.list_below(dated, 1))
+    if not same_line and is_in_list and is_entry(dated):
+        return dated.index
+    heading = _find_heading(above[len(same_line) :], dated, previous)
+    return (heading or (same_line[-1] if same_line else dated)).index
+
+
+def _find_heading(
+    above: list[Sentence], dated: Sentence, previous: Sentence | None
+) -> Sentence | None:
+    previous_block = previous.block_index if previous else None
+    for index, line in enumerate(above):
+        is_other_block = line.block_index != dated.block_index
+        is_foreign = is_other_block and (line.block_index == previous_block or line.has_date)
+        if is_foreign or line.is_greeting or line.is_subject:
+            return None
+        if is_title_line(line):
+            # Of a title and its subtitle, the title starts the section.
+            for title in above[index + 1 : index + 2]:
+                if previous_block != title.block_index == line.block_index and is_title_line(title):
+                    return title
+            return line
+    return None
+
+
+def _find_section_end(dated: Sentence, next_start: int, analysis: Analysis) -> int:
+    limit = max(dated.index + 1, min(next_start, dated.index + SECTION_RADIUS))
+    below = analysis.sentences[dated.index + 1 : limit]
+    return next((item.index for item in below if _starts_next_topic(item, dated)), limit)
+
+
+def _starts_next_topic(sentence: Sentence, dated: Sentence) -> bool:
+    block_distance = sentence.block_index - dated.block_index
+    if block_distance == 0:
+        return False
+    if sentence.is_signature:
+        return True
+    if sentence.is_prose:
+        # A line of dates is followed by one paragraph of description.
+        return block_distance > 1 or not is_date_line(dated)
+    is_after_details = sentence.index > dated.index + 1
+    return is_after_details and (
+        is_title_line(sentence) or (dated.is_prose and not sentence.is_labelled)
+    )
+
+
+def _group_date_lines(date_sentences: list[Sentence]) -> list[list[Sentence]]:
+    """Adjacent lines that give only dates, such as a play's performances, share a section."""
+    runs: list[list[Sentence]] = []
+    for sentence in date_sentences:
+        last = runs[-1][-1] if runs else None
+        if (
+            last
+            and last.index + 1 == sentence.index
+            and is_date_line(last)
+            and is_date_line(sentence)
+        ):
+            runs[-1].append(sentence)
+        else:
+            runs.append([sentence])
+    return runs
+
+
+def _has_dates_as_headings(date_sentences: list[Sentence], analysis: Analysis) -> bool:
+    """Whether each event's name follows its date line, as in an agenda, or precedes it."""
+    date_lines = list(filter(is_date_line, date_sentences))
+    if len(date_lines) < 2 or len(date_lines) * 2 <= len(date_sentences):
+        return False
+    votes = 0
+    for line in date_lines:
+        for below in analysis.list_below(line, 1):
+            is_name = is_heading(below) or (below.has_time and is_entry(below))
+            votes += is_name * _weigh_neighbour(below, line)
+        for above in analysis.list_above(line, 1):
+            votes -= is_heading(above) * _weigh_neighbour(above, line)
+    return votes > 0
+
+
+def _weigh_neighbour(neighbour: Sentence, date_line: Sentence) -> int:
+    """A line in the date's own block is twice the evidence of one across an empty line."""
+    if is_date_line(neighbour):
+        return 0
+    return 2 if neighbour.block_index == date_line.block_index else 1

@@ -1,0 +1,94 @@
+"""Picks one anchor for each event of a passage."""
+
+from dataclasses import replace
+
+from letter_calendar.extraction import limits
+from letter_calendar.extraction.grouping.anchors import Anchor, create_anchors
+from letter_calendar.extraction.grouping.end_dates import attach_ends
+from letter_calendar.extraction.grouping.repeats import get_start_time, is_repeat
+from letter_calendar.extraction.layout.analysis import Analysis, select_within
+from letter_calendar.extraction.layout.names import read_name
+from letter_calendar.extraction.roles.changes import find_change
+from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
+from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
+from letter_calendar.extraction.vocabulary import date_cues
+from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
+
+# Further mentions of an event add nothing, and would make the work per event unbounded.
+MAX_REPEAT_COUNT = 10
+# The time of "Friday" can be this many sentences later.
+MAX_TIME_DISTANCE = 2
+
+
+def select_anchors(
+    dates: list[ClassifiedDate], times: list[ClassifiedTime], analysis: Analysis
+) -> list[Anchor]:
+    """Return the anchors in text order. A deadline is one only if the passage has no event."""
+    anchors = attach_ends(create_anchors(dates, times), analysis)
+    events = [anchor for anchor in anchors if anchor.date.role is DateRole.EVENT]
+    selected: list[Anchor] = []
+    for anchor in sorted(events, key=_rank_by_detail):
+        matches = (
+            index for index, item in enumerate(selected) if is_repeat(anchor, item, analysis)
+        )
+        if (index := next(matches, None)) is not None:
+            repeats = (*selected[index].repeats, anchor)[:MAX_REPEAT_COUNT]
+            selected[index] = replace(selected[index], repeats=repeats)
+        elif anchor.mention.is_calendar_date or _is_relative_event(
+            anchor, selected, times, analysis
+        ):
+            selected.append(anchor)
+            limits.EVENT_COUNT.enforce(len(selected))
+    if not selected:
+        return list(filter(_is_obligation, anchors))[:1]
+    return sorted(selected, key=lambda anchor: anchor.mention.span.start)
+
+
+def _rank_by_detail(anchor: Anchor) -> tuple[bool, ...]:
+    """The most informative mention of an event sorts first, and represents it."""
+    return (
+        not anchor.date.is_new_value,
+        anchor.sentence.is_subject,
+        not anchor.mention.is_calendar_date,
+        get_start_time(anchor) is None,
+    )
+
+
+def _is_obligation(anchor: Anchor) -> bool:
+    is_deadline = anchor.date.role is DateRole.DEADLINE and anchor.mention.is_calendar_date
+    return is_deadline and anchor.sentence.search(date_cues.OBLIGATION_WORDS) is not None
+
+
+def _is_relative_event(
+    anchor: Anchor, selected: list[Anchor], times: list[ClassifiedTime], analysis: Analysis
+) -> bool:
+    """Words like "Friday" and "today" are common in prose, so they need more than a date does."""
+    if anchor.sentence.is_signature:
+        return False
+    if anchor.date.is_new_value or find_change(anchor.sentence, anchor.clause):
+        return True
+    has_rival = any(item.mention.is_calendar_date for item in selected)
+    has_modifier = anchor.mention.expression.modifier is not None
+    is_named = has_modifier or anchor.sentence.search(EVENT_NOUN) is not None
+    if _has_event_time(anchor.times):
+        is_habit = not has_modifier and anchor.clause.search(date_cues.HABIT_WORDS)
+        return not is_habit and (is_named or not has_rival)
+    if has_rival or _is_incidental(anchor, analysis):
+        return False
+    following = analysis.list_below(anchor.sentence, MAX_TIME_DISTANCE)
+    if any(_has_event_time(select_within(times, item)) for item in following if not item.has_date):
+        return True
+    return is_named and not selected and anchor.clause.search(date_cues.FUTURE_WORDS) is not None
+
+
+def _has_event_time(times: list[ClassifiedTime]) -> bool:
+    return any(item.role is not TimeRole.UNRELATED for item in times)
+
+
+def _is_incidental(anchor: Anchor, analysis: Analysis) -> bool:
+    """Whether this is a plain "today", or part of a name such as "Friday Night Lights"."""
+    words = analysis.get_excerpt(anchor.mention.span)
+    if anchor.mention.expression.day_offset == 0:
+        return "tonight" not in words.folded
+    is_line = not anchor.sentence.is_prose and not anchor.sentence.is_subject
+    return is_line and read_name(anchor.sentence.slice(words.end)) is not None

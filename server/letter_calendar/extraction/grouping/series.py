@@ -1,0 +1,165 @@
+"""Finds the series of a passage, and reduces the dates of each to its first occurrence."""
+
+import re
+from dataclasses import dataclass, field, replace
+from datetime import timedelta
+
+from letter_calendar.extraction.grammar.date_ranges import DateMention
+from letter_calendar.extraction.grammar.dates import DateExpression
+from letter_calendar.extraction.grammar.recurrences import WORKING_WEEKDAYS, RecurrenceMention
+from letter_calendar.extraction.grouping.recurrence_rules import Series, find_first_occurrence
+from letter_calendar.extraction.grouping.series_bounds import (
+    bound_series,
+    is_exception,
+    is_series_end,
+)
+from letter_calendar.extraction.layout.analysis import Analysis, select_within
+from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.headings import is_date_line
+from letter_calendar.extraction.layout.names import read_name
+from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
+from letter_calendar.extraction.types import TextSpan
+from letter_calendar.extraction.vocabulary import date_cues
+from letter_calendar.extraction.vocabulary.doubt_cues import PROMOTION_WORDS
+
+# The first date, last date and exceptions are within this many sentences of "every Tuesday".
+SERIES_RADIUS = 6
+# Its time, and a first date that has no cue, are within this many.
+DETAIL_RADIUS = 2
+# An item with this many dates is a newsletter, in which a routine is mentioned in passing.
+MIN_NEWSLETTER_DATE_COUNT = 6
+# The length of "starting on the first day back, " before a date.
+START_CUE_WINDOW = 50
+
+DETERMINER_BEFORE = re.compile(r"\b(?:our|the|a|next|your|this) \Z")
+
+
+@dataclass
+class SeriesIndex:
+    """The dates that remain, and the series that some of them start, both by span."""
+
+    dates: dict[TextSpan, ClassifiedDate]
+    series: dict[TextSpan, Series] = field(default_factory=dict)
+
+    def list_dates(self) -> list[ClassifiedDate]:
+        return sorted(self.dates.values(), key=lambda item: item.span.start)
+
+
+def find_series(dates: list[ClassifiedDate], analysis: Analysis) -> SeriesIndex:
+    index = SeriesIndex({item.span: item for item in dates})
+    schedules = [item for item in analysis.recurrences if _is_schedule(item, analysis)]
+    with_weekdays = [item for item in schedules if item.weekdays]
+    for recurrence in schedules:
+        sentence = analysis.get_sentence(recurrence.span)
+        window = _get_window(sentence, analysis)
+        if recurrence.weekdays:
+            # "Tuesdays, fortnightly" gives the interval in a phrase of its own.
+            interval = max(item.interval for item in select_within(schedules, sentence))
+            _add_series(replace(recurrence, interval=interval), window, index, analysis)
+        elif not select_within(with_weekdays, window):
+            _add_series(recurrence, window, index, analysis)
+    return index
+
+
+def _get_window(sentence: Sentence, analysis: Analysis) -> Excerpt:
+    above, below = (
+        analysis.list_above(sentence, SERIES_RADIUS),
+        analysis.list_below(sentence, SERIES_RADIUS),
+    )
+    return sentence.slice([sentence, *above][-1].start, [sentence, *below][-1].end)
+
+
+def _is_schedule(recurrence: RecurrenceMention, analysis: Analysis) -> bool:
+    """Whether a phrase such as "weekly" says when an event repeats."""
+    sentence = analysis.get_sentence(recurrence.span)
+    other_topics = (date_cues.OPENING_HOURS, date_cues.ACCOUNT_WORDS, PROMOTION_WORDS)
+    if (
+        sentence.is_boilerplate
+        or sentence.is_signature
+        or any(cue.search(sentence.text) for cue in other_topics)
+    ):
+        return False
+    if recurrence.weekdays:
+        details = [sentence, *analysis.list_below(sentence, DETAIL_RADIUS)]
+        return sentence.has_date or any(item.has_time for item in details)
+    before = analysis.get_text_before(recurrence.span)
+    name_after = read_name(sentence.slice(recurrence.span.end))
+    # "Our monthly meeting is on 3 May" announces one meeting.
+    is_adjective = DETERMINER_BEFORE.search(before) or (name_after and find_event_nouns(name_after))
+    if is_adjective and analysis.get_excerpt(recurrence.span).folded.endswith("ly"):
+        return sentence.has_date and sentence.search(date_cues.SERIES_START_WORDS) is not None
+    return sentence.has_time or sentence.has_date or bool(date_cues.FREQUENCY_BEFORE.search(before))
+
+
+def _add_series(
+    recurrence: RecurrenceMention, window: Excerpt, index: SeriesIndex, analysis: Analysis
+) -> None:
+    sentence = analysis.get_sentence(recurrence.span)
+    spans = [
+        item.span for item in select_within(analysis.dates, window) if item.span in index.dates
+    ]
+    nearby = sorted(
+        map(index.dates.__getitem__, spans),
+        key=lambda item: abs(item.sentence.index - sentence.index),
+    )
+    first = next((item for item in nearby if _can_start(item, recurrence, analysis)), None)
+    is_first_taken = first is not None and first.span in index.series
+    if first is None and not _can_start_undated(recurrence, sentence, analysis):
+        return
+    if first and is_first_taken and first.sentence is sentence:
+        return
+    tomorrow = analysis.passage.reference_date + timedelta(days=1)
+    first_date = find_first_occurrence(recurrence, first.mention.first_date if first else tomorrow)
+    series = Series(
+        recurrence, first.mention.last_date if first else None, is_start_stated=bool(first)
+    )
+    others = [item for item in nearby if item is not first and item.span not in index.series]
+    series, bounds = bound_series(series, first_date, others, window, analysis)
+    for item in bounds:
+        del index.dates[item.span]
+    if first and not is_first_taken:
+        mention = replace(first.mention, first_date=first_date, last_date=None)
+        start = replace(first, mention=mention, role=DateRole.EVENT)
+    else:
+        expression = DateExpression(recurrence.span, first_date.weekday(), first_date.day)
+        start = ClassifiedDate(
+            DateMention(recurrence.span, expression, first_date), sentence, DateRole.EVENT
+        )
+    index.dates[start.span] = start
+    index.series[start.span] = series
+
+
+def _can_start(item: ClassifiedDate, recurrence: RecurrenceMention, analysis: Analysis) -> bool:
+    before = analysis.get_text_before(item.span)
+    starts_period = item.role is DateRole.PERIOD_START or date_cues.WEEK_START_BEFORE.search(before)
+    if not (starts_period or item.role is DateRole.EVENT):
+        return False
+    if is_exception(item, analysis) or is_series_end(item, analysis):
+        return False
+    sentence = analysis.get_sentence(recurrence.span)
+    is_close = abs(item.sentence.index - sentence.index) <= DETAIL_RADIUS
+    if item.sentence is sentence or (starts_period and is_close):
+        return True
+    if recurrence.weekdays and item.mention.first_date.weekday() not in recurrence.weekdays:
+        return False
+    is_date_field = is_close and is_date_line(item.sentence) and not item.sentence.has_time
+    is_own_range = item.mention.last_date and item.sentence.block_index == sentence.block_index
+    is_cued = date_cues.SERIES_START_WORDS.search(before[-START_CUE_WINDOW:])
+    return bool(is_date_field or is_own_range or is_cued)
+
+
+def _can_start_undated(
+    recurrence: RecurrenceMention, sentence: Sentence, analysis: Analysis
+) -> bool:
+    """A routine that an item mentions in passing is not an event; one that it is about is."""
+    if len(analysis.dates) >= MIN_NEWSLETTER_DATE_COUNT or not sentence.has_time:
+        return False
+    today = analysis.passage.reference_date
+    has_dated_event = any(
+        item.is_calendar_date and item.first_date >= today for item in analysis.dates
+    )
+    is_named = find_event_nouns(sentence) or not sentence.is_prose or "every" in sentence.folded
+    is_weekly = 0 < len(recurrence.weekdays) < len(WORKING_WEEKDAYS)
+    return is_weekly and bool(is_named) and not has_dated_event

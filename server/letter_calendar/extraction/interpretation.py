@@ -1,0 +1,54 @@
+"""Runs the stages that turn the text of one passage into events."""
+
+from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.assembly.drafts import Draft, draft_events
+from letter_calendar.extraction.assembly.events import assemble_event
+from letter_calendar.extraction.assembly.journeys import apply_journey, find_travel_mode
+from letter_calendar.extraction.assembly.screening import screen_anchors
+from letter_calendar.extraction.grouping.agendas import expand_agendas
+from letter_calendar.extraction.grouping.anchors import Anchor
+from letter_calendar.extraction.grouping.scopes import build_scopes
+from letter_calendar.extraction.grouping.selection import select_anchors
+from letter_calendar.extraction.grouping.series import find_series
+from letter_calendar.extraction.layout.analysis import analyze_passage
+from letter_calendar.extraction.merging import hold_split_events
+from letter_calendar.extraction.passage import Passage
+from letter_calendar.extraction.roles.changes import hints_at_change, link_moved_dates
+from letter_calendar.extraction.roles.dates import classify_dates
+from letter_calendar.extraction.roles.times import classify_times
+from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext
+
+
+def read_events(passage: Passage, context: ExtractionContext) -> list[ExtractedEvent]:
+    analysis = analyze_passage(passage, context.locale)
+    times = classify_times(analysis)
+    index = find_series(link_moved_dates(classify_dates(analysis), analysis), analysis)
+    anchors = select_anchors(index.list_dates(), times, analysis)
+    if not anchors:
+        return []
+    screening = screen_anchors(anchors, analysis)
+    anchors = expand_agendas(screening.anchors, times, analysis)
+    travel_mode = find_travel_mode(analysis)
+
+    def draft_anchors(anchors: list[Anchor]) -> dict[Anchor, list[Draft]]:
+        return {
+            scope.anchor: [
+                apply_journey(draft, travel_mode, times) if travel_mode else draft
+                for draft in draft_events(scope, times, index.series)
+            ]
+            for scope in build_scopes(anchors, analysis)
+        }
+
+    drafts_by_anchor = draft_anchors(anchors)
+    kept = [anchor for anchor in anchors if screening.is_event(drafts_by_anchor[anchor][0])]
+    if len(kept) < len(anchors):
+        # A date that proved to be no event had taken sentences from its neighbours.
+        drafts_by_anchor = draft_anchors(kept)
+    drafts = [draft for anchor in kept for draft in drafts_by_anchor[anchor]]
+
+    reasons = list(screening.reasons)
+    is_unchanged = drafts and not any(draft.change_kind for draft in drafts)
+    if is_unchanged and any(map(hints_at_change, analysis.sentences)):
+        reasons.append(hold_reasons.POSSIBLE_CHANGE)
+    events = [assemble_event(draft, context.timezone) for draft in drafts]
+    return hold_split_events([hold_reasons.hold_event(event, reasons) for event in events])

@@ -1,1 +1,0 @@
-"""Word lists. Terms are comma-separated, in lower case, and can be regular expressions."""

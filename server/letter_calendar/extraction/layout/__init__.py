@@ -1,0 +1,1 @@
+"""Divides a passage into lines, cells, sentences and names."""

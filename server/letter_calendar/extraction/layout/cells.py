@@ -1,0 +1,120 @@
+"""Splits a text into lines, and each line into cells with their labels."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
+from letter_calendar.extraction.vocabulary.labels import LOCATION_SYMBOLS, LabelKind, classify_label
+from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
+
+# Labels are looked for only this far into a line, which bounds the work per line.
+MAX_LABELLED_LENGTH = 600
+SEPARATORS = " \t:?|-"
+
+# A line without its indentation.
+LINE = re.compile(r"[^\n ][^\n]*")
+# A word or a mask, which a rule of dashes lacks.
+CONTENT = re.compile(r"[\w\x00-\x03]")
+VALUE_CHARACTER = re.compile(r"[\x00-\x03\d]")
+# The "Venue: " of "Time: 7pm | Venue: Town Hall"
+INLINE_LABEL = re.compile(
+    r"(?<![\w'])((?:[a-z'/&.-]{1,15} ){0,2}[a-z'/&.-]{2,15}) ?(?::|(?<=when|here)\?) *"
+)
+
+
+@dataclass(frozen=True)
+class Cell:
+    """A table cell, the value of a "Label: value" pair, or a whole line that has neither."""
+
+    value: Excerpt
+    label: str = ""
+    kind: LabelKind | None = None
+
+
+def split_lines(text: Excerpt, subject_length: int) -> Iterator[tuple[Excerpt, list[Cell]]]:
+    """Yield each line with its cells. A header row or a lone label passes its labels down."""
+    column_labels: list[str] = []
+    pending_label = ""
+    for match in text.find_all(LINE):
+        line = text.slice_match(match)
+        if not line.search(CONTENT) and line.text != "--":
+            continue
+        labels = [_strip_label(cell) for cell in line.text.split("\t")]
+        label_above, pending_label = pending_label, ""
+        if _is_header_row(labels):
+            column_labels = labels
+            yield line, [Cell(line, kind=LabelKind.OTHER)]
+        elif len(labels) > 1:
+            yield line, _split_row(line, labels, column_labels)
+        elif classify_label(labels[0]) and not label_above and line.start >= subject_length:
+            pending_label = labels[0]
+            yield line, [Cell(line, kind=LabelKind.OTHER)]
+        else:
+            yield line, _split_inline_labels(line, label_above if _is_value(line) else "")
+
+
+def _strip_label(text: str) -> str:
+    content = CONTENT.search(text)
+    return text[content.start() :].rstrip(SEPARATORS) if content else ""
+
+
+def _create_cell(value: Excerpt, label: str) -> Cell:
+    return Cell(value, label, classify_label(label))
+
+
+def _is_value(line: Excerpt) -> bool:
+    """Whether a line can be the value of a label above it, rather than a sentence."""
+    words = WORD.findall(line.text[:MAX_LABELLED_LENGTH])
+    return len(SENTENCE_WORDS.intersection(words)) < 2 and not line.text.endswith((".", "!"))
+
+
+def _is_header_row(labels: list[str]) -> bool:
+    if len(labels) < 2 or any(map(VALUE_CHARACTER.search, labels)):
+        return False
+    known_count = sum(classify_label(label) is not None for label in labels)
+    return known_count >= max(2, len(labels) / 2)
+
+
+def _split_row(line: Excerpt, labels: list[str], column_labels: list[str]) -> list[Cell]:
+    values = []
+    start = line.start
+    for text in line.text.split("\t"):
+        values.append(line.slice(start, start + len(text)))
+        start += len(text) + 1
+    first_kind = classify_label(labels[0])
+    is_full_row = len(column_labels) == len(values) and not first_kind
+    if is_full_row or len(column_labels) >= len(values) > 2:
+        return list(map(_create_cell, values, column_labels))
+    if len(values) % 2 == 0 and all(map(classify_label, labels[::2])):
+        return list(map(_create_cell, values[1::2], labels[::2]))
+    if first_kind and first_kind is not LabelKind.OTHER:
+        return [_create_cell(line.slice(values[1].start), labels[0])]
+    if line.text[0] in LOCATION_SYMBOLS:
+        return [_create_cell(line.slice(values[1].start), "where")]
+    return [cell for value in values for cell in _split_inline_labels(value, "")]
+
+
+def _split_inline_labels(line: Excerpt, label_above: str) -> list[Cell]:
+    has_symbol = line.text.startswith(tuple(LOCATION_SYMBOLS))
+    cells = [_create_cell(line, "where" if has_symbol else label_above)]
+    head = line.slice(end=min(line.end, line.start + MAX_LABELLED_LENGTH))
+    for match in head.find_all(INLINE_LABEL):
+        if label := _select_label(match, cells[-1]):
+            previous = cells.pop()
+            previous_value = previous.value.slice(end=match.end(1) - len(label))
+            if previous_value.search(CONTENT):
+                cells.append(_create_cell(previous_value, previous.label))
+            cells.append(_create_cell(line.slice(match.end()), label))
+    return cells
+
+
+def _select_label(match: re.Match[str], previous: Cell) -> str | None:
+    """A label follows a separator, or another label's value: the "Time" of "Venue: Hall Time:"."""
+    words = match[1].split(" ")
+    labels = [" ".join(words[index:]) for index in range(len(words))]
+    for label in filter(classify_label, labels):
+        before = previous.value.slice(end=match.end(1) - len(label)).text.rstrip()
+        if not before[-1:].isalnum() or (previous.kind and label == labels[-1]):
+            return label
+    return None

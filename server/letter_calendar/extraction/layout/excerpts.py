@@ -1,0 +1,117 @@
+"""A passage's text in three aligned forms, and the pieces of it that every later stage works on."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
+from letter_calendar.extraction.patterns import CUE_WINDOW
+from letter_calendar.extraction.types import TextSpan
+from letter_calendar.extraction.vocabulary.words import STOP_WORDS
+
+# St, Mary's, check-up, P&C
+WORD = re.compile(r"[^\W_](?:[\w'&-]{0,40}\w)?'?")
+# How far on either side of a name the letter case of its line is sampled.
+CASE_WINDOW = 60
+
+
+@dataclass(frozen=True, eq=False)
+class Source:
+    original: str
+    folded: str
+    """In lower case, with wrapped lines joined."""
+    masked: str
+    """`folded` with each date, time and recurrence replaced by its mask."""
+
+
+@dataclass(frozen=True)
+class Excerpt:
+    """A range of a source. Patterns run on the masked text, and positions are the source's."""
+
+    source: Source
+    start: int
+    end: int
+
+    @property
+    def span(self) -> TextSpan:
+        return TextSpan(self.start, self.end)
+
+    @property
+    def text(self) -> str:
+        return self.source.masked[self.start : self.end]
+
+    @property
+    def folded(self) -> str:
+        return self.source.folded[self.start : self.end]
+
+    @property
+    def original(self) -> str:
+        """As the author wrote it, on one line and without emphasis marks."""
+        return " ".join(self.source.original[self.start : self.end].replace("*", "").split())
+
+    @property
+    def has_date(self) -> bool:
+        return DATE_MASK in self.text
+
+    @property
+    def has_time(self) -> bool:
+        return TIME_MASK in self.text
+
+    @property
+    def is_capitalized(self) -> bool:
+        return self.source.original[self.start].isupper()
+
+    @property
+    def is_in_mixed_case(self) -> bool:
+        """Whether the text around mixes cases, so that a capital marks a name."""
+        original = self.source.original
+        before = original[max(0, self.start - CASE_WINDOW) : self.start].rsplit("\n\n", 1)[-1]
+        around = before + original[self.start : self.start + CASE_WINDOW].split("\n\n", 1)[0]
+        return not around.isupper() and not around.islower()
+
+    @property
+    def is_proper(self) -> bool:
+        return self.is_capitalized and self.is_in_mixed_case
+
+    def slice(self, start: int | None = None, end: int | None = None) -> "Excerpt":
+        """Return another range of the source. An omitted bound stays as it is."""
+        return Excerpt(
+            self.source, self.start if start is None else start, self.end if end is None else end
+        )
+
+    def slice_match(self, match: re.Match[str]) -> "Excerpt":
+        return self.slice(*match.span())
+
+    def list_words(self) -> list["Excerpt"]:
+        return [self.slice_match(match) for match in self.find_all(WORD)]
+
+    def list_content_words(self) -> list[str]:
+        return list_content_words(self.text)
+
+    def trim(self) -> "Excerpt | None":
+        """Drop punctuation and symbols from both ends. Return None if no word is left."""
+        words = list(self.find_all(WORD))
+        return self.slice(words[0].start(), words[-1].end()) if words else None
+
+    def overlaps(self, other: "Excerpt | TextSpan") -> bool:
+        return self.start < other.end and other.start < self.end
+
+    def search(self, pattern: re.Pattern[str]) -> re.Match[str] | None:
+        return pattern.search(self.source.masked, self.start, self.end)
+
+    def match(self, pattern: re.Pattern[str]) -> re.Match[str] | None:
+        return pattern.match(self.source.masked, self.start, self.end)
+
+    def find_all(self, pattern: re.Pattern[str]) -> Iterator[re.Match[str]]:
+        return pattern.finditer(self.source.masked, self.start, self.end)
+
+    def get_text_before(self, length: int = CUE_WINDOW) -> str:
+        return self.source.masked[max(0, self.start - length) : self.start]
+
+    def match_after(self, pattern: re.Pattern[str]) -> re.Match[str] | None:
+        return pattern.match(self.source.masked, self.end)
+
+
+def list_content_words(masked_text: str) -> list[str]:
+    words = WORD.findall(masked_text)
+    return [word for word in words if word not in STOP_WORDS and not word.isdigit()]

@@ -1,0 +1,96 @@
+"""Finds the edges of names, for titles and locations alike."""
+
+import re
+from collections.abc import Iterator
+
+from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
+from letter_calendar.extraction.vocabulary.words import (
+    ABBREVIATIONS,
+    ACRONYMS,
+    DETERMINERS,
+    MINOR_WORDS,
+    STOP_WORDS,
+)
+
+MAX_NAME_WORD_COUNT = 8
+MAX_NAME_LENGTH = 120
+
+# What separates two words of one name: " ", " & " or the ". " of "St. Mary's".
+WORD_GAP = re.compile(r" {1,2}| ?[&+/] ?|\. ?| #")
+# Inside a name when capitalized words are on both sides: "Museum of Natural History".
+NAME_LINK = re.compile(r" (?:of the|of|and|on the|upon) ")
+# What separates the parts of "Quiz night | Town Hall, 7pm (bring a pen)".
+PART_BREAK = re.compile(r"\x01+'s\b|[\x00-\x03\t|,;()\[\]]+| -+ | / |: | {2,}|[!?]+ ")
+# 5C2, but not 41st
+CODE = re.compile(r"(?!\d+(?:st|nd|rd|th)\Z).*\d")
+
+
+def split_parts(excerpt: Excerpt) -> Iterator[Excerpt]:
+    """Yield the runs of words between separators, dates and times."""
+    start = excerpt.start
+    breaks = [match.span() for match in excerpt.find_all(PART_BREAK)]
+    for break_start, break_end in [*breaks, (excerpt.end, excerpt.end)]:
+        if part := excerpt.slice(start, break_start).trim():
+            yield part
+        start = break_end
+
+
+def is_joined(left: Excerpt, right: Excerpt) -> bool:
+    """Whether nothing between two words keeps them from being in one name."""
+    gap = left.slice(left.end, right.start).text
+    if gap == ". ":
+        return left.text in ABBREVIATIONS or len(left.text) == 1
+    return WORD_GAP.fullmatch(gap) is not None
+
+
+def read_name(text: Excerpt) -> Excerpt | None:
+    """Return the noun phrase that `text` starts with, without its determiner."""
+    words = text.slice(end=min(text.end, text.start + MAX_NAME_LENGTH)).list_words()
+    if not words or text.slice(end=words[0].start).text.strip(" \"'"):
+        return None
+    if len(words) > 1 and words[0].text in DETERMINERS and is_joined(words[0], words[1]):
+        words.pop(0)
+    name_words: list[Excerpt] = []
+    for word in words:
+        if name_words and word.start < _skip_name_link(name_words[-1], text):
+            continue
+        is_linked = not name_words or word.start == _skip_name_link(name_words[-1], text)
+        if not (is_linked or is_joined(name_words[-1], word)) or not _is_name_word(
+            word, name_words
+        ):
+            break
+        name_words.append(word)
+    del name_words[MAX_NAME_WORD_COUNT:]
+    return text.slice(name_words[0].start, name_words[-1].end) if name_words else None
+
+
+def _skip_name_link(word: Excerpt, text: Excerpt) -> int:
+    """Return where the name goes on after `word`: past an "of" if it links two proper words."""
+    link = word.match_after(NAME_LINK)
+    is_inside = link and link.end() < text.end
+    if link and is_inside and word.is_proper and text.slice(link.end()).is_capitalized:
+        return link.end()
+    return word.end
+
+
+def _is_name_word(word: Excerpt, preceding_words: list[Excerpt]) -> bool:
+    if word.text not in STOP_WORDS:
+        return True
+    is_letter = word.text == "a" and bool(preceding_words)
+    return word.is_proper and (is_letter or (len(word.text) > 1 and word.text not in MINOR_WORDS))
+
+
+def restore_case(text: str) -> str:
+    """Write a name that is all capitals in title case, and capitalize a name's first letter."""
+    if text.isupper():
+        text = WORD.sub(_restore_word_case, text.replace("’", "'"))
+    return text if text[1:2].isupper() else text[:1].upper() + text[1:]
+
+
+def _restore_word_case(match: re.Match[str]) -> str:
+    word = match.group().lower()
+    if word in MINOR_WORDS:
+        return word
+    is_word = re.search("[aeiouy]", word) or word in ABBREVIATIONS or word[0].isdigit()
+    is_acronym = word in ACRONYMS or CODE.match(word) or not is_word
+    return match.group() if is_acronym else word.capitalize()

@@ -1,0 +1,174 @@
+"""Splits lines into sentences, and tells prose from headings, greetings and signatures."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass, replace
+
+from letter_calendar.extraction.layout.cells import Cell, split_lines
+from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
+from letter_calendar.extraction.vocabulary.labels import LabelKind
+from letter_calendar.extraction.vocabulary.words import (
+    ABBREVIATIONS,
+    BOILERPLATE,
+    DETERMINERS,
+    GREETING,
+    SENTENCE_WORDS,
+    SIGN_OFF,
+)
+
+# Text without punctuation is cut here, which bounds the work per sentence.
+MAX_SENTENCE_LENGTH = 600
+# A line with more words is a sentence even if it has no pronoun or auxiliary verb.
+MAX_FRAGMENT_WORD_COUNT = 16
+MAX_GREETING_WORD_COUNT = 8
+MAX_SIGN_OFF_LENGTH = 25
+# A "Thanks!" nearer the top than this opens the message rather than closing it.
+MIN_SIGN_OFF_LINE_INDEX = 3
+
+SENTENCE_END = re.compile(r"(?<![.!?])[.!?]{1,9}[\"')]? +")
+PARENTHESIS = re.compile(r"(?<= )\([^()]{1,80}\)")
+# The " Oliver! i" of "Performances of Oliver! include"
+EXCLAMATION_IN_NAME = re.compile(r"\w [A-Z]\w+! [a-z]\Z")
+# "Thank You For Booking" is in title case, but is no title.
+ADDRESSING_WORD = re.compile(r"\b(?:[Yy]ou|[Tt]hank|[Ww]e['’]|(?:is|are|has)\b)")
+VALUE_OR_LEAD_IN = re.compile(r"[\x01-\x03\t]|:\Z")
+
+
+@dataclass(frozen=True)
+class Sentence(Excerpt):
+    """A sentence of prose, a fragment such as a heading, or a whole table row."""
+
+    index: int
+    line_index: int
+    block_index: int
+    """Blocks are separated by an empty line."""
+    cells: tuple[Cell, ...]
+    is_prose: bool
+    is_whole_line: bool
+    is_subject: bool
+    is_greeting: bool
+    is_signature: bool
+    """True for a sign-off and the fragments after it."""
+    is_boilerplate: bool
+
+    @property
+    def is_labelled(self) -> bool:
+        return any(cell.kind for cell in self.cells)
+
+    def get_cell(self, position: int) -> Cell | None:
+        return next(
+            (cell for cell in self.cells if cell.value.start <= position < cell.value.end), None
+        )
+
+    def get_label_kind(self, position: int) -> LabelKind | None:
+        """Return the kind of the field at `position`. A label's own words are of kind OTHER."""
+        cell = self.get_cell(position)
+        if cell is None and self.is_labelled:
+            return LabelKind.OTHER
+        return cell.kind if cell else None
+
+
+def split_sentences(text: Excerpt, subject_length: int) -> list[Sentence]:
+    sentences: list[Sentence] = []
+    block_index = 0
+    previous_end = 0
+    is_signature = False
+    for line_index, (line, cells) in enumerate(split_lines(text, subject_length)):
+        block_index += "\n\n" in text.slice(previous_end, line.start).text
+        previous_end = line.end
+        is_subject = line.start < subject_length
+        is_row = "\t" in line.text
+        pieces = list(_split_line(line, is_one_unit=is_subject or is_row))
+        for piece in pieces:
+            is_prose = not is_row and _is_prose(piece)
+            is_sign_off = line_index >= MIN_SIGN_OFF_LINE_INDEX and _is_sign_off(line)
+            is_signature = is_sign_off or (is_signature and not is_prose)
+            has_cells = piece.start - line.start < MAX_SENTENCE_LENGTH
+            sentence = Sentence(
+                piece.source,
+                piece.start,
+                piece.end,
+                index=len(sentences),
+                line_index=line_index,
+                block_index=block_index,
+                cells=_clip_cells(cells, piece) if has_cells else (),
+                is_prose=is_prose,
+                is_whole_line=len(pieces) == 1,
+                is_subject=is_subject,
+                is_greeting=_is_greeting(piece),
+                is_signature=is_signature,
+                is_boilerplate="©" in piece.text or piece.search(BOILERPLATE) is not None,
+            )
+            sentences.append(sentence)
+    return sentences
+
+
+def mark_trailing_signature(sentences: list[Sentence]) -> list[Sentence]:
+    """Treat the fragments after an email's last sentence as a signature, even with no sign-off."""
+    for last in reversed(sentences):
+        is_long = len(last.text) > MAX_SIGN_OFF_LENGTH
+        if last.is_prose and not last.is_boilerplate and is_long and last.text[-1] in ".!?)":
+            return [
+                replace(item, is_signature=True) if item.line_index > last.line_index else item
+                for item in sentences
+            ]
+        has_location = any(cell.kind is LabelKind.LOCATION for cell in last.cells)
+        if has_location or last.search(VALUE_OR_LEAD_IN):
+            break
+    return sentences
+
+
+def _split_line(line: Excerpt, is_one_unit: bool) -> Iterator[Excerpt]:
+    marks = () if is_one_unit else line.find_all(SENTENCE_END)
+    ends = [mark.end() for mark in marks if _ends_sentence(line.slice_match(mark), line)]
+    for start, end in zip([line.start, *ends], [*ends, line.end], strict=True):
+        for piece_start in range(start, end, MAX_SENTENCE_LENGTH):
+            text = line.slice(piece_start, min(end, piece_start + MAX_SENTENCE_LENGTH)).text
+            if text.strip():
+                yield line.slice(piece_start, piece_start + len(text.rstrip()))
+
+
+def _ends_sentence(mark: Excerpt, line: Excerpt) -> bool:
+    if not mark.text.startswith("."):
+        around = mark.source.original[max(0, mark.start - 20) : mark.end + 1]
+        return not EXCLAMATION_IN_NAME.search(around)
+    next_word = mark.match_after(WORD)
+    if next_word and next_word.group() in (SENTENCE_WORDS | DETERMINERS) - {"a"}:
+        return True
+    word = re.split(r"[\s(]", mark.get_text_before(8))[-1]
+    is_initial = len(word) == 1 and word.isalpha()
+    is_list_number = word.isdigit() and mark.start - len(word) == line.start
+    return not (word in ABBREVIATIONS or is_initial or is_list_number)
+
+
+def _is_prose(piece: Excerpt) -> bool:
+    words = WORD.findall(PARENTHESIS.sub("", piece.text))
+    if len(words) > MAX_FRAGMENT_WORD_COUNT:
+        return True
+    return not SENTENCE_WORDS.isdisjoint(words) and not _is_title_case(piece.original)
+
+
+def _is_title_case(text: str) -> bool:
+    """Whether `text` is set like "The Importance of Being Earnest"."""
+    long_words = [word for word in text.split() if len(word) > 3 and word[0].isalpha()]
+    is_capitalized = len(long_words) > 1 and all(word[0].isupper() for word in long_words)
+    return is_capitalized and not text.isupper() and not ADDRESSING_WORD.search(text)
+
+
+def _is_greeting(piece: Excerpt) -> bool:
+    return bool(piece.match(GREETING)) and len(piece.text.split()) <= MAX_GREETING_WORD_COUNT
+
+
+def _is_sign_off(line: Excerpt) -> bool:
+    if line.end - line.start > MAX_SIGN_OFF_LENGTH:
+        return False
+    match = line.match(SIGN_OFF)
+    return line.text == "--" or (match is not None and not line.slice(match.end()).search(WORD))
+
+
+def _clip_cells(cells: list[Cell], piece: Excerpt) -> tuple[Cell, ...]:
+    return tuple(
+        replace(cell, value=cell.value.slice(end=min(cell.value.end, piece.end)))
+        for cell in cells
+        if piece.start <= cell.value.start < piece.end
+    )

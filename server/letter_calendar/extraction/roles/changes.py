@@ -1,0 +1,132 @@
+"""Recognizes moves and cancellations, and pairs each new date with the one it supersedes."""
+
+from dataclasses import replace
+
+from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
+from letter_calendar.extraction.types import ChangeKind
+from letter_calendar.extraction.vocabulary import change_cues
+
+# The old and the new date of one move are at most this many sentences, and dates, apart.
+MAX_SENTENCE_DISTANCE = 5
+MAX_DATE_DISTANCE = 4
+# A condition can follow its verb this closely: "is cancelled if it rains".
+CONDITION_REACH = 20
+
+
+def find_change(sentence: Sentence, clause: Excerpt | None = None) -> ChangeKind | None:
+    """Return the change that a sentence announces. One that it only allows for does not count."""
+    if sentence.is_boilerplate:
+        return None
+    excerpt = clause or sentence
+    cancellation = excerpt.search(change_cues.CANCELLATION_WORDS)
+    if not cancellation and excerpt.has_date:
+        cancellation = excerpt.search(change_cues.NO_EVENT)
+    match = cancellation or excerpt.search(change_cues.MOVE_WORDS)
+    if match is None:
+        return None
+    if excerpt.slice(end=min(excerpt.end, match.end() + CONDITION_REACH)).search(
+        change_cues.CONDITION_WORDS
+    ):
+        return None
+    return ChangeKind.CANCELLED if cancellation else ChangeKind.MOVED
+
+
+def hints_at_change(sentence: Sentence) -> bool:
+    is_hint = sentence.search(change_cues.CHANGE_HINT) and not sentence.search(
+        change_cues.CONDITION_WORDS
+    )
+    return bool(find_change(sentence) or (is_hint and not sentence.is_boilerplate))
+
+
+def link_moved_dates(dates: list[ClassifiedDate], analysis: Analysis) -> list[ClassifiedDate]:
+    """Often only one date of a move has a cue, and the other is the nearest date to it."""
+    linked = list(dates)
+    _link_from_new_dates(linked)
+    _link_from_announcement(linked, analysis)
+    _link_from_old_dates(linked)
+    old_days = {item.superseded.first_date for item in linked if item.superseded}
+    return [
+        replace(item, role=DateRole.SUPERSEDED)
+        if item.mention.first_date in old_days and not item.is_new_value
+        else item
+        for item in linked
+    ]
+
+
+def _link_pair(dates: list[ClassifiedDate], old_index: int, new_index: int) -> None:
+    old, new = dates[old_index], dates[new_index]
+    dates[old_index] = replace(old, role=DateRole.SUPERSEDED)
+    dates[new_index] = replace(new, is_new_value=True, superseded=old.mention)
+
+
+def _list_neighbours(dates: list[ClassifiedDate], index: int, role: DateRole) -> list[int]:
+    """Return the indexes of the dates of `role` near `dates[index]`, the nearest first."""
+    window = range(
+        max(0, index - MAX_DATE_DISTANCE), min(len(dates), index + MAX_DATE_DISTANCE + 1)
+    )
+    distances = {
+        other: abs(dates[other].sentence.index - dates[index].sentence.index)
+        for other in window
+        if other != index and dates[other].role is role
+    }
+    nearby = [other for other, distance in distances.items() if distance <= MAX_SENTENCE_DISTANCE]
+    return sorted(nearby, key=lambda other: (distances[other], abs(other - index)))
+
+
+def _link_from_new_dates(dates: list[ClassifiedDate]) -> None:
+    """Link "has moved to 8 May" to an old date, or to the date that its announcement names."""
+    has_one_other = sum(item.role is DateRole.EVENT for item in dates) == 2
+    for index, new in enumerate(dates):
+        if not new.is_new_value:
+            continue
+        candidates = _list_neighbours(dates, index, DateRole.SUPERSEDED) + [
+            other
+            for other in _list_neighbours(dates, index, DateRole.EVENT)
+            if other < index and _may_be_superseded(dates[other], new, has_one_other)
+        ]
+        if candidates:
+            _link_pair(dates, candidates[0], index)
+
+
+def _may_be_superseded(old: ClassifiedDate, new: ClassifiedDate, is_only_other: bool) -> bool:
+    is_announced = old.sentence is new.sentence or find_change(old.sentence) is not None
+    return not old.is_new_value and (
+        is_announced or (is_only_other and not old.sentence.is_subject)
+    )
+
+
+def _link_from_announcement(dates: list[ClassifiedDate], analysis: Analysis) -> None:
+    """Link "your appointment on 1 May has been rearranged" to the one other date that follows."""
+    indexes = [
+        index
+        for index, item in enumerate(dates)
+        if item.role is DateRole.EVENT and not item.sentence.is_subject
+    ]
+    if len(indexes) != 2 or any(item.superseded for item in dates):
+        return
+    old, new = (dates[index] for index in indexes)
+    if old.is_new_value or old.mention.first_date == new.mention.first_date:
+        return
+    gives_new_time = change_cues.NEW_VALUE_BEFORE.search(old.sentence.text.rstrip("\x02. "))
+    between = analysis.sentences[old.sentence.index : new.sentence.index + 1][
+        :MAX_SENTENCE_DISTANCE
+    ]
+    is_replaced = any(item.search(change_cues.REPLACEMENT_WORDS) for item in between)
+    if find_change(old.sentence) and is_replaced and not gives_new_time:
+        _link_pair(dates, *indexes)
+
+
+def _link_from_old_dates(dates: list[ClassifiedDate]) -> None:
+    """Link "originally 1 May" to the nearest date. With none, it is itself the changed event."""
+    linked_spans = {item.superseded.span for item in dates if item.superseded}
+    for index, old in enumerate(dates):
+        if old.role is not DateRole.SUPERSEDED or old.span in linked_spans:
+            continue
+        neighbours = _list_neighbours(dates, index, DateRole.EVENT)
+        if neighbours and not dates[neighbours[0]].superseded:
+            _link_pair(dates, index, neighbours[0])
+        elif not neighbours and find_change(old.sentence):
+            dates[index] = replace(old, role=DateRole.EVENT)

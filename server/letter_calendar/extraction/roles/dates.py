@@ -1,0 +1,132 @@
+"""Decides what each date of a passage is for."""
+
+from dataclasses import dataclass
+from enum import Enum, auto
+
+from letter_calendar.extraction.grammar.date_ranges import DateMention
+from letter_calendar.extraction.grammar.folding import DATE_MASK
+from letter_calendar.extraction.layout.analysis import Analysis, select_within
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.roles.opening_hours import is_about_opening_hours
+from letter_calendar.extraction.roles.tense import is_recent_past
+from letter_calendar.extraction.types import TextSpan
+from letter_calendar.extraction.vocabulary import change_cues, date_cues
+from letter_calendar.extraction.vocabulary.doubt_cues import PROMOTION_WORDS
+from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN
+
+# "New flight details" heads at most this many lines before the date.
+MAX_VERSION_LINE_COUNT = 3
+# The length of the ", at " between a timestamp's date and its time.
+MAX_TIMESTAMP_GAP = 6
+
+
+class DateRole(Enum):
+    EVENT = auto()
+    DEADLINE = auto()
+    PERIOD_START = auto()
+    """A date such as "from 1 March": an event only together with an end or a recurrence."""
+    SUPERSEDED = auto()
+    PAST = auto()
+    STAMP = auto()
+    """The date of a letter, an order, a payment or an offer."""
+    OPENING_HOURS = auto()
+
+
+@dataclass(frozen=True)
+class ClassifiedDate:
+    mention: DateMention
+    sentence: Sentence
+    role: DateRole
+    is_new_value: bool = False
+    """True for the date that an event has moved to."""
+    superseded: DateMention | None = None
+
+    @property
+    def span(self) -> TextSpan:
+        return self.mention.span
+
+
+def classify_dates(analysis: Analysis) -> list[ClassifiedDate]:
+    return [_classify_date(mention, analysis) for mention in analysis.dates]
+
+
+def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
+    sentence = analysis.get_sentence(mention.span)
+    # In a table, the row's first cell says "Previous" or "New" and the column's label does not.
+    leads = {analysis.get_text_before(mention.span)}
+    if "\t" in sentence.text:
+        leads.add(sentence.slice(end=mention.span.start).text)
+    version = _find_version(sentence, analysis)
+    if version == "old" or any(map(change_cues.OLD_VALUE_BEFORE.search, leads)):
+        return ClassifiedDate(mention, sentence, DateRole.SUPERSEDED)
+    if (mention.last_date or mention.first_date) < analysis.passage.reference_date:
+        return ClassifiedDate(mention, sentence, DateRole.PAST)
+    if version == "new" or _is_new_value(leads, analysis.get_text_after(mention.span), sentence):
+        return ClassifiedDate(mention, sentence, DateRole.EVENT, is_new_value=True)
+    return ClassifiedDate(mention, sentence, _decide_role(mention, sentence, analysis))
+
+
+def _decide_role(mention: DateMention, sentence: Sentence, analysis: Analysis) -> DateRole:
+    before, after = analysis.get_text_before(mention.span), analysis.get_text_after(mention.span)
+    if _is_stamp(sentence, before) or _is_timestamp(mention, before, analysis):
+        return DateRole.STAMP
+    if is_recent_past(mention, analysis):
+        return DateRole.PAST
+    if _is_opening_day(mention, sentence, analysis):
+        return DateRole.OPENING_HOURS
+    if date_cues.DEADLINE_BEFORE.search(before) or date_cues.DEADLINE_AFTER.match(after):
+        return DateRole.DEADLINE
+    if date_cues.PERIOD_START_BEFORE.search(before) and not (
+        mention.last_date or sentence.has_time
+    ):
+        return DateRole.PERIOD_START
+    return DateRole.EVENT
+
+
+def _find_version(sentence: Sentence, analysis: Analysis) -> str | None:
+    """Return "old" or "new" if a line such as "Previous details" heads the sentence."""
+    for above in analysis.list_above(sentence, MAX_VERSION_LINE_COUNT):
+        if not above.is_subject and (heading := change_cues.VERSION_HEADING.fullmatch(above.text)):
+            return "old" if heading["old"] else "new"
+        if above.is_prose or sentence.is_prose or above.has_date:
+            break
+    return None
+
+
+def _is_new_value(leads: set[str], after: str, sentence: Sentence) -> bool:
+    is_cued = any(
+        map(change_cues.NEW_VALUE_BEFORE.search, leads)
+    ) or change_cues.NEW_VALUE_AFTER.match(after)
+    if not is_cued or any(map(change_cues.CONDITION_WORDS.search, leads)):
+        return False
+    return not sentence.search(date_cues.ACCOUNT_WORDS)
+
+
+def _is_stamp(sentence: Sentence, before: str) -> bool:
+    is_in_quoted_name = before.count('"') % 2 == 1 and not sentence.has_time
+    if sentence.is_boilerplate or is_in_quoted_name or date_cues.STAMP_BEFORE.search(before):
+        return True
+    if date_cues.BACKUP_DATE_WORDS.search(before.rsplit(DATE_MASK, 1)[-1]):
+        return True
+    commercial = sentence.search(date_cues.ACCOUNT_WORDS) or sentence.search(PROMOTION_WORDS)
+    if commercial is None:
+        return False
+    return not (
+        sentence.has_time and SPECIFIC_NOUN.search(sentence.text.replace(commercial.group(), ""))
+    )
+
+
+def _is_timestamp(mention: DateMention, before: str, analysis: Analysis) -> bool:
+    """Whether this is when the item was made: today, as a record or at an unrounded time."""
+    if mention.first_date != analysis.passage.reference_date:
+        return False
+    window = TextSpan(mention.span.end, mention.span.end + MAX_TIMESTAMP_GAP)
+    is_unrounded = any(item.start.minute % 5 for item in select_within(analysis.times, window))
+    return is_unrounded or date_cues.RECORD_BEFORE.search(before) is not None
+
+
+def _is_opening_day(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:
+    if mention.is_calendar_date or mention.expression.modifier:
+        return False
+    is_closed_day = sentence.text.endswith((": closed", "\tclosed"))
+    return bool(mention.last_date) or is_closed_day or is_about_opening_hours(sentence, analysis)

@@ -1,0 +1,79 @@
+"""Chooses an event's start time."""
+
+from datetime import timedelta
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.excerpts import list_content_words
+from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
+from letter_calendar.extraction.schedules.schedule import measure_gap
+from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
+from letter_calendar.extraction.vocabulary.time_cues import EVENT_SUBJECT, SHARED_DETAIL_WORDS
+
+# Doors open, or people are asked to arrive, at most this long before the start.
+MAX_ARRIVAL_LEAD = timedelta(hours=2, minutes=30)
+# How many sentences from the date a time is trusted: in prose, on a line, and with a start verb.
+MAX_PROSE_DISTANCE = 2
+MAX_LINE_DISTANCE = 4
+MAX_CUED_DISTANCE = 6
+
+
+def is_shortly_before(first: ClassifiedTime, second: ClassifiedTime) -> bool:
+    return timedelta() < measure_gap(first, second) <= MAX_ARRIVAL_LEAD
+
+
+def choose_start(
+    own: list[ClassifiedTime], nearby: list[ClassifiedTime], scope: Scope
+) -> ClassifiedTime | None:
+    """`own` are the times in the date's clause, and `nearby` those around it, the nearest first."""
+    if own_main := [item for item in own if item.is_main]:
+        first = own_main[0]
+        if first.role is TimeRole.START or first.mention.duration:
+            return first
+        # In "from 6pm, with the show starting at 7pm", the start verb decides.
+        cued = (item for item in own_main if item.role is TimeRole.START)
+        return next((item for item in cued if is_shortly_before(first, item)), first)
+    nearby_main = [item for item in nearby if item.is_main]
+    if arrival := next((item for item in own if item.role is TimeRole.ARRIVAL), None):
+        following = (item for item in nearby_main if is_shortly_before(arrival, item))
+        return arrival if arrival.mention.duration else next(following, arrival)
+
+    attached = [item for item in nearby_main if is_attached(item, scope)]
+    if scope.anchor.mention.last_date:
+        # The doors or the keynote of a conference do not give its days a start time.
+        return next((item for item in attached if item.mention.duration or item.is_labelled), None)
+    by_preference = [
+        *(item for item in attached if item.is_labelled),
+        *attached,
+        *(item for item in nearby if item.role is TimeRole.ARRIVAL),
+        *(item for item in own if _is_closing_time(item) and not scope.anchor.end),
+        *(nearby_main if scope.is_sole else []),
+    ]
+    return next(iter(by_preference), None)
+
+
+def _is_closing_time(item: ClassifiedTime) -> bool:
+    """The 1pm of "school closes at 1pm on Friday" is the only time that its event has."""
+    return item.role is TimeRole.END or item.cue.startswith("clos")
+
+
+def is_attached(item: ClassifiedTime, scope: Scope) -> bool:
+    """Whether a time outside the date's clause evidently belongs to the event."""
+    sentence = item.sentence
+    if item.is_labelled or sentence.is_subject or scope.is_repeat(sentence):
+        return True
+    is_bare = len(sentence.list_content_words()) <= 1
+    if scope.is_shared(sentence):
+        is_above = sentence.index < scope.anchor.sentence.index
+        is_about_all = sentence.text.endswith(":") or sentence.search(SHARED_DETAIL_WORDS)
+        return bool(is_about_all) or (is_bare and is_above)
+    distance = scope.measure_distance(sentence)
+    if is_bare or (item.role is TimeRole.START and _has_event_as_subject(item, scope)):
+        return distance <= MAX_CUED_DISTANCE
+    return distance <= (MAX_PROSE_DISTANCE if sentence.is_prose else MAX_LINE_DISTANCE)
+
+
+def _has_event_as_subject(item: ClassifiedTime, scope: Scope) -> bool:
+    """Tell "the show begins at 7pm" from "playground supervision begins at 8.25"."""
+    subject = scope.analysis.get_text_before(item.span).rsplit(item.cue, 1)[0]
+    is_event = EVENT_SUBJECT.search(subject) or EVENT_NOUN.search(subject)
+    return bool(is_event) or not list_content_words(subject)

@@ -1,0 +1,100 @@
+"""Reads the name in a heading, a subject or a list entry."""
+
+import re
+
+from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.names import split_parts
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_place
+from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
+from letter_calendar.extraction.vocabulary.notices import NOTICE_PREFIX, NOTICE_SUFFIX, NOTICE_WORD
+from letter_calendar.extraction.vocabulary.words import (
+    MINOR_WORDS,
+    NAME_ENDINGS,
+    NAME_OPENINGS,
+    PREPOSITIONS,
+    SENTENCE_WORDS,
+    STOP_WORDS,
+)
+
+# A part after this many is a detail, even if it has an event noun.
+MAX_NAME_PART_COUNT = 3
+# These make one name of two parts: "Author talk: Odalys Ferrante".
+NAME_JOINTS = {": ", " - "}
+
+# The "[members] " that a mailing list puts before a subject.
+LIST_TAGS = re.compile(r"(?:\[[^\]\n]{1,40}\] ?)+(?=\S)")
+VENUE_LINK = re.compile(r" (?:at|in|@|on|from) ")
+COMPANION = re.compile(r"with |w/")
+
+
+def read_line_name(line: Excerpt, is_prose: bool = False) -> Excerpt | None:
+    """Return the name in `line`, without its date, its place and its words of notice."""
+    if tags := line.match(LIST_TAGS):
+        line = line.slice(tags.end())
+    parts = list(split_parts(line))
+    # In "You're all set, Helen", what follows the comma is the reader's name.
+    if (
+        is_prose
+        and len(parts) > 1
+        and _has_verb(parts[0])
+        and line.slice(parts[0].end).text[0] == ","
+    ):
+        parts.pop(1)
+    stripped = [_strip_notice(part, is_prose) for part in parts]
+    names = [name for name in stripped if name and not is_place(name)]
+    if not names:
+        return None
+    with_nouns = (
+        index for index, name in enumerate(names[:MAX_NAME_PART_COUNT]) if find_event_nouns(name)
+    )
+    index = next(with_nouns, 0)
+    name = _join_names(names[index - 1], names[index]) if index else None
+    name = name or names[index]
+    return (_join_names(name, names[index + 1]) if index + 1 < len(names) else None) or name
+
+
+def _join_names(first: Excerpt, second: Excerpt) -> Excerpt | None:
+    is_joined = first.slice(first.end, second.start).text in NAME_JOINTS
+    fits = second.end - first.start <= MAX_TITLE_LENGTH
+    return first.slice(end=second.end) if is_joined and fits else None
+
+
+def _has_verb(part: Excerpt) -> bool:
+    return any(word.text in SENTENCE_WORDS - NAME_ENDINGS for word in part.list_words())
+
+
+def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
+    if part.match(COMPANION):
+        return None
+    if prefix := part.match(NOTICE_PREFIX):
+        part = part.slice(prefix.end())
+    if suffix := part.search(NOTICE_SUFFIX):
+        part = part.slice(end=suffix.start())
+    venue_links = (link for link in part.find_all(VENUE_LINK) if is_place(part.slice(link.end())))
+    if link := next(venue_links, None):
+        part = part.slice(end=link.start())
+    if is_prose and _has_verb(part):
+        return None
+    name = trim_stop_words(part)
+    if name is None or all(NOTICE_WORD.fullmatch(word.text) for word in name.list_words()):
+        return None
+    return name
+
+
+def trim_stop_words(part: Excerpt) -> Excerpt | None:
+    """Drop the stop words at either end, but not the "The" of "The Tempest" or "Dine Out"."""
+    words = part.list_words()
+    content = [word for word in words if word.text not in STOP_WORDS]
+    if not content:
+        return None
+    first, last = words[0], words[-1]
+    is_title_case = (
+        first.is_capitalized and content[0].is_capitalized and first.text not in PREPOSITIONS
+    )
+    keeps_first = first.text in NAME_OPENINGS or (is_title_case and len(words) > 1)
+    keeps_last = last.text in NAME_ENDINGS or (
+        last.original.istitle() and last.text not in MINOR_WORDS
+    )
+    return part.slice(
+        (first if keeps_first else content[0]).start, (last if keeps_last else content[-1]).end
+    )

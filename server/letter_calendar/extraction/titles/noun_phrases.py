@@ -1,0 +1,106 @@
+"""Finds the edges of a noun phrase: the modifiers before its noun and the complement after it."""
+
+import re
+from dataclasses import dataclass
+
+from letter_calendar.extraction.grammar.durations import DURATION
+from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.names import is_joined, read_name
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_place
+from letter_calendar.extraction.vocabulary.title_cues import COMPLEMENT_LINK
+from letter_calendar.extraction.vocabulary.words import (
+    DETERMINERS,
+    FILLER_ADJECTIVES,
+    SENTENCE_WORDS,
+    STOP_WORDS,
+)
+
+MAX_MODIFIER_COUNT = 7
+MAX_MODIFIER_LENGTH = 90
+# Inside a name when capitalized words are on both sides: "Act of Remembrance".
+NAME_LINKS = {"and", "of", "the", "to", "for", "in"}
+
+NEXT_WORD = re.compile(r" ([^\W_][\w'-]{0,40})")
+YEAR = re.compile(r"20\d\d")
+
+
+@dataclass(frozen=True)
+class ModifiedNoun:
+    phrase: Excerpt
+    """The noun with its modifiers."""
+    word_before: str
+    """The word before the modifiers, or an empty string after punctuation."""
+
+
+def read_modifiers(noun: Excerpt, sentence: Excerpt) -> ModifiedNoun:
+    floor = max(sentence.start, noun.start - MAX_MODIFIER_LENGTH)
+    words = [*noun.slice(floor, noun.start).list_words(), noun]
+    index = len(words) - 1
+    while index > max(0, len(words) - 1 - MAX_MODIFIER_COUNT) and _is_modifier(words, index - 1):
+        index -= 1
+    has_word_before = index > 0 and is_joined(words[index - 1], words[index])
+    phrase = noun.slice(_skip_fillers(words[index:]).start)
+    return ModifiedNoun(phrase, words[index - 1].text if has_word_before else "")
+
+
+def _is_modifier(words: list[Excerpt], index: int) -> bool:
+    word, following = words[index], words[index + 1]
+    if not is_joined(word, following):
+        return False
+    # The "A" of "A/C service" is no article.
+    if word.text not in STOP_WORDS or word.slice(word.end, following.start).text == "/":
+        return True
+    if index == 0 or not word.is_in_mixed_case:
+        return False
+    if word.text in NAME_LINKS:
+        previous = words[index - 1]
+        is_name_before = previous.is_capitalized and previous.text not in STOP_WORDS
+        return is_name_before and is_joined(previous, word) and following.is_capitalized
+    return word.original.istitle() and word.text not in DETERMINERS | SENTENCE_WORDS
+
+
+def _skip_fillers(words: list[Excerpt]) -> Excerpt:
+    """Return the first word that a person would keep of "fun 45-minute video interview"."""
+    kept_start = 0
+    for word in words[:-1]:
+        if duration := DURATION.match(word.source.masked, word.start):
+            kept_start = duration.end()
+        # An "s" is what is left of "Saturday's" once the date is masked.
+        is_filler = word.text == "s" or (word.text in FILLER_ADJECTIVES and not word.is_capitalized)
+        if word.start >= kept_start and not is_filler:
+            return word
+    return words[-1]
+
+
+def extend_name(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
+    """Take in the capitalized words and the year after a noun: "Expo North 2027"."""
+    while match := sentence.slice(phrase.end).match(NEXT_WORD):
+        word = phrase.slice(*match.span(1))
+        if word.text in STOP_WORDS or not (word.original.istitle() or YEAR.fullmatch(word.text)):
+            break
+        phrase = phrase.slice(end=word.end)
+    return phrase
+
+
+def extend_complement(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
+    """Take in "against Eastmere", "to the zoo" or "and fireworks"."""
+    link = sentence.slice(phrase.end).match(COMPLEMENT_LINK)
+    name = read_name(sentence.slice(link.end())) if link else None
+    if not link or not name:
+        return phrase
+    has_determiner = name.start > link.end()
+    if link[1] in {"and", "&"}:
+        nouns = [noun for noun in find_event_nouns(name) if noun["specific"]]
+        return phrase.slice(end=nouns[-1].end()) if nouns and not has_determiner else phrase
+    if link[1] in {"on", "about"} and is_place(name):
+        return phrase
+    is_topic = link[1] in {"against", "about"} or (link[1] == "to" and has_determiner)
+    return phrase.slice(end=name.end) if is_topic or name.is_capitalized else phrase
+
+
+def is_followed_by_noun(phrase: Excerpt) -> bool:
+    """Whether the phrase only modifies the next word, like the "ball" of "ball wall"."""
+    match = phrase.match_after(NEXT_WORD)
+    if match is None or match[1] in STOP_WORDS or match[1][0].isdigit():
+        return False
+    return not match[1].endswith(("s", "ed", "ing", "ly"))

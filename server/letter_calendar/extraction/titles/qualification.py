@@ -1,0 +1,95 @@
+"""Adds to a title that says too little: "Appointment" becomes "Appointment at Larch Dental"."""
+
+from dataclasses import replace
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.locations.candidates import NAME_SCORE, Location
+from letter_calendar.extraction.roles.dates import DateRole
+from letter_calendar.extraction.titles.candidates import (
+    CONFIDENT_SCORE,
+    MAX_TITLE_LENGTH,
+    Title,
+    list_distinctive_words,
+)
+from letter_calendar.extraction.titles.line_names import read_line_name
+from letter_calendar.extraction.vocabulary.event_nouns import BOOKING_NOUN, SPECIALTY
+from letter_calendar.extraction.vocabulary.title_cues import STAY_START
+
+# A shorter word of the subject, such as "Jo", can be in the body by chance.
+MIN_NAME_LENGTH = 3
+
+
+def qualify_title(
+    title: Title, candidates: list[Title], location: Location | None, scope: Scope
+) -> Title:
+    anchor = scope.anchor
+    if (
+        location
+        and anchor.end
+        and STAY_START.match(scope.analysis.get_text_before(anchor.mention.span))
+    ):
+        return Title(f"Stay at {location.name}", None, CONFIDENT_SCORE, has_event_noun=True)
+    if " " not in title.text and scope.is_sole:
+        title = _expand_word(title, candidates, scope)
+    if not list_distinctive_words(title.text):
+        title = _add_party(title, location, scope)
+    elif not title.is_confident and not title.has_event_noun:
+        title = _add_kind(title, candidates)
+    if anchor.date.role is DateRole.DEADLINE and "deadline" not in title.text.lower():
+        return replace(title, text=f"Deadline: {title.text}")
+    return title
+
+
+def _expand_word(title: Title, candidates: list[Title], scope: Scope) -> Title:
+    """Replace the one word "Party" with a line that has it and says more, or add the subject."""
+    word = title.text.lower()
+    lines = [
+        item
+        for item in candidates
+        if not item.is_from_prose and word in item.text.lower().split()[1:]
+    ]
+    lines += [
+        item
+        for item in candidates
+        if not item.is_from_prose and item.text.lower().startswith(f"{word} ")
+    ]
+    if lines:
+        return replace(max(lines, key=lambda item: len(item.text)), score=title.score)
+    subject = scope.analysis.sentences[0]
+    name = read_line_name(subject, subject.is_prose) if subject.is_subject else None
+    if name is None:
+        return title
+    body = subject.slice(subject.end, scope.anchor.sentence.end).original
+    stems = list_distinctive_words(name.original) - list_distinctive_words(title.text)
+    is_in_body = any(len(stem) >= MIN_NAME_LENGTH and stem.title() in body for stem in stems)
+    joined = f"{title.text}: {name.original}"
+    return replace(title, text=joined) if is_in_body and len(joined) <= MAX_TITLE_LENGTH else title
+
+
+def _add_party(title: Title, location: Location | None, scope: Scope) -> Title:
+    """Say whom a generic event is with: its hospital department, its venue or its sender."""
+    specialty = next(filter(None, (item.search(SPECIALTY) for item in scope.sentences)), None)
+    if specialty and "appointment" in title.text.lower():
+        return replace(title, text=f"{specialty.group()} appointment", score=CONFIDENT_SCORE)
+    if location:
+        is_named_venue = location.text[0].isalpha() and location.score >= NAME_SCORE
+        is_complete = is_named_venue and BOOKING_NOUN.search(title.text.lower())
+        score = CONFIDENT_SCORE if is_complete else title.score
+        return replace(title, text=f"{title.text} at {location.name}", score=score)
+    sender = scope.analysis.passage.sender
+    return (
+        replace(title, text=f"{title.text} – {sender}") if sender and "@" not in sender else title
+    )
+
+
+def _add_kind(title: Title, candidates: list[Title]) -> Title:
+    """Turn the bare subject "Wills" into "Appointment: Wills"."""
+    kinds = [
+        item
+        for item in candidates
+        if item.has_event_noun
+        and not list_distinctive_words(item.text)
+        and item.text.lower() not in f"event {title.text.lower()}"
+    ]
+    kind = max(kinds, key=lambda item: item.score, default=None)
+    return replace(title, text=f"{kind.text}: {title.text}") if kind else title

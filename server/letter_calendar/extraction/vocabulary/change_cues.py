@@ -1,0 +1,73 @@
+"""Words that announce a move or a cancellation."""
+
+import re
+
+from letter_calendar.extraction.grammar.vocabulary import MOVE_VERB
+from letter_calendar.extraction.patterns import compile_ending, compile_terms
+
+# Words that may stand between a cue and its value, short of a full stop or another date.
+GAP = r"[^.\x01]{0,50}"
+VALUE_NOUN = r"(?:\w+ )?(?:date|time|day|appointment|booking|slot|details)"
+
+# "has been moved to", "rebooked your install for", "New date:"
+NEW_VALUE_BEFORE = compile_ending(rf"""
+    (?<!your )(?<!the ){MOVE_VERB}\b[^.]{{0,80}}\b(?:to|for|until|till)(?: the)?(?: \x02+)?(?: on)?
+    (?:will|is|are|it's|we'll) now\b(?! (?:confirmed|booked|open|available|live|full|able)){GAP}
+    now (?:be|on|at|takes?|starts?)\b{GAP}, ^\W{{0,3}}(?:new|now)[:\t]{GAP}
+    (?:new|revised|rescheduled|rearranged|updated|correct|replacement) {VALUE_NOUN}\b{GAP}
+""")
+# " at 7pm instead."
+NEW_VALUE_AFTER = re.compile(r"[^.,\x01]{0,30}\binstead(?:[.!]|\Z)")
+# "moved from", "originally scheduled for", "rather than"
+OLD_VALUE_BEFORE = compile_ending(rf"""
+    {MOVE_VERB}\b[^.]{{0,70}}\bfrom(?: the)?(?: \x02+ on)?
+    (?:instead of|rather than|not)(?: on| at| the usual)?(?: \x02+ on)?
+    (?:originally|previously|(?:original|previous|old) {VALUE_NOUN})\b{GAP}
+    (?:was|were) (?:due|scheduled|planned|booked|meant|supposed|going)\b{GAP}
+    (?:can't|cannot|can no longer) (?:do|make)(?: \x02+ on)?
+    (?:^\W{{0,3}}|\()(?:was|previous|original|old)\b{GAP}
+""")
+# "Previous flight details", "Your new appointment is:"
+VERSION_HEADING = re.compile(
+    r"(?:your |the )?(?:(?P<old>previous|original|old)|new|updated|revised|rescheduled) "
+    r"(?:(?:flight|appointment|booking|itinerary|schedule|date|time|details|and|is|was) ?){1,4}:?"
+)
+AUXILIARY = r"(?:been|be|is|are|was|has|have|\w+'ve|\w+'s|had to|having to) (?:now |being )?"
+MOVE_WORDS = compile_terms(rf"""
+    {AUXILIARY}(?:moved?|moving|re-?scheduled?|re-?arranged?|re-?booked)
+    {AUXILIARY}(?:brought forward|put back|pushed back), rescheduled, rearranged, postponed
+    (?:time|date|venue|schedule|room|location) (?:change|has changed), has (?:been )?changed
+    change (?:of|to|in) (?:the |your )?(?:{VALUE_NOUN}|venue|flight|schedule|plan|location)
+    new (?:date|time|venue|start time), correction
+""")
+REPLACEMENT_WORDS = compile_terms(r"""
+    new, instead, re-?booked, re-?scheduled, re-?arranged, replacement, now
+""")
+NOT = r"(?:will not|won't|(?<!do )not|no longer)(?: be)?"
+CANCELLATION_WORDS = compile_terms(rf"""
+    cancell?ed, postponed, call(?:ed|ing)? (?:it )?off, cancellation (?:of|confirm\w+)
+    (?:is|are|\w+'s) off(?= ?[.!,]| ?$| \x01| due| because| as)
+    (?:had|have|having|decided|need|forced|decision|going) to (?:cancel|postpone)
+    (?:must|are|\w+'re|am|i'm) (?:cancel|cancell?ing|postponing)
+    {NOT} (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held|meet(?:ing)?)
+""")
+# "No training next Wednesday"
+NO_EVENT = re.compile(
+    r"\bno (?:[\w'-]+ ){0,2}?(?:training|practice|class|lesson|session|club|rehearsal|meeting"
+    r"|match|game|choir|swimming|football|yoga|scouts|cubs|brownies)(?:e?s)?\b"
+)
+# With one of these, a sentence only allows for a change.
+CONDITION_WORDS = compile_terms(r"""
+    if, unless, should (?:you|the|it|we), in (?:the )?(?:event|case) of, in case, policy, otherwise
+    (?:may|might|can|could|cannot|can't|must) be, less than, fees?, charged?, within \d+ \w+
+    (?:need|wish|want|like) to (?:cancel|reschedule|change), hours'? notice, after \x02+
+    (?:not|\w+n't) (?:been )?(?:cancell?ed|changed|moved), rain date, reserves? the right
+""")
+# A sentence with one of these can be about the event of an earlier sentence.
+BACK_REFERENCE = compile_terms("it, this, that, event, appointment, booking, session, meeting, we")
+# Anywhere in an item, these hint at a change that the precise cues may have missed.
+CHANGE_HINT = compile_terms(r"""
+    regret, we(?:'re| are) (?:very |so |really )?sorry to, can(?:no|')t go ahead, no longer
+    apologies for (?:the|any) (?:change|confusion|short), (?:sorry|apolog\w+)[^.]* (?:wrong|error)
+    (?:have|\w+'ve) changed, scrapped, abandoned, suspended, amendment, mistake
+""")

@@ -1,0 +1,142 @@
+"""Words that tell what a date is for."""
+
+import re
+
+from letter_calendar.extraction.grammar.vocabulary import WEEKDAY
+from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
+
+# Stamps
+
+STAMP_BEFORE = compile_ending(r"""
+    (?:ordered|placed|issued|sent|paid|posted|printed|received|dated|updated)(?: on| at)?
+    (?:created|purchased|generated|processed|signed|published|submitted)(?: on| at)?
+    (?:billed|charged|debited|taken)(?: on)?, revised on
+    (?:order|issue|invoice|statement|purchase|payment|billing|transaction|letter|expiry) date
+    date (?:of (?:birth|issue|letter|purchase|order|notice)|issued|sent|printed|ordered|paid)
+    born(?: on)?(?: or \w+)?, d\.?o\.?b\.?, as (?:of|at), since, effective(?: from| on| date)?
+    (?:billing|statement|cover|policy) period, valid(?: \w+)?, expir\w+(?: on)?, renews?(?: on)?
+    week (?:of|commencing|beginning|ending|starting), w/[ceb], (?:on sale|available)(?: from| on)?
+    following (?:the|your|our) \w+(?: \w+)? on, (?:recording|minutes) of the, renewal date
+    after(?: \x02+ on)?, prior to, ahead of, version, (?:take|takes|into) effect(?: on| from)?
+""")
+# "Booked on", which with today's date is a record and otherwise can be an appointment.
+RECORD_BEFORE = compile_ending(r"\w+ed (?:on|at)")
+# A sentence about money or an account, whose date nobody attends.
+ACCOUNT_WORDS = compile_terms(r"""
+    direct debit, auto-?pay, (?:will|to) be (?:charged|billed|debited|taken|collected from)
+    subscription, auto-?renew\w*, will renew, renews, your (?:free )?(?:bill|statement|plan|trial)
+    interest rate, prices? (?:will )?(?:rise|increase|change|go up), terms of (?:service|use)
+    password, sign-?in, log-?in attempt, points, next (?:payment|billing), minimum payment
+    your balance
+""")
+BACKUP_DATE_WORDS = compile_terms(r"""
+    rain date, (?:reserve|back-?up|alternate) (?:date|day), if (?:it rains|wet)
+""")
+# "If that doesn't work, we also have Friday" offers a fallback and announces nothing.
+FALLBACK_OPENING = compile_opening(r"""
+    if (?:that|this|not|neither|it), otherwise, failing that, cancellations?
+""")
+
+# Deadlines
+
+CLOSING_SUBJECT = (
+    r"(?:entries|entry|bookings?|orders?|registrations?|applications?|nominations?|survey|sales?"
+    r"|poll|voting|consultation|window|form|sign-?ups?|portal)"
+)
+DEADLINE_BEFORE = compile_ending(rf"""
+    (?:by|before|no later than|until|till|through|thru)(?: the)?(?: \x02+)?(?: on)?
+    by (?:the )?(?:end|close) of(?: \w+)?(?: on)?, (?:due|overdue)(?: date| back| in)?(?: is| on)?
+    (?:deadline|closing date|cut-?off|last (?:date|chance|day to))[^.\x01]*, rsvp, r\.s\.v\.p\.?
+    {CLOSING_SUBJECT}(?: will)? (?:closes?|opens?)(?: at)?(?: \x02+)?(?: on)?
+""")
+DEADLINE_AFTER = compile_opening(r"(?:is the )?deadline, at the latest")
+# What makes a deadline worth a calendar entry, when the item has no other event.
+OBLIGATION_WORDS = compile_terms(r"""
+    deadline, due, rsvp, submit\w*, return\w*, pay, complete, apply, reply, register
+""")
+
+# Tense
+
+PAST_WORDS = compile_terms(r"""
+    was, were, had, made, fell, got, showed, said, saw, left, did, took, went, came, won, lost, ago
+    held our, attended, visited, enjoyed, raised, received, died, passed away, played, joined, met
+    spoke, voted, approved, launched, began, started, finished, ended, completed, shipped, happened
+    thanks? (?:you )?(?:so much |again )?(?:to|for), last (?:week|month|term|year), well done
+    congratulations, lovely to, great to
+""")
+FUTURE_WORDS = compile_terms(r"""
+    will, \w+'ll, shall, is, are, \w+'re, it's, going to, upcoming, next, coming, booked, scheduled
+    confirmed, \w+'ve, ha(?:s|ve) been, hope, hoping, join, invited?, save the date, see you
+    takes? place, starts?, begins?, planned
+""")
+# "since you joined on", "was taken on"
+PAST_ACTION_BEFORE = compile_ending(r"""
+    last (?:year|term|season|time)[^.\x01]*
+    (?:joined|sent|received|took place|died|passed away|came|visited)(?: [\w']+){0,4} on
+    (?:attended|went|met|wrote|spoke)(?: [\w']+){0,4} on
+    (?:was|were) (?:last )?(?!scheduled|planned|booked|arranged|expected|moved)\w+(?:en|d|t) on
+""")
+# Enough only for a date that would be most of a year away: "the card you used on"
+PAST_PARTICIPLE_BEFORE = compile_ending(r"""
+    (?!scheduled|planned|booked|arranged|confirmed)\w+(?:ed|old|aid)(?: [\w']+){0,3} on
+""")
+
+# Routines
+
+HABIT_WORDS = compile_terms(r"""
+    usually, normally, always, often, favou?rite, typically, continues, as (?:usual|normal)
+""")
+OPENING_HOURS = compile_terms(r"""
+    (?:opening|office|business|store|shop|kitchen|reception|cent(?:re|er)) (?:hours|times)
+    (?:our|normal|regular) (?:hours|times), (?:are|is|'re|lines|office|now|desk) open
+    (?<!be )open (?:daily|from|every|weekdays|mon\w*|7|seven), ^hours, weekdays, days a week
+    (?:call|phone|ring|contact) (?:us|the|our), helpline, out of hours, box office
+    customer (?:service|support|care), support is available
+""")
+# Mon-Fri
+WEEKDAY_RANGE = re.compile(rf"\b{WEEKDAY}s?\.?(?: ?- ?| to | through | thru ){WEEKDAY}s?\b")
+
+# Starts and ends
+
+# "From 1 March" starts a period; it is an event only with a time or a recurrence.
+PERIOD_START_BEFORE = compile_ending(r"from, starting(?: on| from)?, beginning(?: on)?, commencing")
+END_VERB = r"(?:finish\w*|ends?|ending|return\w*|re-?open\w*|back|check(?:ing)?[ -]?out|collect\w*)"
+END_DATE_BEFORE = compile_ending(rf"""
+    (?:to|until|till|through|-)(?: \x02+)?(?: on)?
+    {END_VERB}(?: date| time)?(?: to \w+)?(?: is| at| by| around)?(?: \x02+)?(?: on)?
+""")
+# The words before the first date of a stay or a journey, and those before its last date.
+START_END_LEADS = (
+    (compile_terms(r"arriv\w+, check[ -]?in"), compile_terms(r"depart\w*, check[ -]?out")),
+    (compile_terms(r"depart\w*, leav\w+"), compile_terms(r"arriv\w+, lands?")),
+    (compile_terms(r"pick[ -]?up"), compile_terms(r"drop[ -]?off")),
+    (compile_terms(r"drop[ -]?off"), compile_terms(r"pick[ -]?up")),
+    (compile_terms(r"start\w*, begin\w*"), compile_terms(r"ends?, finish\w*")),
+    (compile_terms(r"off"), compile_terms(r"back on, restored")),
+    (compile_terms(r"between"), compile_opening(r"and")),
+    (compile_opening(r"from"), compile_opening(r"to, until")),
+)
+# After one of these, "return" is a second journey and not the end of the first.
+OUTWARD_LEG = compile_terms("outward, outbound, out, departing flight, flight, train")
+TERM_WORDS = compile_terms("term, semester, school")
+
+# Series
+
+SERIES_START_WORDS = compile_terms(r"""
+    from, start\w*, begin\w*, commenc\w+, first, resum\w+, back, kicks? off
+""")
+WEEK_START_BEFORE = compile_ending(r"week (?:of|commencing|beginning|starting), w/[cb]")
+SESSION = r"(?:class|session|lesson|training|practice|club|rehearsal|meeting)"
+SERIES_END_BEFORE = compile_ending(rf"""
+    (?:until|till|through|thru|to|up to|ending|ends?|finish\w*)(?: and including)?(?: on)?
+    (?:last|final) (?:\w+ )?(?:one|day|date|week|{SESSION})(?: is| will be| being)?(?: on)?
+    end date
+""")
+EXCEPTION_WORDS = compile_terms(rf"""
+    except, excluding, apart from, other than, skipping, not on, break (?:on|for), half[ -]term
+    no (?:\w+ )?{SESSION}(?:e?s)?
+""")
+# "Classes are weekly"
+FREQUENCY_BEFORE = compile_ending(
+    r"repeats?, frequency, recur\w+, occurs, are, meets?, runs?, held"
+)

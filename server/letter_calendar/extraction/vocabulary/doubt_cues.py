@@ -1,0 +1,76 @@
+"""Words that make an event uncertain, or show that it is being sold rather than announced."""
+
+import re
+
+from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
+
+# These count anywhere near the date.
+TENTATIVE_WORDS = compile_terms(r"""
+    tb[cad], to be (?:confirmed|decided|announced|determined|finali[sz]ed), provisional(?:ly)?
+    tentative(?:ly)?, pencill?(?:ed|ing)?(?: \w+)? in, unconfirmed, not (?:yet )?(?:been )?confirmed
+    (?:\w+'ll|to) confirm (?:the|nearer|closer|once|as soon|when|later|by|next), will confirm
+    subject to (?:\w+ )?(?:confirmation|approval|availability|numbers), awaiting \w+, pending
+    wait(?:ing)? ?list(?:ed)?, proposed (?:date|time), not (?:yet )?(?:final|definite|set in stone)
+""")
+# These count only in the date's own sentence.
+HEDGE_WORDS = compile_terms(r"""
+    maybe, perhaps, possibly, probably, might, hopefully, hoping to, hope to, thinking (?:of|about)
+    aiming (?:for|to), likely, depend(?:s|ing), could, how about, what about, propos\w+, suggest\w*
+    (?:are|is) (?:you|anyone) (?:\w+ )?(?:free|around|available), (?:would|does) .* (?:work|suit)
+    (?:i|we) can (?:do|offer), (?:i'm|i am|we're|we are) (?:free|available), shall we
+    requested, estimated, expected, looking at
+""")
+NEGATION = r"(?:won't|will not|can't|cannot|couldn't|isn't|aren't|not)(?: be)?"
+NEGATION_WORDS = compile_terms(rf"""
+    {NEGATION} (?:able|attend\w*|com(?:e|ing)|mak\w+|do|join\w*|available|free|there|on|needed)
+    unable, declined, unsuccessful, for example, e\.g, if you, missed, no need, sold out
+    fully booked, not required
+""")
+OPTION_WORDS = compile_terms(r"""
+    either, whichever, alternatively, options?(?: \w)?(?=:), one of (?:the|these), choose
+    which (?:\w+ )?(?:suits?|works?|you|is best), available (?:slots|times|dates), preference
+    (?:slots|times|dates) (?:are )?available, any of (?:the|these), prefer(?:red)?, availability
+    pick (?:one|a)
+""")
+# "Tuesday at 10am or Thursday"
+ALTERNATIVE_LINK = re.compile(r"[\x01\x02],? or\b|\bor (?:on |at |the )?[\x01\x02]|^or\b")
+# The event is some way from the date that is named: "two weeks after", "the following"
+OFFSET_BEFORE = compile_ending(r"""
+    (?:days?|weeks?|months?|night|evening) (?:from|after|before), following, first, second, third
+""")
+OFFSET_AFTER = compile_opening(r"""
+    \w+ (?:weeks?|months?) (?:from|after|later), (?:of|in) (?:next|the following) month, after next
+""")
+OTHER_WEEK = compile_terms(r"""
+    (?:next|following|that) week, week (?:of|after|beginning|commencing|starting), w/[cb]
+""")
+SERIES_HINT = compile_terms(r"""
+    \w+[ -]week (?:\w+ )?(?:course|block|term|programme|program|series), for \w+ weeks, thereafter
+    (?:\d+|two|three|four|five|six|eight|ten) (?:\w+ )?(?:sessions|classes|lessons)
+    repeats, recurring
+""")
+# "British Summer Time", "3pm my time"
+ZONE_WORDS = compile_terms(r"""
+    time ?zone, utc, (?:summer|standard|daylight|eastern|pacific|central|mountain) time
+    \x02+ \(?(?!start|finish|lunch|tea|local|arrival|end|on|in|this|same|any)\w+ time
+""")
+
+PROMOTION_WORDS = compile_terms(r"""
+    \d+ ?% off, save (?:up to )?(?:\d+ ?%|\x00+), \x00+ off, shop (?:now|the|our|all), buy now
+    (?:promo|discount|coupon|voucher) code, use code, free (?:shipping|delivery|returns), deals?
+    (?:sale|offer)s? (?:ends?|starts?|valid|runs|expires), while (?:stocks?|supplies) lasts?
+    limited[ -]time, flash sale, clearance, black friday, on sale, pre-?sale, at checkout, cashback
+    (?:special|exclusive) offers?, upgrade (?:for|now|today), (?:for|from) (?:just|only) \x00+
+    order now, new arrivals, bonus points, best ?sellers?
+""")
+BOOKED_WORDS = compile_terms(r"""
+    your (?:booking|tickets?|reservation|appointment|registration), confirm(?:ed|ation)
+    you(?:'re| are) (?:registered|booked|going)
+""")
+# What follows this was not booked by the reader.
+RECOMMENDATION_WORDS = compile_terms(r"""
+    you (?:might|may) (?:also )?(?:like|enjoy|be interested), picked for you, more like this
+    recommended (?:for you|events|shows), (?:events|shows|happening) near you, just announced
+    (?:top|more|popular|similar|trending) (?:events|shows|picks|gigs), also on sale
+    (?:fans|customers|people) also \w+
+""")

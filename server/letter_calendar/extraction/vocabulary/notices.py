@@ -1,0 +1,52 @@
+"""Words of subjects and headings that announce an event without naming it."""
+
+import re
+
+from letter_calendar.extraction.grammar.vocabulary import MONTH
+from letter_calendar.extraction.patterns import compile_opening, join_terms
+
+NOTICE_TERMS = r"""
+    reminders?, confirmations?, confirmed, invitations?, invites?, updates?, updated, information
+    info, details?, notice, notification, important, urgent, action, required, news, newsletter
+    bulletin, message, letter, e-?tickets?, tickets?, order, receipt, ref, reference, number, no
+    dates?, times?, diary, calendar, schedule, upcoming, key, save, new, changes?, changed, x, the
+    cancell?ed, cancellation, postponed, rescheduled, moved, correction, summary, registration
+    thanks, welcome, hello, fyi, re, fwd?, request, accepted, final, friendly, quick, note, issue
+    parents, carers, guardians, families, everyone, sharp, starts?, doors, open, free, entry, late
+    admission, all, rsvp, tbc, home, away, morning, afternoon, evening, onwards, ko, kick-off, meet
+    outbound, outward, inbound, agenda, edition, featuring, presents, r(?:oun)?d, wk, enrol+ment
+    quote, first, second, third, share, permission, form, venue, location, where, when, what, title
+    itinerary, week, month, term, coming, soon, approx, online, \d+, \S*\d\d\d\S*
+"""
+NOTICE_WORD = re.compile(f"{join_terms(NOTICE_TERMS)}|{MONTH}")
+
+# "Reminder about your ", "You're invited to "
+PREFIX_TERMS = r"""
+    (?:a |just a )?(?:friendly |final |quick )?reminder(?: of| about| for| that)?, your, our
+    (?:booking |order |registration |reservation )?(?:confirmation|confirmed)(?: of| for)?
+    you(?:'re| are) (?:invited|registered|going|booked|confirmed|coming)(?: in)? (?:to see|to|for)
+    (?:an |updated )?invitation(?: to| for)?, join us (?:for|at), save the date(?: for)?, come to
+    (?:e-?)?tickets? (?:for|to), (?:information|details|update|notice|news) (?:about|for|on|of)
+    (?:thanks|thank you) for (?:registering|booking|signing up)(?: for)?, welcome to, see you at
+    (?:change|changes|cancellation) (?:to|of), new (?:date|time) for, (?:registration|booking) for
+    cancell?ed, postponed, rescheduled, important, upcoming, confirming, don't (?:forget|miss)
+"""
+NOTICE_PREFIX = re.compile(f"(?:{join_terms(PREFIX_TERMS)} )+")
+
+# " is confirmed", " reminder", " #1234"
+SUFFIX_TERMS = r"""
+    (?:is|are|has been|have been|was|will be)\b.*, (?:for )?(?:this|next) (?:week|month|term)
+    (?:booking |order )?(?:confirmation|confirmed), reminder, details, information, info, update
+    invitation, invite, (?:permission |consent )?(?:form|slip), letter, tickets?, booked, scheduled
+    cancell?ed, postponed, rescheduled, moved, dates, schedule, fixtures, #[\w-]+
+"""
+NOTICE_SUFFIX = re.compile(rf" {join_terms(SUFFIX_TERMS)}(?: (?:#|no\.? |ref )?\w*\d[\w-]*)?\Z")
+
+# How buttons, credits and order lines start.
+BUTTON_LABEL = compile_opening(r"""
+    track, view, manage, add to, get (?:directions|tickets|the), download, reserve, confirm, click
+    modify, book (?:now|an?|your|online|tickets), reschedule, cancel, place your, \d+ ?x, contact
+    (?:order|register|buy|apply|shop|rsvp) (?:now|here|online|today|tickets), follow us, for more
+    read more, learn more, find out, see (?:menu|map|more|all|our), sign (?:in|up), log in
+    scan (?:me|here|the|to), (?:presented|sponsored|hosted|organi[sz]ed|supported|powered) by
+""")

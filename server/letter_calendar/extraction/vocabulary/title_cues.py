@@ -1,0 +1,76 @@
+"""Words that point to an event's name in a sentence, or away from it."""
+
+import re
+
+from letter_calendar.extraction.patterns import compile_ending, compile_terms, join_terms
+
+# "you are invited to Sports Day"
+INTRODUCTION_TERMS = r"""
+    invited? (?:\w+ )?to(?: attend| join us (?:for|at))?, join (?:us|me) (?:\w+ )?(?:for|at)
+    (?:booked|down|you|set)(?: in)? for, tickets? (?:for|to), calendars? for, date for, forward to
+    (?:place|spot|seat|space)s? (?:on|at|in|for), you're (?:going|coming) to(?: see)?
+    (?:register\w*|registration|sign(?:ed|ing)? up|enroll?(?:ed|ment)|booking|entry) (?:for|in|on)
+    carry(?:ing)? out, conduct(?:ing)?, perform(?:ing)?, hold(?:ing)?, host(?:ing)?, having, running
+    organi[sz]ing, throwing, celebrating, presents?, (?:come|welcome you) (?:along )?to
+    (?:don't|do not) (?:forget|miss), reminder (?:of|about|for), taking part in
+"""
+INTRODUCTION = re.compile(rf"\b{join_terms(INTRODUCTION_TERMS)}:? ")
+PARTICIPLE = join_terms(r"""
+    held, back, happening, scheduled, booked, planned, set, confirmed, arranged, coming up, due
+    taking place, take place, run, start, begin
+""")
+# The " will be held on" of "Sports Day will be held on 3 May"
+PREDICATE = re.compile(
+    r"(?: (?:is|are|will be|has been|have been|will)|'s)(?: (?:now|still|also|all|being))?"
+    rf"(?: {PARTICIPLE})?(?: (?:on|for|from|at|this|in)\b(?=[^.]{{0,50}}[\x01-\x03]|:)| ?[\x01-\x03])"
+    r"| (?:takes? place|starts?|begins?|runs?|meets?|returns?|kicks off|falls|resumes?)\b"
+)
+# A subject that ends with one of these is not the event: "The doors will be open from 6pm".
+NON_EVENT_SUBJECT = compile_ending(r"""
+    date, time, details?, children, students, pupils, parents, families, doors, tickets, people
+    staff, place, deadline, coach, bus, weather, cost, year, term, team, information, \A\d+
+""")
+# "our webinar, Closing Month-End"
+APPOSITION = re.compile(
+    r"\b(?:webinar|workshop|talk|production|play|musical|show|course)(?:,|:| of| called| entitled) "
+)
+# "match against Eastmere", "trip to the zoo"
+COMPLEMENT_LINK = re.compile(r" (with|w/|against|vs?\.?|versus|to|for|of|on|about|and|&) ")
+# "at the Bowling Club"
+PLACE_BEFORE = re.compile(r"\b(?:at|in|outside) (?:the |our )?\Z")
+# In "as part of Book Week" and "after the concert", the phrase is not what takes place.
+BACKGROUND_WORD = join_terms(r"""
+    (?:part|end|start|ahead|because|instead) of, after, before, during, following, since, due to
+    thanks for, followed by, including, includes, bring, last, recent, per, with, without
+""")
+BACKGROUND_BEFORE = re.compile(
+    rf"\b(?:{BACKGROUND_WORD}(?: the| our| your| an?)?|last \w+'s|\w+ this) \Z"
+)
+
+# "will be visiting Brackwell Roman Villa"
+VISIT_VERB = re.compile(r"\b(?:visiting|will visit|going to|off to|travell?ing to) ")
+# The " will be closed" of "school will be closed"
+AUXILIARY = r"(?: (?:is|are|will be|will))?"
+CLOSURE = re.compile(
+    rf"{AUXILIARY} (?:clos(?:e[ds]?|ing)|shut(?: off| down)?|re-?opens?|(?:turned|switched) off"
+    r"|unavailable)\b"
+)
+# The " will be collected" of "bins will be collected"
+STATE_CHANGE = re.compile(
+    rf"{AUXILIARY} (?:delivered|collected|interrupted|returns?|breaks? up|finish(?:es)?|ends?"
+    r"|dismissed)\b"
+)
+# "to fix the water heater"
+TASK_TERMS = r"""
+    fix, repair, install, fit, replace, service, inspect, measure(?: up)?, clean, collect, deliver
+    discuss, review, look at, check, survey, sweep, paint, view, submit, return, pay, complete
+    renew, sign
+"""
+TASK_VERB = re.compile(rf"\b{join_terms(TASK_TERMS)} (?=the |your |our )")
+# "Ava is turning 5"
+BIRTHDAY = re.compile(r"\b(?!s?he |who )[a-z]{2,20} (?:is turning|turns) (?:\d\d?|[a-z]{3,6})\b")
+# "Your parcel from Wren Cycles will be delivered"
+DELIVERY = re.compile(r"your (?:parcel|package|order)\b[^.]{0,80} (?:delivered|arriv\w+)")
+# "v Jets"
+OPPONENT_LEAD = re.compile(r"(?:(?:home|away) )?(?:vs?\.?|versus|against) (?=\w)")
+STAY_START = compile_terms(r"\A\W*(?:check[ -]?in|arriv\w+)")
