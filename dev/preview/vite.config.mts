@@ -40,7 +40,7 @@ const compileWorklets = (): Plugin => ({
 
 export default defineConfig({
   root: resolvePath('.'),
-  // One cache per port lets `npm run dev` and the end-to-end tests run at the same time.
+  // One cache per port lets two stacks run at the same time.
   cacheDir: resolvePath(`../../node_modules/.vite/preview-${PREVIEW_PORT}`),
   clearScreen: false,
   plugins: [compileWorklets(), react()],
@@ -65,6 +65,14 @@ export default defineConfig({
       plugins: [compileWorklets()],
     },
   },
+  // The end-to-end tests serve a build, which loads faster than hundreds of separate modules.
+  build: {
+    outDir: resolvePath(`../../build/preview-${PREVIEW_PORT}`),
+    emptyOutDir: true,
+    minify: false,
+    rolldownOptions: { moduleTypes },
+  },
+  preview: { port: Number(PREVIEW_PORT) },
   server: {
     host: '127.0.0.1',
     port: Number(PREVIEW_PORT),

@@ -34,7 +34,8 @@ def main() -> None:
 
 
 @main.command("prepare")
-def prepare_database() -> None:
+@click.option("--seed/--no-seed", default=True)
+def prepare_database(*, seed: bool) -> None:
     """Check the prerequisites, then create, migrate and seed the database."""
     settings, app = load_settings(), create_app()
     prerequisites.check_redis(settings.redis_url)
@@ -43,7 +44,8 @@ def prepare_database() -> None:
 
     with app.app_context():
         flask_migrate.upgrade()
-        seed_empty_database()
+        if seed:
+            seed_empty_database()
 
 
 @main.command("drop")
@@ -79,7 +81,10 @@ def run_worker() -> None:
         "--without-mingle",
         "--without-gossip",
     ]
-    create_app().extensions["celery"].worker_main(arguments)
+    celery = create_app().extensions["celery"]
+    # Celery otherwise logs what the fakes print as warnings.
+    celery.conf.worker_redirect_stdouts = False
+    celery.worker_main(arguments)
 
 
 @main.command("scheduler")
