@@ -16,6 +16,7 @@ from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, Extract
 
 # Replies further down a thread than this have been overtaken.
 MAX_QUOTED_COUNT = 5
+PROPOSAL_REASONS = {hold_reasons.TENTATIVE, hold_reasons.OPTIONS, hold_reasons.UNCERTAIN_TITLE}
 
 
 def read_thread_events(email_text: EmailText, context: ExtractionContext) -> list[ExtractedEvent]:
@@ -103,24 +104,26 @@ def _apply_time(
 
 
 def _complete_from_earlier(event: ExtractedEvent, earlier: list[ExtractedEvent]) -> ExtractedEvent:
-    """A reply such as "Tuesday at 3 works" leaves the title and the place to the message it quotes."""
+    """A reply such as "Tuesday at 3 works" leaves the title and the place to what it quotes."""
     same_day = [item for item in earlier if get_day(item.start) == get_day(event.start)]
-    source = next(iter(same_day or earlier), None)
-    if source is None or not (same_day or event.change_kind or len(earlier) == 1):
+    if not same_day and not (earlier and (event.change_kind or len(earlier) == 1)):
         return event
-    completed = replace(event, location=event.location or source.location)
-    if (
-        hold_reasons.UNCERTAIN_TITLE in event.hold_reasons
-        and hold_reasons.UNCERTAIN_TITLE not in source.hold_reasons
-    ):
-        completed = replace(completed, title=source.title)
-    if (
-        event.change_kind is ChangeKind.MOVED
-        and not event.previous_start
-        and source.start != event.start
-    ):
-        completed = replace(completed, previous_start=source.start)
+    source = (same_day or earlier)[0]
+    if hold_reasons.UNCERTAIN_TITLE in set(event.hold_reasons) - set(source.hold_reasons):
+        event = replace(event, title=source.title)
     if event.is_all_day and same_day and not source.is_all_day:
-        timed = replace(source, change_kind=event.change_kind, title=completed.title)
+        timed = replace(source, title=event.title, change_kind=event.change_kind)
         return hold_reasons.hold_event(timed, [hold_reasons.EARLIER_MESSAGE])
-    return completed
+    if _is_moved_from(event, source):
+        event = replace(event, change_kind=ChangeKind.MOVED, previous_start=event.previous_start or source.start)
+        event = hold_reasons.hold_event(event, [hold_reasons.MOVED])
+    return replace(event, location=event.location or source.location)
+
+
+def _is_moved_from(event: ExtractedEvent, earlier: ExtractedEvent) -> bool:
+    """A reply that gives a settled event another start moves it. A proposal is not settled."""
+    if event.start == earlier.start or event.change_kind is ChangeKind.CANCELLED:
+        return False
+    is_settled = not earlier.is_all_day and PROPOSAL_REASONS.isdisjoint(earlier.hold_reasons)
+    is_same_event = event.title.casefold() == earlier.title.casefold()
+    return event.change_kind is ChangeKind.MOVED or (is_settled and is_same_event)

@@ -8,6 +8,7 @@ from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.recurrence_rules import Series
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import list_content_words
+from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.locations.choice import choose_location
@@ -97,8 +98,8 @@ def _find_change_kind(scope: Scope, schedule: Schedule, title: Title) -> ChangeK
 
 
 def _may_refer_to(sentence: Sentence, anchor: Anchor, title: Title) -> bool:
-    """A later sentence that cancels something else, such as a club, leaves the event as it is."""
-    if not sentence.is_prose or sentence.index < anchor.sentence.index:
+    """A sentence that cancels or moves something else, such as a club, leaves the event as it is."""
+    if not sentence.is_prose or (sentence.index < anchor.sentence.index and find_event_nouns(sentence)):
         return True
     title_words = set(list_content_words(title.text.lower()))
     return bool(

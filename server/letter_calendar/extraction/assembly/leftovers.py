@@ -67,7 +67,9 @@ def _is_unused_name(part: Excerpt, sentence: Sentence, draft: Draft) -> bool:
     if is_aside or sentence.get_label_kind(part.start) or _is_used(part, draft):
         return False
     words = list_content_words(TIME_CUE.sub("", part.text))
-    if not part.is_capitalized or all(map(NOTICE_WORD.fullmatch, words)) or find_event_nouns(part):
+    # In an entry's own line, even "staffroom" in lower case can be the place.
+    is_in_entry = sentence is draft.scope.anchor.sentence and not sentence.is_prose and draft.location is None
+    if not (part.is_capitalized or is_in_entry) or all(map(NOTICE_WORD.fullmatch, words)) or find_event_nouns(part):
         return False
     is_mostly_names = len(part.list_content_words()) * 2 > len(part.list_words())
     return not sentence.is_prose or (part.start > sentence.start and is_mostly_names)

@@ -8,7 +8,8 @@ from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
-from letter_calendar.extraction.vocabulary.date_cues import FALLBACK_OPENING
+from letter_calendar.extraction.vocabulary.date_cues import FALLBACK_OPENING, PERIOD_START_BEFORE
+from letter_calendar.extraction.roles.changes import find_change
 
 # With no time either, a date whose best title scores less is only mentioned in passing.
 MIN_UNTIMED_TITLE_SCORE = 5.0
@@ -28,7 +29,9 @@ class Screening:
         if hold_reasons.PROMOTION in self.reasons:
             is_concrete = title.has_event_noun or draft.location is not None
             return draft.schedule.start is not None and title.is_confident and is_concrete
-        return bool(draft.schedule.start or draft.change_kind) or _is_untimed_event(draft)
+        anchor = draft.scope.anchor
+        is_own_change = draft.change_kind and (draft.scope.is_sole or anchor.date.is_new_value or find_change(anchor.sentence))
+        return bool(draft.schedule.start or is_own_change) or _is_untimed_event(draft)
 
 
 def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
@@ -61,6 +64,8 @@ def _is_untimed_event(draft: Draft) -> bool:
     if scope.anchor.end:
         return True
     if mention.first_date == scope.analysis.passage.reference_date and not mention.last_date:
+        return False
+    if not (mention.last_date or draft.series) and PERIOD_START_BEFORE.search(scope.analysis.get_text_before(mention.span)):
         return False
     if sentence.get_label_kind(mention.span.start):
         return True

@@ -111,7 +111,7 @@ RELATIVE_WEEKDAY = re.compile(
 )
 # the day after tomorrow, in three days, two weeks today
 RELATIVE_DAY = re.compile(
-    r"\b(?:(?:the )?day after tomorrow|tomorrow(?: night)?|tmrw|tmr|today|tonight|yesterday"
+    r"\b(?:(?:the )?day after tomorrow|tomorrows?(?: night)?|tmrw|tmr|today|tonights?|yesterday"
     r"|this (?:morning|afternoon|arvo|evening)"
     rf"|(?:in |(?=\w+ \w+ (?:from |after )?(?:today|tomorrow|now)))(?P<count>\d\d?|a|{CARDINAL}) "
     r"(?P<unit>day|week|fortnight)s?(?:'? time| (?:from |after )?(?:today|tomorrow|now))?)\b"

@@ -42,9 +42,8 @@ def fold_text(text: str) -> str:
 
 
 def mask_spans(text: str, masks: Iterable[tuple[TextSpan, str]]) -> str:
-    """Fill each span with its one-character mask. The length and the tabs stay as they are."""
+    """Fill each span with its one-character mask. The length, tabs and line breaks stay."""
     characters = list(text)
     for span, mask in masks:
-        cells = text[span.start : span.end].split("\t")
-        characters[span.start : span.end] = "\t".join(mask * len(cell) for cell in cells)
+        characters[span.start : span.end] = re.sub(r"[^\t\n]", mask, text[span.start : span.end])
     return "".join(characters)

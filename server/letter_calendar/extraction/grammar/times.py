@@ -42,12 +42,12 @@ PREPOSITION_BEFORE = compile_ending(
     starting, kick[ -]?off, ko, doors, doors open, meet, arrive, departs?, finish, ends?"""
 )
 HOUR_PREPOSITION_BEFORE = compile_ending(
-    "at, @, (?:come|over|round|there) for, around, at about, at around, until, till, til"
+    "at, @, (?:come|over|round|there) for, (?:finish\\w*|done|out|back|home|over) by, around, at about, at around, until, till, til"
 )
 DATE_BEFORE = re.compile(
-    rf"(?:{DATE_MASK}|days?|morning|afternoon|arvo|evening|night)(?:'?s)?[ \t,|:(-]{{0,4}}\Z"
+    rf"(?:{DATE_MASK}|days?|morning|afternoon|arvo|evening|night)(?:'?s)?[ \t,|:()-]{{0,4}}\Z"
 )
-DATE_AFTER = re.compile(rf" (?:on )?{DATE_MASK}")
+DATE_AFTER = re.compile(rf" (?:(?:on )?{DATE_MASK}|(?:ko|kick[ -]?off|start|sharp)\b)")
 CELL_START = re.compile(r"(?:^|[\t\n]|[,|] ?|[.!?] )\Z")
 # What follows an hour, where a quantity would be followed by its noun: "at 3." or "at 3 in the".
 HOUR_CONTINUATION = re.compile(
@@ -146,7 +146,7 @@ def _is_time(clock: Clock, text: str) -> bool:
         or (text[start - 2 : start - 1].isalpha() and _is_identifier(text, start))
     ):
         return False
-    return clock.form is ClockForm.EXPLICIT or _has_time_context(text, start, allows_cell=True)
+    return clock.form is ClockForm.EXPLICIT or bool(DATE_AFTER.match(text, end)) or _has_time_context(text, start, allows_cell=True)
 
 
 def _is_identifier(text: str, start: int) -> bool:

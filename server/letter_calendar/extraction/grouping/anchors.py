@@ -66,7 +66,8 @@ def _group_lists(dates: list[ClassifiedDate]) -> list[list[ClassifiedDate]]:
     lists = [[dates[0]]]
     for previous, item in pairwise(dates):
         link = item.sentence.slice(previous.span.end, item.span.start)
-        if LIST_LINK.fullmatch(link.text) or _is_restated(previous.mention, item.mention):
+        is_move = previous.mention is item.superseded or item.mention is previous.superseded
+        if is_move or LIST_LINK.fullmatch(link.text) or _is_restated(previous.mention, item.mention):
             lists[-1].append(item)
         else:
             lists.append([item])

@@ -76,5 +76,6 @@ def _is_cued_as_end(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
 
 def _is_bare_label(lead: str) -> bool:
     """ "End date" is one, but "Term ends" names an event."""
+    lead = lead.split(":")[0]
     names_event = SPECIFIC_NOUN.search(lead) or date_cues.TERM_WORDS.search(lead)
     return len(list_content_words(lead)) <= MAX_LEAD_WORD_COUNT and not names_event

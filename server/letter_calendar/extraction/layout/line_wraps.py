@@ -1,10 +1,12 @@
 """Tells line breaks that a mail client inserted from those that the author typed."""
 
 import re
+from dataclasses import dataclass
 
 from letter_calendar.extraction.grammar.vocabulary import MONTH, WEEKDAY
+from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
-# Mail clients wrap plain text at between 50 and 100 columns, most of them just above the default.
+# Mail clients wrap plain text at between 50 and 100 columns, most just above the default.
 MIN_WRAP_COLUMN = 50
 DEFAULT_WRAP_COLUMN = 68
 MAX_WRAP_COLUMN = 100
@@ -12,17 +14,31 @@ MAX_WRAP_COLUMN = 100
 MIN_CONTINUED_LENGTH = 35
 
 # "... will be held on"
-OPEN_ENDING = re.compile(r"\b(?:on|at|in|of|to|the|a|an|and|or|for|from|by|is|be|our|your|with)\Z")
+OPEN_ENDING = re.compile(r" (?:on|at|in|of|to|the|a|an|and|or|for|from|by|is|be|our|your|with)\Z")
 # "- item", "2. item" or "Venue: "
-ENTRY_START = re.compile(r"\s{0,8}(?:[^\w\s(\"'\x00]|\d\d?[.)] |[a-z][\w' /&-]{0,25}: )| {2}")
+ENTRY_START = re.compile(r"[^\w\s(\"'\x00]|\d\d?[.)] |[a-z][\w' /&-]{0,25}: ")
 # "Sat 12 June" or "9:00"
-TEMPORAL_START = re.compile(
-    rf"\W{{0,4}}(?:{WEEKDAY}\b|{MONTH}\.? \d|\d\d?(?:\w\w)? {MONTH}|\d\d?[/:.]\d)"
-)
+TEMPORAL = re.compile(rf"\b(?:{WEEKDAY}\b|{MONTH}\.? \d|\d\d?(?:\w\w)? {MONTH}|\d\d?[/:.]\d)")
 SENTENCE_END = re.compile(r"[a-z)\d]{2}[.!?](?:\s|\Z)")
 # One line of a date badge: "SAT", "12" or "JUNE"
 BADGE_LINE = re.compile(rf"{WEEKDAY},?|{MONTH}|\d\d?(?:st|nd|rd|th)?")
-BADGE_CONTINUATION = re.compile(rf"(?:{MONTH}\b|\d\d?(?:st|nd|rd|th)?(?: {MONTH}\b|\Z))")
+BADGE_CONTINUATION = re.compile(rf"{MONTH}\b|\d\d?(?:st|nd|rd|th)?(?: {MONTH}\b|\Z)")
+
+
+@dataclass(frozen=True)
+class Line:
+    folded: str
+    original: str
+
+    @property
+    def starts_with_date(self) -> bool:
+        return TEMPORAL.match(self.folded.lstrip(" |-")) is not None
+
+    @property
+    def is_dated_entry(self) -> bool:
+        """Whether this is like "AGM - Wed 24 Feb, 7.30pm": dated, and not part of a sentence."""
+        is_fragment = SENTENCE_WORDS.isdisjoint(self.folded.split()) and not self.original[:1].islower()
+        return is_fragment and TEMPORAL.search(self.folded) is not None
 
 
 def join_wrapped_lines(text: str, folded: str) -> str:
@@ -30,53 +46,51 @@ def join_wrapped_lines(text: str, folded: str) -> str:
     joined_blocks = []
     position = 0
     for block in folded.split("\n\n"):
-        original_lines = text[position : position + len(block)].split("\n")
-        joined_blocks.append(_join_block(block.split("\n"), original_lines))
-        position += len(block) + 2
+        original = text[position : position + len(block)]
+        joined_blocks.append(_join_block(list(map(Line, block.split("\n"), original.split("\n")))))
+        position += len(block) + len("\n\n")
     return "\n\n".join(joined_blocks)
 
 
-def _join_block(lines: list[str], original_lines: list[str]) -> str:
-    has_sentences = any(SENTENCE_END.search(line) for line in lines)
-    # In a paragraph of several lines, the longest one shows the column at which it was wrapped.
-    longest = max(map(len, lines))
-    wrap_column = (
-        min(DEFAULT_WRAP_COLUMN, max(MIN_WRAP_COLUMN, longest))
-        if len(lines) > 2
-        else DEFAULT_WRAP_COLUMN
-    )
-    pieces = [lines[0]]
-    entry_start = lines[0]
-    for line, next_line, next_original in zip(lines, lines[1:], original_lines[1:], strict=False):
-        is_next_entry = bool(TEMPORAL_START.match(entry_start) and TEMPORAL_START.match(next_line))
-        is_wrapped = _is_badge(line, next_line) or (
-            not is_next_entry
-            and _is_wrapped(line, next_line, next_original, wrap_column if has_sentences else None)
-        )
-        pieces += [" " if is_wrapped else "\n", next_line]
-        entry_start = entry_start if is_wrapped else next_line
+def _join_block(lines: list[Line]) -> str:
+    wrap_column = _estimate_wrap_column(lines)
+    pieces = [lines[0].folded]
+    for index in range(len(lines) - 1):
+        line, following = lines[index], lines[index + 1]
+        is_badge = BADGE_LINE.fullmatch(line.folded) and BADGE_CONTINUATION.match(following.folded)
+        is_wrapped = _can_continue(line, following, wrap_column) and not _is_in_list(lines, index)
+        pieces += [" " if is_badge or is_wrapped else "\n", following.folded]
     return "".join(pieces)
 
 
-def _is_badge(line: str, next_line: str) -> bool:
-    return bool(BADGE_LINE.fullmatch(line) and BADGE_CONTINUATION.match(next_line))
+def _estimate_wrap_column(lines: list[Line]) -> int | None:
+    """Return None for a block without sentences, such as a list or an address."""
+    if not any(SENTENCE_END.search(line.folded) for line in lines):
+        return None
+    longest = max(len(line.folded) for line in lines) if len(lines) > 2 else DEFAULT_WRAP_COLUMN
+    return min(DEFAULT_WRAP_COLUMN, max(MIN_WRAP_COLUMN, longest))
 
 
-def _is_wrapped(line: str, next_line: str, next_original: str, wrap_column: int | None) -> bool:
-    """`wrap_column` is None for a block without sentences, such as a list or an address."""
-    if len(line) < MIN_CONTINUED_LENGTH or "\t" in line or "\t" in next_line or not next_line:
+def _can_continue(line: Line, following: Line, wrap_column: int | None) -> bool:
+    text, next_text = line.folded, following.folded
+    if len(text) < MIN_CONTINUED_LENGTH or not next_text or "\t" in text + next_text:
         return False
-    if OPEN_ENDING.search(line[-6:]):
+    if OPEN_ENDING.search(text):
         return True
-    if ENTRY_START.match(next_line) and not next_line.startswith("  "):
+    if ENTRY_START.match(next_text.lstrip()):
         return False
-    if next_original.lstrip()[:1].islower():
+    if following.original.lstrip()[:1].islower():
         return True
-    next_word_length = len(next_line.split(" ", 1)[0])
-    is_full = wrap_column is not None and wrap_column < len(line) + 1 + next_word_length
-    return (
-        is_full
-        and len(line) <= MAX_WRAP_COLUMN
-        and not next_line.startswith("  ")
-        and not line.endswith(":")
-    )
+    if wrap_column is None or len(text) > MAX_WRAP_COLUMN or text.endswith(":"):
+        return False
+    next_word = next_text.split(" ", 1)[0]
+    return bool(next_word) and len(f"{text} {next_word}") > wrap_column
+
+
+def _is_in_list(lines: list[Line], index: int) -> bool:
+    """Whether the break after `lines[index]` is before, inside or after a list of dated entries."""
+    line, following = lines[index], lines[index + 1]
+    if following.starts_with_date:
+        others = [line, *lines[index + 2 : index + 3]]
+        return any(other.starts_with_date for other in others)
+    return index > 0 and line.is_dated_entry and lines[index - 1].is_dated_entry and not following.original[:1].islower()

@@ -76,7 +76,7 @@ def _skip_name_link(word: Excerpt, text: Excerpt) -> int:
 def _is_name_word(word: Excerpt, preceding_words: list[Excerpt]) -> bool:
     if word.text not in STOP_WORDS:
         return True
-    is_letter = word.text == "a" and bool(preceding_words)
+    is_letter = word.text in {"a", "w"} and bool(preceding_words)
     return word.is_proper and (is_letter or (len(word.text) > 1 and word.text not in MINOR_WORDS))
 
 

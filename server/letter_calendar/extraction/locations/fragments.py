@@ -14,6 +14,7 @@ from letter_calendar.extraction.locations.addresses import (
     extend_in_line,
     extend_over_lines,
     has_street,
+    is_numbered_name,
 )
 from letter_calendar.extraction.locations.candidates import (
     NAME_SCORE,
@@ -38,6 +39,8 @@ OPEN_KINDS = {None, LabelKind.DATE, LabelKind.TIME, LabelKind.TITLE}
 
 # The "7pm, " of "7pm, Town Hall"
 TIME_BEFORE = re.compile(r"[\x01\x02] ?[,|\t(-] ?\Z")
+# "Still Room 12", after a change of time
+UNCHANGED_LEAD = re.compile(r"still (?=[^,]+\Z)")
 TOWN_AFTER = re.compile(r" (?:in|on) ")
 
 
@@ -79,6 +82,8 @@ def find_fragments(text: Excerpt, sentence: Sentence, scope: Scope) -> Iterator[
 
 def _read_whole_name(part: Excerpt) -> Excerpt | None:
     """Return `part` if it is one name, or its name if only a town follows: "Limani in Leeds"."""
+    if lead := part.match(UNCHANGED_LEAD):
+        part = part.slice(lead.end())
     name = read_name(part)
     if name is None or not SENTENCE_WORDS.isdisjoint(part.text.split()):
         return None
@@ -118,7 +123,7 @@ def _penalize_venue(place: Excerpt, sentence: Sentence, scope: Scope) -> float:
 def _score_name(name: Excerpt, position: Position, text: Excerpt, scope: Scope) -> float | None:
     """Score a name that has no venue noun by where it stands."""
     if not name.is_capitalized:
-        return None
+        return NAME_SCORE if position.follows_time and is_numbered_name(name) else None
     if ROOM_CODE.fullmatch(name.text) and (position.follows_time or position.is_below_time):
         return ROOM_CODE_SCORE
     if find_event_nouns(name) or NOTICE_WORD.fullmatch(name.text.split()[-1]):

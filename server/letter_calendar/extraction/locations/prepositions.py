@@ -57,11 +57,8 @@ def find_after_prepositions(text: Excerpt, is_own: bool) -> Iterator[ScoredName]
         covered_end = name.end
         if score := _score_name(name, lead, is_own):
             # "my office" and "the classroom" need their determiner to make sense.
-            place = (
-                name.slice(match.end())
-                if score == VAGUE_SCORE and not name.is_capitalized
-                else name
-            )
+            is_relative = score == VAGUE_SCORE or name.get_text_before(3) == "my "
+            place = name.slice(match.end()) if is_relative and not name.is_capitalized else name
             before = text.slice(max(text.start, match.start() - ERRAND_WINDOW), match.end()).text
             yield ScoredName(place, score - _penalize_context(before, is_own))
 
@@ -73,7 +70,7 @@ def _score_name(name: Excerpt, lead: str, is_own: bool) -> float | None:
     if is_locative and ROOM_CODE.fullmatch(name.text):
         return ROOM_CODE_SCORE
     if is_place(name, is_expected=is_locative):
-        is_vague = VAGUE_VENUE.fullmatch(name.text) and not name.get_text_before(3) == "my "
+        is_vague = VAGUE_VENUE.fullmatch(name.text)
         score = VAGUE_SCORE if is_vague else VENUE_SCORE + PROPER_NAME_BONUS * name.is_capitalized
         return score - LEAD_PENALTIES[lead]
     if lead in LOCATIVE_LEADS and (score := _score_unknown_name(name)):
@@ -83,12 +80,14 @@ def _score_name(name: Excerpt, lead: str, is_own: bool) -> float | None:
     before = name.get_text_before(20)
     if name.is_proper and location_cues.TRIP_BEFORE.search(before):
         return VENUE_SCORE
+    if name.is_proper and location_cues.DEPARTURE_BEFORE.search(before):
+        return NAME_SCORE
     is_town = lead == "in" and name.is_proper
     return VAGUE_SCORE if is_town or location_cues.FAMILIAR_BEFORE.search(before) else None
 
 
 def _score_unknown_name(name: Excerpt) -> float | None:
-    if is_numbered_name(name):
+    if is_numbered_name(name) and not name.text.isdigit():
         return NAME_SCORE + VENUE_WORD_BONUS
     if name.text[0].isdigit() or NOTICE_WORD.fullmatch(name.text):
         return None

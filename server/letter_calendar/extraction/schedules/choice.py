@@ -87,7 +87,7 @@ def _list_superseded(times: list[ClassifiedTime], scope: Scope) -> list[Classifi
         if old_date and item.sentence is old_sentence:
             to_old = _measure_offset(item.span, old_date.span)
             to_new = _measure_offset(item.span, scope.anchor.mention.span)
-            return old_sentence is not scope.anchor.sentence or to_old < to_new
+            return old_sentence is not scope.anchor.sentence or to_old <= to_new
         is_earlier = first_new is not None and item.span.start < first_new.span.start
         return is_earlier and item.is_main and not item.sentence.is_subject
 

@@ -40,6 +40,8 @@ def read_line_name(line: Excerpt, is_prose: bool = False) -> Excerpt | None:
         and line.slice(parts[0].end).text[0] == ","
     ):
         parts.pop(1)
+    # The "(12A)" after a film's name is a remark, unless the line has nothing else.
+    parts = [part for part in parts if part.get_text_before(1) != "("] or parts
     stripped = [_strip_notice(part, is_prose) for part in parts]
     names = [name for name in stripped if name and not is_place(name)]
     if not names:

@@ -18,7 +18,7 @@ from letter_calendar.extraction.titles.candidates import (
 from letter_calendar.extraction.titles.line_names import read_line_name, trim_stop_words
 from letter_calendar.extraction.vocabulary.event_nouns import PERIOD_NOUN
 from letter_calendar.extraction.vocabulary.labels import LabelKind
-from letter_calendar.extraction.vocabulary.notices import BUTTON_LABEL
+from letter_calendar.extraction.vocabulary.notices import BUTTON_LABEL, PERIODICAL
 from letter_calendar.extraction.vocabulary.title_cues import OPPONENT_LEAD
 
 # How strongly each position says that a line is the event's name.
@@ -137,13 +137,13 @@ def _list_item_headings(scope: Scope) -> Iterator[tuple[Excerpt, float]]:
     analysis = scope.analysis
     penalty = 0 if scope.is_sole_topic else SEVERAL_TOPICS_PENALTY
     subject = analysis.sentences[0]
-    if subject.is_subject and not subject.is_greeting:
+    if subject.is_subject and not subject.is_greeting and not subject.search(PERIODICAL):
         yield subject, SUBJECT_SCORE - penalty
     if any(item.is_greeting for item in scope.nearby):
         penalty += LETTER_PENALTY
     for rank, span in enumerate(analysis.passage.headline_spans[:MAX_HEADLINE_COUNT]):
         headline = analysis.get_excerpt(span)
-        if not headline.match(BUTTON_LABEL):
+        if not headline.match(BUTTON_LABEL) and not headline.search(PERIODICAL):
             yield headline, HEADLINE_SCORE - PENALTY_PER_HEADLINE * rank - penalty
 
 

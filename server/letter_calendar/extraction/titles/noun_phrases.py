@@ -7,6 +7,7 @@ from letter_calendar.extraction.grammar.durations import DURATION
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import is_joined, read_name
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_place
+from letter_calendar.extraction.vocabulary.event_nouns import TOPICAL_NOUN
 from letter_calendar.extraction.vocabulary.title_cues import COMPLEMENT_LINK
 from letter_calendar.extraction.vocabulary.words import (
     DETERMINERS,
@@ -94,7 +95,7 @@ def extend_complement(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
         return phrase.slice(end=nouns[-1].end()) if nouns and not has_determiner else phrase
     if link[1] in {"on", "about"} and is_place(name):
         return phrase
-    is_topic = link[1] in {"against", "about"} or (link[1] == "to" and has_determiner)
+    is_topic = (link[1] == "on" and phrase.search(TOPICAL_NOUN)) or link[1] in {"against", "about"} or (link[1] == "to" and has_determiner)
     return phrase.slice(end=name.end) if is_topic or name.is_capitalized else phrase
 
 

@@ -123,6 +123,8 @@ def _is_verb(noun: Excerpt, modified: ModifiedNoun, is_introduced: bool) -> bool
 
 def _is_venue(noun: Excerpt, core: Excerpt) -> bool:
     """Tell "at the Bowling Club" and "Festival Theatre" from the events that they are named for."""
+    if title_cues.TIME_AND_PLACE_BEFORE.search(core.get_text_before(15)) and noun.original.islower():
+        return True
     is_expected = title_cues.PLACE_BEFORE.search(core.get_text_before(15)) is not None
     return (is_expected or core.end > noun.end) and is_place(core, is_expected)
 

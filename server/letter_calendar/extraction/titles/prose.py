@@ -9,6 +9,7 @@ from letter_calendar.extraction.layout.headings import is_button
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.titles.candidates import Title, create_title
 from letter_calendar.extraction.titles.phrases import Phrase, PhraseKind, find_phrases
+from letter_calendar.extraction.vocabulary.date_cues import FUTURE_WORDS, PAST_WORDS
 from letter_calendar.extraction.vocabulary.event_nouns import AMENITY
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.title_cues import BACKGROUND_BEFORE
@@ -75,7 +76,8 @@ def _penalize_distance(sentence: Sentence, scope: Scope) -> float:
     if is_lead_in or scope.is_repeat(sentence):
         return LEAD_IN_PENALTY
     penalty = EARLIER_SENTENCE_PENALTY if is_earlier else LATER_SENTENCE_PENALTY
-    return penalty + PENALTY_PER_SENTENCE * distance
+    is_about_past = sentence.search(PAST_WORDS) and not sentence.search(FUTURE_WORDS)
+    return penalty + PENALTY_PER_SENTENCE * distance + BACKGROUND_PENALTY * bool(is_about_past)
 
 
 def _score_phrase(phrase: Phrase, sentence: Sentence, scope: Scope) -> float:

@@ -12,6 +12,7 @@ from letter_calendar.extraction.titles.candidates import (
     list_distinctive_words,
 )
 from letter_calendar.extraction.titles.line_names import read_line_name
+from letter_calendar.extraction.titles.lines import WHOLE_SUBJECT_SCORE
 from letter_calendar.extraction.vocabulary.event_nouns import BOOKING_NOUN, SPECIALTY
 from letter_calendar.extraction.vocabulary.title_cues import STAY_START
 
@@ -43,17 +44,8 @@ def qualify_title(
 def _expand_word(title: Title, candidates: list[Title], scope: Scope) -> Title:
     """Replace the one word "Party" with a line that has it and says more, or add the subject."""
     word = title.text.lower()
-    lines = [
-        item
-        for item in candidates
-        if not item.is_from_prose and word in item.text.lower().split()[1:]
-    ]
-    lines += [
-        item
-        for item in candidates
-        if not item.is_from_prose and item.text.lower().startswith(f"{word} ")
-    ]
-    if lines:
+    names = [item for item in candidates if not item.is_from_prose and item.score > WHOLE_SUBJECT_SCORE]
+    if lines := [item for item in names if " " in item.text and word in item.text.lower().split()]:
         return replace(max(lines, key=lambda item: len(item.text)), score=title.score)
     subject = scope.analysis.sentences[0]
     name = read_line_name(subject, subject.is_prose) if subject.is_subject else None

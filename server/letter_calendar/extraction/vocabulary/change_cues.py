@@ -13,6 +13,7 @@ VALUE_NOUN = r"(?:\w+ )?(?:date|time|day|appointment|booking|slot|details)"
 NEW_VALUE_BEFORE = compile_ending(rf"""
     (?<!your )(?<!the ){MOVE_VERB}\b[^.]{{0,80}}\b(?:to|for|until|till)(?: the)?(?: \x02+)?(?: on)?
     (?:will|is|are|it's|we'll) now\b(?! (?:confirmed|booked|open|available|live|full|able)){GAP}
+    {MOVE_VERB}\b[^.]{{0,60}}\bnow
     now (?:be|on|at|takes?|starts?)\b{GAP}, ^\W{{0,3}}(?:new|now)[:\t]{GAP}
     (?:new|revised|rescheduled|rearranged|updated|correct|replacement) {VALUE_NOUN}\b{GAP}
 """)
@@ -25,7 +26,7 @@ OLD_VALUE_BEFORE = compile_ending(rf"""
     (?:originally|previously|(?:original|previous|old) {VALUE_NOUN})\b{GAP}
     (?:was|were) (?:due|scheduled|planned|booked|meant|supposed|going)\b{GAP}
     (?:can't|cannot|can no longer) (?:do|make)(?: \x02+ on)?
-    (?:^\W{{0,3}}|\()(?:was|previous|original|old)\b{GAP}
+    \x02\W was, (?:^\W{{0,3}}|\()(?:was|previous|original|old)\b{GAP}
 """)
 # "Previous flight details", "Your new appointment is:"
 VERSION_HEADING = re.compile(
@@ -37,13 +38,14 @@ MOVE_WORDS = compile_terms(rf"""
     {AUXILIARY}(?:moved?|moving|re-?scheduled?|re-?arranged?|re-?booked)
     {AUXILIARY}(?:brought forward|put back|pushed back), rescheduled, rearranged, postponed
     (?:time|date|venue|schedule|room|location) (?:change|has changed), has (?:been )?changed
-    change (?:of|to|in) (?:the |your )?(?:{VALUE_NOUN}|venue|flight|schedule|plan|location)
+    change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|venue|flight)
+    change (?:of|to|in) (?:the |your )?(?:schedule|plan|location)
     new (?:date|time|venue|start time), correction
 """)
 REPLACEMENT_WORDS = compile_terms(r"""
     new, instead, re-?booked, re-?scheduled, re-?arranged, replacement, now
 """)
-NOT = r"(?:will not|won't|(?<!do )not|no longer)(?: be)?"
+NOT = r"(?:will not|(?:wo|is|are)n'?t|(?<!do )not|no longer)(?: be)?"
 CANCELLATION_WORDS = compile_terms(rf"""
     cancell?ed, postponed, call(?:ed|ing)? (?:it )?off, cancellation (?:of|confirm\w+)
     (?:is|are|\w+'s) off(?= ?[.!,]| ?$| \x01| due| because| as)
@@ -61,7 +63,7 @@ CONDITION_WORDS = compile_terms(r"""
     if, unless, should (?:you|the|it|we), in (?:the )?(?:event|case) of, in case, policy, otherwise
     (?:may|might|can|could|cannot|can't|must) be, less than, fees?, charged?, within \d+ \w+
     (?:need|wish|want|like) to (?:cancel|reschedule|change), hours'? notice, after \x02+
-    (?:not|\w+n't) (?:been )?(?:cancell?ed|changed|moved), rain date, reserves? the right
+    (?:not|\w+n't) (?:been )?(?:cancell?ed|changed|moved), never, rain date, reserves? the right
 """)
 # A sentence with one of these can be about the event of an earlier sentence.
 BACK_REFERENCE = compile_terms("it, this, that, event, appointment, booking, session, meeting, we")

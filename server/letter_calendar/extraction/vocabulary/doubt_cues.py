@@ -20,11 +20,11 @@ HEDGE_WORDS = compile_terms(r"""
     (?:i|we) can (?:do|offer), (?:i'm|i am|we're|we are) (?:free|available), shall we
     requested, estimated, expected, looking at
 """)
-NEGATION = r"(?:won't|will not|can't|cannot|couldn't|isn't|aren't|not)(?: be)?"
-NEGATION_WORDS = compile_terms(rf"""
-    {NEGATION} (?:able|attend\w*|com(?:e|ing)|mak\w+|do|join\w*|available|free|there|on|needed)
+# Any negation in the date's own clause counts, except that of "don't forget".
+NEGATION_WORDS = compile_terms(r"""
+    (?:not|cannot|\w+n't)(?! (?:forget|miss|wait|to be missed|be late)), sorry, unfortunately, sadly
     unable, declined, unsuccessful, for example, e\.g, if you, missed, no need, sold out
-    fully booked, not required
+    fully booked, scrapped, off(?=[.,!]|$)
 """)
 OPTION_WORDS = compile_terms(r"""
     either, whichever, alternatively, options?(?: \w)?(?=:), one of (?:the|these), choose
@@ -61,7 +61,7 @@ PROMOTION_WORDS = compile_terms(r"""
     (?:sale|offer)s? (?:ends?|starts?|valid|runs|expires), while (?:stocks?|supplies) lasts?
     limited[ -]time, flash sale, clearance, black friday, on sale, pre-?sale, at checkout, cashback
     (?:special|exclusive) offers?, upgrade (?:for|now|today), (?:for|from) (?:just|only) \x00+
-    order now, new arrivals, bonus points, best ?sellers?
+    (?:fares?|prices?) from, blackout dates, order now, new arrivals, bonus points, best ?sellers?
 """)
 BOOKED_WORDS = compile_terms(r"""
     your (?:booking|tickets?|reservation|appointment|registration), confirm(?:ed|ation)

@@ -58,7 +58,7 @@ WORK_NOUNS = r"""
     interview, webinar, seminar, workshop, masterclass, conference, summit, symposium, colloquium
     convention, expo, hackathon, sprint, roundtable, q&a, lecture, keynote, agm, egm, all-hands
     town hall meeting, offsite, stand-?up, retro, retrospective, demo, briefing, onboarding
-    appraisal, hearing, mediation, jury (?:duty|service), deposition, defen[cs]e
+    1:1, 1-2-1, one[ -](?:to|on)[ -]one, appraisal, hearing, mediation, jury (?:duty|service), deposition, defen[cs]e
 """
 SPECIFIC = join_terms(
     SCHOOL_NOUNS
@@ -76,7 +76,7 @@ STANDALONE = join_terms(r"""
     appointment, appt, meeting, session, event, class, lesson, course, call, visit, trip, tour
     booking, reservation, consultation, assessment, procedure, match, game, fixture, race, practice
     performance, show, talk, presentation, service, collection, test, move, closing, reception
-    review, stay, walk, swim, table
+    review, stay, walk, swim, technician, engineer
 """)
 # These name an event only with a modifier: "skin check", "charity run".
 MODIFIED = join_terms(r"""
@@ -84,26 +84,28 @@ MODIFIED = join_terms(r"""
     friendly, competition, contest, challenge, play, production, film, movie, discussion, panel
     forum, debate, chat, sync, kick-?off, launch, opening, celebration, series, gathering, dance
     run, ride, drive, sale, club, holiday, tea, survey, works, programme, program, group, parties
-    league, shift, renewal
+    league, shift, renewal, replacement, changeover
 """)
 # These name an event only as part of a name: "Picture Day".
 PERIOD = join_terms("night, evening, morning, afternoon, day, week, weekend, break")
 
 SPECIFIC_NOUN = re.compile(rf"(?<![\w'-]){SPECIFIC}s?(?![\w-])")
-STANDALONE_NOUN = re.compile(rf"{STANDALONE}(?:e?s)?")
+STANDALONE_NOUN = re.compile(rf"{STANDALONE}(?:e?s)?|table")
 PERIOD_NOUN = re.compile(rf"{PERIOD}s?")
 EVENT_NOUN = re.compile(
     rf"(?<![\w'])(?:(?P<specific>{SPECIFIC}s?)|{STANDALONE}(?:e?s)?|{MODIFIED}s?|{PERIOD}s?)"
-    r"(?![\w-])"
+    r"(?![\w-])|(?<=your )table\b|\btable(?= for| at)"
 )
 # These are as often verbs, and count as nouns only after a determiner or in a name.
 VERB_LIKE_NOUN = re.compile(
     join_terms(r"""
         work, run, check, play, show, move, drive, walk, meet, review, call, talk, test, stay, visit
-        ride, group, launch, table, survey, challenge, final, opening, closing
+        ride, group, launch, survey, challenge, final, opening, closing
     """)
     + "s?"
 )
+# What these are "on" is their topic: "talk on swifts".
+TOPICAL_NOUN = re.compile(r"(?:talk|workshop|seminar|session|lecture|presentation|meeting|webinar)\Z")
 # With the name of its venue, one of these is a whole title.
 BOOKING_NOUN = re.compile(r"appointment|reservation|booking|table|practice|match|game")
 # On its own and away from the date, this is what an event serves or includes.

@@ -23,7 +23,7 @@ LABEL_TERMS = {
     LabelKind.TITLE: r"""
         what, what's on, title, topic, subject, re, occasion, activity, purpose, details of event
         (?:event|meeting|course|class|session|webinar|appointment|visit|service|job)(?: name| title| type)?
-        type(?: of \w+)?, reason(?: for \w+)?, services?(?: booked)?, treatment, procedure, exam, test
+        type(?: of \w+)?, reason(?: for \w+)?, services?(?: booked)?, treatment, procedure, exam(?:ination)?, test
         performance, show, film, movie, production, programme, program, workshop, lesson, tour, trip
         experience, fixture, match, game, work, description, specialty, speciality, paper, holiday
     """,
@@ -33,7 +33,7 @@ LABEL_TERMS = {
         original(?:ly)?, previous(?:ly)?, new, was, now, deadline, due, rsvp(?: by)?
     """,
     LabelKind.TIME: r"""
-        (?:\w+ )?times?, (?:\w+ )?(?:window|slot), ko, k\.o\.?, kick[ -]?off, finish(?:es)?, meet
+        (?:\w+ )?(?:show)?times?, (?:\w+ )?(?:window|slot), ko, k\.o\.?, kick[ -]?off, finish(?:es)?, meet
         depart(?:s|ure|ing)?, arriv(?:es?|al|ing), doors(?: open)?, hours, boarding, leaves?
     """,
     LabelKind.DURATION: r"duration, length, run(?:ning)? ?time",

@@ -12,6 +12,7 @@ SIDE_ERRAND = compile_terms(r"""
     left, bring
 """)
 TRIP_BEFORE = re.compile(r"(?:trip|visit|excursion|going|outing) to (?:the )?\Z")
+DEPARTURE_BEFORE = re.compile(r"\x02 from (?:the )?\Z")
 # The words before the place in "at 7pm in our loft" and "is at my place".
 FAMILIAR_BEFORE = re.compile(r"(?:\x02 (?:at|in) the|(?:[\x01\x02] in|\bat) (?:our|my)) \Z")
 BOOKING_WORDS = compile_terms(r"""

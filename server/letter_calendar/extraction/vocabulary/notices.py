@@ -3,7 +3,7 @@
 import re
 
 from letter_calendar.extraction.grammar.vocabulary import MONTH
-from letter_calendar.extraction.patterns import compile_opening, join_terms
+from letter_calendar.extraction.patterns import compile_opening, compile_terms, join_terms
 
 NOTICE_TERMS = r"""
     reminders?, confirmations?, confirmed, invitations?, invites?, updates?, updated, information
@@ -42,6 +42,7 @@ SUFFIX_TERMS = r"""
 """
 NOTICE_SUFFIX = re.compile(rf" {join_terms(SUFFIX_TERMS)}(?: (?:#|no\.? |ref )?\w*\d[\w-]*)?\Z")
 
+PERIODICAL = compile_terms(r"newsletter, bulletin, digest, notes, notices, news, round-?up, this week")
 # How buttons, credits and order lines start.
 BUTTON_LABEL = compile_opening(r"""
     track, view, manage, add to, get (?:directions|tickets|the), download, reserve, confirm, click

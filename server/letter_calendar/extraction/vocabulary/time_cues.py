@@ -38,7 +38,7 @@ ARRIVAL_AFTER = compile_opening(r"arrival, doors, meet, registration, check[ -]?
 END_AFTER = compile_opening(r"finish, end, close, pick[ -]?up, collection")
 LIMIT_BEFORE = compile_ending("by, before, after, no later than")
 # "Collect as normal at 3.15" gives the end of the school day and not of the event.
-ROUTINE_END_WORDS = compile_terms("as (?:usual|normal), (?:usual|normal) time, day before")
+ROUTINE_END_WORDS = compile_terms("as (?:usual|normal|always), (?:usual|normal) time, day before")
 DOORS_CUE = compile_terms("doors?, gates?, lobby")
 DEPARTURE_CUE = compile_terms(r"depart\w*, leav\w+")
 # What can start or leave at an event's start time, besides the event itself.

@@ -23,7 +23,7 @@ PARTICIPLE = join_terms(r"""
 PREDICATE = re.compile(
     r"(?: (?:is|are|will be|has been|have been|will)|'s)(?: (?:now|still|also|all|being))?"
     rf"(?: {PARTICIPLE})?(?: (?:on|for|from|at|this|in)\b(?=[^.]{{0,50}}[\x01-\x03]|:)| ?[\x01-\x03])"
-    r"| (?:takes? place|starts?|begins?|runs?|meets?|returns?|kicks off|falls|resumes?)\b"
+    r"| (?:scheduled|planned|booked) for \x01| (?:takes? place|starts?|begins?|runs?|meets?|returns?|kicks off|falls|resumes?)\b"
 )
 # A subject that ends with one of these is not the event: "The doors will be open from 6pm".
 NON_EVENT_SUBJECT = compile_ending(r"""
@@ -38,6 +38,8 @@ APPOSITION = re.compile(
 COMPLEMENT_LINK = re.compile(r" (with|w/|against|vs?\.?|versus|to|for|of|on|about|and|&) ")
 # "at the Bowling Club"
 PLACE_BEFORE = re.compile(r"\b(?:at|in|outside) (?:the |our )?\Z")
+# "at 1.30pm at our Preston workshop"
+TIME_AND_PLACE_BEFORE = re.compile(r"\x02,? (?:at|in) (?:the|our) \Z")
 # In "as part of Book Week" and "after the concert", the phrase is not what takes place.
 BACKGROUND_WORD = join_terms(r"""
     (?:part|end|start|ahead|because|instead) of, after, before, during, following, since, due to

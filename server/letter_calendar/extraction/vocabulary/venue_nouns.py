@@ -13,7 +13,7 @@ PREMISES_NOUNS = r"""
     lodge, resort
 """
 INDOOR_NOUNS = r"""
-    halls?, rooms?, classrooms?, boardroom, ballroom, clubrooms?, cent(?:re|er), building, block
+    halls?, rm, (?!g|mush|b)[a-z]*rooms?, boardroom, ballroom, cent(?:re|er), building, block
     wing, suites?, floor, unit, department, dept, ward, offices?, hq, headquarters, lobby, foyer
     atrium, lounge, annexe?, chambers?, courthouse, guildhall, library, museum, gallery, cinema
     theat(?:re|er), auditorium, playhouse, arena, coliseum, pavilion, hut, barn, hub, shed, tower
@@ -31,7 +31,7 @@ OUTDOOR_NOUNS = r"""
     farm, parks?, gardens?, green, common, fields?, grounds?, rec, oval, pitch, pitches, courts?
     track, lido, course, diamond, astro, turf, stadium, amphitheat(?:re|er), bowl, beach, lake, pier
     harbou?r, marina, quay, wharf, reserve, woods?, forest, meadows?, hill, trail, trailhead, zoo
-    campsite, campground, vineyard, market, plaza, square, car park, lot, entrance, gates?, memorial
+    campsite, campground, vineyard, market, plaza, square, car ?park, bridge, lot, entrance, gates?, memorial
     bandstand, racecourse, showgrounds?, fairgrounds?, allotments?, orchard, ranch, arboretum
     shelter, paddock, stables
 """
