@@ -14,6 +14,8 @@ ASCENDER_HEIGHT = 0.73
 DESCENDER_DEPTH = 0.21
 SHORT_DESCENDER_DEPTH = 0.12
 
+MAX_FRAGMENT_LENGTH = 2
+
 ASCENDER = re.compile(r"[A-Z0-9bdfhijklt!?&£$#%/()@'’\"]")
 DESCENDER = re.compile(r"[gjpqy()@]")
 SHORT_DESCENDER = re.compile(r"[,;/Q]")
@@ -61,6 +63,11 @@ class Line:
     @cached_property
     def character_count(self) -> int:
         return sum(word.character_count for word in self.words)
+
+    @property
+    def is_fragment(self) -> bool:
+        """Whether the line is so short that it may as well be an icon."""
+        return self.character_count <= MAX_FRAGMENT_LENGTH
 
     @cached_property
     def font_size(self) -> float:

@@ -36,6 +36,12 @@ MIN_UNREAD_HEIGHT_SHARE = 0.8
 # A misread day or month agrees with the printed weekday only one time in seven.
 MIN_CROSS_CHECKED_CONFIDENCE = 0.4
 
+# A page with more titles is a newsletter or a schedule, whose headline names no single event.
+MAX_POSTER_TITLE_COUNT = 2
+# As a share of the page's height, and as a multiple of the title's height.
+MIN_POSTER_HEADLINE_HEIGHT = 0.04
+MIN_HEADLINE_RATIO = 1.5
+
 MISREAD_CASE = re.compile(r"[A-Z]{2}[a-rt-z]|^[a-z][A-Z]{2}")  # "NIGHt" or "wARP", but not "DJs"
 
 HOLD_REASONS = {
@@ -49,6 +55,9 @@ HOLD_REASONS = {
         "unclear_location", "The place was hard to read. Please check it."
     ),
 }
+SMALL_TITLE_REASON = HoldReason(
+    "small_title", "The title isn’t the page’s main heading. Please check it."
+)
 
 
 def refine_events(
@@ -58,10 +67,13 @@ def refine_events(
 
     The events' evidence spans must be offsets into `document.text`.
     """
-    return tuple(_refine_event(event, document) for event in events)
+    is_poster = len({event.title for event in events}) <= MAX_POSTER_TITLE_COUNT
+    return tuple(_refine_event(event, document, is_poster) for event in events)
 
 
-def _refine_event(event: ExtractedEvent, document: PagedDocument) -> ExtractedEvent:
+def _refine_event(
+    event: ExtractedEvent, document: PagedDocument, is_poster: bool
+) -> ExtractedEvent:
     boxes = tuple(
         Evidence(evidence.field, box=box)
         for evidence in event.evidence
@@ -71,6 +83,8 @@ def _refine_event(event: ExtractedEvent, document: PagedDocument) -> ExtractedEv
     reasons = tuple(
         reason for field, reason in HOLD_REASONS.items() if _is_doubtful(event, field, document)
     )
+    if is_poster and not reasons and _misses_main_headline(event, document):
+        reasons = (SMALL_TITLE_REASON,)
     return replace(
         event,
         evidence=event.evidence + boxes,
@@ -79,8 +93,25 @@ def _refine_event(event: ExtractedEvent, document: PagedDocument) -> ExtractedEv
     )
 
 
+def _get_spans(event: ExtractedEvent, field: EvidenceField) -> list[TextSpan]:
+    return [item.span for item in event.evidence if item.field is field and item.span]
+
+
+def _misses_main_headline(event: ExtractedEvent, document: PagedDocument) -> bool:
+    """Detect a title from the small print of a page that has a poster-sized headline."""
+    title = _find_words(document, _get_spans(event, EvidenceField.TITLE))
+    headline = _find_words(document, document.headline_spans[:1])
+    if not title or not headline:
+        return False
+    title_height, headline_height = (max(word.box.height for word in x) for x in (title, headline))
+    return (
+        headline_height >= max(MIN_POSTER_HEADLINE_HEIGHT, MIN_HEADLINE_RATIO * title_height)
+        and _get_text(document, document.headline_spans[0]).lower() not in event.title.lower()
+    )
+
+
 def _is_doubtful(event: ExtractedEvent, field: EvidenceField, document: PagedDocument) -> bool:
-    spans = [item.span for item in event.evidence if item.field is field and item.span]
+    spans = _get_spans(event, field)
     words = _find_words(document, spans)
     if field is EvidenceField.TITLE:
         return bool(words) and _is_title_doubtful(words, document)
@@ -117,7 +148,7 @@ def _is_garbled(word: LayoutWord, document: PagedDocument, min_name_confidence: 
 
 def _is_outranked_by_unread_text(title: Sequence[LayoutWord], document: PagedDocument) -> bool:
     """Detect large text above or next to the title that is unreadable and may be the real one."""
-    headline = _find_words(document, document.headline_spans[:1])
+    headline = _find_words(document, document.headline_spans)
     garbled_boxes = [
         word.box for word in headline if _is_garbled(word, document, MIN_PLACE_NAME_CONFIDENCE)
     ]

@@ -44,3 +44,11 @@ def test_stamp_across_a_line_is_kept():
     readings = [create_line("Concert on Friday"), create_line("CANCELLED", y=370, size=80)]
 
     assert {line.text for line in merge_readings(readings)} == {"Concert on Friday", "CANCELLED"}
+
+
+def test_reading_with_an_extra_digit_disputes_the_day():
+    readings = [create_line("2 March", x=110), create_line("12 March", x=100, confidence=0.6)]
+
+    (line,) = merge_readings(readings)
+
+    assert (line.text, line.words[0].is_disputed) == ("2 March", True)

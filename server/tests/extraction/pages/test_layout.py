@@ -1,7 +1,10 @@
 import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
 
 from letter_calendar.extraction.pages.lines import join_lines
 from tests.extraction.pages.factories import (
+    A4_BOUNDS,
     PHONE_BOUNDS,
     compose,
     create_column,
@@ -191,3 +194,23 @@ def test_time_beside_a_label_in_a_screenshot_is_kept():
     ]
 
     assert get_ignored(lines, bounds=PHONE_BOUNDS) == []
+
+
+@given(
+    st.lists(
+        st.builds(
+            create_line,
+            text=st.sampled_from(["Date", "MAR", "13", "7pm", "- of", "Dear all,", BODY[0].text]),
+            x=st.integers(0, 900),
+            y=st.integers(0, 1300),
+            size=st.sampled_from([1, 14, 20, 90]),
+        ),
+        max_size=25,
+    ),
+    st.sampled_from([A4_BOUNDS, PHONE_BOUNDS]),
+)
+@settings(deadline=None)
+def test_any_arrangement_gives_spans_that_match_the_text(lines, bounds):
+    document = compose(lines, bounds)
+
+    assert get_texts(document, [word.span for word in document.words]) == document.text.split()

@@ -109,3 +109,9 @@ def test_unread_larger_text_above_the_title_holds_the_event():
     document = compose(FLYER_LINES, unread_boxes=[Box(100, 40, 900, 160)])
 
     assert get_codes(refine(document)) == ["unclear_title"]
+
+
+def test_title_from_the_small_print_of_a_poster_holds_the_event():
+    document = compose([create_line("Winter Wonderland", y=900, size=110), *FLYER_LINES])
+
+    assert get_codes(refine(document)) == ["small_title"]

@@ -134,6 +134,7 @@ def score_headline(line: Line, body: BodyStyle, page: Box) -> float:
         (is_place, PLACE_WEIGHT),
         (has_date_or_time(line.text), DATED_WEIGHT),
         (len(line.words) == 1, SINGLE_WORD_WEIGHT),
+        (line.character_count <= MIN_LETTER_COUNT, GARBLED_WEIGHT),
         (line.box.center_y >= FOOTER_TOP * page.height, FOOTER_WEIGHT),
         (is_unknown and line.confidence < MIN_NAME_CONFIDENCE, GARBLED_WEIGHT),
     )

@@ -20,11 +20,12 @@ MAX_ALIGNED_DISTANCE = 4
 # A time or a date may mix sizes, such as a large 7 and a small PM.
 MAX_JOINED_SIZE_RATIO = 2.6
 
+# A line is letter-spaced when this many of its words are single letters.
 MIN_SPACED_LETTER_COUNT = 4
 MIN_SPACED_LETTER_SHARE = 0.6
 WORD_GAP_EXCESS = 0.2
 
-MAX_FRAGMENT_LENGTH = 2
+# A fragment is kept as a table cell, or joined to a line, only with this much confidence.
 MIN_FRAGMENT_CONFIDENCE = 0.75
 MIN_JOINED_FRAGMENT_CONFIDENCE = 0.92
 TIME_WORDS = ("at", "to", "am", "pm")
@@ -81,7 +82,7 @@ def join_neighbors(lines: Sequence[Line]) -> list[Line]:
 
 def remove_stray_fragments(lines: Sequence[Line]) -> list[Line]:
     """Drop lone digits and letter pairs, which icons are read as, unless they are table cells."""
-    long_lines = [line for line in lines if line.character_count > MAX_FRAGMENT_LENGTH]
+    long_lines = [line for line in lines if not line.is_fragment]
 
     def is_cell(line: Line) -> bool:
         return line.confidence >= MIN_FRAGMENT_CONFIDENCE and any(
@@ -124,8 +125,7 @@ def _is_continued_by(line: Line, other: Line) -> bool:
         return False
     is_close = start.left - end.right < MAX_JOINED_GAP * min(line.font_size, other.font_size)
     is_icon = any(
-        part.character_count <= MAX_FRAGMENT_LENGTH
-        and part.confidence < MIN_JOINED_FRAGMENT_CONFIDENCE
+        part.is_fragment and part.confidence < MIN_JOINED_FRAGMENT_CONFIDENCE
         for part in (line, other)
     )
     is_temporal = has_date_or_time(f"{line.text} {other.text}")

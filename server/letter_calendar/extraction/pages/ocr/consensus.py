@@ -1,4 +1,4 @@
-"""Merges several OCR readings of a page into one, and drops what is not text."""
+"""Merges several OCR readings of a page into one."""
 
 import math
 import re
@@ -7,29 +7,27 @@ from dataclasses import replace
 
 from rapidfuzz import fuzz
 
-from letter_calendar.extraction.pages.lexicon import is_english, measure_english_share
+from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.pages.lines import Line, Word
+from letter_calendar.extraction.pages.ocr.noise import (
+    has_only_short_words,
+    is_temporal,
+    is_text,
+    trim_noise,
+)
 from letter_calendar.extraction.pages.ocr.repair import repair_line
 from letter_calendar.extraction.pages.vocabulary import get_temporal_value, has_date_or_time
 
-# Tesseract reads pictures as short words below this confidence.
-NOISE_CONFIDENCE = 0.35
-MIN_LINE_CONFIDENCE = 0.55
-MIN_SHORT_LINE_CONFIDENCE = 0.7
-MIN_UNKNOWN_SHORT_CONFIDENCE = 0.85
-MIN_ENGLISH_SHARE = 0.6
-MAX_SHORT_LINE_LENGTH = 4
-MAX_FRAGMENT_LENGTH = 2
-MEANINGFUL_FRAGMENT = re.compile(  # "7", "th" or "PM"
-    r"\d\d?[.,]?|an|[ap]\.?m\.?|(?:at|to|of|in|on|re):?|st|nd|rd|th", re.IGNORECASE
-)
-MEANINGFUL_SYMBOL = re.compile(r"[&@£$€]")
-SHAPES_READ_AS_LETTERS = re.compile(r"[AOVWDCQ ]+", re.IGNORECASE)  # Bunting, dots and triangles
-FRAME_CHARACTERS = "|_[]{}\\~«»‘"
+# Words below this confidence count against a reading instead of for it.
+NEUTRAL_CONFIDENCE = 0.35
+MIN_OVERLAPPING_CONFIDENCE = 0.7
+# A picture is read as another short word each time, and print as the same one.
+MIN_SHORT_LINE_AGREEMENT = 0.5
 
 # Readings compete when they share this much of the smaller box and their sizes are comparable.
 MIN_RIVAL_OVERLAP = 0.45
 MAX_RIVAL_SIZE_RATIO = 1.8
+# RapidFuzz's similarity, out of 100, from which two readings are of the same text.
 MIN_REPEATED_TEXT_RATIO = 70
 MIN_SAME_WORD_OVERLAP = 0.7
 # A word of the dictionary, a date or a time outvotes another spelling of similar confidence.
@@ -43,69 +41,30 @@ MIN_DISPUTE_CONFIDENCE = 0.5
 
 def merge_readings(readings: Sequence[Line]) -> list[Line]:
     """Return the best reading of each printed line, with each word put to a vote."""
-    candidates = [line for line in map(_trim_noise, map(repair_line, readings)) if line.words]
+    candidates = [line for line in map(trim_noise, map(repair_line, readings)) if line.words]
     merged_lines: list[Line] = []
     for line in sorted(candidates, key=_score_reading, reverse=True):
         if any(_is_hidden_by(line, other) for other in merged_lines):
             continue
         rivals = [other for other in candidates if _is_rival(line, other)]
         voted_line = _vote_on_line(line, rivals) if len(rivals) > 1 else line
-        # Agreement proves nothing here, since a picture is misread the same way each time.
-        if _is_text(line) or _is_temporal(voted_line):
+        # The line is judged before the vote, in which a repeated misreading gains confidence.
+        if is_temporal(voted_line) or (is_text(line) and _is_reproducible(line, rivals)):
             merged_lines.append(voted_line)
     return merged_lines
 
 
-def _trim_noise(line: Line) -> Line:
-    """Remove the frames and icons that were read at the ends of a line."""
-    indices = [index for index, word in enumerate(line.words) if not _is_noise(word, line)]
-    words = line.words[indices[0] : indices[-1] + 1] if indices else ()
-    return Line(
-        tuple(replace(word, text=word.text.strip(FRAME_CHARACTERS) or word.text) for word in words)
-    )
-
-
-def _is_noise(word: Word, line: Line) -> bool:
-    if word.character_count > MAX_FRAGMENT_LENGTH:
-        return False
-    if word.character_count == 0:
-        is_open_range = word.text in "-–—" and has_date_or_time(line.text)
-        is_meaningful_symbol = is_open_range or MEANINGFUL_SYMBOL.fullmatch(word.text)
-        return not is_meaningful_symbol or word.confidence < MIN_LINE_CONFIDENCE
-    is_meaningful = MEANINGFUL_FRAGMENT.fullmatch(word.text.strip(FRAME_CHARACTERS))
-    if is_meaningful and (
-        has_date_or_time(line.text) or line.character_count == word.character_count
-    ):
-        return False
-    is_plausible = is_meaningful or is_english(word.text) or word.text in ("A", "a", "I")
-    return word.confidence < (MIN_LINE_CONFIDENCE if is_plausible else MIN_UNKNOWN_SHORT_CONFIDENCE)
-
-
-def _is_temporal(line: Line) -> bool:
-    """Even a doubtful date or time is kept, so that the event is held instead of lost."""
-    return has_date_or_time(line.text) and any(map(str.isdigit, line.text))
-
-
-def _is_text(line: Line) -> bool:
-    if _is_temporal(line):
+def _is_reproducible(line: Line, readings: Sequence[Line]) -> bool:
+    if not has_only_short_words(line) or any(map(str.isdigit, line.text)):
         return True
-    if line.character_count <= MAX_FRAGMENT_LENGTH:
-        is_meaningful = MEANINGFUL_FRAGMENT.fullmatch(line.text) is not None
-        return is_meaningful and line.confidence >= NOISE_CONFIDENCE
-    has_english = measure_english_share(line.text) >= MIN_ENGLISH_SHARE
-    is_short = max(word.character_count for word in line.words) <= MAX_SHORT_LINE_LENGTH
-    if not has_english and SHAPES_READ_AS_LETTERS.fullmatch(line.text):
-        return False
-    if has_english:
-        return line.confidence >= (MIN_SHORT_LINE_CONFIDENCE if is_short else NOISE_CONFIDENCE)
-    return line.confidence >= (
-        MIN_UNKNOWN_SHORT_CONFIDENCE if is_short else MIN_SHORT_LINE_CONFIDENCE
-    )
+    agreeing_count = sum(_normalize(line.text) in _normalize(other.text) for other in readings)
+    return agreeing_count >= MIN_SHORT_LINE_AGREEMENT * len(readings)
 
 
 def _score_reading(line: Line) -> float:
     return sum(
-        max(word.character_count, 1) * (word.confidence * _weigh_spelling(word) - NOISE_CONFIDENCE)
+        max(word.character_count, 1)
+        * (word.confidence * _weigh_spelling(word) - NEUTRAL_CONFIDENCE)
         for word in line.words
     )
 
@@ -126,10 +85,7 @@ def _is_hidden_by(line: Line, better_line: Line) -> bool:
     """Lines of different sizes may overlap, as a stamp does a paragraph, if both are clear."""
     if line.box.measure_overlap_ratio(better_line.box) < MIN_RIVAL_OVERLAP:
         return False
-    is_clear = (
-        line.character_count > MAX_SHORT_LINE_LENGTH
-        and line.confidence >= MIN_SHORT_LINE_CONFIDENCE
-    )
+    is_clear = not has_only_short_words(line) and line.confidence >= MIN_OVERLAPPING_CONFIDENCE
     is_repeated = fuzz.partial_ratio(line.text, better_line.text) >= MIN_REPEATED_TEXT_RATIO
     return not is_clear or is_repeated or _is_rival(line, better_line)
 
@@ -145,7 +101,7 @@ def _vote_on_word(word: Word, readings: Sequence[Line]) -> Word:
         return word
     # The words of each reading at this position; they may be split differently.
     ballots = [ballot for line in readings if (ballot := _find_overlapping_words(word, line))]
-    spellings = [word, *(b.words[0] for b in ballots if _is_same_extent(word, b))]
+    spellings = [word, *(ballot.words[0] for ballot in ballots if _is_same_extent(word, ballot))]
     winner = max(spellings, key=lambda spelling: _count_votes(spelling, ballots))
     support = _find_support(winner, ballots) or [Line((winner,))]
     return replace(
@@ -158,9 +114,8 @@ def _vote_on_word(word: Word, readings: Sequence[Line]) -> Word:
 
 def _count_votes(word: Word, ballots: Sequence[Line]) -> tuple[float, float]:
     """Return the weighted support of a spelling, then its own confidence to break ties."""
-    return _weigh_spelling(word) * _combine_confidence(
-        _find_support(word, ballots)
-    ), word.confidence
+    confidence = _combine_confidence(_find_support(word, ballots))
+    return _weigh_spelling(word) * confidence, word.confidence
 
 
 def _combine_confidence(ballots: Sequence[Line]) -> float:
@@ -184,29 +139,42 @@ def _is_same_extent(word: Word, ballot: Line) -> bool:
 
 
 def _find_support(word: Word, ballots: Sequence[Line]) -> list[Line]:
-    return [
-        ballot
-        for ballot in ballots
-        if _normalize(word.text) == _normalize(ballot.text)
-        or (not _is_same_extent(word, ballot) and _normalize(word.text) in _normalize(ballot.text))
-    ]
+    return [ballot for ballot in ballots if _is_confirmed_by(word, ballot)]
+
+
+def _is_confirmed_by(word: Word, ballot: Line) -> bool:
+    text, ballot_text = _normalize(word.text), _normalize(ballot.text)
+    if text == ballot_text:
+        return True
+    # The ballot may lack a space: "at7pm" confirms "7pm", but "17pm" does not.
+    is_part = not _is_same_extent(word, ballot) and text in ballot_text
+    return is_part and _find_numbers(word.text) <= _find_numbers(ballot.text)
 
 
 def _is_disputed(word: Word, ballots: Sequence[Line], support_confidence: float) -> bool:
     dissent = [
         ballot
         for ballot in ballots
-        if _is_same_extent(word, ballot)
-        and ballot.confidence >= MIN_DISPUTE_CONFIDENCE
-        and _is_plausible_alternative(ballot.text, word.text)
+        if ballot.confidence >= MIN_DISPUTE_CONFIDENCE and _is_contradicted_by(word, ballot)
     ]
     return bool(dissent) and _sum_confidence(dissent) >= MIN_DISPUTE_SHARE * support_confidence
 
 
-def _is_plausible_alternative(alternative: str, text: str) -> bool:
-    if value := get_temporal_value(text):
-        return get_temporal_value(alternative) not in ("", value)
-    return is_english(alternative) and _normalize(alternative) != _normalize(text)
+def _is_contradicted_by(word: Word, ballot: Line) -> bool:
+    """Return whether `ballot` is a different, and equally sensible, reading of the word."""
+    if _is_confirmed_by(word, ballot):
+        return False
+    if not _is_same_extent(word, ballot):
+        numbers, ballot_numbers = _find_numbers(word.text), _find_numbers(ballot.text)
+        is_wider = ballot.box.width > word.box.width
+        return is_wider and bool(ballot_numbers) and not numbers <= ballot_numbers
+    if value := get_temporal_value(word.text):
+        return get_temporal_value(ballot.text) not in ("", value)
+    return is_english(ballot.text)
+
+
+def _find_numbers(text: str) -> set[str]:
+    return set(re.findall(r"\d+", text))
 
 
 def _sum_confidence(ballots: Sequence[Line]) -> float:

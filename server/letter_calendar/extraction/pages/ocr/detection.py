@@ -29,6 +29,7 @@ from letter_calendar.extraction.pages.ocr.regions import (
 # At this size the small print of an A4 page is above MIN_GLYPH_HEIGHT.
 DETECTION_PIXELS = 2_400_000
 MAX_ENLARGEMENT = 2.5
+# Each scale covers a range of sizes that overlaps the next; four reach a third of the page.
 SCALE_STEP = 0.4
 SCALE_COUNT = 4
 
@@ -54,9 +55,11 @@ MAX_RIVAL_HEIGHT_RATIO = 1.4
 MIN_ASPECT_RATIO = 0.18
 # Longer than any line of print, and short enough for Tesseract's largest image.
 MAX_ASPECT_RATIO = 200
+# In glyph heights, sideways to the nearest longer line.
 MAX_LONE_GLYPH_DISTANCE = 8
-# Bounds the OCR time of one page. A two-column newsletter has about 150 lines.
-MAX_REGION_COUNT = 260
+# These bound the OCR time of one page. A dense timetable has about 400 cells, all clean.
+MAX_REGION_COUNT = 600
+MAX_UNCLEAN_RANK = 220
 
 
 def detect_regions(grey: Pixels, pixel_count: float = DETECTION_PIXELS) -> list[TextRegion]:
@@ -117,6 +120,8 @@ def _remove_overlapping(regions: list[TextRegion]) -> list[TextRegion]:
     """Keep the most text-like of the regions that several scales found at one position."""
     kept: list[TextRegion] = []
     for region in sorted(regions, key=lambda region: -region.text_likelihood):
+        if len(kept) >= MAX_UNCLEAN_RANK and not region.is_clean:
+            continue
         rivals = [other for other in kept if _can_hide(other, region)]
         shared_area = sum(_measure_shared_area(region, other) for other in rivals)
         max_share = MAX_SHARED_AREA_OF_SHORT if region.is_short else MAX_SHARED_AREA

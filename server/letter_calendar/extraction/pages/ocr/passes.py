@@ -103,6 +103,8 @@ class Page:
             if region.height >= MIN_UNREAD_HEIGHT * max(self.image.shape)
             and region.clarity >= MIN_UNREAD_CLARITY
             and _measure_coverage(region.box, self.lines) < MAX_UNREAD_COVERAGE
+            # A coarse scale sees a table as one line, which holds several that were read.
+            and sum(region.box.measure_overlap_ratio(line.box) > 1 / 2 for line in self.lines) < 2
             and any(_is_garbled_text_of(region, reading) for reading in self.readings)
         ]
 

@@ -7,16 +7,8 @@ from functools import cached_property
 import cv2
 import numpy as np
 
-from letter_calendar.extraction.pages.geometry import (
-    Box,
-    Pixels,
-    enclose_points,
-)
-from letter_calendar.extraction.pages.ocr.glyphs import (
-    Floats,
-    Indices,
-    Marks,
-)
+from letter_calendar.extraction.pages.geometry import Box, Pixels, enclose_points
+from letter_calendar.extraction.pages.ocr.glyphs import Floats, Indices, Marks
 
 # With fewer glyphs, or a smaller rise in glyph heights, ascenders pass for a tilt.
 MIN_GLYPHS_FOR_SLOPE = 4
@@ -72,13 +64,17 @@ class TextRegion:
         return self.glyph_count <= MAX_SHORT_GLYPH_COUNT
 
     @property
+    def is_clean(self) -> bool:
+        """Whether the ink is strong and its background even."""
+        return self.clarity >= MIN_REGULAR_CLARITY and self.contrast >= MIN_REGULAR_CONTRAST
+
+    @property
     def is_regular(self) -> bool:
         """Whether the region is almost certainly text, whatever OCR makes of it."""
         return (
             self.glyph_count >= MIN_REGULAR_GLYPH_COUNT
             and self.alignment >= MIN_REGULAR_ALIGNMENT
-            and self.clarity >= MIN_REGULAR_CLARITY
-            and self.contrast >= MIN_REGULAR_CONTRAST
+            and self.is_clean
         )
 
     @property

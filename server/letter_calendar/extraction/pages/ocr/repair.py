@@ -21,8 +21,9 @@ from letter_calendar.extraction.pages.vocabulary import (
     WEEKDAY_PATTERN,
 )
 
-DIGITS_BY_LOOK_ALIKE = str.maketrans("OoQIlLi|!]tfSsBZ", "0001111111115582")
-DIGIT = r"[\dOoQIlLi|!\]tfSsBZ]"
+LOOK_ALIKES = "OoQIlLi|!]tfSsBZ"
+DIGITS_BY_LOOK_ALIKE = str.maketrans(LOOK_ALIKES, "0001111111115582")
+DIGIT = rf"[\d{re.escape(LOOK_ALIKES)}]"
 MINUTES = rf"[:.]{DIGIT}{{2}}"
 START = r"(?<![^\W_])"
 END = r"(?![^\W_])"
@@ -69,6 +70,7 @@ SPELLING_REPAIRS = tuple(
     for pattern, replacement in (
         (r"(?<=\d)([ap])(?:rn|nn|in|rm|mn)\b", r"\1m"),  # "7prn"
         (r"^[,.°](?=[a-z]{2}|\d$)|(?<=[:.]\d\d)°$", ""),  # Specks: ",2" or "7.30°"
+        (rf"(?<=\d)[¢°*'’](?={MERIDIEM})", ""),  # "4¢PM"
         (r"^(\d\d)!$", r"\1"),  # The rule beside the day of a date badge.
         (rf"(?<=\d)[;,](?=[0-5]\d ?{MERIDIEM})", ":"),  # "7;30pm"
         (r"(?:^|(?<=[\dm]))[~=_–—-]{2,}(?=\d)|(?<=[\dm])[~=](?=\d)", "-"),  # "7—-9pm"
@@ -89,6 +91,7 @@ CALENDAR_NAMES = MONTH_NAMES + WEEKDAY_NAMES
 
 
 def repair_line(line: Line) -> Line:
+    """Return `line` repaired, with `is_repaired` set on each word whose value was guessed."""
     words = [_repair_word(line, index) for index in range(len(line.words))]
     text = " ".join(word.text for word in words)
     repaired_text = IMPOSSIBLE_HOUR_TENS.sub("1", text)

@@ -1,0 +1,73 @@
+"""Tells text from what Tesseract reads into frames, icons and pictures."""
+
+import re
+from dataclasses import replace
+
+from letter_calendar.extraction.pages.lexicon import is_english, measure_english_share
+from letter_calendar.extraction.pages.lines import Line, Word
+from letter_calendar.extraction.pages.vocabulary import has_date_or_time
+
+# Pictures are read as short words that are not English, so those need the most confidence.
+MIN_ENGLISH_CONFIDENCE = 0.35
+MIN_SHORT_ENGLISH_CONFIDENCE = 0.7
+MIN_UNKNOWN_CONFIDENCE = 0.7
+MIN_SHORT_UNKNOWN_CONFIDENCE = 0.85
+MIN_FRAGMENT_CONFIDENCE = 0.55
+MIN_ENGLISH_SHARE = 0.6
+MAX_SHORT_WORD_LENGTH = 4
+
+MEANINGFUL_FRAGMENT = re.compile(  # "7", "th" or "PM"
+    r"\d\d?[.,]?|an|[ap]\.?m\.?|(?:at|to|of|in|on|re):?|st|nd|rd|th", re.IGNORECASE
+)
+MEANINGFUL_SYMBOLS = ("&", "@", "£", "$", "€")
+DASHES = ("-", "–", "—")
+SINGLE_LETTER_WORDS = ("A", "a", "I")
+SHAPES_READ_AS_LETTERS = re.compile(r"[AOVWDCQ ]+", re.IGNORECASE)  # Bunting, dots and triangles
+FRAME_CHARACTERS = "|_[]{}\\~«»‘"
+
+
+def trim_noise(line: Line) -> Line:
+    """Remove the frames and icons that were read at the ends of a line. No word may remain."""
+    indices = [index for index, word in enumerate(line.words) if not _is_noise(word, line)]
+    words = line.words[indices[0] : indices[-1] + 1] if indices else ()
+    return Line(
+        tuple(replace(word, text=word.text.strip(FRAME_CHARACTERS) or word.text) for word in words)
+    )
+
+
+def is_text(line: Line) -> bool:
+    if is_temporal(line):
+        return True
+    if line.is_fragment:
+        is_meaningful = MEANINGFUL_FRAGMENT.fullmatch(line.text) is not None
+        return is_meaningful and line.confidence >= MIN_ENGLISH_CONFIDENCE
+    if measure_english_share(line.text) >= MIN_ENGLISH_SHARE:
+        minimum = (
+            MIN_SHORT_ENGLISH_CONFIDENCE if has_only_short_words(line) else MIN_ENGLISH_CONFIDENCE
+        )
+        return line.confidence >= minimum
+    minimum = MIN_SHORT_UNKNOWN_CONFIDENCE if has_only_short_words(line) else MIN_UNKNOWN_CONFIDENCE
+    return line.confidence >= minimum and not SHAPES_READ_AS_LETTERS.fullmatch(line.text)
+
+
+def is_temporal(line: Line) -> bool:
+    """Even a doubtful date or time is kept, so that the event is held instead of lost."""
+    return has_date_or_time(line.text) and any(map(str.isdigit, line.text))
+
+
+def has_only_short_words(line: Line) -> bool:
+    return all(word.character_count <= MAX_SHORT_WORD_LENGTH for word in line.words)
+
+
+def _is_noise(word: Word, line: Line) -> bool:
+    if not Line((word,)).is_fragment:
+        return False
+    if word.character_count == 0:
+        is_open_range = word.text in DASHES and has_date_or_time(line.text)
+        is_meaningful = is_open_range or word.text in MEANINGFUL_SYMBOLS
+        return not is_meaningful or word.confidence < MIN_FRAGMENT_CONFIDENCE
+    if MEANINGFUL_FRAGMENT.fullmatch(word.text.strip(FRAME_CHARACTERS)):
+        is_expected = has_date_or_time(line.text) or line.is_fragment
+        return not is_expected and word.confidence < MIN_FRAGMENT_CONFIDENCE
+    is_word = is_english(word.text) or word.text in SINGLE_LETTER_WORDS
+    return word.confidence < (MIN_FRAGMENT_CONFIDENCE if is_word else MIN_SHORT_UNKNOWN_CONFIDENCE)
