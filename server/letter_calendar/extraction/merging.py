@@ -64,7 +64,8 @@ def hold_split_events(events: Sequence[ExtractedEvent]) -> list[ExtractedEvent]:
         first_words, second_words = (
             event.title.casefold().split()[:1] for event in (first, second)
         )
-        if is_same_day and first_words == second_words and first.location == second.location:
+        is_alike = first_words == second_words and first.location == second.location
+        if is_same_day and (is_alike or first.start == second.start):
             held[index : index + 2] = [
                 hold_reasons.hold_event(event, [hold_reasons.SEVERAL_TIMES])
                 for event in held[index : index + 2]

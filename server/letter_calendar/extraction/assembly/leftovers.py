@@ -30,8 +30,10 @@ def has_unused_name(draft: Draft) -> bool:
 def may_have_missed_location(draft: Draft) -> bool:
     """For an event with no location: whether the item could still name one."""
     close = draft.scope.list_close(RADIUS)
-    if REMOTE_EVENT.search(" ".join([draft.title.text.lower(), *(item.text for item in close)])):
+    if REMOTE_EVENT.search(draft.title.text.lower()):
         return False
+    if any(item.search(REMOTE_EVENT) for item in close):
+        return _has_unused_place(draft.scope.anchor.sentence, draft)
     # A letter or a flyer nearly always names a place, so none means that it was misread.
     if draft.scope.analysis.passage.is_document:
         return True

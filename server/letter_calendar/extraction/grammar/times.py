@@ -48,6 +48,8 @@ DATE_BEFORE = re.compile(
     rf"(?:{DATE_MASK}|days?|morning|afternoon|arvo|evening|night)(?:'?s)?[ \t,|:()-]{{0,4}}\Z"
 )
 DATE_AFTER = re.compile(rf" (?:(?:on )?{DATE_MASK}|(?:ko|kick[ -]?off|start|sharp)\b)")
+# A zone can follow the date: "5pm on 8 March (UTC+11)"
+DAY_AFTER = re.compile(rf",? (?:on )?{DATE_MASK}+(?= \()")
 CELL_START = re.compile(r"(?:^|[\t\n]|[,|] ?|[.!?] )\Z")
 # What follows an hour, where a quantity would be followed by its noun: "at 3." or "at 3 in the".
 HOUR_CONTINUATION = re.compile(
@@ -93,6 +95,8 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
         if mention:
             if zone := match_zone(text, mention.span.end):
                 mention = replace(mention, zone=zone, span=TextSpan(mention.span.start, zone.end))
+            elif day := DAY_AFTER.match(text, mention.span.end):
+                mention = replace(mention, zone=match_zone(text, day.end()))
             _append_mention(mentions, mention, text)
         index += 1
         while mention and index < len(clocks) and clocks[index].span.start < mention.span.end:

@@ -16,7 +16,7 @@ ZONE_SPELLINGS = {
     "Europe/Athens": "eet, eest, athens time",
     "America/St_Johns": "nst, ndt, newfoundland time",
     "America/Halifax": "ast, adt, atlantic time, halifax time",
-    "America/New_York": "et, est, edt, eastern, new york time, ny time, toronto time, boston time",
+    "America/New_York": "et, est, edt, eastern, new york time, ny, toronto time, boston time",
     "America/Chicago": "ct, cst, cdt, central, chicago time, winnipeg time",
     "America/Denver": "mt, mst, mdt, mountain, denver time, calgary time",
     "America/Phoenix": "arizona time",

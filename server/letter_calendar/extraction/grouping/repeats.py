@@ -6,8 +6,6 @@ from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.headings import is_heading
 
-# An item with fewer dates is about one event, whatever its headings say.
-MIN_NEWSLETTER_DATE_COUNT = 4
 # Two entries of one list are at most this many sentences apart.
 MAX_ENTRY_DISTANCE = 2
 
@@ -16,7 +14,8 @@ def get_start_time(anchor: Anchor) -> time | None:
     return next((item.value for item in anchor.times if item.is_main), None)
 
 
-def is_repeat(anchor: Anchor, original: Anchor, analysis: Analysis) -> bool:
+def is_repeat(anchor: Anchor, original: Anchor, day_count: int, analysis: Analysis) -> bool:
+    """`day_count` is the number of different days on which the passage has events."""
     if _is_weekday_of(anchor, original):
         return True
     mention, original_mention = anchor.mention, original.mention
@@ -26,7 +25,9 @@ def is_repeat(anchor: Anchor, original: Anchor, analysis: Analysis) -> bool:
         return False
     if anchor.sentence.is_subject or original.date.is_new_value:
         return True
-    return not _is_distinct(anchor, original, analysis)
+    start_times = {get_start_time(anchor), get_start_time(original)} - {None}
+    # An item that names only one day and time is about one event, whatever its headings say.
+    return len(start_times) <= 1 and (day_count == 1 or not _is_distinct(anchor, original, analysis))
 
 
 def _is_weekday_of(anchor: Anchor, original: Anchor) -> bool:
@@ -40,12 +41,10 @@ def _is_weekday_of(anchor: Anchor, original: Anchor) -> bool:
 
 
 def _is_distinct(first: Anchor, second: Anchor, analysis: Analysis) -> bool:
-    """Whether two anchors on one day differ in time, in heading or as entries of a list."""
+    """Whether two anchors on one day differ in their headings, or as entries of a list."""
     first_time, second_time = get_start_time(first), get_start_time(second)
-    if first_time and second_time and first_time != second_time:
-        return True
     first_words, second_words = (set(item.clause.list_content_words()) for item in (first, second))
-    if len(analysis.dates) >= MIN_NEWSLETTER_DATE_COUNT and first_words.isdisjoint(second_words):
+    if first_words.isdisjoint(second_words):
         first_heading, second_heading = (
             _list_heading_words(item, analysis) for item in (first, second)
         )
@@ -61,6 +60,8 @@ def _is_distinct(first: Anchor, second: Anchor, analysis: Analysis) -> bool:
         return first_words.isdisjoint(second_words)
     is_in_one_list = abs(first.sentence.index - second.sentence.index) <= MAX_ENTRY_DISTANCE
     return is_in_one_list and first_words != second_words
+
+
 
 
 def _list_heading_words(anchor: Anchor, analysis: Analysis) -> set[str]:

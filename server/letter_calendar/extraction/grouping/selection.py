@@ -26,10 +26,11 @@ def select_anchors(
     """Return the anchors in text order. A deadline is one only if the passage has no event."""
     anchors = attach_ends(create_anchors(dates, times), analysis)
     events = [anchor for anchor in anchors if anchor.date.role is DateRole.EVENT]
+    day_count = len({item.mention.first_date for item in events if item.mention.is_calendar_date})
     selected: list[Anchor] = []
     for anchor in sorted(events, key=_rank_by_detail):
         matches = (
-            index for index, item in enumerate(selected) if is_repeat(anchor, item, analysis)
+            index for index, item in enumerate(selected) if is_repeat(anchor, item, day_count, analysis)
         )
         if (index := next(matches, None)) is not None:
             repeats = (*selected[index].repeats, anchor)[:MAX_REPEAT_COUNT]

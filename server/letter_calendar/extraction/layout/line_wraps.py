@@ -14,7 +14,7 @@ MAX_WRAP_COLUMN = 100
 MIN_CONTINUED_LENGTH = 35
 
 # "... will be held on"
-OPEN_ENDING = re.compile(r" (?:on|at|in|of|to|the|a|an|and|or|for|from|by|is|be|our|your|with)\Z")
+OPEN_ENDING = re.compile(r" (?:on|at|in|of|to|the|a|an|and|or|for|from|by|is|be|our|your|with|room)\Z")
 # "- item", "2. item" or "Venue: "
 ENTRY_START = re.compile(r"[^\w\s(\"'\x00]|\d\d?[.)] |[a-z][\w' /&-]{0,25}: ")
 # "Sat 12 June" or "9:00"

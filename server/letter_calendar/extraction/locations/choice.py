@@ -26,7 +26,7 @@ from letter_calendar.extraction.locations.fragments import OPEN_KINDS, find_frag
 from letter_calendar.extraction.locations.labels import find_labelled
 from letter_calendar.extraction.locations.prepositions import find_after_prepositions
 from letter_calendar.extraction.vocabulary import location_cues
-from letter_calendar.extraction.vocabulary.venue_nouns import PREMISES_NOUN, VENUE_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import INSTITUTION, PREMISES_NOUN, VENUE_NOUN
 
 # Two different places that score closer than this leave the choice in doubt.
 MIN_MARGIN = 0.7
@@ -104,7 +104,7 @@ def _find_candidates(text: Excerpt, sentence: Sentence, scope: Scope) -> Iterato
     for found in [*find_after_prepositions(text, is_own), *find_fragments(text, sentence, scope)]:
         place = extend_over_lines(extend_in_line(found.name, text.end), scope.analysis)
         rest = place.slice(found.name.end)
-        is_confirmed = found.score >= VAGUE_SCORE and (has_street(rest) or rest.search(VENUE_NOUN))
+        is_confirmed = found.score >= VAGUE_SCORE and (has_street(rest) or (rest.search(VENUE_NOUN) and not rest.search(INSTITUTION)))
         if not place.match(location_cues.ADDRESSEE):
             yield create_location(place, CONFIRMED_SCORE if is_confirmed else found.score)
 

@@ -25,13 +25,14 @@ from letter_calendar.extraction.locations.candidates import (
 )
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
-from letter_calendar.extraction.vocabulary.venue_nouns import ROOM_CODE, VAGUE_VENUE, VENUE_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import INSTITUTION, ROOM_CODE, VAGUE_VENUE, VENUE_NOUN
 from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
 # A position is slightly weaker evidence than a preposition, and much weaker for an unknown name.
 VENUE_PENALTY = 0.25
 NAME_PENALTY = 1.0
 PARENTHESIS_PENALTY = 1.0
+INSTITUTION_PENALTY = 2.0
 # Above the greeting or in the subject, a place is more often the sender than the venue.
 LETTERHEAD_PENALTY = 3.0
 # Fields whose value can go on to name a place: "When: 7pm, Town Hall".
@@ -59,7 +60,7 @@ class Position:
 
 def find_fragments(text: Excerpt, sentence: Sentence, scope: Scope) -> Iterator[ScoredName]:
     is_own = sentence is scope.anchor.sentence
-    if is_button(sentence) or (
+    if is_button(sentence) or sentence.text.endswith(":") or (
         sentence.is_prose and not (is_own or text.has_time or is_address(text))
     ):
         return
@@ -104,7 +105,7 @@ def _is_venue(place: Excerpt, position: Position) -> bool:
     noun = place.text.removeprefix("the ")
     if VAGUE_VENUE.fullmatch(noun):
         return False
-    if VENUE_NOUN.fullmatch(noun) and not (position.follows_time or position.is_below_time):
+    if VENUE_NOUN.fullmatch(noun) and not (position.follows_time or position.is_below_time or position.follows_name):
         return False
     if position.is_below_time and place.is_capitalized and place.search(VENUE_NOUN):
         return not find_event_nouns(place) or is_place(place)
@@ -117,7 +118,8 @@ def _penalize_venue(place: Excerpt, sentence: Sentence, scope: Scope) -> float:
     )
     is_letterhead = is_above_greeting or sentence.is_subject
     is_aside = place.get_text_before(1) == "("
-    return VENUE_PENALTY + LETTERHEAD_PENALTY * is_letterhead + PARENTHESIS_PENALTY * is_aside
+    is_institution = place.search(INSTITUTION) is not None and not is_address(place)
+    return VENUE_PENALTY + INSTITUTION_PENALTY * is_institution + LETTERHEAD_PENALTY * is_letterhead + PARENTHESIS_PENALTY * is_aside
 
 
 def _score_name(name: Excerpt, position: Position, text: Excerpt, scope: Scope) -> float | None:
@@ -132,7 +134,7 @@ def _score_name(name: Excerpt, position: Position, text: Excerpt, scope: Scope) 
     if has_street(extend_in_line(name, text.end).slice(name.end)):
         return VENUE_SCORE
     is_below_date = position.is_whole_line and sentence.index > dated.index
-    if is_below_date and extend_over_lines(name, scope.analysis).end > name.end:
+    if is_below_date and has_street(extend_over_lines(name, scope.analysis).slice(name.end)):
         return VENUE_SCORE
     if position.is_below_time and sentence is not scope.heading:
         return VAGUE_SCORE

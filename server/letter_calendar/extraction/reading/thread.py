@@ -31,7 +31,7 @@ RUN_ON_HEADERS = re.compile(r"-- ?From: ", re.IGNORECASE)
 RUN_ON_HEADER_NAME = re.compile(r"(?=(?:From|To|Cc|Sent|Subject): )", re.IGNORECASE)
 # On Tue, 12 Jan 2027 at 09:14, Jo <jo@example.com> wrote:
 ATTRIBUTION = re.compile(
-    r"\s{0,8}on (.{0,60}\d.{0,200})\b(?:wrote|said|mentioned) ?:\s*", re.IGNORECASE
+    r"\s{0,8}(?:on|at) (.{0,60}\d.{0,200})\b(?:wrote|said|mentioned) ?:\s*", re.IGNORECASE
 )
 # "Jo Bloggs on 03/04/2027 09:14 AM": Lotus Notes puts this above its To and Subject lines.
 NOTES_TIMESTAMP = re.compile(

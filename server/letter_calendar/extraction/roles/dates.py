@@ -12,7 +12,7 @@ from letter_calendar.extraction.roles.tense import is_recent_past
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import change_cues, date_cues
 from letter_calendar.extraction.vocabulary.doubt_cues import PROMOTION_WORDS
-from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN
+from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN, SPECIFIC_NOUN
 
 # "New flight details" heads at most this many lines before the date.
 MAX_VERSION_LINE_COUNT = 3
@@ -68,7 +68,7 @@ def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
 
 def _decide_role(mention: DateMention, sentence: Sentence, analysis: Analysis) -> DateRole:
     before, after = analysis.get_text_before(mention.span), analysis.get_text_after(mention.span)
-    if _is_stamp(sentence, before) or _is_timestamp(mention, before, analysis):
+    if _is_stamp(sentence, before) or _is_timestamp(mention, sentence, analysis):
         return DateRole.STAMP
     if is_recent_past(mention, analysis):
         return DateRole.PAST
@@ -116,13 +116,17 @@ def _is_stamp(sentence: Sentence, before: str) -> bool:
     )
 
 
-def _is_timestamp(mention: DateMention, before: str, analysis: Analysis) -> bool:
-    """Whether this is when the item was made: today, as a record or at an unrounded time."""
-    if mention.first_date != analysis.passage.reference_date:
+def _is_timestamp(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:
+    """Whether this is when the item was made: today's date, written as a machine writes it."""
+    if mention.first_date != analysis.passage.reference_date or not mention.is_calendar_date:
         return False
     window = TextSpan(mention.span.end, mention.span.end + MAX_TIMESTAMP_GAP)
-    is_unrounded = any(item.start.minute % 5 for item in select_within(analysis.times, window))
-    return is_unrounded or date_cues.RECORD_BEFORE.search(before) is not None
+    following_times = select_within(analysis.times, window)
+    is_unrounded = any(item.start.minute % 5 for item in following_times)
+    is_announced = sentence.is_prose or sentence.is_labelled or sentence.search(EVENT_NOUN)
+    is_bare = following_times and mention.expression.weekday is None and not is_announced
+    is_record = date_cues.RECORD_BEFORE.search(analysis.get_text_before(mention.span))
+    return bool(is_unrounded or is_bare or is_record)
 
 
 def _is_opening_day(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:

@@ -36,6 +36,7 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
 
     others = [item for item in own + nearby if item is not start]
     is_start_own = any(item is start for item in own)
+    start = _complete_from_repeats(start, others)
     arrivals = (item for item in others if item.role is TimeRole.ARRIVAL)
     schedule = Schedule(
         start,
@@ -92,6 +93,14 @@ def _list_superseded(times: list[ClassifiedTime], scope: Scope) -> list[Classifi
         return is_earlier and item.is_main and not item.sentence.is_subject
 
     return list(filter(is_superseded, times))
+
+
+def _complete_from_repeats(start: ClassifiedTime, others: list[ClassifiedTime]) -> ClassifiedTime:
+    """Take the end and the zone from another mention of the same time, such as the subject's."""
+    mentions = [item.mention for item in (start, *others) if item.value == start.value]
+    duration = next((item.duration for item in mentions if item.duration), None)
+    zone = next((item.zone for item in mentions if item.zone), None)
+    return replace(start, mention=replace(start.mention, duration=duration, zone=zone))
 
 
 def _measure_offset(first: TextSpan, second: TextSpan) -> int:

@@ -24,6 +24,8 @@ LATEST_OVERNIGHT_END = time(3)
 
 # What surrounds the length in "Haircut (45 min)".
 FIELD_START = re.compile(r"(?:^|[(|,\t-] ?)\Z")
+# The "(~" of "a short talk (~20 min)"
+ASIDE_START = re.compile(r"\((?:~|about |approx\.? )?\Z")
 FIELD_END = re.compile(r"[ ).]*(?:[^a-z ]|\Z)")
 
 
@@ -43,9 +45,6 @@ def add_end(
 ) -> Schedule:
     if start.mention.duration:
         return schedule
-    ranges = [item for item in others if item.value == start.value and item.mention.duration]
-    if ranges:
-        return replace(schedule, start=ranges[0])
     if ends := [item for item in others if _can_end(item, start, scope)]:
         return replace(
             schedule, end=ends[0], is_end_doubtful=len({item.value for item in ends}) > 1
@@ -101,5 +100,6 @@ def _is_event_length(duration: DurationMention, analysis: Analysis) -> bool:
     if is_singular and name_after and find_event_nouns(name_after):
         return True
     is_agenda_item = sentence.text.startswith(("-", "|"))
-    is_field = FIELD_START.search(before) and FIELD_END.match(after)
-    return bool(is_field) and not sentence.is_prose and not is_agenda_item
+    is_aside = sentence.has_date and ASIDE_START.search(before) and after.startswith(")")
+    is_field = not sentence.is_prose and FIELD_START.search(before) and FIELD_END.match(after)
+    return bool(is_aside or is_field) and not is_agenda_item

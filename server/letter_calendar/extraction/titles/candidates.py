@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns
-from letter_calendar.extraction.vocabulary.event_nouns import STANDALONE_NOUN
+from letter_calendar.extraction.vocabulary.event_nouns import GENERIC_NOUN, STANDALONE_NOUN
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 
 # What fits on two lines of an event's row.
@@ -35,6 +35,8 @@ def create_title(name: Excerpt, score: float, prefix: str = "") -> Title:
 
 def list_distinctive_words(text: str) -> set[str]:
     """Return the stems that tell one event from another: none for "Appointment reminder"."""
+    if GENERIC_NOUN.fullmatch(text.lower()):
+        return set()
     return {
         word.removesuffix("'s").removesuffix("s")
         for word in list_content_words(text.lower().replace("’", "'"))

@@ -17,7 +17,7 @@ from letter_calendar.extraction.titles.candidates import (
 )
 from letter_calendar.extraction.titles.line_names import read_line_name, trim_stop_words
 from letter_calendar.extraction.vocabulary.event_nouns import PERIOD_NOUN
-from letter_calendar.extraction.vocabulary.labels import LabelKind
+from letter_calendar.extraction.vocabulary.labels import LOOSE_LABELS, LabelKind
 from letter_calendar.extraction.vocabulary.notices import BUTTON_LABEL, PERIODICAL
 from letter_calendar.extraction.vocabulary.title_cues import OPPONENT_LEAD
 
@@ -87,7 +87,8 @@ def _find_labelled(scope: Scope) -> Iterator[Title]:
                 # In the column "Event", even "Robot Lab" is a name.
                 place_like = cell.value.trim() if is_own and is_place(cell.value) else None
                 if name := read_line_name(cell.value, sentence.is_prose) or place_like:
-                    yield create_title(name, score)
+                    is_loose = cell.label in LOOSE_LABELS and not is_own and not find_event_nouns(name)
+                    yield create_title(name, DETAIL_SCORE if is_loose else score)
 
 
 def _find_opponent(scope: Scope) -> Iterator[Title]:

@@ -91,6 +91,7 @@ PERIOD = join_terms("night, evening, morning, afternoon, day, week, weekend, bre
 
 SPECIFIC_NOUN = re.compile(rf"(?<![\w'-]){SPECIFIC}s?(?![\w-])")
 STANDALONE_NOUN = re.compile(rf"{STANDALONE}(?:e?s)?|table")
+GENERIC_NOUN = re.compile(rf"{STANDALONE}(?:e?s)?|{MODIFIED}s?|table")
 PERIOD_NOUN = re.compile(rf"{PERIOD}s?")
 EVENT_NOUN = re.compile(
     rf"(?<![\w'])(?:(?P<specific>{SPECIFIC}s?)|{STANDALONE}(?:e?s)?|{MODIFIED}s?|{PERIOD}s?)"

@@ -38,7 +38,7 @@ LABEL_TERMS = {
     """,
     LabelKind.DURATION: r"duration, length, run(?:ning)? ?time",
     LabelKind.LOCATION: r"""
-        where, place, site, ground, (?:\w+ )?(?:location|venue), room, office, clinic, department
+        where, place, site, ground, (?:\w+ )?(?:location|venue)(?: of \w+)?, room, office, clinic, department
         (?:(?:service|delivery|property|site|venue|clinic|job|installation|collection) )?address
         deliver(?:ing|y)? to, meeting (?:point|place), meet at, field, pitch, court, rink, hospital
         (?:test )?cent(?:re|er), cinema, theat(?:re|er), restaurant, hotel, branch, store, property
@@ -63,6 +63,8 @@ LABEL_PATTERNS = {kind: re.compile(join_terms(terms)) for kind, terms in LABEL_T
 # Labels that end like another kind's label: "running time" is no time of day.
 PRECEDENCE = (LabelKind.DURATION, *LABEL_TERMS)
 MAX_LABEL_LENGTH = 30
+# Labels of kind TITLE whose value is often something else.
+LOOSE_LABELS = {"type", "description", "reason", "purpose"}
 LOCATION_SYMBOLS = "📍🏠🏢🏫📌"
 
 

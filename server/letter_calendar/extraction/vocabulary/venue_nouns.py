@@ -18,7 +18,7 @@ INDOOR_NOUNS = r"""
     atrium, lounge, annexe?, chambers?, courthouse, guildhall, library, museum, gallery, cinema
     theat(?:re|er), auditorium, playhouse, arena, coliseum, pavilion, hut, barn, hub, shed, tower
     school, academy, college, university, campus, institute, elementary, primary, nursery, preschool
-    cafeteria, canteen, refectory, gym, gymnasium, fieldhouse, lab, laboratory, makerspace, dojo
+    cafeteria, canteen, refectory, gym, gymnasium, fieldhouse, labs?, laborator(?:y|ies), bldg, makerspace, dojo
     church, chapel, cathedral, abbey, minster, basilica, priory, temple, synagogue, mosque, gurdwara
     congregation, sanctuary, undercroft, crypt, vestry, rectory, crematorium, parish, house, home
     manor, castle, palace, villa, cottage, cabin, hostel, motel, clubhouse, boathouse, club, complex
@@ -43,6 +43,8 @@ STREET = join_terms(r"""
 """)
 
 VENUE_NOUN = compile_terms(PREMISES_NOUNS + INDOOR_NOUNS + OUTDOOR_NOUNS)
+# On a line of its own, this is as often a speaker's affiliation or a letterhead as the venue.
+INSTITUTION = compile_terms("university, college, institute, department, dept, foundation")
 PREMISES_NOUN = compile_terms(PREMISES_NOUNS)
 # With no name beside them, these are too vague to be sure of: "in school", "at home".
 VAGUE_VENUE = re.compile(
@@ -68,4 +70,5 @@ POSTAL_CODE = re.compile(
 # E19-202, Wean 7500, EB 5C2
 ROOM_CODE = re.compile(
     r"(?:[a-z]{2,10} (?!20\d\d)|[a-z]{1,3})\d{1,5}(?:[a-z-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)"
+    r"|\d{1,4}[a-z]\d{1,3}"
 )
