@@ -32,6 +32,7 @@ export const TabNavigator = () => {
         screenOptions={{
           headerShown: false,
           tabBarIconStyle: styles.icon,
+          tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: styles.label,
           tabBarActiveTintColor: colors.action,
           tabBarInactiveTintColor: colors.textSecondary,
