@@ -115,7 +115,9 @@ def _complete_from_earlier(event: ExtractedEvent, earlier: list[ExtractedEvent])
         timed = replace(source, title=event.title, change_kind=event.change_kind)
         return hold_reasons.hold_event(timed, [hold_reasons.EARLIER_MESSAGE])
     if _is_moved_from(event, source):
-        event = replace(event, change_kind=ChangeKind.MOVED, previous_start=event.previous_start or source.start)
+        event = replace(
+            event, change_kind=ChangeKind.MOVED, previous_start=event.previous_start or source.start
+        )
         event = hold_reasons.hold_event(event, [hold_reasons.MOVED])
     return replace(event, location=event.location or source.location)
 

@@ -9,11 +9,11 @@ from letter_calendar.extraction.assembly.leftovers import has_unused_name, may_h
 from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
-from letter_calendar.extraction.types import HoldReason, TextSpan
-from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.titles.prose import MAX_ELLIPTICAL_WORD_COUNT
+from letter_calendar.extraction.types import HoldReason, TextSpan
 from letter_calendar.extraction.vocabulary import doubt_cues
 
 # An event with no reason to hold it starts just above AUTO_FILE_THRESHOLD.
@@ -150,15 +150,29 @@ def _check_series(draft: Draft) -> Iterator[HoldReason]:
 def _is_from_other_clause(bounds: Excerpt | TextSpan | None, scope: Scope) -> bool:
     """Whether a field was taken from another date's clause, though this one has words of its own."""
     clause = scope.anchor.clause
-    is_outside = bounds is not None and scope.anchor.sentence.overlaps(bounds) and not clause.overlaps(bounds)
-    return is_outside and not scope.is_sole and len(clause.list_content_words()) > MAX_ELLIPTICAL_WORD_COUNT
+    is_outside = (
+        bounds is not None
+        and scope.anchor.sentence.overlaps(bounds)
+        and not clause.overlaps(bounds)
+    )
+    return (
+        is_outside
+        and not scope.is_sole
+        and len(clause.list_content_words()) > MAX_ELLIPTICAL_WORD_COUNT
+    )
 
 
 def _check_names(draft: Draft) -> Iterator[HoldReason]:
     title, location = draft.title, draft.location
-    if not title.is_confident or _is_from_other_clause(title.excerpt, draft.scope) or (not title.has_event_noun and has_unused_name(draft)):
+    if (
+        not title.is_confident
+        or _is_from_other_clause(title.excerpt, draft.scope)
+        or (not title.has_event_noun and has_unused_name(draft))
+    ):
         yield hold_reasons.UNCERTAIN_TITLE
-    if location and (not location.is_confident or _is_from_other_clause(location.span, draft.scope)):
+    if location and (
+        not location.is_confident or _is_from_other_clause(location.span, draft.scope)
+    ):
         yield hold_reasons.UNCERTAIN_LOCATION
     if not location and draft.schedule.start and may_have_missed_location(draft):
         yield hold_reasons.UNCERTAIN_LOCATION

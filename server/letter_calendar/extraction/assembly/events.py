@@ -9,7 +9,13 @@ from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.hold_reasons import UNKNOWN_ZONE, check_clock_change, hold_event
 from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.schedules.schedule import Schedule
-from letter_calendar.extraction.types import ChangeKind, Evidence, EvidenceField, ExtractedEvent, HoldReason
+from letter_calendar.extraction.types import (
+    ChangeKind,
+    Evidence,
+    EvidenceField,
+    ExtractedEvent,
+    HoldReason,
+)
 from letter_calendar.extraction.vocabulary.time_cues import DOORS_CUE
 
 ONE_DAY = timedelta(days=1)
@@ -32,7 +38,14 @@ def assemble_event(draft: Draft, account_zone: ZoneInfo) -> ExtractedEvent:
         previous_start=_compute_previous_start(draft, zone),
         evidence=tuple(_list_evidence(draft)),
     )
-    return hold_event(event, [*list_hold_reasons(draft), *check_clock_change(start), *_check_summer_time(schedule, start)])
+    return hold_event(
+        event,
+        [
+            *list_hold_reasons(draft),
+            *check_clock_change(start),
+            *_check_summer_time(schedule, start),
+        ],
+    )
 
 
 def _check_summer_time(schedule: Schedule, start: date | datetime) -> list[HoldReason]:

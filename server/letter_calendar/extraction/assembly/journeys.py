@@ -79,9 +79,15 @@ def _add_arrival(schedule: Schedule, leg_times: list[ClassifiedTime]) -> Schedul
     if start is None or start.mention.duration or schedule.end:
         return schedule
     later = (item for item in leg_times if item.span.start > start.span.start)
-    arrival = next((item for item in later if item.role is not TimeRole.UNRELATED), None)
+    arrival = next(filter(_may_be_arrival, later), None)
     rivals = tuple(item for item in schedule.rivals if item is not arrival)
     return replace(schedule, end=arrival, rivals=rivals, alternatives=())
+
+
+def _may_be_arrival(item: ClassifiedTime) -> bool:
+    is_stop_line = not item.sentence.is_prose and not item.sentence.text.endswith(".")
+    is_cued = item.cue.startswith(("arriv", "land"))
+    return is_cued or (is_stop_line and item.role is TimeRole.PLAIN and not item.mention.duration)
 
 
 def _read_labelled_route(leg: list[Sentence]) -> Route | None:

@@ -8,16 +8,18 @@ import re
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.names import read_name, split_parts
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_place
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_place
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.titles.line_names import COMPANION
 from letter_calendar.extraction.vocabulary.location_cues import REMOTE_EVENT
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 from letter_calendar.extraction.vocabulary.time_cues import TIME_CUE
+from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
 # How many sentences on either side of the date are examined.
 RADIUS = 2
 
+PERSON_BEFORE = re.compile(r"\b(?:with|dr|mr|mrs|ms|miss|year|grade)\.? (?:[\w.'-]+ ){0,2}\Z")
 PLACE_PREPOSITION = re.compile(r"\b(?:at|in|outside|(?<=[\x01\x02] )from) ")
 
 
@@ -36,6 +38,8 @@ def may_have_missed_location(draft: Draft) -> bool:
         return _has_unused_place(draft.scope.anchor.sentence, draft)
     # A letter or a flyer nearly always names a place, so none means that it was misread.
     if draft.scope.analysis.passage.is_document:
+        return True
+    if any(map(is_address, draft.scope.sentences)) or _has_unused_proper_noun(draft):
         return True
     body = [
         item for item in close if not (item.is_signature or item.is_greeting or item.is_subject)
@@ -59,6 +63,17 @@ def _has_unused_place(sentence: Sentence, draft: Draft) -> bool:
     )
 
 
+def _has_unused_proper_noun(draft: Draft) -> bool:
+    """Whether the date's own clause has a capitalized word, other than a person's name."""
+    clause = draft.scope.anchor.clause
+    words = clause.list_words()[1:] if draft.scope.anchor.sentence.is_prose else []
+    return any(
+        word.is_proper and word.text not in STOP_WORDS and not _is_used(word, draft)
+        for word in words
+        if not PERSON_BEFORE.search(word.get_text_before(30)) and not word.original.isupper()
+    )
+
+
 def _is_used(name: Excerpt, draft: Draft) -> bool:
     used = [draft.title.excerpt, draft.location.span if draft.location else None]
     return any(name.overlaps(bounds) for bounds in used if bounds)
@@ -70,8 +85,14 @@ def _is_unused_name(part: Excerpt, sentence: Sentence, draft: Draft) -> bool:
         return False
     words = list_content_words(TIME_CUE.sub("", part.text))
     # In an entry's own line, even "staffroom" in lower case can be the place.
-    is_in_entry = sentence is draft.scope.anchor.sentence and not sentence.is_prose and draft.location is None
-    if not (part.is_capitalized or is_in_entry) or all(map(NOTICE_WORD.fullmatch, words)) or find_event_nouns(part):
+    is_in_entry = (
+        sentence is draft.scope.anchor.sentence and not sentence.is_prose and draft.location is None
+    )
+    if (
+        not (part.is_capitalized or is_in_entry)
+        or all(map(NOTICE_WORD.fullmatch, words))
+        or find_event_nouns(part)
+    ):
         return False
     is_mostly_names = len(part.list_content_words()) * 2 > len(part.list_words())
     return not sentence.is_prose or (part.start > sentence.start and is_mostly_names)

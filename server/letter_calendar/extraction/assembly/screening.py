@@ -6,10 +6,11 @@ from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.roles.changes import find_change
+from letter_calendar.extraction.titles.candidates import list_distinctive_words
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
 from letter_calendar.extraction.vocabulary.date_cues import FALLBACK_OPENING, PERIOD_START_BEFORE
-from letter_calendar.extraction.roles.changes import find_change
 
 # With no time either, a date whose best title scores less is only mentioned in passing.
 MIN_UNTIMED_TITLE_SCORE = 5.0
@@ -30,7 +31,9 @@ class Screening:
             is_concrete = title.has_event_noun or draft.location is not None
             return draft.schedule.start is not None and title.is_confident and is_concrete
         anchor = draft.scope.anchor
-        is_own_change = draft.change_kind and (draft.scope.is_sole or anchor.date.is_new_value or find_change(anchor.sentence))
+        is_own_change = draft.change_kind and (
+            draft.scope.is_sole or anchor.date.is_new_value or find_change(anchor.sentence)
+        )
         return bool(draft.schedule.start or is_own_change) or _is_untimed_event(draft)
 
 
@@ -61,18 +64,21 @@ def _is_promotion(analysis: Analysis) -> bool:
 def _is_untimed_event(draft: Draft) -> bool:
     scope, title = draft.scope, draft.title
     mention, sentence = scope.anchor.mention, scope.anchor.sentence
-    if scope.anchor.end:
-        return True
-    if mention.first_date == scope.analysis.passage.reference_date and not mention.last_date:
+    is_one_day = not (scope.anchor.end or mention.last_date or draft.series)
+    is_today = mention.first_date == scope.analysis.passage.reference_date
+    starts_period = PERIOD_START_BEFORE.search(scope.analysis.get_text_before(mention.span))
+    if is_one_day and (is_today or starts_period):
         return False
-    if not (mention.last_date or draft.series) and PERIOD_START_BEFORE.search(scope.analysis.get_text_before(mention.span)):
-        return False
-    if sentence.get_label_kind(mention.span.start):
+    if scope.anchor.end or sentence.get_label_kind(mention.span.start):
         return True
     is_named = title.score >= MIN_UNTIMED_TITLE_SCORE
     if scope.is_sole:
         return is_named or (sentence.is_prose and mention.is_weekday_confirmed)
-    is_named_by_subject = (
-        title.excerpt is None or scope.analysis.get_sentence(title.excerpt).is_subject
-    )
-    return is_named and not (is_named_by_subject and sentence.is_prose)
+    return is_named and not (sentence.is_prose and _is_named_by_subject_alone(draft))
+
+
+def _is_named_by_subject_alone(draft: Draft) -> bool:
+    title, scope = draft.title, draft.scope
+    is_from_subject = title.excerpt is None or scope.analysis.get_sentence(title.excerpt).is_subject
+    own_words = list_distinctive_words(scope.anchor.sentence.text)
+    return is_from_subject and own_words.isdisjoint(list_distinctive_words(title.text))

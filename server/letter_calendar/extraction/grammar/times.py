@@ -22,6 +22,7 @@ from letter_calendar.extraction.patterns import (
     search_before,
 )
 from letter_calendar.extraction.types import TextSpan
+from letter_calendar.extraction.vocabulary.time_cues import ARRIVAL_TERMS, START_TERMS
 
 MINUTES_PER_DAY = 2 * MINUTES_PER_HALF_DAY
 # Without am or pm, an earlier hour than this is in the afternoon: nobody meets at 3 at night.
@@ -37,10 +38,10 @@ RANGE_LINK = re.compile(
 ARRIVAL_LINK = re.compile(r" for (?:an? )?")
 # 2 or 3pm
 ALTERNATIVE_LINK = re.compile(r",? (?:or|and|&) ")
-PREPOSITION_BEFORE = compile_ending(
-    r"""at, @, from, between, around, about, until, till, til, by, say, for(?: an?)?, times?, starts?
-    starting, kick[ -]?off, ko, doors, doors open, meet, arrive, departs?, finish, ends?"""
-)
+PREPOSITION_BEFORE = compile_ending(rf"""
+    at, @, from, between, around, about, until, till, til, by, say, for(?: an?)?, times?
+    doors open, finish, ends?{START_TERMS}{ARRIVAL_TERMS}
+""")
 HOUR_PREPOSITION_BEFORE = compile_ending(
     "at, @, (?:come|over|round|there) for, (?:finish\\w*|done|out|back|home|over) by, around, at about, at around, until, till, til"
 )
@@ -150,7 +151,11 @@ def _is_time(clock: Clock, text: str) -> bool:
         or (text[start - 2 : start - 1].isalpha() and _is_identifier(text, start))
     ):
         return False
-    return clock.form is ClockForm.EXPLICIT or bool(DATE_AFTER.match(text, end)) or _has_time_context(text, start, allows_cell=True)
+    return (
+        clock.form is ClockForm.EXPLICIT
+        or bool(DATE_AFTER.match(text, end))
+        or _has_time_context(text, start, allows_cell=True)
+    )
 
 
 def _is_identifier(text: str, start: int) -> bool:

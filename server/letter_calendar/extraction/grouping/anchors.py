@@ -67,7 +67,11 @@ def _group_lists(dates: list[ClassifiedDate]) -> list[list[ClassifiedDate]]:
     for previous, item in pairwise(dates):
         link = item.sentence.slice(previous.span.end, item.span.start)
         is_move = previous.mention is item.superseded or item.mention is previous.superseded
-        if is_move or LIST_LINK.fullmatch(link.text) or _is_restated(previous.mention, item.mention):
+        if (
+            is_move
+            or LIST_LINK.fullmatch(link.text)
+            or _is_restated(previous.mention, item.mention)
+        ):
             lists[-1].append(item)
         else:
             lists.append([item])

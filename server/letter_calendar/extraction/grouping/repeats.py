@@ -27,7 +27,9 @@ def is_repeat(anchor: Anchor, original: Anchor, day_count: int, analysis: Analys
         return True
     start_times = {get_start_time(anchor), get_start_time(original)} - {None}
     # An item that names only one day and time is about one event, whatever its headings say.
-    return len(start_times) <= 1 and (day_count == 1 or not _is_distinct(anchor, original, analysis))
+    return len(start_times) <= 1 and (
+        day_count == 1 or not _is_distinct(anchor, original, analysis)
+    )
 
 
 def _is_weekday_of(anchor: Anchor, original: Anchor) -> bool:
@@ -60,8 +62,6 @@ def _is_distinct(first: Anchor, second: Anchor, analysis: Analysis) -> bool:
         return first_words.isdisjoint(second_words)
     is_in_one_list = abs(first.sentence.index - second.sentence.index) <= MAX_ENTRY_DISTANCE
     return is_in_one_list and first_words != second_words
-
-
 
 
 def _list_heading_words(anchor: Anchor, analysis: Analysis) -> set[str]:

@@ -30,7 +30,9 @@ def select_anchors(
     selected: list[Anchor] = []
     for anchor in sorted(events, key=_rank_by_detail):
         matches = (
-            index for index, item in enumerate(selected) if is_repeat(anchor, item, day_count, analysis)
+            index
+            for index, item in enumerate(selected)
+            if is_repeat(anchor, item, day_count, analysis)
         )
         if (index := next(matches, None)) is not None:
             repeats = (*selected[index].repeats, anchor)[:MAX_REPEAT_COUNT]

@@ -154,7 +154,9 @@ def _can_start_undated(
     recurrence: RecurrenceMention, sentence: Sentence, analysis: Analysis
 ) -> bool:
     """A routine that an item mentions in passing is not an event; one that it is about is."""
-    if len(analysis.dates) >= MIN_NEWSLETTER_DATE_COUNT or not (sentence.has_time or sentence.is_labelled):
+    if len(analysis.dates) >= MIN_NEWSLETTER_DATE_COUNT or not (
+        sentence.has_time or sentence.is_labelled
+    ):
         return False
     today = analysis.passage.reference_date
     has_dated_event = any(

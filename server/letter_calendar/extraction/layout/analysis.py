@@ -120,5 +120,9 @@ def _is_in_recurrence(mention: DateMention, recurrences: list[RecurrenceMention]
 def _exclude_full_stop(span: TextSpan, text: str) -> TextSpan:
     """The last period of "7 p.m." also ends the sentence when a capitalized word follows."""
     next_letters = text[span.end : span.end + 5].lstrip()[:3]
-    is_next_sentence = next_letters[:1].isalpha() and next_letters.istitle() and next_letters.lower() not in WEEKDAY_ABBREVIATIONS
+    is_next_sentence = (
+        next_letters[:1].isalpha()
+        and next_letters.istitle()
+        and next_letters.lower() not in WEEKDAY_ABBREVIATIONS
+    )
     return TextSpan(span.start, span.end - (text[span.end - 1] == "." and is_next_sentence))

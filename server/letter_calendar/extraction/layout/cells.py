@@ -91,7 +91,11 @@ def _split_row(line: Excerpt, labels: list[str], column_labels: list[str]) -> li
         return list(map(_create_cell, values[1::2], labels[::2]))
     if first_kind and first_kind is not LabelKind.OTHER:
         return [_create_cell(line.slice(values[1].start), labels[0])]
-    if len(values) == 2 and EVENT_NOUN.fullmatch(labels[0]) and not values[1].search(VALUE_CHARACTER):
+    if (
+        len(values) == 2
+        and EVENT_NOUN.fullmatch(labels[0])
+        and not values[1].search(VALUE_CHARACTER)
+    ):
         return [Cell(values[1], labels[0], LabelKind.TITLE)]
     if line.text[0] in LOCATION_SYMBOLS:
         return [_create_cell(line.slice(values[1].start), "where")]

@@ -14,7 +14,9 @@ MAX_WRAP_COLUMN = 100
 MIN_CONTINUED_LENGTH = 35
 
 # "... will be held on"
-OPEN_ENDING = re.compile(r" (?:on|at|in|of|to|the|a|an|and|or|for|from|by|is|be|our|your|with|room)\Z")
+OPEN_ENDING = re.compile(
+    r" (?:on|at|in|of|to|the|a|an|and|or|for|from|by|is|be|our|your|with|room)\Z"
+)
 # "- item", "2. item" or "Venue: "
 ENTRY_START = re.compile(r"[^\w\s(\"'\x00]|\d\d?[.)] |[a-z][\w' /&-]{0,25}: ")
 # "Sat 12 June" or "9:00"
@@ -37,7 +39,9 @@ class Line:
     @property
     def is_dated_entry(self) -> bool:
         """Whether this is like "AGM - Wed 24 Feb, 7.30pm": dated, and not part of a sentence."""
-        is_fragment = SENTENCE_WORDS.isdisjoint(self.folded.split()) and not self.original[:1].islower()
+        is_fragment = (
+            SENTENCE_WORDS.isdisjoint(self.folded.split()) and not self.original[:1].islower()
+        )
         return is_fragment and TEMPORAL.search(self.folded) is not None
 
 
@@ -93,4 +97,9 @@ def _is_in_list(lines: list[Line], index: int) -> bool:
     if following.starts_with_date:
         others = [line, *lines[index + 2 : index + 3]]
         return any(other.starts_with_date for other in others)
-    return index > 0 and line.is_dated_entry and lines[index - 1].is_dated_entry and not following.original[:1].islower()
+    return (
+        index > 0
+        and line.is_dated_entry
+        and lines[index - 1].is_dated_entry
+        and not following.original[:1].islower()
+    )

@@ -20,6 +20,8 @@ from letter_calendar.extraction.vocabulary.words import (
 MAX_SENTENCE_LENGTH = 600
 # A line with more words is a sentence even if it has no pronoun or auxiliary verb.
 MAX_FRAGMENT_WORD_COUNT = 16
+# With a full stop, fewer words make a sentence: "Bring your seeds to the hall on Friday."
+MAX_STOPPED_WORD_COUNT = 8
 MAX_GREETING_WORD_COUNT = 8
 MAX_SIGN_OFF_LENGTH = 25
 # A "Thanks!" nearer the top than this opens the message rather than closing it.
@@ -143,7 +145,10 @@ def _ends_sentence(mark: Excerpt, line: Excerpt) -> bool:
 
 def _is_prose(piece: Excerpt) -> bool:
     words = WORD.findall(PARENTHESIS.sub("", piece.text))
-    if len(words) > MAX_FRAGMENT_WORD_COUNT:
+    is_imperative = (
+        piece.text.endswith(".") and len(words) > MAX_STOPPED_WORD_COUNT and ": " not in piece.text
+    )
+    if len(words) > MAX_FRAGMENT_WORD_COUNT or is_imperative:
         return True
     return not SENTENCE_WORDS.isdisjoint(words) and not _is_title_case(piece.original)
 

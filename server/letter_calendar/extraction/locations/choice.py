@@ -24,7 +24,10 @@ from letter_calendar.extraction.locations.candidates import (
 )
 from letter_calendar.extraction.locations.fragments import OPEN_KINDS, find_fragments
 from letter_calendar.extraction.locations.labels import find_labelled
-from letter_calendar.extraction.locations.prepositions import find_after_prepositions
+from letter_calendar.extraction.locations.prepositions import (
+    find_addresses,
+    find_after_prepositions,
+)
 from letter_calendar.extraction.vocabulary import location_cues
 from letter_calendar.extraction.vocabulary.venue_nouns import INSTITUTION, PREMISES_NOUN, VENUE_NOUN
 
@@ -101,10 +104,16 @@ def _find_candidates(text: Excerpt, sentence: Sentence, scope: Scope) -> Iterato
         return
     if online := text.search(location_cues.ONLINE_VENUE):
         yield create_location(text.slice_match(online), ONLINE_SCORE)
-    for found in [*find_after_prepositions(text, is_own), *find_fragments(text, sentence, scope)]:
+    for found in [
+        *find_after_prepositions(text, is_own),
+        *(find_addresses(text) if sentence.is_prose else ()),
+        *find_fragments(text, sentence, scope),
+    ]:
         place = extend_over_lines(extend_in_line(found.name, text.end), scope.analysis)
         rest = place.slice(found.name.end)
-        is_confirmed = found.score >= VAGUE_SCORE and (has_street(rest) or (rest.search(VENUE_NOUN) and not rest.search(INSTITUTION)))
+        is_confirmed = found.score >= VAGUE_SCORE and (
+            has_street(rest) or (rest.search(VENUE_NOUN) and not rest.search(INSTITUTION))
+        )
         if not place.match(location_cues.ADDRESSEE):
             yield create_location(place, CONFIRMED_SCORE if is_confirmed else found.score)
 

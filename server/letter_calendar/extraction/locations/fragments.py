@@ -25,7 +25,12 @@ from letter_calendar.extraction.locations.candidates import (
 )
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
-from letter_calendar.extraction.vocabulary.venue_nouns import INSTITUTION, ROOM_CODE, VAGUE_VENUE, VENUE_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import (
+    INSTITUTION,
+    ROOM_CODE,
+    VAGUE_VENUE,
+    VENUE_NOUN,
+)
 from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
 # A position is slightly weaker evidence than a preposition, and much weaker for an unknown name.
@@ -33,6 +38,8 @@ VENUE_PENALTY = 0.25
 NAME_PENALTY = 1.0
 PARENTHESIS_PENALTY = 1.0
 INSTITUTION_PENALTY = 2.0
+# "Adam Hall" can be a person, but "423 Seavy Street" is a place.
+ADDRESS_BONUS = 0.5
 # Above the greeting or in the subject, a place is more often the sender than the venue.
 LETTERHEAD_PENALTY = 3.0
 # Fields whose value can go on to name a place: "When: 7pm, Town Hall".
@@ -60,8 +67,10 @@ class Position:
 
 def find_fragments(text: Excerpt, sentence: Sentence, scope: Scope) -> Iterator[ScoredName]:
     is_own = sentence is scope.anchor.sentence
-    if is_button(sentence) or sentence.text.endswith(":") or (
-        sentence.is_prose and not (is_own or text.has_time or is_address(text))
+    if (
+        is_button(sentence)
+        or sentence.text.endswith(":")
+        or (sentence.is_prose and not (is_own or text.has_time or is_address(text)))
     ):
         return
     for index, part in enumerate(split_parts(text)):
@@ -76,7 +85,12 @@ def find_fragments(text: Excerpt, sentence: Sentence, scope: Scope) -> Iterator[
             is_below_time=is_whole_line and _is_below_time(sentence, scope),
         )
         if _is_venue(place, position):
-            yield ScoredName(place, VENUE_SCORE - _penalize_venue(place, sentence, scope))
+            yield ScoredName(
+                place,
+                VENUE_SCORE
+                + ADDRESS_BONUS * is_address(place)
+                - _penalize_venue(place, sentence, scope),
+            )
         elif score := _score_name(place, position, text, scope):
             yield ScoredName(place, score)
 
@@ -105,7 +119,9 @@ def _is_venue(place: Excerpt, position: Position) -> bool:
     noun = place.text.removeprefix("the ")
     if VAGUE_VENUE.fullmatch(noun):
         return False
-    if VENUE_NOUN.fullmatch(noun) and not (position.follows_time or position.is_below_time or position.follows_name):
+    if VENUE_NOUN.fullmatch(noun) and not (
+        position.follows_time or position.is_below_time or position.follows_name
+    ):
         return False
     if position.is_below_time and place.is_capitalized and place.search(VENUE_NOUN):
         return not find_event_nouns(place) or is_place(place)
@@ -119,7 +135,12 @@ def _penalize_venue(place: Excerpt, sentence: Sentence, scope: Scope) -> float:
     is_letterhead = is_above_greeting or sentence.is_subject
     is_aside = place.get_text_before(1) == "("
     is_institution = place.search(INSTITUTION) is not None and not is_address(place)
-    return VENUE_PENALTY + INSTITUTION_PENALTY * is_institution + LETTERHEAD_PENALTY * is_letterhead + PARENTHESIS_PENALTY * is_aside
+    return (
+        VENUE_PENALTY
+        + INSTITUTION_PENALTY * is_institution
+        + LETTERHEAD_PENALTY * is_letterhead
+        + PARENTHESIS_PENALTY * is_aside
+    )
 
 
 def _score_name(name: Excerpt, position: Position, text: Excerpt, scope: Scope) -> float | None:

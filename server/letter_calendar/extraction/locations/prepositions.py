@@ -15,7 +15,12 @@ from letter_calendar.extraction.locations.candidates import (
 )
 from letter_calendar.extraction.vocabulary import location_cues
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
-from letter_calendar.extraction.vocabulary.venue_nouns import ROOM_CODE, VAGUE_VENUE, VENUE_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import (
+    ROOM_CODE,
+    STREET_ADDRESS,
+    VAGUE_VENUE,
+    VENUE_NOUN,
+)
 
 # These say where something is, so even an unknown name after them is a place.
 LOCATIVE_LEADS = {"at", "@", "visit", "visiting", "venue is", "address is"}
@@ -34,6 +39,7 @@ VENUE_WORD_BONUS = 1.5
 UNKNOWN_CASE_PENALTY = 1.5
 # "at the Spring Fair" names an event.
 EVENT_NAME_PENALTY = 5.0
+BARE_ADDRESS_SCORE = VENUE_SCORE - 1
 ERRAND_PENALTY = 4.0
 PARENTHESIS_PENALTY = 3.0
 # The words that say what a place is for are within this many characters before it.
@@ -61,6 +67,14 @@ def find_after_prepositions(text: Excerpt, is_own: bool) -> Iterator[ScoredName]
             place = name.slice(match.end()) if is_relative and not name.is_capitalized else name
             before = text.slice(max(text.start, match.start() - ERRAND_WINDOW), match.end()).text
             yield ScoredName(place, score - _penalize_context(before, is_own))
+
+
+def find_addresses(text: Excerpt) -> Iterator[ScoredName]:
+    """Find a street address whatever leads up to it: "Ours is 14 Bay Street"."""
+    for match in text.find_all(STREET_ADDRESS):
+        if is_address(address := text.slice_match(match)):
+            before = text.slice(max(text.start, address.start - ERRAND_WINDOW), address.start).text
+            yield ScoredName(address, BARE_ADDRESS_SCORE - _penalize_context(before, is_own=False))
 
 
 def _score_name(name: Excerpt, lead: str, is_own: bool) -> float | None:

@@ -24,7 +24,8 @@ NAME_JOINTS = {": ", " - "}
 # The "[members] " that a mailing list puts before a subject.
 LIST_TAGS = re.compile(r"(?:\[[^\]\n]{1,40}\] ?)+(?=\S)")
 VENUE_LINK = re.compile(r" (?:at|in|@|on|from) ")
-COMPANION = re.compile(r"with |w/")
+# A part that names a person: "with Brian", "Dr Helen Pappas"
+COMPANION = re.compile(r"with |w/|(?:dr|mr|mrs|ms|miss|prof)\.? [\w'-]+(?: [\w-]+)?\Z")
 
 
 def read_line_name(line: Excerpt, is_prose: bool = False) -> Excerpt | None:

@@ -87,7 +87,9 @@ def _find_labelled(scope: Scope) -> Iterator[Title]:
                 # In the column "Event", even "Robot Lab" is a name.
                 place_like = cell.value.trim() if is_own and is_place(cell.value) else None
                 if name := read_line_name(cell.value, sentence.is_prose) or place_like:
-                    is_loose = cell.label in LOOSE_LABELS and not is_own and not find_event_nouns(name)
+                    is_loose = (
+                        cell.label in LOOSE_LABELS and not is_own and not find_event_nouns(name)
+                    )
                     yield create_title(name, DETAIL_SCORE if is_loose else score)
 
 

@@ -95,7 +95,11 @@ def extend_complement(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
         return phrase.slice(end=nouns[-1].end()) if nouns and not has_determiner else phrase
     if link[1] in {"on", "about"} and is_place(name):
         return phrase
-    is_topic = (link[1] == "on" and phrase.search(TOPICAL_NOUN)) or link[1] in {"against", "about"} or (link[1] == "to" and has_determiner)
+    is_topic = (
+        (link[1] == "on" and phrase.search(TOPICAL_NOUN))
+        or link[1] in {"against", "about"}
+        or (link[1] == "to" and has_determiner)
+    )
     return phrase.slice(end=name.end) if is_topic or name.is_capitalized else phrase
 
 

@@ -98,6 +98,12 @@ def _build_noun_phrase(noun: Excerpt, text: Excerpt, names: list[Excerpt]) -> Ph
             phrase, PhraseKind.GENERIC if phrase == noun else PhraseKind.MODIFIED, is_introduced
         )
     is_modifier = is_followed_by_noun(core) and not (noun.is_proper or is_introduced)
+    if (
+        is_modifier
+        and (head := read_name(text.slice(core.end)))
+        and not head.match(title_cues.NON_TITLE_HEAD)
+    ):
+        phrase = core.slice(end=head.list_words()[0].end)
     is_setting = core.start == noun.start and core.get_text_before(7) == "at the "
     return Phrase(
         phrase, PhraseKind.WEAK if is_modifier or is_setting else PhraseKind.SPECIFIC, is_introduced
@@ -123,7 +129,10 @@ def _is_verb(noun: Excerpt, modified: ModifiedNoun, is_introduced: bool) -> bool
 
 def _is_venue(noun: Excerpt, core: Excerpt) -> bool:
     """Tell "at the Bowling Club" and "Festival Theatre" from the events that they are named for."""
-    if title_cues.TIME_AND_PLACE_BEFORE.search(core.get_text_before(15)) and noun.original.islower():
+    if (
+        title_cues.TIME_AND_PLACE_BEFORE.search(core.get_text_before(15))
+        and noun.original.islower()
+    ):
         return True
     is_expected = title_cues.PLACE_BEFORE.search(core.get_text_before(15)) is not None
     return (is_expected or core.end > noun.end) and is_place(core, is_expected)

@@ -11,13 +11,21 @@ from letter_calendar.extraction.titles.candidates import (
     Title,
     list_distinctive_words,
 )
+from letter_calendar.extraction.titles.flyers import is_flyer
 from letter_calendar.extraction.titles.line_names import read_line_name
 from letter_calendar.extraction.titles.lines import WHOLE_SUBJECT_SCORE
-from letter_calendar.extraction.vocabulary.event_nouns import BOOKING_NOUN, SPECIALTY
+from letter_calendar.extraction.vocabulary.event_nouns import (
+    BOOKING_NOUN,
+    SPECIALTY,
+    TRANSACTION_NOUN,
+)
 from letter_calendar.extraction.vocabulary.title_cues import STAY_START
 
 # A shorter word of the subject, such as "Jo", can be in the body by chance.
 MIN_NAME_LENGTH = 3
+# A phrase that scores less is too far from the date to say what the event is.
+MIN_KIND_SCORE = 5.0
+MAX_KIND_WORD_COUNT = 5
 
 
 def qualify_title(
@@ -34,7 +42,11 @@ def qualify_title(
         title = _expand_word(title, candidates, scope)
     if not list_distinctive_words(title.text):
         title = _add_party(title, location, scope)
-    elif not title.is_confident and not title.has_event_noun:
+    elif (
+        not title.has_event_noun
+        and not is_flyer(scope)
+        and (scope.is_sole_topic or not title.is_confident)
+    ):
         title = _add_kind(title, candidates)
     if anchor.date.role is DateRole.DEADLINE and "deadline" not in title.text.lower():
         return replace(title, text=f"Deadline: {title.text}")
@@ -44,7 +56,9 @@ def qualify_title(
 def _expand_word(title: Title, candidates: list[Title], scope: Scope) -> Title:
     """Replace the one word "Party" with a line that has it and says more, or add the subject."""
     word = title.text.lower()
-    names = [item for item in candidates if not item.is_from_prose and item.score > WHOLE_SUBJECT_SCORE]
+    names = [
+        item for item in candidates if not item.is_from_prose and item.score > WHOLE_SUBJECT_SCORE
+    ]
     if lines := [item for item in names if " " in item.text and word in item.text.lower().split()]:
         return replace(max(lines, key=lambda item: len(item.text)), score=title.score)
     subject = scope.analysis.sentences[0]
@@ -75,13 +89,20 @@ def _add_party(title: Title, location: Location | None, scope: Scope) -> Title:
 
 
 def _add_kind(title: Title, candidates: list[Title]) -> Title:
-    """Turn the bare subject "Wills" into "Appointment: Wills"."""
-    kinds = [
-        item
-        for item in candidates
-        if item.has_event_noun
-        and not list_distinctive_words(item.text)
-        and item.text.lower() not in f"event {title.text.lower()}"
-    ]
+    """Say what kind of event a bare name is: "Thesis defence: Road Salt", "Appointment: Wills"."""
+    kinds = [item for item in candidates if _can_be_kind(item, title)]
     kind = max(kinds, key=lambda item: item.score, default=None)
-    return replace(title, text=f"{kind.text}: {title.text}") if kind else title
+    if kind is None or list_distinctive_words(title.text) & list_distinctive_words(kind.text):
+        return title
+    joined = f"{kind.text}: {title.text}"
+    if len(joined) > MAX_TITLE_LENGTH or len(kind.text.split()) > MAX_KIND_WORD_COUNT:
+        return replace(title, score=min(title.score, MIN_KIND_SCORE))
+    return replace(title, text=joined)
+
+
+def _can_be_kind(candidate: Title, title: Title) -> bool:
+    text = candidate.text.lower()
+    if not candidate.has_event_noun or text in title.text.lower() or TRANSACTION_NOUN.search(text):
+        return False
+    is_generic = not list_distinctive_words(text)
+    return not title.is_confident if is_generic else candidate.score >= MIN_KIND_SCORE

@@ -26,7 +26,7 @@ RECORD_BEFORE = compile_ending(r"\w+ed (?:on|at)")
 ACCOUNT_WORDS = compile_terms(r"""
     direct debit, auto-?pay, (?:will|to) be (?:charged|billed|debited|taken|collected from)
     subscription, auto-?renew\w*, will renew, renews, your (?:free )?(?:bill|statement|plan|trial)
-    interest rate, prices? (?:will )?(?:rise|increase|change|go up), terms of (?:service|use)
+    interest rate, prices? (?:will )?(?:rise|increase|change|go up|begin|start|apply), terms of (?:service|use)
     password, sign-?in, log-?in attempt, points, next (?:payment|billing), minimum payment
     your balance
 """)
@@ -45,7 +45,7 @@ CLOSING_SUBJECT = (
     r"|poll|voting|consultation|window|form|sign-?ups?|portal)"
 )
 DEADLINE_BEFORE = compile_ending(rf"""
-    (?:by|before|no later than|until|till|through|thru)(?: the)?(?: \x02+)?(?: on)?
+    (?:by|before|no later than|until|till|through|thru)(?: the)?(?: \x02+(?: \w+ time)?)?(?: on)?
     by (?:the )?(?:end|close) of(?: \w+)?(?: on)?, (?:due|overdue)(?: date| back| in)?(?: is| on)?
     (?:deadline|closing date|cut-?off|last (?:date|chance|day to))[^.\x01]*, rsvp, r\.s\.v\.p\.?
     {CLOSING_SUBJECT}(?: will)? (?:closes?|opens?)(?: at)?(?: \x02+)?(?: on)?

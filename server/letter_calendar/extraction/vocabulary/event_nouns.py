@@ -37,7 +37,7 @@ FAMILY_NOUNS = r"""
 """
 SPORT_NOUNS = r"""
     tournament, tourney, championship, semi-?final, quarter-?final, playoff, scrimmage, regatta
-    try-?out, trial, training, marathon, triathlon, fun run, 5k, 10k, parkrun, \w+-?a-?thon, plunge
+    try-?out, trial, training, marathon, triathlon, fun run, \d\d?k, parkrun, \w+-?a-?thon, plunge
     hike, ramble, camp, camping, swimming, skating, bowling, yoga, pilates, ballet, gymnastics
     karate, judo, football, soccer, netball, basketball, rugby, cricket, tennis, golf, hockey
     volleyball, baseball, softball, lacrosse, badminton, (?:5|five)[ -]a[ -]side, climbing, zumba
@@ -58,7 +58,7 @@ WORK_NOUNS = r"""
     interview, webinar, seminar, workshop, masterclass, conference, summit, symposium, colloquium
     convention, expo, hackathon, sprint, roundtable, q&a, lecture, keynote, agm, egm, all-hands
     town hall meeting, offsite, stand-?up, retro, retrospective, demo, briefing, onboarding
-    1:1, 1-2-1, one[ -](?:to|on)[ -]one, appraisal, hearing, mediation, jury (?:duty|service), deposition, defen[cs]e
+    1:1, 1-2-1, one[ -](?:to|on)[ -]one, post-?mortem, appraisal, hearing, mediation, jury (?:duty|service), deposition, defen[cs]e
 """
 SPECIFIC = join_terms(
     SCHOOL_NOUNS
@@ -106,7 +106,11 @@ VERB_LIKE_NOUN = re.compile(
     + "s?"
 )
 # What these are "on" is their topic: "talk on swifts".
-TOPICAL_NOUN = re.compile(r"(?:talk|workshop|seminar|session|lecture|presentation|meeting|webinar)\Z")
+TOPICAL_NOUN = re.compile(
+    r"(?:talk|workshop|seminar|session|lecture|presentation|meeting|webinar)\Z"
+)
+# These add nothing to an event's name.
+TRANSACTION_NOUN = re.compile(r"\b(?:event|booking|reservation)\b")
 # With the name of its venue, one of these is a whole title.
 BOOKING_NOUN = re.compile(r"appointment|reservation|booking|table|practice|match|game")
 # On its own and away from the date, this is what an event serves or includes.

@@ -33,7 +33,7 @@ LABEL_TERMS = {
         original(?:ly)?, previous(?:ly)?, new, was, now, deadline, due, rsvp(?: by)?
     """,
     LabelKind.TIME: r"""
-        (?:\w+ )?(?:show)?times?, (?:\w+ )?(?:window|slot), ko, k\.o\.?, kick[ -]?off, finish(?:es)?, meet
+        (?:\w+ )?(?:show)?times?, (?:\w+ )?(?:window|slot)(?: \(\w+\))?, ko, k\.o\.?, kick[ -]?off, finish(?:es)?, meet
         depart(?:s|ure|ing)?, arriv(?:es?|al|ing), doors(?: open)?, hours, boarding, leaves?
     """,
     LabelKind.DURATION: r"duration, length, run(?:ning)? ?time",

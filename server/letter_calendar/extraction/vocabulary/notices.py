@@ -16,7 +16,7 @@ NOTICE_TERMS = r"""
     admission, all, rsvp, tbc, home, away, morning, afternoon, evening, onwards, ko, kick-off, meet
     outbound, outward, inbound, agenda, edition, featuring, presents, r(?:oun)?d, wk, enrol+ment
     quote, first, second, third, share, permission, form, venue, location, where, when, what, title
-    itinerary, week, month, term, coming, soon, approx, online, \d+, \S*\d\d\d\S*
+    (?:utc|gmt)\S*, window, from, itinerary, week, month, term, coming, soon, approx, online, \d+, \S*\d\d\d\S*
 """
 NOTICE_WORD = re.compile(f"{join_terms(NOTICE_TERMS)}|{MONTH}")
 
@@ -42,7 +42,9 @@ SUFFIX_TERMS = r"""
 """
 NOTICE_SUFFIX = re.compile(rf" {join_terms(SUFFIX_TERMS)}(?: (?:#|no\.? |ref )?\w*\d[\w-]*)?\Z")
 
-PERIODICAL = compile_terms(r"newsletter, bulletin, digest, notes, notices, news, round-?up, this week")
+PERIODICAL = compile_terms(
+    r"newsletter, bulletin, digest, notes, notices, news, round-?up, this week"
+)
 # How buttons, credits and order lines start.
 BUTTON_LABEL = compile_opening(r"""
     track, view, manage, add to, get (?:directions|tickets|the), download, reserve, confirm, click

@@ -36,6 +36,10 @@ APPOSITION = re.compile(
 )
 # "match against Eastmere", "trip to the zoo"
 COMPLEMENT_LINK = re.compile(r" (with|w/|against|vs?\.?|versus|to|for|of|on|about|and|&) ")
+# "Concert tickets" is about the concert.
+NON_TITLE_HEAD = compile_terms(
+    r"ticket, date, time, reminder, confirmation, booking, venue, slot, day"
+)
 # "at the Bowling Club"
 PLACE_BEFORE = re.compile(r"\b(?:at|in|outside) (?:the |our )?\Z")
 # "at 1.30pm at our Preston workshop"

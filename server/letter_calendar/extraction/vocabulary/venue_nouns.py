@@ -22,7 +22,7 @@ INDOOR_NOUNS = r"""
     church, chapel, cathedral, abbey, minster, basilica, priory, temple, synagogue, mosque, gurdwara
     congregation, sanctuary, undercroft, crypt, vestry, rectory, crematorium, parish, house, home
     manor, castle, palace, villa, cottage, cabin, hostel, motel, clubhouse, boathouse, club, complex
-    aquarium, observatory, planetarium, conservatory, winery, brewery, pub, bar, tavern, arms
+    aquarium, observatory, planetarium, conservatory, winery, brewery, pub, (?<!cash )(?<!open )bar, tavern, arms
     taproom, diner, pizzeria, bakery, shop, store, mall, station, airport, terminal, depot, mill
     warehouse, ymca, legion, exchange, venue, rink, pool, baths, velodrome, sportsplex, lanes
 """
