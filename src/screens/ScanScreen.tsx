@@ -44,7 +44,7 @@ export const ScanScreen = () => {
         <ScanResult
           sourceItemId={scan.sourceItemId}
           isUndone={scan.phase === 'undone'}
-          calendarId={chosenCalendarId}
+          calendarId={scan.calendarId}
           onClose={closeScan}
         />
       ) : (

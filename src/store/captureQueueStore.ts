@@ -26,6 +26,10 @@ export interface QueuedCapture {
   failure?: UploadFailure
 }
 
+/** Whether the capture is uploaded without the user: it is neither a draft nor refused. */
+export const isSentAutomatically = ({ isDraft, failure }: QueuedCapture) =>
+  !isDraft && failure?.isTemporary !== false
+
 interface CaptureQueueState {
   captures: QueuedCapture[]
   /** Appends `capture`, in place of any earlier version with its key. */

@@ -4,6 +4,7 @@ import type { LocalFile } from '@/services'
 /** The scan that the Scan screen follows. Any other reports its result in a toast. */
 export interface ActiveScan {
   idempotencyKey: string
+  calendarId: string | null
   firstFile: LocalFile | null
   phase: 'uploading' | 'reading' | 'finished' | 'undone'
   /** Set once the server has the scan. */

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import {
   createCalendar,
+  createDeferred,
   createErrorResponse,
   createFreeMe,
   createMe,
@@ -8,6 +9,7 @@ import {
   createScanResult,
   createSourceItemDetail,
   pressButton,
+  submitSignIn,
 } from '@/testing'
 import { createScanApp, getSentKeys, openScan, scanWithCamera } from '@/testing/scanSteps'
 
@@ -29,15 +31,9 @@ const captureRefused = async (refusal = holdRefusal) => {
   await openScan(app)
   await scanWithCamera()
   await waitFor(() => expect(app.server.getRequests('POST /scan')).toHaveLength(1))
-  await screen.findByText(/Not sent yet|Sign in to carry on|will be sent when you sign in/)
+  await screen.findByText(/Not sent yet|will be sent when you sign in/)
   app.server.on('POST /scan', createScanResult())
   return app
-}
-
-const signIn = async () => {
-  fireEvent.changeText(await screen.findByLabelText('Email'), 'sam@example.com')
-  fireEvent.changeText(screen.getByLabelText('Password'), 'password')
-  await pressButton('Sign in')
 }
 
 describe('an offline capture', () => {
@@ -116,7 +112,7 @@ describe('after an expired session, a capture', () => {
   test('is uploaded when its account signs in again', async () => {
     await captureRefused(expiry)
 
-    await signIn()
+    submitSignIn()
 
     expect(await screen.findByText('Added to Family')).toBeOnTheScreen()
   })
@@ -125,7 +121,8 @@ describe('after an expired session, a capture', () => {
     const app = await captureRefused(expiry)
     app.server.on('GET /me', createMe({ id: 'user-2' }))
 
-    await signIn()
+    submitSignIn()
+    await screen.findByText('Family')
     await app.navigate('Tabs', { screen: 'ScanTab' })
 
     await screen.findByText('Snap a letter or flyer')
@@ -143,6 +140,27 @@ describe('a refused capture', () => {
 
     expect(await screen.findByText(HOLD_REASON)).toBeOnTheScreen()
     expect(getSentKeys(app)).toHaveLength(1)
+  })
+
+  test('waits for the user when the hourly limit is reached', async () => {
+    await captureRefused(createErrorResponse(429, { code: 'too_many_requests' }))
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen()
+  })
+
+  test("is reported while the next scan's progress is on screen", async () => {
+    const app = createScanApp()
+    const replies = [createDeferred<Response>(), createDeferred<Response>()]
+    const [firstReply] = replies
+    app.services.uploader.respond = () => replies.shift()!.promise
+    await openScan(app)
+    await scanWithCamera()
+    await pressButton('Continue in background')
+    await pressButton('Photo library')
+
+    firstReply?.resolve(holdRefusal.clone())
+
+    expect(await screen.findByText(/A scan wasn't added/)).toBeOnTheScreen()
   })
 
   test('can be sent to another calendar', async () => {

@@ -13,7 +13,7 @@ import { SOURCE_KINDS } from '@/features/review/utils/sourceKinds'
 import { useDateFormat } from '@/hooks/useDateFormat'
 import { useServices } from '@/services'
 import { useAppContext, useIsOnline } from '@/store/AppContext'
-import type { QueuedCapture } from '@/store/captureQueueStore'
+import { isSentAutomatically, type QueuedCapture } from '@/store/captureQueueStore'
 import { radius, spacing } from '@/theme'
 import type { Calendar } from '@/types/api'
 import { formatCount } from '@/utils/formatCount'
@@ -24,7 +24,7 @@ import { FilePreview } from './FilePreview'
 
 const THUMBNAIL_SIZE = 44
 
-const describeWait = ({ failure }: QueuedCapture, isOnline: boolean) => {
+const describeDelay = ({ failure }: QueuedCapture, isOnline: boolean) => {
   if (!isOnline) {
     return "It will be sent when you're back online."
   }
@@ -72,7 +72,7 @@ export const QueuedCaptureRow = ({ capture, calendars }: Props) => {
   const confirmDiscard = async () => {
     const isConfirmed = await dialogs.confirm({
       title: 'Discard this scan?',
-      message: "It hasn't been read, so nothing from it is in your calendars.",
+      message: "It will be deleted from this phone and won't be sent.",
       confirmLabel: 'Discard',
       isDestructive: true,
     })
@@ -92,9 +92,9 @@ export const QueuedCaptureRow = ({ capture, calendars }: Props) => {
             {targetName ? `${title} for ${targetName}` : title}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {refusal || isDraft || progress !== null
-              ? `Scanned ${timestamp}`
-              : `${timestamp} · ${describeWait(capture, isOnline)}`}
+            {isSentAutomatically(capture) && progress === null
+              ? `${timestamp} · ${describeDelay(capture, isOnline)}`
+              : `Scanned ${timestamp}`}
           </AppText>
         </View>
         <IconButton

@@ -9,10 +9,13 @@ import { ScannedEventRow } from './ScannedEventRow'
 /** An item's events, grouped by what became of them. */
 export const ScanOutcomes = ({ outcomes }: { outcomes: Outcome[] }) => {
   const pendingReviews = usePendingReviews()
-  const getHeading = ({ reviewId, message }: Outcome) => {
-    const isPending = pendingReviews.data?.some(({ id }) => id === reviewId) ?? true
-    return reviewId && !isPending && !pendingReviews.hasMore ? 'Reviewed' : message
-  }
+  // Only a complete and current list shows that a review is no longer pending.
+  const isReviewed = (reviewId: string) =>
+    !pendingReviews.error &&
+    !pendingReviews.hasMore &&
+    pendingReviews.data?.every(({ id }) => id !== reviewId)
+  const getHeading = ({ reviewId, message }: Outcome) =>
+    reviewId && isReviewed(reviewId) ? 'Reviewed' : message
   const isAdded = (outcome: Outcome) => outcome.kind === 'added'
   const sortedOutcomes = [...outcomes.filter(isAdded), ...outcomes.filter(item => !isAdded(item))]
   const headings = [...new Set(sortedOutcomes.map(getHeading))]

@@ -21,7 +21,7 @@ const getAdvice = ({ errorCode }: SourceItemDetail) =>
 interface Props {
   sourceItemId: string
   isUndone: boolean
-  /** Where an event that is added by hand goes. */
+  /** The scan's target, which "Add manually" also uses. */
   calendarId: string | null
   onClose: () => void
 }

@@ -2,14 +2,8 @@ import { useState } from 'react'
 import { Card } from '@/components/Card'
 import { ChoiceSheet } from '@/components/ChoiceSheet'
 import { ListRow } from '@/components/ListRow'
+import { describeRestriction } from '@/features/calendars/utils/describeRestriction'
 import type { Calendar } from '@/types/api'
-
-const getRestriction = (calendar: Calendar) => {
-  if (calendar.canEdit) {
-    return undefined
-  }
-  return calendar.status === 'on_hold' ? 'On hold' : 'Read-only'
-}
 
 interface Props {
   calendars: Calendar[]
@@ -36,7 +30,7 @@ export const ScanTargetRow = ({ calendars, target, onSelect }: Props) => {
         choices={calendars.map(calendar => ({
           value: calendar.id,
           label: calendar.name,
-          detail: getRestriction(calendar),
+          detail: describeRestriction(calendar),
           dotColor: calendar.color,
         }))}
         selectedValue={target?.id}

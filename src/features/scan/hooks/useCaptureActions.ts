@@ -12,10 +12,10 @@ export const useCaptureActions = () => {
   return {
     /** Queues a stored capture for upload. Online, the Scan screen follows it. */
     submitCapture: (capture: QueuedCapture, firstFile: LocalFile | null) => {
-      const { idempotencyKey } = capture
+      const { idempotencyKey, calendarId } = capture
       const isOnline = selectIsOnline(connectionStore.getState())
       scanStore.setState({
-        activeScan: isOnline ? { idempotencyKey, firstFile, phase: 'uploading' } : null,
+        activeScan: isOnline ? { idempotencyKey, calendarId, firstFile, phase: 'uploading' } : null,
         fileError: null,
       })
       addCapture({ ...capture, isDraft: false, failure: undefined })

@@ -78,7 +78,8 @@ export const useCaptureUploads = () => {
     }
     services.haptics.trigger('error')
     invalidate(['me', 'calendars'])
-    if (!isScanVisible()) {
+    // Another scan's progress or result covers the list that gives the reason.
+    if (!isScanVisible() || scanStore.getState().activeScan) {
       showToast({ message: "A scan wasn't added. Open Scan to see why.", isError: true })
     }
   }

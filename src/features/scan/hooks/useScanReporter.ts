@@ -69,7 +69,9 @@ export const useScanReporter = () => {
         // The result screen finds in this list which of the item's events are still pending.
         await cache.invalidate(['reviews'])
         cache.setData(getSourceItemKey(item.id), item)
-        showResult(scan, item)
+        if (!signal.aborted) {
+          showResult(scan, item)
+        }
       }
     } catch (error) {
       closeActiveScan(scan.idempotencyKey)

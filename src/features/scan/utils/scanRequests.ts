@@ -1,6 +1,6 @@
 import { milliseconds } from 'date-fns'
 import type { Api, ApiClient } from '@/api/client'
-import { ApiError, getErrorMessage, OfflineError, UserFacingError } from '@/api/errors'
+import { ApiError, getErrorMessage, hasStatus, OfflineError, UserFacingError } from '@/api/errors'
 import { loadSourceItem } from '@/features/review/hooks/useSourceItem'
 import type { CaptureStorage, Services, UploadRequest } from '@/services'
 import type { QueuedCapture, UploadFailure } from '@/store/captureQueueStore'
@@ -9,7 +9,7 @@ import type { Schemas, SourceItemDetail } from '@/types/api'
 /** Allows for ten pages on a slow mobile connection, and for the server's wait for the result. */
 const UPLOAD_TIMEOUT_MS = milliseconds({ minutes: 10 })
 
-export const RESULT_POLL_INTERVAL_MS = 1_500
+const RESULT_POLL_INTERVAL_MS = 1_500
 
 class MissingFileError extends UserFacingError {
   constructor() {
@@ -45,10 +45,14 @@ export const uploadCapture = async (
   return response.json()
 }
 
-/** A 401 is temporary because the same request succeeds after the user signs in again. */
+/**
+ * A 401 is temporary because the same request succeeds after the user signs in again. A 429 is not:
+ * the scan limit lasts up to an hour, and every retry would upload the files again.
+ */
 const isTemporaryError = (error: unknown) =>
   error instanceof OfflineError ||
-  (error instanceof ApiError && (error.status >= 500 || [401, 429].includes(error.status)))
+  hasStatus(error, 401) ||
+  (error instanceof ApiError && error.status >= 500)
 
 const getErrorCode = (error: unknown) => {
   if (error instanceof ApiError) {

@@ -1,16 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import {
   createCalendar,
-  createDeferred,
   createErrorResponse,
-  createEventFields,
   createFreeMe,
-  createOutcome,
-  createReview,
-  createReviewDetail,
-  createReviewPage,
-  createScanResult,
-  createSourceItemDetail,
   pressButton,
   returnToForeground,
 } from '@/testing'
@@ -28,14 +20,6 @@ const heldSchool = createCalendar({
   holdReason: HOLD_REASON,
   readOnlyReason: HOLD_REASON,
   canEdit: false,
-})
-const heldOutcome = createOutcome({
-  id: 'outcome-2',
-  kind: 'review',
-  message: 'Waiting in Review',
-  fields: createEventFields({ title: 'Book swap' }),
-  eventId: null,
-  reviewId: 'review-1',
 })
 
 const chooseTarget = async (name: RegExp) => {
@@ -200,138 +184,5 @@ describe('a bad file', () => {
     await pressButton('Photo library')
 
     expect(screen.getByText(/That file couldn't be opened/)).toBeOnTheScreen()
-  })
-})
-
-describe('a running scan', () => {
-  const startUpload = async () => {
-    const app = createScanApp()
-    const response = createDeferred<Response>()
-    app.services.uploader.respond = () => response.promise
-    await openScan(app)
-    await pressButton('Photo library')
-    await screen.findByText('Uploading…')
-    const reportProgress = (fraction: number) =>
-      act(() => app.services.uploader.requests[0]?.onProgress?.(fraction))
-    const finish = () => response.resolve(new Response(JSON.stringify(createScanResult())))
-    return { reportProgress, finish }
-  }
-
-  test('shows its upload progress', async () => {
-    const { reportProgress } = await startUpload()
-
-    reportProgress(0.4)
-
-    expect(screen.getByLabelText('Upload progress')).toHaveAccessibilityValue({ now: 40 })
-  })
-
-  test('shows that it is being read once it is fully sent', async () => {
-    const { reportProgress } = await startUpload()
-
-    reportProgress(1)
-
-    expect(screen.getByText('Reading…')).toBeOnTheScreen()
-  })
-
-  test('still offers Undo after it was sent to the background', async () => {
-    const { finish } = await startUpload()
-    await pressButton('Continue in background')
-
-    finish()
-
-    expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen()
-  })
-
-  test('is polled until the server has read it', async () => {
-    const app = createScanApp()
-    const replies = [createSourceItemDetail({ status: 'processing', outcomes: [] })]
-    app.server
-      .on('POST /scan', createScanResult({ status: 'processing' }))
-      .on('GET /source-items/{source_item_id}', () => replies.shift() ?? createSourceItemDetail())
-    await openScan(app)
-
-    await pressButton('Photo library')
-
-    expect(await screen.findByText('Added to Family')).toBeOnTheScreen()
-  })
-})
-
-describe('the result', () => {
-  const scanItem = async (item = createSourceItemDetail()) => {
-    const app = createScanApp()
-    app.server
-      .on('GET /source-items/{source_item_id}', item)
-      .on('GET /reviews', createReviewPage([createReview()]))
-      .on('GET /reviews/{review_id}', createReviewDetail())
-    await openScan(app)
-    await pressButton('Photo library')
-    return app
-  }
-
-  test('shows the added event with its location', async () => {
-    await scanItem()
-
-    expect(await screen.findByText('Oakfield Village Hall')).toBeOnTheScreen()
-  })
-
-  test('is removed by Undo', async () => {
-    const app = await scanItem()
-
-    await pressButton('Undo')
-
-    expect(await screen.findByText(/^Undone\. /)).toBeOnTheScreen()
-    expect(screen.queryByText('Winter Fair')).not.toBeOnTheScreen()
-    expect(app.server.getRequests('POST /source-items/{source_item_id}/undo')).toHaveLength(1)
-  })
-
-  test('stays when Undo fails', async () => {
-    const app = await scanItem()
-    app.server.on('POST /source-items/{source_item_id}/undo', createErrorResponse(500))
-
-    await pressButton('Undo')
-
-    await screen.findByText('Request failed')
-    expect(screen.getByText('Winter Fair')).toBeOnTheScreen()
-  })
-
-  test('opens Review Detail when its one event is held', async () => {
-    const app = await scanItem(createSourceItemDetail({ outcomes: [heldOutcome] }))
-
-    await waitFor(() =>
-      expect(app.getCurrentRoute()).toMatchObject({
-        name: 'ReviewDetail',
-        params: { reviewId: 'review-1' },
-      }),
-    )
-  })
-
-  test('tells added events from those that wait', async () => {
-    await scanItem(createSourceItemDetail({ outcomes: [heldOutcome, createOutcome()] }))
-
-    await screen.findByText('Added to Family: 1 event, 1 more in Review')
-    expect(screen.getByRole('heading', { name: 'Added to Family' })).toBeOnTheScreen()
-    expect(screen.getByRole('heading', { name: 'Waiting in Review' })).toBeOnTheScreen()
-  })
-
-  test('names a duplicate and offers no Undo', async () => {
-    const duplicate = createOutcome({ kind: 'duplicate', message: 'Already in Family' })
-    await scanItem(createSourceItemDetail({ outcomes: [duplicate] }))
-
-    await screen.findByText('Already in Family')
-    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen()
-  })
-
-  test('without a date leads to the editor', async () => {
-    const app = await scanItem(
-      createSourceItemDetail({ status: 'failed', error: 'No date found', outcomes: [] }),
-    )
-    await screen.findByText('No date found.')
-
-    await pressButton('Add manually')
-
-    expect(app.getCurrentRoute()).toMatchObject({
-      name: 'EventEditor',
-      params: { sourceItemId: 'source-1' },
-    })
   })
 })
