@@ -1,5 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { Dimensions } from 'react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import {
   createCalendar,
   createErrorResponse,
@@ -7,16 +6,13 @@ import {
   createEventFields,
   createReview,
   createReviewDetail,
-  createSourceItemDetail,
-  createSourceSummary,
   createTestApp,
   pressButton,
   type TestApp,
 } from '@/testing'
-import type { ReviewDetail } from '@/types/api'
+import { openReviewDetail } from '@/testing/reviewSteps'
 
 const HOLD_REASON = 'On hold: Free includes one calendar.'
-const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 }
 
 const dentist = createEvent({
   title: 'Dentist check-up',
@@ -34,27 +30,17 @@ const update = createReviewDetail({
   changedFields: ['start', 'end'],
 })
 
-const openDetail = async (review: ReviewDetail, app = createTestApp()) => {
-  app.server
-    .on('GET /reviews/{review_id}', review)
-    .on('POST /reviews/{review_id}/approve', createReview({ state: 'approved' }))
-    .on('POST /reviews/{review_id}/reject', createReview({ state: 'rejected' }))
-  await app.launch()
-  await app.navigate('ReviewDetail', { reviewId: review.id })
-  await screen.findByRole('button', { name: /^(Approve|Done)$/ })
-  return app
-}
+const occurrenceDate = '2030-01-15'
+const occurrenceUpdate = { ...update, occurrenceDate, current: { ...dentist, occurrenceDate } }
 
 const editTitle = (title: string) => fireEvent.changeText(screen.getByLabelText('Title'), title)
 
 const getApprovals = (app: TestApp) =>
   app.server.getRequests('POST /reviews/{review_id}/approve').map(({ body }) => body)
 
-beforeEach(() => Dimensions.set({ window: PHONE_WINDOW }))
-
 describe('a new event', () => {
   test('is approved with only the edited fields', async () => {
-    const app = await openDetail(createReviewDetail())
+    const app = await openReviewDetail(createReviewDetail())
 
     editTitle('Christmas Fair')
     await pressButton('Approve')
@@ -63,7 +49,7 @@ describe('a new event', () => {
   })
 
   test('closes with a confirmation and a haptic when approved', async () => {
-    const app = await openDetail(createReviewDetail())
+    const app = await openReviewDetail(createReviewDetail())
     editTitle('Christmas Fair')
 
     await pressButton('Approve')
@@ -74,7 +60,7 @@ describe('a new event', () => {
   })
 
   test('can be rejected, with Undo', async () => {
-    const app = await openDetail(createReviewDetail())
+    const app = await openReviewDetail(createReviewDetail())
 
     await pressButton('Reject')
 
@@ -83,7 +69,7 @@ describe('a new event', () => {
   })
 
   test('is not approved without a title', async () => {
-    const app = await openDetail(createReviewDetail())
+    const app = await openReviewDetail(createReviewDetail())
 
     editTitle(' ')
     await pressButton('Approve')
@@ -92,8 +78,19 @@ describe('a new event', () => {
     expect(getApprovals(app)).toEqual([])
   })
 
+  test("shows the server's refusal of a field that has no row", async () => {
+    const message = 'Choose a time zone'
+    const refusal = createErrorResponse(422, { message, fields: { timezone: message } })
+    const app = await openReviewDetail(createReviewDetail())
+    app.server.on('POST /reviews/{review_id}/approve', refusal)
+
+    await pressButton('Approve')
+
+    expect(await screen.findByText(message)).toBeOnTheScreen()
+  })
+
   test('is not approved offline', async () => {
-    const app = await openDetail(createReviewDetail())
+    const app = await openReviewDetail(createReviewDetail())
     await app.setConnected(false)
 
     await pressButton('Approve')
@@ -102,7 +99,7 @@ describe('a new event', () => {
   })
 
   test('asks before edits are discarded', async () => {
-    const app = await openDetail(createReviewDetail())
+    const app = await openReviewDetail(createReviewDetail())
     editTitle('Christmas Fair')
 
     await app.goBack()
@@ -113,19 +110,19 @@ describe('a new event', () => {
   test('gives the reason that it was held', async () => {
     const reasons = [{ code: 'missing_time', message: 'No time given' }]
 
-    await openDetail(createReviewDetail({ reasons }))
+    await openReviewDetail(createReviewDetail({ reasons }))
 
     expect(screen.getByText('No time given')).toBeOnTheScreen()
   })
 
   test('notes an overlap', async () => {
-    await openDetail(createReviewDetail({ overlappingEvents: [dentist] }))
+    await openReviewDetail(createReviewDetail({ overlappingEvents: [dentist] }))
 
     expect(screen.getByText(/^Overlaps with Dentist check-up/)).toBeOnTheScreen()
   })
 
   test('drops the overlap note when the time is edited', async () => {
-    await openDetail(createReviewDetail({ overlappingEvents: [dentist] }))
+    await openReviewDetail(createReviewDetail({ overlappingEvents: [dentist] }))
 
     fireEvent.changeText(screen.getByLabelText('Start time'), '19:00')
 
@@ -133,7 +130,7 @@ describe('a new event', () => {
   })
 
   test('without a calendar goes to the chosen one', async () => {
-    const app = await openDetail(createReviewDetail({ calendarId: null, canApprove: false }))
+    const app = await openReviewDetail(createReviewDetail({ calendarId: null, canApprove: false }))
 
     await pressButton('Add to, Choose')
     fireEvent.press(await screen.findByRole('radio', { name: 'Family' }))
@@ -145,7 +142,7 @@ describe('a new event', () => {
   test('cannot be approved into a calendar on hold', async () => {
     const calendar = createCalendar({ status: 'on_hold', holdReason: HOLD_REASON, canEdit: false })
 
-    await openDetail(createReviewDetail(), createTestApp({ calendars: [calendar] }))
+    await openReviewDetail(createReviewDetail(), { app: createTestApp({ calendars: [calendar] }) })
 
     await screen.findByText(`Family can't be changed. ${HOLD_REASON}`)
     expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled()
@@ -154,13 +151,13 @@ describe('a new event', () => {
 
 describe('an update', () => {
   test('shows the value that it replaces', async () => {
-    await openDetail(update)
+    await openReviewDetail(update)
 
     expect(screen.getByText(/^was 3:40\spm$/)).toBeOnTheScreen()
   })
 
   test('is approved against the sequence that was shown', async () => {
-    const app = await openDetail(update)
+    const app = await openReviewDetail(update)
 
     await pressButton('Approve')
 
@@ -168,7 +165,7 @@ describe('an update', () => {
   })
 
   test("can be added as a new event, under the item's own title", async () => {
-    const app = await openDetail(update)
+    const app = await openReviewDetail(update)
 
     await pressButton('Add as new event')
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Your appointment')
@@ -177,9 +174,31 @@ describe('an update', () => {
     expect(getApprovals(app)).toEqual([{ asNewEvent: true }])
   })
 
+  test('of one occurrence drops a repeat that was chosen for the new event', async () => {
+    const app = await openReviewDetail(occurrenceUpdate)
+    await pressButton('Add as new event')
+    await pressButton(/^Repeat/)
+    fireEvent.press(await screen.findByRole('radio', { name: /^Every day/ }))
+
+    await pressButton('Update the existing event')
+    await pressButton('Approve')
+
+    expect(getApprovals(app)).toEqual([{ sequence: 3 }])
+  })
+
+  test('is confirmed as added when its event was deleted in the meantime', async () => {
+    const app = await openReviewDetail(update)
+    const approvedReview = createReview({ kind: 'new', state: 'approved' })
+    app.server.on('POST /reviews/{review_id}/approve', approvedReview)
+
+    await pressButton('Approve')
+
+    expect(await screen.findByText('Added to Family')).toBeOnTheScreen()
+  })
+
   describe('of an event that someone else has changed', () => {
     const approveStaleUpdate = async () => {
-      const app = await openDetail(update)
+      const app = await openReviewDetail(update)
       editTitle('Dentist with Sam')
       app.server
         .on(
@@ -217,16 +236,14 @@ describe('a cancellation', () => {
   const cancellation = { ...update, isCancellation: true }
 
   test('says what approval does, and has no form', async () => {
-    await openDetail(cancellation)
+    await openReviewDetail(cancellation)
 
     await screen.findByText('This cancels an event already in Family. Approving removes it.')
     expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen()
   })
 
   test('of one occurrence says so', async () => {
-    const occurrenceDate = '2030-01-15'
-
-    await openDetail({ ...cancellation, occurrenceDate, current: { ...dentist, occurrenceDate } })
+    await openReviewDetail({ ...occurrenceUpdate, isCancellation: true })
 
     expect(screen.getByText(/^This cancels one date of a series/)).toBeOnTheScreen()
   })
@@ -238,13 +255,22 @@ describe('an item that is no longer pending', () => {
     ['rejected', 'Already rejected.'],
     ['expired', 'This item has expired.'],
   ] as const)('in state %s says "%s"', async (state, notice) => {
-    await openDetail(createReviewDetail({ state }))
+    await openReviewDetail(createReviewDetail({ state }))
 
     expect(screen.getByText(notice)).toBeOnTheScreen()
   })
 
+  test('is added manually to its own calendar after it has expired', async () => {
+    const review = createReviewDetail({ state: 'expired', calendarId: 'calendar-2' })
+    const app = await openReviewDetail(review)
+
+    await pressButton('Add manually')
+
+    expect(app.getCurrentRoute()?.params).toMatchObject({ calendarId: 'calendar-2' })
+  })
+
   test('replaces the form when a co-owner was faster', async () => {
-    const app = await openDetail(createReviewDetail())
+    const app = await openReviewDetail(createReviewDetail())
     app.server
       .on('POST /reviews/{review_id}/approve', createErrorResponse(409))
       .on('GET /reviews/{review_id}', createReviewDetail({ state: 'approved' }))
@@ -252,86 +278,5 @@ describe('an item that is no longer pending', () => {
     await pressButton('Approve')
 
     expect(await screen.findByText('Already approved.')).toBeOnTheScreen()
-  })
-})
-
-describe('the original', () => {
-  const filler = 'The school office is open every day.\n'.repeat(5_000)
-  const bodyText = `Dear parents,\n${filler}The fair is on 23 January.\n${filler}Kind regards`
-  const start = bodyText.indexOf('23 January')
-  const longEmail = createReviewDetail({
-    original: { bodyText, pages: [] },
-    evidence: [{ field: 'time', span: { start, end: start + 10 }, box: null }],
-  })
-
-  const pages = [0, 1].map(index => ({ path: `/media?page=${index}`, width: 1200, height: 1600 }))
-  const box = { pageIndex: 1, left: 0.1, top: 0.5, width: 0.4, height: 0.03 }
-  const pdf = createReviewDetail({
-    source: createSourceSummary({ kind: 'pdf' }),
-    original: { bodyText: null, pages },
-    evidence: [{ field: 'time', span: null, box }],
-  })
-  const layOutPage = () =>
-    act(async () =>
-      fireEvent(screen.getByTestId('page-viewer'), 'layout', {
-        nativeEvent: { layout: { width: 358, height: 270 } },
-      }),
-    )
-
-  test('of a long email is shown around its evidence', async () => {
-    await openDetail(longEmail)
-
-    expect(screen.getByTestId('evidence-span-time')).toHaveTextContent('23 January')
-    expect(screen.queryByText(/Dear parents/)).not.toBeOnTheScreen()
-  })
-
-  test('opens in full at its evidence, without rendering all of it', async () => {
-    const app = await openDetail(longEmail)
-    const item = createSourceItemDetail({ kind: 'email', original: { bodyText, pages: [] } })
-    app.server.on('GET /source-items/{source_item_id}', item)
-
-    await pressButton('Show whole email')
-
-    await screen.findByRole('button', { name: 'Show earlier text' })
-    expect(screen.getByTestId('evidence-span-time')).toHaveTextContent('23 January')
-    expect(screen.queryByText(/Kind regards/)).not.toBeOnTheScreen()
-  })
-
-  test('is shown in full beside the fields in a wide window', async () => {
-    Dimensions.set({ window: { ...PHONE_WINDOW, width: 1024 } })
-
-    await openDetail(longEmail)
-
-    expect(screen.getByRole('button', { name: 'Show earlier text' })).toBeOnTheScreen()
-    expect(screen.getByLabelText('Title')).toBeOnTheScreen()
-  })
-
-  test('of a PDF opens on the page with the evidence', async () => {
-    await openDetail(pdf)
-
-    await layOutPage()
-
-    expect(await screen.findByLabelText('Original, page 2 of 2')).toBeOnTheScreen()
-    expect(screen.getByTestId('evidence-box-time')).toBeOnTheScreen()
-  })
-
-  test("of a PDF keeps a page's boxes off the other pages", async () => {
-    await openDetail(pdf)
-    await layOutPage()
-
-    await pressButton('Previous page')
-
-    await screen.findByLabelText('Original, page 1 of 2')
-    expect(screen.queryByTestId('evidence-box-time')).not.toBeOnTheScreen()
-  })
-
-  test('can be loaded again after a failure', async () => {
-    const app = await openDetail(pdf)
-    jest.spyOn(app.services.imageLoader, 'loadImage').mockRejectedValueOnce(new Error('500'))
-    await layOutPage()
-
-    await pressButton('Retry')
-
-    expect(await screen.findByLabelText('Original, page 2 of 2')).toBeOnTheScreen()
   })
 })

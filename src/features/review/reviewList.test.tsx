@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { addHours, subHours } from 'date-fns'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import {
+  createDeferred,
   createErrorResponse,
   createEventFields,
   createFreeMe,
@@ -213,6 +214,22 @@ describe("one item's events", () => {
     await pressButton('Undo')
 
     expect(await screen.findByText('Fwd: Winter Fair · 2 events')).toBeOnTheScreen()
+  })
+
+  test('return after Undo, apart from one that can no longer be reopened', async () => {
+    const app = await openWithReviews([bookSwap, halfTerm])
+    await pressButton(/^Approve all/)
+    await screen.findByText('Nothing to review.')
+    const slowReply = createDeferred<Review>()
+    app.server.on('POST /reviews/{review_id}/reopen', ({ params }) =>
+      params.review_id === bookSwap.id ? createErrorResponse(409) : slowReply.promise,
+    )
+
+    await pressButton('Undo')
+    app.server.on('GET /reviews', createReviewPage([halfTerm]))
+    slowReply.resolve(halfTerm)
+
+    expect(await screen.findByText('Half term')).toBeOnTheScreen()
   })
 
   test('are approved without the one that must be opened', async () => {

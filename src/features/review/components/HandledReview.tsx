@@ -43,7 +43,10 @@ export const HandledReview = ({ review, state }: Props) => {
   useAnnouncement(NOTICES[state].title)
 
   const addManually = guardOnline(() =>
-    navigation.navigate('EventEditor', { initialFields: review.extracted }),
+    navigation.navigate('EventEditor', {
+      calendarId: review.calendarId ?? undefined,
+      initialFields: review.extracted,
+    }),
   )
   return (
     <ReviewLayout

@@ -20,7 +20,7 @@ import { ReviewNotices } from './ReviewNotices'
 export const PendingReview = ({ review }: { review: ReviewDetail }) => {
   const navigation = useNavigation()
   const reviewForm = useReviewForm(review)
-  const leave = useDiscardGuard(reviewForm.hasEdits)
+  const leave = useDiscardGuard(reviewForm.form.hasChanges)
   // The user may have left while the request was running.
   const goBack = () => navigation.isFocused() && leave(() => navigation.goBack())
   const approval = useApproval(review, reviewForm, goBack)

@@ -75,7 +75,7 @@ interface Props {
 
 /** What the user should know before deciding. */
 export const ReviewNotices = ({ review, reviewForm, readOnlyCalendar }: Props) => {
-  const { form, current, hasEditedTime } = reviewForm
+  const { form, current } = reviewForm
   const { formatTime } = useDateFormat()
   const expiry = describeExpiry(review)
   // These reasons are settled, or repeat the banner about the target event.
@@ -86,7 +86,7 @@ export const ReviewNotices = ({ review, reviewForm, readOnlyCalendar }: Props) =
   ]
   const reasons = review.reasons.filter(({ code }) => !hiddenCodes.includes(code))
   // The server compared the proposed time, so its answer says nothing about an edited one.
-  const overlaps = (hasEditedTime ? [] : review.overlappingEvents).map(
+  const overlaps = ('start' in form.changes ? [] : review.overlappingEvents).map(
     ({ title, start, end }) =>
       `${title} (${formatTime(new Date(start))} – ${formatTime(new Date(end))})`,
   )

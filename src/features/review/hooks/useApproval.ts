@@ -1,8 +1,9 @@
+import { getData } from '@/api/client'
 import { ApiError, OfflineError } from '@/api/errors'
 import { useAction } from '@/api/useAction'
 import { useServices } from '@/services'
 import { useIsOnline, useShowToast } from '@/store/AppContext'
-import type { ReviewDetail } from '@/types/api'
+import type { Review, ReviewDetail } from '@/types/api'
 import {
   APPROVAL_RESOURCES,
   getReviewParams,
@@ -26,8 +27,9 @@ export const useApproval = (
   const showToast = useShowToast()
   const showUndoableToast = useUndoableToast()
 
-  const showConfirmation = () => {
-    if (review.kind === 'new') {
+  // The response has the final kind: an update becomes a new event if its target is deleted.
+  const showConfirmation = ({ kind }: Review) => {
+    if (kind === 'new') {
       showUndoableToast(`Added to ${calendarName}`, [review])
     } else if (review.isCancellation) {
       showToast({ message: `Removed from ${calendarName}` })
@@ -38,15 +40,17 @@ export const useApproval = (
 
   const action = useAction({
     perform: api =>
-      api.POST('/reviews/{review_id}/approve', {
-        params: getReviewParams(review),
-        body: approvalBody,
-      }),
+      getData(
+        api.POST('/reviews/{review_id}/approve', {
+          params: getReviewParams(review),
+          body: approvalBody,
+        }),
+      ),
     invalidates: APPROVAL_RESOURCES,
     errorDisplay: 'inline',
-    onSuccess: () => {
+    onSuccess: approvedReview => {
       haptics.trigger('success')
-      showConfirmation()
+      showConfirmation(approvedReview)
       onApproved()
     },
     onError: error => {
@@ -56,18 +60,26 @@ export const useApproval = (
   })
 
   const describeFailure = () => {
-    // The field with the error may be scrolled out of view.
-    if (Object.keys(form.errors).length > 0) {
-      return 'Check the marked fields.'
-    }
     if (action.error instanceof ApiError && action.error.code === 'stale_sequence') {
       return STALE_EVENT_MESSAGE
     }
-    return action.error instanceof OfflineError && isOnline ? null : action.errorMessage
+    const isReconnected = action.error instanceof OfflineError && isOnline
+    if (action.error && !isReconnected) {
+      return action.errorMessage
+    }
+    // The field with the error may be scrolled out of view.
+    return Object.keys(form.errors).length > 0 ? 'Check the marked fields.' : null
+  }
+
+  const approve = () => {
+    action.clearError()
+    if (form.validate()) {
+      action.run()
+    }
   }
 
   return {
-    approve: () => form.validate() && action.run(),
+    approve,
     isPending: action.isPending,
     errorMessage: describeFailure(),
   }

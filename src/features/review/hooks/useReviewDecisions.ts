@@ -16,12 +16,14 @@ export const useUndoableToast = () => {
   const { haptics } = useServices()
   const showToast = useShowToast()
   const reopen = useAction({
-    perform: (api, reviews: Review[]) =>
-      Promise.all(
-        reviews.map(review =>
-          api.POST('/reviews/{review_id}/reopen', { params: getReviewParams(review) }),
-        ),
-      ),
+    perform: async (api, reviews: Review[]) => {
+      const requests = reviews.map(review =>
+        api.POST('/reviews/{review_id}/reopen', { params: getReviewParams(review) }),
+      )
+      // A failure reloads the lists, so it is thrown only after every request has finished.
+      await Promise.allSettled(requests)
+      await Promise.all(requests)
+    },
     invalidates: APPROVAL_RESOURCES,
     onSuccess: () => {
       haptics.trigger('impact')

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useEventForm } from '@/features/events/hooks/useEventForm'
-import { createDraft, type EventValues, getChanges } from '@/features/events/utils/eventDraft'
+import type { EventValues } from '@/features/events/utils/eventDraft'
 import type { ReviewDetail, Schemas } from '@/types/api'
 
 /** What approval publishes when the user edits nothing. */
@@ -20,16 +20,15 @@ export const useReviewForm = (review: ReviewDetail) => {
   const latestBase = getBaseValues(review, isAddedAsNew)
   const [base, setBase] = useState(latestBase)
   const form = useEventForm(base)
-  const edits = getChanges(createDraft(base), form.draft)
 
   if (JSON.stringify(latestBase) !== JSON.stringify(base)) {
     setBase(latestBase)
-    form.update(createDraft({ ...latestBase, ...edits }))
+    form.rebase(latestBase)
   }
 
   const current = isAddedAsNew ? null : review.current
   const approvalBody: Schemas['Approval'] = {
-    ...edits,
+    ...form.changes,
     ...(isAddedAsNew && { asNewEvent: true }),
     ...(current && { sequence: current.sequence }),
   }
@@ -37,14 +36,13 @@ export const useReviewForm = (review: ReviewDetail) => {
     form,
     /** The event that approval changes. Null when it adds one. */
     current,
-    hasEdits: Object.keys(edits).length > 0,
-    hasEditedTime: 'start' in edits,
     approvalBody,
     isAddedAsNew,
-    /** An update stays in its event's calendar, so a calendar chosen for a new event is reset. */
+    /** Drops the edits that an update has no row for: its calendar, and one occurrence's repeat. */
     toggleAddedAsNew: () => {
+      const { calendarId, rrule } = base
       setIsAddedAsNew(!isAddedAsNew)
-      form.update({ calendarId: review.calendarId })
+      form.update(review.occurrenceDate ? { calendarId, rrule } : { calendarId })
     },
   }
 }

@@ -21,6 +21,12 @@ const summarizeUpdate = (changes: Partial<EventFields>, changedFields: Review['c
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-10T12:00:00Z') }))
 afterEach(() => jest.useRealTimers())
 
+test('an unusable date is not shown', () => {
+  const review = createReview({ reasons: [{ code: 'unusable_date', message: 'Choose the date.' }] })
+
+  expect(summarizeReview(review, dateFormat)).toEqual({ after: 'Date unclear' })
+})
+
 test('a move within the day gives both times', () => {
   expect(summarizeUpdate({ start: '2027-01-12T16:20:00Z' }, ['start'])).toEqual({
     prefix: '12 Jan, ',

@@ -5,7 +5,6 @@ import type { DateFormat } from '@/utils/dateFormat'
 import { isSingleDay, parseApiDate } from '@/utils/eventDates'
 import { formatCount } from '@/utils/formatCount'
 
-const MISSING_TIME_CODE = 'missing_time'
 const EXPIRY_NOTICE_HOURS = 3 * 24
 
 /** A row's second line. An update has `before`, which `after` replaces. */
@@ -48,15 +47,19 @@ const summarizeMove = (
   }
 }
 
+const hasReason = (review: Review, code: string) =>
+  review.reasons.some(reason => reason.code === code)
+
 export const summarizeReview = (review: Review, format: DateFormat): ReviewSummary => {
-  const { current, proposed, changedFields, reasons } = review
+  // The proposal then has the day of its arrival, which is not the event's.
+  if (hasReason(review, 'unusable_date')) {
+    return { after: 'Date unclear' }
+  }
+  const { current, proposed, changedFields } = review
   const start = formatStart(proposed, format)
   if (!current || review.isCancellation) {
     // Nobody expects a time for an event of several days.
-    const lacksTime =
-      proposed.allDay &&
-      isSingleDay(proposed) &&
-      reasons.some(({ code }) => code === MISSING_TIME_CODE)
+    const lacksTime = proposed.allDay && isSingleDay(proposed) && hasReason(review, 'missing_time')
     return { after: lacksTime ? `${start} · no time given` : start }
   }
 
