@@ -29,6 +29,10 @@ class ErrorResponse(ApiModel):
     fields: dict[str, str] | None = Field(None, description="A message per invalid field.")
 
 
+class IdempotencyHeaders(ApiModel):
+    idempotency_key: str | None = Field(None, alias="Idempotency-Key", pattern=r"^[!-~]{1,128}$")
+
+
 def create_field_error(message: str) -> PydanticCustomError:
     return PydanticCustomError("invalid", "{message}", {"message": message})
 

@@ -14,6 +14,7 @@ from letter_calendar.events.schemas import (
     SearchQuery,
 )
 from letter_calendar.events.views import build_event_detail, build_occurrence_views
+from letter_calendar.schemas import IdempotencyHeaders
 
 blueprint = create_private_blueprint("events")
 
@@ -38,10 +39,13 @@ def search_events(query_data: SearchQuery) -> EventPage:
 
 
 @blueprint.post("/calendars/<uuid:calendar_id>/events")
+@blueprint.input(IdempotencyHeaders, location="headers")
 @blueprint.input(NewEvent)
 @blueprint.output(EventDetail, status_code=201)
-def create_event(calendar_id: UUID, json_data: NewEvent) -> EventDetail:
-    event = service.create_event(get_user(), calendar_id, json_data)
+def create_event(
+    calendar_id: UUID, headers_data: IdempotencyHeaders, json_data: NewEvent
+) -> EventDetail:
+    event = service.create_event(get_user(), calendar_id, json_data, headers_data.idempotency_key)
     return build_event_detail(load_calendars(get_user()), event, None)
 
 

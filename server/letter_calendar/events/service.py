@@ -1,7 +1,7 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date
-from uuid import UUID
+from uuid import UUID, uuid4, uuid5
 
 from letter_calendar.accounts.models import User
 from letter_calendar.calendars.access import UserCalendars, lock_calendars
@@ -48,9 +48,20 @@ def get_event(calendars: UserCalendars, event_id: UUID, occurrence_date: date | 
     return event
 
 
-def create_event(user: User, calendar_id: UUID, request: NewEvent) -> Event:
-    calendar = lock_calendars(user).get_writable(calendar_id)
-    return publish_event(user, calendar, build_fields(get_stated_values(request), user.zone.key))
+def create_event(
+    user: User, calendar_id: UUID, request: NewEvent, idempotency_key: str | None = None
+) -> Event:
+    """Add an event. A repeated `idempotency_key` makes the first request's event match this one."""
+    calendars = lock_calendars(user)
+    calendar = calendars.get_writable(calendar_id)
+    fields = build_fields(get_stated_values(request), user.zone.key)
+    event_id = uuid5(user.id, idempotency_key) if idempotency_key else uuid4()
+    if db.session.get(Event, event_id) is None:
+        return publish_event(user, calendar, fields, event_id=event_id)
+    event = get_event(calendars, event_id, None)
+    if (event.calendar_id, dict(event.fields)) != (calendar_id, dict(fields)):
+        edit_event(calendars, event, None, dict(fields), calendar_id)
+    return event
 
 
 def update_event(
@@ -78,12 +89,15 @@ def publish_event(
     calendar: Calendar,
     fields: EventFields,
     *,
+    event_id: UUID | None = None,
     source: EventSource | None = None,
     exceptions: Exceptions | None = None,
     sequence: int = 0,
 ) -> Event:
     """Add an event to a locked, writable calendar."""
-    event = Event(calendar_id=calendar.id, created_by=user.id, sequence=sequence)
+    event = Event(
+        id=event_id or uuid4(), calendar_id=calendar.id, created_by=user.id, sequence=sequence
+    )
     event.fields = fields
     event.exceptions = keep_valid_exceptions(fields, exceptions or {})
     if source:

@@ -21,7 +21,6 @@ from letter_calendar.ingestion.media import read_originals, read_preview
 from letter_calendar.ingestion.schemas import (
     MediaQuery,
     OutcomePage,
-    ScanHeaders,
     ScanResult,
     ScanUpload,
     SourceItemDetail,
@@ -36,6 +35,7 @@ from letter_calendar.ingestion.views import (
 )
 from letter_calendar.openapi import describe_response
 from letter_calendar.pagination import PageQuery
+from letter_calendar.schemas import IdempotencyHeaders
 from letter_calendar.services import get_settings
 
 blueprint = create_private_blueprint("ingestion")
@@ -66,11 +66,11 @@ def convert_oversized_upload(error: RequestEntityTooLarge) -> ResponseReturnValu
     key_func=get_rate_limit_key,
     error_message="That’s a lot of scans in one hour. Try again later.",
 )
-@blueprint.input(ScanHeaders, location="headers")
+@blueprint.input(IdempotencyHeaders, location="headers")
 @blueprint.input(ScanUpload, location="files")
 @blueprint.output(ScanResult)
 @blueprint.doc(responses=describe_response(202, "Still being read", ScanResult))
-def create_scan(headers_data: ScanHeaders, files_data: ScanUpload) -> tuple[ScanResult, int]:
+def create_scan(headers_data: IdempotencyHeaders, files_data: ScanUpload) -> tuple[ScanResult, int]:
     item_id = scans.accept_scan(get_user(), files_data, headers_data.idempotency_key)
     db.session.commit()
     scans.wait_for_worker(item_id)

@@ -20,10 +20,6 @@ class ScanUpload(ApiModel):
     kind: Literal["photo", "camera", "pdf", "screenshot"] = "photo"
 
 
-class ScanHeaders(ApiModel):
-    idempotency_key: str | None = Field(None, alias="Idempotency-Key", pattern=r"^[!-~]{1,128}$")
-
-
 class ScanResult(ApiModel):
     status: ScanStatus = Field(description="`added` wins over `review`, which wins over the rest.")
     source_item_id: UUID
