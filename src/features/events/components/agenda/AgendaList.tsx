@@ -99,6 +99,8 @@ export const AgendaList = ({ agenda, title, header, emptyState, showsCalendarNam
       windowSize={9}
       onEndReached={pages.loadMore}
       keyboardDismissMode="on-drag"
+      // On Android, clipping detaches rows that a layout animation is still moving.
+      removeClippedSubviews={false}
       itemLayoutAnimation={ROW_TRANSITION}
       skipEnteringExitingAnimations
       ListHeaderComponent={
