@@ -180,3 +180,27 @@ describe('series', () => {
     expect((await saveEvent(app))?.body).not.toHaveProperty('rrule')
   })
 })
+
+describe('a series that is on Friday in its own zone and on Saturday on the device', () => {
+  const series = createDentistEvent({
+    start: '2027-01-15T20:00:00-05:00',
+    end: '2027-01-15T21:00:00-05:00',
+    timezone: 'America/New_York',
+    rrule: 'FREQ=WEEKLY',
+  })
+
+  test('keeps Friday when a weekday is added', async () => {
+    const app = await openEditor(series)
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Monday' }))
+
+    expect((await saveEvent(app))?.body).toMatchObject({ rrule: 'FREQ=WEEKLY;BYDAY=MO,FR' })
+  })
+
+  test('names the zone of its weekdays', async () => {
+    await openEditor(series)
+
+    expect(
+      screen.getByText('These days are in New York time, where it starts on Friday.'),
+    ).toBeOnTheScreen()
+  })
+})

@@ -220,3 +220,30 @@ describe('in place of an unreadable item', () => {
     expect(await screen.findByText('Added to Family')).toBeOnTheScreen()
   })
 })
+
+describe('the idempotency key', () => {
+  const listKeys = (app: TestApp) =>
+    app.server.getRequests(CREATE_ROUTE).map(({ headers }) => headers.get('Idempotency-Key'))
+
+  test('is the same when an edited draft is saved again', async () => {
+    const app = await openEditor()
+    app.server.on(CREATE_ROUTE, createErrorResponse(500))
+    await saveEvent(app)
+    enterValue('Title', 'Football training')
+
+    await saveEvent(app)
+
+    const [firstKey] = listKeys(app)
+    expect(listKeys(app)).toEqual([expect.any(String), firstKey])
+  })
+
+  test('differs for the next draft', async () => {
+    const app = await openEditor()
+    await saveEvent(app)
+    await app.navigate('EventEditor', WITH_TITLE)
+
+    await saveEvent(app)
+
+    expect(new Set(listKeys(app)).size).toBe(2)
+  })
+})

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useCalendars } from '@/api/resources'
 import { Screen } from '@/components/Screen'
 import { getDefaultCalendar } from '@/features/calendars/utils/getDefaultCalendar'
@@ -17,10 +18,14 @@ export const NewEventEditor = ({
   initialFields = {},
   sourceItemId,
 }: NewEventParams) => {
-  const { device } = useServices()
+  const { crypto, device } = useServices()
   const calendars = useCalendars().data
   const initialCalendarId = calendarId ?? getDefaultCalendar(calendars)?.id ?? null
-  const form = useEventForm(createNewEventValues(initialFields, initialCalendarId))
+  const form = useEventForm(
+    createNewEventValues(initialFields, initialCalendarId, device.getTimeZone()),
+  )
+  // If a response is lost, the next Save changes the event that the first one created.
+  const [idempotencyKey] = useState(() => crypto.createRandomString())
   const calendar = calendars?.find(({ id }) => id === form.calendarId)
 
   useSubmitEvent({
@@ -28,8 +33,11 @@ export const NewEventEditor = ({
     successMessage: calendar ? `Added to ${calendar.name}` : 'Event added',
     save: async api => {
       await api.POST('/calendars/{calendar_id}/events', {
-        params: { path: { calendar_id: String(form.calendarId) } },
-        body: { ...form.fields, timezone: device.getTimeZone() },
+        params: {
+          path: { calendar_id: String(form.calendarId) },
+          header: { 'Idempotency-Key': idempotencyKey },
+        },
+        body: form.fields,
       })
       if (sourceItemId) {
         // The event is saved, so a failure here must not invite a second Save. The card then stays.

@@ -11,6 +11,7 @@ export const suggestStart = (day: Date): string =>
 export const createNewEventValues = (
   fields: Partial<EventFields>,
   calendarId: string | null,
+  deviceZone: string,
 ): EventValues => {
   const start = fields.start ?? suggestStart(new Date())
   const allDay = !start.includes('T')
@@ -27,6 +28,7 @@ export const createNewEventValues = (
     start,
     end: fields.end ?? defaultEnd,
     allDay,
+    timezone: fields.timezone ?? deviceZone,
     calendarId,
   }
 }

@@ -4,6 +4,13 @@ import { createDraft, findTimeErrors, getChanges, moveStart, switchAllDay } from
 
 const HALF_TERM = { start: '2027-02-15', end: '2027-02-20', allDay: true }
 const LESSON = { start: '2027-01-16T09:00:00Z', end: '2027-01-16T09:30:00Z' }
+/** Starts on Saturday in the device's zone. */
+const NEW_YORK_FRIDAYS = {
+  start: '2027-01-15T20:00:00-05:00',
+  end: '2027-01-15T21:00:00-05:00',
+  timezone: 'America/New_York',
+  rrule: 'FREQ=WEEKLY;BYDAY=FR',
+}
 
 const createTestDraft = (fields: Partial<EventFields>) =>
   createDraft({ ...createEventFields(fields), calendarId: 'calendar-1' })
@@ -64,4 +71,26 @@ test('a blank location is sent as null', () => {
   const original = createTestDraft({ location: 'Leisure centre' })
 
   expect(getChanges(original, { ...original, location: '  ' })).toEqual({ location: null })
+})
+
+test('a rule follows the start to its new day in the zone of the event', () => {
+  const draft = moveStart(createTestDraft(NEW_YORK_FRIDAYS), new Date(2027, 0, 17, 1))
+
+  expect(draft.rrule).toBe('FREQ=WEEKLY;BYDAY=SA')
+})
+
+test('a rule follows an event of another zone to the day shown when it becomes all-day', () => {
+  expect(switchAllDay(createTestDraft(NEW_YORK_FRIDAYS), true).rrule).toBe('FREQ=WEEKLY;BYDAY=SA')
+})
+
+test('a rule can end on the day that the start has in the zone of the event', () => {
+  const draft = createTestDraft({ ...NEW_YORK_FRIDAYS, rrule: 'FREQ=DAILY;UNTIL=20270115' })
+
+  expect(findTimeErrors(draft)).toEqual({})
+})
+
+test("a zone that the phone does not know is read as the device's", () => {
+  const draft = createTestDraft({ ...LESSON, timezone: 'Mars/Gale', rrule: 'FREQ=WEEKLY;BYDAY=SA' })
+
+  expect(moveStart(draft, new Date(2027, 0, 17, 9)).rrule).toBe('FREQ=WEEKLY;BYDAY=SU')
 })

@@ -10,12 +10,13 @@ import type { EventFields } from '@/types/api'
 import { formatApiDate, getLastDay, parseApiDate } from '@/utils/eventDates'
 import { convertAlert } from './alertTimes'
 import { findFirstDay, moveRule } from './repeatRules'
+import { getRuleDay } from './ruleZone'
 
 /** The hour at which an event starts when only its day is known. */
 export const DEFAULT_START_HOUR = 9
 
 /** What the form edits, as the API writes it. */
-export type EventValues = Omit<EventFields, 'timezone'> & { calendarId: string | null }
+export type EventValues = EventFields & { calendarId: string | null }
 
 /** What the form edits, as the screen shows it. */
 export interface EventDraft {
@@ -27,7 +28,9 @@ export interface EventDraft {
   start: Date
   /** For an all-day event this is the last day itself, whereas the API's end is exclusive. */
   end: Date
+  /** Its days are those of `timezone`, whereas the screen shows `start` in the device's zone. */
   rrule: string | null
+  timezone: string
   alertMinutes: number | null
   calendarId: string | null
 }
@@ -46,6 +49,7 @@ export const createDraft = (values: EventValues): EventDraft => {
       ? setHours(getLastDay(values), DEFAULT_START_HOUR + 1)
       : parseApiDate(values.end),
     rrule: values.rrule,
+    timezone: values.timezone,
     alertMinutes: values.alertMinutes,
     calendarId: values.calendarId,
   }
@@ -83,13 +87,14 @@ export const moveStart = (draft: EventDraft, start: Date): EventDraft => {
     ...draft,
     start,
     end: endsBeforeStart(draft) ? draft.end : movedEnd,
-    rrule: draft.rrule && moveRule(draft.rrule, draft.start, start),
+    rrule: draft.rrule && moveRule(draft.rrule, getRuleDay(draft), getRuleDay({ ...draft, start })),
   }
 }
 
 export const switchAllDay = (draft: EventDraft, allDay: boolean): EventDraft => ({
   ...draft,
   allDay,
+  rrule: draft.rrule && moveRule(draft.rrule, getRuleDay(draft), getRuleDay({ ...draft, allDay })),
   alertMinutes: draft.alertMinutes === null ? null : convertAlert(draft.alertMinutes, allDay),
 })
 
@@ -97,7 +102,7 @@ export const switchAllDay = (draft: EventDraft, allDay: boolean): EventDraft => 
 export const findTimeErrors = (draft: EventDraft): DraftErrors => ({
   ...(endsBeforeStart(draft) && { end: 'The end can’t be before the start' }),
   ...(draft.rrule &&
-    !findFirstDay(draft.rrule, draft.start) && {
+    !findFirstDay(draft.rrule, getRuleDay(draft)) && {
       rrule: 'This repeat ends before its first event',
     }),
 })

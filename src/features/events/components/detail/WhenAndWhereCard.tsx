@@ -12,6 +12,7 @@ import type { DateFormat } from '@/utils/dateFormat'
 import { getLastDay, isSingleDay, parseApiDate } from '@/utils/eventDates'
 import { formatCount } from '@/utils/formatCount'
 import { describePattern, describeRepeatEnd } from '../../utils/repeatRules'
+import { describeRuleZone } from '../../utils/ruleZone'
 
 const describeWhen = (event: CalendarEvent, dateFormat: DateFormat) => {
   const { formatDay, formatLongDay, formatTime, formatEventTime } = dateFormat
@@ -39,6 +40,7 @@ export const WhenAndWhereCard = ({ event }: { event: CalendarEvent }) => {
   const { links } = useServices()
   const showToast = useShowToast()
   const { location, rrule } = event
+  const zoneName = rrule && describeRuleZone({ ...event, start: parseApiDate(event.start) })
 
   const openMap = (query: string) =>
     links.openMap(query).catch(() => showToast({ message: 'No maps app found', isError: true }))
@@ -49,7 +51,7 @@ export const WhenAndWhereCard = ({ event }: { event: CalendarEvent }) => {
       {rrule ? (
         <ListRow
           icon={Repeat}
-          title={describePattern(rrule)}
+          title={[describePattern(rrule), zoneName].filter(Boolean).join(' · ')}
           subtitle={describeRepeatEnd(rrule, dateFormat) ?? 'No end date'}
         />
       ) : null}

@@ -16,6 +16,7 @@ import {
   setPattern,
   setWeekdays,
 } from '../../utils/repeatRules'
+import { describeRuleZone, getRuleDay } from '../../utils/ruleZone'
 import { ChoiceField } from './ChoiceField'
 import { PreviousValue } from './PreviousValue'
 import { RepeatEndRows } from './RepeatEndRows'
@@ -33,8 +34,10 @@ const listChoices = (originalRule: string | null) => {
 
 export const RepeatGroup = ({ form, previous }: GroupProps) => {
   const dateFormat = useDateFormat()
-  const { rrule, start } = form.draft
-  const firstDay = rrule && findFirstDay(rrule, start)
+  const { rrule } = form.draft
+  const startDay = getRuleDay(form.draft)
+  const zoneName = rrule && describeRuleZone(form.draft)
+  const firstDay = rrule && findFirstDay(rrule, startDay)
   const changeRule = (rule: string | null) => form.update({ rrule: rule })
 
   return (
@@ -48,11 +51,11 @@ export const RepeatGroup = ({ form, previous }: GroupProps) => {
         />
         {rrule && isWeekly(rrule) && (
           <WeekdayPicker
-            weekdays={getWeekdays(rrule, start)}
+            weekdays={getWeekdays(rrule, startDay)}
             onChange={weekdays => changeRule(setWeekdays(rrule, weekdays))}
           />
         )}
-        {rrule && <RepeatEndRows rule={rrule} start={start} onChange={changeRule} />}
+        {rrule && <RepeatEndRows rule={rrule} start={startDay} onChange={changeRule} />}
       </Card>
       {previous && previous.rrule !== rrule && (
         <PreviousValue
@@ -60,7 +63,12 @@ export const RepeatGroup = ({ form, previous }: GroupProps) => {
           style={styles.note}
         />
       )}
-      {firstDay && !isSameDay(firstDay, start) && (
+      {zoneName && (
+        <Footnote>
+          These days are in {zoneName}, where it starts on {dateFormat.formatLongWeekday(startDay)}.
+        </Footnote>
+      )}
+      {firstDay && !isSameDay(firstDay, startDay) && (
         <Footnote>The first one is on {dateFormat.formatLongDay(firstDay)}.</Footnote>
       )}
       <ErrorText message={form.errors.rrule} style={styles.note} />
