@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native'
+import { OfflineBanner } from '@/components/OfflineBanner'
 import { ResourceView } from '@/components/ResourceView'
 import { Screen } from '@/components/Screen'
 import { ScreenFrame } from '@/components/ScreenFrame'
@@ -25,6 +26,7 @@ export const OriginalScreen = ({ route }: RootScreenProps<'Original'>) => {
   return (
     <ScreenFrame>
       <View style={[styles.content, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
+        <OfflineBanner />
         <OriginalViewer
           source={item}
           original={item.original}
@@ -36,5 +38,5 @@ export const OriginalScreen = ({ route }: RootScreenProps<'Original'>) => {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  content: { flex: 1, gap: spacing.gap, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
 })
