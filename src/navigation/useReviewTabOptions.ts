@@ -9,7 +9,7 @@ const MAX_BADGE_COUNT = 99
 export const useReviewTabOptions = (): BottomTabNavigationOptions => {
   const styles = useStyles()
   const { firstPage } = usePendingReviews()
-  const { pendingCount = 0, cardCount = 0, processingCount = 0 } = firstPage ?? {}
+  const { pendingCount = 0, cardCount = 0 } = firstPage ?? {}
 
   if (pendingCount > 0) {
     return {
