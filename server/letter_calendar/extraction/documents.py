@@ -88,7 +88,7 @@ def _read_document(
 
 
 def _cite_letter_date(event: ExtractedEvent, letter_date: DateMention) -> ExtractedEvent:
-    """ "This Friday" counts from the letter's date, so a misreading of that date must hold it too."""
+    """A near date can be relative to the letter's, so a misreading of that must hold it too."""
     if (get_day(event.start) - letter_date.first_date).days > MAX_RELATIVE_DAY_COUNT:
         return event
     return replace(
@@ -98,22 +98,23 @@ def _cite_letter_date(event: ExtractedEvent, letter_date: DateMention) -> Extrac
 
 def _find_letter_date(text: str, sent_date: date, locale: str) -> DateMention | None:
     head = fold_text(text[:LETTER_HEAD_LENGTH])
-    for mention in find_dates(head, sent_date, locale):
-        is_alone = (
-            LETTER_DATE_LEAD.search(head, 0, mention.span.start)
-            and head[mention.span.end :][:1] in "\n\t"
-        )
-        age = (sent_date - mention.first_date).days
-        # A flyer photographed on the day of its event has today's date too, but no salutation.
-        is_past = 0 < age <= MAX_LETTER_AGE_DAY_COUNT or (age == 0 and SALUTATION.search(head))
-        is_in_row = "\t" in head[: mention.span.start].rsplit("\n", 1)[-1]
-        is_event_row = is_in_row and age > 14 and not SALUTATION.search(head, mention.span.end)
-        if (
-            is_alone
-            and not is_event_row
-            and mention.expression.year
-            and not mention.last_date
-            and is_past
-        ):
-            return mention
-    return None
+    return next(
+        (
+            item
+            for item in find_dates(head, sent_date, locale)
+            if _is_letter_date(item, head, sent_date)
+        ),
+        None,
+    )
+
+
+def _is_letter_date(mention: DateMention, head: str, sent_date: date) -> bool:
+    before, after = head[: mention.span.start], head[mention.span.end :]
+    is_alone = LETTER_DATE_LEAD.search(before) and after[:1] in {"", "\n", "\t"}
+    age = (sent_date - mention.first_date).days
+    is_recent = 0 <= age <= MAX_LETTER_AGE_DAY_COUNT
+    if not is_alone or not is_recent or not mention.expression.year or mention.last_date:
+        return False
+    # A flyer on the day of its event and a calendar's first row look the same, but greet nobody.
+    is_old_row = "\t" in before.rsplit("\n", 1)[-1] and age > MAX_RELATIVE_DAY_COUNT
+    return bool(SALUTATION.search(head)) or not (age == 0 or is_old_row)

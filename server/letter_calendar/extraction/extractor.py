@@ -106,7 +106,7 @@ def _add_documents(
     context: ExtractionContext,
     errors: list[UnreadableItemError],
 ) -> Extraction:
-    """Add each attachment's events, text and pages. One that cannot be read is added to `errors`."""
+    """Add each attachment's events, text and pages, or else add its error to `errors`."""
     try:
         limits.DOCUMENT_COUNT.enforce(len(documents))
     except UnreadableItemError as error:

@@ -20,6 +20,8 @@ class Limit:
 # Each forward as an attachment adds two or three levels.
 MIME_DEPTH = Limit("mime_depth", 40, "This email has too many messages inside one another")
 MIME_PART_COUNT = Limit("mime_part_count", 500, "This email has too many attachments")
+# The longest threads quote about a hundred replies.
+MESSAGE_COUNT = Limit("message_count", 2_000, "This email has too many messages in it")
 # Markup and inline images make an HTML body many times the size of its text.
 TEXT_PART_SIZE = Limit("text_part_size", 10_000_000, "This email is too long to read")
 # The HTML parser's time grows with the square of the number of unclosed elements.

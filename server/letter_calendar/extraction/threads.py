@@ -1,7 +1,7 @@
 """Decides which messages of a thread give the email's events."""
 
 from dataclasses import replace
-from datetime import datetime
+from datetime import datetime, time
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.grammar.times import TimeMention
@@ -22,9 +22,7 @@ PROPOSAL_REASONS = {hold_reasons.TENTATIVE, hold_reasons.OPTIONS, hold_reasons.U
 def read_thread_events(email_text: EmailText, context: ExtractionContext) -> list[ExtractedEvent]:
     """Prefer what was forwarded to the note above it, and the newest reply to those it quotes."""
     current = [item for item in email_text.sections if item.kind is not MessageKind.QUOTED]
-    quoted = [item for item in email_text.sections if item.kind is MessageKind.QUOTED][
-        :MAX_QUOTED_COUNT
-    ]
+    quoted = [item for item in email_text.sections if item.kind is MessageKind.QUOTED]
     events: list[ExtractedEvent] = []
     for section in reversed(current):
         section_events = _read_section(section, context)
@@ -32,7 +30,8 @@ def read_thread_events(email_text: EmailText, context: ExtractionContext) -> lis
             events += section_events
         else:
             events = _apply_note(events, section, section_events, context)
-    earlier = next(filter(None, (_read_section(section, context) for section in quoted)), [])
+    quoted_events = (_read_section(section, context) for section in quoted[:MAX_QUOTED_COUNT])
+    earlier: list[ExtractedEvent] = next(filter(None, quoted_events), [])
     if events:
         return [_complete_from_earlier(event, earlier) for event in events]
     held = [hold_reasons.hold_event(event, [hold_reasons.EARLIER_MESSAGE]) for event in earlier]
@@ -55,36 +54,31 @@ def _apply_note(
 ) -> list[ExtractedEvent]:
     """Let a later message correct or cancel the events below it."""
     analysis = analyze_passage(note.passage, context.locale)
-    changes = {find_change(sentence) for sentence in analysis.sentences} - {None}
+    changes = set(filter(None, map(find_change, analysis.sentences)))
     moved = [event for event in note_events if event.change_kind is ChangeKind.MOVED]
-    if len(events) == 1 and moved:
-        return [_complete_from_earlier(moved[0], events)]
-    if len(events) == 1 and changes == {ChangeKind.CANCELLED}:
-        cancelled = replace(events[0], change_kind=ChangeKind.CANCELLED)
-        return [hold_reasons.hold_event(cancelled, [hold_reasons.CANCELLED])]
-    starts = {event.start for event in events}
-    differing = [
-        event for event in note_events if not event.is_all_day and event.start not in starts
-    ]
-    known_times = {
-        value.time()
-        for event in events
-        for value in (event.start, event.end)
-        if isinstance(value, datetime)
-    }
-    has_new_time = any(item.start not in known_times for item in analysis.times)
-    if (
-        len(events) == 1
-        and len(analysis.times) == 1
-        and has_new_time
-        and hold_reasons.EARLIER_MESSAGE in events[0].hold_reasons
-    ):
-        events = [_apply_time(events[0], analysis.times[0], context)]
-    if changes or differing or has_new_time:
-        return [
-            hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES]) for event in events
-        ]
-    return events
+    new_times = [item for item in analysis.times if item.start not in _list_times(events)]
+    if len(events) == 1:
+        (event,) = events
+        if moved:
+            return [_complete_from_earlier(moved[0], events)]
+        if changes == {ChangeKind.CANCELLED}:
+            cancelled = replace(event, change_kind=ChangeKind.CANCELLED)
+            return [hold_reasons.hold_event(cancelled, [hold_reasons.CANCELLED])]
+        if len(new_times) == 1 and hold_reasons.EARLIER_MESSAGE in event.hold_reasons:
+            events = [_apply_time(event, new_times[0], context)]
+    days = {get_day(event.start) for event in events}
+    has_new_day = any(
+        item.expression.has_day and item.first_date not in days for item in analysis.dates
+    )
+    has_new_event = any(get_day(event.start) not in days for event in note_events)
+    is_in_conflict = changes or new_times or has_new_day or has_new_event
+    reasons = [hold_reasons.CONFLICTING_SOURCES] if is_in_conflict else []
+    return [hold_reasons.hold_event(event, reasons) for event in events]
+
+
+def _list_times(events: list[ExtractedEvent]) -> set[time]:
+    values = (value for event in events for value in (event.start, event.end))
+    return {value.time() for value in values if isinstance(value, datetime)}
 
 
 def _apply_time(

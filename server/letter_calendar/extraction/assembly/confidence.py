@@ -148,7 +148,7 @@ def _check_series(draft: Draft) -> Iterator[HoldReason]:
 
 
 def _is_from_other_clause(bounds: Excerpt | TextSpan | None, scope: Scope) -> bool:
-    """Whether a field was taken from another date's clause, though this one has words of its own."""
+    """Whether a field is from another date's clause, though this one has words of its own."""
     clause = scope.anchor.clause
     is_outside = (
         bounds is not None

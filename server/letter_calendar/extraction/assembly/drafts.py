@@ -98,7 +98,7 @@ def _find_change_kind(scope: Scope, schedule: Schedule, title: Title) -> ChangeK
 
 
 def _may_refer_to(sentence: Sentence, anchor: Anchor, title: Title) -> bool:
-    """A sentence that cancels or moves something else, such as a club, leaves the event as it is."""
+    """A sentence that cancels or moves something else leaves the event as it is."""
     if not sentence.is_prose or (
         sentence.index < anchor.sentence.index and find_event_nouns(sentence)
     ):

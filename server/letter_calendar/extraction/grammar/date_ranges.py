@@ -1,60 +1,30 @@
-"""Combines neighbouring date expressions into ranges and lists, and resolves them."""
+"""Resolves the date expressions of a text, and combines neighbouring ones into ranges."""
 
 import re
 from dataclasses import dataclass, replace
-from datetime import date, timedelta
+from datetime import date
 
+from letter_calendar.extraction.grammar.context import forms_range
+from letter_calendar.extraction.grammar.date_lists import complete_date_lists
 from letter_calendar.extraction.grammar.date_resolution import (
     DateConventions,
     DateDoubt,
     infer_conventions,
     resolve_date,
 )
-from letter_calendar.extraction.grammar.dates import (
-    DAY,
-    NOT_CLOCK,
-    NOT_CLOCK_RANGE,
-    NUMBER_START,
-    NUMBERED_NOUN_BEFORE,
-    WEEKDAY_PREFIX,
-    YEAR_SUFFIX,
-    DateExpression,
-    find_date_expressions,
-    read_year,
-)
-from letter_calendar.extraction.grammar.vocabulary import (
-    MONTH,
-    MOVE_VERB,
-    RANGE_WORD,
-    UNIT_NOUNS,
-    parse_number,
-    parse_weekday,
-)
-from letter_calendar.extraction.patterns import join_terms, search_before
+from letter_calendar.extraction.grammar.dates import DateExpression, find_date_expressions
+from letter_calendar.extraction.grammar.vocabulary import DAY_PART, RANGE_WORD
+from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
 
 # A school year fits. A longer "range" is two unrelated dates.
 MAX_RANGE_DAY_COUNT = 330
-MAX_LIST_LENGTH = 31
 
-CONNECTOR = rf"(?: ?- ?| {RANGE_WORD} |,? (?:and|or|&|\+) |, ?| ?[&/] ?)"
-# The "Mon 12 - " of "Mon 12 - Fri 16 April"
-LEADING_DAY = re.compile(rf"{WEEKDAY_PREFIX}?(?:the )?{NUMBER_START}{DAY}(?P<link>{CONNECTOR})\Z")
-# The "-13, 2027" of "May 11-13, 2027"
-TRAILING_DAY = re.compile(
-    rf"(?P<link>{CONNECTOR}){WEEKDAY_PREFIX}?(?:the )?{DAY}(?![\w/]){NOT_CLOCK}{NOT_CLOCK_RANGE}"
-    rf"(?! (?:{MONTH}|{join_terms(UNIT_NOUNS)}|in the|grade)\b){YEAR_SUFFIX}?"
-)
-# After a comma, a day is followed by more of the list; a house number is followed by its street.
-LIST_CONTINUATION = re.compile(r"[,.;)\n\t]|$| (?:and|or|at|from|&|\()")
 RANGE_LINK = re.compile(rf" {{0,2}}(?:-{{1,2}}|{RANGE_WORD}|up to and including) {{0,2}}(?:the )?")
+# The " (" of "tomorrow (Tuesday 12 January)", which names one date twice.
+APPOSITION_LINK = re.compile(rf"(?: {DAY_PART})?[ ,(:-]{{1,3}}")
 # The words before the weekday in "Next week we have a trip on Tuesday"
-NEXT_WEEK = re.compile(r"\bnext week\b[^.\n]{0,80}\Z")
-BETWEEN = re.compile(r"\bbetween (?:the (?:hours|dates) of )?\Z")
-# In "moved from 3 May to 10 May", the two values are not a range.
-MOVED_FROM = re.compile(rf"(?<!your )(?<!the )\b{MOVE_VERB}\b[^.\n]{{0,70}}\bfrom (?:the )?\Z")
-# "tomorrow (Tuesday 12 January)" names one date twice.
-APPOSITION_LINK = re.compile(r"(?: (?:morning|afternoon|evening|night))?[ ,(:-]{1,3}")
+NEXT_WEEK_BEFORE = re.compile(r"\bnext week\b[^.\n]{0,80}\Z")
 
 
 @dataclass(frozen=True)
@@ -70,8 +40,8 @@ class DateMention:
     def is_calendar_date(self) -> bool:
         """Whether the text names a day of a month, rather than "Friday" or "the 24th"."""
         stated = self.expression
-        has_day = stated.day is not None and (stated.month_name or stated.weekday is not None)
-        return bool(has_day or stated.numeric_pair)
+        is_placed = stated.month_name or stated.numeric_pair or stated.weekday is not None
+        return stated.has_day and bool(is_placed)
 
     @property
     def is_weekday_confirmed(self) -> bool:
@@ -81,137 +51,68 @@ class DateMention:
 
 def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention]:
     """Return the dates and date ranges of folded `text` in order."""
-    expressions = _share_years(_expand_day_lists(find_date_expressions(text), text), text)
+    expressions = complete_date_lists(find_date_expressions(text), text)
     conventions = infer_conventions(expressions, reference_date, locale)
     mentions: list[DateMention] = []
     for expression in expressions:
-        previous = mentions[-1] if mentions else None
-        if expression.is_bare_weekday and search_before(NEXT_WEEK, text, expression.span.start):
+        if expression.is_bare_weekday and search_before(
+            NEXT_WEEK_BEFORE, text, expression.span.start
+        ):
             expression = replace(expression, modifier="next week")
+        previous = mentions[-1] if mentions else None
         if previous and (merged := _merge_pair(previous, expression, text, conventions)):
             mentions[-1] = merged
-        elif resolved := resolve_date(expression, _localize(conventions, expression, previous)):
-            mentions.append(
-                DateMention(expression.span, expression, resolved.value, doubt=resolved.doubt)
-            )
+        elif mention := _resolve_mention(expression, previous, conventions):
+            mentions.append(mention)
     return mentions
 
 
-def _localize(
-    conventions: DateConventions, expression: DateExpression, previous: DateMention | None
-) -> DateConventions:
-    """Take the month of "Thursday 18th" from the date before it, if the weekday allows."""
-    if not previous or not expression.day or expression.month_name:
-        return conventions
-    month_start = max(previous.first_date.replace(day=1), conventions.reference_date)
-    local = replace(conventions, reference_date=month_start)
-    resolved = resolve_date(expression, local)
-    return local if resolved and not resolved.doubt else conventions
-
-
-def _expand_day_lists(expressions: list[DateExpression], text: str) -> list[DateExpression]:
-    """Give each day of "5, 12 and 19 March" and "May 11-13" an expression of its own."""
-    expanded: list[DateExpression] = []
-    for expression in expressions:
-        if expanded and expression.span.start < expanded[-1].span.end:
-            continue
-        if not expression.month_name:
-            expanded.append(expression)
-            continue
-        complete = next((item for item in expanded[:-4:-1] if item.month_name), None)
-        leading = _find_leading_days(expression, text, complete.span.end if complete else 0)
-        while leading and expanded and expanded[-1].span.end > leading[0].span.start:
-            expanded.pop()
-        expanded.extend([*leading, expression, *_find_trailing_days(expression, text)])
-    return expanded
-
-
-def _read_list_day(match: re.Match[str], span: TextSpan, source: DateExpression) -> DateExpression:
-    weekday = parse_weekday(match["weekday"]) if match["weekday"] else None
-    year = read_year(match) or source.year
-    return replace(source, span=span, day=parse_number(match["day"]), weekday=weekday, year=year)
-
-
-def _find_leading_days(expression: DateExpression, text: str, floor: int) -> list[DateExpression]:
-    days = [expression]
-    is_day_first = not text[expression.span.start : expression.span.end].startswith(
-        expression.month_name or ""
-    )
-    while is_day_first and len(days) < MAX_LIST_LENGTH:
-        position = days[0].span.start
-        match = LEADING_DAY.search(text, max(floor, position - 40), position)
-        if not match or search_before(NUMBERED_NOUN_BEFORE, text, match.start(), window=12):
-            break
-        day = _read_list_day(match, TextSpan(match.start(), match.end("day")), expression)
-        is_parallel = day.weekday is not None or days[0].weekday is None
-        if not is_parallel or (day.day or 0) >= (days[0].day or 0):
-            break
-        days.insert(0, day)
-    return days[:-1]
-
-
-def _find_trailing_days(expression: DateExpression, text: str) -> list[DateExpression]:
-    days = [expression]
-    is_month_first = re.search(
-        r"\d(?:st|nd|rd|th)?\Z", text[expression.span.start : expression.span.end]
-    )
-    while is_month_first and not days[-1].year:
-        match = TRAILING_DAY.match(text, days[-1].span.end)
-        if not match or parse_number(match["day"]) <= (days[-1].day or 0):
-            break
-        if match["link"] in {", ", " - "} and not LIST_CONTINUATION.match(text, match.end()):
-            break
-        days.append(_read_list_day(match, TextSpan(match.end("link"), match.end()), expression))
-    return days[1:]
-
-
-def _share_years(expressions: list[DateExpression], text: str) -> list[DateExpression]:
-    """Give the start of "28 May - 3 June 2028" the year of its end."""
-    shared = list(expressions)
-    for index in reversed(range(len(shared) - 1)):
-        first, second = shared[index], shared[index + 1]
-        is_linked = re.compile(CONNECTOR).fullmatch(text, first.span.end, second.span.start)
-        if is_linked and second.year and second.month_name and first.month_name and not first.year:
-            months = "janfebmaraprmayjunjulaugsepoctnovdec"
-            crosses_year = months.index(first.month_name[:3]) > months.index(second.month_name[:3])
-            shared[index] = replace(first, year=second.year - crosses_year)
-    return shared
+def _resolve_mention(
+    expression: DateExpression, previous: DateMention | None, conventions: DateConventions
+) -> DateMention | None:
+    resolved = resolve_date(expression, conventions)
+    # "Thursday 18th" is in the month of the date before it, if the weekday allows.
+    if previous and expression.day and not expression.month_name:
+        month_start = max(previous.first_date.replace(day=1), conventions.reference_date)
+        in_month = resolve_date(expression, replace(conventions, reference_date=month_start))
+        resolved = in_month if in_month and not in_month.doubt else resolved
+    if resolved is None:
+        return None
+    return DateMention(expression.span, expression, resolved.value, doubt=resolved.doubt)
 
 
 def _merge_pair(
-    previous: DateMention, expression: DateExpression, text: str, conventions: DateConventions
+    first: DateMention, second: DateExpression, text: str, conventions: DateConventions
 ) -> DateMention | None:
-    link_start, link_end = previous.span.end, expression.span.start
-    if previous.last_date:
+    if first.last_date:
         return None
-    span = TextSpan(previous.span.start, expression.span.end)
-    stated = previous.expression
-    is_relative = stated.day is None and stated.numeric_pair is None
-    has_day = expression.day is not None or expression.numeric_pair is not None
-    is_restated = has_day or (stated.weekday is None and expression.weekday is not None)
-    if is_relative and is_restated and APPOSITION_LINK.fullmatch(text, link_start, link_end):
-        resolved = resolve_date(expression, conventions)
-        if resolved and has_day and stated.weekday in {None, resolved.value.weekday()}:
-            return DateMention(span, expression, resolved.value, doubt=resolved.doubt)
-        if not has_day and previous.first_date.weekday() == expression.weekday:
-            return replace(previous, span=span)
-    is_range = RANGE_LINK.fullmatch(text, link_start, link_end) or (
-        text[link_start : link_start + 6] == " and " + text[link_end]
-        and search_before(BETWEEN, text, previous.span.start, window=25)
+    link = text[first.span.end : second.span.start]
+    merged = None
+    if not first.expression.has_day and APPOSITION_LINK.fullmatch(link):
+        merged = _resolve_apposition(first, second, conventions)
+    if not merged and forms_range(text, first.span.start, link, RANGE_LINK):
+        merged = _resolve_range(first, second, conventions)
+    return merged and replace(merged, span=TextSpan(first.span.start, second.span.end))
+
+
+def _resolve_apposition(
+    relative: DateMention, restated: DateExpression, conventions: DateConventions
+) -> DateMention | None:
+    weekday = relative.expression.weekday
+    if restated.has_day:
+        mention = _resolve_mention(restated, None, conventions)
+        return mention if mention and weekday in {None, mention.first_date.weekday()} else None
+    # "tomorrow (Tuesday)"
+    return (
+        relative if weekday is None and relative.first_date.weekday() == restated.weekday else None
     )
-    if not is_range or search_before(MOVED_FROM, text, previous.span.start):
-        return None
-    return _resolve_range(previous, expression, span, conventions)
 
 
 def _resolve_range(
-    first: DateMention, last: DateExpression, span: TextSpan, conventions: DateConventions
+    first: DateMention, last: DateExpression, conventions: DateConventions
 ) -> DateMention | None:
     resolved = resolve_date(last, replace(conventions, reference_date=first.first_date))
-    if resolved is None:
+    if resolved is None or not 0 < (resolved.value - first.first_date).days <= MAX_RANGE_DAY_COUNT:
         return None
-    if not timedelta() < resolved.value - first.first_date <= timedelta(MAX_RANGE_DAY_COUNT):
-        return None
-    is_end_doubt = resolved.doubt is DateDoubt.WEEKDAY_CONFLICT
-    doubt = first.doubt or (resolved.doubt if is_end_doubt else None)
-    return replace(first, span=span, last_date=resolved.value, doubt=doubt)
+    end_doubt = resolved.doubt if resolved.doubt is DateDoubt.WEEKDAY_CONFLICT else None
+    return replace(first, last_date=resolved.value, doubt=first.doubt or end_doubt)

@@ -7,12 +7,14 @@ from datetime import timedelta
 from letter_calendar.extraction.grammar.vocabulary import CARDINAL, parse_number
 from letter_calendar.extraction.types import TextSpan
 
+HOUR_UNIT = r"(?:hours?|hrs?|h)"
+MINUTE_UNIT = r"(?:minutes?|mins?)"
 # 1.5 hours, an hour and a half, 2h 30m, 45-minute, half an hour
 DURATION = re.compile(
     r"(?<![\w.:-])(?:(?P<half_hour>half(?: an|[ -])? ?hour)"
-    rf"|(?P<hours>\d\d?(?:\.\d\d?)?|an|{CARDINAL})(?P<half>(?: and a half|½))?[ -]?(?:hours?|hrs?|h)"
-    r"(?:(?P<trailing_half> and a half)|,? ?(?:and )?(?P<extra>\d\d?) ?(?:minutes?|mins?|m))?"
-    rf"|(?P<minutes>\d{{1,3}}|{CARDINAL})[ -]?(?:minutes?|mins?))(?!\w)"
+    rf"|(?P<hours>\d\d?(?:\.\d\d?)?|an|{CARDINAL})(?P<half>(?: and a half|½))?[ -]?{HOUR_UNIT}"
+    rf"(?:(?P<trailing_half> and a half)|,? ?(?:and )?(?P<extra>\d\d?) ?(?:{MINUTE_UNIT}|m))?"
+    rf"|(?P<minutes>\d{{1,3}}|{CARDINAL})[ -]?{MINUTE_UNIT})(?!\w)"
 )
 
 

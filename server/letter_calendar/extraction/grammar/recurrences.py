@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 from letter_calendar.extraction.grammar.vocabulary import (
     CARDINAL,
+    DAY_PART,
     FULL_WEEKDAY,
     RANGE_WORD,
     WEEKDAY,
@@ -16,21 +17,20 @@ from letter_calendar.extraction.types import TextSpan
 
 WORKING_WEEKDAYS = (0, 1, 2, 3, 4)
 
-DAY_PART = r"(?: (?:morning|afternoon|arvo|evening|night|lunchtime)s?)"
+PLURAL_DAY_PART = rf"(?: {DAY_PART}s?)"
 # Monday, Wednesday and Friday
 WEEKDAY_LIST = rf"{WEEKDAY}s?(?:(?:,? and | ?[,&/-] ?| {RANGE_WORD} ){WEEKDAY}s?){{0,6}}\b"
 POSITION = r"(?:first|second|third|fourth|last|1st|2nd|3rd|4th)"
 # the first and third Saturday of every month
 MONTHLY_WEEKDAY = re.compile(
     rf"\b(?:(?:the |(?P<every>every ))?(?P<positions>{POSITION}(?: (?:and|&) {POSITION})?) "
-    rf"(?P<weekdays>{WEEKDAY})s?{DAY_PART}?"
+    rf"(?P<weekdays>{WEEKDAY})s?{PLURAL_DAY_PART}?"
     r"(?: (?:(?:of|in) )?(?:every|each|the) month|,? monthly|(?(every)\b|(?!))))"
 )
 # every other Tuesday, Thursdays, Monday evenings
 WEEKLY_WEEKDAY = re.compile(
-    rf"\b(?:(?:every|each|(?P<alternate>every other|alternate|alternating)|(?:weekly|(?P<fortnightly>fortnightly)) on) "
-    rf"|(?={FULL_WEEKDAY}(?:s\b| (?:morning|afternoon|evening|night|lunchtime)s)))"
-    rf"(?P<weekdays>{WEEKDAY_LIST}){DAY_PART}?"
+    r"\b(?:(?:(?P<alternate>every other|alternat(?:e|ing)|fortnightly on)|every|each|weekly on) "
+    rf"|(?={FULL_WEEKDAY}(?:s\b| {DAY_PART}s)))(?P<weekdays>{WEEKDAY_LIST}){PLURAL_DAY_PART}?"
 )
 # every two weeks, fortnightly, each day
 PLAIN_FREQUENCY = re.compile(
@@ -89,7 +89,7 @@ def _read_monthly_weekday(match: re.Match[str]) -> RecurrenceMention:
 
 
 def _read_weekly_weekday(match: re.Match[str]) -> RecurrenceMention:
-    interval = 2 if match["alternate"] or match["fortnightly"] else 1
+    interval = 2 if match["alternate"] else 1
     weekdays = tuple(_parse_weekdays(match["weekdays"]))
     return RecurrenceMention(TextSpan(*match.span()), "WEEKLY", interval, weekdays)
 

@@ -16,7 +16,7 @@ MONTH_MISSPELLINGS = (
 )
 WEEKDAY_MISSPELLINGS = ("we[dnes]{3,5}day", "tu[es]{1,2}day", "th[urs]{2,3}day", "sat[uer]{1,2}day")
 WEEKDAY_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
-WEEKDAY_ABBREVIATIONS = ("mon", "tue", "tues", "wed", "weds", "thu", "thur", "thurs", "fri", "sat", "sun")  # fmt: skip
+WEEKDAY_ABBREVIATIONS = (*(name[:3] for name in WEEKDAY_NAMES), "tues", "weds", "thur", "thurs")
 
 CARDINAL_WORDS = (
     "one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten", "eleven",
@@ -59,25 +59,26 @@ CARDINAL = (
 ORDINAL = rf"(?:(?:twenty[ -]|thirty[ -])?{join_terms(ORDINAL_WORDS)}|twentieth|thirtieth)"
 # p.m.
 MERIDIEM = r"(?:[ap]\. ?m\b\.?|[ap] ?m\b)"
+DAY_PART = join_terms("morning, afternoon, arvo, evening, night, lunchtime")
 RANGE_WORD = join_terms("to, until, till, 'til, til, through to, through, thru")
 MOVE_VERB = join_terms(r"""
-    moved?, moving, re-?schedul(?:ed?|ing), postponed?, changed?, changing, re-?booked, shift(?:ed|ing)
-    re-?arranged?, switch(?:ed|ing)?, push(?:ed|ing)?, deferred, delayed, adjust(?:ed)?, bumped, amended
-    (?:put|bring\w*|brought)(?: [\w']+){0,3} (?:back|forward)
+    moved?, moving, re-?schedul(?:ed?|ing), postponed?, changed?, changing, re-?booked
+    shift(?:ed|ing), re-?arranged?, switch(?:ed|ing)?, push(?:ed|ing)?, deferred, delayed
+    adjust(?:ed)?, bumped, amended, (?:put|bring\w*|brought)(?: [\w']+){0,3} (?:back|forward)
 """)
 # Words after which a number identifies something and is neither a day nor an hour.
-NUMBERED_NOUNS = r"""
-    years?, yrs?, grades?, class, rooms?, rm, week, term, round, level, floor, ages?, aged, pitch
+NUMBERED_NOUN = join_terms(r"""
+    years?, yrs?, grades?, rooms?, rm, week, term, round, level, floor, ages?, aged, pitch
     field, court, gate, platform, seats?, row, table, unit, suite, stage, chapters?, pages?, no\.
     number, version, release, section, clause, size, under, lot, ref, order, invoice, flight, route
     scored?, won, lost, drew, issue, volume, vol\.?, psalm, john, luke, matthew, extension, ext\.?
-"""
+""")
 # Words before which a number is a quantity.
-UNIT_NOUNS = r"""
+UNIT_NOUN = join_terms(r"""
     years?, yrs?, months?, weeks?, days?, hours?, minutes?, mins?, seconds?, people, persons?
     guests?, adults?, children, kids, players?, miles?, km, kg, lbs?, cups?, tsp, tbsp, inch(?:es)?
     percent, per, each, price, off, size, stars?, points?, pounds?, dollars?, euros?, gbp, usd
-"""
+""")
 
 
 def parse_number(text: str) -> int:

@@ -46,9 +46,12 @@ LOCAL_READINGS = {
     "gmt": {"Europe/Dublin", "Europe/London"},
 }
 
+# Without "UTC" or seconds before it, the "-10:00" of "9:00-10:00" is the end of a range.
+OFFSET_LEAD = r"(?:(?:utc|gmt) ?|(?=\+\d\d:?00)|(?<=:\d\d:\d\d)|(?<=:\d\d:\d\d ))"
+US_AND_CANADA = r"(?: \(us (?:and|&) canada\))?"
 # " (UTC+2)"
 OFFSET = re.compile(
-    r"[ ,(]{0,3}(?:(?:utc|gmt) ?|(?=\+\d\d:?00)|(?<=:\d\d:\d\d)|(?<=:\d\d:\d\d ))(?P<hours>[+-](?:1[0-2]|0?\d))(?::?00)?(?![\d:])\)?"
+    rf"[ ,(]{{0,3}}{OFFSET_LEAD}(?P<hours>[+-](?:1[0-2]|0?\d))(?::?00)?(?![\d:])\)?"
 )
 REGION_KEYS = {
     **{name: key for name, key in ZONE_KEYS.items() if len(name) > 4},
@@ -59,17 +62,19 @@ REGION_KEYS = {
 }
 # The " Brussels, Copenhagen, Madrid, Paris" after "(UTC+01:00)"
 REGION_AFTER_OFFSET = re.compile(
-    rf" (?P<name>{join_terms(REGION_KEYS)})(?:(?: standard)? time)?(?:, [a-z]{{4,12}}){{0,5}}(?: \(us (?:and|&) canada\))?"
+    rf" (?P<name>{join_terms(REGION_KEYS)})(?:(?: standard)? time)?"
+    rf"(?:, [a-z]{{4,12}}){{0,5}}{US_AND_CANADA}"
 )
 # " Eastern Standard Time"
 NAMED_ZONE = re.compile(
     rf"[ \t,(\[]{{0,3}}(?:us )?(?P<name>{join_terms(ZONE_KEYS)})"
-    r"(?P<suffix>(?: standard| daylight| summer)? time)?(?![\w'])(?: \(us (?:and|&) canada\))?[)\]]?"
+    rf"(?P<suffix>(?: standard| daylight| summer)? time)?(?![\w']){US_AND_CANADA}[)\]]?"
 )
 # "7pm, Central Library" and "2pm Mt Eden" name a venue and no zone.
 VENUE_CONTINUATION = re.compile(
     r"(?:(?<=mt)\.)? (?!(?:on|in|at|to|for|and|via|with|or|until|if|so)\b)[a-z]"
 )
+# "All times are", "Time zone:"
 GENERAL_ZONE_LEAD = re.compile(
     r"\b(?:all times?(?: (?:are|shown|listed|given|below|in)){0,4}:?|time ?zone(?: is)?:?)(?=[ \t])"
 )

@@ -87,8 +87,8 @@ def _score_name(name: Excerpt, lead: str, is_own: bool) -> float | None:
         is_vague = VAGUE_VENUE.fullmatch(name.text)
         score = VAGUE_SCORE if is_vague else VENUE_SCORE + PROPER_NAME_BONUS * name.is_capitalized
         return score - LEAD_PENALTIES[lead]
-    if lead in LOCATIVE_LEADS and (score := _score_unknown_name(name)):
-        return score
+    if lead in LOCATIVE_LEADS and (name_score := _score_unknown_name(name)):
+        return name_score
     if not is_own or find_event_nouns(name):
         return None
     before = name.get_text_before(20)

@@ -63,6 +63,7 @@ def lay_out_email(parts: MessageParts, context: ExtractionContext) -> EmailText:
             sections.append(Section(message.kind, passage, offset))
             offset += len(passage.text) + len(SECTION_SEPARATOR)
             limits.TEXT_LENGTH.enforce(offset)
+            limits.MESSAGE_COUNT.enforce(len(sections))
     return EmailText(SECTION_SEPARATOR.join(item.passage.text for item in sections), sections)
 
 

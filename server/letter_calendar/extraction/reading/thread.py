@@ -21,8 +21,8 @@ MAX_ATTRIBUTION_LENGTH = 300
 HEADER_LINE = re.compile(rf"\s{{0,16}}\*?({'|'.join(HEADER_NAMES)}) ?:\*?(.*)", re.IGNORECASE)
 # ---------- Forwarded message ---------
 FORWARD_MARKER = re.compile(
-    r"[\s-]{0,30}(?:begin )?forwarded (?:message|e-?mail|(?=by ))(?: ?(?:from|by) .{1,200})?[\s:-]{0,30}",
-    re.I,
+    r"(?i)[\s-]{0,30}(?:begin )?forwarded (?:(?:message|e-?mail)(?: from .{1,200})?|by .{1,200})"
+    r"[\s:-]{0,30}"
 )
 # -----Original Message-----
 ORIGINAL_MARKER = re.compile(r"[\s-]{0,30}original (?:message|appointment)[\s-]{0,30}", re.I)

@@ -54,7 +54,7 @@ def _is_year_certain(mention: DateMention) -> bool:
 
 
 def _continues_list(mention: DateMention, analysis: Analysis) -> bool:
-    """Whether earlier dates lead up to this one, as they do to the last row of a year's calendar."""
+    """Whether earlier dates lead up to this one, as in a calendar for a whole year."""
     window = TextSpan(mention.span.start - LIST_WINDOW, mention.span.start)
     gaps = [
         (mention.first_date - item.first_date).days

@@ -9,8 +9,6 @@ from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.structured.stated_event import (
-    MAX_LOCATION_LENGTH,
-    MAX_TITLE_LENGTH,
     STRUCTURED_CONFIDENCE,
     attach_zone,
     clean_field,
@@ -118,7 +116,7 @@ def _read_moment(node: Node, paths: tuple[str, ...], account_zone: ZoneInfo) -> 
 def _read_place(node: Node, paths: tuple[str, ...]) -> str | None:
     place = next(filter(None, (_get_value(node, path) for path in paths)), None)
     parts = [place] if isinstance(place, str) else _get_texts(place, PLACE_PATHS)
-    return clean_field(", ".join(dict.fromkeys(parts)), MAX_LOCATION_LENGTH)
+    return clean_field(", ".join(dict.fromkeys(parts)))
 
 
 def _read_event(node: Node, account_zone: ZoneInfo) -> ExtractedEvent | None:
@@ -131,7 +129,7 @@ def _read_event(node: Node, account_zone: ZoneInfo) -> ExtractedEvent | None:
         return None
     start = _read_moment(node, mapping.start, account_zone)
     names = _get_texts(node, mapping.name)
-    title = clean_field(mapping.title_format.format(names[0]), MAX_TITLE_LENGTH) if names else None
+    title = clean_field(mapping.title_format.format(names[0])) if names else None
     if start is None or title is None:
         return None
     end = _read_moment(node, mapping.end, account_zone)

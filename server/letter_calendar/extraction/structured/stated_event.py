@@ -9,14 +9,16 @@ from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, HoldRea
 
 # The sender's software stated each field, so nothing was inferred.
 STRUCTURED_CONFIDENCE = 0.99
-# The lengths that an event's fields can store.
-MAX_TITLE_LENGTH = 200
-MAX_LOCATION_LENGTH = 200
+# The length that an event's title and location can store.
+MAX_FIELD_LENGTH = 200
 
 
-def clean_field(value: object, max_length: int) -> str | None:
-    lines = clean_text(str(value or "")[: 10 * max_length]).split("\n")
-    return ", ".join(" ".join(line.split()) for line in lines if line.strip())[:max_length] or None
+def clean_field(value: object) -> str | None:
+    lines = clean_text(str(value or "")).split("\n")
+    return (
+        ", ".join(" ".join(line.split()) for line in lines if line.strip())[:MAX_FIELD_LENGTH]
+        or None
+    )
 
 
 def attach_zone(value: date | datetime, account_zone: ZoneInfo) -> date | datetime:

@@ -26,9 +26,9 @@ RECORD_BEFORE = compile_ending(r"\w+ed (?:on|at)")
 ACCOUNT_WORDS = compile_terms(r"""
     direct debit, auto-?pay, (?:will|to) be (?:charged|billed|debited|taken|collected from)
     subscription, auto-?renew\w*, will renew, renews, your (?:free )?(?:bill|statement|plan|trial)
-    interest rate, prices? (?:will )?(?:rise|increase|change|go up|begin|start|apply), terms of (?:service|use)
-    password, sign-?in, log-?in attempt, points, next (?:payment|billing), minimum payment
-    your balance
+    interest rate, prices? (?:will )?(?:rise|increase|change|go up|begin|start|apply)
+    terms of (?:service|use), password, sign-?in, log-?in attempt, points, next (?:payment|billing)
+    minimum payment, your balance
 """)
 BACKUP_DATE_WORDS = compile_terms(r"""
     rain date, (?:reserve|back-?up|alternate) (?:date|day), if (?:it rains|wet)

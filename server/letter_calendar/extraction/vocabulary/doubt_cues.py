@@ -61,7 +61,8 @@ PROMOTION_WORDS = compile_terms(r"""
     (?:sale|offer)s? (?:ends?|starts?|valid|runs|expires), while (?:stocks?|supplies) lasts?
     limited[ -]time, flash sale, clearance, black friday, on sale, pre-?sale, at checkout, cashback
     (?:special|exclusive) offers?, upgrade (?:for|now|today), (?:for|from) (?:just|only) \x00+
-    (?:fares?|prices?) from, blackout dates, pre-?order, (?:double|triple) points, order now, new arrivals, bonus points, best ?sellers?
+    (?:fares?|prices?) from, blackout dates, pre-?order, (?:double|triple) points, order now
+    new arrivals, bonus points, best ?sellers?
 """)
 BOOKED_WORDS = compile_terms(r"""
     your (?:booking|tickets?|reservation|appointment|registration), confirm(?:ed|ation)

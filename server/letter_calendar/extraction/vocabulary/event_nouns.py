@@ -57,8 +57,9 @@ HOME_NOUNS = r"""
 WORK_NOUNS = r"""
     interview, webinar, seminar, workshop, masterclass, conference, summit, symposium, colloquium
     convention, expo, hackathon, sprint, roundtable, q&a, lecture, keynote, agm, egm, all-hands
-    town hall meeting, offsite, stand-?up, retro, retrospective, demo, briefing, onboarding
-    1:1, 1-2-1, one[ -](?:to|on)[ -]one, post-?mortem, appraisal, hearing, mediation, jury (?:duty|service), deposition, defen[cs]e
+    town hall meeting, offsite, stand-?up, retro, retrospective, demo, briefing, onboarding, 1:1
+    1-2-1, one[ -](?:to|on)[ -]one, post-?mortem, appraisal, hearing, mediation
+    jury (?:duty|service), deposition, defen[cs]e
 """
 SPECIFIC = join_terms(
     SCHOOL_NOUNS

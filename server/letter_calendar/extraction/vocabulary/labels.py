@@ -22,23 +22,26 @@ class LabelKind(Enum):
 LABEL_TERMS = {
     LabelKind.TITLE: r"""
         what, what's on, title, topic, subject, re, occasion, activity, purpose, details of event
-        (?:event|meeting|course|class|session|webinar|appointment|visit|service|job)(?: name| title| type)?
-        type(?: of \w+)?, reason(?: for \w+)?, services?(?: booked)?, treatment, procedure, exam(?:ination)?, test
-        performance, show, film, movie, production, programme, program, workshop, lesson, tour, trip
-        experience, fixture, match, game, work, description, specialty, speciality, paper, holiday
+        (?:event|meeting|course|class|session|webinar|appointment)(?: name| title| type)?
+        (?:visit|service|job)(?: name| title| type)?, type(?: of \w+)?, reason(?: for \w+)?
+        services?(?: booked)?, treatment, procedure, exam(?:ination)?, test, performance, show, film
+        movie, production, programme, program, workshop, lesson, tour, trip, experience, fixture
+        match, game, work, description, specialty, speciality, paper, holiday
     """,
     LabelKind.DATE: r"""
-        when, days?, appt, (?:\w+ )?dates?, (?:\w+ ){0,2}(?:date|day) ?(?:and|&|/) ?time, date of \w+
-        check[ -]?in, check[ -]?out, pick[ -]?up, drop[ -]?off, return, starts?, ends?, begins
-        original(?:ly)?, previous(?:ly)?, new, was, now, deadline, due, rsvp(?: by)?
+        when, days?, appt, (?:\w+ )?dates?, (?:\w+ ){0,2}(?:date|day) ?(?:and|&|/) ?time
+        date of \w+, check[ -]?in, check[ -]?out, pick[ -]?up, drop[ -]?off, return, starts?, ends?
+        begins, original(?:ly)?, previous(?:ly)?, new, was, now, deadline, due, rsvp(?: by)?
     """,
     LabelKind.TIME: r"""
-        (?:\w+ )?(?:show)?times?, (?:\w+ )?(?:window|slot)(?: \(\w+\))?, ko, k\.o\.?, kick[ -]?off, finish(?:es)?, meet
-        depart(?:s|ure|ing)?, arriv(?:es?|al|ing), doors(?: open)?, hours, boarding, leaves?
+        (?:\w+ )?(?:show)?times?, (?:\w+ )?(?:window|slot)(?: \(\w+\))?, ko, k\.o\.?, kick[ -]?off
+        finish(?:es)?, meet, depart(?:s|ure|ing)?, arriv(?:es?|al|ing), doors(?: open)?, hours
+        boarding, leaves?
     """,
     LabelKind.DURATION: r"duration, length, run(?:ning)? ?time",
     LabelKind.LOCATION: r"""
-        where, place, site, ground, (?:\w+ )?(?:location|venue)(?: of \w+)?, room, office, clinic, department
+        where, place, site, ground, (?:\w+ )?(?:location|venue)(?: of \w+)?, room, office, clinic
+        department
         (?:(?:service|delivery|property|site|venue|clinic|job|installation|collection) )?address
         deliver(?:ing|y)? to, meeting (?:point|place), meet at, field, pitch, court, rink, hospital
         (?:test )?cent(?:re|er), cinema, theat(?:re|er), restaurant, hotel, branch, store, property
@@ -50,7 +53,8 @@ LABEL_TERMS = {
     LabelKind.PERSON: r"""
         who, with, name, (?:patient|student|child|guest|customer|pet|pupil|client)(?:'s)?(?: name)?
         provider, clinician, doctor, consultant, practitioner, teacher, instructor, stylist, staff
-        host, organi[sz]er, speakers?, attendees?, invitees?, passengers?, technician, engineer, coach
+        host, organi[sz]er, speakers?, attendees?, invitees?, passengers?, technician, engineer
+        coach
     """,
     LabelKind.OTHER: r"""
         price, cost, fees?, total, amount, balance, paid, payment, deposit, qty, quantity, items?

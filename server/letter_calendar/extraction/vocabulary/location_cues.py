@@ -36,7 +36,8 @@ ONLINE_VENUE = compile_terms(r"""
 WHOLE_PLACE_LABEL = re.compile(r"where|location|venue|address|place|point")
 # Values of a place's label that name no place: "TBC", "Dr Malik", "King room, 2 adults".
 NON_PLACE_VALUE = re.compile(
-    r"(?:tb[acd]|n/a|none|to be \w+|home|away|see below|online)\Z|(?:dr|mr|mrs|ms|miss|prof)\b[^,]*\Z"
+    r"(?:tb[acd]|n/a|none|to be \w+|home|away|see below|online)\Z"
+    r"|(?:dr|mr|mrs|ms|miss|prof)\b[^,]*\Z"
     r"|.{0,40}\b(?:\d adults?|(?:king|queen|double|twin) (?:room|bed))"
 )
 # The first line of the address that a letter or a card was posted to.

@@ -16,7 +16,8 @@ NOTICE_TERMS = r"""
     admission, all, rsvp, tbc, home, away, morning, afternoon, evening, onwards, ko, kick-off, meet
     outbound, outward, inbound, agenda, edition, featuring, presents, r(?:oun)?d, wk, enrol+ment
     quote, first, second, third, share, permission, form, venue, location, where, when, what, title
-    (?:utc|gmt)\S*, window, from, itinerary, week, month, term, coming, soon, approx, online, \d+, \S*\d\d\d\S*
+    (?:utc|gmt)\S*, window, from, itinerary, week, month, term, coming, soon, approx, online, \d+
+    \S*\d\d\d\S*
 """
 NOTICE_WORD = re.compile(f"{join_terms(NOTICE_TERMS)}|{MONTH}")
 

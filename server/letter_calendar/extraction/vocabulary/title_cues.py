@@ -22,8 +22,10 @@ PARTICIPLE = join_terms(r"""
 # The " will be held on" of "Sports Day will be held on 3 May"
 PREDICATE = re.compile(
     r"(?: (?:is|are|will be|has been|have been|will)|'s)(?: (?:now|still|also|all|being))?"
-    rf"(?: {PARTICIPLE})?(?: (?:on|for|from|at|this|in)\b(?=[^.]{{0,50}}[\x01-\x03]|:)| ?[\x01-\x03])"
-    r"| (?:scheduled|planned|booked) for \x01| (?:takes? place|starts?|begins?|runs?|meets?|returns?|kicks off|falls|resumes?)\b"
+    rf"(?: {PARTICIPLE})?"
+    r"(?: (?:on|for|from|at|this|in)\b(?=[^.]{0,50}[\x01-\x03]|:)| ?[\x01-\x03])"
+    r"| (?:scheduled|planned|booked) for \x01"
+    r"| (?:takes? place|starts?|begins?|runs?|meets?|returns?|kicks off|falls|resumes?)\b"
 )
 # A subject that ends with one of these is not the event: "The doors will be open from 6pm".
 NON_EVENT_SUBJECT = compile_ending(r"""

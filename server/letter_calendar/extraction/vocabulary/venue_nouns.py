@@ -8,32 +8,33 @@ from letter_calendar.extraction.patterns import compile_terms, join_terms
 PREMISES_NOUNS = r"""
     clinic, surgery, practice, hospital, infirmary, dental, dentistry, dentists?, orthodontics
     medical, health, healthcare, imaging, pediatrics, physio, physiotherapy, therapy, opticians?
-    optometry, vets?, veterinary, pharmacy, sal[oó]n, spa, barbers?, garage, motors, autos?, studios?
-    restaurant, bistro, brasserie, trattoria, taverna, osteria, grill, kitchen, caf[eé], hotel, inn
-    lodge, resort
+    optometry, vets?, veterinary, pharmacy, sal[oó]n, spa, barbers?, garage, motors, autos?
+    studios?, restaurant, bistro, brasserie, trattoria, taverna, osteria, grill, kitchen, caf[eé]
+    hotel, inn, lodge, resort
 """
 INDOOR_NOUNS = r"""
-    halls?, rm, (?!g|mush|b)[a-z]*rooms?, boardroom, ballroom, cent(?:re|er), building, block
-    wing, suites?, floor, unit, department, dept, ward, offices?, hq, headquarters, lobby, foyer
-    atrium, lounge, annexe?, chambers?, courthouse, guildhall, library, museum, gallery, cinema
+    halls?, rm, (?!g|mush|b)[a-z]*rooms?, boardroom, ballroom, cent(?:re|er), building, block, wing
+    suites?, floor, unit, department, dept, ward, offices?, hq, headquarters, lobby, foyer, atrium
+    lounge, annexe?, chambers?, courthouse, guildhall, library, museum, gallery, cinema
     theat(?:re|er), auditorium, playhouse, arena, coliseum, pavilion, hut, barn, hub, shed, tower
     school, academy, college, university, campus, institute, elementary, primary, nursery, preschool
-    cafeteria, canteen, refectory, gym, gymnasium, fieldhouse, labs?, laborator(?:y|ies), bldg, makerspace, dojo
-    church, chapel, cathedral, abbey, minster, basilica, priory, temple, synagogue, mosque, gurdwara
-    congregation, sanctuary, undercroft, crypt, vestry, rectory, crematorium, parish, house, home
-    manor, castle, palace, villa, cottage, cabin, hostel, motel, clubhouse, boathouse, club, complex
-    aquarium, observatory, planetarium, conservatory, winery, brewery, pub, (?<!cash )(?<!open )bar, tavern, arms
-    taproom, diner, pizzeria, bakery, shop, store, mall, station, airport, terminal, depot, mill
-    warehouse, ymca, legion, exchange, venue, rink, pool, baths, velodrome, sportsplex, lanes
+    cafeteria, canteen, refectory, gym, gymnasium, fieldhouse, labs?, laborator(?:y|ies), bldg
+    makerspace, dojo, church, chapel, cathedral, abbey, minster, basilica, priory, temple, synagogue
+    mosque, gurdwara, congregation, sanctuary, undercroft, crypt, vestry, rectory, crematorium
+    parish, house, home, manor, castle, palace, villa, cottage, cabin, hostel, motel, clubhouse
+    boathouse, club, complex, aquarium, observatory, planetarium, conservatory, winery, brewery, pub
+    (?<!cash )(?<!open )bar, tavern, arms, taproom, diner, pizzeria, bakery, shop, store, mall
+    station, airport, terminal, depot, mill, warehouse, ymca, legion, exchange, venue, rink, pool
+    baths, velodrome, sportsplex, lanes
 """
 OUTDOOR_NOUNS = r"""
     playground, quad, courtyard, yard, backyard, patio, rooftop, lawn, terrace, cemetery, estate
     farm, parks?, gardens?, green, common, fields?, grounds?, rec, oval, pitch, pitches, courts?
     track, lido, course, diamond, astro, turf, stadium, amphitheat(?:re|er), bowl, beach, lake, pier
     harbou?r, marina, quay, wharf, reserve, woods?, forest, meadows?, hill, trail, trailhead, zoo
-    campsite, campground, vineyard, market, plaza, square, car ?park, bridge, lot, entrance, gates?, memorial
-    bandstand, racecourse, showgrounds?, fairgrounds?, allotments?, orchard, ranch, arboretum
-    shelter, paddock, stables
+    campsite, campground, vineyard, market, plaza, square, car ?park, bridge, lot, entrance, gates?
+    memorial, bandstand, racecourse, showgrounds?, fairgrounds?, allotments?, orchard, ranch
+    arboretum, shelter, paddock, stables
 """
 STREET = join_terms(r"""
     street, st, road, rd, avenue, ave, lane, ln, drive, dr, way, close, crescent, cres, terrace

@@ -32,10 +32,11 @@ OTHER_FUNCTION_WORDS = frozenset(
         while, unless, although, though, whether, not, no, yes, also, just, only, still, now, again
         very, really, already, always, never, soon, there, here, all, any, some, each, every, both
         more, most, much, many, such, own, other, everyone, everybody, anyone, someone, may, too
-        next, upcoming, forthcoming, previous, longer, following, usual, usually, currently, unfortunately, sadly
-        however, instead, sharp, approx, approximately, promptly, tbc, tba, tbd, hi, hello, dear
-        hey, ok, okay, well, finally, originally, previously, once, below, above, attached, onwards
-        later, earlier, shortly, directly, afterwards, successfully, warmly, cordially, etc, same
+        next, upcoming, forthcoming, previous, longer, following, usual, usually, currently
+        unfortunately, sadly, however, instead, sharp, approx, approximately, promptly, tbc, tba
+        tbd, hi, hello, dear, hey, ok, okay, well, finally, originally, previously, once, below
+        above, attached, onwards, later, earlier, shortly, directly, afterwards, successfully
+        warmly, cordially, etc, same
     """)
 )
 VERBS = frozenset(
@@ -53,7 +54,8 @@ VERBS = frozenset(
         rescheduled, reserved, run, said, say, says, scheduled, see, seeing, send, sent, start
         starting, take, taking, tell, think, throwing, try, use, using, visiting, want, wants, wear
         rebooked, resume, resumes, commence, commences, commencing, receive, received, registered
-        lasts, departs, opens, closes, gather, provide, provided, note, required, due, set, made, attends
+        lasts, departs, opens, closes, gather, provide, provided, note, required, due, set, made
+        attends
     """)
 )
 STOP_WORDS = DETERMINERS | PREPOSITIONS | SENTENCE_WORDS | OTHER_FUNCTION_WORDS | VERBS

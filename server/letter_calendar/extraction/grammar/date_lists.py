@@ -1,0 +1,114 @@
+"""Completes the dates that borrow their month or year from a neighbour: "5, 12 and 19 March"."""
+
+import re
+from dataclasses import replace
+
+from letter_calendar.extraction.grammar.context import is_identifier
+from letter_calendar.extraction.grammar.date_patterns import (
+    DAY,
+    NOT_CLOCK,
+    NOT_CLOCK_RANGE,
+    NUMBER_START,
+    WEEKDAY_PREFIX,
+    YEAR_SUFFIX,
+)
+from letter_calendar.extraction.grammar.dates import DateExpression, read_components
+from letter_calendar.extraction.grammar.vocabulary import MONTH, MONTH_NAMES, RANGE_WORD, UNIT_NOUN
+from letter_calendar.extraction.types import TextSpan
+
+# The length of "Wednesday the twenty-seventh and ".
+MAX_LEADING_DAY_LENGTH = 40
+
+LINK = re.compile(rf" ?- ?| {RANGE_WORD} |,? (?:and|or|&|\+) |, ?| ?[&/] ?")
+# The "Mon 12 - " of "Mon 12 - Fri 16 April"
+LEADING_DAY = re.compile(rf"{WEEKDAY_PREFIX}?(?:the )?{NUMBER_START}{DAY}(?:{LINK.pattern})\Z")
+# The "-13, 2027" of "May 11-13, 2027"
+TRAILING_DAY = re.compile(
+    rf"(?P<link>{LINK.pattern}){WEEKDAY_PREFIX}?(?:the )?{DAY}(?![\w/]){NOT_CLOCK}{NOT_CLOCK_RANGE}"
+    rf"(?! (?:{MONTH}|{UNIT_NOUN}|in the|grade)\b){YEAR_SUFFIX}?"
+)
+# After a comma, a day is followed by more of the list; a house number is followed by its street.
+LIST_CONTINUATION = re.compile(r"[,.;)\n\t]|$| (?:and|or|at|from|&|\()")
+ENDS_WITH_DAY = re.compile(r"\d(?:st|nd|rd|th)?\Z")
+
+
+def complete_date_lists(expressions: list[DateExpression], text: str) -> list[DateExpression]:
+    """Give each day of a list or a range an expression with the stated month and year."""
+    completed: list[DateExpression] = []
+    floor = 0
+    for expression in expressions:
+        if expression.span.start < floor:
+            continue
+        if not expression.month_name:
+            completed.append(expression)
+            continue
+        days = [
+            *_find_leading_days(expression, text, floor),
+            expression,
+            *_find_trailing_days(expression, text),
+        ]
+        # "The 5th" of "the 5th and 12th of March" was already found, without its month.
+        while completed and completed[-1].span.end > days[0].span.start:
+            completed.pop()
+        completed += days
+        floor = days[-1].span.end
+    return _share_years(completed, text)
+
+
+def _read_list_day(match: re.Match[str], span: TextSpan, source: DateExpression) -> DateExpression:
+    stated = read_components(match)
+    return replace(stated, span=span, month_name=source.month_name, year=stated.year or source.year)
+
+
+def _is_ascending(first: DateExpression, second: DateExpression) -> bool:
+    return (first.day or 0) < (second.day or 0)
+
+
+def _find_leading_days(expression: DateExpression, text: str, floor: int) -> list[DateExpression]:
+    if re.compile(MONTH).match(text, expression.span.start):
+        return []
+    days = [expression]
+    while True:
+        end = days[0].span.start
+        match = LEADING_DAY.search(text, max(floor, end - MAX_LEADING_DAY_LENGTH), end)
+        if not match or is_identifier(text, match.start()):
+            break
+        day = _read_list_day(match, TextSpan(match.start(), match.end("day")), expression)
+        # In "Stage 3 - Friday 5 March", only the second number has a weekday and is a day.
+        is_parallel = day.weekday is not None or days[0].weekday is None
+        if not is_parallel or not _is_ascending(day, days[0]):
+            break
+        days.insert(0, day)
+    return days[:-1]
+
+
+def _find_trailing_days(expression: DateExpression, text: str) -> list[DateExpression]:
+    if expression.year or not ENDS_WITH_DAY.search(
+        text, expression.span.start, expression.span.end
+    ):
+        return []
+    days = [expression]
+    while not days[-1].year and (match := TRAILING_DAY.match(text, days[-1].span.end)):
+        day = _read_list_day(match, TextSpan(match.end("link"), match.end()), expression)
+        is_listed = match["link"] not in {", ", " - "} or LIST_CONTINUATION.match(text, match.end())
+        if not is_listed or not _is_ascending(days[-1], day):
+            break
+        days.append(day)
+    return days[1:]
+
+
+def _share_years(expressions: list[DateExpression], text: str) -> list[DateExpression]:
+    """Give the start of "28 May - 3 June 2028" the year of its end."""
+    shared = list(expressions)
+    for index in reversed(range(len(shared) - 1)):
+        first, second = shared[index], shared[index + 1]
+        if first.year or not (second.year and first.month_name and second.month_name):
+            continue
+        if LINK.fullmatch(text, first.span.end, second.span.start):
+            crosses_year = _get_month_index(first.month_name) > _get_month_index(second.month_name)
+            shared[index] = replace(first, year=second.year - crosses_year)
+    return shared
+
+
+def _get_month_index(month_name: str) -> int:
+    return [name[:3] for name in MONTH_NAMES].index(month_name[:3])

@@ -1,0 +1,118 @@
+"""The ways to write a date. Add a new layout here, and a new spelling in `vocabulary.py`."""
+
+import re
+
+from letter_calendar.extraction.grammar.vocabulary import (
+    CARDINAL,
+    DAY_PART,
+    FIXED_HOLIDAYS,
+    MERIDIEM,
+    MONTH,
+    ORDINAL,
+    RANGE_WORD,
+    UNIT_NOUN,
+    WEEKDAY,
+)
+from letter_calendar.extraction.patterns import join_terms
+
+# Parts
+
+# The number before this is not the "7" of "7pm" or "7:30".
+NOT_CLOCK = rf"(?![:.]\d\d(?!\d)| ?{MERIDIEM}| o'clock| noon)"
+# The number before this is not the "6" of "6-8pm".
+NOT_CLOCK_RANGE = rf"(?! ?(?:-|{RANGE_WORD}|for) ?\d\d?(?:[:.]\d\d| ?{MERIDIEM}))"
+NUMBER_START = r"(?<![\w#/])(?<!\d[:.,])"
+DAY_DIGITS = r"(?:3[01]|[12]\d|0?[1-9])"
+ORDINAL_DIGITS = rf"(?:{DAY_DIGITS} ?(?:st|nd|rd|th)\b)"
+# 3, 3rd or third
+DAY = rf"(?P<day>{ORDINAL_DIGITS}|{DAY_DIGITS}|{ORDINAL})"
+# "this Friday evening, "
+WEEKDAY_PREFIX = (
+    rf"(?:\b(?:(?:this coming|this|next) )?(?P<weekday>{WEEKDAY})\b\.?(?: {DAY_PART})?"
+    r"[ \t,|(-]{0,4})"
+)
+# " (Friday)"
+WEEKDAY_SUFFIX = rf"(?: \((?P<trailing_weekday>{WEEKDAY})\.?\))"
+# ", 2027", but not the "1930" of "1930 hrs"
+FULL_YEAR = r"[ ,/-]{0,3}(?P<year>1[5-9]\d\d|20\d\d)(?![\w:]| ?(?:hrs|hours)|-\d{4})"
+# " two thousand twenty-eight"
+YEAR_IN_WORDS = rf",?\s(?:in the year )?two thousand (?:and )?(?P<year_words>{CARDINAL})"
+YEAR_SUFFIX = rf"(?:{FULL_YEAR}| '(?P<short_year>\d\d)\b|{YEAR_IN_WORDS})"
+# The "-27" of "3-Feb-27". After a space, two digits are a year only at the end of a phrase.
+JOINED_YEAR = (
+    r"(?:[/-]?| (?=[23]\d(?:[,)\t\n]| at |$)))"
+    rf"(?P<joined_year>\d\d)\b{NOT_CLOCK}{NOT_CLOCK_RANGE}"
+)
+
+# Calendar dates
+
+# Wednesday the 3rd of February 2027
+DAY_MONTH = re.compile(
+    rf"{WEEKDAY_PREFIX}?(?:\bthe )?{NUMBER_START}{DAY}(?:(?: day)? of |[ /-]{{0,2}}|, (?=\w+,? 20))"
+    rf"(?P<month>{MONTH})(?![a-z'])(?:\.(?= \d))?(?:{YEAR_SUFFIX}|{JOINED_YEAR})?{WEEKDAY_SUFFIX}?"
+)
+# Thursday, January 28th, 2027
+MONTH_DAY = re.compile(
+    rf"{WEEKDAY_PREFIX}?\b(?P<month>{MONTH})(?:[. /-]{{0,3}}|, (?={ORDINAL_DIGITS}))(?:the )?{DAY}"
+    rf"(?!\w|/\d|,\d{{3}}\b){NOT_CLOCK}{YEAR_SUFFIX}?{WEEKDAY_SUFFIX}?"
+)
+# 2027-02-03
+ISO_DATE = re.compile(
+    rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?<!\w-)(?P<year>20\d\d)[/.-](?P<month_number>1[0-2]|0?[1-9])"
+    rf"[/.-](?P<day>{DAY_DIGITS})(?![\d/])"
+)
+# Tue 26/01/2027 or 26.01.27
+NUMERIC_DATE = re.compile(
+    rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?P<first>\d\d?)(?P<separator>[/.-])(?P<second>\d\d?)"
+    rf"(?P=separator)(?:(?P<year>(?:19|20)\d\d)|(?P<short_year>\d\d))(?![\w/]|\.\d){NOT_CLOCK}"
+    rf"{WEEKDAY_SUFFIX}?"
+)
+# Wed 3/2
+SHORT_NUMERIC_DATE = re.compile(
+    rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?!24/7)(?P<first>\d\d?)/(?P<second>\d\d?)"
+    rf"(?![\w/%\"]|\.\d| (?:of|{UNIT_NOUN})\b){NOT_CLOCK}{WEEKDAY_SUFFIX}?"
+)
+# on Christmas Eve
+HOLIDAY = re.compile(rf"(?<=\bon ){join_terms(FIXED_HOLIDAYS)}\b")
+
+# Days without a month
+
+# After a weekday, a plain number is a day if a time follows or if it is too large for an hour.
+PLAIN_DAY = (
+    rf"(?<=[a-z] )(?:{DAY_DIGITS}(?= (?:at|from|between) \d| ?@)"
+    r"|(?:1[3-9]|2\d|3[01])(?=[,\t\n]|[.:] | - [a-z]|$))"
+)
+# Tuesday the 26th
+WEEKDAY_DAY = re.compile(
+    rf"{WEEKDAY_PREFIX}(?:the )?(?P<day>{ORDINAL_DIGITS}|(?<=the ){ORDINAL}\b|{PLAIN_DAY})"
+    r"(?! (?:grade|floor|birthday|annual))"
+)
+# "the 24th", but not "the 24th annual"
+BARE_DAY = re.compile(
+    rf"\bthe (?P<day>{ORDINAL_DIGITS})"
+    r"(?=[.,;!?)\n]|$| (?:at|from|and|or|to|is|for|in|if|as|so|but|instead|please|works|[\d@(-]))"
+)
+# "February 2027" on a line of its own
+MONTH_HEADING = re.compile(rf"(?m)^ {{0,4}}(?P<month>{MONTH})(?: (?P<year>20\d\d))?:? {{0,4}}$")
+# The "Tue 9th" that starts "Tue 9th - Safer Internet Day"
+ENTRY_DAY = re.compile(
+    rf"\n[ |-]{{0,4}}(?P<entry>{WEEKDAY_PREFIX}?(?=\d){DAY})(?![\w/]){NOT_CLOCK}(?! grade)"
+)
+
+# Relative dates
+
+# next Friday, a week on Friday, Friday next week
+RELATIVE_WEEKDAY = re.compile(
+    r"\b(?:(?P<week_count>a|one|two|three|[123]) weeks? (?:on|from|next|this) "
+    r"|(?P<leading_week>next week),? (?:on )?"
+    r"|(?P<modifier>this coming|this past|this|next|last|on) )?"
+    rf"(?P<weekday>{WEEKDAY})\b"
+    r"(?:,? (?:of )?(?P<trailing_week>next week|this week|last week)| (?P<week_after>week)\b)?"
+)
+ORIGIN = r" (?:from |after )?(?:today|tomorrow|now)"
+# the day after tomorrow, in three days, two weeks today
+RELATIVE_DAY = re.compile(
+    r"\b(?:(?:the )?day after tomorrow|tomorrows?(?: night)?|tmrw|tmr|today|tonights?|yesterday"
+    rf"|this {DAY_PART}|(?:in |(?=\w+ \w+{ORIGIN}))(?P<count>\d\d?|a|{CARDINAL}) "
+    rf"(?P<unit>day|week|fortnight)s?(?:'? time|{ORIGIN})?)\b"
+)
