@@ -95,6 +95,18 @@ describe('the list', () => {
     expect(app.getCurrentRoute()).toMatchObject({ params: { reviewId: 'review-1' } })
   })
 
+  test('renders only the first rows of a long page', async () => {
+    await openWithReviews(
+      Array.from({ length: 50 }, (_, index) =>
+        createQuickReview(`review-${index}`, `Event ${index}`),
+      ),
+    )
+
+    await screen.findByText('Event 0')
+
+    expect(screen.queryByText('Event 49')).not.toBeOnTheScreen()
+  })
+
   test('loads a further page', async () => {
     const app = createTestApp()
     app.server.on('GET /reviews', ({ query }) =>

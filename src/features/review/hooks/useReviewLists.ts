@@ -16,7 +16,7 @@ const useSourceItems = (status: SourceItem['status']) =>
 /** Everything that the Review screen lists. */
 export const useReviewLists = () => {
   const processing = useSourceItems('processing')
-  // The tab bar reloads the other lists whenever the counts in this one change.
+  // `useInboxPolling` reloads the other lists whenever the counts in this one change.
   const pending = usePendingReviews(
     processing.data?.length ? PROCESSING_POLL_INTERVAL_MS : undefined,
   )
@@ -32,3 +32,5 @@ export const useReviewLists = () => {
     Promise.all([pending, processing, failed, recent].map(resource => resource.refresh()))
   return { pending, processing, failed, recent, refresh }
 }
+
+export type ReviewLists = ReturnType<typeof useReviewLists>

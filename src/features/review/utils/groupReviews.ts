@@ -27,7 +27,7 @@ export const groupReviews = (reviews: Review[]): ReviewGroup[] => {
     } else if (previous && !previous.isOneItem) {
       previous.reviews.push(...itemReviews)
     } else {
-      // The key does not name a member, so the card stays mounted when its first row leaves.
+      // The key does not name a member, so it stays the same when the first one leaves.
       groups.push({
         key: `after-${previous?.key ?? 'top'}`,
         isOneItem: false,
