@@ -17,6 +17,7 @@ export type ResourceName =
   | 'me'
   | 'config'
   | 'timezones'
+  | 'cameraPermission'
   | 'notificationPermission'
   | 'calendars'
   | 'events'

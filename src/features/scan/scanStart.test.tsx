@@ -90,6 +90,16 @@ describe('starting a scan', () => {
     expect(await screen.findByText(CAMERA_DENIED_MESSAGE)).toBeOnTheScreen()
   })
 
+  test('reports a permission request that fails', async () => {
+    const app = createScanApp()
+    app.services.camera.showPrompt = () => Promise.reject(new Error('no activity'))
+    await openScan(app)
+
+    await pressButton('Camera')
+
+    expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen()
+  })
+
   test('still works from the library without camera permission', async () => {
     const app = createScanApp()
     app.services.camera.permission = 'denied'
@@ -109,7 +119,7 @@ describe('starting a scan', () => {
     app.services.camera.permission = 'granted'
     await returnToForeground()
 
-    expect(screen.getByRole('button', { name: 'Camera' })).toBeEnabled()
+    expect(await screen.findByRole('button', { name: 'Camera' })).toBeEnabled()
   })
 
   test('disables the pickers offline, but not the camera', async () => {

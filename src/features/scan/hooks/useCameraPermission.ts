@@ -1,18 +1,20 @@
-import { useState } from 'react'
-import { useOnForeground } from '@/hooks/useOnForeground'
-import { type PermissionStatus, useServices } from '@/services'
+import { useAction } from '@/api/useAction'
+import { useResource } from '@/api/useResource'
+import { useServices } from '@/services'
 
-/** `permission` is read again on each return to the foreground, such as from the Settings app. */
-export const useCameraPermission = () => {
+/** The permission is read again on each return to the foreground, such as from system settings. */
+export const useCameraPermission = (onGranted: () => void) => {
   const { camera } = useServices()
-  const [permission, setPermission] = useState<PermissionStatus | null>(null)
-
-  useOnForeground(() => camera.getPermission().then(setPermission))
-
-  const requestPermission = async () => {
-    const status = await camera.requestPermission()
-    setPermission(status)
-    return status
-  }
-  return { permission, requestPermission }
+  const permission = useResource({
+    key: ['cameraPermission'],
+    load: () => camera.getPermission(),
+    isPersisted: false,
+  })
+  const request = useAction({
+    perform: () => camera.requestPermission(),
+    invalidates: ['cameraPermission'],
+    isAllowedOffline: true,
+    onSuccess: status => status === 'granted' && onGranted(),
+  })
+  return { isDenied: permission.data === 'denied', requestPermission: request.run }
 }

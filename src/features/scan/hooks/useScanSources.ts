@@ -21,7 +21,7 @@ export const useScanSources = (calendarId: string | null) => {
   const { captureStorage, crypto, filePicker } = useServices()
   const { scanStore } = useAppContext()
   const navigation = useNavigation()
-  const { permission, requestPermission } = useCameraPermission()
+  const cameraPermission = useCameraPermission(() => navigation.navigate('Camera', { calendarId }))
   const { submitCapture } = useCaptureActions()
   const [openPicker, setOpenPicker] = useState<Picker | null>(null)
 
@@ -57,13 +57,11 @@ export const useScanSources = (calendarId: string | null) => {
   }
 
   return {
-    isCameraDenied: permission === 'denied',
+    isCameraDenied: cameraPermission.isDenied,
     openPicker,
-    openCamera: async () => {
+    openCamera: () => {
       scanStore.setState({ fileError: null })
-      if ((await requestPermission()) === 'granted') {
-        navigation.navigate('Camera', { calendarId })
-      }
+      cameraPermission.requestPermission()
     },
     pickPhoto: () => pickFile('photo'),
     pickDocument: () => pickFile('document'),
