@@ -8,8 +8,11 @@ import { EXPIRED_RECEIPT, PLUS_RECEIPT } from '../fakes'
 import type { PreviewServices } from './services'
 import { type PhoneSettings, phoneSettings } from './settings'
 
-/** React Native Web reports this event as `AppState` changing to "active". */
+/** React Native Web reports these events as `AppState` changing to "background", then "active". */
 const returnToForeground = () => {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true })
+  document.dispatchEvent(new Event('visibilitychange'))
+  Reflect.deleteProperty(document, 'visibilityState')
   document.dispatchEvent(new Event('visibilitychange'))
 }
 

@@ -1,6 +1,6 @@
 import { createFamily, createReadOnlyCoOwner, SEEDED } from './support/accounts'
 import { test } from './support/fixtures'
-import { failRequests, stallRequests } from './support/interception'
+import { failWithServerError, stallRequests } from './support/interception'
 
 /** The preview has no keyboard, so the window shrinks by the height of an iPhone's. */
 const VIEWPORT_ABOVE_KEYBOARD = { width: 390, height: 508 }
@@ -56,23 +56,26 @@ test('new event', async ({ app, capture }) => {
   await app.closePicker()
   await app.openRow('Alert')
   await capture('editor-alert', app.page.getByRole('radio'))
-  await app.chooseInSheet('1 day before')
-  await app.chooseInDialog('Allow')
+  await app.chooseInSheet('None')
   await app.pickHour('Start time', '12')
   await app.pickHour('End time', '11')
   await app.tap('Save')
   await capture('editor-field-errors', app.getText('Enter a title'))
+})
+
+test('unsaved changes', async ({ app, capture }) => {
+  await app.launchAs(SEEDED.free)
+  await app.openRow('Family')
+  await app.tap('New event')
   await app.getField('Title').fill('Judo grading')
-  await app.pickHour('End time', '13')
   await app.tap('Cancel')
   await capture('editor-discard', app.getDialog())
   await app.chooseInDialog('Keep editing')
-  await failRequests(app.page, '/calendars/*/events')
-  await app.tap('Save')
-  await capture('editor-save-failed', app.getText('Something went wrong. Try again.'))
-  await stallRequests(app.page, '/calendars/*/events')
+  const answerRequests = await stallRequests(app.page, '/calendars/*/events')
   await app.tap('Save')
   await capture('editor-saving', app.getButton('Save'), { isLoading: true })
+  await answerRequests(failWithServerError)
+  await capture('editor-save-failed', app.getText('Something went wrong. Try again.'))
 })
 
 test('keyboard', async ({ app, capture }) => {

@@ -2,7 +2,7 @@
 import { Account } from '../support/Account'
 import type { App } from '../support/App'
 import { SEEDED } from './support/accounts'
-import { expect, test } from './support/fixtures'
+import { expect, test, waitUntilLoaded } from './support/fixtures'
 import { failRequests, failWithServerError, stallRequests } from './support/interception'
 
 const loadSeededIds = async () => {
@@ -76,6 +76,7 @@ for (const [name, openScreen] of Object.entries(SCREENS)) {
     await stopFailing()
     await app.returnToForeground()
     await expect(app.getButton('Retry').or(skeleton)).toHaveCount(0)
+    await waitUntilLoaded(app.page)
     await app.configurePhone({ isOffline: true })
     await capture(`${name}-offline`, app.getText('Offline'))
   })

@@ -15,8 +15,8 @@ test('new, update and group', { tag: '@main' }, async ({ app, capture }) => {
   await app.configurePhone({ notificationPermission: 'granted' })
   await app.getButton('Notify me').waitFor({ state: 'hidden' })
   await capture('list', app.getRow('Dentist check-up'))
-  await app.getRow('Winter Fair').scrollIntoViewIfNeeded()
-  await capture('no-date-and-recently-added', app.getRow('Winter Fair'))
+  await app.getRow('Spring concert').scrollIntoViewIfNeeded()
+  await capture('no-date-and-recently-added', app.getRow('Spring concert'))
 })
 
 test('empty, cancellation and being read', async ({ app, capture }) => {

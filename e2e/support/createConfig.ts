@@ -13,11 +13,13 @@ const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel error'
 process.env.TZ = TIME_ZONE
 
 /** Playwright starts these in order, and signals each one's process group when the run ends. */
-const listServers = (seedOption: '--seed' | '--no-seed') =>
+const listServers = (isSeeded: boolean) =>
   [
     {
       name: 'api',
-      command: ['drop', `prepare ${seedOption}`, 'api'].map(getServerCommand).join(' && '),
+      command: ['drop', isSeeded ? 'prepare' : 'prepare --no-seed', 'api']
+        .map(getServerCommand)
+        .join(' && '),
       port: settings.apiPort,
     },
     { name: 'worker', command: getServerCommand('worker') },
@@ -30,14 +32,15 @@ const listServers = (seedOption: '--seed' | '--no-seed') =>
   ].map(server => ({
     ...server,
     cwd: PROJECT_DIRECTORY,
-    env: stackEnvironment,
+    // Seeded accounts take the server's zone. Otherwise it differs from theirs, as in production.
+    env: { ...stackEnvironment, TZ: isSeeded ? TIME_ZONE : 'UTC' },
     timeout: 300_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 } as const,
   }))
 
 /** What the tests and the screenshots share: a stack of their own, and a phone-sized Chromium. */
 export const createConfig = ({ isSeeded }: { isSeeded: boolean }): PlaywrightTestConfig => ({
-  webServer: listServers(isSeeded ? '--seed' : '--no-seed'),
+  webServer: listServers(isSeeded),
   outputDir: join(PROJECT_DIRECTORY, 'test-results', String(settings.apiPort)),
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),

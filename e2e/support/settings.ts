@@ -38,7 +38,6 @@ export const stackEnvironment = {
   REDIS_URL: replacePath(REDIS_URL, E2E_REDIS_INDEX),
   MEDIA_STORAGE_URL: `var/media/${databaseName}`,
   SMTP_HOST: settings.host,
-  TZ: TIME_ZONE,
 }
 
 export const findChromium = () => {

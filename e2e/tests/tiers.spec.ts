@@ -57,6 +57,22 @@ test('Plus lapses: two of three calendars are on hold and refuse scans', async (
   await expect(app.getButton('Camera')).toBeHidden()
 })
 
+test('A queued scan whose calendar went on hold is refused with the reason', async ({ app }) => {
+  const account = await Account.create({ tier: 'plus' })
+  await account.createCalendar('Family')
+  const school = await account.createCalendar('School')
+  await account.api.PATCH('/me', { body: { defaultCalendarId: school.id } })
+  await app.launchAs(account)
+  await app.queueCaptureOffline()
+  await account.expirePlus()
+
+  await app.configurePhone({ isOffline: false })
+
+  await expect(app.getText(HOLD_REASON)).toBeVisible()
+  await expect(app.getButton('Upgrade to send')).toBeVisible()
+  expect(await account.listSourceItems()).toEqual([])
+})
+
 test('Buying Plus reactivates a calendar on hold', async ({ app }) => {
   const account = await Account.create({ tier: 'plus' })
   await account.createCalendar('Family')

@@ -11,7 +11,9 @@ const TRANSITION_MS = 500
 /** Saves the screen in light and dark, once `landmark` is visible and nothing is loading. */
 type Capture = (state: string, landmark: Locator, options?: { isLoading: true }) => Promise<void>
 
-const waitUntilLoaded = async (page: Page) => {
+export const waitUntilLoaded = async (page: Page) => {
+  // A page image starts loading only after its view is measured, which happens on a timer.
+  await page.clock.runFor(TRANSITION_MS)
   await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0)
   await expect(page.getByRole('button').and(page.locator('[aria-busy="true"]'))).toHaveCount(0)
   await page.waitForFunction(() => [...document.images].every(image => image.complete))
