@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { useIsFocused } from '@react-navigation/native'
-import { type ReactNode, useContext, useState } from 'react'
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { type ReactNode, useContext } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBottomInset } from '@/hooks/useBottomInset'
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
 import { createStyleHook, MAX_CONTENT_WIDTH, spacing } from '@/theme'
 import { ToastHost } from './ToastHost'
 
@@ -20,18 +21,13 @@ export const ScreenFrame = ({ children, footer }: Props) => {
   const bottomInset = useBottomInset()
   const isFocused = useIsFocused()
 
-  // The frame ends at the tab bar or the window's bottom edge, so its height gives its distance
-  // from the window's top. The header's height would not: an iOS modal starts further down.
-  const [frameHeight, setFrameHeight] = useState(0)
+  // Not KeyboardAvoidingView: it needs the frame's distance from the top before the keyboard opens,
+  // and with autoFocus the native header or modal is still being laid out then.
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0
-  const topOffset = useWindowDimensions().height - tabBarHeight - frameHeight
+  const paddingBottom = Math.max(useKeyboardHeight() - tabBarHeight, 0)
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={topOffset}
-      onLayout={event => setFrameHeight(event.nativeEvent.layout.height)}
-      style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
+    <View style={[styles.frame, { paddingLeft: left, paddingRight: right, paddingBottom }]}>
       <View style={styles.body}>
         {children}
         {isFocused && <ToastHost bottomInset={footer ? 0 : bottomInset} />}
@@ -41,7 +37,7 @@ export const ScreenFrame = ({ children, footer }: Props) => {
           <View style={styles.footerContent}>{footer}</View>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </View>
   )
 }
 
