@@ -2,12 +2,12 @@ import Repeat from 'lucide-react-native/icons/repeat'
 import { memo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/AppText'
-import { Separator } from '@/components/Card'
+import { CardRow } from '@/components/CardRow'
 import { ColorBar } from '@/components/ColorMark'
 import { Touchable } from '@/components/Touchable'
 import { useDateFormat } from '@/hooks/useDateFormat'
 import { useServices } from '@/services'
-import { createStyleHook, radius, spacing, useColors } from '@/theme'
+import { spacing, useColors } from '@/theme'
 import { useOpenEvent } from '../../hooks/useOpenEvent'
 import { describeSpan, describeTimes } from '../../utils/describeEventDay'
 import { type EventDay, isSeries } from '../../utils/eventDays'
@@ -26,11 +26,10 @@ interface Props {
   isLast: boolean
 }
 
-/** One row of a day's card. The first and last rows draw the card's corners. */
+/** One row of a day's card. */
 export const EventRow = memo(function EventRowContent(props: Props) {
   const { eventDay, calendarColor, calendarName, isPast, isFirst, isLast } = props
   const { event } = eventDay
-  const styles = useStyles()
   const colors = useColors()
   const dateFormat = useDateFormat()
   const openEvent = useOpenEvent()
@@ -46,8 +45,7 @@ export const EventRow = memo(function EventRowContent(props: Props) {
   const spokenParts = [event.title, spokenTime, ...details, isSeries(event) && 'repeats']
 
   return (
-    <View style={[styles.container, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Separator />}
+    <CardRow isFirst={isFirst} isLast={isLast}>
       <Touchable
         feedback="highlight"
         aria-label={spokenParts.filter(Boolean).join(', ')}
@@ -76,23 +74,18 @@ export const EventRow = memo(function EventRowContent(props: Props) {
         </View>
         {Icon && <Icon size={16} color={colors.textSecondary} />}
       </Touchable>
-    </View>
+    </CardRow>
   )
 })
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    container: { backgroundColor: colors.surface, overflow: 'hidden' },
-    first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-    last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-    row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 10,
-      minHeight: 56,
-      paddingHorizontal: spacing.md,
-      paddingVertical: spacing.sm,
-    },
-    texts: { flex: 1 },
-  }),
-)
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 56,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+})
