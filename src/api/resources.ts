@@ -4,8 +4,9 @@ import { getData } from './client'
 import { ApiError } from './errors'
 import { type Resource, usePagedResource, useResource } from './useResource'
 
-export const useMe = (pollIntervalMs?: number) =>
-  useResource({ key: ['me'], load: api => getData(api.GET('/me')), pollIntervalMs })
+const RECENT_PAGE_SIZE = 10
+
+export const useMe = () => useResource({ key: ['me'], load: api => getData(api.GET('/me')) })
 
 export const useCalendars = () =>
   useResource({
@@ -29,5 +30,16 @@ export const usePendingReviews = (pollIntervalMs?: number) =>
   usePagedResource({
     key: ['reviews', 'pending'],
     loadPage: (api, cursor) => getData(api.GET('/reviews', { params: { query: { cursor } } })),
+    pollIntervalMs,
+  })
+
+/** The last week's events that needed no review, newest first. */
+export const useRecentOutcomes = (pollIntervalMs?: number) =>
+  usePagedResource({
+    key: ['sourceItems', 'recentOutcomes'],
+    loadPage: (api, cursor) =>
+      getData(
+        api.GET('/recent-outcomes', { params: { query: { cursor, limit: RECENT_PAGE_SIZE } } }),
+      ),
     pollIntervalMs,
   })

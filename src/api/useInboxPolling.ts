@@ -1,25 +1,32 @@
 import { useEffect, useRef } from 'react'
-import { useMe, usePendingReviews } from './resources'
+import { usePendingReviews, useRecentOutcomes } from './resources'
 import { useResourceCache } from './useResourceCache'
 
 export const POLL_INTERVAL_MS = 10_000
 
-/** Polls the account's counts, and reloads the lists when they show that an item has arrived. */
+/**
+ * Reloads the lists when an item arrives or finishes. Every item changes one of the Review counts
+ * or adds a recent outcome, which the server commits together with the event that it filed.
+ */
 export const useInboxPolling = () => {
   const { invalidate } = useResourceCache()
-  const me = useMe(POLL_INTERVAL_MS).data
   const page = usePendingReviews(POLL_INTERVAL_MS).firstPage
-  const counts =
-    me &&
+  const outcomes = useRecentOutcomes(POLL_INTERVAL_MS).firstPage?.items
+  const snapshot =
     page &&
-    [me.emailsProcessed, page.pendingCount, page.cardCount, page.processingCount].join()
-  const previousCounts = useRef(counts)
+    outcomes &&
+    [
+      page.pendingCount,
+      page.cardCount,
+      page.processingCount,
+      ...outcomes.map(({ id }) => id),
+    ].join()
+  const previousSnapshot = useRef(snapshot)
 
   useEffect(() => {
-    if (previousCounts.current !== undefined && previousCounts.current !== counts) {
-      // Reviews reload too: an email counted after their poll may still be being read.
-      invalidate(['calendars', 'events', 'sourceItems', 'reviews'])
+    if (previousSnapshot.current !== undefined && previousSnapshot.current !== snapshot) {
+      invalidate(['me', 'calendars', 'events', 'sourceItems'])
     }
-    previousCounts.current = counts
-  }, [counts, invalidate])
+    previousSnapshot.current = snapshot
+  }, [snapshot, invalidate])
 }

@@ -3,7 +3,7 @@ import { POLL_INTERVAL_MS } from '@/api/useInboxPolling'
 import {
   createCalendar,
   createEvent,
-  createMe,
+  createOutcome,
   createPage,
   createReview,
   createReviewPage,
@@ -92,7 +92,7 @@ describe('while the app is open', () => {
     const upcomingEvents = [createEvent({ title: 'Book swap' })]
 
     app.server
-      .on('GET /me', createMe({ emailsProcessed: app.me.emailsProcessed + 1 }))
+      .on('GET /recent-outcomes', createPage([createOutcome()]))
       .on('GET /calendars', createPage([createCalendar({ upcomingEvents })]))
 
     expect(await screen.findByText('Book swap', {}, withinTwoPolls)).toBeOnTheScreen()

@@ -79,8 +79,6 @@ export type CalendarsScreenProps<Name extends keyof CalendarsStackParamList> = T
   CalendarsStackParamList,
   Name
 >
-export type ReviewScreenProps = TabStackScreenProps<ReviewStackParamList, 'Review'>
-export type ScanScreenProps = TabStackScreenProps<ScanStackParamList, 'Scan'>
 export type SettingsScreenProps<Name extends keyof SettingsStackParamList> = TabStackScreenProps<
   SettingsStackParamList,
   Name

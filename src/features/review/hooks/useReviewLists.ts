@@ -1,10 +1,9 @@
 import { getData } from '@/api/client'
-import { usePendingReviews } from '@/api/resources'
+import { usePendingReviews, useRecentOutcomes } from '@/api/resources'
 import { usePagedResource } from '@/api/useResource'
 import type { SourceItem } from '@/types/api'
 
 const PROCESSING_POLL_INTERVAL_MS = 2_000
-const RECENT_PAGE_SIZE = 10
 
 const useSourceItems = (status: SourceItem['status']) =>
   usePagedResource({
@@ -21,13 +20,7 @@ export const useReviewLists = () => {
     processing.data?.length ? PROCESSING_POLL_INTERVAL_MS : undefined,
   )
   const failed = useSourceItems('failed')
-  const recent = usePagedResource({
-    key: ['sourceItems', 'recentOutcomes'],
-    loadPage: (api, cursor) =>
-      getData(
-        api.GET('/recent-outcomes', { params: { query: { cursor, limit: RECENT_PAGE_SIZE } } }),
-      ),
-  })
+  const recent = useRecentOutcomes()
   const refresh = () =>
     Promise.all([pending, processing, failed, recent].map(resource => resource.refresh()))
   return { pending, processing, failed, recent, refresh }
