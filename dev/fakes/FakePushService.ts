@@ -5,9 +5,17 @@ import { FakePermission } from './FakePermission'
 
 export class FakePushService extends FakePermission implements PushService {
   token: string | null = 'dev-push-token'
+  isRegistered = false
   private taps = createTapChannel<string>()
 
-  register = async () => (this.permission === 'granted' ? this.token : null)
+  register = async () => {
+    this.isRegistered = this.permission === 'granted'
+    return this.isRegistered ? this.token : null
+  }
+
+  unregister = async () => {
+    this.isRegistered = false
+  }
 
   onOpen = this.taps.subscribe
 

@@ -22,11 +22,16 @@ interface SessionState {
 }
 
 /** The token is kept in the keychain, and the account that it belongs to in AsyncStorage. */
-export const createSessionStore = ({ tokenStorage, eventAlerts }: Services) => {
+export const createSessionStore = ({ tokenStorage, eventAlerts, push }: Services) => {
+  // A token that stays in the keychain is ignored without an account, and refused once expired.
+  const clearToken = () => tokenStorage.clearToken().catch(() => {})
+
   const deleteAccountData = (account: Account | null) =>
     Promise.allSettled([
       account && deletePersistedResources(account.id),
       eventAlerts.replaceAll([]),
+      // After an offline sign-out, the server keeps sending to this device.
+      push.unregister(),
     ])
 
   return createStore<SessionState>()(
@@ -59,14 +64,14 @@ export const createSessionStore = ({ tokenStorage, eventAlerts }: Services) => {
         expireSession: async token => {
           if (get().token === token) {
             set({ token: null })
-            await tokenStorage.clearToken()
+            await clearToken()
           }
         },
 
         endSession: async () => {
           const { account } = get()
           set({ account: null, token: null, tappedReviewId: null })
-          await Promise.all([tokenStorage.clearToken(), deleteAccountData(account)])
+          await Promise.all([clearToken(), deleteAccountData(account)])
         },
       }),
       {

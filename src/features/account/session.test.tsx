@@ -106,6 +106,19 @@ describe('signing out', () => {
     expect(app.services.tokenStorage.token).toBeNull()
   })
 
+  test('stops pushes even when the server cannot be told', async () => {
+    const app = createTestApp()
+    app.services.push.permission = 'granted'
+    await app.launch()
+    await openSettings(app)
+    await waitFor(() => expect(app.services.push.isRegistered).toBe(true))
+    await app.setConnected(false)
+
+    await signOut(app)
+
+    expect(app.services.push.isRegistered).toBe(false)
+  })
+
   test('first says that a capture is waiting', async () => {
     const app = createTestApp()
     await queueCapture(app)

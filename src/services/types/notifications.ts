@@ -8,6 +8,8 @@ export interface PushService extends Permission {
    * service or the server is unreachable. Call it at every signed-in launch and after a grant.
    */
   register(): Promise<string | null>
+  /** Stops delivery until the next `register`. It needs no connection to the server. */
+  unregister(): Promise<void>
   /** Reports taps. A tap made before any listener exists (a cold start) goes to the first one. */
   onOpen(listener: (reviewId: string) => void): Unsubscribe
 }

@@ -35,3 +35,6 @@ export const createPushDelivery = (services: PollServices) => {
     return null
   }
 }
+
+/** The background fetch checks nothing without a session token, so it needs no stopping. */
+export const stopPushDelivery = async () => {}

@@ -4,3 +4,5 @@ import type { PollServices } from './pollReviews'
 
 /** Sets up delivery at launch, and returns the function that `PushService.register` calls. */
 export declare const createPushDelivery: (services: PollServices) => () => Promise<string | null>
+
+export declare const stopPushDelivery: () => Promise<void>

@@ -35,3 +35,6 @@ export const createPushDelivery = () => {
     return pendingToken
   }
 }
+
+/** Despite its name, the method only unregisters from APNs: the permission stays. */
+export const stopPushDelivery = async () => PushNotificationIOS.abandonPermissions()

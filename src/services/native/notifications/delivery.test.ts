@@ -7,6 +7,7 @@ import * as ios from './delivery.ios'
 import { notifyOfNewReviews } from './pollReviews'
 
 jest.mock('@react-native-community/push-notification-ios', () => ({
+  abandonPermissions: jest.fn(),
   addEventListener: jest.fn(),
   removeEventListener: jest.fn(),
   requestPermissions: jest.fn(async () => ({})),
@@ -44,6 +45,12 @@ describe('on iOS', () => {
     emitEvent('registrationError', { message: 'no aps-environment entitlement' })
 
     await expect(token).rejects.toThrow('no aps-environment entitlement')
+  })
+
+  test('stopping delivery unregisters from APNs', async () => {
+    await ios.stopPushDelivery()
+
+    expect(PushNotificationIOS.abandonPermissions).toHaveBeenCalledTimes(1)
   })
 
   test('registration times out when APNs does not answer', async () => {

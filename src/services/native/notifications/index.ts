@@ -1,5 +1,5 @@
 import type { Services } from '../../types'
-import { createPushDelivery } from './delivery'
+import { createPushDelivery, stopPushDelivery } from './delivery'
 import { notificationPermission } from './permission'
 import type { PollServices } from './pollReviews'
 import { replaceAlerts } from './scheduleAlerts'
@@ -16,7 +16,12 @@ export const createNotificationServices = (
     (await notificationPermission.getPermission()) === 'granted' ? startDelivery() : null
 
   return {
-    push: { ...notificationPermission, register, onOpen: onReviewOpen },
+    push: {
+      ...notificationPermission,
+      register,
+      unregister: stopPushDelivery,
+      onOpen: onReviewOpen,
+    },
     eventAlerts: { replaceAll: replaceAlerts, onOpen: onAlertOpen },
   }
 }

@@ -12,12 +12,12 @@ type Review = Schemas['ReviewView']
 
 export type PollServices = Pick<Services, 'apiBaseUrl' | 'fetch' | 'tokenStorage'>
 
-interface SeenReviews {
+interface LastPoll {
   userId: string
   reviewIds: string[]
 }
 
-const SEEN_REVIEWS_KEY = 'notifications/seen-reviews'
+const LAST_POLL_KEY = 'notifications/seen-reviews'
 
 const fetchAccount = async ({ apiBaseUrl, fetch, tokenStorage }: PollServices) => {
   const token = await tokenStorage.getToken()
@@ -39,12 +39,12 @@ const fetchAccount = async ({ apiBaseUrl, fetch, tokenStorage }: PollServices) =
   return { me, reviews }
 }
 
-const readSeenReviews = async (): Promise<SeenReviews | null> =>
-  JSON.parse((await AsyncStorage.getItem(SEEN_REVIEWS_KEY)) ?? 'null')
+const readLastPoll = async (): Promise<LastPoll | null> =>
+  JSON.parse((await AsyncStorage.getItem(LAST_POLL_KEY)) ?? 'null')
 
-const saveSeenReviews = (userId: string, reviews: Review[]) => {
-  const seen: SeenReviews = { userId, reviewIds: reviews.map(review => review.id) }
-  return AsyncStorage.setItem(SEEN_REVIEWS_KEY, JSON.stringify(seen))
+const saveLastPoll = (userId: string, reviews: Review[]) => {
+  const seen: LastPoll = { userId, reviewIds: reviews.map(review => review.id) }
+  return AsyncStorage.setItem(LAST_POLL_KEY, JSON.stringify(seen))
 }
 
 /** The same wording as the server's push. */
@@ -69,7 +69,7 @@ const displayReview = (review: Review) =>
 export const markReviewsSeen = async (services: PollServices) => {
   const account = await fetchAccount(services)
   if (account) {
-    await saveSeenReviews(account.me.id, account.reviews)
+    await saveLastPoll(account.me.id, account.reviews)
   }
 }
 
@@ -80,11 +80,11 @@ export const notifyOfNewReviews = async (services: PollServices) => {
     return
   }
   const { me, reviews } = account
-  const seen = await readSeenReviews()
-  if (me.notificationsOn && seen?.userId === me.id) {
+  const lastPoll = await readLastPoll()
+  if (me.notificationsOn && lastPoll?.userId === me.id) {
     await createChannel('reviews')
-    const newReviews = reviews.filter(review => !seen.reviewIds.includes(review.id))
+    const newReviews = reviews.filter(review => !lastPoll.reviewIds.includes(review.id))
     await Promise.all(newReviews.map(displayReview))
   }
-  await saveSeenReviews(me.id, reviews)
+  await saveLastPoll(me.id, reviews)
 }
