@@ -2,15 +2,8 @@ import { useCalendars } from '@/api/resources'
 import { ChoiceSheet } from '@/components/ChoiceSheet'
 import { ListRow } from '@/components/ListRow'
 import { Footnote } from '@/components/Section'
-import type { Calendar } from '@/types/api'
+import { describeRestriction } from '@/features/calendars/utils/describeRestriction'
 import { usePreferenceSheet } from '../hooks/usePreferenceSheet'
-
-const getRestriction = ({ status, canEdit }: Calendar) => {
-  if (canEdit) {
-    return undefined
-  }
-  return status === 'on_hold' ? 'On hold' : 'Read-only'
-}
 
 export const DefaultCalendarRow = ({ calendarId }: { calendarId: string | null }) => {
   const calendars = useCalendars().data ?? []
@@ -31,7 +24,7 @@ export const DefaultCalendarRow = ({ calendarId }: { calendarId: string | null }
         choices={calendars.map(calendar => ({
           value: calendar.id,
           label: calendar.name,
-          detail: getRestriction(calendar),
+          detail: describeRestriction(calendar),
           dotColor: calendar.color,
           disabled: !calendar.canEdit,
         }))}

@@ -4,16 +4,12 @@ import { useCaptureQueue } from '@/store/AppContext'
 import { describeWaitingCaptures } from '../utils/describeWaitingCaptures'
 
 export const SessionExpiredBanner = () => {
-  const captureCount = useCaptureQueue().captures.length
+  const { captures } = useCaptureQueue()
   return (
     <Banner
       icon={Clock}
       title="Your session has expired."
-      message={
-        captureCount > 0
-          ? describeWaitingCaptures(captureCount)
-          : 'Sign in again to pick up where you left off.'
-      }
+      message={describeWaitingCaptures(captures) ?? 'Sign in again to pick up where you left off.'}
     />
   )
 }

@@ -1,3 +1,4 @@
+import { useAction } from '@/api/useAction'
 import { useResource } from '@/api/useResource'
 import { useResourceCache } from '@/api/useResourceCache'
 import { useServices } from '@/services'
@@ -13,8 +14,10 @@ export const useNotificationPermission = () => {
     load: () => push.getPermission(),
     isPersisted: false,
   })
-  return {
-    permission,
-    requestPermission: async () => setData(PERMISSION_KEY, await push.requestPermission()),
-  }
+  const request = useAction({
+    perform: () => push.requestPermission(),
+    onSuccess: status => setData(PERMISSION_KEY, status),
+    isAllowedOffline: true,
+  })
+  return { permission, requestPermission: request.run }
 }

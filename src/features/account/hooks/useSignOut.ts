@@ -6,12 +6,12 @@ export const useSignOut = () => {
   const { dialogs } = useServices()
   const { api } = useApiClient()
   const { endSession } = useSession()
-  const captureCount = useCaptureQueue().captures.length
+  const { captures } = useCaptureQueue()
 
   return async () => {
     const isConfirmed = await dialogs.confirm({
       title: 'Sign out?',
-      message: captureCount > 0 ? describeWaitingCaptures(captureCount) : undefined,
+      message: describeWaitingCaptures(captures),
       confirmLabel: 'Sign out',
       isDestructive: true,
     })
