@@ -22,8 +22,7 @@ export const openReviewDetail = async (
 }
 
 /** The page viewer draws nothing until it knows its size. */
-export const layOutPageViewer = async () => {
+export const layOutPageViewer = async (layout = { width: 358, height: 270 }) => {
   const viewer = await screen.findByTestId('page-viewer')
-  const layout = { width: 358, height: 270 }
   await act(async () => fireEvent(viewer, 'layout', { nativeEvent: { layout } }))
 }

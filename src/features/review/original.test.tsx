@@ -69,6 +69,17 @@ describe('the original', () => {
     expect(screen.queryByTestId('evidence-box-time')).not.toBeOnTheScreen()
   })
 
+  test('stays on screen when the viewer is resized offline', async () => {
+    const app = await openReviewDetail(pdf)
+    await layOutPageViewer()
+    await screen.findByLabelText('Original, page 2 of 2')
+    await app.setConnected(false)
+
+    await layOutPageViewer({ width: 600, height: 200 })
+
+    expect(screen.getByLabelText('Original, page 2 of 2')).toBeOnTheScreen()
+  })
+
   test('can be loaded again after a failure', async () => {
     const app = await openReviewDetail(pdf)
     jest.spyOn(app.services.imageLoader, 'loadImage').mockRejectedValueOnce(new Error('500'))

@@ -9,6 +9,7 @@ import { OverlayButton } from '@/components/OverlayButton'
 import { createStyleHook, mediaColors, MIN_TOUCH_SIZE, radius, spacing } from '@/theme'
 import type { Evidence, Schemas } from '@/types/api'
 import { findMainBox, listBoxes, type Size } from '../utils/pageFocus'
+import { PageImageLoader } from './PageImageLoader'
 import { ZoomablePage } from './ZoomablePage'
 
 interface Props {
@@ -38,14 +39,19 @@ export const PageViewer = ({ pages, evidence, onExpand }: Props) => {
       }}
       style={styles.viewer}>
       {page && viewport && (
-        <ZoomablePage
-          key={`${page.path}/${viewport.width}x${viewport.height}`}
-          page={page}
-          label={`Original, ${label.toLowerCase()}`}
-          boxes={boxes.filter(box => box.pageIndex === pageIndex)}
-          viewport={viewport}
-          isInline={onExpand !== undefined}
-        />
+        <PageImageLoader key={page.path} path={page.path}>
+          {uri => (
+            <ZoomablePage
+              key={`${viewport.width}x${viewport.height}`}
+              page={page}
+              uri={uri}
+              label={`Original, ${label.toLowerCase()}`}
+              boxes={boxes.filter(box => box.pageIndex === pageIndex)}
+              viewport={viewport}
+              isInline={onExpand !== undefined}
+            />
+          )}
+        </PageImageLoader>
       )}
       {pages.length > 1 && (
         <View style={styles.pager}>

@@ -1,11 +1,8 @@
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native'
+import { Image, StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
-import { AppText } from '@/components/AppText'
-import { TextButton } from '@/components/TextButton'
 import { evidenceColors, useColors } from '@/theme'
 import type { Schemas } from '@/types/api'
-import { useAuthenticatedImage } from '../hooks/useAuthenticatedImage'
 import { usePageZoom } from '../hooks/usePageZoom'
 import { type FieldBox, getFocusTransform, type Size } from '../utils/pageFocus'
 
@@ -32,6 +29,7 @@ const getBoxStyle = (box: FieldBox, page: Size, scale: number) => {
 
 interface Props {
   page: Schemas['PageView']
+  uri: string
   label: string
   boxes: FieldBox[]
   /** Read once: remount the component when it changes. */
@@ -39,27 +37,10 @@ interface Props {
   isInline: boolean
 }
 
-export const ZoomablePage = ({ page, label, boxes, viewport, isInline }: Props) => {
+export const ZoomablePage = ({ page, uri, label, boxes, viewport, isInline }: Props) => {
   const colors = useColors()
-  const { uri, hasFailed, retry } = useAuthenticatedImage(page.path)
   const initialTransform = getFocusTransform(page, viewport, boxes)
   const { gesture, pageStyle } = usePageZoom({ page, viewport, initialTransform, isInline })
-
-  if (hasFailed) {
-    return (
-      <View style={styles.viewport}>
-        <AppText variant="subhead">Couldn't load this page</AppText>
-        <TextButton label="Retry" variant="bodyStrong" onPress={retry} />
-      </View>
-    )
-  }
-  if (!uri) {
-    return (
-      <View style={styles.viewport}>
-        <ActivityIndicator aria-label="Loading page" color={colors.textSecondary} />
-      </View>
-    )
-  }
 
   // Laid out at its pixel size and scaled down, since a phone decodes an image at its view's size.
   const frame = {
