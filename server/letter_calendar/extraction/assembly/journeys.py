@@ -45,7 +45,14 @@ def find_travel_mode(analysis: Analysis) -> str | None:
 
 def apply_journey(draft: Draft, mode: str, times: list[ClassifiedTime]) -> Draft:
     """Return `draft` as a journey if its sentences give a route."""
-    scope = draft.scope
+    scope, title = draft.scope, draft.title
+    # A letter about a concert can mention the flight or the ferry that goes to it.
+    if (
+        title.is_confident
+        and title.is_from_prose
+        and not travel.JOURNEY_NOUN.search(title.text.lower())
+    ):
+        return draft
     leg = sorted(scope.list_close(LEG_RADIUS), key=lambda item: item.index)
     route = (
         _read_labelled_route(leg)
@@ -54,14 +61,14 @@ def apply_journey(draft: Draft, mode: str, times: list[ClassifiedTime]) -> Draft
     )
     is_flight = mode == travel.FLIGHT
     if route is None:
-        return replace(draft, is_flight=is_flight and "flight" in draft.title.text.lower())
+        return replace(draft, is_flight=is_flight and title.text.lower().startswith("flight"))
     detail = route.origin.match_after(STOP_DETAIL)
     origin = route.origin.slice(end=detail.end() if detail else None)
-    title = f"{mode} to {_format_stop(route.destination)}"
+    text = f"{mode} to {_format_stop(route.destination)}"
     leg_times = [item for sentence in leg for item in select_within(times, sentence)]
     return replace(
         draft,
-        title=Title(title, route.destination, LABELLED_SCORE, has_event_noun=True),
+        title=Title(text, route.destination, LABELLED_SCORE, has_event_noun=True),
         location=replace(create_location(origin, LABELLED_SCORE), text=_format_stop(origin)),
         schedule=_add_arrival(draft.schedule, leg_times),
         is_flight=is_flight,
@@ -104,7 +111,11 @@ def _read_linked_route(sentences: list[Sentence]) -> Route | None:
         for link in sentence.find_all(ROUTE_LINK):
             origin = _read_last_name(sentence.slice(end=link.start()))
             destination = read_name(sentence.slice(link.end()))
-            if origin and destination and destination.is_capitalized:
+            if (
+                origin
+                and destination
+                and (destination.is_proper if sentence.is_prose else destination.is_capitalized)
+            ):
                 return Route(origin, destination)
     return None
 

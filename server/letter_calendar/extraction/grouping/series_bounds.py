@@ -11,12 +11,14 @@ from letter_calendar.extraction.grouping.recurrence_rules import Series
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.roles.dates import ClassifiedDate
-from letter_calendar.extraction.vocabulary.date_cues import EXCEPTION_WORDS, SERIES_END_BEFORE
+from letter_calendar.extraction.vocabulary.date_cues import (
+    EXCEPTION_AFTER,
+    EXCEPTION_WORDS,
+    SERIES_END_BEFORE,
+)
 
 # Longer than any break in a term.
 MAX_EXCLUDED_DAY_COUNT = 62
-# The length of the " (half term)" after a date.
-EXCEPTION_AFTER_WINDOW = 25
 PERIOD_UNITS = {"DAILY": "day", "WEEKLY": "week", "MONTHLY": "month"}
 
 # "for six weeks", "a 10-week course", "8 sessions"
@@ -28,9 +30,8 @@ COUNT = re.compile(
 
 
 def is_exception(item: ClassifiedDate, analysis: Analysis) -> bool:
-    after = analysis.get_text_after(item.span)[:EXCEPTION_AFTER_WINDOW]
     is_listed = EXCEPTION_WORDS.search(analysis.get_text_before(item.span))
-    return bool(is_listed or (EXCEPTION_WORDS.search(after) and not is_series_end(item, analysis)))
+    return bool(is_listed or EXCEPTION_AFTER.match(analysis.get_text_after(item.span)))
 
 
 def is_series_end(item: ClassifiedDate, analysis: Analysis) -> bool:

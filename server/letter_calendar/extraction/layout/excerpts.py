@@ -73,6 +73,11 @@ class Excerpt:
     def is_proper(self) -> bool:
         return self.is_capitalized and self.is_in_mixed_case
 
+    @property
+    def may_be_proper(self) -> bool:
+        """Whether this is capitalized, or is in a text whose one letter case says nothing."""
+        return self.is_capitalized or not self.is_in_mixed_case
+
     def slice(self, start: int | None = None, end: int | None = None) -> "Excerpt":
         """Return another range of the source. An omitted bound stays as it is."""
         return Excerpt(

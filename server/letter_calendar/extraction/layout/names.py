@@ -92,5 +92,5 @@ def _restore_word_case(match: re.Match[str]) -> str:
     if word in MINOR_WORDS:
         return word
     is_word = re.search("[aeiouy]", word) or word in ABBREVIATIONS or word[0].isdigit()
-    is_acronym = word in ACRONYMS or CODE.match(word) or not is_word
+    is_acronym = word in ACRONYMS or CODE.match(word) or "&" in word or not is_word
     return match.group() if is_acronym else word.capitalize()

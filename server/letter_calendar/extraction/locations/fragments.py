@@ -77,7 +77,9 @@ def find_fragments(text: Excerpt, sentence: Sentence, scope: Scope) -> Iterator[
         place = _read_whole_name(part)
         if place is None or sentence.get_label_kind(part.start) not in OPEN_KINDS:
             continue
-        is_whole_line = not is_own and sentence.is_whole_line and part == text.trim()
+        is_whole_line = (
+            not is_own and sentence.is_whole_line and extend_in_line(part, text.end) == text.trim()
+        )
         position = Position(
             follows_time=TIME_BEFORE.search(part.get_text_before(4)) is not None,
             follows_name=is_own and index > 0,
@@ -100,7 +102,11 @@ def _read_whole_name(part: Excerpt) -> Excerpt | None:
     if lead := part.match(UNCHANGED_LEAD):
         part = part.slice(lead.end())
     name = read_name(part)
-    if name is None or not SENTENCE_WORDS.isdisjoint(part.text.split()):
+    if (
+        name is None
+        or name.text.startswith(("same ", "usual "))
+        or not SENTENCE_WORDS.isdisjoint(part.text.split())
+    ):
         return None
     is_whole = name.end == part.end or (name.is_capitalized and name.match_after(TOWN_AFTER))
     return part.slice(end=name.end) if is_whole else None
@@ -145,7 +151,7 @@ def _penalize_venue(place: Excerpt, sentence: Sentence, scope: Scope) -> float:
 
 def _score_name(name: Excerpt, position: Position, text: Excerpt, scope: Scope) -> float | None:
     """Score a name that has no venue noun by where it stands."""
-    if not name.is_capitalized:
+    if not name.may_be_proper:
         return NAME_SCORE if position.follows_time and is_numbered_name(name) else None
     if ROOM_CODE.fullmatch(name.text) and (position.follows_time or position.is_below_time):
         return ROOM_CODE_SCORE
@@ -158,7 +164,8 @@ def _score_name(name: Excerpt, position: Position, text: Excerpt, scope: Scope) 
     if is_below_date and has_street(extend_over_lines(name, scope.analysis).slice(name.end)):
         return VENUE_SCORE
     if position.is_below_time and sentence is not scope.heading:
-        return VAGUE_SCORE
+        # "The Crown, Islington" goes on to a town; a name alone can be a speaker's.
+        return NAME_SCORE if name != text.trim() else VAGUE_SCORE
     ends_entry = (
         position.follows_name
         and name.end == text.end

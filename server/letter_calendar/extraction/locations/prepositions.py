@@ -105,7 +105,7 @@ def _score_unknown_name(name: Excerpt) -> float | None:
         return NAME_SCORE + VENUE_WORD_BONUS
     if name.text[0].isdigit() or NOTICE_WORD.fullmatch(name.text):
         return None
-    if name.is_in_mixed_case and not name.is_capitalized:
+    if not name.may_be_proper:
         return None
     nouns = find_event_nouns(name)
     if any(noun["specific"] or name.slice_match(noun).is_capitalized for noun in nouns):

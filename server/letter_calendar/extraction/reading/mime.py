@@ -45,7 +45,7 @@ class MessageParts:
 
 def parse_message(content: bytes) -> Message:
     """Parse with the `compat32` policy, which does not raise on a malformed header."""
-    part_counter = count()
+    part_counter = count(1)
 
     class BoundedMessage(Message):
         depth = 0

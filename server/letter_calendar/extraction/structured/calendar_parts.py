@@ -53,9 +53,9 @@ def read_calendar_events(
 def _read_event(
     component: Event, method: str, subject: str, account_zone: ZoneInfo
 ) -> ExtractedEvent:
-    start = attach_zone(component.decoded("DTSTART"), account_zone)
+    start = attach_zone(_read_moment(component, "DTSTART"), account_zone)
     summary = clean_field(component.get("SUMMARY")) or subject[:MAX_FIELD_LENGTH]
-    occurrence = component.decoded("RECURRENCE-ID", None)
+    occurrence = _read_moment(component, "RECURRENCE-ID") if "RECURRENCE-ID" in component else None
     event = ExtractedEvent(
         title=STATUS_PREFIX.sub("", summary) or "Event",
         start=start,
@@ -69,6 +69,13 @@ def _read_event(
         uid=clean_field(component.get("UID")),
     )
     return hold_stated_event(event, _list_doubts(component))
+
+
+def _read_moment(component: Event, name: str) -> date:
+    value = component.decoded(name)
+    if not isinstance(value, date):
+        raise ValueError(f"{name}={value!r} is not a date or a date-time")
+    return value
 
 
 def _read_change_kind(component: Event, method: str, subject: str) -> ChangeKind | None:
@@ -95,7 +102,7 @@ def _list_doubts(component: Event) -> list[HoldReason]:
 def _read_end(component: Event, start: date, account_zone: ZoneInfo) -> date | None:
     if "DTEND" not in component:
         return start + component.DURATION if component.DURATION else None
-    end = attach_zone(component.decoded("DTEND"), account_zone)
+    end = attach_zone(_read_moment(component, "DTEND"), account_zone)
     if isinstance(end, datetime) and isinstance(start, datetime):
         return end.astimezone(start.tzinfo)
     return end

@@ -21,8 +21,8 @@ MAX_NAME_PART_COUNT = 3
 # These make one name of two parts: "Author talk: Odalys Ferrante".
 NAME_JOINTS = {": ", " - "}
 
-# The "[members] " that a mailing list puts before a subject.
-LIST_TAGS = re.compile(r"(?:\[[^\]\n]{1,40}\] ?)+(?=\S)")
+# The "[members] " that a mailing list puts before a subject, or the "2. " of a numbered item.
+LIST_TAGS = re.compile(r"(?:\[[^\]\n]{1,40}\] ?|\d\d?[.)] )+(?=\S)")
 VENUE_LINK = re.compile(r" (?:at|in|@|on|from) ")
 # A part that names a person: "with Brian", "Dr Helen Pappas"
 COMPANION = re.compile(r"with |w/|(?:dr|mr|mrs|ms|miss|prof)\.? [\w'-]+(?: [\w-]+)?\Z")

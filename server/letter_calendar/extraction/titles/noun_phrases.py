@@ -67,7 +67,7 @@ def _skip_fillers(words: list[Excerpt]) -> Excerpt:
         if duration := DURATION.match(word.source.masked, word.start):
             kept_start = duration.end()
         # An "s" is what is left of "Saturday's" once the date is masked.
-        is_filler = word.text == "s" or (word.text in FILLER_ADJECTIVES and not word.is_capitalized)
+        is_filler = word.text == "s" or (word.text in FILLER_ADJECTIVES and not word.may_be_proper)
         if word.start >= kept_start and not is_filler:
             return word
     return words[-1]

@@ -119,7 +119,10 @@ def _is_verb(noun: Excerpt, modified: ModifiedNoun, is_introduced: bool) -> bool
         return not (is_specific and noun.is_proper)
     if not VERB_LIKE_NOUN.fullmatch(noun.text) or noun.is_capitalized:
         return False
-    if PLURAL_BEFORE.search(phrase.slice(end=noun.start).text):
+    subject = phrase.slice(end=noun.start)
+    if PLURAL_BEFORE.search(subject.text) or (
+        noun.text.endswith("s") and find_event_nouns(subject)
+    ):
         return True
     is_determined = word_before in {*DETERMINERS, "", "for"} or "'" in phrase.text
     return not (

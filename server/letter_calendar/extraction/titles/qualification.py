@@ -17,6 +17,7 @@ from letter_calendar.extraction.titles.lines import WHOLE_SUBJECT_SCORE
 from letter_calendar.extraction.vocabulary.event_nouns import (
     BOOKING_NOUN,
     SPECIALTY,
+    TRADE_NOUN,
     TRANSACTION_NOUN,
 )
 from letter_calendar.extraction.vocabulary.title_cues import STAY_START
@@ -42,12 +43,11 @@ def qualify_title(
         title = _expand_word(title, candidates, scope)
     if not list_distinctive_words(title.text):
         title = _add_party(title, location, scope)
-    elif (
-        not title.has_event_noun
-        and not is_flyer(scope)
-        and (scope.is_sole_topic or not title.is_confident)
-    ):
-        title = _add_kind(title, candidates)
+    elif not title.has_event_noun and not is_flyer(scope):
+        is_list_entry = title.is_confident and not scope.is_sole_topic
+        title = _add_kind(
+            title, _list_introducing(candidates, scope) if is_list_entry else candidates
+        )
     if anchor.date.role is DateRole.DEADLINE and "deadline" not in title.text.lower():
         return replace(title, text=f"Deadline: {title.text}")
     return title
@@ -74,6 +74,8 @@ def _expand_word(title: Title, candidates: list[Title], scope: Scope) -> Title:
 
 def _add_party(title: Title, location: Location | None, scope: Scope) -> Title:
     """Say whom a generic event is with: its hospital department, its venue or its sender."""
+    if trade := scope.anchor.sentence.search(TRADE_NOUN):
+        return replace(title, text=f"{trade.group()} visit", score=CONFIDENT_SCORE)
     specialty = next(filter(None, (item.search(SPECIALTY) for item in scope.sentences)), None)
     if specialty and "appointment" in title.text.lower():
         return replace(title, text=f"{specialty.group()} appointment", score=CONFIDENT_SCORE)
@@ -98,6 +100,16 @@ def _add_kind(title: Title, candidates: list[Title]) -> Title:
     if len(joined) > MAX_TITLE_LENGTH or len(kind.text.split()) > MAX_KIND_WORD_COUNT:
         return replace(title, score=min(title.score, MIN_KIND_SCORE))
     return replace(title, text=joined)
+
+
+def _list_introducing(candidates: list[Title], scope: Scope) -> list[Title]:
+    """Return the candidates from a list's introduction: "Class assemblies this term:"."""
+    introductions = [item for item in scope.shared if item.text.endswith(":")]
+    return [
+        item
+        for item in candidates
+        if item.excerpt and any(map(item.excerpt.overlaps, introductions))
+    ]
 
 
 def _can_be_kind(candidate: Title, title: Title) -> bool:

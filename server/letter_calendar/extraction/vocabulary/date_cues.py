@@ -68,7 +68,7 @@ PAST_WORDS = compile_terms(r"""
 FUTURE_WORDS = compile_terms(r"""
     will, \w+'ll, shall, is, are, \w+'re, it's, going to, upcoming, next, coming, booked, scheduled
     confirmed, \w+'ve, ha(?:s|ve) been, hope, hoping, join, invited?, save the date, see you
-    takes? place, starts?, begins?, planned
+    takes? place, had to (?:cancel|call off|postpone), starts?, begins?, planned
 """)
 # "since you joined on", "was taken on"
 PAST_ACTION_BEFORE = compile_ending(r"""
@@ -134,9 +134,11 @@ SERIES_END_BEFORE = compile_ending(rf"""
     end date
 """)
 EXCEPTION_WORDS = compile_terms(rf"""
-    except, excluding, apart from, other than, skipping, not on, break (?:on|for), half[ -]term
+    except, excluding, apart from, other than, skipping, not on, break (?:on|for)
+    half[ -]term(?= ?[(,:]| on| week)
     no (?:\w+ )?{SESSION}(?:e?s)?
 """)
+EXCEPTION_AFTER = compile_opening(rf"(?:is )?half[ -]term, no {SESSION}", separators=" \t:(-")
 # "Classes are weekly"
 FREQUENCY_BEFORE = compile_ending(
     r"repeats?, frequency, recur\w+, occurs, are, meets?, runs?, held"

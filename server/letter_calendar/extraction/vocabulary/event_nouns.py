@@ -17,6 +17,7 @@ SCHOOL_NOUNS = r"""
 ARTS_NOUNS = r"""
     audition, rehearsal, read-through, recital, concert, gig, showcase, musical, pantomime, panto
     matinee, screening, premiere, exhibition, festival, fest, choir, carol, carol singing, book club
+    escape room
 """
 COMMUNITY_NOUNS = r"""
     fair, fayre, fete, fête, bazaar, carnival, parade, fireworks, bonfire, banquet, gala, ball
@@ -48,6 +49,7 @@ CARE_NOUNS = r"""
     physiotherapy, therapy, counsell?ing, massage, facial, manicure, pedicure, haircut, groom
     grooming, filling, extraction, root canal, cleaning, physical, eye test, follow-up, donation
     scale (?:and|&) polish, cut (?:and|&) (?:colou?r|blow ?dry|finish), driving test
+    dentist(?!s), orthodontist, optician(?!s), hygienist, doctor's(?! office| surgery), midwife
 """
 HOME_NOUNS = r"""
     mot, inspection, installation, install, repair, tune-up, fitting, fumigation, maintenance
@@ -110,6 +112,8 @@ VERB_LIKE_NOUN = re.compile(
 TOPICAL_NOUN = re.compile(
     r"(?:talk|workshop|seminar|session|lecture|presentation|meeting|webinar)\Z"
 )
+# With no other name for the event, one of these stands for a visit from that person.
+TRADE_NOUN = re.compile(r"\b(?:engineer|technician|plumber|electrician|surveyor)\b")
 # These add nothing to an event's name.
 TRANSACTION_NOUN = re.compile(r"\b(?:event|booking|reservation)\b")
 # With the name of its venue, one of these is a whole title.

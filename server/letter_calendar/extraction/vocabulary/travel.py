@@ -13,6 +13,9 @@ MODE_WORDS = {
     "Ferry": compile_terms(r"ferry, ferries, sailing, crossing"),
     "Coach": compile_terms(r"(?:coach|bus) (?:tickets?|booking|journey)"),
 }
+JOURNEY_NOUN = compile_terms(
+    "flights?, train, ferry, sailing, crossing, coach, trip, journey, booking"
+)
 DEPARTURE_WORD = compile_terms("depart(?:s|ing|ure)?, leaves?, dep")
 ARRIVAL_WORD = compile_terms("arriv(?:es?|ing|al), arr")
 # Before " to ", these are not an origin: "Welcome to Leeds", "Add to Calendar".

@@ -1,0 +1,69 @@
+import pytest
+
+from letter_calendar.extraction.types import ChangeKind
+from tests.extraction.emails import extract_event, parse_moment
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "The quiz on 5 February at 7pm has been moved to 12 February at 8pm.",
+        "We are moving the quiz from 5 February at 7pm to 12 February at 8pm.",
+        "The quiz will now be on 12 February at 8pm instead of 5 February at 7pm.",
+        "The quiz on 5 February at 7pm has had to be rearranged. It is on 12 February at 8pm.",
+        "Quiz\n\nOriginal date: 5 February, 7pm\nNew date: 12 February, 8pm",
+        "Quiz\n\nPrevious details\n5 February, 7pm\n\nNew details\n12 February, 8pm",
+    ],
+)
+def test_move_has_the_new_start_and_the_previous_one(body):
+    event = extract_event(body)
+
+    assert event.change_kind is ChangeKind.MOVED
+    assert (event.previous_start, event.start) == (
+        parse_moment("2027-02-05 19:00"),
+        parse_moment("2027-02-12 20:00"),
+    )
+
+
+def test_move_of_the_time_alone_keeps_the_day():
+    event = extract_event("Saturday's match has moved from 10am to 11.30am.")
+
+    assert (event.previous_start, event.start) == (
+        parse_moment("2027-01-16 10:00"),
+        parse_moment("2027-01-16 11:30"),
+    )
+
+
+def test_move_of_the_day_alone_keeps_the_time():
+    event = extract_event("The quiz on 5 February at 7pm is postponed to 12 February, same time.")
+
+    assert event.start == parse_moment("2027-02-12 19:00")
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "Training on Wednesday 20 January is cancelled.",
+        "Training on Wednesday 20 January isn't going ahead.",
+        "We have had to call off training on 20 January.",
+        "No training next Wednesday.",
+        "Training planned for 20 January has been postponed. A new date will follow.",
+    ],
+)
+def test_cancellation_has_the_day_that_is_called_off(body):
+    event = extract_event(body)
+
+    assert (event.change_kind, event.start) == (ChangeKind.CANCELLED, parse_moment("2027-01-20"))
+
+
+@pytest.mark.parametrize(
+    "remark",
+    [
+        "If it rains, it will be cancelled.",
+        "If it rains, it will be moved to 25 June.",
+        "Bookings cancelled with less than 24 hours' notice are charged.",
+        "Breakfast club will not run.",
+    ],
+)
+def test_event_is_unchanged_by(remark):
+    assert extract_event(f"Sports Day is on 18 June at 9.30am. {remark}").change_kind is None

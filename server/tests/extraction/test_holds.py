@@ -1,0 +1,74 @@
+import pytest
+
+from letter_calendar.extraction.types import MISSING_TIME_CODE
+from tests.extraction.emails import extract_event, extract_events, is_filed, list_codes
+
+QUIZ = "The quiz night in the Town Hall is on"
+
+
+def test_clear_event_is_filed():
+    assert is_filed(extract_event(f"{QUIZ} Friday 5 February at 7pm."))
+
+
+@pytest.mark.parametrize(
+    ("body", "code"),
+    [
+        (f"{QUIZ} Friday 5 February.", MISSING_TIME_CODE),
+        (f"{QUIZ} Thursday 3 March at 7pm.", "weekday_conflict"),
+        (f"{QUIZ} 03/04/2027 at 7pm. Paid 01/08/2027, ordered 12/25/2026.", "ambiguous_order"),
+        (f"{QUIZ} 5 December at 7pm.", "missing_year"),
+        (f"{QUIZ} Friday 5 February at 7pm (TBC).", "tentative"),
+        ("Could we do lunch on 5 February at 1pm at Luigi's?", "tentative"),
+        ("I won't be at the quiz on 5 February at 7pm in the Town Hall.", "negated"),
+        ("The match in Oak Park is on 5 February at 7.30.", "ambiguous_half_day"),
+        (f"{QUIZ} 5 February at 2am.", "night_time"),
+        (f"{QUIZ} 5 June at 7pm GMT.", "unknown_zone"),
+        ("The call is on 5 February at 3pm my time.", "unknown_zone"),
+        ("Choir is every Tuesday at 7pm in the Town Hall.", "open_ended_series"),
+        (
+            "The six-week pottery course starts on 5 February at 7pm in Oak Hall.",
+            "uncertain_series",
+        ),
+        ("See you on 5 February at 7pm in the Town Hall.", "uncertain_title"),
+        ("The quiz is on 5 February at 7pm in Leeds.", "uncertain_location"),
+        ("Please return the consent form by 5 February.", "deadline"),
+    ],
+)
+def test_holds_with_its_reason(body, code):
+    assert code in list_codes(extract_event(body))
+
+
+def test_missing_time_is_the_only_reason_for_an_otherwise_clear_event():
+    assert list_codes(extract_event(f"{QUIZ} Friday 5 February.")) == [MISSING_TIME_CODE]
+
+
+def test_weekday_conflict_names_both_days():
+    (reason,) = extract_event(f"{QUIZ} Thursday 3 March at 7pm.").hold_reasons
+
+    assert reason.message == "3 March is a Wednesday, but this says Thursday"
+
+
+def test_time_that_the_clocks_skip_is_held():
+    event = extract_event(f"{QUIZ} 28 March at 1.30am.")
+
+    assert event.hold_reasons[-1].message == "The clocks change that night, so 01:30 doesn't exist"
+
+
+def test_each_option_is_held():
+    events = extract_events("The viewing can be on 2 March at 10am or 4 March at 3pm.")
+
+    assert ["options" in list_codes(event) for event in events] == [True, True]
+
+
+def test_subject_with_another_date_holds_the_event():
+    event = extract_event(f"{QUIZ} 5 February at 7pm.", subject="Quiz night 4 February")
+
+    assert list_codes(event) == ["subject_conflict"]
+
+
+def test_recommendations_below_a_booking_are_dropped():
+    body = (
+        "The Tempest\n5 February, 7pm\nOak Theatre\n\nYou might also like\n\nHamlet\n3 March, 7pm"
+    )
+
+    assert [event.title for event in extract_events(body)] == ["The Tempest"]

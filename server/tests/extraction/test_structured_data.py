@@ -1,0 +1,113 @@
+import json
+from datetime import date
+
+import pytest
+
+from letter_calendar.extraction.types import ChangeKind, UnreadableItemError
+from tests.extraction.emails import (
+    NEW_YORK,
+    create_message,
+    extract_event,
+    extract_message,
+    is_filed,
+    list_codes,
+    parse_moment,
+)
+
+START = "DTSTART;TZID=Europe/London:20270203T140000"
+
+
+def extract_invitation(*properties, method="REQUEST", **options):
+    lines = [
+        "BEGIN:VCALENDAR",
+        f"METHOD:{method}",
+        "BEGIN:VEVENT",
+        "UID:a1",
+        "SUMMARY:Budget review",
+    ]
+    message = create_message("Lunch is on 5 March at noon in the canteen.")
+    message.add_attachment(
+        "\n".join([*lines, *properties, "END:VEVENT", "END:VCALENDAR"]), subtype="calendar"
+    )
+    return extract_message(message, **options).events
+
+
+def extract_json_ld(markup):
+    script = f'<script type="application/ld+json">{markup}</script>'
+    return extract_event(f"{script}<p>The quiz is on 5 March at 7pm.</p>", subtype="html")
+
+
+def test_invitation_is_read_in_place_of_the_body():
+    (event,) = extract_invitation(START, "DURATION:PT45M", "LOCATION:Room 4")
+
+    assert (event.title, event.location, event.uid) == ("Budget review", "Room 4", "a1")
+    assert (event.start, event.end) == (
+        parse_moment("2027-02-03 14:00"),
+        parse_moment("2027-02-03 14:45"),
+    )
+    assert is_filed(event)
+
+
+def test_invitation_is_read_when_attachments_are_not():
+    assert extract_invitation(START, reads_attachments=False)[0].title == "Budget review"
+
+
+def test_windows_zone_name_is_resolved():
+    (event,) = extract_invitation("DTSTART;TZID=Eastern Standard Time:20270203T140000")
+
+    assert event.start == parse_moment("2027-02-03 14:00", NEW_YORK)
+
+
+def test_unknown_zone_is_held():
+    (event,) = extract_invitation("DTSTART;TZID=Office Time:20270203T140000")
+
+    assert list_codes(event) == ["unknown_zone"]
+
+
+def test_series_keeps_its_rule_and_exceptions():
+    (event,) = extract_invitation(START, "RRULE:FREQ=WEEKLY;COUNT=4", "EXDATE:20270210T140000Z")
+
+    assert (event.rrule, event.excluded_dates) == ("FREQ=WEEKLY;COUNT=4", (date(2027, 2, 10),))
+
+
+def test_series_without_an_end_is_held():
+    assert list_codes(extract_invitation(START, "RRULE:FREQ=WEEKLY")[0]) == ["open_ended_series"]
+
+
+def test_cancel_method_is_a_cancellation():
+    assert extract_invitation(START, method="CANCEL")[0].change_kind is ChangeKind.CANCELLED
+
+
+def test_changed_occurrence_names_its_previous_start():
+    (event,) = extract_invitation(START, "RECURRENCE-ID:20270202T140000Z")
+
+    assert (event.change_kind, event.previous_start) == (
+        ChangeKind.MOVED,
+        parse_moment("2027-02-02 14:00"),
+    )
+
+
+def test_damaged_calendar_with_no_other_event_is_refused():
+    message = create_message("See attached")
+    message.add_attachment(
+        "BEGIN:VCALENDAR\nBEGIN:VEVENT\nDTSTART:soon\nEND:VEVENT\nEND:VCALENDAR", subtype="calendar"
+    )
+
+    with pytest.raises(UnreadableItemError) as raised:
+        extract_message(message)
+
+    assert raised.value.user_message == "The calendar attachment is damaged"
+
+
+def test_json_ld_reservation_is_read_in_place_of_the_body():
+    place = {"name": "Corn Exchange", "address": {"streetAddress": "1 Market Place"}}
+    show = {"name": "The Tempest", "startDate": "2027-02-03T19:30:00-05:00", "location": place}
+
+    event = extract_json_ld(json.dumps({"@type": "EventReservation", "reservationFor": show}))
+
+    assert (event.title, event.location) == ("The Tempest", "Corn Exchange, 1 Market Place")
+    assert event.start == parse_moment("2027-02-03 19:30", NEW_YORK)
+
+
+def test_malformed_json_ld_leaves_the_body_to_be_read():
+    assert extract_json_ld("{not json").title == "Quiz"
