@@ -4,7 +4,7 @@ import math
 from io import BytesIO
 
 import numpy as np
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from letter_calendar.extraction.pages.geometry import (
     MAX_SIDE_LENGTH,
@@ -25,6 +25,7 @@ PREVIEW_PIXELS = 2_400_000
 PREVIEW_JPEG_QUALITY = 80
 # Transparent images whose visible pixels are this bright were made for a dark background.
 LIGHT_ARTWORK_LUMINANCE = 200
+ORIENTATION_TAG = ExifTags.Base.Orientation
 SIXTEEN_BIT_MODE = "I;16"
 
 
@@ -35,9 +36,10 @@ def decode_image(content: bytes) -> Pixels:
             factor = _compute_reduction_factor(source)
             source.draft("RGB", (max(source.width // factor, 1), max(source.height // factor, 1)))
             image = _reduce_in_bands(source)
-            image.info = source.info
+            # Only the orientation is copied, so that other malformed tags do no harm.
+            image.getexif()[ORIENTATION_TAG] = source.getexif().get(ORIENTATION_TAG, 1)
             ImageOps.exif_transpose(image, in_place=True)
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError, IndexError) as error:
         raise DamagedFileError(f"cannot decode the image: {error!r}") from error
     pixels = _remove_transparency(image)
     return resize_image(pixels, min(compute_scale(pixels, MAX_DECODED_PIXELS), 1))

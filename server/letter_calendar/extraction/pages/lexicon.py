@@ -1,4 +1,4 @@
-"""Tells English words from the letter salad that OCR makes of pictures and ornate type."""
+"""Tells English words from the strings that OCR makes of pictures and ornate type."""
 
 import re
 from functools import cache

@@ -39,12 +39,12 @@ def read_pages(
         for page in _read_file(content):
             pages.append(page)
             validate_page_count(len(pages))
-    document = _compose(pages)
+    document = _compose_pages(pages)
     for run_pass in FURTHER_PASSES:
         if is_sufficient(document):
             break
         pages = [run_pass(page) if time.monotonic() < deadline else page for page in pages]
-        document = _compose(pages)
+        document = _compose_pages(pages)
     return document
 
 
@@ -59,7 +59,7 @@ def _read_file(content: bytes) -> Iterator[Page]:
             yield read_image_page(crop_to_sheet(page.image))
 
 
-def _compose(pages: Sequence[Page]) -> PagedDocument:
+def _compose_pages(pages: Sequence[Page]) -> PagedDocument:
     return compose_document([_get_content(page) for page in pages])
 
 

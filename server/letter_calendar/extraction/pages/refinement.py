@@ -34,7 +34,7 @@ MIN_MEAN_TITLE_CONFIDENCE = 0.82
 # Unread type of this share of the title's height may be another line of the same headline.
 MIN_UNREAD_HEIGHT_SHARE = 0.8
 # A misread day or month agrees with the printed weekday only one time in seven.
-MIN_CROSS_CHECKED_CONFIDENCE = 0.4
+MIN_CROSS_CHECKED_CONFIDENCE = 0.6
 
 # A page with more titles is a newsletter or a schedule, whose headline names no single event.
 MAX_POSTER_TITLE_COUNT = 2
@@ -42,6 +42,8 @@ MAX_POSTER_TITLE_COUNT = 2
 MIN_POSTER_HEADLINE_HEIGHT = 0.04
 MIN_HEADLINE_RATIO = 1.5
 
+# Title case leaves only shorter words in lowercase.
+MIN_CAPITALIZED_LENGTH = 4
 MISREAD_CASE = re.compile(r"[A-Z]{2}[a-rt-z]|^[a-z][A-Z]{2}")  # "NIGHt" or "wARP", but not "DJs"
 
 HOLD_REASONS = {
@@ -119,20 +121,35 @@ def _is_doubtful(event: ExtractedEvent, field: EvidenceField, document: PagedDoc
         return any(_is_garbled(word, document, MIN_PLACE_NAME_CONFIDENCE) for word in words)
     cross_checked_words = _find_words(document, _find_cross_checked_dates(event, spans, document))
     return any(
-        word.confidence < MIN_CROSS_CHECKED_CONFIDENCE
-        if word in cross_checked_words
-        else word.confidence < MIN_TIME_CONFIDENCE or word.is_repaired or word.is_disputed
+        _is_value_doubtful(word, word in cross_checked_words)
         for word in words
         if get_temporal_value(_get_text(document, word.span))
     )
+
+
+def _is_value_doubtful(word: LayoutWord, is_cross_checked: bool) -> bool:
+    # The weekday settles no dispute, since 11 and 18 fall on the same one.
+    if is_cross_checked:
+        return word.is_disputed or word.confidence < MIN_CROSS_CHECKED_CONFIDENCE
+    return word.is_disputed or word.is_repaired or word.confidence < MIN_TIME_CONFIDENCE
 
 
 def _is_title_doubtful(title: Sequence[LayoutWord], document: PagedDocument) -> bool:
     return (
         fmean(word.confidence for word in title) < MIN_MEAN_TITLE_CONFIDENCE
         or any(_is_garbled(word, document, MIN_TITLE_NAME_CONFIDENCE) for word in title)
+        or _has_misread_capital(title, document)
         or _is_outranked_by_unread_text(title, document)
     )
+
+
+def _has_misread_capital(title: Sequence[LayoutWord], document: PagedDocument) -> bool:
+    """Detect an ornate capital read as another letter: "Holiday Tree fighting"."""
+    texts = [_get_text(document, word.span) for word in title if word.confidence < 1]
+    long_texts = [text for text in texts if len(text) >= MIN_CAPITALIZED_LENGTH]
+    lowercase_count = sum(text.islower() for text in long_texts)
+    is_large = all(word.box.height >= MIN_POSTER_HEADLINE_HEIGHT for word in title)
+    return is_large and lowercase_count == 1 and sum(map(str.istitle, long_texts)) > 1
 
 
 def _is_garbled(word: LayoutWord, document: PagedDocument, min_name_confidence: float) -> bool:

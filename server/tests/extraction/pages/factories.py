@@ -23,7 +23,7 @@ def create_column(texts, x=100, y=400, size=20, leading=1.25):
     return [create_line(text, x, y + row * leading * size, size) for row, text in enumerate(texts)]
 
 
-def compose(lines, bounds=A4_BOUNDS, unread_boxes=()):
+def compose_page(lines, bounds=A4_BOUNDS, unread_boxes=()):
     return compose_document([PageContent(lines, unread_boxes, bounds, PagePreview(b"", 1, 1))])
 
 

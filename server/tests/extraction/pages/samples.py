@@ -11,7 +11,7 @@ from pypdf.generic import ContentStream, DictionaryObject, NameObject
 
 A4_POINTS = (595, 842)
 SHEET_CORNERS = ((0.16, 0.08), (0.9, 0.12), (0.88, 0.93), (0.07, 0.88))
-"""Where `photograph` puts the sheet, as shares of the photo's width and height."""
+"""Where `photograph_page` puts the sheet, as shares of the photo's width and height."""
 SHADOW = ((0.95, 0.9), (0.85, 0.55), (0.7, 0.5))
 EVEN_LIGHT = ((0.95, 0.93), (0.92, 0.88))
 
@@ -26,7 +26,7 @@ def draw_page(lines, size=(900, 1200), background="white", ink="black"):
     return image
 
 
-def photograph(page, size=(1200, 1600), brightness_grid=SHADOW):
+def photograph_page(page, size=(1200, 1600), brightness_grid=SHADOW):
     """Return `page` as seen at an angle on a wooden table, with sensor noise."""
     width, height = size
     random = np.random.default_rng(0)
@@ -43,7 +43,7 @@ def photograph(page, size=(1200, 1600), brightness_grid=SHADOW):
     return Image.fromarray(pixels.clip(0, 255).astype(np.uint8))
 
 
-def encode(image, image_format="PNG", **options):
+def encode_image(image, image_format="PNG", **options):
     output = BytesIO()
     image.save(output, image_format, **options)
     return output.getvalue()

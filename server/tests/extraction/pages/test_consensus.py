@@ -52,3 +52,9 @@ def test_reading_with_an_extra_digit_disputes_the_day():
     (line,) = merge_readings(readings)
 
     assert (line.text, line.words[0].is_disputed) == ("2 March", True)
+
+
+def test_icon_that_most_readings_leave_out_is_dropped():
+    readings = [create_line("Coffee Morning 2"), *[create_line("Coffee Morning")] * 2]
+
+    assert merge_readings(readings)[0].text == "Coffee Morning"

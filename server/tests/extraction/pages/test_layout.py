@@ -6,7 +6,7 @@ from letter_calendar.extraction.pages.lines import join_lines
 from tests.extraction.pages.factories import (
     A4_BOUNDS,
     PHONE_BOUNDS,
-    compose,
+    compose_page,
     create_column,
     create_line,
     get_texts,
@@ -22,21 +22,21 @@ BODY = create_column(
 
 
 def get_headlines(lines):
-    document = compose([*lines, *BODY])
+    document = compose_page([*lines, *BODY])
     return get_texts(document, document.headline_spans)
 
 
 def get_ignored(lines, **options):
-    document = compose(lines, **options)
+    document = compose_page(lines, **options)
     return get_texts(document, document.ignored_spans)
 
 
 def test_wrapped_sentence_is_joined():
-    assert "on Friday 5 March at 7pm" in compose(BODY).text
+    assert "on Friday 5 March at 7pm" in compose_page(BODY).text
 
 
 def test_word_spans_point_at_their_words():
-    document = compose(BODY)
+    document = compose_page(BODY)
 
     assert get_texts(document, [word.span for word in document.words]) == document.text.split()
 
@@ -44,26 +44,26 @@ def test_word_spans_point_at_their_words():
 def test_word_broken_at_the_line_end_is_joined():
     lines = create_column(["The concert will be on the 5th of Feb-", "ruary in the hall."])
 
-    assert "5th of February in" in compose(lines).text
+    assert "5th of February in" in compose_page(lines).text
 
 
 def test_dated_list_keeps_one_line_per_item():
     texts = ["3 March is the day of the trip to the zoo", "9 March is the day of the school play"]
 
-    assert compose(create_column(texts)).text.splitlines() == texts
+    assert compose_page(create_column(texts)).text.splitlines() == texts
 
 
 def test_letter_spaced_text_becomes_words():
     spaced_line = join_lines([create_line("B O O K", x=100), create_line("F A I R", x=178)])
 
-    assert compose([spaced_line]).text == "BOOK FAIR"
+    assert compose_page([spaced_line]).text == "BOOK FAIR"
 
 
 def test_columns_of_prose_are_read_one_after_the_other():
     left = ["The cake sale is on", "the last day of term", "and starts at noon."]
     right = ["The disco is in the", "main hall this year", "and ends at seven."]
 
-    document = compose([*create_column(left), *create_column(right, x=400)])
+    document = compose_page([*create_column(left), *create_column(right, x=400)])
 
     assert document.text == f"{' '.join(left)}\n\n{' '.join(right)}"
 
@@ -73,7 +73,8 @@ def test_sentence_continues_in_the_next_column():
     right = ["last day of the term", "so do come along and", "buy a slice or two."]
 
     assert (
-        "held on the last day" in compose([*create_column(left), *create_column(right, x=400)]).text
+        "held on the last day"
+        in compose_page([*create_column(left), *create_column(right, x=400)]).text
     )
 
 
@@ -81,14 +82,14 @@ def test_dates_beside_names_are_table_rows():
     names = create_column(["Sports day", "Prize giving"], leading=2)
     dates = create_column(["3 June", "9 July"], x=400, leading=2)
 
-    assert compose([*names, *dates]).text == "Sports day\t3 June\nPrize giving\t9 July"
+    assert compose_page([*names, *dates]).text == "Sports day\t3 June\nPrize giving\t9 July"
 
 
 def test_wrapped_cell_stays_in_its_row():
     labels = create_column(["Date", "Venue"], leading=2)
     values = [create_line("3 June", x=400), *create_column(["Town Hall", "High Street"], 400, 440)]
 
-    assert compose([*labels, *values]).text == "Date\t3 June\nVenue\tTown Hall, High Street"
+    assert compose_page([*labels, *values]).text == "Date\t3 June\nVenue\tTown Hall, High Street"
 
 
 def test_empty_cell_keeps_its_tab():
@@ -98,14 +99,16 @@ def test_empty_cell_keeps_its_tab():
         *create_column(["Event", "Sports day"], x=500, leading=2),
     ]
 
-    assert compose(lines).text == "Date\tTime\tEvent\n3 June\t\tSports day"
+    assert compose_page(lines).text == "Date\tTime\tEvent\n3 June\t\tSports day"
 
 
 def test_cards_side_by_side_are_separate_blocks():
     left = create_column(["Cake sale", "3 June", "2pm"])
     right = create_column(["School disco", "9 July", "6pm"], x=500)
 
-    assert compose([*left, *right]).text == "Cake sale\n3 June\n2pm\n\nSchool disco\n9 July\n6pm"
+    assert (
+        compose_page([*left, *right]).text == "Cake sale\n3 June\n2pm\n\nSchool disco\n9 July\n6pm"
+    )
 
 
 def test_stacked_date_badge_becomes_one_date():
@@ -115,7 +118,7 @@ def test_stacked_date_badge_becomes_one_date():
         create_line("SAT", y=390),
     ]
 
-    assert compose(badge).text == "SAT 13 MAR"
+    assert compose_page(badge).text == "SAT 13 MAR"
 
 
 def test_each_badge_of_a_list_is_in_the_row_of_its_event():
@@ -126,14 +129,14 @@ def test_each_badge_of_a_list_is_in_the_row_of_its_event():
         *create_column(["Book swap", "10am in the library"], x=250, y=390),
     ]
 
-    assert compose(lines).text.splitlines() == [
+    assert compose_page(lines).text.splitlines() == [
         "13 MAR\tQuiz night, 7pm in the hall",
         "2 APR\tBook swap, 10am in the library",
     ]
 
 
 def test_lone_digit_read_from_an_icon_is_dropped():
-    assert compose([create_line("4", y=100, size=50), *BODY]).text.startswith("We would")
+    assert compose_page([create_line("4", y=100, size=50), *BODY]).text.startswith("We would")
 
 
 def test_stacked_headline_is_one_span():
@@ -211,6 +214,6 @@ def test_time_beside_a_label_in_a_screenshot_is_kept():
 )
 @settings(deadline=None)
 def test_any_arrangement_gives_spans_that_match_the_text(lines, bounds):
-    document = compose(lines, bounds)
+    document = compose_page(lines, bounds)
 
     assert get_texts(document, [word.span for word in document.words]) == document.text.split()

@@ -12,7 +12,7 @@ from letter_calendar.extraction.types import (
     ExtractedEvent,
     TextSpan,
 )
-from tests.extraction.pages.factories import compose, create_column, create_line, get_texts
+from tests.extraction.pages.factories import compose_page, create_column, create_line, get_texts
 
 FLYER_LINES = [
     *create_column(["Quiz", "Night"], y=200, size=60),
@@ -20,7 +20,7 @@ FLYER_LINES = [
     create_line("Oakmere Hall", y=600),
     create_line("Bring your friends along", y=700),
 ]
-FLYER = compose(FLYER_LINES)
+FLYER = compose_page(FLYER_LINES)
 
 
 def change_word(text, **changes):
@@ -31,7 +31,7 @@ def change_word(text, **changes):
     return replace(FLYER, words=tuple(words))
 
 
-def refine(document, time_text="Friday 5 March at 7pm", day=5):
+def refine_event(document, time_text="Friday 5 March at 7pm", day=5):
     texts = {
         EvidenceField.TITLE: "Quiz Night",
         EvidenceField.TIME: time_text,
@@ -52,13 +52,13 @@ def get_codes(event):
 
 
 def test_clear_event_keeps_its_confidence():
-    event = refine(FLYER)
+    event = refine_event(FLYER)
 
     assert (event.confidence, event.hold_reasons) == (0.95, ())
 
 
 def test_each_printed_line_of_evidence_gets_one_box():
-    boxes = [(item.field, item.box.top * 1414) for item in refine(FLYER).evidence if item.box]
+    boxes = [(item.field, item.box.top * 1414) for item in refine_event(FLYER).evidence if item.box]
 
     assert [(field, round(top)) for field, top in boxes] == [
         (EvidenceField.TITLE, 200),
@@ -72,46 +72,58 @@ def test_each_printed_line_of_evidence_gets_one_box():
     "doubt", [{"confidence": 0.7}, {"is_repaired": True}, {"is_disputed": True}]
 )
 def test_doubtful_time_holds_the_event(doubt):
-    event = refine(change_word("7pm", **doubt))
+    event = refine_event(change_word("7pm", **doubt))
 
     assert get_codes(event) == ["unclear_time"]
     assert event.confidence < AUTO_FILE_THRESHOLD
 
 
 def test_repaired_day_is_accepted_when_the_weekday_agrees():
-    assert get_codes(refine(change_word("5", is_repaired=True))) == []
+    assert get_codes(refine_event(change_word("5", is_repaired=True))) == []
 
 
 def test_repaired_day_without_a_weekday_is_held():
-    event = refine(change_word("5", is_repaired=True), time_text="5 March at 7pm")
+    event = refine_event(change_word("5", is_repaired=True), time_text="5 March at 7pm")
 
     assert get_codes(event) == ["unclear_time"]
 
 
 def test_repaired_day_that_contradicts_the_weekday_is_held():
-    assert get_codes(refine(change_word("5", is_repaired=True), day=6)) == ["unclear_time"]
+    assert get_codes(refine_event(change_word("5", is_repaired=True), day=6)) == ["unclear_time"]
 
 
 def test_garbled_title_holds_the_event():
-    assert get_codes(refine(change_word("Quiz", confidence=0.4))) == ["unclear_title"]
+    assert get_codes(refine_event(change_word("Quiz", confidence=0.4))) == ["unclear_title"]
 
 
 def test_name_needs_more_confidence_than_an_english_word():
-    assert get_codes(refine(change_word("Hall", confidence=0.7))) == []
-    assert get_codes(refine(change_word("Oakmere", confidence=0.7))) == ["unclear_location"]
+    assert get_codes(refine_event(change_word("Hall", confidence=0.7))) == []
+    assert get_codes(refine_event(change_word("Oakmere", confidence=0.7))) == ["unclear_location"]
 
 
 def test_doubtful_word_outside_the_evidence_is_harmless():
-    assert get_codes(refine(change_word("friends", confidence=0.1))) == []
+    assert get_codes(refine_event(change_word("friends", confidence=0.1))) == []
 
 
 def test_unread_larger_text_above_the_title_holds_the_event():
-    document = compose(FLYER_LINES, unread_boxes=[Box(100, 40, 900, 160)])
+    document = compose_page(FLYER_LINES, unread_boxes=[Box(100, 40, 900, 160)])
 
-    assert get_codes(refine(document)) == ["unclear_title"]
+    assert get_codes(refine_event(document)) == ["unclear_title"]
 
 
 def test_title_from_the_small_print_of_a_poster_holds_the_event():
-    document = compose([create_line("Winter Wonderland", y=900, size=110), *FLYER_LINES])
+    document = compose_page([create_line("Winter Wonderland", y=900, size=110), *FLYER_LINES])
 
-    assert get_codes(refine(document)) == ["small_title"]
+    assert get_codes(refine_event(document)) == ["small_title"]
+
+
+def test_disputed_day_is_held_although_the_weekday_agrees():
+    assert get_codes(refine_event(change_word("5", is_disputed=True))) == ["unclear_time"]
+
+
+def test_lowercase_word_in_a_title_case_headline_holds_the_event():
+    document = compose_page([create_line("Holiday Tree fighting", size=80)])
+    evidence = (Evidence(EvidenceField.TITLE, TextSpan(0, len(document.text))),)
+    event = ExtractedEvent(document.text, datetime(2027, 3, 5, tzinfo=UTC), 0.95, evidence=evidence)
+
+    assert get_codes(refine_events([event], document)[0]) == ["unclear_title"]

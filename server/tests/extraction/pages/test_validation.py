@@ -8,7 +8,7 @@ from letter_calendar.extraction.pages.validation import (
     UnsupportedFileError,
     validate_file,
 )
-from tests.extraction.pages.samples import encode, write_pdf
+from tests.extraction.pages.samples import encode_image, write_pdf
 
 IMAGE = Image.new("RGB", (64, 64), "white")
 
@@ -25,11 +25,11 @@ def get_refusal(content, error_type):
     [("JPEG", "image/jpeg"), ("PNG", "image/png"), ("HEIF", "image/heic")],
 )
 def test_image_gives_its_media_type(image_format, expected):
-    assert validate_file(encode(IMAGE, image_format)) == expected
+    assert validate_file(encode_image(IMAGE, image_format)) == expected
 
 
 def test_multi_picture_jpeg_is_a_jpeg():
-    content = encode(IMAGE, "MPO", save_all=True, append_images=[IMAGE])
+    content = encode_image(IMAGE, "MPO", save_all=True, append_images=[IMAGE])
 
     assert validate_file(content) == "image/jpeg"
 
@@ -42,7 +42,7 @@ def test_encrypted_pdf_that_opens_without_a_password_is_accepted():
     assert validate_file(write_pdf("", user_password="")) == "application/pdf"
 
 
-@pytest.mark.parametrize("content", [b"", b"Concert at 7pm", encode(IMAGE, "GIF")])
+@pytest.mark.parametrize("content", [b"", b"Concert at 7pm", encode_image(IMAGE, "GIF")])
 def test_other_type_is_refused(content):
     assert "JPEG, PNG, HEIC or PDF" in get_refusal(content, UnsupportedFileError)
 
@@ -52,7 +52,8 @@ def test_locked_pdf_is_refused():
 
 
 @pytest.mark.parametrize(
-    "content", [write_pdf("")[:200], encode(IMAGE, "JPEG")[:30], encode(IMAGE, "HEIF")[:60]]
+    "content",
+    [write_pdf("")[:200], encode_image(IMAGE, "JPEG")[:30], encode_image(IMAGE, "HEIF")[:60]],
 )
 def test_truncated_file_is_refused_as_damaged(content):
     assert "damaged" in get_refusal(content, UnsupportedFileError)
@@ -63,7 +64,7 @@ def test_pdf_of_eleven_pages_is_refused():
 
 
 def test_image_over_the_byte_limit_is_refused():
-    content = encode(IMAGE, "JPEG").ljust(MAX_IMAGE_BYTES + 1, b"\0")
+    content = encode_image(IMAGE, "JPEG").ljust(MAX_IMAGE_BYTES + 1, b"\0")
 
     assert "15 MB" in get_refusal(content, OversizedFileError)
 
@@ -74,4 +75,6 @@ def test_pdf_over_the_byte_limit_is_refused():
 
 @pytest.mark.parametrize("side", [8_000, 14_000])
 def test_image_with_too_many_pixels_is_refused(side):
-    assert "megapixels" in get_refusal(encode(Image.new("1", (side, side))), OversizedFileError)
+    assert "megapixels" in get_refusal(
+        encode_image(Image.new("1", (side, side))), OversizedFileError
+    )

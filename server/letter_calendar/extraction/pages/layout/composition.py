@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
 from letter_calendar.extraction.pages.geometry import Box
 from letter_calendar.extraction.pages.layout.badges import join_date_badges
-from letter_calendar.extraction.pages.layout.furniture import (
+from letter_calendar.extraction.pages.layout.boilerplate import (
     find_ignored_words,
     split_off_timestamps,
 )
@@ -85,7 +85,7 @@ class _DocumentWriter:
 def _write_page(
     writer: _DocumentWriter, segments: Sequence[Line], page_index: int, bounds: Box
 ) -> None:
-    body = BodyStyle.measure(segments)
+    body = BodyStyle.from_lines(segments)
     content, timestamps = split_off_timestamps(segments, bounds, body)
     lines = join_neighbors(join_date_badges(content))
     ignored_words = find_ignored_words(lines, bounds, body)

@@ -36,7 +36,7 @@ MAX_SAME_SIZE_RATIO = 1.25
 MAX_MIXED_SIZE_RATIO = 2.0
 MAX_MIXED_WORD_COUNT = 6
 MAX_LINE_GAP = 0.8
-CONNECTIVES = re.compile(r"(?:(?:an?|the|of|and|with|for)(?: |$))+", re.IGNORECASE)
+CONNECTIVES = re.compile(r"(?:(?:an?|the|of|and|with|for|in|to|through)(?: |$))+", re.IGNORECASE)
 
 # Factors on the font size of text that is prominent but seldom names the event.
 SLOGAN_WEIGHT = 0.3
@@ -86,7 +86,7 @@ class BodyStyle:
     stroke_width: float
 
     @classmethod
-    def measure(cls, lines: Sequence[Line]) -> "BodyStyle":
+    def from_lines(cls, lines: Sequence[Line]) -> "BodyStyle":
         styles = [(x.font_size, x.stroke_width) for x in lines for _ in range(len(x.text))]
         return cls(*np.percentile(styles, BODY_PERCENTILE, axis=0).tolist())
 

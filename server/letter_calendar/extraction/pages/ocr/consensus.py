@@ -25,8 +25,8 @@ MIN_OVERLAPPING_CONFIDENCE = 0.7
 MIN_SHORT_LINE_AGREEMENT = 0.5
 
 # Readings compete when they share this much of the smaller box and their sizes are comparable.
-MIN_RIVAL_OVERLAP = 0.45
-MAX_RIVAL_SIZE_RATIO = 1.8
+MIN_ALTERNATIVE_OVERLAP = 0.45
+MAX_ALTERNATIVE_SIZE_RATIO = 1.8
 # RapidFuzz's similarity, out of 100, from which two readings are of the same text.
 MIN_REPEATED_TEXT_RATIO = 70
 MIN_SAME_WORD_OVERLAP = 0.7
@@ -46,10 +46,10 @@ def merge_readings(readings: Sequence[Line]) -> list[Line]:
     for line in sorted(candidates, key=_score_reading, reverse=True):
         if any(_is_hidden_by(line, other) for other in merged_lines):
             continue
-        rivals = [other for other in candidates if _is_rival(line, other)]
-        voted_line = _vote_on_line(line, rivals) if len(rivals) > 1 else line
+        alternatives = [other for other in candidates if _is_alternative(line, other)]
+        voted_line = _vote_on_line(line, alternatives) if len(alternatives) > 1 else line
         # The line is judged before the vote, in which a repeated misreading gains confidence.
-        if is_temporal(voted_line) or (is_text(line) and _is_reproducible(line, rivals)):
+        if is_temporal(voted_line) or (is_text(line) and _is_reproducible(line, alternatives)):
             merged_lines.append(voted_line)
     return merged_lines
 
@@ -57,7 +57,9 @@ def merge_readings(readings: Sequence[Line]) -> list[Line]:
 def _is_reproducible(line: Line, readings: Sequence[Line]) -> bool:
     if not has_only_short_words(line) or any(map(str.isdigit, line.text)):
         return True
-    agreeing_count = sum(_normalize(line.text) in _normalize(other.text) for other in readings)
+    agreeing_count = sum(
+        _normalize_spelling(line.text) in _normalize_spelling(other.text) for other in readings
+    )
     return agreeing_count >= MIN_SHORT_LINE_AGREEMENT * len(readings)
 
 
@@ -74,112 +76,146 @@ def _weigh_spelling(word: Word) -> float:
     return PLAUSIBLE_SPELLING_WEIGHT if is_plausible else 1
 
 
-def _is_rival(line: Line, other: Line) -> bool:
+def _is_alternative(line: Line, other: Line) -> bool:
     return (
-        line.box.measure_overlap_ratio(other.box) >= MIN_RIVAL_OVERLAP
-        and line.measure_size_ratio(other) <= MAX_RIVAL_SIZE_RATIO
+        line.box.measure_overlap_ratio(other.box) >= MIN_ALTERNATIVE_OVERLAP
+        and line.measure_size_ratio(other) <= MAX_ALTERNATIVE_SIZE_RATIO
     )
 
 
 def _is_hidden_by(line: Line, better_line: Line) -> bool:
     """Lines of different sizes may overlap, as a stamp does a paragraph, if both are clear."""
-    if line.box.measure_overlap_ratio(better_line.box) < MIN_RIVAL_OVERLAP:
+    if line.box.measure_overlap_ratio(better_line.box) < MIN_ALTERNATIVE_OVERLAP:
         return False
     is_clear = not has_only_short_words(line) and line.confidence >= MIN_OVERLAPPING_CONFIDENCE
     is_repeated = fuzz.partial_ratio(line.text, better_line.text) >= MIN_REPEATED_TEXT_RATIO
-    return not is_clear or is_repeated or _is_rival(line, better_line)
+    return not is_clear or is_repeated or _is_alternative(line, better_line)
 
 
 def _vote_on_line(line: Line, readings: Sequence[Line]) -> Line:
+    words = tuple(
+        _vote_on_word(word, line, readings)
+        for word in line.words
+        if not _is_stray_fragment(word, line, readings)
+    )
     # A word taken from another reading may complete a date that needs repair.
-    return repair_line(Line(tuple(_vote_on_word(word, readings) for word in line.words)))
+    return repair_line(Line(words or line.words))
 
 
-def _vote_on_word(word: Word, readings: Sequence[Line]) -> Word:
-    """Return the spelling with the most confidence. `readings` includes the word's own line."""
+def _is_stray_fragment(word: Word, line: Line, readings: Sequence[Line]) -> bool:
+    """Detect an icon at the end of a line, which most readings of the line leave out."""
+    is_at_end = word in (line.words[0], line.words[-1])
+    if (
+        not is_at_end
+        or not word.character_count
+        or not Line((word,)).is_fragment
+        or is_temporal(line)
+    ):
+        return False
+    support = _find_support(word, _collect_hypotheses(word, readings))
+    whole_readings = [other for other in readings if other.box.width >= line.box.width / 2]
+    return len(support) < MIN_SHORT_LINE_AGREEMENT * len(whole_readings)
+
+
+def _vote_on_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
+    """Return the spelling with the most confidence. `readings` includes the word's own `line`."""
     if word.character_count == 0:
         return word
-    # The words of each reading at this position; they may be split differently.
-    ballots = [ballot for line in readings if (ballot := _find_overlapping_words(word, line))]
-    spellings = [word, *(ballot.words[0] for ballot in ballots if _is_same_extent(word, ballot))]
-    winner = max(spellings, key=lambda spelling: _count_votes(spelling, ballots))
-    support = _find_support(winner, ballots) or [Line((winner,))]
+    hypotheses = _collect_hypotheses(word, readings)
+    spellings = [word] + [
+        hypothesis.words[0]
+        for hypothesis in hypotheses
+        # A spelling that reaches over a neighbour would repeat it.
+        if _is_same_extent(word, hypothesis)
+        and _find_overlapping_words(hypothesis.words[0], line) == (word,)
+    ]
+    winner = max(spellings, key=lambda spelling: _count_votes(spelling, hypotheses))
+    support = _find_support(winner, hypotheses) or [Line((winner,))]
     return replace(
         winner,
         confidence=_combine_confidence(support),
-        is_repaired=all(any(word.is_repaired for word in ballot.words) for ballot in support),
-        is_disputed=_is_disputed(winner, ballots, _sum_confidence(support)),
+        is_repaired=all(
+            any(word.is_repaired for word in hypothesis.words) for hypothesis in support
+        ),
+        is_disputed=_is_disputed(winner, hypotheses, _sum_confidence(support)),
     )
 
 
-def _count_votes(word: Word, ballots: Sequence[Line]) -> tuple[float, float]:
+def _count_votes(word: Word, hypotheses: Sequence[Line]) -> tuple[float, float]:
     """Return the weighted support of a spelling, then its own confidence to break ties."""
-    confidence = _combine_confidence(_find_support(word, ballots))
+    confidence = _combine_confidence(_find_support(word, hypotheses))
     return _weigh_spelling(word) * confidence, word.confidence
 
 
-def _combine_confidence(ballots: Sequence[Line]) -> float:
-    best, *others = sorted((ballot.confidence for ballot in ballots), reverse=True) or [0.0]
+def _combine_confidence(hypotheses: Sequence[Line]) -> float:
+    best, *others = sorted((hypothesis.confidence for hypothesis in hypotheses), reverse=True) or [
+        0.0
+    ]
     return 1 - (1 - best) * math.prod(1 - CONFIRMATION_WEIGHT * other for other in others)
 
 
-def _find_overlapping_words(word: Word, line: Line) -> Line | None:
-    words = tuple(
+def _collect_hypotheses(word: Word, readings: Sequence[Line]) -> list[Line]:
+    """Return what each reading has at the word's position, which may be several words."""
+    return [Line(words) for line in readings if (words := _find_overlapping_words(word, line))]
+
+
+def _find_overlapping_words(word: Word, line: Line) -> tuple[Word, ...]:
+    return tuple(
         other
         for other in line.words
-        if other.character_count and word.box.measure_overlap_ratio(other.box) >= MIN_RIVAL_OVERLAP
+        if other.character_count
+        and word.box.measure_overlap_ratio(other.box) >= MIN_ALTERNATIVE_OVERLAP
     )
-    return Line(words) if words else None
 
 
-def _is_same_extent(word: Word, ballot: Line) -> bool:
-    width = max(word.box.width, ballot.box.width)
-    shared_width = word.box.measure_x_overlap(ballot.box)
-    return len(ballot.words) == 1 and shared_width >= MIN_SAME_WORD_OVERLAP * width
+def _is_same_extent(word: Word, hypothesis: Line) -> bool:
+    width = max(word.box.width, hypothesis.box.width)
+    shared_width = word.box.measure_x_overlap(hypothesis.box)
+    return len(hypothesis.words) == 1 and shared_width >= MIN_SAME_WORD_OVERLAP * width
 
 
-def _find_support(word: Word, ballots: Sequence[Line]) -> list[Line]:
-    return [ballot for ballot in ballots if _is_confirmed_by(word, ballot)]
+def _find_support(word: Word, hypotheses: Sequence[Line]) -> list[Line]:
+    return [hypothesis for hypothesis in hypotheses if _is_confirmed_by(word, hypothesis)]
 
 
-def _is_confirmed_by(word: Word, ballot: Line) -> bool:
-    text, ballot_text = _normalize(word.text), _normalize(ballot.text)
-    if text == ballot_text:
+def _is_confirmed_by(word: Word, hypothesis: Line) -> bool:
+    text, hypothesis_text = _normalize_spelling(word.text), _normalize_spelling(hypothesis.text)
+    if text == hypothesis_text:
         return True
-    # The ballot may lack a space: "at7pm" confirms "7pm", but "17pm" does not.
-    is_part = not _is_same_extent(word, ballot) and text in ballot_text
-    return is_part and _find_numbers(word.text) <= _find_numbers(ballot.text)
+    # The hypothesis may lack a space: "at7pm" confirms "7pm", but "17pm" does not.
+    is_part = not _is_same_extent(word, hypothesis) and text in hypothesis_text
+    return is_part and _find_numbers(word.text) <= _find_numbers(hypothesis.text)
 
 
-def _is_disputed(word: Word, ballots: Sequence[Line], support_confidence: float) -> bool:
-    dissent = [
-        ballot
-        for ballot in ballots
-        if ballot.confidence >= MIN_DISPUTE_CONFIDENCE and _is_contradicted_by(word, ballot)
+def _is_disputed(word: Word, hypotheses: Sequence[Line], support_confidence: float) -> bool:
+    conflicts = [
+        hypothesis
+        for hypothesis in hypotheses
+        if hypothesis.confidence >= MIN_DISPUTE_CONFIDENCE and _is_contradicted_by(word, hypothesis)
     ]
-    return bool(dissent) and _sum_confidence(dissent) >= MIN_DISPUTE_SHARE * support_confidence
+    return bool(conflicts) and _sum_confidence(conflicts) >= MIN_DISPUTE_SHARE * support_confidence
 
 
-def _is_contradicted_by(word: Word, ballot: Line) -> bool:
-    """Return whether `ballot` is a different, and equally sensible, reading of the word."""
-    if _is_confirmed_by(word, ballot):
+def _is_contradicted_by(word: Word, hypothesis: Line) -> bool:
+    """Return whether `hypothesis` is a different, and equally sensible, reading of the word."""
+    if _is_confirmed_by(word, hypothesis):
         return False
-    if not _is_same_extent(word, ballot):
-        numbers, ballot_numbers = _find_numbers(word.text), _find_numbers(ballot.text)
-        is_wider = ballot.box.width > word.box.width
-        return is_wider and bool(ballot_numbers) and not numbers <= ballot_numbers
+    if not _is_same_extent(word, hypothesis):
+        numbers, hypothesis_numbers = _find_numbers(word.text), _find_numbers(hypothesis.text)
+        is_wider = hypothesis.box.width > word.box.width
+        return is_wider and bool(hypothesis_numbers) and not numbers <= hypothesis_numbers
     if value := get_temporal_value(word.text):
-        return get_temporal_value(ballot.text) not in ("", value)
-    return is_english(ballot.text)
+        return get_temporal_value(hypothesis.text) not in ("", value)
+    return not hypothesis.is_fragment and is_english(hypothesis.text)
 
 
 def _find_numbers(text: str) -> set[str]:
     return set(re.findall(r"\d+", text))
 
 
-def _sum_confidence(ballots: Sequence[Line]) -> float:
-    return sum(ballot.confidence for ballot in ballots)
+def _sum_confidence(hypotheses: Sequence[Line]) -> float:
+    return sum(hypothesis.confidence for hypothesis in hypotheses)
 
 
-def _normalize(text: str) -> str:
+def _normalize_spelling(text: str) -> str:
     return "".join(filter(str.isalnum, text)).lower()

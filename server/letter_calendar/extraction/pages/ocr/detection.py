@@ -50,7 +50,7 @@ MIN_SHORT_CLARITY = 0.74
 # A region is a duplicate when better regions cover this share of it.
 MAX_SHARED_AREA = 0.45
 MAX_SHARED_AREA_OF_SHORT = 0.15
-MAX_RIVAL_HEIGHT_RATIO = 1.4
+MAX_ALTERNATIVE_HEIGHT_RATIO = 1.4
 # The digit 1 is wider than this; a piece of a frame is not.
 MIN_ASPECT_RATIO = 0.18
 # Longer than any line of print, and short enough for Tesseract's largest image.
@@ -122,8 +122,8 @@ def _remove_overlapping(regions: list[TextRegion]) -> list[TextRegion]:
     for region in sorted(regions, key=lambda region: -region.text_likelihood):
         if len(kept) >= MAX_UNCLEAN_RANK and not region.is_clean:
             continue
-        rivals = [other for other in kept if _can_hide(other, region)]
-        shared_area = sum(_measure_shared_area(region, other) for other in rivals)
+        alternatives = [other for other in kept if _can_hide(other, region)]
+        shared_area = sum(_measure_shared_area(region, other) for other in alternatives)
         max_share = MAX_SHARED_AREA_OF_SHORT if region.is_short else MAX_SHARED_AREA
         if shared_area <= max_share * region.width * region.height:
             kept.append(region)
@@ -137,7 +137,7 @@ def _can_hide(region: TextRegion, other: TextRegion) -> bool:
     if region.is_light != other.is_light:
         # Either may be the drop shadow or the outline of the other, so OCR decides.
         return other.is_short and not region.is_short
-    if region.height < MAX_RIVAL_HEIGHT_RATIO * other.height:
+    if region.height < MAX_ALTERNATIVE_HEIGHT_RATIO * other.height:
         return True
     # A coarse scale sees a badge or a paragraph as a few blobs, which hide no text.
     return not region.is_short and not other.is_regular

@@ -22,7 +22,7 @@ MEANINGFUL_FRAGMENT = re.compile(  # "7", "th" or "PM"
 MEANINGFUL_SYMBOLS = ("&", "@", "£", "$", "€")
 DASHES = ("-", "–", "—")
 SINGLE_LETTER_WORDS = ("A", "a", "I")
-SHAPES_READ_AS_LETTERS = re.compile(r"[AOVWDCQ ]+", re.IGNORECASE)  # Bunting, dots and triangles
+SHAPES_READ_AS_LETTERS = re.compile(r"[AOVWDCQE ]+", re.IGNORECASE)  # Bunting, dots and triangles
 FRAME_CHARACTERS = "|_[]{}\\~«»‘"
 
 

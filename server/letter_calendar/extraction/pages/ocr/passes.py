@@ -41,6 +41,7 @@ DISPLAY_STYLES = (
     StripStyle(stretch=0.7),
     StripStyle(thinning=2, stretch=1.2),
     StripStyle(white_level=0.55, stretch=1.1),
+    StripStyle(gap_width=5, white_level=0.3),
     StripStyle(tilt=0.09, shear=0.2),
 )
 # Lines this tall, as a share of the page's longer side, may be in a decorative typeface.
@@ -62,6 +63,7 @@ HIGHLIGHT_LEVEL = 160
 # Unread type matters from this share of the page's longer side, where it may be the title.
 MIN_UNREAD_HEIGHT = 0.03
 MIN_UNREAD_CLARITY = 0.68
+MIN_UNREAD_ALIGNMENT = 0.5
 MAX_UNREAD_COVERAGE = 0.25
 # Ornate type is misread as many different letters, a picture or a row of shapes as few.
 MIN_UNREAD_LETTER_COUNT = 6
@@ -97,19 +99,23 @@ class Page:
     @property
     def unread_boxes(self) -> list[Box]:
         """The large lines that are evidently text but have no usable reading."""
-        return [
-            region.box
-            for region in self.regions
-            if region.height >= MIN_UNREAD_HEIGHT * max(self.image.shape)
-            and region.clarity >= MIN_UNREAD_CLARITY
-            and _measure_coverage(region.box, self.lines) < MAX_UNREAD_COVERAGE
-            # A coarse scale sees a table as one line, which holds several that were read.
-            and sum(region.box.measure_overlap_ratio(line.box) > 1 / 2 for line in self.lines) < 2
-            and any(_is_garbled_text_of(region, reading) for reading in self.readings)
-        ]
+        return [region.box for region in self.regions if self._is_unread(region)]
 
     def add_readings(self, readings: Sequence[Line]) -> "Page":
         return replace(self, readings=(*self.readings, *readings)) if readings else self
+
+    def _is_unread(self, region: TextRegion) -> bool:
+        is_large_text = (
+            region.height >= MIN_UNREAD_HEIGHT * max(self.image.shape)
+            and region.clarity >= MIN_UNREAD_CLARITY
+            and region.alignment >= MIN_UNREAD_ALIGNMENT
+            and not region.is_short
+        )
+        return (
+            is_large_text
+            and _measure_coverage(region.box, self.lines) < MAX_UNREAD_COVERAGE
+            and any(_is_garbled_text_of(region, reading) for reading in self.readings)
+        )
 
     def _add_stroke_widths(self, line: Line) -> Line:
         widths = (measure_stroke_width(self.image, word.box) for word in line.words)

@@ -40,7 +40,7 @@ class _Edge:
     direction: Floats
     cumulative_support: Floats
 
-    def intersect(self, other: "_Edge") -> Floats:
+    def find_intersection(self, other: "_Edge") -> Floats:
         directions = np.column_stack([self.direction, -other.direction])
         distance = float(np.linalg.solve(directions, other.origin - self.origin)[0])
         return self.origin + distance * self.direction
@@ -62,7 +62,7 @@ def find_sheet(image: Pixels) -> Floats | None:
     edge_map = cv2.Canny(smoothed, *EDGE_THRESHOLDS)
     rows, columns = (_find_edges(smoothed, edge_map, normal) for normal in (math.pi / 2, 0))
     corners_by_edges = {
-        (row, column): rows[row].intersect(columns[column])
+        (row, column): rows[row].find_intersection(columns[column])
         for row, column in product(range(len(rows)), range(len(columns)))
     }
     best_score, best_corners = 0.0, None

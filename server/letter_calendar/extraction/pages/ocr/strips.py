@@ -44,6 +44,8 @@ class StripStyle:
     """The vertical shift per pixel of width, for a word too short to measure its slope."""
     white_level: float = 0.15
     """The share of the peak darkness that becomes white; more erases drop shadows and textures."""
+    gap_width: int = 1
+    """Gaps narrower than this are filled, which makes dotted, worn and outlined type solid."""
     thinning: int = 0
     """Pixels taken off the width of each stroke, which opens up heavy type."""
 
@@ -101,7 +103,8 @@ def _apply_style(ink: Pixels, style: StripStyle) -> tuple[Pixels, Floats]:
         math.ceil(bounds.width) + 2 * x_padding + 1,
         math.ceil(bounds.height) + 2 * y_padding + 1,
     )
-    thinned = cv2.erode(ink, np.ones((style.thinning + 1, style.thinning + 1), np.uint8))
+    solid = cv2.morphologyEx(ink, cv2.MORPH_CLOSE, np.ones((style.gap_width,) * 2, np.uint8))
+    thinned = cv2.erode(solid, np.ones((style.thinning + 1, style.thinning + 1), np.uint8))
     return cv2.warpAffine(thinned, styling, size), styling
 
 
