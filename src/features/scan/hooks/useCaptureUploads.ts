@@ -115,4 +115,11 @@ export const useCaptureUploads = () => {
       startUpload(nextCapture)
     }
   }, [isOnline, nextCapture, isUploading])
+
+  // Offline, a scan that has not started its upload belongs in the queue's list, not at 0%.
+  useEffect(() => {
+    if (!isOnline && !isUploading && scanStore.getState().activeScan?.phase === 'uploading') {
+      scanStore.setState({ activeScan: null })
+    }
+  }, [isOnline, isUploading, scanStore])
 }
