@@ -2,18 +2,16 @@ import BellOff from 'lucide-react-native/icons/bell-off'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Banner } from '@/components/Banner'
-import { Button } from '@/components/Button'
 import { Separator } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
+import { OpenSettingsButton } from '@/components/OpenSettingsButton'
 import { SwitchRow } from '@/components/SwitchRow'
-import { useServices } from '@/services'
 import { spacing } from '@/theme'
 import { useNotificationPermission } from '../hooks/useNotificationPermission'
 import { useUpdateMe } from '../hooks/useUpdateMe'
 
 /** The switch is the account's setting. What follows it says when this phone still blocks them. */
 export const NotificationsRow = ({ isOn }: { isOn: boolean }) => {
-  const { links } = useServices()
   const { permission, requestPermission } = useNotificationPermission()
   const updateMe = useUpdateMe()
   const [requestedValue, setRequestedValue] = useState(isOn)
@@ -46,12 +44,7 @@ export const NotificationsRow = ({ isOn }: { isOn: boolean }) => {
             tone="warning"
             icon={BellOff}
             message="Notifications are turned off in your phone's settings.">
-            <Button
-              label="Open Settings"
-              variant="secondary"
-              isCompact
-              onPress={() => links.openSettings()}
-            />
+            <OpenSettingsButton />
           </Banner>
         </View>
       )}
