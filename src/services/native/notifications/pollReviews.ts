@@ -17,7 +17,7 @@ interface LastPoll {
   reviewIds: string[]
 }
 
-const LAST_POLL_KEY = 'notifications/seen-reviews'
+const LAST_POLL_KEY = 'notifications/last-poll'
 
 const fetchAccount = async ({ apiBaseUrl, fetch, tokenStorage }: PollServices) => {
   const token = await tokenStorage.getToken()
@@ -43,8 +43,8 @@ const readLastPoll = async (): Promise<LastPoll | null> =>
   JSON.parse((await AsyncStorage.getItem(LAST_POLL_KEY)) ?? 'null')
 
 const saveLastPoll = (userId: string, reviews: Review[]) => {
-  const seen: LastPoll = { userId, reviewIds: reviews.map(review => review.id) }
-  return AsyncStorage.setItem(LAST_POLL_KEY, JSON.stringify(seen))
+  const lastPoll: LastPoll = { userId, reviewIds: reviews.map(review => review.id) }
+  return AsyncStorage.setItem(LAST_POLL_KEY, JSON.stringify(lastPoll))
 }
 
 /** The same wording as the server's push. */
