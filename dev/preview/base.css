@@ -1,6 +1,7 @@
 :root {
   --text: light-dark(#1c1c1e, #ffffff);
   --text-secondary: light-dark(#6c6c70, #a1a1a6);
+  --background: light-dark(#f2f2f6, #000000);
   --surface: light-dark(#ffffff, #1c1c1e);
   --overlay: light-dark(#f7f7f8, #2c2c2e);
   --fill: light-dark(#eeeff1, #38383a);
@@ -11,10 +12,15 @@
   --danger: light-dark(#d70015, #ff6961);
 }
 
-/* Inter stands in for the phone's system font. Phones show no permanent scroll bars. */
+/*
+ * Inter stands in for the phone's system font, with that font's tracking and without the alternates
+ * that turn "3x4" into a product. Phones show no permanent scroll bars.
+ */
 * {
   box-sizing: border-box;
   font-family: 'Inter Variable', sans-serif !important;
+  font-variant-ligatures: no-contextual !important;
+  letter-spacing: -0.016em;
   scrollbar-width: none;
 }
 

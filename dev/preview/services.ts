@@ -1,3 +1,5 @@
+import { createElement } from 'react'
+
 import type { Services, TokenStorage } from '@/services'
 
 import { createDevPushService } from '../createDevPushService'
@@ -7,6 +9,7 @@ import { DateTimePicker } from './standIns/DateTimePicker'
 import { device } from './standIns/device'
 import { captureStorage, filePicker, loadImage, upload } from './standIns/files'
 import { createPermission } from './standIns/permission'
+import { StackHeader } from './standIns/StackHeader'
 import { createBrowser, createClipboard, createLinks, createShareSheet } from './standIns/system'
 import { Viewfinder } from './standIns/Viewfinder'
 
@@ -54,6 +57,7 @@ export const createPreviewServices = () => {
     filePicker,
     captureStorage,
     DateTimePicker,
+    renderHeader: props => createElement(StackHeader, props),
     shareSheet: createShareSheet(dialogs, clipboard, fakes.fetch),
     clipboard,
     links: createLinks(dialogs),

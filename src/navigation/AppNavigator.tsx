@@ -1,8 +1,10 @@
 import {
   DarkTheme,
   DefaultTheme,
+  getFocusedRouteNameFromRoute,
   NavigationContainer,
   type NavigationContainerRef,
+  type RouteProp,
   type Theme,
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
@@ -38,6 +40,10 @@ const useNavigationTheme = (): Theme => {
   }
 }
 
+/** The focused tab's title, which labels the back button of a screen above the tabs. */
+const getTabTitle = (route: RouteProp<RootStackParamList, 'Tabs'>) =>
+  (getFocusedRouteNameFromRoute(route) ?? 'CalendarsTab').replace(/Tab$/, '')
+
 interface Props {
   ref?: Ref<NavigationContainerRef<RootStackParamList>>
 }
@@ -51,11 +57,15 @@ export const AppNavigator = ({ ref }: Props) => {
       <Stack.Navigator screenOptions={stackOptions}>
         {isSignedIn ? (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+            <Stack.Screen
+              name="Tabs"
+              component={TabNavigator}
+              options={({ route }) => ({ headerShown: false, title: getTabTitle(route) })}
+            />
             <Stack.Screen
               name="ReviewDetail"
               component={ReviewDetailScreen}
-              options={{ title: 'Review', headerBackTitle: 'Back' }}
+              options={{ title: 'Review' }}
             />
             <Stack.Screen
               name="Camera"

@@ -31,6 +31,8 @@ export const TabNavigator = () => {
       <Tabs.Navigator
         screenOptions={{
           headerShown: false,
+          // The bar has a fixed height, which larger labels would overflow.
+          tabBarAllowFontScaling: false,
           tabBarIconStyle: styles.icon,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: styles.label,

@@ -1,12 +1,15 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 import { HeaderTextButton } from '@/components/HeaderButtons'
+import { useServices } from '@/services'
 import { typography, useColors } from '@/theme'
 
 /** The header shares the screen's background, as in the system's grouped lists. */
 export const useStackOptions = (): NativeStackNavigationOptions => {
   const colors = useColors()
+  const { renderHeader } = useServices()
   const { fontSize, fontWeight } = typography.bodyStrong
   return {
+    header: renderHeader,
     headerShadowVisible: false,
     headerStyle: { backgroundColor: colors.background },
     headerTintColor: colors.action,
@@ -15,7 +18,10 @@ export const useStackOptions = (): NativeStackNavigationOptions => {
   }
 }
 
-/** For a screen that shows its title in its content. `title` still labels the back button. */
+/**
+ * For a screen that shows its title in its content. Its empty `headerTitle` cannot label a back
+ * button, so each screen that opens above it sets `headerBackTitle`.
+ */
 export const getLargeTitleOptions = (title: string): NativeStackNavigationOptions => ({
   title,
   headerTitle: '',

@@ -30,10 +30,14 @@ export const CalendarsStack = () => (
     <Calendars.Screen
       name="CalendarDetail"
       component={CalendarDetailScreen}
-      options={getLargeTitleOptions('Calendar')}
+      options={{ ...getLargeTitleOptions('Calendar'), headerBackTitle: 'Calendars' }}
     />
     <Calendars.Screen name="Share" component={ShareScreen} />
-    <Calendars.Screen name="Search" component={SearchScreen} />
+    <Calendars.Screen
+      name="Search"
+      component={SearchScreen}
+      options={{ headerBackTitle: 'Calendars' }}
+    />
   </Calendars.Navigator>
 )
 
@@ -60,6 +64,10 @@ export const SettingsStack = () => (
       component={SettingsScreen}
       options={getLargeTitleOptions('Settings')}
     />
-    <Settings.Screen name="Account" component={AccountScreen} />
+    <Settings.Screen
+      name="Account"
+      component={AccountScreen}
+      options={{ headerBackTitle: 'Settings' }}
+    />
   </Settings.Navigator>
 )

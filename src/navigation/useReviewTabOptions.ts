@@ -30,7 +30,7 @@ export const useReviewTabOptions = (): BottomTabNavigationOptions => {
 
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({
-    badge: { backgroundColor: colors.badge, color: colors.onBadge, fontWeight: '600' },
+    badge: { end: -8, backgroundColor: colors.badge, color: colors.onBadge, fontWeight: '600' },
     dot: { top: 0, end: 0, minWidth: 10, height: 10, borderRadius: 5 },
   }),
 )

@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock'
+import { useLayoutEffect } from 'react'
 import { useCalendar } from '@/api/resources'
 import { EmptyState } from '@/components/EmptyState'
 import { ResourceView } from '@/components/ResourceView'
@@ -9,10 +10,13 @@ import { FeedSection } from '@/features/sharing/components/FeedSection'
 import { useMembers } from '@/features/sharing/hooks/useMembers'
 import type { CalendarsScreenProps } from '@/navigation/types'
 
-export const ShareScreen = ({ route }: CalendarsScreenProps<'Share'>) => {
+export const ShareScreen = ({ navigation, route }: CalendarsScreenProps<'Share'>) => {
   const calendarResource = useCalendar(route.params.calendarId)
   const members = useMembers(route.params.calendarId)
   const refresh = () => Promise.all([calendarResource.refresh(), members.refresh()])
+  const headerBackTitle = calendarResource.data?.name
+
+  useLayoutEffect(() => navigation.setOptions({ headerBackTitle }), [navigation, headerBackTitle])
 
   return (
     <Screen resource={{ ...calendarResource, refresh }}>

@@ -65,6 +65,10 @@ div:has(> input[role='switch']) {
     background: #ffffff !important;
   }
 
+  &:not(:has(:checked)) > :nth-child(1) {
+    background: light-dark(#e5e5ea, #39393d) !important;
+  }
+
   &:has(:checked) > :nth-child(2) {
     left: 22px !important;
   }

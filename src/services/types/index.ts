@@ -1,3 +1,4 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 import type { ComponentType } from 'react'
 
 import type { Billing, Browser, Crypto, TokenStorage } from './account'
@@ -45,6 +46,8 @@ export interface Services {
   dialogs: Dialogs
   /** A pill that shows the value and opens the platform's picker. */
   DateTimePicker: ComponentType<DateTimePickerProps>
+  /** Replaces the platform's navigation bar. Phones leave it out. */
+  renderHeader?: NativeStackNavigationOptions['header']
   shareSheet: ShareSheet
   clipboard: Clipboard
   haptics: Haptics
