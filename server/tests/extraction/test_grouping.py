@@ -12,8 +12,10 @@ LESSONS = "Swimming lessons are every Tuesday at 4pm at Oak Pool from 19 January
 @pytest.mark.parametrize(
     "body",
     [
-        "The quiz night is on 5 Feb at 7pm in the Town Hall. The cake sale is on 3 March at 3pm in Oak Library.",
-        "The quiz night is on 5 Feb at 7pm in the Town Hall and the cake sale is on 3 March at 3pm in Oak Library.",
+        "The quiz night is on 5 Feb at 7pm in the Town Hall. "
+        "The cake sale is on 3 March at 3pm in Oak Library.",
+        "The quiz night is on 5 Feb at 7pm in the Town Hall "
+        "and the cake sale is on 3 March at 3pm in Oak Library.",
         "5 Feb - Quiz night, 7pm, Town Hall\n3 March - Cake sale, 3pm, Oak Library",
         "When\tWhat\tWhere\n5 Feb 7pm\tQuiz night\tTown Hall\n3 March 3pm\tCake sale\tOak Library",
         "Quiz night\n5 Feb, 7pm\nTown Hall\n\nCake sale\n3 March, 3pm\nOak Library",

@@ -100,8 +100,8 @@ def test_damaged_calendar_with_no_other_event_is_refused():
 
 
 def test_json_ld_reservation_is_read_in_place_of_the_body():
-    place = {"name": "Corn Exchange", "address": {"streetAddress": "1 Market Place"}}
-    show = {"name": "The Tempest", "startDate": "2027-02-03T19:30:00-05:00", "location": place}
+    venue = {"name": "Corn Exchange", "address": {"streetAddress": "1 Market Place"}}
+    show = {"name": "The Tempest", "startDate": "2027-02-03T19:30:00-05:00", "location": venue}
 
     event = extract_json_ld(json.dumps({"@type": "EventReservation", "reservationFor": show}))
 

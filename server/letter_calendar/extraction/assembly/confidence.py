@@ -5,13 +5,19 @@ from datetime import time, timedelta
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.drafts import Draft
-from letter_calendar.extraction.assembly.leftovers import has_unused_name, may_have_missed_location
+from letter_calendar.extraction.assembly.leftovers import (
+    has_unused_name,
+    has_unused_time,
+    may_have_missed_location,
+)
 from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
+from letter_calendar.extraction.schedules.starts import MAX_PROSE_DISTANCE
 from letter_calendar.extraction.titles.prose import MAX_ELLIPTICAL_WORD_COUNT
 from letter_calendar.extraction.types import HoldReason, TextSpan
 from letter_calendar.extraction.vocabulary import doubt_cues
@@ -119,9 +125,17 @@ def _check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
         yield hold_reasons.AMBIGUOUS_HALF_DAY
     if schedule.rivals or schedule.alternatives:
         yield hold_reasons.SEVERAL_TIMES
-    if schedule.is_start_remote or start.role in {TimeRole.END, TimeRole.UNRELATED}:
+    if (
+        schedule.is_start_remote
+        or not _is_beside_date(start, draft.scope)
+        or start.role in {TimeRole.END, TimeRole.UNRELATED}
+    ):
         yield hold_reasons.UNCERTAIN_TIME
-    if schedule.is_end_doubtful or (start.mention.duration or timedelta()) > MAX_USUAL_LENGTH:
+    if (
+        schedule.is_end_doubtful
+        or has_unused_time(draft)
+        or (start.mention.duration or timedelta()) > MAX_USUAL_LENGTH
+    ):
         yield hold_reasons.UNCERTAIN_END
     if start.value < EARLIEST_USUAL_START:
         yield hold_reasons.NIGHT_TIME
@@ -133,6 +147,15 @@ def _check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
         yield hold_reasons.LOCAL_TIMES
     elif any(item.search(doubt_cues.ZONE_WORDS) for item in draft.scope.sentences):
         yield hold_reasons.UNKNOWN_ZONE
+
+
+def _is_beside_date(start: ClassifiedTime, scope: Scope) -> bool:
+    """Whether the time is labelled, or is in the date's sentence or one next to it."""
+    sentence = start.sentence
+    is_close = scope.measure_distance(sentence) <= (
+        MAX_PROSE_DISTANCE if start.role is TimeRole.START or not sentence.is_prose else 1
+    )
+    return is_close or start.is_labelled or sentence.is_subject or scope.is_shared(sentence)
 
 
 def _check_series(draft: Draft) -> Iterator[HoldReason]:
@@ -162,6 +185,19 @@ def _is_from_other_clause(bounds: Excerpt | TextSpan | None, scope: Scope) -> bo
     )
 
 
+def _is_remote_location(location: Location, scope: Scope) -> bool:
+    """Whether only a passing mention, in prose away from the date, ties the place to the event."""
+    sentence = scope.analysis.get_sentence(location.span) if location.span else None
+    if (
+        sentence is None
+        or not sentence.is_prose
+        or sentence.is_labelled
+        or scope.is_shared(sentence)
+    ):
+        return False
+    return scope.measure_distance(sentence) > 1 and not sentence.has_time
+
+
 def _check_names(draft: Draft) -> Iterator[HoldReason]:
     title, location = draft.title, draft.location
     if (
@@ -174,5 +210,8 @@ def _check_names(draft: Draft) -> Iterator[HoldReason]:
         not location.is_confident or _is_from_other_clause(location.span, draft.scope)
     ):
         yield hold_reasons.UNCERTAIN_LOCATION
-    if not location and draft.schedule.start and may_have_missed_location(draft):
+    if location and _is_remote_location(location, draft.scope):
+        yield hold_reasons.UNCERTAIN_LOCATION
+    is_stated = location is not None and location.span is not None
+    if not is_stated and draft.schedule.start and may_have_missed_location(draft):
         yield hold_reasons.UNCERTAIN_LOCATION

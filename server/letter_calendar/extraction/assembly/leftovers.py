@@ -8,8 +8,9 @@ import re
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.names import read_name, split_parts
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_place
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.locations.addresses import has_street
 from letter_calendar.extraction.titles.line_names import COMPANION
 from letter_calendar.extraction.vocabulary.location_cues import REMOTE_EVENT
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
@@ -20,7 +21,11 @@ from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 RADIUS = 2
 
 PERSON_BEFORE = re.compile(r"\b(?:with|dr|mr|mrs|ms|miss|year|grade)\.? (?:[\w.'-]+ ){0,2}\Z")
-PLACE_PREPOSITION = re.compile(r"\b(?:at|in|outside|(?<=[\x01\x02] )from) ")
+# "away by 9.50am", "until 7"
+POSSIBLE_END = re.compile(
+    r"(?<!arrive )(?<!there )\b(?:by|until|till|til) (?:about |around )?[\x02\d]"
+)
+VENUE_PREPOSITION = re.compile(r"\b(?:at|in|outside|(?<=[\x01\x02] )from) ")
 
 
 def has_unused_name(draft: Draft) -> bool:
@@ -29,35 +34,48 @@ def has_unused_name(draft: Draft) -> bool:
     return any(_is_unused_name(part, anchor.sentence, draft) for part in split_parts(anchor.clause))
 
 
+def has_unused_time(draft: Draft) -> bool:
+    """Whether the start's own clause has a later time, or a number like one, that has no role."""
+    schedule, clause = draft.schedule, draft.scope.anchor.clause
+    start = schedule.start
+    if start is None or schedule.end or start.mention.duration:
+        return False
+    text = clause if clause.overlaps(start.span) else start.sentence
+    return text.slice(start.span.end).search(POSSIBLE_END) is not None
+
+
 def may_have_missed_location(draft: Draft) -> bool:
-    """For an event with no location: whether the item could still name one."""
+    """For an event with no location of its own: whether the item could still name one."""
     close = draft.scope.list_close(RADIUS)
     if REMOTE_EVENT.search(draft.title.text.lower()):
         return False
     if any(item.search(REMOTE_EVENT) for item in close):
-        return _has_unused_place(draft.scope.anchor.sentence, draft)
+        return _has_unused_venue(draft.scope.anchor.sentence, draft)
     # A letter or a flyer nearly always names a place, so none means that it was misread.
     if draft.scope.analysis.passage.is_document:
         return True
-    if any(map(is_address, draft.scope.sentences)) or _has_unused_proper_noun(draft):
+    body_sentences = [
+        item for item in draft.scope.sentences if not (draft.location and item.is_signature)
+    ]
+    if any(map(has_street, body_sentences)) or _has_unused_proper_noun(draft):
         return True
     body = [
         item for item in close if not (item.is_signature or item.is_greeting or item.is_subject)
     ]
     return any(
-        _has_unused_place(sentence, draft)
+        _has_unused_venue(sentence, draft)
         or any(_is_unused_name(part, sentence, draft) for part in split_parts(sentence))
         for sentence in body
     )
 
 
-def _has_unused_place(sentence: Sentence, draft: Draft) -> bool:
+def _has_unused_venue(sentence: Sentence, draft: Draft) -> bool:
     is_own = sentence is draft.scope.anchor.sentence
     names = (
-        read_name(sentence.slice(match.end())) for match in sentence.find_all(PLACE_PREPOSITION)
+        read_name(sentence.slice(match.end())) for match in sentence.find_all(VENUE_PREPOSITION)
     )
     return any(
-        is_own or name.is_capitalized or is_place(name)
+        is_own or name.is_capitalized or is_venue(name)
         for name in names
         if name and not _is_used(name, draft)
     )

@@ -39,7 +39,7 @@ class Clock:
 SUFFIX = (
     rf"(?P<oclock> ?o'? ?clock|-?ish)?(?: ?(?P<meridiem>{MERIDIEM}|noon\b|midday\b|midnight\b)"
     r"|(?P<letter>[ap])\b|(?P<hours> ?(?:hrs|hours|h)\b)"
-    r"| (?:in the |at |(?=tonight))(?P<day_part>morning|afternoon|evening|night|(?=tonight)))?"
+    r"| (?:in the |at |(?=tonight))(?P<day_part>morning|afternoon|arvo|evening|night|(?=tonight)))?"
 )
 # 7.30pm, 19:30:00, 18h30, 645pm
 DIGIT_CLOCK = re.compile(
@@ -121,6 +121,8 @@ def _create_clock(
         is_known = is_24_hour or minutes >= 13 * 60
         modulus = MINUTES_PER_HALF_DAY * (2 if is_known else 1)
         return Clock(span, form, minutes % modulus, is_known)
-    is_morning = marker in {"morning", "midnight"} or (marker != "afternoon" and marker[:1] == "a")
+    is_morning = marker in {"morning", "midnight"} or (
+        marker not in {"afternoon", "arvo"} and marker[:1] == "a"
+    )
     minutes = minutes % MINUTES_PER_HALF_DAY + (0 if is_morning else MINUTES_PER_HALF_DAY)
     return Clock(span, form, minutes, is_half_day_known=True)

@@ -40,8 +40,8 @@ class DateMention:
     def is_calendar_date(self) -> bool:
         """Whether the text names a day of a month, rather than "Friday" or "the 24th"."""
         stated = self.expression
-        is_placed = stated.month_name or stated.numeric_pair or stated.weekday is not None
-        return stated.has_day and bool(is_placed)
+        is_anchored = stated.month_name or stated.numeric_pair or stated.weekday is not None
+        return stated.has_day and bool(is_anchored)
 
     @property
     def is_weekday_confirmed(self) -> bool:

@@ -22,13 +22,13 @@ WINDOW_BEFORE, WINDOW_AFTER = 120, 40
 LEAD_WINDOW = 20
 
 TIME_LEAD = compile_ending(rf"""
-    at, @, from, between, around, about, until, till, til, by, say, for(?: an?)?, times?
+    at, @, from, between, around, about, until, till, til, by, is, say, for(?: an?)?, times?
     doors open, finish, ends?{START_TERMS}{ARRIVAL_TERMS}
 """)
 # A bare number needs more: "table for 4" is no time.
 HOUR_LEAD = compile_ending(r"""
     at, @, around, at about, until, till, til, (?:come|over|round|there) for
-    (?:finish\w*|done|out|back|home|over) by
+    (?:finish\w*|done|out|away|up|back|home|over) by
 """)
 DATE_BEFORE = re.compile(rf"(?:{DATE_MASK}|days?|{DAY_PART})(?:'?s)?[ \t,|:()-]{{0,4}}\Z")
 TIME_AFTER = re.compile(rf" (?:(?:on )?{DATE_MASK}|(?:ko|kick[ -]?off|start|sharp)\b)")

@@ -2,7 +2,7 @@
 
 import re
 
-from letter_calendar.extraction.layout.nouns import is_place
+from letter_calendar.extraction.layout.nouns import is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.notices import BUTTON_LABEL
@@ -44,13 +44,13 @@ def is_heading(sentence: Sentence) -> bool:
 
 
 def is_title_line(sentence: Sentence) -> bool:
-    return is_heading(sentence) and not is_place(sentence)
+    return is_heading(sentence) and not is_venue(sentence)
 
 
 def is_date_line(sentence: Sentence) -> bool:
     """Whether the sentence names no event: it has only dates, times and places."""
     values = [cell.value for cell in sentence.cells if cell.kind in NAMING_KINDS]
-    has_name = any(value.list_content_words() and not is_place(value) for value in values)
+    has_name = any(value.list_content_words() and not is_venue(value) for value in values)
     return not sentence.is_prose and not has_name
 
 

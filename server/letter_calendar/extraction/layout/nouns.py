@@ -39,7 +39,7 @@ def is_address(excerpt: Excerpt) -> bool:
     return bool(_find_street_addresses(excerpt) or excerpt.search(POSTAL_CODE))
 
 
-def is_place(excerpt: Excerpt, is_expected: bool = False) -> bool:
+def is_venue(excerpt: Excerpt, is_expected: bool = False) -> bool:
     """Whether the first part of `excerpt` names a place: "Town Hall", but not "Town Hall quiz".
 
     A word that can name either, like the "Club" of "Bowling Club", counts only if `is_expected`.
@@ -60,13 +60,13 @@ def is_place(excerpt: Excerpt, is_expected: bool = False) -> bool:
     )
 
 
-def _has_event_head(part: Excerpt, venue_end: int, is_place_expected: bool) -> bool:
+def _has_event_head(part: Excerpt, venue_end: int, is_venue_expected: bool) -> bool:
     nouns = find_event_nouns(part)
     if not nouns:
         return False
     if nouns[-1].end() == venue_end:
         # "Open House" is an event wherever it stands.
-        return not is_place_expected or " " in nouns[-1].group()
+        return not is_venue_expected or " " in nouns[-1].group()
     return nouns[-1].end() > venue_end or bool(part.slice(nouns[0].end()).search(VENUE_LINK))
 
 

@@ -6,7 +6,7 @@ from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_button
 from letter_calendar.extraction.layout.names import read_name
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_place
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.vocabulary.venue_nouns import STREET_NAME
 
@@ -35,7 +35,7 @@ def is_numbered_name(name: Excerpt) -> bool:
     return NUMBERED_NAME.match(name.source.original, name.start) is not None
 
 
-def read_place_name(text: Excerpt) -> Excerpt | None:
+def read_venue_name(text: Excerpt) -> Excerpt | None:
     """Like `read_name`, but read on through the article of "4 The Crescent"."""
     name = read_name(text)
     street = read_name(text.slice(name.end)) if name and name.text.isdigit() else None
@@ -47,10 +47,10 @@ def extend_in_line(name: Excerpt, limit: int) -> Excerpt:
     for _ in range(MAX_CONTINUATION_COUNT):
         rest = name.slice(name.end, limit)
         link = rest.match(CONTINUATION_LINK)
-        following = read_place_name(rest.slice(link.end())) if link else None
+        following = read_venue_name(rest.slice(link.end())) if link else None
         if not link or not following:
             break
-        if not is_place(following) and not _is_town_or_street(following, link.group(), limit):
+        if not is_venue(following) and not _is_town_or_street(following, link.group(), limit):
             break
         name = name.slice(end=following.end)
     return name
@@ -62,28 +62,28 @@ def _is_town_or_street(name: Excerpt, link: str, limit: int) -> bool:
     return link in TOWN_LINKS and is_complete and is_name and not find_event_nouns(name)
 
 
-def extend_over_lines(place: Excerpt, analysis: Analysis) -> Excerpt:
+def extend_over_lines(venue: Excerpt, analysis: Analysis) -> Excerpt:
     """Take in the name above an address, and the address below a name."""
-    line = analysis.get_sentence(place)
-    is_own_line = line.end - place.end <= MAX_SUFFIX_LENGTH and not (line.has_date or line.has_time)
+    line = analysis.get_sentence(venue)
+    is_own_line = line.end - venue.end <= MAX_SUFFIX_LENGTH and not (line.has_date or line.has_time)
     if line.is_prose or not is_own_line:
-        return place
+        return venue
     for above in analysis.list_above(line, MAX_LINES_ABOVE):
-        is_adjacent = place.start == above.end + 1
-        if not (is_adjacent and is_address(place) and _can_head_address(above, analysis)):
+        is_adjacent = venue.start == above.end + 1
+        if not (is_adjacent and is_address(venue) and _can_head_address(above, analysis)):
             break
-        place = place.slice(above.start)
+        venue = venue.slice(above.start)
     lines_below = analysis.list_below(line, MAX_LINES_BELOW)
     block = [item for item in lines_below if item.block_index == line.block_index]
     last_index = max((item.index for item in block if is_address(item)), default=line.index)
     for below in lines_below:
         is_in_block = below.index <= last_index or (
-            below.block_index == line.block_index and is_place(below)
+            below.block_index == line.block_index and is_venue(below)
         )
         if not _is_plain_line(below) or not (is_in_block or is_address(below)):
             break
-        place = place.slice(end=below.end)
-    return place
+        venue = venue.slice(end=below.end)
+    return venue
 
 
 def _is_plain_line(line: Sentence) -> bool:
@@ -95,4 +95,4 @@ def _can_head_address(line: Sentence, analysis: Analysis) -> bool:
     if not _is_plain_line(line):
         return False
     is_headline = any(map(line.overlaps, analysis.passage.headline_spans[:1]))
-    return is_place(line) or not (is_headline or line.is_signature or find_event_nouns(line))
+    return is_venue(line) or not (is_headline or line.is_signature or find_event_nouns(line))

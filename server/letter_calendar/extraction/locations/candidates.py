@@ -53,15 +53,15 @@ class ScoredName:
     score: float
 
 
-def create_location(place: Excerpt, score: float) -> Location:
-    """Write `place` on one line, with commas where it has line breaks or cells."""
+def create_location(venue: Excerpt, score: float) -> Location:
+    """Write `venue` on one line, with commas where it has line breaks or cells."""
     bounds = [
-        place.start,
-        *(edge for match in place.find_all(LINE_OR_CELL_BREAK) for edge in match.span()),
-        place.end,
+        venue.start,
+        *(edge for match in venue.find_all(LINE_OR_CELL_BREAK) for edge in match.span()),
+        venue.end,
     ]
     lines = [
-        place.slice(start, end).original
+        venue.slice(start, end).original
         for start, end in zip(bounds[::2], bounds[1::2], strict=True)
     ]
     text = ", ".join(filter(None, lines))
@@ -69,4 +69,4 @@ def create_location(place: Excerpt, score: float) -> Location:
         text = text[:MAX_LOCATION_LENGTH].rsplit(" ", 1)[0].rstrip(",")
     if text.count("(") > text.count(")"):
         text += ")"
-    return Location(restore_case(text), place.span, score)
+    return Location(restore_case(text), venue.span, score)

@@ -6,7 +6,7 @@ from dataclasses import replace
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.names import split_parts
-from letter_calendar.extraction.layout.nouns import is_place
+from letter_calendar.extraction.layout.nouns import is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations.addresses import (
     extend_in_line,
@@ -32,7 +32,7 @@ from letter_calendar.extraction.vocabulary import location_cues
 from letter_calendar.extraction.vocabulary.venue_nouns import INSTITUTION, PREMISES_NOUN, VENUE_NOUN
 
 # Two different places that score closer than this leave the choice in doubt.
-MIN_MARGIN = 0.7
+MIN_MARGIN = 1.0
 # A name that goes on to a street or a building beats that street or building alone.
 CONFIRMED_SCORE = VENUE_SCORE + 0.5
 
@@ -58,15 +58,17 @@ def choose_location(scope: Scope, time_sentence: Sentence | None) -> Location | 
     best = max(candidates, key=lambda item: item.score, default=None)
     if best is None or best.score < MIN_SCORE:
         return None
-    close = [item for item in candidates if item.score > best.score - MIN_MARGIN]
+    close = [
+        item for item in candidates if item.score > max(best.score - MIN_MARGIN, PREMISES_SCORE)
+    ]
     return (
         best
-        if all(_is_same_place(item, best) for item in close)
+        if all(_is_same_venue(item, best) for item in close)
         else replace(best, score=MIN_SCORE)
     )
 
 
-def _is_same_place(first: Location, second: Location) -> bool:
+def _is_same_venue(first: Location, second: Location) -> bool:
     first_words, second_words = (
         set(list_content_words(item.text.lower())) for item in (first, second)
     )
@@ -109,13 +111,13 @@ def _find_candidates(text: Excerpt, sentence: Sentence, scope: Scope) -> Iterato
         *(find_addresses(text) if sentence.is_prose else ()),
         *find_fragments(text, sentence, scope),
     ]:
-        place = extend_over_lines(extend_in_line(found.name, text.end), scope.analysis)
-        rest = place.slice(found.name.end)
+        venue = extend_over_lines(extend_in_line(found.name, text.end), scope.analysis)
+        rest = venue.slice(found.name.end)
         is_confirmed = found.score >= VAGUE_SCORE and (
             has_street(rest) or (rest.search(VENUE_NOUN) and not rest.search(INSTITUTION))
         )
-        if not place.match(location_cues.ADDRESSEE):
-            yield create_location(place, CONFIRMED_SCORE if is_confirmed else found.score)
+        if not venue.match(location_cues.ADDRESSEE):
+            yield create_location(venue, CONFIRMED_SCORE if is_confirmed else found.score)
 
 
 def _find_premises(scope: Scope) -> Iterator[Location]:
@@ -130,10 +132,10 @@ def _find_premises(scope: Scope) -> Iterator[Location]:
             name
             and name.is_capitalized
             and name.search(PREMISES_NOUN)
-            and is_place(name, is_expected=True)
+            and is_venue(name, is_expected=True)
         ):
-            place = extend_over_lines(extend_in_line(name, line.end), scope.analysis)
-            yield create_location(place, PREMISES_SCORE)
+            venue = extend_over_lines(extend_in_line(name, line.end), scope.analysis)
+            yield create_location(venue, PREMISES_SCORE)
     sender = scope.analysis.passage.sender
     if sender and "@" not in sender and PREMISES_NOUN.search(sender.lower()):
         yield Location(sender, None, PREMISES_SCORE)

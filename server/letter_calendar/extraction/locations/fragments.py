@@ -8,7 +8,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_button
 from letter_calendar.extraction.layout.names import read_name, split_parts
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_place
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations.addresses import (
     extend_in_line,
@@ -74,8 +74,8 @@ def find_fragments(text: Excerpt, sentence: Sentence, scope: Scope) -> Iterator[
     ):
         return
     for index, part in enumerate(split_parts(text)):
-        place = _read_whole_name(part)
-        if place is None or sentence.get_label_kind(part.start) not in OPEN_KINDS:
+        venue = _read_whole_name(part)
+        if venue is None or sentence.get_label_kind(part.start) not in OPEN_KINDS:
             continue
         is_whole_line = (
             not is_own and sentence.is_whole_line and extend_in_line(part, text.end) == text.trim()
@@ -86,15 +86,15 @@ def find_fragments(text: Excerpt, sentence: Sentence, scope: Scope) -> Iterator[
             is_whole_line=is_whole_line,
             is_below_time=is_whole_line and _is_below_time(sentence, scope),
         )
-        if _is_venue(place, position):
+        if _is_used_as_venue(venue, position):
             yield ScoredName(
-                place,
+                venue,
                 VENUE_SCORE
-                + ADDRESS_BONUS * is_address(place)
-                - _penalize_venue(place, sentence, scope),
+                + ADDRESS_BONUS * is_address(venue)
+                - _penalize_venue(venue, sentence, scope),
             )
-        elif score := _score_name(place, position, text, scope):
-            yield ScoredName(place, score)
+        elif score := _score_name(venue, position, text, scope):
+            yield ScoredName(venue, score)
 
 
 def _read_whole_name(part: Excerpt) -> Excerpt | None:
@@ -116,31 +116,32 @@ def _is_below_time(sentence: Sentence, scope: Scope) -> bool:
     return any(
         above.block_index == sentence.block_index
         and not above.is_prose
+        and above.is_whole_line
         and (above.has_date or above.has_time)
         for above in scope.analysis.list_above(sentence, 1)
     )
 
 
-def _is_venue(place: Excerpt, position: Position) -> bool:
-    noun = place.text.removeprefix("the ")
+def _is_used_as_venue(venue: Excerpt, position: Position) -> bool:
+    noun = venue.text.removeprefix("the ")
     if VAGUE_VENUE.fullmatch(noun):
         return False
     if VENUE_NOUN.fullmatch(noun) and not (
         position.follows_time or position.is_below_time or position.follows_name
     ):
         return False
-    if position.is_below_time and place.is_capitalized and place.search(VENUE_NOUN):
-        return not find_event_nouns(place) or is_place(place)
-    return is_place(place, is_expected=position.follows_time and position.follows_name)
+    if position.is_below_time and venue.is_capitalized and venue.search(VENUE_NOUN):
+        return not find_event_nouns(venue) or is_venue(venue)
+    return is_venue(venue, is_expected=position.follows_time and position.follows_name)
 
 
-def _penalize_venue(place: Excerpt, sentence: Sentence, scope: Scope) -> float:
+def _penalize_venue(venue: Excerpt, sentence: Sentence, scope: Scope) -> float:
     is_above_greeting = sentence.index < scope.anchor.sentence.index and any(
         item.is_greeting and item.index > sentence.index for item in scope.nearby
     )
     is_letterhead = is_above_greeting or sentence.is_subject
-    is_aside = place.get_text_before(1) == "("
-    is_institution = place.search(INSTITUTION) is not None and not is_address(place)
+    is_aside = venue.get_text_before(1) == "("
+    is_institution = venue.search(INSTITUTION) is not None and not is_address(venue)
     return (
         VENUE_PENALTY
         + INSTITUTION_PENALTY * is_institution

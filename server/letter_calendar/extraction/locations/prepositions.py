@@ -4,8 +4,8 @@ import re
 from collections.abc import Iterator
 
 from letter_calendar.extraction.layout.excerpts import Excerpt
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_place
-from letter_calendar.extraction.locations.addresses import is_numbered_name, read_place_name
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
+from letter_calendar.extraction.locations.addresses import is_numbered_name, read_venue_name
 from letter_calendar.extraction.locations.candidates import (
     NAME_SCORE,
     ROOM_CODE_SCORE,
@@ -56,7 +56,7 @@ def find_after_prepositions(text: Excerpt, is_own: bool) -> Iterator[ScoredName]
     covered_end = 0
     for match in text.find_all(LEAD):
         lead = match[1]
-        name = read_place_name(text.slice(match.end()))
+        name = read_venue_name(text.slice(match.end()))
         is_object = is_own and match.start() > max(text.start, covered_end)
         if name is None or (lead == "the" and (not is_object or name.match_after(VERB_AFTER))):
             continue
@@ -64,9 +64,9 @@ def find_after_prepositions(text: Excerpt, is_own: bool) -> Iterator[ScoredName]
         if score := _score_name(name, lead, is_own):
             # "my office" and "the classroom" need their determiner to make sense.
             is_relative = score == VAGUE_SCORE or name.get_text_before(3) == "my "
-            place = name.slice(match.end()) if is_relative and not name.is_capitalized else name
+            venue = name.slice(match.end()) if is_relative and not name.is_capitalized else name
             before = text.slice(max(text.start, match.start() - ERRAND_WINDOW), match.end()).text
-            yield ScoredName(place, score - _penalize_context(before, is_own))
+            yield ScoredName(venue, score - _penalize_context(before, is_own))
 
 
 def find_addresses(text: Excerpt) -> Iterator[ScoredName]:
@@ -83,7 +83,7 @@ def _score_name(name: Excerpt, lead: str, is_own: bool) -> float | None:
         return VENUE_SCORE - min(LEAD_PENALTIES[lead], 1)
     if is_locative and ROOM_CODE.fullmatch(name.text):
         return ROOM_CODE_SCORE
-    if is_place(name, is_expected=is_locative):
+    if is_venue(name, is_expected=is_locative):
         is_vague = VAGUE_VENUE.fullmatch(name.text)
         score = VAGUE_SCORE if is_vague else VENUE_SCORE + PROPER_NAME_BONUS * name.is_capitalized
         return score - LEAD_PENALTIES[lead]

@@ -16,7 +16,7 @@ LINE_BREAK = re.compile("\r\n?|[\u2028\u2029]")
 # https://click.example.com/track?id=...
 LONG_URL = re.compile(rf"(https?://[^\s/<>]{{1,100}})/[^\s<>]{{{MAX_URL_LENGTH},}}")
 # [image: Logo], [cid:image001.png@01D9] and <mailto:jo@example.com>
-CLIENT_PLACEHOLDER = re.compile(r"\[(?:image|cid):[^\]\n]{0,200}\]|<(?:mailto|tel):[^>\n]{0,200}>")
+CLIENT_VENUEHOLDER = re.compile(r"\[(?:image|cid):[^\]\n]{0,200}\]|<(?:mailto|tel):[^>\n]{0,200}>")
 REPEATED_EMPTY_LINES = re.compile(r"\n{3,}")
 INDENTATION = re.compile(r"^[ \t>]+", re.MULTILINE)
 QUOTE_PREFIX = re.compile(r"(?: {0,3}>)+ ?")
@@ -25,7 +25,7 @@ QUOTE_PREFIX = re.compile(r"(?: {0,3}>)+ ?")
 def clean_text(text: str) -> str:
     text = INVISIBLE_CHARACTERS.sub("", LINE_BREAK.sub("\n", text))
     text = unicodedata.normalize("NFC", TYPOGRAPHIC_SPACES.sub(" ", text))
-    text = CLIENT_PLACEHOLDER.sub("", LONG_URL.sub(r"\1/…", text))
+    text = CLIENT_VENUEHOLDER.sub("", LONG_URL.sub(r"\1/…", text))
     text = "\n".join(line.rstrip() for line in text.split("\n"))
     return REPEATED_EMPTY_LINES.sub("\n\n", text).strip("\n")
 

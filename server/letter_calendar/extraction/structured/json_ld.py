@@ -28,7 +28,7 @@ class Mapping:
     name: tuple[str, ...]
     start: tuple[str, ...]
     end: tuple[str, ...]
-    place: tuple[str, ...]
+    venue: tuple[str, ...]
 
 
 def _map_journey(title_format: str, stop: str) -> Mapping:
@@ -37,7 +37,7 @@ def _map_journey(title_format: str, stop: str) -> Mapping:
         name=(f"reservationFor.arrival{stop}.name", f"reservationFor.arrival{stop}.iataCode"),
         start=("reservationFor.departureTime",),
         end=("reservationFor.arrivalTime",),
-        place=(f"reservationFor.departure{stop}",),
+        venue=(f"reservationFor.departure{stop}",),
     )
 
 
@@ -47,7 +47,7 @@ RESERVATION_MAPPING = Mapping(
     name=("reservationFor.name",),
     start=("reservationFor.startDate", "startTime"),
     end=("reservationFor.endDate", "endTime"),
-    place=("reservationFor.location", "provider"),
+    venue=("reservationFor.location", "provider"),
 )
 MAPPINGS = {
     "FlightReservation": _map_journey("Flight to {}", "Airport"),
@@ -61,17 +61,17 @@ MAPPINGS = {
         name=("reservationFor.name",),
         start=("checkinTime", "checkinDate"),
         end=("checkoutTime", "checkoutDate"),
-        place=("reservationFor",),
+        venue=("reservationFor",),
     ),
     "RentalCarReservation": Mapping(
         "Car hire: {}",
         name=("reservationFor.rentalCompany.name", "provider.name", "reservationFor.name"),
         start=("pickupTime",),
         end=("dropoffTime",),
-        place=("pickupLocation",),
+        venue=("pickupLocation",),
     ),
 }
-PLACE_PATHS = ("name", "iataCode", "address", "address.streetAddress", "address.addressLocality")
+VENUE_PATHS = ("name", "iataCode", "address", "address.streetAddress", "address.addressLocality")
 STATUS_PATHS = ("reservationStatus", "eventStatus", "reservationFor.eventStatus")
 
 
@@ -113,9 +113,9 @@ def _read_moment(node: Node, paths: tuple[str, ...], account_zone: ZoneInfo) -> 
     return None
 
 
-def _read_place(node: Node, paths: tuple[str, ...]) -> str | None:
-    place = next(filter(None, (_get_value(node, path) for path in paths)), None)
-    parts = [place] if isinstance(place, str) else _get_texts(place, PLACE_PATHS)
+def _read_venue(node: Node, paths: tuple[str, ...]) -> str | None:
+    venue = next(filter(None, (_get_value(node, path) for path in paths)), None)
+    parts = [venue] if isinstance(venue, str) else _get_texts(venue, VENUE_PATHS)
     return clean_field(", ".join(dict.fromkeys(parts)))
 
 
@@ -143,7 +143,7 @@ def _read_event(node: Node, account_zone: ZoneInfo) -> ExtractedEvent | None:
         start=start,
         end=select_valid_end(start, end),
         confidence=STRUCTURED_CONFIDENCE,
-        location=_read_place(node, mapping.place),
+        location=_read_venue(node, mapping.venue),
         change_kind=ChangeKind.CANCELLED if is_cancelled else moved_kind,
         previous_start=_read_moment(
             node, ("previousStartDate", "reservationFor.previousStartDate"), account_zone

@@ -6,6 +6,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.titles.candidates import (
+    CONFIDENT_SCORE,
     MAX_TITLE_LENGTH,
     Title,
     list_distinctive_words,
@@ -20,7 +21,8 @@ AGREEMENT_BONUS = 1.5
 # A name that no other competes with is right, even when it is a sentence away from the date.
 UNCONTESTED_BONUS = 1.25
 # A candidate that scores this much less than the best does not compete with it.
-MIN_MARGIN = 1.5
+MIN_MARGIN = 1.0
+CONTESTED_SCORE = CONFIDENT_SCORE - 1
 # "Appointment" alone loses to any name that has some evidence.
 MAX_GENERIC_SCORE = 4.5
 # The "Festival" of "Festival Hall" is part of the location.
@@ -40,12 +42,13 @@ def choose_title(scope: Scope, location: Location | None) -> Title:
         _penalize_venue(_weigh_agreement(item, found, stems, scope), location) for item in found
     ]
     best = max(candidates, key=lambda item: item.score, default=UNTITLED)
-    if scope.is_sole_topic and _is_uncontested(best, candidates, stems):
-        best = replace(best, score=best.score + UNCONTESTED_BONUS)
-    if is_flyer(scope):
-        best = lead_with_headline(best, scope)
-    best = qualify_title(best, candidates, location, scope)
-    return replace(best, text=restore_case(best.text[:MAX_TITLE_LENGTH]))
+    title = lead_with_headline(best, scope) if is_flyer(scope) else best
+    title = qualify_title(title, candidates, location, scope)
+    if not is_flyer(scope) and _list_rivals(title, best, candidates, stems):
+        title = replace(title, score=min(title.score, CONTESTED_SCORE))
+    elif best.has_event_noun and stems[best.text] and _leads_up_to_date(best, scope):
+        title = replace(title, score=title.score + UNCONTESTED_BONUS)
+    return replace(title, text=restore_case(title.text[:MAX_TITLE_LENGTH]))
 
 
 def _weigh_agreement(
@@ -68,16 +71,29 @@ def _weigh_agreement(
 def _penalize_venue(title: Title, location: Location | None) -> Title:
     venue, name = location.span if location else None, title.excerpt
     # "Visit to Chester Zoo" is made from the venue on purpose.
-    is_venue = (
+    is_in_location = (
         venue and name and venue.start <= name.start < venue.end and title.text == name.original
     )
-    return replace(title, score=title.score - VENUE_PENALTY) if is_venue else title
+    return replace(title, score=title.score - VENUE_PENALTY) if is_in_location else title
 
 
-def _is_uncontested(best: Title, candidates: list[Title], stems: dict[str, set[str]]) -> bool:
-    if not best.has_event_noun or not stems[best.text]:
-        return False
-    rivals = [
-        item for item in candidates if item.score > best.score - MIN_MARGIN and stems[item.text]
+def _list_rivals(
+    title: Title, best: Title, candidates: list[Title], stems: dict[str, set[str]]
+) -> list[Title]:
+    """Return the other names that score nearly as well as `best` and share no word with `title`."""
+    title_stems = list_distinctive_words(title.text)
+    return [
+        item
+        for item in candidates
+        if item is not best and item.score > max(best.score - MIN_MARGIN, MAX_GENERIC_SCORE)
+        if stems[item.text].isdisjoint(title_stems)
     ]
-    return all(stems[item.text] & stems[best.text] for item in rivals if item.has_event_noun)
+
+
+def _leads_up_to_date(title: Title, scope: Scope) -> bool:
+    """Whether the name is in the subject, or comes before the date of the item's only event."""
+    return (
+        scope.is_sole_topic
+        and title.excerpt is not None
+        and title.excerpt.start < scope.anchor.sentence.end
+    )

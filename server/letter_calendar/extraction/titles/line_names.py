@@ -4,7 +4,7 @@ import re
 
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import split_parts
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_place
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
 from letter_calendar.extraction.vocabulary.notices import NOTICE_PREFIX, NOTICE_SUFFIX, NOTICE_WORD
 from letter_calendar.extraction.vocabulary.words import (
@@ -44,7 +44,7 @@ def read_line_name(line: Excerpt, is_prose: bool = False) -> Excerpt | None:
     # The "(12A)" after a film's name is a remark, unless the line has nothing else.
     parts = [part for part in parts if part.get_text_before(1) != "("] or parts
     stripped = [_strip_notice(part, is_prose) for part in parts]
-    names = [name for name in stripped if name and not is_place(name)]
+    names = [name for name in stripped if name and not is_venue(name)]
     if not names:
         return None
     with_nouns = (
@@ -73,7 +73,7 @@ def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
         part = part.slice(prefix.end())
     if suffix := part.search(NOTICE_SUFFIX):
         part = part.slice(end=suffix.start())
-    venue_links = (link for link in part.find_all(VENUE_LINK) if is_place(part.slice(link.end())))
+    venue_links = (link for link in part.find_all(VENUE_LINK) if is_venue(part.slice(link.end())))
     if link := next(venue_links, None):
         part = part.slice(end=link.start())
     if is_prose and _has_verb(part):

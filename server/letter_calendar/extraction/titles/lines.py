@@ -7,7 +7,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_heading
 from letter_calendar.extraction.layout.names import split_parts
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_place
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.titles.candidates import (
     LABELLED_SCORE,
@@ -85,8 +85,8 @@ def _find_labelled(scope: Scope) -> Iterator[Title]:
                 yield create_title(opponent, score, prefix="Match v ")
             elif cell.kind is LabelKind.TITLE:
                 # In the column "Event", even "Robot Lab" is a name.
-                place_like = cell.value.trim() if is_own and is_place(cell.value) else None
-                if name := read_line_name(cell.value, sentence.is_prose) or place_like:
+                venue_like = cell.value.trim() if is_own and is_venue(cell.value) else None
+                if name := read_line_name(cell.value, sentence.is_prose) or venue_like:
                     is_loose = (
                         cell.label in LOOSE_LABELS and not is_own and not find_event_nouns(name)
                     )

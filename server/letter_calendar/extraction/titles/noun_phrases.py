@@ -6,8 +6,8 @@ from dataclasses import dataclass
 from letter_calendar.extraction.grammar.durations import DURATION
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import is_joined, read_name
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_place
-from letter_calendar.extraction.vocabulary.event_nouns import TOPICAL_NOUN
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
+from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN, TOPICAL_NOUN
 from letter_calendar.extraction.vocabulary.title_cues import COMPLEMENT_LINK
 from letter_calendar.extraction.vocabulary.words import (
     DETERMINERS,
@@ -16,7 +16,7 @@ from letter_calendar.extraction.vocabulary.words import (
     STOP_WORDS,
 )
 
-MAX_MODIFIER_COUNT = 7
+MAX_MODIFIER_COUNT = 8
 MAX_MODIFIER_LENGTH = 90
 # Inside a name when capitalized words are on both sides: "Act of Remembrance".
 NAME_LINKS = {"and", "of", "the", "to", "for", "in"}
@@ -51,6 +51,9 @@ def _is_modifier(words: list[Excerpt], index: int) -> bool:
     # The "A" of "A/C service" is no article.
     if word.text not in STOP_WORDS or word.slice(word.end, following.start).text == "/":
         return True
+    # "championship and family picnic" is one name.
+    if word.text == "and" and index > 0 and words[index - 1].match(SPECIFIC_NOUN):
+        return is_joined(words[index - 1], word)
     if index == 0 or not word.is_in_mixed_case:
         return False
     if word.text in NAME_LINKS:
@@ -93,7 +96,7 @@ def extend_complement(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
     if link[1] in {"and", "&"}:
         nouns = [noun for noun in find_event_nouns(name) if noun["specific"]]
         return phrase.slice(end=nouns[-1].end()) if nouns and not has_determiner else phrase
-    if link[1] in {"on", "about"} and is_place(name):
+    if link[1] in {"on", "about"} and is_venue(name):
         return phrase
     is_topic = (
         (link[1] == "on" and phrase.search(TOPICAL_NOUN))

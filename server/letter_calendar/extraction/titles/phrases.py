@@ -7,7 +7,7 @@ from enum import Enum, auto
 
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.layout.names import read_name
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_place
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
 from letter_calendar.extraction.titles.noun_phrases import (
     ModifiedNoun,
@@ -84,7 +84,7 @@ def _build_noun_phrase(noun: Excerpt, text: Excerpt, names: list[Excerpt]) -> Ph
     starts_heading = core.match_after(HEADING_END) and not text.slice(end=core.start).search(WORD)
     is_introduced = bool(own_name or starts_heading)
     is_specific = core.search(SPECIFIC_NOUN) is not None
-    if _is_verb(noun, modified, is_introduced) or _is_venue(noun, core):
+    if _is_verb(noun, modified, is_introduced) or _is_used_as_venue(noun, core):
         return None
     if not is_specific and not _is_generic_event(noun, core, is_introduced):
         return None
@@ -116,7 +116,7 @@ def _is_verb(noun: Excerpt, modified: ModifiedNoun, is_introduced: bool) -> bool
     if phrase == noun and word_before == "to":
         return not is_specific
     if phrase == noun and word_before in SENTENCE_WORDS - {"have", "is"}:
-        return not (is_specific and noun.is_proper)
+        return not (is_specific and (noun.is_proper or " " in noun.text))
     if not VERB_LIKE_NOUN.fullmatch(noun.text) or noun.is_capitalized:
         return False
     subject = phrase.slice(end=noun.start)
@@ -130,15 +130,15 @@ def _is_verb(noun: Excerpt, modified: ModifiedNoun, is_introduced: bool) -> bool
     )
 
 
-def _is_venue(noun: Excerpt, core: Excerpt) -> bool:
+def _is_used_as_venue(noun: Excerpt, core: Excerpt) -> bool:
     """Tell "at the Bowling Club" and "Festival Theatre" from the events that they are named for."""
     if (
-        title_cues.TIME_AND_PLACE_BEFORE.search(core.get_text_before(15))
+        title_cues.TIME_AND_VENUE_BEFORE.search(core.get_text_before(15))
         and noun.original.islower()
     ):
         return True
-    is_expected = title_cues.PLACE_BEFORE.search(core.get_text_before(15)) is not None
-    return (is_expected or core.end > noun.end) and is_place(core, is_expected)
+    is_expected = title_cues.VENUE_BEFORE.search(core.get_text_before(15)) is not None
+    return (is_expected or core.end > noun.end) and is_venue(core, is_expected)
 
 
 def _is_generic_event(noun: Excerpt, core: Excerpt, is_introduced: bool) -> bool:
@@ -169,7 +169,7 @@ def _find_introduced_names(text: Excerpt) -> Iterator[Excerpt]:
             yield name
     for match in text.find_all(title_cues.INTRODUCTION):
         name = read_name(text.slice(match.end()))
-        if name and not is_place(name) and not title_cues.NON_EVENT_SUBJECT.search(name.text):
+        if name and not is_venue(name) and not title_cues.NON_EVENT_SUBJECT.search(name.text):
             continues = name.match_after(NAME_CONTINUATION)
             longer = _read_capitalized_name(text.slice(name.start)) if continues else None
             yield longer if longer and longer.end > name.end else name
@@ -206,7 +206,7 @@ def _find_closures(text: Excerpt) -> Iterator[Phrase]:
 def _find_actions(text: Excerpt) -> Iterator[Phrase]:
     for match in text.find_all(title_cues.VISIT_VERB):
         name = read_name(text.slice(match.end()))
-        if name and (name.is_capitalized or is_place(name)):
+        if name and (name.is_capitalized or is_venue(name)):
             yield Phrase(name, PhraseKind.MODIFIED, prefix="Visit to ")
     for match in text.find_all(title_cues.STATE_CHANGE):
         if subject := _read_subject(text, match.start()):

@@ -53,7 +53,7 @@ DEADLINE_BEFORE = compile_ending(rf"""
 DEADLINE_AFTER = compile_opening(r"(?:is the )?deadline, at the latest")
 # What makes a deadline worth a calendar entry, when the item has no other event.
 OBLIGATION_WORDS = compile_terms(r"""
-    deadline, due, rsvp, submit\w*, return\w*, pay, complete, apply, reply, register
+    deadline, due, rsvp, submit\w*, return\w*, pay, complete, (?<!rates )apply, reply, register
 """)
 
 # Tense

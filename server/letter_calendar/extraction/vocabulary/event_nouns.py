@@ -28,7 +28,8 @@ COMMUNITY_NOUNS = r"""
     awards, remembrance, vigil, iftar, seder, prayers
 """
 FAMILY_NOUNS = r"""
-    party, wedding, marriage, engagement, anniversary, birthday, bday, (?:baby|bridal) shower
+    party, getting married, cook-?off, wedding, marriage, engagement, anniversary, birthday, bday
+    (?:baby|bridal) shower
     (?<='s )\d\d?(?:st|nd|rd|th)(?! \w), christening, baptism, communion, ba[rt] mitzvah, wake
     quincea[nñ]era, funeral, memorial, celebration of life, reunion, housewarming, send-off
     (?:hen|stag) (?:do|night), leaving do, farewell, retirement, sleepover, play ?date, lock-in
@@ -41,7 +42,8 @@ SPORT_NOUNS = r"""
     try-?out, trial, training, marathon, triathlon, fun run, \d\d?k, parkrun, \w+-?a-?thon, plunge
     hike, ramble, camp, camping, swimming, skating, bowling, yoga, pilates, ballet, gymnastics
     karate, judo, football, soccer, netball, basketball, rugby, cricket, tennis, golf, hockey
-    volleyball, baseball, softball, lacrosse, badminton, (?:5|five)[ -]a[ -]side, climbing, zumba
+    hurling, camogie, blitz, volleyball, baseball, softball, lacrosse, badminton
+    (?:5|five)[ -]a[ -]side, climbing, zumba
 """
 CARE_NOUNS = r"""
     check-?up, surgery, operation, vaccination, immuni[sz]ation, vaccine, jab, booster, flu shot
@@ -52,7 +54,8 @@ CARE_NOUNS = r"""
     dentist(?!s), orthodontist, optician(?!s), hygienist, doctor's(?! office| surgery), midwife
 """
 HOME_NOUNS = r"""
-    mot, inspection, installation, install, repair, tune-up, fitting, fumigation, maintenance
+    mot, wof, nct, inspection, installation, install, repair, tune-up, fitting, fumigation
+    maintenance
     oil change, testing, valuation, viewing, walk-?through, outage, shut-?off, shutdown, closure
     interruption, power cut, removal, delivery
 """

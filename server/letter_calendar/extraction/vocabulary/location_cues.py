@@ -33,9 +33,9 @@ ONLINE_VENUE = compile_terms(r"""
     zoom, (?:microsoft|ms) teams, (?<=on )teams, (?<=via )teams, google meet, webex, skype
 """)
 # Labels that give the whole place, unlike "Room" or "Department".
-WHOLE_PLACE_LABEL = re.compile(r"where|location|venue|address|place|point")
+WHOLE_VENUE_LABEL = re.compile(r"where|location|venue|address|place|point")
 # Values of a place's label that name no place: "TBC", "Dr Malik", "King room, 2 adults".
-NON_PLACE_VALUE = re.compile(
+NON_VENUE_VALUE = re.compile(
     r"(?:tb[acd]|n/a|none|to be \w+|home|away|see below|online)\Z"
     r"|(?:dr|mr|mrs|ms|miss|prof)\b[^,]*\Z"
     r"|.{0,40}\b(?:\d adults?|(?:king|queen|double|twin) (?:room|bed))"

@@ -18,7 +18,7 @@ START_TERMS = r"""
 END_TERMS = r"""
     finish\w*, end(?:s|ing)?, until, till, til, return\w*, back, (?<=be )home, home(?= by), done
     collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back, over
-    wraps? up, check[ -]?out, curfew, lands?, dismiss\w+, out(?= by)
+    wraps? up, check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away)(?= by)
 """
 UNRELATED_TERMS = r"""
     clocks?, deadline, clos(?:es?|ing), last (?:entry|orders|admission), interval, nothing to eat
@@ -51,7 +51,7 @@ SHARED_DETAIL_WORDS = compile_terms("all, both, each, every")
 ROUGHLY = r"(?: about| around| approx\w*\.?| roughly)?"
 DURATION_BEFORE = compile_ending(rf"""
     (?:lasts?|lasting|runs?|running|takes?|needs?|allow)(?: for)?{ROUGHLY}
-    (?:duration|length|run(?:ning)? ?time)(?: is| of)?:?{ROUGHLY}, keep it to
+    (?:duration|length|run(?:ning)? ?time)(?: is| of)?:?{ROUGHLY}, keep it to, reserved
     (?:scheduled|booked|blocked(?: out)?|set aside)(?: for)?, \x02+\W?(?: \(?for)?{ROUGHLY}
 """)
 # A length of time that is not the event's: "within 48 hours", "15 minutes early".

@@ -43,9 +43,9 @@ NON_TITLE_HEAD = compile_terms(
     r"ticket, date, time, reminder, confirmation, booking, venue, slot, day"
 )
 # "at the Bowling Club"
-PLACE_BEFORE = re.compile(r"\b(?:at|in|outside) (?:the |our )?\Z")
+VENUE_BEFORE = re.compile(r"\b(?:at|in|outside) (?:the |our )?\Z")
 # "at 1.30pm at our Preston workshop"
-TIME_AND_PLACE_BEFORE = re.compile(r"\x02,? (?:at|in) (?:the|our) \Z")
+TIME_AND_VENUE_BEFORE = re.compile(r"\x02,? (?:at|in) (?:the|our) \Z")
 # In "as part of Book Week" and "after the concert", the phrase is not what takes place.
 BACKGROUND_WORD = join_terms(r"""
     (?:part|end|start|ahead|because|instead) of, after, before, during, following, since, due to

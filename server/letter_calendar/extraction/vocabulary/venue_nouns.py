@@ -62,7 +62,9 @@ STREET_ADDRESS = re.compile(
     rf"{STREET}\b"
 )
 # Kiln Lane
-STREET_NAME = re.compile(r"\w (?:street|st|road|rd|avenue|ave|lane|drive|boulevard|blvd|way)\b")
+STREET_NAME = re.compile(
+    r"\w (?:street|st|road|rd|avenue|ave|lane|drive|boulevard|blvd|way|crescent)\b"
+)
 # PO Box 12, SW1A 1AA, K1A 0B1, NY 10001, NSW 2000
 POSTAL_CODE = re.compile(
     r"\b(?:p\.?o\.? box \d+|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}|[a-z]\d[a-z] \d[a-z]\d|[a-z]{2} \d{5}"
