@@ -19,10 +19,10 @@ HOLD_FACTOR = 0.8
 MISSING_TIME = HoldReason(MISSING_TIME_CODE, "No time given")
 MISSING_YEAR = HoldReason("missing_year", "No year is given, and this date is most of a year away")
 AMBIGUOUS_ORDER = HoldReason("ambiguous_order", "The day and month could be either way round")
-AMBIGUOUS_WEEK = HoldReason("ambiguous_week", "It isn't clear which week is meant")
+AMBIGUOUS_WEEK = HoldReason("ambiguous_week", "It isn’t clear which week is meant")
 UNKNOWN_SENT_DATE = HoldReason("unknown_sent_date", "The day depends on when this was written")
 SUBJECT_CONFLICT = HoldReason("subject_conflict", "The subject gives a different date")
-AMBIGUOUS_HALF_DAY = HoldReason("ambiguous_half_day", "It doesn't say morning or evening")
+AMBIGUOUS_HALF_DAY = HoldReason("ambiguous_half_day", "It doesn’t say morning or evening")
 SEVERAL_TIMES = HoldReason("several_times", "More than one time is mentioned")
 UNCERTAIN_TIME = HoldReason("uncertain_time", "This time may be for something else")
 UNCERTAIN_END = HoldReason("uncertain_end", "Please check when this ends")
@@ -31,7 +31,7 @@ SEVERAL_DAYS = HoldReason("several_days", "This runs over several days. Please c
 LOCAL_TIMES = HoldReason("local_times", "Travel times are local, so please check the time zone")
 UNKNOWN_ZONE = HoldReason("unknown_zone", "Please check the time zone")
 OPTIONS = HoldReason("options", "More than one option is offered")
-TENTATIVE = HoldReason("tentative", "This doesn't sound confirmed yet")
+TENTATIVE = HoldReason("tentative", "This doesn’t sound confirmed yet")
 NEGATED = HoldReason("negated", "This may not be going ahead")
 DEADLINE = HoldReason("deadline", "This is a deadline")
 PROMOTION = HoldReason("promotion", "This looks like an advert")
@@ -58,7 +58,7 @@ def check_clock_change(value: date | None) -> list[HoldReason]:
     if not isinstance(value, datetime) or value.utcoffset() == value.replace(fold=1).utcoffset():
         return []
     is_skipped = value.astimezone(UTC).astimezone(value.tzinfo).time() != value.time()
-    effect = "doesn't exist" if is_skipped else "happens twice"
+    effect = "doesn’t exist" if is_skipped else "happens twice"
     return [HoldReason("clock_change", f"The clocks change that night, so {value:%H:%M} {effect}")]
 
 

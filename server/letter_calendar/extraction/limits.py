@@ -25,7 +25,7 @@ MESSAGE_COUNT = Limit("message_count", 2_000, "This email has too many messages 
 # Markup and inline images make an HTML body many times the size of its text.
 TEXT_PART_SIZE = Limit("text_part_size", 10_000_000, "This email is too long to read")
 # The HTML parser's time grows with the square of the number of unclosed elements.
-HTML_DEPTH = Limit("html_depth", 2_000, "This email's layout is too complex to read")
+HTML_DEPTH = Limit("html_depth", 2_000, "This email’s layout is too complex to read")
 TEXT_LENGTH = Limit("text_length", 2_000_000, "This is too long to read")
 # A year of timetables has a few thousand.
 MENTION_COUNT = Limit("mention_count", 30_000, "This has too many dates and times to read")

@@ -142,5 +142,5 @@ def _decode_text(part: Message, payload: bytes) -> str:
     except (LookupError, ValueError) as error:
         raise UnreadableItemError(
             f"charset={charset!r} is not a known text encoding",
-            "This email uses a text encoding that can't be read",
+            "This email uses a text encoding that can’t be read",
         ) from error

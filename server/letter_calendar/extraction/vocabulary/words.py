@@ -84,9 +84,9 @@ ABBREVIATIONS = frozenset(
     """)
 )
 ACRONYMS = frozenset(
+    split_terms("""
         wof, nct, agm, egm, pta, pto, ptfa, hoa, mot, mri, ecg, ekg, gcse, inset, nye, ymca, ywca
-    ymca, ywca, uk, usa
-        nyc, rfc, afc, diy, stem, steam, vip, gaa, pe, eyfs, ii, iii, iv, ucla, aa, ai
+        uk, usa, nyc, rfc, afc, diy, stem, steam, vip, gaa, pe, eyfs, ii, iii, iv, ucla, aa, ai
     """)
 )
 
