@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native'
 import Info from 'lucide-react-native/icons/info'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { radius, spacing, type Tone, toneColors, useColors } from '@/theme'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { radius, spacing, type Tone, toneColors, typography, useColors } from '@/theme'
 import { AppText } from './AppText'
 import { ButtonRow } from './ButtonRow'
 
@@ -19,10 +19,13 @@ interface Props {
 export const Banner = ({ title, message, tone = 'action', icon: Icon = Info, children }: Props) => {
   const colors = useColors()
   const { foreground, background } = toneColors[tone]
+  const firstLineHeight = typography.subhead.lineHeight * useWindowDimensions().fontScale
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View style={styles.row}>
-        <Icon size={20} color={colors[foreground]} />
+        <View style={[styles.icon, { height: firstLineHeight }]}>
+          <Icon size={20} color={colors[foreground]} />
+        </View>
         <AppText variant="subhead" color={foreground} style={styles.message}>
           {title ? (
             <AppText variant="subheadStrong" color={foreground}>
@@ -45,5 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   row: { flexDirection: 'row', gap: 10 },
+  icon: { justifyContent: 'center' },
   message: { flex: 1 },
 })

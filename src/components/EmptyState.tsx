@@ -23,7 +23,7 @@ export const EmptyState = ({ icon, title, message, tone, children }: Props) => (
         {title}
       </AppText>
       {message ? (
-        <AppText variant="subhead" color="textSecondary" align="center">
+        <AppText variant="subhead" color="textSecondary" align="center" style={styles.message}>
           {message}
         </AppText>
       ) : null}
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.xl,
   },
-  texts: { gap: spacing.sm, maxWidth: 340 },
+  texts: { alignItems: 'center', gap: spacing.sm, maxWidth: 340 },
+  message: { maxWidth: 280 },
   actions: { gap: spacing.sm, width: '100%', maxWidth: 340 },
 })

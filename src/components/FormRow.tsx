@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 import { MIN_ROW_HEIGHT, spacing } from '@/theme'
 import { AppText } from './AppText'
 import { ErrorText } from './ErrorText'
@@ -14,21 +15,24 @@ interface Props {
   children: ReactNode
 }
 
-export const FormRow = ({ label, detail, leading, error, children }: Props) => (
-  <View style={styles.container}>
-    <View style={styles.row}>
-      <View style={styles.heading}>
-        {leading}
-        <View style={styles.labels}>
-          <AppText>{label}</AppText>
-          {detail}
+export const FormRow = ({ label, detail, leading, error, children }: Props) => {
+  const isLargeText = useIsLargeText()
+  return (
+    <View style={styles.container}>
+      <View style={[styles.row, isLargeText && styles.largeTextRow]}>
+        <View style={styles.heading}>
+          {leading}
+          <View style={styles.labels}>
+            <AppText>{label}</AppText>
+            {detail}
+          </View>
         </View>
+        <View style={styles.controls}>{children}</View>
       </View>
-      <View style={styles.controls}>{children}</View>
+      <ErrorText message={error} style={styles.error} />
     </View>
-    <ErrorText message={error} style={styles.error} />
-  </View>
-)
+  )
+}
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.md },
@@ -39,8 +43,9 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.sm,
     minHeight: MIN_ROW_HEIGHT,
-    paddingVertical: spacing.xs,
+    paddingVertical: 2,
   },
+  largeTextRow: { rowGap: spacing.xs, paddingVertical: spacing.sm },
   heading: { flexDirection: 'row', flexGrow: 1, gap: spacing.gap, maxWidth: '100%' },
   labels: { flexShrink: 1 },
   controls: {

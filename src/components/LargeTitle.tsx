@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { spacing } from '@/theme'
+import { MAX_TITLE_FONT_SCALE, spacing } from '@/theme'
 import { AppText } from './AppText'
 import { ColorBar } from './ColorMark'
 
@@ -11,7 +11,11 @@ interface Props {
 export const LargeTitle = ({ title, barColor }: Props) => (
   <View style={styles.row}>
     {barColor ? <ColorBar color={barColor} /> : null}
-    <AppText role="heading" variant="largeTitle" maxFontSizeMultiplier={1.6} style={styles.title}>
+    <AppText
+      role="heading"
+      variant="largeTitle"
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      style={styles.title}>
       {title}
     </AppText>
   </View>

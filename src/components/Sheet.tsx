@@ -106,6 +106,7 @@ export const Sheet = ({ isVisible, onClosed, ...panelProps }: Props) => {
   const { isMounted, progress } = useSheetTransition(isVisible, onClosed)
   return (
     <Modal
+      aria-label={panelProps.title}
       visible={isMounted}
       transparent
       statusBarTranslucent

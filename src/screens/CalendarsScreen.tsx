@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import Search from 'lucide-react-native/icons/search'
 import { useLayoutEffect, useState } from 'react'
 import { useCalendars, useMe } from '@/api/resources'
+import { AnimatedItem } from '@/components/AnimatedItem'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { HeaderButtons } from '@/components/HeaderButtons'
@@ -10,7 +11,6 @@ import { IconButton } from '@/components/IconButton'
 import { ResourceView } from '@/components/ResourceView'
 import { Screen } from '@/components/Screen'
 import { Skeleton } from '@/components/Skeleton'
-import { AnimatedCard } from '@/features/calendars/components/AnimatedCard'
 import { CalendarCard } from '@/features/calendars/components/CalendarCard'
 import { FirstUseHint } from '@/features/calendars/components/FirstUseHint'
 import { InviteCard } from '@/features/calendars/components/InviteCard'
@@ -57,25 +57,25 @@ export const CalendarsScreen = ({ navigation }: CalendarsScreenProps<'Calendars'
     <>
       <Screen title="Calendars" resource={{ refresh, updatedAt: calendars.updatedAt }}>
         {invites.data?.map(invite => (
-          <AnimatedCard key={invite.id}>
+          <AnimatedItem key={invite.id}>
             <InviteCard invite={invite} />
-          </AnimatedCard>
+          </AnimatedItem>
         ))}
         {hasCalendars && me.data?.hasReceivedItem === false && (
-          <AnimatedCard>
+          <AnimatedItem>
             <FirstUseHint inboundAddress={me.data.inboundAddress} />
-          </AnimatedCard>
+          </AnimatedItem>
         )}
         <ResourceView resource={calendars} skeleton={<Skeleton rowCounts={[4, 4]} />}>
           {items =>
             items.map(calendar => (
-              <AnimatedCard key={calendar.id}>
+              <AnimatedItem key={calendar.id}>
                 <CalendarCard
                   calendar={calendar}
                   now={now}
                   onPress={() => navigation.navigate('CalendarDetail', { calendarId: calendar.id })}
                 />
-              </AnimatedCard>
+              </AnimatedItem>
             ))
           }
         </ResourceView>

@@ -28,7 +28,7 @@ export const lightColors = {
   inverseAction: '#3CC2FF',
   inverseWarning: '#FFC25C',
   pressed: 'rgba(0, 0, 0, 0.08)',
-  scrim: 'rgba(0, 0, 0, 0.4)',
+  scrim: 'rgba(0, 0, 0, 0.32)',
 }
 
 export type Colors = typeof lightColors
@@ -75,6 +75,8 @@ export const mediaColors = {
   background: '#000000',
   foreground: '#FFFFFF',
   control: 'rgba(44, 44, 46, 0.8)',
+  /** Sets a page apart from the blurred copy behind it. */
+  shade: 'rgba(0, 0, 0, 0.14)',
 }
 
 /** The flyer that the Scan screen draws. */

@@ -12,6 +12,9 @@ export const MAX_CONTENT_WIDTH = 640
 
 export const DISABLED_OPACITY = 0.45
 
+/** A large title grows less than other text, so that its words still fit on a line. */
+export const MAX_TITLE_FONT_SCALE = 1.6
+
 export const typography = {
   largeTitle: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.4 },
   title: { fontSize: 20, lineHeight: 25, fontWeight: '600' },

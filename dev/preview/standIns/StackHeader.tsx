@@ -7,7 +7,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 const MAX_BACK_TITLE_LENGTH = 10
 
 const BackButton = ({ title, onClick }: { title: string; onClick: () => void }) => (
-  <button className="stack-header-back" aria-label="Back" onClick={onClick}>
+  <button className="stack-header-back" aria-label={`${title}, back`} onClick={onClick}>
     <ChevronLeft size={28} strokeWidth={2} />
     {title.length <= MAX_BACK_TITLE_LENGTH ? title : 'Back'}
   </button>

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Logo } from '@/components/Logo'
-import { spacing } from '@/theme'
+import { MAX_TITLE_FONT_SCALE, spacing } from '@/theme'
 
 /** Below this window height, a smaller logo leaves room for what follows. */
 const COMPACT_WINDOW_HEIGHT = 700
@@ -16,7 +16,12 @@ export const BrandHeader = ({ title, message }: Props) => {
   return (
     <View style={styles.header}>
       <Logo size={isCompact ? 56 : 84} />
-      <AppText role="heading" variant="largeTitle" align="center" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="largeTitle"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        align="center"
+        style={styles.title}>
         {title}
       </AppText>
       <AppText variant={isCompact ? 'subhead' : 'body'} color="textSecondary" align="center">

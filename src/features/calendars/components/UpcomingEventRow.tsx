@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText'
 import { Touchable } from '@/components/Touchable'
 import { useOpenEvent } from '@/features/events/hooks/useOpenEvent'
 import { useDateFormat } from '@/hooks/useDateFormat'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 import { MIN_TOUCH_SIZE, spacing } from '@/theme'
 import type { CalendarEvent } from '@/types/api'
 import type { DateFormat } from '@/utils/dateFormat'
@@ -33,6 +34,7 @@ export const UpcomingEventRow = memo(function UpcomingEventRowContent({ event, n
   const dateFormat = useDateFormat()
   const openEvent = useOpenEvent()
   const { fontScale } = useWindowDimensions()
+  const isLargeText = useIsLargeText()
   // An event that is in progress is listed under today.
   const day = max([parseApiDate(event.start), startOfDay(now)])
   const isToday = isSameDay(day, now)
@@ -57,12 +59,14 @@ export const UpcomingEventRow = memo(function UpcomingEventRowContent({ event, n
           {day.getDate()}
         </AppText>
       </View>
-      <AppText numberOfLines={2} style={styles.title}>
-        {event.title}
-      </AppText>
-      <AppText variant="subhead" color="textSecondary" align="right" style={styles.time}>
-        {describeTime(event, now, dateFormat)}
-      </AppText>
+      <View style={[styles.texts, !isLargeText && styles.textsInRow]}>
+        <AppText numberOfLines={2} style={!isLargeText && styles.title}>
+          {event.title}
+        </AppText>
+        <AppText variant="subhead" color="textSecondary" style={!isLargeText && styles.time}>
+          {describeTime(event, now, dateFormat)}
+        </AppText>
+      </View>
     </Touchable>
   )
 })
@@ -84,6 +88,8 @@ const styles = StyleSheet.create({
     letterSpacing: -0.2,
     textTransform: 'uppercase',
   },
+  texts: { flex: 1 },
+  textsInRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   title: { flex: 1 },
-  time: { maxWidth: '40%' },
+  time: { maxWidth: '45%', textAlign: 'right' },
 })

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
 import type { PagedResource } from '@/api/useResource'
+import { AnimatedItem } from '@/components/AnimatedItem'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { Section } from '@/components/Section'
 import { TextButton } from '@/components/TextButton'
 import { useIsOnline } from '@/store/AppContext'
-import { AnimatedItem } from './AnimatedItem'
 
 interface Props<Item> {
   title: string

@@ -1,7 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
-import { evidenceColors, useColors } from '@/theme'
+import { evidenceColors, mediaColors } from '@/theme'
 import type { Schemas } from '@/types/api'
 import { usePageZoom } from '../hooks/usePageZoom'
 import { type FieldBox, getFocusTransform, type Size } from '../utils/pageFocus'
@@ -38,7 +38,6 @@ interface Props {
 }
 
 export const ZoomablePage = ({ page, uri, label, boxes, viewport, isInline }: Props) => {
-  const colors = useColors()
   const initialTransform = getFocusTransform(page, viewport, boxes)
   const { gesture, pageStyle } = usePageZoom({ page, viewport, initialTransform, isInline })
 
@@ -51,14 +50,13 @@ export const ZoomablePage = ({ page, uri, label, boxes, viewport, isInline }: Pr
   }
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        collapsable={false}
-        style={[styles.viewport, isInline && { backgroundColor: colors.decoration }]}>
+      <View accessible role="img" aria-label={label} collapsable={false} style={styles.viewport}>
         {isInline && (
-          <Image source={{ uri }} blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />
+          <>
+            {' '}
+            <Image source={{ uri }} blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />
+            <View style={styles.shade} />
+          </>
         )}
         <Animated.View style={[styles.layer, frame, pageStyle]}>
           <Image source={{ uri }} style={styles.image} />
@@ -78,7 +76,8 @@ export const ZoomablePage = ({ page, uri, label, boxes, viewport, isInline }: Pr
 const styles = StyleSheet.create({
   viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   // Wider than the viewport, since a blur fades towards its edges.
-  backdrop: { position: 'absolute', width: '140%', height: '140%', opacity: 0.55 },
+  backdrop: { position: 'absolute', width: '140%', height: '140%' },
+  shade: { position: 'absolute', inset: 0, backgroundColor: mediaColors.shade },
   layer: { position: 'absolute' },
   image: { width: '100%', height: '100%' },
 })

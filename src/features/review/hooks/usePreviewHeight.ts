@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native'
 
-const WINDOW_HEIGHT_FRACTION = 0.32
-const MIN_HEIGHT = 160
+const WINDOW_HEIGHT_FRACTION = 0.31
+const MIN_HEIGHT = 190
 
 /** The height of a page's picture above other content: about a third of the window. */
 export const usePreviewHeight = () =>

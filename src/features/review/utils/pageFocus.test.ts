@@ -27,6 +27,14 @@ test('a flyer with large type is shown whole', () => {
   expect(transform).toEqual({ scale: 0.15, x: 0, y: 0 })
 })
 
+test('a photo that is nearly as wide as the viewport fills it', () => {
+  const photo = { width: 1800, height: 1400 }
+
+  const { scale } = getFocusTransform(photo, viewport, [createBox({ height: 0.06 })])
+
+  expect(photo.width * scale).toBeCloseTo(viewport.width)
+})
+
 test("a letter's small type is enlarged until it is legible", () => {
   const box = createBox({})
 
@@ -54,6 +62,17 @@ test("a flyer's title is not cropped when it can stay in view", () => {
   const boxes = [
     createBox({ field: 'title', top: 0.2, height: 0.2 }),
     createBox({ top: 0.8, height: 0.04 }),
+  ]
+
+  const transform = getFocusTransform(page, viewport, boxes)
+
+  expect(boxes.map(box => isInView(box, transform))).toEqual([true, true])
+})
+
+test('small type is enlarged less when that keeps every box in view', () => {
+  const boxes = [
+    createBox({ field: 'title', top: 0.2, height: 0.1 }),
+    createBox({ top: 0.7, height: 0.02 }),
   ]
 
   const transform = getFocusTransform(page, viewport, boxes)

@@ -14,11 +14,17 @@ export interface PageTransform {
 
 export type FieldBox = Schemas['BoxView'] & Pick<Evidence, 'field'>
 
-/** A line of text is legible from about this height, in points. */
-const LEGIBLE_BOX_HEIGHT = 11
+/** A line of text reads comfortably at this height, in points. */
+const PREFERRED_BOX_HEIGHT = 11
+
+/** A line of text can still be read at this height, which is accepted to avoid cropping. */
+const MIN_BOX_HEIGHT = 7
 
 /** Leaves a margin around the boxes. */
-const MAX_VIEWPORT_FRACTION = 0.9
+const MAX_VIEWPORT_FRACTION = 0.85
+
+/** A page that this much enlargement would make as wide as the viewport is shown that wide. */
+const MAX_FILL_RATIO = 1.3
 
 /** Each box once: the events of one item can share one, such as its venue. */
 export const listBoxes = (evidence: Evidence[]): FieldBox[] => {
@@ -61,8 +67,11 @@ const getBounds = (boxes: FieldBox[], page: Size) => {
 export const getFocusTransform = (page: Size, viewport: Size, boxes: FieldBox[]): PageTransform => {
   const fitScale = getFitScale(page, viewport)
   const mainBox = findMainBox(boxes)
-  const legibleScale = LEGIBLE_BOX_HEIGHT / Math.min(...boxes.map(box => box.height * page.height))
-  if (!mainBox || legibleScale <= fitScale) {
+  const smallestBoxHeight = Math.min(...boxes.map(box => box.height * page.height))
+  const minScale = MIN_BOX_HEIGHT / smallestBoxHeight
+  const fullWidthScale = viewport.width / page.width
+  const hasNarrowMargins = fullWidthScale > fitScale && fullWidthScale <= MAX_FILL_RATIO * fitScale
+  if (!mainBox || (minScale <= fitScale && !hasNarrowMargins)) {
     return { scale: fitScale, x: 0, y: 0 }
   }
 
@@ -71,8 +80,11 @@ export const getFocusTransform = (page: Size, viewport: Size, boxes: FieldBox[])
   const widestScale = (MAX_VIEWPORT_FRACTION * viewport.width) / allBounds.width
   const tallestScale = (MAX_VIEWPORT_FRACTION * viewport.height) / allBounds.height
   // A page that must be cropped anyway grows towards the viewport's width while its boxes fit.
-  const fillScale = Math.min(viewport.width / page.width, tallestScale)
-  const scale = Math.max(Math.min(legibleScale, widestScale), fillScale, fitScale)
+  const fillScale = Math.min(fullWidthScale, tallestScale)
+  const preferredScale = Math.min(PREFERRED_BOX_HEIGHT / smallestBoxHeight, widestScale)
+  const legibleScale =
+    minScale <= tallestScale ? Math.min(preferredScale, tallestScale) : preferredScale
+  const scale = Math.max(legibleScale, fillScale, fitScale)
 
   const { centerY } = scale <= tallestScale ? allBounds : mainBounds
   return {

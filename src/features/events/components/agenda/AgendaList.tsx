@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
 import { type ListRenderItemInfo, StyleSheet, View } from 'react-native'
-import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated'
+import Animated from 'react-native-reanimated'
 import { useCalendars } from '@/api/resources'
 import { useResourceCache } from '@/api/useResourceCache'
+import { ITEM_ENTERING, ITEM_TRANSITION } from '@/components/AnimatedItem'
 import { SectionHeader } from '@/components/Section'
 import { TextButton } from '@/components/TextButton'
 import { useScrollProps } from '@/components/useScrollProps'
@@ -16,10 +17,6 @@ import { hasEnded } from '../../utils/eventDays'
 import { PastEdge, UpcomingEdge } from './AgendaEdges'
 import { AgendaNote } from './AgendaNote'
 import { EventRow } from './EventRow'
-
-// Reanimated skips both when the system asks for reduced motion.
-const ROW_ENTERING = FadeIn.duration(200)
-const ROW_TRANSITION = LinearTransition.duration(200)
 
 const RangeButton = ({ agenda }: { agenda: Agenda }) => {
   if (agenda.isDateSelected) {
@@ -85,7 +82,7 @@ export const AgendaList = ({ agenda, title, header, emptyState, showsCalendarNam
   }
 
   const renderRow = ({ item, index }: ListRenderItemInfo<AgendaRow>) => (
-    <Animated.View entering={ROW_ENTERING}>{renderRowContent(item, index)}</Animated.View>
+    <Animated.View entering={ITEM_ENTERING}>{renderRowContent(item, index)}</Animated.View>
   )
 
   const rangeTitle = agenda.isDateSelected ? describeDate(agenda.firstDate) : 'Upcoming'
@@ -101,7 +98,7 @@ export const AgendaList = ({ agenda, title, header, emptyState, showsCalendarNam
       keyboardDismissMode="on-drag"
       // On Android, clipping detaches rows that a layout animation is still moving.
       removeClippedSubviews={false}
-      itemLayoutAnimation={ROW_TRANSITION}
+      itemLayoutAnimation={ITEM_TRANSITION}
       skipEnteringExitingAnimations
       ListHeaderComponent={
         <View>

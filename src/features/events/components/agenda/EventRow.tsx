@@ -6,6 +6,7 @@ import { CardRow } from '@/components/CardRow'
 import { ColorBar } from '@/components/ColorMark'
 import { Touchable } from '@/components/Touchable'
 import { useDateFormat } from '@/hooks/useDateFormat'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 import { useServices } from '@/services'
 import { spacing, useColors } from '@/theme'
 import { useOpenEvent } from '../../hooks/useOpenEvent'
@@ -34,6 +35,7 @@ export const EventRow = memo(function EventRowContent(props: Props) {
   const dateFormat = useDateFormat()
   const openEvent = useOpenEvent()
   const { fontScale } = useWindowDimensions()
+  const isLargeText = useIsLargeText()
   const { device } = useServices()
   const timeColumnWidth = TIME_COLUMN_WIDTHS[device.uses24HourClock() ? 'hours24' : 'hours12']
 
@@ -41,8 +43,8 @@ export const EventRow = memo(function EventRowContent(props: Props) {
   const details = [describeSpan(eventDay, dateFormat), calendarName, event.location].filter(Boolean)
   const Icon = isSeries(event) ? Repeat : event.sourceKind && SOURCE_KINDS[event.sourceKind].icon
   const textColor = isPast ? 'textSecondary' : 'text'
-  const spokenTime = times.join(eventDay.dayIndex === 0 ? ' to ' : ' ')
-  const spokenParts = [event.title, spokenTime, ...details, isSeries(event) && 'repeats']
+  const timeRange = times.join(eventDay.dayIndex === 0 ? ' to ' : ' ')
+  const spokenParts = [event.title, timeRange, ...details, isSeries(event) && 'repeats']
 
   return (
     <CardRow isFirst={isFirst} isLast={isLast}>
@@ -51,21 +53,28 @@ export const EventRow = memo(function EventRowContent(props: Props) {
         aria-label={spokenParts.filter(Boolean).join(', ')}
         onPress={() => openEvent(event)}
         style={styles.row}>
-        <View style={{ minWidth: timeColumnWidth * fontScale }}>
-          <AppText variant="subhead" color={textColor}>
-            {times[0]}
-          </AppText>
-          {times[1] ? (
-            <AppText variant="caption" color="textSecondary">
-              {times[1]}
+        {!isLargeText && (
+          <View style={{ minWidth: timeColumnWidth * fontScale }}>
+            <AppText variant="subhead" color={textColor}>
+              {times[0]}
             </AppText>
-          ) : null}
-        </View>
+            {times[1] ? (
+              <AppText variant="caption" color="textSecondary">
+                {times[1]}
+              </AppText>
+            ) : null}
+          </View>
+        )}
         <ColorBar color={isPast || !calendarColor ? colors.decoration : calendarColor} width={4} />
         <View style={styles.texts}>
           <AppText variant="bodyStrong" color={textColor} numberOfLines={2}>
             {event.title}
           </AppText>
+          {isLargeText && (
+            <AppText variant="subhead" color={textColor}>
+              {timeRange}
+            </AppText>
+          )}
           {details.length > 0 && (
             <AppText variant="caption" color="textSecondary" numberOfLines={1}>
               {details.join(' · ')}

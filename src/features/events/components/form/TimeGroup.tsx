@@ -73,13 +73,18 @@ const BoundaryRow = ({ form, evidence, previous, boundary, onChange }: RowProps)
   )
 }
 
+/** Below an original, the times that were read from it come before the switch. */
 export const TimeGroup = (props: GroupProps) => {
-  const { form } = props
+  const { form, evidence } = props
+  const allDayRow = (
+    <SwitchRow label="All-day" value={form.draft.allDay} onValueChange={form.setAllDay} />
+  )
   return (
     <Card>
-      <SwitchRow label="All-day" value={form.draft.allDay} onValueChange={form.setAllDay} />
+      {!evidence && allDayRow}
       <BoundaryRow {...props} boundary="start" onChange={form.setStart} />
       <BoundaryRow {...props} boundary="end" onChange={end => form.update({ end })} />
+      {evidence && allDayRow}
     </Card>
   )
 }

@@ -4,7 +4,7 @@ import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanim
 const DURATION_MS = 200
 
 // Reanimated skips all three when the system asks for reduced motion.
-const ITEM_ENTERING = FadeIn.duration(DURATION_MS)
+export const ITEM_ENTERING = FadeIn.duration(DURATION_MS)
 const ITEM_EXITING = FadeOut.duration(DURATION_MS)
 export const ITEM_TRANSITION = LinearTransition.duration(DURATION_MS)
 
