@@ -67,3 +67,12 @@ def test_cancellation_has_the_day_that_is_called_off(body):
 )
 def test_event_is_unchanged_by(remark):
     assert extract_event(f"Sports Day is on 18 June at 9.30am. {remark}").change_kind is None
+
+
+def test_cancellation_title_omits_the_negation():
+    assert extract_event("No training on 20 January.").title == "Training"
+
+
+def test_relocated_business_is_not_a_moved_event():
+    event = extract_event("Your eye exam is on 5 February at 5pm. We've moved since last year!")
+    assert event.change_kind is None

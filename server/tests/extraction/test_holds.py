@@ -51,7 +51,7 @@ def test_weekday_conflict_names_both_days():
 def test_time_that_the_clocks_skip_is_held():
     event = extract_event(f"{QUIZ} 28 March at 1.30am.")
 
-    assert event.hold_reasons[-1].message == "The clocks change that night, so 01:30 doesn't exist"
+    assert event.hold_reasons[-1].message == "The clocks change that night, so 01:30 doesn’t exist"
 
 
 def test_each_option_is_held():
@@ -72,3 +72,18 @@ def test_recommendations_below_a_booking_are_dropped():
     )
 
     assert [event.title for event in extract_events(body)] == ["The Tempest"]
+
+
+def test_holds_a_date_without_year_that_has_just_passed():
+    event = extract_event("Party on 31 December from 9pm to 1am at The Crown")
+    assert list_codes(event) == ["missing_year"]
+
+
+def test_holds_a_time_from_the_clause_of_another_date():
+    body = "Half the team visits the factory on 18 February, so the quiz is on 25 February at 1pm."
+    assert all(event.start.day == 25 for event in extract_events(body) if is_filed(event))
+
+
+def test_holds_a_departure_without_a_location():
+    event = extract_event("Reef Cruise\n\nDate: 30 March 2027\nDeparture: 8.30am")
+    assert "uncertain_location" in list_codes(event)

@@ -58,4 +58,4 @@ def test_too_many_events_are_refused():
 def test_unknown_charset_is_refused_with_its_cause():
     refusal = read_refusal(b"Content-Type: text/plain; charset=x-unknown\n\n" + QUIZ.encode())
 
-    assert refusal == "This email uses a text encoding that can't be read"
+    assert refusal == "This email uses a text encoding that can’t be read"

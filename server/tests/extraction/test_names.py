@@ -52,3 +52,15 @@ def test_booking_with_a_clinic_is_at_the_clinic():
     event = extract_event(f"Your appointment is on {WHEN}.", sender="Larch Dental <a@example.com>")
 
     assert event.location == "Larch Dental"
+
+
+@pytest.mark.parametrize(
+    "title", ["Parents evening", "Athletics championship and family picnic afternoon"]
+)
+def test_title_is_the_whole_name(title):
+    assert extract_event(f"{title} is on 27 January at 5.30pm.").title == title
+
+
+def test_party_size_is_not_a_title():
+    body = "Stargazing Night\n\nYour party of four is confirmed for 7 February at 7.45pm."
+    assert extract_event(body).title == "Stargazing Night"

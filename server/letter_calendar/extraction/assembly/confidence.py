@@ -129,6 +129,7 @@ def _check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
         schedule.is_start_remote
         or not _is_beside_date(start, draft.scope)
         or start.role in {TimeRole.END, TimeRole.UNRELATED}
+        or (_is_from_other_clause(start.span, draft.scope) and not anchor.repeats)
     ):
         yield hold_reasons.UNCERTAIN_TIME
     if (

@@ -8,6 +8,7 @@ from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.recurrence_rules import Series
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import list_content_words
+from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations.candidates import Location
@@ -19,7 +20,7 @@ from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.titles.candidates import Title
 from letter_calendar.extraction.titles.choice import choose_title
 from letter_calendar.extraction.types import ChangeKind, TextSpan
-from letter_calendar.extraction.vocabulary.change_cues import BACK_REFERENCE
+from letter_calendar.extraction.vocabulary.change_cues import BACK_REFERENCE, NO_EVENT
 
 # How many sentences from its date a change is announced: for an only event, and among several.
 SOLE_CHANGE_RADIUS = 12
@@ -49,15 +50,21 @@ def draft_events(
     location = choose_location(scope, schedule.start.sentence if schedule.start else None)
     title = choose_title(scope, location)
     change_kind = _find_change_kind(scope, schedule, title)
-    series = (
-        None
-        if change_kind is ChangeKind.CANCELLED
-        else series or _infer_daily_series(scope, schedule)
-    )
+    if change_kind is ChangeKind.CANCELLED:
+        title, series = _remove_negation(title), None
+    else:
+        series = series or _infer_daily_series(scope, schedule)
     draft = Draft(scope, schedule, title, location, series, change_kind)
     yield draft
     for alternative in schedule.alternatives:
         yield replace(draft, schedule=Schedule(alternative, rivals=schedule.alternatives))
+
+
+def _remove_negation(title: Title) -> Title:
+    """The event that "No training" cancels is called "Training"."""
+    if not NO_EVENT.match(title.text.lower()):
+        return title
+    return replace(title, text=restore_case(title.text.partition(" ")[2]))
 
 
 def _include_sentence(scope: Scope, sentence: Sentence) -> Scope:

@@ -15,6 +15,7 @@ from letter_calendar.extraction.titles.line_names import COMPANION
 from letter_calendar.extraction.vocabulary.location_cues import REMOTE_EVENT
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 from letter_calendar.extraction.vocabulary.time_cues import TIME_CUE
+from letter_calendar.extraction.vocabulary.travel import DEPARTURE_WORD
 from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
 # How many sentences on either side of the date are examined.
@@ -53,6 +54,9 @@ def may_have_missed_location(draft: Draft) -> bool:
         return _has_unused_venue(draft.scope.anchor.sentence, draft)
     # A letter or a flyer nearly always names a place, so none means that it was misread.
     if draft.scope.analysis.passage.is_document:
+        return True
+    # A departure always has a point of departure.
+    if draft.schedule.start and DEPARTURE_WORD.match(draft.schedule.start.cue):
         return True
     body_sentences = [
         item for item in draft.scope.sentences if not (draft.location and item.is_signature)

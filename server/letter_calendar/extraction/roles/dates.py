@@ -131,6 +131,8 @@ def _is_timestamp(mention: DateMention, sentence: Sentence, analysis: Analysis) 
 
 def _is_opening_day(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:
     if mention.is_calendar_date or mention.expression.modifier:
-        return False
+        # "From 2 August our opening hours will be 9am to 6pm"
+        is_period = date_cues.PERIOD_START_BEFORE.search(analysis.get_text_before(mention.span))
+        return bool(is_period and sentence.search(date_cues.OPENING_HOURS))
     is_closed_day = sentence.text.endswith((": closed", "\tclosed"))
     return bool(mention.last_date) or is_closed_day or is_about_opening_hours(sentence, analysis)

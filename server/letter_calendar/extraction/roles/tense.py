@@ -45,7 +45,8 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
         return True
     if day_count <= JUST_PASSED_DAY_COUNT or (is_announced and not has_past_word):
         return False
-    return not _continues_list(mention, analysis)
+    is_only_plan = TIME_MASK in clause and len(analysis.dates) == 1 and not has_past_word
+    return not (is_only_plan or _continues_list(mention, analysis))
 
 
 def _is_year_certain(mention: DateMention) -> bool:

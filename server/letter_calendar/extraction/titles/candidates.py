@@ -4,7 +4,11 @@ from dataclasses import dataclass
 
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns
-from letter_calendar.extraction.vocabulary.event_nouns import GENERIC_NOUN, STANDALONE_NOUN
+from letter_calendar.extraction.vocabulary.event_nouns import (
+    GENERIC_NOUN,
+    SPECIFIC_NOUN,
+    STANDALONE_NOUN,
+)
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 
 # What fits on two lines of an event's row.
@@ -35,10 +39,16 @@ def create_title(name: Excerpt, score: float, prefix: str = "") -> Title:
 
 def list_distinctive_words(text: str) -> set[str]:
     """Return the stems that tell one event from another: none for "Appointment reminder"."""
-    if GENERIC_NOUN.fullmatch(text.lower()):
+    folded = text.lower().replace("’", "'")
+    if GENERIC_NOUN.fullmatch(folded):
         return set()
-    return {
-        word.removesuffix("'s").removesuffix("s")
-        for word in list_content_words(text.lower().replace("’", "'"))
+    words = list_content_words(folded)
+    distinctive = [
+        word
+        for word in words
         if not NOTICE_WORD.fullmatch(word) and not STANDALONE_NOUN.fullmatch(word)
-    }
+    ]
+    # Neither word of "parents evening" is distinctive alone.
+    if not distinctive and SPECIFIC_NOUN.fullmatch(folded):
+        distinctive = words
+    return {word.removesuffix("'s").removesuffix("s") for word in distinctive}

@@ -44,7 +44,10 @@ def choose_title(scope: Scope, location: Location | None) -> Title:
     best = max(candidates, key=lambda item: item.score, default=UNTITLED)
     title = lead_with_headline(best, scope) if is_flyer(scope) else best
     title = qualify_title(title, candidates, location, scope)
-    if not is_flyer(scope) and _list_rivals(title, best, candidates, stems):
+    is_contested = _list_rivals(title, best, candidates, stems) or _has_fuller_name(
+        title, best, candidates, stems
+    )
+    if is_contested and not is_flyer(scope):
         title = replace(title, score=min(title.score, CONTESTED_SCORE))
     elif best.has_event_noun and stems[best.text] and _leads_up_to_date(best, scope):
         title = replace(title, score=title.score + UNCONTESTED_BONUS)
@@ -88,6 +91,19 @@ def _list_rivals(
         if item is not best and item.score > max(best.score - MIN_MARGIN, MAX_GENERIC_SCORE)
         if stems[item.text].isdisjoint(title_stems)
     ]
+
+
+def _has_fuller_name(
+    title: Title, best: Title, candidates: list[Title], stems: dict[str, set[str]]
+) -> bool:
+    """Whether `best` is one word, and an unrelated name of several words has an event noun."""
+    title_stems = list_distinctive_words(title.text)
+    min_score = MAX_GENERIC_SCORE if stems.get(best.text) else 0
+    return " " not in best.text and any(
+        item.has_event_noun and " " in item.text and item.score > min_score
+        for item in candidates
+        if stems[item.text] and stems[item.text].isdisjoint(title_stems)
+    )
 
 
 def _leads_up_to_date(title: Title, scope: Scope) -> bool:

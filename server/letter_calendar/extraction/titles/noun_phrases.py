@@ -23,6 +23,8 @@ NAME_LINKS = {"and", "of", "the", "to", "for", "in"}
 
 NEXT_WORD = re.compile(r" ([^\W_][\w'-]{0,40})")
 YEAR = re.compile(r"20\d\d")
+# The " 6" of "Year 6"
+NUMBER_AFTER = re.compile(r" \d\d?\b")
 
 
 @dataclass(frozen=True)
@@ -80,7 +82,8 @@ def extend_name(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
     """Take in the capitalized words and the year after a noun: "Expo North 2027"."""
     while match := sentence.slice(phrase.end).match(NEXT_WORD):
         word = phrase.slice(*match.span(1))
-        if word.text in STOP_WORDS or not (word.original.istitle() or YEAR.fullmatch(word.text)):
+        is_name = word.original.istitle() and not word.match_after(NUMBER_AFTER)
+        if word.text in STOP_WORDS or not (is_name or YEAR.fullmatch(word.text)):
             break
         phrase = phrase.slice(end=word.end)
     return phrase

@@ -35,20 +35,21 @@ VERSION_HEADING = re.compile(
 )
 AUXILIARY = r"(?:been|be|is|are|was|has|have|\w+'ve|\w+'s|had to|having to) (?:now |being )?"
 MOVE_WORDS = compile_terms(rf"""
-    {AUXILIARY}(?:moved?|moving|re-?scheduled?|re-?arranged?|re-?booked)
+    {AUXILIARY}(?:moved?|moving|re-?scheduled?|re-?arranged?|re-?booked)(?! since| house| premises)
     {AUXILIARY}(?:brought forward|put back|pushed back), rescheduled, rearranged, postponed
     (?:time|date|venue|schedule|room|location) (?:change|has changed), has (?:been )?changed
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|venue|flight)
     change (?:of|to|in) (?:the |your )?(?:schedule|plan|location)
-    new (?:date|time|venue|start time), correction
+    new (?:date|time|venue|start time), (?<=- )new day, correction
 """)
 REPLACEMENT_WORDS = compile_terms(r"""
     new, instead, re-?booked, re-?scheduled, re-?arranged, replacement, now
 """)
 NOT = r"(?:will not|(?:wo|is|are)n'?t|(?<!do )not|no longer)(?: be)?"
 CANCELLATION_WORDS = compile_terms(rf"""
-    cancell?ed, postponed, call(?:ed|ing)? (?:it )?off, cancellation (?:of|confirm\w+)
-    (?:is|are|\w+'s) off(?= ?[.!,]| ?$| \x01| due| because| as)
+    cancell?ed, postponed, scrubbed, been withdrawn, call(?:ed|ing)? (?:it )?off
+    cancellation (?:of|confirm\w+)
+    (?:is|are|\w+'s) off(?= ?[.!,]| ?$| \x01| due| because| as| and)
     (?:had|have|having|decided|need|forced|decision|going) to (?:cancel|postpone)
     (?:must|are|\w+'re|am|i'm) (?:cancel|cancell?ing|postponing)
     {NOT} (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held|meet(?:ing)?)
@@ -66,7 +67,9 @@ CONDITION_WORDS = compile_terms(r"""
     (?:not|\w+n't) (?:been )?(?:cancell?ed|changed|moved), never, rain date, reserves? the right
 """)
 # A sentence with one of these can be about the event of an earlier sentence.
-BACK_REFERENCE = compile_terms("it, this, that, event, appointment, booking, session, meeting, we")
+BACK_REFERENCE = compile_terms(r"""
+    it, this, that, we, event, appointment, booking, session, meeting, trip, tour, performance
+""")
 # Anywhere in an item, these hint at a change that the precise cues may have missed.
 CHANGE_HINT = compile_terms(r"""
     regret, we(?:'re| are) (?:very |so |really )?sorry to, can(?:no|')t go ahead, no longer

@@ -51,7 +51,8 @@ SERIES_HINT = compile_terms(r"""
 """)
 # "British Summer Time", "3pm my time"
 ZONE_WORDS = compile_terms(r"""
-    time ?zone, utc, (?:summer|standard|daylight|eastern|pacific|central|mountain) time
+    times are local, time ?zone, utc
+    (?:summer|standard|daylight|eastern|pacific|central|mountain) time
     \x02+ \(?(?!start|finish|lunch|tea|local|arrival|end|on|in|this|same|any)\w+ time
 """)
 

@@ -140,7 +140,9 @@ NON_EVENT_AFTER = compile_opening(
     ground, pitch, field, court, pool, place, street, road, lane, square, park, shop, number, ref
     reference, address, policy, forms?, link, id, code, office, desk, area, charges?, manager, lead
     coordinator, secretary, committee, leader, teachers?, provider, notes, results?, suite, studio
-    theat(?:re|er), house, (?:will be |is |are )?(?:provided|included|served), (?:is|are) available
+    theat(?:re|er), house, hours, times, size
+    (?<=party )of (?:two|three|four|five|six|seven|eight|ten|\d\d?)
+    (?:will be |is |are )?(?:not )?(?:provided|included|served), (?:is|are) available
 """,
     separators=" ",
 )

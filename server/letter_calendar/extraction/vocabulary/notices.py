@@ -17,7 +17,7 @@ NOTICE_TERMS = r"""
     outbound, outward, inbound, agenda, edition, featuring, presents, r(?:oun)?d, wk, enrol+ment
     quote, first, second, third, share, permission, form, venue, location, where, when, what, title
     (?:utc|gmt)\S*, window, from, itinerary, week, month, term, coming, soon, approx, online, \d+
-    \S*\d\d\d\S*
+    \S*\d\d\d\S*, year, grade
 """
 NOTICE_WORD = re.compile(f"{join_terms(NOTICE_TERMS)}|{MONTH}")
 

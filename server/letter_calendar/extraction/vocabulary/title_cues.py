@@ -52,7 +52,8 @@ BACKGROUND_WORD = join_terms(r"""
     thanks for, followed by, including, includes, bring, last, recent, per, with, without
 """)
 BACKGROUND_BEFORE = re.compile(
-    rf"\b(?:{BACKGROUND_WORD}(?: the| our| your| an?)?|last \w+'s|\w+ this) \Z"
+    rf"\b(?:{BACKGROUND_WORD}(?: the| our| your| an?)?|last \w+'s"
+    r"|(?:days|weeks|months) of|\w+ this) \Z"
 )
 
 # "will be visiting Brackwell Roman Villa"

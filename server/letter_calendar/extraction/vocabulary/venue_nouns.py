@@ -40,7 +40,7 @@ STREET = join_terms(r"""
     street, st, road, rd, avenue, ave, lane, ln, drive, dr, way, close, crescent, cres, terrace
     place, pl, court, ct, boulevard, blvd, parkway, pkwy, highway, hwy, row(?! \w\b), square, sq
     circle, gardens, grove, hill, parade, pde, walk, mews, yard, approach, rise, plaza, trail, trl
-    quay, broadway, esplanade, pike, loop, view, green, park, wharf, end, vale, gate
+    quay, broadway, esplanade, pike, loop, view, green, park, wharf, end, vale, gate, tce
 """)
 
 VENUE_NOUN = compile_terms(PREMISES_NOUNS + INDOOR_NOUNS + OUTDOOR_NOUNS)
