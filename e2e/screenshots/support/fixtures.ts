@@ -54,6 +54,8 @@ export const test = appTest.extend<{ capture: Capture }>({
       }
       await page.clock.resume()
     })
+    // The app keeps polling, so an intercepted request may be in flight when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' })
   },
 })
 
