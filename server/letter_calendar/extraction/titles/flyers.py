@@ -43,7 +43,10 @@ def lead_with_headline(best: Title, scope: Scope) -> Title:
     name = read_line_name(headlines[0], scope.analysis.get_sentence(headlines[0]).is_prose)
     if best.excerpt is None or name is None or best.excerpt.overlaps(headlines[0]):
         prominent = headlines[:PROMINENT_HEADLINE_COUNT]
-        return best if best.excerpt and any(map(best.excerpt.overlaps, prominent)) else doubtful
+        is_prominent = best.excerpt and any(map(best.excerpt.overlaps, prominent))
+        # One large word with no event noun is as often a performer or a logo.
+        is_name = best.has_event_noun or " " in best.text
+        return best if is_prominent and is_name else doubtful
     top = create_title(name, best.score)
     if best.has_event_noun and list_distinctive_words(top.text) & list_distinctive_words(best.text):
         return best

@@ -14,9 +14,11 @@ START_TERMS = r"""
     start\w*, begin\w*, commenc\w+, kick(?:s|ing)?[ -]?off, ko, k\.o, depart\w*, leav(?:es?|ing)
     show ?time, show, under ?way, curtain, sets? off, first (?:pitch|whistle|race|question), tee
     tip[ -]?off, face[ -]?off, throw[ -]?in, appointment, performance, ceremony, on stage
+    push[ -]?back
 """
 END_TERMS = r"""
-    finish\w*, end(?:s|ing)?, until, till, til, return\w*, back, (?<=be )home, home(?= by), done
+    finish\w*, end(?:s|ing)?, until, till, til, return\w*, (?<!push )back, done
+    (?<=be )home, home(?= by)
     collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back, over
     wraps? up, check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away)(?= by)
 """
