@@ -58,3 +58,7 @@ def test_icon_that_most_readings_leave_out_is_dropped():
     readings = [create_line("Coffee Morning 2"), *[create_line("Coffee Morning")] * 2]
 
     assert merge_readings(readings)[0].text == "Coffee Morning"
+
+
+def test_doubtful_month_of_a_badge_is_kept():
+    assert merge_readings([create_line("DEC", confidence=0.5)])[0].text == "DEC"

@@ -10,7 +10,7 @@ from rapidfuzz import fuzz
 from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.ocr.noise import (
-    has_only_short_words,
+    is_short_line,
     is_temporal,
     is_text,
     trim_noise,
@@ -55,7 +55,7 @@ def merge_readings(readings: Sequence[Line]) -> list[Line]:
 
 
 def _is_reproducible(line: Line, readings: Sequence[Line]) -> bool:
-    if not has_only_short_words(line) or any(map(str.isdigit, line.text)):
+    if not is_short_line(line) or any(map(str.isdigit, line.text)):
         return True
     agreeing_count = sum(
         _normalize_spelling(line.text) in _normalize_spelling(other.text) for other in readings
@@ -87,7 +87,7 @@ def _is_hidden_by(line: Line, better_line: Line) -> bool:
     """Lines of different sizes may overlap, as a stamp does a paragraph, if both are clear."""
     if line.box.measure_overlap_ratio(better_line.box) < MIN_ALTERNATIVE_OVERLAP:
         return False
-    is_clear = not has_only_short_words(line) and line.confidence >= MIN_OVERLAPPING_CONFIDENCE
+    is_clear = not is_short_line(line) and line.confidence >= MIN_OVERLAPPING_CONFIDENCE
     is_repeated = fuzz.partial_ratio(line.text, better_line.text) >= MIN_REPEATED_TEXT_RATIO
     return not is_clear or is_repeated or _is_alternative(line, better_line)
 

@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from letter_calendar.extraction.pages.lexicon import is_english, measure_english_share
 from letter_calendar.extraction.pages.lines import Line, Word
-from letter_calendar.extraction.pages.vocabulary import has_date_or_time
+from letter_calendar.extraction.pages.vocabulary import DAY, MONTH, WEEKDAY, has_date_or_time
 
 # Pictures are read as short words that are not English, so those need the most confidence.
 MIN_ENGLISH_CONFIDENCE = 0.35
@@ -15,10 +15,12 @@ MIN_SHORT_UNKNOWN_CONFIDENCE = 0.85
 MIN_FRAGMENT_CONFIDENCE = 0.55
 MIN_ENGLISH_SHARE = 0.6
 MAX_SHORT_WORD_LENGTH = 4
+MAX_SHORT_LINE_LENGTH = 9
 
 MEANINGFUL_FRAGMENT = re.compile(  # "7", "th" or "PM"
     r"\d\d?[.,]?|an|[ap]\.?m\.?|(?:at|to|of|in|on|re):?|st|nd|rd|th", re.IGNORECASE
 )
+DATE_PART = re.compile(rf"(?:{MONTH}|{WEEKDAY}|{DAY})[.,]?", re.IGNORECASE)  # "DEC" in a badge
 MEANINGFUL_SYMBOLS = ("&", "@", "£", "$", "€")
 DASHES = ("-", "–", "—")
 SINGLE_LETTER_WORDS = ("A", "a", "I")
@@ -38,15 +40,15 @@ def trim_noise(line: Line) -> Line:
 def is_text(line: Line) -> bool:
     if is_temporal(line):
         return True
+    if DATE_PART.fullmatch(line.text):
+        return line.confidence >= MIN_ENGLISH_CONFIDENCE
     if line.is_fragment:
         is_meaningful = MEANINGFUL_FRAGMENT.fullmatch(line.text) is not None
         return is_meaningful and line.confidence >= MIN_ENGLISH_CONFIDENCE
     if measure_english_share(line.text) >= MIN_ENGLISH_SHARE:
-        minimum = (
-            MIN_SHORT_ENGLISH_CONFIDENCE if has_only_short_words(line) else MIN_ENGLISH_CONFIDENCE
-        )
+        minimum = MIN_SHORT_ENGLISH_CONFIDENCE if is_short_line(line) else MIN_ENGLISH_CONFIDENCE
         return line.confidence >= minimum
-    minimum = MIN_SHORT_UNKNOWN_CONFIDENCE if has_only_short_words(line) else MIN_UNKNOWN_CONFIDENCE
+    minimum = MIN_SHORT_UNKNOWN_CONFIDENCE if is_short_line(line) else MIN_UNKNOWN_CONFIDENCE
     return line.confidence >= minimum and not SHAPES_READ_AS_LETTERS.fullmatch(line.text)
 
 
@@ -55,8 +57,10 @@ def is_temporal(line: Line) -> bool:
     return has_date_or_time(line.text) and any(map(str.isdigit, line.text))
 
 
-def has_only_short_words(line: Line) -> bool:
-    return all(word.character_count <= MAX_SHORT_WORD_LENGTH for word in line.words)
+def is_short_line(line: Line) -> bool:
+    return line.character_count <= MAX_SHORT_LINE_LENGTH and all(
+        word.character_count <= MAX_SHORT_WORD_LENGTH for word in line.words
+    )
 
 
 def _is_noise(word: Word, line: Line) -> bool:

@@ -67,6 +67,9 @@ MIN_UNREAD_ALIGNMENT = 0.5
 MAX_UNREAD_COVERAGE = 0.25
 # Ornate type is misread as many different letters, a picture or a row of shapes as few.
 MIN_UNREAD_LETTER_COUNT = 6
+# A title on a drawn ribbon may give no letters at all, but is huge and in strong ink.
+MIN_BANNER_HEIGHT = 0.12
+MIN_BANNER_CONTRAST = 180
 
 SPARSE_PIXELS = 3_000_000
 SPARSE_STROKE_WIDTH = 41
@@ -105,17 +108,19 @@ class Page:
         return replace(self, readings=(*self.readings, *readings)) if readings else self
 
     def _is_unread(self, region: TextRegion) -> bool:
-        is_large_text = (
-            region.height >= MIN_UNREAD_HEIGHT * max(self.image.shape)
-            and region.clarity >= MIN_UNREAD_CLARITY
-            and region.alignment >= MIN_UNREAD_ALIGNMENT
-            and not region.is_short
+        height_share = region.height / max(self.image.shape)
+        if (
+            height_share < MIN_UNREAD_HEIGHT
+            or region.is_short
+            or region.clarity < MIN_UNREAD_CLARITY
+        ):
+            return False
+        is_banner = height_share >= MIN_BANNER_HEIGHT and region.contrast >= MIN_BANNER_CONTRAST
+        is_garbled = region.alignment >= MIN_UNREAD_ALIGNMENT and any(
+            _is_garbled_text_of(region, reading) for reading in self.readings
         )
-        return (
-            is_large_text
-            and _measure_coverage(region.box, self.lines) < MAX_UNREAD_COVERAGE
-            and any(_is_garbled_text_of(region, reading) for reading in self.readings)
-        )
+        coverage = _measure_coverage(region.box, self.lines)
+        return (is_banner or is_garbled) and coverage < MAX_UNREAD_COVERAGE
 
     def _add_stroke_widths(self, line: Line) -> Line:
         widths = (measure_stroke_width(self.image, word.box) for word in line.words)
@@ -164,7 +169,8 @@ def read_color_channels(page: Page) -> Page:
     # White text stands out from any colour in the darkest channel, and black in the brightest.
     darkest, brightest = cv2.min(cv2.min(red, green), blue), cv2.max(cv2.max(red, green), blue)
     highlights = np.maximum(convert_to_grey(page.image), HIGHLIGHT_LEVEL)
-    for channel in (darkest, brightest, highlights):
+    redness = cv2.subtract(red, cv2.max(green, blue))
+    for channel in (darkest, brightest, highlights, redness):
         regions = detect_regions(channel, COLOR_DETECTION_PIXELS)
         regions = _find_unsettled_regions(regions, _find_settled_lines(page))[:MAX_COLOR_COUNT]
         page = page.add_readings(read_regions(channel, regions, (PLAIN_STYLE, CHECK_STYLES[0])))

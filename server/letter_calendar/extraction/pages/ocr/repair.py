@@ -59,9 +59,11 @@ ORDINAL_DATE = re.compile(
     rf"[IlL|i]{{1,2}}(?:st|th) (?i:{MONTH})|(?i:{MONTH}) [Il|]{{1,2}}(?:st|th)"
 )
 
-# The flag of a 1 makes it a 4 or a 7, and no hour starts with those: "41 AM".
-IMPOSSIBLE_HOUR_TENS = re.compile(
-    rf"(?<![\d:.])[47](?=[012](?:[:.]\d\d)? ?{MERIDIEM})", re.IGNORECASE
+# The flag of a 1 makes it a 4 or a 7, and no hour or day starts with those: "41 AM".
+# A day needs its weekday before it, because the "48th May Fair" is no date.
+IMPOSSIBLE_TENS = re.compile(
+    rf"(?<![\d:.])[47](?=[012](?:[:.]\d\d)? ?{MERIDIEM})|(?<=day )[47](?=\dth {MONTH}\b)",
+    re.IGNORECASE,
 )
 
 # These replace punctuation or spacing and leave every digit as it was read.
@@ -94,7 +96,7 @@ def repair_line(line: Line) -> Line:
     """Return `line` repaired, with `is_repaired` set on each word whose value was guessed."""
     words = [_repair_word(line, index) for index in range(len(line.words))]
     text = " ".join(word.text for word in words)
-    repaired_text = IMPOSSIBLE_HOUR_TENS.sub("1", text)
+    repaired_text = IMPOSSIBLE_TENS.sub("1", text)
     for context, valid_number in NUMBER_REPAIRS:
         repaired_text = _repair_numbers(repaired_text, context, valid_number)
     repaired_words = []
