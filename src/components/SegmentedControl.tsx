@@ -49,6 +49,6 @@ const useStyles = createStyleHook(colors =>
       borderRadius: radius.card - TRACK_PADDING,
       overflow: 'hidden',
     },
-    selected: { backgroundColor: colors.surface },
+    selected: { backgroundColor: colors.selectedSegment },
   }),
 )

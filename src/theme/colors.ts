@@ -5,6 +5,7 @@ export const lightColors = {
   text: '#1C1C1E',
   textSecondary: '#6C6C70',
   separator: '#E5E5EA',
+  selectedSegment: '#FFFFFF',
   /** Chevrons and handles, which carry no meaning of their own. Too faint for text. */
   decoration: '#AEAEB2',
   /** `brand` and `brandSecondary` are for graphics only: text in them lacks contrast. */
@@ -42,6 +43,7 @@ export const darkColors: Colors = {
   text: '#FFFFFF',
   textSecondary: '#A1A1A6',
   separator: '#38383A',
+  selectedSegment: '#636366',
   decoration: '#7C7C80',
   action: '#3CC2FF',
   onAction: '#002233',

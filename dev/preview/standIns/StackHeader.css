@@ -3,7 +3,7 @@
   display: grid;
   grid-template-columns: 1fr auto 1fr;
   align-items: center;
-  gap: 4px;
+  gap: 12px;
   height: calc(var(--inset-top) + 44px);
   padding: var(--inset-top) 8px 0;
   background: var(--background);
