@@ -92,5 +92,5 @@ test('Free and on hold', async ({ app, capture }) => {
   await capture('free', app.getButton('Upgrade to Plus'))
   await app.openRow('Add to')
   await app.chooseInSheet('School')
-  await capture('on-hold', app.getText(/^Can't scan into School\. /))
+  await capture('on-hold', app.getText(/^Can’t scan into School\. /))
 })

@@ -24,7 +24,7 @@ test('failures', async ({ app, capture }) => {
   await capture('too-many-attempts', app.getText(/^Too many/))
   await disconnectRequests(app.page, '/session')
   await app.submitSignIn(SEEDED.free.email)
-  await capture('server-unreachable', app.getText(/^Can't reach the server/))
+  await capture('server-unreachable', app.getText(/^Can’t reach the server/))
   await stallRequests(app.page, '/session')
   await app.tap('Sign in')
   await capture('in-progress', app.getButton('Sign in'), { isLoading: true })

@@ -6,8 +6,8 @@ const REASONS = ['calendars', 'hold', 'emails', 'scan', 'attachments', 'coOwners
 
 const UNSUCCESSFUL_OUTCOMES = [
   ['cancelled', /^Cancelled\. /],
-  ['failed', /^The purchase didn't go through/],
-  ['unavailable', /^Plus can't be bought/],
+  ['failed', /^The purchase didn’t go through/],
+  ['unavailable', /^Plus can’t be bought/],
 ] as const
 
 test('reasons', async ({ app, capture }) => {

@@ -53,7 +53,7 @@ test('Plus lapses: two of three calendars are on hold and refuse scans', async (
   await app.openRow('Add to')
   await app.chooseInSheet('School')
 
-  await expect(app.getText(`Can't scan into School. ${HOLD_REASON}`)).toBeVisible()
+  await expect(app.getText(`Can’t scan into School. ${HOLD_REASON}`)).toBeVisible()
   await expect(app.getButton('Camera')).toBeHidden()
 })
 

@@ -46,7 +46,7 @@ test('status 401 is reported', async () => {
 
 test.each([
   ['a network failure', () => Promise.reject(new TypeError('Network request failed'))],
-  ["a proxy's 502 page", respondWith(502, '<h1>Bad Gateway</h1>')],
+  ['a proxy’s 502 page', respondWith(502, '<h1>Bad Gateway</h1>')],
 ])('%s marks the server unreachable', async (_name, send) => {
   const { api, connectionStore } = createClient(send)
 

@@ -18,7 +18,7 @@ export const ErrorState = ({ error, onRetry, isRetrying }: Props) => {
       <EmptyState
         icon={SearchX}
         title={error.message}
-        message="It was deleted, or it isn't shared with you any more."
+        message="It was deleted, or it isn’t shared with you any more."
       />
     )
   }
@@ -27,7 +27,7 @@ export const ErrorState = ({ error, onRetry, isRetrying }: Props) => {
       <EmptyState
         icon={WifiOff}
         title={OFFLINE_MESSAGE}
-        message="This will load as soon as you're connected again.">
+        message="This will load as soon as you’re connected again.">
         {retryButton}
       </EmptyState>
     )
@@ -36,7 +36,7 @@ export const ErrorState = ({ error, onRetry, isRetrying }: Props) => {
     <EmptyState
       icon={CloudAlert}
       tone="warning"
-      title="Couldn't load this"
+      title="Couldn’t load this"
       message={getErrorMessage(error)}>
       {retryButton}
     </EmptyState>

@@ -10,7 +10,7 @@ import type { RootScreenProps, UpgradeReason } from '@/navigation/types'
 const REASON_MESSAGES: Record<UpgradeReason, string> = {
   calendars: 'Free includes one calendar.\nPlus has room for all of them.',
   hold: 'Free includes one calendar.\nPlus makes them all active again.',
-  emails: "You've used this month's emails.\nPlus has no limit.",
+  emails: 'You’ve used this month’s emails.\nPlus has no limit.',
   scan: 'Scanning is part of Plus.\nTurn paper into events in a snap.',
   attachments: 'Free reads the text of an email.\nPlus reads its attachments too.',
   coOwners: 'Co-owners are part of Plus.\nRun a calendar together.',

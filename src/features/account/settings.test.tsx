@@ -50,7 +50,7 @@ describe('plan', () => {
 
     await pressButton('Upgrade to Plus')
 
-    expect(await screen.findByText(/You've used this month's emails/)).toBeOnTheScreen()
+    expect(await screen.findByText(/You’ve used this month’s emails/)).toBeOnTheScreen()
   })
 })
 
@@ -181,6 +181,6 @@ describe('account', () => {
 
     await pressButton('Export my data')
 
-    expect(await screen.findByText(/couldn't be exported/)).toBeOnTheScreen()
+    expect(await screen.findByText(/couldn’t be exported/)).toBeOnTheScreen()
   })
 })

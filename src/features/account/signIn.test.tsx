@@ -61,7 +61,7 @@ describe('with a password', () => {
 
     submitSignIn()
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/Can't reach the server/)
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Can’t reach the server/)
   })
 
   test('a second attempt is sent at once after the server was unreachable', async () => {
@@ -157,7 +157,7 @@ describe('with a provider', () => {
   test('a redirect with another state is not exchanged', async () => {
     const app = await signInWithProvider(() => 'code=one-time&state=other')
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/didn't finish/)
+    expect(await screen.findByRole('alert')).toHaveTextContent(/didn’t finish/)
     expect(app.server.getRequests('POST /session/provider')).toEqual([])
   })
 

@@ -59,7 +59,7 @@ test('a completed purchase that the server does not confirm is not Plus', async 
 
   await pressButton('Buy Plus')
 
-  expect(await screen.findByText(/Plus isn't active yet/)).toBeOnTheScreen()
+  expect(await screen.findByText(/Plus isn’t active yet/)).toBeOnTheScreen()
 })
 
 test('Restore is disabled while buying', async () => {
@@ -73,9 +73,9 @@ test('Restore is disabled while buying', async () => {
 })
 
 test.each([
-  ['cancelled', /You haven't been charged/],
-  ['failed', /The purchase didn't go through/],
-  ['unavailable', /Plus can't be bought in the app/],
+  ['cancelled', /You haven’t been charged/],
+  ['failed', /The purchase didn’t go through/],
+  ['unavailable', /Plus can’t be bought in the app/],
 ] as const)('a purchase that ends as %s says so', async (outcome, expectedMessage) => {
   const app = await openUpgrade()
   app.services.billing.outcome = outcome

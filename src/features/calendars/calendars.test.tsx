@@ -74,7 +74,7 @@ describe('list', () => {
     const app = createTestApp()
     app.server.on('GET /calendars', createErrorResponse(500))
     await app.launch()
-    await screen.findByText("Couldn't load this")
+    await screen.findByText('Couldn’t load this')
     app.server.on('GET /calendars', createPage([createCalendar()]))
 
     await pressButton('Retry')

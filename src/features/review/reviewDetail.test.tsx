@@ -144,7 +144,7 @@ describe('a new event', () => {
 
     await openReviewDetail(createReviewDetail(), { app: createTestApp({ calendars: [calendar] }) })
 
-    await screen.findByText(`Family can't be changed. ${HOLD_REASON}`)
+    await screen.findByText(`Family can’t be changed. ${HOLD_REASON}`)
     expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled()
   })
 })

@@ -143,7 +143,7 @@ describe('the list', () => {
 
     await openReview(app)
 
-    expect(await screen.findByText("Couldn't load this list. Retry")).toBeOnTheScreen()
+    expect(await screen.findByText('Couldn’t load this list. Retry')).toBeOnTheScreen()
   })
 })
 

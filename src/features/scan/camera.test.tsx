@@ -109,7 +109,7 @@ test('a photo that cannot be stored is reported', async () => {
 
   await pressButton('Take photo')
 
-  expect(screen.getByText("That photo couldn't be saved. Try again.")).toBeOnTheScreen()
+  expect(screen.getByText('That photo couldn’t be saved. Try again.')).toBeOnTheScreen()
 })
 
 test('a device without a camera is pointed to the library', async () => {

@@ -102,7 +102,7 @@ describe('an offline capture', () => {
 
     await app.setConnected(true)
 
-    expect(await screen.findByText(/A scan wasn't added/)).toBeOnTheScreen()
+    expect(await screen.findByText(/A scan wasn’t added/)).toBeOnTheScreen()
   })
 })
 
@@ -208,7 +208,7 @@ describe('while a scan waits behind another upload', () => {
 
     firstReply.resolve(holdRefusal.clone())
 
-    expect(await screen.findByText(/A scan wasn't added/)).toBeOnTheScreen()
+    expect(await screen.findByText(/A scan wasn’t added/)).toBeOnTheScreen()
   })
 
   test('losing the connection lists both as not sent', async () => {
@@ -217,6 +217,6 @@ describe('while a scan waits behind another upload', () => {
     await app.setConnected(false)
     firstReply.resolve(new Response(null, { status: 502 }))
 
-    expect(await screen.findAllByText(/It will be sent when you're back online/)).toHaveLength(2)
+    expect(await screen.findAllByText(/It will be sent when you’re back online/)).toHaveLength(2)
   })
 })

@@ -57,7 +57,7 @@ describe('the target calendar', () => {
 
     await chooseTarget(/School/)
 
-    expect(screen.getByText(`Can't scan into School. ${HOLD_REASON}`)).toBeOnTheScreen()
+    expect(screen.getByText(`Can’t scan into School. ${HOLD_REASON}`)).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Camera' })).toBeDisabled()
   })
 
@@ -66,7 +66,7 @@ describe('the target calendar', () => {
 
     await chooseTarget(/School/)
 
-    expect(screen.getByText(`Can't scan into School. ${HOLD_REASON}`)).toBeOnTheScreen()
+    expect(screen.getByText(`Can’t scan into School. ${HOLD_REASON}`)).toBeOnTheScreen()
   })
 })
 
@@ -193,6 +193,6 @@ describe('a bad file', () => {
 
     await pressButton('Photo library')
 
-    expect(screen.getByText(/That file couldn't be opened/)).toBeOnTheScreen()
+    expect(screen.getByText(/That file couldn’t be opened/)).toBeOnTheScreen()
   })
 })

@@ -24,7 +24,7 @@ export const DeleteAccountSection = () => {
   const confirmDeletion = useConfirmedAction(deleteAccount, {
     title: 'Delete your account?',
     message:
-      "Your calendars, events, emails and scans will be deleted, also for co-owners and subscribers. This can't be undone.",
+      'Your calendars, events, emails and scans will be deleted, also for co-owners and subscribers. This can’t be undone.',
     confirmLabel: 'Delete account',
   })
 

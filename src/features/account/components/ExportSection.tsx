@@ -20,7 +20,7 @@ export const ExportSection = () => {
           mimeType: 'application/zip',
         })
         .catch(() => {
-          throw new UserFacingError("Your data couldn't be exported. Try again later.")
+          throw new UserFacingError('Your data couldn’t be exported. Try again later.')
         }),
   })
 

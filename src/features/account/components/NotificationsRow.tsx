@@ -43,7 +43,7 @@ export const NotificationsRow = ({ isOn }: { isOn: boolean }) => {
           <Banner
             tone="warning"
             icon={BellOff}
-            message="Notifications are turned off in your phone's settings.">
+            message="Notifications are turned off in your phone’s settings.">
             <OpenSettingsButton />
           </Banner>
         </View>

@@ -32,7 +32,7 @@ export const TimeZoneList = ({ selectedZone, onSelect }: Props) => {
   const renderZone = ({ item: zone }: { item: string }) => (
     <ChoiceRow
       label={getZoneCity(zone)}
-      detail={zone === deviceZone ? "This phone's time zone" : getZoneRegion(zone)}
+      detail={zone === deviceZone ? 'This phone’s time zone' : getZoneRegion(zone)}
       isSelected={zone === selectedZone}
       onPress={() => onSelect(zone)}
     />

@@ -21,7 +21,7 @@ export const UsageMeter = ({ me }: { me: Me }) => {
     }
     const resetDate = formatLongDate(parseApiDate(me.usageResetsOn))
     return isAtLimit
-      ? `Monthly limit reached. New emails won't be read until ${resetDate}.`
+      ? `Monthly limit reached. New emails won’t be read until ${resetDate}.`
       : `Resets on ${resetDate}`
   }
 

@@ -7,18 +7,18 @@ import { useServices } from '@/services'
 export type PurchaseKind = 'buy' | 'restore'
 
 const FAILURE_MESSAGES: Record<PurchaseKind, string> = {
-  buy: "The purchase didn't go through. Try again.",
-  restore: "Your purchases couldn't be restored. Try again.",
+  buy: 'The purchase didn’t go through. Try again.',
+  restore: 'Your purchases couldn’t be restored. Try again.',
 }
 
 const STILL_FREE_MESSAGES: Record<PurchaseKind, string> = {
-  buy: "Plus isn't active yet. If you've paid, wait a moment and choose Restore purchases.",
+  buy: 'Plus isn’t active yet. If you’ve paid, wait a moment and choose Restore purchases.',
   restore: 'Nothing to restore. This account has no Plus purchase.',
 }
 
 const BILLING_STATUS_MESSAGES = {
-  cancelled: "Cancelled. You haven't been charged.",
-  unavailable: "Plus can't be bought in the app. Ask whoever runs this service.",
+  cancelled: 'Cancelled. You haven’t been charged.',
+  unavailable: 'Plus can’t be bought in the app. Ask whoever runs this service.',
 }
 
 export interface PurchaseOutcome {

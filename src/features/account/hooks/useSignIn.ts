@@ -6,7 +6,7 @@ import { useServices } from '@/services'
 import { useSession } from '@/store/AppContext'
 import { authorizeWithProvider } from '../utils/authorizeWithProvider'
 
-const UNREACHABLE_MESSAGE = "Can't reach the server. Check your connection and try again."
+const UNREACHABLE_MESSAGE = 'Can’t reach the server. Check your connection and try again.'
 
 const ACTION_OPTIONS = { errorDisplay: 'inline', isAllowedOffline: true } as const
 

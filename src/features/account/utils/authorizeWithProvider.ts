@@ -1,8 +1,8 @@
 import { UserFacingError } from '@/api/errors'
 import type { Services } from '@/services'
 
-const NO_ACCOUNT_MESSAGE = "There's no account for that email yet. Create one first."
-const FAILURE_MESSAGE = "That sign-in didn't finish. Try again."
+const NO_ACCOUNT_MESSAGE = 'There’s no account for that email yet. Create one first.'
+const FAILURE_MESSAGE = 'That sign-in didn’t finish. Try again.'
 
 /**
  * Runs the provider's sign-in in the system browser, with PKCE. Resolves with the one-time code

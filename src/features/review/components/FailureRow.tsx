@@ -42,7 +42,7 @@ export const FailureRow = ({ item }: { item: SourceItem }) => {
   const isFree = useMe().data?.tier === 'free'
   const { icon = Info, upgradeReason } = (item.errorCode && FAILURE_KINDS[item.errorCode]) ?? {}
   const { link } = item
-  const reason = capitalize(item.error ?? "Couldn't be read")
+  const reason = capitalize(item.error ?? 'Couldn’t be read')
   const sourceTitle = getSourceTitle(item)
 
   const dismissal = useAction({
@@ -60,7 +60,7 @@ export const FailureRow = ({ item }: { item: SourceItem }) => {
     }),
   )
   const openLink = (url: string) =>
-    links.openUrl(url).catch(() => showToast({ message: "Couldn't open the link", isError: true }))
+    links.openUrl(url).catch(() => showToast({ message: 'Couldn’t open the link', isError: true }))
 
   return (
     <View>

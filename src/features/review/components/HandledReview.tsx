@@ -21,13 +21,13 @@ const NOTICES = {
     icon: CircleX,
     tone: 'action',
     title: 'Already rejected.',
-    message: "Your calendars weren't changed.",
+    message: 'Your calendars weren’t changed.',
   },
   expired: {
     icon: Hourglass,
     tone: 'warning',
     title: 'This item has expired.',
-    message: "It's no longer waiting, and your calendars weren't changed.",
+    message: 'It’s no longer waiting, and your calendars weren’t changed.',
   },
 } as const
 

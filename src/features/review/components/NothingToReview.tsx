@@ -15,6 +15,6 @@ export const NothingToReview = ({ isCompact }: { isCompact: boolean }) =>
     <EmptyState
       icon={CheckCheck}
       title={TITLE}
-      message="When we're not sure about an email or a scan, it waits here for you to check."
+      message="When we’re not sure about an email or a scan, it waits here for you to check."
     />
   )

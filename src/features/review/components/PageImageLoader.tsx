@@ -18,7 +18,7 @@ export const PageImageLoader = ({ path, children }: Props) => {
   if (hasFailed) {
     return (
       <View style={styles.placeholder}>
-        <AppText variant="subhead">Couldn't load this page</AppText>
+        <AppText variant="subhead">Couldn’t load this page</AppText>
         <TextButton label="Retry" variant="bodyStrong" onPress={retry} />
       </View>
     )

@@ -30,7 +30,7 @@ export const PagedSection = <Item extends { id: string }>(props: Props<Item>) =>
           ))}
           {hasFailed && (
             <ListRow
-              title="Couldn't load this list. Retry"
+              title="Couldn’t load this list. Retry"
               color="action"
               isPending={resource.isLoading}
               onPress={resource.refresh}

@@ -23,7 +23,7 @@ export const ReviewListFooter = ({ pending, processing, failed, recent }: Review
         />
       )}
       <PagedSection
-        title="Couldn't be added"
+        title="Couldn’t be added"
         resource={failed}
         renderItem={item => <FailureRow item={item} />}
       />

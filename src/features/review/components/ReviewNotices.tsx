@@ -52,7 +52,7 @@ const ReadOnlyBanner = ({ calendar }: { calendar: Calendar }) => {
     <Banner
       tone="warning"
       icon={CirclePause}
-      title={`${calendar.name} can't be changed.`}
+      title={`${calendar.name} can’t be changed.`}
       message={calendar.holdReason ?? calendar.readOnlyReason}>
       {calendar.role === 'owner' && (
         <Button

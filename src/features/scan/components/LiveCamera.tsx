@@ -49,7 +49,7 @@ export const LiveCamera = (props: Props) => {
         await onCapture(file)
       }
     } catch {
-      setErrorMessage("That photo couldn't be saved. Try again.")
+      setErrorMessage('That photo couldn’t be saved. Try again.')
     } finally {
       setIsCapturing(false)
     }
@@ -113,7 +113,7 @@ export const LiveCamera = (props: Props) => {
           setErrorMessage(null)
         }}
         onError={() =>
-          setErrorMessage("The camera isn't available. Close it and use your photo library.")
+          setErrorMessage('The camera isn’t available. Close it and use your photo library.')
         }
         style={StyleSheet.absoluteFill}
       />

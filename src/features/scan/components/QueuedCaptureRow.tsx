@@ -26,10 +26,10 @@ const THUMBNAIL_SIZE = 44
 
 const describeDelay = ({ failure }: QueuedCapture, isOnline: boolean) => {
   if (!isOnline) {
-    return "It will be sent when you're back online."
+    return 'It will be sent when you’re back online.'
   }
   return failure && failure.code !== 'offline'
-    ? `${failure.message.replace(/\.$/, '')}. We'll keep trying.`
+    ? `${failure.message.replace(/\.$/, '')}. We’ll keep trying.`
     : 'Waiting to be sent'
 }
 
@@ -72,7 +72,7 @@ export const QueuedCaptureRow = ({ capture, calendars }: Props) => {
   const confirmDiscard = async () => {
     const isConfirmed = await dialogs.confirm({
       title: 'Discard this scan?',
-      message: "It will be deleted from this phone and won't be sent.",
+      message: 'It will be deleted from this phone and won’t be sent.',
       confirmLabel: 'Discard',
       isDestructive: true,
     })

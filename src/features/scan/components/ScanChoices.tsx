@@ -30,8 +30,8 @@ export const ScanChoices = ({ calendarId, disabled }: Props) => {
         title="Snap a letter or flyer"
         message={
           isOnline
-            ? "We'll find the date, time and place."
-            : "We'll keep it and read it when you're back online."
+            ? 'We’ll find the date, time and place.'
+            : 'We’ll keep it and read it when you’re back online.'
         }>
         {sources.isCameraDenied ? (
           <CameraDeniedBanner />

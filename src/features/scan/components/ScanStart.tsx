@@ -40,7 +40,7 @@ export const ScanStart = ({ me, calendars, chosenCalendarId, onChooseCalendar }:
         <Banner
           tone="warning"
           icon={CirclePause}
-          title={`Can't scan into ${target.name}.`}
+          title={`Can’t scan into ${target.name}.`}
           message={refusal}
         />
       ) : null}

@@ -20,7 +20,7 @@ export const useCaptureActions = () => {
       })
       addCapture({ ...capture, isDraft: false, failure: undefined })
       if (!isOnline) {
-        showToast({ message: "Saved. It will be sent when you're back online." })
+        showToast({ message: 'Saved. It will be sent when you’re back online.' })
       }
     },
 

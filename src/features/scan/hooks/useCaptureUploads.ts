@@ -80,7 +80,7 @@ export const useCaptureUploads = () => {
     invalidate(['me', 'calendars'])
     // Another scan's progress or result covers the list that gives the reason.
     if (!isScanVisible() || scanStore.getState().activeScan) {
-      showToast({ message: "A scan wasn't added. Open Scan to see why.", isError: true })
+      showToast({ message: 'A scan wasn’t added. Open Scan to see why.', isError: true })
     }
   }
 

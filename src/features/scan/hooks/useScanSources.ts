@@ -50,7 +50,7 @@ export const useScanSources = (calendarId: string | null) => {
         await submitFile(picker, file)
       }
     } catch {
-      scanStore.setState({ fileError: "That file couldn't be opened. Try another one." })
+      scanStore.setState({ fileError: 'That file couldn’t be opened. Try another one.' })
     } finally {
       setOpenPicker(null)
     }

@@ -26,7 +26,7 @@ export const FeedSection = ({ calendar, feedUrl }: Props) => {
     links
       .openUrl(url)
       .catch(() =>
-        showToast({ message: "That didn't open. Copy the link instead.", isError: true }),
+        showToast({ message: 'That didn’t open. Copy the link instead.', isError: true }),
       )
 
   const reset = useAction({

@@ -34,7 +34,7 @@ export const MemberRow = ({ calendarId, member }: Props) => {
   const confirmRemoval = useConfirmedAction(remove, {
     title: `Remove ${member.inviteEmail}?`,
     message: isInvited
-      ? "They won't be able to accept the invitation."
+      ? 'They won’t be able to accept the invitation.'
       : 'They will lose access to this calendar. The events they added stay.',
     confirmLabel: 'Remove',
   })
