@@ -77,7 +77,7 @@ test('A stranger signs up on the web and gets a newsletter’s events in the fee
   await app.chooseCalendarOption('Share')
   await app.tap('Copy')
   expect(await readFeed({ feedUrl: await app.getClipboardText() })).toMatchObject([
-    { title: 'Book swap', start: swapDay, allDay: true },
+    { title: 'Book swap', start: swapDay, allDay: true, location: null },
     {
       title: 'Choir concert',
       start: new Date(toApiTime(concertDay, '18:30')),

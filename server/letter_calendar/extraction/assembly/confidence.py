@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from datetime import time, timedelta
 
 from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.assembly import wording
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.assembly.leftovers import (
     has_unused_name,
@@ -34,6 +35,7 @@ MAX_USUAL_LENGTH = timedelta(hours=14)
 TENTATIVE_RADIUS = 4
 
 DATE_DOUBT_REASONS = {
+    DateDoubt.RELATIVE_DAY_CONFLICT: hold_reasons.RELATIVE_DAY_CONFLICT,
     DateDoubt.AMBIGUOUS_ORDER: hold_reasons.AMBIGUOUS_ORDER,
     DateDoubt.DISTANT_WITHOUT_YEAR: hold_reasons.MISSING_YEAR,
     DateDoubt.AMBIGUOUS_WEEK: hold_reasons.AMBIGUOUS_WEEK,
@@ -57,7 +59,7 @@ def list_hold_reasons(draft: Draft) -> list[HoldReason]:
     start = draft.schedule.start
     return [
         *([hold_reasons.CHANGE_REASONS[draft.change_kind]] if draft.change_kind else []),
-        *_check_date(draft.scope),
+        *_check_date(draft),
         *_check_commitment(draft),
         *(_check_time(draft, start) if start else [hold_reasons.MISSING_TIME]),
         *_check_series(draft),
@@ -65,19 +67,23 @@ def list_hold_reasons(draft: Draft) -> list[HoldReason]:
     ]
 
 
-def _check_date(scope: Scope) -> Iterator[HoldReason]:
-    anchor = scope.anchor
+def _check_date(draft: Draft) -> Iterator[HoldReason]:
+    scope, anchor = draft.scope, draft.scope.anchor
     mentions = [item.mention for item in (anchor, anchor.end, *anchor.repeats) if item]
     yield from (
         _describe_conflict(item) for item in mentions if item.doubt is DateDoubt.WEEKDAY_CONFLICT
     )
     if anchor.mention.doubt in DATE_DOUBT_REASONS:
         yield DATE_DOUBT_REASONS[anchor.mention.doubt]
+    if wording.has_other_year(draft):
+        yield hold_reasons.YEAR_CONFLICT
+    if wording.has_other_weekday(draft):
+        yield hold_reasons.RELATIVE_DAY_CONFLICT
     if _is_week_unclear(scope):
         yield hold_reasons.AMBIGUOUS_WEEK
     if not anchor.mention.is_calendar_date and not scope.analysis.passage.is_reference_date_known:
         yield hold_reasons.UNKNOWN_SENT_DATE
-    if anchor.date.role is DateRole.DEADLINE:
+    if anchor.date.role is DateRole.DEADLINE or anchor.clause.search(doubt_cues.DEADLINE_HINT):
         yield hold_reasons.DEADLINE
 
 
@@ -110,10 +116,15 @@ def _check_commitment(draft: Draft) -> Iterator[HoldReason]:
     around = [*scope.list_close(TENTATIVE_RADIUS), *subject, *scope.shared]
     is_question = own.text.rstrip(" \"')").endswith("?")
     is_tentative = any(item.search(doubt_cues.TENTATIVE_WORDS) for item in around)
-    if is_question or is_tentative or own.search(doubt_cues.HEDGE_WORDS):
+    is_hedged = own.search(doubt_cues.HEDGE_WORDS) or own.match(doubt_cues.CONDITION_OPENING)
+    if is_question or is_tentative or is_hedged:
         yield hold_reasons.TENTATIVE
     if not draft.change_kind and scope.anchor.clause.search(doubt_cues.NEGATION_WORDS):
         yield hold_reasons.NEGATED
+    if not draft.change_kind and (
+        wording.has_unknown_predicate(draft) or wording.has_unconfirmed_status(draft)
+    ):
+        yield hold_reasons.UNCLEAR_STATEMENT
     is_choice = not scope.is_sole and any(item.search(doubt_cues.OPTION_WORDS) for item in around)
     if is_choice or doubt_cues.ALTERNATIVE_LINK.search(own.text):
         yield hold_reasons.OPTIONS
@@ -121,7 +132,7 @@ def _check_commitment(draft: Draft) -> Iterator[HoldReason]:
 
 def _check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
     schedule, anchor = draft.schedule, draft.scope.anchor
-    if start.mention.is_half_day_doubtful:
+    if start.mention.is_half_day_doubtful or wording.contradicts_day_part(start, draft):
         yield hold_reasons.AMBIGUOUS_HALF_DAY
     if schedule.rivals or schedule.alternatives:
         yield hold_reasons.SEVERAL_TIMES
@@ -129,6 +140,8 @@ def _check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
         schedule.is_start_remote
         or not _is_beside_date(start, draft.scope)
         or start.role in {TimeRole.END, TimeRole.UNRELATED}
+        or wording.is_time_incidental(start, draft)
+        or doubt_cues.TIME_OFFSET_BEFORE.search(draft.scope.analysis.get_text_before(start.span))
         or (_is_from_other_clause(start.span, draft.scope) and not anchor.repeats)
     ):
         yield hold_reasons.UNCERTAIN_TIME
@@ -162,8 +175,7 @@ def _is_beside_date(start: ClassifiedTime, scope: Scope) -> bool:
 def _check_series(draft: Draft) -> Iterator[HoldReason]:
     series = draft.series
     if series is None:
-        is_hinted = any(item.search(doubt_cues.SERIES_HINT) for item in draft.scope.list_close(1))
-        if is_hinted and draft.schedule.start:
+        if any(item.search(doubt_cues.SERIES_HINT) for item in draft.scope.list_close(1)):
             yield hold_reasons.UNCERTAIN_SERIES
     elif not series.has_end:
         yield hold_reasons.OPEN_ENDED_SERIES
@@ -204,15 +216,17 @@ def _check_names(draft: Draft) -> Iterator[HoldReason]:
     if (
         not title.is_confident
         or _is_from_other_clause(title.excerpt, draft.scope)
+        or wording.is_title_a_complement(draft)
         or (not title.has_event_noun and has_unused_name(draft))
     ):
         yield hold_reasons.UNCERTAIN_TITLE
     if location and (
-        not location.is_confident or _is_from_other_clause(location.span, draft.scope)
+        not location.is_confident
+        or _is_from_other_clause(location.span, draft.scope)
+        or _is_remote_location(location, draft.scope)
+        or wording.is_location_incidental(draft)
     ):
         yield hold_reasons.UNCERTAIN_LOCATION
-    if location and _is_remote_location(location, draft.scope):
-        yield hold_reasons.UNCERTAIN_LOCATION
     is_stated = location is not None and location.span is not None
-    if not is_stated and draft.schedule.start and may_have_missed_location(draft):
+    if not is_stated and may_have_missed_location(draft):
         yield hold_reasons.UNCERTAIN_LOCATION

@@ -101,7 +101,12 @@ def _resolve_apposition(
     weekday = relative.expression.weekday
     if restated.has_day:
         mention = _resolve_mention(restated, None, conventions)
-        return mention if mention and weekday in {None, mention.first_date.weekday()} else None
+        if mention is None or weekday not in {None, mention.first_date.weekday()}:
+            return None
+        # "tomorrow, 13 January", written on 11 January
+        if weekday is None and mention.first_date != relative.first_date and not mention.doubt:
+            return replace(mention, doubt=DateDoubt.RELATIVE_DAY_CONFLICT)
+        return mention
     # "tomorrow (Tuesday)"
     return (
         relative if weekday is None and relative.first_date.weekday() == restated.weekday else None

@@ -23,6 +23,7 @@ MAX_YEAR_SEARCH = 9
 
 class DateDoubt(Enum):
     WEEKDAY_CONFLICT = auto()
+    RELATIVE_DAY_CONFLICT = auto()
     AMBIGUOUS_ORDER = auto()
     DISTANT_WITHOUT_YEAR = auto()
     AMBIGUOUS_WEEK = auto()

@@ -14,6 +14,7 @@ from letter_calendar.extraction.vocabulary.words import (
     GREETING,
     SENTENCE_WORDS,
     SIGN_OFF,
+    SIGNATORY,
 )
 
 # Text without punctuation is cut here, which bounds the work per sentence.
@@ -107,6 +108,8 @@ def split_sentences(text: Excerpt, subject_length: int) -> list[Sentence]:
 
 def mark_trailing_signature(sentences: list[Sentence]) -> list[Sentence]:
     """Treat the fragments after an email's last sentence as a signature, even with no sign-off."""
+    if _ends_with_signatory(sentences):
+        sentences = [*sentences[:-1], replace(sentences[-1], is_signature=True)]
     for last in reversed(sentences):
         is_long = len(last.text) > MAX_SIGN_OFF_LENGTH
         if last.is_prose and not last.is_boilerplate and is_long and last.text[-1] in ".!?)":
@@ -118,6 +121,14 @@ def mark_trailing_signature(sentences: list[Sentence]) -> list[Sentence]:
         if has_location or last.search(VALUE_OR_LEAD_IN):
             break
     return sentences
+
+
+def _ends_with_signatory(sentences: list[Sentence]) -> bool:
+    """Whether the last block is one line that names the writer, such as "School office"."""
+    if len(sentences) < 2:
+        return False
+    previous, last = sentences[-2:]
+    return last.block_index > previous.block_index and SIGNATORY.fullmatch(last.text) is not None
 
 
 def _split_line(line: Excerpt, is_one_unit: bool) -> Iterator[Excerpt]:

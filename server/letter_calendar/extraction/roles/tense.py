@@ -5,19 +5,18 @@ import re
 from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
-from letter_calendar.extraction.layout.analysis import Analysis, select_within
-from letter_calendar.extraction.types import TextSpan
+from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.vocabulary import date_cues
+from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 
 # A date and time this near is a plan even in the past tense: "we said 3 March at 7pm".
 NEAR_DAY_COUNT = 120
-# A date this far ahead was at most two months ago, which is the likelier reading.
+# A date this far ahead was at most two months ago, so it counts only as the date of an event.
 JUST_PASSED_DAY_COUNT = 300
 # A word about the future governs a date within this many characters.
 ANNOUNCEMENT_WINDOW = 45
-# The earlier rows of a list are within this many characters.
-LIST_WINDOW = 400
 
+TIME_AFTER = re.compile(f",? (?:at |from )?{TIME_MASK}")
 CLAUSE_END = re.compile(f"{DATE_MASK}|,? (?:and|but|so) ")
 
 
@@ -41,26 +40,30 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
     if mention.doubt is DateDoubt.DISTANT_WITHOUT_YEAR and (
         date_cues.PAST_PARTICIPLE_BEFORE.search(before)
         or date_cues.PAST_WORDS.search(sentence_start)
+        or (date_cues.PAST_VERB.search(clause) and not is_announced)
     ):
         return True
-    if day_count <= JUST_PASSED_DAY_COUNT or (is_announced and not has_past_word):
+    if day_count <= JUST_PASSED_DAY_COUNT:
         return False
-    is_only_plan = TIME_MASK in clause and len(analysis.dates) == 1 and not has_past_word
-    return not (is_only_plan or _continues_list(mention, analysis))
+    return has_past_word or not (is_announced or _dates_an_event(mention, clause, analysis))
+
+
+def _dates_an_event(mention: DateMention, clause: str, analysis: Analysis) -> bool:
+    """Tell "Fair on 4 December" from "balance on 4 December" and "our letter of 4 December"."""
+    before, after = analysis.get_text_before(mention.span), analysis.get_text_after(mention.span)
+    if date_cues.ATTRIBUTE_BEFORE.search(before) and not TIME_AFTER.match(after):
+        return False
+    sentence = analysis.get_sentence(mention.span)
+    if len(analysis.dates) == 1 or EVENT_NOUN.search(clause):
+        return True
+    if sentence.is_prose:
+        return False
+    is_list_entry = not before.strip(" -*") and after.startswith((":", " - "))
+    return is_list_entry or any(
+        line.search(EVENT_NOUN) for line in analysis.list_above(sentence, 1) if not line.is_prose
+    )
 
 
 def _is_year_certain(mention: DateMention) -> bool:
     stated = mention.expression
     return bool(stated.year or stated.modifier or stated.day_offset or mention.is_weekday_confirmed)
-
-
-def _continues_list(mention: DateMention, analysis: Analysis) -> bool:
-    """Whether earlier dates lead up to this one, as in a calendar for a whole year."""
-    window = TextSpan(mention.span.start - LIST_WINDOW, mention.span.start)
-    gaps = [
-        (mention.first_date - item.first_date).days
-        for item in select_within(analysis.dates, window)
-        if item.first_date >= analysis.passage.reference_date
-    ]
-    starts_in_future = len(gaps) > 1 and gaps[0] > 365 - JUST_PASSED_DAY_COUNT
-    return starts_in_future and 0 < gaps[-1] < NEAR_DAY_COUNT

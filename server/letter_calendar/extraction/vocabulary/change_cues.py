@@ -75,4 +75,9 @@ CHANGE_HINT = compile_terms(r"""
     regret, we(?:'re| are) (?:very |so |really )?sorry to, can(?:no|')t go ahead, no longer
     apologies for (?:the|any) (?:change|confusion|short), (?:sorry|apolog\w+)[^.]* (?:wrong|error)
     (?:have|\w+'ve) changed, scrapped, abandoned, suspended, amendment, mistake
+    make that, i meant, scratch that, (?:ignore|disregard) (?:my|our|the), edit(?=:)
+    (?:start|begin|be)s? (?:\w+ ){1,3}(?:later|earlier), (?:later|earlier) than \w+ed
+    (?:have|\w+'ve|been) (?:refunded|removed|released), typo, oops, or rather
+    \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold, until further notice
+    different (?:venue|room|location|time|day|date)(?=:| from| to), double-booked
 """)

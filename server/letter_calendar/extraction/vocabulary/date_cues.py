@@ -51,7 +51,7 @@ DEADLINE_BEFORE = compile_ending(rf"""
     (?:deadline|closing date|cut-?off|last (?:date|chance|day to))[^.\x01]*, rsvp, r\.s\.v\.p\.?
     {CLOSING_SUBJECT}(?: will)? (?:closes?|opens?)(?: at)?(?: \x02+)?(?: on)?
 """)
-DEADLINE_AFTER = compile_opening(r"(?:is the )?deadline, at the latest")
+DEADLINE_AFTER = compile_opening(r"(?:is the )?deadline, at the (?:very )?latest")
 # What makes a deadline worth a calendar entry, when the item has no other event.
 OBLIGATION_WORDS = compile_terms(r"""
     deadline, due, rsvp, submit\w*, return\w*, pay, complete, (?<!rates )apply, reply, register
@@ -82,6 +82,9 @@ PAST_ACTION_BEFORE = compile_ending(r"""
 PAST_PARTICIPLE_BEFORE = compile_ending(r"""
     (?!scheduled|planned|booked|arranged|confirmed)\w+(?:ed|old|aid)(?: [\w']+){0,3} on
 """)
+PAST_VERB = compile_terms(r"(?:i|we|you|they) (?!need|booked|planned|scheduled|arranged)\w+ed")
+# A date that identifies a record: "our letter of 4 May", "the 4 May minutes".
+ATTRIBUTE_BEFORE = compile_ending("of, the, your, our")
 
 # Routines
 

@@ -11,6 +11,7 @@ TENTATIVE_WORDS = compile_terms(r"""
     (?:\w+'ll|to) confirm (?:the|nearer|closer|once|as soon|when|later|by|next), will confirm
     subject to (?:\w+ )?(?:confirmation|approval|availability|numbers), awaiting \w+, pending
     wait(?:ing)? ?list(?:ed)?, proposed (?:date|time), not (?:yet )?(?:final|definite|set in stone)
+    (?:does|would|will|is) (?:that|this) (?:time |date |day )?(?:work|suit|ok|okay)[^.]{0,20}\?
 """)
 # These count only in the date's own sentence.
 HEDGE_WORDS = compile_terms(r"""
@@ -18,13 +19,22 @@ HEDGE_WORDS = compile_terms(r"""
     aiming (?:for|to), likely, depend(?:s|ing), could, how about, what about, propos\w+, suggest\w*
     (?:are|is) (?:you|anyone) (?:\w+ )?(?:free|around|available), (?:would|does) .* (?:work|suit)
     (?:i|we) can (?:do|offer), (?:i'm|i am|we're|we are) (?:free|available), shall we
-    requested, estimated, expected, looking at
+    requested, estimated, expected, looking at, i (?:think|believe|guess), would (?:have|be on)
+    assuming, provided that, as long as, unless
 """)
+# "If we get enough teams, the quiz is on Friday"
+CONDITION_OPENING = compile_opening("if, should, once, supposing")
 # Any negation in the date's own clause counts, except that of "don't forget".
 NEGATION_WORDS = compile_terms(r"""
     (?:not|cannot|\w+n't)(?! (?:forget|miss|wait|to be missed|be late)), sorry, unfortunately, sadly
     unable, declined, unsuccessful, for example, e\.g, if you, missed, no need, sold out
-    fully booked, scrapped, off(?=[.,!]|$)
+    fully booked, scrapped, (?:off|full)(?=[.,!]|$), nobody, no[ -]one, withdraw\w*
+    unavailable, (?:is|be|there's) no
+""")
+# In the date's own clause, these mark a deadline that the words beside the date did not.
+DEADLINE_HINT = compile_terms(r"""
+    deadline, last day (?:for|to), (?:voting|entries|applications|bookings)[^.\x01]{1,40} closes?
+    (?:register|apply|pay|reply|sign up)(?: \w+)?: \x01+, must (?:be in|reach)
 """)
 OPTION_WORDS = compile_terms(r"""
     either, whichever, alternatively, options?(?: \w)?(?=:), one of (?:the|these), choose
@@ -37,9 +47,15 @@ ALTERNATIVE_LINK = re.compile(r"[\x01\x02],? or\b|\bor (?:on |at |the )?[\x01\x0
 # The event is some way from the date that is named: "two weeks after", "the following"
 OFFSET_BEFORE = compile_ending(r"""
     (?:days?|weeks?|months?|night|evening) (?:from|after|before), following, first, second, third
+    eve of, (?:days?|weeks?|months?|night|evening) (?:after|before) (?:the|our|your)(?: \w+){1,3} on
 """)
 OFFSET_AFTER = compile_opening(r"""
     \w+ (?:weeks?|months?) (?:from|after|later), (?:of|in) (?:next|the following) month, after next
+    (?:after|before|following) (?:the )?\x01+
+""")
+# The words of "ten past 7pm" that the time's own span leaves out.
+TIME_OFFSET_BEFORE = compile_ending(r"""
+    (?:five|ten|twenty|minutes?|mins?|hours?) (?:past|to|after|before)
 """)
 OTHER_WEEK = compile_terms(r"""
     (?:next|following|that) week, week (?:of|after|beginning|commencing|starting), w/[cb]

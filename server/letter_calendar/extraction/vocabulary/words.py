@@ -1,5 +1,7 @@
 """Words that are never part of a name, and so mark where a title or a location ends."""
 
+import re
+
 from letter_calendar.extraction.patterns import compile_opening, compile_terms, split_terms
 
 DETERMINERS = frozenset(
@@ -104,3 +106,7 @@ BOILERPLATE = compile_terms(r"""
     view (?:this \w+ )?in (?:your |a )?browser, (?:manage|update) (?:your )?(?:e-?mail )?preferences
     terms (?:and|&) conditions apply, t&cs apply, our mailing address, confidentiality notice
 """)
+# A department that signs a message.
+SIGNATORY = re.compile(
+    r"(?:[a-z'&-]+ ){0,4}(?:office|reception|team|committee|department|desk|staff|admin)"
+)

@@ -1,0 +1,72 @@
+"""Words with which prose states that an event takes place."""
+
+import re
+
+from letter_calendar.extraction.patterns import compile_ending, compile_terms, join_terms
+
+PARTICIPLE = r"(?:now |just |\w{2,15}ly )?(?P<verb>\w{2,20}[^e\W]ed|\w{0,8}drawn|shut|put|taken)\b"
+# "has been shelved", "will be deleted"
+PASSIVE_PREDICATE = re.compile(rf"\b(?:is|are|was|were|be|been|being) {PARTICIPLE}")
+# The "are pulling the " before a title
+PROGRESSIVE_BEFORE = re.compile(r"(?:\bare|\bam|'re|'m) (?P<verb>\w{2,20}ing) (?:the|our|my) \Z")
+# "This event has been pulled" and "we have dropped it", within this many sentences of the date.
+BACK_REFERENCE_PREDICATES = (
+    re.compile(rf"\b(?:it|this|event|booking|appointment|session)(?: has|'s) been {PARTICIPLE}"),
+    re.compile(rf"(?:\bhave|'ve) {PARTICIPLE} it\b"),
+)
+BACK_REFERENCE_RADIUS = 3
+# The verbs that leave a plan standing.
+SCHEDULING_VERB = compile_terms(r"""
+    booked, scheduled, confirmed, arranged, planned, reserved, registered, enrolled, signed, fixed
+    invited, organi[sz]ed, hosted, presented, performed, played, staged, screened, celebrated
+    delighted, pleased, excited, thrilled, honou?red, reminded, asked, encouraged, welcomed, called
+    expected, required, summoned, listed, selected, allocated, assigned, accepted, approved, added
+    secured, located, followed, joined, delivered, installed, serviced, collected, closed, opened
+    conducted, provided, served, included, married, interested, attached, received, led
+    carried, convened, limited, holding, hosting, having, running, planning, organi[sz]ing, staging
+    celebrating, attending, visiting, performing, presenting, confirming, starting, launching, doing
+""")
+# "Status: Void"
+UNCONFIRMED_STATUS = re.compile(
+    r"\bstatus[:\t] ?"
+    r"(?!confirmed|booked|paid|accepted|approved|scheduled|active|ok|on time|going)\w"
+)
+SUBJECT_STATUS = compile_terms(r"""
+    refund\w*, failed, unsuccessful, declined, expired, draft, proposed, (?:updated|revised)(?=:)
+""")
+FAREWELL_BEFORE = compile_ending(r"see you(?: all| there)?(?: on)?")
+NEXT_YEAR = compile_terms(r"next year(?!'s)")
+
+# The "costumes for the " of "costumes for the school play"
+COMPLEMENT_LEAD = re.compile(r"(?P<head>[\w'-]{1,30}) (?:for|about) (?:the|our|this \w+'s) \Z")
+# A head whose date is that of its complement: "your tickets for the concert".
+TRANSPARENT_HEAD = compile_terms(r"""
+    tickets?, seats?, places?, spots?, spaces?, bookings?, reservations?, registrations?, tables?
+    dates?, times?, details, reminder, invitation, venue, us, you, me, them, in, up, out, on, set
+    \w+ed, registering, ready, down, left, all, along, together, forget, free
+    diary, diaries, calendars?
+""")
+
+# The "Shah from " of "Dr Shah from Leeds University"
+ORIGIN_BEFORE = re.compile(r"\w (?:from|of) (?:the )?\Z")
+
+# "rather than in", "drinks afterwards at"
+OTHER_VENUE_BEFORE = compile_ending(r"""
+    (?:rather than|instead of|not|later|afterwards)(?: at| in)?(?: the)?
+""")
+# With one of these, a sentence that has neither the date nor the title gives the event's place.
+VENUE_STATEMENT_WORDS = compile_terms(r"""
+    it, it's, we, we'll, we're, us, you, you'll, i, i'll, i've, i'm, held, takes? place, venue, come
+    location, address, meet\w*, go, report, attend, arrive, gather, entrance, enter, check in, room
+""")
+
+# The words that can lead up to an event's time in a sentence that has no subject of its own.
+TIME_LEAD_WORD = re.compile(
+    join_terms(
+        "see, come, join, eat, say, time, runs?, open, opens, along, drop, pop, round, \\w+'ll"
+    )
+)
+PREPARATION_CUE = compile_terms(r"set[ -]?up")
+
+EVENING_NAME = re.compile(r"\b(?:dinner|supper|evening|night|disco)\b")
+MORNING_NAME = re.compile(r"\b(?:breakfast|brunch|morning|assembly)\b")
