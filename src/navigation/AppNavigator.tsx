@@ -60,7 +60,12 @@ export const AppNavigator = ({ ref }: Props) => {
             <Stack.Screen
               name="Tabs"
               component={TabNavigator}
-              options={({ route }) => ({ headerShown: false, title: getTabTitle(route) })}
+              options={({ route }) => ({
+                headerShown: false,
+                title: getTabTitle(route),
+                // Android mounts a centred title as a heading even when the header is hidden.
+                headerTitleAlign: 'left',
+              })}
             />
             <Stack.Screen
               name="ReviewDetail"
