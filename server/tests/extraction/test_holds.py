@@ -24,6 +24,9 @@ def test_clear_event_is_filed():
         (f"{QUIZ} 5 February at 2am.", "night_time"),
         (f"{QUIZ} 5 June at 7pm GMT.", "unknown_zone"),
         ("The call is on 5 February at 3pm my time.", "unknown_zone"),
+        ("The webinar is on 5 February at 7:00 PM Auckland.", "unknown_zone"),
+        ("The webinar is on 5 February at 7pm (Hong Kong).", "unknown_zone"),
+        ("The first meeting of the book club is on 5 February at 7pm.", "uncertain_series"),
         ("Choir is every Tuesday at 7pm in the Town Hall.", "open_ended_series"),
         (
             "The six-week pottery course starts on 5 February at 7pm in Oak Hall.",
@@ -36,6 +39,18 @@ def test_clear_event_is_filed():
 )
 def test_holds_with_its_reason(body, code):
     assert code in list_codes(extract_event(body))
+
+
+def test_city_in_the_accounts_zone_leaves_the_time_certain():
+    event = extract_event("The webinar is on 5 February at 7:00 PM London.")
+
+    assert "unknown_zone" not in list_codes(event)
+
+
+def test_labelled_person_is_not_the_title():
+    body = "Date: 5 February 2027\nTime: 09:30\nVenue: Town Hall\nTrainer: Ada Keane"
+
+    assert extract_event(body, subject="Pricing for Profit").title == "Pricing for Profit"
 
 
 def test_missing_time_is_the_only_reason_for_an_otherwise_clear_event():

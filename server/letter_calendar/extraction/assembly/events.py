@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction.assembly.confidence import compute_confidence, list_hold_reasons
 from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.grammar.zones import match_city_zone
 from letter_calendar.extraction.hold_reasons import UNKNOWN_ZONE, check_clock_change, hold_event
 from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.schedules.schedule import Schedule
@@ -44,6 +45,7 @@ def assemble_event(draft: Draft, account_zone: ZoneInfo) -> ExtractedEvent:
             *list_hold_reasons(draft),
             *check_clock_change(start),
             *_check_summer_time(schedule, start),
+            *_check_city_zone(draft, start),
         ],
     )
 
@@ -53,6 +55,14 @@ def _check_summer_time(schedule: Schedule, start: date | datetime) -> list[HoldR
     zone = schedule.start.mention.zone if schedule.start else None
     is_summer = isinstance(start, datetime) and bool(start.dst())
     return [UNKNOWN_ZONE] if zone and zone.name == "gmt" and is_summer else []
+
+
+def _check_city_zone(draft: Draft, start: date | datetime) -> list[HoldReason]:
+    """A city after the time is a zone or a venue; if its clock differs, the time is in doubt."""
+    if draft.schedule.start is None or not isinstance(start, datetime):
+        return []
+    zone = match_city_zone(draft.scope.analysis.get_text_after(draft.schedule.start.span))
+    return [UNKNOWN_ZONE] if zone and start.astimezone(zone).time() != start.time() else []
 
 
 def _get_zone(item: ClassifiedTime | None, default: ZoneInfo) -> ZoneInfo:

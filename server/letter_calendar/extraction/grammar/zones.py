@@ -2,7 +2,8 @@
 
 import re
 from dataclasses import dataclass
-from zoneinfo import ZoneInfo
+from functools import cache
+from zoneinfo import ZoneInfo, available_timezones
 
 from letter_calendar.extraction.patterns import join_terms, split_terms
 
@@ -78,6 +79,8 @@ VENUE_CONTINUATION = re.compile(
 GENERAL_ZONE_LEAD = re.compile(
     r"\b(?:all times?(?: (?:are|shown|listed|given|below|in)){0,4}:?|time ?zone(?: is)?:?)(?=[ \t])"
 )
+# The " London" or " (Hong Kong)" after a time, when no word follows it
+LONE_NAME = re.compile(r"[ (]{1,3}(?P<name>[a-z]{2,15}(?: [a-z]{2,15})?)(?! ?[\w'])", re.IGNORECASE)
 VENUE_WORDS = {"central", "eastern", "mountain", "pacific", "mt", "pt", "ct", "uk"}
 
 
@@ -96,6 +99,19 @@ def find_general_zone(text: str) -> ZoneMention | None:
     """Find the zone that a remark such as "All times are Eastern" gives to every time."""
     lead = GENERAL_ZONE_LEAD.search(text)
     return match_zone(text, lead.end()) if lead else None
+
+
+@cache
+def _map_cities_to_zone_keys() -> dict[str, str]:
+    keys = sorted(key for key in available_timezones() if "/" in key)
+    return {key.rpartition("/")[2].replace("_", " ").lower(): key for key in keys}
+
+
+def match_city_zone(text: str) -> ZoneInfo | None:
+    """Return the zone of a city that opens `text`. Meeting services write "7:00 PM London"."""
+    match = LONE_NAME.match(text)
+    key = _map_cities_to_zone_keys().get(match["name"].lower()) if match else None
+    return ZoneInfo(key) if key else None
 
 
 def match_zone(text: str, position: int) -> ZoneMention | None:

@@ -63,7 +63,7 @@ OTHER_WEEK = compile_terms(r"""
 SERIES_HINT = compile_terms(r"""
     \w+[ -]week (?:\w+ )?(?:course|block|term|programme|program|series), for \w+ weeks, thereafter
     (?:\d+|two|three|four|five|six|eight|ten) (?:\w+ )?(?:sessions|classes|lessons)
-    repeats, recurring
+    repeats, recurring, first (?:meeting|session|class|lesson)
 """)
 # "British Summer Time", "3pm my time"
 ZONE_WORDS = compile_terms(r"""

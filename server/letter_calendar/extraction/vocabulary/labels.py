@@ -54,7 +54,8 @@ LABEL_TERMS = {
         who, with, name, (?:patient|student|child|guest|customer|pet|pupil|client)(?:'s)?(?: name)?
         provider, clinician, doctor, consultant, practitioner, teacher, instructor, stylist, staff
         host, organi[sz]er, speakers?, attendees?, invitees?, passengers?, technician, engineer
-        coach
+        coach, trainers?, tutors?, facilitators?, presenters?, lecturers?, leaders?, chair
+        (?:led|presented|hosted|taught) by, therapist, examiner, interviewers?, advis[eo]r
     """,
     LabelKind.OTHER: r"""
         price, cost, fees?, total, amount, balance, paid, payment, deposit, qty, quantity, items?
