@@ -53,6 +53,12 @@ def test_labelled_person_is_not_the_title():
     assert extract_event(body, subject="Pricing for Profit").title == "Pricing for Profit"
 
 
+def test_speakers_affiliation_is_not_filed_as_the_location():
+    body = "Seminar\n\nAda Keane\nOptics Laboratory\nOak University\n\n5 February 2027\n1:30pm"
+
+    assert "uncertain_location" in list_codes(extract_event(body, subject="Seminar"))
+
+
 def test_missing_time_is_the_only_reason_for_an_otherwise_clear_event():
     assert list_codes(extract_event(f"{QUIZ} Friday 5 February.")) == [MISSING_TIME_CODE]
 

@@ -16,9 +16,12 @@ from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import statement_cues
 from letter_calendar.extraction.vocabulary.date_cues import PAST_WORDS
 from letter_calendar.extraction.vocabulary.time_cues import DEPARTURE_CUE, EVENT_SUBJECT, TIME_CUE
+from letter_calendar.extraction.vocabulary.venue_nouns import CAMPUS_SITE, INSTITUTION
 
 NOON_HOUR = 12
 EVENING_HOUR = 18
+# The "at the " of "at the Oak Institute"
+VENUE_PREPOSITION_BEFORE = re.compile(r"(?:\bat|\bin|@) (?:the )?\Z")
 
 YEAR = re.compile(r"(?<![\w#/-])(?:19|20)\d\d(?![\w/-])")
 # Where a second statement starts within a sentence: ", and the raffle is"
@@ -101,6 +104,8 @@ def is_location_incidental(draft: Draft) -> bool:
         return True
     if is_address(venue) or sentence.is_labelled:
         return False
+    if venue.search(INSTITUTION) and not venue.search(CAMPUS_SITE) and not sentence.is_prose:
+        return not VENUE_PREPOSITION_BEFORE.search(before)
     if sentence.is_prose and before.endswith(f"{TIME_MASK} ("):
         return not is_venue(venue)
     if sentence.is_prose and statement_cues.ORIGIN_BEFORE.search(before):

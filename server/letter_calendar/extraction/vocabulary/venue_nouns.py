@@ -46,6 +46,10 @@ STREET = join_terms(r"""
 VENUE_NOUN = compile_terms(PREMISES_NOUNS + INDOOR_NOUNS + OUTDOOR_NOUNS)
 # On a line of its own, this is as often a speaker's affiliation or a letterhead as the venue.
 INSTITUTION = compile_terms("university, college, institute, department, dept, foundation")
+# With one of these, an institution's name is a venue: "Oak College, Room 4".
+CAMPUS_SITE = compile_terms(r"""
+    hall, room, theat(?:re|er), auditorium, cent(?:re|er), building, library, campus, chapel, gym
+""")
 PREMISES_NOUN = compile_terms(PREMISES_NOUNS)
 # With no name beside them, these are too vague to be sure of: "in school", "at home".
 VAGUE_VENUE = re.compile(
