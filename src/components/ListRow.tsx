@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
-import { DISABLED_OPACITY, MIN_ROW_HEIGHT, spacing, useColors } from '@/theme'
+import { DISABLED_OPACITY, MIN_ROW_HEIGHT, rowLayout, spacing, useColors } from '@/theme'
 import { AppText } from './AppText'
 import { ColorDot } from './ColorMark'
 import { IconTile } from './IconTile'
@@ -93,14 +93,7 @@ export const ListRow = ({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    minHeight: MIN_ROW_HEIGHT,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  row: { ...rowLayout, minHeight: MIN_ROW_HEIGHT, paddingVertical: spacing.sm },
   // The value moves below the title when both do not fit, as at large text sizes.
   texts: {
     flex: 1,

@@ -6,7 +6,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated'
-import { spacing, useColors } from '@/theme'
+import { rowLayout, spacing, useColors } from '@/theme'
 import { Card } from './Card'
 
 const PULSE_DURATION_MS = 800
@@ -59,12 +59,6 @@ export const Skeleton = ({ rowCounts = [3, 2] }: Props) => (
 const styles = StyleSheet.create({
   block: { borderRadius: 7 },
   cards: { gap: spacing.gap },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.gap,
-  },
+  row: { ...rowLayout, paddingVertical: spacing.gap },
   lines: { flex: 1, gap: spacing.sm },
 })

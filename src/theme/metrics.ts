@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native'
+import type { TextStyle, ViewStyle } from 'react-native'
 
 export const spacing = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32 } as const
 
@@ -6,6 +6,14 @@ export const radius = { small: 8, card: 12, sheet: 20 } as const
 
 export const MIN_TOUCH_SIZE = 44
 export const MIN_ROW_HEIGHT = 46
+
+/** Aligns the parts of a card's row with those of other rows. Each row adds its vertical padding. */
+export const rowLayout = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.gap,
+  paddingHorizontal: spacing.md,
+} as const satisfies ViewStyle
 
 /** Keeps rows readable on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 640

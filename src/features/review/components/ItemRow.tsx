@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { IconTile } from '@/components/IconTile'
 import { Touchable } from '@/components/Touchable'
-import { spacing, type Tone, useColors } from '@/theme'
+import { rowLayout, spacing, type Tone, useColors } from '@/theme'
 import { formatAge } from '@/utils/dateFormat'
 
 interface Props extends Omit<ComponentProps<typeof Touchable>, 'children'> {
@@ -64,13 +64,7 @@ export const ItemRow = ({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  row: { ...rowLayout, paddingVertical: spacing.sm },
   spinner: { width: spacing.xl },
   lines: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { IconTile } from '@/components/IconTile'
 import { useDateFormat } from '@/hooks/useDateFormat'
-import { spacing } from '@/theme'
+import { rowLayout, spacing } from '@/theme'
 import type { SourceSummary } from '@/types/api'
 import { SOURCE_KINDS } from '../utils/sourceKinds'
 import type { MarkedText } from '../utils/textRanges'
@@ -34,12 +34,6 @@ export const SourceHeader = ({ source, heading }: Props) => {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.gap,
-  },
+  row: { ...rowLayout, paddingVertical: spacing.gap },
   texts: { flex: 1 },
 })

@@ -6,7 +6,7 @@ import { ColorBar } from '@/components/ColorMark'
 import { Touchable } from '@/components/Touchable'
 import { useOpenOutcome } from '@/features/review/hooks/useOpenOutcome'
 import { useDateFormat } from '@/hooks/useDateFormat'
-import { spacing, useColors } from '@/theme'
+import { rowLayout, spacing, useColors } from '@/theme'
 import type { Outcome } from '@/types/api'
 
 interface Props {
@@ -48,12 +48,6 @@ export const ScannedEventRow = ({ outcome, isProminent }: Props) => {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.gap,
-  },
+  row: { ...rowLayout, paddingVertical: spacing.gap },
   texts: { flex: 1 },
 })
