@@ -138,3 +138,32 @@ def test_keeps_both_halves_of_a_coordinated_title():
     title = "Annual inter-school athletics championship and family picnic afternoon"
 
     assert extract_event(f"{title} is on 6 February at 1pm in Oak Park.").title == title
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        f"We would love it if you could come to the {QUIZ}.",
+        f"We are pleased to confirm the {QUIZ}.",
+        f"{STATED_QUIZ} Tell us if you drop out, as there is a waiting list.",
+        f"Your team is entered in the {QUIZ}.",
+        f"{CONCERT}, just after pick-up and drop off, in the Town Hall.",
+        "The quiz night is on 5 February in the Town Hall. Doors open at 7pm, and the first round "
+        "starts at 7.30pm.",
+    ],
+)
+def test_files_an_event_whose_wording_only_resembles_a_doubt(body):
+    assert is_filed(extract_event(body))
+
+
+@pytest.mark.parametrize(
+    "remark",
+    [
+        "Nothing is definite.",
+        "The caretaker has yet to confirm.",
+        "The date might change.",
+        "You are on the waiting list.",
+    ],
+)
+def test_holds_an_event_that_a_remark_leaves_unsettled(remark):
+    assert "tentative" in list_codes(extract_event(f"{STATED_QUIZ} {remark}"))

@@ -136,7 +136,9 @@ def is_time_incidental(start: ClassifiedTime, draft: Draft) -> bool:
     if not subject_words or lead.match(EVENT_SUBJECT):
         return False
     if start.role is TimeRole.START:
-        return not (_is_bare_event_noun(lead, subject_words) or lead.search(EVENT_SUBJECT))
+        is_main_time = draft.schedule.arrival is not None
+        is_about_event = _is_bare_event_noun(lead, subject_words) or lead.search(EVENT_SUBJECT)
+        return not (is_main_time or is_about_event)
     return all(noun["specific"] for noun in find_event_nouns(lead))
 
 

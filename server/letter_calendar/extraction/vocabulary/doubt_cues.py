@@ -2,34 +2,41 @@
 
 import re
 
+from letter_calendar.extraction.grammar.vocabulary import CARDINAL
 from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
 
 # These count anywhere near the date.
 TENTATIVE_WORDS = compile_terms(r"""
-    tb[cad], to be (?:confirmed|decided|announced|determined|finali[sz]ed), provisional(?:ly)?
-    tentative(?:ly)?, pencill?(?:ed|ing)?(?: \w+)? in, unconfirmed, not (?:yet )?(?:been )?confirmed
-    (?:\w+'ll|to) confirm (?:the|nearer|closer|once|as soon|when|later|by|next), will confirm
-    subject to (?:\w+ )?(?:confirmation|approval|availability|numbers), awaiting \w+, pending
-    wait(?:ing)? ?list(?:ed)?, proposed (?:date|time), not (?:yet )?(?:final|definite|set in stone)
+    tb[cad], to be (?:confirmed|decided|announced|determined|finali[sz]ed), tentative(?:ly)?
+    provisional(?:ly)?(?! (?:driving )?licen[cs]e), pencill?(?:ed|ing)?(?: \w+){0,2} in, unconfirmed
+    (?:not|\w+n't|nothing(?: is|'s)?) (?:yet )?(?:been )?(?:confirmed|final|definite|set in stone)
+    (?:not|\w+n't|nothing(?: is|'s)?) (?:yet )?(?:been )?(?:locked in|firm|certain|settled|100%)
+    (?:\w+'ll|will) confirm
+    (?:yet|still|has|have|needs?|waiting (?:for|on)[^.]{1,40}) to confirm
+    subject to (?:\w+ )?(?:confirmation|approval|availability|numbers), awaiting \w+
+    (?<!the )pending, waitlisted, (?:are|you're|been \w+) (?:on|to) (?:the|our|a) wait(?:ing)? ?list
+    proposed (?:date|time), (?:date|time) (?:may|might|could) (?:still )?(?:change|move|slip)
+    placeholder, soft hold, up in the air, request (?:has been )?received
     (?:does|would|will|is) (?:that|this) (?:time |date |day )?(?:work|suit|ok|okay)[^.]{0,20}\?
 """)
 # These count only in the date's own sentence.
 HEDGE_WORDS = compile_terms(r"""
-    maybe, perhaps, possibly, probably, might, hopefully, hoping to, hope to, thinking (?:of|about)
-    aiming (?:for|to), likely, depend(?:s|ing), could, how about, what about, propos\w+, suggest\w*
+    maybe, perhaps, possibly, probably, might, hopefully, thinking (?:of|about), leaning
+    hop(?:e|ing) to(?! see), (?<!if you )could, aiming (?:for|to), likely, depend(?:s|ing)
+    how about, what about, propos\w+, suggest\w*
     (?:are|is) (?:you|anyone) (?:\w+ )?(?:free|around|available), (?:would|does) .* (?:work|suit)
     (?:i|we) can (?:do|offer), (?:i'm|i am|we're|we are) (?:free|available), shall we
-    requested, estimated, expected, looking at, i (?:think|believe|guess), would (?:have|be on)
-    assuming, provided that, as long as, unless
+    requested, estimated, (?<!are )expected, looking at, i (?:think|believe|guess)
+    would (?:have|be on), assuming, provided that, as long as, unless
 """)
 # "If we get enough teams, the quiz is on Friday"
 CONDITION_OPENING = compile_opening("if, should, once, supposing")
 # Any negation in the date's own clause counts, except that of "don't forget".
 NEGATION_WORDS = compile_terms(r"""
     (?:not|cannot|\w+n't)(?! (?:forget|miss|wait|to be missed|be late)), sorry, unfortunately, sadly
-    unable, declined, unsuccessful, for example, e\.g, if you, missed, no need, sold out
-    fully booked, scrapped, (?:off|full)(?=[.,!]|$), nobody, no[ -]one, withdraw\w*
-    unavailable, (?:is|be|there's) no
+    unable, declined, unsuccessful, for example, e\.g, if you(?! c), missed, no need, sold out
+    fully booked, scrapped, nobody, no[ -]one, withdraw\w*
+    (?:(?<!drop )(?<!kick )(?<!-)off|full)(?=[.,!]|$), unavailable, (?:is|be|there's) no
 """)
 # In the date's own clause, these mark a deadline that the words beside the date did not.
 DEADLINE_HINT = compile_terms(r"""
@@ -37,10 +44,10 @@ DEADLINE_HINT = compile_terms(r"""
     (?:register|apply|pay|reply|sign up)(?: \w+)?: \x01+, must (?:be in|reach)
 """)
 OPTION_WORDS = compile_terms(r"""
-    either, whichever, alternatively, options?(?: \w)?(?=:), one of (?:the|these), choose
-    which (?:\w+ )?(?:suits?|works?|you|is best), available (?:slots|times|dates), preference
-    (?:slots|times|dates) (?:are )?available, any of (?:the|these), prefer(?:red)?, availability
-    pick (?:one|a)
+    either, whichever, alternatively, options?(?: \w)?(?=:), choose, pick (?:one|a), preference
+    (?:one|any) of (?:these|the (?:\w+ )?(?:following|dates|times|slots|sessions))
+    which (?:\w+ )?(?:suits?|works?|is best|you(?:'d| would)), available (?:slots|times|dates)
+    (?:slots|times|dates) (?:are )?available, prefer(?:red)?, (?:have|has|our|my) availability
 """)
 # "Tuesday at 10am or Thursday"
 ALTERNATIVE_LINK = re.compile(r"[\x01\x02],? or\b|\bor (?:on |at |the )?[\x01\x02]|^or\b")
@@ -60,10 +67,11 @@ TIME_OFFSET_BEFORE = compile_ending(r"""
 OTHER_WEEK = compile_terms(r"""
     (?:next|following|that) week, week (?:of|after|beginning|commencing|starting), w/[cb]
 """)
-SERIES_HINT = compile_terms(r"""
-    \w+[ -]week (?:\w+ )?(?:course|block|term|programme|program|series), for \w+ weeks, thereafter
-    (?:\d+|two|three|four|five|six|eight|ten) (?:\w+ )?(?:sessions|classes|lessons)
-    repeats, recurring, first (?:meeting|session|class|lesson)
+SERIES_HINT = compile_terms(rf"""
+    \w+[ -]week (?:\w+ )?(?:course|block|term|programme|program|series), for \w+ weeks, repeats
+    (?<!year )(?<!grade )(?:\d+|{CARDINAL})(?<!one) (?:\w+ )?(?:sessions|classes|lessons)
+    (?:\x03|weeks?|months?) thereafter, recurring
+    first (?:meeting|session|class|lesson)(?! of the year)
 """)
 # "British Summer Time", "3pm my time"
 ZONE_WORDS = compile_terms(r"""

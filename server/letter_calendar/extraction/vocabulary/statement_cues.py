@@ -19,10 +19,15 @@ BACK_REFERENCE_RADIUS = 3
 SCHEDULING_VERB = compile_terms(r"""
     booked, scheduled, confirmed, arranged, planned, reserved, registered, enrolled, signed, fixed
     invited, organi[sz]ed, hosted, presented, performed, played, staged, screened, celebrated
-    delighted, pleased, excited, thrilled, honou?red, reminded, asked, encouraged, welcomed, called
+    delighted, pleased, excited, thrilled, reminded, asked, encouraged, welcomed, called
     expected, required, summoned, listed, selected, allocated, assigned, accepted, approved, added
     secured, located, followed, joined, delivered, installed, serviced, collected, closed, opened
     conducted, provided, served, included, married, interested, attached, received, led
+    entered, picked, chosen, considered, advised, declared, discussed, handled, notified, informed
+    admitted, examined, assessed, treated, tested, inspected, fitted, replaced, repaired, cleaned
+    baptised, baptized, christened, honou?red, awarded, unveiled, launched, dedicated, remembered
+    sponsored, supported, catered, accompanied, facilitated, chaired, moderated, streamed, recorded
+    offered, needed, requested, allowed, permitted, preferred, appreciated, based, aimed, named
     carried, convened, limited, holding, hosting, having, running, planning, organi[sz]ing, staging
     celebrating, attending, visiting, performing, presenting, confirming, starting, launching, doing
 """)
