@@ -29,13 +29,13 @@ export const IconButton = ({
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.button, disabled && styles.disabled, style]}>
+      style={[iconButtonStyles.button, disabled && iconButtonStyles.disabled, style]}>
       <Icon size={size} color={colors[color]} />
     </Touchable>
   )
 }
 
-const styles = StyleSheet.create({
+export const iconButtonStyles = StyleSheet.create({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import { StyleSheet } from 'react-native'
-import { DISABLED_OPACITY, mediaColors, MIN_TOUCH_SIZE } from '@/theme'
+import { mediaColors } from '@/theme'
+import { iconButtonStyles } from './IconButton'
 import { Touchable } from './Touchable'
 
 interface Props {
@@ -19,21 +20,16 @@ export const OverlayButton = ({ icon: Icon, label, onPress, isOn, disabled }: Pr
     aria-label={label}
     disabled={disabled}
     onPress={onPress}
-    style={[styles.button, isOn && styles.on, disabled && styles.disabled]}>
+    style={[
+      iconButtonStyles.button,
+      isOn ? styles.on : styles.off,
+      disabled && iconButtonStyles.disabled,
+    ]}>
     <Icon size={20} color={isOn ? mediaColors.background : mediaColors.foreground} />
   </Touchable>
 )
 
 const styles = StyleSheet.create({
-  button: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: MIN_TOUCH_SIZE / 2,
-    backgroundColor: mediaColors.control,
-    overflow: 'hidden',
-  },
   on: { backgroundColor: mediaColors.foreground },
-  disabled: { opacity: DISABLED_OPACITY },
+  off: { backgroundColor: mediaColors.control },
 })
