@@ -2,79 +2,19 @@
 
 import re
 
-from letter_calendar.extraction.patterns import compile_opening, join_terms
+from letter_calendar.extraction.patterns import compile_opening, join_many_terms, join_terms
+from letter_calendar.extraction.vocabulary import event_terms
 
-# These say what happens even with no other word: "Funeral". A plural "s" is implied.
-SCHOOL_NOUNS = r"""
-    assembly, assemblies, nativity, disco, prom, graduation, commencement, prize[ -]?giving
-    open (?:house|day|evening|morning|night|mic), parents'? evening, sports day, field day, inset
-    half[ -]term, recess, orientation, induction, residential, excursion, incursion, field trip
-    stay (?:and|&) play, show (?:and|&) tell, back[ -]to[ -]school night, spelling bee, dismissal
-    meet the (?:\w+ )?(?:teacher|tutor|team|author|candidate|head), no school, exam, examination
-    (?:first|last) day of (?:\w+ )?(?:school|term|classes), mocks, photos, photographs, pictures
-    tutoring, scouts, cubs, beavers, brownies, story ?time
-"""
-ARTS_NOUNS = r"""
-    audition, rehearsal, read-through, recital, concert, gig, showcase, musical, pantomime, panto
-    matinee, screening, premiere, exhibition, festival, fest, choir, carol, carol singing, book club
-    escape room
-"""
-COMMUNITY_NOUNS = r"""
-    fair, fayre, fete, fête, bazaar, carnival, parade, fireworks, bonfire, banquet, gala, ball
-    auction, raffle, quiz, trivia, bingo, karaoke, ceilidh, fundraiser, market, repair caf[eé]
-    (?:bake|cake|yard|garage|book|plant|boot|jumble|rummage) sale, clean-?up, litter[ -]?pick
-    working bee, blood drive, trunk[ -]or[ -]treat, egg hunt, meet-?up, mixer, social, election
-    coffee morning, mass, eucharist, worship, evensong, procession, retreat, pilgrimage, ceremony
-    awards, remembrance, vigil, iftar, seder, prayers
-"""
-FAMILY_NOUNS = r"""
-    party, getting married, cook-?off, wedding, marriage, engagement, anniversary, birthday, bday
-    (?:baby|bridal) shower
-    (?<='s )\d\d?(?:st|nd|rd|th)(?! \w), christening, baptism, communion, ba[rt] mitzvah, wake
-    quincea[nñ]era, funeral, memorial, celebration of life, reunion, housewarming, send-off
-    (?:hen|stag) (?:do|night), leaving do, farewell, retirement, sleepover, play ?date, lock-in
-    get-together, catch[ -]?up, barbecue, bbq, barbie, picnic, potluck, cookout, breakfast, brunch
-    lunch, luncheon, dinner, supper, coffee, drinks, pint, curry, happy hour, fish fry, tasting
-    (?:morning|afternoon|high) tea, feast, vacation, flight, ferry, cruise
-"""
-SPORT_NOUNS = r"""
-    tournament, tourney, championship, semi-?final, quarter-?final, playoff, scrimmage, regatta
-    try-?out, trial, training, marathon, triathlon, fun run, \d\d?k, parkrun, \w+-?a-?thon, plunge
-    hike, ramble, camp, camping, swimming, skating, bowling, yoga, pilates, ballet, gymnastics
-    karate, judo, football, soccer, netball, basketball, rugby, cricket, tennis, golf, hockey
-    hurling, camogie, blitz, volleyball, baseball, softball, lacrosse, badminton
-    (?:5|five)[ -]a[ -]side, climbing, zumba
-"""
-CARE_NOUNS = r"""
-    check-?up, surgery, operation, vaccination, immuni[sz]ation, vaccine, jab, booster, flu shot
-    scan, x-ray, mri, ultrasound, mammogram, \w+oscopy, biopsy, blood (?:test|draw|work), physio
-    physiotherapy, therapy, counsell?ing, massage, facial, manicure, pedicure, haircut, groom
-    grooming, filling, extraction, root canal, cleaning, physical, eye test, follow-up, donation
-    scale (?:and|&) polish, cut (?:and|&) (?:colou?r|blow ?dry|finish), driving test
-    dentist(?!s), orthodontist, optician(?!s), hygienist, doctor's(?! office| surgery), midwife
-"""
-HOME_NOUNS = r"""
-    mot, wof, nct, inspection, installation, install, repair, tune-up, fitting, fumigation
-    maintenance
-    oil change, testing, valuation, viewing, walk-?through, outage, shut-?off, shutdown, closure
-    interruption, power cut, removal, delivery
-"""
-WORK_NOUNS = r"""
-    interview, webinar, seminar, workshop, masterclass, conference, summit, symposium, colloquium
-    convention, expo, hackathon, sprint, roundtable, q&a, lecture, keynote, agm, egm, all-hands
-    town hall meeting, offsite, stand-?up, retro, retrospective, demo, briefing, onboarding, 1:1
-    1-2-1, one[ -](?:to|on)[ -]one, post-?mortem, appraisal, hearing, mediation
-    jury (?:duty|service), deposition, defen[cs]e
-"""
-SPECIFIC = join_terms(
-    SCHOOL_NOUNS
-    + ARTS_NOUNS
-    + COMMUNITY_NOUNS
-    + FAMILY_NOUNS
-    + SPORT_NOUNS
-    + CARE_NOUNS
-    + HOME_NOUNS
-    + WORK_NOUNS
+SPECIFIC = join_many_terms(
+    event_terms.SCHOOL_NOUNS
+    + event_terms.ARTS_NOUNS
+    + event_terms.COMMUNITY_NOUNS
+    + event_terms.FAITH_NOUNS
+    + event_terms.FAMILY_NOUNS
+    + event_terms.SPORT_NOUNS
+    + event_terms.CARE_NOUNS
+    + event_terms.HOME_NOUNS
+    + event_terms.WORK_NOUNS
 )
 
 # These name an event after a determiner alone, but make a poor title: "your appointment".
@@ -96,6 +36,9 @@ MODIFIED = join_terms(r"""
 PERIOD = join_terms("night, evening, morning, afternoon, day, week, weekend, break")
 
 SPECIFIC_NOUN = re.compile(rf"(?<![\w'-]){SPECIFIC}s?(?![\w-])")
+AMBIGUOUS_NOUN = re.compile(
+    rf"(?<![\w'-]){join_many_terms(event_terms.AMBIGUOUS_NOUNS)}s?(?![\w-])"
+)
 STANDALONE_NOUN = re.compile(rf"{STANDALONE}(?:e?s)?|table")
 GENERIC_NOUN = re.compile(rf"{STANDALONE}(?:e?s)?|{MODIFIED}s?|table")
 PERIOD_NOUN = re.compile(rf"{PERIOD}s?")
