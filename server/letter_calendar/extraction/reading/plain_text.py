@@ -16,7 +16,13 @@ LINE_BREAK = re.compile("\r\n?|[\u2028\u2029]")
 # https://click.example.com/track?id=...
 LONG_URL = re.compile(rf"(https?://[^\s/<>]{{1,100}})/[^\s<>]{{{MAX_URL_LENGTH},}}")
 # [image: Logo], [cid:image001.png@01D9] and <mailto:jo@example.com>
-CLIENT_VENUEHOLDER = re.compile(r"\[(?:image|cid):[^\]\n]{0,200}\]|<(?:mailto|tel):[^>\n]{0,200}>")
+CLIENT_PLACEHOLDER = re.compile(r"\[(?:image|cid):[^\]\n]{0,200}\]|<(?:mailto|tel):[^>\n]{0,200}>")
+# What a mailing list's archive leaves in place of an attachment.
+SCRUBBED_ATTACHMENT = re.compile(
+    r"^[> ]{0,20}-{5,20} next part -{5,20}\n.{0,80}(?:scrubbed|removed)\.{0,3}$"
+    r"(?:\n[> ]{0,20}(?:name|type|size|desc|url) ?:.{0,300}$){0,6}",
+    re.IGNORECASE | re.MULTILINE,
+)
 REPEATED_EMPTY_LINES = re.compile(r"\n{3,}")
 INDENTATION = re.compile(r"^[ \t>]+", re.MULTILINE)
 QUOTE_PREFIX = re.compile(r"(?: {0,3}>)+ ?")
@@ -25,8 +31,9 @@ QUOTE_PREFIX = re.compile(r"(?: {0,3}>)+ ?")
 def clean_text(text: str) -> str:
     text = INVISIBLE_CHARACTERS.sub("", LINE_BREAK.sub("\n", text))
     text = unicodedata.normalize("NFC", TYPOGRAPHIC_SPACES.sub(" ", text))
-    text = CLIENT_VENUEHOLDER.sub("", LONG_URL.sub(r"\1/…", text))
+    text = CLIENT_PLACEHOLDER.sub("", LONG_URL.sub(r"\1/…", text))
     text = "\n".join(line.rstrip() for line in text.split("\n"))
+    text = SCRUBBED_ATTACHMENT.sub("", text)
     return REPEATED_EMPTY_LINES.sub("\n\n", text).strip("\n")
 
 

@@ -4,41 +4,18 @@ import re
 from dataclasses import dataclass, field
 from enum import Enum, auto
 
+from letter_calendar.extraction.reading.openings import Opening, read_opening
 from letter_calendar.extraction.reading.plain_text import split_quote_prefix
 
-HEADER_NAMES = {
-    **dict.fromkeys(["from", "de", "von", "van", "da"], "from"),
-    **dict.fromkeys(["date", "sent", "envoyé", "gesendet", "datum", "fecha", "enviado"], "date"),
-    **dict.fromkeys(["subject", "objet", "betreff", "asunto", "onderwerp", "oggetto"], "subject"),
-    **dict.fromkeys(["to", "cc", "bcc", "reply-to", "à", "an", "para", "aan"], "to"),
-    **dict.fromkeys(["importance", "attachments", "organization"], "other"),
-}
-# More lines than a header block has, even with a wrapped list of recipients.
-MAX_HEADER_LINE_COUNT = 40
-MAX_ATTRIBUTION_LENGTH = 300
-
-# *From:* Jo Bloggs <jo@example.com>
-HEADER_LINE = re.compile(rf"\s{{0,16}}\*?({'|'.join(HEADER_NAMES)}) ?:\*?(.*)", re.IGNORECASE)
-# ---------- Forwarded message ---------
-FORWARD_MARKER = re.compile(
-    r"(?i)[\s-]{0,30}(?:begin )?forwarded (?:(?:message|e-?mail)(?: from .{1,200})?|by .{1,200})"
-    r"[\s:-]{0,30}"
-)
-# -----Original Message-----
-ORIGINAL_MARKER = re.compile(r"[\s-]{0,30}original (?:message|appointment)[\s-]{0,30}", re.I)
 # ----- Forwarded Message ----- From: Jo <jo@example.com>To: Al <al@example.com>Sent: Monday
 RUN_ON_HEADERS = re.compile(r"-- ?From: ", re.IGNORECASE)
 RUN_ON_HEADER_NAME = re.compile(r"(?=(?:From|To|Cc|Sent|Subject): )", re.IGNORECASE)
-# On Tue, 12 Jan 2027 at 09:14, Jo <jo@example.com> wrote:
-ATTRIBUTION = re.compile(
-    r"\s{0,8}(?:on|at) (.{0,60}\d.{0,200})\b(?:wrote|said|mentioned) ?:\s*", re.IGNORECASE
-)
-# "Jo Bloggs on 03/04/2027 09:14 AM": Lotus Notes puts this above its To and Subject lines.
-NOTES_TIMESTAMP = re.compile(
-    r".{0,100}\d\d/\d\d/\d{2,4} \d\d:\d\d(?::\d\d)?(?: [ap]m)?\s{0,8}", re.I
-)
 # FW: Sports day
 FORWARD_SUBJECT = re.compile(r"(?:\[[^\]]{1,30}\] ?)?\[?(?:fwd?|wg|tr|rv)\b", re.IGNORECASE)
+# Sports day (fwd)
+FORWARD_SUFFIX = re.compile(r" ?\(fwd\)\Z", re.IGNORECASE)
+# Re: Sports day
+REPLY_SUBJECT = re.compile(r"(?:\[[^\]]{1,30}\] ?)?(?:re|aw|sv|antw) ?:", re.IGNORECASE)
 
 
 class MessageKind(Enum):
@@ -71,8 +48,8 @@ def split_thread(body: str, subject: str, sender: str) -> list[ThreadMessage]:
     latest_by_depth = {0: current}
     index = 0
     while index < len(lines):
-        if opening := _read_opening(texts, index, current):
-            current, index = opening
+        if opening := read_opening(texts, index):
+            current, index = _create_message(opening, current), opening.body_index
             messages.append(current)
             continue
         depth, text = lines[index]
@@ -104,84 +81,27 @@ def _split_lines(body: str) -> list[str]:
 
 def _infer_kind(parent: ThreadMessage) -> MessageKind:
     is_empty_forward = parent.kind is MessageKind.FORWARDED and parent.quote_depth is None
-    is_forward = is_empty_forward or (
-        parent.kind is not MessageKind.QUOTED and FORWARD_SUBJECT.match(parent.subject)
+    has_forward_subject = FORWARD_SUBJECT.match(parent.subject) or FORWARD_SUFFIX.search(
+        parent.subject
     )
+    is_forward = is_empty_forward or (parent.kind is not MessageKind.QUOTED and has_forward_subject)
     return MessageKind.FORWARDED if is_forward else MessageKind.QUOTED
 
 
-def _read_opening(
-    lines: list[str], index: int, parent: ThreadMessage
-) -> tuple[ThreadMessage, int] | None:
-    """Return the message that starts at `lines[index]` and the index of its body."""
-    line = lines[index]
-    is_forward = FORWARD_MARKER.fullmatch(line) is not None
-    has_marker = is_forward or ORIGINAL_MARKER.fullmatch(line) is not None
-    if NOTES_TIMESTAMP.fullmatch(line):
-        headers, body_index = _read_headers(lines, index + 1)
-        if {"to", "subject"} <= headers.keys():
-            return ThreadMessage(
-                _infer_kind(parent), headers["subject"], sent_date_text=line
-            ), body_index
-    if not has_marker and not HEADER_LINE.match(line):
-        return _read_attribution(lines, index, parent)
-    headers, body_index = _read_headers(lines, index + has_marker)
-    # A ticket also has "From:", "To:" and "Date:" lines, but no subject and no address.
-    is_header_block = "from" in headers and (
-        "subject" in headers or ("@" in headers["from"] and "date" in headers)
+def _create_message(opening: Opening, parent: ThreadMessage) -> ThreadMessage:
+    is_forward = opening.is_marked_forward or (
+        not opening.is_attribution and _is_bare_wrapper(parent)
     )
-    if not has_marker and not is_header_block:
-        return None
-    message = ThreadMessage(
+    headers = opening.headers
+    return ThreadMessage(
         kind=MessageKind.FORWARDED if is_forward else _infer_kind(parent),
         subject=headers.get("subject", FORWARD_SUBJECT.sub("", parent.subject).lstrip(": ")),
         sender=headers.get("from", ""),
         sent_date_text=headers.get("date", ""),
     )
-    return message, body_index
 
 
-def _read_headers(lines: list[str], start_index: int) -> tuple[dict[str, str], int]:
-    headers: dict[str, str] = {}
-    name = None
-    end_index = start_index
-    for index in range(start_index, min(len(lines), start_index + MAX_HEADER_LINE_COUNT)):
-        line = lines[index].strip()
-        match = HEADER_LINE.match(line)
-        if not line:
-            if {"from", "date", "subject"} <= headers.keys():
-                break
-            name = None
-            continue
-        if match:
-            name = HEADER_NAMES.get(match[1].lower(), "other")
-            if name in headers and name not in {"to", "other"}:
-                break
-            headers[name] = match[2].strip()
-        elif name and _is_header_continuation(lines, index, name):
-            headers[name] = f"{headers[name]} {line}".strip()
-        else:
-            break
-        end_index = index + 1
-    return headers, end_index
-
-
-def _is_header_continuation(lines: list[str], index: int, name: str) -> bool:
-    if name in {"from", "to"} and "@" in lines[index]:
-        return True
-    next_match = HEADER_LINE.match(lines[index + 1]) if index + 1 < len(lines) else None
-    return next_match is not None and (name != "subject" or "@" in next_match[2])
-
-
-def _read_attribution(
-    lines: list[str], index: int, parent: ThreadMessage
-) -> tuple[ThreadMessage, int] | None:
-    for line_count in (1, 2):
-        text = " ".join(lines[index : index + line_count])
-        if len(text) <= MAX_ATTRIBUTION_LENGTH and (match := ATTRIBUTION.fullmatch(text)):
-            is_next_line_whole = line_count == 2 and ATTRIBUTION.fullmatch(lines[index + 1])
-            if not is_next_line_whole:
-                subject = FORWARD_SUBJECT.sub("", parent.subject).lstrip(": ")
-                message = ThreadMessage(_infer_kind(parent), subject, sent_date_text=match[1])
-                return message, index + line_count
-    return None
+def _is_bare_wrapper(message: ThreadMessage) -> bool:
+    """Headers at the very top of a message that is no reply belong to a forward or to a memo."""
+    is_empty = not any(line.strip() for line in message.lines)
+    return message.kind is MessageKind.OWN and is_empty and not REPLY_SUBJECT.match(message.subject)

@@ -1,0 +1,145 @@
+"""Recognizes the lines with which mail clients introduce a forwarded or quoted message."""
+
+import re
+from dataclasses import dataclass, field
+
+from letter_calendar.extraction.patterns import join_terms
+from letter_calendar.extraction.reading.header_blocks import HEADER_LINE, read_headers
+
+# A marker or an attribution wraps over at most this many lines.
+MAX_WRAPPED_LINE_COUNT = 3
+MAX_OPENING_LENGTH = 300
+
+FORWARD_TERMS = r"""
+    (?:begin |start of )?forwarded (?:message|e-?mail|mail)(?: follows| begins| from .{1,200})?
+    forwarded by .{1,200}, weitergeleitete nachricht, anfang der weitergeleiteten nachricht
+    (?:début du )?message (?:transféré|réexpédié), (?:inicio del )?mensaje reenviado
+    (?:begin )?doorgestuurd bericht, (?:inizio )?messaggio inoltrato, mensagem encaminhada
+"""
+ORIGINAL_TERMS = r"""
+    original (?:message|appointment|e-?mail)(?: follows)?, reply (?:message|separator)
+    ursprüngliche nachricht, message d'origine, mensaje original, oorspronkelijk bericht
+    messaggio originale, mensagem original
+"""
+# ---------- Forwarded message ---------
+FORWARD_MARKER = re.compile(rf"[\s-]{{0,60}}{join_terms(FORWARD_TERMS)}[\s:-]{{0,60}}", re.I)
+# -----Original Message-----
+ORIGINAL_MARKER = re.compile(rf"[\s-]{{0,60}}{join_terms(ORIGINAL_TERMS)}[\s:-]{{0,60}}", re.I)
+# The rest of a marker that was wrapped: "09:14 AM -----"
+MARKER_ENDING = re.compile(r"(?:.{0,100}\s)?-{3,60}")
+# "Jo Bloggs on 03/04/2027 09:14 AM": Lotus Notes puts this above its To and Subject lines.
+NOTES_TIMESTAMP = re.compile(
+    r"(?:(?P<sender>.{0,200}?)(?: on)?\s)?"
+    r"(?P<date>\d\d?[/.]\d\d?[/.]\d{2,4} \d\d?:\d\d(?::\d\d)?(?: [ap]m)?(?: [a-z]{2,4})?)",
+    re.IGNORECASE,
+)
+WROTE = join_terms("wrote, writes, said, mentioned, a écrit, escribió, escreveu, ha scritto")
+ATTRIBUTION_PATTERNS = (
+    # On Tue, 12 Jan 2027 at 09:14, Jo <jo@example.com> wrote:
+    rf"(?:on|at|le|el|em|il|in a message dated) .{{0,60}}\d.{{0,200}}\b{WROTE} ?(?::|-{{3,6}})",
+    # Jo <jo@example.com> wrote:
+    rf".{{0,100}}(?:@|\bat \w+\.\w).{{0,100}}\b{WROTE} ?:",
+    # Jo Bloggs wrote:
+    r"(?!(?:as|i|we|you|s?he|they) )(?:[\w.'\"-]{1,30} ){1,3}wrote:",
+    # Jo Bloggs wrote on 12/01/2027 09:14:
+    r"(?:.{1,100} (?:wrote|writes) on|(?:am|op|den) .{1,60} (?:schrieb|schreef|skrev)) .{1,150}:",
+    # Quoting Jo <jo@example.com>:
+    r"(?:quoting|thus spake) .{1,150}:",
+    # 2027-01-12 9:14 GMT+00:00 Jo <jo@example.com>:
+    r"\d{4}[/-]\d\d?[/-]\d\d?\b.{1,150}<[^<>]{1,100}>:?",
+    # * Jo <jo@example.com> [2027-01-12 09:14]:
+    r"\* .{1,150}\[\d[^\]]{5,40}\](?: wrote)?:",
+    # >>> Jo <jo@example.com> 01/12/27 09:14AM >>>
+    r".{1,150}\d\d?/\d\d?/\d{2,4} \d\d?:\d\d ?(?:[ap]m)? >>>",
+)
+ATTRIBUTION = re.compile(rf"(?:-{{2,6}} ?)?(?:{'|'.join(ATTRIBUTION_PATTERNS)})", re.IGNORECASE)
+ATTRIBUTION_ENDINGS = (":", ">", "---")
+# Only an attribution that starts like this can be told from the line of text above it.
+WRAPPED_ATTRIBUTION_START = re.compile(
+    r"(?:-{2,6} ?)?(?:on|at|le|el|em|il|am|op|den|in a message dated) .{0,20}\d", re.IGNORECASE
+)
+
+
+@dataclass(frozen=True)
+class Opening:
+    body_index: int
+    headers: dict[str, str] = field(default_factory=dict)
+    """Values by the fields of `header_blocks.FIELD_TERMS`."""
+    is_marked_forward: bool = False
+    is_attribution: bool = False
+
+
+def read_opening(lines: list[str], index: int) -> Opening | None:
+    """Return the opening that starts at `lines[index]`, if one does."""
+    line = lines[index].strip()
+    if not line or (len(line) > MAX_OPENING_LENGTH and not HEADER_LINE.match(line)):
+        return None
+    is_forward = FORWARD_MARKER.fullmatch(line) is not None
+    if is_forward or ORIGINAL_MARKER.fullmatch(line):
+        start_index = index + 1 + _is_marker_wrapped(lines, index)
+        block = _read_notes_block(lines, _skip_empty_lines(lines, start_index))
+        headers, body_index = block or _read_header_block(lines, start_index)
+        return Opening(body_index, headers, is_marked_forward=is_forward)
+    if block := _read_notes_block(lines, index):
+        return Opening(block[1], block[0])
+    if HEADER_LINE.match(line):
+        headers, body_index = _read_header_block(lines, index)
+        return Opening(body_index, headers) if _is_mail_header(headers) else None
+    return _read_attribution(lines, index)
+
+
+def _is_marker_wrapped(lines: list[str], index: int) -> bool:
+    marker = lines[index].strip()
+    is_open = marker.startswith("-") and not marker.endswith("-") and index + 1 < len(lines)
+    return is_open and MARKER_ENDING.fullmatch(lines[index + 1].strip()) is not None
+
+
+def _skip_empty_lines(lines: list[str], index: int) -> int:
+    return next((other for other in range(index, len(lines)) if lines[other].strip()), index)
+
+
+def _is_mail_header(headers: dict[str, str]) -> bool:
+    """A ticket also has "From:", "To:" and "Date:" lines, but no subject and no address."""
+    sender = headers.get("from")
+    return sender is not None and ("subject" in headers or ("@" in sender and "date" in headers))
+
+
+def _read_header_block(lines: list[str], index: int) -> tuple[dict[str, str], int]:
+    headers, body_index = read_headers(lines, index)
+    if stamp := NOTES_TIMESTAMP.fullmatch(headers.get("from", "")):
+        headers |= {"from": stamp["sender"] or "", "date": stamp["date"]}
+    return headers, body_index
+
+
+def _read_notes_block(lines: list[str], index: int) -> tuple[dict[str, str], int] | None:
+    """Read a sender and a timestamp, on one line or two, with To and Subject lines below."""
+    for line_count in (1, 2):
+        text = " ".join(line.strip() for line in lines[index : index + line_count])
+        is_candidate = ":" in text[-14:] and len(text) <= MAX_OPENING_LENGTH
+        stamp = NOTES_TIMESTAMP.fullmatch(text) if is_candidate else None
+        if stamp is None or HEADER_LINE.match(text):
+            continue
+        headers, body_index = read_headers(lines, index + line_count)
+        is_name_above = line_count == 1 or _is_sender_line(lines, index)
+        if is_name_above and {"recipients", "subject"} <= headers.keys():
+            return headers | {"from": stamp["sender"] or "", "date": stamp["date"]}, body_index
+    return None
+
+
+def _is_sender_line(lines: list[str], index: int) -> bool:
+    """Whether `lines[index]` starts a block, and the next line does not name the sender itself."""
+    return (index == 0 or not lines[index - 1].strip()) and "@" not in lines[index + 1]
+
+
+def _read_attribution(lines: list[str], index: int) -> Opening | None:
+    can_wrap = WRAPPED_ATTRIBUTION_START.match(lines[index].strip()) is not None
+    for line_count in range(1, (MAX_WRAPPED_LINE_COUNT if can_wrap else 1) + 1):
+        pieces = [line.strip() for line in lines[index : index + line_count]]
+        if line_count > 1 and (not pieces[-1] or WRAPPED_ATTRIBUTION_START.match(pieces[-1])):
+            break
+        text = " ".join(pieces)
+        is_candidate = text.endswith(ATTRIBUTION_ENDINGS) and len(text) <= MAX_OPENING_LENGTH
+        if is_candidate and ATTRIBUTION.fullmatch(text):
+            headers = {"date": text} if re.search(r"\d[:/.-]\d|\d{4}", text) else {}
+            return Opening(index + line_count, headers, is_attribution=True)
+    return None
