@@ -1,1 +1,1 @@
-"""Finds and scores the candidates for an event's location. None is ever a guess."""
+"""Lists the candidates for an event's location, scores their features and chooses one."""

@@ -1,34 +1,20 @@
-"""A candidate for an event's location, and the scale on which candidates are scored."""
+"""A candidate for an event's location, and the location that is chosen."""
 
 import re
+from collections.abc import Mapping
 from dataclasses import dataclass
 
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import restore_case
+from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.types import TextSpan
 
 MAX_LOCATION_LENGTH = 150
+# A location with a lower `score` is shown, and its event is held.
+CONFIDENT_SCORE = 2.0
+NAME_SCORE = CONFIDENT_SCORE
 
-# How strongly each kind of evidence says that a text is the event's place.
-LABELLED_SCORE = 11.0
-"""The value of "Where:"."""
-VENUE_SCORE = 9.0
-"""A name with a venue noun, or an address."""
-ROOM_CODE_SCORE = 8.5
-ONLINE_SCORE = 7.5
-NAME_SCORE = 7.0
-"""A name that is only capitalized: "at Slow Loris"."""
-PREMISES_SCORE = 5.25
-"""The business that a booking is with."""
-VAGUE_SCORE = 5.0
-"""A town, or a bare "at home"."""
-
-# A location that scores less is shown, and its event is held.
-CONFIDENT_SCORE = 5.1
-# A candidate that scores less is more likely some other place that the item mentions.
-MIN_SCORE = 3.0
-
-LINE_OR_CELL_BREAK = re.compile(r",?[\n\t]+ *")
+LINE_OR_CELL_BREAK = re.compile(r",?[\n\t]+ *| [|•·] ")
 
 
 @dataclass(frozen=True)
@@ -36,6 +22,7 @@ class Location:
     text: str
     span: TextSpan | None
     score: float
+    """The margin over all other candidates together, as the base-2 logarithm of the odds."""
 
     @property
     def is_confident(self) -> bool:
@@ -47,13 +34,31 @@ class Location:
         return self.text.split(",")[0]
 
 
-@dataclass(frozen=True)
-class ScoredName:
-    name: Excerpt
-    score: float
+@dataclass(frozen=True, eq=False)
+class Candidate:
+    text: str
+    excerpt: Excerpt | None
+    """None for the sender's name."""
+    features: frozenset[Feature]
+
+    @property
+    def score(self) -> float:
+        return sum(feature.points for feature in self.features)
+
+    def has_any(self, *features: Feature) -> bool:
+        return not self.features.isdisjoint(features)
+
+
+def select_features(conditions: Mapping[Feature, object]) -> frozenset[Feature]:
+    """Return the features whose condition is truthy."""
+    return frozenset(feature for feature, condition in conditions.items() if condition)
 
 
 def create_location(venue: Excerpt, score: float) -> Location:
+    return Location(format_venue(venue), venue.span, score)
+
+
+def format_venue(venue: Excerpt) -> str:
     """Write `venue` on one line, with commas where it has line breaks or cells."""
     bounds = [
         venue.start,
@@ -61,12 +66,13 @@ def create_location(venue: Excerpt, score: float) -> Location:
         venue.end,
     ]
     lines = [
-        venue.slice(start, end).original
+        restore_case(original) if original.isupper() else original
         for start, end in zip(bounds[::2], bounds[1::2], strict=True)
+        if (original := venue.slice(start, end).original)
     ]
-    text = ", ".join(filter(None, lines))
+    text = ", ".join(lines)
     if len(text) > MAX_LOCATION_LENGTH:
         text = text[:MAX_LOCATION_LENGTH].rsplit(" ", 1)[0].rstrip(",")
     if text.count("(") > text.count(")"):
         text += ")"
-    return Location(restore_case(text), venue.span, score)
+    return restore_case(text)

@@ -2,41 +2,147 @@
 
 import re
 
-from letter_calendar.extraction.patterns import compile_terms
+from letter_calendar.extraction.patterns import compile_terms, join_terms
 
+# The words that end just before the preposition of an event's place: "will be held", "meet".
+STATEMENT_BEFORE = re.compile(
+    r"\b"
+    + join_terms(r"""
+        held, hosted, hosting, (?:takes?|taking) place, happening, located, based, situated, staged
+        meet(?:s|ing)?(?: up| us| me| you)?, gather(?:s|ing)?, assemble, convenes?, report, be, is
+        (?:see|seeing|join|find|welcome|welcoming) (?:you|us|me)(?: all)?, are, \w+'re, it's, still
+        come(?: along| over| round| down)?, attend, booked(?: in| us in)?, reserved, table(?: for \w+)?
+        appointment, reservation, booking, stay, playing, play, live, moved?, relocated, now, back
+    """)
+    + r" \Z"
+)
+# The words before a place that has no preposition: "the venue is", "I have booked".
+NAMING_BEFORE = re.compile(
+    r"\b"
+    + join_terms(r"""
+        (?:venue|address|location|place|cent(?:re|er)|room|point|spot|site|ours) (?:is|will be)(?: now)?
+        booked, reserved, hired, got, visit, visiting, takes over, still, we're, it's, attend, using
+    """)
+    + r":? \Z"
+)
+TRIP_BEFORE = re.compile(
+    r"\b(?:trip|visit|excursion|going|go|outing|off|travel\w*|walk\w*|head\w*|taking [\w ]{1,20}) \Z"
+)
+DEPARTURE_BEFORE = re.compile(
+    r"(?:[\x01\x02],?|\b(?:leav|depart|start|set|sail|run|collect|pick)\w*(?: off| up)?) \Z"
+)
 # Before a place, these send the reader there for something else: "Tickets are on sale at".
 SIDE_ERRAND = compile_terms(r"""
     park(?:ing)? (?:is|at|in|on), parking, tickets? (?:\w+ )?(?:from|on sale|sold), available
-    hand(?:ed)?, return(?:ed)?, donations?, forms?, contact, e-?mail, call, phone, ring, pay
-    sign up, afterwards, followed by, refreshments, questions, enquiries, lost property, posted
-    left, bring
+    hand(?:ed)?, return(?:ed)?, donations?, forms?, contact, e-?mail, call, phone, ring, pay, buy
+    sign up, refreshments, questions, enquiries, lost property, posted, left, bring, send, mail
+    write, cheques?, checks, payable, purchased?, register, rsvp, sheet, list, proceeds, in aid of
+    benefit(?:s|ing)?, support(?:s|ing)?, sponsored, funded, thanks? to, let \w+ know, tell, ask
 """)
-TRIP_BEFORE = re.compile(r"(?:trip|visit|excursion|going|outing) to (?:the )?\Z")
-DEPARTURE_BEFORE = re.compile(r"\x02 from (?:the )?\Z")
-# The words before the place in "at 7pm in our loft" and "is at my place".
-FAMILIAR_BEFORE = re.compile(r"(?:\x02 (?:at|in) the|(?:[\x01\x02] in|\bat) (?:our|my)) \Z")
+# Before a place, these make it that of an earlier, a later or a fallback plan.
+OTHER_PLAN_BEFORE = compile_terms(r"""
+    rather than, instead of, not, no longer, afterwards?, followed by, after that, then, later
+    beforehand, previously, originally, usually, normally, last (?:year|time|week|month), was, were
+    (?:moved|changed|relocated) from, if, in case of, in the event of, overflow, after-?party
+""")
+OTHER_PLAN_AFTER = re.compile(
+    r" (?:afterwards?|after\b(?! \w)|beforehand|if\b|last (?:year|time|week)"
+    r"|(?:is|are|was|will be) (?:closed|unavailable|being|not|booked|full|shut|out of))"
+)
+# Before a name, these make it a person's employer: "a professor at", "works in".
+AFFILIATION_BEFORE = compile_terms(r"""
+    professor, prof, lecturer, researcher, scientist, fellow, director, manager, founder, president
+    ceo, cto, chair, head, dean, curator, editor, graduate, student, candidate, phd, degree, faculty
+    works?, worked, working, studied, teaches, taught, joined, author, speaker
+""")
+PERSON_NAME = re.compile(
+    r"(?:dr|mr|mrs|ms|mx|miss|prof|professor|revd?|fr|father|sir|cllr|coach|nurse|pastor|rabbi)\b"
+    r"|(?:md|do|dds|dmd|dvm|dpt|pta?|rn|np|pa-c|od|phd|lcsw|mba|esq|cpa|jr|sr)\Z"
+)
+COMPANY_SUFFIX = compile_terms(r"""
+    ltd, limited, inc, llc, llp, plc, pty, gmbh, corp, corporation, p\.?o\.? box, registered
+""")
+ORGANIZATION_NOUN = compile_terms(r"""
+    team, committee, council, association, society, trust, board, group, services, pta, pto, ptfa
+    friends, league, federation, network, alliance, company, band, orchestra, choir, press, news
+""")
+# What a booking includes, in the words of a place: "Double room", "Row F", "first pitch".
+BOOKED_ITEM = compile_terms(r"""
+    (?:king|queen|double|twin|single|family|standard|deluxe|superior|guest|club) (?:room|bed|suite)
+    seats?, row \w\w?, section \w+, coach \w, berth, stalls, balcony, first pitch, gates? (?:open|close)s?
+    \w+[ -]course, (?:shared|google|hard|test|food|blood|toy|coat|book) drive, a lot, of course
+    (?:waiting|chat|breakout) rooms?, (?:help|call|resource|preference) cent(?:re|er), (?:app|play) store
+""")
+
 BOOKING_WORDS = compile_terms(r"""
-    appointments?, appt, booked, booking, reservation, table, check-in
-    reminder (?:of|about|that) your
+    appointments?, appt, booked, booking, reservations?, reserved, table, check-in, check-?up
+    reminder (?:of|about|that) your, (?:is|are) (?:scheduled|confirmed|due), your visit, see you
+    drop[ -]off, (?:please )?arrive, pencill?ed, your (?:\w+ )?(?:class|lesson|session|tickets?)
 """)
 # A booking that does not take place at the sender's premises.
 OFF_PREMISES_WORDS = compile_terms(r"""
-    engineer, technician, deliver\w*, your (?:home|property)
-    (?:video|phone|telephone) (?:call|consultation|appointment)
+    engineer, technician, installer, surveyor, plumber, electrician, driver, courier, crew, parcel
+    deliver(?:y|ed|ing)?, your (?:home|property|address|apartment|flat|unit|house), outage, meter
+    (?:video|phone|telephone|conference) (?:call|consultation|appointment|visit|session|interview)
+    webinar, flight, airlines?, airways, trains?, boarding, (?:will|we'll) (?:call|ring|phone) you
 """)
+# The desk that sends an organization's mail: the "Bookings" of "Larch Dental Bookings".
+SENDER_SUFFIX = re.compile(
+    r"(?: (?:office|team|reception|bookings?|reservations|appointments|reminders|admin|events"
+    r"|tickets|box|front desk|news|newsletter|notifications|scheduling|website|ltd|inc|llc))+\Z"
+    r"| via .*| [(|].*",
+    re.IGNORECASE,
+)
+
 # An event that needs no location.
 REMOTE_EVENT = compile_terms(r"""
     (?<!please )(?<!or )calls?(?! (?:us|the|\d|\x00|me|our)), webinar, virtual(?:ly)?, video
     online (?:event|meeting|session|course), livestream, dial[ -]in, (?:the|join|joining) link
 """)
-ONLINE_VENUE = compile_terms(r"""
-    zoom, (?:microsoft|ms) teams, (?<=on )teams, (?<=via )teams, google meet, webex, skype
+# Each platform's name, with its spellings in text and its host names.
+PLATFORM_TERMS = {
+    "Zoom": r"zoom(?! in| out)",
+    "Microsoft Teams": r"(?:microsoft|ms) teams, (?:on|via|over) teams, teams (?:meeting|call|link)"
+    r", teams\.(?:microsoft|live|example)",
+    "Google Meet": r"google (?:meets?|hangouts?), meet\.google, (?:on|via) meet",
+    "Webex": "webex",
+    "Skype": "skype",
+    "GoToMeeting": "go ?to ?meeting",
+    "GoToWebinar": "go ?to ?webinar",
+    "Jitsi": r"jitsi, meet\.jit\.si",
+    "BigBlueButton": "big ?blue ?button",
+    "BlueJeans": "bluejeans",
+    "Whereby": r"whereby\.com",
+    "Crowdcast": "crowdcast",
+    "FaceTime": "facetime",
+    "Discord": "(?:on|via|in) (?:our |the )?discord",
+    "Twitch": r"on twitch, twitch\.tv",
+    "YouTube": "youtube live, (?:live|stream|streamed|streaming) on (?:our )?youtube",
+    "Facebook Live": "facebook live",
+    "Instagram Live": "(?:instagram|ig) live",
+    "IRC": "irc, freenode, libera\\.chat",
+}
+# Wording that puts the event itself online, unlike "book online".
+ONLINE_EVENT = compile_terms(r"""
+    webinars?, webcast, live[ -]?stream(?:ed|ing)?, telehealth, telemedicine, video[ -]?conferenc\w+
+    virtual(?:ly)?, video (?:call|visit|session|appointment|consultation|meeting|interview|link|chat)
+    (?:held|place|meet|meeting|live|is|be|are|us|join|attend|fully|entirely|moved?|run) (?:online|remotely)
+    online (?:\w+ )?(?:event|meeting|session|course|class|seminar|workshop|talk|lecture|party|only)s?
+    online (?:\w+ )?(?:appointment|conference|training|quiz|interview|meetup|lesson|q&a|forum|panel)s?
+    (?:by|via|over) video
 """)
+ONLINE_WORD = compile_terms("online, on-line")
+JOINING_WORDS = compile_terms("join, joining, link, meeting id, passcode, watch, tune in, log ?in")
+# An online option beside a physical venue.
+ONLINE_OPTION = compile_terms(r"""
+    also, hybrid, in[ -]person, can't, cannot, unable, if, those, recording, recorded, or
+""")
+
 # Labels that give the whole place, unlike "Room" or "Department".
-WHOLE_VENUE_LABEL = re.compile(r"where|location|venue|address|place|point")
+WHOLE_VENUE_LABEL = re.compile(r"where|location|venue|address|place|point|meet|deliver")
 # Values of a place's label that name no place: "TBC", "Dr Malik", "King room, 2 adults".
 NON_VENUE_VALUE = re.compile(
-    r"(?:tb[acd]|n/a|none|to be \w+|home|away|see below|online)\Z"
+    r"(?:tb[acd]|n/a|none|to be \w+|home|away|see (?:below|above)|online|virtual|remote)\Z"
     r"|(?:dr|mr|mrs|ms|miss|prof)\b[^,]*\Z"
     r"|.{0,40}\b(?:\d adults?|(?:king|queen|double|twin) (?:room|bed))"
 )
@@ -44,3 +150,4 @@ NON_VENUE_VALUE = re.compile(
 ADDRESSEE = re.compile(
     r"(?:(?:mr|mrs|ms|miss)\b[^\n,]{1,40}|(?:the )?\w+ (?:family|household|residents?))\n"
 )
+SAME_VENUE = compile_terms(r"same (?:place|venue|location|room|address|spot)")

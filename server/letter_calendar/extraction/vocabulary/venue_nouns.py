@@ -7,75 +7,129 @@ from letter_calendar.extraction.patterns import compile_terms, join_terms
 # Businesses that customers go to, so a booking with one takes place there.
 PREMISES_NOUNS = r"""
     clinic, surgery, practice, hospital, infirmary, dental, dentistry, dentists?, orthodontics
-    medical, health, healthcare, imaging, pediatrics, physio, physiotherapy, therapy, opticians?
+    medical, health, healthcare, imaging, pa?ediatrics, physio, physiotherapy, therapy, opticians?
     optometry, vets?, veterinary, pharmacy, sal[oó]n, spa, barbers?, garage, motors, autos?
-    studios?, restaurant, bistro, brasserie, trattoria, taverna, osteria, grill, kitchen, caf[eé]
-    hotel, inn, lodge, resort
+    studios?, restaurant, bistro, brasserie, trattoria, taverna, osteria, grille?, kitchen, caf[eé]
+    hotel, inn, lodge, resort, endodontics, periodontics, chiropractic, optometrists?, eyecare
+    hospice, barbershop, hairdressers?, automotive, dealership, showroom, kennels, cattery
+    ristorante, cantina, taqueria, steakhouse, smokehouse, chophouse, eatery, tea ?rooms?, deli
+    gastropub, guest ?house, b&b, distillery
 """
-INDOOR_NOUNS = r"""
-    halls?, rm, (?!g|mush|b)[a-z]*rooms?, boardroom, ballroom, cent(?:re|er), building, block, wing
-    suites?, floor, unit, department, dept, ward, offices?, hq, headquarters, lobby, foyer, atrium
-    lounge, annexe?, chambers?, courthouse, guildhall, library, museum, gallery, cinema
-    theat(?:re|er), auditorium, playhouse, arena, coliseum, pavilion, hut, barn, hub, shed, tower
-    school, academy, college, university, campus, institute, elementary, primary, nursery, preschool
-    cafeteria, canteen, refectory, gym, gymnasium, fieldhouse, labs?, laborator(?:y|ies), bldg
-    makerspace, dojo, church, chapel, cathedral, abbey, minster, basilica, priory, temple, synagogue
-    mosque, gurdwara, congregation, sanctuary, undercroft, crypt, vestry, rectory, crematorium
-    parish, house, home, manor, castle, palace, villa, cottage, cabin, hostel, motel, clubhouse
-    boathouse, club, complex, aquarium, observatory, planetarium, conservatory, winery, brewery, pub
-    (?<!cash )(?<!open )bar, tavern, arms, taproom, diner, pizzeria, bakery, shop, store, mall
-    station, airport, terminal, depot, mill, warehouse, ymca, legion, exchange, venue, rink, pool
-    baths, velodrome, sportsplex, lanes
+# Parts of a site. Without the site's name, one of these is ambiguous.
+ROOM_NOUNS = r"""
+    halls?, rm, (?!g|mush|b)[a-z]*rooms?, boardroom, ballroom, bandroom, block, wing, suites?, floor
+    unit, ward, lobby, foyer, atrium, lounge, annexe?, chambers?, auditorium, cafeteria, canteen
+    refectory, gym, gymnasium, labs?, laborator(?:y|ies), sanctuary, undercroft, crypt, vestry
+    playground, quad, quadrangle, courtyard, schoolyard, commons, parlou?r, basement, mezzanine
+    narthex, nave, cloisters?, cafetorium, verandah?, concourse, rotunda, blacktop, outpatients
+    library, chapel, oval, mpr, muga
+"""
+BUILDING_NOUNS = r"""
+    cent(?:re|er), ctr, building, bldg, department, dept, offices?, hq, headquarters, courthouse
+    guildhall, museum, galler(?:y|ies), cinemas?, theat(?:re|er), playhouse, arena, coliseum
+    pavilion, hut, barn, hub, shed, towers?, school, academy, college, university, campus, institute
+    elementary, primary, secondary, nursery, pre-?school, fieldhouse, makerspace, hackerspace, dojo
+    church, cathedral, abbey, minster, basilica, priory, temple, synagogue, shul, mosque, masjid
+    gurdwara, mandir, marae, congregation, rectory, vicarage, presbytery, manse, convent, monastery
+    friary, kirk, tabernacle, shrine, crematorium, parish, house, home, manor, castle, palace, villa
+    cottage, cabin, chalet, mansion, ch[aâ]teau, hostel, motel, clubhouse, boathouse, club, complex
+    aquarium, observatory, planetarium, conservatory, conservatoire, winery, brewery, brewhouse
+    brewpub, pub, (?<!cash )(?<!open )bar, tavern, saloon, arms, taproom, taphouse, alehouse, diner
+    pizzeria, bakery, coffee ?house, roastery, shop, store, bookshop, bookstore, supermarket, mall
+    station, airport, terminal, depot, mill, warehouse, hangar, ymca, ywca, legion, vfw, rsl, jcc
+    exchange, venue, rink, pool, baths, natatorium, velodrome, sportsplex, lanes, ballpark, armory
+    firehouse, schoolhouse, farmhouse, meetinghouse, lighthouse, greenhouse, roundhouse, nightclub
+    picturehouse, multiplex, cineplex, hippodrome, odeon, palladium, dome, casino, embassy
+    consulate, capitol, seminary, polytechnic, barracks, loft, marquee, apartments?, residence
+    students?'? union
 """
 OUTDOOR_NOUNS = r"""
-    playground, quad, courtyard, yard, backyard, patio, rooftop, lawn, terrace, cemetery, estate
-    farm, parks?, gardens?, green, common, fields?, grounds?, rec, oval, pitch, pitches, courts?
-    track, lido, course, diamond, astro, turf, stadium, amphitheat(?:re|er), bowl, beach, lake, pier
-    harbou?r, marina, quay, wharf, reserve, woods?, forest, meadows?, hill, trail, trailhead, zoo
-    campsite, campground, vineyard, market, plaza, square, car ?park, bridge, lot, entrance, gates?
-    memorial, bandstand, racecourse, showgrounds?, fairgrounds?, allotments?, orchard, ranch
-    arboretum, shelter, paddock, stables
+    yard, backyard, patio, rooftop, lawn, terrace, cemetery, churchyard, estate, farm, parks?
+    gardens?, green, common, fields?, grounds?, rec, pitch, pitches, courts?, track, lido, course
+    diamond, astro, astroturf, turf, stadium, amphitheat(?:re|er), bowl, beach, lake, pier, jetty
+    harbou?r, marina, quay, wharf, docks?, slipway, boat ramp, boardwalk, promenade, seafront
+    waterfront, foreshore, reserve, preserve, reservoir, wetlands?, pond, woods?, woodlands?, forest
+    meadows?, hill, heath, trail, trailhead, towpath, zoo, campsite, campground, vineyards?, market
+    plaza, piazza, square, precinct, car ?park, bridge, footbridge, lot, entrance, gates?, memorial
+    monument, fountain, bandstand, bandshell, gazebo, racecourse, racetrack, raceway, speedway
+    showgrounds?, fairgrounds?, allotments?, orchard, ranch, homestead, arboretum, shelter, paddock
+    stables, airfield, aerodrome, skatepark, ballfield, bus stop, lay-?by
+"""
+# Often the last word of a venue's name, but as often that of something else.
+WEAK_VENUE_NOUNS = r"""
+    high, middle, junior, juniors, infants, grammar, prep, montessori, kindergarten, daycare, hs, ms
+    methodist, baptist, lutheran, presbyterian, episcopal, anglican, catholic, uniting, reformed
+    rfc, fc, cc, afc, gaa, post, union, guild, forum, space, place, point, corner, stage, deck, area
+    zone, site, base, camp, village, island, bay, river, creek, falls, springs, valley, canyon, peak
+    mountain, ridge, downs, links, range, circuit, alley, cellars?, vaults?, attic, den, factory
+    foundry, works, forge, port, landing, junction, crossing, steps, statue, flagpole, tent, porch
+    reception, desk, level, branch, facility, screen, books, records, brewing, coffee, pizza, sushi
+    bbq, hardware, fitness, leisure, aquatics?, wellness, rehab, beauty, hair, nails, tyres?, tires?
+    grooming, care, \w+ology, orthopa?edics?, maternity, counsell?ing, flat, apt, condo, upstairs
+    downstairs, hilton, marriott, hyatt, sheraton, westin, radisson, novotel, ibis, travelodge
+    regency, starbucks, costa, tesco, sainsbury's, asda, waitrose, walmart, costco, bunnings, ikea
 """
 STREET = join_terms(r"""
-    street, st, road, rd, avenue, ave, lane, ln, drive, dr, way, close, crescent, cres, terrace
+    street, st, road, rd, avenue, ave, av, lane, ln, drive, dr, way, close, crescent, cres, terrace
     place, pl, court, ct, boulevard, blvd, parkway, pkwy, highway, hwy, row(?! \w\b), square, sq
-    circle, gardens, grove, hill, parade, pde, walk, mews, yard, approach, rise, plaza, trail, trl
-    quay, broadway, esplanade, pike, loop, view, green, park, wharf, end, vale, gate, tce
+    circle, cir, gardens, grove, hill, parade, pde, walk, mews, yard, approach, rise, plaza, trail
+    trl, quay, broadway, esplanade, pike, turnpike, freeway, expressway, loop, view, green, park
+    wharf, end, vale, gate, tce, alley, causeway, embankment, viaduct, promenade, circus, croft
+    heights, ridge, crossing, wynd, brae, strand, bypass
 """)
 
-VENUE_NOUN = compile_terms(PREMISES_NOUNS + INDOOR_NOUNS + OUTDOOR_NOUNS)
+VENUE_NOUN = compile_terms(PREMISES_NOUNS + ROOM_NOUNS + BUILDING_NOUNS + OUTDOOR_NOUNS)
+WEAK_VENUE_NOUN = compile_terms(WEAK_VENUE_NOUNS)
+PREMISES_NOUN = compile_terms(PREMISES_NOUNS)
+ROOM_NOUN = compile_terms(ROOM_NOUNS + "studio, theat(?:re|er), screen, level, clinic, reception")
 # On a line of its own, this is as often a speaker's affiliation or a letterhead as the venue.
 INSTITUTION = compile_terms("university, college, institute, department, dept, foundation")
 # With one of these, an institution's name is a venue: "Oak College, Room 4".
-CAMPUS_SITE = compile_terms(r"""
-    hall, room, theat(?:re|er), auditorium, cent(?:re|er), building, library, campus, chapel, gym
+CAMPUS_SITE = compile_terms(ROOM_NOUNS + "theat(?:re|er), cent(?:re|er), building, campus")
+# Organizations that hold events in rooms of their own.
+SITE_NOUN = compile_terms(
+    PREMISES_NOUNS
+    + r"""
+    school, academy, college, elementary, primary, secondary, high, middle, grammar, nursery, ns
+    pre-?school, kindergarten, montessori, church, cathedral, parish, chapel, synagogue, temple
+    mosque, library, museum, gallery, theat(?:re|er), cinemas?, cent(?:re|er), ymca, maternity
+"""
+)
+# Where people go to pay, ask, sign in or park.
+SERVICE_POINT = compile_terms(r"""
+    office, reception, desk, shop, store, car ?park, parking, lot, entrance, gates?, station, bar
+    kitchen, toilets?, restrooms?, cloakroom, waiting room, changing rooms?, locker rooms?
 """)
-PREMISES_NOUN = compile_terms(PREMISES_NOUNS)
 # With no name beside them, these are too vague to be sure of: "in school", "at home".
 VAGUE_VENUE = re.compile(
     join_terms(r"""
         school, home, offices?, rooms?, club, course, practice, venue, building, store, shop, house
         health, nursery, gates?, entrance, cent(?:re|er), department, unit, (?:top |ground )?floor
         therapy, market, medical, green, lot, common, exchange, track, block, reserve, college
-        classrooms?, surgery, clinic, bar, hospital, primary
+        classrooms?, surgery, clinic, bar, hospital, primary, secondary, apartments?, residence
     """)
 )
-# 18 Mercer Row
+# St Anne's, All Saints, Our Lady of Lourdes
+DEDICATION = compile_terms(r"""
+    (?:st\.?|saint) [a-z']+, all (?:saints|souls|hallows), holy \w+, sacred heart, lady of, trinity
+""")
+# 18 Mercer Row, 1910 Route 9
 STREET_ADDRESS = re.compile(
-    r"(?<![\w.:])\d{1,5}[a-z]?(?:[/-]\d{1,4})?,? (?!x )(?P<name>(?:[\w'.-]{1,20} ){1,3})"
-    rf"{STREET}\b"
+    r"(?<![\w.:])\d{1,5}[a-z]?(?:[/-]\d{1,4})?,? (?!x )"
+    rf"(?:(?P<name>(?:[\w'.-]{{1,20}} ){{1,3}}){STREET}|broadway|(?:route|highway|hwy) \d+|rue \w+)\b"
 )
 # Kiln Lane
 STREET_NAME = re.compile(
-    r"\w (?:street|st|road|rd|avenue|ave|lane|drive|boulevard|blvd|way|crescent)\b"
+    r"\w (?:street|st|road|rd|avenue|ave|lane|drive|boulevard|blvd|way|crescent|parkway|highway)\b"
 )
 # PO Box 12, SW1A 1AA, K1A 0B1, NY 10001, NSW 2000
 POSTAL_CODE = re.compile(
     r"\b(?:p\.?o\.? box \d+|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}|[a-z]\d[a-z] \d[a-z]\d|[a-z]{2} \d{5}"
     r"|(?:nsw|vic|qld|wa|sa|tas|act|nt) \d{4})\b"
 )
-# E19-202, Wean 7500, EB 5C2
+# E19-202, Wean 7500, EB 5C2, 32-G449
 ROOM_CODE = re.compile(
-    r"(?:[a-z]{2,10} (?!20\d\d)|[a-z]{1,3})\d{1,5}(?:[a-z-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)"
-    r"|\d{1,4}[a-z]\d{1,3}"
+    r"(?:[a-z]{2,12} [a-z]?(?!(?:19|20)\d\d)|[a-z]{1,4}-?)"
+    r"\d{1,5}(?:[a-z.-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)"
+    r"|\d{1,4}[a-z]\d{1,3}|\d{1,2}[a-z]?-[a-z]?\d{3}"
 )

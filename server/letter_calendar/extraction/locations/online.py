@@ -1,0 +1,61 @@
+"""Finds the wording and the links that put an event online."""
+
+import re
+from collections.abc import Iterator
+
+from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.names import split_parts
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.locations import features
+from letter_calendar.extraction.locations.candidates import Candidate, select_features
+from letter_calendar.extraction.patterns import compile_terms
+from letter_calendar.extraction.vocabulary import location_cues
+from letter_calendar.extraction.vocabulary.labels import LabelKind
+
+ONLINE_TEXT = "Online"
+PLATFORMS = {name: compile_terms(terms) for name, terms in location_cues.PLATFORM_TERMS.items()}
+# Searches the original text, because the masked text has no links.
+ANY_PLATFORM = re.compile(
+    compile_terms("\n".join(location_cues.PLATFORM_TERMS.values())).pattern, re.IGNORECASE
+)
+# A place's label whose value is only a link or a platform's short name.
+REMOTE_VALUE = re.compile(r" ?(?:\x00{12,}|teams|meet|remote)\W*\Z")
+
+
+def is_online(text: Excerpt) -> bool:
+    return _find_platform(text) is not None or _find_wording(text) is not None
+
+
+def find_online(sentence: Sentence) -> Iterator[Candidate]:
+    values = [cell.value for cell in sentence.cells if cell.kind is LabelKind.LOCATION]
+    platform = _find_platform(sentence)
+    match = platform or _find_wording(sentence)
+    match = match or next(filter(None, (value.match(REMOTE_VALUE) for value in values)), None)
+    if match is None:
+        return
+    mention = sentence.slice_match(match)
+    conditions = {
+        features.ONLINE: True,
+        features.PLATFORM: platform,
+        features.ONLINE_EVENT: sentence.search(location_cues.ONLINE_EVENT),
+        features.ONLINE_ALONE: mention in split_parts(sentence),
+        features.WHOLE_LABEL: any(map(mention.overlaps, values)),
+        features.JOINING: sentence.search(location_cues.JOINING_WORDS),
+        features.ONLINE_OPTION: sentence.search(location_cues.ONLINE_OPTION),
+    }
+    text = _get_platform_name(platform) if platform else ONLINE_TEXT
+    yield Candidate(text, mention, select_features(conditions))
+
+
+def _find_platform(text: Excerpt) -> re.Match[str] | None:
+    return ANY_PLATFORM.search(text.source.original, text.start, text.end)
+
+
+def _find_wording(text: Excerpt) -> re.Match[str] | None:
+    return text.search(location_cues.ONLINE_EVENT) or text.search(location_cues.ONLINE_WORD)
+
+
+def _get_platform_name(match: re.Match[str]) -> str:
+    spelling = match.group().lower()
+    names = (name for name, pattern in PLATFORMS.items() if pattern.fullmatch(spelling))
+    return next(names, ONLINE_TEXT)

@@ -1,0 +1,123 @@
+"""Splits a sentence into the noun phrases that can name a place."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
+from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN, WEAK_VENUE_NOUN
+from letter_calendar.extraction.vocabulary.words import (
+    ABBREVIATIONS,
+    DETERMINERS,
+    MINOR_WORDS,
+    PREPOSITIONS,
+    SENTENCE_WORDS,
+    STOP_WORDS,
+)
+
+MAX_PHRASE_WORD_COUNT = 9
+LEAD_WINDOW = 60
+LOCATIVE_WORDS = frozenset({"under", "beside", "beneath", "round"})
+BREAK_WORDS = STOP_WORDS | LOCATIVE_WORDS | {"yourself", "yourselves", "today", "tonight"}
+# Even with a capital, these are no part of a name.
+GRAMMAR_WORDS = (SENTENCE_WORDS | PREPOSITIONS | MINOR_WORDS | DETERMINERS) - {"w"}
+STREET_ABBREVIATIONS = ABBREVIATIONS | {"ave", "blvd", "univ", "co"}
+
+WORD_GAP = re.compile(r" {1,2}| ?[&+] ?|[/.]| ?#")
+# Inside a name when capitalized words are on both sides: "Museum of Natural History".
+NAME_LINK = re.compile(r" (?:of the|of|and|on the|upon|for the|de|la|del|von|van) (?=\w)")
+# The " The " of "4 The Crescent"
+STREET_ARTICLE = re.compile(r"(?<=\d) the (?=\w)")
+# Stop words that open or designate a place: "All Saints", "Hall A", "12 W Elm St".
+NAME_WORD = re.compile(r"all (?:saints|souls|hallows)|(?<=\d )w\b|(?<=\w )a(?! \w)|no\. ?\d")
+LEAD = re.compile(
+    rf"(?:(?P<preposition>@|\b(?:{'|'.join(PREPOSITIONS | LOCATIVE_WORDS)})\b):? {{0,2}})?"
+    rf"(?:\b(?P<determiner>{'|'.join(DETERMINERS)}) )?[\"']?\Z"
+)
+LEAD_LENGTH = 22
+
+
+@dataclass(frozen=True)
+class Phrase:
+    name: Excerpt
+    preposition: str
+    determiner: str
+    before: str
+    """The sentence's text before the preposition and the determiner."""
+
+
+def split_phrases(sentence: Excerpt) -> Iterator[Phrase]:
+    is_mixed_case = sentence.is_in_mixed_case and not sentence.original.isupper()
+    for words in _group_words(sentence, is_mixed_case):
+        if len(words) > MAX_PHRASE_WORD_COUNT:
+            continue
+        phrase = _read_lead(sentence.slice(words[0].start(), words[-1].end()), sentence)
+        yield _trim_common_words(phrase, words, sentence) if is_mixed_case else phrase
+
+
+def _group_words(sentence: Excerpt, is_mixed_case: bool) -> Iterator[list[re.Match[str]]]:
+    original, masked = sentence.source.original, sentence.source.masked
+    group: list[re.Match[str]] = []
+    link_end = 0
+    for word in sentence.find_all(WORD):
+        if word.start() < link_end:
+            continue
+        is_proper = is_mixed_case and original[word.start()].isupper()
+        is_name_word = (
+            word.group() not in BREAK_WORDS
+            or NAME_WORD.match(masked, word.start())
+            or (is_proper and word.group() not in GRAMMAR_WORDS and _is_mid_sentence(word, sentence))
+        )
+        if group and not (is_name_word and (word.start() == link_end or _is_joined(group[-1], word))):
+            yield group
+            group = []
+        if is_name_word:
+            group.append(word)
+            link_end = _find_link_end(word, sentence)
+    if group:
+        yield group
+
+
+def _is_mid_sentence(word: re.Match[str], sentence: Excerpt) -> bool:
+    return word.string[max(sentence.start, word.start() - 2) : word.start()][:1].isalnum()
+
+
+def _is_joined(left: re.Match[str], right: re.Match[str]) -> bool:
+    gap = left.string[left.end() : right.start()]
+    if gap == ". ":
+        return left.group() in STREET_ABBREVIATIONS or len(left.group()) == 1
+    return WORD_GAP.fullmatch(gap) is not None
+
+
+def _find_link_end(word: re.Match[str], sentence: Excerpt) -> int:
+    """Return where the name goes on after an "of" or the like that follows `word`, or 0."""
+    original, masked = sentence.source.original, sentence.source.masked
+    link = NAME_LINK.match(masked, word.end(), sentence.end)
+    if link and original[word.start()].isupper() and original[link.end()].isupper():
+        return link.end() if link.group() == " of " or original[link.start() + 1].islower() else 0
+    article = STREET_ARTICLE.match(masked, word.end(), sentence.end)
+    return article.end() if article and original[article.end()].isupper() else 0
+
+
+def _read_lead(name: Excerpt, sentence: Excerpt) -> Phrase:
+    lead = sentence.slice(max(sentence.start, name.start - LEAD_LENGTH), name.start).search(LEAD)
+    end = lead.start() if lead else name.start
+    before = sentence.slice(max(sentence.start, end - LEAD_WINDOW), end).text
+    preposition, determiner = lead.groups("") if lead else ("", "")
+    return Phrase(name, preposition, determiner, before)
+
+
+def _trim_common_words(phrase: Phrase, words: list[re.Match[str]], sentence: Excerpt) -> Phrase:
+    """Drop the unlisted verbs around a proper name: "hired Oak Hall", "Oak Hall welcomes"."""
+    original = sentence.source.original
+    proper = [word for word in words if not original[word.start()].islower()]
+    if not proper or (len(proper) == 1 and proper[0].start() == sentence.start):
+        return phrase
+    name = phrase.name
+    tail = name.slice(proper[-1].end())
+    if not (tail.search(VENUE_NOUN) or tail.search(WEAK_VENUE_NOUN) or find_event_nouns(tail)):
+        name = name.slice(end=tail.start) if original[proper[0].start()].isupper() else name
+    if not (phrase.preposition or phrase.determiner) and original[proper[0].start()].isupper():
+        name = name.slice(proper[0].start())
+    return phrase if name == phrase.name else _read_lead(name, sentence)

@@ -1,0 +1,58 @@
+"""Treats the sender, its letterhead and its signature as a place: that of a booking with it."""
+
+from collections.abc import Iterator
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.locations import features
+from letter_calendar.extraction.locations.candidates import Candidate, select_features
+from letter_calendar.extraction.locations.features import Feature
+from letter_calendar.extraction.vocabulary import location_cues, venue_nouns
+
+# A letterhead and a footer are within this many sentences of the item's ends.
+STATIONERY_SENTENCE_COUNT = 6
+
+
+def list_edge_sentences(analysis: Analysis) -> list[Sentence]:
+    """Return the fragments that can be a letterhead or a footer, whatever event is in scope."""
+    sentences = analysis.sentences
+    edges = [*sentences[:STATIONERY_SENTENCE_COUNT], *sentences[-STATIONERY_SENTENCE_COUNT:]]
+    return [item for item in edges if item.is_subject or not (item.is_prose or item.has_date)]
+
+
+def is_stationery(sentence: Sentence, analysis: Analysis) -> bool:
+    if sentence.is_signature or sentence.is_boilerplate:
+        return True
+    below = analysis.list_below(sentence, 2 * STATIONERY_SENTENCE_COUNT - sentence.index)
+    is_near_top = sentence.index < 2 * STATIONERY_SENTENCE_COUNT and not sentence.is_subject
+    return is_near_top and any(item.is_greeting for item in below)
+
+
+def describe_visit(scope: Scope) -> frozenset[Feature]:
+    """Tell whether the reader goes to the sender, or the event is elsewhere."""
+    sentences = [item for item in scope.sentences if not item.is_signature]
+    if any(item.search(location_cues.OFF_PREMISES_WORDS) for item in sentences):
+        return frozenset({features.OFF_PREMISES})
+    is_booking = any(item.search(location_cues.BOOKING_WORDS) for item in sentences)
+    return select_features({features.BOOKING: is_booking})
+
+
+def get_sender_name(analysis: Analysis) -> str:
+    sender = analysis.passage.sender or ""
+    return "" if "@" in sender else location_cues.SENDER_SUFFIX.sub("", sender)
+
+
+def find_sender(analysis: Analysis) -> Iterator[Candidate]:
+    name = get_sender_name(analysis)
+    text = name.lower()
+    has_noun = venue_nouns.VENUE_NOUN.search(text)
+    has_word = venue_nouns.WEAK_VENUE_NOUN.search(text) or venue_nouns.DEDICATION.search(text)
+    if " " in name and (has_noun or has_word):
+        conditions = {
+            features.SENDER: True,
+            features.VENUE_HEAD: has_noun,
+            features.VENUE_WORD: not has_noun,
+            features.ORGANIZATION: location_cues.ORGANIZATION_NOUN.search(text),
+        }
+        yield Candidate(name, None, select_features(conditions))

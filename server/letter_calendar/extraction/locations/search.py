@@ -1,0 +1,127 @@
+"""Lists an event's candidates, and describes how each relates to the event and to the item."""
+
+from collections import Counter
+from collections.abc import Iterator
+from dataclasses import replace
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.locations import features, premises
+from letter_calendar.extraction.locations.candidates import Candidate, select_features
+from letter_calendar.extraction.locations.features import Feature
+from letter_calendar.extraction.locations.identity import list_name_words
+from letter_calendar.extraction.locations.labels import find_labelled
+from letter_calendar.extraction.locations.mentions import find_mentions
+from letter_calendar.extraction.locations.online import find_online
+from letter_calendar.extraction.vocabulary.venue_nouns import PREMISES_NOUN
+
+# A sentence further than this from the date is distant.
+NEAR_RADIUS = 5
+# Outside the event's own sentences, only a candidate with one of these is considered.
+STATIONERY_FEATURES = (features.ADDRESS, features.STREET, features.NAMED_VENUE, features.ONLINE)
+
+
+def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candidate]:
+    """`time_sentence` gives the event's start time, and often its place too."""
+    candidates = [*_search_sentences(scope, time_sentence), *premises.find_sender(scope.analysis)]
+    if not candidates:
+        return []
+    visit = premises.describe_visit(scope)
+    first = scope.analysis.sentences[0]
+    subject_words = list_name_words(first.original if first.is_subject else "")
+    sender_words = list_name_words(premises.get_sender_name(scope.analysis))
+    names = [list_name_words(item.text.split(",")[0]) for item in candidates]
+    name_counts = Counter(names)
+    described = []
+    for candidate, words in zip(candidates, names, strict=True):
+        is_sender = candidate.has_any(features.SENDER)
+        is_organizer = is_sender or candidate.has_any(features.STATIONERY)
+        is_online = candidate.has_any(features.ONLINE)
+        has_name = bool(words) and not is_online
+        conditions = {
+            features.IN_SUBJECT: has_name
+            and words <= subject_words
+            and not candidate.has_any(features.SUBJECT),
+            features.IN_SENDER: has_name and words <= sender_words and not is_sender,
+            features.REPEATED: has_name and name_counts[words] > 1,
+            features.PREMISES: is_organizer and PREMISES_NOUN.search(candidate.text.lower()),
+            features.HOME_VISIT: features.OFF_PREMISES in visit
+            and candidate.has_any(features.ADDRESS)
+            and not is_organizer
+            and words.isdisjoint(sender_words),
+        }
+        is_premises = is_organizer or (has_name and words <= sender_words)
+        added = select_features(conditions) | (visit if is_premises and not is_online else set())
+        described.append(replace(candidate, features=candidate.features | added))
+    return described
+
+
+def _search_sentences(scope: Scope, time_sentence: Sentence | None) -> Iterator[Candidate]:
+    analysis = scope.analysis
+    in_scope = {item.index: item for item in scope.sentences}
+    edges = {item.index: item for item in premises.list_edge_sentences(analysis)}
+    for index, sentence in (in_scope | edges).items():
+        if sentence.is_greeting and not sentence.has_date:
+            continue
+        is_own = index == scope.anchor.sentence.index or sentence is time_sentence
+        found = [
+            *find_labelled(sentence, is_own, analysis),
+            *find_online(sentence),
+            *find_mentions(sentence, is_own or scope.is_repeat(sentence), analysis),
+        ]
+        for candidate in found:
+            if candidate.excerpt and (index in in_scope or candidate.has_any(*STATIONERY_FEATURES)):
+                added = _describe_relation(candidate.excerpt, sentence, scope, time_sentence)
+                if index not in in_scope:
+                    added = added & {features.STATIONERY, features.SUBJECT} | {features.OUT_OF_SCOPE}
+                if candidate.has_any(features.ONLINE):
+                    added -= {features.STATIONERY, features.HEADING, features.OTHER_EVENT}
+                yield replace(candidate, features=candidate.features | added)
+
+
+def _describe_relation(
+    venue: Excerpt, sentence: Sentence, scope: Scope, time_sentence: Sentence | None
+) -> frozenset[Feature]:
+    anchor, analysis = scope.anchor, scope.analysis
+    is_document = analysis.passage.is_document
+    if sentence.index == anchor.sentence.index:
+        clause = features.OWN_CLAUSE if anchor.clause.overlaps(venue) else features.OTHER_CLAUSE
+        return select_features({clause: True, features.DOCUMENT: is_document})
+    distance = scope.measure_distance(sentence)
+    is_shared = scope.is_shared(sentence)
+    is_timed = sentence is time_sentence or scope.is_repeat(sentence)
+    is_headline = any(map(venue.overlaps, analysis.passage.headline_spans[:1]))
+    return select_features(
+        {
+            features.TIME_SENTENCE: is_timed,
+            features.ADJACENT: distance == 1 and not sentence.is_subject,
+            features.DISTANT: distance > NEAR_RADIUS and not (is_shared or sentence.is_subject),
+            features.SAME_BLOCK: sentence.block_index == anchor.sentence.block_index,
+            features.SHARED: is_shared,
+            features.SUBJECT: sentence.is_subject,
+            features.STATIONERY: premises.is_stationery(sentence, analysis),
+            features.DOCUMENT: is_document,
+            features.HEADING: sentence is scope.heading or is_headline,
+            features.BELOW_TIME: _is_below_time(venue, sentence, scope),
+            features.OTHER_EVENT: not is_timed and _follows_other_event(venue, sentence, scope),
+        }
+    )
+
+
+def _is_below_time(venue: Excerpt, sentence: Sentence, scope: Scope) -> bool:
+    if sentence.is_prose or sentence.slice(end=venue.start).list_content_words():
+        return False
+    return any(
+        not above.is_prose and not above.is_subject and (above.has_date or above.has_time)
+        for above in scope.analysis.list_above(sentence, 1)
+    )
+
+
+def _follows_other_event(venue: Excerpt, sentence: Sentence, scope: Scope) -> bool:
+    """Whether the words before `venue` name an event that the date and the subject do not."""
+    nouns = find_event_nouns(sentence.slice(end=max(sentence.start, venue.start)))
+    known = f"{scope.anchor.sentence.text} {scope.analysis.sentences[0].text}"
+    specific = [noun.group() for noun in nouns if noun["specific"]]
+    return bool(specific) and not any(noun in known for noun in specific)

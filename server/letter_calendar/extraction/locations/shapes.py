@@ -1,0 +1,67 @@
+"""Describes a candidate by its own words."""
+
+import re
+
+from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
+from letter_calendar.extraction.locations import features
+from letter_calendar.extraction.locations.addresses import is_numbered_name
+from letter_calendar.extraction.locations.candidates import select_features
+from letter_calendar.extraction.locations.features import Feature
+from letter_calendar.extraction.vocabulary import location_cues, venue_nouns
+
+# The "Room 4" of "Room 4, Oak Hall"
+NUMBERED_ROOM = re.compile(rf"{venue_nouns.VENUE_NOUN.pattern}\.? #?(?:[a-z]{{0,2}}-?\d|[a-z]\b)")
+
+
+def has_venue_word(name: Excerpt) -> bool:
+    patterns = (venue_nouns.VENUE_NOUN, venue_nouns.WEAK_VENUE_NOUN, venue_nouns.DEDICATION)
+    return any(map(name.search, patterns)) or is_numbered_name(name)
+
+
+def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
+    """`venue` is `name` with the rest of its address."""
+    has_address = is_address(venue)
+    has_head = is_venue(name, is_expected=True) and not is_address(name)
+    has_word = not has_head and not is_address(name) and has_venue_word(name)
+    is_code = not has_head and venue_nouns.ROOM_CODE.fullmatch(name.text)
+    is_single_word = " " not in name.text
+    is_proper = _is_proper(name)
+    is_alone = venue.end == name.end and venue.start >= name.start - len("the ")
+    return select_features(
+        {
+            features.VENUE_HEAD: has_head,
+            features.NAMED_VENUE: has_head and is_proper and not is_single_word,
+            features.VENUE_WORD: has_word,
+            features.VAGUE: is_alone and venue_nouns.VAGUE_VENUE.fullmatch(name.text),
+            features.ADDRESS: has_address,
+            features.STREET: not has_address and venue.search(venue_nouns.STREET_NAME),
+            features.ROOM_NUMBER: venue.search(NUMBERED_ROOM),
+            features.ROOM_CODE: is_code,
+            features.PROPER: is_proper,
+            features.COMMON: not (is_proper or has_head or is_code or has_address),
+            features.POSSESSIVE: name.text.endswith(("'s", "s'")),
+            features.SINGLE_WORD: is_single_word and is_alone,
+            features.CONTINUED: not is_alone,
+            features.EVENT_WORD: find_event_nouns(name) and not is_venue(name),
+            features.PERSON: name.match(location_cues.PERSON_NAME),
+            features.INSTITUTION: _is_bare_institution(venue) and not has_address,
+            features.ORGANIZATION: not has_head and name.search(location_cues.ORGANIZATION_NOUN),
+            features.COMPANY: venue.search(location_cues.COMPANY_SUFFIX),
+            features.SERVICE_POINT: is_alone and name.search(venue_nouns.SERVICE_POINT),
+            features.BOOKED_ITEM: name.search(location_cues.BOOKED_ITEM),
+        }
+    )
+
+
+def _is_proper(name: Excerpt) -> bool:
+    """A capital that only starts a line or a sentence, as in "Bring snacks", marks no name."""
+    words = name.original.split()
+    capital_count = sum(word[0].isupper() for word in words)
+    return capital_count > 1 or not words[-1][0].islower() or (
+        capital_count == 1 and name.get_text_before(2)[:1].isalpha()
+    )
+
+
+def _is_bare_institution(venue: Excerpt) -> bool:
+    return bool(venue.search(venue_nouns.INSTITUTION)) and not venue.search(venue_nouns.CAMPUS_SITE)
