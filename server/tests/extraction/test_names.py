@@ -30,7 +30,7 @@ def test_chooses_the_title(subject, body, title):
     ("body", "location"),
     [
         (f"The quiz is on {WHEN} in the school hall.", "School hall"),
-        (f"The quiz is on {WHEN} at The Lamb, 4 Mill Lane.", "Lamb, 4 Mill Lane"),
+        (f"The quiz is on {WHEN} at The Lamb, 4 Mill Lane.", "The Lamb, 4 Mill Lane"),
         (f"Quiz: {WHEN}, The Saffron Door", "The Saffron Door"),
         (f"Quiz\n{WHEN}\n\nLocation\nMakers Guild\n12 Mill Lane", "Makers Guild, 12 Mill Lane"),
         (f"The seminar is on {WHEN} in E19-202.", "E19-202"),

@@ -67,7 +67,7 @@ def test_holds_a_time_that_may_not_be_the_start(body):
         f"{CONCERT}. The choir rehearses in the Scout Hut.",
         f"{CONCERT} with drinks later at The Crown.",
         "Dr Shah from Leeds University will give a talk on 5 February at 7pm.",
-        "The budget webinar is on 5 February at 3pm (Berlin).",
+        "The budget review is on 5 February at 3pm (Berlin).",
     ],
 )
 def test_holds_a_location_of_another_subject(body):

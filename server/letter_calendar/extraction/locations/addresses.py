@@ -5,25 +5,35 @@ import re
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_button
-from letter_calendar.extraction.layout.names import read_name
+from letter_calendar.extraction.layout.names import read_name, split_parts
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.vocabulary.venue_nouns import STREET_NAME
+from letter_calendar.extraction.vocabulary import location_cues
+from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
+from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
+from letter_calendar.extraction.vocabulary.venue_nouns import (
+    DEDICATION,
+    ROOM_CODE,
+    STREET_NAME,
+    VENUE_NOUN,
+    WEAK_VENUE_NOUN,
+)
 
-# A room, a building, a street and a town.
-MAX_CONTINUATION_COUNT = 4
+# A room, a building, a street, a town and a region.
+MAX_CONTINUATION_COUNT = 5
 MAX_LINES_ABOVE = 2
-MAX_LINES_BELOW = 3
+MAX_LINES_BELOW = 4
 # A line is still only a place's name with a suffix such as " - West Campus".
 MAX_SUFFIX_LENGTH = 15
+MAX_ADDRESS_LINE_LENGTH = 80
 
-CONTINUATION_LINK = re.compile(r", ?| - | \(| \| | (?:at|in|on|of) (?:the )?")
+CONTINUATION_LINK = re.compile(r", ?| - | \(| \| | / | @ | (?:at|in|on|of|inside) (?:the )?")
 # The links that can lead to a bare name: "Corn Exchange, Ripon", "Boardroom at Acme".
-TOWN_LINKS = {", ", " in ", " at ", " at the "}
+NAME_LINKS = {", ", " in ", " at ", " at the ", " of ", " of the ", " @ "}
 # What follows a name that is complete, and is not the subject of a new clause.
-NAME_END = re.compile(r"[,.)!\n]|$| [\x01\x02(-]| (?:on|at|from)\b")
+NAME_END = re.compile(r"[,.)!\n]|$| [\x01\x02(|-]| (?:on|at|from|in|for)\b")
 # 4 The Crescent
-NUMBERED_NAME = re.compile(r"\d+ [A-Z]")
+NUMBERED_NAME = re.compile(r"\d{1,5}[a-zA-Z]? [A-Z]")
 VALUE = re.compile(r"[\x00-\x03\t]")
 
 
@@ -32,14 +42,11 @@ def has_street(excerpt: Excerpt) -> bool:
 
 
 def is_numbered_name(name: Excerpt) -> bool:
-    return NUMBERED_NAME.match(name.source.original, name.start) is not None
+    return NUMBERED_NAME.match(name.source.original, name.start, name.end) is not None
 
 
-def read_venue_name(text: Excerpt) -> Excerpt | None:
-    """Like `read_name`, but read on through the article of "4 The Crescent"."""
-    name = read_name(text)
-    street = read_name(text.slice(name.end)) if name and name.text.isdigit() else None
-    return name.slice(end=street.end) if name and street else name
+def has_venue_word(name: Excerpt) -> bool:
+    return any(map(name.search, (VENUE_NOUN, WEAK_VENUE_NOUN, DEDICATION)))
 
 
 def extend_in_line(name: Excerpt, limit: int) -> Excerpt:
@@ -47,52 +54,85 @@ def extend_in_line(name: Excerpt, limit: int) -> Excerpt:
     for _ in range(MAX_CONTINUATION_COUNT):
         rest = name.slice(name.end, limit)
         link = rest.match(CONTINUATION_LINK)
-        following = read_venue_name(rest.slice(link.end())) if link else None
-        if not link or not following:
+        following = _read_venue_name(rest.slice(link.end())) if link else None
+        if not link or not following or following.search(location_cues.NON_VENUE):
             break
-        if not is_venue(following) and not _is_town_or_street(following, link.group(), limit):
+        if not _is_address_part(following) and not _is_town(following, link.group(), limit):
             break
         name = name.slice(end=following.end)
     return name
 
 
-def _is_town_or_street(name: Excerpt, link: str, limit: int) -> bool:
+def _read_venue_name(text: Excerpt) -> Excerpt | None:
+    """Like `read_name`, but read on through the article of "4 The Crescent"."""
+    name = read_name(text)
+    street = read_name(text.slice(name.end)) if name and name.text.isdigit() else None
+    return name.slice(end=street.end) if name and street and street.is_capitalized else name
+
+
+def _is_address_part(name: Excerpt) -> bool:
+    is_code = ROOM_CODE.fullmatch(name.text) is not None
+    return is_venue(name) or ((is_code or is_numbered_name(name)) and not find_event_nouns(name))
+
+
+def _is_town(name: Excerpt, link: str, limit: int) -> bool:
     is_complete = name.slice(name.end, limit).match(NAME_END) is not None
-    is_name = name.is_proper or is_numbered_name(name)
-    return link in TOWN_LINKS and is_complete and is_name and not find_event_nouns(name)
+    return link in NAME_LINKS and is_complete and name.is_proper and not _is_other_name(name)
+
+
+def _is_other_name(name: Excerpt) -> bool:
+    """Whether `name` is that of an event, a person or a notice."""
+    is_notice = all(map(NOTICE_WORD.fullmatch, name.text.split()))
+    is_person = name.match(PERSON_NAME) and not has_venue_word(name)
+    return bool(is_notice or is_person or find_event_nouns(name))
 
 
 def extend_over_lines(venue: Excerpt, analysis: Analysis) -> Excerpt:
     """Take in the name above an address, and the address below a name."""
     line = analysis.get_sentence(venue)
-    is_own_line = line.end - venue.end <= MAX_SUFFIX_LENGTH and not (line.has_date or line.has_time)
-    if line.is_prose or not is_own_line:
+    ends_line = line.end - venue.end <= MAX_SUFFIX_LENGTH
+    if line.is_prose or line.is_subject or not ends_line or line.has_date or line.has_time:
         return venue
     for above in analysis.list_above(line, MAX_LINES_ABOVE):
-        is_adjacent = venue.start == above.end + 1
-        if not (is_adjacent and is_address(venue) and _can_head_address(above, analysis)):
+        if venue.start != above.end + 1 or not _can_head_address(above, venue, analysis):
             break
         venue = venue.slice(above.start)
     lines_below = analysis.list_below(line, MAX_LINES_BELOW)
     block = [item for item in lines_below if item.block_index == line.block_index]
     last_index = max((item.index for item in block if is_address(item)), default=line.index)
     for below in lines_below:
-        is_in_block = below.index <= last_index or (
-            below.block_index == line.block_index and is_venue(below)
-        )
-        if not _is_plain_line(below) or not (is_in_block or is_address(below)):
+        is_in_block = below.index <= last_index or (below in block and is_venue(below))
+        if not _is_plain_line(below) or not (is_in_block or _starts_address(below, venue)):
             break
         venue = venue.slice(end=below.end)
     return venue
 
 
+def _starts_address(line: Sentence, venue: Excerpt) -> bool:
+    """Whether a line beyond the block of `venue` gives the street or the town that it lacks."""
+    if line.search(location_cues.COMPANY_SUFFIX) or (line.is_signature and is_address(venue)):
+        return False
+    first_part = next(split_parts(line), line)
+    return has_street(first_part) or (is_address(line) and not has_venue_word(first_part))
+
+
 def _is_plain_line(line: Sentence) -> bool:
     is_other = line.is_prose or line.is_subject or line.is_labelled or is_button(line)
-    return line.is_whole_line and not is_other and not line.search(VALUE)
+    is_short = line.end - line.start <= MAX_ADDRESS_LINE_LENGTH
+    return (
+        line.is_whole_line
+        and is_short
+        and not (is_other or line.search(VALUE) or line.search(location_cues.NON_VENUE))
+    )
 
 
-def _can_head_address(line: Sentence, analysis: Analysis) -> bool:
-    if not _is_plain_line(line):
+def _can_head_address(line: Sentence, venue: Excerpt, analysis: Analysis) -> bool:
+    if not is_address(venue) or not _is_plain_line(line) or line.text.endswith((":", ",", "!")):
         return False
+    if is_venue(line):
+        return True
     is_headline = any(map(line.overlaps, analysis.passage.headline_spans[:1]))
-    return is_venue(line) or not (is_headline or line.is_signature or find_event_nouns(line))
+    is_nameless = is_address(next(split_parts(venue), venue))
+    is_name = all(word[0].isupper() for word in line.original.split() if len(word) > 3)
+    is_signatory = line.is_signature and not has_venue_word(line)
+    return is_nameless and is_name and not (is_headline or is_signatory or _is_other_name(line))

@@ -5,6 +5,7 @@ from math import log2
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate, Location
 from letter_calendar.extraction.locations.identity import is_same_venue
 from letter_calendar.extraction.locations.joining import list_parts
@@ -14,6 +15,8 @@ from letter_calendar.extraction.locations.search import list_candidates
 NO_LOCATION_WEIGHT = 1.0
 # A place with less weight is more likely something else that the item mentions.
 MIN_WEIGHT = 0.5
+# A town alone does not get a person to the door, so it is never confident.
+MAX_TOWN_SCORE = 1.0
 
 
 def choose_location(scope: Scope, time_sentence: Sentence | None) -> Location | None:
@@ -22,14 +25,17 @@ def choose_location(scope: Scope, time_sentence: Sentence | None) -> Location | 
     if not candidates:
         return None
     best = candidates[0]
-    parts = list_parts(best, candidates)
+    parts = list_parts(best, candidates, scope.analysis)
     same = {item for item in candidates if any(is_same_venue(item, part) for part in parts)}
     weight = _sum_weights(same | {best})
     if weight < MIN_WEIGHT:
         return None
     rival_weight = NO_LOCATION_WEIGHT + _sum_weights(set(candidates) - same - {best})
     text = ", ".join(part.text for part in parts)
-    return Location(text, best.excerpt.span if best.excerpt else None, log2(weight / rival_weight))
+    score = log2(weight / rival_weight)
+    if parts == [best] and best.has_any(features.TOWN):
+        score = min(score, MAX_TOWN_SCORE)
+    return Location(text, best.excerpt.span if best.excerpt else None, score)
 
 
 def _sum_weights(candidates: Iterable[Candidate]) -> float:

@@ -13,84 +13,94 @@ class Feature:
 
 
 # What kind of candidate it is.
-NAME = Feature(-6)  # any name in the text
-LABELLED = Feature(2)  # the value of a place's label
-SENDER = Feature(-6.5)  # the sender's display name
-ONLINE = Feature(-3.5)
+NAME = Feature(-6.5)  # any name in the text
+LABELLED = Feature(2.5)  # the value of a place's label
+SENDER = Feature(-6)  # the sender's display name
+ONLINE = Feature(-2.5)
 
 # Its label.
 WHOLE_LABEL = Feature(2.5)  # "Where:", unlike "Room:"
-TITLE_LABEL = Feature(-0.5)  # "Event:"
-OTHER_LABEL = Feature(-2)  # "Speaker:", "Parking:"
+TITLE_LABEL = Feature(-1)  # "Event:"
+OTHER_LABEL = Feature(-2.5)  # "Speaker:", "Parking:"
 ROUTE_LABEL = Feature(-2)  # "From:", "To:"
 
 # The words around it.
-AT = Feature(4.5)
-IN = Feature(2.5)  # also "outside", "under"
+AT = Feature(4)
+IN = Feature(3.5)  # also "outside", "under"
 ON = Feature(-0.5)
 TO = Feature(2)
-FROM = Feature(-1)
+FROM = Feature(-0.5)
 OTHER_PREPOSITION = Feature(-2)  # "with", "of", "for"
-IN_PASSING = Feature(-1.5)  # no preposition, inside a longer phrase
-STATED = Feature(2.5)  # "held at", "the venue is"
-TRIP = Feature(3.5)  # "trip to"
+IN_PASSING = Feature(-1)  # no preposition, inside a longer phrase
+STATED = Feature(2)  # "held at", "the venue is"
+TRIP = Feature(4)  # "trip to"
 DEPARTURE = Feature(3)  # "leaves from"
-ERRAND = Feature(-1)  # "return the form to"
-OTHER_PLAN = Feature(-1)  # "instead of", "afterwards"
+ERRAND = Feature(-1.5)  # "return the form to"
+OTHER_PLAN = Feature(-1.5)  # "instead of", "afterwards"
 AFFILIATION = Feature(-3)  # "a professor at"
 ASIDE = Feature(-1)  # in parentheses
-OTHER_EVENT = Feature(-1.5)  # in a sentence about another event
+OTHER_EVENT = Feature(-1)  # in a sentence about another event
 
 # Its position in its line.
-WHOLE_PART = Feature(0.5)  # between separators
-WHOLE_LINE = Feature(1)
+WHOLE_PART = Feature(1)  # between separators
+WHOLE_LINE = Feature(0.5)
 AFTER_TIME = Feature(2.5)  # directly after a date or a time
 BEFORE_TIME = Feature(1.5)  # "at the Crown on Friday"
-BELOW_TIME = Feature(2.5)  # starts the line below a date or a time
-AFTER_TITLE = Feature(1.5)  # follows other words in the date's own entry
-FIRST_IN_ENTRY = Feature(-0.5)  # the first words of the date's own entry
+BELOW_TIME = Feature(3)  # starts the line below a date or a time
+AFTER_TITLE = Feature(1)  # follows other words in the date's own entry
+FIRST_IN_ENTRY = Feature(-1)  # the first words of the date's own entry
+ONLY_TITLE = Feature(-4)  # and nothing else can be the event's title
 HEADING = Feature(-1)
 
 # Its words.
-VENUE_HEAD = Feature(3)  # ends in a venue noun
-NAMED_VENUE = Feature(2)  # and has a proper name: "Oak Hall"
-VENUE_WORD = Feature(2.5)  # a venue noun elsewhere, a weak one or a saint's name
+VENUE_HEAD = Feature(3.5)  # ends in a venue noun
+NAMED_VENUE = Feature(1.5)  # and has a proper name: "Oak Hall"
+VENUE_WORD = Feature(2)  # a venue noun elsewhere, a weak one or a saint's name
 VAGUE = Feature(-3)  # "school", "the office"
 ADDRESS = Feature(5.5)
 STREET = Feature(0)
 ROOM_NUMBER = Feature(0)  # "Room 4"
 ROOM_CODE = Feature(3.5)  # "E19-202"
-PROPER = Feature(1.5)
-COMMON = Feature(-3)  # in lower case, with no venue noun
-ARTICLE = Feature(0)  # "the Crown"
+ROOM = Feature(0.5)  # a part of a site: "the gym"
+BARE_STREET = Feature(0)  # starts with its street
+NUMBERED = Feature(2)  # "14 Beechpark"
+TOWN = Feature(-1.5)  # only a proper name after "in"
+PROPER = Feature(2)
+COMMON = Feature(-2.5)  # in lower case, with no venue noun
+ARTICLE = Feature(0.5)  # "the Crown"
 POSSESSIVE = Feature(1.5)  # "Luigi's"
-SINGLE_WORD = Feature(-1)
-CONTINUED = Feature(1)  # goes on to a building or a town
-EVENT_WORD = Feature(-2)
-PERSON = Feature(-3)
+SINGLE_WORD = Feature(-1.5)
+CONTINUED = Feature(2)  # goes on to a building or a town
+EVENT_WORD = Feature(-3)
+PERSON = Feature(-3.5)
 INSTITUTION = Feature(-2)  # a university, with none of its buildings
 ORGANIZATION = Feature(-2)  # "Parents' Association"
-COMPANY = Feature(-3.5)  # "Ltd", "PO Box"
-SERVICE_POINT = Feature(-0.5)  # "front desk"
-BOOKED_ITEM = Feature(-4.5)  # "Double room"
+COMPANY = Feature(-3)  # "Ltd", "PO Box"
+SERVICE_POINT = Feature(-1)  # "front desk"
+NON_VENUE = Feature(-5.5)  # "Double room"
 
 # Its sentence.
-OWN_CLAUSE = Feature(4.5)
-OTHER_CLAUSE = Feature(0)  # of the date's sentence
+OWN_CLAUSE = Feature(5.5)
+OTHER_CLAUSE = Feature(-1)  # of the date's sentence
 TIME_SENTENCE = Feature(1.5)  # has the start time, or repeats the date
 ADJACENT = Feature(1.5)
 DISTANT = Feature(-0.5)
 SAME_BLOCK = Feature(1.5)
-SHARED = Feature(0)  # introduces or sums up a list
-SUBJECT = Feature(-1)
-OUT_OF_SCOPE = Feature(-2)
-STATIONERY = Feature(-4.5)  # a letterhead, a signature or a footer
+SHARED = Feature(0.5)  # introduces or sums up a list
+SUBJECT = Feature(-1.5)
+OUT_OF_SCOPE = Feature(-1.5)
+STATIONERY = Feature(-3)  # a letterhead, a signature or a footer
 DOCUMENT = Feature(0)  # on a scanned page
+SOLE_EVENT = Feature(1)  # in another sentence of an item that has no other event
+ABOVE_DATE = Feature(0)
+FOOTER = Feature(-2.5)  # in the last lines, apart from the date
+UNTIMED = Feature(-2.5)  # the event has no time
+PROSE = Feature(0)  # in another sentence of prose
 
 # Its agreement with the rest of the item.
 IN_SUBJECT = Feature(-0.5)
-IN_SENDER = Feature(0.5)
-REPEATED = Feature(1)
+IN_SENDER = Feature(1)
+REPEATED = Feature(0.5)
 
 # For the sender and its stationery: whether the event is on its premises.
 PREMISES = Feature(1.5)  # a business that customers go to
@@ -99,8 +109,8 @@ OFF_PREMISES = Feature(-4)  # a delivery, a call, a journey
 HOME_VISIT = Feature(1.5)  # any other address, when the event is off the premises
 
 # For an online candidate.
-PLATFORM = Feature(6)  # "Zoom"
-ONLINE_EVENT = Feature(0.5)  # "webinar", unlike a bare "online"
-ONLINE_ALONE = Feature(2.5)  # "Online" as a whole value
-JOINING = Feature(1.5)  # "join", "link"
+PLATFORM = Feature(4.5)  # "Zoom"
+ONLINE_EVENT = Feature(3)  # "webinar", unlike a bare "online"
+ONLINE_ALONE = Feature(3)  # "Online" as a whole value
+JOINING = Feature(1)  # "join", "link"
 ONLINE_OPTION = Feature(-2)  # "also streamed"

@@ -13,6 +13,8 @@ from letter_calendar.extraction.locations.addresses import (
     extend_in_line,
     extend_over_lines,
     has_street,
+    has_venue_word,
+    is_numbered_name,
 )
 from letter_calendar.extraction.locations.candidates import (
     Candidate,
@@ -21,7 +23,7 @@ from letter_calendar.extraction.locations.candidates import (
 )
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.locations.phrases import Phrase, split_phrases
-from letter_calendar.extraction.locations.shapes import describe_shape, has_venue_word
+from letter_calendar.extraction.locations.shapes import describe_shape
 from letter_calendar.extraction.vocabulary import location_cues
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
@@ -29,7 +31,7 @@ from letter_calendar.extraction.vocabulary.venue_nouns import ROOM_CODE, VAGUE_V
 
 PREPOSITION_FEATURES = {
     **dict.fromkeys(["at", "@"], features.AT),
-    **dict.fromkeys(["in", "inside", "outside", "under", "round"], features.IN),
+    **dict.fromkeys(["in", "inside", "outside", "round"], features.IN),
     "on": features.ON,
     **dict.fromkeys(["to", "into"], features.TO),
     "from": features.FROM,
@@ -46,7 +48,8 @@ TIME_AFTER = re.compile(r",? (?:on |at |from |this |next |for )?[\x01\x02]")
 # The text from the last date or time on. A cue before that is about the event, not the place.
 LAST_STRETCH = re.compile(r"[^\x01\x02;]*\Z")
 # The "5409" of "in 5409"
-ROOM_DIGITS = re.compile(r"(?!19|20)\d{3,4}[a-z]?")
+DIGIT_ROOM = re.compile(r"(?!19|20)\d{3,4}[a-z]?")
+DIGIT = re.compile(r"\d")
 
 
 def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Iterator[Candidate]:
@@ -64,7 +67,7 @@ def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
             or PREPOSITION_FEATURES.get(phrase.preposition) in LOCATIVE_FEATURES
             or (has_street(in_line) and not find_event_nouns(name))
         )
-        if is_anchored and name.may_be_proper | is_venue(name):
+        if is_anchored:
             covered_end = in_line.end
         elif in_line.slice(name.end).search(VENUE_NOUN):
             # A title or a speaker, which the venue follows.
@@ -86,12 +89,14 @@ def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool) -> bool:
     if kind is LabelKind.LOCATION or (kind and sentence.get_cell(name.start) is None):
         return False
     lead = PREPOSITION_FEATURES.get(phrase.preposition)
-    if ROOM_CODE.fullmatch(name.text) or (lead is features.IN and ROOM_DIGITS.fullmatch(name.text)):
+    if ROOM_CODE.fullmatch(name.text) or (lead is features.IN and DIGIT_ROOM.fullmatch(name.text)):
         return True
     if all(map(NOTICE_WORD.fullmatch, name.text.split())) and not (lead and name.text == "home"):
         return False
     if name.search(VENUE_NOUN) or has_street(name):
         return bool(lead) or is_venue(name, is_expected=True) or not find_event_nouns(name)
+    if is_numbered_name(name):
+        return not find_event_nouns(name)
     if lead in LOCATIVE_FEATURES:
         return name.may_be_proper or has_venue_word(name) or (is_own and bool(phrase.determiner))
     if not name.may_be_proper:
@@ -142,6 +147,7 @@ def _describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             features.NAME: True,
             lead or features.OTHER_PREPOSITION: phrase.preposition,
             features.ARTICLE: phrase.determiner == "the" and phrase.name.is_capitalized,
+            features.TOWN: phrase.preposition == "in" and not phrase.determiner and _is_bare(venue),
             features.STATED: is_stated,
             features.TRIP: lead is features.TO and location_cues.TRIP_BEFORE.search(before),
             features.DEPARTURE: lead is features.FROM
@@ -153,6 +159,10 @@ def _describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             features.ASIDE: before.count("(") > before.count(")"),
         }
     )
+
+
+def _is_bare(name: Excerpt) -> bool:
+    return not (has_venue_word(name) or has_street(name) or DIGIT.search(name.text))
 
 
 def _describe_position(

@@ -30,7 +30,7 @@ NAME_LINK = re.compile(r" (?:of the|of|and|on the|upon|for the|de|la|del|von|van
 # The " The " of "4 The Crescent"
 STREET_ARTICLE = re.compile(r"(?<=\d) the (?=\w)")
 # Stop words that open or designate a place: "All Saints", "Hall A", "12 W Elm St".
-NAME_WORD = re.compile(r"all (?:saints|souls|hallows)|(?<=\d )w\b|(?<=\w )a(?! \w)|no\. ?\d")
+NAME_WORD = re.compile(r"all (?:saints|souls|hallows)|(?<=\d )w\b|(?<=\w )a\b(?! \w)|no\. ?\d")
 LEAD = re.compile(
     rf"(?:(?P<preposition>@|\b(?:{'|'.join(PREPOSITIONS | LOCATIVE_WORDS)})\b):? {{0,2}})?"
     rf"(?:\b(?P<determiner>{'|'.join(DETERMINERS)}) )?[\"']?\Z"

@@ -19,13 +19,18 @@ from letter_calendar.extraction.vocabulary.venue_nouns import PREMISES_NOUN
 
 # A sentence further than this from the date is distant.
 NEAR_RADIUS = 5
+OUTER_RADIUS = 30
 # Outside the event's own sentences, only a candidate with one of these is considered.
 STATIONERY_FEATURES = (features.ADDRESS, features.STREET, features.NAMED_VENUE, features.ONLINE)
+OUTER_FEATURES = {features.STATIONERY, features.SUBJECT, features.FOOTER, features.SOLE_EVENT}
 
 
 def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candidate]:
     """`time_sentence` gives the event's start time, and often its place too."""
-    candidates = [*_search_sentences(scope, time_sentence), *premises.find_sender(scope.analysis)]
+    found = sorted(_search_sentences(scope, time_sentence), key=lambda item: item.score)
+    # Each line of an address extends to the same excerpt.
+    unique = {item.excerpt: item for item in found}
+    candidates = [*unique.values(), *premises.find_sender(scope.analysis)]
     if not candidates:
         return []
     visit = premises.describe_visit(scope)
@@ -45,6 +50,10 @@ def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candid
             and words <= subject_words
             and not candidate.has_any(features.SUBJECT),
             features.IN_SENDER: has_name and words <= sender_words and not is_sender,
+            features.ONLY_TITLE: candidate.has_any(features.FIRST_IN_ENTRY)
+            and not candidate.has_any(features.ROOM, features.ROOM_CODE, features.ADDRESS)
+            and not _has_other_title(scope),
+            features.UNTIMED: time_sentence is None,
             features.REPEATED: has_name and name_counts[words] > 1,
             features.PREMISES: is_organizer and PREMISES_NOUN.search(candidate.text.lower()),
             features.HOME_VISIT: features.OFF_PREMISES in visit
@@ -58,10 +67,17 @@ def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candid
     return described
 
 
+def _has_other_title(scope: Scope) -> bool:
+    if scope.heading or (scope.is_sole and scope.analysis.passage.is_document):
+        return True
+    titling = [scope.anchor.clause, scope.analysis.sentences[0], *scope.shared]
+    return any(map(find_event_nouns, titling))
+
+
 def _search_sentences(scope: Scope, time_sentence: Sentence | None) -> Iterator[Candidate]:
     analysis = scope.analysis
     in_scope = {item.index: item for item in scope.sentences}
-    edges = {item.index: item for item in premises.list_edge_sentences(analysis)}
+    edges = {item.index: item for item in _list_outer_sentences(scope)}
     for index, sentence in (in_scope | edges).items():
         if sentence.is_greeting and not sentence.has_date:
             continue
@@ -75,10 +91,21 @@ def _search_sentences(scope: Scope, time_sentence: Sentence | None) -> Iterator[
             if candidate.excerpt and (index in in_scope or candidate.has_any(*STATIONERY_FEATURES)):
                 added = _describe_relation(candidate.excerpt, sentence, scope, time_sentence)
                 if index not in in_scope:
-                    added = added & {features.STATIONERY, features.SUBJECT} | {features.OUT_OF_SCOPE}
+                    added = added & OUTER_FEATURES | {features.OUT_OF_SCOPE}
                 if candidate.has_any(features.ONLINE):
-                    added -= {features.STATIONERY, features.HEADING, features.OTHER_EVENT}
+                    added -= {features.STATIONERY, features.FOOTER, features.HEADING, features.OTHER_EVENT}
                 yield replace(candidate, features=candidate.features | added)
+
+
+def _list_outer_sentences(scope: Scope) -> list[Sentence]:
+    """Return sentences that can name the event's place even when they are not in its scope."""
+    analysis, dated = scope.analysis, scope.anchor.sentence
+    radius = OUTER_RADIUS if scope.is_sole else 0
+    return [
+        *premises.list_edge_sentences(analysis),
+        *analysis.list_above(dated, radius),
+        *analysis.list_below(dated, radius),
+    ]
 
 
 def _describe_relation(
@@ -100,6 +127,10 @@ def _describe_relation(
             features.DISTANT: distance > NEAR_RADIUS and not (is_shared or sentence.is_subject),
             features.SAME_BLOCK: sentence.block_index == anchor.sentence.block_index,
             features.SHARED: is_shared,
+            features.SOLE_EVENT: scope.is_sole_topic,
+            features.PROSE: sentence.is_prose,
+            features.ABOVE_DATE: sentence.index < anchor.sentence.index,
+            features.FOOTER: not is_document and _is_footer(sentence, scope),
             features.SUBJECT: sentence.is_subject,
             features.STATIONERY: premises.is_stationery(sentence, analysis),
             features.DOCUMENT: is_document,
@@ -108,6 +139,12 @@ def _describe_relation(
             features.OTHER_EVENT: not is_timed and _follows_other_event(venue, sentence, scope),
         }
     )
+
+
+def _is_footer(sentence: Sentence, scope: Scope) -> bool:
+    last = scope.analysis.sentences[-1]
+    is_apart = sentence.block_index > scope.anchor.sentence.block_index
+    return is_apart and sentence.block_index == last.block_index and not sentence.is_prose
 
 
 def _is_below_time(venue: Excerpt, sentence: Sentence, scope: Scope) -> bool:

@@ -5,18 +5,16 @@ import re
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
 from letter_calendar.extraction.locations import features
-from letter_calendar.extraction.locations.addresses import is_numbered_name
+from letter_calendar.extraction.locations.addresses import has_venue_word, is_numbered_name
 from letter_calendar.extraction.locations.candidates import select_features
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.vocabulary import location_cues, venue_nouns
+from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 
 # The "Room 4" of "Room 4, Oak Hall"
 NUMBERED_ROOM = re.compile(rf"{venue_nouns.VENUE_NOUN.pattern}\.? #?(?:[a-z]{{0,2}}-?\d|[a-z]\b)")
-
-
-def has_venue_word(name: Excerpt) -> bool:
-    patterns = (venue_nouns.VENUE_NOUN, venue_nouns.WEAK_VENUE_NOUN, venue_nouns.DEDICATION)
-    return any(map(name.search, patterns)) or is_numbered_name(name)
+NAMED_SITE = re.compile(r" (?:hall|library|chapel|theat(?:re|er)|clinic|studio|oval|gym|rooms)\Z")
+STREET_ENDING = re.compile(rf"{venue_nouns.STREET_NAME.pattern}\Z")
 
 
 def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
@@ -44,12 +42,15 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.SINGLE_WORD: is_single_word and is_alone,
             features.CONTINUED: not is_alone,
             features.EVENT_WORD: find_event_nouns(name) and not is_venue(name),
-            features.PERSON: name.match(location_cues.PERSON_NAME),
+            features.PERSON: not has_head and name.match(PERSON_NAME),
             features.INSTITUTION: _is_bare_institution(venue) and not has_address,
             features.ORGANIZATION: not has_head and name.search(location_cues.ORGANIZATION_NOUN),
             features.COMPANY: venue.search(location_cues.COMPANY_SUFFIX),
             features.SERVICE_POINT: is_alone and name.search(venue_nouns.SERVICE_POINT),
-            features.BOOKED_ITEM: name.search(location_cues.BOOKED_ITEM),
+            features.NON_VENUE: name.search(location_cues.NON_VENUE),
+            features.ROOM: has_head and _is_room(name),
+            features.BARE_STREET: venue.start == name.start and _is_street(name),
+            features.NUMBERED: is_numbered_name(name) and not has_address,
         }
     )
 
@@ -61,6 +62,17 @@ def _is_proper(name: Excerpt) -> bool:
     return capital_count > 1 or not words[-1][0].islower() or (
         capital_count == 1 and name.get_text_before(2)[:1].isalpha()
     )
+
+
+def _is_room(name: Excerpt) -> bool:
+    """Whether `name` is a part of a site. A hall, a library or a chapel with a name is a site."""
+    if name.search(NAMED_SITE) and _is_proper(name) and not name.search(venue_nouns.ROOM_MODIFIER):
+        return False
+    return name.search(venue_nouns.ROOM_NOUN) is not None
+
+
+def _is_street(name: Excerpt) -> bool:
+    return is_address(name) or is_numbered_name(name) or name.search(STREET_ENDING) is not None
 
 
 def _is_bare_institution(venue: Excerpt) -> bool:

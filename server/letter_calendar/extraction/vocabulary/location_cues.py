@@ -55,10 +55,6 @@ AFFILIATION_BEFORE = compile_terms(r"""
     ceo, cto, chair, head, dean, curator, editor, graduate, student, candidate, phd, degree, faculty
     works?, worked, working, studied, teaches, taught, joined, author, speaker
 """)
-PERSON_NAME = re.compile(
-    r"(?:dr|mr|mrs|ms|mx|miss|prof|professor|revd?|fr|father|sir|cllr|coach|nurse|pastor|rabbi)\b"
-    r"|(?:md|do|dds|dmd|dvm|dpt|pta?|rn|np|pa-c|od|phd|lcsw|mba|esq|cpa|jr|sr)\Z"
-)
 COMPANY_SUFFIX = compile_terms(r"""
     ltd, limited, inc, llc, llp, plc, pty, gmbh, corp, corporation, p\.?o\.? box, registered
 """)
@@ -66,12 +62,16 @@ ORGANIZATION_NOUN = compile_terms(r"""
     team, committee, council, association, society, trust, board, group, services, pta, pto, ptfa
     friends, league, federation, network, alliance, company, band, orchestra, choir, press, news
 """)
-# What a booking includes, in the words of a place: "Double room", "Row F", "first pitch".
-BOOKED_ITEM = compile_terms(r"""
+# Phrases in the shape of a place that name none: "Double room", "Row F", "Grade 5".
+NON_VENUE = compile_terms(r"""
     (?:king|queen|double|twin|single|family|standard|deluxe|superior|guest|club) (?:room|bed|suite)
     seats?, row \w\w?, section \w+, coach \w, berth, stalls, balcony, first pitch, gates? (?:open|close)s?
-    \w+[ -]course, (?:shared|google|hard|test|food|blood|toy|coat|book) drive, a lot, of course
+    (?:\d|two|three|four|five)[ -]course, (?:shared|google|hard|test|food|blood|toy|coat|book) drive, a lot, of course
     (?:waiting|chat|breakout) rooms?, (?:help|call|resource|preference) cent(?:re|er), (?:app|play) store
+    (?:ages?|years?|grades?|class|bike|clause|district|train|flight|order|ref|week|round|step) \d+
+    (?:page|part|item|issue|vol|version|session|day|term|series|lane|table|bus|ext|code|id) \d+
+    \d+ (?:adults?|child|children|guests?|people|players?|nights?|rooms?|tickets?|holes|min\w*|hours?)
+    (?:standard|daylight|summer|local|eastern|central|mountain|pacific|kingdom) time, closed, (?:my|the) name
 """)
 
 BOOKING_WORDS = compile_terms(r"""
@@ -84,7 +84,7 @@ OFF_PREMISES_WORDS = compile_terms(r"""
     engineer, technician, installer, surveyor, plumber, electrician, driver, courier, crew, parcel
     deliver(?:y|ed|ing)?, your (?:home|property|address|apartment|flat|unit|house), outage, meter
     (?:video|phone|telephone|conference) (?:call|consultation|appointment|visit|session|interview)
-    webinar, flight, airlines?, airways, trains?, boarding, (?:will|we'll) (?:call|ring|phone) you
+    (?:your|our|a|the) call, webinar, flight, airlines?, airways, trains?, boarding, (?:will|we'll) (?:call|ring|phone) you
 """)
 # The desk that sends an organization's mail: the "Bookings" of "Larch Dental Bookings".
 SENDER_SUFFIX = re.compile(
@@ -142,7 +142,7 @@ ONLINE_OPTION = compile_terms(r"""
 WHOLE_VENUE_LABEL = re.compile(r"where|location|venue|address|place|point|meet|deliver")
 # Values of a place's label that name no place: "TBC", "Dr Malik", "King room, 2 adults".
 NON_VENUE_VALUE = re.compile(
-    r"(?:tb[acd]|n/a|none|to be \w+|home|away|see (?:below|above)|online|virtual|remote)\Z"
+    r"(?:location |venue )?tb[acd]\b|(?:n/a|none|to be \w+|home|away|see (?:below|above)|online|virtual|remote)\Z"
     r"|(?:dr|mr|mrs|ms|miss|prof)\b[^,]*\Z"
     r"|.{0,40}\b(?:\d adults?|(?:king|queen|double|twin) (?:room|bed))"
 )

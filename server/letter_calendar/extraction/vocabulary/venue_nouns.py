@@ -19,10 +19,10 @@ PREMISES_NOUNS = r"""
 ROOM_NOUNS = r"""
     halls?, rm, (?!g|mush|b)[a-z]*rooms?, boardroom, ballroom, bandroom, block, wing, suites?, floor
     unit, ward, lobby, foyer, atrium, lounge, annexe?, chambers?, auditorium, cafeteria, canteen
-    refectory, gym, gymnasium, labs?, laborator(?:y|ies), sanctuary, undercroft, crypt, vestry
+    refectory, gym, gymnasium, labs?, sanctuary, undercroft, crypt, vestry
     playground, quad, quadrangle, courtyard, schoolyard, commons, parlou?r, basement, mezzanine
     narthex, nave, cloisters?, cafetorium, verandah?, concourse, rotunda, blacktop, outpatients
-    library, chapel, oval, mpr, muga
+    library, chapel, oval, mpr, muga, cola
 """
 BUILDING_NOUNS = r"""
     cent(?:re|er), ctr, building, bldg, department, dept, offices?, hq, headquarters, courthouse
@@ -41,7 +41,7 @@ BUILDING_NOUNS = r"""
     firehouse, schoolhouse, farmhouse, meetinghouse, lighthouse, greenhouse, roundhouse, nightclub
     picturehouse, multiplex, cineplex, hippodrome, odeon, palladium, dome, casino, embassy
     consulate, capitol, seminary, polytechnic, barracks, loft, marquee, apartments?, residence
-    students?'? union
+    students?'? union, laborator(?:y|ies)
 """
 OUTDOOR_NOUNS = r"""
     yard, backyard, patio, rooftop, lawn, terrace, cemetery, churchyard, estate, farm, parks?
@@ -82,6 +82,11 @@ VENUE_NOUN = compile_terms(PREMISES_NOUNS + ROOM_NOUNS + BUILDING_NOUNS + OUTDOO
 WEAK_VENUE_NOUN = compile_terms(WEAK_VENUE_NOUNS)
 PREMISES_NOUN = compile_terms(PREMISES_NOUNS)
 ROOM_NOUN = compile_terms(ROOM_NOUNS + "studio, theat(?:re|er), screen, level, clinic, reception")
+# These make a hall or a library one room of a site: "Main Hall".
+ROOM_MODIFIER = compile_terms(r"""
+    main, great, small, large, upper, lower, school, sports, dining, assembly, fellowship, parish
+    church, social, junior, infant, senior, lecture, drama, dance, music, recital, lady, north, south
+""")
 # On a line of its own, this is as often a speaker's affiliation or a letterhead as the venue.
 INSTITUTION = compile_terms("university, college, institute, department, dept, foundation")
 # With one of these, an institution's name is a venue: "Oak College, Room 4".
