@@ -72,4 +72,6 @@ def _has_event_head(part: Excerpt, venue_end: int, is_venue_expected: bool) -> b
 
 def _find_street_addresses(excerpt: Excerpt) -> list[re.Match[str]]:
     matches = excerpt.find_all(STREET_ADDRESS)
-    return [match for match in matches if STREET_STOP_WORDS.isdisjoint((match["name"] or "").split())]
+    return [
+        match for match in matches if STREET_STOP_WORDS.isdisjoint((match["name"] or "").split())
+    ]

@@ -39,14 +39,14 @@ ERRAND = Feature(-1.5)  # "return the form to"
 OTHER_PLAN = Feature(-1.5)  # "instead of", "afterwards"
 AFFILIATION = Feature(-3)  # "a professor at"
 ASIDE = Feature(-1)  # in parentheses
-OTHER_EVENT = Feature(-1)  # in a sentence about another event
+OTHER_EVENT = Feature(-0.5)  # in a sentence about another event
 
 # Its position in its line.
 WHOLE_PART = Feature(1)  # between separators
 WHOLE_LINE = Feature(0.5)
 AFTER_TIME = Feature(2.5)  # directly after a date or a time
 BEFORE_TIME = Feature(1.5)  # "at the Crown on Friday"
-BELOW_TIME = Feature(3)  # starts the line below a date or a time
+BELOW_TIME = Feature(2.5)  # starts the line below a date or a time
 AFTER_TITLE = Feature(1)  # follows other words in the date's own entry
 FIRST_IN_ENTRY = Feature(-1)  # the first words of the date's own entry
 ONLY_TITLE = Feature(-4)  # and nothing else can be the event's title

@@ -52,7 +52,11 @@ def _list_levels(candidate: Candidate) -> set[Level]:
     has_street = candidate.has_any(features.ADDRESS, features.STREET)
     is_room = candidate.has_any(features.ROOM, features.ROOM_CODE)
     has_name = candidate.has_any(
-        features.VENUE_HEAD, features.VENUE_WORD, features.LABELLED, features.AT, features.IN_SUBJECT
+        features.VENUE_HEAD,
+        features.VENUE_WORD,
+        features.LABELLED,
+        features.AT,
+        features.IN_SUBJECT,
     )
     conditions = {
         Level.ROOM: is_room,

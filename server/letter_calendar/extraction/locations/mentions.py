@@ -106,7 +106,9 @@ def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool) -> bool:
     if phrase.preposition:
         return bool(lead) and is_own
     is_part = _is_whole_part(phrase, name, sentence) and (is_own or not sentence.is_prose)
-    return is_part or has_venue_word(name) or bool(location_cues.NAMING_BEFORE.search(phrase.before))
+    return (
+        is_part or has_venue_word(name) or bool(location_cues.NAMING_BEFORE.search(phrase.before))
+    )
 
 
 def _is_whole_part(phrase: Phrase, venue: Excerpt, sentence: Sentence) -> bool:

@@ -67,9 +67,13 @@ def _group_words(sentence: Excerpt, is_mixed_case: bool) -> Iterator[list[re.Mat
         is_name_word = (
             word.group() not in BREAK_WORDS
             or NAME_WORD.match(masked, word.start())
-            or (is_proper and word.group() not in GRAMMAR_WORDS and _is_mid_sentence(word, sentence))
+            or (
+                is_proper and word.group() not in GRAMMAR_WORDS and _is_mid_sentence(word, sentence)
+            )
         )
-        if group and not (is_name_word and (word.start() == link_end or _is_joined(group[-1], word))):
+        if group and not (
+            is_name_word and (word.start() == link_end or _is_joined(group[-1], word))
+        ):
             yield group
             group = []
         if is_name_word:

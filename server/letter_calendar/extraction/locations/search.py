@@ -93,7 +93,12 @@ def _search_sentences(scope: Scope, time_sentence: Sentence | None) -> Iterator[
                 if index not in in_scope:
                     added = added & OUTER_FEATURES | {features.OUT_OF_SCOPE}
                 if candidate.has_any(features.ONLINE):
-                    added -= {features.STATIONERY, features.FOOTER, features.HEADING, features.OTHER_EVENT}
+                    added -= {
+                        features.STATIONERY,
+                        features.FOOTER,
+                        features.HEADING,
+                        features.OTHER_EVENT,
+                    }
                 yield replace(candidate, features=candidate.features | added)
 
 

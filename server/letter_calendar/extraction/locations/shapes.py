@@ -59,8 +59,10 @@ def _is_proper(name: Excerpt) -> bool:
     """A capital that only starts a line or a sentence, as in "Bring snacks", marks no name."""
     words = name.original.split()
     capital_count = sum(word[0].isupper() for word in words)
-    return capital_count > 1 or not words[-1][0].islower() or (
-        capital_count == 1 and name.get_text_before(2)[:1].isalpha()
+    return (
+        capital_count > 1
+        or not words[-1][0].islower()
+        or (capital_count == 1 and name.get_text_before(2)[:1].isalpha())
     )
 
 

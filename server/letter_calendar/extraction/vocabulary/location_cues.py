@@ -11,8 +11,9 @@ STATEMENT_BEFORE = re.compile(
         held, hosted, hosting, (?:takes?|taking) place, happening, located, based, situated, staged
         meet(?:s|ing)?(?: up| us| me| you)?, gather(?:s|ing)?, assemble, convenes?, report, be, is
         (?:see|seeing|join|find|welcome|welcoming) (?:you|us|me)(?: all)?, are, \w+'re, it's, still
-        come(?: along| over| round| down)?, attend, booked(?: in| us in)?, reserved, table(?: for \w+)?
-        appointment, reservation, booking, stay, playing, play, live, moved?, relocated, now, back
+        come(?: along| over| round| down)?, attend, booked(?: in| us in)?, reserved
+        table(?: for \w+)?, appointment, reservation, booking, stay, playing, play, live, moved?
+        relocated, now, back
     """)
     + r" \Z"
 )
@@ -20,13 +21,14 @@ STATEMENT_BEFORE = re.compile(
 NAMING_BEFORE = re.compile(
     r"\b"
     + join_terms(r"""
-        (?:venue|address|location|place|cent(?:re|er)|room|point|spot|site|ours) (?:is|will be)(?: now)?
+        (?:venue|address|location|place|cent(?:re|er)|room|point|spot|site) (?:is|will be)(?: now)?
+        ours is
         booked, reserved, hired, got, visit, visiting, takes over, still, we're, it's, attend, using
     """)
     + r":? \Z"
 )
 TRIP_BEFORE = re.compile(
-    r"\b(?:trip|visit|excursion|going|go|outing|off|travel\w*|walk\w*|head\w*|taking [\w ]{1,20}) \Z"
+    r"\b(?:trip|visit|excursion|going|go|outing|off|(?:travel|walk|head)\w*|taking [\w ]{1,20}) \Z"
 )
 DEPARTURE_BEFORE = re.compile(
     r"(?:[\x01\x02],?|\b(?:leav|depart|start|set|sail|run|collect|pick)\w*(?: off| up)?) \Z"
@@ -65,13 +67,17 @@ ORGANIZATION_NOUN = compile_terms(r"""
 # Phrases in the shape of a place that name none: "Double room", "Row F", "Grade 5".
 NON_VENUE = compile_terms(r"""
     (?:king|queen|double|twin|single|family|standard|deluxe|superior|guest|club) (?:room|bed|suite)
-    seats?, row \w\w?, section \w+, coach \w, berth, stalls, balcony, first pitch, gates? (?:open|close)s?
-    (?:\d|two|three|four|five)[ -]course, (?:shared|google|hard|test|food|blood|toy|coat|book) drive, a lot, of course
-    (?:waiting|chat|breakout) rooms?, (?:help|call|resource|preference) cent(?:re|er), (?:app|play) store
+    seats?, row \w\w?, section \w+, coach \w, berth, stalls, balcony, first pitch
+    gates? (?:open|close)s?, (?:\d|two|three|four|five)[ -]course
+    (?:shared|google|hard|test|food|blood|toy|coat|book) drive, a lot, of course
+    (?:waiting|chat|breakout) rooms?, (?:help|call|resource|preference) cent(?:re|er)
+    (?:app|play) store
     (?:ages?|years?|grades?|class|bike|clause|district|train|flight|order|ref|week|round|step) \d+
     (?:page|part|item|issue|vol|version|session|day|term|series|lane|table|bus|ext|code|id) \d+
-    \d+ (?:adults?|child|children|guests?|people|players?|nights?|rooms?|tickets?|holes|min\w*|hours?)
-    (?:standard|daylight|summer|local|eastern|central|mountain|pacific|kingdom) time, closed, (?:my|the) name
+    \d+ (?:adults?|child|children|guests?|people|players?|nights?|rooms?|tickets?|holes)
+    \d+ (?:min|mins|minutes|hours?|days?|weeks?|years?|miles?|km)
+    (?:standard|daylight|summer|local|eastern|central|mountain|pacific|kingdom) time, closed
+    (?:my|the) name
 """)
 
 BOOKING_WORDS = compile_terms(r"""
@@ -84,7 +90,8 @@ OFF_PREMISES_WORDS = compile_terms(r"""
     engineer, technician, installer, surveyor, plumber, electrician, driver, courier, crew, parcel
     deliver(?:y|ed|ing)?, your (?:home|property|address|apartment|flat|unit|house), outage, meter
     (?:video|phone|telephone|conference) (?:call|consultation|appointment|visit|session|interview)
-    (?:your|our|a|the) call, webinar, flight, airlines?, airways, trains?, boarding, (?:will|we'll) (?:call|ring|phone) you
+    (?:your|our|a|the) call, webinar, flight, airlines?, airways, trains?, boarding
+    (?:will|we'll) (?:call|ring|phone) you
 """)
 # The desk that sends an organization's mail: the "Bookings" of "Larch Dental Bookings".
 SENDER_SUFFIX = re.compile(
@@ -125,10 +132,12 @@ PLATFORM_TERMS = {
 # Wording that puts the event itself online, unlike "book online".
 ONLINE_EVENT = compile_terms(r"""
     webinars?, webcast, live[ -]?stream(?:ed|ing)?, telehealth, telemedicine, video[ -]?conferenc\w+
-    virtual(?:ly)?, video (?:call|visit|session|appointment|consultation|meeting|interview|link|chat)
-    (?:held|place|meet|meeting|live|is|be|are|us|join|attend|fully|entirely|moved?|run) (?:online|remotely)
-    online (?:\w+ )?(?:event|meeting|session|course|class|seminar|workshop|talk|lecture|party|only)s?
-    online (?:\w+ )?(?:appointment|conference|training|quiz|interview|meetup|lesson|q&a|forum|panel)s?
+    virtual(?:ly)?
+    video (?:call|visit|session|appointment|consultation|meeting|interview|link|chat)
+    (?:held|place|meet|meeting|live|is|be|are|us|join|attend|fully|moved?|run) (?:online|remotely)
+    online (?:\w+ )?(?:event|meeting|session|course|class|seminar|workshop|talk|lecture|party)s?
+    online only
+    online (?:\w+ )?(?:appointment|conference|training|quiz|interview|meetup|lesson|forum|panel)s?
     (?:by|via|over) video
 """)
 ONLINE_WORD = compile_terms("online, on-line")
@@ -142,7 +151,8 @@ ONLINE_OPTION = compile_terms(r"""
 WHOLE_VENUE_LABEL = re.compile(r"where|location|venue|address|place|point|meet|deliver")
 # Values of a place's label that name no place: "TBC", "Dr Malik", "King room, 2 adults".
 NON_VENUE_VALUE = re.compile(
-    r"(?:location |venue )?tb[acd]\b|(?:n/a|none|to be \w+|home|away|see (?:below|above)|online|virtual|remote)\Z"
+    r"(?:location |venue )?tb[acd]\b|(?:n/a|none|to be \w+|home|away|see (?:below|above))\Z"
+    r"|(?:online|virtual|remote)\Z"
     r"|(?:dr|mr|mrs|ms|miss|prof)\b[^,]*\Z"
     r"|.{0,40}\b(?:\d adults?|(?:king|queen|double|twin) (?:room|bed))"
 )

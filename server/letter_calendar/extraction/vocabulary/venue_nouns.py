@@ -85,7 +85,8 @@ ROOM_NOUN = compile_terms(ROOM_NOUNS + "studio, theat(?:re|er), screen, level, c
 # These make a hall or a library one room of a site: "Main Hall".
 ROOM_MODIFIER = compile_terms(r"""
     main, great, small, large, upper, lower, school, sports, dining, assembly, fellowship, parish
-    church, social, junior, infant, senior, lecture, drama, dance, music, recital, lady, north, south
+    church, social, junior, infant, senior, lecture, drama, dance, music, recital, lady, north
+    south
 """)
 # On a line of its own, this is as often a speaker's affiliation or a letterhead as the venue.
 INSTITUTION = compile_terms("university, college, institute, department, dept, foundation")
@@ -121,7 +122,8 @@ DEDICATION = compile_terms(r"""
 # 18 Mercer Row, 1910 Route 9
 STREET_ADDRESS = re.compile(
     r"(?<![\w.:])\d{1,5}[a-z]?(?:[/-]\d{1,4})?,? (?!x )"
-    rf"(?:(?P<name>(?:[\w'.-]{{1,20}} ){{1,3}}){STREET}|broadway|(?:route|highway|hwy) \d+|rue \w+)\b"
+    rf"(?:(?P<name>(?:[\w'.-]{{1,20}} ){{1,3}}){STREET}"
+    r"|broadway|(?:route|highway|hwy) \d+|rue \w+)\b"
 )
 # Kiln Lane
 STREET_NAME = re.compile(
