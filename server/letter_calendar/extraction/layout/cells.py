@@ -22,6 +22,11 @@ VALUE_CHARACTER = re.compile(r"[\x00-\x03\d]")
 INLINE_LABEL = re.compile(
     r"(?<![\w'])((?:[a-z'/&.-]{1,15} ){0,2}[a-z'/&.-]{2,15}) ?(?::|(?<=when|here)\?) *"
 )
+# A place's label with no colon: the "Venue - " of "Venue - Town Hall"
+LOCATION_LEAD = re.compile(
+    r"(where(?= -| [^:]{1,40}\Z)|venue|location|(?:place|address)(?= -))(?: ?-+ ?| )"
+    r"(?!(?:is|are|do|does|can|will|to|and|hire|change|update|details|map|tb[acd])\b)(?=\w)(?![^:]{0,12}:)"
+)
 
 
 @dataclass(frozen=True)
@@ -105,6 +110,8 @@ def _split_row(line: Excerpt, labels: list[str], column_labels: list[str]) -> li
 def _split_inline_labels(line: Excerpt, label_above: str) -> list[Cell]:
     has_symbol = line.text.startswith(tuple(LOCATION_SYMBOLS))
     cells = [_create_cell(line, "where" if has_symbol else label_above)]
+    if (lead := line.match(LOCATION_LEAD)) and not line.slice(lead.end()).original[:1].islower():
+        cells = [_create_cell(line.slice(lead.end()), lead[1])]
     head = line.slice(end=min(line.end, line.start + MAX_LABELLED_LENGTH))
     for match in head.find_all(INLINE_LABEL):
         if label := _select_label(match, cells[-1]):

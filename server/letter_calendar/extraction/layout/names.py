@@ -18,9 +18,14 @@ MAX_NAME_LENGTH = 120
 # What separates two words of one name: " ", " & " or the ". " of "St. Mary's".
 WORD_GAP = re.compile(r" {1,2}| ?[&+/] ?|\. ?| #")
 # Inside a name when capitalized words are on both sides: "Museum of Natural History".
-NAME_LINK = re.compile(r" (?:of the|of|and|on the|upon) ")
+NAME_LINK = re.compile(
+    r" (?:of the|of|and|on the|upon|(?<=christ )the|(?<=john )the|(?<=mary )the) "
+)
 # What separates the parts of "Quiz night | Town Hall, 7pm (bring a pen)".
 PART_BREAK = re.compile(r"\x01+'s\b|[\x00-\x03\t|,;()\[\]]+| -+ | / |: | {2,}|[!?]+ ")
+PLACE_NAME_END = re.compile(
+    r"(?:\d (?:[\w.']+ ){1,3}(?:st|rd|dr)|\b(?:room|studio|hall|building|block|court|suite) \w)\Z"
+)
 # 5C2, but not 41st
 CODE = re.compile(r"(?!\d+(?:st|nd|rd|th)\Z).*\d")
 
@@ -39,8 +44,14 @@ def is_joined(left: Excerpt, right: Excerpt) -> bool:
     """Whether nothing between two words keeps them from being in one name."""
     gap = left.slice(left.end, right.start).text
     if gap == ". ":
-        return left.text in ABBREVIATIONS or len(left.text) == 1
+        is_abbreviation = left.text in ABBREVIATIONS or len(left.text) == 1
+        return is_abbreviation and not ends_place_name(left)
     return WORD_GAP.fullmatch(gap) is not None
+
+
+def ends_place_name(word: Excerpt) -> bool:
+    """Whether the period after `word` ends a name, as in "12 Elm St." and "Studio A."."""
+    return PLACE_NAME_END.search(word.get_text_before(30) + word.text) is not None
 
 
 def read_name(text: Excerpt) -> Excerpt | None:

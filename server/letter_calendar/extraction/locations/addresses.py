@@ -27,13 +27,18 @@ MAX_LINES_BELOW = 4
 MAX_SUFFIX_LENGTH = 15
 MAX_ADDRESS_LINE_LENGTH = 80
 
-CONTINUATION_LINK = re.compile(r", ?| - | \(| \| | / | @ | (?:at|in|on|of|inside) (?:the )?")
+CONTINUATION_LINK = re.compile(
+    r",? on (?:the )?|, ?| - | \(| \| | / | @ | (?:at|in|of|inside) (?:the )?"
+)
 # The links that can lead to a bare name: "Corn Exchange, Ripon", "Boardroom at Acme".
 NAME_LINKS = {", ", " in ", " at ", " at the ", " of ", " of the ", " @ "}
 # What follows a name that is complete, and is not the subject of a new clause.
 NAME_END = re.compile(r"[,.)!\n]|$| [\x01\x02(|-]| (?:on|at|from|in|for)\b")
 # 4 The Crescent
 NUMBERED_NAME = re.compile(r"\d{1,5}[a-zA-Z]? [A-Z]")
+FIELD_COLON = re.compile(r":")
+# The ", Co" of ", Co. Clare", whose period ends the sentence
+DANGLING_COUNTY = re.compile(r", co\Z")
 VALUE = re.compile(r"[\x00-\x03\t]")
 
 
@@ -57,10 +62,13 @@ def extend_in_line(name: Excerpt, limit: int) -> Excerpt:
         following = _read_venue_name(rest.slice(link.end())) if link else None
         if not link or not following or following.search(location_cues.NON_VENUE):
             break
+        if following.get_text_before(4) == "our " or following.match_after(FIELD_COLON):
+            break
         if not _is_address_part(following) and not _is_town(following, link.group(), limit):
             break
         name = name.slice(end=following.end)
-    return name
+    county = DANGLING_COUNTY.search(name.text)
+    return name.slice(end=name.start + county.start()) if county else name
 
 
 def _read_venue_name(text: Excerpt) -> Excerpt | None:
@@ -83,8 +91,9 @@ def _is_town(name: Excerpt, link: str, limit: int) -> bool:
 def _is_other_name(name: Excerpt) -> bool:
     """Whether `name` is that of an event, a person or a notice."""
     is_notice = all(map(NOTICE_WORD.fullmatch, name.text.split()))
-    is_person = name.match(PERSON_NAME) and not has_venue_word(name)
-    return bool(is_notice or is_person or find_event_nouns(name))
+    nouns = find_event_nouns(name)
+    is_event = nouns and (any(noun["specific"] for noun in nouns) or not has_venue_word(name))
+    return bool(is_notice or is_event or (name.match(PERSON_NAME) and not has_venue_word(name)))
 
 
 def extend_over_lines(venue: Excerpt, analysis: Analysis) -> Excerpt:

@@ -8,8 +8,10 @@ from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.types import TextSpan
+from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
 
 MAX_LOCATION_LENGTH = 150
+MAX_ACRONYM_LENGTH = 4
 # A location with a lower `score` is shown, and its event is held.
 CONFIDENT_SCORE = 2.0
 NAME_SCORE = CONFIDENT_SCORE
@@ -66,13 +68,18 @@ def format_venue(venue: Excerpt) -> str:
         venue.end,
     ]
     lines = [
-        restore_case(original) if original.isupper() else original
+        venue.slice(start, end).original.strip(" ,|")
         for start, end in zip(bounds[::2], bounds[1::2], strict=True)
-        if (original := venue.slice(start, end).original)
     ]
-    text = ", ".join(lines)
+    text = ", ".join(map(_restore_line_case, filter(None, lines)))
     if len(text) > MAX_LOCATION_LENGTH:
         text = text[:MAX_LOCATION_LENGTH].rsplit(" ", 1)[0].rstrip(",")
     if text.count("(") > text.count(")"):
         text += ")"
-    return restore_case(text)
+    return text
+
+
+def _restore_line_case(line: str) -> str:
+    """A short word in capitals is an acronym: "IITM"."""
+    is_acronym = line.isupper() and len(line) <= MAX_ACRONYM_LENGTH
+    return line if is_acronym and not VENUE_NOUN.fullmatch(line.lower()) else restore_case(line)

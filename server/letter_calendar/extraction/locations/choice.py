@@ -6,7 +6,7 @@ from math import log2
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
-from letter_calendar.extraction.locations.candidates import Candidate, Location
+from letter_calendar.extraction.locations.candidates import CONFIDENT_SCORE, Candidate, Location
 from letter_calendar.extraction.locations.identity import is_same_venue
 from letter_calendar.extraction.locations.joining import list_parts
 from letter_calendar.extraction.locations.search import list_candidates
@@ -15,6 +15,8 @@ from letter_calendar.extraction.locations.search import list_candidates
 NO_LOCATION_WEIGHT = 1.0
 # A place with less weight is more likely something else that the item mentions.
 MIN_WEIGHT = 0.5
+# The weight of a place that no candidate has.
+UNLISTED_WEIGHT = 0.02
 # A town alone does not get a person to the door, so it is never confident.
 MAX_TOWN_SCORE = 1.0
 
@@ -36,6 +38,19 @@ def choose_location(scope: Scope, time_sentence: Sentence | None) -> Location | 
     if parts == [best] and best.has_any(features.TOWN):
         score = min(score, MAX_TOWN_SCORE)
     return Location(text, best.excerpt.span if best.excerpt else None, score)
+
+
+def measure_absence(scope: Scope, time_sentence: Sentence | None) -> float:
+    """Return the margin of "the item names no place" over all candidates, like `Location.score`."""
+    return -log2(UNLISTED_WEIGHT + _sum_weights(list_candidates(scope, time_sentence)))
+
+
+def may_have_missed_location(scope: Scope, time_sentence: Sentence | None) -> bool:
+    """For an event with no location: whether the item could still name one."""
+    # A timed event on a letter or a flyer nearly always has a place, so none means a misreading.
+    if scope.analysis.passage.is_document and time_sentence:
+        return True
+    return measure_absence(scope, time_sentence) < CONFIDENT_SCORE
 
 
 def _sum_weights(candidates: Iterable[Candidate]) -> float:

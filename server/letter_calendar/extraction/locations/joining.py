@@ -6,12 +6,22 @@ from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import MAX_LOCATION_LENGTH, Candidate
 from letter_calendar.extraction.locations.identity import has_name_of, is_same_venue
-from letter_calendar.extraction.vocabulary.venue_nouns import SITE_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import BRANCH_NOUN, SITE_NOUN
 
 # A candidate that scores less is no part of the location, unless it is the sender.
 MIN_PART_SCORE = -1.0
 # Two parts of one place are within this many sentences of each other.
 MAX_PART_DISTANCE = 2
+
+
+SITE_FEATURES = (
+    features.VENUE_HEAD,
+    features.VENUE_WORD,
+    features.LABELLED,
+    features.AT,
+    features.SENDER,
+    features.SUBJECT_VENUE,
+)
 
 
 class Level(Enum):
@@ -38,7 +48,12 @@ def list_parts(best: Candidate, candidates: list[Candidate], analysis: Analysis)
 
 
 def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
-    """Whether `candidate` starts with the name of `best` and adds its address."""
+    """Whether `candidate` is `best` with its address, or with the name that it lacks."""
+    if best.has_any(features.GENERIC):
+        is_likely = candidate.score >= MIN_PART_SCORE or candidate.has_any(features.SENDER)
+        is_named = candidate.has_any(features.NAMED_VENUE, features.SENDER)
+        is_other = candidate.has_any(features.OTHER_PLAN, features.REJECTED, features.PERSON)
+        return is_likely and is_named and not is_other and has_name_of(candidate, best)
     return (
         candidate.has_any(features.ADDRESS)
         and not best.has_any(features.ADDRESS, features.CONTINUED)
@@ -50,14 +65,8 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
 
 def _list_levels(candidate: Candidate) -> set[Level]:
     has_street = candidate.has_any(features.ADDRESS, features.STREET)
-    is_room = candidate.has_any(features.ROOM, features.ROOM_CODE)
-    has_name = candidate.has_any(
-        features.VENUE_HEAD,
-        features.VENUE_WORD,
-        features.LABELLED,
-        features.AT,
-        features.IN_SUBJECT,
-    )
+    is_room = candidate.has_any(features.ROOM, features.ROOM_CODE) or _is_branch(candidate)
+    has_name = candidate.has_any(*SITE_FEATURES)
     conditions = {
         Level.ROOM: is_room,
         Level.SITE: candidate.has_any(features.CONTINUED)
@@ -68,12 +77,22 @@ def _list_levels(candidate: Candidate) -> set[Level]:
     return {level for level, condition in conditions.items() if condition}
 
 
+def _is_branch(candidate: Candidate) -> bool:
+    return candidate.has_any(features.OWNED) and bool(BRANCH_NOUN.search(candidate.text.lower()))
+
+
 def _is_linked(candidate: Candidate, parts: list[Candidate], analysis: Analysis) -> bool:
     """Whether the item ties `candidate` to one of `parts`."""
     if candidate.has_any(features.ONLINE, features.OTHER_PLAN, features.COMPANY, features.VAGUE):
         return False
+    if candidate.has_any(features.COMMON, features.IN_PASSING, features.NON_VENUE):
+        return False
     is_site = SITE_NOUN.search(candidate.text.lower()) is not None
-    is_sender = candidate.has_any(features.SENDER, features.IN_SENDER)
+    is_sender = candidate.has_any(features.SENDER) or (
+        candidate.has_any(features.IN_SENDER) and candidate.has_any(features.NAMED_VENUE)
+    )
+    if is_sender and all(map(_is_branch, parts)):
+        return is_site or candidate.has_any(features.BOOKING)
     if is_sender and is_site and all(_list_levels(part) == {Level.ROOM} for part in parts):
         return not candidate.has_any(features.OFF_PREMISES)
     if candidate.score < MIN_PART_SCORE or candidate.has_any(features.ERRAND):
@@ -85,11 +104,15 @@ def _is_beside(candidate: Candidate, part: Candidate, analysis: Analysis) -> boo
     if candidate.excerpt is None or part.excerpt is None:
         return candidate.has_any(features.BOOKING) and part.has_any(features.BOOKING)
     if candidate.has_any(features.LABELLED) and part.has_any(features.LABELLED):
+        return not candidate.has_any(features.OFF_PREMISES, features.HOME_VISIT)
+    if candidate.has_any(features.SUBJECT_VENUE):
         return True
     first, second = (analysis.get_sentence(item) for item in (candidate.excerpt, part.excerpt))
     is_stated = candidate.has_any(features.STATED) and candidate.has_any(features.AT)
     is_near = abs(first.index - second.index) <= MAX_PART_DISTANCE
-    is_fragment = not first.is_prose or candidate.has_any(features.BARE_STREET)
+    is_fragment = not (
+        first.is_prose or first.has_time and first is not second
+    ) or candidate.has_any(features.BARE_STREET)
     has_same_role = candidate.has_any(features.STATIONERY) == part.has_any(features.STATIONERY)
     return (is_stated and candidate.has_any(features.SHARED)) or (
         is_near and is_fragment and has_same_role

@@ -19,13 +19,19 @@ from letter_calendar.extraction.locations.online import is_online
 from letter_calendar.extraction.locations.shapes import describe_shape
 from letter_calendar.extraction.vocabulary import location_cues
 from letter_calendar.extraction.vocabulary.labels import LabelKind
+from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
 
 ROUTE_KINDS = {LabelKind.ORIGIN, LabelKind.DESTINATION}
 # A label says that its value is a place, so the lack of a venue noun or a capital is no evidence.
 IGNORED_FEATURES = {features.COMMON, features.INSTITUTION, features.NAMED_VENUE, features.PROPER}
 
-# A link, a phone number, a date, a time or a "View map" button ends the value.
-VALUE_END = re.compile(r"[\x00-\x03]|\b(?:view|get|see) (?:map|directions)")
+# A link, a phone number, a date, a time, a "View map" button or an unknown label ends the value.
+VALUE_END = re.compile(
+    r"[\x00-\x03]|\b(?:view|get|see|show) (?:on )?(?:map|directions)|\b(?:phone|tel)\b| {4,}"
+    r"|(?<=\w )[a-z]{4,15}: "
+)
+# The "114" of "Room: 114"
+DESIGNATOR = re.compile(r"[a-z]?\d[\w.-]{0,5}(?:\Z|,)|[a-z]\Z")
 
 
 def find_labelled(sentence: Sentence, is_own: bool, analysis: Analysis) -> Iterator[Candidate]:
@@ -39,11 +45,16 @@ def find_labelled(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
         label_features = select_features(
             {
                 features.LABELLED: True,
+                features.TRIP: cell.label == "destination",
+                features.OWN_ADDRESS: location_cues.READER_LABEL.search(cell.label),
                 features.WHOLE_LABEL: location_cues.WHOLE_VENUE_LABEL.search(cell.label),
             }
         )
         shape = describe_shape(next(split_parts(value), value), venue) - IGNORED_FEATURES
-        yield Candidate(format_venue(venue), venue, label_features | shape)
+        text = format_venue(venue)
+        if DESIGNATOR.match(value.text) and VENUE_NOUN.fullmatch(cell.label):
+            text, shape = f"{cell.label.capitalize()} {text}", shape | {features.ROOM}
+        yield Candidate(text, venue, label_features | shape)
 
 
 def _read_value(text: Excerpt) -> Excerpt | None:

@@ -5,10 +5,10 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
+from letter_calendar.extraction.layout.names import is_joined
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN, WEAK_VENUE_NOUN
 from letter_calendar.extraction.vocabulary.words import (
-    ABBREVIATIONS,
     DETERMINERS,
     MINOR_WORDS,
     PREPOSITIONS,
@@ -19,20 +19,29 @@ from letter_calendar.extraction.vocabulary.words import (
 MAX_PHRASE_WORD_COUNT = 9
 LEAD_WINDOW = 60
 LOCATIVE_WORDS = frozenset({"under", "beside", "beneath", "round"})
-BREAK_WORDS = STOP_WORDS | LOCATIVE_WORDS | {"yourself", "yourselves", "today", "tonight"}
+BREAK_WORDS = STOP_WORDS | LOCATIVE_WORDS | {"visit", "yourself", "yourselves", "today", "tonight"}
 # Even with a capital, these are no part of a name.
 GRAMMAR_WORDS = (SENTENCE_WORDS | PREPOSITIONS | MINOR_WORDS | DETERMINERS) - {"w"}
-STREET_ABBREVIATIONS = ABBREVIATIONS | {"ave", "blvd", "univ", "co"}
 
 WORD_GAP = re.compile(r" {1,2}| ?[&+] ?|[/.]| ?#")
 # Inside a name when capitalized words are on both sides: "Museum of Natural History".
-NAME_LINK = re.compile(r" (?:of the|of|and|on the|upon|for the|de|la|del|von|van) (?=\w)")
+NAME_LINK = re.compile(
+    r" (?:of the|of|and|on the|upon|for the|de|la|del|von|van) (?=\w)"
+    r"|(?:(?<=centre)|(?<=center)|(?<=institute)) for (?=\w)"
+    r"|(?:(?<=christ)|(?<=john)|(?<=mary)) the (?=\w)"
+)
 # The " The " of "4 The Crescent"
 STREET_ARTICLE = re.compile(r"(?<=\d) the (?=\w)")
+# The " of " and the " and " of "the corner of 5th and Main"
+CORNER_LINK = re.compile(
+    r"(?:(?<=corner)|(?<=intersection)) of (?=\w)|(?<=\d(?:st|nd|rd|th)) and (?=\w)"
+)
 # Stop words that open or designate a place: "All Saints", "Hall A", "12 W Elm St".
-NAME_WORD = re.compile(r"all (?:saints|souls|hallows)|(?<=\d )w\b|(?<=\w )a\b(?! \w)|no\. ?\d")
+NAME_WORD = re.compile(
+    r"all (?:saints|souls|hallows)|our lady|(?<=\d )w\b|(?<=\w )a\b(?! \w)|no\. ?\d"
+)
 LEAD = re.compile(
-    rf"(?:(?P<preposition>@|\b(?:{'|'.join(PREPOSITIONS | LOCATIVE_WORDS)})\b):? {{0,2}})?"
+    rf"(?:(?P<preposition>@|(?<![\w'])(?:{'|'.join(PREPOSITIONS | LOCATIVE_WORDS)})\b):? {{0,2}})?"
     rf"(?:\b(?P<determiner>{'|'.join(DETERMINERS)}) )?[\"']?\Z"
 )
 LEAD_LENGTH = 22
@@ -72,7 +81,7 @@ def _group_words(sentence: Excerpt, is_mixed_case: bool) -> Iterator[list[re.Mat
             )
         )
         if group and not (
-            is_name_word and (word.start() == link_end or _is_joined(group[-1], word))
+            is_name_word and (word.start() == link_end or _is_joined(group[-1], word, sentence))
         ):
             yield group
             group = []
@@ -87,19 +96,23 @@ def _is_mid_sentence(word: re.Match[str], sentence: Excerpt) -> bool:
     return word.string[max(sentence.start, word.start() - 2) : word.start()][:1].isalnum()
 
 
-def _is_joined(left: re.Match[str], right: re.Match[str]) -> bool:
+def _is_joined(left: re.Match[str], right: re.Match[str], sentence: Excerpt) -> bool:
     gap = left.string[left.end() : right.start()]
     if gap == ". ":
-        return left.group() in STREET_ABBREVIATIONS or len(left.group()) == 1
+        return is_joined(sentence.slice_match(left), sentence.slice_match(right))
     return WORD_GAP.fullmatch(gap) is not None
 
 
 def _find_link_end(word: re.Match[str], sentence: Excerpt) -> int:
     """Return where the name goes on after an "of" or the like that follows `word`, or 0."""
     original, masked = sentence.source.original, sentence.source.masked
+    if not masked.startswith(" ", word.end()):
+        return 0
     link = NAME_LINK.match(masked, word.end(), sentence.end)
     if link and original[word.start()].isupper() and original[link.end()].isupper():
         return link.end() if link.group() == " of " or original[link.start() + 1].islower() else 0
+    if corner := CORNER_LINK.match(masked, word.end(), sentence.end):
+        return corner.end()
     article = STREET_ARTICLE.match(masked, word.end(), sentence.end)
     return article.end() if article and original[article.end()].isupper() else 0
 

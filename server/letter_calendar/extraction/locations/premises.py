@@ -9,6 +9,7 @@ from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate, select_features
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.vocabulary import location_cues, venue_nouns
+from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 
 # A letterhead and a footer are within this many sentences of the item's ends.
 STATIONERY_SENTENCE_COUNT = 6
@@ -48,11 +49,12 @@ def find_sender(analysis: Analysis) -> Iterator[Candidate]:
     text = name.lower()
     has_noun = venue_nouns.VENUE_NOUN.search(text)
     has_word = venue_nouns.WEAK_VENUE_NOUN.search(text) or venue_nouns.DEDICATION.search(text)
-    if " " in name and (has_noun or has_word):
+    if name and (has_noun or has_word or not PERSON_NAME.match(text)):
         conditions = {
             features.SENDER: True,
             features.VENUE_HEAD: has_noun,
-            features.VENUE_WORD: not has_noun,
+            features.VENUE_WORD: has_word and not has_noun,
+            features.PERSON: name.count(" ") == 1 and PERSON_NAME.match(text),
             features.ORGANIZATION: location_cues.ORGANIZATION_NOUN.search(text),
         }
         yield Candidate(name, None, select_features(conditions))

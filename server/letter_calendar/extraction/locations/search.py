@@ -1,5 +1,6 @@
 """Lists an event's candidates, and describes how each relates to the event and to the item."""
 
+import re
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import replace
@@ -15,6 +16,7 @@ from letter_calendar.extraction.locations.identity import list_name_words
 from letter_calendar.extraction.locations.labels import find_labelled
 from letter_calendar.extraction.locations.mentions import find_mentions
 from letter_calendar.extraction.locations.online import find_online
+from letter_calendar.extraction.vocabulary.location_cues import SAME_VENUE
 from letter_calendar.extraction.vocabulary.venue_nouns import PREMISES_NOUN
 
 # A sentence further than this from the date is distant.
@@ -23,37 +25,53 @@ OUTER_RADIUS = 30
 # Outside the event's own sentences, only a candidate with one of these is considered.
 STATIONERY_FEATURES = (features.ADDRESS, features.STREET, features.NAMED_VENUE, features.ONLINE)
 OUTER_FEATURES = {features.STATIONERY, features.SUBJECT, features.FOOTER, features.SOLE_EVENT}
+# The "Ottavio" of "Your reservation at Ottavio is confirmed"
+BOOKED_NAME = re.compile(
+    r"(?:\b(?:booking|reservation|table(?: for \w+)?|appointment|stay|visit|see you|confirmed|booked) "
+    r"at |\b(?:reservation|table)(?: confirm\w+)?(?: for| with|:| -) (?!\d))"
+    r"(?P<name>.{2,50}?)(?:$|[,:(!|]| [-\u2013\u2014] | (?:is|on|has|for|confirmed|tomorrow)\b)",
+    re.IGNORECASE,
+)
 
 
 def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candidate]:
     """`time_sentence` gives the event's start time, and often its place too."""
-    found = sorted(_search_sentences(scope, time_sentence), key=lambda item: item.score)
-    # Each line of an address extends to the same excerpt.
-    unique = {item.excerpt: item for item in found}
-    candidates = [*unique.values(), *premises.find_sender(scope.analysis)]
+    found = sorted(
+        _search_sentences(scope, time_sentence), key=lambda item: (item.score, len(item.text))
+    )
+    # Each line of an address extends to the same end.
+    unique = {item.excerpt.end: item for item in found if item.excerpt}
+    candidates = [*unique.values(), *premises.find_sender(scope.analysis), *_find_same_venue(scope)]
     if not candidates:
         return []
     visit = premises.describe_visit(scope)
     first = scope.analysis.sentences[0]
     subject_words = list_name_words(first.original if first.is_subject else "")
+    booked = BOOKED_NAME.search(first.original) if first.is_subject else None
+    booked_words = list_name_words(booked["name"] if booked else "")
     sender_words = list_name_words(premises.get_sender_name(scope.analysis))
     names = [list_name_words(item.text.split(",")[0]) for item in candidates]
     name_counts = Counter(names)
     described = []
     for candidate, words in zip(candidates, names, strict=True):
         is_sender = candidate.has_any(features.SENDER)
-        is_organizer = is_sender or candidate.has_any(features.STATIONERY)
+        is_organizer = is_sender or candidate.has_any(features.STATIONERY, features.FOOTER)
         is_online = candidate.has_any(features.ONLINE)
         has_name = bool(words) and not is_online
         conditions = {
             features.IN_SUBJECT: has_name
             and words <= subject_words
             and not candidate.has_any(features.SUBJECT),
+            features.SUBJECT_VENUE: has_name and words == booked_words,
             features.IN_SENDER: has_name and words <= sender_words and not is_sender,
             features.ONLY_TITLE: candidate.has_any(features.FIRST_IN_ENTRY)
             and not candidate.has_any(features.ROOM, features.ROOM_CODE, features.ADDRESS)
             and not _has_other_title(scope),
             features.UNTIMED: time_sentence is None,
+            features.SIGNED: features.BOOKING in visit
+            and has_name
+            and words == sender_words
+            and not is_sender,
             features.REPEATED: has_name and name_counts[words] > 1,
             features.PREMISES: is_organizer and PREMISES_NOUN.search(candidate.text.lower()),
             features.HOME_VISIT: features.OFF_PREMISES in visit
@@ -65,6 +83,14 @@ def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candid
         added = select_features(conditions) | (visit if is_premises and not is_online else set())
         described.append(replace(candidate, features=candidate.features | added))
     return described
+
+
+def _find_same_venue(scope: Scope) -> Iterator[Candidate]:
+    """Read "same place" as the candidates of the sentence above."""
+    if scope.anchor.sentence.search(SAME_VENUE):
+        for above in scope.analysis.list_above(scope.anchor.sentence, 1):
+            for candidate in find_mentions(above, is_own=True, analysis=scope.analysis):
+                yield replace(candidate, features=candidate.features | {features.OWN_CLAUSE})
 
 
 def _has_other_title(scope: Scope) -> bool:

@@ -25,13 +25,14 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
     is_code = not has_head and venue_nouns.ROOM_CODE.fullmatch(name.text)
     is_single_word = " " not in name.text
     is_proper = _is_proper(name)
-    is_alone = venue.end == name.end and venue.start >= name.start - len("the ")
+    is_alone = venue.end == name.end and "\n" not in venue.text
     return select_features(
         {
             features.VENUE_HEAD: has_head,
             features.NAMED_VENUE: has_head and is_proper and not is_single_word,
             features.VENUE_WORD: has_word,
             features.VAGUE: is_alone and venue_nouns.VAGUE_VENUE.fullmatch(name.text),
+            features.GENERIC: is_alone and venue_nouns.VENUE_NOUN.fullmatch(name.text),
             features.ADDRESS: has_address,
             features.STREET: not has_address and venue.search(venue_nouns.STREET_NAME),
             features.ROOM_NUMBER: venue.search(NUMBERED_ROOM),
@@ -41,7 +42,8 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.POSSESSIVE: name.text.endswith(("'s", "s'")),
             features.SINGLE_WORD: is_single_word and is_alone,
             features.CONTINUED: not is_alone,
-            features.EVENT_WORD: find_event_nouns(name) and not is_venue(name),
+            features.EVENT_WORD: find_event_nouns(name) and not is_venue(name) and has_head,
+            features.EVENT_NAME: find_event_nouns(name) and not has_head,
             features.PERSON: not has_head and name.match(PERSON_NAME),
             features.INSTITUTION: _is_bare_institution(venue) and not has_address,
             features.ORGANIZATION: not has_head and name.search(location_cues.ORGANIZATION_NOUN),

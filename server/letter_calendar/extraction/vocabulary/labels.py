@@ -40,12 +40,19 @@ LABEL_TERMS = {
     """,
     LabelKind.DURATION: r"duration, length, run(?:ning)? ?time",
     LabelKind.LOCATION: r"""
-        where, place, site, ground, (?:\w+ )?(?:location|venue)(?: of \w+)?, room, office, clinic
-        department
-        (?:(?:service|delivery|property|site|venue|clinic|job|installation|collection) )?address
-        deliver(?:ing|y)? to, meeting (?:point|place), meet at, field, pitch, court, rink, hospital
-        (?:test )?cent(?:re|er), cinema, theat(?:re|er), restaurant, hotel, branch, store, property
-        school, building, campus, facility, practice, salon, studio, report to, courthouse
+        the place, where(?: to (?:go|meet|find us))?, place, site, ground, room, office, clinic
+        department, (?:(?!parking)\w+ )?(?:location|venue)(?: of \w+| name| details)?, loc, find us
+        held at
+        (?:service|delivery|property|site|venue|clinic|job|installation|collection) addr(?:ess)?
+        (?:shipping|pick-?up|event|hotel|office|street|meeting|practice|party|supply) addr(?:ess)?
+        address, ship(?:ping)? to, (?:start(?:ing)?|assembly|pick-?up|departure) (?:point|place)
+        meeting (?:spot|room), (?:hotel|restaurant|property|resort|hotel/resort|clinic) name, hall
+        auditorium, classroom, courtroom, library, church, stadium, arena, pool, gym, park, surgery
+        pharmacy, dealer(?:ship)?, garage, polling (?:place|station), accommodation address
+        whereabouts, deliver(?:ing|y)? to, meeting (?:point|place), meet at, field, pitch, court
+        rink, hospital, (?:test )?cent(?:re|er), cinema, theat(?:re|er), restaurant, hotel, branch
+        store, property, school, building, campus, facility, practice, salon, studio, report to
+        courthouse
     """,
     LabelKind.OPPONENT: r"opponents?, opposition, versus, vs?\.?, against",
     LabelKind.ORIGIN: r"from, origin, departing from",

@@ -22,11 +22,12 @@ NAMING_BEFORE = re.compile(
     r"\b"
     + join_terms(r"""
         (?:venue|address|location|place|cent(?:re|er)|room|point|spot|site) (?:is|will be)(?: now)?
-        ours is
-        booked, reserved, hired, got, visit, visiting, takes over, still, we're, it's, attend, using
+        ours is, we live at, booked, reserved, hired, secured, rented, (?:how|what) about
+        let's (?:do|try), got, visit, visiting, takes over, still, we're, it's, attend, using
     """)
     + r":? \Z"
 )
+MEETING_BEFORE = re.compile(r"\b(?:meet|meeting|gather|assemble|wait|start)(?: up| us| me)? \Z")
 TRIP_BEFORE = re.compile(
     r"\b(?:trip|visit|excursion|going|go|outing|off|(?:travel|walk|head)\w*|taking [\w ]{1,20}) \Z"
 )
@@ -41,12 +42,42 @@ SIDE_ERRAND = compile_terms(r"""
     write, cheques?, checks, payable, purchased?, register, rsvp, sheet, list, proceeds, in aid of
     benefit(?:s|ing)?, support(?:s|ing)?, sponsored, funded, thanks? to, let \w+ know, tell, ask
 """)
-# Before a place, these make it that of an earlier, a later or a fallback plan.
+# Before a place, these make it that of an earlier or a later activity.
 OTHER_PLAN_BEFORE = compile_terms(r"""
-    rather than, instead of, not, no longer, afterwards?, followed by, after that, then, later
-    beforehand, previously, originally, usually, normally, last (?:year|time|week|month), was, were
-    (?:moved|changed|relocated) from, if, in case of, in the event of, overflow, after-?party
+    afterwards?, followed by, after that, then, later, beforehand, usually, normally, was, were
+    overflow, after-?party
 """)
+# Directly before a place and its preposition, these rule it out.
+REJECTION_BEFORE = re.compile(
+    r"\b"
+    + join_terms(r"""
+        rather than, instead of, not(?: be)?(?: held)?, no longer(?: be)?, (?:was|were) (?:\w+ )?
+        (?:previously|originally|formerly)(?: \w+){0,2}, last (?:year|time|week|month)(?: \w+){0,3}
+    """)
+    + r" ?\Z"
+)
+MOVE_BEFORE = re.compile(r"\b(?:moved?|moving|changed?|relocated|switched)(?: \w+){0,2} \Z")
+# Before a place, these make it a fallback.
+FALLBACK_BEFORE = compile_terms(r"""
+    if (?:it|wet|the weather|raining|rain\w*), in case of, in the event of, (?:wet|bad) weather
+    inclement, rain (?:location|venue|plan), back-?up
+""")
+# The words that make "at" or "in" part of an idiom: "have a look at", "interested in".
+IDIOM_BEFORE = re.compile(
+    r"\b"
+    + join_terms(r"""
+        look(?:s|ed|ing)?, aimed, targeted, good, better, best, priced, valued, rated
+        interest(?:ed)?
+        (?:reach|contact|call|e-?mail|follow|text|phone|ring) (?:me|us|him|her|them), luck, fluent
+        star(?:s|ring)?, speciali[sz]\w+, involved, (?:take|takes|taking|took) part, participat\w+
+        (?:conducted|taught|written|published|featured|appeared|described|listed|included|born)
+        advances, trends, issues, topics, careers?, research, experience, experts?, results?, role
+        believe, invest(?:ing)?, enrol(?:l|led|ling)?, degree, certificate, diploma, major, dressed
+    """)
+    + r" \Z"
+)
+# A sentence about where somebody else is.
+THIRD_PARTY = re.compile(r"\b(?:he|she|he's|she's|who|whose|his|her)\b")
 OTHER_PLAN_AFTER = re.compile(
     r" (?:afterwards?|after\b(?! \w)|beforehand|if\b|last (?:year|time|week)"
     r"|(?:is|are|was|will be) (?:closed|unavailable|being|not|booked|full|shut|out of))"
@@ -71,9 +102,11 @@ NON_VENUE = compile_terms(r"""
     gates? (?:open|close)s?, (?:\d|two|three|four|five)[ -]course
     (?:shared|google|hard|test|food|blood|toy|coat|book) drive, a lot, of course
     (?:waiting|chat|breakout) rooms?, (?:help|call|resource|preference) cent(?:re|er)
-    (?:app|play) store
+    (?:app|play) store, shelving unit, (?:compact|standard|large) estate
+    (?<=in )(?:english|spanish|french|german|mandarin|maths?|hr|powerpoint|excel|outlook|pdf)\Z
+    (?:right|wrong|good|great|safe) place, mezzanine \w \d+, sec \d+
     (?:ages?|years?|grades?|class|bike|clause|district|train|flight|order|ref|week|round|step) \d+
-    (?:page|part|item|issue|vol|version|session|day|term|series|lane|table|bus|ext|code|id) \d+
+    (?:chapter|module|figure|appendix|phase|stage|page|part|item|issue|vol|version|session|day|term|series|lane|table|bus|ext|code|id) \d+
     \d+ (?:adults?|child|children|guests?|people|players?|nights?|rooms?|tickets?|holes)
     \d+ (?:min|mins|minutes|hours?|days?|weeks?|years?|miles?|km)
     (?:standard|daylight|summer|local|eastern|central|mountain|pacific|kingdom) time, closed
@@ -90,13 +123,14 @@ OFF_PREMISES_WORDS = compile_terms(r"""
     engineer, technician, installer, surveyor, plumber, electrician, driver, courier, crew, parcel
     deliver(?:y|ed|ing)?, your (?:home|property|address|apartment|flat|unit|house), outage, meter
     (?:video|phone|telephone|conference) (?:call|consultation|appointment|visit|session|interview)
-    (?:your|our|a|the) call, webinar, flight, airlines?, airways, trains?, boarding
+    (?:your|our) call, webinar, flight, airlines?, airways, trains?, boarding
     (?:will|we'll) (?:call|ring|phone) you
 """)
 # The desk that sends an organization's mail: the "Bookings" of "Larch Dental Bookings".
 SENDER_SUFFIX = re.compile(
     r"(?: (?:office|team|reception|bookings?|reservations|appointments|reminders|admin|events"
-    r"|tickets|box|front desk|news|newsletter|notifications|scheduling|website|ltd|inc|llc))+\Z"
+    r"|tickets|box|front desk|news|newsletter|notifications|scheduling|website|ltd|inc|llc|pta|pto"
+    r"|ptfa|p&c|drama|music|athletics|parents|principal|enquiries|info|support|online))+\Z"
     r"| via .*| [(|].*",
     re.IGNORECASE,
 )
@@ -149,6 +183,8 @@ ONLINE_OPTION = compile_terms(r"""
 
 # Labels that give the whole place, unlike "Room" or "Department".
 WHOLE_VENUE_LABEL = re.compile(r"where|location|venue|address|place|point|meet|deliver")
+# Labels whose value can describe the reader rather than the event.
+READER_LABEL = re.compile(r"\A(?:address|school|department|office|branch)\Z")
 # Values of a place's label that name no place: "TBC", "Dr Malik", "King room, 2 adults".
 NON_VENUE_VALUE = re.compile(
     r"(?:location |venue )?tb[acd]\b|(?:n/a|none|to be \w+|home|away|see (?:below|above))\Z"

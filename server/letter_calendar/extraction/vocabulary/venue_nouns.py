@@ -63,11 +63,12 @@ WEAK_VENUE_NOUNS = r"""
     zone, site, base, camp, village, island, bay, river, creek, falls, springs, valley, canyon, peak
     mountain, ridge, downs, links, range, circuit, alley, cellars?, vaults?, attic, den, factory
     foundry, works, forge, port, landing, junction, crossing, steps, statue, flagpole, tent, porch
-    reception, desk, level, branch, facility, screen, books, records, brewing, coffee, pizza, sushi
-    bbq, hardware, fitness, leisure, aquatics?, wellness, rehab, beauty, hair, nails, tyres?, tires?
-    grooming, care, \w+ology, orthopa?edics?, maternity, counsell?ing, flat, apt, condo, upstairs
-    downstairs, hilton, marriott, hyatt, sheraton, westin, radisson, novotel, ibis, travelodge
-    regency, starbucks, costa, tesco, sainsbury's, asda, waitrose, walmart, costco, bunnings, ikea
+    mine, ours, reception, desk, level, branch, facility, screen, books, records, brewing, taps
+    tattoo, law, solicitors, bbq, hardware, fitness, leisure, aquatics?, wellness, rehab, beauty
+    hair, nails, tyres?, tires?, grooming, care, \w+ology, orthopa?edics?, maternity, counsell?ing
+    flat, apt, condo, upstairs, downstairs, hilton, marriott, hyatt, sheraton, westin, radisson
+    novotel, ibis, travelodge, regency, starbucks, costa, tesco, sainsbury's, asda, waitrose
+    walmart, costco, bunnings, ikea
 """
 STREET = join_terms(r"""
     street, st, road, rd, avenue, ave, av, lane, ln, drive, dr, way, close, crescent, cres, terrace
@@ -101,6 +102,11 @@ SITE_NOUN = compile_terms(
     mosque, library, museum, gallery, theat(?:re|er), cinemas?, cent(?:re|er), ymca, maternity
 """
 )
+# One of an organization's several sites: "our Croydon branch".
+BRANCH_NOUN = compile_terms(r"""
+    branch, office, store, shop, location, site, campus, clinic, surgery, practice, salon, studio
+    showroom, depot, cent(?:re|er)
+""")
 # Where people go to pay, ask, sign in or park.
 SERVICE_POINT = compile_terms(r"""
     office, reception, desk, shop, store, car ?park, parking, lot, entrance, gates?, station, bar

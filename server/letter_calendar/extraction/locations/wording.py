@@ -1,0 +1,130 @@
+"""Describes a candidate by the words and separators around it in its sentence."""
+
+import re
+
+from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.locations import features
+from letter_calendar.extraction.locations.addresses import has_street, has_venue_word
+from letter_calendar.extraction.locations.candidates import select_features
+from letter_calendar.extraction.locations.features import Feature
+from letter_calendar.extraction.locations.phrases import Phrase
+from letter_calendar.extraction.vocabulary import location_cues
+from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
+from letter_calendar.extraction.vocabulary.labels import LabelKind
+from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
+
+PREPOSITION_FEATURES = {
+    **dict.fromkeys(["at", "@"], features.AT),
+    **dict.fromkeys(["in", "inside", "outside", "round"], features.IN),
+    "on": features.ON,
+    **dict.fromkeys(["to", "into"], features.TO),
+    "from": features.FROM,
+}
+# After "meet" or a time, these say where as plainly as "in" does.
+PROXIMITY_PREPOSITIONS = {"by", "near", "beside", "behind", "opposite", "under", "beneath"}
+OTHER_KINDS = {LabelKind.OTHER, LabelKind.PERSON, LabelKind.OPPONENT, LabelKind.DURATION}
+ROUTE_KINDS = {LabelKind.ORIGIN, LabelKind.DESTINATION}
+
+PART_START = re.compile(r"(?:\A\W*|[\x00-\x03\t|,;:(\[/!?]\W*| - |  )\Z")
+PART_END = re.compile(
+    r"[\"']? ?(?:[\x00-\x03\t|,;()\[\]/.!?]|- |  |\Z| (?:on|at|from) [\x01\x02]| (?:by|near|off) )"
+)
+TIME_BEFORE = re.compile(r"[\x01\x02][ ,|\t(/.:-]{0,4}\Z")
+TIME_AFTER = re.compile(r",? (?:on |at |from |this |next |for )?[\x01\x02]")
+# A cue before the last date or time is about the event, not the place.
+STRETCH_BREAK = re.compile(r"[\x01\x02;]")
+DIGIT = re.compile(r"\d")
+# The "Carols in the " of "Carols in the Park"
+TITLE_LEAD = re.compile(r"(?:\A|[\n\t]|[:,|-] )(?:[A-Z][\w'’]+ ){1,3}(?:in|at|on) the \Z")
+TITLE_LEAD_LENGTH = 50
+
+
+def get_lead(phrase: Phrase) -> Feature | None:
+    """Return the feature of the preposition before `phrase`, if it can lead to a place."""
+    if phrase.preposition in PROXIMITY_PREPOSITIONS:
+        is_meeting = location_cues.MEETING_BEFORE.search(phrase.before)
+        is_timed = TIME_BEFORE.search(phrase.before) and phrase.determiner
+        return features.IN if is_meeting or is_timed else None
+    return PREPOSITION_FEATURES.get(phrase.preposition)
+
+
+def is_whole_part(phrase: Phrase, venue: Excerpt, sentence: Sentence) -> bool:
+    rest = sentence.slice(venue.end)
+    return bool(PART_START.search(phrase.before) and rest.match(PART_END))
+
+
+def is_named_as_venue(phrase: Phrase) -> bool:
+    return not phrase.preposition and bool(location_cues.NAMING_BEFORE.search(phrase.before))
+
+
+def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
+    """`venue` is the phrase's name with the rest of its address on the same line."""
+    before, name, lead = phrase.before, phrase.name, get_lead(phrase)
+    stretch = STRETCH_BREAK.split(before)[-1] + phrase.preposition
+    is_to, is_from = lead is features.TO, lead is features.FROM
+    return select_features(
+        {
+            features.NAME: True,
+            lead or features.OTHER_PREPOSITION: phrase.preposition,
+            features.ARTICLE: phrase.determiner == "the" and name.is_capitalized,
+            features.OWNED: phrase.determiner == "our",
+            features.TOWN: phrase.preposition == "in" and not phrase.determiner and _is_bare(venue),
+            features.PERSON: not (lead or phrase.determiner) and _is_surname_a_noun(venue),
+            features.STATED: lead and not is_from and location_cues.STATEMENT_BEFORE.search(before),
+            features.NAMED_AS: is_named_as_venue(phrase),
+            features.TRIP: is_to and location_cues.TRIP_BEFORE.search(before),
+            features.DEPARTURE: is_from and location_cues.DEPARTURE_BEFORE.search(before),
+            features.ERRAND: location_cues.SIDE_ERRAND.search(stretch),
+            features.OTHER_PLAN: location_cues.OTHER_PLAN_BEFORE.search(stretch)
+            or venue.match_after(location_cues.OTHER_PLAN_AFTER),
+            features.REJECTED: location_cues.REJECTION_BEFORE.search(before)
+            or (is_from and location_cues.MOVE_BEFORE.search(before)),
+            features.FALLBACK: location_cues.FALLBACK_BEFORE.search(stretch),
+            features.THIRD_PARTY: location_cues.THIRD_PARTY.search(stretch),
+            features.AFFILIATION: location_cues.AFFILIATION_BEFORE.search(stretch),
+            features.IN_TITLE: _ends_title(venue),
+            features.ASIDE: before.count("(") > before.count(")"),
+        }
+    )
+
+
+def describe_position(
+    phrase: Phrase, venue: Excerpt, sentence: Sentence, is_own: bool
+) -> frozenset[Feature]:
+    """`is_own` says that `sentence` has the event's date or time."""
+    kind = sentence.get_label_kind(venue.start)
+    is_part = is_whole_part(phrase, venue, sentence)
+    has_words_before = bool(list_content_words(phrase.before))
+    is_in_entry = is_own and is_part and not phrase.preposition
+    is_line = is_part and not has_words_before and not sentence.slice(venue.end).trim()
+    return select_features(
+        {
+            features.TITLE_LABEL: kind is LabelKind.TITLE,
+            features.OTHER_LABEL: kind in OTHER_KINDS,
+            features.ROUTE_LABEL: kind in ROUTE_KINDS,
+            features.IN_PASSING: not (is_part or phrase.preposition or is_named_as_venue(phrase)),
+            features.WHOLE_PART: is_part,
+            features.WHOLE_LINE: is_line and not is_own,
+            features.AFTER_TIME: is_own and TIME_BEFORE.search(phrase.before),
+            features.BEFORE_TIME: phrase.preposition and venue.match_after(TIME_AFTER),
+            features.AFTER_TITLE: is_in_entry and has_words_before,
+            features.FIRST_IN_ENTRY: is_in_entry and not has_words_before,
+        }
+    )
+
+
+def _is_bare(name: Excerpt) -> bool:
+    return not (has_venue_word(name) or has_street(name) or DIGIT.search(name.text))
+
+
+def _is_surname_a_noun(name: Excerpt) -> bool:
+    """Whether `name` is like "Adam Hall"."""
+    return name.text.count(" ") == 1 and bool(name.match(PERSON_NAME) and name.search(VENUE_NOUN))
+
+
+def _ends_title(name: Excerpt) -> bool:
+    before = name.source.original[max(0, name.start - TITLE_LEAD_LENGTH) : name.start]
+    return name.is_capitalized and bool(
+        VENUE_NOUN.fullmatch(name.text) and TITLE_LEAD.search(before)
+    )
