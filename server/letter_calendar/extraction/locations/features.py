@@ -15,7 +15,7 @@ class Feature:
 # What kind of candidate it is.
 NAME = Feature(-6.5)  # any name in the text
 LABELLED = Feature(3.5)  # the value of a place's label
-SENDER = Feature(-6)  # the sender's display name
+SENDER = Feature(-4.5)  # the sender's display name
 ONLINE = Feature(-2.5)
 
 # Its label.
@@ -27,18 +27,18 @@ OWN_ADDRESS = Feature(-3)  # "Address:" and "School:" can be the reader's own
 
 # The words around it.
 AT = Feature(4)
-IN = Feature(3.5)  # also "outside"
+IN = Feature(3)  # also "outside"
 ON = Feature(0)
 TO = Feature(2)
 FROM = Feature(-0.5)
-OTHER_PREPOSITION = Feature(-2)  # "with", "of", "for"
-IN_PASSING = Feature(-1)  # no preposition, inside a longer phrase
-STATED = Feature(3)  # "held at"
-NAMED_AS = Feature(5)  # "the venue is", "I have booked"
+OTHER_PREPOSITION = Feature(-2.5)  # "with", "of", "for"
+IN_PASSING = Feature(-1.5)  # no preposition, inside a longer phrase
+STATED = Feature(2.5)  # "held at"
+NAMED_AS = Feature(4.5)  # "the venue is", "I have booked"
 TRIP = Feature(4)  # "trip to"
-DEPARTURE = Feature(3)  # "leaves from"
+DEPARTURE = Feature(3.5)  # "leaves from"
 ERRAND = Feature(-1.5)  # "return the form to"
-OTHER_PLAN = Feature(-1.5)  # "afterwards"
+OTHER_PLAN = Feature(-2.5)  # "afterwards"
 REJECTED = Feature(-6)  # "instead of", "moved from"
 FALLBACK = Feature(-6)  # "if it rains"
 THIRD_PARTY = Feature(-3)  # "she lives in"
@@ -48,75 +48,75 @@ ASIDE = Feature(-1)  # in parentheses
 OTHER_EVENT = Feature(-0.5)  # in a sentence about another event
 
 # Its position in its line.
-WHOLE_PART = Feature(1.5)  # between separators
-WHOLE_LINE = Feature(0)
-AFTER_TIME = Feature(2)  # directly after a date or a time
+WHOLE_PART = Feature(0.5)  # between separators
+WHOLE_LINE = Feature(1)
+AFTER_TIME = Feature(2.5)  # directly after a date or a time
 BEFORE_TIME = Feature(2)  # "at the Crown on Friday"
-BELOW_TIME = Feature(3)  # starts the line below a date or a time
-AFTER_TITLE = Feature(0.5)  # follows other words in the date's own entry
-FIRST_IN_ENTRY = Feature(-1)  # the first words of the date's own entry
-ONLY_TITLE = Feature(-3.5)  # and nothing else can be the event's title
-HEADING = Feature(-1)
+BELOW_TIME = Feature(2.5)  # starts the line below a date or a time
+AFTER_TITLE = Feature(1.5)  # follows other words in the date's own entry
+FIRST_IN_ENTRY = Feature(-0.5)  # the first words of the date's own entry
+ONLY_TITLE = Feature(-4)  # and nothing else can be the event's title
+HEADING = Feature(-0.5)
 
 # Its words.
-VENUE_HEAD = Feature(3.5)  # ends in a venue noun
-NAMED_VENUE = Feature(1.5)  # and has a proper name: "Oak Hall"
-VENUE_WORD = Feature(2)  # a venue noun elsewhere, a weak one or a saint's name
+VENUE_HEAD = Feature(3)  # ends in a venue noun
+NAMED_VENUE = Feature(2)  # and has a proper name: "Oak Hall"
+VENUE_WORD = Feature(3)  # a venue noun elsewhere, a weak one or a saint's name
 VAGUE = Feature(-3.5)  # "school", "the office"
 ADDRESS = Feature(5)
-STREET = Feature(-0.5)
+STREET = Feature(0)
 ROOM_NUMBER = Feature(0)  # "Room 4"
 ROOM_CODE = Feature(3.5)  # "E19-202"
 ROOM = Feature(0.5)  # a part of a site: "the gym"
-BARE_STREET = Feature(0.5)  # starts with its street
-NUMBERED = Feature(2.5)  # "14 Beechpark"
+BARE_STREET = Feature(0)  # starts with its street
+NUMBERED = Feature(2)  # "14 Beechpark"
 TOWN = Feature(-1.5)  # only a proper name after "in"
-PROPER = Feature(2)
+PROPER = Feature(1.5)
 COMMON = Feature(-2.5)  # in lower case, with no venue noun
 ARTICLE = Feature(1)  # "the Crown"
 POSSESSIVE = Feature(1.5)  # "Luigi's"
-SINGLE_WORD = Feature(-1.5)
+SINGLE_WORD = Feature(-1)
 CONTINUED = Feature(2)  # goes on to a building or a town
-EVENT_NAME = Feature(-4.5)  # "Spring Fair"
+EVENT_NAME = Feature(-3.5)  # "Spring Fair"
 EVENT_WORD = Feature(-2.5)
-PERSON = Feature(-3.5)
+PERSON = Feature(-4)
 INSTITUTION = Feature(-2.5)  # a university, with none of its buildings
-ORGANIZATION = Feature(-2)  # "Parents' Association"
+ORGANIZATION = Feature(-2.5)  # "Parents' Association"
 COMPANY = Feature(-2.5)  # "Ltd", "PO Box"
 GENERIC = Feature(0)  # only a venue noun: "the church"
-OWNED = Feature(0)  # "our Croydon branch"
+OWNED = Feature(-1.5)  # "our Croydon branch"
 SERVICE_POINT = Feature(-1)  # "front desk"
-NON_VENUE = Feature(-5.5)  # "Double room"
+NON_VENUE = Feature(-6)  # "Double room"
 
 # Its sentence.
 OWN_CLAUSE = Feature(5.5)
 OTHER_CLAUSE = Feature(-1)  # of the date's sentence
-TIME_SENTENCE = Feature(2)  # has the start time, or repeats the date
+TIME_SENTENCE = Feature(1.5)  # has the start time, or repeats the date
 ADJACENT = Feature(2)
-DISTANT = Feature(-1)
-SAME_BLOCK = Feature(1)
-SHARED = Feature(0.5)  # introduces or sums up a list
+DISTANT = Feature(-0.5)
+SAME_BLOCK = Feature(1.5)
+SHARED = Feature(1)  # introduces or sums up a list
 SUBJECT = Feature(-1.5)
 OUT_OF_SCOPE = Feature(-1)
-STATIONERY = Feature(-2.5)  # a letterhead, a signature or a footer
-DOCUMENT = Feature(0)  # on a scanned page
+STATIONERY = Feature(-3)  # a letterhead, a signature or a footer
+DOCUMENT = Feature(0.5)  # on a scanned page
 SOLE_EVENT = Feature(1.5)  # in another sentence of an item that has no other event
 ABOVE_DATE = Feature(0)
-FOOTER = Feature(-2)  # in the last lines, apart from the date
-UNTIMED = Feature(-2.5)  # the event has no time
+FOOTER = Feature(-2.5)  # in the last lines, apart from the date
+UNTIMED = Feature(-3.5)  # the event has no time
 PROSE = Feature(-0.5)  # in another sentence of prose
 
 # Its agreement with the rest of the item.
-IN_SUBJECT = Feature(-0.5)
+IN_SUBJECT = Feature(0)
 IN_SENDER = Feature(0.5)
-SIGNED = Feature(1)  # is the sender's name, in a booking's signature
-SUBJECT_VENUE = Feature(4)  # the subject has "booking at" before it
+SIGNED = Feature(1.5)  # is the sender's name, in a booking's signature
+SUBJECT_VENUE = Feature(4.5)  # the subject has "booking at" before it
 REPEATED = Feature(0.5)
 
 # For the sender and its stationery: whether the event is on its premises.
-PREMISES = Feature(1)  # a business that customers go to
-BOOKING = Feature(2.5)
-OFF_PREMISES = Feature(-2.5)  # a delivery, a call, a journey
+PREMISES = Feature(1.5)  # a business that customers go to
+BOOKING = Feature(3)
+OFF_PREMISES = Feature(-4.5)  # a delivery, a call, a journey
 HOME_VISIT = Feature(1)  # any other address, when the event is off the premises
 
 # For an online candidate.

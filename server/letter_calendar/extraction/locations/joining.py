@@ -110,9 +110,8 @@ def _is_beside(candidate: Candidate, part: Candidate, analysis: Analysis) -> boo
     first, second = (analysis.get_sentence(item) for item in (candidate.excerpt, part.excerpt))
     is_stated = candidate.has_any(features.STATED) and candidate.has_any(features.AT)
     is_near = abs(first.index - second.index) <= MAX_PART_DISTANCE
-    is_fragment = not (
-        first.is_prose or first.has_time and first is not second
-    ) or candidate.has_any(features.BARE_STREET)
+    is_other_entry = first.has_time and first is not second
+    is_fragment = not (first.is_prose or is_other_entry) or candidate.has_any(features.BARE_STREET)
     has_same_role = candidate.has_any(features.STATIONERY) == part.has_any(features.STATIONERY)
     return (is_stated and candidate.has_any(features.SHARED)) or (
         is_near and is_fragment and has_same_role

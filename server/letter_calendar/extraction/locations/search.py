@@ -27,7 +27,7 @@ STATIONERY_FEATURES = (features.ADDRESS, features.STREET, features.NAMED_VENUE, 
 OUTER_FEATURES = {features.STATIONERY, features.SUBJECT, features.FOOTER, features.SOLE_EVENT}
 # The "Ottavio" of "Your reservation at Ottavio is confirmed"
 BOOKED_NAME = re.compile(
-    r"(?:\b(?:booking|reservation|table(?: for \w+)?|appointment|stay|visit|see you|confirmed|booked) "
+    r"(?:\b(?:booking|reservation|table(?: for \w+)?|appointment|stay|visit|confirmed|booked) "
     r"at |\b(?:reservation|table)(?: confirm\w+)?(?: for| with|:| -) (?!\d))"
     r"(?P<name>.{2,50}?)(?:$|[,:(!|]| [-\u2013\u2014] | (?:is|on|has|for|confirmed|tomorrow)\b)",
     re.IGNORECASE,

@@ -3,6 +3,7 @@
 import re
 
 from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.addresses import has_venue_word, is_numbered_name
@@ -51,7 +52,7 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.SERVICE_POINT: is_alone and name.search(venue_nouns.SERVICE_POINT),
             features.NON_VENUE: name.search(location_cues.NON_VENUE),
             features.ROOM: has_head and _is_room(name),
-            features.BARE_STREET: venue.start == name.start and _is_street(name),
+            features.BARE_STREET: _is_street(name) and _is_street(next(split_parts(venue), name)),
             features.NUMBERED: is_numbered_name(name) and not has_address,
         }
     )

@@ -106,7 +106,8 @@ NON_VENUE = compile_terms(r"""
     (?<=in )(?:english|spanish|french|german|mandarin|maths?|hr|powerpoint|excel|outlook|pdf)\Z
     (?:right|wrong|good|great|safe) place, mezzanine \w \d+, sec \d+
     (?:ages?|years?|grades?|class|bike|clause|district|train|flight|order|ref|week|round|step) \d+
-    (?:chapter|module|figure|appendix|phase|stage|page|part|item|issue|vol|version|session|day|term|series|lane|table|bus|ext|code|id) \d+
+    (?:chapter|module|figure|appendix|phase|page|part|item) \d+
+    (?:issue|vol|version|session|day|term|series|lane|table|bus|ext|code|id) \d+
     \d+ (?:adults?|child|children|guests?|people|players?|nights?|rooms?|tickets?|holes)
     \d+ (?:min|mins|minutes|hours?|days?|weeks?|years?|miles?|km)
     (?:standard|daylight|summer|local|eastern|central|mountain|pacific|kingdom) time, closed
