@@ -18,6 +18,21 @@ class LayoutWord:
 
 
 @dataclass(frozen=True)
+class TextLine:
+    """A line, a table cell, or the joined lines of a headline or a paragraph."""
+
+    span: TextSpan
+    box: PageBox
+    font_size: float
+    """The em size as a share of the page's height."""
+    relative_size: float
+    """The em size as a multiple of that of the page's body text."""
+    is_bold: bool
+    legibility: float
+    """The share of the characters that are in clearly read words."""
+
+
+@dataclass(frozen=True)
 class PagedDocument:
     """The text of images or PDF pages in reading order.
 
@@ -34,3 +49,5 @@ class PagedDocument:
     """Text that describes no event: letterheads, status-bar clocks and chat timestamps."""
     unread_boxes: tuple[PageBox, ...] = ()
     """Large type that no OCR pass could read. It may be the title."""
+    text_lines: tuple[TextLine, ...] = ()
+    """In reading order, without the ignored text."""

@@ -73,6 +73,7 @@ def _read_document(
         is_document=True,
         headline_spans=document.headline_spans,
         ignored_spans=document.ignored_spans,
+        text_lines=document.text_lines,
     )
     if letter_date := _find_letter_date(document.text, sent_date, context.locale):
         passage = replace(

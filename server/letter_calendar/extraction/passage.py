@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import date
 
+from letter_calendar.extraction.document import TextLine
 from letter_calendar.extraction.types import TextSpan
 
 
@@ -19,3 +20,5 @@ class Passage:
     """True for the text of an image or a PDF."""
     headline_spans: tuple[TextSpan, ...] = ()
     ignored_spans: tuple[TextSpan, ...] = ()
+    text_lines: tuple[TextLine, ...] = ()
+    """The position and type size of each line of a document."""

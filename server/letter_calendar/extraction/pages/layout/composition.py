@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 
-from letter_calendar.extraction.document import LayoutWord, PagedDocument
+from letter_calendar.extraction.document import LayoutWord, PagedDocument, TextLine
 from letter_calendar.extraction.pages.geometry import Box
 from letter_calendar.extraction.pages.layout.badges import join_date_badges
 from letter_calendar.extraction.pages.layout.boilerplate import (
@@ -15,6 +15,7 @@ from letter_calendar.extraction.pages.layout.headlines import (
     join_headlines,
     score_headline,
 )
+from letter_calendar.extraction.pages.layout.legibility import measure_legibility
 from letter_calendar.extraction.pages.layout.reading_order import Block, arrange_blocks
 from letter_calendar.extraction.pages.layout.segments import (
     close_letter_spacing,
@@ -57,6 +58,7 @@ def compose_document(pages: Sequence[PageContent]) -> PagedDocument:
             for page_index, page in enumerate(pages)
             for box in page.unread_boxes
         ),
+        text_lines=tuple(writer.text_lines),
     )
 
 
@@ -66,6 +68,7 @@ class _DocumentWriter:
     words: list[LayoutWord] = field(default_factory=list)
     headlines: list[tuple[float, TextSpan]] = field(default_factory=list)
     ignored_spans: list[TextSpan] = field(default_factory=list)
+    text_lines: list[TextLine] = field(default_factory=list)
 
     def write_line(self, line: Line, separator: str, page_index: int, bounds: Box) -> TextSpan:
         self.text += separator if self.text else ""
@@ -97,9 +100,19 @@ def _write_page(
         span = writer.write_line(cell, separator, page_index, bounds)
         if _is_ignored(cell, ignored_words):
             writer.ignored_spans.append(span)
-        elif (score := score_headline(cell, body, bounds)) and (
-            is_whole_row or body.is_display(cell)
-        ):
+            continue
+        writer.text_lines.append(
+            TextLine(
+                span,
+                _convert_box(cell.box, page_index, bounds),
+                font_size=cell.font_size / bounds.height,
+                relative_size=cell.font_size / body.font_size,
+                is_bold=body.is_bold(cell),
+                legibility=measure_legibility(cell),
+            )
+        )
+        score = score_headline(cell, body, bounds)
+        if score and (is_whole_row or body.is_display(cell)):
             writer.headlines.append((score, span))
 
 

@@ -1,0 +1,94 @@
+"""Wording that tells what a line of a poster is for. The patterns match lower-case text."""
+
+import re
+
+from letter_calendar.extraction.patterns import compile_terms, join_terms
+
+# What follows one of these, on its line or the next, is the event's name.
+INTRODUCTIONS = r"""
+    (?:proudly |is proud to )?present(?:s|ing)?(?: to you)?(?! by| at), introducing
+    announc(?:es|ing), brings you, (?:cordially |warmly )?invites? you(?: to(?: attend)?)?
+    welcome to, is hosting
+    you(?:'re| are) (?:all )?(?:cordially |warmly )?invited(?: to(?: attend)?)?, it's time for
+    (?:please |come (?:and |& )?)?join (?:us|me) (?:for|at|in|to celebrate), save the date for
+    come (?:along |out )?(?:to|for), get ready for, don't miss, (?:sign up|register) (?:now )?for
+"""
+ARTICLE = r"(?: ?(?:our|their|its|the|an?)\b)?"
+INTRODUCTION = re.compile(rf"(?<!\w){join_terms(INTRODUCTIONS)}(?!\w)")
+INTRODUCTION_ENDING = re.compile(
+    rf"(?<!\w)(?:{join_terms(INTRODUCTIONS)}{ARTICLE}|annual|inaugural)[\s:.…,!-]{{0,5}}\Z"
+)
+
+# A call to the reader: "Save the date", "Feeling lucky?"
+SLOGAN_OPENINGS = r"""
+    (?:please |come (?:and |& )?)?join (?:us|in|the|our|me)
+    (?:you|we)(?:'re|'ll| are| need| want| never)
+    (?:all|everyone|everybody|beginners|families) (?:are |is |ages )?(?:welcome|invited), open to
+    (?:book|register|sign up|apply|enrol+|order|call|rsvp|donate) (?:now|today|here|online|by|at|early)
+    come (?:along|one|on|out|down|have|see|meet|learn|enjoy), get (?:ready|your|involved|in), please
+    don't, let's, it's, do you, are you, have you, did you, want to, would you, looking for
+    calling all, save the dates?, mark your, coming soon, thank you, learn more, find out, scan
+    follow us, see you, spread the word, bring (?:your|a friend), be there
+    (?:volunteers?|help(?:ers)?) (?:\S+ )?(?:needed|wanted), back by popular, new date, last chance
+    limited (?:space|seat|place)\w*, fun for, there will be
+"""
+STANDALONE_SLOGANS = r"""
+    free(?: event)?, new, attention, notice, important, reminder, welcome, memo(?:randum)?, wanted
+    cancell?ed, rescheduled, postponed, sold out, live, tonight, today, now, hello, donate, register
+    rsvp, sign up, announcement, invitation
+    (?:special|community|upcoming|public) (?:events?|notice)
+"""
+SLOGAN = re.compile(
+    rf"\W*(?:{join_terms(SLOGAN_OPENINGS)}\b.*|{join_terms(STANDALONE_SLOGANS)}\W*)"
+    r"|.* (?:is|are) (?:here|back|coming)\W*"
+)
+
+# Who performs, hosts or pays: "Conducted by Ann Lee", "Director: Ann Lee"
+CREDIT_OPENINGS = r"""
+    by, with, (?:also )?featuring, feat, ft, starring, plus, (?:\w+ (?:(?:and|&) \w+ )?)by(?= |:|\Z)
+    in (?:aid|support|association|partnership|collaboration|memory|honou?r) (?:of|with), benefit+ing
+    (?:all )?(?:proceeds|profits), (?:live )?music from, (?:special )?guests?, dr, prof, professor
+    rev, (?:guest |keynote )?speakers?(?=:|\Z), sponsors?, hosts?, organi[sz]ers?
+    under the direction
+"""
+CREDIT_ROLES = r"""
+    conductor, director, soloists?, accompanist, organist, producer, choreographer, moderator
+    instructor, presenter, ph\.?d
+"""
+CREDIT = re.compile(rf"\W*{join_terms(CREDIT_OPENINGS)}(?!\w)|.*\b{join_terms(CREDIT_ROLES)}\b")
+
+# Prices, contacts, conditions and what is on offer.
+DETAIL_TERMS = r"""
+    tickets?, admission, entry, entrance, fees?, costs?, prices?, suggested donation
+    per (?:person|child), doors, registration, rsvp, contact, e-?mail, tel, phone, information
+    info(?! (?:session|meeting|night)), refreshments, prizes, snacks, provided, included, available
+    required, recommended, parking, byob, free (?:food|pizza|drinks|lunch), all ages, adults only
+    licensed bar, attire, dress code, qr, (?:booking|order|entry|consent) form, schedule, agenda
+    abstract, theme, deadline, rules, charity n\w+
+"""
+DETAIL = re.compile(
+    rf"(?<!\w){join_terms(DETAIL_TERMS)}(?!\w)|www\b|https?:|\w@\w|(?<!\S)@\w|[£$€] ?\d"
+    r"|\.(?:com|org|edu|net|gov|co\.uk|ly)\b|\d{3}[ .-]?\d{3}[ .-]?\d{3}"
+)
+
+# The last word of a body that puts on events: "Oakmere Choral Society"
+ORGANIZERS = r"""
+    society, soc, association, council, committee, company, foundation, trust, fund, chapter, club
+    department, dept, institute, university, college, school, academy, primary, elementary, library
+    church, parish, ministry, ministries, league, union, federation, alliance, coalition, network
+    guild, group, team, troop, pack, scouts, pta, pto, ptfa, ptsa, parents, productions?, players
+    orchestra, philharmonic, ensemble, singers, chorus, choir, chorale, winds, inc, ltd, llc, rotary
+    district, county, office, services, cent(?:re|er), collective, organi[sz]ation, studios?
+"""
+ORGANIZER = re.compile(
+    rf"(?<!\w){join_terms(ORGANIZERS)}(?:'s)?(?: #?\d+)?\Z"
+    r"|\A(?:the )?(?:university|department|school|college|faculty|institute|association|society"
+    r"|friends|city|town|office|cent(?:re|er)) (?:of|for) "
+)
+# A word with which a poster counts its event among others: "3rd Annual", "Lecture Series"
+SERIES = compile_terms(r"series, season, colloquium, seminars?, lectures?, talks")
+# A name cannot end with one of these, or start with one of the next.
+OPEN_ENDING = re.compile(
+    r"(?:(?<!\w)(?:an?|the|of|and|with|for|in|to|at|on|about|from|into|our|your|vs?)|[&+])\Z"
+)
+OPEN_BEGINNING = re.compile(r"(?:(?:of|and|for|in|to|on|vs?)(?!\w)|[&+])")
