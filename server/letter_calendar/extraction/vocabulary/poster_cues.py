@@ -2,13 +2,13 @@
 
 import re
 
-from letter_calendar.extraction.patterns import compile_terms, join_terms
+from letter_calendar.extraction.patterns import join_terms
 
 # What follows one of these, on its line or the next, is the event's name.
 INTRODUCTIONS = r"""
-    (?:proudly |is proud to )?present(?:s|ing)?(?: to you)?(?! by| at), introducing
-    announc(?:es|ing), brings you, (?:cordially |warmly )?invites? you(?: to(?: attend)?)?
-    welcome to, is hosting
+    (?:proudly |is proud to )?present(?:s|ing|(?= the| an? |:))(?: to you)?(?! by| at)
+    (?:proud|pleased|delighted) to (?:present|announce|host), introducing, announc(?:es|ing)
+    brings you, (?:cordially |warmly )?invites? you(?: to(?: attend)?)?, welcome to, is hosting
     you(?:'re| are) (?:all )?(?:cordially |warmly )?invited(?: to(?: attend)?)?, it's time for
     (?:please |come (?:and |& )?)?join (?:us|me) (?:for|at|in|to celebrate), save the date for
     come (?:along |out )?(?:to|for), get ready for, don't miss, (?:sign up|register) (?:now )?for
@@ -16,7 +16,7 @@ INTRODUCTIONS = r"""
 ARTICLE = r"(?: ?(?:our|their|its|the|an?)\b)?"
 INTRODUCTION = re.compile(rf"(?<!\w){join_terms(INTRODUCTIONS)}(?!\w)")
 INTRODUCTION_ENDING = re.compile(
-    rf"(?<!\w)(?:{join_terms(INTRODUCTIONS)}{ARTICLE}|annual|inaugural)[\s:.…,!-]{{0,5}}\Z"
+    rf"(?<!\w)(?:{join_terms(INTRODUCTIONS)}{ARTICLE}|^present|annual|inaugural)[\s:.…,!-]{{0,5}}\Z"
 )
 
 # A call to the reader: "Save the date", "Feeling lucky?"
@@ -24,7 +24,7 @@ SLOGAN_OPENINGS = r"""
     (?:please |come (?:and |& )?)?join (?:us|in|the|our|me)
     (?:you|we)(?:'re|'ll| are| need| want| never)
     (?:all|everyone|everybody|beginners|families) (?:are |is |ages )?(?:welcome|invited), open to
-    (?:book|register|sign up|apply|enrol+|order|call|rsvp|donate) (?:now|today|here|online|by|at|early)
+    (?:book|register|sign up|apply|enrol+|order|call|rsvp|donate) (?:now|today|here|online|by|at)
     come (?:along|one|on|out|down|have|see|meet|learn|enjoy), get (?:ready|your|involved|in), please
     don't, let's, it's, do you, are you, have you, did you, want to, would you, looking for
     calling all, save the dates?, mark your, coming soon, thank you, learn more, find out, scan
@@ -64,7 +64,7 @@ DETAIL_TERMS = r"""
     info(?! (?:session|meeting|night)), refreshments, prizes, snacks, provided, included, available
     required, recommended, parking, byob, free (?:food|pizza|drinks|lunch), all ages, adults only
     licensed bar, attire, dress code, qr, (?:booking|order|entry|consent) form, schedule, agenda
-    abstract, theme, deadline, rules, charity n\w+
+    abstract, theme, deadline, rules, charity n(?:o|umber)
 """
 DETAIL = re.compile(
     rf"(?<!\w){join_terms(DETAIL_TERMS)}(?!\w)|www\b|https?:|\w@\w|(?<!\S)@\w|[£$€] ?\d"
@@ -85,10 +85,9 @@ ORGANIZER = re.compile(
     r"|\A(?:the )?(?:university|department|school|college|faculty|institute|association|society"
     r"|friends|city|town|office|cent(?:re|er)) (?:of|for) "
 )
-# A word with which a poster counts its event among others: "3rd Annual", "Lecture Series"
-SERIES = compile_terms(r"series, season, colloquium, seminars?, lectures?, talks")
 # A name cannot end with one of these, or start with one of the next.
 OPEN_ENDING = re.compile(
     r"(?:(?<!\w)(?:an?|the|of|and|with|for|in|to|at|on|about|from|into|our|your|vs?)|[&+])\Z"
 )
 OPEN_BEGINNING = re.compile(r"(?:(?:of|and|for|in|to|on|vs?)(?!\w)|[&+])")
+PRESENTER_ENDING = re.compile(r"\W*(?:proudly )?(?:presents?|invites? you)\b.{0,12}")

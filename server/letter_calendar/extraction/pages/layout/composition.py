@@ -10,12 +10,9 @@ from letter_calendar.extraction.pages.layout.boilerplate import (
     find_ignored_words,
     split_off_timestamps,
 )
-from letter_calendar.extraction.pages.layout.headlines import (
-    BodyStyle,
-    join_headlines,
-    score_headline,
-)
+from letter_calendar.extraction.pages.layout.headlines import BodyStyle, score_headline
 from letter_calendar.extraction.pages.layout.legibility import measure_legibility
+from letter_calendar.extraction.pages.layout.pictures import remove_picture_words
 from letter_calendar.extraction.pages.layout.reading_order import Block, arrange_blocks
 from letter_calendar.extraction.pages.layout.segments import (
     close_letter_spacing,
@@ -23,6 +20,7 @@ from letter_calendar.extraction.pages.layout.segments import (
     remove_stray_fragments,
     split_at_gaps,
 )
+from letter_calendar.extraction.pages.layout.stacks import join_headlines
 from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.vocabulary import has_date_or_time
 from letter_calendar.extraction.types import PageBox, PagePreview, TextSpan
@@ -92,7 +90,7 @@ def _write_page(
     content, timestamps = split_off_timestamps(segments, bounds, body)
     lines = join_neighbors(join_date_badges(content))
     ignored_words = find_ignored_words(lines, bounds, body)
-    lines = remove_stray_fragments(join_headlines(lines, body))
+    lines = remove_stray_fragments(join_headlines(remove_picture_words(lines, body), body))
     ignored_words.update(word for line in timestamps for word in line.words)
     # Timestamps go last, so that they do not interrupt the messages.
     blocks: list[Block] = [*arrange_blocks(lines, body), [[line] for line in timestamps]]

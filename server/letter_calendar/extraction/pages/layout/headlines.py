@@ -7,9 +7,10 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from letter_calendar.extraction.grammar.folding import fold_text
 from letter_calendar.extraction.pages.geometry import Box
 from letter_calendar.extraction.pages.lexicon import measure_english_share
-from letter_calendar.extraction.pages.lines import Line, join_lines
+from letter_calendar.extraction.pages.lines import Line
 from letter_calendar.extraction.pages.vocabulary import (
     DATE_PATTERN,
     LABEL_PATTERN,
@@ -18,6 +19,7 @@ from letter_calendar.extraction.pages.vocabulary import (
     WEEKDAY_PATTERN,
     has_date_or_time,
 )
+from letter_calendar.extraction.vocabulary.poster_cues import INTRODUCTION_ENDING, SLOGAN
 
 # Below the median, since on a flyer half of the characters may be in large type.
 BODY_PERCENTILE = 40
@@ -30,13 +32,6 @@ MAX_WORD_COUNT = 16
 MIN_LETTER_COUNT = 3
 MAX_PICTURE_WORD_LENGTH = 4
 MIN_SHORT_WORD_CONFIDENCE = 0.8
-
-# The lines of a short headline, such as "Pancake" over "BREAKFAST", may differ in size.
-MAX_SAME_SIZE_RATIO = 1.25
-MAX_MIXED_SIZE_RATIO = 2.0
-MAX_MIXED_WORD_COUNT = 6
-MAX_LINE_GAP = 0.8
-CONNECTIVES = re.compile(r"(?:(?:an?|the|of|and|with|for|in|to|through)(?: |$))+", re.IGNORECASE)
 
 # Factors on the font size of text that is prominent but seldom names the event.
 SLOGAN_WEIGHT = 0.3
@@ -55,28 +50,6 @@ MIN_ENGLISH_SHARE = 0.5
 MIN_NAME_CONFIDENCE = 0.92
 
 VENUE = re.compile(r"hall|room|auditorium|street|road|avenue|lane|building|campus", re.IGNORECASE)
-SLOGAN_OPENINGS = (
-    r"(?:please |come (?:and |& )?)?join (?:us|in|the fun)",
-    r"(?:you|we)(?:['’]re| are| need)",
-    r"(?:all|everyone) (?:are |is )?welcome",
-    r"(?:book|register|sign up|apply|enrol+) (?:now|today)",
-    r"come (?:along|one|and)|get (?:ready|your|involved)",
-    r"don['’]t|let['’]s|it['’]s|do you|are you",
-    r"save the date|have your|calling all|mark your|coming soon|postponed",
-    r"featuring|thank you|free (?:entry|admission|food)|(?:hosted|sponsored|presented|powered) by",
-)
-SLOGAN_ENDINGS = (r"\?", r"\bpresents?:?", r"\binvites? you(?: to(?: our| the| an?)?)?")
-STANDALONE_SLOGANS = (
-    r"free(?: event)?",
-    r"new|attention|notice|important|reminder|welcome|memo(?:randum)?",
-    r"cancell?ed|rescheduled|sold out",
-)
-SLOGAN = re.compile(
-    rf"(?:{'|'.join(SLOGAN_OPENINGS)})\b.*"
-    rf"|.*(?:{'|'.join(SLOGAN_ENDINGS)})"
-    rf"|(?:{'|'.join(STANDALONE_SLOGANS)})\W*",
-    re.IGNORECASE,
-)
 CONTACT_OR_PRICE = re.compile(r"www\.|https?:|\w@\w|\.(?:com|org|edu)\b|^\W*[£$€]\d", re.IGNORECASE)
 
 
@@ -100,23 +73,6 @@ class BodyStyle:
         )
 
 
-def is_slogan(line: Line) -> bool:
-    return SLOGAN.fullmatch(line.text) is not None
-
-
-def join_headlines(lines: Sequence[Line], body: BodyStyle) -> list[Line]:
-    """Return `lines` with the stacked lines of each headline joined into one."""
-    stacks: list[list[Line]] = []
-    for line in sorted(lines, key=lambda line: line.box.center_y):
-        above = [stack for stack in stacks if stack[-1].box.measure_x_overlap(line.box) > 0]
-        nearest = max(above, key=lambda stack: stack[-1].box.center_y, default=None)
-        if nearest and _continues_headline(nearest, line, body):
-            nearest.append(line)
-        else:
-            stacks.append([line])
-    return [join_lines(stack) for stack in stacks]
-
-
 def score_headline(line: Line, body: BodyStyle, page: Box) -> float:
     """Return the prominence of `line` relative to the body, or 0 if it is no headline."""
     size = line.font_size / body.font_size
@@ -124,7 +80,7 @@ def score_headline(line: Line, body: BodyStyle, page: Box) -> float:
         return 0
     if (size < MIN_HEADLINE_SIZE and not body.is_bold(line)) or not _can_name_event(line):
         return 0
-    if is_slogan(line):
+    if _is_slogan(line):
         return min(SLOGAN_WEIGHT * size, MAX_SLOGAN_SCORE)
     last_word = line.words[-1].text.rstrip(",")
     is_place = ORGANIZATION_PATTERN.fullmatch(last_word) or VENUE.fullmatch(last_word)
@@ -143,26 +99,9 @@ def score_headline(line: Line, body: BodyStyle, page: Box) -> float:
     return size * line.confidence * position_weight * math.prod(weights)
 
 
-def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> bool:
-    gap = line.box.top - stack[-1].box.bottom
-    # Small words such as "of the" stand between the large lines of a headline.
-    parts = [part for part in (*stack, line) if not CONNECTIVES.fullmatch(part.text)]
-    if (
-        not parts
-        or gap > MAX_LINE_GAP * max(stack[-1].font_size, line.font_size)
-        or not all(map(body.is_display, parts))
-        or any(has_date_or_time(x.text) or WEEKDAY_PATTERN.fullmatch(x.text) for x in parts)
-    ):
-        return False
-    size_ratio = max(part.measure_size_ratio(parts[-1]) for part in parts)
-    word_count = len(join_lines(parts).words)
-    if size_ratio <= MAX_SAME_SIZE_RATIO:
-        return word_count <= MAX_WORD_COUNT
-    return (
-        size_ratio <= MAX_MIXED_SIZE_RATIO
-        and word_count <= MAX_MIXED_WORD_COUNT
-        and not any(map(is_slogan, parts))
-    )
+def _is_slogan(line: Line) -> bool:
+    text = fold_text(line.text)
+    return bool(text.endswith("?") or SLOGAN.fullmatch(text) or INTRODUCTION_ENDING.search(text))
 
 
 def _is_picture(line: Line) -> bool:

@@ -1,0 +1,35 @@
+"""Removes the short words that OCR finds in the pictures among a poster's large type."""
+
+from collections.abc import Sequence
+
+from letter_calendar.extraction.pages.layout.headlines import BodyStyle
+from letter_calendar.extraction.pages.lines import Line, Word
+from letter_calendar.extraction.pages.vocabulary import has_date_or_time
+
+MAX_PICTURE_WORD_LENGTH = 3
+# A short word needs more confidence alone than at the end of a line of longer words.
+MIN_LONE_CONFIDENCE = 0.8
+MIN_EDGE_CONFIDENCE = 0.55
+
+
+def remove_picture_words(lines: Sequence[Line], body: BodyStyle) -> list[Line]:
+    trimmed = (
+        _trim_line(line) if body.is_display(line) and not has_date_or_time(line.text) else line
+        for line in lines
+    )
+    return [line for line in trimmed if line.words]
+
+
+def _trim_line(line: Line) -> Line:
+    if all(map(_is_short, line.words)):
+        return line if line.confidence >= MIN_LONE_CONFIDENCE else Line(())
+    indexes = [
+        index
+        for index, word in enumerate(line.words)
+        if not _is_short(word) or word.confidence >= MIN_EDGE_CONFIDENCE
+    ]
+    return Line(line.words[indexes[0] : indexes[-1] + 1])
+
+
+def _is_short(word: Word) -> bool:
+    return word.character_count <= MAX_PICTURE_WORD_LENGTH

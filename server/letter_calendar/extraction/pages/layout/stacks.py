@@ -1,0 +1,79 @@
+"""Joins the lines of a headline that is set over several lines or in several sizes."""
+
+import re
+from collections.abc import Sequence
+
+from letter_calendar.extraction.grammar.folding import fold_text
+from letter_calendar.extraction.pages.layout.headlines import BodyStyle
+from letter_calendar.extraction.pages.lines import Line, join_lines
+from letter_calendar.extraction.pages.vocabulary import WEEKDAY_PATTERN, has_date_or_time
+from letter_calendar.extraction.vocabulary import poster_cues
+
+MAX_WORD_COUNT = 16
+MAX_SAME_SIZE_RATIO = 1.25
+# The lines of a short headline, such as "Pancake" over "BREAKFAST", may differ in size.
+MAX_MIXED_SIZE_RATIO = 2.0
+MAX_MIXED_WORD_COUNT = 6
+# They may differ more where the words run on, as "A Night at the" does into "OPERA".
+MAX_RUN_ON_SIZE_RATIO = 3.5
+# Gaps in ems of the larger line.
+MAX_SAME_SIZE_GAP = 0.8
+MAX_MIXED_SIZE_GAP = 0.6
+
+CONNECTIVES = re.compile(r"(?:(?:an?|the|of|and|with|for|in|to|through|&)(?: |$))+", re.IGNORECASE)
+SENTENCE_END = re.compile(r"[!?]\Z")
+
+
+def join_headlines(lines: Sequence[Line], body: BodyStyle) -> list[Line]:
+    """Return `lines` with the stacked lines of each headline joined into one."""
+    stacks: list[list[Line]] = []
+    for line in sorted(lines, key=lambda line: line.box.center_y):
+        above = [stack for stack in stacks if stack[-1].box.measure_x_overlap(line.box) > 0]
+        nearest = max(above, key=lambda stack: stack[-1].box.center_y, default=None)
+        if nearest and _continues_headline(nearest, line, body):
+            nearest.append(line)
+        else:
+            stacks.append([line])
+    return [join_lines(stack) for stack in stacks]
+
+
+def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> bool:
+    # Small words such as "of the" stand between the large lines of a headline.
+    parts = [part for part in (*stack, line) if not CONNECTIVES.fullmatch(part.text)]
+    gap = (line.box.top - stack[-1].box.bottom) / max(stack[-1].font_size, line.font_size)
+    if not parts or gap > MAX_SAME_SIZE_GAP or not any(map(body.is_display, parts)):
+        return False
+    if any(has_date_or_time(part.text) for part in parts):
+        return False
+    size_ratio = max(part.measure_size_ratio(parts[-1]) for part in parts)
+    word_count = len(join_lines(parts).words)
+    upper_text, lower_text = fold_text(join_lines(stack).text), fold_text(line.text)
+    if word_count > MAX_WORD_COUNT or poster_cues.INTRODUCTION_ENDING.search(upper_text):
+        return False
+    if poster_cues.OPEN_ENDING.search(upper_text) and not _has_own_role(upper_text):
+        return size_ratio <= MAX_RUN_ON_SIZE_RATIO
+    if not all(map(body.is_display, parts)) or any(map(_is_weekday, parts)):
+        return False
+    if size_ratio <= MAX_SAME_SIZE_RATIO:
+        is_other_role = _has_own_role(lower_text) and not _has_own_role(upper_text)
+        return not SENTENCE_END.search(upper_text) and not (is_other_role and len(line.words) > 2)
+    return (
+        size_ratio <= MAX_MIXED_SIZE_RATIO
+        and word_count <= MAX_MIXED_WORD_COUNT
+        and gap <= MAX_MIXED_SIZE_GAP
+        and not any(map(_has_own_role, (upper_text, lower_text)))
+    )
+
+
+def _is_weekday(line: Line) -> bool:
+    return WEEKDAY_PATTERN.fullmatch(line.text.rstrip(".,")) is not None
+
+
+def _has_own_role(text: str) -> bool:
+    """Whether `text` is a slogan, a credit, a practical detail or the words before a name."""
+    return bool(
+        poster_cues.SLOGAN.fullmatch(text)
+        or poster_cues.CREDIT.match(text)
+        or poster_cues.DETAIL.search(text)
+        or poster_cues.INTRODUCTION_ENDING.search(text)
+    )

@@ -1,0 +1,77 @@
+"""Chooses a poster's title, and decides whether the page leaves it in doubt."""
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.headings import is_date_line
+from letter_calendar.extraction.locations.candidates import Location
+from letter_calendar.extraction.titles.candidates import CONFIDENT_SCORE, Title
+from letter_calendar.extraction.titles.posters.companions import find_companion, write_title
+from letter_calendar.extraction.titles.posters.names import find_names
+from letter_calendar.extraction.titles.posters.scorecard import Cue, ScoredName, score_names
+from letter_calendar.extraction.vocabulary.labels import LabelKind
+
+# A letter greets its reader, and a memo names its subject, within this many lines.
+LETTER_HEAD_LINE_COUNT = 20
+# A page with more lines is a booklet or a newsletter. The bound also limits the work per event.
+MAX_LINE_COUNT = 150
+# Below this, no line stands out enough for the layout to name the event.
+MIN_POSTER_SCORE = 2.5
+MIN_CONFIDENT_SCORE = 4.0
+# The lead that a title needs over every name that shares no word with it.
+MIN_MARGIN = 1.5
+# One word that names no kind of event is as often a performer, a logo or half of a name.
+MIN_SINGLE_WORD_MARGIN = 4.0
+DOUBTFUL_SCORE = CONFIDENT_SCORE - 1
+
+
+def choose_poster_title(scope: Scope, location: Location | None) -> Title | None:
+    """Return None unless the page is a poster and its headline names the event of `scope`."""
+    lines = scope.analysis.passage.text_lines
+    if not 0 < len(lines) <= MAX_LINE_COUNT or _is_letter(scope):
+        return None
+    ranked = score_names(find_names(lines, scope.analysis), location, scope)
+    if not ranked or ranked[0].score < MIN_POSTER_SCORE or _has_own_name(scope, ranked):
+        return None
+    best = ranked[0]
+    parts = [best, *filter(None, [find_companion(best, ranked[1:])])]
+    return Title(
+        write_title([part.name for part in parts]),
+        best.name.excerpt,
+        CONFIDENT_SCORE if _is_certain(parts, ranked) else DOUBTFUL_SCORE,
+        has_event_noun=any(part.name.has_event_noun for part in parts),
+    )
+
+
+def _is_letter(scope: Scope) -> bool:
+    return any(
+        sentence.is_greeting or any(cell.label in {"re", "subject"} for cell in sentence.cells)
+        for sentence in scope.analysis.sentences[:LETTER_HEAD_LINE_COUNT]
+    )
+
+
+def _has_own_name(scope: Scope, ranked: list[ScoredName]) -> bool:
+    """Whether a label names the event, or it is one of several with an entry or a heading each."""
+    cells = (cell for sentence in scope.sentences for cell in sentence.cells)
+    if any(cell.kind is LabelKind.TITLE for cell in cells) and ranked[0].score < 6:
+        return True
+    if scope.is_sole:
+        return False
+    if not is_date_line(scope.anchor.sentence):
+        return True
+    heading = scope.heading
+    if heading is None or scope.is_sole_topic:
+        return False
+    own = next((item for item in ranked if item.name.excerpt.overlaps(heading)), None)
+    return own is not None and own is not ranked[0] and own.is_plain and own.name.word_count > 1
+
+
+def _is_certain(parts: list[ScoredName], ranked: list[ScoredName]) -> bool:
+    best = parts[0]
+    words = {word for part in parts for word in part.name.excerpt.list_content_words()}
+    rivals = (item for item in ranked if words.isdisjoint(item.name.excerpt.list_content_words()))
+    margin = best.score - max((item.score for item in rivals), default=0)
+    is_bare_word = len(parts) == 1 and Cue.SINGLE_WORD in best.cues and not best.name.has_event_noun
+    return (
+        best.is_plain
+        and best.score >= MIN_CONFIDENT_SCORE
+        and margin >= (MIN_SINGLE_WORD_MARGIN if is_bare_word else MIN_MARGIN)
+    )

@@ -1,0 +1,160 @@
+"""Scores each name on a poster by the evidence that it is the event's."""
+
+import math
+from collections import Counter
+from dataclasses import dataclass
+from enum import Enum, auto
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.nouns import is_address, is_venue
+from letter_calendar.extraction.locations.candidates import Location
+from letter_calendar.extraction.titles.posters.names import Name
+from letter_calendar.extraction.vocabulary import poster_cues
+from letter_calendar.extraction.vocabulary.labels import LabelKind
+
+# Shares of the page's height.
+UPPER_PART_BOTTOM = 0.55
+FOOTER_TOP = 0.8
+MIN_LEGIBILITY = 0.6
+MAX_SHORT_NAME_LENGTH = 4
+MAX_NAME_WORD_COUNT = 9
+MIN_ECHOED_WORD_LENGTH = 4
+MIN_ECHOED_SHARE = 0.5
+# Type that is this many times the body's size is no more prominent for being larger still.
+MAX_RELATIVE_SIZE = 8
+
+
+class Cue(Enum):
+    EVENT_NOUN = auto()
+    INTRODUCED = auto()
+    ECHOED = auto()
+    BOLD = auto()
+    UPPER_PART = auto()
+    FOOTER = auto()
+    ORGANIZER = auto()
+    INTRODUCER = auto()
+    PLACE = auto()
+    SLOGAN = auto()
+    QUESTION = auto()
+    CREDIT = auto()
+    DETAIL = auto()
+    LABELLED = auto()
+    SENTENCE = auto()
+    DATED = auto()
+    SINGLE_WORD = auto()
+    SHORT = auto()
+    LONG = auto()
+    ILLEGIBLE = auto()
+    LOWER_CASE = auto()
+
+
+POINTS_PER_DOUBLED_SIZE = 3.0
+POINTS = {
+    Cue.EVENT_NOUN: 2.5,
+    Cue.INTRODUCED: 1.5,
+    Cue.ECHOED: 1.0,
+    Cue.BOLD: 0.5,
+    Cue.UPPER_PART: 1.0,
+    Cue.FOOTER: -1.5,
+    Cue.ORGANIZER: -1.5,
+    Cue.INTRODUCER: -2.0,
+    Cue.PLACE: -4.0,
+    Cue.SLOGAN: -4.0,
+    Cue.QUESTION: -1.5,
+    Cue.CREDIT: -3.0,
+    Cue.DETAIL: -4.0,
+    Cue.LABELLED: -3.0,
+    Cue.SENTENCE: -2.0,
+    Cue.DATED: -1.0,
+    Cue.SINGLE_WORD: -2.0,
+    Cue.SHORT: -2.5,
+    Cue.LONG: -0.5,
+    Cue.ILLEGIBLE: -3.0,
+    Cue.LOWER_CASE: -1.5,
+}
+OTHER_PURPOSES = frozenset(
+    {Cue.INTRODUCER, Cue.PLACE, Cue.SLOGAN, Cue.CREDIT, Cue.DETAIL, Cue.LABELLED, Cue.ILLEGIBLE}
+)
+
+
+@dataclass(frozen=True)
+class ScoredName:
+    name: Name
+    cues: frozenset[Cue]
+
+    @property
+    def score(self) -> float:
+        size = min(self.name.line.relative_size, MAX_RELATIVE_SIZE)
+        return POINTS_PER_DOUBLED_SIZE * math.log2(size) + sum(POINTS[cue] for cue in self.cues)
+
+    @property
+    def is_plain(self) -> bool:
+        """Whether the line is legible and has no purpose other than to name something."""
+        return self.cues.isdisjoint(OTHER_PURPOSES)
+
+
+def score_names(names: list[Name], location: Location | None, scope: Scope) -> list[ScoredName]:
+    """Return `names` with their evidence, the best first."""
+    word_counts = Counter(scope.analysis.whole.list_content_words())
+    scored = [
+        ScoredName(
+            name,
+            frozenset(
+                cue
+                for cue, applies in (
+                    *_check_layout(name).items(),
+                    *_check_wording(name, word_counts).items(),
+                    *_check_role(name, location, scope).items(),
+                )
+                if applies
+            ),
+        )
+        for name in names
+    ]
+    return sorted(scored, key=lambda item: -item.score)
+
+
+def _check_layout(name: Name) -> dict[Cue, object]:
+    line = name.line
+    return {
+        Cue.BOLD: line.is_bold,
+        Cue.UPPER_PART: line.box.top < UPPER_PART_BOTTOM,
+        Cue.FOOTER: line.box.top > FOOTER_TOP,
+        Cue.ILLEGIBLE: line.legibility < MIN_LEGIBILITY,
+        Cue.INTRODUCED: name.is_introduced,
+        Cue.INTRODUCER: name.is_introducer,
+        Cue.DATED: name.line_excerpt.has_date or name.line_excerpt.has_time,
+    }
+
+
+def _check_wording(name: Name, word_counts: Counter[str]) -> dict[Cue, object]:
+    excerpt = name.excerpt
+    words = [word for word in excerpt.list_content_words() if len(word) >= MIN_ECHOED_WORD_LENGTH]
+    echoed_count = sum(word_counts[word] > words.count(word) for word in words)
+    return {
+        Cue.EVENT_NOUN: name.has_event_noun,
+        Cue.ECHOED: words and echoed_count >= MIN_ECHOED_SHARE * len(words),
+        Cue.SINGLE_WORD: name.word_count == 1,
+        Cue.SHORT: len(excerpt.text) <= MAX_SHORT_NAME_LENGTH and not name.has_event_noun,
+        Cue.LONG: name.word_count > MAX_NAME_WORD_COUNT,
+        Cue.LOWER_CASE: excerpt.original[0].islower(),
+    }
+
+
+def _check_role(name: Name, location: Location | None, scope: Scope) -> dict[Cue, object]:
+    excerpt, line = name.excerpt, name.line_excerpt
+    sentence = scope.analysis.get_sentence(excerpt)
+    is_location = location and location.span and excerpt.overlaps(location.span)
+    is_organizer = poster_cues.ORGANIZER.search(excerpt.text)
+    is_call = not name.is_introduced and poster_cues.SLOGAN.fullmatch(line.text)
+    kind = sentence.get_label_kind(excerpt.end - 1)
+    return {
+        Cue.PLACE: is_location or is_address(excerpt) or (is_venue(excerpt) and not is_organizer),
+        Cue.ORGANIZER: is_organizer,
+        Cue.SLOGAN: is_call,
+        Cue.QUESTION: line.text.endswith("?"),
+        Cue.CREDIT: excerpt.match(poster_cues.CREDIT),
+        Cue.DETAIL: excerpt.search(poster_cues.DETAIL) or line.text.startswith("@"),
+        Cue.LABELLED: kind not in {None, LabelKind.TITLE},
+        Cue.SENTENCE: sentence.is_prose and not name.is_introduced,
+    }
