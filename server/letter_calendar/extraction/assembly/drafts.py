@@ -19,6 +19,7 @@ from letter_calendar.extraction.schedules.choice import choose_schedule
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.titles.candidates import Title
 from letter_calendar.extraction.titles.choice import choose_title
+from letter_calendar.extraction.titles.posters.choice import choose_poster_title
 from letter_calendar.extraction.types import ChangeKind, TextSpan
 from letter_calendar.extraction.vocabulary.change_cues import BACK_REFERENCE, NO_EVENT
 
@@ -48,7 +49,7 @@ def draft_events(
         scope = _include_sentence(scope, scope.analysis.get_sentence(series.recurrence.span))
     schedule = choose_schedule(scope, times)
     location = choose_location(scope, schedule.start.sentence if schedule.start else None)
-    title = choose_title(scope, location)
+    title = choose_poster_title(scope, location) or choose_title(scope, location)
     change_kind = _find_change_kind(scope, schedule, title)
     if change_kind is ChangeKind.CANCELLED:
         title, series = _remove_negation(title), None

@@ -2,7 +2,7 @@
 
 import re
 
-from letter_calendar.extraction.patterns import join_terms
+from letter_calendar.extraction.patterns import compile_terms, join_terms
 
 # What follows one of these, on its line or the next, is the event's name.
 INTRODUCTIONS = r"""
@@ -18,6 +18,7 @@ INTRODUCTION = re.compile(rf"(?<!\w){join_terms(INTRODUCTIONS)}(?!\w)")
 INTRODUCTION_ENDING = re.compile(
     rf"(?<!\w)(?:{join_terms(INTRODUCTIONS)}{ARTICLE}|^present|annual|inaugural)[\s:.…,!-]{{0,5}}\Z"
 )
+PRESENTS = re.compile(r"\W*(?:proudly )?(?:presents?|invites? you)\b.{0,12}")
 
 # A call to the reader: "Save the date", "Feeling lucky?"
 SLOGAN_OPENINGS = r"""
@@ -45,7 +46,8 @@ SLOGAN = re.compile(
 
 # Who performs, hosts or pays: "Conducted by Ann Lee", "Director: Ann Lee"
 CREDIT_OPENINGS = r"""
-    by, with, (?:also )?featuring, feat, ft, starring, plus, (?:\w+ (?:(?:and|&) \w+ )?)by(?= |:|\Z)
+    by, with, (?:also )?featuring, feat, ft, starring, plus
+    (?:\w+ (?:(?:and|&) )?)?(?:\w+ed|music|lyrics|book|words|script|\w+tion|choreography) by
     in (?:aid|support|association|partnership|collaboration|memory|honou?r) (?:of|with), benefit+ing
     (?:all )?(?:proceeds|profits), (?:live )?music from, (?:special )?guests?, dr, prof, professor
     rev, (?:guest |keynote )?speakers?(?=:|\Z), sponsors?, hosts?, organi[sz]ers?
@@ -85,9 +87,14 @@ ORGANIZER = re.compile(
     r"|\A(?:the )?(?:university|department|school|college|faculty|institute|association|society"
     r"|friends|city|town|office|cent(?:re|er)) (?:of|for) "
 )
+# The heading of a page of news or of several events, which names none of them.
+LIST_HEADING = compile_terms(r"""
+    newsletter, bulletin, gazette, news, upcoming, forthcoming, what's (?:on|happening), calendar
+    diary, timetable, fixtures, (?:term|key|important) dates
+    (?:schedule|programme|program|list) of events, events\Z, activities\Z
+""")
 # A name cannot end with one of these, or start with one of the next.
 OPEN_ENDING = re.compile(
     r"(?:(?<!\w)(?:an?|the|of|and|with|for|in|to|at|on|about|from|into|our|your|vs?)|[&+])\Z"
 )
 OPEN_BEGINNING = re.compile(r"(?:(?:of|and|for|in|to|on|vs?)(?!\w)|[&+])")
-PRESENTER_ENDING = re.compile(r"\W*(?:proudly )?(?:presents?|invites? you)\b.{0,12}")

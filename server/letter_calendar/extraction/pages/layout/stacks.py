@@ -50,7 +50,8 @@ def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> b
     upper_text, lower_text = fold_text(join_lines(stack).text), fold_text(line.text)
     if word_count > MAX_WORD_COUNT or poster_cues.INTRODUCTION_ENDING.search(upper_text):
         return False
-    if poster_cues.OPEN_ENDING.search(upper_text) and not _has_own_role(upper_text):
+    runs_on = poster_cues.OPEN_ENDING.search(upper_text) and not _has_own_role(upper_text)
+    if runs_on and body.is_display(line):
         return size_ratio <= MAX_RUN_ON_SIZE_RATIO
     if not all(map(body.is_display, parts)) or any(map(_is_weekday, parts)):
         return False

@@ -3,11 +3,13 @@
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.headings import is_date_line
 from letter_calendar.extraction.locations.candidates import Location
+from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.titles.candidates import CONFIDENT_SCORE, Title
 from letter_calendar.extraction.titles.posters.companions import find_companion, write_title
 from letter_calendar.extraction.titles.posters.names import find_names
 from letter_calendar.extraction.titles.posters.scorecard import Cue, ScoredName, score_names
 from letter_calendar.extraction.vocabulary.labels import LabelKind
+from letter_calendar.extraction.vocabulary.poster_cues import LIST_HEADING
 
 # A letter greets its reader, and a memo names its subject, within this many lines.
 LETTER_HEAD_LINE_COUNT = 20
@@ -16,6 +18,8 @@ MAX_LINE_COUNT = 150
 # Below this, no line stands out enough for the layout to name the event.
 MIN_POSTER_SCORE = 2.5
 MIN_CONFIDENT_SCORE = 4.0
+# From this score, a headline outranks the value of a label such as "Topic:".
+MIN_HEADLINE_SCORE = 6.0
 # The lead that a title needs over every name that shares no word with it.
 MIN_MARGIN = 1.5
 # One word that names no kind of event is as often a performer, a logo or half of a name.
@@ -28,8 +32,12 @@ def choose_poster_title(scope: Scope, location: Location | None) -> Title | None
     lines = scope.analysis.passage.text_lines
     if not 0 < len(lines) <= MAX_LINE_COUNT or _is_letter(scope):
         return None
+    if scope.anchor.date.role is DateRole.DEADLINE:
+        return None
     ranked = score_names(find_names(lines, scope.analysis), location, scope)
     if not ranked or ranked[0].score < MIN_POSTER_SCORE or _has_own_name(scope, ranked):
+        return None
+    if ranked[0].name.excerpt.search(LIST_HEADING):
         return None
     best = ranked[0]
     parts = [best, *filter(None, [find_companion(best, ranked[1:])])]
@@ -51,23 +59,30 @@ def _is_letter(scope: Scope) -> bool:
 def _has_own_name(scope: Scope, ranked: list[ScoredName]) -> bool:
     """Whether a label names the event, or it is one of several with an entry or a heading each."""
     cells = (cell for sentence in scope.sentences for cell in sentence.cells)
-    if any(cell.kind is LabelKind.TITLE for cell in cells) and ranked[0].score < 6:
+    if any(cell.kind is LabelKind.TITLE for cell in cells) and ranked[0].score < MIN_HEADLINE_SCORE:
         return True
     if scope.is_sole:
         return False
-    if not is_date_line(scope.anchor.sentence):
+    dated = scope.anchor.sentence
+    if not dated.is_whole_line or not is_date_line(dated):
         return True
     heading = scope.heading
     if heading is None or scope.is_sole_topic:
         return False
     own = next((item for item in ranked if item.name.excerpt.overlaps(heading)), None)
-    return own is not None and own is not ranked[0] and own.is_plain and own.name.word_count > 1
+    if own is None or own is ranked[0]:
+        return False
+    return own.name.has_event_noun or (own.is_plain and own.name.word_count > 1)
 
 
 def _is_certain(parts: list[ScoredName], ranked: list[ScoredName]) -> bool:
     best = parts[0]
     words = {word for part in parts for word in part.name.excerpt.list_content_words()}
-    rivals = (item for item in ranked if words.isdisjoint(item.name.excerpt.list_content_words()))
+    rivals = (
+        item
+        for item in ranked
+        if item not in parts and words.isdisjoint(item.name.excerpt.list_content_words())
+    )
     margin = best.score - max((item.score for item in rivals), default=0)
     is_bare_word = len(parts) == 1 and Cue.SINGLE_WORD in best.cues and not best.name.has_event_noun
     return (

@@ -9,6 +9,7 @@ from letter_calendar.extraction.vocabulary import poster_cues
 # In ems of the larger line.
 MAX_ADJACENT_GAP = 1.2
 MIN_SIZE_SHARE = 0.2
+MIN_DISTANT_SIZE_SHARE = 0.3
 MAX_KIND_WORD_COUNT = 5
 MAX_HALF_WORD_COUNT = 3
 # A name that scores this near to the best is as likely to be the title.
@@ -36,6 +37,7 @@ def _fits(best: ScoredName, other: ScoredName) -> bool:
         other.is_plain
         and other.cues.isdisjoint({Cue.SHORT, Cue.DATED, Cue.SENTENCE, Cue.LONG})
         and other_name.line.legibility == 1
+        and not other_name.excerpt.search(poster_cues.LIST_HEADING)
         and length <= MAX_TITLE_LENGTH
         and other_name.line.font_size >= MIN_SIZE_SHARE * name.line.font_size
         and words.isdisjoint(other_name.excerpt.list_content_words())
@@ -52,7 +54,8 @@ def _completes(best: ScoredName, other: ScoredName) -> bool:
     )
     is_generic = not list_distinctive_words(name.excerpt.text)
     if not _is_adjacent(name, other_name):
-        return is_peer and (is_kind or is_generic)
+        is_large = other_name.line.font_size >= MIN_DISTANT_SIZE_SHARE * name.line.font_size
+        return is_peer and (is_generic or (is_kind and is_large))
     return is_peer or is_kind or is_generic or name.word_count == 1
 
 
@@ -76,4 +79,5 @@ def _is_one_phrase(upper: Name, lower: Name) -> bool:
     ):
         return True
     is_short = max(upper.word_count, lower.word_count) <= MAX_HALF_WORD_COUNT
-    return is_short and (lower.has_event_noun or lower.word_count == 1)
+    is_organizer = poster_cues.ORGANIZER.search(upper.excerpt.text) and not lower.has_event_noun
+    return is_short and not is_organizer and (lower.has_event_noun or lower.word_count == 1)

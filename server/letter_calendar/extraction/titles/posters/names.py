@@ -15,6 +15,8 @@ from letter_calendar.extraction.vocabulary import poster_cues
 MIN_LETTER_COUNT = 3
 # A longer line is a paragraph.
 MAX_LINE_LENGTH = 160
+# The name above a lone "presents" can take this many lines.
+MAX_ORGANIZER_LINE_COUNT = 2
 
 VALUES = re.compile(r"[\x00-\x03]+")
 LEADING_ARTICLE = re.compile(r"\W*(?:(?:our|their|its|an?) )?")
@@ -60,9 +62,9 @@ def find_names(lines: Sequence[TextLine], analysis: Analysis) -> list[Name]:
         if len(excerpt.text) > MAX_LINE_LENGTH:
             continue
         above = excerpts[index - 1].text if index else ""
-        below = excerpts[index + 1].text if index + 1 < len(lines) else ""
+        below = excerpts[index + 1 : index + 1 + MAX_ORGANIZER_LINE_COUNT]
         is_introduced = poster_cues.INTRODUCTION_ENDING.search(above) is not None
-        is_introducer = poster_cues.PRESENTER_ENDING.fullmatch(below) is not None
+        is_introducer = any(poster_cues.PRESENTS.fullmatch(item.text) for item in below)
         if introduction := excerpt.search(poster_cues.INTRODUCTION):
             rest = excerpt.slice(introduction.end())
             article = rest.match(LEADING_ARTICLE)

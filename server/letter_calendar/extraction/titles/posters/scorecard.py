@@ -21,7 +21,9 @@ MAX_NAME_WORD_COUNT = 9
 MIN_ECHOED_WORD_LENGTH = 4
 MIN_ECHOED_SHARE = 0.5
 # Type that is this many times the body's size is no more prominent for being larger still.
-MAX_RELATIVE_SIZE = 8
+MAX_RELATIVE_SIZE = 10
+# As a share of the page's height. On a poster of few words, even the smallest type is larger.
+MAX_BODY_SIZE = 0.025
 
 
 class Cue(Enum):
@@ -84,7 +86,8 @@ class ScoredName:
 
     @property
     def score(self) -> float:
-        size = min(self.name.line.relative_size, MAX_RELATIVE_SIZE)
+        line = self.name.line
+        size = min(max(line.relative_size, line.font_size / MAX_BODY_SIZE), MAX_RELATIVE_SIZE)
         return POINTS_PER_DOUBLED_SIZE * math.log2(size) + sum(POINTS[cue] for cue in self.cues)
 
     @property
@@ -132,7 +135,7 @@ def _check_wording(name: Name, word_counts: Counter[str]) -> dict[Cue, object]:
     words = [word for word in excerpt.list_content_words() if len(word) >= MIN_ECHOED_WORD_LENGTH]
     echoed_count = sum(word_counts[word] > words.count(word) for word in words)
     return {
-        Cue.EVENT_NOUN: name.has_event_noun,
+        Cue.EVENT_NOUN: name.has_event_noun and not name.is_introducer,
         Cue.ECHOED: words and echoed_count >= MIN_ECHOED_SHARE * len(words),
         Cue.SINGLE_WORD: name.word_count == 1,
         Cue.SHORT: len(excerpt.text) <= MAX_SHORT_NAME_LENGTH and not name.has_event_noun,
