@@ -66,7 +66,7 @@ DETAIL_TERMS = r"""
     info(?! (?:session|meeting|night)), refreshments, prizes, snacks, provided, included, available
     required, recommended, parking, byob, free (?:food|pizza|drinks|lunch), all ages, adults only
     licensed bar, attire, dress code, qr, (?:booking|order|entry|consent) form, schedule, agenda
-    abstract, theme, deadline, rules, charity n(?:o|umber)
+    abstract, theme, deadline, rules, details, charity n(?:o|umber)
 """
 DETAIL = re.compile(
     rf"(?<!\w){join_terms(DETAIL_TERMS)}(?!\w)|www\b|https?:|\w@\w|(?<!\S)@\w|[£$€] ?\d"
@@ -93,6 +93,8 @@ LIST_HEADING = compile_terms(r"""
     diary, timetable, fixtures, (?:term|key|important) dates
     (?:schedule|programme|program|list) of events, events\Z, activities\Z
 """)
+# Between the items of "Music - Food - Games". OCR reads a bullet as any small mark.
+LIST_SEPARATOR = re.compile(r" [-|•·*+¢©«/] ")
 # A name cannot end with one of these, or start with one of the next.
 OPEN_ENDING = re.compile(
     r"(?:(?<!\w)(?:an?|the|of|and|with|for|in|to|at|on|about|from|into|our|your|vs?)|[&+])\Z"

@@ -7,7 +7,7 @@ from rapidfuzz import fuzz
 
 from letter_calendar.extraction.pages.geometry import Box
 from letter_calendar.extraction.pages.layout.headlines import BodyStyle
-from letter_calendar.extraction.pages.layout.paragraphs import SALUTATION
+from letter_calendar.extraction.pages.layout.paragraphs import SALUTATION, is_prose
 from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.vocabulary import (
     CLOCK,
@@ -28,6 +28,8 @@ MIN_PHONE_ASPECT_RATIO = 1.7
 MAX_TIMESTAMP_SIZE = 0.9
 MAX_OFF_CENTER_SHARE = 0.04
 MIN_SIGNATURE_SIZE = 1.15
+# A page with this share of prose can be signed although it greets nobody.
+MIN_PROSE_SHARE = 0.5
 # RapidFuzz's similarity, out of 100, of a misread signature to the printed name.
 MIN_NAME_RATIO = 65
 # In ems from the closing of a letter or the printed name.
@@ -136,7 +138,7 @@ def _find_signatures(lines: Sequence[Line], body: BodyStyle) -> list[Line]:
         distance = (lower.box.center_y - upper.box.center_y) / body.font_size
         return 0 < distance <= MAX_SIGNATURE_DISTANCE and upper.box.measure_x_overlap(lower.box) > 0
 
-    if not any(SALUTATION.fullmatch(line.text) for line in lines):
+    if not any(SALUTATION.fullmatch(line.text) for line in lines) and not _is_mostly_prose(lines):
         return []
     return [
         line
@@ -145,7 +147,18 @@ def _find_signatures(lines: Sequence[Line], body: BodyStyle) -> list[Line]:
         and not has_date_or_time(line.text)
         and any(
             (is_just_above(other, line) and CLOSING.fullmatch(other.text))
-            or (is_just_above(line, other) and fuzz.ratio(line.text, other.text) >= MIN_NAME_RATIO)
+            or (is_just_above(line, other) and _is_same_name(line, other))
             for other in lines
         )
     ]
+
+
+def _is_mostly_prose(lines: Sequence[Line]) -> bool:
+    prose_length = sum(line.character_count for line in lines if is_prose(line))
+    return prose_length >= MIN_PROSE_SHARE * sum(line.character_count for line in lines)
+
+
+def _is_same_name(signature: Line, printed: Line) -> bool:
+    """The printed name can have a role after it: "Mr. Lee, Club Advisor"."""
+    name = printed.text.partition(",")[0]
+    return not is_prose(printed) and fuzz.ratio(signature.text, name) >= MIN_NAME_RATIO

@@ -33,8 +33,10 @@ OPEN_ENDING = re.compile(  # "will be held on"
     re.IGNORECASE,
 )
 SENTENCE_END = re.compile(r"[.!?:]$")
-LIST_MARKER = re.compile(r"[^\w\s(\"“‘'£$€&]|\d\d?[.)] |[eo] [A-Z]")  # "• Bring", read as "e Bring"
-MERIDIEM_START = re.compile(MERIDIEM, re.IGNORECASE)
+LIST_MARKER = re.compile(
+    r"[^\w\s(\"“‘'£$€&@]|\d\d?[.)] |[eo] [A-Z]"
+)  # "• Bring", read as "e Bring"
+TIME_CONTINUATION = re.compile(rf"{MERIDIEM}|@ \d", re.IGNORECASE)  # "pm" or "@ 7pm"
 SALUTATION = re.compile(r"(?:Dear|To whom)\b(?: \S+){1,5}(?:(?: \S+){1,5}[,:])?", re.IGNORECASE)
 
 
@@ -62,7 +64,7 @@ def is_prose(line: Line) -> bool:
 
 def is_unfinished(upper: Line, lower: Line) -> bool:
     """Return whether the words show that `upper` runs on into `lower`."""
-    if OPEN_ENDING.search(upper.text) or MERIDIEM_START.match(lower.text):
+    if OPEN_ENDING.search(upper.text) or TIME_CONTINUATION.match(lower.text):
         return True
     if SENTENCE_END.search(upper.text):
         return False
@@ -120,6 +122,8 @@ def _starts_item(paragraph: Line, line: Line) -> bool:
     is_dated_list = all(
         DATE_PATTERN.match(text) or WEEKDAY_PATTERN.match(text)
         for text in (paragraph.text, line.text)
-    ) and not WEEKDAY_PATTERN.fullmatch(paragraph.text.rstrip(","))
+    ) and not (
+        WEEKDAY_PATTERN.fullmatch(paragraph.text.rstrip(",")) or OPEN_ENDING.search(paragraph.text)
+    )
     is_labelled = colon and LABEL_PATTERN.fullmatch(label)
     return bool(is_dated_list or is_labelled or LIST_MARKER.match(line.text))

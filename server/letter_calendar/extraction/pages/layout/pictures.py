@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from letter_calendar.extraction.pages.layout.headlines import BodyStyle
 from letter_calendar.extraction.pages.lines import Line, Word
-from letter_calendar.extraction.pages.vocabulary import has_date_or_time
+from letter_calendar.extraction.pages.vocabulary import DATE_PATTERN, has_date_or_time
 
 MAX_PICTURE_WORD_LENGTH = 3
 # A short word needs more confidence alone than at the end of a line of longer words.
@@ -17,7 +17,20 @@ def remove_picture_words(lines: Sequence[Line], body: BodyStyle) -> list[Line]:
         _trim_line(line) if body.is_display(line) and not has_date_or_time(line.text) else line
         for line in lines
     )
-    return [line for line in trimmed if line.words]
+    kept = [line for line in trimmed if line.words]
+    dated = [line for line in kept if DATE_PATTERN.search(line.text)]
+    if not any(line.confidence >= MIN_LONE_CONFIDENCE for line in dated):
+        return kept
+    return [line for line in kept if not _is_doubtful_date(line, body)]
+
+
+def _is_doubtful_date(line: Line, body: BodyStyle) -> bool:
+    """Detect the "5 may" of a picture. A page's only date is kept, so that its event is held."""
+    return (
+        body.is_display(line)
+        and DATE_PATTERN.fullmatch(line.text) is not None
+        and min(word.confidence for word in line.words) < MIN_EDGE_CONFIDENCE
+    )
 
 
 def _trim_line(line: Line) -> Line:

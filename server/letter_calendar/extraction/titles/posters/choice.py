@@ -4,7 +4,11 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.headings import is_date_line
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.roles.dates import DateRole
-from letter_calendar.extraction.titles.candidates import CONFIDENT_SCORE, Title
+from letter_calendar.extraction.titles.candidates import (
+    CONFIDENT_SCORE,
+    Title,
+    list_distinctive_words,
+)
 from letter_calendar.extraction.titles.posters.companions import find_companion, write_title
 from letter_calendar.extraction.titles.posters.names import find_names
 from letter_calendar.extraction.titles.posters.scorecard import Cue, ScoredName, score_names
@@ -17,13 +21,13 @@ LETTER_HEAD_LINE_COUNT = 20
 MAX_LINE_COUNT = 150
 # Below this, no line stands out enough for the layout to name the event.
 MIN_POSTER_SCORE = 2.5
-MIN_CONFIDENT_SCORE = 4.0
+# Multiples of the body's size: of any title, and of one that needs no event noun to be certain.
+MIN_POSTER_SIZE = 1.15
+MIN_PROMINENT_SIZE = 1.5
 # From this score, a headline outranks the value of a label such as "Topic:".
 MIN_HEADLINE_SCORE = 6.0
 # The lead that a title needs over every name that shares no word with it.
 MIN_MARGIN = 1.5
-# One word that names no kind of event is as often a performer, a logo or half of a name.
-MIN_SINGLE_WORD_MARGIN = 4.0
 DOUBTFUL_SCORE = CONFIDENT_SCORE - 1
 
 
@@ -35,9 +39,7 @@ def choose_poster_title(scope: Scope, location: Location | None) -> Title | None
     if scope.anchor.date.role is DateRole.DEADLINE:
         return None
     ranked = score_names(find_names(lines, scope.analysis), location, scope)
-    if not ranked or ranked[0].score < MIN_POSTER_SCORE or _has_own_name(scope, ranked):
-        return None
-    if ranked[0].name.excerpt.search(LIST_HEADING):
+    if not ranked or not _is_headline(ranked[0]) or _has_own_name(scope, ranked):
         return None
     best = ranked[0]
     parts = [best, *filter(None, [find_companion(best, ranked[1:])])]
@@ -75,6 +77,14 @@ def _has_own_name(scope: Scope, ranked: list[ScoredName]) -> bool:
     return own.name.has_event_noun or (own.is_plain and own.name.word_count > 1)
 
 
+def _is_headline(best: ScoredName) -> bool:
+    return (
+        best.score >= MIN_POSTER_SCORE
+        and best.name.size >= MIN_POSTER_SIZE
+        and not best.name.excerpt.search(LIST_HEADING)
+    )
+
+
 def _is_certain(parts: list[ScoredName], ranked: list[ScoredName]) -> bool:
     best = parts[0]
     words = {word for part in parts for word in part.name.excerpt.list_content_words()}
@@ -84,9 +94,16 @@ def _is_certain(parts: list[ScoredName], ranked: list[ScoredName]) -> bool:
         if item not in parts and words.isdisjoint(item.name.excerpt.list_content_words())
     )
     margin = best.score - max((item.score for item in rivals), default=0)
-    is_bare_word = len(parts) == 1 and Cue.SINGLE_WORD in best.cues and not best.name.has_event_noun
-    return (
-        best.is_plain
-        and best.score >= MIN_CONFIDENT_SCORE
-        and margin >= (MIN_SINGLE_WORD_MARGIN if is_bare_word else MIN_MARGIN)
-    )
+    is_prominent = best.name.size >= MIN_PROMINENT_SIZE or best.name.has_event_noun
+    return best.is_plain and is_prominent and margin >= MIN_MARGIN and _is_complete(parts)
+
+
+def _is_complete(parts: list[ScoredName]) -> bool:
+    """One word is as often a performer, a logo or the legible half of a name."""
+    best = parts[0]
+    if len(parts) > 1:
+        return True
+    if not list_distinctive_words(best.name.excerpt.text):
+        return False
+    confirmations = {Cue.EVENT_NOUN, Cue.INTRODUCED, Cue.ECHOED}
+    return Cue.SINGLE_WORD not in best.cues or not best.cues.isdisjoint(confirmations)

@@ -13,13 +13,18 @@ from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
 from letter_calendar.extraction.vocabulary import poster_cues
 
 MIN_LETTER_COUNT = 3
+MAX_STRAY_WORD_LENGTH = 3
+# As a share of the page's height. On a poster of few words, even the smallest type is larger.
+MAX_BODY_SIZE = 0.025
+# Type that is this many times the body's size is no more prominent for being larger still.
+MAX_SIZE = 10
 # A longer line is a paragraph.
 MAX_LINE_LENGTH = 160
 # The name above a lone "presents" can take this many lines.
 MAX_ORGANIZER_LINE_COUNT = 2
 
 VALUES = re.compile(r"[\x00-\x03]+")
-LEADING_ARTICLE = re.compile(r"\W*(?:(?:our|their|its|an?) )?")
+LEADING_ARTICLE = re.compile(r"\W*(?:(?:for|to|at) )?(?:(?:our|their|its|an?) )?")
 # Where a name ends and its place, its credits or a remark begin.
 VENUE_LINK = re.compile(r" (?:at|in|@) ")
 REMARK_START = re.compile(r" \(| \| |: | - |[!?.] |, | (?:with|featuring|by|for) ")
@@ -49,6 +54,11 @@ class Name:
     @property
     def has_event_noun(self) -> bool:
         return bool(find_event_nouns(self.excerpt))
+
+    @property
+    def size(self) -> float:
+        """The font size as a multiple of that of body text."""
+        return min(max(self.line.relative_size, self.line.font_size / MAX_BODY_SIZE), MAX_SIZE)
 
     @property
     def word_count(self) -> int:
@@ -106,6 +116,15 @@ def _trim_name(text: Excerpt) -> Excerpt | None:
     name = text.trim()
     if name is None:
         return None
+    name = _trim_stray_words(name)
     if dangling := name.search(DANGLING_END):
         name = name.slice(end=dangling.start())
     return name if sum(map(str.isalpha, name.text)) >= MIN_LETTER_COUNT else None
+
+
+def _trim_stray_words(name: Excerpt) -> Excerpt:
+    """Drop the "e" or "fer" that OCR made of an ornament beside a name in capitals."""
+    words = name.list_words()
+    kept = [x for x in words if len(x.text) > MAX_STRAY_WORD_LENGTH or not x.original.islower()]
+    trimmed = name.slice(kept[0].start, kept[-1].end) if kept else name
+    return trimmed if trimmed.original.isupper() else name

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from enum import Enum, auto
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.nouns import is_address, is_venue
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.titles.posters.names import Name
 from letter_calendar.extraction.vocabulary import poster_cues
@@ -20,10 +20,6 @@ MAX_SHORT_NAME_LENGTH = 4
 MAX_NAME_WORD_COUNT = 9
 MIN_ECHOED_WORD_LENGTH = 4
 MIN_ECHOED_SHARE = 0.5
-# Type that is this many times the body's size is no more prominent for being larger still.
-MAX_RELATIVE_SIZE = 10
-# As a share of the page's height. On a poster of few words, even the smallest type is larger.
-MAX_BODY_SIZE = 0.025
 
 
 class Cue(Enum):
@@ -41,6 +37,7 @@ class Cue(Enum):
     CREDIT = auto()
     DETAIL = auto()
     LABELLED = auto()
+    LIST = auto()
     SENTENCE = auto()
     DATED = auto()
     SINGLE_WORD = auto()
@@ -66,6 +63,7 @@ POINTS = {
     Cue.CREDIT: -3.0,
     Cue.DETAIL: -4.0,
     Cue.LABELLED: -3.0,
+    Cue.LIST: -2.0,
     Cue.SENTENCE: -2.0,
     Cue.DATED: -1.0,
     Cue.SINGLE_WORD: -2.0,
@@ -75,7 +73,16 @@ POINTS = {
     Cue.LOWER_CASE: -1.5,
 }
 OTHER_PURPOSES = frozenset(
-    {Cue.INTRODUCER, Cue.PLACE, Cue.SLOGAN, Cue.CREDIT, Cue.DETAIL, Cue.LABELLED, Cue.ILLEGIBLE}
+    {
+        Cue.INTRODUCER,
+        Cue.PLACE,
+        Cue.SLOGAN,
+        Cue.CREDIT,
+        Cue.DETAIL,
+        Cue.LABELLED,
+        Cue.LIST,
+        Cue.ILLEGIBLE,
+    }
 )
 
 
@@ -86,9 +93,9 @@ class ScoredName:
 
     @property
     def score(self) -> float:
-        line = self.name.line
-        size = min(max(line.relative_size, line.font_size / MAX_BODY_SIZE), MAX_RELATIVE_SIZE)
-        return POINTS_PER_DOUBLED_SIZE * math.log2(size) + sum(POINTS[cue] for cue in self.cues)
+        return POINTS_PER_DOUBLED_SIZE * math.log2(self.name.size) + sum(
+            POINTS[cue] for cue in self.cues
+        )
 
     @property
     def is_plain(self) -> bool:
@@ -139,6 +146,7 @@ def _check_wording(name: Name, word_counts: Counter[str]) -> dict[Cue, object]:
         Cue.ECHOED: words and echoed_count >= MIN_ECHOED_SHARE * len(words),
         Cue.SINGLE_WORD: name.word_count == 1,
         Cue.SHORT: len(excerpt.text) <= MAX_SHORT_NAME_LENGTH and not name.has_event_noun,
+        Cue.LIST: len(poster_cues.LIST_SEPARATOR.findall(excerpt.text)) > 1,
         Cue.LONG: name.word_count > MAX_NAME_WORD_COUNT,
         Cue.LOWER_CASE: excerpt.original[0].islower(),
     }
@@ -150,14 +158,19 @@ def _check_role(name: Name, location: Location | None, scope: Scope) -> dict[Cue
     is_location = location and location.span and excerpt.overlaps(location.span)
     is_organizer = poster_cues.ORGANIZER.search(excerpt.text)
     is_call = not name.is_introduced and poster_cues.SLOGAN.fullmatch(line.text)
+    is_venue_name = is_venue(excerpt) and not is_organizer and not _ends_with_event_noun(name)
     kind = sentence.get_label_kind(excerpt.end - 1)
     return {
-        Cue.PLACE: is_location or is_address(excerpt) or (is_venue(excerpt) and not is_organizer),
+        Cue.PLACE: is_location or is_address(excerpt) or is_venue_name,
         Cue.ORGANIZER: is_organizer,
         Cue.SLOGAN: is_call,
         Cue.QUESTION: line.text.endswith("?"),
         Cue.CREDIT: excerpt.match(poster_cues.CREDIT),
         Cue.DETAIL: excerpt.search(poster_cues.DETAIL) or line.text.startswith("@"),
-        Cue.LABELLED: kind not in {None, LabelKind.TITLE},
+        Cue.LABELLED: kind not in {None, LabelKind.TITLE} and not name.is_introduced,
         Cue.SENTENCE: sentence.is_prose and not name.is_introduced,
     }
+
+
+def _ends_with_event_noun(name: Name) -> bool:
+    return any(noun.end() == name.excerpt.end for noun in find_event_nouns(name.excerpt))
