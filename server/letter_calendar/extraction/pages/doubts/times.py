@@ -1,0 +1,54 @@
+"""Doubts a date or a time in which a digit may be misread."""
+
+from collections.abc import Sequence
+
+from letter_calendar.extraction.document import LayoutWord, PagedDocument
+from letter_calendar.extraction.pages.doubts.words import (
+    find_words,
+    get_text,
+    list_spans,
+)
+from letter_calendar.extraction.pages.vocabulary import (
+    DATE_PATTERN,
+    WEEKDAY_NAMES,
+    WEEKDAY_PATTERN,
+    get_temporal_value,
+)
+from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, TextSpan
+
+# A wrong digit looks like a right one, whereas a wrong letter in a name is evident and harmless.
+MIN_TIME_CONFIDENCE = 0.85
+# A misread day or month agrees with the printed weekday only one time in seven.
+MIN_CROSS_CHECKED_CONFIDENCE = 0.6
+
+
+def is_time_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool:
+    spans = list_spans(event, EvidenceField.TIME)
+    words = find_words(document, spans)
+    cross_checked_words = find_words(document, _find_cross_checked_dates(event, spans, document))
+    return any(
+        _is_value_doubtful(word, word in cross_checked_words)
+        for word in words
+        if get_temporal_value(get_text(document, word.span))
+    )
+
+
+def _is_value_doubtful(word: LayoutWord, is_cross_checked: bool) -> bool:
+    # The weekday settles no dispute, since 11 and 18 fall on the same one.
+    if is_cross_checked:
+        return word.is_disputed or word.confidence < MIN_CROSS_CHECKED_CONFIDENCE
+    return word.is_disputed or word.is_repaired or word.confidence < MIN_TIME_CONFIDENCE
+
+
+def _find_cross_checked_dates(
+    event: ExtractedEvent, spans: Sequence[TextSpan], document: PagedDocument
+) -> list[TextSpan]:
+    """Return the spans of the weekday and the date, if the start falls on that printed weekday."""
+    weekdays, dates = (
+        [match for span in spans for match in pattern.finditer(document.text, span.start, span.end)]
+        for pattern in (WEEKDAY_PATTERN, DATE_PATTERN)
+    )
+    start_weekday = WEEKDAY_NAMES[event.start.weekday()]
+    if not weekdays or not start_weekday.startswith(weekdays[0].group().lower()[:3]):
+        return []
+    return [TextSpan(*match.span()) for match in (weekdays[0], *dates[:1])]

@@ -1,0 +1,74 @@
+"""Doubts a title that is garbled, or that larger text on its page outranks."""
+
+from collections.abc import Sequence
+from statistics import fmean
+
+from letter_calendar.extraction.document import LayoutWord, PagedDocument
+from letter_calendar.extraction.layout.excerpts import list_content_words
+from letter_calendar.extraction.pages.doubts.words import (
+    MIN_NAME_CONFIDENCE,
+    find_words,
+    get_text,
+    is_garbled,
+    is_misspelled,
+    list_spans,
+)
+from letter_calendar.extraction.types import EvidenceField, ExtractedEvent
+
+MIN_TITLE_NAME_CONFIDENCE = 0.9
+MIN_MEAN_TITLE_CONFIDENCE = 0.82
+# Unread type of this share of the title's height may be another line of the same headline.
+MIN_UNREAD_HEIGHT_SHARE = 0.8
+# As a share of the page's height, and as a multiple of the title's height.
+MIN_POSTER_HEADLINE_HEIGHT = 0.04
+MIN_HEADLINE_RATIO = 1.5
+# Title case leaves only shorter words in lowercase.
+MIN_CAPITALIZED_LENGTH = 4
+
+
+def is_title_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool:
+    title = find_words(document, list_spans(event, EvidenceField.TITLE))
+    return bool(title) and (
+        fmean(word.confidence for word in title) < MIN_MEAN_TITLE_CONFIDENCE
+        or any(is_garbled(word, document, MIN_TITLE_NAME_CONFIDENCE) for word in title)
+        or any(is_misspelled(word, document) for word in title)
+        or _has_misread_capital(title, document)
+        or _is_outranked_by_unread_text(title, document)
+    )
+
+
+def misses_main_headline(event: ExtractedEvent, document: PagedDocument) -> bool:
+    """Detect a title from the small print of a page that has a poster-sized headline."""
+    title = find_words(document, list_spans(event, EvidenceField.TITLE))
+    headline = find_words(document, document.headline_spans[:1])
+    if not title or not headline:
+        return False
+    title_height, headline_height = (max(word.box.height for word in x) for x in (title, headline))
+    headline_words = list_content_words(get_text(document, document.headline_spans[0]).lower())
+    return headline_height >= max(
+        MIN_POSTER_HEADLINE_HEIGHT, MIN_HEADLINE_RATIO * title_height
+    ) and set(list_content_words(event.title.lower())).isdisjoint(headline_words)
+
+
+def _has_misread_capital(title: Sequence[LayoutWord], document: PagedDocument) -> bool:
+    """Detect an ornate capital read as another letter: "Holiday Tree fighting"."""
+    texts = [get_text(document, word.span) for word in title if word.confidence < 1]
+    long_texts = [text for text in texts if len(text) >= MIN_CAPITALIZED_LENGTH]
+    lowercase_count = sum(text.islower() for text in long_texts)
+    is_large = all(word.box.height >= MIN_POSTER_HEADLINE_HEIGHT for word in title)
+    return is_large and lowercase_count == 1 and sum(map(str.istitle, long_texts)) > 1
+
+
+def _is_outranked_by_unread_text(title: Sequence[LayoutWord], document: PagedDocument) -> bool:
+    """Detect large text above or next to the title that is unreadable and may be the real one."""
+    headline = find_words(document, document.headline_spans)
+    garbled_boxes = [
+        word.box for word in headline if is_garbled(word, document, MIN_NAME_CONFIDENCE)
+    ]
+    title_box = max((word.box for word in title), key=lambda box: box.height)
+    return any(
+        box.page_index == title_box.page_index
+        and box.height >= MIN_UNREAD_HEIGHT_SHARE * title_box.height
+        and box.top < title_box.top + title_box.height + box.height
+        for box in (*document.unread_boxes, *garbled_boxes)
+    )

@@ -1,0 +1,65 @@
+"""Finds the words of an event's evidence, and judges the reading of one word."""
+
+import re
+from collections.abc import Sequence
+from string import ascii_lowercase
+
+from letter_calendar.extraction.document import LayoutWord, PagedDocument
+from letter_calendar.extraction.pages.lexicon import is_english
+from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, TextSpan
+
+MIN_KNOWN_WORD_CONFIDENCE = 0.65
+# Of a word that the dictionary cannot confirm.
+MIN_NAME_CONFIDENCE = 0.8
+# A shorter word is one letter from an English one by chance.
+MIN_MISSPELLED_LENGTH = 5
+
+MISREAD_CASE = re.compile(r"[A-Z]{2}[a-rt-z]|^[a-z][A-Z]{2}")  # "NIGHt" or "wARP", but not "DJs"
+LETTER_RUN = re.compile(r"[^\W\d_]+")
+
+
+def list_spans(event: ExtractedEvent, field: EvidenceField) -> list[TextSpan]:
+    return [item.span for item in event.evidence if item.field is field and item.span]
+
+
+def find_words(document: PagedDocument, spans: Sequence[TextSpan]) -> list[LayoutWord]:
+    return [
+        word
+        for word in document.words
+        if any(word.span.start < span.end and span.start < word.span.end for span in spans)
+    ]
+
+
+def get_text(document: PagedDocument, span: TextSpan) -> str:
+    return document.text[span.start : span.end]
+
+
+def is_garbled(word: LayoutWord, document: PagedDocument, min_name_confidence: float) -> bool:
+    """`min_name_confidence` applies to a word that the dictionary cannot confirm."""
+    text = get_text(document, word.span)
+    if not any(map(str.isalnum, text)):
+        return False
+    if is_english(text):
+        return word.confidence < MIN_KNOWN_WORD_CONFIDENCE or word.is_disputed
+    is_miscased = word.confidence < 1 and MISREAD_CASE.search(text) is not None
+    return word.confidence < min_name_confidence or word.is_disputed or is_miscased
+
+
+def is_misspelled(word: LayoutWord, document: PagedDocument) -> bool:
+    """Detect "Ghess": one letter from an English word, and nowhere else on the page."""
+    page_text = document.text.lower()
+    return word.confidence < 1 and any(
+        len(run) >= MIN_MISSPELLED_LENGTH
+        and not is_english(run)
+        and page_text.count(run) == 1
+        and any(map(is_english, _list_substitutions(run)))
+        for run in LETTER_RUN.findall(get_text(document, word.span).lower())
+    )
+
+
+def _list_substitutions(text: str) -> list[str]:
+    return [
+        text[:index] + letter + text[index + 1 :]
+        for index in range(len(text))
+        for letter in ascii_lowercase
+    ]
