@@ -127,3 +127,32 @@ def test_lowercase_word_in_a_title_case_headline_holds_the_event():
     event = ExtractedEvent(document.text, datetime(2027, 3, 5, tzinfo=UTC), 0.95, evidence=evidence)
 
     assert get_codes(refine_events([event], document)[0]) == ["unclear_title"]
+
+
+def refine_field(document, field, text):
+    start = document.text.index(text)
+    evidence = (Evidence(field, TextSpan(start, start + len(text))),)
+    event = ExtractedEvent(text, datetime(2027, 3, 5, tzinfo=UTC), 0.95, evidence=evidence)
+    return refine_events([event], document)[0]
+
+
+def test_title_word_one_letter_from_english_holds_the_event():
+    document = compose_page([create_line("Harvest Gupper")])
+
+    assert get_codes(refine_field(document, EvidenceField.TITLE, "Harvest Gupper")) == [
+        "unclear_title"
+    ]
+
+
+def test_unusual_title_word_is_accepted_when_the_page_repeats_it():
+    document = compose_page(create_column(["Gupper Day", "Meet Gupper"], leading=4))
+
+    assert get_codes(refine_field(document, EvidenceField.TITLE, "Gupper Day")) == []
+
+
+def test_room_code_alone_needs_high_confidence():
+    document = compose_page([create_line("B1-204", confidence=0.88)])
+
+    assert get_codes(refine_field(document, EvidenceField.LOCATION, "B1-204")) == [
+        "unclear_location"
+    ]

@@ -1,0 +1,59 @@
+from letter_calendar.extraction.pages.lines import join_lines
+from tests.extraction.pages.factories import compose_page, create_column, create_line, get_texts
+
+BODY = create_column(
+    [
+        "The hall will be open on Friday 5 March for anyone who",
+        "would like to look at the plans for the new playground.",
+    ],
+    y=700,
+)
+
+
+def list_lines(lines):
+    document = compose_page([*lines, *BODY])
+    return get_texts(document, [line.span for line in document.text_lines])[:-1]
+
+
+def test_text_line_has_its_size_relative_to_the_body():
+    document = compose_page([create_line("Open Day", y=100, size=60), *BODY])
+
+    assert [line.relative_size for line in document.text_lines] == [3, 1]
+
+
+def test_credit_is_not_joined_to_the_headline_above_it():
+    texts = ["The Paper Boat", "Directed by Ann Lee"]
+
+    assert list_lines(create_column(texts, y=100, size=50)) == texts
+
+
+def test_doubtful_short_word_in_large_type_is_dropped():
+    picture = create_line("an", y=40, size=60, confidence=0.5)
+
+    assert list_lines([picture, create_line("Open Day", y=100, size=60)]) == ["Open Day"]
+
+
+def test_doubtful_short_word_at_the_end_of_a_headline_is_dropped():
+    words = [create_line("Open Day", size=60), create_line("ey", x=350, size=60, confidence=0.4)]
+
+    assert list_lines([join_lines(words)]) == ["Open Day"]
+
+
+def test_doubtful_date_in_large_type_is_dropped_beside_a_clear_one():
+    assert list_lines([create_line("4 may", size=60, confidence=0.4)]) == []
+
+
+def test_date_range_over_two_lines_is_joined():
+    lines = create_column(["Tuesday 2 to", "Friday 5 March"], y=100)
+
+    assert list_lines(lines) == ["Tuesday 2 to Friday 5 March"]
+
+
+def test_signature_on_a_notice_without_a_salutation_is_ignored():
+    signature = [
+        create_line("Ann Lee", y=900, size=40),
+        create_line("Ann Lee, Parish Clerk", y=950),
+    ]
+    document = compose_page([*BODY, *signature])
+
+    assert get_texts(document, document.ignored_spans) == ["Ann Lee"]

@@ -1,0 +1,98 @@
+import pytest
+
+from letter_calendar.extraction.extractor import RuleBasedExtractor
+from tests.extraction.emails import create_context, is_filed, list_codes
+from tests.extraction.pages.samples import show_text, write_pdf
+
+DETAILS = [
+    ("Friday 5 March, 7.30pm", 12),
+    ("Oakmere Village Hall", 12),
+    ("Tickets cost six pounds on the door", 12),
+]
+GAP = ("", 60)
+
+
+def extract_events(*rows):
+    """Read a page of `rows`, each a text and its font size, set from the top down."""
+    texts, baseline = [], 740
+    for text, size in rows:
+        baseline -= round(1.2 * size)
+        texts += [show_text(50, baseline, size, text)] if text else []
+    return (
+        RuleBasedExtractor().extract_files([write_pdf("\n".join(texts))], create_context()).events
+    )
+
+
+def extract_poster(*rows):
+    (event,) = extract_events(*rows, GAP, *DETAILS)
+    return event
+
+
+def test_largest_name_is_filed_as_the_title():
+    event = extract_poster(("Into the Blue", 40))
+
+    assert (event.title, is_filed(event)) == ("Into the Blue", True)
+
+
+@pytest.mark.parametrize(
+    "larger_text",
+    ["Save the date", "Directed by Ann Lee", "Free admission", "Larkfield Civic Society"],
+)
+def test_larger_line_with_another_purpose_is_not_the_title(larger_text):
+    assert extract_poster((larger_text, 36), GAP, ("Quiz Night", 28)).title == "Quiz Night"
+
+
+def test_name_before_presents_is_the_organizer():
+    event = extract_poster(("Moth and Lamp presents", 30), ("The Paper Boat", 30))
+
+    assert event.title == "The Paper Boat"
+
+
+def test_invitation_is_no_part_of_the_title():
+    assert extract_poster(("Join us for our Apple Day", 36)).title == "Apple Day"
+
+
+def test_place_is_no_part_of_the_title():
+    assert extract_poster(("Jazz at Oakmere Village Hall", 36)).title == "Jazz"
+
+
+def test_title_in_two_very_different_sizes_is_one_phrase():
+    assert extract_poster(("Midwinter", 20), ("Ceilidh", 70)).title == "Midwinter Ceilidh"
+
+
+def test_line_that_ends_in_a_preposition_runs_on():
+    assert extract_poster(("A Taste of", 22), ("Lisbon", 66)).title == "A Taste of Lisbon"
+
+
+def test_name_takes_the_kind_of_event_below_it():
+    event = extract_poster(("Ink and Paper Worlds", 50), ("Printmaking Workshop", 20))
+
+    assert event.title == "Ink and Paper Worlds: Printmaking Workshop"
+
+
+def test_two_distant_names_of_one_size_hold_the_event():
+    event = extract_poster(("Silver Birches", 36), GAP, ("Harbour Lights", 36))
+
+    assert "uncertain_title" in list_codes(event)
+
+
+def test_one_unconfirmed_word_holds_the_event():
+    assert "uncertain_title" in list_codes(extract_poster(("Lanterns", 60)))
+
+
+def test_list_of_attractions_holds_the_event():
+    assert "uncertain_title" in list_codes(extract_poster(("Stalls - Ponies - Cakes", 36)))
+
+
+def test_events_under_one_headline_keep_their_own_headings():
+    events = extract_events(
+        ("Spring at Larkfield", 40),
+        GAP,
+        ("Plant Sale", 16),
+        ("Saturday 6 March, 10am", 12),
+        GAP,
+        ("Barn Dance", 16),
+        ("Saturday 20 March, 7pm", 12),
+    )
+
+    assert [event.title for event in events] == ["Plant Sale", "Barn Dance"]
