@@ -5,6 +5,7 @@ from letter_calendar.extraction.assembly.drafts import Draft, draft_events
 from letter_calendar.extraction.assembly.events import assemble_event
 from letter_calendar.extraction.assembly.journeys import apply_journey, find_travel_mode
 from letter_calendar.extraction.assembly.screening import screen_anchors
+from letter_calendar.extraction.assembly.untimed import is_item_date
 from letter_calendar.extraction.grouping.agendas import expand_agendas
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import build_scopes
@@ -40,11 +41,12 @@ def read_events(passage: Passage, context: ExtractionContext) -> list[ExtractedE
         }
 
     drafts_by_anchor = draft_anchors(anchors)
-    kept = [anchor for anchor in anchors if screening.is_event(drafts_by_anchor[anchor][0])]
-    if len(kept) < len(anchors):
-        # A date that proved to be no event had taken sentences from its neighbours.
-        drafts_by_anchor = draft_anchors(kept)
-    drafts = [draft for anchor in kept for draft in drafts_by_anchor[anchor]]
+    for is_kept in (lambda draft: not is_item_date(draft), screening.is_event):
+        kept = [anchor for anchor, drafts in drafts_by_anchor.items() if is_kept(drafts[0])]
+        if len(kept) < len(drafts_by_anchor):
+            # A date that proved to be no event had taken sentences from its neighbours.
+            drafts_by_anchor = draft_anchors(kept)
+    drafts = [draft for drafts in drafts_by_anchor.values() for draft in drafts]
 
     reasons = list(screening.reasons)
     is_unchanged = drafts and not any(draft.change_kind for draft in drafts)

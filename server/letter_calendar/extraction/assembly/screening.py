@@ -4,18 +4,18 @@ from dataclasses import dataclass
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.assembly.untimed import is_all_day_event
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.roles.changes import find_change
-from letter_calendar.extraction.titles.candidates import list_distinctive_words
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
-from letter_calendar.extraction.vocabulary.date_cues import FALLBACK_OPENING, PERIOD_START_BEFORE
+from letter_calendar.extraction.vocabulary.date_cues import FALLBACK_OPENING, ORDER_WORDS
 
-# With no time either, a date whose best title scores less is only mentioned in passing.
-MIN_UNTIMED_TITLE_SCORE = 5.0
 # This many different sales phrases, counting an unsubscribe link as one, make an item an advert.
 MIN_PROMOTION_PHRASE_COUNT = 2
+# The confirmation of an order often carries a few offers too.
+MIN_ORDER_PROMOTION_PHRASE_COUNT = 5
 
 
 @dataclass(frozen=True)
@@ -34,7 +34,7 @@ class Screening:
         is_own_change = draft.change_kind and (
             draft.scope.is_sole or anchor.date.is_new_value or find_change(anchor.sentence)
         )
-        return bool(draft.schedule.start or is_own_change) or _is_untimed_event(draft)
+        return bool(draft.schedule.start or is_own_change) or is_all_day_event(draft)
 
 
 def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
@@ -55,30 +55,8 @@ def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
 
 def _is_promotion(analysis: Analysis) -> bool:
     text = analysis.whole.text
+    phrase_count = len(set(doubt_cues.PROMOTION_WORDS.findall(text)))
+    if ORDER_WORDS.search(text):
+        return phrase_count >= MIN_ORDER_PROMOTION_PHRASE_COUNT
     is_bulk = "unsubscribe" in text and not doubt_cues.BOOKED_WORDS.search(text)
-    return (
-        len(set(doubt_cues.PROMOTION_WORDS.findall(text))) + is_bulk >= MIN_PROMOTION_PHRASE_COUNT
-    )
-
-
-def _is_untimed_event(draft: Draft) -> bool:
-    scope, title = draft.scope, draft.title
-    mention, sentence = scope.anchor.mention, scope.anchor.sentence
-    is_one_day = not (scope.anchor.end or mention.last_date or draft.series)
-    is_today = mention.first_date == scope.analysis.passage.reference_date
-    starts_period = PERIOD_START_BEFORE.search(scope.analysis.get_text_before(mention.span))
-    if is_one_day and (is_today or starts_period):
-        return False
-    if scope.anchor.end or sentence.get_label_kind(mention.span.start):
-        return True
-    is_named = title.score >= MIN_UNTIMED_TITLE_SCORE
-    if scope.is_sole:
-        return is_named or (sentence.is_prose and mention.is_weekday_confirmed)
-    return is_named and not (sentence.is_prose and _is_named_by_subject_alone(draft))
-
-
-def _is_named_by_subject_alone(draft: Draft) -> bool:
-    title, scope = draft.title, draft.scope
-    is_from_subject = title.excerpt is None or scope.analysis.get_sentence(title.excerpt).is_subject
-    own_words = list_distinctive_words(scope.anchor.sentence.text)
-    return is_from_subject and own_words.isdisjoint(list_distinctive_words(title.text))
+    return phrase_count + is_bulk >= MIN_PROMOTION_PHRASE_COUNT

@@ -9,7 +9,7 @@ from letter_calendar.extraction.grouping.sections import (
     find_section_start,
 )
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
-from letter_calendar.extraction.layout.headings import is_date_line, is_title_line
+from letter_calendar.extraction.layout.headings import is_date_line, is_heading, is_title_line
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS
 
@@ -17,6 +17,10 @@ from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS
 SOLE_EVENT_RADIUS = 30
 # How many sentences before and after a list can describe all of its entries.
 SHARED_SENTENCE_COUNT = 4
+# A heading with fewer sentences above it is still about what they introduce.
+MIN_ARTICLE_INDEX = 7
+# A line above a sentence this long is its heading.
+MIN_PARAGRAPH_LENGTH = 60
 
 
 @dataclass(frozen=True)
@@ -166,7 +170,21 @@ def _find_shared_sentences(
 def _list_introduction(first: Section, floor: int, analysis: Analysis) -> list[Sentence]:
     dated = first.date_sentences[0]
     end = first.start if is_date_line(dated) else dated.index
-    return analysis.sentences[max(floor, first.start - SHARED_SENTENCE_COUNT) : end][::-1]
+    above = analysis.sentences[max(floor, first.start - SHARED_SENTENCE_COUNT) : end][::-1]
+    heading = next((item for item in above if _starts_article(item)), None)
+    return [
+        item
+        for item in above
+        if not (heading and item.index < heading.index and item.is_prose)
+        or item.is_subject
+        or item.search(SHARED_DETAIL_WORDS)
+    ]
+
+
+def _starts_article(sentence: Sentence) -> bool:
+    """Whether this is the heading of a newsletter's article: one that follows other articles."""
+    is_heading_line = is_title_line(sentence) and not sentence.text.endswith(":")
+    return is_heading_line and sentence.index >= MIN_ARTICLE_INDEX and not sentence.is_prose
 
 
 def _list_summary(entries: list[Section], ceiling: int, analysis: Analysis) -> list[Sentence]:
@@ -177,6 +195,11 @@ def _list_summary(entries: list[Section], ceiling: int, analysis: Analysis) -> l
     def is_detached_line(sentence: Sentence) -> bool:
         is_line = not sentence.is_prose and not sentence.is_signature
         is_outside = sentence.index >= last.end or len(entries) > 1
+        is_next_heading = is_heading(sentence) and any(
+            item.is_prose and not item.is_boilerplate and len(item.text) > MIN_PARAGRAPH_LENGTH
+            for item in analysis.list_below(sentence, 1)
+        )
+        is_line = is_line and not is_next_heading
         return is_line and is_outside and sentence.block_index != dated.block_index
 
     below = analysis.sentences[dated.index + 1 : min(ceiling, last.end + SHARED_SENTENCE_COUNT)]

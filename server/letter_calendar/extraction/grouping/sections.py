@@ -1,6 +1,7 @@
 """Divides a passage that has several events into one section for each."""
 
 from dataclasses import dataclass
+from itertools import takewhile
 
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.headings import (
@@ -79,6 +80,11 @@ def _find_heading(
 def _find_section_end(dated: Sentence, next_start: int, analysis: Analysis) -> int:
     limit = max(dated.index + 1, min(next_start, dated.index + SECTION_RADIUS))
     below = analysis.sentences[dated.index + 1 : limit]
+    lines = takewhile(lambda item: not item.is_prose and not item.has_date, below)
+    timed = None if dated.has_time else next((item for item in lines if item.has_time), None)
+    if timed and is_date_line(dated):
+        # A ticket stacks its details, so the lines down to its first time are no new topic.
+        below = [item for item in below if item.index > timed.index]
     return next((item.index for item in below if _starts_next_topic(item, dated)), limit)
 
 

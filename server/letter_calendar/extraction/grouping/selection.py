@@ -13,11 +13,16 @@ from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
 from letter_calendar.extraction.vocabulary import date_cues
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
+from letter_calendar.extraction.vocabulary.labels import LabelKind
 
 # Further mentions of an event add nothing, and would make the work per event unbounded.
 MAX_REPEAT_COUNT = 10
 # The time of "Friday" can be this many sentences later.
 MAX_TIME_DISTANCE = 2
+# The sentences after the subject that tell an invitation from a report.
+OPENING_SENTENCE_COUNT = 3
+# In "the seminar is today", the noun is among this many words before the date.
+NOUN_WORD_DISTANCE = 3
 
 
 def select_anchors(
@@ -66,19 +71,27 @@ def _is_relative_event(
     anchor: Anchor, selected: list[Anchor], times: list[ClassifiedTime], analysis: Analysis
 ) -> bool:
     """Words like "Friday" and "today" are common in prose, so they need more than a date does."""
-    if anchor.sentence.is_signature:
+    sentence = anchor.sentence
+    if sentence.is_signature:
         return False
-    if anchor.date.is_new_value or find_change(anchor.sentence, anchor.clause):
+    if anchor.date.is_new_value or find_change(sentence, anchor.clause):
+        return True
+    if sentence.get_label_kind(anchor.mention.span.start) is LabelKind.DATE:
         return True
     has_rival = any(item.mention.is_calendar_date for item in selected)
     has_modifier = anchor.mention.expression.modifier is not None
-    is_named = has_modifier or anchor.sentence.search(EVENT_NOUN) is not None
+    has_noun = sentence.search(EVENT_NOUN) is not None
+    is_named = has_modifier or has_noun
     if _has_event_time(anchor.times):
         is_habit = not has_modifier and anchor.clause.search(date_cues.HABIT_WORDS)
         return not is_habit and (is_named or not has_rival)
-    if has_rival or _is_incidental(anchor, analysis):
+    if has_rival or _is_part_of_name(anchor, analysis):
         return False
-    following = analysis.list_below(anchor.sentence, MAX_TIME_DISTANCE)
+    if sentence.is_subject and has_noun and not selected:
+        return _is_looked_ahead_to(anchor, analysis)
+    if _is_plain_today(anchor, analysis) and not _follows_event_noun(anchor, analysis):
+        return False
+    following = analysis.list_below(sentence, MAX_TIME_DISTANCE)
     if any(_has_event_time(select_within(times, item)) for item in following if not item.has_date):
         return True
     return is_named and not selected and anchor.clause.search(date_cues.FUTURE_WORDS) is not None
@@ -88,10 +101,30 @@ def _has_event_time(times: list[ClassifiedTime]) -> bool:
     return any(item.role is not TimeRole.UNRELATED for item in times)
 
 
-def _is_incidental(anchor: Anchor, analysis: Analysis) -> bool:
-    """Whether this is a plain "today", or part of a name such as "Friday Night Lights"."""
+def _is_looked_ahead_to(anchor: Anchor, analysis: Analysis) -> bool:
+    """Whether a subject such as "Barbecue on Saturday" is not about one that has been."""
+    opening = [anchor.sentence, *analysis.list_below(anchor.sentence, OPENING_SENTENCE_COUNT)]
+    is_possessive = analysis.get_text_after(anchor.mention.span).startswith("'s")
+    is_attribute = date_cues.ATTRIBUTE_BEFORE.search(analysis.get_text_before(anchor.mention.span))
+    return not (is_possessive or is_attribute) and not any(
+        item.search(date_cues.REPORT_WORDS) for item in opening
+    )
+
+
+def _is_plain_today(anchor: Anchor, analysis: Analysis) -> bool:
     words = analysis.get_excerpt(anchor.mention.span)
-    if anchor.mention.expression.day_offset == 0:
-        return "tonight" not in words.folded
-    is_line = not anchor.sentence.is_prose and not anchor.sentence.is_subject
-    return is_line and read_name(anchor.sentence.slice(words.end)) is not None
+    return anchor.mention.expression.day_offset == 0 and "tonight" not in words.folded
+
+
+def _follows_event_noun(anchor: Anchor, analysis: Analysis) -> bool:
+    """Tell "the seminar is today" from "book today"."""
+    before = analysis.get_text_before(anchor.mention.span)
+    return EVENT_NOUN.search(" ".join(before.split()[-NOUN_WORD_DISTANCE:])) is not None
+
+
+def _is_part_of_name(anchor: Anchor, analysis: Analysis) -> bool:
+    """Whether this is the "Friday" of a heading such as "Friday Night Lights"."""
+    sentence = anchor.sentence
+    if sentence.is_prose or sentence.is_subject or not anchor.mention.expression.is_bare_weekday:
+        return False
+    return sentence.is_whole_line and read_name(sentence.slice(anchor.mention.span.end)) is not None

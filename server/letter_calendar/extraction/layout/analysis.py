@@ -26,6 +26,7 @@ from letter_calendar.extraction.layout.sentences import (
     mark_trailing_signature,
     split_sentences,
 )
+from letter_calendar.extraction.layout.trailers import mark_trailers
 from letter_calendar.extraction.passage import Passage
 from letter_calendar.extraction.patterns import CUE_WINDOW
 from letter_calendar.extraction.types import TextSpan
@@ -108,7 +109,7 @@ def analyze_passage(passage: Passage, locale: str) -> Analysis:
     whole = Excerpt(Source(passage.text, folded, mask_spans(folded, masks)), 0, len(folded))
     sentences = split_sentences(whole, passage.subject_length)
     if not passage.is_document:
-        sentences = mark_trailing_signature(sentences)
+        sentences = mark_trailers(mark_trailing_signature(sentences))
     return Analysis(passage, whole, sentences, dates, times, recurrences)
 
 

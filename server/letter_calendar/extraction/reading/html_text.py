@@ -6,9 +6,12 @@ from dataclasses import dataclass
 from selectolax.lexbor import LexborHTMLParser, LexborNode
 
 from letter_calendar.extraction import limits
+from letter_calendar.extraction.grammar.dates import find_date_expressions
+from letter_calendar.extraction.grammar.folding import fold_text
+from letter_calendar.extraction.vocabulary.change_cues import CANCELLATION_WORDS
 
-# Struck-out text is a date or price that no longer applies.
-SKIPPED_TAGS = {"head", "script", "style", "title", "template", "svg", "s", "del", "strike"}
+SKIPPED_TAGS = {"head", "script", "style", "title", "template", "svg"}
+STRUCK_SELECTOR = 's, del, strike, [style*="line-through" i]'
 PARAGRAPH_TAGS = {"p", "h1", "h2", "h3", "h4", "h5", "h6", "table", "ul", "ol", "dl", "hr", "pre"}
 LINE_TAGS = {"div", "li", "dt", "dd", "section", "article", "header", "footer", "center", "address"}
 CELL_TAGS = {"td", "th"}
@@ -23,7 +26,7 @@ LINE_EDGE, PARAGRAPH_EDGE, CELL_EDGE = "\x01", "\x02", "\x03"
 BREAK_RUN = re.compile(f"[ \n{LINE_EDGE}{PARAGRAPH_EDGE}]+")
 WHITESPACE = re.compile(r"[\s\x01-\x03]+")
 # display: none
-HIDDEN_STYLE = re.compile(r"display: ?none|text-decoration: ?line-through", re.IGNORECASE)
+HIDDEN_STYLE = re.compile(r"display: ?none", re.IGNORECASE)
 # <div or </div, for the elements that the parser does not close implicitly
 NESTING_TAG = re.compile(r"<(/?)(?:div|table|span|blockquote|[uod]l|section|center)\b", re.I)
 
@@ -38,7 +41,16 @@ def convert_html(html: str) -> HtmlContent:
     _enforce_depth_limit(html)
     tree = LexborHTMLParser(html)
     scripts = [node.text() for node in tree.css('script[type="application/ld+json" i]')]
-    return HtmlContent(_render_tree(tree.body) if tree.body else "", scripts)
+    return HtmlContent(_render_body(tree.body) if tree.body else "", scripts)
+
+
+def _render_body(body: LexborNode) -> str:
+    """Omit struck-out text, unless it has the only date: a cancellation shows its event so."""
+    struck_ids = {node.mem_id for node in body.css(STRUCK_SELECTOR)}
+    text = _render_tree(body, struck_ids)
+    if struck_ids and not any(item.has_day for item in find_date_expressions(fold_text(text))):
+        return _render_tree(body, set()) if CANCELLATION_WORDS.search(text.lower()) else text
+    return text
 
 
 def _enforce_depth_limit(html: str) -> None:
@@ -48,7 +60,7 @@ def _enforce_depth_limit(html: str) -> None:
         limits.HTML_DEPTH.enforce(depth)
 
 
-def _render_tree(root: LexborNode) -> str:
+def _render_tree(root: LexborNode, omitted_ids: set[int]) -> str:
     """Traverse without recursion. A string on the stack is the tag of an element to close."""
     buffers: list[list[str]] = [[]]
     stack: list[LexborNode | str] = [root]
@@ -64,7 +76,7 @@ def _render_tree(root: LexborNode) -> str:
             buffers[-1].append(text if preformatted_depth else WHITESPACE.sub(" ", text))
         elif node.tag == "br":
             buffers[-1].append("\n")
-        elif node.is_element_node and node.tag and not _is_hidden(node):
+        elif node.is_element_node and node.tag and not _is_hidden(node, omitted_ids):
             is_too_deep = node.tag in CAPTURED_TAGS and len(buffers) > MAX_CAPTURE_DEPTH
             tag = "div" if is_too_deep else node.tag
             preformatted_depth += tag == "pre"
@@ -76,9 +88,10 @@ def _render_tree(root: LexborNode) -> str:
     return _collapse_breaks("".join(buffers[0])).replace("•\n\n", "• ").replace("•\n", "• ")
 
 
-def _is_hidden(node: LexborNode) -> bool:
+def _is_hidden(node: LexborNode, omitted_ids: set[int]) -> bool:
     style = node.attributes.get("style") or ""
-    return node.tag in SKIPPED_TAGS or HIDDEN_STYLE.search(style) is not None
+    is_skipped = node.tag in SKIPPED_TAGS or node.mem_id in omitted_ids
+    return is_skipped or HIDDEN_STYLE.search(style) is not None
 
 
 def _get_edge(tag: str) -> str:

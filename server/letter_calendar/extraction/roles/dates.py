@@ -6,6 +6,7 @@ from enum import Enum, auto
 from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.folding import DATE_MASK
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
+from letter_calendar.extraction.layout.excerpts import WORD
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.opening_hours import is_about_opening_hours
 from letter_calendar.extraction.roles.tense import is_recent_past
@@ -52,6 +53,8 @@ def classify_dates(analysis: Analysis) -> list[ClassifiedDate]:
 
 def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
     sentence = analysis.get_sentence(mention.span)
+    if _is_fraction(mention, sentence, analysis):
+        return ClassifiedDate(mention, sentence, DateRole.STAMP)
     # In a table, the row's first cell says "Previous" or "New" and the column's label does not.
     leads = {analysis.get_text_before(mention.span)}
     if "\t" in sentence.text:
@@ -81,6 +84,20 @@ def _decide_role(mention: DateMention, sentence: Sentence, analysis: Analysis) -
     ):
         return DateRole.PERIOD_START
     return DateRole.EVENT
+
+
+def _is_fraction(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:
+    """Whether a bare "3/4" in a sentence lacks everything that would make it a date."""
+    stated = mention.expression
+    is_bare = stated.numeric_pair and not stated.year and stated.weekday is None
+    if not is_bare or mention.last_date or sentence.has_time or not sentence.is_prose:
+        return False
+    before = analysis.get_text_before(mention.span)
+    previous_word = "".join(WORD.findall(before)[-1:])
+    if not previous_word or EVENT_NOUN.fullmatch(previous_word):
+        return False
+    first_lead = before.split(DATE_MASK, 1)[0]
+    return not first_lead.endswith("(") and not date_cues.DATE_LEAD_BEFORE.search(first_lead)
 
 
 def _find_version(sentence: Sentence, analysis: Analysis) -> str | None:
@@ -126,7 +143,8 @@ def _is_timestamp(mention: DateMention, sentence: Sentence, analysis: Analysis) 
     is_announced = sentence.is_prose or sentence.is_labelled or sentence.search(EVENT_NOUN)
     is_bare = following_times and mention.expression.weekday is None and not is_announced
     is_record = date_cues.RECORD_BEFORE.search(analysis.get_text_before(mention.span))
-    return bool(is_unrounded or is_bare or is_record)
+    is_departure = sentence.search(date_cues.OUTWARD_LEG) and mention.is_weekday_confirmed
+    return bool((is_unrounded and not is_departure) or is_bare or is_record)
 
 
 def _is_opening_day(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:

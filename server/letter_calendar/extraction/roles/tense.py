@@ -32,6 +32,10 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
 
     if date_cues.PAST_ACTION_BEFORE.search(before) and not is_announced:
         return True
+    if day_count == 0 and date_cues.PAST_VERB.search(before) and not is_announced:
+        return not date_cues.PURPOSE_BEFORE.search(before)
+    if day_count <= NEAR_DAY_COUNT and date_cues.PURPOSE_BEFORE.search(before):
+        return False
     if has_past_word and not date_cues.FUTURE_WORDS.search(clause):
         is_plan = (
             mention.is_calendar_date and TIME_MASK in clause and 0 < day_count < NEAR_DAY_COUNT
@@ -45,7 +49,12 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
         return True
     if day_count <= JUST_PASSED_DAY_COUNT:
         return False
-    return has_past_word or not (is_announced or _dates_an_event(mention, clause, analysis))
+    is_narrated = date_cues.PAST_FORM.search(clause) and not date_cues.FUTURE_WORDS.search(clause)
+    return (
+        has_past_word
+        or bool(is_narrated and analysis.get_sentence(mention.span).is_prose)
+        or not (is_announced or _dates_an_event(mention, clause, analysis))
+    )
 
 
 def _dates_an_event(mention: DateMention, clause: str, analysis: Analysis) -> bool:

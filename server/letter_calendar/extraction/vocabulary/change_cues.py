@@ -35,9 +35,12 @@ VERSION_HEADING = re.compile(
 )
 AUXILIARY = r"(?:been|be|is|are|was|has|have|\w+'ve|\w+'s|had to|having to) (?:now |being )?"
 MOVE_WORDS = compile_terms(rf"""
-    {AUXILIARY}(?:moved?|moving|re-?scheduled?|re-?arranged?|re-?booked)(?! since| house| premises)
+    {AUXILIARY}(?:moved?|moving)(?! since| house| premises| on to| in)
+    {AUXILIARY}(?:re-?scheduled?|re-?arranged?|re-?booked)
     {AUXILIARY}(?:brought forward|put back|pushed back), rescheduled, rearranged, postponed
-    (?:time|date|venue|schedule|room|location) (?:change|has changed), has (?:been )?changed
+    (?:time|date|venue|schedule|room|location) (?:change|has changed)
+    (?:date|time|day|venue|room|location)\b[^.]{{0,50}} (?:has|have|been) changed
+    (?:appointment|booking|reservation|flight|meeting)\b[^.]{{0,50}} (?:has|been) changed
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|venue|flight)
     change (?:of|to|in) (?:the |your )?(?:schedule|plan|location)
     new (?:date|time|venue|start time), (?<=- )new day, correction
@@ -64,7 +67,8 @@ CONDITION_WORDS = compile_terms(r"""
     if, unless, should (?:you|the|it|we), in (?:the )?(?:event|case) of, in case, policy, otherwise
     (?:may|might|can|could|cannot|can't|must) be, less than, fees?, charged?, within \d+ \w+
     (?:need|wish|want|like) to (?:cancel|reschedule|change), hours'? notice, after \x02+
-    (?:not|\w+n't) (?:been )?(?:cancell?ed|changed|moved), never, rain date, reserves? the right
+    (?:not|\w+n't) (?:been )?(?:cancell?ed|changed|moved), never(?! mind), rain date
+    reserves? the right
 """)
 # A sentence with one of these can be about the event of an earlier sentence.
 BACK_REFERENCE = compile_terms(r"""

@@ -14,11 +14,13 @@ STAMP_BEFORE = compile_ending(r"""
     (?:order|issue|invoice|statement|purchase|payment|billing|transaction|letter|expiry) date
     date (?:of (?:birth|issue|letter|purchase|order|notice)|issued|sent|printed|ordered|paid)
     born(?: on)?(?: or \w+)?, d\.?o\.?b\.?, as (?:of|at), since, effective(?: from| on| date)?
-    (?:billing|statement|cover|policy) period, valid(?: \w+)?, expir\w+(?: on)?, renews?(?: on)?
+    (?:billing|statement|cover|policy) period, expir\w+(?: on)?, renews?(?: on)?
+    valid (?:until|till|to|through|thru|from|on \w+)
     week (?:of|commencing|beginning|ending|starting), w/[ceb], (?:on sale|available)(?: from| on)?
     following (?:the|your|our) \w+(?: \w+)? on, (?:recording|minutes) of the, renewal date
     i(?:'m| am| will be) (?:out|away|off), out of (?:the )?office, on (?:annual )?leave
     (?:cover|tariff|contract|policy|warranty) (?:starts?|begins?|ends?)(?: at)?(?: \x02+)?(?: on)?
+    (?:year|period|quarter|accounts|paid(?: up)?) (?:to|ending|ended)
     after(?: \x02+ on)?, prior to, ahead of, version, (?:take|takes|into) effect(?: on| from)?
 """)
 # "Booked on", which with today's date is a record and otherwise can be an appointment.
@@ -31,12 +33,48 @@ ACCOUNT_WORDS = compile_terms(r"""
     terms of (?:service|use), password, sign-?in, log-?in attempt, points, next (?:payment|billing)
     minimum payment, your balance
 """)
+# Only a message about the reader's own order or booking has these.
+ORDER_WORDS = compile_terms(r"""
+    (?:order|booking|confirmation|reservation|ticket) (?:number|no\.?|ref(?:erence)?|code|id|#\w*)
+    deliver(?:ing|y) (?:to|address)(?=:), you(?:'re| are) (?:all )?(?:booked|registered|confirmed)
+    your (?:\w+ )?(?:order|booking|reservation|appointment) (?:is|has been) (?:confirmed|booked)
+""")
 BACKUP_DATE_WORDS = compile_terms(r"""
     rain date, (?:reserve|back-?up|alternate) (?:date|day), if (?:it rains|wet)
 """)
 # "If that doesn't work, we also have Friday" offers a fallback and announces nothing.
 FALLBACK_OPENING = compile_opening(r"""
     if (?:that|this|not|neither|it), otherwise, failing that, cancellations?
+""")
+
+# All-day events
+
+# "the next reunion will be on"
+ANNOUNCEMENT_BEFORE = compile_ending(r"""
+    (?:is|are|be|held|place|scheduled|planned|booked|set|runs?|returns?|starts?|begins?)(?: \w+)?
+    (?:will|next|join us|invited?)\b[^.\x01]{0,60} (?:on|from|for)
+""")
+SAVE_THE_DATE = compile_terms(r"""
+    save the dates?, (?:your|the) (?:diary|diaries|calendars?), next year, see you
+""")
+# Something happens on the date, even if no noun names it.
+OCCURRENCE_WORDS = compile_terms(r"""
+    clos(?:ed|es?|ing), shut, re-?opens?, (?:tak\w+|took) place, held, breaks? up, resumes?
+    join us, invited?, (?:will|'ll) (?:be )?(?:go|visit|travel|perform|host|celebrat|wear|dress)\w*
+    (?:are|'re) (?:going|visiting|off to|hosting|holding|celebrating), starts?, begins?, ends?
+    finish(?:es)?, returns?
+""")
+# A date that explains another event: "her birthday is on", "the season runs"
+BACKGROUND_BEFORE = compile_ending(r"""
+    (?:\w+'s|his|her|my|their) (?:actual |real )?(?:birthday|last day) (?:is|will be|falls)(?: \w+)?
+    (?:season|offer|promotion) runs(?: from)?
+""")
+# A row of a fixture list on which nothing happens.
+EMPTY_SLOT_WORDS = compile_terms(r"bye(?: week| round)?(?=\W*$), (?:free|rest) week(?:end)?")
+# "on 3/4" is a date, and "got 3/4" a fraction or a score.
+DATE_LEAD_BEFORE = compile_ending(r"""
+    on, by, from, until, till?, through, thru, to, for, due, before, starting, beginning, be, dates?
+    between, (?<!it )is
 """)
 
 # Deadlines
@@ -47,7 +85,7 @@ CLOSING_SUBJECT = (
 )
 DEADLINE_BEFORE = compile_ending(rf"""
     (?:by|before|no later than|until|till|through|thru)(?: the)?(?: \x02+(?: \w+ time)?)?(?: on)?
-    by (?:the )?(?:end|close) of(?: \w+)?(?: on)?, (?:due|overdue)(?: date| back| in)?(?: is| on)?
+    by (?:the )?(?:end|close) of(?: \w+)?(?: on)?, (?:due|overdue)(?: date| back| in)?(?: is| on| of)?
     (?:deadline|closing date|cut-?off|last (?:date|chance|day to))[^.\x01]*, rsvp, r\.s\.v\.p\.?
     {CLOSING_SUBJECT}(?: will)? (?:closes?|opens?)(?: at)?(?: \x02+)?(?: on)?
 """)
@@ -60,11 +98,18 @@ OBLIGATION_WORDS = compile_terms(r"""
 # Tense
 
 PAST_WORDS = compile_terms(r"""
-    was, were, had, made, fell, got, showed, said, saw, left, did, took, went, came, won, lost, ago
+    was, were, had, made(?! (?:a|the|us|you) ), fell, got(?! (?:us|you|a|the|\w+ tickets) ), showed
+    said, saw, left, did, took, went, came, won, lost, ago
     held our, attended, visited, enjoyed, raised, received, died, passed away, played, joined, met
     spoke, voted, approved, launched, began, started, finished, ended, completed, shipped, happened
     thanks? (?:you )?(?:so much |again )?(?:to|for), last (?:week|month|term|year), well done
     congratulations, lovely to, great to
+""")
+# In a subject or the first lines, these show a message about an event that is over.
+REPORT_WORDS = compile_terms(r"""
+    thanks? (?:you )?(?:\w+ ){0,3}(?:to|for), minutes, notes, slides, photos, pictures, recording
+    receipt, recap, report, summary, follow-?up, results?, feedback, well done, enjoyed, missed
+    was, were
 """)
 FUTURE_WORDS = compile_terms(r"""
     will, \w+'ll, shall, is, are, \w+'re, it's, going to, upcoming, next, coming, booked, scheduled
@@ -83,6 +128,9 @@ PAST_PARTICIPLE_BEFORE = compile_ending(r"""
     (?!scheduled|planned|booked|arranged|confirmed)\w+(?:ed|old|aid)(?: [\w']+){0,3} on
 """)
 PAST_VERB = compile_terms(r"(?:i|we|you|they) (?!need|booked|planned|scheduled|arranged)\w+ed")
+PAST_FORM = compile_terms(r"[a-z]{3,20}(?<!e)ed")
+# "I got tickets for Friday" looks ahead whatever its tense; "thanks for Friday" does not.
+PURPOSE_BEFORE = re.compile(r"\A(?:(?!thank|sorry|apolog).)*\bfor (?:this |the )?\Z", re.DOTALL)
 # A date that identifies a record: "our letter of 4 May", "the 4 May minutes".
 ATTRIBUTE_BEFORE = compile_ending("of, the, your, our")
 

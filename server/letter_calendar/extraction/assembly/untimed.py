@@ -1,0 +1,92 @@
+"""Decides whether a date without a time is an all-day event or a passing mention."""
+
+from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.grammar.date_resolution import DISTANT_DAY_COUNT, DateDoubt
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.headings import is_date_line
+from letter_calendar.extraction.titles.candidates import list_distinctive_words
+from letter_calendar.extraction.vocabulary import date_cues
+from letter_calendar.extraction.vocabulary.change_cues import BACK_REFERENCE
+from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN
+
+# A date whose best title scores less is only mentioned in passing.
+MIN_TITLE_SCORE = 5.0
+
+
+def is_item_date(draft: Draft) -> bool:
+    """Whether this is the day on which the item was written, with no time, end or repetition."""
+    scope = draft.scope
+    is_today = scope.anchor.mention.first_date == scope.analysis.passage.reference_date
+    return is_today and _is_one_day(draft) and not draft.schedule.start and not draft.change_kind
+
+
+def is_all_day_event(draft: Draft) -> bool:
+    scope = draft.scope
+    mention, sentence = scope.anchor.mention, scope.anchor.sentence
+    before = scope.analysis.get_text_before(mention.span)
+    if _is_one_day(draft) and date_cues.PERIOD_START_BEFORE.search(before):
+        return False
+    if sentence.search(date_cues.EMPTY_SLOT_WORDS) and not sentence.is_prose:
+        return False
+    if scope.anchor.end or sentence.get_label_kind(mention.span.start):
+        return True
+    if _is_distant(scope) and not _is_announced(scope):
+        return False
+    is_named = draft.title.score >= MIN_TITLE_SCORE
+    if scope.is_sole:
+        is_deliberate = mention.is_weekday_confirmed or not _is_one_day(draft)
+        is_displayed = bool(scope.analysis.passage.headline_spans) and mention.is_calendar_date
+        return is_named or (is_deliberate if sentence.is_prose else is_displayed)
+    return is_named and (not sentence.is_prose or _is_named_in_prose(draft))
+
+
+def _is_one_day(draft: Draft) -> bool:
+    anchor = draft.scope.anchor
+    return not (anchor.end or anchor.mention.last_date or draft.series)
+
+
+def _is_distant(scope: Scope) -> bool:
+    """Whether the date is most of a year away, and is the only event only with a stated year."""
+    mention = scope.anchor.mention
+    day_count = (mention.first_date - scope.analysis.passage.reference_date).days
+    if scope.is_sole:
+        return mention.doubt is DateDoubt.DISTANT_WITHOUT_YEAR
+    return day_count > DISTANT_DAY_COUNT and not mention.is_weekday_confirmed
+
+
+def _is_announced(scope: Scope) -> bool:
+    """Whether the date is an entry of a list of dates, or its sentence looks ahead to it."""
+    analysis, sentence = scope.analysis, scope.anchor.sentence
+    neighbours = [*analysis.list_above(sentence, 2), *analysis.list_below(sentence, 2)]
+    is_entry = sentence.is_whole_line and not sentence.is_prose
+    if is_entry and any(item.has_date and not item.is_prose for item in neighbours):
+        return True
+    if scope.heading and is_date_line(sentence) and scope.heading.search(SPECIFIC_NOUN):
+        return True
+    before = analysis.get_text_before(scope.anchor.mention.span)
+    return bool(
+        (before.endswith(" on ") and SPECIFIC_NOUN.search(before))
+        or date_cues.ANNOUNCEMENT_BEFORE.search(before)
+        or any(item.search(date_cues.SAVE_THE_DATE) for item in scope.sentences)
+    )
+
+
+def _is_named_in_prose(draft: Draft) -> bool:
+    """Among several events, a sentence must itself say what happens on its date."""
+    title, scope = draft.title, draft.scope
+    sentence = scope.anchor.sentence
+    if date_cues.BACKGROUND_BEFORE.search(
+        scope.analysis.get_text_before(scope.anchor.mention.span)
+    ):
+        return False
+    if title.excerpt is None or scope.analysis.get_sentence(title.excerpt).is_subject:
+        own_words = list_distinctive_words(sentence.text)
+        return not own_words.isdisjoint(list_distinctive_words(title.text))
+    if scope.heading and scope.heading.overlaps(title.excerpt):
+        return True
+    has_noun = title.has_event_noun and (
+        sentence.overlaps(title.excerpt) or sentence.search(BACK_REFERENCE)
+    )
+    return bool(
+        has_noun or sentence.search(SPECIFIC_NOUN) or sentence.search(date_cues.OCCURRENCE_WORDS)
+    )
