@@ -45,6 +45,10 @@ def remove_duplicates(events: Iterable[ExtractedEvent]) -> list[ExtractedEvent]:
 def _is_duplicate(first: ExtractedEvent, second: ExtractedEvent) -> bool:
     if first.start != second.start or first.uid != second.uid:
         return False
+    if isinstance(first.start, datetime) and isinstance(second.start, datetime):
+        is_in_other_zone = first.start.utcoffset() != second.start.utcoffset()
+        if is_in_other_zone:
+            return True
     first_words, second_words = (set(event.title.casefold().split()) for event in (first, second))
     is_same_place = not first.is_all_day and first.location and first.location == second.location
     return (

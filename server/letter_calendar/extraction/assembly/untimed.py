@@ -7,7 +7,7 @@ from letter_calendar.extraction.layout.headings import is_date_line
 from letter_calendar.extraction.titles.candidates import list_distinctive_words
 from letter_calendar.extraction.vocabulary import date_cues
 from letter_calendar.extraction.vocabulary.change_cues import BACK_REFERENCE
-from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN
+from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN, STANDALONE_NOUN
 
 # A date whose best title scores less is only mentioned in passing.
 MIN_TITLE_SCORE = 5.0
@@ -32,6 +32,8 @@ def is_all_day_event(draft: Draft) -> bool:
         return True
     if _is_distant(scope) and not _is_announced(scope):
         return False
+    if sentence.search(date_cues.BUSINESS_WORDS) and not _has_occasion(scope):
+        return False
     is_named = draft.title.score >= MIN_TITLE_SCORE
     if scope.is_sole:
         is_deliberate = mention.is_weekday_confirmed or not _is_one_day(draft)
@@ -43,6 +45,12 @@ def is_all_day_event(draft: Draft) -> bool:
 def _is_one_day(draft: Draft) -> bool:
     anchor = draft.scope.anchor
     return not (anchor.end or anchor.mention.last_date or draft.series)
+
+
+def _has_occasion(scope: Scope) -> bool:
+    sentence = scope.anchor.sentence
+    nouns = (word for word in sentence.list_content_words() if STANDALONE_NOUN.fullmatch(word))
+    return bool(sentence.search(SPECIFIC_NOUN) or any(nouns))
 
 
 def _is_distant(scope: Scope) -> bool:
@@ -59,6 +67,7 @@ def _is_announced(scope: Scope) -> bool:
     analysis, sentence = scope.analysis, scope.anchor.sentence
     neighbours = [*analysis.list_above(sentence, 2), *analysis.list_below(sentence, 2)]
     is_entry = sentence.is_whole_line and not sentence.is_prose
+    is_entry = is_entry and not is_date_line(sentence)
     if is_entry and any(item.has_date and not item.is_prose for item in neighbours):
         return True
     if scope.heading and is_date_line(sentence) and scope.heading.search(SPECIFIC_NOUN):

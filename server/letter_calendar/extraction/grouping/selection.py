@@ -19,6 +19,8 @@ from letter_calendar.extraction.vocabulary.labels import LabelKind
 MAX_REPEAT_COUNT = 10
 # The time of "Friday" can be this many sentences later.
 MAX_TIME_DISTANCE = 2
+# The time of "tomorrow's meeting" can be further.
+MAX_NAMED_TIME_DISTANCE = 8
 # The sentences after the subject that tell an invitation from a report.
 OPENING_SENTENCE_COUNT = 3
 # In "the seminar is today", the noun is among this many words before the date.
@@ -89,9 +91,12 @@ def _is_relative_event(
         return False
     if sentence.is_subject and has_noun and not selected:
         return _is_looked_ahead_to(anchor, analysis)
-    if _is_plain_today(anchor, analysis) and not _follows_event_noun(anchor, analysis):
+    is_attached = _is_beside_event_noun(anchor, analysis)
+    if _is_plain_today(anchor, analysis) and not is_attached:
         return False
-    following = analysis.list_below(sentence, MAX_TIME_DISTANCE)
+    following = analysis.list_below(
+        sentence, MAX_NAMED_TIME_DISTANCE if is_attached else MAX_TIME_DISTANCE
+    )
     if any(_has_event_time(select_within(times, item)) for item in following if not item.has_date):
         return True
     return is_named and not selected and anchor.clause.search(date_cues.FUTURE_WORDS) is not None
@@ -116,10 +121,14 @@ def _is_plain_today(anchor: Anchor, analysis: Analysis) -> bool:
     return anchor.mention.expression.day_offset == 0 and "tonight" not in words.folded
 
 
-def _follows_event_noun(anchor: Anchor, analysis: Analysis) -> bool:
-    """Tell "the seminar is today" from "book today"."""
+def _is_beside_event_noun(anchor: Anchor, analysis: Analysis) -> bool:
+    """Tell "the seminar is today" and "today's seminar" from "book today"."""
     before = analysis.get_text_before(anchor.mention.span)
-    return EVENT_NOUN.search(" ".join(before.split()[-NOUN_WORD_DISTANCE:])) is not None
+    after = analysis.get_text_after(anchor.mention.span)
+    words = before.split()[-NOUN_WORD_DISTANCE:]
+    if after.startswith("'s "):
+        words += after.split()[1 : 1 + NOUN_WORD_DISTANCE]
+    return EVENT_NOUN.search(" ".join(words)) is not None
 
 
 def _is_part_of_name(anchor: Anchor, analysis: Analysis) -> bool:

@@ -22,6 +22,8 @@ ENTRY_START = re.compile(r"[^\w\s(\"'\x00]|\d\d?[.)] |[a-z][\w' /&-]{0,25}: ")
 # "Sat 12 June" or "9:00"
 TEMPORAL = re.compile(rf"\b(?:{WEEKDAY}\b|{MONTH}\.? \d|\d\d?(?:\w\w)? {MONTH}|\d\d?[/:.]\d)")
 SENTENCE_END = re.compile(r"[a-z)\d]{2}[.!?](?:\s|\Z)")
+# "January" and "13", on two lines
+SPLIT_DATE = re.compile(rf"\b{MONTH}\n\d\d?(?![\d:.])|\d(?:st|nd|rd|th)\n{MONTH}\b")
 # One line of a date badge: "SAT", "12" or "JUNE"
 BADGE_LINE = re.compile(rf"{WEEKDAY},?|{MONTH}|\d\d?(?:st|nd|rd|th)?")
 BADGE_CONTINUATION = re.compile(rf"{MONTH}\b|\d\d?(?:st|nd|rd|th)?(?: {MONTH}\b|\Z)")
@@ -59,10 +61,13 @@ def join_wrapped_lines(text: str, folded: str) -> str:
 def _join_block(lines: list[Line]) -> str:
     wrap_column = _estimate_wrap_column(lines)
     pieces = [lines[0].folded]
+    is_continued = False
     for index in range(len(lines) - 1):
         line, following = lines[index], lines[index + 1]
         is_badge = BADGE_LINE.fullmatch(line.folded) and BADGE_CONTINUATION.match(following.folded)
         is_wrapped = _can_continue(line, following, wrap_column) and not _is_in_list(lines, index)
+        is_wrapped = is_wrapped or (is_continued and _is_remainder(line, following))
+        is_continued = is_wrapped
         pieces += [" " if is_badge or is_wrapped else "\n", following.folded]
     return "".join(pieces)
 
@@ -89,6 +94,17 @@ def _can_continue(line: Line, following: Line, wrap_column: int | None) -> bool:
         return False
     next_word = next_text.split(" ", 1)[0]
     return bool(next_word) and len(f"{text} {next_word}") > wrap_column
+
+
+def _is_remainder(line: Line, following: Line) -> bool:
+    """Whether `line` is the overflow of a line that was wrapped twice, and its sentence goes on."""
+    text = f" {line.folded}"
+    if not text[-1].isalnum() or "\t" in text + following.folded:
+        return False
+    next_text = following.folded.lstrip()
+    goes_on = OPEN_ENDING.search(text) or following.original.lstrip()[:1].islower()
+    is_split_date = SPLIT_DATE.search(f"{text[-12:]}\n{next_text[:12]}")
+    return bool(goes_on or is_split_date) and not ENTRY_START.match(next_text)
 
 
 def _is_in_list(lines: list[Line], index: int) -> bool:

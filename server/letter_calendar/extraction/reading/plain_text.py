@@ -1,10 +1,13 @@
 """Makes decoded text fit to show and to search."""
 
 import re
+import textwrap
 import unicodedata
 
 # A longer address is a tracking link, and only its host tells the reader anything.
 MAX_URL_LENGTH = 100
+# A text is double-spaced if more than one in this many empty lines splits a sentence.
+DOUBLE_SPACING_RATIO = 6
 
 # Control characters, zero-width padding, direction marks and lone surrogates.
 INVISIBLE_CHARACTERS = re.compile(
@@ -25,6 +28,9 @@ SCRUBBED_ATTACHMENT = re.compile(
 )
 REPEATED_EMPTY_LINES = re.compile(r"\n{3,}")
 INDENTATION = re.compile(r"^[ \t>]+", re.MULTILINE)
+# A full line that stops in mid-sentence, and an empty line after it.
+OPEN_LINE_BREAK = re.compile(r"^([^\n\t]{54,99}[\w,])\n\n", re.MULTILINE)
+SPLIT_SENTENCE = re.compile(rf"{OPEN_LINE_BREAK.pattern}(?!http|www)[a-z]", re.MULTILINE)
 QUOTE_PREFIX = re.compile(r"(?: {0,3}>)+ ?")
 
 
@@ -40,6 +46,14 @@ def clean_text(text: str) -> str:
 def expand_indentation(text: str) -> str:
     """In plain text, a tab at the start of a line indents it and does not end a table cell."""
     return INDENTATION.sub(lambda match: match.group().replace("\t", "  "), text)
+
+
+def repair_paragraphs(text: str) -> str:
+    """Remove the indentation of whole paragraphs, and the empty lines of double-spaced text."""
+    text = "\n\n".join(map(textwrap.dedent, text.split("\n\n")))
+    if len(SPLIT_SENTENCE.findall(text)) * DOUBLE_SPACING_RATIO <= text.count("\n\n"):
+        return text
+    return OPEN_LINE_BREAK.sub(r"\1\n", text)
 
 
 def split_quote_prefix(line: str) -> tuple[int, str]:

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from enum import Enum, auto
 
 from letter_calendar.extraction.reading.openings import Opening, read_opening
-from letter_calendar.extraction.reading.plain_text import split_quote_prefix
+from letter_calendar.extraction.reading.plain_text import repair_paragraphs, split_quote_prefix
 
 # ----- Forwarded Message ----- From: Jo <jo@example.com>To: Al <al@example.com>Sent: Monday
 RUN_ON_HEADERS = re.compile(r"-- ?From: ", re.IGNORECASE)
@@ -36,7 +36,8 @@ class ThreadMessage:
 
     @property
     def body(self) -> str:
-        return re.sub(r"\n{3,}", "\n\n", "\n".join(self.lines)).strip("\n_ ")
+        text = re.sub(r"\n{3,}", "\n\n", "\n".join(self.lines))
+        return repair_paragraphs(text).strip("\n_ ")
 
 
 def split_thread(body: str, subject: str, sender: str) -> list[ThreadMessage]:

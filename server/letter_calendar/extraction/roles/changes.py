@@ -114,7 +114,10 @@ def _link_from_announcement(dates: list[ClassifiedDate], analysis: Analysis) -> 
     between = analysis.sentences[old.sentence.index : new.sentence.index + 1][
         :MAX_SENTENCE_DISTANCE
     ]
-    is_replaced = any(item.search(change_cues.REPLACEMENT_WORDS) for item in between)
+    is_replaced = any(item.search(change_cues.REPLACEMENT_WORDS) for item in between) or (
+        old.sentence.search(change_cues.POSTPONEMENT_WORDS)
+        and new.sentence.match(change_cues.SAME_EVENT_OPENING)
+    )
     if find_change(old.sentence) and is_replaced and not gives_new_time:
         _link_pair(dates, *indexes)
 

@@ -1,5 +1,6 @@
 """Decides what each date of a passage is for."""
 
+import re
 from dataclasses import dataclass
 from enum import Enum, auto
 
@@ -8,6 +9,7 @@ from letter_calendar.extraction.grammar.folding import DATE_MASK
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import WORD
 from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.patterns import compile_terms
 from letter_calendar.extraction.roles.opening_hours import is_about_opening_hours
 from letter_calendar.extraction.roles.tense import is_recent_past
 from letter_calendar.extraction.types import TextSpan
@@ -19,6 +21,11 @@ from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN, SPECIF
 MAX_VERSION_LINE_COUNT = 3
 # The length of the ", at " between a timestamp's date and its time.
 MAX_TIMESTAMP_GAP = 6
+
+# The " 10:15:02" of a log entry. Nothing is scheduled for an odd second.
+LOG_CLOCK = re.compile(r"(?:,? {1,2}(?:at )?|t)\d\d?:\d\d:(?!00|59|01)\d\d")
+CLAUSE_LINK = re.compile(r"[,;]|\b(?:but|so|and|then)\b")
+GATHERING_NOUN = compile_terms("appointment, meeting, talk, presentation, class, session")
 
 
 class DateRole(Enum):
@@ -71,13 +78,16 @@ def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
 
 def _decide_role(mention: DateMention, sentence: Sentence, analysis: Analysis) -> DateRole:
     before, after = analysis.get_text_before(mention.span), analysis.get_text_after(mention.span)
-    if _is_stamp(sentence, before) or _is_timestamp(mention, sentence, analysis):
+    if _is_stamp(mention, sentence, before) or _is_timestamp(mention, sentence, analysis):
         return DateRole.STAMP
     if is_recent_past(mention, analysis):
         return DateRole.PAST
     if _is_opening_day(mention, sentence, analysis):
         return DateRole.OPENING_HOURS
-    if date_cues.DEADLINE_BEFORE.search(before) or date_cues.DEADLINE_AFTER.match(after):
+    is_limit = date_cues.DEADLINE_BEFORE.search(before) and not date_cues.VISIT_BEFORE.search(
+        before
+    )
+    if is_limit or date_cues.DEADLINE_AFTER.match(after):
         return DateRole.DEADLINE
     if date_cues.PERIOD_START_BEFORE.search(before) and not (
         mention.last_date or sentence.has_time
@@ -119,22 +129,28 @@ def _is_new_value(leads: set[str], after: str, sentence: Sentence) -> bool:
     return not sentence.search(date_cues.ACCOUNT_WORDS)
 
 
-def _is_stamp(sentence: Sentence, before: str) -> bool:
-    is_in_quoted_name = before.count('"') % 2 == 1 and not sentence.has_time
+def _is_stamp(mention: DateMention, sentence: Sentence, before: str) -> bool:
+    quote_count = sentence.slice(end=mention.span.start).text.count('"')
+    is_in_quoted_name = quote_count % 2 == 1 and not sentence.has_time
     if sentence.is_boilerplate or is_in_quoted_name or date_cues.STAMP_BEFORE.search(before):
         return True
-    if date_cues.BACKUP_DATE_WORDS.search(before.rsplit(DATE_MASK, 1)[-1]):
+    lead = before.rsplit(DATE_MASK, 1)[-1]
+    if date_cues.BACKUP_DATE_WORDS.search(lead):
+        return True
+    availability = date_cues.AVAILABILITY_WORDS.search(lead)
+    if availability and not CLAUSE_LINK.search(lead, availability.end()):
         return True
     commercial = sentence.search(date_cues.ACCOUNT_WORDS) or sentence.search(PROMOTION_WORDS)
     if commercial is None:
         return False
-    return not (
-        sentence.has_time and SPECIFIC_NOUN.search(sentence.text.replace(commercial.group(), ""))
-    )
+    rest = sentence.text.replace(commercial.group(), "")
+    return not (sentence.has_time and (SPECIFIC_NOUN.search(rest) or GATHERING_NOUN.search(rest)))
 
 
 def _is_timestamp(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:
-    """Whether this is when the item was made: today's date, written as a machine writes it."""
+    """Whether this is when an item or a log entry was made, written as a machine writes it."""
+    if LOG_CLOCK.match(analysis.whole.source.folded, mention.span.end):
+        return True
     if mention.first_date != analysis.passage.reference_date or not mention.is_calendar_date:
         return False
     window = TextSpan(mention.span.end, mention.span.end + MAX_TIMESTAMP_GAP)

@@ -3,15 +3,18 @@
 import re
 
 from letter_calendar.extraction.grammar.vocabulary import MOVE_VERB
-from letter_calendar.extraction.patterns import compile_ending, compile_terms
+from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
 
 # Words that may stand between a cue and its value, short of a full stop or another date.
 GAP = r"[^.\x01]{0,50}"
+# After "to" or "we", these are verbs and not nouns.
+MOVE_INFINITIVE = r"(?:(?<=to )|(?<=we ))(?:shift|bump|defer|delay|swap)"
+MOVE = rf"(?:{MOVE_VERB}|{MOVE_INFINITIVE}|swapped|br(?:ing|ought) forward|put back)"
 VALUE_NOUN = r"(?:\w+ )?(?:date|time|day|appointment|booking|slot|details)"
 
 # "has been moved to", "rebooked your install for", "New date:"
 NEW_VALUE_BEFORE = compile_ending(rf"""
-    (?<!your )(?<!the ){MOVE_VERB}\b[^.]{{0,80}}\b(?:to|for|until|till)(?: the)?(?: \x02+)?(?: on)?
+    (?<!your )(?<!the ){MOVE}\b[^.]{{0,80}}\b(?:to|for|until|till)(?: the)?(?: \x02+)?(?: on)?
     (?:will|is|are|it's|we'll) now\b(?! (?:confirmed|booked|open|available|live|full|able)){GAP}
     {MOVE_VERB}\b[^.]{{0,60}}\bnow
     now (?:be|on|at|takes?|starts?)\b{GAP}, ^\W{{0,3}}(?:new|now)[:\t]{GAP}
@@ -21,11 +24,11 @@ NEW_VALUE_BEFORE = compile_ending(rf"""
 NEW_VALUE_AFTER = re.compile(r"[^.,\x01]{0,30}\binstead(?:[.!]|\Z)")
 # "moved from", "originally scheduled for", "rather than"
 OLD_VALUE_BEFORE = compile_ending(rf"""
-    {MOVE_VERB}\b[^.]{{0,70}}\bfrom(?: the)?(?: \x02+ on)?
+    {MOVE}\b[^.]{{0,70}}\bfrom(?: the)?(?: \x02+ on)?
     (?:instead of|rather than|not)(?: on| at| the usual)?(?: \x02+ on)?
     (?:originally|previously|(?:original|previous|old) {VALUE_NOUN})\b{GAP}
     (?:was|were) (?:due|scheduled|planned|booked|meant|supposed|going)\b{GAP}
-    (?:can't|cannot|can no longer) (?:do|make)(?: \x02+ on)?
+    (?:can no longer do|(?:can't|cannot|can no longer) make)(?: \x02+ on)?
     \x02\W was, (?:^\W{{0,3}}|\()(?:was|previous|original|old)\b{GAP}
 """)
 # "Previous flight details", "Your new appointment is:"
@@ -48,19 +51,28 @@ MOVE_WORDS = compile_terms(rf"""
 REPLACEMENT_WORDS = compile_terms(r"""
     new, instead, re-?booked, re-?scheduled, re-?arranged, replacement, now
 """)
+POSTPONEMENT_WORDS = compile_terms(r"postpon\w+, moved?, changed?, put back, delayed, deferred")
+# "It will be held on", after a postponement.
+SAME_EVENT_OPENING = compile_opening(r"it, it'll, it's, we will, we'll, the \w+ will")
 NOT = r"(?:will not|(?:wo|is|are)n'?t|(?<!do )not|no longer)(?: be)?"
 CANCELLATION_WORDS = compile_terms(rf"""
-    cancell?ed, postponed, scrubbed, been withdrawn, call(?:ed|ing)? (?:it )?off
+    cancell?ed, postponed, been (?:withdrawn|scrubbed|scrapped), call(?:ed|ing)? (?:it )?off
+    (?:rained|snowed|washed) (?:out|off), rain ?check
+    removed from (?:the|our|your) (?:diary|calendar)
+    can(?:no|')t (?:make|come|host)\b[^.]{{0,60}} (?:after all|any ?more)
+    pull(?:ed|ing)? the plug, postponement of, ^\W?cancell?ation(?=:| -| notice)
     cancellation (?:of|confirm\w+)
     (?:is|are|\w+'s) off(?= ?[.!,]| ?$| \x01| due| because| as| and)
     (?:had|have|having|decided|need|forced|decision|going) to (?:cancel|postpone)
     (?:must|are|\w+'re|am|i'm) (?:cancel|cancell?ing|postponing)
     {NOT} (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held|meet(?:ing)?)
+    {NOT} (?:given|proceed(?:ing)?)
 """)
 # "No training next Wednesday"
 NO_EVENT = re.compile(
     r"\bno (?:[\w'-]+ ){0,2}?(?:training|practice|class|lesson|session|club|rehearsal|meeting"
-    r"|match|game|choir|swimming|football|yoga|scouts|cubs|brownies)(?:e?s)?\b"
+    r"|match|game|choir|swimming|football|yoga|scouts|cubs|brownies"
+    r"|seminar|colloquium|lecture|service|meet-?up|playgroup|trivia)(?:e?s)?\b"
 )
 # With one of these, a sentence only allows for a change.
 CONDITION_WORDS = compile_terms(r"""
@@ -76,12 +88,13 @@ BACK_REFERENCE = compile_terms(r"""
 """)
 # Anywhere in an item, these hint at a change that the precise cues may have missed.
 CHANGE_HINT = compile_terms(r"""
-    regret, we(?:'re| are) (?:very |so |really )?sorry to, can(?:no|')t go ahead, no longer
+    we regret, regret to, with regret, we(?:'re| are) (?:very |so |really )?sorry to
+    can(?:no|')t go ahead, no longer
     apologies for (?:the|any) (?:change|confusion|short), (?:sorry|apolog\w+)[^.]* (?:wrong|error)
     (?:have|\w+'ve) changed, scrapped, abandoned, suspended, amendment, mistake
     make that, i meant, scratch that, (?:ignore|disregard) (?:my|our|the), edit(?=:)
     (?:start|begin|be)s? (?:\w+ ){1,3}(?:later|earlier), (?:later|earlier) than \w+ed
     (?:have|\w+'ve|been) (?:refunded|removed|released), typo, oops, or rather
-    \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold, until further notice
+    \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold
     different (?:venue|room|location|time|day|date)(?=:| from| to), double-booked
 """)

@@ -18,6 +18,7 @@ STAMP_BEFORE = compile_ending(r"""
     valid (?:until|till|to|through|thru|from|on \w+)
     week (?:of|commencing|beginning|ending|starting), w/[ceb], (?:on sale|available)(?: from| on)?
     following (?:the|your|our) \w+(?: \w+)? on, (?:recording|minutes) of the, renewal date
+    (?:notification|notice|confirmation|report|request|posting|print|approval|refund) date
     i(?:'m| am| will be) (?:out|away|off), out of (?:the )?office, on (?:annual )?leave
     (?:cover|tariff|contract|policy|warranty) (?:starts?|begins?|ends?)(?: at)?(?: \x02+)?(?: on)?
     (?:year|period|quarter|accounts|paid(?: up)?) (?:to|ending|ended)
@@ -30,7 +31,8 @@ ACCOUNT_WORDS = compile_terms(r"""
     direct debit, auto-?pay, (?:will|to) be (?:charged|billed|debited|taken|collected from)
     subscription, auto-?renew\w*, will renew, renews, your (?:free )?(?:bill|statement|plan|trial)
     interest rate, prices? (?:will )?(?:rise|increase|change|go up|begin|start|apply)
-    terms of (?:service|use), password, sign-?in, log-?in attempt, points, next (?:payment|billing)
+    terms of (?:service|use), your password, sign-?in, log-?in attempt, next (?:payment|billing)
+    (?:rewards?|bonus|loyalty|your|\d+) points, cancellation (?:costs?|fees?|charges?|penalty)
     minimum payment, your balance
 """)
 # Only a message about the reader's own order or booking has these.
@@ -39,8 +41,24 @@ ORDER_WORDS = compile_terms(r"""
     deliver(?:ing|y) (?:to|address)(?=:), you(?:'re| are) (?:all )?(?:booked|registered|confirmed)
     your (?:\w+ )?(?:order|booking|reservation|appointment) (?:is|has been) (?:confirmed|booked)
 """)
+# Before a date, these say when the writer is absent or when something can be bought or fetched.
+AVAILABILITY_WORDS = compile_terms(r"""
+    i(?:'m| am| will be|'ll be) (?:\w+ )?(?:away|on (?:vacation|holiday|leave)|out of (?:the )?\w+)
+    (?:can(?:no|')t|unable to) do(?! (?:it|this|that|without))
+    tickets (?:can|may|will) be (?:collected|picked up|bought|purchased|available|sold|released)
+""")
+# A sentence of business, in which a date without a time is no occasion.
+BUSINESS_WORDS = compile_terms(r"""
+    contracts?, agreements?, invoices?, statements?, payments?, prices?, pricing, rates?, rebates?
+    bought, sold, traded?, filings?, filed, drafts?, rent, lease, policy, warranty, licen[cs]e, tax
+    version, releas(?:e|ed|es)(?! party), patch, freeze, deprecated, position, applications?, salary
+    submissions?, notifications?, notified, camera[ -]ready, abstracts?, proposals?, legislation
+    refunds?, fees?, funds?, shares, earnings, tariffs?, regulations?, effective, expir\w+
+""")
 BACKUP_DATE_WORDS = compile_terms(r"""
-    rain date, (?:reserve|back-?up|alternate) (?:date|day), if (?:it rains|wet)
+    (?:rain|snow|weather|reserve|back-?up|alternate|contingency|fall-?back) (?:date|day)(?!s)
+    if (?:it rains|it snows|wet|raining|rained (?:off|out)|the weather is (?:bad|poor|wet))
+    in (?:the )?(?:case|event) of (?:\w+ )?(?:rain|snow|weather|cancellation)
 """)
 # "If that doesn't work, we also have Friday" offers a fallback and announces nothing.
 FALLBACK_OPENING = compile_opening(r"""
@@ -70,7 +88,9 @@ BACKGROUND_BEFORE = compile_ending(r"""
     (?:season|offer|promotion) runs(?: from)?
 """)
 # A row of a fixture list on which nothing happens.
-EMPTY_SLOT_WORDS = compile_terms(r"bye(?: week| round)?(?=\W*$), (?:free|rest) week(?:end)?")
+EMPTY_SLOT_WORDS = compile_terms(r"""
+    bye(?: week| round)?(?=\W*$), (?:free|rest) week(?:end)?, no (?:speaker|talk|seminar|fixture)
+""")
 # "on 3/4" is a date, and "got 3/4" a fraction or a score.
 DATE_LEAD_BEFORE = compile_ending(r"""
     on, by, from, until, till?, through, thru, to, for, due, before, starting, beginning, be, dates?
@@ -85,9 +105,16 @@ CLOSING_SUBJECT = (
 )
 DEADLINE_BEFORE = compile_ending(rf"""
     (?:by|before|no later than|until|till|through|thru)(?: the)?(?: \x02+(?: \w+ time)?)?(?: on)?
-    by (?:the )?(?:end|close) of(?: \w+)?(?: on)?, (?:due|overdue)(?: date| back| in)?(?: is| on| of)?
+    by (?:the )?(?:end|close) of(?: \w+)?(?: on)?
+    (?:early[ -]?bird|discount)\b[^.\x01]{{0,30}} (?:ends?|closes?|expires?)(?: on)?
+    (?:due|overdue)(?: date| back| in)?(?: is| on| of)?
     (?:deadline|closing date|cut-?off|last (?:date|chance|day to))[^.\x01]*, rsvp, r\.s\.v\.p\.?
     {CLOSING_SUBJECT}(?: will)? (?:closes?|opens?)(?: at)?(?: \x02+)?(?: on)?
+""")
+# "Stop by on Friday" and "arrive by 2pm on Friday" set no deadline.
+VISIT_BEFORE = compile_ending(r"""
+    (?:stop|come|drop|swing|pop|call)(?:s|ping|ing)? (?:on )?by(?: on)?
+    (?:arrive|be (?:t?here|seated|at [\w' ]{1,30})|check in|report[\w' ]{0,30}) by \x02+(?: on)?
 """)
 DEADLINE_AFTER = compile_opening(r"(?:is the )?deadline, at the (?:very )?latest")
 # What makes a deadline worth a calendar entry, when the item has no other event.
@@ -115,6 +142,7 @@ FUTURE_WORDS = compile_terms(r"""
     will, \w+'ll, shall, is, are, \w+'re, it's, going to, upcoming, next, coming, booked, scheduled
     confirmed, \w+'ve, ha(?:s|ve) been, hope, hoping, join, invited?, save the date, see you
     takes? place, had to (?:cancel|call off|postpone), starts?, begins?, planned
+    (?:can|could|would|should)(?! have|n't| not), let's, set (?:for|up), arranged, reserved
 """)
 # "since you joined on", "was taken on"
 PAST_ACTION_BEFORE = compile_ending(r"""
