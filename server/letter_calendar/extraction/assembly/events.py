@@ -6,8 +6,8 @@ from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction.assembly.confidence import compute_confidence, list_hold_reasons
 from letter_calendar.extraction.assembly.drafts import Draft
-from letter_calendar.extraction.grammar.zones import match_city_zone
-from letter_calendar.extraction.hold_reasons import UNKNOWN_ZONE, check_clock_change, hold_event
+from letter_calendar.extraction.assembly.zone_checks import check_zone
+from letter_calendar.extraction.hold_reasons import hold_event
 from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.types import (
@@ -15,7 +15,6 @@ from letter_calendar.extraction.types import (
     Evidence,
     EvidenceField,
     ExtractedEvent,
-    HoldReason,
 )
 from letter_calendar.extraction.vocabulary.time_cues import DOORS_CUE
 
@@ -39,30 +38,7 @@ def assemble_event(draft: Draft, account_zone: ZoneInfo) -> ExtractedEvent:
         previous_start=_compute_previous_start(draft, zone),
         evidence=tuple(_list_evidence(draft)),
     )
-    return hold_event(
-        event,
-        [
-            *list_hold_reasons(draft),
-            *check_clock_change(start),
-            *_check_summer_time(schedule, start),
-            *_check_city_zone(draft, start),
-        ],
-    )
-
-
-def _check_summer_time(schedule: Schedule, start: date | datetime) -> list[HoldReason]:
-    """In a British summer, "GMT" from a person means local time and from a machine means UTC."""
-    zone = schedule.start.mention.zone if schedule.start else None
-    is_summer = isinstance(start, datetime) and bool(start.dst())
-    return [UNKNOWN_ZONE] if zone and zone.name == "gmt" and is_summer else []
-
-
-def _check_city_zone(draft: Draft, start: date | datetime) -> list[HoldReason]:
-    """A city after the time is a zone or a venue; if its clock differs, the time is in doubt."""
-    if draft.schedule.start is None or not isinstance(start, datetime):
-        return []
-    zone = match_city_zone(draft.scope.analysis.get_text_after(draft.schedule.start.span))
-    return [UNKNOWN_ZONE] if zone and start.astimezone(zone).time() != start.time() else []
+    return hold_event(event, [*list_hold_reasons(draft), *check_zone(draft, start)])
 
 
 def _get_zone(item: ClassifiedTime | None, default: ZoneInfo) -> ZoneInfo:

@@ -15,6 +15,8 @@ from letter_calendar.extraction.grammar.zones import match_zone
 from letter_calendar.extraction.types import TextSpan
 
 MINUTES_PER_HALF_DAY = 12 * 60
+# "19h" is a time, where "2h" and "24h" are lengths.
+WHOLE_HOURS = range(13, 24)
 
 
 class ClockForm(IntEnum):
@@ -37,22 +39,29 @@ class Clock:
 
 
 SUFFIX = (
-    rf"(?P<oclock> ?o'? ?clock|-?ish)?(?: ?(?P<meridiem>{MERIDIEM}|noon\b|midday\b|midnight\b)"
+    rf"(?P<oclock> ?o'? ?clock|-?ish)?(?: ?(?P<meridiem>{MERIDIEM}|noon\b|midday\b|midnight\b"
+    r"|(?:(?<=12)|(?<=12 ))(?:n|nn)\b(?![.'] ?\w| [a-z]{4}))"
     r"|(?P<letter>[ap])\b|(?P<hours> ?(?:hrs|hours|h)\b)"
     r"| (?:in the |at |(?=tonight))(?P<day_part>morning|afternoon|arvo|evening|night|(?=tonight)))?"
+)
+# The "," of "7,30pm"
+LOOSE_SEPARATOR = rf"(?:[ ;,]| ?: ?)(?=\d\d ?(?:{MERIDIEM}|noon))(?<!,(?=1[0-2]))"
+# "Twenty to" can only be minutes. "Ten to" is more often the start of a range.
+MINUTES_TO = (
+    r"(?:(?<=quarter.)|(?<=minutes )|(?<=twenty.)|(?<=y.five.)|(?<=at ten )|(?<=at five ))to"
 )
 # 7.30pm, 19:30:00, 18h30, 645pm
 DIGIT_CLOCK = re.compile(
     r"(?<![\w#])(?<!\d[:.,])(?P<hour>2[0-4]|[01]?\d)"
-    rf"(?:(?P<separator>[:.h]?|[ ;](?=\d\d ?{MERIDIEM}))(?P<minute>[0-5]\d)(?::[0-5]\d)?)?"
+    rf"(?:(?P<separator>[:.h]?|{LOOSE_SEPARATOR})(?P<minute>[0-5]\d)(?::[0-5]\d)?)?"
     rf"{SUFFIX}(?![\d%]|[:.,]\d|(?<=\d)(?!z\b|[ecmp][sd]?t\b|gmt|bst|utc|to|til)[a-z])"
 )
 # half past six, quarter to 8, nine-thirty in the morning
 WORD_CLOCK = re.compile(
     rf"\b(?:(?P<offset>half|(?:a )?quarter|[1-5]?\d|{CARDINAL})(?: min(?:ute)?s?)?"
-    r"[ -](?P<direction>past|(?<!\d )after|(?<=quarter.)to|(?<=half.)(?=\w)|(?<=minutes )to)[ -]?"
-    rf"(?P<offset_hour>{HOUR_WORD}|1[0-2]|[1-9])"
-    rf"|(?P<hour>{HOUR_WORD})(?:[ -](?P<minute>(?=fif|twen|thir|for){CARDINAL}))?)\b{SUFFIX}"
+    rf"[ -](?P<direction>past|(?<!\d )after|{MINUTES_TO}|(?<=half.)(?=\w))[ -]?"
+    rf"(?P<offset_hour>{HOUR_WORD}\b|(?:1[0-2]|[1-9])(?:\b|(?=[ap]m)))"
+    rf"|(?P<hour>{HOUR_WORD})(?:[ -](?P<minute>(?=fif|twen|thir|for){CARDINAL}))?\b){SUFFIX}"
 )
 # midday
 NAMED_CLOCK = re.compile(r"\b(?:noon(?:ish)?|mid-?day|midnight)\b(?! year| mass| meal| supervisor)")
@@ -73,7 +82,10 @@ def find_clocks(text: str) -> list[Clock]:
 def _find_digit_clocks(text: str) -> Iterator[Clock]:
     for match in DIGIT_CLOCK.finditer(text):
         hour, minute, separator = int(match["hour"]), match["minute"], match["separator"]
-        is_duration = match["hours"] and (not minute or len(match["hour"]) == 1)
+        is_whole_hour = match["hours"] == "h" and hour in WHOLE_HOURS
+        is_duration = (
+            match["hours"] and not is_whole_hour and (not minute or len(match["hour"]) == 1)
+        )
         is_seat_or_pence = match["letter"] and hour > 12
         is_compact = minute and not separator and not match["meridiem"]
         if is_duration or is_seat_or_pence or (is_compact and len(match["hour"]) == 1):

@@ -4,6 +4,7 @@ import re
 from dataclasses import replace
 
 from letter_calendar.extraction.grammar.context import is_identifier
+from letter_calendar.extraction.grammar.date_expression import DateExpression
 from letter_calendar.extraction.grammar.date_patterns import (
     DAY,
     NOT_CLOCK,
@@ -12,8 +13,8 @@ from letter_calendar.extraction.grammar.date_patterns import (
     WEEKDAY_PREFIX,
     YEAR_SUFFIX,
 )
-from letter_calendar.extraction.grammar.dates import DateExpression, read_components
-from letter_calendar.extraction.grammar.vocabulary import MONTH, MONTH_NAMES, RANGE_WORD, UNIT_NOUN
+from letter_calendar.extraction.grammar.dates import read_components
+from letter_calendar.extraction.grammar.vocabulary import MONTH, RANGE_WORD, UNIT_NOUN, parse_month
 from letter_calendar.extraction.types import TextSpan
 
 # The length of "Wednesday the twenty-seventh and ".
@@ -105,10 +106,6 @@ def _share_years(expressions: list[DateExpression], text: str) -> list[DateExpre
         if first.year or not (second.year and first.month_name and second.month_name):
             continue
         if LINK.fullmatch(text, first.span.end, second.span.start):
-            crosses_year = _get_month_index(first.month_name) > _get_month_index(second.month_name)
+            crosses_year = parse_month(first.month_name) > parse_month(second.month_name)
             shared[index] = replace(first, year=second.year - crosses_year)
     return shared
-
-
-def _get_month_index(month_name: str) -> int:
-    return [name[:3] for name in MONTH_NAMES].index(month_name[:3])

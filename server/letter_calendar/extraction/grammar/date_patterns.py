@@ -5,7 +5,6 @@ import re
 from letter_calendar.extraction.grammar.vocabulary import (
     CARDINAL,
     DAY_PART,
-    FIXED_HOLIDAYS,
     MERIDIEM,
     MONTH,
     ORDINAL,
@@ -13,7 +12,6 @@ from letter_calendar.extraction.grammar.vocabulary import (
     UNIT_NOUN,
     WEEKDAY,
 )
-from letter_calendar.extraction.patterns import join_terms
 
 # Parts
 
@@ -31,10 +29,16 @@ WEEKDAY_PREFIX = (
     rf"(?:\b(?:(?:this coming|this|next) )?(?P<weekday>{WEEKDAY})\b\.?(?: {DAY_PART})?"
     r"[ \t,|(-]{0,4})"
 )
-# " (Friday)"
-WEEKDAY_SUFFIX = rf"(?: \((?P<trailing_weekday>{WEEKDAY})\.?\))"
+# " (Friday)", or " - Friday" if no other date or name follows
+WEEKDAY_SUFFIX = (
+    rf"(?:(?:(?P<parenthesis> ?\()|, | - )(?P<trailing_weekday>{WEEKDAY})"
+    r"(?(parenthesis)\.?\)|(?= at | from | @|\n|$|\.(?! ?\w{1,4}\.? ?\d| ?\d)|, (?:at|from) )))"
+)
 # ", 2027", but not the "1930" of "1930 hrs"
-FULL_YEAR = r"[ ,/-]{0,3}(?P<year>1[5-9]\d\d|20\d\d)(?![\w:]| ?(?:hrs|hours)|-\d{4})"
+FULL_YEAR = (
+    r"(?:[ ,/-]{0,3}| in | of )(?P<year>1[5-9]\d\d|20\d\d)"
+    r"(?![\w:]| ?(?:hrs|hours)|-\d{4}|(?<=[03]0) (?:-|to) \d\d[0-5][05])"
+)
 # " two thousand twenty-eight"
 YEAR_IN_WORDS = rf",?\s(?:in the year )?two thousand (?:and )?(?P<year_words>{CARDINAL})"
 YEAR_SUFFIX = rf"(?:{FULL_YEAR}| '(?P<short_year>\d\d)\b|{YEAR_IN_WORDS})"
@@ -48,22 +52,28 @@ JOINED_YEAR = (
 
 # Wednesday the 3rd of February 2027
 DAY_MONTH = re.compile(
-    rf"{WEEKDAY_PREFIX}?(?:\bthe )?{NUMBER_START}{DAY}(?:(?: day)? of |[ /-]{{0,2}}|, (?=\w+,? 20))"
+    rf"{WEEKDAY_PREFIX}?(?:\bthe )?{NUMBER_START}{DAY}"
+    r"(?:(?: day)? of |[ /-]{0,2}|, (?=\w+,? 20)|\. ?(?=\w{3,9}[. ]{1,2}20\d\d))"
     rf"(?P<month>{MONTH})(?![a-z'])(?:\.(?= \d))?(?:{YEAR_SUFFIX}|{JOINED_YEAR})?{WEEKDAY_SUFFIX}?"
 )
 # Thursday, January 28th, 2027
 MONTH_DAY = re.compile(
-    rf"{WEEKDAY_PREFIX}?\b(?P<month>{MONTH})(?:[. /-]{{0,3}}|, (?={ORDINAL_DIGITS}))(?:the )?{DAY}"
+    rf"{WEEKDAY_PREFIX}?\b(?P<month>{MONTH})"
+    rf"(?:[. /-]{{0,3}}|, (?={ORDINAL_DIGITS})| (?P<inner_weekday>{WEEKDAY}) (?=\d))(?:the )?{DAY}"
     rf"(?!\w|/\d|,\d{{3}}\b){NOT_CLOCK}{YEAR_SUFFIX}?{WEEKDAY_SUFFIX}?"
+)
+# 2027-Feb-03
+YEAR_MONTH_DAY = re.compile(
+    rf"{NUMBER_START}(?P<year>20\d\d)[/-](?P<month>{MONTH})[/-](?P<day>{DAY_DIGITS})(?!\w)"
 )
 # 2027-02-03
 ISO_DATE = re.compile(
     rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?<!\w-)(?P<year>20\d\d)[/.-](?P<month_number>1[0-2]|0?[1-9])"
-    rf"[/.-](?P<day>{DAY_DIGITS})(?![\d/])"
+    rf"[/.-](?P<day>{DAY_DIGITS})(?![\d/]){WEEKDAY_SUFFIX}?"
 )
 # Tue 26/01/2027 or 26.01.27
 NUMERIC_DATE = re.compile(
-    rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?P<first>\d\d?)(?P<separator>[/.-])(?P<second>\d\d?)"
+    rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?P<first>\d\d?)(?P<separator>[/.-]| / )(?P<second>\d\d?)"
     rf"(?P=separator)(?:(?P<year>(?:19|20)\d\d)|(?P<short_year>\d\d))(?![\w/]|\.\d){NOT_CLOCK}"
     rf"{WEEKDAY_SUFFIX}?"
 )
@@ -72,15 +82,17 @@ SHORT_NUMERIC_DATE = re.compile(
     rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?!24/7)(?P<first>\d\d?)/(?P<second>\d\d?)"
     rf"(?![\w/%\"]|\.\d| (?:of|{UNIT_NOUN})\b){NOT_CLOCK}{WEEKDAY_SUFFIX}?"
 )
-# on Christmas Eve
-HOLIDAY = re.compile(rf"(?<=\bon ){join_terms(FIXED_HOLIDAYS)}\b")
+# "Fri 5.3" and "Fri 5.3.", whose minutes would have two digits if they were times
+DOTTED_DATE = re.compile(
+    rf"{WEEKDAY_PREFIX}(?P<first>\d\d?)\.(?P<second>[1-9])(?!\w|\.\d| ?(?:{MERIDIEM}|{UNIT_NOUN}|km?\b))"
+)
 
 # Days without a month
 
 # After a weekday, a plain number is a day if a time follows or if it is too large for an hour.
 PLAIN_DAY = (
     rf"(?<=[a-z] )(?:{DAY_DIGITS}(?= (?:at|from|between) \d| ?@)"
-    r"|(?:1[3-9]|2\d|3[01])(?=[,\t\n]|[.:] | - [a-z]|$))"
+    r"|(?:1[3-9]|2\d|3[01])(?=[,!?\t\n]|[.:] | - [a-z]|$))"
 )
 # Tuesday the 26th
 WEEKDAY_DAY = re.compile(
@@ -90,7 +102,8 @@ WEEKDAY_DAY = re.compile(
 # "the 24th", but not "the 24th annual"
 BARE_DAY = re.compile(
     rf"\bthe (?P<day>{ORDINAL_DIGITS})"
-    r"(?=[.,;!?)\n]|$| (?:at|from|and|or|to|is|for|in|if|as|so|but|instead|please|works|[\d@(-]))"
+    r"(?=[.,;!?)\n]|$| (?:at|from|and|or|to|is|for|in|if|as|so|but|instead|please|works|[\d@(-]"
+    r"|then|with|would|will|it|after|because|though|this month|suits|we|i\b))"
 )
 # "February 2027" on a line of its own
 MONTH_HEADING = re.compile(rf"(?m)^ {{0,4}}(?P<month>{MONTH})(?: (?P<year>20\d\d))?:? {{0,4}}$")
@@ -103,16 +116,18 @@ ENTRY_DAY = re.compile(
 
 # next Friday, a week on Friday, Friday next week
 RELATIVE_WEEKDAY = re.compile(
-    r"\b(?:(?P<week_count>a|one|two|three|[123]) weeks? (?:on|from|next|this) "
+    r"\b(?:(?P<count>a|one|two|three|four|[1-4]) (?P<unit>week|fortnight)s? (?:on|from|next|this) "
     r"|(?P<leading_week>next week),? (?:on )?"
     r"|(?P<modifier>this coming|this past|this|next|last|on) )?"
     rf"(?P<weekday>{WEEKDAY})\b"
-    r"(?:,? (?:of )?(?P<trailing_week>next week|this week|last week)| (?P<week_after>week)\b)?"
+    r"(?:,? (?:of )?(?P<trailing_week>next week|this week|last week)"
+    r"| (?P<week_after>week|after next)\b)?"
 )
-ORIGIN = r" (?:from |after )?(?:today|tomorrow|now)"
+ORIGIN = r" (?:from |after )?(?:today|tomorrow|tmrw|now)"
 # the day after tomorrow, in three days, two weeks today
 RELATIVE_DAY = re.compile(
-    r"\b(?:(?:the )?day after tomorrow|tomorrows?(?: night)?|tmrw|tmr|today|tonights?|yesterday"
-    rf"|this {DAY_PART}|(?:in |(?=\w+ \w+{ORIGIN}))(?P<count>\d\d?|a|{CARDINAL}) "
+    r"\b(?:(?:the )?day after tomorrow|tomorrows?(?: night)?|tmrw|tmr|tomoz|today|tonights?"
+    rf"|tonite|yesterday|this {DAY_PART}"
+    rf"|(?:in |(?=\w+ \w+{ORIGIN}))(?P<count>\d\d?|a|{CARDINAL}) "
     rf"(?P<unit>day|week|fortnight)s?(?:'? time|{ORIGIN})?)\b"
 )

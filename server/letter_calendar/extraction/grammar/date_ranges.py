@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from datetime import date
 
 from letter_calendar.extraction.grammar.context import forms_range
+from letter_calendar.extraction.grammar.date_expression import DateExpression
 from letter_calendar.extraction.grammar.date_lists import complete_date_lists
 from letter_calendar.extraction.grammar.date_resolution import (
     DateConventions,
@@ -12,7 +13,7 @@ from letter_calendar.extraction.grammar.date_resolution import (
     infer_conventions,
     resolve_date,
 )
-from letter_calendar.extraction.grammar.dates import DateExpression, find_date_expressions
+from letter_calendar.extraction.grammar.dates import find_date_expressions
 from letter_calendar.extraction.grammar.vocabulary import DAY_PART, RANGE_WORD
 from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
@@ -41,7 +42,7 @@ class DateMention:
         """Whether the text names a day of a month, rather than "Friday" or "the 24th"."""
         stated = self.expression
         is_anchored = stated.month_name or stated.numeric_pair or stated.weekday is not None
-        return stated.has_day and bool(is_anchored)
+        return bool(stated.annual_day or (stated.has_day and is_anchored))
 
     @property
     def is_weekday_confirmed(self) -> bool:
@@ -51,7 +52,7 @@ class DateMention:
 
 def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention]:
     """Return the dates and date ranges of folded `text` in order."""
-    expressions = complete_date_lists(find_date_expressions(text), text)
+    expressions = complete_date_lists(find_date_expressions(text, locale), text)
     conventions = infer_conventions(expressions, reference_date, locale)
     mentions: list[DateMention] = []
     for expression in expressions:

@@ -8,7 +8,8 @@ from typing import TYPE_CHECKING
 
 from babel import Locale, UnknownLocaleError
 
-from letter_calendar.extraction.grammar.dates import DateExpression
+from letter_calendar.extraction.grammar.annual_days import AnnualDay
+from letter_calendar.extraction.grammar.date_expression import DateExpression
 from letter_calendar.extraction.grammar.vocabulary import MONTH_NAMES
 
 if TYPE_CHECKING:
@@ -71,6 +72,8 @@ def infer_conventions(
 def resolve_date(expression: DateExpression, conventions: DateConventions) -> ResolvedDate | None:
     """Return None for a date that does not exist, such as 31 February."""
     reference_date = conventions.reference_date
+    if expression.annual_day:
+        return _resolve_annual_day(expression, expression.annual_day, reference_date)
     if expression.numeric_pair:
         return _resolve_numeric_date(expression, expression.numeric_pair, conventions)
     if expression.day and expression.month_name:
@@ -128,6 +131,21 @@ def _resolve_day_month(
     if previous and is_recent and previous.weekday() == expression.weekday:
         return ResolvedDate(previous)
     return ResolvedDate(value, DateDoubt.WEEKDAY_CONFLICT)
+
+
+def _resolve_annual_day(
+    expression: DateExpression, annual_day: AnnualDay, reference_date: date
+) -> ResolvedDate:
+    def compute_date(year: int) -> date:
+        return annual_day.compute_date(year) + (expression.shift or timedelta())
+
+    if expression.year:
+        return ResolvedDate(compute_date(expression.year))
+    value = compute_date(reference_date.year)
+    if value < reference_date:
+        value = compute_date(reference_date.year + 1)
+    is_distant = (value - reference_date).days > DISTANT_DAY_COUNT
+    return ResolvedDate(value, DateDoubt.DISTANT_WITHOUT_YEAR if is_distant else None)
 
 
 def _resolve_numeric_date(

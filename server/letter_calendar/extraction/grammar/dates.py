@@ -2,13 +2,14 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass, replace
+from dataclasses import replace
 
 from letter_calendar.extraction.grammar import date_patterns
 from letter_calendar.extraction.grammar.context import is_identifier
+from letter_calendar.extraction.grammar.date_expression import DateExpression
+from letter_calendar.extraction.grammar.named_days import find_named_days
 from letter_calendar.extraction.grammar.vocabulary import (
     DAY_PART,
-    FIXED_HOLIDAYS,
     FULL_WEEKDAY,
     MERIDIEM,
     MONTH_NAMES,
@@ -48,43 +49,19 @@ FEAST_NAME_BEFORE = compile_ending("""
 """)
 
 
-@dataclass(frozen=True)
-class DateExpression:
-    """The stated components of one date. None means that the component is implied."""
-
-    span: TextSpan
-    weekday: int | None = None
-    day: int | None = None
-    month_name: str | None = None
-    year: int | None = None
-    numeric_pair: tuple[int, int] | None = None
-    """The day and month of "3/4" in written order; which is which is still open."""
-    modifier: str | None = None
-    """The "this", "next", "last" or "next week" of a weekday."""
-    day_offset: int | None = None
-    """Days after the reference date, or after the weekday if there is one."""
-
-    @property
-    def has_day(self) -> bool:
-        return self.day is not None or self.numeric_pair is not None
-
-    @property
-    def is_bare_weekday(self) -> bool:
-        return self.weekday is not None and self == DateExpression(self.span, self.weekday)
-
-
-def find_date_expressions(text: str) -> list[DateExpression]:
+def find_date_expressions(text: str, locale: str) -> list[DateExpression]:
     """Return the dates of folded `text` in order. Of two that overlap, the more specific wins."""
     candidates = [
+        *map(read_components, date_patterns.YEAR_MONTH_DAY.finditer(text)),
         *_find_named_month_dates(text),
         *map(read_components, date_patterns.ISO_DATE.finditer(text)),
         *_find_numeric_dates(text),
+        *find_named_days(text, locale),
         *_find_days_under_months(text),
         *map(read_components, date_patterns.WEEKDAY_DAY.finditer(text)),
         *map(read_components, date_patterns.BARE_DAY.finditer(text)),
         *_find_relative_weekdays(text),
         *map(_read_relative_day, date_patterns.RELATIVE_DAY.finditer(text)),
-        *map(_read_holiday, date_patterns.HOLIDAY.finditer(text)),
     ]
     taken_positions: set[int] = set()
     expressions = []
@@ -98,7 +75,7 @@ def find_date_expressions(text: str) -> list[DateExpression]:
 
 def read_components(match: re.Match[str]) -> DateExpression:
     groups = match.groupdict()
-    weekday = groups.get("weekday") or groups.get("trailing_weekday")
+    weekday = groups.get("weekday") or groups.get("inner_weekday") or groups.get("trailing_weekday")
     month_number = groups.get("month_number")
     return DateExpression(
         span=TextSpan(*match.span()),
@@ -143,6 +120,7 @@ def _find_numeric_dates(text: str) -> Iterator[DateExpression]:
     for match in date_patterns.SHORT_NUMERIC_DATE.finditer(text):
         if match["weekday"] or match["trailing_weekday"] or _has_date_context(match, text):
             yield read_components(match)
+    yield from map(read_components, date_patterns.DOTTED_DATE.finditer(text))
 
 
 def _has_date_context(match: re.Match[str], text: str) -> bool:
@@ -171,29 +149,28 @@ def _find_days_under_months(text: str) -> Iterator[DateExpression]:
 def _find_relative_weekdays(text: str) -> Iterator[DateExpression]:
     for match in date_patterns.RELATIVE_WEEKDAY.finditer(text):
         modifier = match["leading_week"] or match["trailing_week"] or match["modifier"]
+        if match["week_after"] == "after next":
+            modifier = "next"
         is_spelled_out = re.fullmatch(FULL_WEEKDAY, match["weekday"])
         is_weekday = modifier or is_spelled_out or ABBREVIATION_AFTER.match(text, match.end())
         if not is_weekday or search_before(FEAST_NAME_BEFORE, text, match.start()):
             continue
-        week_count = parse_number(match["week_count"]) if match["week_count"] else 0
+        day_offset = 7 * bool(match["week_after"])
+        if match["count"]:
+            day_offset += parse_number(match["count"]) * DAYS_PER_UNIT[match["unit"]]
         start = match.start("weekday") if match["modifier"] == "on" else match.start()
         yield DateExpression(
             span=TextSpan(start, match.end()),
             weekday=parse_weekday(match["weekday"]),
             modifier=None if modifier == "on" else modifier,
-            day_offset=7 * (week_count + bool(match["week_after"])) or None,
+            day_offset=day_offset or None,
         )
 
 
 def _read_relative_day(match: re.Match[str]) -> DateExpression:
     words = match.group()
-    offsets = {"day after": 2, "tomorrow": 1, "tmr": 1, "yesterday": -1}
+    offsets = {"day after": 2, "tomo": 1, "tmr": 1, "yesterday": -1}
     offset = next((value for word, value in offsets.items() if word in words), 0)
     if match["count"]:
         offset += parse_number(match["count"]) * DAYS_PER_UNIT[match["unit"]]
     return DateExpression(TextSpan(*match.span()), day_offset=offset)
-
-
-def _read_holiday(match: re.Match[str]) -> DateExpression:
-    month, day = FIXED_HOLIDAYS[match.group()]
-    return DateExpression(TextSpan(*match.span()), day=day, month_name=MONTH_NAMES[month - 1])

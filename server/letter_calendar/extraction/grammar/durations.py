@@ -5,16 +5,38 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from letter_calendar.extraction.grammar.vocabulary import CARDINAL, parse_number
+from letter_calendar.extraction.patterns import join_terms
 from letter_calendar.extraction.types import TextSpan
+
+NAMED_MINUTES = {
+    "half an hour": 30,
+    "a half hour": 30,
+    "half hour": 30,
+    "half-hour": 30,
+    "quarter of an hour": 15,
+    "a quarter of an hour": 15,
+    "three quarters of an hour": 45,
+    "three-quarters of an hour": 45,
+    "hour-long": 60,
+    "an hour-long": 60,
+    "a couple of hours": 120,
+    "a couple hours": 120,
+}
+FRACTION_MINUTES = {"and a half": 30, "1/2": 30, "½": 30, "and a quarter": 15, "¼": 15, "¾": 45}
 
 HOUR_UNIT = r"(?:hours?|hrs?|h)"
 MINUTE_UNIT = r"(?:minutes?|mins?)"
+FRACTION = join_terms(FRACTION_MINUTES)
+# The "60-" of "60-90 minutes", of which the calendar takes the longer
+LOWER_BOUND = rf"(?:(?:\d\d?(?:\.\d)?|{CARDINAL})(?: ?- ?(?=\d)| to | or ))"
+# The "15" of "2 hrs 15 min" or "2 hrs 15"
+EXTRA_MINUTES = rf"(?P<extra>\d\d?)(?: ?(?:{MINUTE_UNIT}|m)|(?<=[1-5][05])(?![:.]\d))"
 # 1.5 hours, an hour and a half, 2h 30m, 45-minute, half an hour
 DURATION = re.compile(
-    r"(?<![\w.:-])(?:(?P<half_hour>half(?: an|[ -])? ?hour)"
-    rf"|(?P<hours>\d\d?(?:\.\d\d?)?|an|{CARDINAL})(?P<half>(?: and a half|½))?[ -]?{HOUR_UNIT}"
-    rf"(?:(?P<trailing_half> and a half)|,? ?(?:and )?(?P<extra>\d\d?) ?(?:{MINUTE_UNIT}|m))?"
-    rf"|(?P<minutes>\d{{1,3}}|{CARDINAL})[ -]?{MINUTE_UNIT})(?!\w)"
+    rf"(?<![\w.:/-])(?:(?P<name>{join_terms(NAMED_MINUTES)})|{LOWER_BOUND}??"
+    rf"(?:(?P<hours>\d\d?(?:\.\d\d?)?|an|{CARDINAL})(?: ?(?P<fraction>{FRACTION}))?[ -]?{HOUR_UNIT}"
+    rf"(?: (?P<trailing_fraction>{FRACTION})|,? ?(?:and )?{EXTRA_MINUTES})?"
+    rf"|(?P<minutes>\d{{1,3}}|{CARDINAL})[ -]?{MINUTE_UNIT}))(?!\w)"
 )
 
 
@@ -30,11 +52,12 @@ def find_durations(text: str, span: TextSpan) -> list[DurationMention]:
 
 
 def _read_length(match: re.Match[str]) -> timedelta:
+    if match["name"]:
+        return timedelta(minutes=NAMED_MINUTES[match["name"]])
     if match["minutes"]:
         return timedelta(minutes=parse_number(match["minutes"]))
-    hours = match["hours"] or "0"
-    has_half = bool(match["half_hour"] or match["half"] or match["trailing_half"])
+    hours, fraction = match["hours"], match["fraction"] or match["trailing_fraction"]
     return timedelta(
         hours=float(hours) if hours[0].isdigit() else parse_number(hours),
-        minutes=30 * has_half + int(match["extra"] or 0),
+        minutes=FRACTION_MINUTES.get(fraction, 0) + int(match["extra"] or 0),
     )

@@ -13,24 +13,35 @@ from letter_calendar.extraction.grammar.clocks import (
 )
 from letter_calendar.extraction.grammar.context import forms_range, is_identifier
 from letter_calendar.extraction.grammar.folding import DATE_MASK, mask_spans
-from letter_calendar.extraction.grammar.time_context import infer_half_day, is_time, is_time_range
+from letter_calendar.extraction.grammar.half_days import infer_half_day
+from letter_calendar.extraction.grammar.time_context import is_time, is_time_range
 from letter_calendar.extraction.grammar.vocabulary import RANGE_WORD
 from letter_calendar.extraction.grammar.zones import ZoneMention, find_general_zone, match_zone
+from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
 
 MINUTES_PER_DAY = 2 * MINUTES_PER_HALF_DAY
 # "6 for 7.30pm" is the longest wait that this idiom is used for.
 MAX_ARRIVAL_MINUTES = 90
+# Two times with no dash between them that are closer than this are doors and a start.
+MIN_UNLINKED_RANGE_MINUTES = 60
+# An evening that starts before nine is over by this time of the night.
+LATEST_NIGHT_END_MINUTE = 2 * 60 + 30
 # A date that ends with one of these stays visible, since it gives the half of the day.
 DAY_PARTS = ("night", "evening", "morning")
 
 RANGE_LINK = re.compile(
     rf" {{0,2}}\n?(?:-{{1,2}}>?|>>|[~→]|{RANGE_WORD})\n? {{0,2}}(?:approx\.? |about |around )?"
 )
+# What is left of the dash of "2pm - 5pm" after OCR or a wrong charset.
+GARBLED_LINK = re.compile(r" ?[=?\ufffd\x96\x97]{1,3} ?| {1,3}|\t")
 # 7 for 7.30pm
 ARRIVAL_LINK = re.compile(r" for (?:an? )?")
 # 2 or 3pm
 ALTERNATIVE_LINK = re.compile(r",? (?:or|and|&) ")
+PHRASE_END = re.compile(r"[.,;)\n]|$| (?:start|sharp)")
+LINE_START = re.compile(r"(?:\n|^|time:|\x01,?) {0,4}\Z")
+LINE_END = re.compile(r" {0,4}(?:\n|$)")
 # The date between a time and its zone: "5pm on 8 March (UTC+11)"
 DATE_BEFORE_ZONE = re.compile(rf",? (?:on )?{DATE_MASK}+(?= \()")
 
@@ -44,6 +55,7 @@ class TimeMention:
     arrival: time | None = None
     """The 7 of "7 for 7.30pm"."""
     zone: ZoneMention | None = None
+    is_half_day_stated: bool = True
     is_half_day_doubtful: bool = False
 
 
@@ -109,10 +121,12 @@ def _read_pair(first: Clock, second: Clock, text: str) -> TimeMention | None:
     link = text[first.span.end : second.span.start]
     if forms_range(text, first.span.start, link, RANGE_LINK):
         return _read_range(first, second, text) if is_time_range(first, second, text) else None
+    if GARBLED_LINK.fullmatch(link) and _is_lone_pair(first, second, text):
+        return _read_range(first, second, text)
     gap = (second.minutes - first.minutes) % MINUTES_PER_HALF_DAY
     if (
         ARRIVAL_LINK.fullmatch(link)
-        and second.form is not ClockForm.BARE
+        and (second.form is not ClockForm.BARE or _is_round_up(first, second, text))
         and 0 < gap <= MAX_ARRIVAL_MINUTES
     ):
         wait = _read_range(first, second, text)
@@ -123,6 +137,25 @@ def _read_pair(first: Clock, second: Clock, text: str) -> TimeMention | None:
     if ALTERNATIVE_LINK.fullmatch(link) and lends_half_day and not first.is_half_day_known:
         return TimeMention(first.span, _read_range(first, second, text).start)
     return None
+
+
+def _is_round_up(first: Clock, second: Clock, text: str) -> bool:
+    """Tell "6.45 for 7" from "at 7.30 for 8 people"."""
+    ends_phrase = PHRASE_END.match(text, second.span.end) is not None
+    return first.form is ClockForm.DOTTED and ends_phrase
+
+
+def _is_lone_pair(first: Clock, second: Clock, text: str) -> bool:
+    """Whether two ascending times with am or pm are all that their line holds after its label."""
+    is_explicit = all(
+        clock.is_half_day_known and clock.form is ClockForm.EXPLICIT for clock in (first, second)
+    )
+    return bool(
+        is_explicit
+        and second.minutes - first.minutes >= MIN_UNLINKED_RANGE_MINUTES
+        and search_before(LINE_START, text, first.span.start)
+        and LINE_END.match(text, second.span.end)
+    )
 
 
 def _read_range(first: Clock, second: Clock, text: str) -> TimeMention:
@@ -136,14 +169,20 @@ def _read_range(first: Clock, second: Clock, text: str) -> TimeMention:
     mention = _read_clock(first, text)
     # As an evening, "7 to 4" would run through the night.
     if mention.is_half_day_doubtful and first.minutes + length > MINUTES_PER_HALF_DAY:
-        mention = replace(mention, start=_to_time(first.minutes))
+        is_working_day = first.minutes + length >= MINUTES_PER_HALF_DAY + LATEST_NIGHT_END_MINUTE
+        mention = replace(
+            mention, start=_to_time(first.minutes), is_half_day_doubtful=not is_working_day
+        )
     return replace(mention, span=span, duration=duration)
 
 
 def _read_clock(clock: Clock, text: str) -> TimeMention:
     reading = infer_half_day(clock, text)
     return TimeMention(
-        clock.span, _to_time(reading.minutes), is_half_day_doubtful=reading.is_doubtful
+        clock.span,
+        _to_time(reading.minutes),
+        is_half_day_stated=clock.is_half_day_known,
+        is_half_day_doubtful=reading.is_doubtful,
     )
 
 

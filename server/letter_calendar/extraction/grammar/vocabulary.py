@@ -34,17 +34,6 @@ NUMBER_VALUES = {
     **TENS_WORDS,
     **{"twentieth": 20, "thirtieth": 30, "a": 1, "an": 1, "oh": 0},
 }
-# Month and day of the holidays that people write in place of a date.
-FIXED_HOLIDAYS = {
-    "christmas eve": (12, 24),
-    "christmas day": (12, 25),
-    "boxing day": (12, 26),
-    "new year's eve": (12, 31),
-    "new year's day": (1, 1),
-    "valentine's day": (2, 14),
-    "st patrick's day": (3, 17),
-    "halloween": (10, 31),
-}
 
 MONTH = join_terms([*MONTH_NAMES, *MONTH_MISSPELLINGS, *MONTH_ABBREVIATIONS])
 FULL_WEEKDAY = join_terms(WEEKDAY_NAMES + WEEKDAY_MISSPELLINGS)
@@ -57,8 +46,10 @@ CARDINAL = (
 )
 # twenty-first
 ORDINAL = rf"(?:(?:twenty[ -]|thirty[ -])?{join_terms(ORDINAL_WORDS)}|twentieth|thirtieth)"
+# The "second" of "the second Tuesday"
+POSITION = r"(?:first|second|third|fourth|last|1st|2nd|3rd|4th)"
 # p.m.
-MERIDIEM = r"(?:[ap]\. ?m\b\.?|[ap] ?m\b)"
+MERIDIEM = r"(?:[ap] \. m\b(?: \.)?|[ap]\. ?m\b\.?|[ap] ?m\b)"
 DAY_PART = join_terms("morning, afternoon, arvo, evening, night, lunchtime")
 RANGE_WORD = join_terms("to, until, till, 'til, til, through to, through, thru")
 MOVE_VERB = join_terms(r"""
@@ -87,6 +78,16 @@ def parse_number(text: str) -> int:
     if text[0].isdigit():
         return int(text.rstrip("stndrh "))
     return sum(NUMBER_VALUES[word] for word in text.replace("-", " ").split())
+
+
+def parse_position(word: str) -> int:
+    """Return the value of a `POSITION`, which is -1 for "last"."""
+    return -1 if word == "last" else parse_number(word)
+
+
+def parse_month(name: str) -> int:
+    """Return 1 for any spelling of January, up to 12 for December."""
+    return [month[:3] for month in MONTH_NAMES].index(name[:3]) + 1
 
 
 def parse_weekday(name: str) -> int:

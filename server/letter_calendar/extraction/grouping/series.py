@@ -4,8 +4,8 @@ import re
 from dataclasses import dataclass, field, replace
 from datetime import timedelta
 
+from letter_calendar.extraction.grammar.date_expression import DateExpression
 from letter_calendar.extraction.grammar.date_ranges import DateMention
-from letter_calendar.extraction.grammar.dates import DateExpression
 from letter_calendar.extraction.grammar.recurrences import WORKING_WEEKDAYS, RecurrenceMention
 from letter_calendar.extraction.grouping.recurrence_rules import Series, find_first_occurrence
 from letter_calendar.extraction.grouping.series_bounds import (

@@ -1,0 +1,89 @@
+"""Decides whether a time without am or pm is in the morning or in the evening."""
+
+import re
+from dataclasses import dataclass
+
+from letter_calendar.extraction.grammar.clocks import MINUTES_PER_HALF_DAY, Clock
+from letter_calendar.extraction.patterns import compile_terms
+
+# Without am or pm, a time before this is in the afternoon whatever the words around it.
+EARLIEST_MORNING_MINUTE = 5 * 60
+# With no word about the time of day, a time before this is in the afternoon or the evening.
+USUAL_MORNING_MINUTE = 8 * 60
+# These times are common in both the morning and the evening.
+AMBIGUOUS_MINUTES = range(6 * 60 + 30, 9 * 60)
+# How many characters before and after a time can say which half of the day it is in.
+WINDOW_BEFORE, WINDOW_AFTER = 160, 60
+
+SENTENCE_BREAK = re.compile(r"[.!?]\s|\n\n")
+MORNING_WORDS = compile_terms("""
+    (?<!good )mornings?, breakfast, brunch, sunrise, dawn, before (?:school|work), early start
+""")
+EVENING_WORDS = compile_terms(r"""
+    (?<!good )evenings?, tonight, (?<!a )(?<!last )(?<!per )nights?, dinner, supper, drinks, pubs?
+    pints?, disco, gig, after (?:work|dark), sunset, cocktails?, beers?, wine, fireworks, bonfire
+""")
+# Nobody holds these before nine in the morning.
+LEISURE_WORDS = compile_terms(r"""
+    quiz, trivia, curry, pizza, concerts?, recital, show, films?, movies?, cinema, screening, party
+    bar, brewery, tavern, inn, restaurant, table for, choir, orchestra, band, book (?:club|group)
+    a[ -]side, poker, bingo, darts, karaoke, comedy, open mic, theat(?:re|er), musical, opera, panto
+    ballet, dance, ceilidh, gala, banquet, barbecue, bbq, potluck, social, meet-?up, rehearsals?
+    performances?, curtain, doors, agm, pta, pto, committee, society, lecture, talks?, awards
+    carols?, vigil, scouts, cubs, brownies, guides, youth (?:club|group), board games?, bowling
+    user'?s? group, sleepover, tacos, bouldering
+""")
+# Nobody holds these after eight in the evening.
+DAYTIME_WORDS = compile_terms(r"""
+    appointments?, dentist, dental, doctor, gp, clinic, surgery, hospital, scan, blood tests?
+    assembly, classroom, drop[ -]?off, school (?:starts|day|trip), interview, exams?, hearing, mot
+    conference, coffee, stand-?up, tee (?:time|off), parkrun, engineer, technician, inspection
+""")
+
+
+@dataclass(frozen=True)
+class HalfDayReading:
+    minutes: int
+    """Since midnight."""
+    is_doubtful: bool = False
+
+
+def infer_half_day(clock: Clock, text: str) -> HalfDayReading:
+    """The time's own sentence decides, then the text around it, then the text's first line."""
+    if clock.is_half_day_known:
+        return HalfDayReading(clock.minutes)
+    morning, afternoon = clock.minutes, clock.minutes + MINUTES_PER_HALF_DAY
+    if morning < EARLIEST_MORNING_MINUTE:
+        return HalfDayReading(afternoon)
+    start, end = clock.span.start, clock.span.end
+    before, after = text[max(0, start - WINDOW_BEFORE) : start], text[end : end + WINDOW_AFTER]
+    contexts = (
+        f"{SENTENCE_BREAK.split(before)[-1]} {SENTENCE_BREAK.split(after)[0]}",
+        f"{before} {after}",
+        text[:WINDOW_BEFORE].partition("\n")[0],
+    )
+    readings = (_read_context(morning, context) for context in contexts)
+    usual = afternoon if morning < USUAL_MORNING_MINUTE else morning
+    return next(filter(None, readings), HalfDayReading(usual, morning in AMBIGUOUS_MINUTES))
+
+
+def _read_context(morning: int, context: str) -> HalfDayReading | None:
+    afternoon = morning + MINUTES_PER_HALF_DAY
+    is_late = morning >= AMBIGUOUS_MINUTES.stop
+    is_morning, is_evening = MORNING_WORDS.search(context), EVENING_WORDS.search(context)
+    if is_morning:
+        return None if is_evening else HalfDayReading(morning)
+    if is_evening:
+        return HalfDayReading(afternoon, is_doubtful=is_late)
+    if is_late:
+        return None
+    is_leisure, is_daytime = LEISURE_WORDS.search(context), DAYTIME_WORDS.search(context)
+    if morning < USUAL_MORNING_MINUTE:
+        return HalfDayReading(afternoon) if is_leisure and not is_daytime else None
+    if is_daytime:
+        return HalfDayReading(morning, is_doubtful=bool(is_leisure))
+    # A school holds its party or its concert at 8.45 in the morning.
+    is_school_hour = morning > USUAL_MORNING_MINUTE + 30
+    if is_leisure:
+        return HalfDayReading(morning if is_school_hour else afternoon, is_school_hour)
+    return None
