@@ -84,7 +84,8 @@ SHORT_NUMERIC_DATE = re.compile(
 )
 # "Fri 5.3" and "Fri 5.3.", whose minutes would have two digits if they were times
 DOTTED_DATE = re.compile(
-    rf"{WEEKDAY_PREFIX}(?P<first>\d\d?)\.(?P<second>[1-9])(?!\w|\.\d| ?(?:{MERIDIEM}|{UNIT_NOUN}|km?\b))"
+    rf"{WEEKDAY_PREFIX}(?P<first>\d\d?)\.(?P<second>[1-9])"
+    rf"(?!\w|\.\d| ?(?:{MERIDIEM}|{UNIT_NOUN}|km?\b))"
 )
 
 # Days without a month

@@ -1,9 +1,15 @@
 """Decides whether a time without am or pm is in the morning or in the evening."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from letter_calendar.extraction.grammar.clocks import MINUTES_PER_HALF_DAY, Clock
+from letter_calendar.extraction.grammar.folding import DATE_MASK
+from letter_calendar.extraction.grammar.time_mention import (
+    TimeMention,
+    convert_to_minutes,
+    convert_to_time,
+)
 from letter_calendar.extraction.patterns import compile_terms
 
 # Without am or pm, a time before this is in the afternoon whatever the words around it.
@@ -14,6 +20,11 @@ USUAL_MORNING_MINUTE = 8 * 60
 AMBIGUOUS_MINUTES = range(6 * 60 + 30, 9 * 60)
 # How many characters before and after a time can say which half of the day it is in.
 WINDOW_BEFORE, WINDOW_AFTER = 160, 60
+# Two times at most this many characters apart, with no date between them, are of one occasion.
+MAX_NEIGHBOUR_OFFSET = 120
+# The minutes from the time before, and from the time after, at which a time of that occasion lies.
+GAPS_FROM_PREVIOUS = range(-2 * 60, 10 * 60)
+GAPS_FROM_NEXT = range(-3 * 60, 1)
 
 SENTENCE_BREAK = re.compile(r"[.!?]\s|\n\n")
 MORNING_WORDS = compile_terms("""
@@ -65,6 +76,33 @@ def infer_half_day(clock: Clock, text: str) -> HalfDayReading:
     readings = (_read_context(morning, context) for context in contexts)
     usual = afternoon if morning < USUAL_MORNING_MINUTE else morning
     return next(filter(None, readings), HalfDayReading(usual, morning in AMBIGUOUS_MINUTES))
+
+
+def align_half_days(mentions: list[TimeMention], text: str) -> list[TimeMention]:
+    """Let a time take am or pm from its neighbour: "starts at 7pm and finishes at 9"."""
+    aligned = list(mentions)
+    for index in reversed(range(len(aligned) - 1)):
+        item, following = aligned[index : index + 2]
+        if item.is_half_day_doubtful and not following.is_half_day_doubtful:
+            aligned[index] = _align(item, following, GAPS_FROM_NEXT, text)
+    for index in range(1, len(aligned)):
+        previous, item = aligned[index - 1 : index + 1]
+        if not item.is_half_day_stated:
+            aligned[index] = _align(item, previous, GAPS_FROM_PREVIOUS, text)
+    return aligned
+
+
+def _align(item: TimeMention, neighbour: TimeMention, gaps: range, text: str) -> TimeMention:
+    start, end = sorted([item.span.start, neighbour.span.start])
+    if end - start > MAX_NEIGHBOUR_OFFSET or DATE_MASK in text[start:end] or item.arrival:
+        return item
+    morning = convert_to_minutes(item.start) % MINUTES_PER_HALF_DAY
+    for minutes in (morning, morning + MINUTES_PER_HALF_DAY):
+        gap = minutes - convert_to_minutes(neighbour.start)
+        if gap in gaps and minutes >= EARLIEST_MORNING_MINUTE:
+            is_doubtful = neighbour.is_half_day_doubtful
+            return replace(item, start=convert_to_time(minutes), is_half_day_doubtful=is_doubtful)
+    return item
 
 
 def _read_context(morning: int, context: str) -> HalfDayReading | None:

@@ -8,9 +8,11 @@ from letter_calendar.extraction.grammar.vocabulary import (
     CARDINAL,
     DAY_PART,
     FULL_WEEKDAY,
+    POSITION,
     RANGE_WORD,
     WEEKDAY,
     parse_number,
+    parse_position,
     parse_weekday,
 )
 from letter_calendar.extraction.types import TextSpan
@@ -20,12 +22,13 @@ WORKING_WEEKDAYS = (0, 1, 2, 3, 4)
 PLURAL_DAY_PART = rf"(?: {DAY_PART}s?)"
 # Monday, Wednesday and Friday
 WEEKDAY_LIST = rf"{WEEKDAY}s?(?:(?:,? and | ?[,&/-] ?| {RANGE_WORD} ){WEEKDAY}s?){{0,6}}\b"
-POSITION = r"(?:first|second|third|fourth|last|1st|2nd|3rd|4th)"
-# the first and third Saturday of every month
+POSITION_LIST = rf"{POSITION}(?:(?:,? (?:and|&)|,) {POSITION}|/{POSITION}){{0,3}}"
+# the first and third Saturday of every month, first Fridays
 MONTHLY_WEEKDAY = re.compile(
-    rf"\b(?:(?:the |(?P<every>every ))?(?P<positions>{POSITION}(?: (?:and|&) {POSITION})?) "
-    rf"(?P<weekdays>{WEEKDAY})s?{PLURAL_DAY_PART}?"
-    r"(?: (?:(?:of|in) )?(?:every|each|the) month|,? monthly|(?(every)\b|(?!))))"
+    rf"\b(?:the |(?P<every>every |each ))?(?P<positions>{POSITION_LIST})[ -]"
+    rf"(?P<weekdays>{WEEKDAY})(?P<plural>s)?{PLURAL_DAY_PART}?"
+    r"(?:[ -](?:(?:of|in)[ -])?(?:every|each|the)[ -]month|,? monthly"
+    r"|(?(every)|(?(plural)|(?!)))\b)"
 )
 # every other Tuesday, Thursdays, Monday evenings
 WEEKLY_WEEKDAY = re.compile(
@@ -84,7 +87,7 @@ def _read_monthly_weekday(match: re.Match[str]) -> RecurrenceMention:
         TextSpan(*match.span()),
         "MONTHLY",
         weekdays=tuple(_parse_weekdays(match["weekdays"])),
-        positions=tuple(-1 if word == "last" else parse_number(word) for word in words),
+        positions=tuple(map(parse_position, words)),
     )
 
 

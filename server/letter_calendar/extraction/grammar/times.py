@@ -1,8 +1,8 @@
 """Finds the times of a text, and combines them into ranges with their zones."""
 
 import re
-from dataclasses import dataclass, replace
-from datetime import time, timedelta
+from dataclasses import replace
+from datetime import timedelta
 from itertools import zip_longest
 
 from letter_calendar.extraction.grammar.clocks import (
@@ -13,14 +13,21 @@ from letter_calendar.extraction.grammar.clocks import (
 )
 from letter_calendar.extraction.grammar.context import forms_range, is_identifier
 from letter_calendar.extraction.grammar.folding import DATE_MASK, mask_spans
-from letter_calendar.extraction.grammar.half_days import infer_half_day
+from letter_calendar.extraction.grammar.half_days import align_half_days, infer_half_day
 from letter_calendar.extraction.grammar.time_context import is_time, is_time_range
+from letter_calendar.extraction.grammar.time_mention import (
+    MINUTES_PER_DAY,
+    TimeMention,
+    convert_to_minutes,
+    convert_to_time,
+)
 from letter_calendar.extraction.grammar.vocabulary import RANGE_WORD
-from letter_calendar.extraction.grammar.zones import ZoneMention, find_general_zone, match_zone
+from letter_calendar.extraction.grammar.zones import find_general_zone, match_zone
 from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
 
-MINUTES_PER_DAY = 2 * MINUTES_PER_HALF_DAY
+__all__ = ["TimeMention", "find_times"]
+
 # "6 for 7.30pm" is the longest wait that this idiom is used for.
 MAX_ARRIVAL_MINUTES = 90
 # Two times with no dash between them that are closer than this are doors and a start.
@@ -46,19 +53,6 @@ LINE_END = re.compile(r" {0,4}(?:\n|$)")
 DATE_BEFORE_ZONE = re.compile(rf",? (?:on )?{DATE_MASK}+(?= \()")
 
 
-@dataclass(frozen=True)
-class TimeMention:
-    span: TextSpan
-    start: time
-    duration: timedelta | None = None
-    """The length of a range."""
-    arrival: time | None = None
-    """The 7 of "7 for 7.30pm"."""
-    zone: ZoneMention | None = None
-    is_half_day_stated: bool = True
-    is_half_day_doubtful: bool = False
-
-
 def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
     """Return the times and time ranges of folded `text` that lie outside `date_spans`."""
     text = _mask_dates(text, date_spans)
@@ -76,7 +70,9 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
         else:
             mentions.append(mention)
     general_zone = find_general_zone(text) if mentions else None
-    return [replace(item, zone=item.zone or general_zone) for item in mentions]
+    return [
+        replace(item, zone=item.zone or general_zone) for item in align_half_days(mentions, text)
+    ]
 
 
 def _mask_dates(text: str, spans: list[TextSpan]) -> str:
@@ -102,7 +98,7 @@ def _join_range(first: TimeMention, second: TimeMention, text: str) -> TimeMenti
         return None
     zone_keys = {item.zone.key for item in (first, second) if item.zone}
     link = text[first.span.end : second.span.start]
-    minutes = (_to_minutes(second.start) - _to_minutes(first.start)) % MINUTES_PER_DAY
+    minutes = (convert_to_minutes(second.start) - convert_to_minutes(first.start)) % MINUTES_PER_DAY
     if (
         len(zone_keys) > 1
         or not minutes
@@ -131,7 +127,10 @@ def _read_pair(first: Clock, second: Clock, text: str) -> TimeMention | None:
     ):
         wait = _read_range(first, second, text)
         return replace(
-            wait, start=_to_time(_to_minutes(wait.start) + gap), arrival=wait.start, duration=None
+            wait,
+            start=convert_to_time(convert_to_minutes(wait.start) + gap),
+            arrival=wait.start,
+            duration=None,
         )
     lends_half_day = second.form is ClockForm.EXPLICIT and second.is_half_day_known
     if ALTERNATIVE_LINK.fullmatch(link) and lends_half_day and not first.is_half_day_known:
@@ -165,13 +164,13 @@ def _read_range(first: Clock, second: Clock, text: str) -> TimeMention:
     length = (second.minutes - first.minutes) % period or period
     span, duration = TextSpan(first.span.start, second.span.end), timedelta(minutes=length)
     if second.is_half_day_known and not first.is_half_day_known:
-        return TimeMention(span, _to_time(second.minutes - length), duration)
+        return TimeMention(span, convert_to_time(second.minutes - length), duration)
     mention = _read_clock(first, text)
     # As an evening, "7 to 4" would run through the night.
     if mention.is_half_day_doubtful and first.minutes + length > MINUTES_PER_HALF_DAY:
         is_working_day = first.minutes + length >= MINUTES_PER_HALF_DAY + LATEST_NIGHT_END_MINUTE
         mention = replace(
-            mention, start=_to_time(first.minutes), is_half_day_doubtful=not is_working_day
+            mention, start=convert_to_time(first.minutes), is_half_day_doubtful=not is_working_day
         )
     return replace(mention, span=span, duration=duration)
 
@@ -180,15 +179,7 @@ def _read_clock(clock: Clock, text: str) -> TimeMention:
     reading = infer_half_day(clock, text)
     return TimeMention(
         clock.span,
-        _to_time(reading.minutes),
+        convert_to_time(reading.minutes),
         is_half_day_stated=clock.is_half_day_known,
         is_half_day_doubtful=reading.is_doubtful,
     )
-
-
-def _to_time(minutes: int) -> time:
-    return time(*divmod(minutes % MINUTES_PER_DAY, 60))
-
-
-def _to_minutes(value: time) -> int:
-    return value.hour * 60 + value.minute

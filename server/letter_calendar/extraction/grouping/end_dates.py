@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from letter_calendar.extraction.grammar.folding import DATE_MASK
+from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import list_content_words
@@ -10,11 +10,16 @@ from letter_calendar.extraction.roles.changes import find_change
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.vocabulary import date_cues
 from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN
+from letter_calendar.extraction.vocabulary.time_cues import START_END_CUES
 
 # A stay lasts at most this long; one that is told in prose, at most a week.
 MAX_DAY_COUNT = 31
 MAX_PROSE_DAY_COUNT = 7
 MAX_SENTENCE_DISTANCE = 4
+# In a booking's form, an address and notes can stand between the two dates.
+MAX_FIELD_DISTANCE = 9
+# The label of a date is at most this many lines above it.
+MAX_LABEL_DISTANCE = 2
 # More words than "Event end date" before a date describe an event of its own.
 MAX_LEAD_WORD_COUNT = 3
 
@@ -38,7 +43,9 @@ def _count_days(start: Anchor, end: Anchor) -> int:
 
 def _can_end(start: Anchor, end: Anchor) -> bool:
     is_open = start.end is None and start.mention.last_date is None
-    is_near = end.sentence.index - start.sentence.index <= MAX_SENTENCE_DISTANCE
+    is_form = not start.sentence.is_prose and not end.sentence.is_prose
+    max_distance = MAX_FIELD_DISTANCE if is_form else MAX_SENTENCE_DISTANCE
+    is_near = end.sentence.index - start.sentence.index <= max_distance
     # "No Cubs on the 17th. We are back on the 24th" is two events.
     is_resumption = start.sentence is not end.sentence and find_change(start.sentence) is not None
     return (
@@ -57,14 +64,24 @@ def _is_cued_as_end(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
         analysis.get_text_before(item.mention.span).rsplit(DATE_MASK, 1)[-1]
         for item in (start, end)
     )
-    is_paired = any(
-        start_cue.search(start_lead) and end_cue.search(end_lead)
-        for start_cue, end_cue in date_cues.START_END_LEADS
-    )
+    if any(
+        _are_paired(start_label, end_label)
+        for start_label, end_label in zip(
+            _list_labels(start, analysis), _list_labels(end, analysis), strict=True
+        )
+    ):
+        return True
+    # In "drop off at 6pm, pick up on Saturday", the end's clause has both cues.
+    earlier_lead, time_mask, later_lead = end_lead.partition(TIME_MASK)
+    is_paired = _are_paired(start_lead, end_lead)
+    if time_mask and not start.times and _are_paired(earlier_lead, later_lead):
+        return _count_days(start, end) <= MAX_PROSE_DAY_COUNT
     if end.sentence.is_prose:
         is_paired = is_paired and _count_days(start, end) <= MAX_PROSE_DAY_COUNT
     if is_paired and (end.sentence.is_prose or _is_bare_label(end_lead)):
         return True
+    if end.sentence.index - start.sentence.index > MAX_SENTENCE_DISTANCE:
+        return False
     cue = date_cues.END_DATE_BEFORE.search(end_lead)
     if not cue or (cue.group().startswith("return") and date_cues.OUTWARD_LEG.search(start_lead)):
         return False
@@ -72,6 +89,26 @@ def _is_cued_as_end(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
     if start.sentence is end.sentence:
         return len(subject_words) <= MAX_LEAD_WORD_COUNT
     return not subject_words and not cue.group().startswith(("to", "until", "-"))
+
+
+def _are_paired(start_text: str, end_text: str) -> bool:
+    return any(
+        start_cue.search(start_text) and end_cue.search(end_text)
+        for start_cue, end_cue in START_END_CUES
+    )
+
+
+def _list_labels(anchor: Anchor, analysis: Analysis) -> list[str]:
+    """Return the line below a lone date and those above it, each as "" if it is no label."""
+    dated = anchor.sentence
+    below = analysis.list_below(dated, 1) or [dated]
+    lines = [*below, *analysis.list_above(dated, MAX_LABEL_DISTANCE)]
+    is_lone = not dated.is_prose and not dated.list_content_words()
+    labels = [
+        line.text if is_lone and not line.has_date and _is_bare_label(line.text) else ""
+        for line in lines
+    ]
+    return labels + [""] * (1 + MAX_LABEL_DISTANCE - len(labels))
 
 
 def _is_bare_label(lead: str) -> bool:

@@ -23,6 +23,11 @@ from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import date_cues
 from letter_calendar.extraction.vocabulary.doubt_cues import PROMOTION_WORDS
+from letter_calendar.extraction.vocabulary.time_cues import (
+    OCCURRENCE_WORDS,
+    REPETITION_WORDS,
+    TIME_CUE,
+)
 
 # The first date, last date and exceptions are within this many sentences of "every Tuesday".
 SERIES_RADIUS = 6
@@ -32,6 +37,8 @@ DETAIL_RADIUS = 2
 MIN_NEWSLETTER_DATE_COUNT = 6
 # The length of "starting on the first day back, " before a date.
 START_CUE_WINDOW = 50
+# The length of "(we meet on " before a recurrence.
+ASIDE_WINDOW = 12
 
 DETERMINER_BEFORE = re.compile(r"\b(?:our|the|a|next|your|this) \Z")
 
@@ -85,6 +92,9 @@ def _is_schedule(recurrence: RecurrenceMention, analysis: Analysis) -> bool:
         details = [sentence, *analysis.list_below(sentence, DETAIL_RADIUS)]
         return sentence.has_date or any(item.has_time for item in details)
     before = analysis.get_text_before(recurrence.span)
+    # "Orders close at 9am daily" gives a routine cut-off.
+    if any(cue.lastgroup == "UNRELATED" for cue in TIME_CUE.finditer(before)):
+        return False
     name_after = read_name(sentence.slice(recurrence.span.end))
     # "Our monthly meeting is on 3 May" announces one meeting.
     is_adjective = DETERMINER_BEFORE.search(before) or (name_after and find_event_nouns(name_after))
@@ -117,6 +127,8 @@ def _add_series(
     )
     others = [item for item in nearby if item is not first and item.span not in index.series]
     series, bounds = bound_series(series, first_date, others, window, analysis)
+    if first and not series.has_end and _is_one_occurrence(first, recurrence, analysis):
+        return
     for item in bounds:
         del index.dates[item.span]
     if first and not is_first_taken:
@@ -129,6 +141,23 @@ def _add_series(
         )
     index.dates[start.span] = start
     index.series[start.span] = series
+
+
+def _is_one_occurrence(
+    item: ClassifiedDate, recurrence: RecurrenceMention, analysis: Analysis
+) -> bool:
+    """Whether the item announces one meeting, and mentions the routine that it belongs to."""
+    rule_sentence = analysis.get_sentence(recurrence.span)
+    if item.sentence.search(OCCURRENCE_WORDS):
+        return True
+    if (
+        item.role is DateRole.PERIOD_START
+        or _is_cued(item, analysis)
+        or rule_sentence.search(REPETITION_WORDS)
+    ):
+        return False
+    is_aside = "(" in analysis.get_text_before(recurrence.span)[-ASIDE_WINDOW:]
+    return is_aside or recurrence.frequency == "MONTHLY"
 
 
 def _can_start(item: ClassifiedDate, recurrence: RecurrenceMention, analysis: Analysis) -> bool:
@@ -144,19 +173,27 @@ def _can_start(item: ClassifiedDate, recurrence: RecurrenceMention, analysis: An
         return True
     if recurrence.weekdays and item.mention.first_date.weekday() not in recurrence.weekdays:
         return False
+    # Nothing but its position ties a plain "daily" to a date.
+    if not recurrence.weekdays and not is_close:
+        return item.sentence.block_index == sentence.block_index and _is_cued(item, analysis)
     is_date_field = is_close and is_date_line(item.sentence) and not item.sentence.has_time
     is_own_range = item.mention.last_date and item.sentence.block_index == sentence.block_index
-    is_cued = date_cues.SERIES_START_WORDS.search(before[-START_CUE_WINDOW:])
-    return bool(is_date_field or is_own_range or is_cued)
+    return bool(is_date_field or is_own_range or _is_cued(item, analysis))
+
+
+def _is_cued(item: ClassifiedDate, analysis: Analysis) -> bool:
+    before = analysis.get_text_before(item.span)[-START_CUE_WINDOW:]
+    return date_cues.SERIES_START_WORDS.search(before) is not None
 
 
 def _can_start_undated(
     recurrence: RecurrenceMention, sentence: Sentence, analysis: Analysis
 ) -> bool:
     """A routine that an item mentions in passing is not an event; one that it is about is."""
-    if len(analysis.dates) >= MIN_NEWSLETTER_DATE_COUNT or not (
-        sentence.has_time or sentence.is_labelled
-    ):
+    is_poster_line = not sentence.is_prose and not sentence.is_signature
+    details = analysis.list_below(sentence, DETAIL_RADIUS if is_poster_line else 0)
+    is_timed = sentence.is_labelled or any(item.has_time for item in [sentence, *details])
+    if len(analysis.dates) >= MIN_NEWSLETTER_DATE_COUNT or not is_timed:
         return False
     today = analysis.passage.reference_date
     has_dated_event = any(

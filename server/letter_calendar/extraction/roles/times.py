@@ -1,13 +1,14 @@
 """Decides what each time of a passage is for."""
 
 import re
-from dataclasses import dataclass
-from datetime import time
+from dataclasses import dataclass, replace
+from datetime import date, datetime, time, timedelta
 from enum import Enum, auto
 
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
-from letter_calendar.extraction.grammar.times import TimeMention
+from letter_calendar.extraction.grammar.time_mention import TimeMention
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
+from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.opening_hours import is_about_opening_hours
 from letter_calendar.extraction.types import TextSpan
@@ -16,7 +17,11 @@ from letter_calendar.extraction.vocabulary.labels import LabelKind
 
 # A verb further back than this describes something else in the sentence.
 CUE_WINDOW = 55
+# Refreshments begin at most this long, and this many sentences, from the main part of an event.
+MAX_PRELUDE_LENGTH = timedelta(minutes=90)
+MAX_PRELUDE_DISTANCE = 2
 
+PHRASE_BREAK = re.compile(rf"[,;(|{DATE_MASK}{TIME_MASK}]")
 # The " 8pm" after the "show" of "Doors 7pm show 8pm", which shows that the cue is not the 7pm's.
 NEXT_TIME = re.compile(rf"(?! for )[^,]{{0,12}}{TIME_MASK}")
 
@@ -64,8 +69,54 @@ class ClassifiedTime:
         return self.sentence.get_label_kind(self.span.start) in {LabelKind.TIME, LabelKind.DATE}
 
 
+def measure_gap(first: ClassifiedTime, second: ClassifiedTime) -> timedelta:
+    return datetime.combine(date.min, second.value) - datetime.combine(date.min, first.value)
+
+
 def classify_times(analysis: Analysis) -> list[ClassifiedTime]:
-    return [_classify_time(mention, analysis) for mention in analysis.times]
+    times = [_classify_time(mention, analysis) for mention in analysis.times]
+    return [
+        replace(item, role=TimeRole.ARRIVAL)
+        if _is_prelude(item, times[max(0, index - 1) : index + 2], analysis)
+        else item
+        for index, item in enumerate(times)
+    ]
+
+
+def _is_prelude(item: ClassifiedTime, neighbours: list[ClassifiedTime], analysis: Analysis) -> bool:
+    """Whether this is like the first time of "coffee from 7pm, talk at 7.30pm"."""
+    if not item.is_main or item.is_new_value or item.sentence.is_subject:
+        return False
+    followers = [other for other in neighbours if other.is_main and _leads_into(item, other)]
+    return (
+        bool(followers) and time_cues.PRELUDE_WORDS.search(_get_caption(item, analysis)) is not None
+    )
+
+
+def _leads_into(first: ClassifiedTime, second: ClassifiedTime) -> bool:
+    gap = measure_gap(first, second)
+    start, end = sorted([first.span.start, second.span.start])
+    is_near = abs(first.sentence.index - second.sentence.index) <= MAX_PRELUDE_DISTANCE
+    is_over = (first.mention.duration or timedelta()) <= gap
+    return (
+        timedelta() < gap <= MAX_PRELUDE_LENGTH
+        and is_near
+        and is_over
+        and not first.sentence.slice(start, end).has_date
+    )
+
+
+def _get_caption(item: ClassifiedTime, analysis: Analysis) -> str:
+    """Return the words that name what happens at this time, on whichever side they stand."""
+    if _has_captions_after(item.sentence):
+        return PHRASE_BREAK.split(analysis.get_text_after(item.span))[0]
+    return PHRASE_BREAK.split(analysis.get_text_before(item.span).rstrip(" \t,("))[-1]
+
+
+def _has_captions_after(sentence: Sentence) -> bool:
+    """Whether the sentence is set like "7pm doors 8pm show", and not like "doors 7pm show 8pm"."""
+    lead = sentence.text.partition(TIME_MASK)[0]
+    return not sentence.is_prose and not list_content_words(lead.rpartition(DATE_MASK)[2])
 
 
 def _classify_time(mention: TimeMention, analysis: Analysis) -> ClassifiedTime:
@@ -73,12 +124,12 @@ def _classify_time(mention: TimeMention, analysis: Analysis) -> ClassifiedTime:
     before = analysis.get_text_before(mention.span)
     if change_cues.OLD_VALUE_BEFORE.search(before):
         return ClassifiedTime(mention, sentence, TimeRole.SUPERSEDED)
-    role, cue = _read_cue_after(analysis.get_text_after(mention.span)) or _read_cue_before(before)
+    role, cue = _read_cue(before, analysis.get_text_after(mention.span), sentence)
     if change_cues.NEW_VALUE_BEFORE.search(before) and not change_cues.CONDITION_WORDS.search(
         before
     ):
         return ClassifiedTime(mention, sentence, role, cue, is_new_value=True)
-    if sentence.is_boilerplate or _is_opening_time(sentence, analysis):
+    if sentence.is_boilerplate or _is_opening_time(mention, before, analysis):
         return ClassifiedTime(mention, sentence, TimeRole.UNRELATED)
     if role is TimeRole.END and sentence.search(time_cues.ROUTINE_END_WORDS):
         role = TimeRole.UNRELATED
@@ -87,22 +138,32 @@ def _classify_time(mention: TimeMention, analysis: Analysis) -> ClassifiedTime:
     return ClassifiedTime(mention, sentence, role, cue)
 
 
-def _is_opening_time(sentence: Sentence, analysis: Analysis) -> bool:
-    is_dated = any(item.is_calendar_date for item in select_within(analysis.dates, sentence))
-    return not is_dated and is_about_opening_hours(sentence, analysis)
+def _is_opening_time(mention: TimeMention, before: str, analysis: Analysis) -> bool:
+    sentence = analysis.get_sentence(mention.span)
+    if any(item.is_calendar_date for item in select_within(analysis.dates, sentence)):
+        return False
+    is_facility = time_cues.FACILITY_WORDS.search(before.rpartition(TIME_MASK)[2])
+    is_contact = mention.duration and sentence.search(time_cues.CONTACT_WORDS)
+    is_undated_aside = (is_facility or is_contact) and not sentence.has_date
+    return bool(is_undated_aside) or is_about_opening_hours(sentence, analysis)
 
 
-def _read_cue_after(after: str) -> tuple[TimeRole, str] | None:
-    """Read the "KO" of "10:30 KO"."""
+def _read_cue(before: str, after: str, sentence: Sentence) -> tuple[TimeRole, str]:
+    has_captions_after = _has_captions_after(sentence)
+    # The "KO" of "10:30 KO"
     for pattern, role in ROLES_AFTER:
         match = pattern.match(after)
-        if match and after[0] in " \t" and not NEXT_TIME.match(after, match.end()):
+        if not match or after[0] not in " \t":
+            continue
+        if has_captions_after or not NEXT_TIME.match(after, match.end()):
             return role, match.group().strip(" \t|-(")
-    return None
+    _, previous_time, lead = before.rpartition(TIME_MASK)
+    if previous_time and has_captions_after and (caption := time_cues.ARRIVAL_AFTER.match(lead)):
+        lead = lead[caption.end() :] if lead.startswith(" ") and lead[1].isalpha() else lead
+    return _read_cue_before(lead[-CUE_WINDOW:])
 
 
-def _read_cue_before(before: str) -> tuple[TimeRole, str]:
-    lead = before.rsplit(TIME_MASK, 1)[-1][-CUE_WINDOW:]
+def _read_cue_before(lead: str) -> tuple[TimeRole, str]:
     cues = list(time_cues.TIME_CUE.finditer(lead))
     if not cues:
         return (TimeRole.UNRELATED if time_cues.LIMIT_BEFORE.search(lead) else TimeRole.PLAIN), ""

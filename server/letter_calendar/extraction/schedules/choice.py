@@ -7,9 +7,13 @@ from datetime import timedelta
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
+from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, measure_gap
 from letter_calendar.extraction.schedules.ends import add_end, find_stated_end
-from letter_calendar.extraction.schedules.schedule import Schedule, measure_gap
+from letter_calendar.extraction.schedules.running_orders import (
+    add_running_order,
+    find_running_order,
+)
+from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.schedules.starts import choose_start, is_attached, is_shortly_before
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS
@@ -17,6 +21,7 @@ from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS
 # Another time within this many sentences can compete with the one in the date's clause.
 MAX_RIVAL_DISTANCE = 3
 
+READER_ZONE = re.compile(r" (?:(?:your|my|our|their) time|for you)\b")
 # The " and " of "2pm and 6pm"
 TIME_LIST_LINK = re.compile(r",? ?(?:and|or|&|,|/) (?:again )?(?:at )?")
 
@@ -49,11 +54,23 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
         schedule = replace(schedule, end=find_stated_end(scope.anchor.end, times, scope.analysis))
     else:
         schedule = add_end(schedule, start, others, scope)
-    explained = {item.span for item in (schedule.end, *schedule.alternatives) if item}
+    entries = find_running_order(start, others) if scope.is_sole else []
+    if entries and _lacks_own_end(schedule, start, entries):
+        schedule = add_running_order(schedule, entries)
+    explained = {item.span for item in (schedule.end, *schedule.alternatives, *entries) if item}
     unexplained = [item for item in others if item.is_main and item.span not in explained]
     return replace(
         schedule, rivals=tuple(item for item in unexplained if _is_rival(item, start, scope))
     )
+
+
+def _lacks_own_end(
+    schedule: Schedule, start: ClassifiedTime, entries: list[ClassifiedTime]
+) -> bool:
+    """A range that ends where the second entry begins is only the first entry's."""
+    if length := start.mention.duration:
+        return length <= measure_gap(start, entries[1])
+    return schedule.end is None and schedule.duration is None
 
 
 def _collect_times(
@@ -71,6 +88,9 @@ def _collect_times(
     is_shared = len(in_sentence) == 1 and anchor.sentence.search(SHARED_DETAIL_WORDS)
     if anchor.date.superseded or (is_shared and not anchor.end):
         own = in_sentence
+    # "Drop off at 6pm, pick up on Saturday at 10am" has the start in the end's clause.
+    if anchor.end and not own:
+        own = anchor.end.times[:-1]
     nearby = list_times([item for item in scope.nearby if not item.is_signature])
     if all(item.role is TimeRole.UNRELATED for item in own + nearby):
         nearby = list_times([item for item in scope.shared if not item.is_subject])
@@ -110,7 +130,9 @@ def _measure_offset(first: TextSpan, second: TextSpan) -> int:
 def _is_in_other_zone(item: ClassifiedTime, start: ClassifiedTime) -> bool:
     """The "12pm ET" of "9am PT / 12pm ET" restates the start."""
     zone, start_zone = item.mention.zone, start.mention.zone
-    return zone is not None and start_zone is not None and zone.key != start_zone.key
+    if zone is None:
+        return item.sentence.slice(item.span.end).match(READER_ZONE) is not None
+    return start_zone is not None and zone.key != start_zone.key
 
 
 def _list_alternatives(

@@ -1,7 +1,6 @@
 """The times that have been chosen for one event."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
 
 from letter_calendar.extraction.grammar.durations import DurationMention
 from letter_calendar.extraction.roles.times import ClassifiedTime
@@ -21,7 +20,3 @@ class Schedule:
     is_start_remote: bool = False
     """True when nothing ties `start` to the date but the lack of any other time."""
     is_end_doubtful: bool = False
-
-
-def measure_gap(first: ClassifiedTime, second: ClassifiedTime) -> timedelta:
-    return datetime.combine(date.min, second.value) - datetime.combine(date.min, first.value)

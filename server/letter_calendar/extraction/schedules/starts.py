@@ -2,10 +2,10 @@
 
 from datetime import timedelta
 
+from letter_calendar.extraction.grammar.folding import TIME_MASK
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import list_content_words
-from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
-from letter_calendar.extraction.schedules.schedule import measure_gap
+from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, measure_gap
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.time_cues import EVENT_SUBJECT, SHARED_DETAIL_WORDS
 
@@ -40,7 +40,7 @@ def choose_start(
     attached = [item for item in nearby_main if is_attached(item, scope)]
     if scope.anchor.mention.last_date:
         # The doors or the keynote of a conference do not give its days a start time.
-        return next((item for item in attached if item.mention.duration or item.is_labelled), None)
+        return next((item for item in attached if _applies_to_each_day(item)), None)
     by_preference = [
         *(item for item in attached if item.is_labelled),
         *attached,
@@ -49,6 +49,11 @@ def choose_start(
         *(nearby_main if scope.is_sole else []),
     ]
     return next(iter(by_preference), None)
+
+
+def _applies_to_each_day(item: ClassifiedTime) -> bool:
+    is_bare = not item.sentence.list_content_words()
+    return bool(item.mention.duration) or item.is_labelled or is_bare
 
 
 def _is_closing_time(item: ClassifiedTime) -> bool:
@@ -66,14 +71,18 @@ def is_attached(item: ClassifiedTime, scope: Scope) -> bool:
         is_above = sentence.index < scope.anchor.sentence.index
         is_about_all = sentence.text.endswith(":") or sentence.search(SHARED_DETAIL_WORDS)
         return bool(is_about_all) or (is_bare and is_above)
+    # A poster's lines stand wherever they fit.
+    if scope.is_sole and scope.analysis.passage.is_document and not sentence.is_prose:
+        return True
     distance = scope.measure_distance(sentence)
-    if is_bare or (item.role is TimeRole.START and _has_event_as_subject(item, scope)):
+    if is_bare or (item.role is TimeRole.START and has_event_as_subject(item, scope)):
         return distance <= MAX_CUED_DISTANCE
     return distance <= (MAX_PROSE_DISTANCE if sentence.is_prose else MAX_LINE_DISTANCE)
 
 
-def _has_event_as_subject(item: ClassifiedTime, scope: Scope) -> bool:
+def has_event_as_subject(item: ClassifiedTime, scope: Scope) -> bool:
     """Tell "the show begins at 7pm" from "playground supervision begins at 8.25"."""
-    subject = scope.analysis.get_text_before(item.span).rsplit(item.cue, 1)[0]
+    lead = scope.analysis.get_text_before(item.span).rpartition(TIME_MASK)[2]
+    subject = lead.rsplit(item.cue, 1)[0]
     is_event = EVENT_SUBJECT.search(subject) or EVENT_NOUN.search(subject)
     return bool(is_event) or not list_content_words(subject)

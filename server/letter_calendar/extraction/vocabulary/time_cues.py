@@ -8,23 +8,26 @@ ARRIVAL_TERMS = r"""
     doors?, gates?, arrive, arrivals?, arriving, check[ -]?in, registration, register, sign[ -]?in
     meet(?! the), meeting at, gather\w*, assemble, warm[ -]?ups?, report\w*, be (?:there|here|at|in)
     drop(?:ped)?[ -]?off, lobby, boarding, refreshments, seated, call time, get (?:there|here)
-    set[ -]?up
+    set[ -]?up, sign[ -]?on, packet pick[ -]?up, muster, admission from, seating, weigh[ -]?in
 """
 START_TERMS = r"""
     start\w*, begin\w*, commenc\w+, kick(?:s|ing)?[ -]?off, ko, k\.o, depart\w*, leav(?:es?|ing)
-    show ?time, show, under ?way, curtain, sets? off, first (?:pitch|whistle|race|question), tee
+    show ?time, show, under ?way, curtain, first (?:pitch|whistle|race|question), tee
     tip[ -]?off, face[ -]?off, throw[ -]?in, appointment, performance, ceremony, on stage
-    push[ -]?back
+    push[ -]?back, set(?:s|ting)? (?:off|out), call(?:ed)? to order, convenes?, shotgun
 """
 END_TERMS = r"""
-    finish\w*, end(?:s|ing)?, until, till, til, return\w*, (?<!push )back, done
-    (?<=be )home, home(?= by)
-    collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back, over
-    wraps? up, check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away)(?= by)
+    finish\w*, (?<!west )(?<!east )(?<!far )end(?:s|ing|ed)?(?! of), return\w*, done, adjourn\w*
+    (?:until|till|til)(?= (?:about |around |approx\w*\.? |at least |roughly )?(?:\x01|\Z))
+    (?<!push )(?<!the )(?<!welcome )back, (?<=be )home, home(?= by), home ?time
+    collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back
+    over(?= by), (?<=be )over, (?<=all )over, wrap(?:s|ping|ped)?(?: things| it)? up, wind\w* up
+    check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away|out of (?:there|here))(?= by), hard stop
 """
 UNRELATED_TERMS = r"""
     clocks?, deadline, clos(?:es?|ing), last (?:entry|orders|admission), interval, nothing to eat
-    not eat, no food, fast\w*, served, parking, bell, cancel\w*, rsvp, announced
+    not eat, no food, fasting, fast from, served, parking(?! lot| area| garage), bell, cancel\w*
+    rsvp, announced
 """
 # The name of the group that matches is the name of a `TimeRole`.
 TIME_CUE = re.compile(
@@ -35,33 +38,68 @@ TIME_CUE = re.compile(
 )
 # Besides those of starts and arrivals, these reach past a date: "finishes on Friday at 6pm".
 DATE_SPANNING_CUE = compile_terms(r"finish\w*, ends?, deadline, clocks?")
-START_AFTER = compile_opening(r"start, ko, k\.o, kick[ -]?off, show, sharp, departure, tip[ -]?off")
+START_AFTER = compile_opening(r"""
+    (?:race |shotgun )?start, ko, k\.o, kick[ -]?off, show, sharp, prompt, departure, tip[ -]?off
+""")
 ARRIVAL_AFTER = compile_opening(r"arrival, doors, meet, registration, check[ -]?in, warm[ -]?up")
 END_AFTER = compile_opening(r"finish, end, close, pick[ -]?up, collection")
 LIMIT_BEFORE = compile_ending("by, before, after, no later than")
 # "Collect as normal at 3.15" gives the end of the school day and not of the event.
 ROUTINE_END_WORDS = compile_terms("as (?:usual|normal|always), (?:usual|normal) time, day before")
+# What keeps hours of its own beside an event: "the bar is open until 11pm".
+FACILITY_WORDS = compile_terms(r"""
+    (?:bar|caf[eé]|kitchen|shop|office|cr[eè]che|building|lines) (?:is|are|will|opens?)
+    (?:the )?car ?parks? (?:is|are|will|opens?|stays?), parking (?:is|will), on sale, box office
+    last (?:train|bus|tram|tube|ferry), (?:trains|buses|shuttles|trams) (?:run|leave|depart)
+    (?:breakfast|after[ -]school) club, supervision, (?:lines|bookings?|voting|entries) \w+
+""")
+# With a range of times and no date, these give the hours in which somebody answers.
+CONTACT_WORDS = compile_terms(r"""
+    (?:please|or|to) (?:call|phone|ring|telephone|contact), week ?days, working days, enquiries
+""")
+# What comes before the main part of an event, when a later time follows.
+PRELUDE_WORDS = compile_terms(r"""
+    teas?, coffee, refreshments?, snacks?, nibbles, canap[eé]s, biscuits, cookies, pastries, bagels
+    do(?:ugh)?nuts, pizzas?, sandwiches, food, networking, mingl\w+, sociali[sz]ing
+    social (?:hour|time), (?:cocktail|happy) hour, cocktails?, reception, (?:welcome|pre-\w+) drinks
+    appetizers, hors d'oeuvres, fizz, pre-?show, meet (?:and|&) greet, (?:cash )?bar opens
+""")
 DOORS_CUE = compile_terms("doors?, gates?, lobby")
 DEPARTURE_CUE = compile_terms(r"depart\w*, leav\w+")
 # What can start or leave at an event's start time, besides the event itself.
 EVENT_SUBJECT = compile_terms(r"""
     it, we, coach(?:es)?, bus(?:es)?, children, students, pupils, fun, action, things
 """)
+# The last entry of a running order, whose time is the event's end.
+CLOSING_ENTRY = compile_terms(r"""
+    close, closing, adjourn\w*, ends?, finish\w*, wrap[ -]?up, carriages, depart\w*, conclu\w+
+""")
 # A sentence with one of these gives a detail of every entry in a list.
 SHARED_DETAIL_WORDS = compile_terms("all, both, each, every")
 
-ROUGHLY = r"(?: about| around| approx\w*\.?| roughly)?"
-DURATION_BEFORE = compile_ending(rf"""
-    (?:lasts?|lasting|runs?|running|takes?|needs?|allow)(?: for)?{ROUGHLY}
-    (?:duration|length|run(?:ning)? ?time)(?: is| of)?:?{ROUGHLY}, keep it to, reserved
-    (?:scheduled|booked|blocked(?: out)?|set aside)(?: for)?, \x02+\W?(?: \(?for)?{ROUGHLY}
+# The words at the first date of a stay, a hire or a journey, and those at its last date.
+START_END_CUES = tuple(
+    (compile_terms(start_terms), compile_terms(end_terms))
+    for start_terms, end_terms in (
+        (r"arriv\w+, check[ -]?in", r"depart\w*, check[ -]?out, leav\w+"),
+        (r"depart\w*, leav\w+", r"arriv\w+, lands?"),
+        (r"pick[ -]?up, collect(?:ion)?", r"drop[ -]?off, return"),
+        (r"drop[ -]?off", r"pick[ -]?up, collect(?:ion)?"),
+        (r"entry, enter", r"exit"),
+        (r"start\w*, begin\w*", r"ends?, finish\w*"),
+        (r"off", r"back on, restored"),
+        (r"between", r"^\W*and"),
+        (r"^\W*from", r"^\W*to, ^\W*until"),
+    )
+)
+
+# These single out one meeting of a series.
+OCCURRENCE_WORDS = compile_terms(r"""
+    (?:our|the|your) next(?! \w+ (?:weeks|months|sessions)| term| block| course| series)
+    ^next (?!term|block|course), this (?:week|month)'s
 """)
-# A length of time that is not the event's: "within 48 hours", "15 minutes early".
-OTHER_DURATION_BEFORE = compile_ending(r"""
-    within, least, than, every, up to, in, after, last, next, delayed by, over, parking[^.]*
-""")
-OTHER_DURATION_AFTER = compile_opening(r"""
-    before\w*, early, earlier, prior, after, ahead, in advance, late, notice, from, away, interval
-    break, or more, of (?:your|the|free), walk, drive, each way, for (?:parking|check|security)
-    grace, 's?
+# These say that the recurrence is part of what is being announced.
+REPETITION_WORDS = compile_terms(r"""
+    repeats?, recurs?, recurring, recurrence, occurs, thereafter, then, onwards?, going forward
+    from now on, will (?:now )?(?:be|meet|run), standing, ongoing
 """)

@@ -1,0 +1,31 @@
+"""A time or a range of times, as the grammar has read it."""
+
+from dataclasses import dataclass
+from datetime import time, timedelta
+
+from letter_calendar.extraction.grammar.clocks import MINUTES_PER_HALF_DAY
+from letter_calendar.extraction.grammar.zones import ZoneMention
+from letter_calendar.extraction.types import TextSpan
+
+MINUTES_PER_DAY = 2 * MINUTES_PER_HALF_DAY
+
+
+@dataclass(frozen=True)
+class TimeMention:
+    span: TextSpan
+    start: time
+    duration: timedelta | None = None
+    """The length of a range."""
+    arrival: time | None = None
+    """The 7 of "7 for 7.30pm"."""
+    zone: ZoneMention | None = None
+    is_half_day_stated: bool = True
+    is_half_day_doubtful: bool = False
+
+
+def convert_to_time(minutes: int) -> time:
+    return time(*divmod(minutes % MINUTES_PER_DAY, 60))
+
+
+def convert_to_minutes(value: time) -> int:
+    return value.hour * 60 + value.minute

@@ -1,0 +1,84 @@
+"""Finds the stated length of an event."""
+
+import re
+from dataclasses import replace
+from datetime import timedelta
+
+from letter_calendar.extraction.grammar.durations import DurationMention, find_durations
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.names import read_name
+from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.schedules.schedule import Schedule
+from letter_calendar.extraction.vocabulary import length_cues
+
+# What the calendar gives an event that states no end.
+DEFAULT_LENGTH = timedelta(hours=1)
+MIN_LENGTH = timedelta(minutes=5)
+MAX_LENGTH = timedelta(hours=12)
+
+# What surrounds the length in "Haircut (45 min)" and "Haircut, 1h with Sam".
+FIELD_START = re.compile(r"(?:^|[(|,\t:-] ?)(?:~|about |approx\.? )?\Z")
+FIELD_END = re.compile(r"[ ).]*(?:[^a-z ]|\Z|with |approx|at )")
+# The "(~" of "a short talk (~20 min)"
+ASIDE_START = re.compile(r"\((?:~|about |approx\.? )?\Z")
+
+
+def add_length(schedule: Schedule, scope: Scope) -> Schedule:
+    """Take the first length that is evidently the event's. Any other leaves the end in doubt."""
+    analysis = scope.analysis
+    durations = [
+        duration
+        for excerpt in [scope.anchor.clause, *scope.nearby, *scope.shared]
+        for duration in find_durations(excerpt.source.masked, excerpt.span)
+        if _may_be_event_length(duration, analysis)
+    ]
+    cued = [item for item in durations if _is_cued(item, analysis)]
+    evident = cued or [item for item in durations if _is_attribute(item, analysis)]
+    chosen = next(iter(evident), None)
+    length = chosen.length if chosen else DEFAULT_LENGTH
+    is_doubtful = any(item.length != length for item in cued or durations)
+    return replace(schedule, duration=chosen, is_end_doubtful=is_doubtful)
+
+
+def _may_be_event_length(duration: DurationMention, analysis: Analysis) -> bool:
+    before, after = analysis.get_text_before(duration.span), analysis.get_text_after(duration.span)
+    if not MIN_LENGTH <= duration.length <= MAX_LENGTH:
+        return False
+    if length_cues.OTHER_LENGTH_AFTER.match(after):
+        return False
+    return _is_cued(duration, analysis) or not length_cues.OTHER_LENGTH_BEFORE.search(before)
+
+
+def _is_cued(duration: DurationMention, analysis: Analysis) -> bool:
+    """Whether words such as "lasts" or "long" say that this is how long something takes."""
+    before, after = analysis.get_text_before(duration.span), analysis.get_text_after(duration.span)
+    # "Allow 15 minutes to change" is the length of an errand.
+    if after.startswith(" to ") or _is_part_of_programme(duration, analysis):
+        return False
+    return bool(length_cues.LENGTH_BEFORE.search(before) or length_cues.LENGTH_AFTER.match(after))
+
+
+def _is_part_of_programme(duration: DurationMention, analysis: Analysis) -> bool:
+    sentence = analysis.get_sentence(duration.span)
+    is_listing = sentence.search(length_cues.PROGRAMME_WORDS) is not None
+    return is_listing and _qualifies_event_noun(duration, analysis)
+
+
+def _qualifies_event_noun(duration: DurationMention, analysis: Analysis) -> bool:
+    """Whether this is like the length in "a 45-minute video interview"."""
+    name_after = read_name(analysis.get_sentence(duration.span).slice(duration.span.end))
+    is_singular = not analysis.get_excerpt(duration.span).text.endswith("s")
+    return bool(is_singular and name_after and find_event_nouns(name_after))
+
+
+def _is_attribute(duration: DurationMention, analysis: Analysis) -> bool:
+    """Whether the length qualifies the event's name, or is a field or an aside beside it."""
+    if _qualifies_event_noun(duration, analysis):
+        return not _is_part_of_programme(duration, analysis)
+    before, after = analysis.get_text_before(duration.span), analysis.get_text_after(duration.span)
+    sentence = analysis.get_sentence(duration.span)
+    is_agenda_item = sentence.text.startswith(("-", "|"))
+    is_aside = sentence.has_date and ASIDE_START.search(before) and after.startswith(")")
+    is_field = not sentence.is_prose and FIELD_START.search(before) and FIELD_END.match(after)
+    return bool(is_aside or is_field) and not is_agenda_item

@@ -1,0 +1,41 @@
+"""Words that tell whether a length of time is an event's own."""
+
+from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
+
+ROUGHLY = (
+    r"(?:[ :(]{0,2}(?:about|around|approx\w*\.?|roughly|up to|no (?:more|longer) than|just|only"
+    r"|(?:just )?(?:under|over)|at (?:most|least)|a good|an?|the full|~)){0,2}"
+)
+LENGTH_BEFORE = compile_ending(rf"""
+    (?:lasts?|lasting|runs?|running|go|goes)(?: for)?{ROUGHLY}
+    (?:takes?|taking|needs?|allow)(?: you| us)?(?: for)?{ROUGHLY}
+    (?:duration|length|run(?:ning)? ?time|estimated?(?: time)?)(?: is| of| will be)?:?{ROUGHLY}
+    keep (?:it|this|things) (?:to|under){ROUGHLY}, (?:plan|count|figure) (?:on|for){ROUGHLY}
+    (?:scheduled|booked|blocked?(?: out| off)?|set aside|reserved?|listed|budget)(?: for)?{ROUGHLY}
+    (?:yours|(?:table|room|court|lane|hall|pitch)(?: back)?) for{ROUGHLY}
+    (?:be|are) (?:out|there|here|with us) for{ROUGHLY}
+    (?:it|this|that|session|appointment|visit|class|meeting|call|tour|show)(?:'s| is){ROUGHLY}
+    (?:to|will|'ll|should)(?: only)? be{ROUGHLY}, (?:i|we)(?:'ve got| have| have got){ROUGHLY}
+    \x02+\W?(?: \(?for)?{ROUGHLY}
+""")
+LENGTH_AFTER = compile_opening(r"""
+    long, in (?:total|length|duration), total, max(?:imum)?, tops, should (?:do|be)
+""")
+# A length of time that is not the event's: "within 48 hours", "15 minutes early".
+OTHER_LENGTH_BEFORE = compile_ending(r"""
+    within, least, than, every, up to, in, after, last, next, first, final, delayed by, over, extra
+    parking[^.]*, includ\w+(?: an?)?, (?:hold|held|keep|wait|valid|free)(?: \w+){0,3} for(?: up to)?
+    (?:not|\w+n't|avoid|nothing|no|fast\w*|blurr\w+|numb)(?: [\w']+){0,5} for(?: \w+){0,2}
+""")
+OTHER_LENGTH_AFTER = compile_opening(r"""
+    before\w*, early, earlier, prior, after\w*, ahead, in advance, late, later, notice, from, away
+    interval, intermission, break, or more, of (?:your|the|free|cpd|credit), each way, grace, 's?
+    walk(?= from| to| away), drive, ride, by (?:car|bus|train|foot)
+    (?:a|per|each) (?:day|night|week)
+    for (?:parking|check|security|traffic), q ?& ?a, (?:of|for) questions, cpd, cancellation
+    to (?:park|walk|get|drive|find|reach|check|clear|fill|complete (?:the|a|our) (?:form|survey))
+""")
+# In such a sentence, "a 20-minute talk" is one part of the event.
+PROGRAMME_WORDS = compile_terms(
+    r"followed by, and then, there(?: will be|'ll be| is|'s), includ\w+"
+)
