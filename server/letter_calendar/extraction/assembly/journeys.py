@@ -1,46 +1,44 @@
 """Reads an itinerary's leg as "Flight to Tampa", from its departure to its arrival."""
 
 import re
-from collections.abc import Iterator
-from dataclasses import dataclass, replace
+from dataclasses import replace
+from itertools import takewhile
 
+from letter_calendar.extraction.assembly import routes
+from letter_calendar.extraction.assembly.airports import find_airport, find_route_zones
 from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.assembly.routes import Route, Stop
+from letter_calendar.extraction.grammar.zones import ZoneMention
+from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
-from letter_calendar.extraction.layout.excerpts import Excerpt
-from letter_calendar.extraction.layout.names import read_name, restore_case, split_parts
+from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.locations.candidates import create_location
+from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.titles.candidates import LABELLED_SCORE, Title
 from letter_calendar.extraction.vocabulary import travel
-from letter_calendar.extraction.vocabulary.labels import LabelKind
 
-# The stops of one leg are within this many sentences of its date.
-LEG_RADIUS = 8
-MAX_STOP_LENGTH = 80
-AIRPORT_CODE_LENGTH = 3
+# The times of a leg are within this many sentences below its date, and its route this many above.
+MAX_LEG_LENGTH = 10
+MAX_ROUTE_DISTANCE = 5
+# A word of the sender's name counts as much as this many words of the text.
+SENDER_WEIGHT = 3
 
-# The " to " of "London Euston to Manchester Piccadilly"
-ROUTE_LINK = re.compile(r"(?: \([a-z]{3}\))?(?: to | ?(?:→|->|>|✈\ufe0f?|➔|➜) ?)")
-# The " (ALB)" of "Albany (ALB)"
-AIRPORT_CODE = re.compile(r" \([a-z]{3}\)")
-# The " (Swartz Bay)" of "Victoria (Swartz Bay)"
-STOP_DETAIL = re.compile(r" \([a-z ]{3,30}\)")
-STOP_LEAD = re.compile(r"(?:(?:from|at|in|into) )?")
-# The capitalized words that end a text: "London Euston"
-TRAILING_NAME = re.compile(r"\b(?:[A-Z][A-Za-z'’.-]{0,20} ){0,3}[A-Z][\w'’.-]{1,20}\Z")
-
-
-@dataclass(frozen=True)
-class Route:
-    origin: Excerpt
-    destination: Excerpt
+# "(DUB) - Edinburgh (EDI)"
+CODED_ROUTE = re.compile(r"\([a-z]{3}\)(?: to | ?[-→>] ?)[a-z ]{3,30}\([a-z]{3}\)")
 
 
 def find_travel_mode(analysis: Analysis) -> str | None:
-    text = f"{(analysis.passage.sender or '').lower()} {analysis.whole.text}"
-    return next((mode for mode, pattern in travel.MODE_WORDS.items() if pattern.search(text)), None)
+    """Return the mode that the sender and the text name most often."""
+    sender, text = (analysis.passage.sender or "").lower(), analysis.whole.text
+    counts = {
+        mode: SENDER_WEIGHT * len(pattern.findall(sender)) + len(pattern.findall(text))
+        for mode, pattern in travel.MODE_WORDS.items()
+    }
+    if not any(counts.values()):
+        return travel.FLIGHT if CODED_ROUTE.search(text) else None
+    return max(counts, key=counts.__getitem__)
 
 
 def apply_journey(draft: Draft, mode: str, times: list[ClassifiedTime]) -> Draft:
@@ -53,42 +51,70 @@ def apply_journey(draft: Draft, mode: str, times: list[ClassifiedTime]) -> Draft
         and not travel.JOURNEY_NOUN.search(title.text.lower())
     ):
         return draft
-    leg = sorted(scope.list_close(LEG_RADIUS), key=lambda item: item.index)
-    route = (
-        _read_labelled_route(leg)
-        or _read_linked_route([scope.anchor.sentence, *scope.nearby])
-        or _read_stops(leg)
+    leg = _list_leg(scope)
+    schedule = _read_schedule(
+        draft.schedule, [item for line in leg for item in select_within(times, line)]
     )
+    route = _read_route(scope, leg, schedule)
     is_flight = mode == travel.FLIGHT
     if route is None:
         return replace(draft, is_flight=is_flight and title.text.lower().startswith("flight"))
-    detail = route.origin.match_after(STOP_DETAIL)
-    origin = route.origin.slice(end=detail.end() if detail else None)
-    text = f"{mode} to {_format_stop(route.destination)}"
-    leg_times = [item for sentence in leg for item in select_within(times, sentence)]
+    zone_keys = find_route_zones(route) if is_flight else None
+    text = f"{mode} to {_format_name(route.destination, is_flight)}"
     return replace(
         draft,
-        title=Title(text, route.destination, LABELLED_SCORE, has_event_noun=True),
-        location=replace(create_location(origin, LABELLED_SCORE), text=_format_stop(origin)),
-        schedule=_add_arrival(draft.schedule, leg_times),
+        title=Title(text, route.destination.name, LABELLED_SCORE, has_event_noun=True),
+        location=Location(
+            _format_origin(route.origin, is_flight), route.origin.name.span, LABELLED_SCORE
+        ),
+        schedule=_add_zones(schedule, *zone_keys) if zone_keys else schedule,
         is_flight=is_flight,
     )
 
 
-def _format_stop(stop: Excerpt) -> str:
-    name = stop.original
-    return name if len(name) == AIRPORT_CODE_LENGTH else restore_case(name)
+def _list_leg(scope: Scope) -> list[Sentence]:
+    """Return the date's sentence and those below it, up to the date of another leg."""
+    anchor = scope.anchor
+    own = [item.sentence for item in (anchor.end, *anchor.repeats) if item]
+    below = scope.analysis.list_below(anchor.sentence, MAX_LEG_LENGTH)
+    return [anchor.sentence, *takewhile(lambda item: not item.has_date or item in own, below)]
 
 
-def _add_arrival(schedule: Schedule, leg_times: list[ClassifiedTime]) -> Schedule:
-    """The time that follows the departure is the arrival."""
-    start = schedule.start
-    if start is None or start.mention.duration or schedule.end:
+def _read_route(scope: Scope, leg: list[Sentence], schedule: Schedule) -> Route | None:
+    """Try the surest layout first. A route's line stands above the date more often than below."""
+    lines_above = scope.analysis.list_above(leg[0], MAX_ROUTE_DISTANCE)
+    above = list(takewhile(lambda item: not item.has_date, lines_above))
+    route = routes.read_labelled_route([*leg, *above]) or routes.read_linked_route(leg[:1])
+    if not route and schedule.start and schedule.end:
+        route = routes.read_timed_route(schedule.start, schedule.end, scope.analysis)
+    # Above a date, the first route can be that of the previous leg or of the whole trip.
+    candidates = [*above[:1], *leg[1:2], *above[1:], *leg[2:]]
+    lines = [item for item in candidates if not item.is_subject]
+    return (
+        route
+        or routes.read_linked_route(lines)
+        or routes.read_coded_route(leg)
+        or routes.read_linked_route(scope.nearby)
+    )
+
+
+def _read_schedule(schedule: Schedule, leg_times: list[ClassifiedTime]) -> Schedule:
+    """The first time of a leg is its departure, and the next one is its arrival."""
+    departures = (item for item in leg_times if item.is_main and not item.sentence.is_prose)
+    start = schedule.start or next(departures, None)
+    if start is None or start.mention.duration:
         return schedule
     later = (item for item in leg_times if item.span.start > start.span.start)
-    arrival = next(filter(_may_be_arrival, later), None)
-    rivals = tuple(item for item in schedule.rivals if item is not arrival)
-    return replace(schedule, end=arrival, rivals=rivals, alternatives=())
+    arrival = schedule.end or next(filter(_may_be_arrival, later), None)
+    return replace(
+        schedule,
+        start=start,
+        end=arrival,
+        rivals=tuple(item for item in schedule.rivals if item is not arrival),
+        alternatives=(),
+        is_start_remote=schedule.is_start_remote and arrival is None,
+        is_end_doubtful=schedule.is_end_doubtful and arrival is None,
+    )
 
 
 def _may_be_arrival(item: ClassifiedTime) -> bool:
@@ -97,59 +123,29 @@ def _may_be_arrival(item: ClassifiedTime) -> bool:
     return is_cued or (is_stop_line and item.role is TimeRole.PLAIN and not item.mention.duration)
 
 
-def _read_labelled_route(leg: list[Sentence]) -> Route | None:
-    def read_stop(kind: LabelKind) -> Excerpt | None:
-        values = (cell.value for sentence in leg for cell in sentence.cells if cell.kind is kind)
-        return next((part for value in values for part in split_parts(value)), None)
+def _add_zones(schedule: Schedule, origin_key: str, destination_key: str) -> Schedule:
+    def add_zone(item: ClassifiedTime | None, key: str) -> ClassifiedTime | None:
+        if item is None or item.mention.zone:
+            return item
+        zone = ZoneMention(key, key, item.span.end)
+        return replace(item, mention=replace(item.mention, zone=zone))
 
-    origin, destination = read_stop(LabelKind.ORIGIN), read_stop(LabelKind.DESTINATION)
-    return Route(origin, destination) if origin and destination else None
-
-
-def _read_linked_route(sentences: list[Sentence]) -> Route | None:
-    for sentence in sentences:
-        for link in sentence.find_all(ROUTE_LINK):
-            origin = _read_last_name(sentence.slice(end=link.start()))
-            destination = read_name(sentence.slice(link.end()))
-            if (
-                origin
-                and destination
-                and (destination.is_proper if sentence.is_prose else destination.is_capitalized)
-            ):
-                return Route(origin, destination)
-    return None
+    start, end = add_zone(schedule.start, origin_key), add_zone(schedule.end, destination_key)
+    return replace(schedule, start=start, end=end)
 
 
-def _read_last_name(text: Excerpt) -> Excerpt | None:
-    match = TRAILING_NAME.search(
-        text.source.original, max(text.start, text.end - MAX_STOP_LENGTH), text.end
-    )
-    parts = list(split_parts(text.slice_match(match))) if match else []
-    name = read_name(parts[-1]) if parts else None
-    return name if name and not name.search(travel.NON_STOP_WORDS) else None
+def _format_name(stop: Stop, is_flight: bool) -> str:
+    """An airport that is given only by its code is named after its city."""
+    if stop.name.text.upper() != stop.code:
+        return restore_case(stop.name.original)
+    airport = find_airport(stop) if is_flight else None
+    return airport["city"] if airport and airport["city"] else stop.name.original
 
 
-def _read_stops(leg: list[Sentence]) -> Route | None:
-    """Read stops that have a line each: "Departs 09:06 Leeds", or "Albany (ALB) 7:05 AM"."""
-    origin = next(_find_stops(travel.DEPARTURE_WORD, leg), None)
-    destination = next(_find_stops(travel.ARRIVAL_WORD, leg), None)
-    if origin and destination:
-        return Route(origin, destination)
-    names = [
-        _read_last_name(sentence.slice(end=code.start()))
-        for sentence in leg
-        for code in sentence.find_all(AIRPORT_CODE)
-    ]
-    airports = list(filter(None, names))
-    return Route(airports[0], airports[1]) if len(airports) > 1 else None
-
-
-def _find_stops(cue: re.Pattern[str], leg: list[Sentence]) -> Iterator[Excerpt]:
-    for sentence in leg:
-        texts = [cell.value for cell in sentence.cells if cue.match(cell.label)]
-        texts += [sentence.slice(match.end()) for match in sentence.find_all(cue)]
-        for part in (part for text in texts for part in split_parts(text)):
-            lead = part.match(STOP_LEAD)
-            name = read_name(part.slice(lead.end() if lead else None))
-            if name and name.is_capitalized and not name.match(travel.ARRIVAL_WORD):
-                yield name
+def _format_origin(stop: Stop, is_flight: bool) -> str:
+    name = _format_name(stop, is_flight)
+    if stop.code:
+        return name if name.upper() == stop.code else f"{name} ({stop.code})"
+    if detail := stop.detail:
+        return f"{name} ({restore_case(stop.name.slice(*detail.span('detail')).original)})"
+    return name

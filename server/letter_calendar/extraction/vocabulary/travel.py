@@ -1,22 +1,40 @@
 """Words of tickets and itineraries."""
 
+import re
+
 from letter_calendar.extraction.patterns import compile_terms
 
 FLIGHT = "Flight"
 # Each key starts a title: "Train to York".
 MODE_WORDS = {
-    FLIGHT: compile_terms(r"flights?, airlines?, airways, boarding pass"),
-    "Train": compile_terms(r"""
-        your trains?, train (?:tickets?|to|\d+), rail, railways?, railcard, coach \w\W* seat
-        trainline, amtrak, eurostar
+    FLIGHT: compile_terms(r"""
+        (?<!missed )(?<!connecting )flights?, airlines?, airways, boarding pass, air$, aer, nonstop
+        cabin bag, carry-on, bag drop, easyjet, ryanair, jetblue, jet2, qantas, jetstar, westjet
     """),
-    "Ferry": compile_terms(r"ferry, ferries, sailing, crossing"),
-    "Coach": compile_terms(r"(?:coach|bus) (?:tickets?|booking|journey)"),
+    "Train": compile_terms(r"""
+        your trains?, train (?:tickets?|to|\d+), \w*rail, railways?, railcard, coach \w\W* seats?
+        trainline, amtrak, eurostar, sleeper, tgv, sncf
+        (?:advance|anytime|off-peak) (?:single|return)
+    """),
+    "Ferry": compile_terms(r"ferry, ferries, sailings?, crossing, foot passengers?"),
+    "Coach": compile_terms(r"""
+        (?:coach|bus) (?:tickets?|booking|journey), coaches$, megabus, flixbus, greyhound
+        national express
+    """),
 }
 JOURNEY_NOUN = compile_terms(
     "flights?, train, ferry, sailing, crossing, coach, trip, journey, booking"
 )
 DEPARTURE_WORD = compile_terms("depart(?:s|ing|ure)?, leaves?, dep")
-ARRIVAL_WORD = compile_terms("arriv(?:es?|ing|al), arr")
-# Before " to ", these are not an origin: "Welcome to Leeds", "Add to Calendar".
-NON_STOP_WORDS = compile_terms("flights?, train, trip, welcome, tickets?, journey, add, go, back")
+# The words that label a stop, and are no part of its name.
+STOP_LABEL = re.compile(
+    r"(?:(?:depart\w*|arriv\w*|leav\w*|dep|arr|outward|outbound|inbound|return|from|to|at|into?"
+    r"|time)\b[ :]*){0,3}"
+)
+# No stop has one of these in its name: "Welcome to Leeds", "Add to Calendar", "Seat 12A".
+NON_STOP_WORDS = compile_terms(r"""
+    flights?, train, trip, welcome, tickets?, journey, add, go, back, seats?, fare, class, economy
+    adults?, booking, reservations?, reference, nonstop, direct, boarding, check[ -]?in, date, total
+    ^terminal \w+, ^gate \w+, ^platform \w+, ^coach \w, itinerary, local, [a-z]{2} ?\d{2,4}
+    previous, ^new$, duration, travel, passengers?, sailing
+""")
