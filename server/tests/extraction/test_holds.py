@@ -24,8 +24,8 @@ def test_clear_event_is_filed():
         (f"{QUIZ} 5 February at 2am.", "night_time"),
         (f"{QUIZ} 5 June at 7pm GMT.", "unknown_zone"),
         ("The call is on 5 February at 3pm my time.", "unknown_zone"),
-        ("The webinar is on 5 February at 7:00 PM Auckland.", "unknown_zone"),
-        ("The webinar is on 5 February at 7pm (Hong Kong).", "unknown_zone"),
+        ("The lecture is on 5 February at 7:00 PM Auckland.", "unknown_zone"),
+        ("The lecture is on 5 February at 7pm (Hong Kong).", "unknown_zone"),
         ("The first meeting of the book club is on 5 February at 7pm.", "uncertain_series"),
         ("Choir is every Tuesday at 7pm in the Town Hall.", "open_ended_series"),
         (

@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction.assembly.confidence import compute_confidence, list_hold_reasons
 from letter_calendar.extraction.assembly.drafts import Draft
-from letter_calendar.extraction.assembly.zone_checks import check_zone
+from letter_calendar.extraction.assembly.zones import check_zone, find_online_zone
 from letter_calendar.extraction.hold_reasons import hold_event
 from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.schedules.schedule import Schedule
@@ -23,7 +23,7 @@ ONE_DAY = timedelta(days=1)
 
 def assemble_event(draft: Draft, account_zone: ZoneInfo) -> ExtractedEvent:
     schedule, series = draft.schedule, draft.series
-    zone = _get_zone(schedule.start, account_zone)
+    zone = _get_zone(schedule.start, find_online_zone(draft) or account_zone)
     start = _combine(draft.scope.anchor.mention.first_date, schedule.start, zone)
     event = ExtractedEvent(
         title=draft.title.text,
@@ -54,6 +54,8 @@ def _compute_end(draft: Draft, start: date | datetime, zone: ZoneInfo) -> date |
     last_date = anchor.end.mention.first_date if anchor.end else anchor.mention.last_date
     if not isinstance(start, datetime) or schedule.start is None:
         return last_date + ONE_DAY if last_date else None
+    # The range of dates of a series is that of all its occurrences.
+    last_date = None if draft.series and not anchor.end else last_date
     if schedule.end:
         end_zone = _get_zone(schedule.end, zone)
         end = datetime.combine(last_date or start.date(), schedule.end.value, end_zone)

@@ -33,7 +33,8 @@ def find_travel_mode(analysis: Analysis) -> str | None:
     """Return the mode that the sender and the text name most often."""
     sender, text = (analysis.passage.sender or "").lower(), analysis.whole.text
     counts = {
-        mode: SENDER_WEIGHT * len(pattern.findall(sender)) + len(pattern.findall(text))
+        mode: SENDER_WEIGHT * len(travel.CARRIER_WORDS[mode].findall(sender))
+        + len(pattern.findall(text))
         for mode, pattern in travel.MODE_WORDS.items()
     }
     if not any(counts.values()):

@@ -114,6 +114,7 @@ def _find_word_clocks(text: str) -> Iterator[Clock]:
             minute = parse_number(match["minute"]) if match["minute"] else 0
             minutes = parse_number(match["hour"]) * 60 + minute
         is_marked = any(match[name] for name in ("meridiem", "oclock", "day_part", "direction"))
+        is_marked = is_marked or (offset_words == "half" and match["offset_hour"].isalpha())
         unmarked_form = ClockForm.DOTTED if offset_words or match["minute"] else ClockForm.BARE
         yield _create_clock(match, ClockForm.EXPLICIT if is_marked else unmarked_form, minutes)
 

@@ -59,7 +59,8 @@ DAY_MONTH = re.compile(
 # Thursday, January 28th, 2027
 MONTH_DAY = re.compile(
     rf"{WEEKDAY_PREFIX}?\b(?P<month>{MONTH})"
-    rf"(?:[. /-]{{0,3}}|, (?={ORDINAL_DIGITS})| (?P<inner_weekday>{WEEKDAY}) (?=\d))(?:the )?{DAY}"
+    rf"(?:[. /-]{{0,3}}|[,:] (?={ORDINAL_DIGITS})| (?P<inner_weekday>{WEEKDAY}) (?=\d))"
+    rf"(?:the )?{DAY}"
     rf"(?!\w|/\d|,\d{{3}}\b){NOT_CLOCK}{YEAR_SUFFIX}?{WEEKDAY_SUFFIX}?"
 )
 # 2027-Feb-03

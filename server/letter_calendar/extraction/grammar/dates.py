@@ -49,7 +49,7 @@ FEAST_NAME_BEFORE = compile_ending("""
 """)
 
 
-def find_date_expressions(text: str, locale: str) -> list[DateExpression]:
+def find_date_expressions(text: str, locale: str = "en") -> list[DateExpression]:
     """Return the dates of folded `text` in order. Of two that overlap, the more specific wins."""
     candidates = [
         *map(read_components, date_patterns.YEAR_MONTH_DAY.finditer(text)),

@@ -16,6 +16,10 @@ from letter_calendar.extraction.patterns import compile_terms
 EARLIEST_MORNING_MINUTE = 5 * 60
 # With no word about the time of day, a time before this is in the afternoon or the evening.
 USUAL_MORNING_MINUTE = 8 * 60
+# An appointment without am or pm that is before this is in the evening.
+EARLIEST_DAYTIME_MINUTE = 7 * 60 + 30
+# From this time on, a party or a concert can be a school's, in the morning.
+EARLIEST_SCHOOL_MINUTE = 8 * 60 + 40
 # These times are common in both the morning and the evening.
 AMBIGUOUS_MINUTES = range(6 * 60 + 30, 9 * 60)
 # How many characters before and after a time can say which half of the day it is in.
@@ -26,7 +30,7 @@ MAX_NEIGHBOUR_OFFSET = 120
 GAPS_FROM_PREVIOUS = range(-2 * 60, 10 * 60)
 GAPS_FROM_NEXT = range(-3 * 60, 1)
 
-SENTENCE_BREAK = re.compile(r"[.!?]\s|\n\n")
+SENTENCE_BREAK = re.compile(r"[.!?]\s|\n")
 MORNING_WORDS = compile_terms("""
     (?<!good )mornings?, breakfast, brunch, sunrise, dawn, before (?:school|work), early start
 """)
@@ -42,7 +46,7 @@ LEISURE_WORDS = compile_terms(r"""
     ballet, dance, ceilidh, gala, banquet, barbecue, bbq, potluck, social, meet-?up, rehearsals?
     performances?, curtain, doors, agm, pta, pto, committee, society, lecture, talks?, awards
     carols?, vigil, scouts, cubs, brownies, guides, youth (?:club|group), board games?, bowling
-    user'?s? group, sleepover, tacos, bouldering
+    user'?s? group, sleepover
 """)
 # Nobody holds these after eight in the evening.
 DAYTIME_WORDS = compile_terms(r"""
@@ -73,7 +77,9 @@ def infer_half_day(clock: Clock, text: str) -> HalfDayReading:
         f"{before} {after}",
         text[:WINDOW_BEFORE].partition("\n")[0],
     )
-    readings = (_read_context(morning, context) for context in contexts)
+    # So few events start late at night that only the time's own sentence can say so.
+    context_count = 1 if morning >= AMBIGUOUS_MINUTES.stop else len(contexts)
+    readings = (_read_context(morning, context) for context in contexts[:context_count])
     usual = afternoon if morning < USUAL_MORNING_MINUTE else morning
     return next(filter(None, readings), HalfDayReading(usual, morning in AMBIGUOUS_MINUTES))
 
@@ -117,11 +123,12 @@ def _read_context(morning: int, context: str) -> HalfDayReading | None:
         return None
     is_leisure, is_daytime = LEISURE_WORDS.search(context), DAYTIME_WORDS.search(context)
     if morning < USUAL_MORNING_MINUTE:
-        return HalfDayReading(afternoon) if is_leisure and not is_daytime else None
+        if is_daytime and morning >= EARLIEST_DAYTIME_MINUTE:
+            return HalfDayReading(afternoon if is_leisure else morning, is_doubtful=True)
+        return HalfDayReading(afternoon) if is_leisure else None
     if is_daytime:
         return HalfDayReading(morning, is_doubtful=bool(is_leisure))
-    # A school holds its party or its concert at 8.45 in the morning.
-    is_school_hour = morning > USUAL_MORNING_MINUTE + 30
+    is_school_hour = morning >= EARLIEST_SCHOOL_MINUTE
     if is_leisure:
         return HalfDayReading(morning if is_school_hour else afternoon, is_school_hour)
     return None

@@ -11,6 +11,8 @@ from letter_calendar.extraction.vocabulary.time_cues import ARRIVAL_TERMS, END_T
 
 # The length of the longest word that introduces a time.
 LEAD_WINDOW = 20
+# On the 12-hour clock, when a daytime event opens and closes.
+OPENING_MINUTES, CLOSING_MINUTES = range(8 * 60, 12 * 60), range(2 * 60, 7 * 60)
 # A four-digit time before this starts with a zero, unlike a year or a quantity.
 LEADING_ZERO_MINUTES = 10 * 60
 
@@ -23,7 +25,7 @@ HOUR_LEAD = compile_ending(rf"""
     at, @, around, (?:at|from|until|till|til|by) about, until, till, til, say, time(?=:), make it
     (?:come|over|round|there) for, (?:finish\w*|done|out|away|up|back|home|over) by
     (?:{DATE_MASK}|time|doors|open|welcome|drinks|over|round),? from, doors(?: open)?
-    kick[ -]?off, ko
+    kick[ -]?off, ko, (?<=[,|/] )(?:show|music|starts?)
 """)
 DATE_BEFORE = re.compile(rf"(?:{DATE_MASK}|days?|{DAY_PART})(?:'?s)?[ \t\n,|:()-]{{0,4}}\Z")
 TIME_AFTER = re.compile(rf" (?:(?:on )?{DATE_MASK}|(?:ko|kick[ -]?off|start|sharp)\b)")
@@ -62,6 +64,8 @@ def is_time_range(first: Clock, second: Clock, text: str) -> bool:
         return False
     if second.form is ClockForm.EXPLICIT or min(first.form, second.form) is ClockForm.DOTTED:
         return True
+    if _is_daytime_line(first, second, text):
+        return True
     if text.startswith("0", first.span.start) and first.minutes < second.minutes:
         return True
     is_complete = second.form is not ClockForm.BARE or HOUR_CONTINUATION.match(
@@ -70,6 +74,14 @@ def is_time_range(first: Clock, second: Clock, text: str) -> bool:
     return bool(is_complete) and (
         first.form is not ClockForm.BARE or _has_time_context(first, second, text)
     )
+
+
+def _is_daytime_line(first: Clock, second: Clock, text: str) -> bool:
+    """Whether the range is a line like "10-4", which descends unlike ages or seats."""
+    is_own_line = text.endswith("\n", 0, first.span.start) and (
+        text[second.span.end : second.span.end + 1] in {"", "\n"}
+    )
+    return is_own_line and first.minutes in OPENING_MINUTES and second.minutes in CLOSING_MINUTES
 
 
 def _can_be_hour(clock: Clock) -> bool:

@@ -38,7 +38,8 @@ LATEST_NIGHT_END_MINUTE = 2 * 60 + 30
 DAY_PARTS = ("night", "evening", "morning")
 
 RANGE_LINK = re.compile(
-    rf" {{0,2}}\n?(?:-{{1,2}}>?|>>|[~→]|{RANGE_WORD})\n? {{0,2}}(?:approx\.? |about |around )?"
+    rf"(?: start)? {{0,2}}\n?(?:-{{1,2}}>?|>>|[~→]|{RANGE_WORD})\n? {{0,2}}"
+    r"(?:approx\.? |about |around )?"
 )
 # What is left of the dash of "2pm - 5pm" after OCR or a wrong charset.
 GARBLED_LINK = re.compile(r" ?[=?\ufffd\x96\x97]{1,3} ?| {1,3}|\t")

@@ -49,7 +49,7 @@ ORDINAL = rf"(?:(?:twenty[ -]|thirty[ -])?{join_terms(ORDINAL_WORDS)}|twentieth|
 # The "second" of "the second Tuesday"
 POSITION = r"(?:first|second|third|fourth|last|1st|2nd|3rd|4th)"
 # p.m.
-MERIDIEM = r"(?:[ap] \. m\b(?: \.)?|[ap]\. ?m\b\.?|[ap] ?m\b)"
+MERIDIEM = r"(?:[ap] \. m\b(?: \.)?|[ap]\. ?m\b\.?|[ap] ?m\b|[ap]m(?=to ?\d|till?\b))"
 DAY_PART = join_terms("morning, afternoon, arvo, evening, night, lunchtime")
 RANGE_WORD = join_terms("to, until, till, 'til, til, through to, through, thru")
 MOVE_VERB = join_terms(r"""

@@ -1,5 +1,6 @@
 """Attaches a separately stated end, such as "Check-out: 18 April", to the date that it ends."""
 
+import re
 from dataclasses import replace
 
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
@@ -23,12 +24,17 @@ MAX_LABEL_DISTANCE = 2
 # More words than "Event end date" before a date describe an event of its own.
 MAX_LEAD_WORD_COUNT = 3
 
+DAY_LIST_LINK = re.compile(r",? (?:and|&|\+) |, | ?[&/] ?")
+
 
 def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
     remaining: list[Anchor] = []
     for anchor in anchors:
         start = remaining[-1] if remaining else None
-        if start and _can_end(start, anchor) and _is_cued_as_end(start, anchor, analysis):
+        if start and (
+            _is_next_day(start, anchor, analysis)
+            or (_can_end(start, anchor) and _is_cued_as_end(start, anchor, analysis))
+        ):
             remaining[-1] = replace(
                 start, end=anchor, date=replace(start.date, role=DateRole.EVENT)
             )
@@ -39,6 +45,21 @@ def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
 
 def _count_days(start: Anchor, end: Anchor) -> int:
     return (end.mention.first_date - start.mention.first_date).days
+
+
+def _is_next_day(start: Anchor, anchor: Anchor, analysis: Analysis) -> bool:
+    """Whether this is the 7th of "6 and 7 November", which is one event if it has no time."""
+    last = start.end or start
+    link = analysis.whole.slice(last.mention.span.end, anchor.mention.span.start)
+    if _count_days(last, anchor) != 1 or not DAY_LIST_LINK.fullmatch(link.text):
+        return False
+    around = [
+        *analysis.list_above(anchor.sentence, MAX_SENTENCE_DISTANCE),
+        anchor.sentence,
+        *analysis.list_below(anchor.sentence, MAX_SENTENCE_DISTANCE),
+    ]
+    is_event = start.date.role is DateRole.EVENT and start.mention.is_calendar_date
+    return is_event and not any(item.has_time for item in around)
 
 
 def _can_end(start: Anchor, end: Anchor) -> bool:

@@ -76,21 +76,21 @@ def measure_gap(first: ClassifiedTime, second: ClassifiedTime) -> timedelta:
 def classify_times(analysis: Analysis) -> list[ClassifiedTime]:
     times = [_classify_time(mention, analysis) for mention in analysis.times]
     return [
-        replace(item, role=TimeRole.ARRIVAL)
-        if _is_prelude(item, times[max(0, index - 1) : index + 2], analysis)
-        else item
+        _mark_prelude(item, times[max(0, index - 1) : index + 2], analysis)
         for index, item in enumerate(times)
     ]
 
 
-def _is_prelude(item: ClassifiedTime, neighbours: list[ClassifiedTime], analysis: Analysis) -> bool:
-    """Whether this is like the first time of "coffee from 7pm, talk at 7.30pm"."""
+def _mark_prelude(
+    item: ClassifiedTime, neighbours: list[ClassifiedTime], analysis: Analysis
+) -> ClassifiedTime:
+    """Make an arrival of the first time of "coffee from 7pm, talk at 7.30pm"."""
     if not item.is_main or item.is_new_value or item.sentence.is_subject:
-        return False
-    followers = [other for other in neighbours if other.is_main and _leads_into(item, other)]
-    return (
-        bool(followers) and time_cues.PRELUDE_WORDS.search(_get_caption(item, analysis)) is not None
-    )
+        return item
+    if not any(other.is_main and _leads_into(item, other) for other in neighbours):
+        return item
+    cue = time_cues.PRELUDE_WORDS.search(_get_caption(item, analysis))
+    return replace(item, role=TimeRole.ARRIVAL, cue=cue.group()) if cue else item
 
 
 def _leads_into(first: ClassifiedTime, second: ClassifiedTime) -> bool:
@@ -124,14 +124,16 @@ def _classify_time(mention: TimeMention, analysis: Analysis) -> ClassifiedTime:
     before = analysis.get_text_before(mention.span)
     if change_cues.OLD_VALUE_BEFORE.search(before):
         return ClassifiedTime(mention, sentence, TimeRole.SUPERSEDED)
-    role, cue = _read_cue(before, analysis.get_text_after(mention.span), sentence)
+    after = analysis.get_text_after(mention.span)
+    role, cue = _read_cue(before, after, sentence)
     if change_cues.NEW_VALUE_BEFORE.search(before) and not change_cues.CONDITION_WORDS.search(
         before
     ):
         return ClassifiedTime(mention, sentence, role, cue, is_new_value=True)
     if sentence.is_boilerplate or _is_opening_time(mention, before, analysis):
         return ClassifiedTime(mention, sentence, TimeRole.UNRELATED)
-    if role is TimeRole.END and sentence.search(time_cues.ROUTINE_END_WORDS):
+    phrase = f"{before} {after.partition(',')[0]}"
+    if role is TimeRole.END and time_cues.ROUTINE_END_WORDS.search(phrase):
         role = TimeRole.UNRELATED
     elif role is TimeRole.END and mention.duration:
         role = TimeRole.PLAIN
@@ -140,7 +142,9 @@ def _classify_time(mention: TimeMention, analysis: Analysis) -> ClassifiedTime:
 
 def _is_opening_time(mention: TimeMention, before: str, analysis: Analysis) -> bool:
     sentence = analysis.get_sentence(mention.span)
-    if any(item.is_calendar_date for item in select_within(analysis.dates, sentence)):
+    if mention.arrival or any(
+        item.is_calendar_date for item in select_within(analysis.dates, sentence)
+    ):
         return False
     is_facility = time_cues.FACILITY_WORDS.search(before.rpartition(TIME_MASK)[2])
     is_contact = mention.duration and sentence.search(time_cues.CONTACT_WORDS)
@@ -169,6 +173,8 @@ def _read_cue_before(lead: str) -> tuple[TimeRole, str]:
         return (TimeRole.UNRELATED if time_cues.LIMIT_BEFORE.search(lead) else TimeRole.PLAIN), ""
     cue = cues[-1]
     role = TimeRole[str(cue.lastgroup)]
+    if role is TimeRole.START and time_cues.ARRIVAL_SUBJECT.search(lead[: cue.start()]):
+        return TimeRole.ARRIVAL, cue.group()
     # In "the fair returns on Friday at 6pm", the cue is about the day and not the time.
     spans_date = role in {TimeRole.START, TimeRole.ARRIVAL} or time_cues.DATE_SPANNING_CUE.match(
         cue.group()

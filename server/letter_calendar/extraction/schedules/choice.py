@@ -16,7 +16,7 @@ from letter_calendar.extraction.schedules.running_orders import (
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.schedules.starts import choose_start, is_attached, is_shortly_before
 from letter_calendar.extraction.types import TextSpan
-from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS
+from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS, SOCIAL_WORDS
 
 # Another time within this many sentences can compete with the one in the date's clause.
 MAX_RIVAL_DISTANCE = 3
@@ -59,9 +59,11 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
         schedule = add_running_order(schedule, entries)
     explained = {item.span for item in (schedule.end, *schedule.alternatives, *entries) if item}
     unexplained = [item for item in others if item.is_main and item.span not in explained]
-    return replace(
-        schedule, rivals=tuple(item for item in unexplained if _is_rival(item, start, scope))
-    )
+    rivals = [item for item in unexplained if _is_rival(item, start, scope)]
+    is_start_with_date = is_start_own and len(own) == 1
+    if schedule.arrival and SOCIAL_WORDS.match(schedule.arrival.cue) and not is_start_with_date:
+        rivals.append(schedule.arrival)
+    return replace(schedule, rivals=tuple(rivals))
 
 
 def _lacks_own_end(

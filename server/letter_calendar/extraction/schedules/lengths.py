@@ -11,6 +11,8 @@ from letter_calendar.extraction.layout.names import read_name
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.vocabulary import length_cues
+from letter_calendar.extraction.vocabulary.date_cues import PAST_WORDS
+from letter_calendar.extraction.vocabulary.time_cues import EVENT_SUBJECT
 
 # What the calendar gives an event that states no end.
 DEFAULT_LENGTH = timedelta(hours=1)
@@ -37,7 +39,8 @@ def add_length(schedule: Schedule, scope: Scope) -> Schedule:
     evident = cued or [item for item in durations if _is_attribute(item, analysis)]
     chosen = next(iter(evident), None)
     length = chosen.length if chosen else DEFAULT_LENGTH
-    is_doubtful = any(item.length != length for item in cued or durations)
+    possible = cued or [item for item in durations if _is_near_event(item, analysis)]
+    is_doubtful = any(item.length != length for item in possible)
     return replace(schedule, duration=chosen, is_end_doubtful=is_doubtful)
 
 
@@ -48,6 +51,15 @@ def _may_be_event_length(duration: DurationMention, analysis: Analysis) -> bool:
     if length_cues.OTHER_LENGTH_AFTER.match(after):
         return False
     return _is_cued(duration, analysis) or not length_cues.OTHER_LENGTH_BEFORE.search(before)
+
+
+def _is_near_event(duration: DurationMention, analysis: Analysis) -> bool:
+    """Prose has many lengths that are about neither the event nor its date and time."""
+    sentence = analysis.get_sentence(duration.span)
+    is_about_event = sentence.search(EVENT_SUBJECT) or find_event_nouns(sentence)
+    is_past = PAST_WORDS.search(analysis.get_text_before(duration.span))
+    is_detail = not sentence.is_prose or sentence.has_date or sentence.has_time
+    return is_detail or bool(is_about_event and not is_past)
 
 
 def _is_cued(duration: DurationMention, analysis: Analysis) -> bool:

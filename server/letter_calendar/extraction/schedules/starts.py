@@ -45,6 +45,7 @@ def choose_start(
         *(item for item in attached if item.is_labelled),
         *attached,
         *(item for item in nearby if item.role is TimeRole.ARRIVAL),
+        *(item for item in nearby if item.cue == "arrives" and is_attached(item, scope)),
         *(item for item in own if _is_closing_time(item) and not scope.anchor.end),
         *(nearby_main if scope.is_sole else []),
     ]

@@ -23,18 +23,21 @@ LENGTH_AFTER = compile_opening(r"""
 """)
 # A length of time that is not the event's: "within 48 hours", "15 minutes early".
 OTHER_LENGTH_BEFORE = compile_ending(r"""
-    within, least, than, every, up to, in, after, last, next, first, final, delayed by, over, extra
+    within, least, than, every, up to, in, after, last, next, first, final, by, over, extra
     parking[^.]*, includ\w+(?: an?)?, (?:hold|held|keep|wait|valid|free)(?: \w+){0,3} for(?: up to)?
     (?:not|\w+n't|avoid|nothing|no|fast\w*|blurr\w+|numb)(?: [\w']+){0,5} for(?: \w+){0,2}
 """)
-OTHER_LENGTH_AFTER = compile_opening(r"""
+OTHER_LENGTH_AFTER = compile_opening(
+    r"""
     before\w*, early, earlier, prior, after\w*, ahead, in advance, late, later, notice, from, away
     interval, intermission, break, or more, of (?:your|the|free|cpd|credit), each way, grace, 's?
     walk(?= from| to| away), drive, ride, by (?:car|bus|train|foot)
     (?:a|per|each) (?:day|night|week)
     for (?:parking|check|security|traffic), q ?& ?a, (?:of|for) questions, cpd, cancellation
     to (?:park|walk|get|drive|find|reach|check|clear|fill|complete (?:the|a|our) (?:form|survey))
-""")
+""",
+    separators=" -",
+)
 # In such a sentence, "a 20-minute talk" is one part of the event.
 PROGRAMME_WORDS = compile_terms(
     r"followed by, and then, there(?: will be|'ll be| is|'s), includ\w+"

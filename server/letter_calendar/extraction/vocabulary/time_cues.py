@@ -14,10 +14,11 @@ START_TERMS = r"""
     start\w*, begin\w*, commenc\w+, kick(?:s|ing)?[ -]?off, ko, k\.o, depart\w*, leav(?:es?|ing)
     show ?time, show, under ?way, curtain, first (?:pitch|whistle|race|question), tee
     tip[ -]?off, face[ -]?off, throw[ -]?in, appointment, performance, ceremony, on stage
-    push[ -]?back, set(?:s|ting)? (?:off|out), call(?:ed)? to order, convenes?, shotgun
+    push[ -]?back, set(?:s|ting)? (?:off|out), call(?:ed)? to order, convenes?, shotgun, bell time
 """
 END_TERMS = r"""
-    finish\w*, (?<!west )(?<!east )(?<!far )end(?:s|ing|ed)?(?! of), return\w*, done, adjourn\w*
+    finish(?:es|ing)?, (?:(?<=be )|(?<=are ))finished, return\w*, done, adjourn\w*
+    (?<!west )(?<!east )(?<!far )end(?:s|ing)?(?! of)
     (?:until|till|til)(?= (?:about |around |approx\w*\.? |at least |roughly )?(?:\x01|\Z))
     (?<!push )(?<!the )(?<!welcome )back, (?<=be )home, home(?= by), home ?time
     collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back
@@ -26,8 +27,8 @@ END_TERMS = r"""
 """
 UNRELATED_TERMS = r"""
     clocks?, deadline, clos(?:es?|ing), last (?:entry|orders|admission), interval, nothing to eat
-    not eat, no food, fasting, fast from, served, parking(?! lot| area| garage), bell, cancel\w*
-    rsvp, announced
+    not eat, no food, fasting, fast from, served, parking(?! lot| area| garage), bell(?! time)
+    cancel\w*, rsvp, announced
 """
 # The name of the group that matches is the name of a `TimeRole`.
 TIME_CUE = re.compile(
@@ -49,20 +50,34 @@ ROUTINE_END_WORDS = compile_terms("as (?:usual|normal|always), (?:usual|normal) 
 # What keeps hours of its own beside an event: "the bar is open until 11pm".
 FACILITY_WORDS = compile_terms(r"""
     (?:bar|caf[eé]|kitchen|shop|office|cr[eè]che|building|lines) (?:is|are|will|opens?)
-    (?:the )?car ?parks? (?:is|are|will|opens?|stays?), parking (?:is|will), on sale, box office
+    (?:the )?car ?parks? (?:is|are|will|opens?|stays?)
+    parking (?:lots? )?(?:is|will|opens?), on sale
+    box office
     last (?:train|bus|tram|tube|ferry), (?:trains|buses|shuttles|trams) (?:run|leave|depart)
-    (?:breakfast|after[ -]school) club, supervision, (?:lines|bookings?|voting|entries) \w+
+    (?:breakfast|after[ -]school) club, supervision, (?:bookings?|entries) opens?
 """)
 # With a range of times and no date, these give the hours in which somebody answers.
 CONTACT_WORDS = compile_terms(r"""
     (?:please|or|to) (?:call|phone|ring|telephone|contact), week ?days, working days, enquiries
 """)
+# "Registration begins" is about arriving, although its verb is that of a start.
+ARRIVAL_SUBJECT = compile_ending(r"""
+    (?:registration|check[ -]?in|sign[ -]?in|boarding|seating|warm[ -]?ups?|set[ -]?up)(?: will)?
+""")
+# People disagree about whether an event starts with these or after them.
+SOCIAL_TERMS = r"""
+    networking, mingl\w+, sociali[sz]ing, social (?:hour|time), (?:cocktail|happy) hour, cocktails?
+    reception, (?:welcome|pre-\w+) drinks, appetizers, hors d'oeuvres, fizz, meet (?:and|&) greet
+"""
+SOCIAL_WORDS = compile_terms(SOCIAL_TERMS)
 # What comes before the main part of an event, when a later time follows.
-PRELUDE_WORDS = compile_terms(r"""
+PRELUDE_WORDS = compile_terms(rf"""
     teas?, coffee, refreshments?, snacks?, nibbles, canap[eé]s, biscuits, cookies, pastries, bagels
-    do(?:ugh)?nuts, pizzas?, sandwiches, food, networking, mingl\w+, sociali[sz]ing
-    social (?:hour|time), (?:cocktail|happy) hour, cocktails?, reception, (?:welcome|pre-\w+) drinks
-    appetizers, hors d'oeuvres, fizz, pre-?show, meet (?:and|&) greet, (?:cash )?bar opens
+    do(?:ugh)?nuts, pizzas?, sandwiches, food, pre-?show{SOCIAL_TERMS}
+""")
+ONLINE_WORDS = compile_terms(r"""
+    zoom, webex, google meet, (?:microsoft|ms) teams, webinar, webcast, livestream, meeting id
+    (?:conference|video|phone) call, virtual (?:event|meeting), dial[ -]in
 """)
 DOORS_CUE = compile_terms("doors?, gates?, lobby")
 DEPARTURE_CUE = compile_terms(r"depart\w*, leav\w+")

@@ -8,19 +8,28 @@ FLIGHT = "Flight"
 # Each key starts a title: "Train to York".
 MODE_WORDS = {
     FLIGHT: compile_terms(r"""
-        (?<!missed )(?<!connecting )flights?, airlines?, airways, boarding pass, air$, aer, nonstop
-        cabin bag, carry-on, bag drop, easyjet, ryanair, jetblue, jet2, qantas, jetstar, westjet
+        (?<!missed )(?<!connecting )flights?, airlines?, airways, boarding pass, cabin bag, bag drop
     """),
     "Train": compile_terms(r"""
-        your trains?, train (?:tickets?|to|\d+), \w*rail, railways?, railcard, coach \w\W* seats?
-        trainline, amtrak, eurostar, sleeper, tgv, sncf
-        (?:advance|anytime|off-peak) (?:single|return)
+        your (?:trains?|sleeper), train (?:tickets?|to|\d+), national rail, railcard, tgv
+        coach \w\W* (?:seats?|room|berth), (?:advance|anytime|off-peak) (?:single|return)
     """),
-    "Ferry": compile_terms(r"ferry, ferries, sailings?, crossing, foot passengers?"),
-    "Coach": compile_terms(r"""
-        (?:coach|bus) (?:tickets?|booking|journey), coaches$, megabus, flixbus, greyhound
-        national express
+    "Ferry": compile_terms(r"ferry, ferries, sailings?, your crossing, foot passengers?"),
+    "Coach": compile_terms(r"(?:coach|bus) (?:tickets?|booking|journey)"),
+}
+# The words of a carrier's name, by the keys of `MODE_WORDS`.
+CARRIER_WORDS = {
+    FLIGHT: compile_terms(r"""
+        air, aer, airlines?, airways, \w*jet\w*, ryanair, qantas, lufthansa, klm, delta, emirates
     """),
+    "Train": compile_terms(r"""
+        (?:scot|night|euro|inter)?rail, railways?, trains?, trainline, amtrak, eurostar, sleeper
+        sncf, lner, gwr, avanti, crosscountry, bahn
+    """),
+    "Ferry": compile_terms(r"ferry, ferries, stena, dfds, calmac, interislander"),
+    "Coach": compile_terms(
+        r"coaches, coachlines, (?:mega|flix)?bus, greyhound, national express, citylink"
+    ),
 }
 JOURNEY_NOUN = compile_terms(
     "flights?, train, ferry, sailing, crossing, coach, trip, journey, booking"
@@ -35,6 +44,6 @@ STOP_LABEL = re.compile(
 NON_STOP_WORDS = compile_terms(r"""
     flights?, train, trip, welcome, tickets?, journey, add, go, back, seats?, fare, class, economy
     adults?, booking, reservations?, reference, nonstop, direct, boarding, check[ -]?in, date, total
-    ^terminal \w+, ^gate \w+, ^platform \w+, ^coach \w, itinerary, local, [a-z]{2} ?\d{2,4}
+    ^terminal \w+, ^gates?, ^doors, ^platform \w+, ^coach \w, itinerary, local, [a-z]{2} ?\d{2,4}
     previous, ^new$, duration, travel, passengers?, sailing
 """)

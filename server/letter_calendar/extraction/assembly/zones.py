@@ -1,4 +1,4 @@
-"""Finds the reasons to doubt the zone of an event's start."""
+"""Reads a city after an event's start as its zone, and finds the reasons to doubt a zone."""
 
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
@@ -8,6 +8,16 @@ from letter_calendar.extraction.grammar.zones import match_city_zone
 from letter_calendar.extraction.hold_reasons import UNKNOWN_ZONE, check_clock_change
 from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.types import HoldReason
+from letter_calendar.extraction.vocabulary.time_cues import ONLINE_WORDS
+
+
+def find_online_zone(draft: Draft) -> ZoneInfo | None:
+    """An online event has no venue, so the city of "7:00 PM London" is its zone."""
+    start, scope = draft.schedule.start, draft.scope
+    city = match_city_zone(scope.analysis.get_text_after(start.span)) if start else None
+    if city and any(sentence.search(ONLINE_WORDS) for sentence in scope.sentences):
+        return ZoneInfo(city.key)
+    return None
 
 
 def check_zone(draft: Draft, start: date | datetime) -> list[HoldReason]:
