@@ -36,13 +36,17 @@ HOUR_CONTINUATION = re.compile(
     r"|please|this|next|outside|instead|works|is|start|every|each|though|ok|okay|onwards?"
     r"|when|after|before|until|till|til|ish|tops|latest|pls|by|near|over|from)\b"
 )
+COMPACT_CELL_END = re.compile(r"(?!20[1-4]\d)\d{4}(?:[\t\n]|$)")
+DATED_ROW_BEFORE = re.compile(rf"{DATE_MASK}\t(?:[^\n]{{0,80}}(?:\t|, ))?\Z")
 UNIT_AFTER = re.compile(rf"(?<=\d) ?(?:{UNIT_NOUN}|m|k|x)\b")
 
 
 def is_time(clock: Clock, text: str) -> bool:
     start, end = clock.span.start, clock.span.end
     if clock.form is ClockForm.BARE:
-        is_introduced = search_before(HOUR_LEAD, text, start, LEAD_WINDOW)
+        is_introduced = search_before(HOUR_LEAD, text, start, LEAD_WINDOW) or _is_timetable_cell(
+            clock, text
+        )
         return bool(is_introduced and _can_be_hour(clock) and HOUR_CONTINUATION.match(text, end))
     if UNIT_AFTER.match(text, end) or (text[end - 1].isdigit() and is_identifier(text, start)):
         return False
@@ -73,6 +77,14 @@ def is_time_range(first: Clock, second: Clock, text: str) -> bool:
     )
     return bool(is_complete) and (
         first.form is not ClockForm.BARE or _has_time_context(first, second, text)
+    )
+
+
+def _is_timetable_cell(clock: Clock, text: str) -> bool:
+    """Whether this is like the "1730" that ends a cell of a dated row, and is not like a year."""
+    start = clock.span.start
+    return bool(
+        COMPACT_CELL_END.match(text, start) and search_before(DATED_ROW_BEFORE, text, start)
     )
 
 

@@ -1,9 +1,15 @@
 """Infers the series that a text implies without a word such as "every"."""
 
 import re
+from dataclasses import replace
 
 from letter_calendar.extraction.grammar.recurrences import RecurrenceMention
-from letter_calendar.extraction.grammar.vocabulary import CARDINAL, parse_number
+from letter_calendar.extraction.grammar.vocabulary import (
+    CARDINAL,
+    WEEKDAY,
+    parse_number,
+    parse_weekday,
+)
 from letter_calendar.extraction.grouping.recurrence_rules import Series
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.schedules.schedule import Schedule
@@ -15,6 +21,7 @@ EARLIEST_PERFORMANCE_HOUR = 18
 # How many sentences from the date the length of a course can be.
 COURSE_RADIUS = 2
 
+WEEKDAY_PAIR = re.compile(rf"\b{WEEKDAY}(?:(?:,? and | ?[,&/] ?){WEEKDAY}){{1,4}}\b")
 # "a six-week pottery course", "for 6 weeks"
 WEEK_COUNT = re.compile(
     rf"\b(?:(?P<count>[2-9]|1\d|{CARDINAL})[ -]week (?:[\w']+ ){{0,3}}(?:course|block|class|series)"
@@ -31,6 +38,8 @@ def infer_series(scope: Scope, schedule: Schedule) -> Series | None:
         count = _read_week_count(scope)
         return Series(weekly, count=count) if count > 1 else None
     day_count = (mention.last_date - mention.first_date).days
+    if weekdays := _read_weekdays(scope):
+        return Series(replace(weekly, weekdays=weekdays), last_date=mention.last_date)
     if day_count >= MAX_DAILY_DAY_COUNT and day_count % 7 == 0:
         return Series(weekly, last_date=mention.last_date)
     # "5-9 April, 9am-3pm" gives the same hours on each day.
@@ -38,6 +47,14 @@ def infer_series(scope: Scope, schedule: Schedule) -> Series | None:
     if start.mention.duration or is_performance:
         return Series(RecurrenceMention(mention.span, "DAILY"), last_date=mention.last_date)
     return None
+
+
+def _read_weekdays(scope: Scope) -> tuple[int, ...]:
+    """Read the "Tues & Thurs" beside a range of dates that starts on one of those days."""
+    matches = (WEEKDAY_PAIR.search(item.folded) for item in scope.list_close(COURSE_RADIUS))
+    match = next(filter(None, matches), None)
+    weekdays = tuple(map(parse_weekday, re.findall(WEEKDAY, match.group()))) if match else ()
+    return weekdays if scope.anchor.mention.first_date.weekday() in weekdays else ()
 
 
 def _read_week_count(scope: Scope) -> int:

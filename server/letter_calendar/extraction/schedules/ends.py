@@ -16,6 +16,7 @@ from letter_calendar.extraction.vocabulary import time_cues
 
 # An end up to this time is on the night after an evening's start.
 LATEST_OVERNIGHT_END = time(3)
+NOON_HOUR = 12
 
 # The words before the two times of "from 7pm in the hall to 9pm", or of a form's two fields.
 FROM_BEFORE = re.compile(r"\bfrom:? \Z")
@@ -38,10 +39,20 @@ def add_end(
 ) -> Schedule:
     if start.mention.duration:
         return schedule
-    if ends := [item for item in others if _can_end(item, start, scope)]:
+    candidates = (_move_after(item, start) for item in others)
+    if ends := [item for item in candidates if _can_end(item, start, scope)]:
         is_doubtful = len({item.value for item in ends}) > 1
         return replace(schedule, end=ends[0], is_end_doubtful=is_doubtful)
     return add_length(schedule, scope)
+
+
+def _move_after(item: ClassifiedTime, start: ClassifiedTime) -> ClassifiedTime:
+    """An end without am or pm is the first such time after the start."""
+    value = item.value
+    if item.mention.is_half_day_stated or value > start.value or value.hour >= NOON_HOUR:
+        return item
+    later = value.replace(hour=value.hour + NOON_HOUR)
+    return replace(item, mention=replace(item.mention, start=later))
 
 
 def _can_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
