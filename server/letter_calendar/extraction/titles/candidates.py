@@ -1,9 +1,12 @@
 """A candidate for an event's title."""
 
-from dataclasses import dataclass
+from collections.abc import Iterable
+from dataclasses import dataclass, replace
+from functools import cached_property, lru_cache
 
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import (
     GENERIC_NOUN,
     SPECIFIC_NOUN,
@@ -17,6 +20,9 @@ MAX_TITLE_LENGTH = 80
 CONFIDENT_SCORE = 7.0
 # The value of a label such as "Event:", which nothing outscores.
 LABELLED_SCORE = 10.0
+# "Deliver" and "delivery" agree in this many letters.
+STEM_LENGTH = 5
+TEXT_CACHE_SIZE = 2048
 
 
 @dataclass(frozen=True)
@@ -24,6 +30,7 @@ class Title:
     text: str
     excerpt: Excerpt | None
     score: float
+    """Graded confidence: each point above `CONFIDENT_SCORE` makes an error less likely."""
     has_event_noun: bool = False
     is_from_prose: bool = False
     """False for a line or a cell of its own."""
@@ -31,6 +38,37 @@ class Title:
     @property
     def is_confident(self) -> bool:
         return self.score >= CONFIDENT_SCORE
+
+
+@dataclass(frozen=True)
+class Candidate:
+    name: Excerpt
+    evidence: frozenset[Evidence]
+    prefix: str = ""
+    """Words that the item does not have: "Visit to "."""
+
+    @cached_property
+    def text(self) -> str:
+        return self.prefix + self.name.original
+
+    @cached_property
+    def score(self) -> float:
+        return sum(item.points for item in self.evidence)
+
+    @cached_property
+    def stems(self) -> frozenset[str]:
+        return list_stems(self.text)
+
+    @cached_property
+    def has_event_noun(self) -> bool:
+        return bool(self.prefix or find_event_nouns(self.name))
+
+    def add_evidence(self, evidence: Iterable[Evidence]) -> "Candidate":
+        return replace(self, evidence=self.evidence.union(evidence))
+
+
+def create_candidate(name: Excerpt, *evidence: Evidence, prefix: str = "") -> Candidate:
+    return Candidate(name, frozenset(evidence), prefix)
 
 
 def create_title(name: Excerpt, score: float, prefix: str = "") -> Title:
@@ -52,3 +90,9 @@ def list_distinctive_words(text: str) -> set[str]:
     if not distinctive and SPECIFIC_NOUN.fullmatch(folded):
         distinctive = words
     return {word.removesuffix("'s").removesuffix("s") for word in distinctive}
+
+
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
+def list_stems(text: str) -> frozenset[str]:
+    """Return the openings of the distinctive words, by which two texts are compared."""
+    return frozenset(word.replace("-", "")[:STEM_LENGTH] for word in list_distinctive_words(text))

@@ -6,7 +6,12 @@ from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
-from letter_calendar.extraction.vocabulary.notices import NOTICE_PREFIX, NOTICE_SUFFIX, NOTICE_WORD
+from letter_calendar.extraction.vocabulary.notices import (
+    BOOKING_SUFFIX,
+    NOTICE_PREFIX,
+    NOTICE_SUFFIX,
+    NOTICE_WORD,
+)
 from letter_calendar.extraction.vocabulary.words import (
     MINOR_WORDS,
     NAME_ENDINGS,
@@ -30,6 +35,20 @@ COMPANION = re.compile(r"with |w/|(?:dr|mr|mrs|ms|miss|prof)\.? [\w'-]+(?: [\w-]
 
 def read_line_name(line: Excerpt, is_prose: bool = False) -> Excerpt | None:
     """Return the name in `line`, without its date, its place and its words of notice."""
+    names = list_line_names(line, is_prose)
+    if not names:
+        return None
+    with_nouns = (
+        index for index, name in enumerate(names[:MAX_NAME_PART_COUNT]) if find_event_nouns(name)
+    )
+    index = next(with_nouns, 0)
+    name = _join_names(names[index - 1], names[index]) if index else None
+    name = name or names[index]
+    return (_join_names(name, names[index + 1]) if index + 1 < len(names) else None) or name
+
+
+def list_line_names(line: Excerpt, is_prose: bool) -> list[Excerpt]:
+    """Return each part of `line` that could be a name."""
     if tags := line.match(LIST_TAGS):
         line = line.slice(tags.end())
     parts = list(split_parts(line))
@@ -44,16 +63,7 @@ def read_line_name(line: Excerpt, is_prose: bool = False) -> Excerpt | None:
     # The "(12A)" after a film's name is a remark, unless the line has nothing else.
     parts = [part for part in parts if part.get_text_before(1) != "("] or parts
     stripped = [_strip_notice(part, is_prose) for part in parts]
-    names = [name for name in stripped if name and not is_venue(name)]
-    if not names:
-        return None
-    with_nouns = (
-        index for index, name in enumerate(names[:MAX_NAME_PART_COUNT]) if find_event_nouns(name)
-    )
-    index = next(with_nouns, 0)
-    name = _join_names(names[index - 1], names[index]) if index else None
-    name = name or names[index]
-    return (_join_names(name, names[index + 1]) if index + 1 < len(names) else None) or name
+    return [name for name in stripped if name and not is_venue(name)]
 
 
 def _join_names(first: Excerpt, second: Excerpt) -> Excerpt | None:
@@ -71,8 +81,9 @@ def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
         return None
     if prefix := part.match(NOTICE_PREFIX):
         part = part.slice(prefix.end())
-    if suffix := part.search(NOTICE_SUFFIX):
-        part = part.slice(end=suffix.start())
+    for pattern in (NOTICE_SUFFIX, BOOKING_SUFFIX):
+        if suffix := part.search(pattern):
+            part = part.slice(end=suffix.start())
     venue_links = (link for link in part.find_all(VENUE_LINK) if is_venue(part.slice(link.end())))
     if link := next(venue_links, None):
         part = part.slice(end=link.start())

@@ -8,7 +8,12 @@ from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import is_joined, read_name
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN, TOPICAL_NOUN
-from letter_calendar.extraction.vocabulary.title_cues import COMPLEMENT_LINK
+from letter_calendar.extraction.vocabulary.title_cues import (
+    AUXILIARIES,
+    COMMON_VERBS,
+    COMPLEMENT_LINK,
+    INFINITIVE_LEADS,
+)
 from letter_calendar.extraction.vocabulary.words import (
     DETERMINERS,
     FILLER_ADJECTIVES,
@@ -41,9 +46,20 @@ def read_modifiers(noun: Excerpt, sentence: Excerpt) -> ModifiedNoun:
     index = len(words) - 1
     while index > max(0, len(words) - 1 - MAX_MODIFIER_COUNT) and _is_modifier(words, index - 1):
         index -= 1
+    if 0 < index < len(words) - 1 and is_verb(words[index], words[index - 1].text):
+        index += 1
     has_word_before = index > 0 and is_joined(words[index - 1], words[index])
     phrase = noun.slice(_skip_fillers(words[index:]).start)
     return ModifiedNoun(phrase, words[index - 1].text if has_word_before else "")
+
+
+def is_verb(word: Excerpt, word_before: str) -> bool:
+    """Whether `word` is a verb that has an object: the "cover" of "to cover surgery"."""
+    if word.is_proper:
+        return False
+    if word.text.endswith(("ing", "ed")):
+        return word_before in AUXILIARIES and not word.match(SPECIFIC_NOUN)
+    return word_before in INFINITIVE_LEADS and word.text in COMMON_VERBS
 
 
 def _is_modifier(words: list[Excerpt], index: int) -> bool:

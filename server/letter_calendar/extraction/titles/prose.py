@@ -1,97 +1,70 @@
-"""Scores the titles that stand inside sentences."""
+"""Finds the candidate titles that stand inside sentences."""
 
 from collections.abc import Iterator
-from dataclasses import replace
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
-from letter_calendar.extraction.layout.headings import is_button
+from letter_calendar.extraction.layout.headings import NAMING_KINDS, is_button
+from letter_calendar.extraction.layout.names import read_name
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.titles.candidates import Title, create_title
-from letter_calendar.extraction.titles.phrases import Phrase, PhraseKind, find_phrases
-from letter_calendar.extraction.vocabulary.date_cues import FUTURE_WORDS, PAST_WORDS
-from letter_calendar.extraction.vocabulary.event_nouns import AMENITY
+from letter_calendar.extraction.titles.candidates import Candidate, create_candidate
+from letter_calendar.extraction.titles.noun_phrases import is_verb
+from letter_calendar.extraction.titles.phrases import find_phrases
+from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.labels import LabelKind
-from letter_calendar.extraction.vocabulary.title_cues import BACKGROUND_BEFORE
+from letter_calendar.extraction.vocabulary.words import FILLER_ADJECTIVES, STOP_WORDS
 
-PHRASE_SCORES = {
-    PhraseKind.SPECIFIC: 8.0,
-    PhraseKind.MODIFIED: 7.5,
-    PhraseKind.NAMED: 6.5,
-    PhraseKind.WEAK: 6.0,
-    PhraseKind.GENERIC: 3.5,
-}
-INTRODUCED_BONUS = 1.0
-# With neither an event noun nor a capital, a sentence's subject can be anything.
-COMMON_NOUN_PENALTY = 1.5
-BACKGROUND_PENALTY = 2.5
-# "Dinner" after the date is more often a detail of the event than its name.
-AFTER_DATE_PENALTY = 0.75
-# Of two phrases before the date, the nearer wins.
-PENALTY_PER_CHARACTER = 0.005
-
-# What a phrase loses for being away from the date's clause.
-ELLIPSIS_PENALTY = 0.5
-"""The clause "and Thursday at 4pm" has no name, and takes the one before it."""
-LEAD_IN_PENALTY = 1.0
-"""The sentence repeats the date, or leads up to a date line."""
-EARLIER_SENTENCE_PENALTY = 2.0
-OTHER_CLAUSE_PENALTY = 2.25
-LATER_SENTENCE_PENALTY = 3.0
-PENALTY_PER_SENTENCE = 0.15
-MAX_PENALIZED_DISTANCE = 10
-MAX_LEAD_IN_DISTANCE = 2
+# A clause with no more content words than this has no name of its own: "and Thursday at 4pm".
 MAX_ELLIPTICAL_WORD_COUNT = 2
+# Any run of content words is a candidate in this many sentences before the date.
+MAX_CHUNK_DISTANCE = 3
 
 # Fields whose value can name the event.
-NAMING_KINDS = {None, LabelKind.TITLE, LabelKind.DATE}
+PHRASE_KINDS = {*NAMING_KINDS, LabelKind.DATE}
 
 
-def find_prose_titles(scope: Scope) -> Iterator[Title]:
-    for text, sentence, penalty in _list_sources(scope):
-        for phrase in find_phrases(text):
-            if sentence.get_label_kind(phrase.excerpt.start) in NAMING_KINDS:
-                score = _score_phrase(phrase, sentence, scope) - penalty
-                title = create_title(phrase.excerpt, score, phrase.prefix)
-                yield replace(title, is_from_prose=sentence.is_prose)
+def find_prose_candidates(scope: Scope) -> Iterator[Candidate]:
+    for sentence in _list_sentences(scope):
+        phrases = find_phrases(sentence)
+        if _has_chunks(sentence, scope):
+            phrases += [
+                create_candidate(chunk, Evidence.CHUNK)
+                for chunk in _find_chunks(sentence)
+                if not any(chunk.overlaps(item.name) for item in phrases)
+            ]
+        for phrase in phrases:
+            if sentence.get_label_kind(phrase.name.start) in PHRASE_KINDS:
+                yield phrase
 
 
-def _list_sources(scope: Scope) -> Iterator[tuple[Excerpt, Sentence, float]]:
-    """Yield each text to search, with its sentence and the penalty for its distance."""
-    clause, dated = scope.anchor.clause, scope.anchor.sentence
-    yield clause, dated, 0
-    if clause.span != dated.span:
-        is_elliptical = len(clause.list_content_words()) <= MAX_ELLIPTICAL_WORD_COUNT
-        yield dated, dated, ELLIPSIS_PENALTY if is_elliptical else OTHER_CLAUSE_PENALTY
-    for sentence in [*scope.nearby, *scope.shared]:
-        if not (sentence.is_signature or sentence.is_greeting or is_button(sentence)):
-            yield sentence, sentence, _penalize_distance(sentence, scope)
+def _list_sentences(scope: Scope) -> list[Sentence]:
+    first = scope.analysis.sentences[0]
+    subjects = [first] if first.is_subject and scope.is_sole_topic else []
+    others = [
+        item
+        for item in [*scope.nearby, *scope.shared, *subjects]
+        if not (item.is_signature or item.is_greeting or is_button(item))
+    ]
+    return list({item.index: item for item in [scope.anchor.sentence, *others]}.values())
 
 
-def _penalize_distance(sentence: Sentence, scope: Scope) -> float:
-    dated = scope.anchor.sentence
-    distance = min(scope.measure_distance(sentence), MAX_PENALIZED_DISTANCE)
-    is_earlier = sentence.index < dated.index
-    is_lead_in = is_earlier and distance <= MAX_LEAD_IN_DISTANCE and not dated.is_prose
-    if is_lead_in or scope.is_repeat(sentence):
-        return LEAD_IN_PENALTY
-    penalty = EARLIER_SENTENCE_PENALTY if is_earlier else LATER_SENTENCE_PENALTY
-    is_about_past = sentence.search(PAST_WORDS) and not sentence.search(FUTURE_WORDS)
-    return penalty + PENALTY_PER_SENTENCE * distance + BACKGROUND_PENALTY * bool(is_about_past)
+def _has_chunks(sentence: Sentence, scope: Scope) -> bool:
+    distance = scope.anchor.sentence.index - sentence.index
+    return sentence.is_prose and (sentence.is_subject or 0 <= distance <= MAX_CHUNK_DISTANCE)
 
 
-def _score_phrase(phrase: Phrase, sentence: Sentence, scope: Scope) -> float:
-    excerpt = phrase.excerpt
-    is_own = sentence is scope.anchor.sentence
-    score = PHRASE_SCORES[phrase.kind] + INTRODUCED_BONUS * phrase.is_introduced
-    if phrase.kind is PhraseKind.NAMED and not excerpt.is_capitalized:
-        score -= COMMON_NOUN_PENALTY
-    is_amenity = not is_own and not sentence.is_subject and AMENITY.fullmatch(excerpt.text)
-    if is_amenity or BACKGROUND_BEFORE.search(excerpt.get_text_before(25)):
-        score -= BACKGROUND_PENALTY
-    if is_own:
-        gap = scope.anchor.mention.span.start - excerpt.end
-        score -= (
-            AFTER_DATE_PENALTY if gap < 0 else min(gap * PENALTY_PER_CHARACTER, AFTER_DATE_PENALTY)
+def _find_chunks(sentence: Sentence) -> Iterator[Excerpt]:
+    """Yield each run of content words, without a verb or a filler at its start."""
+    position, word_before = sentence.start, ""
+    for word in sentence.list_words():
+        is_skipped = (
+            word.start < position
+            or word.text in STOP_WORDS
+            or word.text in FILLER_ADJECTIVES
+            or len(word.text) == 1
+            or is_verb(word, word_before)
         )
-    return score
+        word_before = word.text
+        if not is_skipped and (chunk := read_name(sentence.slice(word.start))):
+            position = chunk.end
+            yield chunk

@@ -3,118 +3,103 @@
 from dataclasses import replace
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.locations.candidates import NAME_SCORE, Location
+from letter_calendar.extraction.layout.names import restore_case
+from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.titles.candidates import (
-    CONFIDENT_SCORE,
     MAX_TITLE_LENGTH,
+    Candidate,
     Title,
-    list_distinctive_words,
+    list_stems,
 )
-from letter_calendar.extraction.titles.flyers import is_flyer
-from letter_calendar.extraction.titles.line_names import read_line_name
-from letter_calendar.extraction.titles.lines import WHOLE_SUBJECT_SCORE
-from letter_calendar.extraction.vocabulary.event_nouns import (
-    BOOKING_NOUN,
-    SPECIALTY,
-    TRADE_NOUN,
-    TRANSACTION_NOUN,
-)
-from letter_calendar.extraction.vocabulary.title_cues import STAY_START
+from letter_calendar.extraction.titles.parties import add_business, add_party, name_stay
+from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.vocabulary.event_nouns import TRANSACTION_NOUN
 
-# A shorter word of the subject, such as "Jo", can be in the body by chance.
-MIN_NAME_LENGTH = 3
-# A phrase that scores less is too far from the date to say what the event is.
-MIN_KIND_SCORE = 5.0
-MAX_KIND_WORD_COUNT = 5
+# A longer name with all of the title's words replaces it, unless it has this many points less.
+MAX_FULLER_NAME_DEFICIT = 3.0
+# A kind and a name make one title if both have this many points.
+MIN_PART_POINTS = 3.5
+MAX_KIND_WORD_COUNT = 4
+# With any of these, a candidate is no name to add to a title.
+FLAWS = {
+    Evidence.CLAUSE,
+    Evidence.CODE,
+    Evidence.PAPERWORK,
+    Evidence.LOCATION,
+    Evidence.VENUE,
+    Evidence.BACKGROUND,
+    Evidence.PERIODICAL,
+    Evidence.SUBJECT_OF_SEVERAL,
+    Evidence.PAST_SENTENCE,
+}
+NAME_EVIDENCE = {Evidence.LINE_NAME, Evidence.LABELLED, Evidence.QUOTED}
 
 
 def qualify_title(
-    title: Title, candidates: list[Title], location: Location | None, scope: Scope
+    title: Title, candidates: list[Candidate], location: Location | None, scope: Scope
 ) -> Title:
-    anchor = scope.anchor
-    if (
-        location
-        and anchor.end
-        and STAY_START.match(scope.analysis.get_text_before(anchor.mention.span))
-    ):
-        return Title(f"Stay at {location.name}", None, CONFIDENT_SCORE, has_event_noun=True)
-    if " " not in title.text and scope.is_sole:
-        title = _expand_word(title, candidates, scope)
-    if not list_distinctive_words(title.text):
-        title = _add_party(title, location, scope)
-    elif not title.has_event_noun and not is_flyer(scope):
-        is_list_entry = title.is_confident and not scope.is_sole_topic
-        title = _add_kind(
-            title, _list_introducing(candidates, scope) if is_list_entry else candidates
-        )
-    if anchor.date.role is DateRole.DEADLINE and "deadline" not in title.text.lower():
+    if stay := name_stay(location, scope):
+        return stay
+    sound = [item for item in candidates[1:] if FLAWS.isdisjoint(item.evidence)]
+    if candidates:
+        title = _use_fuller_name(title, candidates[0], sound)
+        title = _add_name(title, sound) if title.has_event_noun else _add_kind(title, sound)
+    if list_stems(title.text):
+        title = add_business(title, location, scope)
+    else:
+        title = add_party(title, location, scope)
+    if scope.anchor.date.role is DateRole.DEADLINE and "deadline" not in title.text.lower():
         return replace(title, text=f"Deadline: {title.text}")
     return title
 
 
-def _expand_word(title: Title, candidates: list[Title], scope: Scope) -> Title:
-    """Replace the one word "Party" with a line that has it and says more, or add the subject."""
-    word = title.text.lower()
-    names = [
-        item for item in candidates if not item.is_from_prose and item.score > WHOLE_SUBJECT_SCORE
-    ]
-    if lines := [item for item in names if " " in item.text and word in item.text.lower().split()]:
-        return replace(max(lines, key=lambda item: len(item.text)), score=title.score)
-    subject = scope.analysis.sentences[0]
-    name = read_line_name(subject, subject.is_prose) if subject.is_subject else None
+def _use_fuller_name(title: Title, best: Candidate, others: list[Candidate]) -> Title:
+    """Replace "Parade" with "Easter Hat Parade"."""
+    words = _list_singular_words(best)
+    fuller = (
+        item
+        for item in others
+        if item.score >= best.score - MAX_FULLER_NAME_DEFICIT
+        and item.stems > best.stems
+        and _list_singular_words(item) > words
+    )
+    name = next(fuller, None)
     if name is None:
         return title
-    body = subject.slice(subject.end, scope.anchor.sentence.end).original
-    stems = list_distinctive_words(name.original) - list_distinctive_words(title.text)
-    is_in_body = any(len(stem) >= MIN_NAME_LENGTH and stem.title() in body for stem in stems)
-    joined = f"{title.text}: {name.original}"
-    return replace(title, text=joined) if is_in_body and len(joined) <= MAX_TITLE_LENGTH else title
+    return replace(title, text=name.text, has_event_noun=name.has_event_noun)
 
 
-def _add_party(title: Title, location: Location | None, scope: Scope) -> Title:
-    """Say whom a generic event is with: its hospital department, its venue or its sender."""
-    if trade := scope.anchor.sentence.search(TRADE_NOUN):
-        return replace(title, text=f"{trade.group()} visit", score=CONFIDENT_SCORE)
-    specialty = next(filter(None, (item.search(SPECIALTY) for item in scope.sentences)), None)
-    if specialty and "appointment" in title.text.lower():
-        return replace(title, text=f"{specialty.group()} appointment", score=CONFIDENT_SCORE)
-    if location:
-        is_named_venue = location.text[0].isalpha() and location.score >= NAME_SCORE
-        is_complete = is_named_venue and BOOKING_NOUN.search(title.text.lower())
-        score = CONFIDENT_SCORE if is_complete else title.score
-        return replace(title, text=f"{title.text} at {location.name}", score=score)
-    sender = scope.analysis.passage.sender
-    return (
-        replace(title, text=f"{title.text} – {sender}") if sender and "@" not in sender else title
-    )
+def _list_singular_words(candidate: Candidate) -> set[str]:
+    return {word.removesuffix("s") for word in candidate.name.list_content_words()}
 
 
-def _add_kind(title: Title, candidates: list[Title]) -> Title:
-    """Say what kind of event a bare name is: "Thesis defence: Road Salt", "Appointment: Wills"."""
-    kinds = [item for item in candidates if _can_be_kind(item, title)]
-    kind = max(kinds, key=lambda item: item.score, default=None)
-    if kind is None or list_distinctive_words(title.text) & list_distinctive_words(kind.text):
-        return title
-    joined = f"{kind.text}: {title.text}"
-    if len(joined) > MAX_TITLE_LENGTH or len(kind.text.split()) > MAX_KIND_WORD_COUNT:
-        return replace(title, score=min(title.score, MIN_KIND_SCORE))
-    return replace(title, text=joined)
-
-
-def _list_introducing(candidates: list[Title], scope: Scope) -> list[Title]:
-    """Return the candidates from a list's introduction: "Class assemblies this term:"."""
-    introductions = [item for item in scope.shared if item.text.endswith(":")]
-    return [
+def _add_name(title: Title, others: list[Candidate]) -> Title:
+    """Say which one an event of some kind is: "Webinar: Closing Month-End"."""
+    names = (
         item
-        for item in candidates
-        if item.excerpt and any(map(item.excerpt.overlaps, introductions))
-    ]
+        for item in others
+        if not item.has_event_noun and not NAME_EVIDENCE.isdisjoint(item.evidence)
+        if item.stems and item.score >= MIN_PART_POINTS
+    )
+    name = next(names, None)
+    return _join_parts(title, title.text, name.text) if name else title
 
 
-def _can_be_kind(candidate: Title, title: Title) -> bool:
-    text = candidate.text.lower()
-    if not candidate.has_event_noun or text in title.text.lower() or TRANSACTION_NOUN.search(text):
-        return False
-    is_generic = not list_distinctive_words(text)
-    return not title.is_confident if is_generic else candidate.score >= MIN_KIND_SCORE
+def _add_kind(title: Title, others: list[Candidate]) -> Title:
+    """Say what kind of event a bare name is: "Thesis defence: Road Salt"."""
+    kinds = (
+        item
+        for item in others
+        if item.has_event_noun and item.score >= MIN_PART_POINTS
+        if not TRANSACTION_NOUN.search(item.name.text) and item.name.text not in title.text.lower()
+    )
+    kind = next(kinds, None)
+    return _join_parts(title, kind.text, title.text) if kind else title
+
+
+def _join_parts(title: Title, kind: str, name: str) -> Title:
+    joined = f"{restore_case(kind)}: {restore_case(name)}"
+    fits = len(joined) <= MAX_TITLE_LENGTH and len(kind.split()) <= MAX_KIND_WORD_COUNT
+    is_new = list_stems(kind).isdisjoint(list_stems(name)) and joined.count(":") == 1
+    return replace(title, text=joined) if fits and is_new else title

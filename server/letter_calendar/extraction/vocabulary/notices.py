@@ -17,7 +17,10 @@ NOTICE_TERMS = r"""
     outbound, outward, inbound, agenda, edition, featuring, presents, r(?:oun)?d, wk, enrol+ment
     quote, first, second, third, share, permission, form, venue, location, where, when, what, title
     (?:utc|gmt)\S*, window, from, itinerary, week, month, term, coming, soon, approx, online, \d+
-    \S*\d\d\d\S*, year, grade
+    \S*\d\d\d\S*, year, grade, announce(?:ments?)?, ann, ot, alert, attention, heads, psa, ps, nb
+    download, purchase, enquiry, question, arrangements?, instructions?, status, plans?, good, great
+    sad, sorry, congratulations, success, last, chance, tonight, today, tomorrow, received, revised
+    amended, correspondence, circular, memo, external, pls, availability, needed, wanted, depart
 """
 NOTICE_WORD = re.compile(f"{join_terms(NOTICE_TERMS)}|{MONTH}")
 
@@ -31,6 +34,10 @@ PREFIX_TERMS = r"""
     (?:thanks|thank you) for (?:registering|booking|signing up)(?: for)?, welcome to, see you at
     (?:change|changes|cancellation) (?:to|of), new (?:date|time) for, (?:registration|booking) for
     cancell?ed, postponed, rescheduled, important, upcoming, confirming, don't (?:forget|miss)
+    announcing, introducing, next(?= \w+ \w), (?:get|getting) ready for, (?:rsvp|register) for
+    (?:order|receipt|enrol+ment|arrangements|instructions|agenda|papers)(?: confirmed)? for, about
+    (?:you(?:'re| are) )?(?:all set|signed up|enrolled|in) for, sign up for, last chance (?:for|to)
+    (?:an )?invit(?:ation|e) from, (?:please )?confirm, free(?= \w+ \w)
 """
 NOTICE_PREFIX = re.compile(f"(?:{join_terms(PREFIX_TERMS)} )+")
 
@@ -40,8 +47,14 @@ SUFFIX_TERMS = r"""
     (?:booking |order )?(?:confirmation|confirmed), reminder, details, information, info, update
     invitation, invite, (?:permission |consent )?(?:form|slip), letter, tickets?, booked, scheduled
     cancell?ed, postponed, rescheduled, moved, dates, schedule, fixtures, #[\w-]+
+    announcement, notice, notification, arrangements, instructions, registration, receipt, agenda
+    (?:time|date|venue|room) changed?, (?:now )?on sale(?: now)?, accepted, approved, received, rsvp
 """
 NOTICE_SUFFIX = re.compile(rf" {join_terms(SUFFIX_TERMS)}(?: (?:#|no\.? |ref )?\w*\d[\w-]*)?\Z")
+# The " booking HW-558120" of "Recycling centre booking HW-558120"
+BOOKING_SUFFIX = re.compile(
+    r"(?: booking)?(?: (?:ref |no\.? |#)?(?:[a-z]{1,4}-?\d{4}[\w-]*|\d{5}[\w-]*))\Z| booking\Z"
+)
 
 PERIODICAL = compile_terms(
     r"newsletter, bulletin, digest, notes, notices, news, round-?up, this week"

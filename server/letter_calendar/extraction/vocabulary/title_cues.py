@@ -2,7 +2,12 @@
 
 import re
 
-from letter_calendar.extraction.patterns import compile_ending, compile_terms, join_terms
+from letter_calendar.extraction.patterns import (
+    compile_ending,
+    compile_terms,
+    join_terms,
+    split_terms,
+)
 
 # "you are invited to Sports Day"
 INTRODUCTION_TERMS = r"""
@@ -13,11 +18,16 @@ INTRODUCTION_TERMS = r"""
     carry(?:ing)? out, conduct(?:ing)?, perform(?:ing)?, hold(?:ing)?, host(?:ing)?, having, running
     organi[sz]ing, throwing, celebrating, presents?, (?:come|welcome you) (?:along )?to
     (?:don't|do not) (?:forget|miss), reminder (?:of|about|for), taking part in
+    (?:cancel|postpone|reschedule|move|rearrange|book|schedule|arrange|confirm|attend|announce)
+    (?:cancell?|postpon|reschedul|mov|rearrang|book|schedul|arrang|confirm|attend|plann)(?:ed|ing)
+    pencill?ed in(?: for)?, time for, see you (?:\w+ )?(?:at|for), welcome to, registered to attend
+    (?:company|presence) at, (?:fancy|up for), (?:compete|competing|participate|entered) in
 """
 INTRODUCTION = re.compile(rf"\b{join_terms(INTRODUCTION_TERMS)}:? ")
 PARTICIPLE = join_terms(r"""
     held, back, happening, scheduled, booked, planned, set, confirmed, arranged, coming up, due
-    taking place, take place, run, start, begin
+    taking place, take place, run, start, begin, fixed, performed, celebrated, conducted, hosted, on
+    going ahead, go ahead, organi[sz]ed, locked in, slated, moved, moving, postponed, rescheduled
 """)
 # The " will be held on" of "Sports Day will be held on 3 May"
 PREDICATE = re.compile(
@@ -50,6 +60,9 @@ TIME_AND_VENUE_BEFORE = re.compile(r"\x02,? (?:at|in) (?:the|our) \Z")
 BACKGROUND_WORD = join_terms(r"""
     (?:part|end|start|ahead|because|instead) of, after, before, during, following, since, due to
     thanks for, followed by, including, includes, bring, last, recent, per, with, without
+    (?:clash|clashes|conflict|conflicts) with, owing to, in aid of, proceeds (?:go )?to, towards
+    (?:called|pulled) (?:in|into|away)(?: for| to)?, (?:prepare|preparation|ready) for, than, unlike
+    (?:money|funds) for, plus, such as, there(?: will|'ll) be, not, (?:success|results?) of
 """)
 BACKGROUND_BEFORE = re.compile(
     rf"\b(?:{BACKGROUND_WORD}(?: the| our| your| an?)?|last \w+'s"
@@ -83,3 +96,59 @@ DELIVERY = re.compile(r"your (?:parcel|package|order)\b[^.]{0,80} (?:delivered|a
 # "v Jets"
 OPPONENT_LEAD = re.compile(r"(?:(?:home|away) )?(?:vs?\.?|versus|against) (?=\w)")
 STAY_START = compile_terms(r"\A\W*(?:check[ -]?in|arriv\w+)")
+
+# After one of these, a word in "-ing" or "-ed" is a verb.
+AUXILIARIES = frozenset(
+    split_terms("""
+        am, is, are, was, were, be, been, has, have, had, i, we, they, i'm, we're, you're, they're
+        he's, she's, i've, we've, you've, they've
+    """)
+)
+INFINITIVE_LEADS = frozenset(
+    split_terms("""
+        to, will, would, shall, should, can, could, must, might, may, i, we, you, they, i'll, we'll
+        you'll, they'll, let's, please, don't, won't, can't, also
+    """)
+)
+COMMON_VERBS = frozenset(
+    split_terms("""
+        add, allow, ask, book, build, buy, call, carry, catch, change, check, choose, collect, cook
+        complete, conduct, cover, create, deliver, discuss, drop, eat, email, enter, explore, fill
+        fit, fix, grab, hear, help, host, launch, lead, learn, mark, meet, move, open, order, pack
+        pay, perform, pick, plan, play, postpone, prepare, push, raise, read, rearrange, register
+        reschedule, reserve, return, review, save, schedule, sell, share, shift, show, sign, sing
+        speak, spend, stay, support, swap, talk, teach, visit, watch, welcome, win, work, write
+    """)
+)
+
+# The verb of a heading such as "Start your engines" or "Get those bikes ready".
+COMMAND = re.compile(
+    r"(?:[a-z]+ (?:your|yours|those|these|us|me|it|you)|get|let's|please|enjoy|don't|come|join"
+    r"|thanks?|welcome|hello|how|why|what|need|want)\b"
+)
+# The last word of a name for a document, a detail or a facility of an event.
+PAPERWORK_HEAD = compile_ending(r"""
+    (?:roster|rota|number|form|list|checklist|fee|price|cost|charge|payment|deposit|refund|total)s?
+    (?:ticket|order|receipt|invoice|account|code|link|detail|note|minute|report|result|rule|term)s?
+    (?:direction|instruction|requirement|guideline|question|option|offer|reminder|message|item)s?
+    (?:letter|email|notice|update|change|date|time|slot|place|space|seat|spot|page|app|plan|type)s?
+    information, info, news, policy, summary, agenda, schedule, timetable, itinerary, reference
+    confirmation, registration, website, parking, admission, entry, refreshments, uniform, kit
+    equipment, weather, address, contact, status, availability, deadline, abstract, bio, biography
+""")
+# The last word of a name for the people who attend or run an event.
+AUDIENCE_HEAD = compile_ending(r"""
+    (?:parent|carer|guardian|student|pupil|member|resident|tenant|customer|patient|guest|friend)s?
+    (?:volunteer|helper|player|colleague|neighbou?r|owner|holder|participant|attendee|visitor)s?
+    (?:teacher|leader|speaker|host|coach|driver|adult|kid|girl|boy|devotee|folk|supporter)s?
+    families, children, people, staff, team, everyone, professor, director, manager, president
+    secretary, treasurer, officer, principal, chair, (?:\d(?:st|nd|rd|th)|[a-z]+s) (?:class|grade)
+    (?:year|grade|room|level) \d\d?
+""")
+HONORIFIC = re.compile(r"(?:dr|mr|mrs|ms|miss|prof|professor|rev|fr|coach|sir)\b\.? ")
+# The ", MD" after a person's name.
+CREDENTIALS = re.compile(r",? \(?(?:md|ph\.?d|mph|rn|dds|esq|cpa|mba|obe|mbe)\b")
+# A sentence with one of these subjects is about what the sentence before it names.
+PRONOUN_SUBJECT = compile_terms(
+    r"it, it's, it'll, this (?:is|will|one|year's), that, we(?:'ll| will)? (?:meet|start|leave)"
+)

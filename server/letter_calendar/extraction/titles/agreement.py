@@ -1,0 +1,36 @@
+"""Collects the evidence that other parts of an item use a candidate title's words."""
+
+from collections.abc import Iterator
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.titles.candidates import Candidate, list_stems
+from letter_calendar.extraction.titles.scorecard import Evidence
+
+
+def list_witnesses(scope: Scope) -> list[Sentence]:
+    """Return the sentences that can confirm a name. A signature repeats only the sender's."""
+    first = scope.analysis.sentences[0]
+    subjects = [first] if first.is_subject else []
+    unique = {item.index: item for item in [*subjects, *scope.sentences]}
+    return [item for item in unique.values() if not (item.is_signature or item.is_greeting)]
+
+
+def list_agreement_evidence(
+    candidate: Candidate, witnesses: list[Sentence], scope: Scope
+) -> Iterator[Evidence]:
+    stems = candidate.stems
+    if not candidate.has_event_noun:
+        stems -= list_stems(scope.analysis.passage.sender or "")
+    text = candidate.name.text
+    for sentence in witnesses:
+        if sentence.overlaps(candidate.name) or stems.isdisjoint(list_stems(sentence.text)):
+            continue
+        if sentence.is_subject:
+            yield Evidence.ECHOES_SUBJECT
+        elif sentence is scope.anchor.sentence:
+            yield Evidence.ECHOES_DATE_SENTENCE
+        else:
+            yield Evidence.ECHOES_PROSE if sentence.is_prose else Evidence.ECHOES_HEADING
+        if " " in text and text in sentence.text:
+            yield Evidence.REPEATED

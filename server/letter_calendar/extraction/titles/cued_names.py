@@ -1,0 +1,89 @@
+"""Finds the names that a sentence's wording points to, with or without an event noun."""
+
+import re
+from collections.abc import Iterator
+
+from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.names import read_name
+from letter_calendar.extraction.layout.nouns import is_venue
+from letter_calendar.extraction.titles.candidates import (
+    MAX_TITLE_LENGTH,
+    Candidate,
+    create_candidate,
+)
+from letter_calendar.extraction.titles.noun_phrases import read_modifiers
+from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.vocabulary import title_cues
+from letter_calendar.extraction.vocabulary.words import STOP_WORDS
+
+# After one of these, a noun phrase is an object and not the subject of the verb that follows.
+OBJECT_LEADS = {"with", "at", "in", "for", "of", "to", "from", "by"}
+
+# "Closing Month-End in 3 Days"
+QUOTED_NAME = re.compile(r"\"[^\"\x00-\x03]{4,70}\"|(?<!\w)'[^'\x00-\x03]{4,70}'(?!\w)")
+# Intro to Python
+CAPITALIZED_NAME = re.compile(
+    r"[A-Z][\w'’-]{1,20}(?: (?:(?:of|the|and|in|to|for|a|with) ){0,2}[A-Z\d][\w'’-]{0,20}){1,7}"
+)
+NAME_CONTINUATION = re.compile(r" (?:to|for|in the) ")
+
+
+def find_introduced_names(text: Excerpt) -> Iterator[Candidate]:
+    for match in text.find_all(QUOTED_NAME):
+        if (name := text.slice_match(match).trim()) and name.is_capitalized:
+            yield create_candidate(name, Evidence.QUOTED)
+    for match in text.find_all(title_cues.APPOSITION):
+        if name := _read_capitalized_name(text.slice(match.end())):
+            yield create_candidate(name, Evidence.QUOTED)
+    for match in text.find_all(title_cues.INTRODUCTION):
+        name = read_name(text.slice(match.end()))
+        if name and not title_cues.NON_EVENT_SUBJECT.search(name.text):
+            continues = name.match_after(NAME_CONTINUATION)
+            longer = _read_capitalized_name(text.slice(name.start)) if continues else None
+            is_longer = longer and longer.end > name.end
+            yield create_candidate(longer if longer and is_longer else name, Evidence.INVITED)
+    for match in text.find_all(title_cues.PREDICATE):
+        subject = _read_subject(text, match.start())
+        if subject and not title_cues.NON_EVENT_SUBJECT.search(subject.text):
+            yield create_candidate(subject, Evidence.SCHEDULED)
+
+
+def find_closures(text: Excerpt) -> Iterator[Candidate]:
+    for match in text.find_all(title_cues.CLOSURE):
+        subject = _read_subject(text, match.start())
+        # "The council's closed the grounds" has an object, and is the cause of some other news.
+        if subject and not subject.text.endswith("'s"):
+            yield create_candidate(subject.slice(end=match.end()), Evidence.CLOSURE)
+
+
+def find_actions(text: Excerpt) -> Iterator[Candidate]:
+    for match in text.find_all(title_cues.VISIT_VERB):
+        name = read_name(text.slice(match.end()))
+        if name and (name.is_capitalized or is_venue(name)):
+            yield create_candidate(name, Evidence.DESTINATION, prefix="Visit to ")
+    for match in text.find_all(title_cues.STATE_CHANGE):
+        if subject := _read_subject(text, match.start()):
+            yield create_candidate(subject.slice(end=match.end()), Evidence.ACTION)
+    for match in text.find_all(title_cues.TASK_VERB):
+        if name := read_name(text.slice(match.end())):
+            yield create_candidate(name.slice(match.start()), Evidence.ACTION)
+    for match in text.find_all(title_cues.BIRTHDAY):
+        yield create_candidate(text.slice_match(match), Evidence.ACTION, Evidence.SPECIFIC_HEAD)
+    if text.match(title_cues.DELIVERY) and (name := read_name(text)):
+        yield create_candidate(name, Evidence.ACTION, Evidence.SPECIFIC_HEAD, prefix="Delivery of ")
+
+
+def _read_capitalized_name(text: Excerpt) -> Excerpt | None:
+    match = CAPITALIZED_NAME.match(text.source.original, text.start, text.end)
+    name = text.slice_match(match) if match else None
+    return (
+        name if name and name.is_in_mixed_case and not name.has_date and not name.has_time else None
+    )
+
+
+def _read_subject(text: Excerpt, verb_start: int) -> Excerpt | None:
+    words = text.slice(max(text.start, verb_start - MAX_TITLE_LENGTH), verb_start).list_words()
+    if not words or words[-1].end != verb_start or words[-1].text in STOP_WORDS:
+        return None
+    modified = read_modifiers(words[-1], text)
+    return None if modified.word_before in OBJECT_LEADS else modified.phrase

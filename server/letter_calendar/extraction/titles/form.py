@@ -1,0 +1,107 @@
+"""Collects the evidence of what a candidate title says."""
+
+import re
+from collections.abc import Iterator
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
+from letter_calendar.extraction.locations.candidates import Location
+from letter_calendar.extraction.titles.candidates import Candidate, list_stems
+from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.vocabulary import title_cues
+from letter_calendar.extraction.vocabulary.event_nouns import AMBIGUOUS_NOUN, AMENITY
+from letter_calendar.extraction.vocabulary.words import MINOR_WORDS, NAME_ENDINGS, SENTENCE_WORDS
+
+MAX_SHORT_WORD_COUNT = 7
+# A greeting is in this many sentences from the top.
+GREETING_SENTENCE_COUNT = 4
+# These name a place or an action on purpose.
+DERIVED_EVIDENCE = {Evidence.CLOSURE, Evidence.DESTINATION, Evidence.ACTION, Evidence.OPPONENT}
+STATEMENT_WORDS = SENTENCE_WORDS - NAME_ENDINGS
+
+# What can follow a phrase's head noun: a complement, a subtitle, a number or nothing.
+HEAD_END = re.compile(
+    r"\Z|[:,]| (?:[-(\"'&+]|\d|(?:with|at|in|for|of|to|on|by|and|about|against|vs?)\b)"
+)
+# 7HK4TT29, 558120, £12
+CODE = re.compile(r"\d{5}|[a-z]\d{3}|\d[a-z]+\d|[£$€@/]\d|www\.|http|\.com\b")
+EXCLAMATION = re.compile(r"[!?]")
+
+
+def list_form_evidence(
+    candidate: Candidate, location: Location | None, scope: Scope
+) -> Iterator[Evidence]:
+    name = candidate.name
+    if not DERIVED_EVIDENCE.isdisjoint(candidate.evidence):
+        return
+    noun_evidence = _classify_nouns(candidate)
+    if noun_evidence:
+        yield noun_evidence
+    yield from _list_shape_evidence(name, candidate.has_event_noun)
+    if AMENITY.fullmatch(name.text):
+        yield Evidence.AMENITY
+    if title_cues.PAPERWORK_HEAD.search(name.text) and noun_evidence is not Evidence.SPECIFIC_HEAD:
+        yield Evidence.PAPERWORK
+    if _is_person(candidate, scope):
+        yield Evidence.PERSON
+    if location and location.span and name.overlaps(location.span):
+        yield Evidence.LOCATION
+    elif is_venue(name):
+        yield Evidence.VENUE
+    sender_stems = list_stems(scope.analysis.passage.sender or "")
+    if candidate.stems and candidate.stems <= sender_stems and not candidate.has_event_noun:
+        yield Evidence.SENDER
+
+
+def _classify_nouns(candidate: Candidate) -> Evidence | None:
+    name = candidate.name
+    if not candidate.stems:
+        return Evidence.GENERIC
+    nouns = find_event_nouns(name)
+    heads = [noun for noun in nouns if name.slice(noun.end()).match(HEAD_END)]
+    if any(noun["specific"] for noun in heads):
+        return Evidence.SPECIFIC_HEAD
+    if heads:
+        return Evidence.MODIFIED_HEAD
+    if any(noun["specific"] for noun in nouns):
+        return Evidence.SPECIFIC_WORD
+    return Evidence.AMBIGUOUS_WORD if nouns or name.search(AMBIGUOUS_NOUN) else None
+
+
+def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Evidence]:
+    words = name.list_words()
+    major_words = [
+        word for word in words if word.text not in MINOR_WORDS and word.text[0].isalpha()
+    ]
+    is_proper_name = len(major_words) > 1 and all(word.is_capitalized for word in major_words)
+    if is_proper_name and name.is_in_mixed_case:
+        yield Evidence.PROPER_NAME
+    if len(words) == 1:
+        yield Evidence.ONE_WORD
+    elif len(words) > MAX_SHORT_WORD_COUNT:
+        yield Evidence.LONG
+    is_statement = not is_proper_name and any(word.text in STATEMENT_WORDS for word in words)
+    is_exclamation = not has_event_noun and not is_proper_name and name.match_after(EXCLAMATION)
+    if is_statement or is_exclamation or name.match(title_cues.COMMAND):
+        yield Evidence.CLAUSE
+    if name.search(CODE):
+        yield Evidence.CODE
+
+
+def _is_person(candidate: Candidate, scope: Scope) -> bool:
+    name = candidate.name
+    if title_cues.AUDIENCE_HEAD.search(name.text) and not any(
+        noun["specific"] for noun in find_event_nouns(name)
+    ):
+        return True
+    if candidate.has_event_noun or not candidate.stems:
+        return False
+    greetings = [
+        item for item in scope.analysis.sentences[:GREETING_SENTENCE_COUNT] if item.is_greeting
+    ]
+    return bool(
+        name.match(title_cues.HONORIFIC)
+        or name.match_after(title_cues.CREDENTIALS)
+        or any(candidate.stems <= list_stems(item.text) for item in greetings)
+    )

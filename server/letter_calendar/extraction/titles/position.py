@@ -1,0 +1,126 @@
+"""Collects the evidence of where a candidate title stands."""
+
+import re
+from collections.abc import Iterator
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.headings import is_heading
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.titles.lines import MAX_HEADLINE_COUNT, is_dated_entry
+from letter_calendar.extraction.titles.prose import MAX_ELLIPTICAL_WORD_COUNT
+from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.vocabulary.date_cues import FUTURE_WORDS, PAST_WORDS
+from letter_calendar.extraction.vocabulary.notices import PERIODICAL
+from letter_calendar.extraction.vocabulary.title_cues import BACKGROUND_BEFORE, PRONOUN_SUBJECT
+
+MAX_LEAD_IN_DISTANCE = 2
+MAX_NEAR_DISTANCE = 4
+# This many short lines directly above a line make it an item of a list.
+LIST_LINE_COUNT = 2
+LEAD_LENGTH = 30
+
+# The " is on " of "the quiz is on 3 May"
+DATE_LINK = re.compile(
+    r"[\"',:( -]{0,3}(?:(?:is|are|will|be|now|on|at|this|next|for|from|the|held) ){0,5}[\x01-\x03]"
+)
+POSSESSIVE_BEFORE = re.compile(r"\b(?:your|our|my|their|his|her) (?:next |annual )?\Z")
+PLACE_PREPOSITION_BEFORE = re.compile(r"\b(?:at|in|outside|near|from) (?:the |our )?\Z")
+# A line that is a price, a count or a code.
+FIELD_VALUE = re.compile(r"[£$€#]|\d[\d ,.-]*\Z")
+
+
+def list_sentence_evidence(sentence: Sentence, scope: Scope) -> Iterator[Evidence]:
+    """Yield the evidence that every candidate in `sentence` shares."""
+    if not sentence.is_prose and sentence.search(PERIODICAL) and not sentence.has_time:
+        yield Evidence.PERIODICAL
+    if sentence.is_subject:
+        yield Evidence.SUBJECT if scope.is_sole_topic else Evidence.SUBJECT_OF_SEVERAL
+    elif sentence is not scope.anchor.sentence:
+        yield from _list_distance_evidence(sentence, scope)
+        if is_heading(sentence) and not sentence.is_labelled:
+            yield from _list_heading_evidence(sentence, scope)
+
+
+def list_position_evidence(name: Excerpt, sentence: Sentence, scope: Scope) -> Iterator[Evidence]:
+    if sentence is scope.anchor.sentence and not sentence.is_subject:
+        yield from _list_clause_evidence(name, scope)
+    elif scope.is_repeat(sentence) and not sentence.is_subject and name.match_after(DATE_LINK):
+        yield Evidence.NEXT_TO_DATE
+    if any(map(name.overlaps, scope.analysis.passage.headline_spans[:MAX_HEADLINE_COUNT])):
+        is_letter = any(item.is_greeting for item in scope.nearby)
+        yield Evidence.LETTERHEAD if is_letter else Evidence.HEADLINE
+    lead = name.slice(max(sentence.start, name.start - LEAD_LENGTH), name.start).text
+    if BACKGROUND_BEFORE.search(lead):
+        yield Evidence.BACKGROUND
+    elif POSSESSIVE_BEFORE.search(lead):
+        yield Evidence.POSSESSED
+    if PLACE_PREPOSITION_BEFORE.search(lead):
+        yield Evidence.PLACE_PREPOSITION
+
+
+def _list_clause_evidence(name: Excerpt, scope: Scope) -> Iterator[Evidence]:
+    anchor = scope.anchor
+    if not anchor.clause.overlaps(name):
+        is_elliptical = len(anchor.clause.list_content_words()) <= MAX_ELLIPTICAL_WORD_COUNT
+        yield Evidence.BEFORE_ELLIPSIS if is_elliptical else Evidence.OTHER_CLAUSE
+        return
+    is_after_date = name.start > anchor.mention.span.start
+    if anchor.sentence.is_prose and not is_dated_entry(scope):
+        yield Evidence.DATE_CLAUSE
+        if is_after_date:
+            yield Evidence.AFTER_DATE
+    else:
+        yield Evidence.DATE_LINE if scope.is_sole else Evidence.ENTRY
+        if is_after_date and scope.heading and not is_dated_entry(scope):
+            yield Evidence.ENTRY_UNDER_HEADING
+    if is_after_date and anchor.clause.slice(end=name.start).has_time:
+        yield Evidence.AFTER_TIME
+    if not is_after_date and name.match_after(DATE_LINK):
+        yield Evidence.NEXT_TO_DATE
+
+
+def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Evidence]:
+    dated, distance = scope.anchor.sentence, scope.measure_distance(sentence)
+    if scope.is_repeat(sentence):
+        yield Evidence.REPEAT
+        return
+    if scope.is_shared(sentence):
+        yield Evidence.LIST_INTRODUCTION
+    elif distance > MAX_NEAR_DISTANCE:
+        yield Evidence.FAR
+    if sentence.index > dated.index:
+        yield Evidence.BELOW
+    elif sentence.is_prose and distance <= MAX_LEAD_IN_DISTANCE and _refers_back(dated):
+        yield Evidence.LEAD_IN
+    if sentence.is_prose and sentence.search(PAST_WORDS) and not sentence.search(FUTURE_WORDS):
+        yield Evidence.PAST_SENTENCE
+    if scope.is_sole_topic and _is_first_line(sentence, scope):
+        yield Evidence.FIRST_LINE
+
+
+def _refers_back(dated: Sentence) -> bool:
+    return not dated.is_prose or dated.search(PRONOUN_SUBJECT) is not None
+
+
+def _is_first_line(sentence: Sentence, scope: Scope) -> bool:
+    above = scope.analysis.list_above(sentence, 3)
+    return all(item.is_subject or item.is_greeting for item in above)
+
+
+def _list_heading_evidence(heading: Sentence, scope: Scope) -> Iterator[Evidence]:
+    if heading is scope.heading:
+        yield Evidence.OWN_HEADING if scope.is_sole_topic else Evidence.SECTION_HEADING
+    if heading.index < scope.anchor.sentence.index:
+        yield Evidence.HEADING_ABOVE
+    above = scope.analysis.list_above(heading, LIST_LINE_COUNT)
+    if (
+        all(item.block_index == heading.block_index and not item.is_prose for item in above)
+        and above
+    ):
+        yield Evidence.IN_LIST
+    below = scope.analysis.list_below(heading, 1)
+    is_field_name = any(item.match(FIELD_VALUE) for item in below)
+    is_field_value = any(item.text.endswith(":") and not item.is_prose for item in above[:1])
+    if is_field_name or is_field_value:
+        yield Evidence.FIELD

@@ -1,0 +1,46 @@
+"""Gathers every candidate title with all of its evidence, the best first."""
+
+from itertools import islice
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.locations.candidates import Location
+from letter_calendar.extraction.titles.agreement import list_agreement_evidence, list_witnesses
+from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH, Candidate
+from letter_calendar.extraction.titles.form import list_form_evidence
+from letter_calendar.extraction.titles.lines import find_line_candidates
+from letter_calendar.extraction.titles.position import (
+    list_position_evidence,
+    list_sentence_evidence,
+)
+from letter_calendar.extraction.titles.prose import find_prose_candidates
+
+# More candidates of one origin than real text gives. Comparing them takes quadratic time.
+MAX_CANDIDATE_COUNT = 60
+
+
+def rank_candidates(scope: Scope, location: Location | None) -> list[Candidate]:
+    witnesses = list_witnesses(scope)
+    candidates = []
+    for candidate in _find_candidates(scope):
+        sentence = scope.analysis.get_sentence(candidate.name)
+        evidence = [
+            *list_sentence_evidence(sentence, scope),
+            *list_position_evidence(candidate.name, sentence, scope),
+            *list_form_evidence(candidate, location, scope),
+            *list_agreement_evidence(candidate, witnesses, scope),
+        ]
+        candidates.append(candidate.add_evidence(evidence))
+    return sorted(candidates, key=lambda item: (-item.score, -len(item.text)))
+
+
+def _find_candidates(scope: Scope) -> list[Candidate]:
+    """A name that is found in two ways is one candidate, with the evidence of both."""
+    found = [
+        *islice(find_line_candidates(scope), MAX_CANDIDATE_COUNT),
+        *islice(find_prose_candidates(scope), MAX_CANDIDATE_COUNT),
+    ]
+    by_position: dict[tuple[int, int, str], Candidate] = {}
+    for candidate in found:
+        key = (candidate.name.start, candidate.name.end, candidate.prefix)
+        by_position[key] = by_position.get(key, candidate).add_evidence(candidate.evidence)
+    return [item for item in by_position.values() if 0 < len(item.text) <= MAX_TITLE_LENGTH]

@@ -1,0 +1,86 @@
+"""Every kind of evidence for or against a candidate title, with its points.
+
+A candidate's score is the sum of its points. One point multiplies its odds by about 2.7.
+"""
+
+from enum import Enum
+
+
+class Evidence(Enum):
+    def __init__(self, points: float, description: str) -> None:
+        self.points = points
+        self.description = description
+
+    # How the name was found.
+    LABELLED = 3.5, 'the value of a label such as "Event:"'
+    LOOSELY_LABELLED = 1.0, 'the value of a label such as "Type:"'
+    OPPONENT = 6.0, "the other team of a fixture"
+    LINE_NAME = 1.25, "the main name of a heading, a subject or a list entry"
+    LINE_PART = 0.0, "another part of such a line"
+    NOUN_PHRASE = 0.5, "built around an event noun"
+    NOUN_WITH_NAME = 1.5, "a kind with its name: our webinar, Closing Month-End"
+    QUOTED = 1.0, "in quotation marks"
+    INVITED = 0.75, 'after wording such as "invited to" or "booked for"'
+    SCHEDULED = 1.0, 'the subject of wording such as "will be held on"'
+    CLOSURE = 2.0, "a place with its closing or reopening"
+    DESTINATION = 1.75, "the place that a group visits"
+    ACTION = 1.25, "a task or a change of state: fix the boiler"
+    CHUNK = -1.75, "only a run of content words"
+
+    # Where it stands.
+    SUBJECT = 0.75, "in the subject of an item with one topic"
+    SUBJECT_OF_SEVERAL = -0.5, "in the subject of an item with several topics"
+    DATE_CLAUSE = 2.75, "in the date's clause, in prose"
+    BEFORE_ELLIPSIS = 1.5, 'before a clause such as "and Thursday at 4pm"'
+    OTHER_CLAUSE = 0.25, "in the date's sentence, outside its clause"
+    ENTRY = 3.0, "beside the date in a list of events"
+    DATE_LINE = 1.0, "beside the date of an item's only event"
+    ENTRY_UNDER_HEADING = -1.5, "after the date, which has a heading of its own"
+    NEXT_TO_DATE = 1.25, "directly before the date or its time"
+    AFTER_DATE = -0.75, "after the date, in its sentence"
+    AFTER_TIME = -1.0, "after both the date and the time, where a venue usually stands"
+    OWN_HEADING = 0.25, "in the heading of the date's section"
+    SECTION_HEADING = 2.25, "in that heading, in an item with several topics"
+    HEADING_ABOVE = 0.25, "in a heading above the date"
+    FIRST_LINE = 0.25, "in the first line of the body"
+    HEADLINE = 1.75, "in a page's large type"
+    LETTERHEAD = -1.5, "in the large type of a letter"
+    REPEAT = 1.0, "in a sentence that repeats the date"
+    LEAD_IN = 1.25, "in prose that leads up to a date line, or to a sentence with a pronoun"
+    LIST_INTRODUCTION = -0.5, "in a sentence that several events share"
+    BELOW = -1.75, "after the date's sentence"
+    FAR = -1.0, "several sentences from the date"
+    PAST_SENTENCE = -1.0, "in another sentence, about the past"
+    IN_LIST = -1.0, "one of many short lines"
+    FIELD = -1.25, "a field's name, or the value of a field that is not a title"
+    PERIODICAL = -1.75, "in the name of a newsletter"
+
+    # What leads up to it.
+    POSSESSED = 0.5, 'after "your" or "our"'
+    BACKGROUND = -2.25, 'after wording such as "as part of" or "followed by"'
+    PLACE_PREPOSITION = -0.25, 'after "at" or "in"'
+
+    # What it says.
+    SPECIFIC_HEAD = 3.5, "ends with a noun that names an event by itself"
+    SPECIFIC_WORD = 1.25, "has such a noun elsewhere"
+    MODIFIED_HEAD = 1.75, "ends with a generic noun that has a modifier: budget meeting"
+    AMBIGUOUS_WORD = 1.0, "has a noun that sometimes names an event"
+    GENERIC = -1.0, 'has no distinctive word: "Appointment"'
+    AMENITY = -1.0, "only something that events serve or include"
+    PROPER_NAME = 1.5, "several capitalized words"
+    ONE_WORD = -1.0, "one word"
+    LONG = 0.0, "many words"
+    CLAUSE = -2.0, "a statement, a command or an exclamation"
+    PAPERWORK = -1.25, "ends with a noun of administration: roster, number, form"
+    CODE = -1.75, "has a reference number or a price"
+    PERSON = -2.25, "a person or an audience"
+    VENUE = -1.75, "reads like a place"
+    LOCATION = -2.25, "part of the event's location"
+    SENDER = -0.75, "the sender's name"
+
+    # Which other parts of the item agree.
+    ECHOES_SUBJECT = 1.25, "shares a word with the subject"
+    ECHOES_DATE_SENTENCE = 1.5, "shares a word with the date's sentence"
+    ECHOES_HEADING = 0.75, "shares a word with a heading or a title field"
+    ECHOES_PROSE = 1.5, "shares a word with another sentence"
+    REPEATED = 0.0, "occurs again in full"
