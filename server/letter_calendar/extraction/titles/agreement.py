@@ -6,6 +6,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.titles.candidates import Candidate, list_stems
 from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.vocabulary.event_nouns import STANDALONE_NOUN
 
 
 def list_witnesses(scope: Scope) -> list[Sentence]:
@@ -19,9 +20,13 @@ def list_witnesses(scope: Scope) -> list[Sentence]:
 def list_agreement_evidence(
     candidate: Candidate, witnesses: list[Sentence], scope: Scope
 ) -> Iterator[Evidence]:
-    stems = candidate.stems
+    stems, sender_stems = candidate.stems, list_stems(scope.analysis.passage.sender or "")
     if not candidate.has_event_noun:
-        stems -= list_stems(scope.analysis.passage.sender or "")
+        stems -= sender_stems
+    elif stems & sender_stems:
+        yield Evidence.ECHOES_SENDER
+    if _shares_kind(candidate, scope):
+        yield Evidence.ECHOES_KIND
     text = candidate.name.text
     for sentence in witnesses:
         if sentence.overlaps(candidate.name) or stems.isdisjoint(list_stems(sentence.text)):
@@ -34,3 +39,15 @@ def list_agreement_evidence(
             yield Evidence.ECHOES_PROSE if sentence.is_prose else Evidence.ECHOES_HEADING
         if " " in text and text in sentence.text:
             yield Evidence.REPEATED
+
+
+def _shares_kind(candidate: Candidate, scope: Scope) -> bool:
+    """Whether "Budget meeting" is what "the meeting" of the subject or of the date refers to."""
+    kinds = [noun.group() for noun in candidate.nouns if STANDALONE_NOUN.fullmatch(noun.group())]
+    first = scope.analysis.sentences[0]
+    sentences = [scope.anchor.sentence, *([first] if first.is_subject else [])]
+    return any(
+        kind in sentence.text and not sentence.overlaps(candidate.name)
+        for kind in kinds
+        for sentence in sentences
+    )

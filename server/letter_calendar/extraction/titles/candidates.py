@@ -1,5 +1,6 @@
 """A candidate for an event's title."""
 
+import re
 from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from functools import cached_property, lru_cache
@@ -60,8 +61,12 @@ class Candidate:
         return list_stems(self.text)
 
     @cached_property
+    def nouns(self) -> list[re.Match[str]]:
+        return find_event_nouns(self.name)
+
+    @property
     def has_event_noun(self) -> bool:
-        return bool(self.prefix or find_event_nouns(self.name))
+        return bool(self.prefix or self.nouns)
 
     def add_evidence(self, evidence: Iterable[Evidence]) -> "Candidate":
         return replace(self, evidence=self.evidence.union(evidence))
@@ -88,7 +93,7 @@ def list_distinctive_words(text: str) -> set[str]:
     ]
     # Neither word of "parents evening" is distinctive alone.
     if not distinctive and SPECIFIC_NOUN.fullmatch(folded):
-        distinctive = words
+        distinctive = words or [folded]
     return {word.removesuffix("'s").removesuffix("s") for word in distinctive}
 
 

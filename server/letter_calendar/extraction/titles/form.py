@@ -11,6 +11,8 @@ from letter_calendar.extraction.titles.candidates import Candidate, list_stems
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary import title_cues
 from letter_calendar.extraction.vocabulary.event_nouns import AMBIGUOUS_NOUN, AMENITY
+from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
+from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 from letter_calendar.extraction.vocabulary.words import MINOR_WORDS, NAME_ENDINGS, SENTENCE_WORDS
 
 MAX_SHORT_WORD_COUNT = 7
@@ -43,22 +45,21 @@ def list_form_evidence(
         yield Evidence.AMENITY
     if title_cues.PAPERWORK_HEAD.search(name.text) and noun_evidence is not Evidence.SPECIFIC_HEAD:
         yield Evidence.PAPERWORK
-    if _is_person(candidate, scope):
-        yield Evidence.PERSON
+    if NOTICE_WORD.fullmatch(name.text.split()[0]) and not candidate.has_event_noun:
+        yield Evidence.NOTICE
     if location and location.span and name.overlaps(location.span):
         yield Evidence.LOCATION
     elif is_venue(name):
         yield Evidence.VENUE
-    sender_stems = list_stems(scope.analysis.passage.sender or "")
-    if candidate.stems and candidate.stems <= sender_stems and not candidate.has_event_noun:
-        yield Evidence.SENDER
+    if noun_evidence not in {Evidence.SPECIFIC_HEAD, Evidence.GENERIC, Evidence.EMPTY}:
+        yield from _list_party_evidence(candidate, scope)
 
 
 def _classify_nouns(candidate: Candidate) -> Evidence | None:
     name = candidate.name
     if not candidate.stems:
-        return Evidence.GENERIC
-    nouns = find_event_nouns(name)
+        return Evidence.GENERIC if candidate.has_event_noun else Evidence.EMPTY
+    nouns = candidate.nouns
     heads = [noun for noun in nouns if name.slice(noun.end()).match(HEAD_END)]
     if any(noun["specific"] for noun in heads):
         return Evidence.SPECIFIC_HEAD
@@ -89,19 +90,26 @@ def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Eviden
         yield Evidence.CODE
 
 
+def _list_party_evidence(candidate: Candidate, scope: Scope) -> Iterator[Evidence]:
+    """Yield the evidence that the candidate names who takes part, and not what takes place."""
+    name, sender = candidate.name, scope.analysis.passage.sender or ""
+    if name.search(title_cues.AUDIENCE_HEAD):
+        yield Evidence.AUDIENCE
+    elif name.search(title_cues.ORGANIZATION_HEAD):
+        yield Evidence.ORGANIZATION
+    if candidate.has_event_noun:
+        if name.text == sender.lower():
+            yield Evidence.SENDER
+    elif candidate.stems <= list_stems(sender) or name.text.replace(" ", "") in sender.lower():
+        yield Evidence.SENDER
+    elif _is_person(candidate, scope):
+        yield Evidence.PERSON
+
+
 def _is_person(candidate: Candidate, scope: Scope) -> bool:
-    name = candidate.name
-    if title_cues.AUDIENCE_HEAD.search(name.text) and not any(
-        noun["specific"] for noun in find_event_nouns(name)
-    ):
-        return True
-    if candidate.has_event_noun or not candidate.stems:
-        return False
-    greetings = [
-        item for item in scope.analysis.sentences[:GREETING_SENTENCE_COUNT] if item.is_greeting
-    ]
+    name, top = candidate.name, scope.analysis.sentences[:GREETING_SENTENCE_COUNT]
     return bool(
-        name.match(title_cues.HONORIFIC)
+        name.match(PERSON_NAME)
         or name.match_after(title_cues.CREDENTIALS)
-        or any(candidate.stems <= list_stems(item.text) for item in greetings)
+        or any(item.is_greeting and candidate.stems <= list_stems(item.text) for item in top)
     )

@@ -38,7 +38,7 @@ def find_line_candidates(scope: Scope) -> Iterator[Candidate]:
                     yield create_candidate(part, Evidence.LINE_PART)
         elif (part := next(split_parts(line), None)) and is_venue(part):
             # "Popsicles in the Park" and "The Music Room" only read like places.
-            yield create_candidate(part, Evidence.LINE_PART)
+            yield create_candidate(part, Evidence.LINE_NAME)
 
 
 def _find_labelled(scope: Scope) -> Iterator[Candidate]:

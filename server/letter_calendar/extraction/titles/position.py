@@ -12,7 +12,7 @@ from letter_calendar.extraction.titles.prose import MAX_ELLIPTICAL_WORD_COUNT
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.date_cues import FUTURE_WORDS, PAST_WORDS
 from letter_calendar.extraction.vocabulary.notices import PERIODICAL
-from letter_calendar.extraction.vocabulary.title_cues import BACKGROUND_BEFORE, PRONOUN_SUBJECT
+from letter_calendar.extraction.vocabulary import title_cues
 
 MAX_LEAD_IN_DISTANCE = 2
 MAX_NEAR_DISTANCE = 4
@@ -24,6 +24,7 @@ LEAD_LENGTH = 30
 DATE_LINK = re.compile(
     r"[\"',:( -]{0,3}(?:(?:is|are|will|be|now|on|at|this|next|for|from|the|held) ){0,5}[\x01-\x03]"
 )
+ACCOMPANIMENT_BEFORE = re.compile(r"\bwith (?:the |our |your |an? )?\Z")
 POSSESSIVE_BEFORE = re.compile(r"\b(?:your|our|my|their|his|her) (?:next |annual )?\Z")
 PLACE_PREPOSITION_BEFORE = re.compile(r"\b(?:at|in|outside|near|from) (?:the |our )?\Z")
 # A line that is a price, a count or a code.
@@ -51,12 +52,24 @@ def list_position_evidence(name: Excerpt, sentence: Sentence, scope: Scope) -> I
         is_letter = any(item.is_greeting for item in scope.nearby)
         yield Evidence.LETTERHEAD if is_letter else Evidence.HEADLINE
     lead = name.slice(max(sentence.start, name.start - LEAD_LENGTH), name.start).text
-    if BACKGROUND_BEFORE.search(lead):
+    if title_cues.BACKGROUND_BEFORE.search(lead):
         yield Evidence.BACKGROUND
+    elif ACCOMPANIMENT_BEFORE.search(lead):
+        yield Evidence.ACCOMPANIMENT
     elif POSSESSIVE_BEFORE.search(lead):
         yield Evidence.POSSESSED
     if PLACE_PREPOSITION_BEFORE.search(lead):
         yield Evidence.PLACE_PREPOSITION
+    if sentence.is_prose and _is_in_cause(name, sentence, scope):
+        yield Evidence.CAUSE
+
+
+def _is_in_cause(name: Excerpt, sentence: Sentence, scope: Scope) -> bool:
+    """Whether `name` is in a clause of reason, and the event's date is not."""
+    if sentence.slice(end=name.start).search(title_cues.CAUSE_OPENING):
+        return True
+    ending = sentence.slice(name.end).match(title_cues.CAUSE_ENDING)
+    return ending is not None and not sentence.slice_match(ending).overlaps(scope.anchor.mention.span)
 
 
 def _list_clause_evidence(name: Excerpt, scope: Scope) -> Iterator[Evidence]:
@@ -91,6 +104,9 @@ def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Eviden
         yield Evidence.FAR
     if sentence.index > dated.index:
         yield Evidence.BELOW
+        between = dated.slice(dated.end, sentence.end)
+        if scope.is_sole and between.search(title_cues.CROSS_SELLING):
+            yield Evidence.PROMOTED
     elif sentence.is_prose and distance <= MAX_LEAD_IN_DISTANCE and _refers_back(dated):
         yield Evidence.LEAD_IN
     if sentence.is_prose and sentence.search(PAST_WORDS) and not sentence.search(FUTURE_WORDS):
@@ -100,7 +116,7 @@ def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Eviden
 
 
 def _refers_back(dated: Sentence) -> bool:
-    return not dated.is_prose or dated.search(PRONOUN_SUBJECT) is not None
+    return not dated.is_prose or dated.search(title_cues.PRONOUN_SUBJECT) is not None
 
 
 def _is_first_line(sentence: Sentence, scope: Scope) -> bool:

@@ -32,6 +32,11 @@ FLAWS = {
     Evidence.PERIODICAL,
     Evidence.SUBJECT_OF_SEVERAL,
     Evidence.PAST_SENTENCE,
+    Evidence.CAUSE,
+    Evidence.PROMOTED,
+    Evidence.AUDIENCE,
+    Evidence.ORGANIZATION,
+    Evidence.SENDER,
 }
 NAME_EVIDENCE = {Evidence.LINE_NAME, Evidence.LABELLED, Evidence.QUOTED}
 
@@ -91,11 +96,16 @@ def _add_kind(title: Title, others: list[Candidate]) -> Title:
     kinds = (
         item
         for item in others
-        if item.has_event_noun and item.score >= MIN_PART_POINTS
+        if item.has_event_noun and _is_kind_evident(item)
         if not TRANSACTION_NOUN.search(item.name.text) and item.name.text not in title.text.lower()
     )
     kind = next(kinds, None)
     return _join_parts(title, kind.text, title.text) if kind else title
+
+
+def _is_kind_evident(kind: Candidate) -> bool:
+    """A generic noun scores little, but says what the event is if the date's clause has it."""
+    return kind.score >= MIN_PART_POINTS or {Evidence.DATE_CLAUSE, Evidence.NEXT_TO_DATE} <= kind.evidence
 
 
 def _join_parts(title: Title, kind: str, name: str) -> Title:

@@ -50,6 +50,7 @@ class Evidence(Enum):
     LIST_INTRODUCTION = -0.5, "in a sentence that several events share"
     BELOW = -1.75, "after the date's sentence"
     FAR = -1.0, "several sentences from the date"
+    PROMOTED = -2.0, 'under a heading such as "You might also like"'
     PAST_SENTENCE = -1.0, "in another sentence, about the past"
     IN_LIST = -1.0, "one of many short lines"
     FIELD = -1.25, "a field's name, or the value of a field that is not a title"
@@ -58,6 +59,8 @@ class Evidence(Enum):
     # What leads up to it.
     POSSESSED = 0.5, 'after "your" or "our"'
     BACKGROUND = -2.25, 'after wording such as "as part of" or "followed by"'
+    CAUSE = -2.0, 'in a clause that gives a reason: before ", so" or after "because"'
+    ACCOMPANIMENT = -0.75, 'after "with"'
     PLACE_PREPOSITION = -0.25, 'after "at" or "in"'
 
     # What it says.
@@ -66,6 +69,7 @@ class Evidence(Enum):
     MODIFIED_HEAD = 1.75, "ends with a generic noun that has a modifier: budget meeting"
     AMBIGUOUS_WORD = 1.0, "has a noun that sometimes names an event"
     GENERIC = -1.0, 'has no distinctive word: "Appointment"'
+    EMPTY = -3.0, "has neither a distinctive word nor an event noun"
     AMENITY = -1.0, "only something that events serve or include"
     PROPER_NAME = 1.5, "several capitalized words"
     ONE_WORD = -1.0, "one word"
@@ -73,14 +77,19 @@ class Evidence(Enum):
     CLAUSE = -2.0, "a statement, a command or an exclamation"
     PAPERWORK = -1.25, "ends with a noun of administration: roster, number, form"
     CODE = -1.75, "has a reference number or a price"
-    PERSON = -2.25, "a person or an audience"
+    PERSON = -2.25, "a person's name"
+    AUDIENCE = -2.0, "the people who attend or run an event"
     VENUE = -1.75, "reads like a place"
     LOCATION = -2.25, "part of the event's location"
     SENDER = -0.75, "the sender's name"
+    NOTICE = -1.0, "starts with a word that only announces"
+    ORGANIZATION = -1.5, "a company, a school or a club"
 
     # Which other parts of the item agree.
     ECHOES_SUBJECT = 1.25, "shares a word with the subject"
     ECHOES_DATE_SENTENCE = 1.5, "shares a word with the date's sentence"
     ECHOES_HEADING = 0.75, "shares a word with a heading or a title field"
     ECHOES_PROSE = 1.5, "shares a word with another sentence"
+    ECHOES_SENDER = 0.5, "has an event noun and a word of the sender's name"
+    ECHOES_KIND = 1.0, "has the generic noun that the subject or the date's sentence uses"
     REPEATED = 0.0, "occurs again in full"

@@ -50,7 +50,7 @@ APPOSITION = re.compile(
 COMPLEMENT_LINK = re.compile(r" (with|w/|against|vs?\.?|versus|to|for|of|on|about|and|&) ")
 # "Concert tickets" is about the concert.
 NON_TITLE_HEAD = compile_terms(
-    r"ticket, date, time, reminder, confirmation, booking, venue, slot, day"
+    r"ticket, date, time, reminder, confirmation, booking, venue, slot, day, forward, back, today"
 )
 # "at the Bowling Club"
 VENUE_BEFORE = re.compile(r"\b(?:at|in|outside) (?:the |our )?\Z")
@@ -59,9 +59,9 @@ TIME_AND_VENUE_BEFORE = re.compile(r"\x02,? (?:at|in) (?:the|our) \Z")
 # In "as part of Book Week" and "after the concert", the phrase is not what takes place.
 BACKGROUND_WORD = join_terms(r"""
     (?:part|end|start|ahead|because|instead) of, after, before, during, following, since, due to
-    thanks for, followed by, including, includes, bring, last, recent, per, with, without
+    thanks for, followed by, including, includes, bring, last, recent, per, without
     (?:clash|clashes|conflict|conflicts) with, owing to, in aid of, proceeds (?:go )?to, towards
-    (?:called|pulled) (?:in|into|away)(?: for| to)?, (?:prepare|preparation|ready) for, than, unlike
+    (?:called|pulled) (?:in|into|away)(?: for| to)?, (?:prepare|preparation) for, than, unlike
     (?:money|funds) for, plus, such as, there(?: will|'ll) be, not, (?:success|results?) of
 """)
 BACKGROUND_BEFORE = re.compile(
@@ -123,7 +123,7 @@ COMMON_VERBS = frozenset(
 
 # The verb of a heading such as "Start your engines" or "Get those bikes ready".
 COMMAND = re.compile(
-    r"(?:[a-z]+ (?:your|yours|those|these|us|me|it|you)|get|let's|please|enjoy|don't|come|join"
+    r"(?:[a-z]+ (?:your|yours|those|these|us|me|it|you)|(?:add|skip|try|order|find) [a-z]+|get|let's|please|enjoy|don't|come|join"
     r"|thanks?|welcome|hello|how|why|what|need|want)\b"
 )
 # The last word of a name for a document, a detail or a facility of an event.
@@ -134,6 +134,7 @@ PAPERWORK_HEAD = compile_ending(r"""
     (?:letter|email|notice|update|change|date|time|slot|place|space|seat|spot|page|app|plan|type)s?
     information, info, news, policy, summary, agenda, schedule, timetable, itinerary, reference
     confirmation, registration, website, parking, admission, entry, refreshments, uniform, kit
+    (?:voucher|card|credit|discount|download|purchase|quote|balance|package|pass|rate|size)s?
     equipment, weather, address, contact, status, availability, deadline, abstract, bio, biography
 """)
 # The last word of a name for the people who attend or run an event.
@@ -141,14 +142,28 @@ AUDIENCE_HEAD = compile_ending(r"""
     (?:parent|carer|guardian|student|pupil|member|resident|tenant|customer|patient|guest|friend)s?
     (?:volunteer|helper|player|colleague|neighbou?r|owner|holder|participant|attendee|visitor)s?
     (?:teacher|leader|speaker|host|coach|driver|adult|kid|girl|boy|devotee|folk|supporter)s?
-    families, children, people, staff, team, everyone, professor, director, manager, president
+    clients?, families, children, people, staff, team, everyone, professor, director, manager, president
     secretary, treasurer, officer, principal, chair, (?:\d(?:st|nd|rd|th)|[a-z]+s) (?:class|grade)
     (?:year|grade|room|level) \d\d?
 """)
-HONORIFIC = re.compile(r"(?:dr|mr|mrs|ms|miss|prof|professor|rev|fr|coach|sir)\b\.? ")
+# The last word of an organization's name.
+ORGANIZATION_HEAD = compile_ending(r"""
+    ltd, limited, inc, llc, llp, plc, pty, co, company, corporation, association, society, trust
+    foundation, council, department, dept, school, primary, academy, college, university, institute
+    (?:family|medical|dental|group) practice, associates, partners, services, solutions, federation
+    (?:golf|tennis|cricket|rugby|football|sports?|country|yacht|social|rotary|lions) club, fc, rfc
+""")
 # The ", MD" after a person's name.
 CREDENTIALS = re.compile(r",? \(?(?:md|ph\.?d|mph|rn|dds|esq|cpa|mba|obe|mbe)\b")
 # A sentence with one of these subjects is about what the sentence before it names.
 PRONOUN_SUBJECT = compile_terms(
     r"it, it's, it'll, this (?:is|will|one|year's), that, we(?:'ll| will)? (?:meet|start|leave)"
 )
+# A clause that gives the reason for the news.
+CAUSE_OPENING = re.compile(r"\b(?:because|due to|owing to|as (?:i|we|the|our|there))\b[^,;]{0,60}\Z")
+CAUSE_ENDING = re.compile(r"[^.;]{0,90}?\b(?:so|which means|therefore) (?:i|we|the|our|your)\b")
+CROSS_SELLING = compile_terms(r"""
+    you (?:might|may) (?:also )?(?:like|enjoy|be interested), also (?:on|coming|showing|available)
+    more (?:events|shows|from), coming (?:soon|up|next), recommended for you, other events
+    (?:upcoming|future|related|similar) (?:events|shows|talks|meetings|seminars), why not
+""")

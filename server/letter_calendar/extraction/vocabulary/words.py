@@ -38,7 +38,8 @@ OTHER_FUNCTION_WORDS = frozenset(
         unfortunately, sadly, however, instead, sharp, approx, approximately, promptly, tbc, tba
         tbd, hi, hello, dear, hey, ok, okay, well, finally, originally, previously, once, below
         above, attached, onwards, later, earlier, shortly, directly, afterwards, successfully
-        warmly, cordially, etc, same
+        warmly, cordially, etc, same, either, neither, nearly, almost, maybe, perhaps, probably
+        hopefully, definitely, actually, anyway, otherwise, hereby, kindly, formally, officially
     """)
 )
 VERBS = frozenset(
