@@ -5,7 +5,7 @@ from collections.abc import Iterator
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
+from letter_calendar.extraction.layout.nouns import is_venue
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.titles.candidates import Candidate, list_stems
 from letter_calendar.extraction.titles.scorecard import Evidence

@@ -10,9 +10,9 @@ from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.titles.lines import MAX_HEADLINE_COUNT, is_dated_entry
 from letter_calendar.extraction.titles.prose import MAX_ELLIPTICAL_WORD_COUNT
 from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.vocabulary import title_cues
 from letter_calendar.extraction.vocabulary.date_cues import FUTURE_WORDS, PAST_WORDS
 from letter_calendar.extraction.vocabulary.notices import PERIODICAL
-from letter_calendar.extraction.vocabulary import title_cues
 
 MAX_LEAD_IN_DISTANCE = 2
 MAX_NEAR_DISTANCE = 4
@@ -69,7 +69,9 @@ def _is_in_cause(name: Excerpt, sentence: Sentence, scope: Scope) -> bool:
     if sentence.slice(end=name.start).search(title_cues.CAUSE_OPENING):
         return True
     ending = sentence.slice(name.end).match(title_cues.CAUSE_ENDING)
-    return ending is not None and not sentence.slice_match(ending).overlaps(scope.anchor.mention.span)
+    return ending is not None and not sentence.slice_match(ending).overlaps(
+        scope.anchor.mention.span
+    )
 
 
 def _list_clause_evidence(name: Excerpt, scope: Scope) -> Iterator[Evidence]:

@@ -105,7 +105,10 @@ def _add_kind(title: Title, others: list[Candidate]) -> Title:
 
 def _is_kind_evident(kind: Candidate) -> bool:
     """A generic noun scores little, but says what the event is if the date's clause has it."""
-    return kind.score >= MIN_PART_POINTS or {Evidence.DATE_CLAUSE, Evidence.NEXT_TO_DATE} <= kind.evidence
+    return (
+        kind.score >= MIN_PART_POINTS
+        or {Evidence.DATE_CLAUSE, Evidence.NEXT_TO_DATE} <= kind.evidence
+    )
 
 
 def _join_parts(title: Title, kind: str, name: str) -> Title:

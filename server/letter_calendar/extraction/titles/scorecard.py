@@ -12,15 +12,15 @@ class Evidence(Enum):
         self.description = description
 
     # How the name was found.
-    LABELLED = 3.5, 'the value of a label such as "Event:"'
+    LABELLED = 4.25, 'the value of a label such as "Event:"'
     LOOSELY_LABELLED = 1.0, 'the value of a label such as "Type:"'
     OPPONENT = 6.0, "the other team of a fixture"
-    LINE_NAME = 1.25, "the main name of a heading, a subject or a list entry"
+    LINE_NAME = 1.5, "the main name of a heading, a subject or a list entry"
     LINE_PART = 0.0, "another part of such a line"
     NOUN_PHRASE = 0.5, "built around an event noun"
-    NOUN_WITH_NAME = 1.5, "a kind with its name: our webinar, Closing Month-End"
-    QUOTED = 1.0, "in quotation marks"
-    INVITED = 0.75, 'after wording such as "invited to" or "booked for"'
+    NOUN_WITH_NAME = 1.75, "a kind with its name: our webinar, Closing Month-End"
+    QUOTED = 0.75, "in quotation marks"
+    INVITED = 1.25, 'after wording such as "invited to" or "booked for"'
     SCHEDULED = 1.0, 'the subject of wording such as "will be held on"'
     CLOSURE = 2.0, "a place with its closing or reopening"
     DESTINATION = 1.75, "the place that a group visits"
@@ -29,45 +29,45 @@ class Evidence(Enum):
 
     # Where it stands.
     SUBJECT = 0.75, "in the subject of an item with one topic"
-    SUBJECT_OF_SEVERAL = -0.5, "in the subject of an item with several topics"
+    SUBJECT_OF_SEVERAL = -0.75, "in the subject of an item with several topics"
     DATE_CLAUSE = 2.75, "in the date's clause, in prose"
     BEFORE_ELLIPSIS = 1.5, 'before a clause such as "and Thursday at 4pm"'
-    OTHER_CLAUSE = 0.25, "in the date's sentence, outside its clause"
-    ENTRY = 3.0, "beside the date in a list of events"
-    DATE_LINE = 1.0, "beside the date of an item's only event"
+    OTHER_CLAUSE = 0.0, "in the date's sentence, outside its clause"
+    ENTRY = 3.25, "beside the date in a list of events"
+    DATE_LINE = 0.5, "beside the date of an item's only event"
     ENTRY_UNDER_HEADING = -1.5, "after the date, which has a heading of its own"
-    NEXT_TO_DATE = 1.25, "directly before the date or its time"
+    NEXT_TO_DATE = 1.5, "directly before the date or its time"
     AFTER_DATE = -0.75, "after the date, in its sentence"
-    AFTER_TIME = -1.0, "after both the date and the time, where a venue usually stands"
+    AFTER_TIME = -0.75, "after both the date and the time, where a venue usually stands"
     OWN_HEADING = 0.25, "in the heading of the date's section"
     SECTION_HEADING = 2.25, "in that heading, in an item with several topics"
-    HEADING_ABOVE = 0.25, "in a heading above the date"
-    FIRST_LINE = 0.25, "in the first line of the body"
+    HEADING_ABOVE = 0.0, "in a heading above the date"
+    FIRST_LINE = 0.0, "in the first line of the body"
     HEADLINE = 1.75, "in a page's large type"
-    LETTERHEAD = -1.5, "in the large type of a letter"
-    REPEAT = 1.0, "in a sentence that repeats the date"
-    LEAD_IN = 1.25, "in prose that leads up to a date line, or to a sentence with a pronoun"
+    LETTERHEAD = -1.25, "in the large type of a letter"
+    REPEAT = 0.75, "in a sentence that repeats the date"
+    LEAD_IN = 1.5, "in prose that leads up to a date line, or to a sentence with a pronoun"
     LIST_INTRODUCTION = -0.5, "in a sentence that several events share"
     BELOW = -1.75, "after the date's sentence"
-    FAR = -1.0, "several sentences from the date"
+    FAR = -1.25, "several sentences from the date"
     PROMOTED = -2.0, 'under a heading such as "You might also like"'
     PAST_SENTENCE = -1.0, "in another sentence, about the past"
     IN_LIST = -1.0, "one of many short lines"
     FIELD = -1.25, "a field's name, or the value of a field that is not a title"
-    PERIODICAL = -1.75, "in the name of a newsletter"
+    PERIODICAL = -2.0, "in the name of a newsletter"
 
     # What leads up to it.
     POSSESSED = 0.5, 'after "your" or "our"'
-    BACKGROUND = -2.25, 'after wording such as "as part of" or "followed by"'
+    BACKGROUND = -2.0, 'after wording such as "as part of" or "followed by"'
     CAUSE = -2.0, 'in a clause that gives a reason: before ", so" or after "because"'
     ACCOMPANIMENT = -0.75, 'after "with"'
-    PLACE_PREPOSITION = -0.25, 'after "at" or "in"'
+    PLACE_PREPOSITION = -0.5, 'after "at" or "in"'
 
     # What it says.
-    SPECIFIC_HEAD = 3.5, "ends with a noun that names an event by itself"
+    SPECIFIC_HEAD = 3.25, "ends with a noun that names an event by itself"
     SPECIFIC_WORD = 1.25, "has such a noun elsewhere"
-    MODIFIED_HEAD = 1.75, "ends with a generic noun that has a modifier: budget meeting"
-    AMBIGUOUS_WORD = 1.0, "has a noun that sometimes names an event"
+    MODIFIED_HEAD = 1.5, "ends with a generic noun that has a modifier: budget meeting"
+    AMBIGUOUS_WORD = 0.75, "has a noun that sometimes names an event"
     GENERIC = -1.0, 'has no distinctive word: "Appointment"'
     EMPTY = -3.0, "has neither a distinctive word nor an event noun"
     AMENITY = -1.0, "only something that events serve or include"
@@ -75,21 +75,21 @@ class Evidence(Enum):
     ONE_WORD = -1.0, "one word"
     LONG = 0.0, "many words"
     CLAUSE = -2.0, "a statement, a command or an exclamation"
-    PAPERWORK = -1.25, "ends with a noun of administration: roster, number, form"
+    PAPERWORK = -1.5, "ends with a noun of administration: roster, number, form"
     CODE = -1.75, "has a reference number or a price"
-    PERSON = -2.25, "a person's name"
-    AUDIENCE = -2.0, "the people who attend or run an event"
+    PERSON = -1.75, "a person's name"
+    AUDIENCE = -2.25, "the people who attend or run an event"
     VENUE = -1.75, "reads like a place"
-    LOCATION = -2.25, "part of the event's location"
-    SENDER = -0.75, "the sender's name"
-    NOTICE = -1.0, "starts with a word that only announces"
-    ORGANIZATION = -1.5, "a company, a school or a club"
+    LOCATION = -2.5, "part of the event's location"
+    SENDER = -1.25, "the sender's name"
+    NOTICE = -0.75, "starts with a word that only announces"
+    ORGANIZATION = -1.0, "a company, a school or a club"
 
     # Which other parts of the item agree.
-    ECHOES_SUBJECT = 1.25, "shares a word with the subject"
+    ECHOES_SUBJECT = 1.5, "shares a word with the subject"
     ECHOES_DATE_SENTENCE = 1.5, "shares a word with the date's sentence"
-    ECHOES_HEADING = 0.75, "shares a word with a heading or a title field"
-    ECHOES_PROSE = 1.5, "shares a word with another sentence"
-    ECHOES_SENDER = 0.5, "has an event noun and a word of the sender's name"
-    ECHOES_KIND = 1.0, "has the generic noun that the subject or the date's sentence uses"
+    ECHOES_HEADING = 0.5, "shares a word with a heading or a title field"
+    ECHOES_PROSE = 1.25, "shares a word with another sentence"
+    ECHOES_SENDER = 1.0, "has an event noun and a word of the sender's name"
+    ECHOES_KIND = 0.75, "has the generic noun that the subject or the date's sentence uses"
     REPEATED = 0.0, "occurs again in full"

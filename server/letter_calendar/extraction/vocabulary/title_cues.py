@@ -160,7 +160,9 @@ PRONOUN_SUBJECT = compile_terms(
     r"it, it's, it'll, this (?:is|will|one|year's), that, we(?:'ll| will)? (?:meet|start|leave)"
 )
 # A clause that gives the reason for the news.
-CAUSE_OPENING = re.compile(r"\b(?:because|due to|owing to|as (?:i|we|the|our|there))\b[^,;]{0,60}\Z")
+CAUSE_OPENING = re.compile(
+    r"\b(?:because|due to|owing to|as (?:i|we|the|our|there))\b[^,;]{0,60}\Z"
+)
 CAUSE_ENDING = re.compile(r"[^.;]{0,90}?\b(?:so|which means|therefore) (?:i|we|the|our|your)\b")
 CROSS_SELLING = compile_terms(r"""
     you (?:might|may) (?:also )?(?:like|enjoy|be interested), also (?:on|coming|showing|available)
