@@ -123,8 +123,8 @@ COMMON_VERBS = frozenset(
 
 # The verb of a heading such as "Start your engines" or "Get those bikes ready".
 COMMAND = re.compile(
-    r"(?:[a-z]+ (?:your|yours|those|these|us|me|it|you)|(?:add|skip|try|order|find) [a-z]+|get|let's|please|enjoy|don't|come|join"
-    r"|thanks?|welcome|hello|how|why|what|need|want)\b"
+    r"(?:[a-z]+(?<!ing) (?:your|yours|those|these|us|me|it|you)|(?:add|skip|order|find) [a-z]+|get"
+    r"|let's|please|enjoy|don't|come|join|thanks?|welcome|hello|how|why|what|need|want)(?![\w-])"
 )
 # The last word of a name for a document, a detail or a facility of an event.
 PAPERWORK_HEAD = compile_ending(r"""
@@ -142,7 +142,8 @@ AUDIENCE_HEAD = compile_ending(r"""
     (?:parent|carer|guardian|student|pupil|member|resident|tenant|customer|patient|guest|friend)s?
     (?:volunteer|helper|player|colleague|neighbou?r|owner|holder|participant|attendee|visitor)s?
     (?:teacher|leader|speaker|host|coach|driver|adult|kid|girl|boy|devotee|folk|supporter)s?
-    clients?, families, children, people, staff, team, everyone, professor, director, manager, president
+    clients?, families, children, people, staff, team, everyone, professor, director, manager
+    president, chairman, chairwoman, headteacher, head teacher, coordinator, clerk, administrator
     secretary, treasurer, officer, principal, chair, (?:\d(?:st|nd|rd|th)|[a-z]+s) (?:class|grade)
     (?:year|grade|room|level) \d\d?
 """)
