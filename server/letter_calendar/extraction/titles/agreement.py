@@ -9,14 +9,6 @@ from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import STANDALONE_NOUN
 
 
-def list_witnesses(scope: Scope) -> list[Sentence]:
-    """Return the sentences that can confirm a name. A signature repeats only the sender's."""
-    first = scope.analysis.sentences[0]
-    subjects = [first] if first.is_subject else []
-    unique = {item.index: item for item in [*subjects, *scope.sentences]}
-    return [item for item in unique.values() if not (item.is_signature or item.is_greeting)]
-
-
 def list_agreement_evidence(
     candidate: Candidate, witnesses: list[Sentence], scope: Scope
 ) -> Iterator[Evidence]:

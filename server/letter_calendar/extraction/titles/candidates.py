@@ -12,6 +12,7 @@ from letter_calendar.extraction.vocabulary.event_nouns import (
     GENERIC_NOUN,
     SPECIFIC_NOUN,
     STANDALONE_NOUN,
+    VAGUE_MODIFIER,
 )
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 
@@ -24,6 +25,7 @@ LABELLED_SCORE = 10.0
 # "Deliver" and "delivery" agree in this many letters.
 STEM_LENGTH = 5
 TEXT_CACHE_SIZE = 2048
+PLAIN_TEMPLATE = "{}"
 
 
 @dataclass(frozen=True)
@@ -45,12 +47,12 @@ class Title:
 class Candidate:
     name: Excerpt
     evidence: frozenset[Evidence]
-    prefix: str = ""
-    """Words that the item does not have: "Visit to "."""
+    template: str = PLAIN_TEMPLATE
+    """Adds words that the item does not have: "Visit to {}"."""
 
     @cached_property
     def text(self) -> str:
-        return self.prefix + self.name.original
+        return self.template.format(self.name.original)
 
     @cached_property
     def score(self) -> float:
@@ -66,14 +68,16 @@ class Candidate:
 
     @property
     def has_event_noun(self) -> bool:
-        return bool(self.prefix or self.nouns)
+        return self.template != PLAIN_TEMPLATE or bool(self.nouns)
 
     def add_evidence(self, evidence: Iterable[Evidence]) -> "Candidate":
         return replace(self, evidence=self.evidence.union(evidence))
 
 
-def create_candidate(name: Excerpt, *evidence: Evidence, prefix: str = "") -> Candidate:
-    return Candidate(name, frozenset(evidence), prefix)
+def create_candidate(
+    name: Excerpt, *evidence: Evidence, template: str = PLAIN_TEMPLATE
+) -> Candidate:
+    return Candidate(name, frozenset(evidence), template)
 
 
 def create_title(name: Excerpt, score: float, prefix: str = "") -> Title:
@@ -101,3 +105,11 @@ def list_distinctive_words(text: str) -> set[str]:
 def list_stems(text: str) -> frozenset[str]:
     """Return the openings of the distinctive words, by which two texts are compared."""
     return frozenset(word.replace("-", "")[:STEM_LENGTH] for word in list_distinctive_words(text))
+
+
+def is_vague(text: str) -> bool:
+    """Whether no word says what the event is about: "Appointment", "Two performances"."""
+    return not SPECIFIC_NOUN.search(text.lower()) and all(
+        VAGUE_MODIFIER.fullmatch(word) or GENERIC_NOUN.fullmatch(word)
+        for word in list_distinctive_words(text)
+    )

@@ -1,5 +1,6 @@
 """Chooses an event's title from every place where an item can name it."""
 
+import re
 from dataclasses import replace
 
 from letter_calendar.extraction.grouping.scopes import Scope
@@ -10,11 +11,14 @@ from letter_calendar.extraction.titles.candidates import (
     MAX_TITLE_LENGTH,
     Candidate,
     Title,
+    is_vague,
     list_stems,
 )
 from letter_calendar.extraction.titles.flyers import is_flyer, lead_with_headline
+from letter_calendar.extraction.titles.parties import name_stay
 from letter_calendar.extraction.titles.qualification import qualify_title
 from letter_calendar.extraction.titles.ranking import rank_candidates
+from letter_calendar.extraction.titles.scorecard import Evidence
 
 # A confident title has this many points, and this many more than any unrelated candidate.
 CONFIDENT_POINTS = 3.0
@@ -22,10 +26,14 @@ CONFIDENT_MARGIN = 1.0
 # A rival makes a title doubtful, but does not make the event nameless.
 MIN_CONTESTED_SCORE = CONFIDENT_SCORE - 1.5
 
+QUOTATION_MARK = re.compile(r"[\"“”]")
+
 UNTITLED = Title("Event", None, 0)
 
 
 def choose_title(scope: Scope, location: Location | None) -> Title:
+    if stay := name_stay(location, scope):
+        return stay
     candidates = rank_candidates(scope, location)
     title = _create_title(candidates[0], scope) if candidates else UNTITLED
     if is_flyer(scope):
@@ -33,7 +41,13 @@ def choose_title(scope: Scope, location: Location | None) -> Title:
     else:
         title = qualify_title(title, candidates, location, scope)
         title = replace(title, score=min(title.score, _score_margin(title, candidates)))
-    return replace(title, text=restore_case(title.text[:MAX_TITLE_LENGTH]))
+    return replace(title, text=restore_case(_balance_quotes(title.text[:MAX_TITLE_LENGTH])))
+
+
+def _balance_quotes(text: str) -> str:
+    """Drop the quotation marks of a name that was cut inside them."""
+    marks = QUOTATION_MARK.findall(text)
+    return QUOTATION_MARK.sub("", text).rstrip(", ") if len(marks) % 2 else text
 
 
 def _create_title(best: Candidate, scope: Scope) -> Title:
@@ -45,9 +59,22 @@ def _create_title(best: Candidate, scope: Scope) -> Title:
 def _score_margin(title: Title, candidates: list[Candidate]) -> float:
     """Return the highest score that the best candidate without a word of `title` allows."""
     stems = list_stems(title.text)
-    rivals = (item for item in candidates[1:] if item.stems and item.stems.isdisjoint(stems))
+    rivals = (item for item in candidates[1:] if _is_rival(item, candidates[0], stems))
     rival = next(rivals, None)
     if rival is None:
         return title.score
     margin = candidates[0].score - rival.score
     return max(MIN_CONTESTED_SCORE, CONFIDENT_SCORE + margin - CONFIDENT_MARGIN)
+
+
+def _is_rival(candidate: Candidate, best: Candidate, title_stems: frozenset[str]) -> bool:
+    """Whether `candidate` can be another event, and not another wording of the same one."""
+    if (
+        is_vague(candidate.text)
+        or candidate.stems & title_stems
+        or candidate.name.overlaps(best.name)
+    ):
+        return False
+    kinds = {noun.group() for noun in best.nouns}
+    is_same_kind = any(noun.group() in kinds for noun in candidate.nouns)
+    return not is_same_kind and Evidence.SUBJECT_OF_SEVERAL not in candidate.evidence

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator
+from itertools import takewhile
 
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import read_name
@@ -60,7 +61,7 @@ def find_actions(text: Excerpt) -> Iterator[Candidate]:
     for match in text.find_all(title_cues.VISIT_VERB):
         name = read_name(text.slice(match.end()))
         if name and (name.is_capitalized or is_venue(name)):
-            yield create_candidate(name, Evidence.DESTINATION, prefix="Visit to ")
+            yield create_candidate(name, Evidence.DESTINATION, template="Visit to {}")
     for match in text.find_all(title_cues.STATE_CHANGE):
         if subject := _read_subject(text, match.start()):
             yield create_candidate(subject.slice(end=match.end()), Evidence.ACTION)
@@ -70,7 +71,32 @@ def find_actions(text: Excerpt) -> Iterator[Candidate]:
     for match in text.find_all(title_cues.BIRTHDAY):
         yield create_candidate(text.slice_match(match), Evidence.ACTION, Evidence.SPECIFIC_HEAD)
     if text.match(title_cues.DELIVERY) and (name := read_name(text)):
-        yield create_candidate(name, Evidence.ACTION, Evidence.SPECIFIC_HEAD, prefix="Delivery of ")
+        yield create_candidate(
+            name, Evidence.ACTION, Evidence.SPECIFIC_HEAD, template="Delivery of {}"
+        )
+
+
+def find_fixtures(text: Excerpt) -> Iterator[Candidate]:
+    for match in text.find_all(title_cues.VERSUS):
+        words = text.slice(
+            max(text.start, match.start() - MAX_TITLE_LENGTH), match.start()
+        ).list_words()
+        home = list(
+            takewhile(lambda word: word.is_proper and word.text not in STOP_WORDS, reversed(words))
+        )
+        away = read_name(text.slice(match.end()))
+        if home and away and away.is_capitalized:
+            yield create_candidate(away.slice(home[-1].start), Evidence.FIXTURE)
+    for match in text.find_all(title_cues.OPPONENT_VERB):
+        if (opponent := read_name(text.slice(match.end()))) and opponent.is_capitalized:
+            yield create_candidate(opponent, Evidence.FIXTURE, template="Match v {}")
+
+
+def find_implied_nouns(text: Excerpt) -> Iterator[Candidate]:
+    nouns = list(title_cues.IMPLIED_NOUNS)
+    for match in text.find_all(title_cues.IMPLIED_NOUN):
+        noun = nouns[(match.lastindex or 1) - 1]
+        yield create_candidate(text.slice_match(match), Evidence.IMPLIED, template=noun)
 
 
 def _read_capitalized_name(text: Excerpt) -> Excerpt | None:

@@ -7,7 +7,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.nouns import is_venue
 from letter_calendar.extraction.locations.candidates import Location
-from letter_calendar.extraction.titles.candidates import Candidate, list_stems
+from letter_calendar.extraction.titles.candidates import Candidate, is_vague, list_stems
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary import title_cues
 from letter_calendar.extraction.vocabulary.event_nouns import AMBIGUOUS_NOUN, AMENITY
@@ -19,7 +19,14 @@ MAX_SHORT_WORD_COUNT = 7
 # A greeting is in this many sentences from the top.
 GREETING_SENTENCE_COUNT = 4
 # These name a place or an action on purpose.
-DERIVED_EVIDENCE = {Evidence.CLOSURE, Evidence.DESTINATION, Evidence.ACTION, Evidence.OPPONENT}
+DERIVED_EVIDENCE = {
+    Evidence.FIXTURE,
+    Evidence.IMPLIED,
+    Evidence.CLOSURE,
+    Evidence.DESTINATION,
+    Evidence.ACTION,
+    Evidence.OPPONENT,
+}
 STATEMENT_WORDS = SENTENCE_WORDS - NAME_ENDINGS
 
 # What can follow a phrase's head noun: a complement, a subtitle, a number or nothing.
@@ -27,7 +34,9 @@ HEAD_END = re.compile(
     r"\Z|[:,]| (?:[-(\"'&+]|\d|(?:with|at|in|for|of|to|on|by|and|about|against|vs?)\b)"
 )
 # 7HK4TT29, 558120, £12
-CODE = re.compile(r"\d{5}|[a-z]\d{3}|\d[a-z]+\d|[£$€@/]\d|www\.|http|\.com\b")
+CODE = re.compile(r"\d{5}|[a-z]\d{3}|(?<!\d)(?!19|20)\d{4}|\d[a-z]+\d|[£$€@/]\d|www\.|http|\.com\b")
+# A place after one of these completes a name: "Trip to the Science Museum".
+COMPLEMENT = re.compile(r" (?:with|to|for) ")
 EXCLAMATION = re.compile(r"[!?]")
 
 
@@ -45,11 +54,12 @@ def list_form_evidence(
         yield Evidence.AMENITY
     if title_cues.PAPERWORK_HEAD.search(name.text) and noun_evidence is not Evidence.SPECIFIC_HEAD:
         yield Evidence.PAPERWORK
-    if NOTICE_WORD.fullmatch(name.text.split()[0]) and not candidate.has_event_noun:
+    first_word = name.text.removeprefix("the ").split()[0]
+    if NOTICE_WORD.fullmatch(first_word) and not candidate.has_event_noun:
         yield Evidence.NOTICE
-    if location and location.span and name.overlaps(location.span):
+    if location and location.span and location.span.start <= name.start < location.span.end:
         yield Evidence.LOCATION
-    elif is_venue(name):
+    elif is_venue(name) and not name.search(COMPLEMENT):
         yield Evidence.VENUE
     if noun_evidence not in {Evidence.SPECIFIC_HEAD, Evidence.GENERIC, Evidence.EMPTY}:
         yield from _list_party_evidence(candidate, scope)
@@ -64,7 +74,7 @@ def _classify_nouns(candidate: Candidate) -> Evidence | None:
     if any(noun["specific"] for noun in heads):
         return Evidence.SPECIFIC_HEAD
     if heads:
-        return Evidence.MODIFIED_HEAD
+        return Evidence.VAGUE if is_vague(candidate.text) else Evidence.MODIFIED_HEAD
     if any(noun["specific"] for noun in nouns):
         return Evidence.SPECIFIC_WORD
     return Evidence.AMBIGUOUS_WORD if nouns or name.search(AMBIGUOUS_NOUN) else None

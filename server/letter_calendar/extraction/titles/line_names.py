@@ -25,9 +25,13 @@ from letter_calendar.extraction.vocabulary.words import (
 MAX_NAME_PART_COUNT = 3
 # These make one name of two parts: "Author talk: Odalys Ferrante".
 NAME_JOINTS = {": ", " - "}
+# "Making sense of your pension"
+GERUND_OPENINGS = {"making", "getting", "taking", "using", "giving", "going", "celebrating"}
 
 # The "[members] " that a mailing list puts before a subject, or the "2. " of a numbered item.
 LIST_TAGS = re.compile(r"(?:\[[^\]\n]{1,40}\] ?|\d\d?[.)] )+(?=\S)")
+# The "8km" of "Harbour Dash, 8km" is a detail.
+DISTANCE = re.compile(r"\d\d?k\Z")
 VENUE_LINK = re.compile(r" (?:at|in|@|on|from) ")
 # A part that names a person: "with Brian", "Dr Helen Pappas"
 COMPANION = re.compile(r"with |w/|(?:dr|mr|mrs|ms|miss|prof)\.? [\w'-]+(?: [\w-]+)?\Z")
@@ -39,7 +43,9 @@ def read_line_name(line: Excerpt, is_prose: bool = False) -> Excerpt | None:
     if not names:
         return None
     with_nouns = (
-        index for index, name in enumerate(names[:MAX_NAME_PART_COUNT]) if find_event_nouns(name)
+        index
+        for index, name in enumerate(names[:MAX_NAME_PART_COUNT])
+        if find_event_nouns(name) and not name.match(DISTANCE)
     )
     index = next(with_nouns, 0)
     name = _join_names(names[index - 1], names[index]) if index else None
@@ -76,6 +82,12 @@ def _has_verb(part: Excerpt) -> bool:
     return any(word.text in SENTENCE_WORDS - NAME_ENDINGS for word in part.list_words())
 
 
+def _is_title_case(part: Excerpt) -> bool:
+    """Whether `part` is set like "Have a Go on the Wheel"."""
+    words = [word for word in part.list_words() if word.text not in MINOR_WORDS]
+    return len(words) > 2 and all(word.original.istitle() for word in words)
+
+
 def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
     if part.match(COMPANION):
         return None
@@ -87,7 +99,7 @@ def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
     venue_links = (link for link in part.find_all(VENUE_LINK) if is_venue(part.slice(link.end())))
     if link := next(venue_links, None):
         part = part.slice(end=link.start())
-    if is_prose and _has_verb(part):
+    if is_prose and _has_verb(part) and not _is_title_case(part):
         return None
     name = trim_stop_words(part)
     if name is None or all(NOTICE_WORD.fullmatch(word.text) for word in name.list_words()):
@@ -105,7 +117,11 @@ def trim_stop_words(part: Excerpt) -> Excerpt | None:
     is_title_case = (
         first.is_capitalized and content[0].is_capitalized and first.text not in PREPOSITIONS
     )
-    keeps_first = first.text in NAME_OPENINGS or (is_title_case and len(words) > 1)
+    keeps_first = (
+        first.text in NAME_OPENINGS
+        or (first.is_capitalized and first.text in GERUND_OPENINGS)
+        or (is_title_case and len(words) > 1)
+    )
     keeps_last = last.text in NAME_ENDINGS or (
         last.original.istitle() and last.text not in MINOR_WORDS
     )

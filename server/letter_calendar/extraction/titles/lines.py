@@ -7,7 +7,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_heading
 from letter_calendar.extraction.layout.names import split_parts
-from letter_calendar.extraction.layout.nouns import is_venue
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import Candidate, create_candidate
 from letter_calendar.extraction.titles.line_names import (
     list_line_names,
@@ -17,17 +17,20 @@ from letter_calendar.extraction.titles.line_names import (
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.labels import LOOSE_LABELS, LabelKind, classify_label
 from letter_calendar.extraction.vocabulary.notices import BUTTON_LABEL
-from letter_calendar.extraction.vocabulary.title_cues import OPPONENT_LEAD
+from letter_calendar.extraction.vocabulary.title_cues import KIND_LABEL, OPPONENT_LEAD
 
 HEADING_SCORE = 6.5
 MAX_HEADLINE_COUNT = 4
 
 # "21 March - ": what follows is the event's name.
 DATED_ENTRY = re.compile(r"\W{0,3}\x01+(?: -|:) ")
+# "Slot type: "
+FIELD_LABEL = re.compile(r"([a-z][a-z ]{1,30})(?::? ?\t|: )")
 
 
 def find_line_candidates(scope: Scope) -> Iterator[Candidate]:
     yield from _find_labelled(scope)
+    yield from _find_unknown_fields(scope)
     yield from _find_opponent(scope)
     for line in [*_list_entry(scope), *_list_headings(scope)]:
         is_prose = scope.analysis.get_sentence(line).is_prose
@@ -47,7 +50,7 @@ def _find_labelled(scope: Scope) -> Iterator[Candidate]:
         is_other_row = scope.is_shared(sentence) and len(sentence.cells) > 1
         for cell in () if is_other_row else sentence.cells:
             if cell.kind is LabelKind.OPPONENT and (opponent := trim_stop_words(cell.value)):
-                yield create_candidate(opponent, Evidence.OPPONENT, prefix="Match v ")
+                yield create_candidate(opponent, Evidence.OPPONENT, template="Match v {}")
             elif cell.kind is LabelKind.TITLE:
                 # In the column "Event", even "Robot Lab" is a name.
                 venue_like = cell.value.trim() if is_own and is_venue(cell.value) else None
@@ -59,11 +62,23 @@ def _find_labelled(scope: Scope) -> Iterator[Candidate]:
                     yield create_candidate(name, evidence)
 
 
+def _find_unknown_fields(scope: Scope) -> Iterator[Candidate]:
+    """Read "Slot type: Asthma review", whose label the layout does not know."""
+    for sentence in scope.nearby:
+        is_field = not (sentence.is_prose or sentence.is_subject or sentence.is_labelled)
+        field = sentence.match(FIELD_LABEL) if is_field else None
+        name = read_line_name(sentence.slice(field.end())) if field else None
+        if field and name and KIND_LABEL.fullmatch(field[1]):
+            yield create_candidate(name, Evidence.LOOSELY_LABELLED, Evidence.FIELD_VALUE)
+        elif name and "\t" in sentence.text and find_event_nouns(name):
+            yield create_candidate(name, Evidence.FIELD_VALUE)
+
+
 def _find_opponent(scope: Scope) -> Iterator[Candidate]:
     parts = () if scope.anchor.sentence.is_prose else split_parts(scope.anchor.clause)
     for part in parts:
         if lead := part.match(OPPONENT_LEAD):
-            yield create_candidate(part.slice(lead.end()), Evidence.OPPONENT, prefix="Match v ")
+            yield create_candidate(part.slice(lead.end()), Evidence.OPPONENT, template="Match v {}")
 
 
 def is_dated_entry(scope: Scope) -> bool:
@@ -86,7 +101,9 @@ def _list_headings(scope: Scope) -> Iterator[Excerpt]:
     if scope.heading:
         yield scope.heading
     for sentence in [*scope.nearby, *scope.shared]:
-        if is_heading(sentence) and not sentence.is_labelled:
+        field = sentence.match(FIELD_LABEL)
+        is_field = sentence.is_labelled or (field and KIND_LABEL.fullmatch(field[1]))
+        if is_heading(sentence) and not is_field:
             yield sentence
     for span in analysis.passage.headline_spans[:MAX_HEADLINE_COUNT]:
         headline = analysis.get_excerpt(span)

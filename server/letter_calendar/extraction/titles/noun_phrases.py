@@ -7,12 +7,17 @@ from letter_calendar.extraction.grammar.durations import DURATION
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import is_joined, read_name
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
-from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN, TOPICAL_NOUN
+from letter_calendar.extraction.vocabulary.event_nouns import (
+    GENERIC_NOUN,
+    SPECIFIC_NOUN,
+    TOPICAL_NOUN,
+)
 from letter_calendar.extraction.vocabulary.title_cues import (
     AUXILIARIES,
     COMMON_VERBS,
     COMPLEMENT_LINK,
     INFINITIVE_LEADS,
+    PAPERWORK_HEAD,
 )
 from letter_calendar.extraction.vocabulary.words import (
     DETERMINERS,
@@ -117,10 +122,13 @@ def extend_complement(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
         return phrase.slice(end=nouns[-1].end()) if nouns and not has_determiner else phrase
     if link[1] in {"on", "about"} and is_venue(name):
         return phrase
+    is_generic = GENERIC_NOUN.fullmatch(phrase.text) and not name.search(PAPERWORK_HEAD)
     is_topic = (
         (link[1] == "on" and phrase.search(TOPICAL_NOUN))
-        or link[1] in {"against", "about"}
+        or link[1] in {"against", "about", "regarding"}
         or (link[1] == "to" and has_determiner)
+        or (link[1] in {"for", "of"} and name.search(SPECIFIC_NOUN))
+        or (link[1] in {"for", "with", "of"} and has_determiner and is_generic)
     )
     return phrase.slice(end=name.end) if is_topic or name.is_capitalized else phrase
 

@@ -5,6 +5,7 @@ from dataclasses import replace
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.locations.candidates import Location
+from letter_calendar.extraction.locations.online import ONLINE_TEXT
 from letter_calendar.extraction.titles.candidates import (
     CONFIDENT_SCORE,
     MAX_TITLE_LENGTH,
@@ -12,50 +13,72 @@ from letter_calendar.extraction.titles.candidates import (
     list_stems,
 )
 from letter_calendar.extraction.vocabulary.event_nouns import BOOKING_NOUN, SPECIALTY, TRADE_NOUN
-from letter_calendar.extraction.vocabulary.title_cues import STAY_START
+from letter_calendar.extraction.vocabulary.title_cues import (
+    BUSINESS_WORD,
+    STAY_START,
+    UNNAMED_VENUE,
+)
 
 # A longer title says enough without the name of the business.
-MAX_BARE_WORD_COUNT = 2
+MAX_BARE_WORD_COUNT = 3
+# The score of a booking with the name of its business.
+COMPLETE_SCORE = CONFIDENT_SCORE + 1.5
 
 
 def name_stay(location: Location | None, scope: Scope) -> Title | None:
     anchor = scope.anchor
     if not anchor.end or not STAY_START.match(scope.analysis.get_text_before(anchor.mention.span)):
         return None
-    host = _get_venue_name(location) or _get_sender_name(scope)
-    return Title(f"Stay at {host}", None, CONFIDENT_SCORE, has_event_noun=True) if host else None
+    if venue := _get_venue_name(location):
+        return Title(f"Stay at {venue}", None, COMPLETE_SCORE, has_event_noun=True)
+    sender = _get_sender_name(scope)
+    return Title(f"Stay – {sender}", None, CONFIDENT_SCORE, has_event_noun=True) if sender else None
 
 
 def add_party(title: Title, location: Location | None, scope: Scope) -> Title:
-    """Say whom a generic event is with: its hospital department, its venue or its sender."""
-    complete_score = max(title.score, CONFIDENT_SCORE)
+    """Say whom a generic event is with: its hospital department, its business or its sender."""
+    complete = replace(title, score=max(title.score, COMPLETE_SCORE))
+    kind = title.text.lower()
     if trade := scope.anchor.sentence.search(TRADE_NOUN):
-        return replace(title, text=f"{trade.group()} visit", score=complete_score)
+        return add_business(replace(complete, text=f"{trade.group()} visit"), location, scope)
     specialty = next(filter(None, (item.search(SPECIALTY) for item in scope.sentences)), None)
-    if specialty and "appointment" in title.text.lower():
-        return replace(title, text=f"{specialty.group()} appointment", score=complete_score)
-    if venue := _get_venue_name(location):
-        score = complete_score if BOOKING_NOUN.search(title.text.lower()) else title.score
-        return replace(title, text=f"{restore_case(title.text)} at {venue}", score=score)
-    sender = _get_sender_name(scope)
-    return replace(title, text=f"{restore_case(title.text)} – {sender}") if sender else title
+    if specialty and "appointment" in kind:
+        return replace(complete, text=f"{specialty.group()} appointment")
+    venue, sender = _get_venue_name(location), _get_sender_name(scope)
+    business = _describe_business(venue, sender)
+    if business:
+        return _append(complete if title.has_event_noun else title, business)
+    if venue:
+        return _append(complete if BOOKING_NOUN.search(kind) else title, f" at {venue}")
+    return _append(title, f" – {sender}") if sender else title
 
 
 def add_business(title: Title, location: Location | None, scope: Scope) -> Title:
-    """Add the venue to a short kind of event, if the venue is also the sender of a booking."""
-    venue, sender = _get_venue_name(location), _get_sender_name(scope)
+    """Add the business that sends a booking to a short kind of event."""
+    sender = _get_sender_name(scope)
+    business = _describe_business(_get_venue_name(location), sender)
     is_bare = title.has_event_noun and len(title.text.split()) <= MAX_BARE_WORD_COUNT
-    if not (is_bare and venue and sender and scope.is_sole):
-        return title
-    text = f"{restore_case(title.text)} at {venue}"
-    is_business = list_stems(venue) & list_stems(sender) and list_stems(venue) - list_stems(
-        title.text
-    )
-    return replace(title, text=text) if is_business and len(text) <= MAX_TITLE_LENGTH else title
+    is_new = sender and list_stems(sender) - list_stems(title.text)
+    return _append(title, business) if business and is_bare and is_new and scope.is_sole else title
+
+
+def _describe_business(venue: str | None, sender: str | None) -> str | None:
+    if sender is None:
+        return None
+    if venue and list_stems(venue) & list_stems(sender):
+        return f" at {venue if list_stems(venue) >= list_stems(sender) else sender}"
+    return f" – {sender}" if BUSINESS_WORD.search(sender.lower()) else None
+
+
+def _append(title: Title, suffix: str) -> Title:
+    text = restore_case(title.text) + suffix
+    return replace(title, text=text) if len(text) <= MAX_TITLE_LENGTH else title
 
 
 def _get_venue_name(location: Location | None) -> str | None:
-    return location.name if location and location.name[0].isalpha() else None
+    if location is None or location.text == ONLINE_TEXT:
+        return None
+    return None if UNNAMED_VENUE.search(location.name.lower()) else location.name
 
 
 def _get_sender_name(scope: Scope) -> str | None:

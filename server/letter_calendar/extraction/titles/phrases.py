@@ -13,6 +13,8 @@ from letter_calendar.extraction.titles.candidates import (
 from letter_calendar.extraction.titles.cued_names import (
     find_actions,
     find_closures,
+    find_fixtures,
+    find_implied_nouns,
     find_introduced_names,
 )
 from letter_calendar.extraction.titles.noun_phrases import (
@@ -48,7 +50,7 @@ def find_phrases(text: Excerpt) -> list[Candidate]:
         if not is_taken and (phrase := _build_noun_phrase(text.slice_match(noun), text, names)):
             phrases.append(phrase)
     unused = [name for name in names if not any(name.name.overlaps(item.name) for item in phrases)]
-    return [*phrases, *unused, *find_actions(text)]
+    return [*phrases, *unused, *find_actions(text), *find_fixtures(text), *find_implied_nouns(text)]
 
 
 def _build_noun_phrase(noun: Excerpt, text: Excerpt, names: list[Candidate]) -> Candidate | None:

@@ -33,7 +33,8 @@ FIELD_VALUE = re.compile(r"[£$€#]|\d[\d ,.-]*\Z")
 
 def list_sentence_evidence(sentence: Sentence, scope: Scope) -> Iterator[Evidence]:
     """Yield the evidence that every candidate in `sentence` shares."""
-    if not sentence.is_prose and sentence.search(PERIODICAL) and not sentence.has_time:
+    is_label = sentence.is_labelled or sentence.has_time
+    if not sentence.is_prose and not is_label and sentence.search(PERIODICAL):
         yield Evidence.PERIODICAL
     if sentence.is_subject:
         yield Evidence.SUBJECT if scope.is_sole_topic else Evidence.SUBJECT_OF_SEVERAL
@@ -100,12 +101,14 @@ def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Eviden
     if scope.is_repeat(sentence):
         yield Evidence.REPEAT
         return
+    if sentence.has_date and not any(item is sentence for item in scope.sentences):
+        yield Evidence.OTHER_DATE
     if scope.is_shared(sentence):
         yield Evidence.LIST_INTRODUCTION
     elif distance > MAX_NEAR_DISTANCE:
         yield Evidence.FAR
     if sentence.index > dated.index:
-        yield Evidence.BELOW
+        yield Evidence.BELOW if sentence.is_prose else Evidence.LINE_BELOW
         between = dated.slice(dated.end, sentence.end)
         if scope.is_sole and between.search(title_cues.CROSS_SELLING):
             yield Evidence.PROMOTED

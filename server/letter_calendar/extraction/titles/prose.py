@@ -18,13 +18,16 @@ from letter_calendar.extraction.vocabulary.words import FILLER_ADJECTIVES, STOP_
 MAX_ELLIPTICAL_WORD_COUNT = 2
 # Any run of content words is a candidate in this many sentences before the date.
 MAX_CHUNK_DISTANCE = 3
+MAX_OTHER_DATE_DISTANCE = 8
 
 # Fields whose value can name the event.
 PHRASE_KINDS = {*NAMING_KINDS, LabelKind.DATE}
 
 
 def find_prose_candidates(scope: Scope) -> Iterator[Candidate]:
-    for sentence in _list_sentences(scope):
+    for sentence in list_related_sentences(scope):
+        if sentence.is_subject and not (scope.is_sole_topic or sentence is scope.anchor.sentence):
+            continue
         phrases = find_phrases(sentence)
         if _has_chunks(sentence, scope):
             phrases += [
@@ -37,15 +40,18 @@ def find_prose_candidates(scope: Scope) -> Iterator[Candidate]:
                 yield phrase
 
 
-def _list_sentences(scope: Scope) -> list[Sentence]:
-    first = scope.analysis.sentences[0]
-    subjects = [first] if first.is_subject and scope.is_sole_topic else []
+def list_related_sentences(scope: Scope) -> list[Sentence]:
+    """Return the sentences that can name the event, the date's own first."""
+    analysis, dated = scope.analysis, scope.anchor.sentence
+    subjects = [item for item in analysis.sentences[:1] if item.is_subject]
+    # The scope leaves out a sentence with another date, which can still name an only event.
+    above = analysis.list_above(dated, MAX_OTHER_DATE_DISTANCE) if scope.is_sole else []
     others = [
         item
-        for item in [*scope.nearby, *scope.shared, *subjects]
-        if not (item.is_signature or item.is_greeting or is_button(item))
+        for item in [*subjects, *scope.nearby, *scope.shared, *above]
+        if not (item.is_signature or item.is_greeting or item.is_boilerplate or is_button(item))
     ]
-    return list({item.index: item for item in [scope.anchor.sentence, *others]}.values())
+    return list({item.index: item for item in [dated, *others]}.values())
 
 
 def _has_chunks(sentence: Sentence, scope: Scope) -> bool:

@@ -10,9 +10,11 @@ from letter_calendar.extraction.titles.candidates import (
     MAX_TITLE_LENGTH,
     Candidate,
     Title,
+    is_vague,
     list_stems,
 )
-from letter_calendar.extraction.titles.parties import add_business, add_party, name_stay
+from letter_calendar.extraction.titles.form import DERIVED_EVIDENCE
+from letter_calendar.extraction.titles.parties import add_business, add_party
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import TRANSACTION_NOUN
 
@@ -20,6 +22,8 @@ from letter_calendar.extraction.vocabulary.event_nouns import TRANSACTION_NOUN
 MAX_FULLER_NAME_DEFICIT = 3.0
 # A kind and a name make one title if both have this many points.
 MIN_PART_POINTS = 3.5
+# A title that has no topic, or no kind, takes one with this many points.
+MIN_TOPIC_POINTS = 1.0
 MAX_KIND_WORD_COUNT = 4
 # With any of these, a candidate is no name to add to a title.
 FLAWS = {
@@ -38,22 +42,31 @@ FLAWS = {
     Evidence.ORGANIZATION,
     Evidence.SENDER,
 }
-NAME_EVIDENCE = {Evidence.LINE_NAME, Evidence.LABELLED, Evidence.QUOTED}
+NAME_EVIDENCE = {
+    Evidence.LINE_NAME,
+    Evidence.LABELLED,
+    Evidence.QUOTED,
+    Evidence.FIXTURE,
+    Evidence.LOOSELY_LABELLED,
+}
+KIND_EVIDENCE = {Evidence.SPECIFIC_HEAD, Evidence.MODIFIED_HEAD, Evidence.SPECIFIC_WORD}
 
 
 def qualify_title(
     title: Title, candidates: list[Candidate], location: Location | None, scope: Scope
 ) -> Title:
-    if stay := name_stay(location, scope):
-        return stay
-    sound = [item for item in candidates[1:] if FLAWS.isdisjoint(item.evidence)]
     if candidates:
-        title = _use_fuller_name(title, candidates[0], sound)
-        title = _add_name(title, sound) if title.has_event_noun else _add_kind(title, sound)
-    if list_stems(title.text):
-        title = add_business(title, location, scope)
-    else:
-        title = add_party(title, location, scope)
+        best, *others = candidates
+        sound = [item for item in others if FLAWS.isdisjoint(item.evidence)]
+        title = _use_fuller_name(title, best, sound)
+        if title.has_event_noun:
+            title = _add_name(title, sound)
+        if Evidence.SPECIFIC_HEAD not in best.evidence and DERIVED_EVIDENCE.isdisjoint(
+            best.evidence
+        ):
+            title = _add_kind(title, sound)
+    qualify = add_party if is_vague(title.text) else add_business
+    title = qualify(title, location, scope)
     if scope.anchor.date.role is DateRole.DEADLINE and "deadline" not in title.text.lower():
         return replace(title, text=f"Deadline: {title.text}")
     return title
@@ -61,6 +74,8 @@ def qualify_title(
 
 def _use_fuller_name(title: Title, best: Candidate, others: list[Candidate]) -> Title:
     """Replace "Parade" with "Easter Hat Parade"."""
+    if not DERIVED_EVIDENCE.isdisjoint(best.evidence):
+        return title
     words = _list_singular_words(best)
     fuller = (
         item
@@ -81,38 +96,48 @@ def _list_singular_words(candidate: Candidate) -> set[str]:
 
 def _add_name(title: Title, others: list[Candidate]) -> Title:
     """Say which one an event of some kind is: "Webinar: Closing Month-End"."""
+    min_points = MIN_TOPIC_POINTS if is_vague(title.text) else MIN_PART_POINTS
     names = (
         item
         for item in others
-        if not item.has_event_noun and not NAME_EVIDENCE.isdisjoint(item.evidence)
-        if item.stems and item.score >= MIN_PART_POINTS
+        if item.score >= min_points and not is_vague(item.text) and _is_name(item, title)
     )
     name = next(names, None)
     return _join_parts(title, title.text, name.text) if name else title
 
 
+def _is_name(candidate: Candidate, title: Title) -> bool:
+    if is_vague(title.text):
+        return candidate.has_event_noun or not NAME_EVIDENCE.isdisjoint(candidate.evidence)
+    return KIND_EVIDENCE.isdisjoint(candidate.evidence) and not (
+        NAME_EVIDENCE.isdisjoint(candidate.evidence) or Evidence.NOTICE in candidate.evidence
+    )
+
+
 def _add_kind(title: Title, others: list[Candidate]) -> Title:
-    """Say what kind of event a bare name is: "Thesis defence: Road Salt"."""
+    """Say what kind of event a name is: "Thesis defence: Road Salt"."""
     kinds = (
         item
         for item in others
-        if item.has_event_noun and _is_kind_evident(item)
-        if not TRANSACTION_NOUN.search(item.name.text) and item.name.text not in title.text.lower()
+        if item.has_event_noun and _is_kind_evident(item, title)
+        if not TRANSACTION_NOUN.search(item.name.text)
+        if not any(noun.group() in title.text.lower() for noun in item.nouns)
     )
     kind = next(kinds, None)
     return _join_parts(title, kind.text, title.text) if kind else title
 
 
-def _is_kind_evident(kind: Candidate) -> bool:
-    """A generic noun scores little, but says what the event is if the date's clause has it."""
-    return (
-        kind.score >= MIN_PART_POINTS
-        or {Evidence.DATE_CLAUSE, Evidence.NEXT_TO_DATE} <= kind.evidence
-    )
+def _is_kind_evident(kind: Candidate, title: Title) -> bool:
+    """A generic noun scores little, but says what the event is if the date follows it."""
+    if {Evidence.DATE_CLAUSE, Evidence.NEXT_TO_DATE} <= kind.evidence:
+        return True
+    min_points = MIN_PART_POINTS if kind.stems else MIN_TOPIC_POINTS
+    return not title.has_event_noun and kind.score >= min_points
 
 
 def _join_parts(title: Title, kind: str, name: str) -> Title:
     joined = f"{restore_case(kind)}: {restore_case(name)}"
     fits = len(joined) <= MAX_TITLE_LENGTH and len(kind.split()) <= MAX_KIND_WORD_COUNT
     is_new = list_stems(kind).isdisjoint(list_stems(name)) and joined.count(":") == 1
-    return replace(title, text=joined) if fits and is_new else title
+    is_new = is_new and name.lower() not in kind.lower() and kind.lower() not in name.lower()
+    return replace(title, text=joined, has_event_noun=True) if fits and is_new else title

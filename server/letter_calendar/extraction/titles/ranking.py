@@ -4,7 +4,7 @@ from itertools import islice
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.locations.candidates import Location
-from letter_calendar.extraction.titles.agreement import list_agreement_evidence, list_witnesses
+from letter_calendar.extraction.titles.agreement import list_agreement_evidence
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH, Candidate
 from letter_calendar.extraction.titles.form import list_form_evidence
 from letter_calendar.extraction.titles.lines import find_line_candidates
@@ -12,14 +12,14 @@ from letter_calendar.extraction.titles.position import (
     list_position_evidence,
     list_sentence_evidence,
 )
-from letter_calendar.extraction.titles.prose import find_prose_candidates
+from letter_calendar.extraction.titles.prose import find_prose_candidates, list_related_sentences
 
 # More candidates of one origin than real text gives. Comparing them takes quadratic time.
 MAX_CANDIDATE_COUNT = 60
 
 
 def rank_candidates(scope: Scope, location: Location | None) -> list[Candidate]:
-    witnesses = list_witnesses(scope)
+    witnesses = list_related_sentences(scope)
     candidates = []
     for candidate in _find_candidates(scope):
         sentence = scope.analysis.get_sentence(candidate.name)
@@ -41,6 +41,6 @@ def _find_candidates(scope: Scope) -> list[Candidate]:
     ]
     by_position: dict[tuple[int, int, str], Candidate] = {}
     for candidate in found:
-        key = (candidate.name.start, candidate.name.end, candidate.prefix)
+        key = (candidate.name.start, candidate.name.end, candidate.template)
         by_position[key] = by_position.get(key, candidate).add_evidence(candidate.evidence)
     return [item for item in by_position.values() if 0 < len(item.text) <= MAX_TITLE_LENGTH]

@@ -89,3 +89,13 @@ NON_EVENT_AFTER = compile_opening(
 """,
     separators=" ",
 )
+# Before a generic noun, these do not say what the event is about.
+VAGUE_MODIFIER = re.compile(
+    join_terms(r"""
+        one, two, three, four, five, six, both, few, several, \d+(?:st|nd|rd|th), fourth, fifth
+        annual, monthly, weekly, regular, usual, extra, additional, special, general, group, public
+        private, spring, summer, autumn, fall, winter, festive, initial, standard, routine, long
+        short, full, half, main, big, live, virtual, in-person, video, phone, telephone, daytime
+        lunchtime, opening, closing, make-?up, race, game, match, event, moving, day, night, weekend
+    """)
+)

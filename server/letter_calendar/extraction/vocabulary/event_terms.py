@@ -65,9 +65,9 @@ FAMILY_NOUNS = r"""
 SPORT_NOUNS = r"""
     tournament, tourney, championship, semi-?final, quarter-?final, playoff, scrimmage, regatta
     try-?out, trial, training, marathon, triathlon, fun run, (?!4k)\d\d?k, parkrun, \w+-?a-?thon
-    plunge, hike, ramble, camp, camping, swimming, skating, bowling, yoga, pilates, ballet, gymnastics
+    hike, ramble, camp, camping, swimming, skating, bowling, yoga, pilates, ballet, gymnastics
     karate, judo, football, soccer, netball, basketball, rugby, cricket, tennis, golf, hockey
-    hurling, camogie, blitz, volleyball, baseball, softball, lacrosse, badminton
+    plunge, hurling, camogie, blitz, volleyball, baseball, softball, lacrosse, badminton
     (?:5|five)[ -]a[ -]side, climbing, zumba
     athletics, cross[ -]country, track meet, swim meet, duathlon, biathlon, decathlon, orienteering
     gymkhana, dressage, rodeo, grand prix, doubleheader, play-off, round robin, bonspiel, curling

@@ -21,6 +21,7 @@ INTRODUCTION_TERMS = r"""
     (?:cancel|postpone|reschedule|move|rearrange|book|schedule|arrange|confirm|attend|announce)
     (?:cancell?|postpon|reschedul|mov|rearrang|book|schedul|arrang|confirm|attend|plann)(?:ed|ing)
     pencill?ed in(?: for)?, time for, see you (?:\w+ )?(?:at|for), welcome to, registered to attend
+    (?:put|popped|added|signed) you (?:\w+ ){0,3}(?:on|to|for), in for, off to see
     (?:company|presence) at, (?:fancy|up for), (?:compete|competing|participate|entered) in
 """
 INTRODUCTION = re.compile(rf"\b{join_terms(INTRODUCTION_TERMS)}:? ")
@@ -47,7 +48,9 @@ APPOSITION = re.compile(
     r"\b(?:webinar|workshop|talk|production|play|musical|show|course)(?:,|:| of| called| entitled) "
 )
 # "match against Eastmere", "trip to the zoo"
-COMPLEMENT_LINK = re.compile(r" (with|w/|against|vs?\.?|versus|to|for|of|on|about|and|&) ")
+COMPLEMENT_LINK = re.compile(
+    r" (with|w/|against|vs?\.?|versus|to|for|of|on|about|regarding|by|and|&) "
+)
 # "Concert tickets" is about the concert.
 NON_TITLE_HEAD = compile_terms(
     r"ticket, date, time, reminder, confirmation, booking, venue, slot, day, forward, back, today"
@@ -70,7 +73,9 @@ BACKGROUND_BEFORE = re.compile(
 )
 
 # "will be visiting Brackwell Roman Villa"
-VISIT_VERB = re.compile(r"\b(?:visiting|will visit|going to|off to|travell?ing to) ")
+VISIT_VERB = re.compile(
+    r"\b(?:visiting|will visit|going to|off to|travell?ing to|taking (?:\w+ ){1,3}to) "
+)
 # The " will be closed" of "school will be closed"
 AUXILIARY = r"(?: (?:is|are|will be|will))?"
 CLOSURE = re.compile(
@@ -86,9 +91,10 @@ STATE_CHANGE = re.compile(
 TASK_TERMS = r"""
     fix, repair, install, fit, replace, service, inspect, measure(?: up)?, clean, collect, deliver
     discuss, review, look at, check, survey, sweep, paint, view, submit, return, pay, complete
-    renew, sign
+    renew, sign, tune, go (?:over|through), talk (?:about|through), assess, value, test, trim
+    remove, read, treat, examine, pick up, drop off, unblock, connect, quote (?:for|on), finali[sz]e, plan
 """
-TASK_VERB = re.compile(rf"\b{join_terms(TASK_TERMS)} (?=the |your |our )")
+TASK_VERB = re.compile(rf"\b{join_terms(TASK_TERMS)} (?=(?:the|your|our|my|his|her) )")
 # "Ava is turning 5"
 BIRTHDAY = re.compile(r"\b(?!s?he |who )[a-z]{2,20} (?:is turning|turns) (?:\d\d?|[a-z]{3,6})\b")
 # "Your parcel from Wren Cycles will be delivered"
@@ -170,3 +176,58 @@ CROSS_SELLING = compile_terms(r"""
     more (?:events|shows|from), coming (?:soon|up|next), recommended for you, other events
     (?:upcoming|future|related|similar) (?:events|shows|talks|meetings|seminars), why not
 """)
+# Wording that stands for an event noun.
+IMPLIED_NOUNS = {
+    "Rehearsal": r"rehears(?:e|ing)",
+    "Training": r"(?:we|will|they) train",
+    "Practice": r"(?:we|will|they) practi[sc]e",
+    "Delivery": r"deliver(?:ed|ing)?|on its way",
+    "Collection": r"(?:be|to|can) collect(?:ed)?",
+    "Installation": r"install(?:ed|ing)",
+    "Inspection": r"inspect(?:ed|ing)?",
+    "Move": r"(?:we're|i'm|we are|i am) moving(?= house| out| in\b|(?: on)? \x01)",
+    "Pick-up": r"pick(?:ing)? (?:me|us|you|him|her|them) up",
+    "Visit": r"(?:com(?:e|ing) (?:to|and)) (?:visit|stay)|com(?:e|ing) (?:over|round|by)",
+    "Meeting": r"(?:let's|can we|shall we|could we|to|will) meet(?: up)?|(?<=[a-z] )meets",
+    "Call": r"(?:i|we)(?:'ll| will) (?:call|phone|ring) you|let's (?:talk|speak|chat)",
+    "Wedding": r"(?:be|get|getting) married|tying the knot|tie the knot",
+    "Baptism": r"be (?:baptised|baptized|christened)",
+    "Burial": r"laid to rest",
+    "Graduation": r"graduates|be graduating",
+    "Interview": r"interview(?:ed|ing)",
+    "Flight": r"(?:we|i|they|he|she)(?:'re|'m|'s)? (?:fly|flies|flying|lands?)",
+    "Reopening": r"(?:we|will) re-?open",
+}
+IMPLIED_NOUN = re.compile(
+    rf"\b(?:{'|'.join(f'({pattern})' for pattern in IMPLIED_NOUNS.values())})\b"
+)
+# The " vs. " of "Rovers vs. United"
+VERSUS = re.compile(r" (?:vs?\.?|versus) ")
+# What precedes the other team in "we play the Rovers".
+OPPONENT_VERB = re.compile(
+    r"\b(?:we(?:'re| are|'ll| will)? (?:play|face|take on|taking on|playing|facing)"
+    r"|(?:home|away) (?:to|against)|(?:we're|we are|up) against) "
+)
+# The label of a field that says what the event is: "Slot type", "Hearing type", "Sub".
+KIND_LABEL = re.compile(
+    r"(?:[a-z]{2,15} ){1,2}(?:type|title|reason|description|topic)|sub|subj|regarding|theme"
+    r"|(?:booked|requested|scheduled) (?:for|services?|work)|services? (?:requested|required)"
+)
+# The last word of the name of a business, or a word that says its trade.
+BUSINESS_WORD = compile_terms(r"""
+    dental, dentistry, dentists?, orthodontics, vets?, veterinary, animal, clinic, medical, health
+    surgery, hospital, practice, physio\w*, therapy, chiropractic, eye, vision, optical, opticians?
+    optometry, hearing, imaging, radiology, labs?, pharmacy, p(?:a?ediatric|odiatr)\w+, dermatology
+    counsell?ing, hair, salon, barbers?, barbershop, beauty, nails?, spa, massage, tattoo, studio
+    grooming, auto, automotive, motors?, garage, tyres?, tires?, glass, cycles, rentals?, hire
+    cabs?, taxis?, parking, plumbing, heating, electrical, gas, energy, water, pest, roofing, cleaning
+    removals?, movers, moving, solicitors?, law, legal, accountants?, tax, bank, insurance, realty
+    lettings?, estates?, restaurant, bistro, brasserie, kitchen, grill, caf[eé], bar, inns?, hotels?
+    lodge, resort, cinemas?, theat(?:re|er), museum, zoo, gym, fitness, yoga, pilates, swim, golf
+    driving, photography, tutoring, kindergarten, nursery, pianos?, broadband, fib(?:re|er)
+""")
+# A street or a room, which does not say whom an event is with.
+UNNAMED_VENUE = re.compile(
+    r"\A(?:\W*\d|(?:my|our|your|room|unit|suite|flat|level|floor)\b)"
+    r"|\b(?:street|st|road|rd|lane|avenue|ave|close|drive|way|room|office)\Z"
+)
