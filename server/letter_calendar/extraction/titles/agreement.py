@@ -39,7 +39,7 @@ def _shares_kind(candidate: Candidate, scope: Scope) -> bool:
     first = scope.analysis.sentences[0]
     sentences = [scope.anchor.sentence, *([first] if first.is_subject else [])]
     return any(
-        kind in sentence.text and not sentence.overlaps(candidate.name)
+        kind.removesuffix("s") in sentence.text and not sentence.overlaps(candidate.name)
         for kind in kinds
         for sentence in sentences
     )

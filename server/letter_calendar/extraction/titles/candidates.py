@@ -80,10 +80,6 @@ def create_candidate(
     return Candidate(name, frozenset(evidence), template)
 
 
-def create_title(name: Excerpt, score: float, prefix: str = "") -> Title:
-    return Title(prefix + name.original, name, score, bool(prefix or find_event_nouns(name)))
-
-
 def list_distinctive_words(text: str) -> set[str]:
     """Return the stems that tell one event from another: none for "Appointment reminder"."""
     folded = text.lower().replace("’", "'")

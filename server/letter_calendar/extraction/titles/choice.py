@@ -14,7 +14,6 @@ from letter_calendar.extraction.titles.candidates import (
     is_vague,
     list_stems,
 )
-from letter_calendar.extraction.titles.flyers import is_flyer, lead_with_headline
 from letter_calendar.extraction.titles.parties import name_stay
 from letter_calendar.extraction.titles.qualification import qualify_title
 from letter_calendar.extraction.titles.ranking import rank_candidates
@@ -36,11 +35,8 @@ def choose_title(scope: Scope, location: Location | None) -> Title:
         return stay
     candidates = rank_candidates(scope, location)
     title = _create_title(candidates[0], scope) if candidates else UNTITLED
-    if is_flyer(scope):
-        title = lead_with_headline(title, scope)
-    else:
-        title = qualify_title(title, candidates, location, scope)
-        title = replace(title, score=min(title.score, _score_margin(title, candidates)))
+    title = qualify_title(title, candidates, location, scope)
+    title = replace(title, score=min(title.score, _score_margin(title, candidates)))
     return replace(title, text=restore_case(_balance_quotes(title.text[:MAX_TITLE_LENGTH])))
 
 

@@ -2,6 +2,7 @@
 
 import re
 
+from letter_calendar.extraction.grammar.durations import DURATION
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
@@ -89,7 +90,7 @@ def _is_title_case(part: Excerpt) -> bool:
 
 
 def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
-    if part.match(COMPANION):
+    if part.match(COMPANION) or DURATION.fullmatch(part.text):
         return None
     if prefix := part.match(NOTICE_PREFIX):
         part = part.slice(prefix.end())

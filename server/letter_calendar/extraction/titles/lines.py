@@ -19,7 +19,6 @@ from letter_calendar.extraction.vocabulary.labels import LOOSE_LABELS, LabelKind
 from letter_calendar.extraction.vocabulary.notices import BUTTON_LABEL
 from letter_calendar.extraction.vocabulary.title_cues import KIND_LABEL, OPPONENT_LEAD
 
-HEADING_SCORE = 6.5
 MAX_HEADLINE_COUNT = 4
 
 # "21 March - ": what follows is the event's name.

@@ -19,6 +19,8 @@ MAX_NEAR_DISTANCE = 4
 # This many short lines directly above a line make it an item of a list.
 LIST_LINE_COUNT = 2
 LEAD_LENGTH = 30
+# A letter greets its reader within this many lines of its letterhead.
+LETTERHEAD_LINE_COUNT = 15
 
 # The " is on " of "the quiz is on 3 May"
 DATE_LINK = re.compile(
@@ -50,8 +52,7 @@ def list_position_evidence(name: Excerpt, sentence: Sentence, scope: Scope) -> I
     elif scope.is_repeat(sentence) and not sentence.is_subject and name.match_after(DATE_LINK):
         yield Evidence.NEXT_TO_DATE
     if any(map(name.overlaps, scope.analysis.passage.headline_spans[:MAX_HEADLINE_COUNT])):
-        is_letter = any(item.is_greeting for item in scope.nearby)
-        yield Evidence.LETTERHEAD if is_letter else Evidence.HEADLINE
+        yield _classify_headline(sentence, scope)
     lead = name.slice(max(sentence.start, name.start - LEAD_LENGTH), name.start).text
     if title_cues.BACKGROUND_BEFORE.search(lead):
         yield Evidence.BACKGROUND
@@ -63,6 +64,14 @@ def list_position_evidence(name: Excerpt, sentence: Sentence, scope: Scope) -> I
         yield Evidence.PLACE_PREPOSITION
     if sentence.is_prose and _is_in_cause(name, sentence, scope):
         yield Evidence.CAUSE
+
+
+def _classify_headline(headline: Sentence, scope: Scope) -> Evidence:
+    below = scope.analysis.list_below(headline, LETTERHEAD_LINE_COUNT)
+    if any(item.is_greeting for item in below):
+        return Evidence.LETTERHEAD
+    is_own = scope.is_sole_topic or headline in (scope.heading, scope.anchor.sentence)
+    return Evidence.HEADLINE if is_own else Evidence.SUBJECT_OF_SEVERAL
 
 
 def _is_in_cause(name: Excerpt, sentence: Sentence, scope: Scope) -> bool:

@@ -32,7 +32,7 @@ class Evidence(Enum):
 
     # Where it stands.
     SUBJECT = 0.5, "in the subject of an item with one topic"
-    SUBJECT_OF_SEVERAL = -0.5, "in the subject of an item with several topics"
+    SUBJECT_OF_SEVERAL = -0.5, "in the subject or headline of an item with several topics"
     DATE_CLAUSE = 2.75, "in the date's clause, in prose"
     BEFORE_ELLIPSIS = 1.5, 'before a clause such as "and Thursday at 4pm"'
     OTHER_CLAUSE = 0.0, "in the date's sentence, outside its clause"
@@ -47,7 +47,7 @@ class Evidence(Enum):
     HEADING_ABOVE = 0.5, "in a heading above the date"
     FIRST_LINE = 0.25, "in the first line of the body"
     HEADLINE = 1.5, "in a page's large type"
-    LETTERHEAD = -1.0, "in the large type of a letter"
+    LETTERHEAD = -1.0, "in large type above a greeting"
     REPEAT = 1.0, "in a sentence that repeats the date"
     LEAD_IN = 1.5, "in prose that leads up to a date line, or to a sentence with a pronoun"
     LIST_INTRODUCTION = -0.75, "in a sentence that several events share"

@@ -97,5 +97,6 @@ VAGUE_MODIFIER = re.compile(
         private, spring, summer, autumn, fall, winter, festive, initial, standard, routine, long
         short, full, half, main, big, live, virtual, in-person, video, phone, telephone, daytime
         lunchtime, opening, closing, make-?up, race, game, match, event, moving, day, night, weekend
+        original, previous, shared, individual, trial, scheduled, booked, next, last, hour, minute
     """)
 )

@@ -92,7 +92,8 @@ TASK_TERMS = r"""
     fix, repair, install, fit, replace, service, inspect, measure(?: up)?, clean, collect, deliver
     discuss, review, look at, check, survey, sweep, paint, view, submit, return, pay, complete
     renew, sign, tune, go (?:over|through), talk (?:about|through), assess, value, test, trim
-    remove, read, treat, examine, pick up, drop off, unblock, connect, quote (?:for|on), finali[sz]e, plan
+    remove, read, treat, examine, pick up, drop off, unblock, connect, quote (?:for|on), plan
+    finali[sz]e, repot, prune, mow, wash, polish, rewire, reseal, dismantle, assemble, set up
 """
 TASK_VERB = re.compile(rf"\b{join_terms(TASK_TERMS)} (?=(?:the|your|our|my|his|her) )")
 # "Ava is turning 5"
@@ -220,7 +221,8 @@ BUSINESS_WORD = compile_terms(r"""
     optometry, hearing, imaging, radiology, labs?, pharmacy, p(?:a?ediatric|odiatr)\w+, dermatology
     counsell?ing, hair, salon, barbers?, barbershop, beauty, nails?, spa, massage, tattoo, studio
     grooming, auto, automotive, motors?, garage, tyres?, tires?, glass, cycles, rentals?, hire
-    cabs?, taxis?, parking, plumbing, heating, electrical, gas, energy, water, pest, roofing, cleaning
+    cabs?, taxis?, parking, plumbing, heating, electrical, gas, energy, water, pest, roofing
+    cleaning, kitchens, bathrooms, windows, flooring, furniture, carpets, solar, locksmiths?
     removals?, movers, moving, solicitors?, law, legal, accountants?, tax, bank, insurance, realty
     lettings?, estates?, restaurant, bistro, brasserie, kitchen, grill, caf[eé], bar, inns?, hotels?
     lodge, resort, cinemas?, theat(?:re|er), museum, zoo, gym, fitness, yoga, pilates, swim, golf
