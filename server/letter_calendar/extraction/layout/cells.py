@@ -11,7 +11,7 @@ from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
 # Labels are looked for only this far into a line, which bounds the work per line.
 MAX_LABELLED_LENGTH = 600
-SEPARATORS = " \t:?|-"
+SEPARATORS = " \t:?|=#]-"
 
 # A line without its indentation.
 LINE = re.compile(r"[^\n ][^\n]*")
@@ -22,10 +22,11 @@ VALUE_CHARACTER = re.compile(r"[\x00-\x03\d]")
 INLINE_LABEL = re.compile(
     r"(?<![\w'])((?:[a-z'/&.-]{1,15} ){0,2}[a-z'/&.-]{2,15}) ?(?::|(?<=when|here)\?) *"
 )
-# A place's label with no colon: the "Venue - " of "Venue - Town Hall"
+# A place's label with no colon: "Venue - Town Hall", "[Place] Town Hall", "Where... Town Hall"
 LOCATION_LEAD = re.compile(
-    r"(where(?= -| [^:]{1,40}\Z)|venue|location|(?:place|address)(?= -))(?: ?-+ ?| )"
-    r"(?!(?:is|are|do|does|can|will|to|and|hire|change|update|details|map|tb[acd])\b)(?=\w)(?![^:]{0,12}:)"
+    r"\[?(where|venue|location|place|address)(?: ?-+ ?|\] ?|\.{2,9} ?|(?<=venue) |(?<=location) "
+    r"|(?<=where) (?=[^:?]{1,40}\Z))"
+    r"(?!(?:is|are|do|can|will|to|and|hire|change|update|details|map|tb[acd])\b|[^:]{0,12}:)(?=\w)"
 )
 
 

@@ -49,9 +49,9 @@ def is_venue(excerpt: Excerpt, is_expected: bool = False) -> bool:
         return False
     if is_address(part):
         return True
-    venue_ends = [
-        match.end() for match in (*part.find_all(VENUE_NOUN), *part.find_all(STREET_NAME))
-    ]
+    # "a long way" is no street.
+    streets = part.find_all(STREET_NAME) if part.may_be_proper or part.text[0].isdigit() else ()
+    venue_ends = [match.end() for match in (*part.find_all(VENUE_NOUN), *streets)]
     if not venue_ends or _has_event_head(part, max(venue_ends), is_expected):
         return False
     rest = part.slice(max(venue_ends))

@@ -8,7 +8,7 @@ from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.types import TextSpan
-from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import ROOM_CODE, VENUE_NOUN
 
 MAX_LOCATION_LENGTH = 150
 MAX_ACRONYM_LENGTH = 4
@@ -80,6 +80,11 @@ def format_venue(venue: Excerpt) -> str:
 
 
 def _restore_line_case(line: str) -> str:
-    """A short word in capitals is an acronym: "IITM"."""
+    """An acronym and a room's code keep their capitals: "IITM", "EB 3321"."""
     is_acronym = line.isupper() and len(line) <= MAX_ACRONYM_LENGTH
-    return line if is_acronym and not VENUE_NOUN.fullmatch(line.lower()) else restore_case(line)
+    is_code = line.isupper() and ROOM_CODE.fullmatch(line.lower())
+    return (
+        line
+        if (is_acronym or is_code) and not VENUE_NOUN.match(line.lower())
+        else restore_case(line)
+    )

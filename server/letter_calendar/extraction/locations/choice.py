@@ -7,7 +7,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import CONFIDENT_SCORE, Candidate, Location
-from letter_calendar.extraction.locations.identity import is_same_venue
+from letter_calendar.extraction.locations.identity import is_continuation, is_same_venue
 from letter_calendar.extraction.locations.joining import list_parts
 from letter_calendar.extraction.locations.search import list_candidates
 
@@ -32,7 +32,10 @@ def choose_location(scope: Scope, time_sentence: Sentence | None) -> Location | 
     weight = _sum_weights(same | {best})
     if weight < MIN_WEIGHT:
         return None
-    rival_weight = NO_LOCATION_WEIGHT + _sum_weights(set(candidates) - same - {best})
+    rivals = [
+        item for item in candidates[1:] if item not in same and not is_continuation(item, best)
+    ]
+    rival_weight = NO_LOCATION_WEIGHT + _sum_weights(rivals)
     text = ", ".join(part.text for part in parts)
     score = log2(weight / rival_weight)
     if parts == [best] and best.has_any(features.TOWN):

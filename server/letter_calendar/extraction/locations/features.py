@@ -20,6 +20,8 @@ ONLINE = Feature(-2.5)
 
 # Its label.
 WHOLE_LABEL = Feature(2.5)  # "Where:", unlike "Room:"
+INSIDE_LABEL = Feature(5)  # part of a sentence after "Where:"
+INTRODUCED = Feature(4)  # starts the line below "held at:"
 TITLE_LABEL = Feature(-1)  # "Event:"
 OTHER_LABEL = Feature(-3)  # "Speaker:", "Parking:"
 ROUTE_LABEL = Feature(-2)  # "From:", "To:"
@@ -32,6 +34,7 @@ ON = Feature(0)
 TO = Feature(2)
 FROM = Feature(-0.5)
 OTHER_PREPOSITION = Feature(-2.5)  # "with", "of", "for"
+NEAR = Feature(0)  # "by the", "behind the"
 IN_PASSING = Feature(-1.5)  # no preposition, inside a longer phrase
 STATED = Feature(2.5)  # "held at"
 NAMED_AS = Feature(4.5)  # "the venue is", "I have booked"
@@ -45,18 +48,19 @@ THIRD_PARTY = Feature(-3)  # "she lives in"
 IN_TITLE = Feature(-3)  # "Carols in the Park"
 AFFILIATION = Feature(-3)  # "a professor at"
 ASIDE = Feature(-1)  # in parentheses
-OTHER_EVENT = Feature(-0.5)  # in a sentence about another event
+OTHER_EVENT = Feature(0)  # in a sentence about another event
 
 # Its position in its line.
 WHOLE_PART = Feature(0.5)  # between separators
-WHOLE_LINE = Feature(1)
+WHOLE_LINE = Feature(0.5)
 AFTER_TIME = Feature(2.5)  # directly after a date or a time
 BEFORE_TIME = Feature(2)  # "at the Crown on Friday"
-BELOW_TIME = Feature(2.5)  # starts the line below a date or a time
-AFTER_TITLE = Feature(1.5)  # follows other words in the date's own entry
+BELOW_TIME = Feature(3)  # starts the line below a date or a time
+BELOW_OTHER_TIME = Feature(-1)  # which is not the event's
+AFTER_TITLE = Feature(1)  # follows other words in the date's own entry
 FIRST_IN_ENTRY = Feature(-0.5)  # the first words of the date's own entry
 ONLY_TITLE = Feature(-4)  # and nothing else can be the event's title
-HEADING = Feature(-0.5)
+HEADING = Feature(-1)
 
 # Its words.
 VENUE_HEAD = Feature(3)  # ends in a venue noun
@@ -68,8 +72,8 @@ STREET = Feature(0)
 ROOM_NUMBER = Feature(0)  # "Room 4"
 ROOM_CODE = Feature(3.5)  # "E19-202"
 ROOM = Feature(0.5)  # a part of a site: "the gym"
-BARE_STREET = Feature(0)  # starts with its street
-NUMBERED = Feature(2)  # "14 Beechpark"
+BARE_STREET = Feature(0.5)  # starts with its street
+NUMBERED = Feature(1.5)  # "14 Beechpark"
 TOWN = Feature(-1.5)  # only a proper name after "in"
 PROPER = Feature(1.5)
 COMMON = Feature(-2.5)  # in lower case, with no venue noun
@@ -91,16 +95,16 @@ NON_VENUE = Feature(-6)  # "Double room"
 # Its sentence.
 OWN_CLAUSE = Feature(5.5)
 OTHER_CLAUSE = Feature(-1)  # of the date's sentence
-TIME_SENTENCE = Feature(1.5)  # has the start time, or repeats the date
+TIME_SENTENCE = Feature(1)  # has the start time, or repeats the date
 ADJACENT = Feature(2)
 DISTANT = Feature(-0.5)
-SAME_BLOCK = Feature(1.5)
-SHARED = Feature(1)  # introduces or sums up a list
+SAME_BLOCK = Feature(1)
+SHARED = Feature(0.5)  # introduces or sums up a list
 SUBJECT = Feature(-1.5)
 OUT_OF_SCOPE = Feature(-1)
 STATIONERY = Feature(-3)  # a letterhead, a signature or a footer
 DOCUMENT = Feature(0.5)  # on a scanned page
-SOLE_EVENT = Feature(1.5)  # in another sentence of an item that has no other event
+SOLE_EVENT = Feature(2)  # in another sentence of an item that has no other event
 ABOVE_DATE = Feature(0)
 FOOTER = Feature(-2.5)  # in the last lines, apart from the date
 UNTIMED = Feature(-3.5)  # the event has no time

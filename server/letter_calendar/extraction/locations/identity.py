@@ -1,10 +1,14 @@
 """Tells whether two candidates are the same place."""
 
+import re
+
 from letter_calendar.extraction.grammar.folding import fold_text
 from letter_calendar.extraction.layout.excerpts import WORD
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate
 from letter_calendar.extraction.vocabulary.words import STOP_WORDS
+
+CONTINUATION_GAP = re.compile(r"(?:,| -)? \(?(?:(?:in|on|at|near|by|off) )?(?:the )?")
 
 
 def list_name_words(text: str) -> frozenset[str]:
@@ -18,6 +22,14 @@ def is_same_venue(first: Candidate, second: Candidate) -> bool:
     if first.excerpt and second.excerpt and first.excerpt.overlaps(second.excerpt):
         return True
     return has_name_of(first, second) or has_name_of(second, first)
+
+
+def is_continuation(candidate: Candidate, venue: Candidate) -> bool:
+    """Whether `candidate` directly follows `venue` on its line, as a town follows a theatre."""
+    if candidate.excerpt is None or venue.excerpt is None or candidate.has_any(features.ONLINE):
+        return False
+    gap = CONTINUATION_GAP.match(venue.excerpt.source.masked, venue.excerpt.end)
+    return gap is not None and gap.end() == candidate.excerpt.start
 
 
 def has_name_of(candidate: Candidate, other: Candidate) -> bool:

@@ -6,7 +6,11 @@ from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import MAX_LOCATION_LENGTH, Candidate
 from letter_calendar.extraction.locations.identity import has_name_of, is_same_venue
-from letter_calendar.extraction.vocabulary.venue_nouns import BRANCH_NOUN, SITE_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import (
+    BRANCH_NOUN,
+    INSTITUTION_KINDS,
+    SITE_NOUN,
+)
 
 # A candidate that scores less is no part of the location, unless it is the sender.
 MIN_PART_SCORE = -1.0
@@ -14,6 +18,18 @@ MIN_PART_SCORE = -1.0
 MAX_PART_DISTANCE = 2
 
 
+UNJOINABLE_FEATURES = (
+    features.ONLINE,
+    features.OTHER_PLAN,
+    features.REJECTED,
+    features.FALLBACK,
+    features.COMPANY,
+    features.VAGUE,
+    features.COMMON,
+    features.IN_PASSING,
+    features.NON_VENUE,
+    features.PERSON,
+)
 SITE_FEATURES = (
     features.VENUE_HEAD,
     features.VENUE_WORD,
@@ -53,7 +69,16 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
         is_likely = candidate.score >= MIN_PART_SCORE or candidate.has_any(features.SENDER)
         is_named = candidate.has_any(features.NAMED_VENUE, features.SENDER)
         is_other = candidate.has_any(features.OTHER_PLAN, features.REJECTED, features.PERSON)
-        return is_likely and is_named and not is_other and has_name_of(candidate, best)
+        kind = INSTITUTION_KINDS.get(best.text.lower().split()[-1])
+        is_kind = (
+            kind and candidate.has_any(features.SENDER) and kind.search(candidate.text.lower())
+        )
+        return (
+            is_likely
+            and is_named
+            and not is_other
+            and bool(is_kind or has_name_of(candidate, best))
+        )
     return (
         candidate.has_any(features.ADDRESS)
         and not best.has_any(features.ADDRESS, features.CONTINUED)
@@ -83,9 +108,7 @@ def _is_branch(candidate: Candidate) -> bool:
 
 def _is_linked(candidate: Candidate, parts: list[Candidate], analysis: Analysis) -> bool:
     """Whether the item ties `candidate` to one of `parts`."""
-    if candidate.has_any(features.ONLINE, features.OTHER_PLAN, features.COMPANY, features.VAGUE):
-        return False
-    if candidate.has_any(features.COMMON, features.IN_PASSING, features.NON_VENUE):
+    if candidate.has_any(*UNJOINABLE_FEATURES):
         return False
     is_site = SITE_NOUN.search(candidate.text.lower()) is not None
     is_sender = candidate.has_any(features.SENDER) or (
@@ -93,6 +116,9 @@ def _is_linked(candidate: Candidate, parts: list[Candidate], analysis: Analysis)
     )
     if is_sender and all(map(_is_branch, parts)):
         return is_site or candidate.has_any(features.BOOKING)
+    is_letterhead = {features.STATIONERY, features.ADDRESS} <= candidate.features
+    if is_letterhead and all(_is_branch(part) and part.has_any(features.GENERIC) for part in parts):
+        return True
     if is_sender and is_site and all(_list_levels(part) == {Level.ROOM} for part in parts):
         return not candidate.has_any(features.OFF_PREMISES)
     if candidate.score < MIN_PART_SCORE or candidate.has_any(features.ERRAND):
@@ -105,8 +131,12 @@ def _is_beside(candidate: Candidate, part: Candidate, analysis: Analysis) -> boo
         return candidate.has_any(features.BOOKING) and part.has_any(features.BOOKING)
     if candidate.has_any(features.LABELLED) and part.has_any(features.LABELLED):
         return not candidate.has_any(features.OFF_PREMISES, features.HOME_VISIT)
-    if candidate.has_any(features.SUBJECT_VENUE):
-        return True
+    for item in (candidate, part):
+        if (
+            item.has_any(features.SUBJECT_VENUE)
+            or {features.NAMED_AS, features.ADDRESS} <= item.features
+        ):
+            return True
     first, second = (analysis.get_sentence(item) for item in (candidate.excerpt, part.excerpt))
     is_stated = candidate.has_any(features.STATED) and candidate.has_any(features.AT)
     is_near = abs(first.index - second.index) <= MAX_PART_DISTANCE

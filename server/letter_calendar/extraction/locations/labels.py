@@ -9,7 +9,7 @@ from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
-from letter_calendar.extraction.locations.addresses import extend_over_lines
+from letter_calendar.extraction.locations.addresses import MAX_LINES_BELOW, extend_over_lines
 from letter_calendar.extraction.locations.candidates import (
     Candidate,
     format_venue,
@@ -20,7 +20,10 @@ from letter_calendar.extraction.locations.shapes import describe_shape
 from letter_calendar.extraction.vocabulary import location_cues
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
+from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
+# A sentence has a pronoun or an auxiliary verb among this many first words.
+OPENING_WORD_COUNT = 3
 ROUTE_KINDS = {LabelKind.ORIGIN, LabelKind.DESTINATION}
 # A label says that its value is a place, so the lack of a venue noun or a capital is no evidence.
 IGNORED_FEATURES = {features.COMMON, features.INSTITUTION, features.NAMED_VENUE, features.PROPER}
@@ -41,7 +44,7 @@ def find_labelled(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
         value = _read_value(cell.value) if cell.kind is LabelKind.LOCATION or is_route else None
         if value is None:
             continue
-        venue = extend_over_lines(value, analysis)
+        venue = extend_over_lines(_extend_after_commas(value, analysis), analysis)
         label_features = select_features(
             {
                 features.LABELLED: True,
@@ -57,10 +60,26 @@ def find_labelled(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
         yield Candidate(text, venue, label_features | shape)
 
 
+def is_sentence(value: Excerpt) -> bool:
+    """Whether a label's value is like "We will meet at the Crown", and not a name."""
+    return not SENTENCE_WORDS.isdisjoint(value.text.split()[:OPENING_WORD_COUNT])
+
+
+def _extend_after_commas(value: Excerpt, analysis: Analysis) -> Excerpt:
+    """A line that ends with a comma goes on in the next."""
+    for line in analysis.list_below(analysis.get_sentence(value), MAX_LINES_BELOW):
+        is_open = value.slice(value.end, line.start).text.replace(" ", "") == ",\n"
+        rest = None if line.is_labelled or line.is_prose else _read_value(line)
+        if not is_open or rest is None:
+            break
+        value = value.slice(end=rest.end)
+    return value
+
+
 def _read_value(text: Excerpt) -> Excerpt | None:
     end = text.search(VALUE_END)
     value = text.slice(end=end.start() if end else None).trim()
-    if value is None:
+    if value is None or is_sentence(value):
         return None
     is_other = value.match(location_cues.NON_VENUE_VALUE) or is_online(value)
     return None if is_other and not is_venue(value) else value

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 
+from letter_calendar.extraction.grammar.vocabulary import WEEKDAY_ABBREVIATIONS
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_button
@@ -17,6 +18,7 @@ from letter_calendar.extraction.locations.addresses import (
     is_numbered_name,
 )
 from letter_calendar.extraction.locations.candidates import Candidate, format_venue
+from letter_calendar.extraction.locations.labels import is_sentence
 from letter_calendar.extraction.locations.phrases import Phrase, split_phrases
 from letter_calendar.extraction.locations.shapes import describe_shape
 from letter_calendar.extraction.vocabulary import location_cues
@@ -67,34 +69,42 @@ def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool) -> bool:
         return False
     if ROOM_CODE.fullmatch(name.text) or (lead is features.IN and ROOM_DIGITS.fullmatch(name.text)):
         return True
+    if name.text in WEEKDAY_ABBREVIATIONS:
+        return False
     if all(map(NOTICE_WORD.fullmatch, name.text.split())) and not (lead and name.text == "home"):
         return False
-    if name.search(VENUE_NOUN) or has_street(name):
+    if name.search(VENUE_NOUN) or is_address(name) or (has_street(name) and name.may_be_proper):
         return bool(lead) or is_venue(name, is_expected=True) or not find_event_nouns(name)
     if is_numbered_name(name):
         return not find_event_nouns(name)
-    may_be_proper = name.may_be_proper or (name.text[0].isdigit() and not name.original.islower())
+    may_be_proper = name.may_be_proper or any(map(str.isupper, name.original))
     if lead in LOCATIVE_FEATURES:
-        return may_be_proper or has_venue_word(name) or (is_own and bool(phrase.determiner))
+        is_familiar = is_own and (phrase.determiner or phrase.preposition == "@")
+        return may_be_proper or has_venue_word(name) or bool(is_familiar)
     if find_event_nouns(name) and not has_venue_word(name):
         return False
+    if may_be_proper and wording.is_named_as_venue(phrase):
+        return True
     if phrase.preposition:
-        return bool(lead) and is_own and may_be_proper
+        is_stated = lead is features.TO and location_cues.STATEMENT_BEFORE.search(phrase.before)
+        is_name = may_be_proper or (has_venue_word(name) and lead is not features.ON)
+        return bool(lead and (is_own or is_stated)) and is_name
     is_part = wording.is_whole_part(phrase, name, sentence) and (is_own or not sentence.is_prose)
     if not may_be_proper:
         return is_own and is_part and has_venue_word(name)
-    return is_part or has_venue_word(name) or wording.is_named_as_venue(phrase)
+    return is_part or has_venue_word(name)
 
 
 def _is_excluded(phrase: Phrase, sentence: Sentence) -> bool:
     """Whether `phrase` is a label, the value of a place's label, or part of an idiom."""
     kind = sentence.get_label_kind(phrase.name.start)
-    if kind is LabelKind.LOCATION or (kind and sentence.get_cell(phrase.name.start) is None):
+    cell = sentence.get_cell(phrase.name.start)
+    if kind and (cell is None or (kind is LabelKind.LOCATION and not is_sentence(cell.value))):
         return True
     is_idiom = phrase.preposition in {"at", "in"} and location_cues.IDIOM_BEFORE.search(
         phrase.before
     )
-    return bool(is_idiom) and not (is_venue(phrase.name) and phrase.name.is_capitalized)
+    return bool(is_idiom) and not is_venue(phrase.name)
 
 
 def _heads_address(phrase: Phrase, in_line: Excerpt) -> bool:

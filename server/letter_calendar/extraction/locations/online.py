@@ -37,7 +37,8 @@ def find_online(sentence: Sentence) -> Iterator[Candidate]:
     conditions = {
         features.ONLINE: True,
         features.PLATFORM: platform,
-        features.ONLINE_EVENT: sentence.search(location_cues.ONLINE_EVENT),
+        features.ONLINE_EVENT: sentence.search(location_cues.ONLINE_EVENT)
+        or sentence.search(location_cues.JOINING_LINK),
         features.ONLINE_ALONE: mention in split_parts(sentence),
         features.WHOLE_LABEL: any(map(mention.overlaps, values)),
         features.JOINING: sentence.search(location_cues.JOINING_WORDS),
@@ -52,10 +53,11 @@ def _find_platform(text: Excerpt) -> re.Match[str] | None:
 
 
 def _find_wording(text: Excerpt) -> re.Match[str] | None:
-    return text.search(location_cues.ONLINE_EVENT) or text.search(location_cues.ONLINE_WORD)
+    patterns = (location_cues.ONLINE_EVENT, location_cues.JOINING_LINK, location_cues.ONLINE_WORD)
+    return next(filter(None, map(text.search, patterns)), None)
 
 
 def _get_platform_name(match: re.Match[str]) -> str:
-    spelling = match.group().lower()
-    names = (name for name, pattern in PLATFORMS.items() if pattern.fullmatch(spelling))
+    text = match.string[max(0, match.start() - len("in ")) : match.end()].lower()
+    names = (name for name, pattern in PLATFORMS.items() if pattern.search(text))
     return next(names, ONLINE_TEXT)

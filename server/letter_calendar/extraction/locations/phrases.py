@@ -135,6 +135,7 @@ def _trim_common_words(phrase: Phrase, words: list[re.Match[str]], sentence: Exc
     tail = name.slice(proper[-1].end())
     if not (tail.search(VENUE_NOUN) or tail.search(WEAK_VENUE_NOUN) or find_event_nouns(tail)):
         name = name.slice(end=tail.start) if original[proper[0].start()].isupper() else name
-    if not (phrase.preposition or phrase.determiner) and original[proper[0].start()].isupper():
+    is_verb = not phrase.determiner and (not phrase.preposition or words[0].group().endswith("ing"))
+    if is_verb and original[proper[0].start()].isupper():
         name = name.slice(proper[0].start())
     return phrase if name == phrase.name else _read_lead(name, sentence)

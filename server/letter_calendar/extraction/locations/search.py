@@ -6,6 +6,7 @@ from collections.abc import Iterator
 from dataclasses import replace
 
 from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
@@ -16,7 +17,7 @@ from letter_calendar.extraction.locations.identity import list_name_words
 from letter_calendar.extraction.locations.labels import find_labelled
 from letter_calendar.extraction.locations.mentions import find_mentions
 from letter_calendar.extraction.locations.online import find_online
-from letter_calendar.extraction.vocabulary.location_cues import SAME_VENUE
+from letter_calendar.extraction.vocabulary.location_cues import INTRODUCTION_ENDING, SAME_VENUE
 from letter_calendar.extraction.vocabulary.venue_nouns import PREMISES_NOUN
 
 # A sentence further than this from the date is distant.
@@ -150,6 +151,8 @@ def _describe_relation(
     distance = scope.measure_distance(sentence)
     is_shared = scope.is_shared(sentence)
     is_timed = sentence is time_sentence or scope.is_repeat(sentence)
+    time_line = _find_time_line_above(venue, sentence, analysis)
+    is_introduced = _is_introduced(venue, analysis)
     is_headline = any(map(venue.overlaps, analysis.passage.headline_spans[:1]))
     return select_features(
         {
@@ -161,12 +164,17 @@ def _describe_relation(
             features.SOLE_EVENT: scope.is_sole_topic,
             features.PROSE: sentence.is_prose,
             features.ABOVE_DATE: sentence.index < anchor.sentence.index,
-            features.FOOTER: not is_document and _is_footer(sentence, scope),
+            features.FOOTER: not (is_document or is_introduced or time_line)
+            and _is_footer(sentence, scope),
             features.SUBJECT: sentence.is_subject,
-            features.STATIONERY: premises.is_stationery(sentence, analysis),
+            features.STATIONERY: not is_introduced and premises.is_stationery(sentence, analysis),
             features.DOCUMENT: is_document,
             features.HEADING: sentence is scope.heading or is_headline,
-            features.BELOW_TIME: _is_below_time(venue, sentence, scope),
+            features.INTRODUCED: is_introduced,
+            features.BELOW_TIME: time_line,
+            features.BELOW_OTHER_TIME: time_line
+            and time_line.index != anchor.sentence.index
+            and time_line is not time_sentence,
             features.OTHER_EVENT: not is_timed and _follows_other_event(venue, sentence, scope),
         }
     )
@@ -178,13 +186,20 @@ def _is_footer(sentence: Sentence, scope: Scope) -> bool:
     return is_apart and sentence.block_index == last.block_index and not sentence.is_prose
 
 
-def _is_below_time(venue: Excerpt, sentence: Sentence, scope: Scope) -> bool:
-    if sentence.is_prose or sentence.slice(end=venue.start).list_content_words():
-        return False
-    return any(
-        not above.is_prose and not above.is_subject and (above.has_date or above.has_time)
-        for above in scope.analysis.list_above(sentence, 1)
+def _is_introduced(venue: Excerpt, analysis: Analysis) -> bool:
+    line = analysis.get_sentence(venue)
+    above = analysis.list_above(line, 1) if venue.start == line.start and not line.is_prose else []
+    return any(item.search(INTRODUCTION_ENDING) and not item.is_labelled for item in above)
+
+
+def _find_time_line_above(venue: Excerpt, line: Sentence, analysis: Analysis) -> Sentence | None:
+    """If `venue` starts `line`, return the line above it that is a date or a time."""
+    if line.is_prose or line.slice(end=venue.start).list_content_words():
+        return None
+    lines = (
+        item for item in analysis.list_above(line, 1) if not (item.is_prose or item.is_subject)
     )
+    return next((item for item in lines if item.has_date or item.has_time), None)
 
 
 def _follows_other_event(venue: Excerpt, sentence: Sentence, scope: Scope) -> bool:

@@ -28,7 +28,7 @@ ROUTE_KINDS = {LabelKind.ORIGIN, LabelKind.DESTINATION}
 
 PART_START = re.compile(r"(?:\A\W*|[\x00-\x03\t|,;:(\[/!?]\W*| - |  )\Z")
 PART_END = re.compile(
-    r"[\"']? ?(?:[\x00-\x03\t|,;()\[\]/.!?]|- |  |\Z| (?:on|at|from) [\x01\x02]| (?:by|near|off) )"
+    r"[\"']? ?(?:[\x00-\x03\t|,;()\[\]/.!?]|- |  |\Z| (?:on|at|from) [\x01\x02]| (?:by|near|off|in) )"
 )
 TIME_BEFORE = re.compile(r"[\x01\x02][ ,|\t(/.:-]{0,4}\Z")
 TIME_AFTER = re.compile(r",? (?:on |at |from |this |next |for )?[\x01\x02]")
@@ -45,7 +45,9 @@ def get_lead(phrase: Phrase) -> Feature | None:
     if phrase.preposition in PROXIMITY_PREPOSITIONS:
         is_meeting = location_cues.MEETING_BEFORE.search(phrase.before)
         is_timed = TIME_BEFORE.search(phrase.before) and phrase.determiner
-        return features.IN if is_meeting or is_timed else None
+        return (
+            features.IN if is_meeting or is_timed else features.NEAR if phrase.determiner else None
+        )
     return PREPOSITION_FEATURES.get(phrase.preposition)
 
 
@@ -55,7 +57,9 @@ def is_whole_part(phrase: Phrase, venue: Excerpt, sentence: Sentence) -> bool:
 
 
 def is_named_as_venue(phrase: Phrase) -> bool:
-    return not phrase.preposition and bool(location_cues.NAMING_BEFORE.search(phrase.before))
+    is_host = phrase.name.is_capitalized and phrase.name.match_after(location_cues.HOSTING_AFTER)
+    is_named = not phrase.preposition and location_cues.NAMING_BEFORE.search(phrase.before)
+    return bool(is_host or is_named)
 
 
 def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
@@ -100,6 +104,7 @@ def describe_position(
     is_line = is_part and not has_words_before and not sentence.slice(venue.end).trim()
     return select_features(
         {
+            features.INSIDE_LABEL: kind is LabelKind.LOCATION,
             features.TITLE_LABEL: kind is LabelKind.TITLE,
             features.OTHER_LABEL: kind in OTHER_KINDS,
             features.ROUTE_LABEL: kind in ROUTE_KINDS,

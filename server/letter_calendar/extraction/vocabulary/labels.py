@@ -30,6 +30,7 @@ LABEL_TERMS = {
     """,
     LabelKind.DATE: r"""
         when, days?, appt, (?:\w+ )?dates?, (?:\w+ ){0,2}(?:date|day) ?(?:and|&|/) ?time
+        (?:when|date|time) ?(?:and|&|/) ?(?:where|place|venue|location)
         date of \w+, check[ -]?in, check[ -]?out, pick[ -]?up, drop[ -]?off, return, starts?, ends?
         begins, original(?:ly)?, previous(?:ly)?, new, was, now, deadline, due, rsvp(?: by)?
     """,
@@ -40,9 +41,9 @@ LABEL_TERMS = {
     """,
     LabelKind.DURATION: r"duration, length, run(?:ning)? ?time",
     LabelKind.LOCATION: r"""
-        the place, where(?: to (?:go|meet|find us))?, place, site, ground, room, office, clinic
-        department, (?:(?!parking)\w+ )?(?:location|venue)(?: of \w+| name| details)?, loc, find us
-        held at
+        the place, (?:conf\. |conference )r(?:oo)?m, where(?: to (?:go|meet|find us))?, place, site
+        ground, room, office, clinic, department
+        (?:(?!parking)\w+ )?(?:location|venue)(?: of \w+| name| details)?, loc, find us, held at
         (?:service|delivery|property|site|venue|clinic|job|installation|collection) addr(?:ess)?
         (?:shipping|pick-?up|event|hotel|office|street|meeting|practice|party|supply) addr(?:ess)?
         address, ship(?:ping)? to, (?:start(?:ing)?|assembly|pick-?up|departure) (?:point|place)

@@ -13,7 +13,7 @@ STATEMENT_BEFORE = re.compile(
         (?:see|seeing|join|find|welcome|welcoming) (?:you|us|me)(?: all)?, are, \w+'re, it's, still
         come(?: along| over| round| down)?, attend, booked(?: in| us in)?, reserved
         table(?: for \w+)?, appointment, reservation, booking, stay, playing, play, live, moved?
-        relocated, now, back
+        relocated, now, back, return(?:s|ing)?
     """)
     + r" \Z"
 )
@@ -22,10 +22,19 @@ NAMING_BEFORE = re.compile(
     r"\b"
     + join_terms(r"""
         (?:venue|address|location|place|cent(?:re|er)|room|point|spot|site) (?:is|will be)(?: now)?
+        (?:pub|restaurant|hotel|hall|church|bar|caf[eé]|host|destination) (?:is|will be)
         ours is, we live at, booked, reserved, hired, secured, rented, (?:how|what) about
         let's (?:do|try), got, visit, visiting, takes over, still, we're, it's, attend, using
     """)
     + r":? \Z"
+)
+HOSTING_AFTER = re.compile(
+    r" (?:(?:is|are|will be) (?:kindly )?hosting|will host|hosts|for hosting|is (?:our|the) venue"
+    r"|ha(?:s|ve) (?:\w+ )?(?:agreed|offered) to host)\b"
+)
+# A line that the place on the next line completes: "It will be held at:"
+INTRODUCTION_ENDING = re.compile(
+    r"(?:\b(?:address|venue|location|meet|held|deliver\w*|sent|report)\b.{0,20}:|\b(?:at|in):?)\Z"
 )
 MEETING_BEFORE = re.compile(r"\b(?:meet|meeting|gather|assemble|wait|start)(?: up| us| me)? \Z")
 TRIP_BEFORE = re.compile(
@@ -101,7 +110,7 @@ NON_VENUE = compile_terms(r"""
     seats?, row \w\w?, section \w+, coach \w, berth, stalls, balcony, first pitch
     gates? (?:open|close)s?, (?:\d|two|three|four|five)[ -]course
     (?:shared|google|hard|test|food|blood|toy|coat|book) drive, a lot, of course
-    (?:waiting|chat|breakout) rooms?, (?:help|call|resource|preference) cent(?:re|er)
+    (?:waiting|chat|breakout) rooms?, (?:help|call|resource|preference|data) cent(?:re|er)
     (?:app|play) store, shelving unit, (?:compact|standard|large) estate
     (?<=in )(?:english|spanish|french|german|mandarin|maths?|hr|powerpoint|excel|outlook|pdf)\Z
     (?:right|wrong|good|great|safe) place, mezzanine \w \d+, sec \d+
@@ -111,7 +120,7 @@ NON_VENUE = compile_terms(r"""
     \d+ (?:adults?|child|children|guests?|people|players?|nights?|rooms?|tickets?|holes)
     \d+ (?:min|mins|minutes|hours?|days?|weeks?|years?|miles?|km)
     (?:standard|daylight|summer|local|eastern|central|mountain|pacific|kingdom) time, closed
-    (?:my|the) name
+    (?:(?<=my )|(?<=the )|(?<=your ))name
 """)
 
 BOOKING_WORDS = compile_terms(r"""
@@ -162,7 +171,7 @@ PLATFORM_TERMS = {
     "YouTube": "youtube live, (?:live|stream|streamed|streaming) on (?:our )?youtube",
     "Facebook Live": "facebook live",
     "Instagram Live": "(?:instagram|ig) live",
-    "IRC": "irc, freenode, libera\\.chat",
+    "IRC": "irc, (?<=in )#[a-z][\\w-]+, freenode, libera\\.chat",
 }
 # Wording that puts the event itself online, unlike "book online".
 ONLINE_EVENT = compile_terms(r"""
@@ -175,6 +184,10 @@ ONLINE_EVENT = compile_terms(r"""
     online (?:\w+ )?(?:appointment|conference|training|quiz|interview|meetup|lesson|forum|panel)s?
     (?:by|via|over) video
 """)
+# "Join here: https://...", with its link masked
+JOINING_LINK = re.compile(
+    r"\b(?:join(?: here| now| the \w+| at| via)?|(?:meeting|joining|call) (?:link|url))[: ]{1,3}\x00{12}"
+)
 ONLINE_WORD = compile_terms("online, on-line")
 JOINING_WORDS = compile_terms("join, joining, link, meeting id, passcode, watch, tune in, log ?in")
 # An online option beside a physical venue.

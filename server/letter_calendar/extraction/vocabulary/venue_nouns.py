@@ -47,10 +47,11 @@ OUTDOOR_NOUNS = r"""
     yard, backyard, patio, rooftop, lawn, terrace, cemetery, churchyard, estate, farm, parks?
     gardens?, green, common, fields?, grounds?, rec, pitch, pitches, courts?, track, lido, course
     diamond, astro, astroturf, turf, stadium, amphitheat(?:re|er), bowl, beach, lake, pier, jetty
-    harbou?r, marina, quay, wharf, docks?, slipway, boat ramp, boardwalk, promenade, seafront
-    waterfront, foreshore, reserve, preserve, reservoir, wetlands?, pond, woods?, woodlands?, forest
-    meadows?, hill, heath, trail, trailhead, towpath, zoo, campsite, campground, vineyards?, market
-    plaza, piazza, square, precinct, car ?park, bridge, footbridge, lot, entrance, gates?, memorial
+    harbou?r, marina, quay, wharf, docks?, slipway, boat (?:ramp|launch), ski (?:area|hill)
+    (?:conservation|recreation|picnic|play) area, boardwalk, promenade, seafront, waterfront
+    foreshore, reserve, preserve, reservoir, wetlands?, pond, woods?, woodlands?, forest, meadows?
+    hill, heath, trail, trailhead, towpath, zoo, campsite, campground, vineyards?, market, plaza
+    piazza, square, precinct, car ?park, bridge, footbridge, lot, entrance, gates?, memorial
     monument, fountain, bandstand, bandshell, gazebo, racecourse, racetrack, raceway, speedway
     showgrounds?, fairgrounds?, allotments?, orchard, ranch, homestead, arboretum, shelter, paddock
     stables, airfield, aerodrome, skatepark, ballfield, bus stop, lay-?by
@@ -63,12 +64,12 @@ WEAK_VENUE_NOUNS = r"""
     zone, site, base, camp, village, island, bay, river, creek, falls, springs, valley, canyon, peak
     mountain, ridge, downs, links, range, circuit, alley, cellars?, vaults?, attic, den, factory
     foundry, works, forge, port, landing, junction, crossing, steps, statue, flagpole, tent, porch
-    mine, ours, reception, desk, level, branch, facility, screen, books, records, brewing, taps
-    tattoo, law, solicitors, bbq, hardware, fitness, leisure, aquatics?, wellness, rehab, beauty
-    hair, nails, tyres?, tires?, grooming, care, \w+ology, orthopa?edics?, maternity, counsell?ing
-    flat, apt, condo, upstairs, downstairs, hilton, marriott, hyatt, sheraton, westin, radisson
-    novotel, ibis, travelodge, regency, starbucks, costa, tesco, sainsbury's, asda, waitrose
-    walmart, costco, bunnings, ikea
+    mine, ours, yours, reception, desk, level, branch, facility, screen, books, records, brewing
+    taps, tattoo, law, solicitors, bbq, hardware, fitness, leisure, aquatics?, wellness, rehab
+    beauty, hair, nails, tyres?, tires?, grooming, care, \w+ology, orthopa?edics?, maternity
+    counsell?ing, flat, apt, condo, upstairs, downstairs, hilton, marriott, hyatt, sheraton, westin
+    radisson, novotel, ibis, travelodge, amc, vue, cineworld, hoyts, regency, starbucks, costa
+    tesco, sainsbury's, asda, waitrose, walmart, costco, bunnings, ikea
 """
 STREET = join_terms(r"""
     street, st, road, rd, avenue, ave, av, lane, ln, drive, dr, way, close, crescent, cres, terrace
@@ -107,6 +108,11 @@ BRANCH_NOUN = compile_terms(r"""
     branch, office, store, shop, location, site, campus, clinic, surgery, practice, salon, studio
     showroom, depot, cent(?:re|er)
 """)
+# For a noun that people use for their own institution, the words in that institution's name.
+INSTITUTION_KINDS = {
+    "school": compile_terms("school, academy, elementary, primary, secondary, high, middle, ns"),
+    "church": compile_terms(r"church, parish, cathedral, st\.?, saints?, methodist, presbyterian"),
+}
 # Where people go to pay, ask, sign in or park.
 SERVICE_POINT = compile_terms(r"""
     office, reception, desk, shop, store, car ?park, parking, lot, entrance, gates?, station, bar
@@ -142,6 +148,7 @@ POSTAL_CODE = re.compile(
 )
 # E19-202, Wean 7500, EB 5C2, 32-G449
 ROOM_CODE = re.compile(
+    r"(?!(?:pass|pin|id|ref|code|ext|no|order|booking|invoice|ticket|account|case|flight)\w* )"
     r"(?:[a-z]{2,12} [a-z]?(?!(?:19|20)\d\d)|[a-z]{1,4}-?)"
     r"\d{1,5}(?:[a-z.-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)"
     r"|\d{1,4}[a-z]\d{1,3}|\d{1,2}[a-z]?-[a-z]?\d{3}"
