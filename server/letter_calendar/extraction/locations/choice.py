@@ -14,7 +14,7 @@ from letter_calendar.extraction.locations.search import list_candidates
 # The weight of "no location", whose score is 0.
 NO_LOCATION_WEIGHT = 1.0
 # A place with less weight is more likely something else that the item mentions.
-MIN_WEIGHT = 0.5
+MIN_WEIGHT = 0.7
 # The weight of a place that no candidate has.
 UNLISTED_WEIGHT = 0.02
 # A town alone does not get a person to the door, so it is never confident.

@@ -28,7 +28,8 @@ ROUTE_KINDS = {LabelKind.ORIGIN, LabelKind.DESTINATION}
 
 PART_START = re.compile(r"(?:\A\W*|[\x00-\x03\t|,;:(\[/!?]\W*| - |  )\Z")
 PART_END = re.compile(
-    r"[\"']? ?(?:[\x00-\x03\t|,;()\[\]/.!?]|- |  |\Z| (?:on|at|from) [\x01\x02]| (?:by|near|off|in) )"
+    r"[\"']? ?(?:[\x00-\x03\t|,;()\[\]/.!?]|- |  |\Z"
+    r"| (?:on|at|from) [\x01\x02]| (?:by|near|off|in) )"
 )
 TIME_BEFORE = re.compile(r"[\x01\x02][ ,|\t(/.:-]{0,4}\Z")
 TIME_AFTER = re.compile(r",? (?:on |at |from |this |next |for )?[\x01\x02]")

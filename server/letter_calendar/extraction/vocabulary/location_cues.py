@@ -111,7 +111,8 @@ NON_VENUE = compile_terms(r"""
     gates? (?:open|close)s?, (?:\d|two|three|four|five)[ -]course
     (?:shared|google|hard|test|food|blood|toy|coat|book) drive, a lot, of course
     (?:waiting|chat|breakout) rooms?, (?:help|call|resource|preference|data) cent(?:re|er)
-    (?:app|play) store, shelving unit, (?:compact|standard|large) estate
+    (?:app|play) store, shelving unit, dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type
+    (?:compact|standard|large) estate
     (?<=in )(?:english|spanish|french|german|mandarin|maths?|hr|powerpoint|excel|outlook|pdf)\Z
     (?:right|wrong|good|great|safe) place, mezzanine \w \d+, sec \d+
     (?:ages?|years?|grades?|class|bike|clause|district|train|flight|order|ref|week|round|step) \d+
@@ -186,7 +187,8 @@ ONLINE_EVENT = compile_terms(r"""
 """)
 # "Join here: https://...", with its link masked
 JOINING_LINK = re.compile(
-    r"\b(?:join(?: here| now| the \w+| at| via)?|(?:meeting|joining|call) (?:link|url))[: ]{1,3}\x00{12}"
+    r"\b(?:join(?: here| now| the \w+| at| via)?|(?:meeting|joining|call) (?:link|url))"
+    r"[: ]{1,3}\x00{12}"
 )
 ONLINE_WORD = compile_terms("online, on-line")
 JOINING_WORDS = compile_terms("join, joining, link, meeting id, passcode, watch, tune in, log ?in")

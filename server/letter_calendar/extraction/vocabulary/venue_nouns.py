@@ -141,15 +141,21 @@ STREET_ADDRESS = re.compile(
 STREET_NAME = re.compile(
     r"\w (?:street|st|road|rd|avenue|ave|lane|drive|boulevard|blvd|way|crescent|parkway|highway)\b"
 )
+# Idaho's code counts only after a comma, because "ID 12345" is a reference number.
+US_STATE = join_terms(r"""
+    a[klrz], c[aot], d[ce], fl, ga, hi, i[aln], (?<=,\s)id, k[sy], la, m[adeinost], n[cdehjmvy]
+    o[hkr], pa, ri, s[cd], t[nx], ut, v[at], w[aivy]
+""")
 # PO Box 12, SW1A 1AA, K1A 0B1, NY 10001, NSW 2000
 POSTAL_CODE = re.compile(
-    r"\b(?:p\.?o\.? box \d+|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}|[a-z]\d[a-z] \d[a-z]\d|[a-z]{2} \d{5}"
+    r"\b(?:p\.?o\.? box \d+|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}|[a-z]\d[a-z] \d[a-z]\d"
+    rf"|{US_STATE} \d{{5}}"
     r"|(?:nsw|vic|qld|wa|sa|tas|act|nt) \d{4})\b"
 )
 # E19-202, Wean 7500, EB 5C2, 32-G449
 ROOM_CODE = re.compile(
     r"(?!(?:pass|pin|id|ref|code|ext|no|order|booking|invoice|ticket|account|case|flight)\w* )"
     r"(?:[a-z]{2,12} [a-z]?(?!(?:19|20)\d\d)|[a-z]{1,4}-?)"
-    r"\d{1,5}(?:[a-z.-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)"
+    r"\d{1,4}(?:[a-z.-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)"
     r"|\d{1,4}[a-z]\d{1,3}|\d{1,2}[a-z]?-[a-z]?\d{3}"
 )
