@@ -96,3 +96,19 @@ def test_events_under_one_headline_keep_their_own_headings():
     )
 
     assert [event.title for event in events] == ["Plant Sale", "Barn Dance"]
+
+
+def test_series_takes_the_topic_rather_than_the_speaker():
+    event = extract_poster(
+        ("Biology Seminar", 40), GAP, ("Dr Ann Lee", 24), GAP, ("Why Moths Fly", 20)
+    )
+
+    assert event.title == "Biology Seminar: Why Moths Fly"
+
+
+def test_weekday_stays_in_a_name():
+    assert extract_poster(("Friday Night Lights", 40)).title == "Friday Night Lights"
+
+
+def test_common_noun_of_a_place_stays_in_a_name():
+    assert extract_poster(("Picnic in the Park", 40)).title == "Picnic in the Park"

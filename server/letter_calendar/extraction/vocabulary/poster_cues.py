@@ -27,11 +27,11 @@ SLOGAN_OPENINGS = r"""
     (?:all|everyone|everybody|beginners|families) (?:are |is |ages )?(?:welcome|invited), open to
     (?:book|register|sign up|apply|enrol+|order|call|rsvp|donate) (?:now|today|here|online|by|at)
     come (?:along|one|on|out|down|have|see|meet|learn|enjoy), get (?:ready|your|involved|in), please
-    don't, let's, it's, do you, are you, have you, did you, want to, would you, looking for
-    calling all, save the dates?, mark your, coming soon, thank you, learn more, find out, scan
-    follow us, see you, spread the word, bring (?:your|a friend), be there
-    (?:volunteers?|help(?:ers)?) (?:\S+ )?(?:needed|wanted), back by popular, new date, last chance
-    limited (?:space|seat|place)\w*, fun for, there will be
+    don't, let's(?! talk), it's, do you, are you, have you, did you, want to, would you, looking for
+    calling all, call for, got \w+, \d+% off, need \w+, save the dates?, mark your, coming soon
+    thank you, learn more, find out, scan, follow us, see you, spread the word
+    bring (?:your|a friend), be there, (?:volunteers?|help(?:ers)?) (?:\S+ )?(?:needed|wanted)
+    back by popular, new date, last chance, limited (?:space|seat|place)\w*, fun for, there will be
 """
 STANDALONE_SLOGANS = r"""
     free(?: event)?, new, attention, notice, important, reminder, welcome, memo(?:randum)?, wanted
@@ -41,7 +41,7 @@ STANDALONE_SLOGANS = r"""
 """
 SLOGAN = re.compile(
     rf"\W*(?:{join_terms(SLOGAN_OPENINGS)}\b.*|{join_terms(STANDALONE_SLOGANS)}\W*)"
-    r"|.* (?:is|are) (?:here|back|coming)\W*"
+    r"|.* (?:is|are) (?:here|back|coming)\W*|(?:(?:\w+ )?\w+[.!] ){2,3}(?:\w+ )?\w+[.!]?"
 )
 
 # Who performs, hosts or pays: "Conducted by Ann Lee", "Director: Ann Lee"
@@ -93,6 +93,14 @@ LIST_HEADING = compile_terms(r"""
     diary, timetable, fixtures, (?:term|key|important) dates
     (?:schedule|programme|program|list) of events, events\Z, activities\Z
 """)
+# A name that ends like this is a series or a format, and another line has the topic.
+SERIES_TERMS = r"""
+    series, colloquium, colloquia, seminars?, lectures?, talks?, webinars?, forum
+    panel(?: discussion)?, (?:guest|invited) speaker, (?:public|community|town hall) meeting
+    journal club, brown bag, lunch (?:and|&) learn, (?:thesis|dissertation|ph\.?d) defen[cs]e
+    grand rounds
+"""
+SERIES = re.compile(rf"(?<!\w){join_terms(SERIES_TERMS)}(?: \d{{4}})?\Z")
 # Between the items of "Music - Food - Games". OCR reads a bullet as any small mark.
 LIST_SEPARATOR = re.compile(r" [-|•·*+¢©«/] ")
 # A name cannot end with one of these, or start with one of the next.

@@ -136,18 +136,20 @@ def refine_field(document, field, text):
     return refine_events([event], document)[0]
 
 
-def test_title_word_one_letter_from_english_holds_the_event():
-    document = compose_page([create_line("Harvest Gupper")])
+def test_title_word_one_look_alike_from_english_holds_the_event():
+    document = compose_page([create_line("Harvest Goncert", confidence=0.92)])
 
-    assert get_codes(refine_field(document, EvidenceField.TITLE, "Harvest Gupper")) == [
+    assert get_codes(refine_field(document, EvidenceField.TITLE, "Harvest Goncert")) == [
         "unclear_title"
     ]
 
 
 def test_unusual_title_word_is_accepted_when_the_page_repeats_it():
-    document = compose_page(create_column(["Gupper Day", "Meet Gupper"], leading=4))
+    document = compose_page(
+        [create_line("Garnival Day", confidence=0.92), create_line("Visit Garnival", y=600)]
+    )
 
-    assert get_codes(refine_field(document, EvidenceField.TITLE, "Gupper Day")) == []
+    assert get_codes(refine_field(document, EvidenceField.TITLE, "Garnival Day")) == []
 
 
 def test_room_code_alone_needs_high_confidence():

@@ -14,6 +14,7 @@ from letter_calendar.extraction.pages.doubts.words import (
     list_spans,
 )
 from letter_calendar.extraction.types import EvidenceField, ExtractedEvent
+from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
 MIN_TITLE_NAME_CONFIDENCE = 0.9
 MIN_MEAN_TITLE_CONFIDENCE = 0.82
@@ -53,7 +54,9 @@ def misses_main_headline(event: ExtractedEvent, document: PagedDocument) -> bool
 def _has_misread_capital(title: Sequence[LayoutWord], document: PagedDocument) -> bool:
     """Detect an ornate capital read as another letter: "Holiday Tree fighting"."""
     texts = [get_text(document, word.span) for word in title if word.confidence < 1]
-    long_texts = [text for text in texts if len(text) >= MIN_CAPITALIZED_LENGTH]
+    long_texts = [
+        text for text in texts if len(text) >= MIN_CAPITALIZED_LENGTH and text not in STOP_WORDS
+    ]
     lowercase_count = sum(text.islower() for text in long_texts)
     is_large = all(word.box.height >= MIN_POSTER_HEADLINE_HEIGHT for word in title)
     return is_large and lowercase_count == 1 and sum(map(str.istitle, long_texts)) > 1

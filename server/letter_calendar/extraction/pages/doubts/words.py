@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Sequence
-from string import ascii_lowercase
 
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
 from letter_calendar.extraction.pages.lexicon import is_english
@@ -11,9 +10,27 @@ from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, Text
 MIN_KNOWN_WORD_CONFIDENCE = 0.65
 # Of a word that the dictionary cannot confirm.
 MIN_NAME_CONFIDENCE = 0.8
+MIN_UNUSUAL_SPELLING_CONFIDENCE = 0.96
 # A shorter word is one letter from an English one by chance.
-MIN_MISSPELLED_LENGTH = 5
+MIN_MISSPELLED_LENGTH = 4
 
+# Letters that display type makes alike, in either case.
+LOOK_ALIKES = (
+    "cg",
+    "ceo",
+    "ct",
+    "tf",
+    "ef",
+    "bh",
+    "ilj",
+    "lt",
+    "doq",
+    "uv",
+    "nr",
+    "pf",
+    "eéè",
+    "aáà",
+)
 MISREAD_CASE = re.compile(r"[A-Z]{2}[a-rt-z]|^[a-z][A-Z]{2}")  # "NIGHt" or "wARP", but not "DJs"
 LETTER_RUN = re.compile(r"[^\W\d_]+")
 
@@ -46,9 +63,9 @@ def is_garbled(word: LayoutWord, document: PagedDocument, min_name_confidence: f
 
 
 def is_misspelled(word: LayoutWord, document: PagedDocument) -> bool:
-    """Detect "Ghess": one letter from an English word, and nowhere else on the page."""
+    """Detect "Ghess": one look-alike from an English word, and nowhere else on the page."""
     page_text = document.text.lower()
-    return word.confidence < 1 and any(
+    return word.confidence < MIN_UNUSUAL_SPELLING_CONFIDENCE and any(
         len(run) >= MIN_MISSPELLED_LENGTH
         and not is_english(run)
         and page_text.count(run) == 1
@@ -59,7 +76,9 @@ def is_misspelled(word: LayoutWord, document: PagedDocument) -> bool:
 
 def _list_substitutions(text: str) -> list[str]:
     return [
-        text[:index] + letter + text[index + 1 :]
-        for index in range(len(text))
-        for letter in ascii_lowercase
+        text[:index] + other + text[index + 1 :]
+        for index, letter in enumerate(text)
+        for group in LOOK_ALIKES
+        if letter in group
+        for other in group
     ]

@@ -19,7 +19,12 @@ from letter_calendar.extraction.pages.vocabulary import (
     WEEKDAY_PATTERN,
     has_date_or_time,
 )
-from letter_calendar.extraction.vocabulary.poster_cues import INTRODUCTION_ENDING, SLOGAN
+from letter_calendar.extraction.vocabulary.poster_cues import (
+    CREDIT,
+    DETAIL,
+    INTRODUCTION_ENDING,
+    SLOGAN,
+)
 
 # Below the median, since on a flyer half of the characters may be in large type.
 BODY_PERCENTILE = 40
@@ -36,6 +41,7 @@ MIN_SHORT_WORD_CONFIDENCE = 0.8
 # Factors on the font size of text that is prominent but seldom names the event.
 SLOGAN_WEIGHT = 0.3
 PLACE_WEIGHT = 0.6
+DETAIL_WEIGHT = 0.4
 DATED_WEIGHT = 0.6
 SINGLE_WORD_WEIGHT = 0.85
 GARBLED_WEIGHT = 0.4
@@ -82,12 +88,14 @@ def score_headline(line: Line, body: BodyStyle, page: Box) -> float:
         return 0
     if _is_slogan(line):
         return min(SLOGAN_WEIGHT * size, MAX_SLOGAN_SCORE)
+    text = fold_text(line.text)
     last_word = line.words[-1].text.rstrip(",")
     is_place = ORGANIZATION_PATTERN.fullmatch(last_word) or VENUE.fullmatch(last_word)
     is_unknown = measure_english_share(line.text) < MIN_ENGLISH_SHARE
     conditional_weights = (
         (body.is_bold(line), BOLD_WEIGHT),
         (is_place, PLACE_WEIGHT),
+        (DETAIL.search(text) or CREDIT.match(text), DETAIL_WEIGHT),
         (has_date_or_time(line.text), DATED_WEIGHT),
         (len(line.words) == 1, SINGLE_WORD_WEIGHT),
         (line.character_count <= MIN_LETTER_COUNT, GARBLED_WEIGHT),

@@ -53,7 +53,7 @@ def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> b
     runs_on = poster_cues.OPEN_ENDING.search(upper_text) and not _has_own_role(upper_text)
     if runs_on and body.is_display(line):
         return size_ratio <= MAX_RUN_ON_SIZE_RATIO
-    if not all(map(body.is_display, parts)) or any(map(_is_weekday, parts)):
+    if not all(map(body.is_display, parts)) or _is_weekday(line):
         return False
     if size_ratio <= MAX_SAME_SIZE_RATIO:
         is_other_role = _has_own_role(lower_text) and not _has_own_role(upper_text)
@@ -62,6 +62,7 @@ def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> b
         size_ratio <= MAX_MIXED_SIZE_RATIO
         and word_count <= MAX_MIXED_WORD_COUNT
         and gap <= MAX_MIXED_SIZE_GAP
+        and not any(map(_is_weekday, stack))
         and not any(map(_has_own_role, (upper_text, lower_text)))
     )
 

@@ -12,7 +12,6 @@ from letter_calendar.extraction.titles.candidates import (
 from letter_calendar.extraction.titles.posters.companions import find_companion, write_title
 from letter_calendar.extraction.titles.posters.names import find_names
 from letter_calendar.extraction.titles.posters.scorecard import Cue, ScoredName, score_names
-from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.poster_cues import LIST_HEADING
 
 # A letter greets its reader, and a memo names its subject, within this many lines.
@@ -21,11 +20,9 @@ LETTER_HEAD_LINE_COUNT = 20
 MAX_LINE_COUNT = 150
 # Below this, no line stands out enough for the layout to name the event.
 MIN_POSTER_SCORE = 2.5
-# Multiples of the body's size: of any title, and of one that needs no event noun to be certain.
+# Multiples of the body's size: of any title, and of one that is certain without a confirmation.
 MIN_POSTER_SIZE = 1.15
-MIN_PROMINENT_SIZE = 1.5
-# From this score, a headline outranks the value of a label such as "Topic:".
-MIN_HEADLINE_SCORE = 6.0
+MIN_PROMINENT_SIZE = 1.8
 # The lead that a title needs over every name that shares no word with it.
 MIN_MARGIN = 1.5
 DOUBTFUL_SCORE = CONFIDENT_SCORE - 1
@@ -59,10 +56,7 @@ def _is_letter(scope: Scope) -> bool:
 
 
 def _has_own_name(scope: Scope, ranked: list[ScoredName]) -> bool:
-    """Whether a label names the event, or it is one of several with an entry or a heading each."""
-    cells = (cell for sentence in scope.sentences for cell in sentence.cells)
-    if any(cell.kind is LabelKind.TITLE for cell in cells) and ranked[0].score < MIN_HEADLINE_SCORE:
-        return True
+    """Whether the event is one of several with an entry or a heading each."""
     if scope.is_sole:
         return False
     dated = scope.anchor.sentence
@@ -94,7 +88,7 @@ def _is_certain(parts: list[ScoredName], ranked: list[ScoredName]) -> bool:
         if item not in parts and words.isdisjoint(item.name.excerpt.list_content_words())
     )
     margin = best.score - max((item.score for item in rivals), default=0)
-    is_prominent = best.name.size >= MIN_PROMINENT_SIZE or best.name.has_event_noun
+    is_prominent = best.name.size >= MIN_PROMINENT_SIZE or best.is_confirmed
     return best.is_plain and is_prominent and margin >= MIN_MARGIN and _is_complete(parts)
 
 
@@ -105,5 +99,4 @@ def _is_complete(parts: list[ScoredName]) -> bool:
         return True
     if not list_distinctive_words(best.name.excerpt.text):
         return False
-    confirmations = {Cue.EVENT_NOUN, Cue.INTRODUCED, Cue.ECHOED}
-    return Cue.SINGLE_WORD not in best.cues or not best.cues.isdisjoint(confirmations)
+    return Cue.SINGLE_WORD not in best.cues or best.is_confirmed

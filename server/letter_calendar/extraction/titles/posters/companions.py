@@ -5,11 +5,15 @@ from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH, list_
 from letter_calendar.extraction.titles.posters.names import Name
 from letter_calendar.extraction.titles.posters.scorecard import Cue, ScoredName
 from letter_calendar.extraction.vocabulary import poster_cues
+from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 
 # In ems of the larger line.
 MAX_ADJACENT_GAP = 1.2
+MAX_PHRASE_GAP = 0.7
 MIN_SIZE_SHARE = 0.2
 MIN_DISTANT_SIZE_SHARE = 0.3
+# As a multiple of the body's size.
+MIN_TOPIC_SIZE = 1.25
 MAX_KIND_WORD_COUNT = 5
 MAX_HALF_WORD_COUNT = 3
 # A name that scores this near to the best is as likely to be the title.
@@ -19,26 +23,41 @@ SEPARATOR = ": "
 
 def find_companion(best: ScoredName, others: list[ScoredName]) -> ScoredName | None:
     """`others` must be in order of score."""
-    return next((item for item in others if _fits(best, item) and _completes(best, item)), None)
+    fitting = [item for item in others if _fits(best, item)]
+    if best.name.excerpt.search(poster_cues.SERIES) and (topic := _find_topic(fitting)):
+        return topic
+    return next((item for item in fitting if _completes(best, item)), None)
 
 
 def write_title(names: list[Name]) -> str:
     """Join one or two `names` from the top of the page down."""
     upper, *rest = sorted(names, key=lambda name: name.line.box.top)
     texts = [restore_case(name.original) for name in (upper, *rest)]
-    return (" " if rest and _is_one_phrase(upper, rest[0]) else SEPARATOR).join(texts)
+    is_unbroken = texts[0].endswith("?") or any(_is_one_phrase(upper, lower) for lower in rest)
+    joined = (" " if is_unbroken else SEPARATOR).join(texts)
+    return joined if len(joined) <= MAX_TITLE_LENGTH else max(texts, key=len)
+
+
+def _find_topic(candidates: list[ScoredName]) -> ScoredName | None:
+    """Return the name of one talk of a series, or else its speaker's."""
+    names = [
+        item
+        for item in candidates
+        if item.name.word_count > 1 and item.cues.isdisjoint({Cue.ORGANIZER, Cue.FOOTER})
+        if item.name.size >= MIN_TOPIC_SIZE or Cue.TITLE_LABEL in item.cues
+    ]
+    topics = (item for item in names if not PERSON_NAME.fullmatch(item.name.excerpt.text))
+    return next(topics, names[0] if names else None)
 
 
 def _fits(best: ScoredName, other: ScoredName) -> bool:
     name, other_name = best.name, other.name
-    length = len(name.original) + len(SEPARATOR) + len(other_name.original)
     words = set(name.excerpt.list_content_words())
     return (
         other.is_plain
-        and other.cues.isdisjoint({Cue.SHORT, Cue.DATED, Cue.SENTENCE, Cue.LONG})
+        and other.cues.isdisjoint({Cue.SHORT, Cue.DATED, Cue.SENTENCE})
         and other_name.line.legibility == 1
         and not other_name.excerpt.search(poster_cues.LIST_HEADING)
-        and length <= MAX_TITLE_LENGTH
         and other_name.line.font_size >= MIN_SIZE_SHARE * name.line.font_size
         and words.isdisjoint(other_name.excerpt.list_content_words())
     )
@@ -46,33 +65,38 @@ def _fits(best: ScoredName, other: ScoredName) -> bool:
 
 def _completes(best: ScoredName, other: ScoredName) -> bool:
     name, other_name = best.name, other.name
+    length = len(name.original) + len(SEPARATOR) + len(other_name.original)
+    if length > MAX_TITLE_LENGTH or not other.cues.isdisjoint({Cue.LONG, Cue.QUESTION}):
+        return False
     is_peer = best.score - other.score <= MAX_PEER_MARGIN
     is_kind = (
         other_name.has_event_noun
         and not name.has_event_noun
         and other_name.word_count <= MAX_KIND_WORD_COUNT
+        and "," not in other_name.original
     )
+    is_series = other_name.excerpt.search(poster_cues.SERIES) is not None
     is_generic = not list_distinctive_words(name.excerpt.text)
     if not _is_adjacent(name, other_name):
         is_large = other_name.line.font_size >= MIN_DISTANT_SIZE_SHARE * name.line.font_size
-        return is_peer and (is_generic or (is_kind and is_large))
+        return is_peer and (is_generic or is_series or (is_kind and is_large))
     return is_peer or is_kind or is_generic or name.word_count == 1
 
 
-def _is_adjacent(first: Name, second: Name) -> bool:
+def _is_adjacent(first: Name, second: Name, max_gap: float = MAX_ADJACENT_GAP) -> bool:
     upper, lower = sorted((first.line.box, second.line.box), key=lambda box: box.top)
     gap = lower.top - upper.top - upper.height
     return (
         upper.page_index == lower.page_index
         and upper.left < lower.left + lower.width
         and lower.left < upper.left + upper.width
-        and gap <= MAX_ADJACENT_GAP * max(first.line.font_size, second.line.font_size)
+        and gap <= max_gap * max(first.line.font_size, second.line.font_size)
     )
 
 
 def _is_one_phrase(upper: Name, lower: Name) -> bool:
     """Whether the lines read as "Winter Disco" does, and not as a name and its subtitle."""
-    if not _is_adjacent(upper, lower) or upper.line_excerpt.text.endswith(":"):
+    if not _is_adjacent(upper, lower, MAX_PHRASE_GAP) or upper.line_excerpt.text.endswith(":"):
         return False
     if poster_cues.OPEN_ENDING.search(upper.excerpt.text) or lower.excerpt.match(
         poster_cues.OPEN_BEGINNING

@@ -3,14 +3,16 @@
 import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from enum import Enum, auto
 from itertools import pairwise
 
 from letter_calendar.extraction.document import TextLine
 from letter_calendar.extraction.layout.analysis import Analysis
-from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
 from letter_calendar.extraction.vocabulary import poster_cues
+from letter_calendar.extraction.vocabulary.labels import LabelKind
 
 MIN_LETTER_COUNT = 3
 MAX_STRAY_WORD_LENGTH = 3
@@ -23,13 +25,26 @@ MAX_LINE_LENGTH = 160
 # The name above a lone "presents" can take this many lines.
 MAX_ORGANIZER_LINE_COUNT = 2
 
+BARE_WEEKDAY = re.compile(r"[a-z]{3,6}day(?: (?:morning|afternoon|evening|night))?")
 VALUES = re.compile(r"[\x00-\x03]+")
 LEADING_ARTICLE = re.compile(r"\W*(?:(?:for|to|at) )?(?:(?:our|their|its|an?) )?")
 # Where a name ends and its place, its credits or a remark begin.
 VENUE_LINK = re.compile(r" (?:at|in|@) ")
 REMARK_START = re.compile(r" \(| \| |: | - |[!?.] |, | (?:with|featuring|by|for) ")
 DANGLING_END = re.compile(r"(?: (?:at|on|in|from|of|for|to|and|with|the|is|this|every))+\Z")
+QUESTION_MARK = re.compile(r"\?")
 PAIRED_MARKS = ("“”", "()")
+
+
+class Role(Enum):
+    """What the words around a name say about it."""
+
+    INTRODUCED = auto()
+    """It follows words such as "presents" or "join us for"."""
+    INTRODUCER = auto()
+    """Such words follow it, which makes it the organizer's."""
+    LABELLED = auto()
+    """It is the value of a label such as "Title:"."""
 
 
 @dataclass(frozen=True)
@@ -37,15 +52,12 @@ class Name:
     excerpt: Excerpt
     line: TextLine
     line_excerpt: Excerpt
-    is_introduced: bool
-    """Whether it follows words such as "presents" or "join us for"."""
-    is_introducer: bool
-    """Whether such words follow it, which makes it the organizer's."""
+    role: Role | None
 
     @property
     def original(self) -> str:
         """The name as printed, without a quotation mark or a bracket that has lost its pair."""
-        text = self.excerpt.original
+        text = self.excerpt.original + ("?" if self.excerpt.match_after(QUESTION_MARK) else "")
         for opening, closing in PAIRED_MARKS:
             if text.count(opening) != text.count(closing):
                 text = text.replace(opening, "").replace(closing, "")
@@ -56,38 +68,50 @@ class Name:
         return bool(find_event_nouns(self.excerpt))
 
     @property
+    def ends_with_event_noun(self) -> bool:
+        return any(noun.end() == self.excerpt.end for noun in find_event_nouns(self.excerpt))
+
+    @property
     def size(self) -> float:
         """The font size as a multiple of that of body text."""
         return min(max(self.line.relative_size, self.line.font_size / MAX_BODY_SIZE), MAX_SIZE)
 
     @property
     def word_count(self) -> int:
-        return len(self.excerpt.list_words())
+        return len(WORD.findall(self.excerpt.folded))
 
 
 def find_names(lines: Sequence[TextLine], analysis: Analysis) -> list[Name]:
     excerpts = [analysis.get_excerpt(line.span) for line in lines]
-    names = []
-    for index, (line, excerpt) in enumerate(zip(lines, excerpts, strict=True)):
-        if len(excerpt.text) > MAX_LINE_LENGTH:
-            continue
-        above = excerpts[index - 1].text if index else ""
-        below = excerpts[index + 1 : index + 1 + MAX_ORGANIZER_LINE_COUNT]
-        is_introduced = poster_cues.INTRODUCTION_ENDING.search(above) is not None
-        is_introducer = any(poster_cues.PRESENTS.fullmatch(item.text) for item in below)
-        if introduction := excerpt.search(poster_cues.INTRODUCTION):
-            rest = excerpt.slice(introduction.end())
-            article = rest.match(LEADING_ARTICLE)
-            parts = [
-                (excerpt.slice(end=introduction.start()), False, True),
-                (rest.slice(article.end()) if article else rest, True, False),
-            ]
-        else:
-            parts = [(excerpt, is_introduced, is_introducer)]
-        for part, is_introduced, is_introducer in parts:
-            if name := _read_name(part):
-                names.append(Name(name, line, excerpt, is_introduced, is_introducer))
-    return names
+    return [
+        Name(name, line, excerpts[index], role)
+        for index, line in enumerate(lines)
+        if line.span.end - line.span.start <= MAX_LINE_LENGTH
+        for part, role in _split_line(excerpts, index, analysis)
+        if (name := _read_name(part))
+    ]
+
+
+def _split_line(
+    excerpts: Sequence[Excerpt], index: int, analysis: Analysis
+) -> list[tuple[Excerpt, Role | None]]:
+    """Return the parts of the line at `index` that can hold a name, each with its role."""
+    line = excerpts[index]
+    cell = analysis.get_sentence(line).get_cell(line.end - 1)
+    if cell and cell.kind is LabelKind.TITLE:
+        return [(line.slice(max(line.start, cell.value.start)), Role.LABELLED)]
+    if introduction := line.search(poster_cues.INTRODUCTION):
+        organizer, rest = line.slice(end=introduction.start()), line.slice(introduction.end())
+        article = rest.match(LEADING_ARTICLE)
+        rest = rest.slice(article.end()) if article else rest
+        # "Get Ready for College" is a name as a whole.
+        if organizer.text or len(rest.list_words()) != 1 or find_event_nouns(rest):
+            return [(organizer, Role.INTRODUCER), (rest, Role.INTRODUCED)]
+    if index and excerpts[index - 1].search(poster_cues.INTRODUCTION_ENDING):
+        return [(line, Role.INTRODUCED)]
+    below = excerpts[index + 1 : index + 1 + MAX_ORGANIZER_LINE_COUNT]
+    is_introducer = any(poster_cues.PRESENTS.fullmatch(item.text) for item in below)
+    return [(line, Role.INTRODUCER if is_introducer else None)]
 
 
 def _read_name(text: Excerpt) -> Excerpt | None:
@@ -96,7 +120,7 @@ def _read_name(text: Excerpt) -> Excerpt | None:
     name = next(filter(find_event_nouns, runs), runs[0] if runs else None)
     if name is None:
         return None
-    links = (link for link in name.find_all(VENUE_LINK) if is_venue(name.slice(link.end())))
+    links = (link for link in name.find_all(VENUE_LINK) if _is_named_venue(name.slice(link.end())))
     if link := next(links, None):
         name = name.slice(end=link.start())
     if len(name.text) > MAX_TITLE_LENGTH:
@@ -107,15 +131,21 @@ def _read_name(text: Excerpt) -> Excerpt | None:
 
 
 def _split_at_values(text: Excerpt) -> Iterator[Excerpt]:
-    spans = [(text.start, text.start), *(x.span() for x in text.find_all(VALUES)), (text.end, 0)]
+    values = [text.slice_match(match) for match in text.find_all(VALUES)]
+    # A weekday with no date or time beside it is part of a name: "Taco Tuesday".
+    if len(values) == 1 and BARE_WEEKDAY.fullmatch(values[0].folded):
+        yield text
+        return
+    spans = [(text.start, text.start), *((x.start, x.end) for x in values), (text.end, text.end)]
     for (_, start), (end, _) in pairwise(spans):
         yield text.slice(start, end)
 
 
 def _trim_name(text: Excerpt) -> Excerpt | None:
-    name = text.trim()
-    if name is None:
+    words = list(WORD.finditer(text.source.folded, text.start, text.end))
+    if not words:
         return None
+    name = text.slice(words[0].start(), words[-1].end())
     name = _trim_stray_words(name)
     if dangling := name.search(DANGLING_END):
         name = name.slice(end=dangling.start())
@@ -126,5 +156,12 @@ def _trim_stray_words(name: Excerpt) -> Excerpt:
     """Drop the "e" or "fer" that OCR made of an ornament beside a name in capitals."""
     words = name.list_words()
     kept = [x for x in words if len(x.text) > MAX_STRAY_WORD_LENGTH or not x.original.islower()]
-    trimmed = name.slice(kept[0].start, kept[-1].end) if kept else name
+    if not kept or len(kept) == len(words):
+        return name
+    trimmed = name.slice(kept[0].start, kept[-1].end)
     return trimmed if trimmed.original.isupper() else name
+
+
+def _is_named_venue(text: Excerpt) -> bool:
+    """The "Park" of "Music in the Park" is part of the name, unlike "Oakmere Park"."""
+    return is_venue(text) and len(text.list_content_words()) > 1

@@ -6,9 +6,9 @@ from dataclasses import dataclass
 from enum import Enum, auto
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
+from letter_calendar.extraction.layout.nouns import is_address, is_venue
 from letter_calendar.extraction.locations.candidates import Location
-from letter_calendar.extraction.titles.posters.names import Name
+from letter_calendar.extraction.titles.posters.names import Name, Role
 from letter_calendar.extraction.vocabulary import poster_cues
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 
@@ -25,6 +25,7 @@ MIN_ECHOED_SHARE = 0.5
 class Cue(Enum):
     EVENT_NOUN = auto()
     INTRODUCED = auto()
+    TITLE_LABEL = auto()
     ECHOED = auto()
     BOLD = auto()
     UPPER_PART = auto()
@@ -36,7 +37,7 @@ class Cue(Enum):
     QUESTION = auto()
     CREDIT = auto()
     DETAIL = auto()
-    LABELLED = auto()
+    OTHER_LABEL = auto()
     LIST = auto()
     SENTENCE = auto()
     DATED = auto()
@@ -51,6 +52,7 @@ POINTS_PER_DOUBLED_SIZE = 3.0
 POINTS = {
     Cue.EVENT_NOUN: 2.5,
     Cue.INTRODUCED: 1.5,
+    Cue.TITLE_LABEL: 4.0,
     Cue.ECHOED: 1.0,
     Cue.BOLD: 0.5,
     Cue.UPPER_PART: 1.0,
@@ -62,7 +64,7 @@ POINTS = {
     Cue.QUESTION: -1.5,
     Cue.CREDIT: -3.0,
     Cue.DETAIL: -4.0,
-    Cue.LABELLED: -3.0,
+    Cue.OTHER_LABEL: -3.0,
     Cue.LIST: -2.0,
     Cue.SENTENCE: -2.0,
     Cue.DATED: -1.0,
@@ -72,6 +74,7 @@ POINTS = {
     Cue.ILLEGIBLE: -3.0,
     Cue.LOWER_CASE: -1.5,
 }
+CONFIRMATIONS = frozenset({Cue.EVENT_NOUN, Cue.INTRODUCED, Cue.TITLE_LABEL, Cue.ECHOED})
 OTHER_PURPOSES = frozenset(
     {
         Cue.INTRODUCER,
@@ -79,7 +82,7 @@ OTHER_PURPOSES = frozenset(
         Cue.SLOGAN,
         Cue.CREDIT,
         Cue.DETAIL,
-        Cue.LABELLED,
+        Cue.OTHER_LABEL,
         Cue.LIST,
         Cue.ILLEGIBLE,
     }
@@ -96,6 +99,11 @@ class ScoredName:
         return POINTS_PER_DOUBLED_SIZE * math.log2(self.name.size) + sum(
             POINTS[cue] for cue in self.cues
         )
+
+    @property
+    def is_confirmed(self) -> bool:
+        """Whether the wording, and not only the type, says that this is the event's name."""
+        return not self.cues.isdisjoint(CONFIRMATIONS)
 
     @property
     def is_plain(self) -> bool:
@@ -125,15 +133,16 @@ def score_names(names: list[Name], location: Location | None, scope: Scope) -> l
 
 
 def _check_layout(name: Name) -> dict[Cue, object]:
-    line = name.line
+    line, line_excerpt = name.line, name.line_excerpt
     return {
         Cue.BOLD: line.is_bold,
         Cue.UPPER_PART: line.box.top < UPPER_PART_BOTTOM,
         Cue.FOOTER: line.box.top > FOOTER_TOP,
         Cue.ILLEGIBLE: line.legibility < MIN_LEGIBILITY,
-        Cue.INTRODUCED: name.is_introduced,
-        Cue.INTRODUCER: name.is_introducer,
-        Cue.DATED: name.line_excerpt.has_date or name.line_excerpt.has_time,
+        Cue.INTRODUCED: name.role is Role.INTRODUCED,
+        Cue.INTRODUCER: name.role is Role.INTRODUCER,
+        Cue.TITLE_LABEL: name.role is Role.LABELLED,
+        Cue.DATED: (line_excerpt.has_date and not name.excerpt.has_date) or line_excerpt.has_time,
     }
 
 
@@ -142,7 +151,7 @@ def _check_wording(name: Name, word_counts: Counter[str]) -> dict[Cue, object]:
     words = [word for word in excerpt.list_content_words() if len(word) >= MIN_ECHOED_WORD_LENGTH]
     echoed_count = sum(word_counts[word] > words.count(word) for word in words)
     return {
-        Cue.EVENT_NOUN: name.has_event_noun and not name.is_introducer,
+        Cue.EVENT_NOUN: name.has_event_noun and name.role is not Role.INTRODUCER,
         Cue.ECHOED: words and echoed_count >= MIN_ECHOED_SHARE * len(words),
         Cue.SINGLE_WORD: name.word_count == 1,
         Cue.SHORT: len(excerpt.text) <= MAX_SHORT_NAME_LENGTH and not name.has_event_noun,
@@ -157,8 +166,9 @@ def _check_role(name: Name, location: Location | None, scope: Scope) -> dict[Cue
     sentence = scope.analysis.get_sentence(excerpt)
     is_location = location and location.span and excerpt.overlaps(location.span)
     is_organizer = poster_cues.ORGANIZER.search(excerpt.text)
-    is_call = not name.is_introduced and poster_cues.SLOGAN.fullmatch(line.text)
-    is_venue_name = is_venue(excerpt) and not is_organizer and not _ends_with_event_noun(name)
+    is_call = name.role is not Role.INTRODUCED and poster_cues.SLOGAN.fullmatch(line.text)
+    is_venue_name = is_venue(excerpt) and not is_organizer and not name.ends_with_event_noun
+    is_detail = excerpt.search(poster_cues.DETAIL) and not name.ends_with_event_noun
     kind = sentence.get_label_kind(excerpt.end - 1)
     return {
         Cue.PLACE: is_location or is_address(excerpt) or is_venue_name,
@@ -166,11 +176,7 @@ def _check_role(name: Name, location: Location | None, scope: Scope) -> dict[Cue
         Cue.SLOGAN: is_call,
         Cue.QUESTION: line.text.endswith("?"),
         Cue.CREDIT: excerpt.match(poster_cues.CREDIT),
-        Cue.DETAIL: excerpt.search(poster_cues.DETAIL) or line.text.startswith("@"),
-        Cue.LABELLED: kind not in {None, LabelKind.TITLE} and not name.is_introduced,
-        Cue.SENTENCE: sentence.is_prose and not name.is_introduced,
+        Cue.DETAIL: is_detail or line.text.startswith("@"),
+        Cue.OTHER_LABEL: kind not in {None, LabelKind.TITLE} and name.role is not Role.INTRODUCED,
+        Cue.SENTENCE: sentence.is_prose and name.role is None and not line.text.endswith("?"),
     }
-
-
-def _ends_with_event_noun(name: Name) -> bool:
-    return any(noun.end() == name.excerpt.end for noun in find_event_nouns(name.excerpt))
