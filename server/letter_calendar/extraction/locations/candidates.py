@@ -1,14 +1,17 @@
 """A candidate for an event's location, and the location that is chosen."""
 
 import re
-from collections.abc import Mapping
-from dataclasses import dataclass
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass, replace
+from functools import cached_property
 
-from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.grammar.folding import fold_text
+from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary.venue_nouns import ROOM_CODE, VENUE_NOUN
+from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
 MAX_LOCATION_LENGTH = 150
 MAX_ACRONYM_LENGTH = 4
@@ -47,8 +50,27 @@ class Candidate:
     def score(self) -> float:
         return sum(feature.points for feature in self.features)
 
+    @cached_property
+    def words(self) -> frozenset[str]:
+        return list_name_words(self.text)
+
+    @cached_property
+    def name_words(self) -> frozenset[str]:
+        """The words before the address."""
+        return list_name_words(self.text.split(",")[0])
+
+    def add_features(self, features: Iterable[Feature]) -> "Candidate":
+        return replace(self, features=self.features.union(features))
+
+    def has_all(self, *features: Feature) -> bool:
+        return self.features.issuperset(features)
+
     def has_any(self, *features: Feature) -> bool:
         return not self.features.isdisjoint(features)
+
+
+def list_name_words(text: str) -> frozenset[str]:
+    return frozenset(WORD.findall(fold_text(text))) - STOP_WORDS
 
 
 def select_features(conditions: Mapping[Feature, object]) -> frozenset[Feature]:

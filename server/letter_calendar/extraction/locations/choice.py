@@ -23,7 +23,7 @@ MAX_TOWN_SCORE = 1.0
 
 def choose_location(scope: Scope, time_sentence: Sentence | None) -> Location | None:
     """`time_sentence` gives the event's start time, and often its place too."""
-    candidates = sorted(list_candidates(scope, time_sentence), key=lambda item: -item.score)
+    candidates = list_candidates(scope, time_sentence)
     if not candidates:
         return None
     best = candidates[0]

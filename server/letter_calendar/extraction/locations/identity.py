@@ -2,17 +2,11 @@
 
 import re
 
-from letter_calendar.extraction.grammar.folding import fold_text
-from letter_calendar.extraction.layout.excerpts import WORD
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate
-from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
+# What separates a venue from its town or its street.
 CONTINUATION_GAP = re.compile(r"(?:,| -)? \(?(?:(?:in|on|at|near|by|off) )?(?:the )?")
-
-
-def list_name_words(text: str) -> frozenset[str]:
-    return frozenset(WORD.findall(fold_text(text))) - STOP_WORDS
 
 
 def is_same_venue(first: Candidate, second: Candidate) -> bool:
@@ -33,5 +27,4 @@ def is_continuation(candidate: Candidate, venue: Candidate) -> bool:
 
 
 def has_name_of(candidate: Candidate, other: Candidate) -> bool:
-    words = list_name_words(other.text.split(",")[0])
-    return bool(words) and words <= list_name_words(candidate.text)
+    return bool(other.name_words) and other.name_words <= candidate.words

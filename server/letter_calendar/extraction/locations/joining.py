@@ -1,6 +1,6 @@
 """Completes a location with the parts of the same place that the item gives elsewhere."""
 
-from enum import Enum, auto
+from enum import IntEnum, auto
 
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.locations import features
@@ -16,8 +16,6 @@ from letter_calendar.extraction.vocabulary.venue_nouns import (
 MIN_PART_SCORE = -1.0
 # Two parts of one place are within this many sentences of each other.
 MAX_PART_DISTANCE = 2
-
-
 UNJOINABLE_FEATURES = (
     features.ONLINE,
     features.OTHER_PLAN,
@@ -30,6 +28,7 @@ UNJOINABLE_FEATURES = (
     features.NON_VENUE,
     features.PERSON,
 )
+# With one of these, a name that is no room and no street is a site's.
 SITE_FEATURES = (
     features.VENUE_HEAD,
     features.VENUE_WORD,
@@ -40,7 +39,7 @@ SITE_FEATURES = (
 )
 
 
-class Level(Enum):
+class Level(IntEnum):
     ROOM = auto()
     SITE = auto()
     STREET = auto()
@@ -60,25 +59,13 @@ def list_parts(best: Candidate, candidates: list[Candidate], analysis: Analysis)
         length = sum(len(part.text) + len(", ") for part in (*parts, item))
         if is_new and length <= MAX_LOCATION_LENGTH and _is_linked(item, parts, analysis):
             parts.append(item)
-    return sorted(parts, key=lambda part: min((i.value for i in _list_levels(part)), default=2))
+    return sorted(parts, key=lambda part: min(_list_levels(part), default=Level.SITE))
 
 
 def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
     """Whether `candidate` is `best` with its address, or with the name that it lacks."""
     if best.has_any(features.GENERIC):
-        is_likely = candidate.score >= MIN_PART_SCORE or candidate.has_any(features.SENDER)
-        is_named = candidate.has_any(features.NAMED_VENUE, features.SENDER)
-        is_other = candidate.has_any(features.OTHER_PLAN, features.REJECTED, features.PERSON)
-        kind = INSTITUTION_KINDS.get(best.text.lower().split()[-1])
-        is_kind = (
-            kind and candidate.has_any(features.SENDER) and kind.search(candidate.text.lower())
-        )
-        return (
-            is_likely
-            and is_named
-            and not is_other
-            and bool(is_kind or has_name_of(candidate, best))
-        )
+        return _names_generic_venue(candidate, best)
     return (
         candidate.has_any(features.ADDRESS)
         and not best.has_any(features.ADDRESS, features.CONTINUED)
@@ -88,16 +75,24 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
     )
 
 
+def _names_generic_venue(candidate: Candidate, generic: Candidate) -> bool:
+    """Whether `candidate` is the "Oak Park" of "the park", or the "Oak Primary" of "school"."""
+    if candidate.has_any(*UNJOINABLE_FEATURES):
+        return False
+    if candidate.has_any(features.SENDER):
+        kind = INSTITUTION_KINDS.get(generic.text.lower().split()[-1])
+        return bool(kind and kind.search(candidate.text.lower())) or has_name_of(candidate, generic)
+    is_named = candidate.has_any(features.NAMED_VENUE) and candidate.score >= MIN_PART_SCORE
+    return is_named and has_name_of(candidate, generic)
+
+
 def _list_levels(candidate: Candidate) -> set[Level]:
-    has_street = candidate.has_any(features.ADDRESS, features.STREET)
     is_room = candidate.has_any(features.ROOM, features.ROOM_CODE) or _is_branch(candidate)
-    has_name = candidate.has_any(*SITE_FEATURES)
+    is_site = candidate.has_any(*SITE_FEATURES) and not candidate.has_any(features.BARE_STREET)
     conditions = {
         Level.ROOM: is_room,
-        Level.SITE: candidate.has_any(features.CONTINUED)
-        if is_room
-        else has_name and not candidate.has_any(features.BARE_STREET),
-        Level.STREET: has_street,
+        Level.SITE: candidate.has_any(features.CONTINUED) if is_room else is_site,
+        Level.STREET: candidate.has_any(features.ADDRESS, features.STREET),
     }
     return {level for level, condition in conditions.items() if condition}
 
@@ -107,42 +102,55 @@ def _is_branch(candidate: Candidate) -> bool:
 
 
 def _is_linked(candidate: Candidate, parts: list[Candidate], analysis: Analysis) -> bool:
-    """Whether the item ties `candidate` to one of `parts`."""
+    """Whether the item ties `candidate` to `parts`."""
     if candidate.has_any(*UNJOINABLE_FEATURES):
         return False
-    is_site = SITE_NOUN.search(candidate.text.lower()) is not None
-    is_sender = candidate.has_any(features.SENDER) or (
-        candidate.has_any(features.IN_SENDER) and candidate.has_any(features.NAMED_VENUE)
-    )
-    if is_sender and all(map(_is_branch, parts)):
-        return is_site or candidate.has_any(features.BOOKING)
-    is_letterhead = {features.STATIONERY, features.ADDRESS} <= candidate.features
-    if is_letterhead and all(_is_branch(part) and part.has_any(features.GENERIC) for part in parts):
+    if all(_is_senders_site(candidate, part) for part in parts):
         return True
-    if is_sender and is_site and all(_list_levels(part) == {Level.ROOM} for part in parts):
-        return not candidate.has_any(features.OFF_PREMISES)
-    if candidate.score < MIN_PART_SCORE or candidate.has_any(features.ERRAND):
+    if candidate.score < MIN_PART_SCORE or candidate.has_any(
+        features.ERRAND, features.OUT_OF_SCOPE
+    ):
         return False
     return any(_is_beside(candidate, part, analysis) for part in parts)
 
 
+def _is_senders_site(candidate: Candidate, part: Candidate) -> bool:
+    """Whether `part` is a room or a branch of the sender, and `candidate` names the sender."""
+    is_sender = candidate.has_any(features.SENDER) or candidate.has_all(
+        features.IN_SENDER, features.NAMED_VENUE
+    )
+    is_site = is_sender and SITE_NOUN.search(candidate.text.lower()) is not None
+    if not _is_branch(part):
+        is_room = _list_levels(part) == {Level.ROOM}
+        return is_room and is_site and not candidate.has_any(features.OFF_PREMISES)
+    if candidate.has_all(features.STATIONERY, features.ADDRESS):
+        # The letterhead's address is that of "our office", but not of "our Leeds office".
+        return part.has_any(features.GENERIC)
+    return is_site or (is_sender and candidate.has_any(features.BOOKING))
+
+
 def _is_beside(candidate: Candidate, part: Candidate, analysis: Analysis) -> bool:
+    pair = (candidate, part)
     if candidate.excerpt is None or part.excerpt is None:
-        return candidate.has_any(features.BOOKING) and part.has_any(features.BOOKING)
-    if candidate.has_any(features.LABELLED) and part.has_any(features.LABELLED):
+        return all(item.has_any(features.BOOKING) for item in pair)
+    if all(item.has_any(features.LABELLED) for item in pair):
         return not candidate.has_any(features.OFF_PREMISES, features.HOME_VISIT)
-    for item in (candidate, part):
-        if (
-            item.has_any(features.SUBJECT_VENUE)
-            or {features.NAMED_AS, features.ADDRESS} <= item.features
-        ):
-            return True
-    first, second = (analysis.get_sentence(item) for item in (candidate.excerpt, part.excerpt))
-    is_stated = candidate.has_any(features.STATED) and candidate.has_any(features.AT)
-    is_near = abs(first.index - second.index) <= MAX_PART_DISTANCE
+    if any(map(_is_declared, pair)):
+        return True
+    first, second = analysis.get_sentence(candidate.excerpt), analysis.get_sentence(part.excerpt)
     is_other_entry = first.has_time and first is not second
     is_fragment = not (first.is_prose or is_other_entry) or candidate.has_any(features.BARE_STREET)
-    has_same_role = candidate.has_any(features.STATIONERY) == part.has_any(features.STATIONERY)
-    return (is_stated and candidate.has_any(features.SHARED)) or (
-        is_near and is_fragment and has_same_role
+    return (
+        is_fragment
+        and abs(first.index - second.index) <= MAX_PART_DISTANCE
+        and candidate.has_any(features.STATIONERY) == part.has_any(features.STATIONERY)
+    )
+
+
+def _is_declared(candidate: Candidate) -> bool:
+    """Whether the item gives `candidate` as the place of all that it describes."""
+    return (
+        candidate.has_any(features.SUBJECT_VENUE)
+        or candidate.has_all(features.NAMED_AS, features.ADDRESS)
+        or candidate.has_all(features.STATED, features.AT, features.SHARED)
     )

@@ -65,12 +65,13 @@ def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
 
 def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool) -> bool:
     name, lead = phrase.name, wording.get_lead(phrase)
-    if _is_excluded(phrase, sentence):
+    is_common = not (lead or is_own) and name.original.islower() and name.is_in_mixed_case
+    if is_common and not (name.search(VENUE_NOUN) or name.text[0].isdigit()):
+        return False
+    if _is_excluded(phrase, sentence) or name.text in WEEKDAY_ABBREVIATIONS:
         return False
     if ROOM_CODE.fullmatch(name.text) or (lead is features.IN and ROOM_DIGITS.fullmatch(name.text)):
         return True
-    if name.text in WEEKDAY_ABBREVIATIONS:
-        return False
     if all(map(NOTICE_WORD.fullmatch, name.text.split())) and not (lead and name.text == "home"):
         return False
     if name.search(VENUE_NOUN) or is_address(name) or (has_street(name) and name.may_be_proper):

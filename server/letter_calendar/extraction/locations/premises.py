@@ -1,6 +1,7 @@
 """Treats the sender, its letterhead and its signature as a place: that of a booking with it."""
 
 from collections.abc import Iterator
+from itertools import takewhile
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis
@@ -13,30 +14,38 @@ from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 
 # A letterhead and a footer are within this many sentences of the item's ends.
 STATIONERY_SENTENCE_COUNT = 6
+# A letter's greeting follows the letterhead and the reader's address.
+MAX_GREETING_INDEX = 12
 
 
 def list_edge_sentences(analysis: Analysis) -> list[Sentence]:
-    """Return the fragments that can be a letterhead or a footer, whatever event is in scope."""
-    sentences = analysis.sentences
-    edges = [*sentences[:STATIONERY_SENTENCE_COUNT], *sentences[-STATIONERY_SENTENCE_COUNT:]]
-    return [item for item in edges if item.is_subject or not (item.is_prose or item.has_date)]
+    """Return the subject, and the fragments that can be a letterhead or a footer."""
+    head, tail = (
+        analysis.sentences[:STATIONERY_SENTENCE_COUNT],
+        analysis.sentences[-STATIONERY_SENTENCE_COUNT:],
+    )
+    edges = list(takewhile(lambda item: item.is_subject or not item.has_date, head))
+    last_dated = analysis.get_sentence(analysis.dates[-1].span) if analysis.dates else head[0]
+    edges += [
+        item for item in tail if item.is_signature or item.block_index > last_dated.block_index
+    ]
+    return [item for item in edges if item.is_subject or not item.is_prose]
 
 
 def is_stationery(sentence: Sentence, analysis: Analysis) -> bool:
     if sentence.is_signature or sentence.is_boilerplate:
         return True
-    below = analysis.list_below(sentence, 2 * STATIONERY_SENTENCE_COUNT - sentence.index)
-    is_near_top = sentence.index < 2 * STATIONERY_SENTENCE_COUNT and not sentence.is_subject
-    return is_near_top and any(item.is_greeting for item in below)
+    below = analysis.sentences[sentence.index + 1 : MAX_GREETING_INDEX + 1]
+    return not sentence.is_subject and any(item.is_greeting for item in below)
 
 
-def describe_visit(scope: Scope) -> frozenset[Feature]:
+def describe_visit(scope: Scope) -> Feature | None:
     """Tell whether the reader goes to the sender, or the event is elsewhere."""
     sentences = [item for item in scope.sentences if not item.is_signature]
     if any(item.search(location_cues.OFF_PREMISES_WORDS) for item in sentences):
-        return frozenset({features.OFF_PREMISES})
+        return features.OFF_PREMISES
     is_booking = any(item.search(location_cues.BOOKING_WORDS) for item in sentences)
-    return select_features({features.BOOKING: is_booking})
+    return features.BOOKING if is_booking else None
 
 
 def get_sender_name(analysis: Analysis) -> str:

@@ -1,0 +1,55 @@
+"""Compares an event's candidates with the subject, the sender and each other."""
+
+import re
+from collections import Counter
+from collections.abc import Iterator
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.locations import features, premises
+from letter_calendar.extraction.locations.candidates import (
+    Candidate,
+    list_name_words,
+    select_features,
+)
+from letter_calendar.extraction.vocabulary.venue_nouns import PREMISES_NOUN
+
+# The "Limani" of "Your reservation at Limani is confirmed"
+BOOKED_NAME = re.compile(
+    r"(?:\b(?:booking|reservation|table(?: for \w+)?|appointment|stay|visit|confirmed|booked) "
+    r"at |\b(?:reservation|table)(?: confirm\w+)?(?: for| with|:| -) (?!\d))"
+    r"(?P<name>.{2,50}?)(?:$|[,:(!|]| [-\u2013\u2014] | (?:is|on|has|for|confirmed|tomorrow)\b)",
+    re.IGNORECASE,
+)
+
+
+def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candidate]:
+    first = scope.analysis.sentences[0]
+    subject = first.original if first.is_subject else ""
+    booked = BOOKED_NAME.search(subject)
+    subject_words = list_name_words(subject)
+    booked_words = list_name_words(booked["name"] if booked else "")
+    sender_words = list_name_words(premises.get_sender_name(scope.analysis))
+    visit = premises.describe_visit(scope)
+    name_counts = Counter(item.name_words for item in candidates)
+    for candidate in candidates:
+        words = candidate.name_words
+        if not words or candidate.has_any(features.ONLINE):
+            yield candidate
+            continue
+        is_from_text = not candidate.has_any(features.SENDER)
+        is_organizer = candidate.has_any(features.SENDER, features.STATIONERY, features.FOOTER)
+        is_premises = is_organizer or words <= sender_words
+        conditions = {
+            features.IN_SUBJECT: words <= subject_words and not candidate.has_any(features.SUBJECT),
+            features.SUBJECT_VENUE: words == booked_words,
+            features.IN_SENDER: is_from_text and words <= sender_words,
+            features.SIGNED: is_from_text and words == sender_words and visit is features.BOOKING,
+            features.REPEATED: name_counts[words] > 1,
+            features.PREMISES: is_organizer and PREMISES_NOUN.search(candidate.text.lower()),
+            features.BOOKING: is_premises and visit is features.BOOKING,
+            features.OFF_PREMISES: is_premises and visit is features.OFF_PREMISES,
+            features.HOME_VISIT: not is_premises
+            and visit is features.OFF_PREMISES
+            and candidate.has_any(features.ADDRESS),
+        }
+        yield candidate.add_features(select_features(conditions))
