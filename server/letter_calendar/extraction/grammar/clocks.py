@@ -36,6 +36,8 @@ class Clock:
     minutes: int
     """Minutes since midnight, or since either 12 o'clock if `is_half_day_known` is false."""
     is_half_day_known: bool
+    is_twelve_am: bool = False
+    """People write this for noon as well as for midnight."""
 
 
 SUFFIX = (
@@ -52,7 +54,7 @@ MINUTES_TO = (
 )
 # 7.30pm, 19:30:00, 18h30, 645pm
 DIGIT_CLOCK = re.compile(
-    r"(?<![\w#])(?<!\d[:.,])(?P<hour>2[0-4]|[01]?\d)"
+    r"(?<![\w#])(?<!\d[:.,])(?<!gmt[+-])(?<!utc[+-])(?P<hour>2[0-4]|[01]?\d)"
     rf"(?:(?P<separator>[:.h]?|{LOOSE_SEPARATOR})(?P<minute>[0-5]\d)(?::[0-5]\d)?)?"
     rf"{SUFFIX}(?![\d%]|[:.,]\d|(?<=\d)(?!z\b|[ecmp][sd]?t\b|gmt|bst|utc|to|til)[a-z])"
 )
@@ -137,5 +139,6 @@ def _create_clock(
     is_morning = marker in {"morning", "midnight"} or (
         marker not in {"afternoon", "arvo"} and marker[:1] == "a"
     )
+    is_twelve_am = is_morning and marker != "midnight" and minutes >= MINUTES_PER_HALF_DAY
     minutes = minutes % MINUTES_PER_HALF_DAY + (0 if is_morning else MINUTES_PER_HALF_DAY)
-    return Clock(span, form, minutes, is_half_day_known=True)
+    return Clock(span, form, minutes, is_half_day_known=True, is_twelve_am=is_twelve_am)

@@ -14,13 +14,20 @@ from letter_calendar.extraction.grammar.date_patterns import (
     YEAR_SUFFIX,
 )
 from letter_calendar.extraction.grammar.dates import read_components
-from letter_calendar.extraction.grammar.vocabulary import MONTH, RANGE_WORD, UNIT_NOUN, parse_month
+from letter_calendar.extraction.grammar.vocabulary import (
+    MONTH,
+    RANGE_WORD,
+    UNIT_NOUN,
+    WEEKDAY,
+    parse_month,
+    parse_weekday,
+)
 from letter_calendar.extraction.types import TextSpan
 
 # The length of "Wednesday the twenty-seventh and ".
 MAX_LEADING_DAY_LENGTH = 40
 
-LINK = re.compile(rf" ?- ?| {RANGE_WORD} |,? (?:and|or|&|\+) |, ?| ?[&/] ?")
+LINK = re.compile(rf" ?(?:--?|~) ?| {RANGE_WORD} |,? (?:and|or|&|\+) |, ?| ?[&/] ?")
 # The "Mon 12 - " of "Mon 12 - Fri 16 April"
 LEADING_DAY = re.compile(rf"{WEEKDAY_PREFIX}?(?:the )?{NUMBER_START}{DAY}(?:{LINK.pattern})\Z")
 # The "-13, 2027" of "May 11-13, 2027"
@@ -28,6 +35,11 @@ TRAILING_DAY = re.compile(
     rf"(?P<link>{LINK.pattern}){WEEKDAY_PREFIX}?(?:the )?{DAY}(?![\w/]){NOT_CLOCK}{NOT_CLOCK_RANGE}"
     rf"(?! (?:{MONTH}|{UNIT_NOUN}|in the|grade)\b){YEAR_SUFFIX}?"
 )
+# The "Friday and " of "Friday and Saturday, March 5 and 6"
+LEADING_WEEKDAYS = re.compile(
+    rf"\b(?P<weekday>{WEEKDAY})\.?(?:, {WEEKDAY},?){{0,2}}(?: ?[&/-] ?| and | {RANGE_WORD} )\Z"
+)
+NUMERIC_RANGE_END = re.compile(rf"-(?P<day>\d\d?)(?![\w/]){NOT_CLOCK}{NOT_CLOCK_RANGE}")
 # After a comma, a day is followed by more of the list; a house number is followed by its street.
 LIST_CONTINUATION = re.compile(r"[,.;)\n\t]|$| (?:and|or|at|from|&|\()")
 ENDS_WITH_DAY = re.compile(r"\d(?:st|nd|rd|th)?\Z")
@@ -40,20 +52,43 @@ def complete_date_lists(expressions: list[DateExpression], text: str) -> list[Da
     for expression in expressions:
         if expression.span.start < floor:
             continue
-        if not expression.month_name:
+        if expression.month_name:
+            leading_days = _find_leading_days(expression, text, floor)
+            days = [*leading_days, expression, *_find_trailing_days(expression, text)]
+        elif expression.numeric_pair:
+            days = [expression, *_find_numeric_range_end(expression, expression.numeric_pair, text)]
+        else:
             completed.append(expression)
             continue
-        days = [
-            *_find_leading_days(expression, text, floor),
-            expression,
-            *_find_trailing_days(expression, text),
-        ]
+        days[0] = _take_first_weekday(days[0], text, floor)
         # "The 5th" of "the 5th and 12th of March" was already found, without its month.
         while completed and completed[-1].span.end > days[0].span.start:
             completed.pop()
         completed += days
         floor = days[-1].span.end
     return _share_years(completed, text)
+
+
+def _take_first_weekday(first: DateExpression, text: str, floor: int) -> DateExpression:
+    """In "Friday and Saturday, March 5 and 6", the weekday next to the 5th is not its own."""
+    start = first.span.start
+    if first.weekday is None or not LINK.match(text, first.span.end):
+        return first
+    match = LEADING_WEEKDAYS.search(text, max(floor, start - MAX_LEADING_DAY_LENGTH), start)
+    if not match:
+        return first
+    span = TextSpan(match.start(), first.span.end)
+    return replace(first, span=span, weekday=parse_weekday(match["weekday"]))
+
+
+def _find_numeric_range_end(
+    first: DateExpression, pair: tuple[int, int], text: str
+) -> list[DateExpression]:
+    """Read the "-7" of "3/5-7"."""
+    match = NUMERIC_RANGE_END.match(text, first.span.end)
+    if not match or first.year or int(match["day"]) <= pair[1]:
+        return []
+    return [DateExpression(TextSpan(*match.span("day")), numeric_pair=(pair[0], int(match["day"])))]
 
 
 def _read_list_day(match: re.Match[str], span: TextSpan, source: DateExpression) -> DateExpression:

@@ -20,6 +20,8 @@ NOT_CLOCK = rf"(?![:.]\d\d(?!\d)| ?{MERIDIEM}| o'clock| noon)"
 # The number before this is not the "6" of "6-8pm".
 NOT_CLOCK_RANGE = rf"(?! ?(?:-|{RANGE_WORD}|for) ?\d\d?(?:[:.]\d\d| ?{MERIDIEM}))"
 NUMBER_START = r"(?<![\w#/])(?<!\d[:.,])"
+# Before the "6" of "5/6 March"
+SECOND_DAY_START = r"(?:(?<= \d/)|(?<= \d\d/))"
 DAY_DIGITS = r"(?:3[01]|[12]\d|0?[1-9])"
 ORDINAL_DIGITS = rf"(?:{DAY_DIGITS} ?(?:st|nd|rd|th)\b)"
 # 3, 3rd or third
@@ -52,7 +54,7 @@ JOINED_YEAR = (
 
 # Wednesday the 3rd of February 2027
 DAY_MONTH = re.compile(
-    rf"{WEEKDAY_PREFIX}?(?:\bthe )?{NUMBER_START}{DAY}"
+    rf"{WEEKDAY_PREFIX}?(?:\bthe )?(?:{NUMBER_START}|{SECOND_DAY_START}){DAY}"
     r"(?:(?: day)? of |[ /-]{0,2}|, (?=\w+,? 20)|\. ?(?=\w{3,9}[. ]{1,2}20\d\d))"
     rf"(?P<month>{MONTH})(?![a-z'])(?:\.(?= \d))?(?:{YEAR_SUFFIX}|{JOINED_YEAR})?{WEEKDAY_SUFFIX}?"
 )
@@ -74,7 +76,7 @@ ISO_DATE = re.compile(
 )
 # Tue 26/01/2027 or 26.01.27
 NUMERIC_DATE = re.compile(
-    rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?P<first>\d\d?)(?P<separator>[/.-]| / )(?P<second>\d\d?)"
+    rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?P<first>\d\d?)(?P<separator>[/.-]| [/|.] )(?P<second>\d\d?)"
     rf"(?P=separator)(?:(?P<year>(?:19|20)\d\d)|(?P<short_year>\d\d))(?![\w/]|\.\d){NOT_CLOCK}"
     rf"{WEEKDAY_SUFFIX}?"
 )
@@ -83,10 +85,11 @@ SHORT_NUMERIC_DATE = re.compile(
     rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?!24/7)(?P<first>\d\d?)/(?P<second>\d\d?)"
     rf"(?![\w/%\"]|\.\d| (?:of|{UNIT_NOUN})\b){NOT_CLOCK}{WEEKDAY_SUFFIX}?"
 )
-# "Fri 5.3" and "Fri 5.3.", whose minutes would have two digits if they were times
+# "Fri 5.3", whose minutes would have two digits, and "Fri 05.03", if a time follows it
 DOTTED_DATE = re.compile(
-    rf"{WEEKDAY_PREFIX}(?P<first>\d\d?)\.(?P<second>[1-9])"
+    rf"{WEEKDAY_PREFIX}(?P<first>\d\d?)\.(?P<second>[1-9]"
     rf"(?!\w|\.\d| ?(?:{MERIDIEM}|{UNIT_NOUN}|km?\b))"
+    rf"|\d\d(?=[ \t\n|@]{{1,4}}(?:at )?\d\d?(?::\d\d)? ?{MERIDIEM}))"
 )
 
 # Days without a month
@@ -108,7 +111,9 @@ BARE_DAY = re.compile(
     r"|then|with|would|will|it|after|because|though|this month|suits|we|i\b))"
 )
 # "February 2027" on a line of its own
-MONTH_HEADING = re.compile(rf"(?m)^ {{0,4}}(?P<month>{MONTH})(?: (?P<year>20\d\d))?:? {{0,4}}$")
+MONTH_HEADING = re.compile(
+    rf"(?m)^ {{0,4}}(?P<month>{MONTH})(?: (?P<year>20\d\d))?(?::? {{0,4}}$|:(?= \d))"
+)
 # The "Tue 9th" that starts "Tue 9th - Safer Internet Day"
 ENTRY_DAY = re.compile(
     rf"\n[ |-]{{0,4}}(?P<entry>{WEEKDAY_PREFIX}?(?=\d){DAY})(?![\w/]){NOT_CLOCK}(?! grade)"

@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import dataclass, replace
-from datetime import date
+from datetime import date, timedelta
 
 from letter_calendar.extraction.grammar.context import forms_range
 from letter_calendar.extraction.grammar.date_expression import DateExpression
@@ -20,10 +20,19 @@ from letter_calendar.extraction.types import TextSpan
 
 # A school year fits. A longer "range" is two unrelated dates.
 MAX_RANGE_DAY_COUNT = 330
+# A weekday that ends an event is within this many characters, and this many days, of its start.
+MAX_END_OFFSET = 160
+MAX_END_DAY_COUNT = 4
 
-RANGE_LINK = re.compile(rf" {{0,2}}(?:-{{1,2}}|{RANGE_WORD}|up to and including) {{0,2}}(?:the )?")
+RANGE_LINK = re.compile(
+    rf" {{0,2}}(?:-{{1,2}}|~|{RANGE_WORD}|up to and including) {{0,2}}(?:the )?"
+)
 # The " (" of "tomorrow (Tuesday 12 January)", which names one date twice.
 APPOSITION_LINK = re.compile(rf"(?: {DAY_PART})?[ ,(:-]{{1,3}}")
+END_BEFORE = re.compile(
+    r"\b(?:end(?:s|ing)?|finish\w*|until|return(?:s|ing)?|back|pick[ -]?up|collect\w*)"
+    r"(?: (?:at|by|around) [\w:.]{1,7}(?: [ap]m)?)?(?: on)? \Z"
+)
 # The words before the weekday in "Next week we have a trip on Tuesday"
 NEXT_WEEK_BEFORE = re.compile(r"\bnext week\b[^.\n]{0,80}\Z")
 
@@ -63,9 +72,35 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
         previous = mentions[-1] if mentions else None
         if previous and (merged := _merge_pair(previous, expression, text, conventions)):
             mentions[-1] = merged
+        elif previous and (end := _resolve_end_weekday(previous, expression, text)):
+            mentions.append(end)
         elif mention := _resolve_mention(expression, previous, conventions):
             mentions.append(mention)
+        if len(mentions) > 1 and _restates_range(mentions[-2], mentions[-1]):
+            mentions.pop()
     return mentions
+
+
+def _resolve_end_weekday(
+    previous: DateMention, expression: DateExpression, text: str
+) -> DateMention | None:
+    """The Sunday of "leave on 5 March and return on Sunday" is the one after that date."""
+    if expression.weekday is None or not expression.is_bare_weekday:
+        return None
+    day_count = (expression.weekday - previous.first_date.weekday()) % 7
+    is_near = expression.span.start - previous.span.end <= MAX_END_OFFSET
+    is_end = is_near and search_before(END_BEFORE, text, expression.span.start)
+    if not is_end or not 0 < day_count <= MAX_END_DAY_COUNT:
+        return None
+    return DateMention(expression.span, expression, previous.first_date + timedelta(days=day_count))
+
+
+def _restates_range(first: DateMention, second: DateMention) -> bool:
+    """Whether `second` is the "Monday-Friday" next to "8-12 March"."""
+    if not (first.last_date and second.last_date and second.expression.is_bare_weekday):
+        return False
+    is_adjacent = second.span.start - first.span.end <= len(" - ")
+    return is_adjacent and first.first_date.weekday() == second.first_date.weekday()
 
 
 def _resolve_mention(

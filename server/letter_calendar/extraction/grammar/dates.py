@@ -13,6 +13,7 @@ from letter_calendar.extraction.grammar.vocabulary import (
     FULL_WEEKDAY,
     MERIDIEM,
     MONTH_NAMES,
+    UNIT_NOUN,
     parse_number,
     parse_weekday,
 )
@@ -40,6 +41,7 @@ STREET_AFTER = re.compile(
     r" (?!at |in |on )(?:[a-z']{2,20} ){1,2}"
     r"(?:st|street|rd|road|ave|avenue|pde|parade|dr|drive|cres|crescent|lane|place)\b"
 )
+ENTRY_NAME = re.compile(rf" (?!{UNIT_NOUN}\b)[a-z]")
 # What makes "sat" or "sun" a weekday: "Sat 7pm".
 ABBREVIATION_AFTER = re.compile(rf"\.?,? (?:at |@ ?|from )?\d| {DAY_PART}")
 # The weekday in "Palm Sunday" is part of a name.
@@ -137,9 +139,13 @@ def _find_days_under_months(text: str) -> Iterator[DateExpression]:
     for heading, limit in zip(headings, limits, strict=False):
         month = read_components(heading)
         end = min(limit, heading.end() + MAX_MONTH_LIST_LENGTH)
-        for entry in date_patterns.ENTRY_DAY.finditer(text, heading.end(), end):
+        entries = list(date_patterns.ENTRY_DAY.finditer(text, heading.end(), end))
+        # Plain numbers are days only in a calendar of several months, directly below a heading.
+        is_day_list = bool(entries) and entries[0].start() == heading.end() and len(headings) > 1
+        for entry in entries:
             is_separated = text.startswith(("\t", " - ", ":"), entry.end())
-            if entry["weekday"] or not entry["day"].isdigit() or is_separated:
+            is_listed = is_day_list and ENTRY_NAME.match(text, entry.end())
+            if entry["weekday"] or not entry["day"].isdigit() or is_separated or is_listed:
                 span = TextSpan(entry.start("entry"), entry.end())
                 yield replace(
                     read_components(entry), span=span, month_name=month.month_name, year=month.year

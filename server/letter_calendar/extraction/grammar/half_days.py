@@ -17,7 +17,7 @@ EARLIEST_MORNING_MINUTE = 5 * 60
 # With no word about the time of day, a time before this is in the afternoon or the evening.
 USUAL_MORNING_MINUTE = 8 * 60
 # An appointment without am or pm that is before this is in the evening.
-EARLIEST_DAYTIME_MINUTE = 7 * 60 + 30
+EARLIEST_DAYTIME_MINUTE = 7 * 60
 # From this time on, a party or a concert can be a school's, in the morning.
 EARLIEST_SCHOOL_MINUTE = 8 * 60 + 40
 # These times are common in both the morning and the evening.
@@ -53,6 +53,7 @@ DAYTIME_WORDS = compile_terms(r"""
     appointments?, dentist, dental, doctor, gp, clinic, surgery, hospital, scan, blood tests?
     assembly, classroom, drop[ -]?off, school (?:starts|day|trip), interview, exams?, hearing, mot
     conference, coffee, stand-?up, tee (?:time|off), parkrun, engineer, technician, inspection
+    (?:5|10)k, marathon, triathlon, fun run, shotgun
 """)
 
 

@@ -27,7 +27,7 @@ HOUR_LEAD = compile_ending(rf"""
     (?:{DATE_MASK}|time|doors|open|welcome|drinks|over|round),? from, doors(?: open)?
     kick[ -]?off, ko, (?<=[,|/] )(?:show|music|starts?)
 """)
-DATE_BEFORE = re.compile(rf"(?:{DATE_MASK}|days?|{DAY_PART})(?:'?s)?[ \t\n,|:()-]{{0,4}}\Z")
+DATE_BEFORE = re.compile(rf"(?:{DATE_MASK}|days?|{DAY_PART})(?:'?s)?[ \t\n,|:()/-]{{0,4}}\Z")
 TIME_AFTER = re.compile(rf" (?:(?:on )?{DATE_MASK}|(?:ko|kick[ -]?off|start|sharp)\b)")
 PHRASE_START = re.compile(r"(?:^|[\t\n]|[,|] ?|[.!?] )\Z")
 # What follows an hour, where a quantity would be followed by its noun: "at 3." or "at 3 in the".

@@ -34,12 +34,13 @@ MAX_ARRIVAL_MINUTES = 90
 MIN_UNLINKED_RANGE_MINUTES = 60
 # An evening that starts before nine is over by this time of the night.
 LATEST_NIGHT_END_MINUTE = 2 * 60 + 30
+LATE_MORNING_MINUTES, AFTERNOON_MINUTES = range(9 * 60, 12 * 60), range(13 * 60, 18 * 60)
 # A date that ends with one of these stays visible, since it gives the half of the day.
 DAY_PARTS = ("night", "evening", "morning")
 
 RANGE_LINK = re.compile(
-    rf"(?: start)? {{0,2}}\n?(?:-{{1,2}}>?|>>|[~→]|{RANGE_WORD})\n? {{0,2}}"
-    r"(?:approx\.? |about |around )?"
+    rf"(?: start| sharp)? {{0,4}}\n?(?:-{{1,3}}>?|>>|[~〜～→]|{RANGE_WORD}|up ?to)\n? {{0,4}}"
+    r"(?:approx\.? |approximately |about |around |roughly |~)?"
 )
 # What is left of the dash of "2pm - 5pm" after OCR or a wrong charset.
 GARBLED_LINK = re.compile(r" ?[=?\ufffd\x96\x97]{1,3} ?| {1,3}|\t")
@@ -51,7 +52,7 @@ PHRASE_END = re.compile(r"[.,;)\n]|$| (?:start|sharp)")
 LINE_START = re.compile(r"(?:\n|^|time:|\x01,?) {0,4}\Z")
 LINE_END = re.compile(r" {0,4}(?:\n|$)")
 # The date between a time and its zone: "5pm on 8 March (UTC+11)"
-DATE_BEFORE_ZONE = re.compile(rf",? (?:on )?{DATE_MASK}+(?= \()")
+DATE_BEFORE_ZONE = re.compile(rf"(?:,? (?:on )?| - ){DATE_MASK}+(?= \()")
 
 
 def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
@@ -160,6 +161,7 @@ def _is_lone_pair(first: Clock, second: Clock, text: str) -> bool:
 
 def _read_range(first: Clock, second: Clock, text: str) -> TimeMention:
     """Take the shortest positive reading of the range."""
+    first, second = _correct_noon(first, second)
     is_exact = first.is_half_day_known and second.is_half_day_known
     period = MINUTES_PER_DAY if is_exact else MINUTES_PER_HALF_DAY
     length = (second.minutes - first.minutes) % period or period
@@ -174,6 +176,17 @@ def _read_range(first: Clock, second: Clock, text: str) -> TimeMention:
             mention, start=convert_to_time(first.minutes), is_half_day_doubtful=not is_working_day
         )
     return replace(mention, span=span, duration=duration)
+
+
+def _correct_noon(first: Clock, second: Clock) -> tuple[Clock, Clock]:
+    """Read the "12am" of "11am-12am" and of "12am-3pm" as noon."""
+    if not (first.is_half_day_known and second.is_half_day_known):
+        return first, second
+    if first.minutes in LATE_MORNING_MINUTES and second.is_twelve_am:
+        return first, replace(second, minutes=second.minutes + MINUTES_PER_HALF_DAY)
+    if first.is_twelve_am and second.minutes in AFTERNOON_MINUTES:
+        return replace(first, minutes=first.minutes + MINUTES_PER_HALF_DAY), second
+    return first, second
 
 
 def _read_clock(clock: Clock, text: str) -> TimeMention:

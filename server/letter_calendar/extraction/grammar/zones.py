@@ -17,10 +17,10 @@ from letter_calendar.extraction.patterns import join_terms
 
 # Without "UTC" or seconds before it, the "-10:00" of "9:00-10:00" is the end of a range.
 OFFSET_LEAD = r"(?:(?:utc|gmt) ?|(?=\+\d\d:?00)|(?<=:\d\d:\d\d)|(?<=:\d\d:\d\d ))"
-US_AND_CANADA = r"(?: \(us (?:and|&) canada\))?"
+US_AND_CANADA = r"(?: \(us (?:and|&) canada\)| - us (?:and|&) canada)?"
 # " (UTC+2)"
 OFFSET = re.compile(
-    rf"[ ,(]{{0,3}}{OFFSET_LEAD}(?P<hours>[+-](?:1[0-2]|0?\d))"
+    rf"[ ,|(]{{0,4}}{OFFSET_LEAD}(?P<hours>[+-](?:1[0-2]|0?\d))"
     r"(?::?(?P<minutes>00|30|45))?(?![\d:])\)?"
 )
 REGION_KEYS = {
@@ -37,7 +37,7 @@ REGION_AFTER_OFFSET = re.compile(
 )
 # " Eastern Standard Time"
 NAMED_ZONE = re.compile(
-    rf"[ \t,(\[]{{0,3}}(?:us )?(?P<name>{join_terms(map(re.escape, ZONE_KEYS))})"
+    rf"[ \t,|(\[]{{0,3}}(?:us )?(?P<name>{join_terms(map(re.escape, ZONE_KEYS))})"
     rf"(?P<suffix>(?: standard| daylight| summer)? time)?(?![\w']){US_AND_CANADA}[)\]]?"
 )
 # " Houston time"

@@ -24,6 +24,8 @@ MAX_LABEL_DISTANCE = 2
 # More words than "Event end date" before a date describe an event of its own.
 MAX_LEAD_WORD_COUNT = 3
 
+# A line that has only the link between the lines of two dates
+LINK_LINE = re.compile(r"\A\s{1,4}(?:to|until|through|-)\s{1,4}\Z")
 DAY_LIST_LINK = re.compile(r",? (?:and|&|\+) |, | ?[&/] ?")
 
 
@@ -85,6 +87,8 @@ def _is_cued_as_end(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
         analysis.get_text_before(item.mention.span).rsplit(DATE_MASK, 1)[-1]
         for item in (start, end)
     )
+    if LINK_LINE.search(analysis.whole.slice(start.sentence.end, end.sentence.start).text):
+        return True
     if any(
         _are_paired(start_label, end_label)
         for start_label, end_label in zip(

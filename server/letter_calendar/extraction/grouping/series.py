@@ -10,6 +10,7 @@ from letter_calendar.extraction.grammar.recurrences import WORKING_WEEKDAYS, Rec
 from letter_calendar.extraction.grouping.recurrence_rules import Series, find_first_occurrence
 from letter_calendar.extraction.grouping.series_bounds import (
     bound_series,
+    find_season,
     is_exception,
     is_series_end,
 )
@@ -90,7 +91,8 @@ def _is_schedule(recurrence: RecurrenceMention, analysis: Analysis) -> bool:
         return False
     if recurrence.weekdays:
         details = [sentence, *analysis.list_below(sentence, DETAIL_RADIUS)]
-        return sentence.has_date or any(item.has_time for item in details)
+        is_timed = any(item.has_time for item in details)
+        return sentence.has_date or is_timed or _is_timed_poster_line(sentence, analysis)
     before = analysis.get_text_before(recurrence.span)
     # "Orders close at 9am daily" gives a routine cut-off.
     if any(cue.lastgroup == "UNRELATED" for cue in TIME_CUE.finditer(before)):
@@ -101,6 +103,17 @@ def _is_schedule(recurrence: RecurrenceMention, analysis: Analysis) -> bool:
     if is_adjective and analysis.get_excerpt(recurrence.span).folded.endswith("ly"):
         return sentence.has_date and sentence.search(date_cues.SERIES_START_WORDS) is not None
     return sentence.has_time or sentence.has_date or bool(date_cues.FREQUENCY_BEFORE.search(before))
+
+
+def _is_timed_poster_line(sentence: Sentence, analysis: Analysis) -> bool:
+    """On a poster, the time of "every Tuesday" can be on any line around it."""
+    lines = [
+        *analysis.list_above(sentence, DETAIL_RADIUS),
+        *analysis.list_below(sentence, SERIES_RADIUS),
+    ]
+    return not sentence.is_prose and any(
+        item.has_time and not (item.is_prose or item.has_date) for item in lines
+    )
 
 
 def _add_series(
@@ -116,15 +129,20 @@ def _add_series(
     )
     first = next((item for item in nearby if _can_start(item, recurrence, analysis)), None)
     is_first_taken = first is not None and first.span in index.series
-    if first is None and not _can_start_undated(recurrence, sentence, analysis):
+    season = find_season(sentence, analysis) if recurrence.weekdays and not first else None
+    if not (first or season or _can_start_undated(recurrence, sentence, analysis)):
         return
     if first and is_first_taken and first.sentence is sentence:
         return
     tomorrow = analysis.passage.reference_date + timedelta(days=1)
-    first_date = find_first_occurrence(recurrence, first.mention.first_date if first else tomorrow)
-    series = Series(
-        recurrence, first.mention.last_date if first else None, is_start_stated=bool(first)
-    )
+    if first:
+        earliest, last_date = first.mention.first_date, first.mention.last_date
+    else:
+        earliest, last_date = (max(season[0], tomorrow), season[1]) if season else (tomorrow, None)
+    first_date = find_first_occurrence(recurrence, earliest)
+    if last_date and last_date < first_date:
+        return
+    series = Series(recurrence, last_date, is_start_stated=bool(first))
     others = [item for item in nearby if item is not first and item.span not in index.series]
     series, bounds = bound_series(series, first_date, others, window, analysis)
     if first and not series.has_end and _is_one_occurrence(first, recurrence, analysis):
@@ -190,9 +208,9 @@ def _can_start_undated(
     recurrence: RecurrenceMention, sentence: Sentence, analysis: Analysis
 ) -> bool:
     """A routine that an item mentions in passing is not an event; one that it is about is."""
-    is_poster_line = not sentence.is_prose and not sentence.is_signature
-    details = analysis.list_below(sentence, DETAIL_RADIUS if is_poster_line else 0)
-    is_timed = sentence.is_labelled or any(item.has_time for item in [sentence, *details])
+    is_timed = (
+        sentence.is_labelled or sentence.has_time or _is_timed_poster_line(sentence, analysis)
+    )
     if len(analysis.dates) >= MIN_NEWSLETTER_DATE_COUNT or not is_timed:
         return False
     today = analysis.passage.reference_date

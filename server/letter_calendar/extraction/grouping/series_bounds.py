@@ -5,11 +5,20 @@ import re
 from dataclasses import replace
 from datetime import date, timedelta
 
+from dateutil.relativedelta import relativedelta
+
 from letter_calendar.extraction.grammar.date_ranges import DateMention
-from letter_calendar.extraction.grammar.vocabulary import CARDINAL, parse_number
+from letter_calendar.extraction.grammar.vocabulary import (
+    CARDINAL,
+    MONTH,
+    RANGE_WORD,
+    parse_month,
+    parse_number,
+)
 from letter_calendar.extraction.grouping.recurrence_rules import Series
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.dates import ClassifiedDate
 from letter_calendar.extraction.vocabulary.date_cues import (
     EXCEPTION_AFTER,
@@ -27,6 +36,23 @@ COUNT = re.compile(
     r"(?:(?P<period>day|week|month)|session|lesson|class|\x03)(?:e?s)?\b"
     r"(?! (?:before|after|notice|in advance|ago|old|a week))"
 )
+SEASON = re.compile(
+    rf"\b(?:(?P<first>{MONTH})(?: ?[&-] ?| and | {RANGE_WORD} )(?P<last>{MONTH})"
+    rf"|(?:in|during|throughout) (?P<only>{MONTH})(?! ?[&-]| and | {RANGE_WORD} ))\b"
+)
+
+
+def find_season(sentence: Sentence, analysis: Analysis) -> tuple[date, date] | None:
+    """Return the first and last day of the months in "Tuesdays in March" or "May - October"."""
+    matches = (item.search(SEASON) for item in [sentence, *analysis.list_below(sentence, 1)])
+    match = next(filter(None, matches), None)
+    if not match:
+        return None
+    last_month = parse_month(match["last"] or match["only"])
+    first_month = parse_month(match["first"] or match["only"])
+    today = analysis.passage.reference_date
+    end = date(today.year + (last_month < today.month), last_month, 1) + relativedelta(day=31)
+    return date(end.year - (first_month > last_month), first_month, 1), end
 
 
 def is_exception(item: ClassifiedDate, analysis: Analysis) -> bool:

@@ -8,24 +8,24 @@ from letter_calendar.extraction.vocabulary.date_cues import OPENING_HOURS, WEEKD
 MAX_LIST_LENGTH = 7
 
 
-def _is_field_below_date(sentence: Sentence, analysis: Analysis) -> bool:
-    """In a form, the "Hours" below a date are those of that day."""
-    is_field = sentence.text.startswith("hours") and not sentence.has_date
-    lines_above = analysis.list_above(sentence, 1 if is_field else 0)
+def _qualifies_date_above(sentence: Sentence, analysis: Analysis) -> bool:
+    """Whether this is a form's "Hours" below a date, or "Mon-Fri 9-3" below a range of dates."""
+    if sentence.has_date:
+        return False
+    lines = analysis.list_above(sentence, 1)
+    dates = [item for line in lines for item in select_within(analysis.dates, line)]
+    is_field = sentence.text.startswith("hours")
+    is_weekdays = WEEKDAY_RANGE.match(sentence.folded) is not None
     return any(
-        item.is_calendar_date
-        for line in lines_above
-        for item in select_within(analysis.dates, line)
+        item.is_calendar_date and (is_field or (is_weekdays and item.last_date)) for item in dates
     )
 
 
 def is_about_opening_hours(sentence: Sentence, analysis: Analysis) -> bool:
     """Whether the sentence, or the heading of the list that it is in, gives opening hours."""
-    if WEEKDAY_RANGE.search(sentence.folded):
-        return True
-    if _is_field_below_date(sentence, analysis):
+    if _qualifies_date_above(sentence, analysis):
         return False
-    if OPENING_HOURS.search(sentence.text):
+    if WEEKDAY_RANGE.search(sentence.folded) or OPENING_HOURS.search(sentence.text):
         return True
     return not sentence.is_prose and any(
         OPENING_HOURS.search(above.text)

@@ -64,6 +64,11 @@ class ClassifiedTime:
         """Whether this can be the time at which an event itself starts."""
         return self.role in {TimeRole.PLAIN, TimeRole.START}
 
+    def move_to_range_end(self) -> "ClassifiedTime":
+        """Return the time at which the range ends, or this time if it is no range."""
+        end = datetime.combine(date.min, self.value) + (self.mention.duration or timedelta())
+        return replace(self, mention=replace(self.mention, start=end.time(), duration=None))
+
     @property
     def is_labelled(self) -> bool:
         return self.sentence.get_label_kind(self.span.start) in {LabelKind.TIME, LabelKind.DATE}

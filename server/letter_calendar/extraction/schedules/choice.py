@@ -51,7 +51,9 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
         is_start_remote=not is_start_own and not is_attached(start, scope),
     )
     if scope.anchor.end:
-        schedule = replace(schedule, end=find_stated_end(scope.anchor.end, times, scope.analysis))
+        schedule = replace(
+            schedule, end=find_stated_end(scope.anchor.end, others, times, scope.analysis)
+        )
     else:
         schedule = add_end(schedule, start, others, scope)
     entries = find_running_order(start, others) if scope.is_sole else []

@@ -4,7 +4,7 @@ import re
 from dataclasses import replace
 from datetime import time
 
-from letter_calendar.extraction.grammar.folding import RECURRENCE_MASK
+from letter_calendar.extraction.grammar.folding import RECURRENCE_MASK, TIME_MASK
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
@@ -16,6 +16,8 @@ from letter_calendar.extraction.vocabulary import time_cues
 
 # An end up to this time is on the night after an evening's start.
 LATEST_OVERNIGHT_END = time(3)
+# What starts this late, such as maintenance, can last until this time of the morning.
+EARLIEST_NIGHT_START, LATEST_NIGHT_END = time(21), time(8)
 NOON_HOUR = 12
 
 # The words before the two times of "from 7pm in the hall to 9pm", or of a form's two fields.
@@ -24,14 +26,20 @@ TO_BEFORE = re.compile(r"\b(?:to|through):? \Z")
 
 
 def find_stated_end(
-    end: Anchor, times: list[ClassifiedTime], analysis: Analysis
+    end: Anchor, others: list[ClassifiedTime], times: list[ClassifiedTime], analysis: Analysis
 ) -> ClassifiedTime | None:
-    """Return the time of a separately stated end date."""
-    if end.times:
-        return next((item for item in end.times if item.role is TimeRole.END), end.times[0])
+    """Return the time of a separately stated end date. `others` are the times around the start."""
     # Below "Check-in | Check-out" columns, the end's time is the last of the next row.
     rows = [item for item in analysis.list_below(end.sentence, 1) if not item.is_prose]
-    return next((item for row in rows for item in reversed(select_within(times, row))), None)
+    below = [item for row in rows for item in select_within(times, row)]
+    candidates = [
+        *(item for item in end.times if item.role is TimeRole.END),
+        *end.times[-1:],
+        *(item for item in others if item.role is TimeRole.END),
+        *below[-1:],
+    ]
+    # A guest who can check out from 7 to 11 stays until 11.
+    return candidates[0].move_to_range_end() if candidates else None
 
 
 def add_end(
@@ -41,7 +49,7 @@ def add_end(
         return schedule
     candidates = (_move_after(item, start) for item in others)
     if ends := [item for item in candidates if _can_end(item, start, scope)]:
-        is_doubtful = len({item.value for item in ends}) > 1
+        is_doubtful = len({item.value for item in ends}) > 1 or _has_other_subject(ends[0], scope)
         return replace(schedule, end=ends[0], is_end_doubtful=is_doubtful)
     return add_length(schedule, scope)
 
@@ -59,13 +67,31 @@ def _can_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
     is_later = (
         item.value > start.value
         or item.value <= LATEST_OVERNIGHT_END
+        or (start.value >= EARLIEST_NIGHT_START and item.value <= LATEST_NIGHT_END)
         or scope.anchor.mention.last_date
     )
     is_routine = (
         RECURRENCE_MASK in item.sentence.text
         and item.sentence.block_index != start.sentence.block_index
     )
-    return bool(is_later) and not is_routine and _is_cued_as_end(item, start, scope)
+    is_sequel = item.sentence is not start.sentence and time_cues.SEQUEL_WORDS.search(
+        scope.analysis.get_text_before(item.span)
+    )
+    return bool(is_later) and not (is_routine or is_sequel) and _is_cued_as_end(item, start, scope)
+
+
+def _has_other_subject(item: ClassifiedTime, scope: Scope) -> bool:
+    """Tell "Sam returns at 4pm" from "we return at 4pm"."""
+    lead = scope.analysis.get_text_before(item.span)
+    is_separate = item.sentence.is_prose or item.sentence.text.endswith(".")
+    if (
+        not is_separate
+        or item.sentence.has_date
+        or TIME_MASK in lead
+        or item.role is not TimeRole.END
+    ):
+        return False
+    return not (has_event_as_subject(item, scope) or time_cues.PARTICIPANT_WORDS.search(lead))
 
 
 def _is_cued_as_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:

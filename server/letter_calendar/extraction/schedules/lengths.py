@@ -27,7 +27,7 @@ ASIDE_START = re.compile(r"\((?:~|about |approx\.? )?\Z")
 
 
 def add_length(schedule: Schedule, scope: Scope) -> Schedule:
-    """Take the first length that is evidently the event's. Any other leaves the end in doubt."""
+    """Take the length that is evidently the event's. Any other leaves the end in doubt."""
     analysis = scope.analysis
     durations = [
         duration
@@ -37,7 +37,8 @@ def add_length(schedule: Schedule, scope: Scope) -> Schedule:
     ]
     cued = [item for item in durations if _is_cued(item, analysis)]
     evident = cued or [item for item in durations if _is_attribute(item, analysis)]
-    chosen = next(iter(evident), None)
+    # Several lengths are those of the event's parts.
+    chosen = evident[0] if len({item.length for item in evident}) == 1 else None
     length = chosen.length if chosen else DEFAULT_LENGTH
     possible = cued or [item for item in durations if _is_near_event(item, analysis)]
     is_doubtful = any(item.length != length for item in possible)

@@ -1,7 +1,7 @@
 """Reads the timed lines that divide one event into its parts."""
 
 from dataclasses import replace
-from datetime import date, datetime, time, timedelta
+from datetime import timedelta
 from itertools import pairwise
 
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, measure_gap
@@ -35,8 +35,10 @@ def add_running_order(schedule: Schedule, entries: list[ClassifiedTime]) -> Sche
     is_closing = last.sentence.search(CLOSING_ENTRY) is not None
     if not (is_closing or last.mention.duration):
         return replace(schedule, is_end_doubtful=True)
-    end = replace(last, mention=replace(last.mention, start=_compute_end(last), duration=None))
-    is_gapless = all(_compute_end(first) == second.value for first, second in pairwise(entries))
+    end = last.move_to_range_end()
+    is_gapless = all(
+        first.move_to_range_end().value == second.value for first, second in pairwise(entries)
+    )
     return replace(schedule, end=end, duration=None, is_end_doubtful=not (is_closing or is_gapless))
 
 
@@ -50,7 +52,3 @@ def _follows(item: ClassifiedTime, previous: ClassifiedTime) -> bool:
     gap, length = measure_gap(previous, item), previous.mention.duration
     is_near = item.sentence.index - previous.sentence.index <= MAX_ENTRY_LENGTH
     return is_near and gap > timedelta() and (length is None or gap <= length + MAX_PAUSE)
-
-
-def _compute_end(item: ClassifiedTime) -> time:
-    return (datetime.combine(date.min, item.value) + (item.mention.duration or timedelta())).time()

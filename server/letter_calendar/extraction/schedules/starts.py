@@ -45,6 +45,7 @@ def choose_start(
         *(item for item in attached if item.is_labelled),
         *attached,
         *(item for item in nearby if item.role is TimeRole.ARRIVAL),
+        *(item for item in nearby if scope.anchor.end and _is_below_date(item, scope)),
         *(item for item in nearby if item.cue == "arrives" and is_attached(item, scope)),
         *(item for item in own if _is_closing_time(item) and not scope.anchor.end),
         *(nearby_main if scope.is_sole else []),
@@ -55,6 +56,11 @@ def choose_start(
 def _applies_to_each_day(item: ClassifiedTime) -> bool:
     is_bare = not item.sentence.list_content_words()
     return bool(item.mention.duration) or item.is_labelled or is_bare
+
+
+def _is_below_date(item: ClassifiedTime, scope: Scope) -> bool:
+    """Whether this is like the line "After 3pm" below a check-in date."""
+    return not item.sentence.is_prose and item.sentence.index == scope.anchor.sentence.index + 1
 
 
 def _is_closing_time(item: ClassifiedTime) -> bool:

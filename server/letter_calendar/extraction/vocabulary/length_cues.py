@@ -13,7 +13,7 @@ LENGTH_BEFORE = compile_ending(rf"""
     keep (?:it|this|things) (?:to|under){ROUGHLY}, (?:plan|count|figure) (?:on|for){ROUGHLY}
     (?:scheduled|booked|blocked?(?: out| off)?|set aside|reserved?|listed|budget)(?: for)?{ROUGHLY}
     (?:yours|(?:table|room|court|lane|hall|pitch)(?: back)?) for{ROUGHLY}
-    (?:be|are) (?:out|there|here|with us) for{ROUGHLY}
+    (?:be|are) (?:out|there|here|with us|down|offline|unavailable) for{ROUGHLY}
     (?:it|this|that|session|appointment|visit|class|meeting|call|tour|show)(?:'s| is){ROUGHLY}
     (?:to|will|'ll|should)(?: only)? be{ROUGHLY}, (?:i|we)(?:'ve got| have| have got){ROUGHLY}
     \x02+\W?(?: \(?for)?{ROUGHLY}

@@ -24,6 +24,7 @@ END_TERMS = r"""
     collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back
     over(?= by), (?<=be )over, (?<=all )over, wrap(?:s|ping|ped)?(?: things| it)? up, wind\w* up
     check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away|out of (?:there|here))(?= by), hard stop
+    restored, (?:go|goes|going|runs?|running|continu\w+|last\w*) (?:on )?(?:to|through)(?= \Z)
 """
 UNRELATED_TERMS = r"""
     clocks?, deadline, clos(?:es?|ing), last (?:entry|orders|admission), interval, nothing to eat
@@ -43,7 +44,7 @@ START_AFTER = compile_opening(r"""
     (?:race |shotgun )?start, ko, k\.o, kick[ -]?off, show, sharp, prompt, departure, tip[ -]?off
 """)
 ARRIVAL_AFTER = compile_opening(r"arrival, doors, meet, registration, check[ -]?in, warm[ -]?up")
-END_AFTER = compile_opening(r"finish, end, close, pick[ -]?up, collection")
+END_AFTER = compile_opening(r"finish, end, close, pick[ -]?up, collection", separators=" \t(")
 LIMIT_BEFORE = compile_ending("by, before, after, no later than")
 # "Collect as normal at 3.15" gives the end of the school day and not of the event.
 ROUTINE_END_WORDS = compile_terms("as (?:usual|normal|always), (?:usual|normal) time, day before")
@@ -84,6 +85,15 @@ DEPARTURE_CUE = compile_terms(r"depart\w*, leav\w+")
 # What can start or leave at an event's start time, besides the event itself.
 EVENT_SUBJECT = compile_terms(r"""
     it, we, coach(?:es)?, bus(?:es)?, children, students, pupils, fun, action, things
+""")
+# Who else can finish, leave or be collected at an event's end.
+PARTICIPANT_WORDS = compile_terms(r"""
+    you, your, they, everyone, everybody, parents, guests, kids, girls, boys, campers, players, this
+    expected, estimated, approx\w*, should, plan\w*, aim\w*, hop\w+, please, day, service, work
+""")
+# These start a sentence about something that follows the event.
+SEQUEL_WORDS = compile_terms(r"""
+    afterwards?, after (?:the|that|which|this), after[ -]?party, another, later on
 """)
 # The last entry of a running order, whose time is the event's end.
 CLOSING_ENTRY = compile_terms(r"""
