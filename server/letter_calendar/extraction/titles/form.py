@@ -5,11 +5,11 @@ from collections.abc import Iterator
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
-from letter_calendar.extraction.layout.nouns import is_venue
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.titles.candidates import Candidate, is_vague, list_stems
 from letter_calendar.extraction.titles.scorecard import Evidence
-from letter_calendar.extraction.vocabulary import title_cues
+from letter_calendar.extraction.vocabulary import title_forms
 from letter_calendar.extraction.vocabulary.event_nouns import AMBIGUOUS_NOUN, AMENITY
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
@@ -52,7 +52,7 @@ def list_form_evidence(
     yield from _list_shape_evidence(name, candidate.has_event_noun)
     if AMENITY.fullmatch(name.text):
         yield Evidence.AMENITY
-    if title_cues.PAPERWORK_HEAD.search(name.text) and noun_evidence is not Evidence.SPECIFIC_HEAD:
+    if title_forms.PAPERWORK_HEAD.search(name.text) and noun_evidence is not Evidence.SPECIFIC_HEAD:
         yield Evidence.PAPERWORK
     first_word = name.text.removeprefix("the ").split()[0]
     if NOTICE_WORD.fullmatch(first_word) and not candidate.has_event_noun:
@@ -67,6 +67,8 @@ def list_form_evidence(
 
 def _classify_nouns(candidate: Candidate) -> Evidence | None:
     name = candidate.name
+    if title_forms.TIME_SPAN.fullmatch(name.text):
+        return Evidence.EMPTY
     if not candidate.stems:
         return Evidence.GENERIC if candidate.has_event_noun else Evidence.EMPTY
     nouns = candidate.nouns
@@ -94,7 +96,7 @@ def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Eviden
         yield Evidence.LONG
     is_statement = not is_proper_name and any(word.text in STATEMENT_WORDS for word in words)
     is_exclamation = not has_event_noun and not is_proper_name and name.match_after(EXCLAMATION)
-    if is_statement or is_exclamation or name.match(title_cues.COMMAND):
+    if is_statement or is_exclamation or name.match(title_forms.COMMAND):
         yield Evidence.CLAUSE
     if name.search(CODE):
         yield Evidence.CODE
@@ -103,10 +105,17 @@ def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Eviden
 def _list_party_evidence(candidate: Candidate, scope: Scope) -> Iterator[Evidence]:
     """Yield the evidence that the candidate names who takes part, and not what takes place."""
     name, sender = candidate.name, scope.analysis.passage.sender or ""
-    if name.search(title_cues.AUDIENCE_HEAD):
+    if name.search(title_forms.AUDIENCE_HEAD):
         yield Evidence.AUDIENCE
-    elif name.search(title_cues.ORGANIZATION_HEAD):
+    elif name.search(title_forms.ORGANIZATION_HEAD):
         yield Evidence.ORGANIZATION
+    role = name.match(title_forms.ROLE_LABEL)
+    if (
+        role
+        and not find_event_nouns(name.slice_match(role))
+        and name.slice(role.end()).match(PERSON_NAME)
+    ):
+        yield Evidence.CREDIT
     if candidate.has_event_noun:
         if name.text == sender.lower():
             yield Evidence.SENDER
@@ -120,6 +129,6 @@ def _is_person(candidate: Candidate, scope: Scope) -> bool:
     name, top = candidate.name, scope.analysis.sentences[:GREETING_SENTENCE_COUNT]
     return bool(
         name.match(PERSON_NAME)
-        or name.match_after(title_cues.CREDENTIALS)
+        or name.match_after(title_forms.CREDENTIALS)
         or any(item.is_greeting and candidate.stems <= list_stems(item.text) for item in top)
     )

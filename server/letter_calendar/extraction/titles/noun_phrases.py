@@ -12,12 +12,12 @@ from letter_calendar.extraction.vocabulary.event_nouns import (
     SPECIFIC_NOUN,
     TOPICAL_NOUN,
 )
-from letter_calendar.extraction.vocabulary.title_cues import (
+from letter_calendar.extraction.vocabulary.title_cues import COMPLEMENT_LINK
+from letter_calendar.extraction.vocabulary.title_forms import PAPERWORK_HEAD
+from letter_calendar.extraction.vocabulary.title_syntax import (
     AUXILIARIES,
     COMMON_VERBS,
-    COMPLEMENT_LINK,
     INFINITIVE_LEADS,
-    PAPERWORK_HEAD,
 )
 from letter_calendar.extraction.vocabulary.words import (
     DETERMINERS,

@@ -13,11 +13,8 @@ from letter_calendar.extraction.titles.candidates import (
     list_stems,
 )
 from letter_calendar.extraction.vocabulary.event_nouns import BOOKING_NOUN, SPECIALTY, TRADE_NOUN
-from letter_calendar.extraction.vocabulary.title_cues import (
-    BUSINESS_WORD,
-    STAY_START,
-    UNNAMED_VENUE,
-)
+from letter_calendar.extraction.vocabulary.title_cues import STAY_START
+from letter_calendar.extraction.vocabulary.title_forms import BUSINESS_WORD, UNNAMED_VENUE
 
 # A longer title says enough without the name of the business.
 MAX_BARE_WORD_COUNT = 3

@@ -18,7 +18,6 @@ MAX_LEAD_IN_DISTANCE = 2
 MAX_NEAR_DISTANCE = 4
 # This many short lines directly above a line make it an item of a list.
 LIST_LINE_COUNT = 2
-LEAD_LENGTH = 30
 # A letter greets its reader within this many lines of its letterhead.
 LETTERHEAD_LINE_COUNT = 15
 
@@ -26,9 +25,6 @@ LETTERHEAD_LINE_COUNT = 15
 DATE_LINK = re.compile(
     r"[\"',:( -]{0,3}(?:(?:is|are|will|be|now|on|at|this|next|for|from|the|held) ){0,5}[\x01-\x03]"
 )
-ACCOMPANIMENT_BEFORE = re.compile(r"\bwith (?:the |our |your |an? )?\Z")
-POSSESSIVE_BEFORE = re.compile(r"\b(?:your|our|my|their|his|her) (?:next |annual )?\Z")
-PLACE_PREPOSITION_BEFORE = re.compile(r"\b(?:at|in|outside|near|from) (?:the |our )?\Z")
 # A line that is a price, a count or a code.
 FIELD_VALUE = re.compile(r"[£$€#]|\d[\d ,.-]*\Z")
 
@@ -53,17 +49,6 @@ def list_position_evidence(name: Excerpt, sentence: Sentence, scope: Scope) -> I
         yield Evidence.NEXT_TO_DATE
     if any(map(name.overlaps, scope.analysis.passage.headline_spans[:MAX_HEADLINE_COUNT])):
         yield _classify_headline(sentence, scope)
-    lead = name.slice(max(sentence.start, name.start - LEAD_LENGTH), name.start).text
-    if title_cues.BACKGROUND_BEFORE.search(lead):
-        yield Evidence.BACKGROUND
-    elif ACCOMPANIMENT_BEFORE.search(lead):
-        yield Evidence.ACCOMPANIMENT
-    elif POSSESSIVE_BEFORE.search(lead):
-        yield Evidence.POSSESSED
-    if PLACE_PREPOSITION_BEFORE.search(lead):
-        yield Evidence.PLACE_PREPOSITION
-    if sentence.is_prose and _is_in_cause(name, sentence, scope):
-        yield Evidence.CAUSE
 
 
 def _classify_headline(headline: Sentence, scope: Scope) -> Evidence:
@@ -72,16 +57,6 @@ def _classify_headline(headline: Sentence, scope: Scope) -> Evidence:
         return Evidence.LETTERHEAD
     is_own = scope.is_sole_topic or headline in (scope.heading, scope.anchor.sentence)
     return Evidence.HEADLINE if is_own else Evidence.SUBJECT_OF_SEVERAL
-
-
-def _is_in_cause(name: Excerpt, sentence: Sentence, scope: Scope) -> bool:
-    """Whether `name` is in a clause of reason, and the event's date is not."""
-    if sentence.slice(end=name.start).search(title_cues.CAUSE_OPENING):
-        return True
-    ending = sentence.slice(name.end).match(title_cues.CAUSE_ENDING)
-    return ending is not None and not sentence.slice_match(ending).overlaps(
-        scope.anchor.mention.span
-    )
 
 
 def _list_clause_evidence(name: Excerpt, scope: Scope) -> Iterator[Evidence]:

@@ -16,7 +16,7 @@ from letter_calendar.extraction.titles.candidates import (
 from letter_calendar.extraction.titles.form import DERIVED_EVIDENCE
 from letter_calendar.extraction.titles.parties import add_business, add_party
 from letter_calendar.extraction.titles.scorecard import Evidence
-from letter_calendar.extraction.vocabulary.event_nouns import TRANSACTION_NOUN
+from letter_calendar.extraction.vocabulary.event_nouns import TITLED_NOUN, TRANSACTION_NOUN
 
 # A longer name with all of the title's words replaces it, unless it has this many points less.
 MAX_FULLER_NAME_DEFICIT = 3.0
@@ -41,14 +41,14 @@ FLAWS = {
     Evidence.AUDIENCE,
     Evidence.ORGANIZATION,
     Evidence.SENDER,
+    Evidence.CREDIT,
+    Evidence.HYPOTHETICAL,
+    Evidence.AGENT,
+    Evidence.EMPTY,
+    Evidence.LETTERHEAD,
 }
-NAME_EVIDENCE = {
-    Evidence.LINE_NAME,
-    Evidence.LABELLED,
-    Evidence.QUOTED,
-    Evidence.FIXTURE,
-    Evidence.LOOSELY_LABELLED,
-}
+STATED_EVIDENCE = {Evidence.LABELLED, Evidence.LOOSELY_LABELLED, Evidence.QUOTED, Evidence.FIXTURE}
+BODY_ECHOES = {Evidence.ECHOES_DATE_SENTENCE, Evidence.ECHOES_HEADING, Evidence.ECHOES_PROSE}
 KIND_EVIDENCE = {Evidence.SPECIFIC_HEAD, Evidence.MODIFIED_HEAD, Evidence.SPECIFIC_WORD}
 
 
@@ -107,11 +107,20 @@ def _add_name(title: Title, others: list[Candidate]) -> Title:
 
 
 def _is_name(candidate: Candidate, title: Title) -> bool:
-    if is_vague(title.text):
-        return candidate.has_event_noun or not NAME_EVIDENCE.isdisjoint(candidate.evidence)
-    return KIND_EVIDENCE.isdisjoint(candidate.evidence) and not (
-        NAME_EVIDENCE.isdisjoint(candidate.evidence) or Evidence.NOTICE in candidate.evidence
+    evidence = candidate.evidence
+    if not KIND_EVIDENCE.isdisjoint(evidence):
+        return is_vague(title.text)
+    if not STATED_EVIDENCE.isdisjoint(evidence):
+        return True
+    if Evidence.LINE_NAME not in evidence or Evidence.NOTICE in evidence:
+        return False
+    is_confirmed = Evidence.ECHOES_SUBJECT in evidence or (
+        Evidence.SUBJECT in evidence and not BODY_ECHOES.isdisjoint(evidence)
     )
+    is_proper = Evidence.PROPER_NAME in evidence
+    if TITLED_NOUN.search(title.text.lower()):
+        return is_confirmed or is_proper
+    return is_confirmed and (is_proper or is_vague(title.text))
 
 
 def _add_kind(title: Title, others: list[Candidate]) -> Title:

@@ -13,6 +13,7 @@ from letter_calendar.extraction.titles.position import (
     list_sentence_evidence,
 )
 from letter_calendar.extraction.titles.prose import find_prose_candidates, list_related_sentences
+from letter_calendar.extraction.titles.syntax import list_syntax_evidence
 
 # More candidates of one origin than real text gives. Comparing them takes quadratic time.
 MAX_CANDIDATE_COUNT = 60
@@ -26,6 +27,7 @@ def rank_candidates(scope: Scope, location: Location | None) -> list[Candidate]:
         evidence = [
             *list_sentence_evidence(sentence, scope),
             *list_position_evidence(candidate.name, sentence, scope),
+            *list_syntax_evidence(candidate, sentence, scope),
             *list_form_evidence(candidate, location, scope),
             *list_agreement_evidence(candidate, witnesses, scope),
         ]

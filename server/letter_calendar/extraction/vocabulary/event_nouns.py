@@ -2,7 +2,12 @@
 
 import re
 
-from letter_calendar.extraction.patterns import compile_opening, join_many_terms, join_terms
+from letter_calendar.extraction.patterns import (
+    compile_opening,
+    compile_terms,
+    join_many_terms,
+    join_terms,
+)
 from letter_calendar.extraction.vocabulary import event_terms
 
 SPECIFIC = join_many_terms(
@@ -100,3 +105,10 @@ VAGUE_MODIFIER = re.compile(
         original, previous, shared, individual, trial, scheduled, booked, next, last, hour, minute
     """)
 )
+# An event of one of these kinds usually has a name, a topic or a performer as well.
+TITLED_NOUN = compile_terms(r"""
+    (?:talk|lecture|seminar|webinar|webcast|workshop|class|course|session|presentation|panel)s?
+    (?:concert|gig|recital|show|performance|production|play|musical|screening|film|movie|tour)s?
+    colloquium, masterclass, keynote, conference, symposium, meet-?up, meeting, exhibition, launch
+    reading, defen[cs]e, interview, hearing, escape room, walk, hike, training, luncheon, evening
+""")

@@ -20,14 +20,15 @@ SCHOOL_NOUNS = r"""
 """
 ARTS_NOUNS = r"""
     audition, rehearsal, read-through, recital, concert, gig, showcase, musical, pantomime, panto
-    matinee, screening, premiere, exhibition, festival, fest, choir, carol, carol singing, book club
-    escape room
+    matinee, screening, premiere, exhibition, festival, fest, choir, carols, carol singing
+    book club, escape room
     symphony, opera(?! house), oratorio, requiem, cabaret, revue, comedy(?! club| store), improv
     burlesque, pageant, singalong, sing-along, jam session, soundcheck, run-through, callback
     book (?:launch|signing|group), (?:poetry|book|play) (?:reading|slam), private view, vernissage
     open studio, life drawing, storytelling, rhyme ?time, double (?:bill|feature), film night
-    milonga, salsa, tango, ceili, céilí, hoedown, line dancing, photo ?shoot, caroling, carolling
-    pottery, calligraphy, knitting, crochet, quilting, watercolou?r, handbell, bell ?ringing
+    milonga, salsa, tango, ceili, céilí, hoedown, line dancing, photo ?shoot
+    carol (?:service|concert), caroling, carolling, pottery, calligraphy, knitting, crochet
+    quilting, watercolou?r, handbell, bell ?ringing
 """
 COMMUNITY_NOUNS = r"""
     fair, fayre, fete, fête, bazaar, carnival, parade, fireworks, bonfire, banquet, gala, ball
@@ -114,10 +115,11 @@ WORK_NOUNS = r"""
     jury (?:duty|service), deposition, defen[cs]e
     webcast, livestream, teleconference, unconference, barcamp, \w{3,12}(?:fest|conf), congress
     plenary, colloquia, grand rounds, journal club, brown bag, fireside chat
-    lunch (?:and|&|n) learn, town-?hall(?= with| meeting), off-site, away ?day, team[ -]building
-    huddle, debrief, brainstorm, scrum, kickoff, stocktake, audit, phone screen, coaching, mentoring
-    supervision session, sgm, trade ?show, teach-in, ama, cpr, first aid, arraignment, sentencing
-    tribunal, arbitration, inquest, biometrics, naturali[sz]ation
+    lunch (?:and|&|n) learn, townhall, town hall(?= with| meeting), (?<=q\d )town hall, off-site
+    away ?day, team[ -]building, huddle, debrief, brainstorm, scrum, kickoff, stocktake, audit
+    phone screen, coaching, mentoring, supervision session, sgm, trade ?show, teach-in, ama, cpr
+    first aid, arraignment, sentencing, tribunal, arbitration, inquest, biometrics
+    naturali[sz]ation
 """
 FAITH_NOUNS = r"""
     vespers, matins, compline, liturgy, benediction, adoration, novena, rosary, confession

@@ -1,0 +1,50 @@
+"""Collects the evidence of the words around a candidate title."""
+
+from collections.abc import Iterator
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.titles.candidates import Candidate
+from letter_calendar.extraction.titles.noun_phrases import is_followed_by_noun
+from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.vocabulary import title_syntax
+
+LEAD_LENGTH = 40
+
+
+def list_syntax_evidence(
+    candidate: Candidate, sentence: Sentence, scope: Scope
+) -> Iterator[Evidence]:
+    name = candidate.name
+    lead = name.slice(max(sentence.start, name.start - LEAD_LENGTH), name.start).text
+    if title_syntax.BACKGROUND_BEFORE.search(lead):
+        yield Evidence.BACKGROUND
+    elif title_syntax.ACCOMPANIMENT_BEFORE.search(lead):
+        yield Evidence.ACCOMPANIMENT
+    elif title_syntax.POSSESSIVE_BEFORE.search(lead):
+        yield Evidence.POSSESSED
+    if title_syntax.PLACE_PREPOSITION_BEFORE.search(lead):
+        yield Evidence.PLACE_PREPOSITION
+    elif title_syntax.PURPOSE_BEFORE.search(lead):
+        yield Evidence.PURPOSE
+    elif title_syntax.COMPLEMENT_BEFORE.search(lead) and Evidence.INVITED not in candidate.evidence:
+        yield Evidence.COMPLEMENT
+    if title_syntax.HYPOTHESIS_BEFORE.search(lead):
+        yield Evidence.HYPOTHETICAL
+    if Evidence.NOUN_PHRASE in candidate.evidence and is_followed_by_noun(name):
+        yield Evidence.MODIFIER
+    if name.match_after(title_syntax.ACTION_AFTER):
+        yield Evidence.AGENT
+    if sentence.is_prose and _is_in_cause(name, sentence, scope):
+        yield Evidence.CAUSE
+
+
+def _is_in_cause(name: Excerpt, sentence: Sentence, scope: Scope) -> bool:
+    """Whether `name` is in a clause of reason, and the event's date is not."""
+    if sentence.slice(end=name.start).search(title_syntax.CAUSE_OPENING):
+        return True
+    ending = sentence.slice(name.end).match(title_syntax.CAUSE_ENDING)
+    return ending is not None and not sentence.slice_match(ending).overlaps(
+        scope.anchor.mention.span
+    )

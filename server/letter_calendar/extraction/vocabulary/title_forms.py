@@ -1,0 +1,68 @@
+"""Words that show a name to be something other than an event's."""
+
+import re
+
+from letter_calendar.extraction.patterns import compile_ending, compile_terms
+
+# The verb of a heading such as "Start your engines" or "Get those bikes ready".
+COMMAND = re.compile(
+    r"(?:[a-z]+(?<!ing) (?:your|yours|those|these|us|me|it|you)|(?:add|skip|order|find) [a-z]+|get"
+    r"|let's|please|enjoy|don't|come|join|thanks?|welcome|hello|how|why|what|need|want)(?![\w-])"
+)
+# The last word of a name for a document, a detail or a facility of an event.
+PAPERWORK_HEAD = compile_ending(r"""
+    (?:roster|rota|number|form|list|checklist|fee|price|cost|charge|payment|deposit|refund|total)s?
+    (?:ticket|order|receipt|invoice|account|code|link|detail|note|minute|report|result|rule|term)s?
+    (?:direction|instruction|requirement|guideline|question|option|offer|reminder|message|item)s?
+    (?:letter|email|notice|update|change|date|time|slot|place|space|seat|spot|page|app|plan|type)s?
+    information, info, news, policy, summary, agenda, schedule, timetable, itinerary, reference
+    confirmation, registration, website, parking, admission, entry, refreshments, uniform, kit
+    (?:voucher|card|credit|discount|download|purchase|quote|balance|package|pass|rate|size)s?
+    equipment, weather, address, contact, status, availability, deadline, abstract, bio, biography
+""")
+# The last word of a name for the people who attend or run an event.
+AUDIENCE_HEAD = compile_ending(r"""
+    (?:parent|carer|guardian|student|pupil|member|resident|tenant|customer|patient|guest|friend)s?
+    (?:volunteer|helper|player|colleague|neighbou?r|owner|holder|participant|attendee|visitor)s?
+    (?:teacher|leader|speaker|host|coach|driver|adult|kid|girl|boy|devotee|folk|supporter)s?
+    clients?, families, children, people, staff, team, everyone, professor, director, manager
+    president, chairman, chairwoman, headteacher, head teacher, coordinator, clerk, administrator
+    secretary, treasurer, officer, principal, chair, (?:\d(?:st|nd|rd|th)|[a-z]+s) (?:class|grade)
+    (?:year|grade|room|level) \d\d?, nurses, \d(?:st|nd|rd|th) (?:years|graders), (?:age|year) group
+""")
+# The last word of an organization's name.
+ORGANIZATION_HEAD = compile_ending(r"""
+    (?:school )?district, laboratory, borough, authority, agency, office, hospitals?, school of \w+
+    ltd, limited, inc, llc, llp, plc, pty, co, company, corporation, association, society, trust
+    foundation, council, department, dept, school, primary, academy, college, university, institute
+    (?:family|medical|dental|group) practice, associates, partners, services, solutions, federation
+    (?:golf|tennis|cricket|rugby|football|sports?|country|yacht|social|rotary|lions) club, fc, rfc
+""")
+# The ", MD" after a person's name.
+CREDENTIALS = re.compile(r",? \(?(?:md|ph\.?d|mph|rn|dds|esq|cpa|mba|obe|mbe)\b")
+# A word of a business's name that says its trade.
+BUSINESS_WORD = compile_terms(r"""
+    dental, dentistry, dentists?, orthodontics, vets?, veterinary, animal, clinic, medical, health
+    surgery, hospital, practice, physio\w*, therapy, chiropractic, eye, vision, optical, opticians?
+    optometry, hearing, imaging, radiology, labs?, pharmacy, p(?:a?ediatric|odiatr)\w+, dermatology
+    counsell?ing, hair, salon, barbers?, barbershop, beauty, nails?, spa, massage, tattoo, studio
+    grooming, auto, automotive, motors?, garage, tyres?, tires?, glass, cycles, rentals?, hire
+    cabs?, taxis?, parking, plumbing, heating, electrical, gas, energy, water, pest, roofing
+    cleaning, kitchens, bathrooms, windows, flooring, furniture, carpets, solar, locksmiths?
+    removals?, movers, moving, solicitors?, law, legal, accountants?, tax, bank, insurance, realty
+    lettings?, estates?, restaurant, bistro, brasserie, kitchen, grill, caf[eé], bar, inns?, hotels?
+    lodge, resort, cinemas?, theat(?:re|er), museum, zoo, gym, fitness, yoga, pilates, swim, golf
+    driving, photography, tutoring, kindergarten, nursery, pianos?, broadband, fib(?:re|er)
+""")
+# A street or a room, which does not say whom an event is with.
+UNNAMED_VENUE = re.compile(
+    r"\A(?:\W*\d|(?:my|our|your|room|unit|suite|flat|level|floor)\b)"
+    r"|\b(?:street|st|road|rd|lane|avenue|ave|close|drive|way|room|office)\Z"
+)
+# The "Speaker: " of "Speaker: Ada Keane"
+ROLE_LABEL = re.compile(r"[a-z][a-z ]{1,20}: ")
+# "eight weeks", "the next few days"
+TIME_SPAN = re.compile(
+    r"(?:(?:\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|few|several|final) )?"
+    r"(?:days?|nights?|weeks?|months?|years?|terms?|hours?|summer|winter|spring|autumn|fall)(?:'s)?"
+)
