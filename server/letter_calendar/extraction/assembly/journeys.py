@@ -5,9 +5,13 @@ from dataclasses import replace
 from itertools import takewhile
 
 from letter_calendar.extraction.assembly import routes
-from letter_calendar.extraction.assembly.airports import find_airport, find_route_zones
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.assembly.routes import Route, Stop
+from letter_calendar.extraction.assembly.stop_zones import (
+    find_airport,
+    find_flight_zones,
+    find_surface_zones,
+)
 from letter_calendar.extraction.grammar.zones import ZoneMention
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
@@ -60,7 +64,7 @@ def apply_journey(draft: Draft, mode: str, times: list[ClassifiedTime]) -> Draft
     is_flight = mode == travel.FLIGHT
     if route is None:
         return replace(draft, is_flight=is_flight and title.text.lower().startswith("flight"))
-    zone_keys = find_route_zones(route) if is_flight else None
+    zone_keys = find_flight_zones(route) if is_flight else find_surface_zones(route)
     text = f"{mode} to {_format_name(route.destination, is_flight)}"
     return replace(
         draft,
@@ -90,13 +94,19 @@ def _read_route(scope: Scope, leg: list[Sentence], schedule: Schedule) -> Route 
         route = routes.read_timed_route(schedule.start, schedule.end, scope.analysis)
     # Above a date, the first route can be that of the previous leg or of the whole trip.
     candidates = [*above[:1], *leg[1:2], *above[1:], *leg[2:]]
-    lines = [item for item in candidates if not item.is_subject]
+    lines = [item for item in candidates if not item.is_subject and _may_give_route(item)]
     return (
         route
         or routes.read_linked_route(lines)
+        or routes.read_cued_route([*above[:1], *leg])
         or routes.read_coded_route(leg)
-        or routes.read_linked_route(scope.nearby)
+        or routes.read_dashed_route([leg[0], *above])
+        or routes.read_linked_route(filter(_may_give_route, scope.nearby))
     )
+
+
+def _may_give_route(sentence: Sentence) -> bool:
+    return not sentence.is_prose or sentence.search(travel.JOURNEY_NOUN) is not None
 
 
 def _read_schedule(schedule: Schedule, leg_times: list[ClassifiedTime]) -> Schedule:

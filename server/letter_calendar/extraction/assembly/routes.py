@@ -22,6 +22,7 @@ ROUTE_LINK = re.compile(
     rf"(?:{STOP_DETAIL.pattern})?(?:, [a-z]{{2}})?"
     r"(?: to | ?(?:→|->|>|✈\ufe0f?|➔|➜) ?|(?(detail) - |(?!)))"
 )
+DASH_LINK = re.compile(r" - ?")
 # The capitalized words that end a text: "London Euston"
 TRAILING_NAME = re.compile(r"\b(?:[A-Z][A-Za-z'’.-]{0,20} ){0,3}[A-Z][\w'’.-]{1,20}\Z")
 
@@ -83,6 +84,27 @@ def read_timed_route(
         stops = [stop for line in lines if not line.is_prose for stop in _list_stops(line)[:1]]
         if len(stops) > 1 and (route := _create_route(*stops)):
             return route
+    return None
+
+
+def read_cued_route(sentences: list[Sentence]) -> Route | None:
+    """Read the lines "Depart: Bristol" and "Arrive: Cork"."""
+
+    def read_stop(cue: re.Pattern[str]) -> Stop | None:
+        lines = (item for item in sentences if item.match(cue) and not item.is_prose)
+        return next((stop for line in lines for stop in _list_stops(line)), None)
+
+    return _create_route(read_stop(travel.DEPARTURE_WORD), read_stop(travel.ARRIVAL_WORD))
+
+
+def read_dashed_route(sentences: list[Sentence]) -> Route | None:
+    """Read "Harwich - Hook of Holland". A dash links many other names, so this is a last resort."""
+    for sentence in sentences:
+        link = None if sentence.is_prose or sentence.is_subject else sentence.search(DASH_LINK)
+        if link:
+            origin = _read_last_stop(sentence.slice(end=link.start()))
+            if route := _create_route(origin, _read_stop(sentence.slice(link.end()))):
+                return route
     return None
 
 

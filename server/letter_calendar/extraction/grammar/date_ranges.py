@@ -29,6 +29,7 @@ RANGE_LINK = re.compile(
 )
 # The " (" of "tomorrow (Tuesday 12 January)", which names one date twice.
 APPOSITION_LINK = re.compile(rf"(?: {DAY_PART})?[ ,(:-]{{1,3}}")
+TODAY = re.compile(r"\bto(?:day|night)\b")
 END_BEFORE = re.compile(
     r"\b(?:end(?:s|ing)?|finish\w*|until|return(?:s|ing)?|back|pick[ -]?up|collect\w*)"
     r"(?: (?:at|by|around) [\w:.]{1,7}(?: [ap]m)?)?(?: on)? \Z"
@@ -69,6 +70,8 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
             NEXT_WEEK_BEFORE, text, expression.span.start
         ):
             expression = replace(expression, modifier="next week")
+        elif _names_today(expression, text, reference_date):
+            expression = replace(expression, modifier="this")
         previous = mentions[-1] if mentions else None
         if previous and (merged := _merge_pair(previous, expression, text, conventions)):
             mentions[-1] = merged
@@ -79,6 +82,12 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
         if len(mentions) > 1 and _restates_range(mentions[-2], mentions[-1]):
             mentions.pop()
     return mentions
+
+
+def _names_today(expression: DateExpression, text: str, reference_date: date) -> bool:
+    """Whether a bare weekday is the reference date's, and follows a "today" or a "tonight"."""
+    is_same_weekday = expression.is_bare_weekday and expression.weekday == reference_date.weekday()
+    return is_same_weekday and search_before(TODAY, text, expression.span.start) is not None
 
 
 def _resolve_end_weekday(

@@ -34,9 +34,11 @@ SENTENCE_BREAK = re.compile(r"[.!?]\s|\n")
 MORNING_WORDS = compile_terms("""
     (?<!good )mornings?, breakfast, brunch, sunrise, dawn, before (?:school|work), early start
 """)
-EVENING_WORDS = compile_terms(r"""
-    (?<!good )evenings?, tonight, (?<!a )(?<!last )(?<!per )nights?, dinner, supper, drinks, pubs?
-    pints?, disco, gig, after (?:work|dark), sunset, cocktails?, beers?, wine, fireworks, bonfire
+NIGHTLIFE_TERMS = "tonight, drinks, pubs?, pints?, disco, gig, cocktails?, beers?, fireworks, dj"
+NIGHTLIFE_WORDS = compile_terms(NIGHTLIFE_TERMS)
+EVENING_WORDS = compile_terms(rf"""
+    (?<!good )evenings?, (?<!a )(?<!last )(?<!per )nights?, dinner, supper, after (?:work|dark)
+    sunset, wine, bonfire, {NIGHTLIFE_TERMS}
 """)
 # Nobody holds these before nine in the morning.
 LEISURE_WORDS = compile_terms(r"""
@@ -78,9 +80,9 @@ def infer_half_day(clock: Clock, text: str) -> HalfDayReading:
         f"{before} {after}",
         text[:WINDOW_BEFORE].partition("\n")[0],
     )
-    # So few events start late at night that only the time's own sentence can say so.
-    context_count = 1 if morning >= AMBIGUOUS_MINUTES.stop else len(contexts)
-    readings = (_read_context(morning, context) for context in contexts[:context_count])
+    if morning >= AMBIGUOUS_MINUTES.stop:
+        return _read_late_context(morning, contexts[0], " ".join(contexts[1:]))
+    readings = (_read_context(morning, context) for context in contexts)
     usual = afternoon if morning < USUAL_MORNING_MINUTE else morning
     return next(filter(None, readings), HalfDayReading(usual, morning in AMBIGUOUS_MINUTES))
 
@@ -112,16 +114,21 @@ def _align(item: TimeMention, neighbour: TimeMention, gaps: range, text: str) ->
     return item
 
 
+def _read_late_context(morning: int, sentence: str, around: str) -> HalfDayReading:
+    """Few events start after nine at night, so such a reading needs more, and stays doubtful."""
+    is_night = EVENING_WORDS.search(sentence) or NIGHTLIFE_WORDS.search(around)
+    if is_night and not MORNING_WORDS.search(sentence):
+        return HalfDayReading(morning + MINUTES_PER_HALF_DAY, is_doubtful=True)
+    return HalfDayReading(morning)
+
+
 def _read_context(morning: int, context: str) -> HalfDayReading | None:
     afternoon = morning + MINUTES_PER_HALF_DAY
-    is_late = morning >= AMBIGUOUS_MINUTES.stop
     is_morning, is_evening = MORNING_WORDS.search(context), EVENING_WORDS.search(context)
     if is_morning:
         return None if is_evening else HalfDayReading(morning)
     if is_evening:
-        return HalfDayReading(afternoon, is_doubtful=is_late)
-    if is_late:
-        return None
+        return HalfDayReading(afternoon)
     is_leisure, is_daytime = LEISURE_WORDS.search(context), DAYTIME_WORDS.search(context)
     if morning < USUAL_MORNING_MINUTE:
         if is_daytime and morning >= EARLIEST_DAYTIME_MINUTE:

@@ -42,8 +42,8 @@ RANGE_LINK = re.compile(
     rf"(?: start| sharp)? {{0,4}}\n?(?:-{{1,3}}>?|>>|[~〜～→]|{RANGE_WORD}|up ?to)\n? {{0,4}}"
     r"(?:approx\.? |approximately |about |around |roughly |~)?"
 )
-# What is left of the dash of "2pm - 5pm" after OCR or a wrong charset.
-GARBLED_LINK = re.compile(r" ?[=?\ufffd\x96\x97]{1,3} ?| {1,3}|\t")
+# What is left of the dash of "2pm - 5pm" after OCR.
+GARBLED_LINK = re.compile(r" ?[=?\ufffd]{1,3} ?| {1,3}|\t")
 # 7 for 7.30pm
 ARRIVAL_LINK = re.compile(r" for (?:an? )?")
 # 2 or 3pm

@@ -37,7 +37,7 @@ ZONE_SPELLINGS = {
 }
 # These name a zone before "time", as does each city of the tz database.
 PLACE_SPELLINGS = {
-    "Europe/London": "british, england, edinburgh, manchester",
+    "Europe/London": "british, england, edinburgh, belfast",
     "Europe/Dublin": "irish, ireland",
     "Europe/Lisbon": "portugal, western european",
     "Europe/Paris": "french, france, european, spain, spanish, barcelona, italy, italian, milan",
@@ -52,7 +52,7 @@ PLACE_SPELLINGS = {
     "America/Denver": "colorado, utah, salt lake city, calgary, alberta",
     "America/Phoenix": "arizona",
     "America/Los_Angeles": """
-        west coast, la, california, san francisco, sf, bay area, san diego, seattle, portland
+        west coast, la, california, san francisco, sf, bay area, san diego, seattle
         las vegas
     """,
     "America/Anchorage": "alaska",

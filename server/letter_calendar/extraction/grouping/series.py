@@ -37,9 +37,10 @@ DETAIL_RADIUS = 2
 # An item with this many dates is a newsletter, in which a routine is mentioned in passing.
 MIN_NEWSLETTER_DATE_COUNT = 6
 # The length of "starting on the first day back, " before a date.
-START_CUE_WINDOW = 50
+START_CUE_WINDOW = 35
 # The length of "(we meet on " before a recurrence.
 ASIDE_WINDOW = 12
+MIN_PERIOD_DAY_COUNTS = {"DAILY": 1, "WEEKLY": 7, "MONTHLY": 14}
 
 DETERMINER_BEFORE = re.compile(r"\b(?:our|the|a|next|your|this) \Z")
 
@@ -140,7 +141,8 @@ def _add_series(
     else:
         earliest, last_date = (max(season[0], tomorrow), season[1]) if season else (tomorrow, None)
     first_date = find_first_occurrence(recurrence, earliest)
-    if last_date and last_date < first_date:
+    # "Updates every week on our conference of 24-25 August" leaves no room for a second week.
+    if last_date and (last_date - first_date).days < _count_period_days(recurrence):
         return
     series = Series(recurrence, last_date, is_start_stated=bool(first))
     others = [item for item in nearby if item is not first and item.span not in index.series]
@@ -159,6 +161,11 @@ def _add_series(
         )
     index.dates[start.span] = start
     index.series[start.span] = series
+
+
+def _count_period_days(recurrence: RecurrenceMention) -> int:
+    """Return the fewest days from one occurrence to the next."""
+    return 1 if len(recurrence.weekdays) > 1 else MIN_PERIOD_DAY_COUNTS[recurrence.frequency]
 
 
 def _is_one_occurrence(

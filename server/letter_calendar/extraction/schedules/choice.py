@@ -1,8 +1,10 @@
 """Sorts the times around an event's date into its start, its end and the rest."""
 
 import re
+from collections.abc import Iterator
 from dataclasses import replace
 from datetime import timedelta
+from itertools import takewhile
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import select_within
@@ -12,6 +14,8 @@ from letter_calendar.extraction.schedules.ends import add_end, find_stated_end
 from letter_calendar.extraction.schedules.running_orders import (
     add_running_order,
     find_running_order,
+    get_opening_entry,
+    is_within,
 )
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.schedules.starts import choose_start, is_attached, is_shortly_before
@@ -20,6 +24,8 @@ from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS,
 
 # Another time within this many sentences can compete with the one in the date's clause.
 MAX_RIVAL_DISTANCE = 3
+# The time of a date that stands on a line is at most this many lines below it.
+MAX_FIELD_DISTANCE = 3
 
 READER_ZONE = re.compile(r" (?:(?:your|my|our|their) time|for you)\b")
 # The " and " of "2pm and 6pm"
@@ -39,8 +45,11 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
     if start is None:
         return Schedule()
 
-    others = [item for item in own + nearby if item is not start]
     is_start_own = any(item is start for item in own)
+    entries = find_running_order(own + nearby)
+    if entries and not (is_start_own or start.is_labelled) and is_within(start, entries):
+        start = get_opening_entry(entries)
+    others = [item for item in own + nearby if item is not start]
     start = _complete_from_repeats(start, others)
     arrivals = (item for item in others if item.role is TimeRole.ARRIVAL)
     schedule = Schedule(
@@ -56,9 +65,9 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
         )
     else:
         schedule = add_end(schedule, start, others, scope)
-    entries = find_running_order(start, others) if scope.is_sole else []
-    if entries and _lacks_own_end(schedule, start, entries):
-        schedule = add_running_order(schedule, entries)
+    entries = entries if entries and is_within(start, entries) else []
+    if entries and not scope.anchor.end and _lacks_own_end(schedule, start, entries):
+        schedule = add_running_order(schedule, start, entries)
     explained = {item.span for item in (schedule.end, *schedule.alternatives, *entries) if item}
     unexplained = [item for item in others if item.is_main and item.span not in explained]
     rivals = [item for item in unexplained if _is_rival(item, start, scope)]
@@ -71,10 +80,12 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
 def _lacks_own_end(
     schedule: Schedule, start: ClassifiedTime, entries: list[ClassifiedTime]
 ) -> bool:
-    """A range that ends where the second entry begins is only the first entry's."""
+    """A range that is that of one entry is not the event's."""
     if length := start.mention.duration:
-        return length <= measure_gap(start, entries[1])
-    return schedule.end is None and schedule.duration is None
+        return any(
+            item.value == start.value and item.mention.duration == length for item in entries
+        )
+    return schedule.end is None
 
 
 def _collect_times(
@@ -95,10 +106,19 @@ def _collect_times(
     # "Drop off at 6pm, pick up on Saturday at 10am" has the start in the end's clause.
     if anchor.end and not own:
         own = anchor.end.times[:-1]
-    nearby = list_times([item for item in scope.nearby if not item.is_signature])
+    sentences = [item for item in scope.nearby if not item.is_signature]
+    nearby = list_times(list(dict.fromkeys([*sentences, *_list_fields_of_repeats(scope)])))
     if all(item.role is TimeRole.UNRELATED for item in own + nearby):
         nearby = list_times([item for item in scope.shared if not item.is_subject])
     return own, nearby
+
+
+def _list_fields_of_repeats(scope: Scope) -> Iterator[Sentence]:
+    """Yield the lines directly below the other mentions of the date, such as "Time: 7-9pm"."""
+    for repeat in scope.anchor.repeats:
+        if not repeat.sentence.is_subject:
+            below = scope.analysis.list_below(repeat.sentence, MAX_FIELD_DISTANCE)
+            yield from takewhile(lambda item: not (item.has_date or item.is_prose), below)
 
 
 def _list_superseded(times: list[ClassifiedTime], scope: Scope) -> list[ClassifiedTime]:

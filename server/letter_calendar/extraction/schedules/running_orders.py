@@ -6,7 +6,7 @@ from itertools import pairwise
 
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, measure_gap
 from letter_calendar.extraction.schedules.schedule import Schedule
-from letter_calendar.extraction.vocabulary.time_cues import CLOSING_ENTRY
+from letter_calendar.extraction.vocabulary.time_cues import CLOSING_ENTRY, PRELUDE_WORDS
 
 MIN_ENTRY_COUNT = 3
 # An entry can have this many sentences, such as its speaker's name.
@@ -15,35 +15,54 @@ MAX_ENTRY_LENGTH = 4
 MAX_PAUSE = timedelta(minutes=15)
 
 
-def find_running_order(start: ClassifiedTime, others: list[ClassifiedTime]) -> list[ClassifiedTime]:
-    """Return the ascending entries that follow on from `start`, or none if they are too few."""
-    lines = sorted(filter(_opens_entry, [start, *others]), key=lambda item: item.span.start)
-    entries: list[ClassifiedTime] = []
-    for item in lines:
-        if not entries or item.value == entries[0].value == entries[-1].value:
-            entries = [item] if item.value == start.value else []
-        elif _follows(item, entries[-1]):
-            entries.append(item)
+def find_running_order(times: list[ClassifiedTime]) -> list[ClassifiedTime]:
+    """Return the longest run of ascending entries, or none if they are too few."""
+    runs: list[list[ClassifiedTime]] = []
+    for item in sorted(filter(_opens_entry, times), key=lambda item: item.span.start):
+        if runs and _follows(item, runs[-1][-1]):
+            runs[-1].append(item)
         else:
-            break
-    return entries if len(entries) >= MIN_ENTRY_COUNT else []
+            runs.append([item])
+    entries = max(runs, key=len, default=[])
+    # Fewer entries are enough when they are slots.
+    slot_count = sum(bool(item.mention.duration) for item in entries)
+    return entries if len(entries) >= MIN_ENTRY_COUNT or slot_count > 1 else []
 
 
-def add_running_order(schedule: Schedule, entries: list[ClassifiedTime]) -> Schedule:
+def is_within(item: ClassifiedTime, entries: list[ClassifiedTime]) -> bool:
+    return entries[0].value <= item.value <= entries[-1].value
+
+
+def get_opening_entry(entries: list[ClassifiedTime]) -> ClassifiedTime:
+    """The event starts with its first entry, unless that is for the doors or the registration."""
+    first = entries[0]
+    is_arrival = first.role is TimeRole.ARRIVAL and not PRELUDE_WORDS.match(first.cue)
+    return entries[1] if is_arrival else first
+
+
+def add_running_order(
+    schedule: Schedule, start: ClassifiedTime, entries: list[ClassifiedTime]
+) -> Schedule:
     """End the event with its last entry. Only an entry that closes the event is certain."""
     last = entries[-1]
     is_closing = last.sentence.search(CLOSING_ENTRY) is not None
-    if not (is_closing or last.mention.duration):
-        return replace(schedule, is_end_doubtful=True)
-    end = last.move_to_range_end()
     is_gapless = all(
         first.move_to_range_end().value == second.value for first, second in pairwise(entries)
     )
-    return replace(schedule, end=end, duration=None, is_end_doubtful=not (is_closing or is_gapless))
+    has_end = is_closing or is_gapless or last.mention.duration
+    return replace(
+        schedule,
+        start=replace(start, mention=replace(start.mention, duration=None)),
+        end=last.move_to_range_end() if has_end and last.span != start.span else None,
+        duration=None,
+        is_end_doubtful=not (is_closing or (is_gapless and last.mention.duration)),
+    )
 
 
 def _opens_entry(item: ClassifiedTime) -> bool:
-    lead = item.sentence.slice(end=item.span.start)
+    # The lines of a list can have been joined as if they were wrapped prose.
+    line_start = item.sentence.source.original.rfind("\n", item.sentence.start, item.span.start)
+    lead = item.sentence.slice(max(item.sentence.start, line_start), item.span.start)
     is_entry = not lead.list_content_words() and not item.sentence.has_date
     return is_entry and item.role is not TimeRole.SUPERSEDED
 

@@ -2,12 +2,16 @@
 
 from datetime import timedelta
 
-from letter_calendar.extraction.grammar.folding import TIME_MASK
+from letter_calendar.extraction.grammar.folding import RECURRENCE_MASK, TIME_MASK
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, measure_gap
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
-from letter_calendar.extraction.vocabulary.time_cues import EVENT_SUBJECT, SHARED_DETAIL_WORDS
+from letter_calendar.extraction.vocabulary.time_cues import (
+    CHECK_IN_CUE,
+    EVENT_SUBJECT,
+    SHARED_DETAIL_WORDS,
+)
 
 # Doors open, or people are asked to arrive, at most this long before the start.
 MAX_ARRIVAL_LEAD = timedelta(hours=2, minutes=30)
@@ -40,7 +44,9 @@ def choose_start(
     attached = [item for item in nearby_main if is_attached(item, scope)]
     if scope.anchor.mention.last_date:
         # The doors or the keynote of a conference do not give its days a start time.
-        return next((item for item in attached if _applies_to_each_day(item)), None)
+        daily = (item for item in nearby_main if _applies_to_each_day(item, scope))
+        check_ins = (item for item in nearby if CHECK_IN_CUE.match(item.cue))
+        return next(daily, None) or next(check_ins, None)
     by_preference = [
         *(item for item in attached if item.is_labelled),
         *attached,
@@ -53,9 +59,11 @@ def choose_start(
     return next(iter(by_preference), None)
 
 
-def _applies_to_each_day(item: ClassifiedTime) -> bool:
+def _applies_to_each_day(item: ClassifiedTime, scope: Scope) -> bool:
+    if item.mention.duration and RECURRENCE_MASK in item.sentence.text:
+        return True
     is_bare = not item.sentence.list_content_words()
-    return bool(item.mention.duration) or item.is_labelled or is_bare
+    return is_attached(item, scope) and bool(item.mention.duration or item.is_labelled or is_bare)
 
 
 def _is_below_date(item: ClassifiedTime, scope: Scope) -> bool:

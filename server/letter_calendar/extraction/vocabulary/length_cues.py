@@ -10,7 +10,8 @@ LENGTH_BEFORE = compile_ending(rf"""
     (?:lasts?|lasting|runs?|running|go|goes)(?: for)?{ROUGHLY}
     (?:takes?|taking|needs?|allow)(?: you| us)?(?: for)?{ROUGHLY}
     (?:duration|length|run(?:ning)? ?time|estimated?(?: time)?)(?: is| of| will be)?:?{ROUGHLY}
-    keep (?:it|this|things) (?:to|under){ROUGHLY}, (?:plan|count|figure) (?:on|for){ROUGHLY}
+    (?:keep|limit\w*) (?:it |this |things |the \w+ )?(?:to|under){ROUGHLY}
+    (?:plan|count|figure) (?:on|for){ROUGHLY}
     (?:scheduled|booked|blocked?(?: out| off)?|set aside|reserved?|listed|budget)(?: for)?{ROUGHLY}
     (?:yours|(?:table|room|court|lane|hall|pitch)(?: back)?) for{ROUGHLY}
     (?:be|are) (?:out|there|here|with us|down|offline|unavailable) for{ROUGHLY}

@@ -2,13 +2,19 @@
 
 import re
 
-from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
+from letter_calendar.extraction.patterns import (
+    compile_ending,
+    compile_opening,
+    compile_terms,
+    join_terms,
+)
 
 ARRIVAL_TERMS = r"""
     doors?, gates?, arrive, arrivals?, arriving, check[ -]?in, registration, register, sign[ -]?in
     meet(?! the), meeting at, gather\w*, assemble, warm[ -]?ups?, report\w*, be (?:there|here|at|in)
     drop(?:ped)?[ -]?off, lobby, boarding, refreshments, seated, call time, get (?:there|here)
     set[ -]?up, sign[ -]?on, packet pick[ -]?up, muster, admission from, seating, weigh[ -]?in
+    rooms? (?:is|are|will be) (?:available|ready)
 """
 START_TERMS = r"""
     start\w*, begin\w*, commenc\w+, kick(?:s|ing)?[ -]?off, ko, k\.o, depart\w*, leav(?:es?|ing)
@@ -24,6 +30,7 @@ END_TERMS = r"""
     collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back
     over(?= by), (?<=be )over, (?<=all )over, wrap(?:s|ping|ped)?(?: things| it)? up, wind\w* up
     check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away|out of (?:there|here))(?= by), hard stop
+    vacated?
     restored, (?:go|goes|going|runs?|running|continu\w+|last\w*) (?:on )?(?:to|through)(?= \Z)
 """
 UNRELATED_TERMS = r"""
@@ -53,7 +60,7 @@ FACILITY_WORDS = compile_terms(r"""
     (?:bar|caf[eé]|kitchen|shop|office|cr[eè]che|building|lines) (?:is|are|will|opens?)
     (?:the )?car ?parks? (?:is|are|will|opens?|stays?)
     parking (?:lots? )?(?:is|will|opens?), on sale
-    box office
+    bar (?:until|till|from), shuttle, box office
     last (?:train|bus|tram|tube|ferry), (?:trains|buses|shuttles|trams) (?:run|leave|depart)
     (?:breakfast|after[ -]school) club, supervision, (?:bookings?|entries) opens?
 """)
@@ -81,6 +88,7 @@ ONLINE_WORDS = compile_terms(r"""
     (?:conference|video|phone) call, virtual (?:event|meeting), dial[ -]in
 """)
 DOORS_CUE = compile_terms("doors?, gates?, lobby")
+CHECK_IN_CUE = compile_terms("check[ -]?in, rooms?")
 DEPARTURE_CUE = compile_terms(r"depart\w*, leav\w+")
 # What can start or leave at an event's start time, besides the event itself.
 EVENT_SUBJECT = compile_terms(r"""
@@ -99,8 +107,15 @@ SEQUEL_WORDS = compile_terms(r"""
 CLOSING_ENTRY = compile_terms(r"""
     close, closing, adjourn\w*, ends?, finish\w*, wrap[ -]?up, carriages, depart\w*, conclu\w+
 """)
+PLURAL_EVENT_NOUN = join_terms("""
+    sessions, workshops, meetings, classes, lessons, talks, lectures, seminars, webinars, games
+    matches, fixtures, performances, shows, concerts, rehearsals, practices, walks, services, tours
+""")
 # A sentence with one of these gives a detail of every entry in a list.
-SHARED_DETAIL_WORDS = compile_terms("all, both, each, every")
+SHARED_DETAIL_WORDS = compile_terms(rf"""
+    all, both, each, every, always
+    {PLURAL_EVENT_NOUN} (?:will|are|run|start|begin|take place|kick off)
+""")
 
 # The words at the first date of a stay, a hire or a journey, and those at its last date.
 START_END_CUES = tuple(

@@ -35,6 +35,7 @@ JOURNEY_NOUN = compile_terms(
     "flights?, train, ferry, sailing, crossing, coach, trip, journey, booking"
 )
 DEPARTURE_WORD = compile_terms("depart(?:s|ing|ure)?, leaves?, dep")
+ARRIVAL_WORD = compile_terms("arriv(?:es?|ing|al), arr")
 # The words that label a stop, and are no part of its name.
 STOP_LABEL = re.compile(
     r"(?:(?:depart\w*|arriv\w*|leav\w*|dep|arr|outward|outbound|inbound|return|from|to|at|into?"
