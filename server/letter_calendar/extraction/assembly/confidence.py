@@ -153,7 +153,7 @@ def _check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
         yield hold_reasons.UNCERTAIN_END
     if start.value < EARLIEST_USUAL_START:
         yield hold_reasons.NIGHT_TIME
-    if anchor.mention.last_date or (anchor.end and not schedule.end):
+    if (anchor.mention.last_date and not draft.series) or (anchor.end and not schedule.end):
         yield hold_reasons.SEVERAL_DAYS
     if start.mention.zone:
         return
@@ -166,6 +166,9 @@ def _check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
 def _is_beside_date(start: ClassifiedTime, scope: Scope) -> bool:
     """Whether the time is labelled, or is in the date's sentence or one next to it."""
     sentence = start.sentence
+    # Where a poster's lines stand says nothing about what belongs together.
+    if scope.is_sole and scope.analysis.passage.is_document and not sentence.is_prose:
+        return True
     is_close = scope.measure_distance(sentence) <= (
         MAX_PROSE_DISTANCE if start.role is TimeRole.START or not sentence.is_prose else 1
     )
@@ -213,12 +216,14 @@ def _is_remote_location(location: Location, scope: Scope) -> bool:
 
 def _check_names(draft: Draft) -> Iterator[HoldReason]:
     title, location = draft.title, draft.location
-    if (
-        not title.is_confident
-        or _is_from_other_clause(title.excerpt, draft.scope)
+    headlines = draft.scope.analysis.passage.headline_spans
+    is_headline = title.excerpt is not None and any(map(title.excerpt.overlaps, headlines))
+    is_contested = not is_headline and (
+        _is_from_other_clause(title.excerpt, draft.scope)
         or wording.is_title_a_complement(draft)
         or (not title.has_event_noun and has_unused_name(draft))
-    ):
+    )
+    if not title.is_confident or is_contested:
         yield hold_reasons.UNCERTAIN_TITLE
     if location and (
         not location.is_confident

@@ -82,7 +82,8 @@ ZONE_WORDS = compile_terms(r"""
 
 PROMOTION_WORDS = compile_terms(r"""
     \d+ ?% off, save (?:up to )?(?:\d+ ?%|\x00+), \x00+ off, shop (?:now|the|our|all), buy now
-    (?:promo|discount|coupon|voucher) code, use code, free (?:shipping|delivery|returns), deals?
+    (?:promo|discount|coupon|voucher) code, use code, free (?:shipping|delivery|returns)
+    deals?(?! with)
     (?:sale|offer)s? (?:ends?|starts?|valid|runs|expires), while (?:stocks?|supplies) lasts?
     limited[ -]time, flash sale, clearance, black friday, on sale, pre-?sale, at checkout, cashback
     (?:special|exclusive) offers?, upgrade (?:for|now|today), (?:for|from) (?:just|only) \x00+
