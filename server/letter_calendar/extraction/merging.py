@@ -37,18 +37,22 @@ def remove_duplicates(events: Iterable[ExtractedEvent]) -> list[ExtractedEvent]:
         index = next((i for i, item in enumerate(unique) if _is_duplicate(event, item)), None)
         if index is None:
             unique.append(event)
-        elif event.confidence > unique[index].confidence:
+        elif event.confidence > unique[index].confidence and not _is_restated(event, unique[index]):
             unique[index] = event
     return unique
+
+
+def _is_restated(first: ExtractedEvent, second: ExtractedEvent) -> bool:
+    """Whether two events with the same start state it in different zones."""
+    starts = (first.start, second.start)
+    return len({start.utcoffset() for start in starts if isinstance(start, datetime)}) > 1
 
 
 def _is_duplicate(first: ExtractedEvent, second: ExtractedEvent) -> bool:
     if first.start != second.start or first.uid != second.uid:
         return False
-    if isinstance(first.start, datetime) and isinstance(second.start, datetime):
-        is_in_other_zone = first.start.utcoffset() != second.start.utcoffset()
-        if is_in_other_zone:
-            return True
+    if _is_restated(first, second):
+        return True
     first_words, second_words = (set(event.title.casefold().split()) for event in (first, second))
     is_same_place = not first.is_all_day and first.location and first.location == second.location
     return (

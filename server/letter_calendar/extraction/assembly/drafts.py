@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass, replace
 
 from letter_calendar.extraction.grammar.recurrences import RecurrenceMention
+from letter_calendar.extraction.grammar.vocabulary import MONTH_NAMES
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.recurrence_rules import Series
 from letter_calendar.extraction.grouping.scopes import Scope
@@ -13,6 +14,7 @@ from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.locations.choice import choose_location
+from letter_calendar.extraction.patterns import compile_terms
 from letter_calendar.extraction.roles.changes import find_change
 from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.schedules.choice import choose_schedule
@@ -21,11 +23,17 @@ from letter_calendar.extraction.titles.candidates import Title
 from letter_calendar.extraction.titles.choice import choose_title
 from letter_calendar.extraction.titles.posters.choice import choose_poster_title
 from letter_calendar.extraction.types import ChangeKind, TextSpan
-from letter_calendar.extraction.vocabulary.change_cues import BACK_REFERENCE, NO_EVENT
+from letter_calendar.extraction.vocabulary.change_cues import (
+    BACK_REFERENCE,
+    NO_EVENT,
+    STANDING_WORDS,
+)
 
 # How many sentences from its date a change is announced: for an only event, and among several.
 SOLE_CHANGE_RADIUS = 12
 CHANGE_RADIUS = 1
+
+MONTH_NAME = compile_terms(", ".join(name for name in MONTH_NAMES if name != "may"))
 
 
 @dataclass(frozen=True)
@@ -107,6 +115,8 @@ def _find_change_kind(scope: Scope, schedule: Schedule, title: Title) -> ChangeK
 
 def _may_refer_to(sentence: Sentence, anchor: Anchor, title: Title) -> bool:
     """A sentence that cancels or moves something else leaves the event as it is."""
+    if _is_about_other_occurrence(sentence, anchor):
+        return False
     if not sentence.is_prose or (
         sentence.index < anchor.sentence.index and find_event_nouns(sentence)
     ):
@@ -115,3 +125,13 @@ def _may_refer_to(sentence: Sentence, anchor: Anchor, title: Title) -> bool:
     return bool(
         sentence.search(BACK_REFERENCE) or title_words.intersection(sentence.list_content_words())
     )
+
+
+def _is_about_other_occurrence(sentence: Sentence, anchor: Anchor) -> bool:
+    """ "No meeting in August" does not cancel July's, nor does it cancel "our next meeting"."""
+    if find_change(sentence) is not ChangeKind.CANCELLED:
+        return False
+    months = {match.group() for match in sentence.find_all(MONTH_NAME)}
+    is_other_month = months and MONTH_NAMES[anchor.mention.first_date.month - 1] not in months
+    is_earlier = sentence.index < anchor.sentence.index
+    return bool(is_other_month or (is_earlier and anchor.sentence.search(STANDING_WORDS)))

@@ -7,10 +7,10 @@ from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.assembly.untimed import is_all_day_event
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.roles.changes import find_change
 from letter_calendar.extraction.types import HoldReason
-from letter_calendar.extraction.vocabulary import doubt_cues
-from letter_calendar.extraction.vocabulary.date_cues import FALLBACK_OPENING, ORDER_WORDS
+from letter_calendar.extraction.vocabulary import date_cues, doubt_cues
 
 # This many different sales phrases, counting an unsubscribe link as one, make an item an advert.
 MIN_PROMOTION_PHRASE_COUNT = 2
@@ -43,7 +43,11 @@ def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
         booked = [anchor for anchor in anchors if anchor.sentence.start < recommendation.start()]
         anchors, is_promotion = booked or anchors, is_promotion or not booked
     reasons = [hold_reasons.PROMOTION] if is_promotion else []
-    anchors = [item for item in anchors if not item.sentence.match(FALLBACK_OPENING)] or anchors
+    anchors = [
+        item for item in anchors if not item.sentence.match(date_cues.FALLBACK_OPENING)
+    ] or anchors
+    anchors = [anchor for anchor in anchors if not _is_errand(anchor)] or anchors
+    anchors = _remove_upsells(anchors, analysis)
     in_body = [anchor for anchor in anchors if not anchor.sentence.is_subject]
     has_subject_date = any(
         item.sentence.is_subject and item.mention.is_calendar_date for item in anchors
@@ -53,10 +57,25 @@ def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
     return Screening(in_body or anchors, reasons)
 
 
+def _is_errand(anchor: Anchor) -> bool:
+    clause = anchor.clause
+    is_errand = anchor.sentence.is_prose and clause.search(date_cues.ERRAND_WORDS)
+    return bool(is_errand) and not anchor.repeats and not find_event_nouns(clause)
+
+
+def _remove_upsells(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
+    first = next((item for item in anchors if not item.sentence.is_subject), anchors[0])
+    opening = analysis.whole.slice(end=first.sentence.end)
+    upsell = analysis.whole.slice(start=first.sentence.end).search(date_cues.UPSELL_WORDS)
+    if not upsell or not opening.search(date_cues.ORDER_WORDS):
+        return anchors
+    return [anchor for anchor in anchors if anchor.sentence.start < upsell.start()]
+
+
 def _is_promotion(analysis: Analysis) -> bool:
     text = analysis.whole.text
     phrase_count = len(set(doubt_cues.PROMOTION_WORDS.findall(text)))
-    if ORDER_WORDS.search(text):
+    if date_cues.ORDER_WORDS.search(text):
         return phrase_count >= MIN_ORDER_PROMOTION_PHRASE_COUNT
     is_bulk = "unsubscribe" in text and not doubt_cues.BOOKED_WORDS.search(text)
     return phrase_count + is_bulk >= MIN_PROMOTION_PHRASE_COUNT

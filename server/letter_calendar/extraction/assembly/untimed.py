@@ -39,7 +39,8 @@ def is_all_day_event(draft: Draft) -> bool:
         is_deliberate = mention.is_weekday_confirmed or not _is_one_day(draft)
         is_displayed = bool(scope.analysis.passage.headline_spans) and mention.is_calendar_date
         return is_named or (is_deliberate if sentence.is_prose else is_displayed)
-    return is_named and (not sentence.is_prose or _is_named_in_prose(draft))
+    is_listed = is_date_line(sentence) or _has_dated_neighbour(scope)
+    return is_named and ((is_listed and not sentence.is_prose) or _is_named_by_sentence(draft))
 
 
 def _is_one_day(draft: Draft) -> bool:
@@ -62,13 +63,18 @@ def _is_distant(scope: Scope) -> bool:
     return day_count > DISTANT_DAY_COUNT and not mention.is_weekday_confirmed
 
 
+def _has_dated_neighbour(scope: Scope) -> bool:
+    analysis, sentence = scope.analysis, scope.anchor.sentence
+    neighbours = [*analysis.list_above(sentence, 2), *analysis.list_below(sentence, 2)]
+    return any(item.has_date and not item.is_prose for item in neighbours)
+
+
 def _is_announced(scope: Scope) -> bool:
     """Whether the date is an entry of a list of dates, or its sentence looks ahead to it."""
     analysis, sentence = scope.analysis, scope.anchor.sentence
-    neighbours = [*analysis.list_above(sentence, 2), *analysis.list_below(sentence, 2)]
     is_entry = sentence.is_whole_line and not sentence.is_prose
     is_entry = is_entry and not is_date_line(sentence)
-    if is_entry and any(item.has_date and not item.is_prose for item in neighbours):
+    if is_entry and _has_dated_neighbour(scope):
         return True
     if scope.heading and is_date_line(sentence) and scope.heading.search(SPECIFIC_NOUN):
         return True
@@ -80,18 +86,19 @@ def _is_announced(scope: Scope) -> bool:
     )
 
 
-def _is_named_in_prose(draft: Draft) -> bool:
+def _is_named_by_sentence(draft: Draft) -> bool:
     """Among several events, a sentence must itself say what happens on its date."""
     title, scope = draft.title, draft.scope
     sentence = scope.anchor.sentence
-    if date_cues.BACKGROUND_BEFORE.search(
-        scope.analysis.get_text_before(scope.anchor.mention.span)
-    ):
+    before = scope.analysis.get_text_before(scope.anchor.mention.span)
+    if date_cues.BACKGROUND_BEFORE.search(before):
         return False
     if title.excerpt is None or scope.analysis.get_sentence(title.excerpt).is_subject:
         own_words = list_distinctive_words(sentence.text)
-        return not own_words.isdisjoint(list_distinctive_words(title.text))
-    if scope.heading and scope.heading.overlaps(title.excerpt):
+        is_stated = _has_occasion(scope) and date_cues.ANNOUNCEMENT_BEFORE.search(before)
+        return bool(is_stated) or not own_words.isdisjoint(list_distinctive_words(title.text))
+    is_own_line = not sentence.is_prose and sentence.overlaps(title.excerpt)
+    if is_own_line or (scope.heading and scope.heading.overlaps(title.excerpt)):
         return True
     has_noun = title.has_event_noun and (
         sentence.overlaps(title.excerpt) or sentence.search(BACK_REFERENCE)

@@ -13,7 +13,7 @@ from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
 from letter_calendar.extraction.roles.times import ClassifiedTime
 
 # Between the dates of "5 and 12 March", which share everything else in their clause.
-LIST_LINK = re.compile(r"[ ,&/+]{0,3}(?:(?:and|or) )?(?:on )?")
+LIST_LINK = re.compile(r"[ ,&/+]{0,4}(?:(?:and|or) )?(?:on )?")
 # Where one event's clause ends and the next begins, the strongest first.
 CLAUSE_BREAKS = (
     re.compile(r";"),

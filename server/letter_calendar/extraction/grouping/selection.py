@@ -5,9 +5,11 @@ from dataclasses import replace
 from letter_calendar.extraction import limits
 from letter_calendar.extraction.grouping.anchors import Anchor, create_anchors
 from letter_calendar.extraction.grouping.end_dates import attach_ends
+from letter_calendar.extraction.grouping.ranges import resolve_ranges
 from letter_calendar.extraction.grouping.repeats import get_start_time, is_repeat
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.names import read_name
+from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.changes import find_change
 from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
@@ -32,7 +34,7 @@ def select_anchors(
 ) -> list[Anchor]:
     """Return the anchors in text order. A deadline is one only if the passage has no event."""
     anchors = attach_ends(create_anchors(dates, times), analysis)
-    events = [anchor for anchor in anchors if anchor.date.role is DateRole.EVENT]
+    events = resolve_ranges([anchor for anchor in anchors if anchor.date.role is DateRole.EVENT])
     day_count = len({item.mention.first_date for item in events if item.mention.is_calendar_date})
     selected: list[Anchor] = []
     for anchor in sorted(events, key=_rank_by_detail):
@@ -84,7 +86,7 @@ def _is_relative_event(
     has_modifier = anchor.mention.expression.modifier is not None
     has_noun = sentence.search(EVENT_NOUN) is not None
     is_named = has_modifier or has_noun
-    if _has_event_time(anchor.times):
+    if _has_event_time(anchor.times + (anchor.end.times if anchor.end else [])):
         is_habit = not has_modifier and anchor.clause.search(date_cues.HABIT_WORDS)
         return not is_habit and (is_named or not has_rival)
     if has_rival or _is_part_of_name(anchor, analysis):
@@ -97,13 +99,18 @@ def _is_relative_event(
     following = analysis.list_below(
         sentence, MAX_NAMED_TIME_DISTANCE if is_attached else MAX_TIME_DISTANCE
     )
-    if any(_has_event_time(select_within(times, item)) for item in following if not item.has_date):
+    if any(_gives_time(item, times) for item in following):
         return True
     return is_named and not selected and anchor.clause.search(date_cues.FUTURE_WORDS) is not None
 
 
 def _has_event_time(times: list[ClassifiedTime]) -> bool:
     return any(item.role is not TimeRole.UNRELATED for item in times)
+
+
+def _gives_time(sentence: Sentence, times: list[ClassifiedTime]) -> bool:
+    is_past = sentence.search(date_cues.PAST_WORDS) and not sentence.search(date_cues.FUTURE_WORDS)
+    return not sentence.has_date and not is_past and _has_event_time(select_within(times, sentence))
 
 
 def _is_looked_ahead_to(anchor: Anchor, analysis: Analysis) -> bool:

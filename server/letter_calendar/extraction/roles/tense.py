@@ -32,7 +32,9 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
 
     if date_cues.PAST_ACTION_BEFORE.search(before) and not is_announced:
         return True
-    if day_count == 0 and date_cues.PAST_VERB.search(before) and not is_announced:
+    is_undated = day_count == 0 or mention.expression.is_bare_weekday
+    is_narrated = date_cues.PAST_VERB.search(before if day_count == 0 else clause)
+    if is_undated and is_narrated and not date_cues.FUTURE_WORDS.search(clause):
         return not date_cues.PURPOSE_BEFORE.search(before)
     if day_count <= NEAR_DAY_COUNT and date_cues.PURPOSE_BEFORE.search(before):
         return False
@@ -49,10 +51,10 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
         return True
     if day_count <= JUST_PASSED_DAY_COUNT:
         return False
-    is_narrated = date_cues.PAST_FORM.search(clause) and not date_cues.FUTURE_WORDS.search(clause)
+    has_past_form = date_cues.PAST_FORM.search(clause) and not date_cues.FUTURE_WORDS.search(clause)
     return (
         has_past_word
-        or bool(is_narrated and analysis.get_sentence(mention.span).is_prose)
+        or bool(has_past_form and analysis.get_sentence(mention.span).is_prose)
         or not (is_announced or _dates_an_event(mention, clause, analysis))
     )
 

@@ -3,21 +3,35 @@
 import re
 
 from letter_calendar.extraction.grammar.vocabulary import MOVE_VERB
-from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
+from letter_calendar.extraction.patterns import (
+    compile_ending,
+    compile_opening,
+    compile_terms,
+    join_terms,
+)
 
 # Words that may stand between a cue and its value, short of a full stop or another date.
 GAP = r"[^.\x01]{0,50}"
 # After "to" or "we", these are verbs and not nouns.
 MOVE_INFINITIVE = r"(?:(?<=to )|(?<=we ))(?:shift|bump|defer|delay|swap)"
 MOVE = rf"(?:{MOVE_VERB}|{MOVE_INFINITIVE}|swapped|br(?:ing|ought) forward|put back)"
+# "We are moving" and "Moving Friday's class" state a move; "a talk on moving house" does not.
+STATED_MOVE = (
+    rf"(?<!your )(?<!the )(?:(?!\w+ing\b)|^|(?<=is )|(?<=[a']re )|(?<=[a']m )|(?<=be )){MOVE}"
+)
+SCHEDULED = join_terms(r"""
+    on(?! sale), at, set, scheduled, planned, due, expected, going, happening, being, taking place
+    meeting, starting, playing, leaving, departing, arriving, coming, running, from, between, in
+""")
 VALUE_NOUN = r"(?:\w+ )?(?:date|time|day|appointment|booking|slot|details)"
 
 # "has been moved to", "rebooked your install for", "New date:"
 NEW_VALUE_BEFORE = compile_ending(rf"""
-    (?<!your )(?<!the ){MOVE}\b[^.]{{0,80}}\b(?:to|for|until|till)(?: the)?(?: \x02+)?(?: on)?
-    (?:will|is|are|it's|we'll) now\b(?! (?:confirmed|booked|open|available|live|full|able)){GAP}
-    {MOVE_VERB}\b[^.]{{0,60}}\bnow
-    now (?:be|on|at|takes?|starts?)\b{GAP}, ^\W{{0,3}}(?:new|now)[:\t]{GAP}
+    {STATED_MOVE}\b[^.]{{0,80}}\b(?:to|for|until|till)(?: the)?(?: \x02+)?(?: on)?
+    (?:will|we'll) now\b(?! (?:be )?(?:able|available|taking|accepting)){GAP}
+    (?:is|are|it's) now(?: (?:{SCHEDULED}\b|[\x01\x02]){GAP}| the| this)?
+    {STATED_MOVE}\b[^.]{{0,60}}\bnow
+    now (?:be|on(?! to| sale)|at|takes?|starts?)\b{GAP}, ^\W{{0,3}}(?:new|now)[:\t]{GAP}
     (?:new|revised|rescheduled|rearranged|updated|correct|replacement) {VALUE_NOUN}\b{GAP}
 """)
 # " at 7pm instead."
@@ -25,8 +39,8 @@ NEW_VALUE_AFTER = re.compile(r"[^.,\x01]{0,30}\binstead(?:[.!]|\Z)")
 # "moved from", "originally scheduled for", "rather than"
 OLD_VALUE_BEFORE = compile_ending(rf"""
     {MOVE}\b[^.]{{0,70}}\bfrom(?: the)?(?: \x02+ on)?
-    (?:instead of|rather than|not)(?: on| at| the usual)?(?: \x02+ on)?
-    (?:originally|previously|(?:original|previous|old) {VALUE_NOUN})\b{GAP}
+    (?:instead of|rather than|(?<!or )not)(?: on| at| the usual)?(?: \x02+ on)?
+    (?:(?:originally|previously)(?! of| from| an? )|(?:original|previous|old) {VALUE_NOUN})\b{GAP}
     (?:was|were) (?:due|scheduled|planned|booked|meant|supposed|going)\b{GAP}
     (?:can no longer do|(?:can't|cannot|can no longer) make)(?: \x02+ on)?
     \x02\W was, (?:^\W{{0,3}}|\()(?:was|previous|original|old)\b{GAP}
@@ -46,7 +60,8 @@ MOVE_WORDS = compile_terms(rf"""
     (?:appointment|booking|reservation|flight|meeting)\b[^.]{{0,50}} (?:has|been) changed
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|venue|flight)
     change (?:of|to|in) (?:the |your )?(?:schedule|plan|location)
-    new (?:date|time|venue|start time), (?<=- )new day, correction
+    new (?:date|time|venue|start time), (?<=- )new day
+    (?:^\W?|an? |\w+: |date |time )correction
 """)
 REPLACEMENT_WORDS = compile_terms(r"""
     new, instead, re-?booked, re-?scheduled, re-?arranged, replacement, now
@@ -56,7 +71,8 @@ POSTPONEMENT_WORDS = compile_terms(r"postpon\w+, moved?, changed?, put back, del
 SAME_EVENT_OPENING = compile_opening(r"it, it'll, it's, we will, we'll, the \w+ will")
 NOT = r"(?:will not|(?:wo|is|are)n'?t|(?<!do )not|no longer)(?: be)?"
 CANCELLATION_WORDS = compile_terms(rf"""
-    cancell?ed, postponed, been (?:withdrawn|scrubbed|scrapped), call(?:ed|ing)? (?:it )?off
+    (?<!\bhas )cancell?ed, has cancell?ed(?![,.]| on| due| so), postponed
+    been (?:withdrawn|scrubbed|scrapped), call(?:ed|ing)? (?:it )?off
     (?:rained|snowed|washed) (?:out|off), rain ?check
     removed from (?:the|our|your) (?:diary|calendar)
     can(?:no|')t (?:make|come|host)\b[^.]{{0,60}} (?:after all|any ?more)
@@ -81,6 +97,11 @@ CONDITION_WORDS = compile_terms(r"""
     (?:need|wish|want|like) to (?:cancel|reschedule|change), hours'? notice, after \x02+
     (?:not|\w+n't) (?:been )?(?:cancell?ed|changed|moved), never(?! mind), rain date
     reserves? the right
+""")
+# After a cancellation, a date with one of these is the one that stands.
+STANDING_WORDS = compile_terms(r"""
+    (?:our|the) next, as (?:usual|normal|planned), still, go(?:es|ing)? ahead, resum\w+, see you
+    (?:are|'re|be) back
 """)
 # A sentence with one of these can be about the event of an earlier sentence.
 BACK_REFERENCE = compile_terms(r"""

@@ -40,6 +40,7 @@ ORDER_WORDS = compile_terms(r"""
     (?:order|booking|confirmation|reservation|ticket) (?:number|no\.?|ref(?:erence)?|code|id|#\w*)
     deliver(?:ing|y) (?:to|address)(?=:), you(?:'re| are) (?:all )?(?:booked|registered|confirmed)
     your (?:\w+ )?(?:order|booking|reservation|appointment) (?:is|has been) (?:confirmed|booked)
+    ^your (?:e-?)?(?:tickets?|table|booking|reservation)
 """)
 # Before a date, these say when the writer is absent or when something can be bought or fetched.
 AVAILABILITY_WORDS = compile_terms(r"""
@@ -53,7 +54,8 @@ BUSINESS_WORDS = compile_terms(r"""
     bought, sold, traded?, filings?, filed, drafts?, rent, lease, policy, warranty, licen[cs]e, tax
     version, releas(?:e|ed|es)(?! party), patch, freeze, deprecated, position, applications?, salary
     submissions?, notifications?, notified, camera[ -]ready, abstracts?, proposals?, legislation
-    refunds?, fees?, funds?, shares, earnings, tariffs?, regulations?, effective, expir\w+
+    memberships?, refunds?, fees?, funds?, shares, earnings, tariffs?, regulations?
+    effective, expir\w+, markets? (?:fell|rose), results will, congress, senate, parliament
 """)
 BACKUP_DATE_WORDS = compile_terms(r"""
     (?:rain|snow|weather|reserve|back-?up|alternate|contingency|fall-?back) (?:date|day)(?!s)
@@ -97,11 +99,31 @@ DATE_LEAD_BEFORE = compile_ending(r"""
     between, (?<!it )is
 """)
 
+# Errands
+
+# In a clause that names no event, these make its date a step on the way to another event.
+ERRAND_WORDS = compile_terms(r"""
+    (?:will|'ll|to) (?:be )?(?:sen[dt]|e-?mail|phone|ring|text|contact|notif|publish|announc)\w*
+    (?:will|'ll|to) (?:be )?(?:circulat|distribut|issu|post|mail|confirm|order|releas)\w*
+    (?:go|goes|going|come|coming) (?:out|home)(?= on| \x01), reminders? will, must be (?:in|back)
+    (?:do not|don't|nothing to) (?:eat|drink), fast(?:ing)?, (?:stop|start) taking, doses?, sachets?
+    tablets?, give (?:\w+ )?numbers, final numbers, head ?count, hand(?:ed)? in, submit\w*
+""")
+# After a booking, what follows one of these is advertised.
+UPSELL_WORDS = compile_terms(r"""
+    coming (?:soon|up), what(?:'s| else is) on, why not (?:join|try|book)
+    also (?:on|showing|coming)
+    (?:other|upcoming|future) (?:events|shows|performances), don't miss, next season
+""")
+# "Day 2" heads a part of a longer event.
+DAY_NUMBER = compile_terms(r"day (?:\d|one|two|three|four|five)")
+
 # Deadlines
 
 CLOSING_SUBJECT = (
     r"(?:entries|entry|bookings?|orders?|registrations?|applications?|nominations?|survey|sales?"
-    r"|poll|voting|consultation|window|form|sign-?ups?|portal)"
+    r"|poll|voting|consultation|window|form|sign-?ups?|portal|rsvps?|submissions?"
+    r"|check-?in|bag(?:gage)? drop|boarding|gate|enrol+ments?|ballot|call for \w+|ticket sales)"
 )
 DEADLINE_BEFORE = compile_ending(rf"""
     (?:by|before|no later than|until|till|through|thru)(?: the)?(?: \x02+(?: \w+ time)?)?(?: on)?
@@ -109,7 +131,9 @@ DEADLINE_BEFORE = compile_ending(rf"""
     (?:early[ -]?bird|discount)\b[^.\x01]{{0,30}} (?:ends?|closes?|expires?)(?: on)?
     (?:due|overdue)(?: date| back| in)?(?: is| on| of)?
     (?:deadline|closing date|cut-?off|last (?:date|chance|day to))[^.\x01]*, rsvp, r\.s\.v\.p\.?
-    {CLOSING_SUBJECT}(?: will)? (?:closes?|opens?)(?: at)?(?: \x02+)?(?: on)?
+    {CLOSING_SUBJECT}:?(?: will)? (?:closes?|opens?)(?: at)?(?: \x02+)?(?: on)?
+    {CLOSING_SUBJECT}:? opens? [^.]{{1,40}} closes?(?: on)?
+    must (?:be (?:in|received)|reach us)(?: on)?
 """)
 # "Stop by on Friday" and "arrive by 2pm on Friday" set no deadline.
 VISIT_BEFORE = compile_ending(r"""
@@ -129,7 +153,8 @@ PAST_WORDS = compile_terms(r"""
     said, saw, left, did, took, went, came, won, lost, ago
     held our, attended, visited, enjoyed, raised, received, died, passed away, played, joined, met
     spoke, voted, approved, launched, began, started, finished, ended, completed, shipped, happened
-    thanks? (?:you )?(?:so much |again )?(?:to|for), last (?:week|month|term|year), well done
+    thanks? (?:you )?(?:so much |again |every\w+ |all )?(?:to|for), ran, gave
+    last (?:week|month|term|year), well done
     congratulations, lovely to, great to
 """)
 # In a subject or the first lines, these show a message about an event that is over.
@@ -155,7 +180,9 @@ PAST_ACTION_BEFORE = compile_ending(r"""
 PAST_PARTICIPLE_BEFORE = compile_ending(r"""
     (?!scheduled|planned|booked|arranged|confirmed)\w+(?:ed|old|aid)(?: [\w']+){0,3} on
 """)
-PAST_VERB = compile_terms(r"(?:i|we|you|they) (?!need|booked|planned|scheduled|arranged)\w+ed")
+PAST_VERB = compile_terms(r"""
+    (?:i|we|you|they|it) (?!need|book|plan|schedul|arrang|decid|agre|settl|confirm|want|invit)\w+ed
+""")
 PAST_FORM = compile_terms(r"[a-z]{3,20}(?<!e)ed")
 # "I got tickets for Friday" looks ahead whatever its tense; "thanks for Friday" does not.
 PURPOSE_BEFORE = re.compile(r"\A(?:(?!thank|sorry|apolog).)*\bfor (?:this |the )?\Z", re.DOTALL)
@@ -199,6 +226,7 @@ START_END_LEADS = (
 )
 # After one of these, "return" is a second journey and not the end of the first.
 OUTWARD_LEG = compile_terms("outward, outbound, out, departing flight, flight, train")
+DEPARTURE_WORDS = compile_terms("outward, outbound, flight, departs")
 TERM_WORDS = compile_terms("term, semester, school")
 
 # Series

@@ -1,0 +1,38 @@
+"""Chooses between a range of days and the dates inside it, where both describe the same thing."""
+
+from letter_calendar.extraction.grouping.anchors import Anchor
+from letter_calendar.extraction.vocabulary import date_cues
+
+# A longer range is a term or a season, and the dates inside it are events of their own.
+MAX_EVENT_DAY_COUNT = 6
+# Comparing more ranges than a real item has would take quadratic time.
+MAX_RANGE_COUNT = 20
+
+
+def resolve_ranges(anchors: list[Anchor]) -> list[Anchor]:
+    """Drop a trip's summary in favour of its journeys, and a conference's days in its favour."""
+    ranges = [anchor for anchor in anchors if anchor.mention.last_date][:MAX_RANGE_COUNT]
+    days = [anchor for anchor in anchors if not anchor.mention.last_date]
+    dropped: set[Anchor] = set()
+    for whole in ranges:
+        if _summarizes_journeys(whole, days):
+            dropped.add(whole)
+        else:
+            dropped.update(day for day in days if _is_part(day, whole))
+    return [anchor for anchor in anchors if anchor not in dropped]
+
+
+def _summarizes_journeys(whole: Anchor, days: list[Anchor]) -> bool:
+    bounds = {whole.mention.first_date, whole.mention.last_date}
+    stated = {day.mention.first_date for day in days if not day.sentence.is_prose}
+    text = whole.sentence.source.masked
+    return bounds <= stated and date_cues.DEPARTURE_WORDS.search(text) is not None
+
+
+def _is_part(day: Anchor, whole: Anchor) -> bool:
+    first_date, last_date = whole.mention.first_date, whole.mention.last_date
+    if last_date is None or (last_date - first_date).days > MAX_EVENT_DAY_COUNT:
+        return False
+    is_inside = first_date < day.mention.first_date <= last_date
+    is_detail = day.sentence.is_prose and not day.sentence.has_time
+    return is_inside and (is_detail or day.sentence.search(date_cues.DAY_NUMBER) is not None)
