@@ -39,7 +39,8 @@ def remove_duplicates(events: Iterable[ExtractedEvent]) -> list[ExtractedEvent]:
             unique.append(event)
         elif event.confidence > unique[index].confidence and not _is_restated(event, unique[index]):
             unique[index] = event
-    return unique
+    timed = {(get_day(event.start), event.title) for event in unique if not event.is_all_day}
+    return [event for event in unique if event.end or (event.start, event.title) not in timed]
 
 
 def _is_restated(first: ExtractedEvent, second: ExtractedEvent) -> bool:

@@ -70,11 +70,12 @@ def _apply_forward(
         return forwarded + [
             event for event in events if not (event.is_all_day and event.start in days)
         ]
+    starts = {event.start for event in forwarded}
     titles = {event.title for event in forwarded}
     added = [
         hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES])
         for event in events
-        if not event.is_all_day and get_day(event.start) not in days and event.title not in titles
+        if not event.is_all_day and event.start not in starts and event.title not in titles
         if hold_reasons.UNCERTAIN_TITLE not in event.hold_reasons
     ]
     has_new_day = any(get_day(event.start) not in days for event in events)

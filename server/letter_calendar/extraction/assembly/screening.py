@@ -48,10 +48,18 @@ def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
     ] or anchors
     anchors = [anchor for anchor in anchors if not _is_errand(anchor)] or anchors
     anchors = _remove_upsells(anchors, analysis)
-    in_body = [anchor for anchor in anchors if not anchor.sentence.is_subject]
     has_subject_date = any(
         item.sentence.is_subject and item.mention.is_calendar_date for item in anchors
     )
+    in_body = [
+        anchor
+        for anchor in anchors
+        if not anchor.sentence.is_subject
+        if not has_subject_date
+        or anchor.mention.is_calendar_date
+        or anchor.times
+        or anchor.date.is_new_value
+    ]
     if has_subject_date and len(in_body) == 1 and not in_body[0].date.is_new_value:
         reasons.append(hold_reasons.SUBJECT_CONFLICT)
     return Screening(in_body or anchors, reasons)

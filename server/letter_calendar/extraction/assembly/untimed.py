@@ -4,6 +4,7 @@ from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grammar.date_resolution import DISTANT_DAY_COUNT, DateDoubt
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.headings import is_date_line
+from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.titles.candidates import list_distinctive_words
 from letter_calendar.extraction.vocabulary import date_cues
 from letter_calendar.extraction.vocabulary.change_cues import BACK_REFERENCE
@@ -14,10 +15,21 @@ MIN_TITLE_SCORE = 5.0
 
 
 def is_item_date(draft: Draft) -> bool:
-    """Whether this is the day on which the item was written, with no time, end or repetition."""
+    """Whether this is the day on which the item was written, with no time of its own."""
     scope = draft.scope
     is_today = scope.anchor.mention.first_date == scope.analysis.passage.reference_date
-    return is_today and _is_one_day(draft) and not draft.schedule.start and not draft.change_kind
+    is_today = is_today and (
+        scope.anchor.mention.is_calendar_date or not scope.anchor.sentence.is_subject
+    )
+    start = draft.schedule.start
+    is_bare = not scope.anchor.sentence.is_prose and scope.anchor.mention.expression.weekday is None
+    is_borrowed = start is not None and is_bare and not scope.is_sole and _is_remote(start, scope)
+    return is_today and _is_one_day(draft) and (not start or is_borrowed) and not draft.change_kind
+
+
+def _is_remote(start: ClassifiedTime, scope: Scope) -> bool:
+    is_dated = scope.anchor.mention.expression.year is not None
+    return is_dated and start.sentence is not scope.anchor.sentence and not start.is_labelled
 
 
 def is_all_day_event(draft: Draft) -> bool:
@@ -27,6 +39,8 @@ def is_all_day_event(draft: Draft) -> bool:
     if _is_one_day(draft) and date_cues.PERIOD_START_BEFORE.search(before):
         return False
     if sentence.search(date_cues.EMPTY_SLOT_WORDS) and not sentence.is_prose:
+        return False
+    if mention.expression.annual_day and not (_has_occasion(scope) or _has_dated_neighbour(scope)):
         return False
     if scope.anchor.end or sentence.get_label_kind(mention.span.start):
         return True
@@ -80,7 +94,7 @@ def _is_announced(scope: Scope) -> bool:
         return True
     before = analysis.get_text_before(scope.anchor.mention.span)
     return bool(
-        (before.endswith(" on ") and SPECIFIC_NOUN.search(before))
+        (scope.is_sole and before.endswith(" on ") and SPECIFIC_NOUN.search(before))
         or date_cues.ANNOUNCEMENT_BEFORE.search(before)
         or any(item.search(date_cues.SAVE_THE_DATE) for item in scope.sentences)
     )
@@ -91,7 +105,7 @@ def _is_named_by_sentence(draft: Draft) -> bool:
     title, scope = draft.title, draft.scope
     sentence = scope.anchor.sentence
     before = scope.analysis.get_text_before(scope.anchor.mention.span)
-    if date_cues.BACKGROUND_BEFORE.search(before):
+    if date_cues.BACKGROUND_BEFORE.search(before) or sentence.text.startswith("if "):
         return False
     if title.excerpt is None or scope.analysis.get_sentence(title.excerpt).is_subject:
         own_words = list_distinctive_words(sentence.text)

@@ -91,7 +91,8 @@ def _find_break(first: ClassifiedDate, second: ClassifiedDate) -> int:
         return cell.value.start
     # A date that is no event needs no description, so its neighbour gets all that it can.
     is_first_event = first.role is DateRole.EVENT and first.mention.is_calendar_date
-    for pattern in CLAUSE_BREAKS:
+    is_overnight_end = is_first_event and second.mention.expression.is_bare_weekday
+    for pattern in CLAUSE_BREAKS[: -1 if is_overnight_end else None]:
         if matches := list(between.find_all(pattern)):
             return matches[-1 if is_first_event else 0].start()
     return between.end

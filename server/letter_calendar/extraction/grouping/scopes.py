@@ -154,7 +154,7 @@ def _find_shared_sentences(
             []
             if has_one_date and floor
             else [
-                *_list_introduction(entries[0], floor, analysis),
+                *_list_introduction(entries, floor, analysis),
                 *_list_summary(entries, ceiling, analysis),
             ]
         )
@@ -167,9 +167,11 @@ def _find_shared_sentences(
     return shared_by_section
 
 
-def _list_introduction(first: Section, floor: int, analysis: Analysis) -> list[Sentence]:
+def _list_introduction(entries: list[Section], floor: int, analysis: Analysis) -> list[Sentence]:
+    first = entries[0]
     dated = first.date_sentences[0]
-    end = first.start if is_date_line(dated) else dated.index
+    has_own_headings = any(item.start < item.date_sentences[0].index for item in entries[1:])
+    end = first.start if is_date_line(dated) or has_own_headings else dated.index
     above = analysis.sentences[max(floor, first.start - SHARED_SENTENCE_COUNT) : end][::-1]
     heading = next((item for item in above if _starts_article(item)), None)
     return [

@@ -1,6 +1,7 @@
 """Picks one anchor for each event of a passage."""
 
 from dataclasses import replace
+from itertools import takewhile
 
 from letter_calendar.extraction import limits
 from letter_calendar.extraction.grouping.anchors import Anchor, create_anchors
@@ -13,6 +14,7 @@ from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.changes import find_change
 from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
+from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import date_cues
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.labels import LabelKind
@@ -37,7 +39,7 @@ def select_anchors(
     events = resolve_ranges([anchor for anchor in anchors if anchor.date.role is DateRole.EVENT])
     day_count = len({item.mention.first_date for item in events if item.mention.is_calendar_date})
     selected: list[Anchor] = []
-    for anchor in sorted(events, key=_rank_by_detail):
+    for anchor in sorted(events, key=lambda item: _rank_by_detail(item, day_count, analysis)):
         matches = (
             index
             for index, item in enumerate(selected)
@@ -56,14 +58,21 @@ def select_anchors(
     return sorted(selected, key=lambda anchor: anchor.mention.span.start)
 
 
-def _rank_by_detail(anchor: Anchor) -> tuple[bool, ...]:
+def _rank_by_detail(anchor: Anchor, day_count: int, analysis: Analysis) -> tuple[bool, ...]:
     """The most informative mention of an event sorts first, and represents it."""
     return (
         not anchor.date.is_new_value,
         anchor.sentence.is_subject,
         not anchor.mention.is_calendar_date,
         get_start_time(anchor) is None,
+        not _precedes_time(anchor, analysis),
+        day_count > 1 and anchor.sentence.is_prose,
     )
+
+
+def _precedes_time(anchor: Anchor, analysis: Analysis) -> bool:
+    below = analysis.list_below(anchor.sentence, MAX_TIME_DISTANCE)
+    return any(item.has_time for item in takewhile(lambda item: not item.has_date, below))
 
 
 def _is_obligation(anchor: Anchor) -> bool:
@@ -76,7 +85,8 @@ def _is_relative_event(
 ) -> bool:
     """Words like "Friday" and "today" are common in prose, so they need more than a date does."""
     sentence = anchor.sentence
-    if sentence.is_signature:
+    is_indefinite = analysis.get_text_before(anchor.mention.span).endswith(" a ")
+    if sentence.is_signature or (is_indefinite and not anchor.times):
         return False
     if anchor.date.is_new_value or find_change(sentence, anchor.clause):
         return True
@@ -85,15 +95,20 @@ def _is_relative_event(
     has_rival = any(item.mention.is_calendar_date for item in selected)
     has_modifier = anchor.mention.expression.modifier is not None
     has_noun = sentence.search(EVENT_NOUN) is not None
-    is_named = has_modifier or has_noun
+    is_in_subject = any(
+        item.first_date == anchor.mention.first_date
+        for item in select_within(analysis.dates, TextSpan(0, analysis.passage.subject_length))
+    )
+    is_named = has_modifier or has_noun or is_in_subject
     if _has_event_time(anchor.times + (anchor.end.times if anchor.end else [])):
         is_habit = not has_modifier and anchor.clause.search(date_cues.HABIT_WORDS)
         return not is_habit and (is_named or not has_rival)
-    if has_rival or _is_part_of_name(anchor, analysis):
+    is_attached = _is_beside_event_noun(anchor, analysis)
+    is_imminent = is_attached and anchor.mention.expression.weekday is None
+    if (has_rival and not is_imminent) or _is_part_of_name(anchor, analysis):
         return False
     if sentence.is_subject and has_noun and not selected:
         return _is_looked_ahead_to(anchor, analysis)
-    is_attached = _is_beside_event_noun(anchor, analysis)
     if _is_plain_today(anchor, analysis) and not is_attached:
         return False
     following = analysis.list_below(

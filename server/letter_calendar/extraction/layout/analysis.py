@@ -33,6 +33,8 @@ from letter_calendar.extraction.types import TextSpan
 
 # A line that the next one completes: "has been moved to"
 LEAD_IN_ENDING = re.compile(r"\b(?:to|on|by|for|until|at|is|be|now):?\Z")
+# The start of a line of a programme, up to its time.
+ENTRY_LEAD = re.compile(r"\n[^\w\n]{0,4}\Z")
 
 
 class Spanned(Protocol):
@@ -121,8 +123,10 @@ def _is_in_recurrence(mention: DateMention, recurrences: list[RecurrenceMention]
 def _exclude_full_stop(span: TextSpan, text: str) -> TextSpan:
     """The last period of "7 p.m." also ends the sentence when a capitalized word follows."""
     next_letters = text[span.end : span.end + 5].lstrip()[:3]
+    is_entry = ENTRY_LEAD.search(text, max(0, span.start - 5), span.start) is not None
     is_next_sentence = (
-        next_letters[:1].isalpha()
+        not is_entry
+        and next_letters[:1].isalpha()
         and next_letters.istitle()
         and next_letters.lower() not in WEEKDAY_ABBREVIATIONS
     )

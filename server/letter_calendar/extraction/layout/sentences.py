@@ -28,6 +28,8 @@ MAX_SIGN_OFF_LENGTH = 25
 # A "Thanks!" nearer the top than this opens the message rather than closing it.
 MIN_SIGN_OFF_LINE_INDEX = 3
 
+# The dots between a date and its entry in a list.
+DOT_LEADER = "...."
 SENTENCE_END = re.compile(r"(?<![.!?])[.!?]{1,9}[\"')]? +")
 PARENTHESIS = re.compile(r"(?<= )\([^()]{1,80}\)")
 # The " Oliver! i" of "Performances of Oliver! include"
@@ -145,6 +147,8 @@ def _ends_sentence(mark: Excerpt, line: Excerpt) -> bool:
     if not mark.text.startswith("."):
         around = mark.source.original[max(0, mark.start - 20) : mark.end + 1]
         return not EXCLAMATION_IN_NAME.search(around)
+    if mark.text.startswith(DOT_LEADER):
+        return False
     next_word = mark.match_after(WORD)
     if next_word and next_word.group() in (SENTENCE_WORDS | DETERMINERS) - {"a"}:
         return True

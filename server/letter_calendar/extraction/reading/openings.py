@@ -42,7 +42,9 @@ ATTRIBUTION_PATTERNS = (
     # Jo Bloggs wrote:
     r"(?!(?:as|i|we|you|s?he|they) )(?:[\w.'\"-]{1,30} ){1,3}wrote:",
     # Jo Bloggs wrote on 12/01/2027 09:14:
-    r"(?:.{1,100} (?:wrote|writes) on|(?:am|op|den) .{1,60} (?:schrieb|schreef|skrev)) .{1,150}:",
+    r".{1,100} (?:wrote|writes|said) on .{0,20}\d.{1,100}:",
+    # Am 12.01.2027 um 09:14 schrieb Jo Bloggs:
+    r"(?:am|op|den) .{1,60} (?:schrieb|schreef|skrev) .{1,150}:",
     # Quoting Jo <jo@example.com>:
     r"(?:quoting|thus spake) .{1,150}:",
     # 2027-01-12 9:14 GMT+00:00 Jo <jo@example.com>:

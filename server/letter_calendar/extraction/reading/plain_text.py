@@ -4,6 +4,8 @@ import re
 import textwrap
 import unicodedata
 
+from letter_calendar.extraction.grammar.vocabulary import MONTH
+
 # A longer address is a tracking link, and only its host tells the reader anything.
 MAX_URL_LENGTH = 100
 # A text is double-spaced if more than one in this many empty lines splits a sentence.
@@ -26,6 +28,11 @@ SCRUBBED_ATTACHMENT = re.compile(
     r"(?:\n[> ]{0,20}(?:name|type|size|desc|url) ?:.{0,300}$){0,6}",
     re.IGNORECASE | re.MULTILINE,
 )
+# A gateway that drops the charset leaves "?" for the dash of "3?5 May" and in "don?t".
+LOST_DASH = re.compile(
+    rf"[?\ufffd](?:(?<=\d.)(?=\d\d?\b)|(?<=\w .)(?= (?:\d|{MONTH}\.? \d)))", re.IGNORECASE
+)
+LOST_APOSTROPHE = re.compile(r"[?\ufffd](?<=[a-zA-Z].)(?=(?:s|t|d|m|re|ve|ll)\s)")
 REPEATED_EMPTY_LINES = re.compile(r"\n{3,}")
 INDENTATION = re.compile(r"^[ \t>]+", re.MULTILINE)
 # A full line that stops in mid-sentence, and an empty line after it.
@@ -39,6 +46,7 @@ def clean_text(text: str) -> str:
     text = unicodedata.normalize("NFC", TYPOGRAPHIC_SPACES.sub(" ", text))
     text = CLIENT_PLACEHOLDER.sub("", LONG_URL.sub(r"\1/…", text))
     text = "\n".join(line.rstrip() for line in text.split("\n"))
+    text = LOST_APOSTROPHE.sub("’", LOST_DASH.sub("–", text))
     text = SCRUBBED_ATTACHMENT.sub("", text)
     return REPEATED_EMPTY_LINES.sub("\n\n", text).strip("\n")
 

@@ -1,5 +1,6 @@
 """Recognizes moves and cancellations, and pairs each new date with the one it supersedes."""
 
+import re
 from dataclasses import replace
 
 from letter_calendar.extraction.layout.analysis import Analysis
@@ -14,6 +15,11 @@ MAX_SENTENCE_DISTANCE = 5
 MAX_DATE_DISTANCE = 4
 # A condition can follow its verb this closely: "is cancelled if it rains".
 CONDITION_REACH = 20
+# How many characters of a change's subject and of its object are read.
+SUBJECT_REACH = 80
+OBJECT_REACH = 35
+
+CLAUSE_BREAK = re.compile(r"[;(]|, (?:and|but|so|nor)\b|\b(?:since|because|while|although)\b")
 
 
 def find_change(sentence: Sentence, clause: Excerpt | None = None) -> ChangeKind | None:
@@ -23,7 +29,7 @@ def find_change(sentence: Sentence, clause: Excerpt | None = None) -> ChangeKind
     excerpt = clause or sentence
     cancellation = excerpt.search(change_cues.CANCELLATION_WORDS)
     if not cancellation and excerpt.has_date:
-        cancellation = excerpt.search(change_cues.NO_EVENT)
+        cancellation = _find_absence(excerpt)
     match = cancellation or excerpt.search(change_cues.MOVE_WORDS)
     if match is None:
         return None
@@ -32,6 +38,28 @@ def find_change(sentence: Sentence, clause: Excerpt | None = None) -> ChangeKind
     ):
         return None
     return ChangeKind.CANCELLED if cancellation else ChangeKind.MOVED
+
+
+def _find_absence(excerpt: Excerpt) -> re.Match[str] | None:
+    """Find "no training", unless it ends a row such as "8 May, 9am, team photos, no game"."""
+    match = excerpt.search(change_cues.NO_EVENT)
+    before = excerpt.slice(end=match.start()) if match else None
+    is_remark = before and before.has_time and before.list_content_words()
+    return None if is_remark else match
+
+
+def get_change_context(sentence: Sentence) -> Excerpt:
+    """Return the words around the verb of a change, which say what has changed."""
+    match = sentence.search(change_cues.CANCELLATION_WORDS) or sentence.search(
+        change_cues.MOVE_WORDS
+    )
+    if match is None:
+        return sentence
+    before = sentence.slice(max(sentence.start, match.start() - SUBJECT_REACH), match.start())
+    after = sentence.slice(match.end(), min(sentence.end, match.end() + OBJECT_REACH))
+    starts = [before.start, *(item.end() for item in before.find_all(CLAUSE_BREAK))]
+    following_break = after.search(CLAUSE_BREAK)
+    return sentence.slice(starts[-1], following_break.end() if following_break else after.end)
 
 
 def hints_at_change(sentence: Sentence) -> bool:

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from enum import Enum, auto
 
 from letter_calendar.extraction.grammar.date_ranges import DateMention
+from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.grammar.folding import DATE_MASK
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import WORD
@@ -151,11 +152,11 @@ def _is_timestamp(mention: DateMention, sentence: Sentence, analysis: Analysis) 
     """Whether this is when an item or a log entry was made, written as a machine writes it."""
     if LOG_CLOCK.match(analysis.whole.source.folded, mention.span.end):
         return True
-    if mention.first_date != analysis.passage.reference_date or not mention.is_calendar_date:
-        return False
     window = TextSpan(mention.span.end, mention.span.end + MAX_TIMESTAMP_GAP)
     following_times = select_within(analysis.times, window)
     is_unrounded = any(item.start.minute % 5 for item in following_times)
+    if mention.first_date != analysis.passage.reference_date or not mention.is_calendar_date:
+        return is_unrounded and mention.doubt is DateDoubt.DISTANT_WITHOUT_YEAR
     is_announced = sentence.is_prose or sentence.is_labelled or sentence.search(EVENT_NOUN)
     is_bare = following_times and mention.expression.weekday is None and not is_announced
     is_record = date_cues.RECORD_BEFORE.search(analysis.get_text_before(mention.span))

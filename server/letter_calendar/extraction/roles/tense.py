@@ -6,17 +6,23 @@ from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
 from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.vocabulary import date_cues
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 
 # A date and time this near is a plan even in the past tense: "we said 3 March at 7pm".
 NEAR_DAY_COUNT = 120
+# A date this far ahead is nearer in the past.
+HALF_YEAR_DAY_COUNT = 183
 # A date this far ahead was at most two months ago, so it counts only as the date of an event.
 JUST_PASSED_DAY_COUNT = 300
 # A word about the future governs a date within this many characters.
 ANNOUNCEMENT_WINDOW = 45
+# Fewer words between a comma and a date have no verb.
+MIN_CLAUSE_WORD_COUNT = 4
 
 TIME_AFTER = re.compile(f",? (?:at |from )?{TIME_MASK}")
+CLAUSE_START = re.compile(r"[,;] |\b(?:so|but) ")
 CLAUSE_END = re.compile(f"{DATE_MASK}|,? (?:and|but|so) ")
 
 
@@ -26,11 +32,15 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
         return False
     sentence_start = analysis.get_text_before(mention.span)
     before = sentence_start.rsplit(DATE_MASK, 1)[-1]
-    clause = f"{before} {CLAUSE_END.split(analysis.get_text_after(mention.span))[0]}"
+    clause = (
+        f"{_trim_to_clause(before)} {CLAUSE_END.split(analysis.get_text_after(mention.span))[0]}"
+    )
     is_announced = date_cues.FUTURE_WORDS.search(before[-ANNOUNCEMENT_WINDOW:]) is not None
     has_past_word = date_cues.PAST_WORDS.search(clause) is not None
 
     if date_cues.PAST_ACTION_BEFORE.search(before) and not is_announced:
+        return True
+    if day_count == 0 and _is_last_verb_past(before):
         return True
     is_undated = day_count == 0 or mention.expression.is_bare_weekday
     is_narrated = date_cues.PAST_VERB.search(before if day_count == 0 else clause)
@@ -49,14 +59,29 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
         or (date_cues.PAST_VERB.search(clause) and not is_announced)
     ):
         return True
+    if day_count > HALF_YEAR_DAY_COUNT and _is_narrative(analysis.get_sentence(mention.span)):
+        return True
     if day_count <= JUST_PASSED_DAY_COUNT:
         return False
-    has_past_form = date_cues.PAST_FORM.search(clause) and not date_cues.FUTURE_WORDS.search(clause)
-    return (
-        has_past_word
-        or bool(has_past_form and analysis.get_sentence(mention.span).is_prose)
-        or not (is_announced or _dates_an_event(mention, clause, analysis))
-    )
+    return has_past_word or not (is_announced or _dates_an_event(mention, clause, analysis))
+
+
+def _is_narrative(sentence: Sentence) -> bool:
+    is_past = sentence.search(date_cues.PAST_FORM) or sentence.search(date_cues.PAST_WORDS)
+    return sentence.is_prose and bool(is_past) and not sentence.search(date_cues.FUTURE_WORDS)
+
+
+def _trim_to_clause(before: str) -> str:
+    """Drop the "as we agreed," of "as we agreed, bring him over on", which has its own verb."""
+    last_part = CLAUSE_START.split(before)[-1]
+    return last_part if len(last_part.split()) >= MIN_CLAUSE_WORD_COUNT else before
+
+
+def _is_last_verb_past(before: str) -> bool:
+    """Whether "this will confirm that I left a message" ends in the past tense."""
+    past_end = max((match.end() for match in date_cues.PAST_WORDS.finditer(before)), default=0)
+    is_ahead = date_cues.FUTURE_WORDS.search(before, past_end)
+    return bool(past_end) and not is_ahead and not date_cues.PURPOSE_BEFORE.search(before)
 
 
 def _dates_an_event(mention: DateMention, clause: str, analysis: Analysis) -> bool:

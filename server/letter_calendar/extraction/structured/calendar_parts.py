@@ -82,7 +82,10 @@ def _read_change_kind(component: Event, method: str, subject: str) -> ChangeKind
     if method == "CANCEL" or str(component.get("STATUS")).upper() == "CANCELLED":
         return ChangeKind.CANCELLED
     is_update = component.sequence > 0 and UPDATE_SUBJECT.search(subject)
-    is_moved = is_update or method == "COUNTER" or "RECURRENCE-ID" in component
+    is_other_start = "RECURRENCE-ID" in component and (
+        component.decoded("RECURRENCE-ID") != component.decoded("DTSTART")
+    )
+    is_moved = is_update or method == "COUNTER" or is_other_start
     return ChangeKind.MOVED if is_moved else None
 
 

@@ -9,27 +9,29 @@ from letter_calendar.extraction.patterns import (
     compile_terms,
     join_terms,
 )
+from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC
 
 # Words that may stand between a cue and its value, short of a full stop or another date.
 GAP = r"[^.\x01]{0,50}"
 # After "to" or "we", these are verbs and not nouns.
 MOVE_INFINITIVE = r"(?:(?<=to )|(?<=we ))(?:shift|bump|defer|delay|swap)"
-MOVE = rf"(?:{MOVE_VERB}|{MOVE_INFINITIVE}|swapped|br(?:ing|ought) forward|put back)"
+MOVE = rf"(?:{MOVE_VERB}|{MOVE_INFINITIVE}|swapped|moves|preponed|br(?:ing|ought) forward|put back)"
 # "We are moving" and "Moving Friday's class" state a move; "a talk on moving house" does not.
 STATED_MOVE = (
     rf"(?<!your )(?<!the )(?:(?!\w+ing\b)|^|(?<=is )|(?<=[a']re )|(?<=[a']m )|(?<=be )){MOVE}"
+    r"(?! \w+ minds?| on\b| in\b| house)"
 )
 SCHEDULED = join_terms(r"""
     on(?! sale), at, set, scheduled, planned, due, expected, going, happening, being, taking place
     meeting, starting, playing, leaving, departing, arriving, coming, running, from, between, in
 """)
-VALUE_NOUN = r"(?:\w+ )?(?:date|time|day|appointment|booking|slot|details)"
+VALUE_NOUN = r"(?:\w+ )?(?:date|time|day|appointment|booking|slot|details|delivery|departure)"
 
 # "has been moved to", "rebooked your install for", "New date:"
 NEW_VALUE_BEFORE = compile_ending(rf"""
     {STATED_MOVE}\b[^.]{{0,80}}\b(?:to|for|until|till)(?: the)?(?: \x02+)?(?: on)?
     (?:will|we'll) now\b(?! (?:be )?(?:able|available|taking|accepting)){GAP}
-    (?:is|are|it's) now(?: (?:{SCHEDULED}\b|[\x01\x02]){GAP}| the| this)?
+    (?:is|are|it's) now(?: (?:{SCHEDULED}\b|[\x01\x02]){GAP}| the| this| an?)?
     {STATED_MOVE}\b[^.]{{0,60}}\bnow
     now (?:be|on(?! to| sale)|at|takes?|starts?)\b{GAP}, ^\W{{0,3}}(?:new|now)[:\t]{GAP}
     (?:new|revised|rescheduled|rearranged|updated|correct|replacement) {VALUE_NOUN}\b{GAP}
@@ -42,8 +44,9 @@ OLD_VALUE_BEFORE = compile_ending(rf"""
     (?:instead of|rather than|(?<!or )not)(?: on| at| the usual)?(?: \x02+ on)?
     (?:(?:originally|previously)(?! of| from| an? )|(?:original|previous|old) {VALUE_NOUN})\b{GAP}
     (?:was|were) (?:due|scheduled|planned|booked|meant|supposed|going)\b{GAP}
-    (?:can no longer do|(?:can't|cannot|can no longer) make)(?: \x02+ on)?
-    \x02\W was, (?:^\W{{0,3}}|\()(?:was|previous|original|old)\b{GAP}
+    (?:can no longer do|(?:can't|cannot|can no longer) make)(?: the)?(?: \x02+ on)?
+    \x02\W was, (?:^\W{{0,3}}|\()was\b{GAP}
+    (?:^\W{{0,3}}|\()(?:previous|original|old)(?=[:\t]| ?$| \W| start| end| depart| arriv){GAP}
 """)
 # "Previous flight details", "Your new appointment is:"
 VERSION_HEADING = re.compile(
@@ -59,8 +62,8 @@ MOVE_WORDS = compile_terms(rf"""
     (?:date|time|day|venue|room|location)\b[^.]{{0,50}} (?:has|have|been) changed
     (?:appointment|booking|reservation|flight|meeting)\b[^.]{{0,50}} (?:has|been) changed
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|venue|flight)
-    change (?:of|to|in) (?:the |your )?(?:schedule|plan|location)
-    new (?:date|time|venue|start time), (?<=- )new day
+    change (?:of|to|in) (?:the |your )?(?:schedule|plans?|location)
+    new (?:date|time|start time), (?<=- )new day
     (?:^\W?|an? |\w+: |date |time )correction
 """)
 REPLACEMENT_WORDS = compile_terms(r"""
@@ -69,26 +72,29 @@ REPLACEMENT_WORDS = compile_terms(r"""
 POSTPONEMENT_WORDS = compile_terms(r"postpon\w+, moved?, changed?, put back, delayed, deferred")
 # "It will be held on", after a postponement.
 SAME_EVENT_OPENING = compile_opening(r"it, it'll, it's, we will, we'll, the \w+ will")
-NOT = r"(?:will not|(?:wo|is|are)n'?t|(?<!do )not|no longer)(?: be)?"
+NOT = r"(?:will not|(?:wo|is|are)n'?t|(?<!do )(?<!does )not|no longer)(?: be)?"
 CANCELLATION_WORDS = compile_terms(rf"""
     (?<!\bhas )cancell?ed, has cancell?ed(?![,.]| on| due| so), postponed
     been (?:withdrawn|scrubbed|scrapped), call(?:ed|ing)? (?:it )?off
     (?:rained|snowed|washed) (?:out|off), rain ?check
     removed from (?:the|our|your) (?:diary|calendar)
     can(?:no|')t (?:make|come|host)\b[^.]{{0,60}} (?:after all|any ?more)
-    pull(?:ed|ing)? the plug, postponement of, ^\W?cancell?ation(?=:| -| notice)
+    pull(?:ed|ing)? the plug, the postponement of, ^\W?cancell?ation(?=:| -| notice)
     cancellation (?:of|confirm\w+)
     (?:is|are|\w+'s) off(?= ?[.!,]| ?$| \x01| due| because| as| and)
     (?:had|have|having|decided|need|forced|decision|going) to (?:cancel|postpone)
     (?:must|are|\w+'re|am|i'm) (?:cancel|cancell?ing|postponing)
     {NOT} (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held|meet(?:ing)?)
-    {NOT} (?:given|proceed(?:ing)?)
+    {NOT} (?:given(?=[,.]| on| as| this| due| \x01)|proceed(?:ing)?)
+""")
+ROUTINE_NOUN = join_terms(r"""
+    training, practice, class, lesson, session, club, rehearsal, meeting, match, game, choir, yoga
+    swimming, football, scouts, cubs, brownies, seminar, colloquium, lecture, service, meet-?up
 """)
 # "No training next Wednesday"
 NO_EVENT = re.compile(
-    r"\bno (?:[\w'-]+ ){0,2}?(?:training|practice|class|lesson|session|club|rehearsal|meeting"
-    r"|match|game|choir|swimming|football|yoga|scouts|cubs|brownies"
-    r"|seminar|colloquium|lecture|service|meet-?up|playgroup|trivia)(?:e?s)?\b"
+    rf"\bno (?:[\w'-]+ ){{0,2}}?(?:{ROUTINE_NOUN}(?:e?s)?\b(?! fee)"
+    rf"|(?!school){SPECIFIC}s?(?= (?:on |this |next )?\x01))"
 )
 # With one of these, a sentence only allows for a change.
 CONDITION_WORDS = compile_terms(r"""
@@ -107,6 +113,11 @@ STANDING_WORDS = compile_terms(r"""
 BACK_REFERENCE = compile_terms(r"""
     it, this, that, we, event, appointment, booking, session, meeting, trip, tour, performance
 """)
+# Beside the verb of a change, these stand for the event or for one of its details.
+CHANGED_THING = compile_terms(r"""
+    it(?:'s)?, this(?! year), that's, dates?, times?, day, venue, room, location, plans?, schedule
+    \x01+, \x02+, to (?:cancel|postpone|re-?schedule|re-?arrange)(?=[.,!]|$| (?:due|as|because|for))
+""")
 # Anywhere in an item, these hint at a change that the precise cues may have missed.
 CHANGE_HINT = compile_terms(r"""
     we regret, regret to, with regret, we(?:'re| are) (?:very |so |really )?sorry to
@@ -117,5 +128,6 @@ CHANGE_HINT = compile_terms(r"""
     (?:start|begin|be)s? (?:\w+ ){1,3}(?:later|earlier), (?:later|earlier) than \w+ed
     (?:have|\w+'ve|been) (?:refunded|removed|released), typo, oops, or rather
     \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold
+    new (?:venue|location|room)
     different (?:venue|room|location|time|day|date)(?=:| from| to), double-booked
 """)

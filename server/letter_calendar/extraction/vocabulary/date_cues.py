@@ -13,12 +13,14 @@ STAMP_BEFORE = compile_ending(r"""
     (?:billed|charged|debited|taken)(?: on)?, revised on
     (?:order|issue|invoice|statement|purchase|payment|billing|transaction|letter|expiry) date
     date (?:of (?:birth|issue|letter|purchase|order|notice)|issued|sent|printed|ordered|paid)
-    born(?: on)?(?: or \w+)?, d\.?o\.?b\.?, as (?:of|at), since, effective(?: from| on| date)?
+    born(?: on)?(?: or \w+)?, d\.?o\.?b\.?, as (?:of|at)
+    since(?: about| around)?(?: \x02+)?, (?:posted|sent|submitted|created) ?by\b[^\x01]{0,40} on
+    effective(?: from| on| date)?
     (?:billing|statement|cover|policy) period, expir\w+(?: on)?, renews?(?: on)?
     valid (?:until|till|to|through|thru|from|on \w+)
     week (?:of|commencing|beginning|ending|starting), w/[ceb], (?:on sale|available)(?: from| on)?
     following (?:the|your|our) \w+(?: \w+)? on, (?:recording|minutes) of the, renewal date
-    (?:notification|notice|confirmation|report|request|posting|print|approval|refund) date
+    (?:notification|notice|confirmation|request|posting|print|approval|refund) date
     i(?:'m| am| will be) (?:out|away|off), out of (?:the )?office, on (?:annual )?leave
     (?:cover|tariff|contract|policy|warranty) (?:starts?|begins?|ends?)(?: at)?(?: \x02+)?(?: on)?
     (?:year|period|quarter|accounts|paid(?: up)?) (?:to|ending|ended)
@@ -54,7 +56,8 @@ BUSINESS_WORDS = compile_terms(r"""
     bought, sold, traded?, filings?, filed, drafts?, rent, lease, policy, warranty, licen[cs]e, tax
     version, releas(?:e|ed|es)(?! party), patch, freeze, deprecated, position, applications?, salary
     submissions?, notifications?, notified, camera[ -]ready, abstracts?, proposals?, legislation
-    memberships?, refunds?, fees?, funds?, shares, earnings, tariffs?, regulations?
+    apply, support for, memberships?, refunds?, fees?, funds?, shares, earnings, tariffs?
+    regulations?, winners?
     effective, expir\w+, markets? (?:fell|rose), results will, congress, senate, parliament
 """)
 BACKUP_DATE_WORDS = compile_terms(r"""
@@ -87,7 +90,8 @@ OCCURRENCE_WORDS = compile_terms(r"""
 # A date that explains another event: "her birthday is on", "the season runs"
 BACKGROUND_BEFORE = compile_ending(r"""
     (?:\w+'s|his|her|my|their) (?:actual |real )?(?:birthday|last day) (?:is|will be|falls)(?: \w+)?
-    (?:season|offer|promotion) runs(?: from)?
+    (?:season|offer|promotion) runs(?: from)?, turn(?:s|ing) \d+(?: on)?
+    (?:fly|flying|drive) home on
 """)
 # A row of a fixture list on which nothing happens.
 EMPTY_SLOT_WORDS = compile_terms(r"""
@@ -125,9 +129,11 @@ CLOSING_SUBJECT = (
     r"|poll|voting|consultation|window|form|sign-?ups?|portal|rsvps?|submissions?"
     r"|check-?in|bag(?:gage)? drop|boarding|gate|enrol+ments?|ballot|call for \w+|ticket sales)"
 )
+LIMIT_WORD = r"(?:by|before|no later than|until|till|(?<!come )through|thru)"
 DEADLINE_BEFORE = compile_ending(rf"""
-    (?:by|before|no later than|until|till|through|thru)(?: the)?(?: \x02+(?: \w+ time)?)?(?: on)?
+    {LIMIT_WORD}(?: the)?(?: \x02+(?: \w+ time)?)?(?: on)?
     by (?:the )?(?:end|close) of(?: \w+)?(?: on)?
+    must end(?: on)?, (?:offer|promotion|promo|sale)s? ends?(?: at \x02+)?(?: on)?
     (?:early[ -]?bird|discount)\b[^.\x01]{{0,30}} (?:ends?|closes?|expires?)(?: on)?
     (?:due|overdue)(?: date| back| in)?(?: is| on| of)?
     (?:deadline|closing date|cut-?off|last (?:date|chance|day to))[^.\x01]*, rsvp, r\.s\.v\.p\.?
@@ -138,6 +144,7 @@ DEADLINE_BEFORE = compile_ending(rf"""
 # "Stop by on Friday" and "arrive by 2pm on Friday" set no deadline.
 VISIT_BEFORE = compile_ending(r"""
     (?:stop|come|drop|swing|pop|call)(?:s|ping|ing)? (?:on )?by(?: on)?
+    bring (?:him|her|them) by(?: on)?
     (?:arrive|be (?:t?here|seated|at [\w' ]{1,30})|check in|report[\w' ]{0,30}) by \x02+(?: on)?
 """)
 DEADLINE_AFTER = compile_opening(r"(?:is the )?deadline, at the (?:very )?latest")
@@ -150,10 +157,11 @@ OBLIGATION_WORDS = compile_terms(r"""
 
 PAST_WORDS = compile_terms(r"""
     was, were, had, made(?! (?:a|the|us|you) ), fell, got(?! (?:us|you|a|the|\w+ tickets) ), showed
-    said, saw, left, did, took, went, came, won, lost, ago
+    said(?= on| \x01), saw, left, did, took, went, came, won, lost, ago
     held our, attended, visited, enjoyed, raised, received, died, passed away, played, joined, met
     spoke, voted, approved, launched, began, started, finished, ended, completed, shipped, happened
-    thanks? (?:you )?(?:so much |again |every\w+ |all )?(?:to|for), ran, gave
+    thanks? (?:you )?(?:so much |again |every\w+ |all )?(?:to|for), ran, gave, drove, flew, wrote
+    (?:brought|caught|taught|sang|spent|threw|broke|stood|sat(?= in| on))
     last (?:week|month|term|year), well done
     congratulations, lovely to, great to
 """)
@@ -168,6 +176,7 @@ FUTURE_WORDS = compile_terms(r"""
     confirmed, \w+'ve, ha(?:s|ve) been, hope, hoping, join, invited?, save the date, see you
     takes? place, had to (?:cancel|call off|postpone), starts?, begins?, planned
     (?:can|could|would|should)(?! have|n't| not), let's, set (?:for|up), arranged, reserved
+    look(?:ing)? forward
 """)
 # "since you joined on", "was taken on"
 PAST_ACTION_BEFORE = compile_ending(r"""
@@ -213,17 +222,6 @@ END_DATE_BEFORE = compile_ending(rf"""
     (?:to|until|till|through|-)(?: \x02+)?(?: on)?
     {END_VERB}(?: date| time)?(?: to \w+)?(?: is| at| by| around)?(?: \x02+)?(?: on)?
 """)
-# The words before the first date of a stay or a journey, and those before its last date.
-START_END_LEADS = (
-    (compile_terms(r"arriv\w+, check[ -]?in"), compile_terms(r"depart\w*, check[ -]?out")),
-    (compile_terms(r"depart\w*, leav\w+"), compile_terms(r"arriv\w+, lands?")),
-    (compile_terms(r"pick[ -]?up"), compile_terms(r"drop[ -]?off")),
-    (compile_terms(r"drop[ -]?off"), compile_terms(r"pick[ -]?up")),
-    (compile_terms(r"start\w*, begin\w*"), compile_terms(r"ends?, finish\w*")),
-    (compile_terms(r"off"), compile_terms(r"back on, restored")),
-    (compile_terms(r"between"), compile_opening(r"and")),
-    (compile_opening(r"from"), compile_opening(r"to, until")),
-)
 # After one of these, "return" is a second journey and not the end of the first.
 OUTWARD_LEG = compile_terms("outward, outbound, out, departing flight, flight, train")
 DEPARTURE_WORDS = compile_terms("outward, outbound, flight, departs")
