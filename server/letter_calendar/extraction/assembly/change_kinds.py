@@ -58,9 +58,11 @@ def _may_refer_to(sentence: Sentence, anchor: Anchor, title: Title) -> bool:
         return True
     context = get_change_context(sentence)
     title_words = set(list_content_words(title.text.lower()))
-    if context.search(change_cues.CHANGED_THING) or title_words.intersection(
-        context.list_content_words()
-    ):
+    if title_words.intersection(context.list_content_words()):
+        return True
+    if context.has_date and find_event_nouns(context) and find_event_nouns(anchor.sentence):
+        return False
+    if context.search(change_cues.CHANGED_THING):
         return True
     is_introduction = sentence.index < anchor.sentence.index
     return bool(

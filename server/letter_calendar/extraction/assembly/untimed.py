@@ -46,6 +46,9 @@ def is_all_day_event(draft: Draft) -> bool:
         return True
     if _is_distant(scope) and not _is_announced(scope):
         return False
+    is_in_subject = any(item.sentence.is_subject for item in scope.anchor.repeats)
+    if is_in_subject and mention.is_calendar_date and draft.title.has_event_noun:
+        return True
     if sentence.search(date_cues.BUSINESS_WORDS) and not _has_occasion(scope):
         return False
     is_named = draft.title.score >= MIN_TITLE_SCORE

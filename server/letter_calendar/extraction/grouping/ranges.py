@@ -34,5 +34,6 @@ def _is_part(day: Anchor, whole: Anchor) -> bool:
     if last_date is None or (last_date - first_date).days > MAX_EVENT_DAY_COUNT:
         return False
     is_inside = first_date < day.mention.first_date <= last_date
-    is_detail = day.sentence.is_prose and not any(item.is_main for item in day.times)
+    has_start = any(item.is_main for item in day.times)
+    is_detail = (day.sentence.is_prose or bool(day.times)) and not has_start
     return is_inside and (is_detail or day.sentence.search(date_cues.DAY_NUMBER) is not None)

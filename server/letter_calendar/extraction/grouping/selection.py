@@ -104,7 +104,7 @@ def _is_relative_event(
         is_habit = not has_modifier and anchor.clause.search(date_cues.HABIT_WORDS)
         return not is_habit and (is_named or not has_rival)
     is_attached = _is_beside_event_noun(anchor, analysis)
-    is_imminent = is_attached and anchor.mention.expression.weekday is None
+    is_imminent = is_attached and anchor.mention.expression.day_offset in {0, 1}
     if (has_rival and not is_imminent) or _is_part_of_name(anchor, analysis):
         return False
     if sentence.is_subject and has_noun and not selected:

@@ -172,7 +172,8 @@ REPORT_WORDS = compile_terms(r"""
     was, were
 """)
 FUTURE_WORDS = compile_terms(r"""
-    will, \w+'ll, shall, is, are, \w+'re, it's, going to, upcoming, next, coming, booked, scheduled
+    will, \w+'ll, shall, is, are, \w+'re, it's, going to, upcoming, next, (?<!for )coming, booked
+    scheduled
     confirmed, \w+'ve, ha(?:s|ve) been, hope, hoping, join, invited?, save the date, see you
     takes? place, had to (?:cancel|call off|postpone), starts?, begins?, planned
     (?:can|could|would|should)(?! have|n't| not), let's, set (?:for|up), arranged, reserved
