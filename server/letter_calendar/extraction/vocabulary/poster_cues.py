@@ -16,7 +16,7 @@ INTRODUCTIONS = r"""
 ARTICLE = r"(?: ?(?:our|their|its|the|an?)\b)?"
 INTRODUCTION = re.compile(rf"(?<!\w){join_terms(INTRODUCTIONS)}(?!\w)")
 INTRODUCTION_ENDING = re.compile(
-    rf"(?<!\w)(?:{join_terms(INTRODUCTIONS)}{ARTICLE}|^present|annual|inaugural)[\s:.…,!-]{{0,5}}\Z"
+    rf"(?<!\w)(?:{join_terms(INTRODUCTIONS)}{ARTICLE}|(?<![^\n])present|annual|inaugural)[\s:.…,!-]{{0,5}}\Z"
 )
 PRESENTS = re.compile(r"\W*(?:proudly )?(?:presents?|invites? you)\b.{0,12}")
 
@@ -85,7 +85,7 @@ ORGANIZERS = r"""
 ORGANIZER = re.compile(
     rf"(?<!\w){join_terms(ORGANIZERS)}(?:'s)?(?: #?\d+)?\Z"
     r"|\A(?:the )?(?:university|department|school|college|faculty|institute|association|society"
-    r"|friends|city|town|office|cent(?:re|er)) (?:of|for) "
+    r"|friends|city|town|borough|county|village|office|cent(?:re|er)) (?:of|for) "
 )
 # The heading of a page of news or of several events, which names none of them.
 LIST_HEADING = compile_terms(r"""
@@ -101,6 +101,14 @@ SERIES_TERMS = r"""
     grand rounds
 """
 SERIES = re.compile(rf"(?<!\w){join_terms(SERIES_TERMS)}(?: \d{{4}})?\Z")
+# Beside one of an event's several dates, these say which showing it is and name nothing.
+SHOWING_TERMS = r"""
+    matin[eé]e, evening, afternoon, morning, night, day, weekend, week, show, showing, showtime
+    performance, preview, opening, closing, final, first, second, third, session, part, date, time
+    doors?, open, curtain, start, relaxed, signed, captioned, sold, ticket, free, extra, added, info
+    nightly, daily, est, edt, cst, cdt, pst, pdt
+"""
+SHOWING_WORD = re.compile(rf"{join_terms(SHOWING_TERMS)}s?")
 # Between the items of "Music - Food - Games". OCR reads a bullet as any small mark.
 LIST_SEPARATOR = re.compile(r" [-|•·*+¢©«/] ")
 # A name cannot end with one of these, or start with one of the next.

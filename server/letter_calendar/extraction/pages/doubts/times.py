@@ -1,5 +1,6 @@
 """Doubts a date or a time in which a digit may be misread."""
 
+import re
 from collections.abc import Sequence
 
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
@@ -21,9 +22,14 @@ MIN_TIME_CONFIDENCE = 0.85
 # A misread day or month agrees with the printed weekday only one time in seven.
 MIN_CROSS_CHECKED_CONFIDENCE = 0.6
 
+# "7 30pm": a reading that lost the separator has often changed the digit beside it.
+SPLIT_CLOCK = re.compile(r"\A\d\d? [0-5]\d ?[ap]", re.IGNORECASE)
+
 
 def is_time_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool:
     spans = list_spans(event, EvidenceField.TIME)
+    if any(SPLIT_CLOCK.search(get_text(document, span)) for span in spans):
+        return True
     words = find_words(document, spans)
     cross_checked_words = find_words(document, _find_cross_checked_dates(event, spans, document))
     return any(

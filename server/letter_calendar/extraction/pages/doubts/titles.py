@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from statistics import fmean
 
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
+from letter_calendar.extraction.grammar.folding import fold_text
 from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.pages.doubts.words import (
     MIN_NAME_CONFIDENCE,
@@ -13,7 +14,9 @@ from letter_calendar.extraction.pages.doubts.words import (
     is_misspelled,
     list_spans,
 )
-from letter_calendar.extraction.types import EvidenceField, ExtractedEvent
+from letter_calendar.extraction.patterns import CUE_WINDOW
+from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, TextSpan
+from letter_calendar.extraction.vocabulary.poster_cues import INTRODUCTION_ENDING
 from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
 MIN_TITLE_NAME_CONFIDENCE = 0.9
@@ -69,9 +72,20 @@ def _is_outranked_by_unread_text(title: Sequence[LayoutWord], document: PagedDoc
         word.box for word in headline if is_garbled(word, document, MIN_NAME_CONFIDENCE)
     ]
     title_box = max((word.box for word in title), key=lambda box: box.height)
+    ceiling = _find_introduction_top(title, document)
     return any(
         box.page_index == title_box.page_index
+        and box.top >= ceiling
         and box.height >= MIN_UNREAD_HEIGHT_SHARE * title_box.height
         and box.top < title_box.top + title_box.height + box.height
         for box in (*document.unread_boxes, *garbled_boxes)
     )
+
+
+def _find_introduction_top(title: Sequence[LayoutWord], document: PagedDocument) -> float:
+    """Return the top of a "presents" just before the title, above which is only the organizer."""
+    end = title[0].span.start
+    start = max(0, end - CUE_WINDOW)
+    match = INTRODUCTION_ENDING.search(fold_text(document.text[start:end]))
+    words = find_words(document, [TextSpan(start + match.start(), end)]) if match else []
+    return min((word.box.top for word in words), default=0)

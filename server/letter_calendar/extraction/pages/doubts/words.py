@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
 from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, TextSpan
+from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 
 MIN_KNOWN_WORD_CONFIDENCE = 0.65
 # Of a word that the dictionary cannot confirm.
@@ -64,13 +65,14 @@ def is_garbled(word: LayoutWord, document: PagedDocument, min_name_confidence: f
 
 def is_misspelled(word: LayoutWord, document: PagedDocument) -> bool:
     """Detect "Ghess": one look-alike from an English word, and nowhere else on the page."""
-    page_text = document.text.lower()
+    text, page_text = get_text(document, word.span).lower(), document.text.lower()
     return word.confidence < MIN_UNUSUAL_SPELLING_CONFIDENCE and any(
         len(run) >= MIN_MISSPELLED_LENGTH
         and not is_english(run)
+        and not EVENT_NOUN.search(text)
         and page_text.count(run) == 1
         and any(map(is_english, _list_substitutions(run)))
-        for run in LETTER_RUN.findall(get_text(document, word.span).lower())
+        for run in LETTER_RUN.findall(text)
     )
 
 

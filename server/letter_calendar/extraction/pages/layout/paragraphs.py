@@ -37,7 +37,11 @@ LIST_MARKER = re.compile(
     r"[^\w\s(\"“‘'£$€&@]|\d\d?[.)] |[eo] [A-Z]"
 )  # "• Bring", read as "e Bring"
 TIME_CONTINUATION = re.compile(rf"{MERIDIEM}|@ \d", re.IGNORECASE)  # "pm" or "@ 7pm"
-SALUTATION = re.compile(r"(?:Dear|To whom)\b(?: \S+){1,5}(?:(?: \S+){1,5}[,:])?", re.IGNORECASE)
+SALUTATION = re.compile(
+    r"(?:Dear|To whom)\b(?: \S+){1,5}(?:(?: \S+){1,5}[,:])?"
+    r"|To(?: \S+){0,6} (?:famil(?:y|ies)|parents?|guardians?|residents|members)\b.{0,40}[,:]",
+    re.IGNORECASE,
+)
 
 
 def group_paragraphs(lines: Sequence[Line], body: BodyStyle) -> list[list[Line]]:

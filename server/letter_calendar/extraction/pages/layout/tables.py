@@ -30,6 +30,10 @@ MIN_PROSE_SHARE = 0.5
 MAX_KEY_WORD_COUNT = 7
 MIN_KEY_COUNT = 2
 MIN_KEY_SHARE = 0.5
+MIN_FORM_ROW_COUNT = 3
+MAX_LABEL_WORD_COUNT = 3
+# In ems.
+MAX_BASELINE_OFFSET = 0.3
 # In ems; enough for a cell that is centered beside one of two lines.
 MAX_ROW_OFFSET = 0.75
 # In ems: the lines of one cell are this close, and this much closer than rows are.
@@ -84,10 +88,30 @@ def _has_key_column(columns: Sequence[Sequence[Line]], filled_bands: Sequence[Ba
     )
     return (
         has_labelled_date
+        or _is_form(columns)
         or _is_mostly(first_cells, _is_label)
         or _is_mostly(first_cells, lambda cell: DAY_NUMBER.fullmatch(cell.text))
         or any(_is_temporal_column(cells) for cells in (first_cells, *further_cells))
     )
+
+
+def _is_form(columns: Sequence[Sequence[Line]]) -> bool:
+    """Detect short labels of any wording, each level with its value, of which one is a date."""
+    labels, values = columns[0], columns[1]
+    return (
+        len(labels) >= MIN_FORM_ROW_COUNT
+        and any(has_date_or_time(value.text) for value in values)
+        and all(
+            len(label.words) <= MAX_LABEL_WORD_COUNT
+            and not has_date_or_time(label.text)
+            and any(_is_level(label, value) for value in values)
+            for label in labels
+        )
+    )
+
+
+def _is_level(line: Line, other: Line) -> bool:
+    return abs(line.em_box.bottom - other.em_box.bottom) <= MAX_BASELINE_OFFSET * line.font_size
 
 
 def _is_temporal_column(cells: Sequence[Line]) -> bool:

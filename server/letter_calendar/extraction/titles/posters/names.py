@@ -120,9 +120,7 @@ def _read_name(text: Excerpt) -> Excerpt | None:
     name = next(filter(find_event_nouns, runs), runs[0] if runs else None)
     if name is None:
         return None
-    links = (link for link in name.find_all(VENUE_LINK) if _is_named_venue(name.slice(link.end())))
-    if link := next(links, None):
-        name = name.slice(end=link.start())
+    name = _remove_venue(name)
     if len(name.text) > MAX_TITLE_LENGTH:
         breaks = [mark.start() for mark in name.find_all(REMARK_START)]
         ends = [end for end in breaks if end - name.start <= MAX_TITLE_LENGTH]
@@ -162,6 +160,12 @@ def _trim_stray_words(name: Excerpt) -> Excerpt:
     return trimmed if trimmed.original.isupper() else name
 
 
-def _is_named_venue(text: Excerpt) -> bool:
-    """The "Park" of "Music in the Park" is part of the name, unlike "Oakmere Park"."""
-    return is_venue(text) and len(text.list_content_words()) > 1
+def _remove_venue(name: Excerpt) -> Excerpt:
+    """Cut off " at Oakmere Park", but not the unnamed place of "Music in the Park"."""
+    links = list(name.find_all(VENUE_LINK))
+    ends = [*(link.start() for link in links), name.end][1:]
+    for link, end in zip(links, ends, strict=True):
+        place = name.slice(link.end(), end)
+        if is_venue(place) and len(place.list_content_words()) > 1:
+            return name.slice(end=link.start())
+    return name
