@@ -112,3 +112,28 @@ def test_weekday_stays_in_a_name():
 
 def test_common_noun_of_a_place_stays_in_a_name():
     assert extract_poster(("Picnic in the Park", 40)).title == "Picnic in the Park"
+
+
+def test_every_showing_takes_the_headline():
+    events = extract_events(
+        ("The Paper Boat", 40),
+        GAP,
+        ("Friday 5 March, 7pm, opening night", 12),
+        ("Saturday 6 March, 2pm matinee", 12),
+    )
+
+    assert [event.title for event in events] == ["The Paper Boat", "The Paper Boat"]
+
+
+def test_organizer_whose_title_is_unreadable_holds_the_event():
+    assert "uncertain_title" in list_codes(extract_poster(("Moth and Lamp presents", 14)))
+
+
+def test_letterhead_above_running_text_is_not_the_title():
+    (event,) = extract_events(
+        ("Larkfield School District", 20),
+        GAP,
+        ("The science fair will be held on Friday 5 March at 7pm in the gym.", 12),
+    )
+
+    assert event.title == "Science fair"

@@ -57,3 +57,28 @@ def test_signature_on_a_notice_without_a_salutation_is_ignored():
     document = compose_page([*BODY, *signature])
 
     assert get_texts(document, document.ignored_spans) == ["Ann Lee"]
+
+
+def test_place_is_not_joined_to_the_headline_above_it():
+    texts = ["Plant Swap", "Oakmere Village Hall"]
+
+    assert list_lines(create_column(texts, y=100, size=50)) == texts
+
+
+def test_days_under_a_month_heading_take_the_month():
+    lines = create_column(["MARCH", "5 Quiz night", "19 Book swap"], leading=2)
+
+    assert compose_page(lines).text.split("\n\n") == ["5 MARCH Quiz night", "19 MARCH Book swap"]
+
+
+def test_street_number_under_a_date_badge_takes_no_month():
+    lines = create_column(["MARCH", "5", "12 Elm Street"])
+
+    assert compose_page(lines).text == "5 MARCH\n12 Elm Street"
+
+
+def test_labels_of_any_wording_stay_in_the_rows_of_their_values():
+    labels = create_column(["Outing", "Drop off", "Leader"], leading=2)
+    values = create_column(["Farm visit", "5 March, 9am", "Ann Lee"], x=400, leading=2)
+
+    assert "Drop off\t5 March, 9am" in compose_page([*labels, *values]).text

@@ -12,6 +12,7 @@ from letter_calendar.extraction.pages.layout.boilerplate import (
 )
 from letter_calendar.extraction.pages.layout.headlines import BodyStyle, score_headline
 from letter_calendar.extraction.pages.layout.legibility import measure_legibility
+from letter_calendar.extraction.pages.layout.month_lists import add_months
 from letter_calendar.extraction.pages.layout.pictures import remove_picture_words
 from letter_calendar.extraction.pages.layout.reading_order import Block, arrange_blocks
 from letter_calendar.extraction.pages.layout.segments import (
@@ -88,7 +89,7 @@ def _write_page(
 ) -> None:
     body = BodyStyle.from_lines(segments)
     content, timestamps = split_off_timestamps(segments, bounds, body)
-    lines = join_neighbors(join_date_badges(content))
+    lines = join_neighbors(join_date_badges(add_months(content)))
     ignored_words = find_ignored_words(lines, bounds, body)
     lines = remove_stray_fragments(join_headlines(remove_picture_words(lines, body), body))
     ignored_words.update(word for line in timestamps for word in line.words)

@@ -8,6 +8,7 @@ from letter_calendar.extraction.pages.layout.headlines import BodyStyle
 from letter_calendar.extraction.pages.lines import Line, join_lines
 from letter_calendar.extraction.pages.vocabulary import WEEKDAY_PATTERN, has_date_or_time
 from letter_calendar.extraction.vocabulary import poster_cues
+from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 
 MAX_WORD_COUNT = 16
 MAX_SAME_SIZE_RATIO = 1.25
@@ -16,11 +17,17 @@ MAX_MIXED_SIZE_RATIO = 2.0
 MAX_MIXED_WORD_COUNT = 6
 # They may differ more where the words run on, as "A Night at the" does into "OPERA".
 MAX_RUN_ON_SIZE_RATIO = 3.5
+# "with Dad" ends a name, whereas a longer line that starts so is a credit.
+MAX_CONTINUATION_WORD_COUNT = 2
 # Gaps in ems of the larger line.
 MAX_SAME_SIZE_GAP = 0.8
 MAX_MIXED_SIZE_GAP = 0.6
 
 CONNECTIVES = re.compile(r"(?:(?:an?|the|of|and|with|for|in|to|through|&)(?: |$))+", re.IGNORECASE)
+VENUE_ENDING = re.compile(
+    r"\A(?!(?:in|at|of|on|the) ).*\b(?:hall|church|cent(?:re|er)|park|library|theat(?:re|er)"
+    r"|auditorium|room|school|street|road|avenue)\Z"
+)
 SENTENCE_END = re.compile(r"[!?]\Z")
 
 
@@ -56,8 +63,9 @@ def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> b
     if not all(map(body.is_display, parts)) or _is_weekday(line):
         return False
     if size_ratio <= MAX_SAME_SIZE_RATIO:
-        is_other_role = _has_own_role(lower_text) and not _has_own_role(upper_text)
-        return not SENTENCE_END.search(upper_text) and not (is_other_role and len(line.words) > 2)
+        return not SENTENCE_END.search(upper_text) and not _starts_other_part(
+            upper_text, lower_text
+        )
     return (
         size_ratio <= MAX_MIXED_SIZE_RATIO
         and word_count <= MAX_MIXED_WORD_COUNT
@@ -65,6 +73,16 @@ def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> b
         and not any(map(_is_weekday, stack))
         and not any(map(_has_own_role, (upper_text, lower_text)))
     )
+
+
+def _starts_other_part(upper_text: str, lower_text: str) -> bool:
+    """Whether a line of the same size gives the place, a price or a credit, and no more name."""
+    if _has_own_role(upper_text):
+        return False
+    is_place = " " in upper_text and " " in lower_text and VENUE_ENDING.search(lower_text)
+    is_detail = poster_cues.DETAIL.search(lower_text) and not EVENT_NOUN.search(lower_text)
+    is_long = len(lower_text.split()) > MAX_CONTINUATION_WORD_COUNT
+    return bool(is_place or is_detail or (is_long and _has_own_role(lower_text)))
 
 
 def _is_weekday(line: Line) -> bool:

@@ -34,7 +34,11 @@ def may_be_poster(scope: Scope) -> bool:
 
 def is_named_by_headline(scope: Scope, location: Location | None, ranked: list[ScoredName]) -> bool:
     """`ranked` holds the names of the page, the best first."""
-    if not ranked or not _is_headline(ranked[0], scope):
+    # After "presents" comes a title, even if it could not be read.
+    is_presented = not scope.anchor.sentence.is_prose and any(
+        Cue.INTRODUCER in item.cues for item in ranked
+    )
+    if not ranked or not (is_presented or _is_headline(ranked[0], scope)):
         return False
     return scope.is_sole or not (
         _is_named_entry(scope, location) or _has_own_heading(scope, ranked)
