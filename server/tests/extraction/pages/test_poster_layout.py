@@ -82,3 +82,22 @@ def test_labels_of_any_wording_stay_in_the_rows_of_their_values():
     values = create_column(["Farm visit", "5 March, 9am", "Ann Lee"], x=400, leading=2)
 
     assert "Drop off\t5 March, 9am" in compose_page([*labels, *values]).text
+
+
+def test_lists_side_by_side_are_read_one_after_the_other():
+    columns = [
+        ["5 March", "19 March"],
+        ["Quiz", "Disco"],
+        ["2 April", "16 April"],
+        ["Bingo", "Fair"],
+    ]
+    lines = [
+        line
+        for index, texts in enumerate(columns)
+        for line in create_column(texts, x=100 + 200 * index, leading=2)
+    ]
+
+    assert (
+        compose_page(lines).text
+        == "5 March\tQuiz\n19 March\tDisco\n\n2 April\tBingo\n16 April\tFair"
+    )

@@ -15,10 +15,11 @@ from letter_calendar.extraction.pages.vocabulary import (
     YEAR,
 )
 
-# In ems of the entry: below the heading or the previous entry, and between two entries' days.
+# Distances in ems of the entry.
 MAX_FIRST_GAP = 3
 MAX_ENTRY_GAP = 8
 MAX_DAY_OFFSET = 2.5
+MAX_INDENT = 4
 MIN_DAY_CONFIDENCE = 0.75
 # With more bare numbers, the page is a month's grid, most of whose days have no event.
 MAX_BARE_DAY_COUNT = 20
@@ -42,7 +43,9 @@ def add_months(lines: Sequence[Line]) -> list[Line]:
     if sum(line.text.isdigit() for line in entries) > MAX_BARE_DAY_COUNT:
         return list(lines)
     lists = {
-        heading: _read_list(heading, [x for x in entries if _find_heading(x, headings) is heading])
+        heading: _read_list(
+            heading, [x for x in entries if _find_heading(x, headings, lines) is heading]
+        )
         for heading in headings
     }
     # One number under a month is a date badge.
@@ -68,12 +71,17 @@ def _is_entry(line: Line) -> bool:
     )
 
 
-def _find_heading(entry: Line, headings: Sequence[Line]) -> Line | None:
+def _find_heading(entry: Line, headings: Sequence[Line], lines: Sequence[Line]) -> Line | None:
     """Return the lowest heading above `entry`; of several side by side, that of its column."""
     above = [heading for heading in headings if heading.box.center_y < entry.box.top]
     in_column = [heading for heading in above if heading.box.measure_x_overlap(entry.box) > 0]
     row = [heading for heading in above if heading.box.is_level_with((in_column or above)[-1].box)]
-    return min(row, key=lambda heading: abs(heading.box.left - entry.box.left), default=None)
+    nearest = min(row, key=lambda heading: abs(heading.box.left - entry.box.left), default=None)
+    if nearest is None or -nearest.box.measure_x_overlap(entry.box) <= MAX_INDENT * entry.font_size:
+        return nearest
+    # Text beside a distant heading may be the misread heading of the entry's own column.
+    has_neighbor = any(x is not nearest and x.box.is_level_with(nearest.box) for x in lines)
+    return None if has_neighbor else nearest
 
 
 def _read_list(heading: Line, entries: Sequence[Line]) -> list[Line]:

@@ -73,7 +73,11 @@ def is_unfinished(upper: Line, lower: Line) -> bool:
     if SENTENCE_END.search(upper.text):
         return False
     last_text, first_text = upper.words[-1].text, lower.words[0].text
-    is_split_date = DATE_PATTERN.fullmatch(f"{last_text} {first_text}".rstrip(".,")) or (
+    ends_with_date = any(
+        match.end() == len(upper.text) for match in DATE_PATTERN.finditer(upper.text)
+    )
+    joint_text = f"{last_text} {first_text}".rstrip(".,")
+    is_split_date = (DATE_PATTERN.fullmatch(joint_text) and not ends_with_date) or (
         WEEKDAY_PATTERN.fullmatch(last_text.rstrip(",")) and DATE_PATTERN.match(lower.text)
     )
     return bool(is_split_date) or (first_text.rstrip(".,").isalpha() and first_text.islower())

@@ -17,7 +17,13 @@ from letter_calendar.extraction.pages.layout.paragraphs import (
     is_prose,
     is_unfinished,
 )
-from letter_calendar.extraction.pages.layout.tables import Row, is_prose_column, is_table, read_rows
+from letter_calendar.extraction.pages.layout.tables import (
+    Row,
+    is_prose_column,
+    is_table,
+    read_rows,
+    split_adjacent_tables,
+)
 from letter_calendar.extraction.pages.lines import Line, join_lines
 
 Block = list[Row]
@@ -39,9 +45,9 @@ def arrange_blocks(lines: Sequence[Line], body: BodyStyle) -> list[Block]:
 
 
 def _arrange_columns(bands: Sequence[Band], body: BodyStyle) -> list[Block]:
-    if is_table(bands):
-        return [read_rows(bands)]
     columns = split_into_columns(flatten_bands(bands))
+    if is_table(bands):
+        return [read_rows(split_into_bands(lines)) for lines in split_adjacent_tables(columns)]
     blocks: list[Block] = []
     for column in columns:
         column_blocks = arrange_blocks(column, body)

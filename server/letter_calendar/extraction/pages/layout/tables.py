@@ -30,6 +30,7 @@ MIN_PROSE_SHARE = 0.5
 MAX_KEY_WORD_COUNT = 7
 MIN_KEY_COUNT = 2
 MIN_KEY_SHARE = 0.5
+MAX_DETAIL_LINE_COUNT = 3
 MIN_FORM_ROW_COUNT = 3
 MAX_LABEL_WORD_COUNT = 3
 # In ems.
@@ -48,7 +49,28 @@ def is_table(bands: Sequence[Band]) -> bool:
         return False
     filled_bands = [band for band in bands if len(split_into_columns(band)) > 1]
     is_single_row = len(bands) == 1 and len(bands[0]) == len(columns)
-    return is_single_row or _is_header(filled_bands[0]) or _has_key_column(columns, filled_bands)
+    return (
+        is_single_row
+        or _is_dated_row(columns)
+        or _is_header(filled_bands[0])
+        or _has_key_column(columns, filled_bands)
+    )
+
+
+def split_adjacent_tables(columns: Sequence[Sequence[Line]]) -> list[list[Line]]:
+    """Return the lines of each list that stands beside another: date, name, date, name."""
+    dated_indexes = [
+        index
+        for index, column in enumerate(columns)
+        if _is_mostly(column, lambda cell: DATE_PATTERN.search(cell.text))
+    ]
+    column_count = len(columns) // max(len(dated_indexes), 1)
+    if column_count == 1 or dated_indexes != list(range(0, len(columns), column_count)):
+        column_count = len(columns)
+    return [
+        [line for column in columns[start : start + column_count] for line in column]
+        for start in range(0, len(columns), column_count)
+    ]
 
 
 def is_prose_column(column: Sequence[Line]) -> bool:
@@ -92,6 +114,17 @@ def _has_key_column(columns: Sequence[Sequence[Line]], filled_bands: Sequence[Ba
         or _is_mostly(first_cells, _is_label)
         or _is_mostly(first_cells, lambda cell: DAY_NUMBER.fullmatch(cell.text))
         or any(_is_temporal_column(cells) for cells in (first_cells, *further_cells))
+    )
+
+
+def _is_dated_row(columns: Sequence[Sequence[Line]]) -> bool:
+    """Detect one date beside the few lines that give its event and its time."""
+    dates, details = columns[0], columns[1]
+    return (
+        len(dates) == 1
+        and DATE_PATTERN.fullmatch(dates[0].text) is not None
+        and len(details) <= MAX_DETAIL_LINE_COUNT
+        and _count_matches(TIME_PATTERN, details) == 1
     )
 
 

@@ -32,15 +32,18 @@ def may_be_poster(scope: Scope) -> bool:
     )
 
 
-def is_named_by_headline(scope: Scope, location: Location | None, ranked: list[ScoredName]) -> bool:
+def has_headline(scope: Scope, ranked: list[ScoredName]) -> bool:
     """`ranked` holds the names of the page, the best first."""
     # After "presents" comes a title, even if it could not be read.
     is_presented = not scope.anchor.sentence.is_prose and any(
         Cue.INTRODUCER in item.cues for item in ranked
     )
-    if not ranked or not (is_presented or _is_headline(ranked[0], scope)):
-        return False
-    return scope.is_sole or not (
+    return bool(ranked) and (is_presented or _is_headline(ranked[0], scope))
+
+
+def has_own_name(scope: Scope, location: Location | None, ranked: list[ScoredName]) -> bool:
+    """Whether the event is one of several that each have an entry or a heading."""
+    return not scope.is_sole and (
         _is_named_entry(scope, location) or _has_own_heading(scope, ranked)
     )
 

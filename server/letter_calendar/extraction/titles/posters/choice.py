@@ -1,5 +1,6 @@
 """Chooses a poster's title, and decides whether the page leaves it in doubt."""
 
+
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.titles.candidates import (
@@ -7,11 +8,17 @@ from letter_calendar.extraction.titles.candidates import (
     Title,
     list_distinctive_words,
 )
+from letter_calendar.extraction.titles.choice import choose_title
 from letter_calendar.extraction.titles.posters.applicability import (
-    is_named_by_headline,
+    has_headline,
+    has_own_name,
     may_be_poster,
 )
-from letter_calendar.extraction.titles.posters.companions import find_companion, write_title
+from letter_calendar.extraction.titles.posters.companions import (
+    find_companion,
+    write_title,
+)
+from letter_calendar.extraction.titles.posters.entries import name_entry
 from letter_calendar.extraction.titles.posters.names import find_names
 from letter_calendar.extraction.titles.posters.scorecard import Cue, ScoredName, score_names
 from letter_calendar.extraction.vocabulary.poster_cues import LIST_HEADING
@@ -24,13 +31,15 @@ DOUBTFUL_SCORE = CONFIDENT_SCORE - 1
 
 
 def choose_poster_title(scope: Scope, location: Location | None) -> Title | None:
-    """Return None unless the page is a poster and its headline names the event of `scope`."""
+    """Return None unless the page is a poster with a headline."""
     if not may_be_poster(scope):
         return None
     names = find_names(scope.analysis.passage.text_lines, scope.analysis)
     ranked = score_names(names, location, scope)
-    if not is_named_by_headline(scope, location, ranked):
+    if not has_headline(scope, ranked):
         return None
+    if has_own_name(scope, location, ranked):
+        return name_entry(choose_title(scope, location), ranked, scope)
     best = ranked[0]
     parts = [best, *filter(None, [find_companion(best, ranked[1:])])]
     return Title(
