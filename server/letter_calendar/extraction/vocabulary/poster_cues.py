@@ -116,3 +116,5 @@ OPEN_ENDING = re.compile(
     r"(?:(?<!\w)(?:an?|the|of|and|with|for|in|to|at|on|about|from|into|our|your|vs?)|[&+])\Z"
 )
 OPEN_BEGINNING = re.compile(r"(?:(?:of|and|for|in|to|on|vs?)(?!\w)|[&+])")
+# A name that starts with one of these has lost its first line.
+CONTINUATION = re.compile(r"(?:of|and|for|with) ")

@@ -158,3 +158,16 @@ def test_room_code_alone_needs_high_confidence():
     assert get_codes(refine_field(document, EvidenceField.LOCATION, "B1-204")) == [
         "unclear_location"
     ]
+
+
+@pytest.mark.parametrize(("text", "time_text"), [("IOam - 4pm", "4pm"), ("6pm - Spm", "6pm")])
+def test_range_with_one_misread_end_holds_the_event(text, time_text):
+    document = compose_page([create_line(text)])
+
+    assert get_codes(refine_field(document, EvidenceField.TIME, time_text)) == ["unclear_time"]
+
+
+def test_time_that_lost_its_separator_holds_the_event():
+    document = compose_page([create_line("7 30pm")])
+
+    assert get_codes(refine_field(document, EvidenceField.TIME, "7 30pm")) == ["unclear_time"]

@@ -11,10 +11,12 @@ from letter_calendar.extraction.pages.doubts.words import (
 )
 from letter_calendar.extraction.pages.vocabulary import (
     DATE_PATTERN,
+    TIME_PATTERN,
     WEEKDAY_NAMES,
     WEEKDAY_PATTERN,
     get_temporal_value,
 )
+from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, TextSpan
 
 # A wrong digit looks like a right one, whereas a wrong letter in a name is evident and harmless.
@@ -23,12 +25,16 @@ MIN_TIME_CONFIDENCE = 0.85
 MIN_CROSS_CHECKED_CONFIDENCE = 0.6
 
 # "7 30pm": a reading that lost the separator has often changed the digit beside it.
-SPLIT_CLOCK = re.compile(r"\A\d\d? [0-5]\d ?[ap]", re.IGNORECASE)
+SPLIT_CLOCK = re.compile(r"\d\d? [0-5]\d ?[ap]", re.IGNORECASE)
+# What remains of a misread time: "TIAM", "g:00" or "1:00" before a doubled dash.
+TIME_REMNANT = r"(?P<value>\w{0,2}[:.]\d\d(?: ?[ap]m)?|(?:\d\d?|[gilost]{1,2}) ?[ap]m)"
+RANGE_START = re.compile(rf"(?<![\w.$£]){TIME_REMNANT} ?[-–—=~]{{1,2}} ?\Z", re.IGNORECASE)
+RANGE_END = re.compile(rf" ?[-–—=~]{{1,2}} ?{TIME_REMNANT}\b", re.IGNORECASE)
 
 
 def is_time_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool:
     spans = list_spans(event, EvidenceField.TIME)
-    if any(SPLIT_CLOCK.search(get_text(document, span)) for span in spans):
+    if any(_is_damaged(span, spans, document.text) for span in spans):
         return True
     words = find_words(document, spans)
     cross_checked_words = find_words(document, _find_cross_checked_dates(event, spans, document))
@@ -36,6 +42,23 @@ def is_time_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool:
         _is_value_doubtful(word, word in cross_checked_words)
         for word in words
         if get_temporal_value(get_text(document, word.span))
+    )
+
+
+def _is_damaged(span: TextSpan, spans: Sequence[TextSpan], text: str) -> bool:
+    """Detect a time that lost its separator, or one end of a range whose other end is misread."""
+    if SPLIT_CLOCK.match(text, span.start):
+        return True
+    if not TIME_PATTERN.search(text[span.start : span.end]):
+        return False
+    remnants = (
+        search_before(RANGE_START, text, span.start),
+        RANGE_END.match(text, span.end),
+    )
+    return any(
+        not any(other.start <= remnant.start("value") < other.end for other in spans)
+        for remnant in remnants
+        if remnant
     )
 
 

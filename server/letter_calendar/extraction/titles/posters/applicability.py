@@ -2,6 +2,7 @@
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.headings import is_date_line
+from letter_calendar.extraction.layout.nouns import is_venue
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.titles.posters.scorecard import Cue, ScoredName
@@ -64,7 +65,8 @@ def _is_named_entry(scope: Scope, location: Location | None) -> bool:
     dated = scope.anchor.sentence
     if dated.is_prose:
         return True
-    place_words = set(location.text.lower().split()) if location else set()
+    place = scope.analysis.get_excerpt(location.span) if location and location.span else None
+    place_words = place.list_content_words() if place and is_venue(place) else []
     return not is_date_line(dated) and any(
         len(word) > MAX_ICON_WORD_LENGTH
         and word not in place_words

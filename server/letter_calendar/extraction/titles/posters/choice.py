@@ -1,6 +1,5 @@
 """Chooses a poster's title, and decides whether the page leaves it in doubt."""
 
-
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.titles.candidates import (
@@ -21,7 +20,7 @@ from letter_calendar.extraction.titles.posters.companions import (
 from letter_calendar.extraction.titles.posters.entries import name_entry
 from letter_calendar.extraction.titles.posters.names import find_names
 from letter_calendar.extraction.titles.posters.scorecard import Cue, ScoredName, score_names
-from letter_calendar.extraction.vocabulary.poster_cues import LIST_HEADING
+from letter_calendar.extraction.vocabulary.poster_cues import CONTINUATION, LIST_HEADING
 
 # As a multiple of the body's size. A smaller title needs a confirmation in its wording.
 MIN_PROMINENT_SIZE = 1.8
@@ -69,6 +68,7 @@ def _is_complete(parts: list[ScoredName]) -> bool:
     best = parts[0]
     if len(parts) > 1:
         return True
-    if not list_distinctive_words(best.name.excerpt.text):
+    excerpt = best.name.excerpt
+    if excerpt.match(CONTINUATION) or not list_distinctive_words(excerpt.text):
         return False
     return Cue.SINGLE_WORD not in best.cues or best.is_confirmed

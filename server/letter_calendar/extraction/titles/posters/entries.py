@@ -12,11 +12,13 @@ from letter_calendar.extraction.titles.candidates import (
 )
 from letter_calendar.extraction.titles.posters.companions import SEPARATOR
 from letter_calendar.extraction.titles.posters.names import Name
-from letter_calendar.extraction.titles.posters.scorecard import Cue, ScoredName
+from letter_calendar.extraction.titles.posters.scorecard import OTHER_PURPOSES, Cue, ScoredName
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 
 # A name of this share of the headline's size is a headline too, of a second poster on the page.
 MIN_PEER_SIZE_SHARE = 0.65
+# An entry's only name is its event's, even if it was also taken for the location.
+UNFIT_CUES = (OTHER_PURPOSES - {Cue.LOCATION}) | {Cue.SHORT}
 
 
 def name_entry(title: Title, ranked: list[ScoredName], scope: Scope) -> Title:
@@ -38,7 +40,7 @@ def name_entry(title: Title, ranked: list[ScoredName], scope: Scope) -> Title:
 
 def _find_entry_name(ranked: list[ScoredName], scope: Scope) -> Name | None:
     """Return the name beside the date, or else its heading; a topic rather than its speaker."""
-    names = [item.name for item in ranked if item.is_plain and Cue.SHORT not in item.cues]
+    names = [item.name for item in ranked if item.cues.isdisjoint(UNFIT_CUES)]
     own = [name for name in names if name.excerpt.overlaps(scope.anchor.clause)] or [
         name for name in names if scope.heading and name.excerpt.overlaps(scope.heading)
     ]

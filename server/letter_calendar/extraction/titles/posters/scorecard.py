@@ -33,6 +33,7 @@ class Cue(Enum):
     ORGANIZER = auto()
     INTRODUCER = auto()
     PLACE = auto()
+    LOCATION = auto()
     SLOGAN = auto()
     QUESTION = auto()
     CREDIT = auto()
@@ -60,6 +61,7 @@ POINTS = {
     Cue.ORGANIZER: -1.5,
     Cue.INTRODUCER: -2.0,
     Cue.PLACE: -4.0,
+    Cue.LOCATION: -4.0,
     Cue.SLOGAN: -4.0,
     Cue.QUESTION: -1.5,
     Cue.CREDIT: -3.0,
@@ -79,6 +81,7 @@ OTHER_PURPOSES = frozenset(
     {
         Cue.INTRODUCER,
         Cue.PLACE,
+        Cue.LOCATION,
         Cue.SLOGAN,
         Cue.CREDIT,
         Cue.DETAIL,
@@ -168,10 +171,12 @@ def _check_role(name: Name, location: Location | None, scope: Scope) -> dict[Cue
     is_organizer = poster_cues.ORGANIZER.search(excerpt.text)
     is_call = name.role is not Role.INTRODUCED and poster_cues.SLOGAN.fullmatch(line.text)
     is_venue_name = is_venue(excerpt) and not is_organizer and not name.ends_with_event_noun
+    is_place = is_venue_name or is_address(excerpt)
     is_detail = excerpt.search(poster_cues.DETAIL) and not name.ends_with_event_noun
     kind = sentence.get_label_kind(excerpt.end - 1)
     return {
-        Cue.PLACE: is_location or is_address(excerpt) or is_venue_name,
+        Cue.PLACE: is_place,
+        Cue.LOCATION: is_location and not is_place,
         Cue.ORGANIZER: is_organizer,
         Cue.SLOGAN: is_call,
         Cue.QUESTION: line.text.endswith("?"),
