@@ -36,7 +36,11 @@ def find_change_kind(scope: Scope, schedule: Schedule, title: Title) -> ChangeKi
         for item in scope.nearby
         if item.is_subject or item is scope.heading or scope.measure_distance(item) <= radius
     ]
-    related = [*introduction, *(item for item in close if _may_refer_to(item, anchor, title))]
+    related = [
+        item
+        for item in (*introduction, *close)
+        if find_change(item) and _may_refer_to(item, anchor, title)
+    ]
     kinds = [find_change(anchor.sentence, anchor.clause), *map(find_change, related)]
     return next(filter(None, kinds), None)
 

@@ -2,13 +2,19 @@
 
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grammar.date_resolution import DISTANT_DAY_COUNT, DateDoubt
+from letter_calendar.extraction.grammar.folding import MASK
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.headings import is_date_line
+from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.titles.candidates import list_distinctive_words
 from letter_calendar.extraction.vocabulary import date_cues
 from letter_calendar.extraction.vocabulary.change_cues import BACK_REFERENCE
-from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN, STANDALONE_NOUN
+from letter_calendar.extraction.vocabulary.event_nouns import (
+    SPECIFIC_NOUN,
+    STANDALONE_NOUN,
+    VERB_LIKE_NOUN,
+)
 
 # A date whose best title scores less is only mentioned in passing.
 MIN_TITLE_SCORE = 5.0
@@ -67,8 +73,11 @@ def _is_one_day(draft: Draft) -> bool:
 
 def _has_occasion(scope: Scope) -> bool:
     sentence = scope.anchor.sentence
-    nouns = (word for word in sentence.list_content_words() if STANDALONE_NOUN.fullmatch(word))
-    return bool(sentence.search(SPECIFIC_NOUN) or any(nouns))
+    return any(
+        noun["specific"]
+        or (STANDALONE_NOUN.fullmatch(noun.group()) and not VERB_LIKE_NOUN.fullmatch(noun.group()))
+        for noun in find_event_nouns(sentence)
+    )
 
 
 def _is_distant(scope: Scope) -> bool:
@@ -90,7 +99,7 @@ def _is_announced(scope: Scope) -> bool:
     """Whether the date is an entry of a list of dates, or its sentence looks ahead to it."""
     analysis, sentence = scope.analysis, scope.anchor.sentence
     is_entry = sentence.is_whole_line and not sentence.is_prose
-    is_entry = is_entry and not is_date_line(sentence)
+    is_entry = is_entry and not is_date_line(sentence) and not sentence.text.endswith(MASK)
     if is_entry and _has_dated_neighbour(scope):
         return True
     if scope.heading and is_date_line(sentence) and scope.heading.search(SPECIFIC_NOUN):

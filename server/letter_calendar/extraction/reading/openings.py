@@ -115,7 +115,7 @@ def _read_header_block(lines: list[str], index: int) -> tuple[dict[str, str], in
 
 def _read_notes_block(lines: list[str], index: int) -> tuple[dict[str, str], int] | None:
     """Read a sender and a timestamp, on one line or two, with To and Subject lines below."""
-    for line_count in (1, 2):
+    for line_count in (1, 2) if index + 1 < len(lines) else ():
         text = " ".join(line.strip() for line in lines[index : index + line_count])
         is_candidate = ":" in text[-14:] and len(text) <= MAX_OPENING_LENGTH
         stamp = NOTES_TIMESTAMP.fullmatch(text) if is_candidate else None

@@ -32,9 +32,9 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
         return False
     sentence_start = analysis.get_text_before(mention.span)
     before = sentence_start.rsplit(DATE_MASK, 1)[-1]
-    clause = (
-        f"{_trim_to_clause(before)} {CLAUSE_END.split(analysis.get_text_after(mention.span))[0]}"
-    )
+    is_passing = mention.is_calendar_date and not analysis.get_sentence(mention.span).has_time
+    lead = before if is_passing else _trim_to_clause(before)
+    clause = f"{lead} {CLAUSE_END.split(analysis.get_text_after(mention.span))[0]}"
     is_announced = date_cues.FUTURE_WORDS.search(before[-ANNOUNCEMENT_WINDOW:]) is not None
     has_past_word = date_cues.PAST_WORDS.search(clause) is not None
 

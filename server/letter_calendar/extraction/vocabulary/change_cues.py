@@ -34,10 +34,11 @@ NEW_VALUE_BEFORE = compile_ending(rf"""
     (?:is|are|it's) now(?: (?:{SCHEDULED}\b|[\x01\x02]){GAP}| the| this| an?)?
     {STATED_MOVE}\b[^.]{{0,60}}\bnow
     now (?:be|on(?! to| sale)|at|takes?|starts?)\b{GAP}, ^\W{{0,3}}(?:new|now)[:\t]{GAP}
+    ^\W{{0,3}}now(?= \Z)
     (?:new|revised|rescheduled|rearranged|updated|correct|replacement) {VALUE_NOUN}\b{GAP}
 """)
 # " at 7pm instead."
-NEW_VALUE_AFTER = re.compile(r"[^.,\x01]{0,30}\binstead(?:[.!]|\Z)")
+NEW_VALUE_AFTER = re.compile(r"[^.,\x01]{0,30}\binstead(?:[.!?]|\Z)")
 # "moved from", "originally scheduled for", "rather than"
 OLD_VALUE_BEFORE = compile_ending(rf"""
     {MOVE}\b[^.]{{0,70}}\bfrom(?: the)?(?: \x02+ on)?
@@ -115,6 +116,7 @@ BACK_REFERENCE = compile_terms(r"""
 """)
 # Beside the verb of a change, these stand for the event or for one of its details.
 CHANGED_THING = compile_terms(r"""
+    (?<![\w,] )(?:cancell?ed|postponed|re-?scheduled|moved)(?=[:!]| -)
     it(?:'s)?, this(?! year), that's, dates?, times?, day, venue, room, location, plans?, schedule
     \x01+, \x02+, to (?:cancel|postpone|re-?schedule|re-?arrange)(?=[.,!]|$| (?:due|as|because|for))
 """)

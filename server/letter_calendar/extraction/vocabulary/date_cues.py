@@ -19,7 +19,8 @@ STAMP_BEFORE = compile_ending(r"""
     (?:billing|statement|cover|policy) period, expir\w+(?: on)?, renews?(?: on)?
     valid (?:until|till|to|through|thru|from|on \w+)
     week (?:of|commencing|beginning|ending|starting), w/[ceb], (?:on sale|available)(?: from| on)?
-    following (?:the|your|our) \w+(?: \w+)? on, (?:recording|minutes) of the, renewal date
+    following (?:the|your|our) \w+(?: \w+)? on, renewal date
+    (?:recordings?|minutes) of (?:the|our)(?: \w+){0,4}
     (?:notification|notice|confirmation|request|posting|print|approval|refund) date
     i(?:'m| am| will be) (?:out|away|off), out of (?:the )?office, on (?:annual )?leave
     (?:cover|tariff|contract|policy|warranty) (?:starts?|begins?|ends?)(?: at)?(?: \x02+)?(?: on)?
@@ -160,7 +161,7 @@ PAST_WORDS = compile_terms(r"""
     said(?= on| \x01), saw, left, did, took, went, came, won, lost, ago
     held our, attended, visited, enjoyed, raised, received, died, passed away, played, joined, met
     spoke, voted, approved, launched, began, started, finished, ended, completed, shipped, happened
-    thanks? (?:you )?(?:so much |again |every\w+ |all )?(?:to|for), ran, gave, drove, flew, wrote
+    thanks? (?:you )?(?:\w+ ){0,3}(?:to|for), ran, gave, drove, flew, wrote
     (?:brought|caught|taught|sang|spent|threw|broke|stood|sat(?= in| on))
     last (?:week|month|term|year), well done
     congratulations, lovely to, great to
@@ -207,7 +208,8 @@ HABIT_WORDS = compile_terms(r"""
 OPENING_HOURS = compile_terms(r"""
     (?:opening|office|business|store|shop|kitchen|reception|cent(?:re|er)) (?:hours|times)
     (?:our|normal|regular) (?:hours|times), (?:are|is|'re|lines|office|now|desk) open
-    (?<!be )open (?:daily|from|every|weekdays|mon\w*|7|seven), ^hours, weekdays, days a week
+    (?<!be )open (?:daily|from|every|weekdays|mon\w*|7|seven), ^(?:\w+ )?hours(?=:), ^hours
+    weekdays, days a week
     (?:call|phone|ring|contact) (?:us|the|our), helpline, out of hours, box office
     customer (?:service|support|care), support is available
 """)

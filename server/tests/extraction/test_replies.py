@@ -1,0 +1,57 @@
+import pytest
+
+from letter_calendar.extraction.types import ChangeKind
+from tests.extraction.emails import extract_event, extract_events, parse_moment
+
+ATTRIBUTION = "\n\nOn 10 Jan 2027, at 09:00, Jo wrote:\n> "
+OPTIONS = f"{ATTRIBUTION}Coffee on Wednesday at 10am or Thursday at 3pm?"
+PROPOSAL = f"{ATTRIBUTION}Coffee on Thursday at 3pm?"
+BOOKING = f"{ATTRIBUTION}Coffee is booked for Thursday at 3pm at Luigi's."
+
+
+def format_forward(day, body):
+    return (
+        "---------- Forwarded message ----------\nFrom: Jo <jo@example.com>\n"
+        f"Date: {day} Jan 2027 at 09:00\nSubject: Concert\nTo: Al\n\n{body}\n\n"
+    )
+
+
+@pytest.mark.parametrize("reply", ["Thursday is good.", "3pm please.", "The second one works."])
+def test_reply_selects_one_option(reply):
+    event = extract_event(reply + OPTIONS, subject="Re: Coffee")
+
+    assert event.start == parse_moment("2027-01-14 15:00")
+
+
+def test_reply_gives_a_proposal_another_day():
+    event = extract_event(f"I'm away Thursday but Friday is fine.{PROPOSAL}", subject="Re: Coffee")
+
+    assert event.start == parse_moment("2027-01-15 15:00")
+
+
+def test_request_for_another_time_moves_a_booking():
+    event = extract_event(f"Can we make it 4pm?{BOOKING}", subject="Re: Coffee")
+
+    assert (event.change_kind, event.start) == (ChangeKind.MOVED, parse_moment("2027-01-14 16:00"))
+
+
+def test_unrelated_time_in_a_reply_leaves_the_start():
+    event = extract_event(f"My train gets in at 2:40pm.{BOOKING}", subject="Re: Coffee")
+
+    assert event.start == parse_moment("2027-01-14 15:00")
+
+
+def test_later_forwarded_message_replaces_the_event_that_it_moves():
+    body = format_forward(10, "The concert has moved to 21 January at 7pm.") + format_forward(
+        8, "The concert is on 20 January at 7pm."
+    )
+
+    assert extract_event(body, subject="Fwd: Concert").start == parse_moment("2027-01-21 19:00")
+
+
+def test_note_above_a_forward_adds_its_own_event():
+    body = "Also, lunch with Al is on 22 January at 1pm.\n\n" + format_forward(
+        8, "The concert is on 20 January at 7pm."
+    )
+
+    assert len(extract_events(body, subject="Fwd: Concert")) == 2
