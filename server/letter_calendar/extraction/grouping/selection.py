@@ -64,6 +64,7 @@ def _rank_by_detail(anchor: Anchor, day_count: int, analysis: Analysis) -> tuple
         not anchor.date.is_new_value,
         anchor.sentence.is_subject,
         not anchor.mention.is_calendar_date,
+        anchor.end is None,
         get_start_time(anchor) is None,
         not _precedes_time(anchor, analysis),
         day_count > 1 and anchor.sentence.is_prose,
