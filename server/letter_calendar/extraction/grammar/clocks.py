@@ -36,8 +36,12 @@ class Clock:
     minutes: int
     """Minutes since midnight, or since either 12 o'clock if `is_half_day_known` is false."""
     is_half_day_known: bool
-    is_twelve_am: bool = False
-    """People write this for noon as well as for midnight."""
+    has_meridiem: bool = False
+
+    @property
+    def is_twelve_am(self) -> bool:
+        """People write this for noon as well as for midnight."""
+        return self.has_meridiem and self.minutes < 60
 
 
 SUFFIX = (
@@ -139,6 +143,5 @@ def _create_clock(
     is_morning = marker in {"morning", "midnight"} or (
         marker not in {"afternoon", "arvo"} and marker[:1] == "a"
     )
-    is_twelve_am = is_morning and marker != "midnight" and minutes >= MINUTES_PER_HALF_DAY
     minutes = minutes % MINUTES_PER_HALF_DAY + (0 if is_morning else MINUTES_PER_HALF_DAY)
-    return Clock(span, form, minutes, is_half_day_known=True, is_twelve_am=is_twelve_am)
+    return Clock(span, form, minutes, is_half_day_known=True, has_meridiem=marker != "midnight")

@@ -29,6 +29,9 @@ RANGE_LINK = re.compile(
 )
 # The " (" of "tomorrow (Tuesday 12 January)", which names one date twice.
 APPOSITION_LINK = re.compile(rf"(?: {DAY_PART})?[ ,(:-]{{1,3}}")
+OVERNIGHT_LINK = re.compile(
+    rf",? (?:at |from )?[\d:.]{{1,5}} ?pm ?(?:-|{RANGE_WORD}) ?[\d:.]{{1,5}} ?am (?:on )?"
+)
 TODAY = re.compile(r"\bto(?:day|night)\b")
 END_BEFORE = re.compile(
     r"\b(?:end(?:s|ing)?|finish\w*|until|return(?:s|ing)?|back|pick[ -]?up|collect\w*)"
@@ -73,6 +76,8 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
         elif _names_today(expression, text, reference_date):
             expression = replace(expression, modifier="this")
         previous = mentions[-1] if mentions else None
+        if previous and _ends_overnight_range(previous, expression, text):
+            continue
         if previous and (merged := _merge_pair(previous, expression, text, conventions)):
             mentions[-1] = merged
         elif previous and (end := _resolve_end_weekday(previous, expression, text)):
@@ -82,6 +87,13 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
         if len(mentions) > 1 and _restates_range(mentions[-2], mentions[-1]):
             mentions.pop()
     return mentions
+
+
+def _ends_overnight_range(previous: DateMention, expression: DateExpression, text: str) -> bool:
+    """Whether this is the weekday of "Friday 5 March, 8pm to 7am Saturday", which adds nothing."""
+    is_next_day = expression.weekday == (previous.first_date.weekday() + 1) % 7
+    link = OVERNIGHT_LINK.fullmatch(text, previous.span.end, expression.span.start)
+    return expression.is_bare_weekday and is_next_day and link is not None
 
 
 def _names_today(expression: DateExpression, text: str, reference_date: date) -> bool:

@@ -25,6 +25,7 @@ from letter_calendar.extraction.grammar.vocabulary import (
 )
 from letter_calendar.extraction.patterns import compile_ending, join_terms, search_before
 from letter_calendar.extraction.types import TextSpan
+from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 
 # A holiday this many characters from a calendar date only describes that date.
 APPOSITION_WINDOW = 24
@@ -51,6 +52,8 @@ TIME_AFTER = re.compile(
 # "on Easter weekend" names no single day.
 PERIOD_AFTER = re.compile(r" (?:week\w*|break|holidays?|eggs?|island)\b")
 CALENDAR_DATE = re.compile(rf"\b{MONTH}\.? \d|\d(?:st|nd|rd|th)\b|\d {MONTH}\b|\d/\d")
+OTHER_DAY = re.compile(rf"{CALENDAR_DATE.pattern}|\b(?:{FULL_WEEKDAY}|tomorrow|tonight)\b")
+EXACT_HOLIDAY = re.compile(r"christmas|xmas|boxing|new year|good friday|easter \w|thanksgiving day")
 
 
 def find_named_days(text: str, locale: str) -> Iterator[DateExpression]:
@@ -59,14 +62,16 @@ def find_named_days(text: str, locale: str) -> Iterator[DateExpression]:
         rule = create_weekday_rule(parse_month(match["month"]), nth_weekday)
         if not _is_beside_calendar_date(match, text):
             yield _create_expression(match, rule)
-    for match in HOLIDAY.finditer(text):
+    matches = list(HOLIDAY.finditer(text))
+    is_undated = bool(matches) and OTHER_DAY.search(HOLIDAY.sub("", text)) is None
+    for match in matches:
         if PERIOD_AFTER.match(text, match.end()) or _is_beside_calendar_date(match, text):
             continue
         expression = _create_expression(match, get_holiday(match["name"], locale))
         if offset := search_before(WEEKDAY_OFFSET, text, match.start()):
             span = TextSpan(offset.start(), match.end())
             yield replace(expression, span=span, shift=_read_shift(offset))
-        elif _is_used_as_date(match, text):
+        elif _is_used_as_date(match, text) or (is_undated and _qualifies_event(match, text)):
             yield expression
 
 
@@ -85,6 +90,12 @@ def _is_beside_calendar_date(match: re.Match[str], text: str) -> bool:
 def _is_used_as_date(match: re.Match[str], text: str) -> bool:
     """Tell "on Halloween" from "the Halloween disco"."""
     return bool(search_before(DAY_LEAD, text, match.start()) or TIME_AFTER.match(text, match.end()))
+
+
+def _qualifies_event(match: re.Match[str], text: str) -> bool:
+    """A "Boxing Day lunch" is on that day, where a "Halloween disco" is only near it."""
+    is_exact = EXACT_HOLIDAY.match(match["name"]) is not None
+    return is_exact and EVENT_NOUN.match(text, match.end() + 1) is not None
 
 
 def _read_shift(offset: re.Match[str]) -> relativedelta:

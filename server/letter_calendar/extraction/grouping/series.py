@@ -222,7 +222,8 @@ def _can_start_undated(
         return False
     today = analysis.passage.reference_date
     has_dated_event = any(
-        item.is_calendar_date and item.first_date >= today for item in analysis.dates
+        (item.is_calendar_date or item.expression.modifier) and item.first_date >= today
+        for item in analysis.dates
     )
     is_named = find_event_nouns(sentence) or not sentence.is_prose or "every" in sentence.folded
     is_weekly = 0 < len(recurrence.weekdays) < len(WORKING_WEEKDAYS)

@@ -46,9 +46,10 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
         return Schedule()
 
     is_start_own = any(item is start for item in own)
-    entries = find_running_order(own + nearby)
+    entries = find_running_order(own + nearby, times, scope)
     if entries and not (is_start_own or start.is_labelled) and is_within(start, entries):
         start = get_opening_entry(entries)
+    opens_agenda = bool(entries) and start is entries[0] and scope.is_sole
     others = [item for item in own + nearby if item is not start]
     start = _complete_from_repeats(start, others)
     arrivals = (item for item in others if item.role is TimeRole.ARRIVAL)
@@ -57,7 +58,7 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
         arrival=next((item for item in arrivals if is_shortly_before(item, start)), None),
         alternatives=_list_alternatives(start, others),
         superseded=superseded,
-        is_start_remote=not is_start_own and not is_attached(start, scope),
+        is_start_remote=not (is_start_own or opens_agenda or is_attached(start, scope)),
     )
     if scope.anchor.end:
         schedule = replace(
@@ -142,7 +143,9 @@ def _list_superseded(times: list[ClassifiedTime], scope: Scope) -> list[Classifi
 def _complete_from_repeats(start: ClassifiedTime, others: list[ClassifiedTime]) -> ClassifiedTime:
     """Take the end and the zone from another mention of the same time, such as the subject's."""
     mentions = [item.mention for item in (start, *others) if item.value == start.value]
-    duration = next((item.duration for item in mentions if item.duration), None)
+    durations = [item.duration for item in mentions if item.duration]
+    # The range of an agenda's first entry is shorter than the event's.
+    duration = max(durations, default=None)
     zone = next((item.zone for item in mentions if item.zone), None)
     return replace(start, mention=replace(start.mention, duration=duration, zone=zone))
 

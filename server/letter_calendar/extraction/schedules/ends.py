@@ -22,6 +22,7 @@ NOON_HOUR = 12
 
 # The words before the two times of "from 7pm in the hall to 9pm", or of a form's two fields.
 FROM_BEFORE = re.compile(r"\bfrom:? \Z")
+NEXT_DAY = re.compile(r" (?:on )?(?:the )?(?:next|following) (?:morning|day)\b")
 TO_BEFORE = re.compile(r"\b(?:to|through):? \Z")
 
 
@@ -68,6 +69,7 @@ def _can_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
         item.value > start.value
         or item.value <= LATEST_OVERNIGHT_END
         or (start.value >= EARLIEST_NIGHT_START and item.value <= LATEST_NIGHT_END)
+        or (start.value.hour >= NOON_HOUR and item.sentence.slice(item.span.end).match(NEXT_DAY))
         or scope.anchor.mention.last_date
     )
     is_routine = (

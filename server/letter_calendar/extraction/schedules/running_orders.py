@@ -4,6 +4,8 @@ from dataclasses import replace
 from datetime import timedelta
 from itertools import pairwise
 
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, measure_gap
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.vocabulary.time_cues import CLOSING_ENTRY, PRELUDE_WORDS
@@ -11,14 +13,28 @@ from letter_calendar.extraction.vocabulary.time_cues import CLOSING_ENTRY, PRELU
 MIN_ENTRY_COUNT = 3
 # An entry can have this many sentences, such as its speaker's name.
 MAX_ENTRY_LENGTH = 4
+# A slot that the next one adjoins can have this many, such as an abstract.
+MAX_SLOT_LENGTH = 25
+# The number of sentences in which a whole running order is looked for.
+MAX_LENGTH = 120
 # A longer pause between two slots separates two events.
 MAX_PAUSE = timedelta(minutes=15)
 
 
-def find_running_order(times: list[ClassifiedTime]) -> list[ClassifiedTime]:
-    """Return the longest run of ascending entries, or none if they are too few."""
+def find_running_order(
+    near_times: list[ClassifiedTime], times: list[ClassifiedTime], scope: Scope
+) -> list[ClassifiedTime]:
+    """Return the longest run of ascending entries, or none if they are too few.
+
+    The running order of an item's only event can go on beyond `near_times`, into `times`.
+    """
+    candidates = sorted(filter(_opens_entry, near_times), key=lambda item: item.span.start)
+    if candidates and scope.is_sole:
+        first = candidates[0].sentence
+        last = [first, *scope.analysis.list_below(first, MAX_LENGTH)][-1]
+        candidates = list(filter(_opens_entry, select_within(times, first.slice(end=last.end))))
     runs: list[list[ClassifiedTime]] = []
-    for item in sorted(filter(_opens_entry, times), key=lambda item: item.span.start):
+    for item in candidates:
         if runs and _follows(item, runs[-1][-1]):
             runs[-1].append(item)
         else:
@@ -34,9 +50,11 @@ def is_within(item: ClassifiedTime, entries: list[ClassifiedTime]) -> bool:
 
 
 def get_opening_entry(entries: list[ClassifiedTime]) -> ClassifiedTime:
-    """The event starts with its first entry, unless that is for the doors or the registration."""
+    """The event starts with its first entry, unless that only says when the doors open."""
     first = entries[0]
-    is_arrival = first.role is TimeRole.ARRIVAL and not PRELUDE_WORDS.match(first.cue)
+    is_arrival = first.role is TimeRole.ARRIVAL and not (
+        first.mention.duration or PRELUDE_WORDS.match(first.cue)
+    )
     return entries[1] if is_arrival else first
 
 
@@ -69,5 +87,6 @@ def _opens_entry(item: ClassifiedTime) -> bool:
 
 def _follows(item: ClassifiedTime, previous: ClassifiedTime) -> bool:
     gap, length = measure_gap(previous, item), previous.mention.duration
-    is_near = item.sentence.index - previous.sentence.index <= MAX_ENTRY_LENGTH
+    max_distance = MAX_SLOT_LENGTH if length else MAX_ENTRY_LENGTH
+    is_near = item.sentence.index - previous.sentence.index <= max_distance
     return is_near and gap > timedelta() and (length is None or gap <= length + MAX_PAUSE)

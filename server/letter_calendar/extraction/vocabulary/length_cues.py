@@ -17,7 +17,7 @@ LENGTH_BEFORE = compile_ending(rf"""
     (?:be|are) (?:out|there|here|with us|down|offline|unavailable) for{ROUGHLY}
     (?:it|this|that|session|appointment|visit|class|meeting|call|tour|show)(?:'s| is){ROUGHLY}
     (?:to|will|'ll|should)(?: only)? be{ROUGHLY}, (?:i|we)(?:'ve got| have| have got){ROUGHLY}
-    \x02+\W?(?: \(?for)?{ROUGHLY}
+    \x02+\W?(?: \(?for| and (?:will )?\w+ for)?{ROUGHLY}
 """)
 LENGTH_AFTER = compile_opening(r"""
     long, in (?:total|length|duration), total, max(?:imum)?, tops, should (?:do|be)

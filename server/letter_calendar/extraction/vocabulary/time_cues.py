@@ -26,7 +26,8 @@ END_TERMS = r"""
     finish(?:es|ing)?, (?:(?<=be )|(?<=are ))finished, return\w*, done, adjourn\w*
     (?<!west )(?<!east )(?<!far )end(?:s|ing)?(?! of)
     (?:until|till|til)(?= (?:about |around |approx\w*\.? |at least |roughly )?(?:\x01|\Z))
-    (?<!push )(?<!the )(?<!welcome )back, (?<=be )home, home(?= by), home ?time
+    (?<!push )(?<!pushed )(?<!put )(?<!moved )(?<!the )(?<!welcome )back
+    (?<=be )home, home(?= by), home ?time
     collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back
     over(?= by), (?<=be )over, (?<=all )over, wrap(?:s|ping|ped)?(?: things| it)? up, wind\w* up
     check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away|out of (?:there|here))(?= by), hard stop

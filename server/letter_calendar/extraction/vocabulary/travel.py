@@ -12,7 +12,7 @@ MODE_WORDS = {
     """),
     "Train": compile_terms(r"""
         your (?:trains?|sleeper), train (?:tickets?|to|\d+), national rail, railcard, tgv
-        coach \w\W* (?:seats?|room|berth), (?:advance|anytime|off-peak) (?:single|return)
+        coach \w\W* (?:seats?|room|berth), (?:advance|anytime|off-peak)(?: day)? (?:single|return)
     """),
     "Ferry": compile_terms(r"ferry, ferries, sailings?, your crossing, foot passengers?"),
     "Coach": compile_terms(r"(?:coach|bus) (?:tickets?|booking|journey)"),
@@ -28,7 +28,7 @@ CARRIER_WORDS = {
     """),
     "Ferry": compile_terms(r"ferry, ferries, stena, dfds, calmac, interislander"),
     "Coach": compile_terms(
-        r"coaches, coachlines, (?:mega|flix)?bus, greyhound, national express, citylink"
+        r"coaches, coachlines?, (?:mega|flix)?bus, greyhound, national express, citylink"
     ),
 }
 JOURNEY_NOUN = compile_terms(
