@@ -50,11 +50,11 @@ def apply_journey(draft: Draft, mode: str, times: list[ClassifiedTime]) -> Draft
     """Return `draft` as a journey if its sentences give a route."""
     scope, title = draft.scope, draft.title
     # A letter about a concert can mention the flight or the ferry that goes to it.
-    if (
-        title.is_confident
-        and title.is_from_prose
-        and not travel.JOURNEY_NOUN.search(title.text.lower())
-    ):
+    is_from_carrier = travel.CARRIER_WORDS[mode].search(
+        (scope.analysis.passage.sender or "").lower()
+    )
+    is_journey = is_from_carrier or travel.JOURNEY_NOUN.search(title.text.lower())
+    if title.is_confident and title.is_from_prose and not is_journey:
         return draft
     leg = _list_leg(scope)
     schedule = _read_schedule(

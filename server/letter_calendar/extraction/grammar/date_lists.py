@@ -15,6 +15,7 @@ from letter_calendar.extraction.grammar.date_patterns import (
 )
 from letter_calendar.extraction.grammar.dates import read_components
 from letter_calendar.extraction.grammar.vocabulary import (
+    DAY_PART,
     MONTH,
     RANGE_WORD,
     UNIT_NOUN,
@@ -22,6 +23,7 @@ from letter_calendar.extraction.grammar.vocabulary import (
     parse_month,
     parse_weekday,
 )
+from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
 
 # The length of "Wednesday the twenty-seventh and ".
@@ -33,7 +35,7 @@ LEADING_DAY = re.compile(rf"{WEEKDAY_PREFIX}?(?:the )?{NUMBER_START}{DAY}(?:{LIN
 # The "-13, 2027" of "May 11-13, 2027"
 TRAILING_DAY = re.compile(
     rf"(?P<link>{LINK.pattern}){WEEKDAY_PREFIX}?(?:the )?{DAY}(?![\w/]){NOT_CLOCK}{NOT_CLOCK_RANGE}"
-    rf"(?! (?:{MONTH}|{UNIT_NOUN}|in the|grade)\b){YEAR_SUFFIX}?"
+    rf"(?! (?:{MONTH}|{UNIT_NOUN}|in the {DAY_PART}|grade)\b){YEAR_SUFFIX}?"
 )
 # The "Friday and " of "Friday and Saturday, March 5 and 6"
 LEADING_WEEKDAYS = re.compile(
@@ -42,6 +44,7 @@ LEADING_WEEKDAYS = re.compile(
 NUMERIC_RANGE_END = re.compile(rf"-(?P<day>\d\d?)(?![\w/]){NOT_CLOCK}{NOT_CLOCK_RANGE}")
 # After a comma, a day is followed by more of the list; a house number is followed by its street.
 LIST_CONTINUATION = re.compile(r"[,.;)\n\t]|$| (?:and|or|at|from|&|\()")
+PART_BEFORE = re.compile(r"\b(?:day|session|part|lesson|class|module|game|match|leg) \Z")
 ENDS_WITH_DAY = re.compile(r"\d(?:st|nd|rd|th)?\Z")
 
 
@@ -100,6 +103,12 @@ def _is_ascending(first: DateExpression, second: DateExpression) -> bool:
     return (first.day or 0) < (second.day or 0)
 
 
+def _numbers_part(match: re.Match[str], text: str) -> bool:
+    """Whether this is the "1, " of "Day 1, 3 February"."""
+    is_numbered = search_before(PART_BEFORE, text, match.start()) is not None
+    return is_numbered and match.group().endswith((", ", " - "))
+
+
 def _find_leading_days(expression: DateExpression, text: str, floor: int) -> list[DateExpression]:
     if re.compile(MONTH).match(text, expression.span.start):
         return []
@@ -107,7 +116,7 @@ def _find_leading_days(expression: DateExpression, text: str, floor: int) -> lis
     while True:
         end = days[0].span.start
         match = LEADING_DAY.search(text, max(floor, end - MAX_LEADING_DAY_LENGTH), end)
-        if not match or is_identifier(text, match.start()):
+        if not match or is_identifier(text, match.start()) or _numbers_part(match, text):
             break
         day = _read_list_day(match, TextSpan(match.start(), match.end("day")), expression)
         # In "Stage 3 - Friday 5 March", only the second number has a weekday and is a day.

@@ -76,7 +76,8 @@ ISO_DATE = re.compile(
 )
 # Tue 26/01/2027 or 26.01.27
 NUMERIC_DATE = re.compile(
-    rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?P<first>\d\d?)(?P<separator>[/.-]| [/|.-] (?=\d\d? . 20\d\d))(?P<second>\d\d?)"
+    rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?P<first>\d\d?)"
+    r"(?P<separator>[/.-]| [/|.-] (?=\d\d? . 20\d\d))(?P<second>\d\d?)"
     rf"(?P=separator)(?:(?P<year>(?:19|20)\d\d)|(?P<short_year>\d\d))(?![\w/]|\.\d){NOT_CLOCK}"
     rf"{WEEKDAY_SUFFIX}?"
 )

@@ -17,6 +17,9 @@ if TYPE_CHECKING:
 
 # Without a year, a date this far ahead is as likely to be one that has just passed.
 DISTANT_DAY_COUNT = 270
+# A year that is at most this far back is a mistake, if the date then falls within this many days.
+MAX_YEAR_ERROR = 2
+MAX_CORRECTED_DAY_COUNT = 90
 LEAP_YEAR = 2000
 # 29 February recurs within this many years.
 MAX_YEAR_SEARCH = 9
@@ -126,11 +129,23 @@ def _resolve_day_month(
         return ResolvedDate(value, DateDoubt.DISTANT_WITHOUT_YEAR if is_distant else None)
     if expression.weekday == value.weekday():
         return ResolvedDate(value)
+    if expression.year and (upcoming := _correct_year(value, expression.weekday, reference_date)):
+        return ResolvedDate(upcoming, DateDoubt.RELATIVE_DAY_CONFLICT)
     previous = None if expression.year else _replace_year(value, value.year - 1)
     is_recent = (value - reference_date).days > DISTANT_DAY_COUNT / 2
     if previous and is_recent and previous.weekday() == expression.weekday:
         return ResolvedDate(previous)
     return ResolvedDate(value, DateDoubt.WEEKDAY_CONFLICT)
+
+
+def _correct_year(value: date, weekday: int, reference_date: date) -> date | None:
+    """Return the coming date that `weekday` fits, if the past year of `value` was copied over."""
+    for year in (reference_date.year, reference_date.year + 1):
+        corrected = _replace_year(value, year)
+        if corrected and corrected.weekday() == weekday and 0 < year - value.year <= MAX_YEAR_ERROR:
+            is_soon = 0 <= (corrected - reference_date).days <= MAX_CORRECTED_DAY_COUNT
+            return corrected if is_soon else None
+    return None
 
 
 def _resolve_annual_day(

@@ -41,6 +41,7 @@ STREET_AFTER = re.compile(
     r" (?!at |in |on )(?:[a-z']{2,20} ){1,2}"
     r"(?:st|street|rd|road|ave|avenue|pde|parade|dr|drive|cres|crescent|lane|place)\b"
 )
+LINE_END = re.compile(r"[!?]?(?:\n|$)")
 ENTRY_NAME = re.compile(rf" (?!{UNIT_NOUN}\b)[a-z]")
 # What makes "sat" or "sun" a weekday: "Sat 7pm".
 ABBREVIATION_AFTER = re.compile(rf"\.?,? (?:at |@ ?|from )?\d| {DAY_PART}")
@@ -129,7 +130,11 @@ def _has_date_context(match: re.Match[str], text: str) -> bool:
     if is_identifier(text, match.start()) or STREET_AFTER.match(text, match.end()):
         return False
     is_introduced = search_before(SHORT_NUMERIC_BEFORE, text, match.start())
-    return bool(is_introduced or SHORT_NUMERIC_AFTER.match(text, match.end()))
+    # Few fractions and scores have a number over 12.
+    is_lone = max(int(match["first"]), int(match["second"])) > 12 and LINE_END.match(
+        text, match.end()
+    )
+    return bool(is_introduced or is_lone or SHORT_NUMERIC_AFTER.match(text, match.end()))
 
 
 def _find_days_under_months(text: str) -> Iterator[DateExpression]:

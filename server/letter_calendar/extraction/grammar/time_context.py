@@ -18,7 +18,8 @@ LEADING_ZERO_MINUTES = 10 * 60
 
 TIME_LEAD = compile_ending(rf"""
     at, @, from, between, around, about, until, till, til, by, is, say, for(?: an?)?, times?
-    doors open, (?<=\d )to, approx\.?, approximately, clos(?:es?|ing){START_TERMS}{ARRIVAL_TERMS}{END_TERMS}
+    doors open, (?<=\d )to, approx\.?, approximately
+    clos(?:es?|ing){START_TERMS}{ARRIVAL_TERMS}{END_TERMS}
 """)
 # A bare number needs more: "table for 4" is no time.
 HOUR_LEAD = compile_ending(rf"""

@@ -103,7 +103,9 @@ def _is_cued_as_end(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
         return _count_days(start, end) <= MAX_PROSE_DAY_COUNT
     if end.sentence.is_prose:
         is_paired = is_paired and _count_days(start, end) <= MAX_PROSE_DAY_COUNT
-    if is_paired and (end.sentence.is_prose or _is_bare_label(end_lead)):
+    if is_paired and (
+        end.sentence.is_prose or _is_bare_label(end_lead) or _share_subject(start_lead, end_lead)
+    ):
         return True
     if end.sentence.index - start.sentence.index > MAX_SENTENCE_DISTANCE:
         return False
@@ -134,6 +136,12 @@ def _list_labels(anchor: Anchor, analysis: Analysis) -> list[str]:
         for line in lines
     ]
     return labels + [""] * (1 + MAX_LABEL_DISTANCE - len(labels))
+
+
+def _share_subject(start_lead: str, end_lead: str) -> bool:
+    """Whether the leads are like "Outage begins" and "Outage ends", and not about a term."""
+    start_words, end_words = map(list_content_words, (start_lead, end_lead))
+    return start_words[:-1] == end_words[:-1] and not date_cues.TERM_WORDS.search(end_lead)
 
 
 def _is_bare_label(lead: str) -> bool:

@@ -8,6 +8,7 @@ from letter_calendar.extraction.grammar.folding import RECURRENCE_MASK, TIME_MAS
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
+from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
 from letter_calendar.extraction.schedules.lengths import add_length
 from letter_calendar.extraction.schedules.schedule import Schedule
@@ -19,6 +20,9 @@ LATEST_OVERNIGHT_END = time(3)
 # What starts this late, such as maintenance, can last until this time of the morning.
 EARLIEST_NIGHT_START, LATEST_NIGHT_END = time(21), time(8)
 NOON_HOUR = 12
+# How many sentences from the start an unexplained time, or date, leaves the end in doubt.
+MAX_END_DISTANCE = 2
+MAX_END_DATE_DISTANCE = 6
 
 # The words before the two times of "from 7pm in the hall to 9pm", or of a form's two fields.
 FROM_BEFORE = re.compile(r"\bfrom:? \Z")
@@ -83,17 +87,36 @@ def _can_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
 
 
 def _has_other_subject(item: ClassifiedTime, scope: Scope) -> bool:
-    """Tell "Sam returns at 4pm" from "we return at 4pm"."""
+    """Tell "Sam returns at 4pm" and "dancing until midnight" from "we return at 4pm"."""
     lead = scope.analysis.get_text_before(item.span)
-    is_separate = item.sentence.is_prose or item.sentence.text.endswith(".")
-    if (
-        not is_separate
-        or item.sentence.has_date
-        or TIME_MASK in lead
-        or item.role is not TimeRole.END
-    ):
+    if item.is_labelled or item.sentence.has_date or TIME_MASK in lead:
         return False
-    return not (has_event_as_subject(item, scope) or time_cues.PARTICIPANT_WORDS.search(lead))
+    subject = lead.rsplit(item.cue, 1)[0] if item.cue else ""
+    words = set(list_content_words(subject))
+    naming_sentences = (scope.anchor.sentence, scope.analysis.sentences[0])
+    is_named = any(words.intersection(each.list_content_words()) for each in naming_sentences)
+    cues = (time_cues.EVENT_SUBJECT, time_cues.PARTICIPANT_WORDS, time_cues.GENERIC_EVENT_WORDS)
+    return bool(words) and not is_named and not any(cue.search(subject) for cue in cues)
+
+
+def may_have_missed_end(
+    schedule: Schedule, start: ClassifiedTime, unexplained: list[ClassifiedTime], scope: Scope
+) -> bool:
+    """Whether an event that was given no end has a later time or an end date near its start."""
+    if schedule.end or schedule.duration or start.mention.duration or scope.anchor.end:
+        return False
+    below = scope.analysis.list_below(scope.anchor.sentence, MAX_END_DATE_DISTANCE)
+    has_end_date = any(
+        item.has_date and not item.is_prose and item.search(time_cues.END_DATE_WORDS)
+        for item in below
+    )
+    return has_end_date or any(_may_be_end(item, start) for item in unexplained)
+
+
+def _may_be_end(item: ClassifiedTime, start: ClassifiedTime) -> bool:
+    is_near = abs(item.sentence.index - start.sentence.index) <= MAX_END_DISTANCE
+    is_possible = item.role in {TimeRole.PLAIN, TimeRole.END} and not item.mention.zone
+    return is_near and is_possible and item.move_to_range_end().value > start.value
 
 
 def _is_cued_as_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 from datetime import timedelta
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import select_within
@@ -26,12 +26,13 @@ def find_running_order(
 ) -> list[ClassifiedTime]:
     """Return the longest run of ascending entries, or none if they are too few.
 
-    The running order of an item's only event can go on beyond `near_times`, into `times`.
+    A running order can go on beyond `near_times`, into `times`.
     """
     candidates = sorted(filter(_opens_entry, near_times), key=lambda item: item.span.start)
-    if candidates and scope.is_sole:
+    if candidates:
         first = candidates[0].sentence
-        last = [first, *scope.analysis.list_below(first, MAX_LENGTH)][-1]
+        below = scope.analysis.list_below(first, MAX_LENGTH)
+        last = [first, *takewhile(lambda item: scope.is_sole or not item.has_date, below)][-1]
         candidates = list(filter(_opens_entry, select_within(times, first.slice(end=last.end))))
     runs: list[list[ClassifiedTime]] = []
     for item in candidates:

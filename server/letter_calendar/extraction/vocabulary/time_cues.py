@@ -98,8 +98,15 @@ EVENT_SUBJECT = compile_terms(r"""
 # Who else can finish, leave or be collected at an event's end.
 PARTICIPANT_WORDS = compile_terms(r"""
     you, your, they, everyone, everybody, parents, guests, kids, girls, boys, campers, players, this
-    expected, estimated, approx\w*, should, plan\w*, aim\w*, hop\w+, please, day, service, work
+    expected, estimated, approx\w*, should, plan\w*, aim\w*, hop\w+, please, day, service
 """)
+# Nouns that refer back to an event of any kind.
+GENERIC_EVENT_WORDS = compile_terms(r"""
+    event, evening, afternoon, morning, night, session, meeting, programme, program, proceedings
+    show, performance, concert, class, trip, visit, outing, party, appointment, work, maintenance
+""")
+# These label the date on which an event ends.
+END_DATE_WORDS = compile_terms(r"check[ -]?out, ends, end (?:date|time), finishes, restored")
 # These start a sentence about something that follows the event.
 SEQUEL_WORDS = compile_terms(r"""
     afterwards?, after (?:the|that|which|this), after[ -]?party, another, later on
@@ -128,7 +135,7 @@ START_END_CUES = tuple(
         (r"drop[ -]?off", r"pick[ -]?up, collect(?:ion)?"),
         (r"entry, enter", r"exit"),
         (r"start\w*, begin\w*", r"ends?, finish\w*"),
-        (r"off", r"back on, restored"),
+        (r"off, down, offline, unavailable", r"back (?:on|up|online), restored"),
         (r"between", r"^\W*and"),
         (r"^\W*from", r"^\W*to, ^\W*until"),
     )

@@ -1,0 +1,69 @@
+"""Collects the times around an event's date, and tells which of them a move has superseded."""
+
+from collections.abc import Iterator
+from itertools import takewhile
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.analysis import select_within
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
+from letter_calendar.extraction.types import TextSpan
+from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS
+
+# The time of a date that stands on a line is at most this many lines below it.
+MAX_FIELD_DISTANCE = 3
+
+
+def collect_times(
+    scope: Scope, times: list[ClassifiedTime]
+) -> tuple[list[ClassifiedTime], list[ClassifiedTime]]:
+    """Return the times of the date's own clause, and those of the sentences around it."""
+
+    def list_times(sentences: list[Sentence]) -> list[ClassifiedTime]:
+        return [item for sentence in sentences for item in select_within(times, sentence)]
+
+    anchor = scope.anchor
+    own = anchor.times
+    in_sentence = list_times([anchor.sentence])
+    # In "Monday 3rd for Year 1 and Tuesday 4th for Year 2, both at 9am", the time is shared.
+    is_shared = len(in_sentence) == 1 and anchor.sentence.search(SHARED_DETAIL_WORDS)
+    if anchor.date.superseded or (is_shared and not anchor.end):
+        own = in_sentence
+    # "Drop off at 6pm, pick up on Saturday at 10am" has the start in the end's clause.
+    if anchor.end and not own:
+        own = anchor.end.times[:-1]
+    sentences = [item for item in scope.nearby if not item.is_signature]
+    nearby = list_times(list(dict.fromkeys([*sentences, *_list_fields_of_repeats(scope)])))
+    if all(item.role is TimeRole.UNRELATED for item in own + nearby):
+        nearby = list_times([item for item in scope.shared if not item.is_subject])
+    return own, nearby
+
+
+def _list_fields_of_repeats(scope: Scope) -> Iterator[Sentence]:
+    """Yield the lines directly below the other mentions of the date, such as "Time: 7-9pm"."""
+    for repeat in scope.anchor.repeats:
+        if not repeat.sentence.is_subject:
+            below = scope.analysis.list_below(repeat.sentence, MAX_FIELD_DISTANCE)
+            yield from takewhile(lambda item: not (item.has_date or item.is_prose), below)
+
+
+def list_superseded(times: list[ClassifiedTime], scope: Scope) -> list[ClassifiedTime]:
+    old_date = scope.anchor.date.superseded
+    old_sentence = scope.analysis.get_sentence(old_date.span) if old_date else None
+    first_new = next((item for item in times if item.is_new_value), None)
+
+    def is_superseded(item: ClassifiedTime) -> bool:
+        if item.is_new_value or item.role is TimeRole.SUPERSEDED:
+            return not item.is_new_value
+        if old_date and item.sentence is old_sentence:
+            to_old = _measure_offset(item.span, old_date.span)
+            to_new = _measure_offset(item.span, scope.anchor.mention.span)
+            return old_sentence is not scope.anchor.sentence or to_old <= to_new
+        is_earlier = first_new is not None and item.span.start < first_new.span.start
+        return is_earlier and item.is_main and not item.sentence.is_subject
+
+    return list(filter(is_superseded, times))
+
+
+def _measure_offset(first: TextSpan, second: TextSpan) -> int:
+    return max(first.start - second.end, second.start - first.end)
