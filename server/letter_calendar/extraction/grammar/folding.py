@@ -23,8 +23,6 @@ CHARACTER_FOLDS = str.maketrans(
         "İ": "i",
     }
 )
-# A dash beside a number that a wrong charset has replaced: the "?" of "3:00 ? 6:00"
-LOST_DASH = re.compile(r"[?\ufffd](?:(?<=[\w.] .)(?= \d)|(?<=\d .)(?= )|(?<=[\dm].)(?=\d))")
 NON_TEMPORAL_TEXT = re.compile(
     # https://example.com/2027/03/04
     r"(?:https?://|www\.)[^\s<>]+"
@@ -39,7 +37,7 @@ NON_TEMPORAL_TEXT = re.compile(
 
 def fold_text(text: str) -> str:
     """Lower the case, unify dashes, quotes and bullets, and mask links, prices and phones."""
-    folded = LOST_DASH.sub("-", text.translate(CHARACTER_FOLDS).lower())
+    folded = text.translate(CHARACTER_FOLDS).lower()
     return NON_TEMPORAL_TEXT.sub(lambda match: MASK * len(match.group()), folded)
 
 

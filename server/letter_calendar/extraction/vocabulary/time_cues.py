@@ -106,7 +106,7 @@ GENERIC_EVENT_WORDS = compile_terms(r"""
     show, performance, concert, class, trip, visit, outing, party, appointment, work, maintenance
 """)
 # These label the date on which an event ends.
-END_DATE_WORDS = compile_terms(r"check[ -]?out, ends, end (?:date|time), finishes, restored")
+END_DATE_WORDS = compile_terms(r"check[ -]?out, (?<!term )ends, end (?:date|time), restored")
 # These start a sentence about something that follows the event.
 SEQUEL_WORDS = compile_terms(r"""
     afterwards?, after (?:the|that|which|this), after[ -]?party, another, later on
