@@ -12,6 +12,7 @@ from letter_calendar.extraction.vocabulary.event_nouns import (
     GENERIC_NOUN,
     SPECIFIC_NOUN,
     STANDALONE_NOUN,
+    TITLED_NOUN,
     VAGUE_MODIFIER,
 )
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
@@ -109,3 +110,8 @@ def is_vague(text: str) -> bool:
         VAGUE_MODIFIER.fullmatch(word) or GENERIC_NOUN.fullmatch(word)
         for word in list_distinctive_words(text)
     )
+
+
+def lacks_topic(text: str) -> bool:
+    """Like `is_vague`, but also true for a kind that usually has a name: "Live webinar"."""
+    return is_vague(TITLED_NOUN.sub("", text.lower()))

@@ -6,6 +6,7 @@ from dataclasses import replace
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.locations.candidates import Location
+from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.titles.candidates import (
     CONFIDENT_SCORE,
     MAX_TITLE_LENGTH,
@@ -14,7 +15,7 @@ from letter_calendar.extraction.titles.candidates import (
     is_vague,
     list_stems,
 )
-from letter_calendar.extraction.titles.parties import name_stay
+from letter_calendar.extraction.titles.parties import add_party, name_stay
 from letter_calendar.extraction.titles.qualification import qualify_title
 from letter_calendar.extraction.titles.ranking import rank_candidates
 from letter_calendar.extraction.titles.scorecard import Evidence
@@ -34,8 +35,12 @@ def choose_title(scope: Scope, location: Location | None) -> Title:
     if stay := name_stay(location, scope):
         return stay
     candidates = rank_candidates(scope, location)
-    title = _create_title(candidates[0], scope) if candidates else UNTITLED
-    title = qualify_title(title, candidates, location, scope)
+    title = (
+        qualify_title(_create_title(candidates[0], scope), candidates) if candidates else UNTITLED
+    )
+    title = add_party(title, location, scope)
+    if scope.anchor.date.role is DateRole.DEADLINE and "deadline" not in title.text.lower():
+        title = replace(title, text=f"Deadline: {title.text}")
     title = replace(title, score=min(title.score, _score_margin(title, candidates)))
     return replace(title, text=restore_case(_balance_quotes(title.text[:MAX_TITLE_LENGTH])))
 

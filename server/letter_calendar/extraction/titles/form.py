@@ -52,7 +52,7 @@ def list_form_evidence(
     yield from _list_shape_evidence(name, candidate.has_event_noun)
     if AMENITY.fullmatch(name.text):
         yield Evidence.AMENITY
-    if title_forms.PAPERWORK_HEAD.search(name.text) and noun_evidence is not Evidence.SPECIFIC_HEAD:
+    if _is_paperwork(name) and noun_evidence is not Evidence.SPECIFIC_HEAD:
         yield Evidence.PAPERWORK
     first_word = name.text.removeprefix("the ").split()[0]
     if NOTICE_WORD.fullmatch(first_word) and not candidate.has_event_noun:
@@ -61,8 +61,16 @@ def list_form_evidence(
         yield Evidence.LOCATION
     elif is_venue(name) and not name.search(COMPLEMENT):
         yield Evidence.VENUE
+    if candidate.has_event_noun and name.text == (scope.analysis.passage.sender or "").lower():
+        yield Evidence.SENDER
     if noun_evidence not in {Evidence.SPECIFIC_HEAD, Evidence.GENERIC, Evidence.EMPTY}:
         yield from _list_party_evidence(candidate, scope)
+
+
+def _is_paperwork(name: Excerpt) -> bool:
+    """The head of "Instructions for guests" is its first word."""
+    head = COMPLEMENT.split(name.text)[0]
+    return title_forms.PAPERWORK_HEAD.search(head) is not None
 
 
 def _classify_nouns(candidate: Candidate) -> Evidence | None:
@@ -96,7 +104,12 @@ def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Eviden
         yield Evidence.LONG
     is_statement = not is_proper_name and any(word.text in STATEMENT_WORDS for word in words)
     is_exclamation = not has_event_noun and not is_proper_name and name.match_after(EXCLAMATION)
-    if is_statement or is_exclamation or name.match(title_forms.COMMAND):
+    if (
+        is_statement
+        or is_exclamation
+        or name.search(title_forms.STATUS_WORD)
+        or name.match(title_forms.COMMAND)
+    ):
         yield Evidence.CLAUSE
     if name.search(CODE):
         yield Evidence.CODE
@@ -117,9 +130,8 @@ def _list_party_evidence(candidate: Candidate, scope: Scope) -> Iterator[Evidenc
     ):
         yield Evidence.CREDIT
     if candidate.has_event_noun:
-        if name.text == sender.lower():
-            yield Evidence.SENDER
-    elif candidate.stems <= list_stems(sender) or name.text.replace(" ", "") in sender.lower():
+        return
+    if candidate.stems <= list_stems(sender) or name.text.replace(" ", "") in sender.lower():
         yield Evidence.SENDER
     elif _is_person(candidate, scope):
         yield Evidence.PERSON

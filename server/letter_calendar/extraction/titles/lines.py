@@ -8,13 +8,19 @@ from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_heading
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
-from letter_calendar.extraction.titles.candidates import Candidate, create_candidate
+from letter_calendar.extraction.titles.candidates import (
+    MAX_TITLE_LENGTH,
+    PLAIN_TEMPLATE,
+    Candidate,
+    create_candidate,
+)
 from letter_calendar.extraction.titles.line_names import (
     list_line_names,
     read_line_name,
     trim_stop_words,
 )
 from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.vocabulary.event_nouns import TITLED_NOUN
 from letter_calendar.extraction.vocabulary.labels import LOOSE_LABELS, LabelKind, classify_label
 from letter_calendar.extraction.vocabulary.notices import BUTTON_LABEL
 from letter_calendar.extraction.vocabulary.title_cues import KIND_LABEL, OPPONENT_LEAD
@@ -58,7 +64,14 @@ def _find_labelled(scope: Scope) -> Iterator[Candidate]:
                     Evidence.LOOSELY_LABELLED if is_loose and not is_own else Evidence.LABELLED
                 )
                 if name := read_line_name(cell.value, sentence.is_prose) or venue_like:
-                    yield create_candidate(name, evidence)
+                    yield create_candidate(name, evidence, template=_get_template(cell.label, name))
+
+
+def _get_template(label: str, name: Excerpt) -> str:
+    """Keep the label of "Webinar: Closing Month-End", which says what kind of event it is."""
+    is_kind = TITLED_NOUN.fullmatch(label) and not find_event_nouns(name) and ":" not in name.text
+    fits = len(label) + len(name.text) < MAX_TITLE_LENGTH - 1
+    return f"{label.capitalize()}: {{}}" if is_kind and fits else PLAIN_TEMPLATE
 
 
 def _find_unknown_fields(scope: Scope) -> Iterator[Candidate]:

@@ -1,5 +1,6 @@
 """Says whom an event is with, when its name is only a kind: "Eye exam at Lakeview Eye"."""
 
+import re
 from dataclasses import replace
 
 from letter_calendar.extraction.grouping.scopes import Scope
@@ -10,9 +11,17 @@ from letter_calendar.extraction.titles.candidates import (
     CONFIDENT_SCORE,
     MAX_TITLE_LENGTH,
     Title,
+    is_vague,
     list_stems,
 )
-from letter_calendar.extraction.vocabulary.event_nouns import BOOKING_NOUN, SPECIALTY, TRADE_NOUN
+from letter_calendar.extraction.vocabulary.event_nouns import (
+    BOOKING_NOUN,
+    GOODS,
+    SERVICE_NOUN,
+    SPECIALTY,
+    TEAM_SPORT,
+    TRADE_NOUN,
+)
 from letter_calendar.extraction.vocabulary.title_cues import STAY_START
 from letter_calendar.extraction.vocabulary.title_forms import BUSINESS_WORD, UNNAMED_VENUE
 
@@ -20,6 +29,10 @@ from letter_calendar.extraction.vocabulary.title_forms import BUSINESS_WORD, UNN
 MAX_BARE_WORD_COUNT = 3
 # The score of a booking with the name of its business.
 COMPLETE_SCORE = CONFIDENT_SCORE + 1.5
+FIXTURE_OPENING = "Match v "
+
+# The "harriers" of a mailing list's "[harriers-announce]"
+LIST_NAME = re.compile(r"\[([\w -]{2,30}?)(?:-(?:announce|l|list|all|users|members))?\]")
 
 
 def name_stay(location: Location | None, scope: Scope) -> Title | None:
@@ -33,11 +46,39 @@ def name_stay(location: Location | None, scope: Scope) -> Title | None:
 
 
 def add_party(title: Title, location: Location | None, scope: Scope) -> Title:
+    if title.text.startswith(FIXTURE_OPENING):
+        return _add_sport(title, scope)
+    title = _add_goods(title, scope)
+    qualify = _complete_vague_title if is_vague(title.text) else _add_business
+    return qualify(title, location, scope)
+
+
+def _add_goods(title: Title, scope: Scope) -> Title:
+    """Say what a service is for: "Sofa delivery"."""
+    if not SERVICE_NOUN.fullmatch(title.text.lower()):
+        return title
+    sentences = [scope.analysis.sentences[0], *scope.sentences]
+    goods = next(filter(None, (item.search(GOODS) for item in sentences)), None)
+    return replace(title, text=f"{goods[1]} {title.text.lower()}") if goods else title
+
+
+def _add_sport(title: Title, scope: Scope) -> Title:
+    subject = scope.analysis.sentences[0]
+    texts = [subject.text, *(item.text for item in scope.sentences), _get_sender_name(scope) or ""]
+    sport = next(filter(None, (TEAM_SPORT.search(text.lower()) for text in texts)), None)
+    return (
+        replace(title, text=f"{sport.group()} {title.text[0].lower()}{title.text[1:]}")
+        if sport
+        else title
+    )
+
+
+def _complete_vague_title(title: Title, location: Location | None, scope: Scope) -> Title:
     """Say whom a generic event is with: its hospital department, its business or its sender."""
     complete = replace(title, score=max(title.score, COMPLETE_SCORE))
     kind = title.text.lower()
     if trade := scope.anchor.sentence.search(TRADE_NOUN):
-        return add_business(replace(complete, text=f"{trade.group()} visit"), location, scope)
+        return _add_business(replace(complete, text=f"{trade.group()} visit"), location, scope)
     specialty = next(filter(None, (item.search(SPECIALTY) for item in scope.sentences)), None)
     if specialty and "appointment" in kind:
         return replace(complete, text=f"{specialty.group()} appointment")
@@ -45,17 +86,25 @@ def add_party(title: Title, location: Location | None, scope: Scope) -> Title:
     business = _describe_business(venue, sender)
     if business:
         return _append(complete if title.has_event_noun else title, business)
+    if group := _get_list_name(scope):
+        return _append(title, f" – {group}")
     if venue:
         return _append(complete if BOOKING_NOUN.search(kind) else title, f" at {venue}")
     return _append(title, f" – {sender}") if sender else title
 
 
-def add_business(title: Title, location: Location | None, scope: Scope) -> Title:
+def _add_business(title: Title, location: Location | None, scope: Scope) -> Title:
     """Add the business that sends a booking to a short kind of event."""
     sender = _get_sender_name(scope)
     business = _describe_business(_get_venue_name(location), sender)
+    if sender and not business and SERVICE_NOUN.search(title.text.lower()):
+        business = f" – {sender}"
     is_bare = title.has_event_noun and len(title.text.split()) <= MAX_BARE_WORD_COUNT
-    is_new = sender and list_stems(sender) - list_stems(title.text)
+    is_new = (
+        sender
+        and title.text.lower() not in sender.lower()
+        and list_stems(sender) - list_stems(title.text)
+    )
     return _append(title, business) if business and is_bare and is_new and scope.is_sole else title
 
 
@@ -63,7 +112,8 @@ def _describe_business(venue: str | None, sender: str | None) -> str | None:
     if sender is None:
         return None
     if venue and list_stems(venue) & list_stems(sender):
-        return f" at {venue if list_stems(venue) >= list_stems(sender) else sender}"
+        is_branch = venue.lower().removeprefix("the ").startswith(sender.lower())
+        return f" at {venue if is_branch else sender}"
     return f" – {sender}" if BUSINESS_WORD.search(sender.lower()) else None
 
 
@@ -81,3 +131,11 @@ def _get_venue_name(location: Location | None) -> str | None:
 def _get_sender_name(scope: Scope) -> str | None:
     sender = scope.analysis.passage.sender
     return sender if sender and "@" not in sender else None
+
+
+def _get_list_name(scope: Scope) -> str | None:
+    subject = scope.analysis.sentences[0]
+    tag = subject.match(LIST_NAME) if subject.is_subject else None
+    if tag is None or not list_stems(tag[1]):
+        return None
+    return restore_case(subject.slice(*tag.span(1)).original)

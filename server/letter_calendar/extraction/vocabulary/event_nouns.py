@@ -3,6 +3,7 @@
 import re
 
 from letter_calendar.extraction.patterns import (
+    compile_ending,
     compile_opening,
     compile_terms,
     join_many_terms,
@@ -103,6 +104,7 @@ VAGUE_MODIFIER = re.compile(
         short, full, half, main, big, live, virtual, in-person, video, phone, telephone, daytime
         lunchtime, opening, closing, make-?up, race, game, match, event, moving, day, night, weekend
         original, previous, shared, individual, trial, scheduled, booked, next, last, hour, minute
+        outpatients?, preliminary, informal, guest, departmental, community, members, end, sale
     """)
 )
 # An event of one of these kinds usually has a name, a topic or a performer as well.
@@ -111,4 +113,29 @@ TITLED_NOUN = compile_terms(r"""
     (?:concert|gig|recital|show|performance|production|play|musical|screening|film|movie|tour)s?
     colloquium, masterclass, keynote, conference, symposium, meet-?up, meeting, exhibition, launch
     reading, defen[cs]e, interview, hearing, escape room, walk, hike, training, luncheon, evening
+    ballet, opera, cabaret, panto(?:mime)?, briefing, roundtable, discussion, demo, tutorial
 """)
+# A title that ends with one of these can say where it goes.
+OUTING_NOUN = compile_ending("trip, visit, outing, excursion, tour")
+# One of these is done by a business, to something of the reader's.
+SERVICE_NOUN = compile_terms(r"""
+    delivery, collection, fitting, install(?:ation)?, repair, servic(?:e|ing), tuning, cleaning
+    inspection, replacement, removal, handover, pick-?up, paving, maintenance, valuation, viewing
+    survey, treatment, donation, assessment, consultation, move, site visit, repair visit, testing
+""")
+TEAM_SPORT = compile_terms(r"""
+    football, soccer, netball, basketball, rugby, cricket, tennis, hockey, hurling, camogie, chess
+    volleyball, baseball, softball, lacrosse, badminton, squash, ringette, futsal, handball, darts
+    water polo, rounders, curling, bowls, snooker, footy, kickball, dodgeball, pickleball, padel
+""")
+# What a service is done to, in the singular.
+GOODS_TERMS = r"""
+    sofa, couch, bed, mattress, wardrobe, furniture, carpet, flooring, blind, curtain, window, door
+    washer, dryer, washing machine, dishwasher, fridge, refrigerator, freezer, oven, cooker, tv
+    boiler, furnace, heat pump, water heater, radiator, air condition(?:er|ing), chimney, gutter
+    roof, fence, driveway, kitchen, bathroom, pool, meter, alarm, solar, broadband, fib(?:re|er)
+    car, van, caravan, bike, bicycle, boat, tyre, tire, brake, windscreen, windshield, piano, laptop
+    parcel, package, grocery, skip, firewood, turkey, cake, prescription, suit, dress, gown, glasses
+    blood, plasma, hearing aid, apartment, property
+"""
+GOODS = re.compile(rf"\b({join_terms(GOODS_TERMS)})s?\b(?! park)")

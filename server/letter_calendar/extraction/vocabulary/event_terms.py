@@ -47,7 +47,7 @@ COMMUNITY_NOUNS = r"""
     stargazing, birdwatching, networking
 """
 FAMILY_NOUNS = r"""
-    party, getting married, cook-?off, wedding, marriage, engagement, anniversary, birthday, bday
+    party, cook-?off, wedding, marriage, engagement, anniversary, birthday, bday
     (?:baby|bridal) shower
     (?<='s )\d\d?(?:st|nd|rd|th)(?! \w), christening, baptism, communion, ba[rt] mitzvah, wake
     quincea[nñ]era, funeral, memorial, celebration of life, reunion, housewarming, send-off
@@ -71,13 +71,14 @@ SPORT_NOUNS = r"""
     plunge, hurling, camogie, blitz, volleyball, baseball, softball, lacrosse, badminton
     (?:5|five)[ -]a[ -]side, climbing, zumba
     athletics, cross[ -]country, track meet, swim meet, duathlon, biathlon, decathlon, orienteering
-    gymkhana, dressage, rodeo, grand prix, doubleheader, play-off, round robin, bonspiel, curling
-    pickleball, padel, squash, handball, futsal, dodgeball, kickball, rounders, t-ball, tee-?ball
-    footy, auskick, water polo, wrestling, boxing(?! day), kickboxing, fencing, archery, taekwondo
-    jiu[ -]?jitsu, aikido, tai chi, qigong, barre, crossfit, hiit, aerobics, boot ?camp, workout
-    cheerleading, trampolining, rowing, kayaking, canoeing, paddling, surfing, snorkell?ing, diving
-    skiing, snowboarding, cycling, hiking, bouldering, abseiling, bushwalk, tramp, trek, paintball
-    laser tag, karting, darts, snooker, chess, croquet, tee time, weigh-in, scrim
+    gymkhana, dressage, rodeo, grand prix, doubleheader, play-off, round robin, bonspiel, ringette
+    snowshoeing, gliding, turkey trot, haul-out, curling, pickleball, padel, squash, handball
+    futsal, dodgeball, kickball, rounders, t-ball, tee-?ball, footy, auskick, water polo, wrestling
+    boxing(?! day), kickboxing, fencing, archery, taekwondo, jiu[ -]?jitsu, aikido, tai chi, qigong
+    barre, crossfit, hiit, aerobics, boot ?camp, workout, cheerleading, trampolining, rowing
+    kayaking, canoeing, paddling, surfing, snorkell?ing, diving, skiing, snowboarding, cycling
+    hiking, bouldering, abseiling, bushwalk, tramp, trek, paintball, laser tag, karting, darts
+    snooker, chess, croquet, tee time, weigh-in, scrim
 """
 CARE_NOUNS = r"""
     check-?up, surgery, operation, vaccination, immuni[sz]ation, vaccine, jab, booster, flu shot

@@ -21,12 +21,14 @@ NOTICE_TERMS = r"""
     download, purchase, enquiry, question, arrangements?, instructions?, status, plans?, good, great
     sad, sorry, congratulations, success, last, chance, tonight, today, tomorrow, received, revised
     amended, correspondence, circular, memo, external, pls, availability, needed, wanted, depart
+    subject, sub, product, item, steps?, opportunity, type, ready, perfect, sure, yes, works
 """
 NOTICE_WORD = re.compile(f"{join_terms(NOTICE_TERMS)}|{MONTH}")
 
 # "Reminder about your ", "You're invited to "
 PREFIX_TERMS = r"""
-    (?:a |just a )?(?:friendly |final |quick )?reminder(?: of| about| for| that)?, your, our
+    (?:a |just a )?(?:friendly |final |quick )?reminder(?: of| about| for| that)?, your
+    our(?! [a-z]+\Z)
     (?:booking |order |registration |reservation )?(?:confirmation|confirmed)(?: of| for)?
     you(?:'re| are) (?:invited|registered|going|booked|confirmed|coming)(?: in)? (?:to see|to|for)
     (?:an |updated )?invitation(?: to| for)?, join us (?:for|at), save the date(?: for)?, come to
@@ -49,6 +51,7 @@ SUFFIX_TERMS = r"""
     cancell?ed, postponed, rescheduled, moved, dates, schedule, fixtures, #[\w-]+
     announcement, notice, notification, arrangements, instructions, registration, receipt, agenda
     (?:time|date|venue|room) changed?, (?:now )?on sale(?: now)?, accepted, approved, received, rsvp
+    type, cancellation, scheduling, itinerary, voucher, enquiry, sign-?up, roster, rota, tix
 """
 NOTICE_SUFFIX = re.compile(rf" {join_terms(SUFFIX_TERMS)}(?: (?:#|no\.? |ref )?\w*\d[\w-]*)?\Z")
 # The " booking HW-558120" of "Recycling centre booking HW-558120"

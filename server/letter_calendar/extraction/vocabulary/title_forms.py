@@ -6,7 +6,7 @@ from letter_calendar.extraction.patterns import compile_ending, compile_terms
 
 # The verb of a heading such as "Start your engines" or "Get those bikes ready".
 COMMAND = re.compile(
-    r"(?:[a-z]+(?<!ing) (?:your|yours|those|these|us|me|it|you)|(?:add|skip|order|find) [a-z]+|get"
+    r"(?:[a-z]+(?<!ing) (?:your|yours|those|these|us|me|it|you)|skip the|(?:add|(?:pre-)?order|find) [a-z]+|get"
     r"|let's|please|enjoy|don't|come|join|thanks?|welcome|hello|how|why|what|need|want)(?![\w-])"
 )
 # The last word of a name for a document, a detail or a facility of an event.
@@ -18,6 +18,7 @@ PAPERWORK_HEAD = compile_ending(r"""
     information, info, news, policy, summary, agenda, schedule, timetable, itinerary, reference
     confirmation, registration, website, parking, admission, entry, refreshments, uniform, kit
     (?:voucher|card|credit|discount|download|purchase|quote|balance|package|pass|rate|size)s?
+    (?:enquir|inquir)(?:y|ies), corrections?, revisions?, sign-?ups?, consent, feedback, selection
     equipment, weather, address, contact, status, availability, deadline, abstract, bio, biography
 """)
 # The last word of a name for the people who attend or run an event.
@@ -65,4 +66,9 @@ ROLE_LABEL = re.compile(r"[a-z][a-z ]{1,20}: ")
 TIME_SPAN = re.compile(
     r"(?:(?:\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|few|several|final) )?"
     r"(?:days?|nights?|weeks?|months?|years?|terms?|hours?|summer|winter|spring|autumn|fall)(?:'s)?"
+)
+# A participle that reports on an order or a message: "Consent received".
+STATUS_WORD = re.compile(
+    r"(?<=\w )(?:received|redeemed|accepted|approved|posted|bought|paid|sent|found|sorted|shipped"
+    r"|dispatched|processed|updated|needed|wanted|required|requested|attached|enclosed|available)\b"
 )
