@@ -9,6 +9,7 @@ from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_wor
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import (
+    EVENT_NOUN,
     GENERIC_NOUN,
     SPECIFIC_NOUN,
     STANDALONE_NOUN,
@@ -27,6 +28,9 @@ LABELLED_SCORE = 10.0
 STEM_LENGTH = 5
 TEXT_CACHE_SIZE = 2048
 PLAIN_TEMPLATE = "{}"
+
+# What follows this says where or with whom, and not what.
+PARTY_LINK = re.compile(r" at | with (?=(?:dr|mr|mrs|ms|miss)\b)")
 
 
 @dataclass(frozen=True)
@@ -114,4 +118,7 @@ def is_vague(text: str) -> bool:
 
 def lacks_topic(text: str) -> bool:
     """Like `is_vague`, but also true for a kind that usually has a name: "Live webinar"."""
-    return is_vague(TITLED_NOUN.sub("", text.lower()))
+    kind = PARTY_LINK.split(text.lower())[0]
+    return is_vague(TITLED_NOUN.sub("", kind)) and bool(
+        EVENT_NOUN.search(kind) or kind == text.lower()
+    )

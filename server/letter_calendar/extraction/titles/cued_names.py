@@ -44,7 +44,8 @@ def find_introduced_names(text: Excerpt) -> Iterator[Candidate]:
             is_longer = longer and longer.end > name.end
             yield create_candidate(longer if longer and is_longer else name, Evidence.INVITED)
     for match in text.find_all(title_cues.PREDICATE):
-        subject = _read_subject(text, match.start())
+        is_in_name = text.slice(match.start() + 1).is_proper
+        subject = None if is_in_name else _read_subject(text, match.start())
         if subject and not title_cues.NON_EVENT_SUBJECT.search(subject.text):
             yield create_candidate(subject, Evidence.SCHEDULED)
 

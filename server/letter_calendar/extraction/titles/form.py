@@ -20,6 +20,7 @@ MAX_SHORT_WORD_COUNT = 7
 GREETING_SENTENCE_COUNT = 4
 # These name a place or an action on purpose.
 DERIVED_EVIDENCE = {
+    Evidence.DATE_LABEL,
     Evidence.FIXTURE,
     Evidence.IMPLIED,
     Evidence.CLOSURE,
@@ -37,6 +38,7 @@ HEAD_END = re.compile(
 CODE = re.compile(r"\d{5}|[a-z]\d{3}|(?<!\d)(?!19|20)\d{4}|\d[a-z]+\d|[£$€@/]\d|www\.|http|\.com\b")
 # A place after one of these completes a name: "Trip to the Science Museum".
 COMPLEMENT = re.compile(r" (?:with|to|for) ")
+VENUE_LINK = re.compile(r" (?:at|in|@) (?:the |our )?")
 EXCLAMATION = re.compile(r"[!?]")
 
 
@@ -50,6 +52,14 @@ def list_form_evidence(
     if noun_evidence:
         yield noun_evidence
     yield from _list_shape_evidence(name, candidate.has_event_noun)
+    if name.match_after(title_forms.FILM_RATING):
+        yield Evidence.RATED
+    if (
+        location
+        and location.span
+        and VENUE_LINK.fullmatch(name.source.masked, name.end, location.span.start)
+    ):
+        yield Evidence.BEFORE_LOCATION
     if AMENITY.fullmatch(name.text):
         yield Evidence.AMENITY
     if _is_paperwork(name) and noun_evidence is not Evidence.SPECIFIC_HEAD:
@@ -84,7 +94,9 @@ def _classify_nouns(candidate: Candidate) -> Evidence | None:
     if any(noun["specific"] for noun in heads):
         return Evidence.SPECIFIC_HEAD
     if heads:
-        return Evidence.VAGUE if is_vague(candidate.text) else Evidence.MODIFIED_HEAD
+        return (
+            Evidence.VAGUE if is_vague(VENUE_LINK.split(name.text)[0]) else Evidence.MODIFIED_HEAD
+        )
     if any(noun["specific"] for noun in nouns):
         return Evidence.SPECIFIC_WORD
     return Evidence.AMBIGUOUS_WORD if nouns or name.search(AMBIGUOUS_NOUN) else None

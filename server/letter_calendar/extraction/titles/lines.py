@@ -8,6 +8,7 @@ from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_heading
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
+from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.titles.candidates import (
     MAX_TITLE_LENGTH,
     PLAIN_TEMPLATE,
@@ -20,12 +21,14 @@ from letter_calendar.extraction.titles.line_names import (
     trim_stop_words,
 )
 from letter_calendar.extraction.titles.scorecard import Evidence
-from letter_calendar.extraction.vocabulary.event_nouns import TITLED_NOUN
+from letter_calendar.extraction.vocabulary.event_nouns import SERVICE_NOUN, TITLED_NOUN
 from letter_calendar.extraction.vocabulary.labels import LOOSE_LABELS, LabelKind, classify_label
 from letter_calendar.extraction.vocabulary.notices import BUTTON_LABEL
 from letter_calendar.extraction.vocabulary.title_cues import KIND_LABEL, OPPONENT_LEAD
 
 MAX_HEADLINE_COUNT = 4
+# In the date's own row of a receipt, these columns name the event.
+ITEM_LABELS = {"item", "items"}
 
 # "21 March - ": what follows is the event's name.
 DATED_ENTRY = re.compile(r"\W{0,3}\x01+(?: -|:) ")
@@ -37,6 +40,7 @@ def find_line_candidates(scope: Scope) -> Iterator[Candidate]:
     yield from _find_labelled(scope)
     yield from _find_unknown_fields(scope)
     yield from _find_opponent(scope)
+    yield from _find_date_label(scope)
     for line in [*_list_entry(scope), *_list_headings(scope)]:
         is_prose = scope.analysis.get_sentence(line).is_prose
         if name := read_line_name(line, is_prose):
@@ -93,6 +97,21 @@ def _find_opponent(scope: Scope) -> Iterator[Candidate]:
             yield create_candidate(part.slice(lead.end()), Evidence.OPPONENT, template="Match v {}")
 
 
+def _find_date_label(scope: Scope) -> Iterator[Candidate]:
+    """Read the "Delivery" of "Delivery date: 3 May"."""
+    dated = scope.anchor.sentence
+    cell = dated.get_cell(scope.anchor.mention.span.start)
+    if cell and cell.kind is LabelKind.DATE and (noun := SERVICE_NOUN.match(cell.label)):
+        yield create_candidate(cell.value, Evidence.DATE_LABEL, template=noun.group().capitalize())
+
+
+def find_time_sentence(scope: Scope) -> Sentence | None:
+    """Return the sentence directly below an untimed date, if it has a time."""
+    dated = scope.anchor.sentence
+    below = () if dated.has_time else scope.analysis.list_below(dated, 1)
+    return next((item for item in below if item.has_time and not item.has_date), None)
+
+
 def is_dated_entry(scope: Scope) -> bool:
     return scope.anchor.clause.match(DATED_ENTRY) is not None
 
@@ -100,9 +119,14 @@ def is_dated_entry(scope: Scope) -> bool:
 def _list_entry(scope: Scope) -> Iterator[Excerpt]:
     """Yield the date's own line, if it is like "Fri 12 Feb - Swimming carnival, 9.30am"."""
     sentence, clause = scope.anchor.sentence, scope.anchor.clause
-    values = [cell.value for cell in sentence.cells if cell.kind is None]
+    values = [
+        cell.value for cell in sentence.cells if cell.kind is None or cell.label in ITEM_LABELS
+    ]
     if values and not sentence.is_subject and (is_dated_entry(scope) or not sentence.is_prose):
         yield clause.slice(max(clause.start, values[0].start), min(clause.end, values[-1].end))
+    timed = find_time_sentence(scope)
+    if timed and not (timed.is_prose or timed.is_labelled):
+        yield timed
 
 
 def _list_headings(scope: Scope) -> Iterator[Excerpt]:

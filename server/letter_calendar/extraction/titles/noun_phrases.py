@@ -130,7 +130,8 @@ def extend_complement(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
         or link[1] in {"against", "about", "regarding"}
         or (link[1] == "to" and has_determiner)
         or (link[1] in {"for", "of"} and name.search(SPECIFIC_NOUN))
-        or (link[1] in {"for", "with", "of"} and has_determiner and is_generic)
+        or (link[1] in {"with", "of"} and has_determiner and is_generic)
+        or (link[1] == "for" and is_generic and not name.text[0].isdigit())
     )
     return phrase.slice(end=name.end) if is_topic or name.is_capitalized else phrase
 

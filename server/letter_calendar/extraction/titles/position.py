@@ -7,7 +7,11 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_heading
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.titles.lines import MAX_HEADLINE_COUNT, is_dated_entry
+from letter_calendar.extraction.titles.lines import (
+    MAX_HEADLINE_COUNT,
+    find_time_sentence,
+    is_dated_entry,
+)
 from letter_calendar.extraction.titles.prose import MAX_ELLIPTICAL_WORD_COUNT
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary import title_cues
@@ -25,6 +29,8 @@ LETTERHEAD_LINE_COUNT = 15
 DATE_LINK = re.compile(
     r"[\"',:( -]{0,3}(?:(?:is|are|will|be|now|on|at|this|next|for|from|the|held) ){0,5}[\x01-\x03]"
 )
+# "we raised", but not "we need"
+SIMPLE_PAST = re.compile(r"\b(?:we|i|they) [a-z]{2,12}(?<!e)ed\b")
 # A line that is a price, a count or a code.
 FIELD_VALUE = re.compile(r"[£$€#]|\d[\d ,.-]*\Z")
 
@@ -76,6 +82,8 @@ def _list_clause_evidence(name: Excerpt, scope: Scope) -> Iterator[Evidence]:
             yield Evidence.ENTRY_UNDER_HEADING
     if is_after_date and anchor.clause.slice(end=name.start).has_time:
         yield Evidence.AFTER_TIME
+    if anchor.sentence.slice(end=name.start).text in {"", "the ", "our "}:
+        yield Evidence.SENTENCE_OPENING
     if not is_after_date and name.match_after(DATE_LINK):
         yield Evidence.NEXT_TO_DATE
 
@@ -84,6 +92,9 @@ def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Eviden
     dated, distance = scope.anchor.sentence, scope.measure_distance(sentence)
     if scope.is_repeat(sentence):
         yield Evidence.REPEAT
+        return
+    if sentence is find_time_sentence(scope):
+        yield Evidence.TIME_SENTENCE
         return
     if sentence.has_date and not any(item is sentence for item in scope.sentences):
         yield Evidence.OTHER_DATE
@@ -98,10 +109,15 @@ def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Eviden
             yield Evidence.PROMOTED
     elif sentence.is_prose and distance <= MAX_LEAD_IN_DISTANCE and _refers_back(dated):
         yield Evidence.LEAD_IN
-    if sentence.is_prose and sentence.search(PAST_WORDS) and not sentence.search(FUTURE_WORDS):
+    if sentence.is_prose and _is_about_past(sentence):
         yield Evidence.PAST_SENTENCE
     if scope.is_sole_topic and _is_first_line(sentence, scope):
         yield Evidence.FIRST_LINE
+
+
+def _is_about_past(sentence: Sentence) -> bool:
+    has_past_verb = sentence.search(PAST_WORDS) or sentence.search(SIMPLE_PAST)
+    return bool(has_past_verb) and not sentence.search(FUTURE_WORDS)
 
 
 def _refers_back(dated: Sentence) -> bool:

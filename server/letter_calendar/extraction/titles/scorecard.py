@@ -15,6 +15,7 @@ class Evidence(Enum):
     LABELLED = 4.0, 'the value of a label such as "Event:"'
     LOOSELY_LABELLED = 1.0, 'the value of a label such as "Type:"'
     FIELD_VALUE = 0.75, "has an event noun, in a field whose label is unknown"
+    DATE_LABEL = 2.0, 'the label of the date: "Delivery: 3 May"'
     OPPONENT = 6.0, "the other team of a fixture"
     LINE_NAME = 1.25, "the main name of a heading, a subject or a list entry"
     LINE_PART = 0.0, "another part of such a line"
@@ -40,6 +41,8 @@ class Evidence(Enum):
     DATE_LINE = 1.0, "beside the date of an item's only event"
     ENTRY_UNDER_HEADING = -1.75, "after the date, which has a heading of its own"
     NEXT_TO_DATE = 1.0, "directly before the date or its time"
+    SENTENCE_OPENING = 0.5, "opens the date's sentence"
+    BEFORE_LOCATION = 1.5, 'directly before "at" and the event\'s location'
     AFTER_DATE = -1.0, "after the date, in its sentence"
     AFTER_TIME = -0.75, "after both the date and the time, where a venue usually stands"
     OWN_HEADING = 1.0, "in the heading of the date's section"
@@ -49,6 +52,7 @@ class Evidence(Enum):
     HEADLINE = 1.75, "in a page's large type"
     LETTERHEAD = -1.5, "in large type above a greeting"
     REPEAT = 0.5, "in a sentence that repeats the date"
+    TIME_SENTENCE = 2.5, "in the sentence that has the time of an untimed date"
     LEAD_IN = 1.0, "in prose that leads up to a date line, or to a sentence with a pronoun"
     LIST_INTRODUCTION = -0.25, "in a sentence that several events share"
     BELOW = -2.0, "in prose after the date's sentence"
@@ -84,6 +88,7 @@ class Evidence(Enum):
     EMPTY = -2.75, "has neither a distinctive word nor an event noun"
     AMENITY = -0.25, "only something that events serve or include"
     PROPER_NAME = 1.0, "several capitalized words"
+    RATED = 3.5, "followed by a film's age rating"
     ONE_WORD = -1.0, "one word"
     LONG = 0.25, "many words"
     CLAUSE = -1.25, "a statement, a command or an exclamation"

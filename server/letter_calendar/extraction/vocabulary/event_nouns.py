@@ -130,7 +130,7 @@ TEAM_SPORT = compile_terms(r"""
 """)
 # What a service is done to, in the singular.
 GOODS_TERMS = r"""
-    sofa, couch, bed, mattress, wardrobe, furniture, carpet, flooring, blind, curtain, window, door
+    sofa, couch, bed, mattress, wardrobe, furniture, carpet, flooring, blind, curtain
     washer, dryer, washing machine, dishwasher, fridge, refrigerator, freezer, oven, cooker, tv
     boiler, furnace, heat pump, water heater, radiator, air condition(?:er|ing), chimney, gutter
     roof, fence, driveway, kitchen, bathroom, pool, meter, alarm, solar, broadband, fib(?:re|er)

@@ -43,8 +43,9 @@ COMMUNITY_NOUNS = r"""
     canvass, canvassing, phone ?bank, rally, protest, demonstration, picket, hustings, caucus
     referendum, ribbon[ -]cutting, groundbreaking, unveiling, dedication, inauguration
     commemoration, tree lighting, switch-on, scavenger hunt, treasure hunt, pub crawl, open garden
-    oktoberfest, fiesta, jubilee, powwow, luau, mela, hui, h[aā]ng[iī], roadshow, giveaway, bioblitz
-    stargazing, birdwatching, networking
+    oktoberfest, fiesta, jubilee, powwow, luau, mela, hui, h[aā]ng[iī], roadshow, wassail
+    (?:apple|berry|strawberry|pumpkin) picking, forest school, assessment (?:centre|center|day)
+    giveaway, bioblitz, stargazing, birdwatching, networking
 """
 FAMILY_NOUNS = r"""
     party, cook-?off, wedding, marriage, engagement, anniversary, birthday, bday
@@ -116,11 +117,11 @@ WORK_NOUNS = r"""
     jury (?:duty|service), deposition, defen[cs]e
     webcast, livestream, teleconference, unconference, barcamp, \w{3,12}(?:fest|conf), congress
     plenary, colloquia, grand rounds, journal club, brown bag, fireside chat
-    lunch (?:and|&|n) learn, townhall, town hall(?= with| meeting), (?<=q\d )town hall, off-site
-    away ?day, team[ -]building, huddle, debrief, brainstorm, scrum, kickoff, stocktake, audit
-    phone screen, coaching, mentoring, supervision session, sgm, trade ?show, teach-in, ama, cpr
-    first aid, arraignment, sentencing, tribunal, arbitration, inquest, biometrics
-    naturali[sz]ation
+    lunch (?:and|&|n) learn, townhall, (?<=s' )town hall, (?:company|staff|virtual) town hall
+    town hall(?= with| meeting), (?<=q\d )town hall, off-site, away ?day, team[ -]building, huddle
+    debrief, brainstorm, scrum, kickoff, stocktake, audit, phone screen, coaching, mentoring
+    supervision session, sgm, trade ?show, teach-in, ama, cpr, first aid, arraignment, sentencing
+    tribunal, arbitration, inquest, biometrics, naturali[sz]ation
 """
 FAITH_NOUNS = r"""
     vespers, matins, compline, liturgy, benediction, adoration, novena, rosary, confession

@@ -22,6 +22,7 @@ NOTICE_TERMS = r"""
     sad, sorry, congratulations, success, last, chance, tonight, today, tomorrow, received, revised
     amended, correspondence, circular, memo, external, pls, availability, needed, wanted, depart
     subject, sub, product, item, steps?, opportunity, type, ready, perfect, sure, yes, works
+    part, pg(?:-13)?, (?=[a-z\d]{6}\Z)[a-z]*\d+[a-z]+\d\w*
 """
 NOTICE_WORD = re.compile(f"{join_terms(NOTICE_TERMS)}|{MONTH}")
 
@@ -40,6 +41,7 @@ PREFIX_TERMS = r"""
     (?:order|receipt|enrol+ment|arrangements|instructions|agenda|papers)(?: confirmed)? for, about
     (?:you(?:'re| are) )?(?:all set|signed up|enrolled|in) for, sign up for, last chance (?:for|to)
     (?:an )?invit(?:ation|e) from, (?:please )?confirm, free(?= \w+ \w)
+    (?:place|spot|seat|space)s? (?:on|at|in|for)(?: the)?
 """
 NOTICE_PREFIX = re.compile(f"(?:{join_terms(PREFIX_TERMS)} )+")
 
@@ -56,7 +58,8 @@ SUFFIX_TERMS = r"""
 NOTICE_SUFFIX = re.compile(rf" {join_terms(SUFFIX_TERMS)}(?: (?:#|no\.? |ref )?\w*\d[\w-]*)?\Z")
 # The " booking HW-558120" of "Recycling centre booking HW-558120"
 BOOKING_SUFFIX = re.compile(
-    r"(?: booking)?(?: (?:ref |no\.? |#)?(?:[a-z]{1,4}-?\d{4}[\w-]*|\d{5}[\w-]*))\Z| booking\Z"
+    r"(?: booking)?(?: (?:ref |no\.? |#)?(?:[a-z]{1,4}-?\d{4}[\w-]*|\d{5}[\w-]*"
+    r"|[a-z]*\d+[a-z]+\d\w*))\Z| booking\Z"
 )
 
 PERIODICAL = compile_terms(

@@ -10,17 +10,17 @@ from letter_calendar.extraction.patterns import (
 
 # "you are invited to Sports Day"
 INTRODUCTION_TERMS = r"""
-    invited? (?:\w+ )?to(?: attend| join us (?:for|at))?, join (?:us|me) (?:\w+ )?(?:for|at)
+    invited? (?:\w+ )?to(?: attend| join us (?:for|at))?, join(?:ing)? (?:us|me) (?:\w+ )?(?:for|at)
     (?:booked|down|you|set)(?: in)? for, tickets? (?:for|to), calendars? for, date for, forward to
     (?:place|spot|seat|space)s? (?:on|at|in|for), you're (?:going|coming) to(?: see)?
     (?:register\w*|registration|sign(?:ed|ing)? up|enroll?(?:ed|ment)|booking|entry) (?:for|in|on)
     carry(?:ing)? out, conduct(?:ing)?, perform(?:ing)?, hold(?:ing)?, host(?:ing)?, having, running
     organi[sz]ing, throwing, celebrating, presents?, (?:come|welcome you) (?:along )?to
-    (?:don't|do not) (?:forget|miss), reminder (?:of|about|for), taking part in
+    (?:don't|do not) (?:forget|miss), reminder (?:of|about|for), tak(?:e|ing) part in
     (?:cancel|postpone|reschedule|move|rearrange|book|schedule|arrange|confirm|attend|announce)
     (?:cancell?|postpon|reschedul|mov|rearrang|book|schedul|arrang|confirm|attend|plann)(?:ed|ing)
     pencill?ed in(?: for)?, time for, see you (?:\w+ )?(?:at|for), welcome to, registered to attend
-    (?:put|popped|added|signed) you (?:\w+ ){0,3}(?:on|to|for), in for, off to see
+    (?:put|popped|added|signed) you (?:\w+ ){0,3}(?:on|to|for), in for, off to see, ready for
     (?:company|presence) at, (?:fancy|up for), (?:compete|competing|participate|entered) in
 """
 INTRODUCTION = re.compile(rf"\b{join_terms(INTRODUCTION_TERMS)}:? ")
@@ -52,7 +52,7 @@ COMPLEMENT_LINK = re.compile(
 )
 # "Concert tickets" is about the concert.
 NON_TITLE_HEAD = compile_terms(
-    r"ticket, date, time, reminder, confirmation, booking, venue, slot, day, forward, back, today"
+    r"ticket, date, time, reminder, confirmation, booking, venue, slot, day, forward, back, today, window"
 )
 # "at the Bowling Club"
 VENUE_BEFORE = re.compile(r"\b(?:at|in|outside) (?:the |our )?\Z")

@@ -2,13 +2,14 @@
 
 import re
 
-from letter_calendar.extraction.patterns import compile_ending, compile_terms
+from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
 
 # The verb of a heading such as "Start your engines" or "Get those bikes ready".
-COMMAND = re.compile(
-    r"(?:[a-z]+(?<!ing) (?:your|yours|those|these|us|me|it|you)|skip the|(?:add|(?:pre-)?order|find) [a-z]+|get"
-    r"|let's|please|enjoy|don't|come|join|thanks?|welcome|hello|how|why|what|need|want)(?![\w-])"
-)
+COMMAND = compile_opening(r"""
+    [a-z]+(?<!ing) (?:your|yours|those|these|us|me|it|you), (?:add|skip|(?:pre-)?order|find) [a-z]+
+    get, let's, please, enjoy, don't, come (?!and|&)\w+, join, thanks?, welcome (?:to|back|aboard)
+    hello, how, why, what, need, want
+""")
 # The last word of a name for a document, a detail or a facility of an event.
 PAPERWORK_HEAD = compile_ending(r"""
     (?:roster|rota|number|form|list|checklist|fee|price|cost|charge|payment|deposit|refund|total)s?
@@ -18,7 +19,7 @@ PAPERWORK_HEAD = compile_ending(r"""
     information, info, news, policy, summary, agenda, schedule, timetable, itinerary, reference
     confirmation, registration, website, parking, admission, entry, refreshments, uniform, kit
     (?:voucher|card|credit|discount|download|purchase|quote|balance|package|pass|rate|size)s?
-    (?:enquir|inquir)(?:y|ies), corrections?, revisions?, sign-?ups?, consent, feedback, selection
+    (?:enquir|inquir)(?:y|ies), corrections?, revisions?, sign-?ups?, consent, selection, waitlist
     equipment, weather, address, contact, status, availability, deadline, abstract, bio, biography
 """)
 # The last word of a name for the people who attend or run an event.
@@ -27,9 +28,10 @@ AUDIENCE_HEAD = compile_ending(r"""
     (?:volunteer|helper|player|colleague|neighbou?r|owner|holder|participant|attendee|visitor)s?
     (?:teacher|leader|speaker|host|coach|driver|adult|kid|girl|boy|devotee|folk|supporter)s?
     clients?, families, children, people, staff, team, everyone, professor, director, manager
-    president, chairman, chairwoman, headteacher, head teacher, coordinator, clerk, administrator
-    secretary, treasurer, officer, principal, chair, (?:\d(?:st|nd|rd|th)|[a-z]+s) (?:class|grade)
-    (?:year|grade|room|level) \d\d?, nurses, \d(?:st|nd|rd|th) (?:years|graders), (?:age|year) group
+    president, chairman, chairwoman, \w+ologist, engineer, supervisor, headteacher, head teacher
+    coordinator, clerk, administrator, secretary, treasurer, officer, principal, chair
+    (?:\d(?:st|nd|rd|th)|[a-z]+s) (?:class|grade), (?:year|grade|room|level) \d\d?, nurses
+    \d(?:st|nd|rd|th) (?:years|graders), (?:age|year) group
 """)
 # The last word of an organization's name.
 ORGANIZATION_HEAD = compile_ending(r"""
@@ -71,4 +73,8 @@ TIME_SPAN = re.compile(
 STATUS_WORD = re.compile(
     r"(?<=\w )(?:received|redeemed|accepted|approved|posted|bought|paid|sent|found|sorted|shipped"
     r"|dispatched|processed|updated|needed|wanted|required|requested|attached|enclosed|available)\b"
+)
+# The " (PG-13)" after a film's name, or its line below.
+FILM_RATING = re.compile(
+    r"\s{1,2}(?:\((?:u|g|pg|pg-13|12a?|15a?|16|18|m|ma ?15\+?|r|r1[368]|14a)\)|pg(?:-13)?\b|rated )"
 )

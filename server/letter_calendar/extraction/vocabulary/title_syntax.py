@@ -24,18 +24,19 @@ PURPOSE_BEFORE = re.compile(r"\bfor (?:your|his|her|their|an?) \Z")
 COMPLEMENT_BEFORE = re.compile(r"\w (?:of|for|on|about|to|over|via|by) (?:the |our |this )?\Z")
 HYPOTHESIS_BEFORE = re.compile(
     r"\b(?:if|unless|once|whether|nobody|no one|never|not looking|in case)\b[^,;:\x01-\x03]{0,30}\Z"
+    r"|\bno \Z"
 )
 # The " will be performing" of "Hazel Class will be performing"
 ACTION_TERMS = r"""
     (?:will be|is|are) (?!tak|happen|com|go|start|runn|mov|return|begin|being|look|clos)\w+ing
     (?:will be|is|are) (?:going (?:on|to)|running (?:an?|the|its|our)|invited|asked|welcome)
     (?:will|would like to) (?:sing|perform|visit|present|host|hold|make|have|give|attend|need)
-    invites?, presents, has (?:the|its|an?), have (?:the|their|an?)
+    can \w+, (?:is|are) ready, invites?, presents, has (?:the|its|an?), have (?:the|their|an?)
 """
 ACTION_AFTER = re.compile(rf" {join_terms(ACTION_TERMS)}\b")
 # A clause that gives the reason for the news.
 CAUSE_OPENING = re.compile(
-    r"\b(?:because|due to|owing to|as (?:i|we|the|our|there))\b[^,;]{0,60}\Z"
+    r"\b(?:because|due to|owing to|so that|as (?:i|we|the|our|there))\b[^,;]{0,60}\Z"
 )
 CAUSE_ENDING = re.compile(r"[^.;]{0,90}?\b(?:so|which means|therefore) (?:i|we|the|our|your)\b")
 
