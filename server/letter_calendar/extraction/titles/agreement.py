@@ -19,7 +19,6 @@ def list_agreement_evidence(
         yield Evidence.ECHOES_SENDER
     if _shares_kind(candidate, scope):
         yield Evidence.ECHOES_KIND
-    text = candidate.name.text
     for sentence in witnesses:
         if sentence.overlaps(candidate.name) or stems.isdisjoint(list_stems(sentence.text)):
             continue
@@ -29,8 +28,6 @@ def list_agreement_evidence(
             yield Evidence.ECHOES_DATE_SENTENCE
         else:
             yield Evidence.ECHOES_PROSE if sentence.is_prose else Evidence.ECHOES_HEADING
-        if " " in text and text in sentence.text:
-            yield Evidence.REPEATED
 
 
 def _shares_kind(candidate: Candidate, scope: Scope) -> bool:

@@ -7,6 +7,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.locations.candidates import Location
+from letter_calendar.extraction.locations.online import ONLINE_TEXT
 from letter_calendar.extraction.titles.candidates import Candidate, is_vague, list_stems
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary import title_forms
@@ -49,17 +50,12 @@ def list_form_evidence(
     if not DERIVED_EVIDENCE.isdisjoint(candidate.evidence):
         return
     noun_evidence = _classify_nouns(candidate)
-    if noun_evidence:
+    # The "choir" of "the choir will sing" is people, whatever the noun can mean elsewhere.
+    if noun_evidence and Evidence.AGENT not in candidate.evidence:
         yield noun_evidence
     yield from _list_shape_evidence(name, candidate.has_event_noun)
     if name.match_after(title_forms.FILM_RATING):
         yield Evidence.RATED
-    if (
-        location
-        and location.span
-        and VENUE_LINK.fullmatch(name.source.masked, name.end, location.span.start)
-    ):
-        yield Evidence.BEFORE_LOCATION
     if AMENITY.fullmatch(name.text):
         yield Evidence.AMENITY
     if _is_paperwork(name) and noun_evidence is not Evidence.SPECIFIC_HEAD:
@@ -67,10 +63,7 @@ def list_form_evidence(
     first_word = name.text.removeprefix("the ").split()[0]
     if NOTICE_WORD.fullmatch(first_word) and not candidate.has_event_noun:
         yield Evidence.NOTICE
-    if location and location.span and location.span.start <= name.start < location.span.end:
-        yield Evidence.LOCATION
-    elif is_venue(name) and not name.search(COMPLEMENT):
-        yield Evidence.VENUE
+    yield from _list_place_evidence(name, location)
     if candidate.has_event_noun and name.text == (scope.analysis.passage.sender or "").lower():
         yield Evidence.SENDER
     if noun_evidence not in {Evidence.SPECIFIC_HEAD, Evidence.GENERIC, Evidence.EMPTY}:
@@ -125,6 +118,17 @@ def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Eviden
         yield Evidence.CLAUSE
     if name.search(CODE):
         yield Evidence.CODE
+
+
+def _list_place_evidence(name: Excerpt, location: Location | None) -> Iterator[Evidence]:
+    # The "webinar" that makes a location "Online" is still the event's kind.
+    span = location.span if location and location.text != ONLINE_TEXT else None
+    if span and span.start <= name.start < span.end:
+        yield Evidence.LOCATION
+    elif is_venue(name) and not name.search(COMPLEMENT):
+        yield Evidence.VENUE
+    if span and VENUE_LINK.fullmatch(name.source.masked, name.end, span.start):
+        yield Evidence.BEFORE_LOCATION
 
 
 def _list_party_evidence(candidate: Candidate, scope: Scope) -> Iterator[Evidence]:

@@ -48,9 +48,9 @@ def find_line_candidates(scope: Scope) -> Iterator[Candidate]:
             for part in list_line_names(line, is_prose):
                 if not part.overlaps(name):
                     yield create_candidate(part, Evidence.LINE_PART)
-        elif (part := next(split_parts(line), None)) and is_venue(part):
+        elif (first_part := next(split_parts(line), None)) and is_venue(first_part):
             # "Popsicles in the Park" and "The Music Room" only read like places.
-            yield create_candidate(part, Evidence.LINE_NAME)
+            yield create_candidate(first_part, Evidence.LINE_NAME)
 
 
 def _find_labelled(scope: Scope) -> Iterator[Candidate]:

@@ -31,6 +31,8 @@ MAX_BARE_WORD_COUNT = 3
 COMPLETE_SCORE = CONFIDENT_SCORE + 1.5
 FIXTURE_OPENING = "Match v "
 
+# A title with one of these has two parts already.
+PART_SEPARATOR = re.compile(r": | [-–] | at ")
 # The "harriers" of a mailing list's "[harriers-announce]"
 LIST_NAME = re.compile(r"\[([\w -]{2,30}?)(?:-(?:announce|l|list|all|users|members))?\]")
 
@@ -48,6 +50,8 @@ def name_stay(location: Location | None, scope: Scope) -> Title | None:
 def add_party(title: Title, location: Location | None, scope: Scope) -> Title:
     if title.text.startswith(FIXTURE_OPENING):
         return _add_sport(title, scope)
+    if PART_SEPARATOR.search(title.text):
+        return title
     title = _add_goods(title, scope)
     qualify = _complete_vague_title if is_vague(title.text) else _add_business
     return qualify(title, location, scope)

@@ -32,6 +32,7 @@ from letter_calendar.extraction.vocabulary.event_nouns import (
     STANDALONE_NOUN,
     VERB_LIKE_NOUN,
 )
+from letter_calendar.extraction.vocabulary.notices import BOOKING_SUFFIX
 from letter_calendar.extraction.vocabulary.words import DETERMINERS, SENTENCE_WORDS
 
 # Between a noun and its name: our webinar "Cataloging Zines"
@@ -70,6 +71,8 @@ def _build_noun_phrase(noun: Excerpt, text: Excerpt, names: list[Candidate]) -> 
     if own_names and noun.is_proper:
         own_name = own_names[0].name
         phrase = phrase.slice(min(phrase.start, own_name.start), max(phrase.end, own_name.end))
+    if reference := phrase.search(BOOKING_SUFFIX):
+        phrase = phrase.slice(end=reference.start())
     return create_candidate(phrase, *evidence)
 
 

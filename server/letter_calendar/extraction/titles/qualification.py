@@ -95,7 +95,14 @@ def _add_name(title: Title, others: list[Candidate]) -> Title | None:
     """Say which one an event of some kind is: "Webinar: Closing Month-End"."""
     min_points = MIN_TOPIC_POINTS if lacks_topic(title.text) else MIN_PART_POINTS
     names = (item for item in others if item.score >= min_points and _is_name(item, title))
-    return next(filter(None, (_join_parts(title, title.text, name.text) for name in names)), None)
+    for name in names:
+        if TRANSACTION_NOUN.search(title.text.lower()) or (
+            is_vague(title.text) and name.evidence & KIND_EVIDENCE
+        ):
+            return replace(title, text=name.text) if lacks_topic(title.text) else None
+        if joined := _join_parts(title, title.text, name.text):
+            return joined
+    return None
 
 
 def _is_name(candidate: Candidate, title: Title) -> bool:

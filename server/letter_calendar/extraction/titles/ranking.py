@@ -28,10 +28,10 @@ def rank_candidates(scope: Scope, location: Location | None) -> list[Candidate]:
             *list_sentence_evidence(sentence, scope),
             *list_position_evidence(candidate.name, sentence, scope),
             *list_syntax_evidence(candidate, sentence, scope),
-            *list_form_evidence(candidate, location, scope),
             *list_agreement_evidence(candidate, witnesses, scope),
         ]
-        candidates.append(candidate.add_evidence(evidence))
+        candidate = candidate.add_evidence(evidence)
+        candidates.append(candidate.add_evidence(list_form_evidence(candidate, location, scope)))
     return sorted(candidates, key=lambda item: (-item.score, -len(item.text)))
 
 

@@ -67,7 +67,7 @@ TOPICAL_NOUN = re.compile(
 # With no other name for the event, one of these stands for a visit from that person.
 TRADE_NOUN = re.compile(r"\b(?:engineer|technician|plumber|electrician|surveyor)\b")
 # These add nothing to an event's name.
-TRANSACTION_NOUN = re.compile(r"\b(?:event|booking|reservation)\b")
+TRANSACTION_NOUN = re.compile(r"\b(?:event|booking|reservation)s?\b")
 # With the name of its venue, one of these is a whole title.
 BOOKING_NOUN = re.compile(r"appointment|reservation|booking|table|practice|match|game")
 # On its own and away from the date, this is what an event serves or includes.

@@ -51,9 +51,10 @@ COMPLEMENT_LINK = re.compile(
     r" (with|w/|against|vs?\.?|versus|to|for|of|on|about|regarding|by|and|&) "
 )
 # "Concert tickets" is about the concert.
-NON_TITLE_HEAD = compile_terms(
-    r"ticket, date, time, reminder, confirmation, booking, venue, slot, day, forward, back, today, window"
-)
+NON_TITLE_HEAD = compile_terms(r"""
+    ticket, date, time, reminder, confirmation, booking, venue, slot, day, forward, back, today
+    window
+""")
 # "at the Bowling Club"
 VENUE_BEFORE = re.compile(r"\b(?:at|in|outside) (?:the |our )?\Z")
 # "at 1.30pm at our Preston workshop"
