@@ -26,6 +26,7 @@ QUOTED_NAME = re.compile(r"\"[^\"\x00-\x03]{4,70}\"|(?<!\w)'[^'\x00-\x03]{4,70}'
 CAPITALIZED_NAME = re.compile(
     r"[A-Z][\w'’-]{1,20}(?: (?:(?:of|the|and|in|to|for|a|with) ){0,2}[A-Z\d][\w'’-]{0,20}){1,7}"
 )
+DATE_OR_TIME = re.compile(r"[\x01\x02]")
 NAME_CONTINUATION = re.compile(r" (?:to|for|in the) ")
 
 
@@ -101,11 +102,11 @@ def find_implied_nouns(text: Excerpt) -> Iterator[Candidate]:
 
 
 def _read_capitalized_name(text: Excerpt) -> Excerpt | None:
-    match = CAPITALIZED_NAME.match(text.source.original, text.start, text.end)
-    name = text.slice_match(match) if match else None
-    return (
-        name if name and name.is_in_mixed_case and not name.has_date and not name.has_time else None
+    mask = text.search(DATE_OR_TIME)
+    match = CAPITALIZED_NAME.match(
+        text.source.original, text.start, mask.start() if mask else text.end
     )
+    return text.slice_match(match) if match and text.is_in_mixed_case else None
 
 
 def _read_subject(text: Excerpt, verb_start: int) -> Excerpt | None:

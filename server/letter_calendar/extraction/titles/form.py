@@ -40,6 +40,7 @@ CODE = re.compile(r"\d{5}|[a-z]\d{3}|(?<!\d)(?!19|20)\d{4}|\d[a-z]+\d|[£$€@/]
 # A place after one of these completes a name: "Trip to the Science Museum".
 COMPLEMENT = re.compile(r" (?:with|to|for) ")
 VENUE_LINK = re.compile(r" (?:at|in|@) (?:the |our )?")
+INITIAL = re.compile(r" [a-z]\. \w")
 EXCLAMATION = re.compile(r"[!?]")
 
 
@@ -142,7 +143,7 @@ def _list_party_evidence(candidate: Candidate, scope: Scope) -> Iterator[Evidenc
     if (
         role
         and not find_event_nouns(name.slice_match(role))
-        and name.slice(role.end()).match(PERSON_NAME)
+        and (name.slice(role.end()).match(PERSON_NAME) or name.search(INITIAL))
     ):
         yield Evidence.CREDIT
     if candidate.has_event_noun:

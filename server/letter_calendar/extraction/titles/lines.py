@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator
 
 from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.cells import Cell
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_heading
 from letter_calendar.extraction.layout.names import split_parts
@@ -27,6 +28,7 @@ from letter_calendar.extraction.vocabulary.notices import BUTTON_LABEL
 from letter_calendar.extraction.vocabulary.title_cues import KIND_LABEL, OPPONENT_LEAD
 
 MAX_HEADLINE_COUNT = 4
+STRICT_LABELS = {"event", "event name", "title", "film", "movie", "show", "production"}
 # In the date's own row of a receipt, these columns name the event.
 ITEM_LABELS = {"item", "items"}
 
@@ -61,14 +63,20 @@ def _find_labelled(scope: Scope) -> Iterator[Candidate]:
             if cell.kind is LabelKind.OPPONENT and (opponent := trim_stop_words(cell.value)):
                 yield create_candidate(opponent, Evidence.OPPONENT, template="Match v {}")
             elif cell.kind is LabelKind.TITLE:
-                # In the column "Event", even "Robot Lab" is a name.
-                venue_like = cell.value.trim() if is_own and is_venue(cell.value) else None
-                is_loose = cell.label in LOOSE_LABELS or classify_label(cell.label) is None
-                evidence = (
-                    Evidence.LOOSELY_LABELLED if is_loose and not is_own else Evidence.LABELLED
-                )
-                if name := read_line_name(cell.value, sentence.is_prose) or venue_like:
-                    yield create_candidate(name, evidence, template=_get_template(cell.label, name))
+                yield from _read_title_cell(cell, sentence.is_prose, is_own)
+
+
+def _read_title_cell(cell: Cell, is_prose: bool, is_own: bool) -> Iterator[Candidate]:
+    is_loose = not is_own and (cell.label in LOOSE_LABELS or classify_label(cell.label) is None)
+    evidence = Evidence.LOOSELY_LABELLED if is_loose else Evidence.LABELLED
+    first_part = next(split_parts(cell.value), None)
+    # After the label "Event", even "Robot Lab" is a name.
+    is_stated = is_own or cell.label in STRICT_LABELS
+    name = (
+        first_part if is_stated and is_venue(cell.value) else read_line_name(cell.value, is_prose)
+    )
+    if name:
+        yield create_candidate(name, evidence, template=_get_template(cell.label, name))
 
 
 def _get_template(label: str, name: Excerpt) -> str:

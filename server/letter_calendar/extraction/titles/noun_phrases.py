@@ -64,8 +64,8 @@ def is_verb(word: Excerpt, word_before: str) -> bool:
         return False
     if word.text.endswith("ly") and word_before in AUXILIARIES | INFINITIVE_LEADS:
         return True
-    if word.text.endswith(("ing", "ed")):
-        return word_before in AUXILIARIES and not word.match(SPECIFIC_NOUN)
+    if word.text.endswith(("ing", "ed")) and word_before in AUXILIARIES:
+        return not word.match(SPECIFIC_NOUN)
     return word_before in INFINITIVE_LEADS and word.text in COMMON_VERBS
 
 

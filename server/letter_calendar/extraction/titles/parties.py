@@ -21,6 +21,7 @@ from letter_calendar.extraction.vocabulary.event_nouns import (
     SPECIALTY,
     TEAM_SPORT,
     TRADE_NOUN,
+    VISIT_NOUN,
 )
 from letter_calendar.extraction.vocabulary.title_cues import STAY_START
 from letter_calendar.extraction.vocabulary.title_forms import BUSINESS_WORD, UNNAMED_VENUE
@@ -101,7 +102,7 @@ def _add_business(title: Title, location: Location | None, scope: Scope) -> Titl
     """Add the business that sends a booking to a short kind of event."""
     sender = _get_sender_name(scope)
     business = _describe_business(_get_venue_name(location), sender)
-    if sender and not business and SERVICE_NOUN.search(title.text.lower()):
+    if sender and not business and VISIT_NOUN.search(title.text.lower()):
         business = f" – {sender}"
     is_bare = title.has_event_noun and len(title.text.split()) <= MAX_BARE_WORD_COUNT
     is_new = (
@@ -129,7 +130,9 @@ def _append(title: Title, suffix: str) -> Title:
 def _get_venue_name(location: Location | None) -> str | None:
     if location is None or location.text == ONLINE_TEXT:
         return None
-    return None if UNNAMED_VENUE.search(location.name.lower()) else location.name
+    name = location.name
+    is_common_noun = " " in name and name[1:].islower()
+    return None if is_common_noun or UNNAMED_VENUE.search(name.lower()) else name
 
 
 def _get_sender_name(scope: Scope) -> str | None:

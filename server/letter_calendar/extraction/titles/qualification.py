@@ -60,7 +60,11 @@ def qualify_title(title: Title, candidates: list[Candidate]) -> Title:
     best, *others = candidates
     sound = [item for item in others if FLAWS.isdisjoint(item.evidence)]
     is_derived = not DERIVED_EVIDENCE.isdisjoint(best.evidence)
-    if fuller := next((item for item in sound if not is_derived and _is_fuller(item, best)), None):
+    # The subject of an item with several events still names the one whose kind it has.
+    wordings = [item for item in others if item.evidence & FLAWS <= {Evidence.SUBJECT_OF_SEVERAL}]
+    if fuller := next(
+        (item for item in wordings if not is_derived and _is_fuller(item, best)), None
+    ):
         title = replace(title, text=fuller.text, has_event_noun=fuller.has_event_noun)
     if title.has_event_noun:
         title = _add_destination(title, sound) or _add_name(title, sound) or title
@@ -76,6 +80,8 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
         kind = best.nouns[-1].group().removesuffix("s")
         return kind in words and candidate.score >= MIN_TOPIC_POINTS
     is_close = candidate.score >= best.score - MAX_FULLER_NAME_DEFICIT
+    if Evidence.SUBJECT_OF_SEVERAL in candidate.evidence and " and " in candidate.name.text:
+        return False
     return is_close and candidate.stems > best.stems and words > _list_singular_words(best)
 
 
@@ -111,7 +117,7 @@ def _is_name(candidate: Candidate, title: Title) -> bool:
         return False
     if evidence & STATED_EVIDENCE:
         return lacks_topic(title.text) or not evidence & KIND_EVIDENCE
-    if Evidence.LINE_NAME not in evidence:
+    if Evidence.LINE_NAME not in evidence or Evidence.LIST_INTRODUCTION in evidence:
         return False
     is_confirmed = Evidence.ECHOES_SUBJECT in evidence or (
         Evidence.SUBJECT in evidence and bool(evidence & BODY_ECHOES)

@@ -13,6 +13,7 @@ from letter_calendar.extraction.titles.position import (
     list_sentence_evidence,
 )
 from letter_calendar.extraction.titles.prose import find_prose_candidates, list_related_sentences
+from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.titles.syntax import list_syntax_evidence
 
 # More candidates of one origin than real text gives. Comparing them takes quadratic time.
@@ -22,10 +23,13 @@ MAX_CANDIDATE_COUNT = 60
 def rank_candidates(scope: Scope, location: Location | None) -> list[Candidate]:
     witnesses = list_related_sentences(scope)
     candidates = []
+    evidence_by_index: dict[int, list[Evidence]] = {}
     for candidate in _find_candidates(scope):
         sentence = scope.analysis.get_sentence(candidate.name)
+        if sentence.index not in evidence_by_index:
+            evidence_by_index[sentence.index] = list(list_sentence_evidence(sentence, scope))
         evidence = [
-            *list_sentence_evidence(sentence, scope),
+            *evidence_by_index[sentence.index],
             *list_position_evidence(candidate.name, sentence, scope),
             *list_syntax_evidence(candidate, sentence, scope),
             *list_agreement_evidence(candidate, witnesses, scope),

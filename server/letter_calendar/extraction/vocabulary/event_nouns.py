@@ -36,7 +36,7 @@ MODIFIED = join_terms(r"""
     friendly, competition, contest, challenge, play, production, film, movie, discussion, panel
     forum, debate, chat, sync, kick-?off, launch, opening, celebration, series, gathering, dance
     run, ride, drive, sale, club, holiday, tea, survey, works, programme, program, group, parties
-    league, shift, renewal, replacement, changeover
+    league, shift, renewal, replacement, changeover, display, invitational, enrol+ment, shoot
 """)
 # These name an event only as part of a name: "Picture Day".
 PERIOD = join_terms("night, evening, morning, afternoon, day, week, weekend, break")
@@ -120,8 +120,12 @@ OUTING_NOUN = compile_ending("trip, visit, outing, excursion, tour")
 # One of these is done by a business, to something of the reader's.
 SERVICE_NOUN = compile_terms(r"""
     delivery, collection, fitting, install(?:ation)?, repair, servic(?:e|ing), tuning, cleaning
-    inspection, replacement, removal, handover, pick-?up, paving, maintenance, valuation, viewing
-    survey, treatment, donation, assessment, consultation, move, site visit, repair visit, testing
+    inspection, replacement, removal, handover, pick-?up, paving, maintenance, donation, testing
+""")
+# One of these is with whoever writes about it.
+VISIT_NOUN = compile_ending(r"""
+    valuation, viewing, survey, treatment, assessment, consultation, move, (?:site|repair) visit
+    inspection, installation, delivery, collection, fitting, repair, tuning, cleaning, handover
 """)
 TEAM_SPORT = compile_terms(r"""
     football, soccer, netball, basketball, rugby, cricket, tennis, hockey, hurling, camogie, chess
@@ -136,6 +140,6 @@ GOODS_TERMS = r"""
     roof, fence, driveway, kitchen, bathroom, pool, meter, alarm, solar, broadband, fib(?:re|er)
     car, van, caravan, bike, bicycle, boat, tyre, tire, brake, windscreen, windshield, piano, laptop
     parcel, package, grocery, skip, firewood, turkey, cake, prescription, suit, dress, gown, glasses
-    blood, plasma, hearing aid, apartment, property
+    blood, plasma, hearing aid
 """
 GOODS = re.compile(rf"\b({join_terms(GOODS_TERMS)})s?\b(?! park)")

@@ -120,8 +120,9 @@ WORK_NOUNS = r"""
     lunch (?:and|&|n) learn, townhall, (?<=s' )town hall, (?:company|staff|virtual) town hall
     town hall(?= with| meeting), (?<=q\d )town hall, off-site, away ?day, team[ -]building, huddle
     debrief, brainstorm, scrum, kickoff, stocktake, audit, phone screen, coaching, mentoring
-    supervision session, sgm, trade ?show, teach-in, ama, cpr, first aid, arraignment, sentencing
-    tribunal, arbitration, inquest, biometrics, naturali[sz]ation
+    supervision session, sgm, (?:annual|special|extraordinary) general meeting, trade ?show
+    teach-in, ama, cpr, first aid, arraignment, sentencing, tribunal, arbitration, inquest
+    biometrics, naturali[sz]ation
 """
 FAITH_NOUNS = r"""
     vespers, matins, compline, liturgy, benediction, adoration, novena, rosary, confession
@@ -135,10 +136,10 @@ FAITH_NOUNS = r"""
 # These name an event in some contexts, and a place, a person or a thing in others. Only the choice
 # of a title uses them.
 AMBIGUOUS_NOUNS = r"""
-    display, derby, reading, signing, preview, exhibit, circus, magic, jazz, band, orchestra, chorus
+    derby, reading, signing, preview, exhibit, circus, magic, jazz, band, orchestra, chorus
     ensemble, quartet, live, jam, craft, art, painting, drawing, writing, sewing, baking, cooking
     gardening, dancing, singing, drama, piano, violin, cello, guitar, flute, drum, ukulele, cup
-    trophy, shield, classic, open, invitational, relay, heat, qualifier, round, nets, circuit, spin
+    trophy, shield, classic, open, relay, heat, qualifier, round, nets, circuit, spin
     fitness, gym, paddle, row, sail, climb, dip, trail, hunt, shoot, fishing, riding, booth, stall
     swap, exchange, duty, march, strike, vote, poll, council, committee, board, circle, fellowship
     study, prayer, confirmation class, tribute, toast, roast, pizza, beer, wine, pub, cinema
