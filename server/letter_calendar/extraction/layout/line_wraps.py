@@ -12,6 +12,8 @@ DEFAULT_WRAP_COLUMN = 68
 MAX_WRAP_COLUMN = 100
 # A shorter line was ended on purpose, whatever follows it.
 MIN_CONTINUED_LENGTH = 35
+# What overflows when a wrapped line is wrapped again is no longer than this.
+MAX_REMAINDER_LENGTH = 15
 
 # "... will be held on"
 OPEN_ENDING = re.compile(
@@ -99,12 +101,13 @@ def _can_continue(line: Line, following: Line, wrap_column: int | None) -> bool:
 def _is_remainder(line: Line, following: Line) -> bool:
     """Whether `line` is the overflow of a line that was wrapped twice, and its sentence goes on."""
     text = f" {line.folded}"
-    if not text[-1].isalnum() or "\t" in text + following.folded:
+    if not (text[-1].isalnum() or text[-1] == ",") or "\t" in text + following.folded:
         return False
     next_text = following.folded.lstrip()
     goes_on = OPEN_ENDING.search(text) or following.original.lstrip()[:1].islower()
     is_split_date = SPLIT_DATE.search(f"{text[-12:]}\n{next_text[:12]}")
-    return bool(goes_on or is_split_date) and not ENTRY_START.match(next_text)
+    is_stub = len(line.folded) <= MAX_REMAINDER_LENGTH and len(next_text) >= MIN_WRAP_COLUMN
+    return bool(goes_on or is_split_date or is_stub) and not ENTRY_START.match(next_text)
 
 
 def _is_in_list(lines: list[Line], index: int) -> bool:

@@ -12,6 +12,7 @@ from letter_calendar.extraction.reading.html_text import convert_html
 from letter_calendar.extraction.reading.plain_text import (
     clean_text,
     expand_indentation,
+    remove_emphasis,
     unwrap_flowed_text,
 )
 from letter_calendar.extraction.types import UnreadableItemError
@@ -125,7 +126,7 @@ def _collect_leaf(part: Message, parts: MessageParts) -> None:
         text = _decode_text(part, payload)
         if str(part.get_param("format")).lower() == "flowed":
             text = unwrap_flowed_text(text, str(part.get_param("delsp")).lower() == "yes")
-        _append_text(expand_indentation(text), parts)
+        _append_text(remove_emphasis(expand_indentation(text)), parts)
 
 
 def _append_text(text: str, parts: MessageParts) -> None:

@@ -33,11 +33,15 @@ LOST_DASH = re.compile(
     rf"[?\ufffd](?:(?<=\d.)(?=\d\d?\b)|(?<=\w .)(?= (?:\d|{MONTH}\.? \d)))", re.IGNORECASE
 )
 LOST_APOSTROPHE = re.compile(r"[?\ufffd](?<=[a-zA-Z].)(?=(?:s|t|d|m|re|ve|ll)\s)")
+# Two spaces between words are a slip. More align a column.
+DOUBLE_SPACE = re.compile(r"  (?<=[\w,]  )(?=\w)")
 REPEATED_EMPTY_LINES = re.compile(r"\n{3,}")
 INDENTATION = re.compile(r"^[ \t>]+", re.MULTILINE)
 # A full line that stops in mid-sentence, and an empty line after it.
 OPEN_LINE_BREAK = re.compile(r"^([^\n\t]{54,99}[\w,])\n\n", re.MULTILINE)
 SPLIT_SENTENCE = re.compile(rf"{OPEN_LINE_BREAK.pattern}(?!http|www)[a-z]", re.MULTILINE)
+# *Friday 5 May*
+EMPHASIS = re.compile(r"(?<![\w*])\*{1,2}([^\s*](?:[^*\n]|\n(?![\n*])){0,200})\*{1,2}(?!\*)")
 QUOTE_PREFIX = re.compile(r"(?: {0,3}>)+ ?")
 
 
@@ -47,6 +51,7 @@ def clean_text(text: str) -> str:
     text = CLIENT_PLACEHOLDER.sub("", LONG_URL.sub(r"\1/…", text))
     text = "\n".join(line.rstrip() for line in text.split("\n"))
     text = LOST_APOSTROPHE.sub("’", LOST_DASH.sub("–", text))
+    text = DOUBLE_SPACE.sub(" ", text)
     text = SCRUBBED_ATTACHMENT.sub("", text)
     return REPEATED_EMPTY_LINES.sub("\n\n", text).strip("\n")
 
@@ -54,6 +59,11 @@ def clean_text(text: str) -> str:
 def expand_indentation(text: str) -> str:
     """In plain text, a tab at the start of a line indents it and does not end a table cell."""
     return INDENTATION.sub(lambda match: match.group().replace("\t", "  "), text)
+
+
+def remove_emphasis(text: str) -> str:
+    """Drop the asterisks with which plain text marks bold words."""
+    return EMPHASIS.sub(r"\1", text)
 
 
 def repair_paragraphs(text: str) -> str:
