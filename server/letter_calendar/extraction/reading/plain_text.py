@@ -30,10 +30,10 @@ SCRUBBED_ATTACHMENT = re.compile(
 )
 # A gateway that drops the charset leaves "?" for the dash of "3?5 May" and in "don?t".
 LOST_DASH = re.compile(
-    rf"[?\ufffd](?:(?<=\d.)(?=\d\d?\b)|(?<=\w .)(?= (?:\d|{MONTH}\.? \d)))", re.IGNORECASE
+    rf"[?\ufffd](?:(?<=\d.)(?=\d\d?\b)|(?<=\w .)(?= (?:\d|{MONTH}\.? \d))|(?<=:\d\d .)(?= \w))",
+    re.IGNORECASE,
 )
 LOST_APOSTROPHE = re.compile(r"[?\ufffd](?<=[a-zA-Z].)(?=(?:s|t|d|m|re|ve|ll)\s)")
-# Two spaces between words are a slip. More align a column.
 DOUBLE_SPACE = re.compile(r"  (?<=[\w,]  )(?=\w)")
 REPEATED_EMPTY_LINES = re.compile(r"\n{3,}")
 INDENTATION = re.compile(r"^[ \t>]+", re.MULTILINE)
@@ -49,11 +49,15 @@ def clean_text(text: str) -> str:
     text = INVISIBLE_CHARACTERS.sub("", LINE_BREAK.sub("\n", text))
     text = unicodedata.normalize("NFC", TYPOGRAPHIC_SPACES.sub(" ", text))
     text = CLIENT_PLACEHOLDER.sub("", LONG_URL.sub(r"\1/…", text))
-    text = "\n".join(line.rstrip() for line in text.split("\n"))
+    text = "\n".join(_tidy_spaces(line.rstrip()) for line in text.split("\n"))
     text = LOST_APOSTROPHE.sub("’", LOST_DASH.sub("–", text))
-    text = DOUBLE_SPACE.sub(" ", text)
     text = SCRUBBED_ATTACHMENT.sub("", text)
     return REPEATED_EMPTY_LINES.sub("\n\n", text).strip("\n")
+
+
+def _tidy_spaces(line: str) -> str:
+    """Two spaces between words are a slip, unless the line aligns columns with more."""
+    return line if "   " in line.lstrip() else DOUBLE_SPACE.sub(" ", line)
 
 
 def expand_indentation(text: str) -> str:
