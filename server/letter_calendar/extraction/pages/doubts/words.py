@@ -33,6 +33,7 @@ LOOK_ALIKES = (
     "aáà",
 )
 MISREAD_CASE = re.compile(r"[A-Z]{2}[a-rt-z]|^[a-z][A-Z]{2}")  # "NIGHt" or "wARP", but not "DJs"
+MISREAD_CODE = re.compile(r"[A-Z]{2}I\d")  # "HBI04" for "HB104"
 LETTER_RUN = re.compile(r"[^\W\d_]+")
 
 
@@ -59,8 +60,8 @@ def is_garbled(word: LayoutWord, document: PagedDocument, min_name_confidence: f
         return False
     if is_english(text):
         return word.confidence < MIN_KNOWN_WORD_CONFIDENCE or word.is_disputed
-    is_miscased = word.confidence < 1 and MISREAD_CASE.search(text) is not None
-    return word.confidence < min_name_confidence or word.is_disputed or is_miscased
+    is_malformed = word.confidence < 1 and any(x.search(text) for x in (MISREAD_CASE, MISREAD_CODE))
+    return word.confidence < min_name_confidence or word.is_disputed or is_malformed
 
 
 def is_misspelled(word: LayoutWord, document: PagedDocument) -> bool:

@@ -33,8 +33,7 @@ def choose_poster_title(scope: Scope, location: Location | None) -> Title | None
     """Return None unless the page is a poster with a headline."""
     if not may_be_poster(scope):
         return None
-    names = find_names(scope.analysis.passage.text_lines, scope.analysis)
-    ranked = score_names(names, location, scope)
+    ranked = score_names(find_names(scope), location, scope)
     if not has_headline(scope, ranked):
         return None
     if has_own_name(scope, location, ranked):

@@ -4,9 +4,11 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
+from functools import cached_property
 from itertools import pairwise
 
 from letter_calendar.extraction.document import TextLine
+from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
@@ -14,6 +16,7 @@ from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
 from letter_calendar.extraction.vocabulary import poster_cues
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 
+SHARED_LINE_COUNT = 15
 MIN_LETTER_COUNT = 3
 MAX_STRAY_WORD_LENGTH = 3
 # As a share of the page's height. On a poster of few words, even the smallest type is larger.
@@ -33,7 +36,7 @@ VENUE_LINK = re.compile(r" (?:at|in|@) ")
 REMARK_START = re.compile(r" \(| \| |: | - |[!?.] |, | (?:with|featuring|by|for) ")
 DANGLING_END = re.compile(r"(?: (?:at|on|in|from|of|for|to|and|with|the|is|this|every))+\Z")
 QUESTION_MARK = re.compile(r"\?")
-PAIRED_MARKS = ("“”", "()")
+PAIRED_MARKS = (("“", "”"), ("(", ")"))
 
 
 class Role(Enum):
@@ -54,7 +57,7 @@ class Name:
     line_excerpt: Excerpt
     role: Role | None
 
-    @property
+    @cached_property
     def original(self) -> str:
         """The name as printed, without a quotation mark or a bracket that has lost its pair."""
         text = self.excerpt.original + ("?" if self.excerpt.match_after(QUESTION_MARK) else "")
@@ -63,32 +66,48 @@ class Name:
                 text = text.replace(opening, "").replace(closing, "")
         return text
 
-    @property
+    @cached_property
     def has_event_noun(self) -> bool:
         return bool(find_event_nouns(self.excerpt))
 
-    @property
+    @cached_property
     def ends_with_event_noun(self) -> bool:
         return any(noun.end() == self.excerpt.end for noun in find_event_nouns(self.excerpt))
 
-    @property
+    @cached_property
     def size(self) -> float:
         """The font size as a multiple of that of body text."""
         return min(max(self.line.relative_size, self.line.font_size / MAX_BODY_SIZE), MAX_SIZE)
 
-    @property
+    @cached_property
     def word_count(self) -> int:
         return len(WORD.findall(self.excerpt.folded))
 
 
-def find_names(lines: Sequence[TextLine], analysis: Analysis) -> list[Name]:
+def find_names(scope: Scope) -> list[Name]:
+    analysis = scope.analysis
+    lines = analysis.passage.text_lines
     excerpts = [analysis.get_excerpt(line.span) for line in lines]
     return [
-        Name(name, line, excerpts[index], role)
-        for index, line in enumerate(lines)
-        if line.span.end - line.span.start <= MAX_LINE_LENGTH
+        Name(name, lines[index], excerpts[index], role)
+        for index in _select_indexes(lines, scope)
+        if len(excerpts[index].text) <= MAX_LINE_LENGTH
         for part, role in _split_line(excerpts, index, analysis)
         if (name := _read_name(part))
+    ]
+
+
+def _select_indexes(lines: Sequence[TextLine], scope: Scope) -> list[int]:
+    """One of several events can be named only by its own lines and by the page's largest."""
+    indexes = range(len(lines))
+    if scope.is_sole:
+        return list(indexes)
+    largest = sorted(indexes, key=lambda index: -lines[index].font_size)[:SHARED_LINE_COUNT]
+    own = [scope.anchor.sentence, *filter(None, [scope.heading])]
+    return [
+        index
+        for index in indexes
+        if index in largest or any(sentence.overlaps(lines[index].span) for sentence in own)
     ]
 
 

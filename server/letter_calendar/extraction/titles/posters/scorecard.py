@@ -4,6 +4,7 @@ import math
 from collections import Counter
 from dataclasses import dataclass
 from enum import Enum, auto
+from functools import cached_property
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.nouns import is_address, is_venue
@@ -97,7 +98,7 @@ class ScoredName:
     name: Name
     cues: frozenset[Cue]
 
-    @property
+    @cached_property
     def score(self) -> float:
         return POINTS_PER_DOUBLED_SIZE * math.log2(self.name.size) + sum(
             POINTS[cue] for cue in self.cues
