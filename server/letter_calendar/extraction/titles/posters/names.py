@@ -1,24 +1,22 @@
-"""Reads the name, if any, in each line of a poster."""
+"""Finds the names on a poster, each with its line and the role that its context gives it."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
 from functools import cached_property
-from itertools import pairwise
 
 from letter_calendar.extraction.document import TextLine
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
-from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
+from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.titles.posters.trimming import read_name
 from letter_calendar.extraction.vocabulary import poster_cues
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 
+# How many of the largest lines are candidates for each of several events.
 SHARED_LINE_COUNT = 15
-MIN_LETTER_COUNT = 3
-MAX_STRAY_WORD_LENGTH = 3
 # As a share of the page's height. On a poster of few words, even the smallest type is larger.
 MAX_BODY_SIZE = 0.025
 # Type that is this many times the body's size is no more prominent for being larger still.
@@ -28,13 +26,7 @@ MAX_LINE_LENGTH = 160
 # The name above a lone "presents" can take this many lines.
 MAX_ORGANIZER_LINE_COUNT = 2
 
-BARE_WEEKDAY = re.compile(r"[a-z]{3,6}day(?: (?:morning|afternoon|evening|night))?")
-VALUES = re.compile(r"[\x00-\x03]+")
 LEADING_ARTICLE = re.compile(r"\W*(?:(?:for|to|at) )?(?:(?:our|their|its|an?) )?")
-# Where a name ends and its place, its credits or a remark begin.
-VENUE_LINK = re.compile(r" (?:at|in|@) ")
-REMARK_START = re.compile(r" \(| \| |: | - |[!?.] |, | (?:with|featuring|by|for) ")
-DANGLING_END = re.compile(r"(?: (?:at|on|in|from|of|for|to|and|with|the|is|this|every))+\Z")
 QUESTION_MARK = re.compile(r"\?")
 PAIRED_MARKS = (("“", "”"), ("(", ")"))
 
@@ -93,7 +85,7 @@ def find_names(scope: Scope) -> list[Name]:
         for index in _select_indexes(lines, scope)
         if len(excerpts[index].text) <= MAX_LINE_LENGTH
         for part, role in _split_line(excerpts, index, analysis)
-        if (name := _read_name(part))
+        if (name := read_name(part))
     ]
 
 
@@ -131,60 +123,3 @@ def _split_line(
     below = excerpts[index + 1 : index + 1 + MAX_ORGANIZER_LINE_COUNT]
     is_introducer = any(poster_cues.PRESENTS.fullmatch(item.text) for item in below)
     return [(line, Role.INTRODUCER if is_introducer else None)]
-
-
-def _read_name(text: Excerpt) -> Excerpt | None:
-    """Return the words of `text` without its date, its time and its place."""
-    runs = [run for run in map(_trim_name, _split_at_values(text)) if run]
-    name = next(filter(find_event_nouns, runs), runs[0] if runs else None)
-    if name is None:
-        return None
-    name = _remove_venue(name)
-    if len(name.text) > MAX_TITLE_LENGTH:
-        breaks = [mark.start() for mark in name.find_all(REMARK_START)]
-        ends = [end for end in breaks if end - name.start <= MAX_TITLE_LENGTH]
-        return _trim_name(name.slice(end=ends[-1])) if ends else None
-    return _trim_name(name)
-
-
-def _split_at_values(text: Excerpt) -> Iterator[Excerpt]:
-    values = [text.slice_match(match) for match in text.find_all(VALUES)]
-    # A weekday with no date or time beside it is part of a name: "Taco Tuesday".
-    if len(values) == 1 and BARE_WEEKDAY.fullmatch(values[0].folded):
-        yield text
-        return
-    spans = [(text.start, text.start), *((x.start, x.end) for x in values), (text.end, text.end)]
-    for (_, start), (end, _) in pairwise(spans):
-        yield text.slice(start, end)
-
-
-def _trim_name(text: Excerpt) -> Excerpt | None:
-    words = list(WORD.finditer(text.source.folded, text.start, text.end))
-    if not words:
-        return None
-    name = text.slice(words[0].start(), words[-1].end())
-    name = _trim_stray_words(name)
-    if dangling := name.search(DANGLING_END):
-        name = name.slice(end=dangling.start())
-    return name if sum(map(str.isalpha, name.text)) >= MIN_LETTER_COUNT else None
-
-
-def _trim_stray_words(name: Excerpt) -> Excerpt:
-    """Drop the "e" or "fer" that OCR made of an ornament beside a name in capitals."""
-    words = name.list_words()
-    kept = [x for x in words if len(x.text) > MAX_STRAY_WORD_LENGTH or not x.original.islower()]
-    if not kept or len(kept) == len(words):
-        return name
-    trimmed = name.slice(kept[0].start, kept[-1].end)
-    return trimmed if trimmed.original.isupper() else name
-
-
-def _remove_venue(name: Excerpt) -> Excerpt:
-    """Cut off " at Oakmere Park", but not the unnamed place of "Music in the Park"."""
-    links = list(name.find_all(VENUE_LINK))
-    ends = [*(link.start() for link in links), name.end][1:]
-    for link, end in zip(links, ends, strict=True):
-        place = name.slice(link.end(), end)
-        if is_venue(place) and len(place.list_content_words()) > 1:
-            return name.slice(end=link.start())
-    return name

@@ -118,21 +118,16 @@ class ScoredName:
 def score_names(names: list[Name], location: Location | None, scope: Scope) -> list[ScoredName]:
     """Return `names` with their evidence, the best first."""
     word_counts = Counter(scope.analysis.whole.list_content_words())
-    scored = [
-        ScoredName(
-            name,
-            frozenset(
-                cue
-                for cue, applies in (
-                    *_check_layout(name).items(),
-                    *_check_wording(name, word_counts).items(),
-                    *_check_role(name, location, scope).items(),
-                )
-                if applies
-            ),
+    scored = []
+    for name in names:
+        checks = (
+            _check_layout(name)
+            | _check_wording(name, word_counts)
+            | _check_role(name, location, scope)
         )
-        for name in names
-    ]
+        scored.append(
+            ScoredName(name, frozenset(cue for cue, applies in checks.items() if applies))
+        )
     return sorted(scored, key=lambda item: -item.score)
 
 
