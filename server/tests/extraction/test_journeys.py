@@ -36,6 +36,12 @@ def test_flight_takes_the_zones_of_its_airports(route):
     assert "local_times" not in list_codes(event)
 
 
+def test_well_known_city_is_preferred_to_its_namesakes():
+    event = extract_event("Your flight\n\nLondon to Paris\n5 March\nDeparts 10:00\nArrives 12:15")
+
+    assert event.end - event.start == timedelta(hours=1, minutes=15)
+
+
 def test_holds_a_flight_between_unknown_airports():
     event = extract_event("Your flight\n\nAshby to Belmere\n5 March\nDeparts 10:00\nArrives 12:30")
 

@@ -20,6 +20,7 @@ def read_dates(text, locale="en-GB"):
         ("on Easter Sunday 2028", date(2028, 4, 16)),
         ("the Saturday before Easter", date(2027, 3, 27)),
         ("the last Friday of February", date(2027, 2, 26)),
+        ("the 15th of next month", date(2027, 2, 15)),
         ("a fortnight on Friday", date(2027, 1, 29)),
     ],
 )

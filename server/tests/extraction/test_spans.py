@@ -22,6 +22,30 @@ def test_paired_labels_make_one_event(fields):
     )
 
 
+@pytest.mark.parametrize("days", ["March 5-7 in the hall", "Fri-Sun, March 5-7", "5--7 March"])
+def test_reads_the_last_day_of(days):
+    assert extract_event(f"The book fair is on {days}.").end == parse_moment("2027-03-08")
+
+
+@pytest.mark.parametrize("end", ["until 7am Saturday", "and ends at 7am the next morning"])
+def test_night_ends_on_the_next_day(end):
+    event = extract_event(f"The sleepover starts on Friday 5 March at 8pm {end}.")
+
+    assert event.end == parse_moment("2027-03-06 07:00")
+
+
+@pytest.mark.parametrize(
+    ("body", "rule"),
+    [
+        ("Yoga\nTuesdays in March\n7pm", "FREQ=WEEKLY;BYDAY=TU;UNTIL=20270331T225959Z"),
+        ("The six-week yoga course starts on 2 March at 7pm.", "FREQ=WEEKLY;BYDAY=TU;COUNT=6"),
+        ("Spring Play\n4-6 March\n7.30pm", "FREQ=DAILY;UNTIL=20270306T235959Z"),
+    ],
+)
+def test_reads_an_implied_series(body, rule):
+    assert extract_event(body).rrule == rule
+
+
 def test_consecutive_days_without_times_make_one_event():
     event = extract_event("The flower show is on 6 and 7 March.")
 

@@ -42,6 +42,9 @@ def test_kind_of_event_decides_am_or_pm(body, expected):
         "Please allow up to two hours.",
         "Your table is reserved for 2 hours.",
         "It lasts 1-2 hours.",
+        "It won't take more than two hours.",
+        "We must be out of the hall by 9.",
+        "Duration: 02:00",
     ],
 )
 def test_reads_the_end_from(detail):
@@ -53,12 +56,36 @@ def test_reads_the_end_from(detail):
     [
         "Parking is free until 11pm.",
         "It takes 10 minutes to walk from the station.",
+        "The drive takes 40 minutes.",
+        "I can't get there until 7.30.",
+        "Afterwards we go to the pub until 11pm.",
         "We hold tables for 15 minutes.",
         "There will be a 20-minute talk and then questions.",
     ],
 )
 def test_invents_no_end_from(detail):
     assert extract_event(f"{CONCERT} at 7pm. {detail}").end is None
+
+
+@pytest.mark.parametrize(
+    "detail", ["Sam returns at 9pm.", "The kettle takes 20 minutes.", "I must be home for 9pm."]
+)
+def test_holds_an_end_that_may_not_be_the_events(detail):
+    assert "uncertain_end" in list_codes(extract_event(f"{CONCERT} at 7pm. {detail}"))
+
+
+def test_sunset_is_not_the_start():
+    assert extract_event(f"{CONCERT}. Sunset is at 6.10pm. We meet at 5pm.").start.hour == 17
+
+
+@pytest.mark.parametrize(
+    ("times", "start", "end"),
+    [("11am-12am", 11, 12), ("12am-3pm", 12, 15), ("04:00-05:00 pm", 16, 17)],
+)
+def test_reads_a_careless_range_as_it_is_meant(times, start, end):
+    event = extract_event(POSTER + times)
+
+    assert (event.start.hour, event.end.hour) == (start, end)
 
 
 def test_hours_of_a_facility_are_not_the_start():

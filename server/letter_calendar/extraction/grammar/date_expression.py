@@ -20,7 +20,7 @@ class DateExpression:
     numeric_pair: tuple[int, int] | None = None
     """The day and month of "3/4" in written order; which is which is still open."""
     modifier: str | None = None
-    """The "this", "next", "last" or "next week" of a weekday."""
+    """The "this", "next", "last" or "next week" of a weekday, or a day's "next month"."""
     day_offset: int | None = None
     """Days after the reference date, or after the weekday if there is one."""
     annual_day: AnnualDay | None = None

@@ -111,6 +111,10 @@ BARE_DAY = re.compile(
     r"(?=[.,;!?)\n]|$| (?:at|from|and|or|to|is|for|in|if|as|so|but|instead|please|works|[\d@(-]"
     r"|then|with|would|will|it|after|because|though|this month|suits|we|i\b))"
 )
+# the 15th of next month
+DAY_OF_NEXT_MONTH = re.compile(
+    rf"{WEEKDAY_PREFIX}?\bthe (?P<day>{ORDINAL_DIGITS}|{ORDINAL})(?: day)?(?: of)? next month\b"
+)
 # "February 2027" on a line of its own
 MONTH_HEADING = re.compile(
     rf"(?m)^ {{0,4}}(?P<month>{MONTH})(?: (?P<year>20\d\d))?(?::? {{0,4}}$|:(?= \d))"

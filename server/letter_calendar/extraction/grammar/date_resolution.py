@@ -7,6 +7,7 @@ from functools import cache
 from typing import TYPE_CHECKING
 
 from babel import Locale, UnknownLocaleError
+from dateutil.relativedelta import relativedelta
 
 from letter_calendar.extraction.grammar.annual_days import AnnualDay
 from letter_calendar.extraction.grammar.date_expression import DateExpression
@@ -82,6 +83,8 @@ def resolve_date(expression: DateExpression, conventions: DateConventions) -> Re
     if expression.day and expression.month_name:
         return _resolve_day_month(expression, expression.day, expression.month_name, reference_date)
     if expression.day:
+        if expression.modifier == "next month":
+            reference_date += relativedelta(months=1, day=1)
         return _resolve_day(expression.day, expression.weekday, reference_date)
     if expression.weekday is not None:
         return _resolve_weekday(expression, expression.weekday, reference_date)

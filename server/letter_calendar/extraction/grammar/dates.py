@@ -61,6 +61,10 @@ def find_date_expressions(text: str, locale: str = "en") -> list[DateExpression]
         *_find_numeric_dates(text),
         *find_named_days(text, locale),
         *_find_days_under_months(text),
+        *(
+            replace(read_components(match), modifier="next month")
+            for match in date_patterns.DAY_OF_NEXT_MONTH.finditer(text)
+        ),
         *map(read_components, date_patterns.WEEKDAY_DAY.finditer(text)),
         *map(read_components, date_patterns.BARE_DAY.finditer(text)),
         *_find_relative_weekdays(text),

@@ -31,9 +31,14 @@ FRACTION = join_terms(FRACTION_MINUTES)
 LOWER_BOUND = rf"(?:(?:\d\d?(?:\.\d)?|{CARDINAL})(?: ?- ?(?=\d)| to | or ))"
 # The "15" of "2 hrs 15 min" or "2 hrs 15"
 EXTRA_MINUTES = rf"(?P<extra>\d\d?)(?: ?(?:{MINUTE_UNIT}|m)|(?<=[1-5][05])(?![:.]\d))"
+# Only after a label are "01:30" and "90m" lengths.
+LABELLED_LENGTH = (
+    r"(?:(?<=duration:[ \t])|(?<=duration[ \t])|(?<=length: ))"
+    r"(?:(?P<clock_hours>\d\d?)[:h](?P<clock_minutes>\d\d)(?::00)?|(?P<short_minutes>\d{2,3})m)"
+)
 # 1.5 hours, an hour and a half, 2h 30m, 45-minute, half an hour
 DURATION = re.compile(
-    rf"(?<![\w.:/-])(?:(?P<name>{join_terms(NAMED_MINUTES)})|{LOWER_BOUND}??"
+    rf"(?<![\w.:/-])(?:(?P<name>{join_terms(NAMED_MINUTES)})|{LABELLED_LENGTH}|{LOWER_BOUND}??"
     rf"(?:(?P<hours>\d\d?(?:\.\d\d?)?|an|{CARDINAL})(?: ?(?P<fraction>{FRACTION}))?[ -]?{HOUR_UNIT}"
     rf"(?: (?P<trailing_fraction>{FRACTION})|,? ?(?:and )?{EXTRA_MINUTES})?"
     rf"|(?P<minutes>\d{{1,3}}|{CARDINAL})[ -]?{MINUTE_UNIT}))(?!\w)"
@@ -54,8 +59,10 @@ def find_durations(text: str, span: TextSpan) -> list[DurationMention]:
 def _read_length(match: re.Match[str]) -> timedelta:
     if match["name"]:
         return timedelta(minutes=NAMED_MINUTES[match["name"]])
-    if match["minutes"]:
-        return timedelta(minutes=parse_number(match["minutes"]))
+    if minutes := match["minutes"] or match["short_minutes"]:
+        return timedelta(minutes=parse_number(minutes))
+    if match["clock_hours"]:
+        return timedelta(hours=int(match["clock_hours"]), minutes=int(match["clock_minutes"]))
     hours, fraction = match["hours"], match["fraction"] or match["trailing_fraction"]
     return timedelta(
         hours=float(hours) if hours[0].isdigit() else parse_number(hours),

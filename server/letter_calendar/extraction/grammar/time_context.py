@@ -24,12 +24,14 @@ TIME_LEAD = compile_ending(rf"""
 # A bare number needs more: "table for 4" is no time.
 HOUR_LEAD = compile_ending(rf"""
     at, @, around, (?:at|from|until|till|til|by) about, until, till, til, say, time(?=:), make it
-    (?:come|over|round|there) for, (?:finish\w*|done|out|away|up|back|home|over) by
+    (?:come|over|round|there) for, (?<!won )(?<!lost )(?<!ed )by, (?:finished|collected) by
+    (?:finish\w*|end\w*|done|back|home) about
     (?:{DATE_MASK}|time|doors|open|welcome|drinks|over|round),? from, doors(?: open)?
     kick[ -]?off, ko, (?<=[,|/] )(?:show|music|starts?)
 """)
+LENGTH_LABEL = compile_ending("duration, length")
 DATE_BEFORE = re.compile(rf"(?:{DATE_MASK}|days?|{DAY_PART})(?:'?s)?[ \t\n,|:()/-]{{0,4}}\Z")
-TIME_AFTER = re.compile(rf" (?:(?:on )?{DATE_MASK}|(?:ko|kick[ -]?off|start|sharp)\b)")
+TIME_AFTER = re.compile(rf",? (?:(?:on )?{DATE_MASK}|(?:ko|kick[ -]?off|start|sharp)\b)")
 PHRASE_START = re.compile(r"(?:^|[\t\n]|[,|] ?|[.!?] )\Z")
 # What follows an hour, where a quantity would be followed by its noun: "at 3." or "at 3 in the".
 HOUR_CONTINUATION = re.compile(
@@ -49,6 +51,8 @@ def is_time(clock: Clock, text: str) -> bool:
             clock, text
         )
         return bool(is_introduced and _can_be_hour(clock) and HOUR_CONTINUATION.match(text, end))
+    if search_before(LENGTH_LABEL, text, start, LEAD_WINDOW):
+        return False
     if UNIT_AFTER.match(text, end) or (text[end - 1].isdigit() and is_identifier(text, start)):
         return False
     starts_phrase = search_before(PHRASE_START, text, start, LEAD_WINDOW)
@@ -69,7 +73,7 @@ def is_time_range(first: Clock, second: Clock, text: str) -> bool:
         return False
     if second.form is ClockForm.EXPLICIT or min(first.form, second.form) is ClockForm.DOTTED:
         return True
-    if _is_daytime_line(first, second, text):
+    if _is_daytime_line(first, second, text) or "til" in text[first.span.end : second.span.start]:
         return True
     if text.startswith("0", first.span.start) and first.minutes < second.minutes:
         return True

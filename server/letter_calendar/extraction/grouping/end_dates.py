@@ -60,7 +60,7 @@ def _is_next_day(start: Anchor, anchor: Anchor, analysis: Analysis) -> bool:
         anchor.sentence,
         *analysis.list_below(anchor.sentence, MAX_SENTENCE_DISTANCE),
     ]
-    is_event = start.date.role is DateRole.EVENT and start.mention.is_calendar_date
+    is_event = start.date.role is DateRole.EVENT
     return is_event and not any(item.has_time for item in around)
 
 

@@ -3,18 +3,19 @@
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.vocabulary.date_cues import OPENING_HOURS, WEEKDAY_RANGE
+from letter_calendar.extraction.vocabulary.time_cues import EVENT_HOURS_OPENING
 
 # One line for each day of the week.
 MAX_LIST_LENGTH = 7
 
 
 def _qualifies_date_above(sentence: Sentence, analysis: Analysis) -> bool:
-    """Whether this is a form's "Hours" below a date, or "Mon-Fri 9-3" below a range of dates."""
+    """Whether this is "Hours: 9-3" below a date, or "Mon-Fri 9-3" below a range of dates."""
     if sentence.has_date:
         return False
     lines = analysis.list_above(sentence, 1)
     dates = [item for line in lines for item in select_within(analysis.dates, line)]
-    is_field = sentence.text.startswith("hours")
+    is_field = sentence.match(EVENT_HOURS_OPENING) is not None
     is_weekdays = WEEKDAY_RANGE.match(sentence.folded) is not None
     return any(
         item.is_calendar_date and (is_field or (is_weekdays and item.last_date)) for item in dates

@@ -175,9 +175,12 @@ def _read_cue(before: str, after: str, sentence: Sentence) -> tuple[TimeRole, st
 def _read_cue_before(lead: str) -> tuple[TimeRole, str]:
     cues = list(time_cues.TIME_CUE.finditer(lead))
     if not cues:
-        return (TimeRole.UNRELATED if time_cues.LIMIT_BEFORE.search(lead) else TimeRole.PLAIN), ""
+        limit = time_cues.LIMIT_BEFORE.search(lead)
+        return (TimeRole.UNRELATED, limit.group().strip()) if limit else (TimeRole.PLAIN, "")
     cue = cues[-1]
     role = TimeRole[str(cue.lastgroup)]
+    if role is TimeRole.END and time_cues.NOT_UNTIL.search(lead):
+        return TimeRole.PLAIN, ""
     if role is TimeRole.START and time_cues.ARRIVAL_SUBJECT.search(lead[: cue.start()]):
         return TimeRole.ARRIVAL, cue.group()
     # In "the fair returns on Friday at 6pm", the cue is about the day and not the time.

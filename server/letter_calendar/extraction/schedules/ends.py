@@ -8,11 +8,11 @@ from letter_calendar.extraction.grammar.folding import RECURRENCE_MASK, TIME_MAS
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
-from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
 from letter_calendar.extraction.schedules.lengths import add_length
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.schedules.starts import has_event_as_subject
+from letter_calendar.extraction.schedules.subjects import refers_to_event
 from letter_calendar.extraction.vocabulary import time_cues
 
 # An end up to this time is on the night after an evening's start.
@@ -26,6 +26,8 @@ MAX_END_DATE_DISTANCE = 6
 
 # The words before the two times of "from 7pm in the hall to 9pm", or of a form's two fields.
 FROM_BEFORE = re.compile(r"\bfrom:? \Z")
+# The writer can leave before the end.
+WRITER = re.compile(r"\bi\b(?! (?:expect|think|hope|aim|plan|reckon))")
 NEXT_DAY = re.compile(r" (?:on )?(?:the )?(?:next|following) (?:morning|day)\b")
 TO_BEFORE = re.compile(r"\b(?:to|through):? \Z")
 
@@ -92,11 +94,7 @@ def _has_other_subject(item: ClassifiedTime, scope: Scope) -> bool:
     if item.is_labelled or item.sentence.has_date or TIME_MASK in lead:
         return False
     subject = lead.rsplit(item.cue, 1)[0] if item.cue else ""
-    words = set(list_content_words(subject))
-    naming_sentences = (scope.anchor.sentence, scope.analysis.sentences[0])
-    is_named = any(words.intersection(each.list_content_words()) for each in naming_sentences)
-    cues = (time_cues.EVENT_SUBJECT, time_cues.PARTICIPANT_WORDS, time_cues.GENERIC_EVENT_WORDS)
-    return bool(words) and not is_named and not any(cue.search(subject) for cue in cues)
+    return WRITER.search(subject) is not None or not refers_to_event(subject, scope)
 
 
 def may_have_missed_end(
@@ -115,7 +113,10 @@ def may_have_missed_end(
 
 def _may_be_end(item: ClassifiedTime, start: ClassifiedTime) -> bool:
     is_near = abs(item.sentence.index - start.sentence.index) <= MAX_END_DISTANCE
-    is_possible = item.role in {TimeRole.PLAIN, TimeRole.END} and not item.mention.zone
+    is_limit = item.role is TimeRole.UNRELATED and item.cue == "by"
+    is_possible = (
+        is_limit or item.role in {TimeRole.PLAIN, TimeRole.END}
+    ) and not item.mention.zone
     return is_near and is_possible and item.move_to_range_end().value > start.value
 
 

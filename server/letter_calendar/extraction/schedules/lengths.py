@@ -10,8 +10,10 @@ from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.names import read_name
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.schedules.schedule import Schedule
+from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
 from letter_calendar.extraction.vocabulary import length_cues
 from letter_calendar.extraction.vocabulary.date_cues import PAST_WORDS
+from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.time_cues import EVENT_SUBJECT
 
 # What the calendar gives an event that states no end.
@@ -41,7 +43,9 @@ def add_length(schedule: Schedule, scope: Scope) -> Schedule:
     chosen = evident[0] if len({item.length for item in evident}) == 1 else None
     length = chosen.length if chosen else DEFAULT_LENGTH
     possible = cued or [item for item in durations if _is_near_event(item, analysis)]
-    is_doubtful = any(item.length != length for item in possible)
+    is_doubtful = any(item.length != length for item in possible) or (
+        chosen in cued and chosen is not None and _has_unknown_subject(chosen, scope)
+    )
     return replace(schedule, duration=chosen, is_end_doubtful=is_doubtful)
 
 
@@ -49,9 +53,17 @@ def _may_be_event_length(duration: DurationMention, analysis: Analysis) -> bool:
     before, after = analysis.get_text_before(duration.span), analysis.get_text_after(duration.span)
     if not MIN_LENGTH <= duration.length <= MAX_LENGTH:
         return False
-    if length_cues.OTHER_LENGTH_AFTER.match(after):
+    is_errand = length_cues.ERRAND_WORDS.search(get_subject(before))
+    if is_errand or length_cues.OTHER_LENGTH_AFTER.match(after):
         return False
     return _is_cued(duration, analysis) or not length_cues.OTHER_LENGTH_BEFORE.search(before)
+
+
+def _has_unknown_subject(duration: DurationMention, scope: Scope) -> bool:
+    before = scope.analysis.get_text_before(duration.span)
+    cue = length_cues.LENGTH_BEFORE.search(before)
+    subject = get_subject(before[: cue.start()]) if cue else ""
+    return not (refers_to_event(subject, scope) or EVENT_NOUN.search(subject))
 
 
 def _is_near_event(duration: DurationMention, analysis: Analysis) -> bool:

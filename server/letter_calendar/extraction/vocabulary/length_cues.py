@@ -3,8 +3,8 @@
 from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
 
 ROUGHLY = (
-    r"(?:[ :(]{0,2}(?:about|around|approx\w*\.?|roughly|up to|no (?:more|longer) than|just|only"
-    r"|(?:just )?(?:under|over)|at (?:most|least)|a good|an?|the full|~)){0,2}"
+    r"(?:[ :(]{0,2}(?:about|around|approx\w*\.?|roughly|up to|(?:no |any )?(?:more|longer) than"
+    r"|just|only|(?:just )?(?:under|over)|at (?:most|least)|a good|an?|the full|~)){0,2}"
 )
 LENGTH_BEFORE = compile_ending(rf"""
     (?:lasts?|lasting|runs?|running|go|goes)(?: for)?{ROUGHLY}
@@ -15,7 +15,8 @@ LENGTH_BEFORE = compile_ending(rf"""
     (?:scheduled|booked|blocked?(?: out| off)?|set aside|reserved?|listed|budget)(?: for)?{ROUGHLY}
     (?:yours|(?:table|room|court|lane|hall|pitch)(?: back)?) for{ROUGHLY}
     (?:be|are) (?:out|there|here|with us|down|offline|unavailable) for{ROUGHLY}
-    (?:it|this|that|session|appointment|visit|class|meeting|call|tour|show)(?:'s| is){ROUGHLY}
+    (?:be|are) (?:in|at) (?:the )?\w+ for{ROUGHLY}
+    (?:\w+'s|is|are){ROUGHLY}, put(?: in| aside)?{ROUGHLY}
     (?:to|will|'ll|should)(?: only)? be{ROUGHLY}, (?:i|we)(?:'ve got| have| have got){ROUGHLY}
     \x02+\W?(?: \(?for| and (?:will )?\w+ for)?{ROUGHLY}
 """)
@@ -32,6 +33,7 @@ OTHER_LENGTH_AFTER = compile_opening(
     r"""
     before\w*, early, earlier, prior, after\w*, ahead, in advance, late, later, notice, from, away
     interval, intermission, break, or more, of (?:your|the|free|cpd|credit), each way, grace, 's?
+    (?:up|down|along|across) the, at the (?:start|end|beginning), each, (?:north|south|east|west)
     walk(?= from| to| away), drive, ride, by (?:car|bus|train|foot)
     (?:a|per|each) (?:day|night|week), (?:in|with|for) each
     for (?:parking|check|security|traffic), q ?& ?a, (?:of|for) questions, cpd, cancellation
@@ -39,6 +41,13 @@ OTHER_LENGTH_AFTER = compile_opening(
 """,
     separators=" -",
 )
+# What takes time before, after or beside an event.
+ERRAND_WORDS = compile_terms(r"""
+    drive, journey, commute, ride (?:there|over), walk (?:from|to|there|back), transfer, travel time
+    forms?, survey, questionnaire, paperwork, registration, check[ -]?in, security, queues?, wait
+    effects?, sedation, an(?:ae|e)sthe\w+, drops, numbness, recovery, results, parking, link, code
+    set[ -]?up, briefing, interval, intermission, break, warm[ -]?up, hold
+""")
 # In such a sentence, "a 20-minute talk" is one part of the event.
 PROGRAMME_WORDS = compile_terms(
     r"followed by, and then, there(?: will be|'ll be| is|'s), includ\w+"

@@ -10,7 +10,8 @@ from letter_calendar.extraction.patterns import (
 )
 
 ARRIVAL_TERMS = r"""
-    doors?, gates?, arrive, arrivals?, arriving, check[ -]?in, registration, register, sign[ -]?in
+    (?<!the )(?<!school )(?:doors?|gates?), (?:doors?|gates?)(?= (?:will )?open)
+    arrive, arrivals?, arriving, check[ -]?in, registration, register, sign[ -]?in
     meet(?! the), meeting at, gather\w*, assemble, warm[ -]?ups?, report\w*, be (?:there|here|at|in)
     drop(?:ped)?[ -]?off, lobby, boarding, refreshments, seated, call time, get (?:there|here)
     set[ -]?up, sign[ -]?on, packet pick[ -]?up, muster, admission from, seating, weigh[ -]?in
@@ -31,12 +32,14 @@ END_TERMS = r"""
     collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back
     over(?= by), (?<=be )over, (?<=all )over, wrap(?:s|ping|ped)?(?: things| it)? up, wind\w* up
     check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away|out of (?:there|here))(?= by), hard stop
-    vacated?
+    vacated?, stop(?= at| by| around), call it a (?:day|night), breaks? up, lets? out
+    (?:through|on your way|out of the \w+|clear the \w+)(?= by)
     restored, (?:go|goes|going|runs?|running|continu\w+|last\w*) (?:on )?(?:to|through)(?= \Z)
 """
 UNRELATED_TERMS = r"""
     clocks?, deadline, clos(?:es?|ing), last (?:entry|orders|admission), interval, nothing to eat
     not eat, no food, fasting, fast from, served, parking(?! lot| area| garage), bell(?! time)
+    (?:sunset|sunrise|dusk|sun sets|(?:high|low) (?:tide|water))(?= is| will| at|:)
     cancel\w*, rsvp, announced
 """
 # The name of the group that matches is the name of a `TimeRole`.
@@ -53,6 +56,8 @@ START_AFTER = compile_opening(r"""
 """)
 ARRIVAL_AFTER = compile_opening(r"arrival, doors, meet, registration, check[ -]?in, warm[ -]?up")
 END_AFTER = compile_opening(r"finish, end, close, pick[ -]?up, collection", separators=" \t(")
+# "Not until 8pm" gives no end.
+NOT_UNTIL = re.compile(r"(?:\bnot|n't)\b[^,;]{0,30}\b(?:until|till|til) \Z")
 LIMIT_BEFORE = compile_ending("by, before, after, no later than")
 # "Collect as normal at 3.15" gives the end of the school day and not of the event.
 ROUTINE_END_WORDS = compile_terms("as (?:usual|normal|always), (?:usual|normal) time, day before")
@@ -64,6 +69,11 @@ FACILITY_WORDS = compile_terms(r"""
     bar (?:until|till|from), shuttle, box office
     last (?:train|bus|tram|tube|ferry), (?:trains|buses|shuttles|trams) (?:run|leave|depart)
     (?:breakfast|after[ -]school) club, supervision, (?:bookings?|entries) opens?
+""")
+# Below a date, these give the hours of that day.
+EVENT_HOURS_OPENING = compile_opening(r"""
+    hours
+    (?:the )?(?:stalls|polls|polling stations?|gardens?|fair|show|market|sale) (?:is|are) open
 """)
 # With a range of times and no date, these give the hours in which somebody answers.
 CONTACT_WORDS = compile_terms(r"""

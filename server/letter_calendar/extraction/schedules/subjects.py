@@ -1,0 +1,23 @@
+"""Tells whether the subject of a verb such as "finishes" or "takes" is the event."""
+
+import re
+
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.excerpts import list_content_words
+from letter_calendar.extraction.vocabulary import time_cues
+
+CLAUSE_BREAK = re.compile(r"[,;(\x01\x02]|\b(?:and|but|so|which)\b")
+SUBJECT_CUES = (time_cues.EVENT_SUBJECT, time_cues.PARTICIPANT_WORDS, time_cues.GENERIC_EVENT_WORDS)
+
+
+def get_subject(lead: str) -> str:
+    """Return the last clause of `lead`, which is the masked text before the verb."""
+    return CLAUSE_BREAK.split(lead)[-1]
+
+
+def refers_to_event(subject: str, scope: Scope) -> bool:
+    """Whether `subject` is empty, is like "we" or "the evening", or has a word of the event's."""
+    words = set(list_content_words(subject))
+    naming_sentences = (scope.anchor.sentence, scope.analysis.sentences[0])
+    is_named = any(words.intersection(item.list_content_words()) for item in naming_sentences)
+    return not words or is_named or any(cue.search(subject) for cue in SUBJECT_CUES)
