@@ -5,6 +5,7 @@ from dataclasses import replace
 from datetime import timedelta
 
 from letter_calendar.extraction.grammar.durations import DurationMention, find_durations
+from letter_calendar.extraction.grammar.folding import TIME_MASK
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.names import read_name
@@ -62,7 +63,9 @@ def _may_be_event_length(duration: DurationMention, analysis: Analysis) -> bool:
 def _has_unknown_subject(duration: DurationMention, scope: Scope) -> bool:
     before = scope.analysis.get_text_before(duration.span)
     cue = length_cues.LENGTH_BEFORE.search(before)
-    subject = get_subject(before[: cue.start()]) if cue else ""
+    # In "at 7pm for two hours", the time is the cue and there is no subject.
+    is_verb = cue is not None and not cue.group().startswith(TIME_MASK)
+    subject = get_subject(before[: cue.start()]) if cue and is_verb else ""
     return not (refers_to_event(subject, scope) or EVENT_NOUN.search(subject))
 
 
