@@ -54,7 +54,12 @@ def add_party(title: Title, location: Location | None, scope: Scope) -> Title:
     if PART_SEPARATOR.search(title.text):
         return title
     title = _add_goods(title, scope)
-    qualify = _complete_vague_title if is_vague(title.text) else _add_business
+    # "Winter Display" is a proper name, however general its words are.
+    is_proper = " " in title.text and title.text.istitle()
+    is_incomplete = is_vague(title.text) and (
+        not is_proper or BOOKING_NOUN.search(title.text.lower())
+    )
+    qualify = _complete_vague_title if is_incomplete else _add_business
     return qualify(title, location, scope)
 
 

@@ -14,6 +14,8 @@ from letter_calendar.extraction.titles.candidates import (
 from letter_calendar.extraction.titles.form import DERIVED_EVIDENCE
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import (
+    BOOKING_KIND,
+    BROAD_NOUN,
     OUTING_NOUN,
     TITLED_NOUN,
     TRANSACTION_NOUN,
@@ -76,13 +78,22 @@ def qualify_title(title: Title, candidates: list[Candidate]) -> Title:
 def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
     """Whether `candidate` is "Easter Hat Parade" where `best` is "Parade" or "Annual parade"."""
     words = _list_singular_words(candidate)
+    is_close = candidate.score >= best.score - MAX_FULLER_NAME_DEFICIT
+    if BROAD_NOUN.fullmatch(best.name.text) and _is_narrower(candidate):
+        return is_close
     if lacks_topic(best.text) and best.nouns and not lacks_topic(candidate.text):
         kind = best.nouns[-1].group().removesuffix("s")
         return kind in words and candidate.score >= MIN_TOPIC_POINTS
-    is_close = candidate.score >= best.score - MAX_FULLER_NAME_DEFICIT
     if Evidence.SUBJECT_OF_SEVERAL in candidate.evidence and " and " in candidate.name.text:
         return False
     return is_close and candidate.stems > best.stems and words > _list_singular_words(best)
+
+
+def _is_narrower(candidate: Candidate) -> bool:
+    """Whether `candidate` can be what "the ceremony" refers back to: "Junior Prizegiving"."""
+    is_elsewhere = candidate.evidence & {*DISTANT_EVIDENCE, Evidence.SUBJECT_OF_SEVERAL}
+    is_name = Evidence.SPECIFIC_HEAD in candidate.evidence and " " in candidate.text
+    return is_name and not is_elsewhere and candidate.score >= MIN_PART_POINTS
 
 
 def _list_singular_words(candidate: Candidate) -> set[str]:
@@ -101,11 +112,14 @@ def _add_name(title: Title, others: list[Candidate]) -> Title | None:
     """Say which one an event of some kind is: "Webinar: Closing Month-End"."""
     min_points = MIN_TOPIC_POINTS if lacks_topic(title.text) else MIN_PART_POINTS
     names = (item for item in others if item.score >= min_points and _is_name(item, title))
+    is_booking = BOOKING_KIND.match(title.text.lower()) is not None
     for name in names:
-        if TRANSACTION_NOUN.search(title.text.lower()) or (
-            is_vague(title.text) and name.evidence & KIND_EVIDENCE
-        ):
-            return replace(title, text=name.text) if lacks_topic(title.text) else None
+        # "Booking" adds nothing to a name, and "Meeting" nothing to a name with a kind.
+        is_superseded = is_booking or (is_vague(title.text) and name.evidence & KIND_EVIDENCE)
+        if is_superseded and (is_vague(title.text) or name.evidence & STATED_EVIDENCE):
+            return replace(title, text=name.text)
+        if is_booking:
+            return None
         if joined := _join_parts(title, title.text, name.text):
             return joined
     return None

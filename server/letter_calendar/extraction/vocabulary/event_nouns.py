@@ -143,3 +143,9 @@ GOODS_TERMS = r"""
     blood, plasma, hearing aid
 """
 GOODS = re.compile(rf"\b({join_terms(GOODS_TERMS)})s?\b(?! park)")
+# One of these alone can stand for any narrower kind of event.
+BROAD_NOUN = re.compile(
+    join_terms("ceremony, party, fundraiser, festival, tournament, social, gala, fair, meet-?up")
+)
+# The opening of a title that only says that something is booked.
+BOOKING_KIND = re.compile(r"(?:appointment|booking|reservation|event)s?(?= at |\Z)")

@@ -60,8 +60,9 @@ FAMILY_NOUNS = r"""
     haldi, baraat, naming day, sweet (?:16|sixteen), burial, interment, cremation, committal
     visitation, tangi, homegoing, house-warming, sendoff, night out, day out, date night, hangout
     soir[eé]e, shindig, bash, braai, tailgate, (?:crawfish|crab|shrimp) boil, hog roast, clambake
-    pot-luck, friendsgiving, cream tea, cocktail, nomikai, poker, mahjong, bunco, board game
-    babysitting, road trip, getaway, honeymoon, car (?:hire|rental), rental car, van (?:hire|rental)
+    pot-luck, friendsgiving, cream tea, dim sum, yum cha, (?:fishing|boat) charter
+    pub (?:night|meet), bar night, cocktail, nomikai, poker, mahjong, bunco, board game, babysitting
+    road trip, getaway, honeymoon, car (?:hire|rental), rental car, van (?:hire|rental)
     airport (?:parking|transfer|pick-?up), safari, sailing
 """
 SPORT_NOUNS = r"""

@@ -28,8 +28,8 @@ AUDIENCE_HEAD = compile_ending(r"""
     (?:volunteer|helper|player|colleague|neighbou?r|owner|holder|participant|attendee|visitor)s?
     (?:teacher|leader|speaker|host|coach|driver|adult|kid|girl|boy|devotee|folk|supporter)s?
     clients?, families, children, people, staff, team, everyone, professor, director, manager
-    president, chairman, chairwoman, \w+ologist, engineer, supervisor, headteacher, head teacher
-    coordinator, clerk, administrator, secretary, treasurer, officer, principal, chair
+    president, chairman, chairwoman, \w+ologist, engineer, technician, supervisor, headteacher
+    head teacher, coordinator, clerk, administrator, secretary, treasurer, officer, principal, chair
     (?:\d(?:st|nd|rd|th)|[a-z]+s) (?:class|grade), (?:year|grade|room|level) \d\d?, nurses
     \d(?:st|nd|rd|th) (?:years|graders), (?:age|year) group
 """)
