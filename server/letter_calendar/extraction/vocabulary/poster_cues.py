@@ -90,7 +90,7 @@ ORGANIZER = re.compile(
 # The heading of a page of news or of several events, which names none of them.
 LIST_HEADING = compile_terms(r"""
     newsletter, bulletin, gazette, news, upcoming, forthcoming, what's (?:on|happening), calendar
-    diary, timetable, fixtures, (?:term|key|important) dates
+    diary, schedule, timetable, fixtures, (?:term|key|important) dates
     (?:schedule|programme|program|list) of events, events\Z, activities\Z
 """)
 # A name that ends like this is a series or a format, and another line has the topic.

@@ -101,3 +101,13 @@ def test_lists_side_by_side_are_read_one_after_the_other():
         compose_page(lines).text
         == "5 March\tQuiz\n19 March\tDisco\n\n2 April\tBingo\n16 April\tFair"
     )
+
+
+def test_name_and_description_in_one_cell_are_separate_text_lines():
+    lines = [
+        *create_column(["5 March", "19 March"], y=100, leading=4),
+        *create_column(["Lantern making", "Bring a jar"], x=400, y=100),
+        create_line("Book swap", x=400, y=180),
+    ]
+
+    assert list_lines(lines)[1:3] == ["Lantern making,", "Bring a jar"]

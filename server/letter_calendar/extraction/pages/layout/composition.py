@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
+from itertools import islice
 
 from letter_calendar.extraction.document import LayoutWord, PagedDocument, TextLine
 from letter_calendar.extraction.pages.geometry import Box
@@ -10,6 +11,7 @@ from letter_calendar.extraction.pages.layout.boilerplate import (
     find_ignored_words,
     split_off_timestamps,
 )
+from letter_calendar.extraction.pages.layout.cells import split_cell
 from letter_calendar.extraction.pages.layout.headlines import BodyStyle, score_headline
 from letter_calendar.extraction.pages.layout.legibility import measure_legibility
 from letter_calendar.extraction.pages.layout.month_lists import add_months
@@ -83,6 +85,20 @@ class _DocumentWriter:
             self.text += text if is_hyphenated or next_word is None else f"{text} "
         return TextSpan(start, len(self.text))
 
+    def add_text_line(
+        self, line: Line, span: TextSpan, body: BodyStyle, page_index: int, bounds: Box
+    ) -> None:
+        self.text_lines.append(
+            TextLine(
+                span,
+                _convert_box(line.box, page_index, bounds),
+                font_size=line.font_size / bounds.height,
+                relative_size=line.font_size / body.font_size,
+                is_bold=body.is_bold(line),
+                legibility=measure_legibility(line),
+            )
+        )
+
 
 def _write_page(
     writer: _DocumentWriter, segments: Sequence[Line], page_index: int, bounds: Box
@@ -100,16 +116,12 @@ def _write_page(
         if _is_ignored(cell, ignored_words):
             writer.ignored_spans.append(span)
             continue
-        writer.text_lines.append(
-            TextLine(
-                span,
-                _convert_box(cell.box, page_index, bounds),
-                font_size=cell.font_size / bounds.height,
-                relative_size=cell.font_size / body.font_size,
-                is_bold=body.is_bold(cell),
-                legibility=measure_legibility(cell),
+        word_spans = (word.span for word in writer.words[-len(cell.words) :])
+        for part in [cell] if is_whole_row else split_cell(cell):
+            spans = list(islice(word_spans, len(part.words)))
+            writer.add_text_line(
+                part, TextSpan(spans[0].start, spans[-1].end), body, page_index, bounds
             )
-        )
         score = score_headline(cell, body, bounds)
         if score and (is_whole_row or body.is_display(cell)):
             writer.headlines.append((score, span))

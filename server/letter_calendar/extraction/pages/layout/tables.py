@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Callable, Sequence
-from dataclasses import replace
 from itertools import pairwise
 from statistics import median
 
@@ -10,9 +9,9 @@ from letter_calendar.extraction.pages.layout.bands import (
     Band,
     flatten_bands,
     measure_gap,
-    split_into_bands,
     split_into_columns,
 )
+from letter_calendar.extraction.pages.layout.cells import join_cell
 from letter_calendar.extraction.pages.layout.paragraphs import is_prose, is_unfinished
 from letter_calendar.extraction.pages.lines import Line, join_lines
 from letter_calendar.extraction.pages.vocabulary import (
@@ -89,7 +88,7 @@ def read_rows(bands: Sequence[Band]) -> list[Row]:
             rows[-1] += band
         else:
             rows.append(list(band))
-    return [[_join_cell([x for x in row if x in column]) for column in columns] for row in rows]
+    return [[join_cell([x for x in row if x in column]) for column in columns] for row in rows]
 
 
 def _has_key_column(columns: Sequence[Sequence[Line]], filled_bands: Sequence[Band]) -> bool:
@@ -189,16 +188,3 @@ def _repeats_value(row: Sequence[Line], band: Band, columns: Sequence[Sequence[L
             if _count_matches(pattern, cell) and _count_matches(pattern, addition):
                 return True
     return False
-
-
-def _join_cell(lines: Sequence[Line]) -> Line | None:
-    """Join the lines of a cell, with a comma between those that are complete by themselves."""
-    if not lines:
-        return None
-    parts = [join_lines(sorted(band, key=lambda x: x.box.left)) for band in split_into_bands(lines)]
-    for index, (part, next_part) in enumerate(pairwise(list(parts))):
-        last_word = part.words[-1]
-        is_complete = len(part.words) > 1 and not is_unfinished(part, next_part)
-        if is_complete and last_word.text[-1].isalnum():
-            parts[index] = Line((*part.words[:-1], replace(last_word, text=f"{last_word.text},")))
-    return join_lines(parts)

@@ -19,7 +19,12 @@ from letter_calendar.extraction.titles.posters.companions import (
 )
 from letter_calendar.extraction.titles.posters.entries import name_entry
 from letter_calendar.extraction.titles.posters.names import find_names
-from letter_calendar.extraction.titles.posters.scorecard import Cue, ScoredName, score_names
+from letter_calendar.extraction.titles.posters.scorecard import (
+    CONFIRMATIONS,
+    Cue,
+    ScoredName,
+    score_names,
+)
 from letter_calendar.extraction.vocabulary.poster_cues import CONTINUATION, LIST_HEADING
 
 # As a multiple of the body's size. A smaller title needs a confirmation in its wording.
@@ -30,14 +35,14 @@ DOUBTFUL_SCORE = CONFIDENT_SCORE - 1
 
 
 def choose_poster_title(scope: Scope, location: Location | None) -> Title | None:
-    """Return None unless the page is a poster with a headline."""
+    """Return None unless the page lists several events or has a headline."""
     if not may_be_poster(scope):
         return None
     ranked = score_names(find_names(scope), location, scope)
+    if ranked and has_own_name(scope, location, ranked):
+        return name_entry(choose_title(scope, location), ranked, scope)
     if not has_headline(scope, ranked):
         return None
-    if has_own_name(scope, location, ranked):
-        return name_entry(choose_title(scope, location), ranked, scope)
     best = ranked[0]
     parts = [best, *filter(None, [find_companion(best, ranked[1:])])]
     return Title(
@@ -70,4 +75,6 @@ def _is_complete(parts: list[ScoredName]) -> bool:
     excerpt = best.name.excerpt
     if excerpt.match(CONTINUATION) or not list_distinctive_words(excerpt.text):
         return False
-    return Cue.SINGLE_WORD not in best.cues or best.is_confirmed
+    # A logo's word recurs too, in the web address and the small print.
+    is_confirmed = not best.cues.isdisjoint(CONFIRMATIONS - {Cue.ECHOED})
+    return Cue.SINGLE_WORD not in best.cues or is_confirmed

@@ -62,7 +62,7 @@ POINTS = {
     Cue.ORGANIZER: -1.5,
     Cue.INTRODUCER: -2.0,
     Cue.PLACE: -4.0,
-    Cue.LOCATION: -4.0,
+    Cue.LOCATION: -2.5,
     Cue.SLOGAN: -4.0,
     Cue.QUESTION: -1.5,
     Cue.CREDIT: -3.0,

@@ -1,0 +1,32 @@
+"""Joins the lines of a table cell, and tells them apart again."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from itertools import pairwise
+
+from letter_calendar.extraction.pages.layout.bands import split_into_bands
+from letter_calendar.extraction.pages.layout.paragraphs import is_unfinished
+from letter_calendar.extraction.pages.lines import Line, join_lines
+
+
+def join_cell(lines: Sequence[Line]) -> Line | None:
+    """Join the lines of a cell, with a comma between those that are complete by themselves."""
+    if not lines:
+        return None
+    parts = [join_lines(sorted(band, key=lambda x: x.box.left)) for band in split_into_bands(lines)]
+    for index, (part, next_part) in enumerate(pairwise(list(parts))):
+        last_word = part.words[-1]
+        is_complete = len(part.words) > 1 and not is_unfinished(part, next_part)
+        if is_complete and last_word.text[-1].isalnum():
+            parts[index] = Line((*part.words[:-1], replace(last_word, text=f"{last_word.text},")))
+    return join_lines(parts)
+
+
+def split_cell(cell: Line) -> list[Line]:
+    """Return the lines of `cell` that a comma separates, such as a name and its description."""
+    parts = [[cell.words[0]]]
+    for previous, word in pairwise(cell.words):
+        if previous.text.endswith(",") and not previous.box.is_level_with(word.box):
+            parts.append([])
+        parts[-1].append(word)
+    return [Line(tuple(words)) for words in parts]
