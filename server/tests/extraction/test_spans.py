@@ -39,6 +39,10 @@ def test_night_ends_on_the_next_day(end):
     [
         ("Yoga\nTuesdays in March\n7pm", "FREQ=WEEKLY;BYDAY=TU;UNTIL=20270331T225959Z"),
         ("The six-week yoga course starts on 2 March at 7pm.", "FREQ=WEEKLY;BYDAY=TU;COUNT=6"),
+        (
+            "The carers' group meets every Tuesday at 7pm. The next one is on 2 March.",
+            "FREQ=WEEKLY;BYDAY=TU",
+        ),
         ("Spring Play\n4-6 March\n7.30pm", "FREQ=DAILY;UNTIL=20270306T235959Z"),
     ],
 )

@@ -167,8 +167,10 @@ def _read_cue(before: str, after: str, sentence: Sentence) -> tuple[TimeRole, st
         if has_captions_after or not NEXT_TIME.match(after, match.end()):
             return role, match.group().strip(" \t|-(")
     _, previous_time, lead = before.rpartition(TIME_MASK)
-    if previous_time and has_captions_after and (caption := time_cues.ARRIVAL_AFTER.match(lead)):
-        lead = lead[caption.end() :] if lead.startswith(" ") and lead[1].isalpha() else lead
+    # In "7pm doors, 8pm music", the word after the previous time is that time's cue.
+    follows_time = previous_time and has_captions_after and lead[1:2].isalpha()
+    if follows_time and (caption := time_cues.ARRIVAL_AFTER.match(lead)):
+        lead = lead[caption.end() :]
     return _read_cue_before(lead[-CUE_WINDOW:])
 
 

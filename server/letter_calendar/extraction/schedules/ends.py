@@ -56,8 +56,9 @@ def add_end(
         return schedule
     candidates = (_move_after(item, start) for item in others)
     if ends := [item for item in candidates if _can_end(item, start, scope)]:
-        is_doubtful = len({item.value for item in ends}) > 1 or _has_other_subject(ends[0], scope)
-        return replace(schedule, end=ends[0], is_end_doubtful=is_doubtful)
+        own_ends = [item for item in ends if not _has_other_subject(item, scope)]
+        is_doubtful = len({item.value for item in own_ends}) != 1
+        return replace(schedule, end=next(iter(own_ends), None), is_end_doubtful=is_doubtful)
     return add_length(schedule, scope)
 
 

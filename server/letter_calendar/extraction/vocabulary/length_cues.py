@@ -16,7 +16,7 @@ LENGTH_BEFORE = compile_ending(rf"""
     (?:yours|(?:table|room|court|lane|hall|pitch)(?: back)?) for{ROUGHLY}
     (?:be|are) (?:out|there|here|with us|down|offline|unavailable) for{ROUGHLY}
     (?:be|are) (?:in|at) (?:the )?\w+ for{ROUGHLY}
-    (?:\w+'s|is|are){ROUGHLY}, put(?: in| aside)?{ROUGHLY}
+    (?:\w+'s|its|is|are){ROUGHLY}, put(?: in| aside)?{ROUGHLY}
     (?:to|will|'ll|should)(?: only)? be{ROUGHLY}, (?:i|we)(?:'ve got| have| have got){ROUGHLY}
     \x02+\W?(?: \(?for| and (?:will )?\w+ for)?{ROUGHLY}
 """)

@@ -26,7 +26,7 @@ START_TERMS = r"""
 END_TERMS = r"""
     finish(?:es|ing)?, (?:(?<=be )|(?<=are ))finished, return\w*, done, adjourn\w*
     (?<!west )(?<!east )(?<!far )end(?:s|ing)?(?! of)
-    (?:until|till|til)(?= (?:about |around |approx\w*\.? |at least |roughly )?(?:\x01|\Z))
+    (?:until|till|til)(?=:?[ \t](?:about |around |approx\w*\.? |at least |roughly )?(?:\x01|\Z))
     (?<!push )(?<!pushed )(?<!put )(?<!moved )(?<!the )(?<!welcome )back
     (?<=be )home, home(?= by), home ?time
     collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back

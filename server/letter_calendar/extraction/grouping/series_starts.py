@@ -1,0 +1,110 @@
+"""Decides which date, if any, is the first occurrence of a series."""
+
+from letter_calendar.extraction.grammar.recurrences import WORKING_WEEKDAYS, RecurrenceMention
+from letter_calendar.extraction.grouping.series_bounds import (
+    is_exception,
+    is_series_end,
+)
+from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.headings import is_date_line
+from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
+from letter_calendar.extraction.vocabulary import date_cues
+from letter_calendar.extraction.vocabulary.time_cues import (
+    OCCURRENCE_WORDS,
+    REPETITION_WORDS,
+)
+
+# The first date, last date and exceptions are within this many sentences of "every Tuesday".
+SERIES_RADIUS = 6
+# Its time, and a first date that has no cue, are within this many.
+DETAIL_RADIUS = 2
+# An item with this many dates is a newsletter, in which a routine is mentioned in passing.
+MIN_NEWSLETTER_DATE_COUNT = 6
+# The length of "starting on the first day back, " before a date.
+START_CUE_WINDOW = 35
+# The length of "(we meet on " before a recurrence.
+ASIDE_WINDOW = 12
+
+
+def is_one_occurrence(
+    item: ClassifiedDate, recurrence: RecurrenceMention, analysis: Analysis
+) -> bool:
+    """Whether the item announces one meeting, and mentions the routine that it belongs to."""
+    rule_sentence = analysis.get_sentence(recurrence.span)
+    if _dates_stated_routine(item, rule_sentence):
+        return False
+    if item.sentence.search(OCCURRENCE_WORDS):
+        return True
+    if (
+        item.role is DateRole.PERIOD_START
+        or _is_cued(item, analysis)
+        or rule_sentence.search(REPETITION_WORDS)
+    ):
+        return False
+    is_aside = "(" in analysis.get_text_before(recurrence.span)[-ASIDE_WINDOW:]
+    return is_aside or recurrence.frequency == "MONTHLY"
+
+
+def can_start(item: ClassifiedDate, recurrence: RecurrenceMention, analysis: Analysis) -> bool:
+    before = analysis.get_text_before(item.span)
+    starts_period = item.role is DateRole.PERIOD_START or date_cues.WEEK_START_BEFORE.search(before)
+    if not (starts_period or item.role is DateRole.EVENT):
+        return False
+    if is_exception(item, analysis) or is_series_end(item, analysis):
+        return False
+    sentence = analysis.get_sentence(recurrence.span)
+    is_close = abs(item.sentence.index - sentence.index) <= DETAIL_RADIUS
+    if item.sentence is sentence or (starts_period and is_close):
+        return True
+    if recurrence.weekdays and item.mention.first_date.weekday() not in recurrence.weekdays:
+        return False
+    if recurrence.weekdays and _dates_stated_routine(item, sentence):
+        return True
+    # Nothing but its position ties a plain "daily" to a date.
+    if not recurrence.weekdays and not is_close:
+        return item.sentence.block_index == sentence.block_index and _is_cued(item, analysis)
+    is_date_field = is_close and is_date_line(item.sentence) and not item.sentence.has_time
+    is_own_range = item.mention.last_date and item.sentence.block_index == sentence.block_index
+    return bool(is_date_field or is_own_range or _is_cued(item, analysis))
+
+
+def _dates_stated_routine(item: ClassifiedDate, rule_sentence: Sentence) -> bool:
+    """Whether this is the date of "We meet on Mondays at 7pm. The next one is on 3 May"."""
+    is_next = 0 < item.sentence.index - rule_sentence.index <= DETAIL_RADIUS
+    is_untimed = rule_sentence.has_time and not item.sentence.has_time
+    return is_next and is_untimed and "next" in item.sentence.text
+
+
+def _is_cued(item: ClassifiedDate, analysis: Analysis) -> bool:
+    before = analysis.get_text_before(item.span)[-START_CUE_WINDOW:]
+    return date_cues.SERIES_START_WORDS.search(before) is not None
+
+
+def can_start_undated(
+    recurrence: RecurrenceMention, sentence: Sentence, analysis: Analysis
+) -> bool:
+    """A routine that an item mentions in passing is not an event; one that it is about is."""
+    is_timed = sentence.is_labelled or sentence.has_time or is_timed_poster_line(sentence, analysis)
+    if len(analysis.dates) >= MIN_NEWSLETTER_DATE_COUNT or not is_timed:
+        return False
+    today = analysis.passage.reference_date
+    has_dated_event = any(
+        (item.is_calendar_date or item.expression.modifier) and item.first_date >= today
+        for item in analysis.dates
+    )
+    is_named = find_event_nouns(sentence) or not sentence.is_prose or "every" in sentence.folded
+    is_weekly = 0 < len(recurrence.weekdays) < len(WORKING_WEEKDAYS)
+    return is_weekly and bool(is_named) and not has_dated_event
+
+
+def is_timed_poster_line(sentence: Sentence, analysis: Analysis) -> bool:
+    """On a poster, the time of "every Tuesday" can be on any line around it."""
+    lines = [
+        *analysis.list_above(sentence, DETAIL_RADIUS),
+        *analysis.list_below(sentence, SERIES_RADIUS),
+    ]
+    return not sentence.is_prose and any(
+        item.has_time and not (item.is_prose or item.has_date) for item in lines
+    )
