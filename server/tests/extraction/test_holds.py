@@ -104,3 +104,20 @@ def test_holds_a_time_from_the_clause_of_another_date():
 def test_holds_a_departure_without_a_location():
     event = extract_event("Reef Cruise\n\nDate: 30 March 2027\nDeparture: 8.30am")
     assert "uncertain_location" in list_codes(event)
+
+
+def test_holds_the_next_meeting_of_a_routine():
+    body = "The chess club meets on the first Friday of every month at 7pm. Next is 5 February."
+    assert not is_filed(extract_event(body))
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "The end-of-season dinner is on 5 February at 7pm in the Town Hall.",
+        "Your taxi is booked for 5 February at 4.15am from 3 Mill Lane.",
+        "The quiz night is on the first Friday, 5 February, at 7pm in the Town Hall.",
+    ],
+)
+def test_files_an_event_whose_words_explain_an_unusual_time(body):
+    assert is_filed(extract_event(body))

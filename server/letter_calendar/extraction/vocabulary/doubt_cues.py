@@ -7,11 +7,12 @@ from letter_calendar.extraction.patterns import compile_ending, compile_opening,
 
 # These count anywhere near the date.
 TENTATIVE_WORDS = compile_terms(r"""
-    tb[cad], to be (?:confirmed|decided|announced|determined|finali[sz]ed), tentative(?:ly)?
-    provisional(?:ly)?(?! (?:driving )?licen[cs]e), pencill?(?:ed|ing)?(?: \w+){0,2} in, unconfirmed
+    tb[cad], to be (?:confirmed|decided|announced|determined|finali[sz]ed)
+    provisional(?:ly)?(?! licen| driv)
+    tentative(?:ly)?(?! agenda| agreement), pencill?(?:ed|ing)?(?: \w+){0,2} in, unconfirmed
     (?:not|\w+n't|nothing(?: is|'s)?) (?:yet )?(?:been )?(?:confirmed|final|definite|set in stone)
     (?:not|\w+n't|nothing(?: is|'s)?) (?:yet )?(?:been )?(?:locked in|firm|certain|settled|100%)
-    (?:\w+'ll|will) confirm
+    (?:\w+'ll|will) confirm(?! that)
     (?:yet|still|has|have|needs?|waiting (?:for|on)[^.]{1,40}) to confirm
     subject to (?:\w+ )?(?:confirmation|approval|availability|numbers), awaiting \w+
     (?<!the )pending, waitlisted, (?:are|you're|been \w+) (?:on|to) (?:the|our|a) wait(?:ing)? ?list
@@ -23,20 +24,22 @@ TENTATIVE_WORDS = compile_terms(r"""
 HEDGE_WORDS = compile_terms(r"""
     maybe, perhaps, possibly, probably, might, hopefully, thinking (?:of|about), leaning
     hop(?:e|ing) to(?! see), (?<!if you )could, aiming (?:for|to), likely, depend(?:s|ing)
-    how about, what about, propos\w+, suggest\w*
+    how about, what about, propos(?:e[ds]?|ing), suggest\w*
     (?:are|is) (?:you|anyone) (?:\w+ )?(?:free|around|available), (?:would|does) .* (?:work|suit)
     (?:i|we) can (?:do|offer), (?:i'm|i am|we're|we are) (?:free|available), shall we
     requested, estimated, (?<!are )expected, looking at, i (?:think|believe|guess)
     would (?:have|be on), assuming, provided that, as long as, unless
 """)
 # "If we get enough teams, the quiz is on Friday"
-CONDITION_OPENING = compile_opening("if, should, once, supposing")
+CONDITION_OPENING = compile_opening(
+    r"if(?! your? \w+(?: \w+)? interested), should, once, supposing"
+)
 # Any negation in the date's own clause counts, except that of "don't forget".
 NEGATION_WORDS = compile_terms(r"""
     (?:not|cannot|\w+n't)(?! (?:forget|miss|wait|to be missed|be late)), sorry, unfortunately, sadly
     unable, declined, unsuccessful, for example, e\.g, if you(?! c), missed, no need, sold out
     fully booked, scrapped, nobody, no[ -]one, withdraw\w*
-    (?:(?<!drop )(?<!kick )(?<!-)off|full)(?=[.,!]|$), unavailable, (?:is|be|there's) no
+    (?:(?<!drop )(?<!kick )(?<!-)(?<!signed )off|full)(?=[.,!]|$), unavailable, (?:is|be|there's) no
 """)
 # In the date's own clause, these mark a deadline that the words beside the date did not.
 DEADLINE_HINT = compile_terms(r"""
@@ -52,9 +55,12 @@ OPTION_WORDS = compile_terms(r"""
 # "Tuesday at 10am or Thursday"
 ALTERNATIVE_LINK = re.compile(r"[\x01\x02],? or\b|\bor (?:on |at |the )?[\x01\x02]|^or\b")
 # The event is some way from the date that is named: "two weeks after", "the following"
-OFFSET_BEFORE = compile_ending(r"""
-    (?:days?|weeks?|months?|night|evening) (?:from|after|before), following, first, second, third
-    eve of, (?:days?|weeks?|months?|night|evening) (?:after|before) (?:the|our|your)(?: \w+){1,3} on
+ORDINAL_TERMS = "following, first, second, third"
+ORDINAL_BEFORE = compile_ending(ORDINAL_TERMS)
+OFFSET_BEFORE = compile_ending(rf"""
+    (?:days?|weeks?|months?|night|evening) (?:from|after|before), {ORDINAL_TERMS}
+    eve of
+    (?:days?|weeks?|months?|night|evening) (?:after|before) (?:the|our|your)(?: \w+){{1,3}} on
 """)
 OFFSET_AFTER = compile_opening(r"""
     \w+ (?:weeks?|months?) (?:from|after|later), (?:of|in) (?:next|the following) month, after next
@@ -68,10 +74,11 @@ OTHER_WEEK = compile_terms(r"""
     (?:next|following|that) week, week (?:of|after|beginning|commencing|starting), w/[cb]
 """)
 SERIES_HINT = compile_terms(rf"""
-    \w+[ -]week (?:\w+ )?(?:course|block|term|programme|program|series), for \w+ weeks, repeats
+    \w+[ -]week (?:\w+ )?(?:course|block|term|programme|program|series), for \w+ weeks
+    repeats(?= every| each| weekly| monthly| on|:)
     (?<!year )(?<!grade )(?:\d+|{CARDINAL})(?<!one) (?:\w+ )?(?:sessions|classes|lessons)
     (?:\x03|weeks?|months?) thereafter, recurring
-    first (?:meeting|session|class|lesson)(?! of the year)
+    first (?:meeting|session|class|lesson)(?! of the (?:new )?year)
 """)
 # "British Summer Time", "3pm my time"
 ZONE_WORDS = compile_terms(r"""
@@ -101,3 +108,7 @@ RECOMMENDATION_WORDS = compile_terms(r"""
     (?:top|more|popular|similar|trending) (?:events|shows|picks|gigs), also on sale
     (?:fans|customers|people) also \w+
 """)
+# An event that often starts before dawn.
+EARLY_EVENT = compile_terms(
+    "taxi, cab, transfer, shuttle, pick-?up, parking, flight, ferry, sunrise"
+)

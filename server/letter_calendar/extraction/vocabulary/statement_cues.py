@@ -28,6 +28,7 @@ SCHEDULING_VERB = compile_terms(r"""
     baptised, baptized, christened, honou?red, awarded, unveiled, launched, dedicated, remembered
     sponsored, supported, catered, accompanied, facilitated, chaired, moderated, streamed, recorded
     offered, needed, requested, allowed, permitted, preferred, appreciated, based, aimed, named
+    decided, instructed, locked, obliged, completed, visited, leading, marking, teaching, giving
     carried, convened, limited, holding, hosting, having, running, planning, organi[sz]ing, staging
     celebrating, attending, visiting, performing, presenting, confirming, starting, launching, doing
 """)
@@ -37,7 +38,8 @@ UNCONFIRMED_STATUS = re.compile(
     r"(?!confirmed|booked|paid|accepted|approved|scheduled|active|ok|on time|going)\w"
 )
 SUBJECT_STATUS = compile_terms(r"""
-    refund\w*, failed, unsuccessful, declined, expired, draft, proposed, (?:updated|revised)(?=:)
+    refund\w*, failed, unsuccessful, declined, expired, (?:updated|revised)(?=:)
+    (?:draft|proposed)(?=:|\]|\)| (?:\w+ )?(?:timetable|schedule|programme|dates?|times?|itinerary))
 """)
 FAREWELL_BEFORE = compile_ending(r"see you(?: all| there)?(?: on)?")
 NEXT_YEAR = compile_terms(r"next year(?!'s)")

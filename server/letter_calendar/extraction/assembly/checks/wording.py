@@ -8,10 +8,12 @@ import re
 
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grammar.folding import TIME_MASK
+from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
+from letter_calendar.extraction.titles.prose import MAX_ELLIPTICAL_WORD_COUNT
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import statement_cues
 from letter_calendar.extraction.vocabulary.date_cues import PAST_WORDS
@@ -148,6 +150,21 @@ def contradicts_day_part(start: ClassifiedTime, draft: Draft) -> bool:
     if hour < NOON_HOUR:
         return statement_cues.EVENING_NAME.search(title) is not None
     return hour >= EVENING_HOUR and statement_cues.MORNING_NAME.search(title) is not None
+
+
+def is_from_other_clause(bounds: Excerpt | TextSpan | None, scope: Scope) -> bool:
+    """Whether a field is from another date's clause, though this one has words of its own."""
+    clause = scope.anchor.clause
+    is_outside = (
+        bounds is not None
+        and scope.anchor.sentence.overlaps(bounds)
+        and not clause.overlaps(bounds)
+    )
+    return (
+        is_outside
+        and not scope.is_sole
+        and len(clause.list_content_words()) > MAX_ELLIPTICAL_WORD_COUNT
+    )
 
 
 def _is_bare_event_noun(lead: Excerpt, subject_words: list[str]) -> bool:

@@ -6,6 +6,7 @@ A name that nothing accounts for may be the real title or place, so the event is
 import re
 
 from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.names import read_name, split_parts
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
@@ -43,6 +44,13 @@ def has_unused_time(draft: Draft) -> bool:
         return False
     text = clause if clause.overlaps(start.span) else start.sentence
     return text.slice(start.span.end).search(POSSIBLE_END) is not None
+
+
+def has_unused_recurrence(draft: Draft) -> bool:
+    """Whether the start time is that of a routine, as in "we meet every Monday at 7pm"."""
+    start, weekday = draft.schedule.start, draft.scope.anchor.mention.first_date.weekday()
+    recurrences = select_within(draft.scope.analysis.recurrences, start.sentence) if start else []
+    return any(weekday in item.weekdays for item in recurrences)
 
 
 def may_have_missed_location(draft: Draft) -> bool:

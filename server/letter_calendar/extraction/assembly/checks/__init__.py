@@ -1,0 +1,1 @@
+"""The conditions under which a draft waits in Review, by the field that is in doubt."""

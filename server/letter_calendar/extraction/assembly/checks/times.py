@@ -1,0 +1,74 @@
+"""Doubts about an event's start, end and zone."""
+
+from collections.abc import Iterator
+from datetime import time, timedelta
+
+from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.assembly.checks import wording
+from letter_calendar.extraction.assembly.checks.leftovers import (
+    has_unused_time,
+)
+from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
+from letter_calendar.extraction.schedules.starts import MAX_PROSE_DISTANCE
+from letter_calendar.extraction.types import HoldReason
+from letter_calendar.extraction.vocabulary import doubt_cues
+
+# Few events start before this, so such a time is more often a misreading or a timestamp.
+EARLIEST_USUAL_START = time(5)
+# A longer range is more often an old and a new time than one event.
+MAX_USUAL_LENGTH = timedelta(hours=14)
+
+
+def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
+    schedule, anchor = draft.schedule, draft.scope.anchor
+    if start.mention.is_half_day_doubtful or wording.contradicts_day_part(start, draft):
+        yield hold_reasons.AMBIGUOUS_HALF_DAY
+    if schedule.rivals or schedule.alternatives:
+        yield hold_reasons.SEVERAL_TIMES
+    if (
+        schedule.is_start_remote
+        or not _is_beside_date(start, draft.scope)
+        or _has_other_role(start, draft)
+        or wording.is_time_incidental(start, draft)
+        or doubt_cues.TIME_OFFSET_BEFORE.search(draft.scope.analysis.get_text_before(start.span))
+        or (wording.is_from_other_clause(start.span, draft.scope) and not anchor.repeats)
+    ):
+        yield hold_reasons.UNCERTAIN_TIME
+    if (
+        schedule.is_end_doubtful
+        or has_unused_time(draft)
+        or (start.mention.duration or timedelta()) > MAX_USUAL_LENGTH
+    ):
+        yield hold_reasons.UNCERTAIN_END
+    if start.value < EARLIEST_USUAL_START and not doubt_cues.EARLY_EVENT.search(
+        draft.title.text.lower()
+    ):
+        yield hold_reasons.NIGHT_TIME
+    if (anchor.mention.last_date and not draft.series) or (anchor.end and not schedule.end):
+        yield hold_reasons.SEVERAL_DAYS
+    if start.mention.zone:
+        return
+    if draft.is_flight:
+        yield hold_reasons.LOCAL_TIMES
+    elif any(item.search(doubt_cues.ZONE_WORDS) for item in draft.scope.sentences):
+        yield hold_reasons.UNKNOWN_ZONE
+
+
+def _has_other_role(start: ClassifiedTime, draft: Draft) -> bool:
+    """The "end" of "end-of-season banquet" is part of the name, and gives the time no role."""
+    is_cue_in_name = bool(start.cue) and start.cue in draft.title.text.lower()
+    return start.role in {TimeRole.END, TimeRole.UNRELATED} and not is_cue_in_name
+
+
+def _is_beside_date(start: ClassifiedTime, scope: Scope) -> bool:
+    """Whether the time is labelled, or is in the date's sentence or one next to it."""
+    sentence = start.sentence
+    # Where a poster's lines stand says nothing about what belongs together.
+    if scope.is_sole and scope.analysis.passage.is_document and not sentence.is_prose:
+        return True
+    is_close = scope.measure_distance(sentence) <= (
+        MAX_PROSE_DISTANCE if start.role is TimeRole.START or not sentence.is_prose else 1
+    )
+    return is_close or start.is_labelled or sentence.is_subject or scope.is_shared(sentence)
