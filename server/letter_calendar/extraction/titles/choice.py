@@ -21,8 +21,8 @@ from letter_calendar.extraction.titles.ranking import rank_candidates
 from letter_calendar.extraction.titles.scorecard import Evidence
 
 # A confident title has this many points, and this many more than any unrelated candidate.
-CONFIDENT_POINTS = 3.0
-CONFIDENT_MARGIN = 1.0
+CONFIDENT_POINTS = 3.5
+CONFIDENT_MARGIN = 1.25
 # A rival makes a title doubtful, but does not make the event nameless.
 MIN_CONTESTED_SCORE = CONFIDENT_SCORE - 1.5
 

@@ -6,7 +6,7 @@ from itertools import takewhile
 
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import read_name
-from letter_calendar.extraction.layout.nouns import is_venue
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import (
     MAX_TITLE_LENGTH,
     Candidate,
@@ -27,6 +27,8 @@ CAPITALIZED_NAME = re.compile(
     r"[A-Z][\w'’-]{1,20}(?: (?:(?:of|the|and|in|to|for|a|with) ){0,2}[A-Z\d][\w'’-]{0,20}){1,7}"
 )
 DATE_OR_TIME = re.compile(r"[\x01\x02]")
+# The " of your pension" that ends "You are registered for Making sense of your pension."
+NAME_ENDING = re.compile(r" (?:of|your|about|without|and)(?: [\w'-]{1,20}){1,5}(?=[.!]?\Z)")
 NAME_CONTINUATION = re.compile(r" (?:to|for|in the) ")
 
 
@@ -40,10 +42,7 @@ def find_introduced_names(text: Excerpt) -> Iterator[Candidate]:
     for match in text.find_all(title_cues.INTRODUCTION):
         name = read_name(text.slice(match.end()))
         if name and not title_cues.NON_EVENT_SUBJECT.search(name.text):
-            continues = name.match_after(NAME_CONTINUATION)
-            longer = _read_capitalized_name(text.slice(name.start)) if continues else None
-            is_longer = longer and longer.end > name.end
-            yield create_candidate(longer if longer and is_longer else name, Evidence.INVITED)
+            yield create_candidate(_extend_invited_name(name, text), Evidence.INVITED)
     for match in text.find_all(title_cues.PREDICATE):
         is_in_name = text.slice(match.start() + 1).is_proper
         subject = None if is_in_name else _read_subject(text, match.start())
@@ -99,6 +98,18 @@ def find_implied_nouns(text: Excerpt) -> Iterator[Candidate]:
     for match in text.find_all(title_cues.IMPLIED_NOUN):
         noun = nouns[(match.lastindex or 1) - 1]
         yield create_candidate(text.slice_match(match), Evidence.IMPLIED, template=noun)
+
+
+def _extend_invited_name(name: Excerpt, text: Excerpt) -> Excerpt:
+    """Take in the rest of "Intro to Python" or of "Making sense of your pension"."""
+    if not name.is_proper:
+        return name
+    if name.match_after(NAME_CONTINUATION):
+        longer = _read_capitalized_name(text.slice(name.start))
+        if longer and longer.end > name.end:
+            return longer
+    ending = None if find_event_nouns(name) else text.slice(name.end).match(NAME_ENDING)
+    return name.slice(end=ending.end()) if ending else name
 
 
 def _read_capitalized_name(text: Excerpt) -> Excerpt | None:

@@ -11,7 +11,8 @@ from letter_calendar.extraction.locations.online import ONLINE_TEXT
 from letter_calendar.extraction.titles.candidates import Candidate, is_vague, list_stems
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary import title_forms
-from letter_calendar.extraction.vocabulary.event_nouns import AMBIGUOUS_NOUN, AMENITY
+from letter_calendar.extraction.vocabulary.ambiguous_nouns import AMBIGUOUS_NOUN
+from letter_calendar.extraction.vocabulary.event_nouns import AMENITY
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 from letter_calendar.extraction.vocabulary.words import MINOR_WORDS, NAME_ENDINGS, SENTENCE_WORDS
@@ -40,6 +41,7 @@ CODE = re.compile(r"\d{5}|[a-z]\d{3}|(?<!\d)(?!19|20)\d{4}|\d[a-z]+\d|[£$€@/]
 # A place after one of these completes a name: "Trip to the Science Museum".
 COMPLEMENT = re.compile(r" (?:with|to|for) ")
 VENUE_LINK = re.compile(r" (?:at|in|@) (?:the |our )?")
+INITIAL_AND_SURNAME = re.compile(r"[b-hj-z]\.? [a-z'-]+")
 INITIAL = re.compile(r" [a-z]\. \w")
 EXCLAMATION = re.compile(r"[!?]")
 
@@ -158,6 +160,7 @@ def _is_person(candidate: Candidate, scope: Scope) -> bool:
     name, top = candidate.name, scope.analysis.sentences[:GREETING_SENTENCE_COUNT]
     return bool(
         name.match(PERSON_NAME)
+        or INITIAL_AND_SURNAME.fullmatch(name.text)
         or name.match_after(title_forms.CREDENTIALS)
         or any(item.is_greeting and candidate.stems <= list_stems(item.text) for item in top)
     )

@@ -13,6 +13,7 @@ from letter_calendar.extraction.vocabulary.notices import (
     NOTICE_SUFFIX,
     NOTICE_WORD,
 )
+from letter_calendar.extraction.vocabulary.title_forms import ORGANIZATION_HEAD
 from letter_calendar.extraction.vocabulary.words import (
     MINOR_WORDS,
     NAME_ENDINGS,
@@ -76,7 +77,8 @@ def list_line_names(line: Excerpt, is_prose: bool) -> list[Excerpt]:
 def _join_names(first: Excerpt, second: Excerpt) -> Excerpt | None:
     is_joined = first.slice(first.end, second.start).text in NAME_JOINTS
     fits = second.end - first.start <= MAX_TITLE_LENGTH
-    return first.slice(end=second.end) if is_joined and fits else None
+    has_organization = any(item.search(ORGANIZATION_HEAD) for item in (first, second))
+    return first.slice(end=second.end) if is_joined and fits and not has_organization else None
 
 
 def _has_verb(part: Excerpt) -> bool:

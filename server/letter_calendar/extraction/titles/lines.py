@@ -67,7 +67,8 @@ def _find_labelled(scope: Scope) -> Iterator[Candidate]:
 
 
 def _read_title_cell(cell: Cell, is_prose: bool, is_own: bool) -> Iterator[Candidate]:
-    is_loose = not is_own and (cell.label in LOOSE_LABELS or classify_label(cell.label) is None)
+    is_vague_field = cell.label in LOOSE_LABELS and not find_event_nouns(cell.value)
+    is_loose = not is_own and (is_vague_field or classify_label(cell.label) is None)
     evidence = Evidence.LOOSELY_LABELLED if is_loose else Evidence.LABELLED
     first_part = next(split_parts(cell.value), None)
     # After the label "Event", even "Robot Lab" is a name.

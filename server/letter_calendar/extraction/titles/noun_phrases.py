@@ -18,6 +18,7 @@ from letter_calendar.extraction.vocabulary.title_syntax import (
     AUXILIARIES,
     COMMON_VERBS,
     INFINITIVE_LEADS,
+    SUBJECT_PRONOUNS,
 )
 from letter_calendar.extraction.vocabulary.words import (
     DETERMINERS,
@@ -62,6 +63,8 @@ def is_verb(word: Excerpt, word_before: str) -> bool:
     """Whether `word` is a verb that has an object: the "cover" of "to cover surgery"."""
     if word.is_proper:
         return False
+    if word_before in SUBJECT_PRONOUNS:
+        return True
     if word.text.endswith("ly") and word_before in AUXILIARIES | INFINITIVE_LEADS:
         return True
     if word.text.endswith(("ing", "ed")) and word_before in AUXILIARIES:

@@ -18,16 +18,22 @@ from letter_calendar.extraction.vocabulary.event_nouns import (
     BOOKING_NOUN,
     GOODS,
     SERVICE_NOUN,
+    SOCIAL_NOUN,
     SPECIALTY,
     TEAM_SPORT,
     TRADE_NOUN,
     VISIT_NOUN,
 )
-from letter_calendar.extraction.vocabulary.title_cues import STAY_START
-from letter_calendar.extraction.vocabulary.title_forms import BUSINESS_WORD, UNNAMED_VENUE
+from letter_calendar.extraction.vocabulary.title_cues import PERSONAL_ARRANGEMENT, STAY_START
+from letter_calendar.extraction.vocabulary.title_forms import (
+    BUSINESS_WORD,
+    ORGANIZATION_HEAD,
+    UNNAMED_VENUE,
+)
 
 # A longer title says enough without the name of the business.
 MAX_BARE_WORD_COUNT = 3
+MAX_PERSON_WORD_COUNT = 2
 # The score of a booking with the name of its business.
 COMPLETE_SCORE = CONFIDENT_SCORE + 1.5
 FIXTURE_OPENING = "Match v "
@@ -53,6 +59,8 @@ def add_party(title: Title, location: Location | None, scope: Scope) -> Title:
         return _add_sport(title, scope)
     if PART_SEPARATOR.search(title.text):
         return title
+    if companion := _find_companion(title, scope):
+        return _append(title, f" with {companion}")
     title = _add_goods(title, scope)
     # "Winter Display" is a proper name, however general its words are.
     is_proper = " " in title.text and title.text.istitle()
@@ -61,6 +69,20 @@ def add_party(title: Title, location: Location | None, scope: Scope) -> Title:
     )
     qualify = _complete_vague_title if is_incomplete else _add_business
     return qualify(title, location, scope)
+
+
+def _find_companion(title: Title, scope: Scope) -> str | None:
+    """Return the writer, if "Lunch" is something that the writer arranges with the reader."""
+    sender = _get_sender_name(scope)
+    if not (sender and SOCIAL_NOUN.fullmatch(title.text.lower())):
+        return None
+    is_business = BUSINESS_WORD.search(sender.lower()) or ORGANIZATION_HEAD.search(sender.lower())
+    is_personal = any(item.search(PERSONAL_ARRANGEMENT) for item in scope.list_close(1))
+    return (
+        sender
+        if is_personal and not is_business and len(sender.split()) <= MAX_PERSON_WORD_COUNT
+        else None
+    )
 
 
 def _add_goods(title: Title, scope: Scope) -> Title:

@@ -79,7 +79,8 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
     """Whether `candidate` is "Easter Hat Parade" where `best` is "Parade" or "Annual parade"."""
     words = _list_singular_words(candidate)
     is_close = candidate.score >= best.score - MAX_FULLER_NAME_DEFICIT
-    if BROAD_NOUN.fullmatch(best.name.text) and _is_narrower(candidate):
+    is_broad = best.name.search(BROAD_NOUN) and is_vague(BROAD_NOUN.sub("", best.name.text))
+    if is_broad and _is_narrower(candidate):
         return is_close
     if lacks_topic(best.text) and best.nouns and not lacks_topic(candidate.text):
         kind = best.nouns[-1].group().removesuffix("s")
@@ -92,7 +93,8 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
 def _is_narrower(candidate: Candidate) -> bool:
     """Whether `candidate` can be what "the ceremony" refers back to: "Junior Prizegiving"."""
     is_elsewhere = candidate.evidence & {*DISTANT_EVIDENCE, Evidence.SUBJECT_OF_SEVERAL}
-    is_name = Evidence.SPECIFIC_HEAD in candidate.evidence and " " in candidate.text
+    is_proper = {Evidence.MODIFIED_HEAD, Evidence.PROPER_NAME} <= candidate.evidence
+    is_name = is_proper or (Evidence.SPECIFIC_HEAD in candidate.evidence and " " in candidate.text)
     return is_name and not is_elsewhere and candidate.score >= MIN_PART_POINTS
 
 

@@ -42,9 +42,6 @@ MODIFIED = join_terms(r"""
 PERIOD = join_terms("night, evening, morning, afternoon, day, week, weekend, break")
 
 SPECIFIC_NOUN = re.compile(rf"(?<![\w'-]){SPECIFIC}s?(?![\w-])")
-AMBIGUOUS_NOUN = re.compile(
-    rf"(?<![\w'-]){join_many_terms(event_terms.AMBIGUOUS_NOUNS)}s?(?![\w-])"
-)
 STANDALONE_NOUN = re.compile(rf"{STANDALONE}(?:e?s)?|table")
 GENERIC_NOUN = re.compile(rf"{STANDALONE}(?:e?s)?|{MODIFIED}s?|table")
 PERIOD_NOUN = re.compile(rf"{PERIOD}s?")
@@ -120,7 +117,7 @@ OUTING_NOUN = compile_ending("trip, visit, outing, excursion, tour")
 # One of these is done by a business, to something of the reader's.
 SERVICE_NOUN = compile_terms(r"""
     delivery, collection, fitting, install(?:ation)?, repair, servic(?:e|ing), tuning, cleaning
-    inspection, replacement, removal, handover, pick-?up, paving, maintenance, donation, testing
+    inspection, replacement, removal, handover, pick-?up, paving, maintenance, testing
 """)
 # One of these is with whoever writes about it.
 VISIT_NOUN = compile_ending(r"""
@@ -140,12 +137,18 @@ GOODS_TERMS = r"""
     roof, fence, driveway, kitchen, bathroom, pool, meter, alarm, solar, broadband, fib(?:re|er)
     car, van, caravan, bike, bicycle, boat, tyre, tire, brake, windscreen, windshield, piano, laptop
     parcel, package, grocery, skip, firewood, turkey, cake, prescription, suit, dress, gown, glasses
-    blood, plasma, hearing aid
+    hearing aid
 """
-GOODS = re.compile(rf"\b({join_terms(GOODS_TERMS)})s?\b(?! park)")
-# One of these alone can stand for any narrower kind of event.
-BROAD_NOUN = re.compile(
-    join_terms("ceremony, party, fundraiser, festival, tournament, social, gala, fair, meet-?up")
+GOODS = re.compile(
+    rf"(?:\b(?:your|new|the|an?) (?:\S{{1,20}} ){{0,3}}?|(?<![^\n\t]))"
+    rf"({join_terms(GOODS_TERMS)})s?\b(?! park)"
 )
+# One of these alone can stand for any narrower kind of event.
+BROAD_NOUN = compile_terms("ceremony, party, fundraiser, festival, tournament, social, outing")
 # The opening of a title that only says that something is booked.
 BOOKING_KIND = re.compile(r"(?:appointment|booking|reservation|event)s?(?= at |\Z)")
+# One of these alone is an occasion to see the writer.
+SOCIAL_NOUN = compile_terms(r"""
+    breakfast, brunch, lunch, dinner, supper, coffee, drinks?, beers, pint, curry, catch[ -]?up
+    call, chat, meeting, walk, 1:1, one[ -](?:to|on)[ -]one
+""")

@@ -16,7 +16,9 @@ SCHOOL_NOUNS = r"""
     early release
     (?:picture|photo|mufti|non-uniform|pupil[ -]free|teacher[ -]only|snow|pd|spirit) day
     (?:spring|winter|fall|autumn|summer|mid-?term|easter|christmas|thanksgiving) (?:break|holiday)
-    detention, grading, tuition
+    detention, grading, tuition, stay-and-play, settling-in, show-and-tell, mock trial, model un
+    (?:results|careers?|curriculum|options|enrichment|jumper|p[ay]jama) (?:day|evening|night)
+    study group, fieldwork, work experience, (?:prize|awards|grad) night
 """
 ARTS_NOUNS = r"""
     audition, rehearsal, read-through, recital, concert, gig, showcase, musical, pantomime, panto
@@ -29,6 +31,10 @@ ARTS_NOUNS = r"""
     milonga, salsa, tango, ceili, céilí, hoedown, line dancing, photo ?shoot
     carol (?:service|concert), caroling, carolling, pottery, calligraphy, knitting, crochet
     quilting, watercolou?r, handbell, bell ?ringing
+    come and sing, songs of praise, open-mic, songwriter night, battle of the bands, listening party
+    album launch, dj set, stand-up comedy, drag (?:show|brunch|bingo), murder mystery
+    paint (?:and|&|n) sip, craft night, sewing bee, tech run, sitzprobe, get-in, load-in, table read
+    art (?:walk|trail|crawl), zine fair, cosplay, hafla, arangetram, kutcheri
 """
 COMMUNITY_NOUNS = r"""
     fair, fayre, fete, fête, bazaar, carnival, parade, fireworks, bonfire, banquet, gala, ball
@@ -46,6 +52,12 @@ COMMUNITY_NOUNS = r"""
     oktoberfest, fiesta, jubilee, powwow, luau, mela, hui, h[aā]ng[iī], roadshow, wassail
     (?:apple|berry|strawberry|pumpkin) picking, forest school, assessment (?:centre|center|day)
     giveaway, bioblitz, stargazing, birdwatching, networking
+    colou?r run, sleep-?out, soup kitchen, food bank shift, bring (?:and|&) buy, open gardens
+    duck race, race night, casino night, meat raffle, chook raffle, pancake (?:day|race)
+    spaghetti (?:feed|supper), crab feed, chili cook-?off, bake-?off, ice cream social, block party
+    street party, hayride, lantern walk, beach clean, bush ?care, weeding, door[ -]?knock
+    leafleting, lobby day, town meeting, public comment, polling day, meet (?:and|&) greet
+    speed dating, welcome reception, drinks reception, open forum, clothes swish
 """
 FAMILY_NOUNS = r"""
     party, cook-?off, wedding, marriage, engagement, anniversary, birthday, bday
@@ -64,6 +76,12 @@ FAMILY_NOUNS = r"""
     pub (?:night|meet), bar night, cocktail, nomikai, poker, mahjong, bunco, board game, babysitting
     road trip, getaway, honeymoon, car (?:hire|rental), rental car, van (?:hire|rental)
     airport (?:parking|transfer|pick-?up), safari, sailing
+    sip (?:and|&) see, baby sprinkle, tea ceremony, elopement, rehearsal dinner, buck's party
+    house party, pool party, movie night, games? night, girls' night, sunday roast, hot ?pot, fondue
+    raclette, tamalada, posada, asado, pig roast, weenie roast, happy-hour, after-?work
+    after-?party, pre-drinks, leaving drinks, beers, cuppa, elevenses, sundowners, mini-?golf
+    go-?karts?, axe throwing, whale watching, wine tour, river cruise, campervan hire, sleeper train
+    ski trip, dog ?sitting, house ?sitting, pet ?sitting, carpool
 """
 SPORT_NOUNS = r"""
     tournament, tourney, championship, semi-?final, quarter-?final, playoff, scrimmage, regatta
@@ -81,6 +99,12 @@ SPORT_NOUNS = r"""
     kayaking, canoeing, paddling, surfing, snorkell?ing, diving, skiing, snowboarding, cycling
     hiking, bouldering, abseiling, bushwalk, tramp, trek, paintball, laser tag, karting, darts
     snooker, chess, croquet, tee time, weigh-in, scrim
+    rematch, time trial, hill climb, sportive, audax, criterium, gran fondo, ultramarathon
+    swim squad, aquafit, aqua aerobics, spin class, body ?pump, sparring, belt test, net session
+    batting cage, ice time, open (?:swim|skate|gym), skills clinic, scramble, stableford, foursomes
+    clay shoot, petanque, bocce, lawn bowls, table tennis, ping pong, ultimate frisbee, disc golf
+    touch (?:rugby|footy), oztag, nippers, lifesaving, paddleboarding, rafting, caving, canyoning
+    skydive, skydiving, horse riding, pony trek
 """
 CARE_NOUNS = r"""
     check-?up, surgery, operation, vaccination, immuni[sz]ation, vaccine, jab, booster, flu shot
@@ -98,6 +122,13 @@ CARE_NOUNS = r"""
     whitening, denture, spay, neuter, neutering, desexing, microchipping, worming, farrier
     blow-?dry, blowout, balayage, waxing, threading, tattoo, piercing, microblading, botox
     (?:beard|nail) trim, skin fade, lash (?:lift|extension), mani, pedi
+    ct scan, pet scan, stress test, holter, spirometry, audiogram, urodynamics, colposcopy
+    c-section, caesarean, antenatal class, lamaze, lactation consult, glucose test, cardioversion
+    ablation, catheteri[sz]ation, epidural, cast removal, suture removal, wound check
+    dressing change, med(?:ication)? review, contact lens (?:fitting|check), retainer check
+    invisalign, hygiene visit, sealants?, veneers, deep clean, wellness exam, dermaplaning
+    microneedling, spray tan, laser hair removal, brow (?:shape|tint), gel nails, perm, keratin
+    cornrows, puppy class
 """
 HOME_NOUNS = r"""
     mot, wof, nct, inspection, installation, install, repair, tune-up, fitting, fumigation
@@ -109,6 +140,11 @@ HOME_NOUNS = r"""
     repaving, paving, roadworks, flushing, (?:power|pressure) washing, mowing, pruning
     (?:fire|evacuation|lockdown) drill, move-(?:in|out), moving day, handover, call-?out, home visit
     site visit, open home, downtime, disconnection
+    power ?flush, re-?wire, boiler service, gas safety check, eicr, epc, energy audit, damp survey
+    snagging, inventory check, lease signing, key (?:collection|handover), tree surgery
+    stump grinding, aeration, gutter clean, septic pump(?:ing|-out), winteri[sz]ation, blow-?out
+    extermination, bulk(?:y)? (?:pick-?up|collection), hard rubbish, skip hire, rego check
+    safety recall
 """
 WORK_NOUNS = r"""
     interview, webinar, seminar, workshop, masterclass, conference, summit, symposium, colloquium
@@ -124,6 +160,12 @@ WORK_NOUNS = r"""
     supervision session, sgm, (?:annual|special|extraordinary) general meeting, trade ?show
     teach-in, ama, cpr, first aid, arraignment, sentencing, tribunal, arbitration, inquest
     biometrics, naturali[sz]ation
+    skip[ -]level, qbr, sync-?up, stand-down, toolbox talk, tabletop exercise, dry run, design crit
+    code review, bug bash, game jam, datathon, edit-?a-?thon, demo day, pitch night
+    lightning talks?, poster session, press conference, earnings call, focus group, user testing
+    career fair, site tour, ride-?along, shadowing, exit interview, settlement conference
+    will signing, notari[sz]ation, oath ceremony, swearing-in, voir dire, probate
+    court (?:date|appearance), parole hearing
 """
 FAITH_NOUNS = r"""
     vespers, matins, compline, liturgy, benediction, adoration, novena, rosary, confession
@@ -132,25 +174,8 @@ FAITH_NOUNS = r"""
     selichot, megillah, jumu'?ah, taraweeh, tarawih, khutbah, janazah, nikk?ah, walima, aqiqah
     halaqa, puja, pooja, havan, aarti, satsang, kirtan, bhajan, katha, langar, akhand path, garba
     dandiya, \w+ots?avam?, abhishekam, meditation
-"""
-
-# These name an event in some contexts, and a place, a person or a thing in others. Only the choice
-# of a title uses them.
-AMBIGUOUS_NOUNS = r"""
-    derby, reading, signing, preview, exhibit, circus, magic, jazz, band, orchestra, chorus
-    ensemble, quartet, live, jam, craft, art, painting, drawing, writing, sewing, baking, cooking
-    gardening, dancing, singing, drama, piano, violin, cello, guitar, flute, drum, ukulele, cup
-    trophy, shield, classic, open, relay, heat, qualifier, round, nets, circuit, spin
-    fitness, gym, paddle, row, sail, climb, dip, trail, hunt, shoot, fishing, riding, booth, stall
-    swap, exchange, duty, march, strike, vote, poll, council, committee, board, circle, fellowship
-    study, prayer, confirmation class, tribute, toast, roast, pizza, beer, wine, pub, cinema
-    theatre, sleeper, train, taxi, transfer, parking, rental, hire, pick up, drop-?off, check-in
-    moving, clean, wash, cut, trim, colou?r, highlights, nails, wax, spa, dental, vet, doctor, nurse
-    gp, medical, crown, braces, implant, vision, labs?, plumber, electrician, surveyor, valuer
-    inspector, builder, cleaner, movers, estimate, quote, measure, upgrade, migration, cutover
-    release, go-live, planning, update, overview, intro, introduction, basics, essentials
-    fundamentals, beginners?, 101, intensive, academy, pitch, consult, intake, settlement
-    completion, exam, sats, nasal spray, experience, adventure, extravaganza, spectacular, frolic
-    formal, shower, visiting, christmas, halloween, easter, thanksgiving, diwali, eid, hanukkah
-    purim, passover, holi, new year, closed, reopens?
+    sunday service, dawn service, watchnight, tenebrae, holy hour, first friday, month's mind
+    reposing, rcia, alpha course, revival, youth group, yahrzeit, yizkor, kol nidre, tashlich
+    aufruf, oneg, eid prayers, mawlid, dhikr, ardas, nagar kirtan, griha pravesh\w{0,2}, muhurtham
+    upanayanam, annaprashan, mundan, sesshin, zazen, dharma talk
 """

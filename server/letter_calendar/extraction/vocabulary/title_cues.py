@@ -137,3 +137,7 @@ KIND_LABEL = re.compile(
 PRONOUN_SUBJECT = compile_terms(
     r"it, it's, it'll, this (?:is|will|one|year's), that, we(?:'ll| will)? (?:meet|start|leave)"
 )
+# Wording that arranges something between the writer and the reader.
+PERSONAL_ARRANGEMENT = compile_terms(
+    r"let's, shall we, i'll, i've booked, see you, works? for (?:me|you), suits, my treat, with me"
+)

@@ -47,6 +47,7 @@ AUXILIARIES = frozenset(
         he's, she's, i've, we've, you've, they've
     """)
 )
+SUBJECT_PRONOUNS = frozenset(split_terms("i, we, they, he, she"))
 INFINITIVE_LEADS = frozenset(
     split_terms("""
         to, will, would, shall, should, can, could, must, might, may, i, we, you, they, i'll, we'll

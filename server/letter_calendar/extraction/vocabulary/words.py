@@ -93,9 +93,10 @@ ACRONYMS = frozenset(
     """)
 )
 
-GREETING = compile_opening(
-    "dear, hi, hello, hey, hiya, g'day, good (?:morning|afternoon|evening), greetings, to all"
-)
+GREETING = compile_opening(r"""
+    dear, hi, hello, hey, hiya, g'day, good (?:morning|afternoon|evening), greetings, to all
+    alright, howdy, kia ora, t[eē]n[aā] (?:koe|koutou), salaam, shalom, namaste, bonjour, a chara
+""")
 SIGN_OFF = compile_opening(r"""
     (?:with )?(?:kind|kindest|best|warm|warmest)? ?(?:regards|wishes), yours \w+, sincerely, cheers
     (?:many |with )?thanks, thank you, best, warmly, love, with love, all the best, sent from my \w+
