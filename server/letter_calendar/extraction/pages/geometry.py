@@ -56,11 +56,23 @@ class Box:
         return min(self.bottom, other.bottom) - max(self.top, other.top)
 
     def measure_shared_area(self, other: "Box") -> float:
-        return max(self.measure_x_overlap(other), 0) * max(self.measure_y_overlap(other), 0)
+        if self.is_apart_from(other):
+            return 0
+        return self.measure_x_overlap(other) * self.measure_y_overlap(other)
 
     def measure_overlap_ratio(self, other: "Box") -> float:
         """Return the share of the smaller box that the other box covers."""
+        if self.is_apart_from(other):
+            return 0
         return self.measure_shared_area(other) / max(min(self.area, other.area), 1)
+
+    def is_apart_from(self, other: "Box") -> bool:
+        return (
+            self.top >= other.bottom
+            or other.top >= self.bottom
+            or self.left >= other.right
+            or other.left >= self.right
+        )
 
     def is_level_with(self, other: "Box") -> bool:
         """Return whether the boxes share at least half of the lower box's height."""

@@ -1,7 +1,7 @@
 """Tells English words from the strings that OCR makes of pictures and ornate type."""
 
 import re
-from functools import cache
+from functools import cache, lru_cache
 
 from spellchecker import SpellChecker
 
@@ -18,9 +18,12 @@ BRITISH_SPELLINGS = tuple(
         (r"is(?=e|ing|ation)", "iz"),
     )
 )
+# Each vote looks up the same words many times.
+CACHE_SIZE = 4096
 LETTER_RUN = re.compile(r"[^\W\d_]{2,}")
 
 
+@lru_cache(CACHE_SIZE)
 def measure_english_share(text: str) -> float:
     """Return the share of the letters in `text` that form known words; 0 without any letters."""
     runs = LETTER_RUN.findall(text.lower())

@@ -32,6 +32,8 @@ class Word:
     """The mean width of the letters' strokes in pixels."""
     is_repaired: bool = False
     is_disputed: bool = False
+    irregularity: float = 0.0
+    """How little the ink of the word's line resembles letters; above 5 it is mostly a picture."""
 
     @cached_property
     def character_count(self) -> int:

@@ -8,9 +8,9 @@ from letter_calendar.extraction.pages.decoding import decode_image
 from letter_calendar.extraction.pages.geometry import Box
 from letter_calendar.extraction.pages.layout.composition import PageContent, compose_document
 from letter_calendar.extraction.pages.ocr.alignment import crop_to_sheet
+from letter_calendar.extraction.pages.ocr.page import Page
 from letter_calendar.extraction.pages.ocr.passes import (
     FURTHER_PASSES,
-    Page,
     read_image_page,
     read_text_page,
 )

@@ -12,7 +12,7 @@ from letter_calendar.extraction.pages.ocr.detection import detect_regions
 from letter_calendar.extraction.pages.ocr.glyphs import Floats
 from letter_calendar.extraction.pages.ocr.regions import TextRegion
 from letter_calendar.extraction.pages.ocr.sheet import find_sheet, rectify_sheet
-from letter_calendar.extraction.pages.ocr.strips import StripStyle, read_regions
+from letter_calendar.extraction.pages.ocr.strips import StripStyle, cut_strips, read_strips
 
 # A coarse search is enough to notice that cropping to the sheet would cut off text.
 SURROUNDINGS_PIXELS = 400_000
@@ -64,7 +64,7 @@ def find_quarter_turns(image: Pixels) -> int:
     for turn_count in range(4):
         grey = turn_image(convert_to_grey(image), turn_count)
         regions = detect_regions(grey)[:ORIENTATION_SAMPLE_SIZE]
-        score = _count_legible_characters(read_regions(grey, regions, [StripStyle()]))
+        score = _count_legible_characters(read_strips(cut_strips(grey, regions), [StripStyle()]))
         scores.append(score if turn_count else MIN_ORIENTATION_GAIN * score + MIN_LEGIBLE_LENGTH)
     return int(np.argmax(scores))
 

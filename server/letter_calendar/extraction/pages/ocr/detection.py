@@ -163,7 +163,7 @@ def _remove_stray_marks(regions: list[TextRegion]) -> list[TextRegion]:
 
 
 def _measure_shared_area(first: TextRegion, second: TextRegion) -> float:
-    if first.box.measure_y_overlap(second.box) <= 0 or first.box.measure_x_overlap(second.box) <= 0:
+    if first.box.is_apart_from(second.box):
         return 0.0
     _, corners = cv2.rotatedRectangleIntersection(first.rectangle, second.rectangle)
     return 0.0 if corners is None else cv2.contourArea(cv2.convexHull(corners))

@@ -118,7 +118,7 @@ def _find_links(marks: Marks, limits: LinkLimits) -> list[tuple[float, int, int]
     order = np.argsort(marks.right_y)
     for start in range(0, len(order), LINK_BATCH_SIZE):
         batch = order[start : start + LINK_BATCH_SIZE]
-        reach = MAX_GLYPH_HEIGHT * limits.max_offset
+        reach = marks.height[batch].max() * limits.max_height_ratio * limits.max_offset
         top, bottom = marks.right_y[batch[0]] - reach, marks.right_y[batch[-1]] + reach
         candidates = np.flatnonzero((marks.left_y >= top) & (marks.left_y <= bottom))
         if candidates.size:

@@ -16,7 +16,7 @@ from letter_calendar.extraction.pages.geometry import (
 from letter_calendar.extraction.pages.lines import Line
 from letter_calendar.extraction.pages.ocr.detection import detect_regions
 from letter_calendar.extraction.pages.ocr.regions import TextRegion
-from letter_calendar.extraction.pages.ocr.strips import StripStyle, read_regions
+from letter_calendar.extraction.pages.ocr.strips import StripStyle, cut_strips, read_strips
 
 STAMP_TEXTS = ("CANCELLED", "POSTPONED", "RESCHEDULED")
 # RapidFuzz's similarity out of 100. It allows for two letters lost to the text underneath.
@@ -43,7 +43,7 @@ def read_stamp(image: Pixels) -> Line | None:
         return None
     regions = [region for angle in SEARCH_ANGLES for region in _detect_at_angle(redness, angle)]
     regions.sort(key=lambda region: -region.text_likelihood)
-    for line in read_regions(redness, regions[:MAX_CANDIDATE_COUNT], [StripStyle()]):
+    for line in read_strips(cut_strips(redness, regions[:MAX_CANDIDATE_COUNT]), [StripStyle()]):
         for word in line.scale_by(1 / scale).words:
             if match := process.extractOne(
                 word.text,

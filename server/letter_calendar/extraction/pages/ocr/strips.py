@@ -1,8 +1,9 @@
 """Reads detected lines: each is cut out as a level strip of black text at one height."""
 
 import math
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
+from functools import cached_property
 
 import cv2
 import numpy as np
@@ -10,6 +11,7 @@ import numpy as np
 from letter_calendar.extraction.pages.geometry import Pixels, enclose_points, resize_image
 from letter_calendar.extraction.pages.lines import Line, Word, estimate_font_size
 from letter_calendar.extraction.pages.ocr.glyphs import Floats, measure_darkness
+from letter_calendar.extraction.pages.ocr.irregularity import measure_irregularity
 from letter_calendar.extraction.pages.ocr.regions import TextRegion
 from letter_calendar.extraction.pages.ocr.tesseract import Segmentation, recognize_images
 
@@ -17,32 +19,37 @@ TEXT_HEIGHT = 36
 VERTICAL_MARGIN = 9
 # Wide enough for the punctuation and the faint first letter that detection left out.
 HORIZONTAL_MARGIN = 30
+# With more blank pixels before the first letter, Tesseract reports a far lower confidence.
+HORIZONTAL_PADDING = 4
 MAX_STROKE_WIDTH = 25
 # Ink is scaled to the darkest stroke within this width, which evens out glare and mixed colours.
 PEAK_WINDOW = 61
 MIN_PEAK_SHARE = 0.5
-# The share of the peak darkness that becomes black.
+# The shares of the peak darkness that become white and black.
+WHITE_LEVEL = 0.15
 BLACK_LEVEL = 0.9
 INK_THRESHOLD = 110
 # Longer than a dash or the bar of a T, so only underlines and table rules match.
 MIN_RULE_LENGTH = 81
 # Marks that are centered this far into the margin belong to the line above or below.
 MAX_CENTER_OVERSHOOT = 1
+# The irregularity of a line whose surroundings are as dark as its ink.
+CLUTTER_POINTS = 7
 
 
 @dataclass(frozen=True)
 class StripStyle:
     """How strips are presented to Tesseract. Different styles make different mistakes."""
 
-    padding: int = 4
-    """Blank pixels around the ink. Tesseract scales the strip, so this sets the type size."""
+    padding: int = 10
+    """Blank pixels above and below the ink. Tesseract scales the strip, so this sets the size."""
     stretch: float = 1.0
     """The horizontal scale; above 1 it widens condensed type."""
     shear: float = 0.0
     """The horizontal shift per pixel of height that sets italic and script type upright."""
     tilt: float = 0.0
     """The vertical shift per pixel of width, for a word too short to measure its slope."""
-    white_level: float = 0.15
+    white_level: float = WHITE_LEVEL
     """The share of the peak darkness that becomes white; more erases drop shadows and textures."""
     gap_width: int = 1
     """Gaps narrower than this are filled, which makes dotted, worn and outlined type solid."""
@@ -50,31 +57,54 @@ class StripStyle:
     """Pixels taken off the width of each stroke, which opens up heavy type."""
 
 
-@dataclass(frozen=True)
-class _Strip:
-    ink: Pixels
-    """255 on the text and 0 elsewhere."""
+@dataclass(frozen=True, eq=False)
+class Strip:
+    """A line cut out of the page, level and TEXT_HEIGHT pixels tall."""
+
     region: TextRegion
+    darkness: Pixels
+    """From 0 on the background to 255 on the darkest stroke nearby."""
+
+    @cached_property
+    def ink(self) -> Pixels:
+        """255 on the text and 0 elsewhere."""
+        return _extract_ink(self.darkness, WHITE_LEVEL)
+
+    @cached_property
+    def irregularity(self) -> float:
+        """Near 0 for clean print, and above 5 for most parts of pictures."""
+        mask = (self.ink > INK_THRESHOLD).astype(np.uint8)
+        line_area = np.s_[VERTICAL_MARGIN:-VERTICAL_MARGIN, HORIZONTAL_MARGIN:-HORIZONTAL_MARGIN]
+        clutter_points = CLUTTER_POINTS * (1 - self.region.clarity)
+        return measure_irregularity(self.ink, mask, line_area) + clutter_points
+
+
+@dataclass(frozen=True)
+class _StyledStrip:
+    ink: Pixels
+    source: Strip
     transform: Floats
     """The affine map from strip pixels to offsets from the region's center."""
 
 
-def read_regions(
-    grey: Pixels, regions: Sequence[TextRegion], styles: Sequence[StripStyle]
-) -> list[Line]:
-    """Return one reading of each region in each style, in page coordinates."""
-    strips = [_cut_strip(grey, region, style) for region in regions for style in styles]
-    images = [cv2.bitwise_not(strip.ink) for strip in strips]
+def cut_strips(grey: Pixels, regions: Iterable[TextRegion]) -> list[Strip]:
+    return [_cut_strip(grey, region) for region in regions]
+
+
+def read_strips(strips: Sequence[Strip], styles: Sequence[StripStyle]) -> list[Line]:
+    """Return one reading of each strip in each style, in page coordinates."""
+    styled_strips = [_style_strip(strip, style) for strip in strips for style in styles]
+    images = [cv2.bitwise_not(strip.ink) for strip in styled_strips]
     return [
         Line(tuple(_place_word(word, strip) for word in line.words))
         for strip, lines in zip(
-            strips, recognize_images(images, Segmentation.RAW_LINE), strict=True
+            styled_strips, recognize_images(images, Segmentation.RAW_LINE), strict=True
         )
         for line in lines
     ]
 
 
-def _cut_strip(grey: Pixels, region: TextRegion, style: StripStyle) -> _Strip:
+def _cut_strip(grey: Pixels, region: TextRegion) -> Strip:
     scale = TEXT_HEIGHT / region.height
     # Large type is cropped at its own size and then averaged down, since warping would alias.
     reduction = min(scale, 1)
@@ -83,21 +113,25 @@ def _cut_strip(grey: Pixels, region: TextRegion, style: StripStyle) -> _Strip:
     crop_size = (round(width / reduction), round(height / reduction))
     crop = region.crop_from(grey, scale / reduction, crop_size)
     crop = resize_image(cv2.bitwise_not(crop) if region.is_light else crop, reduction)
-    ink = _remove_clutter(_normalize_ink(crop, style.white_level))
+    return Strip(region, _normalize_darkness(crop))
 
+
+def _style_strip(strip: Strip, style: StripStyle) -> _StyledStrip:
+    is_default = style.white_level == WHITE_LEVEL
+    ink = strip.ink if is_default else _extract_ink(strip.darkness, style.white_level)
     styled_ink, styling = _apply_style(ink, style)
+    height, width = ink.shape
     transform = cv2.invertAffineTransform(styling) - [[0, 0, width / 2], [0, 0, height / 2]]
-    return _Strip(styled_ink, region, transform / scale)
+    return _StyledStrip(styled_ink, strip, transform * strip.region.height / TEXT_HEIGHT)
 
 
 def _apply_style(ink: Pixels, style: StripStyle) -> tuple[Pixels, Floats]:
     """Return the styled strip, trimmed to its ink, and the affine map that produced it."""
     distortion = np.array([[style.stretch, style.shear], [style.tilt, 1]])
-    ink_points = (
-        np.argwhere(ink > INK_THRESHOLD)[:, ::-1] if ink.max() > INK_THRESHOLD else [[0, 0]]
-    )
-    bounds = enclose_points(ink_points @ distortion.T)
-    x_padding, y_padding = style.padding + 1, style.padding
+    ink_points = cv2.findNonZero((ink > INK_THRESHOLD).astype(np.uint8))
+    outline = np.zeros(2) if ink_points is None else cv2.convexHull(ink_points)
+    bounds = enclose_points(outline.reshape(-1, 2) @ distortion.T)
+    x_padding, y_padding = HORIZONTAL_PADDING, style.padding
     styling = np.column_stack([distortion, (x_padding - bounds.left, y_padding - bounds.top)])
     size = (
         math.ceil(bounds.width) + 2 * x_padding + 1,
@@ -108,13 +142,17 @@ def _apply_style(ink: Pixels, style: StripStyle) -> tuple[Pixels, Floats]:
     return cv2.warpAffine(thinned, styling, size), styling
 
 
-def _normalize_ink(crop: Pixels, white_level: float) -> Pixels:
-    darkness = measure_darkness(crop, MAX_STROKE_WIDTH).astype(np.float32)
+def _normalize_darkness(crop: Pixels) -> Pixels:
+    darkness = measure_darkness(crop, MAX_STROKE_WIDTH)
     column_peaks = darkness[VERTICAL_MARGIN:-VERTICAL_MARGIN].max(axis=0, keepdims=True)
     peaks = cv2.blur(cv2.dilate(column_peaks, np.ones((1, PEAK_WINDOW))), (PEAK_WINDOW // 2, 1))
-    levels = darkness / np.maximum(peaks, max(MIN_PEAK_SHARE * float(np.median(peaks)), 1))
-    ink: Pixels = np.interp(levels, (white_level, BLACK_LEVEL), (0, 255)).astype(np.uint8)
-    return ink
+    min_peak = max(round(MIN_PEAK_SHARE * float(np.median(peaks))), 1)
+    return cv2.divide(darkness, np.maximum(peaks, min_peak).repeat(len(crop), axis=0), scale=255)
+
+
+def _extract_ink(darkness: Pixels, white_level: float) -> Pixels:
+    levels = np.interp(np.linspace(0, 1, 256), (white_level, BLACK_LEVEL), (0, 255))
+    return _remove_clutter(cv2.LUT(darkness, levels.astype(np.uint8)))
 
 
 def _remove_clutter(ink: Pixels) -> Pixels:
@@ -137,16 +175,18 @@ def _remove_clutter(ink: Pixels) -> Pixels:
     return cv2.bitwise_and(ink, ink, mask=text_mask)
 
 
-def _place_word(word: Word, strip: _Strip) -> Word:
+def _place_word(word: Word, strip: _StyledStrip) -> Word:
     """Map a word to the page, with the bounds of its own ink instead of Tesseract's estimate."""
     start = int(word.box.left)
     is_ink = strip.ink[:, start : int(word.box.right) + 1] > INK_THRESHOLD
     x, top, width, height = cv2.boundingRect(is_ink.astype(np.uint8))
     left = start + x
     corners = np.array([[x, y, 1] for x in (left, left + width) for y in (top, top + height)])
-    page_corners = strip.region.map_to_page(*strip.transform @ corners.T)
+    region = strip.source.region
+    page_corners = region.map_to_page(*strip.transform @ corners.T)
     return replace(
         word,
         box=enclose_points(np.column_stack(page_corners)),
-        font_size=estimate_font_size(word.text, max(height, 1) * strip.region.height / TEXT_HEIGHT),
+        font_size=estimate_font_size(word.text, max(height, 1) * region.height / TEXT_HEIGHT),
+        irregularity=strip.source.irregularity,
     )
