@@ -8,6 +8,7 @@ from spellchecker import SpellChecker
 # Nearly every short string is a rare word or a name, so a short word must be a common one.
 MAX_SHORT_WORD_LENGTH = 3
 MIN_SHORT_WORD_FREQUENCY = 1000
+MIN_COMMON_WORD_FREQUENCY = 3000
 # The word list is American.
 BRITISH_SPELLINGS = tuple(
     (re.compile(british), american)
@@ -32,6 +33,10 @@ def measure_english_share(text: str) -> float:
 
 def is_english(text: str) -> bool:
     return measure_english_share(text) == 1
+
+
+def is_common_word(word: str) -> bool:
+    return bool(_load_spell_checker().word_frequency[word.lower()] >= MIN_COMMON_WORD_FREQUENCY)
 
 
 def _is_known(word: str) -> bool:

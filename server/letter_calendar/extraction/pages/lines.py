@@ -84,6 +84,10 @@ class Line:
         words = self._repeat_words_by_length()
         return sum(word.confidence for word in words) / len(words)
 
+    @cached_property
+    def irregularity(self) -> float:
+        return median(word.irregularity for word in self.words)
+
     def measure_size_ratio(self, other: "Line") -> float:
         """Return the larger font size of the two lines divided by the smaller."""
         return max(self.font_size, other.font_size) / max(min(self.font_size, other.font_size), 1)

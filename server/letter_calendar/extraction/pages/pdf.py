@@ -1,6 +1,7 @@
 """Renders PDF pages and reads the words of their text layer, with positions."""
 
 import math
+import string
 import threading
 import unicodedata
 from collections.abc import Iterator
@@ -20,6 +21,9 @@ from letter_calendar.extraction.pages.validation import DamagedFileError, valida
 RENDERED_PIXELS = 3_900_000
 # A font without a Unicode map gives control and private-use characters instead of text.
 MIN_DECODED_SHARE = 0.9
+# Print has fewer different symbols in a line, or more letters between them.
+MIN_GARBLED_SYMBOL_COUNT = 6
+MIN_GARBLED_SYMBOL_SHARE = 0.4
 # A character further than this from the previous one, in line heights, starts another word.
 MAX_CHARACTER_GAP = 0.5
 # Text at a steeper angle is left to OCR, which levels each line.
@@ -70,7 +74,8 @@ def _read_page(document: pdfium.PdfDocument, index: int) -> PdfPage:
         return PdfPage(image, ())
     words = [_create_word(group, image) for group in _split_words(characters)]
     # Text that leaves no ink is hidden, covered or outside the page.
-    return PdfPage(image, _group_lines([word for word in words if word.stroke_width > 0]))
+    lines = _group_lines([word for word in words if word.stroke_width > 0])
+    return PdfPage(image, tuple(line for line in lines if not _is_garbled(line)))
 
 
 def _read_characters(page: pdfium.PdfPage, converter: pdfium.PdfPosConv) -> Iterator[_Character]:
@@ -107,6 +112,13 @@ def _is_tilted(text_page: pdfium.PdfTextPage, index: int, page_rotation: int) ->
 def _is_decoded(characters: list[_Character]) -> bool:
     texts = [character.text for character in characters if not character.text.isspace()]
     return sum(text.isprintable() for text in texts) >= MIN_DECODED_SHARE * len(texts)
+
+
+def _is_garbled(line: Line) -> bool:
+    """Detect a font whose glyphs are numbered from "!" in order of use, which is left to OCR."""
+    symbols = [character for character in line.text if character in string.punctuation]
+    is_varied = len(set(symbols)) >= MIN_GARBLED_SYMBOL_COUNT
+    return is_varied and len(symbols) >= MIN_GARBLED_SYMBOL_SHARE * len(line.text)
 
 
 def _split_words(characters: list[_Character]) -> list[list[_Character]]:

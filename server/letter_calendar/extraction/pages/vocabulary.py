@@ -48,6 +48,13 @@ def has_date_or_time(text: str) -> bool:
     return bool(DATE_PATTERN.search(text) or TIME_PATTERN.search(text))
 
 
+def has_calendar_term(text: str) -> bool:
+    """Return whether `text` has a date, a time or the name of a month or a weekday."""
+    return has_date_or_time(text) or bool(
+        MONTH_PATTERN.search(text) or WEEKDAY_PATTERN.search(text)
+    )
+
+
 def get_temporal_value(text: str) -> str:
     """Return the digits, names and meridiem of `text`: equal values mean the same date or time."""
     return "".join(match.lower()[:3] for match in VALUE_PATTERN.findall(text))

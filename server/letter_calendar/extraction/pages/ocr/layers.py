@@ -91,7 +91,9 @@ def _find_lines(ink: Pixels) -> tuple[Pixels, list[TextRegion]]:
     count, labels, statistics, centers = cv2.connectedComponentsWithStats(mask)
     left, top, width, height, area = statistics.astype(np.float32).T
     outline = cv2.subtract(mask, cv2.erode(mask, np.ones((3, 3), np.uint8)))
-    roughness = np.bincount(labels[outline > 0], minlength=count) / (2 * (width + height))
+    roughness = np.bincount(labels[outline > 0], minlength=count) / np.maximum(
+        2 * (width + height), 1
+    )
     fill_ratio = area / np.maximum(width * height, 1)
     is_glyph = (
         (height >= MIN_GLYPH_HEIGHT)

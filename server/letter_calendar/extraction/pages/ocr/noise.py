@@ -5,7 +5,13 @@ from dataclasses import replace
 
 from letter_calendar.extraction.pages.lexicon import is_english, measure_english_share
 from letter_calendar.extraction.pages.lines import Line, Word
-from letter_calendar.extraction.pages.vocabulary import DAY, MONTH, WEEKDAY, has_date_or_time
+from letter_calendar.extraction.pages.vocabulary import (
+    DAY,
+    MONTH,
+    WEEKDAY,
+    has_calendar_term,
+    has_date_or_time,
+)
 
 # Pictures are read as short words that are not English, so those need the most confidence.
 MIN_ENGLISH_CONFIDENCE = 0.35
@@ -16,6 +22,16 @@ MIN_FRAGMENT_CONFIDENCE = 0.55
 MIN_ENGLISH_SHARE = 0.6
 MAX_SHORT_WORD_LENGTH = 4
 MAX_SHORT_LINE_LENGTH = 9
+# Ink more irregular than this is a picture, unless it is read as several confident letters.
+MAX_PRINT_IRREGULARITY = 4.2
+MIN_IRREGULAR_CONFIDENCE = 0.6
+MIN_IRREGULAR_SHORT_CONFIDENCE = 0.85
+# A speck passes for a digit more easily than for anything else.
+MIN_LONE_DIGIT_CONFIDENCE = 0.8
+MIN_REGULAR_LENGTH = 12
+MAX_REGULAR_IRREGULARITY = 2
+MAX_CLEAN_IRREGULARITY = 3
+MIN_CLEAN_CONFIDENCE = 0.88
 
 MEANINGFUL_FRAGMENT = re.compile(  # "7", "th" or "PM"
     r"\d\d?[.,]?|an|[ap]\.?m\.?|(?:at|to|of|in|on|re):?|st|nd|rd|th", re.IGNORECASE
@@ -38,18 +54,38 @@ def trim_noise(line: Line) -> Line:
 
 
 def is_text(line: Line) -> bool:
+    if _is_picture(line):
+        return False
     if is_temporal(line):
         return True
     if DATE_PART.fullmatch(line.text):
         return line.confidence >= MIN_ENGLISH_CONFIDENCE
     if line.is_fragment:
         is_meaningful = MEANINGFUL_FRAGMENT.fullmatch(line.text) is not None
-        return is_meaningful and line.confidence >= MIN_ENGLISH_CONFIDENCE
+        is_lone_digit = line.character_count == 1
+        minimum = MIN_LONE_DIGIT_CONFIDENCE if is_lone_digit else MIN_FRAGMENT_CONFIDENCE
+        return is_meaningful and line.confidence >= minimum
     if measure_english_share(line.text) >= MIN_ENGLISH_SHARE:
         minimum = MIN_SHORT_ENGLISH_CONFIDENCE if is_short_line(line) else MIN_ENGLISH_CONFIDENCE
         return line.confidence >= minimum
     minimum = MIN_SHORT_UNKNOWN_CONFIDENCE if is_short_line(line) else MIN_UNKNOWN_CONFIDENCE
     return line.confidence >= minimum and not SHAPES_READ_AS_LETTERS.fullmatch(line.text)
+
+
+def is_clean_print(line: Line) -> bool:
+    """Return whether `line` is a confident reading of ink that has the shape of letters."""
+    return (
+        not line.is_fragment
+        and line.irregularity <= MAX_CLEAN_IRREGULARITY
+        and line.confidence >= MIN_CLEAN_CONFIDENCE
+    )
+
+
+def is_regular_print(line: Line) -> bool:
+    """Return whether `line` is too long and its ink too regular to be a picture."""
+    return (
+        line.character_count >= MIN_REGULAR_LENGTH and line.irregularity <= MAX_REGULAR_IRREGULARITY
+    )
 
 
 def is_temporal(line: Line) -> bool:
@@ -63,6 +99,14 @@ def is_short_line(line: Line) -> bool:
     )
 
 
+def _is_picture(line: Line) -> bool:
+    if line.irregularity <= MAX_PRINT_IRREGULARITY:
+        return False
+    if is_short_line(line):
+        return line.is_fragment or line.confidence < MIN_IRREGULAR_SHORT_CONFIDENCE
+    return not is_temporal(line) and line.confidence < MIN_IRREGULAR_CONFIDENCE
+
+
 def _is_noise(word: Word, line: Line) -> bool:
     if not Line((word,)).is_fragment:
         return False
@@ -71,7 +115,7 @@ def _is_noise(word: Word, line: Line) -> bool:
         is_meaningful = is_open_range or word.text in MEANINGFUL_SYMBOLS
         return not is_meaningful or word.confidence < MIN_FRAGMENT_CONFIDENCE
     if MEANINGFUL_FRAGMENT.fullmatch(word.text.strip(FRAME_CHARACTERS)):
-        is_expected = has_date_or_time(line.text) or line.is_fragment
+        is_expected = has_calendar_term(line.text) or line.is_fragment
         return not is_expected and word.confidence < MIN_FRAGMENT_CONFIDENCE
     is_word = is_english(word.text) or word.text in SINGLE_LETTER_WORDS
     return word.confidence < (MIN_FRAGMENT_CONFIDENCE if is_word else MIN_SHORT_UNKNOWN_CONFIDENCE)

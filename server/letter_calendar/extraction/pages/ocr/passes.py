@@ -32,6 +32,7 @@ from letter_calendar.extraction.pages.ocr.page import (
 from letter_calendar.extraction.pages.ocr.regions import TextRegion
 from letter_calendar.extraction.pages.ocr.stamps import read_stamp
 from letter_calendar.extraction.pages.ocr.strips import Strip, StripStyle, cut_strips, read_strips
+from letter_calendar.extraction.pages.ocr.superscripts import erase_raised_suffixes
 from letter_calendar.extraction.pages.ocr.tesseract import Segmentation, recognize_images
 from letter_calendar.extraction.pages.vocabulary import DATE_PATTERN, TIME_PATTERN, has_date_or_time
 
@@ -91,6 +92,7 @@ def reread_doubtful_lines(page: Page) -> Page:
     """Read dates, times and doubtful lines again in other styles, to confirm or correct them."""
     settled_lines = [line for line in page.settled_lines if not has_date_or_time(line.text)]
     strips = _find_unsettled_strips(page.strips, settled_lines)[:MAX_REREAD_COUNT]
+    strips = erase_raised_suffixes(strips, page.readings)
     return page.add_readings(read_strips(strips, CHECK_STYLES))
 
 
@@ -168,8 +170,9 @@ def _read_regions_once(image: Pixels, regions: Sequence[TextRegion]) -> Page:
 
 
 def _add_color_strips(page: Page, strips: Sequence[Strip]) -> Page:
-    unsettled_strips = _find_unsettled_strips(strips, page.settled_lines)
-    return page.add_strips(unsettled_strips[:MAX_COLOR_COUNT], (PLAIN_STYLE, CHECK_STYLES[0]))
+    unsettled_strips = _find_unsettled_strips(strips, page.settled_lines)[:MAX_COLOR_COUNT]
+    strips = erase_raised_suffixes(unsettled_strips, page.readings)
+    return page.add_strips(strips, (PLAIN_STYLE, CHECK_STYLES[0]))
 
 
 def _find_unsettled_strips(strips: Sequence[Strip], settled_lines: Sequence[Line]) -> list[Strip]:

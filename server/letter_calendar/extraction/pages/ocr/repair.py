@@ -21,8 +21,8 @@ from letter_calendar.extraction.pages.vocabulary import (
     WEEKDAY_PATTERN,
 )
 
-LOOK_ALIKES = "OoQIlLi|!]tfSsBZ"
-DIGITS_BY_LOOK_ALIKE = str.maketrans(LOOK_ALIKES, "0001111111115582")
+LOOK_ALIKES = "OoQIlLi|!]tfSsBZ§"
+DIGITS_BY_LOOK_ALIKE = str.maketrans(LOOK_ALIKES, "00011111111155825")
 DIGIT = rf"[\d{re.escape(LOOK_ALIKES)}]"
 MINUTES = rf"[:.]{DIGIT}{{2}}"
 START = r"(?<![^\W_])"
@@ -43,6 +43,8 @@ NUMBER_REPAIRS = tuple(
         (rf"{START}(?P<number>{DIGIT}{{1,2}})(?i:{ORDINAL_SUFFIX}? {MONTH})\b", DAY),
         # "March 2Oth"
         (rf"\b(?i:{MONTH})\.? (?P<number>{DIGIT}{{1,2}})(?i:{ORDINAL_SUFFIX})?{END}", DAY),
+        # "Friday II"
+        (rf"\b(?i:{WEEKDAY}),? (?P<number>{DIGIT}{{2}})(?i:{ORDINAL_SUFFIX})?{END}", DAY),
         # "March 2O27"
         (rf"(?:\b(?i:{MONTH})|\d,|\dth,) (?P<number>{DIGIT}{{4}}){END}", r"20[2-4]\d"),
         # "O3/1l/27"
@@ -55,8 +57,10 @@ TIME_BEFORE = re.compile(
     rf"(?:\d(?: ?{MERIDIEM})?{RANGE_SEPARATOR}|time:? |@ ?|\bat )$", re.IGNORECASE
 )
 TIME_AFTER = re.compile(rf"{RANGE_SEPARATOR}(?:\d|noon)", re.IGNORECASE)
+LETTER_ORDINAL = r"(?:[Il|iZ]?[IlL|i](?i:st)|[Il|i][IlL|iOoSB](?i:th)|[SB](?i:th)|Z(?i:nd))"
 ORDINAL_DATE = re.compile(
-    rf"[IlL|i]{{1,2}}(?:st|th) (?i:{MONTH})|(?i:{MONTH}) [Il|]{{1,2}}(?:st|th)"
+    rf"{LETTER_ORDINAL} (?i:{MONTH})|(?i:{MONTH})\.? {LETTER_ORDINAL}"
+    rf"|(?i:{WEEKDAY}),? [Il|][Il|O](?i:th)?"
 )
 
 # The flag of a 1 makes it a 4 or a 7, and no hour or day starts with those: "41 AM".
@@ -65,6 +69,9 @@ IMPOSSIBLE_TENS = re.compile(
     rf"(?<![\d:.])[47](?=[012](?:[:.]\d\d)? ?{MERIDIEM})|(?<=day )[47](?=\dth {MONTH}\b)",
     re.IGNORECASE,
 )
+
+# A 7 without its bar, as in "May /th".
+SLASH_AS_SEVEN = re.compile(r"(?:(?<=\s)|(?<=\s[12])|^)/(?=th\b| ?[ap]m\b|:[0-5]\d)", re.IGNORECASE)
 
 # These replace punctuation or spacing and leave every digit as it was read.
 SPELLING_REPAIRS = tuple(
@@ -84,9 +91,14 @@ SPELLING_REPAIRS = tuple(
     )
 )
 # A raised ordinal suffix is read as a symbol: 12" or 3°.
-RAISED_SUFFIX = re.compile(r"(?<=\d)(?:[\"”“™°*®'’%^]+(?:th|h|t|d)?|tn|ih|t|h)(?=[,.]?$)")
+RAISED_SUFFIX = re.compile(
+    r"(?<=\d)(?:[\"”“™°*®'’%^]+(?:th|h|t|d)?|t[nt]|i[hn]|t|h|N[P2]?|R[P0])(?=[,.]?$)"
+)
 SUFFIX_AS_DIGIT = re.compile(r"(?<=^[0-3]\d)\d[\"”™*]*(?=,?$)")  # 167" for 16ᵀᴴ
 PRONOUN_CONTEXT = re.compile(r"\| (?:am|can|have|will|would|was|hope|write|enclose|look)\b")
+MISREAD_DASHES = ("=", "~", "_")
+DASH_CONTEXT = re.compile(rf"(?:\d|{MERIDIEM}) [=~_] \d", re.IGNORECASE)
+MISREAD_FIRSTS = ("Ist", "lst")  # "Ist Floor"
 # With one wrong letter, shorter names are too close to ordinary words.
 MIN_FUZZY_NAME_LENGTH = 6
 CALENDAR_NAMES = MONTH_NAMES + WEEKDAY_NAMES
@@ -96,7 +108,7 @@ def repair_line(line: Line) -> Line:
     """Return `line` repaired, with `is_repaired` set on each word whose value was guessed."""
     words = [_repair_word(line, index) for index in range(len(line.words))]
     text = " ".join(word.text for word in words)
-    repaired_text = IMPOSSIBLE_TENS.sub("1", text)
+    repaired_text = SLASH_AS_SEVEN.sub("7", IMPOSSIBLE_TENS.sub("1", text))
     for context, valid_number in NUMBER_REPAIRS:
         repaired_text = _repair_numbers(repaired_text, context, valid_number)
     repaired_words = []
@@ -123,11 +135,16 @@ def _repair_word(line: Line, index: int) -> Word:
         return replace(word, text=SUFFIX_AS_DIGIT.sub("", text), is_repaired=True)
     if text == "|" and PRONOUN_CONTEXT.search(neighbors):
         text = "I"
+    if text in MISREAD_DASHES and DASH_CONTEXT.search(neighbors):
+        text = "-"
+    if text in MISREAD_FIRSTS and not MONTH_PATTERN.search(neighbors):
+        text = "1st"
     without_suffix = RAISED_SUFFIX.sub("", text)
     context = neighbors.replace(word.text, without_suffix)
     if DATE_PATTERN.search(context) or WEEKDAY_PATTERN.search(context):
         text = without_suffix
-    if any(map(str.isdigit, neighbors)) and (name := _find_misread_name(text)):
+    is_date_part = len(line.words) == 1 or any(map(str.isdigit, neighbors))
+    if is_date_part and (name := _find_misread_name(text)):
         return replace(word, text=name, is_repaired=True)
     return replace(word, text=text)
 

@@ -8,7 +8,7 @@ from functools import cached_property
 import cv2
 import numpy as np
 
-from letter_calendar.extraction.pages.geometry import Pixels, enclose_points, resize_image
+from letter_calendar.extraction.pages.geometry import Box, Pixels, enclose_points, resize_image
 from letter_calendar.extraction.pages.lines import Line, Word, estimate_font_size
 from letter_calendar.extraction.pages.ocr.glyphs import Floats, measure_darkness
 from letter_calendar.extraction.pages.ocr.irregularity import measure_irregularity
@@ -77,6 +77,13 @@ class Strip:
         line_area = np.s_[VERTICAL_MARGIN:-VERTICAL_MARGIN, HORIZONTAL_MARGIN:-HORIZONTAL_MARGIN]
         clutter_points = CLUTTER_POINTS * (1 - self.region.clarity)
         return measure_irregularity(self.ink, mask, line_area) + clutter_points
+
+    def map_to_page(self, box: Box) -> Box:
+        height, width = self.darkness.shape
+        scale = self.region.height / TEXT_HEIGHT
+        along = (np.array([box.left, box.right]) - width / 2) * scale
+        across = (np.array([box.top, box.bottom]) - height / 2) * scale
+        return enclose_points(np.column_stack(self.region.map_to_page(along, across)))
 
 
 @dataclass(frozen=True)
