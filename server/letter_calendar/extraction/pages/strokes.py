@@ -16,10 +16,14 @@ def measure_stroke_width(image: Pixels, box: Box) -> float:
     crop = image[top : max(int(box.bottom) + MARGIN, 0), left : max(int(box.right) + MARGIN, 0)]
     if min(crop.shape[:2]) < MARGIN:
         return 0.0
-    background = np.median(np.concatenate([crop[0], crop[-1]]), axis=0)
-    ink = np.abs(crop - background).max(axis=2).astype(np.float32)
+    border = np.sort(np.concatenate([crop[0], crop[-1]]), axis=0)
+    red, green, blue = cv2.split(cv2.absdiff(crop, tuple(border[len(border) // 2].tolist())))
+    ink = cv2.max(cv2.max(red, green), blue)
     if ink.max() < MIN_INK_CONTRAST:
         return 0.0
     # A stroke's area is its width times half of its outline, and the gradient sums to the outline.
-    outline_length = cv2.magnitude(*np.gradient(ink)).sum()
-    return float(2 * ink.sum() / outline_length)
+    gradients = (
+        cv2.Sobel(ink, cv2.CV_32F, *order, ksize=1, scale=0.5, borderType=cv2.BORDER_REPLICATE)
+        for order in ((1, 0), (0, 1))
+    )
+    return float(2 * ink.sum() / max(cv2.magnitude(*gradients).sum(), 1))

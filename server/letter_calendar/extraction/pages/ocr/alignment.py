@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
 
 import cv2
 import numpy as np
@@ -35,9 +36,11 @@ MIN_ORIENTATION_GAIN = 1.5
 def crop_to_sheet(image: Pixels) -> Pixels:
     """Return the sheet seen from straight above, or `image` if no sheet holds all of its text."""
     corners = find_sheet(image)
-    if corners is None or _has_text_outside(image, corners):
+    if corners is None:
         return image
-    return rectify_sheet(image, corners)
+    with ThreadPoolExecutor() as executor:
+        sheet = executor.submit(rectify_sheet, image, corners)
+        return image if _has_text_outside(image, corners) else sheet.result()
 
 
 def remove_skew(image: Pixels) -> tuple[Pixels, list[TextRegion]]:

@@ -43,7 +43,8 @@ MIN_REPEATED_TEXT_RATIO = 70
 
 def merge_readings(readings: Sequence[Line]) -> list[Line]:
     """Return the best reading of each printed line, with each word put to a vote."""
-    candidates = [line for line in map(trim_noise, map(repair_line, readings)) if line.words]
+    repaired_lines = map(repair_line, correct_spelling(readings))
+    candidates = [line for line in map(trim_noise, repaired_lines) if line.words]
     merged_lines: list[Line] = []
     for line in sorted(candidates, key=_score_reading, reverse=True):
         # A repeated misreading of a picture gains confidence, so it is judged before the vote.
@@ -55,7 +56,7 @@ def merge_readings(readings: Sequence[Line]) -> list[Line]:
         voted_line = vote_on_line(line, alternatives) if len(alternatives) > 1 else line
         if is_text(voted_line) and not _is_hidden(voted_line, merged_lines):
             merged_lines.append(voted_line)
-    return correct_spelling(merged_lines)
+    return merged_lines
 
 
 def _is_reproducible(line: Line, readings: Sequence[Line]) -> bool:

@@ -1,6 +1,7 @@
 """Detects lines of text of any size, polarity and tilt, without reading them."""
 
 from collections.abc import Iterator, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 
 import cv2
@@ -32,6 +33,7 @@ MAX_ENLARGEMENT = 2.5
 # Each scale covers a range of sizes that overlaps the next; four reach a third of the page.
 SCALE_STEP = 0.4
 SCALE_COUNT = 4
+THREAD_COUNT = 3
 
 LETTER_LINKS = LinkLimits(max_gap=1.0, max_offset=0.42, max_height_ratio=2.3)
 # Bridges a dash, a bullet or wide letter spacing between two chains of one size.
@@ -69,15 +71,24 @@ def detect_regions(grey: Pixels, pixel_count: float = DETECTION_PIXELS) -> list[
     """
     scale = min(compute_scale(grey, pixel_count), MAX_ENLARGEMENT)
     image = resize_image(grey, scale)
-    regions: list[TextRegion] = []
-    for _ in range(SCALE_COUNT):
-        for is_light, dark_on_light in ((False, image), (True, cv2.bitwise_not(image))):
-            regions += [
-                replace(region, is_light=is_light).scale_by(1 / scale)
-                for region in _detect_dark_regions(dark_on_light)
+    searches = []
+    # OpenCV releases the GIL, so the scales and polarities overlap.
+    with ThreadPoolExecutor(THREAD_COUNT) as executor:
+        for _ in range(SCALE_COUNT):
+            searches += [
+                executor.submit(_detect_at_scale, image, scale, is_light)
+                for is_light in (False, True)
             ]
-        image, scale = resize_image(image, SCALE_STEP), scale * SCALE_STEP
+            image, scale = resize_image(image, SCALE_STEP), scale * SCALE_STEP
+    regions = [region for search in searches for region in search.result()]
     return _remove_stray_marks(_remove_overlapping(regions))
+
+
+def _detect_at_scale(image: Pixels, scale: float, is_light: bool) -> list[TextRegion]:
+    return [
+        replace(region, is_light=is_light).scale_by(1 / scale)
+        for region in _detect_dark_regions(cv2.bitwise_not(image) if is_light else image)
+    ]
 
 
 def _detect_dark_regions(grey: Pixels) -> Iterator[TextRegion]:

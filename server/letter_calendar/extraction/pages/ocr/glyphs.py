@@ -74,9 +74,11 @@ def find_glyphs(grey: Pixels) -> Marks:
     rules = cv2.morphologyEx(ink, cv2.MORPH_OPEN, np.ones((1, MIN_RULE_LENGTH), np.uint8))
     count, labels, statistics, _ = cv2.connectedComponentsWithStats(cv2.subtract(ink, rules))
     left, top, width, height, area = statistics[1:].astype(np.float32).T
-    attached_area = np.bincount(labels[_find_attached_pixels(grey, darkness, ink)], minlength=count)
-    is_ink = ink > 0
-    tone = np.bincount(labels[is_ink], weights=grey[is_ink], minlength=count)[1:] / area
+    ink_indices = np.flatnonzero(ink > 0)
+    ink_labels = labels.take(ink_indices)
+    is_attached = _find_attached_pixels(grey, darkness, ink_indices)
+    attached_area = np.bincount(ink_labels[is_attached], minlength=count)
+    tone = np.bincount(ink_labels, weights=grey.take(ink_indices), minlength=count)[1:] / area
     is_glyph = (
         (height >= MIN_GLYPH_HEIGHT)
         & (height <= MAX_GLYPH_HEIGHT)
@@ -105,11 +107,11 @@ def link_marks(marks: Marks, limits: LinkLimits) -> list[Indices]:
     return [np.array(chain) for chain in chains]
 
 
-def _find_attached_pixels(grey: Pixels, darkness: Pixels, ink: Pixels) -> NDArray[np.bool_]:
-    """Return the ink pixels that touch a dark area too wide to be a stroke."""
+def _find_attached_pixels(grey: Pixels, darkness: Pixels, indices: Indices) -> NDArray[np.bool_]:
+    """Return which of the pixels at the flat `indices` touch a dark area too wide to be a stroke."""
     background = cv2.add(grey, darkness)
     darkest_background = cv2.erode(background, np.ones((ATTACHMENT_WINDOW,) * 2, np.uint8))
-    return (ink > 0) & (cv2.subtract(darkest_background, grey) < darkness // 2)
+    return cv2.subtract(darkest_background, grey).take(indices) < darkness.take(indices) // 2
 
 
 def _find_links(marks: Marks, limits: LinkLimits) -> list[tuple[float, int, int]]:

@@ -8,9 +8,16 @@ from dataclasses import replace
 
 import cv2
 import numpy as np
+from numpy.typing import NDArray
 
 from letter_calendar.extraction.pages.geometry import Pixels, compute_scale, resize_image
-from letter_calendar.extraction.pages.ocr.glyphs import Indices, LinkLimits, Marks, link_marks
+from letter_calendar.extraction.pages.ocr.glyphs import (
+    Floats,
+    Indices,
+    LinkLimits,
+    Marks,
+    link_marks,
+)
 from letter_calendar.extraction.pages.ocr.regions import TextRegion, fit_region
 from letter_calendar.extraction.pages.ocr.strips import Strip, cut_strips
 
@@ -42,6 +49,8 @@ MIN_DENSITY = 0.5
 MAX_MEAN_FILL_RATIO = 0.82
 # The outline of a letter is at most this many times as long as that of its bounding box.
 MAX_ROUGHNESS = 2.4
+# In heights of the line.
+UNLINKED_MARK_SIZES = (1 / 14, 1.3)
 
 
 def cut_layer_strips(image: Pixels) -> Iterator[Strip]:
@@ -80,20 +89,17 @@ def _measure_ink(image: Pixels, color: tuple[float, ...]) -> Pixels:
     levels = np.arange(256)
     squares = np.minimum((levels[:, np.newaxis] - color) ** 2 / unit, 255).astype(np.uint8)
     sums = cv2.transform(cv2.LUT(image, squares[np.newaxis]), np.ones((1, 3)))
-    return cv2.LUT(
-        sums, np.interp(np.sqrt(levels * unit), INK_DISTANCES, (255, 0)).astype(np.uint8)
-    )
+    ink_levels = np.interp(np.sqrt(levels * unit), INK_DISTANCES, (255, 0))
+    return cv2.LUT(sums, ink_levels.astype(np.uint8))
 
 
 def _find_lines(ink: Pixels) -> tuple[Pixels, list[TextRegion]]:
-    """Return the lines of glyphs in `ink`, and `ink` without everything else."""
+    """Return `ink` with only its lines of glyphs, and the regions of those lines."""
     mask = (ink >= MIN_INK).astype(np.uint8)
     count, labels, statistics, centers = cv2.connectedComponentsWithStats(mask)
     left, top, width, height, area = statistics.astype(np.float32).T
     outline = cv2.subtract(mask, cv2.erode(mask, np.ones((3, 3), np.uint8)))
-    roughness = np.bincount(labels[outline > 0], minlength=count) / np.maximum(
-        2 * (width + height), 1
-    )
+    outline_length = np.bincount(labels[outline > 0], minlength=count)
     fill_ratio = area / np.maximum(width * height, 1)
     is_glyph = (
         (height >= MIN_GLYPH_HEIGHT)
@@ -101,7 +107,7 @@ def _find_lines(ink: Pixels) -> tuple[Pixels, list[TextRegion]]:
         & (width <= MAX_ASPECT_RATIO * height)
         & (height <= 2 * MAX_ASPECT_RATIO * width)
         & (fill_ratio >= MIN_FILL_RATIO)
-        & ((roughness <= MAX_ROUGHNESS) | (width > height))
+        & ((outline_length <= MAX_ROUGHNESS * 2 * (width + height)) | (width > height))
     )
     is_glyph[0] = False  # Label 0 is the background.
     kept = np.flatnonzero(is_glyph)[np.argsort(-area[is_glyph])[:MAX_GLYPH_COUNT]]
@@ -118,8 +124,8 @@ def _find_lines(ink: Pixels) -> tuple[Pixels, list[TextRegion]]:
         if region.alignment >= MIN_ALIGNMENT:
             regions.append(replace(region, clarity=1, contrast=255))
             is_text[kept[chain]] = True
-            is_text |= _is_punctuation(region, centers, np.maximum(width, height))
-    text_mask = cv2.dilate(is_text.astype(np.uint8)[labels], np.ones((3, 3), np.uint8))
+            is_text |= _find_unlinked_marks(region, centers, np.maximum(width, height))
+    text_mask = cv2.dilate(is_text.astype(np.uint8).take(labels), np.ones((3, 3), np.uint8))
     return cv2.bitwise_and(ink, ink, mask=text_mask), regions
 
 
@@ -127,15 +133,15 @@ def _is_line(glyphs: Marks, chain: Indices) -> bool:
     length = glyphs.right[chain[-1]] - glyphs.left[chain[0]]
     # The letters of script type are joined, so a word may be one or two glyphs.
     is_long = len(chain) >= MIN_GLYPH_COUNT or length >= 2 * glyphs.height[chain].max()
-    return bool(is_long and (glyphs.right - glyphs.left)[chain].sum() >= MIN_DENSITY * length)
+    covered_length = (glyphs.right[chain] - glyphs.left[chain]).sum()
+    return bool(is_long and covered_length >= MIN_DENSITY * length)
 
 
-def _is_punctuation(region: TextRegion, centers: Pixels, sizes: Pixels) -> Pixels:
-    """Return which components are dots, dashes and other small marks within `region`."""
+def _find_unlinked_marks(region: TextRegion, centers: Pixels, sizes: Floats) -> NDArray[np.bool_]:
+    """Return which components are the dots, dashes and ornate initials of the line in `region`."""
     box = region.box
     x, y = centers.T
-    margin = region.height / 2
-    is_inside = (
-        (x >= box.left - margin) & (x <= box.right + margin) & (y >= box.top) & (y <= box.bottom)
-    )
-    return is_inside & (sizes <= 1.3 * region.height) & (sizes >= region.height / 14)
+    is_near = np.abs(x - box.center_x) <= (box.width + region.height) / 2
+    is_level = (y >= box.top) & (y <= box.bottom)
+    min_size, max_size = (share * region.height for share in UNLINKED_MARK_SIZES)
+    return is_near & is_level & (sizes >= min_size) & (sizes <= max_size)

@@ -41,6 +41,9 @@ MEANINGFUL_SYMBOLS = ("&", "@", "£", "$", "€")
 DASHES = ("-", "–", "—")
 SINGLE_LETTER_WORDS = ("A", "a", "I")
 SHAPES_READ_AS_LETTERS = re.compile(r"[AOVWDCQE ]+", re.IGNORECASE)  # Bunting, dots and triangles
+# Tesseract's English data has no bullet, so it reads one as any small round sign.
+MISREAD_BULLETS = ("*", "©", "®", "¢", "«", "»", "°", "+", "e")
+MAX_MISREAD_BULLET_CONFIDENCE = 0.9
 FRAME_CHARACTERS = "|_[]{}\\~«»‘"
 
 
@@ -48,9 +51,7 @@ def trim_noise(line: Line) -> Line:
     """Remove the frames and icons that were read at the ends of a line. No word may remain."""
     indices = [index for index, word in enumerate(line.words) if not _is_noise(word, line)]
     words = line.words[indices[0] : indices[-1] + 1] if indices else ()
-    return Line(
-        tuple(replace(word, text=word.text.strip(FRAME_CHARACTERS) or word.text) for word in words)
-    )
+    return Line(tuple(map(_clean_word, words)))
 
 
 def is_text(line: Line) -> bool:
@@ -99,6 +100,12 @@ def is_short_line(line: Line) -> bool:
     )
 
 
+def _clean_word(word: Word) -> Word:
+    is_bullet = word.text in MISREAD_BULLETS and word.confidence < MAX_MISREAD_BULLET_CONFIDENCE
+    text = "•" if is_bullet else word.text.strip(FRAME_CHARACTERS) or word.text
+    return word if text == word.text else replace(word, text=text)
+
+
 def _is_picture(line: Line) -> bool:
     if line.irregularity <= MAX_PRINT_IRREGULARITY:
         return False
@@ -110,7 +117,7 @@ def _is_picture(line: Line) -> bool:
 def _is_noise(word: Word, line: Line) -> bool:
     if not Line((word,)).is_fragment:
         return False
-    if word.character_count == 0:
+    if word.character_count == 0 or word.text in MISREAD_BULLETS:
         is_open_range = word.text in DASHES and has_date_or_time(line.text)
         is_meaningful = is_open_range or word.text in MEANINGFUL_SYMBOLS
         return not is_meaningful or word.confidence < MIN_FRAGMENT_CONFIDENCE

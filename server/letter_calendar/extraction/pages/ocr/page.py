@@ -5,7 +5,8 @@ from dataclasses import dataclass, replace
 from functools import cached_property
 
 from letter_calendar.extraction.pages.geometry import Box, Pixels
-from letter_calendar.extraction.pages.lines import Line
+from letter_calendar.extraction.pages.lexicon import is_english
+from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.ocr.consensus import merge_readings
 from letter_calendar.extraction.pages.ocr.strips import Strip, StripStyle, read_strips
 from letter_calendar.extraction.pages.strokes import measure_stroke_width
@@ -13,18 +14,20 @@ from letter_calendar.extraction.types import PagePreview
 
 # A word this confident is not read again.
 SETTLED_CONFIDENCE = 0.88
+# A word that is not in the dictionary reaches this only with a second reading.
+SETTLED_UNKNOWN_CONFIDENCE = 0.965
 MIN_TEXT_LAYER_COVERAGE = 0.3
 
 # Unread type matters from this share of the page's longer side, where it may be the title.
 MIN_UNREAD_HEIGHT = 0.03
-MIN_UNREAD_CLARITY = 0.68
-MIN_UNREAD_ALIGNMENT = 0.5
 MAX_UNREAD_COVERAGE = 0.25
+# Ink this regular is type, and ink up to the second limit may be.
+MAX_CERTAIN_IRREGULARITY = 2
+MAX_UNREAD_IRREGULARITY = 4
 # Ornate type is misread as many different letters, a picture or a row of shapes as few.
-MIN_UNREAD_LETTER_COUNT = 6
-# A title on a drawn ribbon may give no letters at all, but is huge and in strong ink.
-MIN_BANNER_HEIGHT = 0.12
-MIN_BANNER_CONTRAST = 180
+MIN_UNREAD_LETTER_COUNT = 7
+# Joined script is as few glyphs as a picture, so it needs more.
+MIN_UNREAD_SCRIPT_LETTER_COUNT = 9
 
 
 @dataclass(frozen=True)
@@ -74,10 +77,20 @@ class Page:
 
     def _is_unread(self, strip: Strip) -> bool:
         region = strip.region
-        height_share = region.height / max(self.image.shape)
-        if height_share < MIN_UNREAD_HEIGHT or region.is_short or strip.irregularity > 4:
+        if (
+            region.height < MIN_UNREAD_HEIGHT * max(self.image.shape)
+            or strip.irregularity > MAX_UNREAD_IRREGULARITY
+            or measure_coverage(region.box, self.lines) >= MAX_UNREAD_COVERAGE
+        ):
             return False
-        return measure_coverage(region.box, self.lines) < MAX_UNREAD_COVERAGE
+        if strip.irregularity <= MAX_CERTAIN_IRREGULARITY and not region.is_short:
+            return True
+        min_count = MIN_UNREAD_SCRIPT_LETTER_COUNT if region.is_short else MIN_UNREAD_LETTER_COUNT
+        return any(
+            len(set(filter(str.isalpha, reading.text.lower()))) >= min_count
+            for reading in self.readings
+            if region.box.measure_shared_area(reading.box) >= region.box.area / 2
+        )
 
     def _add_stroke_widths(self, line: Line) -> Line:
         widths = (measure_stroke_width(self.image, word.box) for word in line.words)
@@ -91,7 +104,14 @@ def measure_coverage(box: Box, lines: Sequence[Line]) -> float:
 
 def _is_settled(line: Line) -> bool:
     return all(
-        word.confidence >= SETTLED_CONFIDENCE and not word.is_repaired and not word.is_disputed
+        word.confidence >= _get_settled_confidence(word)
+        and not word.is_repaired
+        and not word.is_disputed
         for word in line.words
         if word.character_count
     )
+
+
+def _get_settled_confidence(word: Word) -> float:
+    is_unknown = word.text.isalpha() and not is_english(word.text) and word.character_count > 1
+    return SETTLED_UNKNOWN_CONFIDENCE if is_unknown else SETTLED_CONFIDENCE

@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Callable, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 
 import cv2
@@ -24,6 +25,13 @@ from letter_calendar.extraction.pages.ocr.alignment import (
 from letter_calendar.extraction.pages.ocr.detection import DETECTION_PIXELS, detect_regions
 from letter_calendar.extraction.pages.ocr.glyphs import measure_darkness
 from letter_calendar.extraction.pages.ocr.layers import cut_layer_strips
+from letter_calendar.extraction.pages.ocr.lettering import (
+    close_gaps,
+    fill_outlines,
+    level_capitals,
+    thicken_strokes,
+    thin_strokes,
+)
 from letter_calendar.extraction.pages.ocr.page import (
     MIN_TEXT_LAYER_COVERAGE,
     Page,
@@ -42,16 +50,19 @@ DISPLAY_STYLES = (
     StripStyle(shear=0.25, stretch=1.15),
     StripStyle(stretch=1.7),
     StripStyle(stretch=0.7),
-    StripStyle(thinning=2, stretch=1.2),
+    StripStyle(redraw=thin_strokes, stretch=1.2),
     StripStyle(white_level=0.55, stretch=1.1),
-    StripStyle(gap_width=5, white_level=0.3),
+    StripStyle(redraw=close_gaps, white_level=0.3),
     StripStyle(tilt=0.09, shear=0.2),
+    StripStyle(redraw=thicken_strokes, stretch=2.4),
+    StripStyle(redraw=level_capitals, stretch=1.3),
+    StripStyle(redraw=fill_outlines),
 )
 # Lines this tall, as a share of the page's longer side, may be in a decorative typeface.
 MIN_DISPLAY_HEIGHT = 0.016
 # The most text-like strips come first; beyond these counts a busy picture supplies the rest.
 MAX_REREAD_COUNT = 50
-MAX_DISPLAY_COUNT = 14
+MAX_DISPLAY_COUNT = 12
 MAX_COLOR_COUNT = 40
 # Hardly any legible line is more irregular than the first, and few need rereading above the second.
 MAX_IRREGULARITY = 9
@@ -160,13 +171,15 @@ FURTHER_PASSES: tuple[Callable[[Page], Page], ...] = (
 
 
 def _read_regions_once(image: Pixels, regions: Sequence[TextRegion]) -> Page:
-    strips = [
-        strip
-        for strip in cut_strips(convert_to_grey(image), regions)
-        if strip.region.is_regular or strip.irregularity <= MAX_IRREGULARITY
-    ]
-    readings = read_strips(strips, [PLAIN_STYLE])
-    return Page(image, create_preview(image), tuple(strips), tuple(readings), read_stamp(image))
+    with ThreadPoolExecutor() as executor:
+        preview, stamp = executor.submit(create_preview, image), executor.submit(read_stamp, image)
+        strips = [
+            strip
+            for strip in cut_strips(convert_to_grey(image), regions)
+            if strip.region.is_regular or strip.irregularity <= MAX_IRREGULARITY
+        ]
+        readings = read_strips(strips, [PLAIN_STYLE])
+    return Page(image, preview.result(), tuple(strips), tuple(readings), stamp.result())
 
 
 def _add_color_strips(page: Page, strips: Sequence[Strip]) -> Page:

@@ -168,7 +168,8 @@ def measure_surroundings(grey: Pixels, region: TextRegion) -> TextRegion:
     scale = SAMPLE_HEIGHT / region.height
     size = (math.ceil(region.width * scale), SAMPLE_HEIGHT + 2 * SAMPLE_MARGIN)
     sample = region.crop_from(grey, scale, size)
-    tones = np.sort(sample[SAMPLE_MARGIN:-SAMPLE_MARGIN], axis=None)
+    # The stable sort of bytes is a radix sort, which is the fastest.
+    tones = np.sort(sample[SAMPLE_MARGIN:-SAMPLE_MARGIN], axis=None, kind="stable")
     ink, background = int(tones[len(tones) // 25]), int(tones[len(tones) * 4 // 5])
     contrast = max(background - ink, 1)
     deviation = np.abs(sample[[0, 1, -2, -1]].astype(np.float32) - background) / contrast

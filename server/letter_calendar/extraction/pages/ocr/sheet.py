@@ -60,7 +60,9 @@ def find_sheet(image: Pixels) -> Floats | None:
     scale = compute_scale(image, SEARCH_PIXELS)
     smoothed = cv2.medianBlur(resize_image(image, scale), MEDIAN_WINDOW)
     edge_map = cv2.Canny(smoothed, *EDGE_THRESHOLDS)
-    rows, columns = (_find_edges(smoothed, edge_map, normal) for normal in (math.pi / 2, 0))
+    x_gradient, y_gradient = (_measure_gradient(smoothed, *order) for order in ((1, 0), (0, 1)))
+    rows = _find_edges(edge_map * (y_gradient > x_gradient), math.pi / 2)
+    columns = _find_edges(edge_map * (x_gradient > y_gradient), 0)
     corners_by_edges = {
         (row, column): rows[row].find_intersection(columns[column])
         for row, column in product(range(len(rows)), range(len(columns)))
@@ -92,15 +94,16 @@ def rectify_sheet(image: Pixels, corners: Floats) -> Pixels:
     )
 
 
-def _find_edges(smoothed: Pixels, edge_map: Pixels, normal: float) -> list[_Edge]:
+def _measure_gradient(image: Pixels, x_order: int, y_order: int) -> Pixels:
+    """Return the size of the gradient along one axis, summed over the colour channels."""
+    gradient = cv2.Sobel(image, cv2.CV_32F, x_order, y_order, ksize=1)
+    return cv2.transform(np.abs(gradient), np.ones((1, 3)))
+
+
+def _find_edges(edge_map: Pixels, normal: float) -> list[_Edge]:
     """Return the strongest lines whose normal is near `normal`, ordered along that normal."""
-    x_gradient, y_gradient = (
-        np.abs(gradient).sum(axis=2)
-        for gradient in np.gradient(smoothed.astype(float), axis=(1, 0))
-    )
-    axis_edges = edge_map * (y_gradient > x_gradient if normal else x_gradient > y_gradient)
     lines = cv2.HoughLines(
-        axis_edges,
+        edge_map,
         rho=1,
         theta=math.radians(0.25),
         threshold=min(edge_map.shape) // 8,
@@ -119,7 +122,7 @@ def _find_edges(smoothed: Pixels, edge_map: Pixels, normal: float) -> list[_Edge
             distinct.append((offset, angle))
         if len(distinct) == CANDIDATES_PER_AXIS:
             break
-    support_map = cv2.dilate(axis_edges, np.ones((EDGE_TOLERANCE, EDGE_TOLERANCE), np.uint8))
+    support_map = cv2.dilate(edge_map, np.ones((EDGE_TOLERANCE, EDGE_TOLERANCE), np.uint8))
     return [_trace_edge(support_map, offset, angle) for offset, angle in sorted(distinct)]
 
 

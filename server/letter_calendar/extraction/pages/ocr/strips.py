@@ -1,7 +1,7 @@
 """Reads detected lines: each is cut out as a level strip of black text at one height."""
 
 import math
-from collections.abc import Iterable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass, replace
 from functools import cached_property
 
@@ -12,6 +12,7 @@ from letter_calendar.extraction.pages.geometry import Box, Pixels, enclose_point
 from letter_calendar.extraction.pages.lines import Line, Word, estimate_font_size
 from letter_calendar.extraction.pages.ocr.glyphs import Floats, measure_darkness
 from letter_calendar.extraction.pages.ocr.irregularity import measure_irregularity
+from letter_calendar.extraction.pages.ocr.ones import restore_eleven
 from letter_calendar.extraction.pages.ocr.regions import TextRegion
 from letter_calendar.extraction.pages.ocr.tesseract import Segmentation, recognize_images
 
@@ -51,10 +52,7 @@ class StripStyle:
     """The vertical shift per pixel of width, for a word too short to measure its slope."""
     white_level: float = WHITE_LEVEL
     """The share of the peak darkness that becomes white; more erases drop shadows and textures."""
-    gap_width: int = 1
-    """Gaps narrower than this are filled, which makes dotted, worn and outlined type solid."""
-    thinning: int = 0
-    """Pixels taken off the width of each stroke, which opens up heavy type."""
+    redraw: Callable[[Pixels], Pixels] | None = None
 
 
 @dataclass(frozen=True, eq=False)
@@ -101,6 +99,7 @@ def cut_strips(grey: Pixels, regions: Iterable[TextRegion]) -> list[Strip]:
 def read_strips(strips: Sequence[Strip], styles: Sequence[StripStyle]) -> list[Line]:
     """Return one reading of each strip in each style, in page coordinates."""
     styled_strips = [_style_strip(strip, style) for strip in strips for style in styles]
+    styled_strips = [strip for strip in styled_strips if strip.ink.max() > INK_THRESHOLD]
     images = [cv2.bitwise_not(strip.ink) for strip in styled_strips]
     return [
         Line(tuple(_place_word(word, strip) for word in line.words))
@@ -126,7 +125,7 @@ def _cut_strip(grey: Pixels, region: TextRegion) -> Strip:
 def _style_strip(strip: Strip, style: StripStyle) -> _StyledStrip:
     is_default = style.white_level == WHITE_LEVEL
     ink = strip.ink if is_default else _extract_ink(strip.darkness, style.white_level)
-    styled_ink, styling = _apply_style(ink, style)
+    styled_ink, styling = _apply_style(style.redraw(ink) if style.redraw else ink, style)
     height, width = ink.shape
     transform = cv2.invertAffineTransform(styling) - [[0, 0, width / 2], [0, 0, height / 2]]
     return _StyledStrip(styled_ink, strip, transform * strip.region.height / TEXT_HEIGHT)
@@ -144,9 +143,7 @@ def _apply_style(ink: Pixels, style: StripStyle) -> tuple[Pixels, Floats]:
         math.ceil(bounds.width) + 2 * x_padding + 1,
         math.ceil(bounds.height) + 2 * y_padding + 1,
     )
-    solid = cv2.morphologyEx(ink, cv2.MORPH_CLOSE, np.ones((style.gap_width,) * 2, np.uint8))
-    thinned = cv2.erode(solid, np.ones((style.thinning + 1, style.thinning + 1), np.uint8))
-    return cv2.warpAffine(thinned, styling, size), styling
+    return cv2.warpAffine(ink, styling, size), styling
 
 
 def _normalize_darkness(crop: Pixels) -> Pixels:
@@ -185,14 +182,16 @@ def _remove_clutter(ink: Pixels) -> Pixels:
 def _place_word(word: Word, strip: _StyledStrip) -> Word:
     """Map a word to the page, with the bounds of its own ink instead of Tesseract's estimate."""
     start = int(word.box.left)
-    is_ink = strip.ink[:, start : int(word.box.right) + 1] > INK_THRESHOLD
-    x, top, width, height = cv2.boundingRect(is_ink.astype(np.uint8))
+    mask = (strip.ink[:, start : int(word.box.right) + 1] > INK_THRESHOLD).astype(np.uint8)
+    x, top, width, height = cv2.boundingRect(mask)
+    if not height:
+        x, top, width, height = 0, int(word.box.top), int(word.box.width), int(word.box.height)
     left = start + x
     corners = np.array([[x, y, 1] for x in (left, left + width) for y in (top, top + height)])
     region = strip.source.region
     page_corners = region.map_to_page(*strip.transform @ corners.T)
     return replace(
-        word,
+        restore_eleven(word, mask),
         box=enclose_points(np.column_stack(page_corners)),
         font_size=estimate_font_size(word.text, max(height, 1) * region.height / TEXT_HEIGHT),
         irregularity=strip.source.irregularity,

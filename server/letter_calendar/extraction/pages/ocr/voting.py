@@ -5,6 +5,8 @@ import re
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
+from rapidfuzz.distance import Levenshtein
+
 from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.ocr.repair import repair_line
@@ -31,6 +33,9 @@ CONFIRMATION_WEIGHT = 0.6
 # Another value disputes a word when its readings have this share of the word's total confidence.
 MIN_DISPUTE_SHARE = 0.34
 MIN_DISPUTE_CONFIDENCE = 0.5
+
+MIN_VARIANT_LENGTH = 4
+MIN_VARIANT_SHARE = 0.3
 
 # A word at the end of a line may be an icon if it is this short or this doubtful.
 MAX_STRAY_LENGTH = 3
@@ -106,6 +111,7 @@ def _vote_on_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
     spellings.sort(key=lambda spelling: spelling.confidence)
     distinct_spellings = {spelling.text: spelling for spelling in spellings}.values()
     winner = max(distinct_spellings, key=lambda spelling: _count_votes(spelling, hypotheses))
+    winner = _find_english_variant(winner, hypotheses) or winner
     support = _find_support(winner, hypotheses) or [Line((winner,))]
     return replace(
         winner,
@@ -115,6 +121,24 @@ def _vote_on_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
         ),
         is_disputed=_is_disputed(winner, hypotheses, _sum_confidence(support)),
     )
+
+
+def _find_english_variant(word: Word, hypotheses: Sequence[Line]) -> Word | None:
+    """Return an English word that is one letter from the unknown `word` and has some support."""
+    if not word.text.isalpha() or len(word.text) < MIN_VARIANT_LENGTH or is_english(word.text):
+        return None
+    variants = [
+        hypothesis
+        for hypothesis in hypotheses
+        if len(hypothesis.words) == 1
+        and is_english(hypothesis.text)
+        and Levenshtein.distance(word.text.lower(), hypothesis.text.lower()) == 1
+    ]
+    min_confidence = MIN_VARIANT_SHARE * _sum_confidence(_find_support(word, hypotheses))
+    if not variants or _sum_confidence(variants) < min_confidence:
+        return None
+    best_variant = max(variants, key=weigh_reading).words[0]
+    return replace(word, text=best_variant.text, confidence=best_variant.confidence)
 
 
 def _is_truncation_of(word: Word, hypothesis: Line) -> bool:
@@ -189,7 +213,8 @@ def _is_contradicted_by(word: Word, hypothesis: Line) -> bool:
         return is_wider and bool(hypothesis_numbers) and not numbers <= hypothesis_numbers
     if value := get_temporal_value(word.text):
         return get_temporal_value(hypothesis.text) not in ("", value)
-    return not hypothesis.is_fragment and is_english(hypothesis.text)
+    is_sensible = is_english(hypothesis.text) or not _is_plausible(word.text)
+    return is_sensible and not hypothesis.is_fragment
 
 
 def _find_numbers(text: str) -> set[str]:
