@@ -1,3 +1,6 @@
+from dataclasses import replace
+
+from letter_calendar.extraction.pages.lines import Line
 from letter_calendar.extraction.pages.ocr.consensus import merge_readings
 from tests.extraction.pages.factories import create_line
 
@@ -6,6 +9,10 @@ def merge_last_word(*readings):
     lines = [create_line(text, confidence=confidence) for text, confidence in readings]
     (line,) = merge_readings(lines)
     return line.words[-1]
+
+
+def set_irregularity(line, irregularity):
+    return Line(tuple(replace(word, irregularity=irregularity) for word in line.words))
 
 
 def test_agreement_raises_confidence():
@@ -62,3 +69,54 @@ def test_icon_that_most_readings_leave_out_is_dropped():
 
 def test_doubtful_month_of_a_badge_is_kept():
     assert merge_readings([create_line("DEC", confidence=0.5)])[0].text == "DEC"
+
+
+def test_short_word_in_irregular_ink_is_dropped():
+    assert merge_readings([set_irregularity(create_line("of"), 6)]) == []
+
+
+def test_clean_short_headline_survives_misreadings():
+    misreadings = [create_line(text, confidence=0.6) for text in ("Ouil", "Gulz", "Qvi2")]
+
+    assert [line.text for line in merge_readings([create_line("QUIZ"), *misreadings])] == ["QUIZ"]
+
+
+def test_clean_strip_outvotes_many_readings_of_a_cluttered_one():
+    clean = [create_line("14:30", confidence=0.96)] * 3
+    cluttered = [set_irregularity(create_line("14:39", confidence=0.9), 4)] * 9
+
+    assert merge_readings([*clean, *cluttered])[0].text == "14:30"
+
+
+def test_reading_without_the_first_letter_does_not_replace_a_word():
+    readings = [create_line("GRAND", confidence=0.7), create_line("RAND", x=110)] * 2
+
+    assert merge_readings(readings)[0].text == "GRAND"
+
+
+def test_day_after_a_weekday_is_no_icon():
+    readings = [create_line("Monday 22"), *[create_line("Monday")] * 2]
+
+    assert merge_readings(readings)[0].text == "Monday 22"
+
+
+def test_look_alike_letter_of_a_common_word_is_corrected():
+    assert merge_last_word(("Spring Goncert", 0.9)).text == "Concert"
+
+
+def test_short_word_is_corrected_only_by_the_same_word_on_the_page():
+    readings = [create_line("Ghoir Night"), create_line("Join the choir", y=800)]
+
+    assert "Choir Night" in [line.text for line in merge_readings(readings)]
+
+
+def test_name_is_not_corrected():
+    assert merge_last_word(("Mrs Rutter", 0.9)).text == "Rutter"
+
+
+def test_different_spelling_disputes_a_name():
+    assert merge_last_word(("Oakmere", 0.9), ("Oakmare", 0.8)).is_disputed
+
+
+def test_bullet_read_as_a_sign_is_restored():
+    assert merge_readings([create_line("5 May © 8pm", confidence=0.8)])[0].text == "5 May • 8pm"

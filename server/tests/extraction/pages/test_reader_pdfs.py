@@ -3,6 +3,7 @@ from io import BytesIO
 import pytest
 from pypdf import PdfWriter
 
+from letter_calendar.extraction.pages.pdf import read_pdf
 from letter_calendar.extraction.pages.reader import read_pages
 from letter_calendar.extraction.pages.validation import OversizedFileError
 from tests.extraction.pages.factories import get_texts
@@ -98,3 +99,9 @@ def test_blank_page_keeps_its_index():
 def test_page_limit_applies_to_all_files_together():
     with pytest.raises(OversizedFileError):
         read_first_pass(write_pdf(*[""] * 6), write_pdf(*[""] * 5))
+
+
+def test_line_in_a_font_without_a_character_map_is_not_taken_from_the_text_layer():
+    (page,) = read_pdf(write_pdf(TEXT_PAGE + show_text(72, 400, 12, "!#$%#&'*&$+,#&$*-./&012")))
+
+    assert [line.text for line in page.lines] == [SENTENCE]

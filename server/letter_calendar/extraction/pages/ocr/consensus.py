@@ -92,9 +92,11 @@ def _is_hidden(line: Line, better_lines: Sequence[Line]) -> bool:
 
 
 def _is_alternative(line: Line, other: Line) -> bool:
-    return (
-        line.box.measure_overlap_ratio(other.box) >= MIN_ALTERNATIVE_OVERLAP
-        and line.measure_size_ratio(other) <= MAX_ALTERNATIVE_SIZE_RATIO
+    """Return whether `other` is a reading of the same print as `line`."""
+    return line.box.measure_overlap_ratio(other.box) >= MIN_ALTERNATIVE_OVERLAP and (
+        line.measure_size_ratio(other) <= MAX_ALTERNATIVE_SIZE_RATIO
+        # Clutter in a strip makes its letters seem larger.
+        or (not line.is_fragment and fuzz.ratio(line.text, other.text) >= MIN_REPEATED_TEXT_RATIO)
     )
 
 

@@ -108,7 +108,7 @@ def link_marks(marks: Marks, limits: LinkLimits) -> list[Indices]:
 
 
 def _find_attached_pixels(grey: Pixels, darkness: Pixels, indices: Indices) -> NDArray[np.bool_]:
-    """Return which of the pixels at the flat `indices` touch a dark area too wide to be a stroke."""
+    """Return which pixels at the flat `indices` touch a dark area too wide to be a stroke."""
     background = cv2.add(grey, darkness)
     darkest_background = cv2.erode(background, np.ones((ATTACHMENT_WINDOW,) * 2, np.uint8))
     return cv2.subtract(darkest_background, grey).take(indices) < darkness.take(indices) // 2

@@ -36,6 +36,8 @@ MIN_CLEAN_CONFIDENCE = 0.88
 MEANINGFUL_FRAGMENT = re.compile(  # "7", "th" or "PM"
     r"\d\d?[.,]?|an|[ap]\.?m\.?|(?:at|to|of|in|on|re):?|st|nd|rd|th", re.IGNORECASE
 )
+MISCASED_FRAGMENT = re.compile(r"[a-z][A-Z]")  # "oF"
+ROOM_CODE = re.compile(r"[A-Z]\d")
 DATE_PART = re.compile(rf"(?:{MONTH}|{WEEKDAY}|{DAY})[.,]?", re.IGNORECASE)  # "DEC" in a badge
 MEANINGFUL_SYMBOLS = ("&", "@", "£", "$", "€")
 DASHES = ("-", "–", "—")
@@ -62,10 +64,7 @@ def is_text(line: Line) -> bool:
     if DATE_PART.fullmatch(line.text):
         return line.confidence >= MIN_ENGLISH_CONFIDENCE
     if line.is_fragment:
-        is_meaningful = MEANINGFUL_FRAGMENT.fullmatch(line.text) is not None
-        is_lone_digit = line.character_count == 1
-        minimum = MIN_LONE_DIGIT_CONFIDENCE if is_lone_digit else MIN_FRAGMENT_CONFIDENCE
-        return is_meaningful and line.confidence >= minimum
+        return _is_meaningful_fragment(line)
     if measure_english_share(line.text) >= MIN_ENGLISH_SHARE:
         minimum = MIN_SHORT_ENGLISH_CONFIDENCE if is_short_line(line) else MIN_ENGLISH_CONFIDENCE
         return line.confidence >= minimum
@@ -104,6 +103,20 @@ def _clean_word(word: Word) -> Word:
     is_bullet = word.text in MISREAD_BULLETS and word.confidence < MAX_MISREAD_BULLET_CONFIDENCE
     text = "•" if is_bullet else word.text.strip(FRAME_CHARACTERS) or word.text
     return word if text == word.text else replace(word, text=text)
+
+
+def _is_meaningful_fragment(line: Line) -> bool:
+    if ROOM_CODE.fullmatch(line.text):
+        return (
+            line.confidence >= MIN_CLEAN_CONFIDENCE
+            and line.irregularity <= MAX_REGULAR_IRREGULARITY
+        )
+    if not MEANINGFUL_FRAGMENT.fullmatch(line.text) or MISCASED_FRAGMENT.match(line.text):
+        return False
+    is_lone_digit = line.character_count == 1
+    return line.confidence >= (
+        MIN_LONE_DIGIT_CONFIDENCE if is_lone_digit else MIN_FRAGMENT_CONFIDENCE
+    )
 
 
 def _is_picture(line: Line) -> bool:

@@ -44,7 +44,7 @@ NUMBER_REPAIRS = tuple(
         # "March 2Oth"
         (rf"\b(?i:{MONTH})\.? (?P<number>{DIGIT}{{1,2}})(?i:{ORDINAL_SUFFIX})?{END}", DAY),
         # "Friday II"
-        (rf"\b(?i:{WEEKDAY}),? (?P<number>{DIGIT}{{2}})(?i:{ORDINAL_SUFFIX})?{END}", DAY),
+        (rf"\b(?i:{WEEKDAY}),? (?P<number>[\dIl|][\dIl|O])(?i:{ORDINAL_SUFFIX})?{END}", DAY),
         # "March 2O27"
         (rf"(?:\b(?i:{MONTH})|\d,|\dth,) (?P<number>{DIGIT}{{4}}){END}", r"20[2-4]\d"),
         # "O3/1l/27"

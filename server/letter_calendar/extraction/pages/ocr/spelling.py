@@ -11,22 +11,7 @@ from letter_calendar.extraction.pages.lines import Line, Word
 MISREAD_WORD = re.compile(r"(?<![\w@./])[^\W\d_]{5,}(?![\w@/]|\.\w)")
 MIN_LENGTH_WITHOUT_WITNESS = 6
 MIN_WITNESS_CONFIDENCE = 0.9
-LOOK_ALIKE_GROUPS = (
-    "CGO",
-    "EF",
-    "BR",
-    "PR",
-    "OQ",
-    "DO",
-    "IL",
-    "IT",
-    "bh",
-    "ce",
-    "ct",
-    "il",
-    "it",
-    "lt",
-)
+LOOK_ALIKE_GROUPS = ("CGO", "EF", "DOQ", "ILT", "bh", "ce", "ct", "ilt")
 
 
 def correct_spelling(lines: Sequence[Line]) -> list[Line]:

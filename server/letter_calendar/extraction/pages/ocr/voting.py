@@ -1,5 +1,6 @@
 """Puts each word of a line to a vote among the readings of that line."""
 
+import heapq
 import math
 import re
 from collections.abc import Iterable, Sequence
@@ -30,6 +31,8 @@ ORDINARY_IRREGULARITY = 2
 MIN_READING_WEIGHT = 0.6
 # Readings of the same pixels are not independent, so a confirmation counts for less than the first.
 CONFIRMATION_WEIGHT = 0.6
+# One cluttered strip is read in many styles, which must not outvote a clean one by their number.
+MAX_VOTE_COUNT = 4
 # Another value disputes a word when its readings have this share of the word's total confidence.
 MIN_DISPUTE_SHARE = 0.34
 MIN_DISPUTE_CONFIDENCE = 0.5
@@ -43,10 +46,12 @@ MAX_STRAY_CONFIDENCE = 0.6
 MIN_END_WORD_SUPPORT = 0.5
 # A spelling lacks letters if it is narrower by this share of the line's height.
 MIN_TRUNCATED_WIDTH = 0.25
+MIN_COMPLETION_CONFIDENCE = 0.65
 
 
 def vote_on_line(line: Line, readings: Sequence[Line]) -> Line:
     """Return `line` with the spellings that `readings`, which include it, support most."""
+    line = Line(tuple(_complete_word(word, line, readings) for word in line.words))
     words = tuple(
         _vote_on_word(word, line, readings)
         for word in line.words
@@ -74,6 +79,21 @@ def _is_plausible(text: str) -> bool:
     if any(map(str.isdigit, text)):
         return has_date_or_time(text) or ORDINAL_DAY.match(text) is not None
     return is_english(text)
+
+
+def _complete_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
+    """Return the whole English word, if the strip of `line` cut off its first or last letters."""
+    if not word.text.isalpha() or word not in (line.words[0], line.words[-1]):
+        return word
+    completions = [
+        other
+        for hypothesis in _collect_hypotheses(word, readings)
+        for other in hypothesis.words
+        if other.confidence >= MIN_COMPLETION_CONFIDENCE
+        and _is_truncation_of(other, Line((word,)))
+        and _find_overlapping_words(other, line) == (word,)
+    ]
+    return max(completions, key=lambda other: other.confidence, default=word)
 
 
 def _is_stray_word(word: Word, line: Line, readings: Sequence[Line]) -> bool:
@@ -151,8 +171,9 @@ def _is_truncation_of(word: Word, hypothesis: Line) -> bool:
 def _count_votes(word: Word, hypotheses: Sequence[Line]) -> tuple[float, float]:
     """Return the weighted support of a spelling, then that of its case and punctuation."""
     support = _find_support(word, hypotheses)
+    weights = heapq.nlargest(MAX_VOTE_COUNT, map(weigh_reading, support))
     return (
-        weigh_spelling(word) * _combine_confidences(map(weigh_reading, support)),
+        weigh_spelling(word) * _combine_confidences(weights),
         sum(weigh_reading(hypothesis) for hypothesis in support if hypothesis.text == word.text),
     )
 
