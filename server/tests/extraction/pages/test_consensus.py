@@ -120,3 +120,7 @@ def test_different_spelling_disputes_a_name():
 
 def test_bullet_read_as_a_sign_is_restored():
     assert merge_readings([create_line("5 May © 8pm", confidence=0.8)])[0].text == "5 May • 8pm"
+
+
+def test_repeated_reading_of_a_name_gains_no_confidence():
+    assert merge_last_word(*[("Oakmere", 0.78)] * 4).confidence < 0.8

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from rapidfuzz import fuzz
 
 from letter_calendar.extraction.pages.lines import Line
+from letter_calendar.extraction.pages.ocr.hypotheses import normalize_spelling, weigh_reading
 from letter_calendar.extraction.pages.ocr.noise import (
     is_clean_print,
     is_regular_print,
@@ -15,12 +16,7 @@ from letter_calendar.extraction.pages.ocr.noise import (
 )
 from letter_calendar.extraction.pages.ocr.repair import repair_line
 from letter_calendar.extraction.pages.ocr.spelling import correct_spelling
-from letter_calendar.extraction.pages.ocr.voting import (
-    normalize_spelling,
-    vote_on_line,
-    weigh_reading,
-    weigh_spelling,
-)
+from letter_calendar.extraction.pages.ocr.voting import vote_on_line, weigh_spelling
 from letter_calendar.extraction.pages.vocabulary import DATE_PATTERN, TIME_PATTERN
 
 # Words below this confidence count against a reading instead of for it.

@@ -12,15 +12,14 @@ from letter_calendar.extraction.pages.ocr.strips import Strip, StripStyle, read_
 from letter_calendar.extraction.pages.strokes import measure_stroke_width
 from letter_calendar.extraction.types import PagePreview
 
-# A word this confident is not read again.
+# A word this confident is not read again; one that is not in the dictionary needs more.
 SETTLED_CONFIDENCE = 0.88
-# A word that is not in the dictionary reaches this only with a second reading.
-SETTLED_UNKNOWN_CONFIDENCE = 0.965
+SETTLED_UNKNOWN_CONFIDENCE = 0.95
 MIN_TEXT_LAYER_COVERAGE = 0.3
 
 # Unread type matters from this share of the page's longer side, where it may be the title.
 MIN_UNREAD_HEIGHT = 0.03
-MAX_UNREAD_COVERAGE = 0.25
+MAX_UNREAD_COVERAGE = 0.4
 # Ink this regular is type, and ink up to the second limit may be.
 MAX_CERTAIN_IRREGULARITY = 2
 MAX_UNREAD_IRREGULARITY = 4
