@@ -124,3 +124,12 @@ def test_bullet_read_as_a_sign_is_restored():
 
 def test_repeated_reading_of_a_name_gains_no_confidence():
     assert merge_last_word(*[("Oakmere", 0.78)] * 4).confidence < 0.8
+
+
+def test_clear_word_beyond_the_best_reading_is_added():
+    whole = create_line("The fair is on")
+    doubtful = Line((*(replace(word, confidence=0.4) for word in whole.words[:3]), whole.words[3]))
+
+    (line,) = merge_readings([create_line("The fair is"), doubtful])
+
+    assert line.text == "The fair is on"

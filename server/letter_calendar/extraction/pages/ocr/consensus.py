@@ -1,6 +1,7 @@
 """Merges several OCR readings of a page into one."""
 
 from collections.abc import Sequence
+from functools import reduce
 
 from rapidfuzz import fuzz
 
@@ -8,6 +9,7 @@ from letter_calendar.extraction.pages.lines import Line
 from letter_calendar.extraction.pages.ocr.hypotheses import normalize_spelling, weigh_reading
 from letter_calendar.extraction.pages.ocr.noise import (
     is_clean_print,
+    is_clear_word,
     is_regular_print,
     is_short_line,
     is_temporal,
@@ -49,10 +51,19 @@ def merge_readings(readings: Sequence[Line]) -> list[Line]:
         alternatives = [other for other in candidates if _is_alternative(line, other)]
         if not is_temporal(line) and not _is_reproducible(line, alternatives):
             continue
-        voted_line = vote_on_line(line, alternatives) if len(alternatives) > 1 else line
+        whole_line = reduce(_extend_line, alternatives, line)
+        voted_line = vote_on_line(whole_line, alternatives) if len(alternatives) > 1 else line
         if is_text(voted_line) and not _is_hidden(voted_line, merged_lines):
             merged_lines.append(voted_line)
     return merged_lines
+
+
+def _extend_line(line: Line, other: Line) -> Line:
+    """Add the clear words that `other`, a reading of the same print, has beyond each end."""
+    before = tuple(word for word in other.words if word.box.right <= line.box.left)
+    after = tuple(word for word in other.words if word.box.left >= line.box.right)
+    before, after = (words if all(map(is_clear_word, words)) else () for words in (before, after))
+    return Line((*before, *line.words, *after)) if before or after else line
 
 
 def _is_reproducible(line: Line, readings: Sequence[Line]) -> bool:

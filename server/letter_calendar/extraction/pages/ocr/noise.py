@@ -81,6 +81,15 @@ def is_clean_print(line: Line) -> bool:
     )
 
 
+def is_clear_word(word: Word) -> bool:
+    """Return whether `word` is too confident, regular and sensible to be an icon."""
+    return (
+        word.confidence >= MIN_CLEAN_CONFIDENCE
+        and word.irregularity <= MAX_REGULAR_IRREGULARITY
+        and (is_english(word.text) or has_date_or_time(word.text))
+    )
+
+
 def is_regular_print(line: Line) -> bool:
     """Return whether `line` is too long and its ink too regular to be a picture."""
     return (

@@ -21,6 +21,7 @@ from letter_calendar.extraction.pages.ocr.hypotheses import (
     sum_confidence,
     weigh_reading,
 )
+from letter_calendar.extraction.pages.ocr.noise import is_clear_word
 from letter_calendar.extraction.pages.ocr.repair import repair_line
 from letter_calendar.extraction.pages.vocabulary import (
     get_temporal_value,
@@ -80,7 +81,7 @@ def _is_stray_word(word: Word, line: Line, readings: Sequence[Line]) -> bool:
     is_at_end = word in (line.words[0], line.words[-1])
     is_weak = word.character_count <= MAX_STRAY_LENGTH or word.confidence < MAX_STRAY_CONFIDENCE
     is_value = get_temporal_value(word.text) and has_calendar_term(line.text)
-    if not is_at_end or not is_weak or not word.character_count or is_value:
+    if not is_at_end or not is_weak or not word.character_count or is_value or is_clear_word(word):
         return False
     whole_readings = [other for other in readings if other.box.width >= line.box.width / 2]
     if is_english(word.text) and word.character_count >= MAX_STRAY_LENGTH:
