@@ -21,6 +21,7 @@ def read_dates(text, locale="en-GB"):
         ("the Saturday before Easter", date(2027, 3, 27)),
         ("the last Friday of February", date(2027, 2, 26)),
         ("the 15th of next month", date(2027, 2, 15)),
+        ("Tuesday (tomorrow)", date(2027, 1, 12)),
         ("a fortnight on Friday", date(2027, 1, 29)),
     ],
 )

@@ -10,6 +10,7 @@ from tests.extraction.emails import extract_event, parse_moment
     [
         "Pick-up\nLeeds Airport\n5 March\n12:00\nReturn\nSame location\n8 March\n09:00",
         "5 March\nCheck-in from 12:00\n8 March\nCheck out before 09:00",
+        "Product\tEntry\tExit\nParking\t5 March 12:00\t8 March 09:00",
         "Entry\t5 March 12:00\nExit\t8 March 09:00",
     ],
 )

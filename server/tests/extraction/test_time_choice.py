@@ -59,6 +59,8 @@ def test_reads_the_end_from(detail):
         "The drive takes 40 minutes.",
         "I can't get there until 7.30.",
         "Afterwards we go to the pub until 11pm.",
+        "Objectors have ten minutes in total.",
+        "Allow 45 minutes for boot fitting.",
         "We hold tables for 15 minutes.",
         "There will be a 20-minute talk and then questions.",
     ],

@@ -2,6 +2,7 @@
 
 import re
 
+from letter_calendar.extraction.grammar.folding import DATE_MASK
 from letter_calendar.extraction.grammar.vocabulary import MOVE_VERB, NUMBERED_NOUN
 from letter_calendar.extraction.patterns import search_before
 
@@ -15,6 +16,8 @@ BETWEEN_BEFORE = re.compile(r"\bbetween (?:the (?:hours|dates) of )?\Z")
 MOVED_FROM_BEFORE = re.compile(
     rf"(?<!your )(?<!the )\b{MOVE_VERB}\b[^.\n]{{0,70}}\bfrom (?:the )?\Z"
 )
+# The move of "moved to 3 May, from 10am to noon" is complete before the range.
+NEW_DATE_BEFORE = re.compile(rf"\bto {DATE_MASK}+,? from \Z")
 
 
 def is_identifier(text: str, position: int) -> bool:
@@ -29,4 +32,5 @@ def forms_range(text: str, start: int, link: str, range_link: re.Pattern[str]) -
     """
     is_between = link == " and " and search_before(BETWEEN_BEFORE, text, start)
     is_linked = is_between or range_link.fullmatch(link)
-    return bool(is_linked) and not search_before(MOVED_FROM_BEFORE, text, start)
+    is_move = search_before(MOVED_FROM_BEFORE, text, start)
+    return bool(is_linked) and (not is_move or bool(search_before(NEW_DATE_BEFORE, text, start)))

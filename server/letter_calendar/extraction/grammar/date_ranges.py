@@ -164,6 +164,10 @@ def _resolve_apposition(
         if weekday is None and mention.first_date != relative.first_date and not mention.doubt:
             return replace(mention, doubt=DateDoubt.RELATIVE_DAY_CONFLICT)
         return mention
+    # "Tuesday (tomorrow)"
+    if restated.weekday is None:
+        mention = _resolve_mention(restated, None, conventions)
+        return mention if mention and mention.first_date.weekday() == weekday else None
     # "tomorrow (Tuesday)"
     return (
         relative if weekday is None and relative.first_date.weekday() == restated.weekday else None

@@ -70,6 +70,7 @@ UNIT_NOUN = join_terms(r"""
     years?, yrs?, months?, weeks?, days?, hours?, minutes?, mins?, seconds?, people, persons?
     guests?, adults?, children, kids, players?, miles?, km, kg, lbs?, cups?, tsp, tbsp, inch(?:es)?
     percent, per, each, price, off, size, stars?, points?, pounds?, dollars?, euros?, gbp, usd
+    eur, aud, cad, nzd, chf, inr
 """)
 
 

@@ -125,7 +125,9 @@ def _match_name(text: str, position: int) -> ZoneMention | None:
     may_be_venue = match["name"] in VENUE_WORDS and not match["suffix"]
     if may_be_venue and VENUE_CONTINUATION.match(text, match.end()):
         return None
-    return ZoneMention(match["name"], ZONE_KEYS[match["name"]], match.end())
+    # "AEST (Brisbane time)" says which of the zones with that abbreviation is meant.
+    place = _match_place(text, match.end()) if text.startswith(" (", match.end()) else None
+    return place or ZoneMention(match["name"], ZONE_KEYS[match["name"]], match.end())
 
 
 def _match_place(text: str, position: int) -> ZoneMention | None:

@@ -87,6 +87,8 @@ def _is_cued_as_end(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
         analysis.get_text_before(item.mention.span).rsplit(DATE_MASK, 1)[-1]
         for item in (start, end)
     )
+    if _are_in_paired_columns(start, end, analysis):
+        return True
     if LINK_LINE.search(analysis.whole.slice(start.sentence.end, end.sentence.start).text):
         return True
     if any(
@@ -122,6 +124,20 @@ def _are_paired(start_text: str, end_text: str) -> bool:
     return any(
         start_cue.search(start_text) and end_cue.search(end_text)
         for start_cue, end_cue in START_END_CUES
+    )
+
+
+def _are_in_paired_columns(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
+    """Whether the dates share a row below headings such as "Entry" and "Exit"."""
+    row = start.sentence
+    header = [cell for line in analysis.list_above(row, 1) for cell in line.text.split("\t")]
+    first, second = (
+        row.slice(end=item.mention.span.start).text.count("\t") for item in (start, end)
+    )
+    return (
+        end.sentence is row
+        and first < second < len(header)
+        and _are_paired(header[first], header[second])
     )
 
 

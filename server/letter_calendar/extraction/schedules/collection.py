@@ -32,7 +32,7 @@ def collect_times(
     # "Drop off at 6pm, pick up on Saturday at 10am" has the start in the end's clause.
     if anchor.end and not own:
         own = anchor.end.times[:-1]
-    sentences = [item for item in scope.nearby if not item.is_signature]
+    sentences = [item for item in scope.nearby if item.is_labelled or not item.is_signature]
     nearby = list_times(list(dict.fromkeys([*sentences, *_list_fields_of_repeats(scope)])))
     if all(item.role is TimeRole.UNRELATED for item in own + nearby):
         nearby = list_times([item for item in scope.shared if not item.is_subject])

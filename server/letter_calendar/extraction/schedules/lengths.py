@@ -21,10 +21,13 @@ from letter_calendar.extraction.vocabulary.time_cues import EVENT_SUBJECT
 DEFAULT_LENGTH = timedelta(hours=1)
 MIN_LENGTH = timedelta(minutes=5)
 MAX_LENGTH = timedelta(hours=12)
+# How many sentences from the date a length without a strong cue is trusted.
+MAX_CLOSE_DISTANCE = 3
 
 # What surrounds the length in "Haircut (45 min)" and "Haircut, 1h with Sam".
 FIELD_START = re.compile(r"(?:^|[(|,\t:-] ?)(?:~|about |approx\.? )?\Z")
 FIELD_END = re.compile(r"[ ).]*(?:[^a-z ]|\Z|with |approx|at )")
+LENGTH_RANGE = re.compile(r"\d+ ?- ?\d")
 # The "(~" of "a short talk (~20 min)"
 ASIDE_START = re.compile(r"\((?:~|about |approx\.? )?\Z")
 
@@ -38,15 +41,13 @@ def add_length(schedule: Schedule, scope: Scope) -> Schedule:
         for duration in find_durations(excerpt.source.masked, excerpt.span)
         if _may_be_event_length(duration, analysis)
     ]
-    cued = [item for item in durations if _is_cued(item, analysis)]
-    evident = cued or [item for item in durations if _is_attribute(item, analysis)]
+    stated = [item for item in durations if _is_stated(item, scope)]
+    evident = stated or [item for item in durations if _is_attribute(item, scope)]
     # Several lengths are those of the event's parts.
     chosen = evident[0] if len({item.length for item in evident}) == 1 else None
     length = chosen.length if chosen else DEFAULT_LENGTH
-    possible = cued or [item for item in durations if _is_near_event(item, analysis)]
-    is_doubtful = any(item.length != length for item in possible) or (
-        chosen in cued and chosen is not None and _has_unknown_subject(chosen, scope)
-    )
+    possible = stated or [item for item in durations if _is_near_event(item, scope)]
+    is_doubtful = any(item.length != length for item in possible)
     return replace(schedule, duration=chosen, is_end_doubtful=is_doubtful)
 
 
@@ -57,34 +58,50 @@ def _may_be_event_length(duration: DurationMention, analysis: Analysis) -> bool:
     is_errand = length_cues.ERRAND_WORDS.search(get_subject(before))
     if is_errand or length_cues.OTHER_LENGTH_AFTER.match(after):
         return False
-    return _is_cued(duration, analysis) or not length_cues.OTHER_LENGTH_BEFORE.search(before)
+    is_cued = length_cues.LENGTH_BEFORE.search(before) or length_cues.WEAK_LENGTH_BEFORE.search(
+        before
+    )
+    return bool(is_cued) or not length_cues.OTHER_LENGTH_BEFORE.search(before)
 
 
-def _has_unknown_subject(duration: DurationMention, scope: Scope) -> bool:
-    before = scope.analysis.get_text_before(duration.span)
-    cue = length_cues.LENGTH_BEFORE.search(before)
-    # In "at 7pm for two hours", the time is the cue and there is no subject.
-    is_verb = cue is not None and not cue.group().startswith(TIME_MASK)
-    subject = get_subject(before[: cue.start()]) if cue and is_verb else ""
-    return not (refers_to_event(subject, scope) or EVENT_NOUN.search(subject))
-
-
-def _is_near_event(duration: DurationMention, analysis: Analysis) -> bool:
-    """Prose has many lengths that are about neither the event nor its date and time."""
-    sentence = analysis.get_sentence(duration.span)
-    is_about_event = sentence.search(EVENT_SUBJECT) or find_event_nouns(sentence)
-    is_past = PAST_WORDS.search(analysis.get_text_before(duration.span))
-    is_detail = not sentence.is_prose or sentence.has_date or sentence.has_time
-    return is_detail or bool(is_about_event and not is_past)
-
-
-def _is_cued(duration: DurationMention, analysis: Analysis) -> bool:
-    """Whether words such as "lasts" or "long" say that this is how long something takes."""
+def _is_stated(duration: DurationMention, scope: Scope) -> bool:
+    """Whether words such as "lasts" or "long" say that this is how long the event takes."""
+    analysis = scope.analysis
     before, after = analysis.get_text_before(duration.span), analysis.get_text_after(duration.span)
+    purpose = length_cues.PURPOSE_AFTER.match(after)
     # "Allow 15 minutes to change" is the length of an errand.
-    if after.startswith(" to ") or _is_part_of_programme(duration, analysis):
+    if after.startswith(" to ") or (purpose and not _names_event(purpose["purpose"], scope)):
         return False
-    return bool(length_cues.LENGTH_BEFORE.search(before) or length_cues.LENGTH_AFTER.match(after))
+    if _is_part_of_programme(duration, analysis):
+        return False
+    if cue := length_cues.LENGTH_BEFORE.search(before):
+        # In "at 7pm for two hours", the time is the cue and there is no subject.
+        return cue.group().startswith(TIME_MASK) or _names_event(
+            get_subject(before[: cue.start()]), scope
+        )
+    cue = length_cues.WEAK_LENGTH_BEFORE.search(before)
+    if not (cue or length_cues.LENGTH_AFTER.match(after)) or not _is_close(duration, scope):
+        return False
+    return _names_event(get_subject(before[: cue.start()] if cue else before), scope)
+
+
+def _names_event(words: str, scope: Scope) -> bool:
+    return refers_to_event(words, scope) or EVENT_NOUN.search(words) is not None
+
+
+def _is_close(duration: DurationMention, scope: Scope) -> bool:
+    return scope.measure_distance(scope.analysis.get_sentence(duration.span)) <= MAX_CLOSE_DISTANCE
+
+
+def _is_near_event(duration: DurationMention, scope: Scope) -> bool:
+    """Prose has many lengths that are about neither the event nor its date and time."""
+    sentence = scope.analysis.get_sentence(duration.span)
+    before = scope.analysis.get_text_before(duration.span)
+    if not sentence.is_prose or sentence.has_date or sentence.has_time:
+        return True
+    is_about_event = sentence.search(EVENT_SUBJECT) or find_event_nouns(sentence)
+    is_cued = length_cues.LENGTH_BEFORE.search(before)
+    return bool(is_cued or is_about_event) and not PAST_WORDS.search(before)
 
 
 def _is_part_of_programme(duration: DurationMention, analysis: Analysis) -> bool:
@@ -100,13 +117,18 @@ def _qualifies_event_noun(duration: DurationMention, analysis: Analysis) -> bool
     return bool(is_singular and name_after and find_event_nouns(name_after))
 
 
-def _is_attribute(duration: DurationMention, analysis: Analysis) -> bool:
+def _is_attribute(duration: DurationMention, scope: Scope) -> bool:
     """Whether the length qualifies the event's name, or is a field or an aside beside it."""
+    analysis = scope.analysis
     if _qualifies_event_noun(duration, analysis):
-        return not _is_part_of_programme(duration, analysis)
+        is_subject = analysis.get_sentence(duration.span).is_subject
+        is_near = is_subject or _is_close(duration, scope) or duration.length >= DEFAULT_LENGTH
+        return is_near and not _is_part_of_programme(duration, analysis)
     before, after = analysis.get_text_before(duration.span), analysis.get_text_after(duration.span)
     sentence = analysis.get_sentence(duration.span)
     is_agenda_item = sentence.text.startswith(("-", "|"))
     is_aside = sentence.has_date and ASIDE_START.search(before) and after.startswith(")")
     is_field = not sentence.is_prose and FIELD_START.search(before) and FIELD_END.match(after)
-    return bool(is_aside or is_field) and not is_agenda_item
+    # "Green wave (55-65 min)" is a category.
+    is_range = LENGTH_RANGE.match(analysis.get_excerpt(duration.span).text)
+    return bool(is_aside or (is_field and not is_range)) and not is_agenda_item

@@ -28,6 +28,9 @@ def find_running_order(
 
     A running order can go on beyond `near_times`, into `times`.
     """
+    # An entry that is an event of its own has no running order.
+    if scope.anchor.times and not scope.anchor.sentence.has_date:
+        return []
     candidates = sorted(filter(_opens_entry, near_times), key=lambda item: item.span.start)
     if candidates:
         first = candidates[0].sentence

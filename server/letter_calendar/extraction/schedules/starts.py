@@ -82,7 +82,8 @@ def is_attached(item: ClassifiedTime, scope: Scope) -> bool:
     if item.is_labelled or sentence.is_subject or scope.is_repeat(sentence):
         return True
     is_bare = len(sentence.list_content_words()) <= 1
-    if scope.is_shared(sentence):
+    is_own_start = item.role is TimeRole.START and sentence in scope.nearby
+    if scope.is_shared(sentence) and not is_own_start:
         is_above = sentence.index < scope.anchor.sentence.index
         is_about_all = sentence.text.endswith(":") or sentence.search(SHARED_DETAIL_WORDS)
         return bool(is_about_all) or (is_bare and is_above)

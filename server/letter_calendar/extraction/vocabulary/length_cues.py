@@ -1,5 +1,7 @@
 """Words that tell whether a length of time is an event's own."""
 
+import re
+
 from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
 
 ROUGHLY = (
@@ -7,22 +9,28 @@ ROUGHLY = (
     r"|just|only|(?:just )?(?:under|over)|at (?:most|least)|a good|an?|the full|~)){0,2}"
 )
 LENGTH_BEFORE = compile_ending(rf"""
-    (?:lasts?|lasting|runs?|running|go|goes)(?: for)?{ROUGHLY}
-    (?:takes?|taking|needs?|allow)(?: you| us)?(?: for)?{ROUGHLY}
-    (?:duration|length|run(?:ning)? ?time|estimated?(?: time)?)(?: is| of| will be)?:?{ROUGHLY}
+    (?<!the )(?:lasts?|lasting|runs?|running|goes)(?: for)?{ROUGHLY}
+    (?:takes?|taking|allow(?:ed)?)(?: you| us)?(?: for)?{ROUGHLY}
+    (?:duration|length|run(?:ning)? ?time|time estimate)(?: is| of| will be)?:?{ROUGHLY}
     (?:keep|limit\w*) (?:it |this |things |the \w+ )?(?:to|under){ROUGHLY}
     (?:plan|count|figure) (?:on|for){ROUGHLY}
     (?:scheduled|booked|blocked?(?: out| off)?|set aside|reserved?|listed|budget)(?: for)?{ROUGHLY}
     (?:yours|(?:table|room|court|lane|hall|pitch)(?: back)?) for{ROUGHLY}
     (?:be|are) (?:out|there|here|with us|down|offline|unavailable) for{ROUGHLY}
     (?:be|are) (?:in|at) (?:the )?\w+ for{ROUGHLY}
-    (?:\w+'s|its|is|are){ROUGHLY}, put(?: in| aside)?{ROUGHLY}
-    (?:to|will|'ll|should)(?: only)? be{ROUGHLY}, (?:i|we)(?:'ve got| have| have got){ROUGHLY}
     \x02+\W?(?: \(?for| and (?:will )?\w+ for)?{ROUGHLY}
+""")
+# These give the event's length only close to its date, and after a subject that is the event.
+WEAK_LENGTH_BEFORE = compile_ending(rf"""
+    (?:it's|that's|its|is|are){ROUGHLY}, put(?: in| aside)?{ROUGHLY}, needs?{ROUGHLY}
+    (?:to|will|\w+'ll|should)(?: only)? (?:be|go)(?: for)?{ROUGHLY}
+    (?:i|we)(?:'ve got| have| have got){ROUGHLY}
 """)
 LENGTH_AFTER = compile_opening(r"""
     long, in (?:total|length|duration), total, max(?:imum)?, tops, should (?:do|be)
 """)
+# "for boot fitting" names what the length is for.
+PURPOSE_AFTER = re.compile(r" for (?P<purpose>[^,.;]{1,40})")
 # A length of time that is not the event's: "within 48 hours", "15 minutes early".
 OTHER_LENGTH_BEFORE = compile_ending(r"""
     within, least, than, every, up to, in, after, last, next, first, final, by, over, extra

@@ -114,6 +114,7 @@ PARTICIPANT_WORDS = compile_terms(r"""
 GENERIC_EVENT_WORDS = compile_terms(r"""
     event, evening, afternoon, morning, night, session, meeting, programme, program, proceedings
     show, performance, concert, class, trip, visit, outing, party, appointment, work, maintenance
+    table, room, court, lane, booking, slot, stay
 """)
 # These label the date on which an event ends.
 END_DATE_WORDS = compile_terms(r"check[ -]?out, (?<!term )ends, end (?:date|time), restored")
@@ -139,10 +140,10 @@ SHARED_DETAIL_WORDS = compile_terms(rf"""
 START_END_CUES = tuple(
     (compile_terms(start_terms), compile_terms(end_terms))
     for start_terms, end_terms in (
-        (r"arriv\w+, check[ -]?in", r"depart\w*, check[ -]?out, leav\w+"),
+        (r"arriv\w+, check[ -]?in", r"depart\w*, check[ -]?out, leav\w+, home, collect\w*"),
         (r"depart\w*, leav\w+", r"arriv\w+, lands?"),
         (r"pick[ -]?up, collect(?:ion)?", r"drop[ -]?off, return"),
-        (r"drop[ -]?off", r"pick[ -]?up, collect(?:ion)?"),
+        (r"drop[ -]?off", r"pick[ -]?up, collect(?:ion)?, home"),
         (r"entry, enter", r"exit"),
         (r"start\w*, begin\w*", r"ends?, finish\w*"),
         (r"off, down, offline, unavailable", r"back (?:on|up|online), restored"),
