@@ -53,10 +53,11 @@ MERIDIEM = r"(?:[ap] \. m\b(?: \.)?|[ap]\. ?m\b\.?|[ap] ?m\b|[ap]m(?=to ?\d|till
 DAY_PART = join_terms("morning, afternoon, arvo, evening, night, lunchtime")
 RANGE_WORD = join_terms("to, until, till, 'til, til, through to, through, thru")
 MOVE_VERB = join_terms(r"""
-    moved?, moving, re-?schedul(?:ed?|ing), postponed?, changed?, changing, re-?booked
+    move[ds]?, moving, re-?schedul(?:ed?|ing), p(?:ost|re)pon(?:ed?|ing)
+    changed?, changing, re-?booked
     shift(?:ed|ing), re-?arranged?, switch(?:ed|ing)?, push(?:ed|ing)?, deferred, delayed
     adjust(?:ed)?, bumped, amended, adjourned, slid(?:ing)?
-    (?:put|bring\w*|brought)(?: [\w']+){0,3} (?:back|forward)
+    (?:put|putting|bring\w*|brought)(?: [\w']+){0,3} (?:back|forward)
 """)
 # Words after which a number identifies something and is neither a day nor an hour.
 NUMBERED_NOUN = join_terms(r"""

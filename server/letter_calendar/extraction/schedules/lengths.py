@@ -70,7 +70,7 @@ def _is_stated(duration: DurationMention, scope: Scope) -> bool:
     before, after = analysis.get_text_before(duration.span), analysis.get_text_after(duration.span)
     purpose = length_cues.PURPOSE_AFTER.match(after)
     # "Allow 15 minutes to change" is the length of an errand.
-    if after.startswith(" to ") or (purpose and not _names_event(purpose["purpose"], scope)):
+    if after.startswith(" to ") or (purpose and not refers_to_event(purpose["purpose"], scope)):
         return False
     if _is_part_of_programme(duration, analysis):
         return False

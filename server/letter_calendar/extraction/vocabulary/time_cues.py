@@ -114,7 +114,7 @@ PARTICIPANT_WORDS = compile_terms(r"""
 GENERIC_EVENT_WORDS = compile_terms(r"""
     event, evening, afternoon, morning, night, session, meeting, programme, program, proceedings
     show, performance, concert, class, trip, visit, outing, party, appointment, work, maintenance
-    table, room, court, lane, booking, slot, stay
+    table, room, court, lane, booking, slot, stay, tour, whole thing
 """)
 # These label the date on which an event ends.
 END_DATE_WORDS = compile_terms(r"check[ -]?out, (?<!term )ends, end (?:date|time), restored")
