@@ -17,7 +17,8 @@ def measure_stroke_width(image: Pixels, box: Box) -> float:
     if min(crop.shape[:2]) < MARGIN:
         return 0.0
     border = np.sort(np.concatenate([crop[0], crop[-1]]), axis=0)
-    red, green, blue = cv2.split(cv2.absdiff(crop, tuple(border[len(border) // 2].tolist())))
+    background = np.full_like(crop, border[len(border) // 2])
+    red, green, blue = cv2.split(cv2.absdiff(crop, background))
     ink = cv2.max(cv2.max(red, green), blue)
     if ink.max() < MIN_INK_CONTRAST:
         return 0.0

@@ -133,3 +133,7 @@ def test_clear_word_beyond_the_best_reading_is_added():
     (line,) = merge_readings([create_line("The fair is"), doubtful])
 
     assert line.text == "The fair is on"
+
+
+def test_eleven_outvotes_a_guessed_one():
+    assert merge_last_word(("at lpm", 0.8), ("at lpm", 0.8), ("at llpm", 0.6)).text == "11pm"

@@ -125,7 +125,7 @@ def _find_lines(ink: Pixels) -> tuple[Pixels, list[TextRegion]]:
             regions.append(replace(region, clarity=1, contrast=255))
             is_text[kept[chain]] = True
             is_text |= _find_unlinked_marks(region, centers, np.maximum(width, height))
-    text_mask = cv2.dilate(is_text.astype(np.uint8).take(labels), np.ones((3, 3), np.uint8))
+    text_mask = cv2.dilate(is_text.astype(np.uint8)[labels], np.ones((3, 3), np.uint8))
     return cv2.bitwise_and(ink, ink, mask=text_mask), regions
 
 
@@ -144,4 +144,5 @@ def _find_unlinked_marks(region: TextRegion, centers: Pixels, sizes: Floats) -> 
     is_near = np.abs(x - box.center_x) <= (box.width + region.height) / 2
     is_level = (y >= box.top) & (y <= box.bottom)
     min_size, max_size = (share * region.height for share in UNLINKED_MARK_SIZES)
-    return is_near & is_level & (sizes >= min_size) & (sizes <= max_size)
+    is_mark: NDArray[np.bool_] = is_near & is_level & (sizes >= min_size) & (sizes <= max_size)
+    return is_mark

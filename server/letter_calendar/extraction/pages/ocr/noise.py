@@ -32,6 +32,7 @@ MIN_REGULAR_LENGTH = 12
 MAX_REGULAR_IRREGULARITY = 2
 MAX_CLEAN_IRREGULARITY = 3
 MIN_CLEAN_CONFIDENCE = 0.88
+MIN_CLEAR_LONG_WORD_CONFIDENCE = 0.7
 
 MEANINGFUL_FRAGMENT = re.compile(  # "7", "th" or "PM"
     r"\d\d?[.,]?|an|[ap]\.?m\.?|(?:at|to|of|in|on|re):?|st|nd|rd|th", re.IGNORECASE
@@ -46,7 +47,7 @@ SHAPES_READ_AS_LETTERS = re.compile(r"[AOVWDCQE ]+", re.IGNORECASE)  # Bunting, 
 # Tesseract's English data has no bullet, so it reads one as any small round sign.
 MISREAD_BULLETS = ("*", "©", "®", "¢", "«", "»", "°", "+", "e")
 MAX_MISREAD_BULLET_CONFIDENCE = 0.9
-FRAME_CHARACTERS = "|_[]{}\\~«»‘"
+FRAME_CHARACTERS = "=|_[]{}\\~«»‘"
 
 
 def trim_noise(line: Line) -> Line:
@@ -83,6 +84,8 @@ def is_clean_print(line: Line) -> bool:
 
 def is_clear_word(word: Word) -> bool:
     """Return whether `word` is too confident, regular and sensible to be an icon."""
+    if word.character_count > MAX_SHORT_WORD_LENGTH and is_english(word.text):
+        return word.confidence >= MIN_CLEAR_LONG_WORD_CONFIDENCE
     return (
         word.confidence >= MIN_CLEAN_CONFIDENCE
         and word.irregularity <= MAX_REGULAR_IRREGULARITY

@@ -70,6 +70,7 @@ def _complete_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
         for hypothesis in collect_hypotheses(word, readings)
         for other in hypothesis.words
         if other.confidence >= MIN_COMPLETION_CONFIDENCE
+        and not any(map(str.isdigit, other.text))
         and is_truncation_of(other, Line((word,)))
         and find_overlapping_words(other, line) == (word,)
     ]
@@ -112,7 +113,7 @@ def _vote_on_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
     spellings.sort(key=lambda spelling: spelling.confidence)
     distinct_spellings = {spelling.text: spelling for spelling in spellings}.values()
     winner = max(distinct_spellings, key=lambda spelling: _count_votes(spelling, hypotheses))
-    winner = _find_english_variant(winner, hypotheses) or winner
+    winner = _find_english_variant(winner, hypotheses) or _find_eleven(winner, spellings) or winner
     support = find_support(winner, hypotheses) or [Line((winner,))]
     confidences = [hypothesis.confidence for hypothesis in support]
     # Nothing but the pixels confirms a name, and each style misreads those in the same way.
@@ -136,6 +137,13 @@ def _repeats_neighbor(text: str, word: Word, line: Line) -> bool:
     spelling, own_spelling = normalize_spelling(text), normalize_spelling(word.text)
     is_longer = spelling != own_spelling and own_spelling in spelling
     return is_longer and spelling in normalize_spelling(line.text)
+
+
+def _find_eleven(word: Word, spellings: Sequence[Word]) -> Word | None:
+    """Return the 11 of another reading for a guessed 1, as Tesseract merges equal characters."""
+    if not word.is_repaired or not word.text.startswith("1"):
+        return None
+    return next((other for other in spellings if other.text == f"1{word.text}"), None)
 
 
 def _find_english_variant(word: Word, hypotheses: Sequence[Line]) -> Word | None:
