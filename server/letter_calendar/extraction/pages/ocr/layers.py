@@ -125,7 +125,8 @@ def _find_lines(ink: Pixels) -> tuple[Pixels, list[TextRegion]]:
             regions.append(replace(region, clarity=1, contrast=255))
             is_text[kept[chain]] = True
             is_text |= _find_unlinked_marks(region, centers, np.maximum(width, height))
-    text_mask = cv2.dilate(is_text.astype(np.uint8)[labels], np.ones((3, 3), np.uint8))
+    is_text_pixel = is_text.take(np.asarray(labels, np.intp))
+    text_mask = cv2.dilate(is_text_pixel.astype(np.uint8), np.ones((3, 3), np.uint8))
     return cv2.bitwise_and(ink, ink, mask=text_mask), regions
 
 
