@@ -14,6 +14,7 @@ from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 from letter_calendar.extraction.vocabulary.venue_nouns import (
     DEDICATION,
     ROOM_CODE,
+    STREET_ADDRESS,
     STREET_NAME,
     VENUE_NOUN,
     WEAK_VENUE_NOUN,
@@ -28,7 +29,7 @@ MAX_SUFFIX_LENGTH = 15
 MAX_ADDRESS_LINE_LENGTH = 80
 
 CONTINUATION_LINK = re.compile(
-    r",? on (?:the )?|, ?| - | \(| \| | / | @ | (?:at|in|of|inside) (?:the )?"
+    r",? on (?:the )?|, ?| - | \(| \| | / | @ |\[\d\] of | (?:at|in|of|inside) (?:the )?"
 )
 # The links that can lead to a bare name: "Corn Exchange, Ripon", "Boardroom at Acme".
 NAME_LINKS = {", ", " in ", " at ", " at the ", " of ", " of the ", " @ "}
@@ -85,7 +86,12 @@ def _is_address_part(name: Excerpt) -> bool:
 
 def _is_town(name: Excerpt, link: str, limit: int) -> bool:
     is_complete = name.slice(name.end, limit).match(NAME_END) is not None
-    return link in NAME_LINKS and is_complete and name.is_proper and not _is_other_name(name)
+    return (
+        link.lstrip("[]0123456789") in NAME_LINKS
+        and is_complete
+        and name.is_proper
+        and not _is_other_name(name)
+    )
 
 
 def _is_other_name(name: Excerpt) -> bool:
@@ -99,6 +105,8 @@ def _is_other_name(name: Excerpt) -> bool:
 def extend_over_lines(venue: Excerpt, analysis: Analysis) -> Excerpt:
     """Take in the name above an address, and the address below a name."""
     line = analysis.get_sentence(venue)
+    if venue.match(PERSON_NAME) and not has_venue_word(venue):
+        return venue
     ends_line = line.end - venue.end <= MAX_SUFFIX_LENGTH
     if line.is_prose or line.is_subject or not ends_line or line.has_date or line.has_time:
         return venue
@@ -108,7 +116,9 @@ def extend_over_lines(venue: Excerpt, analysis: Analysis) -> Excerpt:
         venue = venue.slice(above.start)
     lines_below = analysis.list_below(line, MAX_LINES_BELOW)
     block = [item for item in lines_below if item.block_index == line.block_index]
-    last_index = max((item.index for item in block if is_address(item)), default=line.index)
+    # A bare name, which can be a person's or a title, joins only the line directly below.
+    reach = block if has_venue_word(venue) or has_street(venue) or line.is_labelled else []
+    last_index = max((item.index for item in reach if is_address(item)), default=line.index)
     for below in lines_below:
         is_in_block = below.index <= last_index or (below in block and is_venue(below))
         if not _is_plain_line(below) or not (is_in_block or _starts_address(below, venue)):
@@ -122,7 +132,10 @@ def _starts_address(line: Sentence, venue: Excerpt) -> bool:
     if line.search(location_cues.COMPANY_SUFFIX) or (line.is_signature and is_address(venue)):
         return False
     first_part = next(split_parts(line), line)
-    return has_street(first_part) or (is_address(line) and not has_venue_word(first_part))
+    is_town = (
+        is_address(line) and not line.search(STREET_ADDRESS) and not has_venue_word(first_part)
+    )
+    return has_street(first_part) or is_numbered_name(first_part) or is_town
 
 
 def _is_plain_line(line: Sentence) -> bool:

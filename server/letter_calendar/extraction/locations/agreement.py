@@ -13,6 +13,7 @@ from letter_calendar.extraction.locations.candidates import (
 )
 from letter_calendar.extraction.vocabulary.venue_nouns import PREMISES_NOUN
 
+ORGANIZER_FEATURES = (features.SENDER, features.STATIONERY, features.FOOTER, features.OUT_OF_SCOPE)
 # The "Limani" of "Your reservation at Limani is confirmed"
 BOOKED_NAME = re.compile(
     r"(?:\b(?:booking|reservation|table(?: for \w+)?|appointment|stay|visit|confirmed|booked) "
@@ -37,7 +38,7 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
             yield candidate
             continue
         is_from_text = not candidate.has_any(features.SENDER)
-        is_organizer = candidate.has_any(features.SENDER, features.STATIONERY, features.FOOTER)
+        is_organizer = candidate.has_any(*ORGANIZER_FEATURES)
         is_premises = is_organizer or words <= sender_words
         conditions = {
             features.IN_SUBJECT: words <= subject_words and not candidate.has_any(features.SUBJECT),

@@ -1,5 +1,6 @@
 """Completes a location with the parts of the same place that the item gives elsewhere."""
 
+import re
 from enum import IntEnum, auto
 
 from letter_calendar.extraction.layout.analysis import Analysis
@@ -14,11 +15,13 @@ from letter_calendar.extraction.vocabulary.venue_nouns import (
 
 # A candidate that scores less is no part of the location, unless it is the sender.
 MIN_PART_SCORE = -1.0
+STRONG_PART_SCORE = 3.0
 # Two parts of one place are within this many sentences of each other.
 MAX_PART_DISTANCE = 2
 UNJOINABLE_FEATURES = (
     features.ONLINE,
     features.OTHER_PLAN,
+    features.EVENT_NAME,
     features.REJECTED,
     features.FALLBACK,
     features.COMPANY,
@@ -27,6 +30,23 @@ UNJOINABLE_FEATURES = (
     features.IN_PASSING,
     features.NON_VENUE,
     features.PERSON,
+    features.AFFILIATION,
+    features.INSTITUTION,
+    features.ORGANIZATION,
+)
+# With one of these, a site need not be the one that has the room.
+ELSEWHERE_FEATURES = (
+    features.TO,
+    features.FROM,
+    features.TRIP,
+    features.OTHER_PREPOSITION,
+    features.OTHER_EVENT,
+    features.OTHER_CLAUSE,
+    features.STATIONERY,
+    features.FOOTER,
+    features.DISTANT,
+    features.EVENT_WORD,
+    features.HEADING,
 )
 # With one of these, a name that is no room and no street is a site's.
 SITE_FEATURES = (
@@ -34,8 +54,13 @@ SITE_FEATURES = (
     features.VENUE_WORD,
     features.LABELLED,
     features.AT,
+    features.SIGNED,
     features.SENDER,
     features.SUBJECT_VENUE,
+)
+# "Wean 5403", "Porter Hall 125C"
+BUILDING_AND_ROOM = re.compile(
+    r"(?!Room|Suite|Unit|Rm)[A-Za-z]{2,12}(?: Hall)? [A-Z]?\d{3,4}[A-Z]?\Z"
 )
 
 
@@ -50,6 +75,8 @@ def list_parts(best: Candidate, candidates: list[Candidate], analysis: Analysis)
     if best.has_any(features.ONLINE):
         return [next((item for item in candidates if item.has_any(features.PLATFORM)), best)]
     best = next((item for item in candidates if _is_fuller(item, best)), best)
+    if not _list_levels(best):
+        return [best]
     parts = [best]
     for item in candidates:
         levels = _list_levels(item)
@@ -87,6 +114,8 @@ def _names_generic_venue(candidate: Candidate, generic: Candidate) -> bool:
 
 
 def _list_levels(candidate: Candidate) -> set[Level]:
+    if candidate.has_any(features.HOME) or BUILDING_AND_ROOM.match(candidate.text):
+        return {Level.ROOM, Level.SITE}
     is_room = candidate.has_any(features.ROOM, features.ROOM_CODE) or _is_branch(candidate)
     is_site = candidate.has_any(*SITE_FEATURES) and not candidate.has_any(features.BARE_STREET)
     conditions = {
@@ -138,6 +167,9 @@ def _is_beside(candidate: Candidate, part: Candidate, analysis: Analysis) -> boo
     if any(map(_is_declared, pair)):
         return True
     first, second = analysis.get_sentence(candidate.excerpt), analysis.get_sentence(part.excerpt)
+    is_stated = not first.is_prose or (first is not second and candidate.has_any(features.STATED))
+    if is_stated and all(map(_is_strong, pair)):
+        return True
     is_other_entry = first.has_time and first is not second
     is_fragment = not (first.is_prose or is_other_entry) or candidate.has_any(features.BARE_STREET)
     return (
@@ -147,10 +179,19 @@ def _is_beside(candidate: Candidate, part: Candidate, analysis: Analysis) -> boo
     )
 
 
+def _is_strong(candidate: Candidate) -> bool:
+    """Whether `candidate` would be the location if the item gave no other part of it."""
+    is_elsewhere = candidate.has_any(*ELSEWHERE_FEATURES)
+    return candidate.score >= STRONG_PART_SCORE and not is_elsewhere
+
+
 def _is_declared(candidate: Candidate) -> bool:
     """Whether the item gives `candidate` as the place of all that it describes."""
     return (
         candidate.has_any(features.SUBJECT_VENUE)
         or candidate.has_all(features.NAMED_AS, features.ADDRESS)
-        or candidate.has_all(features.STATED, features.AT, features.SHARED)
+        or (
+            candidate.has_all(features.STATED, features.SHARED)
+            and not candidate.has_any(features.TO)
+        )
     )

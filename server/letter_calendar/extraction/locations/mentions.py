@@ -83,7 +83,7 @@ def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool) -> bool:
         is_familiar = is_own and (phrase.determiner or phrase.preposition == "@")
         return may_be_proper or has_venue_word(name) or bool(is_familiar)
     if find_event_nouns(name) and not has_venue_word(name):
-        return False
+        return name.is_proper and wording.follows_title_and_time(phrase) and " " in name.text
     if may_be_proper and wording.is_named_as_venue(phrase):
         return True
     if phrase.preposition:
@@ -116,7 +116,8 @@ def _heads_address(phrase: Phrase, in_line: Excerpt) -> bool:
     is_person = name.match(PERSON_NAME) and not has_venue_word(name)
     is_other = is_person or find_event_nouns(name) or name.text.endswith("ing")
     is_name = name.may_be_proper or is_numbered_name(name)
-    return wording.is_named_as_venue(phrase) or (has_street(in_line) and is_name and not is_other)
+    is_placed = has_street(in_line) or wording.follows_title_and_time(phrase)
+    return wording.is_named_as_venue(phrase) or (is_placed and is_name and not is_other)
 
 
 def _include_lead(phrase: Phrase, venue: Excerpt) -> Excerpt:

@@ -21,12 +21,12 @@ LEAD_WINDOW = 60
 LOCATIVE_WORDS = frozenset({"under", "beside", "beneath", "round"})
 BREAK_WORDS = STOP_WORDS | LOCATIVE_WORDS | {"visit", "yourself", "yourselves", "today", "tonight"}
 # Even with a capital, these are no part of a name.
-GRAMMAR_WORDS = (SENTENCE_WORDS | PREPOSITIONS | MINOR_WORDS | DETERMINERS) - {"w"}
+GRAMMAR_WORDS = SENTENCE_WORDS | PREPOSITIONS | MINOR_WORDS | DETERMINERS | {"tba", "tbc", "tbd"}
 
 WORD_GAP = re.compile(r" {1,2}| ?[&+] ?|[/.]| ?#")
 # Inside a name when capitalized words are on both sides: "Museum of Natural History".
 NAME_LINK = re.compile(
-    r" (?:of the|of|and|on the|upon|for the|de|la|del|von|van) (?=\w)"
+    r" (?:of the|of|and|on the|upon|de|la|del|von|van) (?=\w)"
     r"|(?:(?<=centre)|(?<=center)|(?<=institute)) for (?=\w)"
     r"|(?:(?<=christ)|(?<=john)|(?<=mary)) the (?=\w)"
 )
@@ -93,7 +93,8 @@ def _group_words(sentence: Excerpt, is_mixed_case: bool) -> Iterator[list[re.Mat
 
 
 def _is_mid_sentence(word: re.Match[str], sentence: Excerpt) -> bool:
-    return word.string[max(sentence.start, word.start() - 2) : word.start()][:1].isalnum()
+    before = word.string[max(sentence.start, word.start() - 2) : word.start()]
+    return before[:1].isalnum() or before == ", "
 
 
 def _is_joined(left: re.Match[str], right: re.Match[str], sentence: Excerpt) -> bool:

@@ -24,6 +24,8 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
     has_head = is_venue(name, is_expected=True) and not is_address(name)
     has_word = not has_head and not is_address(name) and has_venue_word(name)
     is_code = not has_head and venue_nouns.ROOM_CODE.fullmatch(name.text)
+    nouns = find_event_nouns(name)
+    is_event = not has_head and any(noun.end() == name.end for noun in nouns)
     is_single_word = " " not in name.text
     is_proper = _is_proper(name)
     is_alone = venue.end == name.end and "\n" not in venue.text
@@ -43,8 +45,9 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.POSSESSIVE: name.text.endswith(("'s", "s'")),
             features.SINGLE_WORD: is_single_word and is_alone,
             features.CONTINUED: not is_alone,
-            features.EVENT_WORD: find_event_nouns(name) and not is_venue(name) and has_head,
-            features.EVENT_NAME: find_event_nouns(name) and not has_head,
+            features.HOME: venue.match(location_cues.HOME) and is_alone,
+            features.EVENT_WORD: nouns and not is_event and not is_venue(name),
+            features.EVENT_NAME: is_event,
             features.PERSON: not has_head and name.match(PERSON_NAME),
             features.INSTITUTION: _is_bare_institution(venue) and not has_address,
             features.ORGANIZATION: not has_head and name.search(location_cues.ORGANIZATION_NOUN),
@@ -73,7 +76,7 @@ def _is_room(name: Excerpt) -> bool:
     """Whether `name` is a part of a site. A hall, a library or a chapel with a name is a site."""
     if name.search(NAMED_SITE) and _is_proper(name) and not name.search(venue_nouns.ROOM_MODIFIER):
         return False
-    return name.search(venue_nouns.ROOM_NOUN) is not None
+    return bool(name.search(venue_nouns.ROOM_NOUN) or name.match(NUMBERED_ROOM))
 
 
 def _is_street(name: Excerpt) -> bool:

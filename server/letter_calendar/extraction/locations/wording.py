@@ -57,6 +57,12 @@ def is_whole_part(phrase: Phrase, venue: Excerpt, sentence: Sentence) -> bool:
     return bool(PART_START.search(phrase.before) and rest.match(PART_END))
 
 
+def follows_title_and_time(phrase: Phrase) -> bool:
+    """Whether `phrase` is the last field of "Quiz: Friday, 7pm, Saffron Door"."""
+    is_after_time = not phrase.preposition and TIME_BEFORE.search(phrase.before)
+    return bool(is_after_time and list_content_words(phrase.before))
+
+
 def is_named_as_venue(phrase: Phrase) -> bool:
     is_host = phrase.name.is_capitalized and phrase.name.match_after(location_cues.HOSTING_AFTER)
     is_named = not phrase.preposition and location_cues.NAMING_BEFORE.search(phrase.before)

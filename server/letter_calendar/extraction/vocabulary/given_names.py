@@ -11,6 +11,11 @@ HONORIFIC = join_terms(r"""
 QUALIFICATION = join_terms(r"""
     md, dds, dmd, dvm, dpt, pta?, rn, np, pa-c, od, phd, lcsw, licsw, lmft, mba, esq, cpa, jr, sr
 """)
+JOB_TITLE = join_terms(r"""
+    manager, director, officer, secretary, president, treasurer, coordinator, administrator, vp
+    assistant, principal, headteacher, teacher, receptionist, partner, associate, consultant, chair
+    analyst, engineer, supervisor, specialist, advis[eo]r, recruiter, founder, owner, ceo, cto, cfo
+""")
 GIVEN_NAME = join_terms(r"""
     aaron, abby, ada, adrian, aidan, aoife, ashley, bernard, brendan, bridget, caitlin, ciara
     connor, daisy, derek, eileen, evelyn, gemma, gillian, holly, hugh, isabel, ivan, jeremy, joanna
@@ -33,8 +38,8 @@ GIVEN_NAME = join_terms(r"""
     sarah?, scott, sean, sharon, simon, sofia, sophie, stephanie, stephen, steve, steven, sue, susan
     thomas, tim, tina, tom, tony, wei, wendy, william, zoe
 """)
-# Use with `match`: "Dr Shah", "Ada Keane MD", "Sarah Lin". A possessive can name a venue.
+# Use with `match`: "Dr Shah", "Ada Keane MD", "Office Manager". A possessive can name a venue.
 PERSON_NAME = re.compile(
-    rf"{HONORIFIC}\b|(?:[\w.'-]+ ){{0,3}}{QUALIFICATION}\Z"
+    rf"{HONORIFIC}\b|(?:[\w.'-]+ ){{0,3}}(?:{QUALIFICATION}|{JOB_TITLE})\Z|vp\b"
     rf"|{GIVEN_NAME}(?: [a-z.-]+){{0,2}}(?:\Z|,| and | & )"
 )

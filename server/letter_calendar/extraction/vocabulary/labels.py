@@ -43,7 +43,7 @@ LABEL_TERMS = {
     LabelKind.LOCATION: r"""
         the place, (?:conf\. |conference )r(?:oo)?m, where(?: to (?:go|meet|find us))?, place, site
         ground, room, office, clinic, department
-        (?:(?!parking)\w+ )?(?:location|venue)(?: of \w+| name| details)?, loc, find us, held at
+        (?:(?!parking)\w+ )?(?:location|venue)(?: of \w+| name| details)?, loc\.?, find us, held at
         (?:service|delivery|property|site|venue|clinic|job|installation|collection) addr(?:ess)?
         (?:shipping|pick-?up|event|hotel|office|street|meeting|practice|party|supply) addr(?:ess)?
         address, ship(?:ping)? to, (?:start(?:ing)?|assembly|pick-?up|departure) (?:point|place)

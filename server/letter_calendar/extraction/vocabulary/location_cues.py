@@ -111,15 +111,16 @@ NON_VENUE = compile_terms(r"""
     gates? (?:open|close)s?, (?:\d|two|three|four|five)[ -]course
     (?:shared|google|hard|test|food|blood|toy|coat|book) drive, a lot, of course
     (?:waiting|chat|breakout) rooms?, (?:help|call|resource|preference|data) cent(?:re|er)
-    (?:app|play) store, shelving unit, dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type
-    (?:compact|standard|large) estate
+    (?:app|play) store, shelving unit, eventbrite, meetup\.com, facebook, twitter, linkedin
+    instagram, paypal, whatsapp, ticketmaster, spot \d+, \w+ time\Z, dial, [\w-]{0,9}\d{6}[\w-]{0,9}
+    \w+ type, (?:compact|standard|large) estate
     (?<=in )(?:english|spanish|french|german|mandarin|maths?|hr|powerpoint|excel|outlook|pdf)\Z
     (?:right|wrong|good|great|safe) place, mezzanine \w \d+, sec \d+
     (?:ages?|years?|grades?|class|bike|clause|district|train|flight|order|ref|week|round|step) \d+
     (?:chapter|module|figure|appendix|phase|page|part|item) \d+
     (?:issue|vol|version|session|day|term|series|lane|table|bus|ext|code|id) \d+
     \d+ (?:adults?|child|children|guests?|people|players?|nights?|rooms?|tickets?|holes)
-    \d+ (?:min|mins|minutes|hours?|days?|weeks?|years?|miles?|km)
+    \d+ (?:min|mins|minutes|hours?|days?|weeks?|years?|miles?|km|gbp|usd|eur|general|standing)
     (?:standard|daylight|summer|local|eastern|central|mountain|pacific|kingdom) time, closed
     (?:(?<=my )|(?<=the )|(?<=your ))name
 """)
@@ -172,7 +173,7 @@ PLATFORM_TERMS = {
     "YouTube": "youtube live, (?:live|stream|streamed|streaming) on (?:our )?youtube",
     "Facebook Live": "facebook live",
     "Instagram Live": "(?:instagram|ig) live",
-    "IRC": "irc, (?<=in )#[a-z][\\w-]+, freenode, libera\\.chat",
+    "IRC": "(?:on|via|over|at) irc, irc (?:meeting|session), (?<=in )#[a-z][\\w-]+, freenode, libera\\.chat",
 }
 # Wording that puts the event itself online, unlike "book online".
 ONLINE_EVENT = compile_terms(r"""
@@ -211,5 +212,8 @@ NON_VENUE_VALUE = re.compile(
 # The first line of the address that a letter or a card was posted to.
 ADDRESSEE = re.compile(
     r"(?:(?:mr|mrs|ms|miss)\b[^\n,]{1,40}|(?:the )?\w+ (?:family|household|residents?))\n"
+)
+HOME = compile_terms(
+    r"(?:my|our|his|her|their|the) (?:place|house|home|flat|apartment), mine, ours"
 )
 SAME_VENUE = compile_terms(r"same (?:place|venue|location|room|address|spot)")

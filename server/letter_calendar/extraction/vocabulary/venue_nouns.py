@@ -37,14 +37,14 @@ BUILDING_NOUNS = r"""
     brewpub, pub, (?<!cash )(?<!open )bar, tavern, saloon, arms, taproom, taphouse, alehouse, diner
     pizzeria, bakery, coffee ?house, roastery, shop, store, bookshop, bookstore, supermarket, mall
     station, airport, terminal, depot, mill, warehouse, hangar, ymca, ywca, legion, vfw, rsl, jcc
-    exchange, venue, rink, pool, baths, natatorium, velodrome, sportsplex, lanes, ballpark, armory
-    firehouse, schoolhouse, farmhouse, meetinghouse, lighthouse, greenhouse, roundhouse, nightclub
-    picturehouse, multiplex, cineplex, hippodrome, odeon, palladium, dome, casino, embassy
-    consulate, capitol, seminary, polytechnic, barracks, loft, marquee, apartments?, residence
-    students?'? union, laborator(?:y|ies)
+    exchange, venue, rinks?, pool, baths, natatorium, \w+plex(?<!duplex), \w{2,9}drome(?<!syndrome)
+    lanes, ballpark, armory, firehouse, schoolhouse, farmhouse, meetinghouse, lighthouse, greenhouse
+    roundhouse, nightclub, picturehouse, odeon, palladium, dome, casino, embassy, consulate, capitol
+    seminary, polytechnic, barracks, loft, marquee, apartments?, residence, students?'? union
+    laborator(?:y|ies)
 """
 OUTDOOR_NOUNS = r"""
-    yard, backyard, patio, rooftop, lawn, terrace, cemetery, churchyard, estate, farm, parks?
+    yard, backyard, patio, rooftop, lawns?, terrace, cemetery, churchyard, estate, farm, parks?
     gardens?, green, common, fields?, grounds?, rec, pitch, pitches, courts?, track, lido, course
     diamond, astro, astroturf, turf, stadium, amphitheat(?:re|er), bowl, beach, lake, pier, jetty
     harbou?r, marina, quay, wharf, docks?, slipway, boat (?:ramp|launch), ski (?:area|hill)
@@ -54,7 +54,7 @@ OUTDOOR_NOUNS = r"""
     piazza, square, precinct, car ?park, bridge, footbridge, lot, entrance, gates?, memorial
     monument, fountain, bandstand, bandshell, gazebo, racecourse, racetrack, raceway, speedway
     showgrounds?, fairgrounds?, allotments?, orchard, ranch, homestead, arboretum, shelter, paddock
-    stables, airfield, aerodrome, skatepark, ballfield, bus stop, lay-?by
+    stables, airfield, skatepark, ballfield, bus stop, lay-?by
 """
 # Often the last word of a venue's name, but as often that of something else.
 WEAK_VENUE_NOUNS = r"""
@@ -157,6 +157,6 @@ POSTAL_CODE = re.compile(
 ROOM_CODE = re.compile(
     r"(?!(?:pass|pin|id|ref|code|ext|no|order|booking|invoice|ticket|account|case|flight)\w* )"
     r"(?:[a-z]{2,12} [a-z]?(?!(?:19|20)\d\d)|[a-z]{1,4}-?)"
-    r"\d{1,4}(?:[a-z.-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)"
+    r"\d{1,4}(?:[a-z-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)"
     r"|\d{1,4}[a-z]\d{1,3}|\d{1,2}[a-z]?-[a-z]?\d{3}"
 )
