@@ -26,7 +26,14 @@ from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 OPENING_WORD_COUNT = 3
 ROUTE_KINDS = {LabelKind.ORIGIN, LabelKind.DESTINATION}
 # A label says that its value is a place, so the lack of a venue noun or a capital is no evidence.
-IGNORED_FEATURES = {features.COMMON, features.INSTITUTION, features.NAMED_VENUE, features.PROPER}
+IGNORED_FEATURES = {
+    features.BARE,
+    features.CAPITALS,
+    features.COMMON,
+    features.INSTITUTION,
+    features.NAMED_VENUE,
+    features.PROPER,
+}
 
 # A link, a phone number, a date, a time, a "View map" button or an unknown label ends the value.
 VALUE_END = re.compile(

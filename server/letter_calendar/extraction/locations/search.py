@@ -32,17 +32,14 @@ def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candid
     # Each line of an address extends to the same end, and only the best of them is kept.
     unique = {item.excerpt.end: item for item in found if item.excerpt}
     candidates = [*unique.values(), *premises.find_sender(scope.analysis), *_find_same_venue(scope)]
-    described = (
-        item.add_features(
-            select_features(
-                {
-                    features.UNTIMED: time_sentence is None,
-                    features.ONLY_TITLE: _is_only_title(item, scope),
-                }
-            )
-        )
-        for item in add_agreement(candidates, scope)
-    )
+    described = []
+    for item in add_agreement(candidates, scope):
+        conditions = {
+            features.UNTIMED: time_sentence is None,
+            features.ONLY_TITLE: _is_only_title(item, scope),
+            features.DOCUMENT_BARE: item.has_all(features.DOCUMENT, features.BARE),
+        }
+        described.append(item.add_features(select_features(conditions)))
     return sorted(described, key=lambda item: -item.score)
 
 

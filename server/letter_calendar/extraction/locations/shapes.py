@@ -6,7 +6,11 @@ from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
 from letter_calendar.extraction.locations import features
-from letter_calendar.extraction.locations.addresses import has_venue_word, is_numbered_name
+from letter_calendar.extraction.locations.addresses import (
+    has_street,
+    has_venue_word,
+    is_numbered_name,
+)
 from letter_calendar.extraction.locations.candidates import select_features
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.vocabulary import location_cues, venue_nouns
@@ -26,6 +30,7 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
     is_code = not has_head and venue_nouns.ROOM_CODE.fullmatch(name.text)
     nouns = find_event_nouns(name)
     is_event = not has_head and any(noun.end() == name.end for noun in nouns)
+    is_bare = not (has_head or has_word or is_code or has_street(venue))
     is_single_word = " " not in name.text
     is_proper = _is_proper(name)
     is_alone = venue.end == name.end and "\n" not in venue.text
@@ -37,11 +42,14 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.VAGUE: is_alone and venue_nouns.VAGUE_VENUE.fullmatch(name.text),
             features.GENERIC: is_alone and venue_nouns.VENUE_NOUN.fullmatch(name.text),
             features.ADDRESS: has_address,
+            features.POSTAL_ONLY: has_address and not _has_street_or_building(venue),
             features.STREET: not has_address and venue.search(venue_nouns.STREET_NAME),
             features.ROOM_NUMBER: venue.search(NUMBERED_ROOM),
             features.ROOM_CODE: is_code,
             features.PROPER: is_proper,
             features.COMMON: not (is_proper or has_head or is_code or has_address),
+            features.BARE: is_bare,
+            features.CAPITALS: is_bare and name.original.isupper(),
             features.POSSESSIVE: name.text.endswith(("'s", "s'")),
             features.SINGLE_WORD: is_single_word and is_alone,
             features.CONTINUED: not is_alone,
@@ -77,6 +85,11 @@ def _is_room(name: Excerpt) -> bool:
     if name.search(NAMED_SITE) and _is_proper(name) and not name.search(venue_nouns.ROOM_MODIFIER):
         return False
     return bool(name.search(venue_nouns.ROOM_NOUN) or name.match(NUMBERED_ROOM))
+
+
+def _has_street_or_building(venue: Excerpt) -> bool:
+    patterns = (venue_nouns.STREET_ADDRESS, venue_nouns.STREET_NAME, venue_nouns.VENUE_NOUN)
+    return any(map(venue.search, patterns)) or is_numbered_name(venue)
 
 
 def _is_street(name: Excerpt) -> bool:

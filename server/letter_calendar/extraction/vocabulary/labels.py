@@ -47,13 +47,13 @@ LABEL_TERMS = {
         (?:service|delivery|property|site|venue|clinic|job|installation|collection) addr(?:ess)?
         (?:shipping|pick-?up|event|hotel|office|street|meeting|practice|party|supply) addr(?:ess)?
         address, ship(?:ping)? to, (?:start(?:ing)?|assembly|pick-?up|departure) (?:point|place)
-        meeting (?:spot|room), (?:hotel|restaurant|property|resort|hotel/resort|clinic) name, hall
-        auditorium, classroom, courtroom, library, church, stadium, arena, pool, gym, park, surgery
-        pharmacy, dealer(?:ship)?, garage, polling (?:place|station), accommodation address
-        whereabouts, deliver(?:ing|y)? to, meeting (?:point|place), meet at, field, pitch, court
-        rink, hospital, (?:test )?cent(?:re|er), cinema, theat(?:re|er), restaurant, hotel, branch
-        store, property, school, building, campus, facility, practice, salon, studio, report to
-        courthouse
+        meeting (?:spot|room), start(?:ing)? line
+        (?:hotel|restaurant|property|resort|hotel/resort|clinic) name, hall, auditorium, classroom
+        courtroom, library, church, stadium, arena, pool, gym, park, surgery, pharmacy
+        dealer(?:ship)?, garage, polling (?:place|station), accommodation address, whereabouts
+        deliver(?:ing|y)? to, meeting (?:point|place), meet at, field, pitch, court, rink, hospital
+        (?:test )?cent(?:re|er), cinema, theat(?:re|er), restaurant, hotel, branch, store, property
+        school, building, campus, facility, practice, salon, studio, report to, courthouse
     """,
     LabelKind.OPPONENT: r"opponents?, opposition, versus, vs?\.?, against",
     LabelKind.ORIGIN: r"from, origin, departing from",

@@ -173,7 +173,8 @@ PLATFORM_TERMS = {
     "YouTube": "youtube live, (?:live|stream|streamed|streaming) on (?:our )?youtube",
     "Facebook Live": "facebook live",
     "Instagram Live": "(?:instagram|ig) live",
-    "IRC": "(?:on|via|over|at) irc, irc (?:meeting|session), (?<=in )#[a-z][\\w-]+, freenode, libera\\.chat",
+    "IRC": "(?:on|via|over|at) irc, irc (?:meeting|meetup|session)"
+    ", (?<=in )#[a-z][\\w-]+, freenode, libera\\.chat",
 }
 # Wording that puts the event itself online, unlike "book online".
 ONLINE_EVENT = compile_terms(r"""
