@@ -25,9 +25,7 @@ BOOKED_NAME = re.compile(
 
 def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candidate]:
     first = scope.analysis.sentences[0]
-    subject = first.original if first.is_subject else ""
-    booked = BOOKED_NAME.search(subject)
-    subject_words = list_name_words(subject)
+    booked = BOOKED_NAME.search(first.original) if first.is_subject else None
     booked_words = list_name_words(booked["name"] if booked else "")
     sender_words = list_name_words(premises.get_sender_name(scope.analysis))
     visit = premises.describe_visit(scope)
@@ -41,7 +39,6 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
         is_organizer = candidate.has_any(*ORGANIZER_FEATURES)
         is_premises = is_organizer or words <= sender_words
         conditions = {
-            features.IN_SUBJECT: words <= subject_words and not candidate.has_any(features.SUBJECT),
             features.SUBJECT_VENUE: words == booked_words,
             features.IN_SENDER: is_from_text and words <= sender_words,
             features.SIGNED: is_from_text and words == sender_words and visit is features.BOOKING,
@@ -49,6 +46,7 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
             features.PREMISES: is_organizer and PREMISES_NOUN.search(candidate.text.lower()),
             features.BOOKING: is_premises and visit is features.BOOKING,
             features.OFF_PREMISES: is_premises and visit is features.OFF_PREMISES,
+            features.OFF_PREMISES_EVENT: is_premises and premises.is_off_premises_event(scope),
             features.HOME_VISIT: not is_premises
             and visit is features.OFF_PREMISES
             and candidate.has_any(features.ADDRESS),

@@ -48,6 +48,11 @@ def describe_visit(scope: Scope) -> Feature | None:
     return features.BOOKING if is_booking else None
 
 
+def is_off_premises_event(scope: Scope) -> bool:
+    """Whether the date's own clause, and not only the text around it, names a delivery or a call."""
+    return scope.anchor.clause.search(location_cues.OFF_PREMISES_WORDS) is not None
+
+
 def get_sender_name(analysis: Analysis) -> str:
     sender = analysis.passage.sender or ""
     return "" if "@" in sender else location_cues.SENDER_SUFFIX.sub("", sender)

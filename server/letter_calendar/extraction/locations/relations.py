@@ -38,7 +38,6 @@ def describe_relation(
             features.SHARED: is_shared,
             features.SOLE_EVENT: scope.is_sole_topic,
             features.PROSE: sentence.is_prose,
-            features.ABOVE_DATE: sentence.index < anchor.sentence.index,
             features.FOOTER: not (is_document or is_introduced or time_line)
             and _is_footer(sentence, scope),
             features.SUBJECT: sentence.is_subject,

@@ -44,7 +44,6 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.ADDRESS: has_address,
             features.POSTAL_ONLY: has_address and not _has_street_or_building(venue),
             features.STREET: not has_address and venue.search(venue_nouns.STREET_NAME),
-            features.ROOM_NUMBER: venue.search(NUMBERED_ROOM),
             features.ROOM_CODE: is_code,
             features.PROPER: is_proper,
             features.COMMON: not (is_proper or has_head or is_code or has_address),

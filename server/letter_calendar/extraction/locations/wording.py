@@ -91,6 +91,7 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             or venue.match_after(location_cues.OTHER_PLAN_AFTER),
             features.REJECTED: location_cues.REJECTION_BEFORE.search(before)
             or (is_from and location_cues.MOVE_BEFORE.search(before)),
+            features.TOPIC: location_cues.TOPIC_BEFORE.search(stretch),
             features.FALLBACK: location_cues.FALLBACK_BEFORE.search(stretch),
             features.THIRD_PARTY: location_cues.THIRD_PARTY.search(stretch),
             features.AFFILIATION: location_cues.AFFILIATION_BEFORE.search(stretch),
@@ -108,7 +109,6 @@ def describe_position(
     is_part = is_whole_part(phrase, venue, sentence)
     has_words_before = bool(list_content_words(phrase.before))
     is_in_entry = is_own and is_part and not phrase.preposition
-    is_line = is_part and not has_words_before and not sentence.slice(venue.end).trim()
     return select_features(
         {
             features.INSIDE_LABEL: kind is LabelKind.LOCATION,
@@ -117,7 +117,6 @@ def describe_position(
             features.ROUTE_LABEL: kind in ROUTE_KINDS,
             features.IN_PASSING: not (is_part or phrase.preposition or is_named_as_venue(phrase)),
             features.WHOLE_PART: is_part,
-            features.WHOLE_LINE: is_line and not is_own,
             features.AFTER_TIME: is_own and TIME_BEFORE.search(phrase.before),
             features.BEFORE_TIME: phrase.preposition and venue.match_after(TIME_AFTER),
             features.AFTER_TITLE: is_in_entry and has_words_before,

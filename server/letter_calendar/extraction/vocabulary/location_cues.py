@@ -71,6 +71,11 @@ FALLBACK_BEFORE = compile_terms(r"""
     if (?:it|wet|the weather|raining|rain\w*), in case of, in the event of, (?:wet|bad) weather
     inclement, rain (?:location|venue|plan), back-?up
 """)
+# A place after these is what the event is about: "a meeting about the trip to".
+TOPIC_BEFORE = re.compile(
+    r"\b(?:(?:meeting|evening|briefing|session|talk|presentation) (?:about|regarding|on)|to discuss)"
+    r" (?:[\w'-]+ ){0,5}(?:to|of)\Z"
+)
 # The words that make "at" or "in" part of an idiom: "have a look at", "interested in".
 IDIOM_BEFORE = re.compile(
     r"\b"

@@ -28,20 +28,20 @@ BUILDING_NOUNS = r"""
     cent(?:re|er), ctr, building, bldg, department, dept, offices?, hq, headquarters, courthouse
     guildhall, museum, galler(?:y|ies), cinemas?, theat(?:re|er), playhouse, arena, coliseum
     pavilion, hut, barn, hub, shed, towers?, school, academy, college, university, campus, institute
-    elementary, primary, secondary, nursery, pre-?school, fieldhouse, makerspace, hackerspace, dojo
-    church, cathedral, abbey, minster, basilica, priory, temple, synagogue, shul, mosque, masjid
-    gurdwara, mandir, marae, congregation, rectory, vicarage, presbytery, manse, convent, monastery
-    friary, kirk, tabernacle, shrine, crematorium, parish, house, home, manor, castle, palace, villa
-    cottage, cabin, chalet, mansion, ch[aâ]teau, hostel, motel, clubhouse, boathouse, club, complex
-    aquarium, observatory, planetarium, conservatory, conservatoire, winery, brewery, brewhouse
-    brewpub, pub, (?<!cash )(?<!open )bar, tavern, saloon, arms, taproom, taphouse, alehouse, diner
-    pizzeria, bakery, coffee ?house, roastery, shop, store, bookshop, bookstore, supermarket, mall
-    station, airport, terminal, depot, mill, warehouse, hangar, ymca, ywca, legion, vfw, rsl, jcc
-    exchange, venue, rinks?, pool, baths, natatorium, \w+plex(?<!duplex), \w{2,9}drome(?<!syndrome)
-    lanes, ballpark, armory, firehouse, schoolhouse, farmhouse, meetinghouse, lighthouse, greenhouse
-    roundhouse, nightclub, picturehouse, odeon, palladium, dome, casino, embassy, consulate, capitol
-    seminary, polytechnic, barracks, loft, marquee, apartments?, residence, students?'? union
-    laborator(?:y|ies)
+    elementary, primary, secondary, nursery, pre-?school, kindy, fieldhouse, makerspace, hackerspace
+    dojo, church, cathedral, abbey, minster, basilica, priory, temple, synagogue, shul, mosque
+    masjid, gurdwara, mandir, marae, congregation, rectory, vicarage, presbytery, manse, convent
+    monastery, friary, kirk, tabernacle, shrine, crematorium, parish, house, home, manor, castle
+    palace, villa, cottage, cabin, chalet, mansion, ch[aâ]teau, hostel, motel, clubhouse, boathouse
+    club, complex, aquarium, observatory, planetarium, conservatory, conservatoire, winery, brewery
+    brewhouse, brewpub, pub, (?<!cash )(?<!open )bar, tavern, saloon, arms, taproom, taphouse
+    alehouse, diner, pizzeria, bakery, coffee ?house, roastery, shop, store, bookshop, bookstore
+    supermarket, mall, station, airport, terminal, depot, mill, warehouse, hangar, ymca, ywca
+    legion, vfw, rsl, jcc, exchange, venue, rinks?, pool, baths, natatorium, \w+plex(?<!duplex)
+    \w{2,9}drome(?<!syndrome), lanes, ballpark, armory, firehouse, schoolhouse, farmhouse
+    meetinghouse, lighthouse, greenhouse, roundhouse, nightclub, picturehouse, odeon, palladium
+    dome, casino, embassy, consulate, capitol, seminary, polytechnic, barracks, loft, marquee
+    apartments?, residence, students?'? union, laborator(?:y|ies)
 """
 OUTDOOR_NOUNS = r"""
     yard, backyard, patio, rooftop, lawns?, terrace, cemetery, churchyard, estate, farm, parks?
@@ -112,6 +112,7 @@ BRANCH_NOUN = compile_terms(r"""
 # For a noun that people use for their own institution, the words in that institution's name.
 INSTITUTION_KINDS = {
     "school": compile_terms("school, academy, elementary, primary, secondary, high, middle, ns"),
+    "kindy": compile_terms("kindergarten, pre-?school"),
     "church": compile_terms(r"church, parish, cathedral, st\.?, saints?, methodist, presbyterian"),
 }
 # Where people go to pay, ask, sign in or park.
