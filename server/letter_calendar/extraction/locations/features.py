@@ -41,6 +41,7 @@ NAMED_AS = Feature(5)  # "the venue is", "I have booked"
 TRIP = Feature(4)  # "trip to"
 DEPARTURE = Feature(3)  # "leaves from"
 ERRAND = Feature(-2)  # "return the form to"
+SUPPLY = Feature(-3)  # "tickets are available at"
 OTHER_PLAN = Feature(-3)  # "afterwards"
 REJECTED = Feature(-6)  # "instead of", "moved from"
 FALLBACK = Feature(-6)  # "if it rains"
@@ -60,6 +61,7 @@ BELOW_OTHER_TIME = Feature(-2)  # which is not the event's
 AFTER_TITLE = Feature(1.5)  # follows other words in the date's own entry
 FIRST_IN_ENTRY = Feature(0)  # the first words of the date's own entry
 ONLY_TITLE = Feature(-4)  # and nothing else can be the event's title
+ENTRY_NAME = Feature(-2)  # a bare name that starts an entry in a list of events
 HEADING = Feature(-1)
 
 # Its words.
@@ -108,6 +110,8 @@ OUT_OF_SCOPE = Feature(-1.5)
 STATIONERY = Feature(-3)  # a letterhead, a signature or a footer
 DOCUMENT = Feature(2)  # on a scanned page
 DOCUMENT_BARE = Feature(-3)  # a bare name there, which can be a misreading
+ILLEGIBLE = Feature(-3)
+LARGE_TYPE = Feature(1)
 SOLE_EVENT = Feature(2)  # in another sentence of an item that has no other event
 FOOTER = Feature(-2)  # in the last lines, apart from the date
 UNTIMED = Feature(-3.5)  # the event has no time
@@ -125,6 +129,7 @@ BOOKING = Feature(2)
 OFF_PREMISES = Feature(-5.5)  # a delivery, a call, a journey
 OFF_PREMISES_EVENT = Feature(-5)  # and the date's own clause says so
 HOME_VISIT = Feature(1)  # any other address, when the event is off the premises
+JOURNEY_DETAIL = Feature(-4)  # a room or a code, when the event is a journey
 
 # For an online candidate.
 PLATFORM = Feature(5)  # "Zoom"

@@ -48,7 +48,9 @@ def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
         in_line = extend_in_line(name, sentence.end)
         rest = in_line.slice(name.end)
         if _heads_address(phrase, in_line):
-            covered_end = in_line.end
+            # In "a court at Green Lake", the site is a candidate of its own.
+            is_object = not wording.get_lead(phrase) and not name.is_capitalized
+            covered_end = 0 if is_object and rest.text.startswith(" at ") else in_line.end
         elif has_street(rest) or rest.search(VENUE_NOUN):
             # A title or a speaker, which the venue follows.
             in_line = name

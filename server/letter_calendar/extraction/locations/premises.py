@@ -49,7 +49,7 @@ def describe_visit(scope: Scope) -> Feature | None:
 
 
 def is_off_premises_event(scope: Scope) -> bool:
-    """Whether the date's own clause, and not only the text around it, names a delivery or a call."""
+    """Whether the date's own clause names a delivery, a call or a journey."""
     return scope.anchor.clause.search(location_cues.OFF_PREMISES_WORDS) is not None
 
 

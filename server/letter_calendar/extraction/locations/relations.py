@@ -1,5 +1,7 @@
 """Describes where a candidate's sentence stands in relation to the event's date."""
 
+from bisect import bisect_right
+
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
@@ -12,6 +14,9 @@ from letter_calendar.extraction.vocabulary.location_cues import INTRODUCTION_END
 
 # A sentence further than this from the date is distant.
 NEAR_RADIUS = 5
+MIN_LEGIBILITY = 0.6
+# A multiple of the size of the page's body text.
+LARGE_TYPE_SIZE = 1.2
 
 
 def describe_relation(
@@ -50,6 +55,20 @@ def describe_relation(
             and time_line.index != anchor.sentence.index
             and time_line is not time_sentence,
             features.OTHER_EVENT: not is_timed and _follows_other_event(venue, sentence, scope),
+        }
+    )
+
+
+def describe_type(venue: Excerpt, analysis: Analysis) -> frozenset[Feature]:
+    """Describe how `venue` is printed, if it is on a scanned page."""
+    lines = analysis.passage.text_lines
+    index = bisect_right(lines, venue.start, key=lambda item: item.span.start) - 1
+    if index < 0:
+        return frozenset()
+    return select_features(
+        {
+            features.ILLEGIBLE: lines[index].legibility < MIN_LEGIBILITY,
+            features.LARGE_TYPE: lines[index].relative_size >= LARGE_TYPE_SIZE,
         }
     )
 

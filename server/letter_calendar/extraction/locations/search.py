@@ -11,8 +11,8 @@ from letter_calendar.extraction.locations.candidates import Candidate, select_fe
 from letter_calendar.extraction.locations.labels import find_labelled
 from letter_calendar.extraction.locations.mentions import find_mentions
 from letter_calendar.extraction.locations.online import find_online
-from letter_calendar.extraction.locations.relations import describe_relation
-from letter_calendar.extraction.vocabulary.location_cues import SAME_VENUE
+from letter_calendar.extraction.locations.relations import describe_relation, describe_type
+from letter_calendar.extraction.vocabulary.location_cues import JOURNEY_WORDS, SAME_VENUE
 
 # An item's only event can have its place in any sentence this near, even one with another date.
 OUTER_RADIUS = 30
@@ -37,6 +37,10 @@ def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candid
         conditions = {
             features.UNTIMED: time_sentence is None,
             features.ONLY_TITLE: _is_only_title(item, scope),
+            features.ENTRY_NAME: item.has_all(features.FIRST_IN_ENTRY, features.BARE)
+            and not scope.is_sole,
+            features.JOURNEY_DETAIL: item.has_any(features.ROOM, features.ROOM_CODE)
+            and scope.anchor.sentence.search(JOURNEY_WORDS),
             features.DOCUMENT_BARE: item.has_all(features.DOCUMENT, features.BARE),
         }
         described.append(item.add_features(select_features(conditions)))
@@ -62,7 +66,7 @@ def _search_sentences(scope: Scope, time_sentence: Sentence | None) -> Iterator[
                     relation = relation & OUTER_FEATURES | {features.OUT_OF_SCOPE}
                 if candidate.has_any(features.ONLINE):
                     relation -= PHYSICAL_FEATURES
-                yield candidate.add_features(relation)
+                yield candidate.add_features(relation | describe_type(candidate.excerpt, analysis))
 
 
 def _list_outer_sentences(scope: Scope) -> list[Sentence]:

@@ -87,6 +87,7 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             features.TRIP: is_to and location_cues.TRIP_BEFORE.search(before),
             features.DEPARTURE: is_from and location_cues.DEPARTURE_BEFORE.search(before),
             features.ERRAND: location_cues.SIDE_ERRAND.search(stretch),
+            features.SUPPLY: lead and location_cues.SUPPLY_BEFORE.search(before),
             features.OTHER_PLAN: location_cues.OTHER_PLAN_BEFORE.search(stretch)
             or venue.match_after(location_cues.OTHER_PLAN_AFTER),
             features.REJECTED: location_cues.REJECTION_BEFORE.search(before)

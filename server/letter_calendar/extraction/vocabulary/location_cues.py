@@ -51,6 +51,11 @@ SIDE_ERRAND = compile_terms(r"""
     write, cheques?, checks, payable, purchased?, register, rsvp, sheet, list, proceeds, in aid of
     benefit(?:s|ing)?, support(?:s|ing)?, sponsored, funded, thanks? to, let \w+ know, tell, ask
 """)
+# The same, beyond doubt.
+SUPPLY_BEFORE = re.compile(
+    r"\b(?:available|on sale|sold|purchased|bought|obtained|handed in|returned|posted|displayed"
+    r"|parking(?: is| will be)?|park|tickets|donations|entries|proceeds) \Z"
+)
 # Before a place, these make it that of an earlier or a later activity.
 OTHER_PLAN_BEFORE = compile_terms(r"""
     afterwards?, followed by, after that, then, later, beforehand, usually, normally, was, were
@@ -73,8 +78,8 @@ FALLBACK_BEFORE = compile_terms(r"""
 """)
 # A place after these is what the event is about: "a meeting about the trip to".
 TOPIC_BEFORE = re.compile(
-    r"\b(?:(?:meeting|evening|briefing|session|talk|presentation) (?:about|regarding|on)|to discuss)"
-    r" (?:[\w'-]+ ){0,5}(?:to|of)\Z"
+    r"\b(?:(?:meeting|evening|briefing|session|talk|presentation) (?:about|regarding|on)"
+    r"|to discuss) (?:[\w'-]+ ){0,5}(?:to|of)\Z"
 )
 # The words that make "at" or "in" part of an idiom: "have a look at", "interested in".
 IDIOM_BEFORE = re.compile(
@@ -107,7 +112,8 @@ COMPANY_SUFFIX = compile_terms(r"""
 """)
 ORGANIZATION_NOUN = compile_terms(r"""
     team, committee, council, association, society, trust, board, group, services, pta, pto, ptfa
-    friends, league, federation, network, alliance, company, band, orchestra, choir, press, news
+    friends, league, federation, network, alliance, company, band, singers, players, ensemble
+    quartet, trio, chorus, orchestra, choir, press, news
 """)
 # Phrases in the shape of a place that name none: "Double room", "Row F", "Grade 5".
 NON_VENUE = compile_terms(r"""
@@ -143,6 +149,8 @@ OFF_PREMISES_WORDS = compile_terms(r"""
     (?:your|our) call, webinar, flight, airlines?, airways, trains?, boarding
     (?:will|we'll) (?:call|ring|phone) you
 """)
+# In a journey's details, a room is a cabin and a code is a flight's number.
+JOURNEY_WORDS = compile_terms("flights?, sleeper, departs, departing, boarding, ferry, e-?tickets?")
 # The desk that sends an organization's mail: the "Bookings" of "Larch Dental Bookings".
 SENDER_SUFFIX = re.compile(
     r"(?: (?:office|team|reception|bookings?|reservations|appointments|reminders|admin|events"
