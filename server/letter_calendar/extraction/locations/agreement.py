@@ -11,6 +11,7 @@ from letter_calendar.extraction.locations.candidates import (
     list_name_words,
     select_features,
 )
+from letter_calendar.extraction.vocabulary.location_cues import BOOKING_WORDS
 from letter_calendar.extraction.vocabulary.venue_nouns import PREMISES_NOUN
 
 ORGANIZER_FEATURES = (features.SENDER, features.STATIONERY, features.FOOTER, features.OUT_OF_SCOPE)
@@ -29,6 +30,7 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
     booked_words = list_name_words(booked["name"] if booked else "")
     sender_words = list_name_words(premises.get_sender_name(scope.analysis))
     visit = premises.describe_visit(scope)
+    is_booking_subject = first.is_subject and first.search(BOOKING_WORDS)
     name_counts = Counter(item.name_words for item in candidates)
     for candidate in candidates:
         words = candidate.name_words
@@ -45,6 +47,9 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
             features.REPEATED: name_counts[words] > 1,
             features.PREMISES: is_organizer and PREMISES_NOUN.search(candidate.text.lower()),
             features.BOOKING: is_premises and visit is features.BOOKING,
+            features.BOOKING_SUBJECT: is_premises
+            and visit is features.BOOKING
+            and is_booking_subject,
             features.OFF_PREMISES: is_premises and visit is features.OFF_PREMISES,
             features.OFF_PREMISES_EVENT: is_premises and premises.is_off_premises_event(scope),
             features.HOME_VISIT: not is_premises

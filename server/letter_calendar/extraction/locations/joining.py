@@ -171,7 +171,10 @@ def _is_beside(candidate: Candidate, part: Candidate, analysis: Analysis) -> boo
     if is_stated and all(map(_is_strong, pair)):
         return True
     is_other_entry = first.has_time and first is not second
-    is_fragment = not (first.is_prose or is_other_entry) or candidate.has_any(features.BARE_STREET)
+    is_given_street = candidate.has_any(features.BARE_STREET) and candidate.has_any(
+        features.STATED, features.WHOLE_PART
+    )
+    is_fragment = not (first.is_prose or is_other_entry) or is_given_street
     return (
         is_fragment
         and abs(first.index - second.index) <= MAX_PART_DISTANCE

@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import split_parts
-from letter_calendar.extraction.layout.nouns import is_venue
+from letter_calendar.extraction.layout.nouns import is_address, is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.addresses import MAX_LINES_BELOW, extend_over_lines
@@ -55,6 +55,7 @@ def find_labelled(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
         label_features = select_features(
             {
                 features.LABELLED: True,
+                features.REJECTED: location_cues.OTHER_VENUE_LABEL.match(cell.label),
                 features.TRIP: cell.label == "destination",
                 features.OWN_ADDRESS: location_cues.READER_LABEL.search(cell.label),
                 features.WHOLE_LABEL: location_cues.WHOLE_VENUE_LABEL.search(cell.label),
@@ -88,5 +89,12 @@ def _read_value(text: Excerpt) -> Excerpt | None:
     value = text.slice(end=end.start() if end else None).trim()
     if value is None or is_sentence(value):
         return None
-    is_other = value.match(location_cues.NON_VENUE_VALUE) or is_online(value)
-    return None if is_other and not is_venue(value) else value
+    if value.match(location_cues.NON_VENUE_VALUE) and not is_venue(value):
+        return None
+    return None if is_online(value) and not _has_physical_part(value) else value
+
+
+def _has_physical_part(value: Excerpt) -> bool:
+    """Whether `value` is like "Town Hall and on Zoom"."""
+    has_noun = value.search(VENUE_NOUN) and not value.search(location_cues.NON_VENUE)
+    return bool(has_noun) or is_address(value)

@@ -18,7 +18,7 @@ from letter_calendar.extraction.vocabulary.words import (
 
 MAX_PHRASE_WORD_COUNT = 9
 LEAD_WINDOW = 60
-LOCATIVE_WORDS = frozenset({"under", "beside", "beneath", "round"})
+LOCATIVE_WORDS = frozenset({"under", "beside", "beneath", "round", "chez"})
 BREAK_WORDS = STOP_WORDS | LOCATIVE_WORDS | {"visit", "yourself", "yourselves", "today", "tonight"}
 # Even with a capital, these are no part of a name.
 GRAMMAR_WORDS = SENTENCE_WORDS | PREPOSITIONS | MINOR_WORDS | DETERMINERS | {"tba", "tbc", "tbd"}

@@ -2,6 +2,7 @@
 
 from bisect import bisect_right
 
+from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
@@ -15,8 +16,6 @@ from letter_calendar.extraction.vocabulary.location_cues import INTRODUCTION_END
 # A sentence further than this from the date is distant.
 NEAR_RADIUS = 5
 MIN_LEGIBILITY = 0.6
-# A multiple of the size of the page's body text.
-LARGE_TYPE_SIZE = 1.2
 
 
 def describe_relation(
@@ -26,7 +25,8 @@ def describe_relation(
     anchor, analysis = scope.anchor, scope.analysis
     is_document = analysis.passage.is_document
     if sentence.index == anchor.sentence.index:
-        clause = features.OWN_CLAUSE if anchor.clause.overlaps(venue) else features.OTHER_CLAUSE
+        is_own = anchor.clause.overlaps(venue) or _leads_bare_dates(venue, anchor)
+        clause = features.OWN_CLAUSE if is_own else features.OTHER_CLAUSE
         return select_features({clause: True, features.DOCUMENT: is_document})
     distance = scope.measure_distance(sentence)
     is_shared = scope.is_shared(sentence)
@@ -59,18 +59,17 @@ def describe_relation(
     )
 
 
-def describe_type(venue: Excerpt, analysis: Analysis) -> frozenset[Feature]:
-    """Describe how `venue` is printed, if it is on a scanned page."""
+def is_illegible(venue: Excerpt, analysis: Analysis) -> bool:
+    """Whether `venue` is in a scanned line that is mostly noise from a picture."""
     lines = analysis.passage.text_lines
     index = bisect_right(lines, venue.start, key=lambda item: item.span.start) - 1
-    if index < 0:
-        return frozenset()
-    return select_features(
-        {
-            features.ILLEGIBLE: lines[index].legibility < MIN_LEGIBILITY,
-            features.LARGE_TYPE: lines[index].relative_size >= LARGE_TYPE_SIZE,
-        }
-    )
+    return index >= 0 and lines[index].legibility < MIN_LEGIBILITY
+
+
+def _leads_bare_dates(venue: Excerpt, anchor: Anchor) -> bool:
+    """Whether `venue` is the "Limani" of "Lunch at Limani on Friday at 1 or Monday at 2"."""
+    is_before_dates = not anchor.sentence.slice(end=venue.start).has_date
+    return is_before_dates and not anchor.clause.list_content_words()
 
 
 def _is_footer(sentence: Sentence, scope: Scope) -> bool:

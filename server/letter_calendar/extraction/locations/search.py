@@ -11,7 +11,7 @@ from letter_calendar.extraction.locations.candidates import Candidate, select_fe
 from letter_calendar.extraction.locations.labels import find_labelled
 from letter_calendar.extraction.locations.mentions import find_mentions
 from letter_calendar.extraction.locations.online import find_online
-from letter_calendar.extraction.locations.relations import describe_relation, describe_type
+from letter_calendar.extraction.locations.relations import describe_relation, is_illegible
 from letter_calendar.extraction.vocabulary.location_cues import JOURNEY_WORDS, SAME_VENUE
 
 # An item's only event can have its place in any sentence this near, even one with another date.
@@ -41,6 +41,8 @@ def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candid
             and not scope.is_sole,
             features.JOURNEY_DETAIL: item.has_any(features.ROOM, features.ROOM_CODE)
             and scope.anchor.sentence.search(JOURNEY_WORDS),
+            features.ILLEGIBLE: item.excerpt and is_illegible(item.excerpt, scope.analysis),
+            features.SUBJECT_AT: item.has_all(features.SUBJECT, features.AT) and scope.is_sole,
             features.DOCUMENT_BARE: item.has_all(features.DOCUMENT, features.BARE),
         }
         described.append(item.add_features(select_features(conditions)))
@@ -66,7 +68,7 @@ def _search_sentences(scope: Scope, time_sentence: Sentence | None) -> Iterator[
                     relation = relation & OUTER_FEATURES | {features.OUT_OF_SCOPE}
                 if candidate.has_any(features.ONLINE):
                     relation -= PHYSICAL_FEATURES
-                yield candidate.add_features(relation | describe_type(candidate.excerpt, analysis))
+                yield candidate.add_features(relation)
 
 
 def _list_outer_sentences(scope: Scope) -> list[Sentence]:
@@ -90,7 +92,7 @@ def _find_same_venue(scope: Scope) -> Iterator[Candidate]:
 
 def _is_only_title(candidate: Candidate, scope: Scope) -> bool:
     """Whether `candidate` is the one name of a list entry, and nothing else names the event."""
-    is_place = candidate.has_any(features.ROOM, features.ROOM_CODE, features.ADDRESS)
+    is_place = candidate.has_any(features.ROOM, features.ROOM_CODE, features.ADDRESS, features.HOME)
     if is_place or not candidate.has_any(features.FIRST_IN_ENTRY):
         return False
     if scope.heading or (scope.is_sole and scope.analysis.passage.is_document):

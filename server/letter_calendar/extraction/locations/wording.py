@@ -3,6 +3,7 @@
 import re
 
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
+from letter_calendar.extraction.layout.nouns import is_address
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.addresses import has_street, has_venue_word
@@ -15,7 +16,7 @@ from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
 
 PREPOSITION_FEATURES = {
-    **dict.fromkeys(["at", "@"], features.AT),
+    **dict.fromkeys(["at", "@", "chez"], features.AT),
     **dict.fromkeys(["in", "inside", "outside", "round"], features.IN),
     "on": features.ON,
     **dict.fromkeys(["to", "into"], features.TO),
@@ -29,7 +30,7 @@ ROUTE_KINDS = {LabelKind.ORIGIN, LabelKind.DESTINATION}
 PART_START = re.compile(r"(?:\A\W*|[\x00-\x03\t|,;:(\[/!?]\W*| - |  )\Z")
 PART_END = re.compile(
     r"[\"']? ?(?:[\x00-\x03\t|,;()\[\]/.!?]|- |  |\Z"
-    r"| (?:on|at|from) [\x01\x02]| (?:by|near|off|in) )"
+    r"| (?:on|at|from) [\x01\x02]| (?:by|near|off|in|on) )"
 )
 TIME_BEFORE = re.compile(r"[\x01\x02][ ,|\t(/.:-]{0,4}\Z")
 TIME_AFTER = re.compile(r",? (?:on |at |from |this |next |for )?[\x01\x02]")
@@ -49,6 +50,8 @@ def get_lead(phrase: Phrase) -> Feature | None:
         return (
             features.IN if is_meeting or is_timed else features.NEAR if phrase.determiner else None
         )
+    if phrase.preposition == "over" and phrase.before.endswith(("take ", "takes ", "taking ")):
+        return features.IN
     return PREPOSITION_FEATURES.get(phrase.preposition)
 
 
@@ -77,7 +80,8 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
     return select_features(
         {
             features.NAME: True,
-            lead or features.OTHER_PREPOSITION: phrase.preposition,
+            lead or features.OTHER_PREPOSITION: lead
+            or (phrase.preposition and not is_address(name)),
             features.ARTICLE: phrase.determiner == "the" and name.is_capitalized,
             features.OWNED: phrase.determiner == "our",
             features.TOWN: phrase.preposition == "in" and not phrase.determiner and _is_bare(venue),

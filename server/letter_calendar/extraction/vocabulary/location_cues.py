@@ -22,9 +22,10 @@ NAMING_BEFORE = re.compile(
     r"\b"
     + join_terms(r"""
         (?:venue|address|location|place|cent(?:re|er)|room|point|spot|site) (?:is|will be)(?: now)?
-        (?:pub|restaurant|hotel|hall|church|bar|caf[eé]|host|destination) (?:is|will be)
-        ours is, we live at, booked, reserved, hired, secured, rented, (?:how|what) about
-        let's (?:do|try), got, visit, visiting, takes over, still, we're, it's, attend, using
+        (?:pub|restaurant|hotel|hall|church|bar|caf[eé]|host|destination) (?:is|will be), ours is
+        we live at, booked, reserved, chosen, leaving, departs, departing, hired, secured, rented
+        (?:how|what) about, let's (?:do|try), got, visit, visiting, still, we're, it's, attend
+        using
     """)
     + r":? \Z"
 )
@@ -59,7 +60,7 @@ SUPPLY_BEFORE = re.compile(
 # Before a place, these make it that of an earlier or a later activity.
 OTHER_PLAN_BEFORE = compile_terms(r"""
     afterwards?, followed by, after that, then, later, beforehand, usually, normally, was, were
-    overflow, after-?party
+    overflow, after-?party, finish(?:es|ing)?, end(?:s|ing), (?:lunch|drinks|dinner|pub) after
 """)
 # Directly before a place and its preposition, these rule it out.
 REJECTION_BEFORE = re.compile(
@@ -96,7 +97,7 @@ IDIOM_BEFORE = re.compile(
     + r" \Z"
 )
 # A sentence about where somebody else is.
-THIRD_PARTY = re.compile(r"\b(?:he|she|he's|she's|who|whose|his|her)\b")
+THIRD_PARTY = re.compile(r"\b(?:he|she|he's|she's|who|whose)\b")
 OTHER_PLAN_AFTER = re.compile(
     r" (?:afterwards?|after\b(?! \w)|beforehand|if\b|last (?:year|time|week)"
     r"|(?:is|are|was|will be) (?:closed|unavailable|being|not|booked|full|shut|out of))"
@@ -121,10 +122,11 @@ NON_VENUE = compile_terms(r"""
     seats?, row \w\w?, section \w+, coach \w, berth, stalls, balcony, first pitch
     gates? (?:open|close)s?, (?:\d|two|three|four|five)[ -]course
     (?:shared|google|hard|test|food|blood|toy|coat|book) drive, a lot, of course
-    (?:waiting|chat|breakout) rooms?, (?:help|call|resource|preference|data) cent(?:re|er)
-    (?:app|play) store, shelving unit, eventbrite, meetup\.com, facebook, twitter, linkedin
-    instagram, paypal, whatsapp, ticketmaster, spot \d+, \w+ time\Z, dial, [\w-]{0,9}\d{6}[\w-]{0,9}
-    \w+ type, (?:compact|standard|large) estate
+    (?:waiting|chat|breakout|zoom|virtual) rooms?
+    (?:help|call|resource|preference|data) cent(?:re|er), (?:app|play) store, shelving unit
+    eventbrite, meetup\.com, facebook, twitter, linkedin, instagram, paypal, whatsapp, ticketmaster
+    spot \d+, \w+ time\Z, dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type
+    (?:compact|standard|large) estate
     (?<=in )(?:english|spanish|french|german|mandarin|maths?|hr|powerpoint|excel|outlook|pdf)\Z
     (?:right|wrong|good|great|safe) place, mezzanine \w \d+, sec \d+
     (?:ages?|years?|grades?|class|bike|clause|district|train|flight|order|ref|week|round|step) \d+
@@ -145,6 +147,7 @@ BOOKING_WORDS = compile_terms(r"""
 OFF_PREMISES_WORDS = compile_terms(r"""
     engineer, technician, installer, surveyor, plumber, electrician, driver, courier, crew, parcel
     deliver(?:y|ed|ing)?, your (?:home|property|address|apartment|flat|unit|house), outage, meter
+    viewing, valuation, shut[ -]?off, power cut, the property
     (?:video|phone|telephone|conference) (?:call|consultation|appointment|visit|session|interview)
     (?:your|our) call, webinar, flight, airlines?, airways, trains?, boarding
     (?:will|we'll) (?:call|ring|phone) you
@@ -155,7 +158,7 @@ JOURNEY_WORDS = compile_terms("flights?, sleeper, departs, departing, boarding, 
 SENDER_SUFFIX = re.compile(
     r"(?: (?:office|team|reception|bookings?|reservations|appointments|reminders|admin|events"
     r"|tickets|box|front desk|news|newsletter|notifications|scheduling|website|ltd|inc|llc|pta|pto"
-    r"|ptfa|p&c|drama|music|athletics|parents|principal|enquiries|info|support|online))+\Z"
+    r"|nhs|foundation|trust|ptfa|p&c|drama|music|athletics|parents|principal|enquiries|info|support|online))+\Z"
     r"| via .*| [(|].*",
     re.IGNORECASE,
 )
@@ -180,6 +183,8 @@ PLATFORM_TERMS = {
     "BlueJeans": "bluejeans",
     "Whereby": r"whereby\.com",
     "Crowdcast": "crowdcast",
+    "Blackboard": "blackboard collaborate",
+    "Slack": "slack (?:huddle|call)",
     "FaceTime": "facetime",
     "Discord": "(?:on|via|in) (?:our |the )?discord",
     "Twitch": r"on twitch, twitch\.tv",
@@ -194,7 +199,7 @@ ONLINE_EVENT = compile_terms(r"""
     webinars?, webcast, live[ -]?stream(?:ed|ing)?, telehealth, telemedicine, video[ -]?conferenc\w+
     virtual(?:ly)?
     video (?:call|visit|session|appointment|consultation|meeting|interview|link|chat)
-    (?:held|place|meet|meeting|live|is|be|are|us|join|attend|fully|moved?|run) (?:online|remotely)
+    (?:held|place|meet|meeting|live|is|be|are|us|join|attend|fully|moved?|run) (?:online|remote(?:ly)?)
     online (?:\w+ )?(?:event|meeting|session|course|class|seminar|workshop|talk|lecture|party)s?
     online only
     online (?:\w+ )?(?:appointment|conference|training|quiz|interview|meetup|lesson|forum|panel)s?
@@ -216,6 +221,10 @@ ONLINE_OPTION = compile_terms(r"""
 WHOLE_VENUE_LABEL = re.compile(r"where|location|venue|address|place|point|meet|deliver")
 # Labels whose value can describe the reader rather than the event.
 READER_LABEL = re.compile(r"\A(?:address|school|department|office|branch)\Z")
+OTHER_VENUE_LABEL = compile_terms(r"""
+    old, previous, original, former, usual, rain, alternate, alternative, back-?up, return
+    drop-?off
+""")
 # Values of a place's label that name no place: "TBC", "Dr Malik", "King room, 2 adults".
 NON_VENUE_VALUE = re.compile(
     r"(?:location |venue )?tb[acd]\b|(?:n/a|none|to be \w+|home|away|see (?:below|above))\Z"
