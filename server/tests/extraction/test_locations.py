@@ -80,6 +80,8 @@ def test_prefers_the_events_own_place(body):
     [
         f"{QUIZ}. Have a look at Wikipedia first.",
         f"The lesson on {WHEN} will be taught in Spanish.",
+        f"The choir will sing at our Winter Concert on {WHEN}.",
+        f"The gutters will be cleaned on {WHEN}.\n\nFelicia",
         f"The call is on {WHEN}. Use the phone, passcode 1234.",
         f"Hi Jo,\n\nOur courier will deliver your order on {WHEN}.\n\n{SIGNATURE}",
     ],
@@ -130,6 +132,12 @@ def test_room_is_not_joined_to_the_site_that_a_meeting_is_about():
     body = f"The meeting about the trip to Chester Zoo is on {WHEN} in the dining hall."
 
     assert extract_location(body) == "Dining hall"
+
+
+def test_street_above_the_venue_is_not_joined_to_it():
+    body = f"Planning hearing\n\nSite: 17 Pitt Lane\nDate: {WHEN}\nVenue: City Chambers"
+
+    assert extract_location(body) == "City Chambers"
 
 
 def test_holds_an_event_with_two_equally_likely_places():

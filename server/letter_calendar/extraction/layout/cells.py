@@ -26,7 +26,7 @@ INLINE_LABEL = re.compile(
 LOCATION_LEAD = re.compile(
     r"\[?(where|venue|location|place|address)(?: ?-+ ?|\] ?|\.{2,9} ?|(?<=venue) |(?<=location) "
     r"|(?<=where) (?=[^:?]{1,40}\Z))"
-    r"(?!(?:is|are|do|can|will|to|and|hire|change|update|details|map|tb[acd])\b|[^:]{0,12}:)(?=\w)"
+    r"(?!(?:is|are|do|can|will|to|and|hire|change|update|details|info\w*|map|tb[acd])\b|[^:]{0,12}:)(?=\w)"
 )
 
 

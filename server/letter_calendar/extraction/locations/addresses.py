@@ -32,9 +32,11 @@ CONTINUATION_LINK = re.compile(
     r",? on (?:the )?|, ?| - | \(| \| | / | @ |\[\d\] of | (?:at|in|of|inside) (?:the )?"
 )
 # The links that can lead to a bare name: "Corn Exchange, Ripon", "Boardroom at Acme".
-NAME_LINKS = {", ", " in ", " at ", " at the ", " of ", " of the ", " @ "}
+NAME_LINKS = {", ", " in ", " at ", " at the ", " in the ", " of ", " of the ", " @ "}
 # What follows a name that is complete, and is not the subject of a new clause.
 NAME_END = re.compile(r"[,.)!\n]|$| [\x01\x02(|-]| (?:on|at|from|in|for)\b")
+# The ", 40 B" of "Oak Vets, 40 Bondgate"
+HOUSE_NUMBER = re.compile(r", \d+ [A-Z]")
 # 4 The Crescent
 NUMBERED_NAME = re.compile(r"\d{1,5}[a-zA-Z]? [A-Z]")
 FIELD_COLON = re.compile(r":")

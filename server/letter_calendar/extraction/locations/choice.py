@@ -15,6 +15,9 @@ from letter_calendar.extraction.locations.search import list_candidates
 NO_LOCATION_WEIGHT = 1.0
 # A place with less weight is more likely something else that the item mentions.
 MIN_WEIGHT = 0.7
+PLACING_FEATURES = (features.AT, features.IN, features.NAMED_AS, features.TRIP, features.INTRODUCED)
+# The least score of a name that has no venue word and none of `PLACING_FEATURES`.
+MIN_BARE_SCORE = 1.5
 # The weight of a place that no candidate has.
 UNLISTED_WEIGHT = 0.02
 # A town alone does not get a person to the door, so it is never confident.
@@ -24,17 +27,16 @@ MAX_TOWN_SCORE = 1.0
 def choose_location(scope: Scope, time_sentence: Sentence | None) -> Location | None:
     """`time_sentence` gives the event's start time, and often its place too."""
     candidates = list_candidates(scope, time_sentence)
-    if not candidates:
+    best = next(filter(_is_eligible, candidates), None)
+    if best is None:
         return None
-    best = candidates[0]
     parts = list_parts(best, candidates, scope.analysis)
     same = {item for item in candidates if any(is_same_venue(item, part) for part in parts)}
-    weight = _sum_weights(same | {best})
+    same.add(best)
+    weight = _sum_weights(same)
     if weight < MIN_WEIGHT:
         return None
-    rivals = [
-        item for item in candidates[1:] if item not in same and not is_continuation(item, best)
-    ]
+    rivals = [item for item in candidates if item not in same and not is_continuation(item, best)]
     rival_weight = NO_LOCATION_WEIGHT + _sum_weights(rivals)
     text = ", ".join(part.text for part in parts)
     score = log2(weight / rival_weight)
@@ -54,6 +56,17 @@ def may_have_missed_location(scope: Scope, time_sentence: Sentence | None) -> bo
     if scope.analysis.passage.is_document and time_sentence:
         return True
     return measure_absence(scope, time_sentence) < CONFIDENT_SCORE
+
+
+def _is_eligible(candidate: Candidate) -> bool:
+    """Whether `candidate` can be the location. One that cannot is still a rival."""
+    # In a poster's list of dates, an entry's first name is the act's.
+    if candidate.has_any(features.NAMES_EVENT) or candidate.has_all(
+        features.ENTRY_NAME, features.DOCUMENT
+    ):
+        return False
+    is_placed = candidate.has_any(*PLACING_FEATURES)
+    return is_placed or not candidate.has_any(features.BARE) or candidate.score >= MIN_BARE_SCORE
 
 
 def _sum_weights(candidates: Iterable[Candidate]) -> float:

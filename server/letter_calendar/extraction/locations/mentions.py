@@ -11,6 +11,7 @@ from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features, wording
 from letter_calendar.extraction.locations.addresses import (
+    HOUSE_NUMBER,
     extend_in_line,
     extend_over_lines,
     has_street,
@@ -113,12 +114,20 @@ def _is_excluded(phrase: Phrase, sentence: Sentence) -> bool:
 def _heads_address(phrase: Phrase, in_line: Excerpt) -> bool:
     """Whether the names that follow `phrase` in `in_line` are parts of the same place."""
     name = phrase.name
-    if is_venue(name) or wording.get_lead(phrase) in LOCATIVE_FEATURES:
+    if is_venue(name):
         return True
+    if wording.get_lead(phrase) in LOCATIVE_FEATURES:
+        # In "at our meeting at Oak Hall", the venue is the second name.
+        return not (find_event_nouns(name) and in_line.slice(name.end).text.startswith(" at "))
     is_person = name.match(PERSON_NAME) and not has_venue_word(name)
     is_other = is_person or find_event_nouns(name) or name.text.endswith("ing")
     is_name = name.may_be_proper or is_numbered_name(name)
-    is_placed = has_street(in_line) or wording.follows_title_and_time(phrase)
+    is_placed = (
+        has_street(in_line)
+        or HOUSE_NUMBER.search(in_line.original) is not None
+        or has_venue_word(name)
+        or wording.follows_title_and_time(phrase)
+    )
     return wording.is_named_as_venue(phrase) or (is_placed and is_name and not is_other)
 
 

@@ -18,7 +18,7 @@ from letter_calendar.extraction.vocabulary.words import (
 
 MAX_PHRASE_WORD_COUNT = 9
 LEAD_WINDOW = 60
-LOCATIVE_WORDS = frozenset({"under", "beside", "beneath", "round", "chez"})
+LOCATIVE_WORDS = frozenset({"under", "beside", "beneath", "round"})
 BREAK_WORDS = STOP_WORDS | LOCATIVE_WORDS | {"visit", "yourself", "yourselves", "today", "tonight"}
 # Even with a capital, these are no part of a name.
 GRAMMAR_WORDS = SENTENCE_WORDS | PREPOSITIONS | MINOR_WORDS | DETERMINERS | {"tba", "tbc", "tbd"}
@@ -45,6 +45,8 @@ LEAD = re.compile(
     rf"(?:\b(?P<determiner>{'|'.join(DETERMINERS)}) )?[\"']?\Z"
 )
 LEAD_LENGTH = 22
+# The " trip" of "our Oak Farm trip"
+TRIP_NOUN = re.compile(r" (?:field )?(?:trip|visit|outing|excursion)\Z")
 
 
 @dataclass(frozen=True)
@@ -134,7 +136,9 @@ def _trim_common_words(phrase: Phrase, words: list[re.Match[str]], sentence: Exc
         return phrase
     name = phrase.name
     tail = name.slice(proper[-1].end())
-    if not (tail.search(VENUE_NOUN) or tail.search(WEAK_VENUE_NOUN) or find_event_nouns(tail)):
+    is_trip = tail.match(TRIP_NOUN) and name.slice(end=tail.start).search(VENUE_NOUN)
+    has_noun = tail.search(VENUE_NOUN) or tail.search(WEAK_VENUE_NOUN) or find_event_nouns(tail)
+    if is_trip or not has_noun:
         name = name.slice(end=tail.start) if original[proper[0].start()].isupper() else name
     is_verb = not phrase.determiner and (not phrase.preposition or words[0].group().endswith("ing"))
     if is_verb and original[proper[0].start()].isupper():

@@ -92,7 +92,9 @@ def _find_same_venue(scope: Scope) -> Iterator[Candidate]:
 
 def _is_only_title(candidate: Candidate, scope: Scope) -> bool:
     """Whether `candidate` is the one name of a list entry, and nothing else names the event."""
-    is_place = candidate.has_any(features.ROOM, features.ROOM_CODE, features.ADDRESS, features.HOME)
+    is_place = candidate.has_any(
+        features.ROOM, features.ROOM_CODE, features.ADDRESS, features.NAMED_VENUE, features.HOME
+    )
     if is_place or not candidate.has_any(features.FIRST_IN_ENTRY):
         return False
     if scope.heading or (scope.is_sole and scope.analysis.passage.is_document):

@@ -3,7 +3,7 @@
 import re
 
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
-from letter_calendar.extraction.layout.nouns import is_address
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.addresses import has_street, has_venue_word
@@ -11,12 +11,13 @@ from letter_calendar.extraction.locations.candidates import select_features
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.locations.phrases import Phrase
 from letter_calendar.extraction.vocabulary import location_cues
+from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
 
 PREPOSITION_FEATURES = {
-    **dict.fromkeys(["at", "@", "chez"], features.AT),
+    **dict.fromkeys(["at", "@"], features.AT),
     **dict.fromkeys(["in", "inside", "outside", "round"], features.IN),
     "on": features.ON,
     **dict.fromkeys(["to", "into"], features.TO),
@@ -85,7 +86,8 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             features.ARTICLE: phrase.determiner == "the" and name.is_capitalized,
             features.OWNED: phrase.determiner == "our",
             features.TOWN: phrase.preposition == "in" and not phrase.determiner and _is_bare(venue),
-            features.PERSON: not (lead or phrase.determiner) and _is_surname_a_noun(venue),
+            features.PERSON: _is_surname_a_noun(venue)
+            and not (lead or phrase.determiner or TIME_BEFORE.search(before)),
             features.STATED: lead and not is_from and location_cues.STATEMENT_BEFORE.search(before),
             features.NAMED_AS: is_named_as_venue(phrase),
             features.TRIP: is_to and location_cues.TRIP_BEFORE.search(before),
@@ -100,6 +102,7 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             features.FALLBACK: location_cues.FALLBACK_BEFORE.search(stretch),
             features.THIRD_PARTY: location_cues.THIRD_PARTY.search(stretch),
             features.AFFILIATION: location_cues.AFFILIATION_BEFORE.search(stretch),
+            features.NAMES_EVENT: _names_event(phrase, venue),
             features.IN_TITLE: _ends_title(venue),
             features.ASIDE: before.count("(") > before.count(")"),
         }
@@ -128,6 +131,15 @@ def describe_position(
             features.FIRST_IN_ENTRY: is_in_entry and not has_words_before,
         }
     )
+
+
+def _names_event(phrase: Phrase, venue: Excerpt) -> bool:
+    """Whether `venue` ends in an event noun, and is "ours" or the first event before a date."""
+    is_event = any(noun.end() == venue.end for noun in find_event_nouns(phrase.name))
+    if not is_event or is_venue(phrase.name, is_expected=True):
+        return False
+    is_first = not EVENT_NOUN.search(phrase.before)
+    return phrase.determiner == "our" or (is_first and venue.match_after(TIME_AFTER) is not None)
 
 
 def _is_bare(name: Excerpt) -> bool:

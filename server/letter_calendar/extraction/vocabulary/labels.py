@@ -66,6 +66,7 @@ LABEL_TERMS = {
         (?:led|presented|hosted|taught) by, therapist, examiner, interviewers?, advis[eo]r
     """,
     LabelKind.OTHER: r"""
+        (?:billing|mailing|postal|home|e-?mail) address
         price, cost, fees?, total, amount, balance, paid, payment, deposit, qty, quantity, items?
         seats?, row, section, tickets?, guests, party size, status, notes?, phone, tel, e-?mail, web
         (?:\w+ )?(?:ref(?:erence)?|number|no\.?|id|code|#), order, contact, dress(?: code)?, bring

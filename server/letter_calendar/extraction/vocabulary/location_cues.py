@@ -80,7 +80,7 @@ FALLBACK_BEFORE = compile_terms(r"""
 # A place after these is what the event is about: "a meeting about the trip to".
 TOPIC_BEFORE = re.compile(
     r"\b(?:(?:meeting|evening|briefing|session|talk|presentation) (?:about|regarding|on)"
-    r"|to discuss) (?:[\w'-]+ ){0,5}(?:to|of)\Z"
+    r"|to discuss) (?:[\w'-]+ ){0,5}(?:to|of|(?:residential|trip|camp|stay|week) at)\Z"
 )
 # The words that make "at" or "in" part of an idiom: "have a look at", "interested in".
 IDIOM_BEFORE = re.compile(
@@ -121,12 +121,12 @@ NON_VENUE = compile_terms(r"""
     (?:king|queen|double|twin|single|family|standard|deluxe|superior|guest|club) (?:room|bed|suite)
     seats?, row \w\w?, section \w+, coach \w, berth, stalls, balcony, first pitch
     gates? (?:open|close)s?, (?:\d|two|three|four|five)[ -]course
-    (?:shared|google|hard|test|food|blood|toy|coat|book) drive, a lot, of course
+    (?:shared|google|hard|flash|test|food|blood|toy|coat|book) drive, a lot, of course
     (?:waiting|chat|breakout|zoom|virtual) rooms?
     (?:help|call|resource|preference|data) cent(?:re|er), (?:app|play) store, shelving unit
-    eventbrite, meetup\.com, facebook, twitter, linkedin, instagram, paypal, whatsapp, ticketmaster
-    spot \d+, \w+ time\Z, dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type
-    (?:compact|standard|large) estate
+    (?:end|start|days?) of school, suite no\.? \d, price guide, order id, eventbrite, meetup\.com
+    facebook, twitter, linkedin, instagram, paypal, whatsapp, ticketmaster, spot \d+, \w+ time\Z
+    dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type, (?:compact|standard|large) estate
     (?<=in )(?:english|spanish|french|german|mandarin|maths?|hr|powerpoint|excel|outlook|pdf)\Z
     (?:right|wrong|good|great|safe) place, mezzanine \w \d+, sec \d+
     (?:ages?|years?|grades?|class|bike|clause|district|train|flight|order|ref|week|round|step) \d+
@@ -199,7 +199,7 @@ ONLINE_EVENT = compile_terms(r"""
     webinars?, webcast, live[ -]?stream(?:ed|ing)?, telehealth, telemedicine, video[ -]?conferenc\w+
     virtual(?:ly)?
     video (?:call|visit|session|appointment|consultation|meeting|interview|link|chat)
-    (?:held|place|meet|meeting|live|is|be|are|us|join|attend|fully|moved?|run) (?:online|remote(?:ly)?)
+    (?:held|place|meet|meeting|live|is|be|are|us|join|attend|moved?|run) (?:online|remote(?:ly)?)
     online (?:\w+ )?(?:event|meeting|session|course|class|seminar|workshop|talk|lecture|party)s?
     online only
     online (?:\w+ )?(?:appointment|conference|training|quiz|interview|meetup|lesson|forum|panel)s?

@@ -45,16 +45,17 @@ BUILDING_NOUNS = r"""
 """
 OUTDOOR_NOUNS = r"""
     yard, backyard, patio, rooftop, lawns?, terrace, cemetery, churchyard, estate, farm, parks?
-    gardens?, green, common, fields?, grounds?, rec, pitch, pitches, courts?, track, lido, course
-    diamond, astro, astroturf, turf, stadium, amphitheat(?:re|er), bowl, beach, lake, pier, jetty
-    harbou?r, marina, quay, wharf, docks?, slipway, boat (?:ramp|launch), ski (?:area|hill)
-    (?:conservation|recreation|picnic|play) area, boardwalk, promenade, seafront, waterfront
-    foreshore, reserve, preserve, reservoir, wetlands?, pond, woods?, woodlands?, forest, meadows?
-    hill, heath, trail, trailhead, towpath, zoo, campsite, campground, vineyards?, market, plaza
-    piazza, square, precinct, car ?park, bridge, footbridge, lot, entrance, gates?, memorial
-    monument, fountain, bandstand, bandshell, gazebo, racecourse, racetrack, raceway, speedway
-    showgrounds?, fairgrounds?, allotments?, orchard, ranch, homestead, arboretum, shelter, paddock
-    stables, airfield, skatepark, ballfield, bus stop, lay-?by
+    gardens?, green, common, fields?, grounds?, rec, pitch, pitches, courts?
+    (?<!trading )(?<!fast )(?<!on )track, lido, course, diamond, astro, astroturf, turf, stadium
+    amphitheat(?:re|er), bowl, beach, lake, pier, jetty, harbou?r, marina, quay, wharf, docks?
+    slipway, boat (?:ramp|launch), ski (?:area|hill), (?:conservation|recreation|picnic|play) area
+    boardwalk, promenade, seafront, waterfront, foreshore, reserve, preserve, reservoir, wetlands?
+    pond, woods?, woodlands?, forest, meadows?, hill, heath, trail, trailhead, towpath, zoo
+    campsite, campground, vineyards?, market, plaza, piazza, square, precinct, car ?park, bridge
+    footbridge, lot, entrance, gates?, memorial, monument, fountain, bandstand, bandshell, gazebo
+    racecourse, racetrack, raceway, speedway, showgrounds?, fairgrounds?, allotments?, orchard
+    ranch, homestead, arboretum, shelter, paddock, stables, airfield, skatepark, ballfield, bus stop
+    lay-?by
 """
 # Often the last word of a venue's name, but as often that of something else.
 WEAK_VENUE_NOUNS = r"""
@@ -157,7 +158,7 @@ POSTAL_CODE = re.compile(
 # E19-202, Wean 7500, EB 5C2, 32-G449
 ROOM_CODE = re.compile(
     r"(?!(?:pass|pin|id|ref|code|ext|no|order|booking|invoice|ticket|account|case|flight)\w* )"
-    r"(?:[a-z]{2,12} [a-z]?(?!(?:19|20)\d\d)|[a-z]{1,4}-?)"
+    r"(?:[a-z]{2,12}[ /][a-z]?(?!(?:19|20)\d\d)|[a-z]{1,4}-?)"
     r"\d{1,4}(?:[a-z-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)"
     r"|\d{1,4}[a-z]\d{1,3}|\d{1,2}[a-z]?-[a-z]?\d{3}"
 )
