@@ -42,6 +42,21 @@ def test_well_known_city_is_preferred_to_its_namesakes():
     assert event.end - event.start == timedelta(hours=1, minutes=15)
 
 
+def test_second_date_of_a_row_is_the_arrival():
+    event = extract_event("Your flight\n\n5 March, 22:00, JFK\t6 March, 10:00, LHR")
+
+    assert (event.title, event.end - event.start) == ("Flight to London", timedelta(hours=7))
+
+
+def test_passing_mention_of_a_train_makes_no_journey():
+    body = (
+        "Dear all,\n\nHere is the programme.\n\nDinner: 5 March, 7pm, Oak Hall\n"
+        "Concert: 6 March, 7pm, Town Hall\n\nPlease send us your train times."
+    )
+
+    assert [event.title for event in extract_events(body)] == ["Dinner", "Concert"]
+
+
 def test_holds_a_flight_between_unknown_airports():
     event = extract_event("Your flight\n\nAshby to Belmere\n5 March\nDeparts 10:00\nArrives 12:30")
 

@@ -1,8 +1,9 @@
 """Reads an itinerary's leg as "Flight to Tampa", from its departure to its arrival."""
 
-import re
 from dataclasses import replace
+from datetime import UTC, datetime, timedelta
 from itertools import takewhile
+from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction.assembly import routes
 from letter_calendar.extraction.assembly.drafts import Draft
@@ -14,7 +15,8 @@ from letter_calendar.extraction.assembly.stop_zones import (
 )
 from letter_calendar.extraction.grammar.zones import ZoneMention
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.analysis import Analysis, select_within
+from letter_calendar.extraction.grouping.travel_mode import find_travel_mode
+from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations.candidates import Location
@@ -26,24 +28,11 @@ from letter_calendar.extraction.vocabulary import travel
 # The times of a leg are within this many sentences below its date, and its route this many above.
 MAX_LEG_LENGTH = 10
 MAX_ROUTE_DISTANCE = 5
-# A word of the sender's name counts as much as this many words of the text.
-SENDER_WEIGHT = 3
-
-# "(DUB) - Edinburgh (EDI)"
-CODED_ROUTE = re.compile(r"\([a-z]{3}\)(?: to | ?[-→>] ?)[a-z ]{3,30}\([a-z]{3}\)")
+# The longest scheduled flight.
+MAX_TRAVEL_TIME = timedelta(hours=19)
 
 
-def find_travel_mode(analysis: Analysis) -> str | None:
-    """Return the mode that the sender and the text name most often."""
-    sender, text = (analysis.passage.sender or "").lower(), analysis.whole.text
-    counts = {
-        mode: SENDER_WEIGHT * len(travel.CARRIER_WORDS[mode].findall(sender))
-        + len(pattern.findall(text))
-        for mode, pattern in travel.MODE_WORDS.items()
-    }
-    if not any(counts.values()):
-        return travel.FLIGHT if CODED_ROUTE.search(text) else None
-    return max(counts, key=counts.__getitem__)
+__all__ = ["apply_journey", "find_travel_mode"]
 
 
 def apply_journey(draft: Draft, mode: str, times: list[ClassifiedTime]) -> Draft:
@@ -65,6 +54,7 @@ def apply_journey(draft: Draft, mode: str, times: list[ClassifiedTime]) -> Draft
     if route is None:
         return replace(draft, is_flight=is_flight and title.text.lower().startswith("flight"))
     zone_keys = find_flight_zones(route) if is_flight else find_surface_zones(route)
+    zoned = _add_zones(schedule, *zone_keys) if zone_keys else schedule
     text = f"{mode} to {_format_name(route.destination, is_flight)}"
     return replace(
         draft,
@@ -72,7 +62,7 @@ def apply_journey(draft: Draft, mode: str, times: list[ClassifiedTime]) -> Draft
         location=Location(
             _format_origin(route.origin, is_flight), route.origin.name.span, LABELLED_SCORE
         ),
-        schedule=_add_zones(schedule, *zone_keys) if zone_keys else schedule,
+        schedule=zoned if _has_plausible_length(zoned, scope) else schedule,
         is_flight=is_flight,
     )
 
@@ -99,7 +89,7 @@ def _read_route(scope: Scope, leg: list[Sentence], schedule: Schedule) -> Route 
         route
         or routes.read_linked_route(lines)
         or routes.read_cued_route([*above[:1], *leg])
-        or routes.read_coded_route(leg)
+        or routes.read_coded_route([*leg, *above[:1]])
         or routes.read_dashed_route([leg[0], *above])
         or routes.read_linked_route(filter(_may_give_route, scope.nearby))
     )
@@ -143,6 +133,17 @@ def _add_zones(schedule: Schedule, origin_key: str, destination_key: str) -> Sch
 
     start, end = add_zone(schedule.start, origin_key), add_zone(schedule.end, destination_key)
     return replace(schedule, start=start, end=end)
+
+
+def _has_plausible_length(schedule: Schedule, scope: Scope) -> bool:
+    """A stop that was taken for the wrong place often makes a short leg last most of a day."""
+    day = scope.anchor.mention.first_date
+    moments = [
+        datetime.combine(day, item.value, ZoneInfo(item.mention.zone.key)).astimezone(UTC)
+        for item in (schedule.start, schedule.end)
+        if item and item.mention.zone
+    ]
+    return len(moments) < 2 or (moments[1] - moments[0]) % timedelta(days=1) <= MAX_TRAVEL_TIME
 
 
 def _format_name(stop: Stop, is_flight: bool) -> str:

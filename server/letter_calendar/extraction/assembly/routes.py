@@ -22,6 +22,7 @@ ROUTE_LINK = re.compile(
     rf"(?:{STOP_DETAIL.pattern})?(?:, [a-z]{{2}})?"
     r"(?: to | ?(?:→|->|>|✈\ufe0f?|➔|➜) ?|(?(detail) - |(?!)))"
 )
+CODE = re.compile(r"\((?!mon|tue|wed|thu|fri|sat|sun)([a-z]{3})\)")
 DASH_LINK = re.compile(r" - ?")
 # The capitalized words that end a text: "London Euston"
 TRAILING_NAME = re.compile(r"\b(?:[A-Z][A-Za-z'’.-]{0,20} ){0,3}[A-Z][\w'’.-]{1,20}\Z")
@@ -62,7 +63,7 @@ def read_linked_route(sentences: Iterable[Sentence]) -> Route | None:
             origin = _read_last_stop(sentence.slice(end=link.start()))
             name = read_name(sentence.slice(link.end()))
             if origin and name and (name.is_proper if sentence.is_prose else name.is_capitalized):
-                return Route(origin, Stop(name))
+                return _create_route(origin, _read_stop(name))
     return None
 
 
@@ -74,6 +75,9 @@ def read_timed_route(
     if first is second:
         stops = _list_stops(first.slice(end=arrival.span.start))[-2:]
         stops += _list_stops(first.slice(arrival.span.end))
+        # In "SAN, San Diego", both parts name one stop.
+        coded_stops = [stop for stop in _list_stops(first) if stop.code]
+        stops = coded_stops if len(coded_stops) > 1 else stops
         return Route(*stops[:2]) if len(stops) > 1 and not first.is_prose else None
     line_pairs = [
         [first, second],
@@ -109,8 +113,11 @@ def read_dashed_route(sentences: list[Sentence]) -> Route | None:
 
 
 def read_coded_route(sentences: list[Sentence]) -> Route | None:
-    """Take the first two stops that are written like "Albany (ALB)"."""
+    """Take the first two stops that are written like "Albany (ALB)", or else two such codes."""
     stops = [stop for item in sentences for stop in _list_stops(item) if stop.detail and stop.code]
+    if len(stops) < 2:
+        codes = (item.slice(*code.span(1)) for item in sentences for code in item.find_all(CODE))
+        stops = list(map(Stop, codes))
     return _create_route(*stops[:2]) if len(stops) > 1 else None
 
 

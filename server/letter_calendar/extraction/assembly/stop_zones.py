@@ -1,5 +1,6 @@
 """Looks up the airports and the time zones of a journey's stops."""
 
+import re
 from collections import defaultdict
 from functools import cache
 
@@ -9,6 +10,8 @@ from airportsdata import Airport
 from letter_calendar.extraction.assembly.routes import Route, Stop
 from letter_calendar.extraction.grammar.zone_names import find_place_key
 
+GENERIC_WORDS = re.compile(r"\b(?:international|airport)\b")
+
 
 @cache
 def _load_airports() -> dict[str, Airport]:
@@ -16,11 +19,15 @@ def _load_airports() -> dict[str, Airport]:
 
 
 @cache
-def _group_airports_by_city() -> dict[str, list[Airport]]:
-    airports_by_city = defaultdict(list)
+def _group_airports_by_name() -> dict[str, list[Airport]]:
+    airports_by_name = defaultdict(list)
     for airport in _load_airports().values():
-        airports_by_city[airport["city"].lower()].append(airport)
-    return dict(airports_by_city)
+        city = airport["city"].lower()
+        # "London Heathrow Airport" is also called "Heathrow".
+        own_name = GENERIC_WORDS.sub("", airport["name"].lower().removeprefix(city)).strip()
+        for name in {city, own_name} - {""}:
+            airports_by_name[name].append(airport)
+    return dict(airports_by_name)
 
 
 def find_airport(stop: Stop) -> Airport | None:
@@ -52,7 +59,7 @@ def _list_zone_keys(stop: Stop) -> set[str]:
         return {airport["tz"]}
     if key := _find_city_key(stop):
         return {key}
-    groups = map(_group_airports_by_city().get, _list_city_names(stop))
+    groups = map(_group_airports_by_name().get, _list_city_names(stop))
     return {airport["tz"] for airport in next(filter(None, groups), [])}
 
 

@@ -29,7 +29,7 @@ HOUR_LEAD = compile_ending(rf"""
     (?:{DATE_MASK}|time|doors|open|welcome|drinks|over|round),? from, doors(?: open)?
     kick[ -]?off, ko, (?<=[,|/] )(?:show|music|starts?)
 """)
-LENGTH_LABEL = compile_ending("duration, length")
+LENGTH_LABEL = compile_ending("duration, length, (?:travel|journey|running) time(?=:)")
 DATE_BEFORE = re.compile(rf"(?:{DATE_MASK}|days?|{DAY_PART})(?:'?s)?[ \t\n,|:()/-]{{0,4}}\Z")
 TIME_AFTER = re.compile(rf",? (?:(?:on )?{DATE_MASK}|(?:ko|kick[ -]?off|start|sharp)\b)")
 PHRASE_START = re.compile(r"(?:^|[\t\n]|[,|] ?|[.!?] )\Z")

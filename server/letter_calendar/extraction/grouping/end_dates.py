@@ -5,13 +5,15 @@ from dataclasses import replace
 
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
 from letter_calendar.extraction.grouping.anchors import Anchor
-from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.grouping.travel_mode import find_travel_mode
+from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.roles.changes import find_change
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.vocabulary import date_cues
 from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN
 from letter_calendar.extraction.vocabulary.time_cues import START_END_CUES
+from letter_calendar.extraction.vocabulary.travel import NEXT_LEG_WORDS
 
 # A stay lasts at most this long; one that is told in prose, at most a week.
 MAX_DAY_COUNT = 31
@@ -31,10 +33,12 @@ DAY_LIST_LINK = re.compile(r",? (?:and|&|\+) |, | ?[&/] ?")
 
 def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
     remaining: list[Anchor] = []
+    is_ticket = len(anchors) > 1 and find_travel_mode(analysis) is not None
     for anchor in anchors:
         start = remaining[-1] if remaining else None
         if start and (
             _is_next_day(start, anchor, analysis)
+            or (is_ticket and _can_end(start, anchor) and _is_arrival(start, anchor, analysis))
             or (_can_end(start, anchor) and _is_cued_as_end(start, anchor, analysis))
         ):
             remaining[-1] = replace(
@@ -62,6 +66,19 @@ def _is_next_day(start: Anchor, anchor: Anchor, analysis: Analysis) -> bool:
     ]
     is_event = start.date.role is DateRole.EVENT
     return is_event and not any(item.has_time for item in around)
+
+
+def _is_arrival(start: Anchor, anchor: Anchor, analysis: Analysis) -> bool:
+    """Whether a ticket gives a second date and time within a day of a departure that has one."""
+    if start.sentence.is_prose or anchor.sentence.is_prose or start.sentence.is_subject:
+        return False
+    between = analysis.whole.slice(start.mention.span.end, anchor.mention.span.start)
+    return (
+        _count_days(start, anchor) <= 1
+        and len(select_within(analysis.times, between)) == 1
+        and anchor.sentence.index - start.sentence.index <= MAX_SENTENCE_DISTANCE
+        and not between.search(NEXT_LEG_WORDS)
+    )
 
 
 def _can_end(start: Anchor, end: Anchor) -> bool:

@@ -16,6 +16,8 @@ from letter_calendar.extraction.schedules.schedule import Schedule
 
 # A longer range that ends on the weekday of its start is a weekly course.
 MAX_DAILY_DAY_COUNT = 14
+# A longer range is a season, which ends on that weekday by chance.
+MAX_COURSE_DAY_COUNT = 120
 # A time from this hour on, given for several days, is that of a performance on each.
 EARLIEST_PERFORMANCE_HOUR = 18
 # How many sentences from the date the length of a course can be.
@@ -40,7 +42,7 @@ def infer_series(scope: Scope, schedule: Schedule) -> Series | None:
     day_count = (mention.last_date - mention.first_date).days
     if weekdays := _read_weekdays(scope):
         return Series(replace(weekly, weekdays=weekdays), last_date=mention.last_date)
-    if day_count >= MAX_DAILY_DAY_COUNT and day_count % 7 == 0:
+    if MAX_DAILY_DAY_COUNT <= day_count <= MAX_COURSE_DAY_COUNT and day_count % 7 == 0:
         return Series(weekly, last_date=mention.last_date)
     # "5-9 April, 9am-3pm" gives the same hours on each day.
     is_performance = start.value.hour >= EARLIEST_PERFORMANCE_HOUR and schedule.end is None

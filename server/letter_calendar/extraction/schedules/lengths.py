@@ -27,6 +27,7 @@ MAX_CLOSE_DISTANCE = 3
 # What surrounds the length in "Haircut (45 min)" and "Haircut, 1h with Sam".
 FIELD_START = re.compile(r"(?:^|[(|,\t:-] ?)(?:~|about |approx\.? )?\Z")
 FIELD_END = re.compile(r"[ ).]*(?:[^a-z ]|\Z|with |approx|at )")
+PLURAL_ENDING = re.compile(r"[^su']s\Z")
 LENGTH_RANGE = re.compile(r"\d+ ?- ?\d")
 # The "(~" of "a short talk (~20 min)"
 ASIDE_START = re.compile(r"\((?:~|about |approx\.? )?\Z")
@@ -48,6 +49,8 @@ def add_length(schedule: Schedule, scope: Scope) -> Schedule:
     length = chosen.length if chosen else DEFAULT_LENGTH
     possible = stated or [item for item in durations if _is_near_event(item, scope)]
     is_doubtful = any(item.length != length for item in possible)
+    # A possible length that equals the default cannot make the event worse.
+    chosen = chosen or (possible[0] if possible and not is_doubtful else None)
     return replace(schedule, duration=chosen, is_end_doubtful=is_doubtful)
 
 
@@ -114,7 +117,10 @@ def _qualifies_event_noun(duration: DurationMention, analysis: Analysis) -> bool
     """Whether this is like the length in "a 45-minute video interview"."""
     name_after = read_name(analysis.get_sentence(duration.span).slice(duration.span.end))
     is_singular = not analysis.get_excerpt(duration.span).text.endswith("s")
-    return bool(is_singular and name_after and find_event_nouns(name_after))
+    if not is_singular or name_after is None:
+        return False
+    # "20-minute talks" are parts of an event.
+    return bool(find_event_nouns(name_after)) and not PLURAL_ENDING.search(name_after.text)
 
 
 def _is_attribute(duration: DurationMention, scope: Scope) -> bool:

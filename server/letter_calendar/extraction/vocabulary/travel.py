@@ -36,6 +36,7 @@ JOURNEY_NOUN = compile_terms(
 )
 DEPARTURE_WORD = compile_terms("depart(?:s|ing|ure)?, leaves?, dep")
 ARRIVAL_WORD = compile_terms("arriv(?:es?|ing|al), arr")
+NEXT_LEG_WORDS = compile_terms(r"return\w*, inbound, depart\w*, flight, train, new, previous, old")
 # The words that label a stop, and are no part of its name.
 STOP_LABEL = re.compile(
     r"(?:(?:depart\w*|arriv\w*|leav\w*|dep|arr|outward|outbound|inbound|return|from|to|at|into?"
