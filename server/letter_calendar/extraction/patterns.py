@@ -16,22 +16,20 @@ def split_terms(terms: str) -> list[str]:
 
 
 def join_terms(terms: str | Iterable[str]) -> str:
-    """Return a group that matches any term, the longest first. A term can be a pattern."""
+    """Return a group that matches any term, the longest first. A term can be a pattern.
+
+    Terms share their first letters, as in a trie, because `re` tries alternatives one by one.
+    """
     alternatives = split_terms(terms) if isinstance(terms, str) else terms
-    return f"(?:{'|'.join(sorted(alternatives, key=len, reverse=True))})"
-
-
-def join_many_terms(terms: str) -> str:
-    """Like `join_terms`, but branch on the first letter, which is faster for hundreds of terms."""
-    endings_by_initial: dict[str, list[str]] = {}
-    patterns = []
-    for term in split_terms(terms):
-        if LITERAL_INITIAL.match(term):
-            endings_by_initial.setdefault(term[0], []).append(term[1:])
-        else:
-            patterns.append(term)
-    branches = [initial + join_terms(endings) for initial, endings in endings_by_initial.items()]
-    return f"(?:{'|'.join([join_terms(patterns), *branches] if patterns else branches)})"
+    terms_by_opening: dict[str, list[str]] = {}
+    for term in sorted(dict.fromkeys(alternatives), key=len, reverse=True):
+        opening = term[0] if LITERAL_INITIAL.match(term) else term
+        terms_by_opening.setdefault(opening, []).append(term)
+    branches = [
+        opening + join_terms(term[1:] for term in group) if len(group) > 1 else group[0]
+        for opening, group in terms_by_opening.items()
+    ]
+    return f"(?:{'|'.join(branches)})"
 
 
 def compile_terms(terms: str) -> re.Pattern[str]:

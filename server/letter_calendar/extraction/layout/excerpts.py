@@ -24,7 +24,8 @@ class Source:
     """`folded` with each date, time and recurrence replaced by its mask."""
 
 
-@dataclass(frozen=True)
+# Never changed, but not frozen: an email makes thousands, and a frozen one is slow to create.
+@dataclass(slots=True, unsafe_hash=True)
 class Excerpt:
     """A range of a source. Patterns run on the masked text, and positions are the source's."""
 
@@ -85,10 +86,10 @@ class Excerpt:
         )
 
     def slice_match(self, match: re.Match[str]) -> "Excerpt":
-        return self.slice(*match.span())
+        return Excerpt(self.source, match.start(), match.end())
 
     def list_words(self) -> list["Excerpt"]:
-        return [self.slice_match(match) for match in self.find_all(WORD)]
+        return list(map(self.slice_match, self.find_all(WORD)))
 
     def list_content_words(self) -> list[str]:
         return list_content_words(self.text)

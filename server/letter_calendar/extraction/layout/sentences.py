@@ -39,7 +39,7 @@ ADDRESSING_WORD = re.compile(r"\b(?:[Yy]ou|[Tt]hank|[Ww]e['’]|(?:is|are|has)\b
 VALUE_OR_LEAD_IN = re.compile(r"[\x01-\x03\t]|:\Z")
 
 
-@dataclass(frozen=True)
+@dataclass(unsafe_hash=True)
 class Sentence(Excerpt):
     """A sentence of prose, a fragment such as a heading, or a whole table row."""
 

@@ -2,7 +2,7 @@
 
 import re
 
-from letter_calendar.extraction.patterns import join_many_terms
+from letter_calendar.extraction.patterns import join_terms
 
 AMBIGUOUS_NOUNS = r"""
     derby, reading, signing, preview, exhibit, circus, magic, jazz, band, orchestra, chorus
@@ -22,4 +22,4 @@ AMBIGUOUS_NOUNS = r"""
     formal, shower, visiting, christmas, halloween, easter, thanksgiving, diwali, eid, hanukkah
     purim, passover, holi, new year, closed, reopens?
 """
-AMBIGUOUS_NOUN = re.compile(rf"(?<![\w'-]){join_many_terms(AMBIGUOUS_NOUNS)}s?(?![\w-])")
+AMBIGUOUS_NOUN = re.compile(rf"(?<![\w'-]){join_terms(AMBIGUOUS_NOUNS)}s?(?![\w-])")

@@ -6,12 +6,11 @@ from letter_calendar.extraction.patterns import (
     compile_ending,
     compile_opening,
     compile_terms,
-    join_many_terms,
     join_terms,
 )
 from letter_calendar.extraction.vocabulary import event_terms
 
-SPECIFIC = join_many_terms(
+SPECIFIC = join_terms(
     event_terms.SCHOOL_NOUNS
     + event_terms.ARTS_NOUNS
     + event_terms.COMMUNITY_NOUNS

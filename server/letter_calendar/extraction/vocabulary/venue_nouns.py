@@ -2,7 +2,7 @@
 
 import re
 
-from letter_calendar.extraction.patterns import compile_terms, join_many_terms, join_terms
+from letter_calendar.extraction.patterns import compile_terms, join_terms
 
 # Businesses that customers go to, so a booking with one takes place there.
 PREMISES_NOUNS = r"""
@@ -82,8 +82,8 @@ STREET = join_terms(r"""
 """)
 
 VENUE_NOUNS = PREMISES_NOUNS + ROOM_NOUNS + BUILDING_NOUNS + OUTDOOR_NOUNS
-VENUE_NOUN = re.compile(rf"(?<!\w){join_many_terms(VENUE_NOUNS)}(?!\w)")
-WEAK_VENUE_NOUN = re.compile(rf"(?<!\w){join_many_terms(WEAK_VENUE_NOUNS)}(?!\w)")
+VENUE_NOUN = re.compile(rf"(?<!\w){join_terms(VENUE_NOUNS)}(?!\w)")
+WEAK_VENUE_NOUN = re.compile(rf"(?<!\w){join_terms(WEAK_VENUE_NOUNS)}(?!\w)")
 PREMISES_NOUN = compile_terms(PREMISES_NOUNS)
 ROOM_NOUN = compile_terms(ROOM_NOUNS + "studio, theat(?:re|er), screen, level, clinic, reception")
 # These make a hall or a library one room of a site: "Main Hall".
