@@ -7,9 +7,10 @@ from letter_calendar.extraction.grouping.sections import (
     Section,
     divide_sections,
     find_section_start,
+    heads_paragraph,
 )
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
-from letter_calendar.extraction.layout.headings import is_date_line, is_heading, is_title_line
+from letter_calendar.extraction.layout.headings import is_date_line, is_title_line
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS
 
@@ -19,8 +20,6 @@ SOLE_EVENT_RADIUS = 30
 SHARED_SENTENCE_COUNT = 4
 # A heading with fewer sentences above it is still about what they introduce.
 MIN_ARTICLE_INDEX = 7
-# A line above a sentence this long is its heading.
-MIN_PARAGRAPH_LENGTH = 60
 
 
 @dataclass(frozen=True)
@@ -197,11 +196,7 @@ def _list_summary(entries: list[Section], ceiling: int, analysis: Analysis) -> l
     def is_detached_line(sentence: Sentence) -> bool:
         is_line = not sentence.is_prose and not sentence.is_signature
         is_outside = sentence.index >= last.end or len(entries) > 1
-        is_next_heading = is_heading(sentence) and any(
-            item.is_prose and not item.is_boilerplate and len(item.text) > MIN_PARAGRAPH_LENGTH
-            for item in analysis.list_below(sentence, 1)
-        )
-        is_line = is_line and not is_next_heading
+        is_line = is_line and not heads_paragraph(sentence, analysis)
         return is_line and is_outside and sentence.block_index != dated.block_index
 
     below = analysis.sentences[dated.index + 1 : min(ceiling, last.end + SHARED_SENTENCE_COUNT)]

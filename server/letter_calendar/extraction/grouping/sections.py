@@ -14,6 +14,8 @@ from letter_calendar.extraction.layout.sentences import Sentence
 
 # Among several events, the details of one are within this many sentences of its date.
 SECTION_RADIUS = 8
+# A line above a sentence this long is its heading.
+MIN_PARAGRAPH_LENGTH = 60
 
 
 @dataclass(frozen=True, eq=False)
@@ -59,6 +61,13 @@ def find_section_start(dated: Sentence, previous: Sentence | None, analysis: Ana
     return (heading or (same_line[-1] if same_line else dated)).index
 
 
+def heads_paragraph(sentence: Sentence, analysis: Analysis) -> bool:
+    return is_heading(sentence) and any(
+        item.is_prose and not item.is_boilerplate and len(item.text) > MIN_PARAGRAPH_LENGTH
+        for item in analysis.list_below(sentence, 1)
+    )
+
+
 def _find_heading(
     above: list[Sentence], dated: Sentence, previous: Sentence | None
 ) -> Sentence | None:
@@ -85,10 +94,10 @@ def _find_section_end(dated: Sentence, next_start: int, analysis: Analysis) -> i
     if timed and is_date_line(dated):
         # A ticket stacks its details, so the lines down to its first time are no new topic.
         below = [item for item in below if item.index > timed.index]
-    return next((item.index for item in below if _starts_next_topic(item, dated)), limit)
+    return next((item.index for item in below if _starts_next_topic(item, dated, analysis)), limit)
 
 
-def _starts_next_topic(sentence: Sentence, dated: Sentence) -> bool:
+def _starts_next_topic(sentence: Sentence, dated: Sentence, analysis: Analysis) -> bool:
     block_distance = sentence.block_index - dated.block_index
     if block_distance == 0:
         return False
@@ -97,6 +106,8 @@ def _starts_next_topic(sentence: Sentence, dated: Sentence) -> bool:
     if sentence.is_prose:
         # A line of dates is followed by one paragraph of description.
         return block_distance > 1 or not is_date_line(dated)
+    if not is_date_line(dated) and heads_paragraph(sentence, analysis):
+        return True
     is_after_details = sentence.index > dated.index + 1
     return is_after_details and (
         is_title_line(sentence) or (dated.is_prose and not sentence.is_labelled)

@@ -58,6 +58,8 @@ def parse_message(content: bytes) -> Message:
                 limits.MIME_PART_COUNT.enforce(next(part_counter))
             super().attach(payload)
 
+    if b"\n" not in content:
+        content = content.replace(b"\r", b"\n")
     return BytesParser(BoundedMessage).parsebytes(content.removeprefix(b"\xef\xbb\xbf").lstrip())
 
 
