@@ -28,8 +28,11 @@ def read_events(passage: Passage, context: ExtractionContext) -> list[ExtractedE
     if not anchors:
         return []
     screening = screen_anchors(anchors, analysis)
-    anchors = expand_agendas(screening.anchors, times, analysis)
     travel_mode = find_travel_mode(analysis)
+    # The lines under a ticket's date are the stops of one journey.
+    anchors = (
+        screening.anchors if travel_mode else expand_agendas(screening.anchors, times, analysis)
+    )
 
     def draft_anchors(anchors: list[Anchor]) -> dict[Anchor, list[Draft]]:
         return {

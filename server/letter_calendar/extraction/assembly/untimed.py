@@ -44,9 +44,10 @@ def is_all_day_event(draft: Draft) -> bool:
     before = scope.analysis.get_text_before(mention.span)
     if _is_one_day(draft) and date_cues.PERIOD_START_BEFORE.search(before):
         return False
-    if sentence.search(date_cues.EMPTY_SLOT_WORDS) and not sentence.is_prose:
+    if sentence.search(date_cues.EMPTY_SLOT_WORDS) and not scope.is_sole:
         return False
-    if mention.expression.annual_day and not (_has_occasion(scope) or _has_dated_neighbour(scope)):
+    is_stated = (scope.is_sole and _has_occasion(scope)) or _has_dated_neighbour(scope)
+    if mention.expression.annual_day and not is_stated:
         return False
     if scope.anchor.end or sentence.get_label_kind(mention.span.start):
         return True

@@ -1,27 +1,38 @@
 """Expands a date that heads a list of timed entries into one anchor per entry."""
 
+import re
 from dataclasses import replace
-from datetime import date, datetime
-from itertools import takewhile
+from datetime import date, datetime, timedelta
+from itertools import pairwise, takewhile
 
 from letter_calendar.extraction import limits
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
-from letter_calendar.extraction.layout.headings import is_date_line, is_entry, is_title_line
+from letter_calendar.extraction.layout.headings import (
+    is_date_line,
+    is_entry,
+    is_heading,
+    is_title_line,
+)
+from letter_calendar.extraction.layout.nouns import is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
+from letter_calendar.extraction.roles.times import ClassifiedTime
 
 # More lines than one day's programme has.
 MAX_LINE_COUNT = 30
 # An entry's name is at most this many lines above its time.
 MAX_BLOCK_LINE_COUNT = 5
 MAX_APPOINTMENT_COUNT = 6
+MIN_OUTING_GAP = timedelta(hours=3)
+
+# The "at L" of "dinner at Luigi's"
+VENUE_LEAD = re.compile(r"\bat (?:the )?[A-Z]")
 
 
 def expand_agendas(
     anchors: list[Anchor], times: list[ClassifiedTime], analysis: Analysis
 ) -> list[Anchor]:
-    """The programme of a single day stays one event, unless it is a table of appointments."""
+    """The programme of a single day stays one event, unless its rows are separate appointments."""
     agendas = [_list_entries(anchor, times, analysis) for anchor in anchors]
     if sum(map(bool, agendas)) < 2:
         agendas = [_list_appointments(anchor, times, analysis) for anchor in anchors]
@@ -45,7 +56,7 @@ def _list_timed_lines(
         for sentence in takewhile(lambda item: not item.has_date, below)
         if not sentence.is_prose
     ]
-    return [line for line in lines if any(item.role is TimeRole.PLAIN for item in line.times)]
+    return [line for line in lines if any(item.is_main for item in line.times)]
 
 
 def _list_entries(anchor: Anchor, times: list[ClassifiedTime], analysis: Analysis) -> list[Anchor]:
@@ -78,6 +89,10 @@ def _list_appointments(
     rows = _list_timed_lines(anchor, times, analysis)
     if not 2 <= len(rows) <= MAX_APPOINTMENT_COUNT:
         return []
+    return rows if _is_table_with_gaps(rows) or _are_separate_outings(rows, analysis) else []
+
+
+def _is_table_with_gaps(rows: list[Anchor]) -> bool:
     is_table = all(row.sentence.text.count("\t") >= 2 for row in rows)
     mentions = [row.times[0].mention for row in rows]
     ends = {
@@ -86,4 +101,18 @@ def _list_appointments(
         if item.duration
     }
     has_gaps = bool(ends) and ends.isdisjoint(item.start for item in mentions)
-    return rows if is_table and has_gaps else []
+    return is_table and has_gaps
+
+
+def _are_separate_outings(rows: list[Anchor], analysis: Analysis) -> bool:
+    """Whether the rows are like a ceremony and its reception: hours apart, at their own venues."""
+    starts = [datetime.combine(date.min, row.times[0].value) for row in rows]
+    is_spread = all(second - first >= MIN_OUTING_GAP for first, second in pairwise(starts))
+    return is_spread and all(_has_venue(row.sentence, analysis) for row in rows)
+
+
+def _has_venue(line: Sentence, analysis: Analysis) -> bool:
+    below = [item for item in analysis.list_below(line, 1) if not item.has_time]
+    is_named_below = any(is_heading(item) or is_venue(item) for item in below)
+    is_inline = VENUE_LEAD.search(line.original) is not None
+    return not line.is_labelled and (is_inline or is_named_below)

@@ -81,6 +81,11 @@ def _group_lists(dates: list[ClassifiedDate]) -> list[list[ClassifiedDate]]:
 def _is_restated(first: DateMention, second: DateMention) -> bool:
     """Whether one mention only restates the other, like the "Friday" of "5 March, Friday club"."""
     is_same_weekday = first.first_date.weekday() == second.first_date.weekday()
+    if not (first.is_calendar_date or second.is_calendar_date):
+        return (
+            first.first_date == second.first_date
+            and first.expression.weekday != second.expression.weekday
+        )
     return is_same_weekday and first.is_calendar_date != second.is_calendar_date
 
 

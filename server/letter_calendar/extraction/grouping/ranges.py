@@ -18,7 +18,7 @@ def resolve_ranges(anchors: list[Anchor]) -> list[Anchor]:
         if _summarizes_journeys(whole, days):
             dropped.add(whole)
         else:
-            dropped.update(day for day in days if _is_part(day, whole))
+            dropped.update(part for part in anchors if _is_part(part, whole))
     return [anchor for anchor in anchors if anchor not in dropped]
 
 
@@ -33,7 +33,9 @@ def _is_part(day: Anchor, whole: Anchor) -> bool:
     first_date, last_date = whole.mention.first_date, whole.mention.last_date
     if last_date is None or (last_date - first_date).days > MAX_EVENT_DAY_COUNT:
         return False
-    is_inside = first_date < day.mention.first_date <= last_date
+    bounds = (day.mention.first_date, day.mention.last_date or day.mention.first_date)
+    is_same = bounds[0] == first_date and day.mention.last_date in {None, last_date}
+    is_inside = first_date <= bounds[0] and bounds[1] <= last_date and not is_same
     has_start = any(item.is_main for item in day.times)
     is_detail = (day.sentence.is_prose or bool(day.times)) and not has_start
     return is_inside and (is_detail or day.sentence.search(date_cues.DAY_NUMBER) is not None)

@@ -5,9 +5,13 @@ from datetime import time
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.headings import is_heading
+from letter_calendar.extraction.patterns import compile_opening
 
 # Two entries of one list are at most this many sentences apart.
 MAX_ENTRY_DISTANCE = 2
+
+OUTWARD_HEADING = compile_opening("out, outward, outbound")
+RETURN_HEADING = compile_opening("return, inbound")
 
 
 def get_start_time(anchor: Anchor) -> time | None:
@@ -25,10 +29,22 @@ def is_repeat(anchor: Anchor, original: Anchor, day_count: int, analysis: Analys
         return False
     if anchor.sentence.is_subject or original.date.is_new_value:
         return True
+    if _are_two_legs(anchor, original):
+        return False
     start_times = {get_start_time(anchor), get_start_time(original)} - {None}
     # An item that names only one day and time is about one event, whatever its headings say.
     return len(start_times) <= 1 and (
         day_count == 1 or not _is_distinct(anchor, original, analysis)
+    )
+
+
+def _are_two_legs(first: Anchor, second: Anchor) -> bool:
+    """Whether two lines head the outward and the return journey of a day trip."""
+    earlier, later = sorted((first.sentence, second.sentence), key=lambda item: item.index)
+    return (
+        not (earlier.is_prose or later.is_prose)
+        and earlier.match(OUTWARD_HEADING) is not None
+        and later.match(RETURN_HEADING) is not None
     )
 
 

@@ -87,7 +87,7 @@ def _is_relative_event(
     """Words like "Friday" and "today" are common in prose, so they need more than a date does."""
     sentence = anchor.sentence
     is_indefinite = analysis.get_text_before(anchor.mention.span).endswith(" a ")
-    if sentence.is_signature or (is_indefinite and not anchor.times):
+    if sentence.is_signature or (is_indefinite and not _precedes_noun(anchor, analysis)):
         return False
     if anchor.date.is_new_value or find_change(sentence, anchor.clause):
         return True
@@ -137,6 +137,12 @@ def _is_looked_ahead_to(anchor: Anchor, analysis: Analysis) -> bool:
     return not (is_possessive or is_attribute) and not any(
         item.search(date_cues.REPORT_WORDS) for item in opening
     )
+
+
+def _precedes_noun(anchor: Anchor, analysis: Analysis) -> bool:
+    """Tell "a Friday lunch" from "on a Friday"."""
+    next_words = analysis.get_text_after(anchor.mention.span).split()[:NOUN_WORD_DISTANCE]
+    return EVENT_NOUN.search(" ".join(next_words)) is not None
 
 
 def _is_plain_today(anchor: Anchor, analysis: Analysis) -> bool:

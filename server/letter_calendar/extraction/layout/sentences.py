@@ -30,6 +30,9 @@ MIN_SIGN_OFF_LINE_INDEX = 3
 
 # The dots between a date and its entry in a list.
 DOT_LEADER = "...."
+# Below a sign-off, these start the details of the event and end the signature.
+DETAIL_LABELS = {"date", "time", "when"}
+
 SENTENCE_END = re.compile(r"(?<![.!?])[.!?]{1,9}[\"')]? +")
 PARENTHESIS = re.compile(r"(?<= )\([^()]{1,80}\)")
 # The " Oliver! i" of "Performances of Oliver! include"
@@ -84,10 +87,13 @@ def split_sentences(text: Excerpt, subject_length: int) -> list[Sentence]:
         is_subject = line.start < subject_length
         is_row = "\t" in line.text
         pieces = list(_split_line(line, is_one_unit=is_subject or is_row))
+        is_detail = any(cell.label in DETAIL_LABELS for cell in cells) and line.search(
+            VALUE_OR_LEAD_IN
+        )
         for piece in pieces:
             is_prose = not is_row and _is_prose(piece)
             is_sign_off = line_index >= MIN_SIGN_OFF_LINE_INDEX and _is_sign_off(line)
-            is_signature = is_sign_off or (is_signature and not is_prose)
+            is_signature = is_sign_off or (is_signature and not is_prose and not is_detail)
             has_cells = piece.start - line.start < MAX_SENTENCE_LENGTH
             sentence = Sentence(
                 piece.source,

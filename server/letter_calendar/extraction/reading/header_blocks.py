@@ -35,6 +35,8 @@ HEADER_LINE = re.compile(
     r"|\s{0,32}(?P<reply_note>please respond to)\b.*",
     re.IGNORECASE,
 )
+# Only a header gives a time to the second.
+SENT_CLOCK = re.compile(r"\d:\d\d:\d\d")
 
 
 def read_headers(lines: list[str], start_index: int) -> tuple[dict[str, str], int]:
@@ -73,7 +75,8 @@ def _is_continuation(lines: list[str], index: int, field: str, headers: dict[str
     next_match = HEADER_LINE.match(lines[index + 1]) if index + 1 < len(lines) else None
     if next_match is None:
         return field == "other" and lines[index].startswith(" ")
-    return field != "subject" or "@" in next_match.group()
+    is_address = next_match["from"] or next_match["recipients"]
+    return field != "subject" or bool(is_address or SENT_CLOCK.search(next_match.group()))
 
 
 def _precedes_header(lines: list[str], index: int) -> bool:

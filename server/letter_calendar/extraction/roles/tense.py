@@ -23,7 +23,7 @@ MIN_CLAUSE_WORD_COUNT = 4
 
 TIME_AFTER = re.compile(f",? (?:at |from )?{TIME_MASK}")
 CLAUSE_START = re.compile(r"[,;] |\b(?:so|but) ")
-CLAUSE_END = re.compile(f"{DATE_MASK}|,? (?:and|but|so) ")
+CLAUSE_END = re.compile(f"{DATE_MASK}|,? (?:and|but|so|which|who|where) |[(]")
 
 
 def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
@@ -59,16 +59,23 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
         or (date_cues.PAST_VERB.search(clause) and not is_announced)
     ):
         return True
-    if day_count > HALF_YEAR_DAY_COUNT and _is_narrative(analysis.get_sentence(mention.span)):
+    sentence = analysis.get_sentence(mention.span)
+    if day_count > HALF_YEAR_DAY_COUNT and _is_narrative(sentence, sentence_start):
         return True
     if day_count <= JUST_PASSED_DAY_COUNT:
         return False
     return has_past_word or not (is_announced or _dates_an_event(mention, clause, analysis))
 
 
-def _is_narrative(sentence: Sentence) -> bool:
-    is_past = sentence.search(date_cues.PAST_FORM) or sentence.search(date_cues.PAST_WORDS)
-    return sentence.is_prose and bool(is_past) and not sentence.search(date_cues.FUTURE_WORDS)
+def _is_narrative(sentence: Sentence, before: str) -> bool:
+    """Whether the verb before the date, or else the whole sentence, is in the past tense."""
+    if not sentence.is_prose or date_cues.PURPOSE_BEFORE.search(before):
+        return False
+    patterns = (date_cues.PAST_FORM, date_cues.PAST_WORDS, date_cues.RECORD_WORDS)
+    past_ends = [match.end() for pattern in patterns for match in pattern.finditer(before)]
+    if past_ends and not date_cues.PASSIVE_BEFORE.search(before):
+        return not date_cues.FUTURE_WORDS.search(before, max(past_ends))
+    return any(map(sentence.search, patterns)) and not sentence.search(date_cues.FUTURE_WORDS)
 
 
 def _trim_to_clause(before: str) -> str:

@@ -27,6 +27,7 @@ RESPONSE_METHODS = {"REPLY", "REFRESH", "DECLINECOUNTER"}
 # Canceled: Budget review
 STATUS_PREFIX = re.compile(r"(?i)^(?:(?:cancell?ed|updated)(?: event)?|invitation|fwd?): ?")
 # A raised SEQUENCE alone can be an edit from before the reader was invited.
+CANCELLED_SUBJECT = re.compile(r"(?:fwd?: ?)?\W?cancell?ed\b", re.IGNORECASE)
 UPDATE_SUBJECT = re.compile(r"(?i)\b(?:updated|rescheduled|moved|changed?|new time|postponed)\b")
 
 
@@ -79,7 +80,8 @@ def _read_moment(component: Event, name: str) -> date:
 
 
 def _read_change_kind(component: Event, method: str, subject: str) -> ChangeKind | None:
-    if method == "CANCEL" or str(component.get("STATUS")).upper() == "CANCELLED":
+    is_cancelled = method == "CANCEL" or str(component.get("STATUS")).upper() == "CANCELLED"
+    if is_cancelled or CANCELLED_SUBJECT.match(subject):
         return ChangeKind.CANCELLED
     is_update = component.sequence > 0 and UPDATE_SUBJECT.search(subject)
     is_other_start = "RECURRENCE-ID" in component and (

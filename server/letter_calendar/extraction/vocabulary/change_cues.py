@@ -46,6 +46,7 @@ OLD_VALUE_BEFORE = compile_ending(rf"""
     (?:(?:originally|previously)(?! of| from| an? )|(?:original|previous|old) {VALUE_NOUN})\b{GAP}
     (?:was|were) (?:due|scheduled|planned|booked|meant|supposed|going)\b{GAP}
     (?:can no longer do|(?:can't|cannot|can no longer) make)(?: the)?(?: \x02+ on)?
+    ^original \w+[:\t]{GAP}
     \x02\W was, (?:^\W{{0,3}}|\()was\b{GAP}
     (?:^\W{{0,3}}|\()(?:previous|original|old)(?=[:\t]| ?$| \W| start| end| depart| arriv){GAP}
 """)
@@ -64,7 +65,7 @@ MOVE_WORDS = compile_terms(rf"""
     (?:appointment|booking|reservation|flight|meeting)\b[^.]{{0,50}} (?:has|been) changed
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|venue|flight)
     change (?:of|to|in) (?:the |your )?(?:schedule|plans?|location)
-    new (?:date|time|start time), (?<=- )new day
+    (?<!is the )new (?:date|time|start time), (?<=- )new day
     (?:^\W?|an? |\w+: |date |time )correction
 """)
 REPLACEMENT_WORDS = compile_terms(r"""
@@ -83,7 +84,7 @@ CANCELLATION_WORDS = compile_terms(rf"""
     pull(?:ed|ing)? the plug, the postponement of, ^\W?cancell?ation(?=:| -| notice)
     cancellation (?:of|confirm\w+)
     (?:is|are|\w+'s) off(?= ?[.!,]| ?$| \x01| due| because| as| and)
-    (?:had|have|having|decided|need|forced|decision|going) to (?:cancel|postpone)
+    (?:had|have|having|decided|need|forced|decision|call|going) to (?:cancel|postpone)
     (?:must|are|\w+'re|am|i'm) (?:cancel|cancell?ing|postponing)
     {NOT} (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held|meet(?:ing)?)
     {NOT} (?:given(?=[,.]| on| as| this| due| \x01)|proceed(?:ing)?)
@@ -99,9 +100,11 @@ NO_EVENT = re.compile(
 )
 # With one of these, a sentence only allows for a change.
 CONDITION_WORDS = compile_terms(r"""
-    if, unless, should (?:you|the|it|we), in (?:the )?(?:event|case) of, in case, policy, otherwise
+    if, unless, should (?:you|the|it|we), in (?:the )?(?:event|case) of, in case, otherwise
+    (?:cancell?ation|refund|booking|our|the) policy
     (?:may|might|can|could|cannot|can't|must) be, less than, fees?, charged?, within \d+ \w+
-    (?:need|wish|want|like) to (?:cancel|reschedule|change), hours'? notice, after \x02+
+    (?<!\bi )(?<!\bwe )(?:need|wish|want|like) to (?:cancel|reschedule|change)
+    hours'? notice, after \x02+
     (?:not|\w+n't) (?:been )?(?:cancell?ed|changed|moved), never(?! mind), rain date
     reserves? the right
 """)

@@ -16,7 +16,8 @@ STAMP_BEFORE = compile_ending(r"""
     born(?: on)?(?: or \w+)?, d\.?o\.?b\.?, as (?:of|at)
     since(?: about| around)?(?: \x02+)?, (?:posted|sent|submitted|created) ?by\b[^\x01]{0,40} on
     effective(?: from| on| date)?
-    (?:billing|statement|cover|policy) period, expir\w+(?: on)?, renews?(?: on)?
+    (?:billing|statement|cover|policy|the) period, lapses(?: on)?
+    expir\w+(?: on)?, renews?(?: on)?
     valid (?:until|till|to|through|thru|from|on \w+)
     week (?:of|commencing|beginning|ending|starting), w/[ceb], (?:on sale|available)(?: from| on)?
     following (?:the|your|our) \w+(?: \w+)? on, renewal date
@@ -86,7 +87,7 @@ OCCURRENCE_WORDS = compile_terms(r"""
     clos(?:ed|es?|ing), shut, re-?opens?, (?:tak\w+|took) place, held, breaks? up, resumes?
     join us, invited?, (?:will|'ll) (?:be )?(?:go|visit|travel|perform|host|celebrat|wear|dress)\w*
     (?:are|'re) (?:going|visiting|off to|hosting|holding|celebrating), starts?, begins?, ends?
-    finish(?:es)?, returns?
+    finish(?:es)?, returns?, (?:confirmed|booked|arranged) for \x01+
 """)
 # A date that explains another event: "her birthday is on", "the season runs"
 BACKGROUND_BEFORE = compile_ending(r"""
@@ -97,6 +98,7 @@ BACKGROUND_BEFORE = compile_ending(r"""
 # A row of a fixture list on which nothing happens.
 EMPTY_SLOT_WORDS = compile_terms(r"""
     bye(?: week| round)?(?=\W*$), (?:free|rest) week(?:end)?, no (?:speaker|talk|seminar|fixture)
+    sold out, fully booked
 """)
 # "on 3/4" is a date, and "got 3/4" a fraction or a score.
 DATE_LEAD_BEFORE = compile_ending(r"""
@@ -162,7 +164,7 @@ PAST_WORDS = compile_terms(r"""
     held our, attended, visited, enjoyed, raised, received, died, passed away, played, joined, met
     spoke, voted, approved, launched, began, started, finished, ended, completed, shipped, happened
     thanks? (?:you )?(?:\w+ ){0,3}(?:to|for), ran, gave, drove, flew, wrote
-    (?:brought|caught|taught|sang|spent|threw|broke|stood|sat(?= in| on))
+    (?:bought|brought|caught|taught|sang|spent|threw|broke|stood|sat(?= in| on))
     last (?:week|month|term|year), well done
     congratulations, lovely to, great to
 """)
@@ -182,7 +184,7 @@ FUTURE_WORDS = compile_terms(r"""
 """)
 # "since you joined on", "was taken on"
 PAST_ACTION_BEFORE = compile_ending(r"""
-    last (?:year|term|season|time)[^.\x01]*
+    last (?:year|term|season|time|spring|summer|autumn|fall|winter)[^.\x01]*
     (?:joined|sent|received|took place|died|passed away|came|visited)(?: [\w']+){0,4} on
     (?:attended|went|met|wrote|spoke)(?: [\w']+){0,4} on
     (?:was|were) (?:last )?(?!scheduled|planned|booked|arranged|expected|moved)\w+(?:en|d|t) on
@@ -194,6 +196,12 @@ PAST_PARTICIPLE_BEFORE = compile_ending(r"""
 PAST_VERB = compile_terms(r"""
     (?:i|we|you|they|it) (?!need|book|plan|schedul|arrang|decid|agre|settl|confirm|want|invit)\w+ed
 """)
+# What remains of an event that is over.
+RECORD_WORDS = compile_terms("slides, recordings?, videos?, minutes, photos from, pictures from")
+# "will be celebrated on" and "are invited to the wedding on" are not in the past tense.
+PASSIVE_BEFORE = compile_terms(
+    r"(?:be|is|are|am|\w+'re|been|getting|being|have|\w+'ve) (?:\w+ )?\w+ed"
+)
 PAST_FORM = compile_terms(r"[a-z]{3,20}(?<!e)ed")
 # "I got tickets for Friday" looks ahead whatever its tense; "thanks for Friday" does not.
 PURPOSE_BEFORE = re.compile(r"\A(?:(?!thank|sorry|apolog).)*\bfor (?:this |the )?\Z", re.DOTALL)
