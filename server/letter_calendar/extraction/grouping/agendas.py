@@ -89,6 +89,9 @@ def _list_appointments(
     rows = _list_timed_lines(anchor, times, analysis)
     if not 2 <= len(rows) <= MAX_APPOINTMENT_COUNT:
         return []
+    above = analysis.sentences[anchor.sentence.index : rows[0].sentence.index]
+    if any(item.has_time for item in above):
+        return []
     return rows if _is_table_with_gaps(rows) or _are_separate_outings(rows, analysis) else []
 
 

@@ -8,6 +8,8 @@ from letter_calendar.extraction.patterns import compile_terms
 
 # A "--" line with more sentences after it divides the text and starts no signature.
 MAX_SIGNATURE_SENTENCE_COUNT = 14
+# The subject and the first paragraph are never a footer.
+MIN_BODY_BLOCK_INDEX = 1
 MAX_FILE_LINE_LENGTH = 150
 
 # " - Agenda 3-4-27.doc", "<<Agenda.doc>>" and "(See attached file: Agenda.doc)"
@@ -28,10 +30,15 @@ def mark_trailers(sentences: list[Sentence]) -> list[Sentence]:
     """A date in a signature is an advert or a quotation, unless a time stands with it."""
     start_index = _find_signature_start(sentences)
     has_time = any(item.has_time for item in sentences[start_index:])
+    footer_indexes = {item.index for item in sentences if _is_footer(item)}
+    last_block = sentences[-1].block_index if sentences else 0
+    has_list_footer = any(sentences[index].block_index == last_block for index in footer_indexes)
     marked = []
     for sentence in sentences:
         is_signature = sentence.index >= start_index and not has_time
-        if _is_footer(sentence) or (is_signature and sentence.has_date):
+        is_in_footer = has_list_footer and sentence.block_index == last_block > MIN_BODY_BLOCK_INDEX
+        is_advert = sentence.has_date and not sentence.has_time and (is_signature or is_in_footer)
+        if sentence.index in footer_indexes or is_advert:
             marked.append(replace(sentence, is_boilerplate=True))
         else:
             marked.append(replace(sentence, is_signature=True) if is_signature else sentence)
