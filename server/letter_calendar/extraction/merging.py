@@ -40,7 +40,10 @@ def remove_duplicates(events: Iterable[ExtractedEvent]) -> list[ExtractedEvent]:
         elif event.confidence > unique[index].confidence and not _is_restated(event, unique[index]):
             unique[index] = event
     timed = {(get_day(event.start), event.title) for event in unique if not event.is_all_day}
-    return [event for event in unique if event.end or (event.start, event.title) not in timed]
+    ends = {(event.end, event.title) for event in unique if not event.is_all_day}
+    # An event's day or its end, stated again on its own, is no second event.
+    restated = timed | ends
+    return [event for event in unique if event.end or (event.start, event.title) not in restated]
 
 
 def _is_restated(first: ExtractedEvent, second: ExtractedEvent) -> bool:

@@ -121,3 +121,21 @@ def test_no_before_an_activity_cancels_it():
     event = extract_event("There is no volleyball on 20 January at 7pm.")
 
     assert event.change_kind is ChangeKind.CANCELLED
+
+
+def test_earlier_date_in_another_paragraph_is_not_an_old_date():
+    event = extract_event(f"{CONCERT}\n\nThe soloist previously played here on 3 December.")
+
+    assert event.change_kind is None
+
+
+def test_ceremony_and_reception_at_their_own_venues_are_two_events():
+    body = "Saturday 23 January\n\n1pm ceremony at St Mary's Church\n6pm reception at Oak Hall"
+
+    assert [start.hour for start in list_starts(body, subject="Our wedding")] == [13, 18]
+
+
+def test_day_trip_has_an_event_for_each_journey():
+    body = "Outward 20 January\n07:30 Leeds - 09:00 York\n\nReturn 20 January\n17:30 York - 19:00 Leeds"
+
+    assert [start.hour for start in list_starts(body, subject="Your train tickets")] == [7, 17]

@@ -18,6 +18,8 @@ from letter_calendar.extraction.vocabulary.event_nouns import (
 
 # A date whose best title scores less is only mentioned in passing.
 MIN_TITLE_SCORE = 5.0
+# "Save the date" is at most this many sentences from an item's only date.
+MAX_CUE_DISTANCE = 10
 
 
 def is_item_date(draft: Draft) -> bool:
@@ -109,7 +111,10 @@ def _is_announced(scope: Scope) -> bool:
     return bool(
         (scope.is_sole and before.endswith(" on ") and SPECIFIC_NOUN.search(before))
         or date_cues.ANNOUNCEMENT_BEFORE.search(before)
-        or any(item.search(date_cues.SAVE_THE_DATE) for item in scope.sentences)
+        or any(
+            item.search(date_cues.SAVE_THE_DATE)
+            for item in scope.list_close(MAX_CUE_DISTANCE if scope.is_sole else 1)
+        )
     )
 
 

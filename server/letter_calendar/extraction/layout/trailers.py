@@ -8,6 +8,7 @@ from letter_calendar.extraction.patterns import compile_terms
 
 # A "--" line with more sentences after it divides the text and starts no signature.
 MAX_SIGNATURE_SENTENCE_COUNT = 14
+MAX_FOOTER_SENTENCE_COUNT = 6
 # The subject and the first paragraph are never a footer.
 MIN_BODY_BLOCK_INDEX = 1
 MAX_FILE_LINE_LENGTH = 150
@@ -30,15 +31,12 @@ def mark_trailers(sentences: list[Sentence]) -> list[Sentence]:
     """A date in a signature is an advert or a quotation, unless a time stands with it."""
     start_index = _find_signature_start(sentences)
     has_time = any(item.has_time for item in sentences[start_index:])
-    footer_indexes = {item.index for item in sentences if _is_footer(item)}
-    last_block = sentences[-1].block_index if sentences else 0
-    has_list_footer = any(sentences[index].block_index == last_block for index in footer_indexes)
+    footer_index = _find_footer_start(sentences)
     marked = []
     for sentence in sentences:
         is_signature = sentence.index >= start_index and not has_time
-        is_in_footer = has_list_footer and sentence.block_index == last_block > MIN_BODY_BLOCK_INDEX
-        is_advert = sentence.has_date and not sentence.has_time and (is_signature or is_in_footer)
-        if sentence.index in footer_indexes or is_advert:
+        is_trailing = is_signature or sentence.index >= footer_index
+        if _is_footer(sentence) or (is_trailing and sentence.has_date and not sentence.has_time):
             marked.append(replace(sentence, is_boilerplate=True))
         else:
             marked.append(replace(sentence, is_signature=True) if is_signature else sentence)
@@ -49,6 +47,15 @@ def _find_signature_start(sentences: list[Sentence]) -> int:
     """Return the index of the "--" line, or the number of sentences if there is none."""
     last_sentences = sentences[2:][-MAX_SIGNATURE_SENTENCE_COUNT:]
     return next((item.index for item in last_sentences if item.text == "--"), len(sentences))
+
+
+def _find_footer_start(sentences: list[Sentence]) -> int:
+    """Return the index of a short last block that is a list's footer, or the sentence count."""
+    block = [item for item in sentences if item.block_index == sentences[-1].block_index]
+    is_footer = len(block) <= MAX_FOOTER_SENTENCE_COUNT and any(
+        item.search(FOOTER_WORDS) and item.block_index > MIN_BODY_BLOCK_INDEX for item in block
+    )
+    return block[0].index if is_footer else len(sentences)
 
 
 def _is_footer(sentence: Sentence) -> bool:

@@ -74,7 +74,7 @@ def link_moved_dates(dates: list[ClassifiedDate], analysis: Analysis) -> list[Cl
     linked = list(dates)
     _link_from_new_dates(linked)
     _link_from_announcement(linked, analysis)
-    _link_from_old_dates(linked)
+    _link_from_old_dates(linked, analysis)
     old_days = {item.superseded.first_date for item in linked if item.superseded}
     return [
         replace(item, role=DateRole.SUPERSEDED)
@@ -150,14 +150,31 @@ def _link_from_announcement(dates: list[ClassifiedDate], analysis: Analysis) -> 
         _link_pair(dates, *indexes)
 
 
-def _link_from_old_dates(dates: list[ClassifiedDate]) -> None:
+def _is_move_evident(old: ClassifiedDate, new: ClassifiedDate, analysis: Analysis) -> bool:
+    """In prose, "she previously spoke on 1 May" moves nothing that another sentence announces."""
+    if old.sentence is new.sentence or not old.sentence.is_prose:
+        return True
+    first, last = sorted((old.sentence, new.sentence), key=lambda item: item.index)
+    around = [
+        analysis.sentences[0],
+        *analysis.list_above(first, 2),
+        *analysis.sentences[first.index : last.index + 1],
+    ]
+    is_next = first is old.sentence and last.index == first.index + 1
+    return any(map(hints_at_change, around)) or (
+        is_next and last.match(change_cues.SAME_EVENT_OPENING) is not None
+    )
+
+
+def _link_from_old_dates(dates: list[ClassifiedDate], analysis: Analysis) -> None:
     """Link "originally 1 May" to the nearest date. With none, it is itself the changed event."""
     linked_spans = {item.superseded.span for item in dates if item.superseded}
     for index, old in enumerate(dates):
         if old.role is not DateRole.SUPERSEDED or old.span in linked_spans:
             continue
         neighbours = _list_neighbours(dates, index, DateRole.EVENT)
-        if neighbours and not dates[neighbours[0]].superseded:
+        nearest = dates[neighbours[0]] if neighbours else None
+        if nearest and not nearest.superseded and _is_move_evident(old, nearest, analysis):
             _link_pair(dates, index, neighbours[0])
         elif not neighbours and find_change(old.sentence):
             dates[index] = replace(old, role=DateRole.EVENT)

@@ -44,7 +44,7 @@ OLD_VALUE_BEFORE = compile_ending(rf"""
     {MOVE}\b[^.]{{0,70}}\bfrom(?: the)?(?: \x02+ on)?
     (?:instead of|rather than|(?<!or )not)(?: on| at| the usual)?(?: \x02+ on)?
     (?:(?:originally|previously)(?! of| from| an? )|(?:original|previous|old) {VALUE_NOUN})\b{GAP}
-    (?:was|were) (?:due|scheduled|planned|booked|meant|supposed|going)\b{GAP}
+    (?:was|were) (?:due(?! back)|scheduled|planned|booked|meant|supposed|going)\b{GAP}
     (?:can no longer do|(?:can't|cannot|can no longer) make)(?: the)?(?: \x02+ on)?
     ^original \w+[:\t]{GAP}
     \x02\W was, (?:^\W{{0,3}}|\()was\b{GAP}

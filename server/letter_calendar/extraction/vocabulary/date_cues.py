@@ -16,11 +16,12 @@ STAMP_BEFORE = compile_ending(r"""
     born(?: on)?(?: or \w+)?, d\.?o\.?b\.?, as (?:of|at)
     since(?: about| around)?(?: \x02+)?, (?:posted|sent|submitted|created) ?by\b[^\x01]{0,40} on
     effective(?: from| on| date)?
-    (?:billing|statement|cover|policy|the) period, lapses(?: on)?
+    (?:billing|statement|cover|policy|service|the) period, lapses(?: on)?
     expir\w+(?: on)?, renews?(?: on)?
     valid (?:until|till|to|through|thru|from|on \w+)
     week (?:of|commencing|beginning|ending|starting), w/[ceb], (?:on sale|available)(?: from| on)?
     following (?:the|your|our) \w+(?: \w+)? on, renewal date
+    (?:opening|office) (?:hours|times)(?: from)?
     (?:recordings?|minutes) of (?:the|our)(?: \w+){0,4}
     (?:notification|notice|confirmation|request|posting|print|approval|refund) date
     i(?:'m| am| will be) (?:out|away|off), out of (?:the )?office, on (?:annual )?leave
