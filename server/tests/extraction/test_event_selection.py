@@ -117,6 +117,25 @@ def test_date_after_a_postponement_is_the_new_date():
     assert (event.change_kind, event.start) == (ChangeKind.MOVED, CONCERT_START)
 
 
+@pytest.mark.parametrize(
+    ("subject", "kind"),
+    [
+        ("Cancel: concert", ChangeKind.CANCELLED),
+        ("Concert cancellation", ChangeKind.CANCELLED),
+        ("Concert moved", ChangeKind.MOVED),
+        ("Concert - time changed", ChangeKind.MOVED),
+    ],
+)
+def test_subject_states_the_change(subject, kind):
+    assert extract_event("20 January, 7pm, main hall", subject=subject).change_kind is kind
+
+
+def test_moved_deadline_leaves_the_event():
+    event = extract_event(f"{CONCERT}\n\nThe entry deadline has been moved to 15 January.")
+
+    assert (event.change_kind, event.start) == (None, CONCERT_START)
+
+
 def test_no_before_an_activity_cancels_it():
     event = extract_event("There is no volleyball on 20 January at 7pm.")
 
@@ -136,6 +155,6 @@ def test_ceremony_and_reception_at_their_own_venues_are_two_events():
 
 
 def test_day_trip_has_an_event_for_each_journey():
-    body = "Outward 20 January\n07:30 Leeds - 09:00 York\n\nReturn 20 January\n17:30 York - 19:00 Leeds"
+    body = "Out 20 January\n07:30 Leeds - 09:00 York\n\nReturn 20 January\n17:30 York - 19:00 Leeds"
 
     assert [start.hour for start in list_starts(body, subject="Your train tickets")] == [7, 17]

@@ -152,7 +152,8 @@ def _link_from_announcement(dates: list[ClassifiedDate], analysis: Analysis) -> 
 
 def _is_move_evident(old: ClassifiedDate, new: ClassifiedDate, analysis: Analysis) -> bool:
     """In prose, "she previously spoke on 1 May" moves nothing that another sentence announces."""
-    if old.sentence is new.sentence or not old.sentence.is_prose:
+    is_line = not old.sentence.is_prose and not old.sentence.text.endswith(".")
+    if old.sentence is new.sentence or is_line:
         return True
     first, last = sorted((old.sentence, new.sentence), key=lambda item: item.index)
     around = [

@@ -15,16 +15,25 @@ from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC
 GAP = r"[^.\x01]{0,50}"
 # After "to" or "we", these are verbs and not nouns.
 MOVE_INFINITIVE = r"(?:(?<=to )|(?<=we ))(?:shift|bump|defer|delay|swap)"
-MOVE = rf"(?:{MOVE_VERB}|{MOVE_INFINITIVE}|swapped|moves|preponed|br(?:ing|ought) forward|put back)"
+MOVE = rf"(?:{MOVE_VERB}|{MOVE_INFINITIVE}|swapped|reset|moves|preponed)"
+# A move to a place or a product leaves the start as it is.
+NOT_TO_PLACE = (
+    r"(?!(?: (?:our|the) \w+)? (?:in)?to (?:the |an? |our )?"
+    r"(?!(?:the|an?|our|morning|afternoon|evening|following|next|later|earlier|start|begin)\b"
+    r"|(?:new|different|another) (?:date|day|time|slot))[a-z])"
+)
 # "We are moving" and "Moving Friday's class" state a move; "a talk on moving house" does not.
 STATED_MOVE = (
     rf"(?<!your )(?<!the )(?:(?!\w+ing\b)|^|(?<=is )|(?<=[a']re )|(?<=[a']m )|(?<=be )){MOVE}"
-    r"(?! \w+ minds?| on\b| in\b| house)"
+    rf"(?! \w+ minds?| on\b| in\b| house){NOT_TO_PLACE}"
 )
 SCHEDULED = join_terms(r"""
-    on(?! sale), at, set, scheduled, planned, due, expected, going, happening, being, taking place
+    on(?! sale| for), at, set, scheduled, planned, due, expected, going, happening, being
+    taking place
     meeting, starting, playing, leaving, departing, arriving, coming, running, from, between, in
 """)
+# The "now" of "book now at" is no change.
+NOT_IMPERATIVE = r"(?<!up )(?<!rsvp )(?<!register )(?<!book )(?<!buy )(?<!apply )(?<!tickets )"
 VALUE_NOUN = r"(?:\w+ )?(?:date|time|day|appointment|booking|slot|details|delivery|departure)"
 
 # "has been moved to", "rebooked your install for", "New date:"
@@ -33,7 +42,8 @@ NEW_VALUE_BEFORE = compile_ending(rf"""
     (?:will|we'll) now\b(?! (?:be )?(?:able|available|taking|accepting)){GAP}
     (?:is|are|it's) now(?: (?:{SCHEDULED}\b|[\x01\x02]){GAP}| the| this| an?)?
     {STATED_MOVE}\b[^.]{{0,60}}\bnow
-    now (?:be|on(?! to| sale)|at|takes?|starts?)\b{GAP}, ^\W{{0,3}}(?:new|now)[:\t]{GAP}
+    {NOT_IMPERATIVE}now (?:be|on(?! to| sale| for)|at|takes?|starts?)\b{GAP}
+    ^\W{{0,3}}(?:new|now)[:\t]{GAP}
     ^\W{{0,3}}now(?= \Z)
     (?:new|revised|rescheduled|rearranged|updated|correct|replacement) {VALUE_NOUN}\b{GAP}
 """)
@@ -57,14 +67,16 @@ VERSION_HEADING = re.compile(
 )
 AUXILIARY = r"(?:been|be|is|are|was|has|have|\w+'ve|\w+'s|had to|having to) (?:now |being )?"
 MOVE_WORDS = compile_terms(rf"""
-    {AUXILIARY}(?:moved?|moving)(?! since| house| premises| on to| in)
+    {AUXILIARY}(?:moved?|moving)(?! since| house| premises| on to| in){NOT_TO_PLACE}
     {AUXILIARY}(?:re-?scheduled?|re-?arranged?|re-?booked)
-    {AUXILIARY}(?:brought forward|put back|pushed back), rescheduled, rearranged, postponed
+    {AUXILIARY}(?:brought forward|put back|pushed back), rescheduled, rearranged
     (?:time|date|venue|schedule|room|location) (?:change|has changed)
     (?:date|time|day|venue|room|location)\b[^.]{{0,50}} (?:has|have|been) changed
     (?:appointment|booking|reservation|flight|meeting)\b[^.]{{0,50}} (?:has|been) changed
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|venue|flight)
     change (?:of|to|in) (?:the |your )?(?:schedule|plans?|location)
+    (?:date|time|day) changed, ^\W?re-?scheduling, (?<=\w )moved(?=[!.]?$), moved(?=:)
+    (?:starts?|begins?|be) (?:\w+ ){{1,3}}(?:later|earlier)(?=,? at)
     (?<!is the )new (?:date|time|start time), (?<=- )new day
     (?:^\W?|an? |\w+: |date |time )correction
 """)
@@ -75,8 +87,17 @@ POSTPONEMENT_WORDS = compile_terms(r"postpon\w+, moved?, changed?, put back, del
 # "It will be held on", after a postponement.
 SAME_EVENT_OPENING = compile_opening(r"it, it'll, it's, we will, we'll, the \w+ will")
 NOT = r"(?:will not|(?:wo|is|are)n'?t|(?<!do )(?<!does )not|no longer)(?: be)?"
+ROUTINE_NOUN = join_terms(r"""
+    training, practice, class, lesson, session, club, rehearsal, meeting, match, game, choir, yoga
+    swimming, football, scouts, cubs, brownies, seminar, colloquium, lecture, service, meet-?up
+""")
 CANCELLATION_WORDS = compile_terms(rf"""
-    (?<!\bhas )cancell?ed, has cancell?ed(?![,.]| on| due| so), postponed
+    (?<!\bhas )cancell?ed(?! (?:rsvps|tickets|orders|seats|bookings|appointments|registrations))
+    has cancell?ed(?![,.]| on| due| so), postponed(?! from), put on hold
+    (?:let's|will|\w+'ll|please) (?:cancel|postpone) (?:the|our|my|this|\x01+)
+    (?:are|\w+'re) skipping
+    {NOT} (?:have|having|hold|holding) (?:an? |the |our )?{ROUTINE_NOUN}(?= (?:on )?\x01)
+    ^\W?cancel(?:l?ing)?(?=:), (?<=\w )(?<!free )cancell?ation(?=$)
     been (?:withdrawn|scrubbed|scrapped), call(?:ed|ing)? (?:it )?off
     (?:rained|snowed|washed) (?:out|off), rain ?check
     removed from (?:the|our|your) (?:diary|calendar)
@@ -89,14 +110,11 @@ CANCELLATION_WORDS = compile_terms(rf"""
     {NOT} (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held|meet(?:ing)?)
     {NOT} (?:given(?=[,.]| on| as| this| due| \x01)|proceed(?:ing)?)
 """)
-ROUTINE_NOUN = join_terms(r"""
-    training, practice, class, lesson, session, club, rehearsal, meeting, match, game, choir, yoga
-    swimming, football, scouts, cubs, brownies, seminar, colloquium, lecture, service, meet-?up
-""")
+NOT_REQUIREMENT = r"(?! fee| experience|(?: is| are)? (?:needed|required|necessary))"
 # "No training next Wednesday"
 NO_EVENT = re.compile(
-    rf"\bno (?:[\w'-]+ ){{0,2}}?(?:{ROUTINE_NOUN}(?:e?s)?\b(?! fee)"
-    rf"|(?!school){SPECIFIC}s?(?= (?:on |this |next )?\x01))"
+    rf"\bno (?:[\w'-]+ ){{0,2}}?(?:{ROUTINE_NOUN}(?:e?s)?\b{NOT_REQUIREMENT}"
+    rf"|(?!school|lunch|dinner|breakfast|drinks|coffee){SPECIFIC}s?(?= (?:on |this |next )?\x01))"
 )
 # With one of these, a sentence only allows for a change.
 CONDITION_WORDS = compile_terms(r"""
@@ -106,7 +124,8 @@ CONDITION_WORDS = compile_terms(r"""
     (?<!\bi )(?<!\bwe )(?:need|wish|want|like) to (?:cancel|reschedule|change)
     hours'? notice, after \x02+
     (?:not|\w+n't) (?:been )?(?:cancell?ed|changed|moved), never(?! mind), rain date
-    reserves? the right
+    reserves? the right, unclaimed, unpaid, automatically, deadline
+    will be \w+ (?:for lack|without)
 """)
 # After a cancellation, a date with one of these is the one that stands.
 STANDING_WORDS = compile_terms(r"""
@@ -128,6 +147,7 @@ CHANGE_HINT = compile_terms(r"""
     we regret, regret to, with regret, we(?:'re| are) (?:very |so |really )?sorry to
     can(?:no|')t go ahead, no longer
     apologies for (?:the|any) (?:change|confusion|short), (?:sorry|apolog\w+)[^.]* (?:wrong|error)
+    (?:has|have|\w+'ve|been) moved to
     (?:have|\w+'ve) changed, scrapped, abandoned, suspended, amendment, mistake
     make that, i meant, scratch that, (?:ignore|disregard) (?:my|our|the), edit(?=:)
     (?:start|begin|be)s? (?:\w+ ){1,3}(?:later|earlier), (?:later|earlier) than \w+ed
