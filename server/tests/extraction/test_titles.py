@@ -133,3 +133,31 @@ def test_name_that_the_subject_confirms_is_confident():
     event = extract_event(f"The Tamalada is on {WHEN}.", subject="Tamalada")
 
     assert "uncertain_title" not in list_codes(event)
+
+
+def test_broad_kind_gives_way_to_the_name_that_it_refers_to():
+    body = f"Your child has won a book at Junior Prizegiving.\n\nThe ceremony is on {WHEN}."
+
+    assert extract_title(body) == "Junior Prizegiving"
+
+
+def test_appointment_takes_its_kind_from_the_body():
+    body = f"We would like to do a hearing assessment.\n\nPlease come on {WHEN}."
+
+    assert extract_title(body, subject="Appointment for Ada").startswith("Hearing assessment")
+
+
+def test_lunch_that_the_writer_arranges_is_with_the_writer():
+    assert extract_title(f"Let's have lunch on {WHEN}.") == "Lunch with Sam Reed"
+
+
+def test_negated_noun_is_not_the_title():
+    body = f"Come and Sing Elijah\n\nThere is no audition, so do come.\n\n{WHEN}"
+
+    assert extract_title(body) == "Come and Sing Elijah"
+
+
+def test_name_in_sentence_case_runs_to_the_end_of_its_sentence():
+    body = f"You are registered for Making sense of your mortgage.\n\n{WHEN}"
+
+    assert extract_title(body) == "Making sense of your mortgage"

@@ -1,6 +1,7 @@
 """Collects the evidence that other parts of an item use a candidate title's words."""
 
 from collections.abc import Iterator
+from dataclasses import dataclass
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.sentences import Sentence
@@ -9,25 +10,43 @@ from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import STANDALONE_NOUN
 
 
+@dataclass(frozen=True)
+class SentenceStems:
+    sentence: Sentence
+    stems: frozenset[str]
+    evidence: Evidence
+    """What a candidate in another sentence gains from having one of `stems`."""
+
+
+def list_sentence_stems(sentences: list[Sentence], scope: Scope) -> list[SentenceStems]:
+    return [
+        SentenceStems(item, list_stems(item.text), _classify_sentence(item, scope))
+        for item in sentences
+    ]
+
+
+def _classify_sentence(sentence: Sentence, scope: Scope) -> Evidence:
+    if sentence.is_subject:
+        return Evidence.ECHOES_SUBJECT
+    if sentence is scope.anchor.sentence:
+        return Evidence.ECHOES_DATE_SENTENCE
+    return Evidence.ECHOES_PROSE if sentence.is_prose else Evidence.ECHOES_HEADING
+
+
 def list_agreement_evidence(
-    candidate: Candidate, witnesses: list[Sentence], scope: Scope
+    candidate: Candidate, sentence_stems: list[SentenceStems], scope: Scope
 ) -> Iterator[Evidence]:
     stems, sender_stems = candidate.stems, list_stems(scope.analysis.passage.sender or "")
     if not candidate.has_event_noun:
+        # A sender's name recurs throughout its message, whatever the event is.
         stems -= sender_stems
     elif stems & sender_stems:
         yield Evidence.ECHOES_SENDER
     if _shares_kind(candidate, scope):
         yield Evidence.ECHOES_KIND
-    for sentence in witnesses:
-        if sentence.overlaps(candidate.name) or stems.isdisjoint(list_stems(sentence.text)):
-            continue
-        if sentence.is_subject:
-            yield Evidence.ECHOES_SUBJECT
-        elif sentence is scope.anchor.sentence:
-            yield Evidence.ECHOES_DATE_SENTENCE
-        else:
-            yield Evidence.ECHOES_PROSE if sentence.is_prose else Evidence.ECHOES_HEADING
+    for item in sentence_stems:
+        if not stems.isdisjoint(item.stems) and not item.sentence.overlaps(candidate.name):
+            yield item.evidence
 
 
 def _shares_kind(candidate: Candidate, scope: Scope) -> bool:

@@ -9,6 +9,7 @@ from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_wor
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import (
+    ACTIVITY_NOUN,
     EVENT_NOUN,
     GENERIC_NOUN,
     SPECIFIC_NOUN,
@@ -96,6 +97,8 @@ def list_distinctive_words(text: str) -> set[str]:
         for word in words
         if not NOTICE_WORD.fullmatch(word) and not STANDALONE_NOUN.fullmatch(word)
     ]
+    if not distinctive and len(words) > 1 and ACTIVITY_NOUN.fullmatch(words[0]):
+        distinctive = words[:1]
     # Neither word of "parents evening" is distinctive alone.
     if not distinctive and SPECIFIC_NOUN.fullmatch(folded):
         distinctive = words or [folded]

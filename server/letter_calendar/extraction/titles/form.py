@@ -12,7 +12,7 @@ from letter_calendar.extraction.titles.candidates import Candidate, is_vague, li
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary import title_forms
 from letter_calendar.extraction.vocabulary.ambiguous_nouns import AMBIGUOUS_NOUN
-from letter_calendar.extraction.vocabulary.event_nouns import AMENITY
+from letter_calendar.extraction.vocabulary.event_nouns import AMENITY, BOOKING_KIND
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 from letter_calendar.extraction.vocabulary.words import MINOR_WORDS, NAME_ENDINGS, SENTENCE_WORDS
@@ -47,14 +47,14 @@ EXCLAMATION = re.compile(r"[!?]")
 
 
 def list_form_evidence(
-    candidate: Candidate, location: Location | None, scope: Scope
+    candidate: Candidate, is_agent: bool, location: Location | None, scope: Scope
 ) -> Iterator[Evidence]:
     name = candidate.name
     if not DERIVED_EVIDENCE.isdisjoint(candidate.evidence):
         return
     noun_evidence = _classify_nouns(candidate)
     # The "choir" of "the choir will sing" is people, whatever the noun can mean elsewhere.
-    if noun_evidence and Evidence.AGENT not in candidate.evidence:
+    if noun_evidence and not is_agent:
         yield noun_evidence
     yield from _list_shape_evidence(name, candidate.has_event_noun)
     if name.match_after(title_forms.FILM_RATING):
@@ -66,7 +66,7 @@ def list_form_evidence(
     first_word = name.text.removeprefix("the ").split()[0]
     if NOTICE_WORD.fullmatch(first_word) and not candidate.has_event_noun:
         yield Evidence.NOTICE
-    yield from _list_place_evidence(name, location)
+    yield from _list_place_evidence(name, location, noun_evidence is Evidence.SPECIFIC_HEAD)
     if candidate.has_event_noun and name.text == (scope.analysis.passage.sender or "").lower():
         yield Evidence.SENDER
     if noun_evidence not in {Evidence.SPECIFIC_HEAD, Evidence.GENERIC, Evidence.EMPTY}:
@@ -90,12 +90,16 @@ def _classify_nouns(candidate: Candidate) -> Evidence | None:
     if any(noun["specific"] for noun in heads):
         return Evidence.SPECIFIC_HEAD
     if heads:
-        return (
-            Evidence.VAGUE if is_vague(VENUE_LINK.split(name.text)[0]) else Evidence.MODIFIED_HEAD
-        )
+        return Evidence.VAGUE if _names_only_a_party(name) else Evidence.MODIFIED_HEAD
     if any(noun["specific"] for noun in nouns):
         return Evidence.SPECIFIC_WORD
     return Evidence.AMBIGUOUS_WORD if nouns or name.search(AMBIGUOUS_NOUN) else None
+
+
+def _names_only_a_party(name: Excerpt) -> bool:
+    """Whether `name` has no topic, and at most a place or a person: "Appointment for Ada"."""
+    is_booking = name.match(BOOKING_KIND) and name.list_words()[-1].is_capitalized
+    return bool(is_booking) or is_vague(VENUE_LINK.split(name.text)[0])
 
 
 def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Evidence]:
@@ -123,11 +127,15 @@ def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Eviden
         yield Evidence.CODE
 
 
-def _list_place_evidence(name: Excerpt, location: Location | None) -> Iterator[Evidence]:
+def _list_place_evidence(
+    name: Excerpt, location: Location | None, is_event: bool
+) -> Iterator[Evidence]:
     # The "webinar" that makes a location "Online" is still the event's kind.
     span = location.span if location and location.text != ONLINE_TEXT else None
     if span and span.start <= name.start < span.end:
-        yield Evidence.LOCATION
+        # "At the Summer Fete" can pass for a location, but the fete is still the event.
+        if not is_event or is_venue(name, is_expected=True):
+            yield Evidence.LOCATION
     elif is_venue(name) and not name.search(COMPLEMENT):
         yield Evidence.VENUE
     if span and VENUE_LINK.fullmatch(name.source.masked, name.end, span.start):

@@ -41,7 +41,11 @@ COMPANION = re.compile(r"with |w/|(?:dr|mr|mrs|ms|miss|prof)\.? [\w'-]+(?: [\w-]
 
 def read_line_name(line: Excerpt, is_prose: bool = False) -> Excerpt | None:
     """Return the name in `line`, without its date, its place and its words of notice."""
-    names = list_line_names(line, is_prose)
+    return select_line_name(list_line_names(line, is_prose))
+
+
+def select_line_name(names: list[Excerpt]) -> Excerpt | None:
+    """Return the first of a line's `names` that has an event noun, with its subtitle."""
     if not names:
         return None
     with_nouns = (

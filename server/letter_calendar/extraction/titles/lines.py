@@ -19,6 +19,7 @@ from letter_calendar.extraction.titles.candidates import (
 from letter_calendar.extraction.titles.line_names import (
     list_line_names,
     read_line_name,
+    select_line_name,
     trim_stop_words,
 )
 from letter_calendar.extraction.titles.scorecard import Evidence
@@ -28,6 +29,8 @@ from letter_calendar.extraction.vocabulary.notices import BUTTON_LABEL
 from letter_calendar.extraction.vocabulary.title_cues import KIND_LABEL, OPPONENT_LEAD
 
 MAX_HEADLINE_COUNT = 4
+# Further below the date, only a labelled field can name the event.
+MAX_DISTANCE_BELOW = 5
 STRICT_LABELS = {"event", "event name", "title", "film", "movie", "show", "production"}
 # In the date's own row of a receipt, these columns name the event.
 ITEM_LABELS = {"item", "items"}
@@ -44,10 +47,10 @@ def find_line_candidates(scope: Scope) -> Iterator[Candidate]:
     yield from _find_opponent(scope)
     yield from _find_date_label(scope)
     for line in [*_list_entry(scope), *_list_headings(scope)]:
-        is_prose = scope.analysis.get_sentence(line).is_prose
-        if name := read_line_name(line, is_prose):
+        parts = list_line_names(line, scope.analysis.get_sentence(line).is_prose)
+        if name := select_line_name(parts):
             yield create_candidate(name, Evidence.LINE_NAME)
-            for part in list_line_names(line, is_prose):
+            for part in parts:
                 if not part.overlaps(name):
                     yield create_candidate(part, Evidence.LINE_PART)
         elif (first_part := next(split_parts(line), None)) and is_venue(first_part):
@@ -82,7 +85,12 @@ def _read_title_cell(cell: Cell, is_prose: bool, is_own: bool) -> Iterator[Candi
 
 def _get_template(label: str, name: Excerpt) -> str:
     """Keep the label of "Webinar: Closing Month-End", which says what kind of event it is."""
-    is_kind = TITLED_NOUN.fullmatch(label) and not find_event_nouns(name) and ":" not in name.text
+    is_kind = (
+        (TITLED_NOUN.fullmatch(label) or SERVICE_NOUN.fullmatch(label))
+        and label != "service"
+        and not find_event_nouns(name)
+        and ":" not in name.text
+    )
     fits = len(label) + len(name.text) < MAX_TITLE_LENGTH - 1
     return f"{label.capitalize()}: {{}}" if is_kind and fits else PLAIN_TEMPLATE
 
@@ -121,6 +129,11 @@ def find_time_sentence(scope: Scope) -> Sentence | None:
     return next((item for item in below if item.has_time and not item.has_date), None)
 
 
+def is_far_below(sentence: Sentence, scope: Scope) -> bool:
+    is_below = sentence.index > scope.anchor.sentence.index
+    return is_below and scope.measure_distance(sentence) > MAX_DISTANCE_BELOW
+
+
 def is_dated_entry(scope: Scope) -> bool:
     return scope.anchor.clause.match(DATED_ENTRY) is not None
 
@@ -148,7 +161,7 @@ def _list_headings(scope: Scope) -> Iterator[Excerpt]:
     for sentence in [*scope.nearby, *scope.shared]:
         field = sentence.match(FIELD_LABEL)
         is_field = sentence.is_labelled or (field and KIND_LABEL.fullmatch(field[1]))
-        if is_heading(sentence) and not is_field:
+        if not is_field and not is_far_below(sentence, scope) and is_heading(sentence):
             yield sentence
     for span in analysis.passage.headline_spans[:MAX_HEADLINE_COUNT]:
         headline = analysis.get_excerpt(span)

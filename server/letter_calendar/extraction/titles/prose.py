@@ -8,6 +8,7 @@ from letter_calendar.extraction.layout.headings import NAMING_KINDS, is_button
 from letter_calendar.extraction.layout.names import read_name
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.titles.candidates import Candidate, create_candidate
+from letter_calendar.extraction.titles.lines import is_far_below
 from letter_calendar.extraction.titles.noun_phrases import is_verb
 from letter_calendar.extraction.titles.phrases import find_phrases
 from letter_calendar.extraction.titles.scorecard import Evidence
@@ -26,7 +27,8 @@ PHRASE_KINDS = {*NAMING_KINDS, LabelKind.DATE}
 
 def find_prose_candidates(scope: Scope) -> Iterator[Candidate]:
     for sentence in list_related_sentences(scope):
-        if sentence.is_subject and not (scope.is_sole_topic or sentence is scope.anchor.sentence):
+        is_own = scope.is_sole_topic or sentence is scope.anchor.sentence
+        if (sentence.is_subject and not is_own) or is_far_below(sentence, scope):
             continue
         phrases = find_phrases(sentence)
         if _has_chunks(sentence, scope):

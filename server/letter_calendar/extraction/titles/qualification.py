@@ -69,7 +69,12 @@ def qualify_title(title: Title, candidates: list[Candidate]) -> Title:
     ):
         title = replace(title, text=fuller.text, has_event_noun=fuller.has_event_noun)
     if title.has_event_noun:
-        title = _add_destination(title, sound) or _add_name(title, sound) or title
+        title = (
+            _add_destination(title, sound)
+            or _add_name(title, sound)
+            or _name_booking(title, sound)
+            or title
+        )
     if Evidence.SPECIFIC_HEAD in best.evidence or is_derived:
         return title
     return _add_kind(title, sound) or title
@@ -81,7 +86,7 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
     is_close = candidate.score >= best.score - MAX_FULLER_NAME_DEFICIT
     is_broad = best.name.search(BROAD_NOUN) and is_vague(BROAD_NOUN.sub("", best.name.text))
     if is_broad and _is_narrower(candidate):
-        return is_close
+        return True
     if lacks_topic(best.text) and best.nouns and not lacks_topic(candidate.text):
         kind = best.nouns[-1].group().removesuffix("s")
         return kind in words and candidate.score >= MIN_TOPIC_POINTS
@@ -100,6 +105,22 @@ def _is_narrower(candidate: Candidate) -> bool:
 
 def _list_singular_words(candidate: Candidate) -> set[str]:
     return {word.removesuffix("s") for word in candidate.name.list_content_words()}
+
+
+def _name_booking(title: Title, others: list[Candidate]) -> Title | None:
+    """Turn "Appointment for Ada" into "Hearing test for Ada"."""
+    booking = BOOKING_KIND.match(title.text.lower())
+    kinds = (
+        item
+        for item in others
+        if item.evidence & KIND_EVIDENCE and not item.evidence & DISTANT_EVIDENCE
+        if item.score >= MIN_TOPIC_POINTS and not item.stems & list_stems(title.text)
+    )
+    kind = next(kinds, None) if booking else None
+    if not booking or kind is None or len(kind.text.split()) > MAX_KIND_WORD_COUNT:
+        return None
+    text = kind.text + title.text[booking.end() :]
+    return replace(title, text=text) if len(text) <= MAX_TITLE_LENGTH else None
 
 
 def _add_destination(title: Title, others: list[Candidate]) -> Title | None:

@@ -4,7 +4,7 @@ from itertools import islice
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.locations.candidates import Location
-from letter_calendar.extraction.titles.agreement import list_agreement_evidence
+from letter_calendar.extraction.titles.agreement import list_agreement_evidence, list_sentence_stems
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH, Candidate
 from letter_calendar.extraction.titles.form import list_form_evidence
 from letter_calendar.extraction.titles.lines import find_line_candidates
@@ -21,7 +21,7 @@ MAX_CANDIDATE_COUNT = 60
 
 
 def rank_candidates(scope: Scope, location: Location | None) -> list[Candidate]:
-    witnesses = list_related_sentences(scope)
+    sentence_stems = list_sentence_stems(list_related_sentences(scope), scope)
     candidates = []
     evidence_by_index: dict[int, list[Evidence]] = {}
     for candidate in _find_candidates(scope):
@@ -32,10 +32,11 @@ def rank_candidates(scope: Scope, location: Location | None) -> list[Candidate]:
             *evidence_by_index[sentence.index],
             *list_position_evidence(candidate.name, sentence, scope),
             *list_syntax_evidence(candidate, sentence, scope),
-            *list_agreement_evidence(candidate, witnesses, scope),
+            *list_agreement_evidence(candidate, sentence_stems, scope),
         ]
-        candidate = candidate.add_evidence(evidence)
-        candidates.append(candidate.add_evidence(list_form_evidence(candidate, location, scope)))
+        is_agent = Evidence.AGENT in evidence
+        evidence += list_form_evidence(candidate, is_agent, location, scope)
+        candidates.append(candidate.add_evidence(evidence))
     return sorted(candidates, key=lambda item: (-item.score, -len(item.text)))
 
 
@@ -48,5 +49,6 @@ def _find_candidates(scope: Scope) -> list[Candidate]:
     by_position: dict[tuple[int, int, str], Candidate] = {}
     for candidate in found:
         key = (candidate.name.start, candidate.name.end, candidate.template)
-        by_position[key] = by_position.get(key, candidate).add_evidence(candidate.evidence)
+        earlier = by_position.get(key)
+        by_position[key] = earlier.add_evidence(candidate.evidence) if earlier else candidate
     return [item for item in by_position.values() if 0 < len(item.text) <= MAX_TITLE_LENGTH]

@@ -35,7 +35,7 @@ MODIFIED = join_terms(r"""
     friendly, competition, contest, challenge, play, production, film, movie, discussion, panel
     forum, debate, chat, sync, kick-?off, launch, opening, celebration, series, gathering, dance
     run, ride, drive, sale, club, holiday, tea, survey, works, programme, program, group, parties
-    league, shift, renewal, replacement, changeover, display, invitational, enrol+ment, shoot
+    league, shift, renewal, replacement, changeover, display, invitational, shoot
 """)
 # These name an event only as part of a name: "Picture Day".
 PERIOD = join_terms("night, evening, morning, afternoon, day, week, weekend, break")
@@ -145,9 +145,11 @@ GOODS = re.compile(
 # One of these alone can stand for any narrower kind of event.
 BROAD_NOUN = compile_terms("ceremony, party, fundraiser, festival, tournament, social, outing")
 # The opening of a title that only says that something is booked.
-BOOKING_KIND = re.compile(r"(?:appointment|booking|reservation|event)s?(?= at |\Z)")
+BOOKING_KIND = re.compile(r"(?:appointment|booking|reservation|event)s?(?= at | for | with |\Z)")
 # One of these alone is an occasion to see the writer.
 SOCIAL_NOUN = compile_terms(r"""
     breakfast, brunch, lunch, dinner, supper, coffee, drinks?, beers, pint, curry, catch[ -]?up
     call, chat, meeting, walk, 1:1, one[ -](?:to|on)[ -]one
 """)
+# A generic noun that is a topic before another: "swim lesson".
+ACTIVITY_NOUN = re.compile(r"swim|walk|performance")

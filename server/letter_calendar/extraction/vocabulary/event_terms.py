@@ -107,28 +107,29 @@ SPORT_NOUNS = r"""
     skydive, skydiving, horse riding, pony trek
 """
 CARE_NOUNS = r"""
-    check-?up, surgery, operation, vaccination, immuni[sz]ation, vaccine, jab, booster, flu shot
-    scan, x-ray, mri, ultrasound, mammogram, \w+oscopy, biopsy, blood (?:test|draw|work), physio
-    physiotherapy, therapy, counsell?ing, massage, facial, manicure, pedicure, haircut, groom
-    grooming, filling, extraction, root canal, cleaning, physical, eye test, follow-up, donation
-    scale (?:and|&) polish, cut (?:and|&) (?:colou?r|blow ?dry|finish), driving test
-    dentist(?!s), orthodontist, optician(?!s), hygienist, doctor's(?! office| surgery), midwife
-    \w{3,20}(?:ectomy|otomy|plasty), (?:echo|electro)?cardiogram, angiogram, sonogram, ecg, ekg, eeg
-    dexa, smear, bloodwork, bloods, phlebotomy, injection, infusion, transfusion, dialysis, chemo
-    \w{3,12}therapy, acupuncture, chiropractic, chiropractor, osteopath, osteopathy, chiropody
-    podiatrist, reflexology, reiki, rehab, pre-?op, post-?op, telehealth
+    check-?up, (?<!gp )(?<!vet )(?<!at the )surgery, operation, vaccination, immuni[sz]ation
+    vaccine, jab, booster, flu shot, scan, x-ray, mri, ultrasound, mammogram, \w+oscopy, biopsy
+    blood (?:test|draw|work), physio, physiotherapy, therapy, counsell?ing, massage, facial
+    manicure, pedicure, haircut, groom, grooming, filling, extraction, root canal, cleaning
+    physical, eye test, follow-up, donation, scale (?:and|&) polish
+    cut (?:and|&) (?:colou?r|blow ?dry|finish), driving test, dentist(?!s), orthodontist
+    optician(?!s), hygienist, doctor's(?! office| surgery), midwife, \w{3,20}(?:ectomy|otomy|plasty)
+    (?:echo|electro)?cardiogram, angiogram, sonogram, ecg, ekg, eeg, dexa, smear, bloodwork, bloods
+    phlebotomy, injection, infusion, transfusion, dialysis, chemo, \w{3,12}therapy, acupuncture
+    chiropractic, chiropractor, osteopath, osteopathy, chiropody, podiatrist, reflexology, reiki
+    rehab, pre-?op, post-?op, telehealth
     (?:health|skin|wellness|well[ -]child|hearing|sight) (?:check|visit|test), sleep study
     dietitian, \w{3,14}(?:ologist|iatrist|iatrician), optometrist, crown (?:prep|preparation|fit)
     whitening, denture, spay, neuter, neutering, desexing, microchipping, worming, farrier
     blow-?dry, blowout, balayage, waxing, threading, tattoo, piercing, microblading, botox
-    (?:beard|nail) trim, skin fade, lash (?:lift|extension), mani, pedi
-    ct scan, pet scan, stress test, holter, spirometry, audiogram, urodynamics, colposcopy
-    c-section, caesarean, antenatal class, lamaze, lactation consult, glucose test, cardioversion
-    ablation, catheteri[sz]ation, epidural, cast removal, suture removal, wound check
-    dressing change, med(?:ication)? review, contact lens (?:fitting|check), retainer check
-    invisalign, hygiene visit, sealants?, veneers, deep clean, wellness exam, dermaplaning
-    microneedling, spray tan, laser hair removal, brow (?:shape|tint), gel nails, perm, keratin
-    cornrows, puppy class
+    (?:beard|nail) trim, skin fade, lash (?:lift|extension), mani, pedi, ct scan, pet scan
+    stress test, holter, spirometry, audiogram, urodynamics, colposcopy, c-section, caesarean
+    antenatal class, lamaze, lactation consult, glucose test, cardioversion, ablation
+    catheteri[sz]ation, epidural, cast removal, suture removal, wound check, dressing change
+    med(?:ication)? review, contact lens (?:fitting|check), retainer check, invisalign
+    hygiene visit, sealants?, veneers, deep clean, wellness exam, dermaplaning, microneedling
+    spray tan, laser hair removal, brow (?:shape|tint), gel nails, perm, keratin, cornrows
+    puppy class
 """
 HOME_NOUNS = r"""
     mot, wof, nct, inspection, installation, install, repair, tune-up, fitting, fumigation

@@ -84,7 +84,9 @@ TASK_TERMS = r"""
 """
 TASK_VERB = re.compile(rf"\b{join_terms(TASK_TERMS)} (?=(?:the|your|our|my|his|her) )")
 # "Ava is turning 5"
-BIRTHDAY = re.compile(r"\b(?!s?he |who )[a-z]{2,20} (?:is turning|turns) (?:\d\d?|[a-z]{3,6})\b")
+BIRTHDAY = re.compile(
+    r"\b(?!(?:s?he|who|baby|boy|girl|one) )[a-z]{2,20} (?:is turning|turns) (?:\d\d?|[a-z]{3,6})\b"
+)
 # "Your parcel from Wren Cycles will be delivered"
 DELIVERY = re.compile(r"your (?:parcel|package|order)\b[^.]{0,80} (?:delivered|arriv\w+)")
 # "v Jets"
