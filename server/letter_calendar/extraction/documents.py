@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date
+from functools import lru_cache
 
 from letter_calendar.extraction import hold_reasons, limits
 from letter_calendar.extraction.document import PagedDocument
@@ -51,15 +52,18 @@ def extract_documents(
 ) -> Extraction:
     """Read `files` as the pages of one item. `sent_date` applies if it has no date of its own."""
 
+    # The last document is read for the result, and usually for `is_sufficient` before that.
+    @lru_cache(maxsize=1)
+    def read_document(document: PagedDocument) -> tuple[ExtractedEvent, ...]:
+        return _read_document(document, context, sent_date)
+
     def is_sufficient(document: PagedDocument) -> bool:
-        events = _read_document(document, context, sent_date)
+        events = read_document(document)
         codes = {reason.code for event in events for reason in event.hold_reasons}
         return any(event.location for event in events) and codes.isdisjoint(READING_CODES)
 
     document = read_pages(files, is_sufficient)
-    return Extraction(
-        _read_document(document, context, sent_date), document.text, pages=document.pages
-    )
+    return Extraction(read_document(document), document.text, pages=document.pages)
 
 
 def _read_document(

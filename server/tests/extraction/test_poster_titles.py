@@ -148,3 +148,13 @@ def test_entry_that_names_no_kind_of_event_takes_the_headline():
     )
 
     assert events[0].title == "Garden Concerts: The Hollow Pines"
+
+
+def test_ornament_is_no_part_of_the_title():
+    assert extract_poster(("Harbour= Lights", 40)).title == "Harbour Lights"
+
+
+def test_edition_without_a_name_holds_the_event():
+    assert "uncertain_title" in list_codes(
+        extract_poster(("Moth and Lamp presents the annual", 30))
+    )

@@ -6,7 +6,11 @@ from dataclasses import replace
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
 from letter_calendar.extraction.pages.doubts.locations import is_location_doubtful
 from letter_calendar.extraction.pages.doubts.times import is_time_doubtful
-from letter_calendar.extraction.pages.doubts.titles import is_title_doubtful, misses_main_headline
+from letter_calendar.extraction.pages.doubts.titles import (
+    is_outranked_by_unread_text,
+    is_title_doubtful,
+    misses_main_headline,
+)
 from letter_calendar.extraction.pages.doubts.words import find_words
 from letter_calendar.extraction.pages.geometry import Box, enclose_boxes
 from letter_calendar.extraction.types import (
@@ -53,12 +57,13 @@ def _refine_event(
         if evidence.span
         for box in _enclose_lines(find_words(document, [evidence.span]))
     )
+    is_outranked = is_poster and is_outranked_by_unread_text(event, document)
     checks = (
-        (is_title_doubtful, UNCLEAR_TITLE_REASON),
-        (is_time_doubtful, UNCLEAR_TIME_REASON),
-        (is_location_doubtful, UNCLEAR_LOCATION_REASON),
+        (is_outranked or is_title_doubtful(event, document), UNCLEAR_TITLE_REASON),
+        (is_time_doubtful(event, document), UNCLEAR_TIME_REASON),
+        (is_location_doubtful(event, document), UNCLEAR_LOCATION_REASON),
     )
-    reasons = tuple(reason for is_doubtful, reason in checks if is_doubtful(event, document))
+    reasons = tuple(reason for is_doubtful, reason in checks if is_doubtful)
     if is_poster and not reasons and misses_main_headline(event, document):
         reasons = (SMALL_TITLE_REASON,)
     return replace(

@@ -171,3 +171,9 @@ def test_time_that_lost_its_separator_holds_the_event():
     document = compose_page([create_line("7 30pm")])
 
     assert get_codes(refine_field(document, EvidenceField.TIME, "7 30pm")) == ["unclear_time"]
+
+
+def test_unread_logo_well_above_the_title_is_harmless():
+    document = compose_page(FLYER_LINES, unread_boxes=[Box(700, 20, 900, 90)])
+
+    assert get_codes(refine_event(document)) == []

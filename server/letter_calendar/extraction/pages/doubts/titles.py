@@ -15,7 +15,7 @@ from letter_calendar.extraction.pages.doubts.words import (
     list_spans,
 )
 from letter_calendar.extraction.patterns import CUE_WINDOW
-from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, TextSpan
+from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, PageBox, TextSpan
 from letter_calendar.extraction.vocabulary.poster_cues import INTRODUCTION_ENDING
 from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
@@ -26,6 +26,10 @@ MIN_UNREAD_HEIGHT_SHARE = 0.8
 # As a share of the page's height, and as a multiple of the title's height.
 MIN_POSTER_HEADLINE_HEIGHT = 0.04
 MIN_HEADLINE_RATIO = 1.5
+# Shares of the page, and the gap between two lines of a headline as a share of their height.
+MAX_LOGO_WIDTH = 0.35
+MAX_LOGO_HEIGHT = 0.08
+MAX_LINE_GAP = 0.6
 # Title case leaves only shorter words in lowercase.
 MIN_CAPITALIZED_LENGTH = 4
 
@@ -37,7 +41,6 @@ def is_title_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool:
         or any(is_garbled(word, document, MIN_TITLE_NAME_CONFIDENCE) for word in title)
         or any(is_misspelled(word, document) for word in title)
         or _has_misread_capital(title, document)
-        or _is_outranked_by_unread_text(title, document)
     )
 
 
@@ -65,21 +68,32 @@ def _has_misread_capital(title: Sequence[LayoutWord], document: PagedDocument) -
     return is_large and lowercase_count == 1 and sum(map(str.istitle, long_texts)) > 1
 
 
-def _is_outranked_by_unread_text(title: Sequence[LayoutWord], document: PagedDocument) -> bool:
+def is_outranked_by_unread_text(event: ExtractedEvent, document: PagedDocument) -> bool:
     """Detect large text above or next to the title that is unreadable and may be the real one."""
+    title = find_words(document, list_spans(event, EvidenceField.TITLE))
+    if not title:
+        return False
     headline = find_words(document, document.headline_spans)
     garbled_boxes = [
         word.box for word in headline if is_garbled(word, document, MIN_NAME_CONFIDENCE)
     ]
     title_box = max((word.box for word in title), key=lambda box: box.height)
+    title_top = min(word.box.top for word in title)
     ceiling = _find_introduction_top(title, document)
     return any(
         box.page_index == title_box.page_index
         and box.top >= ceiling
         and box.height >= MIN_UNREAD_HEIGHT_SHARE * title_box.height
         and box.top < title_box.top + title_box.height + box.height
+        and not _is_logo(box, title_top)
         for box in (*document.unread_boxes, *garbled_boxes)
     )
+
+
+def _is_logo(box: PageBox, title_top: float) -> bool:
+    """Whether `box` is too small for a title of its own and too far above to be part of one."""
+    is_small = box.width < MAX_LOGO_WIDTH and box.height < MAX_LOGO_HEIGHT
+    return is_small and title_top - box.top - box.height > MAX_LINE_GAP * box.height
 
 
 def _find_introduction_top(title: Sequence[LayoutWord], document: PagedDocument) -> float:

@@ -22,7 +22,7 @@ from letter_calendar.extraction.pages.layout.tables import (
     is_prose_column,
     is_table,
     read_rows,
-    split_adjacent_tables,
+    split_adjacent_lists,
 )
 from letter_calendar.extraction.pages.lines import Line, join_lines
 
@@ -45,9 +45,11 @@ def arrange_blocks(lines: Sequence[Line], body: BodyStyle) -> list[Block]:
 
 
 def _arrange_columns(bands: Sequence[Band], body: BodyStyle) -> list[Block]:
-    columns = split_into_columns(flatten_bands(bands))
+    if len(lists := split_adjacent_lists(bands)) > 1:
+        return [block for lines in lists for block in arrange_blocks(lines, body)]
     if is_table(bands):
-        return [read_rows(split_into_bands(lines)) for lines in split_adjacent_tables(columns)]
+        return [read_rows(bands)]
+    columns = split_into_columns(flatten_bands(bands))
     blocks: list[Block] = []
     for column in columns:
         column_blocks = arrange_blocks(column, body)

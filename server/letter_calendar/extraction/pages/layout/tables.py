@@ -39,6 +39,10 @@ MAX_ROW_OFFSET = 0.75
 # In ems: the lines of one cell are this close, and this much closer than rows are.
 MAX_WRAPPED_GAP = 0.65
 MIN_ROW_GAP_EXCESS = 0.4
+NAME_WORD = re.compile(r"[^\W\d_]{4}")
+TEMPORAL = re.compile(
+    "|".join(x.pattern for x in (DATE_PATTERN, TIME_PATTERN, WEEKDAY_PATTERN)), re.IGNORECASE
+)
 DAY_NUMBER = re.compile(r"\d\d?(?:st|nd|rd|th)?")
 
 
@@ -56,20 +60,22 @@ def is_table(bands: Sequence[Band]) -> bool:
     )
 
 
-def split_adjacent_tables(columns: Sequence[Sequence[Line]]) -> list[list[Line]]:
-    """Return the lines of each list that stands beside another: date, name, date, name."""
-    dated_indexes = [
-        index
-        for index, column in enumerate(columns)
-        if _is_mostly(column, lambda cell: DATE_PATTERN.search(cell.text))
-    ]
-    column_count = len(columns) // max(len(dated_indexes), 1)
-    if column_count == 1 or dated_indexes != list(range(0, len(columns), column_count)):
-        column_count = len(columns)
-    return [
-        [line for column in columns[start : start + column_count] for line in column]
-        for start in range(0, len(columns), column_count)
-    ]
+def split_adjacent_lists(bands: Sequence[Band]) -> list[list[Line]]:
+    """Return the lines of each dated list that stands beside another, or else all as one."""
+    lines = flatten_bands(bands)
+    lists: list[list[Line]] = []
+    for column in split_into_columns(lines):
+        if not lists or _count_matches(DATE_PATTERN, column) >= MIN_KEY_COUNT:
+            lists.append([])
+        lists[-1] += column
+    headings = [line.text.lower() for line in bands[0]]
+    has_one_header = _is_header(bands[0]) and len(set(headings)) == len(headings)
+    return lists if all(map(_is_dated_list, lists)) and not has_one_header else [lines]
+
+
+def _is_dated_list(lines: Sequence[Line]) -> bool:
+    name_count = sum(NAME_WORD.search(TEMPORAL.sub("", line.text)) is not None for line in lines)
+    return min(_count_matches(DATE_PATTERN, lines), name_count) >= MIN_KEY_COUNT
 
 
 def is_prose_column(column: Sequence[Line]) -> bool:

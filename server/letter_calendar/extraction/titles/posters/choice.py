@@ -9,6 +9,7 @@ from letter_calendar.extraction.titles.candidates import (
 )
 from letter_calendar.extraction.titles.choice import choose_title
 from letter_calendar.extraction.titles.posters.applicability import (
+    MIN_HEADLINE_SIZE,
     has_headline,
     has_own_name,
     may_be_poster,
@@ -63,7 +64,8 @@ def _is_certain(parts: list[ScoredName], ranked: list[ScoredName]) -> bool:
         if words.isdisjoint(item.name.excerpt.list_content_words())
     )
     margin = best.score - max((item.score for item in rivals), default=0)
-    is_prominent = best.name.size >= MIN_PROMINENT_SIZE or best.is_confirmed
+    min_size = MIN_HEADLINE_SIZE if best.is_confirmed else MIN_PROMINENT_SIZE
+    is_prominent = best.name.size >= min_size
     return best.is_plain and is_prominent and margin >= MIN_MARGIN and _is_complete(parts)
 
 
@@ -77,4 +79,5 @@ def _is_complete(parts: list[ScoredName]) -> bool:
         return False
     # A logo's word recurs too, in the web address and the small print.
     is_confirmed = not best.cues.isdisjoint(CONFIRMATIONS - {Cue.ECHOED})
-    return Cue.SINGLE_WORD not in best.cues or is_confirmed
+    is_fragment = not best.cues.isdisjoint({Cue.LOWER_CASE, Cue.SHORT})
+    return Cue.SINGLE_WORD not in best.cues or (is_confirmed and not is_fragment)

@@ -28,6 +28,7 @@ MAX_ORGANIZER_LINE_COUNT = 2
 
 LEADING_ARTICLE = re.compile(r"\W*(?:(?:for|to|at) )?(?:(?:our|their|its|an?) )?")
 QUESTION_MARK = re.compile(r"\?")
+ORNAMENT = re.compile(r"[=~_¢©«»<>\\]")  # As OCR reads a rule or a flourish
 PAIRED_MARKS = (("“", "”"), ("(", ")"))
 
 
@@ -51,8 +52,9 @@ class Name:
 
     @cached_property
     def original(self) -> str:
-        """The name as printed, without a quotation mark or a bracket that has lost its pair."""
+        """The name as printed, without ornaments and marks that have lost their pair."""
         text = self.excerpt.original + ("?" if self.excerpt.match_after(QUESTION_MARK) else "")
+        text = " ".join(ORNAMENT.sub(" ", text).split())
         for opening, closing in PAIRED_MARKS:
             if text.count(opening) != text.count(closing):
                 text = text.replace(opening, "").replace(closing, "")

@@ -19,6 +19,7 @@ FOOTER_TOP = 0.8
 MIN_LEGIBILITY = 0.6
 MAX_SHORT_NAME_LENGTH = 4
 MAX_NAME_WORD_COUNT = 9
+MAX_PLACE_WORD_COUNT = 7
 MIN_ECHOED_WORD_LENGTH = 4
 MIN_ECHOED_SHARE = 0.5
 
@@ -167,7 +168,7 @@ def _check_role(name: Name, location: Location | None, scope: Scope) -> dict[Cue
     is_organizer = poster_cues.ORGANIZER.search(excerpt.text)
     is_call = name.role is not Role.INTRODUCED and poster_cues.SLOGAN.fullmatch(line.text)
     is_venue_name = is_venue(excerpt) and not is_organizer and not name.ends_with_event_noun
-    is_place = is_venue_name or is_address(excerpt)
+    is_place = (is_venue_name and name.word_count <= MAX_PLACE_WORD_COUNT) or is_address(excerpt)
     is_detail = excerpt.search(poster_cues.DETAIL) and not name.ends_with_event_noun
     kind = sentence.get_label_kind(excerpt.end - 1)
     return {

@@ -12,6 +12,7 @@ MIN_LETTER_COUNT = 3
 MAX_STRAY_WORD_LENGTH = 3
 
 BARE_WEEKDAY = re.compile(r"[a-z]{3,6}day(?: (?:morning|afternoon|evening|night))?")
+EDITION = re.compile(r"(?:(?:the|our) )?(?:\w+ )?annual")  # "The 5th Annual", above the name
 VALUES = re.compile(r"[\x00-\x03]+")
 # Where a name ends and its place, its credits or a remark begin.
 VENUE_LINK = re.compile(r" (?:at|in|@) ")
@@ -52,7 +53,10 @@ def _trim_name(text: Excerpt) -> Excerpt | None:
     name = _trim_stray_words(name)
     if dangling := name.search(DANGLING_END):
         name = name.slice(end=dangling.start())
-    return name if sum(map(str.isalpha, name.text)) >= MIN_LETTER_COUNT else None
+    is_name = sum(map(str.isalpha, name.text)) >= MIN_LETTER_COUNT and not EDITION.fullmatch(
+        name.text
+    )
+    return name if is_name else None
 
 
 def _trim_stray_words(name: Excerpt) -> Excerpt:
