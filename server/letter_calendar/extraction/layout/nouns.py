@@ -22,20 +22,24 @@ VENUE_LINK = re.compile(r" (?:at|in|to) ")
 QUALIFIER_LINK = re.compile(r" (?:of|on|at) ")
 # The "B" of "Hall B" or the "2-105" of "Room 2-105"
 DESIGNATOR = re.compile(r"\w\w?|.*\d.*")
+DIGIT = re.compile(r"\d")
 
 
 def find_event_nouns(excerpt: Excerpt) -> list[re.Match[str]]:
     """The "Run" of "10 Fox Run Circle" and the "lunch" of "lunch money" do not count."""
-    addresses = _find_street_addresses(excerpt)
+    matches = list(excerpt.find_all(EVENT_NOUN))
+    addresses = _find_street_addresses(excerpt) if matches else []
     return [
         match
-        for match in excerpt.find_all(EVENT_NOUN)
+        for match in matches
         if not excerpt.slice_match(match).match_after(NON_EVENT_AFTER)
         and not any(address.start() < match.start() < address.end() for address in addresses)
     ]
 
 
 def is_address(excerpt: Excerpt) -> bool:
+    if not excerpt.search(DIGIT):
+        return False
     return bool(_find_street_addresses(excerpt) or excerpt.search(POSTAL_CODE))
 
 
@@ -44,6 +48,8 @@ def is_venue(excerpt: Excerpt, is_expected: bool = False) -> bool:
 
     A word that can name either, like the "Club" of "Bowling Club", counts only if `is_expected`.
     """
+    if not (excerpt.search(VENUE_NOUN) or excerpt.search(STREET_NAME) or excerpt.search(DIGIT)):
+        return False
     part = next(split_parts(excerpt), None)
     if part is None or part.text.startswith("no "):
         return False

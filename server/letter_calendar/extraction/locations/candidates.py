@@ -17,7 +17,6 @@ MAX_LOCATION_LENGTH = 150
 MAX_ACRONYM_LENGTH = 4
 # A location with a lower `score` is shown, and its event is held.
 CONFIDENT_SCORE = 2.0
-NAME_SCORE = CONFIDENT_SCORE
 
 LINE_OR_CELL_BREAK = re.compile(r",?[\n\t]+ *| [|•·] ")
 

@@ -14,7 +14,7 @@ from letter_calendar.extraction.locations.search import list_candidates
 # The weight of "no location", whose score is 0.
 NO_LOCATION_WEIGHT = 1.0
 # A place with less weight is more likely something else that the item mentions.
-MIN_WEIGHT = 0.7
+MIN_WEIGHT = 0.75
 PLACING_FEATURES = (features.AT, features.IN, features.NAMED_AS, features.TRIP, features.INTRODUCED)
 # The least score of a name that has no venue word and none of `PLACING_FEATURES`.
 MIN_BARE_SCORE = 1.5

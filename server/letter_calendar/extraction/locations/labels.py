@@ -29,7 +29,6 @@ ROUTE_KINDS = {LabelKind.ORIGIN, LabelKind.DESTINATION}
 IGNORED_FEATURES = {
     features.BARE,
     features.CAPITALS,
-    features.COMMON,
     features.INSTITUTION,
     features.NAMED_VENUE,
     features.PROPER,

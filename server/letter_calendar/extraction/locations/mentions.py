@@ -42,7 +42,7 @@ def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
     if is_button(sentence) and not is_own and not is_address(sentence):
         return
     covered_end = 0
-    for phrase in split_phrases(sentence):
+    for phrase in split_phrases(sentence, is_own):
         name = phrase.name
         if name.start < covered_end or not _may_name_venue(phrase, sentence, is_own):
             continue

@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.layout.names import is_joined
 from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.locations.addresses import has_venue_word
 from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN, WEAK_VENUE_NOUN
 from letter_calendar.extraction.vocabulary.words import (
     DETERMINERS,
@@ -23,6 +24,7 @@ BREAK_WORDS = STOP_WORDS | LOCATIVE_WORDS | {"visit", "yourself", "yourselves", 
 # Even with a capital, these are no part of a name.
 GRAMMAR_WORDS = SENTENCE_WORDS | PREPOSITIONS | MINOR_WORDS | DETERMINERS | {"tba", "tbc", "tbd"}
 
+CAPITAL_OR_DIGIT = re.compile(r"[A-ZÀ-Þ\d]")
 WORD_GAP = re.compile(r" {1,2}| ?[&+] ?|[/.]| ?#")
 # Inside a name when capitalized words are on both sides: "Museum of Natural History".
 NAME_LINK = re.compile(
@@ -30,6 +32,7 @@ NAME_LINK = re.compile(
     r"|(?:(?<=centre)|(?<=center)|(?<=institute)) for (?=\w)"
     r"|(?:(?<=christ)|(?<=john)|(?<=mary)) the (?=\w)"
 )
+LINK_START = re.compile(r" (?:of|and|on|upon|for|de|la|del|von|van|the) ")
 # The " The " of "4 The Crescent"
 STREET_ARTICLE = re.compile(r"(?<=\d) the (?=\w)")
 # The " of " and the " and " of "the corner of 5th and Main"
@@ -58,12 +61,19 @@ class Phrase:
     """The sentence's text before the preposition and the determiner."""
 
 
-def split_phrases(sentence: Excerpt) -> Iterator[Phrase]:
+def split_phrases(sentence: Excerpt, is_own: bool) -> Iterator[Phrase]:
+    """Unless `is_own`, skip the phrases that have no capital, no digit and no venue word."""
+    original = sentence.source.original
     is_mixed_case = sentence.is_in_mixed_case and not sentence.original.isupper()
     for words in _group_words(sentence, is_mixed_case):
-        if len(words) > MAX_PHRASE_WORD_COUNT:
+        start, end = words[0].start(), words[-1].end()
+        is_common = (
+            is_mixed_case and not is_own and not CAPITAL_OR_DIGIT.search(original, start, end)
+        )
+        name = sentence.slice(start, end)
+        if len(words) > MAX_PHRASE_WORD_COUNT or (is_common and not has_venue_word(name)):
             continue
-        phrase = _read_lead(sentence.slice(words[0].start(), words[-1].end()), sentence)
+        phrase = _read_lead(name, sentence)
         yield _trim_common_words(phrase, words, sentence) if is_mixed_case else phrase
 
 
@@ -89,7 +99,7 @@ def _group_words(sentence: Excerpt, is_mixed_case: bool) -> Iterator[list[re.Mat
             group = []
         if is_name_word:
             group.append(word)
-            link_end = _find_link_end(word, sentence)
+            link_end = _find_link_end(word, sentence) if LINK_START.match(masked, word.end()) else 0
     if group:
         yield group
 
@@ -101,6 +111,8 @@ def _is_mid_sentence(word: re.Match[str], sentence: Excerpt) -> bool:
 
 def _is_joined(left: re.Match[str], right: re.Match[str], sentence: Excerpt) -> bool:
     gap = left.string[left.end() : right.start()]
+    if gap == " ":
+        return True
     if gap == ". ":
         return is_joined(sentence.slice_match(left), sentence.slice_match(right))
     return WORD_GAP.fullmatch(gap) is not None
@@ -109,8 +121,6 @@ def _is_joined(left: re.Match[str], right: re.Match[str], sentence: Excerpt) -> 
 def _find_link_end(word: re.Match[str], sentence: Excerpt) -> int:
     """Return where the name goes on after an "of" or the like that follows `word`, or 0."""
     original, masked = sentence.source.original, sentence.source.masked
-    if not masked.startswith(" ", word.end()):
-        return 0
     link = NAME_LINK.match(masked, word.end(), sentence.end)
     if link and original[word.start()].isupper() and original[link.end()].isupper():
         return link.end() if link.group() == " of " or original[link.start() + 1].islower() else 0

@@ -1,19 +1,26 @@
 """Lists the candidates for an event's location, each with all of its features."""
 
+import re
 from collections.abc import Iterator
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features, premises
+from letter_calendar.extraction.locations.addresses import has_street, has_venue_word
 from letter_calendar.extraction.locations.agreement import add_agreement
 from letter_calendar.extraction.locations.candidates import Candidate, select_features
 from letter_calendar.extraction.locations.labels import find_labelled
 from letter_calendar.extraction.locations.mentions import find_mentions
-from letter_calendar.extraction.locations.online import find_online
+from letter_calendar.extraction.locations.online import find_online, is_online
 from letter_calendar.extraction.locations.relations import describe_relation, is_illegible
+from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.location_cues import JOURNEY_WORDS, SAME_VENUE
 
+# Every sentence this near to the date is searched.
+NEAR_RADIUS = 2
+# Once a candidate has this score, a sentence further away counts only for a label or an address.
+SETTLED_SCORE = 7.0
 # An item's only event can have its place in any sentence this near, even one with another date.
 OUTER_RADIUS = 30
 # Outside the event's scope, only a candidate with one of these is considered.
@@ -22,12 +29,14 @@ OUTER_REQUIREMENTS = (features.ADDRESS, features.STREET, features.NAMED_VENUE, f
 OUTER_FEATURES = {features.STATIONERY, features.SUBJECT, features.FOOTER, features.SOLE_EVENT}
 # A joining link counts wherever it stands.
 PHYSICAL_FEATURES = {features.STATIONERY, features.FOOTER, features.HEADING, features.OTHER_EVENT}
+# Far from the date, prose names a place only by its street, or after a locative word.
+PLACE_HINT = re.compile(r"(?:\b(?:at|in|to|is|be|re)|@) (?:[Tt]he |our |(?=[A-Z\d]))")
 
 
 def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candidate]:
     """Return the highest score first. `time_sentence` gives the event's start time."""
     found = sorted(
-        _search_sentences(scope, time_sentence), key=lambda item: (item.score, len(item.text))
+        _search_scope(scope, time_sentence), key=lambda item: (item.score, len(item.text))
     )
     # Each line of an address extends to the same end, and only the best of them is kept.
     unique = {item.excerpt.end: item for item in found if item.excerpt}
@@ -49,26 +58,58 @@ def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candid
     return sorted(described, key=lambda item: -item.score)
 
 
-def _search_sentences(scope: Scope, time_sentence: Sentence | None) -> Iterator[Candidate]:
-    analysis = scope.analysis
+def _search_scope(scope: Scope, time_sentence: Sentence | None) -> Iterator[Candidate]:
+    """Search the nearest sentences first, and the others only for what could still matter."""
     in_scope = {item.index: item for item in scope.sentences}
     outer = {item.index: item for item in _list_outer_sentences(scope)}
+    best_score = 0.0
     for index, sentence in (in_scope | outer).items():
-        if sentence.is_greeting and not sentence.has_date:
-            continue
-        is_own = index == scope.anchor.sentence.index or sentence is time_sentence
-        for candidate in (
-            *find_labelled(sentence, is_own, analysis),
-            *find_online(sentence),
-            *find_mentions(sentence, is_own or scope.is_repeat(sentence), analysis),
-        ):
-            if candidate.excerpt and (index in in_scope or candidate.has_any(*OUTER_REQUIREMENTS)):
-                relation = describe_relation(candidate.excerpt, sentence, scope, time_sentence)
-                if index not in in_scope:
-                    relation = relation & OUTER_FEATURES | {features.OUT_OF_SCOPE}
-                if candidate.has_any(features.ONLINE):
-                    relation -= PHYSICAL_FEATURES
-                yield candidate.add_features(relation)
+        is_outer = index not in in_scope
+        is_near = not is_outer and (
+            sentence is time_sentence
+            or sentence.is_subject
+            or scope.measure_distance(sentence) <= NEAR_RADIUS
+            or scope.is_shared(sentence)
+        )
+        if is_near or _may_compete(sentence, is_outer, is_settled=best_score >= SETTLED_SCORE):
+            for candidate in _search_sentence(sentence, scope, time_sentence, is_outer):
+                best_score = max(best_score, candidate.score)
+                yield candidate
+
+
+def _may_compete(sentence: Sentence, is_outer: bool, is_settled: bool) -> bool:
+    """A cheap test of whether a sentence far from the date can have a candidate that counts."""
+    if any(cell.kind is LabelKind.LOCATION for cell in sentence.cells):
+        return True
+    if is_settled:
+        return not sentence.is_prose and is_address(sentence)
+    if sentence.is_prose:
+        return (
+            bool(PLACE_HINT.search(sentence.original))
+            or has_street(sentence)
+            or is_online(sentence)
+        )
+    return not is_outer or has_street(sentence) or has_venue_word(sentence) or is_online(sentence)
+
+
+def _search_sentence(
+    sentence: Sentence, scope: Scope, time_sentence: Sentence | None, is_outer: bool
+) -> Iterator[Candidate]:
+    if sentence.is_greeting and not sentence.has_date:
+        return
+    is_own = sentence.index == scope.anchor.sentence.index or sentence is time_sentence
+    for candidate in (
+        *find_labelled(sentence, is_own, scope.analysis),
+        *find_online(sentence),
+        *find_mentions(sentence, is_own or scope.is_repeat(sentence), scope.analysis),
+    ):
+        if candidate.excerpt and (not is_outer or candidate.has_any(*OUTER_REQUIREMENTS)):
+            relation = describe_relation(candidate.excerpt, sentence, scope, time_sentence)
+            if is_outer:
+                relation = relation & OUTER_FEATURES | {features.OUT_OF_SCOPE}
+            if candidate.has_any(features.ONLINE):
+                relation -= PHYSICAL_FEATURES
+            yield candidate.add_features(relation)
 
 
 def _list_outer_sentences(scope: Scope) -> list[Sentence]:

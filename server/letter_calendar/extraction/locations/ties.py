@@ -84,13 +84,13 @@ def is_tied(inner: Candidate, outer: Candidate, analysis: Analysis) -> bool:
     if distance == 0:
         return inner.has_any(features.WHOLE_PART) and outer.has_any(features.WHOLE_PART)
     is_address = outer.has_any(features.ADDRESS, features.NUMBERED)
-    if is_street and (outer_line.is_prose or not is_address):
+    if is_street and (inner_line.is_prose or outer_line.is_prose or not is_address):
         return False
     is_other_entry = inner_line.has_time and outer_line.has_time
     return (
         not is_other_entry
         and (not inner_line.is_prose or inner.has_any(features.OWN_CLAUSE, features.STATED))
-        and (not outer_line.is_prose or outer.has_any(features.OWN_CLAUSE, features.STATED))
+        and (not outer_line.is_prose or outer.has_any(features.OWN_CLAUSE))
         and inner.has_any(features.STATIONERY) == outer.has_any(features.STATIONERY)
     )
 
