@@ -13,17 +13,17 @@ class Feature:
 
 
 # What kind of candidate it is.
-NAME = Feature(-7)  # any name in the text
-LABELLED = Feature(3)  # the value of a place's label
+NAME = Feature(-6.5)  # any name in the text
+LABELLED = Feature(3.5)  # the value of a place's label
 SENDER = Feature(-4.5)  # the sender's display name
-ONLINE = Feature(-2.5)
+ONLINE = Feature(-2)
 
 # Its label.
 WHOLE_LABEL = Feature(3)  # "Where:", unlike "Room:"
 INSIDE_LABEL = Feature(5.5)  # part of a sentence after "Where:"
 INTRODUCED = Feature(4)  # starts the line below "held at:"
-TITLE_LABEL = Feature(-1.5)  # "Event:"
-OTHER_LABEL = Feature(-3)  # "Speaker:", "Parking:"
+TITLE_LABEL = Feature(-2)  # "Event:"
+OTHER_LABEL = Feature(-3.5)  # "Speaker:", "Parking:"
 ROUTE_LABEL = Feature(-2)  # "From:", "To:"
 OWN_ADDRESS = Feature(-2.5)  # "Address:" and "School:" can be the reader's own
 
@@ -36,9 +36,9 @@ FROM = Feature(-0.5)
 OTHER_PREPOSITION = Feature(-3)  # "with", "of", "for"
 NEAR = Feature(0)  # "by the", "behind the"
 IN_PASSING = Feature(-1.5)  # no preposition, inside a longer phrase
-STATED = Feature(1.5)  # "held at"
-NAMED_AS = Feature(4.5)  # "the venue is", "I have booked"
-TRIP = Feature(3)  # "trip to"
+STATED = Feature(1)  # "held at"
+NAMED_AS = Feature(5)  # "the venue is", "I have booked"
+TRIP = Feature(3.5)  # "trip to"
 DEPARTURE = Feature(3.5)  # "leaves from"
 ERRAND = Feature(-1.5)  # "return the form to"
 SUPPLY = Feature(-3)  # "tickets are available at"
@@ -46,22 +46,22 @@ OTHER_PLAN = Feature(-3.5)  # "afterwards"
 REJECTED = Feature(-6)  # "instead of", "moved from"
 FALLBACK = Feature(-6)  # "if it rains"
 TOPIC = Feature(-6)  # "a meeting about the trip to"
-THIRD_PARTY = Feature(-3)  # "she lives in"
+THIRD_PARTY = Feature(-2.5)  # "she lives in"
 IN_TITLE = Feature(-3)  # "Carols in the Park"
 NAMES_EVENT = Feature(-3.5)  # "see you at our Spring Fair"
 AFFILIATION = Feature(-3.5)  # "a professor at"
-ASIDE = Feature(-0.5)  # in parentheses
+ASIDE = Feature(-1)  # in parentheses
 OTHER_EVENT = Feature(-1)  # in a sentence about another event
 
 # Its position in its line.
 WHOLE_PART = Feature(1)  # between separators
-AFTER_TIME = Feature(2.5)  # directly after a date or a time
+AFTER_TIME = Feature(3)  # directly after a date or a time
 BEFORE_TIME = Feature(2.5)  # "at the Crown on Friday"
 BELOW_TIME = Feature(3)  # starts the line below a date or a time
 BELOW_OTHER_TIME = Feature(-1.5)  # which is not the event's
 AFTER_TITLE = Feature(1.5)  # follows other words in the date's own entry
 FIRST_IN_ENTRY = Feature(-0.5)  # the first words of the date's own entry
-ONLY_TITLE = Feature(-3.5)  # and nothing else can be the event's title
+ONLY_TITLE = Feature(-4)  # and nothing else can be the event's title
 ENTRY_NAME = Feature(-0.5)  # a bare name that starts an entry in a list of events
 HEADING = Feature(-0.5)
 
@@ -70,10 +70,10 @@ VENUE_HEAD = Feature(3)  # ends in a venue noun
 NAMED_VENUE = Feature(1.5)  # and has a proper name: "Oak Hall"
 VENUE_WORD = Feature(2.5)  # a venue noun elsewhere, a weak one or a saint's name
 VAGUE = Feature(-3)  # "school", "the office"
-ADDRESS = Feature(4.5)
-STREET = Feature(1)
-POSTAL_ONLY = Feature(-4)  # a town and a postal code, with no street or building
-ROOM_CODE = Feature(4)  # "E19-202"
+ADDRESS = Feature(5)
+STREET = Feature(1.5)
+POSTAL_ONLY = Feature(-3.5)  # a town and a postal code, with no street or building
+ROOM_CODE = Feature(3.5)  # "E19-202"
 ROOM = Feature(0.5)  # a part of a site: "the gym"
 BARE_STREET = Feature(0.5)  # starts with its street
 NUMBERED = Feature(3)  # "14 Beechpark"
@@ -81,22 +81,22 @@ TOWN = Feature(-1)  # only a proper name after "in"
 PROPER = Feature(2)
 COMMON = Feature(-2)  # in lower case, with no venue noun
 BARE = Feature(-0.5)  # no venue word, street or code
-CAPITALS = Feature(-1)  # bare, and all in capitals
-ARTICLE = Feature(1.5)  # "the Crown"
+CAPITALS = Feature(-1.5)  # bare, and all in capitals
+ARTICLE = Feature(1)  # "the Crown"
 POSSESSIVE = Feature(1)  # "Luigi's"
 SINGLE_WORD = Feature(-1)
 CONTINUED = Feature(2.5)  # goes on to a building or a town
 EVENT_NAME = Feature(-3.5)  # "Spring Fair"
 EVENT_WORD = Feature(-2)
 PERSON = Feature(-4)
-INSTITUTION = Feature(-2)  # a university, with none of its buildings
+INSTITUTION = Feature(-1.5)  # a university, with none of its buildings
 ORGANIZATION = Feature(-2.5)  # "Parents' Association"
 COMPANY = Feature(-2.5)  # "Ltd", "PO Box"
 GENERIC = Feature(-1)  # only a venue noun: "the church"
-HOME = Feature(1.5)  # "my place"
+HOME = Feature(1)  # "my place"
 OWNED = Feature(-1)  # "our Croydon branch"
 SERVICE_POINT = Feature(-2)  # "front desk"
-NON_VENUE = Feature(-6.5)  # "Double room"
+NON_VENUE = Feature(-6)  # "Double room"
 
 # Its sentence.
 OWN_CLAUSE = Feature(6)
@@ -106,11 +106,11 @@ ADJACENT = Feature(1.5)
 DISTANT = Feature(-1.5)
 SAME_BLOCK = Feature(1.5)
 SHARED = Feature(0.5)  # introduces or sums up a list
-SUBJECT = Feature(-0.5)
+SUBJECT = Feature(-1)
 SUBJECT_AT = Feature(2.5)  # after "at", in the subject of an only event
 OUT_OF_SCOPE = Feature(-1.5)
 STATIONERY = Feature(-3)  # a letterhead, a signature or a footer
-DOCUMENT = Feature(2)  # on a scanned page
+DOCUMENT = Feature(1.5)  # on a scanned page
 DOCUMENT_BARE = Feature(-2.5)  # a bare name there, which can be a misreading
 ILLEGIBLE = Feature(-3)
 SOLE_EVENT = Feature(2)  # in another sentence of an item that has no other event
@@ -121,13 +121,13 @@ PROSE = Feature(-0.5)  # in another sentence of prose
 # Its agreement with the rest of the item.
 IN_SENDER = Feature(1)
 SIGNED = Feature(1.5)  # is the sender's name, in a booking's signature
-SUBJECT_VENUE = Feature(4)  # the subject has "booking at" before it
+SUBJECT_VENUE = Feature(4.5)  # the subject has "booking at" before it
 REPEATED = Feature(0.5)
 
 # For the sender and its stationery: whether the event is on its premises.
 PREMISES = Feature(2.5)  # a business that customers go to
 BOOKING = Feature(1.5)
-BOOKING_SUBJECT = Feature(1)  # the subject says so too
+BOOKING_SUBJECT = Feature(1.5)  # the subject says so too
 OFF_PREMISES = Feature(-5.5)  # a delivery, a call, a journey
 OFF_PREMISES_EVENT = Feature(-5)  # and the date's own clause says so
 HOME_VISIT = Feature(0.5)  # any other address, when the event is off the premises
