@@ -65,6 +65,7 @@ def test_same_place_is_that_of_the_entry_above():
     "body",
     [
         f"{QUIZ} in the Scout Hut instead of the Town Hall.",
+        f"Instead of 6pm at the Town Hall, the quiz is on {WHEN} in the Scout Hut.",
         f"{QUIZ} in the Scout Hut, with drinks afterwards at the Red Lion Inn.",
         f"{QUIZ} in the Scout Hut. If it is too cold we will be in the Town Hall.",
         f"{QUIZ} in the Scout Hut. Those who cannot come can join on Zoom.",

@@ -16,7 +16,7 @@ class Feature:
 NAME = Feature(-6.5)  # any name in the text
 LABELLED = Feature(3.5)  # the value of a place's label
 SENDER = Feature(-4.5)  # the sender's display name
-ONLINE = Feature(-2)
+ONLINE = Feature(-2)  # a platform, or wording that puts the event online
 
 # Its label.
 WHOLE_LABEL = Feature(3)  # "Where:", unlike "Room:"
@@ -63,7 +63,7 @@ AFTER_TITLE = Feature(1.5)  # follows other words in the date's own entry
 FIRST_IN_ENTRY = Feature(-0.5)  # the first words of the date's own entry
 ONLY_TITLE = Feature(-4)  # and nothing else can be the event's title
 ENTRY_NAME = Feature(-0.5)  # a bare name that starts an entry in a list of events
-HEADING = Feature(-0.5)
+HEADING = Feature(-0.5)  # in the heading or the largest headline
 
 # Its words.
 VENUE_HEAD = Feature(3)  # ends in a venue noun
@@ -87,7 +87,7 @@ POSSESSIVE = Feature(1)  # "Luigi's"
 SINGLE_WORD = Feature(-1)
 CONTINUED = Feature(2.5)  # goes on to a building or a town
 EVENT_NAME = Feature(-3.5)  # "Spring Fair"
-EVENT_WORD = Feature(-2)
+EVENT_WORD = Feature(-2)  # an event noun elsewhere: "Golf Club"
 PERSON = Feature(-4)
 INSTITUTION = Feature(-1.5)  # a university, with none of its buildings
 ORGANIZATION = Feature(-2.5)  # "Parents' Association"
@@ -102,31 +102,31 @@ NON_VENUE = Feature(-6)  # "Double room"
 OWN_CLAUSE = Feature(6)
 OTHER_CLAUSE = Feature(-1.5)  # of the date's sentence
 TIME_SENTENCE = Feature(1)  # has the start time, or repeats the date
-ADJACENT = Feature(1.5)
+ADJACENT = Feature(1.5)  # the sentence before or after the date
 DISTANT = Feature(-1.5)
 SAME_BLOCK = Feature(1.5)
 SHARED = Feature(0.5)  # introduces or sums up a list
 SUBJECT = Feature(-1)
 SUBJECT_AT = Feature(2.5)  # after "at", in the subject of an only event
-OUT_OF_SCOPE = Feature(-1.5)
+OUT_OF_SCOPE = Feature(-1.5)  # not among the event's own sentences
 STATIONERY = Feature(-3)  # a letterhead, a signature or a footer
 DOCUMENT = Feature(1.5)  # on a scanned page
 DOCUMENT_BARE = Feature(-2.5)  # a bare name there, which can be a misreading
-ILLEGIBLE = Feature(-3)
+ILLEGIBLE = Feature(-3)  # in a scanned line that is mostly noise
 SOLE_EVENT = Feature(2)  # in another sentence of an item that has no other event
 FOOTER = Feature(-2)  # in the last lines, apart from the date
 UNTIMED = Feature(-3)  # the event has no time
 PROSE = Feature(-0.5)  # in another sentence of prose
 
 # Its agreement with the rest of the item.
-IN_SENDER = Feature(1)
+IN_SENDER = Feature(1)  # the sender's name has its words
 SIGNED = Feature(1.5)  # is the sender's name, in a booking's signature
 SUBJECT_VENUE = Feature(4.5)  # the subject has "booking at" before it
-REPEATED = Feature(0.5)
+REPEATED = Feature(0.5)  # another candidate has the same name
 
 # For the sender and its stationery: whether the event is on its premises.
 PREMISES = Feature(2.5)  # a business that customers go to
-BOOKING = Feature(1.5)
+BOOKING = Feature(1.5)  # an appointment, a table, tickets
 BOOKING_SUBJECT = Feature(1.5)  # the subject says so too
 OFF_PREMISES = Feature(-5.5)  # a delivery, a call, a journey
 OFF_PREMISES_EVENT = Feature(-5)  # and the date's own clause says so

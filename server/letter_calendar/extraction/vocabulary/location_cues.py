@@ -66,8 +66,9 @@ OTHER_PLAN_BEFORE = compile_terms(r"""
 REJECTION_BEFORE = re.compile(
     r"\b"
     + join_terms(r"""
-        rather than, instead of, not(?: be)?(?: held)?, no longer(?: be)?, (?:was|were) (?:\w+ )?
-        (?:previously|originally|formerly)(?: \w+){0,2}, last (?:year|time|week|month)(?: \w+){0,3}
+        (?:rather than|instead of)(?: [\x01\x02]+){0,2}, not(?: be)?(?: held)?, no longer(?: be)?
+        (?:was|were) (?:\w+ )?, (?:previously|originally|formerly)(?: \w+){0,2}
+        last (?:year|time|week|month)(?: \w+){0,3}
     """)
     + r" ?\Z"
 )
