@@ -10,6 +10,7 @@ from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import (
     ACTIVITY_NOUN,
+    BROAD_NOUN,
     EVENT_NOUN,
     GENERIC_NOUN,
     SPECIFIC_NOUN,
@@ -92,11 +93,7 @@ def list_distinctive_words(text: str) -> set[str]:
     if GENERIC_NOUN.fullmatch(folded):
         return set()
     words = list_content_words(folded)
-    distinctive = [
-        word
-        for word in words
-        if not NOTICE_WORD.fullmatch(word) and not STANDALONE_NOUN.fullmatch(word)
-    ]
+    distinctive = list(filter(_is_distinctive, words))
     if not distinctive and len(words) > 1 and ACTIVITY_NOUN.fullmatch(words[0]):
         distinctive = words[:1]
     # Neither word of "parents evening" is distinctive alone.
@@ -106,11 +103,17 @@ def list_distinctive_words(text: str) -> set[str]:
 
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
+def _is_distinctive(word: str) -> bool:
+    return not NOTICE_WORD.fullmatch(word) and not STANDALONE_NOUN.fullmatch(word)
+
+
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def list_stems(text: str) -> frozenset[str]:
     """Return the openings of the distinctive words, by which two texts are compared."""
     return frozenset(word.replace("-", "")[:STEM_LENGTH] for word in list_distinctive_words(text))
 
 
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def is_vague(text: str) -> bool:
     """Whether no word says what the event is about: "Appointment", "Two performances"."""
     return not SPECIFIC_NOUN.search(text.lower()) and all(
@@ -119,9 +122,16 @@ def is_vague(text: str) -> bool:
     )
 
 
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def lacks_topic(text: str) -> bool:
     """Like `is_vague`, but also true for a kind that usually has a name: "Live webinar"."""
     kind = PARTY_LINK.split(text.lower())[0]
     return is_vague(TITLED_NOUN.sub("", kind)) and bool(
         EVENT_NOUN.search(kind) or kind == text.lower()
     )
+
+
+def is_broad(text: str) -> bool:
+    """Whether `text` can stand for a narrower kind of event: "Ceremony", "Spring fundraiser"."""
+    rest, noun_count = BROAD_NOUN.subn("", text.lower())
+    return noun_count > 0 and is_vague(rest)

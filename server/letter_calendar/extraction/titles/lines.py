@@ -23,14 +23,12 @@ from letter_calendar.extraction.titles.line_names import (
     trim_stop_words,
 )
 from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.titles.sources import find_time_sentence, list_headlines
 from letter_calendar.extraction.vocabulary.event_nouns import SERVICE_NOUN, TITLED_NOUN
 from letter_calendar.extraction.vocabulary.labels import LOOSE_LABELS, LabelKind, classify_label
 from letter_calendar.extraction.vocabulary.notices import BUTTON_LABEL
 from letter_calendar.extraction.vocabulary.title_cues import KIND_LABEL, OPPONENT_LEAD
 
-MAX_HEADLINE_COUNT = 4
-# Further below the date, only a labelled field can name the event.
-MAX_DISTANCE_BELOW = 5
 STRICT_LABELS = {"event", "event name", "title", "film", "movie", "show", "production"}
 # In the date's own row of a receipt, these columns name the event.
 ITEM_LABELS = {"item", "items"}
@@ -41,13 +39,15 @@ DATED_ENTRY = re.compile(r"\W{0,3}\x01+(?: -|:) ")
 FIELD_LABEL = re.compile(r"([a-z][a-z ]{1,30})(?::? ?\t|: )")
 
 
-def find_line_candidates(scope: Scope) -> Iterator[Candidate]:
-    yield from _find_labelled(scope)
-    yield from _find_unknown_fields(scope)
-    yield from _find_opponent(scope)
-    yield from _find_date_label(scope)
-    for line in [*_list_entry(scope), *_list_headings(scope)]:
-        parts = list_line_names(line, scope.analysis.get_sentence(line).is_prose)
+def find_line_candidates(sentence: Sentence, scope: Scope) -> Iterator[Candidate]:
+    yield from _find_labelled(sentence, scope)
+    if sentence is scope.anchor.sentence:
+        yield from _find_opponent(scope)
+        yield from _find_date_label(scope)
+    else:
+        yield from _find_unknown_field(sentence)
+    for line in _list_lines(sentence, scope):
+        parts = list_line_names(line, sentence.is_prose)
         if name := select_line_name(parts):
             yield create_candidate(name, Evidence.LINE_NAME)
             for part in parts:
@@ -58,15 +58,14 @@ def find_line_candidates(scope: Scope) -> Iterator[Candidate]:
             yield create_candidate(first_part, Evidence.LINE_NAME)
 
 
-def _find_labelled(scope: Scope) -> Iterator[Candidate]:
-    for sentence in scope.sentences:
-        is_own = sentence is scope.anchor.sentence
-        is_other_row = scope.is_shared(sentence) and len(sentence.cells) > 1
-        for cell in () if is_other_row else sentence.cells:
-            if cell.kind is LabelKind.OPPONENT and (opponent := trim_stop_words(cell.value)):
-                yield create_candidate(opponent, Evidence.OPPONENT, template="Match v {}")
-            elif cell.kind is LabelKind.TITLE:
-                yield from _read_title_cell(cell, sentence.is_prose, is_own)
+def _find_labelled(sentence: Sentence, scope: Scope) -> Iterator[Candidate]:
+    is_own = sentence is scope.anchor.sentence
+    is_other_row = len(sentence.cells) > 1 and scope.is_shared(sentence)
+    for cell in () if is_other_row else sentence.cells:
+        if cell.kind is LabelKind.OPPONENT and (opponent := trim_stop_words(cell.value)):
+            yield create_candidate(opponent, Evidence.OPPONENT, template="Match v {}")
+        elif cell.kind is LabelKind.TITLE:
+            yield from _read_title_cell(cell, sentence.is_prose, is_own)
 
 
 def _read_title_cell(cell: Cell, is_prose: bool, is_own: bool) -> Iterator[Candidate]:
@@ -95,16 +94,15 @@ def _get_template(label: str, name: Excerpt) -> str:
     return f"{label.capitalize()}: {{}}" if is_kind and fits else PLAIN_TEMPLATE
 
 
-def _find_unknown_fields(scope: Scope) -> Iterator[Candidate]:
+def _find_unknown_field(sentence: Sentence) -> Iterator[Candidate]:
     """Read "Slot type: Asthma review", whose label the layout does not know."""
-    for sentence in scope.nearby:
-        is_field = not (sentence.is_prose or sentence.is_subject or sentence.is_labelled)
-        field = sentence.match(FIELD_LABEL) if is_field else None
-        name = read_line_name(sentence.slice(field.end())) if field else None
-        if field and name and KIND_LABEL.fullmatch(field[1]):
-            yield create_candidate(name, Evidence.LOOSELY_LABELLED, Evidence.FIELD_VALUE)
-        elif name and "\t" in sentence.text and find_event_nouns(name):
-            yield create_candidate(name, Evidence.FIELD_VALUE)
+    is_field = not (sentence.is_prose or sentence.is_subject or sentence.is_labelled)
+    field = sentence.match(FIELD_LABEL) if is_field else None
+    name = read_line_name(sentence.slice(field.end())) if field else None
+    if field and name and KIND_LABEL.fullmatch(field[1]):
+        yield create_candidate(name, Evidence.LOOSELY_LABELLED, Evidence.FIELD_VALUE)
+    elif name and "\t" in sentence.text and find_event_nouns(name):
+        yield create_candidate(name, Evidence.FIELD_VALUE)
 
 
 def _find_opponent(scope: Scope) -> Iterator[Candidate]:
@@ -122,18 +120,6 @@ def _find_date_label(scope: Scope) -> Iterator[Candidate]:
         yield create_candidate(cell.value, Evidence.DATE_LABEL, template=noun.group().capitalize())
 
 
-def find_time_sentence(scope: Scope) -> Sentence | None:
-    """Return the sentence directly below an untimed date, if it has a time."""
-    dated = scope.anchor.sentence
-    below = () if dated.has_time else scope.analysis.list_below(dated, 1)
-    return next((item for item in below if item.has_time and not item.has_date), None)
-
-
-def is_far_below(sentence: Sentence, scope: Scope) -> bool:
-    is_below = sentence.index > scope.anchor.sentence.index
-    return is_below and scope.measure_distance(sentence) > MAX_DISTANCE_BELOW
-
-
 def is_dated_entry(scope: Scope) -> bool:
     return scope.anchor.clause.match(DATED_ENTRY) is not None
 
@@ -144,26 +130,24 @@ def _list_entry(scope: Scope) -> Iterator[Excerpt]:
     values = [
         cell.value for cell in sentence.cells if cell.kind is None or cell.label in ITEM_LABELS
     ]
-    if values and not sentence.is_subject and (is_dated_entry(scope) or not sentence.is_prose):
+    if values and (is_dated_entry(scope) or not sentence.is_prose):
         yield clause.slice(max(clause.start, values[0].start), min(clause.end, values[-1].end))
-    timed = find_time_sentence(scope)
-    if timed and not (timed.is_prose or timed.is_labelled):
-        yield timed
 
 
-def _list_headings(scope: Scope) -> Iterator[Excerpt]:
-    analysis = scope.analysis
-    subject = analysis.sentences[0]
-    if subject.is_subject and not subject.is_greeting:
-        yield subject
-    if scope.heading:
-        yield scope.heading
-    for sentence in [*scope.nearby, *scope.shared]:
-        field = sentence.match(FIELD_LABEL)
-        is_field = sentence.is_labelled or (field and KIND_LABEL.fullmatch(field[1]))
-        if not is_field and not is_far_below(sentence, scope) and is_heading(sentence):
-            yield sentence
-    for span in analysis.passage.headline_spans[:MAX_HEADLINE_COUNT]:
-        headline = analysis.get_excerpt(span)
-        if not headline.match(BUTTON_LABEL):
+def _list_lines(sentence: Sentence, scope: Scope) -> Iterator[Excerpt]:
+    """Yield the ranges of `sentence` that are a name as a whole."""
+    if sentence.is_subject or sentence is scope.heading or _is_name_line(sentence, scope):
+        yield sentence
+    elif sentence is scope.anchor.sentence:
+        yield from _list_entry(scope)
+    for span in list_headlines(scope):
+        headline = scope.analysis.get_excerpt(span)
+        if sentence.start <= span.start < sentence.end and not headline.match(BUTTON_LABEL):
             yield headline
+
+
+def _is_name_line(sentence: Sentence, scope: Scope) -> bool:
+    field = sentence.match(FIELD_LABEL)
+    if sentence.is_labelled or (field and KIND_LABEL.fullmatch(field[1])):
+        return False
+    return is_heading(sentence) or (not sentence.is_prose and sentence is find_time_sentence(scope))

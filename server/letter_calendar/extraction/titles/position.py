@@ -7,13 +7,10 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_heading
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.titles.lines import (
-    MAX_HEADLINE_COUNT,
-    find_time_sentence,
-    is_dated_entry,
-)
+from letter_calendar.extraction.titles.lines import is_dated_entry
 from letter_calendar.extraction.titles.prose import MAX_ELLIPTICAL_WORD_COUNT
 from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.titles.sources import find_time_sentence, list_headlines
 from letter_calendar.extraction.vocabulary import title_cues
 from letter_calendar.extraction.vocabulary.date_cues import FUTURE_WORDS, PAST_WORDS
 from letter_calendar.extraction.vocabulary.notices import PERIODICAL
@@ -53,7 +50,7 @@ def list_position_evidence(name: Excerpt, sentence: Sentence, scope: Scope) -> I
         yield from _list_clause_evidence(name, scope)
     elif scope.is_repeat(sentence) and not sentence.is_subject and name.match_after(DATE_LINK):
         yield Evidence.NEXT_TO_DATE
-    if any(map(name.overlaps, scope.analysis.passage.headline_spans[:MAX_HEADLINE_COUNT])):
+    if any(map(name.overlaps, list_headlines(scope))):
         yield _classify_headline(sentence, scope)
 
 

@@ -4,11 +4,10 @@ from collections.abc import Iterator
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
-from letter_calendar.extraction.layout.headings import NAMING_KINDS, is_button
+from letter_calendar.extraction.layout.headings import NAMING_KINDS
 from letter_calendar.extraction.layout.names import read_name
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.titles.candidates import Candidate, create_candidate
-from letter_calendar.extraction.titles.lines import is_far_below
 from letter_calendar.extraction.titles.noun_phrases import is_verb
 from letter_calendar.extraction.titles.phrases import find_phrases
 from letter_calendar.extraction.titles.scorecard import Evidence
@@ -19,41 +18,24 @@ from letter_calendar.extraction.vocabulary.words import FILLER_ADJECTIVES, STOP_
 MAX_ELLIPTICAL_WORD_COUNT = 2
 # Any run of content words is a candidate in this many sentences before the date.
 MAX_CHUNK_DISTANCE = 3
-MAX_OTHER_DATE_DISTANCE = 8
 
 # Fields whose value can name the event.
 PHRASE_KINDS = {*NAMING_KINDS, LabelKind.DATE}
 
 
-def find_prose_candidates(scope: Scope) -> Iterator[Candidate]:
-    for sentence in list_related_sentences(scope):
-        is_own = scope.is_sole_topic or sentence is scope.anchor.sentence
-        if (sentence.is_subject and not is_own) or is_far_below(sentence, scope):
-            continue
-        phrases = find_phrases(sentence)
-        if _has_chunks(sentence, scope):
-            phrases += [
-                create_candidate(chunk, Evidence.CHUNK)
-                for chunk in _find_chunks(sentence)
-                if not any(chunk.overlaps(item.name) for item in phrases)
-            ]
-        for phrase in phrases:
-            if sentence.get_label_kind(phrase.name.start) in PHRASE_KINDS:
-                yield phrase
-
-
-def list_related_sentences(scope: Scope) -> list[Sentence]:
-    """Return the sentences that can name the event, the date's own first."""
-    analysis, dated = scope.analysis, scope.anchor.sentence
-    subjects = [item for item in analysis.sentences[:1] if item.is_subject]
-    # The scope leaves out a sentence with another date, which can still name an only event.
-    above = analysis.list_above(dated, MAX_OTHER_DATE_DISTANCE) if scope.is_sole else []
-    others = [
-        item
-        for item in [*subjects, *scope.nearby, *scope.shared, *above]
-        if not (item.is_signature or item.is_greeting or item.is_boilerplate or is_button(item))
-    ]
-    return list({item.index: item for item in [dated, *others]}.values())
+def find_prose_candidates(sentence: Sentence, scope: Scope) -> list[Candidate]:
+    if sentence.is_subject and not (scope.is_sole_topic or sentence is scope.anchor.sentence):
+        return []
+    if not any(cell.kind in PHRASE_KINDS for cell in sentence.cells) and sentence.is_labelled:
+        return []
+    phrases = find_phrases(sentence)
+    if _has_chunks(sentence, scope):
+        phrases += [
+            create_candidate(chunk, Evidence.CHUNK)
+            for chunk in _find_chunks(sentence)
+            if not any(chunk.overlaps(item.name) for item in phrases)
+        ]
+    return [item for item in phrases if sentence.get_label_kind(item.name.start) in PHRASE_KINDS]
 
 
 def _has_chunks(sentence: Sentence, scope: Scope) -> bool:

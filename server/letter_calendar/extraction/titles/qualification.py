@@ -7,6 +7,7 @@ from letter_calendar.extraction.titles.candidates import (
     MAX_TITLE_LENGTH,
     Candidate,
     Title,
+    is_broad,
     is_vague,
     lacks_topic,
     list_stems,
@@ -15,7 +16,6 @@ from letter_calendar.extraction.titles.form import DERIVED_EVIDENCE
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import (
     BOOKING_KIND,
-    BROAD_NOUN,
     OUTING_NOUN,
     TITLED_NOUN,
     TRANSACTION_NOUN,
@@ -84,8 +84,7 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
     """Whether `candidate` is "Easter Hat Parade" where `best` is "Parade" or "Annual parade"."""
     words = _list_singular_words(candidate)
     is_close = candidate.score >= best.score - MAX_FULLER_NAME_DEFICIT
-    is_broad = best.name.search(BROAD_NOUN) and is_vague(BROAD_NOUN.sub("", best.name.text))
-    if is_broad and _is_narrower(candidate):
+    if is_broad(best.text) and _is_narrower(candidate):
         return True
     if lacks_topic(best.text) and best.nouns and not lacks_topic(candidate.text):
         kind = best.nouns[-1].group().removesuffix("s")

@@ -1,53 +1,79 @@
-"""Gathers every candidate title with all of its evidence, the best first."""
-
-from itertools import islice
+"""Gathers the candidate titles with all of their evidence, the best first."""
 
 from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations.candidates import Location
-from letter_calendar.extraction.titles.agreement import list_agreement_evidence, list_sentence_stems
-from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH, Candidate
+from letter_calendar.extraction.titles.agreement import (
+    SentenceStems,
+    list_agreement_evidence,
+    list_sentence_stems,
+)
+from letter_calendar.extraction.titles.candidates import (
+    MAX_TITLE_LENGTH,
+    Candidate,
+    is_broad,
+    lacks_topic,
+)
 from letter_calendar.extraction.titles.form import list_form_evidence
 from letter_calendar.extraction.titles.lines import find_line_candidates
 from letter_calendar.extraction.titles.position import (
     list_position_evidence,
     list_sentence_evidence,
 )
-from letter_calendar.extraction.titles.prose import find_prose_candidates, list_related_sentences
+from letter_calendar.extraction.titles.prose import find_prose_candidates
 from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.titles.sources import group_sources
 from letter_calendar.extraction.titles.syntax import list_syntax_evidence
 
-# More candidates of one origin than real text gives. Comparing them takes quadratic time.
-MAX_CANDIDATE_COUNT = 60
+# The search ends when a candidate has this many points after the primary sources, or after the
+# sentences above the date. A candidate from a later group almost never comes close to it.
+DECISIVE_POINTS = (7.0, 4.0)
+# More candidates than a real sentence gives. Comparing them takes quadratic time.
+MAX_CANDIDATES_PER_SENTENCE = 20
 
 
 def rank_candidates(scope: Scope, location: Location | None) -> list[Candidate]:
-    sentence_stems = list_sentence_stems(list_related_sentences(scope), scope)
-    candidates = []
-    evidence_by_index: dict[int, list[Evidence]] = {}
-    for candidate in _find_candidates(scope):
-        sentence = scope.analysis.get_sentence(candidate.name)
-        if sentence.index not in evidence_by_index:
-            evidence_by_index[sentence.index] = list(list_sentence_evidence(sentence, scope))
+    sources = group_sources(scope)
+    sentence_stems = list_sentence_stems([*sources.primary, *sources.above, *sources.below], scope)
+    candidates: list[Candidate] = []
+    for sentences, decisive_points in zip(sources, (*DECISIVE_POINTS, None), strict=True):
+        for sentence in sentences:
+            candidates += _score_sentence(sentence, sentence_stems, location, scope)
+        candidates.sort(key=lambda item: (-item.score, -len(item.text)))
+        if candidates and decisive_points and _is_decisive(candidates[0], decisive_points):
+            break
+    return candidates
+
+
+def _is_decisive(best: Candidate, min_points: float) -> bool:
+    """A title without a kind or a topic takes one from another candidate, whatever it scores."""
+    is_complete = best.has_event_noun and not lacks_topic(best.text) and not is_broad(best.text)
+    return best.score >= min_points and is_complete
+
+
+def _score_sentence(
+    sentence: Sentence, sentence_stems: list[SentenceStems], location: Location | None, scope: Scope
+) -> list[Candidate]:
+    candidates = _find_candidates(sentence, scope)
+    shared_evidence = list(list_sentence_evidence(sentence, scope)) if candidates else []
+    scored = []
+    for candidate in candidates:
         evidence = [
-            *evidence_by_index[sentence.index],
+            *shared_evidence,
             *list_position_evidence(candidate.name, sentence, scope),
             *list_syntax_evidence(candidate, sentence, scope),
             *list_agreement_evidence(candidate, sentence_stems, scope),
         ]
-        is_agent = Evidence.AGENT in evidence
-        evidence += list_form_evidence(candidate, is_agent, location, scope)
-        candidates.append(candidate.add_evidence(evidence))
-    return sorted(candidates, key=lambda item: (-item.score, -len(item.text)))
+        evidence += list_form_evidence(candidate, Evidence.AGENT in evidence, location, scope)
+        scored.append(candidate.add_evidence(evidence))
+    return scored
 
 
-def _find_candidates(scope: Scope) -> list[Candidate]:
+def _find_candidates(sentence: Sentence, scope: Scope) -> list[Candidate]:
     """A name that is found in two ways is one candidate, with the evidence of both."""
-    found = [
-        *islice(find_line_candidates(scope), MAX_CANDIDATE_COUNT),
-        *islice(find_prose_candidates(scope), MAX_CANDIDATE_COUNT),
-    ]
+    found = [*find_line_candidates(sentence, scope), *find_prose_candidates(sentence, scope)]
     by_position: dict[tuple[int, int, str], Candidate] = {}
-    for candidate in found:
+    for candidate in found[:MAX_CANDIDATES_PER_SENTENCE]:
         key = (candidate.name.start, candidate.name.end, candidate.template)
         earlier = by_position.get(key)
         by_position[key] = earlier.add_evidence(candidate.evidence) if earlier else candidate

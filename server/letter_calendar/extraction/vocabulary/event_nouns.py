@@ -7,10 +7,11 @@ from letter_calendar.extraction.patterns import (
     compile_opening,
     compile_terms,
     join_terms,
+    split_terms,
 )
 from letter_calendar.extraction.vocabulary import event_terms
 
-SPECIFIC = join_terms(
+LISTED = join_terms(
     event_terms.SCHOOL_NOUNS
     + event_terms.ARTS_NOUNS
     + event_terms.COMMUNITY_NOUNS
@@ -21,6 +22,8 @@ SPECIFIC = join_terms(
     + event_terms.HOME_NOUNS
     + event_terms.WORK_NOUNS
 )
+ENDING = "|".join(f"(?<={ending})" for ending in split_terms(event_terms.NOUN_ENDINGS))
+SPECIFIC = rf"(?:{LISTED}|\w{{2,30}}+(?:-a-?thon|(?<=\w{{7}})(?:{ENDING})))"
 
 # These name an event after a determiner alone, but make a poor title: "your appointment".
 STANDALONE = join_terms(r"""

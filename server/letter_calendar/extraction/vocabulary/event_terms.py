@@ -85,7 +85,7 @@ FAMILY_NOUNS = r"""
 """
 SPORT_NOUNS = r"""
     tournament, tourney, championship, semi-?final, quarter-?final, playoff, scrimmage, regatta
-    try-?out, trial, training, marathon, triathlon, fun run, (?!4k)\d\d?k, parkrun, \w+-?a-?thon
+    try-?out, trial, training, marathon, triathlon, fun run, (?!4k)\d\d?k, parkrun
     hike, ramble, camp, camping, swimming, skating, bowling, yoga, pilates, ballet, gymnastics
     karate, judo, football, soccer, netball, basketball, rugby, cricket, tennis, golf, hockey
     plunge, hurling, camogie, blitz, volleyball, baseball, softball, lacrosse, badminton
@@ -108,18 +108,18 @@ SPORT_NOUNS = r"""
 """
 CARE_NOUNS = r"""
     check-?up, (?<!gp )(?<!vet )(?<!at the )surgery, operation, vaccination, immuni[sz]ation
-    vaccine, jab, booster, flu shot, scan, x-ray, mri, ultrasound, mammogram, \w+oscopy, biopsy
+    vaccine, jab, booster, flu shot, scan, x-ray, mri, ultrasound, mammogram, biopsy
     blood (?:test|draw|work), physio, physiotherapy, therapy, counsell?ing, massage, facial
     manicure, pedicure, haircut, groom, grooming, filling, extraction, root canal, cleaning
     physical, eye test, follow-up, donation, scale (?:and|&) polish
     cut (?:and|&) (?:colou?r|blow ?dry|finish), driving test, dentist(?!s), orthodontist
-    optician(?!s), hygienist, doctor's(?! office| surgery), midwife, \w{3,20}(?:ectomy|otomy|plasty)
+    optician(?!s), hygienist, doctor's(?! office| surgery), midwife
     (?:echo|electro)?cardiogram, angiogram, sonogram, ecg, ekg, eeg, dexa, smear, bloodwork, bloods
-    phlebotomy, injection, infusion, transfusion, dialysis, chemo, \w{3,12}therapy, acupuncture
+    phlebotomy, injection, infusion, transfusion, dialysis, chemo, acupuncture
     chiropractic, chiropractor, osteopath, osteopathy, chiropody, podiatrist, reflexology, reiki
     rehab, pre-?op, post-?op, telehealth
     (?:health|skin|wellness|well[ -]child|hearing|sight) (?:check|visit|test), sleep study
-    dietitian, \w{3,14}(?:ologist|iatrist|iatrician), optometrist, crown (?:prep|preparation|fit)
+    dietitian, optometrist, crown (?:prep|preparation|fit)
     whitening, denture, spay, neuter, neutering, desexing, microchipping, worming, farrier
     blow-?dry, blowout, balayage, waxing, threading, tattoo, piercing, microblading, botox
     (?:beard|nail) trim, skin fade, lash (?:lift|extension), mani, pedi, ct scan, pet scan
@@ -153,7 +153,7 @@ WORK_NOUNS = r"""
     town hall meeting, offsite, stand-?up, retro, retrospective, demo, briefing, onboarding, 1:1
     1-2-1, one[ -](?:to|on)[ -]one, post-?mortem, appraisal, hearing, mediation
     jury (?:duty|service), deposition, defen[cs]e
-    webcast, livestream, teleconference, unconference, barcamp, \w{3,12}(?:fest|conf), congress
+    webcast, livestream, teleconference, unconference, barcamp, congress
     plenary, colloquia, grand rounds, journal club, brown bag, fireside chat
     lunch (?:and|&|n) learn, townhall, (?<=s' )town hall, (?:company|staff|virtual) town hall
     town hall(?= with| meeting), (?<=q\d )town hall, off-site, away ?day, team[ -]building, huddle
@@ -174,9 +174,13 @@ FAITH_NOUNS = r"""
     messy church, sermon, blessing, shabbat, kiddush, havdalah, shiva, bris, brit milah, minyan
     selichot, megillah, jumu'?ah, taraweeh, tarawih, khutbah, janazah, nikk?ah, walima, aqiqah
     halaqa, puja, pooja, havan, aarti, satsang, kirtan, bhajan, katha, langar, akhand path, garba
-    dandiya, \w+ots?avam?, abhishekam, meditation
+    dandiya, abhishekam, meditation
     sunday service, dawn service, watchnight, tenebrae, holy hour, first friday, month's mind
     reposing, rcia, alpha course, revival, youth group, yahrzeit, yizkor, kol nidre, tashlich
     aufruf, oneg, eid prayers, mawlid, dhikr, ardas, nagar kirtan, griha pravesh\w{0,2}, muhurtham
     upanayanam, annaprashan, mundan, sesshin, zazen, dharma talk
+"""
+# A long word with one of these endings is an event: "colonoscopy", "readathon".
+NOUN_ENDINGS = """
+    oscopy, ectomy, otomy, plasty, therapy, ologist, iatrist, iatrician, fest, conf, athon, otsavam
 """
