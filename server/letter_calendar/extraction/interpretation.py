@@ -3,7 +3,7 @@
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.drafts import Draft, draft_events
 from letter_calendar.extraction.assembly.events import assemble_event
-from letter_calendar.extraction.assembly.journeys import apply_journey, find_travel_mode
+from letter_calendar.extraction.assembly.journeys import apply_journey
 from letter_calendar.extraction.assembly.screening import screen_anchors
 from letter_calendar.extraction.assembly.untimed import is_item_date
 from letter_calendar.extraction.grouping.agendas import expand_agendas
@@ -11,7 +11,8 @@ from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import build_scopes
 from letter_calendar.extraction.grouping.selection import select_anchors
 from letter_calendar.extraction.grouping.series import find_series
-from letter_calendar.extraction.layout.analysis import analyze_passage
+from letter_calendar.extraction.grouping.travel_mode import find_travel_mode
+from letter_calendar.extraction.layout.analysis import Analysis, analyze_passage
 from letter_calendar.extraction.merging import hold_split_events
 from letter_calendar.extraction.passage import Passage
 from letter_calendar.extraction.roles.changes import hints_at_change, link_moved_dates
@@ -21,7 +22,12 @@ from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext
 
 
 def read_events(passage: Passage, context: ExtractionContext) -> list[ExtractedEvent]:
-    analysis = analyze_passage(passage, context.locale)
+    return interpret_analysis(analyze_passage(passage, context.locale), context)
+
+
+def interpret_analysis(analysis: Analysis, context: ExtractionContext) -> list[ExtractedEvent]:
+    if not analysis.dates and not analysis.recurrences:
+        return []
     times = classify_times(analysis)
     index = find_series(link_moved_dates(classify_dates(analysis), analysis), analysis)
     anchors = select_anchors(index.list_dates(), times, analysis)

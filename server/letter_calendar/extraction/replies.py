@@ -4,7 +4,7 @@ from dataclasses import replace
 from datetime import date, datetime, time
 
 from letter_calendar.extraction import hold_reasons
-from letter_calendar.extraction.grammar.times import TimeMention
+from letter_calendar.extraction.grammar.time_mention import TimeMention
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.merging import get_day
 from letter_calendar.extraction.roles.changes import find_change
@@ -56,7 +56,8 @@ def complete_from_earlier(
             event = _set_start(event, datetime.combine(event.start, source.start.timetz()))
     if _is_moved_from(event, source):
         event = mark_change(event, ChangeKind.MOVED, event.previous_start or source.start)
-    return replace(event, location=event.location or source.location)
+    end = event.end or (source.end if source.start == event.start else None)
+    return replace(event, end=end, location=event.location or source.location)
 
 
 def mark_change(

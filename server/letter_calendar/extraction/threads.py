@@ -1,8 +1,8 @@
 """Decides which messages of a thread give the email's events."""
 
 from letter_calendar.extraction import hold_reasons
-from letter_calendar.extraction.interpretation import read_events
-from letter_calendar.extraction.layout.analysis import analyze_passage
+from letter_calendar.extraction.interpretation import interpret_analysis
+from letter_calendar.extraction.layout.analysis import Analysis, analyze_passage
 from letter_calendar.extraction.merging import get_day, select_upcoming, shift_evidence
 from letter_calendar.extraction.reading.automatic_replies import AUTOMATIC_SUBJECT
 from letter_calendar.extraction.reading.email_text import EmailText, Section
@@ -30,22 +30,24 @@ def read_thread_events(email_text: EmailText, context: ExtractionContext) -> lis
     return events
 
 
-def _read_section(section: Section, context: ExtractionContext) -> list[ExtractedEvent]:
+def _read_section(
+    section: Section, context: ExtractionContext
+) -> tuple[Analysis, list[ExtractedEvent]]:
     passage = section.passage
+    analysis = analyze_passage(passage, context.locale)
     if AUTOMATIC_SUBJECT.match(passage.text, 0, passage.subject_length):
-        return []
-    events = select_upcoming(read_events(passage, context), context)
-    return [shift_evidence(event, section.offset) for event in events]
+        return analysis, []
+    events = select_upcoming(interpret_analysis(analysis, context), context)
+    return analysis, [shift_evidence(event, section.offset) for event in events]
 
 
 def _apply_reply(
     earlier: list[ExtractedEvent], section: Section, context: ExtractionContext
 ) -> list[ExtractedEvent]:
     """A reply's own events replace those that it quotes, unless it only mentions another day."""
-    events = _read_section(section, context)
+    reply, events = _read_section(section, context)
     if not earlier:
         return events
-    reply = analyze_passage(section.passage, context.locale)
     completed = [complete_from_earlier(event, earlier, reply) for event in events]
     is_aside = not any(map(is_proposal, earlier)) and all(
         event.is_all_day and not event.change_kind for event in completed
@@ -59,8 +61,7 @@ def _apply_forward(
     forwarded: list[ExtractedEvent], section: Section, context: ExtractionContext
 ) -> list[ExtractedEvent]:
     """What was forwarded stands, and the message above it can change it or add to it."""
-    events = _read_section(section, context)
-    note = analyze_passage(section.passage, context.locale)
+    note, events = _read_section(section, context)
     changed = [complete_from_earlier(item, forwarded, note) for item in events if item.change_kind]
     if changed:
         old_days = {get_day(event.previous_start or event.start) for event in changed}

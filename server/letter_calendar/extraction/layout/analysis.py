@@ -17,7 +17,8 @@ from letter_calendar.extraction.grammar.folding import (
     mask_spans,
 )
 from letter_calendar.extraction.grammar.recurrences import RecurrenceMention, find_recurrences
-from letter_calendar.extraction.grammar.times import TimeMention, find_times
+from letter_calendar.extraction.grammar.time_mention import TimeMention
+from letter_calendar.extraction.grammar.times import find_times
 from letter_calendar.extraction.grammar.vocabulary import WEEKDAY_ABBREVIATIONS
 from letter_calendar.extraction.layout.excerpts import Excerpt, Source
 from letter_calendar.extraction.layout.line_wraps import join_wrapped_lines

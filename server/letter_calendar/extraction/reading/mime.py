@@ -68,8 +68,9 @@ def read_header(message: Message, name: str) -> str:
     for header_name, value in message.raw_items():
         if header_name.lower() == name:
             unfolded = re.sub(r"[\r\n]", "", str(value)[:MAX_HEADER_LENGTH])
-            decoded = email.policy.default.header_factory("subject", unfolded)
-            return " ".join(clean_text(str(decoded)).split())
+            if "=?" in unfolded or not unfolded.isascii():
+                unfolded = str(email.policy.default.header_factory("subject", unfolded))
+            return " ".join(clean_text(unfolded).split())
     return ""
 
 

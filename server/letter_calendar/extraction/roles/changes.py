@@ -24,9 +24,9 @@ CLAUSE_BREAK = re.compile(r"[;(]|, (?:and|but|so|nor)\b|\b(?:since|because|while
 
 def find_change(sentence: Sentence, clause: Excerpt | None = None) -> ChangeKind | None:
     """Return the change that a sentence announces. One that it only allows for does not count."""
-    if sentence.is_boilerplate:
-        return None
     excerpt = clause or sentence
+    if sentence.is_boilerplate or not excerpt.search(change_cues.CHANGE_STEM):
+        return None
     cancellation = excerpt.search(change_cues.CANCELLATION_WORDS)
     if not cancellation and excerpt.has_date:
         cancellation = _find_absence(excerpt)

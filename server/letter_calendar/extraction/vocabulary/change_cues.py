@@ -65,6 +65,15 @@ VERSION_HEADING = re.compile(
     r"(?:your |the )?(?:(?P<old>previous|original|old)|new|updated|revised|rescheduled) "
     r"(?:(?:flight|appointment|booking|itinerary|schedule|date|time|details|and|is|was) ?){1,4}:?"
 )
+# Every term of MOVE_WORDS, CANCELLATION_WORDS and NO_EVENT has one of these stems. Most sentences
+# have none, and are spared the longer patterns.
+CHANGE_STEM = re.compile(
+    join_terms(r"""
+        mov, schedul, re-?arrang, re-?book, forward, back, chang, later, earlier, new\b
+        correction, cancel, postpon, withdrawn, scr[ua], off\b, ed out, rain, plug, hold, skipping
+        n't, no[t ]
+    """)
+)
 AUXILIARY = r"(?:been|be|is|are|was|has|have|\w+'ve|\w+'s|had to|having to) (?:now |being )?"
 MOVE_WORDS = compile_terms(rf"""
     {AUXILIARY}(?:moved?|moving)(?! since| house| premises| on to| in){NOT_TO_PLACE}
