@@ -15,7 +15,6 @@ from letter_calendar.extraction.assembly.stop_zones import (
 )
 from letter_calendar.extraction.grammar.zones import ZoneMention
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.grouping.travel_mode import find_travel_mode
 from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.layout.sentences import Sentence
@@ -30,9 +29,6 @@ MAX_LEG_LENGTH = 10
 MAX_ROUTE_DISTANCE = 5
 # The longest scheduled flight.
 MAX_TRAVEL_TIME = timedelta(hours=19)
-
-
-__all__ = ["apply_journey", "find_travel_mode"]
 
 
 def apply_journey(draft: Draft, mode: str, times: list[ClassifiedTime]) -> Draft:

@@ -21,8 +21,6 @@ from letter_calendar.extraction.grammar.time_pairs import RANGE_LINK, read_clock
 from letter_calendar.extraction.grammar.zones import find_general_zone, match_zone
 from letter_calendar.extraction.types import TextSpan
 
-__all__ = ["TimeMention", "find_times"]
-
 # A date that ends with one of these stays visible, since it gives the half of the day.
 DAY_PARTS = ("night", "evening", "morning")
 
