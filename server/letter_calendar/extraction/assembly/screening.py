@@ -10,7 +10,7 @@ from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.roles.changes import find_change
 from letter_calendar.extraction.types import HoldReason
-from letter_calendar.extraction.vocabulary import date_cues, doubt_cues
+from letter_calendar.extraction.vocabulary import date_cues, doubt_cues, screening_cues
 
 # This many different sales phrases, counting an unsubscribe link as one, make an item an advert.
 MIN_PROMOTION_PHRASE_COUNT = 2
@@ -67,15 +67,15 @@ def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
 
 def _is_errand(anchor: Anchor) -> bool:
     clause = anchor.clause
-    is_errand = anchor.sentence.is_prose and clause.search(date_cues.ERRAND_WORDS)
+    is_errand = anchor.sentence.is_prose and clause.search(screening_cues.ERRAND_WORDS)
     return bool(is_errand) and not anchor.repeats and not find_event_nouns(clause)
 
 
 def _remove_upsells(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
     first = next((item for item in anchors if not item.sentence.is_subject), anchors[0])
     opening = analysis.whole.slice(end=first.sentence.end)
-    upsell = analysis.whole.slice(start=first.sentence.end).search(date_cues.UPSELL_WORDS)
-    if not upsell or not opening.search(date_cues.ORDER_WORDS):
+    upsell = analysis.whole.slice(start=first.sentence.end).search(screening_cues.UPSELL_WORDS)
+    if not upsell or not opening.search(screening_cues.ORDER_WORDS):
         return anchors
     return [anchor for anchor in anchors if anchor.sentence.start < upsell.start()]
 
@@ -83,7 +83,7 @@ def _remove_upsells(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
 def _is_promotion(analysis: Analysis) -> bool:
     text = analysis.whole.text
     phrase_count = len(set(doubt_cues.PROMOTION_WORDS.findall(text)))
-    if date_cues.ORDER_WORDS.search(text):
+    if screening_cues.ORDER_WORDS.search(text):
         return phrase_count >= MIN_ORDER_PROMOTION_PHRASE_COUNT
     is_bulk = "unsubscribe" in text and not doubt_cues.BOOKED_WORDS.search(text)
     return phrase_count + is_bulk >= MIN_PROMOTION_PHRASE_COUNT

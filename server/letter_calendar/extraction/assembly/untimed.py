@@ -4,11 +4,10 @@ from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grammar.date_resolution import DISTANT_DAY_COUNT, DateDoubt
 from letter_calendar.extraction.grammar.folding import MASK
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.headings import is_date_line
+from letter_calendar.extraction.layout.headings import is_date_line, is_entry
 from letter_calendar.extraction.layout.nouns import find_event_nouns
-from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.titles.candidates import list_distinctive_words
-from letter_calendar.extraction.vocabulary import date_cues
+from letter_calendar.extraction.vocabulary import date_cues, screening_cues
 from letter_calendar.extraction.vocabulary.change_cues import BACK_REFERENCE
 from letter_calendar.extraction.vocabulary.event_nouns import (
     SPECIFIC_NOUN,
@@ -24,20 +23,20 @@ MAX_CUE_DISTANCE = 10
 
 def is_item_date(draft: Draft) -> bool:
     """Whether this is the day on which the item was written, with no time of its own."""
-    scope = draft.scope
-    is_today = scope.anchor.mention.first_date == scope.analysis.passage.reference_date
-    is_today = is_today and (
-        scope.anchor.mention.is_calendar_date or not scope.anchor.sentence.is_subject
-    )
-    start = draft.schedule.start
-    is_bare = not scope.anchor.sentence.is_prose and scope.anchor.mention.expression.weekday is None
-    is_borrowed = start is not None and is_bare and not scope.is_sole and _is_remote(start, scope)
-    return is_today and _is_one_day(draft) and (not start or is_borrowed) and not draft.change_kind
-
-
-def _is_remote(start: ClassifiedTime, scope: Scope) -> bool:
-    is_dated = scope.anchor.mention.expression.year is not None
-    return is_dated and start.sentence is not scope.anchor.sentence and not start.is_labelled
+    scope, start = draft.scope, draft.schedule.start
+    mention, sentence = scope.anchor.mention, scope.anchor.sentence
+    if mention.first_date != scope.analysis.passage.reference_date:
+        return False
+    # A subject such as "Workshop tonight" announces an event.
+    is_announcement = sentence.is_subject and not mention.is_calendar_date
+    if is_announcement or draft.change_kind or not _is_one_day(draft):
+        return False
+    if start is None:
+        return True
+    stated = mention.expression
+    is_dateline = not sentence.is_prose and stated.year is not None and stated.weekday is None
+    is_own_time = start.sentence is sentence or start.is_labelled
+    return is_dateline and not is_own_time and not scope.is_sole
 
 
 def is_all_day_event(draft: Draft) -> bool:
@@ -46,7 +45,7 @@ def is_all_day_event(draft: Draft) -> bool:
     before = scope.analysis.get_text_before(mention.span)
     if _is_one_day(draft) and date_cues.PERIOD_START_BEFORE.search(before):
         return False
-    if sentence.search(date_cues.EMPTY_SLOT_WORDS) and not scope.is_sole:
+    if sentence.search(screening_cues.EMPTY_SLOT_WORDS) and not scope.is_sole:
         return False
     is_stated = (scope.is_sole and _has_occasion(scope)) or _has_dated_neighbour(scope)
     if mention.expression.annual_day and not is_stated:
@@ -58,7 +57,7 @@ def is_all_day_event(draft: Draft) -> bool:
     is_in_subject = any(item.sentence.is_subject for item in scope.anchor.repeats)
     if is_in_subject and mention.is_calendar_date and draft.title.has_event_noun:
         return True
-    if sentence.search(date_cues.BUSINESS_WORDS) and not _has_occasion(scope):
+    if sentence.search(screening_cues.BUSINESS_WORDS) and not _has_occasion(scope):
         return False
     is_named = draft.title.score >= MIN_TITLE_SCORE
     if scope.is_sole:
@@ -84,7 +83,7 @@ def _has_occasion(scope: Scope) -> bool:
 
 
 def _is_distant(scope: Scope) -> bool:
-    """Whether the date is most of a year away, and is the only event only with a stated year."""
+    """Whether the date is most of a year away. A stated year excuses only a sole event."""
     mention = scope.anchor.mention
     day_count = (mention.first_date - scope.analysis.passage.reference_date).days
     if scope.is_sole:
@@ -101,18 +100,22 @@ def _has_dated_neighbour(scope: Scope) -> bool:
 def _is_announced(scope: Scope) -> bool:
     """Whether the date is an entry of a list of dates, or its sentence looks ahead to it."""
     analysis, sentence = scope.analysis, scope.anchor.sentence
-    is_entry = sentence.is_whole_line and not sentence.is_prose
-    is_entry = is_entry and not is_date_line(sentence) and not sentence.text.endswith(MASK)
-    if is_entry and _has_dated_neighbour(scope):
+    has_amount = sentence.text.endswith(MASK)
+    if (
+        sentence.is_whole_line
+        and is_entry(sentence)
+        and not has_amount
+        and _has_dated_neighbour(scope)
+    ):
         return True
     if scope.heading and is_date_line(sentence) and scope.heading.search(SPECIFIC_NOUN):
         return True
     before = analysis.get_text_before(scope.anchor.mention.span)
     return bool(
         (scope.is_sole and before.endswith(" on ") and SPECIFIC_NOUN.search(before))
-        or date_cues.ANNOUNCEMENT_BEFORE.search(before)
+        or screening_cues.ANNOUNCEMENT_BEFORE.search(before)
         or any(
-            item.search(date_cues.SAVE_THE_DATE)
+            item.search(screening_cues.SAVE_THE_DATE)
             for item in scope.list_close(MAX_CUE_DISTANCE if scope.is_sole else 1)
         )
     )
@@ -123,11 +126,11 @@ def _is_named_by_sentence(draft: Draft) -> bool:
     title, scope = draft.title, draft.scope
     sentence = scope.anchor.sentence
     before = scope.analysis.get_text_before(scope.anchor.mention.span)
-    if date_cues.BACKGROUND_BEFORE.search(before) or sentence.text.startswith("if "):
+    if screening_cues.BACKGROUND_BEFORE.search(before) or sentence.text.startswith("if "):
         return False
     if title.excerpt is None or scope.analysis.get_sentence(title.excerpt).is_subject:
         own_words = list_distinctive_words(sentence.text)
-        is_stated = _has_occasion(scope) and date_cues.ANNOUNCEMENT_BEFORE.search(before)
+        is_stated = _has_occasion(scope) and screening_cues.ANNOUNCEMENT_BEFORE.search(before)
         return bool(is_stated) or not own_words.isdisjoint(list_distinctive_words(title.text))
     is_own_line = not sentence.is_prose and sentence.overlaps(title.excerpt)
     if is_own_line or (scope.heading and scope.heading.overlaps(title.excerpt)):
@@ -136,5 +139,7 @@ def _is_named_by_sentence(draft: Draft) -> bool:
         sentence.overlaps(title.excerpt) or sentence.search(BACK_REFERENCE)
     )
     return bool(
-        has_noun or sentence.search(SPECIFIC_NOUN) or sentence.search(date_cues.OCCURRENCE_WORDS)
+        has_noun
+        or sentence.search(SPECIFIC_NOUN)
+        or sentence.search(screening_cues.OCCURRENCE_WORDS)
     )

@@ -1,7 +1,7 @@
 """Chooses between a range of days and the dates inside it, where both describe the same thing."""
 
 from letter_calendar.extraction.grouping.anchors import Anchor
-from letter_calendar.extraction.vocabulary import date_cues
+from letter_calendar.extraction.vocabulary import date_cues, screening_cues
 
 # A longer range is a term or a season, and the dates inside it are events of their own.
 MAX_EVENT_DAY_COUNT = 6
@@ -38,4 +38,4 @@ def _is_part(day: Anchor, whole: Anchor) -> bool:
     is_inside = first_date <= bounds[0] and bounds[1] <= last_date and not is_same
     has_start = any(item.is_main for item in day.times)
     is_detail = (day.sentence.is_prose or bool(day.times)) and not has_start
-    return is_inside and (is_detail or day.sentence.search(date_cues.DAY_NUMBER) is not None)
+    return is_inside and (is_detail or day.sentence.search(screening_cues.DAY_NUMBER) is not None)

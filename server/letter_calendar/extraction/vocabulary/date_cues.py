@@ -40,28 +40,11 @@ ACCOUNT_WORDS = compile_terms(r"""
     (?:rewards?|bonus|loyalty|your|\d+) points, cancellation (?:costs?|fees?|charges?|penalty)
     minimum payment, your balance
 """)
-# Only a message about the reader's own order or booking has these.
-ORDER_WORDS = compile_terms(r"""
-    (?:order|booking|confirmation|reservation|ticket) (?:number|no\.?|ref(?:erence)?|code|id|#\w*)
-    deliver(?:ing|y) (?:to|address)(?=:), you(?:'re| are) (?:all )?(?:booked|registered|confirmed)
-    your (?:\w+ )?(?:order|booking|reservation|appointment) (?:is|has been) (?:confirmed|booked)
-    ^your (?:e-?)?(?:tickets?|table|booking|reservation)
-""")
 # Before a date, these say when the writer is absent or when something can be bought or fetched.
 AVAILABILITY_WORDS = compile_terms(r"""
     i(?:'m| am| will be|'ll be) (?:\w+ )?(?:away|on (?:vacation|holiday|leave)|out of (?:the )?\w+)
     (?:can(?:no|')t|unable to) do(?! (?:it|this|that|without))
     tickets (?:can|may|will) be (?:collected|picked up|bought|purchased|available|sold|released)
-""")
-# A sentence of business, in which a date without a time is no occasion.
-BUSINESS_WORDS = compile_terms(r"""
-    contracts?, agreements?, invoices?, statements?, payments?, prices?, pricing, rates?, rebates?
-    bought, sold, traded?, filings?, filed, drafts?, rent, lease, policy, warranty, licen[cs]e, tax
-    version, releas(?:e|ed|es)(?! party), patch, freeze, deprecated, position, applications?, salary
-    submissions?, notifications?, notified, camera[ -]ready, abstracts?, proposals?, legislation
-    apply, support for, memberships?, refunds?, fees?, funds?, shares, earnings, tariffs?
-    regulations?, winners?
-    effective, expir\w+, markets? (?:fell|rose), results will, congress, senate, parliament
 """)
 BACKUP_DATE_WORDS = compile_terms(r"""
     (?:rain|snow|weather|reserve|back-?up|alternate|contingency|fall-?back) (?:date|day)(?!s)
@@ -72,59 +55,11 @@ BACKUP_DATE_WORDS = compile_terms(r"""
 FALLBACK_OPENING = compile_opening(r"""
     if (?:that|this|not|neither|it), otherwise, failing that, cancellations?
 """)
-
-# All-day events
-
-# "the next reunion will be on"
-ANNOUNCEMENT_BEFORE = compile_ending(r"""
-    (?:is|are|be|held|place|scheduled|planned|booked|set|runs?|returns?|starts?|begins?)(?: \w+)?
-    (?:will|next|join us|invited?)\b[^.\x01]{0,60} (?:on|from|for)
-""")
-SAVE_THE_DATE = compile_terms(r"""
-    save the dates?, (?:your|the) (?:diary|diaries|calendars?), next year, see you
-""")
-# Something happens on the date, even if no noun names it.
-OCCURRENCE_WORDS = compile_terms(r"""
-    clos(?:ed|es?|ing), shut, re-?opens?, (?:tak\w+|took) place, held, breaks? up, resumes?
-    join us, invited?, (?:will|'ll) (?:be )?(?:go|visit|travel|perform|host|celebrat|wear|dress)\w*
-    (?:are|'re) (?:going|visiting|off to|hosting|holding|celebrating), starts?, begins?, ends?
-    finish(?:es)?, returns?, (?:confirmed|booked|arranged) for \x01+
-""")
-# A date that explains another event: "her birthday is on", "the season runs"
-BACKGROUND_BEFORE = compile_ending(r"""
-    (?:\w+'s|his|her|my|their) (?:actual |real )?(?:birthday|last day) (?:is|will be|falls)(?: \w+)?
-    (?:season|offer|promotion) runs(?: from)?, turn(?:s|ing) \d+(?: on)?
-    (?:fly|flying|drive) home on
-""")
-# A row of a fixture list on which nothing happens.
-EMPTY_SLOT_WORDS = compile_terms(r"""
-    bye(?: week| round)?(?=\W*$), (?:free|rest) week(?:end)?, no (?:speaker|talk|seminar|fixture)
-    sold out, fully booked
-""")
 # "on 3/4" is a date, and "got 3/4" a fraction or a score.
 DATE_LEAD_BEFORE = compile_ending(r"""
     on, by, from, until, till?, through, thru, to, for, due, before, starting, beginning, be, dates?
     between, (?<!it )is
 """)
-
-# Errands
-
-# In a clause that names no event, these make its date a step on the way to another event.
-ERRAND_WORDS = compile_terms(r"""
-    (?:will|'ll|to) (?:be )?(?:sen[dt]|e-?mail|phone|ring|text|contact|notif|publish|announc)\w*
-    (?:will|'ll|to) (?:be )?(?:circulat|distribut|issu|post|mail|confirm|order|releas)\w*
-    (?:go|goes|going|come|coming) (?:out|home)(?= on| \x01), reminders? will, must be (?:in|back)
-    (?:do not|don't|nothing to) (?:eat|drink), fast(?:ing)?, (?:stop|start) taking, doses?, sachets?
-    tablets?, give (?:\w+ )?numbers, final numbers, head ?count, hand(?:ed)? in, submit\w*
-""")
-# After a booking, what follows one of these is advertised.
-UPSELL_WORDS = compile_terms(r"""
-    coming (?:soon|up), what(?:'s| else is) on, why not (?:join|try|book)
-    also (?:on|showing|coming)
-    (?:other|upcoming|future) (?:events|shows|performances), don't miss, next season
-""")
-# "Day 2" heads a part of a longer event.
-DAY_NUMBER = compile_terms(r"day (?:\d|one|two|three|four|five)")
 
 # Deadlines
 
@@ -177,8 +112,8 @@ REPORT_WORDS = compile_terms(r"""
 """)
 FUTURE_WORDS = compile_terms(r"""
     will, \w+'ll, shall, is, are, \w+'re, it's, going to, upcoming, next, (?<!for )coming, booked
-    scheduled
-    confirmed, \w+'ve, ha(?:s|ve) been, hope, hoping, join, invited?, save the date, see you
+    scheduled, confirmed
+    \w+'ve, ha(?:s|ve) been, hope, hoping, join, invited?, save the date, see you
     takes? place, had to (?:cancel|call off|postpone), starts?, begins?, planned
     (?:can|could|would|should)(?! have|n't| not), let's, set (?:for|up), arranged, reserved
     look(?:ing)? forward
