@@ -125,7 +125,7 @@ def _heads_address(phrase: Phrase, in_line: Excerpt) -> bool:
     is_placed = (
         has_street(in_line)
         or HOUSE_NUMBER.search(in_line.original) is not None
-        or has_venue_word(name)
+        or (has_venue_word(name) and name.list_words()[-1].is_capitalized)
         or wording.follows_title_and_time(phrase)
     )
     return wording.is_named_as_venue(phrase) or (is_placed and is_name and not is_other)
