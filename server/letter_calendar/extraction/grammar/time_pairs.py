@@ -28,7 +28,7 @@ LATE_MORNING_MINUTES, AFTERNOON_MINUTES = range(8 * 60, 12 * 60), range(13 * 60,
 PADDED_MINUTES = range(60, 10 * 60)
 
 RANGE_LINK = re.compile(
-    rf"(?: start| sharp)? {{0,4}}\n?(?:-{{1,3}}>?|>>|[~〜～→]|{RANGE_WORD}|up ?to)\n? {{0,4}}"
+    rf"(?: start| sharp)? {{0,4}}\n?(?:-{{1,3}}>?|- -|>>|[~〜～→]|{RANGE_WORD}|up ?to)\n? {{0,4}}"
     r"(?:approx\.? |approximately |about |around |roughly |~)?"
 )
 # What is left of the dash of "2pm - 5pm" after OCR.
