@@ -121,7 +121,12 @@ def _find_word_clocks(text: str) -> Iterator[Clock]:
             minutes = parse_number(match["hour"]) * 60 + minute
         is_marked = any(match[name] for name in ("meridiem", "oclock", "day_part", "direction"))
         is_marked = is_marked or (offset_words == "half" and match["offset_hour"].isalpha())
-        unmarked_form = ClockForm.DOTTED if offset_words or match["minute"] else ClockForm.BARE
+        # In "one in the morning and one after lunch", the word is a pronoun.
+        is_pronoun = match["hour"] == "one" and not match["minute"] and match["day_part"]
+        is_marked = is_marked and not is_pronoun
+        unmarked_form = (
+            ClockForm.DOTTED if offset_words or match["minute"] or is_pronoun else ClockForm.BARE
+        )
         yield _create_clock(match, ClockForm.EXPLICIT if is_marked else unmarked_form, minutes)
 
 

@@ -31,6 +31,10 @@ WEEKDAY_PREFIX = (
     rf"(?:\b(?:(?:this coming|this|next) )?(?P<weekday>{WEEKDAY})\b\.?(?: {DAY_PART})?"
     r"[ \t,|(-]{0,4})"
 )
+# Most positions fail these at once, before the costlier parts of a pattern are tried.
+WEEKDAY_OR_DIGIT_START = r"\b(?=\d|mo|tu|we|th|fr|sa|su|ne)"
+DAY_START = r"\b(?=\d|mo|t[uhwe]|we|f[rio]|s[auei]|n[ei]|e[il])"
+MONTH_START = r"\b(?=[adfjmnostw][a-z]{2})"
 # " (Friday)", or " - Friday" if no other date or name follows
 WEEKDAY_SUFFIX = (
     rf"(?:(?:(?P<parenthesis> ?\()|, | - )(?P<trailing_weekday>{WEEKDAY})"
@@ -54,13 +58,13 @@ JOINED_YEAR = (
 
 # Wednesday the 3rd of February 2027
 DAY_MONTH = re.compile(
-    rf"{WEEKDAY_PREFIX}?(?:\bthe )?(?:{NUMBER_START}|{SECOND_DAY_START}){DAY}"
+    rf"{DAY_START}{WEEKDAY_PREFIX}?(?:\bthe )?(?:{NUMBER_START}|{SECOND_DAY_START}){DAY}"
     r"(?:(?: day)? of |[ /-]{0,2}|, (?=\w+,? 20)|\. ?(?=\w{3,9}[. ]{1,2}20\d\d))"
     rf"(?P<month>{MONTH})(?![a-z'])(?:\.(?= \d))?(?:{YEAR_SUFFIX}|{JOINED_YEAR})?{WEEKDAY_SUFFIX}?"
 )
 # Thursday, January 28th, 2027
 MONTH_DAY = re.compile(
-    rf"{WEEKDAY_PREFIX}?\b(?P<month>{MONTH})"
+    rf"{MONTH_START}{WEEKDAY_PREFIX}?\b(?P<month>{MONTH})"
     rf"(?:[. /-]{{0,3}}|[,:] (?={ORDINAL_DIGITS})| (?P<inner_weekday>{WEEKDAY}) (?=\d))"
     rf"(?:the )?{DAY}"
     rf"(?!\w|/\d|,\d{{3}}\b){NOT_CLOCK}{YEAR_SUFFIX}?{WEEKDAY_SUFFIX}?"
@@ -71,19 +75,22 @@ YEAR_MONTH_DAY = re.compile(
 )
 # 2027-02-03
 ISO_DATE = re.compile(
-    rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?<!\w-)(?P<year>20\d\d)[/.-](?P<month_number>1[0-2]|0?[1-9])"
+    rf"{WEEKDAY_OR_DIGIT_START}{WEEKDAY_PREFIX}?"
+    rf"{NUMBER_START}(?<!\w-)(?P<year>20\d\d)[/.-](?P<month_number>1[0-2]|0?[1-9])"
     rf"[/.-](?P<day>{DAY_DIGITS})(?![\d/]){WEEKDAY_SUFFIX}?"
 )
 # Tue 26/01/2027 or 26.01.27
 NUMERIC_DATE = re.compile(
-    rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?P<first>\d\d?)"
+    rf"{WEEKDAY_OR_DIGIT_START}{WEEKDAY_PREFIX}?"
+    rf"{NUMBER_START}(?P<first>\d\d?)"
     r"(?P<separator>[/.-]| [/|.-] (?=\d\d? . 20\d\d))(?P<second>\d\d?)"
     rf"(?P=separator)(?:(?P<year>(?:19|20)\d\d)|(?P<short_year>\d\d))(?![\w/]|\.\d){NOT_CLOCK}"
     rf"{WEEKDAY_SUFFIX}?"
 )
 # Wed 3/2
 SHORT_NUMERIC_DATE = re.compile(
-    rf"{WEEKDAY_PREFIX}?{NUMBER_START}(?!24/7)(?P<first>\d\d?)/(?P<second>\d\d?)"
+    rf"{WEEKDAY_OR_DIGIT_START}{WEEKDAY_PREFIX}?"
+    rf"{NUMBER_START}(?!24/7)(?P<first>\d\d?)/(?P<second>\d\d?)"
     rf"(?![\w/%\"]|\.\d| (?:of|{UNIT_NOUN})\b){NOT_CLOCK}{WEEKDAY_SUFFIX}?"
 )
 # "Fri 5.3", whose minutes would have two digits, and "Fri 05.03", if a time follows it

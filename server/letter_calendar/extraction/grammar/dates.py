@@ -26,6 +26,9 @@ MAX_MONTH_LIST_LENGTH = 1_500
 CENTURY_PIVOT = 69
 DAYS_PER_UNIT = {"day": 1, "week": 7, "fortnight": 14}
 
+# A text without these is spared the patterns that need them.
+LEADING_YEAR = re.compile(r"20\d\d[/.-]\w")
+NUMBER_PAIR = re.compile(r"\d ?[/.|-] ?\d")
 # "May" is also a verb: "up to 3 may attend"
 VERB_AFTER = re.compile(
     r" (?:be|not|have|also|apply|attend|need|come|bring|take|still|only|use|wear|join|leave)\b"
@@ -54,17 +57,15 @@ FEAST_NAME_BEFORE = compile_ending("""
 
 def find_date_expressions(text: str, locale: str = "en") -> list[DateExpression]:
     """Return the dates of folded `text` in order. Of two that overlap, the more specific wins."""
+    has_year = LEADING_YEAR.search(text) is not None
     candidates = [
-        *map(read_components, date_patterns.YEAR_MONTH_DAY.finditer(text)),
+        *map(read_components, date_patterns.YEAR_MONTH_DAY.finditer(text) if has_year else ()),
         *_find_named_month_dates(text),
-        *map(read_components, date_patterns.ISO_DATE.finditer(text)),
+        *map(read_components, date_patterns.ISO_DATE.finditer(text) if has_year else ()),
         *_find_numeric_dates(text),
         *find_named_days(text, locale),
         *_find_days_under_months(text),
-        *(
-            replace(read_components(match), modifier="next month")
-            for match in date_patterns.DAY_OF_NEXT_MONTH.finditer(text)
-        ),
+        *_find_days_of_next_month(text),
         *map(read_components, date_patterns.WEEKDAY_DAY.finditer(text)),
         *map(read_components, date_patterns.BARE_DAY.finditer(text)),
         *_find_relative_weekdays(text),
@@ -121,6 +122,8 @@ def _is_day_first(match: re.Match[str], text: str) -> bool:
 
 
 def _find_numeric_dates(text: str) -> Iterator[DateExpression]:
+    if not NUMBER_PAIR.search(text):
+        return
     for match in date_patterns.NUMERIC_DATE.finditer(text):
         if match["weekday"] or not is_identifier(text, match.start()):
             yield read_components(match)
@@ -159,6 +162,12 @@ def _find_days_under_months(text: str) -> Iterator[DateExpression]:
                 yield replace(
                     read_components(entry), span=span, month_name=month.month_name, year=month.year
                 )
+
+
+def _find_days_of_next_month(text: str) -> Iterator[DateExpression]:
+    if "next month" in text:
+        for match in date_patterns.DAY_OF_NEXT_MONTH.finditer(text):
+            yield replace(read_components(match), modifier="next month")
 
 
 def _find_relative_weekdays(text: str) -> Iterator[DateExpression]:

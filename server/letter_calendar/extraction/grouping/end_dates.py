@@ -33,12 +33,11 @@ DAY_LIST_LINK = re.compile(r",? (?:and|&|\+) |, | ?[&/] ?")
 
 def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
     remaining: list[Anchor] = []
-    is_ticket = len(anchors) > 1 and find_travel_mode(analysis) is not None
     for anchor in anchors:
         start = remaining[-1] if remaining else None
         if start and (
             _is_next_day(start, anchor, analysis)
-            or (is_ticket and _can_end(start, anchor) and _is_arrival(start, anchor, analysis))
+            or (_can_end(start, anchor) and _is_arrival(start, anchor, analysis))
             or (_can_end(start, anchor) and _is_cued_as_end(start, anchor, analysis))
         ):
             remaining[-1] = replace(
@@ -78,6 +77,7 @@ def _is_arrival(start: Anchor, anchor: Anchor, analysis: Analysis) -> bool:
         and len(select_within(analysis.times, between)) == 1
         and anchor.sentence.index - start.sentence.index <= MAX_SENTENCE_DISTANCE
         and not between.search(NEXT_LEG_WORDS)
+        and find_travel_mode(analysis) is not None
     )
 
 
