@@ -59,7 +59,13 @@ def interpret_analysis(analysis: Analysis, context: ExtractionContext) -> list[E
 
     reasons = list(screening.reasons)
     is_unchanged = drafts and not any(draft.change_kind for draft in drafts)
-    if is_unchanged and any(map(hints_at_change, analysis.sentences)):
-        reasons.append(hold_reasons.POSSIBLE_CHANGE)
-    events = [assemble_event(draft, context.timezone) for draft in drafts]
-    return hold_split_events([hold_reasons.hold_event(event, reasons) for event in events])
+    # Once one event has the change, only a subject still casts doubt on the others.
+    sentences = [item for item in analysis.sentences if is_unchanged or item.is_subject]
+    doubts = [hold_reasons.POSSIBLE_CHANGE] if any(map(hints_at_change, sentences)) else []
+    events = [
+        hold_reasons.hold_event(
+            assemble_event(draft, context.timezone), reasons + ([] if draft.change_kind else doubts)
+        )
+        for draft in drafts
+    ]
+    return hold_split_events(events)

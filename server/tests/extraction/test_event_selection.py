@@ -1,7 +1,7 @@
 import pytest
 
 from letter_calendar.extraction.types import ChangeKind
-from tests.extraction.emails import extract_event, extract_events, parse_moment
+from tests.extraction.emails import extract_event, extract_events, list_codes, parse_moment
 
 CONCERT = "The concert is on 20 January at 7pm in the main hall."
 CONCERT_START = parse_moment("2027-01-20 19:00")
@@ -158,3 +158,11 @@ def test_day_trip_has_an_event_for_each_journey():
     body = "Out 20 January\n07:30 Leeds - 09:00 York\n\nReturn 20 January\n17:30 York - 19:00 Leeds"
 
     assert [start.hour for start in list_starts(body, subject="Your train tickets")] == [7, 17]
+
+
+def test_change_in_the_subject_holds_the_other_events():
+    body = "The concert has moved to 20 January at 7pm.\n\nThe quiz night is on 5 February at 7pm."
+
+    _, quiz = extract_events(body, subject="Date change")
+
+    assert "possible_change" in list_codes(quiz)

@@ -76,7 +76,7 @@ CHANGE_STEM = re.compile(
 )
 AUXILIARY = r"(?:been|be|is|are|was|has|have|\w+'ve|\w+'s|had to|having to) (?:now |being )?"
 MOVE_WORDS = compile_terms(rf"""
-    {AUXILIARY}(?:moved?|moving)(?! since| house| premises| on to| in){NOT_TO_PLACE}
+    {AUXILIARY}(?:moved?|moving)(?! since| house| premises| on to| in| up a| away){NOT_TO_PLACE}
     {AUXILIARY}(?:re-?scheduled?|re-?arranged?|re-?booked)
     {AUXILIARY}(?:brought forward|put back|pushed back), rescheduled, rearranged
     (?:time|date|venue|schedule|room|location) (?:change|has changed)
@@ -149,6 +149,7 @@ BACK_REFERENCE = compile_terms(r"""
 CHANGED_THING = compile_terms(r"""
     (?<![\w,] )(?:cancell?ed|postponed|re-?scheduled|moved)(?=[:!]| -)
     it(?:'s)?, this(?! year), that's, dates?, times?, day, venue, room, location, plans?, schedule
+    the following, below
     \x01+, \x02+, to (?:cancel|postpone|re-?schedule|re-?arrange)(?=[.,!]|$| (?:due|as|because|for))
 """)
 # Anywhere in an item, these hint at a change that the precise cues may have missed.
