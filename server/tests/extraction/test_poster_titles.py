@@ -158,3 +158,15 @@ def test_edition_without_a_name_holds_the_event():
     assert "uncertain_title" in list_codes(
         extract_poster(("Moth and Lamp presents the annual", 30))
     )
+
+
+def test_holiday_stays_in_a_name():
+    (event,) = extract_events(("Boxing Day Swim", 40), GAP, ("26 December 2027, 11am", 12))
+
+    assert event.title == "Boxing Day Swim"
+
+
+def test_small_print_names_the_event_when_the_headline_is_a_fragment():
+    event = extract_poster(("Ter", 70), GAP, ("The egg hunt is for children under ten.", 12))
+
+    assert (event.title, is_filed(event)) == ("Egg hunt", False)

@@ -1,10 +1,13 @@
 """Chooses a poster's title, and decides whether the page leaves it in doubt."""
 
+from dataclasses import replace
+
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.titles.candidates import (
     CONFIDENT_SCORE,
     Title,
+    is_vague,
     list_distinctive_words,
 )
 from letter_calendar.extraction.titles.choice import choose_title
@@ -32,6 +35,8 @@ from letter_calendar.extraction.vocabulary.poster_cues import CONTINUATION, LIST
 MIN_PROMINENT_SIZE = 1.8
 # The lead that a title needs over every name that shares no word with it.
 MIN_MARGIN = 1.5
+# A headline with one of these may be a remnant, and the small print can say what the event is.
+FRAGMENT_CUES = frozenset({Cue.ILLEGIBLE, Cue.SHORT, Cue.INTRODUCER})
 DOUBTFUL_SCORE = CONFIDENT_SCORE - 1
 
 
@@ -46,6 +51,10 @@ def choose_poster_title(scope: Scope, location: Location | None) -> Title | None
         return None
     best = ranked[0]
     parts = [best, *filter(None, [find_companion(best, ranked[1:])])]
+    if len(parts) == 1 and not best.cues.isdisjoint(FRAGMENT_CUES) and not best.name.has_event_noun:
+        described = choose_title(scope, location)
+        if described.has_event_noun and not is_vague(described.text):
+            return replace(described, score=min(described.score, DOUBTFUL_SCORE))
     return Title(
         write_title([part.name for part in parts]),
         best.name.excerpt,

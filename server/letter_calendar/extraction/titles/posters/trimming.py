@@ -11,7 +11,7 @@ from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
 MIN_LETTER_COUNT = 3
 MAX_STRAY_WORD_LENGTH = 3
 
-BARE_WEEKDAY = re.compile(r"[a-z]{3,6}day(?: (?:morning|afternoon|evening|night))?")
+NAMED_DAY = re.compile(r"(?!(?:this|next|every|to(?:day|night|morrow))\b)[a-z' .]+")
 EDITION = re.compile(r"(?:(?:the|our) )?(?:\w+ )?annual")  # "The 5th Annual", above the name
 VALUES = re.compile(r"[\x00-\x03]+")
 # Where a name ends and its place, its credits or a remark begin.
@@ -36,8 +36,8 @@ def read_name(text: Excerpt) -> Excerpt | None:
 
 def _split_at_values(text: Excerpt) -> Iterator[Excerpt]:
     values = [text.slice_match(match) for match in text.find_all(VALUES)]
-    # A weekday with no date or time beside it is part of a name: "Taco Tuesday".
-    if len(values) == 1 and BARE_WEEKDAY.fullmatch(values[0].folded):
+    # A weekday or a holiday with no date or time beside it is part of a name: "Taco Tuesday".
+    if len(values) == 1 and not text.has_time and NAMED_DAY.fullmatch(values[0].folded):
         yield text
         return
     spans = [(text.start, text.start), *((x.start, x.end) for x in values), (text.end, text.end)]
