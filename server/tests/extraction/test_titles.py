@@ -161,3 +161,14 @@ def test_name_in_sentence_case_runs_to_the_end_of_its_sentence():
     body = f"You are registered for Making sense of your mortgage.\n\n{WHEN}"
 
     assert extract_title(body) == "Making sense of your mortgage"
+
+
+def test_line_under_each_date_beats_the_subject():
+    body = (
+        "Tuesday 2 February, 7pm, Town Hall\nAlpine Bulbs\n\n"
+        "Tuesday 2 March, 7pm, Town Hall\nAnnual Plant Sale"
+    )
+
+    titles = [event.title for event in extract_events(body, subject="Garden programme")]
+
+    assert titles == ["Alpine Bulbs", "Annual Plant Sale"]

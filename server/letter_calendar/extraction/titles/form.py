@@ -134,7 +134,7 @@ def _list_place_evidence(
     span = location.span if location and location.text != ONLINE_TEXT else None
     if span and span.start <= name.start < span.end:
         # "At the Summer Fete" can pass for a location, but the fete is still the event.
-        if not is_event or is_venue(name, is_expected=True):
+        if not is_event or name.search(AMENITY) or is_venue(name, is_expected=True):
             yield Evidence.LOCATION
     elif is_venue(name) and not name.search(COMPLEMENT):
         yield Evidence.VENUE

@@ -93,6 +93,9 @@ def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Eviden
     if sentence is find_time_sentence(scope):
         yield Evidence.TIME_SENTENCE
         return
+    if _is_under_date(sentence, scope):
+        yield Evidence.UNDER_DATE
+        return
     if sentence.has_date and not any(item is sentence for item in scope.sentences):
         yield Evidence.OTHER_DATE
     if scope.is_shared(sentence):
@@ -110,6 +113,15 @@ def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Eviden
         yield Evidence.PAST_SENTENCE
     if scope.is_sole_topic and _is_first_line(sentence, scope):
         yield Evidence.FIRST_LINE
+
+
+def _is_under_date(sentence: Sentence, scope: Scope) -> bool:
+    dated = scope.anchor.sentence
+    is_next = sentence.index == dated.index + 1 and sentence.block_index == dated.block_index
+    has_heading = scope.heading is not None and scope.heading is not sentence
+    return is_next and not (
+        scope.is_sole or has_heading or dated.is_prose or scope.is_shared(sentence)
+    )
 
 
 def _is_about_past(sentence: Sentence) -> bool:

@@ -54,6 +54,7 @@ FLAWS = {
 STATED_EVIDENCE = {Evidence.LABELLED, Evidence.LOOSELY_LABELLED, Evidence.QUOTED, Evidence.FIXTURE}
 BODY_ECHOES = {Evidence.ECHOES_DATE_SENTENCE, Evidence.ECHOES_HEADING, Evidence.ECHOES_PROSE}
 DISTANT_EVIDENCE = {Evidence.LIST_INTRODUCTION, Evidence.BELOW, Evidence.LINE_BELOW, Evidence.FAR}
+GENERIC_EVIDENCE = {Evidence.GENERIC, Evidence.VAGUE}
 KIND_EVIDENCE = {Evidence.SPECIFIC_HEAD, Evidence.MODIFIED_HEAD, Evidence.SPECIFIC_WORD}
 
 
@@ -77,7 +78,8 @@ def qualify_title(title: Title, candidates: list[Candidate]) -> Title:
         )
     if Evidence.SPECIFIC_HEAD in best.evidence or is_derived:
         return title
-    return _add_kind(title, sound) or title
+    has_kind = title.text != best.text or bool(best.evidence & (KIND_EVIDENCE | GENERIC_EVIDENCE))
+    return _add_kind(title, has_kind and title.has_event_noun, sound) or title
 
 
 def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
@@ -168,26 +170,26 @@ def _is_name(candidate: Candidate, title: Title) -> bool:
     return is_confirmed and is_proper and len(title.text.split()) <= MAX_SHORT_WORD_COUNT
 
 
-def _add_kind(title: Title, others: list[Candidate]) -> Title | None:
+def _add_kind(title: Title, has_kind: bool, others: list[Candidate]) -> Title | None:
     """Say what kind of event a name is: "Thesis defence: Road Salt"."""
     kinds = (
         item
         for item in others
-        if item.has_event_noun and _is_kind_evident(item, title)
+        if item.has_event_noun and _is_kind_evident(item, has_kind)
         if not TRANSACTION_NOUN.search(item.name.text)
         if not any(noun.group() in title.text.lower() for noun in item.nouns)
     )
     return next((_join_parts(title, kind.text, title.text) for kind in kinds), None)
 
 
-def _is_kind_evident(kind: Candidate, title: Title) -> bool:
+def _is_kind_evident(kind: Candidate, has_kind: bool) -> bool:
     """A generic noun scores little, but says what the event is if the date follows it."""
     if {Evidence.DATE_CLAUSE, Evidence.NEXT_TO_DATE} <= kind.evidence:
         return True
     if kind.evidence & DISTANT_EVIDENCE and not TITLED_NOUN.search(kind.name.text):
         return False
     min_points = MIN_TOPIC_POINTS if is_vague(kind.text) else MIN_PART_POINTS
-    return not title.has_event_noun and kind.score >= min_points
+    return not has_kind and kind.score >= min_points
 
 
 def _join_parts(title: Title, kind: str, name: str) -> Title | None:

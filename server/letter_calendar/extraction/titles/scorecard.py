@@ -13,20 +13,20 @@ class Evidence(Enum):
 
     # How the name was found.
     LABELLED = 4.25, 'the value of a label such as "Event:"'
-    LOOSELY_LABELLED = 0.75, 'the value of a label such as "Type:"'
+    LOOSELY_LABELLED = 1.0, 'the value of a label such as "Type:"'
     FIELD_VALUE = 0.75, "has an event noun, in a field whose label is unknown"
     DATE_LABEL = 2.5, 'the label of the date: "Delivery: 3 May"'
     OPPONENT = 6.0, "the other team of a fixture"
     LINE_NAME = 1.25, "the main name of a heading, a subject or a list entry"
-    LINE_PART = -0.25, "another part of such a line"
-    NOUN_PHRASE = 0.5, "built around an event noun"
+    LINE_PART = -0.5, "another part of such a line"
+    NOUN_PHRASE = 0.25, "built around an event noun"
     NOUN_WITH_NAME = 2.0, "a kind with its name: our webinar, Closing Month-End"
     QUOTED = 1.5, "in quotation marks"
     INVITED = 1.25, 'after wording such as "invited to" or "booked for"'
     SCHEDULED = 0.75, 'the subject of wording such as "will be held on"'
     CLOSURE = 2.0, "a place with its closing or reopening"
     DESTINATION = 1.75, "the place that a group visits"
-    ACTION = 2.0, "a task or a change of state: fix the boiler"
+    ACTION = 1.75, "a task or a change of state: fix the boiler"
     FIXTURE = 3.0, "two teams: Rovers v United"
     IMPLIED = 0.75, 'the noun that a verb stands for: "we rehearse"'
     CHUNK = -1.25, "only a run of content words"
@@ -38,50 +38,51 @@ class Evidence(Enum):
     BEFORE_ELLIPSIS = 1.25, 'before a clause such as "and Thursday at 4pm"'
     OTHER_CLAUSE = 0.0, "in the date's sentence, outside its clause"
     ENTRY = 3.0, "beside the date in a list of events"
-    DATE_LINE = 1.25, "beside the date of an item's only event"
+    DATE_LINE = 1.0, "beside the date of an item's only event"
     ENTRY_UNDER_HEADING = -1.75, "after the date, which has a heading of its own"
     NEXT_TO_DATE = 1.0, "directly before the date or its time"
     SENTENCE_OPENING = 0.25, "opens the date's sentence"
-    BEFORE_LOCATION = 2.0, 'directly before "at" and the event\'s location'
+    BEFORE_LOCATION = 1.75, 'directly before "at" and the event\'s location'
     AFTER_DATE = -1.0, "after the date, in its sentence"
     AFTER_TIME = -0.75, "after both the date and the time, where a venue usually stands"
     OWN_HEADING = 1.25, "in the heading of the date's section"
     SECTION_HEADING = 2.5, "in that heading, in an item with several topics"
     HEADING_ABOVE = 0.0, "in a heading above the date"
     FIRST_LINE = 0.5, "in the first line of the body"
-    HEADLINE = 1.25, "in a page's large type"
+    HEADLINE = 1.5, "in a page's large type"
     LETTERHEAD = -1.5, "in large type above a greeting"
     REPEAT = 0.25, "in a sentence that repeats the date"
     TIME_SENTENCE = 1.25, "in the sentence that has the time of an untimed date"
+    UNDER_DATE = 1.25, "directly under a date that heads one of several events"
     LEAD_IN = 1.25, "in prose that leads up to a date line, or to a sentence with a pronoun"
     LIST_INTRODUCTION = -0.5, "in a sentence that several events share"
     BELOW = -3.0, "in prose after the date's sentence"
     LINE_BELOW = -2.5, "in a line or a field after the date"
-    FAR = -1.5, "several sentences from the date"
+    FAR = -1.0, "several sentences from the date"
     PROMOTED = -2.0, 'under a heading such as "You might also like"'
     PAST_SENTENCE = -1.0, "in another sentence, about the past"
     OTHER_DATE = -0.5, "in a sentence with a date that is no event"
     IN_LIST = -1.0, "one of many short lines"
     FIELD = -1.5, "a field's name, or the value of a field that is not a title"
     CREDIT = -1.75, "has a role and a person: Speaker: Ada Keane"
-    PERIODICAL = -1.25, "in the name of a newsletter"
+    PERIODICAL = -1.5, "in the name of a newsletter"
 
     # What stands around it.
     POSSESSED = 0.75, 'after "your" or "our"'
     BACKGROUND = -1.75, 'after wording such as "as part of" or "followed by"'
     CAUSE = -2.5, 'in a clause that gives a reason: before ", so" or after "because"'
     ACCOMPANIMENT = -0.75, 'after "with"'
-    PLACE_PREPOSITION = -0.5, 'after "at" or "in"'
+    PLACE_PREPOSITION = -0.75, 'after "at" or "in"'
     PURPOSE = 0.5, 'after "for your" or "for a"'
     HYPOTHETICAL = -1.5, 'after "if", "once" or a negation'
-    MODIFIER = -0.25, "only modifies the noun after it"
+    MODIFIER = 0.0, "only modifies the noun after it"
     AGENT = -0.5, 'the subject of an action: "the choir will sing"'
-    COMPLEMENT = -0.25, 'completes another noun: the "play" of "costumes for the play"'
+    COMPLEMENT = 0.0, 'completes another noun: the "play" of "costumes for the play"'
 
     # What it says.
     SPECIFIC_HEAD = 3.0, "ends with a noun that names an event by itself"
     SPECIFIC_WORD = 1.25, "has such a noun elsewhere"
-    MODIFIED_HEAD = 1.75, "ends with a generic noun that has a modifier: budget meeting"
+    MODIFIED_HEAD = 2.0, "ends with a generic noun that has a modifier: budget meeting"
     AMBIGUOUS_WORD = 1.0, "has a noun that sometimes names an event"
     GENERIC = -0.25, 'has no distinctive word: "Appointment"'
     VAGUE = 0.25, 'a generic noun with a modifier that names no topic: "Annual meeting"'
@@ -93,19 +94,19 @@ class Evidence(Enum):
     LONG = -0.5, "many words"
     CLAUSE = -2.0, "a statement, a command or an exclamation"
     PAPERWORK = -2.0, "ends with a noun of administration: roster, number, form"
-    CODE = -1.25, "has a reference number or a price"
+    CODE = -1.5, "has a reference number or a price"
     PERSON = -2.0, "a person's name"
-    AUDIENCE = -3.0, "the people who attend or run an event"
-    VENUE = -1.5, "reads like a place"
-    LOCATION = -3.0, "part of the event's location"
-    SENDER = -1.0, "the sender's name"
+    AUDIENCE = -2.75, "the people who attend or run an event"
+    VENUE = -2.0, "reads like a place"
+    LOCATION = -2.75, "part of the event's location"
+    SENDER = -1.25, "the sender's name"
     NOTICE = -1.25, "starts with a word that only announces"
     ORGANIZATION = -1.75, "a company, a school or a club"
 
     # Which other parts of the item agree.
     ECHOES_SUBJECT = 1.25, "shares a word with the subject"
     ECHOES_DATE_SENTENCE = 0.75, "shares a word with the date's sentence"
-    ECHOES_HEADING = 1.0, "shares a word with a heading or a title field"
-    ECHOES_PROSE = 0.75, "shares a word with another sentence"
+    ECHOES_HEADING = 0.75, "shares a word with a heading or a title field"
+    ECHOES_PROSE = 1.0, "shares a word with another sentence"
     ECHOES_SENDER = 1.25, "has an event noun and a word of the sender's name"
-    ECHOES_KIND = 1.0, "has the generic noun that the subject or the date's sentence uses"
+    ECHOES_KIND = 0.75, "has the generic noun that the subject or the date's sentence uses"

@@ -5,10 +5,10 @@ import re
 from letter_calendar.extraction.patterns import join_terms
 
 AMBIGUOUS_NOUNS = r"""
-    derby, reading, signing, preview, exhibit, circus, magic, jazz, band, orchestra, chorus
-    ensemble, quartet, live, jam, craft, art, painting, drawing, writing, sewing, baking, cooking
-    gardening, dancing, singing, drama, piano, violin, cello, guitar, flute, drum, ukulele, cup
-    trophy, shield, classic, open, relay, heat, qualifier, round, nets, circuit, spin
+    derby, showing, conversation, reading, signing, preview, exhibit, circus, magic, jazz, band
+    orchestra, chorus, ensemble, quartet, live, jam, craft, art, painting, drawing, writing, sewing
+    baking, cooking, gardening, dancing, singing, drama, piano, violin, cello, guitar, flute, drum
+    ukulele, cup, trophy, shield, classic, open, relay, heat, qualifier, round, nets, circuit, spin
     fitness, gym, paddle, row, sail, climb, dip, trail, hunt, shoot, fishing, riding, booth, stall
     swap, exchange, duty, march, strike, vote, poll, council, committee, board, circle, fellowship
     study, prayer, confirmation class, tribute, toast, roast, pizza, beer, wine, pub, cinema

@@ -160,7 +160,7 @@ WORK_NOUNS = r"""
     debrief, brainstorm, scrum, kickoff, stocktake, audit, phone screen, coaching, mentoring
     supervision session, sgm, (?:annual|special|extraordinary) general meeting, trade ?show
     teach-in, ama, cpr, first aid, arraignment, sentencing, tribunal, arbitration, inquest
-    biometrics, naturali[sz]ation
+    biometrics, biometric enrol+ment, naturali[sz]ation
     skip[ -]level, qbr, sync-?up, stand-down, toolbox talk, tabletop exercise, dry run, design crit
     code review, bug bash, game jam, datathon, edit-?a-?thon, demo day, pitch night
     lightning talks?, poster session, press conference, earnings call, focus group, user testing

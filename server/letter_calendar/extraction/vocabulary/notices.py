@@ -47,11 +47,12 @@ NOTICE_PREFIX = re.compile(f"(?:{join_terms(PREFIX_TERMS)} )+")
 
 # " is confirmed", " reminder", " #1234"
 SUFFIX_TERMS = r"""
-    (?:is|are|has been|have been|was|will be)\b.*, (?:for )?(?:this|next) (?:week|month|term)
+    (?:is|are|has been|have been|was|will be)\b.*
+    (?:for )?(?:this|next) (?:week|weekend|month|term)
     (?:booking |order )?(?:confirmation|confirmed), reminder, details, information, info, update
     invitation, invite, (?:permission |consent )?(?:form|slip), letter, tickets?, booked, scheduled
-    cancell?ed, postponed, rescheduled, moved, dates, schedule, fixtures, #[\w-]+
-    announcement, notice, notification, arrangements, instructions, registration, receipt, agenda
+    cancell?ed, postponed, rescheduled, moved, dates, schedule, fixtures, #[\w-]+, announcement
+    notice, notification, arrangements, instructions, registration, receipt, agenda
     (?:time|date|venue|room) changed?, (?:now )?on sale(?: now)?, accepted, approved, received, rsvp
     type, cancellation, scheduling, itinerary, voucher, enquiry, sign-?up, roster, rota, tix
 """

@@ -20,7 +20,8 @@ PAPERWORK_HEAD = compile_ending(r"""
     confirmation, registration, website, parking, admission, entry, refreshments, uniform, kit
     (?:voucher|card|credit|discount|download|purchase|quote|balance|package|pass|rate|size)s?
     (?:enquir|inquir)(?:y|ies), corrections?, revisions?, sign-?ups?, consent, selection, waitlist
-    equipment, weather, address, contact, status, availability, deadline, abstract, bio, biography
+    enrol+ment, route, equipment, weather, address, contact, status, availability, deadline
+    abstract, bio, biography
 """)
 # The last word of a name for the people who attend or run an event.
 AUDIENCE_HEAD = compile_ending(r"""

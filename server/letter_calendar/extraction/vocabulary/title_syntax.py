@@ -31,6 +31,8 @@ ACTION_TERMS = r"""
     (?:will be|is|are) (?!tak|happen|com|go|start|runn|mov|return|begin|being|look|clos)\w+ing
     (?:will be|is|are) (?:going (?:on|to)|running (?:an?|the|its|our)|invited|asked|welcome)
     (?:will|would like to) (?:sing|perform|visit|present|host|hold|make|have|give|attend|need)
+    will (?:serve|cook|provide|lead|speak|talk|discuss|explain|share|help|sell|teach|join|bring)
+    (?:serves|hosts|leads|cooks|holds|welcomes|offers|organi[sz]es) (?:the|its|an?|our|you)
     can \w+, (?:is|are) ready, invites?, presents, has (?:the|its|an?), have (?:the|their|an?)
 """
 ACTION_AFTER = re.compile(rf" {join_terms(ACTION_TERMS)}\b")
