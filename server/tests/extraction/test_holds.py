@@ -121,3 +121,8 @@ def test_holds_the_next_meeting_of_a_routine():
 )
 def test_files_an_event_whose_words_explain_an_unusual_time(body):
     assert is_filed(extract_event(body))
+
+
+def test_holds_a_title_that_another_kind_of_event_competes_with():
+    body = "Quiz night\nBarn dance\n\n5 February, 7pm, Town Hall"
+    assert "uncertain_title" in list_codes(extract_event(body))

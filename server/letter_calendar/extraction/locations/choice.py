@@ -6,7 +6,7 @@ from math import log2
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
-from letter_calendar.extraction.locations.candidates import CONFIDENT_SCORE, Candidate, Location
+from letter_calendar.extraction.locations.candidates import Candidate, Location
 from letter_calendar.extraction.locations.identity import is_continuation, is_same_venue
 from letter_calendar.extraction.locations.joining import list_parts
 from letter_calendar.extraction.locations.search import list_candidates
@@ -48,14 +48,6 @@ def choose_location(scope: Scope, time_sentence: Sentence | None) -> Location | 
 def measure_absence(scope: Scope, time_sentence: Sentence | None) -> float:
     """Return the margin of "the item names no place" over all candidates, like `Location.score`."""
     return -log2(UNLISTED_WEIGHT + _sum_weights(list_candidates(scope, time_sentence)))
-
-
-def may_have_missed_location(scope: Scope, time_sentence: Sentence | None) -> bool:
-    """For an event with no location: whether the item could still name one."""
-    # A timed event on a letter or a flyer nearly always has a place, so none means a misreading.
-    if scope.analysis.passage.is_document and time_sentence:
-        return True
-    return measure_absence(scope, time_sentence) < CONFIDENT_SCORE
 
 
 def _is_eligible(candidate: Candidate) -> bool:

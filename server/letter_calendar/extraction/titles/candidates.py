@@ -1,5 +1,6 @@
 """A candidate for an event's title."""
 
+import math
 import re
 from collections.abc import Iterable
 from dataclasses import dataclass, replace
@@ -44,6 +45,8 @@ class Title:
     has_event_noun: bool = False
     is_from_prose: bool = False
     """False for a line or a cell of its own."""
+    log_odds: float = math.inf
+    """How much likelier this name is than all its rivals together. A fixed title has none."""
 
     @property
     def is_confident(self) -> bool:

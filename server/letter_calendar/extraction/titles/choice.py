@@ -1,5 +1,6 @@
 """Chooses an event's title from every place where an item can name it."""
 
+import math
 import re
 from dataclasses import replace
 
@@ -25,6 +26,8 @@ CONFIDENT_POINTS = 3.5
 CONFIDENT_MARGIN = 1.25
 # A rival makes a title doubtful, but does not make the event nameless.
 MIN_CONTESTED_SCORE = CONFIDENT_SCORE - 1.5
+# The points of a name that no candidate has.
+UNLISTED_POINTS = 0.0
 
 QUOTATION_MARK = re.compile(r"[\"“”]")
 
@@ -41,7 +44,7 @@ def choose_title(scope: Scope, location: Location | None) -> Title:
     title = add_party(title, location, scope)
     if scope.anchor.date.role is DateRole.DEADLINE and "deadline" not in title.text.lower():
         title = replace(title, text=f"Deadline: {title.text}")
-    title = replace(title, score=min(title.score, _score_margin(title, candidates)))
+    title = _weigh_against_rivals(title, candidates) if candidates else title
     return replace(title, text=restore_case(_balance_quotes(title.text[:MAX_TITLE_LENGTH])))
 
 
@@ -57,15 +60,27 @@ def _create_title(best: Candidate, scope: Scope) -> Title:
     return Title(best.text, best.name, score, best.has_event_noun, is_from_prose)
 
 
-def _score_margin(title: Title, candidates: list[Candidate]) -> float:
-    """Return the highest score that the best candidate without a word of `title` allows."""
+def _weigh_against_rivals(title: Title, candidates: list[Candidate]) -> Title:
+    """Every candidate that shares a word with `title` supports it."""
+    best, *others = candidates
     stems = list_stems(title.text)
-    rivals = (item for item in candidates[1:] if _is_rival(item, candidates[0], stems))
-    rival = next(rivals, None)
-    if rival is None:
-        return title.score
-    margin = candidates[0].score - rival.score
-    return max(MIN_CONTESTED_SCORE, CONFIDENT_SCORE + margin - CONFIDENT_MARGIN)
+    rivals = [item for item in others if _is_rival(item, best, stems)]
+    supporters = [
+        item for item in others if item.stems & stems or item.text.lower() in title.text.lower()
+    ]
+    own_points = title.score - CONFIDENT_SCORE + CONFIDENT_POINTS
+    weight = _sum_weights([own_points, *(item.score for item in supporters)])
+    rival_weight = _sum_weights([UNLISTED_POINTS, *(item.score for item in rivals)])
+    title = replace(title, log_odds=math.log(weight / rival_weight))
+    if not rivals:
+        return title
+    margin = best.score - rivals[0].score
+    max_score = max(MIN_CONTESTED_SCORE, CONFIDENT_SCORE + margin - CONFIDENT_MARGIN)
+    return replace(title, score=min(title.score, max_score))
+
+
+def _sum_weights(points: list[float]) -> float:
+    return sum(map(math.exp, points))
 
 
 def _is_rival(candidate: Candidate, best: Candidate, title_stems: frozenset[str]) -> bool:

@@ -30,12 +30,6 @@ POSSIBLE_END = re.compile(
 VENUE_PREPOSITION = re.compile(r"\b(?:at|in|outside|(?<=[\x01\x02] )from) ")
 
 
-def has_unused_name(draft: Draft) -> bool:
-    """Whether the date's own line has a capitalized part that is neither title nor location."""
-    anchor = draft.scope.anchor
-    return any(_is_unused_name(part, anchor.sentence, draft) for part in split_parts(anchor.clause))
-
-
 def has_unused_time(draft: Draft) -> bool:
     """Whether the start's own clause has a later time, or a number like one, that has no role."""
     schedule, clause = draft.schedule, draft.scope.anchor.clause
@@ -53,23 +47,17 @@ def has_unused_recurrence(draft: Draft) -> bool:
     return any(weekday in item.weekdays for item in recurrences)
 
 
-def may_have_missed_location(draft: Draft) -> bool:
-    """For an event with no location of its own: whether the item could still name one."""
+def has_unused_place(draft: Draft) -> bool:
+    """For an event with no location: whether the item could still name one."""
     close = draft.scope.list_close(RADIUS)
     if REMOTE_EVENT.search(draft.title.text.lower()):
         return False
     if any(item.search(REMOTE_EVENT) for item in close):
         return _has_unused_venue(draft.scope.anchor.sentence, draft)
-    # A letter or a flyer nearly always names a place, so none means that it was misread.
-    if draft.scope.analysis.passage.is_document:
-        return True
     # A departure always has a point of departure.
     if draft.schedule.start and DEPARTURE_WORD.match(draft.schedule.start.cue):
         return True
-    body_sentences = [
-        item for item in draft.scope.sentences if not (draft.location and item.is_signature)
-    ]
-    if any(map(has_street, body_sentences)) or _has_unused_proper_noun(draft):
+    if any(map(has_street, draft.scope.sentences)) or _has_unused_proper_noun(draft):
         return True
     body = [
         item for item in close if not (item.is_signature or item.is_greeting or item.is_subject)
@@ -105,8 +93,7 @@ def _has_unused_proper_noun(draft: Draft) -> bool:
 
 
 def _is_used(name: Excerpt, draft: Draft) -> bool:
-    used = [draft.title.excerpt, draft.location.span if draft.location else None]
-    return any(name.overlaps(bounds) for bounds in used if bounds)
+    return draft.title.excerpt is not None and name.overlaps(draft.title.excerpt)
 
 
 def _is_unused_name(part: Excerpt, sentence: Sentence, draft: Draft) -> bool:
@@ -115,9 +102,7 @@ def _is_unused_name(part: Excerpt, sentence: Sentence, draft: Draft) -> bool:
         return False
     words = list_content_words(TIME_CUE.sub("", part.text))
     # In an entry's own line, even "staffroom" in lower case can be the place.
-    is_in_entry = (
-        sentence is draft.scope.anchor.sentence and not sentence.is_prose and draft.location is None
-    )
+    is_in_entry = sentence is draft.scope.anchor.sentence and not sentence.is_prose
     if (
         not (part.is_capitalized or is_in_entry)
         or all(map(NOTICE_WORD.fullmatch, words))
