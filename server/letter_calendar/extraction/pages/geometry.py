@@ -92,6 +92,8 @@ def enclose_points(points: MatLike) -> Box:
 
 
 def resize_image(image: Pixels, scale: float) -> Pixels:
+    if scale == 1:
+        return image
     height, width = image.shape[:2]
     size = (max(round(width * scale), 1), max(round(height * scale), 1))
     return cv2.resize(image, size, interpolation=cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC)

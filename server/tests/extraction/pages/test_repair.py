@@ -17,6 +17,7 @@ from tests.extraction.pages.factories import create_line
         ("March l2, 2O27", "March 12, 2027"),
         ("O3/1l/27", "03/11/27"),
         ("SUNDAY IST JUNE", "SUNDAY 1ST JUNE"),
+        ("MAY 4TH 2627", "MAY 4TH 2027"),
         ("April Sth", "April 5th"),
         ("JUNE /TH", "JUNE 7TH"),
         ("Monday II", "Monday 11"),

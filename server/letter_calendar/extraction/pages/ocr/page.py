@@ -8,6 +8,7 @@ from letter_calendar.extraction.pages.geometry import Box, Pixels
 from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.ocr.consensus import merge_readings
+from letter_calendar.extraction.pages.ocr.regions import TextRegion
 from letter_calendar.extraction.pages.ocr.strips import Strip, StripStyle, read_strips
 from letter_calendar.extraction.pages.strokes import measure_stroke_width
 from letter_calendar.extraction.types import PagePreview
@@ -19,7 +20,10 @@ MIN_TEXT_LAYER_COVERAGE = 0.3
 
 # Unread type matters from this share of the page's longer side, where it may be the title.
 MIN_UNREAD_HEIGHT = 0.03
-MAX_UNREAD_COVERAGE = 0.4
+MAX_UNREAD_COVERAGE = 0.55
+# A line is a reading of a region if it lies mostly within it and is not much smaller.
+MIN_READ_OVERLAP = 0.4
+MIN_READ_HEIGHT_SHARE = 0.3
 # Ink this regular is type, and ink up to the second limit may be.
 MAX_CERTAIN_IRREGULARITY = 2
 MAX_UNREAD_IRREGULARITY = 4
@@ -79,7 +83,7 @@ class Page:
         if (
             region.height < MIN_UNREAD_HEIGHT * max(self.image.shape)
             or strip.irregularity > MAX_UNREAD_IRREGULARITY
-            or measure_coverage(region.box, self.lines) >= MAX_UNREAD_COVERAGE
+            or _measure_read_length(region, self.lines) >= MAX_UNREAD_COVERAGE * region.box.width
         ):
             return False
         if strip.irregularity <= MAX_CERTAIN_IRREGULARITY and not region.is_short:
@@ -99,6 +103,16 @@ class Page:
 
 def measure_coverage(box: Box, lines: Sequence[Line]) -> float:
     return sum(box.measure_shared_area(line.box) for line in lines) / max(box.area, 1)
+
+
+def _measure_read_length(region: TextRegion, lines: Sequence[Line]) -> float:
+    """Measure by length, because tilted or arched text fills little of its bounding box."""
+    return sum(
+        line.box.measure_x_overlap(region.box)
+        for line in lines
+        if line.box.measure_overlap_ratio(region.box) >= MIN_READ_OVERLAP
+        and line.box.height >= MIN_READ_HEIGHT_SHARE * region.height
+    )
 
 
 def _is_settled(line: Line) -> bool:

@@ -15,6 +15,7 @@ from letter_calendar.extraction.pages.vocabulary import (
     MONTH,
     MONTH_NAMES,
     MONTH_PATTERN,
+    NAMED_DATE,
     ORDINAL_SUFFIX,
     WEEKDAY,
     WEEKDAY_NAMES,
@@ -73,6 +74,11 @@ IMPOSSIBLE_TENS = re.compile(
 # A 7 without its bar, as in "May /th".
 SLASH_AS_SEVEN = re.compile(r"(?:(?<=\s)|(?<=\s[12])|^)/(?=th\b| ?[ap]m\b|:[0-5]\d)", re.IGNORECASE)
 
+# A slashed or dotted zero is read as a 6 or an 8, and no event is centuries away.
+YEAR_WITH_SLASHED_ZERO = re.compile(
+    rf"(?P<start>\b(?:{NAMED_DATE}),? 2)[68](?=[23]\d$)", re.IGNORECASE
+)
+
 # These replace punctuation or spacing and leave every digit as it was read.
 SPELLING_REPAIRS = tuple(
     (re.compile(pattern, re.IGNORECASE), replacement)
@@ -109,6 +115,7 @@ def repair_line(line: Line) -> Line:
     words = [_repair_word(line, index) for index in range(len(line.words))]
     text = " ".join(word.text for word in words)
     repaired_text = SLASH_AS_SEVEN.sub("7", IMPOSSIBLE_TENS.sub("1", text))
+    repaired_text = YEAR_WITH_SLASHED_ZERO.sub(r"\g<start>0", repaired_text)
     for context, valid_number in NUMBER_REPAIRS:
         repaired_text = _repair_numbers(repaired_text, context, valid_number)
     repaired_words = []
