@@ -137,3 +137,9 @@ def test_clear_word_beyond_the_best_reading_is_added():
 
 def test_eleven_outvotes_a_guessed_one():
     assert merge_last_word(("at lpm", 0.8), ("at lpm", 0.8), ("at llpm", 0.6)).text == "11pm"
+
+
+def test_most_readings_decide_where_a_code_has_spaces():
+    readings = [create_line("B2 104"), *[create_line("B2-104", confidence=0.7)] * 3]
+
+    assert merge_readings(readings)[0].text == "B2-104"

@@ -18,6 +18,7 @@ from tests.extraction.pages.factories import create_line
         ("O3/1l/27", "03/11/27"),
         ("SUNDAY IST JUNE", "SUNDAY 1ST JUNE"),
         ("MAY 4TH 2627", "MAY 4TH 2027"),
+        ("at 5 prn", "at 5 pm"),
         ("April Sth", "April 5th"),
         ("JUNE /TH", "JUNE 7TH"),
         ("Monday II", "Monday 11"),

@@ -5,6 +5,7 @@ from functools import reduce
 
 from rapidfuzz import fuzz
 
+from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.pages.lines import Line
 from letter_calendar.extraction.pages.ocr.hypotheses import normalize_spelling, weigh_reading
 from letter_calendar.extraction.pages.ocr.noise import (
@@ -51,11 +52,25 @@ def merge_readings(readings: Sequence[Line]) -> list[Line]:
         alternatives = [other for other in candidates if _is_alternative(line, other)]
         if not is_temporal(line) and not _is_reproducible(line, alternatives):
             continue
-        whole_line = reduce(_extend_line, alternatives, line)
+        whole_line = reduce(_extend_line, alternatives, _vote_on_spacing(line, alternatives))
         voted_line = vote_on_line(whole_line, alternatives) if len(alternatives) > 1 else line
         if is_text(voted_line) and not _is_hidden(voted_line, merged_lines):
             merged_lines.append(voted_line)
     return merged_lines
+
+
+def _vote_on_spacing(line: Line, readings: Sequence[Line]) -> Line:
+    """Return the reading of the same characters as `line` whose word count has most support."""
+    spelling = normalize_spelling(line.text)
+    variants = [other for other in readings if normalize_spelling(other.text) == spelling]
+
+    def measure_support(variant: Line) -> tuple[float, float]:
+        agreeing = (other for other in variants if len(other.words) == len(variant.words))
+        return sum(map(weigh_reading, agreeing)), _score_reading(variant)
+
+    # Tesseract drops the spaces between words and in dates more often than it invents them.
+    is_sensible = is_english(line.text) or is_temporal(line)
+    return line if is_sensible else max(variants, key=measure_support, default=line)
 
 
 def _extend_line(line: Line, other: Line) -> Line:

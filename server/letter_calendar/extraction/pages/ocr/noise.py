@@ -125,6 +125,8 @@ def _is_meaningful_fragment(line: Line) -> bool:
         )
     if not MEANINGFUL_FRAGMENT.fullmatch(line.text) or MISCASED_FRAGMENT.match(line.text):
         return False
+    if line.text.isalpha() and line.irregularity > MAX_CLEAN_IRREGULARITY:
+        return False
     is_lone_digit = line.character_count == 1
     return line.confidence >= (
         MIN_LONE_DIGIT_CONFIDENCE if is_lone_digit else MIN_FRAGMENT_CONFIDENCE

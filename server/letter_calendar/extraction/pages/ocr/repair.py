@@ -104,6 +104,7 @@ SUFFIX_AS_DIGIT = re.compile(r"(?<=^[0-3]\d)\d[\"”™*]*(?=,?$)")  # 167" for 
 PRONOUN_CONTEXT = re.compile(r"\| (?:am|can|have|will|would|was|hope|write|enclose|look)\b")
 MISREAD_DASHES = ("=", "~", "_")
 DASH_CONTEXT = re.compile(rf"(?:\d|{MERIDIEM}) [=~_] \d", re.IGNORECASE)
+MISREAD_MERIDIEMS = {"prn": "pm", "om": "pm", "arn": "am"}
 MISREAD_FIRSTS = ("Ist", "lst")  # "Ist Floor"
 # With one wrong letter, shorter names are too close to ordinary words.
 MIN_FUZZY_NAME_LENGTH = 6
@@ -144,6 +145,8 @@ def _repair_word(line: Line, index: int) -> Word:
         text = "I"
     if text in MISREAD_DASHES and DASH_CONTEXT.search(neighbors):
         text = "-"
+    if text in MISREAD_MERIDIEMS and index > 0 and line.words[index - 1].text[-1].isdigit():
+        return replace(word, text=MISREAD_MERIDIEMS[text], is_repaired=True)
     if text in MISREAD_FIRSTS and not MONTH_PATTERN.search(neighbors):
         text = "1st"
     without_suffix = RAISED_SUFFIX.sub("", text)
