@@ -2,12 +2,15 @@
 
 import re
 from collections.abc import Iterable
+from itertools import chain
 
 # A cue further than this from a date or time does not describe it. The bound also keeps the work
 # per mention constant.
 CUE_WINDOW = 100
 # A first letter that no quantifier follows.
 LITERAL_INITIAL = re.compile(r"[a-z](?![?*+{])")
+# The "(?:is|are)" of "(?:is|are) closed"
+LEADING_CHOICE = re.compile(r"\(\?:([^()\[\]]+)\)(?![?*+{])")
 
 
 def split_terms(terms: str) -> list[str]:
@@ -22,7 +25,8 @@ def join_terms(terms: str | Iterable[str]) -> str:
     """
     alternatives = split_terms(terms) if isinstance(terms, str) else terms
     terms_by_opening: dict[str, list[str]] = {}
-    for term in sorted(dict.fromkeys(alternatives), key=len, reverse=True):
+    longest_first = sorted(dict.fromkeys(alternatives), key=len, reverse=True)
+    for term in chain.from_iterable(map(_expand_leading_choice, longest_first)):
         opening = term[0] if LITERAL_INITIAL.match(term) else term
         terms_by_opening.setdefault(opening, []).append(term)
     branches = [
@@ -30,6 +34,12 @@ def join_terms(terms: str | Iterable[str]) -> str:
         for opening, group in terms_by_opening.items()
     ]
     return f"(?:{'|'.join(branches)})"
+
+
+def _expand_leading_choice(term: str) -> list[str]:
+    """Turn "(?:is|are) closed" into "is closed" and "are closed", which have first letters."""
+    choice = LEADING_CHOICE.match(term)
+    return [word + term[choice.end() :] for word in choice[1].split("|")] if choice else [term]
 
 
 def compile_terms(terms: str) -> re.Pattern[str]:

@@ -102,7 +102,9 @@ def _create_parser() -> "DateDataParser":
 
 @cache
 def _parse_day_month(day: int, month_name: str) -> date | None:
-    parsed = _create_parser().get_date_data(f"{day} {month_name} {LEAP_YEAR}").date_obj
+    text = f"{day} {month_name} {LEAP_YEAR}"
+    # Given the format, dateparser does not have to detect it, which takes most of its time.
+    parsed = _create_parser().get_date_data(text, date_formats=["%d %b %Y"]).date_obj
     return parsed.date() if parsed else None
 
 

@@ -1,7 +1,7 @@
 """Folds text into the one form that every pattern is written for, keeping each offset."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Sequence
 
 from letter_calendar.extraction.types import TextSpan
 
@@ -33,17 +33,24 @@ NON_TEMPORAL_TEXT = re.compile(
     # 555-123-4567
     r"|(?<![\d.-])\d{3}[.-]\d{3}[.-]\d{4}(?!\d)"
 )
+# A text without these is spared the slow search for `NON_TEMPORAL_TEXT`.
+NON_TEMPORAL_HINT = re.compile(r"@|£|\$|€|://|www\.|\.\d{3}[.-]|-\d{3}[.-]")
+MASKED_CHARACTER = re.compile(r"[^\t\n]")
 
 
 def fold_text(text: str) -> str:
     """Lower the case, unify dashes, quotes and bullets, and mask links, prices and phones."""
     folded = text.translate(CHARACTER_FOLDS).lower()
+    if not NON_TEMPORAL_HINT.search(folded):
+        return folded
     return NON_TEMPORAL_TEXT.sub(lambda match: MASK * len(match.group()), folded)
 
 
-def mask_spans(text: str, masks: Iterable[tuple[TextSpan, str]]) -> str:
+def mask_spans(text: str, masks: Sequence[tuple[TextSpan, str]]) -> str:
     """Fill each span with its one-character mask. The length, tabs and line breaks stay."""
+    if not masks:
+        return text
     characters = list(text)
     for span, mask in masks:
-        characters[span.start : span.end] = re.sub(r"[^\t\n]", mask, text[span.start : span.end])
+        characters[span.start : span.end] = MASKED_CHARACTER.sub(mask, text[span.start : span.end])
     return "".join(characters)

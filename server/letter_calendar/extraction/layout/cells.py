@@ -22,6 +22,8 @@ VALUE_CHARACTER = re.compile(r"[\x00-\x03\d]")
 INLINE_LABEL = re.compile(
     r"(?<![\w'])((?:[a-z'/&.-]{1,15} ){0,2}[a-z'/&.-]{2,15}) ?(?::|(?<=when|here)\?) *"
 )
+# A line without this is spared the slow search for `INLINE_LABEL`.
+LABEL_END = re.compile(r":|when\?|here\?")
 # A place's label with no colon: "Venue - Town Hall", "[Place] Town Hall", "Where... Town Hall"
 LOCATION_LEAD = re.compile(
     r"\[?(where|venue|location|place|address)(?: ?-+ ?|\] ?|\.{2,9} ?|(?<=venue) |(?<=location) "
@@ -58,7 +60,10 @@ def split_lines(text: Excerpt, subject_length: int) -> Iterator[tuple[Excerpt, l
             pending_label = labels[0]
             yield line, [Cell(line, kind=LabelKind.OTHER)]
         else:
-            yield line, _split_inline_labels(line, label_above if _is_value(line) else "")
+            yield (
+                line,
+                _split_inline_labels(line, label_above if label_above and _is_value(line) else ""),
+            )
 
 
 def _strip_label(text: str) -> str:
@@ -114,6 +119,8 @@ def _split_inline_labels(line: Excerpt, label_above: str) -> list[Cell]:
     if (lead := line.match(LOCATION_LEAD)) and not line.slice(lead.end()).original[:1].islower():
         cells = [_create_cell(line.slice(lead.end()), lead[1])]
     head = line.slice(end=min(line.end, line.start + MAX_LABELLED_LENGTH))
+    if not head.search(LABEL_END):
+        return cells
     for match in head.find_all(INLINE_LABEL):
         if label := _select_label(match, cells[-1]):
             previous = cells.pop()

@@ -1,8 +1,10 @@
 """A passage's text in three aligned forms, and the pieces of it that every later stage works on."""
 
 import re
-from collections.abc import Iterator
-from dataclasses import dataclass
+from collections.abc import Callable, Iterator
+from dataclasses import dataclass, field
+from functools import wraps
+from typing import Any, TypeVar
 
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
 from letter_calendar.extraction.patterns import CUE_WINDOW
@@ -14,6 +16,8 @@ WORD = re.compile(r"[^\W_](?:[\w'&-]{0,40}\w)?'?")
 # How far on either side of a name the letter case of its line is sampled.
 CASE_WINDOW = 60
 
+ResultT = TypeVar("ResultT")
+
 
 @dataclass(frozen=True, eq=False)
 class Source:
@@ -22,6 +26,22 @@ class Source:
     """In lower case, with wrapped lines joined."""
     masked: str
     """`folded` with each date, time and recurrence replaced by its mask."""
+    results: dict[tuple[object, int, int], Any] = field(default_factory=dict, repr=False)
+    """What each function with `cache_in_source` returned for each range."""
+
+
+def cache_in_source(function: Callable[["Excerpt"], ResultT]) -> Callable[["Excerpt"], ResultT]:
+    """Run `function` once for each range of a source. The results are freed with the source."""
+
+    @wraps(function)
+    def get_result(excerpt: "Excerpt") -> ResultT:
+        results: dict[tuple[object, int, int], ResultT] = excerpt.source.results
+        key = (function, excerpt.start, excerpt.end)
+        if key not in results:
+            results[key] = function(excerpt)
+        return results[key]
+
+    return get_result
 
 
 # Never changed, but not frozen: an email makes thousands, and a frozen one is slow to create.
@@ -89,14 +109,14 @@ class Excerpt:
         return Excerpt(self.source, match.start(), match.end())
 
     def list_words(self) -> list["Excerpt"]:
-        return list(map(self.slice_match, self.find_all(WORD)))
+        return [Excerpt(self.source, word.start(), word.end()) for word in find_words(self)]
 
     def list_content_words(self) -> list[str]:
         return list_content_words(self.text)
 
     def trim(self) -> "Excerpt | None":
         """Drop punctuation and symbols from both ends. Return None if no word is left."""
-        words = list(self.find_all(WORD))
+        words = find_words(self)
         return self.slice(words[0].start(), words[-1].end()) if words else None
 
     def overlaps(self, other: "Excerpt | TextSpan") -> bool:
@@ -116,6 +136,11 @@ class Excerpt:
 
     def match_after(self, pattern: re.Pattern[str]) -> re.Match[str] | None:
         return pattern.match(self.source.masked, self.end)
+
+
+@cache_in_source
+def find_words(excerpt: Excerpt) -> tuple[re.Match[str], ...]:
+    return tuple(excerpt.find_all(WORD))
 
 
 def list_content_words(masked_text: str) -> list[str]:

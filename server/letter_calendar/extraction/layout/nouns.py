@@ -2,7 +2,7 @@
 
 import re
 
-from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN, NON_EVENT_AFTER
 from letter_calendar.extraction.vocabulary.venue_nouns import (
@@ -25,22 +25,34 @@ DESIGNATOR = re.compile(r"\w\w?|.*\d.*")
 DIGIT = re.compile(r"\d")
 
 
+@cache_in_source
 def find_event_nouns(excerpt: Excerpt) -> list[re.Match[str]]:
     """The "Run" of "10 Fox Run Circle" and the "lunch" of "lunch money" do not count."""
     matches = list(excerpt.find_all(EVENT_NOUN))
-    addresses = _find_street_addresses(excerpt) if matches else []
+    addresses = _find_street_addresses(excerpt) if matches and is_address(excerpt) else []
     return [
         match
         for match in matches
-        if not excerpt.slice_match(match).match_after(NON_EVENT_AFTER)
+        if not NON_EVENT_AFTER.match(match.string, match.end())
         and not any(address.start() < match.start() < address.end() for address in addresses)
     ]
 
 
+@cache_in_source
 def is_address(excerpt: Excerpt) -> bool:
     if not excerpt.search(DIGIT):
         return False
     return bool(_find_street_addresses(excerpt) or excerpt.search(POSTAL_CODE))
+
+
+@cache_in_source
+def has_venue_noun(excerpt: Excerpt) -> bool:
+    return excerpt.search(VENUE_NOUN) is not None
+
+
+@cache_in_source
+def has_street(excerpt: Excerpt) -> bool:
+    return is_address(excerpt) or excerpt.search(STREET_NAME) is not None
 
 
 def is_venue(excerpt: Excerpt, is_expected: bool = False) -> bool:
@@ -48,8 +60,22 @@ def is_venue(excerpt: Excerpt, is_expected: bool = False) -> bool:
 
     A word that can name either, like the "Club" of "Bowling Club", counts only if `is_expected`.
     """
-    if not (excerpt.search(VENUE_NOUN) or excerpt.search(STREET_NAME) or excerpt.search(DIGIT)):
+    if not (has_venue_noun(excerpt) or has_street(excerpt)):
         return False
+    return _is_expected_venue(excerpt) if is_expected else _is_unexpected_venue(excerpt)
+
+
+@cache_in_source
+def _is_expected_venue(excerpt: Excerpt) -> bool:
+    return _starts_with_venue(excerpt, is_expected=True)
+
+
+@cache_in_source
+def _is_unexpected_venue(excerpt: Excerpt) -> bool:
+    return _starts_with_venue(excerpt, is_expected=False)
+
+
+def _starts_with_venue(excerpt: Excerpt, is_expected: bool) -> bool:
     part = next(split_parts(excerpt), None)
     if part is None or part.text.startswith("no "):
         return False

@@ -32,6 +32,8 @@ MIN_SIGN_OFF_LINE_INDEX = 3
 DOT_LEADER = "...."
 # Below a sign-off, these start the details of the event and end the signature.
 DETAIL_LABELS = {"date", "time", "when"}
+# After a period, these start a sentence even if the period ends an abbreviation.
+OPENING_WORDS = (SENTENCE_WORDS | DETERMINERS) - {"a"}
 
 SENTENCE_END = re.compile(r"(?<![.!?])[.!?]{1,9}[\"')]? +")
 PARENTHESIS = re.compile(r"(?<= )\([^()]{1,80}\)")
@@ -64,9 +66,10 @@ class Sentence(Excerpt):
         return any(cell.kind for cell in self.cells)
 
     def get_cell(self, position: int) -> Cell | None:
-        return next(
-            (cell for cell in self.cells if cell.value.start <= position < cell.value.end), None
-        )
+        for cell in self.cells:
+            if cell.value.start <= position < cell.value.end:
+                return cell
+        return None
 
     def get_label_kind(self, position: int) -> LabelKind | None:
         """Return the kind of the field at `position`. A label's own words are of kind OTHER."""
@@ -156,7 +159,7 @@ def _ends_sentence(mark: Excerpt, line: Excerpt) -> bool:
     if mark.text.startswith(DOT_LEADER):
         return False
     next_word = mark.match_after(WORD)
-    if next_word and next_word.group() in (SENTENCE_WORDS | DETERMINERS) - {"a"}:
+    if next_word and next_word.group() in OPENING_WORDS:
         return True
     word = re.split(r"[\s(]", mark.get_text_before(8))[-1]
     is_initial = len(word) == 1 and word.isalpha()
@@ -165,10 +168,9 @@ def _ends_sentence(mark: Excerpt, line: Excerpt) -> bool:
 
 
 def _is_prose(piece: Excerpt) -> bool:
-    words = WORD.findall(PARENTHESIS.sub("", piece.text))
-    is_imperative = (
-        piece.text.endswith(".") and len(words) > MAX_STOPPED_WORD_COUNT and ": " not in piece.text
-    )
+    text = piece.text
+    words = WORD.findall(PARENTHESIS.sub("", text) if "(" in text else text)
+    is_imperative = text.endswith(".") and len(words) > MAX_STOPPED_WORD_COUNT and ": " not in text
     if len(words) > MAX_FRAGMENT_WORD_COUNT or is_imperative:
         return True
     return not SENTENCE_WORDS.isdisjoint(words) and not _is_title_case(piece.original)
@@ -194,7 +196,7 @@ def _is_sign_off(line: Excerpt) -> bool:
 
 def _clip_cells(cells: list[Cell], piece: Excerpt) -> tuple[Cell, ...]:
     return tuple(
-        replace(cell, value=cell.value.slice(end=min(cell.value.end, piece.end)))
+        Cell(cell.value.slice(end=min(cell.value.end, piece.end)), cell.label, cell.kind)
         for cell in cells
         if piece.start <= cell.value.start < piece.end
     )

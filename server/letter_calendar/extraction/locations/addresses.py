@@ -3,10 +3,16 @@
 import re
 
 from letter_calendar.extraction.layout.analysis import Analysis
-from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.headings import is_button
 from letter_calendar.extraction.layout.names import read_name, split_parts
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
+from letter_calendar.extraction.layout.nouns import (
+    find_event_nouns,
+    has_street,
+    has_venue_noun,
+    is_address,
+    is_venue,
+)
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.vocabulary import location_cues
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
@@ -15,8 +21,6 @@ from letter_calendar.extraction.vocabulary.venue_nouns import (
     DEDICATION,
     ROOM_CODE,
     STREET_ADDRESS,
-    STREET_NAME,
-    VENUE_NOUN,
     WEAK_VENUE_NOUN,
 )
 
@@ -45,16 +49,13 @@ DANGLING_COUNTY = re.compile(r", co\Z")
 VALUE = re.compile(r"[\x00-\x03\t]")
 
 
-def has_street(excerpt: Excerpt) -> bool:
-    return is_address(excerpt) or excerpt.search(STREET_NAME) is not None
-
-
 def is_numbered_name(name: Excerpt) -> bool:
     return NUMBERED_NAME.match(name.source.original, name.start, name.end) is not None
 
 
+@cache_in_source
 def has_venue_word(name: Excerpt) -> bool:
-    return any(map(name.search, (VENUE_NOUN, WEAK_VENUE_NOUN, DEDICATION)))
+    return has_venue_noun(name) or any(map(name.search, (WEAK_VENUE_NOUN, DEDICATION)))
 
 
 def extend_in_line(name: Excerpt, limit: int) -> Excerpt:

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterable, Mapping
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from functools import cached_property
 
 from letter_calendar.extraction.grammar.folding import fold_text
@@ -45,7 +45,7 @@ class Candidate:
     """None for the sender's name."""
     features: frozenset[Feature]
 
-    @property
+    @cached_property
     def score(self) -> float:
         return sum(feature.points for feature in self.features)
 
@@ -59,7 +59,7 @@ class Candidate:
         return list_name_words(self.text.split(",")[0])
 
     def add_features(self, features: Iterable[Feature]) -> "Candidate":
-        return replace(self, features=self.features.union(features))
+        return Candidate(self.text, self.excerpt, self.features.union(features))
 
     def has_all(self, *features: Feature) -> bool:
         return self.features.issuperset(features)

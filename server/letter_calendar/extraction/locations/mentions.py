@@ -7,14 +7,19 @@ from letter_calendar.extraction.grammar.vocabulary import WEEKDAY_ABBREVIATIONS
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_button
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
+from letter_calendar.extraction.layout.nouns import (
+    find_event_nouns,
+    has_street,
+    has_venue_noun,
+    is_address,
+    is_venue,
+)
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features, wording
 from letter_calendar.extraction.locations.addresses import (
     HOUSE_NUMBER,
     extend_in_line,
     extend_over_lines,
-    has_street,
     has_venue_word,
     is_numbered_name,
 )
@@ -26,7 +31,7 @@ from letter_calendar.extraction.vocabulary import location_cues
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
-from letter_calendar.extraction.vocabulary.venue_nouns import ROOM_CODE, VAGUE_VENUE, VENUE_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import ROOM_CODE, VAGUE_VENUE
 
 LOCATIVE_FEATURES = {features.AT, features.IN}
 POSSESSIVE_DETERMINERS = {"our", "my", "your", "his", "her", "their"}
@@ -52,7 +57,7 @@ def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
             # In "a court at Green Lake", the site is a candidate of its own.
             is_object = not wording.get_lead(phrase) and not name.is_capitalized
             covered_end = 0 if is_object and rest.text.startswith(" at ") else in_line.end
-        elif has_street(rest) or rest.search(VENUE_NOUN):
+        elif has_street(rest) or has_venue_noun(rest):
             # A title or a speaker, which the venue follows.
             in_line = name
         venue = extend_over_lines(_include_lead(phrase, in_line), analysis)
@@ -69,7 +74,7 @@ def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
 def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool) -> bool:
     name, lead = phrase.name, wording.get_lead(phrase)
     is_common = not (lead or is_own) and name.original.islower() and name.is_in_mixed_case
-    if is_common and not (name.search(VENUE_NOUN) or name.text[0].isdigit()):
+    if is_common and not (has_venue_noun(name) or name.text[0].isdigit()):
         return False
     if _is_excluded(phrase, sentence) or name.text in WEEKDAY_ABBREVIATIONS:
         return False
@@ -77,7 +82,7 @@ def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool) -> bool:
         return True
     if all(map(NOTICE_WORD.fullmatch, name.text.split())) and not (lead and name.text == "home"):
         return False
-    if name.search(VENUE_NOUN) or is_address(name) or (has_street(name) and name.may_be_proper):
+    if has_venue_noun(name) or is_address(name) or (has_street(name) and name.may_be_proper):
         return bool(lead) or is_venue(name, is_expected=True) or not find_event_nouns(name)
     if is_numbered_name(name):
         return not find_event_nouns(name)
@@ -138,7 +143,7 @@ def _include_lead(phrase: Phrase, venue: Excerpt) -> Excerpt:
         lead = " ".join(filter(None, [phrase.preposition, determiner])) + " "
     elif determiner == "the":
         is_proper = venue.source.original.endswith("The ", 0, venue.start) and name.is_capitalized
-        is_bare = VAGUE_VENUE.fullmatch(name.text) or not name.search(VENUE_NOUN)
+        is_bare = VAGUE_VENUE.fullmatch(name.text) or not has_venue_noun(name)
         lead = "the " if is_proper or is_bare else ""
     else:
         is_common = not name.is_capitalized and (determiner != "our" or " " not in name.text)

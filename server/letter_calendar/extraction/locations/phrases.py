@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 
-from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
+from letter_calendar.extraction.layout.excerpts import Excerpt, find_words
 from letter_calendar.extraction.layout.names import is_joined
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.locations.addresses import has_venue_word
@@ -81,7 +81,7 @@ def _group_words(sentence: Excerpt, is_mixed_case: bool) -> Iterator[list[re.Mat
     original, masked = sentence.source.original, sentence.source.masked
     group: list[re.Match[str]] = []
     link_end = 0
-    for word in sentence.find_all(WORD):
+    for word in find_words(sentence):
         if word.start() < link_end:
             continue
         is_proper = is_mixed_case and original[word.start()].isupper()
@@ -147,7 +147,9 @@ def _trim_common_words(phrase: Phrase, words: list[re.Match[str]], sentence: Exc
     name = phrase.name
     tail = name.slice(proper[-1].end())
     is_trip = tail.match(TRIP_NOUN) and name.slice(end=tail.start).search(VENUE_NOUN)
-    has_noun = tail.search(VENUE_NOUN) or tail.search(WEAK_VENUE_NOUN) or find_event_nouns(tail)
+    has_noun = tail.text and (
+        tail.search(VENUE_NOUN) or tail.search(WEAK_VENUE_NOUN) or find_event_nouns(tail)
+    )
     if is_trip or not has_noun:
         name = name.slice(end=tail.start) if original[proper[0].start()].isupper() else name
     is_verb = not phrase.determiner and (not phrase.preposition or words[0].group().endswith("ing"))

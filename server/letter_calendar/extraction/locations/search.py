@@ -4,10 +4,10 @@ import re
 from collections.abc import Iterator
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address
+from letter_calendar.extraction.layout.nouns import find_event_nouns, has_street, is_address
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features, premises
-from letter_calendar.extraction.locations.addresses import has_street, has_venue_word
+from letter_calendar.extraction.locations.addresses import has_venue_word
 from letter_calendar.extraction.locations.agreement import add_agreement
 from letter_calendar.extraction.locations.candidates import Candidate, select_features
 from letter_calendar.extraction.locations.labels import find_labelled

@@ -4,10 +4,14 @@ import re
 
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import split_parts
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
+from letter_calendar.extraction.layout.nouns import (
+    find_event_nouns,
+    has_street,
+    is_address,
+    is_venue,
+)
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.addresses import (
-    has_street,
     has_venue_word,
     is_numbered_name,
 )

@@ -3,10 +3,15 @@
 import re
 
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
+from letter_calendar.extraction.layout.nouns import (
+    find_event_nouns,
+    has_street,
+    is_address,
+    is_venue,
+)
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
-from letter_calendar.extraction.locations.addresses import has_street, has_venue_word
+from letter_calendar.extraction.locations.addresses import has_venue_word
 from letter_calendar.extraction.locations.candidates import select_features
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.locations.phrases import Phrase

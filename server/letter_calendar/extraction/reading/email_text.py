@@ -105,6 +105,8 @@ def _create_passage(
 
 def _read_quoted_date(text: str, outer_date: date, locale: str) -> date | None:
     """Read the date of a forwarded header or an attribution, in the order that is not future."""
+    if not text:
+        return None
     for candidate_locale in (locale, "en-US", "en-GB"):
         for mention in find_dates(fold_text(text), outer_date, candidate_locale)[:1]:
             # The forwarder's zone can be a day ahead of the account's.

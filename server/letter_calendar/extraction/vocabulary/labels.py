@@ -73,9 +73,12 @@ LABEL_TERMS = {
         flight, train, vehicle, h/a, home/away, round, week, ages?, parking, passcode, plan, website
     """,
 }
-LABEL_PATTERNS = {kind: re.compile(join_terms(terms)) for kind, terms in LABEL_TERMS.items()}
 # Labels that end like another kind's label: "running time" is no time of day.
-PRECEDENCE = (LabelKind.DURATION, *LABEL_TERMS)
+PRECEDENCE = dict.fromkeys([LabelKind.DURATION, *LABEL_TERMS])
+# Each kind's terms are a group with the kind's name.
+LABEL = re.compile(
+    "|".join(f"(?P<{kind.name}>{join_terms(LABEL_TERMS[kind])})" for kind in PRECEDENCE)
+)
 MAX_LABEL_LENGTH = 30
 # Labels of kind TITLE whose value is often something else.
 LOOSE_LABELS = {"type", "description", "reason", "purpose"}
@@ -83,6 +86,5 @@ LOCATION_SYMBOLS = "📍🏠🏢🏫📌"
 
 
 def classify_label(label: str) -> LabelKind | None:
-    if len(label) > MAX_LABEL_LENGTH:
-        return None
-    return next((kind for kind in PRECEDENCE if LABEL_PATTERNS[kind].fullmatch(label)), None)
+    match = LABEL.fullmatch(label) if 0 < len(label) <= MAX_LABEL_LENGTH else None
+    return LabelKind[match.lastgroup] if match and match.lastgroup else None

@@ -9,9 +9,8 @@ from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.names import read_name, split_parts
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
+from letter_calendar.extraction.layout.nouns import find_event_nouns, has_street, is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.locations.addresses import has_street
 from letter_calendar.extraction.titles.line_names import COMPANION
 from letter_calendar.extraction.vocabulary.location_cues import REMOTE_EVENT
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
