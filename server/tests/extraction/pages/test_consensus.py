@@ -143,3 +143,9 @@ def test_most_readings_decide_where_a_code_has_spaces():
     readings = [create_line("B2 104"), *[create_line("B2-104", confidence=0.7)] * 3]
 
     assert merge_readings(readings)[0].text == "B2-104"
+
+
+def test_doubtful_sign_in_a_gap_is_dropped():
+    reading = create_line("left column = right column", confidence=0.5)
+
+    assert merge_readings([reading])[0].text == "left column right column"

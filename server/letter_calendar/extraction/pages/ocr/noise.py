@@ -47,6 +47,7 @@ SHAPES_READ_AS_LETTERS = re.compile(r"[AOVWDCQE ]+", re.IGNORECASE)  # Bunting, 
 # Tesseract's English data has no bullet, so it reads one as any small round sign.
 MISREAD_BULLETS = ("*", "©", "®", "¢", "«", "»", "°", "+", "e")
 MAX_MISREAD_BULLET_CONFIDENCE = 0.9
+GAP_CHARACTERS = "=_~"
 FRAME_CHARACTERS = "=|_[]{}\\~«»‘"
 
 
@@ -54,7 +55,7 @@ def trim_noise(line: Line) -> Line:
     """Remove the frames and icons that were read at the ends of a line. No word may remain."""
     indices = [index for index, word in enumerate(line.words) if not _is_noise(word, line)]
     words = line.words[indices[0] : indices[-1] + 1] if indices else ()
-    return Line(tuple(map(_clean_word, words)))
+    return Line(tuple(_clean_word(word) for word in words if not _is_misread_gap(word)))
 
 
 def is_text(line: Line) -> bool:
@@ -109,6 +110,11 @@ def is_short_line(line: Line) -> bool:
     return line.character_count <= MAX_SHORT_LINE_LENGTH and all(
         word.character_count <= MAX_SHORT_WORD_LENGTH for word in line.words
     )
+
+
+def _is_misread_gap(word: Word) -> bool:
+    """Detect a sign read into a wide gap, which would hide the gutter between two columns."""
+    return not word.text.strip(GAP_CHARACTERS) and word.confidence < MIN_FRAGMENT_CONFIDENCE
 
 
 def _clean_word(word: Word) -> Word:
