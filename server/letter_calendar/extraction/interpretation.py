@@ -1,9 +1,11 @@
 """Runs the stages that turn the text of one passage into events."""
 
 from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.assembly.conflicts import hold_conflicting_events
 from letter_calendar.extraction.assembly.drafts import Draft, draft_events
 from letter_calendar.extraction.assembly.events import assemble_event
 from letter_calendar.extraction.assembly.journeys import apply_journey
+from letter_calendar.extraction.assembly.possible_changes import has_possible_change
 from letter_calendar.extraction.assembly.screening import screen_anchors
 from letter_calendar.extraction.assembly.untimed import is_item_date
 from letter_calendar.extraction.grouping.agendas import expand_agendas
@@ -13,9 +15,8 @@ from letter_calendar.extraction.grouping.selection import select_anchors
 from letter_calendar.extraction.grouping.series import find_series
 from letter_calendar.extraction.grouping.travel_mode import find_travel_mode
 from letter_calendar.extraction.layout.analysis import Analysis, analyze_passage
-from letter_calendar.extraction.merging import hold_split_events
 from letter_calendar.extraction.passage import Passage
-from letter_calendar.extraction.roles.changes import hints_at_change, link_moved_dates
+from letter_calendar.extraction.roles.changes import link_moved_dates
 from letter_calendar.extraction.roles.dates import classify_dates
 from letter_calendar.extraction.roles.times import classify_times
 from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext
@@ -58,14 +59,11 @@ def interpret_analysis(analysis: Analysis, context: ExtractionContext) -> list[E
     drafts = [draft for drafts in drafts_by_anchor.values() for draft in drafts]
 
     reasons = list(screening.reasons)
-    is_unchanged = drafts and not any(draft.change_kind for draft in drafts)
-    # Once one event has the change, only a subject still casts doubt on the others.
-    sentences = [item for item in analysis.sentences if is_unchanged or item.is_subject]
-    doubts = [hold_reasons.POSSIBLE_CHANGE] if any(map(hints_at_change, sentences)) else []
+    doubts = [hold_reasons.POSSIBLE_CHANGE] if has_possible_change(drafts, analysis) else []
     events = [
         hold_reasons.hold_event(
             assemble_event(draft, context.timezone), reasons + ([] if draft.change_kind else doubts)
         )
         for draft in drafts
     ]
-    return hold_split_events(events)
+    return hold_conflicting_events(events)

@@ -3,7 +3,6 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
 from datetime import date, datetime, timedelta
-from itertools import pairwise
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext, TextSpan
@@ -64,25 +63,6 @@ def _is_duplicate(first: ExtractedEvent, second: ExtractedEvent) -> bool:
         or second_words <= first_words
         or bool(is_same_place and first_words & second_words)
     )
-
-
-def hold_split_events(events: Sequence[ExtractedEvent]) -> list[ExtractedEvent]:
-    """Hold neighbours such as "Power off" and "Power back", which may be one event's two ends."""
-    held = list(events)
-    for index, (first, second) in enumerate(pairwise(events)):
-        is_same_day = get_day(first.start) == get_day(second.start) and not (
-            first.end or first.is_all_day
-        )
-        first_words, second_words = (
-            event.title.casefold().split()[:1] for event in (first, second)
-        )
-        is_alike = first_words == second_words and first.location == second.location
-        if is_same_day and (is_alike or first.start == second.start):
-            held[index : index + 2] = [
-                hold_reasons.hold_event(event, [hold_reasons.SEVERAL_TIMES])
-                for event in held[index : index + 2]
-            ]
-    return held
 
 
 def shift_evidence(event: ExtractedEvent, offset: int, page_offset: int = 0) -> ExtractedEvent:

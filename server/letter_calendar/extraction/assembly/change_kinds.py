@@ -41,7 +41,8 @@ def find_change_kind(scope: Scope, schedule: Schedule, title: Title) -> ChangeKi
         for item in (*introduction, *close)
         if find_change(item) and _may_refer_to(item, anchor, title)
     ]
-    kinds = [find_change(anchor.sentence, anchor.clause), *map(find_change, related)]
+    own = [find_change(item.sentence, item.clause) for item in (anchor, anchor.end) if item]
+    kinds = [*own, *map(find_change, related)]
     return next(filter(None, kinds), None)
 
 

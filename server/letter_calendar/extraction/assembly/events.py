@@ -6,8 +6,9 @@ from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction.assembly.confidence import compute_confidence, list_hold_reasons
 from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.assembly.journeys import MAX_TRAVEL_TIME
 from letter_calendar.extraction.assembly.zones import check_zone, find_online_zone
-from letter_calendar.extraction.hold_reasons import hold_event
+from letter_calendar.extraction.hold_reasons import UNCERTAIN_END, hold_event
 from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.types import (
@@ -19,6 +20,7 @@ from letter_calendar.extraction.types import (
 from letter_calendar.extraction.vocabulary.time_cues import DOORS_CUE
 
 ONE_DAY = timedelta(days=1)
+MAX_OVERNIGHT_LENGTH = timedelta(hours=13)
 
 
 def assemble_event(draft: Draft, account_zone: ZoneInfo) -> ExtractedEvent:
@@ -38,7 +40,17 @@ def assemble_event(draft: Draft, account_zone: ZoneInfo) -> ExtractedEvent:
         previous_start=_compute_previous_start(draft, zone),
         evidence=tuple(_list_evidence(draft)),
     )
-    return hold_event(event, [*list_hold_reasons(draft), *check_zone(draft, start)])
+    reasons = [*list_hold_reasons(draft), *check_zone(draft, start)]
+    return hold_event(event, reasons + ([UNCERTAIN_END] if _is_too_long(event, draft) else []))
+
+
+def _is_too_long(event: ExtractedEvent, draft: Draft) -> bool:
+    """An end that was moved to the next day only to follow the start is often a misreading."""
+    anchor, start, end = draft.scope.anchor, event.start, event.end
+    if event.is_all_day or end is None or anchor.end or anchor.mention.last_date:
+        return False
+    max_length = MAX_TRAVEL_TIME if draft.is_flight else MAX_OVERNIGHT_LENGTH
+    return end.day != start.day and end - start > max_length
 
 
 def _get_zone(item: ClassifiedTime | None, default: ZoneInfo) -> ZoneInfo:

@@ -98,11 +98,20 @@ def _may_give_route(sentence: Sentence) -> bool:
 def _read_schedule(schedule: Schedule, leg_times: list[ClassifiedTime]) -> Schedule:
     """The first time of a leg is its departure, and the next one is its arrival."""
     departures = (item for item in leg_times if item.is_main and not item.sentence.is_prose)
+    if schedule.start and schedule.start.cue.startswith("arrival"):
+        # That is the end of this leg or of the one above it.
+        schedule = Schedule(rivals=(schedule.start,))
     start = schedule.start or next(departures, None)
     if start is None or start.mention.duration:
         return schedule
-    later = (item for item in leg_times if item.span.start > start.span.start)
-    arrival = schedule.end or next(filter(_may_be_arrival, later), None)
+    later = (
+        item
+        for item in leg_times
+        if item.span.start > start.span.start
+        and (item.value != start.value or item.cue.startswith("arriv"))
+    )
+    stated_end = schedule.end if schedule.end and schedule.end.value != start.value else None
+    arrival = stated_end or next(filter(_may_be_arrival, later), None)
     return replace(
         schedule,
         start=start,
@@ -143,17 +152,20 @@ def _has_plausible_length(schedule: Schedule, scope: Scope) -> bool:
 
 
 def _format_name(stop: Stop, is_flight: bool) -> str:
-    """An airport that is given only by its code is named after its city."""
-    if stop.name.text.upper() != stop.code:
+    """An airport that is given by its code is named after its city."""
+    if stop.code and stop.name.text.upper() != stop.code:
         return restore_case(stop.name.original)
     airport = find_airport(stop) if is_flight else None
-    return airport["city"] if airport and airport["city"] else stop.name.original
+    if airport and airport["city"]:
+        return airport["city"]
+    return stop.name.original if stop.code else restore_case(stop.name.original)
 
 
 def _format_origin(stop: Stop, is_flight: bool) -> str:
     name = _format_name(stop, is_flight)
-    if stop.code:
-        return name if name.upper() == stop.code else f"{name} ({stop.code})"
+    airport = find_airport(stop) if is_flight else None
+    if code := stop.code or (airport and airport["iata"]):
+        return name if name.upper() == code else f"{name} ({code})"
     if detail := stop.detail:
         return f"{name} ({restore_case(stop.name.slice(*detail.span('detail')).original)})"
     return name

@@ -81,14 +81,31 @@ def read_timed_route(
         return Route(*stops[:2]) if len(stops) > 1 and not first.is_prose else None
     line_pairs = [
         [first, second],
-        analysis.list_above(first, 1) + analysis.list_above(second, 1),
-        analysis.list_below(first, 1) + analysis.list_below(second, 1),
+        *(
+            _skip_date_line(list_lines(first, 2)) + _skip_date_line(list_lines(second, 2))
+            for list_lines in (analysis.list_above, analysis.list_below)
+        ),
+        _list_stacked_stops(first, second, analysis),
     ]
     for lines in line_pairs:
         stops = [stop for line in lines if not line.is_prose for stop in _list_stops(line)[:1]]
         if len(stops) > 1 and (route := _create_route(*stops)):
             return route
     return None
+
+
+def _skip_date_line(lines: list[Sentence]) -> list[Sentence]:
+    """Return the first of `lines`, or the second if the first has only a date."""
+    is_date_line = lines and lines[0].has_date and not lines[0].list_content_words()
+    return lines[1:2] if is_date_line else lines[:1]
+
+
+def _list_stacked_stops(first: Sentence, second: Sentence, analysis: Analysis) -> list[Sentence]:
+    """Two columns that were flattened into lines give both stops, then both times."""
+    are_lone = not (first.list_content_words() or second.list_content_words())
+    if second.index != first.index + 1 or not are_lone or first.has_date:
+        return []
+    return [line for line in reversed(analysis.list_above(first, 2)) if "\t" not in line.text]
 
 
 def read_cued_route(sentences: list[Sentence]) -> Route | None:

@@ -16,6 +16,8 @@ from letter_calendar.extraction.vocabulary import date_cues, doubt_cues, screeni
 MIN_PROMOTION_PHRASE_COUNT = 2
 # The confirmation of an order often carries a few offers too.
 MIN_ORDER_PROMOTION_PHRASE_COUNT = 5
+# A printed page with this many dates is a programme, even if it carries a sponsor's advert.
+MIN_PROGRAMME_LENGTH = 4
 
 
 @dataclass(frozen=True)
@@ -29,6 +31,12 @@ class Screening:
         title = draft.title
         if hold_reasons.PROMOTION in self.reasons:
             is_concrete = title.has_event_noun or draft.location is not None
+            is_listed = (
+                draft.scope.analysis.passage.is_document
+                and len(self.anchors) >= MIN_PROGRAMME_LENGTH
+            )
+            if is_listed and is_concrete:
+                return True
             return draft.schedule.start is not None and title.is_confident and is_concrete
         anchor = draft.scope.anchor
         is_own_change = draft.change_kind and (

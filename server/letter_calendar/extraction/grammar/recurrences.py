@@ -25,7 +25,8 @@ WEEKDAY_LIST = rf"{WEEKDAY}s?(?:(?:,? and | ?[,&/-] ?| {RANGE_WORD} ){WEEKDAY}s?
 POSITION_LIST = rf"{POSITION}(?:(?:,? (?:and|&)|,) {POSITION}|/{POSITION}){{0,3}}"
 # the first and third Saturday of every month, first Fridays
 MONTHLY_WEEKDAY = re.compile(
-    rf"\b(?:the |(?P<every>every |each ))?(?P<positions>{POSITION_LIST})[ -]"
+    rf"\b(?:the |(?P<every>(?:every month|monthly) on the |every |each ))?"
+    rf"(?P<positions>{POSITION_LIST})[ -]"
     rf"(?P<weekdays>{WEEKDAY})(?P<plural>s)?{PLURAL_DAY_PART}?"
     r"(?:[ -](?:(?:of|in)[ -])?(?:every|each|the)[ -]month|,? monthly"
     r"|(?(every)|(?(plural)|(?!)))\b)"
@@ -39,7 +40,8 @@ WEEKLY_WEEKDAY = re.compile(
 PLAIN_FREQUENCY = re.compile(
     r"\b(?:(?P<adverb>daily|nightly|(?:bi-?)?weekly|fortnightly|monthly)"
     rf"|(?:every|each|once a) (?:(?P<interval>other|[2-9]|{CARDINAL}) )?"
-    r"(?P<unit>weekday|day|morning|evening|week|fortnight|month)s?)\b"
+    r"(?P<unit>weekday|day|morning|evening|week|fortnight|month)s?"
+    rf"(?:(?:(?<=week)|(?<=weeks)) on (?P<weekdays>{WEEKDAY_LIST}))?)\b"
 )
 FREQUENCIES = {
     **dict.fromkeys(["daily", "nightly", "day", "weekday", "morning", "evening"], ("DAILY", 1)),
@@ -101,5 +103,7 @@ def _read_plain_frequency(match: re.Match[str]) -> RecurrenceMention:
     frequency, interval = FREQUENCIES[match["adverb"] or match["unit"]]
     if stated_interval := match["interval"]:
         interval *= 2 if stated_interval == "other" else parse_number(stated_interval)
-    weekdays = WORKING_WEEKDAYS if match["unit"] == "weekday" else ()
+    weekdays = tuple(_parse_weekdays(match["weekdays"] or ""))
+    if match["unit"] == "weekday":
+        weekdays = WORKING_WEEKDAYS
     return RecurrenceMention(TextSpan(*match.span()), frequency, interval, weekdays)

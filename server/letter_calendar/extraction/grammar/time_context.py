@@ -37,7 +37,8 @@ PHRASE_START = re.compile(r"(?:^|[\t\n]|[,|] ?|[.!?] )\Z")
 HOUR_CONTINUATION = re.compile(
     rf"[.,;!?)\n\t]|$| [(|{DATE_MASK}-]| (?:on|at|in|and|or|for|if|so|then|sharp|with|as|but|to"
     r"|please|this|next|outside|instead|works|is|start|every|each|though|ok|okay|onwards?"
-    r"|when|after|before|until|till|til|ish|tops|latest|pls|by|near|over|from)\b"
+    r"|when|after|before|until|till|til|ish|tops|latest|pls|by|near|over|from"
+    r"|[ecmp][sd]?t|gmt|bst|utc|ces?t|ae[sd]t|eastern|central|pacific)\b"
 )
 COMPACT_CELL_END = re.compile(r"(?!20[1-4]\d)\d{4}(?:[\t\n]|$)")
 DATED_ROW_BEFORE = re.compile(rf"{DATE_MASK}\t(?:[^\n]{{0,80}}(?:\t|, ))?\Z")

@@ -104,7 +104,7 @@ def _is_cued_as_end(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
         analysis.get_text_before(item.mention.span).rsplit(DATE_MASK, 1)[-1]
         for item in (start, end)
     )
-    if _are_in_paired_columns(start, end, analysis):
+    if _are_in_paired_columns(start, end, analysis) or _follow_paired_header(start, end, analysis):
         return True
     if LINK_LINE.search(analysis.whole.slice(start.sentence.end, end.sentence.start).text):
         return True
@@ -156,6 +156,15 @@ def _are_in_paired_columns(start: Anchor, end: Anchor, analysis: Analysis) -> bo
         and first < second < len(header)
         and _are_paired(header[first], header[second])
     )
+
+
+def _follow_paired_header(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
+    """Whether the cells below "Arrive | Depart" were flattened into lines, each with one date."""
+    header = [
+        cell for line in analysis.list_above(start.sentence, 1) for cell in line.text.split("\t")
+    ]
+    are_lone = not any(item.sentence.list_content_words() for item in (start, end))
+    return are_lone and len(header) == 2 and _are_paired(*header)
 
 
 def _list_labels(anchor: Anchor, analysis: Analysis) -> list[str]:

@@ -23,6 +23,8 @@ from letter_calendar.extraction.vocabulary.labels import LabelKind
 MAX_REPEAT_COUNT = 10
 # The time of "Friday" can be this many sentences later.
 MAX_TIME_DISTANCE = 2
+# On a ticket or a form, the time can be this many lines below the date.
+MAX_FIELD_DISTANCE = 4
 # The time of "tomorrow's meeting" can be further.
 MAX_NAMED_TIME_DISTANCE = 8
 # The sentences after the subject that tell an invitation from a report.
@@ -66,13 +68,14 @@ def _rank_by_detail(anchor: Anchor, day_count: int, analysis: Analysis) -> tuple
         not anchor.mention.is_calendar_date,
         anchor.end is None,
         get_start_time(anchor) is None,
-        not _precedes_time(anchor, analysis),
+        not _precedes_time(anchor, MAX_TIME_DISTANCE, analysis),
         day_count > 1 and anchor.sentence.is_prose,
+        not _precedes_time(anchor, MAX_FIELD_DISTANCE, analysis),
     )
 
 
-def _precedes_time(anchor: Anchor, analysis: Analysis) -> bool:
-    below = analysis.list_below(anchor.sentence, MAX_TIME_DISTANCE)
+def _precedes_time(anchor: Anchor, max_distance: int, analysis: Analysis) -> bool:
+    below = analysis.list_below(anchor.sentence, max_distance)
     return any(item.has_time for item in takewhile(lambda item: not item.has_date, below))
 
 

@@ -18,6 +18,7 @@ from letter_calendar.extraction.grouping.series_starts import (
     can_start,
     can_start_undated,
     is_one_occurrence,
+    is_rule_line,
     is_timed_poster_line,
 )
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
@@ -83,6 +84,8 @@ def _is_schedule(recurrence: RecurrenceMention, analysis: Analysis) -> bool:
         or any(cue.search(sentence.text) for cue in other_topics)
     ):
         return False
+    if is_rule_line(recurrence, analysis):
+        return True
     if recurrence.weekdays:
         details = [sentence, *analysis.list_below(sentence, DETAIL_RADIUS)]
         is_timed = any(item.has_time for item in details)

@@ -33,7 +33,7 @@ PERIOD_UNITS = {"DAILY": "day", "WEEKLY": "week", "MONTHLY": "month"}
 # "for six weeks", "a 10-week course", "8 sessions"
 COUNT = re.compile(
     rf"\b(?P<count>\d\d?|{CARDINAL})[ -](?:consecutive |\x03+ )?"
-    r"(?:(?P<period>day|week|month)|session|lesson|class|\x03)(?:e?s)?\b"
+    r"(?:(?P<period>day|week|month)|occurrence|session|lesson|class|\x03)(?:e?s)?\b"
     r"(?! (?:before|after|notice|in advance|ago|old|a week))"
 )
 SEASON = re.compile(

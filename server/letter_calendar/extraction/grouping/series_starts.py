@@ -40,6 +40,7 @@ def is_one_occurrence(
     if (
         item.role is DateRole.PERIOD_START
         or _is_cued(item, analysis)
+        or is_rule_line(recurrence, analysis)
         or rule_sentence.search(REPETITION_WORDS)
     ):
         return False
@@ -60,6 +61,8 @@ def can_start(item: ClassifiedDate, recurrence: RecurrenceMention, analysis: Ana
         return True
     if recurrence.weekdays and item.mention.first_date.weekday() not in recurrence.weekdays:
         return False
+    if is_rule_line(recurrence, analysis) and item.sentence.index == sentence.index - 1:
+        return True
     if recurrence.weekdays and _dates_stated_routine(item, sentence):
         return True
     # Nothing but its position ties a plain "daily" to a date.
@@ -68,6 +71,17 @@ def can_start(item: ClassifiedDate, recurrence: RecurrenceMention, analysis: Ana
     is_date_field = is_close and is_date_line(item.sentence) and not item.sentence.has_time
     is_own_range = item.mention.last_date and item.sentence.block_index == sentence.block_index
     return bool(is_date_field or is_own_range or _is_cued(item, analysis))
+
+
+def is_rule_line(recurrence: RecurrenceMention, analysis: Analysis) -> bool:
+    """Whether a line such as "Every week on Mon, 8 occurrences" is directly below a date."""
+    sentence = analysis.get_sentence(recurrence.span)
+    is_opening = sentence.start == recurrence.span.start and sentence.folded.startswith("every")
+    return (
+        is_opening
+        and not (sentence.is_prose or sentence.has_time)
+        and any(line.has_date and line.has_time for line in analysis.list_above(sentence, 1))
+    )
 
 
 def _dates_stated_routine(item: ClassifiedDate, rule_sentence: Sentence) -> bool:

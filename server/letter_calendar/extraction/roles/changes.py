@@ -50,9 +50,8 @@ def _find_absence(excerpt: Excerpt) -> re.Match[str] | None:
 
 def get_change_context(sentence: Sentence) -> Excerpt:
     """Return the words around the verb of a change, which say what has changed."""
-    match = sentence.search(change_cues.CANCELLATION_WORDS) or sentence.search(
-        change_cues.MOVE_WORDS
-    )
+    cues = (change_cues.CANCELLATION_WORDS, change_cues.MOVE_WORDS, change_cues.CHANGE_HINT)
+    match = next(filter(None, map(sentence.search, cues)), None)
     if match is None:
         return sentence
     before = sentence.slice(max(sentence.start, match.start() - SUBJECT_REACH), match.start())
@@ -175,7 +174,10 @@ def _link_from_old_dates(dates: list[ClassifiedDate], analysis: Analysis) -> Non
             continue
         neighbours = _list_neighbours(dates, index, DateRole.EVENT)
         nearest = dates[neighbours[0]] if neighbours else None
-        if nearest and not nearest.superseded and _is_move_evident(old, nearest, analysis):
+        is_same_day = nearest and nearest.mention.first_date == old.mention.first_date
+        if is_same_day and find_change(old.sentence) is ChangeKind.CANCELLED:
+            dates[index] = replace(old, role=DateRole.EVENT)
+        elif nearest and not nearest.superseded and _is_move_evident(old, nearest, analysis):
             _link_pair(dates, index, neighbours[0])
         elif not neighbours and find_change(old.sentence):
             dates[index] = replace(old, role=DateRole.EVENT)

@@ -140,7 +140,7 @@ def _classify_time(mention: TimeMention, analysis: Analysis) -> ClassifiedTime:
     phrase = f"{before} {after.partition(',')[0]}"
     if role is TimeRole.END and time_cues.ROUTINE_END_WORDS.search(phrase):
         role = TimeRole.UNRELATED
-    elif role is TimeRole.END and mention.duration:
+    elif mention.duration and (role is TimeRole.END or cue == "rsvp"):
         role = TimeRole.PLAIN
     return ClassifiedTime(mention, sentence, role, cue)
 

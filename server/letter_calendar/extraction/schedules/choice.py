@@ -16,6 +16,7 @@ from letter_calendar.extraction.schedules.running_orders import (
 )
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.schedules.starts import choose_start, is_attached, is_shortly_before
+from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
 from letter_calendar.extraction.vocabulary.time_cues import SOCIAL_WORDS
 
 # Another time within this many sentences can compete with the one in the date's clause.
@@ -46,7 +47,7 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
         start = get_opening_entry(entries)
     is_tied = is_start_own or is_attached(start, scope) or (scope.is_sole and start in entries)
     others = [item for item in own + nearby if item is not start]
-    start = _complete_from_repeats(start, others, is_entry=start in entries)
+    start = _complete_from_repeats(start, others, scope, is_entry=start in entries)
     arrivals = (item for item in others if item.role is TimeRole.ARRIVAL)
     schedule = Schedule(
         start,
@@ -92,18 +93,31 @@ def _lacks_own_end(
 
 
 def _complete_from_repeats(
-    start: ClassifiedTime, others: list[ClassifiedTime], is_entry: bool
+    start: ClassifiedTime, others: list[ClassifiedTime], scope: Scope, is_entry: bool
 ) -> ClassifiedTime:
     """Take the end and the zone from another mention of the same time, such as the subject's."""
     repeats = [
         item for item in others if item.value == start.value and item.role is not TimeRole.UNRELATED
     ]
     mentions = [item.mention for item in (start, *repeats)]
-    durations = [item.duration for item in mentions if item.duration]
+    durations = [
+        item.mention.duration
+        for item in (start, *repeats)
+        if item.mention.duration and (item is start or _may_restate_hours(item, scope))
+    ]
     # The range of a running order's first entry is shorter than the event's.
     duration = (None if is_entry else start.mention.duration) or max(durations, default=None)
     zone = next((item.zone for item in mentions if item.zone), None)
     return replace(start, mention=replace(start.mention, duration=duration, zone=zone))
+
+
+def _may_restate_hours(item: ClassifiedTime, scope: Scope) -> bool:
+    """Far from the date, "the car park is free 6pm-8am" starts at the event's time by chance."""
+    sentence = item.sentence
+    is_statement = sentence.is_prose or sentence.text.endswith(".")
+    if not is_statement or sentence.has_date or scope.measure_distance(sentence) <= 1:
+        return True
+    return refers_to_event(get_subject(scope.analysis.get_text_before(item.span)), scope)
 
 
 def _is_in_other_zone(item: ClassifiedTime, start: ClassifiedTime) -> bool:

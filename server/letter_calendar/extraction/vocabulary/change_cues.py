@@ -53,7 +53,8 @@ NEW_VALUE_AFTER = re.compile(r"[^.,\x01]{0,30}\binstead(?:[.!?]|\Z)")
 OLD_VALUE_BEFORE = compile_ending(rf"""
     {MOVE}\b[^.]{{0,70}}\bfrom(?: the)?(?: \x02+ on)?
     (?:instead of|rather than|(?<!or )not)(?: on| at| the usual)?(?: \x02+ on)?
-    (?:(?:originally|previously)(?! of| from| an? )|(?:original|previous|old) {VALUE_NOUN})\b{GAP}
+    (?:originally|(?<!\bas )(?<!\bour )previously)(?! of| from| an? )\b{GAP}
+    (?:original|previous|old) {VALUE_NOUN}\b{GAP}
     (?:was|were) (?:due(?! back)|scheduled|planned|booked|meant|supposed|going)\b{GAP}
     (?:can no longer do|(?:can't|cannot|can no longer) make)(?: the)?(?: \x02+ on)?
     ^original \w+[:\t]{GAP}
@@ -79,7 +80,7 @@ MOVE_WORDS = compile_terms(rf"""
     {AUXILIARY}(?:moved?|moving)(?! since| house| premises| on to| in| up a| away){NOT_TO_PLACE}
     {AUXILIARY}(?:re-?scheduled?|re-?arranged?|re-?booked)
     {AUXILIARY}(?:brought forward|put back|pushed back), rescheduled, rearranged
-    (?:time|date|venue|schedule|room|location) (?:change|has changed)
+    (?:time|date|venue|schedule|room|location) (?:change|has changed), changed: (?:time|date)
     (?:date|time|day|venue|room|location)\b[^.]{{0,50}} (?:has|have|been) changed
     (?:appointment|booking|reservation|flight|meeting)\b[^.]{{0,50}} (?:has|been) changed
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|venue|flight)
@@ -156,13 +157,33 @@ CHANGED_THING = compile_terms(r"""
 CHANGE_HINT = compile_terms(r"""
     we regret, regret to, with regret, we(?:'re| are) (?:very |so |really )?sorry to
     can(?:no|')t go ahead, no longer
-    apologies for (?:the|any) (?:change|confusion|short), (?:sorry|apolog\w+)[^.]* (?:wrong|error)
+    apologies for (?:the|any) (?:change|confusion), (?:sorry|apolog\w+)[^.]* (?:wrong|error)
     (?:has|have|\w+'ve|been) moved to
     (?:have|\w+'ve) changed, scrapped, abandoned, suspended, amendment, mistake
-    make that, i meant, scratch that, (?:ignore|disregard) (?:my|our|the), edit(?=:)
-    (?:start|begin|be)s? (?:\w+ ){1,3}(?:later|earlier), (?:later|earlier) than \w+ed
+    make that(?! clear| happen| work| possible), i meant(?! what| it), scratch that, edit(?=:)
+    (?:ignore|disregard) (?:my|our|the)(?: \w+){0,2} (?:e-?mail|message|letter|note|date|time)
+    (?:ignore|disregard) (?:my|our|the) (?:last|previous|earlier|above|below|invit\w+)
+    (?:start|begin|be)s? (?!\w+ed |sent |given )(?:\w+ ){1,3}(?:later|earlier)(?! in the)
+    (?:later|earlier) than \w+ed
     (?:have|\w+'ve|been) (?:refunded|removed|released), typo, oops, or rather
     \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold
     new (?:venue|location|room)
     different (?:venue|room|location|time|day|date)(?=:| from| to), double-booked
 """)
+# These are about a plan whatever their subject. Other cues, such as "is off", have other senses.
+UNAMBIGUOUS_CHANGE_WORDS = compile_terms(r"""
+    cancel\w*, postpon\w+, re-?schedul\w+, re-?arrang\w+, re-?book\w*, call(?:ed|ing)? (?:it )?off
+    go(?:ing)? ahead, tak\w+ place, happening, brought forward, put back, pushed back, rain ?check
+    (?:rained|snowed|washed) (?:out|off), after all, any ?more, the plug, double-booked, refunded
+    regret, sorry, apolog\w+, sadly, unfortunately, afraid, bad news, oops, typo, or rather
+    i meant, make that, scratch that, ignore, disregard, edit, (?:my|our) mistake, ^correction
+    later, earlier, can no longer
+    no longer (?:be )?(?:able|possible|available|free|needed|required|on|coming|attend\w*|works?)
+""")
+# Besides the event's name, these stand for it or for the reader's part in it.
+ARRANGEMENT_WORDS = compile_terms(r"""
+    ^we(?:'ve|'re)?(?! no longer), i(?:'ve|'m)?, everything, whole thing, tickets?, seats?, places?
+    bookings?, reservations?, slots?, invitations?, arrangements?, details, start, address, hall
+""")
+# The heading of a confirmation's link for changing it.
+CHANGE_PROMPT = re.compile(r"(?:change (?:of|in) plans?|plans changed|have your plans changed)\?")

@@ -47,5 +47,18 @@ NON_STOP_WORDS = compile_terms(r"""
     flights?, train, trip, welcome, tickets?, journey, add, go, back, seats?, fare, class, economy
     adults?, booking, reservations?, reference, nonstop, direct, boarding, check[ -]?in, date, total
     ^terminal \w+, ^gates?, ^doors, ^platform \w+, ^coach \w, itinerary, local, [a-z]{2} ?\d{2,4}
-    previous, ^new$, duration, travel, passengers?, sailing
+    previous, ^new$, duration, travel, passengers?, sailing, airbus, boeing, embraer, aircraft
+    bag(?:s|gage)?, operated, airways, airlines?, ^status, ^ship, ^vessel, ^route, ^cabin, ^meals?
 """)
+# The ports and stations of the crossings between Britain and the Continent.
+TERMINALS_BY_ZONE = {
+    "Europe/London": compile_terms("""
+        dover, folkestone, harwich, hull, newcastle, newhaven, plymouth, poole, portsmouth
+        st.? pancras
+    """),
+    "Europe/Paris": compile_terms("""
+        caen, calais, cherbourg, dieppe, dunkirk, le havre, lille, roscoff, st.? malo
+    """),
+    "Europe/Amsterdam": compile_terms("hoek van holland, hook of holland, ijmuiden, rotterdam"),
+    "Europe/Madrid": compile_terms("bilbao, santander"),
+}

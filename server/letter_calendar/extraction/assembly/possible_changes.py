@@ -1,0 +1,39 @@
+"""Finds wording of a change that was assigned to no event, but may be about one."""
+
+from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.excerpts import list_content_words
+from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.roles.changes import get_change_context, hints_at_change
+from letter_calendar.extraction.vocabulary import change_cues
+
+
+def has_possible_change(drafts: list[Draft], analysis: Analysis) -> bool:
+    is_unchanged = drafts and not any(draft.change_kind for draft in drafts)
+    title_words = {
+        word for draft in drafts for word in list_content_words(draft.title.text.lower())
+    }
+    # Once one event has the change, only a subject still casts doubt on the others.
+    return any(
+        hints_at_change(sentence) and _may_concern_event(sentence, title_words)
+        for sentence in analysis.sentences
+        if is_unchanged or sentence.is_subject
+    )
+
+
+def _may_concern_event(sentence: Sentence, title_words: set[str]) -> bool:
+    """Tell "the quiz is off" from "the heating is off"."""
+    if sentence.is_subject or sentence.has_date or sentence.has_time:
+        return True
+    if change_cues.CHANGE_PROMPT.fullmatch(sentence.text):
+        return False
+    if not sentence.is_prose or sentence.search(change_cues.UNAMBIGUOUS_CHANGE_WORDS):
+        return True
+    context = get_change_context(sentence)
+    return bool(
+        title_words.intersection(context.list_content_words())
+        or context.search(change_cues.CHANGED_THING)
+        or context.search(change_cues.ARRANGEMENT_WORDS)
+        or find_event_nouns(context)
+    )
