@@ -57,6 +57,11 @@ def compile_opening(terms: str, separators: str = " \t:,()|-") -> re.Pattern[str
     return re.compile(rf"[{separators}]{{0,6}}{join_terms(terms)}(?!\w)")
 
 
+def find_hinted(pattern: re.Pattern[str], hints: Iterable[str], text: str) -> list[re.Match[str]]:
+    """Skip the search if `text` has none of `hints`. Every match of `pattern` must contain one."""
+    return list(pattern.finditer(text)) if any(hint in text for hint in hints) else []
+
+
 def search_before(
     pattern: re.Pattern[str], text: str, position: int, window: int = CUE_WINDOW
 ) -> re.Match[str] | None:

@@ -135,7 +135,8 @@ ENTRY_DAY = re.compile(
 
 # next Friday, a week on Friday, Friday next week
 RELATIVE_WEEKDAY = re.compile(
-    r"\b(?:(?P<count>a|one|two|three|four|[1-4]) (?P<unit>week|fortnight)s? (?:on|from|next|this) "
+    r"\b(?=[1-4]|a |on|la|ne|mo|t[uhw]|we|f[ro]|s[au])"
+    r"(?:(?P<count>a|one|two|three|four|[1-4]) (?P<unit>week|fortnight)s? (?:on|from|next|this) "
     r"|(?P<leading_week>next week),? (?:on )?"
     r"|(?P<modifier>this coming|this past|this|next|last|on) )?"
     rf"(?P<weekday>{WEEKDAY})\b"
@@ -147,6 +148,6 @@ ORIGIN = r" (?:from |after )?(?:today|tomorrow|tmrw|now)"
 RELATIVE_DAY = re.compile(
     r"\b(?:(?:the )?day after tomorrow|tomorrows?(?: night)?|tmrw|tmr|tomoz|today|tonights?"
     rf"|tonite|yesterday|this {DAY_PART}"
-    rf"|(?:in |(?=\w+ \w+{ORIGIN}))(?P<count>\d\d?|a|{CARDINAL}) "
+    rf"|(?:in |(?=\w++ [dwf]\w+{ORIGIN}))(?P<count>\d\d?|a|{CARDINAL}) "
     rf"(?P<unit>day|week|fortnight)s?(?:'? time|{ORIGIN})?)\b"
 )

@@ -17,7 +17,7 @@ from letter_calendar.extraction.grammar.vocabulary import (
     parse_number,
     parse_weekday,
 )
-from letter_calendar.extraction.patterns import compile_ending, search_before
+from letter_calendar.extraction.patterns import compile_ending, find_hinted, search_before
 from letter_calendar.extraction.types import TextSpan
 
 # The entries under a month's heading are within this many characters of it.
@@ -165,9 +165,8 @@ def _find_days_under_months(text: str) -> Iterator[DateExpression]:
 
 
 def _find_days_of_next_month(text: str) -> Iterator[DateExpression]:
-    if "next month" in text:
-        for match in date_patterns.DAY_OF_NEXT_MONTH.finditer(text):
-            yield replace(read_components(match), modifier="next month")
+    for match in find_hinted(date_patterns.DAY_OF_NEXT_MONTH, ["next month"], text):
+        yield replace(read_components(match), modifier="next month")
 
 
 def _find_relative_weekdays(text: str) -> Iterator[DateExpression]:

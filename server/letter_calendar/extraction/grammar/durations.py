@@ -43,6 +43,8 @@ DURATION = re.compile(
     rf"(?: (?P<trailing_fraction>{FRACTION})|,? ?(?:and )?{EXTRA_MINUTES})?"
     rf"|(?P<minutes>\d{{1,3}}|{CARDINAL})[ -]?{MINUTE_UNIT}))(?!\w)"
 )
+# A text without this is spared the slow search for `DURATION`.
+DURATION_HINT = re.compile(r"hour|hr|min|[\d½¼¾](?:[ -]?[hm]|:\d)")
 
 
 @dataclass(frozen=True)
@@ -52,6 +54,8 @@ class DurationMention:
 
 
 def find_durations(text: str, span: TextSpan) -> list[DurationMention]:
+    if not DURATION_HINT.search(text, span.start, span.end):
+        return []
     matches = DURATION.finditer(text, span.start, span.end)
     return [DurationMention(TextSpan(*match.span()), _read_length(match)) for match in matches]
 

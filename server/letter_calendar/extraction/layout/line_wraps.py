@@ -19,6 +19,7 @@ MAX_REMAINDER_LENGTH = 15
 OPEN_ENDING = re.compile(
     r" (?:on|at|in|of|to|the|a|an|and|or|for|from|by|is|be|our|your|with|room)\Z"
 )
+OPEN_ENDING_LENGTH = 10
 # "- item", "2. item" or "Venue: "
 ENTRY_START = re.compile(r"[^\w\s(\"'\x00]|\d\d?[.)] |[a-z][\w' /&-]{0,25}: ")
 # "Sat 12 June" or "9:00"
@@ -55,7 +56,8 @@ def join_wrapped_lines(text: str, folded: str) -> str:
     position = 0
     for block in folded.split("\n\n"):
         original = text[position : position + len(block)]
-        joined_blocks.append(_join_block(list(map(Line, block.split("\n"), original.split("\n")))))
+        lines = map(Line, block.split("\n"), original.split("\n"))
+        joined_blocks.append(_join_block(list(lines)) if "\n" in block else block)
         position += len(block) + len("\n\n")
     return "\n\n".join(joined_blocks)
 
@@ -86,7 +88,7 @@ def _can_continue(line: Line, following: Line, wrap_column: int | None) -> bool:
     text, next_text = line.folded, following.folded
     if len(text) < MIN_CONTINUED_LENGTH or not next_text or "\t" in text + next_text:
         return False
-    if OPEN_ENDING.search(text):
+    if OPEN_ENDING.search(text[-OPEN_ENDING_LENGTH:]):
         return True
     if ENTRY_START.match(next_text.lstrip()):
         return False

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator
+from itertools import chain, islice
 
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.vocabulary.words import (
@@ -42,7 +43,7 @@ def split_parts(excerpt: Excerpt) -> Iterator[Excerpt]:
 
 def is_joined(left: Excerpt, right: Excerpt) -> bool:
     """Whether nothing between two words keeps them from being in one name."""
-    gap = left.slice(left.end, right.start).text
+    gap = left.source.masked[left.end : right.start]
     if gap == ". ":
         is_abbreviation = left.text in ABBREVIATIONS or len(left.text) == 1
         return is_abbreviation and not ends_place_name(left)
@@ -56,16 +57,19 @@ def ends_place_name(word: Excerpt) -> bool:
 
 def read_name(text: Excerpt) -> Excerpt | None:
     """Return the noun phrase that `text` starts with, without its determiner."""
-    words = text.slice(end=min(text.end, text.start + MAX_NAME_LENGTH)).list_words()
-    if not words or text.slice(end=words[0].start).text.strip(" \"'"):
+    opening = text.slice(end=min(text.end, text.start + MAX_NAME_LENGTH))
+    words = map(text.slice_match, opening.find_all(WORD))
+    first_words = list(islice(words, 2))
+    if not first_words or text.slice(end=first_words[0].start).text.strip(" \"'"):
         return None
-    if len(words) > 1 and words[0].text in DETERMINERS and is_joined(words[0], words[1]):
-        words.pop(0)
+    if len(first_words) > 1 and first_words[0].text in DETERMINERS and is_joined(*first_words):
+        first_words.pop(0)
     name_words: list[Excerpt] = []
-    for word in words:
-        if name_words and word.start < _skip_name_link(name_words[-1], text):
+    for word in chain(first_words, words):
+        link_end = _skip_name_link(name_words[-1], text) if name_words else word.start
+        if word.start < link_end:
             continue
-        is_linked = not name_words or word.start == _skip_name_link(name_words[-1], text)
+        is_linked = word.start == link_end
         if not (is_linked or is_joined(name_words[-1], word)) or not _is_name_word(
             word, name_words
         ):

@@ -35,7 +35,8 @@ DETAIL_LABELS = {"date", "time", "when"}
 # After a period, these start a sentence even if the period ends an abbreviation.
 OPENING_WORDS = (SENTENCE_WORDS | DETERMINERS) - {"a"}
 
-SENTENCE_END = re.compile(r"(?<![.!?])[.!?]{1,9}[\"')]? +")
+SENTENCE_END = re.compile(r"[.!?](?<![.!?].)[.!?]{0,8}[\"')]? +")
+WORD_SEPARATOR = re.compile(r"[\s(]")
 PARENTHESIS = re.compile(r"(?<= )\([^()]{1,80}\)")
 # The " Oliver! i" of "Performances of Oliver! include"
 EXCLAMATION_IN_NAME = re.compile(r"\w [A-Z]\w+! [a-z]\Z")
@@ -147,7 +148,7 @@ def _split_line(line: Excerpt, is_one_unit: bool) -> Iterator[Excerpt]:
     ends = [mark.end() for mark in marks if _ends_sentence(line.slice_match(mark), line)]
     for start, end in zip([line.start, *ends], [*ends, line.end], strict=True):
         for piece_start in range(start, end, MAX_SENTENCE_LENGTH):
-            text = line.slice(piece_start, min(end, piece_start + MAX_SENTENCE_LENGTH)).text
+            text = line.source.masked[piece_start : min(end, piece_start + MAX_SENTENCE_LENGTH)]
             if text.strip():
                 yield line.slice(piece_start, piece_start + len(text.rstrip()))
 
@@ -161,7 +162,7 @@ def _ends_sentence(mark: Excerpt, line: Excerpt) -> bool:
     next_word = mark.match_after(WORD)
     if next_word and next_word.group() in OPENING_WORDS:
         return True
-    word = re.split(r"[\s(]", mark.get_text_before(8))[-1]
+    word = WORD_SEPARATOR.split(mark.get_text_before(8))[-1]
     is_initial = len(word) == 1 and word.isalpha()
     is_list_number = word.isdigit() and mark.start - len(word) == line.start
     return not (word in ABBREVIATIONS or is_initial or is_list_number)

@@ -59,7 +59,8 @@ def _find_footer_start(sentences: list[Sentence]) -> int:
 
 
 def _is_footer(sentence: Sentence) -> bool:
-    is_file_name = len(sentence.text) <= MAX_FILE_LINE_LENGTH and FILE_NAME_LINE.fullmatch(
-        sentence.folded
+    is_file_name = (
+        sentence.end - sentence.start <= MAX_FILE_LINE_LENGTH
+        and FILE_NAME_LINE.fullmatch(sentence.folded)
     )
     return bool(is_file_name or sentence.search(FOOTER_WORDS))

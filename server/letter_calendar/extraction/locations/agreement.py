@@ -25,9 +25,11 @@ BOOKED_NAME = re.compile(
 
 
 def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candidate]:
+    if not candidates:
+        return
     first = scope.analysis.sentences[0]
     booked = BOOKED_NAME.search(first.original) if first.is_subject else None
-    booked_words = list_name_words(booked["name"] if booked else "")
+    booked_words = list_name_words(booked["name"]) if booked else frozenset()
     sender_words = list_name_words(premises.get_sender_name(scope.analysis))
     visit = premises.describe_visit(scope)
     is_booking_subject = first.is_subject and first.search(BOOKING_WORDS)

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import compress
 
 from letter_calendar.extraction.grammar.folding import fold_text
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
@@ -74,7 +75,7 @@ def list_name_words(text: str) -> frozenset[str]:
 
 def select_features(conditions: Mapping[Feature, object]) -> frozenset[Feature]:
     """Return the features whose condition is truthy."""
-    return frozenset(feature for feature, condition in conditions.items() if condition)
+    return frozenset(compress(conditions, conditions.values()))
 
 
 def create_location(venue: Excerpt, score: float) -> Location:

@@ -2,12 +2,13 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from letter_calendar.extraction.layout.excerpts import Excerpt, find_words
 from letter_calendar.extraction.layout.names import is_joined
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.locations.addresses import has_venue_word
+from letter_calendar.extraction.patterns import join_terms
 from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN, WEAK_VENUE_NOUN
 from letter_calendar.extraction.vocabulary.words import (
     DETERMINERS,
@@ -44,7 +45,7 @@ NAME_WORD = re.compile(
     r"all (?:saints|souls|hallows)|our lady|(?<=\d )w\b|(?<=\w )a\b(?! \w)|no\. ?\d"
 )
 LEAD = re.compile(
-    rf"(?:(?P<preposition>@|(?<![\w'])(?:{'|'.join(PREPOSITIONS | LOCATIVE_WORDS)})\b):? {{0,2}})?"
+    rf"(?:(?P<preposition>@|(?<![\w'])(?:{join_terms(sorted(PREPOSITIONS | LOCATIVE_WORDS))})\b):? {{0,2}})?"
     rf"(?:\b(?P<determiner>{'|'.join(DETERMINERS)}) )?[\"']?\Z"
 )
 LEAD_LENGTH = 22
@@ -52,8 +53,7 @@ LEAD_LENGTH = 22
 TRIP_NOUN = re.compile(r" (?:field )?(?:trip|visit|outing|excursion)\Z")
 
 
-@dataclass(frozen=True)
-class Phrase:
+class Phrase(NamedTuple):
     name: Excerpt
     preposition: str
     determiner: str
@@ -131,9 +131,10 @@ def _find_link_end(word: re.Match[str], sentence: Excerpt) -> int:
 
 
 def _read_lead(name: Excerpt, sentence: Excerpt) -> Phrase:
-    lead = sentence.slice(max(sentence.start, name.start - LEAD_LENGTH), name.start).search(LEAD)
+    masked = sentence.source.masked
+    lead = LEAD.search(masked, max(sentence.start, name.start - LEAD_LENGTH), name.start)
     end = lead.start() if lead else name.start
-    before = sentence.slice(max(sentence.start, end - LEAD_WINDOW), end).text
+    before = masked[max(sentence.start, end - LEAD_WINDOW) : end]
     preposition, determiner = lead.groups("") if lead else ("", "")
     return Phrase(name, preposition, determiner, before)
 

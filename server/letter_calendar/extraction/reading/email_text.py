@@ -57,11 +57,12 @@ def lay_out_email(parts: MessageParts, context: ExtractionContext) -> EmailText:
             thread[0].kind = MessageKind.FORWARDED
         for message in thread:
             is_wrapper = message is thread[0] and _forwards_message(message_parts, thread)
-            if not message.body and (
+            body = message.join_body()
+            if not body and (
                 is_wrapper or (message is not thread[0] and message is not thread[-1])
             ):
                 continue
-            passage = _create_passage(message, sent_date, context.locale, not is_wrapper)
+            passage = _create_passage(message, body, sent_date, context.locale, not is_wrapper)
             sections.append(Section(message.kind, passage, offset))
             offset += len(passage.text) + len(SECTION_SEPARATOR)
             limits.TEXT_LENGTH.enforce(offset)
@@ -85,7 +86,7 @@ def _read_sent_date(message: Message, context: ExtractionContext) -> date | None
 
 
 def _create_passage(
-    message: ThreadMessage, outer_date: date, locale: str, shows_subject: bool
+    message: ThreadMessage, body: str, outer_date: date, locale: str, shows_subject: bool
 ) -> Passage:
     subject = message.subject if shows_subject else ""
     if prefixes := SUBJECT_PREFIXES.match(subject):
@@ -94,7 +95,7 @@ def _create_passage(
     # A forward without a header block hides when the original was written.
     is_bare_forward = re.match(r"fwd?:", message.subject, re.IGNORECASE) and shows_subject
     return Passage(
-        text="\n\n".join(filter(None, [subject, message.body])),
+        text="\n\n".join(filter(None, [subject, body])),
         reference_date=quoted_date or outer_date,
         subject_length=len(subject),
         sender=_read_sender_name(message.sender),

@@ -23,7 +23,9 @@ MAX_DATA_CELL_LENGTH = 200
 
 # Marks of a block's edge. Adjacent marks collapse into one break, unlike <br>.
 LINE_EDGE, PARAGRAPH_EDGE, CELL_EDGE = "\x01", "\x02", "\x03"
-BREAK_RUN = re.compile(f"[ \n{LINE_EDGE}{PARAGRAPH_EDGE}]+")
+BREAK_CHARACTERS = f" \n{LINE_EDGE}{PARAGRAPH_EDGE}"
+# Any run of these, except the single space between two words.
+BREAK_RUN = re.compile(f"[{BREAK_CHARACTERS}]+(?<![^{BREAK_CHARACTERS}] )")
 WHITESPACE = re.compile(r"[\s\x01-\x03]+")
 # display: none
 HIDDEN_STYLE = re.compile(r"display: ?none", re.IGNORECASE)

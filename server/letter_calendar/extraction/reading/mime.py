@@ -1,11 +1,12 @@
 """Walks a MIME tree and sorts its parts by what can be read from them."""
 
 import email.policy
-import re
 from dataclasses import dataclass, field
 from email.message import Message
 from email.parser import BytesParser
+from email.policy import Policy
 from itertools import count
+from typing import Any
 
 from letter_calendar.extraction import limits
 from letter_calendar.extraction.reading.html_text import convert_html
@@ -44,20 +45,25 @@ class MessageParts:
         return [self, *(parts for child in self.attached_messages for parts in child.flatten())]
 
 
+class BoundedMessage(Message):
+    """Enforces the limits on depth and part count while the parser attaches the parts."""
+
+    def __init__(self, policy: "Policy[Any]" = email.policy.compat32) -> None:
+        super().__init__(policy)
+        self.depth = 0
+        self.part_counter = count(1)
+
+    def attach(self, payload: Message | str) -> None:
+        if isinstance(payload, BoundedMessage):
+            payload.depth = self.depth + 1
+            payload.part_counter = self.part_counter
+            limits.MIME_DEPTH.enforce(payload.depth)
+            limits.MIME_PART_COUNT.enforce(next(self.part_counter))
+        super().attach(payload)
+
+
 def parse_message(content: bytes) -> Message:
     """Parse with the `compat32` policy, which does not raise on a malformed header."""
-    part_counter = count(1)
-
-    class BoundedMessage(Message):
-        depth = 0
-
-        def attach(self, payload: Message | str) -> None:
-            if isinstance(payload, BoundedMessage):
-                payload.depth = self.depth + 1
-                limits.MIME_DEPTH.enforce(payload.depth)
-                limits.MIME_PART_COUNT.enforce(next(part_counter))
-            super().attach(payload)
-
     if b"\n" not in content:
         content = content.replace(b"\r", b"\n")
     return BytesParser(BoundedMessage).parsebytes(content.removeprefix(b"\xef\xbb\xbf").lstrip())
@@ -67,7 +73,7 @@ def read_header(message: Message, name: str) -> str:
     """Return the first header called `name` (lower case) as text, or an empty string."""
     for header_name, value in message.raw_items():
         if header_name.lower() == name:
-            unfolded = re.sub(r"[\r\n]", "", str(value)[:MAX_HEADER_LENGTH])
+            unfolded = str(value)[:MAX_HEADER_LENGTH].replace("\r", "").replace("\n", "")
             if "=?" in unfolded or not unfolded.isascii():
                 unfolded = str(email.policy.default.header_factory("subject", unfolded))
             return " ".join(clean_text(unfolded).split())

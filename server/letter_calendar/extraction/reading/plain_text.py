@@ -17,7 +17,7 @@ INVISIBLE_CHARACTERS = re.compile(
     "\ufeff\ufffc\ud800-\udfff]"
 )
 TYPOGRAPHIC_SPACES = re.compile("[\xa0\u2000-\u200a\u202f\u205f\u3000]")
-LINE_BREAK = re.compile("\r\n?|[\u2028\u2029]")
+LINE_BREAKS = ("\r\n", "\r", "\u2028", "\u2029")
 # https://click.example.com/track?id=...
 LONG_URL = re.compile(rf"(https?://[^\s/<>]{{1,100}})/[^\s<>]{{{MAX_URL_LENGTH},}}")
 # [image: Logo], [cid:image001.png@01D9] and <mailto:jo@example.com>
@@ -35,7 +35,7 @@ LOST_DASH = re.compile(
 )
 LOST_APOSTROPHE = re.compile(r"[?\ufffd](?<=[a-zA-Z].)(?=(?:s|t|d|m|re|ve|ll)\s)")
 DOUBLE_SPACE = re.compile(r"  (?<=[\w,]  )(?=\w)")
-REPEATED_EMPTY_LINES = re.compile(r"\n{3,}")
+REPEATED_EMPTY_LINES = re.compile(r"\n\n\n+")
 INDENTATION = re.compile(r"^[ \t>]+", re.MULTILINE)
 # A full line that stops in mid-sentence, and an empty line after it.
 OPEN_LINE_BREAK = re.compile(r"^([^\n\t]{54,99}[\w,])\n\n", re.MULTILINE)
@@ -46,33 +46,47 @@ QUOTE_PREFIX = re.compile(r"(?: {0,3}>)+ ?")
 
 
 def clean_text(text: str) -> str:
-    text = INVISIBLE_CHARACTERS.sub("", LINE_BREAK.sub("\n", text))
-    text = unicodedata.normalize("NFC", TYPOGRAPHIC_SPACES.sub(" ", text))
-    text = CLIENT_PLACEHOLDER.sub("", LONG_URL.sub(r"\1/…", text))
+    text = INVISIBLE_CHARACTERS.sub("", _unify_line_breaks(text))
+    if not text.isascii():
+        text = unicodedata.normalize("NFC", TYPOGRAPHIC_SPACES.sub(" ", text))
+    if "://" in text:
+        text = LONG_URL.sub(r"\1/…", text)
+    text = CLIENT_PLACEHOLDER.sub("", text)
     text = "\n".join(_tidy_spaces(line.rstrip()) for line in text.split("\n"))
-    text = LOST_APOSTROPHE.sub("’", LOST_DASH.sub("–", text))
-    text = SCRUBBED_ATTACHMENT.sub("", text)
+    if "?" in text or "\ufffd" in text:
+        text = LOST_APOSTROPHE.sub("’", LOST_DASH.sub("–", text))
+    if "-----" in text:
+        text = SCRUBBED_ATTACHMENT.sub("", text)
     return REPEATED_EMPTY_LINES.sub("\n\n", text).strip("\n")
+
+
+def _unify_line_breaks(text: str) -> str:
+    for line_break in LINE_BREAKS:
+        text = text.replace(line_break, "\n")
+    return text
 
 
 def _tidy_spaces(line: str) -> str:
     """Two spaces between words are a slip, unless the line aligns columns with more."""
-    return line if "   " in line.lstrip() else DOUBLE_SPACE.sub(" ", line)
+    return line if "  " not in line or "   " in line.lstrip() else DOUBLE_SPACE.sub(" ", line)
 
 
 def expand_indentation(text: str) -> str:
     """In plain text, a tab at the start of a line indents it and does not end a table cell."""
+    if "\t" not in text:
+        return text
     return INDENTATION.sub(lambda match: match.group().replace("\t", "  "), text)
 
 
 def remove_emphasis(text: str) -> str:
     """Drop the asterisks with which plain text marks bold words."""
-    return EMPHASIS.sub(r"\1", text)
+    return EMPHASIS.sub(r"\1", text) if "*" in text else text
 
 
 def repair_paragraphs(text: str) -> str:
     """Remove the indentation of whole paragraphs, and the empty lines of double-spaced text."""
-    text = "\n\n".join(map(textwrap.dedent, text.split("\n\n")))
+    if text.startswith((" ", "\t")) or "\n " in text or "\n\t" in text:
+        text = "\n\n".join(map(textwrap.dedent, text.split("\n\n")))
     if len(SPLIT_SENTENCE.findall(text)) * DOUBLE_SPACING_RATIO <= text.count("\n\n"):
         return text
     return OPEN_LINE_BREAK.sub(r"\1\n", text)
@@ -88,7 +102,7 @@ def unwrap_flowed_text(text: str, deletes_space: bool) -> str:
     """Join the lines of a `format=flowed` body, where a trailing space is a soft break."""
     pieces: list[str] = []
     open_depth: int | None = None
-    for line in LINE_BREAK.sub("\n", text).split("\n"):
+    for line in _unify_line_breaks(text).split("\n"):
         depth, content = split_quote_prefix(line)
         if depth != open_depth:
             pieces.append("\n" + "> " * depth)

@@ -5,7 +5,11 @@ from dataclasses import dataclass, field
 from enum import Enum, auto
 
 from letter_calendar.extraction.reading.openings import Opening, read_opening
-from letter_calendar.extraction.reading.plain_text import repair_paragraphs, split_quote_prefix
+from letter_calendar.extraction.reading.plain_text import (
+    REPEATED_EMPTY_LINES,
+    repair_paragraphs,
+    split_quote_prefix,
+)
 
 # ----- Forwarded Message ----- From: Jo <jo@example.com>To: Al <al@example.com>Sent: Monday
 RUN_ON_HEADERS = re.compile(r"-- ?From: ", re.IGNORECASE)
@@ -34,9 +38,8 @@ class ThreadMessage:
     quote_depth: int | None = None
     """The depth of the first line of text, or None while there is none."""
 
-    @property
-    def body(self) -> str:
-        text = re.sub(r"\n{3,}", "\n\n", "\n".join(self.lines))
+    def join_body(self) -> str:
+        text = REPEATED_EMPTY_LINES.sub("\n\n", "\n".join(self.lines))
         return repair_paragraphs(text).strip("\n_ ")
 
 
