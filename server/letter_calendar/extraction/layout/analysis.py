@@ -4,6 +4,7 @@ import re
 from bisect import bisect_left, bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
+from operator import attrgetter
 from typing import Protocol, TypeVar
 
 from letter_calendar.extraction import limits
@@ -37,6 +38,9 @@ LEAD_IN_ENDING = re.compile(r"\b(?:to|on|by|for|until|at|is|be|now):?\Z")
 # The start of a line of a programme, up to its time.
 ENTRY_LEAD = re.compile(r"\n[^\w\n]{0,4}\Z")
 
+get_start = attrgetter("start")
+get_span_start = attrgetter("span.start")
+
 
 class Spanned(Protocol):
     @property
@@ -48,8 +52,8 @@ SpannedT = TypeVar("SpannedT", bound=Spanned)
 
 def select_within(items: Sequence[SpannedT], bounds: Excerpt | TextSpan) -> list[SpannedT]:
     """Return the items that start inside `bounds`. `items` must be in text order."""
-    first_index = bisect_left(items, bounds.start, key=lambda item: item.span.start)
-    last_index = bisect_left(items, bounds.end, key=lambda item: item.span.start)
+    first_index = bisect_left(items, bounds.start, key=get_span_start)
+    last_index = bisect_left(items, bounds.end, key=get_span_start)
     return list(items[first_index:last_index])
 
 
@@ -66,7 +70,7 @@ class Analysis:
         return self.whole.slice(span.start, span.end)
 
     def get_sentence(self, bounds: Excerpt | TextSpan) -> Sentence:
-        index = bisect_right(self.sentences, bounds.start, key=lambda item: item.start)
+        index = bisect_right(self.sentences, bounds.start, key=get_start)
         return self.sentences[max(0, index - 1)]
 
     def list_above(self, sentence: Sentence, count: int) -> list[Sentence]:

@@ -62,9 +62,8 @@ class Sentence(Excerpt):
     """True for a sign-off and the fragments after it."""
     is_boilerplate: bool
 
-    @property
-    def is_labelled(self) -> bool:
-        return any(cell.kind for cell in self.cells)
+    def __post_init__(self) -> None:
+        self.is_labelled = any(cell.kind for cell in self.cells)
 
     def get_cell(self, position: int) -> Cell | None:
         for cell in self.cells:

@@ -39,16 +39,16 @@ class Location:
         return self.text.split(",")[0]
 
 
-@dataclass(frozen=True, eq=False)
+# Never changed, but not frozen, because a frozen one is slow to create.
+@dataclass(eq=False)
 class Candidate:
     text: str
     excerpt: Excerpt | None
     """None for the sender's name."""
     features: frozenset[Feature]
 
-    @cached_property
-    def score(self) -> float:
-        return sum(feature.points for feature in self.features)
+    def __post_init__(self) -> None:
+        self.score = sum(feature.points for feature in self.features)
 
     @cached_property
     def words(self) -> frozenset[str]:
@@ -57,7 +57,7 @@ class Candidate:
     @cached_property
     def name_words(self) -> frozenset[str]:
         """The words before the address."""
-        return list_name_words(self.text.split(",")[0])
+        return list_name_words(self.text.split(",")[0]) if "," in self.text else self.words
 
     def add_features(self, features: Iterable[Feature]) -> "Candidate":
         return Candidate(self.text, self.excerpt, self.features.union(features))

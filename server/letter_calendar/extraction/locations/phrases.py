@@ -44,9 +44,10 @@ CORNER_LINK = re.compile(
 NAME_WORD = re.compile(
     r"all (?:saints|souls|hallows)|our lady|(?<=\d )w\b|(?<=\w )a\b(?! \w)|no\. ?\d"
 )
+PREPOSITION = join_terms(sorted(PREPOSITIONS | LOCATIVE_WORDS))
 LEAD = re.compile(
-    rf"(?:(?P<preposition>@|(?<![\w'])(?:{join_terms(sorted(PREPOSITIONS | LOCATIVE_WORDS))})\b):? {{0,2}})?"
-    rf"(?:\b(?P<determiner>{'|'.join(DETERMINERS)}) )?[\"']?\Z"
+    rf"(?:(?P<preposition>@|(?<![\w']){PREPOSITION}\b):? {{0,2}})?"
+    rf"(?:\b(?P<determiner>{join_terms(sorted(DETERMINERS))}) )?[\"']?\Z"
 )
 LEAD_LENGTH = 22
 # The " trip" of "our Oak Farm trip"

@@ -3,8 +3,8 @@
 import math
 import re
 from collections.abc import Iterable
-from dataclasses import dataclass, replace
-from functools import cached_property, lru_cache
+from dataclasses import dataclass
+from functools import lru_cache
 
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns
@@ -53,26 +53,23 @@ class Title:
         return self.score >= CONFIDENT_SCORE
 
 
-@dataclass(frozen=True)
+# Never changed, but not frozen, because a frozen one is slow to create.
+@dataclass
 class Candidate:
     name: Excerpt
     evidence: frozenset[Evidence]
     template: str = PLAIN_TEMPLATE
     """Adds words that the item does not have: "Visit to {}"."""
 
-    @cached_property
-    def text(self) -> str:
-        return self.template.format(self.name.original)
+    def __post_init__(self) -> None:
+        self.text = self.template.format(self.name.original)
+        self.score = sum(item.points for item in self.evidence)
 
-    @cached_property
-    def score(self) -> float:
-        return sum(item.points for item in self.evidence)
-
-    @cached_property
+    @property
     def stems(self) -> frozenset[str]:
         return list_stems(self.text)
 
-    @cached_property
+    @property
     def nouns(self) -> list[re.Match[str]]:
         return find_event_nouns(self.name)
 
@@ -81,7 +78,7 @@ class Candidate:
         return self.template != PLAIN_TEMPLATE or bool(self.nouns)
 
     def add_evidence(self, evidence: Iterable[Evidence]) -> "Candidate":
-        return replace(self, evidence=self.evidence.union(evidence))
+        return Candidate(self.name, self.evidence.union(evidence), self.template)
 
 
 def create_candidate(

@@ -9,13 +9,14 @@ from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.locations.online import ONLINE_TEXT
 from letter_calendar.extraction.titles.candidates import Candidate, is_vague, list_stems
+from letter_calendar.extraction.titles.line_names import STATEMENT_WORDS
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary import title_forms
 from letter_calendar.extraction.vocabulary.ambiguous_nouns import AMBIGUOUS_NOUN
 from letter_calendar.extraction.vocabulary.event_nouns import AMENITY, BOOKING_KIND
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
-from letter_calendar.extraction.vocabulary.words import MINOR_WORDS, NAME_ENDINGS, SENTENCE_WORDS
+from letter_calendar.extraction.vocabulary.words import MINOR_WORDS
 
 MAX_SHORT_WORD_COUNT = 7
 # A greeting is in this many sentences from the top.
@@ -30,7 +31,6 @@ DERIVED_EVIDENCE = {
     Evidence.ACTION,
     Evidence.OPPONENT,
 }
-STATEMENT_WORDS = SENTENCE_WORDS - NAME_ENDINGS
 
 # What can follow a phrase's head noun: a complement, a subtitle, a number or nothing.
 HEAD_END = re.compile(

@@ -29,6 +29,7 @@ MAX_NAME_PART_COUNT = 3
 NAME_JOINTS = {": ", " - "}
 # "Making sense of your pension"
 GERUND_OPENINGS = {"making", "getting", "taking", "using", "giving", "going", "celebrating"}
+STATEMENT_WORDS = SENTENCE_WORDS - NAME_ENDINGS
 
 # The "[members] " that a mailing list puts before a subject, or the "2. " of a numbered item.
 LIST_TAGS = re.compile(r"(?:\[[^\]\n]{1,40}\] ?|\d\d?[.)] )+(?=\S)")
@@ -86,7 +87,7 @@ def _join_names(first: Excerpt, second: Excerpt) -> Excerpt | None:
 
 
 def _has_verb(part: Excerpt) -> bool:
-    return any(word.text in SENTENCE_WORDS - NAME_ENDINGS for word in part.list_words())
+    return any(word.text in STATEMENT_WORDS for word in part.list_words())
 
 
 def _is_title_case(part: Excerpt) -> bool:

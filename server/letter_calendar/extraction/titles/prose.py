@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.excerpts import Excerpt, find_words
 from letter_calendar.extraction.layout.headings import NAMING_KINDS
 from letter_calendar.extraction.layout.names import read_name
 from letter_calendar.extraction.layout.sentences import Sentence
@@ -46,15 +46,16 @@ def _has_chunks(sentence: Sentence, scope: Scope) -> bool:
 def _find_chunks(sentence: Sentence) -> Iterator[Excerpt]:
     """Yield each run of content words, without a verb or a filler at its start."""
     position, word_before = sentence.start, ""
-    for word in sentence.list_words():
+    for match in find_words(sentence):
+        word = match.group()
         is_skipped = (
-            word.start < position
-            or word.text in STOP_WORDS
-            or word.text in FILLER_ADJECTIVES
-            or len(word.text) == 1
-            or is_verb(word, word_before)
+            match.start() < position
+            or word in STOP_WORDS
+            or word in FILLER_ADJECTIVES
+            or len(word) == 1
+            or is_verb(sentence.slice_match(match), word_before)
         )
-        word_before = word.text
-        if not is_skipped and (chunk := read_name(sentence.slice(word.start))):
+        word_before = word
+        if not is_skipped and (chunk := read_name(sentence.slice(match.start()))):
             position = chunk.end
             yield chunk

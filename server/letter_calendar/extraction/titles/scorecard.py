@@ -11,6 +11,9 @@ class Evidence(Enum):
         self.points = points
         self.description = description
 
+    # Members are singletons, and the hash of `Enum` is many times slower.
+    __hash__ = object.__hash__
+
     # How the name was found.
     LABELLED = 4.25, 'the value of a label such as "Event:"'
     LOOSELY_LABELLED = 1.0, 'the value of a label such as "Type:"'

@@ -24,8 +24,10 @@ class Sources(NamedTuple):
 
 def group_sources(scope: Scope) -> Sources:
     sources = Sources([], [], [])
+    own = [scope.anchor.sentence, scope.heading, find_time_sentence(scope)]
+    own_indexes = {item.index for item in own if item}
     for sentence in _list_related(scope):
-        if _is_primary(sentence, scope):
+        if sentence.index in own_indexes or _is_title_source(sentence, scope):
             sources.primary.append(sentence)
         elif _is_formula(sentence):
             continue
@@ -62,12 +64,9 @@ def _list_related(scope: Scope) -> list[Sentence]:
     return list({item.index: item for item in related}.values())
 
 
-def _is_primary(sentence: Sentence, scope: Scope) -> bool:
+def _is_title_source(sentence: Sentence, scope: Scope) -> bool:
     return (
-        sentence is scope.anchor.sentence
-        or sentence is scope.heading
-        or sentence is find_time_sentence(scope)
-        or (sentence.is_subject and not sentence.is_greeting)
+        (sentence.is_subject and not sentence.is_greeting)
         or any(cell.kind in TITLE_KINDS for cell in sentence.cells)
         or any(map(sentence.overlaps, list_headlines(scope)))
     )

@@ -48,8 +48,8 @@ STANDALONE_NOUN = re.compile(rf"{STANDALONE}(?:e?s)?|table")
 GENERIC_NOUN = re.compile(rf"{STANDALONE}(?:e?s)?|{MODIFIED}s?|table")
 PERIOD_NOUN = re.compile(rf"{PERIOD}s?")
 EVENT_NOUN = re.compile(
-    rf"(?<![\w'])(?:(?P<specific>{SPECIFIC}s?)|{STANDALONE}(?:e?s)?|{MODIFIED}s?|{PERIOD}s?)"
-    r"(?![\w-])|(?<=your )table\b|\btable(?= for| at)"
+    rf"\b(?=\w)(?<!')(?:(?P<specific>{SPECIFIC}s?)|{STANDALONE}(?:e?s)?|{MODIFIED}s?|{PERIOD}s?"
+    r"|table(?:(?<=your table)|(?= for| at)))(?![\w-])"
 )
 # These are as often verbs, and count as nouns only after a determiner or in a name.
 VERB_LIKE_NOUN = re.compile(

@@ -120,8 +120,9 @@ IMPLIED_NOUNS = {
     "Flight": r"(?:we|i|they|he|she)(?:'re|'m|'s)? (?:fly|flies|flying|lands?)",
     "Reopening": r"(?:we|will) re-?open",
 }
+# An empty group after each pattern tells which one matched. A group around it is much slower.
 IMPLIED_NOUN = re.compile(
-    rf"\b(?:{'|'.join(f'({pattern})' for pattern in IMPLIED_NOUNS.values())})\b"
+    rf"\b(?=\w)(?:{'|'.join(f'(?:{pattern})()' for pattern in IMPLIED_NOUNS.values())})\b"
 )
 # The " vs. " of "Rovers vs. United"
 VERSUS = re.compile(r" (?:vs?\.?|versus) ")
