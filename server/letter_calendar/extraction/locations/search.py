@@ -65,16 +65,35 @@ def _search_scope(scope: Scope, time_sentence: Sentence | None) -> Iterator[Cand
     best_score = 0.0
     for index, sentence in (in_scope | outer).items():
         is_outer = index not in in_scope
+        is_own = sentence is time_sentence or sentence is scope.anchor.sentence
         is_near = not is_outer and (
-            sentence is time_sentence
+            is_own
             or sentence.is_subject
             or scope.measure_distance(sentence) <= NEAR_RADIUS
             or scope.is_shared(sentence)
         )
-        if is_near or _may_compete(sentence, is_outer, is_settled=best_score >= SETTLED_SCORE):
+        is_settled = best_score >= SETTLED_SCORE
+        if is_near:
+            is_searched = (
+                is_own or (not is_settled and not sentence.is_prose) or _may_have_place(sentence)
+            )
+        else:
+            is_searched = _may_compete(sentence, is_outer, is_settled)
+        if is_searched:
             for candidate in _search_sentence(sentence, scope, time_sentence, is_outer):
                 best_score = max(best_score, candidate.score)
                 yield candidate
+
+
+def _may_have_place(sentence: Sentence) -> bool:
+    """A cheap test of whether a sentence near the date has any sign of a place."""
+    return (
+        any(cell.kind is LabelKind.LOCATION for cell in sentence.cells)
+        or bool(PLACE_HINT.search(sentence.original))
+        or has_venue_word(sentence)
+        or has_street(sentence)
+        or is_online(sentence)
+    )
 
 
 def _may_compete(sentence: Sentence, is_outer: bool, is_settled: bool) -> bool:
