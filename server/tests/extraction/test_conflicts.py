@@ -101,3 +101,21 @@ def test_ferry_arrives_in_the_zone_of_its_port():
     body = "Dover to Calais\n5 February\nDeparts 09:00\nArrives 11:30"
 
     assert extract_event(body, subject="Your ferry").end == parse_moment("2027-02-05 10:30")
+
+
+def test_series_is_effective_from_its_first_date():
+    body = "When: Occurs every Friday effective 5 Feb 2027 until 26 Mar 2027 from 2pm to 3pm."
+
+    assert extract_event(body, subject="Staff meeting").start == parse_moment("2027-02-05 14:00")
+
+
+def test_zone_after_an_overnight_range_is_that_of_its_start():
+    body = "Time: 5 Feb 2027 at 10:00 PM thru 6 Feb 2027 at 2:00 AM CET"
+
+    assert extract_event(body, subject="Server outage").start == parse_moment("2027-02-05 21:00")
+
+
+def test_field_that_copies_the_subject_gives_no_second_event():
+    body = "Topic: Seminar 26 Feb\nDate: 16 Feb 2027\nTime: 2pm"
+
+    assert "subject_conflict" in list_codes(extract_event(body, subject="Seminar 26 Feb"))

@@ -81,6 +81,8 @@ def read_timed_route(
         return Route(*stops[:2]) if len(stops) > 1 and not first.is_prose else None
     line_pairs = [
         [first, second],
+        analysis.list_above(first, 1) + analysis.list_above(second, 1),
+        analysis.list_below(first, 1) + analysis.list_below(second, 1),
         *(
             _skip_date_line(list_lines(first, 2)) + _skip_date_line(list_lines(second, 2))
             for list_lines in (analysis.list_above, analysis.list_below)
@@ -95,9 +97,9 @@ def read_timed_route(
 
 
 def _skip_date_line(lines: list[Sentence]) -> list[Sentence]:
-    """Return the first of `lines`, or the second if the first has only a date."""
+    """Return the second of `lines`, if the first has only a date."""
     is_date_line = lines and lines[0].has_date and not lines[0].list_content_words()
-    return lines[1:2] if is_date_line else lines[:1]
+    return lines[1:2] if is_date_line else []
 
 
 def _list_stacked_stops(first: Sentence, second: Sentence, analysis: Analysis) -> list[Sentence]:

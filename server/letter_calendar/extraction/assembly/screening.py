@@ -56,13 +56,12 @@ def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
     ] or anchors
     anchors = [anchor for anchor in anchors if not _is_errand(anchor)] or anchors
     anchors = _remove_upsells(anchors, analysis)
-    has_subject_date = any(
-        item.sentence.is_subject and item.mention.is_calendar_date for item in anchors
-    )
+    in_subject = [item for item in anchors if _is_from_subject(item, analysis)]
+    has_subject_date = any(item.mention.is_calendar_date for item in in_subject)
     in_body = [
         anchor
         for anchor in anchors
-        if not anchor.sentence.is_subject
+        if anchor not in in_subject
         if not has_subject_date
         or anchor.mention.is_calendar_date
         or anchor.times
@@ -71,6 +70,15 @@ def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
     if has_subject_date and len(in_body) == 1 and not in_body[0].date.is_new_value:
         reasons.append(hold_reasons.SUBJECT_CONFLICT)
     return Screening(in_body or anchors, reasons)
+
+
+def _is_from_subject(anchor: Anchor, analysis: Analysis) -> bool:
+    """Whether only the subject has the date, or the subject and a field that copies it."""
+    subject, cells = analysis.sentences[0], anchor.sentence.cells
+    is_copy = subject.is_subject and any(
+        cell.label and cell.value.folded == subject.folded for cell in cells
+    )
+    return anchor.sentence.is_subject or (is_copy and len(anchor.repeats) <= 1)
 
 
 def _is_errand(anchor: Anchor) -> bool:

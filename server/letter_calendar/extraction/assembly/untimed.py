@@ -65,6 +65,15 @@ def is_all_day_event(draft: Draft) -> bool:
         is_displayed = bool(scope.analysis.passage.headline_spans) and mention.is_calendar_date
         return is_named or (is_deliberate if sentence.is_prose else is_displayed)
     is_listed = is_date_line(sentence) or _has_dated_neighbour(scope)
+    is_diary_entry = (
+        mention.is_weekday_confirmed
+        and not sentence.is_prose
+        and _has_dated_neighbour(scope)
+        and draft.title.excerpt is not None
+        and sentence.overlaps(draft.title.excerpt)
+    )
+    if is_diary_entry:
+        return True
     return is_named and ((is_listed and not sentence.is_prose) or _is_named_by_sentence(draft))
 
 

@@ -28,7 +28,7 @@ MONTHLY_WEEKDAY = re.compile(
     rf"\b(?:the |(?P<every>(?:every month|monthly) on the |every |each ))?"
     rf"(?P<positions>{POSITION_LIST})[ -]"
     rf"(?P<weekdays>{WEEKDAY})(?P<plural>s)?{PLURAL_DAY_PART}?"
-    r"(?:[ -](?:(?:of|in)[ -])?(?:every|each|the)[ -]month|,? monthly"
+    r"(?:[ -](?:(?:of|in)[ -])?(?:every(?: 1)?|each|the)[ -]month|,? monthly"
     r"|(?(every)|(?(plural)|(?!)))\b)"
 )
 # every other Tuesday, Thursdays, Monday evenings
@@ -39,7 +39,7 @@ WEEKLY_WEEKDAY = re.compile(
 # every two weeks, fortnightly, each day
 PLAIN_FREQUENCY = re.compile(
     r"\b(?:(?P<adverb>daily|nightly|(?:bi-?)?weekly|fortnightly|monthly)"
-    rf"|(?:every|each|once a) (?:(?P<interval>other|[2-9]|{CARDINAL}) )?"
+    rf"|(?:every|each|once a) (?:(?P<interval>other|[1-9]|{CARDINAL}) )?"
     r"(?P<unit>weekday|day|morning|evening|week|fortnight|month)s?"
     rf"(?:(?:(?<=week)|(?<=weeks)) on (?P<weekdays>{WEEKDAY_LIST}))?)\b"
 )

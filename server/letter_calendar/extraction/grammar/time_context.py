@@ -25,7 +25,7 @@ TIME_LEAD = compile_ending(rf"""
 HOUR_LEAD = compile_ending(rf"""
     at, @, around, (?:at|from|until|till|til|by) about, until, till, til, say, time(?=:), make it
     (?:come|over|round|there) for, (?<!won )(?<!lost )(?<!ed )by, (?:finished|collected) by
-    (?:finish\w*|end\w*|done|back|home|{DATE_MASK},?) about
+    (?:finish\w*|end\w*|done|back|home|(?:runs?|go|goes) to|{DATE_MASK},?) about
     (?:{DATE_MASK}|time|doors|open|welcome|drinks|over|round),? from, doors(?: open)?
     kick[ -]?off, ko, (?<=[,|/] )(?:show|music|starts?)
 """)

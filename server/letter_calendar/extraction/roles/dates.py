@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from datetime import date
 from enum import Enum, auto
 
 from letter_calendar.extraction.grammar.date_ranges import DateMention
@@ -79,7 +80,8 @@ def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
 
 def _decide_role(mention: DateMention, sentence: Sentence, analysis: Analysis) -> DateRole:
     before, after = analysis.get_text_before(mention.span), analysis.get_text_after(mention.span)
-    if _is_stamp(mention, sentence, before) or _is_timestamp(mention, sentence, analysis):
+    today = analysis.passage.reference_date
+    if _is_stamp(mention, sentence, before, today) or _is_timestamp(mention, sentence, analysis):
         return DateRole.STAMP
     if is_recent_past(mention, analysis):
         return DateRole.PAST
@@ -130,10 +132,16 @@ def _is_new_value(leads: set[str], after: str, sentence: Sentence) -> bool:
     return not sentence.search(date_cues.ACCOUNT_WORDS)
 
 
-def _is_stamp(mention: DateMention, sentence: Sentence, before: str) -> bool:
+def _is_stamp(mention: DateMention, sentence: Sentence, before: str, today: date) -> bool:
     quote_count = sentence.slice(end=mention.span.start).text.count('"')
     is_in_quoted_name = quote_count % 2 == 1 and not sentence.has_time
-    if sentence.is_boilerplate or is_in_quoted_name or date_cues.STAMP_BEFORE.search(before):
+    if sentence.is_boilerplate or is_in_quoted_name:
+        return True
+    if date_cues.STAMP_BEFORE.search(before):
+        opens_line = sentence.start == mention.span.start
+        is_appointment = opens_line and mention.is_weekday_confirmed and sentence.has_time
+        if is_appointment and mention.first_date > today:
+            return not date_cues.RUBBER_STAMP_BEFORE.search(before.rstrip())
         return True
     lead = before.rsplit(DATE_MASK, 1)[-1]
     if date_cues.BACKUP_DATE_WORDS.search(lead):
@@ -158,7 +166,12 @@ def _is_timestamp(mention: DateMention, sentence: Sentence, analysis: Analysis) 
     if mention.first_date != analysis.passage.reference_date or not mention.is_calendar_date:
         return is_unrounded and mention.doubt is DateDoubt.DISTANT_WITHOUT_YEAR
     is_announced = sentence.is_prose or sentence.is_labelled or sentence.search(EVENT_NOUN)
-    is_bare = following_times and mention.expression.weekday is None and not is_announced
+    is_bare = (
+        sentence.has_time
+        and following_times
+        and mention.expression.weekday is None
+        and not is_announced
+    )
     is_record = date_cues.RECORD_BEFORE.search(analysis.get_text_before(mention.span))
     is_departure = sentence.search(date_cues.OUTWARD_LEG) and mention.is_weekday_confirmed
     return bool((is_unrounded and not is_departure) or is_bare or is_record)

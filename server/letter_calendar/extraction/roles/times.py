@@ -24,6 +24,8 @@ MAX_PRELUDE_DISTANCE = 2
 PHRASE_BREAK = re.compile(rf"[,;(|{DATE_MASK}{TIME_MASK}]")
 # The " 8pm" after the "show" of "Doors 7pm show 8pm", which shows that the cue is not the 7pm's.
 NEXT_TIME = re.compile(rf"(?! for )[^,]{{0,12}}{TIME_MASK}")
+# The " (doors 7pm)" of "8pm (doors 7pm)"
+TIMED_ASIDE = re.compile(rf" ?\([^(){TIME_MASK}]{{1,25}}{TIME_MASK}")
 
 
 class TimeRole(Enum):
@@ -162,7 +164,7 @@ def _read_cue(before: str, after: str, sentence: Sentence) -> tuple[TimeRole, st
     # The "KO" of "10:30 KO"
     for pattern, role in ROLES_AFTER:
         match = pattern.match(after)
-        if not match or after[0] not in " \t":
+        if not match or after[0] not in " \t" or TIMED_ASIDE.match(after):
             continue
         if has_captions_after or not NEXT_TIME.match(after, match.end()):
             return role, match.group().strip(" \t|-(")

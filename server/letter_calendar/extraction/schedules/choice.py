@@ -63,9 +63,19 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
         schedule = add_end(schedule, start, others, scope)
         if entries and _lacks_own_end(schedule, start, entries):
             schedule = add_running_order(schedule, start, entries)
+    schedule = _share_end_zone(schedule, start)
     explained = {item.span for item in (schedule.end, *schedule.alternatives, *entries) if item}
     unexplained = [item for item in others if item.span not in explained]
     return _add_doubts(schedule, start, unexplained, scope)
+
+
+def _share_end_zone(schedule: Schedule, start: ClassifiedTime) -> Schedule:
+    """The zone of "10pm on Friday to 2am ET on Saturday" is that of both times."""
+    end = schedule.end
+    if end is None or end.sentence is not start.sentence or start.mention.zone or end.cue:
+        return schedule
+    mention = replace(start.mention, zone=end.mention.zone)
+    return replace(schedule, start=replace(start, mention=mention))
 
 
 def _add_doubts(

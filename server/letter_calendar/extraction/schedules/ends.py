@@ -29,6 +29,8 @@ FROM_BEFORE = re.compile(r"\bfrom:? \Z")
 # The writer can leave before the end.
 WRITER = re.compile(r"\bi\b(?! (?:expect|think|hope|aim|plan|reckon))")
 NEXT_DAY = re.compile(r" (?:on )?(?:the )?(?:next|following) (?:morning|day)\b")
+# After a start, this opens a range whose end was not read.
+RANGE_LINK = re.compile(r"(?: [a-z]{2,4})? (?:to|thru|through) (?:about )?[\x01\x02]")
 TO_BEFORE = re.compile(r"\b(?:to|through):? \Z")
 
 
@@ -109,7 +111,8 @@ def may_have_missed_end(
         item.has_date and not item.is_prose and item.search(time_cues.END_DATE_WORDS)
         for item in below
     )
-    return has_end_date or any(_may_be_end(item, start) for item in unexplained)
+    is_range_start = start.sentence.slice(start.span.end).match(RANGE_LINK) is not None
+    return has_end_date or is_range_start or any(_may_be_end(item, start) for item in unexplained)
 
 
 def _may_be_end(item: ClassifiedTime, start: ClassifiedTime) -> bool:

@@ -82,7 +82,7 @@ MOVE_WORDS = compile_terms(rf"""
     {AUXILIARY}(?:brought forward|put back|pushed back), rescheduled, rearranged
     (?:time|date|venue|schedule|room|location) (?:change|has changed), changed: (?:time|date)
     (?:date|time|day|venue|room|location)\b[^.]{{0,50}} (?:has|have|been) changed
-    (?:appointment|booking|reservation|flight|meeting)\b[^.]{{0,50}} (?:has|been) changed
+    (?:appointment|booking|reservation|flight|meeting|this event)\b[^.]{{0,50}} (?:has|been) changed
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|venue|flight)
     change (?:of|to|in) (?:the |your )?(?:schedule|plans?|location)
     (?:date|time|day) changed, ^\W?re-?scheduling, (?<=\w )moved(?=[!.]?$), moved(?=:)
@@ -167,7 +167,10 @@ CHANGE_HINT = compile_terms(r"""
     (?:later|earlier) than \w+ed
     (?:have|\w+'ve|been) (?:refunded|removed|released), typo, oops, or rather
     \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold
-    new (?:venue|location|room)
+    new (?:venue|location|room), will instead
+    had (?:planned|hoped|intended|meant) to, no-go, ha(?:s|ve) (?:had to )?(?:withdrawn?|pulled out)
+    (?:dropped|backed|pull|pulled) out, f[ae]ll(?:en)? through, try again (?:in|next|later|another)
+    until further notice, (?:lack of|not enough|insufficient|low) (?:interest|numbers|sign-?ups)
     different (?:venue|room|location|time|day|date)(?=:| from| to), double-booked
 """)
 # These are about a plan whatever their subject. Other cues, such as "is off", have other senses.
@@ -177,7 +180,8 @@ UNAMBIGUOUS_CHANGE_WORDS = compile_terms(r"""
     (?:rained|snowed|washed) (?:out|off), after all, any ?more, the plug, double-booked, refunded
     regret, sorry, apolog\w+, sadly, unfortunately, afraid, bad news, oops, typo, or rather
     i meant, make that, scratch that, ignore, disregard, edit, (?:my|our) mistake, ^correction
-    later, earlier, can no longer
+    later, earlier, can no longer, withdrawn?, (?:dropped|backed|pull|pulled) out, try again
+    further notice, f[ae]ll(?:en)? through, interest, numbers, sign-?ups
     no longer (?:be )?(?:able|possible|available|free|needed|required|on|coming|attend\w*|works?)
 """)
 # Besides the event's name, these stand for it or for the reader's part in it.

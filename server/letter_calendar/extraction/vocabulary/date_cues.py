@@ -14,8 +14,8 @@ STAMP_BEFORE = compile_ending(r"""
     (?:order|issue|invoice|statement|purchase|payment|billing|transaction|letter|expiry) date
     date (?:of (?:birth|issue|letter|purchase|order|notice)|issued|sent|printed|ordered|paid)
     born(?: on)?(?: or \w+)?, d\.?o\.?b\.?, as (?:of|at)
-    since(?: about| around)?(?: \x02+)?, (?:posted|sent|submitted|created) ?by\b[^\x01]{0,40} on
-    effective(?: from| on| date)?
+    since(?: about| around)?(?: \x02+)?, (?:posted|sent|submitted|created) ?by\b[^\x01)]{0,40} on
+    (?<!\x03 )effective(?: from| on| date)?
     (?:billing|statement|cover|policy|service|the) period, lapses(?: on)?
     expir\w+(?: on)?, renews?(?: on)?
     valid (?:until|till|to|through|thru|from|on \w+)
@@ -31,6 +31,8 @@ STAMP_BEFORE = compile_ending(r"""
 """)
 # "Booked on", which with today's date is a record and otherwise can be an appointment.
 RECORD_BEFORE = compile_ending(r"\w+ed (?:on|at)")
+# A postage mark or a rubber stamp, on a line of its own.
+RUBBER_STAMP_BEFORE = compile_ending("paid, posted, received, printed")
 # A sentence about money or an account, whose date nobody attends.
 ACCOUNT_WORDS = compile_terms(r"""
     direct debit, auto-?pay, (?:will|to) be (?:charged|billed|debited|taken|collected from)
@@ -166,7 +168,7 @@ WEEKDAY_RANGE = re.compile(rf"\b{WEEKDAY}s?\.?(?: ?- ?| to | through | thru ){WE
 PERIOD_START_BEFORE = compile_ending(r"from, starting(?: on| from)?, beginning(?: on)?, commencing")
 END_VERB = r"(?:finish\w*|ends?|ending|return\w*|re-?open\w*|back|check(?:ing)?[ -]?out|collect\w*)"
 END_DATE_BEFORE = compile_ending(rf"""
-    (?:to|until|till|through|-)(?: \x02+)?(?: on)?
+    (?:to|until|till|through|thru|-)(?: \x02+)?(?: on)?
     {END_VERB}(?: date| time)?(?: to \w+)?(?: is| at| by| around)?(?: \x02+)?(?: on)?
 """)
 # After one of these, "return" is a second journey and not the end of the first.
@@ -177,7 +179,7 @@ TERM_WORDS = compile_terms("term, semester, school")
 # Series
 
 SERIES_START_WORDS = compile_terms(r"""
-    from, start\w*, begin\w*, commenc\w+, first, resum\w+, back, kicks? off
+    from, start\w*, begin\w*, commenc\w+, first, resum\w+, back, kicks? off, effective
 """)
 WEEK_START_BEFORE = compile_ending(r"week (?:of|commencing|beginning|starting), w/[cb]")
 SESSION = r"(?:class|session|lesson|training|practice|club|rehearsal|meeting)"

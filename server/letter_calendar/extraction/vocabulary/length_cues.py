@@ -12,6 +12,7 @@ LENGTH_BEFORE = compile_ending(rf"""
     (?<!the )(?:lasts?|lasting|runs?|running|goes)(?: for)?{ROUGHLY}
     (?:takes?|taking|allow(?:ed)?)(?: you| us)?(?: for)?{ROUGHLY}
     (?:duration|length|run(?:ning)? ?time|time estimate)(?: is| of| will be)?:?{ROUGHLY}
+    (?:be|all) (?:over|done|finished) (?:in|within){ROUGHLY}
     (?:keep|limit\w*) (?:it |this |things |the \w+ )?(?:to|under){ROUGHLY}
     (?:plan|count|figure) (?:on|for){ROUGHLY}
     (?:scheduled|booked|blocked?(?: out| off)?|set aside|reserved?|listed|budget)(?: for)?{ROUGHLY}
