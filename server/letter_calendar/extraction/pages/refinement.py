@@ -1,10 +1,15 @@
 """Places an event's evidence on the page, and holds events whose words were hard to read."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
+from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
-from letter_calendar.extraction.pages.doubts.locations import is_location_doubtful
+from letter_calendar.extraction.pages.doubts.locations import (
+    is_location_contested,
+    is_location_doubtful,
+)
+from letter_calendar.extraction.pages.doubts.rivals import has_misread_main_time, has_rival_time
 from letter_calendar.extraction.pages.doubts.times import is_time_doubtful
 from letter_calendar.extraction.pages.doubts.titles import (
     is_outranked_by_unread_text,
@@ -60,18 +65,29 @@ def _refine_event(
     is_outranked = is_poster and is_outranked_by_unread_text(event, document)
     checks = (
         (is_outranked or is_title_doubtful(event, document), UNCLEAR_TITLE_REASON),
-        (is_time_doubtful(event, document), UNCLEAR_TIME_REASON),
+        (
+            is_time_doubtful(event, document) or has_misread_main_time(event, document),
+            UNCLEAR_TIME_REASON,
+        ),
         (is_location_doubtful(event, document), UNCLEAR_LOCATION_REASON),
     )
     reasons = tuple(reason for is_doubtful, reason in checks if is_doubtful)
     if is_poster and not reasons and misses_main_headline(event, document):
         reasons = (SMALL_TITLE_REASON,)
-    return replace(
+    event = replace(
         event,
         evidence=event.evidence + boxes,
         hold_reasons=event.hold_reasons + reasons,
         confidence=min(event.confidence, HELD_CONFIDENCE) if reasons else event.confidence,
     )
+    return hold_reasons.hold_event(event, _list_conflicts(event, document))
+
+
+def _list_conflicts(event: ExtractedEvent, document: PagedDocument) -> Iterator[HoldReason]:
+    if has_rival_time(event, document):
+        yield hold_reasons.SEVERAL_TIMES
+    if is_location_contested(event):
+        yield hold_reasons.UNCERTAIN_LOCATION
 
 
 def _enclose_lines(words: Sequence[LayoutWord]) -> list[PageBox]:

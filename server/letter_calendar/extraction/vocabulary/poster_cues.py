@@ -87,6 +87,19 @@ ORGANIZER = re.compile(
     r"|\A(?:the )?(?:university|department|school|college|faculty|institute|association|society"
     r"|friends|city|town|borough|county|village|office|cent(?:re|er)) (?:of|for) "
 )
+# A body that is no building, and so cannot be where an event is.
+PLACELESS_BODIES = r"""
+    parish, diocese, benefice, deanery, borough, district, society, association, council, committee
+    foundation, trust, federation, alliance, coalition, ministries, pta, pto, ptfa, ptsa, friends
+"""
+PLACELESS_ORGANIZER = re.compile(
+    rf"(?:the )?{join_terms(PLACELESS_BODIES)} of [^,\d]+|[^,\d]* {join_terms(PLACELESS_BODIES)}"
+)
+# The start of "Oakmere Hall Open Day".
+NAMED_VENUE = re.compile(
+    r"(?:[a-z.']+ ){1,3}(?<!town )(?<!music )(?<!study )"
+    r"(?:hall|library|museum|castle|abbey|cathedral|manor|gallery)(?= )"
+)
 # The heading of a page of news or of several events, which names none of them.
 LIST_HEADING = compile_terms(r"""
     newsletter, bulletin, gazette, news, upcoming, forthcoming, what's (?:on|happening), calendar
@@ -117,4 +130,13 @@ OPEN_ENDING = re.compile(
 )
 OPEN_BEGINNING = re.compile(r"(?:(?:of|and|for|in|to|on|vs?)(?!\w)|[&+])")
 # A name that starts with one of these has lost its first line.
-CONTINUATION = re.compile(r"(?:of|and|for|with) ")
+CONTINUATION = re.compile(r"(?:of|and|for|with) |the (?:musical|play|opera|movie)\Z")
+# A name that ends like this has lost its last line: "Ann Lee's", "We Will"
+CUT_ENDING = re.compile(
+    r"(?:(?<!\w)(?:an?|our|your|my|their|or|but|we|will|shall|can|are|was|very|annual)|\w's)\Z"
+)
+# Before a name, these say what the sheet is and not what the event is.
+SHEET_LEAD = re.compile(
+    r"(?:(?:public |official )?notice|(?:draft )?agenda|announcement|invitation)"
+    r" (?:of|for|to) (?:the |an? |our )?(?=\w)"
+)

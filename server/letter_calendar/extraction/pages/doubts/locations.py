@@ -1,6 +1,10 @@
-"""Doubts a location that is garbled, or that rests on a code which may be misread."""
+"""Doubts a location that is garbled, that rests on a code, or that the title contradicts."""
+
+import re
 
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
+from letter_calendar.extraction.grammar.folding import fold_text
+from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.pages.doubts.words import (
     MIN_NAME_CONFIDENCE,
     find_words,
@@ -10,10 +14,13 @@ from letter_calendar.extraction.pages.doubts.words import (
 )
 from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.types import EvidenceField, ExtractedEvent
+from letter_calendar.extraction.vocabulary.poster_cues import NAMED_VENUE, PLACELESS_ORGANIZER
 
 # Of a room code and of a name, when no English word of the location supports them.
 MIN_UNSUPPORTED_CODE_CONFIDENCE = 0.92
 MIN_UNSUPPORTED_NAME_CONFIDENCE = 0.87
+
+LETTER = re.compile(r"[^\W\d_]")
 
 
 def is_location_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool:
@@ -24,8 +31,23 @@ def is_location_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool
     )
 
 
+def is_location_contested(event: ExtractedEvent) -> bool:
+    """Detect a location that is the title again or an organizer, or that is not the title's."""
+    if event.location is None:
+        return False
+    title, location = fold_text(event.title), fold_text(event.location)
+    venue = NAMED_VENUE.match(title)
+    is_elsewhere = venue is not None and set(list_content_words(location)).isdisjoint(
+        list_content_words(venue.group())
+    )
+    return location == title or is_elsewhere or PLACELESS_ORGANIZER.fullmatch(location) is not None
+
+
 def _is_reliable(word: LayoutWord, document: PagedDocument) -> bool:
     text = get_text(document, word.span)
+    # A room code without any letter may have had one read as a digit: "18-219" for "1S-219".
+    if word.confidence < 1 and not LETTER.search(text):
+        return False
     if any(map(str.isdigit, text)):
         return word.confidence >= MIN_UNSUPPORTED_CODE_CONFIDENCE
     return word.confidence >= MIN_UNSUPPORTED_NAME_CONFIDENCE or is_english(text)

@@ -1,7 +1,9 @@
 """Doubts a title that is garbled, or that larger text on its page outranks."""
 
 from collections.abc import Sequence
+from itertools import product
 from statistics import fmean
+from string import ascii_lowercase
 
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
 from letter_calendar.extraction.grammar.folding import fold_text
@@ -14,8 +16,10 @@ from letter_calendar.extraction.pages.doubts.words import (
     is_misspelled,
     list_spans,
 )
+from letter_calendar.extraction.pages.lexicon import is_common_word, is_english
 from letter_calendar.extraction.patterns import CUE_WINDOW
 from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, PageBox, TextSpan
+from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.poster_cues import INTRODUCTION_ENDING
 from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
@@ -32,6 +36,11 @@ MAX_LOGO_HEIGHT = 0.08
 MAX_LINE_GAP = 0.6
 # Title case leaves only shorter words in lowercase.
 MIN_CAPITALIZED_LENGTH = 4
+# Nearly every shorter string begins or ends an English word.
+MIN_CUT_WORD_LENGTH = 3
+
+# Every string of one or two letters.
+LOST_LETTERS = tuple(map("".join, product(ascii_lowercase, ("", *ascii_lowercase))))
 
 
 def is_title_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool:
@@ -41,6 +50,7 @@ def is_title_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool:
         or any(is_garbled(word, document, MIN_TITLE_NAME_CONFIDENCE) for word in title)
         or any(is_misspelled(word, document) for word in title)
         or _has_misread_capital(title, document)
+        or _is_cut_off(title, document)
     )
 
 
@@ -55,6 +65,26 @@ def misses_main_headline(event: ExtractedEvent, document: PagedDocument) -> bool
     return headline_height >= max(
         MIN_POSTER_HEADLINE_HEIGHT, MIN_HEADLINE_RATIO * title_height
     ) and set(list_content_words(event.title.lower())).isdisjoint(headline_words)
+
+
+def _is_cut_off(title: Sequence[LayoutWord], document: PagedDocument) -> bool:
+    """Detect "NCE CLASS" or "SPRING FESTIV", whose outer letters are hidden or cropped."""
+    first, last = (get_text(document, word.span).lower() for word in (title[0], title[-1]))
+    return (
+        _is_unknown(title[0], document) and any(is_common_word(x + first) for x in LOST_LETTERS)
+    ) or (_is_unknown(title[-1], document) and any(is_common_word(last + x) for x in LOST_LETTERS))
+
+
+def _is_unknown(word: LayoutWord, document: PagedDocument) -> bool:
+    """Whether OCR read a word that neither the dictionary nor the rest of the page has."""
+    text = get_text(document, word.span).lower()
+    return (
+        word.confidence < 1
+        and len(text) >= MIN_CUT_WORD_LENGTH
+        and not is_english(text)
+        and not EVENT_NOUN.search(text)
+        and document.text.lower().count(text) == 1
+    )
 
 
 def _has_misread_capital(title: Sequence[LayoutWord], document: PagedDocument) -> bool:

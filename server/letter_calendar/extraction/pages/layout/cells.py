@@ -5,7 +5,7 @@ from dataclasses import replace
 from itertools import pairwise
 
 from letter_calendar.extraction.pages.layout.bands import split_into_bands
-from letter_calendar.extraction.pages.layout.paragraphs import is_unfinished
+from letter_calendar.extraction.pages.layout.paragraphs import is_prose, is_unfinished
 from letter_calendar.extraction.pages.lines import Line, join_lines
 
 
@@ -16,7 +16,10 @@ def join_cell(lines: Sequence[Line]) -> Line | None:
     parts = [join_lines(sorted(band, key=lambda x: x.box.left)) for band in split_into_bands(lines)]
     for index, (part, next_part) in enumerate(pairwise(list(parts))):
         last_word = part.words[-1]
-        is_complete = len(part.words) > 1 and not is_unfinished(part, next_part)
+        is_wrapped = is_unfinished(part, next_part) or (
+            is_prose(part) and len(next_part.words) == 1
+        )
+        is_complete = len(part.words) > 1 and not is_wrapped
         if is_complete and last_word.text[-1].isalnum():
             parts[index] = Line((*part.words[:-1], replace(last_word, text=f"{last_word.text},")))
     return join_lines(parts)

@@ -24,6 +24,7 @@ from letter_calendar.extraction.pages.layout.segments import (
     split_at_gaps,
 )
 from letter_calendar.extraction.pages.layout.stacks import join_headlines
+from letter_calendar.extraction.pages.layout.superscripts import attach_superscripts
 from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.vocabulary import has_date_or_time
 from letter_calendar.extraction.types import PageBox, PagePreview, TextSpan
@@ -46,7 +47,8 @@ def compose_document(pages: Sequence[PageContent]) -> PagedDocument:
     for page_index, page in enumerate(pages):
         if page.stamp:
             writer.write_line(page.stamp, BLOCK_SEPARATOR, page_index, page.bounds)
-        if segments := split_at_gaps([close_letter_spacing(line) for line in page.lines]):
+        lines = [close_letter_spacing(line) for line in attach_superscripts(page.lines)]
+        if segments := split_at_gaps(lines):
             _write_page(writer, segments, page_index, page.bounds)
     return PagedDocument(
         text=writer.text,

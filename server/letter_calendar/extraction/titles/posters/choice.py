@@ -29,7 +29,7 @@ from letter_calendar.extraction.titles.posters.scorecard import (
     ScoredName,
     score_names,
 )
-from letter_calendar.extraction.vocabulary.poster_cues import CONTINUATION, LIST_HEADING
+from letter_calendar.extraction.vocabulary.poster_cues import CONTINUATION, CUT_ENDING, LIST_HEADING
 
 # As a multiple of the body's size. A smaller title needs a confirmation in its wording.
 MIN_PROMINENT_SIZE = 1.8
@@ -84,7 +84,11 @@ def _is_complete(parts: list[ScoredName]) -> bool:
     if len(parts) > 1:
         return True
     excerpt = best.name.excerpt
-    if excerpt.match(CONTINUATION) or not list_distinctive_words(excerpt.text):
+    if (
+        excerpt.match(CONTINUATION)
+        or excerpt.search(CUT_ENDING)
+        or not list_distinctive_words(excerpt.text)
+    ):
         return False
     # A logo's word recurs too, in the web address and the small print.
     is_confirmed = not best.cues.isdisjoint(CONFIRMATIONS - {Cue.ECHOED})

@@ -7,6 +7,7 @@ from itertools import pairwise
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
+from letter_calendar.extraction.vocabulary.poster_cues import SHEET_LEAD
 
 MIN_LETTER_COUNT = 3
 MAX_STRAY_WORD_LENGTH = 3
@@ -26,7 +27,7 @@ def read_name(text: Excerpt) -> Excerpt | None:
     name = next(filter(find_event_nouns, runs), runs[0] if runs else None)
     if name is None:
         return None
-    name = _remove_venue(name)
+    name = _remove_venue(_remove_sheet_lead(name))
     if len(name.text) > MAX_TITLE_LENGTH:
         breaks = [mark.start() for mark in name.find_all(REMARK_START)]
         ends = [end for end in breaks if end - name.start <= MAX_TITLE_LENGTH]
@@ -67,6 +68,13 @@ def _trim_stray_words(name: Excerpt) -> Excerpt:
         return name
     trimmed = name.slice(kept[0].start, kept[-1].end)
     return trimmed if trimmed.original.isupper() else name
+
+
+def _remove_sheet_lead(name: Excerpt) -> Excerpt:
+    """Cut "Notice of" off "Notice of Annual Meeting", but nothing off "Invitation to Joy"."""
+    lead = name.match(SHEET_LEAD)
+    rest = name.slice(lead.end()) if lead else name
+    return rest if find_event_nouns(rest) else name
 
 
 def _remove_venue(name: Excerpt) -> Excerpt:

@@ -1,0 +1,76 @@
+"""Doubts a start time beside which the page has another time, read or misread."""
+
+import re
+from collections.abc import Sequence
+
+from letter_calendar.extraction.document import PagedDocument
+from letter_calendar.extraction.pages.doubts.words import list_spans
+from letter_calendar.extraction.pages.vocabulary import TIME_PATTERN
+from letter_calendar.extraction.patterns import search_before
+from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, TextSpan
+
+# How many lines on either side of the start time can belong to the same timetable.
+ADJACENT_LINE_COUNT = 2
+
+ARRIVAL_LEAD = re.compile(
+    r"\b(?:doors?|gates?|bar|registration|check[ -]?in|arriv\w+|sign[ -]?in|refreshments)"
+    r"(?: open\w*)?(?: at| from| by)?\W{0,3}\Z",
+    re.IGNORECASE,
+)
+# "7.159m", "7:3Opm" or "Bpm"
+MISREAD_TIME = re.compile(
+    r"(?<![\w.$£€])(?:\d\d?[:.]\w{2,3} ?\w?m|[\dbgilosz]{1,2}(?:[:.]\w\w)? ?pm|\d\d?[^\W\d]m)\b",
+    re.IGNORECASE,
+)
+
+
+def has_rival_time(event: ExtractedEvent, document: PagedDocument) -> bool:
+    """Detect a second time in the start's line, or in the lines around that of a series."""
+    spans = list_spans(event, EvidenceField.TIME)
+    start = _find_start_time(spans, document.text)
+    if start is None:
+        return False
+    if event.rrule:
+        lines = _extend_to_lines(start, document.text, ADJACENT_LINE_COUNT)
+    elif event.end is None:
+        lines = TextSpan(start.end, _extend_to_lines(start, document.text, 0).end)
+    else:
+        return False
+    return any(
+        not search_before(ARRIVAL_LEAD, document.text, match.start())
+        for match in _find_unused(TIME_PATTERN, lines, spans, document.text)
+    )
+
+
+def has_misread_main_time(event: ExtractedEvent, document: PagedDocument) -> bool:
+    """Detect the doors' time taken for the start because the one beside it is unreadable."""
+    spans = list_spans(event, EvidenceField.TIME)
+    start = _find_start_time(spans, document.text)
+    if start is None or not search_before(ARRIVAL_LEAD, document.text, start.start):
+        return False
+    lines = _extend_to_lines(start, document.text, ADJACENT_LINE_COUNT)
+    return any(
+        not TIME_PATTERN.fullmatch(match.group())
+        for match in _find_unused(MISREAD_TIME, lines, spans, document.text)
+    )
+
+
+def _find_start_time(spans: Sequence[TextSpan], text: str) -> TextSpan | None:
+    return next((span for span in spans if TIME_PATTERN.search(text[span.start : span.end])), None)
+
+
+def _extend_to_lines(span: TextSpan, text: str, extra_line_count: int) -> TextSpan:
+    """Return the lines of `span`, with `extra_line_count` more on either side."""
+    before = text[: span.start].split("\n")[-extra_line_count - 1 :]
+    after = text[span.end :].split("\n")[: extra_line_count + 1]
+    return TextSpan(span.start - len("\n".join(before)), span.end + len("\n".join(after)))
+
+
+def _find_unused(
+    pattern: re.Pattern[str], bounds: TextSpan, used: Sequence[TextSpan], text: str
+) -> list[re.Match[str]]:
+    return [
+        match
+        for match in pattern.finditer(text, bounds.start, bounds.end)
+        if not any(span.start < match.end() and match.start() < span.end for span in used)
+    ]
