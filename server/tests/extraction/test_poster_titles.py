@@ -170,3 +170,20 @@ def test_small_print_names_the_event_when_the_headline_is_a_fragment():
     event = extract_poster(("Ter", 70), GAP, ("The egg hunt is for children under ten.", 12))
 
     assert (event.title, is_filed(event)) == ("Egg hunt", False)
+
+
+def test_kind_of_sheet_is_no_part_of_the_title():
+    assert extract_poster(("Notice of Annual Meeting", 36)).title == "Annual Meeting"
+
+
+@pytest.mark.parametrize("fragment", ["Moth and Lamp's", "The Musical", "Here We Are"])
+def test_title_that_reads_as_a_fragment_is_held(fragment):
+    assert "uncertain_title" in list_codes(extract_poster((fragment, 40)))
+
+
+def test_large_line_is_held_when_another_name_is_presented():
+    event = extract_poster(
+        ("Moth and Lamp presents", 14), ("Paper Boats", 18), GAP, ("Shine Bright", 60)
+    )
+
+    assert "uncertain_title" in list_codes(event)

@@ -10,6 +10,7 @@ from letter_calendar.extraction.pages.layout.bands import (
     split_into_bands,
     split_into_columns,
 )
+from letter_calendar.extraction.pages.layout.cards import find_card_row
 from letter_calendar.extraction.pages.layout.headlines import BodyStyle
 from letter_calendar.extraction.pages.layout.paragraphs import (
     MAX_BLOCK_GAP,
@@ -33,8 +34,25 @@ MAX_SECTION_GAP = 3.5
 
 
 def arrange_blocks(lines: Sequence[Line], body: BodyStyle) -> list[Block]:
+    bands = split_into_bands(lines)
+    row = find_card_row(bands)
+    if row is None:
+        return _arrange_sections(bands, body)
+    return [
+        *_arrange_sections(bands[: row.start], body),
+        *(_arrange_card(card, body) for card in row.cards),
+        *arrange_blocks(flatten_bands(bands[row.end :]), body),
+    ]
+
+
+def _arrange_card(lines: Sequence[Line], body: BodyStyle) -> Block:
+    """A card is one block, however far its picture sets its lines apart."""
+    return [row for block in arrange_blocks(lines, body) for row in block]
+
+
+def _arrange_sections(all_bands: Sequence[Band], body: BodyStyle) -> list[Block]:
     blocks: list[Block] = []
-    sections = _split_into_sections(split_into_bands(lines))
+    sections = _split_into_sections(all_bands)
     for has_columns, group in groupby(sections, key=lambda bands: _count_columns(bands) > 1):
         if has_columns:
             blocks += [block for bands in group for block in _arrange_columns(bands, body)]

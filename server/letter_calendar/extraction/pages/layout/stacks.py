@@ -11,6 +11,7 @@ from letter_calendar.extraction.vocabulary import poster_cues
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 
 MAX_WORD_COUNT = 16
+MAX_EQUAL_SIZE_RATIO = 1.1
 MAX_SAME_SIZE_RATIO = 1.25
 # The lines of a short headline, such as "Pancake" over "BREAKFAST", may differ in size.
 MAX_MIXED_SIZE_RATIO = 2.0
@@ -60,7 +61,9 @@ def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> b
     runs_on = poster_cues.OPEN_ENDING.search(upper_text) and not _has_own_role(upper_text)
     if runs_on and body.is_display(line):
         return size_ratio <= MAX_RUN_ON_SIZE_RATIO
-    if not all(map(body.is_display, parts)) or _is_weekday(line):
+    # The estimated sizes of equal lines can fall on either side of the display size.
+    is_large = all(map(body.is_display, parts)) or size_ratio <= MAX_EQUAL_SIZE_RATIO
+    if not is_large or _is_weekday(line):
         return False
     if size_ratio <= MAX_SAME_SIZE_RATIO:
         return not SENTENCE_END.search(upper_text) and not _starts_other_part(

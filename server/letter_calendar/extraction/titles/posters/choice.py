@@ -66,16 +66,30 @@ def choose_poster_title(scope: Scope, location: Location | None) -> Title | None
 def _is_certain(parts: list[ScoredName], ranked: list[ScoredName]) -> bool:
     best = parts[0]
     words = {word for part in parts for word in part.name.excerpt.list_content_words()}
-    rivals = (
+    rivals = [
         item
         for item in ranked
         if item not in parts and not item.name.excerpt.search(LIST_HEADING)
         if words.isdisjoint(item.name.excerpt.list_content_words())
-    )
+    ]
     margin = best.score - max((item.score for item in rivals), default=0)
     min_size = MIN_HEADLINE_SIZE if best.is_confirmed else MIN_PROMINENT_SIZE
     is_prominent = best.name.size >= min_size
-    return best.is_plain and is_prominent and margin >= MIN_MARGIN and _is_complete(parts)
+    is_clear = margin >= MIN_MARGIN and not _has_introduced_rival(best, rivals)
+    return best.is_plain and is_prominent and is_clear and _is_complete(parts)
+
+
+def _has_introduced_rival(best: ScoredName, rivals: list[ScoredName]) -> bool:
+    """The name after "presents" may be the title, however large another is."""
+    return (
+        not best.name.has_event_noun
+        and Cue.INTRODUCED not in best.cues
+        and any(
+            Cue.INTRODUCED in item.cues and item.is_plain and item.name.size >= MIN_HEADLINE_SIZE
+            for item in rivals
+            if Cue.SINGLE_WORD not in item.cues
+        )
+    )
 
 
 def _is_complete(parts: list[ScoredName]) -> bool:
