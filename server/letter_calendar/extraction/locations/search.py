@@ -19,7 +19,8 @@ from letter_calendar.extraction.vocabulary.location_cues import JOURNEY_WORDS, S
 
 # Every sentence this near to the date is searched.
 NEAR_RADIUS = 2
-# Once a candidate has this score, a sentence further away counts only for a label or an address.
+# Once a candidate has this score, a near sentence counts only with a sign of a place, and one
+# further away only for a label or an address.
 SETTLED_SCORE = 7.0
 # An item's only event can have its place in any sentence this near, even one with another date.
 OUTER_RADIUS = 30
@@ -74,9 +75,7 @@ def _search_scope(scope: Scope, time_sentence: Sentence | None) -> Iterator[Cand
         )
         is_settled = best_score >= SETTLED_SCORE
         if is_near:
-            is_searched = (
-                is_own or (not is_settled and not sentence.is_prose) or _may_have_place(sentence)
-            )
+            is_searched = is_own or not is_settled or _may_have_place(sentence)
         else:
             is_searched = _may_compete(sentence, is_outer, is_settled)
         if is_searched:
