@@ -4,6 +4,7 @@ from collections.abc import Iterator
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.checks import wording
+from letter_calendar.extraction.assembly.checks.remarks import check_remarks
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
@@ -28,6 +29,8 @@ def check_commitment(draft: Draft) -> Iterator[HoldReason]:
         wording.has_unknown_predicate(draft) or wording.has_unconfirmed_status(draft)
     ):
         yield hold_reasons.UNCLEAR_STATEMENT
+    if not draft.change_kind:
+        yield from check_remarks(draft)
     is_choice = not scope.is_sole and any(item.search(doubt_cues.OPTION_WORDS) for item in around)
     if is_choice or doubt_cues.ALTERNATIVE_LINK.search(own.text):
         yield hold_reasons.OPTIONS

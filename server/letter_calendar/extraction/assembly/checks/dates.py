@@ -1,10 +1,11 @@
 """Doubts about an event's date and its repetition."""
 
 from collections.abc import Iterator
+from datetime import timedelta
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.checks import wording
-from letter_calendar.extraction.assembly.checks.leftovers import (
+from letter_calendar.extraction.assembly.checks.unused_text import (
     has_unused_recurrence,
 )
 from letter_calendar.extraction.assembly.drafts import Draft
@@ -14,6 +15,9 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
+
+# A date further ahead more often has a mistyped year.
+MAX_USUAL_LEAD_TIME = timedelta(days=3 * 365)
 
 DATE_DOUBT_REASONS = {
     DateDoubt.RELATIVE_DAY_CONFLICT: hold_reasons.RELATIVE_DAY_CONFLICT,
@@ -31,7 +35,8 @@ def check_date(draft: Draft) -> Iterator[HoldReason]:
     )
     if anchor.mention.doubt in DATE_DOUBT_REASONS:
         yield DATE_DOUBT_REASONS[anchor.mention.doubt]
-    if wording.has_other_year(draft):
+    lead_time = anchor.mention.first_date - scope.analysis.passage.reference_date
+    if lead_time > MAX_USUAL_LEAD_TIME or wording.has_other_year(draft):
         yield hold_reasons.YEAR_CONFLICT
     if wording.has_other_weekday(draft):
         yield hold_reasons.RELATIVE_DAY_CONFLICT

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.checks import wording
-from letter_calendar.extraction.assembly.checks.leftovers import has_unused_place
+from letter_calendar.extraction.assembly.checks.unused_text import has_unused_location
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.locations.choice import measure_absence
 from letter_calendar.extraction.types import HoldReason
@@ -43,5 +43,6 @@ def _is_location_doubtful(draft: Draft) -> bool:
     if draft.scope.analysis.passage.is_document and time_sentence:
         return True
     return (
-        has_unused_place(draft) or measure_absence(draft.scope, time_sentence) < MIN_LOCATION_SCORE
+        has_unused_location(draft)
+        or measure_absence(draft.scope, time_sentence) < MIN_LOCATION_SCORE
     )

@@ -5,7 +5,7 @@ from datetime import time, timedelta
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.checks import wording
-from letter_calendar.extraction.assembly.checks.leftovers import (
+from letter_calendar.extraction.assembly.checks.unused_text import (
     has_unused_time,
 )
 from letter_calendar.extraction.assembly.drafts import Draft

@@ -1,7 +1,7 @@
 """Checks that prose states the event, rather than saying something else that mentions it.
 
-The ways to cancel or qualify a plan cannot be listed, so these checks list the ways to state one
-and hold the rest.
+The verbs that cancel or qualify a plan cannot be listed, so for a passive or progressive predicate
+these checks list the verbs that state one, and hold the rest.
 """
 
 import re
@@ -104,7 +104,11 @@ def is_location_incidental(draft: Draft) -> bool:
     before = analysis.get_text_before(span)
     if statement_cues.OTHER_VENUE_BEFORE.search(before):
         return True
-    if is_address(venue) or sentence.is_labelled:
+    if sentence.is_labelled:
+        return False
+    if statement_cues.OTHER_ACTIVITY_BEFORE.search(before):
+        return True
+    if is_address(venue):
         return False
     if venue.search(INSTITUTION) and not venue.search(CAMPUS_SITE) and not sentence.is_prose:
         return not VENUE_PREPOSITION_BEFORE.search(before)

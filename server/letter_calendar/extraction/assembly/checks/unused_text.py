@@ -46,7 +46,7 @@ def has_unused_recurrence(draft: Draft) -> bool:
     return any(weekday in item.weekdays for item in recurrences)
 
 
-def has_unused_place(draft: Draft) -> bool:
+def has_unused_location(draft: Draft) -> bool:
     """For an event with no location: whether the item could still name one."""
     close = draft.scope.list_close(RADIUS)
     if REMOTE_EVENT.search(draft.title.text.lower()):

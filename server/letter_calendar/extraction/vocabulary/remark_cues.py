@@ -1,0 +1,54 @@
+"""Wording with which a remark takes back, doubts, corrects or declines a stated event."""
+
+from letter_calendar.extraction.patterns import compile_opening, compile_terms
+
+EVENT = r"(?:it|this|that|the (?:\w+ )?(?:event|meeting|session|appointment|booking|slot|date))"
+ADVERB = r"(?:now |all |just |actually |really |probably |sadly |still )?"
+WRITER = rf"(?:i|we)(?:'m|'re|'ll| am| are| will| shall| may| might)? {ADVERB}"
+NOT = r"(?:not|\w+n't|cannot|no longer|never)"
+FORCED = r"(?:had|have|having|need|going|forced) to"
+
+RETRACTION = compile_terms(rf"""
+    {EVENT}(?:'s| is) {ADVERB}(?:off|not on|no more|void)(?=[.,!]|$| now| any| after all)
+    {NOT} (?:be )?(?:happen(?:ing)?|go(?:ing)? ahead)(?! without), f[ea]ll(?:en|s)? through
+    decided (?:against|not to), do(?:n't| not) (?:attend|come|turn up)(?=[.!]|$)
+    {FORCED} (?:shelve|scrap|drop|pull|release|abandon|rebook|withdraw)
+    (?:push|pushed|pushing|bring|brought|bringing|put|putting) {EVENT} (?:back|forward|off)
+    {NOT} (?:see|take|accommodate|fit) you, sent (?:\w+ )?(?:in error|by mistake), never mind
+    please (?:ignore|disregard)(?=[.,!]|$), so no \w+(?=[.!]$)
+""")
+REFUSAL = compile_terms(rf"""
+    {WRITER}(?:{NOT}(?: be able to)?|unable to) (?:make it|go|come|attend|be there)
+    {WRITER}{NOT} (?:be )?(?:going(?! to)|coming|attending)
+    {WRITER}(?:away|abroad|busy|working|out of town) (?:then|that \w+)
+    count (?:me|us) out, (?:have to|must) (?:pass|decline)(?=[.,!]|$| on), no thanks
+    giv(?:e|ing) (?:it|this|that)(?: one)? a miss, sit(?:ting)? (?:this|that)(?: one)? out
+""")
+CORRECTION = compile_terms(r"""
+    (?:sorry|no|oops|wait)\W{1,2}i mean, should (?:have )?(?:say|said|read), last year's date
+    (?:date|time|day) (?:is |was )?(?:wrong|incorrect), wrong (?:date|time|day)
+""")
+DOUBT = compile_terms(rf"""
+    {NOT} (?:\w+ )?(?:sure|certain)(?=[.,!]|$| yet| (?:if |whether )?{EVENT}(?:'s|'ll| is| will))
+    nothing(?:'s| is| has been) (?:booked|fixed|arranged|decided), {NOT} (?:been )?booked yet
+    do(?:n't| not) book anything, {NOT} a (?:confirmation|confirmed \w+), request only
+    only (?:goes ahead |go ahead |happens? |runs? )?if (?:we|there|enough), floating (?:the|an) idea
+    \x01+ is also (?:possible|an option), (?:only|just) an? (?:maybe|possibility|idea)
+""")
+# These are doubts only as the first words of a remark.
+DOUBT_OPENING = compile_opening(r"""
+    (?:maybe|perhaps|possibly|probably|hopefully|i think|i hope|i guess|we'll see)(?=\W*$)
+    or (?:the (?:week|day|weekend)|next|maybe|perhaps|we could)
+""")
+# After one of these, the same words only allow for a case: "If you can't make it".
+CONDITION = compile_terms("if, unless, should you, in case, when, whether, anyone, those, who")
+
+# In the date's own clause: the writer reports or declines the event, and does not announce it.
+REPORTING_FRAME = compile_terms(r"""
+    (?:i|we) (?:doubt|wish|thought|assumed?|presume|suppose|heard|reckon)(?! to| i'd| we'd| you)
+    apparently, supposedly, allegedly, unlikely, rumou?r\w*, let's say (?:the|that|it)
+""")
+DECLINING_VERB = compile_terms(r"""
+    turn(?:ed|ing) down, (?:pull|back|dropp|opt|bow)(?:ed|ing) out of, withdrew, rejected, refused
+    (?:will|\w+'ll|have to|going to) (?:miss|skip), skipping the, (?:gave|given|giving) up the
+""")
