@@ -187,3 +187,23 @@ def test_large_line_is_held_when_another_name_is_presented():
     )
 
     assert "uncertain_title" in list_codes(event)
+
+
+def test_title_whose_line_ends_in_a_preposition_is_held():
+    assert "uncertain_title" in list_codes(extract_poster(("Paper Boats in", 40)))
+
+
+def test_credit_in_the_line_of_the_title_is_no_part_of_it():
+    assert extract_poster(("Paper Boats hosted by Ann Lee", 28)).title == "Paper Boats"
+
+
+def test_hello_on_a_page_without_running_text_is_no_greeting():
+    (event,) = extract_events(("Hello", 14), GAP, ("Paper Boats", 40), GAP, *DETAILS[:2])
+
+    assert (event.title, is_filed(event)) == ("Paper Boats", True)
+
+
+def test_tagline_is_not_the_title():
+    event = extract_poster(("Paper Boats", 24), GAP, ("A new comedy for all the family", 18))
+
+    assert event.title.startswith("Paper Boats")

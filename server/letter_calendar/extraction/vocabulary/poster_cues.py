@@ -122,6 +122,13 @@ SHOWING_TERMS = r"""
     nightly, daily, est, edt, cst, cdt, pst, pdt
 """
 SHOWING_WORD = re.compile(rf"{join_terms(SHOWING_TERMS)}s?")
+# A description under a name: "A new comedy by the author of ..."
+TAGLINE = re.compile(
+    r"an? (?:(?:brand[ -])?new|\w+-winning|hilarious|exciting|original|amateur|fun(?:-filled)?"
+    r"|thrilling|stunning|unforgettable|opportunity|chance)(?: \S+){3}"
+)
+# The end of an event's name that can also end a street's: "Pumpkin Trail"
+OUTING_ENDING = re.compile(r" (?:trail|walk|ride|parade)\Z")
 # Between the items of "Music - Food - Games". OCR reads a bullet as any small mark.
 LIST_SEPARATOR = re.compile(r" [-|•·*+¢©«/] ")
 # A name cannot end with one of these, or start with one of the next.

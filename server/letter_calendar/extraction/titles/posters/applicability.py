@@ -1,8 +1,11 @@
 """Decides whether a page's headline names an event, or the rules for running text apply."""
 
+from collections.abc import Sequence
+
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.headings import is_date_line
 from letter_calendar.extraction.layout.nouns import is_venue
+from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.titles.posters.scorecard import Cue, ScoredName
@@ -26,10 +29,7 @@ def may_be_poster(scope: Scope) -> bool:
     return (
         0 < len(analysis.passage.text_lines) <= MAX_LINE_COUNT
         and scope.anchor.date.role is not DateRole.DEADLINE
-        and not any(
-            sentence.is_greeting or any(cell.label in {"re", "subject"} for cell in sentence.cells)
-            for sentence in analysis.sentences[:LETTER_HEAD_LINE_COUNT]
-        )
+        and not _is_letter(analysis.sentences)
     )
 
 
@@ -46,6 +46,16 @@ def has_own_name(scope: Scope, location: Location | None, ranked: list[ScoredNam
     """Whether the event is one of several that each have an entry or a heading."""
     return not scope.is_sole and (
         _is_named_entry(scope, location) or _has_own_heading(scope, ranked)
+    )
+
+
+def _is_letter(sentences: Sequence[Sentence]) -> bool:
+    """A "Hello" with no running text on its page is a poster's word and no greeting."""
+    has_prose = any(sentence.is_prose for sentence in sentences)
+    return any(
+        (has_prose and sentence.is_greeting)
+        or any(cell.label in {"re", "subject"} for cell in sentence.cells)
+        for sentence in sentences[:LETTER_HEAD_LINE_COUNT]
     )
 
 

@@ -69,6 +69,12 @@ class Name:
         return any(noun.end() == self.excerpt.end for noun in find_event_nouns(self.excerpt))
 
     @cached_property
+    def is_cut_short(self) -> bool:
+        """Whether only a word such as "in" follows the name in its line, so the rest is unread."""
+        rest = self.line_excerpt.slice(self.excerpt.end)
+        return poster_cues.OPEN_ENDING.fullmatch(rest.text.strip()) is not None
+
+    @cached_property
     def size(self) -> float:
         """The font size as a multiple of that of body text."""
         return min(max(self.line.relative_size, self.line.font_size / MAX_BODY_SIZE), MAX_SIZE)

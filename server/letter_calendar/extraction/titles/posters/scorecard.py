@@ -47,6 +47,7 @@ class Cue(Enum):
     SINGLE_WORD = auto()
     SHORT = auto()
     LONG = auto()
+    TAGLINE = auto()
     ILLEGIBLE = auto()
     LOWER_CASE = auto()
 
@@ -75,6 +76,7 @@ POINTS = {
     Cue.SINGLE_WORD: -2.0,
     Cue.SHORT: -2.5,
     Cue.LONG: -0.5,
+    Cue.TAGLINE: -1.5,
     Cue.ILLEGIBLE: -3.0,
     Cue.LOWER_CASE: -1.5,
 }
@@ -157,6 +159,7 @@ def _check_wording(name: Name, word_counts: Counter[str]) -> dict[Cue, object]:
         Cue.SHORT: len(excerpt.text) <= MAX_SHORT_NAME_LENGTH and not name.has_event_noun,
         Cue.LIST: len(poster_cues.LIST_SEPARATOR.findall(excerpt.text)) > 1,
         Cue.LONG: name.word_count > MAX_NAME_WORD_COUNT,
+        Cue.TAGLINE: excerpt.match(poster_cues.TAGLINE),
         Cue.LOWER_CASE: excerpt.original[0].islower(),
     }
 
@@ -167,7 +170,8 @@ def _check_role(name: Name, location: Location | None, scope: Scope) -> dict[Cue
     is_location = location and location.span and excerpt.overlaps(location.span)
     is_organizer = poster_cues.ORGANIZER.search(excerpt.text)
     is_call = name.role is not Role.INTRODUCED and poster_cues.SLOGAN.fullmatch(line.text)
-    is_venue_name = is_venue(excerpt) and not is_organizer and not name.ends_with_event_noun
+    is_event = name.ends_with_event_noun or excerpt.search(poster_cues.OUTING_ENDING)
+    is_venue_name = is_venue(excerpt) and not is_organizer and not is_event
     is_place = (is_venue_name and name.word_count <= MAX_PLACE_WORD_COUNT) or is_address(excerpt)
     is_detail = excerpt.search(poster_cues.DETAIL) and not name.ends_with_event_noun
     kind = sentence.get_label_kind(excerpt.end - 1)

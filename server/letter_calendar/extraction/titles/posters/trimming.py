@@ -7,7 +7,7 @@ from itertools import pairwise
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
-from letter_calendar.extraction.vocabulary.poster_cues import SHEET_LEAD
+from letter_calendar.extraction.vocabulary.poster_cues import CREDIT, SHEET_LEAD
 
 MIN_LETTER_COUNT = 3
 MAX_STRAY_WORD_LENGTH = 3
@@ -18,6 +18,9 @@ VALUES = re.compile(r"[\x00-\x03]+")
 # Where a name ends and its place, its credits or a remark begin.
 VENUE_LINK = re.compile(r" (?:at|in|@) ")
 REMARK_START = re.compile(r" \(| \| |: | - |[!?.] |, | (?:with|featuring|by|for) ")
+TRAILING_CREDIT = re.compile(
+    r" [(\[]?(?:presented|hosted|sponsored|organi[sz]ed|directed|conducted|written) by "
+)
 DANGLING_END = re.compile(r"(?: (?:at|on|in|from|of|for|to|and|with|the|is|this|every))+\Z")
 
 
@@ -27,7 +30,7 @@ def read_name(text: Excerpt) -> Excerpt | None:
     name = next(filter(find_event_nouns, runs), runs[0] if runs else None)
     if name is None:
         return None
-    name = _remove_venue(_remove_sheet_lead(name))
+    name = _remove_venue(_remove_credit(_remove_sheet_lead(name)))
     if len(name.text) > MAX_TITLE_LENGTH:
         breaks = [mark.start() for mark in name.find_all(REMARK_START)]
         ends = [end for end in breaks if end - name.start <= MAX_TITLE_LENGTH]
@@ -75,6 +78,12 @@ def _remove_sheet_lead(name: Excerpt) -> Excerpt:
     lead = name.match(SHEET_LEAD)
     rest = name.slice(lead.end()) if lead else name
     return rest if find_event_nouns(rest) else name
+
+
+def _remove_credit(name: Excerpt) -> Excerpt:
+    """Cut off " hosted by Ann Lee", but not that of the credit "Written and directed by Ann"."""
+    credit = name.search(TRAILING_CREDIT)
+    return name.slice(end=credit.start()) if credit and not name.match(CREDIT) else name
 
 
 def _remove_venue(name: Excerpt) -> Excerpt:
