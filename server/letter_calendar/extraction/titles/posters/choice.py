@@ -95,7 +95,8 @@ def _has_introduced_rival(best: ScoredName, rivals: list[ScoredName]) -> bool:
 def _is_complete(parts: list[ScoredName]) -> bool:
     """One word is as often a performer, a logo or the legible half of a name."""
     best = parts[0]
-    if best.name.is_cut_short and not any(part.name.has_event_noun for part in parts):
+    is_cut_short = any(part.name.is_cut_short for part in parts)
+    if is_cut_short and not any(part.name.has_event_noun for part in parts):
         return False
     if len(parts) > 1:
         return True
