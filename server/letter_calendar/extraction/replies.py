@@ -4,14 +4,17 @@ from dataclasses import replace
 from datetime import date, datetime, time
 
 from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.assembly.checks.remarks import check_remark
 from letter_calendar.extraction.grammar.time_mention import TimeMention
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.merging import get_day
-from letter_calendar.extraction.roles.changes import find_change
+from letter_calendar.extraction.roles.changes import find_change, hints_at_change
 from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, ExtractionContext, TextSpan
 from letter_calendar.extraction.vocabulary import reply_cues
 
 PROPOSAL_REASONS = {hold_reasons.TENTATIVE, hold_reasons.OPTIONS}
+# A note says what it thinks of the event within this many sentences.
+MAX_REMARK_COUNT = 4
 
 
 def apply_note(
@@ -33,6 +36,10 @@ def apply_note(
         item.expression.has_day and item.first_date not in days for item in note.dates
     )
     reasons = [hold_reasons.CONFLICTING_SOURCES] if changes or new_times or has_new_day else []
+    for sentence in note.sentences[:MAX_REMARK_COUNT]:
+        reasons += check_remark(sentence)
+        if not changes and hints_at_change(sentence):
+            reasons.append(hold_reasons.POSSIBLE_CHANGE)
     return [hold_reasons.hold_event(event, reasons) for event in events]
 
 

@@ -119,3 +119,51 @@ def test_field_that_copies_the_subject_gives_no_second_event():
     body = "Topic: Seminar 26 Feb\nDate: 16 Feb 2027\nTime: 2pm"
 
     assert "subject_conflict" in list_codes(extract_event(body, subject="Seminar 26 Feb"))
+
+
+def test_end_of_a_backup_range_is_no_event():
+    body = (
+        "Primary date: 5 Feb 2027 20:00 to 5 Feb 2027 22:00\n"
+        "Backup date: 6 Feb 2027 20:00 to 6 Feb 2027 22:00"
+    )
+
+    assert extract_event(body, subject="Maintenance").start == parse_moment("2027-02-05 20:00")
+
+
+def test_opening_of_registration_is_not_the_event():
+    body = "Registration for the fun run opens on 5 February at 10am."
+
+    assert all("deadline" in list_codes(event) for event in extract_events(body))
+
+
+@pytest.mark.parametrize("subject", ["No quiz night", "OFF: Quiz night"])
+def test_subject_that_negates_the_event_cancels_it(subject):
+    assert extract_event(QUIZ, subject=subject).change_kind == "cancelled"
+
+
+@pytest.mark.parametrize(
+    ("remark", "kind"),
+    [
+        ("It is now off.", "cancelled"),
+        ("It isn't on any more.", "cancelled"),
+        ("It has been rained off.", "cancelled"),
+        ("It has been scrubbed.", "cancelled"),
+        ("It has been withdrawn.", "cancelled"),
+        ("It is put on hold.", "cancelled"),
+        ("We pulled the plug on it.", "cancelled"),
+        ("We are pushing it back a week.", "moved"),
+        ("We brought it forward.", "moved"),
+        ("It has been re-booked.", "moved"),
+        ("It is rearranged.", "moved"),
+    ],
+)
+def test_change_wording_passes_the_stem_prefilter(remark, kind):
+    assert extract_event(f"{QUIZ} {remark}").change_kind == kind
+
+
+def test_refusal_above_a_forwarded_message_holds_its_event():
+    header = "---------- Forwarded message ---------\nFrom: Al <al@example.com>\nSubject: Quiz"
+
+    event = extract_event(f"We can't attend.\n\n{header}\n\n{QUIZ}", subject="Fwd: Quiz")
+
+    assert "declined" in list_codes(event)

@@ -12,6 +12,7 @@ from letter_calendar.extraction.grammar.vocabulary import (
     parse_number,
 )
 from letter_calendar.extraction.grammar.zones import match_zone
+from letter_calendar.extraction.patterns import find_hinted
 from letter_calendar.extraction.types import TextSpan
 
 MINUTES_PER_HALF_DAY = 12 * 60
@@ -58,13 +59,15 @@ MINUTES_TO = (
 )
 # 7.30pm, 19:30:00, 18h30, 645pm
 DIGIT_CLOCK = re.compile(
-    r"(?<![\w#])(?<!\d[:.,])(?<!gmt[+-])(?<!utc[+-])(?P<hour>2[0-4]|[01]?\d)"
+    r"\b(?=\d)(?<!#)(?<!\d[:.,])(?<!gmt[+-])(?<!utc[+-])(?P<hour>2[0-4]|[01]?\d)"
     rf"(?:(?P<separator>[:.h]?|{LOOSE_SEPARATOR})(?P<minute>[0-5]\d)(?::[0-5]\d)?)?"
     rf"{SUFFIX}(?![\d%]|[:.,]\d|(?<=\d)(?!z\b|[ecmp][sd]?t\b|gmt|bst|utc|to|til)[a-z])"
 )
+# Most words fail this at once, before the costlier parts of the pattern are tried.
+WORD_CLOCK_START = r"\b(?=\d|ha|a q|qu|on|t[whe]|f[oi]|s[ie]|e[il]|ni)"
 # half past six, quarter to 8, nine-thirty in the morning
 WORD_CLOCK = re.compile(
-    rf"\b(?:(?P<offset>half|(?:a )?quarter|[1-5]?\d|{CARDINAL})(?: min(?:ute)?s?)?"
+    rf"{WORD_CLOCK_START}(?:(?P<offset>half|(?:a )?quarter|[1-5]?\d|{CARDINAL})(?: min(?:ute)?s?)?"
     rf"[ -](?P<direction>past|(?<!\d )after|{MINUTES_TO}|(?<=half.)(?=\w))[ -]?"
     rf"(?P<offset_hour>{HOUR_WORD}\b|(?:1[0-2]|[1-9])(?:\b|(?=[ap]m)))"
     rf"|(?P<hour>{HOUR_WORD})(?:[ -](?P<minute>(?=fif|twen|thir|for){CARDINAL}))?\b){SUFFIX}"
@@ -131,7 +134,7 @@ def _find_word_clocks(text: str) -> Iterator[Clock]:
 
 
 def _find_named_clocks(text: str) -> Iterator[Clock]:
-    for match in NAMED_CLOCK.finditer(text):
+    for match in find_hinted(NAMED_CLOCK, ("noon", "mid"), text):
         minutes = 0 if match.group() == "midnight" else MINUTES_PER_HALF_DAY
         yield Clock(TextSpan(*match.span()), ClockForm.EXPLICIT, minutes, is_half_day_known=True)
 

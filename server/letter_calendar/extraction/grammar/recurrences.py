@@ -15,6 +15,7 @@ from letter_calendar.extraction.grammar.vocabulary import (
     parse_position,
     parse_weekday,
 )
+from letter_calendar.extraction.patterns import find_hinted
 from letter_calendar.extraction.types import TextSpan
 
 WORKING_WEEKDAYS = (0, 1, 2, 3, 4)
@@ -31,10 +32,23 @@ MONTHLY_WEEKDAY = re.compile(
     r"(?:[ -](?:(?:of|in)[ -])?(?:every(?: 1)?|each|the)[ -]month|,? monthly"
     r"|(?(every)|(?(plural)|(?!)))\b)"
 )
+MONTHLY_HINTS = ("first", "second", "third", "fourth", "last", "1st", "2nd", "3rd", "4th")
 # every other Tuesday, Thursdays, Monday evenings
 WEEKLY_WEEKDAY = re.compile(
     r"\b(?:(?:(?P<alternate>every other|alternat(?:e|ing)|fortnightly on)|every|each|weekly on) "
     rf"|(?={FULL_WEEKDAY}(?:s\b| {DAY_PART}s)))(?P<weekdays>{WEEKDAY_LIST}){PLURAL_DAY_PART}?"
+)
+WEEKLY_HINTS = (
+    "every",
+    "each",
+    "alternat",
+    "ly on",
+    "days",
+    "nings",
+    "noons",
+    "arvos",
+    "nights",
+    "lunchtimes",
 )
 # every two weeks, fortnightly, each day
 PLAIN_FREQUENCY = re.compile(
@@ -43,6 +57,7 @@ PLAIN_FREQUENCY = re.compile(
     r"(?P<unit>weekday|day|morning|evening|week|fortnight|month)s?"
     rf"(?:(?:(?<=week)|(?<=weeks)) on (?P<weekdays>{WEEKDAY_LIST}))?)\b"
 )
+FREQUENCY_HINTS = ("every", "each", "once a", "daily", "nightly", "weekly", "monthly")
 FREQUENCIES = {
     **dict.fromkeys(["daily", "nightly", "day", "weekday", "morning", "evening"], ("DAILY", 1)),
     **dict.fromkeys(["weekly", "week"], ("WEEKLY", 1)),
@@ -64,9 +79,9 @@ class RecurrenceMention:
 
 def find_recurrences(text: str) -> list[RecurrenceMention]:
     candidates = [
-        *(_read_monthly_weekday(match) for match in MONTHLY_WEEKDAY.finditer(text)),
-        *(_read_weekly_weekday(match) for match in WEEKLY_WEEKDAY.finditer(text)),
-        *(_read_plain_frequency(match) for match in PLAIN_FREQUENCY.finditer(text)),
+        *map(_read_monthly_weekday, find_hinted(MONTHLY_WEEKDAY, MONTHLY_HINTS, text)),
+        *map(_read_weekly_weekday, find_hinted(WEEKLY_WEEKDAY, WEEKLY_HINTS, text)),
+        *map(_read_plain_frequency, find_hinted(PLAIN_FREQUENCY, FREQUENCY_HINTS, text)),
     ]
     mentions: list[RecurrenceMention] = []
     for candidate in sorted(candidates, key=lambda item: (item.span.start, -item.span.end)):

@@ -46,7 +46,8 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
             mentions.append(mention)
     general_zone = find_general_zone(text) if mentions else None
     return [
-        replace(item, zone=item.zone or general_zone) for item in align_half_days(mentions, text)
+        replace(item, zone=general_zone) if general_zone and not item.zone else item
+        for item in align_half_days(mentions, text)
     ]
 
 

@@ -27,6 +27,8 @@ def find_change(sentence: Sentence, clause: Excerpt | None = None) -> ChangeKind
     excerpt = clause or sentence
     if sentence.is_boilerplate or not excerpt.search(change_cues.CHANGE_STEM):
         return None
+    if sentence.is_subject and change_cues.NO_EVENT_SUBJECT.fullmatch(sentence.text):
+        return ChangeKind.CANCELLED
     cancellation = excerpt.search(change_cues.CANCELLATION_WORDS)
     if not cancellation and excerpt.has_date:
         cancellation = _find_absence(excerpt)

@@ -7,7 +7,7 @@ from enum import Enum, auto
 
 from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
-from letter_calendar.extraction.grammar.folding import DATE_MASK
+from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import WORD
 from letter_calendar.extraction.layout.sentences import Sentence
@@ -26,6 +26,8 @@ MAX_TIMESTAMP_GAP = 6
 
 # The " 10:15:02" of a log entry. Nothing is scheduled for an odd second.
 LOG_CLOCK = re.compile(r"(?:,? {1,2}(?:at )?|t)\d\d?:\d\d:(?!00|59|01)\d\d")
+# The "3 May 22:00 to " before the date on which a range ends
+RANGE_START = re.compile(rf"(?<!{DATE_MASK}){DATE_MASK}+ (?:at )?{TIME_MASK}+ (?:to|-|until) \Z")
 CLAUSE_LINK = re.compile(r"[,;]|\b(?:but|so|and|then)\b")
 GATHERING_NOUN = compile_terms("appointment, meeting, talk, presentation, class, session")
 
@@ -144,7 +146,8 @@ def _is_stamp(mention: DateMention, sentence: Sentence, before: str, today: date
             return not date_cues.RUBBER_STAMP_BEFORE.search(before.rstrip())
         return True
     lead = before.rsplit(DATE_MASK, 1)[-1]
-    if date_cues.BACKUP_DATE_WORDS.search(lead):
+    range_lead = RANGE_START.sub("", before).rsplit(DATE_MASK, 1)[-1]
+    if date_cues.BACKUP_DATE_WORDS.search(range_lead):
         return True
     availability = date_cues.AVAILABILITY_WORDS.search(lead)
     if availability and not CLAUSE_LINK.search(lead, availability.end()):

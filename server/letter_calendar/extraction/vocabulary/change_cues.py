@@ -85,6 +85,8 @@ MOVE_WORDS = compile_terms(rf"""
     (?:appointment|booking|reservation|flight|meeting|this event)\b[^.]{{0,50}} (?:has|been) changed
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|venue|flight)
     change (?:of|to|in) (?:the |your )?(?:schedule|plans?|location)
+    (?:push|mov)(?:e|ed|ing) (?:it|this) (?:back|forward)(?= ?[.!]| an? | by | to | half| one| two)
+    (?:bringing|brought) (?:it|this) forward, putt?(?:ing)? (?:it|this) back(?= an? | by | until)
     (?:date|time|day) changed, ^\W?re-?scheduling, (?<=\w )moved(?=[!.]?$), moved(?=:)
     (?:starts?|begins?|be) (?:\w+ ){{1,3}}(?:later|earlier)(?=,? at)
     (?<!is the )new (?:date|time|start time), (?<=- )new day
@@ -114,7 +116,8 @@ CANCELLATION_WORDS = compile_terms(rf"""
     can(?:no|')t (?:make|come|host)\b[^.]{{0,60}} (?:after all|any ?more)
     pull(?:ed|ing)? the plug, the postponement of, ^\W?cancell?ation(?=:| -| notice)
     cancellation (?:of|confirm\w+)
-    (?:is|are|\w+'s) off(?= ?[.!,]| ?$| \x01| due| because| as| and)
+    (?:is|are|\w+'s)(?: now| all)? off(?= ?[.!,]| ?$| \x01| due| because| as| and| now| after all)
+    (?:not|\w+n't) on (?:any ?more|after all), ^\W?off(?=:)
     (?:had|have|having|decided|need|forced|decision|call|going) to (?:cancel|postpone)
     (?:must|are|\w+'re|am|i'm) (?:cancel|cancell?ing|postponing)
     {NOT} (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held|meet(?:ing)?)
@@ -125,6 +128,10 @@ NOT_REQUIREMENT = r"(?! fee| experience|(?: is| are)? (?:needed|required|necessa
 NO_EVENT = re.compile(
     rf"\bno (?:[\w'-]+ ){{0,2}}?(?:{ROUTINE_NOUN}(?:e?s)?\b{NOT_REQUIREMENT}"
     rf"|(?!school|lunch|dinner|breakfast|drinks|coffee){SPECIFIC}s?(?= (?:on |this |next )?\x01))"
+)
+# A subject such as "No quiz night"
+NO_EVENT_SUBJECT = re.compile(
+    rf"no (?:[\w'-]+ ){{0,2}}?(?:{ROUTINE_NOUN}|{SPECIFIC})(?: night)?\W*"
 )
 # With one of these, a sentence only allows for a change.
 CONDITION_WORDS = compile_terms(r"""
@@ -159,7 +166,8 @@ CHANGE_HINT = compile_terms(r"""
     can(?:no|')t go ahead, no longer
     apologies for (?:the|any) (?:change|confusion), (?:sorry|apolog\w+)[^.]* (?:wrong|error)
     (?:has|have|\w+'ve|been) moved to
-    (?:have|\w+'ve) changed, scrapped, abandoned, suspended, amendment, mistake
+    (?:have|\w+'ve) changed(?! over| since), scrapped, abandoned, suspended, amendment
+    (?<!by )(?<!not a )mistake, (?:sent|booked|invited)(?: \w+){0,3} by mistake
     make that(?! clear| happen| work| possible), i meant(?! what| it), scratch that, edit(?=:)
     (?:ignore|disregard) (?:my|our|the)(?: \w+){0,2} (?:e-?mail|message|letter|note|date|time)
     (?:ignore|disregard) (?:my|our|the) (?:last|previous|earlier|above|below|invit\w+)
@@ -169,8 +177,9 @@ CHANGE_HINT = compile_terms(r"""
     \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold
     new (?:venue|location|room), will instead
     had (?:planned|hoped|intended|meant) to, no-go, ha(?:s|ve) (?:had to )?(?:withdrawn?|pulled out)
-    (?:dropped|backed|pull|pulled) out, f[ae]ll(?:en)? through, try again (?:in|next|later|another)
-    until further notice, (?:lack of|not enough|insufficient|low) (?:interest|numbers|sign-?ups)
+    (?<!someone )(?<!someone has )(?<!someone has just )(?:dropped|backed|pull|pulled) out
+    try again (?:in|next|later|another), (?:closed|shut|off) until further notice
+    (?:lack of|not enough|insufficient|low) (?:interest|numbers|sign-?ups)
     different (?:venue|room|location|time|day|date)(?=:| from| to), double-booked
 """)
 # These are about a plan whatever their subject. Other cues, such as "is off", have other senses.
@@ -179,14 +188,15 @@ UNAMBIGUOUS_CHANGE_WORDS = compile_terms(r"""
     go(?:ing)? ahead, tak\w+ place, happening, brought forward, put back, pushed back, rain ?check
     (?:rained|snowed|washed) (?:out|off), after all, any ?more, the plug, double-booked, refunded
     regret, sorry, apolog\w+, sadly, unfortunately, afraid, bad news, oops, typo, or rather
-    i meant, make that, scratch that, ignore, disregard, edit, (?:my|our) mistake, ^correction
-    later, earlier, can no longer, withdrawn?, (?:dropped|backed|pull|pulled) out, try again
-    further notice, f[ae]ll(?:en)? through, interest, numbers, sign-?ups
+    i meant, make that, scratch that, ignore, disregard, edit, (?:my|our) mistake
+    later, earlier, can no longer, withdrawn?
+    (?:dropped|backed|pull|pulled) out, try again
+    further notice, interest, numbers, sign-?ups
     no longer (?:be )?(?:able|possible|available|free|needed|required|on|coming|attend\w*|works?)
 """)
 # Besides the event's name, these stand for it or for the reader's part in it.
 ARRANGEMENT_WORDS = compile_terms(r"""
-    ^we(?:'ve|'re)?(?! no longer), i(?:'ve|'m)?, everything, whole thing, tickets?, seats?, places?
+    we(?:'ve| have| had), everything, whole thing, tickets?, seats?, places?
     bookings?, reservations?, slots?, invitations?, arrangements?, details, start, address, hall
 """)
 # The heading of a confirmation's link for changing it.

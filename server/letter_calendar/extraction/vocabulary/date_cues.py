@@ -50,6 +50,7 @@ AVAILABILITY_WORDS = compile_terms(r"""
 """)
 BACKUP_DATE_WORDS = compile_terms(r"""
     (?:rain|snow|weather|reserve|back-?up|alternate|contingency|fall-?back) (?:date|day)(?!s)
+    (?:back-?up|alternate|contingency|fall-?back) window
     if (?:it rains|it snows|wet|raining|rained (?:off|out)|the weather is (?:bad|poor|wet))
     in (?:the )?(?:case|event) of (?:\w+ )?(?:rain|snow|weather|cancellation)
 """)
@@ -70,6 +71,7 @@ CLOSING_SUBJECT = (
     r"|poll|voting|consultation|window|form|sign-?ups?|portal|rsvps?|submissions?"
     r"|check-?in|bag(?:gage)? drop|boarding|gate|enrol+ments?|ballot|call for \w+|ticket sales)"
 )
+OPENING_VERB = r"(?:closes?|opens?)(?: at)?(?: \x02+)?(?: on)?"
 LIMIT_WORD = r"(?:by|before|no later than|until|till|(?<!come )through|thru)"
 DEADLINE_BEFORE = compile_ending(rf"""
     {LIMIT_WORD}(?: the)?(?: \x02+(?: \w+ time)?)?(?: on)?
@@ -78,7 +80,8 @@ DEADLINE_BEFORE = compile_ending(rf"""
     (?:early[ -]?bird|discount)\b[^.\x01]{{0,30}} (?:ends?|closes?|expires?)(?: on)?
     (?:due|overdue)(?: date| back| in)?(?: is| on| of)?
     (?:deadline|closing date|cut-?off|last (?:date|chance|day to))[^.\x01]*, rsvp, r\.s\.v\.p\.?
-    {CLOSING_SUBJECT}:?(?: will)? (?:closes?|opens?)(?: at)?(?: \x02+)?(?: on)?
+    (?:registrations?|bookings?|applications?) for(?: [\w'-]+){{1,6}} {OPENING_VERB}
+    {CLOSING_SUBJECT}:?(?: will)? {OPENING_VERB}
     {CLOSING_SUBJECT}:? opens? [^.]{{1,40}} closes?(?: on)?
     must (?:be (?:in|received)|reach us)(?: on)?
 """)

@@ -34,6 +34,8 @@ DOUBT = compile_terms(rf"""
     do(?:n't| not) book anything, {NOT} a (?:confirmation|confirmed \w+), request only
     only (?:goes ahead |go ahead |happens? |runs? )?if (?:we|there|enough), floating (?:the|an) idea
     \x01+ is also (?:possible|an option), (?:only|just) an? (?:maybe|possibility|idea)
+    (?:trying|attempting) to (?:schedule|arrange), (?:based|depending) on availability
+    know (?:if|whether) (?:this|that)(?: time| date| day)? (?:works|suits|will work|is convenient)
 """)
 # These are doubts only as the first words of a remark.
 DOUBT_OPENING = compile_opening(r"""
