@@ -49,6 +49,8 @@ def apply_journey(draft: Draft, mode: str, times: list[ClassifiedTime]) -> Draft
     is_flight = mode == travel.FLIGHT
     if route is None:
         return replace(draft, is_flight=is_flight and title.text.lower().startswith("flight"))
+    if _lacks_stated_arrival(schedule, leg):
+        schedule = replace(schedule, is_end_doubtful=True)
     zone_keys = find_flight_zones(route) if is_flight else find_surface_zones(route)
     zoned = _add_zones(schedule, *zone_keys) if zone_keys else schedule
     text = f"{mode} to {_format_name(route.destination, is_flight)}"
@@ -121,6 +123,14 @@ def _read_schedule(schedule: Schedule, leg_times: list[ClassifiedTime]) -> Sched
         is_start_remote=schedule.is_start_remote and arrival is None,
         is_end_doubtful=schedule.is_end_doubtful and arrival is None,
     )
+
+
+def _lacks_stated_arrival(schedule: Schedule, leg: list[Sentence]) -> bool:
+    """Whether a line of the leg gives an arrival that was not read."""
+    start = schedule.start
+    if start is None or schedule.end or schedule.duration or start.mention.duration:
+        return False
+    return any(line.match(travel.ARRIVAL_WORD) and not line.is_prose for line in leg)
 
 
 def _may_be_arrival(item: ClassifiedTime) -> bool:

@@ -7,6 +7,7 @@ from letter_calendar.extraction.grammar.clocks import MINUTES_PER_HALF_DAY
 from letter_calendar.extraction.grammar.zones import ZoneMention
 from letter_calendar.extraction.types import TextSpan
 
+NOON_HOUR = 12
 MINUTES_PER_DAY = 2 * MINUTES_PER_HALF_DAY
 
 

@@ -5,6 +5,7 @@ from dataclasses import replace
 from datetime import time
 
 from letter_calendar.extraction.grammar.folding import RECURRENCE_MASK, TIME_MASK
+from letter_calendar.extraction.grammar.time_mention import NOON_HOUR
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
@@ -19,7 +20,6 @@ from letter_calendar.extraction.vocabulary import time_cues
 LATEST_OVERNIGHT_END = time(3)
 # What starts this late, such as maintenance, can last until this time of the morning.
 EARLIEST_NIGHT_START, LATEST_NIGHT_END = time(21), time(8)
-NOON_HOUR = 12
 # How many sentences from the start an unexplained time, or date, leaves the end in doubt.
 MAX_END_DISTANCE = 2
 MAX_END_DATE_DISTANCE = 6

@@ -8,6 +8,7 @@ import re
 
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grammar.folding import TIME_MASK
+from letter_calendar.extraction.grammar.time_mention import NOON_HOUR
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
@@ -20,7 +21,6 @@ from letter_calendar.extraction.vocabulary.date_cues import PAST_WORDS
 from letter_calendar.extraction.vocabulary.time_cues import DEPARTURE_CUE, EVENT_SUBJECT, TIME_CUE
 from letter_calendar.extraction.vocabulary.venue_nouns import CAMPUS_SITE, INSTITUTION
 
-NOON_HOUR = 12
 EVENING_HOUR = 18
 # The "at the " of "at the Oak Institute"
 VENUE_PREPOSITION_BEFORE = re.compile(r"(?:\bat|\bin|@) (?:the )?\Z")
