@@ -81,7 +81,7 @@ test('A stranger signs up on the web and gets a newsletter’s events in the fee
     {
       title: 'Choir concert',
       start: new Date(toApiTime(concertDay, '18:30')),
-      location: 'Main hall',
+      location: 'Main hall, Oakfield Primary School',
     },
   ])
 })

@@ -126,3 +126,8 @@ def test_files_an_event_whose_words_explain_an_unusual_time(body):
 def test_holds_a_title_that_another_kind_of_event_competes_with():
     body = "Quiz night\nBarn dance\n\n5 February, 7pm, Town Hall"
     assert "uncertain_title" in list_codes(extract_event(body))
+
+
+def test_group_named_after_a_place_does_not_compete_with_the_venue():
+    body = "Friends of Oak Park\n\nBarn dance\n5 February, 7pm\n\nElm Community Hall"
+    assert is_filed(extract_event(body))

@@ -61,7 +61,8 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.EVENT_NAME: is_event,
             features.PERSON: not has_head and name.match(PERSON_NAME),
             features.INSTITUTION: _is_bare_institution(venue) and not has_address,
-            features.ORGANIZATION: not has_head and name.search(location_cues.ORGANIZATION_NOUN),
+            features.ORGANIZATION: name.match(location_cues.GROUP_OF_VENUE)
+            or (not has_head and name.search(location_cues.ORGANIZATION_NOUN)),
             features.COMPANY: venue.search(location_cues.COMPANY_SUFFIX),
             features.SERVICE_POINT: is_alone and name.search(venue_nouns.SERVICE_POINT),
             features.NON_VENUE: name.search(location_cues.NON_VENUE),

@@ -117,6 +117,10 @@ ORGANIZATION_NOUN = compile_terms(r"""
     friends, league, federation, network, alliance, company, band, singers, players, ensemble
     quartet, trio, chorus, orchestra, choir, press, news
 """)
+# "Friends of Oak Park" are people, whatever their name ends in.
+GROUP_OF_VENUE = re.compile(
+    r"(?:the )?(?:friends|supporters|parents|residents|members|governors|trustees|volunteers) of "
+)
 # Phrases in the shape of a place that name none: "Double room", "Row F", "Grade 5".
 NON_VENUE = compile_terms(r"""
     (?:king|queen|double|twin|single|family|standard|deluxe|superior|guest|club) (?:room|bed|suite)

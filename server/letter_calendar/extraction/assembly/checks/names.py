@@ -7,7 +7,7 @@ from letter_calendar.extraction.assembly.checks import wording
 from letter_calendar.extraction.assembly.checks.unused_text import has_unused_location
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.locations.choice import measure_absence
-from letter_calendar.extraction.types import HoldReason
+from letter_calendar.extraction.types import ChangeKind, HoldReason
 
 # On unseen mail, about 1 in 100 names is wrong from these scores up, and 1 in 12 just below them.
 MIN_TITLE_LOG_ODDS = 3.75
@@ -17,7 +17,7 @@ MIN_LOCATION_SCORE = 3.0
 def check_names(draft: Draft) -> Iterator[HoldReason]:
     if _is_title_doubtful(draft):
         yield hold_reasons.UNCERTAIN_TITLE
-    if _is_location_doubtful(draft):
+    if draft.change_kind is not ChangeKind.CANCELLED and _is_location_doubtful(draft):
         yield hold_reasons.UNCERTAIN_LOCATION
 
 
