@@ -145,3 +145,8 @@ def test_holds_an_event_with_two_equally_likely_places():
     body = f"{QUIZ}. It is in the Scout Hut. It is at the Town Hall."
 
     assert "uncertain_location" in list_codes(extract_event(body))
+
+
+@pytest.mark.parametrize("idiom", ["at the latest", "at the earliest", "at the moment"])
+def test_reads_no_place_in_an_idiom(idiom):
+    assert extract_location(f"{QUIZ} {idiom}.") is None

@@ -78,10 +78,6 @@ def select_features(conditions: Mapping[Feature, object]) -> frozenset[Feature]:
     return frozenset(compress(conditions, conditions.values()))
 
 
-def create_location(venue: Excerpt, score: float) -> Location:
-    return Location(format_venue(venue), venue.span, score)
-
-
 def format_venue(venue: Excerpt) -> str:
     """Write `venue` on one line, with commas where it has line breaks or cells."""
     bounds = [

@@ -18,13 +18,12 @@ from letter_calendar.extraction.locations.candidates import (
 from letter_calendar.extraction.locations.online import is_online
 from letter_calendar.extraction.locations.shapes import describe_shape
 from letter_calendar.extraction.vocabulary import location_cues
-from letter_calendar.extraction.vocabulary.labels import LabelKind
+from letter_calendar.extraction.vocabulary.labels import ROUTE_KINDS, LabelKind
 from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
 from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
 # A sentence has a pronoun or an auxiliary verb among this many first words.
 OPENING_WORD_COUNT = 3
-ROUTE_KINDS = {LabelKind.ORIGIN, LabelKind.DESTINATION}
 # A label says that its value is a place, so the lack of a venue noun or a capital is no evidence.
 IGNORED_FEATURES = {
     features.BARE,

@@ -110,8 +110,9 @@ def _is_excluded(phrase: Phrase, sentence: Sentence) -> bool:
     cell = sentence.get_cell(phrase.name.start)
     if kind and (cell is None or (kind is LabelKind.LOCATION and not is_sentence(cell.value))):
         return True
-    is_idiom = phrase.preposition in {"at", "in"} and location_cues.IDIOM_BEFORE.search(
-        phrase.before
+    is_idiom = phrase.preposition in {"at", "in"} and (
+        location_cues.IDIOM_BEFORE.search(phrase.before)
+        or location_cues.IDIOM_NOUN.fullmatch(phrase.name.text)
     )
     return bool(is_idiom) and not is_venue(phrase.name)
 

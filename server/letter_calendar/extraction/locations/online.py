@@ -9,14 +9,14 @@ from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate, select_features
 from letter_calendar.extraction.patterns import compile_terms
-from letter_calendar.extraction.vocabulary import location_cues
+from letter_calendar.extraction.vocabulary import online_cues
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 
 ONLINE_TEXT = "Online"
-PLATFORMS = {name: compile_terms(terms) for name, terms in location_cues.PLATFORM_TERMS.items()}
+PLATFORMS = {name: compile_terms(terms) for name, terms in online_cues.PLATFORM_TERMS.items()}
 # Searches the original text, because the masked text has no links.
 ANY_PLATFORM = re.compile(
-    compile_terms("\n".join(location_cues.PLATFORM_TERMS.values())).pattern, re.IGNORECASE
+    compile_terms("\n".join(online_cues.PLATFORM_TERMS.values())).pattern, re.IGNORECASE
 )
 # A place's label whose value is only a link or a platform's short name.
 REMOTE_VALUE = re.compile(r" ?(?:\x00{12,}|teams|meet|remote)\W*\Z")
@@ -37,12 +37,12 @@ def find_online(sentence: Sentence) -> Iterator[Candidate]:
     conditions = {
         features.ONLINE: True,
         features.PLATFORM: platform,
-        features.ONLINE_EVENT: sentence.search(location_cues.ONLINE_EVENT)
-        or sentence.search(location_cues.JOINING_LINK),
+        features.ONLINE_EVENT: sentence.search(online_cues.ONLINE_EVENT)
+        or sentence.search(online_cues.JOINING_LINK),
         features.ONLINE_ALONE: mention in split_parts(sentence),
         features.WHOLE_LABEL: any(map(mention.overlaps, values)),
-        features.JOINING: sentence.search(location_cues.JOINING_WORDS),
-        features.ONLINE_OPTION: sentence.search(location_cues.ONLINE_OPTION),
+        features.JOINING: sentence.search(online_cues.JOINING_WORDS),
+        features.ONLINE_OPTION: sentence.search(online_cues.ONLINE_OPTION),
     }
     text = _get_platform_name(platform) if platform else ONLINE_TEXT
     yield Candidate(text, mention, select_features(conditions))
@@ -53,7 +53,7 @@ def _find_platform(text: Excerpt) -> re.Match[str] | None:
 
 
 def _find_wording(text: Excerpt) -> re.Match[str] | None:
-    patterns = (location_cues.ONLINE_EVENT, location_cues.JOINING_LINK, location_cues.ONLINE_WORD)
+    patterns = (online_cues.ONLINE_EVENT, online_cues.JOINING_LINK, online_cues.ONLINE_WORD)
     return next(filter(None, map(text.search, patterns)), None)
 
 

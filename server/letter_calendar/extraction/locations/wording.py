@@ -4,6 +4,7 @@ import re
 
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.nouns import (
+    DIGIT,
     find_event_nouns,
     has_street,
     is_address,
@@ -18,7 +19,7 @@ from letter_calendar.extraction.locations.phrases import Phrase
 from letter_calendar.extraction.vocabulary import location_cues
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
-from letter_calendar.extraction.vocabulary.labels import LabelKind
+from letter_calendar.extraction.vocabulary.labels import ROUTE_KINDS, LabelKind
 from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
 
 PREPOSITION_FEATURES = {
@@ -31,7 +32,6 @@ PREPOSITION_FEATURES = {
 # After "meet" or a time, these say where as plainly as "in" does.
 PROXIMITY_PREPOSITIONS = {"by", "near", "beside", "behind", "opposite", "under", "beneath"}
 OTHER_KINDS = {LabelKind.OTHER, LabelKind.PERSON, LabelKind.OPPONENT, LabelKind.DURATION}
-ROUTE_KINDS = {LabelKind.ORIGIN, LabelKind.DESTINATION}
 
 PART_START = re.compile(r"(?:\A\W*|[\x00-\x03\t|,;:(\[/!?]\W*| - |  )\Z")
 PART_END = re.compile(
@@ -42,7 +42,6 @@ TIME_BEFORE = re.compile(r"[\x01\x02][ ,|\t(/.:-]{0,4}\Z")
 TIME_AFTER = re.compile(r",? (?:on |at |from |this |next |for )?[\x01\x02]")
 # A cue before the last date or time is about the event, not the place.
 STRETCH_BREAK = re.compile(r"[\x01\x02;]")
-DIGIT = re.compile(r"\d")
 # The "Carols in the " of "Carols in the Park"
 TITLE_LEAD = re.compile(r"(?:\A|[\n\t]|[:,|-] )(?:[A-Z][\w'’]+ ){1,3}(?:in|at|on) the \Z")
 TITLE_LEAD_LENGTH = 50

@@ -29,7 +29,8 @@ CONFIDENT_SCORE = 7.0
 LABELLED_SCORE = 10.0
 # "Deliver" and "delivery" agree in this many letters.
 STEM_LENGTH = 5
-TEXT_CACHE_SIZE = 2048
+# Enough for the names and sentences of one email, which several stages compare.
+TEXT_CACHE_SIZE = 256
 PLAIN_TEMPLATE = "{}"
 
 # What follows this says where or with whom, and not what.

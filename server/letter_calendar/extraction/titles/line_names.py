@@ -90,7 +90,7 @@ def _has_verb(part: Excerpt) -> bool:
     return any(word.text in STATEMENT_WORDS for word in part.list_words())
 
 
-def _is_title_case(part: Excerpt) -> bool:
+def _has_only_capitalized_words(part: Excerpt) -> bool:
     """Whether `part` is set like "Have a Go on the Wheel"."""
     words = [word for word in part.list_words() if word.text not in MINOR_WORDS]
     return len(words) > 2 and all(word.original.istitle() for word in words)
@@ -107,7 +107,7 @@ def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
     venue_links = (link for link in part.find_all(VENUE_LINK) if is_venue(part.slice(link.end())))
     if link := next(venue_links, None):
         part = part.slice(end=link.start())
-    if is_prose and _has_verb(part) and not _is_title_case(part):
+    if is_prose and _has_verb(part) and not _has_only_capitalized_words(part):
         return None
     name = trim_stop_words(part)
     if name is None or all(NOTICE_WORD.fullmatch(word.text) for word in name.list_words()):

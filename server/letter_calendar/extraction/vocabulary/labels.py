@@ -80,6 +80,7 @@ LABEL = re.compile(
     "|".join(f"(?P<{kind.name}>{join_terms(LABEL_TERMS[kind])})" for kind in PRECEDENCE)
 )
 MAX_LABEL_LENGTH = 30
+ROUTE_KINDS = {LabelKind.ORIGIN, LabelKind.DESTINATION}
 # Labels of kind TITLE whose value is often something else.
 LOOSE_LABELS = {"type", "description", "reason", "purpose"}
 LOCATION_SYMBOLS = "📍🏠🏢🏫📌"

@@ -22,7 +22,7 @@ NAMING_BEFORE = re.compile(
     r"\b"
     + join_terms(r"""
         (?:venue|address|location|place|cent(?:re|er)|room|point|spot|site) (?:is|will be)(?: now)?
-        (?:pub|restaurant|hotel|hall|church|bar|caf[eé]|host|destination) (?:is|will be), ours is
+        (?:pub|restaurant|hotel|hall|church|bar|caf[eé]|host|destination) (?:is|will be)
         we live at, booked, reserved, chosen, leaving, departs, departing, hired, secured, rented
         (?:how|what) about, let's (?:do|try), got, visit, visiting, still, we're, it's, attend
         using
@@ -97,6 +97,14 @@ IDIOM_BEFORE = re.compile(
     """)
     + r" \Z"
 )
+# The nouns of idioms after "at" or "in": "at the latest", "in the meantime".
+IDIOM_NOUN = re.compile(
+    r"(?:very )?"
+    + join_terms(r"""
+        latest, earliest, moment, least, most, outset, beginning, minute, ready, present
+        short notice, meantime, interim, future, past, advance, (?:earliest )?convenience
+    """)
+)
 # A sentence about where somebody else is.
 THIRD_PARTY = re.compile(r"\b(?:he|she|he's|she's|who|whose)\b")
 OTHER_PLAN_AFTER = re.compile(
@@ -128,10 +136,11 @@ NON_VENUE = compile_terms(r"""
     gates? (?:open|close)s?, (?:\d|two|three|four|five)[ -]course
     (?:shared|google|hard|flash|test|food|blood|toy|coat|book) drive, a lot, of course
     (?:waiting|chat|breakout|zoom|virtual) rooms?
-    (?:help|call|resource|preference|data) cent(?:re|er), (?:app|play) store, shelving unit
-    (?:end|start|days?) of school, suite no\.? \d, price guide, order id, eventbrite, meetup\.com
+    (?:help|call|resource|preference|data) cent(?:re|er), (?:app|play) store
+    (?:price|cost|fee|payment|order)s? (?:guide|list|range|details|summary|breakdown|total)
+    (?:end|start|days?) of school, order id, eventbrite, meetup\.com
     facebook, twitter, linkedin, instagram, paypal, whatsapp, ticketmaster, spot \d+, \w+ time\Z
-    dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type, (?:compact|standard|large) estate
+    dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type
     (?<=in )(?:english|spanish|french|german|mandarin|maths?|hr|powerpoint|excel|outlook|pdf)\Z
     (?:right|wrong|good|great|safe) place, mezzanine \w \d+, sec \d+
     (?:ages?|years?|grades?|class|bike|clause|district|train|flight|order|ref|week|round|step) \d+
@@ -172,54 +181,6 @@ SENDER_SUFFIX = re.compile(
 REMOTE_EVENT = compile_terms(r"""
     (?<!please )(?<!or )calls?(?! (?:us|the|\d|\x00|me|our)), webinar, virtual(?:ly)?, video
     online (?:event|meeting|session|course), livestream, dial[ -]in, (?:the|join|joining) link
-""")
-# Each platform's name, with its spellings in text and its host names.
-PLATFORM_TERMS = {
-    "Zoom": r"zoom(?! in| out)",
-    "Microsoft Teams": r"(?:microsoft|ms) teams, (?:on|via|over) teams, teams (?:meeting|call|link)"
-    r", teams\.(?:microsoft|live|example)",
-    "Google Meet": r"google (?:meets?|hangouts?), meet\.google, (?:on|via) meet",
-    "Webex": "webex",
-    "Skype": "skype",
-    "GoToMeeting": "go ?to ?meeting",
-    "GoToWebinar": "go ?to ?webinar",
-    "Jitsi": r"jitsi, meet\.jit\.si",
-    "BigBlueButton": "big ?blue ?button",
-    "BlueJeans": "bluejeans",
-    "Whereby": r"whereby\.com",
-    "Crowdcast": "crowdcast",
-    "Blackboard": "blackboard collaborate",
-    "Slack": "slack (?:huddle|call)",
-    "FaceTime": "facetime",
-    "Discord": "(?:on|via|in) (?:our |the )?discord",
-    "Twitch": r"on twitch, twitch\.tv",
-    "YouTube": "youtube live, (?:live|stream|streamed|streaming) on (?:our )?youtube",
-    "Facebook Live": "facebook live",
-    "Instagram Live": "(?:instagram|ig) live",
-    "IRC": "(?:on|via|over|at) irc, irc (?:meeting|meetup|session)"
-    ", (?<=in )#[a-z][\\w-]+, freenode, libera\\.chat",
-}
-# Wording that puts the event itself online, unlike "book online".
-ONLINE_EVENT = compile_terms(r"""
-    webinars?, webcast, live[ -]?stream(?:ed|ing)?, telehealth, telemedicine, video[ -]?conferenc\w+
-    virtual(?:ly)?
-    video (?:call|visit|session|appointment|consultation|meeting|interview|link|chat)
-    (?:held|place|meet|meeting|live|is|be|are|us|join|attend|moved?|run) (?:online|remote(?:ly)?)
-    online (?:\w+ )?(?:event|meeting|session|course|class|seminar|workshop|talk|lecture|party)s?
-    online only
-    online (?:\w+ )?(?:appointment|conference|training|quiz|interview|meetup|lesson|forum|panel)s?
-    (?:by|via|over) video
-""")
-# "Join here: https://...", with its link masked
-JOINING_LINK = re.compile(
-    r"\b(?:join(?: here| now| the \w+| at| via)?|(?:meeting|joining|call) (?:link|url))"
-    r"[: ]{1,3}\x00{12}"
-)
-ONLINE_WORD = compile_terms("online, on-line")
-JOINING_WORDS = compile_terms("join, joining, link, meeting id, passcode, watch, tune in, log ?in")
-# An online option beside a physical venue.
-ONLINE_OPTION = compile_terms(r"""
-    also, hybrid, in[ -]person, can't, cannot, unable, if, those, recording, recorded, or
 """)
 
 # Labels that give the whole place, unlike "Room" or "Department".

@@ -1,0 +1,54 @@
+"""Words and links that put an event online."""
+
+import re
+
+from letter_calendar.extraction.patterns import compile_terms
+
+# Each platform's name, with its spellings in text and its host names.
+PLATFORM_TERMS = {
+    "Zoom": r"zoom(?! in| out)",
+    "Microsoft Teams": r"(?:microsoft|ms) teams, (?:on|via|over) teams, teams (?:meeting|call|link)"
+    r", teams\.(?:microsoft|live|example)",
+    "Google Meet": r"google (?:meets?|hangouts?), meet\.google, (?:on|via) meet",
+    "Webex": "webex",
+    "Skype": "skype",
+    "GoToMeeting": "go ?to ?meeting",
+    "GoToWebinar": "go ?to ?webinar",
+    "Jitsi": r"jitsi, meet\.jit\.si",
+    "BigBlueButton": "big ?blue ?button",
+    "BlueJeans": "bluejeans",
+    "Whereby": r"whereby\.com",
+    "Crowdcast": "crowdcast",
+    "Blackboard": "blackboard collaborate",
+    "Slack": "slack (?:huddle|call)",
+    "FaceTime": "facetime",
+    "Discord": "(?:on|via|in) (?:our |the )?discord",
+    "Twitch": r"on twitch, twitch\.tv",
+    "YouTube": "youtube live, (?:live|stream|streamed|streaming) on (?:our )?youtube",
+    "Facebook Live": "facebook live",
+    "Instagram Live": "(?:instagram|ig) live",
+    "IRC": "(?:on|via|over|at) irc, irc (?:meeting|meetup|session)"
+    ", (?<=in )#[a-z][\\w-]+, freenode, libera\\.chat",
+}
+# Wording that puts the event itself online, unlike "book online".
+ONLINE_EVENT = compile_terms(r"""
+    webinars?, webcast, live[ -]?stream(?:ed|ing)?, telehealth, telemedicine, video[ -]?conferenc\w+
+    virtual(?:ly)?
+    video (?:call|visit|session|appointment|consultation|meeting|interview|link|chat)
+    (?:held|place|meet|meeting|live|is|be|are|us|join|attend|moved?|run) (?:online|remote(?:ly)?)
+    online (?:\w+ )?(?:event|meeting|session|course|class|seminar|workshop|talk|lecture|party)s?
+    online only
+    online (?:\w+ )?(?:appointment|conference|training|quiz|interview|meetup|lesson|forum|panel)s?
+    (?:by|via|over) video
+""")
+# "Join here: https://...", with its link masked
+JOINING_LINK = re.compile(
+    r"\b(?:join(?: here| now| the \w+| at| via)?|(?:meeting|joining|call) (?:link|url))"
+    r"[: ]{1,3}\x00{12}"
+)
+ONLINE_WORD = compile_terms("online, on-line")
+JOINING_WORDS = compile_terms("join, joining, link, meeting id, passcode, watch, tune in, log ?in")
+# An online option beside a physical venue.
+ONLINE_OPTION = compile_terms(r"""
+    also, hybrid, in[ -]person, can't, cannot, unable, if, those, recording, recorded, or
+""")
