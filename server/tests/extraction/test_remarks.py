@@ -41,7 +41,12 @@ def test_holds_an_event_that_the_writer_declined():
 
 @pytest.mark.parametrize(
     "remark",
-    ["I live at 9 Elm Road.", "Profits go to Oak Hospice.", "Leave donations at 3 Kiln Lane."],
+    [
+        "I live at 9 Elm Road.",
+        "Profits go to Oak Hospice.",
+        "Leave donations at 3 Kiln Lane.",
+        "Park in the Rugby Ground.",
+    ],
 )
 def test_does_not_file_the_place_of_another_activity(remark):
     event = extract_event(f"The book fair is on Friday 5 February at 4pm. {remark}")

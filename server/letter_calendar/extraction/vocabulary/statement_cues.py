@@ -68,6 +68,7 @@ OTHER_ACTIVITY_BEFORE = re.compile(
     r"|(?:drop|leave|send|post|hand|return) (?:[\w']+ ){0,2}\w+s(?: off| in| back)?)"
     r" (?:at|in|to|of|on) (?:the )?\Z"
 )
+PARKING_INSTRUCTION = re.compile(r"park (?:at|in|on|by|behind|outside) ")
 # With one of these, a sentence that has neither the date nor the title gives the event's place.
 VENUE_STATEMENT_WORDS = compile_terms(r"""
     it, it's, we, we'll, we're, us, you, you'll, i, i'll, i've, i'm, held, takes? place, venue, come

@@ -106,7 +106,8 @@ def is_location_incidental(draft: Draft) -> bool:
         return True
     if sentence.is_labelled:
         return False
-    if statement_cues.OTHER_ACTIVITY_BEFORE.search(before):
+    is_parking = not before and sentence.match(statement_cues.PARKING_INSTRUCTION)
+    if is_parking or statement_cues.OTHER_ACTIVITY_BEFORE.search(before):
         return True
     if is_address(venue):
         return False
