@@ -112,7 +112,7 @@ class Excerpt:
         return [Excerpt(self.source, word.start(), word.end()) for word in find_words(self)]
 
     def list_content_words(self) -> list[str]:
-        return list_content_words(self.text)
+        return list(_find_content_words(self))
 
     def trim(self) -> "Excerpt | None":
         """Drop punctuation and symbols from both ends. Return None if no word is left."""
@@ -141,6 +141,11 @@ class Excerpt:
 @cache_in_source
 def find_words(excerpt: Excerpt) -> tuple[re.Match[str], ...]:
     return tuple(excerpt.find_all(WORD))
+
+
+@cache_in_source
+def _find_content_words(excerpt: Excerpt) -> tuple[str, ...]:
+    return tuple(list_content_words(excerpt.text))
 
 
 def list_content_words(masked_text: str) -> list[str]:

@@ -1,6 +1,7 @@
 """Tells whether a name is an event's or a place's."""
 
 import re
+from collections.abc import Sequence
 
 from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.names import split_parts
@@ -26,7 +27,7 @@ DIGIT = re.compile(r"\d")
 
 
 @cache_in_source
-def find_event_nouns(excerpt: Excerpt) -> list[re.Match[str]]:
+def find_event_nouns(excerpt: Excerpt) -> Sequence[re.Match[str]]:
     """The "Run" of "10 Fox Run Circle" and the "lunch" of "lunch money" do not count."""
     matches = list(excerpt.find_all(EVENT_NOUN))
     addresses = _find_street_addresses(excerpt) if matches and is_address(excerpt) else []

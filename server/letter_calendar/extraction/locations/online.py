@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator
 
-from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
@@ -48,10 +48,12 @@ def find_online(sentence: Sentence) -> Iterator[Candidate]:
     yield Candidate(text, mention, select_features(conditions))
 
 
+@cache_in_source
 def _find_platform(text: Excerpt) -> re.Match[str] | None:
     return ANY_PLATFORM.search(text.source.original, text.start, text.end)
 
 
+@cache_in_source
 def _find_wording(text: Excerpt) -> re.Match[str] | None:
     patterns = (online_cues.ONLINE_EVENT, online_cues.JOINING_LINK, online_cues.ONLINE_WORD)
     return next(filter(None, map(text.search, patterns)), None)

@@ -2,7 +2,7 @@
 
 import math
 import re
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
@@ -71,7 +71,7 @@ class Candidate:
         return list_stems(self.text)
 
     @property
-    def nouns(self) -> list[re.Match[str]]:
+    def nouns(self) -> Sequence[re.Match[str]]:
         return find_event_nouns(self.name)
 
     @property
