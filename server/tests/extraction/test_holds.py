@@ -131,3 +131,7 @@ def test_holds_a_title_that_another_kind_of_event_competes_with():
 def test_group_named_after_a_place_does_not_compete_with_the_venue():
     body = "Friends of Oak Park\n\nBarn dance\n5 February, 7pm\n\nElm Community Hall"
     assert is_filed(extract_event(body, subject="Barn dance"))
+
+
+def test_evening_assembly_of_adults_is_filed():
+    assert is_filed(extract_event("The parish assembly is on 5 February at 7pm in the Town Hall."))

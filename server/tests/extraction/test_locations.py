@@ -150,3 +150,8 @@ def test_holds_an_event_with_two_equally_likely_places():
 @pytest.mark.parametrize("idiom", ["at the latest", "at the earliest", "at the moment"])
 def test_reads_no_place_in_an_idiom(idiom):
     assert extract_location(f"{QUIZ} {idiom}.") is None
+
+
+def test_leaves_a_web_address_out_of_the_location():
+    body = "Print fair\n5 February, 7pm\nElm Gallery\n4 Mill Lane | elmgallery.uk"
+    assert extract_event(body).location == "Elm Gallery, 4 Mill Lane"

@@ -19,6 +19,7 @@ MAX_ACRONYM_LENGTH = 4
 # A location with a lower `score` is shown, and its event is held.
 CONFIDENT_SCORE = 2.0
 
+WEB_ADDRESS = re.compile(r"[\w.-]+\.(?:com|org|net|uk|ie|ca|au|nz)(?:/\S*)?", re.IGNORECASE)
 LINE_OR_CELL_BREAK = re.compile(r",?[\n\t]+ *| [|•·] ")
 
 
@@ -89,6 +90,7 @@ def format_venue(venue: Excerpt) -> str:
         venue.slice(start, end).original.strip(" ,|")
         for start, end in zip(bounds[::2], bounds[1::2], strict=True)
     ]
+    lines = [line for line in lines if line and not WEB_ADDRESS.fullmatch(line)] or lines
     text = ", ".join(map(_restore_line_case, filter(None, lines)))
     if len(text) > MAX_LOCATION_LENGTH:
         text = text[:MAX_LOCATION_LENGTH].rsplit(" ", 1)[0].rstrip(",")

@@ -127,7 +127,8 @@ ORGANIZATION_NOUN = compile_terms(r"""
 """)
 # "Friends of Oak Park" are people, whatever their name ends in.
 GROUP_OF_VENUE = re.compile(
-    r"(?:the )?(?:friends|supporters|parents|residents|members|governors|trustees|volunteers) of "
+    r"(?:the )?(?:friends|supporters|parents|residents|members|governors|trustees|volunteers"
+    r"|parish|diocese|borough) of "
 )
 # Phrases in the shape of a place that name none: "Double room", "Row F", "Grade 5".
 NON_VENUE = compile_terms(r"""

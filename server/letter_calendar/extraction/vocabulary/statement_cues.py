@@ -84,4 +84,4 @@ TIME_LEAD_WORD = re.compile(
 PREPARATION_CUE = compile_terms(r"set[ -]?up")
 
 EVENING_NAME = re.compile(r"\b(?:dinner|supper|evening|night|disco)\b")
-MORNING_NAME = re.compile(r"\b(?:breakfast|brunch|morning|assembly)\b")
+MORNING_NAME = re.compile(r"\b(?:breakfast|brunch|morning|(?:school|class) assembly)\b")
