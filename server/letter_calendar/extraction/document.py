@@ -50,4 +50,4 @@ class PagedDocument:
     unread_boxes: tuple[PageBox, ...] = ()
     """Large type that no OCR pass could read. It may be the title."""
     text_lines: tuple[TextLine, ...] = ()
-    """In reading order, without the ignored text."""
+    """In reading order, without the ignored text and a chat's app bar."""

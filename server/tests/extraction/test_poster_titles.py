@@ -207,3 +207,27 @@ def test_tagline_is_not_the_title():
     event = extract_poster(("Paper Boats", 24), GAP, ("A new comedy for all the family", 18))
 
     assert event.title.startswith("Paper Boats")
+
+
+@pytest.mark.parametrize("headline", ["Our Next", "The Famous Monthly"])
+def test_headline_that_ends_with_a_modifier_is_held(headline):
+    assert "uncertain_title" in list_codes(extract_poster((headline, 40)))
+
+
+@pytest.mark.parametrize("headline", ["Night", "Festival 2027"])
+def test_headline_that_is_only_the_last_word_of_a_name_is_held(headline):
+    assert "uncertain_title" in list_codes(extract_poster((headline, 40)))
+
+
+def test_organizer_does_not_complete_the_last_word_of_a_name():
+    event = extract_poster(("Oakmere Rotary Club", 16), ("Night", 48))
+
+    assert "uncertain_title" in list_codes(event)
+
+
+def test_list_heading_with_a_year_is_not_part_of_an_entry_title():
+    events = extract_events(
+        ("Club Events 2027", 40), GAP, ("5 March - Ada Grey", 14), ("9 April - Tom Finch", 14)
+    )
+
+    assert [event.title for event in events] == ["Ada Grey", "Tom Finch"]

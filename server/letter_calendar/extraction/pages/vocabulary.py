@@ -2,11 +2,7 @@
 
 import re
 
-MONTH_NAMES = (
-    *("january", "february", "march", "april", "may", "june", "july"),
-    *("august", "september", "october", "november", "december"),
-)
-WEEKDAY_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
+from letter_calendar.extraction.grammar.vocabulary import MONTH_NAMES, WEEKDAY_NAMES
 
 MONTH = rf"(?:{'|'.join(f'{name}|{name[:3]}' for name in MONTH_NAMES)}|sept)"
 WEEKDAY = rf"(?:{'|'.join(f'{name}|{name[:3]}' for name in WEEKDAY_NAMES)}|tues|weds|thurs?)"

@@ -104,7 +104,7 @@ NAMED_VENUE = re.compile(
 LIST_HEADING = compile_terms(r"""
     newsletter, bulletin, gazette, news, upcoming, forthcoming, what's (?:on|happening), calendar
     diary, schedule, timetable, fixtures, (?:term|key|important) dates
-    (?:schedule|programme|program|list) of events, events\Z, activities\Z
+    (?:schedule|programme|program|list) of events, (?:events|activities)(?=[^a-z]*\Z)
 """)
 # A name that ends like this is a series or a format, and another line has the topic.
 SERIES_TERMS = r"""
@@ -138,10 +138,22 @@ OPEN_ENDING = re.compile(
 OPEN_BEGINNING = re.compile(r"(?:(?:of|and|for|in|to|on|vs?)(?!\w)|[&+])")
 # A name that starts with one of these has lost its first line.
 CONTINUATION = re.compile(r"(?:of|and|for|with) |the (?:musical|play|opera|movie)\Z")
-# A name that ends like this has lost its last line: "Ann Lee's", "We Will"
-CUT_ENDING = re.compile(
-    r"(?:(?<!\w)(?:an?|our|your|my|their|or|but|we|will|shall|can|are|was|very|annual)|\w's)\Z"
-)
+# A name that ends like this has lost its last line: "Ann Lee's", "We Will", "Our Monthly"
+CUT_ENDING_TERMS = r"""
+    an?, our, your, my, their, its, this, every, another, or, but, we, will, shall, can, are, was
+    very, next, upcoming, forthcoming, latest, newest, inaugural, (?:bi|semi)?annual, biennial
+    yearly, quarterly, monthly, fortnightly, (?:bi)?weekly, regular, official, famous, popular
+    traditional, biggest, greatest, favou?rite, first[ -]ever, (?:brand|all)[ -]new
+"""
+CUT_ENDING = re.compile(rf"(?:(?<!\w){join_terms(CUT_ENDING_TERMS)}|\w's)\Z")
+# Alone, one of these is the last word of a name that has lost its first: "Night", "Sale 2027"
+BARE_ENDING_TERMS = r"""
+    nights?, nite, days?, evening, morning, afternoon, weekend, week, hour, time, event, party, show
+    sale, fair, fayre, fest, festival, club, class(?:es)?, camp, drive, hunt, trail, walk, run, ride
+    race, tour, trip, contest, competition, challenge, tournament, cup, series, session, service
+    celebrations?, special, extravaganza, spectacular, bash, launch, opening, finals?, awards
+"""
+BARE_ENDING = re.compile(rf"[^a-z]*{join_terms(BARE_ENDING_TERMS)}[^a-z]*")
 # Before a name, these say what the sheet is and not what the event is.
 SHEET_LEAD = re.compile(
     r"(?:(?:public |official )?notice|(?:draft )?agenda|announcement|invitation)"

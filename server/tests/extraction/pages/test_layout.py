@@ -217,3 +217,43 @@ def test_any_arrangement_gives_spans_that_match_the_text(lines, bounds):
     document = compose_page(lines, bounds)
 
     assert get_texts(document, [word.span for word in document.words]) == document.text.split()
+
+
+def test_name_of_a_chat_is_no_headline():
+    lines = [
+        create_line("Oakmere Runners", x=120, y=80, size=36),
+        create_line("The party is on Saturday at 3pm", x=40, y=300),
+        create_line("18:31", x=320, y=330, size=14),
+        create_line("Lovely, we will bring a cake", x=40, y=400),
+        create_line("18:35", x=320, y=430, size=14),
+    ]
+
+    assert compose_page(lines, bounds=PHONE_BOUNDS).headline_spans == ()
+
+
+def test_column_headings_under_a_split_masthead_stay_with_their_columns():
+    left = ["Bring your spare seedlings to the", "hall and take some others home."]
+    right = ["Meet us at the gate with a torch", "and a warm coat for the evening."]
+    lines = [
+        create_line("Village Bulletin", x=330, y=170),
+        create_line("Spring 2027", x=535, y=170),
+        create_line("Plant Swap", x=100, y=235, is_bold=True),
+        create_line("Bat Walk", x=520, y=235, is_bold=True),
+        *create_column(left, x=100, y=275),
+        *create_column(right, x=520, y=275),
+    ]
+
+    text = compose_page(lines).text
+
+    assert text.index("Plant Swap") < text.index("seedlings") < text.index("Bat Walk")
+
+
+def test_word_read_in_both_parts_of_a_line_is_written_once():
+    left = create_line("Friday 5 March -")
+    right = create_line("- Quiz Night", x=left.words[-1].box.left)
+
+    assert compose_page([left, right]).text == "Friday 5 March - Quiz Night"
+
+
+def test_border_read_as_marks_before_a_line_is_removed():
+    assert compose_page([create_line("-- __ MARCH")]).text == "MARCH"

@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
+from letter_calendar.extraction.grammar.vocabulary import WEEKDAY_NAMES
 from letter_calendar.extraction.pages.doubts.words import (
     find_words,
     get_text,
@@ -12,7 +13,6 @@ from letter_calendar.extraction.pages.doubts.words import (
 from letter_calendar.extraction.pages.vocabulary import (
     DATE_PATTERN,
     TIME_PATTERN,
-    WEEKDAY_NAMES,
     WEEKDAY_PATTERN,
     get_temporal_value,
 )

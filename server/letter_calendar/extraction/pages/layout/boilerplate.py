@@ -22,10 +22,13 @@ from letter_calendar.extraction.pages.vocabulary import (
 
 # Shares of the page's height.
 STATUS_BAR_HEIGHT = 0.05
+APP_BAR_BOTTOM = 0.12
 LETTERHEAD_HEIGHT = 0.2
 MIN_PHONE_ASPECT_RATIO = 1.7
 # Timestamps are set smaller than this multiple of the messages' size.
 MAX_TIMESTAMP_SIZE = 0.9
+# A single small time on a tall page can be a poster's.
+MIN_CHAT_MESSAGE_COUNT = 2
 MAX_OFF_CENTER_SHARE = 0.04
 MIN_SIGNATURE_SIZE = 1.15
 # A page with this share of prose can be signed although it greets nobody.
@@ -82,6 +85,17 @@ def find_ignored_words(lines: Sequence[Line], page: Box, body: BodyStyle) -> set
     if _is_phone_screen(page):
         ignored_lines += [line for line in lines if _is_day_separator(line, page, body)]
     return {word for line in ignored_lines for word in line.words}
+
+
+def find_chat_header_words(
+    lines: Sequence[Line], timestamps: Sequence[Line], page: Box
+) -> set[Word]:
+    """Return the words of a chat's app bar, which names a contact or a group and not an event."""
+    app_bar_bottom = APP_BAR_BOTTOM * page.height
+    message_count = sum(line.box.top > app_bar_bottom for line in timestamps)
+    if message_count < MIN_CHAT_MESSAGE_COUNT:
+        return set()
+    return {word for line in lines if line.box.center_y < app_bar_bottom for word in line.words}
 
 
 def _is_phone_screen(page: Box) -> bool:

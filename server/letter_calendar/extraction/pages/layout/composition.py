@@ -8,6 +8,7 @@ from letter_calendar.extraction.document import LayoutWord, PagedDocument, TextL
 from letter_calendar.extraction.pages.geometry import Box
 from letter_calendar.extraction.pages.layout.badges import join_date_badges
 from letter_calendar.extraction.pages.layout.boilerplate import (
+    find_chat_header_words,
     find_ignored_words,
     split_off_timestamps,
 )
@@ -20,6 +21,7 @@ from letter_calendar.extraction.pages.layout.reading_order import Block, arrange
 from letter_calendar.extraction.pages.layout.segments import (
     close_letter_spacing,
     join_neighbors,
+    remove_leading_rule,
     remove_stray_fragments,
     split_at_gaps,
 )
@@ -48,7 +50,7 @@ def compose_document(pages: Sequence[PageContent]) -> PagedDocument:
         if page.stamp:
             writer.write_line(page.stamp, BLOCK_SEPARATOR, page_index, page.bounds)
         lines = [close_letter_spacing(line) for line in attach_superscripts(page.lines)]
-        if segments := split_at_gaps(lines):
+        if segments := list(map(remove_leading_rule, split_at_gaps(lines))):
             _write_page(writer, segments, page_index, page.bounds)
     return PagedDocument(
         text=writer.text,
@@ -109,6 +111,7 @@ def _write_page(
     content, timestamps = split_off_timestamps(segments, bounds, body)
     lines = join_neighbors(join_date_badges(add_months(content)))
     ignored_words = find_ignored_words(lines, bounds, body)
+    chat_header_words = find_chat_header_words(lines, timestamps, bounds)
     lines = remove_stray_fragments(join_headlines(remove_picture_words(lines, body), body))
     ignored_words.update(word for line in timestamps for word in line.words)
     # Timestamps go last, so that they do not interrupt the messages.
@@ -117,6 +120,8 @@ def _write_page(
         span = writer.write_line(cell, separator, page_index, bounds)
         if _is_ignored(cell, ignored_words):
             writer.ignored_spans.append(span)
+            continue
+        if chat_header_words.issuperset(cell.words):
             continue
         word_spans = (word.span for word in writer.words[-len(cell.words) :])
         for part in [cell] if is_whole_row else split_cell(cell):

@@ -123,7 +123,10 @@ def _continues_section(section: Sequence[Band], band: Band) -> bool:
         return True
     # After a gap, a salutation or the columns under a masthead fit the gutter only by chance.
     band_columns = split_into_columns(band)
-    return len(band_columns) > 1 and any(
+    opens_column = column_count > max(len(columns), len(band_columns))
+    if len(band_columns) == 1 or opens_column:
+        return False
+    return any(
         _is_aligned(line, other)
         for line in band_columns[-1]
         for column in columns[1:]

@@ -25,6 +25,8 @@ MIN_SPACED_LETTER_COUNT = 4
 MIN_SPACED_LETTER_SHARE = 0.6
 WORD_GAP_EXCESS = 0.2
 
+MIN_RULE_MARK_COUNT = 2
+
 # A fragment is kept as a table cell, or joined to a line, only with this much confidence.
 MIN_FRAGMENT_CONFIDENCE = 0.75
 MIN_JOINED_FRAGMENT_CONFIDENCE = 0.92
@@ -47,6 +49,12 @@ def close_letter_spacing(line: Line) -> Line:
             word = replace(start, text=start.text + word.text, box=box, confidence=confidence)
         words.append(word)
     return Line(tuple(words))
+
+
+def remove_leading_rule(line: Line) -> Line:
+    """Drop the run of marks that OCR makes of a border before the text. A bullet is kept."""
+    start = next((index for index, word in enumerate(line.words) if word.character_count), 0)
+    return Line(line.words[start:]) if start >= MIN_RULE_MARK_COUNT else line
 
 
 def split_at_gaps(lines: Sequence[Line]) -> list[Line]:
@@ -74,7 +82,7 @@ def join_neighbors(lines: Sequence[Line]) -> list[Line]:
         # Large text beside two smaller lines continues neither of them.
         if len(predecessors) == 1 and sum(_is_continued_by(predecessors[0], x) for x in lines) == 1:
             joined_lines.remove(predecessors[0])
-            joined_lines.append(join_lines([predecessors[0], line]))
+            joined_lines.append(_join_parts(predecessors[0], line))
         else:
             joined_lines.append(line)
     return joined_lines
@@ -119,8 +127,19 @@ def _is_aligned(word: Word, starts: Sequence[Word], font_size: float) -> bool:
     return aligned_count >= MIN_ALIGNED_STARTS
 
 
+def _join_parts(left: Line, right: Line) -> Line:
+    return join_lines([left, _remove_shared_word(left, right)])
+
+
+def _remove_shared_word(left: Line, right: Line) -> Line:
+    """Return `right` without a first word that was also read as the last of `left`."""
+    end, start = left.words[-1], right.words[0]
+    is_shared = end.text == start.text and end.box.measure_x_overlap(start.box) > 0
+    return Line(right.words[1:]) if is_shared and len(right.words) > 1 else right
+
+
 def _is_continued_by(line: Line, other: Line) -> bool:
-    end, start = line.words[-1].box, other.words[0].box
+    end, start = line.words[-1].box, _remove_shared_word(line, other).words[0].box
     if start.center_x <= end.right or not end.is_level_with(start):
         return False
     is_close = start.left - end.right < MAX_JOINED_GAP * min(line.font_size, other.font_size)

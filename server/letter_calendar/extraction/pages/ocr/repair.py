@@ -6,6 +6,7 @@ from dataclasses import replace
 from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
+from letter_calendar.extraction.grammar.vocabulary import MONTH_NAMES, WEEKDAY_NAMES
 from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.vocabulary import (
@@ -13,12 +14,10 @@ from letter_calendar.extraction.pages.vocabulary import (
     DAY,
     MERIDIEM,
     MONTH,
-    MONTH_NAMES,
     MONTH_PATTERN,
     NAMED_DATE,
     ORDINAL_SUFFIX,
     WEEKDAY,
-    WEEKDAY_NAMES,
     WEEKDAY_PATTERN,
 )
 

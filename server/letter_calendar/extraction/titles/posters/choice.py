@@ -29,7 +29,12 @@ from letter_calendar.extraction.titles.posters.scorecard import (
     ScoredName,
     score_names,
 )
-from letter_calendar.extraction.vocabulary.poster_cues import CONTINUATION, CUT_ENDING, LIST_HEADING
+from letter_calendar.extraction.vocabulary.poster_cues import (
+    BARE_ENDING,
+    CONTINUATION,
+    CUT_ENDING,
+    LIST_HEADING,
+)
 
 # As a multiple of the body's size. A smaller title needs a confirmation in its wording.
 MIN_PROMINENT_SIZE = 1.8
@@ -98,12 +103,16 @@ def _is_complete(parts: list[ScoredName]) -> bool:
     is_cut_short = any(part.name.is_cut_short for part in parts)
     if is_cut_short and not any(part.name.has_event_noun for part in parts):
         return False
+    # An organizer says who holds the event, and so cannot supply the missing half of "Night".
+    names = [part.name for part in parts if Cue.ORGANIZER not in part.cues]
+    if len(names) == 1 and BARE_ENDING.fullmatch(names[0].excerpt.folded):
+        return False
     if len(parts) > 1:
         return True
     excerpt = best.name.excerpt
     if (
         excerpt.match(CONTINUATION)
-        or excerpt.search(CUT_ENDING)
+        or CUT_ENDING.search(excerpt.folded)
         or not list_distinctive_words(excerpt.text)
     ):
         return False
