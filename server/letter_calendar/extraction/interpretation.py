@@ -5,6 +5,7 @@ from letter_calendar.extraction.assembly.conflicts import hold_conflicting_event
 from letter_calendar.extraction.assembly.drafts import Draft, draft_events
 from letter_calendar.extraction.assembly.events import assemble_event
 from letter_calendar.extraction.assembly.journeys import apply_journey
+from letter_calendar.extraction.assembly.occurrences import remove_occurrences
 from letter_calendar.extraction.assembly.possible_changes import has_possible_change
 from letter_calendar.extraction.assembly.screening import screen_anchors
 from letter_calendar.extraction.assembly.untimed import is_item_date
@@ -66,4 +67,4 @@ def interpret_analysis(analysis: Analysis, context: ExtractionContext) -> list[E
         )
         for draft in drafts
     ]
-    return hold_conflicting_events(events)
+    return hold_conflicting_events(remove_occurrences(drafts, events))

@@ -167,3 +167,11 @@ def test_refusal_above_a_forwarded_message_holds_its_event():
     event = extract_event(f"We can't attend.\n\n{header}\n\n{QUIZ}", subject="Fwd: Quiz")
 
     assert "declined" in list_codes(event)
+
+
+def test_listed_occurrences_of_a_series_are_not_further_events():
+    body = (
+        "Chess club meets every Friday at 7pm from 5 February until 19 February in Oak Hall.\n\n"
+        "12 February, 7pm\n19 February, 7pm"
+    )
+    assert extract_event(body).rrule

@@ -67,3 +67,13 @@ def test_stated_zone_overrides_the_accounts():
     event = extract_event("The webinar is on 16 March at 1pm EST.")
 
     assert event.start == parse_moment("2027-03-16 13:00", NEW_YORK)
+
+
+def test_weekday_of_an_end_follows_the_start():
+    body = "Cub camp: drop off at 6pm on Friday 12 March, pick up at 11am on Sunday."
+    assert extract_event(body).end == parse_moment("2027-03-14 11:00")
+
+
+def test_length_of_the_way_to_the_venue_is_not_the_events():
+    body = "Book swap\nWhen: 5 February, 7pm\nWhere: Oak Hall (10 min stroll past the park)"
+    assert extract_event(body).end is None

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import replace
+from datetime import timedelta
 
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
 from letter_calendar.extraction.grouping.anchors import Anchor
@@ -35,17 +36,25 @@ def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
     remaining: list[Anchor] = []
     for anchor in anchors:
         start = remaining[-1] if remaining else None
+        end = _move_weekday_after(anchor, start) if start else anchor
         if start and (
-            _is_next_day(start, anchor, analysis)
-            or (_can_end(start, anchor) and _is_arrival(start, anchor, analysis))
-            or (_can_end(start, anchor) and _is_cued_as_end(start, anchor, analysis))
+            _is_next_day(start, end, analysis)
+            or (_can_end(start, end) and _is_arrival(start, end, analysis))
+            or (_can_end(start, end) and _is_cued_as_end(start, end, analysis))
         ):
-            remaining[-1] = replace(
-                start, end=anchor, date=replace(start.date, role=DateRole.EVENT)
-            )
+            remaining[-1] = replace(start, end=end, date=replace(start.date, role=DateRole.EVENT))
         else:
             remaining.append(anchor)
     return remaining
+
+
+def _move_weekday_after(anchor: Anchor, start: Anchor) -> Anchor:
+    """In "drop off on 23 October, pick up on Sunday", the Sunday is the one after the 23rd."""
+    if not anchor.mention.expression.is_bare_weekday or anchor.sentence is not start.sentence:
+        return anchor
+    day = start.mention.first_date + timedelta(days=_count_days(start, anchor) % 7)
+    mention = replace(anchor.mention, first_date=day)
+    return replace(anchor, date=replace(anchor.date, mention=mention))
 
 
 def _count_days(start: Anchor, end: Anchor) -> int:

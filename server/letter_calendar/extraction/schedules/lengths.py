@@ -15,6 +15,7 @@ from letter_calendar.extraction.schedules.subjects import get_subject, refers_to
 from letter_calendar.extraction.vocabulary import length_cues
 from letter_calendar.extraction.vocabulary.date_cues import PAST_WORDS
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
+from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.time_cues import EVENT_SUBJECT
 
 # What the calendar gives an event that states no end.
@@ -57,6 +58,10 @@ def add_length(schedule: Schedule, scope: Scope) -> Schedule:
 def _may_be_event_length(duration: DurationMention, analysis: Analysis) -> bool:
     before, after = analysis.get_text_before(duration.span), analysis.get_text_after(duration.span)
     if not MIN_LENGTH <= duration.length <= MAX_LENGTH:
+        return False
+    # In a location's field, a length is that of the way there.
+    sentence = analysis.get_sentence(duration.span)
+    if sentence.get_label_kind(duration.span.start) is LabelKind.LOCATION:
         return False
     is_errand = length_cues.ERRAND_WORDS.search(get_subject(before))
     if is_errand or length_cues.OTHER_LENGTH_AFTER.match(after):

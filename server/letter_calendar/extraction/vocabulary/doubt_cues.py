@@ -22,7 +22,8 @@ TENTATIVE_WORDS = compile_terms(r"""
 """)
 # These count only in the date's own sentence.
 HEDGE_WORDS = compile_terms(r"""
-    maybe, perhaps, possibly, probably, might, hopefully, thinking (?:of|about), leaning
+    maybe, perhaps, possibly, probably, might, hopefully, (?:\w+'m|\w+'re|am|are|was) thinking
+    thinking (?:of|about), leaning
     hop(?:e|ing) to(?! see), (?<!if you )could, aiming (?:for|to), likely, depend(?:s|ing)
     how about, what about, propos(?:e[ds]?|ing), suggest\w*
     (?:are|is) (?:you|anyone) (?:\w+ )?(?:free|around|available), (?:would|does) .* (?:work|suit)
@@ -48,6 +49,7 @@ DEADLINE_HINT = compile_terms(r"""
 """)
 OPTION_WORDS = compile_terms(r"""
     either, whichever, alternatively, options?(?: \w)?(?=:), choose, pick (?:one|a), preference
+    (?:attend|join|come to|register for|sign up for) (?:just |only )?(?:one|any) of
     (?:one|any) of (?:these|the (?:\w+ )?(?:following|dates|times|slots|sessions))
     which (?:\w+ )?(?:suits?|works?|is best|you(?:'d| would)), available (?:slots|times|dates)
     (?:slots|times|dates) (?:are )?available, prefer(?:red)?, (?:have|has|our|my) availability

@@ -8,8 +8,9 @@ from letter_calendar.extraction.patterns import compile_terms
 PLATFORM_TERMS = {
     "Zoom": r"zoom(?! in| out)",
     "Microsoft Teams": r"(?:microsoft|ms) teams, (?:on|via|over) teams, teams (?:meeting|call|link)"
-    r", teams\.(?:microsoft|live|example)",
-    "Google Meet": r"google (?:meets?|hangouts?), meet\.google, (?:on|via) meet",
+    r", teams\.(?:microsoft|live)",
+    "Google Meet": r"google meets?, meet\.google, (?:on|via) meet",
+    "Google Hangouts": r"google\+? hangouts?",
     "Webex": "webex",
     "Skype": "skype",
     "GoToMeeting": "go ?to ?meeting",

@@ -33,6 +33,7 @@ DOUBT = compile_terms(rf"""
     nothing(?:'s| is| has been) (?:booked|fixed|arranged|decided), {NOT} (?:been )?booked yet
     do(?:n't| not) book anything, {NOT} a (?:confirmation|confirmed \w+), request only
     only (?:goes ahead |go ahead |happens? |runs? )?if (?:we|there|enough), floating (?:the|an) idea
+    do(?:n't| not) (?:hold|quote) (?:me|us), (?:it |all )?depends (?:if|whether)
     \x01+ is also (?:possible|an option), (?:only|just) an? (?:maybe|possibility|idea)
     (?:trying|attempting) to (?:schedule|arrange), (?:based|depending) on availability
     know (?:if|whether) (?:this|that)(?: time| date| day)? (?:works|suits|will work|is convenient)
