@@ -77,3 +77,11 @@ def test_weekday_of_an_end_follows_the_start():
 def test_length_of_the_way_to_the_venue_is_not_the_events():
     body = "Book swap\nWhen: 5 February, 7pm\nWhere: Oak Hall (10 min stroll past the park)"
     assert extract_event(body).end is None
+
+
+def test_later_field_with_the_same_start_gives_the_end():
+    body = (
+        "Bird talk\nDate: 5 February\nTime: 2 p.m.\nVenue: Oak Hall\nHost: Ann\nCost: Free\n"
+        "Time: 2 p.m. to 4 p.m."
+    )
+    assert extract_event(body).end == parse_moment("2027-02-05 16:00")

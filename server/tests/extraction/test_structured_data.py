@@ -111,3 +111,26 @@ def test_json_ld_reservation_is_read_in_place_of_the_body():
 
 def test_malformed_json_ld_leaves_the_body_to_be_read():
     assert extract_json_ld("{not json").title == "Quiz"
+
+
+def test_microdata_reservation_is_read_like_json_ld():
+    html = """
+        <div itemscope itemtype="https://schema.org/FoodEstablishmentReservation">
+          <time itemprop="startTime" datetime="2027-02-03T19:30:00Z">Wednesday evening</time>
+          <p itemprop="reservationFor" itemscope><b itemprop="name">Olive Tree</b></p>
+        </div>
+    """
+
+    event = extract_event(html, subtype="html")
+
+    assert (event.title, event.start) == ("Table at Olive Tree", parse_moment("2027-02-03 19:30"))
+
+
+def test_microdata_without_a_machine_readable_date_leaves_the_body_to_be_read():
+    html = """
+        <p itemscope itemtype="https://schema.org/Event">
+          The <b itemprop="name">quiz</b> is on <b itemprop="startDate">5 March at 7pm</b>.
+        </p>
+    """
+
+    assert extract_event(html, subtype="html").start == parse_moment("2027-03-05 19:00")

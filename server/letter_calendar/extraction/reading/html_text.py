@@ -8,6 +8,7 @@ from selectolax.lexbor import LexborHTMLParser, LexborNode
 from letter_calendar.extraction import limits
 from letter_calendar.extraction.grammar.dates import find_date_expressions
 from letter_calendar.extraction.grammar.folding import fold_text
+from letter_calendar.extraction.reading.microdata import convert_microdata
 from letter_calendar.extraction.vocabulary.change_cues import CANCELLATION_WORDS
 
 SKIPPED_TAGS = {"head", "script", "style", "title", "template", "svg"}
@@ -43,6 +44,7 @@ def convert_html(html: str) -> HtmlContent:
     _enforce_depth_limit(html)
     tree = LexborHTMLParser(html)
     scripts = [node.text() for node in tree.css('script[type="application/ld+json" i]')]
+    scripts = scripts or convert_microdata(tree)
     return HtmlContent(_render_body(tree.body) if tree.body else "", scripts)
 
 

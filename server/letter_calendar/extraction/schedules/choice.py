@@ -124,7 +124,7 @@ def _complete_from_repeats(
 def _may_restate_hours(item: ClassifiedTime, scope: Scope) -> bool:
     """Far from the date, "the car park is free 6pm-8am" starts at the event's time by chance."""
     sentence = item.sentence
-    is_statement = sentence.is_prose or sentence.text.endswith(".")
+    is_statement = sentence.is_prose or (sentence.text.endswith(".") and not item.is_labelled)
     if not is_statement or sentence.has_date or scope.measure_distance(sentence) <= 1:
         return True
     return refers_to_event(get_subject(scope.analysis.get_text_before(item.span)), scope)
