@@ -155,3 +155,16 @@ def test_reads_no_place_in_an_idiom(idiom):
 def test_leaves_a_web_address_out_of_the_location():
     body = "Print fair\n5 February, 7pm\nElm Gallery\n4 Mill Lane | elmgallery.uk"
     assert extract_event(body).location == "Elm Gallery, 4 Mill Lane"
+
+
+@pytest.mark.parametrize("remark", ["- Dogs welcome", "> Boot hire - Free parking"])
+def test_leaves_remarks_after_the_street_out_of_the_location(remark):
+    body = f"Print fair\n5 February, 7pm\nElm Gallery\n4 Mill Lane {remark}"
+
+    assert extract_event(body).location == "Elm Gallery, 4 Mill Lane"
+
+
+def test_leaves_an_exclamation_below_the_venue_out_of_the_location():
+    body = "Print fair\n5 February, 7pm\nElm Gallery\nOpens Another Lovely Campus!"
+
+    assert extract_event(body).location == "Elm Gallery"

@@ -231,3 +231,19 @@ def test_list_heading_with_a_year_is_not_part_of_an_entry_title():
     )
 
     assert [event.title for event in events] == ["Ada Grey", "Tom Finch"]
+
+
+def test_time_of_an_added_attraction_holds_the_event():
+    (event,) = extract_events(
+        ("Spring Fair", 40), GAP, ("Friday 5 March", 14), ("Plus a juggler at 2pm", 14)
+    )
+
+    assert "several_times" in list_codes(event)
+
+
+def test_sentence_that_starts_in_the_greeting_line_keeps_its_title():
+    (event,) = extract_events(
+        ("Dear Mr Finch, your dental", 12), ("appointment is on Friday 5 March at 2pm.", 12)
+    )
+
+    assert event.title.lower().startswith("dental appointment")

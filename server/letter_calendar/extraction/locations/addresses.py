@@ -14,7 +14,7 @@ from letter_calendar.extraction.layout.nouns import (
     is_venue,
 )
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.vocabulary import location_cues
+from letter_calendar.extraction.vocabulary import location_cues, poster_cues
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 from letter_calendar.extraction.vocabulary.venue_nouns import (
@@ -43,6 +43,8 @@ NAME_END = re.compile(r"[,.)!\n]|$| [\x01\x02(|-]| (?:on|at|from|in|for)\b")
 HOUSE_NUMBER = re.compile(r", \d+ [A-Z]")
 # 4 The Crescent
 NUMBERED_NAME = re.compile(r"\d{1,5}[a-zA-Z]? [A-Z]")
+# OCR reads a bullet as any small mark.
+ITEM_SEPARATOR = re.compile(r" [-|•·*+>»«] ")
 FIELD_COLON = re.compile(r":")
 # The ", Co" of ", Co. Clare", whose period ends the sentence
 DANGLING_COUNTY = re.compile(r", co\Z")
@@ -126,8 +128,22 @@ def extend_over_lines(venue: Excerpt, analysis: Analysis) -> Excerpt:
         is_in_block = below.index <= last_index or (below in block and is_venue(below))
         if not _is_plain_line(below) or not (is_in_block or _starts_address(below, venue)):
             break
+        if below.text.endswith("!") and not has_street(below):
+            break
+        if remark := _find_remark(below):
+            return venue.slice(end=remark.start())
         venue = venue.slice(end=below.end)
     return venue
+
+
+def _find_remark(line: Sentence) -> re.Match[str] | None:
+    """Return the separator that ends the address in "4 Mill Lane - Free entry - All welcome"."""
+    for separator in line.find_all(ITEM_SEPARATOR):
+        rest = line.slice(separator.end())
+        is_remark = rest.search(poster_cues.DETAIL) or rest.search(poster_cues.WELCOME)
+        if is_remark and not has_street(rest) and not is_venue(rest):
+            return separator
+    return None
 
 
 def _starts_address(line: Sentence, venue: Excerpt) -> bool:

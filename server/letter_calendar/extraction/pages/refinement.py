@@ -5,11 +5,16 @@ from dataclasses import replace
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
+from letter_calendar.extraction.pages.doubts.gaps import has_missing_title_line
 from letter_calendar.extraction.pages.doubts.locations import (
     is_location_contested,
     is_location_doubtful,
 )
-from letter_calendar.extraction.pages.doubts.rivals import has_misread_main_time, has_rival_time
+from letter_calendar.extraction.pages.doubts.rivals import (
+    has_misread_main_time,
+    has_rival_time,
+    has_side_event_time,
+)
 from letter_calendar.extraction.pages.doubts.times import is_time_doubtful
 from letter_calendar.extraction.pages.doubts.titles import (
     is_outranked_by_unread_text,
@@ -62,9 +67,11 @@ def _refine_event(
         if evidence.span
         for box in _enclose_lines(find_words(document, [evidence.span]))
     )
-    is_outranked = is_poster and is_outranked_by_unread_text(event, document)
+    is_partial = is_poster and (
+        is_outranked_by_unread_text(event, document) or has_missing_title_line(event, document)
+    )
     checks = (
-        (is_outranked or is_title_doubtful(event, document), UNCLEAR_TITLE_REASON),
+        (is_partial or is_title_doubtful(event, document), UNCLEAR_TITLE_REASON),
         (
             is_time_doubtful(event, document) or has_misread_main_time(event, document),
             UNCLEAR_TIME_REASON,
@@ -84,7 +91,7 @@ def _refine_event(
 
 
 def _list_conflicts(event: ExtractedEvent, document: PagedDocument) -> Iterator[HoldReason]:
-    if has_rival_time(event, document):
+    if has_rival_time(event, document) or has_side_event_time(event, document):
         yield hold_reasons.SEVERAL_TIMES
     if is_location_contested(event):
         yield hold_reasons.UNCERTAIN_LOCATION

@@ -73,6 +73,9 @@ DETAIL = re.compile(
     r"|\.(?:com|org|edu|net|gov|co\.uk|ly)\b|\d{3}[ .-]?\d{3}[ .-]?\d{3}"
 )
 
+# Who may come: "Dogs welcome"
+WELCOME = compile_terms(r"welcome, invited, open to, (?:family|kid|child|dog|pet)[ -]friendly")
+
 # The last word of a body that puts on events: "Oakmere Choral Society"
 ORGANIZERS = r"""
     society, soc, association, council, committee, company, foundation, trust, fund, chapter, club

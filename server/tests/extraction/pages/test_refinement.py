@@ -177,3 +177,28 @@ def test_unread_logo_well_above_the_title_is_harmless():
     document = compose_page(FLYER_LINES, unread_boxes=[Box(700, 20, 900, 90)])
 
     assert get_codes(refine_event(document)) == []
+
+
+@pytest.mark.parametrize(("text", "time_text"), [("IOam to 3pm", "3pm"), ("6pm until Spm", "6pm")])
+def test_worded_range_with_one_misread_end_holds_the_event(text, time_text):
+    document = compose_page([create_line(text)])
+
+    assert get_codes(refine_field(document, EvidenceField.TIME, time_text)) == ["unclear_time"]
+
+
+@pytest.mark.parametrize(("title_y", "codes"), [(160, []), (500, ["unclear_title"])])
+def test_title_is_held_only_when_far_below_its_introduction(title_y, codes):
+    document = compose_page(
+        [create_line("Oakmere Singers presents", y=100), create_line("At Sea", y=title_y, size=60)]
+    )
+
+    assert get_codes(refine_field(document, EvidenceField.TITLE, "At Sea")) == codes
+
+
+@pytest.mark.parametrize(("inset_y", "codes"), [(560, ["unclear_title"]), (900, [])])
+def test_stacked_title_is_held_only_with_an_inset_in_its_next_line(inset_y, codes):
+    stack = create_column(["GOLDEN", "WINTER"], y=100, size=180, leading=1.1)
+    details = create_column(["Tickets are sold on the door", "Bring your friends along"], y=1100)
+    document = compose_page([*stack, create_line("With Ada", x=540, y=inset_y), *details])
+
+    assert get_codes(refine_field(document, EvidenceField.TITLE, "GOLDEN WINTER")) == codes

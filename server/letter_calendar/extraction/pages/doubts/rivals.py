@@ -17,6 +17,11 @@ ARRIVAL_LEAD = re.compile(
     r"(?: open\w*)?(?: at| from| by)?\W{0,3}\Z",
     re.IGNORECASE,
 )
+# A line that adds an attraction to the event: "plus a puppet show at 2pm"
+SIDE_EVENT_LEAD = re.compile(
+    r"^(?:plus|also|including|followed by)\b[^\n]*(?:\n[^\n]*)?(?: at|@) ?\Z",
+    re.IGNORECASE | re.MULTILINE,
+)
 # "7.159m", "7:3Opm" or "Bpm"
 MISREAD_TIME = re.compile(
     r"(?<![\w.$£€])(?:\d\d?[:.]\w{2,3} ?\w?m|[\dbgilosz]{1,2}(?:[:.]\w\w)? ?pm|\d\d?[^\W\d]m)\b",
@@ -53,6 +58,16 @@ def has_misread_main_time(event: ExtractedEvent, document: PagedDocument) -> boo
         not TIME_PATTERN.fullmatch(match.group())
         for match in _find_unused(MISREAD_TIME, lines, spans, document.text)
     )
+
+
+def has_side_event_time(event: ExtractedEvent, document: PagedDocument) -> bool:
+    """Detect a start time that belongs to an attraction added below the event's date."""
+    spans = list_spans(event, EvidenceField.TIME)
+    start = _find_start_time(spans, document.text)
+    if start is None:
+        return False
+    lead = search_before(SIDE_EVENT_LEAD, document.text, start.start)
+    return lead is not None and any(span.end <= lead.start() for span in spans)
 
 
 def _find_start_time(spans: Sequence[TextSpan], text: str) -> TextSpan | None:

@@ -28,8 +28,9 @@ MIN_CROSS_CHECKED_CONFIDENCE = 0.6
 SPLIT_CLOCK = re.compile(r"\d\d? [0-5]\d ?[ap]", re.IGNORECASE)
 # What remains of a misread time: "TIAM", "g:00" or "1:00" before a doubled dash.
 TIME_REMNANT = r"(?P<value>\w{0,2}[:.]\d\d(?: ?[ap]m)?|(?:\d\d?|[gilost]{1,2}) ?[ap]m)"
-RANGE_START = re.compile(rf"(?<![\w.$£]){TIME_REMNANT} ?[-–—=~]{{1,2}} ?\Z", re.IGNORECASE)
-RANGE_END = re.compile(rf" ?[-–—=~]{{1,2}} ?{TIME_REMNANT}\b", re.IGNORECASE)
+RANGE_LINK = r"(?: ?[-–—=~]{1,2} ?| (?:to|until|['’]?till?|through|thru) )"
+RANGE_START = re.compile(rf"(?<![\w.$£]){TIME_REMNANT}{RANGE_LINK}\Z", re.IGNORECASE)
+RANGE_END = re.compile(rf"{RANGE_LINK}{TIME_REMNANT}\b", re.IGNORECASE)
 
 
 def is_time_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool:

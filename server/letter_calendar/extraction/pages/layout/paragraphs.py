@@ -109,7 +109,7 @@ def _unwrap_lines(block: Sequence[Line], body: BodyStyle) -> list[Line]:
 def _is_wrapped(
     paragraph: Line, upper: Line, lower: Line, right_edge: float, body: BodyStyle
 ) -> bool:
-    if SALUTATION.fullmatch(upper.text) or _starts_item(paragraph, lower):
+    if _is_salutation(upper, lower) or _starts_item(paragraph, lower):
         return False
     size_ratio = upper.measure_size_ratio(lower)
     if is_unfinished(upper, lower):
@@ -123,6 +123,14 @@ def _is_wrapped(
         lower.text.endswith((".", "?")) and not SENTENCE_END.search(upper.text)
     )
     return upper.text.endswith(",") or (has_no_room and is_flush_left and is_running_text)
+
+
+def _is_salutation(line: Line, next_line: Line) -> bool:
+    """Whether `line` only greets, unlike "Dear Ann, your dental" above "appointment is on"."""
+    starts_sentence = (
+        ", " in line.text and not line.text.endswith((",", ":")) and next_line.text[0].islower()
+    )
+    return SALUTATION.fullmatch(line.text) is not None and not starts_sentence
 
 
 def _starts_item(paragraph: Line, line: Line) -> bool:
