@@ -5,6 +5,7 @@ import pytest
 from tests.extraction.emails import (
     extract_event,
     extract_events,
+    is_filed,
     list_codes,
     parse_moment,
 )
@@ -175,3 +176,13 @@ def test_listed_occurrences_of_a_series_are_not_further_events():
         "12 February, 7pm\n19 February, 7pm"
     )
     assert extract_event(body).rrule
+
+
+def test_two_sittings_of_one_event_on_one_day_are_held_as_options():
+    body = "Pottery workshop in Oak Hall\n\n5 February, 9am-11am\n5 February, 2pm-4pm"
+    assert ["options" in list_codes(event) for event in extract_events(body)] == [True, True]
+
+
+def test_time_of_an_agenda_entry_is_not_filed_with_a_date_that_it_mentions():
+    body = "Agenda\n7:00pm Welcome\n7:30pm Plans for the spring fair on 3 May\n8:00pm Accounts"
+    assert not any(map(is_filed, extract_events(body)))

@@ -9,6 +9,7 @@ from letter_calendar.extraction.assembly.checks.unused_text import (
     has_unused_time,
 )
 from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.grammar.folding import TIME_MASK
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
 from letter_calendar.extraction.schedules.starts import MAX_PROSE_DISTANCE
@@ -31,6 +32,7 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
         schedule.is_start_remote
         or not _is_beside_date(start, draft.scope)
         or _has_other_role(start, draft)
+        or _is_agenda_time(start, draft.scope)
         or wording.is_time_incidental(start, draft)
         or doubt_cues.TIME_OFFSET_BEFORE.search(draft.scope.analysis.get_text_before(start.span))
         or (wording.is_from_other_clause(start.span, draft.scope) and not anchor.repeats)
@@ -60,6 +62,18 @@ def _has_other_role(start: ClassifiedTime, draft: Draft) -> bool:
     """The "end" of "end-of-season banquet" is part of the name, and gives the time no role."""
     is_cue_in_name = bool(start.cue) and start.cue in draft.title.text.lower()
     return start.role in {TimeRole.END, TimeRole.UNRELATED} and not is_cue_in_name
+
+
+def _is_agenda_time(start: ClassifiedTime, scope: Scope) -> bool:
+    """Whether the date is only a topic in a timed agenda: "7:30 Plans for the fair on 3 May"."""
+    line, analysis = scope.anchor.sentence, scope.analysis
+    if start.span.start != line.start:
+        return False
+    topic = line.slice(start.span.end, scope.anchor.mention.span.start)
+    neighbours = [*analysis.list_above(line, 1), *analysis.list_below(line, 1)]
+    return bool(topic.list_content_words()) and any(
+        item.text.startswith(TIME_MASK) and not item.has_date for item in neighbours
+    )
 
 
 def _is_beside_date(start: ClassifiedTime, scope: Scope) -> bool:
