@@ -155,7 +155,7 @@ class Filing:
                 return
         # An update keeps the event's time when the item gives none.
         reasons = [reason for reason in proposal.reasons if reason.code != MISSING_TIME_CODE]
-        if not (target.has_same_uid(proposal) or target.has_equivalent_title(proposal)):
+        if not (target.has_same_uid(proposal) or target.has_same_name(proposal)):
             reasons.append(OTHER_TITLE)
         self.add_review(proposal, review, reasons)
 

@@ -18,7 +18,12 @@ from letter_calendar.events.occurrences import get_occurrence_fields, has_occurr
 from letter_calendar.events.recurrence import list_first_dates
 from letter_calendar.events.schemas import EventFields
 from letter_calendar.ingestion.proposals import Proposal, list_consecutive_dates
-from letter_calendar.ingestion.similarity import compute_similarity, is_equivalent, is_similar
+from letter_calendar.ingestion.similarity import (
+    compute_similarity,
+    is_equivalent,
+    is_same_name,
+    is_similar,
+)
 
 
 @dataclass(frozen=True)
@@ -42,6 +47,9 @@ class Target:
 
     def has_equivalent_title(self, proposal: Proposal) -> bool:
         return any(is_equivalent(proposal.fields.title, title) for title in self.titles)
+
+    def has_same_name(self, proposal: Proposal) -> bool:
+        return any(is_same_name(proposal.fields.title, title) for title in self.titles)
 
     def has_same_uid(self, proposal: Proposal) -> bool:
         return proposal.uid is not None and self.event.has_uid(proposal.uid)

@@ -12,6 +12,8 @@ MIN_SIMILARITY = 78
 
 WORD = re.compile(r"\w+")
 NUMBER = re.compile(r"\d+")
+# The extractor adds this to a short title: "Eye test at Oak Opticians", "MOT – Elm Garage".
+BUSINESS_SUFFIX = re.compile(r" (?:at|–) .*")
 FILLER_WORDS = frozenset({"a", "an", "and", "at", "for", "of", "our", "the", "to", "with", "your"})
 
 
@@ -38,6 +40,13 @@ def is_similar(first: str, second: str) -> bool:
 def is_equivalent(first: str, second: str) -> bool:
     """Enough to drop an event as a duplicate. "Swimming gala" is only similar to "Swimming"."""
     return extract_keywords(first) == extract_keywords(second)
+
+
+def is_same_name(first: str, second: str) -> bool:
+    """Whether the titles are equivalent, apart from a business that only one of them names."""
+    first_name, second_name = (BUSINESS_SUFFIX.sub("", title) for title in (first, second))
+    pairs = [(first, second), (first_name, second), (first, second_name)]
+    return any(is_equivalent(*pair) for pair in pairs)
 
 
 def is_new_location(proposed: str | None, current: str | None) -> bool:

@@ -110,6 +110,16 @@ def test_move_is_not_matched_to_an_unrelated_event_at_its_new_time(user, event, 
     assert collect_values(list_reviews(user), "targetEventId") == [event["id"]]
 
 
+def test_title_that_only_adds_the_business_is_not_another_name(user, event, deliver_email):
+    moved = build_event("Spring concert – Oak School", "2027-02-04 19:00", change_kind=MOVED)
+
+    deliver_email(user, moved)
+
+    [review] = list_reviews(user)
+    assert review["targetEventId"] == event["id"]
+    assert "other_title" not in collect_values(review["reasons"], "code")
+
+
 def test_change_under_another_name_is_found_by_its_old_time_and_says_so(user, event, deliver_email):
     moved = build_event(
         "Music evening", "2027-02-04 19:00", change_kind=MOVED, previous_start="2027-02-03 19:00"
