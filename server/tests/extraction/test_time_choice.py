@@ -132,3 +132,13 @@ def test_city_after_the_time_of_an_online_event_is_its_zone():
     event = extract_event("The webinar is on 5 March at 7pm (Hong Kong).")
 
     assert event.start.utcoffset() == timedelta(hours=8)
+
+
+def test_time_of_a_routine_is_not_the_start():
+    body = "The book fair is on 6 February. Breakfast club starts at 7.30am as usual."
+
+    assert extract_event(body).start == parse_moment("2027-02-06")
+
+
+def test_minutes_past_the_hour_are_added():
+    assert extract_event(f"{CONCERT} at ten past 7pm.").start == parse_moment("2027-03-05 19:10")
