@@ -23,13 +23,11 @@ def check_commitment(draft: Draft) -> Iterator[HoldReason]:
     is_hedged = own.search(doubt_cues.HEDGE_WORDS) or own.match(doubt_cues.CONDITION_OPENING)
     if is_question or is_tentative or is_hedged:
         yield hold_reasons.TENTATIVE
-    if not draft.change_kind and scope.anchor.clause.search(doubt_cues.NEGATION_WORDS):
-        yield hold_reasons.NEGATED
-    if not draft.change_kind and (
-        wording.has_unknown_predicate(draft) or wording.has_unconfirmed_status(draft)
-    ):
-        yield hold_reasons.UNCLEAR_STATEMENT
     if not draft.change_kind:
+        if scope.anchor.clause.search(doubt_cues.NEGATION_WORDS):
+            yield hold_reasons.NEGATED
+        if wording.has_unknown_predicate(draft) or wording.has_unconfirmed_status(draft):
+            yield hold_reasons.UNCLEAR_STATEMENT
         yield from check_remarks(draft)
     is_choice = not scope.is_sole and any(item.search(doubt_cues.OPTION_WORDS) for item in around)
     if is_choice or doubt_cues.ALTERNATIVE_LINK.search(own.text):
