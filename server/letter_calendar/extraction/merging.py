@@ -57,11 +57,11 @@ def _is_duplicate(first: ExtractedEvent, second: ExtractedEvent) -> bool:
     if _is_restated(first, second):
         return True
     first_words, second_words = (set(event.title.casefold().split()) for event in (first, second))
-    is_same_place = not first.is_all_day and first.location and first.location == second.location
+    is_same_location = not first.is_all_day and first.location and first.location == second.location
     return (
         first_words <= second_words
         or second_words <= first_words
-        or bool(is_same_place and first_words & second_words)
+        or bool(is_same_location and first_words & second_words)
     )
 
 

@@ -9,7 +9,7 @@ import airportsdata
 from airportsdata import Airport
 
 from letter_calendar.extraction.assembly.routes import Route, Stop
-from letter_calendar.extraction.grammar.zone_names import find_place_key
+from letter_calendar.extraction.grammar.zone_names import find_locality_key
 from letter_calendar.extraction.vocabulary.travel import TERMINALS_BY_ZONE
 
 GENERIC_WORDS = re.compile(r"\b(?:international|airport)\b")
@@ -88,7 +88,7 @@ def _list_zone_keys(stop: Stop) -> set[str]:
 
 
 def _find_city_key(stop: Stop) -> str | None:
-    return next(filter(None, map(find_place_key, _list_city_names(stop))), None)
+    return next(filter(None, map(find_locality_key, _list_city_names(stop))), None)
 
 
 def _list_city_names(stop: Stop) -> list[str]:

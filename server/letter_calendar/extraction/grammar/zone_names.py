@@ -36,7 +36,7 @@ ZONE_SPELLINGS = {
     "Africa/Johannesburg": "sast",
 }
 # These name a zone before "time", as does each city of the tz database.
-PLACE_SPELLINGS = {
+LOCALITY_SPELLINGS = {
     "Europe/London": "british, england, edinburgh, belfast",
     "Europe/Dublin": "irish, ireland",
     "Europe/Lisbon": "portugal, western european",
@@ -70,7 +70,9 @@ PLACE_SPELLINGS = {
     "Africa/Johannesburg": "south africa, cape town",
 }
 ZONE_KEYS = {name: key for key, names in ZONE_SPELLINGS.items() for name in split_terms(names)}
-PLACE_KEYS = {name: key for key, names in PLACE_SPELLINGS.items() for name in split_terms(names)}
+LOCALITY_KEYS = {
+    name: key for key, names in LOCALITY_SPELLINGS.items() for name in split_terms(names)
+}
 # Abbreviations that a reader in one of these zones takes as their own.
 LOCAL_READINGS = {
     "ist": {"Europe/Dublin", "Asia/Jerusalem"},
@@ -111,5 +113,5 @@ def map_cities_to_keys() -> dict[str, str]:
     }
 
 
-def find_place_key(name: str) -> str | None:
-    return PLACE_KEYS.get(name) or map_cities_to_keys().get(name)
+def find_locality_key(name: str) -> str | None:
+    return LOCALITY_KEYS.get(name) or map_cities_to_keys().get(name)

@@ -7,9 +7,9 @@ from zoneinfo import ZoneInfo
 from letter_calendar.extraction.grammar.zone_names import (
     FRACTIONAL_OFFSET_KEYS,
     LOCAL_READINGS,
-    PLACE_KEYS,
+    LOCALITY_KEYS,
     ZONE_KEYS,
-    find_place_key,
+    find_locality_key,
     map_cities_to_keys,
     map_identifiers_to_keys,
 )
@@ -24,7 +24,7 @@ OFFSET = re.compile(
     r"(?::?(?P<minutes>00|30|45))?(?![\d:])\)?"
 )
 REGION_KEYS = {
-    **{name: key for name, key in (ZONE_KEYS | PLACE_KEYS).items() if len(name) > 4},
+    **{name: key for name, key in (ZONE_KEYS | LOCALITY_KEYS).items() if len(name) > 4},
     **dict.fromkeys(["dublin", "london", "edinburgh"], "Europe/London"),
     **dict.fromkeys(["amsterdam", "brussels", "belgrade", "sarajevo"], "Europe/Paris"),
     **dict.fromkeys(["canberra", "sydney"], "Australia/Sydney"),
@@ -41,7 +41,7 @@ NAMED_ZONE = re.compile(
     rf"(?P<suffix>(?: standard| daylight| summer)? time)?(?![\w']){US_AND_CANADA}[)\]]?"
 )
 # " Houston time"
-PLACE_TIME = re.compile(
+LOCALITY_TIME = re.compile(
     r"[ \t,(\[]{0,3}(?P<name>[a-z]{2,12}(?: [a-z]{2,12}){0,2}?)"
     r"(?: standard| daylight| summer| local)? time\b[)\]]?"
 )
@@ -91,7 +91,7 @@ def match_zone(text: str, position: int) -> ZoneMention | None:
         _match_offset(text, position)
         or _match_identifier(text, position)
         or _match_name(text, position)
-        or _match_place(text, position)
+        or _match_locality(text, position)
     )
 
 
@@ -126,11 +126,13 @@ def _match_name(text: str, position: int) -> ZoneMention | None:
     if may_be_venue and VENUE_CONTINUATION.match(text, match.end()):
         return None
     # "AEST (Brisbane time)" says which of the zones with that abbreviation is meant.
-    place = _match_place(text, match.end()) if text.startswith(" (", match.end()) else None
-    return place or ZoneMention(match["name"], ZONE_KEYS[match["name"]], match.end())
+    locality_zone = (
+        _match_locality(text, match.end()) if text.startswith(" (", match.end()) else None
+    )
+    return locality_zone or ZoneMention(match["name"], ZONE_KEYS[match["name"]], match.end())
 
 
-def _match_place(text: str, position: int) -> ZoneMention | None:
-    match = PLACE_TIME.match(text, position)
-    key = find_place_key(match["name"]) if match else None
+def _match_locality(text: str, position: int) -> ZoneMention | None:
+    match = LOCALITY_TIME.match(text, position)
+    key = find_locality_key(match["name"]) if match else None
     return ZoneMention(match["name"], key, match.end()) if match and key else None

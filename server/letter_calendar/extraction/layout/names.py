@@ -24,7 +24,7 @@ NAME_LINK = re.compile(
 )
 # What separates the parts of "Quiz night | Town Hall, 7pm (bring a pen)".
 PART_BREAK = re.compile(r"\x01+'s\b|[\x00-\x03\t|,;()\[\]]+| -+ | / |: | {2,}|[!?]+ ")
-PLACE_NAME_END = re.compile(
+LOCATION_NAME_END = re.compile(
     r"(?:\d (?:[\w.']+ ){1,3}(?:st|rd|dr)|\b(?:room|studio|hall|building|block|court|suite) \w)\Z"
 )
 # 5C2, but not 41st
@@ -46,13 +46,13 @@ def is_joined(left: Excerpt, right: Excerpt) -> bool:
     gap = left.source.masked[left.end : right.start]
     if gap == ". ":
         is_abbreviation = left.text in ABBREVIATIONS or len(left.text) == 1
-        return is_abbreviation and not ends_place_name(left)
+        return is_abbreviation and not ends_location_name(left)
     return WORD_GAP.fullmatch(gap) is not None
 
 
-def ends_place_name(word: Excerpt) -> bool:
+def ends_location_name(word: Excerpt) -> bool:
     """Whether the period after `word` ends a name, as in "12 Elm St." and "Studio A."."""
-    return PLACE_NAME_END.search(word.get_text_before(30) + word.text) is not None
+    return LOCATION_NAME_END.search(word.get_text_before(30) + word.text) is not None
 
 
 def read_name(text: Excerpt) -> Excerpt | None:

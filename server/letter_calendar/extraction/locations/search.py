@@ -31,7 +31,7 @@ OUTER_FEATURES = {features.STATIONERY, features.SUBJECT, features.FOOTER, featur
 # A joining link counts wherever it stands.
 PHYSICAL_FEATURES = {features.STATIONERY, features.FOOTER, features.HEADING, features.OTHER_EVENT}
 # Far from the date, prose names a place only by its street, or after a locative word.
-PLACE_HINT = re.compile(r"(?:\b(?:at|in|to|is|be|re)|@) (?:[Tt]he |our |(?=[A-Z\d]))")
+LOCATION_HINT = re.compile(r"(?:\b(?:at|in|to|is|be|re)|@) (?:[Tt]he |our |(?=[A-Z\d]))")
 
 
 def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candidate]:
@@ -75,7 +75,7 @@ def _search_scope(scope: Scope, time_sentence: Sentence | None) -> Iterator[Cand
         )
         is_settled = best_score >= SETTLED_SCORE
         if is_near:
-            is_searched = is_own or not is_settled or _may_have_place(sentence)
+            is_searched = is_own or not is_settled or _may_have_location(sentence)
         else:
             is_searched = _may_compete(sentence, is_outer, is_settled)
         if is_searched:
@@ -84,11 +84,11 @@ def _search_scope(scope: Scope, time_sentence: Sentence | None) -> Iterator[Cand
                 yield candidate
 
 
-def _may_have_place(sentence: Sentence) -> bool:
+def _may_have_location(sentence: Sentence) -> bool:
     """A cheap test of whether a sentence near the date has any sign of a place."""
     return (
         any(cell.kind is LabelKind.LOCATION for cell in sentence.cells)
-        or bool(PLACE_HINT.search(sentence.original))
+        or bool(LOCATION_HINT.search(sentence.original))
         or has_venue_word(sentence)
         or has_street(sentence)
         or is_online(sentence)
@@ -103,7 +103,7 @@ def _may_compete(sentence: Sentence, is_outer: bool, is_settled: bool) -> bool:
         return not sentence.is_prose and is_address(sentence)
     if sentence.is_prose:
         return (
-            bool(PLACE_HINT.search(sentence.original))
+            bool(LOCATION_HINT.search(sentence.original))
             or has_street(sentence)
             or is_online(sentence)
         )
@@ -151,10 +151,10 @@ def _find_same_venue(scope: Scope) -> Iterator[Candidate]:
 
 def _is_only_title(candidate: Candidate, scope: Scope) -> bool:
     """Whether `candidate` is the one name of a list entry, and nothing else names the event."""
-    is_place = candidate.has_any(
+    is_location_name = candidate.has_any(
         features.ROOM, features.ROOM_CODE, features.ADDRESS, features.NAMED_VENUE, features.HOME
     )
-    if is_place or not candidate.has_any(features.FIRST_IN_ENTRY):
+    if is_location_name or not candidate.has_any(features.FIRST_IN_ENTRY):
         return False
     if scope.heading or (scope.is_sole and scope.analysis.passage.is_document):
         return False

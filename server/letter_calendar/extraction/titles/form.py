@@ -66,7 +66,7 @@ def list_form_evidence(
     first_word = name.text.removeprefix("the ").split()[0]
     if NOTICE_WORD.fullmatch(first_word) and not candidate.has_event_noun:
         yield Evidence.NOTICE
-    yield from _list_place_evidence(name, location, noun_evidence is Evidence.SPECIFIC_HEAD)
+    yield from _list_location_evidence(name, location, noun_evidence is Evidence.SPECIFIC_HEAD)
     if candidate.has_event_noun and name.text == (scope.analysis.passage.sender or "").lower():
         yield Evidence.SENDER
     if noun_evidence not in {Evidence.SPECIFIC_HEAD, Evidence.GENERIC, Evidence.EMPTY}:
@@ -127,7 +127,7 @@ def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Eviden
         yield Evidence.CODE
 
 
-def _list_place_evidence(
+def _list_location_evidence(
     name: Excerpt, location: Location | None, is_event: bool
 ) -> Iterator[Evidence]:
     # The "webinar" that makes a location "Online" is still the event's kind.

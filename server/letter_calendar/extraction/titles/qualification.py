@@ -125,10 +125,10 @@ def _name_booking(title: Title, others: list[Candidate]) -> Title | None:
 
 
 def _add_destination(title: Title, others: list[Candidate]) -> Title | None:
-    place = next((item for item in others if Evidence.DESTINATION in item.evidence), None)
-    if place is None or not OUTING_NOUN.search(title.text.lower()):
+    destination = next((item for item in others if Evidence.DESTINATION in item.evidence), None)
+    if destination is None or not OUTING_NOUN.search(title.text.lower()):
         return None
-    text = f"{title.text} to {place.name.original}"
+    text = f"{title.text} to {destination.name.original}"
     return replace(title, text=text) if len(text) <= MAX_TITLE_LENGTH else None
 
 

@@ -75,7 +75,7 @@ class Evidence(Enum):
     BACKGROUND = -1.75, 'after wording such as "as part of" or "followed by"'
     CAUSE = -2.5, 'in a clause that gives a reason: before ", so" or after "because"'
     ACCOMPANIMENT = -0.75, 'after "with"'
-    PLACE_PREPOSITION = -0.75, 'after "at" or "in"'
+    LOCATIVE_PREPOSITION = -0.75, 'after "at" or "in"'
     PURPOSE = 0.5, 'after "for your" or "for a"'
     HYPOTHETICAL = -1.5, 'after "if", "once" or a negation'
     MODIFIER = 0.0, "only modifies the noun after it"

@@ -24,8 +24,8 @@ def list_syntax_evidence(
         yield Evidence.ACCOMPANIMENT
     elif title_syntax.POSSESSIVE_BEFORE.search(lead):
         yield Evidence.POSSESSED
-    if title_syntax.PLACE_PREPOSITION_BEFORE.search(lead):
-        yield Evidence.PLACE_PREPOSITION
+    if title_syntax.LOCATIVE_PREPOSITION_BEFORE.search(lead):
+        yield Evidence.LOCATIVE_PREPOSITION
     elif title_syntax.PURPOSE_BEFORE.search(lead):
         yield Evidence.PURPOSE
     elif title_syntax.COMPLEMENT_BEFORE.search(lead) and Evidence.INVITED not in candidate.evidence:

@@ -95,7 +95,7 @@ PLACELESS_BODIES = r"""
     parish, diocese, benefice, deanery, borough, district, society, association, council, committee
     foundation, trust, federation, alliance, coalition, ministries, pta, pto, ptfa, ptsa, friends
 """
-PLACELESS_ORGANIZER = re.compile(
+NON_VENUE_ORGANIZER = re.compile(
     rf"(?:the )?{join_terms(PLACELESS_BODIES)} of [^,\d]+|[^,\d]* {join_terms(PLACELESS_BODIES)}"
 )
 # The start of "Oakmere Hall Open Day".

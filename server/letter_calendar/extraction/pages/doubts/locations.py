@@ -14,7 +14,7 @@ from letter_calendar.extraction.pages.doubts.words import (
 )
 from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.types import EvidenceField, ExtractedEvent
-from letter_calendar.extraction.vocabulary.poster_cues import NAMED_VENUE, PLACELESS_ORGANIZER
+from letter_calendar.extraction.vocabulary.poster_cues import NAMED_VENUE, NON_VENUE_ORGANIZER
 
 # Of a room code and of a name, when no English word of the location supports them.
 MIN_UNSUPPORTED_CODE_CONFIDENCE = 0.92
@@ -40,7 +40,7 @@ def is_location_contested(event: ExtractedEvent) -> bool:
     is_elsewhere = venue is not None and set(list_content_words(location)).isdisjoint(
         list_content_words(venue.group())
     )
-    return location == title or is_elsewhere or PLACELESS_ORGANIZER.fullmatch(location) is not None
+    return location == title or is_elsewhere or NON_VENUE_ORGANIZER.fullmatch(location) is not None
 
 
 def _is_reliable(word: LayoutWord, document: PagedDocument) -> bool:

@@ -40,7 +40,7 @@ MIN_SHORT_WORD_CONFIDENCE = 0.8
 
 # Factors on the font size of text that is prominent but seldom names the event.
 SLOGAN_WEIGHT = 0.3
-PLACE_WEIGHT = 0.6
+VENUE_WEIGHT = 0.6
 DETAIL_WEIGHT = 0.4
 DATED_WEIGHT = 0.6
 SINGLE_WORD_WEIGHT = 0.85
@@ -90,11 +90,11 @@ def score_headline(line: Line, body: BodyStyle, page: Box) -> float:
         return min(SLOGAN_WEIGHT * size, MAX_SLOGAN_SCORE)
     text = fold_text(line.text)
     last_word = line.words[-1].text.rstrip(",")
-    is_place = ORGANIZATION_PATTERN.fullmatch(last_word) or VENUE.fullmatch(last_word)
+    is_location_name = ORGANIZATION_PATTERN.fullmatch(last_word) or VENUE.fullmatch(last_word)
     is_unknown = measure_english_share(line.text) < MIN_ENGLISH_SHARE
     conditional_weights = (
         (body.is_bold(line), BOLD_WEIGHT),
-        (is_place, PLACE_WEIGHT),
+        (is_location_name, VENUE_WEIGHT),
         (DETAIL.search(text) or CREDIT.match(text), DETAIL_WEIGHT),
         (has_date_or_time(line.text), DATED_WEIGHT),
         (len(line.words) == 1, SINGLE_WORD_WEIGHT),

@@ -82,10 +82,10 @@ def _starts_other_part(upper_text: str, lower_text: str) -> bool:
     """Whether a line of the same size gives the place, a price or a credit, and no more name."""
     if _has_own_role(upper_text):
         return False
-    is_place = " " in upper_text and " " in lower_text and VENUE_ENDING.search(lower_text)
+    is_location_name = " " in upper_text and " " in lower_text and VENUE_ENDING.search(lower_text)
     is_detail = poster_cues.DETAIL.search(lower_text) and not EVENT_NOUN.search(lower_text)
     is_long = len(lower_text.split()) > MAX_CONTINUATION_WORD_COUNT
-    return bool(is_place or is_detail or (is_long and _has_own_role(lower_text)))
+    return bool(is_location_name or is_detail or (is_long and _has_own_role(lower_text)))
 
 
 def _is_weekday(line: Line) -> bool:

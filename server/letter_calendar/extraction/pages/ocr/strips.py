@@ -102,7 +102,7 @@ def read_strips(strips: Sequence[Strip], styles: Sequence[StripStyle]) -> list[L
     styled_strips = [strip for strip in styled_strips if strip.ink.max() > INK_THRESHOLD]
     images = [cv2.bitwise_not(strip.ink) for strip in styled_strips]
     return [
-        Line(tuple(_place_word(word, strip) for word in line.words))
+        Line(tuple(_map_word_to_page(word, strip) for word in line.words))
         for strip, lines in zip(
             styled_strips, recognize_images(images, Segmentation.RAW_LINE), strict=True
         )
@@ -179,7 +179,7 @@ def _remove_clutter(ink: Pixels) -> Pixels:
     return cv2.bitwise_and(ink, ink, mask=text_mask)
 
 
-def _place_word(word: Word, strip: _StyledStrip) -> Word:
+def _map_word_to_page(word: Word, strip: _StyledStrip) -> Word:
     """Map a word to the page, with the bounds of its own ink instead of Tesseract's estimate."""
     start = int(word.box.left)
     mask = (strip.ink[:, start : int(word.box.right) + 1] > INK_THRESHOLD).astype(np.uint8)

@@ -75,11 +75,11 @@ def _is_named_entry(scope: Scope, location: Location | None) -> bool:
     dated = scope.anchor.sentence
     if dated.is_prose:
         return True
-    place = scope.analysis.get_excerpt(location.span) if location and location.span else None
-    place_words = place.list_content_words() if place and is_venue(place) else []
+    venue = scope.analysis.get_excerpt(location.span) if location and location.span else None
+    venue_words = venue.list_content_words() if venue and is_venue(venue) else []
     return not is_date_line(dated) and any(
         len(word) > MAX_ICON_WORD_LENGTH
-        and word not in place_words
+        and word not in venue_words
         and not SHOWING_WORD.fullmatch(word)
         for word in dated.list_content_words()
     )

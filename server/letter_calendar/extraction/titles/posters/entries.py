@@ -65,7 +65,7 @@ def _find_entry_name(ranked: list[ScoredName], scope: Scope) -> Name | None:
     """Return the name beside the date, or else its heading; a topic rather than its speaker."""
     # Under a heading that names no event, the venue of an outing is its only name.
     is_list = ranked[0].name.excerpt.search(LIST_HEADING)
-    unfit_cues = UNFIT_CUES - {Cue.PLACE} if is_list else UNFIT_CUES
+    unfit_cues = UNFIT_CUES - {Cue.VENUE} if is_list else UNFIT_CUES
     names = [item.name for item in ranked if item.cues.isdisjoint(unfit_cues)]
     own = [name for name in names if name.excerpt.overlaps(scope.anchor.clause)] or [
         name for name in names if scope.heading and name.excerpt.overlaps(scope.heading)

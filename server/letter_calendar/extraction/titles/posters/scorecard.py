@@ -19,7 +19,7 @@ FOOTER_TOP = 0.8
 MIN_LEGIBILITY = 0.6
 MAX_SHORT_NAME_LENGTH = 4
 MAX_NAME_WORD_COUNT = 9
-MAX_PLACE_WORD_COUNT = 7
+MAX_VENUE_WORD_COUNT = 7
 MIN_ECHOED_WORD_LENGTH = 4
 MIN_ECHOED_SHARE = 0.5
 
@@ -34,7 +34,7 @@ class Cue(Enum):
     FOOTER = auto()
     ORGANIZER = auto()
     INTRODUCER = auto()
-    PLACE = auto()
+    VENUE = auto()
     LOCATION = auto()
     SLOGAN = auto()
     QUESTION = auto()
@@ -63,7 +63,7 @@ POINTS = {
     Cue.FOOTER: -1.5,
     Cue.ORGANIZER: -1.5,
     Cue.INTRODUCER: -2.0,
-    Cue.PLACE: -4.0,
+    Cue.VENUE: -4.0,
     Cue.LOCATION: -2.5,
     Cue.SLOGAN: -4.0,
     Cue.QUESTION: -1.5,
@@ -84,7 +84,7 @@ CONFIRMATIONS = frozenset({Cue.EVENT_NOUN, Cue.INTRODUCED, Cue.TITLE_LABEL, Cue.
 OTHER_PURPOSES = frozenset(
     {
         Cue.INTRODUCER,
-        Cue.PLACE,
+        Cue.VENUE,
         Cue.LOCATION,
         Cue.SLOGAN,
         Cue.CREDIT,
@@ -172,12 +172,14 @@ def _check_role(name: Name, location: Location | None, scope: Scope) -> dict[Cue
     is_call = name.role is not Role.INTRODUCED and poster_cues.SLOGAN.fullmatch(line.text)
     is_event = name.ends_with_event_noun or excerpt.search(poster_cues.OUTING_ENDING)
     is_venue_name = is_venue(excerpt) and not is_organizer and not is_event
-    is_place = (is_venue_name and name.word_count <= MAX_PLACE_WORD_COUNT) or is_address(excerpt)
+    is_location_name = (is_venue_name and name.word_count <= MAX_VENUE_WORD_COUNT) or is_address(
+        excerpt
+    )
     is_detail = excerpt.search(poster_cues.DETAIL) and not name.ends_with_event_noun
     kind = sentence.get_label_kind(excerpt.end - 1)
     return {
-        Cue.PLACE: is_place,
-        Cue.LOCATION: is_location and not is_place,
+        Cue.VENUE: is_location_name,
+        Cue.LOCATION: is_location and not is_location_name,
         Cue.ORGANIZER: is_organizer,
         Cue.SLOGAN: is_call,
         Cue.QUESTION: line.text.endswith("?"),

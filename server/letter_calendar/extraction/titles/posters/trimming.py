@@ -91,7 +91,7 @@ def _remove_venue(name: Excerpt) -> Excerpt:
     links = list(name.find_all(VENUE_LINK))
     ends = [*(link.start() for link in links), name.end][1:]
     for link, end in zip(links, ends, strict=True):
-        place = name.slice(link.end(), end)
-        if is_venue(place) and len(place.list_content_words()) > 1:
+        venue = name.slice(link.end(), end)
+        if is_venue(venue) and len(venue.list_content_words()) > 1:
             return name.slice(end=link.start())
     return name
