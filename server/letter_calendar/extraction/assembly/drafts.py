@@ -11,7 +11,8 @@ from letter_calendar.extraction.grouping.series_inference import infer_series
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations.candidates import Location
-from letter_calendar.extraction.locations.choice import choose_location
+from letter_calendar.extraction.locations.choice import choose_location, measure_absence
+from letter_calendar.extraction.locations.search import list_candidates
 from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.schedules.choice import choose_schedule
 from letter_calendar.extraction.schedules.schedule import Schedule
@@ -19,9 +20,7 @@ from letter_calendar.extraction.titles.candidates import Title
 from letter_calendar.extraction.titles.choice import choose_title
 from letter_calendar.extraction.titles.posters.choice import choose_poster_title
 from letter_calendar.extraction.types import ChangeKind, TextSpan
-from letter_calendar.extraction.vocabulary.change_cues import (
-    NO_EVENT,
-)
+from letter_calendar.extraction.vocabulary.change_cues import NO_EVENT
 
 
 @dataclass(frozen=True)
@@ -30,6 +29,8 @@ class Draft:
     schedule: Schedule
     title: Title
     location: Location | None
+    absence_score: float
+    """The margin of "the item names no location", on the scale of `Location.score`."""
     series: Series | None
     change_kind: ChangeKind | None
     is_flight: bool = False
@@ -44,14 +45,17 @@ def draft_events(
     if series:
         scope = _include_sentence(scope, scope.analysis.get_sentence(series.recurrence.span))
     schedule = choose_schedule(scope, times)
-    location = choose_location(scope, schedule.start.sentence if schedule.start else None)
+    candidates = list_candidates(scope, schedule.start.sentence if schedule.start else None)
+    location = choose_location(candidates, scope.analysis)
     title = choose_poster_title(scope, location) or choose_title(scope, location)
     change_kind = find_change_kind(scope, schedule, title)
     if change_kind is ChangeKind.CANCELLED:
         title, series = _remove_negation(title), None
     else:
         series = series or infer_series(scope, schedule)
-    draft = Draft(scope, schedule, title, location, series, change_kind)
+    draft = Draft(
+        scope, schedule, title, location, measure_absence(candidates), series, change_kind
+    )
     yield draft
     for alternative in schedule.alternatives:
         yield replace(draft, schedule=Schedule(alternative, rivals=schedule.alternatives))

@@ -3,13 +3,11 @@
 from collections.abc import Iterable
 from math import log2
 
-from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate, Location
 from letter_calendar.extraction.locations.identity import is_continuation, is_same_venue
 from letter_calendar.extraction.locations.joining import list_parts
-from letter_calendar.extraction.locations.search import list_candidates
 
 # The weight of "no location", whose score is 0.
 NO_LOCATION_WEIGHT = 1.0
@@ -24,13 +22,12 @@ UNLISTED_WEIGHT = 0.02
 MAX_TOWN_SCORE = 1.0
 
 
-def choose_location(scope: Scope, time_sentence: Sentence | None) -> Location | None:
-    """`time_sentence` gives the event's start time, and often its place too."""
-    candidates = list_candidates(scope, time_sentence)
+def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location | None:
+    """`candidates` must have the highest score first."""
     best = next(filter(_is_eligible, candidates), None)
     if best is None:
         return None
-    parts = list_parts(best, candidates, scope.analysis)
+    parts = list_parts(best, candidates, analysis)
     same = {item for item in candidates if any(is_same_venue(item, part) for part in parts)}
     same.add(best)
     weight = _sum_weights(same)
@@ -45,9 +42,9 @@ def choose_location(scope: Scope, time_sentence: Sentence | None) -> Location | 
     return Location(text, best.excerpt.span if best.excerpt else None, score)
 
 
-def measure_absence(scope: Scope, time_sentence: Sentence | None) -> float:
+def measure_absence(candidates: list[Candidate]) -> float:
     """Return the margin of "the item names no place" over all candidates, like `Location.score`."""
-    return -log2(UNLISTED_WEIGHT + _sum_weights(list_candidates(scope, time_sentence)))
+    return -log2(UNLISTED_WEIGHT + _sum_weights(candidates))
 
 
 def _is_eligible(candidate: Candidate) -> bool:

@@ -6,7 +6,6 @@ from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.checks import wording
 from letter_calendar.extraction.assembly.checks.unused_text import has_unused_location
 from letter_calendar.extraction.assembly.drafts import Draft
-from letter_calendar.extraction.locations.choice import measure_absence
 from letter_calendar.extraction.types import ChangeKind, HoldReason
 
 # On unseen mail, about 1 in 100 names is wrong from these scores up, and 1 in 12 just below them.
@@ -38,11 +37,7 @@ def _is_title_doubtful(draft: Draft) -> bool:
 def _is_location_doubtful(draft: Draft) -> bool:
     if draft.location:
         return draft.location.score < MIN_LOCATION_SCORE or wording.is_location_incidental(draft)
-    time_sentence = draft.schedule.start.sentence if draft.schedule.start else None
     # A timed event on a letter or a flyer nearly always has a place, so none means a misreading.
-    if draft.scope.analysis.passage.is_document and time_sentence:
+    if draft.scope.analysis.passage.is_document and draft.schedule.start:
         return True
-    return (
-        has_unused_location(draft)
-        or measure_absence(draft.scope, time_sentence) < MIN_LOCATION_SCORE
-    )
+    return has_unused_location(draft) or draft.absence_score < MIN_LOCATION_SCORE
