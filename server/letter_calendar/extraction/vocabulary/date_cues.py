@@ -149,6 +149,18 @@ PURPOSE_BEFORE = re.compile(r"\A(?:(?!thank|sorry|apolog).)*\bfor (?:this |the )
 # A date that identifies a record: "our letter of 4 May", "the 4 May minutes".
 ATTRIBUTE_BEFORE = compile_ending("of, the, your, our")
 
+# Plans
+
+# With a time, one of these arranges to see or hear someone, even if no noun names the event.
+MEETING_VERB = compile_terms(r"""
+    meet, see (?:you|ya|u|y'?all), get(?:ting)? together, catch up, hook up, touch base, sit down
+    discuss, talk, speak, chat, (?:call|ring|phone) (?:you|me|him|her|them|in), dial in
+    (?:re)?convene, regroup, gather, join (?:us|me), attend, pick (?:you|me|us|him|her|them) up
+    (?:come|coming|stop|drop|swing|pop|be) (?:by|over|round|up|down|in|along|t?here)
+    head(?:ing)? (?:out|over|down), (?:conference|meeting|break) room, (?:my|your|his|her) office
+""")
+LATER_PERIOD = compile_terms(r"next (?:week|month|term|year), weekend, daily, weekly, monthly")
+
 # Routines
 
 HABIT_WORDS = compile_terms(r"""

@@ -1,0 +1,53 @@
+"""Reads a note that gives a time and no day, such as "Meet in the lobby at 11:30"."""
+
+from dataclasses import replace
+
+from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.grammar.date_expression import DateExpression
+from letter_calendar.extraction.grammar.date_ranges import DateMention
+from letter_calendar.extraction.interpretation import interpret_analysis
+from letter_calendar.extraction.layout.analysis import Analysis, get_span_start
+from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.roles.times import ClassifiedTime, classify_times
+from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext
+from letter_calendar.extraction.vocabulary import date_cues
+
+# A note comes to its time within this many sentences. A longer text describes something else.
+MAX_SENTENCE_INDEX = 10
+
+
+def read_undated_events(analysis: Analysis, context: ExtractionContext) -> list[ExtractedEvent]:
+    """Return the event on the day of writing, held. Call it only if `analysis` has no event."""
+    if not analysis.times or analysis.recurrences or _names_later_day(analysis):
+        return []
+    start = next((item for item in classify_times(analysis) if _is_planned(item, analysis)), None)
+    if start is None:
+        return []
+    expression = DateExpression(start.span, day_offset=0)
+    implied = DateMention(start.span, expression, analysis.passage.reference_date)
+    dated = replace(analysis, dates=sorted([*analysis.dates, implied], key=get_span_start))
+    return [
+        hold_reasons.hold_event(event, [hold_reasons.UNKNOWN_SENT_DATE])
+        for event in interpret_analysis(dated, context)
+    ]
+
+
+def _names_later_day(analysis: Analysis) -> bool:
+    """Whether the time may belong to a day or a period after the day of writing."""
+    today = analysis.passage.reference_date
+    has_later_date = any(item.first_date > today for item in analysis.dates)
+    return has_later_date or analysis.whole.search(date_cues.LATER_PERIOD) is not None
+
+
+def _is_planned(item: ClassifiedTime, analysis: Analysis) -> bool:
+    sentence = item.sentence
+    is_trailer = sentence.is_signature or sentence.is_boilerplate
+    if not item.is_main or is_trailer or sentence.has_date or sentence.index > MAX_SENTENCE_INDEX:
+        return False
+    if sentence.search(date_cues.HABIT_WORDS) or sentence.search(date_cues.REPORT_WORDS):
+        return False
+    if sentence.search(date_cues.MEETING_VERB):
+        return True
+    subject = analysis.sentences[0]
+    is_named_by_subject = subject.is_subject and (not sentence.is_prose or sentence.index <= 2)
+    return bool(find_event_nouns(sentence) or (is_named_by_subject and find_event_nouns(subject)))
