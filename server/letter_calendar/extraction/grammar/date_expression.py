@@ -26,6 +26,8 @@ class DateExpression:
     annual_day: AnnualDay | None = None
     shift: relativedelta | None = None
     """From `annual_day`: the "the Sunday after" of "the Sunday after Easter"."""
+    is_doubtful: bool = False
+    """True when the words can also be something other than this date."""
 
     @property
     def has_day(self) -> bool:

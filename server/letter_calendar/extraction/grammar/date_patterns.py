@@ -9,6 +9,7 @@ from letter_calendar.extraction.grammar.vocabulary import (
     MONTH,
     ORDINAL,
     RANGE_WORD,
+    RANKED_NOUN,
     UNIT_NOUN,
     WEEKDAY,
 )
@@ -23,7 +24,11 @@ NUMBER_START = r"(?<![\w#/])(?<!\d[:.,])"
 # Before the "6" of "5/6 March"
 SECOND_DAY_START = r"(?:(?<= \d/)|(?<= \d\d/))"
 DAY_DIGITS = r"(?:3[01]|[12]\d|0?[1-9])"
-ORDINAL_DIGITS = rf"(?:{DAY_DIGITS} ?(?:st|nd|rd|th)\b)"
+ORDINAL_DIGITS = rf"(?:{DAY_DIGITS}[ '^]?(?:st|nd|rd|th)\b)"
+# The " at 2pm" after a date
+TIME_AFTER = rf",? (?:(?:at|from) |@ ?)?(?:\d\d?(?::\d\d|(?:\.\d\d)? ?{MERIDIEM})|noon)"
+# A time or a label that follows a year without a space, where a line break was lost.
+RUN_ON = r"\d\d?:\d\d|(?:time|at|from|location|venue|where)\b"
 # 3, 3rd or third
 DAY = rf"(?P<day>{ORDINAL_DIGITS}|{DAY_DIGITS}|{ORDINAL})"
 # "this Friday evening, "
@@ -43,7 +48,7 @@ WEEKDAY_SUFFIX = (
 # ", 2027", but not the "1930" of "1930 hrs"
 FULL_YEAR = (
     r"(?:[ ,/-]{0,3}| in | of )(?P<year>1[5-9]\d\d|20\d\d)"
-    r"(?![\w:]| ?(?:hrs|hours)|-\d{4}|(?<=[03]0) (?:-|to) \d\d[0-5][05])"
+    rf"(?:(?={RUN_ON})|(?![\w:]| ?(?:hrs|hours)|-\d{{4}}|(?<=[03]0) (?:-|to) \d\d[0-5][05]))"
 )
 # " two thousand twenty-eight"
 YEAR_IN_WORDS = rf",?\s(?:in the year )?two thousand (?:and )?(?P<year_words>{CARDINAL})"
@@ -59,13 +64,15 @@ JOINED_YEAR = (
 # Wednesday the 3rd of February 2027
 DAY_MONTH = re.compile(
     rf"{DAY_START}{WEEKDAY_PREFIX}?(?:\bthe )?(?:{NUMBER_START}|{SECOND_DAY_START}){DAY}"
-    r"(?:(?: day)? of |[ /-]{0,2}|, (?=\w+,? 20)|\. ?(?=\w{3,9}[. ]{1,2}20\d\d))"
+    r"(?:(?: day)? of |[ /-]{0,2}|(?:, ?| - |\. ?)(?=\w{3,9}[,. -]{1,3}20\d\d)"
+    rf"|(?:(?<=st|nd|rd|th),|\.) (?=\w{{3,9}}{TIME_AFTER}))"
     rf"(?P<month>{MONTH})(?![a-z'])(?:\.(?= \d))?(?:{YEAR_SUFFIX}|{JOINED_YEAR})?{WEEKDAY_SUFFIX}?"
 )
 # Thursday, January 28th, 2027
 MONTH_DAY = re.compile(
     rf"{MONTH_START}{WEEKDAY_PREFIX}?\b(?P<month>{MONTH})"
-    rf"(?:[. /-]{{0,3}}|[,:] (?={ORDINAL_DIGITS})| (?P<inner_weekday>{WEEKDAY}) (?=\d))"
+    rf"(?:[. /-]{{0,3}}|[,:] (?={ORDINAL_DIGITS}|{DAY_DIGITS}(?:,? 20\d\d|{TIME_AFTER}))"
+    rf"| (?P<inner_weekday>{WEEKDAY}) (?=\d)|\n(?={DAY_DIGITS},? (?:at|from) \d))"
     rf"(?:the )?{DAY}"
     rf"(?!\w|/\d|,\d{{3}}\b){NOT_CLOCK}{YEAR_SUFFIX}?{WEEKDAY_SUFFIX}?"
 )
@@ -84,8 +91,8 @@ NUMERIC_DATE = re.compile(
     rf"{WEEKDAY_OR_DIGIT_START}{WEEKDAY_PREFIX}?"
     rf"{NUMBER_START}(?P<first>\d\d?)"
     r"(?P<separator>[/.-]| [/|.-] (?=\d\d? . 20\d\d))(?P<second>\d\d?)"
-    rf"(?P=separator)(?:(?P<year>(?:19|20)\d\d)|(?P<short_year>\d\d))(?![\w/]|\.\d){NOT_CLOCK}"
-    rf"{WEEKDAY_SUFFIX}?"
+    rf"(?P=separator)(?:(?P<year>(?:19|20)\d\d)|(?P<short_year>\d\d))"
+    rf"(?:(?<=\d{{4}})(?={RUN_ON})|(?![\w/]|\.\d){NOT_CLOCK}){WEEKDAY_SUFFIX}?"
 )
 # Wed 3/2
 SHORT_NUMERIC_DATE = re.compile(
@@ -99,6 +106,11 @@ DOTTED_DATE = re.compile(
     rf"(?!\w|\.\d| ?(?:{MERIDIEM}|{UNIT_NOUN}|km?\b))"
     rf"|\d\d(?=[ \t\n|@]{{1,4}}(?:at )?\d\d?(?::\d\d)? ?{MERIDIEM}))"
 )
+# "Wed 3-2" and "on 3.2", which a time after them tells from a range of hours and from a time
+TIMED_NUMERIC_DATE = re.compile(
+    rf"(?:{WEEKDAY_PREFIX}|(?<=\bon ))(?P<first>\d\d?)[.-](?P<second>\d\d?)"
+    rf"(?=,? (?:at|@)){NOT_CLOCK}(?={TIME_AFTER})"
+)
 
 # Days without a month
 
@@ -110,13 +122,21 @@ PLAIN_DAY = (
 # Tuesday the 26th
 WEEKDAY_DAY = re.compile(
     rf"{WEEKDAY_PREFIX}(?:the )?(?P<day>{ORDINAL_DIGITS}|(?<=the ){ORDINAL}\b|{PLAIN_DAY})"
-    r"(?! (?:grade|floor|birthday|annual))"
+    rf"(?! {RANKED_NOUN}\b)"
 )
 # "the 24th", but not "the 24th annual"
 BARE_DAY = re.compile(
     rf"\bthe (?P<day>{ORDINAL_DIGITS})"
     r"(?=[.,;!?)\n]|$| (?:at|from|and|or|to|is|for|in|if|as|so|but|instead|please|works|[\d@(-]"
     r"|then|with|would|will|it|after|because|though|this month|suits|we|i\b))"
+)
+# After "on", an ordinal is a day unless a noun follows: "on the 24th starts", "on 24th (Sunday)".
+INTRODUCED_DAY = re.compile(
+    rf"(?<=\bon )(?:the (?=\d|[a-z-]{{5,14}}{TIME_AFTER})"
+    rf"|(?={ORDINAL_DIGITS}(?:{TIME_AFTER}|[ ,(]{{1,2}}{WEEKDAY}\b)))"
+    rf"(?P<day>{ORDINAL_DIGITS}|{ORDINAL}\b)(?: of (?:this|the) month)?"
+    rf"(?! of |[ -](?:\w+ )?{RANKED_NOUN}\b)"
+    rf"(?:[ ,(]{{1,2}}(?P<trailing_weekday>{WEEKDAY})\b\)?)?"
 )
 # the 15th of next month
 DAY_OF_NEXT_MONTH = re.compile(
@@ -129,25 +149,4 @@ MONTH_HEADING = re.compile(
 # The "Tue 9th" that starts "Tue 9th - Safer Internet Day"
 ENTRY_DAY = re.compile(
     rf"\n[ |-]{{0,4}}(?P<entry>{WEEKDAY_PREFIX}?(?=\d){DAY})(?![\w/]){NOT_CLOCK}(?! grade)"
-)
-
-# Relative dates
-
-# next Friday, a week on Friday, Friday next week
-RELATIVE_WEEKDAY = re.compile(
-    r"\b(?=[1-4]|a |on|la|ne|mo|t[uhw]|we|f[ro]|s[au])"
-    r"(?:(?P<count>a|one|two|three|four|[1-4]) (?P<unit>week|fortnight)s? (?:on|from|next|this) "
-    r"|(?P<leading_week>next week),? (?:on )?"
-    r"|(?P<modifier>this coming|this past|this|next|last|on) )?"
-    rf"(?P<weekday>{WEEKDAY})\b"
-    r"(?:,? (?:of )?(?P<trailing_week>next week|this week|last week)"
-    r"| (?P<week_after>week|after next)\b)?"
-)
-ORIGIN = r" (?:from |after )?(?:today|tomorrow|tmrw|now)"
-# the day after tomorrow, in three days, two weeks today
-RELATIVE_DAY = re.compile(
-    r"\b(?:(?:the )?day after tomorrow|tomorrows?(?: night)?|tmrw|tmr|tomoz|today|tonights?"
-    rf"|tonite|yesterday|this {DAY_PART}"
-    rf"|(?:in |(?=\w++ [dwf]\w+{ORIGIN}))(?P<count>\d\d?|a|{CARDINAL}) "
-    rf"(?P<unit>day|week|fortnight)s?(?:'? time|{ORIGIN})?)\b"
 )

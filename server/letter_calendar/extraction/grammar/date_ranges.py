@@ -15,7 +15,7 @@ from letter_calendar.extraction.grammar.date_resolution import (
 )
 from letter_calendar.extraction.grammar.dates import find_date_expressions
 from letter_calendar.extraction.grammar.vocabulary import DAY_PART, RANGE_WORD
-from letter_calendar.extraction.patterns import search_before
+from letter_calendar.extraction.patterns import CUE_WINDOW, search_before
 from letter_calendar.extraction.types import TextSpan
 
 # A school year fits. A longer "range" is two unrelated dates.
@@ -23,6 +23,8 @@ MAX_RANGE_DAY_COUNT = 330
 # A weekday that ends an event is within this many characters, and this many days, of its start.
 MAX_END_OFFSET = 160
 MAX_END_DAY_COUNT = 4
+# A subject names the week of a weekday only if this many characters name no other.
+MAX_NOTE_LENGTH = 1_000
 
 RANGE_LINK = re.compile(
     rf" {{0,2}}(?:-{{1,2}}|~|{RANGE_WORD}|up to and including) {{0,2}}(?:the )?"
@@ -39,6 +41,11 @@ END_BEFORE = re.compile(
 )
 # The words before the weekday in "Next week we have a trip on Tuesday"
 NEXT_WEEK_BEFORE = re.compile(r"\bnext week\b[^.\n]{0,80}\Z")
+# The words after the weekday in "Tuesday afternoon at 2pm next week"
+NEXT_WEEK_AFTER = re.compile(rf"(?: {DAY_PART})?(?: at [\d:.]{{1,5}}(?: ?[ap]m)?)? next week\b")
+# A first line such as "Meeting next week"
+NEXT_WEEK_HEADING = re.compile(r"[^.\n]{0,60}\bnext week\b[^.\n]{0,30}\n")
+THIS_WEEK = re.compile(r"\b(?:this week|today|tonight)\b")
 
 
 @dataclass(frozen=True)
@@ -69,12 +76,8 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
     conventions = infer_conventions(expressions, reference_date, locale)
     mentions: list[DateMention] = []
     for expression in expressions:
-        if expression.is_bare_weekday and search_before(
-            NEXT_WEEK_BEFORE, text, expression.span.start
-        ):
-            expression = replace(expression, modifier="next week")
-        elif _names_today(expression, text, reference_date):
-            expression = replace(expression, modifier="this")
+        if expression.is_bare_weekday:
+            expression = _apply_week_context(expression, text, reference_date)
         previous = mentions[-1] if mentions else None
         if previous and _ends_overnight_range(previous, expression, text):
             continue
@@ -96,10 +99,19 @@ def _ends_overnight_range(previous: DateMention, expression: DateExpression, tex
     return expression.is_bare_weekday and is_next_day and link is not None
 
 
-def _names_today(expression: DateExpression, text: str, reference_date: date) -> bool:
-    """Whether a bare weekday is the reference date's, and follows a "today" or a "tonight"."""
-    is_same_weekday = expression.is_bare_weekday and expression.weekday == reference_date.weekday()
-    return is_same_weekday and search_before(TODAY, text, expression.span.start) is not None
+def _apply_week_context(weekday: DateExpression, text: str, reference_date: date) -> DateExpression:
+    """Give a bare weekday the week that the words around it name."""
+    start, end = weekday.span.start, weekday.span.end
+    if search_before(NEXT_WEEK_BEFORE, text, start) or NEXT_WEEK_AFTER.match(text, end):
+        return replace(weekday, modifier="next week")
+    if weekday.weekday == reference_date.weekday():
+        if search_before(TODAY, text, start):
+            return replace(weekday, modifier="this")
+        if THIS_WEEK.search(text, max(0, start - CUE_WINDOW), end + CUE_WINDOW):
+            return replace(weekday, modifier="this", is_doubtful=True)
+    if NEXT_WEEK_HEADING.match(text) and not THIS_WEEK.search(text, 0, MAX_NOTE_LENGTH):
+        return replace(weekday, modifier="next week", is_doubtful=True)
+    return weekday
 
 
 def _resolve_end_weekday(
@@ -135,7 +147,8 @@ def _resolve_mention(
         resolved = in_month if in_month and not in_month.doubt else resolved
     if resolved is None:
         return None
-    return DateMention(expression.span, expression, resolved.value, doubt=resolved.doubt)
+    doubt = resolved.doubt or (DateDoubt.AMBIGUOUS_WEEK if expression.is_doubtful else None)
+    return DateMention(expression.span, expression, resolved.value, doubt=doubt)
 
 
 def _merge_pair(

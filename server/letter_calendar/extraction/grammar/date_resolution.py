@@ -140,7 +140,16 @@ def _resolve_day_month(
     is_recent = (value - reference_date).days > DISTANT_DAY_COUNT / 2
     if previous and is_recent and previous.weekday() == expression.weekday:
         return ResolvedDate(previous)
+    is_implausible = not 0 <= (value - reference_date).days <= DISTANT_DAY_COUNT
+    if is_implausible and (upcoming := _correct_month(day, expression.weekday, reference_date)):
+        return ResolvedDate(upcoming, DateDoubt.RELATIVE_DAY_CONFLICT)
     return ResolvedDate(value, DateDoubt.WEEKDAY_CONFLICT)
+
+
+def _correct_month(day: int, weekday: int, reference_date: date) -> date | None:
+    """Return the next date with this `day` if `weekday` fits it, as when a month was mistyped."""
+    resolved = _resolve_day(day, weekday, reference_date)
+    return None if resolved.doubt else resolved.value
 
 
 def _correct_year(value: date, weekday: int, reference_date: date) -> date | None:

@@ -8,23 +8,22 @@ from letter_calendar.extraction.grammar import date_patterns
 from letter_calendar.extraction.grammar.context import is_identifier
 from letter_calendar.extraction.grammar.date_expression import DateExpression
 from letter_calendar.extraction.grammar.named_days import find_named_days
+from letter_calendar.extraction.grammar.relative_dates import find_relative_dates
 from letter_calendar.extraction.grammar.vocabulary import (
-    DAY_PART,
-    FULL_WEEKDAY,
     MERIDIEM,
     MONTH_NAMES,
     UNIT_NOUN,
     parse_number,
     parse_weekday,
 )
-from letter_calendar.extraction.patterns import compile_ending, find_hinted, search_before
+from letter_calendar.extraction.patterns import find_hinted, search_before
 from letter_calendar.extraction.types import TextSpan
+from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 
 # The entries under a month's heading are within this many characters of it.
 MAX_MONTH_LIST_LENGTH = 1_500
 # As in POSIX, a two-digit year from this on is in the 1900s.
 CENTURY_PIVOT = 69
-DAYS_PER_UNIT = {"day": 1, "week": 7, "fortnight": 14}
 
 # A text without these is spared the patterns that need them.
 LEADING_YEAR = re.compile(r"20\d\d[/.-]\w")
@@ -36,7 +35,7 @@ VERB_AFTER = re.compile(
 # What makes "3/4" a date and not a fraction: "on 3/4" or "3/4 at 7pm".
 SHORT_NUMERIC_BEFORE = re.compile(
     r"(?:\b(?:on|from|to|by|for|until|through|thru|is|starting|starts|beginning|due|and|or|of|one)"
-    r" |[:(\t\n|,&-] {0,3}|[ap]m |^)\Z"
+    r" |[:(\t\n|,&-] {0,3}|(?:[ap]m|:\d\d|noon) |^)\Z"
 )
 SHORT_NUMERIC_AFTER = re.compile(rf"[ ,]{{1,2}}(?:at |@|from |\d\d?(?:[:.]\d\d| ?{MERIDIEM}))")
 # The "3/18" of "3/18 Wattle St" is a unit and a house number.
@@ -44,15 +43,9 @@ STREET_AFTER = re.compile(
     r" (?!at |in |on )(?:[a-z']{2,20} ){1,2}"
     r"(?:st|street|rd|road|ave|avenue|pde|parade|dr|drive|cres|crescent|lane|place)\b"
 )
-LINE_END = re.compile(r"[!?]?(?:\n|$)")
+LINE_END_OR_TIME = re.compile(rf"[!?]?(?:\n|$)|[^.\n]{{1,60}}\d(?::\d\d| ?{MERIDIEM})")
+DETERMINER_BEFORE = re.compile(r"\b(?:the|our|your|my) \Z")
 ENTRY_NAME = re.compile(rf" (?!{UNIT_NOUN}\b)[a-z]")
-# What makes "sat" or "sun" a weekday: "Sat 7pm".
-ABBREVIATION_AFTER = re.compile(rf"\.?,? (?:at |@ ?|from )?\d| {DAY_PART}")
-# The weekday in "Palm Sunday" is part of a name.
-FEAST_NAME_BEFORE = compile_ending("""
-    palm, easter, mothering, remembrance, advent, maundy, good, holy, ash, shrove, black, cyber
-    giving, taco, super, pancake, bowl
-""")
 
 
 def find_date_expressions(text: str, locale: str = "en") -> list[DateExpression]:
@@ -67,9 +60,9 @@ def find_date_expressions(text: str, locale: str = "en") -> list[DateExpression]
         *_find_days_under_months(text),
         *_find_days_of_next_month(text),
         *map(read_components, date_patterns.WEEKDAY_DAY.finditer(text)),
+        *map(_read_introduced_day, find_hinted(date_patterns.INTRODUCED_DAY, ["on "], text)),
         *map(read_components, date_patterns.BARE_DAY.finditer(text)),
-        *_find_relative_weekdays(text),
-        *map(_read_relative_day, date_patterns.RELATIVE_DAY.finditer(text)),
+        *find_relative_dates(text),
     ]
     taken_positions: set[int] = set()
     expressions = []
@@ -131,6 +124,8 @@ def _find_numeric_dates(text: str) -> Iterator[DateExpression]:
         if match["weekday"] or match["trailing_weekday"] or _has_date_context(match, text):
             yield read_components(match)
     yield from map(read_components, date_patterns.DOTTED_DATE.finditer(text))
+    for match in date_patterns.TIMED_NUMERIC_DATE.finditer(text):
+        yield replace(read_components(match), is_doubtful=not match["weekday"])
 
 
 def _has_date_context(match: re.Match[str], text: str) -> bool:
@@ -138,10 +133,13 @@ def _has_date_context(match: re.Match[str], text: str) -> bool:
         return False
     is_introduced = search_before(SHORT_NUMERIC_BEFORE, text, match.start())
     # Few fractions and scores have a number over 12.
-    is_lone = max(int(match["first"]), int(match["second"])) > 12 and LINE_END.match(
-        text, match.end()
+    has_large_number = max(int(match["first"]), int(match["second"])) > 12
+    # "our 3/15 meeting"
+    is_attribute = search_before(DETERMINER_BEFORE, text, match.start()) and EVENT_NOUN.match(
+        text, match.end() + 1
     )
-    return bool(is_introduced or is_lone or SHORT_NUMERIC_AFTER.match(text, match.end()))
+    is_day = has_large_number and (is_attribute or LINE_END_OR_TIME.match(text, match.end()))
+    return bool(is_introduced or is_day or SHORT_NUMERIC_AFTER.match(text, match.end()))
 
 
 def _find_days_under_months(text: str) -> Iterator[DateExpression]:
@@ -164,36 +162,13 @@ def _find_days_under_months(text: str) -> Iterator[DateExpression]:
                 )
 
 
+def _read_introduced_day(match: re.Match[str]) -> DateExpression:
+    """Without an article or a weekday, "on 5th" can also be a street or a floor."""
+    is_plain_day = match.group().startswith("the ") and match["day"][0].isdigit()
+    is_doubtful = not (is_plain_day or match["trailing_weekday"])
+    return replace(read_components(match), is_doubtful=is_doubtful)
+
+
 def _find_days_of_next_month(text: str) -> Iterator[DateExpression]:
     for match in find_hinted(date_patterns.DAY_OF_NEXT_MONTH, ["next month"], text):
         yield replace(read_components(match), modifier="next month")
-
-
-def _find_relative_weekdays(text: str) -> Iterator[DateExpression]:
-    for match in date_patterns.RELATIVE_WEEKDAY.finditer(text):
-        modifier = match["leading_week"] or match["trailing_week"] or match["modifier"]
-        if match["week_after"] == "after next":
-            modifier = "next"
-        is_spelled_out = re.fullmatch(FULL_WEEKDAY, match["weekday"])
-        is_weekday = modifier or is_spelled_out or ABBREVIATION_AFTER.match(text, match.end())
-        if not is_weekday or search_before(FEAST_NAME_BEFORE, text, match.start()):
-            continue
-        day_offset = 7 * bool(match["week_after"])
-        if match["count"]:
-            day_offset += parse_number(match["count"]) * DAYS_PER_UNIT[match["unit"]]
-        start = match.start("weekday") if match["modifier"] == "on" else match.start()
-        yield DateExpression(
-            span=TextSpan(start, match.end()),
-            weekday=parse_weekday(match["weekday"]),
-            modifier=None if modifier == "on" else modifier,
-            day_offset=day_offset or None,
-        )
-
-
-def _read_relative_day(match: re.Match[str]) -> DateExpression:
-    words = match.group()
-    offsets = {"day after": 2, "tomo": 1, "tmr": 1, "yesterday": -1}
-    offset = next((value for word, value in offsets.items() if word in words), 0)
-    if match["count"]:
-        offset += parse_number(match["count"]) * DAYS_PER_UNIT[match["unit"]]
-    return DateExpression(TextSpan(*match.span()), day_offset=offset)

@@ -66,6 +66,12 @@ NUMBERED_NOUN = join_terms(r"""
     number, version, release, section, clause, size, under, lot, ref, order, invoice, flight, route
     scored?, won, lost, drew, issue, volume, vol\.?, psalm, john, luke, matthew, extension, ext\.?
 """)
+# Words before which an ordinal is a rank and not a day.
+RANKED_NOUN = join_terms(r"""
+    floors?, fl, flr, level, storey, grades?, graders?, form, year, day, week, birthday, annual
+    anniversary, century, edition, season, street, st, avenue, ave, hole, tee, green, fairway, row
+    page, line, slide, attempt, try, lap, round, ballot, team, xi, xv, place, amendment, circuit
+""")
 # Words before which a number is a quantity.
 UNIT_NOUN = join_terms(r"""
     years?, yrs?, months?, weeks?, days?, hours?, minutes?, mins?, seconds?, people, persons?
@@ -78,7 +84,7 @@ UNIT_NOUN = join_terms(r"""
 def parse_number(text: str) -> int:
     """Return the value of digits or number words, cardinal or ordinal: "21st", "twenty-one"."""
     if text[0].isdigit():
-        return int(text.rstrip("stndrh "))
+        return int(text.rstrip("stndrh '^"))
     return sum(NUMBER_VALUES[word] for word in text.replace("-", " ").split())
 
 
