@@ -14,6 +14,8 @@ from letter_calendar.extraction.vocabulary import date_cues
 
 # A note comes to its time within this many sentences. A longer text describes something else.
 MAX_SENTENCE_INDEX = 10
+# Up to this index, a sentence is about what the subject names.
+MAX_OPENING_INDEX = 2
 
 
 def read_undated_events(analysis: Analysis, context: ExtractionContext) -> list[ExtractedEvent]:
@@ -46,8 +48,10 @@ def _is_planned(item: ClassifiedTime, analysis: Analysis) -> bool:
         return False
     if sentence.search(date_cues.HABIT_WORDS) or sentence.search(date_cues.REPORT_WORDS):
         return False
-    if sentence.search(date_cues.MEETING_VERB):
+    if sentence.is_subject or sentence.search(date_cues.MEETING_VERB):
         return True
     subject = analysis.sentences[0]
-    is_named_by_subject = subject.is_subject and (not sentence.is_prose or sentence.index <= 2)
+    is_named_by_subject = subject.is_subject and (
+        not sentence.is_prose or sentence.index <= MAX_OPENING_INDEX
+    )
     return bool(find_event_nouns(sentence) or (is_named_by_subject and find_event_nouns(subject)))

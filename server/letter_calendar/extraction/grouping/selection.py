@@ -1,5 +1,6 @@
 """Picks one anchor for each event of a passage."""
 
+from collections.abc import Iterator
 from dataclasses import replace
 from itertools import takewhile
 
@@ -27,6 +28,8 @@ MAX_TIME_DISTANCE = 2
 MAX_FIELD_DISTANCE = 4
 # The time of "tomorrow's meeting" can be further.
 MAX_NAMED_TIME_DISTANCE = 8
+# The time of a day that only the subject names can be anywhere in a short message.
+MAX_BODY_TIME_DISTANCE = 15
 # The sentences after the subject that tell an invitation from a report.
 OPENING_SENTENCE_COUNT = 3
 # In "the seminar is today", the noun is among this many words before the date.
@@ -106,15 +109,20 @@ def _is_relative_event(
     is_named = has_modifier or has_noun or is_in_subject
     if _has_event_time(anchor.times + (anchor.end.times if anchor.end else [])):
         is_habit = not has_modifier and anchor.clause.search(date_cues.HABIT_WORDS)
-        return not is_habit and (is_named or not has_rival)
+        is_arranged = is_named or anchor.clause.search(date_cues.MEETING_VERB) is not None
+        return not is_habit and (is_arranged or not has_rival)
     is_attached = _is_beside_event_noun(anchor, analysis)
     is_imminent = is_attached and anchor.mention.expression.day_offset in {0, 1}
     if (has_rival and not is_imminent) or _is_part_of_name(anchor, analysis):
         return False
-    if sentence.is_subject and has_noun and not selected:
-        return _is_looked_ahead_to(anchor, analysis)
+    if sentence.is_subject and not selected:
+        if any(_gives_time(item, times) for item in _list_body_about(anchor, analysis)):
+            return True
+        if has_noun:
+            return _is_looked_ahead_to(anchor, analysis)
     if _is_plain_today(anchor, analysis) and not is_attached:
-        return False
+        fields = analysis.list_below(sentence, MAX_NAMED_TIME_DISTANCE)
+        return any(item.is_labelled and _gives_time(item, times) for item in fields)
     following = analysis.list_below(
         sentence, MAX_NAMED_TIME_DISTANCE if is_attached else MAX_TIME_DISTANCE
     )
@@ -130,6 +138,15 @@ def _has_event_time(times: list[ClassifiedTime]) -> bool:
 def _gives_time(sentence: Sentence, times: list[ClassifiedTime]) -> bool:
     is_past = sentence.search(date_cues.PAST_WORDS) and not sentence.search(date_cues.FUTURE_WORDS)
     return not sentence.has_date and not is_past and _has_event_time(select_within(times, sentence))
+
+
+def _list_body_about(subject: Anchor, analysis: Analysis) -> Iterator[Sentence]:
+    """Yield the sentences below the subject, up to the first that names another day."""
+    for sentence in analysis.list_below(subject.sentence, MAX_BODY_TIME_DISTANCE):
+        days = {item.first_date for item in select_within(analysis.dates, sentence)}
+        if days - {subject.mention.first_date}:
+            return
+        yield sentence
 
 
 def _is_looked_ahead_to(anchor: Anchor, analysis: Analysis) -> bool:

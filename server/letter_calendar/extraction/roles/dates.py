@@ -89,16 +89,19 @@ def _decide_role(mention: DateMention, sentence: Sentence, analysis: Analysis) -
         return DateRole.PAST
     if _is_opening_day(mention, sentence, analysis):
         return DateRole.OPENING_HOURS
-    is_limit = date_cues.DEADLINE_BEFORE.search(before) and not date_cues.VISIT_BEFORE.search(
-        before
-    )
-    if is_limit or date_cues.DEADLINE_AFTER.match(after):
+    if _is_limit(before, sentence) or date_cues.DEADLINE_AFTER.match(after):
         return DateRole.DEADLINE
     if date_cues.PERIOD_START_BEFORE.search(before) and not (
         mention.last_date or sentence.has_time
     ):
         return DateRole.PERIOD_START
     return DateRole.EVENT
+
+
+def _is_limit(before: str, sentence: Sentence) -> bool:
+    if not date_cues.DEADLINE_BEFORE.search(before) or date_cues.VISIT_BEFORE.search(before):
+        return False
+    return not (sentence.has_time and date_cues.DELAY_BEFORE.search(before))
 
 
 def _is_fraction(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:
@@ -135,9 +138,9 @@ def _is_new_value(leads: set[str], after: str, sentence: Sentence) -> bool:
 
 
 def _is_stamp(mention: DateMention, sentence: Sentence, before: str, today: date) -> bool:
-    quote_count = sentence.slice(end=mention.span.start).text.count('"')
-    is_in_quoted_name = quote_count % 2 == 1 and not sentence.has_time
-    if sentence.is_boilerplate or is_in_quoted_name:
+    if sentence.is_boilerplate or (not sentence.has_time and _is_quoted(mention, sentence)):
+        return True
+    if date_cues.AVAILABLE_BEFORE.search(before) and not _is_timed_gathering(sentence.text):
         return True
     if date_cues.STAMP_BEFORE.search(before):
         opens_line = sentence.start == mention.span.start
@@ -155,8 +158,17 @@ def _is_stamp(mention: DateMention, sentence: Sentence, before: str, today: date
     commercial = sentence.search(date_cues.ACCOUNT_WORDS) or sentence.search(PROMOTION_WORDS)
     if commercial is None:
         return False
-    rest = sentence.text.replace(commercial.group(), "")
-    return not (sentence.has_time and (SPECIFIC_NOUN.search(rest) or GATHERING_NOUN.search(rest)))
+    return not _is_timed_gathering(sentence.text.replace(commercial.group(), ""))
+
+
+def _is_quoted(mention: DateMention, sentence: Sentence) -> bool:
+    is_opened = sentence.slice(end=mention.span.start).text.count('"') % 2 == 1
+    return is_opened and '"' in sentence.slice(mention.span.end).text
+
+
+def _is_timed_gathering(text: str) -> bool:
+    cues = (SPECIFIC_NOUN, GATHERING_NOUN, date_cues.MEETING_VERB)
+    return TIME_MASK in text and any(cue.search(text) for cue in cues)
 
 
 def _is_timestamp(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:

@@ -32,7 +32,10 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
         return False
     sentence_start = analysis.get_text_before(mention.span)
     before = sentence_start.rsplit(DATE_MASK, 1)[-1]
-    is_passing = mention.is_calendar_date and not analysis.get_sentence(mention.span).has_time
+    sentence = analysis.get_sentence(mention.span)
+    if day_count <= NEAR_DAY_COUNT and sentence.has_time and _is_arranged(before):
+        return False
+    is_passing = mention.is_calendar_date and not sentence.has_time
     lead = before if is_passing else _trim_to_clause(before)
     clause = f"{lead} {CLAUSE_END.split(analysis.get_text_after(mention.span))[0]}"
     is_announced = date_cues.FUTURE_WORDS.search(before[-ANNOUNCEMENT_WINDOW:]) is not None
@@ -59,12 +62,22 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
         or (date_cues.PAST_VERB.search(clause) and not is_announced)
     ):
         return True
-    sentence = analysis.get_sentence(mention.span)
     if day_count > HALF_YEAR_DAY_COUNT and _is_narrative(sentence, sentence_start):
         return True
     if day_count <= JUST_PASSED_DAY_COUNT:
         return False
     return has_past_word or not (is_announced or _dates_an_event(mention, clause, analysis))
+
+
+def _is_arranged(before: str) -> bool:
+    """Whether a plan follows the last past verb, as in "I spoke to Mary and we agreed on"."""
+    if before.endswith((", so ", ", but ", ", and ")):
+        return True
+    # "It was great to see you on Friday" has an infinitive, and is no plan.
+    if date_cues.RECOLLECTION_WORDS.search(before):
+        return False
+    past_start = max((match.start() for match in date_cues.PAST_WORDS.finditer(before)), default=0)
+    return date_cues.ARRANGEMENT_WORDS.search(before, past_start) is not None
 
 
 def _is_narrative(sentence: Sentence, before: str) -> bool:

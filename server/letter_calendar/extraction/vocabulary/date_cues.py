@@ -10,7 +10,8 @@ from letter_calendar.extraction.patterns import compile_ending, compile_opening,
 STAMP_BEFORE = compile_ending(r"""
     (?:ordered|placed|issued|sent|paid|posted|printed|received|dated|updated)(?: on| at)?
     (?:created|purchased|generated|processed|signed|published|submitted)(?: on| at)?
-    (?:billed|charged|debited|taken)(?: on)?, revised on
+    (?:billed|charged|debited|(?:payment|money|balance|fees?|\x00+)(?: \w+){1,3} taken)(?: on)?
+    (?:was|were) taken(?: on)?, revised on
     (?:order|issue|invoice|statement|purchase|payment|billing|transaction|letter|expiry) date
     date (?:of (?:birth|issue|letter|purchase|order|notice)|issued|sent|printed|ordered|paid)
     born(?: on)?(?: or \w+)?, d\.?o\.?b\.?, as (?:of|at)
@@ -19,7 +20,7 @@ STAMP_BEFORE = compile_ending(r"""
     (?:billing|statement|cover|policy|service|the) period, lapses(?: on)?
     expir\w+(?: on)?, renews?(?: on)?
     valid (?:until|till|to|through|thru|from|on \w+)
-    week (?:of|commencing|beginning|ending|starting), w/[ceb], (?:on sale|available)(?: from| on)?
+    week (?:of|commencing|beginning|ending|starting), w/[ceb], on sale(?: from| on)?
     following (?:the|your|our) \w+(?: \w+)? on, renewal date
     (?:opening|office) (?:hours|times)(?: from)?
     (?:recordings?|minutes) of (?:the|our)(?: \w+){0,4}
@@ -29,6 +30,8 @@ STAMP_BEFORE = compile_ending(r"""
     (?:year|period|quarter|accounts|paid(?: up)?) (?:to|ending|ended)
     after(?: \x02+ on)?, prior to, ahead of, version, (?:take|takes|into) effect(?: on| from)?
 """)
+# The day from which goods can be had. With a time, it is usually when a person can meet.
+AVAILABLE_BEFORE = compile_ending(r"available(?: from| on)?")
 # "Booked on", which with today's date is a record and otherwise can be an appointment.
 RECORD_BEFORE = compile_ending(r"\w+ed (?:on|at)")
 # A postage mark or a rubber stamp, on a line of its own.
@@ -72,7 +75,9 @@ CLOSING_SUBJECT = (
     r"|check-?in|bag(?:gage)? drop|boarding|gate|enrol+ments?|ballot|call for \w+|ticket sales)"
 )
 OPENING_VERB = r"(?:closes?|opens?)(?: at)?(?: \x02+)?(?: on)?"
-LIMIT_WORD = r"(?:by|before|no later than|until|till|(?<!come )through|thru)"
+UNTIL = r"(?:[\w']+ ){0,2}(?:until|till)(?: \x02+)?(?: on)?"
+START_VERB = r"(?:com\w+|arriv\w+|start\w*|begin\w*|meet\w*|get (?:in|t?here))"
+LIMIT_WORD = r"(?:by|before(?!,)|no later than|until|till|(?<!come )through|thru)"
 DEADLINE_BEFORE = compile_ending(rf"""
     {LIMIT_WORD}(?: the)?(?: \x02+(?: \w+ time)?)?(?: on)?
     by (?:the )?(?:end|close) of(?: \w+)?(?: on)?
@@ -88,8 +93,12 @@ DEADLINE_BEFORE = compile_ending(rf"""
 # "Stop by on Friday" and "arrive by 2pm on Friday" set no deadline.
 VISIT_BEFORE = compile_ending(r"""
     (?:stop|come|drop|swing|pop|call)(?:s|ping|ing)? (?:on )?by(?: on)?
-    bring (?:him|her|them) by(?: on)?
+    bring (?:him|her|them) by(?: on)?, (?:i'll|i will|we'll|we will) be by(?: on)?
     (?:arrive|be (?:t?here|seated|at [\w' ]{1,30})|check in|report[\w' ]{0,30}) by \x02+(?: on)?
+""")
+# "Cannot come until Friday" gives the day on which something starts.
+DELAY_BEFORE = compile_ending(rf"""
+    (?:not|\w+n't|cannot) (?:be )?{START_VERB} {UNTIL}, (?:put (?:\w+ )?off|wait) {UNTIL}
 """)
 DEADLINE_AFTER = compile_opening(r"(?:is the )?deadline, at the (?:very )?latest")
 # What makes a deadline worth a calendar entry, when the item has no other event.
@@ -156,8 +165,19 @@ MEETING_VERB = compile_terms(r"""
     meet, see (?:you|ya|u|y'?all), get(?:ting)? together, catch up, hook up, touch base, sit down
     discuss, talk, speak, chat, (?:call|ring|phone) (?:you|me|him|her|them|in), dial in
     (?:re)?convene, regroup, gather, join (?:us|me), attend, pick (?:you|me|us|him|her|them) up
-    (?:come|coming|stop|drop|swing|pop|be) (?:by|over|round|up|down|in|along|t?here)
+    (?:coming|stop|drop|swing|pop|be)(?: on)? (?:by|over|round|up|down|in|along|t?here), come
+    hang(?:ing)? out, watch(?:ing)?, (?:is|are|be|\w+'re) (?:start|happen|play|host|show|leav)ing
     head(?:ing)? (?:out|over|down), (?:conference|meeting|break) room, (?:my|your|his|her) office
+""")
+# After a verb in the past tense, these show that the date is that of a plan.
+ARRANGEMENT_WORDS = compile_terms(r"""
+    agree(?:d|ing)?, decided, settled, wondering, hoping, thinking, suggest(?:ed|ing), proposed
+    asked, offer(?:ed|ing), promised, wanted, if, whether, set, reservations?, appointments?
+    to (?:meet|see|visit|talk|speak|discuss|come|join|attend|host|present|have|get together)
+""")
+RECOLLECTION_WORDS = compile_terms(r"""
+    (?:good|great|nice|lovely|glad|pleasure|able|time|came|went|tried|failed) to
+    (?:supposed|meant|forgot) to, missed, (?:had|kept) (?:an?|my|our|your|his|her|the)
 """)
 LATER_PERIOD = compile_terms(r"next (?:week|month|term|year), weekend, daily, weekly, monthly")
 
