@@ -1,73 +1,162 @@
 """Decides which messages of a thread give the email's events."""
 
+from dataclasses import dataclass
+
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.interpretation import interpret_analysis
 from letter_calendar.extraction.layout.analysis import Analysis, analyze_passage
+from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.merging import get_day, select_upcoming, shift_evidence
+from letter_calendar.extraction.notes import apply_note, is_cancellation
 from letter_calendar.extraction.reading.automatic_replies import AUTOMATIC_SUBJECT
 from letter_calendar.extraction.reading.email_text import EmailText, Section
 from letter_calendar.extraction.reading.thread import MessageKind
-from letter_calendar.extraction.replies import apply_note, complete_from_earlier, is_proposal
-from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext
+from letter_calendar.extraction.replies import (
+    complete_from_earlier,
+    is_other_topic,
+    is_proposal,
+    is_refused,
+    is_settled,
+    names_event,
+)
+from letter_calendar.extraction.roles.changes import hints_at_change
+from letter_calendar.extraction.types import (
+    EvidenceField,
+    ExtractedEvent,
+    ExtractionContext,
+    TextSpan,
+)
+from letter_calendar.extraction.undated_notes import read_undated_events
 
 # Replies further down a thread than this have been overtaken.
 MAX_QUOTED_COUNT = 5
 
 
+@dataclass(frozen=True)
+class Message:
+    analysis: Analysis
+    events: list[ExtractedEvent]
+    offset: int
+    """Where the analyzed text starts in the email's text, to which the evidence points."""
+
+    def get_date_span(self, event: ExtractedEvent) -> TextSpan:
+        spans = (item.span for item in event.evidence if item.field is EvidenceField.TIME)
+        span = next(filter(None, spans), TextSpan(self.offset, self.offset))
+        return TextSpan(span.start - self.offset, span.end - self.offset)
+
+    def get_date_sentence(self, event: ExtractedEvent) -> Sentence:
+        return self.analysis.get_sentence(self.get_date_span(event))
+
+
 def read_thread_events(email_text: EmailText, context: ExtractionContext) -> list[ExtractedEvent]:
     """Read the messages from the oldest, and let each update the events of those before it."""
     quoted = [item for item in email_text.sections if item.kind is MessageKind.QUOTED]
-    current = [item for item in email_text.sections if item.kind is not MessageKind.QUOTED]
+    current = [
+        _read_section(item, context)
+        for item in reversed(email_text.sections)
+        if item.kind is not MessageKind.QUOTED
+    ]
     events: list[ExtractedEvent] = []
     for section in reversed(quoted[:MAX_QUOTED_COUNT]):
         events = [
             hold_reasons.hold_event(event, [hold_reasons.EARLIER_MESSAGE])
-            for event in _apply_reply(events, section, context)
+            for event in _apply_reply(events, _read_section(section, context), context)
         ]
-    for section in reversed(current):
+    for message in current:
         is_quoted = all(hold_reasons.EARLIER_MESSAGE in event.hold_reasons for event in events)
-        events = (_apply_reply if is_quoted else _apply_forward)(events, section, context)
-    return events
+        events = (_apply_reply if is_quoted else _apply_forward)(events, message, context)
+    original = current[0].analysis
+    return events or _locate_events(
+        read_undated_events(original, context), original, current[0].offset, context
+    )
 
 
-def _read_section(
-    section: Section, context: ExtractionContext
-) -> tuple[Analysis, list[ExtractedEvent]]:
-    passage = section.passage
-    analysis = analyze_passage(passage, context.locale)
-    if AUTOMATIC_SUBJECT.match(passage.text, 0, passage.subject_length):
-        return analysis, []
-    events = select_upcoming(interpret_analysis(analysis, context), context)
-    return analysis, [shift_evidence(event, section.offset) for event in events]
+def _read_section(section: Section, context: ExtractionContext) -> Message:
+    analysis = analyze_passage(section.passage, context.locale)
+    events = interpret_analysis(analysis, context)
+    return Message(
+        analysis, _locate_events(events, analysis, section.offset, context), section.offset
+    )
+
+
+def _locate_events(
+    events: list[ExtractedEvent], analysis: Analysis, offset: int, context: ExtractionContext
+) -> list[ExtractedEvent]:
+    """Keep the upcoming events of a message that a person wrote, with evidence from `offset`."""
+    if AUTOMATIC_SUBJECT.match(analysis.passage.text, 0, analysis.passage.subject_length):
+        return []
+    return [shift_evidence(event, offset) for event in select_upcoming(events, context)]
 
 
 def _apply_reply(
-    earlier: list[ExtractedEvent], section: Section, context: ExtractionContext
+    earlier: list[ExtractedEvent], message: Message, context: ExtractionContext
 ) -> list[ExtractedEvent]:
-    """A reply's own events replace those that it quotes, unless it only mentions another day."""
-    reply, events = _read_section(section, context)
+    """A reply's own events replace those that it quotes, unless they are about something else."""
+    reply, events = message.analysis, message.events
     if not earlier:
         return events
-    completed = [complete_from_earlier(event, earlier, reply) for event in events]
-    is_aside = not any(map(is_proposal, earlier)) and all(
-        event.is_all_day and not event.change_kind for event in completed
+    if (
+        len(earlier) == 1
+        and is_cancellation(reply)
+        and not any(item.change_kind for item in events)
+    ):
+        # "This one is cancelled. The next is on 8 May."
+        later = [item for item in events if get_day(item.start) != get_day(earlier[0].start)]
+        return apply_note(earlier, reply, context) + later
+    if any(map(is_proposal, earlier)):
+        answers = [item for item in events if not is_refused(message.get_date_span(item), reply)]
+    else:
+        answers = [item for item in events if _is_answer(item, message, earlier)]
+    if answers:
+        return [complete_from_earlier(item, earlier, reply) for item in answers]
+    # A reply that mentions one day leaves the doubtful events of other days behind.
+    days = {get_day(item.start) for item in events}
+    if any(get_day(item.start) in days for item in earlier):
+        earlier = [item for item in earlier if get_day(item.start) in days or is_settled(item)]
+    others = [
+        hold_reasons.hold_event(item, [hold_reasons.UNCERTAIN_TITLE])
+        for item in events
+        if _is_other_event(item, message, earlier)
+    ]
+    return apply_note(earlier, reply, context) + others
+
+
+def _is_answer(event: ExtractedEvent, message: Message, earlier: list[ExtractedEvent]) -> bool:
+    """Whether `event` restates or changes one of `earlier`, which are no proposals."""
+    if event.change_kind or any(item.start == event.start for item in earlier):
+        return True
+    sentence = message.get_date_sentence(event)
+    if any(map(is_settled, earlier)) and is_other_topic(sentence, earlier):
+        return False
+    if not event.is_all_day or all(item.is_all_day for item in earlier):
+        return True
+    is_same_name = event.end is None and any(item.title == event.title for item in earlier)
+    is_new_day = all(get_day(item.start) != event.start for item in earlier)
+    return is_new_day and (
+        hints_at_change(sentence) or (is_same_name and names_event(sentence, earlier))
     )
-    if completed and not (is_aside and any(not event.is_all_day for event in earlier)):
-        return completed
-    return apply_note(earlier, reply, context)
+
+
+def _is_other_event(event: ExtractedEvent, message: Message, earlier: list[ExtractedEvent]) -> bool:
+    """Whether `event` is a second occasion with a time and a name of its own."""
+    sentence = message.get_date_sentence(event)
+    is_named = is_other_topic(sentence, earlier) and bool(find_event_nouns(sentence))
+    is_possible = not is_refused(message.get_date_span(event), message.analysis)
+    return is_named and is_possible and not event.is_all_day
 
 
 def _apply_forward(
-    forwarded: list[ExtractedEvent], section: Section, context: ExtractionContext
+    forwarded: list[ExtractedEvent], message: Message, context: ExtractionContext
 ) -> list[ExtractedEvent]:
     """What was forwarded stands, and the message above it can change it or add to it."""
-    note, events = _read_section(section, context)
+    note, events = message.analysis, message.events
     changed = [complete_from_earlier(item, forwarded, note) for item in events if item.change_kind]
     if changed:
         old_days = {get_day(event.previous_start or event.start) for event in changed}
         return changed + [event for event in forwarded if get_day(event.start) not in old_days]
     days = {get_day(event.start) for event in forwarded}
-    if section.passage.subject_length and events:
+    if note.passage.subject_length and events:
         return forwarded + [
             event for event in events if not (event.is_all_day and event.start in days)
         ]
@@ -79,7 +168,11 @@ def _apply_forward(
         if not event.is_all_day and event.start not in starts and event.title not in titles
         if hold_reasons.UNCERTAIN_TITLE not in event.hold_reasons
     ]
-    has_new_day = any(get_day(event.start) not in days for event in events)
+    has_new_day = any(
+        get_day(event.start) not in days
+        and not is_other_topic(message.get_date_sentence(event), forwarded)
+        for event in events
+    )
     reasons = [hold_reasons.CONFLICTING_SOURCES] if has_new_day else []
     kept = [hold_reasons.hold_event(event, reasons) for event in forwarded]
     return kept + added if added else apply_note(kept, note, context)

@@ -76,3 +76,38 @@ def test_cancellation_title_omits_the_negation():
 def test_relocated_business_is_not_a_moved_event():
     event = extract_event("Your eye exam is on 5 February at 5pm. We've moved since last year!")
     assert event.change_kind is None
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "We will be cancelling training on 20 January.",
+        "Please take training on 20 January off your calendars.",
+        "Training on 20 January will be rescheduled.",
+        "There will not be any training on 20 January.",
+    ],
+)
+def test_indirect_wording_cancels(body):
+    assert extract_event(body).change_kind is ChangeKind.CANCELLED
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "Sorry if you have set off, but training on 20 January is cancelled.",
+        "Training on 20 January is cancelled, so ask if you want a refund.",
+    ],
+)
+def test_condition_of_another_clause_leaves_the_cancellation(body):
+    assert extract_event(body).change_kind is ChangeKind.CANCELLED
+
+
+@pytest.mark.parametrize("subject", ["Quiz: revised date", "Quiz moved to Friday"])
+def test_subject_announces_a_move(subject):
+    event = extract_event("The quiz is on 5 February at 7pm.", subject=subject)
+    assert event.change_kind is ChangeKind.MOVED
+
+
+def test_cancellation_of_an_earlier_occasion_changes_nothing():
+    body = "The quiz is on 5 February at 7pm. Last month's quiz was cancelled."
+    assert extract_event(body).change_kind is None

@@ -1,7 +1,7 @@
 import pytest
 
 from letter_calendar.extraction.types import ChangeKind
-from tests.extraction.emails import extract_event, extract_events, parse_moment
+from tests.extraction.emails import extract_event, extract_events, is_filed, parse_moment
 
 ATTRIBUTION = "\n\nOn 10 Jan 2027, at 09:00, Jo wrote:\n> "
 OPTIONS = f"{ATTRIBUTION}Coffee on Wednesday at 10am or Thursday at 3pm?"
@@ -55,3 +55,52 @@ def test_note_above_a_forward_adds_its_own_event():
     )
 
     assert len(extract_events(body, subject="Fwd: Concert")) == 2
+
+
+def test_reply_cancels_the_quoted_event_and_announces_the_next():
+    reply = "This one is cancelled. Our next coffee is on 21 January at 3pm."
+
+    events = extract_events(reply + BOOKING, subject="Re: Coffee")
+
+    assert [event.change_kind for event in events] == [ChangeKind.CANCELLED, None]
+
+
+@pytest.mark.parametrize("reply", ["That should read 4pm.", "Correction: 4pm, not 3pm."])
+def test_reply_corrects_the_time(reply):
+    event = extract_event(reply + BOOKING, subject="Re: Coffee")
+
+    assert event.start == parse_moment("2027-01-14 16:00")
+
+
+def test_reply_that_moves_the_day_keeps_the_time():
+    event = extract_event(f"It has moved to Friday.{BOOKING}", subject="Re: Coffee")
+
+    assert event.start == parse_moment("2027-01-15 15:00")
+
+
+def test_writers_own_plans_move_nothing():
+    event = extract_event(f"I'm in York on Wednesday at 5pm.{BOOKING}", subject="Re: Coffee")
+
+    assert event.start == parse_moment("2027-01-14 15:00")
+
+
+def test_refused_slot_is_no_event():
+    reply = "I have a class on Thursday at 3pm. Friday at 3pm works."
+
+    event = extract_event(reply + PROPOSAL, subject="Re: Coffee")
+
+    assert event.start == parse_moment("2027-01-15 15:00")
+
+
+def test_reminder_files_the_quoted_event():
+    quote = f"{ATTRIBUTION}The quiz night is on Friday 5 February at 7pm in the Town Hall."
+
+    assert is_filed(extract_event(f"Just a reminder!{quote}", subject="Re: Quiz night"))
+
+
+def test_note_that_corrects_the_room_holds_the_forwarded_event():
+    body = "We are in Room 9 now.\n\n" + format_forward(
+        8, "The concert is on 20 January at 7pm in Room 4."
+    )
+
+    assert not is_filed(extract_event(body, subject="Fwd: Concert"))

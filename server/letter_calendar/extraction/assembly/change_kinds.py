@@ -27,6 +27,8 @@ def find_change_kind(scope: Scope, schedule: Schedule, title: Title) -> ChangeKi
         return ChangeKind.MOVED
     if _follows_postponement(scope):
         return ChangeKind.MOVED
+    if _stands_after_cancellation(scope):
+        return None
     radius = SOLE_CHANGE_RADIUS if scope.is_sole else CHANGE_RADIUS
     introduction = [
         item for item in scope.shared if item.is_prose and item.index < anchor.sentence.index
@@ -55,6 +57,17 @@ def _follows_postponement(scope: Scope) -> bool:
     )
 
 
+def _stands_after_cancellation(scope: Scope) -> bool:
+    """Whether the date is that of "This week is off. We resume on 8 May"."""
+    anchor = scope.anchor
+    above = scope.analysis.list_above(anchor.sentence, SOLE_CHANGE_RADIUS)
+    return (
+        anchor.clause.search(change_cues.STANDING_WORDS) is not None
+        and find_change(anchor.sentence, anchor.clause) is None
+        and any(find_change(item) is ChangeKind.CANCELLED for item in above)
+    )
+
+
 def _may_refer_to(sentence: Sentence, anchor: Anchor, title: Title) -> bool:
     """A sentence that cancels or moves something else leaves the event as it is."""
     if _is_about_other_occurrence(sentence, anchor):
@@ -77,12 +90,8 @@ def _may_refer_to(sentence: Sentence, anchor: Anchor, title: Title) -> bool:
 
 
 def _is_about_other_occurrence(sentence: Sentence, anchor: Anchor) -> bool:
-    """A cancellation that names August leaves July's date, and "our next meeting", standing."""
+    """A cancellation that names August leaves July's date standing."""
     if find_change(sentence) is not ChangeKind.CANCELLED:
         return False
     months = {match.group() for match in sentence.find_all(MONTH_NAME)}
-    is_other_month = months and MONTH_NAMES[anchor.mention.first_date.month - 1] not in months
-    is_earlier = sentence.index < anchor.sentence.index
-    return bool(
-        is_other_month or (is_earlier and anchor.sentence.search(change_cues.STANDING_WORDS))
-    )
+    return bool(months) and MONTH_NAMES[anchor.mention.first_date.month - 1] not in months

@@ -26,8 +26,6 @@ def _may_concern_event(sentence: Sentence, title_words: set[str]) -> bool:
     """Tell "the quiz is off" from "the heating is off"."""
     if sentence.is_subject or sentence.has_date or sentence.has_time:
         return True
-    if change_cues.CHANGE_PROMPT.fullmatch(sentence.text):
-        return False
     if not sentence.is_prose or sentence.search(change_cues.UNAMBIGUOUS_CHANGE_WORDS):
         return True
     context = get_change_context(sentence)

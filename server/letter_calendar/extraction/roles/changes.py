@@ -4,7 +4,7 @@ import re
 from dataclasses import replace
 
 from letter_calendar.extraction.layout.analysis import Analysis
-from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
 from letter_calendar.extraction.types import ChangeKind
@@ -14,32 +14,54 @@ from letter_calendar.extraction.vocabulary import change_cues
 MAX_SENTENCE_DISTANCE = 5
 MAX_DATE_DISTANCE = 4
 # A condition can follow its verb this closely: "is cancelled if it rains".
-CONDITION_REACH = 20
+CONDITION_REACH = 35
 # How many characters of a change's subject and of its object are read.
 SUBJECT_REACH = 80
 OBJECT_REACH = 35
 
-CLAUSE_BREAK = re.compile(r"[;(]|, (?:and|but|so|nor)\b|\b(?:since|because|while|although)\b")
+CLAUSE_BREAK = re.compile(
+    r"[;(]|, (?:and|but|so|nor)\b|\b(?:since|because|while|although|how|why|where|who)\b"
+)
+CONTRAST = re.compile(r"\b(?:but|please note|be aware|be advised)\b")
+NEXT_CLAUSE = re.compile(r"[,;](?! if| unless)| (?:and|so|-) ")
 
 
 def find_change(sentence: Sentence, clause: Excerpt | None = None) -> ChangeKind | None:
     """Return the change that a sentence announces. One that it only allows for does not count."""
-    excerpt = clause or sentence
-    if sentence.is_boilerplate or not excerpt.search(change_cues.CHANGE_STEM):
+    if sentence.is_boilerplate:
         return None
-    if sentence.is_subject and change_cues.NO_EVENT_SUBJECT.fullmatch(sentence.text):
+    change = _find_stated_change(clause or sentence)
+    return _find_subject_change(sentence, change) if sentence.is_subject else change
+
+
+def _find_subject_change(subject: Sentence, stated: ChangeKind | None) -> ChangeKind | None:
+    is_absence = change_cues.NO_EVENT_SUBJECT.fullmatch(subject.text)
+    if is_absence or subject.search(change_cues.SUBJECT_CANCELLATION):
         return ChangeKind.CANCELLED
+    return stated or (ChangeKind.MOVED if subject.search(change_cues.SUBJECT_MOVE) else None)
+
+
+@cache_in_source
+def _find_stated_change(excerpt: Excerpt) -> ChangeKind | None:
     cancellation = excerpt.search(change_cues.CANCELLATION_WORDS)
     if not cancellation and excerpt.has_date:
         cancellation = _find_absence(excerpt)
     match = cancellation or excerpt.search(change_cues.MOVE_WORDS)
     if match is None:
         return None
-    if excerpt.slice(end=min(excerpt.end, match.end() + CONDITION_REACH)).search(
-        change_cues.CONDITION_WORDS
-    ):
+    is_history = not excerpt.has_date and excerpt.search(change_cues.HISTORY_WORDS)
+    if is_history or _is_conditional(excerpt, match):
         return None
     return ChangeKind.CANCELLED if cancellation else ChangeKind.MOVED
+
+
+def _is_conditional(excerpt: Excerpt, verb: re.Match[str]) -> bool:
+    """The "if" of "Sorry if it's late, but" and of "is off, so ring if" governs another verb."""
+    contrasts = excerpt.slice(end=verb.start()).find_all(CONTRAST)
+    start = max((match.end() for match in contrasts), default=excerpt.start)
+    after = excerpt.slice(verb.end(), min(excerpt.end, verb.end() + CONDITION_REACH))
+    end = next_clause.start() if (next_clause := after.search(NEXT_CLAUSE)) else after.end
+    return excerpt.slice(start, end).search(change_cues.CONDITION_WORDS) is not None
 
 
 def _find_absence(excerpt: Excerpt) -> re.Match[str] | None:

@@ -15,10 +15,10 @@ from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC
 GAP = r"[^.\x01]{0,50}"
 # After "to" or "we", these are verbs and not nouns.
 MOVE_INFINITIVE = r"(?:(?<=to )|(?<=we ))(?:shift|bump|defer|delay|swap)"
-MOVE = rf"(?:{MOVE_VERB}|{MOVE_INFINITIVE}|swapped|reset|moves|preponed)"
+MOVE = rf"(?:{MOVE_VERB}|{MOVE_INFINITIVE}|swapped|reset|moves|preponed|slipped)"
 # A move to a place or a product leaves the start as it is.
 NOT_TO_PLACE = (
-    r"(?!(?: (?:our|the) \w+)? (?:in)?to (?:the |an? |our )?"
+    r"(?!(?: (?:our|the) \w+| from(?: [a-z'-]+){1,4})? (?:in)?to (?:the |an? |our )?"
     r"(?!(?:the|an?|our|morning|afternoon|evening|following|next|later|earlier|start|begin)\b"
     r"|(?:new|different|another) (?:date|day|time|slot))[a-z])"
 )
@@ -45,15 +45,18 @@ NEW_VALUE_BEFORE = compile_ending(rf"""
     {NOT_IMPERATIVE}now (?:be|on(?! to| sale| for)|at|takes?|starts?)\b{GAP}
     ^\W{{0,3}}(?:new|now)[:\t]{GAP}
     ^\W{{0,3}}now(?= \Z)
+    (?:later|earlier) than (?:\w+ )?(?:planned|advertised|announced|scheduled),?(?: on| at)?
     (?:new|revised|rescheduled|rearranged|updated|correct|replacement) {VALUE_NOUN}\b{GAP}
 """)
 # " at 7pm instead."
-NEW_VALUE_AFTER = re.compile(r"[^.,\x01]{0,30}\binstead(?:[.!?]|\Z)")
+NEW_VALUE_AFTER = re.compile(
+    r"[^.,\x01]{0,30}\binstead(?:[.!?]|\Z| of (?:the|our) usual (?:da|ti))"
+)
 # "moved from", "originally scheduled for", "rather than"
 OLD_VALUE_BEFORE = compile_ending(rf"""
     {MOVE}\b[^.]{{0,70}}\bfrom(?: the)?(?: \x02+ on)?
     (?:instead of|rather than|(?<!or )not)(?: on| at| the usual)?(?: \x02+ on)?
-    (?:originally|(?<!\bas )(?<!\bour )previously)(?! of| from| an? )\b{GAP}
+    (?:originally|formerly|(?<!\bas )(?<!\bour )previously)(?! of| from| an? )\b{GAP}
     (?:original|previous|old) {VALUE_NOUN}\b{GAP}
     (?:was|were) (?:due(?! back)|scheduled|planned|booked|meant|supposed|going)\b{GAP}
     (?:can no longer do|(?:can't|cannot|can no longer) make)(?: the)?(?: \x02+ on)?
@@ -66,21 +69,13 @@ VERSION_HEADING = re.compile(
     r"(?:your |the )?(?:(?P<old>previous|original|old)|new|updated|revised|rescheduled) "
     r"(?:(?:flight|appointment|booking|itinerary|schedule|date|time|details|and|is|was) ?){1,4}:?"
 )
-# Every term of MOVE_WORDS, CANCELLATION_WORDS and NO_EVENT has one of these stems. Most sentences
-# have none, and are spared the longer patterns.
-CHANGE_STEM = re.compile(
-    join_terms(r"""
-        mov, schedul, re-?arrang, re-?book, forward, back, chang, later, earlier, new\b
-        correction, cancel, postpon, withdrawn, scr[ua], off\b, ed out, rain, plug, hold, skipping
-        n't, no[t ]
-    """)
-)
 AUXILIARY = r"(?:been|be|is|are|was|has|have|\w+'ve|\w+'s|had to|having to) (?:now |being )?"
 MOVE_WORDS = compile_terms(rf"""
     {AUXILIARY}(?:moved?|moving)(?! since| house| premises| on to| in| up a| away){NOT_TO_PLACE}
     {AUXILIARY}(?:re-?scheduled?|re-?arranged?|re-?booked)
     {AUXILIARY}(?:brought forward|put back|pushed back), rescheduled, rearranged
     (?:time|date|venue|schedule|room|location) (?:change|has changed), changed: (?:time|date)
+    (?:had|have|having|decided|forced) to (?:change|move|alter|adjust) the (?:date|day|time)
     (?:date|time|day|venue|room|location)\b[^.]{{0,50}} (?:has|have|been) changed
     (?:appointment|booking|reservation|flight|meeting|this event)\b[^.]{{0,50}} (?:has|been) changed
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|venue|flight)
@@ -98,17 +93,27 @@ REPLACEMENT_WORDS = compile_terms(r"""
 POSTPONEMENT_WORDS = compile_terms(r"postpon\w+, moved?, changed?, put back, delayed, deferred")
 # "It will be held on", after a postponement.
 SAME_EVENT_OPENING = compile_opening(r"it, it'll, it's, we will, we'll, the \w+ will")
-NOT = r"(?:will not|(?:wo|is|are)n'?t|(?<!do )(?<!does )not|no longer)(?: be)?"
+NOT = r"(?:will not|(?:wo|is|are)n'?t|(?<!do )(?<!does )(?<!may )(?<!might )not|no longer)(?: be)?"
 ROUTINE_NOUN = join_terms(r"""
     training, practice, class, lesson, session, club, rehearsal, meeting, match, game, choir, yoga
     swimming, football, scouts, cubs, brownies, seminar, colloquium, lecture, service, meet-?up
 """)
+OCCASION = rf"(?:{ROUTINE_NOUN}|{SPECIFIC}|talk|event|show|call)(?= (?:on )?\x01)"
+# "Will be rescheduled" with no date after it calls the event off.
+NO_NEW_VALUE = r"(?![^.]{0,80}\b(?:to|for|until) (?:the )?[\x01\x02]| on \x01)"
 CANCELLATION_WORDS = compile_terms(rf"""
     (?<!\bhas )cancell?ed(?! (?:rsvps|tickets|orders|seats|bookings|appointments|registrations))
     has cancell?ed(?![,.]| on| due| so), postponed(?! from), put on hold
-    (?:let's|will|\w+'ll|please) (?:cancel|postpone) (?:the|our|my|this|\x01+)
+    (?:let's|will|\w+'ll|please) (?:cancel|postpone|scrap)(?: (?:the|our|my|this|\x01+)|(?=[.,!]|$))
+    (?:be|been|is|are) (?:suspended|deferred|shelved) (?:until further notice|indefinitely)
+    (?:will|to|must) be re-?scheduled{NO_NEW_VALUE}
+    (?:had|has|have|having|needs?) to re-?schedule{NO_NEW_VALUE}(?=[^.]{{0,60}}\x01)
+    (?:remove|delete|take|strike)\b[^.]{{1,80}} (?:from|off) your (?:calendars?|diar(?:y|ies))
+    (?<=[\x01\x02] )is no longer (?:needed|necessary|required), {NOT} occur(?:ring)?
+    (?:unable|not (?:be )?able) to (?:hold|run|host|stage) (?:the|our|this|\x01+)
+    there (?:will not|won't) be (?:an?|any) (?:\w+ )?{OCCASION}
     (?:are|\w+'re) skipping
-    {NOT} (?:have|having|hold|holding) (?:an? |the |our )?{ROUTINE_NOUN}(?= (?:on )?\x01)
+    {NOT} (?:have|having|hold|holding) (?:an? |the |our )?(?:\w+ )?{OCCASION}
     ^\W?cancel(?:l?ing)?(?=:), (?<=\w )(?<!free )cancell?ation(?=$)
     been (?:withdrawn|scrubbed|scrapped), call(?:ed|ing)? (?:it )?off
     (?:rained|snowed|washed) (?:out|off), rain ?check
@@ -118,8 +123,8 @@ CANCELLATION_WORDS = compile_terms(rf"""
     cancellation (?:of|confirm\w+)
     (?:is|are|\w+'s)(?: now| all)? off(?= ?[.!,]| ?$| \x01| due| because| as| and| now| after all)
     (?:not|\w+n't) on (?:any ?more|after all), ^\W?off(?=:)
-    (?:had|have|having|decided|need|forced|decision|call|going) to (?:cancel|postpone)
-    (?:must|are|\w+'re|am|i'm) (?:cancel|cancell?ing|postponing)
+    (?:had|has|have|having|decided|needs?|forced|decision|call|going) to (?:cancel|postpone|scrap)
+    (?:must|are|is|be|\w+'re|am|i'm) (?:cancel|cancell?ing|postponing|scrapping)
     {NOT} (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held|meet(?:ing)?)
     {NOT} (?:given(?=[,.]| on| as| this| due| \x01)|proceed(?:ing)?)
 """)
@@ -133,6 +138,17 @@ NO_EVENT = re.compile(
 NO_EVENT_SUBJECT = re.compile(
     rf"no (?:[\w'-]+ ){{0,2}}?(?:{ROUTINE_NOUN}|{SPECIFIC})(?: night)?\W*"
 )
+# A subject is too short for a verb's auxiliary: "Talk moved to Friday", "Revised date".
+SUBJECT_CANCELLATION = compile_terms(r"(?<!free )cancell?ation(?= ?[:-]|$)")
+SUBJECT_MOVE = compile_terms(r"""
+    re-scheduled, (?:moved|changed|pushed|switched|put back) to (?:the )?[\x01\x02]+
+    (?:revised|amended|corrected|updated) (?:date|time|start time)
+""")
+# With one of these, a sentence reports the change of an earlier occasion.
+HISTORY_WORDS = compile_terms(r"""
+    (?:was|were|had been) \w+ (?:last (?:week|month|year|time|term)|in (?:19|20)\d\d)
+    last (?:week|month|year|time|term|season)(?:'s)?(?: [\w']+){1,4} (?:was|were|had)
+""")
 # With one of these, a sentence only allows for a change.
 CONDITION_WORDS = compile_terms(r"""
     if, unless, should (?:you|the|it|we), in (?:the )?(?:event|case) of, in case, otherwise
@@ -142,7 +158,8 @@ CONDITION_WORDS = compile_terms(r"""
     hours'? notice, after \x02+
     (?:not|\w+n't) (?:been )?(?:cancell?ed|changed|moved), never(?! mind), rain date
     reserves? the right, unclaimed, unpaid, automatically, deadline
-    will be \w+ (?:for lack|without)
+    will be \w+ (?:for lack|without), any (?:\w+ )?(?:changes?|cancell?ations?)
+    for (?:\w+ )?(?:changes|cancell?ations), change (?:of|in) plans?(?=\?)
 """)
 # After a cancellation, a date with one of these is the one that stands.
 STANDING_WORDS = compile_terms(r"""
@@ -163,7 +180,8 @@ CHANGED_THING = compile_terms(r"""
 # Anywhere in an item, these hint at a change that the precise cues may have missed.
 CHANGE_HINT = compile_terms(r"""
     we regret, regret to, with regret, we(?:'re| are) (?:very |so |really )?sorry to
-    can(?:no|')t go ahead, no longer
+    can(?:no|')t go ahead, no longer(?! (?:enough|just|only|an?|the|valid|accept\w*|suffic\w+)\b)
+    (?:cancell?ing|postponing|re-?scheduling|cancels|postpones)(?=[^.]{0,60}\x01)
     apologies for (?:the|any) (?:change|confusion), (?:sorry|apolog\w+)[^.]* (?:wrong|error)
     (?:has|have|\w+'ve|been) moved to
     (?:have|\w+'ve) changed(?! over| since), scrapped, abandoned, suspended, amendment
@@ -175,7 +193,7 @@ CHANGE_HINT = compile_terms(r"""
     (?:later|earlier) than \w+ed
     (?:have|\w+'ve|been) (?:refunded|removed|released), typo, oops, or rather
     \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold
-    new (?:venue|location|room), will instead
+    will instead
     had (?:planned|hoped|intended|meant) to, no-go, ha(?:s|ve) (?:had to )?(?:withdrawn?|pulled out)
     (?<!someone )(?<!someone has )(?<!someone has just )(?:dropped|backed|pull|pulled) out
     try again (?:in|next|later|another), (?:closed|shut|off) until further notice
@@ -199,5 +217,3 @@ ARRANGEMENT_WORDS = compile_terms(r"""
     we(?:'ve| have| had), everything, whole thing, tickets?, seats?, places?
     bookings?, reservations?, slots?, invitations?, arrangements?, details, start, address, hall
 """)
-# The heading of a confirmation's link for changing it.
-CHANGE_PROMPT = re.compile(r"(?:change (?:of|in) plans?|plans changed|have your plans changed)\?")

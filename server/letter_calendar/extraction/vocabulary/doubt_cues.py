@@ -15,31 +15,74 @@ TENTATIVE_WORDS = compile_terms(r"""
     (?:\w+'ll|will) confirm(?! that)
     (?:yet|still|has|have|needs?|waiting (?:for|on)[^.]{1,40}) to confirm
     subject to (?:\w+ )?(?:confirmation|approval|availability|numbers), awaiting \w+
-    (?<!the )pending, waitlisted, (?:are|you're|been \w+) (?:on|to) (?:the|our|a) wait(?:ing)? ?list
+    (?<!the )(?<!patent )pending, wait[ -]?listed
+    (?:are|you're|been \w+|are \w+ed) (?:on|to|in) (?:the|our|a) wait(?:ing)? ?list
     proposed (?:date|time), (?:date|time) (?:may|might|could) (?:still )?(?:change|move|slip)
     placeholder, soft hold, up in the air, request (?:has been )?received
     (?:does|would|will|is) (?:that|this) (?:time |date |day )?(?:work|suit|ok|okay)[^.]{0,20}\?
+    (?:would|will|is) (?:that|this) (?:time |date |day )?(?:be )?(?:ok|okay|convenient|alright)
+    how does (?:that|this) sound, (?:know|send(?: me| us)?|confirm) your(?: \w+'s?)? availability
+    (?:objections?|concerns?|problems?) (?:to|about|with) (?:th\w+|any of these) (?:dates?|times?)
+    if (?:that|this) (?:time|date|day) (?:is no good|(?:does|is)(?: not|n't) (?:work|suit|good))
+    (?:\w+'ll|will|about to) finali[sz]e (?:this|it|the (?:dates?|times?)), all but confirmed
+    (?:this|it|(?:date|time)(?: and \w+)?) (?:is|are) (?:still )?(?:subject|liable) to change
+    weather[ -]dependent, (?<!\()(?<![a-z] )weather permitting(?=\W*$)
 """)
+# Only a detail is open in "Speaker: TBC" and "tentative topics", and the event stands.
+DETAIL_NOUN = compile_terms(r"""
+    speakers?, presenters?, guests?, guides?, topics?, titles?, subject(?! to), themes?, abstracts?
+    agenda, programme, program, line-?up, menu, food, catering, refreshments, lunch(?= is| will)
+    prices?, costs?, fees?, (?<!your )(?:tickets|seats), seating, parking
+    sponsors?, prizes?, another, others?
+    (?:second|third|other|more|further|additional|lightning) talks?, talk \d, films?, opponents?
+    links?, dial-in, rsvp, your (?:participation|attendance)
+""")
+VENUE_DETAIL_NOUN = compile_terms("location, venue, room, place, where")
+SCHEDULE_NOUN = compile_terms("dates?, times?, days?, when")
 # These count only in the date's own sentence.
 HEDGE_WORDS = compile_terms(r"""
-    maybe, perhaps, possibly, probably, might, hopefully, (?:\w+'m|\w+'re|am|are|was) thinking
+    maybe, perhaps, possibly, probably, (?<!you )might, may be(?= on| at| held| \x01), hopefully
+    (?:\w+'m|\w+'re|am|are|was) thinking
     thinking (?:of|about), leaning
-    hop(?:e|ing) to(?! see), (?<!if you )could, aiming (?:for|to), likely, depend(?:s|ing)
-    how about, what about, propos(?:e[ds]?|ing), suggest\w*
+    hop(?:e|ing) to(?! see| have you| welcome), (?<!if you )could, likely, depend(?:s|ing)
+    (?:aim|shoot|try)(?:ing)? for, aiming to, targeting, considering, wonder(?:ing)? (?:if|whether)
+    how about, what about, propos(?:es?|ing), (?<!the )proposed, suggest(?:s|ed|ing)?, let's say
+    (?:trying|attempting) to (?:set|schedul|arrang|organi|get|put|find)\w*, if (?:at all )?possible
+    looks like (?:it|the \w+) (?:will|is), looking to be, possible (?:meeting|call|date|time)
+    (?:your|\w+'s?) availability
+    (?:would|will) you be (?:able|free|available), can (?:you (?:do|make)|we (?:meet|do|talk|say))
+    (?:if|whether) (?:you|s?he|they)(?: are| is|'re| would be| will be) (?:free|available)
+    (?:is|are) (?:free|available) (?:to (?:meet|talk)|for an? (?:call|meeting|chat))
+    weather permitting, (?:subject|liable) to change, (?:\x01+|\x02+) (?:would|could|should) work
     (?:are|is) (?:you|anyone) (?:\w+ )?(?:free|around|available), (?:would|does) .* (?:work|suit)
     (?:i|we) can (?:do|offer), (?:i'm|i am|we're|we are) (?:free|available), shall we
-    requested, estimated, (?<!are )expected, looking at, i (?:think|believe|guess)
+    (?<!are )(?<!as )(?<!is )requested, estimated, (?<!re )expected
+    looking at, i (?:think|believe|guess)
     would (?:have|be on), assuming, provided that, as long as, unless
 """)
 # "If we get enough teams, the quiz is on Friday"
-CONDITION_OPENING = compile_opening(
-    r"if(?! your? \w+(?: \w+)? interested), should, once, supposing"
+CONDITION_OPENING = compile_opening("if, should, once, supposing")
+RHETORICAL_OPENING = compile_opening("why not, did you know, have you heard")
+# "If you are free" and "if you like," leave the event open; "if you like jazz" does not.
+NO_CHOICE = r"(?![^,.]{0,30}\b(?:free|available|agree|prefer|(?:like|want|wish)(?=[,.]))\b)"
+NO_QUERY = r"(?![^.]{0,200}\?)"
+# An opening clause that addresses the reader, and says nothing about the event.
+PREAMBLE = re.compile(
+    r"(?:if your?|for (?:those|anyone|all)|in case you|as you|(?:sorry|apologies) (?:for|about|if))"
+    rf"\b{NO_CHOICE}[^,\x01\x02]{{0,120}}(?:,| but)|why not\b"
+)
+# After the date, these start a clause or a name that says something else than when it is.
+DIGRESSION = re.compile(
+    rf"\b(?:(?:and|so) (?:we|you|they|there|all|everyone)|where|to discuss|(?:en)?titled)\b"
+    rf"{NO_QUERY}"
+    rf"|\bso why not\b|\bnot (?:at|in) |\bif you\b{NO_CHOICE}{NO_QUERY}|\b(?:to|until|till) \?"
+    r'|(?::| ") ?(?!not |maybe|probably|is th|does|can |could )(?=\w+ \w)'
 )
 # Any negation in the date's own clause counts, except that of "don't forget".
 NEGATION_WORDS = compile_terms(r"""
     (?:not|cannot|\w+n't)(?! (?:forget|miss|wait|to be missed|be late)), sorry, unfortunately, sadly
     unable, declined, unsuccessful, for example, e\.g, if you(?! c), missed, no need, sold out
-    fully booked, scrapped, nobody, no[ -]one, withdraw\w*
+    cancel, postpone, fully booked, scrapped, nobody, no[ -]one, withdraw\w*
     (?:(?<!drop )(?<!kick )(?<!-)(?<!signed )off|full)(?=[.,!]|$), unavailable, (?:is|be|there's) no
 """)
 # In the date's own clause, these mark a deadline that the words beside the date did not.
@@ -55,7 +98,10 @@ OPTION_WORDS = compile_terms(r"""
     (?:slots|times|dates) (?:are )?available, prefer(?:red)?, (?:have|has|our|my) availability
 """)
 # "Tuesday at 10am or Thursday"
-ALTERNATIVE_LINK = re.compile(r"[\x01\x02],? or\b|\bor (?:on |at |the )?[\x01\x02]|^or\b")
+ALTERNATIVE_LINK = re.compile(
+    r"[\x01\x02],? or\b(?! (?:watch|join|view|listen|dial|call|tune|follow|online|via)\b)"
+    r"|\bor (?:on |at |the )?[\x01\x02]|^or\b"
+)
 # The event is some way from the date that is named: "two weeks after", "the following"
 ORDINAL_TERMS = "following, first, second, third"
 ORDINAL_BEFORE = compile_ending(ORDINAL_TERMS)
@@ -80,7 +126,7 @@ SERIES_HINT = compile_terms(rf"""
     repeats(?= every| each| weekly| monthly| on|:)
     (?<!year )(?<!grade )(?:\d+|{CARDINAL})(?<!one) (?:\w+ )?(?:sessions|classes|lessons)
     (?:\x03|weeks?|months?) thereafter, recurring
-    first (?:meeting|session|class|lesson)(?! of the (?:new )?year)
+    first (?:session|class|lesson|meeting(?= of))(?! of the (?:new )?year)
 """)
 # "British Summer Time", "3pm my time"
 ZONE_WORDS = compile_terms(r"""
@@ -92,7 +138,8 @@ ZONE_WORDS = compile_terms(r"""
 PROMOTION_WORDS = compile_terms(r"""
     \d+ ?% off, save (?:up to )?(?:\d+ ?%|\x00+), \x00+ off, shop (?:now|the|our|all), buy now
     (?:promo|discount|coupon|voucher) code, use code, free (?:shipping|delivery|returns)
-    deals?(?! with)
+    (?:best|great|hot|top|daily|exclusive|amazing|latest|more|today's|holiday|special) deals?
+    deals? (?:of the|ends?|on|from)
     (?:sale|offer)s? (?:ends?|starts?|valid|runs|expires), while (?:stocks?|supplies) lasts?
     limited[ -]time, flash sale, clearance, black friday, on sale, pre-?sale, at checkout, cashback
     (?:special|exclusive) offers?, upgrade (?:for|now|today), (?:for|from) (?:just|only) \x00+
@@ -105,9 +152,10 @@ BOOKED_WORDS = compile_terms(r"""
 """)
 # What follows this was not booked by the reader.
 RECOMMENDATION_WORDS = compile_terms(r"""
-    you (?:might|may) (?:also )?(?:like|enjoy|be interested), picked for you, more like this
+    you (?:might|may) (?:also (?:like|enjoy|be interested)|(?:like|enjoy)(?=\W*(?:\n|$)))
+    picked for you, more like this
     recommended (?:for you|events|shows), (?:events|shows|happening) near you, just announced
-    (?:top|more|popular|similar|trending) (?:events|shows|picks|gigs), also on sale
+    (?<!most )(?:top|more|popular|similar|trending) (?:events|shows|picks|gigs), also on sale
     (?:fans|customers|people) also \w+
 """)
 # An event that often starts before dawn.

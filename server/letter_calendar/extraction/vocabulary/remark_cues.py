@@ -19,7 +19,7 @@ RETRACTION = compile_terms(rf"""
 """)
 REFUSAL = compile_terms(rf"""
     {WRITER}(?:{NOT}(?: be able to)?|unable to) (?:make it|go|come|attend|be there)
-    {WRITER}{NOT} (?:be )?(?:going(?! to)|coming|attending)
+    {WRITER}{NOT} (?:be )?(?:going(?! to| into| inside)|coming|attending)
     {WRITER}(?:away|abroad|busy|working|out of town) (?:then|that \w+)
     count (?:me|us) out, (?:have to|must) (?:pass|decline)(?=[.,!]|$| on), no thanks
     giv(?:e|ing) (?:it|this|that)(?: one)? a miss, sit(?:ting)? (?:this|that)(?: one)? out

@@ -1,16 +1,25 @@
 """Doubts about whether an event will take place."""
 
+import re
 from collections.abc import Iterator
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.checks import wording
 from letter_calendar.extraction.assembly.checks.remarks import check_remarks
 from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.grouping.anchors import Anchor
+from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
 
 # A "to be confirmed" this near, in sentences, is taken to be about the event.
 TENTATIVE_RADIUS = 4
+# What is unconfirmed is named within this many characters before the cue.
+TOPIC_REACH = 70
+
+# A date or a time ends the words that "TBC" can be about.
+TOPIC_BREAK = re.compile(r"[\x01\x02;]")
 
 
 def check_commitment(draft: Draft) -> Iterator[HoldReason]:
@@ -18,13 +27,20 @@ def check_commitment(draft: Draft) -> Iterator[HoldReason]:
     own = scope.anchor.sentence
     subject = [item for item in scope.nearby if item.is_subject]
     around = [*scope.list_close(TENTATIVE_RADIUS), *subject, *scope.shared]
-    is_question = own.text.rstrip(" \"')").endswith("?")
-    is_tentative = any(item.search(doubt_cues.TENTATIVE_WORDS) for item in around)
-    is_hedged = own.search(doubt_cues.HEDGE_WORDS) or own.match(doubt_cues.CONDITION_OPENING)
+    statement = _get_statement(scope.anchor)
+    is_question = statement.text.rstrip(" \"')").endswith("?") and not own.match(
+        doubt_cues.RHETORICAL_OPENING
+    )
+    is_tentative = any(_is_unconfirmed(item, draft) for item in around)
+    is_hedged = statement.search(doubt_cues.HEDGE_WORDS) or (
+        statement.start == own.start and statement.match(doubt_cues.CONDITION_OPENING)
+    )
     if is_question or is_tentative or is_hedged:
         yield hold_reasons.TENTATIVE
     if not draft.change_kind:
-        if scope.anchor.clause.search(doubt_cues.NEGATION_WORDS):
+        clause = scope.anchor.clause
+        asserted = own.slice(max(clause.start, statement.start), min(clause.end, statement.end))
+        if asserted.search(doubt_cues.NEGATION_WORDS):
             yield hold_reasons.NEGATED
         if wording.has_unknown_predicate(draft) or wording.has_unconfirmed_status(draft):
             yield hold_reasons.UNCLEAR_STATEMENT
@@ -32,3 +48,30 @@ def check_commitment(draft: Draft) -> Iterator[HoldReason]:
     is_choice = not scope.is_sole and any(item.search(doubt_cues.OPTION_WORDS) for item in around)
     if is_choice or doubt_cues.ALTERNATIVE_LINK.search(own.text):
         yield hold_reasons.OPTIONS
+
+
+def _get_statement(anchor: Anchor) -> Excerpt:
+    """Return the date's sentence without a preamble and digression, which doubt other things."""
+    sentence = anchor.sentence
+    preamble = sentence.match(doubt_cues.PREAMBLE)
+    last_value_end = max([anchor.mention.span.end, *(item.span.end for item in anchor.times)])
+    digression = sentence.slice(last_value_end).search(doubt_cues.DIGRESSION)
+    return sentence.slice(
+        preamble.end() if preamble else None, digression.start() if digression else None
+    )
+
+
+def _is_unconfirmed(sentence: Sentence, draft: Draft) -> bool:
+    cues = sentence.find_all(doubt_cues.TENTATIVE_WORDS)
+    return any(not _is_about_detail(cue, sentence, draft) for cue in cues)
+
+
+def _is_about_detail(cue: re.Match[str], sentence: Sentence, draft: Draft) -> bool:
+    """Tell "Speaker TBC" and "tentative topics" from "Date TBC"."""
+    before = sentence.slice(max(sentence.start, cue.start() - TOPIC_REACH), cue.start()).text
+    after = sentence.slice(cue.end()).text[:TOPIC_REACH]
+    topic = " ".join([TOPIC_BREAK.split(before)[-1], *after.split()[:1]])
+    if doubt_cues.SCHEDULE_NOUN.search(f"{topic} {cue.group()} {after}") or "?" in cue.group():
+        return False
+    is_open_venue = draft.location is None and doubt_cues.VENUE_DETAIL_NOUN.search(topic)
+    return bool(is_open_venue or doubt_cues.DETAIL_NOUN.search(topic))

@@ -1,0 +1,156 @@
+"""Applies a message that has no event of its own to the events of the messages before it."""
+
+from collections.abc import Iterator
+from dataclasses import replace
+from datetime import datetime, time
+
+from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.assembly.checks.remarks import check_remark
+from letter_calendar.extraction.grammar.time_mention import TimeMention
+from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.nouns import has_venue_noun
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.merging import get_day
+from letter_calendar.extraction.replies import (
+    get_clause,
+    is_other_topic,
+    is_proposal,
+    is_refused,
+    mark_change,
+    names_event,
+    set_start,
+)
+from letter_calendar.extraction.roles.changes import find_change, hints_at_change
+from letter_calendar.extraction.types import (
+    ChangeKind,
+    ExtractedEvent,
+    ExtractionContext,
+    HoldReason,
+)
+from letter_calendar.extraction.vocabulary import reply_cues
+
+# A note says what it thinks of the event within this many sentences.
+MAX_REMARK_COUNT = 4
+
+
+def apply_note(
+    events: list[ExtractedEvent], note: Analysis, context: ExtractionContext
+) -> list[ExtractedEvent]:
+    """Let `note` choose among, retime, cancel or confirm `events`."""
+    events = _select_accepted(events, note)
+    if len(events) == 1 and is_cancellation(note):
+        return [mark_change(events[0], ChangeKind.CANCELLED)]
+    new_times = [item for item in note.times if item.start not in _list_times(events)]
+    if len(events) == 1:
+        events = [_redate_event(events[0], note)]
+        offered = [item for item in new_times if not is_refused(item.span, note)]
+        if len(offered) == 1:
+            events = [_retime_event(events[0], offered[0], note, context)]
+    reasons = list(_check_note(note, events, new_times))
+    if not reasons and _is_reminder(note):
+        return [_release_event(event) for event in events]
+    return [hold_reasons.hold_event(event, reasons) for event in events]
+
+
+def is_cancellation(note: Analysis) -> bool:
+    """Whether the note's first change calls something off: "Cancelled. I'll send a new date"."""
+    body_first = sorted(note.sentences, key=lambda sentence: sentence.is_subject)
+    changes = filter(None, map(find_change, body_first))
+    return next(changes, None) is ChangeKind.CANCELLED
+
+
+def _check_note(
+    note: Analysis, events: list[ExtractedEvent], new_times: list[TimeMention]
+) -> Iterator[HoldReason]:
+    days = {get_day(event.start) for event in events}
+    new_spans = [
+        *(item.span for item in new_times),
+        *(
+            item.span
+            for item in note.dates
+            if item.expression.has_day and item.first_date not in days
+        ),
+    ]
+    has_change = any(map(find_change, note.sentences))
+    if has_change or any(not is_other_topic(note.get_sentence(span), events) for span in new_spans):
+        yield hold_reasons.CONFLICTING_SOURCES
+    for sentence in note.sentences[:MAX_REMARK_COUNT]:
+        yield from check_remark(sentence)
+        if not has_change and (hints_at_change(sentence) or _is_relocation(sentence)):
+            yield hold_reasons.POSSIBLE_CHANGE
+
+
+def _is_relocation(sentence: Sentence) -> bool:
+    return sentence.search(reply_cues.RELOCATION_WORDS) is not None and has_venue_noun(sentence)
+
+
+def _is_reminder(note: Analysis) -> bool:
+    """Whether the note sends the quoted event again, with no question, time or place of its own."""
+    opening = [item for item in note.sentences[:MAX_REMARK_COUNT] if not item.is_signature]
+    has_own_detail = note.times or any(has_venue_noun(item) or "?" in item.text for item in opening)
+    return not has_own_detail and any(item.search(reply_cues.REMINDER) for item in opening)
+
+
+def _release_event(event: ExtractedEvent) -> ExtractedEvent:
+    """Undo the hold of an event that only a quoted message had."""
+    if event.change_kind or hold_reasons.EARLIER_MESSAGE not in event.hold_reasons:
+        return event
+    reasons = tuple(item for item in event.hold_reasons if item != hold_reasons.EARLIER_MESSAGE)
+    confidence = round(event.confidence / hold_reasons.HOLD_FACTOR, 2)
+    return replace(event, confidence=confidence, hold_reasons=reasons)
+
+
+def _select_accepted(events: list[ExtractedEvent], note: Analysis) -> list[ExtractedEvent]:
+    """Keep the one of several proposals that the note names by its day, its time or its rank."""
+    if len(events) < 2 or not any(map(is_proposal, events)):
+        return events
+    weekdays = {item.first_date.weekday() for item in note.dates if not is_refused(item.span, note)}
+    clocks = {item.start for item in note.times if not is_refused(item.span, note)}
+    on_day = [event for event in events if event.start.weekday() in weekdays] or events
+    accepted = [event for event in on_day if _list_times([event]) & clocks] or on_day
+    if len(accepted) > 1 and (rank := note.whole.search(reply_cues.RANK)):
+        return [accepted[{"first": 0, "second": 1, "last": -1}[str(rank.lastgroup)]]]
+    return accepted
+
+
+def _redate_event(event: ExtractedEvent, note: Analysis) -> ExtractedEvent:
+    """Give a proposal the day of a reply such as "Friday is better", which names no event."""
+    days = {
+        item.first_date
+        for item in note.dates
+        if reply_cues.ACCEPTANCE.search(get_clause(item.span, note))
+        and not is_refused(item.span, note)
+        and item.first_date > note.passage.reference_date
+    }
+    if len(days) != 1 or not is_proposal(event):
+        return event
+    shift = days.pop() - get_day(event.start)
+    return replace(event, start=event.start + shift, end=event.end and event.end + shift)
+
+
+def _list_times(events: list[ExtractedEvent]) -> set[time]:
+    values = (value for event in events for value in (event.start, event.end))
+    return {value.time() for value in values if isinstance(value, datetime)}
+
+
+def _retime_event(
+    event: ExtractedEvent, mention: TimeMention, note: Analysis, context: ExtractionContext
+) -> ExtractedEvent:
+    """Give `event` the time of a reply such as "11:30 sounds fine", which names no day."""
+    sentence = note.get_sentence(mention.span)
+    is_stated = reply_cues.START_STATEMENT_BEFORE.search(note.get_text_before(mention.span)) and (
+        names_event(sentence, [event])
+        or (event.is_all_day and not is_other_topic(sentence, [event]))
+    )
+    is_requested = is_stated or find_change(sentence) or sentence.search(reply_cues.NEW_TIME_WORDS)
+    is_open = hold_reasons.EARLIER_MESSAGE in event.hold_reasons and (
+        event.is_all_day or is_proposal(event) or sentence.search(reply_cues.ACCEPTANCE)
+    )
+    if not is_requested and (not is_open or sentence.is_signature):
+        return event
+    zone = mention.zone.get_zone(context.timezone) if mention.zone else context.timezone
+    start = datetime.combine(get_day(event.start), mention.start, zone)
+    retimed = set_start(event, start)
+    retimed = replace(retimed, end=start + mention.duration if mention.duration else None)
+    is_moved = is_requested and not event.is_all_day and not is_proposal(event)
+    return mark_change(retimed, ChangeKind.MOVED, event.start) if is_moved else retimed
