@@ -22,7 +22,7 @@ NOT_CLOCK = rf"(?![:.]\d\d(?!\d)| ?{MERIDIEM}| o'clock| noon)"
 NOT_CLOCK_RANGE = rf"(?! ?(?:-|{RANGE_WORD}|for) ?\d\d?(?:[:.]\d\d| ?{MERIDIEM}))"
 NUMBER_START = r"(?<![\w#/])(?<!\d[:.,])"
 # Before the "6" of "5/6 March"
-SECOND_DAY_START = r"(?:(?<= \d/)|(?<= \d\d/))"
+SECOND_DAY_START = r"(?:(?<= \d/)|(?<=[ /]\d\d/))"
 DAY_DIGITS = r"(?:3[01]|[12]\d|0?[1-9])"
 ORDINAL_DIGITS = rf"(?:{DAY_DIGITS}[ '^]?(?:st|nd|rd|th)\b)"
 # The " at 2pm" after a date

@@ -2,7 +2,7 @@
 
 import re
 
-from letter_calendar.extraction.grammar.vocabulary import WEEKDAY
+from letter_calendar.extraction.grammar.vocabulary import MONTH, WEEKDAY
 from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
 
 # Stamps
@@ -179,7 +179,10 @@ RECOLLECTION_WORDS = compile_terms(r"""
     (?:good|great|nice|lovely|glad|pleasure|able|time|came|went|tried|failed) to
     (?:supposed|meant|forgot) to, missed, (?:had|kept) (?:an?|my|our|your|his|her|the)
 """)
-LATER_PERIOD = compile_terms(r"next (?:week|month|term|year), weekend, daily, weekly, monthly")
+LATER_PERIOD = compile_terms(rf"""
+    next +(?:week|month|term|year), weekend, daily, weekly, monthly
+    (?:in|of|early|late|mid)[ -]{MONTH}, (?!may){MONTH} (?:meet\w+|20\d\d)
+""")
 
 # Routines
 
