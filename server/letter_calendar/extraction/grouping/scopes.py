@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from letter_calendar.extraction.grouping.anchors import Anchor
+from letter_calendar.extraction.grouping.continuations import list_continuation
 from letter_calendar.extraction.grouping.sections import (
     Section,
     divide_sections,
@@ -70,6 +71,11 @@ def build_scopes(anchors: list[Anchor], analysis: Analysis) -> list[Scope]:
     section_by_index = {
         item.index: section for section in sections for item in section.date_sentences
     }
+    next_starts = [*(section.start for section in sections[1:]), len(analysis.sentences)]
+    continuation_by_section = {
+        section: list_continuation(section, next_start, analysis)
+        for section, next_start in zip(sections, next_starts, strict=True)
+    }
     scopes = []
     for anchor in anchors:
         dated = anchor.sentence
@@ -81,7 +87,7 @@ def build_scopes(anchors: list[Anchor], analysis: Analysis) -> list[Scope]:
         heading = next(filter(is_title_line, heading_lines), None)
         # An article of a newsletter shares nothing with the articles around it.
         shared = [] if heading and dated.is_prose else shared_by_section[section]
-        nearby = _order_nearby(anchor, sentences, analysis)
+        nearby = _order_nearby(anchor, sentences + continuation_by_section[section], analysis)
         scopes.append(
             Scope(
                 analysis,

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from itertools import takewhile
 
+from letter_calendar.extraction.grouping.heading_order import has_dates_as_headings, names_entry
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.headings import (
     is_date_line,
@@ -14,6 +15,8 @@ from letter_calendar.extraction.layout.sentences import Sentence
 
 # Among several events, the details of one are within this many sentences of its date.
 SECTION_RADIUS = 8
+# The heading of an article is within this many sentences of its date.
+ARTICLE_RADIUS = 20
 # A line above a sentence this long is its heading.
 MIN_PARAGRAPH_LENGTH = 60
 
@@ -29,12 +32,13 @@ class Section:
 
 def divide_sections(date_sentences: list[Sentence], analysis: Analysis) -> list[Section]:
     runs = _group_date_lines(date_sentences)
-    if _has_dates_as_headings([run[0] for run in runs], analysis):
+    first_heading = _find_article_heading(runs[0][0], None, analysis)
+    if has_dates_as_headings([run[0] for run in runs], first_heading, analysis):
         starts = [run[0].index for run in runs]
     else:
         previous_dates = [None, *(run[-1] for run in runs[:-1])]
         starts = [
-            find_section_start(run[0], previous, analysis)
+            _find_entry_start(run[0], previous, first_heading, analysis)
             for run, previous in zip(runs, previous_dates, strict=True)
         ]
     next_starts = [*starts[1:], len(analysis.sentences)]
@@ -59,6 +63,48 @@ def find_section_start(dated: Sentence, previous: Sentence | None, analysis: Ana
         return dated.index
     heading = _find_heading(above[len(same_line) :], dated, previous)
     return (heading or (same_line[-1] if same_line else dated)).index
+
+
+def _find_entry_start(
+    dated: Sentence, previous: Sentence | None, first_heading: Sentence | None, analysis: Analysis
+) -> int:
+    """The entries of a list are built alike, so the first shows whether each has a heading."""
+    start = find_section_start(dated, previous, analysis)
+    block_start = _find_block_start(dated, analysis)
+    if names_entry(first_heading):
+        heading = _find_article_heading(dated, previous, analysis)
+        is_named = start < dated.index and not analysis.sentences[start].is_prose
+        if heading and not is_named and not is_entry(dated):
+            start = heading.index
+    elif previous and is_entry(dated) and is_entry(previous):
+        # The first entry names its own event, so the lines above this one end the entry before.
+        start = max(start, block_start)
+    return min(start, block_start)
+
+
+def _find_block_start(dated: Sentence, analysis: Analysis) -> int:
+    """Return the index of the first line of a record that has a block to itself."""
+    above = analysis.list_above(dated, ARTICLE_RADIUS)
+    block = [item for item in above if item.block_index == dated.block_index]
+    is_shared = any(item.has_date for item in block) or any(
+        item.has_date and item.block_index == dated.block_index
+        for item in analysis.list_below(dated, SECTION_RADIUS)
+    )
+    if not block or is_shared or dated.is_prose or len(block) == ARTICLE_RADIUS:
+        return dated.index
+    is_record = not (block[-1].is_prose or block[-1].is_greeting or block[-1].is_subject)
+    return block[-1].index if is_record else dated.index
+
+
+def _find_article_heading(
+    dated: Sentence, previous: Sentence | None, analysis: Analysis
+) -> Sentence | None:
+    """Look further than a section reaches, and past short remarks such as "Don't miss it!"."""
+    reach = min(ARTICLE_RADIUS, dated.index - previous.index - 1) if previous else ARTICLE_RADIUS
+    above = [
+        item for item in analysis.list_above(dated, reach) if item.has_date or not item.is_prose
+    ]
+    return _find_heading(above, dated, previous)
 
 
 def heads_paragraph(sentence: Sentence, analysis: Analysis) -> bool:
@@ -91,7 +137,8 @@ def _find_section_end(dated: Sentence, next_start: int, analysis: Analysis) -> i
     below = analysis.sentences[dated.index + 1 : limit]
     lines = takewhile(lambda item: not item.is_prose and not item.has_date, below)
     timed = None if dated.has_time else next((item for item in lines if item.has_time), None)
-    if timed and is_date_line(dated):
+    is_stacked = is_date_line(dated) or (timed and is_date_line(timed) and not dated.is_prose)
+    if timed and is_stacked:
         # A ticket stacks its details, so the lines down to its first time are no new topic.
         below = [item for item in below if item.index > timed.index]
     return next((item.index for item in below if _starts_next_topic(item, dated, analysis)), limit)
@@ -129,25 +176,3 @@ def _group_date_lines(date_sentences: list[Sentence]) -> list[list[Sentence]]:
         else:
             runs.append([sentence])
     return runs
-
-
-def _has_dates_as_headings(date_sentences: list[Sentence], analysis: Analysis) -> bool:
-    """Whether each event's name follows its date line, as in an agenda, or precedes it."""
-    date_lines = list(filter(is_date_line, date_sentences))
-    if len(date_lines) < 2 or len(date_lines) * 2 <= len(date_sentences):
-        return False
-    votes = 0
-    for line in date_lines:
-        for below in analysis.list_below(line, 1):
-            is_name = is_heading(below) or (below.has_time and is_entry(below))
-            votes += is_name * _weigh_neighbour(below, line)
-        for above in analysis.list_above(line, 1):
-            votes -= is_heading(above) * _weigh_neighbour(above, line)
-    return votes > 0
-
-
-def _weigh_neighbour(neighbour: Sentence, date_line: Sentence) -> int:
-    """A line in the date's own block is twice the evidence of one across an empty line."""
-    if is_date_line(neighbour):
-        return 0
-    return 2 if neighbour.block_index == date_line.block_index else 1

@@ -110,7 +110,7 @@ OBLIGATION_WORDS = compile_terms(r"""
 
 PAST_WORDS = compile_terms(r"""
     was, were, had, made(?! (?:a|the|us|you) ), fell, got(?! (?:us|you|a|the|\w+ tickets) ), showed
-    said(?= on| \x01), saw, left, did, took, went, came, won, lost, ago
+    said(?= on| \x01), saw, left, did, took, went, came, won(?!'t), lost, ago
     held our, attended, visited, enjoyed, raised, received, died, passed away, played, joined, met
     spoke, voted, approved, launched, began, started, finished, ended, completed, shipped, happened
     thanks? (?:you )?(?:\w+ ){0,3}(?:to|for), ran, gave, drove, flew, wrote
@@ -182,6 +182,25 @@ RECOLLECTION_WORDS = compile_terms(r"""
 LATER_PERIOD = compile_terms(rf"""
     next +(?:week|month|term|year), weekend, daily, weekly, monthly
     (?:in|of|early|late|mid)[ -]{MONTH}, (?!may){MONTH} (?:meet\w+|20\d\d)
+""")
+
+# Articles
+
+# A heading with one of these stands above a whole list, and names none of its entries.
+LIST_HEADING = compile_terms(r"""
+    events, dates, diary, calendar, what's on, coming up, upcoming, forthcoming, news\w*, bulletin
+    programme, program, schedule, timetable, fixtures, meetings, sessions, classes, talks, concerts
+    workshops, activities, this (?:week|month|term|season), announcements
+""")
+# A heading with one of these goes on about the event above it.
+DETAIL_HEADING = compile_terms(r"""
+    agenda, programme, program, schedule, details, directions, venue, location, where, when, times?
+    speakers?, abstract, bio\w*, topics?, registration, rsvp, tickets, cost, parking, food
+    presentations
+""")
+LOCATION_STATEMENT = compile_terms(r"""
+    (?:the|our) (?:location|venue|address)\b[^.]{0,40} (?:is|will be), ^venue(?: details)?$
+    (?:be|is|are) (?:held|hosted|meeting) (?:at|in), takes? place (?:at|in)
 """)
 
 # Routines
