@@ -53,6 +53,8 @@ FULL_YEAR = (
 # " two thousand twenty-eight"
 YEAR_IN_WORDS = rf",?\s(?:in the year )?two thousand (?:and )?(?P<year_words>{CARDINAL})"
 YEAR_SUFFIX = rf"(?:{FULL_YEAR}| '(?P<short_year>\d\d)\b|{YEAR_IN_WORDS})"
+# On a ticket, the "1905" of "10NOV 1905" is a time.
+NOT_TICKET_CLOCK = r"(?!(?<=\d[a-z]{3}) (?:1\d|20[0145])\d)"
 # The "-27" of "3-Feb-27". After a space, two digits are a year only at the end of a phrase.
 JOINED_YEAR = (
     r"(?:[/-]?| (?=[23]\d(?:[,)\t\n]| at |$)))"
@@ -66,7 +68,8 @@ DAY_MONTH = re.compile(
     rf"{DAY_START}{WEEKDAY_PREFIX}?(?:\bthe )?(?:{NUMBER_START}|{SECOND_DAY_START}){DAY}"
     r"(?:(?: day)? of |[ /-]{0,2}|(?:, ?| - |\. ?)(?=\w{3,9}[,. -]{1,3}20\d\d)"
     rf"|(?:(?<=st|nd|rd|th),|\.) (?=\w{{3,9}}{TIME_AFTER}))"
-    rf"(?P<month>{MONTH})(?![a-z'])(?:\.(?= \d))?(?:{YEAR_SUFFIX}|{JOINED_YEAR})?{WEEKDAY_SUFFIX}?"
+    rf"(?P<month>{MONTH})(?![a-z'])(?:\.(?= \d))?"
+    rf"(?:{NOT_TICKET_CLOCK}{YEAR_SUFFIX}|{JOINED_YEAR})?{WEEKDAY_SUFFIX}?"
 )
 # Thursday, January 28th, 2027
 MONTH_DAY = re.compile(

@@ -28,12 +28,10 @@ def has_dates_as_headings(
     is_named_below = [_has_name_below(line, analysis) for line in date_lines]
     if all(is_named_below) and not is_first_named_above:
         return True
-    if is_first_named_above and not is_named_below[-1]:
+    is_mostly_named_below = is_named_below[-1] and sum(is_named_below) * 2 > len(date_lines)
+    if is_first_named_above and not is_mostly_named_below:
         return False
-    weights = [_weigh_neighbours(line, analysis) for line in date_lines]
-    is_close = SAME_BLOCK_WEIGHT in weights or not is_first_named_above
-    is_below_title = first_heading is not None and first_heading.index == 0
-    return sum(weights) > 0 and (is_close or is_below_title or all(is_named_below))
+    return sum(_weigh_neighbours(line, analysis) for line in date_lines) > 0
 
 
 def names_entry(heading: Sentence | None) -> bool:
@@ -41,14 +39,14 @@ def names_entry(heading: Sentence | None) -> bool:
     return heading is not None and not (heading.search(LIST_HEADING) or heading.text.endswith(":"))
 
 
-def _is_name(sentence: Sentence) -> bool:
+def is_name(sentence: Sentence) -> bool:
     is_named = is_heading(sentence) or (sentence.has_time and is_entry(sentence))
     return is_named and not is_date_line(sentence)
 
 
 def _has_name_below(date_line: Sentence, analysis: Analysis) -> bool:
     below = analysis.list_below(date_line, MAX_NAME_DISTANCE)
-    return any(map(_is_name, takewhile(lambda item: not (item.has_date or item.is_prose), below)))
+    return any(map(is_name, takewhile(lambda item: not (item.has_date or item.is_prose), below)))
 
 
 def _weigh_neighbours(date_line: Sentence, analysis: Analysis) -> int:
@@ -57,7 +55,7 @@ def _weigh_neighbours(date_line: Sentence, analysis: Analysis) -> int:
     def get_weight(neighbour: Sentence) -> int:
         return SAME_BLOCK_WEIGHT if neighbour.block_index == date_line.block_index else 1
 
-    below = filter(_is_name, analysis.list_below(date_line, 1))
+    below = filter(is_name, analysis.list_below(date_line, 1))
     above = (item for item in analysis.list_above(date_line, 1) if is_heading(item))
     return sum(map(get_weight, below)) - sum(
         get_weight(item) for item in above if not is_date_line(item)

@@ -199,9 +199,15 @@ def _list_summary(entries: list[Section], ceiling: int, analysis: Analysis) -> l
     last = entries[-1]
     dated = last.date_sentences[-1]
 
+    # Where the other entries have lines below their own block, so does the last.
+    has_own_lines = len(entries) > 1 and all(
+        analysis.sentences[item.end - 1].block_index > item.date_sentences[-1].block_index
+        for item in entries[:-1]
+    )
+
     def is_detached_line(sentence: Sentence) -> bool:
         is_line = not sentence.is_prose and not sentence.is_signature
-        is_outside = sentence.index >= last.end or len(entries) > 1
+        is_outside = sentence.index >= last.end or (len(entries) > 1 and not has_own_lines)
         is_line = is_line and not heads_paragraph(sentence, analysis)
         return is_line and is_outside and sentence.block_index != dated.block_index
 

@@ -3,7 +3,11 @@
 from dataclasses import dataclass
 from itertools import takewhile
 
-from letter_calendar.extraction.grouping.heading_order import has_dates_as_headings, names_entry
+from letter_calendar.extraction.grouping.heading_order import (
+    has_dates_as_headings,
+    is_name,
+    names_entry,
+)
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.headings import (
     is_date_line,
@@ -33,8 +37,12 @@ class Section:
 def divide_sections(date_sentences: list[Sentence], analysis: Analysis) -> list[Section]:
     runs = _group_date_lines(date_sentences)
     first_heading = _find_article_heading(runs[0][0], None, analysis)
-    if has_dates_as_headings([run[0] for run in runs], first_heading, analysis):
-        starts = [run[0].index for run in runs]
+    is_name_below = has_dates_as_headings([run[0] for run in runs], first_heading, analysis)
+    if is_name_below:
+        starts = [
+            _find_block_start(run[0], analysis) if run[0].is_labelled else run[0].index
+            for run in runs
+        ]
     else:
         previous_dates = [None, *(run[-1] for run in runs[:-1])]
         starts = [
@@ -43,7 +51,7 @@ def divide_sections(date_sentences: list[Sentence], analysis: Analysis) -> list[
         ]
     next_starts = [*starts[1:], len(analysis.sentences)]
     return [
-        Section(start, _find_section_end(run[-1], next_start, analysis), run)
+        Section(start, _find_section_end(run[-1], next_start, is_name_below, analysis), run)
         for run, start, next_start in zip(runs, starts, next_starts, strict=True)
     ]
 
@@ -74,7 +82,7 @@ def _find_entry_start(
     if names_entry(first_heading):
         heading = _find_article_heading(dated, previous, analysis)
         is_named = start < dated.index and not analysis.sentences[start].is_prose
-        if heading and not is_named and not is_entry(dated):
+        if heading and not is_named and (dated.text.endswith(".") or not is_entry(dated)):
             start = heading.index
     elif previous and is_entry(dated) and is_entry(previous):
         # The first entry names its own event, so the lines above this one end the entry before.
@@ -132,15 +140,19 @@ def _find_heading(
     return None
 
 
-def _find_section_end(dated: Sentence, next_start: int, analysis: Analysis) -> int:
+def _find_section_end(
+    dated: Sentence, next_start: int, is_name_below: bool, analysis: Analysis
+) -> int:
     limit = max(dated.index + 1, min(next_start, dated.index + SECTION_RADIUS))
     below = analysis.sentences[dated.index + 1 : limit]
-    lines = takewhile(lambda item: not item.is_prose and not item.has_date, below)
+    lines = list(takewhile(lambda item: not item.is_prose and not item.has_date, below))
     timed = None if dated.has_time else next((item for item in lines if item.has_time), None)
     is_stacked = is_date_line(dated) or (timed and is_date_line(timed) and not dated.is_prose)
     if timed and is_stacked:
         # A ticket stacks its details, so the lines down to its first time are no new topic.
         below = [item for item in below if item.index > timed.index]
+    if is_name_below and (name := next(filter(is_name, lines), None)):
+        below = [item for item in below if item.index > name.index]
     return next((item.index for item in below if _starts_next_topic(item, dated, analysis)), limit)
 
 
