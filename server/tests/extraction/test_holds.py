@@ -29,7 +29,7 @@ def test_clear_event_is_filed():
         ("The first meeting of the book club is on 5 February at 7pm.", "uncertain_series"),
         ("Choir is every Tuesday at 7pm in the Town Hall.", "open_ended_series"),
         ("See you on 5 February at 7pm in the Town Hall.", "uncertain_title"),
-        ("The quiz is on 5 February at 7pm in Leeds.", "uncertain_location"),
+        ("The quiz is on 5 February at 7pm. Ada is in Leeds.", "uncertain_location"),
         ("Please return the consent form by 5 February.", "deadline"),
     ],
 )

@@ -20,14 +20,14 @@ CONTENT = re.compile(r"[\w\x00-\x03]")
 VALUE_CHARACTER = re.compile(r"[\x00-\x03\d]")
 # The "Venue: " of "Time: 7pm | Venue: Town Hall"
 INLINE_LABEL = re.compile(
-    r"(?<![\w'])((?:[a-z'/&.-]{1,15} ){0,2}[a-z'/&.-]{2,15}) ?(?::|(?<=when|here)\?) *"
+    r"(?<![\w'])((?:[a-z'/&.-]{1,15} ){0,2}[a-z'/&.-]{2,15}) {0,12}(?::|(?<=when|here)\?) *"
 )
 # A line without this is spared the slow search for `INLINE_LABEL`.
 LABEL_END = re.compile(r":|when\?|here\?")
 # A place's label with no colon: "Venue - Town Hall", "[Place] Town Hall", "Where... Town Hall"
 LOCATION_LEAD = re.compile(
-    r"\[?(where|venue|location|place|address)(?: ?-+ ?|\] ?|\.{2,9} ?|(?<=venue) |(?<=location) "
-    r"|(?<=where) (?=[^:?]{1,40}\Z))"
+    r"\[?(where|venue|location|place|address)(?: {0,4}-+ {0,4}|\] ?|\.{2,9} ?"
+    r"|(?<=venue) |(?<=location) |(?<=where) (?=[^:?]{1,40}\Z))"
     r"(?!(?:is|are|do|can|will|to|and|hire|change|update|details|info\w*|map|tb[acd])\b|[^:]{0,12}:)(?=\w)"
 )
 

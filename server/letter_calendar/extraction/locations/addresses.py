@@ -1,6 +1,7 @@
 """Extends the name of a place over the rest of its address."""
 
 import re
+from itertools import takewhile
 
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
@@ -20,20 +21,22 @@ from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 from letter_calendar.extraction.vocabulary.venue_nouns import (
     DEDICATION,
     ROOM_CODE,
+    SHORT_ROOM_CODE,
     STREET_ADDRESS,
+    US_STATE,
     WEAK_VENUE_NOUN,
 )
 
 # A room, a building, a street, a town and a region.
 MAX_CONTINUATION_COUNT = 5
 MAX_LINES_ABOVE = 2
-MAX_LINES_BELOW = 4
+MAX_LINES_BELOW = 5
 # A line is still only a place's name with a suffix such as " - West Campus".
 MAX_SUFFIX_LENGTH = 15
 MAX_ADDRESS_LINE_LENGTH = 80
 
 CONTINUATION_LINK = re.compile(
-    r",? on (?:the )?|, ?| - | \(| \| | / | @ |\[\d\] of | (?:at|in|of|inside) (?:the )?"
+    r",? on (?:the )?|, ?| {1,2}- | \(| \| | / | @ |\[\d\] of | (?:at|in|of|inside) (?:the )?"
 )
 # The links that can lead to a bare name: "Corn Exchange, Ripon", "Boardroom at Acme".
 NAME_LINKS = {", ", " in ", " at ", " at the ", " in the ", " of ", " of the ", " @ "}
@@ -43,6 +46,12 @@ NAME_END = re.compile(r"[,.)!\n]|$| [\x01\x02(|-]| (?:on|at|from|in|for)\b")
 HOUSE_NUMBER = re.compile(r", \d+ [A-Z]")
 # 4 The Crescent
 NUMBERED_NAME = re.compile(r"\d{1,5}[a-zA-Z]? [A-Z]")
+# "Pune - 411001", "Dublin 2", "Ripon, WI"
+TOWN_AND_POSTCODE = re.compile(rf"[a-z](?:(?: -)? \d{{3}} ?\d{{2,3}}|, {US_STATE})\.?\Z|dublin \d")
+UNNUMBERED_ROOM = re.compile(r"\b(?:room|rm|suite|hall|studio|theat(?:re|er)|building|floor)\Z")
+ROOM_DESIGNATOR = re.compile(
+    r' "[\w ]{2,25}"| \(#?[a-z]?\d[\w.-]{0,5}\)|(?:[,:]| -) #?[a-z]?\d{1,4}[a-z]?(?=[,.)\n]|\Z)'
+)
 # OCR reads a bullet as any small mark.
 ITEM_SEPARATOR = re.compile(r" [-|•·*+>»«] ")
 FIELD_COLON = re.compile(r":")
@@ -63,6 +72,7 @@ def has_venue_word(name: Excerpt) -> bool:
 def extend_in_line(name: Excerpt, limit: int) -> Excerpt:
     """Take in the rest of "the Council Chamber, Eastmere Civic Centre, 2 High Street"."""
     for _ in range(MAX_CONTINUATION_COUNT):
+        name = _include_designator(name, limit)
         rest = name.slice(name.end, limit)
         link = rest.match(CONTINUATION_LINK)
         following = _read_venue_name(rest.slice(link.end())) if link else None
@@ -77,6 +87,13 @@ def extend_in_line(name: Excerpt, limit: int) -> Excerpt:
     return name.slice(end=name.start + county.start()) if county else name
 
 
+def _include_designator(name: Excerpt, limit: int) -> Excerpt:
+    """Take in the number or the quoted name of "Conference Room (4B)"."""
+    designator = name.slice(name.end, limit).match(ROOM_DESIGNATOR)
+    is_room = designator and " " in name.text and name.search(UNNUMBERED_ROOM)
+    return name.slice(end=designator.end()) if designator and is_room else name
+
+
 def _read_venue_name(text: Excerpt) -> Excerpt | None:
     """Like `read_name`, but read on through the article of "4 The Crescent"."""
     name = read_name(text)
@@ -85,7 +102,7 @@ def _read_venue_name(text: Excerpt) -> Excerpt | None:
 
 
 def _is_address_part(name: Excerpt) -> bool:
-    is_code = ROOM_CODE.fullmatch(name.text) is not None
+    is_code = any(code.fullmatch(name.text) for code in (ROOM_CODE, SHORT_ROOM_CODE))
     return is_venue(name) or ((is_code or is_numbered_name(name)) and not find_event_nouns(name))
 
 
@@ -115,17 +132,31 @@ def extend_over_lines(venue: Excerpt, analysis: Analysis) -> Excerpt:
     ends_line = line.end - venue.end <= MAX_SUFFIX_LENGTH
     if line.is_prose or line.is_subject or not ends_line or line.has_date or line.has_time:
         return venue
+    venue = _extend_downwards(venue, line, analysis)
     for above in analysis.list_above(line, MAX_LINES_ABOVE):
         if venue.start != above.end + 1 or not _can_head_address(above, venue, analysis):
             break
         venue = venue.slice(above.start)
+    return venue
+
+
+def _extend_downwards(venue: Excerpt, line: Sentence, analysis: Analysis) -> Excerpt:
     lines_below = analysis.list_below(line, MAX_LINES_BELOW)
-    block = [item for item in lines_below if item.block_index == line.block_index]
+    block = list(
+        takewhile(
+            lambda item: item.block_index == line.block_index and _is_plain_line(item), lines_below
+        )
+    )
     # A bare name, which can be a person's or a title, joins only the line directly below.
     reach = block if has_venue_word(venue) or has_street(venue) or line.is_labelled else []
-    last_index = max((item.index for item in reach if is_address(item)), default=line.index)
+    last_index = max(
+        (item.index for item in reach if has_street(item) or item.search(TOWN_AND_POSTCODE)),
+        default=line.index,
+    )
     for below in lines_below:
-        is_in_block = below.index <= last_index or (below in block and is_venue(below))
+        is_in_block = below.index <= last_index or (
+            below in block and _is_address_part(next(split_parts(below), below))
+        )
         if not _is_plain_line(below) or not (is_in_block or _starts_address(below, venue)):
             break
         if below.text.endswith("!") and not has_street(below):
@@ -168,12 +199,14 @@ def _is_plain_line(line: Sentence) -> bool:
 
 
 def _can_head_address(line: Sentence, venue: Excerpt, analysis: Analysis) -> bool:
-    if not is_address(venue) or not _is_plain_line(line) or line.text.endswith((":", ",", "!")):
+    if not has_street(venue) or not _is_plain_line(line) or line.text.endswith((":", "!")):
         return False
     if is_venue(line):
         return True
     is_headline = any(map(line.overlaps, analysis.passage.headline_spans[:1]))
-    is_nameless = is_address(next(split_parts(venue), venue))
+    first_part = next(split_parts(venue.slice(end=analysis.get_sentence(venue).end)), venue)
+    is_nameless = has_street(first_part) or is_numbered_name(first_part)
     is_name = all(word[0].isupper() for word in line.original.split() if len(word) > 3)
     is_signatory = line.is_signature and not has_venue_word(line)
-    return is_nameless and is_name and not (is_headline or is_signatory or _is_other_name(line))
+    is_other = _is_other_name(line) and not line.text.endswith(" group")
+    return is_nameless and is_name and not (is_headline or is_signatory or is_other)

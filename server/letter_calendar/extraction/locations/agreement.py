@@ -11,7 +11,7 @@ from letter_calendar.extraction.locations.candidates import (
     list_name_words,
     select_features,
 )
-from letter_calendar.extraction.vocabulary.location_cues import BOOKING_WORDS
+from letter_calendar.extraction.vocabulary.location_cues import BOOKING_WORDS, VENUELESS_EVENT
 from letter_calendar.extraction.vocabulary.venue_nouns import PREMISES_NOUN
 
 ORGANIZER_FEATURES = (features.SENDER, features.STATIONERY, features.FOOTER, features.OUT_OF_SCOPE)
@@ -33,6 +33,16 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
     sender_words = list_name_words(premises.get_sender_name(scope.analysis))
     visit = premises.describe_visit(scope)
     is_booking_subject = first.is_subject and first.search(BOOKING_WORDS)
+    subject_words = list_name_words(first.original) if first.is_subject else frozenset()
+    is_venueless = scope.anchor.clause.search(VENUELESS_EVENT) or (
+        scope.is_sole and first.is_subject and first.search(VENUELESS_EVENT)
+    )
+    is_venueless = is_venueless or any(
+        item.has_all(features.ONLINE, features.OWN_CLAUSE)
+        and not item.has_any(features.ONLINE_OPTION)
+        and item.has_any(features.PLATFORM, features.ONLINE_EVENT)
+        for item in candidates
+    )
     name_counts = Counter(item.name_words for item in candidates)
     for candidate in candidates:
         words = candidate.name_words
@@ -41,11 +51,20 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
             continue
         is_from_text = not candidate.has_any(features.SENDER)
         is_organizer = candidate.has_any(*ORGANIZER_FEATURES)
+        is_bare = candidate.has_any(features.BARE) and not candidate.has_any(
+            features.AT, features.IN
+        )
         is_premises = is_organizer or words <= sender_words
         conditions = {
             features.SUBJECT_VENUE: words == booked_words,
             features.IN_SENDER: is_from_text and words <= sender_words,
             features.SIGNED: is_from_text and words == sender_words and visit is features.BOOKING,
+            features.SUBJECT_ECHO: is_bare
+            and words <= subject_words
+            and not candidate.has_any(features.SUBJECT),
+            features.SIGNATORY: is_bare and words <= sender_words and visit is not features.BOOKING,
+            features.VENUELESS: is_venueless
+            and not candidate.has_all(features.OWN_CLAUSE, features.VENUE_HEAD),
             features.REPEATED: name_counts[words] > 1,
             features.PREMISES: is_organizer and PREMISES_NOUN.search(candidate.text.lower()),
             features.BOOKING: is_premises and visit is features.BOOKING,

@@ -8,18 +8,29 @@ from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate, Location
 from letter_calendar.extraction.locations.identity import is_continuation, is_same_venue
 from letter_calendar.extraction.locations.joining import list_parts
+from letter_calendar.extraction.locations.ties import is_asserted
 
 # The weight of "no location", whose score is 0.
 NO_LOCATION_WEIGHT = 1.0
 # A place with less weight is more likely something else that the item mentions.
 MIN_WEIGHT = 0.75
 PLACING_FEATURES = (features.AT, features.IN, features.NAMED_AS, features.TRIP, features.INTRODUCED)
-# The least score of a name that has no venue word and none of `PLACING_FEATURES`.
-MIN_BARE_SCORE = 1.5
+# With one of these, a candidate is certainly a place.
+DEFINITE_FEATURES = (
+    features.LABELLED,
+    features.ADDRESS,
+    features.NAMED_VENUE,
+    features.ROOM_CODE,
+    features.HELD,
+)
+# The least score of a topic, of contact details, and of a bare name with no `PLACING_FEATURES`.
+MIN_DOUBTFUL_SCORE = 2.0
+# A venue this many points below an online candidate makes the event a hybrid one.
+MAX_HYBRID_GAP = 2.0
 # The weight of a place that no candidate has.
 UNLISTED_WEIGHT = 0.02
-# A town alone does not get a person to the door, so it is never confident.
-MAX_TOWN_SCORE = 1.0
+# A town alone does not get a person to the door, so the item can have a venue that was not read.
+TOWN_PENALTY = 3.0
 
 
 def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location | None:
@@ -27,24 +38,45 @@ def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location
     best = next(filter(_is_eligible, candidates), None)
     if best is None:
         return None
+    if best.has_any(features.ONLINE):
+        best = next((item for item in candidates if _is_hybrid_venue(item, best)), best)
     parts = list_parts(best, candidates, analysis)
     same = {item for item in candidates if any(is_same_venue(item, part) for part in parts)}
     same.add(best)
     weight = _sum_weights(same)
     if weight < MIN_WEIGHT:
         return None
-    rivals = [item for item in candidates if item not in same and not is_continuation(item, best)]
+    rivals = [item for item in candidates if item not in same and _is_rival(item, parts)]
     rival_weight = NO_LOCATION_WEIGHT + _sum_weights(rivals)
     text = ", ".join(part.text for part in parts)
     score = log2(weight / rival_weight)
     if parts == [best] and best.has_any(features.TOWN):
-        score = min(score, MAX_TOWN_SCORE)
+        score -= TOWN_PENALTY
     return Location(text, best.excerpt.span if best.excerpt else None, score)
 
 
 def measure_absence(candidates: list[Candidate]) -> float:
     """Return the margin of "the item names no place" over all candidates, like `Location.score`."""
     return -log2(UNLISTED_WEIGHT + _sum_weights(candidates))
+
+
+def _is_hybrid_venue(candidate: Candidate, online: Candidate) -> bool:
+    """Whether the event is at `candidate` too, which is then of more use in a calendar."""
+    is_close = candidate.score >= online.score - MAX_HYBRID_GAP
+    return is_close and _is_definite(candidate) and not candidate.has_any(features.EVENT_WORD)
+
+
+def _is_definite(candidate: Candidate) -> bool:
+    return is_asserted(candidate) and candidate.has_any(*DEFINITE_FEATURES)
+
+
+def _is_rival(candidate: Candidate, parts: list[Candidate]) -> bool:
+    """Whether the event cannot be both at `candidate` and at the place that `parts` give."""
+    if any(is_continuation(candidate, part) for part in parts):
+        return False
+    is_definite = any(map(_is_definite, parts))
+    # A venue is in a town, belongs to a host, and can stream its event.
+    return not (is_definite and candidate.has_any(features.TOWN, features.HOST, features.ONLINE))
 
 
 def _is_eligible(candidate: Candidate) -> bool:
@@ -54,8 +86,13 @@ def _is_eligible(candidate: Candidate) -> bool:
         features.ENTRY_NAME, features.DOCUMENT
     ):
         return False
-    is_placed = candidate.has_any(*PLACING_FEATURES)
-    return is_placed or not candidate.has_any(features.BARE) or candidate.score >= MIN_BARE_SCORE
+    is_doubtful = candidate.has_any(
+        features.BELOW_PERSON, features.IN_CONTACTS, features.ABSTRACT
+    ) or (
+        candidate.has_any(features.BARE)
+        and not candidate.has_any(features.SENDER, *PLACING_FEATURES)
+    )
+    return not is_doubtful or candidate.score >= MIN_DOUBTFUL_SCORE
 
 
 def _sum_weights(candidates: Iterable[Candidate]) -> float:

@@ -4,6 +4,9 @@ import re
 
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate
+from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
+
+MIN_DISTINCTIVE_LENGTH = 4
 
 # What separates a venue from its town or its street.
 CONTINUATION_GAP = re.compile(r"(?:,| -)? \(?(?:(?:in|on|at|near|by|off) )?(?:the )?")
@@ -15,7 +18,22 @@ def is_same_venue(first: Candidate, second: Candidate) -> bool:
         return first.has_any(features.ONLINE) and second.has_any(features.ONLINE)
     if first.excerpt and second.excerpt and first.excerpt.overlaps(second.excerpt):
         return True
-    return has_name_of(first, second) or has_name_of(second, first)
+    return has_name_of(first, second) or has_name_of(second, first) or _is_variant(first, second)
+
+
+def _is_variant(first: Candidate, second: Candidate) -> bool:
+    """Whether they are like "Acme offices" and "Acme Software", not "Oak Hall" and "Oak Park"."""
+    if first.name_words.isdisjoint(second.name_words):
+        return False
+    nouns = [
+        {word for word in item.name_words if VENUE_NOUN.fullmatch(word)} for item in (first, second)
+    ]
+    if all(nouns) and nouns[0].isdisjoint(nouns[1]):
+        return False
+    shorter, longer = sorted((first.name_words - nouns[0], second.name_words - nouns[1]), key=len)
+    return shorter <= longer and any(
+        word.isalpha() and len(word) >= MIN_DISTINCTIVE_LENGTH for word in shorter
+    )
 
 
 def is_continuation(candidate: Candidate, venue: Candidate) -> bool:

@@ -1,13 +1,22 @@
 """Completes a location with the parts of the same place that the item gives elsewhere."""
 
+import re
+
 from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.nouns import DIGIT
 from letter_calendar.extraction.locations import features
-from letter_calendar.extraction.locations.candidates import MAX_LOCATION_LENGTH, Candidate
+from letter_calendar.extraction.locations.candidates import Candidate
+from letter_calendar.extraction.locations.formatting import MAX_LOCATION_LENGTH
 from letter_calendar.extraction.locations.identity import has_name_of, is_same_venue
-from letter_calendar.extraction.locations.ties import Level, is_senders_site, is_tied, list_levels
-from letter_calendar.extraction.vocabulary.venue_nouns import (
-    INSTITUTION_KINDS,
+from letter_calendar.extraction.locations.ties import (
+    Level,
+    is_senders_site,
+    is_stacked,
+    is_tied,
+    list_levels,
 )
+from letter_calendar.extraction.vocabulary.online_cues import CHAT_PLATFORMS
+from letter_calendar.extraction.vocabulary.venue_nouns import INSTITUTION_KINDS
 
 # A candidate that scores less is no part of the location, unless it is the sender.
 MIN_PART_SCORE = 0.0
@@ -30,20 +39,27 @@ UNJOINABLE_FEATURES = (
     features.ORGANIZATION,
     features.TITLE_LABEL,
     features.OTHER_LABEL,
+    features.SHORT_CODE,
+    features.HOST,
 )
 # With one of these, a candidate is joined only as the sender's own site.
 UNTIED_FEATURES = (
     features.ERRAND,
     features.OUT_OF_SCOPE,
     features.OTHER_EVENT,
-    features.HOME_VISIT,
+    features.OTHER_DATE,
+    features.BELOW_PERSON,
 )
+
+# A room that any building has several of.
+PLAIN_ROOM = re.compile(r"(?:the )?(?:(?:conference|meeting|seminar|training|board|class) ?)?room")
 
 
 def list_parts(best: Candidate, candidates: list[Candidate], analysis: Analysis) -> list[Candidate]:
     """Return the candidates to write, from room to street. `candidates` is ordered by score."""
     if best.has_any(features.ONLINE):
-        return [next((item for item in candidates if item.has_any(features.PLATFORM)), best)]
+        platforms = [item for item in candidates if item.has_any(features.PLATFORM)]
+        return [min(platforms, key=lambda item: item.text in CHAT_PLATFORMS, default=best)]
     parts = [next((item for item in candidates if _is_fuller(item, best)), best)]
     if not list_levels(parts[0]):
         return parts
@@ -67,23 +83,35 @@ def _can_join(candidate: Candidate, parts: list[Candidate], analysis: Analysis) 
         return False
     if all(is_senders_site(candidate, part) for part in parts):
         return True
+    pairs = [sorted((candidate, part), key=_get_first_level) for part in parts]
+    if any(is_stacked(inner, outer, analysis) for inner, outer in pairs):
+        return True
     if candidate.score < MIN_PART_SCORE or candidate.has_any(*UNTIED_FEATURES):
         return False
-    pairs = (sorted((candidate, part), key=_get_first_level) for part in parts)
     return any(is_tied(inner, outer, analysis) for inner, outer in pairs)
 
 
 def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
     """Whether `candidate` is `best` with its address, or with the name that it lacks."""
+    if PLAIN_ROOM.fullmatch(best.text.lower()) and _is_numbered_room(candidate):
+        return True
     if best.has_any(features.GENERIC):
         return _names_generic_venue(candidate, best)
-    return (
-        candidate.has_any(features.ADDRESS)
-        and not best.has_any(features.ADDRESS, features.CONTINUED)
-        and best.has_any(features.NAMED_VENUE, features.SENDER, features.VENUE_WORD)
-        and has_name_of(best, candidate)
-        and has_name_of(candidate, best)
+    if not candidate.has_any(features.ADDRESS) or best.has_any(features.ADDRESS, features.TOWN):
+        return False
+    return has_name_of(best, candidate) and best.words <= candidate.words
+
+
+def _is_numbered_room(candidate: Candidate) -> bool:
+    is_room = candidate.has_any(features.ROOM, features.ROOM_CODE) and DIGIT.search(candidate.text)
+    is_other = candidate.has_any(
+        features.REJECTED,
+        features.FALLBACK,
+        features.OTHER_PLAN,
+        features.STATIONERY,
+        *UNTIED_FEATURES,
     )
+    return bool(is_room) and candidate.score >= MIN_PART_SCORE and not is_other
 
 
 def _names_generic_venue(candidate: Candidate, generic: Candidate) -> bool:

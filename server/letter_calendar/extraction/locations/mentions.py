@@ -23,23 +23,31 @@ from letter_calendar.extraction.locations.addresses import (
     has_venue_word,
     is_numbered_name,
 )
-from letter_calendar.extraction.locations.candidates import Candidate, format_venue
-from letter_calendar.extraction.locations.labels import is_sentence
+from letter_calendar.extraction.locations.candidates import Candidate
+from letter_calendar.extraction.locations.formatting import format_venue
+from letter_calendar.extraction.locations.label_values import is_statement
+from letter_calendar.extraction.locations.online import has_platform
 from letter_calendar.extraction.locations.phrases import Phrase, split_phrases
-from letter_calendar.extraction.locations.shapes import describe_shape
+from letter_calendar.extraction.locations.shapes import ROOM_DIGITS, describe_shape
 from letter_calendar.extraction.vocabulary import location_cues
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
-from letter_calendar.extraction.vocabulary.venue_nouns import ROOM_CODE, VAGUE_VENUE
+from letter_calendar.extraction.vocabulary.venue_nouns import (
+    ROOM_CODE,
+    SHORT_ROOM_CODE,
+    VAGUE_VENUE,
+)
 
 LOCATIVE_FEATURES = {features.AT, features.IN}
 POSSESSIVE_DETERMINERS = {"our", "my", "your", "his", "her", "their"}
 # The words that are part of a location: "outside the library".
 KEPT_PREPOSITIONS = {"outside", "behind", "opposite"}
 
-# The "5409" of "in 5409"
-ROOM_DIGITS = re.compile(r"(?!19|20)\d{3,4}[a-z]?")
+ZONE_LEAD_LENGTH = 15
+
+# The name of a mailing list before a subject: "[oak-parents]"
+LIST_TAG = re.compile(r"(?:\w{2,3}: ){0,3}\[[^\]\s]{1,40}\]")
 
 
 def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Iterator[Candidate]:
@@ -57,13 +65,14 @@ def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
             # In "a court at Green Lake", the site is a candidate of its own.
             is_object = not wording.get_lead(phrase) and not name.is_capitalized
             covered_end = 0 if is_object and rest.text.startswith(" at ") else in_line.end
-        elif has_street(rest) or has_venue_noun(rest):
+        elif has_street(rest) or has_venue_noun(rest) or name.search(location_cues.NON_VENUE):
             # A title or a speaker, which the venue follows.
             in_line = name
         venue = extend_over_lines(_include_lead(phrase, in_line), analysis)
-        if not venue.match(location_cues.ADDRESSEE):
+        text = format_venue(venue)
+        if text and not venue.match(location_cues.ADDRESSEE):
             yield Candidate(
-                format_venue(venue),
+                text,
                 venue,
                 describe_shape(name, venue)
                 | wording.describe_wording(phrase, in_line)
@@ -78,7 +87,10 @@ def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool) -> bool:
         return False
     if _is_excluded(phrase, sentence) or name.text in WEEKDAY_ABBREVIATIONS:
         return False
-    if ROOM_CODE.fullmatch(name.text) or (lead is features.IN and ROOM_DIGITS.fullmatch(name.text)):
+    is_numbered = lead is features.IN or (lead is features.AT and phrase.determiner == "the")
+    if ROOM_CODE.fullmatch(name.text) or (is_numbered and ROOM_DIGITS.fullmatch(name.text)):
+        return True
+    if SHORT_ROOM_CODE.fullmatch(name.text) and is_own:
         return True
     if all(map(NOTICE_WORD.fullmatch, name.text.split())) and not (lead and name.text == "home"):
         return False
@@ -105,10 +117,17 @@ def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool) -> bool:
 
 
 def _is_excluded(phrase: Phrase, sentence: Sentence) -> bool:
-    """Whether `phrase` is a label, the value of a place's label, or part of an idiom."""
+    """Whether `phrase` is a label, a place's value, a platform, a list's tag or an idiom's noun."""
+    tag = sentence.match(LIST_TAG) if sentence.is_subject else None
+    if tag and phrase.name.start < tag.end():
+        return True
+    if has_platform(sentence) and has_platform(phrase.name):
+        return True
+    if sentence.has_time and _is_time_zone(phrase.name):
+        return True
     kind = sentence.get_label_kind(phrase.name.start)
     cell = sentence.get_cell(phrase.name.start)
-    if kind and (cell is None or (kind is LabelKind.LOCATION and not is_sentence(cell.value))):
+    if kind and (cell is None or (kind is LabelKind.LOCATION and not is_statement(cell.value))):
         return True
     is_idiom = phrase.preposition in {"at", "in"} and (
         location_cues.IDIOM_BEFORE.search(phrase.before)
@@ -117,11 +136,19 @@ def _is_excluded(phrase: Phrase, sentence: Sentence) -> bool:
     return bool(is_idiom) and not is_venue(phrase.name)
 
 
+def _is_time_zone(name: Excerpt) -> bool:
+    before = name.source.folded[max(0, name.start - ZONE_LEAD_LENGTH) : name.start]
+    is_town = " " not in name.text and name.text.isalpha() and not has_venue_word(name)
+    return is_town and location_cues.ZONE_BEFORE.search(before) is not None
+
+
 def _heads_address(phrase: Phrase, in_line: Excerpt) -> bool:
     """Whether the names that follow `phrase` in `in_line` are parts of the same place."""
     name = phrase.name
     if is_venue(name):
         return True
+    if name.search(location_cues.NON_VENUE):
+        return False
     if wording.get_lead(phrase) in LOCATIVE_FEATURES:
         # In "at our meeting at Oak Hall", the venue is the second name.
         return not (find_event_nouns(name) and in_line.slice(name.end).text.startswith(" at "))

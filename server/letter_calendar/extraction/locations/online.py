@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 
+from letter_calendar.extraction.grammar.folding import MASK
 from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.sentences import Sentence
@@ -11,8 +12,11 @@ from letter_calendar.extraction.locations.candidates import Candidate, select_fe
 from letter_calendar.extraction.patterns import compile_terms
 from letter_calendar.extraction.vocabulary import online_cues
 from letter_calendar.extraction.vocabulary.labels import LabelKind
+from letter_calendar.extraction.vocabulary.location_cues import CALL_VALUE
 
 ONLINE_TEXT = "Online"
+CALL_TEXT = "Phone call"
+CALL_FEATURES = frozenset({features.ONLINE, features.WHOLE_LABEL, features.ONLINE_ALONE})
 PLATFORMS = {name: compile_terms(terms) for name, terms in online_cues.PLATFORM_TERMS.items()}
 # Searches the original text, because the masked text has no links.
 ANY_PLATFORM = re.compile(
@@ -26,12 +30,17 @@ def is_online(text: Excerpt) -> bool:
     return _find_platform(text) is not None or _find_wording(text) is not None
 
 
+def has_platform(text: Excerpt) -> bool:
+    return _find_platform(text) is not None
+
+
 def find_online(sentence: Sentence) -> Iterator[Candidate]:
     values = [cell.value for cell in sentence.cells if cell.kind is LabelKind.LOCATION]
     platform = _find_platform(sentence)
     match = platform or _find_wording(sentence)
     match = match or next(filter(None, (value.match(REMOTE_VALUE) for value in values)), None)
     if match is None:
+        yield from _find_calls(sentence)
         return
     mention = sentence.slice_match(match)
     conditions = {
@@ -41,11 +50,19 @@ def find_online(sentence: Sentence) -> Iterator[Candidate]:
         or sentence.search(online_cues.JOINING_LINK),
         features.ONLINE_ALONE: mention in split_parts(sentence),
         features.WHOLE_LABEL: any(map(mention.overlaps, values)),
+        features.MEETING_LINK: platform and mention.text.startswith(MASK),
         features.JOINING: sentence.search(online_cues.JOINING_WORDS),
         features.ONLINE_OPTION: sentence.search(online_cues.ONLINE_OPTION),
     }
     text = _get_platform_name(platform) if platform else ONLINE_TEXT
     yield Candidate(text, mention, select_features(conditions))
+
+
+def _find_calls(sentence: Sentence) -> Iterator[Candidate]:
+    """Read "Where: dial-in", but not the "Office: 555 0142" of a signature."""
+    for cell in sentence.cells:
+        if cell.label in {"where", "location"} and cell.value.match(CALL_VALUE):
+            yield Candidate(CALL_TEXT, cell.value, CALL_FEATURES)
 
 
 @cache_in_source

@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from letter_calendar.extraction.layout.excerpts import Excerpt, find_words
 from letter_calendar.extraction.layout.names import is_joined
-from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.layout.nouns import find_event_nouns, has_venue_noun
 from letter_calendar.extraction.locations.addresses import has_venue_word
 from letter_calendar.extraction.patterns import join_terms
 from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN, WEAK_VENUE_NOUN
@@ -20,13 +20,15 @@ from letter_calendar.extraction.vocabulary.words import (
 
 MAX_PHRASE_WORD_COUNT = 9
 LEAD_WINDOW = 60
-LOCATIVE_WORDS = frozenset({"under", "beside", "beneath", "round"})
+LOCATIVE_WORDS = frozenset({"under", "beside", "beneath", "round", "aboard"})
 BREAK_WORDS = STOP_WORDS | LOCATIVE_WORDS | {"visit", "yourself", "yourselves", "today", "tonight"}
 # Even with a capital, these are no part of a name.
 GRAMMAR_WORDS = SENTENCE_WORDS | PREPOSITIONS | MINOR_WORDS | DETERMINERS | {"tba", "tbc", "tbd"}
 
 CAPITAL_OR_DIGIT = re.compile(r"[A-ZÀ-Þ\d]")
 WORD_GAP = re.compile(r" {1,2}| ?[&+] ?|[/.]| ?#")
+# Plain-text mail puts a name's link after it: "the Acme <https://acme.example> building".
+LINK_GAP = re.compile(r" ?<\x00{8,200}> ")
 # Inside a name when capitalized words are on both sides: "Museum of Natural History".
 NAME_LINK = re.compile(
     r" (?:of the|of|and|on the|upon|de|la|del|von|van) (?=\w)"
@@ -34,11 +36,19 @@ NAME_LINK = re.compile(
     r"|(?:(?<=christ)|(?<=john)|(?<=mary)) the (?=\w)"
 )
 LINK_START = re.compile(r" (?:of|and|on|upon|for|de|la|del|von|van|the) ")
+# The " of " of "the offices of Acme"
+OWNER_LINK = re.compile(
+    r"(?:(?<=office)|(?<=offices)|(?<=home)|(?<=premises)|(?<=campus)|(?<=headquarters)) of (?=\w)"
+)
 # The " The " of "4 The Crescent"
 STREET_ARTICLE = re.compile(r"(?<=\d) the (?=\w)")
 # The " of " and the " and " of "the corner of 5th and Main"
 CORNER_LINK = re.compile(
     r"(?:(?<=corner)|(?<=intersection)) of (?=\w)|(?<=\d(?:st|nd|rd|th)) and (?=\w)"
+)
+# Capitalized stop words that end a name: "Pump It Up".
+NAME_PARTICLES = re.compile(
+    r"(?: (?:It|Up|Am|Out|Off|Go|Me|Us|Down|Over)){1,2}(?=[,.)\n]|\Z| (?:on|in|at) )"
 )
 # Stop words that open or designate a place: "All Saints", "Hall A", "12 W Elm St".
 NAME_WORD = re.compile(
@@ -50,6 +60,8 @@ LEAD = re.compile(
     rf"(?:\b(?P<determiner>{join_terms(sorted(DETERMINERS))}) )?[\"']?\Z"
 )
 LEAD_LENGTH = 22
+# The "called " of "a pub called Fabrica"
+CALLED_ENDING = re.compile(r"\b(?:called|named) \Z")
 # The " trip" of "our Oak Farm trip"
 TRIP_NOUN = re.compile(r" (?:field )?(?:trip|visit|outing|excursion)\Z")
 
@@ -92,6 +104,7 @@ def _group_words(sentence: Excerpt, is_mixed_case: bool) -> Iterator[list[re.Mat
             or (
                 is_proper and word.group() not in GRAMMAR_WORDS and _is_mid_sentence(word, sentence)
             )
+            or (is_proper and group and NAME_PARTICLES.match(original, word.start() - 1))
         )
         if group and not (
             is_name_word and (word.start() == link_end or _is_joined(group[-1], word, sentence))
@@ -114,8 +127,12 @@ def _is_joined(left: re.Match[str], right: re.Match[str], sentence: Excerpt) -> 
     gap = left.string[left.end() : right.start()]
     if gap == " ":
         return True
+    if gap == " - ":
+        return left.group().isdigit() and right.group().isdigit()
     if gap == ". ":
         return is_joined(sentence.slice_match(left), sentence.slice_match(right))
+    if LINK_GAP.fullmatch(gap):
+        return VENUE_NOUN.fullmatch(right.group()) is not None
     return WORD_GAP.fullmatch(gap) is not None
 
 
@@ -125,6 +142,9 @@ def _find_link_end(word: re.Match[str], sentence: Excerpt) -> int:
     link = NAME_LINK.match(masked, word.end(), sentence.end)
     if link and original[word.start()].isupper() and original[link.end()].isupper():
         return link.end() if link.group() == " of " or original[link.start() + 1].islower() else 0
+    owner = OWNER_LINK.match(masked, word.end(), sentence.end)
+    if owner and original[owner.end()].isupper():
+        return owner.end()
     if corner := CORNER_LINK.match(masked, word.end(), sentence.end):
         return corner.end()
     article = STREET_ARTICLE.match(masked, word.end(), sentence.end)
@@ -155,6 +175,8 @@ def _trim_common_words(phrase: Phrase, words: list[re.Match[str]], sentence: Exc
     if is_trip or not has_noun:
         name = name.slice(end=tail.start) if original[proper[0].start()].isupper() else name
     is_verb = not phrase.determiner and (not phrase.preposition or words[0].group().endswith("ing"))
-    if is_verb and original[proper[0].start()].isupper():
+    is_kind = has_venue_noun(name.slice(end=proper[0].start()))
+    is_called = name.slice(end=proper[0].start()).search(CALLED_ENDING)
+    if (is_called or (is_verb and not is_kind)) and original[proper[0].start()].isupper():
         name = name.slice(proper[0].start())
     return phrase if name == phrase.name else _read_lead(name, sentence)

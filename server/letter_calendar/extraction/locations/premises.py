@@ -1,5 +1,6 @@
 """Treats the sender, its letterhead and its signature as a place: that of a booking with it."""
 
+import re
 from collections.abc import Iterator
 from itertools import takewhile
 
@@ -16,6 +17,9 @@ from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 STATIONERY_SENTENCE_COUNT = 6
 # A letter's greeting follows the letterhead and the reader's address.
 MAX_GREETING_INDEX = 12
+
+# "Park, Ada" is a person, whatever the surname.
+INVERTED_NAME = re.compile(r"[\w'-]+, [\w'-]+(?: \w\.?)?")
 
 
 def list_edge_sentences(analysis: Analysis) -> list[Sentence]:
@@ -63,11 +67,13 @@ def find_sender(analysis: Analysis) -> Iterator[Candidate]:
     text = name.lower()
     has_noun = venue_nouns.VENUE_NOUN.search(text)
     has_word = venue_nouns.WEAK_VENUE_NOUN.search(text) or venue_nouns.DEDICATION.search(text)
-    if name and (has_noun or has_word or not PERSON_NAME.match(text)):
+    is_person = PERSON_NAME.match(text) and not (has_noun or has_word)
+    if name and not is_person and not INVERTED_NAME.fullmatch(text):
         conditions = {
             features.SENDER: True,
             features.VENUE_HEAD: has_noun,
             features.VENUE_WORD: has_word and not has_noun,
+            features.BARE: not (has_noun or has_word),
             features.PERSON: name.count(" ") == 1 and PERSON_NAME.match(text),
             features.ORGANIZATION: location_cues.ORGANIZATION_NOUN.search(text),
         }

@@ -1,21 +1,32 @@
 """Describes where a candidate's sentence stands in relation to the event's date."""
 
 from bisect import bisect_right
+from itertools import takewhile
 
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.analysis import Analysis
-from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.analysis import Analysis, select_within
+from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features, premises
+from letter_calendar.extraction.locations.addresses import has_venue_word
 from letter_calendar.extraction.locations.candidates import select_features
 from letter_calendar.extraction.locations.features import Feature
-from letter_calendar.extraction.vocabulary.location_cues import INTRODUCTION_ENDING
+from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
+from letter_calendar.extraction.vocabulary.location_cues import (
+    CONTACT_LINE,
+    DIRECTIONS,
+    INTRODUCTION_ENDING,
+)
 
 # A sentence further than this from the date is distant.
 NEAR_RADIUS = 5
 MIN_LEGIBILITY = 0.6
+# A name heads at most this many lines of contact details.
+CONTACT_LINE_COUNT = 4
+# A map or directions within this many characters after a place are for that place.
+DIRECTIONS_WINDOW = 50
 
 
 def describe_relation(
@@ -30,13 +41,23 @@ def describe_relation(
         return select_features({clause: True, features.DOCUMENT: is_document})
     distance = scope.measure_distance(sentence)
     is_shared = scope.is_shared(sentence)
-    is_timed = sentence is time_sentence or scope.is_repeat(sentence)
+    has_other_date = _has_other_date(sentence, scope)
+    is_timed = not has_other_date and _restates_start(sentence, scope, time_sentence)
     time_line = _find_time_line_above(venue, sentence, analysis)
     is_introduced = _is_introduced(venue, analysis)
+    is_stationery = not is_introduced and premises.is_stationery(sentence, analysis)
     is_headline = any(map(venue.overlaps, analysis.passage.headline_spans[:1]))
     return select_features(
         {
             features.TIME_SENTENCE: is_timed,
+            features.OTHER_DATE: has_other_date,
+            features.OTHER_TIME: sentence.has_time and not is_timed,
+            features.BELOW_PERSON: not (time_line or is_introduced or sentence.is_labelled)
+            and _is_below_person(venue, analysis),
+            features.IN_CONTACTS: sentence.block_index != anchor.sentence.block_index
+            and not (is_introduced or is_stationery)
+            and _is_in_contacts(venue, analysis),
+            features.BESIDE_DIRECTIONS: _is_beside_directions(venue, analysis),
             features.ADJACENT: distance == 1 and not sentence.is_subject,
             features.DISTANT: distance > NEAR_RADIUS and not (is_shared or sentence.is_subject),
             features.SAME_BLOCK: sentence.block_index == anchor.sentence.block_index,
@@ -46,14 +67,14 @@ def describe_relation(
             features.FOOTER: not (is_document or is_introduced or time_line)
             and _is_footer(sentence, scope),
             features.SUBJECT: sentence.is_subject,
-            features.STATIONERY: not is_introduced and premises.is_stationery(sentence, analysis),
+            features.STATIONERY: is_stationery,
             features.DOCUMENT: is_document,
             features.HEADING: sentence is scope.heading or is_headline,
             features.INTRODUCED: is_introduced,
             features.BELOW_TIME: time_line,
             features.BELOW_OTHER_TIME: time_line
             and time_line.index != anchor.sentence.index
-            and time_line is not time_sentence,
+            and not _restates_start(time_line, scope, time_sentence),
             features.OTHER_EVENT: not is_timed and _follows_other_event(venue, sentence, scope),
         }
     )
@@ -64,6 +85,56 @@ def is_illegible(venue: Excerpt, analysis: Analysis) -> bool:
     lines = analysis.passage.text_lines
     index = bisect_right(lines, venue.start, key=lambda item: item.span.start) - 1
     return index >= 0 and lines[index].legibility < MIN_LEGIBILITY
+
+
+def _restates_start(sentence: Sentence, scope: Scope, time_sentence: Sentence | None) -> bool:
+    """Whether `sentence` has the event's time or repeats its date."""
+    if sentence is time_sentence or scope.is_repeat(sentence):
+        return True
+    if not (time_sentence and sentence.has_time) or _has_other_date(sentence, scope):
+        return False
+    own, other = (
+        [item.start for item in select_within(scope.analysis.times, line)[:1]]
+        for line in (time_sentence, sentence)
+    )
+    return scope.is_sole and own == other
+
+
+def _has_other_date(sentence: Sentence, scope: Scope) -> bool:
+    dates = select_within(scope.analysis.dates, sentence) if sentence.has_date else []
+    days = {item.first_date for item in dates if item.is_calendar_date}
+    return bool(days) and scope.anchor.mention.first_date not in days
+
+
+def _is_below_person(venue: Excerpt, analysis: Analysis) -> bool:
+    """Whether `venue` is in contact details, like an employer below "Ada Keane, Director"."""
+    line = analysis.get_sentence(venue)
+    above = takewhile(
+        lambda item: (
+            item.block_index == line.block_index
+            and not (item.is_prose or item.is_subject or item.has_date or item.has_time)
+        ),
+        [] if line.is_prose else analysis.list_above(line, CONTACT_LINE_COUNT),
+    )
+    return any(map(_is_person_line, above))
+
+
+@cache_in_source
+def _is_person_line(line: Excerpt) -> bool:
+    return line.match(PERSON_NAME) is not None and not has_venue_word(line)
+
+
+def _is_in_contacts(venue: Excerpt, analysis: Analysis) -> bool:
+    first, last = analysis.get_sentence(venue), analysis.get_sentence(venue.slice(venue.end - 1))
+    lines = (
+        [] if first.is_prose else [*analysis.list_above(first, 2), *analysis.list_below(last, 2)]
+    )
+    return any(item.block_index == first.block_index and item.match(CONTACT_LINE) for item in lines)
+
+
+def _is_beside_directions(venue: Excerpt, analysis: Analysis) -> bool:
+    end = min(venue.end + DIRECTIONS_WINDOW, analysis.whole.end)
+    return DIRECTIONS.search(venue.source.original, venue.end, end) is not None
 
 
 def _leads_bare_dates(venue: Excerpt, anchor: Anchor) -> bool:

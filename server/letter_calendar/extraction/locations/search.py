@@ -1,10 +1,11 @@
 """Lists the candidates for an event's location, each with all of its features."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
+from itertools import takewhile
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.nouns import find_event_nouns, has_street, is_address
+from letter_calendar.extraction.layout.nouns import find_event_nouns, has_street
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features, premises
 from letter_calendar.extraction.locations.addresses import has_venue_word
@@ -12,7 +13,7 @@ from letter_calendar.extraction.locations.agreement import add_agreement
 from letter_calendar.extraction.locations.candidates import Candidate, select_features
 from letter_calendar.extraction.locations.labels import find_labelled
 from letter_calendar.extraction.locations.mentions import find_mentions
-from letter_calendar.extraction.locations.online import find_online, is_online
+from letter_calendar.extraction.locations.online import find_online, has_platform, is_online
 from letter_calendar.extraction.locations.relations import describe_relation, is_illegible
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.location_cues import JOURNEY_WORDS, SAME_VENUE
@@ -24,24 +25,63 @@ NEAR_RADIUS = 2
 SETTLED_SCORE = 7.0
 # An item's only event can have its place in any sentence this near, even one with another date.
 OUTER_RADIUS = 30
+# In an item with several events, the lines this far below the date are searched.
+SECTION_RADIUS = 6
 # Outside the event's scope, only a candidate with one of these is considered.
-OUTER_REQUIREMENTS = (features.ADDRESS, features.STREET, features.NAMED_VENUE, features.ONLINE)
+OUTER_REQUIREMENTS = (
+    features.WHOLE_LABEL,
+    features.ADDRESS,
+    features.STREET,
+    features.NAMED_VENUE,
+    features.ONLINE,
+)
 # The relations that still count there.
-OUTER_FEATURES = {features.STATIONERY, features.SUBJECT, features.FOOTER, features.SOLE_EVENT}
+OUTER_FEATURES = {
+    features.STATIONERY,
+    features.SUBJECT,
+    features.FOOTER,
+    features.SOLE_EVENT,
+    features.INTRODUCED,
+    features.OTHER_DATE,
+    features.BELOW_PERSON,
+    features.IN_CONTACTS,
+    features.ADJACENT,
+}
+# With one of these, the text around a name suggests a place.
+POINTING_FEATURES = (
+    features.AT,
+    features.IN,
+    features.NAMED_AS,
+    features.HELD,
+    features.TRIP,
+    features.DEPARTURE,
+    features.INTRODUCED,
+    features.INSIDE_LABEL,
+    features.AFTER_TIME,
+    features.AFTER_TITLE,
+    features.BELOW_TIME,
+    features.SUBJECT_VENUE,
+    features.SIGNED,
+)
+# A line above an address is its name with one of the first, and none of the second.
+NAME_FEATURES = (features.VENUE_HEAD, features.VENUE_WORD, features.LABELLED, features.NUMBERED)
+OTHER_NAME_FEATURES = (features.EVENT_NAME, features.PERSON, features.IN_PASSING, features.COMMON)
 # A joining link counts wherever it stands.
-PHYSICAL_FEATURES = {features.STATIONERY, features.FOOTER, features.HEADING, features.OTHER_EVENT}
+PHYSICAL_FEATURES = {
+    features.STATIONERY,
+    features.FOOTER,
+    features.HEADING,
+    features.OTHER_EVENT,
+    features.BESIDE_DIRECTIONS,
+}
 # Far from the date, prose names a place only by its street, or after a locative word.
 LOCATION_HINT = re.compile(r"(?:\b(?:at|in|to|is|be|re)|@) (?:[Tt]he |our |(?=[A-Z\d]))")
 
 
 def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candidate]:
     """Return the highest score first. `time_sentence` gives the event's start time."""
-    found = sorted(
-        _search_scope(scope, time_sentence), key=lambda item: (item.score, len(item.text))
-    )
-    # Each line of an address extends to the same end, and only the best of them is kept.
-    unique = {item.excerpt.end: item for item in found if item.excerpt}
-    candidates = [*unique.values(), *premises.find_sender(scope.analysis), *_find_same_venue(scope)]
+    found = _merge_address_lines(_search_scope(scope, time_sentence))
+    candidates = [*found, *premises.find_sender(scope.analysis), *_find_same_venue(scope)]
     described = []
     for item in add_agreement(candidates, scope):
         conditions = {
@@ -53,10 +93,35 @@ def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candid
             and scope.anchor.sentence.search(JOURNEY_WORDS),
             features.ILLEGIBLE: item.excerpt and is_illegible(item.excerpt, scope.analysis),
             features.SUBJECT_AT: item.has_all(features.SUBJECT, features.AT) and scope.is_sole,
+            features.UNPLACED: item.has_all(features.NAME, features.BARE)
+            and not item.has_any(*POINTING_FEATURES),
             features.DOCUMENT_BARE: item.has_all(features.DOCUMENT, features.BARE),
         }
         described.append(item.add_features(select_features(conditions)))
     return sorted(described, key=lambda item: -item.score)
+
+
+def _merge_address_lines(candidates: Iterable[Candidate]) -> Iterator[Candidate]:
+    """Each line of an address extends to the same end. Keep the best score and the whole text."""
+    groups: dict[int, list[Candidate]] = {}
+    for item in candidates:
+        groups.setdefault(item.excerpt.end if item.excerpt else 0, []).append(item)
+    for group in groups.values():
+        best = max(group, key=lambda item: (item.score, len(item.text)))
+        names = (
+            item
+            for item in group
+            if item.has_any(*NAME_FEATURES) and not item.has_any(*OTHER_NAME_FEATURES)
+        )
+        whole = max([best, *names], key=lambda item: len(item.text))
+        if whole is best or not best.has_any(features.ADDRESS, features.STREET):
+            yield best
+        else:
+            yield Candidate(
+                whole.text,
+                whole.excerpt,
+                best.features - {features.BARE_STREET} | {features.CONTINUED},
+            )
 
 
 def _search_scope(scope: Scope, time_sentence: Sentence | None) -> Iterator[Candidate]:
@@ -100,7 +165,7 @@ def _may_compete(sentence: Sentence, is_outer: bool, is_settled: bool) -> bool:
     if any(cell.kind is LabelKind.LOCATION for cell in sentence.cells):
         return True
     if is_settled:
-        return not sentence.is_prose and is_address(sentence)
+        return not sentence.is_prose and has_street(sentence)
     if sentence.is_prose:
         return (
             bool(LOCATION_HINT.search(sentence.original))
@@ -125,6 +190,7 @@ def _search_sentence(
             relation = describe_relation(candidate.excerpt, sentence, scope, time_sentence)
             if is_outer:
                 relation = relation & OUTER_FEATURES | {features.OUT_OF_SCOPE}
+                relation |= select_features({features.OTHER_SECTION: not scope.is_sole})
             if candidate.has_any(features.ONLINE):
                 relation -= PHYSICAL_FEATURES
             yield candidate.add_features(relation)
@@ -133,12 +199,18 @@ def _search_sentence(
 def _list_outer_sentences(scope: Scope) -> list[Sentence]:
     """Return sentences that can name the event's place even when they are not in its scope."""
     analysis, dated = scope.analysis, scope.anchor.sentence
-    radius = OUTER_RADIUS if scope.is_sole else 0
-    return [
-        *premises.list_edge_sentences(analysis),
-        *analysis.list_above(dated, radius),
-        *analysis.list_below(dated, radius),
-    ]
+    edges = premises.list_edge_sentences(analysis)
+    if scope.is_sole:
+        return [
+            *edges,
+            *analysis.list_above(dated, OUTER_RADIUS),
+            *analysis.list_below(dated, OUTER_RADIUS),
+        ]
+    below = takewhile(
+        lambda item: not (item.has_date or item.has_time),
+        analysis.list_below(dated, SECTION_RADIUS),
+    )
+    return [*edges, *(item for item in below if not item.is_prose or has_platform(item))]
 
 
 def _find_same_venue(scope: Scope) -> Iterator[Candidate]:

@@ -20,9 +20,15 @@ from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.vocabulary import location_cues, venue_nouns
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 
+MAX_SHORT_NAME_WORD_COUNT = 3
+
+# The "5409" of "in 5409"
+ROOM_DIGITS = re.compile(r"(?!19|20)\d{3,4}[a-z]?")
 # The "Room 4" of "Room 4, Oak Hall"
 NUMBERED_ROOM = re.compile(rf"{venue_nouns.VENUE_NOUN.pattern}\.? #?(?:[a-z]{{0,2}}-?\d|[a-z]\b)")
-NAMED_SITE = re.compile(r" (?:hall|library|chapel|theat(?:re|er)|clinic|studio|oval|gym|rooms)\Z")
+NAMED_SITE = re.compile(
+    r" (?:hall|library|chapel|theat(?:re|er)|clinic|studio|oval|gym|rooms|labs|(?:tap|show)room)\Z"
+)
 STREET_ENDING = re.compile(rf"{venue_nouns.STREET_NAME.pattern}\Z")
 
 
@@ -31,11 +37,15 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
     has_address = is_address(venue)
     has_head = is_venue(name, is_expected=True) and not is_address(name)
     has_word = not has_head and not is_address(name) and has_venue_word(name)
-    is_code = not has_head and venue_nouns.ROOM_CODE.fullmatch(name.text)
+    is_code = not has_head and (
+        venue_nouns.ROOM_CODE.fullmatch(name.text) or ROOM_DIGITS.fullmatch(name.text)
+    )
+    is_short_code = not is_code and venue_nouns.SHORT_ROOM_CODE.fullmatch(name.text)
     nouns = find_event_nouns(name)
     is_event = not has_head and any(noun.end() == name.end for noun in nouns)
-    is_bare = not (has_head or has_word or is_code or has_street(venue))
+    is_bare = not (has_head or has_word or is_code or is_short_code or has_street(venue))
     is_single_word = " " not in name.text
+    is_possessive = name.text.endswith(("'s", "s'"))
     is_proper = _is_proper(name)
     is_alone = venue.end == name.end and "\n" not in venue.text
     return select_features(
@@ -49,17 +59,22 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.POSTAL_ONLY: has_address and not _has_street_or_building(venue),
             features.STREET: not has_address and venue.search(venue_nouns.STREET_NAME),
             features.ROOM_CODE: is_code,
+            features.SHORT_CODE: is_short_code,
+            features.LONG_NAME: not (has_head or has_address)
+            and name.text.count(" ") >= MAX_SHORT_NAME_WORD_COUNT,
+            features.ABSTRACT: not (has_head or has_address or is_event)
+            and name.search(location_cues.ABSTRACT_ENDING),
             features.PROPER: is_proper,
             features.COMMON: not (is_proper or has_head or is_code or has_address),
             features.BARE: is_bare,
             features.CAPITALS: is_bare and name.original.isupper(),
-            features.POSSESSIVE: name.text.endswith(("'s", "s'")),
+            features.POSSESSIVE: is_possessive,
             features.SINGLE_WORD: is_single_word and is_alone,
             features.CONTINUED: not is_alone,
             features.HOME: venue.match(location_cues.HOME) and is_alone,
             features.EVENT_WORD: nouns and not is_event and not is_venue(name),
             features.EVENT_NAME: is_event,
-            features.PERSON: not has_head and name.match(PERSON_NAME),
+            features.PERSON: not (has_head or is_possessive) and name.match(PERSON_NAME),
             features.INSTITUTION: _is_bare_institution(venue) and not has_address,
             features.ORGANIZATION: name.match(location_cues.GROUP_OF_VENUE)
             or (not has_head and name.search(location_cues.ORGANIZATION_NOUN)),

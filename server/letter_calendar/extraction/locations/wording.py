@@ -24,13 +24,15 @@ from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
 
 PREPOSITION_FEATURES = {
     **dict.fromkeys(["at", "@"], features.AT),
-    **dict.fromkeys(["in", "inside", "outside", "round"], features.IN),
+    **dict.fromkeys(["in", "inside", "outside", "round", "aboard"], features.IN),
     "on": features.ON,
     **dict.fromkeys(["to", "into"], features.TO),
     "from": features.FROM,
 }
 # After "meet" or a time, these say where as plainly as "in" does.
 PROXIMITY_PREPOSITIONS = {"by", "near", "beside", "behind", "opposite", "under", "beneath"}
+# These lead to a topic or a source more often than to a place.
+OBJECT_LEADS = {features.ON, features.TO, features.FROM}
 OTHER_KINDS = {LabelKind.OTHER, LabelKind.PERSON, LabelKind.OPPONENT, LabelKind.DURATION}
 
 PART_START = re.compile(r"(?:\A\W*|[\x00-\x03\t|,;:(\[/!?]\W*| - |  )\Z")
@@ -38,6 +40,7 @@ PART_END = re.compile(
     r"[\"']? ?(?:[\x00-\x03\t|,;()\[\]/.!?]|- |  |\Z"
     r"| (?:on|at|from) [\x01\x02]| (?:by|near|off|in|on) )"
 )
+ACRONYM = re.compile(r"[A-Z]{3,5}")
 TIME_BEFORE = re.compile(r"[\x01\x02][ ,|\t(/.:-]{0,4}\Z")
 TIME_AFTER = re.compile(r",? (?:on |at |from |this |next |for )?[\x01\x02]")
 # A cue before the last date or time is about the event, not the place.
@@ -82,6 +85,7 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
     before, name, lead = phrase.before, phrase.name, get_lead(phrase)
     stretch = STRETCH_BREAK.split(before)[-1] + phrase.preposition
     is_to, is_from = lead is features.TO, lead is features.FROM
+    is_held = lead and not is_from and location_cues.HOLDING_BEFORE.search(before)
     return select_features(
         {
             features.NAME: True,
@@ -89,14 +93,19 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             or (phrase.preposition and not is_address(name)),
             features.ARTICLE: phrase.determiner == "the" and name.is_capitalized,
             features.OWNED: phrase.determiner == "our",
-            features.TOWN: phrase.preposition == "in" and not phrase.determiner and _is_bare(venue),
-            features.PERSON: _is_surname_a_noun(venue)
+            features.TOWN: phrase.preposition == "in" and not phrase.determiner and _is_town(venue),
+            features.BARE_OBJECT: lead in OBJECT_LEADS
+            and not is_venue(name, is_expected=True)
+            and not (is_held or DIGIT.search(name.text)),
+            features.HELD: is_held,
+            features.PERSON: _is_surname_a_noun(name)
             and not (lead or phrase.determiner or TIME_BEFORE.search(before)),
             features.STATED: lead and not is_from and location_cues.STATEMENT_BEFORE.search(before),
             features.NAMED_AS: is_named_as_venue(phrase),
+            features.HOST: name.match_after(location_cues.HOSTING_AFTER),
             features.TRIP: is_to and location_cues.TRIP_BEFORE.search(before),
             features.DEPARTURE: is_from and location_cues.DEPARTURE_BEFORE.search(before),
-            features.ERRAND: location_cues.SIDE_ERRAND.search(stretch),
+            features.ERRAND: not is_held and location_cues.SIDE_ERRAND.search(stretch),
             features.SUPPLY: lead and location_cues.SUPPLY_BEFORE.search(before),
             features.OTHER_PLAN: location_cues.OTHER_PLAN_BEFORE.search(stretch)
             or venue.match_after(location_cues.OTHER_PLAN_AFTER),
@@ -146,7 +155,9 @@ def _names_event(phrase: Phrase, venue: Excerpt) -> bool:
     return phrase.determiner == "our" or (is_first and venue.match_after(TIME_AFTER) is not None)
 
 
-def _is_bare(name: Excerpt) -> bool:
+def _is_town(name: Excerpt) -> bool:
+    if ACRONYM.fullmatch(name.original) or name.text.endswith("'s"):
+        return False
     return not (has_venue_word(name) or has_street(name) or DIGIT.search(name.text))
 
 

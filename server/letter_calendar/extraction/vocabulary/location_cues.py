@@ -17,17 +17,33 @@ STATEMENT_BEFORE = re.compile(
     """)
     + r" \Z"
 )
+# The same, where the verb can only say where an event is.
+HOLDING_BEFORE = re.compile(
+    r"\b"
+    + join_terms(r"""
+        conducted, taught, offered, presented, celebrated, played, served, staged
+        held, hosted, (?:takes?|taking) place, happening, meet(?:s|ing)?(?: up| us| me| you)?
+        gather(?:s|ing)?, assemble, convenes?, (?:see|join) (?:you|us|me)(?: all)?, report
+        come(?: along| over| round| down| on (?:over|down|out|by))?, coming (?:over|round)
+        (?:location|venue|meeting|event|session|it|we) (?:is|are|will be)(?: located| back)?
+        (?<!he )(?<!she )(?<!they )(?<!i )will be
+        make your way, head(?: over| down)?, (?:we|it)'ll be, (?:drop|stop|swing|pop) (?:by|in)
+    """)
+    + r"(?: again| as usual)? \Z"
+)
 # The words before a place that has no preposition: "the venue is", "I have booked".
 NAMING_BEFORE = re.compile(
     r"\b"
     + join_terms(r"""
         (?:venue|address|location|place|cent(?:re|er)|room|point|spot|site) (?:is|will be)(?: now)?
+        (?:address|post ?code|venue|location) (?:for|of) (?:\w+ ){1,3}(?:is|will be)
         (?:pub|restaurant|hotel|hall|church|bar|caf[eé]|host|destination) (?:is|will be)
         we live at, booked, reserved, chosen, leaving, departs, departing, hired, secured, rented
         (?:how|what) about, let's (?:do|try), got, visit, visiting, still, we're, it's, attend
-        using
+        using, scheduled, (?:stop|drop|swing) by, (?:location|venue) (?:\w+ ){1,3}(?:is|be)
+        (?:pub|bar|restaurant|place|caf[eé]|hotel|venue|club|space) (?:called|named)
     """)
-    + r":? \Z"
+    + r"[:;]? \Z"
 )
 HOSTING_AFTER = re.compile(
     r" (?:(?:is|are|will be) (?:kindly )?hosting|will host|hosts|for hosting|is (?:our|the) venue"
@@ -35,7 +51,8 @@ HOSTING_AFTER = re.compile(
 )
 # A line that the place on the next line completes: "It will be held at:"
 INTRODUCTION_ENDING = re.compile(
-    r"(?:\b(?:address|venue|location|meet|held|deliver\w*|sent|report)\b.{0,20}:|\b(?:at|in):?)\Z"
+    r"(?:\b(?:meet|held|deliver\w*|sent|report)\b.{0,20}:|\b(?:at|in):?"
+    r"|\b(?:address|venue|location|place|offices?)\b[^:]{0,60}:)\Z"
 )
 MEETING_BEFORE = re.compile(r"\b(?:meet|meeting|gather|assemble|wait|start)(?: up| us| me)? \Z")
 TRIP_BEFORE = re.compile(
@@ -60,7 +77,8 @@ SUPPLY_BEFORE = re.compile(
 # Before a place, these make it that of an earlier or a later activity.
 OTHER_PLAN_BEFORE = compile_terms(r"""
     afterwards?, followed by, after that, then, later, beforehand, usually, normally, was, were
-    overflow, after-?party, finish(?:es|ing)?, end(?:s|ing), (?:lunch|drinks|dinner|pub) after
+    missed, overflow, after-?party, finish(?:es|ing)?, end(?:s|ing)
+    (?:lunch|drinks|dinner|pub) after
 """)
 # Directly before a place and its preposition, these rule it out.
 REJECTION_BEFORE = re.compile(
@@ -91,9 +109,10 @@ IDIOM_BEFORE = re.compile(
         interest(?:ed)?
         (?:reach|contact|call|e-?mail|follow|text|phone|ring) (?:me|us|him|her|them), luck, fluent
         star(?:s|ring)?, speciali[sz]\w+, involved, (?:take|takes|taking|took) part, participat\w+
-        (?:conducted|taught|written|published|featured|appeared|described|listed|included|born)
+        (?:written|published|featured|appeared|described|listed|included|born)
         advances, trends, issues, topics, careers?, research, experience, experts?, results?, role
-        believe, invest(?:ing)?, enrol(?:l|led|ling)?, degree, certificate, diploma, major, dressed
+        started, believe, invest(?:ing)?, enrol(?:l|led|ling)?
+        degree, certificate, diploma, major, dressed
     """)
     + r" \Z"
 )
@@ -130,6 +149,26 @@ GROUP_OF_VENUE = re.compile(
     r"(?:the )?(?:friends|supporters|parents|residents|members|governors|trustees|volunteers"
     r"|parish|diocese|borough) of "
 )
+# The last word of a topic or of a form's field, which a place's name seldom has.
+ABSTRACT_ENDING = re.compile(
+    r"(?:[a-z]{3}(?:[st]ions?|ments?|ity|ities|ics|ness|[ae]nces?|[ae]ncy|sis|isms?|ship|ing)|\b"
+    + join_terms(r"""
+        agenda, api, details?, topics?, overview, summary, updates?, news, data, design, code, id
+        number, date, time, price, total, info, notes?, status, questions?, tips, tools?, basics
+        guide, report, review, results?, issues?, terms, policy, plan, project, program(?:me)?
+        proposal, list, link, rsvp, abstract, bio, title, speakers?, food, drinks, pizza, welcome
+        break, q&a, tickets?, entry, free, prizes, sponsors?, members?, software, web, topology
+        technology, methodology, theory, process, methods?, models?, features?, strategy, research
+    """)
+    + r")\Z"
+)
+# "Pacific Time - Vancouver" names a time zone, not the event's town.
+ZONE_BEFORE = re.compile(r"\b(?:time(?: ?zone)?|tz) ?[-:(] ?\Z")
+# A line of contact details.
+CONTACT_LINE = re.compile(
+    r"(?:tel(?:ephone)?|phone|ph|fax|e-?mail|mobile|cell|direct|[tfemp])\b\.? ?:"
+    r"|\+?[\d(][\d ().-]{9,16}\Z"
+)
 # Phrases in the shape of a place that name none: "Double room", "Row F", "Grade 5".
 NON_VENUE = compile_terms(r"""
     (?:king|queen|double|twin|single|family|standard|deluxe|superior|guest|club) (?:room|bed|suite)
@@ -141,6 +180,8 @@ NON_VENUE = compile_terms(r"""
     (?:price|cost|fee|payment|order)s? (?:guide|list|range|details|summary|breakdown|total)
     (?:end|start|days?) of school, order id, eventbrite, meetup\.com
     facebook, twitter, linkedin, instagram, paypal, whatsapp, ticketmaster, spot \d+, \w+ time\Z
+    (?<=in )(?:person|full|part|cash|writing|detail|depth|english|welsh|italian|chinese)\Z
+    regards, sincerely, cheers, top \d+, [a-z] drive\Z, (?:e-?mail|text|name|search|form) field
     dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type
     (?<=in )(?:english|spanish|french|german|mandarin|maths?|hr|powerpoint|excel|outlook|pdf)\Z
     (?:right|wrong|good|great|safe) place, mezzanine \w \d+, sec \d+
@@ -184,6 +225,16 @@ REMOTE_EVENT = compile_terms(r"""
     online (?:event|meeting|session|course), livestream, dial[ -]in, (?:the|join|joining) link
 """)
 
+# An event that has no venue: a call, or work on a service.
+VENUELESS_EVENT = compile_terms(r"""
+    (?:conference|conf\.?|phone|video|weekly|monthly|earnings|our|a|the) call, telecon\w*, webinars?
+    webcast, (?:open|community|upstream|team|status) call, dial[ -]?in, call[ -]in, passcode
+    outage, downtime, reboot(?:ed)?, unavailable
+    (?:scheduled|planned|routine|system|server|network|for) maintenance, be (?:down|offline)
+""")
+# Text that helps the reader to find the place beside it.
+DIRECTIONS = re.compile(r"\b(?:maps?|directions|streetmap|openstreetmap|mapquest)\b", re.IGNORECASE)
+
 # Labels that give the whole place, unlike "Room" or "Department".
 WHOLE_VENUE_LABEL = re.compile(r"where|location|venue|address|place|point|meet|deliver")
 # Labels whose value can describe the reader rather than the event.
@@ -194,11 +245,28 @@ OTHER_VENUE_LABEL = compile_terms(r"""
 """)
 # Values of a place's label that name no place: "TBC", "Dr Malik", "King room, 2 adults".
 NON_VENUE_VALUE = re.compile(
-    r"(?:location |venue )?tb[acd]\b|(?:n/a|none|to be \w+|home|away|see (?:below|above))\Z"
+    r"(?:location |venue )?(?:tb[acd]\b|to (?:be|follow))|(?:n/a|none|home|away|various|usual)\Z"
+    r"|(?:see|same as|as (?:above|below|before|usual)|click|check|details|link|ask|log ?in|rsvp)\b"
     r"|(?:online|virtual|remote)\Z"
     r"|(?:dr|mr|mrs|ms|miss|prof)\b[^,]*\Z"
     r"|.{0,40}\b(?:\d adults?|(?:king|queen|double|twin) (?:room|bed))"
 )
+# The value of a place's label that makes the event a telephone call.
+CALL_VALUE = re.compile(
+    r"(?:[\w.]+ ){0,2}(?:calls?|(?:tele)?phone|telecon\w*|dial|bridge line|audio bridge)\b"
+    r"|[\d ()+-]{0,6}(?:\x00{12}(?!\x00)|\d{3}\)?[ -]\d{3}[ -]\d{4})"
+)
+# The words before the name in a place's value: "In person at", "Hosted by".
+VALUE_OPENING = re.compile(
+    r"(?:(?:in[ -]person|hybrid|on[ -]?site|live)\W{1,3})?"
+    r"(?:(?:hosted|held|meet(?:ing)?|gather|located) (?:by|at|in) |(?:at|in) (?=the |\w))?"
+)
+# The start of a remark after a place's name: "free parking", "enter by the side door".
+VALUE_REMARK = compile_terms(r"""
+    free, parking, park (?:at|in|on), enter, use, ask, bring, see, look, follow, take, ring, buzz
+    call, check, sign, register, rsvp, click, map, directions, doors, note, all welcome, everyone
+    tickets?, admission, refreshments, wheelchair, accessible, no
+""")
 # The first line of the address that a letter or a card was posted to.
 ADDRESSEE = re.compile(
     r"(?:(?:mr|mrs|ms|miss)\b[^\n,]{1,40}|(?:the )?\w+ (?:family|household|residents?))\n"

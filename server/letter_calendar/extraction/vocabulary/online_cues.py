@@ -23,7 +23,17 @@ PLATFORM_TERMS = {
     "Blackboard": "blackboard collaborate",
     "Slack": "slack (?:huddle|call)",
     "FaceTime": "facetime",
-    "Discord": "(?:on|via|in) (?:our |the )?discord",
+    "Discord": r"(?<!of )(?<!sow )discord(?! (?:between|among))",
+    "Second Life": r"(?:in|on) (?:a )?second life, slurl\.com",
+    "Adobe Connect": "adobe ?connect",
+    "Amazon Chime": r"amazon chime, chime\.aws",
+    "RingCentral": "ringcentral",
+    "Gather": r"gather\.town",
+    "Hopin": r"on hopin, hopin\.(?:com|to)",
+    "StreamYard": "streamyard",
+    "Livestorm": "livestorm",
+    "Ustream": "ustream",
+    "Mumble": "(?:on|via) mumble",
     "Twitch": r"on twitch, twitch\.tv",
     "YouTube": "youtube live, (?:live|stream|streamed|streaming) on (?:our )?youtube",
     "Facebook Live": "facebook live",
@@ -31,13 +41,17 @@ PLATFORM_TERMS = {
     "IRC": "(?:on|via|over|at) irc, irc (?:meeting|meetup|session)"
     ", (?<=in )#[a-z][\\w-]+, freenode, libera\\.chat",
 }
+# An item that names another platform too uses these only for the chat beside the event.
+CHAT_PLATFORMS = {"IRC", "Slack", "Discord"}
 # Wording that puts the event itself online, unlike "book online".
 ONLINE_EVENT = compile_terms(r"""
     webinars?, webcast, live[ -]?stream(?:ed|ing)?, telehealth, telemedicine, video[ -]?conferenc\w+
     virtual(?:ly)?
     video (?:call|visit|session|appointment|consultation|meeting|interview|link|chat)
     (?:held|place|meet|meeting|live|is|be|are|us|join|attend|moved?|run) (?:online|remote(?:ly)?)
-    online (?:\w+ )?(?:event|meeting|session|course|class|seminar|workshop|talk|lecture|party)s?
+    online (?!safety|security|privacy|banking|shopping)(?:\w+ )?(?:event|meeting|session|course)s?
+    online (?!safety|security|privacy|banking|shopping)(?:\w+ )?(?:class|seminar|workshop|talk)s?
+    online (?:\w+ )?(?:lecture|party)s?
     online only
     online (?:\w+ )?(?:appointment|conference|training|quiz|interview|meetup|lesson|forum|panel)s?
     (?:by|via|over) video

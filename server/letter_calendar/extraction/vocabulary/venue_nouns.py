@@ -41,7 +41,8 @@ BUILDING_NOUNS = r"""
     \w{2,9}drome(?<!syndrome), lanes, ballpark, armory, firehouse, schoolhouse, farmhouse
     meetinghouse, lighthouse, greenhouse, roundhouse, nightclub, picturehouse, odeon, palladium
     dome, casino, embassy, consulate, capitol, seminary, polytechnic, barracks, loft, marquee
-    apartments?, residence, students?'? union, laborator(?:y|ies)
+    apartments?, residence, students?'? union, laborator(?:y|ies), penthouse, glasshouse, archives
+    creamery, cidery, biergarten, bierhalle, coworking
 """
 OUTDOOR_NOUNS = r"""
     yard, backyard, patio, rooftop, lawns?, terrace, cemetery, churchyard, estate, farm, parks?
@@ -55,7 +56,7 @@ OUTDOOR_NOUNS = r"""
     footbridge, lot, entrance, gates?, memorial, monument, fountain, bandstand, bandshell, gazebo
     racecourse, racetrack, raceway, speedway, showgrounds?, fairgrounds?, allotments?, orchard
     ranch, homestead, arboretum, shelter, paddock, stables, airfield, skatepark, ballfield, bus stop
-    lay-?by
+    lay-?by, boatyard, shipyard, dockyard, farmyard, greenway, velodrome, playing fields?
 """
 # Often the last word of a venue's name, but as often that of something else.
 WEAK_VENUE_NOUNS = r"""
@@ -70,6 +71,7 @@ WEAK_VENUE_NOUNS = r"""
     beauty, hair, nails, tyres?, tires?, grooming, care, \w+ology, orthopa?edics?, maternity
     counsell?ing, flat, apt, condo, upstairs, downstairs, hilton, marriott, hyatt, sheraton, westin
     radisson, novotel, ibis, travelodge, amc, vue, cineworld, hoyts, regency, starbucks, costa
+    bowlo, karting, tapas, coffee, roasters, crossfit, poly, uni, umc, kitchens, brewers
     tesco, sainsbury's, asda, waitrose, walmart, costco, bunnings, ikea
 """
 STREET = join_terms(r"""
@@ -78,7 +80,13 @@ STREET = join_terms(r"""
     circle, cir, gardens, grove, hill, parade, pde, walk, mews, yard, approach, rise, plaza, trail
     trl, quay, broadway, esplanade, pike, turnpike, freeway, expressway, loop, view, green, park
     wharf, end, vale, gate, tce, alley, causeway, embankment, viaduct, promenade, circus, croft
-    heights, ridge, crossing, wynd, brae, strand, bypass
+    heights, ridge, crossing, wynd, brae, strand, bypass, bend, cove, skyway, marg, salai, nagar
+    fwy, expy, tpke, plz, gdns, quays, boardwalk, concourse, piazza, tollway, beltway, arcade
+""")
+# Other languages join the kind of street to its name, and put the number last: "Seestrasse 4".
+STREET_SUFFIX = join_terms(r"""
+    stra(?:ss|ß)e, gasse, weg, platz, allee, quai, straat, laan, gracht, plein, gatan, vägen, katu
+    vej
 """)
 
 VENUE_NOUNS = PREMISES_NOUNS + ROOM_NOUNS + BUILDING_NOUNS + OUTDOOR_NOUNS
@@ -134,11 +142,13 @@ VAGUE_VENUE = re.compile(
 DEDICATION = compile_terms(r"""
     (?:st\.?|saint) [a-z']+, all (?:saints|souls|hallows), holy \w+, sacred heart, lady of, trinity
 """)
-# 18 Mercer Row, 1910 Route 9
+# 18 Mercer Row, 1910 Route 9, 135 SW Alder, Seestrasse 4
 STREET_ADDRESS = re.compile(
     r"(?<![\w.:])\d{1,5}[a-z]?(?:[/-]\d{1,4})?,? (?!x )"
     rf"(?:(?P<name>(?:[\w'.-]{{1,20}} ){{1,3}}){STREET}"
-    r"|broadway|(?:route|highway|hwy) \d+|rue \w+)\b"
+    r"|broadway|(?:route|highway|hwy) \d+|rue \w+"
+    r"|(?<=\d\d )(?:[ns][ew]|[nse]\.?|w\.|north|south|east|west) (?:[a-z]{3,20}|\d{1,3}[a-z]{2}))\b"
+    rf"|\b[a-z]{{3,20}}-?{STREET_SUFFIX} \d{{1,3}}[a-z]?\b"
 )
 # Kiln Lane
 STREET_NAME = re.compile(
@@ -149,16 +159,28 @@ US_STATE = join_terms(r"""
     a[klrz], c[aot], d[ce], fl, ga, hi, i[aln], (?<=,\s)id, k[sy], la, m[adeinost], n[cdehjmvy]
     o[hkr], pa, ri, s[cd], t[nx], ut, v[at], w[aivy]
 """)
+US_STATE_NAME = join_terms(r"""
+    alabama, alaska, arizona, arkansas, california, colorado, connecticut, delaware, florida
+    georgia, hawaii, idaho, illinois, indiana, iowa, kansas, kentucky, louisiana, maine, maryland
+    massachusetts, michigan, minnesota, mississippi, missouri, montana, nebraska, nevada, hampshire
+    jersey, mexico, york, carolina, dakota, ohio, oklahoma, oregon, pennsylvania, rhode island
+    tennessee, texas, utah, vermont, virginia, washington, wisconsin, wyoming
+""")
 # PO Box 12, SW1A 1AA, K1A 0B1, NY 10001, NSW 2000
 POSTAL_CODE = re.compile(
     r"\b(?:p\.?o\.? box \d+|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}|[a-z]\d[a-z] \d[a-z]\d"
-    rf"|{US_STATE} \d{{5}}"
+    rf"|(?:{US_STATE}|{US_STATE_NAME}),? {{1,2}}\d{{5}}"
     r"|(?:nsw|vic|qld|wa|sa|tas|act|nt) \d{4})\b"
 )
 # E19-202, Wean 7500, EB 5C2, 32-G449
 ROOM_CODE = re.compile(
-    r"(?!(?:pass|pin|id|ref|code|ext|no|order|booking|invoice|ticket|account|case|flight)\w* )"
-    r"(?:[a-z]{2,12}[ /][a-z]?(?!(?:19|20)\d\d)|[a-z]{1,4}-?)"
+    r"(?!(?:pass|pin|id|ref|code|ext|no|order|booking|invoice|ticket|account|case|flight|quote"
+    r"|file|job|claim|policy|box|form|rfc|iso|bug|issue)\w* |(?:mid|pre|post|late|fy)-?\d)"
+    r"(?:[a-z]{2,12}[ /][a-z]?(?!(?:19|20)\d\d)|[a-z]{1,4}-?|[a-z]{2,3} ?0)"
     r"\d{1,4}(?:[a-z-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)"
-    r"|\d{1,4}[a-z]\d{1,3}|\d{1,2}[a-z]?-[a-z]?\d{3}"
+    r"|(?:\d[a-z]{1,2} ?)?\d{1,4}[a-z]\d{1,3}|\d{1,2}[a-z]?-[a-z]?\d{3}"
+)
+# LT2, G12. Products, courses and year groups have this shape too.
+SHORT_ROOM_CODE = re.compile(
+    r"(?!(?:q|v|y|u|ks|yr|fy|mp|no|utc|gmt)-?\d)[a-z]{1,3}[.-]?\d{1,2}(?:\.\d\d?)?[a-z]?"
 )

@@ -1,0 +1,80 @@
+"""Writes a place on one line, without the links, phone numbers and remarks around it."""
+
+import re
+
+from letter_calendar.extraction.grammar.folding import fold_text
+from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
+from letter_calendar.extraction.layout.names import restore_case
+from letter_calendar.extraction.vocabulary.location_cues import DIRECTIONS
+from letter_calendar.extraction.vocabulary.venue_nouns import ROOM_CODE, VENUE_NOUN
+from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
+
+MAX_LOCATION_LENGTH = 150
+MAX_ACRONYM_LENGTH = 4
+# With one of these, a parenthesis is a remark and no part of the address.
+REMARK_WORDS = SENTENCE_WORDS | {
+    "for",
+    "see",
+    "if",
+    "note",
+    "click",
+    "link",
+    "not",
+    "free",
+    "tbc",
+    "nearest",
+}
+
+WEB_ADDRESS = re.compile(r"[\w.-]+\.(?:com|org|net|uk|ie|ca|au|nz)(?:/\S*)?", re.IGNORECASE)
+LINK = re.compile(r" ?[<(\[]?(?:https?://|www\.)\S+")
+PHONE_NUMBER = re.compile(r",? ?\(?(?:\+\d[\d ()-]{8,16}|\(?\d{3}\)?[ .-]\d{3}[ .-]\d{4})\)?")
+# What a wrong charset leaves of a no-break space or a bullet.
+UNDECODED = re.compile(r"(?<!\w)[?\ufffd]+")
+PARENTHESIS = re.compile(r" ?\([^()]{0,120}(?:\)|\Z)")
+# The "Az" that `restore_case` makes of "TEMPE, AZ 85282"
+STATE_BEFORE_ZIP = re.compile(r"\b[A-Z][a-z](?= \d{5}\b)")
+LINE_OR_CELL_BREAK = re.compile(r",?[\n\t]+ *| [|•·] ")
+
+
+def format_venue(venue: Excerpt) -> str:
+    """Write `venue` on one line, with commas where it has line breaks or cells."""
+    bounds = [
+        venue.start,
+        *(edge for match in venue.find_all(LINE_OR_CELL_BREAK) for edge in match.span()),
+        venue.end,
+    ]
+    lines = [
+        _clean_line(venue.slice(start, end).original)
+        for start, end in zip(bounds[::2], bounds[1::2], strict=True)
+    ]
+    lines = [line for line in lines if line and not WEB_ADDRESS.fullmatch(line)] or lines
+    text = ", ".join(dict.fromkeys(map(_restore_line_case, filter(None, lines))))
+    text = STATE_BEFORE_ZIP.sub(lambda match: match[0].upper(), text)
+    if len(text) > MAX_LOCATION_LENGTH:
+        text = text[:MAX_LOCATION_LENGTH].rsplit(" ", 1)[0].rstrip(",")
+    if text.count("(") > text.count(")"):
+        text += ")"
+    return text
+
+
+def _clean_line(line: str) -> str:
+    if not line.replace(" ", "").isalpha():
+        line = PHONE_NUMBER.sub("", LINK.sub("", UNDECODED.sub(" ", line)))
+        line = PARENTHESIS.sub(lambda match: "" if _is_remark(match[0]) else match[0], line)
+    return " ".join(line.split()).replace(" ,", ",").strip(" ,|-")
+
+
+def _is_remark(text: str) -> bool:
+    words = WORD.findall(fold_text(text))
+    return not REMARK_WORDS.isdisjoint(words) or DIRECTIONS.search(text) is not None
+
+
+def _restore_line_case(line: str) -> str:
+    """An acronym and a room's code keep their capitals: "IITM", "EB 3321"."""
+    is_acronym = line.isupper() and len(line) <= MAX_ACRONYM_LENGTH
+    is_code = line.isupper() and ROOM_CODE.fullmatch(line.lower())
+    return (
+        line
+        if (is_acronym or is_code) and not VENUE_NOUN.match(line.lower())
+        else restore_case(line)
+    )
