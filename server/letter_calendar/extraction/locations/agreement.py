@@ -34,15 +34,7 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
     visit = premises.describe_visit(scope)
     is_booking_subject = first.is_subject and first.search(BOOKING_WORDS)
     subject_words = list_name_words(first.original) if first.is_subject else frozenset()
-    is_venueless = scope.anchor.clause.search(VENUELESS_EVENT) or (
-        scope.is_sole and first.is_subject and first.search(VENUELESS_EVENT)
-    )
-    is_venueless = is_venueless or any(
-        item.has_all(features.ONLINE, features.OWN_CLAUSE)
-        and not item.has_any(features.ONLINE_OPTION)
-        and item.has_any(features.PLATFORM, features.ONLINE_EVENT)
-        for item in candidates
-    )
+    is_venueless = _is_venueless(candidates, scope)
     name_counts = Counter(item.name_words for item in candidates)
     for candidate in candidates:
         words = candidate.name_words
@@ -78,3 +70,15 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
             and candidate.has_any(features.ADDRESS),
         }
         yield candidate.add_features(select_features(conditions))
+
+
+def _is_venueless(candidates: list[Candidate], scope: Scope) -> bool:
+    """Whether the date's clause or the subject makes the event a call, an outage or online."""
+    first = scope.analysis.sentences[0]
+    naming = [scope.anchor.clause, *([first] if scope.is_sole and first.is_subject else [])]
+    return any(item.search(VENUELESS_EVENT) for item in naming) or any(
+        item.has_any(features.PLATFORM, features.ONLINE_EVENT)
+        and item.has_any(features.OWN_CLAUSE)
+        and not item.has_any(features.ONLINE_OPTION)
+        for item in candidates
+    )
