@@ -4,7 +4,7 @@ from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.conflicts import hold_conflicting_events
 from letter_calendar.extraction.assembly.drafts import Draft, draft_events
 from letter_calendar.extraction.assembly.events import assemble_event
-from letter_calendar.extraction.assembly.journeys import apply_journey
+from letter_calendar.extraction.assembly.journeys import mark_flight
 from letter_calendar.extraction.assembly.occurrences import remove_occurrences
 from letter_calendar.extraction.assembly.possible_changes import has_possible_change
 from letter_calendar.extraction.assembly.screening import screen_anchors
@@ -20,6 +20,7 @@ from letter_calendar.extraction.passage import Passage
 from letter_calendar.extraction.roles.changes import link_moved_dates
 from letter_calendar.extraction.roles.dates import classify_dates
 from letter_calendar.extraction.roles.times import classify_times
+from letter_calendar.extraction.travel.itinerary import read_itinerary
 from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext
 
 
@@ -30,13 +31,21 @@ def read_events(passage: Passage, context: ExtractionContext) -> list[ExtractedE
 def interpret_analysis(analysis: Analysis, context: ExtractionContext) -> list[ExtractedEvent]:
     if not analysis.dates and not analysis.recurrences:
         return []
+    travel_mode = find_travel_mode(analysis)
+    events = _interpret_dates(analysis, context, travel_mode)
+    itinerary = read_itinerary(analysis, travel_mode, context.timezone) if travel_mode else None
+    return itinerary.merge(events) if itinerary else events
+
+
+def _interpret_dates(
+    analysis: Analysis, context: ExtractionContext, travel_mode: str | None
+) -> list[ExtractedEvent]:
     times = classify_times(analysis)
     index = find_series(link_moved_dates(classify_dates(analysis), analysis), analysis)
     anchors = select_anchors(index.list_dates(), times, analysis)
     if not anchors:
         return []
     screening = screen_anchors(anchors, analysis)
-    travel_mode = find_travel_mode(analysis)
     # The lines under a ticket's date are the stops of one journey.
     anchors = (
         screening.anchors if travel_mode else expand_agendas(screening.anchors, times, analysis)
@@ -45,7 +54,7 @@ def interpret_analysis(analysis: Analysis, context: ExtractionContext) -> list[E
     def draft_anchors(anchors: list[Anchor]) -> dict[Anchor, list[Draft]]:
         return {
             scope.anchor: [
-                apply_journey(draft, travel_mode, times) if travel_mode else draft
+                mark_flight(draft, travel_mode)
                 for draft in draft_events(scope, times, index.series)
             ]
             for scope in build_scopes(anchors, analysis)

@@ -61,3 +61,108 @@ def test_holds_a_flight_between_unknown_airports():
     event = extract_event("Your flight\n\nAshby to Belmere\n5 March\nDeparts 10:00\nArrives 12:30")
 
     assert "local_times" in list_codes(event)
+
+
+def list_legs(body, **options):
+    events = extract_events(body, subject="Your flight", **options)
+    return [(event.title, event.location, f"{event.start:%d %H:%M}") for event in events]
+
+
+@pytest.mark.parametrize(
+    "layout",
+    [
+        "5 March\nMAN\n08:10\nLIS\n11:05",
+        "5 March\n08:10\nMAN\n11:05\nLIS",
+        "MAN\tLIS\n5 March\n08:10\t11:05",
+        "5 March\n08:10 - 11:05\nMAN-LIS",
+        "MAN\n08:10\n5 March\nLIS\n11:05\n5 March",
+        "TP 1311 Y 05MAR MANLIS HK1  0810 1105",
+        "05MAR\nLV MAN      810A\nAR LIS      1105A",
+    ],
+)
+def test_reads_a_leg_in_any_order_of_its_parts(layout):
+    assert list_legs(layout) == [("Flight to Lisbon", "Manchester (MAN)", "05 08:10")]
+
+
+def test_stops_above_the_times_belong_to_the_times_below():
+    body = (
+        "From: Bristol\nTo: Cork\nDepart: 5 March 09:00\nArrive: 5 March 10:10\n\n"
+        "From: Cork\nTo: Bristol\nDepart: 8 March 17:00\nArrive: 8 March 18:05"
+    )
+
+    assert [title for title, _, _ in list_legs(body)] == ["Flight to Cork", "Flight to Bristol"]
+
+
+def test_connection_after_midnight_is_on_the_next_day():
+    body = "5 March\n21:00 Glasgow (GLA)\n08:20 Dubai (DXB)\n10:15 Dubai (DXB)\n14:50 Delhi (DEL)"
+
+    assert [start for _, _, start in list_legs(body)] == ["05 21:00", "06 10:15"]
+
+
+def test_date_of_an_overnight_arrival_is_not_the_departure():
+    body = "05MAR\tBOSTON\tDUBLIN\t06MAR\n21:30\tBOS\tDUB\t08:25"
+
+    assert [start for _, _, start in list_legs(body)] == ["05 21:30"]
+
+
+def test_summary_of_a_journey_gives_way_to_its_legs():
+    body = (
+        "5 March\n07:00 EDI\t14:40 FCO\n\nDetails\n\n"
+        "5 March\n07:00 EDI\t09:30 AMS\n5 March\n12:25 AMS\t14:40 FCO"
+    )
+
+    assert [title for title, _, _ in list_legs(body)] == ["Flight to Amsterdam", "Flight to Rome"]
+
+
+def test_boarding_time_is_not_the_departure():
+    body = "5 March\nMAN to LIS\nBoarding 07:40\nGate closes 07:55\n08:10 - 11:05"
+
+    assert [start for _, _, start in list_legs(body)] == ["05 08:10"]
+
+
+def test_length_of_a_flight_tells_cities_of_one_name_apart():
+    event = extract_event(
+        "Your flight\n\nPortland to Denver\n5 March\nDeparts 09:00\nArrives 12:25"
+    )
+
+    assert event.start.tzinfo.key == "America/Los_Angeles"
+
+
+def test_holds_a_flight_that_is_too_short_for_its_distance():
+    event = extract_event("Your flight\n\nLHR to SIN\n5 March\nDeparts 09:00\nArrives 19:00")
+
+    assert list_codes(event) == ["uncertain_end"]
+
+
+def test_holds_flights_that_leave_from_one_airport_in_turn():
+    events = extract_events(
+        "Flights\n\n5 March\t07:00 MAN\t09:55 LIS\n5 March\t15:00 MAN\t17:55 LIS"
+    )
+
+    assert [list_codes(event) for event in events] == [["options"], ["options"]]
+
+
+def test_holds_a_flight_that_is_not_booked():
+    event = extract_event("Complete your booking of this flight\n\n5 March\t07:00 MAN\t09:55 LIS")
+
+    assert list_codes(event) == ["tentative"]
+
+
+def test_new_version_of_a_flight_moves_the_old_one():
+    event = extract_event(
+        "Original flight\n5 March\t07:00 MAN\t09:55 LIS\nNew flight\n5 March\t11:00 MAN\t13:55 LIS"
+    )
+
+    assert (event.change_kind, event.previous_start.hour, event.start.hour) == ("moved", 7, 11)
+
+
+def test_small_print_of_a_ticket_gives_no_events():
+    body = "5 March\t07:00 MAN\t09:55 LIS\n\nMISCELLANEOUS    09JUL LEEDS\nLounge offer: 30 April"
+
+    assert len(list_legs(body)) == 1
+
+
+def test_keeps_an_appointment_that_follows_an_itinerary():
+    body = "5 March\t07:00 MAN\t09:55 LIS\n\nThe awards dinner is on 6 March at 7pm at Oak Hall."
+
+    assert [start for _, _, start in list_legs(body)] == ["05 07:00", "06 19:00"]

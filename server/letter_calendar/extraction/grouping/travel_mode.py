@@ -3,29 +3,50 @@
 import re
 
 from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.vocabulary import travel
+from letter_calendar.extraction.vocabulary.airports import MAJOR_CODES, WORDS_LIKE_CODES
 
 # A word of the sender's name counts as much as this many words of the text.
 SENDER_WEIGHT = 3
 OPENING_SENTENCE_COUNT = 3
 # A ticket names its mode within this many characters.
-MAX_TEXT_LENGTH = 1_000
+MAX_TEXT_LENGTH = 5_000
 
-# "(DUB) - Edinburgh (EDI)"
-CODED_ROUTE = re.compile(r"\([a-z]{3}\)(?: to | ?[-→>] ?)[a-z ]{3,30}\([a-z]{3}\)")
+CODE = re.compile(r"[A-Z]{3}\b(?<!\w{4})")
+# "BA 117"
+FLIGHT_NUMBER = re.compile(r"\b[A-Z][A-Z\d] ?\d{2,4}\b")
 
 
 def find_travel_mode(analysis: Analysis) -> str | None:
     """Return the mode that the sender and the text name most often."""
-    sender, text = (analysis.passage.sender or "").lower(), analysis.whole.text[:MAX_TEXT_LENGTH]
+    sender = (analysis.passage.sender or "").lower()
+    text = analysis.whole.slice(end=min(analysis.whole.end, MAX_TEXT_LENGTH))
     counts = {
-        mode: SENDER_WEIGHT * len(travel.CARRIER_WORDS[mode].findall(sender))
-        + len(pattern.findall(text))
+        mode: SENDER_WEIGHT * len(travel.CARRIER_WORDS[mode].findall(sender)) + count
+        for mode, count in _count_mode_words(text).items()
+    }
+    mode = max(counts, key=counts.__getitem__)
+    opening = analysis.sentences[:OPENING_SENTENCE_COUNT]
+    # One mention further down is in passing: "send us your train times".
+    if counts[mode] > 1 or (
+        counts[mode] and any(item.search(travel.MODE_WORDS[mode]) for item in opening)
+    ):
+        return mode
+    return None
+
+
+@cache_in_source
+def _count_mode_words(text: Excerpt) -> dict[str, int]:
+    masked = text.text
+    counts = {
+        mode: len(pattern.findall(masked))
+        if any(hint in masked for hint in travel.MODE_HINTS[mode])
+        else 0
         for mode, pattern in travel.MODE_WORDS.items()
     }
-    opening = " ".join(item.text for item in analysis.sentences[:OPENING_SENTENCE_COUNT])
-    is_named_first = any(pattern.search(opening) for pattern in travel.MODE_WORDS.values())
-    # One mention further down is in passing: "send us your train times".
-    if max(counts.values()) <= 1 and not is_named_first:
-        return travel.FLIGHT if CODED_ROUTE.search(text) else None
-    return max(counts, key=counts.__getitem__)
+    original = text.source.original[: text.end]
+    codes = ({code.lower() for code in CODE.findall(original)} & MAJOR_CODES) - WORDS_LIKE_CODES
+    if len(codes) > 1 and FLIGHT_NUMBER.search(original):
+        counts[travel.FLIGHT] += 2
+    return counts

@@ -2,25 +2,44 @@
 
 import re
 
-from letter_calendar.extraction.patterns import compile_terms
+from letter_calendar.extraction.patterns import compile_terms, join_terms
 
 FLIGHT = "Flight"
 # Each key starts a title: "Train to York".
 MODE_WORDS = {
     FLIGHT: compile_terms(r"""
-        (?<!missed )(?<!connecting )flights?, airlines?, airways, boarding pass, cabin bag, bag drop
+        (?<!missed )(?<!connecting )flights?, flt, air ?lines?, airways, boarding pass, cabin bag
+        bag drop, aircraft, airbus, boeing, fare basis, record locator, frequent flyer
     """),
     "Train": compile_terms(r"""
-        your (?:trains?|sleeper), train (?:tickets?|to|\d+), national rail, railcard, tgv
-        coach \w\W* (?:seats?|room|berth), (?:advance|anytime|off-peak)(?: day)? (?:single|return)
+        your (?:trains?|sleeper), train (?:tickets?|to|from|journey|booking|number|no|operator)
+        train:? #?\d+, national rail, rail (?:tickets?|journey|booking), railcard, railways?, amtrak
+        (?:coach|carriage) \w{1,2}\W{1,3}(?:seats?|room|berth), eurostar, trainline
+        (?:advance|anytime|off-peak)(?: day)? (?:single|return), (?:tgv|ice) ?\d+
     """),
     "Ferry": compile_terms(r"ferry, ferries, sailings?, your crossing, foot passengers?"),
-    "Coach": compile_terms(r"(?:coach|bus) (?:tickets?|booking|journey)"),
+    "Coach": compile_terms(r"""
+        (?:coach|bus) (?:tickets?|booking|journey|trip to), your (?:bus|coach (?:to|from))
+        (?:flix|mega)bus
+    """),
 }
+# Each term of `MODE_WORDS` contains one of these, and a search for them is much faster.
+MODE_HINTS = {
+    FLIGHT: ("flight", "flt", "air", "boarding", "bag", "boeing", "fare basis", "locator", "flyer"),
+    "Train": (
+        *("train", "sleeper", "rail", "amtrak", "coach", "carriage", "eurostar", "single"),
+        *("return", "tgv", " ice", "\nice", "\tice"),
+    ),
+    "Ferry": ("ferr", "sailing", "crossing", "passenger"),
+    "Coach": ("coach", "bus"),
+}
+FLIGHT_TITLE = compile_terms("flights?")
 # The words of a carrier's name, by the keys of `MODE_WORDS`.
 CARRIER_WORDS = {
     FLIGHT: compile_terms(r"""
         air, aer, airlines?, airways, \w*jet\w*, ryanair, qantas, lufthansa, klm, delta, emirates
+        united(?=$|\.com), southwest(?=$|\.com), etihad, finnair, iberia, vueling, wizzair
+        transavia
     """),
     "Train": compile_terms(r"""
         (?:scot|night|euro|inter)?rail, railways?, trains?, trainline, amtrak, eurostar, sleeper
@@ -31,24 +50,90 @@ CARRIER_WORDS = {
         r"coaches, coachlines?, (?:mega|flix)?bus, greyhound, national express, citylink"
     ),
 }
-JOURNEY_NOUN = compile_terms(
-    "flights?, train, ferry, sailing, crossing, coach, trip, journey, booking"
-)
-DEPARTURE_WORD = compile_terms("depart(?:s|ing|ure)?, leaves?, dep")
-ARRIVAL_WORD = compile_terms("arriv(?:es?|ing|al), arr")
+JOURNEY_NOUN = compile_terms(r"""
+    flights?, fly(?:ing)?, trains?, ferry, sailing, crossing, coach, bus, trip, journey, booking
+    itinerary, reservation, tickets?, departure, schedule, service
+""")
+
+DEPARTURE_TERMS = r"depart(?:s|ing|ure)?, leav(?:es?|ing), dep, dpt, lv, take[ -]?off, sails"
+ARRIVAL_TERMS = r"arriv(?:es?|ing|al), arr, ar, land(?:s|ing), gets in"
+DEPARTURE_WORD = compile_terms(DEPARTURE_TERMS)
+ARRIVAL_WORD = compile_terms(ARRIVAL_TERMS)
+ORIGIN_WORD = compile_terms(f"{DEPARTURE_TERMS}, from, origin")
+DESTINATION_WORD = compile_terms(f"{ARRIVAL_TERMS}, to, into, destination")
 NEXT_LEG_WORDS = compile_terms(r"return\w*, inbound, depart\w*, flight, train, new, previous, old")
-# The words that label a stop, and are no part of its name.
-STOP_LABEL = re.compile(
-    r"(?:(?:depart\w*|arriv\w*|leav\w*|dep|arr|outward|outbound|inbound|return|from|to|at|into?"
-    r"|time)\b[ :]*){0,3}"
-)
+RETURN_WORD = compile_terms(r"return(?:ing)?, inbound, inward, homebound, coming back")
+# A time with one of these labels is neither a departure nor an arrival.
+OTHER_TIME_LABEL = compile_terms(r"""
+    board(?:ing|s)?(?! pass| point| at [a-z]| station), gates? (?:clos|open)\w+
+    check[ -]?(?:in|out)
+    bag(?:gage)? drop, clos(?:es?|ing), open(?:s|ing)?, until, (?<!operated )by, before, after
+    latest, no later, duration, (?:travel|journey|flight|flying|elapsed|transfer|total) time, hours
+    layover, stopover, connection time, wait\w*, issued?, booked, purchased?, printed, sent, paid
+    created, generated, (?:booking|reservation|transaction|order|payment) date, expires?, valid
+    pick[ -]?up, drop[ -]?off, was, mon(?:day)? ?(?:-|to) ?\w+, daily, call, report
+""")
+# A date with one of these labels is not a day of travel.
+OTHER_DATE_LABEL = compile_terms(r"""
+    issued?, booked, purchased?, printed, sent, paid, charged, created, generated, expir\w+, birth
+    (?:booking|reservation|transaction|order|payment|confirmation) date, valid(?! on| for), nv[abd]
+    before, after, until, (?<!operated )by, opens?, date of (?:booking|purchase), as of, updated
+""")
+# "BA 117", "flight #410", "Terminal 5": these stand beside a stop, and are no part of its name.
+STOP_DETAIL = join_terms(r"""
+    terminal:?(?: (?:\d\w?|[a-z]|north|south|intl)\b)?, (?:north|south|main|domestic) terminal
+    (?:gate|platform|plat|track|bay|stand|concourse):? \w?\d+\w?, local(?: time)?, time, hrs, h
+    (?:flight|flt|train|service)(?: number| no)?[ :#.]{0,3}(?:[a-z]{2} ?)?\d{1,5}
+    (?:[a-z]{2}|[a-z]\d|\d[a-z]) ?\d{2,4}, outward, outbound, inbound, return, route, next day
+""")
 # No stop has one of these in its name: "Welcome to Leeds", "Add to Calendar", "Seat 12A".
 NON_STOP_WORDS = compile_terms(r"""
-    flights?, train, trip, welcome, tickets?, journey, add, go, back, seats?, fare, class, economy
-    adults?, booking, reservations?, reference, nonstop, direct, boarding, check[ -]?in, date, total
-    ^terminal \w+, ^gates?, ^doors, ^platform \w+, ^coach \w, itinerary, local, [a-z]{2} ?\d{2,4}
-    previous, ^new$, duration, travel, passengers?, sailing, airbus, boeing, embraer, aircraft
-    bag(?:s|gage)?, operated, airways, airlines?, ^status, ^ship, ^vessel, ^route, ^cabin, ^meals?
+    flights?, trains?(?! station), trips?, welcome, (?:e-?)?tickets?, journeys?, add, go, back
+    seats?, seating, fares?, class, economy, business, premium, standard, first, saver, flex\w*
+    adults?, child(?:ren)?, bookings?, reserv\w+, reference, ref, non-?stop, direct, stops?, single
+    boarding, check[ -]?in, dates?, total, doors, coach(?! station), carriage, itinerary, previous
+    ^new$, ^old$, original, duration, travel\w*, passengers?, sailing, airbus, boeing, embraer
+    aircraft, equipment, bag(?:s|gage)?, luggage, operat\w+, airways, airlines?, air, status, ship
+    vessel, cabin, meals?, snack, lunch, dinner, breakfast, confirm\w*, cancel\w*, details?, summary
+    information, info, number, code, price, payment, paid, cost, tax(?:es)?, fees?, receipt, order
+    your?, our, my, we, dear, hi, hello, thanks?, please, mrs?, ms, miss, dr, name, view, manage
+    change[sd]?, select, print, download, click, app, calendar, anytime, advance, off-peak, railcard
+    layover, connections?, transfer, overnight, \d+ ?(?:h|hrs?|hours?|m|mins?|minutes?|days?), miles
+    railways?, rail(?! station), trainline, ferries, express, service, gate, platform, vehicle, leg
+    ^on$, ^ok$, scheduled?, estimated, delayed, wi-?fi, window, aisle, table, quiet, one[ -]way, via
+    ^airport$, ^station$, ^city$, ^port$, hotel, car, valid, notes?, important, update[sd]?
+    options?
+    not, none, available, n/a, amtrak, acela, avanti, crosscountry, eurostar, gwr, lner, lumo, ^tgv
+    scotrail, southeastern, ^southern$, ^northern$, thameslink, greater anglia, great northern
+    transport for, intercity, regional$, ^sncf, trenitalia, renfe, (?:flix|mega)bus, greyhound
+""")
+STATION_NOUN = compile_terms(r"""
+    station, stn, central, parkway, junction, street, st, road, cross, interchange, airport, hbf
+    centraal, centrale, gare, port, harbou?r, pier, quay, dock, bay, piccadilly, union, terminal
+""")
+# The label or heading of an itinerary's version.
+OLD_VERSION = re.compile(r"\W{0,3}(?:your |the )?(?:previous(?:ly)?|original(?:ly)?|old|was)\b")
+NEW_VERSION = re.compile(
+    r"\W{0,3}(?:your |the )?(?:new|updated|revised|rebooked|rescheduled|now)"
+    r"(?=[:\t]|$| [\x01\x02]| (?:flight|train|itinerar|schedule|time|depart|journey|detail))"
+)
+# "Your flight has been delayed", which the general cues of a move leave out.
+RETIMING_WORDS = compile_terms(r"""
+    (?:is|been|was|are) (?:now )?(?:delayed|re-?timed|amended|modified|changed), new departure time
+    (?:flight|schedule|itinerary|reservation|time|booking) (?:change|delay)d?(?! fee| polic)
+    (?:has|have) changed, (?:will )?now (?:depart|leave)s?, re-?booked you, changes? to your
+    change of reservation, (?:updated|revised|new) (?:itinerary|schedule|flight details|booking)
+""")
+# With one of these, the journey is only on offer.
+UNBOOKED_WORDS = compile_terms(r"""
+    (?:price|fare) (?:alert|drop)s?, (?:complete|finish|continue) your (?:booking|purchase)
+    still (?:interested|thinking|looking), your (?:recent |saved )?search
+    quot(?:e|ation)(?! your| this)
+    wait-?list(?:ed)?, stand-?by, not (?:yet )?(?:been )?(?:booked|confirmed|ticketed), on hold
+    option (?:\d|[ab]|one|two), (?:not|\w+n't) (?:book|purchas|ticket)ed
+    (?:proposed|suggested|tentative|provisional|possible) (?:flight|train|itinerar|schedule|trip)\w*
+    awaiting (?:payment|approval), pending (?:payment|approval), (?:shall|should) i book
+    (?:flight|train|travel) options, which (?:one|flight|train), (?:flights|fares|prices) from \x00+
 """)
 # The ports and stations of the crossings between Britain and the Continent.
 TERMINALS_BY_ZONE = {
@@ -62,3 +147,26 @@ TERMINALS_BY_ZONE = {
     "Europe/Amsterdam": compile_terms("hoek van holland, hook of holland, ijmuiden, rotterdam"),
     "Europe/Madrid": compile_terms("bilbao, santander"),
 }
+LENGTH_WORDS = compile_terms(
+    r"duration, (?:travel|journey|flight) time, \d+ ?h(?:rs?|ours?)? ?\d+ ?m\w*"
+)
+CANCELLED_STATUS = re.compile(r"(?:(?<=[\n\t|])|status:? ) ?cancell?ed(?= ?(?:[\n\t|]|\Z))")
+# A link or a condition that offers a change.
+CHANGE_OFFER = compile_terms(r"""
+    you (?:can|may), free, make, manage, request, how to, allowed, permitted, subject to, rules
+    (?<!has )(?<!have )(?:change|cancel|amend|modify)(?: or \w+)? (?:your|my|this|flights?|booking)
+""")
+STAY_WORDS = compile_terms(r"stay, hotel, car (?:hire|rental), rental car")
+# A title with one of these is about the ticket itself.
+TICKET_WORDS = compile_terms(r"""
+    flights?, trains?, ferry, sailing, coach, bus, trip, journey, travel, itinerary
+    (?:e-?)?tickets?
+    booking, reservation, confirm\w+, check[ -]?in, boarding, depart\w*, arriv\w+, return, outbound
+    airlines?, airways, air, terminal, class, fare, receipt, payment, passengers?, bag\w*, seats?
+""")
+BOOKING_WORDS = compile_terms(r"""
+    your (?:train|sleeper|ferry|sailing|crossing|coach|bus|journey|trip|booking|tickets?)
+    e-?tickets?
+    (?:booking|reservation|order|ticket) (?:confirm\w+|ref\w*|number|no|details), seats?, itinerary
+    outward, outbound
+""")

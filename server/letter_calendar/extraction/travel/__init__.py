@@ -1,0 +1,1 @@
+"""Reads the legs of tickets and itineraries, whatever their layout."""

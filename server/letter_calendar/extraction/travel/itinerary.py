@@ -1,0 +1,224 @@
+"""Turns the legs of a ticket into events such as "Flight to Tampa"."""
+
+from dataclasses import dataclass, replace
+from datetime import date, datetime
+from zoneinfo import ZoneInfo
+
+from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.names import restore_case
+from letter_calendar.extraction.travel.airports import list_words
+from letter_calendar.extraction.travel.changes import find_announced_change, has_later_change
+from letter_calendar.extraction.travel.doubts import list_doubts
+from letter_calendar.extraction.travel.legs import (
+    MAX_LINES_ABOVE,
+    Leg,
+    Ticket,
+    read_legs,
+    read_ticket,
+)
+from letter_calendar.extraction.travel.lines import Side
+from letter_calendar.extraction.travel.stops import DETAIL, Stop
+from letter_calendar.extraction.types import (
+    ChangeKind,
+    Evidence,
+    EvidenceField,
+    ExtractedEvent,
+    HoldReason,
+    TextSpan,
+)
+from letter_calendar.extraction.vocabulary import travel
+from letter_calendar.extraction.vocabulary.doubt_cues import CONDITION_OPENING
+
+# A leg's date, times and stops confirm each other, as an event's weekday, year and location do.
+LEG_CONFIDENCE = 0.96
+# A text with more times is a timetable.
+MAX_CLOCK_COUNT = 120
+# The status of a booking is above its last leg, or within this many characters below.
+STATUS_REACH = 200
+
+
+@dataclass(frozen=True)
+class Itinerary:
+    events: list[ExtractedEvent]
+    spans: list[TextSpan]
+    """The lines of every leg, also of those that only repeat another."""
+
+    def merge(self, events: list[ExtractedEvent]) -> list[ExtractedEvent]:
+        """Return the legs, and those of `events` that are something else."""
+        return self.events + [event for event in events if not self._explains(event)]
+
+    def _explains(self, event: ExtractedEvent) -> bool:
+        """Whether `event`, read from the same text, is a leg again or the small print around it."""
+        time_spans = [
+            item.span for item in event.evidence if item.span and item.field is EvidenceField.TIME
+        ]
+        if any(span.start <= item.start < span.end for span in self.spans for item in time_spans):
+            return True
+        title = event.title.lower()
+        if travel.STAY_WORDS.search(title):
+            return False
+        is_named = hold_reasons.UNCERTAIN_TITLE not in event.hold_reasons
+        return not is_named or event.is_all_day or bool(travel.TICKET_WORDS.search(title))
+
+
+def read_itinerary(analysis: Analysis, mode: str, account_zone: ZoneInfo) -> Itinerary | None:
+    is_flight = mode == travel.FLIGHT
+    ticket = read_ticket(analysis, is_flight)
+    if len(ticket.clocks) > MAX_CLOCK_COUNT:
+        return None
+    legs = _select_journeys(list(read_legs(ticket, account_zone)), ticket, is_flight)
+    if not legs:
+        return None
+    old_legs = [leg for leg in legs if _is_old_version(leg, ticket)]
+    current = _remove_repeats([leg for leg in legs if leg not in old_legs] or legs)
+    first_line = legs[0].departure.line.excerpt
+    change_kind = find_announced_change(analysis, first_line.end)
+    if 0 < len(old_legs) < len(legs):
+        change_kind = ChangeKind.MOVED
+    shared = _list_shared_doubts(analysis, change_kind, first_line.end, legs[-1])
+    events = []
+    for leg in current:
+        event = _create_event(leg, mode)
+        previous_start = _find_previous_start(leg, old_legs)
+        events.append(
+            hold_reasons.hold_event(
+                replace(event, change_kind=change_kind, previous_start=previous_start),
+                shared + list_doubts(leg, current, ticket, is_flight),
+            )
+        )
+    spans = [ticket.get_span(leg.departure.line.index, leg.last_clock.line.index) for leg in legs]
+    return Itinerary(events, spans)
+
+
+def _select_journeys(legs: list[Leg], ticket: Ticket, is_flight: bool) -> list[Leg]:
+    """A programme also has times beside names, so a leg needs evidence or a leg that it joins."""
+    if any(leg.arrival for leg in legs):
+        legs = [leg for leg in legs if leg.arrival or leg.departure.side is Side.DEPARTURE]
+    stops = [
+        stop
+        for leg in legs
+        if _is_evident(leg, ticket, is_flight)
+        for stop in (leg.route.origin, leg.route.destination)
+    ]
+    return [
+        leg
+        for leg in legs
+        if any(map(leg.route.origin.is_same_place, stops))
+        or any(map(leg.route.destination.is_same_place, stops))
+    ]
+
+
+def _is_evident(leg: Leg, ticket: Ticket, is_flight: bool) -> bool:
+    stops = (leg.route.origin, leg.route.destination)
+    if leg.departure.line.is_prose and not (leg.departure.side or leg.route.origin.code):
+        return False
+    if leg.departure.side and leg.last_clock.side:
+        return True
+    is_labelled = all(stop.side for stop in stops)
+    if is_flight and any(stop.is_well_known for stop in stops):
+        is_located = all(stop.airports for stop in stops) and leg.timing.is_length_plausible
+        return is_labelled or is_located or all(stop.is_well_known for stop in stops)
+    is_booking = ticket.analysis.whole.search(travel.BOOKING_WORDS) is not None
+    is_aligned = not is_flight and leg.arrival is not None and leg.route.is_certain
+    return is_booking and (is_labelled or is_aligned)
+
+
+def _is_old_version(leg: Leg, ticket: Ticket) -> bool:
+    index = leg.departure.line.index
+    for line in reversed(ticket.lines[max(0, index - 2 * MAX_LINES_ABOVE) : index + 1]):
+        if line.excerpt.match(travel.NEW_VERSION):
+            return False
+        if line.excerpt.match(travel.OLD_VERSION):
+            return True
+    return False
+
+
+def _remove_repeats(legs: list[Leg]) -> list[Leg]:
+    """Of the legs with one departure, keep the most exact: a summary leaves out connections."""
+
+    def rank(leg: Leg) -> tuple[bool, bool, bool, datetime, bool]:
+        timing = leg.timing
+        end = timing.end or timing.start
+        is_uncertain = not leg.route.is_certain
+        return (
+            not timing.end,
+            not timing.is_length_plausible,
+            not timing.is_zone_certain,
+            end,
+            is_uncertain,
+        )
+
+    by_departure: dict[datetime, Leg] = {}
+    for leg in sorted(legs, key=rank):
+        by_departure.setdefault(leg.timing.start.replace(tzinfo=None), leg)
+    return sorted(by_departure.values(), key=lambda leg: leg.timing.start)
+
+
+def _list_shared_doubts(
+    analysis: Analysis, change_kind: ChangeKind | None, position: int, last_leg: Leg
+) -> list[HoldReason]:
+    if change_kind:
+        return [hold_reasons.CHANGE_REASONS[change_kind]]
+    end = last_leg.last_clock.line.excerpt.end + STATUS_REACH
+    is_unbooked = any(
+        item.search(travel.UNBOOKED_WORDS) and not item.match(CONDITION_OPENING)
+        for item in analysis.sentences
+        if item.start < end
+    )
+    checks = [
+        (has_later_change(analysis, position), hold_reasons.POSSIBLE_CHANGE),
+        (is_unbooked, hold_reasons.TENTATIVE),
+    ]
+    return [reason for applies, reason in checks if applies]
+
+
+def _find_previous_start(leg: Leg, old_legs: list[Leg]) -> date | None:
+    starts = (
+        old.timing.start
+        for old in old_legs
+        if old is not leg and old.route.origin.is_same_place(leg.route.origin)
+    )
+    return next(starts, None)
+
+
+def _create_event(leg: Leg, mode: str) -> ExtractedEvent:
+    origin, destination = leg.route.origin, leg.route.destination
+    start, end = leg.timing.start, leg.timing.end
+    time_spans = dict.fromkeys([leg.day.span, leg.departure.span, leg.last_clock.span])
+    return ExtractedEvent(
+        title=f"{mode} to {_format_name(destination)}",
+        start=start,
+        end=end.astimezone(start.tzinfo) if end else None,
+        confidence=LEG_CONFIDENCE,
+        location=_format_origin(origin),
+        evidence=(
+            Evidence(EvidenceField.TITLE, destination.span),
+            *(Evidence(EvidenceField.TIME, span) for span in time_spans),
+            Evidence(EvidenceField.LOCATION, origin.span),
+        ),
+    )
+
+
+def _format_name(stop: Stop) -> str:
+    """An airport is called by its city."""
+    cities = {airport.city for airport in stop.airports}
+    if stop.is_well_known and len(cities) == 1 and all(cities):
+        return cities.pop()
+    return restore_case(stop.name.original) if stop.name else stop.key.upper()
+
+
+def _format_origin(stop: Stop) -> str:
+    """Give an airport its city and its code: "London Heathrow (LHR)"."""
+    city = _format_name(stop)
+    code = (stop.code or "").upper()
+    words = stop.name.original.split() if stop.name else []
+    name = restore_case(" ".join(word for word in words if word.upper() != code)) or city
+    if code:
+        is_city_named = not set(list_words(city)).isdisjoint(list_words(name))
+        name = name if is_city_named else f"{city} {name}"
+        return name if name == code else f"{name} ({code})"
+    detail = stop.name.match_after(DETAIL) if stop.name else None
+    if stop.name and detail:
+        return f"{name} ({restore_case(stop.name.slice_match(detail).original[1:-1])})"
+    return name
