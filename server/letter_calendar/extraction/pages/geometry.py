@@ -88,7 +88,8 @@ def enclose_boxes(boxes: Iterable[Box]) -> Box:
 
 def enclose_points(points: MatLike) -> Box:
     """Return the bounding box of an n × 2 array of x and y coordinates."""
-    return Box(*np.min(points, axis=0).tolist(), *np.max(points, axis=0).tolist())
+    x, y = points.T.tolist()
+    return Box(min(x), min(y), max(x), max(y))
 
 
 def resize_image(image: Pixels, scale: float) -> Pixels:

@@ -17,7 +17,7 @@ def measure_stroke_width(image: Pixels, box: Box) -> float:
     if min(crop.shape[:2]) < MARGIN:
         return 0.0
     border = np.sort(np.concatenate([crop[0], crop[-1]]), axis=0)
-    background = np.full_like(crop, border[len(border) // 2])
+    background = np.append(border[len(border) // 2], 0.0)  # OpenCV's scalar has four values.
     red, green, blue = cv2.split(cv2.absdiff(crop, background))
     ink = cv2.max(cv2.max(red, green), blue)
     if ink.max() < MIN_INK_CONTRAST:
@@ -27,4 +27,4 @@ def measure_stroke_width(image: Pixels, box: Box) -> float:
         cv2.Sobel(ink, cv2.CV_32F, *order, ksize=1, scale=0.5, borderType=cv2.BORDER_REPLICATE)
         for order in ((1, 0), (0, 1))
     )
-    return float(2 * ink.sum() / max(cv2.magnitude(*gradients).sum(), 1))
+    return 2 * cv2.sumElems(ink)[0] / max(cv2.sumElems(cv2.magnitude(*gradients))[0], 1)

@@ -91,7 +91,7 @@ def _has_text_outside(image: Pixels, corners: Floats) -> bool:
     height, width = grey.shape
     glyph_count = sum(
         region.glyph_count
-        for region in detect_regions(grey, SURROUNDINGS_PIXELS)
+        for region in detect_regions(grey, SURROUNDINGS_PIXELS, ignored_polygon=corners)
         if region.is_regular
         and not _is_inside(region, corners)
         and not _is_cut_off(region, corners, Box(0, 0, width, height))

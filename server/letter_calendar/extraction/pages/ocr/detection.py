@@ -3,6 +3,7 @@
 from collections.abc import Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
+from statistics import fmean
 
 import cv2
 import numpy as np
@@ -15,6 +16,8 @@ from letter_calendar.extraction.pages.geometry import (
 )
 from letter_calendar.extraction.pages.ocr.glyphs import (
     MIN_CONTRAST,
+    THREAD_COUNT,
+    Floats,
     Indices,
     LinkLimits,
     Marks,
@@ -33,7 +36,6 @@ MAX_ENLARGEMENT = 2.5
 # Each scale covers a range of sizes that overlaps the next; four reach a third of the page.
 SCALE_STEP = 0.4
 SCALE_COUNT = 4
-THREAD_COUNT = 3
 
 LETTER_LINKS = LinkLimits(max_gap=1.0, max_offset=0.42, max_height_ratio=2.3)
 # Bridges a dash, a bullet or wide letter spacing between two chains of one size.
@@ -64,19 +66,21 @@ MAX_REGION_COUNT = 600
 MAX_UNCLEAN_RANK = 220
 
 
-def detect_regions(grey: Pixels, pixel_count: float = DETECTION_PIXELS) -> list[TextRegion]:
+def detect_regions(
+    grey: Pixels, pixel_count: float = DETECTION_PIXELS, ignored_polygon: Floats | None = None
+) -> list[TextRegion]:
     """Return the lines of dark and of light text that run within about 20° of horizontal.
 
     The most text-like come first. `pixel_count` is the size of the finest scale.
+    Lines with both ends in `ignored_polygon` are left out.
     """
     scale = min(compute_scale(grey, pixel_count), MAX_ENLARGEMENT)
     image = resize_image(grey, scale)
     searches = []
-    # OpenCV releases the GIL, so the scales and polarities overlap.
     with ThreadPoolExecutor(THREAD_COUNT) as executor:
         for _ in range(SCALE_COUNT):
             searches += [
-                executor.submit(_detect_at_scale, image, scale, is_light)
+                executor.submit(_detect_at_scale, image, scale, is_light, ignored_polygon)
                 for is_light in (False, True)
             ]
             image, scale = resize_image(image, SCALE_STEP), scale * SCALE_STEP
@@ -84,31 +88,43 @@ def detect_regions(grey: Pixels, pixel_count: float = DETECTION_PIXELS) -> list[
     return _remove_stray_marks(_remove_overlapping(regions))
 
 
-def _detect_at_scale(image: Pixels, scale: float, is_light: bool) -> list[TextRegion]:
+def _detect_at_scale(
+    image: Pixels, scale: float, is_light: bool, ignored_polygon: Floats | None
+) -> list[TextRegion]:
+    grey = cv2.bitwise_not(image) if is_light else image
+    glyphs = find_glyphs(grey)
+    regions = (
+        measure_surroundings(grey, fit_region(glyphs, chain))
+        for chain in _link_lines(glyphs)
+        if ignored_polygon is None or not _is_within(glyphs, chain, ignored_polygon * scale)
+    )
     return [
         replace(region, is_light=is_light).scale_by(1 / scale)
-        for region in _detect_dark_regions(cv2.bitwise_not(image) if is_light else image)
+        for region in regions
+        if region.clarity >= (MIN_SHORT_CLARITY if region.is_short else MIN_CLARITY)
+        and region.contrast >= MIN_CONTRAST
     ]
 
 
-def _detect_dark_regions(grey: Pixels) -> Iterator[TextRegion]:
-    glyphs = find_glyphs(grey)
+def _link_lines(glyphs: Marks) -> Iterator[Indices]:
     words = [chain for chain in link_marks(glyphs, LETTER_LINKS) if _is_plausible(glyphs, chain)]
     if not words:
         return
     for word_indices in link_marks(_summarize_chains(glyphs, words), WORD_LINKS):
-        chain = np.concatenate([words[index] for index in word_indices])
-        region = measure_surroundings(grey, fit_region(glyphs, chain))
-        min_clarity = MIN_SHORT_CLARITY if region.is_short else MIN_CLARITY
-        if region.clarity >= min_clarity and region.contrast >= MIN_CONTRAST:
-            yield region
+        yield np.concatenate([words[index] for index in word_indices])
+
+
+def _is_within(glyphs: Marks, chain: Indices, polygon: Floats) -> bool:
+    first, last = chain[0], chain[-1]
+    ends = (glyphs.left[first], glyphs.left_y[first]), (glyphs.right[last], glyphs.right_y[last])
+    return all(cv2.pointPolygonTest(polygon, end, measureDist=False) >= 0 for end in ends)
 
 
 def _is_plausible(glyphs: Marks, chain: Indices) -> bool:
-    height = glyphs.height[chain].max()
-    length = glyphs.right[chain[-1]] - glyphs.left[chain[0]]
+    heights = glyphs.height[chain].tolist()
+    height, length = max(heights), glyphs.right[chain[-1]] - glyphs.left[chain[0]]
     is_speck = height < MIN_SHORT_CHAIN_HEIGHT and length < MIN_SMALL_CHAIN_LENGTH * height
-    return bool(not is_speck and glyphs.height[chain].mean() <= MAX_MEAN_GLYPH_HEIGHT)
+    return bool(not is_speck and fmean(heights) <= MAX_MEAN_GLYPH_HEIGHT)
 
 
 def _summarize_chains(glyphs: Marks, chains: Sequence[Indices]) -> Marks:
@@ -133,7 +149,8 @@ def _remove_overlapping(regions: list[TextRegion]) -> list[TextRegion]:
     for region in sorted(regions, key=lambda region: -region.text_likelihood):
         if len(kept) >= MAX_UNCLEAN_RANK and not region.is_clean:
             continue
-        alternatives = [other for other in kept if _can_hide(other, region)]
+        neighbors = [other for other in kept if not region.box.is_apart_from(other.box)]
+        alternatives = [other for other in neighbors if _can_hide(other, region)]
         shared_area = sum(_measure_shared_area(region, other) for other in alternatives)
         max_share = MAX_SHARED_AREA_OF_SHORT if region.is_short else MAX_SHARED_AREA
         if shared_area <= max_share * region.width * region.height:
@@ -174,7 +191,5 @@ def _remove_stray_marks(regions: list[TextRegion]) -> list[TextRegion]:
 
 
 def _measure_shared_area(first: TextRegion, second: TextRegion) -> float:
-    if first.box.is_apart_from(second.box):
-        return 0.0
     _, corners = cv2.rotatedRectangleIntersection(first.rectangle, second.rectangle)
     return 0.0 if corners is None else cv2.contourArea(cv2.convexHull(corners))

@@ -32,6 +32,8 @@ MAX_GLYPH_COUNT = 12_000
 # Letters of one line share their ink; the parts of a picture beside them mostly do not.
 MAX_TONE_DIFFERENCE = 55
 LINK_BATCH_SIZE = 128
+# OpenCV releases the GIL, so its calls on several images overlap.
+THREAD_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -72,10 +74,15 @@ def find_glyphs(grey: Pixels) -> Marks:
     peak = cv2.dilate(darkness, np.ones((PEAK_WINDOW, PEAK_WINDOW), np.uint8))
     ink = cv2.compare(darkness, np.maximum(peak // 2, MIN_CONTRAST), cv2.CMP_GT)
     rules = cv2.morphologyEx(ink, cv2.MORPH_OPEN, np.ones((1, MIN_RULE_LENGTH), np.uint8))
-    count, labels, statistics, _ = cv2.connectedComponentsWithStats(cv2.subtract(ink, rules))
-    left, top, width, height, area = statistics[1:].astype(np.float32).T
+    ink = cv2.subtract(ink, rules)
+    count, labels = cv2.connectedComponents(ink)
+    # Few pixels are ink, so measuring only those is faster than OpenCV's statistics.
     ink_indices = np.flatnonzero(ink > 0)
-    ink_labels = labels.take(ink_indices)
+    ink_labels = labels.take(ink_indices).astype(np.intp)
+    rows, columns = np.divmod(ink_indices.astype(np.int32), ink.shape[1])
+    left, width = _measure_extents(columns, ink_labels, count)
+    top, height = _measure_extents(rows, ink_labels, count)
+    area = np.bincount(ink_labels, minlength=count)[1:].astype(np.float32)
     is_attached = _find_attached_pixels(grey, darkness, ink_indices)
     attached_area = np.bincount(ink_labels[is_attached], minlength=count)
     tone = np.bincount(ink_labels, weights=grey.take(ink_indices), minlength=count)[1:] / area
@@ -107,11 +114,21 @@ def link_marks(marks: Marks, limits: LinkLimits) -> list[Indices]:
     return [np.array(chain) for chain in chains]
 
 
+def _measure_extents(positions: Pixels, labels: Indices, count: int) -> tuple[Floats, Floats]:
+    """Return the start and the length along one axis of each label except the background's."""
+    starts = np.full(count, positions.max(initial=0))
+    ends = np.zeros_like(starts)
+    np.minimum.at(starts, labels, positions)
+    np.maximum.at(ends, labels, positions)
+    return starts[1:].astype(np.float32), (ends - starts + 1)[1:].astype(np.float32)
+
+
 def _find_attached_pixels(grey: Pixels, darkness: Pixels, indices: Indices) -> NDArray[np.bool_]:
     """Return which pixels at the flat `indices` touch a dark area too wide to be a stroke."""
     background = cv2.add(grey, darkness)
     darkest_background = cv2.erode(background, np.ones((ATTACHMENT_WINDOW,) * 2, np.uint8))
-    return cv2.subtract(darkest_background, grey).take(indices) < darkness.take(indices) // 2
+    depths = darkest_background.take(indices).astype(np.int16) - grey.take(indices)
+    return depths < darkness.take(indices) // 2
 
 
 def _find_links(marks: Marks, limits: LinkLimits) -> list[tuple[float, int, int]]:

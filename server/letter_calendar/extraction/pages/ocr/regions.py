@@ -53,7 +53,7 @@ class TextRegion:
     def box(self) -> Box:
         return enclose_points(cv2.boxPoints(self.rectangle))
 
-    @property
+    @cached_property
     def rectangle(self) -> cv2.typing.RotatedRect:
         center = self.map_to_page(np.zeros(1), np.full(1, self.sag / 2))
         size = (self.width, self.height + abs(self.sag))

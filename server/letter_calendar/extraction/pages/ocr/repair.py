@@ -105,6 +105,7 @@ MISREAD_DASHES = ("=", "~", "_")
 DASH_CONTEXT = re.compile(rf"(?:\d|{MERIDIEM}) [=~_] \d", re.IGNORECASE)
 MISREAD_MERIDIEMS = {"prn": "pm", "om": "pm", "arn": "am"}
 MISREAD_FIRSTS = ("Ist", "lst")  # "Ist Floor"
+MAX_MISREAD_TOKEN_LENGTH = 3
 # With one wrong letter, shorter names are too close to ordinary words.
 MIN_FUZZY_NAME_LENGTH = 6
 CALENDAR_NAMES = MONTH_NAMES + WEEKDAY_NAMES
@@ -133,6 +134,8 @@ def repair_line(line: Line) -> Line:
 
 def _repair_word(line: Line, index: int) -> Word:
     word = line.words[index]
+    if word.text.isalpha() and len(word.text) > MAX_MISREAD_TOKEN_LENGTH and is_english(word.text):
+        return word
     neighbors = Line(line.words[max(index - 1, 0) : index + 2]).text
     text = word.text
     for pattern, replacement in SPELLING_REPAIRS:

@@ -2,15 +2,16 @@
 
 import math
 from collections.abc import Callable, Iterable, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, replace
-from functools import cached_property
+from functools import cached_property, partial
 
 import cv2
 import numpy as np
 
 from letter_calendar.extraction.pages.geometry import Box, Pixels, enclose_points, resize_image
 from letter_calendar.extraction.pages.lines import Line, Word, estimate_font_size
-from letter_calendar.extraction.pages.ocr.glyphs import Floats, measure_darkness
+from letter_calendar.extraction.pages.ocr.glyphs import THREAD_COUNT, Floats, measure_darkness
 from letter_calendar.extraction.pages.ocr.irregularity import measure_irregularity
 from letter_calendar.extraction.pages.ocr.ones import restore_eleven
 from letter_calendar.extraction.pages.ocr.regions import TextRegion
@@ -62,11 +63,8 @@ class Strip:
     region: TextRegion
     darkness: Pixels
     """From 0 on the background to 255 on the darkest stroke nearby."""
-
-    @cached_property
-    def ink(self) -> Pixels:
-        """255 on the text and 0 elsewhere."""
-        return _extract_ink(self.darkness, WHITE_LEVEL)
+    ink: Pixels
+    """255 on the text and 0 elsewhere."""
 
     @cached_property
     def irregularity(self) -> float:
@@ -92,8 +90,13 @@ class _StyledStrip:
     """The affine map from strip pixels to offsets from the region's center."""
 
 
+def create_strip(region: TextRegion, darkness: Pixels) -> Strip:
+    return Strip(region, darkness, _extract_ink(darkness, WHITE_LEVEL))
+
+
 def cut_strips(grey: Pixels, regions: Iterable[TextRegion]) -> list[Strip]:
-    return [_cut_strip(grey, region) for region in regions]
+    with ThreadPoolExecutor(THREAD_COUNT) as executor:
+        return list(executor.map(partial(_cut_strip, grey), regions))
 
 
 def read_strips(strips: Sequence[Strip], styles: Sequence[StripStyle]) -> list[Line]:
@@ -101,10 +104,13 @@ def read_strips(strips: Sequence[Strip], styles: Sequence[StripStyle]) -> list[L
     styled_strips = [_style_strip(strip, style) for strip in strips for style in styles]
     styled_strips = [strip for strip in styled_strips if strip.ink.max() > INK_THRESHOLD]
     images = [cv2.bitwise_not(strip.ink) for strip in styled_strips]
+    with ThreadPoolExecutor() as executor:
+        results = executor.submit(recognize_images, images, Segmentation.RAW_LINE)
+        irregularities = [strip.source.irregularity for strip in styled_strips]
     return [
-        Line(tuple(_map_word_to_page(word, strip) for word in line.words))
-        for strip, lines in zip(
-            styled_strips, recognize_images(images, Segmentation.RAW_LINE), strict=True
+        Line(tuple(_map_word_to_page(word, strip, irregularity) for word in line.words))
+        for strip, irregularity, lines in zip(
+            styled_strips, irregularities, results.result(), strict=True
         )
         for line in lines
     ]
@@ -119,7 +125,7 @@ def _cut_strip(grey: Pixels, region: TextRegion) -> Strip:
     crop_size = (round(width / reduction), round(height / reduction))
     crop = region.crop_from(grey, scale / reduction, crop_size)
     crop = resize_image(cv2.bitwise_not(crop) if region.is_light else crop, reduction)
-    return Strip(region, _normalize_darkness(crop))
+    return create_strip(region, _normalize_darkness(crop))
 
 
 def _style_strip(strip: Strip, style: StripStyle) -> _StyledStrip:
@@ -134,8 +140,9 @@ def _style_strip(strip: Strip, style: StripStyle) -> _StyledStrip:
 def _apply_style(ink: Pixels, style: StripStyle) -> tuple[Pixels, Floats]:
     """Return the styled strip, trimmed to its ink, and the affine map that produced it."""
     distortion = np.array([[style.stretch, style.shear], [style.tilt, 1]])
-    ink_points = cv2.findNonZero((ink > INK_THRESHOLD).astype(np.uint8))
-    outline = np.zeros(2) if ink_points is None else cv2.convexHull(ink_points)
+    mask = (ink > INK_THRESHOLD).astype(np.uint8)
+    contours, _ = cv2.findContours(mask, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
+    outline = np.concatenate(contours) if contours else np.zeros(2)
     bounds = enclose_points(outline.reshape(-1, 2) @ distortion.T)
     x_padding, y_padding = HORIZONTAL_PADDING, style.padding
     styling = np.column_stack([distortion, (x_padding - bounds.left, y_padding - bounds.top)])
@@ -175,11 +182,12 @@ def _remove_clutter(ink: Pixels) -> Pixels:
         | ((left + width == strip_width) & (width < HORIZONTAL_MARGIN))
     )
     is_clutter[0] = True  # Label 0 is the background.
-    text_mask = cv2.dilate((~is_clutter)[labels].astype(np.uint8), np.ones((5, 5), np.uint8))
+    is_text_pixel = (~is_clutter).take(np.asarray(labels, np.intp))
+    text_mask = cv2.dilate(is_text_pixel.astype(np.uint8), np.ones((5, 5), np.uint8))
     return cv2.bitwise_and(ink, ink, mask=text_mask)
 
 
-def _map_word_to_page(word: Word, strip: _StyledStrip) -> Word:
+def _map_word_to_page(word: Word, strip: _StyledStrip, irregularity: float) -> Word:
     """Map a word to the page, with the bounds of its own ink instead of Tesseract's estimate."""
     start = int(word.box.left)
     mask = (strip.ink[:, start : int(word.box.right) + 1] > INK_THRESHOLD).astype(np.uint8)
@@ -194,5 +202,5 @@ def _map_word_to_page(word: Word, strip: _StyledStrip) -> Word:
         restore_eleven(word, mask),
         box=enclose_points(np.column_stack(page_corners)),
         font_size=estimate_font_size(word.text, max(height, 1) * region.height / TEXT_HEIGHT),
-        irregularity=strip.source.irregularity,
+        irregularity=irregularity,
     )

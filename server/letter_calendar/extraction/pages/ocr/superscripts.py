@@ -1,14 +1,13 @@
 """Erases the raised suffix of a day, since Tesseract misreads both it and the number before it."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import replace
 
 import cv2
 import numpy as np
 
 from letter_calendar.extraction.pages.geometry import Box, enclose_boxes
 from letter_calendar.extraction.pages.lines import Line
-from letter_calendar.extraction.pages.ocr.strips import INK_THRESHOLD, Strip
+from letter_calendar.extraction.pages.ocr.strips import INK_THRESHOLD, Strip, create_strip
 from letter_calendar.extraction.pages.vocabulary import MONTH_PATTERN, TIME_PATTERN, WEEKDAY_PATTERN
 
 # In pixels of a strip. Smaller marks are dots, dashes and apostrophes.
@@ -42,7 +41,7 @@ def _erase_suffixes(strip: Strip, day_boxes: Sequence[Box]) -> Strip:
         digit_box = strip.map_to_page(digit)
         if any(digit_box.measure_overlap_ratio(box) >= MIN_DAY_OVERLAP for box in day_boxes):
             darkness[:, int(max(suffix.left, digit.right + 1)) : int(suffix.right) + 1] = 0
-    return replace(strip, darkness=darkness)
+    return create_strip(strip.region, darkness)
 
 
 def _find_day_boxes(line: Line) -> Iterator[Box]:

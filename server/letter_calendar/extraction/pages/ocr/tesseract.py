@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 from enum import IntEnum
 from functools import partial
-from itertools import groupby
+from itertools import chain, groupby
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -41,10 +41,25 @@ def recognize_images(images: Sequence[Pixels], segmentation: Segmentation) -> li
         return []
     pixel_count = sum(image.size for image in images)
     process_count = min(PROCESS_COUNT, len(images), pixel_count // MIN_PIXELS_PER_PROCESS + 1)
-    batches = [images[index::process_count] for index in range(process_count)]
+    index_batches = _balance_batches(images, process_count)
+    batches = [[images[index] for index in indices] for indices in index_batches]
     with ThreadPoolExecutor(process_count) as executor:
-        results = list(executor.map(partial(_recognize_batch, segmentation=segmentation), batches))
-    return [results[index % process_count][index // process_count] for index in range(len(images))]
+        results = executor.map(partial(_recognize_batch, segmentation=segmentation), batches)
+        lines_by_index = dict(zip(chain(*index_batches), chain(*results), strict=True))
+    return [lines_by_index[index] for index in range(len(images))]
+
+
+def _balance_batches(images: Sequence[Pixels], batch_count: int) -> list[list[int]]:
+    """Return the image indices of batches that take about equally long."""
+    # Tesseract scales each line to one height, so its time grows with the aspect ratio.
+    costs = [image.shape[1] / image.shape[0] for image in images]
+    batches: list[list[int]] = [[] for _ in range(batch_count)]
+    totals = [0.0] * batch_count
+    for index in sorted(range(len(images)), key=costs.__getitem__, reverse=True):
+        shortest = totals.index(min(totals))
+        batches[shortest].append(index)
+        totals[shortest] += costs[index]
+    return batches
 
 
 def _recognize_batch(images: Sequence[Pixels], segmentation: Segmentation) -> list[list[Line]]:
