@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from datetime import date, timedelta
 
 from letter_calendar.extraction.grammar.context import forms_range
+from letter_calendar.extraction.grammar.date_context import apply_context
 from letter_calendar.extraction.grammar.date_expression import DateExpression
 from letter_calendar.extraction.grammar.date_lists import complete_date_lists
 from letter_calendar.extraction.grammar.date_resolution import (
@@ -15,7 +16,7 @@ from letter_calendar.extraction.grammar.date_resolution import (
 )
 from letter_calendar.extraction.grammar.dates import find_date_expressions
 from letter_calendar.extraction.grammar.vocabulary import DAY_PART, RANGE_WORD
-from letter_calendar.extraction.patterns import CUE_WINDOW, search_before
+from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
 
 # A school year fits. A longer "range" is two unrelated dates.
@@ -23,8 +24,6 @@ MAX_RANGE_DAY_COUNT = 330
 # A weekday that ends an event is within this many characters, and this many days, of its start.
 MAX_END_OFFSET = 160
 MAX_END_DAY_COUNT = 4
-# A subject names the week of a weekday only if this many characters name no other.
-MAX_NOTE_LENGTH = 1_000
 
 RANGE_LINK = re.compile(
     rf" {{0,2}}(?:-{{1,2}}|~|{RANGE_WORD}|up to and including) {{0,2}}(?:the )?"
@@ -34,18 +33,12 @@ APPOSITION_LINK = re.compile(rf"(?: {DAY_PART})?[ ,(:-]{{1,3}}")
 OVERNIGHT_LINK = re.compile(
     rf",? (?:at |from )?[\d:.]{{1,5}} ?pm ?(?:-|{RANGE_WORD}) ?[\d:.]{{1,5}} ?am (?:on )?"
 )
-TODAY = re.compile(r"\bto(?:day|night)\b")
+EARLIER_AFTER = re.compile(r" before(?=[.;)]| at \d| from \d)")
+LATER_BEFORE = re.compile(r"\bthe following \Z")
 END_BEFORE = re.compile(
     r"\b(?:end(?:s|ing)?|finish\w*|until|return(?:s|ing)?|back|pick[ -]?up|collect\w*)"
     r"(?: (?:at|by|around) [\w:.]{1,7}(?: [ap]m)?)?(?: on)? \Z"
 )
-# The words before the weekday in "Next week we have a trip on Tuesday"
-NEXT_WEEK_BEFORE = re.compile(r"\bnext week\b[^.\n]{0,80}\Z")
-# The words after the weekday in "Tuesday afternoon at 2pm next week"
-NEXT_WEEK_AFTER = re.compile(rf"(?: {DAY_PART})?(?: at [\d:.]{{1,5}}(?: ?[ap]m)?)? next week\b")
-# A first line such as "Meeting next week"
-NEXT_WEEK_HEADING = re.compile(r"[^.\n]{0,60}\bnext week\b[^.\n]{0,30}\n")
-THIS_WEEK = re.compile(r"\b(?:this week|today|tonight)\b")
 
 
 @dataclass(frozen=True)
@@ -76,20 +69,41 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
     conventions = infer_conventions(expressions, reference_date, locale)
     mentions: list[DateMention] = []
     for expression in expressions:
-        if expression.is_bare_weekday:
-            expression = _apply_week_context(expression, text, reference_date)
         previous = mentions[-1] if mentions else None
+        expression = apply_context(expression, text, reference_date)
         if previous and _ends_overnight_range(previous, expression, text):
             continue
         if previous and (merged := _merge_pair(previous, expression, text, conventions)):
             mentions[-1] = merged
         elif previous and (end := _resolve_end_weekday(previous, expression, text)):
             mentions.append(end)
+        elif previous and (neighbour := _resolve_neighbouring_weekday(previous, expression, text)):
+            mentions.append(neighbour)
         elif mention := _resolve_mention(expression, previous, conventions):
             mentions.append(mention)
         if len(mentions) > 1 and _restates_range(mentions[-2], mentions[-1]):
             mentions.pop()
-    return mentions
+    return _settle_weekday_conflicts(mentions, reference_date)
+
+
+def _settle_weekday_conflicts(mentions: list[DateMention], today: date) -> list[DateMention]:
+    """Prefer the weekday to a day that is past, or that another mention corrects."""
+    confirmed = {item.first_date for item in mentions if item.is_calendar_date and not item.doubt}
+    corrections: dict[date, date] = {}
+    for item in mentions:
+        weekday, stated = item.expression.weekday, item.first_date
+        if item.doubt is DateDoubt.WEEKDAY_CONFLICT and weekday is not None and not item.last_date:
+            nearest = stated + timedelta(days=(weekday - stated.weekday() + 3) % 7 - 3)
+            if stated not in confirmed and (nearest in confirmed or stated <= today < nearest):
+                corrections |= {stated: nearest, nearest: nearest}
+    return [
+        replace(
+            item, first_date=corrections[item.first_date], doubt=DateDoubt.RELATIVE_DAY_CONFLICT
+        )
+        if item.first_date in corrections and item.is_calendar_date and not item.last_date
+        else item
+        for item in mentions
+    ]
 
 
 def _ends_overnight_range(previous: DateMention, expression: DateExpression, text: str) -> bool:
@@ -97,21 +111,6 @@ def _ends_overnight_range(previous: DateMention, expression: DateExpression, tex
     is_next_day = expression.weekday == (previous.first_date.weekday() + 1) % 7
     link = OVERNIGHT_LINK.fullmatch(text, previous.span.end, expression.span.start)
     return expression.is_bare_weekday and is_next_day and link is not None
-
-
-def _apply_week_context(weekday: DateExpression, text: str, reference_date: date) -> DateExpression:
-    """Give a bare weekday the week that the words around it name."""
-    start, end = weekday.span.start, weekday.span.end
-    if search_before(NEXT_WEEK_BEFORE, text, start) or NEXT_WEEK_AFTER.match(text, end):
-        return replace(weekday, modifier="next week")
-    if weekday.weekday == reference_date.weekday():
-        if search_before(TODAY, text, start):
-            return replace(weekday, modifier="this")
-        if THIS_WEEK.search(text, max(0, start - CUE_WINDOW), end + CUE_WINDOW):
-            return replace(weekday, modifier="this", is_doubtful=True)
-    if NEXT_WEEK_HEADING.match(text) and not THIS_WEEK.search(text, 0, MAX_NOTE_LENGTH):
-        return replace(weekday, modifier="next week", is_doubtful=True)
-    return weekday
 
 
 def _resolve_end_weekday(
@@ -126,6 +125,28 @@ def _resolve_end_weekday(
     if not is_end or not 0 < day_count <= MAX_END_DAY_COUNT:
         return None
     return DateMention(expression.span, expression, previous.first_date + timedelta(days=day_count))
+
+
+def _resolve_neighbouring_weekday(
+    previous: DateMention, expression: DateExpression, text: str
+) -> DateMention | None:
+    """Count "the Thursday before" and "the following Monday" from the date before them."""
+    span, weekday = expression.span, expression.weekday
+    is_near = span.start - previous.span.end <= MAX_END_OFFSET
+    if weekday is None or not (
+        expression.is_bare_weekday and previous.is_calendar_date and is_near
+    ):
+        return None
+    day_count = (weekday - previous.first_date.weekday()) % 7
+    if EARLIER_AFTER.match(text, span.end):
+        day_count -= 7
+    elif search_before(LATER_BEFORE, text, span.start):
+        day_count = day_count or 7
+    elif day_count != 1 or not text.endswith("on the ", 0, span.start):
+        return None
+    value = previous.first_date + timedelta(days=day_count)
+    stated = replace(expression, modifier="this")
+    return DateMention(span, stated, value, doubt=DateDoubt.AMBIGUOUS_WEEK)
 
 
 def _restates_range(first: DateMention, second: DateMention) -> bool:

@@ -31,7 +31,8 @@ def has_dates_as_headings(
     is_mostly_named_below = is_named_below[-1] and sum(is_named_below) * 2 > len(date_lines)
     if is_first_named_above and not is_mostly_named_below:
         return False
-    return sum(_weigh_neighbours(line, analysis) for line in date_lines) > 0
+    weight = sum(_weigh_neighbours(line, analysis) for line in date_lines)
+    return weight >= len(date_lines) if is_first_named_above else weight > 0
 
 
 def names_entry(heading: Sentence | None) -> bool:
@@ -50,13 +51,15 @@ def _has_name_below(date_line: Sentence, analysis: Analysis) -> bool:
 
 
 def _weigh_neighbours(date_line: Sentence, analysis: Analysis) -> int:
-    """Return the weight of a name directly below, less that of a heading directly above."""
+    """Return the weight of a name directly below, less that of a heading above."""
 
     def get_weight(neighbour: Sentence) -> int:
         return SAME_BLOCK_WEIGHT if neighbour.block_index == date_line.block_index else 1
 
     below = filter(is_name, analysis.list_below(date_line, 1))
-    above = (item for item in analysis.list_above(date_line, 1) if is_heading(item))
-    return sum(map(get_weight, below)) - sum(
-        get_weight(item) for item in above if not is_date_line(item)
-    )
+    lines = analysis.list_above(date_line, MAX_NAME_DISTANCE)
+    block = [item for item in lines if item.block_index == date_line.block_index]
+    # A block without another date is one entry, which its first line can name.
+    above = block[-1:] if block and not any(item.has_date for item in block) else lines[:1]
+    headings = (item for item in above if is_heading(item) and not is_date_line(item))
+    return sum(map(get_weight, below)) - sum(map(get_weight, headings))

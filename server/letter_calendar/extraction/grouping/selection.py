@@ -93,7 +93,10 @@ def _is_relative_event(
     """Words like "Friday" and "today" are common in prose, so they need more than a date does."""
     sentence = anchor.sentence
     is_indefinite = analysis.get_text_before(anchor.mention.span).endswith(" a ")
-    if sentence.is_signature or (is_indefinite and not _precedes_noun(anchor, analysis)):
+    is_specific = not anchor.mention.expression.is_bare_weekday
+    # A signature can list working days, but "tomorrow 7pm" below a sign-off is a postscript.
+    is_signature = sentence.is_signature and not (is_specific and _has_event_time(anchor.times))
+    if is_signature or (is_indefinite and not _precedes_noun(anchor, analysis)):
         return False
     if anchor.date.is_new_value or find_change(sentence, anchor.clause):
         return True
@@ -108,7 +111,7 @@ def _is_relative_event(
     )
     is_named = has_modifier or has_noun or is_in_subject
     if _has_event_time(anchor.times + (anchor.end.times if anchor.end else [])):
-        is_habit = not has_modifier and anchor.clause.search(date_cues.HABIT_WORDS)
+        is_habit = not is_specific and _is_habit(anchor)
         is_arranged = is_named or anchor.clause.search(date_cues.MEETING_VERB) is not None
         return not is_habit and (is_arranged or not has_rival)
     is_attached = _is_beside_event_noun(anchor, analysis)
@@ -129,6 +132,14 @@ def _is_relative_event(
     if any(_gives_time(item, times) for item in following):
         return True
     return is_named and not selected and anchor.clause.search(date_cues.FUTURE_WORDS) is not None
+
+
+def _is_habit(anchor: Anchor) -> bool:
+    """Tell "we usually meet on Tuesday" from "we usually meet at 6, but this week on Tuesday"."""
+    habit = anchor.clause.search(date_cues.HABIT_WORDS)
+    return habit is not None and not anchor.clause.slice(habit.end()).search(
+        date_cues.CONTRAST_WORDS
+    )
 
 
 def _has_event_time(times: list[ClassifiedTime]) -> bool:

@@ -29,7 +29,7 @@ LOG_CLOCK = re.compile(r"(?:,? {1,2}(?:at )?|t)\d\d?:\d\d:(?!00|59|01)\d\d")
 # The "3 May 22:00 to " before the date on which a range ends
 RANGE_START = re.compile(rf"(?<!{DATE_MASK}){DATE_MASK}+ (?:at )?{TIME_MASK}+ (?:to|-|until) \Z")
 CLAUSE_LINK = re.compile(r"[,;]|\b(?:but|so|and|then)\b")
-GATHERING_NOUN = compile_terms("appointment, meeting, talk, presentation, class, session")
+GATHERING_NOUN = compile_terms("(?:appointment|meeting|talk|presentation|session)s?, class(?:es)?")
 
 
 class DateRole(Enum):
@@ -100,6 +100,9 @@ def _decide_role(mention: DateMention, sentence: Sentence, analysis: Analysis) -
 
 def _is_limit(before: str, sentence: Sentence) -> bool:
     if not date_cues.DEADLINE_BEFORE.search(before) or date_cues.VISIT_BEFORE.search(before):
+        return False
+    owner = date_cues.EVENT_ON_BEFORE.search(before)
+    if owner and (SPECIFIC_NOUN.match(owner["noun"]) or GATHERING_NOUN.match(owner["noun"])):
         return False
     return not (sentence.has_time and date_cues.DELAY_BEFORE.search(before))
 

@@ -21,7 +21,12 @@ ANNOUNCEMENT_WINDOW = 45
 # Fewer words between a comma and a date have no verb.
 MIN_CLAUSE_WORD_COUNT = 4
 
+# With a time, these are ahead whatever the tense of the words before them.
+EVENING_NAMES = {"tonight", "this evening"}
+
 TIME_AFTER = re.compile(f",? (?:at |from )?{TIME_MASK}")
+# The tense of ", who won the prize," is not that of its sentence.
+RELATIVE_CLAUSE = re.compile(r", (?:who|which) [^,]{1,80},")
 CLAUSE_START = re.compile(r"[,;] |\b(?:so|but) ")
 CLAUSE_END = re.compile(f"{DATE_MASK}|,? (?:and|but|so|which|who|where) |[(]")
 
@@ -31,9 +36,11 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
     if day_count > 0 and _is_year_certain(mention):
         return False
     sentence_start = analysis.get_text_before(mention.span)
-    before = sentence_start.rsplit(DATE_MASK, 1)[-1]
+    before = RELATIVE_CLAUSE.sub("", sentence_start.rsplit(DATE_MASK, 1)[-1])
     sentence = analysis.get_sentence(mention.span)
     if day_count <= NEAR_DAY_COUNT and sentence.has_time and _is_arranged(before):
+        return False
+    if sentence.has_time and analysis.get_excerpt(mention.span).folded in EVENING_NAMES:
         return False
     is_passing = mention.is_calendar_date and not sentence.has_time
     lead = before if is_passing else _trim_to_clause(before)

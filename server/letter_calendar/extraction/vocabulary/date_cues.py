@@ -38,7 +38,7 @@ RECORD_BEFORE = compile_ending(r"\w+ed (?:on|at)")
 RUBBER_STAMP_BEFORE = compile_ending("paid, posted, received, printed")
 # A sentence about money or an account, whose date nobody attends.
 ACCOUNT_WORDS = compile_terms(r"""
-    direct debit, auto-?pay, (?:will|to) be (?:charged|billed|debited|taken|collected from)
+    direct debit, auto-?pay, (?:will|to) be (?:charged|billed|debited|taken from|collected from)
     subscription, auto-?renew\w*, will renew, renews, your (?:free )?(?:bill|statement|plan|trial)
     interest rate, prices? (?:will )?(?:rise|increase|change|go up|begin|start|apply)
     terms of (?:service|use), your password, sign-?in, log-?in attempt, next (?:payment|billing)
@@ -96,6 +96,8 @@ VISIT_BEFORE = compile_ending(r"""
     bring (?:him|her|them) by(?: on)?, (?:i'll|i will|we'll|we will) be by(?: on)?
     (?:arrive|be (?:t?here|seated|at [\w' ]{1,30})|check in|report[\w' ]{0,30}) by \x02+(?: on)?
 """)
+# In "last chance to book the workshop on", the date is the workshop's.
+EVENT_ON_BEFORE = re.compile(r"(?P<noun>\w{1,30}) (?:takes place )?on \Z")
 # "Cannot come until Friday" gives the day on which something starts.
 DELAY_BEFORE = compile_ending(rf"""
     (?:not|\w+n't|cannot) (?:be )?{START_VERB} {UNTIL}, (?:put (?:\w+ )?off|wait) {UNTIL}
@@ -130,7 +132,7 @@ FUTURE_WORDS = compile_terms(r"""
     \w+'ve, ha(?:s|ve) been, hope, hoping, join, invited?, save the date, see you
     takes? place, had to (?:cancel|call off|postpone), starts?, begins?, planned
     (?:can|could|would|should)(?! have|n't| not), let's, set (?:for|up), arranged, reserved
-    look(?:ing)? forward
+    look(?:ing)? forward, there's, sounds? (?:good|great|fine|perfect), works, suits
 """)
 # "since you joined on", "was taken on"
 PAST_ACTION_BEFORE = compile_ending(r"""
@@ -172,7 +174,7 @@ MEETING_VERB = compile_terms(r"""
 # After a verb in the past tense, these show that the date is that of a plan.
 ARRANGEMENT_WORDS = compile_terms(r"""
     agree(?:d|ing)?, decided, settled, wondering, hoping, thinking, suggest(?:ed|ing), proposed
-    asked, offer(?:ed|ing), promised, wanted, if, whether, set, reservations?, appointments?
+    asked, come, offer(?:ed|ing), promised, wanted, if, whether, set, reservations?, appointments?
     to (?:meet|see|visit|talk|speak|discuss|come|join|attend|host|present|have|get together)
 """)
 RECOLLECTION_WORDS = compile_terms(r"""
@@ -206,8 +208,10 @@ LOCATION_STATEMENT = compile_terms(r"""
 # Routines
 
 HABIT_WORDS = compile_terms(r"""
-    usually, normally, always, often, favou?rite, typically, continues, as (?:usual|normal)
+    usually, normally, (?<!as )always, often, favou?rite, typically, continues
+    (?<=\w )as (?:usual|normal)
 """)
+CONTRAST_WORDS = compile_terms("but, however, instead, this (?:week|month|time)")
 OPENING_HOURS = compile_terms(r"""
     (?:opening|office|business|store|shop|kitchen|reception|cent(?:re|er)) (?:hours|times)
     (?:our|normal|regular) (?:hours|times), (?:are|is|'re|lines|office|now|desk) open
