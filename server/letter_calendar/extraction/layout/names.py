@@ -23,12 +23,22 @@ NAME_LINK = re.compile(
     r" (?:of the|of|and|on the|upon|(?<=christ )the|(?<=john )the|(?<=mary )the) "
 )
 # What separates the parts of "Quiz night | Town Hall, 7pm (bring a pen)".
-PART_BREAK = re.compile(r"\x01+'s\b|[\x00-\x03\t|,;()\[\]]+| -+ | / |: | {2,}|[!?]+ ")
+PART_BREAK = re.compile(
+    r"\x01+'s\b|[\x00-\x03\t|,;()\[\]]+| -+ |-{2,}|(?<=\w{3})- (?!and |or )| [/~] |:+ | {2,}|[!?]+ "
+    r"|\.{3,}|…"
+)
 LOCATION_NAME_END = re.compile(
     r"(?:\d (?:[\w.']+ ){1,3}(?:st|rd|dr)|\b(?:room|studio|hall|building|block|court|suite) \w)\Z"
 )
 # 5C2, but not 41st
 CODE = re.compile(r"(?!\d+(?:st|nd|rd|th)\Z).*\d")
+# A word with consonants at either end that English can pronounce. "PCI" and "OKC" are none.
+PRONOUNCEABLE = re.compile(
+    r"(?=(?:[^aeiouy]|[bcfgkps]l|[bcdfgkptw]r|[cgkprstwz]h|[dst]w|s[ckmnpqt][hlr]?|[cpst]hr|kn|mc"
+    r"|ll|ps)?[aeiouy]).*[aeiouy](?:[hlrw]?[^aeiouy]|[lnrw]?(?:[cst]h|tch)|gh[nt]?|ph|c[kt]|[fpsx]t"
+    r"|s[kmp]|m[bnp]t?|n[cdgktxz]|gn|[lnrt]z|r?ld|r[ls]t|([^aeiouy])\1)?s?(?:'s?|n't)?"
+)
+MAX_ACRONYM_LENGTH = 6
 
 
 def split_parts(excerpt: Excerpt) -> Iterator[Excerpt]:
@@ -99,13 +109,20 @@ def restore_case(text: str) -> str:
     """Write a name that is all capitals in title case, and capitalize a name's first letter."""
     if text.isupper():
         text = WORD.sub(_restore_word_case, text.replace("’", "'"))
-    return text if text[1:2].isupper() else text[:1].upper() + text[1:]
+    first_word = text.partition(" ")[0]
+    return (
+        text[:1].upper() + text[1:]
+        if first_word[1:] == first_word[1:].lower() or "-" in first_word
+        else text
+    )
 
 
 def _restore_word_case(match: re.Match[str]) -> str:
     word = match.group().lower()
     if word in MINOR_WORDS:
         return word
-    is_word = re.search("[aeiouy]", word) or word in ABBREVIATIONS or word[0].isdigit()
+    is_short = len(word) <= MAX_ACRONYM_LENGTH and word.isascii() and word.isalpha()
+    is_spoken = PRONOUNCEABLE.fullmatch(word) if is_short else re.search("[aeiouy]", word)
+    is_word = is_spoken or word in ABBREVIATIONS or word[0].isdigit()
     is_acronym = word in ACRONYMS or CODE.match(word) or "&" in word or not is_word
     return match.group() if is_acronym else word.capitalize()

@@ -9,6 +9,8 @@ from letter_calendar.extraction.titles.candidates import Candidate, list_stems
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import STANDALONE_NOUN
 
+MIN_FREQUENT_ECHO_COUNT = 3
+
 
 @dataclass(frozen=True)
 class SentenceStems:
@@ -44,9 +46,19 @@ def list_agreement_evidence(
         yield Evidence.ECHOES_SENDER
     if _shares_kind(candidate, scope):
         yield Evidence.ECHOES_KIND
-    for item in sentence_stems:
-        if not stems.isdisjoint(item.stems) and not item.sentence.overlaps(candidate.name):
-            yield item.evidence
+    echoes = [
+        item
+        for item in sentence_stems
+        if not stems.isdisjoint(item.stems) and not item.sentence.overlaps(candidate.name)
+    ]
+    if len(echoes) >= MIN_FREQUENT_ECHO_COUNT:
+        yield Evidence.ECHOES_OFTEN
+    for item in echoes:
+        yield item.evidence
+        if item.sentence.is_subject and not scope.is_sole_topic:
+            yield Evidence.ECHOES_SUBJECT_OF_SEVERAL
+        elif item.sentence.is_subject and len(stems & item.stems) > 1:
+            yield Evidence.RESTATES_SUBJECT
 
 
 def _shares_kind(candidate: Candidate, scope: Scope) -> bool:

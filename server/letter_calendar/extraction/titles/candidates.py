@@ -33,6 +33,7 @@ STEM_LENGTH = 5
 TEXT_CACHE_SIZE = 256
 PLAIN_TEMPLATE = "{}"
 
+INNER_DATE = re.compile(r" \x01+ ")
 # What follows this says where or with whom, and not what.
 PARTY_LINK = re.compile(r" at | with (?=(?:dr|mr|mrs|ms|miss)\b)")
 
@@ -63,7 +64,7 @@ class Candidate:
     """Adds words that the item does not have: "Visit to {}"."""
 
     def __post_init__(self) -> None:
-        self.text = self.template.format(self.name.original)
+        self.text = self.template.format(_omit_date(self.name))
         self.score = sum(item.points for item in self.evidence)
 
     @property
@@ -80,6 +81,14 @@ class Candidate:
 
     def add_evidence(self, evidence: Iterable[Evidence]) -> "Candidate":
         return Candidate(self.name, self.evidence.union(evidence), self.template)
+
+
+def _omit_date(name: Excerpt) -> str:
+    """Turn "Rotary 22 May lunch" into "Rotary lunch"."""
+    date = name.search(INNER_DATE)
+    if date is None:
+        return name.original
+    return f"{name.slice(end=date.start()).original} {name.slice(date.end()).original}"
 
 
 def create_candidate(

@@ -1,11 +1,9 @@
 """Chooses an event's title from every place where an item can name it."""
 
 import math
-import re
 from dataclasses import replace
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.titles.candidates import (
@@ -20,6 +18,7 @@ from letter_calendar.extraction.titles.parties import add_party, name_stay
 from letter_calendar.extraction.titles.qualification import qualify_title
 from letter_calendar.extraction.titles.ranking import rank_candidates
 from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.titles.spelling import respell_title
 
 # A confident title has this many points, and this many more than any unrelated candidate.
 CONFIDENT_POINTS = 3.5
@@ -28,8 +27,6 @@ CONFIDENT_MARGIN = 1.25
 MIN_CONTESTED_SCORE = CONFIDENT_SCORE - 1.5
 # The points of a name that no candidate has.
 UNLISTED_POINTS = 0.0
-
-QUOTATION_MARK = re.compile(r"[\"“”]")
 
 UNTITLED = Title("Event", None, 0)
 
@@ -45,13 +42,7 @@ def choose_title(scope: Scope, location: Location | None) -> Title:
     if scope.anchor.date.role is DateRole.DEADLINE and "deadline" not in title.text.lower():
         title = replace(title, text=f"Deadline: {title.text}")
     title = _weigh_against_rivals(title, candidates) if candidates else title
-    return replace(title, text=restore_case(_balance_quotes(title.text[:MAX_TITLE_LENGTH])))
-
-
-def _balance_quotes(text: str) -> str:
-    """Drop the quotation marks of a name that was cut inside them."""
-    marks = QUOTATION_MARK.findall(text)
-    return QUOTATION_MARK.sub("", text).rstrip(", ") if len(marks) % 2 else text
+    return replace(title, text=respell_title(title.text[:MAX_TITLE_LENGTH], scope))
 
 
 def _create_title(best: Candidate, scope: Scope) -> Title:

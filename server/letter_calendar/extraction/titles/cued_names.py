@@ -35,7 +35,7 @@ NAME_CONTINUATION = re.compile(r" (?:to|for|in the) ")
 def find_introduced_names(text: Excerpt) -> Iterator[Candidate]:
     has_quotes = '"' in text.text or "'" in text.text
     for match in text.find_all(QUOTED_NAME) if has_quotes else ():
-        if (name := text.slice_match(match).trim()) and name.is_capitalized:
+        if (name := text.slice(match.start() + 1, match.end() - 1).trim()) and name.is_capitalized:
             yield create_candidate(name, Evidence.QUOTED)
     for match in text.find_all(title_cues.APPOSITION):
         if name := _read_capitalized_name(text.slice(match.end())):

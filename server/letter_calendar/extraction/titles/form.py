@@ -36,10 +36,14 @@ DERIVED_EVIDENCE = {
 HEAD_END = re.compile(
     r"\Z|[:,]| (?:[-(\"'&+]|\d|(?:with|at|in|for|of|to|on|by|and|about|against|vs?)\b)"
 )
-# 7HK4TT29, 558120, £12
-CODE = re.compile(r"\d{5}|[a-z]\d{3}|(?<!\d)(?!19|20)\d{4}|\d[a-z]+\d|[£$€@/]\d|www\.|http|\.com\b")
+# 7HK4TT29, 558120, £12, lists.example.org
+CODE = re.compile(
+    r"\d{5}|[a-z]\d{3}|(?<!\d)(?!19|20)\d{4}|\d[a-z]+\d|[£$€@/]\d|www\.|https?:|[<>=]"
+    r"|\.(?:com|org|net|edu|gov)\b|[a-z]{2}\.[a-z]+\.[a-z]{2}"
+)
 # A place after one of these completes a name: "Trip to the Science Museum".
 COMPLEMENT = re.compile(r" (?:with|to|for) ")
+HEAD_LINK = re.compile(r" (?:with|to|for|on|about|re) ")
 VENUE_LINK = re.compile(r" (?:at|in|@) (?:the |our )?")
 INITIAL_AND_SURNAME = re.compile(r"[b-hj-z]\.? [a-z'-]+")
 INITIAL = re.compile(r" [a-z]\. \w")
@@ -75,7 +79,7 @@ def list_form_evidence(
 
 def _is_paperwork(name: Excerpt) -> bool:
     """The head of "Instructions for guests" is its first word."""
-    head = COMPLEMENT.split(name.text)[0]
+    head = HEAD_LINK.split(name.text)[0]
     return title_forms.PAPERWORK_HEAD.search(head) is not None
 
 
@@ -123,6 +127,10 @@ def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Eviden
         or name.match(title_forms.COMMAND)
     ):
         yield Evidence.CLAUSE
+    if name.match(title_forms.EARLIER_OCCASION):
+        yield Evidence.EARLIER
+    elif name.match(title_forms.COUNT):
+        yield Evidence.COUNTED
     if name.search(CODE):
         yield Evidence.CODE
 
@@ -145,7 +153,7 @@ def _list_location_evidence(
 def _list_party_evidence(candidate: Candidate, scope: Scope) -> Iterator[Evidence]:
     """Yield the evidence that the candidate names who takes part, and not what takes place."""
     name, sender = candidate.name, scope.analysis.passage.sender or ""
-    if name.search(title_forms.AUDIENCE_HEAD):
+    if name.search(title_forms.AUDIENCE_HEAD) or name.match(title_forms.ADDRESSEE):
         yield Evidence.AUDIENCE
     elif name.search(title_forms.ORGANIZATION_HEAD):
         yield Evidence.ORGANIZATION

@@ -12,8 +12,9 @@ from letter_calendar.extraction.vocabulary.notices import (
     NOTICE_PREFIX,
     NOTICE_SUFFIX,
     NOTICE_WORD,
+    TIMING_WORD,
 )
-from letter_calendar.extraction.vocabulary.title_forms import ORGANIZATION_HEAD
+from letter_calendar.extraction.vocabulary.title_forms import ORGANIZATION_HEAD, STATUS_WORD
 from letter_calendar.extraction.vocabulary.words import (
     MINOR_WORDS,
     NAME_ENDINGS,
@@ -25,6 +26,7 @@ from letter_calendar.extraction.vocabulary.words import (
 
 # A part after this many is a detail, even if it has an event noun.
 MAX_NAME_PART_COUNT = 3
+MAX_KIND_WORD_COUNT = 2
 # These make one name of two parts: "Author talk: Odalys Ferrante".
 NAME_JOINTS = {": ", " - "}
 # "Making sense of your pension"
@@ -35,6 +37,10 @@ STATEMENT_WORDS = SENTENCE_WORDS - NAME_ENDINGS
 LIST_TAGS = re.compile(r"(?:\[[^\]\n]{1,40}\] ?|\d\d?[.)] )+(?=\S)")
 # The "8km" of "Harbour Dash, 8km" is a detail.
 DISTANCE = re.compile(r"\d\d?k\Z")
+# A date or a recurrence between two words of a name.
+INFIX = re.compile(r" (?:\x01+|\x03{5,11}) ")
+# Where a name that is too long can end.
+PHRASE_LINK = re.compile(r" (?:with|and|for|by|using|about|regarding|re|to|on|in|at|from) |\. ")
 VENUE_LINK = re.compile(r" (?:at|in|@|on|from) ")
 # A part that names a person: "with Brian", "Dr Helen Pappas"
 COMPANION = re.compile(r"with |w/|(?:dr|mr|mrs|ms|miss|prof)\.? [\w'-]+(?: [\w-]+)?\Z")
@@ -64,7 +70,7 @@ def list_line_names(line: Excerpt, is_prose: bool) -> list[Excerpt]:
     """Return each part of `line` that could be a name."""
     if tags := line.match(LIST_TAGS):
         line = line.slice(tags.end())
-    parts = list(split_parts(line))
+    parts = _join_across_dates(list(split_parts(line)))
     # In "You're all set, Helen", what follows the comma is the reader's name.
     if (
         is_prose
@@ -79,11 +85,30 @@ def list_line_names(line: Excerpt, is_prose: bool) -> list[Excerpt]:
     return [name for name in stripped if name and not is_venue(name)]
 
 
+def _join_across_dates(parts: list[Excerpt]) -> list[Excerpt]:
+    """Keep "Rotary 22 May lunch" and "Reading group monthly meeting" in one piece."""
+    joined = parts[:1]
+    for part in parts[1:]:
+        owner = joined[-1]
+        is_one_name = (
+            INFIX.fullmatch(part.source.masked, owner.end, part.start)
+            and len(part.list_words()) <= MAX_KIND_WORD_COUNT
+            and find_event_nouns(part)
+            and part.list_words()[0].text not in STOP_WORDS
+            and owner.list_words()[-1].text not in STOP_WORDS
+            and not (find_event_nouns(owner) or owner.has_date)
+        )
+        joined[-1:] = [owner.slice(end=part.end)] if is_one_name else [owner, part]
+    return joined
+
+
 def _join_names(first: Excerpt, second: Excerpt) -> Excerpt | None:
     is_joined = first.slice(first.end, second.start).text in NAME_JOINTS
     fits = second.end - first.start <= MAX_TITLE_LENGTH
     has_organization = any(item.search(ORGANIZATION_HEAD) for item in (first, second))
-    return first.slice(end=second.end) if is_joined and fits and not has_organization else None
+    is_remark = second.search(STATUS_WORD) or second.original.islower() and " " not in second.text
+    is_one_name = is_joined and fits and not (has_organization or is_remark)
+    return first.slice(end=second.end) if is_one_name else None
 
 
 def _has_verb(part: Excerpt) -> bool:
@@ -109,10 +134,20 @@ def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
         part = part.slice(end=link.start())
     if is_prose and _has_verb(part) and not _has_only_capitalized_words(part):
         return None
-    name = trim_stop_words(part)
-    if name is None or all(NOTICE_WORD.fullmatch(word.text) for word in name.list_words()):
-        return None
-    return name
+    name = trim_stop_words(_shorten(part))
+    return None if name is None or all(map(_is_notice, name.list_words())) else name
+
+
+def _is_notice(word: Excerpt) -> bool:
+    return bool(NOTICE_WORD.fullmatch(word.text) or TIMING_WORD.fullmatch(word.text))
+
+
+def _shorten(part: Excerpt) -> Excerpt:
+    """Drop the last phrases of a name that is too long for a title."""
+    if part.end - part.start <= MAX_TITLE_LENGTH:
+        return part
+    links = list(part.slice(end=part.start + MAX_TITLE_LENGTH).find_all(PHRASE_LINK))
+    return part.slice(end=links[-1].start()) if links else part
 
 
 def trim_stop_words(part: Excerpt) -> Excerpt | None:

@@ -41,8 +41,10 @@ FIELD_LABEL = re.compile(r"([a-z][a-z ]{1,30})(?::? ?\t|: )")
 
 def find_line_candidates(sentence: Sentence, scope: Scope) -> Iterator[Candidate]:
     yield from _find_labelled(sentence, scope)
+    if sentence is scope.heading:
+        yield from _find_opponent(sentence)
     if sentence is scope.anchor.sentence:
-        yield from _find_opponent(scope)
+        yield from () if sentence.is_prose else _find_opponent(scope.anchor.clause)
         yield from _find_date_label(scope)
     else:
         yield from _find_unknown_field(sentence)
@@ -105,9 +107,8 @@ def _find_unknown_field(sentence: Sentence) -> Iterator[Candidate]:
         yield create_candidate(name, Evidence.FIELD_VALUE)
 
 
-def _find_opponent(scope: Scope) -> Iterator[Candidate]:
-    parts = () if scope.anchor.sentence.is_prose else split_parts(scope.anchor.clause)
-    for part in parts:
+def _find_opponent(line: Excerpt) -> Iterator[Candidate]:
+    for part in split_parts(line):
         if lead := part.match(OPPONENT_LEAD):
             yield create_candidate(part.slice(lead.end()), Evidence.OPPONENT, template="Match v {}")
 
@@ -140,6 +141,8 @@ def _list_lines(sentence: Sentence, scope: Scope) -> Iterator[Excerpt]:
         yield sentence
     elif sentence is scope.anchor.sentence:
         yield from _list_entry(scope)
+    elif scope.is_repeat(sentence) and not (sentence.is_prose or sentence.is_labelled):
+        yield sentence
     for span in list_headlines(scope):
         headline = scope.analysis.get_excerpt(span)
         if sentence.start <= span.start < sentence.end and not headline.match(BUTTON_LABEL):

@@ -18,6 +18,8 @@ from letter_calendar.extraction.vocabulary.title_syntax import (
     AUXILIARIES,
     COMMON_VERBS,
     INFINITIVE_LEADS,
+    MODALS,
+    NON_MODIFIERS,
     SUBJECT_PRONOUNS,
 )
 from letter_calendar.extraction.vocabulary.words import (
@@ -31,6 +33,7 @@ MAX_MODIFIER_COUNT = 8
 MAX_MODIFIER_LENGTH = 90
 # Inside a name when capitalized words are on both sides: "Act of Remembrance".
 NAME_LINKS = {"and", "of", "the", "to", "for", "in"}
+TIME_POSSESSIVES = {"week's", "weeks", "month's", "quarter's", "year's"}
 
 NEXT_WORD = re.compile(r" ([^\W_][\w'-]{0,40})")
 YEAR = re.compile(r"20\d\d")
@@ -63,7 +66,7 @@ def is_verb(word: Excerpt, word_before: str) -> bool:
     """Whether `word` is a verb that has an object: the "cover" of "to cover surgery"."""
     if word.is_proper:
         return False
-    if word_before in SUBJECT_PRONOUNS:
+    if word_before in SUBJECT_PRONOUNS or word_before in MODALS:
         return True
     if word.text.endswith("ly") and word_before in AUXILIARIES | INFINITIVE_LEADS:
         return True
@@ -74,7 +77,7 @@ def is_verb(word: Excerpt, word_before: str) -> bool:
 
 def _is_modifier(words: list[Excerpt], index: int) -> bool:
     word, following = words[index], words[index + 1]
-    if not is_joined(word, following):
+    if not is_joined(word, following) or (word.text in NON_MODIFIERS and word.original.islower()):
         return False
     # The "A" of "A/C service" is no article.
     if word.text not in STOP_WORDS or word.slice(word.end, following.start).text == "/":
@@ -99,6 +102,7 @@ def _skip_fillers(words: list[Excerpt]) -> Excerpt:
             kept_start = duration.end()
         # An "s" is what is left of "Saturday's" once the date is masked.
         is_filler = word.text == "s" or (word.text in FILLER_ADJECTIVES and not word.may_be_proper)
+        is_filler = is_filler or word.text in TIME_POSSESSIVES
         if word.start >= kept_start and not is_filler:
             return word
     return words[-1]
@@ -142,6 +146,11 @@ def extend_complement(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
 def is_followed_by_noun(phrase: Excerpt) -> bool:
     """Whether the phrase only modifies the next word, like the "ball" of "ball wall"."""
     match = phrase.match_after(NEXT_WORD)
-    if match is None or match[1] in STOP_WORDS or match[1][0].isdigit():
+    if (
+        match is None
+        or match[1] in STOP_WORDS
+        or match[1] in NON_MODIFIERS
+        or match[1][0].isdigit()
+    ):
         return False
     return not match[1].endswith(("s", "ed", "ing", "ly"))

@@ -12,6 +12,7 @@ from letter_calendar.extraction.titles.candidates import (
     MAX_TITLE_LENGTH,
     Title,
     is_vague,
+    lacks_topic,
     list_stems,
 )
 from letter_calendar.extraction.vocabulary.event_nouns import (
@@ -40,8 +41,11 @@ FIXTURE_OPENING = "Match v "
 
 # A title with one of these has two parts already.
 PART_SEPARATOR = re.compile(r": | [-–] | at ")
-# The "harriers" of a mailing list's "[harriers-announce]"
-LIST_NAME = re.compile(r"\[([\w -]{2,30}?)(?:-(?:announce|l|list|all|users|members))?\]")
+# The "harriers" of a mailing list's "[harriers-announce]" or "[harriers 204]"
+LIST_NAME = re.compile(
+    r"\[([\w -]{2,30}?)(?:[ -](?:announce|l|list|all|users?|members|dev|devel|discuss|help|\d+))?\]"
+)
+LIST_NAME_SEPARATOR = re.compile(r"[ _-]+")
 
 
 def name_stay(location: Location | None, scope: Scope) -> Title | None:
@@ -59,8 +63,10 @@ def add_party(title: Title, location: Location | None, scope: Scope) -> Title:
         return _add_sport(title, scope)
     if PART_SEPARATOR.search(title.text):
         return title
-    if companion := _find_companion(title, scope):
+    if not _get_list_name(scope) and (companion := _find_companion(title, scope)):
         return _append(title, f" with {companion}")
+    if lacks_topic(title.text) and (group := _get_list_name(scope)):
+        return _append(title, f" – {group}")
     title = _add_goods(title, scope)
     # "Winter Display" is a proper name, however general its words are.
     is_proper = " " in title.text and title.text.istitle()
@@ -118,8 +124,6 @@ def _complete_vague_title(title: Title, location: Location | None, scope: Scope)
     business = _describe_business(venue, sender)
     if business:
         return _append(complete if title.has_event_noun else title, business)
-    if group := _get_list_name(scope):
-        return _append(title, f" – {group}")
     if venue:
         return _append(complete if BOOKING_NOUN.search(kind) else title, f" at {venue}")
     return _append(title, f" – {sender}") if sender else title
@@ -172,4 +176,5 @@ def _get_list_name(scope: Scope) -> str | None:
     tag = subject.match(LIST_NAME) if subject.is_subject else None
     if tag is None or not list_stems(tag[1]):
         return None
-    return restore_case(subject.slice(*tag.span(1)).original)
+    words = LIST_NAME_SEPARATOR.split(subject.slice(*tag.span(1)).original)
+    return " ".join(word.capitalize() if word.islower() else word for word in words)

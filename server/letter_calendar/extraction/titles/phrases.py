@@ -33,7 +33,10 @@ from letter_calendar.extraction.vocabulary.event_nouns import (
     VERB_LIKE_NOUN,
 )
 from letter_calendar.extraction.vocabulary.notices import BOOKING_SUFFIX
+from letter_calendar.extraction.vocabulary.title_syntax import MODALS
 from letter_calendar.extraction.vocabulary.words import DETERMINERS, SENTENCE_WORDS
+
+VERB_LEADS = (SENTENCE_WORDS | MODALS) - {"have", "is"}
 
 # Between a noun and its name: our webinar "Cataloging Zines"
 NAME_GAP = re.compile(r"(?:[,:]? (?=[\"'])|[,:] | (?:called|entitled) )[\"']?")
@@ -89,7 +92,7 @@ def _is_verb(noun: Excerpt, modified: ModifiedNoun, is_introduced: bool) -> bool
     is_specific = noun.match(SPECIFIC_NOUN) is not None
     if phrase == noun and word_before == "to":
         return not is_specific
-    if phrase == noun and word_before in SENTENCE_WORDS - {"have", "is"}:
+    if phrase == noun and word_before in VERB_LEADS:
         return not (is_specific and (noun.is_proper or " " in noun.text))
     if not VERB_LIKE_NOUN.fullmatch(noun.text) or noun.is_capitalized:
         return False

@@ -7,6 +7,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_heading
 from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.titles.candidates import Candidate
 from letter_calendar.extraction.titles.lines import is_dated_entry
 from letter_calendar.extraction.titles.prose import MAX_ELLIPTICAL_WORD_COUNT
 from letter_calendar.extraction.titles.scorecard import Evidence
@@ -45,7 +46,15 @@ def list_sentence_evidence(sentence: Sentence, scope: Scope) -> Iterator[Evidenc
             yield from _list_heading_evidence(sentence, scope)
 
 
-def list_position_evidence(name: Excerpt, sentence: Sentence, scope: Scope) -> Iterator[Evidence]:
+def list_position_evidence(
+    candidate: Candidate, sentence: Sentence, scope: Scope
+) -> Iterator[Evidence]:
+    name = candidate.name
+    if sentence.is_subject and scope.is_sole_topic and Evidence.LINE_NAME in candidate.evidence:
+        if candidate.has_event_noun:
+            yield Evidence.SUBJECT_EVENT
+        if sentence.has_date or sentence.has_time:
+            yield Evidence.ANNOUNCING_SUBJECT
     if sentence is scope.anchor.sentence and not sentence.is_subject:
         yield from _list_clause_evidence(name, scope)
     elif scope.is_repeat(sentence) and not sentence.is_subject and name.match_after(DATE_LINK):
@@ -88,7 +97,7 @@ def _list_clause_evidence(name: Excerpt, scope: Scope) -> Iterator[Evidence]:
 def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Evidence]:
     dated, distance = scope.anchor.sentence, scope.measure_distance(sentence)
     if scope.is_repeat(sentence):
-        yield Evidence.REPEAT
+        yield Evidence.REPEAT if sentence.is_prose else Evidence.REPEATED_ENTRY
         return
     if sentence is find_time_sentence(scope):
         yield Evidence.TIME_SENTENCE
@@ -100,6 +109,8 @@ def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Eviden
         yield Evidence.OTHER_DATE
     if scope.is_shared(sentence):
         yield Evidence.LIST_INTRODUCTION
+        if not scope.is_sole_topic:
+            yield Evidence.NEWSLETTER_INTRODUCTION
     elif distance > MAX_NEAR_DISTANCE:
         yield Evidence.FAR
     if sentence.index > dated.index:
@@ -143,6 +154,8 @@ def _list_heading_evidence(heading: Sentence, scope: Scope) -> Iterator[Evidence
         yield Evidence.OWN_HEADING if scope.is_sole_topic else Evidence.SECTION_HEADING
     if heading.index < scope.anchor.sentence.index:
         yield Evidence.HEADING_ABOVE
+    if heading.text.endswith(":"):
+        yield Evidence.LIST_HEADING
     above = scope.analysis.list_above(heading, LIST_LINE_COUNT)
     if (
         all(item.block_index == heading.block_index and not item.is_prose for item in above)

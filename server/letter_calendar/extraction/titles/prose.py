@@ -12,6 +12,7 @@ from letter_calendar.extraction.titles.noun_phrases import is_verb
 from letter_calendar.extraction.titles.phrases import find_phrases
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.labels import LabelKind
+from letter_calendar.extraction.vocabulary.title_syntax import NON_MODIFIERS
 from letter_calendar.extraction.vocabulary.words import FILLER_ADJECTIVES, STOP_WORDS
 
 # A clause with no more content words than this has no name of its own: "and Thursday at 4pm".
@@ -52,6 +53,7 @@ def _find_chunks(sentence: Sentence) -> Iterator[Excerpt]:
             match.start() < position
             or word in STOP_WORDS
             or word in FILLER_ADJECTIVES
+            or word in NON_MODIFIERS
             or len(word) == 1
             or is_verb(sentence.slice_match(match), word_before)
         )

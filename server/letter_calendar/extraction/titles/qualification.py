@@ -39,6 +39,7 @@ FLAWS = {
     Evidence.CLAUSE,
     Evidence.CODE,
     Evidence.CREDIT,
+    Evidence.EARLIER,
     Evidence.EMPTY,
     Evidence.HYPOTHETICAL,
     Evidence.LETTERHEAD,
@@ -137,10 +138,11 @@ def _add_name(title: Title, others: list[Candidate]) -> Title | None:
     min_points = MIN_TOPIC_POINTS if lacks_topic(title.text) else MIN_PART_POINTS
     names = (item for item in others if item.score >= min_points and _is_name(item, title))
     is_booking = BOOKING_KIND.match(title.text.lower()) is not None
+    is_bare = is_vague(title.text) or TITLED_NOUN.fullmatch(title.text.lower())
     for name in names:
         # "Booking" adds nothing to a name, and "Meeting" nothing to a name with a kind.
-        is_superseded = is_booking or (is_vague(title.text) and name.evidence & KIND_EVIDENCE)
-        if is_superseded and (is_vague(title.text) or name.evidence & STATED_EVIDENCE):
+        is_superseded = is_booking or (is_bare and name.evidence & KIND_EVIDENCE)
+        if is_superseded and (is_bare or name.evidence & STATED_EVIDENCE):
             return replace(title, text=name.text)
         if is_booking:
             return None
@@ -184,12 +186,14 @@ def _add_kind(title: Title, has_kind: bool, others: list[Candidate]) -> Title | 
 
 def _is_kind_evident(kind: Candidate, has_kind: bool) -> bool:
     """A generic noun scores little, but says what the event is if the date follows it."""
+    if has_kind or Evidence.ACTION in kind.evidence:
+        return False
     if {Evidence.DATE_CLAUSE, Evidence.NEXT_TO_DATE} <= kind.evidence:
         return True
     if kind.evidence & DISTANT_EVIDENCE and not TITLED_NOUN.search(kind.name.text):
         return False
     min_points = MIN_TOPIC_POINTS if is_vague(kind.text) else MIN_PART_POINTS
-    return not has_kind and kind.score >= min_points
+    return kind.score >= min_points
 
 
 def _join_parts(title: Title, kind: str, name: str) -> Title | None:

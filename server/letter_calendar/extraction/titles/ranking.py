@@ -10,6 +10,7 @@ from letter_calendar.extraction.titles.agreement import (
 )
 from letter_calendar.extraction.titles.candidates import (
     MAX_TITLE_LENGTH,
+    PLAIN_TEMPLATE,
     Candidate,
     is_broad,
     lacks_topic,
@@ -30,6 +31,8 @@ from letter_calendar.extraction.titles.syntax import list_syntax_evidence
 DECISIVE_POINTS = (7.0, 4.0)
 # More candidates than a real sentence gives. Comparing them takes quadratic time.
 MAX_CANDIDATES_PER_SENTENCE = 20
+# A line with one of these can contain a name, but is none as a whole.
+NON_NAME_EVIDENCE = {Evidence.CLAUSE, Evidence.CODE, Evidence.PAPERWORK}
 
 
 def rank_candidates(scope: Scope, location: Location | None) -> list[Candidate]:
@@ -56,17 +59,30 @@ def _score_sentence(
 ) -> list[Candidate]:
     candidates = _find_candidates(sentence, scope)
     shared_evidence = list(list_sentence_evidence(sentence, scope)) if candidates else []
-    scored = []
+    scored: list[Candidate] = []
     for candidate in candidates:
         evidence = [
             *shared_evidence,
-            *list_position_evidence(candidate.name, sentence, scope),
+            *list_position_evidence(candidate, sentence, scope),
             *list_syntax_evidence(candidate, sentence, scope),
             *list_agreement_evidence(candidate, sentence_stems, scope),
         ]
+        if any(_is_fragment(candidate, item) for item in scored):
+            evidence.append(Evidence.FRAGMENT)
         evidence += list_form_evidence(candidate, Evidence.AGENT in evidence, location, scope)
         scored.append(candidate.add_evidence(evidence))
     return scored
+
+
+def _is_fragment(candidate: Candidate, whole: Candidate) -> bool:
+    """Whether `candidate` is the "Lunch" of the heading "Rotary Lunch and Raffle"."""
+    is_inside = whole.name.start <= candidate.name.start and candidate.name.end <= whole.name.end
+    return (
+        is_inside
+        and Evidence.LINE_NAME in whole.evidence
+        and whole.evidence.isdisjoint(NON_NAME_EVIDENCE)
+        and candidate.template == PLAIN_TEMPLATE
+    )
 
 
 def _find_candidates(sentence: Sentence, scope: Scope) -> list[Candidate]:

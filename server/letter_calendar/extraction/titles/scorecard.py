@@ -32,10 +32,13 @@ class Evidence(Enum):
     ACTION = 1.75, "a task or a change of state: fix the boiler"
     FIXTURE = 3.0, "two teams: Rovers v United"
     IMPLIED = 0.75, 'the noun that a verb stands for: "we rehearse"'
+    FRAGMENT = -1.0, "only a piece of its line's main name"
     CHUNK = -1.25, "only a run of content words"
 
     # Where it stands.
     SUBJECT = 1.25, "in the subject of an item with one topic"
+    SUBJECT_EVENT = 0.75, "the main name of such a subject, with an event noun"
+    ANNOUNCING_SUBJECT = 0.5, "the main name of such a subject, which has a date or a time"
     SUBJECT_OF_SEVERAL = -1.25, "in the subject or headline of an item with several topics"
     DATE_CLAUSE = 2.75, "in the date's clause, in prose"
     BEFORE_ELLIPSIS = 1.25, 'before a clause such as "and Thursday at 4pm"'
@@ -55,10 +58,12 @@ class Evidence(Enum):
     HEADLINE = 1.5, "in a page's large type"
     LETTERHEAD = -1.5, "in large type above a greeting"
     REPEAT = 0.25, "in a sentence that repeats the date"
+    REPEATED_ENTRY = 1.0, "in a line that repeats the date"
     TIME_SENTENCE = 1.25, "in the sentence that has the time of an untimed date"
     UNDER_DATE = 1.25, "directly under a date that heads one of several events"
     LEAD_IN = 1.25, "in prose that leads up to a date line, or to a sentence with a pronoun"
     LIST_INTRODUCTION = -0.5, "in a sentence that several events share"
+    NEWSLETTER_INTRODUCTION = -0.5, "in such a sentence, if the events have different topics"
     BELOW = -3.0, "in prose after the date's sentence"
     LINE_BELOW = -2.5, "in a line or a field after the date"
     FAR = -1.0, "several sentences from the date"
@@ -67,6 +72,7 @@ class Evidence(Enum):
     OTHER_DATE = -0.5, "in a sentence with a date that is no event"
     IN_LIST = -1.0, "one of many short lines"
     FIELD = -1.5, "a field's name, or the value of a field that is not a title"
+    LIST_HEADING = -0.5, "in a heading that ends with a colon"
     CREDIT = -1.75, "has a role and a person: Speaker: Ada Keane"
     PERIODICAL = -1.5, "in the name of a newsletter"
 
@@ -104,10 +110,15 @@ class Evidence(Enum):
     LOCATION = -2.75, "part of the event's location"
     SENDER = -1.25, "the sender's name"
     NOTICE = -1.25, "starts with a word that only announces"
+    EARLIER = -2.0, 'starts with "last" or "previous"'
+    COUNTED = -0.75, 'starts with a count: "two drinks"'
     ORGANIZATION = -1.75, "a company, a school or a club"
 
     # Which other parts of the item agree.
     ECHOES_SUBJECT = 1.25, "shares a word with the subject"
+    RESTATES_SUBJECT = 0.25, "shares several words with the subject of an item with one topic"
+    ECHOES_SUBJECT_OF_SEVERAL = -0.25, "shares a word with the subject of several topics"
+    ECHOES_OFTEN = 0.0, "shares a word with three sentences or more"
     ECHOES_DATE_SENTENCE = 0.75, "shares a word with the date's sentence"
     ECHOES_HEADING = 0.75, "shares a word with a heading or a title field"
     ECHOES_PROSE = 1.0, "shares a word with another sentence"

@@ -30,7 +30,7 @@ STANDALONE = join_terms(r"""
     appointment, appt, meeting, session, event, class, lesson, course, call, visit, trip, tour
     booking, reservation, consultation, assessment, procedure, match, game, fixture, race, practice
     performance, show, talk, presentation, service, collection, test, move, closing, reception
-    review, stay, walk, swim, technician, engineer
+    review, stay, walk, swim, technician, engineer, mtg
 """)
 # These name an event only with a modifier: "skin check", "charity run".
 MODIFIED = join_terms(r"""
@@ -38,7 +38,8 @@ MODIFIED = join_terms(r"""
     friendly, competition, contest, challenge, play, production, film, movie, discussion, panel
     forum, debate, chat, sync, kick-?off, launch, opening, celebration, series, gathering, dance
     run, ride, drive, sale, club, holiday, tea, survey, works, programme, program, group, parties
-    league, shift, renewal, replacement, changeover, display, invitational, shoot
+    league, shift, renewal, replacement, changeover, display, invitational, shoot, upgrade, reboot
+    migration, jam, circle, workgroup
 """)
 # These name an event only as part of a name: "Picture Day".
 PERIOD = join_terms("night, evening, morning, afternoon, day, week, weekend, break")
@@ -88,7 +89,7 @@ NON_EVENT_AFTER = compile_opening(
     ground, pitch, field, court, pool, place, street, road, lane, square, park, shop, number, ref
     reference, address, policy, forms?, link, id, code, office, desk, area, charges?, manager, lead
     coordinator, secretary, committee, leader, teachers?, provider, notes, results?, suite, studio
-    theat(?:re|er), house, hours, times, size
+    theat(?:re|er), house, hours, times, size, fields, proposals?, minutes, recordings?, slides
     (?<=party )of (?:two|three|four|five|six|seven|eight|ten|\d\d?)
     (?:will be |is |are )?(?:not )?(?:provided|included|served), (?:is|are) available
 """,
@@ -104,6 +105,7 @@ VAGUE_MODIFIER = re.compile(
         lunchtime, opening, closing, make-?up, race, game, match, event, moving, day, night, weekend
         original, previous, shared, individual, trial, scheduled, booked, next, last, hour, minute
         outpatients?, preliminary, informal, guest, departmental, community, members, end, sale
+        quarterly, bi-?(?:weekly|monthly), normal, mandatory, brief, formal, q[1-4], \w+-day
     """)
 )
 # An event of one of these kinds usually has a name, a topic or a performer as well.

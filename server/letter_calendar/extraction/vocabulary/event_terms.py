@@ -13,7 +13,7 @@ SCHOOL_NOUNS = r"""
     tutorial, midterm, practicum, phonics, bikeability, taster, playgroup, court of honou?r
     pinewood derby, jamboree, campout, camporee, investiture, vbs, vacation bible school
     sunday school, summer school, holiday club, olympiad, eisteddfod, feis, p[oō]whiri, kapa haka
-    early release
+    early release, term (?:begins|starts|ends), (?:start|end) of term
     (?:picture|photo|mufti|non-uniform|pupil[ -]free|teacher[ -]only|snow|pd|spirit) day
     (?:spring|winter|fall|autumn|summer|mid-?term|easter|christmas|thanksgiving) (?:break|holiday)
     detention, grading, tuition, stay-and-play, settling-in, show-and-tell, mock trial, model un
@@ -167,6 +167,9 @@ WORK_NOUNS = r"""
     career fair, site tour, ride-?along, shadowing, exit interview, settlement conference
     will signing, notari[sz]ation, oath ceremony, swearing-in, voir dire, probate
     court (?:date|appearance), parole hearing
+    conf\.? ?call, con-?call, telecon, video-?conference, (?<!our )office hours?(?! are|:), bof
+    birds of a feather, hack ?(?:night|day|session), capture the flag, ctf, dojo, key-?signing
+    planned works?, walkthru, run[ -]?thr(?:ough|u), show[ -]n[ -]tell, tech talk, info session
 """
 FAITH_NOUNS = r"""
     vespers, matins, compline, liturgy, benediction, adoration, novena, rosary, confession

@@ -25,6 +25,15 @@ NOTICE_TERMS = r"""
     one, part, pg(?:-13)?, (?=[a-z\d]{6}\Z)[a-z]*\d+[a-z]+\d\w*
 """
 NOTICE_WORD = re.compile(f"{join_terms(NOTICE_TERMS)}|{MONTH}")
+# A part of a line with only these and notice words says when, or how urgent: "Two weeks to go".
+TIMING_WORD = re.compile(
+    join_terms(r"""
+        next, this, only, just, exactly, in, to, go, left, a, two, three, four, few, more, days?
+        weeks, weekend, night, noon, now, sensitive, tomm?orr?ow, tonite, re-scheduled, and, please
+        (?:mon|tues?|weds?|thu(?:rs?)?|fri)(?:day)?, saturday, sunday, read, reply, requested, come
+        tentative, declined, preponed, invit\w+, announcing, attn, reposted, resend, repost, happening
+    """)
+)
 
 # "Reminder about your ", "You're invited to "
 PREFIX_TERMS = r"""
@@ -37,13 +46,20 @@ PREFIX_TERMS = r"""
     (?:thanks|thank you) for (?:registering|booking|signing up)(?: for)?, welcome to, see you at
     (?:change|changes|cancellation) (?:to|of), new (?:date|time) for, (?:registration|booking) for
     cancell?ed, postponed, rescheduled, important, upcoming, confirming, don't (?:forget|miss)
-    announcing, introducing, next(?= \w+ \w), (?:get|getting) ready for, (?:rsvp|register) for
+    announcing, introducing, (?:get|getting) ready for, (?:rsvp|register) for
     (?:order|receipt|enrol+ment|arrangements|instructions|agenda|papers)(?: confirmed)? for, about
     (?:you(?:'re| are) )?(?:all set|signed up|enrolled|in) for, sign up for, last chance (?:for|to)
     (?:an )?invit(?:ation|e) from, (?:please )?confirm, free(?= \w+ \w)
     (?:place|spot|seat|space)s? (?:on|at|in|for)(?: the)?
+    (?:please |remember to |(?:don't|do not) forget to )?(?:rsvp|register|sign up) (?:for|to)
+    (?:the )?(?:next|upcoming)(?! (?:steps?|generation|level|week|month))(?= \w), inviting (?:you )?to
+    (?:this |next )?(?:week|month|quarter|year|term)'s, (?:this|next) (?:week|month)s
+    (?:agenda|details|date|time|venue|location|directions|invite|reminder)s? (?:of|for|to)
+    new (?:venue|location|room|time|date) for, (?:please )?(?:come (?:and )?)?join(?: us| me)?
+    (?:mon|tues?|weds?|thu(?:rs?)?|fri)(?:'s)?, re-scheduled, updated, revised, interesting
+    new(?= (?:meetup|event|meeting|webinar|class|course)\Z), a(?= \w+ (?:at|on|by|with) )
 """
-NOTICE_PREFIX = re.compile(f"(?:{join_terms(PREFIX_TERMS)} )+")
+NOTICE_PREFIX = re.compile(f"(?:{join_terms(PREFIX_TERMS)} |(?:reminder|invitation|update)[:-])+")
 
 # " is confirmed", " reminder", " #1234"
 SUFFIX_TERMS = r"""
@@ -55,8 +71,13 @@ SUFFIX_TERMS = r"""
     notice, notification, arrangements, instructions, registration, receipt, agenda
     (?:time|date|venue|room) changed?, (?:now )?on sale(?: now)?, accepted, approved, received, rsvp
     type, cancellation, scheduling, itinerary, voucher, enquiry, sign-?up, roster, rota, tix
+    (?:for |on )?(?:mon|tues?|weds?|thu(?:rs?)?|fri|tomm?orr?ow|tonite), happening, continued, soon
+    (?:registrations?|bookings?|tickets|sign-?ups?) (?:is |are )?(?:now )?open, location, directions
+    (?:in|at) (?:room |rm )?[a-z]{0,4}[ -]?\d[\w-]*(?<!20\d\d), recap
 """
-NOTICE_SUFFIX = re.compile(rf" {join_terms(SUFFIX_TERMS)}(?: (?:#|no\.? |ref )?\w*\d[\w-]*)?\Z")
+NOTICE_SUFFIX = re.compile(
+    rf"(?: {join_terms(SUFFIX_TERMS)}){{1,3}}(?: (?:#|no\.? |ref )?\w*\d[\w-]*)?\Z"
+)
 # The " booking HW-558120" of "Recycling centre booking HW-558120"
 BOOKING_SUFFIX = re.compile(
     r"(?: booking)?(?: (?:ref |no\.? |#)?(?:[a-z]{1,4}-?\d{4}[\w-]*|\d{5}[\w-]*"

@@ -110,7 +110,7 @@ IMPLIED_NOUNS = {
     "Move": r"(?:we're|i'm|we are|i am) moving(?= house| out| in\b|(?: on)? \x01)",
     "Pick-up": r"pick(?:ing)? (?:me|us|you|him|her|them) up",
     "Visit": r"(?:com(?:e|ing) (?:to|and)) (?:visit|stay)|com(?:e|ing) (?:over|round|by)",
-    "Meeting": r"(?:let's|can we|shall we|could we|to|will) meet(?: up)?|(?<=[a-z] )meets",
+    "Meeting": r"(?:let'?s|can we|shall we|could we|to|will) meet(?: up)?|(?<=[a-z] )meets",
     "Call": r"(?:i|we)(?:'ll| will) (?:call|phone|ring) you|let's (?:talk|speak|chat)",
     "Wedding": r"(?:be|get|getting) married|tying the knot|tie the knot",
     "Baptism": r"be (?:baptised|baptized|christened)",

@@ -7,7 +7,8 @@ from letter_calendar.extraction.patterns import compile_ending, compile_opening,
 # The verb of a heading such as "Start your engines" or "Get those bikes ready".
 COMMAND = compile_opening(r"""
     [a-z]+(?<!ing) (?:your|yours|those|these|us|me|it|you), (?:add|skip|(?:pre-)?order|find) [a-z]+
-    get, let's, please, enjoy, don't, come (?!and|&)\w+, join, thanks?, welcome (?:to|back|aboard)
+    get(?![ -]together), forgot, remember, hoping, looking, let's, please, enjoy, don't
+    come (?!and|&)\w+, join, thanks?, welcome (?:to|back|aboard)
     hello, how, why, what, need, want
 """)
 # The last word of a name for a document, a detail or a facility of an event.
@@ -21,7 +22,8 @@ PAPERWORK_HEAD = compile_ending(r"""
     (?:voucher|card|credit|discount|download|purchase|quote|balance|package|pass|rate|size)s?
     (?:enquir|inquir)(?:y|ies), corrections?, revisions?, sign-?ups?, consent, selection, waitlist
     enrol+ment, route, equipment, weather, address, contact, status, availability, deadline
-    abstract, bio, biography
+    abstract, bio, biography, (?:description|location|venue|objective|suggestion|invitee)s?
+    background, audience, timings, quer(?:y|ies), attendees, prerequisites, announcements?
 """)
 # The last word of a name for the people who attend or run an event.
 AUDIENCE_HEAD = compile_ending(r"""
@@ -34,6 +36,8 @@ AUDIENCE_HEAD = compile_ending(r"""
     (?:\d(?:st|nd|rd|th)|[a-z]+s) (?:class|grade), (?:year|grade|room|level) \d\d?, nurses
     \d(?:st|nd|rd|th) (?:years|graders), (?:age|year) group
 """)
+# "Parent/carer of Ada Keane"
+ADDRESSEE = re.compile(r"(?:the )?(?:parent|carer|guardian|family|occupier|owner)[\w/()]{0,14} of ")
 # The last word of an organization's name.
 ORGANIZATION_HEAD = compile_ending(r"""
     (?:school )?district, laboratory, borough, authority, agency, office, hospitals?, school of \w+
@@ -70,10 +74,15 @@ TIME_SPAN = re.compile(
     r"(?:(?:\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|few|several|final) )?"
     r"(?:days?|nights?|weeks?|months?|years?|terms?|hours?|summer|winter|spring|autumn|fall)(?:'s)?"
 )
+# "Last chapter meeting", but not "Last day of term"
+EARLIER_OCCASION = re.compile(r"(?:last(?! (?:days?|night|chance|class)\b)|previous|recent|past) ")
+# "Two drinks", but not "2 day course"
+COUNT = re.compile(r"(?:\d\d?|two|three|four|five|six|ten|several) (?:[a-z]+ ){0,2}[a-z]+s\b")
 # A participle that reports on an order or a message: "Consent received".
 STATUS_WORD = re.compile(
     r"(?<=\w )(?:received|redeemed|accepted|approved|posted|bought|paid|sent|found|sorted|shipped"
-    r"|dispatched|processed|updated|needed|wanted|required|requested|attached|enclosed|available)\b"
+    r"|dispatched|processed|updated|needed|wanted|required|requested|attached|enclosed|available"
+    r"|added|changed|modified)\b"
 )
 # The " (PG-13)" after a film's name, or its line below.
 FILM_RATING = re.compile(

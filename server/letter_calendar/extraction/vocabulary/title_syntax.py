@@ -50,6 +50,22 @@ AUXILIARIES = frozenset(
     """)
 )
 SUBJECT_PRONOUNS = frozenset(split_terms("i, we, they, he, she"))
+# After one of these, any word in lower case is a verb.
+MODALS = frozenset(
+    split_terms("""
+        will, would, shall, should, can, cannot, could, must, might, i'll, we'll, you'll, they'll
+        let's, lets, please, don't, won't, can't
+    """)
+)
+# These are no part of a name, although they can stand directly beside one.
+NON_MODIFIERS = frozenset(
+    split_terms("""
+        itself, themselves, even, ever, yet, quite, rather, somewhat, together, anytime, overall
+        came, went, gave, took, began, became, brought, fell, felt, found, grew, kept, knew, left
+        meant, means, met, paid, ran, saw, seems, seemed, told, thought, won, wrote, sounds, looks
+        lets, yours, ours, wanna, gonna
+    """)
+)
 INFINITIVE_LEADS = frozenset(
     split_terms("""
         to, will, would, shall, should, can, could, must, might, may, i, we, you, they, i'll, we'll
