@@ -39,6 +39,7 @@ LIST_TAGS = re.compile(r"(?:\[[^\]\n]{1,40}\] ?|\d\d?[.)] )+(?=\S)")
 DISTANCE = re.compile(r"\d\d?k\Z")
 # A date or a recurrence between two words of a name.
 INFIX = re.compile(r" (?:\x01+|\x03{5,11}) ")
+LOWER_CASE_WORD = re.compile(r"[a-z]+")
 # Where a name that is too long can end.
 PHRASE_LINK = re.compile(r" (?:with|and|for|by|using|about|regarding|re|to|on|in|at|from) |\. ")
 VENUE_LINK = re.compile(r" (?:at|in|@|on|from) ")
@@ -106,7 +107,7 @@ def _join_names(first: Excerpt, second: Excerpt) -> Excerpt | None:
     is_joined = first.slice(first.end, second.start).text in NAME_JOINTS
     fits = second.end - first.start <= MAX_TITLE_LENGTH
     has_organization = any(item.search(ORGANIZATION_HEAD) for item in (first, second))
-    is_remark = second.search(STATUS_WORD) or second.original.islower() and " " not in second.text
+    is_remark = second.search(STATUS_WORD) or LOWER_CASE_WORD.fullmatch(second.original)
     is_one_name = is_joined and fits and not (has_organization or is_remark)
     return first.slice(end=second.end) if is_one_name else None
 

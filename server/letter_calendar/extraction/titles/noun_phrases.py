@@ -36,6 +36,8 @@ NAME_LINKS = {"and", "of", "the", "to", "for", "in"}
 TIME_POSSESSIVES = {"week's", "weeks", "month's", "quarter's", "year's"}
 
 NEXT_WORD = re.compile(r" ([^\W_][\w'-]{0,40})")
+INTRODUCTION_NOUN = re.compile(r"\b(?:intro|introduction|guide|approach)\Z")
+TOPIC_LINK = re.compile(" to ")
 YEAR = re.compile(r"20\d\d")
 # The " 6" of "Year 6"
 NUMBER_AFTER = re.compile(r" \d\d?\b")
@@ -126,6 +128,9 @@ def extend_complement(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
     if not link or not name:
         return phrase
     has_determiner = name.start > link.end()
+    if (opening := name.search(INTRODUCTION_NOUN)) and name.match_after(TOPIC_LINK):
+        topic = read_name(sentence.slice(opening.end() + len(" to ")))
+        name = name.slice(end=topic.end) if topic else name
     if link[1] in {"and", "&"}:
         nouns = [noun for noun in find_event_nouns(name) if noun["specific"]]
         return phrase.slice(end=nouns[-1].end()) if nouns and not has_determiner else phrase

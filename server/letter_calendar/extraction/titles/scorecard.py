@@ -29,29 +29,29 @@ class Evidence(Enum):
     SCHEDULED = 0.75, 'the subject of wording such as "will be held on"'
     CLOSURE = 2.0, "a place with its closing or reopening"
     DESTINATION = 1.75, "the place that a group visits"
-    ACTION = 1.75, "a task or a change of state: fix the boiler"
+    ACTION = 1.5, "a task or a change of state: fix the boiler"
     FIXTURE = 3.0, "two teams: Rovers v United"
     IMPLIED = 0.75, 'the noun that a verb stands for: "we rehearse"'
-    FRAGMENT = -1.0, "only a piece of its line's main name"
-    CHUNK = -1.25, "only a run of content words"
+    FRAGMENT = -1.25, "only a piece of its line's main name"
+    CHUNK = -1.0, "only a run of content words"
 
     # Where it stands.
     SUBJECT = 1.25, "in the subject of an item with one topic"
     SUBJECT_EVENT = 0.75, "the main name of such a subject, with an event noun"
-    ANNOUNCING_SUBJECT = 0.5, "the main name of such a subject, which has a date or a time"
-    SUBJECT_OF_SEVERAL = -1.25, "in the subject or headline of an item with several topics"
+    ANNOUNCING_SUBJECT = 0.75, "the main name of such a subject, which has a date or a time"
+    SUBJECT_OF_SEVERAL = -1.0, "in the subject or headline of an item with several topics"
     DATE_CLAUSE = 2.75, "in the date's clause, in prose"
     BEFORE_ELLIPSIS = 1.25, 'before a clause such as "and Thursday at 4pm"'
     OTHER_CLAUSE = 0.0, "in the date's sentence, outside its clause"
-    ENTRY = 3.0, "beside the date in a list of events"
+    ENTRY = 2.75, "beside the date in a list of events"
     DATE_LINE = 1.0, "beside the date of an item's only event"
     ENTRY_UNDER_HEADING = -1.75, "after the date, which has a heading of its own"
     NEXT_TO_DATE = 1.0, "directly before the date or its time"
     SENTENCE_OPENING = 0.25, "opens the date's sentence"
     BEFORE_LOCATION = 1.75, 'directly before "at" and the event\'s location'
     AFTER_DATE = -1.0, "after the date, in its sentence"
-    AFTER_TIME = -0.75, "after both the date and the time, where a venue usually stands"
-    OWN_HEADING = 1.25, "in the heading of the date's section"
+    AFTER_TIME = -0.5, "after both the date and the time, where a venue usually stands"
+    OWN_HEADING = 1.0, "in the heading of the date's section"
     SECTION_HEADING = 2.5, "in that heading, in an item with several topics"
     HEADING_ABOVE = 0.0, "in a heading above the date"
     FIRST_LINE = 0.5, "in the first line of the body"
@@ -61,12 +61,12 @@ class Evidence(Enum):
     REPEATED_ENTRY = 1.0, "in a line that repeats the date"
     TIME_SENTENCE = 1.25, "in the sentence that has the time of an untimed date"
     UNDER_DATE = 1.25, "directly under a date that heads one of several events"
-    LEAD_IN = 1.25, "in prose that leads up to a date line, or to a sentence with a pronoun"
+    LEAD_IN = 1.0, "in prose that leads up to a date line, or to a sentence with a pronoun"
     LIST_INTRODUCTION = -0.5, "in a sentence that several events share"
     NEWSLETTER_INTRODUCTION = -0.5, "in such a sentence, if the events have different topics"
     BELOW = -3.0, "in prose after the date's sentence"
     LINE_BELOW = -2.5, "in a line or a field after the date"
-    FAR = -1.0, "several sentences from the date"
+    FAR = -1.25, "several sentences from the date"
     PROMOTED = -2.0, 'under a heading such as "You might also like"'
     PAST_SENTENCE = -1.0, "in another sentence, about the past"
     OTHER_DATE = -0.5, "in a sentence with a date that is no event"
@@ -82,7 +82,7 @@ class Evidence(Enum):
     CAUSE = -2.5, 'in a clause that gives a reason: before ", so" or after "because"'
     ACCOMPANIMENT = -0.75, 'after "with"'
     LOCATIVE_PREPOSITION = -0.75, 'after "at" or "in"'
-    PURPOSE = 0.5, 'after "for your" or "for a"'
+    PURPOSE = 0.25, 'after "for your" or "for a"'
     HYPOTHETICAL = -1.5, 'after "if", "once" or a negation'
     MODIFIER = 0.0, "only modifies the noun after it"
     AGENT = -0.5, 'the subject of an action: "the choir will sing"'
@@ -90,24 +90,24 @@ class Evidence(Enum):
 
     # What it says.
     SPECIFIC_HEAD = 3.0, "ends with a noun that names an event by itself"
-    SPECIFIC_WORD = 1.25, "has such a noun elsewhere"
+    SPECIFIC_WORD = 1.5, "has such a noun elsewhere"
     MODIFIED_HEAD = 2.0, "ends with a generic noun that has a modifier: budget meeting"
     AMBIGUOUS_WORD = 1.0, "has a noun that sometimes names an event"
-    GENERIC = -0.25, 'has no distinctive word: "Appointment"'
+    GENERIC = -0.5, 'has no distinctive word: "Appointment"'
     VAGUE = 0.25, 'a generic noun with a modifier that names no topic: "Annual meeting"'
     EMPTY = -2.75, "has neither a distinctive word nor an event noun"
     AMENITY = -0.25, "only something that events serve or include"
-    PROPER_NAME = 1.0, "several capitalized words"
+    PROPER_NAME = 1.25, "several capitalized words"
     RATED = 3.75, "followed by a film's age rating"
-    ONE_WORD = -1.25, "one word"
+    ONE_WORD = -1.5, "one word"
     LONG = -0.5, "many words"
     CLAUSE = -2.0, "a statement, a command or an exclamation"
     PAPERWORK = -2.0, "ends with a noun of administration: roster, number, form"
     CODE = -1.5, "has a reference number or a price"
     PERSON = -2.0, "a person's name"
     AUDIENCE = -2.75, "the people who attend or run an event"
-    VENUE = -2.0, "reads like a place"
-    LOCATION = -2.75, "part of the event's location"
+    VENUE = -1.75, "reads like a place"
+    LOCATION = -2.5, "part of the event's location"
     SENDER = -1.25, "the sender's name"
     NOTICE = -1.25, "starts with a word that only announces"
     EARLIER = -2.0, 'starts with "last" or "previous"'
@@ -115,12 +115,12 @@ class Evidence(Enum):
     ORGANIZATION = -1.75, "a company, a school or a club"
 
     # Which other parts of the item agree.
-    ECHOES_SUBJECT = 1.25, "shares a word with the subject"
+    ECHOES_SUBJECT = 1.0, "shares a word with the subject"
     RESTATES_SUBJECT = 0.25, "shares several words with the subject of an item with one topic"
     ECHOES_SUBJECT_OF_SEVERAL = -0.25, "shares a word with the subject of several topics"
-    ECHOES_OFTEN = 0.0, "shares a word with three sentences or more"
+    ECHOES_OFTEN = 0.25, "shares a word with three sentences or more"
     ECHOES_DATE_SENTENCE = 0.75, "shares a word with the date's sentence"
     ECHOES_HEADING = 0.75, "shares a word with a heading or a title field"
-    ECHOES_PROSE = 1.0, "shares a word with another sentence"
+    ECHOES_PROSE = 1.25, "shares a word with another sentence"
     ECHOES_SENDER = 1.25, "has an event noun and a word of the sender's name"
     ECHOES_KIND = 0.75, "has the generic noun that the subject or the date's sentence uses"

@@ -31,7 +31,7 @@ TIMING_WORD = re.compile(
         next, this, only, just, exactly, in, to, go, left, a, two, three, four, few, more, days?
         weeks, weekend, night, noon, now, sensitive, tomm?orr?ow, tonite, re-scheduled, and, please
         (?:mon|tues?|weds?|thu(?:rs?)?|fri)(?:day)?, saturday, sunday, read, reply, requested, come
-        tentative, declined, preponed, invit\w+, announcing, attn, reposted, resend, repost, happening
+        tentative, declined, preponed, invit\w+, announcing, attn, resend, repost, happening
     """)
 )
 
@@ -52,7 +52,8 @@ PREFIX_TERMS = r"""
     (?:an )?invit(?:ation|e) from, (?:please )?confirm, free(?= \w+ \w)
     (?:place|spot|seat|space)s? (?:on|at|in|for)(?: the)?
     (?:please |remember to |(?:don't|do not) forget to )?(?:rsvp|register|sign up) (?:for|to)
-    (?:the )?(?:next|upcoming)(?! (?:steps?|generation|level|week|month))(?= \w), inviting (?:you )?to
+    (?:the )?(?:next|upcoming)(?! (?:steps?|generation|level|week|month))(?= \w)
+    inviting (?:you )?to
     (?:this |next )?(?:week|month|quarter|year|term)'s, (?:this|next) (?:week|month)s
     (?:agenda|details|date|time|venue|location|directions|invite|reminder)s? (?:of|for|to)
     new (?:venue|location|room|time|date) for, (?:please )?(?:come (?:and )?)?join(?: us| me)?

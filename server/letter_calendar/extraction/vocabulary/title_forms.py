@@ -62,9 +62,9 @@ BUSINESS_WORD = compile_terms(r"""
     lodge, resort, cinemas?, theat(?:re|er), museum, zoo, gym, fitness, yoga, pilates, swim, golf
     driving, photography, tutoring, kindergarten, nursery, pianos?, broadband, fib(?:re|er)
 """)
-# A street or a room, which does not say whom an event is with.
+# A street, a room or a code, which does not say whom an event is with.
 UNNAMED_VENUE = re.compile(
-    r"\A(?:\W*\d|(?:my|our|your|room|unit|suite|flat|level|floor)\b)"
+    r"\d\d|\A(?:\W*\d|(?:my|our|your|room|unit|suite|flat|level|floor)\b)"
     r"|\b(?:street|st|road|rd|lane|avenue|ave|close|drive|way|room|office)\Z"
 )
 # The "Speaker: " of "Speaker: Ada Keane"
