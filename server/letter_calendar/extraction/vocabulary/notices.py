@@ -31,7 +31,7 @@ TIMING_WORD = re.compile(
         next, this, only, just, exactly, in, to, go, left, a, two, three, four, few, more, days?
         weeks, weekend, night, noon, now, sensitive, tomm?orr?ow, tonite, re-scheduled, and, please
         (?:mon|tues?|weds?|thu(?:rs?)?|fri)(?:day)?, saturday, sunday, read, reply, requested, come
-        tentative, declined, preponed, invit\w+, announcing, attn, resend, repost, happening
+        tentative, declined, invit\w+, announcing, attn, resend, repost, happening
     """)
 )
 
@@ -73,6 +73,7 @@ SUFFIX_TERMS = r"""
     (?:time|date|venue|room) changed?, (?:now )?on sale(?: now)?, accepted, approved, received, rsvp
     type, cancellation, scheduling, itinerary, voucher, enquiry, sign-?up, roster, rota, tix
     (?:for |on )?(?:mon|tues?|weds?|thu(?:rs?)?|fri|tomm?orr?ow|tonite), happening, continued, soon
+    preponed, brought forward
     (?:registrations?|bookings?|tickets|sign-?ups?) (?:is |are )?(?:now )?open, location, directions
     (?:in|at) (?:room |rm )?[a-z]{0,4}[ -]?\d[\w-]*(?<!20\d\d), recap
 """
