@@ -22,10 +22,11 @@ from letter_calendar.extraction.reading.mime import (
     parse_message,
     read_header,
 )
+from letter_calendar.extraction.structured.completion import complete_events
 from letter_calendar.extraction.structured.json_ld import read_json_ld_events
+from letter_calendar.extraction.structured.stated_event import StatedEvent
 from letter_calendar.extraction.threads import read_thread_events
 from letter_calendar.extraction.types import (
-    ExtractedEvent,
     Extraction,
     ExtractionContext,
     UnreadableItemError,
@@ -49,8 +50,11 @@ class RuleBasedExtractor:
         messages = root.flatten()
         errors = [error for parts in messages for error in parts.errors]
         documents = [document for parts in messages for document in parts.documents]
-        if stated_events := _read_stated_events(messages, context, errors):
-            extraction = replace(extraction, events=tuple(stated_events))
+        if stated := _read_stated_events(messages, context, errors):
+            completed = complete_events(
+                stated, lambda: read_thread_events(email_text, context), context
+            )
+            extraction = replace(extraction, events=tuple(completed))
         else:
             extraction = replace(extraction, events=tuple(read_thread_events(email_text, context)))
             if context.reads_attachments:
@@ -78,9 +82,9 @@ class RuleBasedExtractor:
 
 def _read_stated_events(
     messages: list[MessageParts], context: ExtractionContext, errors: list[UnreadableItemError]
-) -> list[ExtractedEvent]:
+) -> list[StatedEvent]:
     """Read calendar parts, or else JSON-LD. A part that cannot be read is added to `errors`."""
-    events: list[ExtractedEvent] = []
+    events: list[StatedEvent] = []
     for parts in messages:
         for calendar in dict.fromkeys(parts.calendars):
             from letter_calendar.extraction.structured.calendar_parts import read_calendar_events
@@ -92,11 +96,15 @@ def _read_stated_events(
             except UnreadableItemError as error:
                 errors.append(error)
     if not events:
-        scripts = [script for parts in messages for script in parts.json_ld_scripts]
         events = [
-            event for script in scripts for event in read_json_ld_events(script, context.timezone)
+            event
+            for parts in messages
+            for script in parts.json_ld_scripts
+            for event in read_json_ld_events(
+                script, read_header(parts.message, "subject"), context.timezone
+            )
         ]
-    return select_upcoming(events, context)
+    return [item for item in events if select_upcoming([item.event], context)]
 
 
 def _add_documents(

@@ -166,3 +166,12 @@ def test_keeps_an_appointment_that_follows_an_itinerary():
     body = "5 March\t07:00 MAN\t09:55 LIS\n\nThe awards dinner is on 6 March at 7pm at Oak Hall."
 
     assert [start for _, _, start in list_legs(body)] == ["05 07:00", "06 19:00"]
+
+
+def test_reads_journeys_that_stand_side_by_side():
+    body = (
+        "Outbound\tReturn\n5 March\t9 March\nBristol to Cork\tCork to Bristol\n"
+        "Depart 09:00\tDepart 17:00\nArrive 10:10\tArrive 18:05"
+    )
+
+    assert [start for _, _, start in list_legs(body)] == ["05 09:00", "09 17:00"]

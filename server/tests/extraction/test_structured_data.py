@@ -134,3 +134,90 @@ def test_microdata_without_a_machine_readable_date_leaves_the_body_to_be_read():
     """
 
     assert extract_event(html, subtype="html").start == parse_moment("2027-03-05 19:00")
+
+
+def extract_calendar_event(*properties, body="See the invitation.", subject="Invitation"):
+    message = create_message(body, subject=subject)
+    lines = ["BEGIN:VCALENDAR", "BEGIN:VEVENT", *properties, "END:VEVENT", "END:VCALENDAR"]
+    message.add_attachment("\n".join(lines), subtype="calendar")
+    (event,) = extract_message(message).events
+    return event
+
+
+def test_long_summary_is_cut_between_its_parts():
+    summary = (
+        "Spring lecture on coastal erosion: what forty years of surveys tell us about the dunes"
+    )
+
+    event = extract_calendar_event(START, f"SUMMARY:{summary}")
+
+    assert event.title == "Spring lecture on coastal erosion"
+
+
+@pytest.mark.parametrize(
+    ("line", "expected"),
+    [
+        ("X-GOOGLE-CONFERENCE:https://meet.google.com/abc-defg-hij", "Google Meet"),
+        ("DESCRIPTION:Agenda to follow.\\nhttps://example.zoom.us/j/123456", "Zoom"),
+        ("DESCRIPTION:Bring your notes.\\nVenue: Oak Hall", "Oak Hall"),
+    ],
+)
+def test_missing_location_is_read_from_another_property(line, expected):
+    assert extract_calendar_event(START, "SUMMARY:Budget review", line).location == expected
+
+
+def test_missing_location_is_read_from_the_body():
+    body = "The budget review is on 3 February at 2pm in Oak Hall."
+
+    assert extract_calendar_event(START, "SUMMARY:Budget review", body=body).location == "Oak Hall"
+
+
+def test_flight_without_a_location_is_at_the_origin_in_its_summary():
+    event = extract_calendar_event(START, "SUMMARY:Your flight from MAN to LIS")
+
+    assert event.location == "Manchester (MAN)"
+
+
+def test_flight_marked_as_utc_takes_the_local_time_of_the_body():
+    body = "Your flight\n\n5 March\t12:25 Amsterdam (AMS)\t14:40 Rome (FCO)"
+
+    event = extract_calendar_event("DTSTART:20270305T122500Z", "SUMMARY:Flight to Rome", body=body)
+
+    assert event.start == parse_moment("2027-03-05 11:25")
+
+
+@pytest.mark.parametrize(
+    ("summary", "subject", "expected"),
+    [
+        ("Budget review", "Updated invitation: Budget review", ChangeKind.MOVED),
+        ("Budget review", "Your booking has been cancelled", ChangeKind.CANCELLED),
+        ("CANCELLED - Budget review", "Budget review", ChangeKind.CANCELLED),
+        ("Talk on cancelled trains", "Invitation: Talk on cancelled trains", None),
+    ],
+)
+def test_change_is_read_from_the_words_around_the_title(summary, subject, expected):
+    event = extract_calendar_event(START, f"SUMMARY:{summary}", subject=subject)
+
+    assert event.change_kind == expected
+
+
+def test_json_ld_flight_without_offsets_takes_the_zones_of_its_airports():
+    flight = {
+        "departureAirport": {"iataCode": "JFK"},
+        "arrivalAirport": {"iataCode": "DUB"},
+        "departureTime": "2027-03-05T21:00:00",
+        "arrivalTime": "2027-03-06T08:30:00",
+    }
+
+    event = extract_json_ld(json.dumps({"@type": "FlightReservation", "reservationFor": flight}))
+
+    assert (event.start, event.end) == (
+        parse_moment("2027-03-05 21:00", NEW_YORK),
+        parse_moment("2027-03-06 08:30"),
+    )
+
+
+def test_json_ld_date_without_a_time_takes_the_time_of_the_body():
+    event = extract_json_ld('{"@type": "Event", "name": "Pub quiz", "startDate": "2027-03-05"}')
+
+    assert (event.title, event.start) == ("Pub quiz", parse_moment("2027-03-05 19:00"))

@@ -1,18 +1,22 @@
 """Reads the events of an iCalendar part (RFC 5545, RFC 5546)."""
 
-import re
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 from icalendar import Calendar, Event
 
 from letter_calendar.extraction import hold_reasons, limits
+from letter_calendar.extraction.reading.plain_text import clean_text
 from letter_calendar.extraction.structured.stated_event import (
     MAX_FIELD_LENGTH,
+    STATUS_PREFIX,
     STRUCTURED_CONFIDENCE,
+    StatedEvent,
     attach_zone,
     clean_field,
-    hold_stated_event,
+    finish_event,
+    name_platform,
+    read_change_kind,
     select_valid_end,
 )
 from letter_calendar.extraction.types import (
@@ -24,16 +28,18 @@ from letter_calendar.extraction.types import (
 
 # These answer or query an invitation, and add nothing to a calendar.
 RESPONSE_METHODS = {"REPLY", "REFRESH", "DECLINECOUNTER"}
-# Canceled: Budget review
-STATUS_PREFIX = re.compile(r"(?i)^(?:(?:cancell?ed|updated)(?: event)?|invitation|fwd?): ?")
-# A raised SEQUENCE alone can be an edit from before the reader was invited.
-CANCELLED_SUBJECT = re.compile(r"(?:fwd?: ?)?\W?cancell?ed\b", re.IGNORECASE)
-UPDATE_SUBJECT = re.compile(r"(?i)\b(?:updated|rescheduled|moved|changed?|new time|postponed)\b")
+# The properties in which calendars put a joining link.
+LINK_PROPERTIES = (
+    "CONFERENCE",
+    "X-GOOGLE-CONFERENCE",
+    "X-MICROSOFT-SKYPETEAMSMEETINGURL",
+    "X-MICROSOFT-ONLINEMEETINGEXTERNALLINK",
+    "URL",
+    "DESCRIPTION",
+)
 
 
-def read_calendar_events(
-    content: str, subject: str, account_zone: ZoneInfo
-) -> list[ExtractedEvent]:
+def read_calendar_events(content: str, subject: str, account_zone: ZoneInfo) -> list[StatedEvent]:
     limits.EVENT_COUNT.enforce(content.upper().count("BEGIN:VEVENT"))
     try:
         # As bytes, because icalendar takes a one-line string for the path of a file.
@@ -51,9 +57,7 @@ def read_calendar_events(
         ) from error
 
 
-def _read_event(
-    component: Event, method: str, subject: str, account_zone: ZoneInfo
-) -> ExtractedEvent:
+def _read_event(component: Event, method: str, subject: str, account_zone: ZoneInfo) -> StatedEvent:
     start = attach_zone(_read_moment(component, "DTSTART"), account_zone)
     summary = clean_field(component.get("SUMMARY")) or subject[:MAX_FIELD_LENGTH]
     occurrence = _read_moment(component, "RECURRENCE-ID") if "RECURRENCE-ID" in component else None
@@ -69,7 +73,11 @@ def _read_event(
         previous_start=attach_zone(occurrence, account_zone) if occurrence else None,
         uid=clean_field(component.get("UID")),
     )
-    return hold_stated_event(event, _list_doubts(component))
+    links = " ".join(str(component.get(name, "")) for name in LINK_PROPERTIES)
+    description = clean_text(str(component.get("DESCRIPTION", "")))
+    return StatedEvent(
+        finish_event(event, _list_doubts(component)), description, name_platform(links)
+    )
 
 
 def _read_moment(component: Event, name: str) -> date:
@@ -80,14 +88,15 @@ def _read_moment(component: Event, name: str) -> date:
 
 
 def _read_change_kind(component: Event, method: str, subject: str) -> ChangeKind | None:
-    is_cancelled = method == "CANCEL" or str(component.get("STATUS")).upper() == "CANCELLED"
-    if is_cancelled or CANCELLED_SUBJECT.match(subject):
+    if method == "CANCEL" or str(component.get("STATUS")).upper() == "CANCELLED":
         return ChangeKind.CANCELLED
-    is_update = component.sequence > 0 and UPDATE_SUBJECT.search(subject)
+    # A raised SEQUENCE alone can be an edit from before the reader was invited.
+    if kind := read_change_kind(str(component.get("SUMMARY", "")), subject):
+        return kind
     is_other_start = "RECURRENCE-ID" in component and (
         component.decoded("RECURRENCE-ID") != component.decoded("DTSTART")
     )
-    is_moved = is_update or method == "COUNTER" or is_other_start
+    is_moved = method == "COUNTER" or is_other_start
     return ChangeKind.MOVED if is_moved else None
 
 

@@ -4,17 +4,23 @@ import html
 import json
 from collections.abc import Iterator
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.locations.online import ONLINE_TEXT
+from letter_calendar.extraction.merging import get_day
 from letter_calendar.extraction.structured.stated_event import (
     STRUCTURED_CONFIDENCE,
+    StatedEvent,
     attach_zone,
     clean_field,
-    hold_stated_event,
+    finish_event,
+    name_platform,
+    read_change_kind,
     select_valid_end,
 )
+from letter_calendar.extraction.travel.airports import Airport, load_airports
 from letter_calendar.extraction.types import ChangeKind, ExtractedEvent
 
 Node = dict[str, object]
@@ -53,6 +59,14 @@ MAPPINGS = {
     "FlightReservation": _map_journey("Flight to {}", "Airport"),
     "TrainReservation": _map_journey("Train to {}", "Station"),
     "BusReservation": _map_journey("Bus to {}", "BusStop"),
+    "BoatReservation": _map_journey("Ferry to {}", "BoatTerminal"),
+    "TaxiReservation": Mapping(
+        "Taxi: {}",
+        ("provider.name", "reservationFor.name"),
+        ("pickupTime",),
+        (),
+        ("pickupLocation",),
+    ),
     "FoodEstablishmentReservation": Mapping(
         "Table at {}", ("reservationFor.name",), ("startTime",), ("endTime",), ("reservationFor",)
     ),
@@ -72,14 +86,16 @@ MAPPINGS = {
     ),
 }
 VENUE_PATHS = ("name", "iataCode", "address", "address.streetAddress", "address.addressLocality")
+ATTENDANCE_PATHS = ("eventAttendanceMode", "reservationFor.eventAttendanceMode")
+LINK_PATHS = ("location.url", "reservationFor.location.url")
 STATUS_PATHS = ("reservationStatus", "eventStatus", "reservationFor.eventStatus")
 
 
-def read_json_ld_events(script: str, account_zone: ZoneInfo) -> list[ExtractedEvent]:
+def read_json_ld_events(script: str, subject: str, account_zone: ZoneInfo) -> list[StatedEvent]:
     """Markup that is malformed gives no events, since the visible text states the same facts."""
     try:
         document = json.loads(script, strict=False)
-        events = [_read_event(node, account_zone) for node in _list_nodes(document)]
+        events = [_read_event(node, subject, account_zone) for node in _list_nodes(document)]
     except (ValueError, RecursionError, OverflowError):
         return []
     return [event for event in events if event]
@@ -119,7 +135,7 @@ def _read_venue(node: Node, paths: tuple[str, ...]) -> str | None:
     return clean_field(", ".join(dict.fromkeys(parts)))
 
 
-def _read_event(node: Node, account_zone: ZoneInfo) -> ExtractedEvent | None:
+def _read_event(node: Node, subject: str, account_zone: ZoneInfo) -> StatedEvent | None:
     type_name = str(_get_value(node, "@type")).rsplit("/", 1)[-1]
     if type_name.endswith("Reservation"):
         mapping = MAPPINGS.get(type_name, RESERVATION_MAPPING)
@@ -127,17 +143,27 @@ def _read_event(node: Node, account_zone: ZoneInfo) -> ExtractedEvent | None:
         mapping = EVENT_MAPPING
     else:
         return None
-    start = _read_moment(node, mapping.start, account_zone)
-    names = _get_texts(node, mapping.name)
+    origin, destination = (_find_airport(node, side) for side in ("departure", "arrival"))
+    start = _read_moment(node, mapping.start, _get_zone(origin, account_zone))
+    names = (
+        [destination.city] if destination and destination.city else _get_texts(node, mapping.name)
+    )
     title = clean_field(mapping.title_format.format(names[0])) if names else None
     if start is None or title is None:
         return None
-    end = _read_moment(node, mapping.end, account_zone)
-    if end and not isinstance(end, datetime):
+    end = _read_moment(node, mapping.end, _get_zone(destination, account_zone))
+    if _is_midnight(start) and (end is None or _is_midnight(end)) and origin is None:
+        # Software writes a date without a time as its midnight.
+        start, end = get_day(start), end and get_day(end)
+    if isinstance(end, datetime) and isinstance(start, datetime):
+        end = end.astimezone(start.tzinfo)
+    elif end and not isinstance(end, datetime):
         end += timedelta(days=1)
     status = " ".join(_get_texts(node, STATUS_PATHS))
     is_cancelled = "Cancelled" in status or "Postponed" in status
-    moved_kind = ChangeKind.MOVED if "Rescheduled" in status else None
+    moved_kind = (
+        ChangeKind.MOVED if "Rescheduled" in status else read_change_kind(names[0], subject)
+    )
     event = ExtractedEvent(
         title=title,
         start=start,
@@ -150,4 +176,22 @@ def _read_event(node: Node, account_zone: ZoneInfo) -> ExtractedEvent | None:
         ),
     )
     is_pending = "Pending" in status or "Hold" in status
-    return hold_stated_event(event, [hold_reasons.TENTATIVE] if is_pending else [])
+    is_online = "Online" in " ".join(_get_texts(node, ATTENDANCE_PATHS))
+    links = " ".join(_get_texts(node, LINK_PATHS))
+    return StatedEvent(
+        finish_event(event, [hold_reasons.TENTATIVE] if is_pending else []),
+        platform=name_platform(links) or (ONLINE_TEXT if is_online else None),
+    )
+
+
+def _find_airport(node: Node, side: str) -> Airport | None:
+    codes = _get_texts(node, (f"reservationFor.{side}Airport.iataCode",))
+    return load_airports().get(codes[0].lower()) if codes else None
+
+
+def _get_zone(airport: Airport | None, account_zone: ZoneInfo) -> ZoneInfo:
+    return ZoneInfo(airport.zone_key) if airport else account_zone
+
+
+def _is_midnight(value: date) -> bool:
+    return isinstance(value, datetime) and value.time() == time.min

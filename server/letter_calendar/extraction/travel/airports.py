@@ -33,6 +33,7 @@ class Airport:
     code: str
     city: str
     name: str
+    region: str
     zone_key: str
     latitude: float
     longitude: float
@@ -47,7 +48,7 @@ def load_airports() -> dict[str, Airport]:
     cities |= {code: area["name"] for area in areas for code in area["airports"]} | CITY_NAMES
     return {
         code.lower(): Airport(
-            code, cities[code].strip(), row["name"], row["tz"], row["lat"], row["lon"]
+            code, cities[code].strip(), row["name"], row["subd"], row["tz"], row["lat"], row["lon"]
         )
         for code, row in rows.items()
     }
@@ -69,6 +70,18 @@ def find_major_airports(text: str) -> frozenset[Airport]:
 
 def find_city_airports(city: str) -> frozenset[Airport]:
     return frozenset(_index_cities().get(list_words(GENERIC_NAME_WORDS.sub("", city)), ()))
+
+
+def select_in_region(airports: frozenset[Airport], text: str) -> frozenset[Airport]:
+    """Keep those of the state that `text` names, if it names one: "Portland, OR"."""
+    words = list_words(text)[1:]
+
+    def is_named(region: str) -> bool:
+        # A state's code is its first letter and a later one.
+        codes = (region[:1] + letter for letter in region[1:])
+        return region in " ".join(words) or any(code in words for code in codes)
+
+    return frozenset(item for item in airports if is_named(item.region.lower())) or airports
 
 
 def measure_distance(first: Airport, second: Airport) -> float:

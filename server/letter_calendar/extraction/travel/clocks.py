@@ -20,7 +20,7 @@ MAX_LABEL_LENGTH = 60
 # 18:35, 6.35pm, 7 pm, and the 635P and 1835 of reservation systems
 CLOCK = re.compile(
     r"(?<![\w#$£€+])(?<!\d[:.,/])(?P<hour>2[0-3]|[01]?\d)"
-    r"(?:(?P<separator>[:.]?)(?P<minute>[0-5]\d)(?::00)?)?"
+    r"(?:(?P<separator>[:.h]?)(?P<minute>[0-5]\d)(?::00)?)?"
     r"(?: ?(?P<meridiem>[ap])\.?m\b\.?|(?<=\d\d)(?P<letter>[apn])\b|(?= ?h(?:rs)?\b)|(?![\w%]))"
     r"(?![:.,]\d)"
 )
@@ -65,8 +65,15 @@ class Day:
 def find_clocks(lines: list[Line]) -> list[Clock]:
     clocks: list[Clock] = []
     labels_above: list[str] = []
-    for line in lines:
-        matches = [] if line.is_subject else _match_clocks(line)
+    matches_by_line = [[] if line.is_subject else _match_clocks(line) for line in lines]
+    # Where times have a colon, "2h35" is a length and "11.20" is a price.
+    has_colons = sum(item["separator"] == ":" for row in matches_by_line for item in row) > 1
+    for line, candidates in zip(lines, matches_by_line, strict=True):
+        matches = [
+            item
+            for item in candidates
+            if _is_explicit(item) or not (has_colons and item["separator"])
+        ]
         label_start = line.excerpt.start
         for match in matches:
             lead = line.excerpt.slice(label_start, match.start())

@@ -6,7 +6,7 @@ from itertools import pairwise
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.layout.analysis import select_within
-from letter_calendar.extraction.travel.legs import MAX_LINES_ABOVE, Leg, Ticket
+from letter_calendar.extraction.travel.legs import MAX_LINES_ABOVE, Leg
 from letter_calendar.extraction.travel.lines import Side
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import travel
@@ -21,21 +21,21 @@ DATE_DOUBT_REASONS = {
 }
 
 
-def list_doubts(leg: Leg, legs: list[Leg], ticket: Ticket, is_flight: bool) -> list[HoldReason]:
+def list_doubts(leg: Leg, legs: list[Leg], is_flight: bool) -> list[HoldReason]:
     """`legs` are those of the whole itinerary, in the order of their departures."""
     index = legs.index(leg)
     neighbours = list(pairwise(legs))[max(0, index - 1) : index + 1]
     return [
-        *_check_date(leg, legs, ticket),
-        *_check_times(leg, legs, ticket),
+        *_check_date(leg, legs),
+        *_check_times(leg, legs),
         *_check_zones(leg, legs, is_flight),
         *([] if leg.route.is_certain else [hold_reasons.UNCERTAIN_LOCATION]),
         *(reason for pair in neighbours for reason in _check_sequence(*pair)),
     ]
 
 
-def _check_date(leg: Leg, legs: list[Leg], ticket: Ticket) -> Iterator[HoldReason]:
-    mention = leg.day.mention
+def _check_date(leg: Leg, legs: list[Leg]) -> Iterator[HoldReason]:
+    mention, ticket = leg.day.mention, leg.ticket
     if mention.doubt is DateDoubt.WEEKDAY_CONFLICT and mention.expression.weekday is not None:
         yield hold_reasons.describe_weekday_conflict(mention.first_date, mention.expression.weekday)
     if mention.doubt in DATE_DOUBT_REASONS:
@@ -61,8 +61,8 @@ def _check_date(leg: Leg, legs: list[Leg], ticket: Ticket) -> Iterator[HoldReaso
         yield hold_reasons.UNCERTAIN_TIME
 
 
-def _check_times(leg: Leg, legs: list[Leg], ticket: Ticket) -> Iterator[HoldReason]:
-    departure, arrival, timing = leg.departure, leg.arrival, leg.timing
+def _check_times(leg: Leg, legs: list[Leg]) -> Iterator[HoldReason]:
+    departure, arrival, timing, ticket = leg.departure, leg.arrival, leg.timing, leg.ticket
     if not departure.is_half_day_known or not leg.last_clock.is_half_day_known:
         yield hold_reasons.AMBIGUOUS_HALF_DAY
     near = ticket.get_span(

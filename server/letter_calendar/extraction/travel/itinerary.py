@@ -6,19 +6,16 @@ from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.layout.analysis import Analysis
-from letter_calendar.extraction.layout.names import restore_case
-from letter_calendar.extraction.travel.airports import list_words
 from letter_calendar.extraction.travel.changes import find_announced_change, has_later_change
 from letter_calendar.extraction.travel.doubts import list_doubts
 from letter_calendar.extraction.travel.legs import (
     MAX_LINES_ABOVE,
     Leg,
-    Ticket,
     read_legs,
-    read_ticket,
 )
-from letter_calendar.extraction.travel.lines import Side
-from letter_calendar.extraction.travel.stops import DETAIL, Stop
+from letter_calendar.extraction.travel.lines import Side, list_readings
+from letter_calendar.extraction.travel.names import format_name, format_origin
+from letter_calendar.extraction.travel.tickets import read_ticket
 from letter_calendar.extraction.types import (
     ChangeKind,
     Evidence,
@@ -64,13 +61,14 @@ class Itinerary:
 
 def read_itinerary(analysis: Analysis, mode: str, account_zone: ZoneInfo) -> Itinerary | None:
     is_flight = mode == travel.FLIGHT
-    ticket = read_ticket(analysis, is_flight)
-    if len(ticket.clocks) > MAX_CLOCK_COUNT:
-        return None
-    legs = _select_journeys(list(read_legs(ticket, account_zone)), ticket, is_flight)
+    legs: list[Leg] = []
+    for lines in list_readings(analysis):
+        ticket = read_ticket(lines, analysis, is_flight)
+        if len(ticket.clocks) <= MAX_CLOCK_COUNT:
+            legs += _select_journeys(list(read_legs(ticket, account_zone)), is_flight)
     if not legs:
         return None
-    old_legs = [leg for leg in legs if _is_old_version(leg, ticket)]
+    old_legs = [leg for leg in legs if _is_old_version(leg)]
     current = _remove_repeats([leg for leg in legs if leg not in old_legs] or legs)
     first_line = legs[0].departure.line.excerpt
     change_kind = find_announced_change(analysis, first_line.end)
@@ -84,21 +82,23 @@ def read_itinerary(analysis: Analysis, mode: str, account_zone: ZoneInfo) -> Iti
         events.append(
             hold_reasons.hold_event(
                 replace(event, change_kind=change_kind, previous_start=previous_start),
-                shared + list_doubts(leg, current, ticket, is_flight),
+                shared + list_doubts(leg, current, is_flight),
             )
         )
-    spans = [ticket.get_span(leg.departure.line.index, leg.last_clock.line.index) for leg in legs]
+    spans = [
+        leg.ticket.get_span(leg.departure.line.index, leg.last_clock.line.index) for leg in legs
+    ]
     return Itinerary(events, spans)
 
 
-def _select_journeys(legs: list[Leg], ticket: Ticket, is_flight: bool) -> list[Leg]:
+def _select_journeys(legs: list[Leg], is_flight: bool) -> list[Leg]:
     """A programme also has times beside names, so a leg needs evidence or a leg that it joins."""
     if any(leg.arrival for leg in legs):
         legs = [leg for leg in legs if leg.arrival or leg.departure.side is Side.DEPARTURE]
     stops = [
         stop
         for leg in legs
-        if _is_evident(leg, ticket, is_flight)
+        if _is_evident(leg, is_flight)
         for stop in (leg.route.origin, leg.route.destination)
     ]
     return [
@@ -109,7 +109,7 @@ def _select_journeys(legs: list[Leg], ticket: Ticket, is_flight: bool) -> list[L
     ]
 
 
-def _is_evident(leg: Leg, ticket: Ticket, is_flight: bool) -> bool:
+def _is_evident(leg: Leg, is_flight: bool) -> bool:
     stops = (leg.route.origin, leg.route.destination)
     if leg.departure.line.is_prose and not (leg.departure.side or leg.route.origin.code):
         return False
@@ -119,14 +119,14 @@ def _is_evident(leg: Leg, ticket: Ticket, is_flight: bool) -> bool:
     if is_flight and any(stop.is_well_known for stop in stops):
         is_located = all(stop.airports for stop in stops) and leg.timing.is_length_plausible
         return is_labelled or is_located or all(stop.is_well_known for stop in stops)
-    is_booking = ticket.analysis.whole.search(travel.BOOKING_WORDS) is not None
+    is_booking = leg.ticket.analysis.whole.search(travel.BOOKING_WORDS) is not None
     is_aligned = not is_flight and leg.arrival is not None and leg.route.is_certain
     return is_booking and (is_labelled or is_aligned)
 
 
-def _is_old_version(leg: Leg, ticket: Ticket) -> bool:
+def _is_old_version(leg: Leg) -> bool:
     index = leg.departure.line.index
-    for line in reversed(ticket.lines[max(0, index - 2 * MAX_LINES_ABOVE) : index + 1]):
+    for line in reversed(leg.ticket.lines[max(0, index - 2 * MAX_LINES_ABOVE) : index + 1]):
         if line.excerpt.match(travel.NEW_VERSION):
             return False
         if line.excerpt.match(travel.OLD_VERSION):
@@ -187,38 +187,14 @@ def _create_event(leg: Leg, mode: str) -> ExtractedEvent:
     start, end = leg.timing.start, leg.timing.end
     time_spans = dict.fromkeys([leg.day.span, leg.departure.span, leg.last_clock.span])
     return ExtractedEvent(
-        title=f"{mode} to {_format_name(destination)}",
+        title=f"{mode} to {format_name(destination)}",
         start=start,
         end=end.astimezone(start.tzinfo) if end else None,
         confidence=LEG_CONFIDENCE,
-        location=_format_origin(origin),
+        location=format_origin(origin),
         evidence=(
             Evidence(EvidenceField.TITLE, destination.span),
             *(Evidence(EvidenceField.TIME, span) for span in time_spans),
             Evidence(EvidenceField.LOCATION, origin.span),
         ),
     )
-
-
-def _format_name(stop: Stop) -> str:
-    """An airport is called by its city."""
-    cities = {airport.city for airport in stop.airports}
-    if stop.is_well_known and len(cities) == 1 and all(cities):
-        return cities.pop()
-    return restore_case(stop.name.original) if stop.name else stop.key.upper()
-
-
-def _format_origin(stop: Stop) -> str:
-    """Give an airport its city and its code: "London Heathrow (LHR)"."""
-    city = _format_name(stop)
-    code = (stop.code or "").upper()
-    words = stop.name.original.split() if stop.name else []
-    name = restore_case(" ".join(word for word in words if word.upper() != code)) or city
-    if code:
-        is_city_named = not set(list_words(city)).isdisjoint(list_words(name))
-        name = name if is_city_named else f"{city} {name}"
-        return name if name == code else f"{name} ({code})"
-    detail = stop.name.match_after(DETAIL) if stop.name else None
-    if stop.name and detail:
-        return f"{name} ({restore_case(stop.name.slice_match(detail).original[1:-1])})"
-    return name

@@ -1,15 +1,17 @@
 """Pairs a ticket's times in the order of the text, and gives each pair its stops and its date."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field
 from datetime import date, timedelta
 from zoneinfo import ZoneInfo
 
-from letter_calendar.extraction.layout.analysis import Analysis, select_within
-from letter_calendar.extraction.travel.clocks import Clock, Day, find_clocks, find_days
-from letter_calendar.extraction.travel.lines import Line, Side, split_lines
-from letter_calendar.extraction.travel.routes import ONE_DAY, Route, Timing, choose_route, time_leg
-from letter_calendar.extraction.travel.stops import Stop, find_stops
+from letter_calendar.extraction.layout.analysis import select_within
+from letter_calendar.extraction.travel.clocks import Clock, Day
+from letter_calendar.extraction.travel.lines import Side
+from letter_calendar.extraction.travel.routes import Route, choose_route
+from letter_calendar.extraction.travel.stops import Stop
+from letter_calendar.extraction.travel.tickets import Ticket
+from letter_calendar.extraction.travel.timing import ONE_DAY, Timing, time_leg
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import travel
 
@@ -23,22 +25,9 @@ MAX_STOP_COUNT = 10
 MAX_DATE_SHIFT = timedelta(days=3)
 
 
-@dataclass(frozen=True)
-class Ticket:
-    analysis: Analysis
-    lines: list[Line]
-    clocks: list[Clock]
-    days: list[Day]
-    stops: list[Stop]
-
-    def get_span(self, first_index: int, last_index: int) -> TextSpan:
-        """Return the span of the lines between two indexes, which can be out of range."""
-        last_line = self.lines[min(last_index, len(self.lines) - 1)]
-        return TextSpan(self.lines[max(0, first_index)].excerpt.start, last_line.excerpt.end)
-
-
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Leg:
+    ticket: Ticket = field(repr=False)
     departure: Clock
     arrival: Clock | None
     route: Route
@@ -50,32 +39,13 @@ class Leg:
         return self.arrival or self.departure
 
 
-def read_ticket(analysis: Analysis, is_flight: bool) -> Ticket:
-    lines = split_lines(analysis)
-    clocks = find_clocks(lines)
-    stops = find_stops(lines, clocks, analysis, is_flight) if clocks else []
-    if not is_flight:
-        stops = _mark_stations(stops)
-    return Ticket(analysis, lines, clocks, find_days(lines, analysis), stops)
-
-
-def _mark_stations(stops: list[Stop]) -> list[Stop]:
-    """There is no list of stations, but a name that is labelled as one anywhere is one."""
-    labelled = {stop.key for stop in stops if stop.side}
-    return [
-        replace(stop, is_well_known=True)
-        if stop.key in labelled or travel.STATION_NOUN.search(stop.key)
-        else stop
-        for stop in stops
-    ]
-
-
 def read_legs(ticket: Ticket, account_zone: ZoneInfo) -> Iterator[Leg]:
     previous = None
     index = 0
     while index < len(ticket.clocks):
         leg = _read_leg(ticket, index, previous, account_zone)
-        if leg and leg.arrival and not leg.timing.is_length_plausible and not leg.arrival.side:
+        is_guess = leg and leg.arrival and leg.arrival.side is not Side.ARRIVAL
+        if leg and is_guess and not leg.timing.is_length_plausible:
             # A lone time, such as one in a summary, would put every later pair out of step.
             shifted = _read_leg(ticket, index + 1, previous, account_zone)
             if shifted and shifted.arrival and shifted.timing.is_length_plausible:
@@ -89,7 +59,8 @@ def read_legs(ticket: Ticket, account_zone: ZoneInfo) -> Iterator[Leg]:
 def _can_pair(departure: Clock, arrival: Clock, ticket: Ticket) -> bool:
     if arrival.line.index - departure.line.index > MAX_ARRIVAL_DISTANCE:
         return False
-    if arrival.side:
+    # A label can also stand below its time, and then seems to be the next time's.
+    if arrival.side and (arrival.is_side_inline or departure.side or arrival.side is Side.ARRIVAL):
         return arrival.side is Side.ARRIVAL
     between = TextSpan(departure.span.end, arrival.span.start)
     if ticket.analysis.get_excerpt(between).search(travel.RETURN_WORD):
@@ -138,7 +109,7 @@ def _read_leg(
         return None
 
     def time_on(day: date) -> Timing:
-        return time_leg(route, departure, arrival, day, account_zone)
+        return time_leg(route.origin, route.destination, departure, arrival, day, account_zone)
 
     day, timing = days[0], time_on(days[0].value)
     if timing.end and timing.end.date() != day.value:
@@ -152,7 +123,7 @@ def _read_leg(
     if previous and previous.timing.end and _is_connection(previous, route, day):
         while timing.start < previous.timing.end:
             timing = time_on(timing.start.date() + ONE_DAY)
-    return Leg(departure, arrival, route, day, timing)
+    return Leg(ticket, departure, arrival, route, day, timing)
 
 
 def _shares_line(day: Day, days: list[Day]) -> bool:
@@ -223,11 +194,12 @@ def _find_end(leg: Leg, ticket: Ticket, next_departure: Clock) -> int:
     if leg.last_clock.line is not next_departure.line:
         end = max(end, leg.last_clock.line.excerpt.end)
     below = select_within(ticket.stops, TextSpan(end, next_departure.span.start))
-    known = [stop for stop in below if stop.is_well_known]
+    known = [stop for stop in below if stop.is_well_known and stop.line is not next_departure.line]
     if (
         len(known) > 1
         and known[0].is_same_place(route.origin)
         and known[1].is_same_place(route.destination)
+        and known[1].side is not Side.DEPARTURE
         and not _is_new_version(ticket, next_departure, leg)
     ):
         return known[1].span.end

@@ -1,18 +1,20 @@
 """Splits a ticket into lines, and finds the label of a value on them."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from enum import Enum, auto
 
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.vocabulary.travel import PARALLEL_HEADER
 
 # Longer text is a paragraph of conditions, which has no part of a leg.
 MAX_LINE_LENGTH = 400
 
 COLUMN_GAP = re.compile(r"\t|\S {3,}\S")
 LINE = re.compile(r"[^\n]*\w[^\n]*")
+CELL = re.compile(r"[^\t]+")
 VALUE = re.compile(r"[\x01\x02]|\d\d|\d ?h")
 
 
@@ -36,11 +38,33 @@ class Line:
         return self.headings[column] if column < len(self.headings) else ""
 
 
-def split_lines(analysis: Analysis) -> list[Line]:
+def list_readings(analysis: Analysis) -> list[list[Line]]:
+    """Return the ticket's lines, or for journeys that stand side by side, those of each column."""
+    excerpts = list(_list_excerpts(analysis))
+    if not any(PARALLEL_HEADER.search(excerpt.text) for excerpt, _ in excerpts):
+        return [_create_lines(excerpts, analysis)]
+    return [_create_lines(_select_column(excerpts, column), analysis) for column in (-2, -1)]
+
+
+def _select_column(
+    excerpts: Iterable[tuple[Excerpt, bool]], column: int
+) -> Iterator[tuple[Excerpt, bool]]:
+    """Turn each row below a parallel header into lines: its labels, then its cell of `column`."""
+    is_in_table = False
+    for excerpt, is_prose in excerpts:
+        cells = [excerpt.slice_match(match) for match in excerpt.find_all(CELL)]
+        is_in_table = len(cells) > 1 and (is_in_table or bool(PARALLEL_HEADER.search(excerpt.text)))
+        if is_in_table:
+            yield from ((cell, False) for cell in (*cells[:-2], cells[column]))
+        else:
+            yield excerpt, is_prose
+
+
+def _create_lines(excerpts: Iterable[tuple[Excerpt, bool]], analysis: Analysis) -> list[Line]:
     lines: list[Line] = []
     headings_by_count: dict[int, tuple[str, ...]] = {}
     previous_headings: tuple[str, ...] = ()
-    for excerpt, is_prose in _list_excerpts(analysis):
+    for excerpt, is_prose in excerpts:
         cells = tuple(excerpt.text.split("\t"))
         is_header = len(cells) > 1 and not excerpt.search(VALUE)
         is_row = len(cells) > 1 and not is_header

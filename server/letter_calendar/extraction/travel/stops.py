@@ -38,6 +38,7 @@ NAME = re.compile(
 CASELESS_NAME = re.compile(NAME.pattern.replace("_a-z", "_"))
 PART = re.compile(r"[^\W_][^,()\[\]]*")
 THREE_LETTERS = re.compile(r"(?<![\w'])[a-z]{3}(?![\w'])")
+STATE = re.compile(rf" {{1,12}}{US_STATE}\b")
 # "LHRJFK"
 CODE_PAIR = re.compile(r"\b([a-z]{3})([a-z]{3})\b")
 LINK_AFTER = re.compile(r"(?:, [a-z]{2})?(?: \([^()]{1,30}\))? (?:to|-|\W) ")
@@ -162,7 +163,10 @@ def _read_field(
     detail = field.slice(name.start).match(re.compile(re.escape(name.text) + DETAIL.pattern))
     described = (field.slice_match(detail) if detail else name) if line.is_prose else field
     major = airports.find_major_airports(described.folded)
-    candidates = major or airports.find_city_airports(name.folded)
+    candidates = airports.select_in_region(
+        major or airports.find_city_airports(name.folded),
+        described.folded + (state.group() if (state := STATE.match(text, field.end)) else ""),
+    )
     return [Stop(name.span, line, name, None, candidates, is_well_known=bool(major))]
 
 

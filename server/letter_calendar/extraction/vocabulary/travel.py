@@ -13,7 +13,8 @@ MODE_WORDS = {
     """),
     "Train": compile_terms(r"""
         your (?:trains?|sleeper), train (?:tickets?|to|from|journey|booking|number|no|operator)
-        train:? #?\d+, national rail, rail (?:tickets?|journey|booking), railcard, railways?, amtrak
+        travel by train, train:? #?\d+, national rail, rail (?:tickets?|journey|booking), railcard
+        railways?, amtrak
         (?:coach|carriage) \w{1,2}\W{1,3}(?:seats?|room|berth), eurostar, trainline
         (?:advance|anytime|off-peak)(?: day)? (?:single|return), (?:tgv|ice) ?\d+
     """),
@@ -78,6 +79,7 @@ OTHER_DATE_LABEL = compile_terms(r"""
     issued?, booked, purchased?, printed, sent, paid, charged, created, generated, expir\w+, birth
     (?:booking|reservation|transaction|order|payment|confirmation) date, valid(?! on| for), nv[abd]
     before, after, until, (?<!operated )by, opens?, date of (?:booking|purchase), as of, updated
+    due, balance, deposit, ends
 """)
 # "BA 117", "flight #410", "Terminal 5": these stand beside a stop, and are no part of its name.
 STOP_DETAIL = join_terms(r"""
@@ -85,6 +87,7 @@ STOP_DETAIL = join_terms(r"""
     (?:gate|platform|plat|track|bay|stand|concourse):? \w?\d+\w?, local(?: time)?, time, hrs, h
     (?:flight|flt|train|service)(?: number| no)?[ :#.]{0,3}(?:[a-z]{2} ?)?\d{1,5}
     (?:[a-z]{2}|[a-z]\d|\d[a-z]) ?\d{2,4}, outward, outbound, inbound, return, route, next day
+    (?<=to )station
 """)
 # No stop has one of these in its name: "Welcome to Leeds", "Add to Calendar", "Seat 12A".
 NON_STOP_WORDS = compile_terms(r"""
@@ -116,6 +119,11 @@ OLD_VERSION = re.compile(r"\W{0,3}(?:your |the )?(?:previous(?:ly)?|original(?:l
 NEW_VERSION = re.compile(
     r"\W{0,3}(?:your |the )?(?:new|updated|revised|rebooked|rescheduled|now)"
     r"(?=[:\t]|$| [\x01\x02]| (?:flight|train|itinerar|schedule|time|depart|journey|detail))"
+)
+# The last two cells of a header, when each column is a journey or a version of one.
+PARALLEL_HEADER = re.compile(
+    r"(?:^|\t)(?:your )?(?:out(?:bound|ward)|going out|departing|previous|original|old|was)\b"
+    r"[^\t]{0,30}\t+(?:your )?(?:return|inbound|coming back|new|updated|revised|now)\b[^\t]{0,30}\Z"
 )
 # "Your flight has been delayed", which the general cues of a move leave out.
 RETIMING_WORDS = compile_terms(r"""
@@ -165,8 +173,12 @@ TICKET_WORDS = compile_terms(r"""
     airlines?, airways, air, terminal, class, fare, receipt, payment, passengers?, bag\w*, seats?
 """)
 BOOKING_WORDS = compile_terms(r"""
-    your (?:train|sleeper|ferry|sailing|crossing|coach|bus|journey|trip|booking|tickets?)
+    your (?:train|sleeper|ferry|sailing|crossing|coach|bus|journey|trip|booking|reservation)
+    your tickets?
     e-?tickets?
     (?:booking|reservation|order|ticket) (?:confirm\w+|ref\w*|number|no|details), seats?, itinerary
     outward, outbound
 """)
+JOURNEY_TITLE = compile_terms(
+    r"flights?(?! (?:school|lesson|sim\w*|test)), (?:train|bus|coach|ferry) (?:to|from|\d+)"
+)

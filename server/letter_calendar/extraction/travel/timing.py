@@ -1,0 +1,114 @@
+"""Gives the times of a leg the zones of their stops."""
+
+from dataclasses import dataclass, replace
+from datetime import UTC, date, datetime, timedelta
+from itertools import product
+from zoneinfo import ZoneInfo
+
+from letter_calendar.extraction.grammar.zone_names import find_locality_key
+from letter_calendar.extraction.travel.airports import is_flight_time, measure_distance
+from letter_calendar.extraction.travel.clocks import Clock
+from letter_calendar.extraction.travel.stops import Stop
+from letter_calendar.extraction.vocabulary.travel import TERMINALS_BY_ZONE
+
+ONE_DAY = timedelta(days=1)
+# A longer leg by land or sea is more often two departures that were taken for one leg.
+MAX_SURFACE_LENGTH = timedelta(hours=17)
+
+
+@dataclass(frozen=True)
+class Timing:
+    start: datetime
+    end: datetime | None
+    is_zone_certain: bool
+    is_length_plausible: bool
+
+
+def time_leg(
+    origin: Stop,
+    destination: Stop,
+    departure: Clock,
+    arrival: Clock | None,
+    day: date,
+    account_zone: ZoneInfo,
+) -> Timing:
+    """Give each time the zone of its stop, or else the one that it states or the account's."""
+    if timing := time_flight(origin, destination, departure, arrival, day):
+        return (
+            timing
+            if timing.is_zone_certain
+            else _prefer_home(origin, destination, timing, account_zone)
+        )
+    keys = [_find_zone_key(origin), _find_zone_key(destination)]
+    zones = [ZoneInfo(key) for key in keys if key]
+    if len(zones) == 2 and len({zone.key.split("/")[0] for zone in zones}) == 1:
+        start, end = _combine(departure, arrival, day, *zones)
+        return Timing(start, end, True, end is None or end - start <= MAX_SURFACE_LENGTH)
+    start, end = _combine(departure, arrival, day, account_zone, account_zone)
+    is_at_home = not zones or any(start.astimezone(zone).hour == start.hour for zone in zones)
+    return Timing(start, end, is_at_home, end is None or end - start <= MAX_SURFACE_LENGTH)
+
+
+def _prefer_home(origin: Stop, destination: Stop, timing: Timing, account_zone: ZoneInfo) -> Timing:
+    """The nearest of several cities with one name is certain if it is in the account's zone."""
+    ends = ((origin, timing.start), (destination, timing.end))
+    is_certain = origin.is_well_known and all(
+        moment is None
+        or len({airport.zone_key for airport in stop.airports}) == 1
+        or moment.utcoffset() == moment.astimezone(account_zone).utcoffset()
+        for stop, moment in ends
+    )
+    return replace(timing, is_zone_certain=is_certain)
+
+
+def time_flight(
+    origin: Stop, destination: Stop, departure: Clock, arrival: Clock | None, day: date
+) -> Timing | None:
+    """Of cities with one name, those are meant that are as far apart as the flight is long."""
+    pairs = sorted(
+        product(origin.airports, destination.airports), key=lambda pair: measure_distance(*pair)
+    )
+    readings = [
+        (pair, _combine(departure, arrival, day, *(ZoneInfo(item.zone_key) for item in pair)))
+        for pair in pairs
+    ]
+    plausible = [
+        (start, end)
+        for pair, (start, end) in readings
+        if end is None or is_flight_time(end.astimezone(UTC) - start.astimezone(UTC), *pair)
+    ]
+    moments = plausible or [moment for _, moment in readings]
+    if not moments:
+        return None
+    is_known = arrival is not None or origin.is_well_known
+    return Timing(*moments[0], is_known and len(set(moments)) == 1, bool(plausible))
+
+
+def _combine(
+    departure: Clock, arrival: Clock | None, day: date, origin: ZoneInfo, destination: ZoneInfo
+) -> tuple[datetime, datetime | None]:
+    """The arrival is the first moment after the departure that has its clock time."""
+    start = _localize(departure, day, origin)
+    if arrival is None:
+        return start, None
+    ends = (_localize(arrival, day + ONE_DAY * count, destination) for count in range(-1, 3))
+    return start, next(end for end in ends if end > start)
+
+
+def _localize(clock: Clock, day: date, stop_zone: ZoneInfo) -> datetime:
+    """A stated zone counts, unless it is the stop's own: "MST" in Phoenix."""
+    local = datetime.combine(day, clock.value, stop_zone)
+    if clock.zone is None or clock.zone.name == (local.tzname() or "").lower():
+        return local
+    return local.replace(tzinfo=clock.zone.get_zone(stop_zone))
+
+
+def _find_zone_key(stop: Stop) -> str | None:
+    if stop.airports:
+        keys = {airport.zone_key for airport in stop.airports}
+        return keys.pop() if len(keys) == 1 and stop.is_well_known else None
+    words = stop.key.replace("-", " ").split()
+    # "Belfast City", then "Belfast"
+    names = (" ".join(words[:count]) for count in range(len(words), 0, -1))
+    terminals = (key for key, pattern in TERMINALS_BY_ZONE.items() if pattern.match(stop.key))
+    return next(terminals, None) or next(filter(None, map(find_locality_key, names)), None)
