@@ -3,12 +3,12 @@
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.conflicts import hold_conflicting_events
 from letter_calendar.extraction.assembly.drafts import Draft, draft_events
+from letter_calendar.extraction.assembly.event_evidence import is_item_date
 from letter_calendar.extraction.assembly.events import assemble_event
 from letter_calendar.extraction.assembly.journeys import mark_flight
 from letter_calendar.extraction.assembly.occurrences import remove_occurrences
 from letter_calendar.extraction.assembly.possible_changes import has_possible_change
 from letter_calendar.extraction.assembly.screening import screen_anchors
-from letter_calendar.extraction.assembly.untimed import is_item_date
 from letter_calendar.extraction.grouping.agendas import expand_agendas
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import build_scopes

@@ -32,3 +32,25 @@ BODIES = {
 @pytest.mark.parametrize("kind", BODIES)
 def test_gives_no_event(kind):
     assert extract_events(BODIES[kind]) == ()
+
+
+def test_news_dateline_is_no_event():
+    body = "Monday 11 January 2027 1:40 PM\n\n" + "The mayor praised the new bridge. " * 10
+
+    assert extract_events(body, subject="Bridge wins a prize") == ()
+
+
+def test_version_number_that_reads_as_a_distant_date_is_no_event():
+    body = "The installer fails with kernel 2.4.31 on my laptop. " + "It prints nothing. " * 10
+
+    assert extract_events(body, subject="Installer problem") == ()
+
+
+def test_date_that_explains_another_is_no_event():
+    body = "Because of the holiday on Monday 18 January, choir is on Tuesday 19 January at 7pm."
+
+    assert [event.start.day for event in extract_events(body)] == [19]
+
+
+def test_reported_appointment_is_an_event():
+    assert len(extract_events("The vet said she can see Rex on Thursday at 3pm.")) == 1

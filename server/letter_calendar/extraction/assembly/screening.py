@@ -4,11 +4,13 @@ from dataclasses import dataclass
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.drafts import Draft
-from letter_calendar.extraction.assembly.untimed import is_all_day_event
+from letter_calendar.extraction.assembly.event_evidence import score_event
+from letter_calendar.extraction.assembly.event_scorecard import MIN_EVENT_SCORE
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.roles.changes import find_change
+from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import date_cues, doubt_cues, screening_cues
 
@@ -37,12 +39,14 @@ class Screening:
             )
             if is_listed and is_concrete:
                 return True
-            return draft.schedule.start is not None and title.is_confident and is_concrete
+            is_named = title.is_confident or (title.has_event_noun and draft.location is not None)
+            return draft.schedule.start is not None and is_named and is_concrete
         anchor = draft.scope.anchor
         is_own_change = draft.change_kind and (
             draft.scope.is_sole or anchor.date.is_new_value or find_change(anchor.sentence)
         )
-        return bool(draft.schedule.start or is_own_change) or is_all_day_event(draft)
+        is_obligation = anchor.date.role is DateRole.DEADLINE
+        return bool(is_own_change or is_obligation) or score_event(draft) >= MIN_EVENT_SCORE
 
 
 def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:

@@ -12,7 +12,7 @@ from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
 # St, Mary's, check-up, P&C
-WORD = re.compile(r"[^\W_](?:[\w'&-]{0,40}\w)?'?")
+WORD = re.compile(r"[^\W_](?:[\w'&]{0,40}(?:-[\w'&]{1,40}){0,6}(?<=\w))?'?")
 # How far on either side of a name the letter case of its line is sampled.
 CASE_WINDOW = 60
 

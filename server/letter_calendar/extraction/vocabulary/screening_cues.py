@@ -64,3 +64,24 @@ UPSELL_WORDS = compile_terms(r"""
 """)
 # "Day 2" heads a part of a longer event.
 DAY_NUMBER = compile_terms(r"day (?:\d|one|two|three|four|five)")
+
+# Evidence for the event scorecard
+
+# Near a date, these address someone who is to be there.
+ATTENDANCE_WORDS = compile_terms(r"""
+    join(?:ing)? (?:us|me|in|the), invit(?:ed?|es|ation), rsvp, attend(?:ance|ing|ees?)?, see you
+    come (?:along|and|to|by|over|out|down|join), welcome, regist(?:er|ration), sign[ -]?up, tickets?
+    bring, agenda, venue, speakers?, refreshments, admission, volunteers?, booked, booking, arrive
+    appointment, reservation, reminder, (?:your|the) (?:calendars?|diary), save the date, meet
+    dial[ -]in, will be held, takes? place, host(?:ed|ing), look(?:ing)? forward, parents?, pupils
+""")
+# The date explains why something else happens: "because of the holiday on".
+REASON_BEFORE = compile_ending(r"""
+    (?:because|due to|owing to|since|now that|in observance of)\b[^,.\x01]{0,60}
+    (?:is|am|i'm|be) (?:away|travell?ing|on (?:an? )?(?:leave|course|holiday))\b[^,.]{0,30}
+""")
+# A third party's words or deeds, as the news tells them.
+NEWS_WORDS = compile_terms(r"""
+    said, says, told, reported(?:ly)?, according to, announced, filed, posted, published, headlines?
+    newsletter, digest, bulletin, issue, edition, stories, report, forecast, results?, recap, photos
+""")
