@@ -247,3 +247,53 @@ def test_sentence_that_starts_in_the_greeting_line_keeps_its_title():
     )
 
     assert event.title.lower().startswith("dental appointment")
+
+
+def test_largest_line_with_a_venue_noun_is_the_title_when_the_place_is_elsewhere():
+    assert extract_poster(("Memory Lounge", 40)).title == "Memory Lounge"
+
+
+@pytest.mark.parametrize("headline", ["Quiz Night is back!", "Coming soon: Quiz Night"])
+def test_announcing_words_are_no_part_of_the_title(headline):
+    assert extract_poster((headline, 36)).title == "Quiz Night"
+
+
+@pytest.mark.parametrize("larger_text", ["Win a hamper", "For children 5-11", "Click here to book"])
+def test_offer_or_audience_is_not_the_title(larger_text):
+    assert extract_poster((larger_text, 36), GAP, ("Paper Boats", 28)).title == "Paper Boats"
+
+
+def test_label_above_the_largest_line_does_not_disqualify_it():
+    event = extract_poster(("Sponsored by:", 12), ("Paper Boats", 44), GAP, ("Big Fun Ahead", 20))
+
+    assert event.title == "Paper Boats"
+
+
+def test_organizer_in_display_type_above_running_text_is_not_the_title():
+    (event,) = extract_events(
+        ("Larkfield Parish Council", 32),
+        GAP,
+        ("The planning meeting will be held on Friday 5 March at 7pm in the gym.", 12),
+    )
+
+    assert event.title.startswith("Planning meeting")
+
+
+def test_one_word_with_a_distant_kind_of_event_is_held():
+    event = extract_poster(("Lanterns", 50), GAP, ("Evening workshop", 20))
+
+    assert "uncertain_title" in list_codes(event)
+
+
+def test_call_below_a_kind_of_event_is_no_part_of_the_title():
+    event = extract_poster(("Harvest Supper", 36), ("Bring your own plate", 36))
+
+    assert event.title == "Harvest Supper"
+
+
+def test_venue_in_two_lines_below_a_name_is_no_part_of_the_title():
+    (event,) = extract_events(
+        *((text, 36) for text in ("Paper", "Boats", "Oakmere", "Library")), DETAILS[0]
+    )
+
+    assert (event.title, event.location) == ("Paper Boats", "Oakmere Library")

@@ -28,6 +28,7 @@ from letter_calendar.extraction.types import (
     ExtractedEvent,
     HoldReason,
     PageBox,
+    TextSpan,
 )
 
 # Below AUTO_FILE_THRESHOLD, so an event with a doubtful word always waits in Review.
@@ -55,11 +56,15 @@ def refine_events(
     The events' evidence spans must be offsets into `document.text`.
     """
     is_poster = len({event.title for event in events}) <= MAX_POSTER_TITLE_COUNT
-    return tuple(_refine_event(event, document, is_poster) for event in events)
+    used_spans = [
+        *document.ignored_spans,
+        *(item.span for event in events for item in event.evidence if item.span),
+    ]
+    return tuple(_refine_event(event, document, is_poster, used_spans) for event in events)
 
 
 def _refine_event(
-    event: ExtractedEvent, document: PagedDocument, is_poster: bool
+    event: ExtractedEvent, document: PagedDocument, is_poster: bool, used_spans: Sequence[TextSpan]
 ) -> ExtractedEvent:
     boxes = tuple(
         Evidence(evidence.field, box=box)
@@ -73,7 +78,7 @@ def _refine_event(
     checks = (
         (is_partial or is_title_doubtful(event, document), UNCLEAR_TITLE_REASON),
         (
-            is_time_doubtful(event, document) or has_misread_main_time(event, document),
+            is_time_doubtful(event, document, used_spans) or has_misread_main_time(event, document),
             UNCLEAR_TIME_REASON,
         ),
         (is_location_doubtful(event, document), UNCLEAR_LOCATION_REASON),
@@ -87,11 +92,13 @@ def _refine_event(
         hold_reasons=event.hold_reasons + reasons,
         confidence=min(event.confidence, HELD_CONFIDENCE) if reasons else event.confidence,
     )
-    return hold_reasons.hold_event(event, _list_conflicts(event, document))
+    return hold_reasons.hold_event(event, _list_conflicts(event, document, used_spans))
 
 
-def _list_conflicts(event: ExtractedEvent, document: PagedDocument) -> Iterator[HoldReason]:
-    if has_rival_time(event, document) or has_side_event_time(event, document):
+def _list_conflicts(
+    event: ExtractedEvent, document: PagedDocument, used_spans: Sequence[TextSpan]
+) -> Iterator[HoldReason]:
+    if has_rival_time(event, document, used_spans) or has_side_event_time(event, document):
         yield hold_reasons.SEVERAL_TIMES
     if is_location_contested(event):
         yield hold_reasons.UNCERTAIN_LOCATION

@@ -27,10 +27,13 @@ SLOGAN_OPENINGS = r"""
     (?:all|everyone|everybody|beginners|families) (?:are |is |ages )?(?:welcome|invited), open to
     (?:book|register|sign up|apply|enrol+|order|call|rsvp|donate) (?:now|today|here|online|by|at)
     come (?:along|one|on|out|down|have|see|meet|learn|enjoy), get (?:ready|your|involved|in), please
-    don't, let's(?! talk), it's, do you, are you, have you, did you, want to, would you, looking for
+    don't, it's, do you, are you, have you, did you, want to, would you, looking for
     calling all, call for, got \w+, \d+% off, need \w+, save the dates?, mark your, coming soon
     thank you, learn more, find out, scan, follow us, see you, spread the word
     bring (?:your|a friend), be there, (?:volunteers?|help(?:ers)?) (?:\S+ )?(?:needed|wanted)
+    win (?:an?|the|big|prizes), (?:or )?(?:click|tap|swipe|scan) (?:here|below|the|for|to|me)
+    for (?:more |further )?(?:info|information|details|tickets), to (?:book|register|apply|reserve)
+    let's (?:go|do|make|celebrate|party|come|all|connect|chat), book your
     back by popular, new date, last chance, limited (?:space|seat|place)\w*, fun for, there will be
 """
 STANDALONE_SLOGANS = r"""
@@ -64,9 +67,10 @@ DETAIL_TERMS = r"""
     tickets?, admission, entry, entrance, fees?, costs?, prices?, suggested donation
     per (?:person|child), doors, registration, rsvp, contact, e-?mail, tel, phone, information
     info(?! (?:session|meeting|night)), refreshments, prizes, snacks, provided, included, available
-    required, recommended, parking, byob, free (?:food|pizza|drinks|lunch), all ages, adults only
+    required, recommended, parking, byob, free (?:\w+ )?(?:food|pizza|drinks|lunch), all ages
     licensed bar, attire, dress code, qr, (?:booking|order|entry|consent) form, schedule, agenda
-    abstract, theme, deadline, rules, details, charity n(?:o|umber)
+    (?:ages?|aged|kids|children|years|grades?) \d\d?(?: ?(?:[-+]|to\b) ?\d*), family[ -]friendly\Z
+    adults only, abstract, theme, deadline, rules, details, charity n(?:o|umber)
 """
 DETAIL = re.compile(
     rf"(?<!\w){join_terms(DETAIL_TERMS)}(?!\w)|www\b|https?:|\w@\w|(?<!\S)@\w|[£$€] ?\d"
@@ -106,7 +110,7 @@ NAMED_VENUE = re.compile(
 # The heading of a page of news or of several events, which names none of them.
 LIST_HEADING = compile_terms(r"""
     newsletter, bulletin, gazette, news, upcoming, forthcoming, what's (?:on|happening), calendar
-    diary, schedule, timetable, fixtures, (?:term|key|important) dates
+    coming up, diary, schedule, timetable, fixtures, (?:term|key|important) dates
     (?:schedule|programme|program|list) of events, (?:events|activities)(?=[^a-z]*\Z)
 """)
 # A name that ends like this is a series or a format, and another line has the topic.
@@ -157,8 +161,11 @@ BARE_ENDING_TERMS = r"""
     celebrations?, special, extravaganza, spectacular, bash, launch, opening, finals?, awards
 """
 BARE_ENDING = re.compile(rf"[^a-z]*{join_terms(BARE_ENDING_TERMS)}[^a-z]*")
+# After a name, these only announce it: "Quiz Night is back"
+ANNOUNCEMENT_ENDING = re.compile(r" (?:(?:is|are) (?:here|back|coming(?: soon)?)|returns)\Z")
 # Before a name, these say what the sheet is and not what the event is.
 SHEET_LEAD = re.compile(
     r"(?:(?:public |official )?notice|(?:draft )?agenda|announcement|invitation)"
     r" (?:of|for|to) (?:the |an? |our )?(?=\w)"
+    r"|(?:coming (?:up|soon|in \w+)|up next|(?:the )?date (?:and time )?of(?: the)?):? (?=\w)"
 )

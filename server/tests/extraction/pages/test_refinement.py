@@ -146,7 +146,7 @@ def test_title_word_one_look_alike_from_english_holds_the_event():
 
 def test_unusual_title_word_is_accepted_when_the_page_repeats_it():
     document = compose_page(
-        [create_line("Garnival Day", confidence=0.92), create_line("Visit Garnival", y=600)]
+        [create_line("Garnival Day", y=100, confidence=0.92), create_line("Visit Garnival", y=600)]
     )
 
     assert get_codes(refine_field(document, EvidenceField.TITLE, "Garnival Day")) == []

@@ -4,19 +4,22 @@ import re
 from collections.abc import Sequence
 
 from letter_calendar.extraction.document import PagedDocument
-from letter_calendar.extraction.pages.doubts.words import list_spans
+from letter_calendar.extraction.pages.doubts.words import list_spans, overlaps_any
 from letter_calendar.extraction.pages.vocabulary import TIME_PATTERN
 from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, TextSpan
 
 # How many lines on either side of the start time can belong to the same timetable.
 ADJACENT_LINE_COUNT = 2
+# A longer line is a paragraph, whose other times have their own subjects.
+MAX_TIMETABLE_LINE_LENGTH = 60
 
+ARRIVAL = r"(?:doors?|gates?|bar|registration|check[ -]?in|arriv\w+|sign[ -]?in|refreshments)"
 ARRIVAL_LEAD = re.compile(
-    r"\b(?:doors?|gates?|bar|registration|check[ -]?in|arriv\w+|sign[ -]?in|refreshments)"
-    r"(?: open\w*)?(?: at| from| by)?\W{0,3}\Z",
+    rf"\b{ARRIVAL}(?: open\w*)?(?: at| from| by)?\W{{0,3}}\Z",
     re.IGNORECASE,
 )
+ARRIVAL_ENDING = re.compile(rf"[^\w\n]{{1,3}}{ARRIVAL}\b", re.IGNORECASE)  # "6pm | Doors"
 # A line that adds an attraction to the event: "plus a puppet show at 2pm"
 SIDE_EVENT_LEAD = re.compile(
     r"^(?:plus|also|including|followed by)\b[^\n]*(?:\n[^\n]*)?(?: at|@) ?\Z",
@@ -29,21 +32,21 @@ MISREAD_TIME = re.compile(
 )
 
 
-def has_rival_time(event: ExtractedEvent, document: PagedDocument) -> bool:
-    """Detect a second time in the start's line, or in the lines around that of a series."""
-    spans = list_spans(event, EvidenceField.TIME)
-    start = _find_start_time(spans, document.text)
-    if start is None:
+def has_rival_time(
+    event: ExtractedEvent, document: PagedDocument, used_spans: Sequence[TextSpan]
+) -> bool:
+    """Detect a time outside `used_spans` after the start in its line, or in a short line nearby."""
+    text = document.text
+    start = _find_start_time(list_spans(event, EvidenceField.TIME), text)
+    if start is None or (event.end and not event.rrule):
         return False
-    if event.rrule:
-        lines = _extend_to_lines(start, document.text, ADJACENT_LINE_COUNT)
-    elif event.end is None:
-        lines = TextSpan(start.end, _extend_to_lines(start, document.text, 0).end)
-    else:
-        return False
+    lines = _extend_to_lines(start, text, ADJACENT_LINE_COUNT)
+    line_end = _extend_to_lines(start, text, 0).end
     return any(
-        not search_before(ARRIVAL_LEAD, document.text, match.start())
-        for match in _find_unused(TIME_PATTERN, lines, spans, document.text)
+        start.end <= match.start() < line_end or _is_in_short_line(match)
+        for match in _find_unused(TIME_PATTERN, lines, used_spans, text)
+        if not search_before(ARRIVAL_LEAD, text, match.start())
+        and not ARRIVAL_ENDING.match(text, match.end())
     )
 
 
@@ -70,6 +73,11 @@ def has_side_event_time(event: ExtractedEvent, document: PagedDocument) -> bool:
     return lead is not None and any(span.end <= lead.start() for span in spans)
 
 
+def _is_in_short_line(match: re.Match[str]) -> bool:
+    line = _extend_to_lines(TextSpan(*match.span()), match.string, 0)
+    return line.end - line.start <= MAX_TIMETABLE_LINE_LENGTH
+
+
 def _find_start_time(spans: Sequence[TextSpan], text: str) -> TextSpan | None:
     return next((span for span in spans if TIME_PATTERN.search(text[span.start : span.end])), None)
 
@@ -87,5 +95,5 @@ def _find_unused(
     return [
         match
         for match in pattern.finditer(text, bounds.start, bounds.end)
-        if not any(span.start < match.end() and match.start() < span.end for span in used)
+        if not overlaps_any(TextSpan(*match.span()), used)
     ]

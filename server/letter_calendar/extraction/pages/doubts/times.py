@@ -6,12 +6,16 @@ from collections.abc import Sequence
 from letter_calendar.extraction.document import LayoutWord, PagedDocument
 from letter_calendar.extraction.grammar.vocabulary import WEEKDAY_NAMES
 from letter_calendar.extraction.pages.doubts.words import (
+    find_lines,
     find_words,
     get_text,
     list_spans,
+    overlaps_any,
 )
 from letter_calendar.extraction.pages.vocabulary import (
     DATE_PATTERN,
+    DAY,
+    MONTH_PATTERN,
     TIME_PATTERN,
     WEEKDAY_PATTERN,
     get_temporal_value,
@@ -31,11 +35,25 @@ TIME_REMNANT = r"(?P<value>\w{0,2}[:.]\d\d(?: ?[ap]m)?|(?:\d\d?|[gilost]{1,2}) ?
 RANGE_LINK = r"(?: ?[-–—=~]{1,2} ?| (?:to|until|['’]?till?|through|thru) )"
 RANGE_START = re.compile(rf"(?<![\w.$£]){TIME_REMNANT}{RANGE_LINK}\Z", re.IGNORECASE)
 RANGE_END = re.compile(rf"{RANGE_LINK}{TIME_REMNANT}\b", re.IGNORECASE)
+# ":00pm" has lost its hour.
+LOST_HOUR = re.compile(r"(?<=[:.])[0-5]\d ?[ap]", re.IGNORECASE)
+DAY_PATTERN = re.compile(rf"\b{DAY}\b", re.IGNORECASE)
+# A second day beside a date, with a misread "&" or dash between them: "May 16 € 17"
+DAY_BEFORE = re.compile(rf"(?<![^\n\t])(?P<value>{DAY})[^\w\n\t]{{1,3}}\Z", re.IGNORECASE)
+DAY_AFTER = re.compile(
+    rf"(?: [^\w\s]| ?[^\w\s,] ?)? ?(?P<value>{DAY})(?=,? 20\d\d|[,.]?(?:[\n\t]|\Z| at ))",
+    re.IGNORECASE,
+)
 
 
-def is_time_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool:
+def is_time_doubtful(
+    event: ExtractedEvent, document: PagedDocument, used_spans: Sequence[TextSpan]
+) -> bool:
+    """`used_spans` holds the text that the page's events explain."""
     spans = list_spans(event, EvidenceField.TIME)
-    if any(_is_damaged(span, spans, document.text) for span in spans):
+    if any(_is_damaged(span, used_spans, document.text) for span in spans):
+        return True
+    if not event.rrule and _has_lost_month(spans, document):
         return True
     words = find_words(document, spans)
     cross_checked_words = find_words(document, _find_cross_checked_dates(event, spans, document))
@@ -46,20 +64,33 @@ def is_time_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool:
     )
 
 
-def _is_damaged(span: TextSpan, spans: Sequence[TextSpan], text: str) -> bool:
-    """Detect a time that lost its separator, or one end of a range whose other end is misread."""
-    if SPLIT_CLOCK.match(text, span.start):
+def _is_damaged(span: TextSpan, used_spans: Sequence[TextSpan], text: str) -> bool:
+    """Detect a time that lost a part, or a date or time beside the remnant of another."""
+    if SPLIT_CLOCK.match(text, span.start) or LOST_HOUR.match(text, span.start):
         return True
-    if not TIME_PATTERN.search(text[span.start : span.end]):
+    value = text[span.start : span.end]
+    if TIME_PATTERN.search(value):
+        before, after = RANGE_START, RANGE_END
+    elif DATE_PATTERN.search(value):
+        before, after = DAY_BEFORE, DAY_AFTER
+    else:
         return False
-    remnants = (
-        search_before(RANGE_START, text, span.start),
-        RANGE_END.match(text, span.end),
-    )
+    remnants = (search_before(before, text, span.start), after.match(text, span.end))
     return any(
-        not any(other.start <= remnant.start("value") < other.end for other in spans)
+        not overlaps_any(TextSpan(*remnant.span("value")), used_spans)
         for remnant in remnants
         if remnant
+    )
+
+
+def _has_lost_month(spans: Sequence[TextSpan], document: PagedDocument) -> bool:
+    """Detect a day without a month in its line. In print, that mostly means an unread month."""
+    values = (TIME_PATTERN.sub("", get_text(document, span)) for span in spans)
+    lines = [get_text(document, line.span) for line in find_lines(document, spans)]
+    return (
+        any(map(DAY_PATTERN.search, values))
+        and not any(MONTH_PATTERN.search(line) or DATE_PATTERN.search(line) for line in lines)
+        and any(word.confidence < 1 for word in find_words(document, spans))
     )
 
 

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Sequence
 
-from letter_calendar.extraction.document import LayoutWord, PagedDocument
+from letter_calendar.extraction.document import LayoutWord, PagedDocument, TextLine
 from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, TextSpan
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
@@ -42,11 +42,15 @@ def list_spans(event: ExtractedEvent, field: EvidenceField) -> list[TextSpan]:
 
 
 def find_words(document: PagedDocument, spans: Sequence[TextSpan]) -> list[LayoutWord]:
-    return [
-        word
-        for word in document.words
-        if any(word.span.start < span.end and span.start < word.span.end for span in spans)
-    ]
+    return [word for word in document.words if overlaps_any(word.span, spans)]
+
+
+def find_lines(document: PagedDocument, spans: Sequence[TextSpan]) -> list[TextLine]:
+    return [line for line in document.text_lines if overlaps_any(line.span, spans)]
+
+
+def overlaps_any(span: TextSpan, others: Sequence[TextSpan]) -> bool:
+    return any(span.start < other.end and other.start < span.end for other in others)
 
 
 def get_text(document: PagedDocument, span: TextSpan) -> str:

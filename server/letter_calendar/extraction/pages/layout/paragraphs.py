@@ -11,6 +11,7 @@ from letter_calendar.extraction.pages.vocabulary import (
     DATE_PATTERN,
     LABEL_PATTERN,
     MERIDIEM,
+    MONTH_PATTERN,
     WEEKDAY_PATTERN,
 )
 
@@ -36,7 +37,9 @@ SENTENCE_END = re.compile(r"[.!?:]$")
 LIST_MARKER = re.compile(
     r"[^\w\s(\"“‘'£$€&@]|\d\d?[.)] |[eo] [A-Z]"
 )  # "• Bring", read as "e Bring"
-TIME_CONTINUATION = re.compile(rf"{MERIDIEM}|@ \d", re.IGNORECASE)  # "pm" or "@ 7pm"
+CONTINUATION = re.compile(
+    rf"{MERIDIEM}|@ \d|of (?!course)", re.IGNORECASE
+)  # "pm", "@ 7pm", "OF KENT"
 SALUTATION = re.compile(
     r"(?:Dear|To whom)\b(?: \S+){1,5}(?:(?: \S+){1,5}[,:])?"
     r"|To(?: \S+){0,6} (?:famil(?:y|ies)|parents?|guardians?|residents|members)\b.{0,40}[,:]",
@@ -68,7 +71,9 @@ def is_prose(line: Line) -> bool:
 
 def is_unfinished(upper: Line, lower: Line) -> bool:
     """Return whether the words show that `upper` runs on into `lower`."""
-    if OPEN_ENDING.search(upper.text) or TIME_CONTINUATION.match(lower.text):
+    if OPEN_ENDING.search(upper.text) or CONTINUATION.match(lower.text):
+        return True
+    if "(" in upper.text.rpartition(")")[2] and ")" in lower.text.partition("(")[0]:
         return True
     if SENTENCE_END.search(upper.text):
         return False
@@ -142,4 +147,7 @@ def _starts_item(paragraph: Line, line: Line) -> bool:
         WEEKDAY_PATTERN.fullmatch(paragraph.text.rstrip(",")) or OPEN_ENDING.search(paragraph.text)
     )
     is_labelled = colon and LABEL_PATTERN.fullmatch(label)
-    return bool(is_dated_list or is_labelled or LIST_MARKER.match(line.text))
+    # The "28." of a date that ends a sentence is no list's number.
+    ends_with_month = MONTH_PATTERN.fullmatch(paragraph.words[-1].text) and is_prose(paragraph)
+    is_marked = LIST_MARKER.match(line.text) and not (ends_with_month and line.text[0].isdigit())
+    return bool(is_dated_list or is_labelled or is_marked)

@@ -9,6 +9,7 @@ from letter_calendar.extraction.pages.lines import Line, join_lines
 from letter_calendar.extraction.pages.vocabulary import WEEKDAY_PATTERN, has_date_or_time
 from letter_calendar.extraction.vocabulary import poster_cues
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import STREET_ADDRESS
 
 MAX_WORD_COUNT = 16
 MAX_EQUAL_SIZE_RATIO = 1.1
@@ -20,6 +21,8 @@ MAX_MIXED_WORD_COUNT = 6
 MAX_RUN_ON_SIZE_RATIO = 3.5
 # "with Dad" ends a name, whereas a longer line that starts so is a credit.
 MAX_CONTINUATION_WORD_COUNT = 2
+VENUE_LINE_COUNT = 2
+MIN_NAME_LINE_COUNT = 2
 # Gaps in ems of the larger line.
 MAX_SAME_SIZE_GAP = 0.8
 MAX_MIXED_SIZE_GAP = 0.6
@@ -28,6 +31,10 @@ CONNECTIVES = re.compile(r"(?:(?:an?|the|of|and|with|for|in|to|through|&)(?: |$)
 VENUE_ENDING = re.compile(
     r"\A(?!(?:in|at|of|on|the) ).*\b(?:hall|church|cent(?:re|er)|park|library|theat(?:re|er)"
     r"|auditorium|room|school|street|road|avenue)\Z"
+)
+IMPERATIVE = re.compile(
+    r"(?:bring|come|join|enjoy|discover|explore|learn|meet|step|get|help|celebrate|find|see|hear"
+    r"|try|grab|take|make|support|experience|win|dress|wear|share) "
 )
 SENTENCE_END = re.compile(r"[!?]\Z")
 
@@ -42,7 +49,21 @@ def join_headlines(lines: Sequence[Line], body: BodyStyle) -> list[Line]:
             nearest.append(line)
         else:
             stacks.append([line])
-    return [join_lines(stack) for stack in stacks]
+    return [join_lines(part) for stack in stacks for part in _split_off_venue(stack)]
+
+
+def _split_off_venue(stack: list[Line]) -> list[list[Line]]:
+    """Split "Oakmere" over "Library" off the lines of a name above them."""
+    name, venue = stack[:-VENUE_LINE_COUNT], stack[-VENUE_LINE_COUNT:]
+    text = fold_text(join_lines(venue).text)
+    is_venue = len(venue[-1].words) == 1 and VENUE_ENDING.search(text)
+    if (
+        len(name) < MIN_NAME_LINE_COUNT
+        or not is_venue
+        or poster_cues.OPEN_ENDING.search(fold_text(name[-1].text))
+    ):
+        return [stack]
+    return [name, venue]
 
 
 def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> bool:
@@ -57,6 +78,8 @@ def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> b
     word_count = len(join_lines(parts).words)
     upper_text, lower_text = fold_text(join_lines(stack).text), fold_text(line.text)
     if word_count > MAX_WORD_COUNT or poster_cues.INTRODUCTION_ENDING.search(upper_text):
+        return False
+    if _is_complete(upper_text, lower_text):
         return False
     runs_on = poster_cues.OPEN_ENDING.search(upper_text) and not _has_own_role(upper_text)
     if runs_on and body.is_display(line):
@@ -74,7 +97,19 @@ def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> b
         and word_count <= MAX_MIXED_WORD_COUNT
         and gap <= MAX_MIXED_SIZE_GAP
         and not any(map(_is_weekday, stack))
+        and not _starts_other_part(upper_text, lower_text)
         and not any(map(_has_own_role, (upper_text, lower_text)))
+    )
+
+
+def _is_complete(upper_text: str, lower_text: str) -> bool:
+    """Whether the upper lines are a whole heading, or the lower one starts an address or a call."""
+    ends_with_kind = any(noun.end() == len(upper_text) for noun in EVENT_NOUN.finditer(upper_text))
+    is_call = IMPERATIVE.match(lower_text) and not poster_cues.OPEN_ENDING.search(upper_text)
+    return bool(
+        poster_cues.LIST_HEADING.fullmatch(upper_text.rstrip(":"))
+        or STREET_ADDRESS.match(lower_text)
+        or (is_call and " " in upper_text and (ends_with_kind or upper_text[-1].isdigit()))
     )
 
 

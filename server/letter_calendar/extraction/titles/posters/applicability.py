@@ -60,8 +60,11 @@ def _is_letter(sentences: Sequence[Sentence]) -> bool:
 
 
 def _is_headline(best: ScoredName, scope: Scope) -> bool:
-    is_organizer = Cue.ORGANIZER in best.cues
-    is_letterhead = best.name.size < MAX_LETTERHEAD_SIZE and (is_organizer or not best.is_confirmed)
+    is_organizer = Cue.ORGANIZER in best.cues and not best.name.ends_with_event_noun
+    is_small = best.name.size < MAX_LETTERHEAD_SIZE
+    is_letterhead = is_organizer or (
+        is_small and (Cue.ORGANIZER in best.cues or not best.is_confirmed)
+    )
     return (
         best.score >= MIN_HEADLINE_SCORE
         and best.name.size >= MIN_HEADLINE_SIZE

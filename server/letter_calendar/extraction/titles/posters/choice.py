@@ -19,6 +19,7 @@ from letter_calendar.extraction.titles.posters.applicability import (
 )
 from letter_calendar.extraction.titles.posters.companions import (
     find_companion,
+    is_continuation,
     write_title,
 )
 from letter_calendar.extraction.titles.posters.entries import name_entry
@@ -108,7 +109,7 @@ def _is_complete(parts: list[ScoredName]) -> bool:
     if len(names) == 1 and BARE_ENDING.fullmatch(names[0].excerpt.folded):
         return False
     if len(parts) > 1:
-        return True
+        return Cue.SINGLE_WORD not in best.cues or is_continuation(best.name, parts[1].name)
     excerpt = best.name.excerpt
     if (
         excerpt.match(CONTINUATION)

@@ -1,5 +1,7 @@
 """Completes a poster's title with a second line: its other half, its series or its kind."""
 
+import re
+
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH, list_distinctive_words
 from letter_calendar.extraction.titles.posters.names import Name
@@ -12,6 +14,7 @@ MAX_ADJACENT_GAP = 1.2
 MAX_PHRASE_GAP = 0.7
 MIN_SIZE_SHARE = 0.2
 MIN_DISTANT_SIZE_SHARE = 0.3
+MIN_HALF_SIZE_SHARE = 0.7
 # As a multiple of the body's size.
 MIN_TOPIC_SIZE = 1.25
 MAX_KIND_WORD_COUNT = 5
@@ -19,6 +22,8 @@ MAX_HALF_WORD_COUNT = 3
 # A name that scores this near to the best is as likely to be the title.
 MAX_PEER_MARGIN = 2.0
 SEPARATOR = ": "
+
+CALL_TO_JOIN = re.compile(r"(?:come )?join\b")
 
 
 def find_companion(best: ScoredName, others: list[ScoredName]) -> ScoredName | None:
@@ -36,6 +41,12 @@ def write_title(names: list[Name]) -> str:
     is_unbroken = texts[0].endswith("?") or any(_is_one_phrase(upper, lower) for lower in rest)
     joined = (" " if is_unbroken else SEPARATOR).join(texts)
     return joined if len(joined) <= MAX_TITLE_LENGTH else max(texts, key=len)
+
+
+def is_continuation(word: Name, other: Name) -> bool:
+    """Whether `other` is the rest of the name that `word` belongs to, or its kind of event."""
+    is_large = other.line.font_size >= MIN_DISTANT_SIZE_SHARE * word.line.font_size
+    return _is_adjacent(word, other) and (is_large or other.has_event_noun)
 
 
 def _find_topic(candidates: list[ScoredName]) -> ScoredName | None:
@@ -58,9 +69,19 @@ def _fits(best: ScoredName, other: ScoredName) -> bool:
         and other.cues.isdisjoint({Cue.SHORT, Cue.DATED, Cue.SENTENCE})
         and other_name.line.legibility == 1
         and not other_name.excerpt.search(poster_cues.LIST_HEADING)
+        and not _is_remnant(best, other)
         and other_name.line.font_size >= MIN_SIZE_SHARE * name.line.font_size
         and words.isdisjoint(other_name.excerpt.list_content_words())
     )
+
+
+def _is_remnant(best: ScoredName, other: ScoredName) -> bool:
+    """Detect a label, a call to join, or a stray word that `best` does not need."""
+    name = other.name
+    is_label = name.line_excerpt.text.endswith(":") and name.line.box.top > best.name.line.box.top
+    is_stray = Cue.LOWER_CASE in other.cues or other.cues >= {Cue.SINGLE_WORD, Cue.ORGANIZER}
+    is_small = name.line.font_size < MIN_HALF_SIZE_SHARE * best.name.line.font_size
+    return is_label or (is_stray and is_small) or name.excerpt.match(CALL_TO_JOIN) is not None
 
 
 def _completes(best: ScoredName, other: ScoredName) -> bool:

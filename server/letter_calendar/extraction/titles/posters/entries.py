@@ -5,6 +5,7 @@ from dataclasses import replace
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.titles.candidates import (
+    CONFIDENT_SCORE,
     MAX_TITLE_LENGTH,
     Title,
     is_vague,
@@ -36,6 +37,8 @@ def name_entry(title: Title, ranked: list[ScoredName], scope: Scope) -> Title:
         title = Title(
             restore_case(entry.original), entry.excerpt, title.score, entry.has_event_noun
         )
+    if _is_display_heading(title, entry):
+        title = replace(title, score=max(title.score, CONFIDENT_SCORE))
     series = restore_case(headline.name.original)
     text = f"{series}{SEPARATOR}{title.text}"
     is_complete = title.has_event_noun and not is_vague(title.text)
@@ -43,6 +46,17 @@ def name_entry(title: Title, ranked: list[ScoredName], scope: Scope) -> Title:
     if not is_complete and is_new and _is_series(headline, entry) and len(text) <= MAX_TITLE_LENGTH:
         return replace(title, text=text)
     return title
+
+
+def _is_display_heading(title: Title, entry: Name) -> bool:
+    """Whether `title` is the entry's name, in large type, and ends with a kind of event."""
+    return (
+        title.excerpt is not None
+        and title.excerpt.overlaps(entry.excerpt)
+        and entry.ends_with_event_noun
+        and entry.word_count > 1
+        and entry.size >= MIN_SERIES_SIZE
+    )
 
 
 def _is_outranked(title: Title, entry: Name, headline: Name, scope: Scope) -> bool:

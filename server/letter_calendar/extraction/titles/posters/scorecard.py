@@ -1,6 +1,7 @@
 """Scores each name on a poster by the evidence that it is the event's."""
 
 import math
+import re
 from collections import Counter
 from dataclasses import dataclass
 from enum import Enum, auto
@@ -23,6 +24,8 @@ MAX_VENUE_WORD_COUNT = 7
 MIN_ECHOED_WORD_LENGTH = 4
 MIN_ECHOED_SHARE = 0.5
 
+ANNOUNCING_VERB = re.compile(r" (?:is|are) ")
+
 
 class Cue(Enum):
     EVENT_NOUN = auto()
@@ -35,6 +38,7 @@ class Cue(Enum):
     ORGANIZER = auto()
     INTRODUCER = auto()
     VENUE = auto()
+    VENUE_WORD = auto()
     LOCATION = auto()
     SLOGAN = auto()
     QUESTION = auto()
@@ -64,6 +68,7 @@ POINTS = {
     Cue.ORGANIZER: -1.5,
     Cue.INTRODUCER: -2.0,
     Cue.VENUE: -4.0,
+    Cue.VENUE_WORD: -1.5,
     Cue.LOCATION: -2.5,
     Cue.SLOGAN: -4.0,
     Cue.QUESTION: -1.5,
@@ -121,12 +126,13 @@ class ScoredName:
 def score_names(names: list[Name], location: Location | None, scope: Scope) -> list[ScoredName]:
     """Return `names` with their evidence, the best first."""
     word_counts = Counter(scope.analysis.whole.list_content_words())
+    max_size = max((name.size for name in names), default=0)
     scored = []
     for name in names:
         checks = (
             _check_layout(name)
             | _check_wording(name, word_counts)
-            | _check_role(name, location, scope)
+            | _check_role(name, name.size == max_size, location, scope)
         )
         scored.append(
             ScoredName(name, frozenset(cue for cue, applies in checks.items() if applies))
@@ -164,11 +170,14 @@ def _check_wording(name: Name, word_counts: Counter[str]) -> dict[Cue, object]:
     }
 
 
-def _check_role(name: Name, location: Location | None, scope: Scope) -> dict[Cue, object]:
+def _check_role(
+    name: Name, is_largest: bool, location: Location | None, scope: Scope
+) -> dict[Cue, object]:
     excerpt, line = name.excerpt, name.line_excerpt
     sentence = scope.analysis.get_sentence(excerpt)
     is_location = location and location.span and excerpt.overlaps(location.span)
     is_organizer = poster_cues.ORGANIZER.search(excerpt.text)
+    is_cut_out = name.ends_with_event_noun and excerpt.match_after(ANNOUNCING_VERB)
     is_call = name.role is not Role.INTRODUCED and poster_cues.SLOGAN.fullmatch(line.text)
     is_event = name.ends_with_event_noun or excerpt.search(poster_cues.OUTING_ENDING)
     is_venue_name = is_venue(excerpt) and not is_organizer and not is_event
@@ -176,12 +185,17 @@ def _check_role(name: Name, location: Location | None, scope: Scope) -> dict[Cue
         excerpt
     )
     is_detail = excerpt.search(poster_cues.DETAIL) and not name.ends_with_event_noun
-    kind = sentence.get_label_kind(excerpt.end - 1)
+    # A label on the line above does not reach the page's largest type.
+    is_label_distant = is_largest and line.start == sentence.start and ":" not in line.text
+    kind = None if is_label_distant else sentence.get_label_kind(excerpt.end - 1)
+    # "Repair Café" is no place if the page names another.
+    is_elsewhere = is_largest and location and not is_location and not is_address(excerpt)
     return {
-        Cue.VENUE: is_location_name,
+        Cue.VENUE: is_location_name and not is_elsewhere,
+        Cue.VENUE_WORD: is_location_name and is_elsewhere,
         Cue.LOCATION: is_location and not is_location_name,
         Cue.ORGANIZER: is_organizer,
-        Cue.SLOGAN: is_call,
+        Cue.SLOGAN: is_call and not is_cut_out,
         Cue.QUESTION: line.text.endswith("?"),
         Cue.CREDIT: excerpt.match(poster_cues.CREDIT),
         Cue.DETAIL: is_detail or line.text.startswith("@"),

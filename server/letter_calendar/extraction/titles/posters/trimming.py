@@ -7,14 +7,18 @@ from itertools import pairwise
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
-from letter_calendar.extraction.vocabulary.poster_cues import CREDIT, SHEET_LEAD
+from letter_calendar.extraction.vocabulary.poster_cues import (
+    ANNOUNCEMENT_ENDING,
+    CREDIT,
+    SHEET_LEAD,
+)
 
 MIN_LETTER_COUNT = 3
 MAX_STRAY_WORD_LENGTH = 3
 
 NAMED_DAY = re.compile(r"(?!(?:this|next|every|to(?:day|night|morrow))\b)[a-z' .]+")
 EDITION = re.compile(r"(?:(?:the|our) )?(?:\w+ )?annual")  # "The 5th Annual", above the name
-VALUES = re.compile(r"[\x00-\x03]+")
+VALUES = re.compile(r"[\x00-\x03]+(?:'s\b)?")
 # Where a name ends and its place, its credits or a remark begin.
 VENUE_LINK = re.compile(r" (?:at|in|@) ")
 REMARK_START = re.compile(r" \(| \| |: | - |[!?.] |, | (?:with|featuring|by|for) ")
@@ -30,11 +34,12 @@ def read_name(text: Excerpt) -> Excerpt | None:
     name = next(filter(find_event_nouns, runs), runs[0] if runs else None)
     if name is None:
         return None
-    name = _remove_venue(_remove_credit(_remove_sheet_lead(name)))
+    name = _remove_venue(_remove_credit(_remove_announcement(name)))
     if len(name.text) > MAX_TITLE_LENGTH:
         breaks = [mark.start() for mark in name.find_all(REMARK_START)]
+        breaks += [noun.end() for noun in find_event_nouns(name)]
         ends = [end for end in breaks if end - name.start <= MAX_TITLE_LENGTH]
-        return _trim_name(name.slice(end=ends[-1])) if ends else None
+        return _trim_name(name.slice(end=max(ends))) if ends else None
     return _trim_name(name)
 
 
@@ -73,10 +78,10 @@ def _trim_stray_words(name: Excerpt) -> Excerpt:
     return trimmed if trimmed.original.isupper() else name
 
 
-def _remove_sheet_lead(name: Excerpt) -> Excerpt:
-    """Cut "Notice of" off "Notice of Annual Meeting", but nothing off "Invitation to Joy"."""
-    lead = name.match(SHEET_LEAD)
-    rest = name.slice(lead.end()) if lead else name
+def _remove_announcement(name: Excerpt) -> Excerpt:
+    """Cut "Notice of" or "is back" off a kind of event, but nothing off "Invitation to Joy"."""
+    lead, ending = name.match(SHEET_LEAD), name.search(ANNOUNCEMENT_ENDING)
+    rest = name.slice(lead.end() if lead else None, ending.start() if ending else None)
     return rest if find_event_nouns(rest) else name
 
 
