@@ -10,12 +10,14 @@ from letter_calendar.extraction.layout.analysis import Analysis, get_span_start
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.roles.times import ClassifiedTime, classify_times
 from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext
-from letter_calendar.extraction.vocabulary import date_cues
+from letter_calendar.extraction.vocabulary import date_cues, plan_cues
 
 # A note comes to its time within this many sentences. A longer text describes something else.
 MAX_SENTENCE_INDEX = 10
 # Up to this index, a sentence is about what the subject names.
 MAX_OPENING_INDEX = 2
+# People plan for a multiple of this many minutes, where a machine reports any minute.
+MINUTE_STEP = 5
 
 
 def read_undated_events(analysis: Analysis, context: ExtractionContext) -> list[ExtractedEvent]:
@@ -38,7 +40,7 @@ def _names_later_day(analysis: Analysis) -> bool:
     """Whether the time may belong to a day or a period after the day of writing."""
     today = analysis.passage.reference_date
     has_later_date = any(item.first_date > today for item in analysis.dates)
-    return has_later_date or analysis.whole.search(date_cues.LATER_PERIOD) is not None
+    return has_later_date or analysis.whole.search(plan_cues.LATER_PERIOD) is not None
 
 
 def _is_planned(item: ClassifiedTime, analysis: Analysis) -> bool:
@@ -48,7 +50,11 @@ def _is_planned(item: ClassifiedTime, analysis: Analysis) -> bool:
         return False
     if sentence.search(date_cues.HABIT_WORDS) or sentence.search(date_cues.REPORT_WORDS):
         return False
-    if sentence.is_subject or sentence.search(date_cues.MEETING_VERB):
+    if item.value.minute % MINUTE_STEP:
+        return False
+    # A subject that starts with its time, such as "4pm prices", needs an event noun.
+    is_heading_time = sentence.is_subject and item.span.start > sentence.start
+    if is_heading_time or sentence.search(plan_cues.MEETING_VERB):
         return True
     subject = analysis.sentences[0]
     is_named_by_subject = subject.is_subject and (

@@ -130,8 +130,9 @@ WEEKDAY_DAY = re.compile(
 # "the 24th", but not "the 24th annual"
 BARE_DAY = re.compile(
     rf"\bthe (?P<day>{ORDINAL_DIGITS})"
-    r"(?=[.,;!?)\n]|$| (?:at|from|and|or|to|is|for|in|if|as|so|but|instead|please|works|[\d@(-]"
-    r"|then|with|would|will|it|after|because|though|this month|suits|we|i\b))"
+    r"(?=[.,;!?)\n\t]|$| {2,8}\d| (?:at|from|and|or|to|is|for|in|if|as|so|but|instead|please"
+    r"|works|[\d@(-]|then|with|would|will|it|after|because|though|this month|suits|we|i\b"
+    r"|beginning|starting|around|between|before|until|about|could|might|should|was\b|has\b))"
 )
 # After "on", an ordinal is a day unless a noun follows: "on the 24th starts", "on 24th (Sunday)".
 INTRODUCED_DAY = re.compile(

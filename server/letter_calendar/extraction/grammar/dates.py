@@ -35,7 +35,7 @@ VERB_AFTER = re.compile(
 # What makes "3/4" a date and not a fraction: "on 3/4" or "3/4 at 7pm".
 SHORT_NUMERIC_BEFORE = re.compile(
     r"(?:\b(?:on|from|to|by|for|until|through|thru|is|starting|starts|beginning|due|and|or|of|one)"
-    r" |[:(\t\n|,&-] {0,3}|(?:[ap]m|:\d\d|noon) |^)\Z"
+    r" |[:(\]\t\n|,&-] {0,3}|(?:[ap]m|:\d\d|noon) |^)\Z"
 )
 SHORT_NUMERIC_AFTER = re.compile(rf"[ ,]{{1,2}}(?:at |@|from |\d\d?(?:[:.]\d\d| ?{MERIDIEM}))")
 # The "3/18" of "3/18 Wattle St" is a unit and a house number.
@@ -44,7 +44,6 @@ STREET_AFTER = re.compile(
     r"(?:st|street|rd|road|ave|avenue|pde|parade|dr|drive|cres|crescent|lane|place)\b"
 )
 LINE_END_OR_TIME = re.compile(rf"[!?]?(?:\n|$)|[^.\n]{{1,60}}\d(?::\d\d| ?{MERIDIEM})")
-DETERMINER_BEFORE = re.compile(r"\b(?:the|our|your|my) \Z")
 ENTRY_NAME = re.compile(rf" (?!{UNIT_NOUN}\b)[a-z]")
 
 
@@ -135,9 +134,7 @@ def _has_date_context(match: re.Match[str], text: str) -> bool:
     # Few fractions and scores have a number over 12.
     has_large_number = max(int(match["first"]), int(match["second"])) > 12
     # "our 3/15 meeting"
-    is_attribute = search_before(DETERMINER_BEFORE, text, match.start()) and EVENT_NOUN.match(
-        text, match.end() + 1
-    )
+    is_attribute = EVENT_NOUN.match(text, match.end() + 1)
     is_day = has_large_number and (is_attribute or LINE_END_OR_TIME.match(text, match.end()))
     return bool(is_introduced or is_day or SHORT_NUMERIC_AFTER.match(text, match.end()))
 

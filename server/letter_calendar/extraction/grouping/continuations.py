@@ -9,7 +9,7 @@ from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.headings import is_title_line
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.vocabulary import date_cues
+from letter_calendar.extraction.vocabulary import article_cues
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 
 # An article has at most this many sentences after its section.
@@ -57,7 +57,7 @@ def _ends_article(sentence: Sentence, days: set[date], analysis: Analysis) -> bo
         for item in select_within(analysis.dates, sentence)
     ):
         return True
-    is_new_heading = is_title_line(sentence) and not sentence.search(date_cues.DETAIL_HEADING)
+    is_new_heading = is_title_line(sentence) and not sentence.search(article_cues.DETAIL_HEADING)
     return is_new_heading and not sentence.is_prose and bool(find_event_nouns(sentence))
 
 
@@ -65,7 +65,7 @@ def _list_timed(article: list[Sentence]) -> Iterator[Sentence]:
     """Below a heading, only a field or a programme is still about the event above it."""
     is_below_heading = False
     for sentence in article:
-        if is_title_line(sentence) and not sentence.search(date_cues.DETAIL_HEADING):
+        if is_title_line(sentence) and not sentence.search(article_cues.DETAIL_HEADING):
             is_below_heading = is_below_heading or not sentence.text.endswith(("!", ":"))
         if sentence.has_time and (sentence.is_labelled or not is_below_heading):
             yield sentence
@@ -76,7 +76,7 @@ def _list_locations(article: list[Sentence], analysis: Analysis) -> list[Sentenc
         (
             item
             for item in article
-            if _is_location_field(item) or item.search(date_cues.LOCATION_STATEMENT)
+            if _is_location_field(item) or item.search(article_cues.LOCATION_STATEMENT)
         ),
         None,
     )

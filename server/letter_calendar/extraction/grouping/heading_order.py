@@ -5,7 +5,7 @@ from itertools import takewhile
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.headings import is_date_line, is_entry, is_heading
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.vocabulary.date_cues import LIST_HEADING
+from letter_calendar.extraction.vocabulary.article_cues import LIST_HEADING
 
 # A name is at most this many lines below its date, after the time and the place.
 MAX_NAME_DISTANCE = 3

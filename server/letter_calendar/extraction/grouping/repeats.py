@@ -76,6 +76,8 @@ def _is_distinct(first: Anchor, second: Anchor, analysis: Analysis) -> bool:
         return False
     if first_time and second_time:
         return first_words.isdisjoint(second_words)
+    if first.sentence.is_labelled != second.sentence.is_labelled:
+        return False
     is_in_one_list = abs(first.sentence.index - second.sentence.index) <= MAX_ENTRY_DISTANCE
     return is_in_one_list and first_words != second_words
 

@@ -15,7 +15,7 @@ from letter_calendar.extraction.patterns import compile_terms
 from letter_calendar.extraction.roles.opening_hours import is_about_opening_hours
 from letter_calendar.extraction.roles.tense import is_recent_past
 from letter_calendar.extraction.types import TextSpan
-from letter_calendar.extraction.vocabulary import change_cues, date_cues
+from letter_calendar.extraction.vocabulary import change_cues, date_cues, plan_cues
 from letter_calendar.extraction.vocabulary.doubt_cues import PROMOTION_WORDS
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN, SPECIFIC_NOUN
 
@@ -170,7 +170,7 @@ def _is_quoted(mention: DateMention, sentence: Sentence) -> bool:
 
 
 def _is_timed_gathering(text: str) -> bool:
-    cues = (SPECIFIC_NOUN, GATHERING_NOUN, date_cues.MEETING_VERB)
+    cues = (SPECIFIC_NOUN, GATHERING_NOUN, plan_cues.MEETING_VERB)
     return TIME_MASK in text and any(cue.search(text) for cue in cues)
 
 

@@ -7,7 +7,7 @@ from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.vocabulary import date_cues
+from letter_calendar.extraction.vocabulary import date_cues, plan_cues
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 
 # A date and time this near is a plan even in the past tense: "we said 3 March at 7pm".
@@ -81,10 +81,10 @@ def _is_arranged(before: str) -> bool:
     if before.endswith((", so ", ", but ", ", and ")):
         return True
     # "It was great to see you on Friday" has an infinitive, and is no plan.
-    if date_cues.RECOLLECTION_WORDS.search(before):
+    if plan_cues.RECOLLECTION_WORDS.search(before):
         return False
     past_start = max((match.start() for match in date_cues.PAST_WORDS.finditer(before)), default=0)
-    return date_cues.ARRANGEMENT_WORDS.search(before, past_start) is not None
+    return plan_cues.ARRANGEMENT_WORDS.search(before, past_start) is not None
 
 
 def _is_narrative(sentence: Sentence, before: str) -> bool:

@@ -2,7 +2,7 @@
 
 import re
 
-from letter_calendar.extraction.grammar.vocabulary import MONTH, WEEKDAY
+from letter_calendar.extraction.grammar.vocabulary import WEEKDAY
 from letter_calendar.extraction.patterns import compile_ending, compile_opening, compile_terms
 
 # Stamps
@@ -21,6 +21,7 @@ STAMP_BEFORE = compile_ending(r"""
     expir\w+(?: on)?, renews?(?: on)?
     valid (?:until|till|to|through|thru|from|on \w+)
     week (?:of|commencing|beginning|ending|starting), w/[ceb], on sale(?: from| on)?
+    (?:tickets|notes|results|reports?|slides|minutes|copies)(?: \w+){1,3} available(?: from| on)?
     following (?:the|your|our) \w+(?: \w+)? on, renewal date
     (?:opening|office) (?:hours|times)(?: from)?
     (?:recordings?|minutes) of (?:the|our)(?: \w+){0,4}
@@ -160,51 +161,6 @@ PURPOSE_BEFORE = re.compile(r"\A(?:(?!thank|sorry|apolog).)*\bfor (?:this |the )
 # A date that identifies a record: "our letter of 4 May", "the 4 May minutes".
 ATTRIBUTE_BEFORE = compile_ending("of, the, your, our")
 
-# Plans
-
-# With a time, one of these arranges to see or hear someone, even if no noun names the event.
-MEETING_VERB = compile_terms(r"""
-    meet, see (?:you|ya|u|y'?all), get(?:ting)? together, catch up, hook up, touch base, sit down
-    discuss, talk, speak, chat, (?:call|ring|phone) (?:you|me|him|her|them|in), dial in
-    (?:re)?convene, regroup, gather, join (?:us|me), attend, pick (?:you|me|us|him|her|them) up
-    (?:coming|stop|drop|swing|pop|be)(?: on)? (?:by|over|round|up|down|in|along|t?here), come
-    hang(?:ing)? out, watch(?:ing)?, (?:is|are|be|\w+'re) (?:start|happen|play|host|show|leav)ing
-    head(?:ing)? (?:out|over|down), (?:conference|meeting|break) room, (?:my|your|his|her) office
-""")
-# After a verb in the past tense, these show that the date is that of a plan.
-ARRANGEMENT_WORDS = compile_terms(r"""
-    agree(?:d|ing)?, decided, settled, wondering, hoping, thinking, suggest(?:ed|ing), proposed
-    asked, come, offer(?:ed|ing), promised, wanted, if, whether, set, reservations?, appointments?
-    to (?:meet|see|visit|talk|speak|discuss|come|join|attend|host|present|have|get together)
-""")
-RECOLLECTION_WORDS = compile_terms(r"""
-    (?:good|great|nice|lovely|glad|pleasure|able|time|came|went|tried|failed) to
-    (?:supposed|meant|forgot) to, missed, (?:had|kept) (?:an?|my|our|your|his|her|the)
-""")
-LATER_PERIOD = compile_terms(rf"""
-    next +(?:week|month|term|year), weekend, daily, weekly, monthly
-    (?:in|of|early|late|mid)[ -]{MONTH}, (?!may){MONTH} (?:meet\w+|20\d\d)
-""")
-
-# Articles
-
-# A heading with one of these stands above a whole list, and names none of its entries.
-LIST_HEADING = compile_terms(r"""
-    events, dates, diary, calendar, what's on, coming up, upcoming, forthcoming, news\w*, bulletin
-    programme, program, schedule, timetable, fixtures, meetings, sessions, classes, talks, concerts
-    workshops, activities, this (?:week|month|term|season), announcements
-""")
-# A heading with one of these goes on about the event above it.
-DETAIL_HEADING = compile_terms(r"""
-    agenda, programme, program, schedule, details, directions, venue, location, where, when, times?
-    speakers?, abstract, bio\w*, topics?, registration, rsvp, tickets, cost, parking, food
-    presentations
-""")
-LOCATION_STATEMENT = compile_terms(r"""
-    (?:the|our) (?:location|venue|address)\b[^.]{0,40} (?:is|will be), ^venue(?: details)?$
-    (?:be|is|are) (?:held|hosted|meeting) (?:at|in), takes? place (?:at|in)
-""")
-
 # Routines
 
 HABIT_WORDS = compile_terms(r"""
@@ -214,9 +170,9 @@ HABIT_WORDS = compile_terms(r"""
 CONTRAST_WORDS = compile_terms("but, however, instead, this (?:week|month|time)")
 OPENING_HOURS = compile_terms(r"""
     (?:opening|office|business|store|shop|kitchen|reception|cent(?:re|er)) (?:hours|times)
-    (?:our|normal|regular) (?:hours|times), (?:are|is|'re|lines|office|now|desk) open
+    (?:our|normal|regular) (?:hours|times), (?:are|is|'re|lines|office|now|desk) open(?! for| to)
     (?<!be )open (?:daily|from|every|weekdays|mon\w*|7|seven), ^(?:\w+ )?hours(?=:), ^hours
-    weekdays, days a week
+    weekdays, days a week, working (?:days|hours|pattern)
     (?:call|phone|ring|contact) (?:us|the|our), helpline, out of hours, box office
     customer (?:service|support|care), support is available
 """)
