@@ -20,7 +20,7 @@ from letter_calendar.extraction.passage import Passage
 from letter_calendar.extraction.roles.changes import link_moved_dates
 from letter_calendar.extraction.roles.dates import classify_dates
 from letter_calendar.extraction.roles.times import classify_times
-from letter_calendar.extraction.travel.itinerary import read_itinerary
+from letter_calendar.extraction.travel.bookings import apply_bookings
 from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext
 
 
@@ -33,8 +33,7 @@ def interpret_analysis(analysis: Analysis, context: ExtractionContext) -> list[E
         return []
     travel_mode = find_travel_mode(analysis)
     events = _interpret_dates(analysis, context, travel_mode)
-    itinerary = read_itinerary(analysis, travel_mode, context.timezone) if travel_mode else None
-    return itinerary.merge(events) if itinerary else events
+    return apply_bookings(events, analysis, travel_mode, context.timezone)
 
 
 def _interpret_dates(

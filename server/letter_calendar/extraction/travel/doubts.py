@@ -4,8 +4,9 @@ from collections.abc import Iterator
 from itertools import pairwise
 
 from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
-from letter_calendar.extraction.layout.analysis import select_within
+from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.travel.legs import MAX_LINES_ABOVE, Leg
 from letter_calendar.extraction.travel.lines import Side
 from letter_calendar.extraction.types import HoldReason
@@ -34,14 +35,18 @@ def list_doubts(leg: Leg, legs: list[Leg], is_flight: bool) -> list[HoldReason]:
     ]
 
 
-def _check_date(leg: Leg, legs: list[Leg]) -> Iterator[HoldReason]:
-    mention, ticket = leg.day.mention, leg.ticket
+def check_mention(mention: DateMention, analysis: Analysis) -> Iterator[HoldReason]:
     if mention.doubt is DateDoubt.WEEKDAY_CONFLICT and mention.expression.weekday is not None:
         yield hold_reasons.describe_weekday_conflict(mention.first_date, mention.expression.weekday)
     if mention.doubt in DATE_DOUBT_REASONS:
         yield DATE_DOUBT_REASONS[mention.doubt]
-    if not mention.is_calendar_date and not ticket.analysis.passage.is_reference_date_known:
+    if not mention.is_calendar_date and not analysis.passage.is_reference_date_known:
         yield hold_reasons.UNKNOWN_SENT_DATE
+
+
+def _check_date(leg: Leg, legs: list[Leg]) -> Iterator[HoldReason]:
+    mention, ticket = leg.day.mention, leg.ticket
+    yield from check_mention(mention, ticket.analysis)
     travel_days = {
         moment.date() for item in legs for moment in (item.timing.start, item.timing.end) if moment
     }

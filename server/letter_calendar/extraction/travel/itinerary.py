@@ -6,7 +6,11 @@ from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.layout.analysis import Analysis
-from letter_calendar.extraction.travel.changes import find_announced_change, has_later_change
+from letter_calendar.extraction.travel.changes import (
+    find_announced_change,
+    has_later_change,
+    list_status_doubts,
+)
 from letter_calendar.extraction.travel.doubts import list_doubts
 from letter_calendar.extraction.travel.legs import (
     MAX_LINES_ABOVE,
@@ -21,18 +25,14 @@ from letter_calendar.extraction.types import (
     Evidence,
     EvidenceField,
     ExtractedEvent,
-    HoldReason,
     TextSpan,
 )
 from letter_calendar.extraction.vocabulary import travel
-from letter_calendar.extraction.vocabulary.doubt_cues import CONDITION_OPENING
 
 # A leg's date, times and stops confirm each other, as an event's weekday, year and location do.
 LEG_CONFIDENCE = 0.96
 # A text with more times is a timetable.
 MAX_CLOCK_COUNT = 120
-# The status of a booking is above its last leg, or within this many characters below.
-STATUS_REACH = 200
 
 
 @dataclass(frozen=True)
@@ -40,23 +40,6 @@ class Itinerary:
     events: list[ExtractedEvent]
     spans: list[TextSpan]
     """The lines of every leg, also of those that only repeat another."""
-
-    def merge(self, events: list[ExtractedEvent]) -> list[ExtractedEvent]:
-        """Return the legs, and those of `events` that are something else."""
-        return self.events + [event for event in events if not self._explains(event)]
-
-    def _explains(self, event: ExtractedEvent) -> bool:
-        """Whether `event`, read from the same text, is a leg again or the small print around it."""
-        time_spans = [
-            item.span for item in event.evidence if item.span and item.field is EvidenceField.TIME
-        ]
-        if any(span.start <= item.start < span.end for span in self.spans for item in time_spans):
-            return True
-        title = event.title.lower()
-        if travel.STAY_WORDS.search(title):
-            return False
-        is_named = hold_reasons.UNCERTAIN_TITLE not in event.hold_reasons
-        return not is_named or event.is_all_day or bool(travel.TICKET_WORDS.search(title))
 
 
 def read_itinerary(analysis: Analysis, mode: str, account_zone: ZoneInfo) -> Itinerary | None:
@@ -74,7 +57,9 @@ def read_itinerary(analysis: Analysis, mode: str, account_zone: ZoneInfo) -> Iti
     change_kind = find_announced_change(analysis, first_line.end)
     if 0 < len(old_legs) < len(legs):
         change_kind = ChangeKind.MOVED
-    shared = _list_shared_doubts(analysis, change_kind, first_line.end, legs[-1])
+    shared = list_status_doubts(analysis, change_kind, legs[-1].last_clock.span.end)
+    if not change_kind and has_later_change(analysis, first_line.end):
+        shared.append(hold_reasons.POSSIBLE_CHANGE)
     events = []
     for leg in current:
         event = _create_event(leg, mode)
@@ -153,24 +138,6 @@ def _remove_repeats(legs: list[Leg]) -> list[Leg]:
     for leg in sorted(legs, key=rank):
         by_departure.setdefault(leg.timing.start.replace(tzinfo=None), leg)
     return sorted(by_departure.values(), key=lambda leg: leg.timing.start)
-
-
-def _list_shared_doubts(
-    analysis: Analysis, change_kind: ChangeKind | None, position: int, last_leg: Leg
-) -> list[HoldReason]:
-    if change_kind:
-        return [hold_reasons.CHANGE_REASONS[change_kind]]
-    end = last_leg.last_clock.line.excerpt.end + STATUS_REACH
-    is_unbooked = any(
-        item.search(travel.UNBOOKED_WORDS) and not item.match(CONDITION_OPENING)
-        for item in analysis.sentences
-        if item.start < end
-    )
-    checks = [
-        (has_later_change(analysis, position), hold_reasons.POSSIBLE_CHANGE),
-        (is_unbooked, hold_reasons.TENTATIVE),
-    ]
-    return [reason for applies, reason in checks if applies]
 
 
 def _find_previous_start(leg: Leg, old_legs: list[Leg]) -> date | None:

@@ -38,6 +38,10 @@ class Line:
         return self.headings[column] if column < len(self.headings) else ""
 
 
+def split_lines(analysis: Analysis) -> list[Line]:
+    return _create_lines(_list_excerpts(analysis), analysis)
+
+
 def list_readings(analysis: Analysis) -> list[list[Line]]:
     """Return the ticket's lines, or for journeys that stand side by side, those of each column."""
     excerpts = list(_list_excerpts(analysis))

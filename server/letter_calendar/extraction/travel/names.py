@@ -3,7 +3,7 @@
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.travel.airports import list_words
-from letter_calendar.extraction.travel.lines import Side, list_readings
+from letter_calendar.extraction.travel.lines import Side, split_lines
 from letter_calendar.extraction.travel.stops import DETAIL, Stop, find_stops
 
 
@@ -33,5 +33,5 @@ def format_origin(stop: Stop) -> str:
 
 def read_origin(title: Analysis, is_flight: bool) -> str | None:
     """Return the origin of a title such as "Flight from ARN to BRU"."""
-    stops = find_stops(list_readings(title)[0], [], title, is_flight)
+    stops = find_stops(split_lines(title), [], title, is_flight)
     return next((format_origin(stop) for stop in stops if stop.side is Side.DEPARTURE), None)

@@ -53,7 +53,7 @@ CARRIER_WORDS = {
 }
 JOURNEY_NOUN = compile_terms(r"""
     flights?, fly(?:ing)?, trains?, ferry, sailing, crossing, coach, bus, trip, journey, booking
-    itinerary, reservation, tickets?, departure, schedule, service
+    itinerary, reservation, tickets?, departure, schedule, service, stay, rental
 """)
 
 DEPARTURE_TERMS = r"depart(?:s|ing|ure)?, leav(?:es?|ing), dep, dpt, lv, take[ -]?off, sails"
@@ -170,7 +170,8 @@ TICKET_WORDS = compile_terms(r"""
     flights?, trains?, ferry, sailing, coach, bus, trip, journey, travel, itinerary
     (?:e-?)?tickets?
     booking, reservation, confirm\w+, check[ -]?in, boarding, depart\w*, arriv\w+, return, outbound
-    airlines?, airways, air, terminal, class, fare, receipt, payment, passengers?, bag\w*, seats?
+    airlines?, airways, air, terminal, class, fare, receipt, payment, cancel\w*, passengers?
+    bag\w*, seats?
 """)
 BOOKING_WORDS = compile_terms(r"""
     your (?:train|sleeper|ferry|sailing|crossing|coach|bus|journey|trip|booking|reservation)

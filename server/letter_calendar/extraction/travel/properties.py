@@ -1,0 +1,128 @@
+"""Finds the hotel of a stay and the desk of a rental."""
+
+import re
+from collections.abc import Iterator
+from enum import Enum, auto
+
+from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.travel.lines import Line
+from letter_calendar.extraction.travel.periods import MAX_VALUE_DISTANCE, Period
+from letter_calendar.extraction.vocabulary import stays
+from letter_calendar.extraction.vocabulary.given_names import GIVEN_NAMES
+from letter_calendar.extraction.vocabulary.venue_nouns import POSTAL_CODE, STREET_ADDRESS
+
+MAX_NAME_WORD_COUNT = 9
+MAX_ADDRESS_LENGTH = 90
+MAX_EVIDENCE_COUNT = 30
+
+# A name ends at a separator, or where its sentence goes on.
+NAME = re.compile(r"(?:(?! -+ | (?:is|has|was|on|in|from) |\. | {2})[^\t\n|,!:\x00-\x03])+")
+CELL = re.compile(r"[^\t|]+")
+
+
+class Support(Enum):
+    """A kind of evidence that a name is the hotel's."""
+
+    INTRODUCTION = auto()
+    LODGING_NOUN = auto()
+    ADDRESS_BELOW = auto()
+
+
+def find_hotel(
+    period: Period, lines: list[Line], analysis: Analysis
+) -> tuple[Excerpt | None, bool]:
+    """Return the hotel's name, and whether it is certain."""
+    line = period.label_line.excerpt
+    if segment := line.match(stays.HOTEL_SEGMENT):
+        return line.slice(segment.end()).trim(), True
+    evidence = list(_list_hotel_evidence(lines, analysis))[:MAX_EVIDENCE_COUNT]
+
+    def rank(name: Excerpt) -> tuple[int, int, int]:
+        # "Oak Inn" in the subject supports "Oak Inn Riverside" in the body.
+        kinds = {kind for other, kind in evidence if other.folded in name.folded}
+        is_repeated = analysis.whole.folded.count(name.folded) > 1
+        return len(kinds), is_repeated, -abs(name.start - line.start)
+
+    best = max((name for name, _ in evidence), key=rank, default=None)
+    if best is None:
+        return None, False
+    kinds = {kind for name, kind in evidence if name.folded in best.folded}
+    is_only = all(name.folded in best.folded for name, _ in evidence)
+    # The guest's name also stands above an address.
+    is_guest = best.text.split()[0] in GIVEN_NAMES
+    return best, kinds != {Support.ADDRESS_BELOW} or (is_only and not is_guest)
+
+
+def _list_hotel_evidence(
+    lines: list[Line], analysis: Analysis
+) -> Iterator[tuple[Excerpt, Support]]:
+    for lead in analysis.whole.find_all(stays.NAME_LEAD):
+        name = _read_name(analysis.whole.slice(lead.end()))
+        # A reservation is also "for" its guest.
+        if name and (not lead["weak"] or name.search(stays.LODGING_NOUN)):
+            yield name, Support.INTRODUCTION
+    for line in lines:
+        name = None if line.is_prose or line.is_subject else _read_name(line.excerpt)
+        if name is None or name.search(STREET_ADDRESS):
+            continue
+        if name.search(stays.LODGING_NOUN):
+            yield name, Support.LODGING_NOUN
+        below = lines[line.index + 1 : line.index + 2]
+        if any(_is_address(item) for item in below) and name.end == line.excerpt.end:
+            yield name, Support.ADDRESS_BELOW
+
+
+def find_address(name: Excerpt | None, lines: list[Line]) -> Excerpt | None:
+    """Return the address that is labelled as one, or else the one at the hotel's name."""
+    for line, below in zip(lines, lines[1:] + lines[-1:], strict=True):
+        if label := line.excerpt.match(stays.ADDRESS_LABEL):
+            return _read_address(line.excerpt.slice(label.end())) or _read_address(below.excerpt)
+        if name and not line.is_prose and (offset := line.excerpt.folded.find(name.folded)) >= 0:
+            rest = line.excerpt.slice(line.excerpt.start + offset + len(name.folded))
+            for text in (rest, below.excerpt):
+                if street := text.search(STREET_ADDRESS):
+                    return _read_address(text.slice(street.start()))
+    return None
+
+
+def find_desk(lines: list[Line]) -> Excerpt | None:
+    """Return the first name below a label of the pick-up, trying a label of its location first."""
+    labels = [line for line in lines if line.excerpt.match(stays.PICK_UP)]
+    for label in sorted(labels, key=lambda line: "location" not in line.excerpt.text):
+        for line in lines[label.index : label.index + MAX_VALUE_DISTANCE]:
+            if line is not label and line.excerpt.match(stays.DROP_OFF):
+                break
+            lead = line.excerpt.match(stays.DESK_LABEL)
+            value = line.excerpt.slice(lead.end() if lead else None)
+            if not line.is_prose and (_read_name(value) or value.match(STREET_ADDRESS)):
+                return _read_address(value)
+    return None
+
+
+def _read_name(text: Excerpt) -> Excerpt | None:
+    match = text.match(NAME)
+    if match is None:
+        return None
+    name = text.slice(end=match.start() + len(match.group().rstrip(" .")))
+    is_name = name.text[:1].isalpha() and (name.may_be_proper or name.text.startswith("the "))
+    is_short = 0 < len(name.text.split()) <= MAX_NAME_WORD_COUNT
+    is_label = name.text in {"hotel", "property", "accommodation"} or name.search(
+        stays.NON_NAME_WORDS
+    )
+    return name if is_name and is_short and not is_label else None
+
+
+def _is_address(line: Line) -> bool:
+    text = line.excerpt
+    is_address = text.search(STREET_ADDRESS) or text.search(POSTAL_CODE)
+    return bool(is_address) and not line.is_prose and not text.search(stays.OWN_ADDRESS_WORDS)
+
+
+def _read_address(text: Excerpt) -> Excerpt | None:
+    cell = text.search(CELL)
+    address = text.slice_match(cell).trim() if cell else None
+    if address and len(address.text) > MAX_ADDRESS_LENGTH:
+        length = address.text.rfind(",", 0, MAX_ADDRESS_LENGTH)
+        return address.slice(end=address.start + length) if length > 0 else None
+    return address
