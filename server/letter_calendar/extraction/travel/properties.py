@@ -9,7 +9,7 @@ from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.travel.lines import Line
 from letter_calendar.extraction.travel.periods import MAX_VALUE_DISTANCE, Period
 from letter_calendar.extraction.vocabulary import stays
-from letter_calendar.extraction.vocabulary.given_names import GIVEN_NAMES
+from letter_calendar.extraction.vocabulary.given_names import GIVEN_NAME
 from letter_calendar.extraction.vocabulary.venue_nouns import POSTAL_CODE, STREET_ADDRESS
 
 MAX_NAME_WORD_COUNT = 9
@@ -50,7 +50,7 @@ def find_hotel(
     kinds = {kind for name, kind in evidence if name.folded in best.folded}
     is_only = all(name.folded in best.folded for name, _ in evidence)
     # The guest's name also stands above an address.
-    is_guest = best.text.split()[0] in GIVEN_NAMES
+    is_guest = re.fullmatch(GIVEN_NAME, best.text.split()[0])
     return best, kinds != {Support.ADDRESS_BELOW} or (is_only and not is_guest)
 
 
