@@ -75,7 +75,7 @@ def _compute_end(draft: Draft, start: date | datetime, zone: ZoneInfo) -> date |
         return end if end > start else None
     if range_length := schedule.start.mention.duration:
         # A range gives clock times, so the sum is in wall time; a duration is elapsed time.
-        return start + range_length
+        return datetime.combine(last_date or start.date(), start.timetz()) + range_length
     if schedule.duration:
         return (start.astimezone(UTC) + schedule.duration.length).astimezone(zone)
     if last_date and last_date > start.date():

@@ -1,7 +1,8 @@
-"""Recognizes the dates that only list the occurrences of a series in the same passage."""
+"""Removes the events that only repeat another: as its occurrence, or in another zone."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from dataclasses import replace
+from datetime import date, datetime
 
 from dateutil.rrule import rrulestr
 
@@ -27,4 +28,22 @@ def remove_occurrences(
         return any(start in rule for rule in rules) and is_date_line(draft.scope.anchor.sentence)
 
     pairs = zip(drafts, events, strict=True)
-    return [event for draft, event in pairs if not is_occurrence(draft, event)]
+    return _merge_zones([event for draft, event in pairs if not is_occurrence(draft, event)])
+
+
+def _merge_zones(events: Sequence[ExtractedEvent]) -> list[ExtractedEvent]:
+    """Of neighbours that start at one instant by different clocks, keep the first."""
+    merged: list[ExtractedEvent] = []
+    for event in events:
+        previous = merged[-1] if merged else None
+        if previous and _is_restated(previous.start, event.start):
+            merged[-1] = replace(previous, end=previous.end or event.end)
+        else:
+            merged.append(event)
+    return merged
+
+
+def _is_restated(first: date | datetime, second: date | datetime) -> bool:
+    if not (isinstance(first, datetime) and isinstance(second, datetime)):
+        return False
+    return first.timestamp() == second.timestamp() and first.time() != second.time()

@@ -18,6 +18,8 @@ from letter_calendar.extraction.types import TextSpan
 MINUTES_PER_HALF_DAY = 12 * 60
 # "19h" is a time, where "2h" and "24h" are lengths.
 WHOLE_HOURS = range(13, 24)
+# "17 UTC"
+ZONES_OF_BARE_HOURS = (" utc", " cet", " cest")
 
 
 class ClockForm(IntEnum):
@@ -46,7 +48,8 @@ class Clock:
 
 
 SUFFIX = (
-    rf"(?P<oclock> ?o'? ?clock|-?ish)?(?: ?(?P<meridiem>{MERIDIEM}|noon\b|midday\b|midnight\b"
+    r"(?P<oclock>[ ']{0,2}o'? ?clock|-?ish| uhr)?"
+    rf"(?: ?(?P<meridiem>{MERIDIEM}|[ap]m(?=[ecmp][sd]?t\b)|noon\b|midday\b|midnight\b"
     r"|(?:(?<=12)|(?<=12 ))(?:n|nn)\b(?![.'] ?\w| [a-z]{4}))"
     r"|(?P<letter>[ap])\b|(?P<hours> ?(?:hrs|hours|h)\b)"
     r"| (?:in the |at |(?=tonight))(?P<day_part>morning|afternoon|arvo|evening|night|(?=tonight)))?"
@@ -59,8 +62,9 @@ MINUTES_TO = (
 )
 # 7.30pm, 19:30:00, 18h30, 645pm
 DIGIT_CLOCK = re.compile(
-    r"\b(?=\d)(?<!#)(?<!\d[:.,])(?<!gmt[+-])(?<!utc[+-])(?P<hour>2[0-4]|[01]?\d)"
-    rf"(?:(?P<separator>[:.h]?|{LOOSE_SEPARATOR})(?P<minute>[0-5]\d)(?::[0-5]\d)?)?"
+    r"(?=\d)(?:\b|(?<=[ \d]to))(?<!#)(?<!\d[:.,])(?<!gmt[+-])(?<!utc[+-])(?P<hour>2[0-4]|[01]?\d)"
+    rf"(?:(?P<separator>[:.h]?|{LOOSE_SEPARATOR})"
+    r"(?P<minute>[0-5]\d|(?<=:)[0-5o]o)(?::[0-5]\d)?)?"
     rf"{SUFFIX}(?![\d%]|[:.,]\d|(?<=\d)(?!z\b|[ecmp][sd]?t\b|gmt|bst|utc|to|til)[a-z])"
 )
 # Most words fail this at once, before the costlier parts of the pattern are tried.
@@ -90,17 +94,22 @@ def find_clocks(text: str) -> list[Clock]:
 
 def _find_digit_clocks(text: str) -> Iterator[Clock]:
     for match in DIGIT_CLOCK.finditer(text):
-        hour, minute, separator = int(match["hour"]), match["minute"], match["separator"]
+        hour, separator = int(match["hour"]), match["separator"]
+        minute = (match["minute"] or "").replace("o", "0")
         is_whole_hour = match["hours"] == "h" and hour in WHOLE_HOURS
         is_duration = (
             match["hours"] and not is_whole_hour and (not minute or len(match["hour"]) == 1)
         )
         is_seat_or_pence = match["letter"] and hour > 12
         is_compact = minute and not separator and not match["meridiem"]
-        if is_duration or is_seat_or_pence or (is_compact and len(match["hour"]) == 1):
+        # Of the numbers with three digits, only those like "530" are more often a time than a room.
+        is_short = is_compact and len(match["hour"]) == 1
+        if is_duration or is_seat_or_pence or (is_short and minute != "30"):
             continue
+        is_compact = is_compact and not is_short
         is_marked = any(match[name] for name in ("meridiem", "hours", "oclock")) or (
-            is_compact and match_zone(text, match.end())
+            (is_compact and match_zone(text, match.end()))
+            or (not minute and text.startswith(ZONES_OF_BARE_HOURS, match.end()))
         )
         if is_marked or separator in {":", "h"} or match["day_part"] is not None:
             form = ClockForm.EXPLICIT

@@ -11,13 +11,15 @@ NUMBERED_NOUN_WINDOW = 12
 
 # The "Room " of "Room 12"
 NUMBERED_NOUN_BEFORE = re.compile(rf"\b{NUMBERED_NOUN} \Z")
-BETWEEN_BEFORE = re.compile(r"\bbetween (?:the (?:hours|dates) of )?\Z")
+BETWEEN_BEFORE = re.compile(r"\b(?:between|b/w|btwn?) (?:the (?:hours|dates) of )?\Z")
 # "has moved from "
 MOVED_FROM_BEFORE = re.compile(
     rf"(?<!your )(?<!the )\b{MOVE_VERB}\b[^.\n]{{0,70}}\bfrom (?:the )?\Z"
 )
+# Only after these does "until" lead to a new value.
+DELAY_VERB = re.compile(r"postpon|defer|delay|adjourn|push|put|re-?schedul")
 # The move of "moved to 3 May, from 10am to noon" is complete before the range.
-NEW_DATE_BEFORE = re.compile(rf"\bto {DATE_MASK}+,? from \Z")
+NEW_DATE_BEFORE = re.compile(rf"\b(?:to|for)\b[^.\n]{{1,30}}{DATE_MASK}[^.\n]{{0,30}} from \Z")
 
 
 def is_identifier(text: str, position: int) -> bool:
@@ -30,7 +32,10 @@ def forms_range(text: str, start: int, link: str, range_link: re.Pattern[str]) -
 
     In "moved from 3 May to 10 May" they are an old and a new value instead.
     """
-    is_between = link == " and " and search_before(BETWEEN_BEFORE, text, start)
-    is_linked = is_between or range_link.fullmatch(link)
-    is_move = search_before(MOVED_FROM_BEFORE, text, start)
-    return bool(is_linked) and (not is_move or bool(search_before(NEW_DATE_BEFORE, text, start)))
+    is_between = link in {" and ", " & "} and search_before(BETWEEN_BEFORE, text, start)
+    if not (is_between or range_link.fullmatch(link)):
+        return False
+    move = None if link.strip() == "-" else search_before(MOVED_FROM_BEFORE, text, start)
+    if move is None or ("til" in link and not DELAY_VERB.match(move.group())):
+        return True
+    return search_before(NEW_DATE_BEFORE, text, start) is not None

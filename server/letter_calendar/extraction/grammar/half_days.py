@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, replace
+from datetime import time
 
 from letter_calendar.extraction.grammar.clocks import MINUTES_PER_HALF_DAY, Clock
 from letter_calendar.extraction.grammar.folding import DATE_MASK
@@ -50,6 +51,15 @@ LEISURE_WORDS = compile_terms(r"""
     carols?, vigil, scouts, cubs, brownies, guides, youth (?:club|group), board games?, bowling
     user'?s? group, sleepover
 """)
+WORK_WORDS = compile_terms("""
+    meeting, meet, review, training, course, class, workshop, seminar, session, lecture, talk, call
+""")
+# Only these start before seven in the morning.
+EARLY_WORDS = compile_terms(r"""
+    leav\w+, depart\w*, pick\w*, collect\w*, taxi, cab, flight, airport, train, bus, coach, shift
+    run, ride, swim\w*, gym, workout, rowing, fishing, hike, golf, yoga, practice, training, prayer
+    call, mornings?, early, surgery, hospital
+""")
 # Nobody holds these after eight in the evening.
 DAYTIME_WORDS = compile_terms(r"""
     appointments?, dentist, dental, doctor, gp, clinic, surgery, hospital, scan, blood tests?
@@ -84,12 +94,24 @@ def infer_half_day(clock: Clock, text: str) -> HalfDayReading:
         return _read_late_context(morning, contexts[0], " ".join(contexts[1:]))
     readings = (_read_context(morning, context) for context in contexts)
     usual = afternoon if morning < USUAL_MORNING_MINUTE else morning
-    return next(filter(None, readings), HalfDayReading(usual, morning in AMBIGUOUS_MINUTES))
+    is_doubtful = morning in AMBIGUOUS_MINUTES and (
+        morning >= EARLIEST_DAYTIME_MINUTE or EARLY_WORDS.search(contexts[1]) is not None
+    )
+    return next(filter(None, readings), HalfDayReading(usual, is_doubtful))
+
+
+def is_working_time(clock: Clock, text: str) -> bool:
+    """Whether the words before `clock`, or the first line, name something that is done by day."""
+    before = text[max(0, clock.span.start - WINDOW_BEFORE) : clock.span.start]
+    context = f"{text[:WINDOW_BEFORE]} {before}"
+    return any(words.search(context) for words in (MORNING_WORDS, DAYTIME_WORDS, WORK_WORDS))
 
 
 def align_half_days(mentions: list[TimeMention], text: str) -> list[TimeMention]:
     """Let a time take am or pm from its neighbour: "starts at 7pm and finishes at 9"."""
-    aligned = list(mentions)
+    # The subject's "7:30pm" decides the body's "7:30".
+    stated = {item.start for item in mentions if item.is_half_day_stated}
+    aligned = [_take_stated(item, stated) for item in mentions]
     for index in reversed(range(len(aligned) - 1)):
         item, following = aligned[index : index + 2]
         if item.is_half_day_doubtful and not following.is_half_day_doubtful:
@@ -99,6 +121,14 @@ def align_half_days(mentions: list[TimeMention], text: str) -> list[TimeMention]
         if not item.is_half_day_stated:
             aligned[index] = _align(item, previous, GAPS_FROM_PREVIOUS, text)
     return aligned
+
+
+def _take_stated(item: TimeMention, stated: set[time]) -> TimeMention:
+    other = convert_to_time(convert_to_minutes(item.start) + MINUTES_PER_HALF_DAY)
+    readings = stated & {item.start, other}
+    if item.is_half_day_stated or not item.is_half_day_doubtful or len(readings) != 1:
+        return item
+    return replace(item, start=readings.pop(), is_half_day_doubtful=False)
 
 
 def _align(item: TimeMention, neighbour: TimeMention, gaps: range, text: str) -> TimeMention:

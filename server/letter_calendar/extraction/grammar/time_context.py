@@ -15,6 +15,7 @@ LEAD_WINDOW = 20
 OPENING_MINUTES, CLOSING_MINUTES = range(8 * 60, 12 * 60), range(2 * 60, 7 * 60)
 # A four-digit time before this starts with a zero, unlike a year or a quantity.
 LEADING_ZERO_MINUTES = 10 * 60
+MAX_24_HOUR_RANGE_MINUTES = 9 * 60
 
 TIME_LEAD = compile_ending(rf"""
     at, @, from, between, around, about, until, till, til, by, is, say, for(?: an?)?, times?
@@ -25,9 +26,10 @@ TIME_LEAD = compile_ending(rf"""
 HOUR_LEAD = compile_ending(rf"""
     at, @, around, (?:at|from|until|till|til|by) about, until, till, til, say, time(?=:), make it
     (?:come|over|round|there) for, (?<!won )(?<!lost )(?<!ed )by, (?:finished|collected) by
+    at (?:like|around|approx\.?|approximately), (?:any ?time|come|arrive|arriving) after
     (?:finish\w*|end\w*|done|back|home|(?:runs?|go|goes) to|{DATE_MASK},?) about
     (?:{DATE_MASK}|time|doors|open|welcome|drinks|over|round),? from, doors(?: open)?
-    kick[ -]?off, ko, (?<=[,|/] )(?:show|music|starts?)
+    (?:start|begin)\w* about, kick[ -]?off, ko, (?<=[,|/] )(?:show|music|starts?)
 """)
 LENGTH_LABEL = compile_ending("duration, length, (?:travel|journey|running) time(?=:)")
 DATE_BEFORE = re.compile(rf"(?:{DATE_MASK}|days?|{DAY_PART})(?:'?s)?[ \t\n,|:()/-]{{0,4}}\Z")
@@ -42,17 +44,28 @@ HOUR_CONTINUATION = re.compile(
 )
 COMPACT_CELL_END = re.compile(r"(?!20[1-4]\d)\d{4}(?:[\t\n]|$)")
 DATED_ROW_BEFORE = re.compile(rf"{DATE_MASK}\t(?:[^\n]{{0,80}}(?:\t|, ))?\Z")
+# "8 till late"
+OPEN_END = re.compile(r" (?:'?till?|until) (?:late|whenever|close|\?)")
+# Chapter and verse follow these: "Romans 8:28"
+SCRIPTURE_BOOK = compile_ending("""
+    genesis, exodus, leviticus, deuteronomy, psalms, proverbs, ecclesiastes, isaiah, jeremiah, acts
+    ezekiel, romans, corinthians, galatians, ephesians, philippians, colossians, thessalonians
+    hebrews, revelation
+""")
 UNIT_AFTER = re.compile(rf"(?<=\d) ?(?:{UNIT_NOUN}|m|k|x)\b")
 
 
 def is_time(clock: Clock, text: str) -> bool:
     start, end = clock.span.start, clock.span.end
     if clock.form is ClockForm.BARE:
-        is_introduced = search_before(HOUR_LEAD, text, start, LEAD_WINDOW) or _is_timetable_cell(
-            clock, text
+        return bool(_can_be_hour(clock) and HOUR_CONTINUATION.match(text, end)) and bool(
+            search_before(HOUR_LEAD, text, start, LEAD_WINDOW)
+            or OPEN_END.match(text, end)
+            or _is_timetable_cell(clock, text)
         )
-        return bool(is_introduced and _can_be_hour(clock) and HOUR_CONTINUATION.match(text, end))
-    if search_before(LENGTH_LABEL, text, start, LEAD_WINDOW):
+    if search_before(LENGTH_LABEL, text, start, LEAD_WINDOW) or _is_verse(clock, text):
+        return False
+    if text.startswith(" duration", end) and text[end - 1].isdigit():
         return False
     if UNIT_AFTER.match(text, end) or (text[end - 1].isdigit() and is_identifier(text, start)):
         return False
@@ -66,9 +79,9 @@ def is_time(clock: Clock, text: str) -> bool:
 
 def is_time_range(first: Clock, second: Clock, text: str) -> bool:
     """Tell "6-8pm" and "from 10 to 2" from "ages 6-8" and "won 3-2"."""
-    if UNIT_AFTER.match(text, second.span.end):
+    if UNIT_AFTER.match(text, second.span.end) or _is_verse(first, text):
         return False
-    if not all(
+    if not _is_24_hour_range(first, second) and not all(
         clock.form is not ClockForm.BARE or _can_be_hour(clock) for clock in (first, second)
     ):
         return False
@@ -84,6 +97,19 @@ def is_time_range(first: Clock, second: Clock, text: str) -> bool:
     return bool(is_complete) and (
         first.form is not ClockForm.BARE or _has_time_context(first, second, text)
     )
+
+
+def _is_verse(clock: Clock, text: str) -> bool:
+    start, end = clock.span.start, clock.span.end
+    return text[end - 1].isdigit() and bool(search_before(SCRIPTURE_BOOK, text, start, LEAD_WINDOW))
+
+
+def _is_24_hour_range(first: Clock, second: Clock) -> bool:
+    """Whether one end shows that the bare number at the other is an hour: "14-16h", "14:00-16"."""
+    is_explicit = ClockForm.EXPLICIT in {first.form, second.form}
+    length = second.minutes - first.minutes
+    is_whole_hour = (first if first.form is ClockForm.BARE else second).minutes % 60 == 0
+    return is_explicit and is_whole_hour and 0 < length <= MAX_24_HOUR_RANGE_MINUTES
 
 
 def _is_timetable_cell(clock: Clock, text: str) -> bool:

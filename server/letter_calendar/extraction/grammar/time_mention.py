@@ -22,6 +22,8 @@ class TimeMention:
     zone: ZoneMention | None = None
     is_half_day_stated: bool = True
     is_half_day_doubtful: bool = False
+    is_restatement: bool = False
+    """True for the "12pm ET" of "9am PT / 12pm ET"."""
 
 
 def convert_to_time(minutes: int) -> time:

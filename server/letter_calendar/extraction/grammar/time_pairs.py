@@ -6,7 +6,11 @@ from datetime import timedelta
 
 from letter_calendar.extraction.grammar.clocks import MINUTES_PER_HALF_DAY, Clock, ClockForm
 from letter_calendar.extraction.grammar.context import forms_range, is_identifier
-from letter_calendar.extraction.grammar.half_days import infer_half_day
+from letter_calendar.extraction.grammar.half_days import (
+    EARLIEST_MORNING_MINUTE,
+    infer_half_day,
+    is_working_time,
+)
 from letter_calendar.extraction.grammar.time_context import is_time_range
 from letter_calendar.extraction.grammar.time_mention import (
     MINUTES_PER_DAY,
@@ -15,7 +19,8 @@ from letter_calendar.extraction.grammar.time_mention import (
     convert_to_time,
 )
 from letter_calendar.extraction.grammar.vocabulary import RANGE_WORD
-from letter_calendar.extraction.patterns import search_before
+from letter_calendar.extraction.grammar.zones import match_offset
+from letter_calendar.extraction.patterns import join_terms, search_before
 from letter_calendar.extraction.types import TextSpan
 
 # "6 for 7.30pm" is the longest wait that this idiom is used for.
@@ -27,19 +32,31 @@ LATEST_NIGHT_END_MINUTE = 2 * 60 + 30
 LATE_MORNING_MINUTES, AFTERNOON_MINUTES = range(8 * 60, 12 * 60), range(13 * 60, 18 * 60)
 PADDED_MINUTES = range(60, 10 * 60)
 
+# A range that only a wrong am or pm makes longer than 12 hours is meant to last at most this long.
+MAX_CORRECTED_MINUTES = 5 * 60
+# A range from this time that ends with "pm" is meant to start in the morning.
+LATE_EVENING_MINUTE = 22 * 60
+
+# What can stand between the link and the end: "until probably around", "till evening"
+END_HEDGE = join_terms(r"""
+    approx\.?, approximately, about, around, roughly, probably, maybe, at least, ca?\., circa, like
+    sometime, just after, morning, afternoon, evening, night
+""")
 RANGE_LINK = re.compile(
-    rf"(?: start| sharp)? {{0,4}}\n?(?:-{{1,3}}>?|- -|>>|[~〜～→]|{RANGE_WORD}|up ?to)\n? {{0,4}}"
-    r"(?:approx\.? |approximately |about |around |roughly |~)?"
+    rf"(?: start| sharp)? {{0,4}}\n?"
+    rf"(?:-{{1,3}}>?|- -|>>|[~〜～→]|(?:- ?)?{RANGE_WORD}(?: ?-)?|up ?to|untill|unitl|'till)"
+    rf"\n? {{0,4}}(?:{END_HEDGE} ){{0,2}}~?"
 )
-# What is left of the dash of "2pm - 5pm" after OCR.
-GARBLED_LINK = re.compile(r" ?[=?\ufffd]{1,3} ?| {1,3}|\t")
+# What is left of the dash of "2pm - 5pm" after OCR or a change of character set.
+GARBLED_DASH = re.compile(r" ?[=\ufffd]{1,3} ?| \?{1,3} ?|\?{1,3}")
+LOST_DASH = re.compile(r" {1,3}|\t")
 # 7 for 7.30pm
 ARRIVAL_LINK = re.compile(r" for (?:an? )?")
 # 2 or 3pm
 ALTERNATIVE_LINK = re.compile(r",? (?:or|and|&) ")
 PHRASE_END = re.compile(r"[.,;)\n]|$| (?:start|sharp)")
-LINE_START = re.compile(r"(?:\n|^|time:|\x01,?) {0,4}\Z")
-LINE_END = re.compile(r" {0,4}(?:\n|$)")
+LINE_START = re.compile(r"(?:\n|^|time:|\||\x01,?) {0,4}\Z")
+LINE_END = re.compile(r" {0,4}(?:[\n|]|$)")
 
 
 def read_pair(first: Clock, second: Clock, text: str) -> TimeMention | None:
@@ -47,9 +64,12 @@ def read_pair(first: Clock, second: Clock, text: str) -> TimeMention | None:
     if first.form is ClockForm.BARE and is_identifier(text, first.span.start):
         return None
     link = text[first.span.end : second.span.start]
-    if forms_range(text, first.span.start, link, RANGE_LINK):
+    if match_offset(text, first.span.end):
+        return None
+    is_garbled = second.form is ClockForm.EXPLICIT and GARBLED_DASH.fullmatch(link)
+    if is_garbled or forms_range(text, first.span.start, link, RANGE_LINK):
         return _read_range(first, second, text) if is_time_range(first, second, text) else None
-    if GARBLED_LINK.fullmatch(link) and _is_lone_pair(first, second, text):
+    if LOST_DASH.fullmatch(link) and _is_lone_pair(first, second, text):
         return _read_range(first, second, text)
     gap = (second.minutes - first.minutes) % MINUTES_PER_HALF_DAY
     if (
@@ -83,7 +103,10 @@ def _is_lone_pair(first: Clock, second: Clock, text: str) -> bool:
     )
     return bool(
         is_explicit
-        and second.minutes - first.minutes >= MIN_UNLINKED_RANGE_MINUTES
+        and (
+            second.minutes - first.minutes >= MIN_UNLINKED_RANGE_MINUTES
+            or second.minutes < EARLIEST_MORNING_MINUTE < MINUTES_PER_HALF_DAY < first.minutes
+        )
         and search_before(LINE_START, text, first.span.start)
         and LINE_END.match(text, second.span.end)
     )
@@ -92,6 +115,8 @@ def _is_lone_pair(first: Clock, second: Clock, text: str) -> bool:
 def _read_range(first: Clock, second: Clock, text: str) -> TimeMention:
     """Take the shortest positive reading of the range."""
     first, second = _correct_noon(first, second)
+    if meant := _correct_meridiem(first, second, text):
+        return replace(_read_range(*meant, text), is_half_day_doubtful=True)
     # Before a "pm", the zero of "04:00" is padding.
     if second.has_meridiem and not first.has_meridiem and first.minutes in PADDED_MINUTES:
         first = replace(first, is_half_day_known=False)
@@ -120,6 +145,21 @@ def _correct_noon(first: Clock, second: Clock) -> tuple[Clock, Clock]:
     if first.is_twelve_am and second.minutes in AFTERNOON_MINUTES:
         return replace(first, minutes=first.minutes + MINUTES_PER_HALF_DAY), second
     return first, second
+
+
+def _correct_meridiem(first: Clock, second: Clock, text: str) -> tuple[Clock, Clock] | None:
+    """Return the clocks that "11pm-1pm", "10am-1am" or "11-12am" most likely stands for."""
+    is_before_twelve = not first.is_half_day_known and first.minutes in LATE_MORNING_MINUTES
+    if second.is_twelve_am and is_before_twelve and is_working_time(first, text):
+        return first, Clock(second.span, second.form, second.minutes, is_half_day_known=False)
+    length = (second.minutes - first.minutes) % MINUTES_PER_HALF_DAY
+    is_same_half = first.minutes // MINUTES_PER_HALF_DAY == second.minutes // MINUTES_PER_HALF_DAY
+    is_descending = first.has_meridiem and second.has_meridiem and second.minutes < first.minutes
+    if not (is_same_half and is_descending and length <= MAX_CORRECTED_MINUTES):
+        return None
+    if first.minutes >= LATE_EVENING_MINUTE:
+        return replace(first, minutes=first.minutes - MINUTES_PER_HALF_DAY), second
+    return first, replace(second, minutes=(first.minutes + length) % MINUTES_PER_DAY)
 
 
 def read_clock(clock: Clock, text: str) -> TimeMention:

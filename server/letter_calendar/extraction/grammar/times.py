@@ -11,6 +11,7 @@ from letter_calendar.extraction.grammar.clocks import (
 from letter_calendar.extraction.grammar.context import forms_range
 from letter_calendar.extraction.grammar.folding import DATE_MASK, mask_spans
 from letter_calendar.extraction.grammar.half_days import align_half_days
+from letter_calendar.extraction.grammar.restatements import link_restatements
 from letter_calendar.extraction.grammar.time_context import is_time
 from letter_calendar.extraction.grammar.time_mention import (
     MINUTES_PER_DAY,
@@ -19,13 +20,16 @@ from letter_calendar.extraction.grammar.time_mention import (
 )
 from letter_calendar.extraction.grammar.time_pairs import RANGE_LINK, read_clock, read_pair
 from letter_calendar.extraction.grammar.zones import find_general_zone, match_zone
+from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
 
 # A date that ends with one of these stays visible, since it gives the half of the day.
 DAY_PARTS = ("night", "evening", "morning")
 
-# The date between a time and its zone: "5pm on 8 March (UTC+11)"
-DATE_BEFORE_ZONE = re.compile(rf"(?:,? (?:on )?| - ){DATE_MASK}+(?= \()")
+# The date or year between a time and its zone: "5pm on 8 March (UTC+11)"
+DATE_BEFORE_ZONE = re.compile(rf"(?:,? (?:on )?| - )(?:{DATE_MASK}+|20\d\d)(?= \(| [a-z]{{3,4}}\b)")
+# "UTC 17:00"
+ZONE_BEFORE = re.compile(r"\b(?:utc|gmt|ces?t|[ecmp][sd]t):?[ \t]\Z")
 
 
 def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
@@ -39,7 +43,8 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
         mention = read_pair(clock, following, text) if following else None
         if mention is None and not is_time(clock, text):
             continue
-        mention = _attach_zone(mention or read_clock(clock, text), text)
+        previous_end = mentions[-1].span.end if mentions else 0
+        mention = _attach_zone(mention or read_clock(clock, text), text, previous_end)
         if mentions and (joined := _join_range(mentions[-1], mention, text)):
             mentions[-1] = joined
         else:
@@ -47,7 +52,7 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
     general_zone = find_general_zone(text) if mentions else None
     return [
         replace(item, zone=general_zone) if general_zone and not item.zone else item
-        for item in align_half_days(mentions, text)
+        for item in link_restatements(align_half_days(mentions, text), text)
     ]
 
 
@@ -61,11 +66,18 @@ def _mask_dates(text: str, spans: list[TextSpan]) -> str:
     return mask_spans(text, masks)
 
 
-def _attach_zone(mention: TimeMention, text: str) -> TimeMention:
+def _attach_zone(mention: TimeMention, text: str, previous_end: int) -> TimeMention:
     if zone := match_zone(text, mention.span.end):
         return replace(mention, zone=zone, span=TextSpan(mention.span.start, zone.end))
-    date = DATE_BEFORE_ZONE.match(text, mention.span.end)
-    return replace(mention, zone=match_zone(text, date.end())) if date else mention
+    if date := DATE_BEFORE_ZONE.match(text, mention.span.end):
+        return replace(mention, zone=match_zone(text, date.end()))
+    label = search_before(ZONE_BEFORE, text, mention.span.start, len("cest: "))
+    is_own_label = label and label.start() >= previous_end
+    return (
+        replace(mention, zone=match_zone(text, label.start()))
+        if label and is_own_label
+        else mention
+    )
 
 
 def _join_range(first: TimeMention, second: TimeMention, text: str) -> TimeMention | None:

@@ -10,15 +10,15 @@ from letter_calendar.extraction.patterns import split_terms
 ZONE_SPELLINGS = {
     "UTC": "utc, gmt, z, zulu, greenwich mean time, coordinated universal time",
     "Europe/London": "bst, uk, british summer time",
-    "Europe/Paris": "cet, cest, central european, central europe",
+    "Europe/Paris": "cet, cest, mez, mesz, central european, central europe",
     "Europe/Athens": "eet, eest, eastern european",
     "Europe/Moscow": "msk",
     "America/St_Johns": "nst, ndt",
     "America/Halifax": "ast, adt",
-    "America/New_York": "et, est, edt, e.s.t., e.d.t., eastern, ny",
-    "America/Chicago": "ct, cst, cdt, c.s.t., c.d.t., central",
+    "America/New_York": "et, est, edt, e.s.t., e.d.t., e.t., eastern, ny",
+    "America/Chicago": "ct, cst, cdt, c.s.t., c.d.t., c.t., central",
     "America/Denver": "mt, mst, mdt, m.s.t., m.d.t., mountain",
-    "America/Los_Angeles": "pt, pst, pdt, p.s.t., p.d.t., pacific",
+    "America/Los_Angeles": "pt, pst, pdt, p.s.t., p.d.t., p.t., pacific",
     "America/Anchorage": "akst, akdt",
     "America/Sao_Paulo": "brt",
     "Pacific/Honolulu": "hst",
@@ -33,7 +33,10 @@ ZONE_SPELLINGS = {
     "Asia/Manila": "pht",
     "Asia/Seoul": "kst",
     "Asia/Tokyo": "jst",
+    "Asia/Kuala_Lumpur": "myt",
+    "Asia/Jakarta": "wib",
     "Africa/Johannesburg": "sast",
+    "Africa/Lagos": "wat",
 }
 # These name a zone before "time", as does each city of the tz database.
 LOCALITY_SPELLINGS = {
@@ -53,7 +56,7 @@ LOCALITY_SPELLINGS = {
     "America/Phoenix": "arizona",
     "America/Los_Angeles": """
         west coast, la, california, san francisco, sf, bay area, san diego, seattle
-        las vegas
+        las vegas, portland, oregon, silicon valley, west coast us
     """,
     "America/Anchorage": "alaska",
     "America/Sao_Paulo": "brazil, brasilia",

@@ -10,18 +10,21 @@ from letter_calendar.extraction.grammar.zone_names import (
     LOCALITY_KEYS,
     ZONE_KEYS,
     find_locality_key,
-    map_cities_to_keys,
     map_identifiers_to_keys,
 )
 from letter_calendar.extraction.patterns import join_terms
 
 # Without "UTC" or seconds before it, the "-10:00" of "9:00-10:00" is the end of a range.
-OFFSET_LEAD = r"(?:(?:utc|gmt) ?|(?=\+\d\d:?00)|(?<=:\d\d:\d\d)|(?<=:\d\d:\d\d ))"
+OFFSET_LEAD = (
+    r"(?:(?:utc|gmt) ?|(?=\+\d\d:?[03]0)|(?<=:\d\d:\d\d)|(?<=:\d\d:\d\d )|(?<=:\d\d )(?=-0\d00))"
+)
 US_AND_CANADA = r"(?: \(us (?:and|&) canada\)| - us (?:and|&) canada)?"
+SEASON = r"(?: standard| std\.?| daylight(?: savings?)?| summer| winter| local)?"
 # " (UTC+2)"
 OFFSET = re.compile(
-    rf"[ ,|(]{{0,4}}{OFFSET_LEAD}(?P<hours>[+-](?:1[0-2]|0?\d))"
-    r"(?::?(?P<minutes>00|30|45))?(?![\d:])\)?"
+    rf"[ ,|(]{{0,4}}{OFFSET_LEAD}(?P<sign>[+-])"
+    r"(?: (?=\d\d?(?:[).,\n]|$| [(a-z](?!\.?m))(?! (?:utc|gmt))))?(?P<hours>1[0-2]|0?\d)"
+    r"(?:[:.]?(?P<minutes>00|30|45))?(?![\d:])\)?"
 )
 REGION_KEYS = {
     **{name: key for name, key in (ZONE_KEYS | LOCALITY_KEYS).items() if len(name) > 4},
@@ -37,13 +40,14 @@ REGION_AFTER_OFFSET = re.compile(
 )
 # " Eastern Standard Time"
 NAMED_ZONE = re.compile(
-    rf"[ \t,|(\[]{{0,3}}(?:us )?(?P<name>{join_terms(map(re.escape, ZONE_KEYS))})"
-    rf"(?P<suffix>(?: standard| daylight| summer)? time)?(?![\w']){US_AND_CANADA}[)\]]?"
+    rf"(?:[ \t,|(\[]{{0,3}}| - |\n(?=[a-z]{{3}}\b(?![:\t])|\w{{1,8}} (?:\w{{1,8}} )?time\b))(?:u\.?s\.? )?"
+    rf"(?P<name>{join_terms(map(re.escape, ZONE_KEYS))})"
+    rf"(?P<suffix>{SEASON} time)?(?![\w']){US_AND_CANADA}[)\]]?"
 )
 # " Houston time"
 LOCALITY_TIME = re.compile(
-    r"[ \t,(\[]{0,3}(?P<name>[a-z]{2,12}(?: [a-z]{2,12}){0,2}?)"
-    r"(?: standard| daylight| summer| local)? time\b[)\]]?"
+    r"[ \t,(\[-]{0,3}(?:in |local )?(?P<name>[a-z]{2,12}(?: [a-z]{2,12}){0,2}?)"
+    rf"(?:,? [a-z]{{2}}| city)?{SEASON} time\b[)\]]?"
 )
 # " America/New_York", whose underscore is folded to a space
 IDENTIFIER = re.compile(
@@ -55,7 +59,8 @@ VENUE_CONTINUATION = re.compile(
 )
 # "All times are", "Time zone:"
 GENERAL_ZONE_LEAD = re.compile(
-    r"\b(?:all times?(?: (?:are|shown|listed|given|below|in)){0,4}:?|time ?zone(?: is)?:?)(?=[ \t])"
+    r"\b(?:(?:all times?|times(?= are| shown| in))(?: (?:are|shown|listed|given|below|in)){0,4}:?"
+    r"|time ?zone(?: is)?:?)(?=[ \t])|\b(?:time|start|end)s?(?= \([a-z]{2,8}\))"
 )
 # The " London" or " (Hong Kong)" after a time, when no word follows it
 LONE_NAME = re.compile(r"[ (]{1,3}(?P<name>[a-z]{2,15}(?: [a-z]{2,15})?)(?! ?[\w'])")
@@ -75,34 +80,34 @@ class ZoneMention:
 
 def find_general_zone(text: str) -> ZoneMention | None:
     """Find the zone that a remark such as "All times are Eastern" gives to every time."""
-    lead = GENERAL_ZONE_LEAD.search(text)
-    return match_zone(text, lead.end()) if lead else None
+    zones = (match_zone(text, lead.end()) for lead in GENERAL_ZONE_LEAD.finditer(text))
+    return next(filter(None, zones), None)
 
 
 def match_city_zone(text: str) -> ZoneMention | None:
     """Return the zone of a city that opens `text`. Meeting services write "7:00 PM London"."""
     match = LONE_NAME.match(text)
-    key = map_cities_to_keys().get(match["name"]) if match else None
+    key = find_locality_key(match["name"]) if match else None
     return ZoneMention(match["name"], key, match.end()) if match and key else None
 
 
 def match_zone(text: str, position: int) -> ZoneMention | None:
     return (
-        _match_offset(text, position)
+        match_offset(text, position)
         or _match_identifier(text, position)
         or _match_name(text, position)
         or _match_locality(text, position)
     )
 
 
-def _match_offset(text: str, position: int) -> ZoneMention | None:
+def match_offset(text: str, position: int) -> ZoneMention | None:
     match = OFFSET.match(text, position)
     if not match:
         return None
     # Outlook writes a region's standard offset all year, and then its name.
     if region := REGION_AFTER_OFFSET.match(text, match.end()):
         return ZoneMention(region["name"], REGION_KEYS[region["name"]], region.end())
-    hours, minutes = int(match["hours"]), int(match["minutes"] or 0)
+    hours, minutes = int(match["sign"] + match["hours"]), int(match["minutes"] or 0)
     # The sign of an Etc zone is the reverse of its offset's.
     key = FRACTIONAL_OFFSET_KEYS.get((hours, minutes)) if minutes else f"Etc/GMT{-hours:+d}"
     return ZoneMention(match.group(), key, match.end()) if key else None

@@ -7,6 +7,7 @@ from itertools import pairwise, takewhile
 
 from letter_calendar.extraction import limits
 from letter_calendar.extraction.grouping.anchors import Anchor
+from letter_calendar.extraction.grouping.multi_day import has_programme
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.headings import (
     is_date_line,
@@ -60,7 +61,7 @@ def _list_timed_lines(
 
 
 def _list_entries(anchor: Anchor, times: list[ClassifiedTime], analysis: Analysis) -> list[Anchor]:
-    if not is_date_line(anchor.sentence):
+    if not is_date_line(anchor.sentence) or anchor.end or has_programme(anchor.sentence, analysis):
         return []
     return [
         line
@@ -87,7 +88,7 @@ def _list_appointments(
 ) -> list[Anchor]:
     """Unlike a programme's rows, appointments are few, have their own places and leave gaps."""
     rows = _list_timed_lines(anchor, times, analysis)
-    if not 2 <= len(rows) <= MAX_APPOINTMENT_COUNT:
+    if not 2 <= len(rows) <= MAX_APPOINTMENT_COUNT or has_programme(anchor.sentence, analysis):
         return []
     above = analysis.sentences[anchor.sentence.index : rows[0].sentence.index]
     if any(item.has_time for item in above):

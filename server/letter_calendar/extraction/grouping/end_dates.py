@@ -6,6 +6,7 @@ from datetime import timedelta
 
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
 from letter_calendar.extraction.grouping.anchors import Anchor
+from letter_calendar.extraction.grouping.multi_day import is_next_day
 from letter_calendar.extraction.grouping.travel_mode import find_travel_mode
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import list_content_words
@@ -28,8 +29,7 @@ MAX_LABEL_DISTANCE = 2
 MAX_LEAD_WORD_COUNT = 3
 
 # A line that has only the link between the lines of two dates
-LINK_LINE = re.compile(r"\A\s{1,4}(?:to|until|through|-)\s{1,4}\Z")
-DAY_LIST_LINK = re.compile(r",? (?:and|&|\+) |, | ?[&/] ?")
+LINK_LINE = re.compile(r"\A\s{1,4}(?:(?:- )?to(?: -)?|until|through|-)\s{1,4}\Z")
 
 
 def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
@@ -38,7 +38,7 @@ def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
         start = remaining[-1] if remaining else None
         end = _move_weekday_after(anchor, start) if start else anchor
         if start and (
-            _is_next_day(start, end, analysis)
+            is_next_day(start, end, analysis)
             or (_can_end(start, end) and _is_arrival(start, end, analysis))
             or (_can_end(start, end) and _is_cued_as_end(start, end, analysis))
         ):
@@ -59,21 +59,6 @@ def _move_weekday_after(anchor: Anchor, start: Anchor) -> Anchor:
 
 def _count_days(start: Anchor, end: Anchor) -> int:
     return (end.mention.first_date - start.mention.first_date).days
-
-
-def _is_next_day(start: Anchor, anchor: Anchor, analysis: Analysis) -> bool:
-    """Whether this is the 7th of "6 and 7 November", which is one event if it has no time."""
-    last = start.end or start
-    link = analysis.whole.slice(last.mention.span.end, anchor.mention.span.start)
-    if _count_days(last, anchor) != 1 or not DAY_LIST_LINK.fullmatch(link.text):
-        return False
-    around = [
-        *analysis.list_above(anchor.sentence, MAX_SENTENCE_DISTANCE),
-        anchor.sentence,
-        *analysis.list_below(anchor.sentence, MAX_SENTENCE_DISTANCE),
-    ]
-    is_event = start.date.role is DateRole.EVENT
-    return is_event and not any(item.has_time for item in around)
 
 
 def _is_arrival(start: Anchor, anchor: Anchor, analysis: Analysis) -> bool:

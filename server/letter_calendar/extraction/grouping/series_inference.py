@@ -10,6 +10,7 @@ from letter_calendar.extraction.grammar.vocabulary import (
     parse_number,
     parse_weekday,
 )
+from letter_calendar.extraction.grouping.multi_day import is_continuous_event
 from letter_calendar.extraction.grouping.recurrence_rules import Series
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.schedules.schedule import Schedule
@@ -44,6 +45,10 @@ def infer_series(scope: Scope, schedule: Schedule) -> Series | None:
         return Series(replace(weekly, weekdays=weekdays), last_date=mention.last_date)
     if MAX_DAILY_DAY_COUNT <= day_count <= MAX_COURSE_DAY_COUNT and day_count % 7 == 0:
         return Series(weekly, last_date=mention.last_date)
+    if day_count < MAX_DAILY_DAY_COUNT and is_continuous_event(
+        scope.anchor.sentence, scope.analysis
+    ):
+        return None
     # "5-9 April, 9am-3pm" gives the same hours on each day.
     is_performance = start.value.hour >= EARLIEST_PERFORMANCE_HOUR and schedule.end is None
     if start.mention.duration or is_performance:

@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from datetime import date, datetime, time, timedelta
 from enum import Enum, auto
 
+from letter_calendar.extraction.grammar.context import NEW_DATE_BEFORE
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
 from letter_calendar.extraction.grammar.time_mention import TimeMention
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
@@ -94,10 +95,15 @@ def _mark_prelude(
     """Make an arrival of the first time of "coffee from 7pm, talk at 7.30pm"."""
     if not item.is_main or item.is_new_value or item.sentence.is_subject:
         return item
-    if not any(other.is_main and _leads_into(item, other) for other in neighbours):
+    mains = [other for other in neighbours if other.is_main and _leads_into(item, other)]
+    cue = time_cues.PRELUDE_WORDS.search(_get_caption(item, analysis)) if mains else None
+    # A dinner starts with its reception.
+    if cue is None or (
+        time_cues.SOCIAL_WORDS.match(cue.group())
+        and time_cues.MEAL_WORDS.search(_get_caption(mains[0], analysis))
+    ):
         return item
-    cue = time_cues.PRELUDE_WORDS.search(_get_caption(item, analysis))
-    return replace(item, role=TimeRole.ARRIVAL, cue=cue.group()) if cue else item
+    return replace(item, role=TimeRole.ARRIVAL, cue=cue.group())
 
 
 def _leads_into(first: ClassifiedTime, second: ClassifiedTime) -> bool:
@@ -116,22 +122,27 @@ def _leads_into(first: ClassifiedTime, second: ClassifiedTime) -> bool:
 def _get_caption(item: ClassifiedTime, analysis: Analysis) -> str:
     """Return the words that name what happens at this time, on whichever side they stand."""
     if _has_captions_after(item.sentence):
-        return PHRASE_BREAK.split(analysis.get_text_after(item.span))[0]
+        return PHRASE_BREAK.split(analysis.get_text_after(item.span).lstrip(" ("))[0]
     return PHRASE_BREAK.split(analysis.get_text_before(item.span).rstrip(" \t,("))[-1]
 
 
 def _has_captions_after(sentence: Sentence) -> bool:
     """Whether the sentence is set like "7pm doors 8pm show", and not like "doors 7pm show 8pm"."""
-    lead = sentence.text.partition(TIME_MASK)[0]
+    lead = sentence.text.partition(TIME_MASK)[0].removeprefix("time:")
     return not sentence.is_prose and not list_content_words(lead.rpartition(DATE_MASK)[2])
 
 
 def _classify_time(mention: TimeMention, analysis: Analysis) -> ClassifiedTime:
     sentence = analysis.get_sentence(mention.span)
     before = analysis.get_text_before(mention.span)
-    if change_cues.OLD_VALUE_BEFORE.search(before):
+    if mention.is_restatement:
+        return ClassifiedTime(mention, sentence, TimeRole.UNRELATED)
+    if change_cues.OLD_VALUE_BEFORE.search(before) and not NEW_DATE_BEFORE.search(before):
         return ClassifiedTime(mention, sentence, TimeRole.SUPERSEDED)
     after = analysis.get_text_after(mention.span)
+    # In "from 9 until 11 to 10 until 12", one range replaces another.
+    if mention.duration and before.endswith("from ") and after.startswith(f" to {TIME_MASK}"):
+        return ClassifiedTime(mention, sentence, TimeRole.SUPERSEDED)
     role, cue = _read_cue(before, after, sentence)
     if change_cues.NEW_VALUE_BEFORE.search(before) and not change_cues.CONDITION_WORDS.search(
         before
@@ -166,6 +177,8 @@ def _read_cue(before: str, after: str, sentence: Sentence) -> tuple[TimeRole, st
         match = pattern.match(after)
         if not match or after[0] not in " \t" or TIMED_ASIDE.match(after):
             continue
+        if match.group().endswith(("sharp", "prompt")) and _has_end_cue(before):
+            break
         if has_captions_after or not NEXT_TIME.match(after, match.end()):
             return role, match.group().strip(" \t|-(")
     _, previous_time, lead = before.rpartition(TIME_MASK)
@@ -174,6 +187,12 @@ def _read_cue(before: str, after: str, sentence: Sentence) -> tuple[TimeRole, st
     if follows_time and (caption := time_cues.ARRIVAL_AFTER.match(lead)):
         lead = lead[caption.end() :]
     return _read_cue_before(lead[-CUE_WINDOW:])
+
+
+def _has_end_cue(before: str) -> bool:
+    """The "sharp" of "we finish at 2 sharp" does not make a start of it."""
+    role, _ = _read_cue_before(before.rpartition(TIME_MASK)[2][-CUE_WINDOW:])
+    return role is TimeRole.END
 
 
 def _read_cue_before(lead: str) -> tuple[TimeRole, str]:

@@ -10,14 +10,20 @@ from letter_calendar.extraction.schedules.collection import collect_times, list_
 from letter_calendar.extraction.schedules.ends import add_end, find_stated_end, may_have_missed_end
 from letter_calendar.extraction.schedules.running_orders import (
     add_running_order,
+    are_sittings,
     find_running_order,
     get_opening_entry,
     is_within,
 )
 from letter_calendar.extraction.schedules.schedule import Schedule
-from letter_calendar.extraction.schedules.starts import choose_start, is_attached, is_shortly_before
+from letter_calendar.extraction.schedules.starts import (
+    MAX_ARRIVAL_LEAD,
+    choose_start,
+    is_attached,
+    is_shortly_before,
+)
 from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
-from letter_calendar.extraction.vocabulary.time_cues import SOCIAL_WORDS
+from letter_calendar.extraction.vocabulary.time_cues import SEQUEL_WORDS, SOCIAL_WORDS
 
 # Another time within this many sentences can compete with the one in the date's clause.
 MAX_RIVAL_DISTANCE = 3
@@ -43,7 +49,8 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
     is_start_own = start in own
     entries = find_running_order(own + nearby, times, scope)
     entries = entries if entries and is_within(start, entries) else []
-    if entries and not (is_start_own or start.is_labelled):
+    is_stated_apart = start.role is TimeRole.START and start not in entries
+    if entries and not (is_start_own or start.is_labelled or is_stated_apart):
         start = get_opening_entry(entries)
     is_tied = is_start_own or is_attached(start, scope) or (scope.is_sole and start in entries)
     others = [item for item in own + nearby if item is not start]
@@ -55,17 +62,25 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
         alternatives=_list_alternatives(start, others),
         superseded=superseded,
         is_start_remote=not is_tied,
+        is_start_corroborated=any(
+            item.value == start.value and item.sentence is not start.sentence and item.is_main
+            for item in others
+        )
+        or (scope.is_sole and bool(entries) and start.span == get_opening_entry(entries).span),
     )
     if scope.anchor.end:
         end = find_stated_end(scope.anchor.end, others, times, scope.analysis)
-        schedule = replace(schedule, end=end)
+        daily_end = start.move_to_range_end() if start.mention.duration and not entries else None
+        schedule = replace(schedule, end=end or daily_end)
     else:
         schedule = add_end(schedule, start, others, scope)
         if entries and _lacks_own_end(schedule, start, entries):
             schedule = add_running_order(schedule, start, entries)
     schedule = _share_end_zone(schedule, start)
     explained = {item.span for item in (schedule.end, *schedule.alternatives, *entries) if item}
-    unexplained = [item for item in others if item.span not in explained]
+    unexplained = [
+        item for item in others if item.span not in explained and not item.mention.is_restatement
+    ]
     return _add_doubts(schedule, start, unexplained, scope)
 
 
@@ -81,7 +96,12 @@ def _share_end_zone(schedule: Schedule, start: ClassifiedTime) -> Schedule:
 def _add_doubts(
     schedule: Schedule, start: ClassifiedTime, unexplained: list[ClassifiedTime], scope: Scope
 ) -> Schedule:
-    rivals = [item for item in unexplained if item.is_main and _is_rival(item, start, scope)]
+    end = schedule.end.value if schedule.end else start.move_to_range_end().value
+    rivals = [
+        item
+        for item in unexplained
+        if item.is_main and not start.value <= item.value <= end and _is_rival(item, start, scope)
+    ]
     is_only_own_time = [item.span for item in scope.anchor.times] == [start.span]
     if schedule.arrival and SOCIAL_WORDS.match(schedule.arrival.cue) and not is_only_own_time:
         rivals.append(schedule.arrival)
@@ -145,7 +165,7 @@ def _list_alternatives(
     for item in others:
         link = start.sentence.slice(listed[-1].span.end, item.span.start)
         is_listed = item.role is TimeRole.PLAIN and TIME_LIST_LINK.fullmatch(link.text)
-        if is_listed and not _is_in_other_zone(item, start):
+        if (is_listed and not _is_in_other_zone(item, start)) or are_sittings(listed[-1], item):
             listed.append(item)
     return tuple(listed[1:])
 
@@ -155,9 +175,14 @@ def _is_rival(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool
     if is_during or _is_in_other_zone(item, start):
         return False
     clause = scope.anchor.clause
+    is_later = item.value > start.value
+    if is_later and SEQUEL_WORDS.search(scope.analysis.get_text_before(item.span)):
+        return False
     if clause.overlaps(item.span) or item.sentence.is_subject:
         return True
     distance = scope.measure_distance(item.sentence)
+    if clause.overlaps(start.span) and measure_gap(start, item) > MAX_ARRIVAL_LEAD:
+        return item.is_labelled and distance <= MAX_RIVAL_DISTANCE
     if clause.overlaps(start.span):
         is_cued = item.role is TimeRole.START or start.role is TimeRole.ARRIVAL or item.is_labelled
         return is_cued and distance <= MAX_RIVAL_DISTANCE

@@ -11,6 +11,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
 from letter_calendar.extraction.schedules.lengths import add_length
+from letter_calendar.extraction.schedules.running_orders import find_programme_end
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.schedules.starts import has_event_as_subject
 from letter_calendar.extraction.schedules.subjects import refers_to_event
@@ -38,6 +39,8 @@ def find_stated_end(
     end: Anchor, others: list[ClassifiedTime], times: list[ClassifiedTime], analysis: Analysis
 ) -> ClassifiedTime | None:
     """Return the time of a separately stated end date. `others` are the times around the start."""
+    if not end.times and (programme_end := find_programme_end(end.sentence, times, analysis)):
+        return programme_end
     # Below "Check-in | Check-out" columns, the end's time is the last of the next row.
     rows = [item for item in analysis.list_below(end.sentence, 1) if not item.is_prose]
     below = [item for row in rows for item in select_within(times, row)]
@@ -121,6 +124,10 @@ def _may_be_end(item: ClassifiedTime, start: ClassifiedTime) -> bool:
     is_possible = (
         is_limit or item.role in {TimeRole.PLAIN, TimeRole.END}
     ) and not item.mention.zone
+    is_sequel = item.sentence.slice(end=item.span.start).search(time_cues.SEQUEL_WORDS)
+    is_other_day = item.sentence.search(time_cues.ROUTINE_END_WORDS)
+    if is_sequel or is_other_day:
+        return False
     return is_near and is_possible and item.move_to_range_end().value > start.value
 
 

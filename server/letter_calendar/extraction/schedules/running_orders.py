@@ -2,23 +2,25 @@
 
 from dataclasses import replace
 from datetime import timedelta
-from itertools import pairwise, takewhile
+from itertools import takewhile
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.analysis import select_within
+from letter_calendar.extraction.layout.analysis import Analysis, select_within
+from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, measure_gap
 from letter_calendar.extraction.schedules.schedule import Schedule
+from letter_calendar.extraction.vocabulary.programme_cues import AUDIENCE
 from letter_calendar.extraction.vocabulary.time_cues import CLOSING_ENTRY, PRELUDE_WORDS
 
 MIN_ENTRY_COUNT = 3
-# An entry can have this many sentences, such as its speaker's name.
-MAX_ENTRY_LENGTH = 4
-# A slot that the next one adjoins can have this many, such as an abstract.
-MAX_SLOT_LENGTH = 25
+# An entry can have this many sentences, such as its abstract.
+MAX_ENTRY_LENGTH = 25
 # The number of sentences in which a whole running order is looked for.
 MAX_LENGTH = 120
 # A longer pause between two slots separates two events.
-MAX_PAUSE = timedelta(minutes=15)
+MAX_PAUSE = timedelta(hours=2)
+# With a longer pause, two slots alone can be two sittings.
+MAX_PAUSE_OF_PAIR = timedelta(minutes=30)
 
 
 def find_running_order(
@@ -37,16 +39,46 @@ def find_running_order(
         below = scope.analysis.list_below(first, MAX_LENGTH)
         last = [first, *takewhile(lambda item: scope.is_sole or not item.has_date, below)][-1]
         candidates = list(filter(_opens_entry, select_within(times, first.slice(end=last.end))))
+    return _find_longest_run(candidates)
+
+
+def find_programme_end(
+    dated: Sentence, times: list[ClassifiedTime], analysis: Analysis
+) -> ClassifiedTime | None:
+    """Return the end of the running order below `dated`, if its last entry gives one."""
+    lines = takewhile(lambda item: not item.has_date, analysis.list_below(dated, MAX_LENGTH))
+    below = select_within(times, dated.slice(dated.end, [dated, *lines][-1].end))
+    entries = _find_longest_run(list(filter(_opens_entry, below)))
+    return entries[-1].move_to_range_end() if entries and _gives_end(entries[-1]) else None
+
+
+def _find_longest_run(candidates: list[ClassifiedTime]) -> list[ClassifiedTime]:
     runs: list[list[ClassifiedTime]] = []
     for item in candidates:
         if runs and _follows(item, runs[-1][-1]):
             runs[-1].append(item)
+        elif runs and _is_parallel(item, runs[-1][-1]):
+            runs[-1][-1] = item
         else:
             runs.append([item])
     entries = max(runs, key=len, default=[])
-    # Fewer entries are enough when they are slots.
-    slot_count = sum(bool(item.mention.duration) for item in entries)
-    return entries if len(entries) >= MIN_ENTRY_COUNT or slot_count > 1 else []
+    return entries if len(entries) >= MIN_ENTRY_COUNT or _are_adjoining_slots(entries) else []
+
+
+def _are_adjoining_slots(entries: list[ClassifiedTime]) -> bool:
+    if len(entries) != 2 or not all(item.mention.duration for item in entries):
+        return False
+    pause = measure_gap(entries[0].move_to_range_end(), entries[1])
+    return pause <= MAX_PAUSE_OF_PAIR and not are_sittings(*entries)
+
+
+def are_sittings(first: ClassifiedTime, second: ClassifiedTime) -> bool:
+    """Whether two lines are like "Juniors 4-5pm" and "Seniors 6-7pm"."""
+    is_next = second.sentence.index == first.sentence.index + 1 and second.value > first.value
+    return is_next and all(
+        item.mention.duration and _opens_entry(item) and item.sentence.search(AUDIENCE)
+        for item in (first, second)
+    )
 
 
 def is_within(item: ClassifiedTime, entries: list[ClassifiedTime]) -> bool:
@@ -65,32 +97,51 @@ def get_opening_entry(entries: list[ClassifiedTime]) -> ClassifiedTime:
 def add_running_order(
     schedule: Schedule, start: ClassifiedTime, entries: list[ClassifiedTime]
 ) -> Schedule:
-    """End the event with its last entry. Only an entry that closes the event is certain."""
+    """End the event with its last entry, if that has an end or closes the event."""
     last = entries[-1]
-    is_closing = last.sentence.search(CLOSING_ENTRY) is not None
-    is_gapless = all(
-        first.move_to_range_end().value == second.value for first, second in pairwise(entries)
-    )
-    has_end = is_closing or is_gapless or last.mention.duration
+    end = last.move_to_range_end() if _gives_end(last) and last.span != start.span else None
+    # Two named slots can be two events.
+    are_alternatives = len(entries) < MIN_ENTRY_COUNT and _has_caption_before(last)
     return replace(
         schedule,
         start=replace(start, mention=replace(start.mention, duration=None)),
-        end=last.move_to_range_end() if has_end and last.span != start.span else None,
+        end=end,
         duration=None,
-        is_end_doubtful=not (is_closing or (is_gapless and last.mention.duration)),
+        is_end_doubtful=are_alternatives or (end is None and bool(entries[-2].mention.duration)),
     )
 
 
-def _opens_entry(item: ClassifiedTime) -> bool:
+def _gives_end(last: ClassifiedTime) -> bool:
+    return bool(last.mention.duration or last.sentence.search(CLOSING_ENTRY))
+
+
+def _has_caption_before(item: ClassifiedTime) -> bool:
     # The lines of a list can have been joined as if they were wrapped prose.
     line_start = item.sentence.source.original.rfind("\n", item.sentence.start, item.span.start)
     lead = item.sentence.slice(max(item.sentence.start, line_start), item.span.start)
-    is_entry = not lead.list_content_words() and not item.sentence.has_date
-    return is_entry and item.role is not TimeRole.SUPERSEDED
+    return bool(lead.list_content_words())
+
+
+def _opens_entry(item: ClassifiedTime) -> bool:
+    if item.sentence.has_date or item.role is TimeRole.SUPERSEDED or item.mention.is_restatement:
+        return False
+    is_slot = item.mention.duration and item.role is not TimeRole.UNRELATED
+    is_line = not (item.sentence.is_prose or item.sentence.is_subject or item.is_labelled)
+    return bool(is_slot and is_line) or not _has_caption_before(item)
+
+
+def _is_parallel(item: ClassifiedTime, previous: ClassifiedTime) -> bool:
+    """Whether two entries share a slot, as the tracks of a conference do."""
+    is_near = item.sentence.index - previous.sentence.index <= MAX_ENTRY_LENGTH
+    is_same_length = previous.mention.duration in {None, item.mention.duration}
+    return is_near and item.value == previous.value and is_same_length
 
 
 def _follows(item: ClassifiedTime, previous: ClassifiedTime) -> bool:
     gap, length = measure_gap(previous, item), previous.mention.duration
-    max_distance = MAX_SLOT_LENGTH if length else MAX_ENTRY_LENGTH
-    is_near = item.sentence.index - previous.sentence.index <= max_distance
-    return is_near and gap > timedelta() and (length is None or gap <= length + MAX_PAUSE)
+    is_near = item.sentence.index - previous.sentence.index <= MAX_ENTRY_LENGTH
+    if length is None:
+        return is_near and gap > timedelta()
+    # An entry that lies inside the range before it is a part of that, and no successor.
+    is_inside = gap + (item.mention.duration or timedelta()) < length
+    return is_near and timedelta() < gap <= length + MAX_PAUSE and not is_inside

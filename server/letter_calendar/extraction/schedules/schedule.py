@@ -19,4 +19,6 @@ class Schedule:
     superseded: ClassifiedTime | None = None
     is_start_remote: bool = False
     """True when nothing ties `start` to the date but the lack of any other time."""
+    is_start_corroborated: bool = False
+    """True when another sentence repeats `start`, or when it opens a running order."""
     is_end_doubtful: bool = False

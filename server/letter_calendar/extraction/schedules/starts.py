@@ -54,7 +54,8 @@ def choose_start(
         *(item for item in nearby if scope.anchor.end and _is_below_date(item, scope)),
         *(item for item in nearby if item.cue == "arrives" and is_attached(item, scope)),
         *(item for item in own if _is_closing_time(item) and not scope.anchor.end),
-        *(nearby_main if scope.is_sole else []),
+        *(item for item in nearby_main if scope.is_sole or not scope.is_shared(item.sentence)),
+        *(item for item in own + nearby if _is_meal_time(item, scope)),
     ]
     return next(iter(by_preference), None)
 
@@ -69,6 +70,11 @@ def _applies_to_each_day(item: ClassifiedTime, scope: Scope) -> bool:
 def _is_below_date(item: ClassifiedTime, scope: Scope) -> bool:
     """Whether this is like the line "After 3pm" below a check-in date."""
     return not item.sentence.is_prose and item.sentence.index == scope.anchor.sentence.index + 1
+
+
+def _is_meal_time(item: ClassifiedTime, scope: Scope) -> bool:
+    """Where no other time is given, "lunch is served at noon" gives the start."""
+    return item.cue == "served" and is_attached(item, scope)
 
 
 def _is_closing_time(item: ClassifiedTime) -> bool:

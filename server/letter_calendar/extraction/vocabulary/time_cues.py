@@ -12,7 +12,9 @@ from letter_calendar.extraction.patterns import (
 ARRIVAL_TERMS = r"""
     (?<!the )(?<!school )(?:doors?|gates?), (?:doors?|gates?)(?= (?:will )?open)
     arrive, arrivals?, arriving, check[ -]?in, registration, register, sign[ -]?in
-    meet(?! the), meeting at, gather\w*, assemble, warm[ -]?ups?, report\w*, be (?:there|here|at|in)
+    meet(?! the), meeting at, gather\w*, assemble, warm[ -]?ups?, be (?:there|here|at|in)
+    report(?:ing)?(?= (?:to|at|by|for|in|time)\b|:| \Z), (?:show|turn)(?:ing)? up, there(?= by)
+    (?:building|venue|museum|hall|room|house|grounds?) (?:will )?opens?, come (?:early|along from)
     drop(?:ped)?[ -]?off, lobby, boarding, refreshments, seated, call time, get (?:there|here)
     set[ -]?up, sign[ -]?on, packet pick[ -]?up, muster, admission from, seating, weigh[ -]?in
     rooms? (?:is|are|will be) (?:available|ready)
@@ -30,7 +32,9 @@ END_TERMS = r"""
     (?<!push )(?<!pushed )(?<!put )(?<!moved )(?<!the )(?<!welcome )back
     (?<=be )home, home(?= by), home ?time
     collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back
-    over(?= by), (?<=be )over, (?<=all )over, wrap(?:s|ping|ped)?(?: things| it)? up, wind\w* up
+    over(?= by), (?<=be )over, (?<=all )over, wind\w* up
+    wrap(?:s|ping|ped)?(?: things| it)?[ -]up, (?<=be )completed?, completion, ended
+    (?:available|online|open|up|running) again, (?:service|power|access) (?:\w+ )?resumes?
     check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away|out of (?:there|here))(?= by), hard stop
     vacated?, stop(?= at| by| around), call it a (?:day|night), breaks? up, lets? out
     (?:through|on your way|out of the \w+|clear the \w+)(?= by)
@@ -40,7 +44,8 @@ UNRELATED_TERMS = r"""
     clocks?, deadline, clos(?:es?|ing), last (?:entry|orders|admission), interval, nothing to eat
     not eat, no food, fasting, fast from, served, parking(?! lot| area| garage), bell(?! time)
     (?:sunset|sunrise|dusk|sun sets|(?:high|low) (?:tide|water))(?= is| will| at|:)
-    cancel\w*, rsvp, announced
+    cancel\w*, rsvp, announced, (?:sent|posted|updated|printed|generated)(?= from| on| at|:)
+    (?:prior to|before|after|following|ahead of) (?:the|our|his|her|their|my|your)(?= \Z)
 """
 # The name of the group that matches is the name of a `TimeRole`.
 TIME_CUE = re.compile(
@@ -55,7 +60,10 @@ START_AFTER = compile_opening(r"""
     (?:race |shotgun )?start, ko, k\.o, kick[ -]?off, show, sharp, prompt, departure, tip[ -]?off
 """)
 ARRIVAL_AFTER = compile_opening(r"arrival, doors, meet, registration, check[ -]?in, warm[ -]?up")
-END_AFTER = compile_opening(r"finish, end, close, pick[ -]?up, collection", separators=" \t(")
+END_AFTER = compile_opening(
+    r"finish, ends?, close, pick[ -]?up, collection, adjourn\w*, curfew, carriages",
+    separators=" \t(",
+)
 # "Not until 8pm" gives no end.
 NOT_UNTIL = re.compile(r"(?:\bnot|n't)\b[^,;]{0,30}\b(?:until|till|til) \Z")
 LIMIT_BEFORE = compile_ending("by, before, after, no later than")
@@ -89,6 +97,7 @@ SOCIAL_TERMS = r"""
     reception, (?:welcome|pre-\w+) drinks, appetizers, hors d'oeuvres, fizz, meet (?:and|&) greet
 """
 SOCIAL_WORDS = compile_terms(SOCIAL_TERMS)
+MEAL_WORDS = compile_terms("dinner, lunch(?:eon)?, supper, banquet, meal")
 # What comes before the main part of an event, when a later time follows.
 PRELUDE_WORDS = compile_terms(rf"""
     teas?, coffee, refreshments?, snacks?, nibbles, canap[eé]s, biscuits, cookies, pastries, bagels
@@ -105,6 +114,12 @@ DEPARTURE_CUE = compile_terms(r"depart\w*, leav\w+")
 EVENT_SUBJECT = compile_terms(r"""
     it, we, coach(?:es)?, bus(?:es)?, children, students, pupils, fun, action, things
 """)
+# With these, a time is the one at which the reader is expected.
+INVITING_WORDS = compile_terms(r"""
+    see (?:you|everyone|y'all), join (?:us|me), come
+    we(?:'re| are|'ll be| will be) (?:at|in|meeting)
+    (?:will be|is) held, takes? place, scheduled, (?:it|this) (?:is|will be) at, it's at
+""")
 # Who else can finish, leave or be collected at an event's end.
 PARTICIPANT_WORDS = compile_terms(r"""
     you, your, they, everyone, everybody, parents, guests, kids, girls, boys, campers, players, this
@@ -114,13 +129,15 @@ PARTICIPANT_WORDS = compile_terms(r"""
 GENERIC_EVENT_WORDS = compile_terms(r"""
     event, evening, afternoon, morning, night, session, meeting, programme, program, proceedings
     show, performance, concert, class, trip, visit, outing, party, appointment, work, maintenance
+    outage, downtime, course, workshop, seminar, talks?, presentations?, lecture, call, meetup, game
     table, room, court, lane, booking, slot, stay, tour, whole thing
 """)
 # These label the date on which an event ends.
 END_DATE_WORDS = compile_terms(r"check[ -]?out, (?<!term )ends, end (?:date|time), restored")
 # These start a sentence about something that follows the event.
 SEQUEL_WORDS = compile_terms(r"""
-    afterwards?, after (?:the|that|which|this), after[ -]?party, another, later on
+    afterwards?, after (?:the|that|which|this), after[ -]?party, another, later on, followed by
+    (?:will|to) follow, follows
 """)
 # The last entry of a running order, whose time is the event's end.
 CLOSING_ENTRY = compile_terms(r"""
@@ -145,7 +162,7 @@ START_END_CUES = tuple(
         (r"pick[ -]?up, collect(?:ion)?", r"drop[ -]?off, return"),
         (r"drop[ -]?off", r"pick[ -]?up, collect(?:ion)?, home"),
         (r"entry, enter", r"exit"),
-        (r"start\w*, begin\w*", r"ends?, finish\w*"),
+        (r"start\w*, begin\w*, commenc\w+", r"end(?:s|ing)?, finish\w*, conclu\w+, complet\w+"),
         (r"off, down, offline, unavailable", r"back (?:on|up|online), restored"),
         (r"between", r"^\W*and"),
         (r"^\W*from", r"^\W*to, ^\W*until"),

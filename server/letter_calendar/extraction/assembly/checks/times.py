@@ -13,13 +13,17 @@ from letter_calendar.extraction.grammar.folding import TIME_MASK
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
 from letter_calendar.extraction.schedules.starts import MAX_PROSE_DISTANCE
+from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
+from letter_calendar.extraction.vocabulary.time_cues import INVITING_WORDS
 
 # Few events start before this, so such a time is more often a misreading or a timestamp.
 EARLIEST_USUAL_START = time(5)
 # A longer range is more often an old and a new time than one event.
 MAX_USUAL_LENGTH = timedelta(hours=14)
+# A time more sentences from the date than this can be about another topic, whatever its words.
+MAX_TRUSTED_DISTANCE = 12
 
 
 def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
@@ -29,13 +33,11 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
     if schedule.rivals or schedule.alternatives:
         yield hold_reasons.SEVERAL_TIMES
     if (
-        schedule.is_start_remote
-        or not _is_beside_date(start, draft.scope)
-        or _has_other_role(start, draft)
+        _has_other_role(start, draft)
         or _is_agenda_time(start, draft.scope)
-        or wording.is_time_incidental(start, draft)
         or doubt_cues.TIME_OFFSET_BEFORE.search(draft.scope.analysis.get_text_before(start.span))
         or (wording.is_from_other_clause(start.span, draft.scope) and not anchor.repeats)
+        or not (schedule.is_start_corroborated or _is_about_event(start, draft))
     ):
         yield hold_reasons.UNCERTAIN_TIME
     if (
@@ -48,7 +50,8 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
         draft.title.text.lower()
     ):
         yield hold_reasons.NIGHT_TIME
-    if (anchor.mention.last_date and not draft.series) or (anchor.end and not schedule.end):
+    has_end = schedule.end or (anchor.mention.last_date and start.mention.duration)
+    if (anchor.end or (anchor.mention.last_date and not draft.series)) and not has_end:
         yield hold_reasons.SEVERAL_DAYS
     if start.mention.zone:
         return
@@ -74,6 +77,25 @@ def _is_agenda_time(start: ClassifiedTime, scope: Scope) -> bool:
     return bool(topic.list_content_words()) and any(
         item.text.startswith(TIME_MASK) and not item.has_date for item in neighbours
     )
+
+
+def _is_about_event(start: ClassifiedTime, draft: Draft) -> bool:
+    """The further a time is from the date, the more its own words must tie it to the event."""
+    scope, sentence = draft.scope, start.sentence
+    if wording.is_time_incidental(start, draft):
+        return False
+    if not draft.schedule.is_start_remote and _is_beside_date(start, scope):
+        return True
+    if not start.is_main or scope.measure_distance(sentence) > MAX_TRUSTED_DISTANCE:
+        return False
+    subject = get_subject(scope.analysis.get_text_before(start.span))
+    is_stated = start.role is TimeRole.START or start.mention.duration is not None
+    if not scope.is_sole:
+        is_same_block = sentence.block_index == scope.anchor.sentence.block_index
+        return is_stated and is_same_block and refers_to_event(subject, scope)
+    if not sentence.is_prose and not sentence.text.endswith((".", "!")):
+        return is_stated or not sentence.list_content_words()
+    return refers_to_event(subject, scope) and (is_stated or bool(sentence.search(INVITING_WORDS)))
 
 
 def _is_beside_date(start: ClassifiedTime, scope: Scope) -> bool:

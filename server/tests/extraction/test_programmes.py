@@ -1,0 +1,74 @@
+from datetime import time
+
+import pytest
+
+from tests.extraction.emails import extract_event, extract_events, list_codes, parse_moment
+
+MEETING = "The garden society meeting is on 3 March in the Town Hall.\n\n"
+TWO_DAY_PROGRAMME = """The spring conference is at the Grand Hotel.
+
+Wednesday 3 March
+9:00 - 9:30 Welcome
+9:30 - 11:00 Keynote
+11:00 - 12:30 Soil
+
+Thursday 4 March
+9:00 - 10:00 Seeds
+10:00 - 11:30 Panel
+11:30 - 12:00 Wrap-up
+"""
+
+
+@pytest.mark.parametrize(
+    "programme",
+    [
+        "Welcome (18:00 - 18:15)\nRoses (18:15 - 19:30)\nFerns (19:30 - 21:00)",
+        "18:00 - 18:30 Welcome\n19:00 - 19:30 Roses\n20:30 - 21:00 Ferns",
+        "18:00 - 19:00 Welcome\n19:00 - 20:00 Roses\n19:00 - 20:00 Ferns\n20:00 - 21:00 Moss",
+    ],
+    ids=["captions first", "pauses", "parallel tracks"],
+)
+def test_programme_runs_from_its_first_start_to_its_last_end(programme):
+    event = extract_event(MEETING + programme)
+
+    assert (event.start.time(), event.end.time()) == (time(18), time(21))
+
+
+def test_programme_without_ends_leaves_no_doubt_about_the_end():
+    event = extract_event(f"{MEETING}6pm Welcome\n6.15pm Roses\n7.15pm Ferns")
+
+    assert (event.end, "uncertain_end" in list_codes(event)) == (None, False)
+
+
+def test_programme_of_two_days_is_one_event():
+    event = extract_event(TWO_DAY_PROGRAMME)
+
+    assert event.start == parse_moment("2027-03-03 09:00")
+    assert event.end == parse_moment("2027-03-04 12:00")
+
+
+@pytest.mark.parametrize(
+    "days",
+    ["3-4 March, 9am-4pm", "3 and 4 March, 9am-4pm", "\n3 March, 9am-5pm\n4 March, 10am-4pm"],
+)
+def test_course_on_consecutive_days_is_one_event(days):
+    event = extract_event(f"Pruning course: {days}")
+
+    assert event.start == parse_moment("2027-03-03 09:00")
+    assert (event.end, event.rrule) == (parse_moment("2027-03-04 16:00"), None)
+
+
+def test_workshop_that_is_offered_on_either_day_is_two_events():
+    assert len(extract_events("Come to either workshop: 3 and 4 March, 9am-4pm.")) == 2
+
+
+def test_slots_for_two_audiences_are_two_events():
+    events = extract_events("School disco\n3 March\nJuniors 5-6pm\nSeniors 6.30-8pm")
+
+    assert [event.start.time() for event in events] == [time(17), time(18, 30)]
+
+
+def test_dinner_starts_with_its_reception():
+    event = extract_event("The club dinner is on 3 March. Cocktails at 6.30pm, dinner at 7.30pm.")
+
+    assert event.start.time() == time(18, 30)
