@@ -100,6 +100,9 @@ def _find_digit_clocks(text: str) -> Iterator[Clock]:
         is_duration = (
             match["hours"] and not is_whole_hour and (not minute or len(match["hour"]) == 1)
         )
+        # The hour of ":00pm" was lost.
+        if hour == 0 and not minute and match["meridiem"]:
+            continue
         is_seat_or_pence = match["letter"] and hour > 12
         is_compact = minute and not separator and not match["meridiem"]
         # Of the numbers with three digits, only those like "530" are more often a time than a room.

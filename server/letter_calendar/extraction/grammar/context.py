@@ -14,7 +14,7 @@ NUMBERED_NOUN_BEFORE = re.compile(rf"\b{NUMBERED_NOUN} \Z")
 BETWEEN_BEFORE = re.compile(r"\b(?:between|b/w|btwn?) (?:the (?:hours|dates) of )?\Z")
 # "has moved from "
 MOVED_FROM_BEFORE = re.compile(
-    rf"(?<!your )(?<!the )\b{MOVE_VERB}\b[^.\n]{{0,70}}\bfrom (?:the )?\Z"
+    rf"(?<!your )(?<!the )\b{MOVE_VERB}\b(?:(?!, wh)[^.\n]){{0,70}}\bfrom (?:the )?\Z"
 )
 # Only after these does "until" lead to a new value.
 DELAY_VERB = re.compile(r"postpon|defer|delay|adjourn|push|put|re-?schedul")

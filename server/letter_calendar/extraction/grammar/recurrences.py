@@ -26,23 +26,24 @@ WEEKDAY_LIST = rf"{WEEKDAY}s?(?:(?:,? and | ?[,&/-] ?| {RANGE_WORD} ){WEEKDAY}s?
 POSITION_LIST = rf"{POSITION}(?:(?:,? (?:and|&)|,) {POSITION}|/{POSITION}){{0,3}}"
 # the first and third Saturday of every month, first Fridays
 MONTHLY_WEEKDAY = re.compile(
-    rf"\b(?:the |(?P<every>(?:every month|monthly) on the |every |each ))?"
-    rf"(?P<positions>{POSITION_LIST})[ -]"
+    rf"\b(?:the |(?P<every>(?:every month|monthly)[,:]?\s(?:on )?(?:the )?|(?:every|each)\s))?"
+    rf"(?P<positions>{POSITION_LIST})[\s-]"
     rf"(?P<weekdays>{WEEKDAY})(?P<plural>s)?{PLURAL_DAY_PART}?"
-    r"(?:[ -](?:(?:of|in)[ -])?(?:every(?: 1)?|each|the)[ -]month|,? monthly"
+    r"(?:\.?[\s-](?:(?:of|in)[\s-])?(?:every(?: 1)?|each|ea\.?|the)[\s-]month(?:\(s\))?|,? monthly"
     r"|(?(every)|(?(plural)|(?!)))\b)"
 )
 MONTHLY_HINTS = ("first", "second", "third", "fourth", "last", "1st", "2nd", "3rd", "4th")
 # every other Tuesday, Thursdays, Monday evenings
 WEEKLY_WEEKDAY = re.compile(
-    r"\b(?:(?:(?P<alternate>every other|alternat(?:e|ing)|fortnightly on)|every|each|weekly on) "
-    rf"|(?={FULL_WEEKDAY}(?:s\b| {DAY_PART}s)))(?P<weekdays>{WEEKDAY_LIST}){PLURAL_DAY_PART}?"
+    r"\b(?:(?:(?P<alternate>every other|alternat(?:e|ing)|fortnightly on)|every(?: single)?|each"
+    r"|weekly on)\s"
+    rf"|(?={FULL_WEEKDAY}(?:s\b| {DAY_PART}s| \(?weekly(?! [a-z]))))(?P<weekdays>{WEEKDAY_LIST}){PLURAL_DAY_PART}?"
 )
 WEEKLY_HINTS = (
     "every",
     "each",
     "alternat",
-    "ly on",
+    "ly",
     "days",
     "nings",
     "noons",
@@ -54,8 +55,8 @@ WEEKLY_HINTS = (
 PLAIN_FREQUENCY = re.compile(
     r"\b(?:(?P<adverb>daily|nightly|(?:bi-?)?weekly|fortnightly|monthly)"
     rf"|(?:every|each|once a) (?:(?P<interval>other|[1-9]|{CARDINAL}) )?"
-    r"(?P<unit>weekday|day|morning|evening|week|fortnight|month)s?"
-    rf"(?:(?:(?<=week)|(?<=weeks)) on (?P<weekdays>{WEEKDAY_LIST}))?)\b"
+    r"(?P<unit>weekday|day|morning|evening|week|fortnight|month)(?:s|\(s\))?"
+    rf"(?:(?:(?<=week)|(?<=weeks)|(?<=k\(s\))) on (?P<weekdays>{WEEKDAY_LIST}))?)(?!\w)"
 )
 FREQUENCY_HINTS = ("every", "each", "once a", "daily", "nightly", "weekly", "monthly")
 FREQUENCIES = {

@@ -38,9 +38,11 @@ REGION_AFTER_OFFSET = re.compile(
     rf" (?P<name>{join_terms(REGION_KEYS)})(?:(?: standard)? time)?"
     rf"(?:, [a-z]{{4,12}}){{0,5}}{US_AND_CANADA}"
 )
+# A zone can wrap onto the next line, unless it is that line's label.
+BREAK_BEFORE_ZONE = r"\n(?=[a-z]{3}\b(?![:\t])|\w{1,8} (?:\w{1,8} )?time\b(?![:\t]))"
 # " Eastern Standard Time"
 NAMED_ZONE = re.compile(
-    rf"(?:[ \t,|(\[]{{0,3}}| - |\n(?=[a-z]{{3}}\b(?![:\t])|\w{{1,8}} (?:\w{{1,8}} )?time\b))(?:u\.?s\.? )?"
+    rf"(?:[ \t,|(\[]{{0,3}}| - |{BREAK_BEFORE_ZONE})(?:u\.?s\.? )?"
     rf"(?P<name>{join_terms(map(re.escape, ZONE_KEYS))})"
     rf"(?P<suffix>{SEASON} time)?(?![\w']){US_AND_CANADA}[)\]]?"
 )

@@ -1,10 +1,11 @@
 """Recognizes consecutive days that are one event, such as those of a conference or a course."""
 
 import re
+from datetime import timedelta
 from itertools import takewhile
 
 from letter_calendar.extraction.grouping.anchors import Anchor
-from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.headings import is_date_line
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.dates import DateRole
@@ -15,6 +16,7 @@ RADIUS = 4
 # More lines than one day's programme has.
 MAX_LINE_COUNT = 60
 MIN_ENTRY_COUNT = 3
+MIN_LONG_DAY = timedelta(hours=4)
 
 DAY_LIST_LINK = re.compile(r",? (?:and|&|\+) |, | ?[&/] ?")
 
@@ -40,10 +42,17 @@ def is_next_day(start: Anchor, anchor: Anchor, analysis: Analysis) -> bool:
 def is_continuous_event(dated: Sentence, analysis: Analysis) -> bool:
     """Whether people attend all the days, unlike those of a play, a sale or an exhibition."""
     sentences = [dated, *analysis.sentences[:1], *analysis.list_above(dated, RADIUS)]
-    sentences += [item for item in analysis.list_below(dated, RADIUS) if not item.has_date]
-    return any(item.search(programme_cues.CONTINUOUS_EVENT) for item in sentences) and not any(
-        item.search(programme_cues.SEPARATE_DAYS) for item in sentences
+    sentences += takewhile(lambda item: not item.has_date, analysis.list_below(dated, RADIUS))
+
+    def has_cue(cue: re.Pattern[str]) -> bool:
+        return any(item.search(cue) for item in sentences)
+
+    times = [time for item in sentences for time in select_within(analysis.times, item)]
+    has_long_day = any(time.duration and time.duration >= MIN_LONG_DAY for time in times)
+    is_continuous = has_cue(programme_cues.CONTINUOUS_EVENT) or (
+        has_long_day and has_cue(programme_cues.TAUGHT_EVENT)
     )
+    return is_continuous and not has_cue(programme_cues.SEPARATE_DAYS)
 
 
 def has_programme(dated: Sentence, analysis: Analysis) -> bool:

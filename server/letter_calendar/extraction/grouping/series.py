@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import dataclass, field, replace
-from datetime import timedelta
+from datetime import date, timedelta
 
 from letter_calendar.extraction.grammar.date_expression import DateExpression
 from letter_calendar.extraction.grammar.date_ranges import DateMention
@@ -17,15 +17,15 @@ from letter_calendar.extraction.grouping.series_starts import (
     SERIES_RADIUS,
     can_start,
     can_start_undated,
+    find_implied_recurrences,
     is_one_occurrence,
     is_rule_line,
     is_timed_poster_line,
 )
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import Excerpt
-from letter_calendar.extraction.layout.names import read_name
-from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.patterns import join_terms
 from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import date_cues
@@ -33,10 +33,17 @@ from letter_calendar.extraction.vocabulary.doubt_cues import PROMOTION_WORDS
 from letter_calendar.extraction.vocabulary.time_cues import (
     TIME_CUE,
 )
+from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
 MIN_PERIOD_DAY_COUNTS = {"DAILY": 1, "WEEKLY": 7, "MONTHLY": 14}
 
 DETERMINER_BEFORE = re.compile(r"\b(?:our|the|a|next|your|this) \Z")
+NOUN_AFTER = re.compile(rf" (?!{join_terms(STOP_WORDS)}\b|start|begin|commenc|thereafter)[a-z]")
+# "as every Tuesday"
+COMPARISON_BEFORE = re.compile(r"\b(?:as|like|unlike) (?:on )?\Z")
+# A frequency further from a date or time is that of something else in the sentence.
+VALUE_BEFORE = re.compile(r"[\x01\x02][^\x01\x02]{0,25}\Z")
+VALUE_AFTER = re.compile(r"[^\x01\x02]{0,40}[\x01\x02]")
 
 
 @dataclass
@@ -53,6 +60,7 @@ class SeriesIndex:
 def find_series(dates: list[ClassifiedDate], analysis: Analysis) -> SeriesIndex:
     index = SeriesIndex({item.span: item for item in dates})
     schedules = [item for item in analysis.recurrences if _is_schedule(item, analysis)]
+    schedules = schedules or list(find_implied_recurrences(dates, analysis))
     with_weekdays = [item for item in schedules if item.weekdays]
     for recurrence in schedules:
         sentence = analysis.get_sentence(recurrence.span)
@@ -86,20 +94,27 @@ def _is_schedule(recurrence: RecurrenceMention, analysis: Analysis) -> bool:
         return False
     if is_rule_line(recurrence, analysis):
         return True
+    before = analysis.get_text_before(recurrence.span)
+    if sentence.has_date and COMPARISON_BEFORE.search(before):
+        return False
     if recurrence.weekdays:
         details = [sentence, *analysis.list_below(sentence, DETAIL_RADIUS)]
         is_timed = any(item.has_time for item in details)
         return sentence.has_date or is_timed or is_timed_poster_line(sentence, analysis)
-    before = analysis.get_text_before(recurrence.span)
     # "Orders close at 9am daily" gives a routine cut-off.
     if any(cue.lastgroup == "UNRELATED" for cue in TIME_CUE.finditer(before)):
         return False
-    name_after = read_name(sentence.slice(recurrence.span.end))
+    after = analysis.get_text_after(recurrence.span)
     # "Our monthly meeting is on 3 May" announces one meeting.
-    is_adjective = DETERMINER_BEFORE.search(before) or (name_after and find_event_nouns(name_after))
+    is_adjective = DETERMINER_BEFORE.search(before) or NOUN_AFTER.match(after)
     if is_adjective and analysis.get_excerpt(recurrence.span).folded.endswith("ly"):
-        return sentence.has_date and sentence.search(date_cues.SERIES_START_WORDS) is not None
-    return sentence.has_time or sentence.has_date or bool(date_cues.FREQUENCY_BEFORE.search(before))
+        return any(
+            item.has_date and item.search(date_cues.SERIES_START_WORDS)
+            for item in [sentence, *([] if sentence.is_prose else analysis.list_below(sentence, 2))]
+        )
+    is_beside_value = VALUE_BEFORE.search(before) or VALUE_AFTER.match(after)
+    is_line = not sentence.is_prose and (sentence.has_time or sentence.has_date)
+    return bool(is_line or is_beside_value or date_cues.FREQUENCY_BEFORE.search(before))
 
 
 def _add_series(
@@ -111,7 +126,10 @@ def _add_series(
     ]
     nearby = sorted(
         map(index.dates.__getitem__, spans),
-        key=lambda item: abs(item.sentence.index - sentence.index),
+        key=lambda item: (
+            item.mention.expression.is_bare_weekday,
+            abs(item.sentence.index - sentence.index),
+        ),
     )
     first = next((item for item in nearby if can_start(item, recurrence, analysis)), None)
     is_first_taken = first is not None and first.span in index.series
@@ -134,8 +152,9 @@ def _add_series(
     series, bounds = bound_series(series, first_date, others, window, analysis)
     if first and not series.has_end and is_one_occurrence(first, recurrence, analysis):
         return
+    bounds += [item for item in others if _names_weekday(item, recurrence, first_date, analysis)]
     for item in bounds:
-        del index.dates[item.span]
+        index.dates.pop(item.span, None)
     if first and not is_first_taken:
         mention = replace(first.mention, first_date=first_date, last_date=None)
         start = replace(first, mention=mention, role=DateRole.EVENT)
@@ -146,6 +165,16 @@ def _add_series(
         )
     index.dates[start.span] = start
     index.series[start.span] = series
+
+
+def _names_weekday(
+    item: ClassifiedDate, recurrence: RecurrenceMention, first_date: date, analysis: Analysis
+) -> bool:
+    """Whether a bare weekday beside the recurrence is a day of the series, and no event."""
+    distance = abs(item.sentence.index - analysis.get_sentence(recurrence.span).index)
+    weekdays = recurrence.weekdays or (first_date.weekday(),)
+    expression = item.mention.expression
+    return distance <= 1 and expression.is_bare_weekday and expression.weekday in weekdays
 
 
 def _count_period_days(recurrence: RecurrenceMention) -> int:

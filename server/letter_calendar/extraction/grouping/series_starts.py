@@ -1,11 +1,14 @@
 """Decides which date, if any, is the first occurrence of a series."""
 
+from collections.abc import Iterator
+
 from letter_calendar.extraction.grammar.recurrences import WORKING_WEEKDAYS, RecurrenceMention
 from letter_calendar.extraction.grouping.series_bounds import (
     is_exception,
     is_series_end,
 )
-from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.analysis import Analysis, select_within
+from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.layout.headings import is_date_line
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
@@ -28,6 +31,27 @@ START_CUE_WINDOW = 35
 ASIDE_WINDOW = 12
 
 
+def find_implied_recurrences(
+    dates: list[ClassifiedDate], analysis: Analysis
+) -> Iterator[RecurrenceMention]:
+    """Read a line like "Tues & Thurs 6pm" as weekly, if one like "Starting 21 January" follows."""
+    for start in dates:
+        lines = (
+            [] if start.sentence.is_prose else analysis.list_above(start.sentence, DETAIL_RADIUS)
+        )
+        days = [
+            item
+            for line in lines
+            if line.has_time and is_date_line(line)
+            for item in select_within(analysis.dates, line)
+            if item.expression.is_bare_weekday
+        ]
+        weekdays = tuple(item.first_date.weekday() for item in days)
+        is_on_weekday = start.mention.first_date.weekday() in weekdays
+        if is_on_weekday and start.mention.is_calendar_date and _is_cued(start, analysis):
+            yield RecurrenceMention(days[0].span, "WEEKLY", weekdays=weekdays)
+
+
 def is_one_occurrence(
     item: ClassifiedDate, recurrence: RecurrenceMention, analysis: Analysis
 ) -> bool:
@@ -44,8 +68,16 @@ def is_one_occurrence(
         or rule_sentence.search(REPETITION_WORDS)
     ):
         return False
-    is_aside = "(" in analysis.get_text_before(recurrence.span)[-ASIDE_WINDOW:]
-    return is_aside or recurrence.frequency == "MONTHLY"
+    before = analysis.get_text_before(recurrence.span)
+    # "Join us on 3 May for Tech Thursdays"
+    is_name = (
+        item.sentence is rule_sentence
+        and len(analysis.get_excerpt(recurrence.span).folded.split()) == 1
+        and list_content_words("".join(before.split(" ")[-2:]))
+    )
+    is_aside = "(" in before[-ASIDE_WINDOW:]
+    # With no first day and no last, "every day" and "every month" only describe a routine.
+    return bool(is_name) or is_aside or recurrence.frequency != "WEEKLY"
 
 
 def can_start(item: ClassifiedDate, recurrence: RecurrenceMention, analysis: Analysis) -> bool:

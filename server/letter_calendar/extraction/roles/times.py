@@ -27,6 +27,8 @@ PHRASE_BREAK = re.compile(rf"[,;(|{DATE_MASK}{TIME_MASK}]")
 NEXT_TIME = re.compile(rf"(?! for )[^,]{{0,12}}{TIME_MASK}")
 # The " (doors 7pm)" of "8pm (doors 7pm)"
 TIMED_ASIDE = re.compile(rf" ?\([^(){TIME_MASK}]{{1,25}}{TIME_MASK}")
+# Only a machine's clock or a stopwatch gives the seconds.
+TIMESTAMP = re.compile(r"\d\d?:\d\d:(?!00|01|59)")
 
 
 class TimeRole(Enum):
@@ -135,13 +137,10 @@ def _has_captions_after(sentence: Sentence) -> bool:
 def _classify_time(mention: TimeMention, analysis: Analysis) -> ClassifiedTime:
     sentence = analysis.get_sentence(mention.span)
     before = analysis.get_text_before(mention.span)
-    if mention.is_restatement:
+    if mention.is_restatement or TIMESTAMP.match(analysis.get_excerpt(mention.span).folded):
         return ClassifiedTime(mention, sentence, TimeRole.UNRELATED)
-    if change_cues.OLD_VALUE_BEFORE.search(before) and not NEW_DATE_BEFORE.search(before):
-        return ClassifiedTime(mention, sentence, TimeRole.SUPERSEDED)
     after = analysis.get_text_after(mention.span)
-    # In "from 9 until 11 to 10 until 12", one range replaces another.
-    if mention.duration and before.endswith("from ") and after.startswith(f" to {TIME_MASK}"):
+    if _is_superseded(mention, before, after):
         return ClassifiedTime(mention, sentence, TimeRole.SUPERSEDED)
     role, cue = _read_cue(before, after, sentence)
     if change_cues.NEW_VALUE_BEFORE.search(before) and not change_cues.CONDITION_WORDS.search(
@@ -156,6 +155,15 @@ def _classify_time(mention: TimeMention, analysis: Analysis) -> ClassifiedTime:
     elif mention.duration and (role is TimeRole.END or cue == "rsvp"):
         role = TimeRole.PLAIN
     return ClassifiedTime(mention, sentence, role, cue)
+
+
+def _is_superseded(mention: TimeMention, before: str, after: str) -> bool:
+    if mention.duration and before.endswith("from "):
+        # In "from 9 until 11 to 10 until 12", one range replaces another.
+        is_replaced = after.startswith(f" to {TIME_MASK}")
+        if is_replaced or " to " not in after:
+            return is_replaced
+    return bool(change_cues.OLD_VALUE_BEFORE.search(before)) and not NEW_DATE_BEFORE.search(before)
 
 
 def _is_opening_time(mention: TimeMention, before: str, analysis: Analysis) -> bool:

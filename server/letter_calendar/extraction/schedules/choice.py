@@ -71,7 +71,8 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
     if scope.anchor.end:
         end = find_stated_end(scope.anchor.end, others, times, scope.analysis)
         daily_end = start.move_to_range_end() if start.mention.duration and not entries else None
-        schedule = replace(schedule, end=end or daily_end)
+        is_start = end is not None and end.span == start.span
+        schedule = replace(schedule, end=daily_end if is_start else end or daily_end)
     else:
         schedule = add_end(schedule, start, others, scope)
         if entries and _lacks_own_end(schedule, start, entries):

@@ -12,6 +12,8 @@ from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS
 
 # The time of a date that stands on a line is at most this many lines below it.
 MAX_FIELD_DISTANCE = 3
+# An item with more sentences is about more than one list.
+MAX_LIST_LENGTH = 25
 
 
 def collect_times(
@@ -36,6 +38,13 @@ def collect_times(
     nearby = list_times(list(dict.fromkeys([*sentences, *_list_fields_of_repeats(scope)])))
     if all(item.role is TimeRole.UNRELATED for item in own + nearby):
         nearby = list_times([item for item in scope.shared if not item.is_subject])
+    # The heading of a short list can be further up than its introduction.
+    is_short_list = (
+        len(scope.analysis.sentences) <= MAX_LIST_LENGTH and not anchor.sentence.is_prose
+    )
+    if not (own or nearby) and is_short_list and len(times) == 1:
+        is_heading = all(times[0].sentence.end <= item.span.start for item in scope.analysis.dates)
+        nearby = times if is_heading and times[0].mention.duration else []
     return own, nearby
 
 

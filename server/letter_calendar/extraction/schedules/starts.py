@@ -55,6 +55,7 @@ def choose_start(
         *(item for item in nearby if item.cue == "arrives" and is_attached(item, scope)),
         *(item for item in own if _is_closing_time(item) and not scope.anchor.end),
         *(item for item in nearby_main if scope.is_sole or not scope.is_shared(item.sentence)),
+        *(item for item in nearby_main if _heads_list(item, scope)),
         *(item for item in own + nearby if _is_meal_time(item, scope)),
     ]
     return next(iter(by_preference), None)
@@ -70,6 +71,14 @@ def _applies_to_each_day(item: ClassifiedTime, scope: Scope) -> bool:
 def _is_below_date(item: ClassifiedTime, scope: Scope) -> bool:
     """Whether this is like the line "After 3pm" below a check-in date."""
     return not item.sentence.is_prose and item.sentence.index == scope.anchor.sentence.index + 1
+
+
+def _heads_list(item: ClassifiedTime, scope: Scope) -> bool:
+    """Whether the passage's only time stands above its list of dates."""
+    analysis = scope.analysis
+    return len(analysis.times) == 1 and all(
+        item.span.start < date.span.start for date in analysis.dates[:1]
+    )
 
 
 def _is_meal_time(item: ClassifiedTime, scope: Scope) -> bool:
@@ -92,7 +101,8 @@ def is_attached(item: ClassifiedTime, scope: Scope) -> bool:
     if scope.is_shared(sentence) and not is_own_start:
         is_above = sentence.index < scope.anchor.sentence.index
         is_about_all = sentence.text.endswith(":") or sentence.search(SHARED_DETAIL_WORDS)
-        return bool(is_about_all) or (is_bare and is_above)
+        is_hours_line = not sentence.is_prose and item.mention.duration is not None
+        return bool(is_about_all) or ((is_bare or is_hours_line) and is_above)
     # A poster's lines stand wherever they fit.
     if scope.is_sole and scope.analysis.passage.is_document and not sentence.is_prose:
         return True
