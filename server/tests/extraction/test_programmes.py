@@ -72,3 +72,31 @@ def test_dinner_starts_with_its_reception():
     event = extract_event("The club dinner is on 3 March. Cocktails at 6.30pm, dinner at 7.30pm.")
 
     assert event.start.time() == time(18, 30)
+
+
+def test_short_training_on_consecutive_days_is_two_events():
+    assert len(extract_events("Football training:\n3 March, 5-6pm\n4 March, 5-6pm")) == 2
+
+
+@pytest.mark.parametrize(
+    "detail",
+    [
+        "Ann will give a 45 minute talk on roses.",
+        "1. Apologies\n2. Open forum (15 minutes)",
+        "Abstract: Training takes 12 hours with our method.",
+    ],
+)
+def test_length_of_a_part_is_not_the_events(detail):
+    assert extract_event(f"The club meeting is on 3 March at 7pm.\n\n{detail}").end is None
+
+
+def test_hours_that_enclose_an_attraction_are_the_events():
+    event = extract_event("Winter Fair\n3 March\nFace painting 12pm-2pm\nOpen 11am-3pm")
+
+    assert (event.start.time(), event.end.time()) == (time(11), time(15))
+
+
+def test_hours_above_a_list_are_those_of_each_date():
+    events = extract_events("Rehearsals, 7-9pm in the Town Hall\n3 March\n10 March")
+
+    assert [event.start.time() for event in events] == [time(19)] * 2

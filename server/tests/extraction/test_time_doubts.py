@@ -71,3 +71,20 @@ def test_time_of_a_sequel_leaves_no_doubt():
 
 def test_verse_is_not_a_time():
     assert extract_event("Bible study\n3 March\nRomans 8:28-30\nTown Hall").is_all_day
+
+
+@pytest.mark.parametrize("verb", ["will be in", "will meet in"])
+def test_later_remark_does_not_make_an_arrival_of_the_start(verb):
+    body = f"The class {verb} Room 4 on 3 March at 10.30am. Lunch will be brought in at noon."
+
+    assert extract_event(body).start.time() == time(10, 30)
+
+
+def test_time_with_seconds_is_not_a_start():
+    event = extract_event(f"{MEETING}. Our winner came home in 1:42:10.")
+
+    assert event.is_all_day
+
+
+def test_holds_the_end_of_a_range_whose_start_is_misread():
+    assert "uncertain_time" in list_codes(extract_event("Winter Fair\n3 March\nTAM-3PM"))

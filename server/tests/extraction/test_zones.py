@@ -45,3 +45,7 @@ def test_restatement_in_another_zone_gives_the_end():
     event = extract_event(f"{CALL} at 9am PT (12-1.30pm ET).")
 
     assert event.end == datetime(2027, 2, 3, 18, 30, tzinfo=UTC)
+
+
+def test_time_in_an_aside_gives_the_zone():
+    assert extract_event(f"{CALL} at 11am (12pm EST).").start == START

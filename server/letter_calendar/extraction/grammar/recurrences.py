@@ -37,7 +37,8 @@ MONTHLY_HINTS = ("first", "second", "third", "fourth", "last", "1st", "2nd", "3r
 WEEKLY_WEEKDAY = re.compile(
     r"\b(?:(?:(?P<alternate>every other|alternat(?:e|ing)|fortnightly on)|every(?: single)?|each"
     r"|weekly on)\s"
-    rf"|(?={FULL_WEEKDAY}(?:s\b| {DAY_PART}s| \(?weekly(?! [a-z]))))(?P<weekdays>{WEEKDAY_LIST}){PLURAL_DAY_PART}?"
+    rf"|(?={FULL_WEEKDAY}(?:s\b| {DAY_PART}s| \(?weekly(?! [a-z]))))"
+    rf"(?P<weekdays>{WEEKDAY_LIST}){PLURAL_DAY_PART}?"
 )
 WEEKLY_HINTS = (
     "every",

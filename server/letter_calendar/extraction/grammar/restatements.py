@@ -28,7 +28,10 @@ def link_restatements(mentions: list[TimeMention], text: str) -> list[TimeMentio
     linked = list(mentions)
     original_indexes = [0]
     for index in range(1, len(linked)):
-        item = linked[index]
+        previous, item = linked[index - 1 : index + 1]
+        if _is_glossed(previous, item, text):
+            linked[index - 1] = replace(previous, is_restatement=True)
+            linked[index] = item = replace(item, duration=item.duration or previous.duration)
         is_near = item.span.start - linked[index - 1].span.end <= MAX_OFFSET
         # A start and an end can each be restated on the next line.
         for original_index in original_indexes[-2:] if is_near else []:
@@ -43,6 +46,13 @@ def link_restatements(mentions: list[TimeMention], text: str) -> list[TimeMentio
         else:
             original_indexes.append(index)
     return linked
+
+
+def _is_glossed(first: TimeMention, second: TimeMention, text: str) -> bool:
+    """Of "3pm (4pm EST)", the second time is the one that holds in any reader's zone."""
+    is_aside = text[first.span.end : second.span.start] == " ("
+    is_other_hour = first.start.minute == second.start.minute and first.start != second.start
+    return is_aside and is_other_hour and first.zone is None and second.zone is not None
 
 
 def _match_zones(

@@ -16,6 +16,7 @@ OPENING_MINUTES, CLOSING_MINUTES = range(8 * 60, 12 * 60), range(2 * 60, 7 * 60)
 # A four-digit time before this starts with a zero, unlike a year or a quantity.
 LEADING_ZERO_MINUTES = 10 * 60
 MAX_24_HOUR_RANGE_MINUTES = 9 * 60
+MAX_SLOT_MINUTES = 60
 
 TIME_LEAD = compile_ending(rf"""
     at, @, from, between, around, about, until, till, til, by, is, say, for(?: an?)?, times?
@@ -90,6 +91,10 @@ def is_time_range(first: Clock, second: Clock, text: str) -> bool:
     if _is_daytime_line(first, second, text) or "til" in text[first.span.end : second.span.start]:
         return True
     if text.startswith("0", first.span.start) and first.minutes < second.minutes:
+        return True
+    # "6:30 - 7 networking"
+    is_slot = first.form is ClockForm.EXPLICIT and not first.has_meridiem
+    if is_slot and 0 < second.minutes - first.minutes <= MAX_SLOT_MINUTES:
         return True
     is_complete = second.form is not ClockForm.BARE or HOUR_CONTINUATION.match(
         text, second.span.end

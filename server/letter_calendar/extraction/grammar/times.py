@@ -6,6 +6,9 @@ from datetime import timedelta
 from itertools import zip_longest
 
 from letter_calendar.extraction.grammar.clocks import (
+    MINUTES_PER_HALF_DAY,
+    Clock,
+    ClockForm,
     find_clocks,
 )
 from letter_calendar.extraction.grammar.context import forms_range
@@ -23,11 +26,15 @@ from letter_calendar.extraction.grammar.zones import find_general_zone, match_zo
 from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
 
+MAX_CAPTION_LENGTH = 200
 # A date that ends with one of these stays visible, since it gives the half of the day.
 DAY_PARTS = ("night", "evening", "morning")
 
-# The date or year between a time and its zone: "5pm on 8 March (UTC+11)"
-DATE_BEFORE_ZONE = re.compile(rf"(?:,? (?:on )?| - )(?:{DATE_MASK}+|20\d\d)(?= \(| [a-z]{{3,4}}\b)")
+# What stands between a time and its zone: "5pm on 8 March (UTC+11)", "5pm on Fridays Pacific Time"
+DATE_BEFORE_ZONE = re.compile(
+    rf"(?:,? (?:on )?| - )(?:{DATE_MASK}+|20\d\d)(?= \(| [a-z]{{3,4}}\b)"
+    r"|[^\d\n.]{1,80}?(?=[ (]{1,2}(?:eastern|central|mountain|pacific)(?: \w+)? time\b)"
+)
 # "UTC 17:00"
 ZONE_BEFORE = re.compile(r"\b(?:utc|gmt|ces?t|[ecmp][sd]t):?[ \t]\Z")
 
@@ -40,6 +47,8 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
     for clock, following in zip_longest(clocks, clocks[1:]):
         if mentions and clock.span.start < mentions[-1].span.end:
             continue
+        if mentions and _continues_programme(clock, mentions[-1], text):
+            clock = replace(clock, form=ClockForm.EXPLICIT)
         mention = read_pair(clock, following, text) if following else None
         if mention is None and not is_time(clock, text):
             continue
@@ -54,6 +63,16 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
         replace(item, zone=general_zone) if general_zone and not item.zone else item
         for item in link_restatements(align_half_days(mentions, text), text)
     ]
+
+
+def _continues_programme(clock: Clock, previous: TimeMention, text: str) -> bool:
+    """Whether this is the 7 of a line like "7-8 talk", below one like "6.30-7 news"."""
+    if previous.duration is None or not text.endswith("\n", 0, clock.span.start):
+        return False
+    end = convert_to_minutes(previous.start) + previous.duration // timedelta(minutes=1)
+    is_near = clock.span.start - previous.span.end <= MAX_CAPTION_LENGTH
+    is_slot = text.startswith((" -", "-", " to "), clock.span.end)
+    return is_near and is_slot and (end - clock.minutes) % MINUTES_PER_HALF_DAY == 0
 
 
 def _mask_dates(text: str, spans: list[TextSpan]) -> str:

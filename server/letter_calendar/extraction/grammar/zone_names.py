@@ -10,7 +10,7 @@ from letter_calendar.extraction.patterns import split_terms
 ZONE_SPELLINGS = {
     "UTC": "utc, gmt, z, zulu, greenwich mean time, coordinated universal time",
     "Europe/London": "bst, uk, british summer time",
-    "Europe/Paris": "cet, cest, mez, mesz, central european, central europe",
+    "Europe/Paris": "cet, cest, mest, mez, mesz, central european, central europe",
     "Europe/Athens": "eet, eest, eastern european",
     "Europe/Moscow": "msk",
     "America/St_Johns": "nst, ndt",

@@ -21,6 +21,10 @@ CUE_WINDOW = 55
 # Refreshments begin at most this long, and this many sentences, from the main part of an event.
 MAX_PRELUDE_LENGTH = timedelta(minutes=90)
 MAX_PRELUDE_DISTANCE = 2
+# Doors open, or people are asked to arrive, at most this long before the start.
+MAX_ARRIVAL_LEAD = timedelta(hours=2, minutes=30)
+# The start that an arrival precedes is among this many times on either side of it.
+ASSEMBLY_RADIUS = 4
 
 PHRASE_BREAK = re.compile(rf"[,;(|{DATE_MASK}{TIME_MASK}]")
 # The " 8pm" after the "show" of "Doors 7pm show 8pm", which shows that the cue is not the 7pm's.
@@ -85,10 +89,45 @@ def measure_gap(first: ClassifiedTime, second: ClassifiedTime) -> timedelta:
 
 def classify_times(analysis: Analysis) -> list[ClassifiedTime]:
     times = [_classify_time(mention, analysis) for mention in analysis.times]
+    times = [
+        _promote_assembly(
+            item, times[max(0, index - ASSEMBLY_RADIUS) : index + ASSEMBLY_RADIUS + 1]
+        )
+        for index, item in enumerate(times)
+    ]
     return [
         _mark_prelude(item, times[max(0, index - 1) : index + 2], analysis)
         for index, item in enumerate(times)
     ]
+
+
+def is_shortly_before(first: ClassifiedTime, second: ClassifiedTime) -> bool:
+    return timedelta() < measure_gap(first, second) <= MAX_ARRIVAL_LEAD
+
+
+def _promote_assembly(item: ClassifiedTime, neighbours: list[ClassifiedTime]) -> ClassifiedTime:
+    """ "Meet at 9.30" is an arrival before "kick-off at 10", and is otherwise the start."""
+    if item.role is not TimeRole.ARRIVAL or not time_cues.ASSEMBLY_CUE.fullmatch(item.cue):
+        return item
+    is_followed = any(
+        is_shortly_before(item, other) and not _is_during(other, item)
+        for other in neighbours
+        # The event that is named with its date does not start at the time of a later remark.
+        if other.role is TimeRole.START
+        or (other.is_main and not (item.sentence.has_date and _is_remark(other, item)))
+    )
+    return item if is_followed else replace(item, role=TimeRole.PLAIN)
+
+
+def _is_remark(item: ClassifiedTime, assembly: ClassifiedTime) -> bool:
+    sentence = item.sentence
+    is_apart = sentence.is_prose and sentence is not assembly.sentence and not sentence.has_date
+    return is_apart and not sentence.search(time_cues.GENERIC_EVENT_WORDS)
+
+
+def _is_during(item: ClassifiedTime, assembly: ClassifiedTime) -> bool:
+    """Whether `item` is like the 7pm of "we meet from 6 to 9, with a break at 7pm"."""
+    return measure_gap(assembly, item) < (assembly.mention.duration or timedelta())
 
 
 def _mark_prelude(
@@ -123,9 +162,10 @@ def _leads_into(first: ClassifiedTime, second: ClassifiedTime) -> bool:
 
 def _get_caption(item: ClassifiedTime, analysis: Analysis) -> str:
     """Return the words that name what happens at this time, on whichever side they stand."""
-    if _has_captions_after(item.sentence):
+    before = analysis.get_text_before(item.span)
+    if _has_captions_after(item.sentence) and not before.endswith((" at ", " from ")):
         return PHRASE_BREAK.split(analysis.get_text_after(item.span).lstrip(" ("))[0]
-    return PHRASE_BREAK.split(analysis.get_text_before(item.span).rstrip(" \t,("))[-1]
+    return PHRASE_BREAK.split(before.rstrip(" \t,("))[-1]
 
 
 def _has_captions_after(sentence: Sentence) -> bool:

@@ -5,7 +5,13 @@ from dataclasses import replace
 from datetime import timedelta
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, measure_gap
+from letter_calendar.extraction.roles.times import (
+    MAX_ARRIVAL_LEAD,
+    ClassifiedTime,
+    TimeRole,
+    is_shortly_before,
+    measure_gap,
+)
 from letter_calendar.extraction.schedules.collection import collect_times, list_superseded
 from letter_calendar.extraction.schedules.ends import add_end, find_stated_end, may_have_missed_end
 from letter_calendar.extraction.schedules.running_orders import (
@@ -16,12 +22,7 @@ from letter_calendar.extraction.schedules.running_orders import (
     is_within,
 )
 from letter_calendar.extraction.schedules.schedule import Schedule
-from letter_calendar.extraction.schedules.starts import (
-    MAX_ARRIVAL_LEAD,
-    choose_start,
-    is_attached,
-    is_shortly_before,
-)
+from letter_calendar.extraction.schedules.starts import choose_start, is_attached
 from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
 from letter_calendar.extraction.vocabulary.time_cues import SEQUEL_WORDS, SOCIAL_WORDS
 
@@ -59,14 +60,11 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
     schedule = Schedule(
         start,
         arrival=next((item for item in arrivals if is_shortly_before(item, start)), None),
-        alternatives=_list_alternatives(start, others),
+        alternatives=() if scope.anchor.end else _list_alternatives(start, others),
         superseded=superseded,
         is_start_remote=not is_tied,
-        is_start_corroborated=any(
-            item.value == start.value and item.sentence is not start.sentence and item.is_main
-            for item in others
-        )
-        or (scope.is_sole and bool(entries) and start.span == get_opening_entry(entries).span),
+        is_start_corroborated=_is_repeated(start, others)
+        or (scope.is_sole and [item.span for item in entries[:1]] == [start.span]),
     )
     if scope.anchor.end:
         end = find_stated_end(scope.anchor.end, others, times, scope.analysis)
@@ -83,6 +81,13 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
         item for item in others if item.span not in explained and not item.mention.is_restatement
     ]
     return _add_doubts(schedule, start, unexplained, scope)
+
+
+def _is_repeated(start: ClassifiedTime, others: list[ClassifiedTime]) -> bool:
+    return any(
+        item.is_main and item.value == start.value and item.sentence is not start.sentence
+        for item in others
+    )
 
 
 def _share_end_zone(schedule: Schedule, start: ClassifiedTime) -> Schedule:

@@ -7,6 +7,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
+from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS
 
@@ -14,6 +15,7 @@ from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS
 MAX_FIELD_DISTANCE = 3
 # An item with more sentences is about more than one list.
 MAX_LIST_LENGTH = 25
+MAX_CONTINUATION_LENGTH = 6
 
 
 def collect_times(
@@ -37,7 +39,9 @@ def collect_times(
     sentences = [item for item in scope.nearby if item.is_labelled or not item.is_signature]
     nearby = list_times(list(dict.fromkeys([*sentences, *_list_fields_of_repeats(scope)])))
     if all(item.role is TimeRole.UNRELATED for item in own + nearby):
-        nearby = list_times([item for item in scope.shared if not item.is_subject])
+        nearby = list_times([item for item in scope.shared if not item.is_subject]) or nearby
+    if not (own or nearby or scope.is_sole):
+        nearby = [item for item in list_times(_list_continuation(scope)) if _is_stated(item, scope)]
     # The heading of a short list can be further up than its introduction.
     is_short_list = (
         len(scope.analysis.sentences) <= MAX_LIST_LENGTH and not anchor.sentence.is_prose
@@ -46,6 +50,19 @@ def collect_times(
         is_heading = all(times[0].sentence.end <= item.span.start for item in scope.analysis.dates)
         nearby = times if is_heading and times[0].mention.duration else []
     return own, nearby
+
+
+def _list_continuation(scope: Scope) -> list[Sentence]:
+    """Return the prose below the date's section, down to the next date or heading."""
+    below = scope.analysis.list_below(scope.anchor.sentence, MAX_CONTINUATION_LENGTH)
+    return list(takewhile(lambda item: item.is_prose and not item.has_date, below))
+
+
+def _is_stated(item: ClassifiedTime, scope: Scope) -> bool:
+    """Whether this is like "the event will start at 7pm" or "we meet from 6 to 8"."""
+    is_cued = item.role is TimeRole.START or (item.is_main and item.mention.duration is not None)
+    subject = get_subject(scope.analysis.get_text_before(item.span))
+    return is_cued and refers_to_event(subject, scope)
 
 
 def _list_fields_of_repeats(scope: Scope) -> Iterator[Sentence]:

@@ -9,12 +9,17 @@ from letter_calendar.extraction.grammar.time_mention import NOON_HOUR
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
-from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
+from letter_calendar.extraction.roles.times import (
+    MAX_PRELUDE_LENGTH,
+    ClassifiedTime,
+    TimeRole,
+    measure_gap,
+)
 from letter_calendar.extraction.schedules.lengths import add_length
 from letter_calendar.extraction.schedules.running_orders import find_programme_end
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.schedules.starts import has_event_as_subject
-from letter_calendar.extraction.schedules.subjects import refers_to_event
+from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
 from letter_calendar.extraction.vocabulary import time_cues
 
 # An end up to this time is on the night after an evening's start.
@@ -64,7 +69,23 @@ def add_end(
         own_ends = [item for item in ends if not _has_other_subject(item, scope)]
         is_doubtful = len({item.value for item in own_ends}) != 1
         return replace(schedule, end=next(iter(own_ends), None), is_end_doubtful=is_doubtful)
-    return add_length(schedule, scope)
+    schedule = add_length(schedule, scope)
+    last_part = next((item for item in others if _is_last_part(item, start)), None)
+    if last_part and not schedule.duration:
+        return replace(schedule, end=last_part.move_to_range_end(), is_end_doubtful=True)
+    return schedule
+
+
+def _is_last_part(item: ClassifiedTime, start: ClassifiedTime) -> bool:
+    """Whether this is the range of "band 6pm, jam session 6.30-8pm"."""
+    return (
+        item.sentence is start.sentence
+        and item.is_main
+        and item.mention.duration is not None
+        and item.move_to_range_end().value > start.value
+        and measure_gap(start, item) <= MAX_PRELUDE_LENGTH
+        and not item.sentence.search(time_cues.SEQUEL_WORDS)
+    )
 
 
 def _move_after(item: ClassifiedTime, start: ClassifiedTime) -> ClassifiedTime:
@@ -115,10 +136,14 @@ def may_have_missed_end(
         for item in below
     )
     is_range_start = start.sentence.slice(start.span.end).match(RANGE_LINK) is not None
-    return has_end_date or is_range_start or any(_may_be_end(item, start) for item in unexplained)
+    return (
+        has_end_date
+        or is_range_start
+        or any(_may_be_end(item, start, scope) for item in unexplained)
+    )
 
 
-def _may_be_end(item: ClassifiedTime, start: ClassifiedTime) -> bool:
+def _may_be_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
     is_near = abs(item.sentence.index - start.sentence.index) <= MAX_END_DISTANCE
     is_limit = item.role is TimeRole.UNRELATED and item.cue == "by"
     is_possible = (
@@ -126,7 +151,12 @@ def _may_be_end(item: ClassifiedTime, start: ClassifiedTime) -> bool:
     ) and not item.mention.zone
     is_sequel = item.sentence.slice(end=item.span.start).search(time_cues.SEQUEL_WORDS)
     is_other_day = item.sentence.search(time_cues.ROUTINE_END_WORDS)
-    if is_sequel or is_other_day:
+    subject = get_subject(scope.analysis.get_text_before(item.span))
+    is_apart = item.sentence.is_prose and item.sentence is not start.sentence
+    is_other_topic = (
+        is_apart and item.role is TimeRole.PLAIN and not refers_to_event(subject, scope)
+    )
+    if is_sequel or is_other_day or is_other_topic:
         return False
     return is_near and is_possible and item.move_to_range_end().value > start.value
 

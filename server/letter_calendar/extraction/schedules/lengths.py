@@ -24,10 +24,12 @@ MIN_LENGTH = timedelta(minutes=5)
 MAX_LENGTH = timedelta(hours=12)
 # How many sentences from the date a length without a strong cue is trusted.
 MAX_CLOSE_DISTANCE = 3
+MAX_ABSTRACT_LENGTH = 15
 
 # What surrounds the length in "Haircut (45 min)" and "Haircut, 1h with Sam".
 FIELD_START = re.compile(r"(?:^|[(|,\t:-] ?)(?:~|about |approx\.? )?\Z")
 FIELD_END = re.compile(r"[ ).]*(?:[^a-z ]|\Z|with |approx|at )")
+ITEM_NUMBER = re.compile(r"\d\d?[.)] ")
 PLURAL_ENDING = re.compile(r"[^su']s\Z")
 LENGTH_RANGE = re.compile(r"\d+ ?- ?\d")
 # The "(~" of "a short talk (~20 min)"
@@ -41,7 +43,7 @@ def add_length(schedule: Schedule, scope: Scope) -> Schedule:
         duration
         for excerpt in [scope.anchor.clause, *scope.nearby, *scope.shared]
         for duration in find_durations(excerpt.source.masked, excerpt.span)
-        if _may_be_event_length(duration, analysis)
+        if _may_be_event_length(duration, analysis) and not _is_of_part(duration, scope)
     ]
     stated = [item for item in durations if _is_stated(item, scope)]
     evident = stated or [item for item in durations if _is_attribute(item, scope)]
@@ -70,6 +72,22 @@ def _may_be_event_length(duration: DurationMention, analysis: Analysis) -> bool:
         before
     )
     return bool(is_cued) or not length_cues.OTHER_LENGTH_BEFORE.search(before)
+
+
+def _is_of_part(duration: DurationMention, scope: Scope) -> bool:
+    """Whether the length is that of an agenda's item, a meeting's talk or a talk's subject."""
+    analysis = scope.analysis
+    sentence = analysis.get_sentence(duration.span)
+    if sentence.has_date or sentence.has_time:
+        return False
+    if sentence.match(ITEM_NUMBER) and not sentence.is_prose:
+        return True
+    naming_sentences = (scope.anchor.sentence, analysis.sentences[0])
+    is_gathering = any(item.search(length_cues.GATHERING_NOUN) for item in naming_sentences)
+    if is_gathering and sentence.search(length_cues.PART_NOUN):
+        return not sentence.search(length_cues.GATHERING_NOUN)
+    above = [sentence, *analysis.list_above(sentence, MAX_ABSTRACT_LENGTH)]
+    return sentence.is_prose and any(item.match(length_cues.ABSTRACT_OPENING) for item in above)
 
 
 def _is_stated(duration: DurationMention, scope: Scope) -> bool:

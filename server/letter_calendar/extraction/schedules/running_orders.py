@@ -66,10 +66,15 @@ def _find_longest_run(candidates: list[ClassifiedTime]) -> list[ClassifiedTime]:
 
 
 def _are_adjoining_slots(entries: list[ClassifiedTime]) -> bool:
-    if len(entries) != 2 or not all(item.mention.duration for item in entries):
+    if len(entries) != 2 or not entries[0].mention.duration:
         return False
-    pause = measure_gap(entries[0].move_to_range_end(), entries[1])
-    return pause <= MAX_PAUSE_OF_PAIR and not are_sittings(*entries)
+    first, second = entries
+    pause = measure_gap(first.move_to_range_end(), second)
+    if second.mention.duration:
+        return pause <= MAX_PAUSE_OF_PAIR and not are_sittings(first, second)
+    # "6.30-7 news", "7 talk"
+    is_listed = not (first.sentence.is_prose or second.sentence.is_prose)
+    return is_listed and not pause and measure_gap(first, second) <= MAX_PAUSE_OF_PAIR
 
 
 def are_sittings(first: ClassifiedTime, second: ClassifiedTime) -> bool:

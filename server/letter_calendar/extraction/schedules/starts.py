@@ -1,11 +1,9 @@
 """Chooses an event's start time."""
 
-from datetime import timedelta
-
 from letter_calendar.extraction.grammar.folding import RECURRENCE_MASK, TIME_MASK
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import list_content_words
-from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, measure_gap
+from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, is_shortly_before
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.time_cues import (
     CHECK_IN_CUE,
@@ -13,16 +11,10 @@ from letter_calendar.extraction.vocabulary.time_cues import (
     SHARED_DETAIL_WORDS,
 )
 
-# Doors open, or people are asked to arrive, at most this long before the start.
-MAX_ARRIVAL_LEAD = timedelta(hours=2, minutes=30)
 # How many sentences from the date a time is trusted: in prose, on a line, and with a start verb.
 MAX_PROSE_DISTANCE = 2
 MAX_LINE_DISTANCE = 4
 MAX_CUED_DISTANCE = 6
-
-
-def is_shortly_before(first: ClassifiedTime, second: ClassifiedTime) -> bool:
-    return timedelta() < measure_gap(first, second) <= MAX_ARRIVAL_LEAD
 
 
 def choose_start(
@@ -49,6 +41,7 @@ def choose_start(
         return next(daily, None) or next(check_ins, None)
     by_preference = [
         *(item for item in attached if item.is_labelled),
+        *(item for item in attached[1:] if _encloses(item, attached[0])),
         *attached,
         *(item for item in nearby if item.role is TimeRole.ARRIVAL),
         *(item for item in nearby if scope.anchor.end and _is_below_date(item, scope)),
@@ -71,6 +64,14 @@ def _applies_to_each_day(item: ClassifiedTime, scope: Scope) -> bool:
 def _is_below_date(item: ClassifiedTime, scope: Scope) -> bool:
     """Whether this is like the line "After 3pm" below a check-in date."""
     return not item.sentence.is_prose and item.sentence.index == scope.anchor.sentence.index + 1
+
+
+def _encloses(whole: ClassifiedTime, part: ClassifiedTime) -> bool:
+    """Whether a line such as "Open 11-3" gives the hours that include "Santa 12-2"."""
+    is_bare = len(whole.sentence.list_content_words()) <= 1
+    is_named = not part.sentence.is_prose and len(part.sentence.list_content_words()) > 1
+    is_inside = whole.value < part.value < whole.move_to_range_end().value
+    return is_bare and is_named and is_inside and part.role is TimeRole.PLAIN
 
 
 def _heads_list(item: ClassifiedTime, scope: Scope) -> bool:

@@ -58,6 +58,15 @@ ERRAND_WORDS = compile_terms(r"""
     effects?, sedation, an(?:ae|e)sthe\w+, drops, numbness, recovery, results, parking, link, code
     set[ -]?up, briefing, interval, intermission, break, warm[ -]?up, hold
 """)
+# What is one part of an event that has one of the next nouns for its name.
+PART_NOUN = compile_terms(
+    "talks?, presentations?, demos?, speech, video, discussion, speak, slots?"
+)
+GATHERING_NOUN = compile_terms(
+    "meeting, meet-?up, meet, conference, evening, night, agm, dinner, day"
+)
+# The lengths below such a heading are those of a speaker's subject.
+ABSTRACT_OPENING = compile_opening(r"abstract, bio, biography, synopsis, about the \w+", r"\W")
 # In such a sentence, "a 20-minute talk" is one part of the event.
 PROGRAMME_WORDS = compile_terms(
     r"followed by, and then, there(?: will be|'ll be| is|'s), includ\w+"

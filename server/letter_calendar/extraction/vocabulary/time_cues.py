@@ -12,11 +12,14 @@ from letter_calendar.extraction.patterns import (
 ARRIVAL_TERMS = r"""
     (?<!the )(?<!school )(?:doors?|gates?), (?:doors?|gates?)(?= (?:will )?open)
     arrive, arrivals?, arriving, check[ -]?in, registration, register, sign[ -]?in
-    meet(?! the), meeting at, gather\w*, assemble, warm[ -]?ups?, be (?:there|here|at|in)
+    meet(?! the| and| &), (?:(?<=are )|(?<='re ))meeting at, gather\w*, assemble, warm[ -]?ups?
+    (?<!will )(?<!'ll )(?<!going to )be (?:at|in), be (?:there|here)
     report(?:ing)?(?= (?:to|at|by|for|in|time)\b|:| \Z), (?:show|turn)(?:ing)? up, there(?= by)
     (?:building|venue|museum|hall|room|house|grounds?) (?:will )?opens?, come (?:early|along from)
-    drop(?:ped)?[ -]?off, lobby, boarding, refreshments, seated, call time, get (?:there|here)
-    set[ -]?up, sign[ -]?on, packet pick[ -]?up, muster, admission from, seating, weigh[ -]?in
+    drop(?:ped)?[ -]?off, lobby(?= opens?|:), boarding, refreshments, seated, call time
+    get (?:there|here)
+    (?<!been )(?<!have )(?<!'ve )(?<!has )(?<!is )set[ -]?up(?! an? )
+    sign[ -]?on, packet pick[ -]?up, muster, admission from, seating, weigh[ -]?in
     rooms? (?:is|are|will be) (?:available|ready)
 """
 START_TERMS = r"""
@@ -28,7 +31,7 @@ START_TERMS = r"""
 END_TERMS = r"""
     finish(?:es|ing)?, (?:(?<=be )|(?<=are ))finished, return\w*, done, adjourn\w*
     (?<!west )(?<!east )(?<!far )end(?:s|ing)?(?! of)
-    (?:until|till|til)(?=:?[ \t](?:about |around |approx\w*\.? |at least |roughly )?(?:\x01|\Z))
+    (?:until|till|til)(?=:?[ \t](?:about |around |approx\w*\.? |at least |\w+ after )?(?:\x01|\Z))
     (?<!push )(?<!pushed )(?<!put )(?<!moved )(?<!the )(?<!welcome )back
     (?<=be )home, home(?= by), home ?time
     collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back
@@ -37,13 +40,14 @@ END_TERMS = r"""
     (?:available|online|open|up|running) again, (?:service|power|access) (?:\w+ )?resumes?
     check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away|out of (?:there|here))(?= by), hard stop
     vacated?, stop(?= at| by| around), call it a (?:day|night), breaks? up, lets? out
-    (?:through|on your way|out of the \w+|clear the \w+)(?= by)
+    (?:through|packed up|on your way|out of the \w+|clear the \w+)(?= by)
     restored, (?:go|goes|going|runs?|running|continu\w+|last\w*) (?:on )?(?:to|through)(?= \Z)
 """
 UNRELATED_TERMS = r"""
     clocks?, deadline, clos(?:es?|ing), last (?:entry|orders|admission), interval, nothing to eat
     not eat, no food, fasting, fast from, served, parking(?! lot| area| garage), bell(?! time)
     (?:sunset|sunrise|dusk|sun sets|(?:high|low) (?:tide|water))(?= is| will| at|:)
+    (?:normally|usually) (?:start|begin|meet)s?, last (?:time|week|month|year)(?= we| it)
     cancel\w*, rsvp, announced, (?:sent|posted|updated|printed|generated)(?= from| on| at|:)
     (?:prior to|before|after|following|ahead of) (?:the|our|his|her|their|my|your)(?= \Z)
 """
@@ -66,7 +70,7 @@ END_AFTER = compile_opening(
 )
 # "Not until 8pm" gives no end.
 NOT_UNTIL = re.compile(r"(?:\bnot|n't)\b[^,;]{0,30}\b(?:until|till|til) \Z")
-LIMIT_BEFORE = compile_ending("by, before, after, no later than")
+LIMIT_BEFORE = compile_ending("by, before, (?<!time )(?<!come )(?<!shortly )after, no later than")
 # "Collect as normal at 3.15" gives the end of the school day and not of the event.
 ROUTINE_END_WORDS = compile_terms("as (?:usual|normal|always), (?:usual|normal) time, day before")
 # What keeps hours of its own beside an event: "the bar is open until 11pm".
@@ -107,6 +111,8 @@ ONLINE_WORDS = compile_terms(r"""
     zoom, webex, google meet, (?:microsoft|ms) teams, webinar, webcast, livestream, meeting id
     (?:conference|video|phone) call, virtual (?:event|meeting), dial[ -]in
 """)
+# These give the start itself, unless a later time does.
+ASSEMBLY_CUE = compile_terms(r"meet\w*, gather\w*, (?:show|turn)\w* up, \w+ (?:will )?opens?")
 DOORS_CUE = compile_terms("doors?, gates?, lobby")
 CHECK_IN_CUE = compile_terms("check[ -]?in, rooms?")
 DEPARTURE_CUE = compile_terms(r"depart\w*, leav\w+")

@@ -1,5 +1,6 @@
 """Doubts about an event's start, end and zone."""
 
+import re
 from collections.abc import Iterator
 from datetime import time, timedelta
 
@@ -25,9 +26,13 @@ MAX_USUAL_LENGTH = timedelta(hours=14)
 # A time more sentences from the date than this can be about another topic, whatever its words.
 MAX_TRUSTED_DISTANCE = 12
 
+# The misread "11am-" of "TAM-3PM"
+UNREAD_START_BEFORE = re.compile(r"\b\w{0,2}[ap]m-\Z")
+
 
 def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
     schedule, anchor = draft.schedule, draft.scope.anchor
+    before = draft.scope.analysis.get_text_before(start.span)
     if start.mention.is_half_day_doubtful or wording.contradicts_day_part(start, draft):
         yield hold_reasons.AMBIGUOUS_HALF_DAY
     if schedule.rivals or schedule.alternatives:
@@ -35,7 +40,8 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
     if (
         _has_other_role(start, draft)
         or _is_agenda_time(start, draft.scope)
-        or doubt_cues.TIME_OFFSET_BEFORE.search(draft.scope.analysis.get_text_before(start.span))
+        or doubt_cues.TIME_OFFSET_BEFORE.search(before)
+        or UNREAD_START_BEFORE.search(before)
         or (wording.is_from_other_clause(start.span, draft.scope) and not anchor.repeats)
         or not (schedule.is_start_corroborated or _is_about_event(start, draft))
     ):
@@ -64,7 +70,8 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
 def _has_other_role(start: ClassifiedTime, draft: Draft) -> bool:
     """The "end" of "end-of-season banquet" is part of the name, and gives the time no role."""
     is_cue_in_name = bool(start.cue) and start.cue in draft.title.text.lower()
-    return start.role in {TimeRole.END, TimeRole.UNRELATED} and not is_cue_in_name
+    is_meal = start.cue == "served" and start.mention.duration is not None
+    return start.role in {TimeRole.END, TimeRole.UNRELATED} and not (is_cue_in_name or is_meal)
 
 
 def _is_agenda_time(start: ClassifiedTime, scope: Scope) -> bool:
@@ -82,7 +89,7 @@ def _is_agenda_time(start: ClassifiedTime, scope: Scope) -> bool:
 def _is_about_event(start: ClassifiedTime, draft: Draft) -> bool:
     """The further a time is from the date, the more its own words must tie it to the event."""
     scope, sentence = draft.scope, start.sentence
-    if wording.is_time_incidental(start, draft):
+    if wording.is_time_incidental(start, draft) and not start.mention.arrival:
         return False
     if not draft.schedule.is_start_remote and _is_beside_date(start, scope):
         return True
