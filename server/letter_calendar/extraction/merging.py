@@ -42,7 +42,27 @@ def remove_duplicates(events: Iterable[ExtractedEvent]) -> list[ExtractedEvent]:
     ends = {(event.end, event.title) for event in unique if not event.is_all_day}
     # An event's day or its end, stated again on its own, is no second event.
     restated = timed | ends
-    return [event for event in unique if event.end or (event.start, event.title) not in restated]
+    return [
+        event
+        for event in unique
+        if event.end
+        or not ((event.start, event.title) in restated or _has_timed_twin(event, unique))
+    ]
+
+
+def _has_timed_twin(event: ExtractedEvent, events: list[ExtractedEvent]) -> bool:
+    """Whether an all-day event is a timed one of its day again, under a part of its name."""
+    return event.is_all_day and any(
+        not other.is_all_day
+        and (get_day(other.start), other.change_kind) == (event.start, event.change_kind)
+        and _share_name(event, other)
+        for other in events
+    )
+
+
+def _share_name(first: ExtractedEvent, second: ExtractedEvent) -> bool:
+    first_words, second_words = (set(event.title.casefold().split()) for event in (first, second))
+    return first_words <= second_words or second_words <= first_words
 
 
 def _is_restated(first: ExtractedEvent, second: ExtractedEvent) -> bool:
@@ -58,11 +78,7 @@ def _is_duplicate(first: ExtractedEvent, second: ExtractedEvent) -> bool:
         return True
     first_words, second_words = (set(event.title.casefold().split()) for event in (first, second))
     is_same_location = not first.is_all_day and first.location and first.location == second.location
-    return (
-        first_words <= second_words
-        or second_words <= first_words
-        or bool(is_same_location and first_words & second_words)
-    )
+    return _share_name(first, second) or bool(is_same_location and first_words & second_words)
 
 
 def shift_evidence(event: ExtractedEvent, offset: int, page_offset: int = 0) -> ExtractedEvent:

@@ -111,3 +111,14 @@ def test_subject_announces_a_move(subject):
 def test_cancellation_of_an_earlier_occasion_changes_nothing():
     body = "The quiz is on 5 February at 7pm. Last month's quiz was cancelled."
     assert extract_event(body).change_kind is None
+
+
+@pytest.mark.parametrize("remark", ["We will not be meeting next week.", "Our May quiz is off."])
+def test_cancellation_of_a_later_occasion_changes_nothing(remark):
+    assert extract_event(f"The quiz is tomorrow at 7pm. {remark}").change_kind is None
+
+
+@pytest.mark.parametrize("remark", ["It is postponed until May.", "Today we decided to cancel it."])
+def test_other_date_in_a_cancellation_leaves_it_in_force(remark):
+    event = extract_event(f"The quiz is tomorrow at 7pm. {remark}")
+    assert event.change_kind is ChangeKind.CANCELLED

@@ -1,12 +1,15 @@
 """Decides whether a move or a cancellation that an item announces is that of one event."""
 
+import re
+
 from letter_calendar.extraction.grammar.vocabulary import MONTH_NAMES
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.excerpts import list_content_words
+from letter_calendar.extraction.layout.analysis import select_within
+from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.patterns import compile_terms
+from letter_calendar.extraction.patterns import join_terms
 from letter_calendar.extraction.roles.changes import find_change, get_change_context
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.titles.candidates import Title
@@ -17,7 +20,13 @@ from letter_calendar.extraction.vocabulary import change_cues
 SOLE_CHANGE_RADIUS = 12
 CHANGE_RADIUS = 1
 
-MONTH_NAME = compile_terms(", ".join(name for name in MONTH_NAMES if name != "may"))
+DAYS_PER_WEEK = 7
+
+# "May" is a month only after an article or a preposition.
+MONTH_NAME = re.compile(rf"\b(?:(?:our|the|in|for) |(?!may))(?P<name>{join_terms(MONTH_NAMES)})\b")
+CLAUSE_LINK = re.compile(r"[,;:]| (?:-|and|but|so|we|it) ")
+# After the verb, these lead on to a new date or to another statement.
+SEQUEL = re.compile(r"[,;:(]| (?:-|and|but|so|as|until|till|to|by|because|due|for now|we)\b")
 
 
 def find_change_kind(scope: Scope, schedule: Schedule, title: Title) -> ChangeKind | None:
@@ -41,7 +50,8 @@ def find_change_kind(scope: Scope, schedule: Schedule, title: Title) -> ChangeKi
     related = [
         item
         for item in (*introduction, *close)
-        if find_change(item) and _may_refer_to(item, anchor, title)
+        if find_change(item) and not is_about_other_occurrence(item, scope)
+        if _may_refer_to(item, anchor, title)
     ]
     own = [find_change(item.sentence, item.clause) for item in (anchor, anchor.end) if item]
     kinds = [*own, *map(find_change, related)]
@@ -70,8 +80,6 @@ def _stands_after_cancellation(scope: Scope) -> bool:
 
 def _may_refer_to(sentence: Sentence, anchor: Anchor, title: Title) -> bool:
     """A sentence that cancels or moves something else leaves the event as it is."""
-    if _is_about_other_occurrence(sentence, anchor):
-        return False
     if not sentence.is_prose:
         return True
     context = get_change_context(sentence)
@@ -89,9 +97,42 @@ def _may_refer_to(sentence: Sentence, anchor: Anchor, title: Title) -> bool:
     )
 
 
-def _is_about_other_occurrence(sentence: Sentence, anchor: Anchor) -> bool:
-    """A cancellation that names August leaves July's date standing."""
+def is_about_other_occurrence(sentence: Sentence, scope: Scope) -> bool:
+    """A cancellation that names another day, week or month leaves the event's date standing."""
     if find_change(sentence) is not ChangeKind.CANCELLED:
         return False
-    months = {match.group() for match in sentence.find_all(MONTH_NAME)}
-    return bool(months) and MONTH_NAMES[anchor.mention.first_date.month - 1] not in months
+    mention, today = scope.anchor.mention, scope.analysis.passage.reference_date
+    day = mention.first_date
+    clause = _get_cancelling_clause(sentence)
+    dates = select_within(scope.analysis.dates, clause)
+    if dates := [item for item in dates if item.first_date > today]:
+        has_weekday = any(
+            item.first_date.weekday() == day.weekday()
+            for item in dates
+            if not item.is_calendar_date
+        )
+        return (
+            not has_weekday
+            and not mention.last_date
+            and all(item.first_date != day for item in dates)
+        )
+    if months := {match["name"] for match in clause.find_all(MONTH_NAME)}:
+        return MONTH_NAMES[day.month - 1] not in months
+    # "This week", written at a weekend, can be the week that is about to start.
+    day_count = (day - today).days
+    return bool(
+        clause.search(change_cues.LATER_OCCASION)
+        or (day_count <= 1 and clause.search(change_cues.NEXT_WEEK))
+        or (day_count >= DAYS_PER_WEEK and clause.search(change_cues.THIS_WEEK))
+    )
+
+
+def _get_cancelling_clause(sentence: Sentence) -> Excerpt:
+    """Leave the "until March" out of "The class is postponed until March"."""
+    verb = sentence.search(change_cues.CANCELLATION_WORDS)
+    if verb is None:
+        return sentence
+    links = sentence.slice(end=verb.start()).find_all(CLAUSE_LINK)
+    sequel = sentence.slice(verb.end()).search(SEQUEL)
+    start = max((link.end() for link in links), default=None)
+    return sentence.slice(start, sequel.start() if sequel else None)

@@ -7,6 +7,7 @@ from letter_calendar.extraction.grammar.folding import MASK
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.headings import is_date_line, is_entry
 from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.titles.candidates import LABELLED_SCORE
 from letter_calendar.extraction.vocabulary import date_cues, screening_cues
 from letter_calendar.extraction.vocabulary.event_nouns import (
@@ -130,6 +131,7 @@ def _examine_untimed(draft: Draft) -> Findings:
     return {
         EventEvidence.SOLE_UNTIMED: scope.is_sole,
         EventEvidence.DIARY_ENTRY: not scope.is_sole and _is_diary_entry(scope),
+        EventEvidence.OBLIGATION: scope.anchor.date.role is DateRole.DEADLINE,
         EventEvidence.ASIDE: is_aside,
         EventEvidence.UNNAMED: is_aside and not is_named,
         EventEvidence.BUSINESS: not has_occasion and sentence.search(screening_cues.BUSINESS_WORDS),

@@ -50,7 +50,8 @@ class EventEvidence(Enum):
     ASIDE = -1.0, "is one of several dates, in prose and with no time"
     UNNAMED = -1.5, "is such a date, and its sentence does not say what happens"
     DIARY_ENTRY = 2.0, "has no time, and is a named entry of a list of dates"
-    BUSINESS = -2.5, "has no time, in a sentence about a contract, a payment or a release"
+    OBLIGATION = 3.0, "is a deadline for the reader, in an item with no other event"
+    BUSINESS = -3.25, "has no time, in a sentence about a contract, a payment or a release"
     NO_OCCASION = -10.0, "has no time, and is a bye, a holiday in passing or a period's start"
 
     # The item.

@@ -1,5 +1,6 @@
 """Finds wording of a change that was assigned to no event, but may be about one."""
 
+from letter_calendar.extraction.assembly.change_kinds import is_about_other_occurrence
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import list_content_words
@@ -16,7 +17,9 @@ def has_possible_change(drafts: list[Draft], analysis: Analysis) -> bool:
     }
     # Once one event has the change, only a subject still casts doubt on the others.
     return any(
-        hints_at_change(sentence) and _may_concern_event(sentence, title_words)
+        hints_at_change(sentence)
+        and _may_concern_event(sentence, title_words)
+        and not all(is_about_other_occurrence(sentence, draft.scope) for draft in drafts)
         for sentence in analysis.sentences
         if is_unchanged or sentence.is_subject
     )

@@ -10,7 +10,6 @@ from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.roles.changes import find_change
-from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import date_cues, doubt_cues, screening_cues
 
@@ -45,8 +44,7 @@ class Screening:
         is_own_change = draft.change_kind and (
             draft.scope.is_sole or anchor.date.is_new_value or find_change(anchor.sentence)
         )
-        is_obligation = anchor.date.role is DateRole.DEADLINE
-        return bool(is_own_change or is_obligation) or score_event(draft) >= MIN_EVENT_SCORE
+        return bool(is_own_change) or score_event(draft) >= MIN_EVENT_SCORE
 
 
 def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
@@ -59,6 +57,7 @@ def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
         item for item in anchors if not item.sentence.match(date_cues.FALLBACK_OPENING)
     ] or anchors
     anchors = [anchor for anchor in anchors if not _is_errand(anchor)] or anchors
+    anchors = [anchor for anchor in anchors if not _is_day_of_decision(anchor)] or anchors
     anchors = _remove_upsells(anchors, analysis)
     in_subject = [item for item in anchors if _is_from_subject(item, analysis)]
     has_subject_date = any(item.mention.is_calendar_date for item in in_subject)
@@ -89,6 +88,15 @@ def _is_errand(anchor: Anchor) -> bool:
     clause = anchor.clause
     is_errand = anchor.sentence.is_prose and clause.search(screening_cues.ERRAND_WORDS)
     return bool(is_errand) and not anchor.repeats and not find_event_nouns(clause)
+
+
+def _is_day_of_decision(anchor: Anchor) -> bool:
+    """Whether this is the "today" of "We heard today that it is cancelled"."""
+    is_today = anchor.mention.expression.day_offset == 0 and not anchor.times
+    is_possessive = anchor.clause.slice(anchor.mention.span.end).text.startswith("'s")
+    return (
+        is_today and not is_possessive and bool(anchor.clause.search(screening_cues.DECISION_WORDS))
+    )
 
 
 def _remove_upsells(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:

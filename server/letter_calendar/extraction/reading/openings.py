@@ -12,19 +12,22 @@ MAX_OPENING_LENGTH = 300
 
 FORWARD_TERMS = r"""
     (?:begin |start of )?forwarded (?:message|e-?mail|mail)(?: follows| begins| from .{1,200})?
-    forwarded by .{1,200}, weitergeleitete nachricht, anfang der weitergeleiteten nachricht
+    begin forwarded text, forwarded by .{1,200}
+    weitergeleitete nachricht, anfang der weitergeleiteten nachricht
     (?:début du )?message (?:transféré|réexpédié), (?:inicio del )?mensaje reenviado
     (?:begin )?doorgestuurd bericht, (?:inizio )?messaggio inoltrato, mensagem encaminhada
 """
 ORIGINAL_TERMS = r"""
-    original (?:message|appointment|e-?mail)(?: follows)?, reply (?:message|separator)
-    ursprüngliche nachricht, message d'origine, mensaje original, oorspronkelijk bericht
-    messaggio originale, mensagem original
+    original (?:message|appointment|e-?mail)(?: follows| from .{1,100})?
+    reply (?:message|separator), ursprüngliche nachricht, message d'origine, mensaje original
+    oorspronkelijk bericht, messaggio originale, mensagem original
 """
 # ---------- Forwarded message ---------
 FORWARD_MARKER = re.compile(rf"[\s-]{{0,60}}{join_terms(FORWARD_TERMS)}[\s:-]{{0,60}}", re.I)
 # -----Original Message-----
-ORIGINAL_MARKER = re.compile(rf"[\s-]{{0,60}}{join_terms(ORIGINAL_TERMS)}[\s:-]{{0,60}}", re.I)
+ORIGINAL_MARKER = re.compile(rf"[\s=-]{{0,60}}{join_terms(ORIGINAL_TERMS)}[\s:=-]{{0,60}}", re.I)
+# "Message: 3" starts an entry of a mailing list's digest.
+DIGEST_MARKER = re.compile(r"message: \d{1,3}", re.IGNORECASE)
 # The rest of a marker that was wrapped: "09:14 AM -----"
 MARKER_ENDING = re.compile(r"(?:.{0,100}\s)?-{3,60}")
 # "Jo Bloggs on 03/04/2027 09:14 AM": Lotus Notes puts this above its To and Subject lines.
@@ -76,7 +79,7 @@ def read_opening(lines: list[str], index: int) -> Opening | None:
     line = lines[index].strip()
     if not line or (len(line) > MAX_OPENING_LENGTH and not HEADER_LINE.match(line)):
         return None
-    is_forward = FORWARD_MARKER.fullmatch(line) is not None
+    is_forward = FORWARD_MARKER.fullmatch(line) is not None or _starts_digest_entry(lines, index)
     if is_forward or ORIGINAL_MARKER.fullmatch(line):
         start_index = index + 1 + _is_marker_wrapped(lines, index)
         block = _read_notes_block(lines, _skip_empty_lines(lines, start_index))
@@ -88,6 +91,11 @@ def read_opening(lines: list[str], index: int) -> Opening | None:
         headers, body_index = _read_header_block(lines, index)
         return Opening(body_index, headers) if _is_mail_header(headers) else None
     return _read_attribution(lines, index)
+
+
+def _starts_digest_entry(lines: list[str], index: int) -> bool:
+    is_marker = DIGEST_MARKER.fullmatch(lines[index].strip()) is not None
+    return is_marker and _is_mail_header(read_headers(lines, index + 1)[0])
 
 
 def _is_marker_wrapped(lines: list[str], index: int) -> bool:

@@ -1,5 +1,6 @@
 """Makes decoded text fit to show and to search."""
 
+import html
 import re
 import textwrap
 import unicodedata
@@ -34,6 +35,17 @@ LOST_DASH = re.compile(
     re.IGNORECASE,
 )
 LOST_APOSTROPHE = re.compile(r"[?\ufffd](?<=[a-zA-Z].)(?=(?:s|t|d|m|re|ve|ll)\s)")
+# The same for a bullet, and for the dash between two words.
+LOST_BULLET = re.compile(r"^([ >]{0,10})[?\ufffd][ \t]+(?=\w)", re.MULTILINE)
+LOST_WORD_DASH = re.compile(r" [?\ufffd] (?<=\w . )(?=[a-z])")
+# An entity that a converter left in plain text: "&nbsp;" or "&#39;"
+ENTITY = re.compile(r"&(?:nbsp|amp|quot|lt|gt|[nm]dash|[lr][sd]quo|#\d{2,4});")
+# The frame of a signed message, and the signature itself.
+PGP_FRAME = re.compile(
+    r"^[> ]{0,20}-----BEGIN PGP (?:SIGNED MESSAGE-----(?:\n[> ]{0,20}Hash: .{1,20})?"
+    r"|SIGNATURE-----(?:\n.{0,100}){1,30}?\n[> ]{0,20}-----END PGP SIGNATURE-----)$",
+    re.MULTILINE | re.IGNORECASE,
+)
 DOUBLE_SPACE = re.compile(r"  (?<=[\w,]  )(?=\w)")
 REPEATED_EMPTY_LINES = re.compile(r"\n\n\n+")
 INDENTATION = re.compile(r"^[ \t>]+", re.MULTILINE)
@@ -42,10 +54,12 @@ OPEN_LINE_BREAK = re.compile(r"^([^\n\t]{54,99}[\w,])\n\n", re.MULTILINE)
 SPLIT_SENTENCE = re.compile(rf"{OPEN_LINE_BREAK.pattern}(?!http|www)[a-z]", re.MULTILINE)
 # *Friday 5 May*
 EMPHASIS = re.compile(r"(?<![\w*])\*{1,2}([^\s*](?:[^*\n]|\n(?![\n*])){0,200})\*{1,2}(?!\*)")
-QUOTE_PREFIX = re.compile(r"(?: {0,3}>)+ ?")
+QUOTE_PREFIX = re.compile(r"(?: {0,4}>)+ ?")
 
 
 def clean_text(text: str) -> str:
+    if "&" in text:
+        text = ENTITY.sub(lambda match: html.unescape(match.group()), text)
     text = INVISIBLE_CHARACTERS.sub("", _unify_line_breaks(text))
     if not text.isascii():
         text = unicodedata.normalize("NFC", TYPOGRAPHIC_SPACES.sub(" ", text))
@@ -55,8 +69,9 @@ def clean_text(text: str) -> str:
     text = "\n".join(_tidy_spaces(line.rstrip()) for line in text.split("\n"))
     if "?" in text or "\ufffd" in text:
         text = LOST_APOSTROPHE.sub("’", LOST_DASH.sub("–", text))
+        text = LOST_BULLET.sub(r"\1• ", LOST_WORD_DASH.sub(" – ", text))
     if "-----" in text:
-        text = SCRUBBED_ATTACHMENT.sub("", text)
+        text = PGP_FRAME.sub("", SCRUBBED_ATTACHMENT.sub("", text))
     return REPEATED_EMPTY_LINES.sub("\n\n", text).strip("\n")
 
 

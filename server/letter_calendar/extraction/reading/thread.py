@@ -12,7 +12,8 @@ from letter_calendar.extraction.reading.plain_text import (
 )
 
 # ----- Forwarded Message ----- From: Jo <jo@example.com>To: Al <al@example.com>Sent: Monday
-RUN_ON_HEADERS = re.compile(r"-- ?From: ", re.IGNORECASE)
+# Jo Bloggs 03/04/2027 09:14 AM   To: Al   Subject: Plans
+RUN_ON_HEADERS = re.compile(r"-- ?From: |:\d\d [ap]m\s{1,10}To: .{1,2000} Subject: ", re.IGNORECASE)
 RUN_ON_HEADER_NAME = re.compile(r"(?=(?:From|To|Cc|Sent|Subject): )", re.IGNORECASE)
 # FW: Sports day
 FORWARD_SUBJECT = re.compile(r"(?:\[[^\]]{1,30}\] ?)?\[?(?:fwd?|wg|tr|rv)\b", re.IGNORECASE)
@@ -20,6 +21,8 @@ FORWARD_SUBJECT = re.compile(r"(?:\[[^\]]{1,30}\] ?)?\[?(?:fwd?|wg|tr|rv)\b", re
 FORWARD_SUFFIX = re.compile(r" ?\(fwd\)\Z", re.IGNORECASE)
 # Re: Sports day
 REPLY_SUBJECT = re.compile(r"(?:\[[^\]]{1,30}\] ?)?(?:re|aw|sv|antw) ?:", re.IGNORECASE)
+# An attribution that `read_opening` does not know.
+QUOTING_WORD = re.compile(r"@|\b(?:wrote|writes|said|says)\b", re.IGNORECASE)
 
 
 class MessageKind(Enum):
@@ -46,6 +49,7 @@ class ThreadMessage:
 def split_thread(body: str, subject: str, sender: str) -> list[ThreadMessage]:
     """Return the messages in the order in which they start, which is newest first."""
     lines = [split_quote_prefix(line) for line in _split_lines(body)]
+    is_quotation = False
     texts = [text for _, text in lines]
     current = ThreadMessage(MessageKind.OWN, subject, sender, quote_depth=0)
     messages = [current]
@@ -55,11 +59,16 @@ def split_thread(body: str, subject: str, sender: str) -> list[ThreadMessage]:
         if opening := read_opening(texts, index):
             current, index = _create_message(opening, current), opening.body_index
             messages.append(current)
+            is_quotation = False
             continue
         depth, text = lines[index]
         index += 1
-        if not text.strip() or depth == current.quote_depth:
+        if not text.strip():
             pass
+        elif depth == current.quote_depth:
+            is_quotation = False
+        elif is_quotation or (len(messages) == 1 and _introduces_quotation(current)):
+            is_quotation = True
         elif current.quote_depth is None:
             current.quote_depth = depth
             latest_by_depth[depth] = current
@@ -79,8 +88,19 @@ def _split_lines(body: str) -> list[str]:
     return [
         piece
         for line in body.split("\n")
-        for piece in (RUN_ON_HEADER_NAME.split(line) if RUN_ON_HEADERS.search(line) else [line])
+        for piece in (RUN_ON_HEADER_NAME.split(line) if _has_run_on_headers(line) else [line])
     ]
+
+
+def _has_run_on_headers(line: str) -> bool:
+    return ": " in line and RUN_ON_HEADERS.search(line) is not None
+
+
+def _introduces_quotation(message: ThreadMessage) -> bool:
+    """Whether a message that is no reply goes on after "Here is their notice:" with a quotation."""
+    is_reply = REPLY_SUBJECT.match(message.subject) or FORWARD_SUBJECT.match(message.subject)
+    last_line = next((line for line in reversed(message.lines) if line.strip()), "")
+    return not is_reply and last_line.endswith(":") and not QUOTING_WORD.search(last_line)
 
 
 def _infer_kind(parent: ThreadMessage) -> MessageKind:

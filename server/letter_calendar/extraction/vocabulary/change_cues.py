@@ -115,7 +115,7 @@ CANCELLATION_WORDS = compile_terms(rf"""
     (?:are|\w+'re) skipping
     {NOT} (?:have|having|hold|holding) (?:an? |the |our )?(?:\w+ )?{OCCASION}
     ^\W?cancel(?:l?ing)?(?=:), (?<=\w )(?<!free )cancell?ation(?=$)
-    been (?:withdrawn|scrubbed|scrapped), call(?:ed|ing)? (?:it )?off
+    been (?:withdrawn|scrubbed|scrapped|axed|canned), call(?:ed|ing)? (?:it )?off
     (?:rained|snowed|washed) (?:out|off), rain ?check
     removed from (?:the|our|your) (?:diary|calendar)
     can(?:no|')t (?:make|come|host)\b[^.]{{0,60}} (?:after all|any ?more)
@@ -124,7 +124,7 @@ CANCELLATION_WORDS = compile_terms(rf"""
     (?:is|are|\w+'s)(?: now| all)? off(?= ?[.!,]| ?$| \x01| due| because| as| and| now| after all)
     (?:not|\w+n't) on (?:any ?more|after all), ^\W?off(?=:)
     (?:had|has|have|having|decided|needs?|forced|decision|call|going) to (?:cancel|postpone|scrap)
-    (?:must|are|is|be|\w+'re|am|i'm) (?:cancel|cancell?ing|postponing|scrapping)
+    (?:must|are|is|be|\w+'re|am|i'm) (?:cancel|cancell?ing|postponing|scrapping|canning|axing)
     {NOT} (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held|meet(?:ing)?)
     {NOT} (?:given(?=[,.]| on| as| this| due| \x01)|proceed(?:ing)?)
 """)
@@ -149,6 +149,12 @@ HISTORY_WORDS = compile_terms(r"""
     (?:was|were|had been) \w+ (?:last (?:week|month|year|time|term)|in (?:19|20)\d\d)
     last (?:week|month|year|time|term|season)(?:'s)?(?: [\w']+){1,4} (?:was|were|had)
 """)
+# A change with one of these is about a later occasion than the one announced.
+LATER_OCCASION = compile_terms(
+    r"after (?:this|that)(?: one)?(?= are| is| will| ha), the following (?:week|month)"
+)
+NEXT_WEEK = compile_terms("next (?:week|month)")
+THIS_WEEK = compile_terms("this week")
 # With one of these, a sentence only allows for a change.
 CONDITION_WORDS = compile_terms(r"""
     if, unless, should (?:you|the|it|we), in (?:the )?(?:event|case) of, in case, otherwise
@@ -193,7 +199,7 @@ CHANGE_HINT = compile_terms(r"""
     (?:later|earlier) than \w+ed
     (?:have|\w+'ve|been) (?:refunded|removed|released), typo, oops, or rather
     \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold
-    will instead
+    will instead, (?:whether to|option of|consider(?:ing)?|we (?:may|might)|should we) cancel\w*
     had (?:planned|hoped|intended|meant) to, no-go, ha(?:s|ve) (?:had to )?(?:withdrawn?|pulled out)
     (?<!someone )(?<!someone has )(?<!someone has just )(?:dropped|backed|pull|pulled) out
     try again (?:in|next|later|another), (?:closed|shut|off) until further notice

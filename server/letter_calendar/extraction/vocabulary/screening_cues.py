@@ -56,6 +56,7 @@ ERRAND_WORDS = compile_terms(r"""
     (?:do not|don't|nothing to) (?:eat|drink), fast(?:ing)?, (?:stop|start) taking, doses?
     tablets?, give (?:\w+ )?numbers, final numbers, head ?count, hand(?:ed)? in, submit\w*
 """)
+DECISION_WORDS = compile_terms("decided, decision, learned, learnt, heard, told, informed, voted")
 # After a booking, what follows one of these is advertised.
 UPSELL_WORDS = compile_terms(r"""
     coming (?:soon|up), what(?:'s| else is) on, why not (?:join|try|book)

@@ -69,7 +69,7 @@ def _is_unconfirmed(sentence: Sentence, draft: Draft) -> bool:
 def _is_about_detail(cue: re.Match[str], sentence: Sentence, draft: Draft) -> bool:
     """Tell "Speaker TBC" and "tentative topics" from "Date TBC"."""
     before = sentence.slice(max(sentence.start, cue.start() - TOPIC_REACH), cue.start()).text
-    after = sentence.slice(cue.end()).text[:TOPIC_REACH]
+    after = sentence.slice(cue.end()).text[:TOPIC_REACH].partition(",")[0]
     topic = " ".join([TOPIC_BREAK.split(before)[-1], *after.split()[:1]])
     if doubt_cues.SCHEDULE_NOUN.search(f"{topic} {cue.group()} {after}") or "?" in cue.group():
         return False
