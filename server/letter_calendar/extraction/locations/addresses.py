@@ -54,6 +54,7 @@ ROOM_DESIGNATOR = re.compile(
 )
 # OCR reads a bullet as any small mark.
 ITEM_SEPARATOR = re.compile(r" [-|•·*+>»«] ")
+ASIDE_START = re.compile(r"\W{0,30}\([^)]{25}")
 FIELD_COLON = re.compile(r":")
 # The ", Co" of ", Co. Clare", whose period ends the sentence
 DANGLING_COUNTY = re.compile(r", co\Z")
@@ -159,7 +160,7 @@ def _extend_downwards(venue: Excerpt, line: Sentence, analysis: Analysis) -> Exc
         )
         if not _is_plain_line(below) or not (is_in_block or _starts_address(below, venue)):
             break
-        if below.text.endswith("!") and not has_street(below):
+        if below.match(ASIDE_START) or (below.text.endswith("!") and not has_street(below)):
             break
         if remark := _find_remark(below):
             return venue.slice(end=remark.start())

@@ -63,7 +63,8 @@ def measure_absence(candidates: list[Candidate]) -> float:
 def _is_hybrid_venue(candidate: Candidate, online: Candidate) -> bool:
     """Whether the event is at `candidate` too, which is then of more use in a calendar."""
     is_close = candidate.score >= online.score - MAX_HYBRID_GAP
-    return is_close and _is_definite(candidate) and not candidate.has_any(features.EVENT_WORD)
+    is_stated = candidate.has_any(features.AT, features.IN, features.LABELLED, features.ADDRESS)
+    return is_close and is_stated and _is_definite(candidate)
 
 
 def _is_definite(candidate: Candidate) -> bool:

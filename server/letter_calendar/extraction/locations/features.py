@@ -70,6 +70,8 @@ ENTRY_NAME = Feature(-0.5)  # a bare name that starts an entry in a list of even
 UNPLACED = Feature(-1)  # a bare name that no word, date or time points to
 BELOW_PERSON = Feature(-2)  # in the lines below a speaker's or a writer's name
 IN_CONTACTS = Feature(-1.5)  # beside a phone number or an email address, apart from the date
+CONTACT_ADDRESS = Feature(-3)  # "Address:" among contact details, with no booking
+SPONSOR = Feature(-3)  # below "Supported by"
 BESIDE_DIRECTIONS = Feature(1)  # a map or directions are in its line or the next
 HEADING = Feature(-0.5)  # in the heading or the largest headline
 
@@ -126,9 +128,11 @@ OTHER_SECTION = Feature(-0.5)  # and the item has other events
 STATIONERY = Feature(-3)  # a letterhead, a signature or a footer
 DOCUMENT = Feature(1.5)  # on a scanned page
 DOCUMENT_BARE = Feature(-2.5)  # a bare name there, which can be a misreading
+DOCUMENT_ENTRY = Feature(1.5)  # which starts the line below the date or the time
 ILLEGIBLE = Feature(-3)  # in a scanned line that is mostly noise
 SOLE_EVENT = Feature(2)  # in another sentence of an item that has no other event
 FOOTER = Feature(-2)  # in the last lines, apart from the date
+UNLINKED = Feature(-1)  # distant, and no wording, label or booking links it to the event
 UNTIMED = Feature(-3)  # the event has no time
 PROSE = Feature(-0.5)  # in another sentence of prose
 

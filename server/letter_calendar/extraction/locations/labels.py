@@ -4,8 +4,10 @@ import re
 from collections.abc import Iterator
 
 from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.cells import Cell
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import split_parts
+from letter_calendar.extraction.layout.nouns import is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.addresses import (
@@ -24,6 +26,8 @@ from letter_calendar.extraction.vocabulary import location_cues
 from letter_calendar.extraction.vocabulary.labels import ROUTE_KINDS, LabelKind
 from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
 
+# The fields of one form are within this many lines of each other.
+FORM_RADIUS = 4
 # A label says that its value is a place, so the lack of a venue noun or a capital is no evidence.
 IGNORED_FEATURES = {
     features.ABSTRACT,
@@ -46,7 +50,7 @@ def find_labelled(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
         # Away from the date's own row, "From" and "To" are a memo's author and readers.
         is_route = cell.kind in ROUTE_KINDS and (is_own or cell.label not in {"from", "to"})
         value = read_value(cell.value) if cell.kind is LabelKind.LOCATION or is_route else None
-        if value is None:
+        if value is None or _is_slogan(cell, sentence, analysis):
             continue
         venue = extend_over_lines(_extend_after_commas(value, analysis), analysis)
         label_features = select_features(
@@ -68,6 +72,17 @@ def find_labelled(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
             shape -= {features.CONTINUED}
         if text:
             yield Candidate(text, venue, label_features | shape)
+
+
+def _is_slogan(cell: Cell, sentence: Sentence, analysis: Analysis) -> bool:
+    """With no colon and no "When" beside it, "Where Ideas Grow" is no label and value."""
+    if cell.value.get_text_before(len("where ")) != "where " or is_venue(cell.value):
+        return False
+    around = [
+        *analysis.list_above(sentence, FORM_RADIUS),
+        *analysis.list_below(sentence, FORM_RADIUS),
+    ]
+    return not any(item.text.startswith("when") for item in around)
 
 
 def _extend_after_commas(value: Excerpt, analysis: Analysis) -> Excerpt:

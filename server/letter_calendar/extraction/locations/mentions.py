@@ -34,6 +34,7 @@ from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 from letter_calendar.extraction.vocabulary.venue_nouns import (
+    POSTAL_CODE,
     ROOM_CODE,
     SHORT_ROOM_CODE,
     VAGUE_VENUE,
@@ -46,6 +47,8 @@ KEPT_PREPOSITIONS = {"outside", "behind", "opposite"}
 
 ZONE_LEAD_LENGTH = 15
 
+# Whatever its words, a name before a postal code is a place.
+POSTAL_CODE_AFTER = re.compile(rf", {POSTAL_CODE.pattern}")
 # The name of a mailing list before a subject: "[oak-parents]"
 LIST_TAG = re.compile(r"(?:\w{2,3}: ){0,3}\[[^\]\s]{1,40}\]")
 
@@ -96,6 +99,8 @@ def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool) -> bool:
         return False
     if has_venue_noun(name) or is_address(name) or (has_street(name) and name.may_be_proper):
         return bool(lead) or is_venue(name, is_expected=True) or not find_event_nouns(name)
+    if name.may_be_proper and name.match_after(POSTAL_CODE_AFTER):
+        return True
     if is_numbered_name(name):
         return not find_event_nouns(name)
     may_be_proper = name.may_be_proper or any(map(str.isupper, name.original))
@@ -145,7 +150,7 @@ def _is_time_zone(name: Excerpt) -> bool:
 def _heads_address(phrase: Phrase, in_line: Excerpt) -> bool:
     """Whether the names that follow `phrase` in `in_line` are parts of the same place."""
     name = phrase.name
-    if is_venue(name):
+    if is_venue(name) or name.match_after(POSTAL_CODE_AFTER):
         return True
     if name.search(location_cues.NON_VENUE):
         return False

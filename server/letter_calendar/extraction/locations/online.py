@@ -72,8 +72,10 @@ def _find_platform(text: Excerpt) -> re.Match[str] | None:
 
 @cache_in_source
 def _find_wording(text: Excerpt) -> re.Match[str] | None:
-    patterns = (online_cues.ONLINE_EVENT, online_cues.JOINING_LINK, online_cues.ONLINE_WORD)
-    return next(filter(None, map(text.search, patterns)), None)
+    if match := text.search(online_cues.ONLINE_EVENT) or text.search(online_cues.JOINING_LINK):
+        return match
+    word = text.search(online_cues.ONLINE_WORD)
+    return None if word and text.search(online_cues.ONLINE_ERRAND) else word
 
 
 def _get_platform_name(match: re.Match[str]) -> str:

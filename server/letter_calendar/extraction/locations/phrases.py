@@ -9,7 +9,11 @@ from letter_calendar.extraction.layout.names import is_joined
 from letter_calendar.extraction.layout.nouns import find_event_nouns, has_venue_noun
 from letter_calendar.extraction.locations.addresses import has_venue_word
 from letter_calendar.extraction.patterns import join_terms
-from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN, WEAK_VENUE_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import (
+    STREET_ADDRESS,
+    VENUE_NOUN,
+    WEAK_VENUE_NOUN,
+)
 from letter_calendar.extraction.vocabulary.words import (
     DETERMINERS,
     MINOR_WORDS,
@@ -79,6 +83,8 @@ def split_phrases(sentence: Excerpt, is_own: bool) -> Iterator[Phrase]:
     original = sentence.source.original
     is_mixed_case = sentence.is_in_mixed_case and not sentence.original.isupper()
     for words in _group_words(sentence, is_mixed_case):
+        if len(words) > MAX_PHRASE_WORD_COUNT:
+            words = _select_street_address(words) or words
         start, end = words[0].start(), words[-1].end()
         is_common = (
             is_mixed_case and not is_own and not CAPITAL_OR_DIGIT.search(original, start, end)
@@ -88,6 +94,11 @@ def split_phrases(sentence: Excerpt, is_own: bool) -> Iterator[Phrase]:
             continue
         phrase = _read_lead(name, sentence)
         yield _trim_common_words(phrase, words, sentence) if is_mixed_case else phrase
+
+
+def _select_street_address(words: list[re.Match[str]]) -> list[re.Match[str]]:
+    address = STREET_ADDRESS.search(words[0].string, words[0].start(), words[-1].end())
+    return [word for word in words if address and address.start() <= word.start() < address.end()]
 
 
 def _group_words(sentence: Excerpt, is_mixed_case: bool) -> Iterator[list[re.Match[str]]]:

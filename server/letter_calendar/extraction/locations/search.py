@@ -5,18 +5,19 @@ from collections.abc import Iterable, Iterator
 from itertools import takewhile
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.nouns import find_event_nouns, has_street
+from letter_calendar.extraction.layout.nouns import has_street
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features, premises
 from letter_calendar.extraction.locations.addresses import has_venue_word
 from letter_calendar.extraction.locations.agreement import add_agreement
 from letter_calendar.extraction.locations.candidates import Candidate, select_features
+from letter_calendar.extraction.locations.combinations import add_combinations
 from letter_calendar.extraction.locations.labels import find_labelled
 from letter_calendar.extraction.locations.mentions import find_mentions
 from letter_calendar.extraction.locations.online import find_online, has_platform, is_online
-from letter_calendar.extraction.locations.relations import describe_relation, is_illegible
+from letter_calendar.extraction.locations.relations import describe_relation
 from letter_calendar.extraction.vocabulary.labels import LabelKind
-from letter_calendar.extraction.vocabulary.location_cues import JOURNEY_WORDS, SAME_VENUE
+from letter_calendar.extraction.vocabulary.location_cues import SAME_VENUE
 
 # Every sentence this near to the date is searched.
 NEAR_RADIUS = 2
@@ -47,22 +48,6 @@ OUTER_FEATURES = {
     features.IN_CONTACTS,
     features.ADJACENT,
 }
-# With one of these, the text around a name suggests a place.
-POINTING_FEATURES = (
-    features.AT,
-    features.IN,
-    features.NAMED_AS,
-    features.HELD,
-    features.TRIP,
-    features.DEPARTURE,
-    features.INTRODUCED,
-    features.INSIDE_LABEL,
-    features.AFTER_TIME,
-    features.AFTER_TITLE,
-    features.BELOW_TIME,
-    features.SUBJECT_VENUE,
-    features.SIGNED,
-)
 # A line above an address is its name with one of the first, and none of the second.
 NAME_FEATURES = (features.VENUE_HEAD, features.VENUE_WORD, features.LABELLED, features.NUMBERED)
 OTHER_NAME_FEATURES = (features.EVENT_NAME, features.PERSON, features.IN_PASSING, features.COMMON)
@@ -82,22 +67,10 @@ def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candid
     """Return the highest score first. `time_sentence` gives the event's start time."""
     found = _merge_address_lines(_search_scope(scope, time_sentence))
     candidates = [*found, *premises.find_sender(scope.analysis), *_find_same_venue(scope)]
-    described = []
-    for item in add_agreement(candidates, scope):
-        conditions = {
-            features.UNTIMED: time_sentence is None,
-            features.ONLY_TITLE: _is_only_title(item, scope),
-            features.ENTRY_NAME: item.has_all(features.FIRST_IN_ENTRY, features.BARE)
-            and not scope.is_sole,
-            features.JOURNEY_DETAIL: item.has_any(features.ROOM, features.ROOM_CODE)
-            and scope.anchor.sentence.search(JOURNEY_WORDS),
-            features.ILLEGIBLE: item.excerpt and is_illegible(item.excerpt, scope.analysis),
-            features.SUBJECT_AT: item.has_all(features.SUBJECT, features.AT) and scope.is_sole,
-            features.UNPLACED: item.has_all(features.NAME, features.BARE)
-            and not item.has_any(*POINTING_FEATURES),
-            features.DOCUMENT_BARE: item.has_all(features.DOCUMENT, features.BARE),
-        }
-        described.append(item.add_features(select_features(conditions)))
+    described = (
+        add_combinations(item, scope, is_timed=time_sentence is not None)
+        for item in add_agreement(candidates, scope)
+    )
     return sorted(described, key=lambda item: -item.score)
 
 
@@ -219,16 +192,3 @@ def _find_same_venue(scope: Scope) -> Iterator[Candidate]:
         for above in scope.analysis.list_above(scope.anchor.sentence, 1):
             for candidate in find_mentions(above, is_own=True, analysis=scope.analysis):
                 yield candidate.add_features({features.OWN_CLAUSE})
-
-
-def _is_only_title(candidate: Candidate, scope: Scope) -> bool:
-    """Whether `candidate` is the one name of a list entry, and nothing else names the event."""
-    is_location_name = candidate.has_any(
-        features.ROOM, features.ROOM_CODE, features.ADDRESS, features.NAMED_VENUE, features.HOME
-    )
-    if is_location_name or not candidate.has_any(features.FIRST_IN_ENTRY):
-        return False
-    if scope.heading or (scope.is_sole and scope.analysis.passage.is_document):
-        return False
-    titling = [scope.anchor.clause, scope.analysis.sentences[0], *scope.shared]
-    return not any(map(find_event_nouns, titling))

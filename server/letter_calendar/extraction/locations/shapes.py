@@ -73,7 +73,7 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.CONTINUED: not is_alone,
             features.HOME: venue.match(location_cues.HOME) and is_alone,
             features.EVENT_WORD: nouns and not is_event and not is_venue(name),
-            features.EVENT_NAME: is_event,
+            features.EVENT_NAME: is_event and not has_address,
             features.PERSON: not (has_head or is_possessive) and name.match(PERSON_NAME),
             features.INSTITUTION: _is_bare_institution(venue) and not has_address,
             features.ORGANIZATION: name.match(location_cues.GROUP_OF_VENUE)

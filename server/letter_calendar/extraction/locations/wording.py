@@ -85,6 +85,8 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
     before, name, lead = phrase.before, phrase.name, get_lead(phrase)
     stretch = STRETCH_BREAK.split(before)[-1] + phrase.preposition
     is_to, is_from = lead is features.TO, lead is features.FROM
+    is_trip = is_to and location_cues.TRIP_BEFORE.search(before)
+    is_departure = is_from and location_cues.DEPARTURE_BEFORE.search(before)
     is_held = lead and not is_from and location_cues.HOLDING_BEFORE.search(before)
     return select_features(
         {
@@ -96,15 +98,15 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             features.TOWN: phrase.preposition == "in" and not phrase.determiner and _is_town(venue),
             features.BARE_OBJECT: lead in OBJECT_LEADS
             and not is_venue(name, is_expected=True)
-            and not (is_held or DIGIT.search(name.text)),
+            and not (is_held or is_trip or is_departure or DIGIT.search(name.text)),
             features.HELD: is_held,
             features.PERSON: _is_surname_a_noun(name)
             and not (lead or phrase.determiner or TIME_BEFORE.search(before)),
             features.STATED: lead and not is_from and location_cues.STATEMENT_BEFORE.search(before),
             features.NAMED_AS: is_named_as_venue(phrase),
             features.HOST: name.match_after(location_cues.HOSTING_AFTER),
-            features.TRIP: is_to and location_cues.TRIP_BEFORE.search(before),
-            features.DEPARTURE: is_from and location_cues.DEPARTURE_BEFORE.search(before),
+            features.TRIP: is_trip,
+            features.DEPARTURE: is_departure,
             features.ERRAND: not is_held and location_cues.SIDE_ERRAND.search(stretch),
             features.SUPPLY: lead and location_cues.SUPPLY_BEFORE.search(before),
             features.OTHER_PLAN: location_cues.OTHER_PLAN_BEFORE.search(stretch)

@@ -56,7 +56,8 @@ INTRODUCTION_ENDING = re.compile(
 )
 MEETING_BEFORE = re.compile(r"\b(?:meet|meeting|gather|assemble|wait|start)(?: up| us| me)? \Z")
 TRIP_BEFORE = re.compile(
-    r"\b(?:trip|visit|excursion|going|go|outing|off|(?:travel|walk|head)\w*|taking [\w ]{1,20}) \Z"
+    r"\b(?:trip|visit|excursion|going|go|outing|off|directions|(?:travel|walk|head)\w*"
+    r"|taking [\w ]{1,20}) \Z"
 )
 DEPARTURE_BEFORE = re.compile(
     r"(?:[\x01\x02],?|\b(?:leav|depart|start|set|sail|run|collect|pick)\w*(?: off| up)?) \Z"
@@ -164,6 +165,11 @@ ABSTRACT_ENDING = re.compile(
 )
 # "Pacific Time - Vancouver" names a time zone, not the event's town.
 ZONE_BEFORE = re.compile(r"\b(?:time(?: ?zone)?|tz) ?[-:(] ?\Z")
+# The names after one of these are sponsors.
+SPONSOR_HEADING = compile_terms(r"""
+    (?:sponsored|supported|funded|powered|brought to you) by, in (?:partnership|association) with
+    our (?:sponsors|partners|supporters), (?:sponsors|partners)(?=:|\n)
+""")
 # A line of contact details.
 CONTACT_LINE = re.compile(
     r"(?:tel(?:ephone)?|phone|ph|fax|e-?mail|mobile|cell|direct|[tfemp])\b\.? ?:"
@@ -181,6 +187,7 @@ NON_VENUE = compile_terms(r"""
     (?:end|start|days?) of school, order id, eventbrite, meetup\.com
     facebook, twitter, linkedin, instagram, paypal, whatsapp, ticketmaster, spot \d+, \w+ time\Z
     (?<=in )(?:person|full|part|cash|writing|detail|depth|english|welsh|italian|chinese)\Z
+    european union, (?:national )?lottery, arts council
     regards, sincerely, cheers, top \d+, [a-z] drive\Z, (?:e-?mail|text|name|search|form) field
     dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type
     (?<=in )(?:english|spanish|french|german|mandarin|maths?|hr|powerpoint|excel|outlook|pdf)\Z
@@ -247,7 +254,7 @@ OTHER_VENUE_LABEL = compile_terms(r"""
 NON_VENUE_VALUE = re.compile(
     r"(?:location |venue )?(?:tb[acd]\b|to (?:be|follow))|(?:n/a|none|home|away|various|usual)\Z"
     r"|(?:see|same as|as (?:above|below|before|usual)|click|check|details|link|ask|log ?in|rsvp)\b"
-    r"|(?:online|virtual|remote)\Z"
+    r"|(?:online|virtual|remote)\Z|[a-z ]{1,40} (?:location|details|later|soon|shortly)\Z"
     r"|(?:dr|mr|mrs|ms|miss|prof)\b[^,]*\Z"
     r"|.{0,40}\b(?:\d adults?|(?:king|queen|double|twin) (?:room|bed))"
 )

@@ -62,6 +62,13 @@ JOINING_LINK = re.compile(
     r"[: ]{1,3}\x00{12}"
 )
 ONLINE_WORD = compile_terms("online, on-line")
+# What people do online before an event that is not.
+ONLINE_ERRAND = re.compile(
+    r"\b(?:book\w*|regist\w+|order\w*|buy|purchase\w*|appl\w+|pay\w*|available|tickets?|sign up"
+    r"|rsvp|(?:find|visit|follow) us|donate|enrol\w*|reserve|submit\w*|posted|check)\b"
+    r"(?: \w+){0,3} on-?line\b"
+    r"|\bon-?line (?:book|regist|order|form|pay|ticket|shop|store|account|portal|survey|bank)"
+)
 JOINING_WORDS = compile_terms("join, joining, link, meeting id, passcode, watch, tune in, log ?in")
 # An online option beside a physical venue.
 ONLINE_OPTION = compile_terms(r"""
