@@ -6,14 +6,14 @@ from math import log2
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate, Location
-from letter_calendar.extraction.locations.identity import is_continuation, is_same_venue
+from letter_calendar.extraction.locations.identity import is_anaphor, is_continuation, is_same_venue
 from letter_calendar.extraction.locations.joining import list_parts
 from letter_calendar.extraction.locations.ties import is_asserted
 
 # The weight of "no location", whose score is 0.
 NO_LOCATION_WEIGHT = 1.0
 # A place with less weight is more likely something else that the item mentions.
-MIN_WEIGHT = 0.75
+MIN_WEIGHT = 0.4
 PLACING_FEATURES = (features.AT, features.IN, features.NAMED_AS, features.TRIP, features.INTRODUCED)
 # With one of these, a candidate is certainly a place.
 DEFINITE_FEATURES = (
@@ -22,9 +22,10 @@ DEFINITE_FEATURES = (
     features.NAMED_VENUE,
     features.ROOM_CODE,
     features.HELD,
+    features.NAMED_AS,
 )
 # The least score of a topic, of contact details, and of a bare name with no `PLACING_FEATURES`.
-MIN_DOUBTFUL_SCORE = 2.0
+MIN_DOUBTFUL_SCORE = 1.0
 # A venue this many points below an online candidate makes the event a hybrid one.
 MAX_HYBRID_GAP = 2.0
 # The weight of a place that no candidate has.
@@ -76,8 +77,11 @@ def _is_rival(candidate: Candidate, parts: list[Candidate]) -> bool:
     if any(is_continuation(candidate, part) for part in parts):
         return False
     is_definite = any(map(_is_definite, parts))
-    # A venue is in a town, belongs to a host, and can stream its event.
-    return not (is_definite and candidate.has_any(features.TOWN, features.HOST, features.ONLINE))
+    # A venue is in a town, has a host, can stream its event, and can be called "our office".
+    is_compatible = candidate.has_any(features.TOWN, features.HOST, features.ONLINE) or (
+        is_anaphor(candidate) and not candidate.has_all(features.OWN_CLAUSE, features.GENERIC)
+    )
+    return not (is_definite and is_compatible)
 
 
 def _is_eligible(candidate: Candidate) -> bool:

@@ -13,9 +13,9 @@ class Feature:
 
 
 # What kind of candidate it is.
-NAME = Feature(-6.5)  # any name in the text
+NAME = Feature(-7)  # any name in the text
 LABELLED = Feature(3.5)  # the value of a place's label
-SENDER = Feature(-4.5)  # the sender's display name
+SENDER = Feature(-5)  # the sender's display name
 ONLINE = Feature(-2)  # a platform, or wording that puts the event online
 
 # Its label.
@@ -41,6 +41,7 @@ STATED = Feature(1)  # "held at"
 HELD = Feature(1)  # the same, with a verb that can say nothing else
 NAMED_AS = Feature(5)  # "the venue is", "I have booked"
 HOST = Feature(-1)  # "Acme will host", which says less than a room or a street does
+VERB_OBJECT = Feature(-2)  # named only by a verb that takes any object: "using", "attend"
 TRIP = Feature(3.5)  # "trip to"
 DEPARTURE = Feature(3.5)  # "leaves from"
 ERRAND = Feature(-1.5)  # "return the form to"
@@ -58,17 +59,17 @@ ASIDE = Feature(-1)  # in parentheses
 OTHER_EVENT = Feature(-1)  # in a sentence about another event
 
 # Its position in its line.
-WHOLE_PART = Feature(1)  # between separators
+WHOLE_PART = Feature(1.5)  # between separators
 AFTER_TIME = Feature(3)  # directly after a date or a time
 BEFORE_TIME = Feature(2.5)  # "at the Crown on Friday"
-BELOW_TIME = Feature(3)  # starts the line below a date or a time
+BELOW_TIME = Feature(3.5)  # starts the line below a date or a time
 BELOW_OTHER_TIME = Feature(-1.5)  # which is not the event's
-AFTER_TITLE = Feature(1.5)  # follows other words in the date's own entry
+AFTER_TITLE = Feature(1)  # follows other words in the date's own entry
 FIRST_IN_ENTRY = Feature(-0.5)  # the first words of the date's own entry
 ONLY_TITLE = Feature(-4)  # and nothing else can be the event's title
 ENTRY_NAME = Feature(-0.5)  # a bare name that starts an entry in a list of events
 UNPLACED = Feature(-1)  # a bare name that no word, date or time points to
-BELOW_PERSON = Feature(-2)  # in the lines below a speaker's or a writer's name
+BELOW_PERSON = Feature(-2.5)  # in the lines below a speaker's or a writer's name
 IN_CONTACTS = Feature(-1.5)  # beside a phone number or an email address, apart from the date
 CONTACT_ADDRESS = Feature(-3)  # "Address:" among contact details, with no booking
 SPONSOR = Feature(-3)  # below "Supported by"
@@ -76,9 +77,9 @@ BESIDE_DIRECTIONS = Feature(1)  # a map or directions are in its line or the nex
 HEADING = Feature(-0.5)  # in the heading or the largest headline
 
 # Its words.
-VENUE_HEAD = Feature(3)  # ends in a venue noun
-NAMED_VENUE = Feature(1.5)  # and has a proper name: "Oak Hall"
-VENUE_WORD = Feature(2.5)  # a venue noun elsewhere, a weak one or a saint's name
+VENUE_HEAD = Feature(2.5)  # ends in a venue noun
+NAMED_VENUE = Feature(1)  # and has a proper name: "Oak Hall"
+VENUE_WORD = Feature(2)  # a venue noun elsewhere, a weak one or a saint's name
 VAGUE = Feature(-3)  # "school", "the office"
 ADDRESS = Feature(5)
 STREET = Feature(1.5)
@@ -90,19 +91,19 @@ BARE_STREET = Feature(0.5)  # starts with its street
 NUMBERED = Feature(3)  # "14 Beechpark"
 TOWN = Feature(-1)  # only a proper name after "in"
 PROPER = Feature(2)
-COMMON = Feature(-2)  # in lower case, with no venue noun
+COMMON = Feature(-2.5)  # in lower case, with no venue noun
 BARE = Feature(-0.5)  # no venue word, street or code
 CAPITALS = Feature(-1.5)  # bare, and all in capitals
-ARTICLE = Feature(1)  # "the Crown"
+ARTICLE = Feature(0.5)  # "the Crown"
 POSSESSIVE = Feature(1)  # "Luigi's"
 SINGLE_WORD = Feature(-1)
 LONG_NAME = Feature(-1)  # many words, and none makes it a venue
-ABSTRACT = Feature(-2)  # ends like a topic: "Risk Assessment"
+ABSTRACT = Feature(-2.5)  # ends like a topic: "Risk Assessment"
 CONTINUED = Feature(2.5)  # goes on to a building or a town
 EVENT_NAME = Feature(-3.5)  # "Spring Fair"
 EVENT_WORD = Feature(-2)  # an event noun elsewhere: "Golf Club"
 PERSON = Feature(-4)
-INSTITUTION = Feature(-1.5)  # a university, with none of its buildings
+INSTITUTION = Feature(-2)  # a university, with none of its buildings
 ORGANIZATION = Feature(-2.5)  # "Parents' Association"
 COMPANY = Feature(-2.5)  # "Ltd", "PO Box"
 GENERIC = Feature(-1)  # only a venue noun: "the church"
@@ -118,7 +119,7 @@ TIME_SENTENCE = Feature(1)  # has the start time, or repeats the date
 OTHER_DATE = Feature(-2)  # has the date of another day
 OTHER_TIME = Feature(-0.5)  # has a time, which is not the start
 ADJACENT = Feature(1.5)  # the sentence before or after the date
-DISTANT = Feature(-1.5)
+DISTANT = Feature(-2)
 SAME_BLOCK = Feature(1.5)
 SHARED = Feature(0.5)  # introduces or sums up a list
 SUBJECT = Feature(-1)
@@ -130,7 +131,7 @@ DOCUMENT = Feature(1.5)  # on a scanned page
 DOCUMENT_BARE = Feature(-2.5)  # a bare name there, which can be a misreading
 DOCUMENT_ENTRY = Feature(1.5)  # which starts the line below the date or the time
 ILLEGIBLE = Feature(-3)  # in a scanned line that is mostly noise
-SOLE_EVENT = Feature(2)  # in another sentence of an item that has no other event
+SOLE_EVENT = Feature(1.5)  # in another sentence of an item that has no other event
 FOOTER = Feature(-2)  # in the last lines, apart from the date
 UNLINKED = Feature(-1)  # distant, and no wording, label or booking links it to the event
 UNTIMED = Feature(-3)  # the event has no time
@@ -142,13 +143,13 @@ SIGNED = Feature(1.5)  # is the sender's name, in a booking's signature
 SUBJECT_VENUE = Feature(4.5)  # the subject has "booking at" before it
 SUBJECT_ECHO = Feature(-0.5)  # a bare name that the subject has too, as it has the title
 SIGNATORY = Feature(-1)  # a bare name that is the sender's, with no booking
-VENUELESS = Feature(-1.5)  # the event is online, a call or an outage
+VENUELESS = Feature(-2)  # the event is online, a call or an outage
 REPEATED = Feature(0.5)  # another candidate has the same name
 
 # For the sender and its stationery: whether the event is on its premises.
 PREMISES = Feature(2.5)  # a business that customers go to
 BOOKING = Feature(1.5)  # an appointment, a table, tickets
-BOOKING_SUBJECT = Feature(1.5)  # the subject says so too
+BOOKING_SUBJECT = Feature(1)  # the subject says so too
 OFF_PREMISES = Feature(-5.5)  # a delivery, a call, a journey
 OFF_PREMISES_EVENT = Feature(-5)  # and the date's own clause says so
 HOME_VISIT = Feature(0.5)  # any other address, when the event is off the premises

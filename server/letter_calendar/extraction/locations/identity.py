@@ -10,6 +10,7 @@ MIN_DISTINCTIVE_LENGTH = 4
 
 # What separates a venue from its town or its street.
 CONTINUATION_GAP = re.compile(r"(?:,| -)? \(?(?:(?:in|on|at|near|by|off) )?(?:the )?")
+NEIGHBOUR_GAP = re.compile(r"(?:,| [|-])? \(?(?:(?:in|on|at|of) )?(?:the )?")
 
 
 def is_same_venue(first: Candidate, second: Candidate) -> bool:
@@ -42,6 +43,22 @@ def is_continuation(candidate: Candidate, venue: Candidate) -> bool:
         return False
     gap = CONTINUATION_GAP.match(venue.excerpt.source.masked, venue.excerpt.end)
     return gap is not None and gap.end() == candidate.excerpt.start
+
+
+def is_neighbour(first: Candidate, second: Candidate) -> bool:
+    """Whether only a separator or a preposition is between the two: "Main House, Oak Theatre"."""
+    if first.excerpt is None or second.excerpt is None:
+        return False
+    left, right = sorted((first.excerpt, second.excerpt), key=lambda item: item.start)
+    gap = NEIGHBOUR_GAP.match(left.source.masked, left.end)
+    return gap is not None and left.end < right.start <= gap.end()
+
+
+def is_anaphor(candidate: Candidate) -> bool:
+    """Whether `candidate` can refer to a place with any name: "their offices", "the museum"."""
+    is_owned = candidate.text.lower().startswith(("our ", "their ", "your ", "its "))
+    is_unnamed = candidate.has_any(features.GENERIC, features.HOME) or is_owned
+    return is_unnamed and not candidate.has_any(features.ADDRESS, features.ROOM)
 
 
 def has_name_of(candidate: Candidate, other: Candidate) -> bool:

@@ -7,7 +7,7 @@ from letter_calendar.extraction.layout.nouns import DIGIT
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate
 from letter_calendar.extraction.locations.formatting import MAX_LOCATION_LENGTH
-from letter_calendar.extraction.locations.identity import has_name_of, is_same_venue
+from letter_calendar.extraction.locations.identity import has_name_of, is_neighbour, is_same_venue
 from letter_calendar.extraction.locations.ties import (
     Level,
     is_senders_site,
@@ -19,14 +19,19 @@ from letter_calendar.extraction.vocabulary.online_cues import CHAT_PLATFORMS
 from letter_calendar.extraction.vocabulary.venue_nouns import INSTITUTION_KINDS
 
 # A candidate that scores less is no part of the location, unless it is the sender.
-MIN_PART_SCORE = 0.0
-UNJOINABLE_FEATURES = (
+MIN_PART_SCORE = -1.0
+MIN_NEIGHBOUR_SCORE = 3.0
+# With one of these, a candidate is not where the event is.
+OTHER_PLACE_FEATURES = (
     features.ONLINE,
     features.OTHER_PLAN,
     features.EVENT_NAME,
     features.REJECTED,
     features.FALLBACK,
     features.TOPIC,
+)
+UNJOINABLE_FEATURES = (
+    *OTHER_PLACE_FEATURES,
     features.POSTAL_ONLY,
     features.COMPANY,
     features.VAGUE,
@@ -61,12 +66,28 @@ def list_parts(best: Candidate, candidates: list[Candidate], analysis: Analysis)
         platforms = [item for item in candidates if item.has_any(features.PLATFORM)]
         return [min(platforms, key=lambda item: item.text in CHAT_PLATFORMS, default=best)]
     parts = [next((item for item in candidates if _is_fuller(item, best)), best)]
-    if not list_levels(parts[0]):
-        return parts
-    for item in candidates:
-        if _can_join(item, parts, analysis):
-            parts.append(item)
-    return sorted(parts, key=_get_first_level)
+    if list_levels(parts[0]):
+        for item in candidates:
+            if _can_join(item, parts, analysis):
+                parts.append(item)
+        parts.sort(key=_get_first_level)
+    neighbour = next((item for item in candidates if _is_next_part(item, parts)), None)
+    return sorted([*parts, neighbour], key=_get_start) if neighbour else parts
+
+
+def _is_next_part(candidate: Candidate, parts: list[Candidate]) -> bool:
+    """Whether the text lists `candidate` with the only part, whatever the levels of the two."""
+    part, *others = parts
+    if others or candidate.score < MIN_NEIGHBOUR_SCORE or not is_neighbour(candidate, part):
+        return False
+    is_place = candidate.has_any(features.VENUE_HEAD, features.ADDRESS, features.AT)
+    is_short = len(f"{part.text}, {candidate.text}") <= MAX_LOCATION_LENGTH
+    is_other = candidate.has_any(*OTHER_PLACE_FEATURES) or is_same_venue(candidate, part)
+    return is_place and is_short and not is_other
+
+
+def _get_start(candidate: Candidate) -> int:
+    return candidate.excerpt.start if candidate.excerpt else 0
 
 
 def _get_first_level(candidate: Candidate) -> Level:
@@ -104,13 +125,7 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
 
 def _is_numbered_room(candidate: Candidate) -> bool:
     is_room = candidate.has_any(features.ROOM, features.ROOM_CODE) and DIGIT.search(candidate.text)
-    is_other = candidate.has_any(
-        features.REJECTED,
-        features.FALLBACK,
-        features.OTHER_PLAN,
-        features.STATIONERY,
-        *UNTIED_FEATURES,
-    )
+    is_other = candidate.has_any(features.STATIONERY, *OTHER_PLACE_FEATURES, *UNTIED_FEATURES)
     return bool(is_room) and candidate.score >= MIN_PART_SCORE and not is_other
 
 

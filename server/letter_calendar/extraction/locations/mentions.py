@@ -166,6 +166,9 @@ def _heads_address(phrase: Phrase, in_line: Excerpt) -> bool:
         or (has_venue_word(name) and name.list_words()[-1].is_capitalized)
         or wording.follows_title_and_time(phrase)
     )
+    # In "hosted by Acme in the Oak Room", the room is a candidate of its own.
+    if phrase.preposition == "by" and in_line.slice(name.end).text.startswith(" in "):
+        return False
     return wording.is_named_as_venue(phrase) or (is_placed and is_name and not is_other)
 
 

@@ -7,6 +7,7 @@ from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import (
     find_event_nouns,
     has_street,
+    has_venue_noun,
     is_address,
     is_venue,
 )
@@ -26,6 +27,8 @@ MAX_SHORT_NAME_WORD_COUNT = 3
 ROOM_DIGITS = re.compile(r"(?!19|20)\d{3,4}[a-z]?")
 # The "Room 4" of "Room 4, Oak Hall"
 NUMBERED_ROOM = re.compile(rf"{venue_nouns.VENUE_NOUN.pattern}\.? #?(?:[a-z]{{0,2}}-?\d|[a-z]\b)")
+# The "Room 2" of "Room 236 Life Sciences"
+ROOM_OPENING = re.compile(r"(?:room|rm|suite)\.? #?[a-z]?\d")
 NAMED_SITE = re.compile(
     r" (?:hall|library|chapel|theat(?:re|er)|clinic|studio|oval|gym|rooms|labs|(?:tap|show)room)\Z"
 )
@@ -35,7 +38,8 @@ STREET_ENDING = re.compile(rf"{venue_nouns.STREET_NAME.pattern}\Z")
 def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
     """`venue` is `name` with the rest of its address."""
     has_address = is_address(venue)
-    has_head = is_venue(name, is_expected=True) and not is_address(name)
+    is_room_first = name.match(ROOM_OPENING) is not None
+    has_head = (is_room_first or is_venue(name, is_expected=True)) and not is_address(name)
     has_word = not has_head and not is_address(name) and has_venue_word(name)
     is_code = not has_head and (
         venue_nouns.ROOM_CODE.fullmatch(name.text) or ROOM_DIGITS.fullmatch(name.text)
@@ -62,7 +66,7 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.SHORT_CODE: is_short_code,
             features.LONG_NAME: not (has_head or has_address)
             and name.text.count(" ") >= MAX_SHORT_NAME_WORD_COUNT,
-            features.ABSTRACT: not (has_head or has_address or is_event)
+            features.ABSTRACT: not (has_head or has_address or is_event or has_venue_noun(name))
             and name.search(location_cues.ABSTRACT_ENDING),
             features.PROPER: is_proper,
             features.COMMON: not (is_proper or has_head or is_code or has_address),

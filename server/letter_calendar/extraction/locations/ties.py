@@ -34,7 +34,7 @@ ASSERTING_FEATURES = (
 )
 # With one of these, it says so in the date's own clause or in so many words.
 STATING_FEATURES = (features.OWN_CLAUSE, features.HELD, features.LABELLED, features.NAMED_AS)
-MIN_ASSERTED_SCORE = 3.5
+MIN_ASSERTED_SCORE = 2.5
 
 MAX_GAP_LENGTH = 250
 
@@ -132,6 +132,8 @@ def is_tied(inner: Candidate, outer: Candidate, analysis: Analysis) -> bool:
         and _is_one_statement(inner, outer, inner_line, outer_line)
     ):
         return True
+    if is_street and _is_only_address(inner, outer):
+        return True
     # A street follows the name that it belongs to. One that comes first is another place's.
     if abs(distance) > MAX_PART_DISTANCE or (
         is_street and outer.excerpt.start < inner.excerpt.start
@@ -192,6 +194,17 @@ def _is_one_statement(
     if is_added and inner.has_any(features.STATED):
         return True
     return inner.has_any(*STATING_FEATURES) and (is_added or outer.has_any(*STATING_FEATURES))
+
+
+def _is_only_address(site: Candidate, street: Candidate) -> bool:
+    """Whether a page about one event has a venue and, on another line, a street with no name."""
+    is_on_page = all(
+        item.has_all(features.DOCUMENT, features.SOLE_EVENT, features.WHOLE_PART)
+        and item.score >= MIN_ASSERTED_SCORE
+        and not item.has_any(features.STATIONERY, features.LABELLED, features.PROSE)
+        for item in (site, street)
+    )
+    return is_on_page and street.has_any(features.BARE_STREET)
 
 
 def _continues_to_site(room: Candidate) -> bool:

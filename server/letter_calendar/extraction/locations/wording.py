@@ -33,6 +33,9 @@ PREPOSITION_FEATURES = {
 PROXIMITY_PREPOSITIONS = {"by", "near", "beside", "behind", "opposite", "under", "beneath"}
 # These lead to a topic or a source more often than to a place.
 OBJECT_LEADS = {features.ON, features.TO, features.FROM}
+# The label of a date can be that of the place too: "Time and place".
+PLACE_LABEL_ENDINGS = ("where", "place", "venue", "location")
+GENERAL_VERBS = ("using ", "attend ", "got ", "scheduled ")
 OTHER_KINDS = {LabelKind.OTHER, LabelKind.PERSON, LabelKind.OPPONENT, LabelKind.DURATION}
 
 PART_START = re.compile(r"(?:\A\W*|[\x00-\x03\t|,;:(\[/!?]\W*| - |  )\Z")
@@ -75,9 +78,24 @@ def follows_title_and_time(phrase: Phrase) -> bool:
 
 
 def is_named_as_venue(phrase: Phrase) -> bool:
-    is_host = phrase.name.is_capitalized and phrase.name.match_after(location_cues.HOSTING_AFTER)
+    if phrase.preposition == "about":
+        return location_cues.SUGGESTION_BEFORE.search(phrase.before) is not None
     is_named = not phrase.preposition and location_cues.NAMING_BEFORE.search(phrase.before)
-    return bool(is_host or is_named)
+    return bool(is_named) or _is_host(phrase)
+
+
+def _is_host(phrase: Phrase) -> bool:
+    """A society or a person that hosts an event can do so anywhere."""
+    name = phrase.name
+    if not name.is_capitalized:
+        return False
+    if name.match_after(location_cues.HOSTING_AFTER):
+        return True
+    is_host = "host" in phrase.before or phrase.preposition == "by"
+    return is_host and bool(
+        location_cues.HOSTING_BEFORE.search(phrase.before + phrase.preposition)
+        and not name.search(location_cues.ORGANIZATION_NOUN)
+    )
 
 
 def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
@@ -85,14 +103,16 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
     before, name, lead = phrase.before, phrase.name, get_lead(phrase)
     stretch = STRETCH_BREAK.split(before)[-1] + phrase.preposition
     is_to, is_from = lead is features.TO, lead is features.FROM
+    is_named = is_named_as_venue(phrase)
     is_trip = is_to and location_cues.TRIP_BEFORE.search(before)
     is_departure = is_from and location_cues.DEPARTURE_BEFORE.search(before)
-    is_held = lead and not is_from and location_cues.HOLDING_BEFORE.search(before)
+    holding = location_cues.INVITATION_BEFORE if is_to else location_cues.HOLDING_BEFORE
+    is_held = lead and not is_from and holding.search(before)
     return select_features(
         {
             features.NAME: True,
             lead or features.OTHER_PREPOSITION: lead
-            or (phrase.preposition and not is_address(name)),
+            or (phrase.preposition and not (is_address(name) or is_named)),
             features.ARTICLE: phrase.determiner == "the" and name.is_capitalized,
             features.OWNED: phrase.determiner == "our",
             features.TOWN: phrase.preposition == "in" and not phrase.determiner and _is_town(venue),
@@ -103,11 +123,13 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             features.PERSON: _is_surname_a_noun(name)
             and not (lead or phrase.determiner or TIME_BEFORE.search(before)),
             features.STATED: lead and not is_from and location_cues.STATEMENT_BEFORE.search(before),
-            features.NAMED_AS: is_named_as_venue(phrase),
-            features.HOST: name.match_after(location_cues.HOSTING_AFTER),
+            features.NAMED_AS: is_named,
+            features.VERB_OBJECT: not phrase.preposition and before.endswith(GENERAL_VERBS),
+            features.HOST: _is_host(phrase),
             features.TRIP: is_trip,
             features.DEPARTURE: is_departure,
-            features.ERRAND: not is_held and location_cues.SIDE_ERRAND.search(stretch),
+            features.ERRAND: not (is_held or is_named)
+            and location_cues.SIDE_ERRAND.search(stretch),
             features.SUPPLY: lead and location_cues.SUPPLY_BEFORE.search(before),
             features.OTHER_PLAN: location_cues.OTHER_PLAN_BEFORE.search(stretch)
             or venue.match_after(location_cues.OTHER_PLAN_AFTER),
@@ -129,12 +151,14 @@ def describe_position(
 ) -> frozenset[Feature]:
     """`is_own` says that `sentence` has the event's date or time."""
     kind = sentence.get_label_kind(venue.start)
+    cell = sentence.get_cell(venue.start)
     is_part = is_whole_part(phrase, venue, sentence)
     has_words_before = bool(list_content_words(phrase.before))
     is_in_entry = is_own and is_part and not phrase.preposition
     return select_features(
         {
-            features.INSIDE_LABEL: kind is LabelKind.LOCATION,
+            features.INSIDE_LABEL: kind is LabelKind.LOCATION
+            or bool(cell and cell.label.endswith(PLACE_LABEL_ENDINGS)),
             features.TITLE_LABEL: kind is LabelKind.TITLE,
             features.OTHER_LABEL: kind in OTHER_KINDS,
             features.ROUTE_LABEL: kind in ROUTE_KINDS,

@@ -54,6 +54,7 @@ LABEL_TERMS = {
         deliver(?:ing|y)? to, meeting (?:point|place), meet at, field, pitch, court, rink, hospital
         (?:test )?cent(?:re|er), cinema, theat(?:re|er), restaurant, hotel, branch, store, property
         school, building, campus, facility, practice, salon, studio, report to, courthouse
+        (?:\w+ )?(?:location|venue) (?:and|&) (?:directions|parking|address), where is it
         go to, come to, (?:meeting|gathering) at, check[ -]in at, (?:bldg|rm)\.?, floor, ward, suite
     """,
     LabelKind.OPPONENT: r"opponents?, opposition, versus, vs?\.?, against",

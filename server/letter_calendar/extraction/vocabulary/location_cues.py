@@ -23,13 +23,16 @@ HOLDING_BEFORE = re.compile(
     + join_terms(r"""
         conducted, taught, offered, presented, celebrated, played, served, staged
         held, hosted, (?:takes?|taking) place, happening, meet(?:s|ing)?(?: up| us| me| you)?
-        gather(?:s|ing)?, assemble, convenes?, (?:see|join) (?:you|us|me)(?: all)?, report
-        come(?: along| over| round| down| on (?:over|down|out|by))?, coming (?:over|round)
+        gather(?:s|ing)?, assemble, convenes?, (?:see|join) (?:you|us|me)(?: all)?
         (?:location|venue|meeting|event|session|it|we) (?:is|are|will be)(?: located| back)?
         (?<!he )(?<!she )(?<!they )(?<!i )will be
-        make your way, head(?: over| down)?, (?:we|it)'ll be, (?:drop|stop|swing|pop) (?:by|in)
+        (?:we|it)'ll be, (?:drop|stop|swing|pop) (?:by|in)
     """)
     + r"(?: again| as usual)? \Z"
+)
+# The same before "to".
+INVITATION_BEFORE = re.compile(
+    r"\b(?:com(?:e|ing)(?: on)?|head|report|make your way)(?: along| over| round| down| out)? \Z"
 )
 # The words before a place that has no preposition: "the venue is", "I have booked".
 NAMING_BEFORE = re.compile(
@@ -39,7 +42,7 @@ NAMING_BEFORE = re.compile(
         (?:address|post ?code|venue|location) (?:for|of) (?:\w+ ){1,3}(?:is|will be)
         (?:pub|restaurant|hotel|hall|church|bar|caf[eé]|host|destination) (?:is|will be)
         we live at, booked, reserved, chosen, leaving, departs, departing, hired, secured, rented
-        (?:how|what) about, let's (?:do|try), got, visit, visiting, still, we're, it's, attend
+        let's (?:do|try), got, visit, visiting, still, we're, it's, attend
         using, scheduled, (?:stop|drop|swing) by, (?:location|venue) (?:\w+ ){1,3}(?:is|be)
         (?:pub|bar|restaurant|place|caf[eé]|hotel|venue|club|space) (?:called|named)
     """)
@@ -47,8 +50,16 @@ NAMING_BEFORE = re.compile(
 )
 HOSTING_AFTER = re.compile(
     r" (?:(?:is|are|will be) (?:kindly )?hosting|will host|hosts|for hosting|is (?:our|the) venue"
-    r"|ha(?:s|ve) (?:\w+ )?(?:agreed|offered) to host)\b"
+    r"|ha(?:s|ve) (?:\w+ )?(?:agreed|offered) to host"
+    r"|(?:for|is|are|will|will be|ha(?:s|ve))(?: \w+ly)? (?:provid|offer|donat|lend)\w*"
+    r"(?: \w+){0,3} (?:venue|space|room|offices?|facilit(?:y|ies)|premises))\b"
 )
+# The words and the preposition before a host's name.
+HOSTING_BEFORE = re.compile(
+    r"\b(?:hosted by|(?:venue|space|room) (?:is )?(?:\w+ly )?(?:provided|donated) by"
+    r"|hosts? (?:\w+ ){0,3}(?:is|are|will be)) ?\Z"
+)
+SUGGESTION_BEFORE = re.compile(r"\b(?:how|what) \Z")
 # A line that the place on the next line completes: "It will be held at:"
 INTRODUCTION_ENDING = re.compile(
     r"(?:\b(?:meet|held|deliver\w*|sent|report)\b.{0,20}:|\b(?:at|in):?"
@@ -178,7 +189,7 @@ CONTACT_LINE = re.compile(
 # Phrases in the shape of a place that name none: "Double room", "Row F", "Grade 5".
 NON_VENUE = compile_terms(r"""
     (?:king|queen|double|twin|single|family|standard|deluxe|superior|guest|club) (?:room|bed|suite)
-    seats?, row \w\w?, section \w+, coach \w, berth, stalls, balcony, first pitch
+    seats?, row \w\w?, sec(?:tion)? \w+, coach \w, berth, stalls, balcony, first pitch
     gates? (?:open|close)s?, (?:\d|two|three|four|five)[ -]course
     (?:shared|google|hard|flash|test|food|blood|toy|coat|book) drive, a lot, of course
     (?:waiting|chat|breakout|zoom|virtual) rooms?
@@ -187,11 +198,11 @@ NON_VENUE = compile_terms(r"""
     (?:end|start|days?) of school, order id, eventbrite, meetup\.com
     facebook, twitter, linkedin, instagram, paypal, whatsapp, ticketmaster, spot \d+, \w+ time\Z
     (?<=in )(?:person|full|part|cash|writing|detail|depth|english|welsh|italian|chinese)\Z
-    european union, (?:national )?lottery, arts council
+    floor plans?, european union, (?:national )?lottery, arts council
     regards, sincerely, cheers, top \d+, [a-z] drive\Z, (?:e-?mail|text|name|search|form) field
     dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type
     (?<=in )(?:english|spanish|french|german|mandarin|maths?|hr|powerpoint|excel|outlook|pdf)\Z
-    (?:right|wrong|good|great|safe) place, mezzanine \w \d+, sec \d+
+    (?:right|wrong|good|great|safe) place, mezzanine \w \d+
     (?:ages?|years?|grades?|class|bike|clause|district|train|flight|order|ref|week|round|step) \d+
     (?:chapter|module|figure|appendix|phase|page|part|item) \d+
     (?:issue|vol|version|session|day|term|series|lane|table|bus|ext|code|id) \d+
