@@ -125,3 +125,30 @@ def test_place_of_another_date_is_not_the_events():
 
     locations = {event.start.day: event.location for event in extract_events(body)}
     assert locations == {21: "Larch Studios", 14: "Scout Hut"}
+
+
+@pytest.mark.parametrize("designator", [" (4B)", ", 4B", ": 4B", ' "Everest"'])
+def test_room_keeps_a_designator_after_punctuation(designator):
+    room = f"Conference Room{designator}"
+
+    assert extract_location(f"{QUIZ} in {room}.") == room
+
+
+def test_plain_room_is_replaced_by_the_numbered_one():
+    assert extract_location(f"{QUIZ} in the conference room. We have room 4B.") == "Room 4B"
+
+
+def test_neighbouring_names_are_one_location():
+    body = f"Quiz, {WHEN}, Oak Church | Larch Viaduct, HG4 1AB"
+
+    assert extract_location(body) == "Oak Church, Larch Viaduct, HG4 1AB"
+
+
+def test_department_is_joined_to_the_labelled_hospital():
+    body = f"Hearing test\n\nWhen: {WHEN}\nClinic: Audiology\nLocation: Larch Hospital"
+
+    assert extract_location(body) == "Audiology, Larch Hospital"
+
+
+def test_town_alone_is_not_held():
+    assert not is_location_held(f"{QUIZ} in Leeds.")

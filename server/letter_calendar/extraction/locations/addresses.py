@@ -3,6 +3,7 @@
 import re
 from itertools import takewhile
 
+from letter_calendar.extraction.grammar.folding import MASK
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.headings import is_button
@@ -44,8 +45,8 @@ NAME_LINKS = {", ", " in ", " at ", " at the ", " in the ", " of ", " of the ", 
 NAME_END = re.compile(r"[,.)!\n]|$| [\x01\x02(|-]| (?:on|at|from|in|for)\b")
 # The ", 40 B" of "Oak Vets, 40 Bondgate"
 HOUSE_NUMBER = re.compile(r", \d+ [A-Z]")
-# 4 The Crescent
-NUMBERED_NAME = re.compile(r"\d{1,5}[a-zA-Z]? [A-Z]")
+# "4 The Crescent", but not the end of "John 3:16 NIV" or a date such as "22 Tishrei 5788"
+NUMBERED_NAME = re.compile(r"(?<![:$£€,])\d{1,5}[a-zA-Z]? [A-Z](?![a-z]{2,12} \d{4}\Z)")
 # "Pune - 411001", "Dublin 2", "Ripon, WI"
 TOWN_AND_POSTCODE = re.compile(rf"[a-z](?:(?: -)? \d{{3}} ?\d{{2,3}}|, {US_STATE})\.?\Z|dublin \d")
 UNNUMBERED_ROOM = re.compile(r"\b(?:room|rm|suite|hall|studio|theat(?:re|er)|building|floor)\Z")
@@ -130,12 +131,15 @@ def extend_over_lines(venue: Excerpt, analysis: Analysis) -> Excerpt:
     line = analysis.get_sentence(venue)
     if venue.match(PERSON_NAME) and not has_venue_word(venue):
         return venue
-    ends_line = line.end - venue.end <= MAX_SUFFIX_LENGTH
+    suffix = line.slice(min(venue.end, line.end))
+    ends_line = len(suffix.text) <= MAX_SUFFIX_LENGTH and MASK not in suffix.text
     if line.is_prose or line.is_subject or not ends_line or line.has_date or line.has_time:
         return venue
     venue = _extend_downwards(venue, line, analysis)
     for above in analysis.list_above(line, MAX_LINES_ABOVE):
-        if venue.start != above.end + 1 or not _can_head_address(above, venue, analysis):
+        # A name with a venue noun can be a blank line away from its street.
+        max_gap = 2 if is_venue(above) else 1
+        if venue.start - above.end > max_gap or not _can_head_address(above, venue, analysis):
             break
         venue = venue.slice(above.start)
     return venue

@@ -11,7 +11,7 @@ from letter_calendar.extraction.locations.candidates import (
     list_name_words,
     select_features,
 )
-from letter_calendar.extraction.vocabulary.location_cues import BOOKING_WORDS, VENUELESS_EVENT
+from letter_calendar.extraction.vocabulary.premises_cues import BOOKING_WORDS, VENUELESS_EVENT
 from letter_calendar.extraction.vocabulary.venue_nouns import PREMISES_NOUN
 
 ORGANIZER_FEATURES = (features.SENDER, features.STATIONERY, features.FOOTER, features.OUT_OF_SCOPE)
@@ -33,7 +33,6 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
     sender_words = list_name_words(premises.get_sender_name(scope.analysis))
     visit = premises.describe_visit(scope)
     is_booking_subject = first.is_subject and first.search(BOOKING_WORDS)
-    subject_words = list_name_words(first.original) if first.is_subject else frozenset()
     is_venueless = _is_venueless(candidates, scope)
     name_counts = Counter(item.name_words for item in candidates)
     for candidate in candidates:
@@ -51,9 +50,6 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
             features.SUBJECT_VENUE: words == booked_words,
             features.IN_SENDER: is_from_text and words <= sender_words,
             features.SIGNED: is_from_text and words == sender_words and visit is features.BOOKING,
-            features.SUBJECT_ECHO: is_bare
-            and words <= subject_words
-            and not candidate.has_any(features.SUBJECT),
             features.SIGNATORY: is_bare and words <= sender_words and visit is not features.BOOKING,
             features.VENUELESS: is_venueless
             and not candidate.has_all(features.OWN_CLAUSE, features.VENUE_HEAD),

@@ -8,7 +8,7 @@ from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate, Location
 from letter_calendar.extraction.locations.identity import is_anaphor, is_continuation, is_same_venue
 from letter_calendar.extraction.locations.joining import list_parts
-from letter_calendar.extraction.locations.ties import is_asserted
+from letter_calendar.extraction.locations.levels import is_asserted
 
 # The weight of "no location", whose score is 0.
 NO_LOCATION_WEIGHT = 1.0
@@ -24,7 +24,8 @@ DEFINITE_FEATURES = (
     features.HELD,
     features.NAMED_AS,
 )
-# The least score of a topic, of contact details, and of a bare name with no `PLACING_FEATURES`.
+DOUBTFUL_FEATURES = (features.BELOW_PERSON, features.IN_CONTACTS, features.ABSTRACT)
+# The least score with one of those, and that of a bare name with no `PLACING_FEATURES`.
 MIN_DOUBTFUL_SCORE = 1.0
 # A venue this many points below an online candidate makes the event a hybrid one.
 MAX_HYBRID_GAP = 2.0
@@ -91,11 +92,9 @@ def _is_eligible(candidate: Candidate) -> bool:
         features.ENTRY_NAME, features.DOCUMENT
     ):
         return False
-    is_doubtful = candidate.has_any(
-        features.BELOW_PERSON, features.IN_CONTACTS, features.ABSTRACT
-    ) or (
-        candidate.has_any(features.BARE)
-        and not candidate.has_any(features.SENDER, *PLACING_FEATURES)
+    is_placed = candidate.has_any(features.SENDER, *PLACING_FEATURES)
+    is_doubtful = candidate.has_any(*DOUBTFUL_FEATURES) or (
+        candidate.has_any(features.BARE) and not is_placed
     )
     return not is_doubtful or candidate.score >= MIN_DOUBTFUL_SCORE
 

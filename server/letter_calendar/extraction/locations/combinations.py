@@ -5,7 +5,7 @@ from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate, select_features
 from letter_calendar.extraction.locations.relations import is_illegible
-from letter_calendar.extraction.vocabulary.location_cues import JOURNEY_WORDS
+from letter_calendar.extraction.vocabulary.premises_cues import JOURNEY_WORDS
 
 # With one of these, the text around a name suggests a place.
 POINTING_FEATURES = (
@@ -22,17 +22,6 @@ POINTING_FEATURES = (
     features.BELOW_TIME,
     features.SUBJECT_VENUE,
     features.SIGNED,
-)
-# With one of these, a candidate is about the event however far from its date it is.
-LINKING_FEATURES = (
-    features.HELD,
-    features.NAMED_AS,
-    features.INTRODUCED,
-    features.INSIDE_LABEL,
-    features.LABELLED,
-    features.BOOKING,
-    features.BELOW_TIME,
-    features.ONLINE,
 )
 
 
@@ -51,8 +40,6 @@ def add_combinations(item: Candidate, scope: Scope, is_timed: bool) -> Candidate
         features.DOCUMENT_BARE: item.has_all(features.DOCUMENT, features.BARE),
         features.DOCUMENT_ENTRY: item.has_all(features.DOCUMENT, features.BARE, features.BELOW_TIME)
         and not item.has_any(features.HEADING, features.BELOW_OTHER_TIME),
-        features.UNLINKED: item.has_any(features.DISTANT, features.OUT_OF_SCOPE)
-        and not item.has_any(features.DOCUMENT, *LINKING_FEATURES),
         features.CONTACT_ADDRESS: item.has_any(features.OWN_ADDRESS)
         and item.has_any(features.IN_CONTACTS, features.BELOW_PERSON, features.STATIONERY)
         and not item.has_any(features.BOOKING, features.SAME_BLOCK),

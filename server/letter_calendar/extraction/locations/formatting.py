@@ -5,25 +5,16 @@ import re
 from letter_calendar.extraction.grammar.folding import fold_text
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.layout.names import restore_case
-from letter_calendar.extraction.vocabulary.location_cues import DIRECTIONS
+from letter_calendar.extraction.patterns import split_terms
 from letter_calendar.extraction.vocabulary.venue_nouns import ROOM_CODE, VENUE_NOUN
 from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
 MAX_LOCATION_LENGTH = 150
 MAX_ACRONYM_LENGTH = 4
 # With one of these, a parenthesis is a remark and no part of the address.
-REMARK_WORDS = SENTENCE_WORDS | {
-    "for",
-    "see",
-    "if",
-    "note",
-    "click",
-    "link",
-    "not",
-    "free",
-    "tbc",
-    "nearest",
-}
+REMARK_WORDS = SENTENCE_WORDS.union(
+    split_terms("for, see, if, note, click, link, not, free, tbc, nearest, map, directions")
+)
 
 WEB_ADDRESS = re.compile(r"[\w.-]+\.(?:com|org|net|uk|ie|ca|au|nz)(?:/\S*)?", re.IGNORECASE)
 LINK = re.compile(r" ?[<(\[]?(?:https?://|www\.)\S+")
@@ -66,7 +57,7 @@ def _clean_line(line: str) -> str:
 
 def _is_remark(text: str) -> bool:
     words = WORD.findall(fold_text(text))
-    return not REMARK_WORDS.isdisjoint(words) or DIRECTIONS.search(text) is not None
+    return not REMARK_WORDS.isdisjoint(words)
 
 
 def _restore_line_case(line: str) -> str:

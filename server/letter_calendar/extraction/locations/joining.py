@@ -8,13 +8,8 @@ from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate
 from letter_calendar.extraction.locations.formatting import MAX_LOCATION_LENGTH
 from letter_calendar.extraction.locations.identity import has_name_of, is_neighbour, is_same_venue
-from letter_calendar.extraction.locations.ties import (
-    Level,
-    is_senders_site,
-    is_stacked,
-    is_tied,
-    list_levels,
-)
+from letter_calendar.extraction.locations.levels import Level, list_levels
+from letter_calendar.extraction.locations.ties import is_senders_site, is_stacked, is_tied
 from letter_calendar.extraction.vocabulary.online_cues import CHAT_PLATFORMS
 from letter_calendar.extraction.vocabulary.venue_nouns import INSTITUTION_KINDS
 
@@ -68,7 +63,7 @@ def list_parts(best: Candidate, candidates: list[Candidate], analysis: Analysis)
     parts = [next((item for item in candidates if _is_fuller(item, best)), best)]
     if list_levels(parts[0]):
         for item in candidates:
-            if _can_join(item, parts, analysis):
+            if item is not best and _can_join(item, parts, analysis):
                 parts.append(item)
         parts.sort(key=_get_first_level)
     neighbour = next((item for item in candidates if _is_next_part(item, parts)), None)
@@ -95,8 +90,8 @@ def _get_first_level(candidate: Candidate) -> Level:
 
 
 def _can_join(candidate: Candidate, parts: list[Candidate], analysis: Analysis) -> bool:
-    levels = list_levels(candidate)
-    if not levels or candidate.has_any(*UNJOINABLE_FEATURES):
+    levels = None if candidate.has_any(*UNJOINABLE_FEATURES) else list_levels(candidate)
+    if not levels:
         return False
     if any(levels & list_levels(part) or is_same_venue(candidate, part) for part in parts):
         return False

@@ -5,7 +5,7 @@ import re
 from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.nouns import has_street, has_venue_noun, is_address, is_venue
 from letter_calendar.extraction.locations.online import is_online
-from letter_calendar.extraction.vocabulary import location_cues
+from letter_calendar.extraction.vocabulary import location_cues, location_labels
 from letter_calendar.extraction.vocabulary.venue_nouns import ROOM_CODE
 from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
@@ -31,7 +31,9 @@ def read_value(text: Excerpt) -> Excerpt | None:
     value = _cut_value(text).trim()
     if value is None or is_statement(text):
         return None
-    is_other = value.match(location_cues.NON_VENUE_VALUE) or text.match(location_cues.CALL_VALUE)
+    is_other = value.match(location_labels.NON_VENUE_VALUE) or text.match(
+        location_labels.CALL_VALUE
+    )
     if is_other and not is_venue(value):
         return None
     value = _select_physical_option(value) if is_online(value) else value
@@ -52,14 +54,14 @@ def _cut_value(text: Excerpt) -> Excerpt:
 
 
 def _cut_opening(value: Excerpt) -> Excerpt:
-    opening = value.match(location_cues.VALUE_OPENING)
+    opening = value.match(location_labels.VALUE_OPENING)
     return value.slice(opening.end() if opening else None).trim() or value
 
 
 def _cut_remark(value: Excerpt) -> Excerpt:
     for gap in value.find_all(REMARK_BREAK):
         rest = value.slice(gap.end())
-        if rest.match(location_cues.VALUE_REMARK) and not is_address(rest):
+        if rest.match(location_labels.VALUE_REMARK) and not is_address(rest):
             return value.slice(end=gap.start())
     return value
 

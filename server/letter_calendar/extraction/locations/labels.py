@@ -22,7 +22,7 @@ from letter_calendar.extraction.locations.candidates import (
 from letter_calendar.extraction.locations.formatting import format_venue
 from letter_calendar.extraction.locations.label_values import read_value
 from letter_calendar.extraction.locations.shapes import describe_shape
-from letter_calendar.extraction.vocabulary import location_cues
+from letter_calendar.extraction.vocabulary import location_labels
 from letter_calendar.extraction.vocabulary.labels import ROUTE_KINDS, LabelKind
 from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
 
@@ -56,11 +56,11 @@ def find_labelled(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
         label_features = select_features(
             {
                 features.LABELLED: True,
-                features.REJECTED: location_cues.OTHER_VENUE_LABEL.match(cell.label),
+                features.REJECTED: location_labels.OTHER_VENUE_LABEL.match(cell.label),
                 features.TRIP: cell.label == "destination",
-                features.OWN_ADDRESS: location_cues.READER_LABEL.search(cell.label),
+                features.OWN_ADDRESS: location_labels.READER_LABEL.search(cell.label),
                 features.ADDRESS_LABEL: "addr" in cell.label,
-                features.WHOLE_LABEL: location_cues.WHOLE_VENUE_LABEL.search(cell.label),
+                features.WHOLE_LABEL: location_labels.WHOLE_VENUE_LABEL.search(cell.label),
             }
         )
         shape = describe_shape(next(split_parts(value), value), venue) - IGNORED_FEATURES

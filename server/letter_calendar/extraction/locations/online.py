@@ -12,7 +12,7 @@ from letter_calendar.extraction.locations.candidates import Candidate, select_fe
 from letter_calendar.extraction.patterns import compile_terms
 from letter_calendar.extraction.vocabulary import online_cues
 from letter_calendar.extraction.vocabulary.labels import LabelKind
-from letter_calendar.extraction.vocabulary.location_cues import CALL_VALUE
+from letter_calendar.extraction.vocabulary.location_labels import CALL_VALUE
 
 ONLINE_TEXT = "Online"
 CALL_TEXT = "Phone call"

@@ -10,7 +10,7 @@ from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate, select_features
 from letter_calendar.extraction.locations.features import Feature
-from letter_calendar.extraction.vocabulary import location_cues, venue_nouns
+from letter_calendar.extraction.vocabulary import location_cues, premises_cues, venue_nouns
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 
 # A letterhead and a footer are within this many sentences of the item's ends.
@@ -46,20 +46,20 @@ def is_stationery(sentence: Sentence, analysis: Analysis) -> bool:
 def describe_visit(scope: Scope) -> Feature | None:
     """Tell whether the reader goes to the sender, or the event is elsewhere."""
     sentences = [item for item in scope.sentences if not item.is_signature]
-    if any(item.search(location_cues.OFF_PREMISES_WORDS) for item in sentences):
+    if any(item.search(premises_cues.OFF_PREMISES_WORDS) for item in sentences):
         return features.OFF_PREMISES
-    is_booking = any(item.search(location_cues.BOOKING_WORDS) for item in sentences)
+    is_booking = any(item.search(premises_cues.BOOKING_WORDS) for item in sentences)
     return features.BOOKING if is_booking else None
 
 
 def is_off_premises_event(scope: Scope) -> bool:
     """Whether the date's own clause names a delivery, a call or a journey."""
-    return scope.anchor.clause.search(location_cues.OFF_PREMISES_WORDS) is not None
+    return scope.anchor.clause.search(premises_cues.OFF_PREMISES_WORDS) is not None
 
 
 def get_sender_name(analysis: Analysis) -> str:
     sender = analysis.passage.sender or ""
-    return "" if "@" in sender else location_cues.SENDER_SUFFIX.sub("", sender)
+    return "" if "@" in sender else premises_cues.SENDER_SUFFIX.sub("", sender)
 
 
 def find_sender(analysis: Analysis) -> Iterator[Candidate]:

@@ -3,12 +3,11 @@
 from bisect import bisect_right
 from itertools import takewhile
 
-from letter_calendar.extraction.grammar.folding import DATE_MASK
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
-from letter_calendar.extraction.layout.nouns import find_event_nouns, has_street
+from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features, premises
 from letter_calendar.extraction.locations.addresses import has_venue_word
@@ -17,9 +16,7 @@ from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 from letter_calendar.extraction.vocabulary.location_cues import (
     CONTACT_LINE,
-    DIRECTIONS,
     INTRODUCTION_ENDING,
-    SPONSOR_HEADING,
 )
 
 # A sentence further than this from the date is distant.
@@ -27,10 +24,6 @@ NEAR_RADIUS = 5
 MIN_LEGIBILITY = 0.6
 # A name heads at most this many lines of contact details.
 CONTACT_LINE_COUNT = 4
-# A map or directions within this many characters after a place are for that place.
-DIRECTIONS_WINDOW = 50
-# The sponsors' names end within this many characters of their heading.
-SPONSOR_WINDOW = 60
 
 
 def describe_relation(
@@ -61,10 +54,6 @@ def describe_relation(
             features.IN_CONTACTS: sentence.block_index != anchor.sentence.block_index
             and not (is_introduced or is_stationery)
             and _is_in_contacts(venue, analysis),
-            features.SPONSOR: is_document
-            and not (sentence.is_labelled or time_line)
-            and _is_sponsor(venue),
-            features.BESIDE_DIRECTIONS: _is_beside_directions(venue, analysis),
             features.ADJACENT: distance == 1 and not sentence.is_subject,
             features.DISTANT: distance > NEAR_RADIUS and not (is_shared or sentence.is_subject),
             features.SAME_BLOCK: sentence.block_index == anchor.sentence.block_index,
@@ -137,16 +126,6 @@ def _is_in_contacts(venue: Excerpt, analysis: Analysis) -> bool:
         [] if first.is_prose else [*analysis.list_above(first, 2), *analysis.list_below(last, 2)]
     )
     return any(item.block_index == first.block_index and item.match(CONTACT_LINE) for item in lines)
-
-
-def _is_sponsor(venue: Excerpt) -> bool:
-    before = venue.get_text_before(SPONSOR_WINDOW).rpartition(DATE_MASK)[-1]
-    return not has_street(venue) and SPONSOR_HEADING.search(before) is not None
-
-
-def _is_beside_directions(venue: Excerpt, analysis: Analysis) -> bool:
-    end = min(venue.end + DIRECTIONS_WINDOW, analysis.whole.end)
-    return DIRECTIONS.search(venue.source.original, venue.end, end) is not None
 
 
 def _leads_bare_dates(venue: Excerpt, anchor: Anchor) -> bool:

@@ -10,7 +10,7 @@ from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features, premises
 from letter_calendar.extraction.locations.addresses import has_venue_word
 from letter_calendar.extraction.locations.agreement import add_agreement
-from letter_calendar.extraction.locations.candidates import Candidate, select_features
+from letter_calendar.extraction.locations.candidates import Candidate
 from letter_calendar.extraction.locations.combinations import add_combinations
 from letter_calendar.extraction.locations.labels import find_labelled
 from letter_calendar.extraction.locations.mentions import find_mentions
@@ -23,7 +23,7 @@ from letter_calendar.extraction.vocabulary.location_cues import SAME_VENUE
 NEAR_RADIUS = 2
 # Once a candidate has this score, a near sentence counts only with a sign of a place, and one
 # further away only for a label or an address.
-SETTLED_SCORE = 7.0
+SETTLED_SCORE = 6.0
 # An item's only event can have its place in any sentence this near, even one with another date.
 OUTER_RADIUS = 30
 # In an item with several events, the lines this far below the date are searched.
@@ -57,7 +57,6 @@ PHYSICAL_FEATURES = {
     features.FOOTER,
     features.HEADING,
     features.OTHER_EVENT,
-    features.BESIDE_DIRECTIONS,
 }
 # Far from the date, prose names a place only by its street, or after a locative word.
 LOCATION_HINT = re.compile(r"(?:\b(?:at|in|to|is|be|re)|@) (?:[Tt]he |our |(?=[A-Z\d]))")
@@ -112,6 +111,9 @@ def _search_scope(scope: Scope, time_sentence: Sentence | None) -> Iterator[Cand
             or scope.is_shared(sentence)
         )
         is_settled = best_score >= SETTLED_SCORE
+        if is_outer and not scope.is_sole and sentence.is_labelled and best_score > 0:
+            # The event has a place of its own, so this field is another event's.
+            continue
         if is_near:
             is_searched = is_own or not is_settled or _may_have_location(sentence)
         else:
@@ -154,19 +156,28 @@ def _search_sentence(
     if sentence.is_greeting and not sentence.has_date:
         return
     is_own = sentence.index == scope.anchor.sentence.index or sentence is time_sentence
-    for candidate in (
-        *find_labelled(sentence, is_own, scope.analysis),
-        *find_online(sentence),
-        *find_mentions(sentence, is_own or scope.is_repeat(sentence), scope.analysis),
-    ):
+    for candidate in _read_sentence(sentence, is_own, scope):
         if candidate.excerpt and (not is_outer or candidate.has_any(*OUTER_REQUIREMENTS)):
             relation = describe_relation(candidate.excerpt, sentence, scope, time_sentence)
             if is_outer:
                 relation = relation & OUTER_FEATURES | {features.OUT_OF_SCOPE}
-                relation |= select_features({features.OTHER_SECTION: not scope.is_sole})
             if candidate.has_any(features.ONLINE):
                 relation -= PHYSICAL_FEATURES
             yield candidate.add_features(relation)
+
+
+def _read_sentence(sentence: Sentence, is_own: bool, scope: Scope) -> list[Candidate]:
+    """Events share sentences, so the result is kept in the source."""
+    is_dated = is_own or scope.is_repeat(sentence)
+    results: dict[tuple[object, int, int], list[Candidate]] = sentence.source.results
+    key = ((_read_sentence, is_own, is_dated), sentence.start, sentence.end)
+    if key not in results:
+        results[key] = [
+            *find_labelled(sentence, is_own, scope.analysis),
+            *find_online(sentence),
+            *find_mentions(sentence, is_dated, scope.analysis),
+        ]
+    return results[key]
 
 
 def _list_outer_sentences(scope: Scope) -> list[Sentence]:

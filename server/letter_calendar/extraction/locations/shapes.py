@@ -21,8 +21,6 @@ from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.vocabulary import location_cues, venue_nouns
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 
-MAX_SHORT_NAME_WORD_COUNT = 3
-
 # The "5409" of "in 5409"
 ROOM_DIGITS = re.compile(r"(?!19|20)\d{3,4}[a-z]?")
 # The "Room 4" of "Room 4, Oak Hall"
@@ -64,8 +62,6 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.STREET: not has_address and venue.search(venue_nouns.STREET_NAME),
             features.ROOM_CODE: is_code,
             features.SHORT_CODE: is_short_code,
-            features.LONG_NAME: not (has_head or has_address)
-            and name.text.count(" ") >= MAX_SHORT_NAME_WORD_COUNT,
             features.ABSTRACT: not (has_head or has_address or is_event or has_venue_noun(name))
             and name.search(location_cues.ABSTRACT_ENDING),
             features.PROPER: is_proper,

@@ -135,7 +135,8 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             or venue.match_after(location_cues.OTHER_PLAN_AFTER),
             features.REJECTED: location_cues.REJECTION_BEFORE.search(before)
             or (is_from and location_cues.MOVE_BEFORE.search(before)),
-            features.TOPIC: location_cues.TOPIC_BEFORE.search(stretch),
+            features.TOPIC: location_cues.TOPIC_BEFORE.search(stretch)
+            or _is_subject_taught(phrase),
             features.FALLBACK: location_cues.FALLBACK_BEFORE.search(stretch),
             features.THIRD_PARTY: location_cues.THIRD_PARTY.search(stretch),
             features.AFFILIATION: location_cues.AFFILIATION_BEFORE.search(stretch),
@@ -179,6 +180,15 @@ def _names_event(phrase: Phrase, venue: Excerpt) -> bool:
         return False
     is_first = not EVENT_NOUN.search(phrase.before)
     return phrase.determiner == "our" or (is_first and venue.match_after(TIME_AFTER) is not None)
+
+
+def _is_subject_taught(phrase: Phrase) -> bool:
+    """Whether `phrase` is the "Risk Assessment" of "a course in Risk Assessment"."""
+    name = phrase.name
+    is_abstract = phrase.preposition == "in" and " " in name.text and _is_town(name)
+    return (
+        is_abstract and not phrase.determiner and bool(name.search(location_cues.ABSTRACT_ENDING))
+    )
 
 
 def _is_town(name: Excerpt) -> bool:

@@ -176,11 +176,6 @@ ABSTRACT_ENDING = re.compile(
 )
 # "Pacific Time - Vancouver" names a time zone, not the event's town.
 ZONE_BEFORE = re.compile(r"\b(?:time(?: ?zone)?|tz) ?[-:(] ?\Z")
-# The names after one of these are sponsors.
-SPONSOR_HEADING = compile_terms(r"""
-    (?:sponsored|supported|funded|powered|brought to you) by, in (?:partnership|association) with
-    our (?:sponsors|partners|supporters), (?:sponsors|partners)(?=:|\n)
-""")
 # A line of contact details.
 CONTACT_LINE = re.compile(
     r"(?:tel(?:ephone)?|phone|ph|fax|e-?mail|mobile|cell|direct|[tfemp])\b\.? ?:"
@@ -212,79 +207,12 @@ NON_VENUE = compile_terms(r"""
     (?:(?<=my )|(?<=the )|(?<=your ))name
 """)
 
-BOOKING_WORDS = compile_terms(r"""
-    appointments?, appt, booked, booking, reservations?, reserved, table, check-in, check-?up
-    reminder (?:of|about|that) your, (?:is|are) (?:scheduled|confirmed|due), your visit, see you
-    drop[ -]off, (?:please )?arrive, pencill?ed, your (?:\w+ )?(?:class|lesson|session|tickets?)
-""")
-# A booking that does not take place at the sender's premises.
-OFF_PREMISES_WORDS = compile_terms(r"""
-    engineer, technician, installer, surveyor, plumber, electrician, driver, courier, crew, parcel
-    deliver(?:y|ed|ing)?, your (?:home|property|address|apartment|flat|unit|house), outage, meter
-    viewing, valuation, shut[ -]?off, power cut, the property
-    (?:video|phone|telephone|conference) (?:call|consultation|appointment|visit|session|interview)
-    (?:your|our) call, webinar, flight, airlines?, airways, trains?, boarding
-    (?:will|we'll) (?:call|ring|phone) you
-""")
-# In a journey's details, a room is a cabin and a code is a flight's number.
-JOURNEY_WORDS = compile_terms("flights?, sleeper, departs, departing, boarding, ferry, e-?tickets?")
-# The desk that sends an organization's mail: the "Bookings" of "Larch Dental Bookings".
-SENDER_SUFFIX = re.compile(
-    r"(?: (?:office|team|reception|bookings?|reservations|appointments|reminders|admin|events"
-    r"|tickets|box|front desk|news|newsletter|notifications|scheduling|website|ltd|inc|llc|pta|pto"
-    r"|nhs|foundation|trust|ptfa|p&c|drama|music|athletics|parents|principal|enquiries|info|support|online))+\Z"
-    r"| via .*| [(|].*",
-    re.IGNORECASE,
-)
-
 # An event that needs no location.
 REMOTE_EVENT = compile_terms(r"""
     (?<!please )(?<!or )calls?(?! (?:us|the|\d|\x00|me|our)), webinar, virtual(?:ly)?, video
     online (?:event|meeting|session|course), livestream, dial[ -]in, (?:the|join|joining) link
 """)
 
-# An event that has no venue: a call, or work on a service.
-VENUELESS_EVENT = compile_terms(r"""
-    (?:conference|conf\.?|phone|video|weekly|monthly|earnings|our|a|the) call, telecon\w*, webinars?
-    webcast, (?:open|community|upstream|team|status) call, dial[ -]?in, call[ -]in, passcode
-    outage, downtime, reboot(?:ed)?, unavailable
-    (?:scheduled|planned|routine|system|server|network|for) maintenance, be (?:down|offline)
-""")
-# Text that helps the reader to find the place beside it.
-DIRECTIONS = re.compile(r"\b(?:maps?|directions|streetmap|openstreetmap|mapquest)\b", re.IGNORECASE)
-
-# Labels that give the whole place, unlike "Room" or "Department".
-WHOLE_VENUE_LABEL = re.compile(r"where|location|venue|address|place|point|meet|deliver")
-# Labels whose value can describe the reader rather than the event.
-READER_LABEL = re.compile(r"\A(?:address|school|department|office|branch)\Z")
-OTHER_VENUE_LABEL = compile_terms(r"""
-    old, previous, original, former, usual, rain, alternate, alternative, back-?up, return
-    drop-?off
-""")
-# Values of a place's label that name no place: "TBC", "Dr Malik", "King room, 2 adults".
-NON_VENUE_VALUE = re.compile(
-    r"(?:location |venue )?(?:tb[acd]\b|to (?:be|follow))|(?:n/a|none|home|away|various|usual)\Z"
-    r"|(?:see|same as|as (?:above|below|before|usual)|click|check|details|link|ask|log ?in|rsvp)\b"
-    r"|(?:online|virtual|remote)\Z|[a-z ]{1,40} (?:location|details|later|soon|shortly)\Z"
-    r"|(?:dr|mr|mrs|ms|miss|prof)\b[^,]*\Z"
-    r"|.{0,40}\b(?:\d adults?|(?:king|queen|double|twin) (?:room|bed))"
-)
-# The value of a place's label that makes the event a telephone call.
-CALL_VALUE = re.compile(
-    r"(?:[\w.]+ ){0,2}(?:calls?|(?:tele)?phone|telecon\w*|dial|bridge line|audio bridge)\b"
-    r"|[\d ()+-]{0,6}(?:\x00{12}(?!\x00)|\d{3}\)?[ -]\d{3}[ -]\d{4})"
-)
-# The words before the name in a place's value: "In person at", "Hosted by".
-VALUE_OPENING = re.compile(
-    r"(?:(?:in[ -]person|hybrid|on[ -]?site|live)\W{1,3})?"
-    r"(?:(?:hosted|held|meet(?:ing)?|gather|located) (?:by|at|in) |(?:at|in) (?=the |\w))?"
-)
-# The start of a remark after a place's name: "free parking", "enter by the side door".
-VALUE_REMARK = compile_terms(r"""
-    free, parking, park (?:at|in|on), enter, use, ask, bring, see, look, follow, take, ring, buzz
-    call, check, sign, register, rsvp, click, map, directions, doors, note, all welcome, everyone
-    tickets?, admission, refreshments, wheelchair, accessible, no
-""")
 # The first line of the address that a letter or a card was posted to.
 ADDRESSEE = re.compile(
     r"(?:(?:mr|mrs|ms|miss)\b[^\n,]{1,40}|(?:the )?\w+ (?:family|household|residents?))\n"

@@ -148,7 +148,7 @@ STREET_ADDRESS = re.compile(
     rf"(?:(?P<name>(?:[\w'.-]{{1,20}} ){{1,3}}){STREET}"
     r"|broadway|(?:route|highway|hwy) \d+|rue \w+"
     r"|(?<=\d\d )(?:[ns][ew]|[nse]\.?|w\.|north|south|east|west) (?:[a-z]{3,20}|\d{1,3}[a-z]{2}))\b"
-    rf"|\b[a-z]{{3,20}}-?{STREET_SUFFIX} \d{{1,3}}[a-z]?\b"
+    rf"|\b(?=[\w-]{{6,30}} \d)[a-zß]{{3,20}}-?{STREET_SUFFIX} \d{{1,3}}[a-z]?\b"
 )
 # Kiln Lane
 STREET_NAME = re.compile(
