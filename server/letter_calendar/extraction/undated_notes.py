@@ -1,6 +1,7 @@
 """Reads a note that gives a time and no day, such as "Meet in the lobby at 11:30"."""
 
 from dataclasses import replace
+from datetime import timedelta
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.grammar.date_expression import DateExpression
@@ -8,7 +9,7 @@ from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.interpretation import interpret_analysis
 from letter_calendar.extraction.layout.analysis import Analysis, get_span_start
 from letter_calendar.extraction.layout.nouns import find_event_nouns
-from letter_calendar.extraction.roles.times import ClassifiedTime, classify_times
+from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, classify_times
 from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext
 from letter_calendar.extraction.vocabulary import date_cues, plan_cues
 
@@ -22,13 +23,14 @@ MINUTE_STEP = 5
 
 def read_undated_events(analysis: Analysis, context: ExtractionContext) -> list[ExtractedEvent]:
     """Return the event on the day of writing, held. Call it only if `analysis` has no event."""
-    if not analysis.times or analysis.recurrences or _names_later_day(analysis):
+    if not analysis.times or analysis.recurrences or _names_other_day(analysis):
         return []
     start = next((item for item in classify_times(analysis) if _is_planned(item, analysis)), None)
     if start is None:
         return []
-    expression = DateExpression(start.span, day_offset=0)
-    implied = DateMention(start.span, expression, analysis.passage.reference_date)
+    day_offset = int(plan_cues.NEXT_MORNING.search(start.sentence.folded) is not None)
+    day = analysis.passage.reference_date + timedelta(days=day_offset)
+    implied = DateMention(start.span, DateExpression(start.span, day_offset=day_offset), day)
     dated = replace(analysis, dates=sorted([*analysis.dates, implied], key=get_span_start))
     return [
         hold_reasons.hold_event(event, [hold_reasons.UNKNOWN_SENT_DATE])
@@ -36,19 +38,23 @@ def read_undated_events(analysis: Analysis, context: ExtractionContext) -> list[
     ]
 
 
-def _names_later_day(analysis: Analysis) -> bool:
-    """Whether the time may belong to a day or a period after the day of writing."""
+def _names_other_day(analysis: Analysis) -> bool:
+    """Whether the time may belong to a day other than the day of writing."""
     today = analysis.passage.reference_date
-    has_later_date = any(item.first_date > today for item in analysis.dates)
-    return has_later_date or analysis.whole.search(plan_cues.LATER_PERIOD) is not None
+    has_other_date = any(
+        item.first_date > today or (item.is_calendar_date and item.first_date < today)
+        for item in analysis.dates
+    )
+    return has_other_date or analysis.whole.search(plan_cues.OTHER_PERIOD) is not None
 
 
 def _is_planned(item: ClassifiedTime, analysis: Analysis) -> bool:
     sentence = item.sentence
     is_trailer = sentence.is_signature or sentence.is_boilerplate
-    if not item.is_main or is_trailer or sentence.has_date or sentence.index > MAX_SENTENCE_INDEX:
+    is_start = item.is_main or item.role is TimeRole.ARRIVAL
+    if not is_start or is_trailer or sentence.has_date or sentence.index > MAX_SENTENCE_INDEX:
         return False
-    if sentence.search(date_cues.HABIT_WORDS) or sentence.search(date_cues.REPORT_WORDS):
+    if sentence.search(date_cues.HABIT_WORDS) or sentence.search(date_cues.PAST_WORDS):
         return False
     if item.value.minute % MINUTE_STEP:
         return False

@@ -15,15 +15,15 @@ from letter_calendar.extraction.grammar.date_resolution import (
     resolve_date,
 )
 from letter_calendar.extraction.grammar.dates import find_date_expressions
+from letter_calendar.extraction.grammar.dependent_weekdays import (
+    find_weekday_offset,
+    is_end_weekday,
+)
 from letter_calendar.extraction.grammar.vocabulary import DAY_PART, RANGE_WORD
-from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
 
 # A school year fits. A longer "range" is two unrelated dates.
 MAX_RANGE_DAY_COUNT = 330
-# A weekday that ends an event is within this many characters, and this many days, of its start.
-MAX_END_OFFSET = 160
-MAX_END_DAY_COUNT = 4
 
 RANGE_LINK = re.compile(
     rf" {{0,2}}(?:-{{1,2}}|~|{RANGE_WORD}|up to and including) {{0,2}}(?:the )?"
@@ -32,12 +32,6 @@ RANGE_LINK = re.compile(
 APPOSITION_LINK = re.compile(rf"(?: {DAY_PART})?[ ,(:-]{{1,3}}")
 OVERNIGHT_LINK = re.compile(
     rf",? (?:at |from )?[\d:.]{{1,5}} ?pm ?(?:-|{RANGE_WORD}) ?[\d:.]{{1,5}} ?am (?:on )?"
-)
-EARLIER_AFTER = re.compile(r" before(?=[.;)]| at \d| from \d)")
-LATER_BEFORE = re.compile(r"\bthe following \Z")
-END_BEFORE = re.compile(
-    r"\b(?:end(?:s|ing)?|finish\w*|until|return(?:s|ing)?|back|pick[ -]?up|collect\w*)"
-    r"(?: (?:at|by|around) [\w:.]{1,7}(?: [ap]m)?)?(?: on)? \Z"
 )
 
 
@@ -75,10 +69,8 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
             continue
         if previous and (merged := _merge_pair(previous, expression, text, conventions)):
             mentions[-1] = merged
-        elif previous and (end := _resolve_end_weekday(previous, expression, text)):
-            mentions.append(end)
-        elif previous and (neighbour := _resolve_neighbouring_weekday(previous, expression, text)):
-            mentions.append(neighbour)
+        elif previous and (dependent := _resolve_dependent(previous, expression, text)):
+            mentions.append(dependent)
         elif mention := _resolve_mention(expression, previous, conventions):
             mentions.append(mention)
         if len(mentions) > 1 and _restates_range(mentions[-2], mentions[-1]):
@@ -113,38 +105,19 @@ def _ends_overnight_range(previous: DateMention, expression: DateExpression, tex
     return expression.is_bare_weekday and is_next_day and link is not None
 
 
-def _resolve_end_weekday(
+def _resolve_dependent(
     previous: DateMention, expression: DateExpression, text: str
 ) -> DateMention | None:
-    """The Sunday of "leave on 5 March and return on Sunday" is the one after that date."""
     if expression.weekday is None or not expression.is_bare_weekday:
         return None
+    span = expression.span
     day_count = (expression.weekday - previous.first_date.weekday()) % 7
-    is_near = expression.span.start - previous.span.end <= MAX_END_OFFSET
-    is_end = is_near and search_before(END_BEFORE, text, expression.span.start)
-    if not is_end or not 0 < day_count <= MAX_END_DAY_COUNT:
+    if is_end_weekday(previous.span, span, day_count, text):
+        return DateMention(span, expression, previous.first_date + timedelta(days=day_count))
+    offset = find_weekday_offset(previous.span, span, day_count, text)
+    if offset is None or not previous.is_calendar_date:
         return None
-    return DateMention(expression.span, expression, previous.first_date + timedelta(days=day_count))
-
-
-def _resolve_neighbouring_weekday(
-    previous: DateMention, expression: DateExpression, text: str
-) -> DateMention | None:
-    """Count "the Thursday before" and "the following Monday" from the date before them."""
-    span, weekday = expression.span, expression.weekday
-    is_near = span.start - previous.span.end <= MAX_END_OFFSET
-    if weekday is None or not (
-        expression.is_bare_weekday and previous.is_calendar_date and is_near
-    ):
-        return None
-    day_count = (weekday - previous.first_date.weekday()) % 7
-    if EARLIER_AFTER.match(text, span.end):
-        day_count -= 7
-    elif search_before(LATER_BEFORE, text, span.start):
-        day_count = day_count or 7
-    elif day_count != 1 or not text.endswith("on the ", 0, span.start):
-        return None
-    value = previous.first_date + timedelta(days=day_count)
+    value = previous.first_date + timedelta(days=offset)
     stated = replace(expression, modifier="this")
     return DateMention(span, stated, value, doubt=DateDoubt.AMBIGUOUS_WEEK)
 

@@ -9,6 +9,7 @@ from letter_calendar.extraction.grouping.end_dates import attach_ends
 from letter_calendar.extraction.grouping.ranges import resolve_ranges
 from letter_calendar.extraction.grouping.relative_days import MAX_TIME_DISTANCE, is_relative_event
 from letter_calendar.extraction.grouping.repeats import get_start_time, is_repeat
+from letter_calendar.extraction.grouping.same_day_events import split_same_day_events
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
 from letter_calendar.extraction.roles.times import ClassifiedTime
@@ -44,7 +45,11 @@ def select_anchors(
             limits.EVENT_COUNT.enforce(len(selected))
     if not selected:
         return list(filter(_is_obligation, anchors))[:1]
-    return sorted(selected, key=lambda anchor: anchor.mention.span.start)
+    return [
+        event
+        for anchor in sorted(selected, key=lambda item: item.mention.span.start)
+        for event in split_same_day_events(anchor, times, analysis)
+    ]
 
 
 def _rank_by_detail(anchor: Anchor, day_count: int, analysis: Analysis) -> tuple[bool, ...]:

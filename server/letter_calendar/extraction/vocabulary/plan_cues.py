@@ -30,7 +30,17 @@ RECOLLECTION_WORDS = compile_terms(r"""
     missed, (?:had|kept) (?:an?|my|our|your|his|her|the)
 """)
 # A time in a text with one of these is not on the day of writing.
-LATER_PERIOD = compile_terms(rf"""
+OTHER_PERIOD = compile_terms(rf"""
     next +(?:week|month|term|year), weekend, daily, weekly, monthly, the \d\d?th, \d\d?/\d\d?
-    (?:in|of|early|late|mid)[ -]{MONTH}, (?!may){MONTH} (?:meet\w+|20\d\d)
+    (?:in|of|early|late|mid)[ -]{MONTH}, (?!may){MONTH} (?:meet\w+|\d\w*), date(?=:)
+""")
+# "See you in the morning at 8" is about the next day, where "8 in the morning" need not be.
+NEXT_MORNING = compile_terms(r"(?<!\d )(?<!clock )in the morning, first thing")
+BOOKING_VERB = compile_terms("booked, reserved, arranged, scheduled")
+# What follows one of these is a diary, whose entries are separate events.
+DIARY_WORDS = compile_terms(r"(?:you|i|we)(?: have|'ve got| also have)")
+# A sentence with one of these tells of a further event on the day that was named before it.
+SAME_DAY_WORDS = compile_terms(r"""
+    (?:that|that same|the same) (?:day|afternoon|evening|night), later (?:that|in the) \w+
+    ^(?:then|later),? at
 """)
