@@ -10,6 +10,7 @@ from letter_calendar.extraction.grammar.date_patterns import (
     NOT_CLOCK,
     NOT_CLOCK_RANGE,
     NUMBER_START,
+    SECOND_DAY_START,
     WEEKDAY_PREFIX,
     YEAR_SUFFIX,
 )
@@ -31,7 +32,9 @@ MAX_LEADING_DAY_LENGTH = 40
 
 LINK = re.compile(rf" ?(?:--?|~) ?| {RANGE_WORD} |,? (?:and|or|&|\+) |, ?| ?[&/] ?")
 # The "Mon 12 - " of "Mon 12 - Fri 16 April"
-LEADING_DAY = re.compile(rf"{WEEKDAY_PREFIX}?(?:the )?{NUMBER_START}{DAY}(?:{LINK.pattern})\Z")
+LEADING_DAY = re.compile(
+    rf"{WEEKDAY_PREFIX}?(?:the )?(?:{NUMBER_START}|{SECOND_DAY_START}){DAY}(?:{LINK.pattern})\Z"
+)
 # The "-13, 2027" of "May 11-13, 2027"
 TRAILING_DAY = re.compile(
     rf"(?P<link>{LINK.pattern}){WEEKDAY_PREFIX}?(?:the )?{DAY}(?![\w/]){NOT_CLOCK}{NOT_CLOCK_RANGE}"

@@ -152,7 +152,10 @@ def _find_section_end(
         # A ticket stacks its details, so the lines down to its first time are no new topic.
         below = [item for item in below if item.index > timed.index]
     if is_name_below and (name := next(filter(is_name, lines), None)):
-        below = [item for item in below if item.index > name.index]
+        # The line after a name can be its venue.
+        last = next((item for item in lines if item.index > name.index), name)
+        is_venue_line = not heads_paragraph(last, analysis)
+        below = [item for item in below if item.index > (last if is_venue_line else name).index]
     return next((item.index for item in below if _starts_next_topic(item, dated, analysis)), limit)
 
 

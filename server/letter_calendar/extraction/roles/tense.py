@@ -38,7 +38,7 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
     sentence_start = analysis.get_text_before(mention.span)
     before = RELATIVE_CLAUSE.sub("", sentence_start.rsplit(DATE_MASK, 1)[-1])
     sentence = analysis.get_sentence(mention.span)
-    if day_count <= NEAR_DAY_COUNT and sentence.has_time and _is_arranged(before):
+    if day_count <= NEAR_DAY_COUNT and sentence.has_time and is_arranged(before):
         return False
     if sentence.has_time and analysis.get_excerpt(mention.span).folded in EVENING_NAMES:
         return False
@@ -76,7 +76,7 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
     return has_past_word or not (is_announced or _dates_an_event(mention, clause, analysis))
 
 
-def _is_arranged(before: str) -> bool:
+def is_arranged(before: str) -> bool:
     """Whether a plan follows the last past verb, as in "I spoke to Mary and we agreed on"."""
     if before.endswith((", so ", ", but ", ", and ")):
         return True

@@ -1,0 +1,58 @@
+"""Messages with several events, each of which must get its own sentences."""
+
+import pytest
+
+from tests.extraction.emails import extract_events, parse_moment
+
+ENTRIES = [
+    {"name": "Pottery Workshop", "day": "Tuesday 19 January", "time": "7pm", "venue": "Town Hall"},
+    {"name": "Spring Concert", "day": "Thursday 28 January", "time": "6pm", "venue": "Room 214"},
+]
+EXPECTED = [
+    ("Pottery Workshop", parse_moment("2027-01-19 19:00"), "Town Hall"),
+    ("Spring Concert", parse_moment("2027-01-28 18:00"), "Room 214"),
+]
+DESCRIPTION = "It was popular last time. We expect it to be busy. Do tell your neighbours."
+
+
+@pytest.mark.parametrize(
+    "layout",
+    [
+        "{name}\n{venue}\n{time}\n{day}",
+        "{day}\n\n{time}\n\n{name}\n\n{venue}",
+        "{name}\n\n{text}\n\n{day}, {time}, {venue}",
+        "{name}\n{text}\n\n{day} at {time}\n{venue}",
+        "Where: {venue}\nWhen: {day}, {time}\nWhat: {name}",
+        "{name}\n\n{text} {text} {text}\n\nWhen: {day}, {time}\nWhere: {venue}",
+        "{name}\n\nJoin us on {day}.\n\n{text}\n\nIt begins at {time}. The venue is {venue}.",
+    ],
+)
+def test_gives_each_entry_its_own_lines(layout):
+    entries = "\n\n".join(layout.format(text=DESCRIPTION, **entry) for entry in ENTRIES)
+
+    events = extract_events(f"Hello all,\n\nHere is what we have planned.\n\n{entries}")
+
+    assert [(event.title, event.start, event.location) for event in events] == EXPECTED
+
+
+def test_gives_the_last_line_of_a_list_no_time_from_below_it():
+    body = "Mon 1 Feb - Book fair\nFri 9 April - Sports day\n\nThe bell now rings at 8.50am."
+
+    assert all(event.is_all_day for event in extract_events(body))
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "On 20 January there is a workshop at 10am and a concert at 7pm.",
+        "The workshop is on 20 January at 10am. The concert that evening is at 7pm.",
+    ],
+)
+def test_finds_two_events_that_share_a_date(body):
+    starts = [event.start for event in extract_events(body)]
+
+    assert starts == [parse_moment("2027-01-20 10:00"), parse_moment("2027-01-20 19:00")]
+
+
+def test_keeps_the_close_parts_of_a_programme_together():
+    assert len(extract_events("On 20 January there is a lecture at 6pm and a quiz at 7pm.")) == 1
