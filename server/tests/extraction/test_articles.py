@@ -19,7 +19,7 @@ DESCRIPTION = "It was popular last time. We expect it to be busy. Do tell your n
     "layout",
     [
         "{name}\n{venue}\n{time}\n{day}",
-        "{day}\n\n{time}\n\n{name}\n\n{venue}",
+        "{day}\n\n{time}\n\n{name}\n\nVenue: {venue}",
         "{name}\n\n{text}\n\n{day}, {time}, {venue}",
         "{name}\n{text}\n\n{day} at {time}\n{venue}",
         "Where: {venue}\nWhen: {day}, {time}\nWhat: {name}",
