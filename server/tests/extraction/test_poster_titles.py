@@ -297,3 +297,21 @@ def test_venue_in_two_lines_below_a_name_is_no_part_of_the_title():
     )
 
     assert (event.title, event.location) == ("Paper Boats", "Oakmere Library")
+
+
+def test_slogan_takes_the_kind_of_event_that_shares_a_word_with_it():
+    event = extract_poster(("Be Kind Give Toys", 44), GAP, ("Winter Toys Sale", 18))
+
+    assert event.title == "Be Kind Give Toys: Winter Toys Sale"
+
+
+def test_series_does_not_put_a_long_topic_in_doubt():
+    event = extract_poster(
+        ("Department of Natural History Colloquium", 24),
+        GAP,
+        ("Why Moths Fly Towards", 36),
+        ("Lamps on Warm Summer", 36),
+        ("Moonless Nights", 36),
+    )
+
+    assert "uncertain_title" not in list_codes(event)

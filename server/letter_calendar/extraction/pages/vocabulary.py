@@ -29,7 +29,8 @@ VALUE_PATTERN = re.compile(
 
 LABEL_PATTERN = re.compile(  # "Appointment time:"
     r"(?:\w+ )?(?:dates?|days?|times?|when|where|what|who|venue|location|place|address|event"
-    r"|activity|cost|price|fee|subject|re|from|to|starts?|ends?|departs?|returns?)(?: of \w+)?:?",
+    r"|activity|cost|price|fee|subject|re|from|to|starts?|ends?|departs?|returns?"
+    r"|arrives?|arrival|departure|check[ -]?(?:in|out)|doors)(?: of \w+)?:?",
     re.IGNORECASE,
 )
 ORGANIZATION_PATTERN = re.compile(  # The last word of "Oakmere Primary School"

@@ -111,3 +111,29 @@ def test_name_and_description_in_one_cell_are_separate_text_lines():
     ]
 
     assert list_lines(lines)[1:3] == ["Lantern making,", "Bring a jar"]
+
+
+def test_justified_line_is_not_split_at_its_wide_gaps():
+    words = ["Take", "your", "best", "coat"]
+    line = join_lines(create_line(word, x=100 + 90 * index) for index, word in enumerate(words))
+
+    assert compose_page([line]).text == "Take your best coat"
+
+
+def test_columns_with_alternating_baselines_are_read_in_turn():
+    left = create_column(["Oakmere Hall", "4 Mill Lane"], x=100, y=400, leading=1.5)
+    right = create_column(["Free Parking", "Dogs Welcome"], x=600, y=415, leading=1.5)
+
+    assert compose_page([*left, *right]).text == (
+        "Oakmere Hall\n4 Mill Lane\n\nFree Parking\nDogs Welcome"
+    )
+
+
+def test_line_that_starts_with_of_continues_the_line_above():
+    assert compose_page(create_column(["MUSEUM", "OF TOYS"])).text == "MUSEUM OF TOYS"
+
+
+def test_day_that_ends_a_wrapped_sentence_is_no_list_number():
+    lines = create_column(["The photos will be taken on March", "12. Please wear a tie."])
+
+    assert "March 12." in compose_page(lines).text

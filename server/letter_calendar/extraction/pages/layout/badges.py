@@ -7,6 +7,7 @@ from itertools import combinations
 from letter_calendar.extraction.pages.lines import Line, join_lines
 from letter_calendar.extraction.pages.vocabulary import (
     DAY,
+    MERIDIEM,
     MONTH,
     NUMERIC_DATE,
     ORDINAL_SUFFIX,
@@ -22,9 +23,14 @@ PART_PATTERNS = tuple(
 )
 WEEKDAY_PART, DAY_PART, MONTH_PART = 0, 1, 3
 NUMERIC_DATE_PATTERN = re.compile(NUMERIC_DATE)
+HOUR_PATTERN = re.compile(r"(?:1[0-2]|0?[1-9])(?:[:.][0-5]\d)?")
+MERIDIEM_PATTERN = re.compile(MERIDIEM, re.IGNORECASE)
 # Distances in ems of the larger piece. A weekday may stand well beside the day, between rules.
 MAX_STACKED_GAP = 1.1
 MAX_SIDE_GAP = 1.6
+# A month and a year may flank a day of this many times their size from further off.
+MIN_FLANK_RATIO = 1.8
+MAX_FLANK_GAP = 3
 # In an evenly spaced list, a weekday belongs to the date below it.
 LOWER_WEEKDAY_PENALTY = 0.2
 
@@ -46,6 +52,24 @@ def join_date_badges(lines: Sequence[Line]) -> list[Line]:
             result.append(piece)
         elif piece is group[0]:
             result.append(join_lines(sorted(group, key=lambda line: min(_get_parts(line)))))
+    return result
+
+
+def join_time_badges(lines: Sequence[Line]) -> list[Line]:
+    """Return `lines` with each hour joined to the "PM" under it."""
+    result = list(lines)
+    for meridiem in (line for line in lines if MERIDIEM_PATTERN.fullmatch(line.text)):
+        hours = [
+            line
+            for line in result
+            if HOUR_PATTERN.fullmatch(line.text)
+            and line.box.measure_x_overlap(meridiem.box) > 0
+            and line.box.center_y < meridiem.box.top
+            and _measure_distance(line, meridiem) <= 1
+        ]
+        if hours:
+            result[result.index(hours[0])] = join_lines([hours[0], meridiem])
+            result.remove(meridiem)
     return result
 
 
@@ -73,4 +97,5 @@ def _measure_distance(first: Line, second: Line) -> float:
         lower = max(first, second, key=lambda line: line.box.center_y)
         penalty = LOWER_WEEKDAY_PENALTY if _get_parts(lower) == {WEEKDAY_PART} else 0
         return y_gap / (MAX_STACKED_GAP * font_size) + penalty
-    return x_gap / (MAX_SIDE_GAP * font_size) if y_gap < 0 else float("inf")
+    max_gap = MAX_FLANK_GAP if first.measure_size_ratio(second) >= MIN_FLANK_RATIO else MAX_SIDE_GAP
+    return x_gap / (max_gap * font_size) if y_gap < 0 else float("inf")

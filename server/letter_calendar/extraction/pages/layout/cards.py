@@ -16,7 +16,9 @@ from letter_calendar.extraction.pages.vocabulary import NAMED_DATE, WEEKDAY, YEA
 # In ems; enough for a picture between a card's date and its text.
 MAX_CARD_GAP = 8
 
-DATE_HEADING = re.compile(rf"(?:{WEEKDAY}[.,]? )?(?:{NAMED_DATE})(?:,? {YEAR})?:?", re.IGNORECASE)
+DATE_HEADING = re.compile(
+    rf"(?:(?:{WEEKDAY}[.,]? )?(?:{NAMED_DATE})(?:,? {YEAR})?|{WEEKDAY}):?", re.IGNORECASE
+)
 
 
 @dataclass(frozen=True)

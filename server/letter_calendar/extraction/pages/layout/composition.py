@@ -6,7 +6,7 @@ from itertools import islice
 
 from letter_calendar.extraction.document import LayoutWord, PagedDocument, TextLine
 from letter_calendar.extraction.pages.geometry import Box
-from letter_calendar.extraction.pages.layout.badges import join_date_badges
+from letter_calendar.extraction.pages.layout.badges import join_date_badges, join_time_badges
 from letter_calendar.extraction.pages.layout.boilerplate import (
     find_chat_header_words,
     find_ignored_words,
@@ -15,6 +15,7 @@ from letter_calendar.extraction.pages.layout.boilerplate import (
 from letter_calendar.extraction.pages.layout.cells import split_cell
 from letter_calendar.extraction.pages.layout.headlines import BodyStyle, score_headline
 from letter_calendar.extraction.pages.layout.legibility import measure_legibility
+from letter_calendar.extraction.pages.layout.month_grids import split_off_month_grid
 from letter_calendar.extraction.pages.layout.month_lists import add_months
 from letter_calendar.extraction.pages.layout.pictures import remove_picture_words
 from letter_calendar.extraction.pages.layout.reading_order import Block, arrange_blocks
@@ -109,13 +110,14 @@ def _write_page(
 ) -> None:
     body = BodyStyle.from_lines(segments)
     content, timestamps = split_off_timestamps(segments, bounds, body)
-    lines = join_neighbors(join_date_badges(add_months(content)))
+    content, grid_rows = split_off_month_grid(content)
+    lines = join_neighbors(join_date_badges(add_months(join_time_badges(content))))
     ignored_words = find_ignored_words(lines, bounds, body)
     chat_header_words = find_chat_header_words(lines, timestamps, bounds)
     lines = remove_stray_fragments(join_headlines(remove_picture_words(lines, body), body))
     ignored_words.update(word for line in timestamps for word in line.words)
     # Timestamps go last, so that they do not interrupt the messages.
-    blocks: list[Block] = [*arrange_blocks(lines, body), [[line] for line in timestamps]]
+    blocks: list[Block] = [*arrange_blocks(lines, body), grid_rows, [[line] for line in timestamps]]
     for separator, cell, is_whole_row in _list_cells(blocks):
         span = writer.write_line(cell, separator, page_index, bounds)
         if _is_ignored(cell, ignored_words):

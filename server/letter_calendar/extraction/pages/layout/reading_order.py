@@ -31,6 +31,8 @@ Block = list[Row]
 
 # Blank space across the whole width, in ems, that ends a table or a set of columns.
 MAX_SECTION_GAP = 3.5
+MAX_STAGGERED_GAP = 0.1
+MAX_STAGGERED_SIZE_RATIO = 2
 
 
 def arrange_blocks(lines: Sequence[Line], body: BodyStyle) -> list[Block]:
@@ -105,11 +107,23 @@ def _split_into_sections(bands: Sequence[Band]) -> list[Sequence[Band]]:
 
 
 def _find_section_end(bands: Sequence[Band], start: int) -> int:
-    end = start + 1
+    end = start + (2 if _is_staggered(bands[start : start + 2]) else 1)
     if _count_columns(bands[start:end]) > 1:
         while end < len(bands) and _continues_section(bands[start:end], bands[end]):
             end += 1
     return end
+
+
+def _is_staggered(bands: Sequence[Band]) -> bool:
+    """Detect the first lines of two columns whose baselines alternate."""
+    match bands:
+        case [upper], [lower]:
+            return (
+                upper.box.measure_x_overlap(lower.box) < 0
+                and upper.measure_size_ratio(lower) <= MAX_STAGGERED_SIZE_RATIO
+                and measure_gap([upper], [lower]) <= MAX_STAGGERED_GAP
+            )
+    return False
 
 
 def _continues_section(section: Sequence[Band], band: Band) -> bool:

@@ -17,6 +17,8 @@ MAX_JOINED_GAP = 0.75
 MIN_ALIGNED_STARTS = 2
 ALIGNMENT_TOLERANCE = 0.25
 MAX_ALIGNED_DISTANCE = 4
+MIN_JUSTIFIED_GAP_COUNT = 2
+JUSTIFIED_GAP_TOLERANCE = 0.6
 # A time or a date may mix sizes, such as a large 7 and a small PM.
 MAX_JOINED_SIZE_RATIO = 2.6
 
@@ -61,6 +63,9 @@ def split_at_gaps(lines: Sequence[Line]) -> list[Line]:
     starts = [word for line in lines for word in (line.words[0], *_find_words_after_gaps(line))]
     segments: list[Line] = []
     for line in lines:
+        if _is_justified(line):
+            segments.append(line)
+            continue
         words = [line.words[0]]
         for previous, word in pairwise(line.words):
             gap = (word.box.left - previous.box.right) / line.font_size
@@ -107,6 +112,17 @@ def remove_stray_fragments(lines: Sequence[Line]) -> list[Line]:
         )
 
     return [line for line in lines if line in long_lines or is_cell(line) or is_part_of_time(line)]
+
+
+def _is_justified(line: Line) -> bool:
+    """Detect running text whose gaps are all equal, however wide they are."""
+    gaps = [word.box.left - previous.box.right for previous, word in pairwise(line.words)]
+    lowercase_count = sum(word.text[0].islower() for word in line.words)
+    return (
+        len(gaps) >= MIN_JUSTIFIED_GAP_COUNT
+        and 2 * lowercase_count >= len(line.words)
+        and max(gaps) - min(gaps) <= JUSTIFIED_GAP_TOLERANCE * line.font_size
+    )
 
 
 def _find_words_after_gaps(line: Line) -> list[Word]:

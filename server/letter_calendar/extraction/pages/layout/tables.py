@@ -51,6 +51,8 @@ def is_table(bands: Sequence[Band]) -> bool:
     if sum(is_prose_column(column) for column in columns) > 1:
         return False
     filled_bands = [band for band in bands if len(split_into_columns(band)) > 1]
+    if not filled_bands:
+        return False
     is_single_row = len(bands) == 1 and len(bands[0]) == len(columns)
     return (
         is_single_row

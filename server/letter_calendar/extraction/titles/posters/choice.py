@@ -1,5 +1,6 @@
 """Chooses a poster's title, and decides whether the page leaves it in doubt."""
 
+import math
 from dataclasses import replace
 
 from letter_calendar.extraction.grouping.scopes import Scope
@@ -35,12 +36,16 @@ from letter_calendar.extraction.vocabulary.poster_cues import (
     CONTINUATION,
     CUT_ENDING,
     LIST_HEADING,
+    SERIES,
 )
 
 # As a multiple of the body's size. A smaller title needs a confirmation in its wording.
 MIN_PROMINENT_SIZE = 1.8
 # The lead that a title needs over every name that shares no word with it.
 MIN_MARGIN = 1.5
+# The points of a title that OCR did not find.
+UNREAD_TITLE_POINTS = 3.0
+MIN_TOPIC_WORD_COUNT = 5
 # A headline with one of these may be a remnant, and the small print can say what the event is.
 FRAGMENT_CUES = frozenset({Cue.ILLEGIBLE, Cue.SHORT, Cue.INTRODUCER})
 DOUBTFUL_SCORE = CONFIDENT_SCORE - 1
@@ -61,28 +66,48 @@ def choose_poster_title(scope: Scope, location: Location | None) -> Title | None
         described = choose_title(scope, location)
         if described.has_event_noun and not is_vague(described.text):
             return replace(described, score=min(described.score, DOUBTFUL_SCORE))
+    rivals = _list_rivals(parts, ranked)
     return Title(
         write_title([part.name for part in parts]),
         best.name.excerpt,
-        CONFIDENT_SCORE if _is_certain(parts, ranked) else DOUBTFUL_SCORE,
+        CONFIDENT_SCORE if _is_certain(parts, rivals) else DOUBTFUL_SCORE,
         has_event_noun=any(part.name.has_event_noun for part in parts),
+        log_odds=_compute_log_odds(parts, rivals),
     )
 
 
-def _is_certain(parts: list[ScoredName], ranked: list[ScoredName]) -> bool:
-    best = parts[0]
+def _list_rivals(parts: list[ScoredName], ranked: list[ScoredName]) -> list[ScoredName]:
     words = {word for part in parts for word in part.name.excerpt.list_content_words()}
-    rivals = [
+    return [
         item
         for item in ranked
         if item not in parts and not item.name.excerpt.search(LIST_HEADING)
+        if not _is_series_of(item, parts[0])
         if words.isdisjoint(item.name.excerpt.list_content_words())
     ]
+
+
+def _compute_log_odds(parts: list[ScoredName], rivals: list[ScoredName]) -> float:
+    weight = sum(math.exp(part.score) for part in parts)
+    rival_weight = sum(math.exp(item.score) for item in rivals) + math.exp(UNREAD_TITLE_POINTS)
+    return math.log(weight / rival_weight)
+
+
+def _is_certain(parts: list[ScoredName], rivals: list[ScoredName]) -> bool:
+    best = parts[0]
     margin = best.score - max((item.score for item in rivals), default=0)
     min_size = MIN_HEADLINE_SIZE if best.is_confirmed else MIN_PROMINENT_SIZE
     is_prominent = best.name.size >= min_size
     is_clear = margin >= MIN_MARGIN and not _has_introduced_rival(best, rivals)
     return best.is_plain and is_prominent and is_clear and _is_complete(parts)
+
+
+def _is_series_of(series: ScoredName, topic: ScoredName) -> bool:
+    """A series is no rival of the title of one talk, which is longer than a speaker's name."""
+    return (
+        series.name.excerpt.search(SERIES) is not None
+        and topic.name.word_count >= MIN_TOPIC_WORD_COUNT
+    )
 
 
 def _has_introduced_rival(best: ScoredName, rivals: list[ScoredName]) -> bool:

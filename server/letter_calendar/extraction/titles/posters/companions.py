@@ -64,6 +64,8 @@ def _find_topic(candidates: list[ScoredName]) -> ScoredName | None:
 def _fits(best: ScoredName, other: ScoredName) -> bool:
     name, other_name = best.name, other.name
     words = set(name.excerpt.list_content_words())
+    adds_kind = other_name.ends_with_event_noun and not name.has_event_noun
+    other_words = other_name.excerpt.list_content_words()
     return (
         other.is_plain
         and other.cues.isdisjoint({Cue.SHORT, Cue.DATED, Cue.SENTENCE})
@@ -71,7 +73,7 @@ def _fits(best: ScoredName, other: ScoredName) -> bool:
         and not other_name.excerpt.search(poster_cues.LIST_HEADING)
         and not _is_remnant(best, other)
         and other_name.line.font_size >= MIN_SIZE_SHARE * name.line.font_size
-        and words.isdisjoint(other_name.excerpt.list_content_words())
+        and (words.isdisjoint(other_words) or (adds_kind and not words.issubset(other_words)))
     )
 
 
@@ -100,7 +102,14 @@ def _completes(best: ScoredName, other: ScoredName) -> bool:
     is_generic = not list_distinctive_words(name.excerpt.text)
     if not _is_adjacent(name, other_name):
         is_large = other_name.line.font_size >= MIN_DISTANT_SIZE_SHARE * name.line.font_size
-        return is_peer and (is_generic or is_series or (is_kind and is_large))
+        is_full_name = (
+            other_name.ends_with_event_noun
+            and other_name.word_count > 1
+            and Cue.FOOTER not in other.cues
+        )
+        return (is_peer and (is_generic or is_series)) or (
+            is_kind and is_large and (is_peer or is_full_name)
+        )
     return is_peer or is_kind or is_generic or name.word_count == 1
 
 

@@ -1,0 +1,89 @@
+"""Finds the date of a page itself: that of a letter, a newsletter's issue or a weekly plan."""
+
+import re
+from dataclasses import dataclass
+from datetime import date, timedelta
+
+from letter_calendar.extraction.grammar.date_ranges import DateMention, find_dates
+from letter_calendar.extraction.grammar.folding import fold_text
+from letter_calendar.extraction.types import TextSpan
+
+# A page's own date is above its first paragraph, within this many characters.
+HEAD_LENGTH = 700
+MAX_MASTHEAD_LENGTH = 120
+# After the first day in a week's heading, there is room only for the last.
+MAX_WEEK_END_LENGTH = 20
+# A letter older than this is not being scanned for its events; the date is something else.
+MAX_AGE_DAY_COUNT = 180
+# A letter or a newsletter can be dated for the day on which it is to go out.
+MAX_POSTDATED_DAY_COUNT = 14
+# An older date that follows another cell is in a calendar's first row.
+MAX_ROW_AGE_DAY_COUNT = 14
+
+# What precedes a letter's date on its line: nothing, "Date:" or another cell.
+LETTER_DATE_LEAD = re.compile(
+    r"(?:^|[\n\t|])(?:(?:date|dated|issued|letter date|date issued):?[ \t]*| *)\Z"
+)
+MASTHEAD_LEAD = re.compile(  # "Issue 14 - "
+    r"\b(?:newsletter|bulletin|gazette|edition|(?:issue|vol(?:ume)?|no)\.? ?#?\d{1,4})"
+    r"(?: for| of)?[^\w\n]{1,4}\Z"
+)
+WEEK_LEAD = re.compile(
+    r"(?:^|[\n\t|])(?:(?:for )?the )?(?:week (?:of|commencing|beginning|starting)|w/[cb]):? \Z"
+)
+SALUTATION = re.compile(r"^(?:dear|to all|hello|hi)\b", re.MULTILINE)
+# Only an address or a reference stands between a letter's date and its salutation.
+DIRECT_SALUTATION = re.compile(r"\s*(?:(?:our |your )?ref\b.{0,40}\s*)?dear\b")
+
+
+@dataclass(frozen=True)
+class Dateline:
+    span: TextSpan
+    reference_date: date
+    """The day from which the page's relative dates count."""
+    head_span: TextSpan
+    """The text that describes no event: the date, with a newsletter's name above it."""
+
+
+def find_dateline(text: str, sent_date: date, locale: str) -> Dateline | None:
+    head = fold_text(text[:HEAD_LENGTH])
+    # From the earliest day that a page can have, a date without a year resolves to a recent one.
+    earliest_date = sent_date - timedelta(days=MAX_AGE_DAY_COUNT)
+    mentions = [item for item in find_dates(head, earliest_date, locale) if item.is_calendar_date]
+    for mention in mentions:
+        if _is_issue_date(mention, head, sent_date):
+            before = head[: mention.span.start]
+            is_masthead = MASTHEAD_LEAD.search(before) and len(before) <= MAX_MASTHEAD_LENGTH
+            head_span = TextSpan(0, mention.span.end) if is_masthead else mention.span
+            return Dateline(mention.span, mention.first_date, head_span)
+    for mention in mentions:
+        line = _extend_to_line_end(mention.span, head)
+        is_heading = line.end - mention.span.end <= MAX_WEEK_END_LENGTH
+        if is_heading and WEEK_LEAD.search(head, endpos=mention.span.start):
+            # A bare weekday is the next one after the reference date.
+            return Dateline(mention.span, mention.first_date - timedelta(days=1), line)
+    return None
+
+
+def _extend_to_line_end(span: TextSpan, head: str) -> TextSpan:
+    return TextSpan(span.start, span.end + len(head[span.end :].partition("\n")[0]))
+
+
+def _is_issue_date(mention: DateMention, head: str, sent_date: date) -> bool:
+    before, after = head[: mention.span.start], head[mention.span.end :]
+    age = (sent_date - mention.first_date).days
+    is_recent = -MAX_POSTDATED_DAY_COUNT <= age <= MAX_AGE_DAY_COUNT
+    if not is_recent or mention.last_date or after[:1] not in {"", "\n", "\t"}:
+        return False
+    if MASTHEAD_LEAD.search(before):
+        return True
+    if not LETTER_DATE_LEAD.search(before):
+        return False
+    has_year = mention.expression.year is not None
+    if DIRECT_SALUTATION.match(after):
+        return has_year or age >= 0
+    if age < 0 or not has_year:
+        return False
+    # A flyer on the day of its event and a calendar's first row look the same, but greet nobody.
+    is_old_row = "\t" in before.rsplit("\n", 1)[-1] and age > MAX_ROW_AGE_DAY_COUNT
+    return bool(SALUTATION.search(head)) or not (age == 0 or is_old_row)
