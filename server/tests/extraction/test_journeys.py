@@ -175,3 +175,36 @@ def test_reads_journeys_that_stand_side_by_side():
     )
 
     assert [start for _, _, start in list_legs(body)] == ["05 09:00", "09 17:00"]
+
+
+def test_route_in_the_name_of_a_talk_makes_no_journey():
+    body = "Flight night\n\n5 March, 7pm - 9pm\nTopic: Seattle to Anchorage\nVenue: Oak Hall"
+
+    assert extract_event(body, subject="Small aircraft club").location == "Oak Hall"
+
+
+def test_acronyms_are_not_airports():
+    body = "Talk on life cycle analysis (LCA) and local plans (LPA)\n5 March, 9:30am - 3:30pm"
+
+    assert not extract_event(body).title.startswith("Flight")
+
+
+def test_first_of_two_stacked_dates_is_the_departure():
+    body = "5 March 2027\n6 March 2027\n21:30\n08:25\nBoston, MA, US (BOS)\nDublin (DUB)"
+
+    assert [start for _, _, start in list_legs(body)] == ["05 21:30"]
+
+
+def test_holds_a_leg_below_the_dates_of_the_whole_trip():
+    body = "Your flight\n\nOut: 5 March\nBack: 9 March\n\n07:00 MAN\t09:55 LIS"
+
+    assert "uncertain_time" in list_codes(extract_event(body))
+
+
+def test_departure_without_stops_waits_beside_the_other_legs():
+    body = "5 March\t07:00 MAN\t09:55 LIS\nSeat 4A\n\nReturn flight\n9 March, departs 18:20"
+
+    assert [bool(event.hold_reasons) for event in extract_events(body, subject="Your flights")] == [
+        False,
+        True,
+    ]

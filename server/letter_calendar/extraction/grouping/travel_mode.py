@@ -14,6 +14,8 @@ OPENING_SENTENCE_COUNT = 3
 MAX_TEXT_LENGTH = 5_000
 
 CODE = re.compile(r"[A-Z]{3}\b(?<!\w{4})")
+# Acronyms in parentheses are airports only beside a route's words or its link.
+ROUTE_HINT = re.compile(r"depart|arriv|terminal|\)(?: to | ?[-→>] ?)")
 # "BA 117"
 FLIGHT_NUMBER = re.compile(r"\b[A-Z][A-Z\d] ?\d{2,4}\b")
 
@@ -46,7 +48,10 @@ def _count_mode_words(text: Excerpt) -> dict[str, int]:
         for mode, pattern in travel.MODE_WORDS.items()
     }
     original = text.source.original[: text.end]
+    original = original.upper() if original.islower() else original
     codes = ({code.lower() for code in CODE.findall(original)} & MAJOR_CODES) - WORDS_LIKE_CODES
-    if len(codes) > 1 and FLIGHT_NUMBER.search(original):
+    enclosed = [code for code in codes if f"({code.upper()}" in original]
+    is_route = len(enclosed) > 1 and ROUTE_HINT.search(masked) is not None
+    if is_route or (len(codes) > 1 and FLIGHT_NUMBER.search(original)):
         counts[travel.FLIGHT] += 2
     return counts

@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.merging import get_day
 from letter_calendar.extraction.travel.itinerary import read_itinerary
 from letter_calendar.extraction.travel.stays import read_stays
 from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, TextSpan
@@ -22,7 +23,16 @@ def apply_bookings(
         return events
     spans = [span for event in booked for span in _list_time_spans(event)]
     spans += itinerary.spans if itinerary else []
-    return booked + [event for event in events if _is_separate(event, spans, bool(stays))]
+    unread_starts = {span.start for span in itinerary.unread_spans} if itinerary else set()
+    booked_days = {get_day(event.start) for event in booked}
+    others = []
+    for event in events:
+        is_unread_leg = any(span.start in unread_starts for span in _list_time_spans(event))
+        if is_unread_leg and get_day(event.start) not in booked_days:
+            others.append(hold_reasons.hold_event(event, [hold_reasons.UNCERTAIN_LOCATION]))
+        elif _is_separate(event, spans, bool(stays)):
+            others.append(event)
+    return booked + others
 
 
 def _is_separate(event: ExtractedEvent, booked_spans: list[TextSpan], has_stay: bool) -> bool:

@@ -38,7 +38,8 @@ def list_status_doubts(
 def has_later_change(analysis: Analysis, position: int) -> bool:
     """Whether a change is stated after `position`, where the conditions of a booking stand."""
     return any(
-        (item.is_prose and _read_change(item)) or item.search(travel.CANCELLED_STATUS)
+        (item.search(travel.OWN_JOURNEY) and item.is_prose and _read_change(item))
+        or item.search(travel.CANCELLED_STATUS)
         for item in analysis.sentences
         if item.start >= position
     )

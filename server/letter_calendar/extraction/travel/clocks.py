@@ -16,6 +16,7 @@ from letter_calendar.extraction.vocabulary import travel
 # A stop and a date can stand between a label and its time.
 MAX_LABEL_LINE_COUNT = 3
 MAX_LABEL_LENGTH = 60
+MAX_LABEL_WORD_COUNT = 4
 
 # 18:35, 6.35pm, 7 pm, and the 635P and 1835 of reservation systems
 CLOCK = re.compile(
@@ -32,6 +33,7 @@ DIGITS_LEAD = re.compile(
 DIGITS_PAIR = re.compile(
     r"(?<!\w)([0-2]\d[0-5]\d)[ \t/-]{1,12}([0-2]\d[0-5]\d)(?![ \t]*\d{4}\b|\w)"
 )
+LETTER = re.compile(r"[a-z]")
 PRICE = re.compile(r"[$£€\x00]|\b(?:usd|gbp|eur|total|fares?|fees?|tax(?:es)?|price|rate)\b")
 LENGTH_AFTER = re.compile(r" ?(?:duration|hours?|layover|(?:flight|travel) time)\b(?!:| +\d)")
 
@@ -66,14 +68,9 @@ def find_clocks(lines: list[Line]) -> list[Clock]:
     clocks: list[Clock] = []
     labels_above: list[str] = []
     matches_by_line = [[] if line.is_subject else _match_clocks(line) for line in lines]
-    # Where times have a colon, "2h35" is a length and "11.20" is a price.
     has_colons = sum(item["separator"] == ":" for row in matches_by_line for item in row) > 1
     for line, candidates in zip(lines, matches_by_line, strict=True):
-        matches = [
-            item
-            for item in candidates
-            if _is_explicit(item) or not (has_colons and item["separator"])
-        ]
+        matches = [item for item in candidates if not (has_colons and _is_other_number(item, line))]
         label_start = line.excerpt.start
         for match in matches:
             lead = line.excerpt.slice(label_start, match.start())
@@ -91,7 +88,11 @@ def find_days(lines: list[Line], analysis: Analysis) -> list[Day]:
         label_start = line.excerpt.start
         for mention in select_within(analysis.dates, line.excerpt):
             label = line.excerpt.slice(label_start, mention.span.start).text.rpartition("\t")[2]
-            label = line.get_heading(mention.span.start) + " " + " ".join(label.split()[-3:])
+            label = (
+                line.get_heading(mention.span.start)
+                + " "
+                + " ".join(label.split()[-MAX_LABEL_WORD_COUNT:])
+            )
             if mention.span.start == line.excerpt.start and _is_label(lines[line.index - 1]):
                 label += lines[line.index - 1].excerpt.text
             is_day = mention.is_calendar_date or mention.expression.day_offset is not None
@@ -102,7 +103,9 @@ def find_days(lines: list[Line], analysis: Analysis) -> list[Day]:
 
 
 def _is_label(line: Line) -> bool:
-    return not line.is_prose and not line.excerpt.has_date and len(line.excerpt.text.split()) <= 3
+    """Whether `line` is like "Issued on:", and has no value of its own."""
+    text = line.excerpt.text
+    return not line.is_prose and _is_lone_label(text) and ":" not in text.rstrip(": ")
 
 
 def _match_clocks(line: Line) -> list[re.Match[str]]:
@@ -123,6 +126,12 @@ def _is_explicit(match: re.Match[str]) -> bool:
     if match["letter"]:
         return bool(match["minute"]) and int(match["hour"]) <= 12
     return bool(match["meridiem"]) or match["separator"] == ":"
+
+
+def _is_other_number(match: re.Match[str], line: Line) -> bool:
+    """Where times have a colon, "2h35" is a length, "11.20" a price and a lone "1720" a flight."""
+    is_alone = match.group() == line.excerpt.folded.strip()
+    return not _is_explicit(match) and (is_alone or bool(match["separator"]))
 
 
 def _has_time_context(match: re.Match[str], line: Line) -> bool:
@@ -148,8 +157,9 @@ def _read_clock(
     own_label = _select_last_label(lead.text[-MAX_LABEL_LENGTH:]) or _select_last_label(
         line.get_heading(match.start())
     )
-    label_above = labels_above[-1] if labels_above and not lead.text.strip() else ""
-    label = own_label or ("" if VALUE.search(label_above) else _select_last_label(label_above))
+    worded = [text for text in labels_above if LETTER.search(text)]
+    label_above = worded[-1] if worded and not lead.search(LETTER) else ""
+    label = own_label or (_select_last_label(label_above) if _is_lone_label(label_above) else "")
     if travel.OTHER_TIME_LABEL.match(label) or LENGTH_AFTER.match(match.string, match.end()):
         return None
     cues = (travel.DEPARTURE_WORD, travel.ARRIVAL_WORD)
@@ -171,6 +181,12 @@ def _read_clock(
         is_side_inline=bool(own_label),
         is_half_day_known=bool(half_day) or len(match["hour"]) == 2,
     )
+
+
+def _is_lone_label(text: str) -> bool:
+    """Whether `text` is neither a field with its own value, nor a header, nor a sentence."""
+    is_short = len(text.split()) <= MAX_LABEL_WORD_COUNT
+    return is_short and not VALUE.search(text) and not travel.ARRIVAL_WORD.search(text)
 
 
 def _select_last_label(text: str) -> str:

@@ -9,7 +9,7 @@ from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.travel.legs import MAX_LINES_ABOVE, Leg
 from letter_calendar.extraction.travel.lines import Side
-from letter_calendar.extraction.types import HoldReason
+from letter_calendar.extraction.types import HoldReason, TextSpan
 from letter_calendar.extraction.vocabulary import travel
 
 # A date or a time this many lines from a leg's times must be explained by some leg.
@@ -62,7 +62,17 @@ def _check_date(leg: Leg, legs: list[Leg]) -> Iterator[HoldReason]:
         for item in legs
     )
     is_far = leg.departure.line.index - leg.day.line.index > MAX_LINES_ABOVE and not is_shared
-    if has_other_day or is_far or mention.last_date:
+    # Below "Out 5 March, back 9 March", the nearest date is not the first leg's.
+    above = ticket.get_span(leg.day.line.index - NEAR_LINE_COUNT, leg.day.line.index)
+    has_earlier_day = leg is legs[0] and any(
+        ticket.analysis.passage.reference_date < day.value < leg.timing.start.date()
+        for day in select_within(ticket.days, above)
+    )
+    passed = select_within(
+        ticket.analysis.dates, TextSpan(mention.span.end, leg.departure.span.start)
+    )
+    skips_day = is_shared and any(item.first_date > leg.timing.start.date() for item in passed)
+    if has_other_day or has_earlier_day or skips_day or is_far or mention.last_date:
         yield hold_reasons.UNCERTAIN_TIME
 
 
@@ -103,5 +113,5 @@ def _check_sequence(first: Leg, second: Leg) -> Iterator[HoldReason]:
         yield hold_reasons.OPTIONS
     elif not second.route.origin.is_same_place(first.route.destination):
         is_same_day = second.timing.start.date() == first_end.date()
-        if is_same_day or not (second.route.origin.side or second.route.origin.code):
+        if is_same_day or not (second.route.origin.side or second.route.origin.airports):
             yield hold_reasons.UNCERTAIN_LOCATION

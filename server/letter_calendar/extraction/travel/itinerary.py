@@ -40,6 +40,8 @@ class Itinerary:
     events: list[ExtractedEvent]
     spans: list[TextSpan]
     """The lines of every leg, also of those that only repeat another."""
+    unread_spans: list[TextSpan]
+    """The times that are labelled as a departure, but belong to no leg."""
 
 
 def read_itinerary(analysis: Analysis, mode: str, account_zone: ZoneInfo) -> Itinerary | None:
@@ -73,7 +75,13 @@ def read_itinerary(analysis: Analysis, mode: str, account_zone: ZoneInfo) -> Iti
     spans = [
         leg.ticket.get_span(leg.departure.line.index, leg.last_clock.line.index) for leg in legs
     ]
-    return Itinerary(events, spans)
+    return Itinerary(events, spans, _list_unread_spans(legs))
+
+
+def _list_unread_spans(legs: list[Leg]) -> list[TextSpan]:
+    used = {clock.value for leg in legs for clock in (leg.departure, leg.last_clock)}
+    departures = (clock for clock in legs[0].ticket.clocks if clock.side is Side.DEPARTURE)
+    return [clock.span for clock in departures if clock.value not in used]
 
 
 def _select_journeys(legs: list[Leg], is_flight: bool) -> list[Leg]:
@@ -95,18 +103,32 @@ def _select_journeys(legs: list[Leg], is_flight: bool) -> list[Leg]:
 
 
 def _is_evident(leg: Leg, is_flight: bool) -> bool:
-    stops = (leg.route.origin, leg.route.destination)
-    if leg.departure.line.is_prose and not (leg.departure.side or leg.route.origin.code):
+    """A talk can also be called "Seattle to Anchorage", so times and a route are not enough."""
+    stops, analysis = (leg.route.origin, leg.route.destination), leg.ticket.analysis
+    has_sides = bool(leg.departure.side and leg.last_clock.side)
+    has_codes = leg.timing.is_length_plausible and all(
+        stop.code and stop.airports for stop in stops
+    )
+    if leg.departure.line.is_prose and not (leg.departure.side or has_codes):
         return False
-    if leg.departure.side and leg.last_clock.side:
+    if is_flight and not all(stop.side or stop.airports or stop.code for stop in stops):
+        return False
+    if is_flight and (has_sides or has_codes):
         return True
-    is_labelled = all(stop.side for stop in stops)
-    if is_flight and any(stop.is_well_known for stop in stops):
+    if not _is_booking(analysis) or (not has_sides and analysis.whole.search(travel.VENUE_LABEL)):
+        return False
+    if has_sides or all(stop.side for stop in stops):
+        return True
+    if is_flight:
         is_located = all(stop.airports for stop in stops) and leg.timing.is_length_plausible
-        return is_labelled or is_located or all(stop.is_well_known for stop in stops)
-    is_booking = leg.ticket.analysis.whole.search(travel.BOOKING_WORDS) is not None
-    is_aligned = not is_flight and leg.arrival is not None and leg.route.is_certain
-    return is_booking and (is_labelled or is_aligned)
+        return sum(stop.is_well_known for stop in stops) + is_located > 1
+    return leg.arrival is not None and leg.route.is_certain
+
+
+def _is_booking(analysis: Analysis) -> bool:
+    sender = (analysis.passage.sender or "").lower()
+    is_from_carrier = any(words.search(sender) for words in travel.CARRIER_WORDS.values())
+    return is_from_carrier or analysis.whole.search(travel.BOOKING_WORDS) is not None
 
 
 def _is_old_version(leg: Leg) -> bool:

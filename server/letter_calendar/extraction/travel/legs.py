@@ -7,9 +7,9 @@ from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.travel.clocks import Clock, Day
+from letter_calendar.extraction.travel.fields import Stop
 from letter_calendar.extraction.travel.lines import Side
 from letter_calendar.extraction.travel.routes import Route, choose_route
-from letter_calendar.extraction.travel.stops import Stop
 from letter_calendar.extraction.travel.tickets import Ticket
 from letter_calendar.extraction.travel.timing import ONE_DAY, Timing, time_leg
 from letter_calendar.extraction.types import TextSpan
@@ -117,7 +117,7 @@ def _read_leg(
         shift = timing.end.date() - day.value
         is_confirmed = any(item.value == day.value + shift for item in inner + after)
         earlier = (item for item in before[-2:] if item.value == day.value - shift)
-        if not is_confirmed and (day in inner or _shares_line(day, before)):
+        if not is_confirmed and (day in inner or _ends_pair(day, before)):
             day = next(earlier, day)
             timing = time_on(day.value)
     if previous and previous.timing.end and _is_connection(previous, route, day):
@@ -126,8 +126,9 @@ def _read_leg(
     return Leg(ticket, departure, arrival, route, day, timing)
 
 
-def _shares_line(day: Day, days: list[Day]) -> bool:
-    return sum(item.line is day.line for item in days) > 1
+def _ends_pair(day: Day, days: list[Day]) -> bool:
+    """Whether `day` is one of two dates that stand side by side, or one above the other."""
+    return sum(0 <= day.line.index - item.line.index <= 1 for item in days) > 1
 
 
 def _is_connection(previous: Leg, route: Route, day: Day) -> bool:

@@ -11,6 +11,7 @@ from letter_calendar.extraction.vocabulary.travel import PARALLEL_HEADER
 
 # Longer text is a paragraph of conditions, which has no part of a leg.
 MAX_LINE_LENGTH = 400
+MAX_FIELD_WORD_COUNT = 7
 
 COLUMN_GAP = re.compile(r"\t|\S {3,}\S")
 LINE = re.compile(r"[^\n]*\w[^\n]*")
@@ -86,7 +87,12 @@ def _list_excerpts(analysis: Analysis) -> Iterator[tuple[Excerpt, bool]]:
     """Undo the joining of wrapped lines, except in prose: fixed columns look like wrapped text."""
     original = analysis.passage.text
     for sentence in analysis.sentences:
-        if sentence.is_prose and not COLUMN_GAP.search(original, sentence.start, sentence.end):
+        # The "or" and "us" of "Portland, OR, US" make it look like prose.
+        is_field = (
+            len(sentence.text.split()) <= MAX_FIELD_WORD_COUNT and sentence.text[-1:] not in ".!?"
+        )
+        has_columns = COLUMN_GAP.search(original, sentence.start, sentence.end)
+        if sentence.is_prose and not is_field and not has_columns:
             if sentence.end - sentence.start <= MAX_LINE_LENGTH:
                 yield sentence, True
         else:

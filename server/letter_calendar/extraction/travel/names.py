@@ -3,8 +3,9 @@
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.travel.airports import list_words
+from letter_calendar.extraction.travel.fields import DETAIL, Stop
 from letter_calendar.extraction.travel.lines import Side, split_lines
-from letter_calendar.extraction.travel.stops import DETAIL, Stop, find_stops
+from letter_calendar.extraction.travel.stops import find_stops
 
 
 def format_name(stop: Stop) -> str:

@@ -5,8 +5,8 @@ from datetime import date
 from itertools import combinations
 
 from letter_calendar.extraction.travel.clocks import Clock
+from letter_calendar.extraction.travel.fields import Stop
 from letter_calendar.extraction.travel.lines import Side
-from letter_calendar.extraction.travel.stops import Stop
 from letter_calendar.extraction.travel.timing import time_flight
 
 # A route's cost is in lines between each stop and its time, plus these.
@@ -14,6 +14,7 @@ UNLABELLED_COST = 1.5
 UNKNOWN_STATION_COST = 1.5
 UNKNOWN_AIRPORT_COST = 12
 SKIPPED_STOP_COST = 5
+SKIPPED_NAME_COST = 1
 # A route stands above its times more often than below them.
 BELOW_COST = 8
 IMPLAUSIBLE_LENGTH_COST = 5
@@ -74,6 +75,7 @@ def _compute_cost(
     first, second = _get_offset(origin, departure), _get_offset(destination, last)
     has_airports = any(stop.airports for stop in stops)
     unknown_cost = UNKNOWN_AIRPORT_COST if has_airports else UNKNOWN_STATION_COST
+    skipped_cost = 0 if has_airports else SKIPPED_NAME_COST
     pair = (origin, destination)
     if origin.line is destination.line and origin.line.index < departure.line.index:
         second = first
@@ -81,7 +83,7 @@ def _compute_cost(
         stop
         for stop in stops
         if origin.span.start < stop.span.start < max(destination.span.start, last.line.excerpt.end)
-        if stop.is_well_known and not any(map(stop.is_same_place, pair))
+        if not any(map(stop.is_same_place, pair))
     ]
     timing = time_flight(origin, destination, departure, arrival, day)
     return (
@@ -91,7 +93,7 @@ def _compute_cost(
         + UNLABELLED_COST * sum(stop.side is None for stop in pair)
         + unknown_cost * sum(not stop.is_well_known for stop in pair)
         - unknown_cost / 2 * sum(_is_minor_airport(stop) for stop in pair)
-        + SKIPPED_STOP_COST * len(skipped)
+        + sum(SKIPPED_STOP_COST if stop.is_well_known else skipped_cost for stop in skipped)
         + BELOW_COST * (origin.line.index > last.line.index)
         + IMPLAUSIBLE_LENGTH_COST * bool(timing and not timing.is_length_plausible)
     )

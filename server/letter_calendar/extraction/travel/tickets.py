@@ -4,8 +4,9 @@ from dataclasses import dataclass, replace
 
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.travel.clocks import Clock, Day, find_clocks, find_days
+from letter_calendar.extraction.travel.fields import Stop
 from letter_calendar.extraction.travel.lines import Line
-from letter_calendar.extraction.travel.stops import Stop, find_stops
+from letter_calendar.extraction.travel.stops import find_stops
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import travel
 

@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 from letter_calendar.extraction.grammar.zone_names import find_locality_key
 from letter_calendar.extraction.travel.airports import is_flight_time, measure_distance
 from letter_calendar.extraction.travel.clocks import Clock
-from letter_calendar.extraction.travel.stops import Stop
+from letter_calendar.extraction.travel.fields import Stop
 from letter_calendar.extraction.vocabulary.travel import TERMINALS_BY_ZONE
 
 ONE_DAY = timedelta(days=1)

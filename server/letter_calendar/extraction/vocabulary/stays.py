@@ -16,6 +16,7 @@ HOTEL_SEGMENT = re.compile(r" {0,8}hotel {2,}\x01+ ")
 # One of these opens a confirmation.
 BOOKING_WORDS = compile_terms(r"""
     reserv\w+, book(?:ing|ed), confirm\w+, your (?:\w+ )?(?:stay|rental|trip), itinerary, e-?ticket
+    etkt
 """)
 LODGING_WORDS = compile_terms(r"""
     nights?, hotels?, hostel, inn, stay, guests?, room type, property, airbnb, hosts?, campground

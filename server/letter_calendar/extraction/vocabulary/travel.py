@@ -5,6 +5,10 @@ import re
 from letter_calendar.extraction.patterns import compile_terms, join_terms
 
 FLIGHT = "Flight"
+AIRLINE = join_terms(r"""
+    airlines?, airways, air lines, delta, united, american, southwest, alaska, jetblue, spirit
+    frontier, continental, northwest, lufthansa, qantas, emirates, easyjet, ryanair, westjet
+""")
 # Each key starts a title: "Train to York".
 MODE_WORDS = {
     FLIGHT: compile_terms(r"""
@@ -13,7 +17,8 @@ MODE_WORDS = {
     """),
     "Train": compile_terms(r"""
         your (?:trains?|sleeper), train (?:tickets?|to|from|journey|booking|number|no|operator)
-        travel by train, train:? #?\d+, national rail, rail (?:tickets?|journey|booking), railcard
+        travel by train, train:? #?\d+, train(?=:), national rail
+        rail (?:tickets?|journey|booking), railcard
         railways?, amtrak
         (?:coach|carriage) \w{1,2}\W{1,3}(?:seats?|room|berth), eurostar, trainline
         (?:advance|anytime|off-peak)(?: day)? (?:single|return), (?:tgv|ice) ?\d+
@@ -69,7 +74,8 @@ OTHER_TIME_LABEL = compile_terms(r"""
     board(?:ing|s)?(?! pass| point| at [a-z]| station), gates? (?:clos|open)\w+
     check[ -]?(?:in|out)
     bag(?:gage)? drop, clos(?:es?|ing), open(?:s|ing)?, until, (?<!operated )by, before, after
-    latest, no later, duration, (?:travel|journey|flight|flying|elapsed|transfer|total) time, hours
+    latest, no later, duration, (?:travel|journey|flight|flying|elapsed|transfer|total) time
+    (?<!\()hours
     layover, stopover, connection time, wait\w*, issued?, booked, purchased?, printed, sent, paid
     created, generated, (?:booking|reservation|transaction|order|payment) date, expires?, valid
     pick[ -]?up, drop[ -]?off, was, mon(?:day)? ?(?:-|to) ?\w+, daily, call, report
@@ -94,7 +100,8 @@ NON_STOP_WORDS = compile_terms(r"""
     flights?, trains?(?! station), trips?, welcome, (?:e-?)?tickets?, journeys?, add, go, back
     seats?, seating, fares?, class, economy, business, premium, standard, first, saver, flex\w*
     adults?, child(?:ren)?, bookings?, reserv\w+, reference, ref, non-?stop, direct, stops?, single
-    boarding, check[ -]?in, dates?, total, doors, coach(?! station), carriage, itinerary, previous
+    board(?:ing)?, check[ -]?in, dates?, total, doors, coach(?! station), carriage, itinerary
+    previous
     ^new$, ^old$, original, duration, travel\w*, passengers?, sailing, airbus, boeing, embraer
     aircraft, equipment, bag(?:s|gage)?, luggage, operat\w+, airways, airlines?, air, status, ship
     vessel, cabin, meals?, snack, lunch, dinner, breakfast, confirm\w*, cancel\w*, details?, summary
@@ -168,18 +175,22 @@ STAY_WORDS = compile_terms(r"stay, hotel, car (?:hire|rental), rental car")
 # A title with one of these is about the ticket itself.
 TICKET_WORDS = compile_terms(r"""
     flights?, trains?, ferry, sailing, coach, bus, trip, journey, travel, itinerary
-    (?:e-?)?tickets?
     booking, reservation, confirm\w+, check[ -]?in, boarding, depart\w*, arriv\w+, return, outbound
     airlines?, airways, air, terminal, class, fare, receipt, payment, cancel\w*, passengers?
-    bag\w*, seats?
+    bag\w*, seats?, (?:e-?)?tickets?
 """)
-BOOKING_WORDS = compile_terms(r"""
-    your (?:train|sleeper|ferry|sailing|crossing|coach|bus|journey|trip|booking|reservation)
-    your tickets?
-    e-?tickets?
-    (?:booking|reservation|order|ticket) (?:confirm\w+|ref\w*|number|no|details), seats?, itinerary
-    outward, outbound
+# With one of these, the text is about a journey that someone will make.
+BOOKING_WORDS = compile_terms(rf"""
+    (?:your|my|our) (?:\w+ )?(?:flights?|train|sleeper|ferry|sailing|crossing|coach|bus|journey)
+    your (?:trip|booking|reservation|tickets?), e-?tickets?, itinerary, outward, outbound, non ?stop
+    (?:booking|reservation|order|ticket) (?:confirm\w+|ref\w*|number|no|details), passengers?
+    (?:flight|flt|train)[ :#]{{1,3}}(?:[a-z]{{2}} ?)?\d+, {AIRLINE} \d+, seats?:? \d+[a-k]?
 """)
+VENUE_LABEL = re.compile(r"\n(?:venue|where|location|speaker|topic)[:\t]")
+# A change of the reader's own journey, unlike one in the conditions of carriage.
+OWN_JOURNEY = re.compile(
+    rf"\b(?:your|this|the above|the following) (?:\w+ )?{JOURNEY_NOUN.pattern}"
+)
 JOURNEY_TITLE = compile_terms(
     r"flights?(?! (?:school|lesson|sim\w*|test)), (?:train|bus|coach|ferry) (?:to|from|\d+)"
 )
