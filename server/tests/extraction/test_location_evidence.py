@@ -91,3 +91,12 @@ def test_event_with_its_own_field_ignores_the_last_events():
     )
 
     assert extract_events(body)[0].location == "Fabrica"
+
+
+@pytest.mark.parametrize("phrase", ["in Japanese", "in Memory of Ada Keane"])
+def test_language_and_dedication_are_no_town(phrase):
+    assert extract_location(f"{QUIZ} {phrase}.") is None
+
+
+def test_platform_replaces_a_rejected_venue():
+    assert extract_location(f"{QUIZ} on Zoom instead of at Oak Hall.") == "Zoom"

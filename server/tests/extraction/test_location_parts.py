@@ -152,3 +152,25 @@ def test_department_is_joined_to_the_labelled_hospital():
 
 def test_town_alone_is_not_held():
     assert not is_location_held(f"{QUIZ} in Leeds.")
+
+
+@pytest.mark.parametrize(
+    "sentence",
+    [
+        "Childcare will be in Room 9.",
+        "The nearest station is on Mill Road.",
+        "Next month we will meet in Room 9.",
+    ],
+)
+def test_place_of_another_subject_is_not_joined(sentence):
+    assert extract_location(f"{QUIZ} at Oak Hall. {sentence}") == "Oak Hall"
+
+
+def test_street_that_a_hearing_is_about_is_not_joined():
+    body = f"The hearing about 17 Pitt Lane is on {WHEN} in the Council Chamber."
+
+    assert extract_location(body) == "Council Chamber"
+
+
+def test_host_is_not_joined_to_the_venue():
+    assert extract_location(f"{QUIZ}, hosted by Zadie Fenwick at the Crown.") == "The Crown"

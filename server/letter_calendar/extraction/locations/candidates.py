@@ -36,6 +36,11 @@ class Candidate:
     def __post_init__(self) -> None:
         self.score = sum(feature.points for feature in self.features)
 
+    @property
+    def start(self) -> int:
+        """The position in the text, where the sender comes first."""
+        return self.excerpt.start if self.excerpt else 0
+
     @cached_property
     def words(self) -> frozenset[str]:
         return list_name_words(self.text)

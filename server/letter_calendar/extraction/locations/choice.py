@@ -24,6 +24,13 @@ DEFINITE_FEATURES = (
     features.HELD,
     features.NAMED_AS,
 )
+INELIGIBLE_COMBINATIONS = (
+    (features.NAMES_EVENT,),
+    # In a poster's list of dates, an entry's first name is the act's.
+    (features.ENTRY_NAME, features.DOCUMENT),
+    (features.HOST, features.PERSON),
+    (features.NON_VENUE, features.TOWN),
+)
 DOUBTFUL_FEATURES = (features.BELOW_PERSON, features.IN_CONTACTS, features.ABSTRACT)
 # The least score with one of those, and that of a bare name with no `PLACING_FEATURES`.
 MIN_DOUBTFUL_SCORE = 1.0
@@ -77,9 +84,18 @@ def _is_rival(candidate: Candidate, parts: list[Candidate]) -> bool:
     """Whether the event cannot be both at `candidate` and at the place that `parts` give."""
     if any(is_continuation(candidate, part) for part in parts):
         return False
+    if candidate.has_any(features.HOST):
+        return not any(map(is_asserted, parts))
+    if candidate.has_all(features.ONLINE, features.OWN_CLAUSE) and not candidate.has_any(
+        features.ONLINE_OPTION
+    ):
+        return not any(
+            part.has_any(features.HELD, features.LABELLED, features.ROOM, features.ROOM_CODE)
+            for part in parts
+        )
     is_definite = any(map(_is_definite, parts))
-    # A venue is in a town, has a host, can stream its event, and can be called "our office".
-    is_compatible = candidate.has_any(features.TOWN, features.HOST, features.ONLINE) or (
+    # A venue is in a town, can stream its event, and can be called "our office".
+    is_compatible = candidate.has_any(features.TOWN, features.ONLINE) or (
         is_anaphor(candidate) and not candidate.has_all(features.OWN_CLAUSE, features.GENERIC)
     )
     return not (is_definite and is_compatible)
@@ -87,10 +103,7 @@ def _is_rival(candidate: Candidate, parts: list[Candidate]) -> bool:
 
 def _is_eligible(candidate: Candidate) -> bool:
     """Whether `candidate` can be the location. One that cannot is still a rival."""
-    # In a poster's list of dates, an entry's first name is the act's.
-    if candidate.has_any(features.NAMES_EVENT) or candidate.has_all(
-        features.ENTRY_NAME, features.DOCUMENT
-    ):
+    if any(candidate.has_all(*combination) for combination in INELIGIBLE_COMBINATIONS):
         return False
     is_placed = candidate.has_any(features.SENDER, *PLACING_FEATURES)
     is_doubtful = candidate.has_any(*DOUBTFUL_FEATURES) or (

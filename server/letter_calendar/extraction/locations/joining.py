@@ -24,6 +24,7 @@ OTHER_PLACE_FEATURES = (
     features.REJECTED,
     features.FALLBACK,
     features.TOPIC,
+    features.HOST,
 )
 UNJOINABLE_FEATURES = (
     *OTHER_PLACE_FEATURES,
@@ -40,7 +41,6 @@ UNJOINABLE_FEATURES = (
     features.TITLE_LABEL,
     features.OTHER_LABEL,
     features.SHORT_CODE,
-    features.HOST,
 )
 # With one of these, a candidate is joined only as the sender's own site.
 UNTIED_FEATURES = (
@@ -48,6 +48,7 @@ UNTIED_FEATURES = (
     features.OUT_OF_SCOPE,
     features.OTHER_EVENT,
     features.OTHER_DATE,
+    features.OTHER_SUBJECT,
     features.BELOW_PERSON,
 )
 
@@ -67,7 +68,7 @@ def list_parts(best: Candidate, candidates: list[Candidate], analysis: Analysis)
                 parts.append(item)
         parts.sort(key=_get_first_level)
     neighbour = next((item for item in candidates if _is_next_part(item, parts)), None)
-    return sorted([*parts, neighbour], key=_get_start) if neighbour else parts
+    return sorted([*parts, neighbour], key=lambda item: item.start) if neighbour else parts
 
 
 def _is_next_part(candidate: Candidate, parts: list[Candidate]) -> bool:
@@ -79,10 +80,6 @@ def _is_next_part(candidate: Candidate, parts: list[Candidate]) -> bool:
     is_short = len(f"{part.text}, {candidate.text}") <= MAX_LOCATION_LENGTH
     is_other = candidate.has_any(*OTHER_PLACE_FEATURES) or is_same_venue(candidate, part)
     return is_place and is_short and not is_other
-
-
-def _get_start(candidate: Candidate) -> int:
-    return candidate.excerpt.start if candidate.excerpt else 0
 
 
 def _get_first_level(candidate: Candidate) -> Level:

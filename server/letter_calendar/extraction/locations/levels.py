@@ -38,6 +38,7 @@ INCIDENTAL_FEATURES = (
     features.BELOW_PERSON,
     features.CONTACT_ADDRESS,
     features.OTHER_TIME,
+    features.OTHER_SUBJECT,
 )
 
 DETAIL_BREAK = re.compile(r", | \(| - | (?:on|in|at|of) ")

@@ -68,8 +68,8 @@ def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
             # In "a court at Green Lake", the site is a candidate of its own.
             is_object = not wording.get_lead(phrase) and not name.is_capitalized
             covered_end = 0 if is_object and rest.text.startswith(" at ") else in_line.end
-        elif has_street(rest) or has_venue_noun(rest) or name.search(location_cues.NON_VENUE):
-            # A title or a speaker, which the venue follows.
+        elif has_street(rest) or has_venue_noun(rest) or _is_no_venue(phrase):
+            # A title, a speaker or a host, which the venue follows.
             in_line = name
         venue = extend_over_lines(_include_lead(phrase, in_line), analysis)
         text = format_venue(venue)
@@ -141,6 +141,10 @@ def _is_excluded(phrase: Phrase, sentence: Sentence) -> bool:
     return bool(is_idiom) and not is_venue(phrase.name)
 
 
+def _is_no_venue(phrase: Phrase) -> bool:
+    return phrase.preposition == "by" or phrase.name.search(location_cues.NON_VENUE) is not None
+
+
 def _is_time_zone(name: Excerpt) -> bool:
     before = name.source.folded[max(0, name.start - ZONE_LEAD_LENGTH) : name.start]
     is_town = " " not in name.text and name.text.isalpha() and not has_venue_word(name)
@@ -167,7 +171,7 @@ def _heads_address(phrase: Phrase, in_line: Excerpt) -> bool:
         or wording.follows_title_and_time(phrase)
     )
     # In "hosted by Acme in the Oak Room", the room is a candidate of its own.
-    if phrase.preposition == "by" and in_line.slice(name.end).text.startswith(" in "):
+    if phrase.preposition == "by" and in_line.slice(name.end).text.startswith((" in ", " at the ")):
         return False
     return wording.is_named_as_venue(phrase) or (is_placed and is_name and not is_other)
 

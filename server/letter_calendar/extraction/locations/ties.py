@@ -112,8 +112,12 @@ def _is_one_statement(
 ) -> bool:
     """Whether two places that the text asserts are near enough to be parts of one."""
     distance = outer_line.index - inner_line.index
-    if inner.has_any(features.LABELLED) and outer.has_any(features.LABELLED) and distance < 0:
-        return Level.SITE in list_levels(outer)
+    is_street_first = Level.SITE not in list_levels(outer) and outer.start < inner.start
+    if is_street_first and not outer.has_any(
+        features.STATED, features.NAMED_AS, features.WHOLE_LABEL
+    ):
+        # "The hearing about 17 Pitt Lane is at City Hall"
+        return False
     is_added = (
         abs(distance) <= 1 and outer.has_any(features.STATED) and Level.STREET in list_levels(outer)
     )

@@ -124,7 +124,8 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             and not (lead or phrase.determiner or TIME_BEFORE.search(before)),
             features.STATED: lead and not is_from and location_cues.STATEMENT_BEFORE.search(before),
             features.NAMED_AS: is_named,
-            features.VERB_OBJECT: not phrase.preposition and before.endswith(GENERAL_VERBS),
+            features.VERB_OBJECT: is_named
+            and (phrase.preposition == "about" or before.endswith(GENERAL_VERBS)),
             features.HOST: _is_host(phrase),
             features.TRIP: is_trip,
             features.DEPARTURE: is_departure,
@@ -160,6 +161,7 @@ def describe_position(
         {
             features.INSIDE_LABEL: kind is LabelKind.LOCATION
             or bool(cell and cell.label.endswith(PLACE_LABEL_ENDINGS)),
+            features.OTHER_SUBJECT: not is_own and _has_other_subject(phrase),
             features.TITLE_LABEL: kind is LabelKind.TITLE,
             features.OTHER_LABEL: kind in OTHER_KINDS,
             features.ROUTE_LABEL: kind in ROUTE_KINDS,
@@ -171,6 +173,19 @@ def describe_position(
             features.FIRST_IN_ENTRY: is_in_entry and not has_words_before,
         }
     )
+
+
+def _has_other_subject(phrase: Phrase) -> bool:
+    """Whether the words before `phrase` state where something other than the event is."""
+    before = phrase.before
+    if not (
+        location_cues.STATEMENT_BEFORE.search(before) or location_cues.HOLDING_BEFORE.search(before)
+    ):
+        return False
+    if location_cues.OTHER_OCCASION.search(before):
+        return True
+    is_event = location_cues.EVENT_SUBJECT.search(before) or EVENT_NOUN.search(before)
+    return not is_event and bool(list_content_words(before))
 
 
 def _names_event(phrase: Phrase, venue: Excerpt) -> bool:

@@ -30,6 +30,12 @@ HOLDING_BEFORE = re.compile(
     """)
     + r"(?: again| as usual)? \Z"
 )
+# A statement with one of these before its place is about the event, and not about its childcare.
+EVENT_SUBJECT = compile_terms(r"""
+    it, it's, it'll, we, we're, we'll, us, they, you, i, me, this, everyone, everything, all, let's
+    please, location, venue, address, place, room, table, meet, gather, come, join, held, located
+""")
+OTHER_OCCASION = compile_terms("(?:next|following|last) (?:month|year|term|time), in future")
 # The same before "to".
 INVITATION_BEFORE = re.compile(
     r"\b(?:com(?:e|ing)(?: on)?|head|report|make your way)(?: along| over| round| down| out)? \Z"
@@ -133,6 +139,7 @@ IDIOM_NOUN = re.compile(
     r"(?:very )?"
     + join_terms(r"""
         latest, earliest, moment, least, most, outset, beginning, minute, ready, present
+        (?:loving )?(?:memory|honou?r|aid|support|celebration|recognition|lieu)(?: of .*)?
         short notice, meantime, interim, future, past, advance, (?:earliest )?convenience
     """)
 )
@@ -192,11 +199,13 @@ NON_VENUE = compile_terms(r"""
     (?:price|cost|fee|payment|order)s? (?:guide|list|range|details|summary|breakdown|total)
     (?:end|start|days?) of school, order id, eventbrite, meetup\.com
     facebook, twitter, linkedin, instagram, paypal, whatsapp, ticketmaster, spot \d+, \w+ time\Z
-    (?<=in )(?:person|full|part|cash|writing|detail|depth|english|welsh|italian|chinese)\Z
+    (?<=in )(?:person|full|part|cash|writing|detail|depth)\Z
     floor plans?, european union, (?:national )?lottery, arts council
     regards, sincerely, cheers, top \d+, [a-z] drive\Z, (?:e-?mail|text|name|search|form) field
     dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type
-    (?<=in )(?:english|spanish|french|german|mandarin|maths?|hr|powerpoint|excel|outlook|pdf)\Z
+    (?<=in )(?:maths?|hr|powerpoint|excel|outlook|pdf|python|java|workday|salesforce|sap)\Z
+    (?<=in )(?:english|spanish|french|german|mandarin|welsh|italian|[a-z]{4,8}ese|russian|arabic)\Z
+    (?<=in )(?:hindi|urdu|polish|dutch|greek|hebrew|korean|latin|irish|gaelic|asl|bsl|auslan)\Z
     (?:right|wrong|good|great|safe) place, mezzanine \w \d+
     (?:ages?|years?|grades?|class|bike|clause|district|train|flight|order|ref|week|round|step) \d+
     (?:chapter|module|figure|appendix|phase|page|part|item) \d+

@@ -6,7 +6,7 @@ from letter_calendar.extraction.patterns import compile_terms
 
 # Each platform's name, with its spellings in text and its host names.
 PLATFORM_TERMS = {
-    "Zoom": r"zoom(?! in| out)",
+    "Zoom": r"zoom(?! (?:in|out)\b)",
     "Microsoft Teams": r"(?:microsoft|ms) teams, (?:on|via|over) teams, teams (?:meeting|call|link)"
     r", teams\.(?:microsoft|live)",
     "Google Meet": r"google meets?, meet\.google, (?:on|via) meet",
