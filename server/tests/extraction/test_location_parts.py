@@ -174,3 +174,10 @@ def test_street_that_a_hearing_is_about_is_not_joined():
 
 def test_host_is_not_joined_to_the_venue():
     assert extract_location(f"{QUIZ}, hosted by Zadie Fenwick at the Crown.") == "The Crown"
+
+
+def test_town_office_is_joined_to_the_practice_that_writes():
+    body = f"Your appointment is on {WHEN}, Ripon office."
+    sender = "Larch Dental <a@example.com>"
+
+    assert extract_location(body, sender=sender) == "Ripon office, Larch Dental"

@@ -1,7 +1,7 @@
 """The scorecard: each kind of evidence about a candidate, and the points that it is worth.
 
 A candidate's score is the sum of its features' points, and "no location" scores 0. One point
-doubles the odds. The points were fitted to labelled items and rounded to halves.
+doubles the odds. The points were fitted to labelled items, regularized, and rounded to halves.
 """
 
 from dataclasses import dataclass
@@ -41,7 +41,7 @@ STATED = Feature(1)  # "held at"
 HELD = Feature(1)  # the same, with a verb that can say nothing else
 NAMED_AS = Feature(5)  # "the venue is", "I have booked"
 HOST = Feature(-1)  # "Acme will host", which says less than a room or a street does
-VERB_OBJECT = Feature(-2)  # named only by a verb that takes any object: "using", "attend"
+VERB_OBJECT = Feature(-2)  # by wording that also names people or things: "using", "hosted by"
 TRIP = Feature(3.5)  # "trip to"
 DEPARTURE = Feature(3.5)  # "leaves from"
 ERRAND = Feature(-1.5)  # "return the form to"

@@ -43,6 +43,8 @@ INCIDENTAL_FEATURES = (
 
 DETAIL_BREAK = re.compile(r", | \(| - | (?:on|in|at|of) ")
 ROOM_DETAIL = re.compile(r"\b(?:room|rm|floor|level|suite|upstairs|downstairs)\b")
+# "Ripon office", but not "Front office"
+TOWN_BRANCH = re.compile(r"(?!Front|Main|School|Box|Back)[A-Z][a-z]{3,20} (?:office|branch)")
 # "Wean 5403", "Porter Hall 125C"
 BUILDING_AND_ROOM = re.compile(
     r"(?!Room|Suite|Unit|Rm)[A-Za-z]{2,12}(?: Hall \w| [A-Z]?\d{3,4}[A-Z]?\Z)"
@@ -79,7 +81,8 @@ def is_asserted(candidate: Candidate) -> bool:
 
 
 def is_branch(candidate: Candidate) -> bool:
-    return candidate.has_any(features.OWNED) and bool(BRANCH_NOUN.search(candidate.text.lower()))
+    is_owned = candidate.has_any(features.OWNED) and BRANCH_NOUN.search(candidate.text.lower())
+    return bool(is_owned or TOWN_BRANCH.fullmatch(candidate.text))
 
 
 def _is_site(candidate: Candidate) -> bool:

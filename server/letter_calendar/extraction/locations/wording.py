@@ -125,7 +125,7 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             features.STATED: lead and not is_from and location_cues.STATEMENT_BEFORE.search(before),
             features.NAMED_AS: is_named,
             features.VERB_OBJECT: is_named
-            and (phrase.preposition == "about" or before.endswith(GENERAL_VERBS)),
+            and (phrase.preposition in {"about", "by"} or before.endswith(GENERAL_VERBS)),
             features.HOST: _is_host(phrase),
             features.TRIP: is_trip,
             features.DEPARTURE: is_departure,
@@ -161,7 +161,7 @@ def describe_position(
         {
             features.INSIDE_LABEL: kind is LabelKind.LOCATION
             or bool(cell and cell.label.endswith(PLACE_LABEL_ENDINGS)),
-            features.OTHER_SUBJECT: not is_own and _has_other_subject(phrase),
+            features.OTHER_SUBJECT: sentence.is_prose and not is_own and _has_other_subject(phrase),
             features.TITLE_LABEL: kind is LabelKind.TITLE,
             features.OTHER_LABEL: kind in OTHER_KINDS,
             features.ROUTE_LABEL: kind in ROUTE_KINDS,
