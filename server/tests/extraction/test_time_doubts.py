@@ -88,3 +88,22 @@ def test_time_with_seconds_is_not_a_start():
 
 def test_holds_the_end_of_a_range_whose_start_is_misread():
     assert "uncertain_time" in list_codes(extract_event("Winter Fair\n3 March\nTAM-3PM"))
+
+
+@pytest.mark.parametrize("when", ["tonight at 9:30", "on Wednesday night, 3 March, at 9:30"])
+def test_night_of_the_date_decides_am_or_pm(when):
+    event = extract_event(f"The talk is {when} in the lounge.")
+
+    assert (event.start.time(), "ambiguous_half_day" in list_codes(event)) == (time(21, 30), False)
+
+
+def test_maintenance_window_at_night_is_not_doubted():
+    event = extract_event("Network maintenance is on 3 March, 02:00-04:00 UTC.")
+
+    assert "night_time" not in list_codes(event)
+
+
+def test_range_around_the_start_leaves_the_end_in_doubt():
+    event = extract_event(f"{MEETING} at 6.30pm. {DIGRESSION} The room is ours from 6pm to 8pm.")
+
+    assert "uncertain_end" in list_codes(event)

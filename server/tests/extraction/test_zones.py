@@ -49,3 +49,8 @@ def test_restatement_in_another_zone_gives_the_end():
 
 def test_time_in_an_aside_gives_the_zone():
     assert extract_event(f"{CALL} at 11am (12pm EST).").start == START
+
+
+@pytest.mark.parametrize("line", ["Est. 1990", "HST included"])
+def test_word_on_the_next_line_is_not_a_zone(line):
+    assert extract_event(f"{CALL} at 5pm\n{line}").start == START

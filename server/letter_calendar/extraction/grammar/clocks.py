@@ -49,7 +49,8 @@ class Clock:
 
 SUFFIX = (
     r"(?P<oclock>[ ']{0,2}o'? ?clock|-?ish| uhr)?"
-    rf"(?: ?(?P<meridiem>{MERIDIEM}|[ap]m(?=[ecmp][sd]?t\b)|noon\b|midday\b|midnight\b"
+    rf"(?:(?: |\n(?=[ap]\.?m))?(?P<meridiem>{MERIDIEM}|[ap]m(?=[ecmp][sd]?t\b)"
+    r"|noon\b|midday\b|midnight\b"
     r"|(?:(?<=12)|(?<=12 ))(?:n|nn)\b(?![.'] ?\w| [a-z]{4}))"
     r"|(?P<letter>[ap])\b|(?P<hours> ?(?:hrs|hours|h)\b)"
     r"| (?:in the |at |(?=tonight))(?P<day_part>morning|afternoon|arvo|evening|night|(?=tonight)))?"

@@ -41,6 +41,8 @@ EVENING_WORDS = compile_terms(rf"""
     (?<!good )evenings?, (?<!a )(?<!last )(?<!per )nights?, dinner, supper, after (?:work|dark)
     sunset, wine, bonfire, {NIGHTLIFE_TERMS}
 """)
+NIGHT_DAY = re.compile(r"\btonight|(?:this|tomorrow|day) (?:evening|night)\b")
+LATE_WORDS = compile_terms("movies?, karaoke, trivia, poker, comedy, open mic")
 # Nobody holds these before nine in the morning.
 LEISURE_WORDS = compile_terms(r"""
     quiz, trivia, curry, pizza, concerts?, recital, show, films?, movies?, cinema, screening, party
@@ -109,9 +111,15 @@ def is_working_time(clock: Clock, text: str) -> bool:
 
 def align_half_days(mentions: list[TimeMention], text: str) -> list[TimeMention]:
     """Let a time take am or pm from its neighbour: "starts at 7pm and finishes at 9"."""
-    # The subject's "7:30pm" decides the body's "7:30".
-    stated = {item.start for item in mentions if item.is_half_day_stated}
-    aligned = [_take_stated(item, stated) for item in mentions]
+    # The subject's "7:30pm" decides the body's "7:30". Another line's decides only a doubtful one.
+    stated = [item for item in mentions if item.is_half_day_stated]
+    subject_end = text.find("\n")
+    in_subject = {item.start for item in stated if item.span.end <= subject_end}
+    anywhere = {item.start for item in stated}
+    aligned = [
+        _take_stated(item, anywhere if item.is_half_day_doubtful else in_subject)
+        for item in mentions
+    ]
     for index in reversed(range(len(aligned) - 1)):
         item, following = aligned[index : index + 2]
         if item.is_half_day_doubtful and not following.is_half_day_doubtful:
@@ -126,7 +134,7 @@ def align_half_days(mentions: list[TimeMention], text: str) -> list[TimeMention]
 def _take_stated(item: TimeMention, stated: set[time]) -> TimeMention:
     other = convert_to_time(convert_to_minutes(item.start) + MINUTES_PER_HALF_DAY)
     readings = stated & {item.start, other}
-    if item.is_half_day_stated or not item.is_half_day_doubtful or len(readings) != 1:
+    if item.is_half_day_stated or len(readings) != 1:
         return item
     return replace(item, start=readings.pop(), is_half_day_doubtful=False)
 
@@ -145,10 +153,15 @@ def _align(item: TimeMention, neighbour: TimeMention, gaps: range, text: str) ->
 
 
 def _read_late_context(morning: int, sentence: str, around: str) -> HalfDayReading:
-    """Few events start after nine at night, so such a reading needs more, and stays doubtful."""
-    is_night = EVENING_WORDS.search(sentence) or NIGHTLIFE_WORDS.search(around)
+    """Few events start after nine at night, so only a word like "tonight" makes that certain."""
+    is_night = (
+        EVENING_WORDS.search(sentence)
+        or LATE_WORDS.search(sentence)
+        or NIGHTLIFE_WORDS.search(around)
+    )
     if is_night and not MORNING_WORDS.search(sentence):
-        return HalfDayReading(morning + MINUTES_PER_HALF_DAY, is_doubtful=True)
+        is_doubtful = not NIGHT_DAY.search(sentence)
+        return HalfDayReading(morning + MINUTES_PER_HALF_DAY, is_doubtful)
     return HalfDayReading(morning)
 
 
@@ -169,4 +182,6 @@ def _read_context(morning: int, context: str) -> HalfDayReading | None:
     is_school_hour = morning >= EARLIEST_SCHOOL_MINUTE
     if is_leisure:
         return HalfDayReading(morning if is_school_hour else afternoon, is_school_hour)
+    if morning > USUAL_MORNING_MINUTE and WORK_WORDS.search(context):
+        return HalfDayReading(morning)
     return None

@@ -82,7 +82,7 @@ def is_time_range(first: Clock, second: Clock, text: str) -> bool:
     """Tell "6-8pm" and "from 10 to 2" from "ages 6-8" and "won 3-2"."""
     if UNIT_AFTER.match(text, second.span.end) or _is_verse(first, text):
         return False
-    if not _is_24_hour_range(first, second) and not all(
+    if not _is_24_hour_range(first, second, text) and not all(
         clock.form is not ClockForm.BARE or _can_be_hour(clock) for clock in (first, second)
     ):
         return False
@@ -109,9 +109,16 @@ def _is_verse(clock: Clock, text: str) -> bool:
     return text[end - 1].isdigit() and bool(search_before(SCRIPTURE_BOOK, text, start, LEAD_WINDOW))
 
 
-def _is_24_hour_range(first: Clock, second: Clock) -> bool:
+def _is_24_hour_range(first: Clock, second: Clock, text: str) -> bool:
     """Whether one end shows that the bare number at the other is an hour: "14-16h", "14:00-16"."""
     is_explicit = ClockForm.EXPLICIT in {first.form, second.form}
+    # "Hall 14 - 16:00", "Session 14-4pm"
+    if (
+        first.has_meridiem
+        or second.has_meridiem
+        or text[first.span.end : second.span.start] == " - "
+    ):
+        return False
     length = second.minutes - first.minutes
     is_whole_hour = (first if first.form is ClockForm.BARE else second).minutes % 60 == 0
     return is_explicit and is_whole_hour and 0 < length <= MAX_24_HOUR_RANGE_MINUTES

@@ -48,7 +48,7 @@ RANGE_LINK = re.compile(
     rf"\n? {{0,4}}(?:{END_HEDGE} ){{0,2}}~?"
 )
 # What is left of the dash of "2pm - 5pm" after OCR or a change of character set.
-GARBLED_DASH = re.compile(r" ?[=\ufffd]{1,3} ?| \?{1,3} ?|\?{1,3}")
+GARBLED_DASH = re.compile(r" ?[=\ufffd]{1,3} ?| \?{1,3} ?|\?{1,3}| \) | ?â€. ?")
 LOST_DASH = re.compile(r" {1,3}|\t")
 # 7 for 7.30pm
 ARRIVAL_LINK = re.compile(r" for (?:an? )?")

@@ -27,8 +27,8 @@ from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
 
 MAX_CAPTION_LENGTH = 200
-# A date that ends with one of these stays visible, since it gives the half of the day.
-DAY_PARTS = ("night", "evening", "morning")
+# A date stays visible up to one of these, since it gives the half of the day.
+DAY_PART = re.compile("night|evening|morning")
 
 # What stands between a time and its zone: "5pm on 8 March (UTC+11)", "5pm on Fridays Pacific Time"
 DATE_BEFORE_ZONE = re.compile(
@@ -77,11 +77,15 @@ def _continues_programme(clock: Clock, previous: TimeMention, text: str) -> bool
 
 def _mask_dates(text: str, spans: list[TextSpan]) -> str:
     """Hide the digits of dates, and the "T" of an ISO timestamp."""
-    masks = [
-        (TextSpan(span.start, span.end + text.startswith("t", span.end)), DATE_MASK)
-        for span in spans
-        if not text.endswith(DAY_PARTS, 0, span.end)
-    ]
+    masks: list[tuple[TextSpan, str]] = []
+    for span in spans:
+        day_part = DAY_PART.search(text, span.start, span.end)
+        if day_part is None:
+            masks.append(
+                (TextSpan(span.start, span.end + text.startswith("t", span.end)), DATE_MASK)
+            )
+        elif day_part.end() < span.end:
+            masks.append((TextSpan(day_part.end(), span.end), DATE_MASK))
     return mask_spans(text, masks)
 
 

@@ -10,6 +10,7 @@ from letter_calendar.extraction.grammar.zone_names import (
     LOCALITY_KEYS,
     ZONE_KEYS,
     find_locality_key,
+    map_cities_to_keys,
     map_identifiers_to_keys,
 )
 from letter_calendar.extraction.patterns import join_terms
@@ -57,8 +58,11 @@ IDENTIFIER = re.compile(
 )
 # "7pm, Central Library" and "2pm Mt Eden" name a venue and no zone.
 VENUE_CONTINUATION = re.compile(
-    r"(?:(?<=mt)\.)? (?!(?:on|in|at|to|for|and|via|with|or|until|if|so)\b)[a-z]"
+    r"(?:(?<=mt)\.)? "
+    r"(?!(?:on|in|at|to|for|and|via|with|or|until|if|so|today|tonight|tomorrow)\b)[a-z]"
 )
+# The " 1990" of "Est. 1990"
+FOUNDING_YEAR = re.compile(r"\.? ?\d{4}")
 # "All times are", "Time zone:"
 GENERAL_ZONE_LEAD = re.compile(
     r"\b(?:(?:all times?|times(?= are| shown| in))(?: (?:are|shown|listed|given|below|in)){0,4}:?"
@@ -89,7 +93,7 @@ def find_general_zone(text: str) -> ZoneMention | None:
 def match_city_zone(text: str) -> ZoneMention | None:
     """Return the zone of a city that opens `text`. Meeting services write "7:00 PM London"."""
     match = LONE_NAME.match(text)
-    key = find_locality_key(match["name"]) if match else None
+    key = map_cities_to_keys().get(match["name"]) if match else None
     return ZoneMention(match["name"], key, match.end()) if match and key else None
 
 
@@ -129,8 +133,11 @@ def _match_name(text: str, position: int) -> ZoneMention | None:
     match = NAMED_ZONE.match(text, position)
     if not match:
         return None
-    may_be_venue = match["name"] in VENUE_WORDS and not match["suffix"]
-    if may_be_venue and VENUE_CONTINUATION.match(text, match.end()):
+    is_detached = match.group().startswith(("\n", " - "))
+    may_be_word = (is_detached or match["name"] in VENUE_WORDS) and not match["suffix"]
+    if may_be_word and VENUE_CONTINUATION.match(text, match.end()):
+        return None
+    if is_detached and FOUNDING_YEAR.match(text, match.end()):
         return None
     # "AEST (Brisbane time)" says which of the zones with that abbreviation is meant.
     locality_zone = (

@@ -59,14 +59,12 @@ def is_one_occurrence(
     rule_sentence = analysis.get_sentence(recurrence.span)
     if _dates_stated_routine(item, rule_sentence):
         return False
-    if item.sentence.search(OCCURRENCE_WORDS):
+    is_repeated = rule_sentence.search(REPETITION_WORDS) or is_rule_line(recurrence, analysis)
+    # "We finish at 4pm each day" gives no last day, and so is about the days that are listed.
+    is_of_listed_days = analysis.get_excerpt(recurrence.span).folded == "each day"
+    if item.sentence.search(OCCURRENCE_WORDS) or (is_of_listed_days and not is_repeated):
         return True
-    if (
-        item.role is DateRole.PERIOD_START
-        or _is_cued(item, analysis)
-        or is_rule_line(recurrence, analysis)
-        or rule_sentence.search(REPETITION_WORDS)
-    ):
+    if item.role is DateRole.PERIOD_START or _is_cued(item, analysis) or is_repeated:
         return False
     before = analysis.get_text_before(recurrence.span)
     # "Join us on 3 May for Tech Thursdays"

@@ -7,6 +7,7 @@ from datetime import timedelta
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.roles.times import (
     MAX_ARRIVAL_LEAD,
+    MAX_PRELUDE_LENGTH,
     ClassifiedTime,
     TimeRole,
     is_shortly_before,
@@ -111,6 +112,10 @@ def _add_doubts(
     is_only_own_time = [item.span for item in scope.anchor.times] == [start.span]
     if schedule.arrival and SOCIAL_WORDS.match(schedule.arrival.cue) and not is_only_own_time:
         rivals.append(schedule.arrival)
+    # "Arrive 12pm" and "depart 2.30pm" can be the start and the end of a visit.
+    if schedule.arrival and schedule.arrival.cue.startswith("arriv"):
+        is_long_wait = measure_gap(schedule.arrival, start) > MAX_PRELUDE_LENGTH
+        rivals += [schedule.arrival] if is_long_wait else []
     is_end_doubtful = schedule.is_end_doubtful or may_have_missed_end(
         schedule, start, unexplained, scope
     )
@@ -187,10 +192,14 @@ def _is_rival(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool
     if clause.overlaps(item.span) or item.sentence.is_subject:
         return True
     distance = scope.measure_distance(item.sentence)
-    if clause.overlaps(start.span) and measure_gap(start, item) > MAX_ARRIVAL_LEAD:
-        return item.is_labelled and distance <= MAX_RIVAL_DISTANCE
-    if clause.overlaps(start.span):
-        is_cued = item.role is TimeRole.START or start.role is TimeRole.ARRIVAL or item.is_labelled
+    is_field = (
+        not start.sentence.is_prose
+        and len(start.sentence.list_content_words()) <= 1
+        and scope.measure_distance(start.sentence) <= 1
+    )
+    if clause.overlaps(start.span) or (is_field and item.sentence.is_prose):
+        is_start_verb = item.role is TimeRole.START and measure_gap(start, item) <= MAX_ARRIVAL_LEAD
+        is_cued = is_start_verb or start.role is TimeRole.ARRIVAL or item.is_labelled
         return is_cued and distance <= MAX_RIVAL_DISTANCE
     if start.is_labelled:
         return item.is_labelled

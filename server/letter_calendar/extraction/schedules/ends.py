@@ -135,12 +135,20 @@ def may_have_missed_end(
         item.has_date and not item.is_prose and item.search(time_cues.END_DATE_WORDS)
         for item in below
     )
+    if scope.is_sole and any(_is_range_around(item, start) for item in unexplained):
+        return True
     is_range_start = start.sentence.slice(start.span.end).match(RANGE_LINK) is not None
     return (
         has_end_date
         or is_range_start
         or any(_may_be_end(item, start, scope) for item in unexplained)
     )
+
+
+def _is_range_around(item: ClassifiedTime, start: ClassifiedTime) -> bool:
+    """Whether this is like the "we have the room from 6 to 8" of a meeting at 6.30."""
+    is_around = item.value <= start.value < item.move_to_range_end().value
+    return is_around and item.is_main
 
 
 def _may_be_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:

@@ -49,7 +49,7 @@ def choose_start(
         *(item for item in own if _is_closing_time(item) and not scope.anchor.end),
         *(item for item in nearby_main if scope.is_sole or not scope.is_shared(item.sentence)),
         *(item for item in nearby_main if _heads_list(item, scope)),
-        *(item for item in own + nearby if _is_meal_time(item, scope)),
+        *(item for item in own + nearby if _is_last_resort(item, scope)),
     ]
     return next(iter(by_preference), None)
 
@@ -82,9 +82,9 @@ def _heads_list(item: ClassifiedTime, scope: Scope) -> bool:
     )
 
 
-def _is_meal_time(item: ClassifiedTime, scope: Scope) -> bool:
-    """Where no other time is given, "lunch is served at noon" gives the start."""
-    return item.cue == "served" and is_attached(item, scope)
+def _is_last_resort(item: ClassifiedTime, scope: Scope) -> bool:
+    """With no other time, "lunch is served at noon" or "we usually meet at 7" gives the start."""
+    return item.cue.startswith(("served", "normally", "usually")) and is_attached(item, scope)
 
 
 def _is_closing_time(item: ClassifiedTime) -> bool:

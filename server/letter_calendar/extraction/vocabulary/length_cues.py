@@ -34,6 +34,7 @@ LENGTH_AFTER = compile_opening(r"""
 PURPOSE_AFTER = re.compile(r" for (?P<purpose>[^,.;]{1,40})")
 # A length of time that is not the event's: "within 48 hours", "15 minutes early".
 OTHER_LENGTH_BEFORE = compile_ending(r"""
+    (?:in|within) (?:about|around|just|under|roughly)
     within, least, than, every, up to, in, after, last, next, first, final, by, over, extra
     parking[^.]*, includ\w+(?: an?)?, (?:hold|held|keep|wait|valid|free)(?: \w+){0,3} for(?: up to)?
     (?:not|\w+n't|avoid|nothing|no|fast\w*|blurr\w+|numb)(?: [\w']+){0,5} for(?: \w+){0,2}

@@ -10,7 +10,7 @@ CONTINUOUS_EVENT = compile_terms(r"""
 """)
 # These are such an event if their days are long, and are otherwise offered once on each day.
 TAUGHT_EVENT = compile_terms(
-    "workshop, training, seminar, masterclass, boot ?camp, tutorial, agenda"
+    "workshops?, training, seminar, masterclass, boot ?camp, tutorial, agenda"
 )
 # These say that each day is complete in itself.
 SEPARATE_DAYS = compile_terms("""

@@ -17,7 +17,7 @@ ARRIVAL_TERMS = r"""
     report(?:ing)?(?= (?:to|at|by|for|in|time)\b|:| \Z), (?:show|turn)(?:ing)? up, there(?= by)
     (?:building|venue|museum|hall|room|house|grounds?) (?:will )?opens?, come (?:early|along from)
     drop(?:ped)?[ -]?off, lobby(?= opens?|:), boarding, refreshments, seated, call time
-    get (?:there|here)
+    get (?:there|here), meet(?:ing|[ -]?up)? point, rendezvous
     (?<!been )(?<!have )(?<!'ve )(?<!has )(?<!is )set[ -]?up(?! an? )
     sign[ -]?on, packet pick[ -]?up, muster, admission from, seating, weigh[ -]?in
     rooms? (?:is|are|will be) (?:available|ready)
@@ -105,7 +105,7 @@ MEAL_WORDS = compile_terms("dinner, lunch(?:eon)?, supper, banquet, meal")
 # What comes before the main part of an event, when a later time follows.
 PRELUDE_WORDS = compile_terms(rf"""
     teas?, coffee, refreshments?, snacks?, nibbles, canap[eé]s, biscuits, cookies, pastries, bagels
-    do(?:ugh)?nuts, pizzas?, sandwiches, food, pre-?show{SOCIAL_TERMS}
+    do(?:ugh)?nuts, pizzas?, sandwiches, food, continental breakfast, pre-?show{SOCIAL_TERMS}
 """)
 ONLINE_WORDS = compile_terms(r"""
     zoom, webex, google meet, (?:microsoft|ms) teams, webinar, webcast, livestream, meeting id

@@ -22,7 +22,7 @@ from letter_calendar.extraction.vocabulary.time_cues import INVITING_WORDS
 # Few events start before this, so such a time is more often a misreading or a timestamp.
 EARLIEST_USUAL_START = time(5)
 # A longer range is more often an old and a new time than one event.
-MAX_USUAL_LENGTH = timedelta(hours=14)
+MAX_USUAL_LENGTH = timedelta(hours=16)
 # A time more sentences from the date than this can be about another topic, whatever its words.
 MAX_TRUSTED_DISTANCE = 12
 
@@ -52,9 +52,7 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
         or (start.mention.duration or timedelta()) > MAX_USUAL_LENGTH
     ):
         yield hold_reasons.UNCERTAIN_END
-    if start.value < EARLIEST_USUAL_START and not doubt_cues.EARLY_EVENT.search(
-        draft.title.text.lower()
-    ):
+    if start.value < EARLIEST_USUAL_START and not _is_meant_at_night(start, draft):
         yield hold_reasons.NIGHT_TIME
     has_end = schedule.end or (anchor.mention.last_date and start.mention.duration)
     if (anchor.end or (anchor.mention.last_date and not draft.series)) and not has_end:
@@ -65,6 +63,15 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
         yield hold_reasons.LOCAL_TIMES
     elif any(item.search(doubt_cues.ZONE_WORDS) for item in draft.scope.sentences):
         yield hold_reasons.UNKNOWN_ZONE
+
+
+def _is_meant_at_night(start: ClassifiedTime, draft: Draft) -> bool:
+    """A timestamp has no end, and "2am" for "2pm" is not how a notice of night work is written."""
+    has_end = draft.schedule.end or start.mention.duration
+    is_formal = start.mention.zone or draft.scope.anchor.end
+    is_24_hour = draft.scope.analysis.get_excerpt(start.span).folded.startswith("0")
+    is_early_event = doubt_cues.EARLY_EVENT.search(draft.title.text.lower())
+    return bool(is_early_event or (has_end and is_formal and is_24_hour))
 
 
 def _has_other_role(start: ClassifiedTime, draft: Draft) -> bool:
