@@ -56,3 +56,12 @@ def test_finds_two_events_that_share_a_date(body):
 
 def test_keeps_the_close_parts_of_a_programme_together():
     assert len(extract_events("On 20 January there is a lecture at 6pm and a quiz at 7pm.")) == 1
+
+
+def test_prefers_an_article_to_its_line_in_the_contents():
+    contents = "\n".join("- {name} ({day}, {time})".format(**entry) for entry in ENTRIES)
+    articles = "\n\n".join("{name}\n\n{day}, {time}\n{venue}".format(**entry) for entry in ENTRIES)
+
+    events = extract_events(f"In this issue:\n{contents}\n\n{articles}")
+
+    assert [(event.title, event.start, event.location) for event in events] == EXPECTED

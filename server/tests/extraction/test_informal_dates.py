@@ -153,3 +153,24 @@ def test_keeps_a_plan_beside_words_of_another_role(body):
 )
 def test_finds_no_plan_in_a_recollection_or_a_release(body):
     assert extract_events(body) == ()
+
+
+@pytest.mark.parametrize(
+    ("line", "expected"),
+    [
+        ("Tonight, 11 January | 7:00 - 9:00 PM", "2027-01-11 19:00"),
+        ("3 January 20th, 7pm", "2027-01-20 19:00"),
+        ("20 | 01 | 27\n7pm", "2027-01-20 19:00"),
+        ("Wednesday 20 7:00 pm", "2027-01-20 19:00"),
+        ("January 20 noon", "2027-01-20 12:00"),
+        ("Hosted by:\n20 January, 7pm", "2027-01-20 19:00"),
+    ],
+)
+def test_reads_a_date_line(line, expected):
+    assert extract_event(f"Games Night\n{line}\nTown Hall").start == parse_moment(expected)
+
+
+def test_reads_a_range_of_days_before_a_numeric_date():
+    event = extract_event("Youth Camp\n03-05/02/2027\nTown Hall")
+
+    assert (event.start, event.end) == (parse_moment("2027-02-03"), parse_moment("2027-02-06"))

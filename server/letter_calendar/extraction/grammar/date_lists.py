@@ -44,6 +44,7 @@ TRAILING_DAY = re.compile(
 LEADING_WEEKDAYS = re.compile(
     rf"\b(?P<weekday>{WEEKDAY})\.?(?:, {WEEKDAY},?){{0,2}}(?: ?[&/-] ?| and | {RANGE_WORD} )\Z"
 )
+NUMERIC_RANGE_START = re.compile(rf"{NUMBER_START}(?P<day>\d\d?)-\Z")
 NUMERIC_RANGE_END = re.compile(rf"-(?P<day>\d\d?)(?![\w/]){NOT_CLOCK}{NOT_CLOCK_RANGE}")
 # After a comma, a day is followed by more of the list; a house number is followed by its street.
 LIST_CONTINUATION = re.compile(r"[,.;)\n\t]|$| (?:and|or|at|from|&|\()")
@@ -62,7 +63,12 @@ def complete_date_lists(expressions: list[DateExpression], text: str) -> list[Da
             leading_days = _find_leading_days(expression, text, floor)
             days = [*leading_days, expression, *_find_trailing_days(expression, text)]
         elif expression.numeric_pair:
-            days = [expression, *_find_numeric_range_end(expression, expression.numeric_pair, text)]
+            pair = expression.numeric_pair
+            days = [
+                *_find_numeric_range_start(expression, pair, text, floor),
+                expression,
+                *_find_numeric_range_end(expression, pair, text),
+            ]
         else:
             completed.append(expression)
             continue
@@ -85,6 +91,18 @@ def _take_first_weekday(first: DateExpression, text: str, floor: int) -> DateExp
         return first
     span = TextSpan(match.start(), first.span.end)
     return replace(first, span=span, weekday=parse_weekday(match["weekday"]))
+
+
+def _find_numeric_range_start(
+    last: DateExpression, pair: tuple[int, int], text: str, floor: int
+) -> list[DateExpression]:
+    """Read the "3-" of "3-5/1/2027"."""
+    start = last.span.start
+    match = NUMERIC_RANGE_START.search(text, max(floor, start - len("30-")), start)
+    if not match or not last.year or int(match["day"]) >= pair[0]:
+        return []
+    span = TextSpan(*match.span("day"))
+    return [DateExpression(span, year=last.year, numeric_pair=(int(match["day"]), pair[1]))]
 
 
 def _find_numeric_range_end(

@@ -17,7 +17,7 @@ from letter_calendar.extraction.grammar.vocabulary import (
 # Parts
 
 # The number before this is not the "7" of "7pm" or "7:30".
-NOT_CLOCK = rf"(?![:.]\d\d(?!\d)| ?{MERIDIEM}| o'clock| noon)"
+NOT_CLOCK = rf"(?![:.]\d\d(?!\d)| ?{MERIDIEM}| o'clock|(?<=12) noon)"
 # The number before this is not the "6" of "6-8pm".
 NOT_CLOCK_RANGE = rf"(?! ?(?:-|{RANGE_WORD}|for) ?\d\d?(?:[:.]\d\d| ?{MERIDIEM}))"
 NUMBER_START = r"(?<![\w#/])(?<!\d[:.,])"
@@ -93,7 +93,8 @@ ISO_DATE = re.compile(
 NUMERIC_DATE = re.compile(
     rf"{WEEKDAY_OR_DIGIT_START}{WEEKDAY_PREFIX}?"
     rf"{NUMBER_START}(?P<first>\d\d?)"
-    r"(?P<separator>[/.-]| [/|.-] (?=\d\d? . 20\d\d))(?P<second>\d\d?)"
+    r"(?P<separator>[/.-]| [/|.-] (?=\d\d? . 20\d\d)|(?<=\d\d) \| (?=\d\d \| [23]\d\b))"
+    r"(?P<second>\d\d?)"
     rf"(?P=separator)(?:(?P<year>(?:19|20)\d\d)|(?P<short_year>\d\d))"
     rf"(?:(?<=\d{{4}})(?={RUN_ON})|(?![\w/]|\.\d){NOT_CLOCK}){WEEKDAY_SUFFIX}?"
 )
@@ -119,7 +120,7 @@ TIMED_NUMERIC_DATE = re.compile(
 
 # After a weekday, a plain number is a day if a time follows or if it is too large for an hour.
 PLAIN_DAY = (
-    rf"(?<=[a-z] )(?:{DAY_DIGITS}(?= (?:at|from|between) \d| ?@)"
+    rf"(?<=[a-z] )(?:{DAY_DIGITS}(?= (?:at|from|between) \d| ?@|[ \t]{{1,3}}\d\d?[:.]\d\d)"
     r"|(?:1[3-9]|2\d|3[01])(?=[,!?\t\n]|[.:] | - [a-z]|$))"
 )
 # Tuesday the 26th

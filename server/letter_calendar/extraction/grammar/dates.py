@@ -24,6 +24,7 @@ from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 MAX_MONTH_LIST_LENGTH = 1_500
 # As in POSIX, a two-digit year from this on is in the 1900s.
 CENTURY_PIVOT = 69
+ORDINAL_SUFFIXES = {"st", "nd", "rd", "th"}
 
 # A text without these is spared the patterns that need them.
 LEADING_YEAR = re.compile(r"20\d\d[/.-]\w")
@@ -110,7 +111,12 @@ def _is_day_first(match: re.Match[str], text: str) -> bool:
         return False
     # In "Year 4 March 12", the 4 is not the day.
     has_day_after = date_patterns.MONTH_DAY.match(text, match.start("month"))
-    return not (has_day_after and is_identifier(text, match.start()))
+    if not has_day_after:
+        return True
+    # In "3 March 14th", only the second number is written as a day.
+    is_ordinal_after = match["day"].isdigit() and has_day_after["day"][-2:] in ORDINAL_SUFFIXES
+    is_plain = not (match["weekday"] or ENTRY_NAME.match(text, has_day_after.end()))
+    return not (is_identifier(text, match.start()) or (is_ordinal_after and is_plain))
 
 
 def _find_numeric_dates(text: str) -> Iterator[DateExpression]:

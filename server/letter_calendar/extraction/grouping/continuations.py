@@ -4,9 +4,10 @@ from collections.abc import Iterator
 from datetime import date
 from itertools import takewhile
 
+from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.sections import Section
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
-from letter_calendar.extraction.layout.headings import is_title_line
+from letter_calendar.extraction.layout.headings import is_date_line, is_title_line
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.vocabulary import article_cues
@@ -45,6 +46,16 @@ def list_continuation(section: Section, next_start: int, analysis: Analysis) -> 
     if not any(map(_is_location_field, own)):
         details += _list_locations(article, analysis)
     return details
+
+
+def list_repeated_fields(anchor: Anchor, analysis: Analysis) -> Iterator[Sentence]:
+    """Yield the lines that stand with another mention of the date in a block of their own."""
+    for repeat in anchor.repeats:
+        if is_date_line(repeat.sentence) and not repeat.sentence.is_subject:
+            below = analysis.list_below(repeat.sentence, MAX_VALUE_LINE_COUNT)
+            block = [item for item in below if item.block_index == repeat.sentence.block_index]
+            if not any(item.has_date for item in block):
+                yield from (item for item in block if not item.is_prose)
 
 
 def _ends_article(sentence: Sentence, days: set[date], analysis: Analysis) -> bool:

@@ -1,14 +1,18 @@
 """Decides whether two mentions of a date are about the same event."""
 
 from datetime import time
+from itertools import takewhile
 
 from letter_calendar.extraction.grouping.anchors import Anchor
-from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.grouping.heading_order import names_entry
+from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.headings import is_heading
 from letter_calendar.extraction.patterns import compile_opening
 
 # Two entries of one list are at most this many sentences apart.
 MAX_ENTRY_DISTANCE = 2
+# An article gives its time within this many sentences of its date.
+MAX_TIME_DISTANCE = 6
 
 OUTWARD_HEADING = compile_opening("out, outward, outbound")
 RETURN_HEADING = compile_opening("return, inbound")
@@ -36,6 +40,24 @@ def is_repeat(anchor: Anchor, original: Anchor, day_count: int, analysis: Analys
     return len(start_times) <= 1 and (
         day_count == 1 or not _is_distinct(anchor, original, analysis)
     )
+
+
+def is_in_own_article(anchor: Anchor, analysis: Analysis) -> bool:
+    """Tell the mention that has a heading and a time from one in a summary of several events."""
+    sentence = anchor.sentence
+    neighbours = [*analysis.list_above(sentence, 1), sentence, *analysis.list_below(sentence, 1)]
+    days = {
+        item.first_date
+        for line in neighbours
+        if line.block_index == sentence.block_index
+        for item in select_within(analysis.dates, line)
+    }
+    if len(days) > 1 or (sentence.is_prose and not _list_heading_words(anchor, analysis)):
+        return False
+    below = takewhile(
+        lambda item: not item.has_date, analysis.list_below(sentence, MAX_TIME_DISTANCE)
+    )
+    return sentence.has_time or any(item.has_time for item in below)
 
 
 def _are_two_legs(first: Anchor, second: Anchor) -> bool:
@@ -66,11 +88,10 @@ def _is_distinct(first: Anchor, second: Anchor, analysis: Analysis) -> bool:
         first_heading, second_heading = (
             _list_heading_words(item, analysis) for item in (first, second)
         )
-        if (
-            first_heading
-            and second_heading
-            and first_heading.isdisjoint(second_heading | second_words)
-        ):
+        if not (first_heading.isdisjoint(second_words) and second_heading.isdisjoint(first_words)):
+            # A line of a summary repeats the heading of its article.
+            return False
+        if first_heading and second_heading and first_heading.isdisjoint(second_heading):
             return True
     if first.sentence.is_prose or second.sentence.is_prose or not (first_words and second_words):
         return False
@@ -86,5 +107,9 @@ def _list_heading_words(anchor: Anchor, analysis: Analysis) -> set[str]:
     """Return the words of the heading that is directly above the anchor's date or dates."""
     for above in analysis.list_above(anchor.sentence, 2):
         if words := above.list_content_words():
-            return set(words) if is_heading(above) and not above.is_prose else set()
+            return (
+                set(words)
+                if is_heading(above) and names_entry(above) and not above.is_prose
+                else set()
+            )
     return set()

@@ -3,7 +3,10 @@
 from dataclasses import dataclass
 
 from letter_calendar.extraction.grouping.anchors import Anchor
-from letter_calendar.extraction.grouping.continuations import list_continuation
+from letter_calendar.extraction.grouping.continuations import (
+    list_continuation,
+    list_repeated_fields,
+)
 from letter_calendar.extraction.grouping.sections import (
     Section,
     divide_sections,
@@ -21,6 +24,7 @@ SOLE_EVENT_RADIUS = 30
 SHARED_SENTENCE_COUNT = 4
 # A heading with fewer sentences above it is still about what they introduce.
 MIN_ARTICLE_INDEX = 7
+MIN_SUMMARY_DAY_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -87,7 +91,8 @@ def build_scopes(anchors: list[Anchor], analysis: Analysis) -> list[Scope]:
         heading = next(filter(is_title_line, heading_lines), None)
         # An article of a newsletter shares nothing with the articles around it.
         shared = [] if heading and dated.is_prose else shared_by_section[section]
-        nearby = _order_nearby(anchor, sentences + continuation_by_section[section], analysis)
+        details = [*continuation_by_section[section], *list_repeated_fields(anchor, analysis)]
+        nearby = _order_nearby(anchor, sentences + details, analysis)
         scopes.append(
             Scope(
                 analysis,
@@ -119,7 +124,11 @@ def _order_nearby(anchor: Anchor, sentences: list[Sentence], analysis: Analysis)
     """A sentence with a date of its own is about something else, unless it repeats this one."""
     dated = anchor.sentence
     related = [item for item in sentences if not _has_own_date(item, analysis)]
-    related += [repeat.sentence for repeat in anchor.repeats]
+    related += [
+        repeat.sentence
+        for repeat in anchor.repeats
+        if not (anchor.times and _is_summary(repeat, analysis))
+    ]
     if anchor.date.superseded:
         related.append(analysis.get_sentence(anchor.date.superseded.span))
     unique = {item.index: item for item in related if item is not dated and not item.is_boilerplate}
@@ -131,6 +140,17 @@ def _order_nearby(anchor: Anchor, sentences: list[Sentence], analysis: Analysis)
             abs(item.index - dated.index),
             item.index < dated.index,
         ),
+    )
+
+
+def _is_summary(repeat: Anchor, analysis: Analysis) -> bool:
+    """Whether a line of the body lists several events, whose details it would mix."""
+    sentence = repeat.sentence
+    days = {item.first_date for item in select_within(analysis.dates, sentence)}
+    return (
+        len(days) >= MIN_SUMMARY_DAY_COUNT
+        and not sentence.is_subject
+        and repeat.clause.span != sentence.span
     )
 
 

@@ -8,7 +8,7 @@ from letter_calendar.extraction.grouping.anchors import Anchor, create_anchors
 from letter_calendar.extraction.grouping.end_dates import attach_ends
 from letter_calendar.extraction.grouping.ranges import resolve_ranges
 from letter_calendar.extraction.grouping.relative_days import MAX_TIME_DISTANCE, is_relative_event
-from letter_calendar.extraction.grouping.repeats import get_start_time, is_repeat
+from letter_calendar.extraction.grouping.repeats import get_start_time, is_in_own_article, is_repeat
 from letter_calendar.extraction.grouping.same_day_events import split_same_day_events
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
@@ -59,6 +59,7 @@ def _rank_by_detail(anchor: Anchor, day_count: int, analysis: Analysis) -> tuple
         anchor.sentence.is_subject,
         not anchor.mention.is_calendar_date,
         anchor.end is None,
+        day_count > 1 and not is_in_own_article(anchor, analysis),
         get_start_time(anchor) is None,
         not _precedes_time(anchor, MAX_TIME_DISTANCE, analysis),
         day_count > 1 and anchor.sentence.is_prose,

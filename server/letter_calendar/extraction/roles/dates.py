@@ -8,6 +8,7 @@ from enum import Enum, auto
 from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
+from letter_calendar.extraction.grammar.time_mention import TimeMention
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import WORD
 from letter_calendar.extraction.layout.sentences import Sentence
@@ -28,6 +29,7 @@ MAX_TIMESTAMP_GAP = 6
 LOG_CLOCK = re.compile(r"(?:,? {1,2}(?:at )?|t)\d\d?:\d\d:(?!00|59|01)\d\d")
 # The "3 May 22:00 to " before the date on which a range ends
 RANGE_START = re.compile(rf"(?<!{DATE_MASK}){DATE_MASK}+ (?:at )?{TIME_MASK}+ (?:to|-|until) \Z")
+MINUTES = re.compile(r"\d[:.]\d\d")
 CLAUSE_LINK = re.compile(r"[,;]|\b(?:but|so|and|then)\b")
 GATHERING_NOUN = compile_terms("(?:appointment|meeting|talk|presentation|session)s?, class(?:es)?")
 
@@ -187,12 +189,19 @@ def _is_timestamp(mention: DateMention, sentence: Sentence, analysis: Analysis) 
     is_bare = (
         sentence.has_time
         and following_times
-        and mention.expression.weekday is None
+        and _is_machine_written(mention, following_times[0], analysis)
         and not is_announced
     )
     is_record = date_cues.RECORD_BEFORE.search(analysis.get_text_before(mention.span))
     is_departure = sentence.search(date_cues.OUTWARD_LEG) and mention.is_weekday_confirmed
     return bool((is_unrounded and not is_departure) or is_bare or is_record)
+
+
+def _is_machine_written(mention: DateMention, clock: TimeMention, analysis: Analysis) -> bool:
+    """A timestamp has minutes, and no weekday, range or "tonight"."""
+    text = analysis.whole.slice(mention.span.start, clock.span.end).folded
+    is_plain = mention.expression.weekday is None and clock.duration is None
+    return is_plain and not text.startswith(("today", "tonight")) and bool(MINUTES.search(text))
 
 
 def _is_opening_day(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:

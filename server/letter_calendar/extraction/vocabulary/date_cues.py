@@ -91,9 +91,10 @@ DEADLINE_BEFORE = compile_ending(rf"""
     {CLOSING_SUBJECT}:? opens? [^.]{{1,40}} closes?(?: on)?
     must (?:be (?:in|received)|reach us)(?: on)?
 """)
-# "Stop by on Friday" and "arrive by 2pm on Friday" set no deadline.
+# "Stop by on Friday", "hosted by" and "arrive by 2pm on Friday" set no deadline.
 VISIT_BEFORE = compile_ending(r"""
     (?:stop|come|drop|swing|pop|call)(?:s|ping|ing)? (?:on )?by(?: on)?
+    (?:presented|hosted|organi[sz]ed|sponsored|supported|led|directed|performed|written|music) by
     bring (?:him|her|them) by(?: on)?, (?:i'll|i will|we'll|we will) be by(?: on)?
     (?:arrive|be (?:t?here|seated|at [\w' ]{1,30})|check in|report[\w' ]{0,30}) by \x02+(?: on)?
 """)
