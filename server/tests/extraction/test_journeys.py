@@ -208,3 +208,18 @@ def test_departure_without_stops_waits_beside_the_other_legs():
         False,
         True,
     ]
+
+
+def test_station_after_its_city_is_not_the_destination():
+    body = (
+        "Your train\n\n5 March\n10:35 AM\nAlbany, NY - Union Station\n"
+        "1:05 PM\nBuffalo, NY - Exchange Street"
+    )
+
+    assert extract_event(body, locale="en-US").title == "Train to Buffalo"
+
+
+def test_office_hours_below_a_leg_do_not_hold_it():
+    body = "Your flight\n\n5 March\t07:00 MAN\t09:55 LIS\nHelpline hours 08:00 - 20:00"
+
+    assert list_codes(extract_event(body)) == []

@@ -17,7 +17,7 @@ CODE = re.compile(r"[A-Z]{3}\b(?<!\w{4})")
 # Acronyms in parentheses are airports only beside a route's words or its link.
 ROUTE_HINT = re.compile(r"depart|arriv|terminal|\)(?: to | ?[-→>] ?)")
 # "BA 117"
-FLIGHT_NUMBER = re.compile(r"\b[A-Z][A-Z\d] ?\d{2,4}\b")
+FLIGHT_NUMBER = re.compile(r"\b(?:[A-Z][A-Z\d]|\d[A-Z])[ -]?\d{2,4}\b")
 
 
 def find_travel_mode(analysis: Analysis) -> str | None:

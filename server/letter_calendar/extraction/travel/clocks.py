@@ -34,6 +34,7 @@ DIGITS_PAIR = re.compile(
     r"(?<!\w)([0-2]\d[0-5]\d)[ \t/-]{1,12}([0-2]\d[0-5]\d)(?![ \t]*\d{4}\b|\w)"
 )
 LETTER = re.compile(r"[a-z]")
+RANGE_LINK = re.compile(r" ?(?:-|to) ?\d")
 PRICE = re.compile(r"[$£€\x00]|\b(?:usd|gbp|eur|total|fares?|fees?|tax(?:es)?|price|rate)\b")
 LENGTH_AFTER = re.compile(r" ?(?:duration|hours?|layover|(?:flight|travel) time)\b(?!:| +\d)")
 
@@ -74,9 +75,11 @@ def find_clocks(lines: list[Line]) -> list[Clock]:
         label_start = line.excerpt.start
         for match in matches:
             lead = line.excerpt.slice(label_start, match.start())
+            # A label that rules out a time stays in force for the end of its range.
             if clock := _read_clock(match, line, lead, labels_above):
                 clocks.append(clock)
-            label_start, labels_above = match.end(), []
+            if clock or not RANGE_LINK.match(match.string, match.end()):
+                label_start, labels_above = match.end(), []
         is_label = not matches and not line.is_prose and not line.is_subject
         labels_above = [*labels_above, line.excerpt.text][-MAX_LABEL_LINE_COUNT:] * is_label
     return clocks

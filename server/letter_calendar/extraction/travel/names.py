@@ -3,7 +3,7 @@
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.travel.airports import list_words
-from letter_calendar.extraction.travel.fields import DETAIL, Stop
+from letter_calendar.extraction.travel.fields import DETAIL, THREE_LETTERS, Stop
 from letter_calendar.extraction.travel.lines import Side, split_lines
 from letter_calendar.extraction.travel.stops import find_stops
 
@@ -28,7 +28,8 @@ def format_origin(stop: Stop) -> str:
         return name if name == code else f"{name} ({code})"
     detail = stop.name.match_after(DETAIL) if stop.name else None
     if stop.name and detail:
-        return f"{name} ({restore_case(stop.name.slice_match(detail).original[1:-1])})"
+        text = stop.name.slice_match(detail).original[1:-1]
+        return f"{name} ({text if THREE_LETTERS.fullmatch(text.lower()) else restore_case(text)})"
     return name
 
 

@@ -18,7 +18,9 @@ MAX_EVIDENCE_COUNT = 30
 
 # A name ends at a separator, or where its sentence goes on.
 NAME = re.compile(r"(?:(?! -+ | (?:is|has|was|on|in|from) |\. | {2})[^\t\n|,!:\x00-\x03])+")
-CELL = re.compile(r"[^\t|]+")
+# "the Grand", "ibis Leeds"
+LOWER_CASE_OPENING = re.compile(rf"the |{stays.LODGING_NOUN.pattern}")
+CELL = re.compile(r"\w(?:[^\t|\x00]*[\w)])?")
 
 
 class Support(Enum):
@@ -105,7 +107,7 @@ def _read_name(text: Excerpt) -> Excerpt | None:
     if match is None:
         return None
     name = text.slice(end=match.start() + len(match.group().rstrip(" .")))
-    is_name = name.text[:1].isalpha() and (name.may_be_proper or name.text.startswith("the "))
+    is_name = name.text[:1].isalpha() and (name.may_be_proper or name.match(LOWER_CASE_OPENING))
     is_short = 0 < len(name.text.split()) <= MAX_NAME_WORD_COUNT
     is_label = name.text in {"hotel", "property", "accommodation"} or name.search(
         stays.NON_NAME_WORDS
@@ -121,7 +123,7 @@ def _is_address(line: Line) -> bool:
 
 def _read_address(text: Excerpt) -> Excerpt | None:
     cell = text.search(CELL)
-    address = text.slice_match(cell).trim() if cell else None
+    address = text.slice_match(cell) if cell else None
     if address and len(address.text) > MAX_ADDRESS_LENGTH:
         length = address.text.rfind(",", 0, MAX_ADDRESS_LENGTH)
         return address.slice(end=address.start + length) if length > 0 else None

@@ -48,6 +48,12 @@ def choose_route(
     )
     is_aligned = arrival and _get_offset(best[0], departure) == _get_offset(best[1], arrival)
     is_evident = is_aligned or all(stop.side or stop.is_well_known for stop in best)
+    # Between the two times, "Leeds - Central" is more often one stop than the route.
+    is_enclosed = arrival and all(
+        departure.line.index < stop.line.index < arrival.line.index and not stop.airports
+        for stop in best
+    )
+    is_evident = is_evident and not (is_enclosed and best[0].line is best[1].line)
     origin, destination = (_add_code(stop, stops) for stop in best)
     return Route(origin, destination, bool(is_evident) and not has_rival)
 

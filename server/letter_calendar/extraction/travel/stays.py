@@ -38,14 +38,14 @@ def read_stays(analysis: Analysis, zone: ZoneInfo, has_legs: bool) -> list[Extra
     if stays.LODGING_WORDS.search(f"{analysis.passage.sender} ".lower() + whole.text):
         cues = (stays.CHECK_IN, stays.CHECK_OUT) if has_legs else (stays.ARRIVAL, stays.DEPARTURE)
         periods = list(find_periods(lines, days, analysis, cues))
-        events += [
-            _create_stay(item, periods, lines, analysis, zone) for item in _select_distinct(periods)
-        ]
+        distinct = _select_distinct(periods)
+        events += [_create_stay(item, periods, lines, analysis, zone) for item in distinct]
     if whole.search(stays.RENTAL_WORDS):
         found = find_periods(lines, days, analysis, (stays.PICK_UP, stays.DROP_OFF))
         periods = [item for item in found if item.start.clock]
         events += [_create_rental(item, periods, lines, analysis, zone) for item in periods[:1]]
-    return events
+    # Without a hotel or a desk, the dates can be those of a camp or a conference.
+    return [event for event in events if event.location]
 
 
 def _overlaps(first: Period, second: Period) -> bool:
@@ -129,7 +129,5 @@ def _list_doubts(
         yield from check_mention(bound.day.mention, analysis)
     if event.is_all_day:
         yield hold_reasons.MISSING_TIME
-    if event.location is None:
-        yield hold_reasons.UNCERTAIN_LOCATION
     if len({(item.start.value, item.end.value) for item in periods if _overlaps(item, period)}) > 1:
         yield hold_reasons.CONFLICTING_SOURCES

@@ -14,9 +14,12 @@ from letter_calendar.extraction.vocabulary import travel
 from letter_calendar.extraction.vocabulary.venue_nouns import US_STATE
 
 ARROW = r"->|=>|[→>✈➔➜➝⟶►▶]\ufe0f?"
+# The dash of "Albany, NY - Union Station" is inside one stop.
+STATION_DASH = r"(?<=, [a-z]{2}) - [\w ]{1,25} (?:station|street|terminal)\b"
+DASH = rf"(?!{STATION_DASH}) -+ ?|(?<!, [a-z]{{2}} )- "
 # Everything that ends a field. A comma or a parenthesis only adds a detail to it.
 FIELD_BREAK = re.compile(
-    rf"(?P<arrow>{ARROW})|(?P<dash> -+ ?|- )|[\x00-\x03]+|[\t|:;!?&]| {{2,}}"
+    rf"(?P<arrow>{ARROW})|(?P<dash>{DASH})|[\x00-\x03]+|[\t|:;!?&]| {{2,}}"
     rf"|(?<=[a-z]) (?!de ){US_STATE}(?= |$)"
     rf"|(?P<origin>{travel.ORIGIN_WORD.pattern})|(?P<destination>{travel.DESTINATION_WORD.pattern})"
     rf"|(?<!\w)(?:{travel.STOP_DETAIL}|at|(?<!-)(?:on|in|is|has|for|with|and)(?!-))(?!\w)"
@@ -101,7 +104,8 @@ def _is_route(origin: Stop, destination: Stop, link: str) -> bool:
     """A dash also links a city with its airport or its country, and a stop with a remark."""
     if link == "origin" or origin.side is Side.ARRIVAL or origin.is_same_place(destination):
         return False
+    between = origin.line.excerpt.slice(origin.span.end, destination.span.start)
     # In "Ann, you're going to York", the first name is no origin.
-    if origin.line.excerpt.slice(origin.span.end, destination.span.start).search(CLAUSE_WORDS):
+    if between.search(CLAUSE_WORDS):
         return False
     return link != "dash" or bool(origin.airports) == bool(destination.airports)

@@ -20,7 +20,8 @@ MODE_WORDS = {
         travel by train, train:? #?\d+, train(?=:), national rail
         rail (?:tickets?|journey|booking), railcard
         railways?, amtrak
-        (?:coach|carriage) \w{1,2}\W{1,3}(?:seats?|room|berth), eurostar, trainline
+        (?:coach|carriage) \w{1,2}\W{1,3}(?:seats?|room|berth), eurostar, trainline, lner, gwr
+        avanti, crosscountry, transpennine, thameslink, scotrail, sncf, trenitalia, renfe
         (?:advance|anytime|off-peak)(?: day)? (?:single|return), (?:tgv|ice) ?\d+
     """),
     "Ferry": compile_terms(r"ferry, ferries, sailings?, your crossing, foot passengers?"),
@@ -34,7 +35,8 @@ MODE_HINTS = {
     FLIGHT: ("flight", "flt", "air", "boarding", "bag", "boeing", "fare basis", "locator", "flyer"),
     "Train": (
         *("train", "sleeper", "rail", "amtrak", "coach", "carriage", "eurostar", "single"),
-        *("return", "tgv", " ice", "\nice", "\tice"),
+        *("lner", "gwr", "avanti", "crosscountry", "transpennine", "thameslink", "sncf", "renfe"),
+        *("trenitalia", "return", "tgv", " ice", "\nice", "\tice"),
     ),
     "Ferry": ("ferr", "sailing", "crossing", "passenger"),
     "Coach": ("coach", "bus"),
