@@ -221,3 +221,13 @@ def test_json_ld_date_without_a_time_takes_the_time_of_the_body():
     event = extract_json_ld('{"@type": "Event", "name": "Pub quiz", "startDate": "2027-03-05"}')
 
     assert (event.title, event.start) == ("Pub quiz", parse_moment("2027-03-05 19:00"))
+
+
+def test_flight_without_a_zone_is_held():
+    event = extract_calendar_event("DTSTART:20270305T210000", "SUMMARY:Flight from JFK to DUB")
+
+    assert list_codes(event) == ["local_times"]
+
+
+def test_placeholder_is_no_location():
+    assert extract_calendar_event(START, "SUMMARY:Budget review", "LOCATION:TBD").location is None

@@ -76,7 +76,10 @@ def _read_event(component: Event, method: str, subject: str, account_zone: ZoneI
     links = " ".join(str(component.get(name, "")) for name in LINK_PROPERTIES)
     description = clean_text(str(component.get("DESCRIPTION", "")))
     return StatedEvent(
-        finish_event(event, _list_doubts(component)), description, name_platform(links)
+        finish_event(event, _list_doubts(component)),
+        description,
+        name_platform(links),
+        _is_floating(component),
     )
 
 
@@ -100,10 +103,14 @@ def _read_change_kind(component: Event, method: str, subject: str) -> ChangeKind
     return ChangeKind.MOVED if is_moved else None
 
 
-def _list_doubts(component: Event) -> list[HoldReason]:
+def _is_floating(component: Event) -> bool:
     start = component.decoded("DTSTART")
+    return isinstance(start, datetime) and start.tzinfo is None
+
+
+def _list_doubts(component: Event) -> list[HoldReason]:
     # icalendar reads a time with an unknown TZID as a floating time.
-    is_floating = isinstance(start, datetime) and start.tzinfo is None
+    is_floating = _is_floating(component)
     checks = [
         (is_floating and "TZID" in component.get("DTSTART").params, hold_reasons.UNKNOWN_ZONE),
         (str(component.get("STATUS")).upper() == "TENTATIVE", hold_reasons.TENTATIVE),

@@ -30,7 +30,7 @@ def complete_events(
     for item in stated:
         event = item.event
         if _is_journey(event):
-            event = _complete_journey(event, read_body_events(), context)
+            event = _complete_journey(item, read_body_events(), context)
         if event.is_all_day and not event.rrule:
             event = _add_times(event, read_body_events())
         if event.location is None:
@@ -64,9 +64,10 @@ def _get_wall_time(event: ExtractedEvent) -> datetime | None:
 
 
 def _complete_journey(
-    event: ExtractedEvent, body_events: list[ExtractedEvent], context: ExtractionContext
+    stated: StatedEvent, body_events: list[ExtractedEvent], context: ExtractionContext
 ) -> ExtractedEvent:
     """Carriers often state local times without a zone, or mark them as UTC."""
+    event = stated.event
     assert isinstance(event.start, datetime)
     wall_times = (_get_wall_time(event), event.start.astimezone(UTC).replace(tzinfo=None))
     legs = list(filter(_is_certain_leg, body_events))
@@ -77,7 +78,10 @@ def _complete_journey(
         return replace(event, start=leg.start, end=leg.end or event.end, location=leg.location)
     title = analyze_passage(Passage(event.title, event.start.date()), context.locale)
     is_flight = travel.FLIGHT_TITLE.search(title.whole.text) is not None
-    return replace(event, location=event.location or read_origin(title, is_flight))
+    return hold_reasons.hold_event(
+        replace(event, location=event.location or read_origin(title, is_flight)),
+        [hold_reasons.LOCAL_TIMES] if is_flight and stated.is_floating else [],
+    )
 
 
 def _add_times(event: ExtractedEvent, body_events: list[ExtractedEvent]) -> ExtractedEvent:

@@ -20,6 +20,7 @@ MAX_LOCATION_LENGTH = 160
 
 PART_END = re.compile(r" [-–—|/] | \(|[:;,.?!] ")
 LINK = re.compile(r"<?https?://\S+")
+PLACEHOLDER = re.compile(r"(?i)\W*(?:tb[acd]|n/a|none|null|undefined|see \w+(?: \w+){0,3})?\W*")
 # "Canceled: Budget review", "[Rescheduled] Budget review"
 STATUS_PREFIX = re.compile(
     r"(?i)^\W{0,3}(?:(?P<cancelled>cancell?ed|postponed)|(?P<moved>re-?scheduled|moved|new time)"
@@ -38,6 +39,8 @@ class StatedEvent:
     description: str = ""
     platform: str | None = None
     """That of a joining link."""
+    is_floating: bool = False
+    """Whether the start has no zone, so that it was given the account's."""
 
 
 def read_change_kind(title: str, subject: str) -> ChangeKind | None:
@@ -64,6 +67,8 @@ def _shorten(text: str, max_length: int) -> str:
 
 
 def _shorten_location(text: str) -> str:
+    if PLACEHOLDER.fullmatch(text):
+        return ""
     is_long_link = len(text) > MAX_LOCATION_LENGTH and LINK.match(text)
     return (
         (name_platform(text) or ONLINE_TEXT)
@@ -99,7 +104,7 @@ def finish_event(event: ExtractedEvent, reasons: list[HoldReason]) -> ExtractedE
     event = replace(
         event,
         title=_shorten(event.title, MAX_TITLE_LENGTH),
-        location=event.location and _shorten_location(event.location),
+        location=_shorten_location(event.location or "") or None,
     )
     rule = event.rrule or ""
     checks = [
