@@ -19,7 +19,7 @@ from letter_calendar.extraction.layout.analysis import Analysis, analyze_passage
 from letter_calendar.extraction.passage import Passage
 from letter_calendar.extraction.roles.changes import link_moved_dates
 from letter_calendar.extraction.roles.dates import classify_dates
-from letter_calendar.extraction.roles.times import classify_times
+from letter_calendar.extraction.roles.time_classification import classify_times
 from letter_calendar.extraction.travel.bookings import apply_bookings
 from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext
 

@@ -9,7 +9,8 @@ from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.interpretation import interpret_analysis
 from letter_calendar.extraction.layout.analysis import Analysis, get_span_start
 from letter_calendar.extraction.layout.nouns import find_event_nouns
-from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, classify_times
+from letter_calendar.extraction.roles.time_classification import classify_times
+from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
 from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext
 from letter_calendar.extraction.vocabulary import date_cues, plan_cues
 

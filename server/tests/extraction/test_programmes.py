@@ -100,3 +100,26 @@ def test_hours_above_a_list_are_those_of_each_date():
     events = extract_events("Rehearsals, 7-9pm in the Town Hall\n3 March\n10 March")
 
     assert [event.start.time() for event in events] == [time(19)] * 2
+
+
+@pytest.mark.parametrize(
+    "lines",
+    ["9-10am\n11am-12pm\n2-3pm", "Infants 3-4pm\nJuniors 4.30-5.30pm\nSeniors 6-7pm"],
+    ids=["no captions", "audiences"],
+)
+def test_slots_to_choose_from_are_not_a_programme(lines):
+    assert "several_times" in list_codes(extract_events(MEETING + lines)[0])
+
+
+def test_event_in_a_later_slot_ends_with_that_slot():
+    programme = "1-2pm Soil\n2-3pm Roses\n3-4pm Ferns"
+
+    event = extract_event(f"Ann's talk is on 3 March, 2-3pm, in this programme:\n\n{programme}")
+
+    assert event.end.time() == time(15)
+
+
+def test_conference_centre_does_not_make_one_event_of_a_sale():
+    event = extract_event("The book sale is 3-4 March, 9am-4pm, at the Oak Conference Centre.")
+
+    assert event.rrule.startswith("FREQ=DAILY")

@@ -36,3 +36,15 @@ def test_weekdays_above_a_first_date_are_a_weekly_series():
 )
 def test_invents_no_series_from(body):
     assert extract_event(body).rrule is None
+
+
+def test_number_of_weeks_before_a_first_date_is_a_weekly_series():
+    event = extract_event("Yoga class\n6 weeks starting Thursday 21 January\n6-7pm")
+
+    assert event.rrule == "FREQ=WEEKLY;COUNT=6"
+
+
+def test_every_second_thursday_is_fortnightly_if_it_starts_on_another():
+    event = extract_event("Yoga is every second Thursday from 21 January, 6-7pm.")
+
+    assert event.rrule == "FREQ=WEEKLY;INTERVAL=2;BYDAY=TH"

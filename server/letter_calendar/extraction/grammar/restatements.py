@@ -65,12 +65,12 @@ def _match_zones(
         first_zone = first.zone or find_zone(first, text)
         second_zone = first_zone and (second.zone or find_zone(second, text))
         pair = replace(first, zone=first_zone), replace(second, zone=second_zone)
-        if second_zone and any(is_same_instant(*pair, day) for day in SAMPLE_DAYS):
+        if second_zone and any(_is_same_instant(*pair, day) for day in SAMPLE_DAYS):
             return pair
     return None
 
 
-def is_same_instant(first: TimeMention, second: TimeMention, day: date) -> bool:
+def _is_same_instant(first: TimeMention, second: TimeMention, day: date) -> bool:
     """Whether both times have zones, and the clocks there show them together around `day`."""
     if first.zone is None or second.zone is None:
         return False

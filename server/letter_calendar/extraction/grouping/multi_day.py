@@ -17,6 +17,8 @@ RADIUS = 4
 MAX_LINE_COUNT = 60
 MIN_ENTRY_COUNT = 3
 MIN_LONG_DAY = timedelta(hours=4)
+# Evenings are appointments of their own, since the days between them are free.
+EARLIEST_EVENING_HOUR = 16
 
 DAY_LIST_LINK = re.compile(r",? (?:and|&|\+) |, | ?[&/] ?")
 
@@ -52,7 +54,8 @@ def is_continuous_event(dated: Sentence, analysis: Analysis) -> bool:
     is_continuous = has_cue(programme_cues.CONTINUOUS_EVENT) or (
         has_long_day and has_cue(programme_cues.TAUGHT_EVENT)
     )
-    return is_continuous and not has_cue(programme_cues.SEPARATE_DAYS)
+    is_evening = bool(times) and all(time.start.hour >= EARLIEST_EVENING_HOUR for time in times)
+    return is_continuous and not is_evening and not has_cue(programme_cues.SEPARATE_DAYS)
 
 
 def has_programme(dated: Sentence, analysis: Analysis) -> bool:
@@ -60,8 +63,8 @@ def has_programme(dated: Sentence, analysis: Analysis) -> bool:
     below = takewhile(lambda item: not item.has_date, analysis.list_below(dated, MAX_LINE_COUNT))
     entries = [item for item in below if item.has_time and not item.is_prose]
     part_count = sum(item.search(programme_cues.PROGRAMME_PART) is not None for item in entries)
-    is_named = part_count == 1 and is_continuous_event(dated, analysis)
-    return len(entries) >= MIN_ENTRY_COUNT and (part_count > 1 or is_named)
+    is_long = len(entries) >= MIN_ENTRY_COUNT
+    return is_long and (part_count > 1 or is_continuous_event(dated, analysis))
 
 
 def _is_day_heading(sentence: Sentence) -> bool:

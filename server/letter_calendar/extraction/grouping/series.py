@@ -60,7 +60,9 @@ class SeriesIndex:
 def find_series(dates: list[ClassifiedDate], analysis: Analysis) -> SeriesIndex:
     index = SeriesIndex({item.span: item for item in dates})
     schedules = [item for item in analysis.recurrences if _is_schedule(item, analysis)]
-    schedules = schedules or list(find_implied_recurrences(dates, analysis))
+    if not any(item.weekdays for item in schedules):
+        implied = find_implied_recurrences(dates, analysis)
+        schedules = sorted([*schedules, *implied], key=lambda item: item.span.start)
     with_weekdays = [item for item in schedules if item.weekdays]
     for recurrence in schedules:
         sentence = analysis.get_sentence(recurrence.span)
@@ -143,6 +145,8 @@ def _add_series(
         earliest, last_date = first.mention.first_date, first.mention.last_date
     else:
         earliest, last_date = (max(season[0], tomorrow), season[1]) if season else (tomorrow, None)
+    if first and _is_fortnightly(recurrence, earliest, analysis):
+        recurrence = replace(recurrence, frequency="WEEKLY", interval=2, positions=())
     first_date = find_first_occurrence(recurrence, earliest)
     # "Updates every week on our conference of 24-25 August" leaves no room for a second week.
     if last_date and (last_date - first_date).days < _count_period_days(recurrence):
@@ -165,6 +169,19 @@ def _add_series(
         )
     index.dates[start.span] = start
     index.series[start.span] = series
+
+
+def _is_fortnightly(recurrence: RecurrenceMention, first_date: date, analysis: Analysis) -> bool:
+    """Whether "every second Thursday" starts on a Thursday that is not its month's second."""
+    is_ambiguous = (
+        recurrence.positions == (2,) and "month" not in analysis.get_excerpt(recurrence.span).folded
+    )
+    is_on_weekday = first_date.weekday() in recurrence.weekdays
+    return (
+        is_ambiguous
+        and is_on_weekday
+        and find_first_occurrence(recurrence, first_date) != first_date
+    )
 
 
 def _names_weekday(

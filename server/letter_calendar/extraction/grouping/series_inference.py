@@ -17,6 +17,8 @@ from letter_calendar.extraction.schedules.schedule import Schedule
 
 # A longer range that ends on the weekday of its start is a weekly course.
 MAX_DAILY_DAY_COUNT = 14
+# A longer course has days off.
+MAX_CONTINUOUS_DAY_COUNT = 6
 # A longer range is a season, which ends on that weekday by chance.
 MAX_COURSE_DAY_COUNT = 120
 # A time from this hour on, given for several days, is that of a performance on each.
@@ -45,7 +47,7 @@ def infer_series(scope: Scope, schedule: Schedule) -> Series | None:
         return Series(replace(weekly, weekdays=weekdays), last_date=mention.last_date)
     if MAX_DAILY_DAY_COUNT <= day_count <= MAX_COURSE_DAY_COUNT and day_count % 7 == 0:
         return Series(weekly, last_date=mention.last_date)
-    if day_count < MAX_DAILY_DAY_COUNT and is_continuous_event(
+    if day_count <= MAX_CONTINUOUS_DAY_COUNT and is_continuous_event(
         scope.anchor.sentence, scope.analysis
     ):
         return None

@@ -1,8 +1,10 @@
 """Decides which date, if any, is the first occurrence of a series."""
 
+import re
 from collections.abc import Iterator
 
 from letter_calendar.extraction.grammar.recurrences import WORKING_WEEKDAYS, RecurrenceMention
+from letter_calendar.extraction.grammar.vocabulary import CARDINAL
 from letter_calendar.extraction.grouping.series_bounds import (
     is_exception,
     is_series_end,
@@ -13,6 +15,7 @@ from letter_calendar.extraction.layout.headings import is_date_line
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
+from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import date_cues
 from letter_calendar.extraction.vocabulary.time_cues import (
     OCCURRENCE_WORDS,
@@ -29,6 +32,9 @@ MIN_NEWSLETTER_DATE_COUNT = 6
 START_CUE_WINDOW = 35
 # The length of "(we meet on " before a recurrence.
 ASIDE_WINDOW = 12
+
+# "6 weeks starting 21 January"
+WEEK_COUNT_OPENING = re.compile(rf"(?:[2-9]|1\d|{CARDINAL}) weeks(?=,? (?:from|start|begin))")
 
 
 def find_implied_recurrences(
@@ -50,6 +56,8 @@ def find_implied_recurrences(
         is_on_weekday = start.mention.first_date.weekday() in weekdays
         if is_on_weekday and start.mention.is_calendar_date and _is_cued(start, analysis):
             yield RecurrenceMention(days[0].span, "WEEKLY", weekdays=weekdays)
+        elif not start.sentence.is_prose and (count := start.sentence.match(WEEK_COUNT_OPENING)):
+            yield RecurrenceMention(TextSpan(*count.span()), "WEEKLY")
 
 
 def is_one_occurrence(

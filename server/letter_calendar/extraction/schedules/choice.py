@@ -2,7 +2,6 @@
 
 import re
 from dataclasses import replace
-from datetime import timedelta
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.roles.times import (
@@ -20,6 +19,7 @@ from letter_calendar.extraction.schedules.running_orders import (
     are_sittings,
     find_running_order,
     get_opening_entry,
+    is_opening,
     is_within,
 )
 from letter_calendar.extraction.schedules.schedule import Schedule
@@ -75,7 +75,11 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
     else:
         schedule = add_end(schedule, start, others, scope)
         if entries and _lacks_own_end(schedule, start, entries):
-            schedule = add_running_order(schedule, start, entries)
+            schedule = (
+                add_running_order(schedule, start, entries)
+                if is_opening(start, entries)
+                else replace(schedule, is_end_doubtful=True)
+            )
     schedule = _share_end_zone(schedule, start)
     explained = {item.span for item in (schedule.end, *schedule.alternatives, *entries) if item}
     unexplained = [
@@ -107,7 +111,7 @@ def _add_doubts(
     rivals = [
         item
         for item in unexplained
-        if item.is_main and not start.value <= item.value <= end and _is_rival(item, start, scope)
+        if item.is_main and not start.value <= item.value < end and _is_rival(item, start, scope)
     ]
     is_only_own_time = [item.span for item in scope.anchor.times] == [start.span]
     if schedule.arrival and SOCIAL_WORDS.match(schedule.arrival.cue) and not is_only_own_time:
@@ -182,8 +186,8 @@ def _list_alternatives(
 
 
 def _is_rival(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
-    is_during = timedelta() <= measure_gap(start, item) <= (start.mention.duration or timedelta())
-    if is_during or _is_in_other_zone(item, start):
+    is_end = item.value == start.move_to_range_end().value and not item.mention.duration
+    if is_end or item.value == start.value or _is_in_other_zone(item, start):
         return False
     clause = scope.anchor.clause
     is_later = item.value > start.value

@@ -2,15 +2,20 @@
 
 from dataclasses import replace
 from datetime import timedelta
-from itertools import takewhile
+from itertools import pairwise, takewhile
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, measure_gap
 from letter_calendar.extraction.schedules.schedule import Schedule
-from letter_calendar.extraction.vocabulary.programme_cues import AUDIENCE
-from letter_calendar.extraction.vocabulary.time_cues import CLOSING_ENTRY, PRELUDE_WORDS
+from letter_calendar.extraction.vocabulary.programme_cues import AUDIENCE, OPENING_ENTRY
+from letter_calendar.extraction.vocabulary.time_cues import (
+    CLOSING_ENTRY,
+    PRELUDE_WORDS,
+    SEQUEL_WORDS,
+    SOCIAL_WORDS,
+)
 
 MIN_ENTRY_COUNT = 3
 # An entry can have this many sentences, such as its abstract.
@@ -62,7 +67,19 @@ def _find_longest_run(candidates: list[ClassifiedTime]) -> list[ClassifiedTime]:
         else:
             runs.append([item])
     entries = max(runs, key=len, default=[])
-    return entries if len(entries) >= MIN_ENTRY_COUNT or _are_adjoining_slots(entries) else []
+    is_complete = len(entries) >= MIN_ENTRY_COUNT or _are_adjoining_slots(entries)
+    return entries if is_complete and not _are_choices(entries) else []
+
+
+def _are_choices(entries: list[ClassifiedTime]) -> bool:
+    """The reader attends one of the times that have no captions, or that each name an audience."""
+    is_uncaptioned = all(
+        second.sentence.index - first.sentence.index <= 1
+        and not first.sentence.list_content_words()
+        for first, second in pairwise(entries)
+    )
+    audience_count = sum(item.sentence.search(AUDIENCE) is not None for item in entries)
+    return is_uncaptioned or audience_count * 2 > len(entries)
 
 
 def _are_adjoining_slots(entries: list[ClassifiedTime]) -> bool:
@@ -71,7 +88,7 @@ def _are_adjoining_slots(entries: list[ClassifiedTime]) -> bool:
     first, second = entries
     pause = measure_gap(first.move_to_range_end(), second)
     if second.mention.duration:
-        return pause <= MAX_PAUSE_OF_PAIR and not are_sittings(first, second)
+        return pause <= MAX_PAUSE_OF_PAIR and not second.sentence.search(SEQUEL_WORDS)
     # "6.30-7 news", "7 talk"
     is_listed = not (first.sentence.is_prose or second.sentence.is_prose)
     return is_listed and not pause and measure_gap(first, second) <= MAX_PAUSE_OF_PAIR
@@ -90,13 +107,23 @@ def is_within(item: ClassifiedTime, entries: list[ClassifiedTime]) -> bool:
     return entries[0].value <= item.value <= entries[-1].value
 
 
+def is_opening(item: ClassifiedTime, entries: list[ClassifiedTime]) -> bool:
+    """Whether only arrivals precede `item`. An event that starts later is one slot of the day."""
+    earlier = [entry for entry in entries if entry.value < item.value]
+    return all(
+        entry.role is TimeRole.ARRIVAL or entry.sentence.search(OPENING_ENTRY) for entry in earlier
+    )
+
+
 def get_opening_entry(entries: list[ClassifiedTime]) -> ClassifiedTime:
     """The event starts with its first entry, unless that only says when the doors open."""
     first = entries[0]
     is_arrival = first.role is TimeRole.ARRIVAL and not (
         first.mention.duration or PRELUDE_WORDS.match(first.cue)
     )
-    return entries[1] if is_arrival else first
+    # Refreshments and a talk are too few entries for the refreshments to count as a part.
+    is_prelude = first.role is TimeRole.ARRIVAL and not SOCIAL_WORDS.match(first.cue)
+    return entries[1] if is_arrival or (is_prelude and len(entries) < MIN_ENTRY_COUNT) else first
 
 
 def add_running_order(
@@ -104,15 +131,17 @@ def add_running_order(
 ) -> Schedule:
     """End the event with its last entry, if that has an end or closes the event."""
     last = entries[-1]
-    end = last.move_to_range_end() if _gives_end(last) and last.span != start.span else None
+    end = last.move_to_range_end()
+    has_end = _gives_end(last) and end.value != start.value
     # Two named slots can be two events.
-    are_alternatives = len(entries) < MIN_ENTRY_COUNT and _has_caption_before(last)
+    are_two_events = len(entries) < MIN_ENTRY_COUNT and _has_caption_before(last)
+    is_open_ended = not has_end and entries[-2].mention.duration is not None
     return replace(
         schedule,
         start=replace(start, mention=replace(start.mention, duration=None)),
-        end=end,
+        end=end if has_end else None,
         duration=None,
-        is_end_doubtful=are_alternatives or (end is None and bool(entries[-2].mention.duration)),
+        is_end_doubtful=is_open_ended or (are_two_events and start.span != last.span),
     )
 
 

@@ -126,6 +126,8 @@ INVITING_WORDS = compile_terms(r"""
     we(?:'re| are|'ll be| will be) (?:at|in|meeting)
     (?:will be|is) held, takes? place, scheduled, (?:it|this) (?:is|will be) at, it's at
 """)
+# With these, a time is the writer's own or a past one.
+ASIDE_WORDS = compile_terms("i, was, were, started, began, last (?:time|week|month|year)")
 # Who else can finish, leave or be collected at an event's end.
 PARTICIPANT_WORDS = compile_terms(r"""
     you, your, they, everyone, everybody, parents, guests, kids, girls, boys, campers, players, this

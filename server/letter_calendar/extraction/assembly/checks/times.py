@@ -17,7 +17,7 @@ from letter_calendar.extraction.schedules.starts import MAX_PROSE_DISTANCE
 from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
-from letter_calendar.extraction.vocabulary.time_cues import INVITING_WORDS
+from letter_calendar.extraction.vocabulary.time_cues import ASIDE_WORDS, INVITING_WORDS
 
 # Few events start before this, so such a time is more often a misreading or a timestamp.
 EARLIEST_USUAL_START = time(5)
@@ -104,12 +104,11 @@ def _is_about_event(start: ClassifiedTime, draft: Draft) -> bool:
         return False
     subject = get_subject(scope.analysis.get_text_before(start.span))
     is_stated = start.role is TimeRole.START or start.mention.duration is not None
+    if not refers_to_event(subject, scope) or sentence.search(ASIDE_WORDS):
+        return False
     if not scope.is_sole:
-        is_same_block = sentence.block_index == scope.anchor.sentence.block_index
-        return is_stated and is_same_block and refers_to_event(subject, scope)
-    if not sentence.is_prose and not sentence.text.endswith((".", "!")):
-        return is_stated or not sentence.list_content_words()
-    return refers_to_event(subject, scope) and (is_stated or bool(sentence.search(INVITING_WORDS)))
+        return is_stated and sentence.block_index == scope.anchor.sentence.block_index
+    return is_stated or sentence.search(INVITING_WORDS) is not None
 
 
 def _is_beside_date(start: ClassifiedTime, scope: Scope) -> bool:
