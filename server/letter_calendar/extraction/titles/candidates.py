@@ -107,8 +107,8 @@ def list_distinctive_words(text: str) -> set[str]:
     if not distinctive and len(words) > 1 and ACTIVITY_NOUN.fullmatch(words[0]):
         distinctive = words[:1]
     # Neither word of "parents evening" is distinctive alone.
-    if not distinctive and SPECIFIC_NOUN.fullmatch(folded):
-        distinctive = words or [folded]
+    if not distinctive and (noun := SPECIFIC_NOUN.search(folded)):
+        distinctive = list_content_words(noun.group()) or [noun.group()]
     return {word.removesuffix("'s").removesuffix("s") for word in distinctive}
 
 

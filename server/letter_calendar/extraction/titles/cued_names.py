@@ -6,7 +6,7 @@ from itertools import takewhile
 
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import read_name
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
 from letter_calendar.extraction.titles.candidates import (
     MAX_TITLE_LENGTH,
     Candidate,
@@ -55,7 +55,7 @@ def find_closures(text: Excerpt) -> Iterator[Candidate]:
     for match in text.find_all(title_cues.CLOSURE):
         subject = _read_subject(text, match.start())
         # "The council's closed the grounds" has an object, and is the cause of some other news.
-        if subject and not subject.text.endswith("'s"):
+        if subject and not subject.text.endswith("'s") and not is_address(subject.slice(end=match.end())):
             yield create_candidate(subject.slice(end=match.end()), Evidence.CLOSURE)
 
 

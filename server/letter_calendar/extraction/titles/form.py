@@ -31,10 +31,11 @@ DERIVED_EVIDENCE = {
     Evidence.ACTION,
     Evidence.OPPONENT,
 }
+NON_PARTY_EVIDENCE = {Evidence.SPECIFIC_HEAD, Evidence.GENERIC, Evidence.EMPTY}
 
 # What can follow a phrase's head noun: a complement, a subtitle, a number or nothing.
 HEAD_END = re.compile(
-    r"\Z|[:,]| (?:[-(\"'&+]|\d|(?:with|at|in|for|of|to|on|by|and|about|against|vs?)\b)"
+    r"\Z|[:,]| (?:[-(\"'&+@]|\d|w/|(?:with|at|in|for|of|to|on|by|and|about|against|vs?)\b)"
 )
 # 7HK4TT29, 558120, £12, lists.example.org
 CODE = re.compile(
@@ -43,6 +44,9 @@ CODE = re.compile(
 )
 # A place after one of these completes a name: "Trip to the Science Museum".
 COMPLEMENT = re.compile(r" (?:with|to|for) ")
+PARTY_LINK = re.compile(r" (?:with |of |for |w/)")
+# CoffeeScript, FOSDEM
+COINED_NAME = re.compile(r"[A-Za-z]+[A-Z][a-z]*")
 HEAD_LINK = re.compile(r" (?:with|to|for|on|about|re) ")
 VENUE_LINK = re.compile(r" (?:at|in|@) (?:the |our )?")
 INITIAL_AND_SURNAME = re.compile(r"[b-hj-z]\.? [a-z'-]+")
@@ -65,7 +69,8 @@ def list_form_evidence(
         yield Evidence.RATED
     if AMENITY.fullmatch(name.text):
         yield Evidence.AMENITY
-    if _is_paperwork(name) and noun_evidence is not Evidence.SPECIFIC_HEAD:
+    is_stated = noun_evidence is Evidence.SPECIFIC_HEAD or Evidence.LABELLED in candidate.evidence
+    if not is_stated and _is_paperwork(name):
         yield Evidence.PAPERWORK
     first_word = name.text.removeprefix("the ").split()[0]
     if NOTICE_WORD.fullmatch(first_word) and not candidate.has_event_noun:
@@ -73,7 +78,9 @@ def list_form_evidence(
     yield from _list_location_evidence(name, location, noun_evidence is Evidence.SPECIFIC_HEAD)
     if candidate.has_event_noun and name.text == (scope.analysis.passage.sender or "").lower():
         yield Evidence.SENDER
-    if noun_evidence not in {Evidence.SPECIFIC_HEAD, Evidence.GENERIC, Evidence.EMPTY}:
+    # "Meeting with the legal team" ends with a party, but names none.
+    has_complement = any(name.slice(noun.end()).match(PARTY_LINK) for noun in candidate.nouns)
+    if noun_evidence not in NON_PARTY_EVIDENCE and not has_complement:
         yield from _list_party_evidence(candidate, scope)
 
 
@@ -112,7 +119,7 @@ def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Eviden
         word for word in words if word.text not in MINOR_WORDS and word.text[0].isalpha()
     ]
     is_proper_name = len(major_words) > 1 and all(word.is_capitalized for word in major_words)
-    if is_proper_name and name.is_in_mixed_case:
+    if (is_proper_name or COINED_NAME.fullmatch(name.original)) and name.is_in_mixed_case:
         yield Evidence.PROPER_NAME
     if len(words) == 1:
         yield Evidence.ONE_WORD

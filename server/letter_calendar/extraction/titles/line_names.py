@@ -59,7 +59,7 @@ def select_line_name(names: list[Excerpt]) -> Excerpt | None:
     with_nouns = (
         index
         for index, name in enumerate(names[:MAX_NAME_PART_COUNT])
-        if find_event_nouns(name) and not name.match(DISTANCE)
+        if find_event_nouns(name) and not name.match(DISTANCE) and not name.search(STATUS_WORD)
     )
     index = next(with_nouns, 0)
     name = _join_names(names[index - 1], names[index]) if index else None
@@ -135,6 +135,8 @@ def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
         part = part.slice(end=link.start())
     if is_prose and _has_verb(part) and not _has_only_capitalized_words(part):
         return None
+    if part.text.endswith("'") and part.get_text_before(1) == "'":
+        part = part.slice(end=part.end - 1)
     name = trim_stop_words(_shorten(part))
     return None if name is None or all(map(_is_notice, name.list_words())) else name
 

@@ -41,7 +41,7 @@ FIELD_LABEL = re.compile(r"([a-z][a-z ]{1,30})(?::? ?\t|: )")
 
 def find_line_candidates(sentence: Sentence, scope: Scope) -> Iterator[Candidate]:
     yield from _find_labelled(sentence, scope)
-    if sentence is scope.heading:
+    if is_heading(sentence) and scope.measure_distance(sentence) == 1:
         yield from _find_opponent(sentence)
     if sentence is scope.anchor.sentence:
         yield from () if sentence.is_prose else _find_opponent(scope.anchor.clause)

@@ -33,7 +33,8 @@ MAX_MODIFIER_COUNT = 8
 MAX_MODIFIER_LENGTH = 90
 # Inside a name when capitalized words are on both sides: "Act of Remembrance".
 NAME_LINKS = {"and", "of", "the", "to", "for", "in"}
-TIME_POSSESSIVES = {"week's", "weeks", "month's", "quarter's", "year's"}
+# What is left of a date in "Saturday's match" and "11 October Wed meeting".
+DATE_REMAINDERS = {"s", "week's", "weeks", "month's", "quarter's", "year's", "tue", "wed", "thu", "fri"}
 
 NEXT_WORD = re.compile(r" ([^\W_][\w'-]{0,40})")
 INTRODUCTION_NOUN = re.compile(r"\b(?:intro|introduction|guide|approach)\Z")
@@ -102,10 +103,8 @@ def _skip_fillers(words: list[Excerpt]) -> Excerpt:
     for word in words[:-1]:
         if duration := DURATION.match(word.source.masked, word.start):
             kept_start = duration.end()
-        # An "s" is what is left of "Saturday's" once the date is masked.
-        is_filler = word.text == "s" or (word.text in FILLER_ADJECTIVES and not word.may_be_proper)
-        is_filler = is_filler or word.text in TIME_POSSESSIVES
-        if word.start >= kept_start and not is_filler:
+        is_filler = word.text in FILLER_ADJECTIVES and not word.may_be_proper
+        if word.start >= kept_start and not is_filler and word.text not in DATE_REMAINDERS:
             return word
     return words[-1]
 

@@ -16,11 +16,12 @@ from letter_calendar.extraction.titles.scorecard import Evidence
 
 # The points of a name that no candidate has.
 UNLISTED_POINTS = 0.0
-# What a rival loses if it is probably the topic, the host or the format of the titled event.
+# A description counts as a rival with this many points less.
 DESCRIPTION_DISCOUNT = 2.0
 
 # A candidate with one of these is what the item itself says takes place on the date.
 DATED_EVIDENCE = {
+    Evidence.ANNOUNCING_SUBJECT,
     Evidence.DATE_CLAUSE,
     Evidence.DATE_LABEL,
     Evidence.DATE_LINE,
@@ -32,7 +33,9 @@ DATED_EVIDENCE = {
 
 class Relation(Enum):
     SUPPORT = auto()
+    """Another name for the titled event."""
     DESCRIPTION = auto()
+    """Probably its topic, its host or its format."""
     RIVAL = auto()
 
 
@@ -70,9 +73,8 @@ def _weigh_candidates(
             evidence |= candidate.evidence if candidate.has_event_noun else set()
         else:
             others.append(candidate)
-    is_sole_event = scope.is_sole_topic and title.has_event_noun
     for candidate in others:
-        match _relate(candidate, evidence) if is_sole_event else Relation.RIVAL:
+        match _relate(candidate, title, evidence, scope):
             case Relation.SUPPORT:
                 support.append(candidate.score)
             case Relation.DESCRIPTION:
@@ -95,21 +97,26 @@ def _list_kinds(candidate: Candidate) -> set[str]:
     return {noun.group().removesuffix("s") for noun in candidate.nouns}
 
 
-def _relate(candidate: Candidate, title_evidence: set[Evidence]) -> Relation:
-    """Relate a candidate to a title with other words, in an item about one event.
-
-    The subject supports the name in the date's clause, but not the reverse: a message with the
-    subject "Ski trip" can give the date of a meeting about it.
-    """
-    is_dated = not title_evidence.isdisjoint(DATED_EVIDENCE)
-    if not (is_dated or Evidence.SUBJECT_EVENT in title_evidence):
+def _relate(
+    candidate: Candidate, title: Title, title_evidence: set[Evidence], scope: Scope
+) -> Relation:
+    """Relate a candidate to a title that has none of its words."""
+    is_title_dated = title.has_event_noun and not title_evidence.isdisjoint(DATED_EVIDENCE)
+    if not scope.is_sole_topic:
+        is_introduction = is_title_dated and Evidence.LIST_INTRODUCTION in candidate.evidence
+        return Relation.DESCRIPTION if is_introduction else Relation.RIVAL
+    if is_vague(candidate.text):
+        return Relation.DESCRIPTION
+    is_title_stated = is_title_dated or Evidence.SUBJECT_EVENT in title_evidence
+    # A flawed candidate names no event, but a title that hardly beats one is often wrong too.
+    if not is_title_stated or not candidate.evidence.isdisjoint(FLAWS):
         return Relation.RIVAL
-    if not candidate.evidence.isdisjoint(FLAWS):
-        return Relation.RIVAL
-    if is_dated and Evidence.SUBJECT in candidate.evidence:
+    # Not the reverse: a message with the subject "Ski trip" can date a meeting about the trip.
+    if is_title_dated and Evidence.SUBJECT in candidate.evidence:
         return Relation.SUPPORT
+    has_same_date = is_title_dated and not candidate.evidence.isdisjoint(DATED_EVIDENCE)
     is_other_kind = candidate.has_event_noun and not lacks_topic(candidate.text)
-    return Relation.RIVAL if is_other_kind else Relation.DESCRIPTION
+    return Relation.RIVAL if is_other_kind and not has_same_date else Relation.DESCRIPTION
 
 
 def _list_adjustments(title: Title, best: Candidate, scope: Scope) -> list[Adjustment]:

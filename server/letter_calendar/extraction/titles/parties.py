@@ -66,7 +66,7 @@ def add_party(title: Title, location: Location | None, scope: Scope) -> Title:
     if not _get_list_name(scope) and (companion := _find_companion(title, scope)):
         return _append(title, f" with {companion}")
     if lacks_topic(title.text) and (group := _get_list_name(scope)):
-        return _append(title, f" – {group}")
+        return _append(_mark_complete(title) if title.has_event_noun else title, f" – {group}")
     title = _add_goods(title, scope)
     # "Winter Display" is a proper name, however general its words are.
     is_proper = " " in title.text and title.text.istitle()
@@ -75,6 +75,10 @@ def add_party(title: Title, location: Location | None, scope: Scope) -> Title:
     )
     qualify = _complete_vague_title if is_incomplete else _add_business
     return qualify(title, location, scope)
+
+
+def _mark_complete(title: Title) -> Title:
+    return replace(title, score=max(title.score, COMPLETE_SCORE))
 
 
 def _find_companion(title: Title, scope: Scope) -> str | None:
@@ -113,7 +117,7 @@ def _add_sport(title: Title, scope: Scope) -> Title:
 
 def _complete_vague_title(title: Title, location: Location | None, scope: Scope) -> Title:
     """Say whom a generic event is with: its hospital department, its business or its sender."""
-    complete = replace(title, score=max(title.score, COMPLETE_SCORE))
+    complete = _mark_complete(title)
     kind = title.text.lower()
     if trade := scope.anchor.sentence.search(TRADE_NOUN):
         return _add_business(replace(complete, text=f"{trade.group()} visit"), location, scope)

@@ -52,9 +52,14 @@ def find_phrases(text: Excerpt) -> list[Candidate]:
     for noun in reversed(find_event_nouns(text)):
         is_taken = any(item.name.start <= noun.start() < item.name.end for item in phrases)
         if not is_taken and (phrase := _build_noun_phrase(text.slice_match(noun), text, names)):
-            phrases.append(phrase)
+            phrases = [*(_mark_nested(item, phrase) for item in phrases), phrase]
     unused = [name for name in names if not any(name.name.overlaps(item.name) for item in phrases)]
     return [*phrases, *unused, *find_actions(text), *find_fixtures(text), *find_implied_nouns(text)]
+
+
+def _mark_nested(inner: Candidate, outer: Candidate) -> Candidate:
+    is_nested = outer.name.start < inner.name.start < outer.name.end and outer.text[0].isalpha()
+    return inner.add_evidence([Evidence.NESTED]) if is_nested else inner
 
 
 def _build_noun_phrase(noun: Excerpt, text: Excerpt, names: list[Candidate]) -> Candidate | None:

@@ -55,6 +55,8 @@ def list_position_evidence(
             yield Evidence.SUBJECT_EVENT
         if sentence.has_date or sentence.has_time:
             yield Evidence.ANNOUNCING_SUBJECT
+            if candidate.has_event_noun and not candidate.stems:
+                yield Evidence.ANNOUNCED_KIND
     if sentence is scope.anchor.sentence and not sentence.is_subject:
         yield from _list_clause_evidence(name, scope)
     elif scope.is_repeat(sentence) and not sentence.is_subject and name.match_after(DATE_LINK):

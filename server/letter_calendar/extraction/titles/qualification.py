@@ -55,6 +55,7 @@ FLAWS = {
 STATED_EVIDENCE = {Evidence.LABELLED, Evidence.LOOSELY_LABELLED, Evidence.QUOTED, Evidence.FIXTURE}
 BODY_ECHOES = {Evidence.ECHOES_DATE_SENTENCE, Evidence.ECHOES_HEADING, Evidence.ECHOES_PROSE}
 DISTANT_EVIDENCE = {Evidence.LIST_INTRODUCTION, Evidence.BELOW, Evidence.LINE_BELOW, Evidence.FAR}
+NON_TOPIC_EVIDENCE = {Evidence.PAST_SENTENCE, Evidence.NOTICE, Evidence.LOCATIVE_PREPOSITION}
 GENERIC_EVIDENCE = {Evidence.GENERIC, Evidence.VAGUE}
 KIND_EVIDENCE = {Evidence.SPECIFIC_HEAD, Evidence.MODIFIED_HEAD, Evidence.SPECIFIC_WORD}
 
@@ -93,6 +94,8 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
         kind = best.nouns[-1].group().removesuffix("s")
         return kind in words and candidate.score >= MIN_TOPIC_POINTS
     if Evidence.SUBJECT_OF_SEVERAL in candidate.evidence and " and " in candidate.name.text:
+        return False
+    if Evidence.SPECIFIC_HEAD in best.evidence and not candidate.has_event_noun:
         return False
     return is_close and candidate.stems > best.stems and words > _list_singular_words(best)
 
@@ -153,7 +156,7 @@ def _add_name(title: Title, others: list[Candidate]) -> Title | None:
 
 def _is_name(candidate: Candidate, title: Title) -> bool:
     evidence = candidate.evidence
-    if lacks_topic(candidate.text) or evidence & {Evidence.PAST_SENTENCE, Evidence.NOTICE}:
+    if lacks_topic(candidate.text) or evidence & NON_TOPIC_EVIDENCE:
         return False
     if evidence & STATED_EVIDENCE:
         return lacks_topic(title.text) or not evidence & KIND_EVIDENCE

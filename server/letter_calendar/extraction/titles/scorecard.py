@@ -33,12 +33,14 @@ class Evidence(Enum):
     FIXTURE = 3.0, "two teams: Rovers v United"
     IMPLIED = 0.75, 'the noun that a verb stands for: "we rehearse"'
     FRAGMENT = -1.25, "only a piece of its line's main name"
+    NESTED = -1.5, 'completes another candidate: the "play" of "auditions for the play"'
     CHUNK = -1.0, "only a run of content words"
 
     # Where it stands.
     SUBJECT = 1.25, "in the subject of an item with one topic"
     SUBJECT_EVENT = 0.75, "the main name of such a subject, with an event noun"
     ANNOUNCING_SUBJECT = 0.75, "the main name of such a subject, which has a date or a time"
+    ANNOUNCED_KIND = 1.25, 'only a kind, in such a subject: "Meeting on Friday"'
     SUBJECT_OF_SEVERAL = -1.0, "in the subject or headline of an item with several topics"
     DATE_CLAUSE = 2.75, "in the date's clause, in prose"
     BEFORE_ELLIPSIS = 1.25, 'before a clause such as "and Thursday at 4pm"'

@@ -39,7 +39,7 @@ MODIFIED = join_terms(r"""
     forum, debate, chat, sync, kick-?off, launch, opening, celebration, series, gathering, dance
     run, ride, drive, sale, club, holiday, tea, survey, works, programme, program, group, parties
     league, shift, renewal, replacement, changeover, display, invitational, shoot, upgrade, reboot
-    migration, jam, circle, workgroup
+    migration, jam, workgroup
 """)
 # These name an event only as part of a name: "Picture Day".
 PERIOD = join_terms("night, evening, morning, afternoon, day, week, weekend, break")

@@ -170,6 +170,7 @@ WORK_NOUNS = r"""
     conf\.? ?call, con-?call, telecon, video-?conference, (?<!our )office hours?(?! are|:), bof
     birds of a feather, hack ?(?:night|day|session), capture the flag, ctf, dojo, key-?signing
     planned works?, walkthru, run[ -]?thr(?:ough|u), show[ -]n[ -]tell, tech talk, info session
+    flash ?mob, (?:opening|closing) reception, flag[ -](?:hoisting|raising)
 """
 FAITH_NOUNS = r"""
     vespers, matins, compline, liturgy, benediction, adoration, novena, rosary, confession

@@ -31,7 +31,8 @@ TIMING_WORD = re.compile(
         next, this, only, just, exactly, in, to, go, left, a, two, three, four, few, more, days?
         weeks, weekend, night, noon, now, sensitive, tomm?orr?ow, tonite, re-scheduled, and, please
         (?:mon|tues?|weds?|thu(?:rs?)?|fri)(?:day)?, saturday, sunday, read, reply, requested, come
-        tentative, declined, invit\w+, announcing, attn, resend, repost, happening
+        image, tentative, declined, invit\w+, announcing, attn, resend, repost
+        happening
     """)
 )
 
@@ -44,7 +45,7 @@ PREFIX_TERMS = r"""
     (?:an |updated )?invitation(?: to| for)?, join us (?:for|at), save the date(?: for)?, come to
     (?:e-?)?tickets? (?:for|to), (?:information|details|update|notice|news) (?:about|for|on|of)
     (?:thanks|thank you) for (?:registering|booking|signing up)(?: for)?, welcome to, see you at
-    (?:change|changes|cancellation) (?:to|of), new (?:date|time) for, (?:registration|booking) for
+    (?:change|changes|cancellation) (?:to|of|in), new (?:date|time) for, (?:registration|booking) for
     cancell?ed, postponed, rescheduled, important, upcoming, confirming, don't (?:forget|miss)
     announcing, introducing, (?:get|getting) ready for, (?:rsvp|register) for
     (?:order|receipt|enrol+ment|arrangements|instructions|agenda|papers)(?: confirmed)? for, about
@@ -73,7 +74,8 @@ SUFFIX_TERMS = r"""
     (?:time|date|venue|room) changed?, (?:now )?on sale(?: now)?, accepted, approved, received, rsvp
     type, cancellation, scheduling, itinerary, voucher, enquiry, sign-?up, roster, rota, tix
     (?:for |on )?(?:mon|tues?|weds?|thu(?:rs?)?|fri|tomm?orr?ow|tonite), happening, continued, soon
-    preponed, brought forward
+    preponed, brought forward, [x×] ?\d\d?, (?:this|next) wk
+    (?:[/&+] |and )?call for \w+s
     (?:registrations?|bookings?|tickets|sign-?ups?) (?:is |are )?(?:now )?open, location, directions
     (?:in|at) (?:room |rm )?[a-z]{0,4}[ -]?\d[\w-]*(?<!20\d\d), recap
 """

@@ -23,7 +23,8 @@ PAPERWORK_HEAD = compile_ending(r"""
     (?:enquir|inquir)(?:y|ies), corrections?, revisions?, sign-?ups?, consent, selection, waitlist
     enrol+ment, route, equipment, weather, address, contact, status, availability, deadline
     abstract, bio, biography, (?:description|location|venue|objective|suggestion|invitee)s?
-    background, audience, timings, quer(?:y|ies), attendees, prerequisites, announcements?
+    background, audience, timings, quer(?:y|ies), attendees, prerequisites, announcements?, id
+    notification
 """)
 # The last word of a name for the people who attend or run an event.
 AUDIENCE_HEAD = compile_ending(r"""
@@ -82,7 +83,7 @@ COUNT = re.compile(r"(?:\d\d?|two|three|four|five|six|ten|several) (?:[a-z]+ ){0
 STATUS_WORD = re.compile(
     r"(?<=\w )(?:received|redeemed|accepted|approved|posted|bought|paid|sent|found|sorted|shipped"
     r"|dispatched|processed|updated|needed|wanted|required|requested|attached|enclosed|available"
-    r"|added|changed|modified)\b"
+    r"|added|changed|modified)\b|\bcall for (?:speaker|paper|presentation|proposal|talk|abstract)s"
 )
 # The " (PG-13)" after a film's name, or its line below.
 FILM_RATING = re.compile(

@@ -11,6 +11,8 @@ BACKGROUND_WORD = join_terms(r"""
     (?:clash|clashes|conflict|conflicts) with, owing to, in aid of, proceeds (?:go )?to, towards
     (?:called|pulled) (?:in|into|away)(?: for| to)?, (?:prepare|preparation) for, than, unlike
     (?:money|funds) for, plus, such as, there(?: will|'ll) be, not, (?:success|results?) of
+    (?:away|abroad|out of (?:town|the office)|travell?ing|unavailable) (?:at|on|for|attending)
+    (?:is|am|i'm|[hs]+e's|has to be) (?:attending|speaking at), (?:has|had) to attend, back from
 """)
 BACKGROUND_BEFORE = re.compile(
     rf"\b(?:{BACKGROUND_WORD}(?: the| our| your| an?)?|last \w+'s"
