@@ -125,4 +125,6 @@ def _restore_word_case(match: re.Match[str]) -> str:
     is_spoken = PRONOUNCEABLE.fullmatch(word) if is_short else re.search("[aeiouy]", word)
     is_word = is_spoken or word in ABBREVIATIONS or word[0].isdigit()
     is_acronym = word in ACRONYMS or CODE.match(word) or "&" in word or not is_word
-    return match.group() if is_acronym else word.capitalize()
+    if is_acronym:
+        return match.group()
+    return f"Mc{word[2:].capitalize()}" if word.startswith("mc") else word.capitalize()

@@ -4,8 +4,9 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.titles.candidates import Candidate, list_stems
+from letter_calendar.extraction.titles.candidates import Candidate, get_stem, list_stems
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import STANDALONE_NOUN
 
@@ -22,9 +23,15 @@ class SentenceStems:
 
 def list_sentence_stems(sentences: list[Sentence], scope: Scope) -> list[SentenceStems]:
     return [
-        SentenceStems(item, list_stems(item.text), _classify_sentence(item, scope))
+        SentenceStems(item, _list_all_stems(item), _classify_sentence(item, scope))
         for item in sentences
     ]
+
+
+@cache_in_source
+def _list_all_stems(sentence: Excerpt) -> frozenset[str]:
+    """A candidate has only distinctive stems, so a sentence's need no such selection."""
+    return frozenset(map(get_stem, sentence.list_content_words()))
 
 
 def _classify_sentence(sentence: Sentence, scope: Scope) -> Evidence:

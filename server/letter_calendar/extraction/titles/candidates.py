@@ -3,8 +3,9 @@
 import math
 import re
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import lru_cache
+from operator import attrgetter
 
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns
@@ -31,11 +32,14 @@ LABELLED_SCORE = 10.0
 STEM_LENGTH = 5
 # Enough for the names and sentences of one email, which several stages compare.
 TEXT_CACHE_SIZE = 256
+WORD_CACHE_SIZE = 4096
 PLAIN_TEMPLATE = "{}"
 
 INNER_DATE = re.compile(r" \x01+ ")
 # What follows this says where or with whom, and not what.
 PARTY_LINK = re.compile(r" at | with (?=(?:dr|mr|mrs|ms|miss)\b)")
+
+get_points = attrgetter("points")
 
 
 @dataclass(frozen=True)
@@ -56,31 +60,25 @@ class Title:
 
 
 # Never changed, but not frozen, because a frozen one is slow to create.
-@dataclass
+@dataclass(slots=True)
 class Candidate:
     name: Excerpt
-    evidence: frozenset[Evidence]
-    template: str = PLAIN_TEMPLATE
+    template: str
     """Adds words that the item does not have: "Visit to {}"."""
+    text: str
+    stems: frozenset[str]
+    nouns: Sequence[re.Match[str]]
+    evidence: frozenset[Evidence]
+    score: float = field(init=False)
+    has_event_noun: bool = field(init=False)
 
     def __post_init__(self) -> None:
-        self.text = self.template.format(_omit_date(self.name))
-        self.score = sum(item.points for item in self.evidence)
-
-    @property
-    def stems(self) -> frozenset[str]:
-        return list_stems(self.text)
-
-    @property
-    def nouns(self) -> Sequence[re.Match[str]]:
-        return find_event_nouns(self.name)
-
-    @property
-    def has_event_noun(self) -> bool:
-        return self.template != PLAIN_TEMPLATE or bool(self.nouns)
+        self.score = sum(map(get_points, self.evidence))
+        self.has_event_noun = self.template != PLAIN_TEMPLATE or bool(self.nouns)
 
     def add_evidence(self, evidence: Iterable[Evidence]) -> "Candidate":
-        return Candidate(self.name, self.evidence.union(evidence), self.template)
+        union = self.evidence.union(evidence)
+        return Candidate(self.name, self.template, self.text, self.stems, self.nouns, union)
 
 
 def _omit_date(name: Excerpt) -> str:
@@ -94,11 +92,19 @@ def _omit_date(name: Excerpt) -> str:
 def create_candidate(
     name: Excerpt, *evidence: Evidence, template: str = PLAIN_TEMPLATE
 ) -> Candidate:
-    return Candidate(name, frozenset(evidence), template)
+    text = template.format(_omit_date(name))
+    return Candidate(
+        name, template, text, list_stems(text), find_event_nouns(name), frozenset(evidence)
+    )
 
 
 def list_distinctive_words(text: str) -> set[str]:
-    """Return the stems that tell one event from another: none for "Appointment reminder"."""
+    """Return the words that tell one event from another: none for "Appointment reminder"."""
+    return {word.removesuffix("'s").removesuffix("s") for word in _select_distinctive(text)}
+
+
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
+def _select_distinctive(text: str) -> Sequence[str]:
     folded = text.lower().replace("’", "'")
     if GENERIC_NOUN.fullmatch(folded):
         return set()
@@ -109,10 +115,10 @@ def list_distinctive_words(text: str) -> set[str]:
     # Neither word of "parents evening" is distinctive alone.
     if not distinctive and (noun := SPECIFIC_NOUN.search(folded)):
         distinctive = list_content_words(noun.group()) or [noun.group()]
-    return {word.removesuffix("'s").removesuffix("s") for word in distinctive}
+    return distinctive
 
 
-@lru_cache(maxsize=TEXT_CACHE_SIZE)
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def _is_distinctive(word: str) -> bool:
     return not NOTICE_WORD.fullmatch(word) and not STANDALONE_NOUN.fullmatch(word)
 
@@ -120,7 +126,11 @@ def _is_distinctive(word: str) -> bool:
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def list_stems(text: str) -> frozenset[str]:
     """Return the openings of the distinctive words, by which two texts are compared."""
-    return frozenset(word.replace("-", "")[:STEM_LENGTH] for word in list_distinctive_words(text))
+    return frozenset(map(get_stem, _select_distinctive(text)))
+
+
+def get_stem(word: str) -> str:
+    return word.removesuffix("'s").removesuffix("s").replace("-", "")[:STEM_LENGTH]
 
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)

@@ -59,7 +59,18 @@ def find_closures(text: Excerpt) -> Iterator[Candidate]:
             yield create_candidate(subject.slice(end=match.end()), Evidence.CLOSURE)
 
 
+def find_meetings(text: Excerpt) -> Iterator[Candidate]:
+    for match in text.find_all(title_cues.GROUP_MEETS) if "meet" in text.text else ():
+        if group := _read_subject(text, match.start(1)):
+            evidence = (Evidence.ACTION, Evidence.MODIFIED_HEAD)
+            yield create_candidate(group, *evidence, template="{} meeting")
+
+
 def find_actions(text: Excerpt) -> Iterator[Candidate]:
+    for match in text.find_all(title_cues.SPEAKS):
+        speaker = _read_subject(text, match.start())
+        if speaker and speaker.is_proper and " " in speaker.text:
+            yield create_candidate(speaker, Evidence.ACTION, template="Talk by {}")
     for match in text.find_all(title_cues.VISIT_VERB):
         name = read_name(text.slice(match.end()))
         if name and (name.is_capitalized or is_venue(name)):

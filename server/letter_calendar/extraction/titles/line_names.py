@@ -3,11 +3,13 @@
 import re
 
 from letter_calendar.extraction.grammar.durations import DURATION
-from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.excerpts import Excerpt, find_words
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
+from letter_calendar.extraction.vocabulary.event_nouns import PERIOD_NOUN
 from letter_calendar.extraction.vocabulary.notices import (
+    APPEAL_WORD,
     BOOKING_SUFFIX,
     NOTICE_PREFIX,
     NOTICE_SUFFIX,
@@ -40,6 +42,7 @@ DISTANCE = re.compile(r"\d\d?k\Z")
 # A date or a recurrence between two words of a name.
 INFIX = re.compile(r" (?:\x01+|\x03{5,11}) ")
 LOWER_CASE_WORD = re.compile(r"[a-z]+")
+APPEAL_LINK = re.compile(r"(?:for|to|until|till|on|about|regarding) (?=\w)")
 # Where a name that is too long can end.
 PHRASE_LINK = re.compile(r" (?:with|and|for|by|using|about|regarding|re|to|on|in|at|from) |\. ")
 VENUE_LINK = re.compile(r" (?:at|in|@|on|from) ")
@@ -108,7 +111,7 @@ def _join_names(first: Excerpt, second: Excerpt) -> Excerpt | None:
     fits = second.end - first.start <= MAX_TITLE_LENGTH
     has_organization = any(item.search(ORGANIZATION_HEAD) for item in (first, second))
     is_remark = second.search(STATUS_WORD) or LOWER_CASE_WORD.fullmatch(second.original)
-    is_one_name = is_joined and fits and not (has_organization or is_remark)
+    is_one_name = is_joined and fits and not (has_organization or is_remark or first.text == "event")
     return first.slice(end=second.end) if is_one_name else None
 
 
@@ -125,6 +128,7 @@ def _has_only_capitalized_words(part: Excerpt) -> bool:
 def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
     if part.match(COMPANION) or DURATION.fullmatch(part.text):
         return None
+    part = _strip_appeal(part)
     if prefix := part.match(NOTICE_PREFIX):
         part = part.slice(prefix.end())
     for pattern in (NOTICE_SUFFIX, BOOKING_SUFFIX):
@@ -138,11 +142,30 @@ def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
     if part.text.endswith("'") and part.get_text_before(1) == "'":
         part = part.slice(end=part.end - 1)
     name = trim_stop_words(_shorten(part))
-    return None if name is None or all(map(_is_notice, name.list_words())) else name
+    return None if name is None or _is_notice(name) else name
 
 
-def _is_notice(word: Excerpt) -> bool:
-    return bool(NOTICE_WORD.fullmatch(word.text) or TIMING_WORD.fullmatch(word.text))
+def _strip_appeal(part: Excerpt) -> Excerpt:
+    """Drop the "Only a few places left on our" that leads up to a name."""
+    name_start, has_appeal = part.start, False
+    for word in find_words(part):
+        if APPEAL_WORD.fullmatch(word.group()):
+            has_appeal = True
+        elif word.group() not in STOP_WORDS:
+            break
+        link = APPEAL_LINK.match(word.string, word.start(), part.end) if has_appeal else None
+        name_start = link.end() if link else name_start
+    return part.slice(name_start)
+
+
+def _is_notice(name: Excerpt) -> bool:
+    """Whether `name` only announces, dates or urges: "Update", "Next week", "Book now"."""
+    words = [word.group() for word in find_words(name)]
+    return (
+        all(NOTICE_WORD.fullmatch(word) or TIMING_WORD.fullmatch(word) for word in words)
+        or all(APPEAL_WORD.fullmatch(word) or word in STOP_WORDS for word in words)
+        or PERIOD_NOUN.fullmatch(name.text) is not None
+    )
 
 
 def _shorten(part: Excerpt) -> Excerpt:

@@ -13,11 +13,15 @@ from letter_calendar.extraction.titles.candidates import (
 )
 from letter_calendar.extraction.titles.qualification import FLAWS
 from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.vocabulary.title_cues import ERRAND
+from letter_calendar.extraction.vocabulary.title_syntax import INDEFINITE_BEFORE
 
 # The points of a name that no candidate has.
 UNLISTED_POINTS = 0.0
 # A description counts as a rival with this many points less.
 DESCRIPTION_DISCOUNT = 2.0
+# However often an item names an event, its date can be for something that leads up to the event.
+MAX_UNDATED_LOG_ODDS = 2.0
 
 # A candidate with one of these is what the item itself says takes place on the date.
 DATED_EVIDENCE = {
@@ -56,23 +60,13 @@ def estimate_log_odds(
     title: Title, own_points: float, candidates: list[Candidate], scope: Scope
 ) -> float:
     """`title` is made from the first of `candidates`, whose score `own_points` replaces."""
-    adjustments = _list_adjustments(title, candidates[0], scope)
-    log_odds = _weigh_candidates(title, own_points, candidates, scope)
-    return log_odds + sum(item.points for item in adjustments)
-
-
-def _weigh_candidates(
-    title: Title, own_points: float, candidates: list[Candidate], scope: Scope
-) -> float:
     best = candidates[0]
-    support, rivals, others = [own_points], [UNLISTED_POINTS], []
-    evidence = set(best.evidence)
+    wordings: list[Candidate] = []
+    others: list[Candidate] = []
     for candidate in candidates[1:]:
-        if _is_same_name(candidate, title, best):
-            support.append(candidate.score)
-            evidence |= candidate.evidence if candidate.has_event_noun else set()
-        else:
-            others.append(candidate)
+        (wordings if _is_same_name(candidate, title, best) else others).append(candidate)
+    evidence = best.evidence.union(*(item.evidence for item in wordings if item.has_event_noun))
+    support, rivals = [own_points, *(item.score for item in wordings)], [UNLISTED_POINTS]
     for candidate in others:
         match _relate(candidate, title, evidence, scope):
             case Relation.SUPPORT:
@@ -81,7 +75,22 @@ def _weigh_candidates(
                 rivals.append(candidate.score - DESCRIPTION_DISCOUNT)
             case Relation.RIVAL:
                 rivals.append(candidate.score)
-    return math.log(sum(map(math.exp, support)) / sum(map(math.exp, rivals)))
+    log_odds = math.log(sum(map(math.exp, support)) / sum(map(math.exp, rivals)))
+    log_odds += sum(item.points for item in _list_adjustments(title, best, scope))
+    if evidence.isdisjoint(DATED_EVIDENCE) and _is_other_activity_dated(others, scope):
+        return min(log_odds, MAX_UNDATED_LOG_ODDS)
+    return log_odds
+
+
+def _is_other_activity_dated(others: list[Candidate], scope: Scope) -> bool:
+    """Whether the date is for "a fitting" or to "bring cakes", under the subject "Wedding"."""
+    if scope.anchor.sentence.is_prose and scope.anchor.clause.search(ERRAND):
+        return True
+    return any(
+        Evidence.IMPLIED in item.evidence or INDEFINITE_BEFORE.search(item.name.get_text_before())
+        for item in others
+        if item.has_event_noun and Evidence.DATE_CLAUSE in item.evidence
+    )
 
 
 def _is_same_name(candidate: Candidate, title: Title, best: Candidate) -> bool:
@@ -98,7 +107,7 @@ def _list_kinds(candidate: Candidate) -> set[str]:
 
 
 def _relate(
-    candidate: Candidate, title: Title, title_evidence: set[Evidence], scope: Scope
+    candidate: Candidate, title: Title, title_evidence: frozenset[Evidence], scope: Scope
 ) -> Relation:
     """Relate a candidate to a title that has none of its words."""
     is_title_dated = title.has_event_noun and not title_evidence.isdisjoint(DATED_EVIDENCE)

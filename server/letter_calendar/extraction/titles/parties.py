@@ -45,6 +45,8 @@ PART_SEPARATOR = re.compile(r": | [-–] | at ")
 LIST_NAME = re.compile(
     r"\[([\w -]{2,30}?)(?:[ -](?:announce|l|list|all|users?|members|dev|devel|discuss|help|\d+))?\]"
 )
+# "Keane, Ada", but not "Acme, Inc"
+INVERTED_NAME = re.compile(r"(?P<family>[\w'-]+), (?!Inc|Ltd)(?P<given>[A-Z][a-z]+)")
 LIST_NAME_SEPARATOR = re.compile(r"[ _-]+")
 
 
@@ -172,7 +174,10 @@ def _get_venue_name(location: Location | None) -> str | None:
 
 def _get_sender_name(scope: Scope) -> str | None:
     sender = scope.analysis.passage.sender
-    return sender if sender and "@" not in sender else None
+    if not sender or "@" in sender:
+        return None
+    name = INVERTED_NAME.fullmatch(sender)
+    return f"{name['given']} {name['family']}" if name else sender
 
 
 def _get_list_name(scope: Scope) -> str | None:

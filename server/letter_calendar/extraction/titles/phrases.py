@@ -1,8 +1,9 @@
 """Finds the phrases of a sentence that could be an event's name."""
 
 import re
+from collections.abc import Sequence
 
-from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
+from letter_calendar.extraction.layout.excerpts import WORD, Excerpt, cache_in_source
 from letter_calendar.extraction.layout.names import read_name
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import (
@@ -16,6 +17,7 @@ from letter_calendar.extraction.titles.cued_names import (
     find_fixtures,
     find_implied_nouns,
     find_introduced_names,
+    find_meetings,
 )
 from letter_calendar.extraction.titles.noun_phrases import (
     ModifiedNoun,
@@ -45,10 +47,11 @@ HEADING_END = re.compile(r": | - ")
 PLURAL_BEFORE = re.compile(r"[^']s \Z")
 
 
-def find_phrases(text: Excerpt) -> list[Candidate]:
+@cache_in_source
+def find_phrases(text: Excerpt) -> Sequence[Candidate]:
     names = list(find_introduced_names(text))
     # Closures go first: in "the surgery will be closed", the noun alone would say the opposite.
-    phrases = list(find_closures(text))
+    phrases = [*find_closures(text), *find_meetings(text)]
     for noun in reversed(find_event_nouns(text)):
         is_taken = any(item.name.start <= noun.start() < item.name.end for item in phrases)
         if not is_taken and (phrase := _build_noun_phrase(text.slice_match(noun), text, names)):
@@ -99,6 +102,8 @@ def _is_verb(noun: Excerpt, modified: ModifiedNoun, is_introduced: bool) -> bool
         return not is_specific
     if phrase == noun and word_before in VERB_LEADS:
         return not (is_specific and (noun.is_proper or " " in noun.text))
+    if noun.text == "meets" and phrase.search(title_cues.GROUP_MEETS):
+        return True
     if not VERB_LIKE_NOUN.fullmatch(noun.text) or noun.is_capitalized:
         return False
     subject = phrase.slice(end=noun.start)

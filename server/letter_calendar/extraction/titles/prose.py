@@ -1,11 +1,12 @@
 """Finds the candidate titles that stand inside sentences."""
 
-from collections.abc import Iterator
+from collections.abc import Sequence
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.excerpts import Excerpt, find_words
+from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source, find_words
 from letter_calendar.extraction.layout.headings import NAMING_KINDS
 from letter_calendar.extraction.layout.names import read_name
+from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.titles.candidates import Candidate, create_candidate
 from letter_calendar.extraction.titles.noun_phrases import is_verb
@@ -19,6 +20,8 @@ from letter_calendar.extraction.vocabulary.words import FILLER_ADJECTIVES, STOP_
 MAX_ELLIPTICAL_WORD_COUNT = 2
 # Any run of content words is a candidate in this many sentences before the date.
 MAX_CHUNK_DISTANCE = 3
+# Further from the date, a name in prose counts only with an event noun or in quotation marks.
+MAX_DISTANCE_BELOW = 1
 
 # Fields whose value can name the event.
 PHRASE_KINDS = {*NAMING_KINDS, LabelKind.DATE}
@@ -29,7 +32,9 @@ def find_prose_candidates(sentence: Sentence, scope: Scope) -> list[Candidate]:
         return []
     if not any(cell.kind in PHRASE_KINDS for cell in sentence.cells) and sentence.is_labelled:
         return []
-    phrases = find_phrases(sentence)
+    if _is_remote(sentence, scope) and not find_event_nouns(sentence):
+        return []
+    phrases = list(find_phrases(sentence))
     if _has_chunks(sentence, scope):
         phrases += [
             create_candidate(chunk, Evidence.CHUNK)
@@ -39,13 +44,21 @@ def find_prose_candidates(sentence: Sentence, scope: Scope) -> list[Candidate]:
     return [item for item in phrases if sentence.get_label_kind(item.name.start) in PHRASE_KINDS]
 
 
+def _is_remote(sentence: Sentence, scope: Scope) -> bool:
+    distance = scope.anchor.sentence.index - sentence.index
+    is_near = -MAX_DISTANCE_BELOW <= distance <= MAX_CHUNK_DISTANCE
+    return not (is_near or sentence.is_subject or scope.is_repeat(sentence) or '"' in sentence.text)
+
+
 def _has_chunks(sentence: Sentence, scope: Scope) -> bool:
     distance = scope.anchor.sentence.index - sentence.index
     return sentence.is_prose and (sentence.is_subject or 0 <= distance <= MAX_CHUNK_DISTANCE)
 
 
-def _find_chunks(sentence: Sentence) -> Iterator[Excerpt]:
-    """Yield each run of content words, without a verb or a filler at its start."""
+@cache_in_source
+def _find_chunks(sentence: Excerpt) -> Sequence[Excerpt]:
+    """Return each run of content words, without a verb or a filler at its start."""
+    chunks = []
     position, word_before = sentence.start, ""
     for match in find_words(sentence):
         word = match.group()
@@ -60,4 +73,5 @@ def _find_chunks(sentence: Sentence) -> Iterator[Excerpt]:
         word_before = word
         if not is_skipped and (chunk := read_name(sentence.slice(match.start()))):
             position = chunk.end
-            yield chunk
+            chunks.append(chunk)
+    return chunks

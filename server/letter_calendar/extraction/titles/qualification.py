@@ -1,5 +1,6 @@
 """Adds to a title that says too little: "Webinar" becomes "Webinar: Closing Month-End"."""
 
+import re
 from dataclasses import replace
 
 from letter_calendar.extraction.layout.names import restore_case
@@ -29,6 +30,9 @@ MIN_PART_POINTS = 2.5
 MIN_TOPIC_POINTS = 1.0
 MAX_KIND_WORD_COUNT = 4
 MAX_SHORT_WORD_COUNT = 2
+
+# The " reminder: " or " on 3 May - " between a kind and its topic.
+SUBTITLE_GAP = re.compile(r"[\w \x01\x02]{0,40}(?::| -+| \|) ")
 
 # With any of these, a candidate is nothing to add to a title.
 FLAWS = {
@@ -139,7 +143,9 @@ def _add_destination(title: Title, others: list[Candidate]) -> Title | None:
 def _add_name(title: Title, others: list[Candidate]) -> Title | None:
     """Say which one an event of some kind is: "Webinar: Closing Month-End"."""
     min_points = MIN_TOPIC_POINTS if lacks_topic(title.text) else MIN_PART_POINTS
-    names = (item for item in others if item.score >= min_points and _is_name(item, title))
+    names = [item for item in others if item.score >= min_points and _is_name(item, title)]
+    if lacks_topic(title.text) or " " not in title.text:
+        names += [item for item in others if _is_subtitle(item, title)]
     is_booking = BOOKING_KIND.match(title.text.lower()) is not None
     is_bare = is_vague(title.text) or TITLED_NOUN.fullmatch(title.text.lower())
     for name in names:
@@ -152,6 +158,17 @@ def _add_name(title: Title, others: list[Candidate]) -> Title | None:
         if joined := _join_parts(title, title.text, name.text):
             return joined
     return None
+
+
+def _is_subtitle(candidate: Candidate, title: Title) -> bool:
+    """Whether `candidate` is the "Tax for charities" of "Webinar reminder: Tax for charities"."""
+    kind = title.excerpt
+    return (
+        {Evidence.SUBJECT, Evidence.LINE_PART} <= candidate.evidence
+        and candidate.evidence.isdisjoint(NON_TOPIC_EVIDENCE)
+        and kind is not None
+        and SUBTITLE_GAP.fullmatch(kind.source.masked, kind.end, candidate.name.start) is not None
+    )
 
 
 def _is_name(candidate: Candidate, title: Title) -> bool:

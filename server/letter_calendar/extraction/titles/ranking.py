@@ -28,7 +28,7 @@ from letter_calendar.extraction.titles.syntax import list_syntax_evidence
 
 # The search ends when a candidate has this many points after the primary sources, or after the
 # sentences above the date. A candidate from a later group almost never comes close to it.
-DECISIVE_POINTS = (7.0, 4.0)
+DECISIVE_POINTS = (6.0, 4.0)
 # More candidates than a real sentence gives. Comparing them takes quadratic time.
 MAX_CANDIDATES_PER_SENTENCE = 20
 # A line with one of these can contain a name, but is none as a whole.

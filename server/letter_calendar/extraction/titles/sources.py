@@ -67,7 +67,7 @@ def _list_related(scope: Scope) -> list[Sentence]:
 def _is_title_source(sentence: Sentence, scope: Scope) -> bool:
     return (
         (sentence.is_subject and not sentence.is_greeting)
-        or any(cell.kind in TITLE_KINDS for cell in sentence.cells)
+        or (sentence.is_labelled and any(cell.kind in TITLE_KINDS for cell in sentence.cells))
         or any(map(sentence.overlaps, list_headlines(scope)))
     )
 

@@ -11,6 +11,8 @@ from letter_calendar.extraction.vocabulary.words import FILLER_ADJECTIVES, STOP_
 
 # A longer word in capitals is emphasized, and no acronym.
 MAX_ACRONYM_LENGTH = 6
+# Among lower-case text, a word in capitals that is no longer than this is an acronym.
+MAX_SHORT_WORD_LENGTH = 3
 # The text on either side of a word that shows whether the word is part of a shouted phrase.
 CONTEXT_LENGTH = 8
 
@@ -21,7 +23,8 @@ QUOTATION_MARK = re.compile(r"[\"“”]")
 def respell_title(text: str, scope: Scope) -> str:
     """Turn "Fosdem WORKSHOP" into "FOSDEM Workshop", if the item writes "at FOSDEM we"."""
     context = "\n".join(item.source.original[item.start : item.end] for item in scope.sentences)
-    restored = restore_case(_balance_quotes(text))
+    is_acronym = text.isupper() and len(text) <= MAX_SHORT_WORD_LENGTH and not context.isupper()
+    restored = text if is_acronym else restore_case(_balance_quotes(text))
     return CAPITALIZED_WORD.sub(lambda word: _respell_word(word.group(), context), restored)
 
 
@@ -35,7 +38,7 @@ def _respell_word(word: str, context: str) -> str:
     if word.upper() not in context:
         return word
     if _is_common_word(word.lower()):
-        return restore_case(word) if len(word) > len("AGM") else word
+        return restore_case(word) if len(word) > MAX_SHORT_WORD_LENGTH else word
     if word.isupper():
         return word
     spellings = Counter(_list_spellings(word, context))

@@ -169,7 +169,8 @@ WORK_NOUNS = r"""
     court (?:date|appearance), parole hearing
     conf\.? ?call, con-?call, telecon, video-?conference, (?<!our )office hours?(?! are|:), bof
     birds of a feather, hack ?(?:night|day|session), capture the flag, ctf, dojo, key-?signing
-    planned works?, walkthru, run[ -]?thr(?:ough|u), show[ -]n[ -]tell, tech talk, info session
+    planned works?, walkthru, run[ -]?thr(?:ough|u), show[ -]n[ -]tell, tech talk
+    info(?:rmation(?:al)?)? (?:session|meeting|evening|night), parents?'? (?:meeting|night)
     flash ?mob, (?:opening|closing) reception, flag[ -](?:hoisting|raising)
 """
 FAITH_NOUNS = r"""

@@ -28,11 +28,21 @@ NOTICE_WORD = re.compile(f"{join_terms(NOTICE_TERMS)}|{MONTH}")
 # A part of a line with only these and notice words says when, or how urgent: "Two weeks to go".
 TIMING_WORD = re.compile(
     join_terms(r"""
-        next, this, only, just, exactly, in, to, go, left, a, two, three, four, few, more, days?
-        weeks, weekend, night, noon, now, sensitive, tomm?orr?ow, tonite, re-scheduled, and, please
+        next, this, only, just, exactly, in, to, go, left, a, two, three, four, few, more, days
+        weeks, noon, now, sensitive, tomm?orr?ow, tonite, re-scheduled, and, please
         (?:mon|tues?|weds?|thu(?:rs?)?|fri)(?:day)?, saturday, sunday, read, reply, requested, come
         image, tentative, declined, invit\w+, announcing, attn, resend, repost
         happening
+    """)
+)
+# The words of a call to act, besides stop words: "Only a few places left", "Book now".
+APPEAL_WORD = re.compile(
+    join_terms(r"""
+        register, registrations?, sign, signing, book, booking, buy, apply, enrol+, reserve, rsvp
+        tickets?, places?, spots?, seats?, spaces?, few, left, remaining, available, last, chance
+        hurry, late, days, weeks, hours, countdown, \d\d?, two, three, ready, who's, invited?
+        invitation, reminder, notification, notice, information, details, order, update, important
+        announced, proposed, new, time, link, final, volunteers, helpers, help, needed, wanted
     """)
 )
 
@@ -53,8 +63,8 @@ PREFIX_TERMS = r"""
     (?:an )?invit(?:ation|e) from, (?:please )?confirm, free(?= \w+ \w)
     (?:place|spot|seat|space)s? (?:on|at|in|for)(?: the)?
     (?:please |remember to |(?:don't|do not) forget to )?(?:rsvp|register|sign up) (?:for|to)
-    (?:the )?(?:next|upcoming)(?! (?:steps?|generation|level|week|month))(?= \w)
-    inviting (?:you )?to
+    (?:the )?(?:next|upcoming)(?! (?:steps?|generation|level|week|month|to\b))(?= \w)
+    inviting (?:you )?to, come (?:and )?(?:celebrate|hear|support|watch), (?:minutes|notes) and
     (?:this |next )?(?:week|month|quarter|year|term)'s, (?:this|next) (?:week|month)s
     (?:agenda|details|date|time|venue|location|directions|invite|reminder)s? (?:of|for|to)
     new (?:venue|location|room|time|date) for, (?:please )?(?:come (?:and )?)?join(?: us| me)?

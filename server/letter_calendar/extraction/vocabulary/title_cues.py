@@ -15,7 +15,8 @@ INTRODUCTION_TERMS = r"""
     (?:place|spot|seat|space)s? (?:on|at|in|for), you're (?:going|coming) to(?: see)?
     (?:register\w*|registration|sign(?:ed|ing)? up|enroll?(?:ed|ment)|booking|entry) (?:for|in|on)
     carry(?:ing)? out, conduct(?:ing)?, perform(?:ing)?, hold(?:ing)?, host(?:ing)?, having, running
-    organi[sz]ing, throwing, celebrating, presents?, (?:come|welcome you) (?:along )?to
+    showing, screening, watching, organi[sz]ing, throwing, celebrating, presents?
+    (?:come|welcome you) (?:along )?to
     (?:don't|do not) (?:forget|miss), reminder (?:of|about|for), tak(?:e|ing) part in
     (?:cancel|postpone|reschedule|move|rearrange|book|schedule|arrange|confirm|attend|announce)
     (?:cancell?|postpon|reschedul|mov|rearrang|book|schedul|arrang|confirm|attend|plann)(?:ed|ing)
@@ -67,7 +68,7 @@ VISIT_VERB = re.compile(
 AUXILIARY = r"(?: (?:is|are|will be|will))?"
 CLOSURE = re.compile(
     rf"{AUXILIARY} (?:clos(?:e[ds]?|ing)|shut(?: off| down)?|re-?opens?|(?:turned|switched) off"
-    r"|unavailable)\b"
+    r"|unavailable|(?<=be )down|offline)\b"
 )
 # The " will be collected" of "bins will be collected"
 STATE_CHANGE = re.compile(
@@ -83,6 +84,18 @@ TASK_TERMS = r"""
     finali[sz]e, repot, prune, mow, wash, polish, rewire, reseal, dismantle, assemble, set up
 """
 TASK_VERB = re.compile(rf"\b{join_terms(TASK_TERMS)} (?=(?:the|your|our|my|his|her) )")
+# The " will meet" of "the finance committee will meet"
+GROUP_MEETS = re.compile(
+    r"\b(?:committee|group|club|board|council|society|team|chapter|commission|association|circle)"
+    r"( (?:meets|will (?:next )?meet|(?:is|will be) meeting))\b"
+)
+# The " will be speaking" of "Ada Keane will be speaking"
+SPEAKS = re.compile(r" (?:will (?:speak|talk|lecture)|(?:is|will be) (?:speaking|talking)|speaks)\b")
+# Something to do for an event, usually on another day.
+ERRAND = compile_terms(r"""
+    bring, drop(?:ped)? (?:\w+ ){0,2}off, hand(?:ed)? in, deliver(?:ed)?, return(?:ed)?, pay, paid
+    collect(?:ed)?, set(?:ting)?[ -]up, prepare, decorate, rehearse, submit(?:ted)?, on sale
+""")
 # "Ava is turning 5"
 BIRTHDAY = re.compile(
     r"\b(?!(?:s?he|who|baby|boy|girl|one) )[a-z]{2,20} (?:is turning|turns) (?:\d\d?|[a-z]{3,6})\b"
@@ -110,7 +123,8 @@ IMPLIED_NOUNS = {
     "Move": r"(?:we're|i'm|we are|i am) moving(?= house| out| in\b|(?: on)? \x01)",
     "Pick-up": r"pick(?:ing)? (?:me|us|you|him|her|them) up",
     "Visit": r"(?:com(?:e|ing) (?:to|and)) (?:visit|stay)|com(?:e|ing) (?:over|round|by)",
-    "Meeting": r"(?:let'?s|can we|shall we|could we|to|will) meet(?: up)?|(?<=[a-z] )meets",
+    "Meeting": r"(?:let'?s|can we|shall we|could we|to|will) meet(?: up)?|(?<=[a-z] )meets"
+    r"|(?:we're|i'm|we are|i am) meeting|(?:let's|to|will|can we) get together",
     "Call": r"(?:i|we)(?:'ll| will) (?:call|phone|ring) you|let's (?:talk|speak|chat)",
     "Wedding": r"(?:be|get|getting) married|tying the knot|tie the knot",
     "Baptism": r"be (?:baptised|baptized|christened)",

@@ -66,7 +66,7 @@ BUSINESS_WORD = compile_terms(r"""
 # A street, a room or a code, which does not say whom an event is with.
 UNNAMED_VENUE = re.compile(
     r"\d\d|\A(?:\W*\d|(?:my|our|your|room|unit|suite|flat|level|floor)\b)"
-    r"|\b(?:street|st|road|rd|lane|avenue|ave|close|drive|way|room|office)\Z"
+    r"|\b(?:street|st|road|rd|lane|avenue|ave|close|drive|way|room|office|block|wing|floor)\Z"
 )
 # The "Speaker: " of "Speaker: Ada Keane"
 ROLE_LABEL = re.compile(r"[a-z][a-z ]{1,20}: ")

@@ -10,7 +10,7 @@ BACKGROUND_WORD = join_terms(r"""
     thanks for, followed by, including, includes, bring, last, recent, per, without
     (?:clash|clashes|conflict|conflicts) with, owing to, in aid of, proceeds (?:go )?to, towards
     (?:called|pulled) (?:in|into|away)(?: for| to)?, (?:prepare|preparation) for, than, unlike
-    (?:money|funds) for, plus, such as, there(?: will|'ll) be, not, (?:success|results?) of
+    (?:money|funds) for, plus, such as, not, (?:success|results?) of
     (?:away|abroad|out of (?:town|the office)|travell?ing|unavailable) (?:at|on|for|attending)
     (?:is|am|i'm|[hs]+e's|has to be) (?:attending|speaking at), (?:has|had) to attend, back from
 """)
@@ -19,9 +19,12 @@ BACKGROUND_BEFORE = re.compile(
     r"|(?:days|weeks|months) of|\w+ this) \Z"
 )
 
+# Away from the date, "there will be" lists what an event includes.
+EXISTENTIAL_BEFORE = re.compile(r"\bthere(?: will|'ll) (?:also )?be (?:the |our |an? )?\Z")
 ACCOMPANIMENT_BEFORE = re.compile(r"\bwith (?:the |our |your |an? )?\Z")
 POSSESSIVE_BEFORE = re.compile(r"\b(?:your|our|my|their|his|her) (?:next |annual )?\Z")
 LOCATIVE_PREPOSITION_BEFORE = re.compile(r"\b(?:at|in|outside|near|from) (?:the |our )?\Z")
+INDEFINITE_BEFORE = re.compile(r"\ban? \Z")
 PURPOSE_BEFORE = re.compile(r"\bfor (?:your|his|her|their|an?) \Z")
 COMPLEMENT_BEFORE = re.compile(r"\w (?:of|for|on|about|to|over|via|by) (?:the |our |this )?\Z")
 HYPOTHESIS_BEFORE = re.compile(
@@ -42,7 +45,7 @@ ACTION_AFTER = re.compile(rf" {join_terms(ACTION_TERMS)}\b")
 CAUSE_OPENING = re.compile(
     r"\b(?:because|due to|owing to|so that|as (?:i|we|the|our|there))\b[^,;]{0,60}\Z"
 )
-CAUSE_ENDING = re.compile(r"[^.;]{0,90}?\b(?:so|which means|therefore) (?:i|we|the|our|your)\b")
+CAUSE_ENDING = re.compile(r"[^.;]{0,90}?\b(?:so|which means|therefore|hence) (?:i|we|the|our|your)\b")
 
 # After one of these, a word in "-ing" or "-ed" is a verb.
 AUXILIARIES = frozenset(

@@ -1,0 +1,48 @@
+import pytest
+
+from tests.extraction.emails import extract_event, list_codes
+
+WHEN = "Friday 5 February at 2pm"
+
+
+def is_title_doubtful(body, subject):
+    return "uncertain_title" in list_codes(extract_event(body, subject=subject))
+
+
+def test_subject_supports_another_name_in_the_clause_of_the_date():
+    assert not is_title_doubtful(f"The barbecue is on {WHEN}.", subject="Send-off for Walt")
+
+
+def test_topic_in_the_subject_is_no_rival_of_the_events_name():
+    body = f"Orchard Pruning is our theme.\n\nSee you on {WHEN}."
+
+    assert not is_title_doubtful(body, subject="Allotment Meeting, 5 February, Orchard Pruning")
+
+
+def test_bare_kind_is_doubtful_with_nothing_to_complete_it():
+    event = extract_event(f"The meeting is on {WHEN}.", subject="Meeting", sender="a@example.com")
+
+    assert "uncertain_title" in list_codes(event)
+
+
+def test_bare_kind_with_its_mailing_list_is_confident():
+    assert not is_title_doubtful(f"The meeting is on {WHEN}.", subject="[harriers] Meeting")
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        f"Please bring the cakes to the office on {WHEN}.",
+        f"We're meeting the florist on {WHEN}.",
+        f"I have set up a call for {WHEN}.",
+    ],
+    ids=["errand", "verb", "indefinite-noun"],
+)
+def test_subject_is_doubtful_when_the_date_is_for_another_activity(body):
+    assert is_title_doubtful(f"The wedding is close now. {body}", subject="Wedding")
+
+
+def test_meeting_about_the_subject_is_not_named_for_the_subject():
+    event = extract_event(f"There will be an information meeting on {WHEN}.", subject="Ski trip")
+
+    assert "meeting" in event.title
