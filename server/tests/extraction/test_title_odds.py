@@ -10,7 +10,7 @@ def is_title_doubtful(body, subject):
 
 
 def test_subject_supports_another_name_in_the_clause_of_the_date():
-    assert not is_title_doubtful(f"The barbecue is on {WHEN}.", subject="Send-off for Walt")
+    assert not is_title_doubtful(f"The garden barbecue is on {WHEN}.", subject="Send-off")
 
 
 def test_topic_in_the_subject_is_no_rival_of_the_events_name():

@@ -107,7 +107,7 @@ def list_distinctive_words(text: str) -> set[str]:
 def _select_distinctive(text: str) -> Sequence[str]:
     folded = text.lower().replace("’", "'")
     if GENERIC_NOUN.fullmatch(folded):
-        return set()
+        return ()
     words = list_content_words(folded)
     distinctive = list(filter(_is_distinctive, words))
     if not distinctive and len(words) > 1 and ACTIVITY_NOUN.fullmatch(words[0]):

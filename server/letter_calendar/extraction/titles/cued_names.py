@@ -55,7 +55,11 @@ def find_closures(text: Excerpt) -> Iterator[Candidate]:
     for match in text.find_all(title_cues.CLOSURE):
         subject = _read_subject(text, match.start())
         # "The council's closed the grounds" has an object, and is the cause of some other news.
-        if subject and not subject.text.endswith("'s") and not is_address(subject.slice(end=match.end())):
+        if (
+            subject
+            and not subject.text.endswith("'s")
+            and not is_address(subject.slice(end=match.end()))
+        ):
             yield create_candidate(subject.slice(end=match.end()), Evidence.CLOSURE)
 
 

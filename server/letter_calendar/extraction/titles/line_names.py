@@ -7,7 +7,7 @@ from letter_calendar.extraction.layout.excerpts import Excerpt, find_words
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
-from letter_calendar.extraction.vocabulary.event_nouns import PERIOD_NOUN
+from letter_calendar.extraction.vocabulary.event_nouns import PERIOD_NOUN, SPECIFIC_NOUN
 from letter_calendar.extraction.vocabulary.notices import (
     APPEAL_WORD,
     BOOKING_SUFFIX,
@@ -43,8 +43,10 @@ DISTANCE = re.compile(r"\d\d?k\Z")
 INFIX = re.compile(r" (?:\x01+|\x03{5,11}) ")
 LOWER_CASE_WORD = re.compile(r"[a-z]+")
 APPEAL_LINK = re.compile(r"(?:for|to|until|till|on|about|regarding) (?=\w)")
+# After one of these, a venue noun belongs to a topic: "on the changes to the library".
+TOPIC_LINK = re.compile(r" (?:to|with|for|about) ")
 # Where a name that is too long can end.
-PHRASE_LINK = re.compile(r" (?:with|and|for|by|using|about|regarding|re|to|on|in|at|from) |\. ")
+PHRASE_LINK = re.compile(r" (?:with|and|for|by|using|about|regarding|re|to|on|in|at|from) |(?<=\w{5})\. ")
 VENUE_LINK = re.compile(r" (?:at|in|@|on|from) ")
 # A part that names a person: "with Brian", "Dr Helen Pappas"
 COMPANION = re.compile(r"with |w/|(?:dr|mr|mrs|ms|miss|prof)\.? [\w'-]+(?: [\w-]+)?\Z")
@@ -111,7 +113,9 @@ def _join_names(first: Excerpt, second: Excerpt) -> Excerpt | None:
     fits = second.end - first.start <= MAX_TITLE_LENGTH
     has_organization = any(item.search(ORGANIZATION_HEAD) for item in (first, second))
     is_remark = second.search(STATUS_WORD) or LOWER_CASE_WORD.fullmatch(second.original)
-    is_one_name = is_joined and fits and not (has_organization or is_remark or first.text == "event")
+    is_one_name = (
+        is_joined and fits and not (has_organization or is_remark or first.text == "event")
+    )
     return first.slice(end=second.end) if is_one_name else None
 
 
@@ -134,7 +138,7 @@ def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
     for pattern in (NOTICE_SUFFIX, BOOKING_SUFFIX):
         if suffix := part.search(pattern):
             part = part.slice(end=suffix.start())
-    venue_links = (link for link in part.find_all(VENUE_LINK) if is_venue(part.slice(link.end())))
+    venue_links = (link for link in part.find_all(VENUE_LINK) if _is_place(part.slice(link.end())))
     if link := next(venue_links, None):
         part = part.slice(end=link.start())
     if is_prose and _has_verb(part) and not _has_only_capitalized_words(part):
@@ -143,6 +147,10 @@ def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
         part = part.slice(end=part.end - 1)
     name = trim_stop_words(_shorten(part))
     return None if name is None or _is_notice(name) else name
+
+
+def _is_place(ending: Excerpt) -> bool:
+    return is_venue(ending) and not ending.search(TOPIC_LINK)
 
 
 def _strip_appeal(part: Excerpt) -> Excerpt:
@@ -188,6 +196,7 @@ def trim_stop_words(part: Excerpt) -> Excerpt | None:
     )
     keeps_first = (
         first.text in NAME_OPENINGS
+        or part.match(SPECIFIC_NOUN)
         or (first.is_capitalized and first.text in GERUND_OPENINGS)
         or (is_title_case and len(words) > 1)
     )

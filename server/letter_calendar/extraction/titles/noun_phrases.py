@@ -34,7 +34,18 @@ MAX_MODIFIER_LENGTH = 90
 # Inside a name when capitalized words are on both sides: "Act of Remembrance".
 NAME_LINKS = {"and", "of", "the", "to", "for", "in"}
 # What is left of a date in "Saturday's match" and "11 October Wed meeting".
-DATE_REMAINDERS = {"s", "week's", "weeks", "month's", "quarter's", "year's", "tue", "wed", "thu", "fri"}
+DATE_REMAINDERS = {
+    "s",
+    "week's",
+    "weeks",
+    "month's",
+    "quarter's",
+    "year's",
+    "tue",
+    "wed",
+    "thu",
+    "fri",
+}
 
 NEXT_WORD = re.compile(r" ([^\W_][\w'-]{0,40})")
 INTRODUCTION_NOUN = re.compile(r"\b(?:intro|introduction|guide|approach)\Z")

@@ -41,7 +41,7 @@ from letter_calendar.extraction.vocabulary.words import DETERMINERS, SENTENCE_WO
 VERB_LEADS = (SENTENCE_WORDS | MODALS) - {"have", "is"}
 
 # Between a noun and its name: our webinar "Cataloging Zines"
-NAME_GAP = re.compile(r"(?:[,:]? (?=[\"'])|[,:] | (?:called|entitled) )[\"']?")
+NAME_GAP = re.compile(r"(?:(?:[,:]| on| about)? (?=[\"'])|[,:] | (?:called|entitled) )[\"']?")
 HEADING_END = re.compile(r": | - ")
 # The "lessons " of "lessons run every Tuesday"
 PLURAL_BEFORE = re.compile(r"[^']s \Z")
@@ -100,7 +100,8 @@ def _is_verb(noun: Excerpt, modified: ModifiedNoun, is_introduced: bool) -> bool
     is_specific = noun.match(SPECIFIC_NOUN) is not None
     if phrase == noun and word_before == "to":
         return not is_specific
-    if phrase == noun and word_before in VERB_LEADS:
+    is_plural_predicate = word_before == "are" and noun.text.endswith("s")
+    if phrase == noun and word_before in VERB_LEADS and not is_plural_predicate:
         return not (is_specific and (noun.is_proper or " " in noun.text))
     if noun.text == "meets" and phrase.search(title_cues.GROUP_MEETS):
         return True

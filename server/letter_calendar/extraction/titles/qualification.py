@@ -206,7 +206,7 @@ def _add_kind(title: Title, has_kind: bool, others: list[Candidate]) -> Title | 
 
 def _is_kind_evident(kind: Candidate, has_kind: bool) -> bool:
     """A generic noun scores little, but says what the event is if the date follows it."""
-    if has_kind or Evidence.ACTION in kind.evidence:
+    if has_kind or kind.evidence & {Evidence.ACTION, Evidence.PAST_SENTENCE}:
         return False
     if {Evidence.DATE_CLAUSE, Evidence.NEXT_TO_DATE} <= kind.evidence:
         return True

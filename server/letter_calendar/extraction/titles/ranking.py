@@ -22,6 +22,7 @@ from letter_calendar.extraction.titles.position import (
     list_sentence_evidence,
 )
 from letter_calendar.extraction.titles.prose import find_prose_candidates
+from letter_calendar.extraction.titles.qualification import BODY_ECHOES
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.titles.sources import group_sources
 from letter_calendar.extraction.titles.syntax import list_syntax_evidence
@@ -31,6 +32,7 @@ from letter_calendar.extraction.titles.syntax import list_syntax_evidence
 DECISIVE_POINTS = (6.0, 4.0)
 # More candidates than a real sentence gives. Comparing them takes quadratic time.
 MAX_CANDIDATES_PER_SENTENCE = 20
+NAME_EVIDENCE = {*BODY_ECHOES, Evidence.ANNOUNCING_SUBJECT, Evidence.PROPER_NAME}
 # A line with one of these can contain a name, but is none as a whole.
 NON_NAME_EVIDENCE = {Evidence.CLAUSE, Evidence.CODE, Evidence.PAPERWORK}
 
@@ -70,8 +72,15 @@ def _score_sentence(
         if any(_is_fragment(candidate, item) for item in scored):
             evidence.append(Evidence.FRAGMENT)
         evidence += list_form_evidence(candidate, Evidence.AGENT in evidence, location, scope)
+        if _is_isolated_subject(candidate, evidence):
+            evidence.append(Evidence.ISOLATED_SUBJECT)
         scored.append(candidate.add_evidence(evidence))
     return scored
+
+
+def _is_isolated_subject(candidate: Candidate, evidence: list[Evidence]) -> bool:
+    is_confirmed = candidate.has_event_noun or not NAME_EVIDENCE.isdisjoint(evidence)
+    return Evidence.SUBJECT in evidence and not is_confirmed
 
 
 def _is_fragment(candidate: Candidate, whole: Candidate) -> bool:

@@ -22,14 +22,14 @@ class Evidence(Enum):
     OPPONENT = 6.0, "the other team of a fixture"
     LINE_NAME = 1.25, "the main name of a heading, a subject or a list entry"
     LINE_PART = -0.5, "another part of such a line"
-    NOUN_PHRASE = 0.25, "built around an event noun"
+    NOUN_PHRASE = 0.0, "built around an event noun"
     NOUN_WITH_NAME = 2.0, "a kind with its name: our webinar, Closing Month-End"
     QUOTED = 1.5, "in quotation marks"
     INVITED = 1.25, 'after wording such as "invited to" or "booked for"'
     SCHEDULED = 0.75, 'the subject of wording such as "will be held on"'
     CLOSURE = 2.0, "a place with its closing or reopening"
     DESTINATION = 1.75, "the place that a group visits"
-    ACTION = 1.5, "a task or a change of state: fix the boiler"
+    ACTION = 1.75, "a task or a change of state: fix the boiler"
     FIXTURE = 3.0, "two teams: Rovers v United"
     IMPLIED = 0.75, 'the noun that a verb stands for: "we rehearse"'
     FRAGMENT = -1.25, "only a piece of its line's main name"
@@ -39,9 +39,10 @@ class Evidence(Enum):
     # Where it stands.
     SUBJECT = 1.25, "in the subject of an item with one topic"
     SUBJECT_EVENT = 0.75, "the main name of such a subject, with an event noun"
-    ANNOUNCING_SUBJECT = 0.75, "the main name of such a subject, which has a date or a time"
+    ANNOUNCING_SUBJECT = 0.5, "the main name of such a subject, which has a date or a time"
     ANNOUNCED_KIND = 1.25, 'only a kind, in such a subject: "Meeting on Friday"'
-    SUBJECT_OF_SEVERAL = -1.0, "in the subject or headline of an item with several topics"
+    ISOLATED_SUBJECT = -1.0, 'such a name with no event noun, no capital and no echo: "big ask"'
+    SUBJECT_OF_SEVERAL = -1.25, "in the subject or headline of an item with several topics"
     DATE_CLAUSE = 2.75, "in the date's clause, in prose"
     BEFORE_ELLIPSIS = 1.25, 'before a clause such as "and Thursday at 4pm"'
     OTHER_CLAUSE = 0.0, "in the date's sentence, outside its clause"
@@ -51,9 +52,9 @@ class Evidence(Enum):
     NEXT_TO_DATE = 1.0, "directly before the date or its time"
     SENTENCE_OPENING = 0.25, "opens the date's sentence"
     BEFORE_LOCATION = 1.75, 'directly before "at" and the event\'s location'
-    AFTER_DATE = -1.0, "after the date, in its sentence"
+    AFTER_DATE = -0.75, "after the date, in its sentence"
     AFTER_TIME = -0.5, "after both the date and the time, where a venue usually stands"
-    OWN_HEADING = 1.0, "in the heading of the date's section"
+    OWN_HEADING = 1.25, "in the heading of the date's section"
     SECTION_HEADING = 2.5, "in that heading, in an item with several topics"
     HEADING_ABOVE = 0.0, "in a heading above the date"
     FIRST_LINE = 0.5, "in the first line of the body"
@@ -92,7 +93,7 @@ class Evidence(Enum):
 
     # What it says.
     SPECIFIC_HEAD = 3.0, "ends with a noun that names an event by itself"
-    SPECIFIC_WORD = 1.5, "has such a noun elsewhere"
+    SPECIFIC_WORD = 1.25, "has such a noun elsewhere"
     MODIFIED_HEAD = 2.0, "ends with a generic noun that has a modifier: budget meeting"
     AMBIGUOUS_WORD = 1.0, "has a noun that sometimes names an event"
     GENERIC = -0.5, 'has no distinctive word: "Appointment"'
@@ -108,8 +109,8 @@ class Evidence(Enum):
     CODE = -1.5, "has a reference number or a price"
     PERSON = -2.0, "a person's name"
     AUDIENCE = -2.75, "the people who attend or run an event"
-    VENUE = -1.75, "reads like a place"
-    LOCATION = -2.5, "part of the event's location"
+    VENUE = -2.0, "reads like a place"
+    LOCATION = -2.75, "part of the event's location"
     SENDER = -1.25, "the sender's name"
     NOTICE = -1.25, "starts with a word that only announces"
     EARLIER = -2.0, 'starts with "last" or "previous"'
@@ -117,10 +118,10 @@ class Evidence(Enum):
     ORGANIZATION = -1.75, "a company, a school or a club"
 
     # Which other parts of the item agree.
-    ECHOES_SUBJECT = 1.0, "shares a word with the subject"
+    ECHOES_SUBJECT = 1.25, "shares a word with the subject"
     RESTATES_SUBJECT = 0.25, "shares several words with the subject of an item with one topic"
     ECHOES_SUBJECT_OF_SEVERAL = -0.25, "shares a word with the subject of several topics"
-    ECHOES_OFTEN = 0.25, "shares a word with three sentences or more"
+    ECHOES_OFTEN = 0.0, "shares a word with three sentences or more"
     ECHOES_DATE_SENTENCE = 0.75, "shares a word with the date's sentence"
     ECHOES_HEADING = 0.75, "shares a word with a heading or a title field"
     ECHOES_PROSE = 1.25, "shares a word with another sentence"

@@ -18,7 +18,9 @@ def list_syntax_evidence(
 ) -> Iterator[Evidence]:
     name = candidate.name
     lead = name.slice(max(sentence.start, name.start - LEAD_LENGTH), name.start).text
-    is_included = sentence is not scope.anchor.sentence and title_syntax.EXISTENTIAL_BEFORE.search(lead)
+    is_included = sentence is not scope.anchor.sentence and title_syntax.EXISTENTIAL_BEFORE.search(
+        lead
+    )
     if is_included or title_syntax.BACKGROUND_BEFORE.search(lead):
         yield Evidence.BACKGROUND
     elif title_syntax.ACCOMPANIMENT_BEFORE.search(lead):

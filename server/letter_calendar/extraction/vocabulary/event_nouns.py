@@ -30,11 +30,11 @@ STANDALONE = join_terms(r"""
     appointment, appt, meeting, session, event, class, lesson, course, call, visit, trip, tour
     booking, reservation, consultation, assessment, procedure, match, game, fixture, race, practice
     performance, show, talk, presentation, service, collection, test, move, closing, reception
-    review, stay, walk, swim, technician, engineer, mtg
+    review, stay, walk, swim, technician, engineer, mtg, pick-?up
 """)
 # These name an event only with a modifier: "skin check", "charity run".
 MODIFIED = join_terms(r"""
-    outing, evaluation, check, treatment, clinic, servicing, pick-?up, drop-?in, final, meet, meal
+    outing, evaluation, check, treatment, clinic, servicing, drop-?in, final, meet, meal
     friendly, competition, contest, challenge, play, production, film, movie, discussion, panel
     forum, debate, chat, sync, kick-?off, launch, opening, celebration, series, gathering, dance
     run, ride, drive, sale, club, holiday, tea, survey, works, programme, program, group, parties
@@ -62,7 +62,8 @@ VERB_LIKE_NOUN = re.compile(
 )
 # What these are "on" is their topic: "talk on swifts".
 TOPICAL_NOUN = re.compile(
-    r"(?:talk|workshop|seminar|session|lecture|presentation|meeting|webinar)\Z"
+    r"(?:talk|workshop|seminar|session|lecture|presentation|meeting|webinar|briefing|discussion"
+    r"|course|class|conference|training|hearing|forum|panel|tutorial|symposium|debate)\Z"
 )
 # With no other name for the event, one of these stands for a visit from that person.
 TRADE_NOUN = re.compile(r"\b(?:engineer|technician|plumber|electrician|surveyor)\b")

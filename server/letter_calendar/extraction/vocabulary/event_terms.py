@@ -74,6 +74,7 @@ FAMILY_NOUNS = r"""
     soir[eé]e, shindig, bash, braai, tailgate, (?:crawfish|crab|shrimp) boil, hog roast, clambake
     pot-luck, friendsgiving, cream tea, dim sum, yum cha, (?:fishing|boat) charter
     pub (?:night|meet), bar night, cocktail, nomikai, poker, mahjong, bunco, board game, babysitting
+    babysit, shifts
     road trip, getaway, honeymoon, car (?:hire|rental), rental car, van (?:hire|rental)
     airport (?:parking|transfer|pick-?up), safari, sailing
     sip (?:and|&) see, baby sprinkle, tea ceremony, elopement, rehearsal dinner, buck's party
@@ -108,7 +109,7 @@ SPORT_NOUNS = r"""
 """
 CARE_NOUNS = r"""
     check-?up, (?<!gp )(?<!vet )(?<!at the )surgery, operation, vaccination, immuni[sz]ation
-    vaccine, jab, booster, flu shot, scan, x-ray, mri, ultrasound, mammogram, biopsy
+    vaccine, jab, booster, (?:flu|allergy) shot, scan, x-ray, mri, ultrasound, mammogram, biopsy
     blood (?:test|draw|work), physio, physiotherapy, therapy, counsell?ing, massage, facial
     manicure, pedicure, haircut, groom, grooming, filling, extraction, root canal, cleaning
     physical, eye test, follow-up, donation, scale (?:and|&) polish

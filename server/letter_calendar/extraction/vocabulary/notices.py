@@ -55,7 +55,7 @@ PREFIX_TERMS = r"""
     (?:an |updated )?invitation(?: to| for)?, join us (?:for|at), save the date(?: for)?, come to
     (?:e-?)?tickets? (?:for|to), (?:information|details|update|notice|news) (?:about|for|on|of)
     (?:thanks|thank you) for (?:registering|booking|signing up)(?: for)?, welcome to, see you at
-    (?:change|changes|cancellation) (?:to|of|in), new (?:date|time) for, (?:registration|booking) for
+    (?:change|changes|cancellation) (?:to|of|in), (?:registration|booking) for
     cancell?ed, postponed, rescheduled, important, upcoming, confirming, don't (?:forget|miss)
     announcing, introducing, (?:get|getting) ready for, (?:rsvp|register) for
     (?:order|receipt|enrol+ment|arrangements|instructions|agenda|papers)(?: confirmed)? for, about
@@ -84,7 +84,7 @@ SUFFIX_TERMS = r"""
     (?:time|date|venue|room) changed?, (?:now )?on sale(?: now)?, accepted, approved, received, rsvp
     type, cancellation, scheduling, itinerary, voucher, enquiry, sign-?up, roster, rota, tix
     (?:for |on )?(?:mon|tues?|weds?|thu(?:rs?)?|fri|tomm?orr?ow|tonite), happening, continued, soon
-    preponed, brought forward, [x×] ?\d\d?, (?:this|next) wk
+    preponed, brought forward, (?:time )?(?:window|slot), [x×] ?\d\d?, (?:this|next) wk
     (?:[/&+] |and )?call for \w+s
     (?:registrations?|bookings?|tickets|sign-?ups?) (?:is |are )?(?:now )?open, location, directions
     (?:in|at) (?:room |rm )?[a-z]{0,4}[ -]?\d[\w-]*(?<!20\d\d), recap

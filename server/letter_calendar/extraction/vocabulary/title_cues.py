@@ -90,7 +90,9 @@ GROUP_MEETS = re.compile(
     r"( (?:meets|will (?:next )?meet|(?:is|will be) meeting))\b"
 )
 # The " will be speaking" of "Ada Keane will be speaking"
-SPEAKS = re.compile(r" (?:will (?:speak|talk|lecture)|(?:is|will be) (?:speaking|talking)|speaks)\b")
+SPEAKS = re.compile(
+    r" (?:will (?:speak|talk|lecture)|(?:is|will be) (?:speaking|talking)|speaks)\b"
+)
 # Something to do for an event, usually on another day.
 ERRAND = compile_terms(r"""
     bring, drop(?:ped)? (?:\w+ ){0,2}off, hand(?:ed)? in, deliver(?:ed)?, return(?:ed)?, pay, paid

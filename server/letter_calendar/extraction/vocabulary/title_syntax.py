@@ -45,7 +45,9 @@ ACTION_AFTER = re.compile(rf" {join_terms(ACTION_TERMS)}\b")
 CAUSE_OPENING = re.compile(
     r"\b(?:because|due to|owing to|so that|as (?:i|we|the|our|there))\b[^,;]{0,60}\Z"
 )
-CAUSE_ENDING = re.compile(r"[^.;]{0,90}?\b(?:so|which means|therefore|hence) (?:i|we|the|our|your)\b")
+CAUSE_ENDING = re.compile(
+    r"[^.;]{0,90}?\b(?:so|which means|therefore|hence) (?:i|we|the|our|your)\b"
+)
 
 # After one of these, a word in "-ing" or "-ed" is a verb.
 AUXILIARIES = frozenset(
