@@ -46,7 +46,9 @@ APPEAL_LINK = re.compile(r"(?:for|to|until|till|on|about|regarding) (?=\w)")
 # After one of these, a venue noun belongs to a topic: "on the changes to the library".
 TOPIC_LINK = re.compile(r" (?:to|with|for|about) ")
 # Where a name that is too long can end.
-PHRASE_LINK = re.compile(r" (?:with|and|for|by|using|about|regarding|re|to|on|in|at|from) |(?<=\w{5})\. ")
+PHRASE_LINK = re.compile(
+    r" (?:with|and|for|by|using|about|regarding|re|to|on|in|at|from) |(?<=\w{5})\. "
+)
 VENUE_LINK = re.compile(r" (?:at|in|@|on|from) ")
 # A part that names a person: "with Brian", "Dr Helen Pappas"
 COMPANION = re.compile(r"with |w/|(?:dr|mr|mrs|ms|miss|prof)\.? [\w'-]+(?: [\w-]+)?\Z")
