@@ -18,6 +18,7 @@ from letter_calendar.extraction.replies import (
     is_refused,
     mark_change,
     names_event,
+    release_event,
     set_start,
 )
 from letter_calendar.extraction.roles.changes import find_change, hints_at_change
@@ -26,6 +27,7 @@ from letter_calendar.extraction.types import (
     ExtractedEvent,
     ExtractionContext,
     HoldReason,
+    TextSpan,
 )
 from letter_calendar.extraction.vocabulary import reply_cues
 
@@ -37,6 +39,7 @@ def apply_note(
     events: list[ExtractedEvent], note: Analysis, context: ExtractionContext
 ) -> list[ExtractedEvent]:
     """Let `note` choose among, retime, cancel or confirm `events`."""
+    note = _omit_trailers(note)
     events = _select_accepted(events, note)
     if len(events) == 1 and is_cancellation(note):
         return [mark_change(events[0], ChangeKind.CANCELLED)]
@@ -48,7 +51,7 @@ def apply_note(
             events = [_retime_event(events[0], offered[0], note, context)]
     reasons = list(_check_note(note, events, new_times))
     if not reasons and _is_reminder(note):
-        return [_release_event(event) for event in events]
+        return [release_event(event, hold_reasons.EARLIER_MESSAGE) for event in events]
     return [hold_reasons.hold_event(event, reasons) for event in events]
 
 
@@ -57,6 +60,18 @@ def is_cancellation(note: Analysis) -> bool:
     body_first = sorted(note.sentences, key=lambda sentence: sentence.is_subject)
     changes = filter(None, map(find_change, body_first))
     return next(changes, None) is ChangeKind.CANCELLED
+
+
+def _omit_trailers(note: Analysis) -> Analysis:
+    """The days and hours in a signature are the writer's, and say nothing of the event."""
+
+    def is_in_text(span: TextSpan) -> bool:
+        sentence = note.get_sentence(span)
+        is_signature = sentence.is_signature and not find_change(sentence)
+        return not (is_signature or sentence.is_boilerplate)
+
+    dates = [item for item in note.dates if is_in_text(item.span)]
+    return replace(note, dates=dates, times=[item for item in note.times if is_in_text(item.span)])
 
 
 def _check_note(
@@ -89,15 +104,6 @@ def _is_reminder(note: Analysis) -> bool:
     opening = [item for item in note.sentences[:MAX_REMARK_COUNT] if not item.is_signature]
     has_own_detail = note.times or any(has_venue_noun(item) or "?" in item.text for item in opening)
     return not has_own_detail and any(item.search(reply_cues.REMINDER) for item in opening)
-
-
-def _release_event(event: ExtractedEvent) -> ExtractedEvent:
-    """Undo the hold of an event that only a quoted message had."""
-    if event.change_kind or hold_reasons.EARLIER_MESSAGE not in event.hold_reasons:
-        return event
-    reasons = tuple(item for item in event.hold_reasons if item != hold_reasons.EARLIER_MESSAGE)
-    confidence = round(event.confidence / hold_reasons.HOLD_FACTOR, 2)
-    return replace(event, confidence=confidence, hold_reasons=reasons)
 
 
 def _select_accepted(events: list[ExtractedEvent], note: Analysis) -> list[ExtractedEvent]:
@@ -146,7 +152,7 @@ def _retime_event(
     is_open = hold_reasons.EARLIER_MESSAGE in event.hold_reasons and (
         event.is_all_day or is_proposal(event) or sentence.search(reply_cues.ACCEPTANCE)
     )
-    if not is_requested and (not is_open or sentence.is_signature):
+    if not is_requested and not is_open:
         return event
     zone = mention.zone.get_zone(context.timezone) if mention.zone else context.timezone
     start = datetime.combine(get_day(event.start), mention.start, zone)

@@ -9,7 +9,7 @@ from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.merging import get_day
-from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, TextSpan
+from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, HoldReason, TextSpan
 from letter_calendar.extraction.vocabulary import reply_cues
 
 PROPOSAL_REASONS = {hold_reasons.TENTATIVE, hold_reasons.OPTIONS}
@@ -23,9 +23,8 @@ def complete_from_earlier(
     is_answer = event.change_kind or len(earlier) == 1 or all(map(is_proposal, earlier))
     if not same_day and not (earlier and is_answer):
         return event
-    source = (same_day or earlier)[0]
-    if hold_reasons.UNCERTAIN_TITLE in set(event.hold_reasons) - set(source.hold_reasons):
-        event = replace(event, title=source.title)
+    source = next((item for item in earlier if item.start == event.start), (same_day or earlier)[0])
+    event = _take_certain_names(event, source)
     if event.is_all_day and isinstance(source.start, datetime):
         if same_day:
             timed = replace(source, title=event.title, location=event.location or source.location)
@@ -37,6 +36,29 @@ def complete_from_earlier(
         event = mark_change(event, ChangeKind.MOVED, event.previous_start or source.start)
     end = event.end or (source.end if source.start == event.start else None)
     return replace(event, end=end, location=event.location or source.location)
+
+
+def _take_certain_names(event: ExtractedEvent, source: ExtractedEvent) -> ExtractedEvent:
+    """Replace a doubtful title or location. With the same start, that also settles the doubt."""
+    doubts = set(event.hold_reasons) - set(source.hold_reasons)
+    is_restated = event.start == source.start
+    if hold_reasons.UNCERTAIN_TITLE in doubts:
+        event = replace(event, title=source.title)
+        event = release_event(event, hold_reasons.UNCERTAIN_TITLE) if is_restated else event
+    if hold_reasons.UNCERTAIN_LOCATION in doubts and is_restated and source.location:
+        event = replace(event, location=source.location)
+    if not event.location and hold_reasons.UNCERTAIN_LOCATION in source.hold_reasons:
+        event = hold_reasons.hold_event(event, [hold_reasons.UNCERTAIN_LOCATION])
+    return event
+
+
+def release_event(event: ExtractedEvent, reason: HoldReason) -> ExtractedEvent:
+    """Undo `hold_event` for one reason."""
+    if reason not in event.hold_reasons:
+        return event
+    reasons = tuple(item for item in event.hold_reasons if item != reason)
+    confidence = round(event.confidence / hold_reasons.HOLD_FACTOR, 2)
+    return replace(event, confidence=confidence, hold_reasons=reasons)
 
 
 def is_other_topic(sentence: Sentence, earlier: list[ExtractedEvent]) -> bool:

@@ -31,6 +31,13 @@ from letter_calendar.extraction.undated_notes import read_undated_events
 
 # Replies further down a thread than this have been overtaken.
 MAX_QUOTED_COUNT = 5
+# These cast no doubt on whether an event takes place.
+ROUTINE_REASONS = {
+    hold_reasons.EARLIER_MESSAGE,
+    hold_reasons.MISSING_TIME,
+    hold_reasons.LOCAL_TIMES,
+    hold_reasons.UNCERTAIN_LOCATION,
+}
 
 
 @dataclass(frozen=True)
@@ -109,7 +116,8 @@ def _apply_reply(
     else:
         answers = [item for item in events if _is_answer(item, message, earlier)]
     if answers:
-        return [complete_from_earlier(item, earlier, reply) for item in answers]
+        completed = [complete_from_earlier(item, earlier, reply) for item in answers]
+        return completed + _list_untouched(earlier, completed)
     # A reply that mentions one day leaves the doubtful events of other days behind.
     days = {get_day(item.start) for item in events}
     if any(get_day(item.start) in days for item in earlier):
@@ -120,6 +128,21 @@ def _apply_reply(
         if _is_other_event(item, message, earlier)
     ]
     return apply_note(earlier, reply, context) + others
+
+
+def _list_untouched(
+    earlier: list[ExtractedEvent], answers: list[ExtractedEvent]
+) -> list[ExtractedEvent]:
+    """A reply about one day of an itinerary or a newsletter leaves the other days standing."""
+    starts = (start for item in answers for start in (item.start, item.previous_start) if start)
+    days = set(map(get_day, starts))
+    if days.isdisjoint(get_day(item.start) for item in earlier):
+        return []
+    return [
+        item
+        for item in earlier
+        if get_day(item.start) not in days and set(item.hold_reasons) <= ROUTINE_REASONS
+    ]
 
 
 def _is_answer(event: ExtractedEvent, message: Message, earlier: list[ExtractedEvent]) -> bool:

@@ -1,5 +1,8 @@
 """Decides whether a date is an event or a passing mention, by the event scorecard."""
 
+from itertools import islice
+
+from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.assembly.event_scorecard import EventEvidence
 from letter_calendar.extraction.grammar.date_resolution import DISTANT_DAY_COUNT, DateDoubt
@@ -22,7 +25,7 @@ ATTENDANCE_RADIUS = 6
 LIKELY_LOCATION_SCORE = 3
 MONTHS_AHEAD_DAY_COUNT = 150
 YEARS_AHEAD_DAY_COUNT = 730
-MAX_SHORT_SENTENCE_COUNT = 8
+MAX_SHORT_SENTENCE_COUNT = 7
 MIN_LONG_SENTENCE_COUNT = 50
 
 Findings = dict[EventEvidence, object]
@@ -114,7 +117,7 @@ def _examine_context(scope: Scope) -> Findings:
             and screening_cues.REASON_BEFORE.search(before)
         ),
         EventEvidence.ATTENDANCE: is_addressed,
-        EventEvidence.SHORT_ITEM: len(analysis.sentences) <= MAX_SHORT_SENTENCE_COUNT,
+        EventEvidence.SHORT_ITEM: _is_short(analysis),
         EventEvidence.LONG_ARTICLE: is_long and not (is_addressed or mention.is_weekday_confirmed),
         EventEvidence.DOCUMENT: analysis.passage.is_document,
     }
@@ -142,6 +145,11 @@ def _examine_untimed(draft: Draft) -> Findings:
             or (mention.expression.annual_day and not is_stated)
         ),
     }
+
+
+def _is_short(analysis: Analysis) -> bool:
+    body = (item for item in analysis.sentences if not (item.is_signature or item.is_boilerplate))
+    return next(islice(body, MAX_SHORT_SENTENCE_COUNT, None), None) is None
 
 
 def _is_one_day(draft: Draft) -> bool:

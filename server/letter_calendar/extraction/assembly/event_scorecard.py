@@ -45,7 +45,7 @@ class EventEvidence(Enum):
     EVENT_NOUN_SENTENCE = 0.75, "its sentence has an event noun"
     PAST_TENSE = -2.0, "its sentence has a verb in the past tense"
     NEWS = -2.25, 'its sentence has wording such as "said" or "newsletter"'
-    REASON = -7.0, 'explains another date: "because of the holiday on"'
+    REASON = -9.0, 'explains another date: "because of the holiday on"'
     SOLE_UNTIMED = -1.5, "is the only date, and has no time"
     ASIDE = -1.0, "is one of several dates, in prose and with no time"
     UNNAMED = -1.5, "is such a date, and its sentence does not say what happens"

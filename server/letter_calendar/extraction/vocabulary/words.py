@@ -108,6 +108,8 @@ BOILERPLATE = compile_terms(r"""
     registered (?:office|charity|address|in england|number), intended (?:solely|only|recipient)
     view (?:this \w+ )?in (?:your |a )?browser, (?:manage|update) (?:your )?(?:e-?mail )?preferences
     terms (?:and|&) conditions apply, t&cs apply, our mailing address, confidentiality notice
+    my (?:usual |normal )?(?:working|office) (?:hours|days|pattern), get outlook for
+    (?:upcoming|planned|advance notice of) (?:annual )?(?:leave|pto|ooo), before printing
 """)
 # A department that signs a message.
 SIGNATORY = re.compile(

@@ -1,0 +1,38 @@
+"""Removes the paragraphs that mail servers and lists add to a message, which are no part of it."""
+
+import re
+
+from letter_calendar.extraction.patterns import compile_terms
+
+# A longer paragraph may have run into the message's own text.
+MAX_DISCLAIMER_LENGTH = 1500
+MIN_DISCLAIMER_LENGTH = 60
+# One cue can be the writer's own words.
+MIN_CUE_COUNT = 2
+
+DISCLAIMER_WORDS = compile_terms(r"""
+    confidential, privileged, intended (?:solely|only|recipients?|for the), addressee, prohibited
+    in error, notify the sender, any (?:attachments|files transmitted), unauthori[sz]ed
+    viruse?s?, liability, views (?:or opinions|expressed), registered (?:in england|office)
+    (?:originated|came|was sent) from outside, external (?:e-?mail|sender|source), caution
+    do not click, open(?:ing)? attachments, recogni[sz]e the sender, content is safe
+    you don't often get e-?mail from, learn why this is important
+    subscribed to the google groups, from this group, to view this discussion, groups\.io links
+""")
+# A paragraph with a clock time or a day of a month is kept, whatever else it says.
+SCHEDULE_HINT = re.compile(
+    r"\d(?::\d\d| ?[ap]\.?m\b|/\d\d?\b|(?:st|nd|rd|th)\b"
+    r"| (?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))|day\b"
+)
+
+
+def remove_disclaimers(text: str) -> str:
+    return "\n\n".join(item for item in text.split("\n\n") if not _is_disclaimer(item))
+
+
+def _is_disclaimer(paragraph: str) -> bool:
+    if not MIN_DISCLAIMER_LENGTH <= len(paragraph) <= MAX_DISCLAIMER_LENGTH:
+        return False
+    text = " ".join(paragraph.lower().split())
+    cues = set(DISCLAIMER_WORDS.findall(text))
+    return len(cues) >= MIN_CUE_COUNT and not SCHEDULE_HINT.search(text)
