@@ -147,7 +147,8 @@ def _list_untouched(
 
 def _is_answer(event: ExtractedEvent, message: Message, earlier: list[ExtractedEvent]) -> bool:
     """Whether `event` restates or changes one of `earlier`, which are no proposals."""
-    if event.change_kind or any(item.start == event.start for item in earlier):
+    is_restated = not event.is_all_day and any(item.start == event.start for item in earlier)
+    if event.change_kind or is_restated:
         return True
     sentence = message.get_date_sentence(event)
     if any(map(is_settled, earlier)) and is_other_topic(sentence, earlier):

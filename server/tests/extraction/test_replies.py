@@ -104,3 +104,11 @@ def test_note_that_corrects_the_room_holds_the_forwarded_event():
     )
 
     assert not is_filed(extract_event(body, subject="Fwd: Concert"))
+
+
+def test_reply_about_one_day_leaves_the_other_quoted_events():
+    quote = f"{ATTRIBUTION}The quiz is on 5 February at 7pm. The concert is on 9 February at 6pm."
+
+    events = extract_events(f"The quiz on 5 February at 7pm is cancelled.{quote}")
+
+    assert [event.title for event in events] == ["Quiz", "Concert"]

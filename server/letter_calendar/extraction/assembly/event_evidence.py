@@ -2,17 +2,17 @@
 
 from itertools import islice
 
-from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.assembly.event_scorecard import EventEvidence
 from letter_calendar.extraction.grammar.date_resolution import DISTANT_DAY_COUNT, DateDoubt
 from letter_calendar.extraction.grammar.folding import MASK
 from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.headings import is_date_line, is_entry
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.titles.candidates import LABELLED_SCORE
-from letter_calendar.extraction.vocabulary import date_cues, screening_cues
+from letter_calendar.extraction.vocabulary import date_cues, plan_cues, screening_cues
 from letter_calendar.extraction.vocabulary.event_nouns import (
     SPECIFIC_NOUN,
     STANDALONE_NOUN,
@@ -27,6 +27,8 @@ MONTHS_AHEAD_DAY_COUNT = 150
 YEARS_AHEAD_DAY_COUNT = 730
 MAX_SHORT_SENTENCE_COUNT = 7
 MIN_LONG_SENTENCE_COUNT = 50
+
+PLAN_CUES = (plan_cues.MEETING_VERB, plan_cues.ARRANGEMENT_WORDS)
 
 Findings = dict[EventEvidence, object]
 
@@ -104,12 +106,13 @@ def _examine_context(scope: Scope) -> Findings:
     # In "she said it will be on", the verb nearest to the date decides.
     future_words = sentence.slice(end=mention.span.start).find_all(date_cues.FUTURE_WORDS)
     governed = sentence.slice(max((match.end() for match in future_words), default=None))
+    is_plan = scope.anchor.times and any(map(scope.anchor.clause.search, PLAN_CUES))
     return {
         EventEvidence.PROSE: sentence.is_prose,
         EventEvidence.EVENT_NOUN_SENTENCE: find_event_nouns(sentence),
-        EventEvidence.PAST_TENSE: (
-            governed.search(date_cues.PAST_WORDS) or governed.search(date_cues.PAST_VERB)
-        ),
+        EventEvidence.PLAN: is_plan,
+        EventEvidence.PAST_TENSE: not is_plan
+        and (governed.search(date_cues.PAST_WORDS) or governed.search(date_cues.PAST_VERB)),
         EventEvidence.NEWS: governed.search(screening_cues.NEWS_WORDS),
         EventEvidence.REASON: (
             not scope.is_sole

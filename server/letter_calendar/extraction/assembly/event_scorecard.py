@@ -43,6 +43,7 @@ class EventEvidence(Enum):
     # Its sentence.
     PROSE = -1.0, "is in prose"
     EVENT_NOUN_SENTENCE = 0.75, "its sentence has an event noun"
+    PLAN = 1.5, 'its clause has a time, and wording such as "meet" or "agreed on"'
     PAST_TENSE = -2.0, "its sentence has a verb in the past tense"
     NEWS = -2.25, 'its sentence has wording such as "said" or "newsletter"'
     REASON = -9.0, 'explains another date: "because of the holiday on"'
