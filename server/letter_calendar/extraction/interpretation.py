@@ -1,7 +1,7 @@
 """Runs the stages that turn the text of one passage into events."""
 
 from letter_calendar.extraction import hold_reasons
-from letter_calendar.extraction.assembly.conflicts import hold_conflicting_events
+from letter_calendar.extraction.assembly.conflicts import resolve_conflicts
 from letter_calendar.extraction.assembly.drafts import Draft, draft_events
 from letter_calendar.extraction.assembly.event_evidence import is_item_date
 from letter_calendar.extraction.assembly.events import assemble_event
@@ -75,4 +75,4 @@ def _interpret_dates(
         )
         for draft in drafts
     ]
-    return hold_conflicting_events(remove_occurrences(drafts, events))
+    return resolve_conflicts(remove_occurrences(drafts, events))

@@ -122,3 +122,13 @@ def test_cancellation_of_a_later_occasion_changes_nothing(remark):
 def test_other_date_in_a_cancellation_leaves_it_in_force(remark):
     event = extract_event(f"The quiz is tomorrow at 7pm. {remark}")
     assert event.change_kind is ChangeKind.CANCELLED
+
+
+def test_mention_of_a_cancelled_occasion_cancels_nothing():
+    body = "To replace the cancelled class, there is a lesson on 5 February at 7pm."
+    assert extract_event(body).change_kind is None
+
+
+def test_moved_event_replaces_its_earlier_version_on_the_same_day():
+    body = "Quiz night is on 5 February at 7pm.\n\nUpdate\n\nWhen: 5 February, 8pm (rescheduled)"
+    assert extract_event(body, subject="Quiz night").start == parse_moment("2027-02-05 20:00")

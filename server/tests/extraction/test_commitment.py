@@ -46,3 +46,7 @@ def test_files_an_event_after_a_preamble(preamble):
 @pytest.mark.parametrize("digression", [" and you don't need boots.", ", and we might see owls."])
 def test_files_an_event_before_a_digression(digression):
     assert is_filed(extract_event(WALK + digression))
+
+
+def test_holds_an_event_whose_subject_asks_about_it():
+    assert "tentative" in list_codes(extract_event(f"{WALK}.", subject="Bat walk?"))

@@ -98,3 +98,8 @@ def test_ticket_with_from_and_to_lines_is_not_a_forward():
     body = "Your train\n\nFrom: Leeds\nTo: York\nDate: 3 March 2027\nDeparts: 09:06"
 
     assert extract_event(body).title == "Train to York"
+
+
+@pytest.mark.parametrize("subject", ["EXTERNAL: FW: News", "One for you"])
+def test_forward_is_recognized_under_an_altered_subject(subject):
+    assert is_filed(extract_event(f"FYI\n\n{FORWARDS['outlook']}", subject=subject))

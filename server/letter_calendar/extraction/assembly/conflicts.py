@@ -2,23 +2,31 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from itertools import pairwise
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.merging import get_day
-from letter_calendar.extraction.types import ExtractedEvent, HoldReason
+from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, HoldReason
 
 
-def hold_conflicting_events(events: Sequence[ExtractedEvent]) -> list[ExtractedEvent]:
-    """Compare each event with the next one in the text, and hold both if they conflict."""
-    held = list(events)
-    for index, (first, second) in enumerate(pairwise(events)):
-        if reason := _find_conflict(first, second):
-            held[index : index + 2] = [
-                hold_reasons.hold_event(event, [reason]) for event in held[index : index + 2]
-            ]
-    return held
+def resolve_conflicts(events: Sequence[ExtractedEvent]) -> list[ExtractedEvent]:
+    """Compare each event with the one before it. Drop a superseded one, and hold conflicts."""
+    resolved = list(events[:1])
+    for event in events[1:]:
+        previous = resolved.pop()
+        if _is_superseded(previous, event) or _is_superseded(event, previous):
+            resolved.append(previous if previous.change_kind else event)
+        else:
+            reasons = list(filter(None, [_find_conflict(previous, event)]))
+            resolved += [hold_reasons.hold_event(item, reasons) for item in (previous, event)]
+    return resolved
+
+
+def _is_superseded(event: ExtractedEvent, other: ExtractedEvent) -> bool:
+    """Whether `other` is the same event, moved within its day."""
+    is_moved = other.change_kind is ChangeKind.MOVED and not event.change_kind
+    is_same_event = (event.title, get_day(event.start)) == (other.title, get_day(other.start))
+    return is_moved and is_same_event
 
 
 def _find_conflict(first: ExtractedEvent, second: ExtractedEvent) -> HoldReason | None:

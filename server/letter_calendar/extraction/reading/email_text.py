@@ -18,7 +18,8 @@ SECTION_SEPARATOR = "\n\n———\n\n"
 MAX_SENDER_LENGTH = 100
 # Re: Fwd: [External]
 SUBJECT_PREFIXES = re.compile(
-    r"(?:(?:re|fwd?|aw|wg|tr|sv|rv|antw) ?: *|\[(?:ext\w*|secure)\] *)+", re.IGNORECASE
+    r"(?:(?:re|fwd?|aw|wg|tr|sv|rv|antw) ?: *|\[(?:ext\w*|secure)\]:? *|ext(?:ernal)?: *)+",
+    re.IGNORECASE,
 )
 # The " <jo@example.com>" of "Jo Bloggs <jo@example.com>"
 ADDRESS_START = re.compile(r"[<\[(]| on behalf of | via ")

@@ -21,6 +21,8 @@ CAPTURED_TAGS = CELL_TAGS | {"tr", "blockquote"}
 MAX_CAPTURE_DEPTH = 40
 # A longer cell is a column of the page's layout rather than a value.
 MAX_DATA_CELL_LENGTH = 200
+MAX_DATA_CELL_MARKUP_LENGTH = 1000
+MAX_SPANNED_ROW_COUNT = 20
 
 # Marks of a block's edge. Adjacent marks collapse into one break, unlike <br>.
 LINE_EDGE, PARAGRAPH_EDGE, CELL_EDGE = "\x01", "\x02", "\x03"
@@ -29,7 +31,10 @@ BREAK_CHARACTERS = f" \n{LINE_EDGE}{PARAGRAPH_EDGE}"
 BREAK_RUN = re.compile(f"[{BREAK_CHARACTERS}]+(?<![^{BREAK_CHARACTERS}] )")
 WHITESPACE = re.compile(r"[\s\x01-\x03]+")
 # display: none
-HIDDEN_STYLE = re.compile(r"display: ?none", re.IGNORECASE)
+HIDDEN_STYLE = re.compile(
+    r"display: ?none|visibility: ?hidden|max-height: ?0(?![.\d])", re.IGNORECASE
+)
+BLOCK_STYLE = re.compile(r"display: ?block", re.IGNORECASE)
 # <div or </div, for the elements that the parser does not close implicitly
 NESTING_TAG = re.compile(r"<(/?)(?:div|table|span|blockquote|[uod]l|section|center)\b", re.I)
 
@@ -45,6 +50,7 @@ def convert_html(html: str) -> HtmlContent:
     tree = LexborHTMLParser(html)
     scripts = [node.text() for node in tree.css('script[type="application/ld+json" i]')]
     scripts = scripts or convert_microdata(tree)
+    _repeat_spanning_cells(tree)
     return HtmlContent(_render_body(tree.body) if tree.body else "", scripts)
 
 
@@ -82,7 +88,7 @@ def _render_tree(root: LexborNode, omitted_ids: set[int]) -> str:
             buffers[-1].append("\n")
         elif node.is_element_node and node.tag and not _is_hidden(node, omitted_ids):
             is_too_deep = node.tag in CAPTURED_TAGS and len(buffers) > MAX_CAPTURE_DEPTH
-            tag = "div" if is_too_deep else node.tag
+            tag = "div" if is_too_deep or _is_block_span(node) else node.tag
             preformatted_depth += tag == "pre"
             buffers[-1].append(_get_edge(tag) + ("• " if tag == "li" else ""))
             if tag in CAPTURED_TAGS:
@@ -95,7 +101,32 @@ def _render_tree(root: LexborNode, omitted_ids: set[int]) -> str:
 def _is_hidden(node: LexborNode, omitted_ids: set[int]) -> bool:
     style = node.attributes.get("style") or ""
     is_skipped = node.tag in SKIPPED_TAGS or node.mem_id in omitted_ids
-    return is_skipped or HIDDEN_STYLE.search(style) is not None
+    return is_skipped or "hidden" in node.attributes or HIDDEN_STYLE.search(style) is not None
+
+
+def _is_block_span(node: LexborNode) -> bool:
+    return node.tag == "span" and BLOCK_STYLE.search(node.attributes.get("style") or "") is not None
+
+
+def _repeat_spanning_cells(tree: LexborHTMLParser) -> None:
+    """Copy a row's first cell, such as a date, into each further row that it spans."""
+    for cell in tree.css("tr > [rowspan]:first-child"):
+        row_count = cell.attributes["rowspan"] or ""
+        is_layout = cell.css_first("table") or len(cell.html or "") > MAX_DATA_CELL_MARKUP_LENGTH
+        if is_layout or not row_count.isdecimal():
+            continue
+        row = cell.parent
+        for _ in range(min(int(row_count[:3]), MAX_SPANNED_ROW_COUNT) - 1):
+            row = row and _find_element(row.next)
+            if first_cell := row and _find_element(row.first_child):
+                first_cell.insert_before(cell)
+
+
+def _find_element(node: LexborNode | None) -> LexborNode | None:
+    """Return `node` or its first later sibling that is an element."""
+    while node is not None and not node.is_element_node:
+        node = node.next
+    return node
 
 
 def _get_edge(tag: str) -> str:

@@ -23,7 +23,7 @@ ORIGINAL_TERMS = r"""
     oorspronkelijk bericht, messaggio originale, mensagem original
 """
 # ---------- Forwarded message ---------
-FORWARD_MARKER = re.compile(rf"[\s-]{{0,60}}{join_terms(FORWARD_TERMS)}[\s:-]{{0,60}}", re.I)
+FORWARD_MARKER = re.compile(rf"[\s=-]{{0,60}}{join_terms(FORWARD_TERMS)}[\s:=-]{{0,60}}", re.I)
 # -----Original Message-----
 ORIGINAL_MARKER = re.compile(rf"[\s=-]{{0,60}}{join_terms(ORIGINAL_TERMS)}[\s:=-]{{0,60}}", re.I)
 # "Message: 3" starts an entry of a mailing list's digest.
@@ -84,6 +84,8 @@ def read_opening(lines: list[str], index: int) -> Opening | None:
         start_index = index + 1 + _is_marker_wrapped(lines, index)
         block = _read_notes_block(lines, _skip_empty_lines(lines, start_index))
         headers, body_index = block or _read_header_block(lines, start_index)
+        # Zoho Mail repeats the marker below the headers.
+        body_index += lines[body_index : body_index + 1] == [lines[index]]
         return Opening(body_index, headers, is_marked_forward=is_forward)
     if block := _read_notes_block(lines, index):
         return Opening(block[1], block[0])

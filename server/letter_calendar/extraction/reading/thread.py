@@ -12,6 +12,8 @@ from letter_calendar.extraction.reading.plain_text import (
     split_quote_prefix,
 )
 
+# A longer text above a block of headers is a message of its own.
+MAX_NOTE_LENGTH = 120
 MAX_SIGNATURE_LINE_COUNT = 25
 # A signature gives its owner's name within this many lines.
 SIGNATORY_LINE_COUNT = 4
@@ -20,12 +22,15 @@ SIGNATORY_LINE_COUNT = 4
 # Jo Bloggs 03/04/2027 09:14 AM   To: Al   Subject: Plans
 RUN_ON_HEADERS = re.compile(r"-- ?From: |:\d\d [ap]m\s{1,10}To: .{1,2000} Subject: ", re.IGNORECASE)
 RUN_ON_HEADER_NAME = re.compile(r"(?=(?:From|To|Cc|Sent|Subject): )", re.IGNORECASE)
+# What a list or a gateway puts before a subject: "[Parents] ", "EXTERNAL: "
+SUBJECT_TAGS = r"(?:\[[^\]]{1,30}\]:? ?|\W{0,3}ext(?:ernal)?\b\W{1,4}){0,3}"
 # FW: Sports day
-FORWARD_SUBJECT = re.compile(r"(?:\[[^\]]{1,30}\] ?)?\[?(?:fwd?|wg|tr|rv)\b", re.IGNORECASE)
+FORWARD_SUBJECT = re.compile(rf"{SUBJECT_TAGS}\[?(?:fwd?|wg|tr|rv)\b", re.IGNORECASE)
 # Sports day (fwd)
 FORWARD_SUFFIX = re.compile(r" ?\(fwd\)\Z", re.IGNORECASE)
 # Re: Sports day
-REPLY_SUBJECT = re.compile(r"(?:\[[^\]]{1,30}\] ?)?(?:re|aw|sv|antw) ?:", re.IGNORECASE)
+REPLY_SUBJECT = re.compile(rf"{SUBJECT_TAGS}(?:re|aw|sv|antw) ?:", re.IGNORECASE)
+DIGIT = re.compile(r"\d")
 # An attribution that `read_opening` does not know.
 QUOTING_WORD = re.compile(r"@|\b(?:wrote|writes|said|says)\b", re.IGNORECASE)
 
@@ -91,7 +96,7 @@ def split_thread(body: str, subject: str, sender: str) -> list[ThreadMessage]:
 
 
 def _remove_forwarder_signature(message: ThreadMessage, forwarder: str) -> None:
-    """Gmail puts the forwarder's signature below the forwarded text, where it seems the author's."""
+    """Gmail puts the forwarder's signature below the forwarded text, like the author's."""
     name = forwarder.partition("<")[0].strip(' "').lower()
     if message.kind is not MessageKind.FORWARDED or not name or name in message.sender.lower():
         return
@@ -132,7 +137,7 @@ def _infer_kind(parent: ThreadMessage) -> MessageKind:
 
 def _create_message(opening: Opening, parent: ThreadMessage) -> ThreadMessage:
     is_forward = opening.is_marked_forward or (
-        not opening.is_attribution and _is_bare_wrapper(parent)
+        not opening.is_attribution and _is_wrapper(parent, opening.headers.get("subject", ""))
     )
     headers = opening.headers
     return ThreadMessage(
@@ -143,7 +148,11 @@ def _create_message(opening: Opening, parent: ThreadMessage) -> ThreadMessage:
     )
 
 
-def _is_bare_wrapper(message: ThreadMessage) -> bool:
-    """Headers at the very top of a message that is no reply belong to a forward or to a memo."""
-    is_empty = not any(line.strip() for line in message.lines)
-    return message.kind is MessageKind.OWN and is_empty and not REPLY_SUBJECT.match(message.subject)
+def _is_wrapper(message: ThreadMessage, inner_subject: str) -> bool:
+    """Whether a message that is no reply is empty, or a short note under a new subject."""
+    if message.kind is not MessageKind.OWN or REPLY_SUBJECT.match(message.subject):
+        return False
+    note = "".join(message.lines[:MAX_NOTE_LENGTH]).strip()
+    topic = inner_subject.rpartition(":")[2].rpartition("]")[2].strip().lower()
+    is_renamed = topic not in message.subject.lower()
+    return not note or (is_renamed and len(note) <= MAX_NOTE_LENGTH and not DIGIT.search(note))

@@ -82,6 +82,7 @@ MOVE_WORDS = compile_terms(rf"""
     change (?:of|to|in) (?:the |your )?(?:schedule|plans?|location)
     (?:push|mov)(?:e|ed|ing) (?:it|this) (?:back|forward)(?= ?[.!]| an? | by | to | half| one| two)
     (?:bringing|brought) (?:it|this) forward, putt?(?:ing)? (?:it|this) back(?= an? | by | until)
+    (?:the|an?) (?:earlier|later) (?:start |kick-?off )?time, the postponed(?=[^.]{{1,40}} will)
     (?:date|time|day) changed, ^\W?re-?scheduling, (?<=\w )moved(?=[!.]?$), moved(?=:)
     (?:starts?|begins?|be) (?:\w+ ){{1,3}}(?:later|earlier)(?=,? at)
     (?<!is the )new (?:date|time|start time), (?<=- )new day
@@ -101,15 +102,19 @@ ROUTINE_NOUN = join_terms(r"""
 OCCASION = rf"(?:{ROUTINE_NOUN}|{SPECIFIC}|talk|event|show|call)(?= (?:on )?\x01)"
 # "Will be rescheduled" with no date after it calls the event off.
 NO_NEW_VALUE = r"(?![^.]{0,80}\b(?:to|for|until) (?:the )?[\x01\x02]| on \x01)"
+# "The cancelled class" and "the class that was cancelled" name an earlier occasion.
+NOT_ATTRIBUTE = r"(?<!the )(?<!\ba )(?<!for )(?<!only )(?<!that was )(?<!which was )"
 CANCELLATION_WORDS = compile_terms(rf"""
-    (?<!\bhas )cancell?ed(?! (?:rsvps|tickets|orders|seats|bookings|appointments|registrations))
-    has cancell?ed(?![,.]| on| due| so), postponed(?! from), put on hold
+    {NOT_ATTRIBUTE}(?<!\bhas )cancell?ed(?! (?:rsvps|tickets|orders|seats|bookings|appointments|registrations))
+    has cancell?ed(?![,.]| on| due| so), put on hold
+    {NOT_ATTRIBUTE}postponed(?! from)
     (?:let's|will|\w+'ll|please) (?:cancel|postpone|scrap)(?: (?:the|our|my|this|\x01+)|(?=[.,!]|$))
     (?:be|been|is|are) (?:suspended|deferred|shelved) (?:until further notice|indefinitely)
     (?:will|to|must) be re-?scheduled{NO_NEW_VALUE}
     (?:had|has|have|having|needs?) to re-?schedule{NO_NEW_VALUE}(?=[^.]{{0,60}}\x01)
     (?:remove|delete|take|strike)\b[^.]{{1,80}} (?:from|off) your (?:calendars?|diar(?:y|ies))
     (?<=[\x01\x02] )is no longer (?:needed|necessary|required), {NOT} occur(?:ring)?
+    no longer available for your
     (?:unable|not (?:be )?able) to (?:hold|run|host|stage) (?:the|our|this|\x01+)
     there (?:will not|won't) be (?:an?|any) (?:\w+ )?{OCCASION}
     (?:are|\w+'re) skipping
@@ -157,7 +162,8 @@ NEXT_WEEK = compile_terms("next (?:week|month)")
 THIS_WEEK = compile_terms("this week")
 # With one of these, a sentence only allows for a change.
 CONDITION_WORDS = compile_terms(r"""
-    if, unless, should (?:you|the|it|we), in (?:the )?(?:event|case) of, in case, otherwise
+    if, unless, should (?:you|the|it|we), in (?:the )?(?:\w+ )?(?:event|case) (?:of|that), in case
+    otherwise
     (?:cancell?ation|refund|booking|our|the) policy
     (?:may|might|can|could|cannot|can't|must) be, less than, fees?, charged?, within \d+ \w+
     (?<!\bi )(?<!\bwe )(?:need|wish|want|like) to (?:cancel|reschedule|change)
@@ -174,12 +180,14 @@ STANDING_WORDS = compile_terms(r"""
 """)
 # A sentence with one of these can be about the event of an earlier sentence.
 BACK_REFERENCE = compile_terms(r"""
-    it, this, that, we, event, appointment, booking, session, meeting, trip, tour, performance
+    it, this, that(?! day| morning| afternoon| evening| night| week), we, event, appointment
+    booking, session, meeting, trip, tour, performance
 """)
 # Beside the verb of a change, these stand for the event or for one of its details.
 CHANGED_THING = compile_terms(r"""
     (?<![\w,] )(?:cancell?ed|postponed|re-?scheduled|moved)(?=[:!]| -)
-    it(?:'s)?, this(?! year), that's, dates?, times?, day, venue, room, location, plans?, schedule
+    it(?:'s)?, this(?! year), that's, dates?, times?, (?<!that )day, venue, room, location, plans?
+    schedule
     the following, below
     \x01+, \x02+, to (?:cancel|postpone|re-?schedule|re-?arrange)(?=[.,!]|$| (?:due|as|because|for))
 """)
@@ -190,15 +198,17 @@ CHANGE_HINT = compile_terms(r"""
     (?:cancell?ing|postponing|re-?scheduling|cancels|postpones)(?=[^.]{0,60}\x01)
     apologies for (?:the|any) (?:change|confusion), (?:sorry|apolog\w+)[^.]* (?:wrong|error)
     (?:has|have|\w+'ve|been) moved to
-    (?:have|\w+'ve) changed(?! over| since), scrapped, abandoned, suspended, amendment
+    (?:have|\w+'ve) changed(?! over| since), scrapped, abandoned, suspended
     (?<!by )(?<!not a )mistake, (?:sent|booked|invited)(?: \w+){0,3} by mistake
     make that(?! clear| happen| work| possible), i meant(?! what| it), scratch that, edit(?=:)
     (?:ignore|disregard) (?:my|our|the)(?: \w+){0,2} (?:e-?mail|message|letter|note|date|time)
     (?:ignore|disregard) (?:my|our|the) (?:last|previous|earlier|above|below|invit\w+)
     (?:start|begin|be)s? (?!\w+ed |sent |given )(?:\w+ ){1,3}(?:later|earlier)(?! in the)
     (?:later|earlier) than \w+ed
-    (?:have|\w+'ve|been) (?:refunded|removed|released), typo, oops, or rather
+    (?:have|\w+'ve|been) (?:refunded|removed), typo, oops, or rather
     \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold
+    (?:slot|place|seat|table|booking|appointment) (?:\w+ ){1,2}released, amendment(?= to| of|:)
+    (?:the|that was|which was) (?:cancell?ed|postponed)
     will instead, (?:whether to|option of|consider(?:ing)?|we (?:may|might)|should we) cancel\w*
     had (?:planned|hoped|intended|meant) to, no-go, ha(?:s|ve) (?:had to )?(?:withdrawn?|pulled out)
     (?<!someone )(?<!someone has )(?<!someone has just )(?:dropped|backed|pull|pulled) out

@@ -26,6 +26,13 @@ TENTATIVE_WORDS = compile_terms(r"""
     if (?:that|this) (?:time|date|day) (?:is no good|(?:does|is)(?: not|n't) (?:work|suit|good))
     (?:\w+'ll|will|about to) finali[sz]e (?:this|it|the (?:dates?|times?)), all but confirmed
     (?:this|it|(?:date|time)(?: and \w+)?) (?:is|are) (?:still )?(?:subject|liable) to change
+    doodle(?:\.\w+| poll), when2meet
+    vote (?:for|on) (?:an? |the |all |your )?(?:\w+ )?(?:dates?|times?)
+    (?:this|that|it|which) (?:may|might|could) (?:well |still |yet )?(?:change|move|slip)
+    waiting (?:to hear|for (?:\w+ ){1,3}(?:approval|confirmation|answer|go-ahead))
+    for (?:it|this|the \w+) to go ahead, that(?:'s| is) (?:only )?(?:if|assuming|provided)
+    (?:received|reviewing) your (?:\w+ )?request, in touch to confirm, in your (?:basket|cart)
+    (?:joined|added to|placed on) (?:the|our|a) wait(?:ing)?[ -]?list
     weather[ -]dependent, (?<!\()(?<![a-z] )weather permitting(?=\W*$)
 """)
 # Only a detail is open in "Speaker: TBC" and "tentative topics", and the event stands.
@@ -46,6 +53,9 @@ HEDGE_WORDS = compile_terms(r"""
     thinking (?:of|about), leaning
     hop(?:e|ing) to(?! see| have you| welcome), (?<!if you )could, likely, depend(?:s|ing)
     (?:aim|shoot|try)(?:ing)? for, aiming to, targeting, considering, wonder(?:ing)? (?:if|whether)
+    (?:my|our|one) (?:suggestion|proposal|preference)
+    should be(?= on| at| \x01), any(?:one|body) up for
+    (?:i'd|i would) like to (?:meet|schedule|set up|arrange|book), (?:open|free|clear) (?:on|in) my
     how about, what about, propos(?:es?|ing), (?<!the )proposed, suggest(?:s|ed|ing)?, let's say
     (?:trying|attempting) to (?:set|schedul|arrang|organi|get|put|find)\w*, if (?:at all )?possible
     looks like (?:it|the \w+) (?:will|is), looking to be, possible (?:meeting|call|date|time)

@@ -41,6 +41,7 @@ DOUBT = compile_terms(rf"""
 # These are doubts only as the first words of a remark.
 DOUBT_OPENING = compile_opening(r"""
     (?:maybe|perhaps|possibly|probably|hopefully|i think|i hope|i guess|we'll see)(?=\W*$)
+    (?:any )?(?:thoughts|takers|objections)(?=\?), sounds? (?:good|ok|okay)(?=\?)
     or (?:the (?:week|day|weekend)|next|maybe|perhaps|we could)
 """)
 # After one of these, the same words only allow for a case: "If you can't make it".

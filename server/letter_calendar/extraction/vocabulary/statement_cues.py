@@ -38,7 +38,7 @@ UNCONFIRMED_STATUS = re.compile(
     r"(?!confirmed|booked|paid|accepted|approved|scheduled|active|ok|on time|going)\w"
 )
 SUBJECT_STATUS = compile_terms(r"""
-    refund\w*, failed, unsuccessful, declined, expired, (?:updated|revised)(?=:)
+    refund\w*, failed, unsuccessful, declined, expired, (?:updated|revised|hold)(?=:)
     (?:draft|proposed)(?=:|\]|\)| (?:\w+ )?(?:timetable|schedule|programme|dates?|times?|itinerary))
 """)
 FAREWELL_BEFORE = compile_ending(r"see you(?: all| there)?(?: on)?")

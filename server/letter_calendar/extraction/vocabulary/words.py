@@ -91,6 +91,8 @@ ACRONYMS = frozenset(
     split_terms("""
         wof, nct, agm, egm, pta, pto, ptfa, hoa, mot, mri, ecg, ekg, gcse, inset, nye, ymca, ywca
         uk, usa, nyc, rfc, afc, diy, stem, steam, vip, gaa, pe, eyfs, ii, iii, iv, ucla, aa, ai
+        faq, ceo, cfo, cto, aed, api, eu, ui, ux, qa, mba, ieee, gui, sig, irs, hiv, icu, ivf, oap
+        lgbt, lgbtq, rsvp, usb, ucl, mit, nasa, nato, esl, iep, okr, ama, bbq, foss
     """)
 )
 

@@ -9,6 +9,7 @@ from letter_calendar.extraction.assembly.checks.remarks import check_remarks
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
@@ -17,6 +18,7 @@ from letter_calendar.extraction.vocabulary import doubt_cues
 TENTATIVE_RADIUS = 4
 # What is unconfirmed is named within this many characters before the cue.
 TOPIC_REACH = 70
+MAX_PROPOSAL_WORD_COUNT = 2
 
 # A date or a time ends the words that "TBC" can be about.
 TOPIC_BREAK = re.compile(r"[\x01\x02;]")
@@ -31,11 +33,12 @@ def check_commitment(draft: Draft) -> Iterator[HoldReason]:
     is_question = statement.text.rstrip(" \"')").endswith("?") and not own.match(
         doubt_cues.RHETORICAL_OPENING
     )
+    is_subject_question = any(_is_bare_question(item) for item in subject)
     is_tentative = any(_is_unconfirmed(item, draft) for item in around)
     is_hedged = statement.search(doubt_cues.HEDGE_WORDS) or (
         statement.start == own.start and statement.match(doubt_cues.CONDITION_OPENING)
     )
-    if is_question or is_tentative or is_hedged:
+    if is_question or is_subject_question or is_tentative or is_hedged:
         yield hold_reasons.TENTATIVE
     if not draft.change_kind:
         clause = scope.anchor.clause
@@ -59,6 +62,12 @@ def _get_statement(anchor: Anchor) -> Excerpt:
     return sentence.slice(
         preamble.end() if preamble else None, digression.start() if digression else None
     )
+
+
+def _is_bare_question(subject: Sentence) -> bool:
+    """Whether the subject is a proposal such as "Lunch on Friday?", and no talk's title."""
+    is_short = len(subject.list_content_words()) <= MAX_PROPOSAL_WORD_COUNT
+    return is_short and subject.text.endswith("?") and bool(find_event_nouns(subject))
 
 
 def _is_unconfirmed(sentence: Sentence, draft: Draft) -> bool:
