@@ -34,7 +34,8 @@ def _find_conflict(first: ExtractedEvent, second: ExtractedEvent) -> HoldReason 
         return hold_reasons.SEVERAL_TIMES
     first_day, second_day = get_day(first.start), get_day(second.start)
     # The reader goes to one of a day's two sittings.
-    is_same_name = (first.title, first.location) == (second.title, second.location)
+    locations = {first.location, second.location} - {None}
+    is_same_name = first.title == second.title and len(locations) <= 1
     if is_same_name and first_day == second_day and not (first.is_all_day or second.is_all_day):
         return hold_reasons.OPTIONS
     is_same_day_of_year = (first_day.month, first_day.day) == (second_day.month, second_day.day)

@@ -104,8 +104,9 @@ OCCASION = rf"(?:{ROUTINE_NOUN}|{SPECIFIC}|talk|event|show|call)(?= (?:on )?\x01
 NO_NEW_VALUE = r"(?![^.]{0,80}\b(?:to|for|until) (?:the )?[\x01\x02]| on \x01)"
 # "The cancelled class" and "the class that was cancelled" name an earlier occasion.
 NOT_ATTRIBUTE = r"(?<!the )(?<!\ba )(?<!for )(?<!only )(?<!that was )(?<!which was )"
+BOOKINGS = join_terms("rsvps, tickets, orders, seats, bookings, appointments, registrations")
 CANCELLATION_WORDS = compile_terms(rf"""
-    {NOT_ATTRIBUTE}(?<!\bhas )cancell?ed(?! (?:rsvps|tickets|orders|seats|bookings|appointments|registrations))
+    {NOT_ATTRIBUTE}(?<!\bhas )cancell?ed(?! {BOOKINGS})
     has cancell?ed(?![,.]| on| due| so), put on hold
     {NOT_ATTRIBUTE}postponed(?! from)
     (?:let's|will|\w+'ll|please) (?:cancel|postpone|scrap)(?: (?:the|our|my|this|\x01+)|(?=[.,!]|$))

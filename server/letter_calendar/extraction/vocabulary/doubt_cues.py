@@ -98,6 +98,7 @@ NEGATION_WORDS = compile_terms(r"""
 # In the date's own clause, these mark a deadline that the words beside the date did not.
 DEADLINE_HINT = compile_terms(r"""
     deadline, last day (?:for|to), (?:voting|entries|applications|bookings)[^.\x01]{1,40} closes?
+    (?:registration|booking|voting|sign-?up)\b[^.\x01]{0,40} ends
     (?:register|apply|pay|reply|sign up)(?: \w+)?: \x01+, must (?:be in|reach)
 """)
 OPTION_WORDS = compile_terms(r"""

@@ -54,6 +54,8 @@ ERRAND_WORDS = compile_terms(r"""
     (?:will|'ll|to) (?:be )?(?:circulat|distribut|issu|post|mail|confirm|order|releas)\w*
     (?:go|goes|going|come|coming) (?:out|home)(?= on| \x01), reminders? will, must be (?:in|back)
     (?:do not|don't|nothing to) (?:eat|drink), fast(?:ing)?, (?:stop|start) taking, doses?
+    will be (?:announced|published|sent|posted|circulated|released|e-?mailed), comes? out
+    (?:registration|booking|voting|sign-?up) ends
     tablets?, give (?:\w+ )?numbers, final numbers, head ?count, hand(?:ed)? in, submit\w*
 """)
 DECISION_WORDS = compile_terms("decided, decision, learned, learnt, heard, told, informed, voted")

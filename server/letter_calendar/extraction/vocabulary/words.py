@@ -111,7 +111,7 @@ BOILERPLATE = compile_terms(r"""
     view (?:this \w+ )?in (?:your |a )?browser, (?:manage|update) (?:your )?(?:e-?mail )?preferences
     terms (?:and|&) conditions apply, t&cs apply, our mailing address, confidentiality notice
     my (?:usual |normal )?(?:working|office) (?:hours|days|pattern), get outlook for
-    (?:upcoming|planned|advance notice of) (?:annual )?(?:leave|pto|ooo), before printing
+    (?:upcoming|planned|advance notice of) (?:annual )?(?:leave|absences?|pto), before printing
 """)
 # A department that signs a message.
 SIGNATORY = re.compile(
