@@ -123,3 +123,9 @@ def test_conference_centre_does_not_make_one_event_of_a_sale():
     event = extract_event("The book sale is 3-4 March, 9am-4pm, at the Oak Conference Centre.")
 
     assert event.rrule.startswith("FREQ=DAILY")
+
+
+def test_attraction_that_ends_with_the_event_leaves_no_doubt_about_the_end():
+    event = extract_event("Winter Fair\n3 March\n11am-4pm\nRaffle 3-4pm")
+
+    assert (event.end.time(), "uncertain_end" in list_codes(event)) == (time(16), False)

@@ -4,6 +4,7 @@ from dataclasses import replace
 from datetime import timedelta
 from itertools import pairwise, takewhile
 
+from letter_calendar.extraction.grammar.folding import TIME_MASK
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.sentences import Sentence
@@ -20,6 +21,8 @@ from letter_calendar.extraction.vocabulary.time_cues import (
 MIN_ENTRY_COUNT = 3
 # An entry can have this many sentences, such as its abstract.
 MAX_ENTRY_LENGTH = 25
+# A time inside a sentence continues a running order only this close to the entry before it.
+MAX_REMARK_DISTANCE = 4
 # The number of sentences in which a whole running order is looked for.
 MAX_LENGTH = 120
 # A longer pause between two slots separates two events.
@@ -173,9 +176,11 @@ def _is_parallel(item: ClassifiedTime, previous: ClassifiedTime) -> bool:
 
 def _follows(item: ClassifiedTime, previous: ClassifiedTime) -> bool:
     gap, length = measure_gap(previous, item), previous.mention.duration
-    is_near = item.sentence.index - previous.sentence.index <= MAX_ENTRY_LENGTH
+    is_remark = item.sentence.is_prose and not item.sentence.text.startswith(TIME_MASK)
+    max_distance = MAX_REMARK_DISTANCE if is_remark and not length else MAX_ENTRY_LENGTH
+    is_near = item.sentence.index - previous.sentence.index <= max_distance
     if length is None:
         return is_near and gap > timedelta()
     # An entry that lies inside the range before it is a part of that, and no successor.
-    is_inside = gap + (item.mention.duration or timedelta()) < length
+    is_inside = gap < length and gap + (item.mention.duration or timedelta()) <= length
     return is_near and timedelta() < gap <= length + MAX_PAUSE and not is_inside
