@@ -57,7 +57,7 @@ def _is_planned(item: ClassifiedTime, analysis: Analysis) -> bool:
         return False
     if sentence.search(date_cues.HABIT_WORDS) or sentence.search(date_cues.PAST_WORDS):
         return False
-    if item.value.minute % MINUTE_STEP:
+    if item.value.minute % MINUTE_STEP or sentence.search(plan_cues.UNREAD_DATE):
         return False
     # A subject that starts with its time, such as "4pm prices", needs an event noun.
     is_heading_time = sentence.is_subject and item.span.start > sentence.start

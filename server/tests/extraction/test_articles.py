@@ -65,3 +65,36 @@ def test_prefers_an_article_to_its_line_in_the_contents():
     events = extract_events(f"In this issue:\n{contents}\n\n{articles}")
 
     assert [(event.title, event.start, event.location) for event in events] == EXPECTED
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "Training: 19 Jan 2pm 21 Jan 10am",
+        "Next week's events:\n\nTuesday - 2pm - Pottery class\nThursday - 10am - Weaving class",
+        "Workshop dates:\n19th Jan - 2pm\n21st - 10am",
+    ],
+)
+def test_gives_each_listed_day_its_own_time(body):
+    starts = [event.start for event in extract_events(body)]
+
+    assert starts == [parse_moment("2027-01-19 14:00"), parse_moment("2027-01-21 10:00")]
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "The workshop runs at 2pm on 19 January and again on 21 January.",
+        "The workshop is on 19 January in Leeds and 21 January in York at 2pm.",
+    ],
+)
+def test_gives_a_repeated_event_the_one_stated_time(body):
+    starts = [event.start for event in extract_events(body)]
+
+    assert starts == [parse_moment("2027-01-19 14:00"), parse_moment("2027-01-21 14:00")]
+
+
+def test_reads_past_a_deadline_in_parentheses():
+    (event,) = extract_events("The workshop is on 19 January (reply by 5pm on 15 January) at 2pm.")
+
+    assert event.start == parse_moment("2027-01-19 14:00")

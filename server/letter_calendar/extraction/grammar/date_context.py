@@ -20,7 +20,7 @@ MAX_NOTE_LENGTH = 1_000
 MAX_MONTH_COUNT = 4
 
 # The words before the weekday in "Next week we have a trip on Tuesday"
-NEXT_WEEK_BEFORE = re.compile(r"\bnext week\b[^.\n]{0,80}\Z")
+NEXT_WEEK_BEFORE = re.compile(r"\bnext week\b(?:[^.\n]{0,80}|[^.\n]{0,30}:\s{1,4})\Z")
 # The words after the weekday in "Tuesday afternoon at 2pm next week"
 NEXT_WEEK_AFTER = re.compile(rf"(?: {DAY_PART})?(?: at [\d:.]{{1,5}}(?: ?[ap]m)?)? next week\b")
 # A first line such as "Meeting next week"

@@ -52,7 +52,7 @@ FULL_YEAR = (
 )
 # " two thousand twenty-eight"
 YEAR_IN_WORDS = rf",?\s(?:in the year )?two thousand (?:and )?(?P<year_words>{CARDINAL})"
-YEAR_SUFFIX = rf"(?:{FULL_YEAR}| '(?P<short_year>\d\d)\b|{YEAR_IN_WORDS})"
+YEAR_SUFFIX = rf"(?:{FULL_YEAR}| ?'(?P<short_year>\d\d)\b|{YEAR_IN_WORDS})"
 # On a ticket, the "1905" of "10NOV 1905" is a time.
 NOT_TICKET_CLOCK = r"(?!(?<=\d[a-z]{3}) (?:1\d|20[0145])\d)"
 # The "-27" of "3-Feb-27". After a space, two digits are a year only at the end of a phrase.
@@ -68,13 +68,13 @@ DAY_MONTH = re.compile(
     rf"{DAY_START}{WEEKDAY_PREFIX}?(?:\bthe )?(?:{NUMBER_START}|{SECOND_DAY_START}){DAY}"
     r"(?:(?: day)? of |[ /-]{0,2}|(?:, ?| - |\. ?)(?=\w{3,9}[,. -]{1,3}20\d\d)"
     rf"|(?:(?<=st|nd|rd|th),|\.) (?=\w{{3,9}}{TIME_AFTER}))"
-    rf"(?P<month>{MONTH})(?![a-z'])(?:\.(?= \d))?"
+    rf"(?P<month>{MONTH})(?![a-z]|'\D)(?:\.(?= \d))?"
     rf"(?:{NOT_TICKET_CLOCK}{YEAR_SUFFIX}|{JOINED_YEAR})?{WEEKDAY_SUFFIX}?"
 )
 # Thursday, January 28th, 2027
 MONTH_DAY = re.compile(
     rf"{MONTH_START}{WEEKDAY_PREFIX}?\b(?P<month>{MONTH})"
-    rf"(?:[. /-]{{0,3}}|[,:] (?={ORDINAL_DIGITS}|{DAY_DIGITS}(?:,? 20\d\d|{TIME_AFTER}))"
+    rf"(?:[. /-]{{0,3}}|\?|[,:] (?={ORDINAL_DIGITS}|{DAY_DIGITS}(?:,? 20\d\d|{TIME_AFTER}))"
     rf"| (?P<inner_weekday>{WEEKDAY}) (?=\d)|\n(?={DAY_DIGITS},? (?:at|from) \d))"
     rf"(?:the )?{DAY}"
     rf"(?!\w|/\d|,\d{{3}}\b){NOT_CLOCK}{YEAR_SUFFIX}?{WEEKDAY_SUFFIX}?"
@@ -93,7 +93,8 @@ ISO_DATE = re.compile(
 NUMERIC_DATE = re.compile(
     rf"{WEEKDAY_OR_DIGIT_START}{WEEKDAY_PREFIX}?"
     rf"{NUMBER_START}(?P<first>\d\d?)"
-    r"(?P<separator>[/.-]| [/|.-] (?=\d\d? . 20\d\d)|(?<=\d\d) \| (?=\d\d \| [23]\d\b))"
+    r"(?P<separator>[/.-]| [/|.-] (?=\d\d? . 20\d\d)|\. (?=\d\d?\. 20\d\d)"
+    r"|(?<=\d\d) \| (?=\d\d \| [23]\d\b))"
     r"(?P<second>\d\d?)"
     rf"(?P=separator)(?:(?P<year>(?:19|20)\d\d)|(?P<short_year>\d\d))"
     rf"(?:(?<=\d{{4}})(?={RUN_ON})|(?![\w/]|\.\d){NOT_CLOCK}){WEEKDAY_SUFFIX}?"
@@ -121,7 +122,7 @@ TIMED_NUMERIC_DATE = re.compile(
 # After a weekday, a plain number is a day if a time follows or if it is too large for an hour.
 PLAIN_DAY = (
     rf"(?<=[a-z] )(?:{DAY_DIGITS}(?= (?:at|from|between) \d| ?@|[ \t]{{1,3}}\d\d?[:.]\d\d)"
-    r"|(?:1[3-9]|2\d|3[01])(?=[,!?\t\n]|[.:] | - [a-z]|$))"
+    r"|(?:1[3-9]|2\d|3[01])(?=[,!?\t\n]|[.:] | - [a-z]| - \d\d?(?::\d\d)? ?[ap]m|$))"
 )
 # Tuesday the 26th
 WEEKDAY_DAY = re.compile(
@@ -143,6 +144,8 @@ INTRODUCED_DAY = re.compile(
     rf"(?! of |[ -](?:\w+ )?{RANKED_NOUN}\b)"
     rf"(?:[ ,(]{{1,2}}(?P<trailing_weekday>{WEEKDAY})\b\)?)?"
 )
+# The "21st" that starts the line "21st - 10am"
+LISTED_DAY = re.compile(rf"(?<=\n)(?P<day>{ORDINAL_DIGITS})(?=(?: -|:)?{TIME_AFTER})")
 # the 15th of next month
 DAY_OF_NEXT_MONTH = re.compile(
     rf"{WEEKDAY_PREFIX}?\bthe (?P<day>{ORDINAL_DIGITS}|{ORDINAL})(?: day)?(?: of)? next month\b"

@@ -18,6 +18,7 @@ from letter_calendar.extraction.grammar.dates import find_date_expressions
 from letter_calendar.extraction.grammar.dependent_weekdays import (
     find_weekday_offset,
     is_end_weekday,
+    is_next_entry,
 )
 from letter_calendar.extraction.grammar.vocabulary import DAY_PART, RANGE_WORD
 from letter_calendar.extraction.types import TextSpan
@@ -115,7 +116,12 @@ def _resolve_dependent(
     if is_end_weekday(previous.span, span, day_count, text):
         return DateMention(span, expression, previous.first_date + timedelta(days=day_count))
     offset = find_weekday_offset(previous.span, span, day_count, text)
-    if offset is None or not previous.is_calendar_date:
+    is_later_in_week = (
+        previous.expression.modifier and expression.weekday > previous.first_date.weekday()
+    )
+    if is_later_in_week and is_next_entry(previous.span, span, text):
+        offset = day_count
+    elif offset is None or not previous.is_calendar_date:
         return None
     value = previous.first_date + timedelta(days=offset)
     stated = replace(expression, modifier="this")

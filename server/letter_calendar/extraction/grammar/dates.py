@@ -62,6 +62,10 @@ def find_date_expressions(text: str, locale: str = "en") -> list[DateExpression]
         *map(read_components, date_patterns.WEEKDAY_DAY.finditer(text)),
         *map(_read_introduced_day, find_hinted(date_patterns.INTRODUCED_DAY, ["on "], text)),
         *map(read_components, date_patterns.BARE_DAY.finditer(text)),
+        *(
+            replace(read_components(match), is_doubtful=True)
+            for match in date_patterns.LISTED_DAY.finditer(text)
+        ),
         *find_relative_dates(text),
     ]
     taken_positions: set[int] = set()
@@ -113,10 +117,13 @@ def _is_day_first(match: re.Match[str], text: str) -> bool:
     has_day_after = date_patterns.MONTH_DAY.match(text, match.start("month"))
     if not has_day_after:
         return True
-    # In "3 March 14th", only the second number is written as a day.
-    is_ordinal_after = match["day"].isdigit() and has_day_after["day"][-2:] in ORDINAL_SUFFIXES
+    # In "3 March 14th" and "3 March 14, 2027", only the second number is written as a day.
+    is_full_after = has_day_after["year"] or has_day_after["day"][-2:] in ORDINAL_SUFFIXES
     is_plain = not (match["weekday"] or ENTRY_NAME.match(text, has_day_after.end()))
-    return not (is_identifier(text, match.start()) or (is_ordinal_after and is_plain))
+    return not (
+        is_identifier(text, match.start())
+        or (match["day"].isdigit() and is_full_after and is_plain)
+    )
 
 
 def _find_numeric_dates(text: str) -> Iterator[DateExpression]:

@@ -12,9 +12,11 @@ from letter_calendar.extraction.types import TextSpan
 MAX_DISTANCE = 160
 # A weekday that ends an event is within this many days of its start.
 MAX_END_DAY_COUNT = 4
+MAX_ENTRY_LENGTH = 600
 
 EARLIER_AFTER = re.compile(r" before(?=[.;)]| at \d| from \d)")
 WEEK_OF_BEFORE = re.compile(r"\b(?:week (?:of|commencing|beginning|starting)|w/[cb]) \Z")
+LINE_START = re.compile(r"\n[ |-]{0,4}\Z")
 LATER_BEFORE = re.compile(r"\bthe following \Z")
 END_BEFORE = re.compile(
     r"\b(?:end(?:s|ing)?|finish\w*|until|return(?:s|ing)?|back|pick[ -]?up|collect\w*)"
@@ -26,6 +28,14 @@ def is_end_weekday(date_span: TextSpan, span: TextSpan, day_count: int, text: st
     """The Sunday of "leave on 5 March and return on Sunday" is the one after that date."""
     is_near = span.start - date_span.end <= MAX_DISTANCE and 0 < day_count <= MAX_END_DAY_COUNT
     return is_near and search_before(END_BEFORE, text, span.start) is not None
+
+
+def is_next_entry(entry_span: TextSpan, span: TextSpan, text: str) -> bool:
+    """Whether two days each start a line, as in the list of one week's events."""
+    is_near = span.start - entry_span.end <= MAX_ENTRY_LENGTH
+    return is_near and all(
+        search_before(LINE_START, text, item.start) for item in (entry_span, span)
+    )
 
 
 def find_weekday_offset(

@@ -19,6 +19,7 @@ CHARACTER_FOLDS = str.maketrans(
         **dict.fromkeys("“”„", '"'),
         **dict.fromkeys("\xa0\u2009\u202f*_", " "),
         **dict.fromkeys("•·∙●▪◦│", "|"),
+        **dict(zip("ˢᵗⁿᵈʳʰ", "stndrh", strict=True)),
         # The only capital whose lower case is two code points.
         "İ": "i",
     }

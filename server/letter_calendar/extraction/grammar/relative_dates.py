@@ -35,7 +35,7 @@ TOMORROW = r"(?:tom+or+ows?|tomo[rz]?|tmrw?|tmw|tomm|2mor+ow?)"
 ORIGIN = rf" (?:from |after )?(?:today|{TOMORROW}|now)"
 # the day after tomorrow, in three days, two weeks today
 RELATIVE_DAY = re.compile(
-    rf"\b(?:(?P<day_after>(?:the )?day after )?(?P<tomorrow>{TOMORROW})(?: night)?"
+    rf"\b(?:(?P<day_after>(?:the )?day after )?(?P<tomorrow>{TOMORROW})(?: night|(?P<week> week))?"
     rf"|today|tonights?|(?:to|2)nite|yesterday|this (?:{DAY_PART}|eve|[ap]\.?m)"
     rf"|(?:in |(?=\w++ [dwf]\w+{ORIGIN}))(?P<count>\d\d?|a|{CARDINAL}) "
     rf"(?P<unit>day|week|fortnight)s?(?:'? time|(?P<origin>{ORIGIN}))?)\b"
@@ -85,7 +85,7 @@ def _read_relative_day(match: re.Match[str]) -> DateExpression:
     if match.group() == "yesterday":
         offset = -1
     elif match["tomorrow"]:
-        offset = 2 if match["day_after"] else 1
+        offset = 1 + bool(match["day_after"]) + 7 * bool(match["week"])
     else:
         is_from_tomorrow = re.search(TOMORROW, match["origin"] or "") is not None
         offset = _count_days(match) + is_from_tomorrow

@@ -14,6 +14,14 @@ from letter_calendar.extraction.roles.times import ClassifiedTime
 
 # Between the dates of "5 and 12 March", which share everything else in their clause.
 LIST_LINK = re.compile(r"[ ,&/+]{0,4}(?:(?:and|or) )?(?:on )?")
+# Between the dates of "5 March in Leeds and 12 March in York" and "5 March and again on 12 March"
+REPETITION_LINK = re.compile(
+    r"(?: \([a-z' ]{1,30}\)| in [a-z']{1,20}(?: [a-z']{1,20})?),? (?:and|or) (?:again )?(?:on )?"
+    rf"|(?:,? at {TIME_MASK}+)?,? (?:and|or) (?:again|(?:will be |is )?repeated) (?:on )?"
+)
+PARENTHESIS = re.compile(r"\([^()]{1,80}\)")
+# The " at 2pm" directly after a date
+OWN_TIME = re.compile(rf"[ ,:@(-]{{1,3}}(?:at |from )?{TIME_MASK}+")
 # Where one event's clause ends and the next begins, the strongest first.
 CLAUSE_BREAKS = (
     re.compile(r";"),
@@ -51,15 +59,57 @@ def create_anchors(dates: list[ClassifiedDate], times: list[ClassifiedTime]) -> 
     """Divide each sentence among its dates."""
     anchors: list[Anchor] = []
     for _, grouped in groupby(dates, key=lambda item: item.sentence.index):
-        lists = _group_lists(list(grouped))
-        sentence = lists[0][0].sentence
-        breaks = [_find_break(first[-1], second[0]) for first, second in pairwise(lists)]
-        bounds = pairwise([sentence.start, *breaks, sentence.end])
-        for items, (start, end) in zip(lists, bounds, strict=True):
-            clause = sentence.slice(start, end)
-            clause_times = select_within(times, clause)
-            anchors += [Anchor(item, clause, clause_times) for item in items]
+        items = list(grouped)
+        asides = _create_asides(items, times)
+        aside_dates = {anchor.mention.span for anchor in asides}
+        aside_times = {item.span for anchor in asides for item in anchor.times}
+        divided = _divide_sentence(
+            [item for item in items if item.span not in aside_dates],
+            [
+                item
+                for item in select_within(times, items[0].sentence)
+                if item.span not in aside_times
+            ],
+        )
+        anchors += sorted([*divided, *asides], key=lambda anchor: anchor.mention.span.start)
     return anchors
+
+
+def _create_asides(dates: list[ClassifiedDate], times: list[ClassifiedTime]) -> list[Anchor]:
+    """A deadline in parentheses, such as "(RSVP by 3 May)", does not divide its sentence."""
+    if not any(item.role is DateRole.EVENT for item in dates):
+        return []
+    return [
+        Anchor(item, aside, select_within(times, aside))
+        for item in dates
+        if item.role is DateRole.DEADLINE
+        for aside in map(item.sentence.slice_match, item.sentence.find_all(PARENTHESIS))
+        if aside.overlaps(item.span)
+    ]
+
+
+def _divide_sentence(dates: list[ClassifiedDate], times: list[ClassifiedTime]) -> list[Anchor]:
+    lists = _group_lists(dates)
+    sentence = dates[0].sentence
+    breaks = [_find_break(first[-1], second[0]) for first, second in pairwise(lists)]
+    clauses = [
+        sentence.slice(*bounds) for bounds in pairwise([sentence.start, *breaks, sentence.end])
+    ]
+    is_time_shared = len(times) == 1 and all(
+        _is_repetition(first[-1], second[0]) for first, second in pairwise(lists)
+    )
+    return [
+        Anchor(item, clause, times if is_time_shared else select_within(times, clause))
+        for items, clause in zip(lists, clauses, strict=True)
+        for item in items
+    ]
+
+
+def _is_repetition(first: ClassifiedDate, second: ClassifiedDate) -> bool:
+    """Whether two dates are those of one event that is held twice, at the same time."""
+    link = first.sentence.slice(first.span.end, second.span.start)
+    is_event = first.role is second.role is DateRole.EVENT
+    return is_event and REPETITION_LINK.fullmatch(link.text) is not None
 
 
 def _group_lists(dates: list[ClassifiedDate]) -> list[list[ClassifiedDate]]:
@@ -94,6 +144,10 @@ def _find_break(first: ClassifiedDate, second: ClassifiedDate) -> int:
     cell = second.sentence.get_cell(second.span.start)
     if cell and cell.value.start > between.start:
         return cell.value.start
+    own_time = between.match(OWN_TIME)
+    if own_time and second.sentence.slice(second.span.end).match(OWN_TIME):
+        # In "3 May 2pm 4 May 10am", each time follows its date.
+        between = between.slice(own_time.end())
     # A date that is no event needs no description, so its neighbour gets all that it can.
     is_first_event = first.role is DateRole.EVENT and first.mention.is_calendar_date
     is_overnight_end = is_first_event and second.mention.expression.is_bare_weekday

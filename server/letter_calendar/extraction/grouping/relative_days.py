@@ -44,7 +44,8 @@ def is_relative_event(
     if stated.is_bare_weekday and _is_habit(anchor):
         return False
     is_arranged = _is_named(anchor, analysis) or anchor.clause.search(plan_cues.MEETING_VERB)
-    return bool(is_arranged) or not _has_calendar_date(selected)
+    is_stated = stated.has_day or _is_announced(anchor, analysis)
+    return bool(is_arranged) or is_stated or not _has_calendar_date(selected)
 
 
 def _is_untimed_event(

@@ -1,5 +1,7 @@
 """Words that show a day or a time to be that of a plan."""
 
+import re
+
 from letter_calendar.extraction.grammar.vocabulary import MONTH
 from letter_calendar.extraction.patterns import compile_ending, compile_terms
 
@@ -34,6 +36,8 @@ OTHER_PERIOD = compile_terms(rf"""
     next +(?:week|month|term|year), weekend, daily, weekly, monthly, the \d\d?th, \d\d?/\d\d?
     (?:in|of|early|late|mid)[ -]{MONTH}, (?!may){MONTH} (?:meet\w+|\d\w*), date(?=:)
 """)
+# A sentence with one of these has a date in a form that was not read.
+UNREAD_DATE = re.compile(rf"\b(?!may|mar\b){MONTH}(?![a-z])|\b20\d\d(?!\d)|\d ?[/\\] ?\d")
 # "See you in the morning at 8" is about the next day, where "8 in the morning" need not be.
 NEXT_MORNING = compile_terms(r"(?<!\d )(?<!clock )in the morning, first thing")
 BOOKING_VERB = compile_terms("booked, reserved, arranged, scheduled")
