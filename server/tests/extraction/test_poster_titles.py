@@ -315,3 +315,9 @@ def test_series_does_not_put_a_long_topic_in_doubt():
     )
 
     assert "uncertain_title" not in list_codes(event)
+
+
+def test_doubtful_word_takes_its_host():
+    event = extract_poster(("Larkfield Civic Society", 12), GAP, GAP, ("Lanterns", 60))
+
+    assert (event.title, is_filed(event)) == ("Larkfield Civic Society: Lanterns", False)

@@ -9,11 +9,12 @@ from letter_calendar.extraction.pages.doubts.gaps import has_missing_title_line
 from letter_calendar.extraction.pages.doubts.locations import (
     is_location_contested,
     is_location_doubtful,
+    is_location_unsupported,
 )
 from letter_calendar.extraction.pages.doubts.rivals import (
-    has_misread_main_time,
     has_rival_time,
     has_side_event_time,
+    may_lack_main_time,
 )
 from letter_calendar.extraction.pages.doubts.times import is_time_doubtful
 from letter_calendar.extraction.pages.doubts.titles import (
@@ -78,7 +79,7 @@ def _refine_event(
     checks = (
         (is_partial or is_title_doubtful(event, document), UNCLEAR_TITLE_REASON),
         (
-            is_time_doubtful(event, document, used_spans) or has_misread_main_time(event, document),
+            is_time_doubtful(event, document, used_spans) or may_lack_main_time(event, document),
             UNCLEAR_TIME_REASON,
         ),
         (is_location_doubtful(event, document), UNCLEAR_LOCATION_REASON),
@@ -100,7 +101,7 @@ def _list_conflicts(
 ) -> Iterator[HoldReason]:
     if has_rival_time(event, document, used_spans) or has_side_event_time(event, document):
         yield hold_reasons.SEVERAL_TIMES
-    if is_location_contested(event):
+    if is_location_contested(event) or is_location_unsupported(event, document):
         yield hold_reasons.UNCERTAIN_LOCATION
 
 

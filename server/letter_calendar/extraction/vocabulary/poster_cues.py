@@ -22,7 +22,7 @@ PRESENTS = re.compile(r"\W*(?:proudly )?(?:presents?|invites? you)\b.{0,12}")
 
 # A call to the reader: "Save the date", "Feeling lucky?"
 SLOGAN_OPENINGS = r"""
-    (?:please |come (?:and |& )?)?join (?:us|in|the|our|me)
+    (?:please |come (?:and |& )?)?join \w+, call to action, appendix
     (?:you|we)(?:'re|'ll| are| need| want| never)
     (?:all|everyone|everybody|beginners|families) (?:are |is |ages )?(?:welcome|invited), open to
     (?:book|register|sign up|apply|enrol+|order|call|rsvp|donate) (?:now|today|here|online|by|at)
@@ -68,8 +68,8 @@ DETAIL_TERMS = r"""
     per (?:person|child), doors, registration, rsvp, contact, e-?mail, tel, phone, information
     info(?! (?:session|meeting|night)), refreshments, prizes, snacks, provided, included, available
     required, recommended, parking, byob, free (?:\w+ )?(?:food|pizza|drinks|lunch), all ages
-    licensed bar, attire, dress code, qr, (?:booking|order|entry|consent) form, schedule, agenda
-    (?:ages?|aged|kids|children|years|grades?) \d\d?(?: ?(?:[-+]|to\b) ?\d*), family[ -]friendly\Z
+    licensed bar, attire, dress code, qr, \w+ form\Z, schedule, agenda
+    (?:ages?|aged|kids|children|years|grades?) \d\d?(?: ?(?:[-+]|to\b) ?\d*)
     adults only, abstract, theme, deadline, rules, details, charity n(?:o|umber)
 """
 DETAIL = re.compile(

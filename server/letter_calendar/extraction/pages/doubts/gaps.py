@@ -12,6 +12,7 @@ from letter_calendar.extraction.pages.doubts.words import (
 )
 from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.pages.vocabulary import has_calendar_term
+from letter_calendar.extraction.patterns import CUE_WINDOW
 from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, PageBox
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.poster_cues import INTRODUCTION_ENDING
@@ -51,7 +52,8 @@ def has_missing_title_line(event: ExtractedEvent, document: PagedDocument) -> bo
     if EVENT_NOUN.search(name):
         return gap >= max(MIN_GAP, MIN_NAMED_KIND_GAP_RATIO * line.font_size)
     # The blank strip after "presents" is where the title's first line would be.
-    is_introduced = INTRODUCTION_ENDING.search(fold_text(document.text[: line.span.start]))
+    before = document.text[max(0, line.span.start - CUE_WINDOW) : line.span.start]
+    is_introduced = INTRODUCTION_ENDING.search(fold_text(before))
     is_dominant = (
         line.font_size >= MIN_DOMINANT_SIZE
         and len(title) >= MIN_DOMINANT_WORD_COUNT

@@ -1,10 +1,10 @@
-"""Doubts a start time beside which the page has another time, read or misread."""
+"""Doubts a start time beside which the page has, or may have, another time."""
 
 import re
 from collections.abc import Sequence
 
 from letter_calendar.extraction.document import PagedDocument
-from letter_calendar.extraction.pages.doubts.words import list_spans, overlaps_any
+from letter_calendar.extraction.pages.doubts.words import find_words, list_spans, overlaps_any
 from letter_calendar.extraction.pages.vocabulary import TIME_PATTERN
 from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import EvidenceField, ExtractedEvent, TextSpan
@@ -19,16 +19,14 @@ ARRIVAL_LEAD = re.compile(
     rf"\b{ARRIVAL}(?: open\w*)?(?: at| from| by)?\W{{0,3}}\Z",
     re.IGNORECASE,
 )
+DOORS_LEAD = re.compile(
+    r"\b(?:doors?|gates?)(?: open\w*)?(?: at| from)?[^\w\n]{0,3}\Z", re.IGNORECASE
+)
 ARRIVAL_ENDING = re.compile(rf"[^\w\n]{{1,3}}{ARRIVAL}\b", re.IGNORECASE)  # "6pm | Doors"
 # A line that adds an attraction to the event: "plus a puppet show at 2pm"
 SIDE_EVENT_LEAD = re.compile(
     r"^(?:plus|also|including|followed by)\b[^\n]*(?:\n[^\n]*)?(?: at|@) ?\Z",
     re.IGNORECASE | re.MULTILINE,
-)
-# "7.159m", "7:3Opm" or "Bpm"
-MISREAD_TIME = re.compile(
-    r"(?<![\w.$£€])(?:\d\d?[:.]\w{2,3} ?\w?m|[\dbgilosz]{1,2}(?:[:.]\w\w)? ?pm|\d\d?[^\W\d]m)\b",
-    re.IGNORECASE,
 )
 
 
@@ -50,16 +48,14 @@ def has_rival_time(
     )
 
 
-def has_misread_main_time(event: ExtractedEvent, document: PagedDocument) -> bool:
-    """Detect the doors' time taken for the start because the one beside it is unreadable."""
-    spans = list_spans(event, EvidenceField.TIME)
-    start = _find_start_time(spans, document.text)
-    if start is None or not search_before(ARRIVAL_LEAD, document.text, start.start):
-        return False
-    lines = _extend_to_lines(start, document.text, ADJACENT_LINE_COUNT)
-    return any(
-        not TIME_PATTERN.fullmatch(match.group())
-        for match in _find_unused(MISREAD_TIME, lines, spans, document.text)
+def may_lack_main_time(event: ExtractedEvent, document: PagedDocument) -> bool:
+    """Detect the doors' time taken for the start. OCR may have missed the time of the show."""
+    start = _find_start_time(list_spans(event, EvidenceField.TIME), document.text)
+    return (
+        start is not None
+        and event.end is None
+        and search_before(DOORS_LEAD, document.text, start.start) is not None
+        and any(word.confidence < 1 for word in find_words(document, [start]))
     )
 
 

@@ -9,6 +9,7 @@ from letter_calendar.extraction.document import LayoutWord, PagedDocument
 from letter_calendar.extraction.grammar.folding import fold_text
 from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.pages.doubts.words import (
+    MIN_LONG_WORD_LENGTH,
     MIN_NAME_CONFIDENCE,
     find_words,
     get_text,
@@ -41,6 +42,7 @@ MIN_CUT_WORD_LENGTH = 3
 
 # Every string of one or two letters.
 LOST_LETTERS = tuple(map("".join, product(ascii_lowercase, ("", *ascii_lowercase))))
+LOST_SUFFIXES = ("ent", "ment", "ion", "tion", "ing", "ity", "nce", "ary", "ers", "ure", "val")
 
 
 def is_title_doubtful(event: ExtractedEvent, document: PagedDocument) -> bool:
@@ -72,7 +74,19 @@ def _is_cut_off(title: Sequence[LayoutWord], document: PagedDocument) -> bool:
     first, last = (get_text(document, word.span).lower() for word in (title[0], title[-1]))
     return (
         _is_unknown(title[0], document) and any(is_common_word(x + first) for x in LOST_LETTERS)
-    ) or (_is_unknown(title[-1], document) and any(is_common_word(last + x) for x in LOST_LETTERS))
+    ) or (
+        _is_unknown(title[-1], document)
+        and any(_is_word_start(last, x) for x in (*LOST_LETTERS, *LOST_SUFFIXES))
+    )
+
+
+def _is_word_start(text: str, ending: str) -> bool:
+    """A short `text` starts some rare word by chance, so it must start a common one."""
+    return (
+        is_english(text + ending)
+        if len(text) >= MIN_LONG_WORD_LENGTH
+        else is_common_word(text + ending)
+    )
 
 
 def _is_unknown(word: LayoutWord, document: PagedDocument) -> bool:

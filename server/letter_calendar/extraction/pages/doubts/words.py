@@ -14,6 +14,8 @@ MIN_NAME_CONFIDENCE = 0.8
 MIN_UNUSUAL_SPELLING_CONFIDENCE = 0.96
 # A shorter word is one letter from an English one by chance.
 MIN_MISSPELLED_LENGTH = 4
+# A name of this length is seldom near an English word by chance, whichever letter differs.
+MIN_LONG_WORD_LENGTH = 7
 
 # Letters that display type makes alike, in either case.
 LOOK_ALIKES = (
@@ -32,7 +34,8 @@ LOOK_ALIKES = (
     "eéè",
     "aáà",
 )
-MISREAD_CASE = re.compile(r"[A-Z]{2}[a-rt-z]|^[a-z][A-Z]{2}")  # "NIGHt" or "wARP", but not "DJs"
+# "NIGHt", "wARP" or "ofLight", but not "DJs"
+MISREAD_CASE = re.compile(r"[A-Z]{2}[a-rt-z]|^[a-z][A-Z]{2}|^[a-z]{2,}[A-Z]")
 MISREAD_CODE = re.compile(r"[A-Z]{2}I\d")  # "HBI04" for "HB104"
 LETTER_RUN = re.compile(r"[^\W\d_]+")
 
@@ -76,13 +79,15 @@ def is_misspelled(word: LayoutWord, document: PagedDocument) -> bool:
         and not is_english(run)
         and not EVENT_NOUN.search(text)
         and page_text.count(run) == 1
-        and any(map(is_english, _list_substitutions(run)))
+        and any(map(is_english, _list_corrections(run)))
         for run in LETTER_RUN.findall(text)
     )
 
 
-def _list_substitutions(text: str) -> list[str]:
-    return [
+def _list_corrections(text: str) -> list[str]:
+    """Return `text` with one look-alike replaced or, if it is long, one inner letter removed."""
+    inner_indexes = range(1, len(text) - 1) if len(text) >= MIN_LONG_WORD_LENGTH else ()
+    return [text[:index] + text[index + 1 :] for index in inner_indexes] + [
         text[:index] + other + text[index + 1 :]
         for index, letter in enumerate(text)
         for group in LOOK_ALIKES

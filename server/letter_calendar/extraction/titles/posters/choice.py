@@ -20,6 +20,7 @@ from letter_calendar.extraction.titles.posters.applicability import (
 )
 from letter_calendar.extraction.titles.posters.companions import (
     find_companion,
+    find_context,
     is_continuation,
     write_title,
 )
@@ -46,6 +47,7 @@ MIN_MARGIN = 1.5
 # The points of a title that OCR did not find.
 UNREAD_TITLE_POINTS = 3.0
 MIN_TOPIC_WORD_COUNT = 5
+MAX_REMNANT_WORD_COUNT = 2
 # A headline with one of these may be a remnant, and the small print can say what the event is.
 FRAGMENT_CUES = frozenset({Cue.ILLEGIBLE, Cue.SHORT, Cue.INTRODUCER})
 DOUBTFUL_SCORE = CONFIDENT_SCORE - 1
@@ -67,12 +69,17 @@ def choose_poster_title(scope: Scope, location: Location | None) -> Title | None
         if described.has_event_noun and not is_vague(described.text):
             return replace(described, score=min(described.score, DOUBTFUL_SCORE))
     rivals = _list_rivals(parts, ranked)
+    is_certain, log_odds = _is_certain(parts, rivals), _compute_log_odds(parts, rivals)
+    is_short = best.name.word_count <= MAX_REMNANT_WORD_COUNT
+    is_doubtful = (is_short and not is_certain) or best.name.line.legibility < 1
+    if is_doubtful and len(parts) == 1 and not best.name.has_event_noun:
+        parts += filter(None, [find_context(best, ranked[1:])])
     return Title(
         write_title([part.name for part in parts]),
         best.name.excerpt,
-        CONFIDENT_SCORE if _is_certain(parts, rivals) else DOUBTFUL_SCORE,
+        CONFIDENT_SCORE if is_certain else DOUBTFUL_SCORE,
         has_event_noun=any(part.name.has_event_noun for part in parts),
-        log_odds=_compute_log_odds(parts, rivals),
+        log_odds=log_odds,
     )
 
 

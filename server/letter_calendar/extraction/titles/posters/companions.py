@@ -1,11 +1,9 @@
 """Completes a poster's title with a second line: its other half, its series or its kind."""
 
-import re
-
 from letter_calendar.extraction.layout.names import restore_case
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH, list_distinctive_words
 from letter_calendar.extraction.titles.posters.names import Name
-from letter_calendar.extraction.titles.posters.scorecard import Cue, ScoredName
+from letter_calendar.extraction.titles.posters.scorecard import OTHER_PURPOSES, Cue, ScoredName
 from letter_calendar.extraction.vocabulary import poster_cues
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 
@@ -22,8 +20,8 @@ MAX_HALF_WORD_COUNT = 3
 # A name that scores this near to the best is as likely to be the title.
 MAX_PEER_MARGIN = 2.0
 SEPARATOR = ": "
-
-CALL_TO_JOIN = re.compile(r"(?:come )?join\b")
+MAX_CONTEXT_WORD_COUNT = 8
+UNFIT_CONTEXT_CUES = (OTHER_PURPOSES - {Cue.INTRODUCER}) | {Cue.SENTENCE, Cue.FOOTER}
 
 
 def find_companion(best: ScoredName, others: list[ScoredName]) -> ScoredName | None:
@@ -32,6 +30,20 @@ def find_companion(best: ScoredName, others: list[ScoredName]) -> ScoredName | N
     if best.name.excerpt.search(poster_cues.SERIES) and (topic := _find_topic(fitting)):
         return topic
     return next((item for item in fitting if _completes(best, item)), None)
+
+
+def find_context(best: ScoredName, others: list[ScoredName]) -> ScoredName | None:
+    """Return the kind of event or else its host, by which a doubtful name can be recognised."""
+    usable = [
+        item
+        for item in others
+        if item.cues.isdisjoint(UNFIT_CONTEXT_CUES) and item.name.line.legibility == 1
+        if 1 < item.name.word_count <= MAX_CONTEXT_WORD_COUNT
+        if len(best.name.original + SEPARATOR + item.name.original) <= MAX_TITLE_LENGTH
+    ]
+    kinds = (item for item in usable if item.name.has_event_noun and Cue.DATED not in item.cues)
+    hosts = (item for item in usable if item.cues & {Cue.ORGANIZER, Cue.INTRODUCER})
+    return next(kinds, None) or next(hosts, None)
 
 
 def write_title(names: list[Name]) -> str:
@@ -78,12 +90,15 @@ def _fits(best: ScoredName, other: ScoredName) -> bool:
 
 
 def _is_remnant(best: ScoredName, other: ScoredName) -> bool:
-    """Detect a label, a call to join, or a stray word that `best` does not need."""
+    """Detect a label, an audience, or a stray word that `best` does not need."""
     name = other.name
     is_label = name.line_excerpt.text.endswith(":") and name.line.box.top > best.name.line.box.top
     is_stray = Cue.LOWER_CASE in other.cues or other.cues >= {Cue.SINGLE_WORD, Cue.ORGANIZER}
     is_small = name.line.font_size < MIN_HALF_SIZE_SHARE * best.name.line.font_size
-    return is_label or (is_stray and is_small) or name.excerpt.match(CALL_TO_JOIN) is not None
+    is_audience = (
+        name.excerpt.search(poster_cues.WELCOME) and name.word_count <= MAX_HALF_WORD_COUNT
+    )
+    return bool(is_label or is_audience or (is_stray and is_small))
 
 
 def _completes(best: ScoredName, other: ScoredName) -> bool:
@@ -92,15 +107,17 @@ def _completes(best: ScoredName, other: ScoredName) -> bool:
     if length > MAX_TITLE_LENGTH or not other.cues.isdisjoint({Cue.LONG, Cue.QUESTION}):
         return False
     is_peer = best.score - other.score <= MAX_PEER_MARGIN
+    is_adjacent = _is_adjacent(name, other_name)
+    is_better_kind = other_name.ends_with_event_noun and not name.ends_with_event_noun
     is_kind = (
         other_name.has_event_noun
-        and not name.has_event_noun
+        and (not name.has_event_noun or (is_adjacent and is_better_kind))
         and other_name.word_count <= MAX_KIND_WORD_COUNT
         and "," not in other_name.original
     )
     is_series = other_name.excerpt.search(poster_cues.SERIES) is not None
     is_generic = not list_distinctive_words(name.excerpt.text)
-    if not _is_adjacent(name, other_name):
+    if not is_adjacent:
         is_large = other_name.line.font_size >= MIN_DISTANT_SIZE_SHARE * name.line.font_size
         is_full_name = (
             other_name.ends_with_event_noun
