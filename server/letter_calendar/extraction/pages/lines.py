@@ -1,5 +1,6 @@
 """Words and lines with their position on the page, from OCR or from a PDF's text layer."""
 
+import math
 import re
 from collections.abc import Iterable
 from dataclasses import dataclass, replace
@@ -15,6 +16,7 @@ DESCENDER_DEPTH = 0.21
 SHORT_DESCENDER_DEPTH = 0.12
 
 MAX_FRAGMENT_LENGTH = 2
+MIN_TILT = math.radians(3)
 
 ASCENDER = re.compile(r"[A-Z0-9bdfhijklt!?&£$#%/()@'’\"]")
 DESCENDER = re.compile(r"[gjpqy()@]")
@@ -34,6 +36,8 @@ class Word:
     is_disputed: bool = False
     irregularity: float = 0.0
     """How little the ink of the word's line resembles letters; above 5 it is mostly a picture."""
+    angle: float = 0.0
+    """The clockwise tilt of the word's line, in radians."""
 
     @cached_property
     def character_count(self) -> int:
@@ -92,6 +96,16 @@ class Line:
         """Return the larger font size of the two lines divided by the smaller."""
         return max(self.font_size, other.font_size) / max(min(self.font_size, other.font_size), 1)
 
+    def measure_overlap_ratio(self, other: "Line") -> float:
+        """Return the shared part of the smaller line. The boxes of tilted lines overlap far more."""
+        angle = max(self, other, key=lambda line: line.box.width).words[0].angle
+        if abs(angle) < MIN_TILT or self.box.is_apart_from(other.box):
+            return self.box.measure_overlap_ratio(other.box)
+        box, other_box = (
+            enclose_boxes(_rotate_box(word, angle) for word in line.words) for line in (self, other)
+        )
+        return box.measure_overlap_ratio(other_box)
+
     def scale_by(self, factor: float) -> "Line":
         return Line(
             tuple(
@@ -108,6 +122,15 @@ class Line:
 def estimate_font_size(text: str, ink_height: float) -> float:
     """Return the em size at which `text` is `ink_height` pixels tall."""
     return ink_height / (_get_ascent(text) + _get_descent(text))
+
+
+def _rotate_box(word: Word, angle: float) -> Box:
+    """Return the box that `word` would have if the page were turned back by `angle`."""
+    height = word.font_size * (_get_ascent(word.text) + _get_descent(word.text))
+    width = max(word.box.width - height * abs(math.sin(word.angle)), 1) / math.cos(word.angle)
+    x = word.box.center_x * math.cos(angle) + word.box.center_y * math.sin(angle)
+    y = word.box.center_y * math.cos(angle) - word.box.center_x * math.sin(angle)
+    return Box(x - width / 2, y - height / 2, x + width / 2, y + height / 2)
 
 
 def _get_ascent(text: str) -> float:

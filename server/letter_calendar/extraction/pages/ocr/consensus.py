@@ -5,7 +5,7 @@ from functools import reduce
 
 from rapidfuzz import fuzz
 
-from letter_calendar.extraction.pages.lexicon import is_english
+from letter_calendar.extraction.pages.lexicon import LETTER_RUN, is_common_word, is_english
 from letter_calendar.extraction.pages.lines import Line
 from letter_calendar.extraction.pages.ocr.hypotheses import normalize_spelling, weigh_reading
 from letter_calendar.extraction.pages.ocr.noise import (
@@ -70,7 +70,16 @@ def _vote_on_spacing(line: Line, readings: Sequence[Line]) -> Line:
 
     # Tesseract drops the spaces between words and in dates more often than it invents them.
     is_sensible = is_english(line.text) or is_temporal(line)
-    return line if is_sensible else max(variants, key=measure_support, default=line)
+    if is_sensible:
+        return line
+    english_variants = [variant for variant in variants if _is_common_english(variant)]
+    return max(english_variants or variants, key=measure_support, default=line)
+
+
+def _is_common_english(line: Line) -> bool:
+    return all(is_common_word(run) for run in LETTER_RUN.findall(line.text)) and all(
+        word.character_count > 1 for word in line.words
+    )
 
 
 def _extend_line(line: Line, other: Line) -> Line:
@@ -115,7 +124,7 @@ def _is_hidden(line: Line, better_lines: Sequence[Line]) -> bool:
 
 def _is_alternative(line: Line, other: Line) -> bool:
     """Return whether `other` is a reading of the same print as `line`."""
-    return line.box.measure_overlap_ratio(other.box) >= MIN_ALTERNATIVE_OVERLAP and (
+    return line.measure_overlap_ratio(other) >= MIN_ALTERNATIVE_OVERLAP and (
         line.measure_size_ratio(other) <= MAX_ALTERNATIVE_SIZE_RATIO
         # Clutter in a strip makes its letters seem larger.
         or (not line.is_fragment and fuzz.ratio(line.text, other.text) >= MIN_REPEATED_TEXT_RATIO)
@@ -124,7 +133,7 @@ def _is_alternative(line: Line, other: Line) -> bool:
 
 def _is_hidden_by(line: Line, better_line: Line) -> bool:
     """Lines of different sizes may overlap, as a stamp does a paragraph, if both are clear."""
-    if line.box.measure_overlap_ratio(better_line.box) < MIN_ALTERNATIVE_OVERLAP:
+    if line.measure_overlap_ratio(better_line) < MIN_ALTERNATIVE_OVERLAP:
         return False
     if is_short_line(line):
         is_headline = not line.is_fragment and line.font_size > better_line.font_size

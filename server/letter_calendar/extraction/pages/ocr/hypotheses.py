@@ -9,6 +9,7 @@ from letter_calendar.extraction.pages.vocabulary import (
     DAY,
     ORDINAL_SUFFIX,
     get_temporal_value,
+    has_calendar_term,
     has_date_or_time,
 )
 
@@ -69,7 +70,7 @@ def is_truncation_of(word: Word, hypothesis: Line) -> bool:
 def is_plausible(text: str) -> bool:
     if any(map(str.isdigit, text)):
         return has_date_or_time(text) or ORDINAL_DAY.match(text) is not None
-    return is_english(text)
+    return is_english(text) or has_calendar_term(text)
 
 
 def weigh_reading(line: Line) -> float:
@@ -101,8 +102,10 @@ def _is_contradicted_by(word: Word, hypothesis: Line) -> bool:
         return False
     if not is_same_extent(word, hypothesis):
         numbers, hypothesis_numbers = _find_numbers(word.text), _find_numbers(hypothesis.text)
-        is_wider = hypothesis.box.width > word.box.width
-        return is_wider and bool(hypothesis_numbers) and not numbers <= hypothesis_numbers
+        if hypothesis.box.width > word.box.width:
+            return bool(hypothesis_numbers) and not numbers <= hypothesis_numbers
+        # A narrower reading may lack digits, but may not have others.
+        return bool(numbers) and any(number not in word.text for number in hypothesis_numbers)
     if value := get_temporal_value(word.text):
         return get_temporal_value(hypothesis.text) not in ("", value)
     is_sensible = is_english(hypothesis.text) or not is_plausible(word.text)

@@ -70,6 +70,9 @@ IMPOSSIBLE_TENS = re.compile(
     re.IGNORECASE,
 )
 
+FIRST_AS_FOURTH = re.compile(r"(?:^|(?<=^[23]))[47](?=st\b)", re.IGNORECASE)  # "4st"
+ELEVEN_AFTER_MONTH = re.compile(rf"^((?i:{MONTH}))[1Il|\]][1IlL|\]J](?=(?i:th)?[,.]?$)")  # "MAYII"
+
 # A 7 without its bar, as in "May /th".
 SLASH_AS_SEVEN = re.compile(r"(?:(?<=\s)|(?<=\s[12])|^)/(?=th\b| ?[ap]m\b|:[0-5]\d)", re.IGNORECASE)
 
@@ -85,6 +88,8 @@ SPELLING_REPAIRS = tuple(
         (r"(?<=\d)([ap])(?:rn|nn|in|rm|mn)\b", r"\1m"),  # "7prn"
         (r"^[,.°](?=[a-z]{2}|\d$)|(?<=[:.]\d\d)°$", ""),  # Specks: ",2" or "7.30°"
         (rf"(?<=\d)[¢°*'’](?={MERIDIEM})", ""),  # "4¢PM"
+        (r"(?<=[a-z]e)€(?=[a-z])|(?<=[a-z])€(?=e)", ""),  # One letter read twice: "Ope€n"
+        (r"(?<=[a-z]{2})€(?=[a-z]|$)|^€(?=[a-z]{4})", "e"),  # "Op€n"
         (r"^(\d\d)!$", r"\1"),  # The rule beside the day of a date badge.
         (rf"(?<=\d)[;,](?=[0-5]\d ?{MERIDIEM})", ":"),  # "7;30pm"
         (r"(?:^|(?<=[\dm]))[~=_–—-]{2,}(?=\d)|(?<=[\dm])[~=](?=\d)", "-"),  # "7—-9pm"
@@ -143,6 +148,8 @@ def _repair_word(line: Line, index: int) -> Word:
     is_after_month = index > 0 and MONTH_PATTERN.fullmatch(line.words[index - 1].text)
     if is_after_month and SUFFIX_AS_DIGIT.search(text):
         return replace(word, text=SUFFIX_AS_DIGIT.sub("", text), is_repaired=True)
+    if (guess := _guess_ones(text, neighbors)) != text:
+        return replace(word, text=guess, is_repaired=True)
     if text == "|" and PRONOUN_CONTEXT.search(neighbors):
         text = "I"
     if text in MISREAD_DASHES and DASH_CONTEXT.search(neighbors):
@@ -159,6 +166,13 @@ def _repair_word(line: Line, index: int) -> Word:
     if is_date_part and (name := _find_misread_name(text)):
         return replace(word, text=name, is_repaired=True)
     return replace(word, text=text)
+
+
+def _guess_ones(text: str, neighbors: str) -> str:
+    """Return `text` with the digit 1 where nothing else would make a date or a time."""
+    if MONTH_PATTERN.search(neighbors):
+        text = FIRST_AS_FOURTH.sub("1", text)
+    return ELEVEN_AFTER_MONTH.sub(r"\1 11", text)
 
 
 def _find_misread_name(text: str) -> str | None:

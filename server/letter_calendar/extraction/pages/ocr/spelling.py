@@ -9,6 +9,8 @@ from letter_calendar.extraction.pages.lines import Line, Word
 
 # A shorter string is one letter away from too many words, and is often an acronym or a name.
 MISREAD_WORD = re.compile(r"(?<![\w@./])[^\W\d_]{5,}(?![\w@/]|\.\w)")
+# A brand starts with a capital or a single letter, unlike "theFuture".
+JOINED_WORDS = re.compile(r"([a-z]{2,})([A-Z][a-z]+)")
 MIN_LENGTH_WITHOUT_WITNESS = 6
 MIN_WITNESS_CONFIDENCE = 0.9
 LOOK_ALIKE_GROUPS = ("CGO", "EF", "DOQ", "ILT", "bh", "ce", "ct", "ilt")
@@ -37,6 +39,8 @@ def _correct_word(word: Word, witnesses: Sequence[str]) -> Word:
 def _correct_text(text: str, witnesses: Sequence[str]) -> str:
     if is_english(text):
         return text
+    if (words := JOINED_WORDS.fullmatch(text)) and all(map(is_common_word, words.groups())):
+        return " ".join(words.groups())
     look_alikes = _list_look_alikes(text)
     known = [other for other in look_alikes if other.lower() in witnesses]
     if not known and len(text) >= MIN_LENGTH_WITHOUT_WITNESS:

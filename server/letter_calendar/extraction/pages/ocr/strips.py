@@ -203,4 +203,5 @@ def _map_word_to_page(word: Word, strip: _StyledStrip, irregularity: float) -> W
         box=enclose_points(np.column_stack(page_corners)),
         font_size=estimate_font_size(word.text, max(height, 1) * region.height / TEXT_HEIGHT),
         irregularity=irregularity,
+        angle=region.angle,
     )

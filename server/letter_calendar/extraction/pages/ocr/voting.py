@@ -2,6 +2,7 @@
 
 import heapq
 import math
+import re
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
@@ -24,6 +25,8 @@ from letter_calendar.extraction.pages.ocr.hypotheses import (
 from letter_calendar.extraction.pages.ocr.noise import is_clear_word
 from letter_calendar.extraction.pages.ocr.repair import repair_line
 from letter_calendar.extraction.pages.vocabulary import (
+    MONTH,
+    ORDINAL_SUFFIX,
     get_temporal_value,
     has_calendar_term,
 )
@@ -34,6 +37,8 @@ PLAUSIBLE_SPELLING_WEIGHT = 1.3
 CONFIRMATION_WEIGHT = 0.6
 # One cluttered strip is read in many styles, which must not outvote a clean one by their number.
 MAX_VOTE_COUNT = 4
+# A spelling needs this share of the support of the most frequent one.
+MIN_SPELLING_SHARE = 0.12
 # An English word replaces an unknown one with this share of its support, unless both are short.
 MIN_VARIANT_SHARE = 0.3
 MIN_VARIANT_LENGTH = 4
@@ -43,6 +48,8 @@ MIN_COMPLETION_CONFIDENCE = 0.65
 MAX_STRAY_LENGTH = 3
 MAX_STRAY_CONFIDENCE = 0.6
 MIN_END_WORD_SUPPORT = 0.5
+# An ornament before "May 14th" must not become a second day.
+DAY_BEFORE_DATE = re.compile(rf"\d\d? {MONTH}\.? \d\d?(?:{ORDINAL_SUFFIX}|, )", re.IGNORECASE)
 
 
 def vote_on_line(line: Line, readings: Sequence[Line]) -> Line:
@@ -79,6 +86,9 @@ def _complete_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
 
 def _is_stray_word(word: Word, line: Line, readings: Sequence[Line]) -> bool:
     """Detect an icon at the end of a line, which most readings of the line leave out."""
+    if word is line.words[0] and DAY_BEFORE_DATE.match(line.text):
+        support = find_support(word, collect_hypotheses(word, readings))
+        return sum_confidence(support) < MIN_END_WORD_SUPPORT * len(readings)
     is_at_end = word in (line.words[0], line.words[-1])
     is_weak = word.character_count <= MAX_STRAY_LENGTH or word.confidence < MAX_STRAY_CONFIDENCE
     is_value = get_temporal_value(word.text) and has_calendar_term(line.text)
@@ -112,10 +122,13 @@ def _vote_on_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
     ]
     spellings.sort(key=lambda spelling: spelling.confidence)
     distinct_spellings = {spelling.text: spelling for spelling in spellings}.values()
-    winner = max(distinct_spellings, key=lambda spelling: _count_votes(spelling, hypotheses))
+    winner = max(
+        _remove_rare_spellings(distinct_spellings, hypotheses),
+        key=lambda spelling: _count_votes(spelling, hypotheses),
+    )
     winner = _find_english_variant(winner, hypotheses) or _find_eleven(winner, spellings) or winner
     support = find_support(winner, hypotheses) or [Line((winner,))]
-    confidences = [hypothesis.confidence for hypothesis in support]
+    confidences = heapq.nlargest(MAX_VOTE_COUNT, (hypothesis.confidence for hypothesis in support))
     # Nothing but the pixels confirms a name, and each style misreads those in the same way.
     is_name = (
         winner.text.isalpha()
@@ -130,6 +143,13 @@ def _vote_on_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
         ),
         is_disputed=is_disputed(winner, hypotheses, sum_confidence(support)),
     )
+
+
+def _remove_rare_spellings(spellings: Iterable[Word], hypotheses: Sequence[Line]) -> list[Word]:
+    """Among dozens of readings, one or two are an English word or a time by chance."""
+    supports = {word: sum_confidence(find_support(word, hypotheses)) for word in spellings}
+    min_support = MIN_SPELLING_SHARE * max(supports.values())
+    return [word for word, support in supports.items() if support >= min_support]
 
 
 def _repeats_neighbor(text: str, word: Word, line: Line) -> bool:
