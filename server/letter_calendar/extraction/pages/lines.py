@@ -97,7 +97,7 @@ class Line:
         return max(self.font_size, other.font_size) / max(min(self.font_size, other.font_size), 1)
 
     def measure_overlap_ratio(self, other: "Line") -> float:
-        """Return the shared part of the smaller line. The boxes of tilted lines overlap far more."""
+        """Return the share of the smaller line that the other covers, allowing for their tilt."""
         angle = max(self, other, key=lambda line: line.box.width).words[0].angle
         if abs(angle) < MIN_TILT or self.box.is_apart_from(other.box):
             return self.box.measure_overlap_ratio(other.box)

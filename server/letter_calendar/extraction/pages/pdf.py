@@ -4,6 +4,7 @@ import math
 import string
 import threading
 import unicodedata
+from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import closing
 from dataclasses import dataclass
@@ -15,6 +16,7 @@ import pypdfium2.raw as pdfium_c
 from letter_calendar.extraction.pages.geometry import MAX_SIDE_LENGTH, Box, Pixels, enclose_boxes
 from letter_calendar.extraction.pages.lines import Line, Word, estimate_font_size
 from letter_calendar.extraction.pages.strokes import measure_stroke_width
+from letter_calendar.extraction.pages.text_layer import Character, split_words
 from letter_calendar.extraction.pages.validation import DamagedFileError, validate_page_count
 
 # About 200 dpi on A4. A fixed pixel count bounds the memory whatever size the page declares.
@@ -24,10 +26,9 @@ MIN_DECODED_SHARE = 0.9
 # Print has fewer different symbols in a line, or more letters between them.
 MIN_GARBLED_SYMBOL_COUNT = 6
 MIN_GARBLED_SYMBOL_SHARE = 0.4
-# A character further than this from the previous one, in line heights, starts another word.
-MAX_CHARACTER_GAP = 0.5
 # Text at a steeper angle is left to OCR, which levels each line.
 MAX_TILT_DEGREES = 3
+MIN_OVERPRINT_OVERLAP = 0.6
 # PDFium reports the hyphen at the end of a line as this control character.
 LINE_END_HYPHEN = "\x02"
 
@@ -40,13 +41,6 @@ class PdfPage:
     image: Pixels
     lines: tuple[Line, ...]
     """Empty when the page has no usable text layer."""
-
-
-@dataclass(frozen=True)
-class _Character:
-    text: str
-    ink_box: Box
-    advance_box: Box
 
 
 def read_pdf(content: bytes) -> list[PdfPage]:
@@ -72,13 +66,13 @@ def _read_page(document: pdfium.PdfDocument, index: int) -> PdfPage:
         characters = list(_read_characters(page, bitmap.get_posconv(page)))
     if not _is_decoded(characters):
         return PdfPage(image, ())
-    words = [_create_word(group, image) for group in _split_words(characters)]
+    words = [_create_word(group, image) for group in split_words(characters)]
     # Text that leaves no ink is hidden, covered or outside the page.
-    lines = _group_lines([word for word in words if word.stroke_width > 0])
+    lines = _group_lines(_remove_overprinted([word for word in words if word.stroke_width > 0]))
     return PdfPage(image, tuple(line for line in lines if not _is_garbled(line)))
 
 
-def _read_characters(page: pdfium.PdfPage, converter: pdfium.PdfPosConv) -> Iterator[_Character]:
+def _read_characters(page: pdfium.PdfPage, converter: pdfium.PdfPosConv) -> Iterator[Character]:
     def convert_box(left: float, bottom: float, right: float, top: float) -> Box:
         (x1, y1), (x2, y2) = converter.to_bitmap(left, top), converter.to_bitmap(right, bottom)
         return Box(min(x1, x2), min(y1, y2), max(x1, x2), max(y1, y2))
@@ -88,7 +82,7 @@ def _read_characters(page: pdfium.PdfPage, converter: pdfium.PdfPosConv) -> Iter
         for index in range(text_page.count_chars()):
             text = chr(pdfium_c.FPDFText_GetUnicode(text_page, index))
             is_skipped = _is_invisible(text_page, index) or _is_tilted(text_page, index, rotation)
-            yield _Character(
+            yield Character(
                 text=" " if is_skipped else text.replace(LINE_END_HYPHEN, "-"),
                 ink_box=convert_box(*text_page.get_charbox(index)),
                 advance_box=convert_box(*text_page.get_charbox(index, loose=True)),
@@ -109,7 +103,7 @@ def _is_tilted(text_page: pdfium.PdfTextPage, index: int, page_rotation: int) ->
     return abs(math.remainder(tilt, 360)) > MAX_TILT_DEGREES
 
 
-def _is_decoded(characters: list[_Character]) -> bool:
+def _is_decoded(characters: list[Character]) -> bool:
     texts = [character.text for character in characters if not character.text.isspace()]
     return sum(text.isprintable() for text in texts) >= MIN_DECODED_SHARE * len(texts)
 
@@ -121,28 +115,23 @@ def _is_garbled(line: Line) -> bool:
     return is_varied and len(symbols) >= MIN_GARBLED_SYMBOL_SHARE * len(line.text)
 
 
-def _split_words(characters: list[_Character]) -> list[list[_Character]]:
-    groups: list[list[_Character]] = [[]]
-    for character in characters:
-        if character.text.isspace() or not character.text.isprintable():
-            groups.append([])
-        elif groups[-1] and not _is_adjacent(groups[-1][-1].advance_box, character.advance_box):
-            groups.append([character])
-        else:
-            groups[-1].append(character)
-    return [group for group in groups if group]
-
-
-def _is_adjacent(previous: Box, box: Box) -> bool:
-    gap = -previous.measure_x_overlap(box)
-    return previous.is_level_with(box) and gap <= MAX_CHARACTER_GAP * box.height
-
-
-def _create_word(characters: list[_Character], image: Pixels) -> Word:
+def _create_word(characters: list[Character], image: Pixels) -> Word:
     text = unicodedata.normalize("NFKC", "".join(character.text for character in characters))
     box = enclose_boxes(character.ink_box for character in characters)
     font_size = estimate_font_size(text, box.height)
     return Word(text, box, font_size, stroke_width=measure_stroke_width(image, box))
+
+
+def _remove_overprinted(words: list[Word]) -> list[Word]:
+    """Keep one copy of a word that is drawn again as its shadow, its outline or to look bold."""
+    boxes_by_text: defaultdict[str, list[Box]] = defaultdict(list)
+    kept = []
+    for word in words:
+        boxes = boxes_by_text[word.text]
+        if all(word.box.measure_overlap_ratio(box) < MIN_OVERPRINT_OVERLAP for box in boxes):
+            boxes.append(word.box)
+            kept.append(word)
+    return kept
 
 
 def _group_lines(words: list[Word]) -> tuple[Line, ...]:

@@ -7,9 +7,10 @@ from letter_calendar.extraction.document import PagedDocument
 from letter_calendar.extraction.pages.decoding import decode_image
 from letter_calendar.extraction.pages.geometry import Box
 from letter_calendar.extraction.pages.layout.composition import PageContent, compose_document
-from letter_calendar.extraction.pages.ocr.alignment import crop_to_sheet
+from letter_calendar.extraction.pages.ocr.artwork import has_artwork
 from letter_calendar.extraction.pages.ocr.page import Page
 from letter_calendar.extraction.pages.ocr.passes import (
+    ARTWORK_PASS_COUNT,
     FURTHER_PASSES,
     read_image_page,
     read_text_page,
@@ -39,24 +40,25 @@ def read_pages(
         for page in _read_file(content):
             pages.append(page)
             validate_page_count(len(pages))
-    document = _compose_pages(pages)
-    for run_pass in FURTHER_PASSES:
-        if is_sufficient(document):
-            break
+    # An event seems complete when a caption stands in for a headline that was not detected.
+    is_illustrated = any(has_artwork(page.image, page.lines) for page in pages)
+    for index, run_pass in enumerate(FURTHER_PASSES):
+        is_required = is_illustrated and index < ARTWORK_PASS_COUNT
+        if not is_required and is_sufficient(document := _compose_pages(pages)):
+            return document
         pages = [run_pass(page) if time.monotonic() < deadline else page for page in pages]
-        document = _compose_pages(pages)
-    return document
+    return _compose_pages(pages)
 
 
 def _read_file(content: bytes) -> Iterator[Page]:
     if validate_file(content) != PDF_MEDIA_TYPE:
-        yield read_image_page(crop_to_sheet(decode_image(content)))
+        yield read_image_page(decode_image(content))
         return
     for page in read_pdf(content):
         if page.lines:
             yield read_text_page(page.image, page.lines)
         else:
-            yield read_image_page(crop_to_sheet(page.image))
+            yield read_image_page(page.image)
 
 
 def _compose_pages(pages: Sequence[Page]) -> PagedDocument:

@@ -26,6 +26,10 @@ TIME_PATTERN = re.compile(  # 7pm
 VALUE_PATTERN = re.compile(
     rf"\d|(?<![a-z])(?:{MONTH}|{WEEKDAY}|[ap](?=\.?m\b))(?![a-ln-z])", re.IGNORECASE
 )
+PARTIAL_VALUE_PATTERN = re.compile(  # "MARCH", "PM" or "- 9pm"
+    rf"^(?:{MONTH}\b|pm\b|[-–—:] ?\d)|\b(?:{MONTH}|{WEEKDAY})[.,]?$|(?:\d|[ap]m) ?[-–—]$",
+    re.IGNORECASE,
+)
 
 LABEL_PATTERN = re.compile(  # "Appointment time:"
     r"(?:\w+ )?(?:dates?|days?|times?|when|where|what|who|venue|location|place|address|event"
@@ -50,6 +54,11 @@ def has_calendar_term(text: str) -> bool:
     return has_date_or_time(text) or bool(
         MONTH_PATTERN.search(text) or WEEKDAY_PATTERN.search(text)
     )
+
+
+def has_partial_date_or_time(text: str) -> bool:
+    """Detect a month, a weekday or half of a time at an end of `text`, which lacks its number."""
+    return not DATE_PATTERN.search(text) and PARTIAL_VALUE_PATTERN.search(text) is not None
 
 
 def get_temporal_value(text: str) -> str:

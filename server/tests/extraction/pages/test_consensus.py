@@ -1,6 +1,7 @@
 from dataclasses import replace
 
-from letter_calendar.extraction.pages.lines import Line
+from letter_calendar.extraction.pages.geometry import Box
+from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.ocr.consensus import merge_readings
 from tests.extraction.pages.factories import create_line
 
@@ -149,3 +150,62 @@ def test_doubtful_sign_in_a_gap_is_dropped():
     reading = create_line("left column = right column", confidence=0.5)
 
     assert merge_readings([reading])[0].text == "left column right column"
+
+
+def test_rare_english_reading_does_not_outvote_a_name():
+    readings = [("Room GATC", 0.9)] * 20 + [("Room Gate", 0.7)] * 2
+
+    assert merge_last_word(*readings).text == "GATC"
+
+
+def test_many_doubtful_readings_do_not_make_a_digit_confident():
+    assert merge_last_word(*[("at 7pm", 0.4)] * 30).confidence < 0.85
+
+
+def test_narrower_reading_with_another_digit_disputes_the_word():
+    (line,) = merge_readings([create_line("May 4th"), create_line("May 1", confidence=0.8)])
+
+    assert line.words[-1].is_disputed
+
+
+def test_ornament_before_a_complete_date_is_no_day():
+    ornament, date = create_line("3", x=83, confidence=0.6), create_line("June 14th")
+
+    (line,) = merge_readings([Line(ornament.words + date.words)] * 2 + [date])
+
+    assert line.text == "June 14th"
+
+
+def test_reading_with_spaces_between_english_words_is_preferred():
+    readings = [create_line("Save thedate"), create_line("Save the date", confidence=0.5)]
+
+    assert merge_readings(readings)[0].text == "Save the date"
+
+
+def test_space_is_restored_before_a_capital():
+    assert merge_readings([create_line("Meet theTeacher")])[0].text == "Meet the Teacher"
+
+
+def test_neighbouring_tilted_lines_are_both_kept():
+    lines = [
+        Line((Word(text, Box(100, top, 400, top + 110), 40, 0.95, angle=-0.27),))
+        for text, top in (("Community", 400), ("Barbecue", 445))
+    ]
+
+    assert len(merge_readings(lines)) == 2
+
+
+def test_dash_that_the_best_reading_lacks_is_restored():
+    readings = [create_line("2:00PM 3:30PM"), create_line("2:00PM-3:30PM", confidence=0.7)]
+
+    assert merge_readings(readings)[0].text == "2:00PM - 3:30PM"
+
+
+def test_day_that_one_detection_cut_off_is_completed_and_disputed():
+    readings = [create_line("6 October", x=110)] * 8 + [
+        create_line("26 October", confidence=0.7)
+    ] * 2
+
+    day = merge_readings(readings)[0].words[0]
+
+    assert (day.text, day.is_disputed) == ("26", True)

@@ -22,6 +22,8 @@ from tests.extraction.pages.factories import create_line
         ("April Sth", "April 5th"),
         ("JUNE /TH", "JUNE 7TH"),
         ("Monday II", "Monday 11"),
+        ("MARCHII", "MARCH 11"),
+        ("4st June", "1st June"),
         ("DECEMPER", "December"),
         ("5 Novernber", "5 November"),
         ('JULY 167"', "JULY 16"),
@@ -38,6 +40,8 @@ def test_look_alike_in_a_date_or_time_is_repaired_and_marked(text, expected):
     ("text", "expected"),
     [
         ("7prn", "7pm"),
+        ("Ope€n Day", "Open Day"),
+        ("4 € 5 June", "4 & 5 June"),
         ("7;30pm", "7:30pm"),
         ("2pm = 4pm", "2pm - 4pm"),
         ("Ist Floor", "1st Floor"),

@@ -22,6 +22,8 @@ MAX_GLYPHS_OUTSIDE_SHEET = 7
 FRAME_MARGIN = 0.01
 # Below this skew the two ends of a table row stay level enough.
 MIN_SKEW = math.radians(0.5)
+# Fewer glyphs may be a tilted slogan or a pattern in a picture.
+MIN_SKEW_GLYPH_COUNT = 25
 
 # Tesseract gives words this long and this confident only to upright text.
 MIN_LEGIBLE_LENGTH = 4
@@ -49,7 +51,7 @@ def remove_skew(image: Pixels) -> tuple[Pixels, list[TextRegion]]:
     angles = [
         region.angle for region in regions if region.is_regular for _ in range(region.glyph_count)
     ]
-    if not angles or abs(skew := float(np.median(angles))) < MIN_SKEW:
+    if len(angles) < MIN_SKEW_GLYPH_COUNT or abs(skew := float(np.median(angles))) < MIN_SKEW:
         return image, regions
     level_image, _ = rotate_image(image, skew)
     return level_image, detect_regions(convert_to_grey(level_image))

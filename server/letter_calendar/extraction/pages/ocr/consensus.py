@@ -113,7 +113,7 @@ def _score_reading(line: Line) -> float:
     value_count = len(DATE_PATTERN.findall(line.text)) + len(TIME_PATTERN.findall(line.text))
     return VALUE_POINTS * value_count + sum(
         max(word.character_count, 1)
-        * (weigh_reading(Line((word,))) * weigh_spelling(word) - NEUTRAL_CONFIDENCE)
+        * (weigh_reading(Line((word,))) * weigh_spelling(word, line) - NEUTRAL_CONFIDENCE)
         for word in line.words
     )
 

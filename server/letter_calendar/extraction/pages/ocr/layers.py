@@ -11,6 +11,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from letter_calendar.extraction.pages.geometry import Pixels, compute_scale, resize_image
+from letter_calendar.extraction.pages.ocr.arcs import find_arcs
 from letter_calendar.extraction.pages.ocr.glyphs import (
     Floats,
     Indices,
@@ -117,17 +118,21 @@ def _find_lines(ink: Pixels) -> tuple[Pixels, list[TextRegion]]:
     )
     regions = []
     is_text = np.zeros(count, bool)
-    for chain in link_marks(glyphs, LINKS):
-        if not _is_line(glyphs, chain) or fill_ratio[kept[chain]].mean() > MAX_MEAN_FILL_RATIO:
-            continue
-        region = fit_region(glyphs, chain)
-        if region.alignment >= MIN_ALIGNMENT:
+    for chain, region in (*_find_level_lines(glyphs), *find_arcs(glyphs)):
+        is_solid = fill_ratio[kept[chain]].mean() > MAX_MEAN_FILL_RATIO
+        if region.alignment >= MIN_ALIGNMENT and not is_solid:
             regions.append(replace(region, clarity=1, contrast=255))
             is_text[kept[chain]] = True
             is_text |= _find_unlinked_marks(region, centers, np.maximum(width, height))
     is_text_pixel = is_text.take(np.asarray(labels, np.intp))
     text_mask = cv2.dilate(is_text_pixel.astype(np.uint8), np.ones((3, 3), np.uint8))
     return cv2.bitwise_and(ink, ink, mask=text_mask), regions
+
+
+def _find_level_lines(glyphs: Marks) -> Iterator[tuple[Indices, TextRegion]]:
+    for chain in link_marks(glyphs, LINKS):
+        if _is_line(glyphs, chain):
+            yield chain, fit_region(glyphs, chain)
 
 
 def _is_line(glyphs: Marks, chain: Indices) -> bool:

@@ -8,7 +8,7 @@ import cv2
 from letter_calendar.extraction.pages.geometry import Pixels
 from letter_calendar.extraction.pages.lines import Word
 
-SINGLE_ONE = re.compile(r"[1lIftTHN|](?=(?i:[ap]\.?m\b|th\b)|[:./]\d)")  # "lam" or "1:30"
+SINGLE_ONE = re.compile(r"[1lIftTHNW|](?=(?i:[ap]\.?m\b|th\b)|[:./]\d)")  # "lam" or "1:30"
 # In heights of the first mark of the word.
 MAX_ONE_WIDTH = 0.6
 MIN_GLYPH_HEIGHT = 0.5
@@ -23,7 +23,7 @@ def restore_eleven(word: Word, mask: Pixels) -> Word:
     marks = sorted(cv2.connectedComponentsWithStats(mask)[2][1:, :4].tolist())
     sizes = [(width, height) for _, _, width, height in marks]
     glyphs = [size for size in sizes if size[1] >= MIN_GLYPH_HEIGHT * sizes[0][1]]
-    if len(glyphs) != len(word.text.replace(":", "").replace(".", "").rstrip(",")) + 1:
+    if len(glyphs) != word.character_count + word.text.startswith("|") + 1:
         return word
     (width, height), (next_width, next_height) = glyphs[:2]
     is_twin = max(abs(width - next_width), abs(height - next_height)) <= MAX_SIZE_DIFFERENCE

@@ -17,6 +17,7 @@ from letter_calendar.extraction.pages.geometry import (
 )
 from letter_calendar.extraction.pages.lines import Line
 from letter_calendar.extraction.pages.ocr.alignment import (
+    crop_to_sheet,
     find_quarter_turns,
     is_legible,
     remove_skew,
@@ -32,17 +33,24 @@ from letter_calendar.extraction.pages.ocr.lettering import (
     thicken_strokes,
     thin_strokes,
 )
+from letter_calendar.extraction.pages.ocr.noise import is_short_line
 from letter_calendar.extraction.pages.ocr.page import (
     MIN_TEXT_LAYER_COVERAGE,
     Page,
     measure_coverage,
 )
+from letter_calendar.extraction.pages.ocr.reframing import reframe_strips
 from letter_calendar.extraction.pages.ocr.regions import TextRegion
 from letter_calendar.extraction.pages.ocr.stamps import read_stamp
 from letter_calendar.extraction.pages.ocr.strips import Strip, StripStyle, cut_strips, read_strips
 from letter_calendar.extraction.pages.ocr.superscripts import erase_raised_suffixes
 from letter_calendar.extraction.pages.ocr.tesseract import Segmentation, recognize_images
-from letter_calendar.extraction.pages.vocabulary import DATE_PATTERN, TIME_PATTERN, has_date_or_time
+from letter_calendar.extraction.pages.vocabulary import (
+    DATE_PATTERN,
+    TIME_PATTERN,
+    has_date_or_time,
+    has_partial_date_or_time,
+)
 
 PLAIN_STYLE = StripStyle()
 CHECK_STYLES = (StripStyle(padding=4, stretch=1.25), StripStyle(padding=7, stretch=0.8))
@@ -64,6 +72,8 @@ MIN_DISPLAY_HEIGHT = 0.016
 MAX_REREAD_COUNT = 50
 MAX_DISPLAY_COUNT = 12
 MAX_COLOR_COUNT = 40
+MAX_STRIPS_PER_LINE = 2
+MIN_REPEAT_OVERLAP = 0.75
 # Hardly any legible line is more irregular than the first, and few need rereading above the second.
 MAX_IRREGULARITY = 9
 MAX_REREAD_IRREGULARITY = 7
@@ -82,11 +92,12 @@ MIN_SPARSE_CONFIDENCE = 0.75
 
 
 def read_image_page(image: Pixels) -> Page:
-    """The first pass over a photo or scan: level it, turn it upright and read each line once."""
-    page = _read_regions_once(*remove_skew(image))
-    if is_legible(page.readings) or not (turn_count := find_quarter_turns(image)):
-        return page
-    return _read_regions_once(*remove_skew(turn_image(image, turn_count)))
+    """The first pass over a photo or scan: crop it, turn it upright and read each line once."""
+    sheet = crop_to_sheet(image)
+    page = _read_upright(sheet)
+    # An outline without any text in it was a part of a picture.
+    is_blank = all(map(is_short_line, page.lines))
+    return _read_upright(image) if is_blank and sheet is not image else page
 
 
 def read_text_page(image: Pixels, text_layer: Sequence[Line]) -> Page:
@@ -101,9 +112,11 @@ def read_text_page(image: Pixels, text_layer: Sequence[Line]) -> Page:
 
 def reread_doubtful_lines(page: Page) -> Page:
     """Read dates, times and doubtful lines again in other styles, to confirm or correct them."""
-    settled_lines = [line for line in page.settled_lines if not has_date_or_time(line.text)]
-    strips = _find_unsettled_strips(page.strips, settled_lines)[:MAX_REREAD_COUNT]
-    strips = erase_raised_suffixes(strips, page.readings)
+    strips = _find_unsettled_strips(page.strips, _list_final_lines(page))[:MAX_REREAD_COUNT]
+    regions = reframe_strips(strips, page.lines)
+    new_strips = _find_unsettled_strips(cut_strips(convert_to_grey(page.image), regions), [])
+    strips = erase_raised_suffixes([*strips, *new_strips], page.readings)
+    page = replace(page, strips=(*page.strips, *new_strips))
     return page.add_readings(read_strips(strips, CHECK_STYLES))
 
 
@@ -119,6 +132,7 @@ def read_color_channels(page: Page) -> Page:
     darkest, brightest = cv2.min(cv2.min(red, green), blue), cv2.max(cv2.max(red, green), blue)
     highlights = np.maximum(convert_to_grey(page.image), HIGHLIGHT_LEVEL)
     redness = cv2.subtract(red, cv2.max(green, blue))
+    final_lines = _list_final_lines(page)
     strips = [
         strip
         for channel in (darkest, brightest, highlights, redness)
@@ -127,7 +141,7 @@ def read_color_channels(page: Page) -> Page:
             (
                 region
                 for region in detect_regions(channel, COLOR_DETECTION_PIXELS)
-                if not _is_covered(region, page.settled_lines)
+                if not _is_covered(region, final_lines)
             ),
         )
     ]
@@ -141,7 +155,8 @@ def reread_display_type(page: Page) -> Page:
         for strip in _find_unsettled_strips(page.strips, page.settled_lines)
         if strip.region.height >= MIN_DISPLAY_HEIGHT * max(page.image.shape)
     ]
-    return page.add_readings(read_strips(strips[:MAX_DISPLAY_COUNT], DISPLAY_STYLES))
+    strips = _limit_repeats(strips)[:MAX_DISPLAY_COUNT]
+    return page.add_readings(read_strips(strips, DISPLAY_STYLES))
 
 
 def read_sparse_text(page: Page) -> Page:
@@ -168,6 +183,15 @@ FURTHER_PASSES: tuple[Callable[[Page], Page], ...] = (
     reread_display_type,
     read_sparse_text,
 )
+# So many of these passes always run on a page with artwork.
+ARTWORK_PASS_COUNT = 2
+
+
+def _read_upright(image: Pixels) -> Page:
+    page = _read_regions_once(*remove_skew(image))
+    if is_legible(page.readings) or not (turn_count := find_quarter_turns(image)):
+        return page
+    return _read_regions_once(*remove_skew(turn_image(image, turn_count)))
 
 
 def _read_regions_once(image: Pixels, regions: Sequence[TextRegion]) -> Page:
@@ -183,9 +207,19 @@ def _read_regions_once(image: Pixels, regions: Sequence[TextRegion]) -> Page:
 
 
 def _add_color_strips(page: Page, strips: Sequence[Strip]) -> Page:
-    unsettled_strips = _find_unsettled_strips(strips, page.settled_lines)[:MAX_COLOR_COUNT]
+    unsettled_strips = _find_unsettled_strips(strips, _list_final_lines(page))[:MAX_COLOR_COUNT]
     strips = erase_raised_suffixes(unsettled_strips, page.readings)
     return page.add_strips(strips, (PLAIN_STYLE, CHECK_STYLES[0]))
+
+
+def _list_final_lines(page: Page) -> list[Line]:
+    """Leave out recognised dates and times, which are as confident with a digit cut off."""
+    return [
+        line
+        for line in page.settled_lines
+        if line in page.text_layer
+        or not (has_date_or_time(line.text) or has_partial_date_or_time(line.text))
+    ]
 
 
 def _find_unsettled_strips(strips: Sequence[Strip], settled_lines: Sequence[Line]) -> list[Strip]:
@@ -197,6 +231,21 @@ def _find_unsettled_strips(strips: Sequence[Strip], settled_lines: Sequence[Line
         and (strip.region.is_regular or strip.irregularity <= MAX_REREAD_IRREGULARITY)
     ]
     return sorted(unsettled_strips, key=_rank_strip)
+
+
+def _limit_repeats(strips: Sequence[Strip]) -> list[Strip]:
+    """Keep the first few strips of each line, which every colour channel may have detected."""
+    kept: list[Strip] = []
+    for strip in strips:
+        box = strip.region.box
+        repeat_count = sum(
+            box.measure_shared_area(other.region.box)
+            >= MIN_REPEAT_OVERLAP * max(box.area, other.region.box.area)
+            for other in kept
+        )
+        if repeat_count < MAX_STRIPS_PER_LINE:
+            kept.append(strip)
+    return kept
 
 
 def _rank_strip(strip: Strip) -> float:

@@ -3,6 +3,7 @@
 import math
 from dataclasses import dataclass, replace
 from functools import cached_property
+from statistics import median
 
 import cv2
 import numpy as np
@@ -143,7 +144,15 @@ def _fit_baseline_slope(x: Floats, bottoms: Floats, glyph_height: float) -> floa
     runs = x[:, np.newaxis] - x
     is_distant = runs >= np.ptp(x) / 3
     slope = float(np.median((bottoms[:, np.newaxis] - bottoms)[is_distant] / runs[is_distant]))
-    return slope if abs(slope) * np.ptp(x) >= MIN_RISE * glyph_height else 0.0
+    if abs(slope) * np.ptp(x) < MIN_RISE * glyph_height:
+        return 0.0
+    # A raised suffix tilts the fit of a short line, although most glyphs are level.
+    return slope if _measure_spread(bottoms - slope * x) <= _measure_spread(bottoms) else 0.0
+
+
+def _measure_spread(values: Floats) -> float:
+    center = median(values.tolist())
+    return float(median(abs(value - center) for value in values.tolist()))
 
 
 def _fit_curve(
@@ -154,10 +163,8 @@ def _fit_curve(
         return slope, 0.0
     terms = np.column_stack([x, arch, np.ones_like(x)])
     coefficients = np.linalg.lstsq(terms, bottoms)[0]
-    curved_error, straight_error = (
-        np.median(np.abs(residuals - np.median(residuals)))
-        for residuals in (bottoms - terms @ coefficients, bottoms - slope * x)
-    )
+    curved_error = _measure_spread(bottoms - terms @ coefficients)
+    straight_error = _measure_spread(bottoms - slope * x)
     curved_slope, sag, _ = coefficients.tolist()
     is_curved = abs(sag) >= MIN_SAG * glyph_height and curved_error < straight_error / 2
     return (curved_slope, sag) if is_curved else (slope, 0.0)

@@ -19,6 +19,7 @@ from letter_calendar.extraction.pages.vocabulary import (
     ORDINAL_SUFFIX,
     WEEKDAY,
     WEEKDAY_PATTERN,
+    YEAR,
 )
 
 LOOK_ALIKES = "OoQIlLi|!]tfSsBZ§"
@@ -108,7 +109,11 @@ SUFFIX_AS_DIGIT = re.compile(r"(?<=^[0-3]\d)\d[\"”™*]*(?=,?$)")  # 167" for 
 PRONOUN_CONTEXT = re.compile(r"\| (?:am|can|have|will|would|was|hope|write|enclose|look)\b")
 MISREAD_DASHES = ("=", "~", "_")
 DASH_CONTEXT = re.compile(rf"(?:\d|{MERIDIEM}) [=~_] \d", re.IGNORECASE)
-MISREAD_MERIDIEMS = {"prn": "pm", "om": "pm", "arn": "am"}
+MISREAD_AMPERSANDS = ("€", "¢")
+DAY_PAIR = re.compile(
+    rf"\b{MONTH}\.? {DAY} [€¢] {DAY}[,.]? (?:{YEAR}|at)|\b{DAY} [€¢] {DAY} {MONTH}\b", re.IGNORECASE
+)
+MISREAD_MERIDIEMS = {"prn": "pm", "om": "pm", "em": "pm", "arn": "am"}
 MISREAD_FIRSTS = ("Ist", "lst")  # "Ist Floor"
 MAX_MISREAD_TOKEN_LENGTH = 3
 # With one wrong letter, shorter names are too close to ordinary words.
@@ -152,6 +157,8 @@ def _repair_word(line: Line, index: int) -> Word:
         return replace(word, text=guess, is_repaired=True)
     if text == "|" and PRONOUN_CONTEXT.search(neighbors):
         text = "I"
+    if text in MISREAD_AMPERSANDS and DAY_PAIR.search(line.text):
+        text = "&"
     if text in MISREAD_DASHES and DASH_CONTEXT.search(neighbors):
         text = "-"
     if text in MISREAD_MERIDIEMS and index > 0 and line.words[index - 1].text[-1].isdigit():

@@ -35,6 +35,9 @@ INK_THRESHOLD = 110
 MIN_RULE_LENGTH = 81
 # Marks that are centered this far into the margin belong to the line above or below.
 MAX_CENTER_OVERSHOOT = 1
+# The length of a line per glyph, in heights of the line.
+MAX_CONDENSED_PITCH = 0.36
+ORDINARY_PITCH = 0.7
 # The irregularity of a line whose surroundings are as dark as its ink.
 CLUTTER_POINTS = 7
 
@@ -131,10 +134,17 @@ def _cut_strip(grey: Pixels, region: TextRegion) -> Strip:
 def _style_strip(strip: Strip, style: StripStyle) -> _StyledStrip:
     is_default = style.white_level == WHITE_LEVEL
     ink = strip.ink if is_default else _extract_ink(strip.darkness, style.white_level)
+    style = replace(style, stretch=style.stretch * _compute_widening(strip.region))
     styled_ink, styling = _apply_style(style.redraw(ink) if style.redraw else ink, style)
     height, width = ink.shape
     transform = cv2.invertAffineTransform(styling) - [[0, 0, width / 2], [0, 0, height / 2]]
     return _StyledStrip(styled_ink, strip, transform * strip.region.height / TEXT_HEIGHT)
+
+
+def _compute_widening(region: TextRegion) -> float:
+    """Return the stretch that gives extremely condensed type the proportions of ordinary type."""
+    pitch = region.width / region.glyph_count / region.height
+    return ORDINARY_PITCH / pitch if pitch < MAX_CONDENSED_PITCH and not region.is_short else 1
 
 
 def _apply_style(ink: Pixels, style: StripStyle) -> tuple[Pixels, Floats]:

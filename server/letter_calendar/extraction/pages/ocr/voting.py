@@ -2,7 +2,6 @@
 
 import heapq
 import math
-import re
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
@@ -10,6 +9,8 @@ from rapidfuzz.distance import Levenshtein
 
 from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.pages.lines import Line, Word
+from letter_calendar.extraction.pages.ocr.dashes import restore_dashes
+from letter_calendar.extraction.pages.ocr.ends import DAY_PATTERN, complete_word, is_stray_word
 from letter_calendar.extraction.pages.ocr.hypotheses import (
     collect_hypotheses,
     find_overlapping_words,
@@ -22,17 +23,16 @@ from letter_calendar.extraction.pages.ocr.hypotheses import (
     sum_confidence,
     weigh_reading,
 )
-from letter_calendar.extraction.pages.ocr.noise import is_clear_word
 from letter_calendar.extraction.pages.ocr.repair import repair_line
 from letter_calendar.extraction.pages.vocabulary import (
-    MONTH,
-    ORDINAL_SUFFIX,
+    MONTH_PATTERN,
     get_temporal_value,
-    has_calendar_term,
+    has_date_or_time,
 )
 
-# A word of the dictionary, a date or a time outvotes another spelling of similar confidence.
+# A word of the dictionary outvotes another spelling of similar confidence, and a date or time both.
 PLAUSIBLE_SPELLING_WEIGHT = 1.3
+TEMPORAL_SPELLING_WEIGHT = 1.45
 # Readings of the same pixels are not independent, so a confirmation counts for less than the first.
 CONFIRMATION_WEIGHT = 0.6
 # One cluttered strip is read in many styles, which must not outvote a clean one by their number.
@@ -42,70 +42,32 @@ MIN_SPELLING_SHARE = 0.12
 # An English word replaces an unknown one with this share of its support, unless both are short.
 MIN_VARIANT_SHARE = 0.3
 MIN_VARIANT_LENGTH = 4
-MIN_COMPLETION_CONFIDENCE = 0.65
-
-# A word at the end of a line may be an icon if it is this short or this doubtful.
-MAX_STRAY_LENGTH = 3
-MAX_STRAY_CONFIDENCE = 0.6
-MIN_END_WORD_SUPPORT = 0.5
-# An ornament before "May 14th" must not become a second day.
-DAY_BEFORE_DATE = re.compile(rf"\d\d? {MONTH}\.? \d\d?(?:{ORDINAL_SUFFIX}|, )", re.IGNORECASE)
+# Agreement adds confidence only if the readings at a position mostly agree.
+MIN_AGREEMENT = 0.5
 
 
 def vote_on_line(line: Line, readings: Sequence[Line]) -> Line:
     """Return `line` with the spellings that `readings`, which include it, support most."""
-    line = Line(tuple(_complete_word(word, line, readings) for word in line.words))
+    line = Line(tuple(complete_word(word, line, readings) for word in line.words))
     words = tuple(
         _vote_on_word(word, line, readings)
         for word in line.words
-        if not _is_stray_word(word, line, readings)
+        if not is_stray_word(word, line, readings)
     )
     # A word taken from another reading may complete a date that needs repair.
-    return repair_line(Line(words or line.words))
+    return restore_dashes(repair_line(Line(words or line.words)), readings)
 
 
-def weigh_spelling(word: Word) -> float:
-    return PLAUSIBLE_SPELLING_WEIGHT if is_plausible(word.text) else 1
-
-
-def _complete_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
-    """Return the whole English word, if the strip of `line` cut off its first or last letters."""
-    if not word.text.isalpha() or word not in (line.words[0], line.words[-1]):
-        return word
-    completions = [
-        other
-        for hypothesis in collect_hypotheses(word, readings)
-        for other in hypothesis.words
-        if other.confidence >= MIN_COMPLETION_CONFIDENCE
-        and not any(map(str.isdigit, other.text))
-        and is_truncation_of(other, Line((word,)))
-        and find_overlapping_words(other, line) == (word,)
-    ]
-    return max(completions, key=lambda other: other.confidence, default=word)
-
-
-def _is_stray_word(word: Word, line: Line, readings: Sequence[Line]) -> bool:
-    """Detect an icon at the end of a line, which most readings of the line leave out."""
-    if word is line.words[0] and DAY_BEFORE_DATE.match(line.text):
-        support = find_support(word, collect_hypotheses(word, readings))
-        return sum_confidence(support) < MIN_END_WORD_SUPPORT * len(readings)
-    is_at_end = word in (line.words[0], line.words[-1])
-    is_weak = word.character_count <= MAX_STRAY_LENGTH or word.confidence < MAX_STRAY_CONFIDENCE
-    is_value = get_temporal_value(word.text) and has_calendar_term(line.text)
-    if not is_at_end or not is_weak or not word.character_count or is_value or is_clear_word(word):
-        return False
-    whole_readings = [other for other in readings if other.box.width >= line.box.width / 2]
-    if is_english(word.text) and word.character_count >= MAX_STRAY_LENGTH:
-        # A detection that stopped short of the word is no evidence against it.
-        whole_readings = [other for other in whole_readings if find_overlapping_words(word, other)]
-    support = find_support(word, collect_hypotheses(word, readings))
-    is_outvoted = len(support) < MIN_END_WORD_SUPPORT * len(whole_readings)
-    return is_outvoted and (word.character_count <= MAX_STRAY_LENGTH or len(support) == 1)
+def weigh_spelling(word: Word, line: Line) -> float:
+    if has_date_or_time(word.text):
+        return TEMPORAL_SPELLING_WEIGHT
+    is_day = DAY_PATTERN.fullmatch(word.text) and MONTH_PATTERN.search(line.text)
+    return PLAUSIBLE_SPELLING_WEIGHT if is_day or is_plausible(word.text) else 1
 
 
 def _vote_on_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
     """Return the spelling with the most confidence. `readings` includes the word's own `line`."""
-    if word.character_count == 0:
+    if word.character_count == 0 or word.is_disputed:
         return word
     hypotheses = [
         hypothesis
@@ -124,7 +86,7 @@ def _vote_on_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
     distinct_spellings = {spelling.text: spelling for spelling in spellings}.values()
     winner = max(
         _remove_rare_spellings(distinct_spellings, hypotheses),
-        key=lambda spelling: _count_votes(spelling, hypotheses),
+        key=lambda spelling: _count_votes(spelling, line, hypotheses),
     )
     winner = _find_english_variant(winner, hypotheses) or _find_eleven(winner, spellings) or winner
     support = find_support(winner, hypotheses) or [Line((winner,))]
@@ -135,9 +97,12 @@ def _vote_on_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
         and not is_english(winner.text)
         and not get_temporal_value(winner.text)
     )
+    is_agreed = sum_confidence(support) >= MIN_AGREEMENT * sum_confidence(hypotheses)
     return replace(
         winner,
-        confidence=max(confidences) if is_name else _combine_confidences(confidences),
+        confidence=_combine_confidences(confidences)
+        if is_agreed and not is_name
+        else confidences[0],
         is_repaired=all(
             any(word.is_repaired for word in hypothesis.words) for hypothesis in support
         ),
@@ -184,12 +149,12 @@ def _find_english_variant(word: Word, hypotheses: Sequence[Line]) -> Word | None
     return replace(word, text=best_variant.text, confidence=best_variant.confidence)
 
 
-def _count_votes(word: Word, hypotheses: Sequence[Line]) -> tuple[float, float]:
+def _count_votes(word: Word, line: Line, hypotheses: Sequence[Line]) -> tuple[float, float]:
     """Return the weighted support of a spelling, then that of its case and punctuation."""
     support = find_support(word, hypotheses)
     weights = heapq.nlargest(MAX_VOTE_COUNT, map(weigh_reading, support))
     return (
-        weigh_spelling(word) * _combine_confidences(weights),
+        weigh_spelling(word, line) * _combine_confidences(weights),
         sum(weigh_reading(hypothesis) for hypothesis in support if hypothesis.text == word.text),
     )
 
