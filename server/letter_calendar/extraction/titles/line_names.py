@@ -115,8 +115,9 @@ def _join_names(first: Excerpt, second: Excerpt) -> Excerpt | None:
     fits = second.end - first.start <= MAX_TITLE_LENGTH
     has_organization = any(item.search(ORGANIZATION_HEAD) for item in (first, second))
     is_remark = second.search(STATUS_WORD) or LOWER_CASE_WORD.fullmatch(second.original)
+    is_empty = any(item.text.removeprefix("free ") == "event" for item in (first, second))
     is_one_name = (
-        is_joined and fits and not (has_organization or is_remark or first.text == "event")
+        is_joined and fits and not (has_organization or is_remark or is_empty)
     )
     return first.slice(end=second.end) if is_one_name else None
 
@@ -137,7 +138,7 @@ def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
     part = _strip_appeal(part)
     if prefix := part.match(NOTICE_PREFIX):
         part = part.slice(prefix.end())
-    for pattern in (NOTICE_SUFFIX, BOOKING_SUFFIX):
+    for pattern in (BOOKING_SUFFIX, NOTICE_SUFFIX):
         if suffix := part.search(pattern):
             part = part.slice(end=suffix.start())
     venue_links = (link for link in part.find_all(VENUE_LINK) if _is_place(part.slice(link.end())))

@@ -107,7 +107,7 @@ def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Eviden
     if _is_under_date(sentence, scope):
         yield Evidence.UNDER_DATE
         return
-    if sentence.has_date:
+    if sentence.has_date and not any(item is sentence for item in scope.sentences):
         yield Evidence.OTHER_DATE
     if scope.is_shared(sentence):
         yield Evidence.LIST_INTRODUCTION

@@ -38,8 +38,8 @@ MODIFIED = join_terms(r"""
     friendly, competition, contest, challenge, play, production, film, movie, discussion, panel
     forum, debate, chat, sync, kick-?off, launch, opening, celebration, series, gathering, dance
     run, ride, drive, sale, club, holiday, tea, survey, works, programme, program, group, parties
-    league, shift, renewal, replacement, changeover, display, invitational, shoot, upgrade, reboot
-    migration, jam, workgroup
+    league, shift(?!s), renewal, replacement, changeover, display, invitational, shoot, upgrade
+    reboot, migration, jam, workgroup
 """)
 # These name an event only as part of a name: "Picture Day".
 PERIOD = join_terms("night, evening, morning, afternoon, day, week, weekend, break")
@@ -91,6 +91,7 @@ NON_EVENT_AFTER = compile_opening(
     reference, address, policy, forms?, link, id, code, office, desk, area, charges?, manager, lead
     coordinator, secretary, committee, leader, teachers?, provider, notes, results?, suite, studio
     theat(?:re|er), house, hours, times, size, fields, proposals?, minutes, recordings?, slides
+    (?<=call )for (?:speaker|paper|presentation|proposal|talk|abstract|volunteer)s
     (?<=party )of (?:two|three|four|five|six|seven|eight|ten|\d\d?)
     (?:will be |is |are )?(?:not )?(?:provided|included|served), (?:is|are) available
 """,

@@ -82,6 +82,7 @@ SUFFIX_TERMS = r"""
     cancell?ed, postponed, rescheduled, moved, dates, schedule, fixtures, #[\w-]+, announcement
     notice, notification, arrangements, instructions, registration, receipt, agenda
     (?:time|date|venue|room) changed?, (?:now )?on sale(?: now)?, accepted, approved, received, rsvp
+    (?:time|date|day) (?:and|&) (?:time|date|day|place|venue|location)
     type, cancellation, scheduling, itinerary, voucher, enquiry, sign-?up, roster, rota, tix
     (?:for |on )?(?:mon|tues?|weds?|thu(?:rs?)?|fri|tomm?orr?ow|tonite), happening, continued, soon
     preponed, brought forward, (?:time )?(?:window|slot), [x×] ?\d\d?, (?:this|next) wk
@@ -95,6 +96,7 @@ NOTICE_SUFFIX = re.compile(
 # The " booking HW-558120" of "Recycling centre booking HW-558120"
 BOOKING_SUFFIX = re.compile(
     r"(?: booking)?(?: (?:ref |no\.? |#)?(?:[a-z]{1,4}-?\d{4}[\w-]*|\d{5}[\w-]*"
+    r"|(?:[a-z]{3} )?\d\d?-\d{5}[\w-]*"
     r"|[a-z]*\d+[a-z]+\d\w*))\Z| booking\Z"
 )
 
