@@ -15,6 +15,8 @@ from letter_calendar.extraction.vocabulary.words import (
 
 MAX_NAME_WORD_COUNT = 8
 MAX_NAME_LENGTH = 120
+# A longer word in capitals is emphasized, and no acronym.
+MAX_ACRONYM_LENGTH = 6
 
 # What separates two words of one name: " ", " & " or the ". " of "St. Mary's".
 WORD_GAP = re.compile(r" {1,2}| ?[&+/] ?|\. ?| #")
@@ -32,13 +34,13 @@ LOCATION_NAME_END = re.compile(
 )
 # 5C2, but not 41st
 CODE = re.compile(r"(?!\d+(?:st|nd|rd|th)\Z).*\d")
+INNER_CAPITAL = re.compile(r"[a-z]{1,3}[A-Z]")
 # A word with consonants at either end that English can pronounce. "PCI" and "OKC" are none.
 PRONOUNCEABLE = re.compile(
     r"(?=(?:[^aeiouy]|[bcfgkps]l|[bcdfgkptw]r|[cgkprstwz]h|[dst]w|s[ckmnpqt][hlr]?|[cpst]hr|kn|mc"
     r"|ll|ps)?[aeiouy]).*[aeiouy](?:[hlrw]?[^aeiouy]|[lnrw]?(?:[cst]h|tch)|gh[nt]?|ph|c[kt]|[fpsx]t"
     r"|s[kmp]|m[bnp]t?|n[cdgktxz]|gn|[lnrt]z|r?ld|r[ls]t|([^aeiouy])\1)?s?(?:'s?|n't)?"
 )
-MAX_ACRONYM_LENGTH = 6
 
 
 def split_parts(excerpt: Excerpt) -> Iterator[Excerpt]:
@@ -109,12 +111,8 @@ def restore_case(text: str) -> str:
     """Write a name that is all capitals in title case, and capitalize a name's first letter."""
     if text.isupper():
         text = WORD.sub(_restore_word_case, text.replace("’", "'"))
-    first_word = text.partition(" ")[0]
-    return (
-        text[:1].upper() + text[1:]
-        if first_word[1:] == first_word[1:].lower() or "-" in first_word
-        else text
-    )
+    # The first letter of "eSource" stays as it is.
+    return text if INNER_CAPITAL.match(text) else text[:1].upper() + text[1:]
 
 
 def _restore_word_case(match: re.Match[str]) -> str:

@@ -52,7 +52,7 @@ class Title:
     is_from_prose: bool = False
     """False for a line or a cell of its own."""
     log_odds: float = math.inf
-    """How much likelier this name is than all its rivals together. A fixed title has none."""
+    """Of this name against all its rivals: see `odds.py`. A fixed title has no rivals."""
 
     @property
     def is_confident(self) -> bool:

@@ -3,19 +3,12 @@
 import re
 
 from letter_calendar.extraction.grammar.durations import DURATION
-from letter_calendar.extraction.layout.excerpts import Excerpt, find_words
+from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
-from letter_calendar.extraction.vocabulary.event_nouns import PERIOD_NOUN, SPECIFIC_NOUN
-from letter_calendar.extraction.vocabulary.notices import (
-    APPEAL_WORD,
-    BOOKING_SUFFIX,
-    NOTICE_PREFIX,
-    NOTICE_SUFFIX,
-    NOTICE_WORD,
-    TIMING_WORD,
-)
+from letter_calendar.extraction.titles.trimming import is_notice, shorten_name, strip_notice
+from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN
 from letter_calendar.extraction.vocabulary.title_forms import ORGANIZATION_HEAD, STATUS_WORD
 from letter_calendar.extraction.vocabulary.words import (
     MINOR_WORDS,
@@ -28,6 +21,7 @@ from letter_calendar.extraction.vocabulary.words import (
 
 # A part after this many is a detail, even if it has an event noun.
 MAX_NAME_PART_COUNT = 3
+# After a date inside a name, only a kind follows: "board meeting".
 MAX_KIND_WORD_COUNT = 2
 # These make one name of two parts: "Author talk: Odalys Ferrante".
 NAME_JOINTS = {": ", " - "}
@@ -41,15 +35,8 @@ LIST_TAGS = re.compile(r"(?:\[[^\]\n]{1,40}\] ?|\d\d?[.)] )+(?=\S)")
 DISTANCE = re.compile(r"\d\d?k\Z")
 # A date or a recurrence between two words of a name.
 INFIX = re.compile(r" (?:\x01+|\x03{5,11}) ")
+# What "July meeting - final" has after its joint is a remark.
 LOWER_CASE_WORD = re.compile(r"[a-z]+")
-APPEAL_LINK = re.compile(r"(?:for|to|until|till|on|about|regarding) (?=\w)")
-# After one of these, a venue noun belongs to a topic: "on the changes to the library".
-TOPIC_LINK = re.compile(r" (?:to|with|for|about) ")
-# Where a name that is too long can end.
-PHRASE_LINK = re.compile(
-    r" (?:with|and|for|by|using|about|regarding|re|to|on|in|at|from) |(?<=\w{5})\. "
-)
-VENUE_LINK = re.compile(r" (?:at|in|@|on|from) ")
 # A part that names a person: "with Brian", "Dr Helen Pappas"
 COMPANION = re.compile(r"with |w/|(?:dr|mr|mrs|ms|miss|prof)\.? [\w'-]+(?: [\w-]+)?\Z")
 
@@ -89,7 +76,7 @@ def list_line_names(line: Excerpt, is_prose: bool) -> list[Excerpt]:
         parts.pop(1)
     # The "(12A)" after a film's name is a remark, unless the line has nothing else.
     parts = [part for part in parts if part.get_text_before(1) != "("] or parts
-    stripped = [_strip_notice(part, is_prose) for part in parts]
+    stripped = [_read_part_name(part, is_prose) for part in parts]
     return [name for name in stripped if name and not is_venue(name)]
 
 
@@ -116,9 +103,7 @@ def _join_names(first: Excerpt, second: Excerpt) -> Excerpt | None:
     has_organization = any(item.search(ORGANIZATION_HEAD) for item in (first, second))
     is_remark = second.search(STATUS_WORD) or LOWER_CASE_WORD.fullmatch(second.original)
     is_empty = any(item.text.removeprefix("free ") == "event" for item in (first, second))
-    is_one_name = (
-        is_joined and fits and not (has_organization or is_remark or is_empty)
-    )
+    is_one_name = is_joined and fits and not (has_organization or is_remark or is_empty)
     return first.slice(end=second.end) if is_one_name else None
 
 
@@ -132,59 +117,16 @@ def _has_only_capitalized_words(part: Excerpt) -> bool:
     return len(words) > 2 and all(word.original.istitle() for word in words)
 
 
-def _strip_notice(part: Excerpt, is_prose: bool) -> Excerpt | None:
+def _read_part_name(part: Excerpt, is_prose: bool) -> Excerpt | None:
     if part.match(COMPANION) or DURATION.fullmatch(part.text):
         return None
-    part = _strip_appeal(part)
-    if prefix := part.match(NOTICE_PREFIX):
-        part = part.slice(prefix.end())
-    for pattern in (BOOKING_SUFFIX, NOTICE_SUFFIX):
-        if suffix := part.search(pattern):
-            part = part.slice(end=suffix.start())
-    venue_links = (link for link in part.find_all(VENUE_LINK) if _is_place(part.slice(link.end())))
-    if link := next(venue_links, None):
-        part = part.slice(end=link.start())
+    part = strip_notice(part)
     if is_prose and _has_verb(part) and not _has_only_capitalized_words(part):
         return None
     if part.text.endswith("'") and part.get_text_before(1) == "'":
         part = part.slice(end=part.end - 1)
-    name = trim_stop_words(_shorten(part))
-    return None if name is None or _is_notice(name) else name
-
-
-def _is_place(ending: Excerpt) -> bool:
-    return is_venue(ending) and not ending.search(TOPIC_LINK)
-
-
-def _strip_appeal(part: Excerpt) -> Excerpt:
-    """Drop the "Only a few places left on our" that leads up to a name."""
-    name_start, has_appeal = part.start, False
-    for word in find_words(part):
-        if APPEAL_WORD.fullmatch(word.group()):
-            has_appeal = True
-        elif word.group() not in STOP_WORDS:
-            break
-        link = APPEAL_LINK.match(word.string, word.start(), part.end) if has_appeal else None
-        name_start = link.end() if link else name_start
-    return part.slice(name_start)
-
-
-def _is_notice(name: Excerpt) -> bool:
-    """Whether `name` only announces, dates or urges: "Update", "Next week", "Book now"."""
-    words = [word.group() for word in find_words(name)]
-    return (
-        all(NOTICE_WORD.fullmatch(word) or TIMING_WORD.fullmatch(word) for word in words)
-        or all(APPEAL_WORD.fullmatch(word) or word in STOP_WORDS for word in words)
-        or PERIOD_NOUN.fullmatch(name.text) is not None
-    )
-
-
-def _shorten(part: Excerpt) -> Excerpt:
-    """Drop the last phrases of a name that is too long for a title."""
-    if part.end - part.start <= MAX_TITLE_LENGTH:
-        return part
-    links = list(part.slice(end=part.start + MAX_TITLE_LENGTH).find_all(PHRASE_LINK))
-    return part.slice(end=links[-1].start()) if links else part
+    name = trim_stop_words(shorten_name(part))
+    return None if name is None or is_notice(name) else name
 
 
 def trim_stop_words(part: Excerpt) -> Excerpt | None:

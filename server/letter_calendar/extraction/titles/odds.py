@@ -11,7 +11,7 @@ from letter_calendar.extraction.titles.candidates import (
     lacks_topic,
     list_stems,
 )
-from letter_calendar.extraction.titles.qualification import FLAWS
+from letter_calendar.extraction.titles.evidence_groups import FLAWS
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.title_cues import ERRAND
 from letter_calendar.extraction.vocabulary.title_syntax import INDEFINITE_BEFORE

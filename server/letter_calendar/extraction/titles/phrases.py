@@ -29,6 +29,7 @@ from letter_calendar.extraction.titles.noun_phrases import (
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary import title_cues
 from letter_calendar.extraction.vocabulary.event_nouns import (
+    BOOKING_KIND,
     PERIOD_NOUN,
     SPECIFIC_NOUN,
     STANDALONE_NOUN,
@@ -61,8 +62,10 @@ def find_phrases(text: Excerpt) -> Sequence[Candidate]:
 
 
 def _mark_nested(inner: Candidate, outer: Candidate) -> Candidate:
-    is_nested = outer.name.start < inner.name.start < outer.name.end and outer.text[0].isalpha()
-    return inner.add_evidence([Evidence.NESTED]) if is_nested else inner
+    is_nested = outer.name.start < inner.name.start < outer.name.end
+    # "Booking for the gala" is about the gala.
+    is_complement = is_nested and not outer.name.match(BOOKING_KIND)
+    return inner.add_evidence([Evidence.NESTED]) if is_complement else inner
 
 
 def _build_noun_phrase(noun: Excerpt, text: Excerpt, names: list[Candidate]) -> Candidate | None:

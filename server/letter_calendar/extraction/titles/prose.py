@@ -21,7 +21,7 @@ MAX_ELLIPTICAL_WORD_COUNT = 2
 # Any run of content words is a candidate in this many sentences before the date.
 MAX_CHUNK_DISTANCE = 3
 # Further from the date, a name in prose counts only with an event noun or in quotation marks.
-MAX_DISTANCE_BELOW = 1
+MAX_NEAR_DISTANCE_BELOW = 1
 
 # Fields whose value can name the event.
 PHRASE_KINDS = {*NAMING_KINDS, LabelKind.DATE}
@@ -46,7 +46,7 @@ def find_prose_candidates(sentence: Sentence, scope: Scope) -> list[Candidate]:
 
 def _is_remote(sentence: Sentence, scope: Scope) -> bool:
     distance = scope.anchor.sentence.index - sentence.index
-    is_near = -MAX_DISTANCE_BELOW <= distance <= MAX_CHUNK_DISTANCE
+    is_near = -MAX_NEAR_DISTANCE_BELOW <= distance <= MAX_CHUNK_DISTANCE
     return not (is_near or sentence.is_subject or scope.is_repeat(sentence) or '"' in sentence.text)
 
 

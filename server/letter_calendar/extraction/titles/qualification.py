@@ -13,6 +13,7 @@ from letter_calendar.extraction.titles.candidates import (
     lacks_topic,
     list_stems,
 )
+from letter_calendar.extraction.titles.evidence_groups import BODY_ECHOES, FLAWS
 from letter_calendar.extraction.titles.form import DERIVED_EVIDENCE
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import (
@@ -34,30 +35,7 @@ MAX_SHORT_WORD_COUNT = 2
 # The " reminder: " or " on 3 May - " between a kind and its topic.
 SUBTITLE_GAP = re.compile(r"[\w \x01\x02]{0,40}(?::| -+| \|) ")
 
-# With any of these, a candidate is nothing to add to a title.
-FLAWS = {
-    Evidence.AGENT,
-    Evidence.AUDIENCE,
-    Evidence.BACKGROUND,
-    Evidence.CAUSE,
-    Evidence.CLAUSE,
-    Evidence.CODE,
-    Evidence.CREDIT,
-    Evidence.EARLIER,
-    Evidence.EMPTY,
-    Evidence.HYPOTHETICAL,
-    Evidence.LETTERHEAD,
-    Evidence.LOCATION,
-    Evidence.ORGANIZATION,
-    Evidence.PAPERWORK,
-    Evidence.PERIODICAL,
-    Evidence.PROMOTED,
-    Evidence.SENDER,
-    Evidence.SUBJECT_OF_SEVERAL,
-    Evidence.VENUE,
-}
 STATED_EVIDENCE = {Evidence.LABELLED, Evidence.LOOSELY_LABELLED, Evidence.QUOTED, Evidence.FIXTURE}
-BODY_ECHOES = {Evidence.ECHOES_DATE_SENTENCE, Evidence.ECHOES_HEADING, Evidence.ECHOES_PROSE}
 DISTANT_EVIDENCE = {Evidence.LIST_INTRODUCTION, Evidence.BELOW, Evidence.LINE_BELOW, Evidence.FAR}
 NON_TOPIC_EVIDENCE = {Evidence.PAST_SENTENCE, Evidence.NOTICE, Evidence.LOCATIVE_PREPOSITION}
 GENERIC_EVIDENCE = {Evidence.GENERIC, Evidence.VAGUE}

@@ -15,6 +15,7 @@ from letter_calendar.extraction.titles.candidates import (
     is_broad,
     lacks_topic,
 )
+from letter_calendar.extraction.titles.evidence_groups import BODY_ECHOES
 from letter_calendar.extraction.titles.form import list_form_evidence
 from letter_calendar.extraction.titles.lines import find_line_candidates
 from letter_calendar.extraction.titles.position import (
@@ -22,7 +23,6 @@ from letter_calendar.extraction.titles.position import (
     list_sentence_evidence,
 )
 from letter_calendar.extraction.titles.prose import find_prose_candidates
-from letter_calendar.extraction.titles.qualification import BODY_ECHOES
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.titles.sources import group_sources
 from letter_calendar.extraction.titles.syntax import list_syntax_evidence
@@ -32,6 +32,7 @@ from letter_calendar.extraction.titles.syntax import list_syntax_evidence
 DECISIVE_POINTS = (6.0, 4.0)
 # More candidates than a real sentence gives. Comparing them takes quadratic time.
 MAX_CANDIDATES_PER_SENTENCE = 20
+# With one of these, a subject is a name even without an event noun.
 NAME_EVIDENCE = {*BODY_ECHOES, Evidence.ANNOUNCING_SUBJECT, Evidence.PROPER_NAME}
 # A line with one of these can contain a name, but is none as a whole.
 NON_NAME_EVIDENCE = {Evidence.CLAUSE, Evidence.CODE, Evidence.PAPERWORK}

@@ -4,13 +4,11 @@ import re
 from collections import Counter
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.names import restore_case
+from letter_calendar.extraction.layout.names import MAX_ACRONYM_LENGTH, restore_case
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 from letter_calendar.extraction.vocabulary.words import FILLER_ADJECTIVES, STOP_WORDS
 
-# A longer word in capitals is emphasized, and no acronym.
-MAX_ACRONYM_LENGTH = 6
 # Among lower-case text, a word in capitals that is no longer than this is an acronym.
 MAX_SHORT_WORD_LENGTH = 3
 # The text on either side of a word that shows whether the word is part of a shouted phrase.

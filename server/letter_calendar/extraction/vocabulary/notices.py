@@ -96,7 +96,6 @@ NOTICE_SUFFIX = re.compile(
 # The " booking HW-558120" of "Recycling centre booking HW-558120"
 BOOKING_SUFFIX = re.compile(
     r"(?: booking)?(?: (?:ref |no\.? |#)?(?:[a-z]{1,4}-?\d{4}[\w-]*|\d{5}[\w-]*"
-    r"|(?:[a-z]{3} )?\d\d?-\d{5}[\w-]*"
     r"|[a-z]*\d+[a-z]+\d\w*))\Z| booking\Z"
 )
 
