@@ -21,7 +21,11 @@ from letter_calendar.extraction.replies import (
     release_event,
     set_start,
 )
-from letter_calendar.extraction.roles.changes import find_change, hints_at_change
+from letter_calendar.extraction.roles.changes import (
+    find_change,
+    get_change_context,
+    hints_at_change,
+)
 from letter_calendar.extraction.types import (
     ChangeKind,
     ExtractedEvent,
@@ -29,7 +33,7 @@ from letter_calendar.extraction.types import (
     HoldReason,
     TextSpan,
 )
-from letter_calendar.extraction.vocabulary import reply_cues
+from letter_calendar.extraction.vocabulary import change_cues, reply_cues
 
 # A note says what it thinks of the event within this many sentences.
 MAX_REMARK_COUNT = 4
@@ -41,7 +45,7 @@ def apply_note(
     """Let `note` choose among, retime, cancel or confirm `events`."""
     note = _omit_trailers(note)
     events = _select_accepted(events, note)
-    if len(events) == 1 and is_cancellation(note):
+    if len(events) == 1 and is_cancellation(note, events):
         return [mark_change(events[0], ChangeKind.CANCELLED)]
     new_times = [item for item in note.times if item.start not in _list_times(events)]
     if len(events) == 1:
@@ -55,11 +59,15 @@ def apply_note(
     return [hold_reasons.hold_event(event, reasons) for event in events]
 
 
-def is_cancellation(note: Analysis) -> bool:
-    """Whether the note's first change calls something off: "Cancelled. I'll send a new date"."""
+def is_cancellation(note: Analysis, events: list[ExtractedEvent]) -> bool:
+    """Whether the note's first change calls `events` off: "Cancelled. I'll send a new date"."""
     body_first = sorted(note.sentences, key=lambda sentence: sentence.is_subject)
-    changes = filter(None, map(find_change, body_first))
-    return next(changes, None) is ChangeKind.CANCELLED
+    sentence = next(filter(find_change, body_first), None)
+    if sentence is None or sentence.text.endswith("?"):
+        return False
+    is_own_plan = get_change_context(sentence).search(reply_cues.OWN_PLAN)
+    is_about_events = not is_own_plan or names_event(sentence, events)
+    return is_about_events and find_change(sentence) is ChangeKind.CANCELLED
 
 
 def _omit_trailers(note: Analysis) -> Analysis:
@@ -100,9 +108,12 @@ def _is_relocation(sentence: Sentence) -> bool:
 
 
 def _is_reminder(note: Analysis) -> bool:
-    """Whether the note sends the quoted event again, with no question, time or place of its own."""
+    """Whether the note sends the quoted event again, and adds nothing to it."""
     opening = [item for item in note.sentences[:MAX_REMARK_COUNT] if not item.is_signature]
-    has_own_detail = note.times or any(has_venue_noun(item) or "?" in item.text for item in opening)
+    has_own_detail = note.times or any(
+        has_venue_noun(item) or "?" in item.text or item.search(reply_cues.RESERVATION_WORDS)
+        for item in opening
+    )
     return not has_own_detail and any(item.search(reply_cues.REMINDER) for item in opening)
 
 
@@ -146,6 +157,7 @@ def _retime_event(
     sentence = note.get_sentence(mention.span)
     is_stated = reply_cues.START_STATEMENT_BEFORE.search(note.get_text_before(mention.span)) and (
         names_event(sentence, [event])
+        or sentence.match(change_cues.SAME_EVENT_OPENING)
         or (event.is_all_day and not is_other_topic(sentence, [event]))
     )
     is_requested = is_stated or find_change(sentence) or sentence.search(reply_cues.NEW_TIME_WORDS)

@@ -105,7 +105,7 @@ def _apply_reply(
         return events
     if (
         len(earlier) == 1
-        and is_cancellation(reply)
+        and is_cancellation(reply, earlier)
         and not any(item.change_kind for item in events)
     ):
         # "This one is cancelled. The next is on 8 May."
@@ -151,21 +151,32 @@ def _is_answer(event: ExtractedEvent, message: Message, earlier: list[ExtractedE
     if event.change_kind or is_restated:
         return True
     sentence = message.get_date_sentence(event)
-    if any(map(is_settled, earlier)) and is_other_topic(sentence, earlier):
+    if any(map(is_settled, earlier)) and _is_other_topic(event, message, earlier):
         return False
     if not event.is_all_day or all(item.is_all_day for item in earlier):
         return True
     is_same_name = event.end is None and any(item.title == event.title for item in earlier)
     is_new_day = all(get_day(item.start) != event.start for item in earlier)
-    return is_new_day and (
-        hints_at_change(sentence) or (is_same_name and names_event(sentence, earlier))
+    nearby = [sentence, *message.analysis.list_above(sentence, 1)]
+    is_correction = any(map(hints_at_change, nearby))
+    return is_new_day and (is_correction or (is_same_name and names_event(sentence, earlier)))
+
+
+def _is_other_topic(event: ExtractedEvent, message: Message, earlier: list[ExtractedEvent]) -> bool:
+    """A sentence that gives `event` a name of its own is not about `earlier`."""
+    sentence = message.get_date_sentence(event)
+    has_own_name = hold_reasons.UNCERTAIN_TITLE not in event.hold_reasons and names_event(
+        sentence, [event]
+    )
+    return is_other_topic(sentence, earlier) or (
+        has_own_name and not names_event(sentence, earlier)
     )
 
 
 def _is_other_event(event: ExtractedEvent, message: Message, earlier: list[ExtractedEvent]) -> bool:
     """Whether `event` is a second occasion with a time and a name of its own."""
     sentence = message.get_date_sentence(event)
-    is_named = is_other_topic(sentence, earlier) and bool(find_event_nouns(sentence))
+    is_named = _is_other_topic(event, message, earlier) and bool(find_event_nouns(sentence))
     is_possible = not is_refused(message.get_date_span(event), message.analysis)
     return is_named and is_possible and not event.is_all_day
 

@@ -112,3 +112,14 @@ def test_reply_about_one_day_leaves_the_other_quoted_events():
     events = extract_events(f"The quiz on 5 February at 7pm is cancelled.{quote}")
 
     assert [event.title for event in events] == ["Quiz", "Concert"]
+
+
+def test_reminder_with_news_leaves_the_quoted_event_held():
+    quote = f"{ATTRIBUTION}The quiz night is on Friday 5 February at 7pm in the Town Hall."
+
+    assert not is_filed(extract_event(f"Reminder: it is now online.{quote}", subject="Re: Quiz"))
+
+
+@pytest.mark.parametrize("reply", ["Is this cancelled?", "My bus was cancelled, but I'll walk."])
+def test_reply_cancels_nothing(reply):
+    assert extract_event(reply + BOOKING, subject="Re: Coffee").change_kind is None

@@ -7,7 +7,7 @@ from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.changes import get_change_context, hints_at_change
-from letter_calendar.extraction.vocabulary import change_cues
+from letter_calendar.extraction.vocabulary import change_cues, change_hints
 
 
 def has_possible_change(drafts: list[Draft], analysis: Analysis) -> bool:
@@ -29,12 +29,12 @@ def _may_concern_event(sentence: Sentence, title_words: set[str]) -> bool:
     """Tell "the quiz is off" from "the heating is off"."""
     if sentence.is_subject or sentence.has_date or sentence.has_time:
         return True
-    if not sentence.is_prose or sentence.search(change_cues.UNAMBIGUOUS_CHANGE_WORDS):
+    if not sentence.is_prose or sentence.search(change_hints.UNAMBIGUOUS_CHANGE_WORDS):
         return True
     context = get_change_context(sentence)
     return bool(
         title_words.intersection(context.list_content_words())
         or context.search(change_cues.CHANGED_THING)
-        or context.search(change_cues.ARRANGEMENT_WORDS)
+        or context.search(change_hints.ARRANGEMENT_WORDS)
         or find_event_nouns(context)
     )

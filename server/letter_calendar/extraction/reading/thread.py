@@ -20,7 +20,7 @@ SIGNATORY_LINE_COUNT = 4
 
 # ----- Forwarded Message ----- From: Jo <jo@example.com>To: Al <al@example.com>Sent: Monday
 # Jo Bloggs 03/04/2027 09:14 AM   To: Al   Subject: Plans
-RUN_ON_HEADERS = re.compile(r"-- ?From: |:\d\d [ap]m\s{1,10}To: .{1,2000} Subject: ", re.IGNORECASE)
+RUN_ON_HEADERS = re.compile(r"-- ?From: |:\d\d [ap]m\s{1,10}To: ", re.IGNORECASE)
 RUN_ON_HEADER_NAME = re.compile(r"(?=(?:From|To|Cc|Sent|Subject): )", re.IGNORECASE)
 # What a list or a gateway puts before a subject: "[Parents] ", "EXTERNAL: "
 SUBJECT_TAGS = r"(?:\[[^\]]{1,30}\]:? ?|\W{0,3}ext(?:ernal)?\b\W{1,4}){0,3}"
@@ -116,7 +116,7 @@ def _split_lines(body: str) -> list[str]:
 
 
 def _has_run_on_headers(line: str) -> bool:
-    return ": " in line and RUN_ON_HEADERS.search(line) is not None
+    return ": " in line and bool(RUN_ON_HEADERS.search(line)) and "subject: " in line.lower()
 
 
 def _introduces_quotation(message: ThreadMessage) -> bool:

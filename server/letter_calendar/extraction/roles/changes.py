@@ -8,7 +8,7 @@ from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
 from letter_calendar.extraction.types import ChangeKind
-from letter_calendar.extraction.vocabulary import change_cues
+from letter_calendar.extraction.vocabulary import change_cues, change_hints
 
 # The old and the new date of one move are at most this many sentences, and dates, apart.
 MAX_SENTENCE_DISTANCE = 5
@@ -74,7 +74,7 @@ def _find_absence(excerpt: Excerpt) -> re.Match[str] | None:
 
 def get_change_context(sentence: Sentence) -> Excerpt:
     """Return the words around the verb of a change, which say what has changed."""
-    cues = (change_cues.CANCELLATION_WORDS, change_cues.MOVE_WORDS, change_cues.CHANGE_HINT)
+    cues = (change_cues.CANCELLATION_WORDS, change_cues.MOVE_WORDS, change_hints.CHANGE_HINT)
     match = next(filter(None, map(sentence.search, cues)), None)
     if match is None:
         return sentence
@@ -86,7 +86,7 @@ def get_change_context(sentence: Sentence) -> Excerpt:
 
 
 def hints_at_change(sentence: Sentence) -> bool:
-    is_hint = sentence.search(change_cues.CHANGE_HINT) and not sentence.search(
+    is_hint = sentence.search(change_hints.CHANGE_HINT) and not sentence.search(
         change_cues.CONDITION_WORDS
     )
     return bool(find_change(sentence) or (is_hint and not sentence.is_boilerplate))

@@ -17,7 +17,7 @@ CLAUSE_BREAK = re.compile(r"[,;]|\b(?:but|so|though)\b")
 NEW_TIME_WORDS = compile_terms(r"""
     make (?:it|that) \x02+, instead, (?:push|move|shift|bump|change|bring)\w* (?:it|this|that|us)
     (?:now|actually) (?:starts? |starting )?(?:at )?\x02+, rather than, not (?:at )?\x02+
-    should (?:be|read|say|have (?:said|been|read)), i meant?, correct(?:ion|ed)?
+    should (?:be|read|say|have (?:said|been|read))(?: at)? \x02+, i meant?, correct(?:ion|ed)?
 """)
 SAME_TIME = compile_terms(
     r"same (?:time|slot|hours), time (?:is|stays|remains) (?:the same|unchanged)"
@@ -40,6 +40,14 @@ START_STATEMENT_BEFORE = compile_ending(r"""
     time(?: is)?
 """)
 # A reply that sends the quoted announcement again.
-REMINDER = compile_terms(r"reminder, remind (?:you|everyone|all), don't forget, see(?:ing)? you")
+REMINDER = compile_terms(
+    r"reminder, remind (?:you|everyone|all), don't forget, see you (?:all )?there"
+)
+# With one of these, a reminder may also say something new.
+RESERVATION_WORDS = compile_terms(
+    r"not, \w+(?<!do)n't, no, now, only, but, off, instead, been, sorry"
+)
+# The writer's own plan is what is cancelled: "my train".
+OWN_PLAN = compile_terms(r"my \w+")
 # With a word for a place, these correct the event's location.
 RELOCATION_WORDS = compile_terms(r"now, not, instead, new, moved?, changed?, correct\w*, actually")

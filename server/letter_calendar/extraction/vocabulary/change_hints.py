@@ -1,0 +1,46 @@
+"""Words that hint at a move or a cancellation without stating one."""
+
+from letter_calendar.extraction.patterns import compile_terms
+
+# Anywhere in an item, these hint at a change that the precise cues may have missed.
+CHANGE_HINT = compile_terms(r"""
+    we regret, regret to, with regret, we(?:'re| are) (?:very |so |really )?sorry to
+    can(?:no|')t go ahead, no longer(?! (?:enough|just|only|an?|the|valid|accept\w*|suffic\w+)\b)
+    (?:cancell?ing|postponing|re-?scheduling|cancels|postpones)(?=[^.]{0,60}\x01)
+    apologies for (?:the|any) (?:change|confusion), (?:sorry|apolog\w+)[^.]* (?:wrong|error)
+    (?:has|have|\w+'ve|been) moved to
+    (?:have|\w+'ve) changed(?! over| since), scrapped, abandoned, suspended
+    (?<!by )(?<!not a )mistake, (?:sent|booked|invited)(?: \w+){0,3} by mistake
+    make that(?! clear| happen| work| possible), i meant(?! what| it), scratch that, edit(?=:)
+    (?:ignore|disregard) (?:my|our|the)(?: \w+){0,2} (?:e-?mail|message|letter|note|date|time)
+    (?:ignore|disregard) (?:my|our|the) (?:last|previous|earlier|above|below|invit\w+)
+    (?:start|begin|be)s? (?!\w+ed |sent |given )(?:\w+ ){1,3}(?:later|earlier)(?! in the)
+    (?:later|earlier) than \w+ed
+    (?:have|\w+'ve|been) (?:refunded|removed), typo, oops, or rather
+    \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold
+    (?:slot|place|seat|table|booking|appointment) (?:\w+ ){1,2}released, amendment(?= to| of|:)
+    (?:the|that was|which was) (?:cancell?ed|postponed)
+    will instead, (?:whether to|option of|consider(?:ing)?|we (?:may|might)|should we) cancel\w*
+    had (?:planned|hoped|intended|meant) to, no-go, ha(?:s|ve) (?:had to )?(?:withdrawn?|pulled out)
+    (?<!someone )(?<!someone has )(?<!someone has just )(?:dropped|backed|pull|pulled) out
+    try again (?:in|next|later|another), (?:closed|shut|off) until further notice
+    (?:lack of|not enough|insufficient|low) (?:interest|numbers|sign-?ups)
+    different (?:venue|room|location|time|day|date)(?=:| from| to), double-booked
+""")
+# These are about a plan whatever their subject. Other cues, such as "is off", have other senses.
+UNAMBIGUOUS_CHANGE_WORDS = compile_terms(r"""
+    cancel\w*, postpon\w+, re-?schedul\w+, re-?arrang\w+, re-?book\w*, call(?:ed|ing)? (?:it )?off
+    go(?:ing)? ahead, tak\w+ place, happening, brought forward, put back, pushed back, rain ?check
+    (?:rained|snowed|washed) (?:out|off), after all, any ?more, the plug, double-booked, refunded
+    regret, sorry, apolog\w+, sadly, unfortunately, afraid, bad news, oops, typo, or rather
+    i meant, make that, scratch that, ignore, disregard, edit, (?:my|our) mistake
+    later, earlier, can no longer, withdrawn?
+    (?:dropped|backed|pull|pulled) out, try again
+    further notice, interest, numbers, sign-?ups
+    no longer (?:be )?(?:able|possible|available|free|needed|required|on|coming|attend\w*|works?)
+""")
+# Besides the event's name, these stand for it or for the reader's part in it.
+ARRANGEMENT_WORDS = compile_terms(r"""
+    we(?:'ve| have| had), everything, whole thing, tickets?, seats?, places?
+    bookings?, reservations?, slots?, invitations?, arrangements?, details, start, address, hall
+""")
