@@ -264,9 +264,9 @@ def test_offer_or_audience_is_not_the_title(larger_text):
 
 
 def test_label_above_the_largest_line_does_not_disqualify_it():
-    event = extract_poster(("Sponsored by:", 12), ("Paper Boats", 44), GAP, ("Big Fun Ahead", 20))
+    event = extract_poster(("Sponsored by:", 12), ("Paper Boats", 44))
 
-    assert event.title == "Paper Boats"
+    assert (event.title, is_filed(event)) == ("Paper Boats", True)
 
 
 def test_organizer_in_display_type_above_running_text_is_not_the_title():
@@ -321,3 +321,21 @@ def test_doubtful_word_takes_its_host():
     event = extract_poster(("Larkfield Civic Society", 12), GAP, GAP, ("Lanterns", 60))
 
     assert (event.title, is_filed(event)) == ("Larkfield Civic Society: Lanterns", False)
+
+
+def test_slogan_takes_the_second_headline_above_the_date():
+    event = extract_poster(("Onwards and Upwards", 44), GAP, ("Toddler Tumbling", 22))
+
+    assert event.title == "Onwards and Upwards: Toddler Tumbling"
+
+
+@pytest.mark.parametrize("lead", ["Come to our", "Please join us for a", "It's our"])
+def test_name_takes_the_kind_of_event_that_the_small_print_announces(lead):
+    event = extract_poster(("Boots and Bales", 44), GAP, (f"{lead} barn dance for all of you.", 12))
+
+    assert event.title == "Boots and Bales: Barn dance"
+
+
+@pytest.mark.parametrize("slogan", ["Attention Parents", "Now Enrolling", "One Night Only"])
+def test_greeting_or_sales_line_is_not_the_title(slogan):
+    assert extract_poster((slogan, 44), GAP, ("Paper Boats", 24)).title == "Paper Boats"

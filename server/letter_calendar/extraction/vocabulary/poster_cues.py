@@ -34,12 +34,16 @@ SLOGAN_OPENINGS = r"""
     win (?:an?|the|big|prizes), (?:or )?(?:click|tap|swipe|scan) (?:here|below|the|for|to|me)
     for (?:more |further )?(?:info|information|details|tickets), to (?:book|register|apply|reserve)
     let's (?:go|do|make|celebrate|party|come|all|connect|chat), book your
+    (?:attention|hey|hello|congratulations|calling) \w+, happy (?!hour)\w+, (?:grab|dust off) your
+    now (?:enrolling|hiring|booking|open|showing|available|accepting), one (?:night|day) only
+    (?:tickets|places|seats|spaces) (?:are )?(?:now|on sale|available|limited), roll up, last call
+    help us, make a difference, feeling \w+, (?:big|good|great|exciting) news, (?:it's )?that time
     back by popular, new date, last chance, limited (?:space|seat|place)\w*, fun for, there will be
 """
 STANDALONE_SLOGANS = r"""
     free(?: event)?, new, attention, notice, important, reminder, welcome, memo(?:randum)?, wanted
     cancell?ed, rescheduled, postponed, sold out, live, tonight, today, now, hello, donate, register
-    rsvp, sign up, announcement, invitation
+    congratulations, hurry, shhh*, oh baby, rsvp, sign up, announcement, invitation
     (?:special|community|upcoming|public) (?:events?|notice)
 """
 SLOGAN = re.compile(

@@ -25,6 +25,7 @@ from letter_calendar.extraction.titles.posters.companions import (
     write_title,
 )
 from letter_calendar.extraction.titles.posters.entries import name_entry
+from letter_calendar.extraction.titles.posters.kinds import add_kind, find_announced_kind
 from letter_calendar.extraction.titles.posters.names import find_names
 from letter_calendar.extraction.titles.posters.scorecard import (
     CONFIRMATIONS,
@@ -63,24 +64,36 @@ def choose_poster_title(scope: Scope, location: Location | None) -> Title | None
     if not has_headline(scope, ranked):
         return None
     best = ranked[0]
-    parts = [best, *filter(None, [find_companion(best, ranked[1:])])]
-    if len(parts) == 1 and not best.cues.isdisjoint(FRAGMENT_CUES) and not best.name.has_event_noun:
+    companion = find_companion(best, ranked[1:], scope.anchor.mention.span.start)
+    if not companion and not best.name.has_event_noun and best.cues & FRAGMENT_CUES:
         described = choose_title(scope, location)
         if described.has_event_noun and not is_vague(described.text):
             return replace(described, score=min(described.score, DOUBTFUL_SCORE))
+    parts = [best, companion] if companion else [best]
     rivals = _list_rivals(parts, ranked)
-    is_certain, log_odds = _is_certain(parts, rivals), _compute_log_odds(parts, rivals)
-    is_short = best.name.word_count <= MAX_REMNANT_WORD_COUNT
-    is_doubtful = (is_short and not is_certain) or best.name.line.legibility < 1
-    if is_doubtful and len(parts) == 1 and not best.name.has_event_noun:
-        parts += filter(None, [find_context(best, ranked[1:])])
+    is_certain = _is_certain(parts, rivals)
+    if companion or best.name.has_event_noun:
+        text = write_title([part.name for part in parts])
+    else:
+        text = _write_bare_name(ranked, is_certain, scope)
     return Title(
-        write_title([part.name for part in parts]),
+        text,
         best.name.excerpt,
         CONFIDENT_SCORE if is_certain else DOUBTFUL_SCORE,
         has_event_noun=any(part.name.has_event_noun for part in parts),
-        log_odds=log_odds,
+        log_odds=_compute_log_odds(parts, rivals),
     )
+
+
+def _write_bare_name(ranked: list[ScoredName], is_certain: bool, scope: Scope) -> str:
+    """Complete the best name, which does not say what the event is, from the small print."""
+    best = ranked[0]
+    if kind := find_announced_kind(scope):
+        return add_kind(write_title([best.name]), kind)
+    is_remnant = not is_certain and best.name.word_count <= MAX_REMNANT_WORD_COUNT
+    is_doubtful = is_remnant or best.name.line.legibility < 1
+    context = find_context(best, ranked[1:]) if is_doubtful else None
+    return write_title([best.name, context.name] if context else [best.name])
 
 
 def _list_rivals(parts: list[ScoredName], ranked: list[ScoredName]) -> list[ScoredName]:

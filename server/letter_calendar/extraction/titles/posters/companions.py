@@ -17,19 +17,28 @@ MIN_HALF_SIZE_SHARE = 0.7
 MIN_TOPIC_SIZE = 1.25
 MAX_KIND_WORD_COUNT = 5
 MAX_HALF_WORD_COUNT = 3
+MAX_HEADLINE_WORD_COUNT = 4
 # A name that scores this near to the best is as likely to be the title.
 MAX_PEER_MARGIN = 2.0
 SEPARATOR = ": "
 MAX_CONTEXT_WORD_COUNT = 8
+UNFIT_HEADLINE_CUES = frozenset(
+    {Cue.ORGANIZER, Cue.FOOTER, Cue.LONG, Cue.QUESTION, Cue.SINGLE_WORD, Cue.TAGLINE}
+)
 UNFIT_CONTEXT_CUES = (OTHER_PURPOSES - {Cue.INTRODUCER}) | {Cue.SENTENCE, Cue.FOOTER}
 
 
-def find_companion(best: ScoredName, others: list[ScoredName]) -> ScoredName | None:
-    """`others` must be in order of score."""
+def find_companion(
+    best: ScoredName, others: list[ScoredName], date_start: int
+) -> ScoredName | None:
+    """`others` must be in order of score. `date_start` is the offset of the event's date."""
     fitting = [item for item in others if _fits(best, item)]
     if best.name.excerpt.search(poster_cues.SERIES) and (topic := _find_topic(fitting)):
         return topic
-    return next((item for item in fitting if _completes(best, item)), None)
+    completions = (item for item in fitting if _completes(best, item))
+    above_date = (item for item in fitting if item.name.excerpt.end <= date_start)
+    headlines = (item for item in above_date if _may_be_name(best, item))
+    return next(completions, None) or next(headlines, None)
 
 
 def find_context(best: ScoredName, others: list[ScoredName]) -> ScoredName | None:
@@ -128,6 +137,20 @@ def _completes(best: ScoredName, other: ScoredName) -> bool:
             is_kind and is_large and (is_peer or is_full_name)
         )
     return is_peer or is_kind or is_generic or name.word_count == 1
+
+
+def _may_be_name(best: ScoredName, other: ScoredName) -> bool:
+    """Whether `other` is a second headline, which is the event's name if `best` is a slogan."""
+    name, other_name = best.name, other.name
+    return (
+        (other_name.ends_with_event_noun or not name.has_event_noun)
+        and best.score - other.score > MAX_PEER_MARGIN
+        and other_name.word_count <= MAX_HEADLINE_WORD_COUNT
+        and other.cues.isdisjoint(UNFIT_HEADLINE_CUES)
+        and other_name.size >= max(MIN_TOPIC_SIZE, MIN_DISTANT_SIZE_SHARE * name.size)
+        and other_name.line.box.top > name.line.box.top
+        and len(name.original + SEPARATOR + other_name.original) <= MAX_TITLE_LENGTH
+    )
 
 
 def _is_adjacent(first: Name, second: Name, max_gap: float = MAX_ADJACENT_GAP) -> bool:

@@ -70,7 +70,7 @@ POINTS = {
     Cue.VENUE: -4.0,
     Cue.VENUE_WORD: -1.5,
     Cue.LOCATION: -2.5,
-    Cue.SLOGAN: -4.0,
+    Cue.SLOGAN: -6.0,
     Cue.QUESTION: -1.5,
     Cue.CREDIT: -3.0,
     Cue.DETAIL: -4.0,
