@@ -98,3 +98,34 @@ def test_reads_past_a_deadline_in_parentheses():
     (event,) = extract_events("The workshop is on 19 January (reply by 5pm on 15 January) at 2pm.")
 
     assert event.start == parse_moment("2027-01-19 14:00")
+
+
+def test_gives_the_subjects_event_the_agenda_below_a_passing_date():
+    body = (
+        "You are invited to our chapter meeting on 3 March.\n\n"
+        "Both speakers teach on a course that runs from 1 to 5 March.\n\n"
+        "18:00 - 19:00 First talk\n19:00 - 20:00 Second talk"
+    )
+
+    events = extract_events(body, subject="Chapter meeting on 3 March")
+
+    timed_starts = [event.start for event in events if not event.is_all_day]
+    assert timed_starts == [parse_moment("2027-03-03 18:00")]
+
+
+def test_gives_a_saturday_no_time_of_a_thursday_series():
+    events = extract_events("Coming up:\n- Book fair: 23 January\n- Open lab: Thursdays 5-7pm")
+
+    assert parse_moment("2027-01-23 17:00") not in [event.start for event in events]
+
+
+def test_ends_a_two_day_event_with_the_hours_of_its_second_day():
+    body = (
+        "We will hold a conference on Monday 8 February and Tuesday 9 February.\n\n"
+        "The coffee is free. Parking is not. The hall is warm. Bring a pen. Bring paper.\n\n"
+        "We meet on Monday 8 February from 9am to 5pm and Tuesday 9 February from 9am to 4pm."
+    )
+
+    (event,) = extract_events(body)
+
+    assert event.end == parse_moment("2027-02-09 16:00")

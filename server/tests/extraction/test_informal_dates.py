@@ -174,3 +174,33 @@ def test_reads_a_range_of_days_before_a_numeric_date():
     event = extract_event("Youth Camp\n03-05/02/2027\nTown Hall")
 
     assert (event.start, event.end) == (parse_moment("2027-02-03"), parse_moment("2027-02-06"))
+
+
+def test_reads_a_weekday_as_the_date_in_the_subject():
+    event = extract_event("The fair opens at 2pm on the Friday.", subject="Fair on 12 February")
+
+    assert event.start == parse_moment("2027-02-12 14:00")
+
+
+def test_holds_tomorrow_below_a_subject_that_says_today():
+    event = extract_event("The lecture is tomorrow at 6pm in room 4.", subject="Lecture today")
+
+    assert not is_filed(event)
+
+
+def test_puts_the_early_hours_of_tonight_on_the_next_day():
+    event = extract_event("The maintenance starts tonight at 1am.")
+
+    assert event.start == parse_moment("2027-01-12 01:00")
+
+
+def test_reads_a_numeric_date_in_the_order_of_its_spelled_form():
+    event = extract_event("Quiz night on 3 June\nDate: 06/03/2027\nTime: 7pm")
+
+    assert event.start == parse_moment("2027-06-03 19:00")
+
+
+def test_keeps_this_saturday_beside_a_calendar_date():
+    body = "The first regatta is this Saturday at the lake.\n\nThe AGM is on 3 March at 7pm."
+
+    assert extract_events(body)[0].start == parse_moment("2027-01-16")

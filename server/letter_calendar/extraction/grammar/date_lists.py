@@ -30,7 +30,7 @@ from letter_calendar.extraction.types import TextSpan
 # The length of "Wednesday the twenty-seventh and ".
 MAX_LEADING_DAY_LENGTH = 40
 
-LINK = re.compile(rf" ?(?:--?|~) ?| {RANGE_WORD} |,? (?:and|or|&|\+) |, ?| ?[&/] ?")
+LINK = re.compile(rf" ?(?:--?|~) ?| {RANGE_WORD} |,? (?:and|or|&|\+)[ \n]|, ?| ?[&/] ?")
 # The "Mon 12 - " of "Mon 12 - Fri 16 April"
 LEADING_DAY = re.compile(
     rf"{WEEKDAY_PREFIX}?(?:the )?(?:{NUMBER_START}|{SECOND_DAY_START}){DAY}(?:{LINK.pattern})\Z"

@@ -75,7 +75,8 @@ DAY_MONTH = re.compile(
 MONTH_DAY = re.compile(
     rf"{MONTH_START}{WEEKDAY_PREFIX}?\b(?P<month>{MONTH})"
     rf"(?:[. /-]{{0,3}}|\?|[,:] (?={ORDINAL_DIGITS}|{DAY_DIGITS}(?:,? 20\d\d|{TIME_AFTER}))"
-    rf"| (?P<inner_weekday>{WEEKDAY}) (?=\d)|\n(?={DAY_DIGITS},? (?:at|from) \d))"
+    rf"| (?P<inner_weekday>{WEEKDAY}) (?=\d)"
+    rf"|\n(?={DAY_DIGITS},? (?:at|from) \d|{ORDINAL_DIGITS}[,.]))"
     rf"(?:the )?{DAY}"
     rf"(?!\w|/\d|,\d{{3}}\b){NOT_CLOCK}{YEAR_SUFFIX}?{WEEKDAY_SUFFIX}?"
 )
@@ -113,7 +114,8 @@ DOTTED_DATE = re.compile(
 )
 # "Wed 3-2" and "on 3.2", which a time after them tells from a range of hours and from a time
 TIMED_NUMERIC_DATE = re.compile(
-    rf"(?:{WEEKDAY_PREFIX}|(?<=\bon ))(?P<first>\d\d?)[.-](?P<second>\d\d?)"
+    rf"{WEEKDAY_OR_DIGIT_START}(?:{WEEKDAY_PREFIX}|(?<=\bon ))"
+    r"(?P<first>\d\d?)[.-](?P<second>\d\d?)"
     rf"(?=,? (?:at|@)){NOT_CLOCK}(?={TIME_AFTER})"
 )
 

@@ -76,7 +76,25 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
             mentions.append(mention)
         if len(mentions) > 1 and _restates_range(mentions[-2], mentions[-1]):
             mentions.pop()
+    spelled = {item.first_date for item in mentions if item.expression.month_name}
+    mentions = [_settle_order(item, spelled) for item in mentions]
     return _settle_weekday_conflicts(mentions, reference_date)
+
+
+def _settle_order(mention: DateMention, spelled: set[date]) -> DateMention:
+    """Read "06/03" as 6 March in any locale if the text spells out that date and not the other."""
+    value = mention.first_date
+    if not mention.expression.numeric_pair or mention.last_date or value in spelled:
+        return mention
+    swapped = (item for item in spelled if (item.month, item.day) == (value.day, value.month))
+    confirmed = next(
+        (item for item in swapped if mention.expression.year in {None, item.year}), None
+    )
+    return (
+        replace(mention, first_date=confirmed, doubt=None)
+        if confirmed and not mention.is_weekday_confirmed
+        else mention
+    )
 
 
 def _settle_weekday_conflicts(mentions: list[DateMention], today: date) -> list[DateMention]:

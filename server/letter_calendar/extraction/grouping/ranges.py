@@ -13,12 +13,19 @@ def resolve_ranges(anchors: list[Anchor]) -> list[Anchor]:
     """Drop a trip's summary in favour of its journeys, and a conference's days in its favour."""
     ranges = [anchor for anchor in anchors if anchor.mention.last_date][:MAX_RANGE_COUNT]
     days = [anchor for anchor in anchors if not anchor.mention.last_date]
+    # A day that the subject names is an event, even while a longer one runs.
+    subject_days = {day.mention.first_date for day in days if day.sentence.is_subject}
+    parts = [
+        item
+        for item in anchors
+        if item.mention.last_date or item.mention.first_date not in subject_days
+    ]
     dropped: set[Anchor] = set()
     for whole in ranges:
         if _summarizes_journeys(whole, days):
             dropped.add(whole)
         else:
-            dropped.update(part for part in anchors if _is_part(part, whole))
+            dropped.update(part for part in parts if _is_part(part, whole))
     return [anchor for anchor in anchors if anchor not in dropped]
 
 

@@ -3,6 +3,7 @@
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.names import read_name
+from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.changes import find_change
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
@@ -55,6 +56,10 @@ def _is_untimed_event(
     sentence = anchor.sentence
     is_attached = _is_beside_event_noun(anchor, analysis)
     is_imminent = is_attached and anchor.mention.expression.day_offset in {0, 1}
+    is_ahead = anchor.clause.search(date_cues.FUTURE_WORDS) is not None
+    is_one_day = anchor.mention.expression.modifier and not anchor.mention.last_date
+    if is_one_day and is_ahead and find_event_nouns(anchor.clause):
+        return True
     if (_has_calendar_date(selected) and not is_imminent) or _is_part_of_name(anchor, analysis):
         return False
     is_topic = not selected and (sentence.is_subject or _is_announced(anchor, analysis))
@@ -70,7 +75,6 @@ def _is_untimed_event(
     )
     if any(_gives_time(item, times) for item in following):
         return True
-    is_ahead = anchor.clause.search(date_cues.FUTURE_WORDS) is not None
     return is_ahead and not selected and _is_named(anchor, analysis)
 
 

@@ -24,7 +24,7 @@ def get_start_time(anchor: Anchor) -> time | None:
 
 def is_repeat(anchor: Anchor, original: Anchor, day_count: int, analysis: Analysis) -> bool:
     """`day_count` is the number of different days on which the passage has events."""
-    if _is_weekday_of(anchor, original):
+    if _is_weekday_of(anchor, original) or restates_last_day(anchor, original):
         return True
     mention, original_mention = anchor.mention, original.mention
     if mention.first_date != original_mention.first_date:
@@ -35,7 +35,8 @@ def is_repeat(anchor: Anchor, original: Anchor, day_count: int, analysis: Analys
         return True
     if _are_two_legs(anchor, original):
         return False
-    start_times = {get_start_time(anchor), get_start_time(original)} - {None}
+    timed = next(filter(get_start_time, (original, *original.repeats)), original)
+    start_times = {get_start_time(anchor), get_start_time(timed)} - {None}
     # An item that names only one day and time is about one event, whatever its headings say.
     return len(start_times) <= 1 and (
         day_count == 1 or not _is_distinct(anchor, original, analysis)
@@ -68,6 +69,12 @@ def _are_two_legs(first: Anchor, second: Anchor) -> bool:
         and earlier.match(OUTWARD_HEADING) is not None
         and later.match(RETURN_HEADING) is not None
     )
+
+
+def restates_last_day(anchor: Anchor, original: Anchor) -> bool:
+    """Whether one sentence names both days of an event that runs over them."""
+    is_last_day = original.end and original.end.mention.first_date == anchor.mention.first_date
+    return bool(is_last_day) and any(item.sentence is anchor.sentence for item in original.repeats)
 
 
 def _is_weekday_of(anchor: Anchor, original: Anchor) -> bool:

@@ -3,27 +3,22 @@
 from dataclasses import dataclass
 
 from letter_calendar.extraction.grouping.anchors import Anchor
+from letter_calendar.extraction.grouping.asides import list_asides, list_paragraph
 from letter_calendar.extraction.grouping.continuations import (
     list_continuation,
     list_repeated_fields,
 )
 from letter_calendar.extraction.grouping.sections import (
-    Section,
     divide_sections,
     find_section_start,
-    heads_paragraph,
 )
+from letter_calendar.extraction.grouping.shared_sentences import find_shared_sentences, has_own_date
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.headings import is_date_line, is_title_line
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS
 
 # The details of an item's only event are within this many sentences of its date.
 SOLE_EVENT_RADIUS = 30
-# How many sentences before and after a list can describe all of its entries.
-SHARED_SENTENCE_COUNT = 4
-# A heading with fewer sentences above it is still about what they introduce.
-MIN_ARTICLE_INDEX = 7
 MIN_SUMMARY_DAY_COUNT = 2
 
 
@@ -67,11 +62,24 @@ class Scope:
 
 
 def build_scopes(anchors: list[Anchor], analysis: Analysis) -> list[Scope]:
+    """A passing mention gets only its own paragraph, and takes no sentences from the others."""
+    asides = list_asides(anchors, analysis)
+    scopes = _divide_passage([item for item in anchors if item not in asides], analysis)
+    scope_by_anchor = {scope.anchor: scope for scope in scopes}
+    return [scope_by_anchor.get(item) or _build_aside_scope(item, analysis) for item in anchors]
+
+
+def _build_aside_scope(anchor: Anchor, analysis: Analysis) -> Scope:
+    nearby = _order_nearby(anchor, list_paragraph(anchor.sentence, analysis), analysis)
+    return Scope(analysis, anchor, nearby, None, shared=[], is_sole=False, is_sole_topic=False)
+
+
+def _divide_passage(anchors: list[Anchor], analysis: Analysis) -> list[Scope]:
     if len(anchors) <= 1:
         return [_build_sole_scope(anchor, analysis) for anchor in anchors]
     indexes = sorted({anchor.sentence.index for anchor in anchors})
     sections = divide_sections([analysis.sentences[index] for index in indexes], analysis)
-    shared_by_section = _find_shared_sentences(sections, analysis)
+    shared_by_section = find_shared_sentences(sections, analysis)
     section_by_index = {
         item.index: section for section in sections for item in section.date_sentences
     }
@@ -123,7 +131,11 @@ def _build_sole_scope(anchor: Anchor, analysis: Analysis) -> Scope:
 def _order_nearby(anchor: Anchor, sentences: list[Sentence], analysis: Analysis) -> list[Sentence]:
     """A sentence with a date of its own is about something else, unless it repeats this one."""
     dated = anchor.sentence
-    related = [item for item in sentences if not _has_own_date(item, analysis)]
+    related = [
+        item
+        for item in sentences
+        if not (has_own_date(item, analysis) or _recurs_on_other_days(item, anchor, analysis))
+    ]
     related += [
         repeat.sentence
         for repeat in anchor.repeats
@@ -154,82 +166,11 @@ def _is_summary(repeat: Anchor, analysis: Analysis) -> bool:
     )
 
 
-def _has_own_date(sentence: Sentence, analysis: Analysis) -> bool:
-    """An untimed "today" or "Friday" in passing does not count."""
-    dates = select_within(analysis.dates, sentence) if sentence.has_date else []
-    return any(sentence.has_time or item.is_calendar_date for item in dates)
-
-
-def _find_shared_sentences(
-    sections: list[Section], analysis: Analysis
-) -> dict[Section, list[Sentence]]:
-    """Give each list of adjacent sections the sentences that introduce it and sum it up."""
-    lists: list[list[Section]] = []
-    for section in sections:
-        if lists and lists[-1][-1].end == section.start:
-            lists[-1].append(section)
-        else:
-            lists.append([section])
-    floors = [0, *(entries[-1].end for entries in lists[:-1])]
-    ceilings = [*(entries[0].start for entries in lists[1:]), len(analysis.sentences)]
-    shared_by_section: dict[Section, list[Sentence]] = {}
-    for entries, floor, ceiling in zip(lists, floors, ceilings, strict=True):
-        has_one_date = sum(len(entry.date_sentences) for entry in entries) == 1
-        sentences = (
-            []
-            if has_one_date and floor
-            else [
-                *_list_introduction(entries, floor, analysis),
-                *_list_summary(entries, ceiling, analysis),
-            ]
-        )
-        shared = [
-            item
-            for item in sentences
-            if not item.is_boilerplate and not _has_own_date(item, analysis)
-        ]
-        shared_by_section |= dict.fromkeys(entries, shared)
-    return shared_by_section
-
-
-def _list_introduction(entries: list[Section], floor: int, analysis: Analysis) -> list[Sentence]:
-    first = entries[0]
-    dated = first.date_sentences[0]
-    has_own_headings = any(item.start < item.date_sentences[0].index for item in entries[1:])
-    end = first.start if is_date_line(dated) or has_own_headings else dated.index
-    above = analysis.sentences[max(floor, first.start - SHARED_SENTENCE_COUNT) : end][::-1]
-    heading = next((item for item in above if _starts_article(item)), None)
-    return [
-        item
-        for item in above
-        if not (heading and item.index < heading.index and item.is_prose)
-        or item.is_subject
-        or item.search(SHARED_DETAIL_WORDS)
-    ]
-
-
-def _starts_article(sentence: Sentence) -> bool:
-    """Whether this is the heading of a newsletter's article: one that follows other articles."""
-    is_heading_line = is_title_line(sentence) and not sentence.text.endswith(":")
-    return is_heading_line and sentence.index >= MIN_ARTICLE_INDEX and not sentence.is_prose
-
-
-def _list_summary(entries: list[Section], ceiling: int, analysis: Analysis) -> list[Sentence]:
-    """Return "All sessions are in the hall", and detached lines such as a venue's address."""
-    last = entries[-1]
-    dated = last.date_sentences[-1]
-
-    # Where the other entries have lines below their own block, so does the last.
-    has_own_lines = len(entries) > 1 and all(
-        analysis.sentences[item.end - 1].block_index > item.date_sentences[-1].block_index
-        for item in entries[:-1]
-    )
-
-    def is_detached_line(sentence: Sentence) -> bool:
-        is_line = not sentence.is_prose and not sentence.is_signature
-        is_outside = sentence.index >= last.end or (len(entries) > 1 and not has_own_lines)
-        is_line = is_line and not heads_paragraph(sentence, analysis)
-        return is_line and is_outside and sentence.block_index != dated.block_index
-
-    below = analysis.sentences[dated.index + 1 : min(ceiling, last.end + SHARED_SENTENCE_COUNT)]
-    return [item for item in below if item.search(SHARED_DETAIL_WORDS) or is_detached_line(item)]
+def _recurs_on_other_days(sentence: Sentence, anchor: Anchor, analysis: Analysis) -> bool:
+    """The time of "Thursdays at 5pm" is not that of an event on a Saturday."""
+    if not sentence.has_time or anchor.mention.last_date:
+        return False
+    weekdays = {
+        day for item in select_within(analysis.recurrences, sentence) for day in item.weekdays
+    }
+    return bool(weekdays) and anchor.mention.first_date.weekday() not in weekdays

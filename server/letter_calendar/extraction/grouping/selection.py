@@ -4,11 +4,18 @@ from dataclasses import replace
 from itertools import takewhile
 
 from letter_calendar.extraction import limits
+from letter_calendar.extraction.grammar.date_ranges import DateMention
+from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.grouping.anchors import Anchor, create_anchors
 from letter_calendar.extraction.grouping.end_dates import attach_ends
 from letter_calendar.extraction.grouping.ranges import resolve_ranges
 from letter_calendar.extraction.grouping.relative_days import MAX_TIME_DISTANCE, is_relative_event
-from letter_calendar.extraction.grouping.repeats import get_start_time, is_in_own_article, is_repeat
+from letter_calendar.extraction.grouping.repeats import (
+    get_start_time,
+    is_in_own_article,
+    is_repeat,
+    restates_last_day,
+)
 from letter_calendar.extraction.grouping.same_day_events import split_same_day_events
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
@@ -27,6 +34,7 @@ def select_anchors(
     """Return the anchors in text order. A deadline is one only if the passage has no event."""
     anchors = attach_ends(create_anchors(dates, times), analysis)
     events = resolve_ranges([anchor for anchor in anchors if anchor.date.role is DateRole.EVENT])
+    events = [_date_by_subject(anchor, events[0]) for anchor in events]
     day_count = len({item.mention.first_date for item in events if item.mention.is_calendar_date})
     selected: list[Anchor] = []
     for anchor in sorted(events, key=lambda item: _rank_by_detail(item, day_count, analysis)):
@@ -36,8 +44,7 @@ def select_anchors(
             if is_repeat(anchor, item, day_count, analysis)
         )
         if (index := next(matches, None)) is not None:
-            repeats = (*selected[index].repeats, anchor)[:MAX_REPEAT_COUNT]
-            selected[index] = replace(selected[index], repeats=repeats)
+            selected[index] = _add_repeat(selected[index], anchor)
         elif anchor.mention.is_calendar_date or is_relative_event(
             anchor, selected, times, analysis
         ):
@@ -50,6 +57,32 @@ def select_anchors(
         for anchor in sorted(selected, key=lambda item: item.mention.span.start)
         for event in split_same_day_events(anchor, times, analysis)
     ]
+
+
+def _add_repeat(original: Anchor, repeat: Anchor) -> Anchor:
+    """A mention of the last day that has its hours gives the event's end."""
+    end = original.end
+    if end and not end.times and repeat.times and restates_last_day(repeat, original):
+        return replace(original, end=repeat)
+    return replace(original, repeats=(*original.repeats, repeat)[:MAX_REPEAT_COUNT])
+
+
+def _date_by_subject(anchor: Anchor, first: Anchor) -> Anchor:
+    """Below a subject that says "Friday 12 March", "Friday" is that day."""
+    stated, named = anchor.mention, first.mention
+    if not first.sentence.is_subject or anchor is first or named.last_date:
+        return anchor
+    if stated.expression.is_bare_weekday and named.is_calendar_date and not stated.last_date:
+        if stated.expression.weekday == named.first_date.weekday():
+            stated = replace(stated, first_date=named.first_date)
+    elif _are_near_days(stated, named) and stated.first_date != named.first_date:
+        stated = replace(stated, doubt=DateDoubt.RELATIVE_DAY_CONFLICT)
+    return replace(anchor, date=replace(anchor.date, mention=stated))
+
+
+def _are_near_days(*mentions: DateMention) -> bool:
+    """Whether each is "today" or "tomorrow", which a writer mixes up around midnight."""
+    return all(item.expression.day_offset in {0, 1} for item in mentions)
 
 
 def _rank_by_detail(anchor: Anchor, day_count: int, analysis: Analysis) -> tuple[bool, ...]:

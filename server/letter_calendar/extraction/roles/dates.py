@@ -1,8 +1,8 @@
 """Decides what each date of a passage is for."""
 
 import re
-from dataclasses import dataclass
-from datetime import date
+from dataclasses import dataclass, replace
+from datetime import date, timedelta
 from enum import Enum, auto
 
 from letter_calendar.extraction.grammar.date_ranges import DateMention
@@ -24,6 +24,9 @@ from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN, SPECIF
 MAX_VERSION_LINE_COUNT = 3
 # The length of the ", at " between a timestamp's date and its time.
 MAX_TIMESTAMP_GAP = 6
+# The length of "12:30 a.m. " before a date.
+MAX_TIME_LENGTH = 11
+DAWN_HOUR = 5
 
 # The " 10:15:02" of a log entry. Nothing is scheduled for an odd second.
 LOG_CLOCK = re.compile(r"(?:,? {1,2}(?:at )?|t)\d\d?:\d\d:(?!00|59|01)\d\d")
@@ -61,7 +64,18 @@ class ClassifiedDate:
 
 
 def classify_dates(analysis: Analysis) -> list[ClassifiedDate]:
-    return [_classify_date(mention, analysis) for mention in analysis.dates]
+    return [_classify_date(_pass_midnight(item, analysis), analysis) for item in analysis.dates]
+
+
+def _pass_midnight(mention: DateMention, analysis: Analysis) -> DateMention:
+    """The 1am of "tonight at 1am" is on the next day."""
+    if analysis.get_excerpt(mention.span).folded != "tonight":
+        return mention
+    window = TextSpan(mention.span.start - MAX_TIME_LENGTH, mention.span.end + MAX_TIMESTAMP_GAP)
+    times = select_within(analysis.times, window)
+    if not times or times[0].start.hour >= DAWN_HOUR:
+        return mention
+    return replace(mention, first_date=mention.first_date + timedelta(days=1))
 
 
 def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
@@ -145,7 +159,9 @@ def _is_new_value(leads: set[str], after: str, sentence: Sentence) -> bool:
 def _is_stamp(mention: DateMention, sentence: Sentence, before: str, today: date) -> bool:
     if sentence.is_boilerplate or (not sentence.has_time and _is_quoted(mention, sentence)):
         return True
-    if date_cues.AVAILABLE_BEFORE.search(before) and not _is_timed_gathering(sentence.text):
+    if date_cues.AVAILABLE_BEFORE.search(before) and not (
+        date_cues.PERSON_AVAILABLE.search(before) or _is_timed_gathering(sentence.text)
+    ):
         return True
     if date_cues.STAMP_BEFORE.search(before):
         opens_line = sentence.start == mention.span.start

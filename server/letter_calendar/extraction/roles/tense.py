@@ -10,7 +10,7 @@ from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.vocabulary import date_cues, plan_cues
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 
-# A date and time this near is a plan even in the past tense: "we said 3 March at 7pm".
+# A date this near is a plan even in the past tense: "we said 3 March at 7pm".
 NEAR_DAY_COUNT = 120
 # A date this far ahead is nearer in the past.
 HALF_YEAR_DAY_COUNT = 183
@@ -44,7 +44,8 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
         return False
     is_passing = mention.is_calendar_date and not sentence.has_time
     lead = before if is_passing else _trim_to_clause(before)
-    clause = f"{lead} {CLAUSE_END.split(analysis.get_text_after(mention.span))[0]}"
+    rest = CLAUSE_END.split(analysis.get_text_after(mention.span))[0]
+    clause = f"{lead} {rest}"
     is_announced = date_cues.FUTURE_WORDS.search(before[-ANNOUNCEMENT_WINDOW:]) is not None
     has_past_word = date_cues.PAST_WORDS.search(clause) is not None
 
@@ -59,10 +60,9 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
     if day_count <= NEAR_DAY_COUNT and date_cues.PURPOSE_BEFORE.search(before):
         return False
     if has_past_word and not date_cues.FUTURE_WORDS.search(clause):
-        is_plan = (
-            mention.is_calendar_date and TIME_MASK in clause and 0 < day_count < NEAR_DAY_COUNT
-        )
-        return not is_plan
+        is_near = mention.is_calendar_date and 0 < day_count < NEAR_DAY_COUNT
+        is_reported = date_cues.ATTRIBUTE_BEFORE.search(before) or date_cues.PAST_WORDS.search(rest)
+        return not is_near or (TIME_MASK not in clause and bool(is_reported))
     if mention.doubt is DateDoubt.DISTANT_WITHOUT_YEAR and (
         date_cues.PAST_PARTICIPLE_BEFORE.search(before)
         or date_cues.PAST_WORDS.search(sentence_start)

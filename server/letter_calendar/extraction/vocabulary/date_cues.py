@@ -33,6 +33,7 @@ STAMP_BEFORE = compile_ending(r"""
 """)
 # The day from which goods can be had. With a time, it is usually when a person can meet.
 AVAILABLE_BEFORE = compile_ending(r"available(?: from| on)?")
+PERSON_AVAILABLE = compile_terms(r"(?:i|we|you|he|she)(?:'m|'re| am| are| is| be)? available")
 # "Booked on", which with today's date is a record and otherwise can be an appointment.
 RECORD_BEFORE = compile_ending(r"\w+ed (?:on|at)")
 # A postage mark or a rubber stamp, on a line of its own.
