@@ -1,7 +1,7 @@
 import pytest
 
 from letter_calendar.extraction.types import ChangeKind
-from tests.extraction.emails import extract_event, parse_moment
+from tests.extraction.emails import extract_event, list_codes, parse_moment
 
 
 @pytest.mark.parametrize(
@@ -132,3 +132,13 @@ def test_mention_of_a_cancelled_occasion_cancels_nothing():
 def test_moved_event_replaces_its_earlier_version_on_the_same_day():
     body = "Quiz night is on 5 February at 7pm.\n\nUpdate\n\nWhen: 5 February, 8pm (rescheduled)"
     assert extract_event(body, subject="Quiz night").start == parse_moment("2027-02-05 20:00")
+
+
+def test_misspelled_subject_cancels():
+    event = extract_event("The quiz was for 5 February at 7pm.", subject="Quiz cancled")
+    assert event.change_kind is ChangeKind.CANCELLED
+
+
+def test_change_of_venue_is_held_but_moves_no_start():
+    event = extract_event("Note the change of venue. The quiz is on 5 February at 7pm in Room 4.")
+    assert (event.change_kind, list_codes(event)) == (None, ["possible_change"])

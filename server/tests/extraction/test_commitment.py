@@ -50,3 +50,14 @@ def test_files_an_event_before_a_digression(digression):
 
 def test_holds_an_event_whose_subject_asks_about_it():
     assert "tentative" in list_codes(extract_event(f"{WALK}.", subject="Bat walk?"))
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "Is it possible to hold the bat walk on 5 February at 4pm in Oak Park.",
+        "The bat walk is on 5 February in Oak Park. Would 4pm be best?",
+    ],
+)
+def test_holds_a_question(body):
+    assert "tentative" in list_codes(extract_event(body))

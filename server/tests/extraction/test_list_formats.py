@@ -78,3 +78,9 @@ def test_forwarders_signature_is_left_out_of_the_forwarded_message():
     )
 
     assert "Mill Lane" not in read_text(body)
+
+
+def test_sender_and_sent_time_start_a_quoted_message():
+    body = "Agreed.\n\nFrom: Jo Day\nSent: Friday, January 8, 2027 8:03 PM\nBring a pen."
+
+    assert "Sent:" not in read_text(body)

@@ -28,6 +28,8 @@ FORWARD_MARKER = re.compile(rf"[\s=-]{{0,60}}{join_terms(FORWARD_TERMS)}[\s:=-]{
 ORIGINAL_MARKER = re.compile(rf"[\s=-]{{0,60}}{join_terms(ORIGINAL_TERMS)}[\s:=-]{{0,60}}", re.I)
 # "Message: 3" starts an entry of a mailing list's digest.
 DIGEST_MARKER = re.compile(r"message: \d{1,3}", re.IGNORECASE)
+# Only a mail client writes "Sent: Monday, 11 January 2027 09:14" below a sender.
+SENT_LINE = re.compile(r"\W{0,4}sent:.{1,40}\d{4}.{1,8}\d:\d\d", re.IGNORECASE)
 # The rest of a marker that was wrapped: "09:14 AM -----"
 MARKER_ENDING = re.compile(r"(?:.{0,100}\s)?-{3,60}")
 # "Jo Bloggs on 03/04/2027 09:14 AM": Lotus Notes puts this above its To and Subject lines.
@@ -91,7 +93,8 @@ def read_opening(lines: list[str], index: int) -> Opening | None:
         return Opening(block[1], block[0])
     if HEADER_LINE.match(line):
         headers, body_index = _read_header_block(lines, index)
-        return Opening(body_index, headers) if _is_mail_header(headers) else None
+        is_sent = "from" in headers and any(map(SENT_LINE.match, lines[index:body_index]))
+        return Opening(body_index, headers) if is_sent or _is_mail_header(headers) else None
     return _read_attribution(lines, index)
 
 

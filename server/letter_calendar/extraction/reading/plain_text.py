@@ -37,7 +37,7 @@ LOST_DASH = re.compile(
 LOST_APOSTROPHE = re.compile(r"[?\ufffd](?<=[a-zA-Z].)(?=(?:s|t|d|m|re|ve|ll)\s)")
 # The same for a bullet, and for the dash between two words.
 LOST_BULLET = re.compile(r"^([ >]{0,10})[?\ufffd][ \t]+(?=\w)", re.MULTILINE)
-LOST_WORD_DASH = re.compile(r" [?\ufffd] (?<=\w . )(?=[a-z])")
+LOST_WORD_DASH = re.compile(r" [?\ufffd] (?:(?<=\w . )(?=[a-z])|(?<=[\d ][aApP][mM] . )(?=\w))")
 # An entity that a converter left in plain text: "&nbsp;" or "&#39;"
 ENTITY = re.compile(r"&(?:nbsp|amp|quot|lt|gt|[nm]dash|[lr][sd]quo|#\d{2,4});")
 # The frame of a signed message, and the signature itself.

@@ -34,15 +34,17 @@ SCHEDULED = join_terms(r"""
 """)
 # The "now" of "book now at" is no change.
 NOT_IMPERATIVE = r"(?<!up )(?<!rsvp )(?<!register )(?<!book )(?<!buy )(?<!apply )(?<!tickets )"
+# "Is now on the website" gives no new date.
+NOT_AT_PLACE = r"(?!(?:on|at|in) (?:the|our|your) (?!new|later|earlier|following)[a-z])"
 VALUE_NOUN = r"(?:\w+ )?(?:date|time|day|appointment|booking|slot|details|delivery|departure)"
 
 # "has been moved to", "rebooked your install for", "New date:"
 NEW_VALUE_BEFORE = compile_ending(rf"""
     {STATED_MOVE}\b[^.]{{0,80}}\b(?:to|for|until|till)(?: the)?(?: \x02+)?(?: on)?
     (?:will|we'll) now\b(?! (?:be )?(?:able|available|taking|accepting)){GAP}
-    (?:is|are|it's) now(?: (?:{SCHEDULED}\b|[\x01\x02]){GAP}| the| this| an?)?
+    (?:is|are|it's) now(?: (?:{NOT_AT_PLACE}{SCHEDULED}\b|[\x01\x02]){GAP}| the| this| an?)?
     {STATED_MOVE}\b[^.]{{0,60}}\bnow
-    {NOT_IMPERATIVE}now (?:be|on(?! to| sale| for)|at|takes?|starts?)\b{GAP}
+    {NOT_IMPERATIVE}now {NOT_AT_PLACE}(?:be|on(?! to| sale| for)|at|takes?|starts?)\b{GAP}
     ^\W{{0,3}}(?:new|now)[:\t]{GAP}
     ^\W{{0,3}}now(?= \Z)
     (?:later|earlier) than (?:\w+ )?(?:planned|advertised|announced|scheduled),?(?: on| at)?
@@ -67,19 +69,20 @@ OLD_VALUE_BEFORE = compile_ending(rf"""
 # "Previous flight details", "Your new appointment is:"
 VERSION_HEADING = re.compile(
     r"(?:your |the )?(?:(?P<old>previous|original|old)|new|updated|revised|rescheduled) "
-    r"(?:(?:flight|appointment|booking|itinerary|schedule|date|time|details|and|is|was) ?){1,4}:?"
+    r"(?:(?:(?:flight|appointment|booking|itinerary|schedule|date|time|details|and|is|was) ?){1,4}"
+    r":?|(?:[\w/]+ ){0,3}(?:dates?|times?)\b[\w/& ]{0,25}:)"
 )
 AUXILIARY = r"(?:been|be|is|are|was|has|have|\w+'ve|\w+'s|had to|having to) (?:now |being )?"
 MOVE_WORDS = compile_terms(rf"""
     {AUXILIARY}(?:moved?|moving)(?! since| house| premises| on to| in| up a| away){NOT_TO_PLACE}
     {AUXILIARY}(?:re-?scheduled?|re-?arranged?|re-?booked)
     {AUXILIARY}(?:brought forward|put back|pushed back), rescheduled, rearranged
-    (?:time|date|venue|schedule|room|location) (?:change|has changed), changed: (?:time|date)
+    (?:time|date|schedule) (?:change|has changed), changed: (?:time|date)
     (?:had|have|having|decided|forced) to (?:change|move|alter|adjust) the (?:date|day|time)
-    (?:date|time|day|venue|room|location)\b[^.]{{0,50}} (?:has|have|been) changed
+    (?:date|time|day)\b[^.]{{0,50}} (?:has|have|been) changed
     (?:appointment|booking|reservation|flight|meeting|this event)\b[^.]{{0,50}} (?:has|been) changed
-    change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|venue|flight)
-    change (?:of|to|in) (?:the |your )?(?:schedule|plans?|location)
+    change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|flight)
+    change (?:of|to|in) (?:the |your )?(?:schedule|plans?)
     (?:push|mov)(?:e|ed|ing) (?:it|this) (?:back|forward)(?= ?[.!]| an? | by | to | half| one| two)
     (?:bringing|brought) (?:it|this) forward, putt?(?:ing)? (?:it|this) back(?= an? | by | until)
     (?:the|an?) (?:earlier|later) (?:start |kick-?off )?time, the postponed(?=[^.]{{1,40}} will)
@@ -94,7 +97,8 @@ REPLACEMENT_WORDS = compile_terms(r"""
 POSTPONEMENT_WORDS = compile_terms(r"postpon\w+, moved?, changed?, put back, delayed, deferred")
 # "It will be held on", after a postponement.
 SAME_EVENT_OPENING = compile_opening(r"it, it'll, it's, we will, we'll, the \w+ will")
-NOT = r"(?:will not|(?:wo|is|are)n'?t|(?<!do )(?<!does )(?<!may )(?<!might )not|no longer)(?: be)?"
+PLAIN_NOT = r"(?<!do )(?<!does )(?<!may )(?<!might )(?<!can )not"
+NOT = rf"(?:will not|(?:wo|is|are)n'?t|{PLAIN_NOT}|no longer)(?: be)?"
 ROUTINE_NOUN = join_terms(r"""
     training, practice, class, lesson, session, club, rehearsal, meeting, match, game, choir, yoga
     swimming, football, scouts, cubs, brownies, seminar, colloquium, lecture, service, meet-?up
@@ -115,7 +119,7 @@ CANCELLATION_WORDS = compile_terms(rf"""
     (?:had|has|have|having|needs?) to re-?schedule{NO_NEW_VALUE}(?=[^.]{{0,60}}\x01)
     (?:remove|delete|take|strike)\b[^.]{{1,80}} (?:from|off) your (?:calendars?|diar(?:y|ies))
     (?<=[\x01\x02] )is no longer (?:needed|necessary|required), {NOT} occur(?:ring)?
-    no longer available for your
+    no longer available for your, can(?:no|')t go ahead(?! without)
     (?:unable|not (?:be )?able) to (?:hold|run|host|stage) (?:the|our|this|\x01+)
     there (?:will not|won't) be (?:an?|any) (?:\w+ )?{OCCASION}
     (?:are|\w+'re) skipping
@@ -145,9 +149,11 @@ NO_EVENT_SUBJECT = re.compile(
     rf"no (?:[\w'-]+ ){{0,2}}?(?:{ROUTINE_NOUN}|{SPECIFIC})(?: night)?\W*"
 )
 # A subject is too short for a verb's auxiliary: "Talk moved to Friday", "Revised date".
-SUBJECT_CANCELLATION = compile_terms(r"(?<!free )cancell?ation(?= ?[:-]|$)")
+SUBJECT_CANCELLATION = compile_terms(r"""
+    (?<!free )cancell?ation(?= ?[:-]|$), canc(?:le|al+e|el+)d, post(?:[ -]po|pho)ned
+""")
 SUBJECT_MOVE = compile_terms(r"""
-    re-scheduled, (?:moved|changed|pushed|switched|put back) to (?:the )?[\x01\x02]+
+    re-?s[ch]{1,2}e?d\w{1,4}ed, (?:moved|changed|pushed|switched|put back) to (?:the )?[\x01\x02]+
     (?:revised|amended|corrected|updated) (?:date|time|start time)
 """)
 # With one of these, a sentence reports the change of an earlier occasion.

@@ -20,6 +20,9 @@ CHANGE_HINT = compile_terms(r"""
     \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold
     (?:slot|place|seat|table|booking|appointment) (?:\w+ ){1,2}released, amendment(?= to| of|:)
     (?:the|that was|which was) (?:cancell?ed|postponed)
+    (?:venue|room|location) (?:change|has changed), change (?:of|to|in) (?:the )?(?:venue|location)
+    (?:venue|room|location)\b[^.]{0,50} (?:has|have|been) changed
+    canc(?:le|al+e|el+)d, post(?:[ -]po|pho)ned, re-?s[ch]{1,2}e?d(?!ul)\w{1,4}ed
     will instead, (?:whether to|option of|consider(?:ing)?|we (?:may|might)|should we) cancel\w*
     had (?:planned|hoped|intended|meant) to, no-go, ha(?:s|ve) (?:had to )?(?:withdrawn?|pulled out)
     (?<!someone )(?<!someone has )(?<!someone has just )(?:dropped|backed|pull|pulled) out

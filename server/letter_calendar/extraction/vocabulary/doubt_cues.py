@@ -33,6 +33,8 @@ TENTATIVE_WORDS = compile_terms(r"""
     for (?:it|this|the \w+) to go ahead, that(?:'s| is) (?:only )?(?:if|assuming|provided)
     (?:received|reviewing) your (?:\w+ )?request, in touch to confirm, in your (?:basket|cart)
     (?:joined|added to|placed on) (?:the|our|a) wait(?:ing)?[ -]?list
+    know (?:if|whether) [^.]{0,50}[\x01\x02] (?:works|suits|will work|is (?:ok|okay|convenient))
+    suggest (?:an?|any) (?:different|other|alternative|better) (?:times?|dates?|days?)
     weather[ -]dependent, (?<!\()(?<![a-z] )weather permitting(?=\W*$)
 """)
 # Only a detail is open in "Speaker: TBC" and "tentative topics", and the event stands.
@@ -72,14 +74,20 @@ HEDGE_WORDS = compile_terms(r"""
 """)
 # "If we get enough teams, the quiz is on Friday"
 CONDITION_OPENING = compile_opening("if, should, once, supposing")
+# An auxiliary before its subject opens a question, with or without a question mark.
+QUESTION_OPENING = re.compile(
+    r"(?:is|are|was|would|could|can|will|shall|do|does|did) "
+    r"(?:it|there|this|that|i|we|you|they|anyone|anybody|everyone)\b(?! (?:please|kindly)\b)"
+)
 RHETORICAL_OPENING = compile_opening("why not, did you know, have you heard")
 # "If you are free" and "if you like," leave the event open; "if you like jazz" does not.
 NO_CHOICE = r"(?![^,.]{0,30}\b(?:free|available|agree|prefer|(?:like|want|wish)(?=[,.]))\b)"
 NO_QUERY = r"(?![^.]{0,200}\?)"
 # An opening clause that addresses the reader, and says nothing about the event.
 PREAMBLE = re.compile(
-    r"(?:if your?|for (?:those|anyone|all)|in case you|as you|(?:sorry|apologies) (?:for|about|if))"
-    rf"\b{NO_CHOICE}[^,\x01\x02]{{0,120}}(?:,| but)|why not\b"
+    r"(?:if your?|for (?:those|anyone|all)|in case you|as you|just so"
+    r"|(?:sorry|apologies) (?:for|about|if))"
+    rf"\b{NO_CHOICE}[^,\x01\x02]{{0,120}}(?:[,:]| but)|why not\b"
 )
 # After the date, these start a clause or a name that says something else than when it is.
 DIGRESSION = re.compile(
@@ -91,7 +99,7 @@ DIGRESSION = re.compile(
 # Any negation in the date's own clause counts, except that of "don't forget".
 NEGATION_WORDS = compile_terms(r"""
     (?:not|cannot|\w+n't)(?! (?:forget|miss|wait|to be missed|be late)), sorry, unfortunately, sadly
-    unable, declined, unsuccessful, for example, e\.g, if you(?! c), missed, no need, sold out
+    unable, declined, unsuccessful, for example, e\.g, missed, no need, sold out
     cancel, postpone, fully booked, scrapped, nobody, no[ -]one, withdraw\w*
     (?:(?<!drop )(?<!kick )(?<!-)(?<!signed )off|full)(?=[.,!]|$), unavailable, (?:is|be|there's) no
 """)

@@ -20,6 +20,8 @@ TENTATIVE_RADIUS = 4
 TOPIC_REACH = 70
 MAX_PROPOSAL_WORD_COUNT = 2
 
+# The "?" of "7pm - ?" is an open end.
+QUESTION_MARK = re.compile(r"(?<![-?\s])(?<!\bto)(?<!til)(?<!till) ?\?{1,9}[ \"')]{0,3}\Z")
 # A date or a time ends the words that "TBC" can be about.
 TOPIC_BREAK = re.compile(r"[\x01\x02;]")
 
@@ -30,15 +32,15 @@ def check_commitment(draft: Draft) -> Iterator[HoldReason]:
     subject = [item for item in scope.nearby if item.is_subject]
     around = [*scope.list_close(TENTATIVE_RADIUS), *subject, *scope.shared]
     statement = _get_statement(scope.anchor)
-    is_question = statement.text.rstrip(" \"')").endswith("?") and not own.match(
-        doubt_cues.RHETORICAL_OPENING
-    )
+    start = draft.schedule.start
+    is_time_asked = start and start.sentence is not own and _is_question(start.sentence)
+    is_question = _is_question(statement) and not own.match(doubt_cues.RHETORICAL_OPENING)
     is_subject_question = any(_is_bare_question(item) for item in subject)
     is_tentative = any(_is_unconfirmed(item, draft) for item in around)
     is_hedged = statement.search(doubt_cues.HEDGE_WORDS) or (
         statement.start == own.start and statement.match(doubt_cues.CONDITION_OPENING)
     )
-    if is_question or is_subject_question or is_tentative or is_hedged:
+    if is_question or is_time_asked or is_subject_question or is_tentative or is_hedged:
         yield hold_reasons.TENTATIVE
     if not draft.change_kind:
         clause = scope.anchor.clause
@@ -62,6 +64,10 @@ def _get_statement(anchor: Anchor) -> Excerpt:
     return sentence.slice(
         preamble.end() if preamble else None, digression.start() if digression else None
     )
+
+
+def _is_question(text: Excerpt) -> bool:
+    return bool(text.search(QUESTION_MARK) or text.match(doubt_cues.QUESTION_OPENING))
 
 
 def _is_bare_question(subject: Sentence) -> bool:
