@@ -61,7 +61,9 @@ def _reduce_in_bands(source: Image.Image) -> Image.Image:
     """Convert and reduce a band at a time, since each step copies the pixels that it is given."""
     factor = _compute_reduction_factor(source)
     if factor == 1 and source.mode == "RGB" and not source.has_transparency_data:
-        return source.copy()
+        pixels_only = source.copy()
+        pixels_only.info.clear()
+        return pixels_only
     size = (math.ceil(source.width / factor), math.ceil(source.height / factor))
     reduced = Image.new("RGBA" if source.has_transparency_data else "RGB", size)
     for top in range(0, reduced.height, BAND_HEIGHT):

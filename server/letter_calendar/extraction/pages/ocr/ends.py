@@ -32,6 +32,7 @@ MAX_STRAY_LENGTH = 3
 MAX_STRAY_CONFIDENCE = 0.6
 MIN_END_WORD_SUPPORT = 0.5
 MIN_CONFIRMED_WORD_SUPPORT = 3
+MIN_CLEAR_DIGIT_CONFIDENCE = 0.85
 # An ornament beside "May 14th" must not become a second day.
 DIGIT_BEFORE_DATE = re.compile(rf"^\d\d? {MONTH}\.? \d\d?(?:{ORDINAL_SUFFIX}|, )", re.IGNORECASE)
 DIGIT_AFTER_DATE = re.compile(rf"\b{MONTH}\.? \d\d?{ORDINAL_SUFFIX} \d$", re.IGNORECASE)
@@ -65,10 +66,6 @@ def is_stray_word(word: Word, line: Line, readings: Sequence[Line]) -> bool:
     if word not in (line.words[0], line.words[-1]) or not word.character_count:
         return False
     support = find_support(word, collect_hypotheses(word, readings))
-    if (DIGIT_BEFORE_DATE if word is line.words[0] else DIGIT_AFTER_DATE).search(line.text):
-        return word.text.isdigit() and sum_confidence(support) < MIN_END_WORD_SUPPORT * len(
-            readings
-        )
     is_weak = word.character_count <= MAX_STRAY_LENGTH or word.confidence < MAX_STRAY_CONFIDENCE
     is_value = get_temporal_value(word.text) and has_calendar_term(line.text)
     if not is_weak or is_value or is_clear_word(word):
@@ -81,6 +78,22 @@ def is_stray_word(word: Word, line: Line, readings: Sequence[Line]) -> bool:
         whole_readings = [other for other in whole_readings if find_overlapping_words(word, other)]
     is_outvoted = len(support) < MIN_END_WORD_SUPPORT * len(whole_readings)
     return is_outvoted and (word.character_count <= MAX_STRAY_LENGTH or len(support) == 1)
+
+
+def trim_ornaments(line: Line, readings: Sequence[Line]) -> Line:
+    """Remove a digit beside a complete date, unless most of `readings` are sure of it."""
+
+    def is_unclear(word: Word) -> bool:
+        support = find_support(word, collect_hypotheses(word, readings))
+        clear_count = sum(other.confidence >= MIN_CLEAR_DIGIT_CONFIDENCE for other in support)
+        return clear_count < MIN_END_WORD_SUPPORT * len(readings)
+
+    words = line.words
+    if DIGIT_BEFORE_DATE.search(line.text) and words[0].text.isdigit() and is_unclear(words[0]):
+        words = words[1:]
+    if DIGIT_AFTER_DATE.search(line.text) and words[-1].text.isdigit() and is_unclear(words[-1]):
+        words = words[:-1]
+    return Line(words)
 
 
 def _complete_day(day: Word, others: Sequence[Word]) -> Word:

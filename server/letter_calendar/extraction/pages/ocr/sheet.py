@@ -1,7 +1,9 @@
 """Finds the sheet of paper in a photo and corrects its perspective."""
 
 import math
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
+from functools import partial
 from itertools import combinations, product
 
 import cv2
@@ -58,7 +60,7 @@ class _Edge:
 def find_sheet(image: Pixels) -> Floats | None:
     """Return the corners of a photographed sheet, clockwise from the top left."""
     scale = compute_scale(image, SEARCH_PIXELS)
-    smoothed = cv2.medianBlur(resize_image(image, scale), MEDIAN_WINDOW)
+    smoothed = _smooth_image(resize_image(image, scale))
     edge_map = cv2.Canny(smoothed, *EDGE_THRESHOLDS)
     x_gradient, y_gradient = (_measure_gradient(smoothed, *order) for order in ((1, 0), (0, 1)))
     rows = _find_edges(edge_map * (y_gradient > x_gradient), math.pi / 2)
@@ -92,6 +94,13 @@ def rectify_sheet(image: Pixels, corners: Floats) -> Pixels:
     return cv2.warpPerspective(
         image, transform, (width, height), flags=cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE
     )
+
+
+def _smooth_image(image: Pixels) -> Pixels:
+    """Filter the colour channels side by side, since OpenCV's median uses only one core."""
+    with ThreadPoolExecutor() as executor:
+        channels = executor.map(partial(cv2.medianBlur, ksize=MEDIAN_WINDOW), cv2.split(image))
+        return cv2.merge(list(channels))
 
 
 def _measure_gradient(image: Pixels, x_order: int, y_order: int) -> Pixels:

@@ -10,7 +10,12 @@ from rapidfuzz.distance import Levenshtein
 from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.ocr.dashes import restore_dashes
-from letter_calendar.extraction.pages.ocr.ends import DAY_PATTERN, complete_word, is_stray_word
+from letter_calendar.extraction.pages.ocr.ends import (
+    DAY_PATTERN,
+    complete_word,
+    is_stray_word,
+    trim_ornaments,
+)
 from letter_calendar.extraction.pages.ocr.hypotheses import (
     collect_hypotheses,
     find_overlapping_words,
@@ -54,8 +59,9 @@ def vote_on_line(line: Line, readings: Sequence[Line]) -> Line:
         for word in line.words
         if not is_stray_word(word, line, readings)
     )
+    voted_line = trim_ornaments(Line(words or line.words), readings)
     # A word taken from another reading may complete a date that needs repair.
-    return restore_dashes(repair_line(Line(words or line.words)), readings)
+    return restore_dashes(repair_line(voted_line), readings)
 
 
 def weigh_spelling(word: Word, line: Line) -> float:
@@ -67,6 +73,7 @@ def weigh_spelling(word: Word, line: Line) -> float:
 
 def _vote_on_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
     """Return the spelling with the most confidence. `readings` includes the word's own `line`."""
+    # A completed day is disputed already, and the readings that cut it off would outvote it.
     if word.character_count == 0 or word.is_disputed:
         return word
     hypotheses = [
