@@ -1,11 +1,12 @@
 """Reads a note that gives a time and no day, such as "Meet in the lobby at 11:30"."""
 
 from dataclasses import replace
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.grammar.date_expression import DateExpression
 from letter_calendar.extraction.grammar.date_ranges import DateMention
+from letter_calendar.extraction.grammar.time_mention import NOON_HOUR
 from letter_calendar.extraction.interpretation import interpret_analysis
 from letter_calendar.extraction.layout.analysis import Analysis, get_span_start
 from letter_calendar.extraction.layout.nouns import find_event_nouns
@@ -20,6 +21,7 @@ MAX_SENTENCE_INDEX = 10
 MAX_OPENING_INDEX = 2
 # People plan for a multiple of this many minutes, where a machine reports any minute.
 MINUTE_STEP = 5
+MAX_OVERNIGHT_LEAD_TIME = timedelta(hours=15)
 
 
 def read_undated_events(analysis: Analysis, context: ExtractionContext) -> list[ExtractedEvent]:
@@ -29,7 +31,7 @@ def read_undated_events(analysis: Analysis, context: ExtractionContext) -> list[
     start = next((item for item in classify_times(analysis) if _is_planned(item, analysis)), None)
     if start is None:
         return []
-    day_offset = int(plan_cues.NEXT_MORNING.search(start.sentence.folded) is not None)
+    day_offset = int(_is_next_morning(start, analysis, context))
     day = analysis.passage.reference_date + timedelta(days=day_offset)
     implied = DateMention(start.span, DateExpression(start.span, day_offset=day_offset), day)
     dated = replace(analysis, dates=sorted([*analysis.dates, implied], key=get_span_start))
@@ -37,6 +39,15 @@ def read_undated_events(analysis: Analysis, context: ExtractionContext) -> list[
         hold_reasons.hold_event(event, [hold_reasons.UNKNOWN_SENT_DATE])
         for event in interpret_analysis(dated, context)
     ]
+
+
+def _is_next_morning(start: ClassifiedTime, analysis: Analysis, context: ExtractionContext) -> bool:
+    """A note that says so, or that arrives in the evening, means the next day's morning."""
+    if plan_cues.NEXT_MORNING.search(start.sentence.folded):
+        return True
+    next_day = analysis.passage.reference_date + timedelta(days=1)
+    lead_time = datetime.combine(next_day, start.value, context.timezone) - context.received_at
+    return start.value.hour < NOON_HOUR and lead_time <= MAX_OVERNIGHT_LEAD_TIME
 
 
 def _names_other_day(analysis: Analysis) -> bool:

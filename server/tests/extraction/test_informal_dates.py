@@ -1,8 +1,18 @@
 """Days as people write them in short notes. Each note is sent on Monday 11 January 2027."""
 
+from dataclasses import replace
+
 import pytest
 
-from tests.extraction.emails import extract_event, extract_events, is_filed, parse_moment
+from letter_calendar.extraction.extractor import RuleBasedExtractor
+from tests.extraction.emails import (
+    create_context,
+    create_message,
+    extract_event,
+    extract_events,
+    is_filed,
+    parse_moment,
+)
 
 
 @pytest.mark.parametrize(
@@ -204,3 +214,12 @@ def test_keeps_this_saturday_beside_a_calendar_date():
     body = "The first regatta is this Saturday at the lake.\n\nThe AGM is on 3 March at 7pm."
 
     assert extract_events(body)[0].start == parse_moment("2027-01-16")
+
+
+def test_reads_a_morning_time_in_an_evening_note_as_the_next_day():
+    context = replace(create_context(), received_at=parse_moment("2027-01-11 21:00"))
+    message = create_message("Please bring the lease to the 9am meeting.")
+
+    (event,) = RuleBasedExtractor().extract_email(message.as_bytes(), context).events
+
+    assert event.start == parse_moment("2027-01-12 09:00")

@@ -44,6 +44,8 @@ STREET_AFTER = re.compile(
     r" (?!at |in |on )(?:[a-z']{2,20} ){1,2}"
     r"(?:st|street|rd|road|ave|avenue|pde|parade|dr|drive|cres|crescent|lane|place)\b"
 )
+# The " or 7/17" of "7/16 or 7/17"
+SECOND_PAIR_AFTER = re.compile(r" ?(?:-|or|and|&) ?\d\d?/\d\d?\b")
 LINE_END_OR_TIME = re.compile(rf"[!?]?(?:\n|$)|[^.\n]{{1,60}}\d(?::\d\d| ?{MERIDIEM})")
 ENTRY_NAME = re.compile(rf" (?!{UNIT_NOUN}\b)[a-z]")
 
@@ -148,7 +150,10 @@ def _has_date_context(match: re.Match[str], text: str) -> bool:
     has_large_number = max(int(match["first"]), int(match["second"])) > 12
     # "our 3/15 meeting"
     is_attribute = EVENT_NOUN.match(text, match.end() + 1)
-    is_day = has_large_number and (is_attribute or LINE_END_OR_TIME.match(text, match.end()))
+    is_listed = SECOND_PAIR_AFTER.match(text, match.end())
+    is_day = has_large_number and (
+        is_attribute or is_listed or LINE_END_OR_TIME.match(text, match.end())
+    )
     return bool(is_introduced or is_day or SHORT_NUMERIC_AFTER.match(text, match.end()))
 
 

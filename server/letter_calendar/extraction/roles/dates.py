@@ -6,15 +6,14 @@ from datetime import date, timedelta
 from enum import Enum, auto
 
 from letter_calendar.extraction.grammar.date_ranges import DateMention
-from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
-from letter_calendar.extraction.grammar.time_mention import TimeMention
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import WORD
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.patterns import compile_terms
 from letter_calendar.extraction.roles.opening_hours import is_about_opening_hours
 from letter_calendar.extraction.roles.tense import is_recent_past
+from letter_calendar.extraction.roles.timestamps import MAX_TIME_GAP, is_timestamp
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import change_cues, date_cues, plan_cues
 from letter_calendar.extraction.vocabulary.doubt_cues import PROMOTION_WORDS
@@ -22,17 +21,12 @@ from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN, SPECIF
 
 # "New flight details" heads at most this many lines before the date.
 MAX_VERSION_LINE_COUNT = 3
-# The length of the ", at " between a timestamp's date and its time.
-MAX_TIMESTAMP_GAP = 6
 # The length of "12:30 a.m. " before a date.
 MAX_TIME_LENGTH = 11
 DAWN_HOUR = 5
 
-# The " 10:15:02" of a log entry. Nothing is scheduled for an odd second.
-LOG_CLOCK = re.compile(r"(?:,? {1,2}(?:at )?|t)\d\d?:\d\d:(?!00|59|01)\d\d")
 # The "3 May 22:00 to " before the date on which a range ends
 RANGE_START = re.compile(rf"(?<!{DATE_MASK}){DATE_MASK}+ (?:at )?{TIME_MASK}+ (?:to|-|until) \Z")
-MINUTES = re.compile(r"\d[:.]\d\d")
 CLAUSE_LINK = re.compile(r"[,;]|\b(?:but|so|and|then)\b")
 GATHERING_NOUN = compile_terms("(?:appointment|meeting|talk|presentation|session)s?, class(?:es)?")
 
@@ -71,7 +65,7 @@ def _pass_midnight(mention: DateMention, analysis: Analysis) -> DateMention:
     """The 1am of "tonight at 1am" is on the next day."""
     if analysis.get_excerpt(mention.span).folded != "tonight":
         return mention
-    window = TextSpan(mention.span.start - MAX_TIME_LENGTH, mention.span.end + MAX_TIMESTAMP_GAP)
+    window = TextSpan(mention.span.start - MAX_TIME_LENGTH, mention.span.end + MAX_TIME_GAP)
     times = select_within(analysis.times, window)
     if not times or times[0].start.hour >= DAWN_HOUR:
         return mention
@@ -99,7 +93,7 @@ def _classify_date(mention: DateMention, analysis: Analysis) -> ClassifiedDate:
 def _decide_role(mention: DateMention, sentence: Sentence, analysis: Analysis) -> DateRole:
     before, after = analysis.get_text_before(mention.span), analysis.get_text_after(mention.span)
     today = analysis.passage.reference_date
-    if _is_stamp(mention, sentence, before, today) or _is_timestamp(mention, sentence, analysis):
+    if _is_stamp(mention, sentence, before, today) or is_timestamp(mention, sentence, analysis):
         return DateRole.STAMP
     if is_recent_past(mention, analysis):
         return DateRole.PAST
@@ -128,6 +122,12 @@ def _is_fraction(mention: DateMention, sentence: Sentence, analysis: Analysis) -
     stated = mention.expression
     is_bare = stated.numeric_pair and not stated.year and stated.weekday is None
     if not is_bare or mention.last_date or sentence.has_time or not sentence.is_prose:
+        return False
+    # Fractions seldom come in pairs.
+    if (
+        sum(bool(item.expression.numeric_pair) for item in select_within(analysis.dates, sentence))
+        > 1
+    ):
         return False
     before = analysis.get_text_before(mention.span)
     previous_word = "".join(WORD.findall(before)[-1:])
@@ -190,34 +190,6 @@ def _is_quoted(mention: DateMention, sentence: Sentence) -> bool:
 def _is_timed_gathering(text: str) -> bool:
     cues = (SPECIFIC_NOUN, GATHERING_NOUN, plan_cues.MEETING_VERB)
     return TIME_MASK in text and any(cue.search(text) for cue in cues)
-
-
-def _is_timestamp(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:
-    """Whether this is when an item or a log entry was made, written as a machine writes it."""
-    if LOG_CLOCK.match(analysis.whole.source.folded, mention.span.end):
-        return True
-    window = TextSpan(mention.span.end, mention.span.end + MAX_TIMESTAMP_GAP)
-    following_times = select_within(analysis.times, window)
-    is_unrounded = any(item.start.minute % 5 for item in following_times)
-    if mention.first_date != analysis.passage.reference_date or not mention.is_calendar_date:
-        return is_unrounded and mention.doubt is DateDoubt.DISTANT_WITHOUT_YEAR
-    is_announced = sentence.is_prose or sentence.is_labelled or sentence.search(EVENT_NOUN)
-    is_bare = (
-        sentence.has_time
-        and following_times
-        and _is_machine_written(mention, following_times[0], analysis)
-        and not is_announced
-    )
-    is_record = date_cues.RECORD_BEFORE.search(analysis.get_text_before(mention.span))
-    is_departure = sentence.search(date_cues.OUTWARD_LEG) and mention.is_weekday_confirmed
-    return bool((is_unrounded and not is_departure) or is_bare or is_record)
-
-
-def _is_machine_written(mention: DateMention, clock: TimeMention, analysis: Analysis) -> bool:
-    """A timestamp has minutes, and no weekday, range or "tonight"."""
-    text = analysis.whole.slice(mention.span.start, clock.span.end).folded
-    is_plain = mention.expression.weekday is None and clock.duration is None
-    return is_plain and not text.startswith(("today", "tonight")) and bool(MINUTES.search(text))
 
 
 def _is_opening_day(mention: DateMention, sentence: Sentence, analysis: Analysis) -> bool:
