@@ -1,7 +1,9 @@
+from dataclasses import replace
 from datetime import UTC, datetime
 
 import pytest
 
+from letter_calendar.extraction.pages.lines import Line
 from letter_calendar.extraction.pages.refinement import refine_events
 from letter_calendar.extraction.types import Evidence, EvidenceField, ExtractedEvent, TextSpan
 from tests.extraction.pages.factories import compose_page, create_column, create_line
@@ -59,6 +61,15 @@ def test_title_beside_a_large_word_fragment_is_held():
     fragment = create_line("ntion", x=700, y=130, size=70)
 
     assert list_title_codes("Grand Inve", 100, 70, [fragment]) == ["unclear_title"]
+
+
+def test_small_tilted_title_is_held_beside_a_larger_headline():
+    level = create_line("Club Week", x=750, y=50, size=24)
+    tilted = Line(tuple(replace(word, box=replace(word.box, bottom=140)) for word in level.words))
+    details = create_column(["Friday 5 March", "Tickets are sold on the door"], y=330)
+    lines = [tilted, create_line("Paper Boats", y=200, size=80), *details]
+
+    assert list_hold_codes(lines, "Club Week", "Friday 5 March") == ["small_title"]
 
 
 @pytest.mark.parametrize("line", ["5 March € 6", "3 5 March", "5 March € 6, 2027"])

@@ -11,6 +11,7 @@ from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.pages.doubts.words import (
     MIN_LONG_WORD_LENGTH,
     MIN_NAME_CONFIDENCE,
+    find_lines,
     find_words,
     get_text,
     is_garbled,
@@ -28,8 +29,10 @@ MIN_TITLE_NAME_CONFIDENCE = 0.9
 MIN_MEAN_TITLE_CONFIDENCE = 0.82
 # Unread type of this share of the title's height may be another line of the same headline.
 MIN_UNREAD_HEIGHT_SHARE = 0.8
-# As a share of the page's height, and as a multiple of the title's height.
+# The ink height and the font size of poster-sized type, as shares of the page's height.
 MIN_POSTER_HEADLINE_HEIGHT = 0.04
+MIN_POSTER_HEADLINE_SIZE = 0.05
+# As a multiple of the title's size.
 MIN_HEADLINE_RATIO = 1.5
 # Shares of the page, and the gap between two lines of a headline as a share of their height.
 MAX_LOGO_WIDTH = 0.35
@@ -62,11 +65,17 @@ def misses_main_headline(event: ExtractedEvent, document: PagedDocument) -> bool
     headline = find_words(document, document.headline_spans[:1])
     if not title or not headline:
         return False
-    title_height, headline_height = (max(word.box.height for word in x) for x in (title, headline))
+    title_size, headline_size = (_measure_size(x, document) for x in (title, headline))
     headline_words = list_content_words(get_text(document, document.headline_spans[0]).lower())
-    return headline_height >= max(
-        MIN_POSTER_HEADLINE_HEIGHT, MIN_HEADLINE_RATIO * title_height
-    ) and set(list_content_words(event.title.lower())).isdisjoint(headline_words)
+    return headline_size >= max(MIN_POSTER_HEADLINE_SIZE, MIN_HEADLINE_RATIO * title_size) and set(
+        list_content_words(event.title.lower())
+    ).isdisjoint(headline_words)
+
+
+def _measure_size(words: Sequence[LayoutWord], document: PagedDocument) -> float:
+    """Prefer the font size, because the box of a tilted word is far taller than its type."""
+    sizes = [line.font_size for line in find_lines(document, [word.span for word in words])]
+    return max(sizes or [word.box.height for word in words])
 
 
 def _is_cut_off(title: Sequence[LayoutWord], document: PagedDocument) -> bool:

@@ -22,6 +22,7 @@ MAX_HEADLINE_WORD_COUNT = 4
 MAX_PEER_MARGIN = 2.0
 SEPARATOR = ": "
 MAX_CONTEXT_WORD_COUNT = 8
+MIN_CONTEXT_SIZE = 0.95
 UNFIT_HEADLINE_CUES = frozenset(
     {Cue.ORGANIZER, Cue.FOOTER, Cue.LONG, Cue.QUESTION, Cue.SINGLE_WORD, Cue.TAGLINE}
 )
@@ -47,7 +48,7 @@ def find_context(best: ScoredName, others: list[ScoredName]) -> ScoredName | Non
         item
         for item in others
         if item.cues.isdisjoint(UNFIT_CONTEXT_CUES) and item.name.line.legibility == 1
-        if 1 < item.name.word_count <= MAX_CONTEXT_WORD_COUNT
+        if 1 < item.name.word_count <= MAX_CONTEXT_WORD_COUNT and item.name.size >= MIN_CONTEXT_SIZE
         if len(best.name.original + SEPARATOR + item.name.original) <= MAX_TITLE_LENGTH
     ]
     kinds = (item for item in usable if item.name.has_event_noun and Cue.DATED not in item.cues)
