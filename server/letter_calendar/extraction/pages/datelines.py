@@ -7,6 +7,7 @@ from datetime import date, timedelta
 from letter_calendar.extraction.grammar.date_ranges import DateMention, find_dates
 from letter_calendar.extraction.grammar.folding import fold_text
 from letter_calendar.extraction.types import TextSpan
+from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 
 # A page's own date is above its first paragraph, within this many characters.
 HEAD_LENGTH = 700
@@ -25,14 +26,14 @@ LETTER_DATE_LEAD = re.compile(
     r"(?:^|[\n\t|])(?:(?:date|dated|issued|letter date|date issued):?[ \t]*| *)\Z"
 )
 MASTHEAD_LEAD = re.compile(  # "Issue 14 - "
-    r"\b(?:newsletter|bulletin|gazette|edition|(?:issue|vol(?:ume)?|no)\.? ?#?\d{1,4})"
+    r"\b(?:newsletter|bulletin|gazette|issue(?: no\.?)? ?#?\d{1,4})"
     r"(?: for| of)?[^\w\n]{1,4}\Z"
 )
 WEEK_LEAD = re.compile(
     r"(?:^|[\n\t|])(?:(?:for )?the )?(?:week (?:of|commencing|beginning|starting)|w/[cb]):? \Z"
 )
 SALUTATION = re.compile(r"^(?:dear|to all|hello|hi)\b", re.MULTILINE)
-# Only an address or a reference stands between a letter's date and its salutation.
+# At most a reference stands between a letter's date and its salutation.
 DIRECT_SALUTATION = re.compile(r"\s*(?:(?:our |your )?ref\b.{0,40}\s*)?dear\b")
 
 
@@ -81,7 +82,9 @@ def _is_issue_date(mention: DateMention, head: str, sent_date: date) -> bool:
         return False
     has_year = mention.expression.year is not None
     if DIRECT_SALUTATION.match(after):
-        return has_year or age >= 0
+        # Under a heading such as "Book Fair", a coming date is the event's.
+        heading = before.rstrip().rpartition("\n")[2]
+        return age >= 0 or (has_year and not EVENT_NOUN.search(heading))
     if age < 0 or not has_year:
         return False
     # A flyer on the day of its event and a calendar's first row look the same, but greet nobody.

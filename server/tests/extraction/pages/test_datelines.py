@@ -36,3 +36,7 @@ def test_weekdays_count_from_the_day_before_the_week_in_the_heading(heading):
 
 def test_week_in_a_sentence_is_no_heading():
     assert find_reference_date("The week of 8 March is when the new clubs will start.") is None
+
+
+def test_coming_date_under_a_kind_of_event_is_not_the_letters():
+    assert find_reference_date("Book Fair\n26 February 2027\n\nDear Parents,") is None
