@@ -1,7 +1,7 @@
 """Lays the messages of an email out as one text, and gives each its own reference date."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 from email.message import Message
 from email.utils import parsedate_to_datetime
@@ -10,6 +10,7 @@ from letter_calendar.extraction import limits
 from letter_calendar.extraction.grammar.date_ranges import find_dates
 from letter_calendar.extraction.grammar.folding import fold_text
 from letter_calendar.extraction.passage import Passage
+from letter_calendar.extraction.reading.additions import blank_disclaimers, cut_forwarder_signature
 from letter_calendar.extraction.reading.mime import MessageParts, read_header
 from letter_calendar.extraction.reading.thread import MessageKind, ThreadMessage, split_thread
 from letter_calendar.extraction.types import ExtractionContext
@@ -36,6 +37,7 @@ class Section:
 @dataclass(frozen=True)
 class EmailText:
     text: str
+    """As Review shows it, with the disclaimers and signatures that the passages omit."""
     sections: list[Section]
     """Newest first; never empty."""
 
@@ -48,6 +50,7 @@ class EmailText:
 def lay_out_email(parts: MessageParts, context: ExtractionContext) -> EmailText:
     received_date = context.received_at.astimezone(context.timezone).date()
     sections: list[Section] = []
+    texts: list[str] = []
     offset = 0
     for message_parts in parts.flatten():
         sent_date = _read_sent_date(message_parts.message, context) or received_date
@@ -64,11 +67,20 @@ def lay_out_email(parts: MessageParts, context: ExtractionContext) -> EmailText:
             ):
                 continue
             passage = _create_passage(message, body, sent_date, context.locale, not is_wrapper)
-            sections.append(Section(message.kind, passage, offset))
+            forwarder = sender if message is thread[-1] else ""
+            own_text = passage.text.removesuffix(body) + _hide_additions(body, message, forwarder)
+            sections.append(Section(message.kind, replace(passage, text=own_text), offset))
+            texts.append(passage.text)
             offset += len(passage.text) + len(SECTION_SEPARATOR)
             limits.TEXT_LENGTH.enforce(offset)
             limits.MESSAGE_COUNT.enforce(len(sections))
-    return EmailText(SECTION_SEPARATOR.join(item.passage.text for item in sections), sections)
+    return EmailText(SECTION_SEPARATOR.join(texts), sections)
+
+
+def _hide_additions(body: str, message: ThreadMessage, forwarder: str) -> str:
+    if message.kind is MessageKind.FORWARDED:
+        body = cut_forwarder_signature(body, message.sender, forwarder)
+    return blank_disclaimers(body)
 
 
 def _forwards_message(parts: MessageParts, thread: list[ThreadMessage]) -> bool:

@@ -4,7 +4,6 @@ import re
 from dataclasses import dataclass, field
 from enum import Enum, auto
 
-from letter_calendar.extraction.reading.disclaimers import remove_disclaimers
 from letter_calendar.extraction.reading.openings import Opening, read_opening
 from letter_calendar.extraction.reading.plain_text import (
     REPEATED_EMPTY_LINES,
@@ -14,9 +13,6 @@ from letter_calendar.extraction.reading.plain_text import (
 
 # A longer text above a block of headers is a message of its own.
 MAX_NOTE_LENGTH = 120
-MAX_SIGNATURE_LINE_COUNT = 25
-# A signature gives its owner's name within this many lines.
-SIGNATORY_LINE_COUNT = 4
 
 # ----- Forwarded Message ----- From: Jo <jo@example.com>To: Al <al@example.com>Sent: Monday
 # Jo Bloggs 03/04/2027 09:14 AM   To: Al   Subject: Plans
@@ -53,7 +49,7 @@ class ThreadMessage:
 
     def join_body(self) -> str:
         text = REPEATED_EMPTY_LINES.sub("\n\n", "\n".join(self.lines))
-        return remove_disclaimers(repair_paragraphs(text)).strip("\n_ ")
+        return repair_paragraphs(text).strip("\n_ ")
 
 
 def split_thread(body: str, subject: str, sender: str) -> list[ThreadMessage]:
@@ -91,20 +87,7 @@ def split_thread(body: str, subject: str, sender: str) -> list[ThreadMessage]:
         elif current.kind is MessageKind.QUOTED:
             current = latest_by_depth.get(depth, current)
         current.lines.append(text)
-    _remove_forwarder_signature(messages[-1], sender)
     return messages
-
-
-def _remove_forwarder_signature(message: ThreadMessage, forwarder: str) -> None:
-    """Gmail puts the forwarder's signature below the forwarded text, like the author's."""
-    name = forwarder.partition("<")[0].strip(' "').lower()
-    if message.kind is not MessageKind.FORWARDED or not name or name in message.sender.lower():
-        return
-    for index in range(max(0, len(message.lines) - MAX_SIGNATURE_LINE_COUNT), len(message.lines)):
-        opening = " ".join(message.lines[index + 1 : index + 1 + SIGNATORY_LINE_COUNT])
-        if message.lines[index].strip() == "--" and name in opening.lower():
-            del message.lines[index:]
-            return
 
 
 def _split_lines(body: str) -> list[str]:

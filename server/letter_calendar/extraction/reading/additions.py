@@ -1,4 +1,4 @@
-"""Removes the paragraphs that mail servers and lists add to a message, which are no part of it."""
+"""Hides from interpretation what mail servers, lists and forwarders add to a message."""
 
 import re
 
@@ -9,6 +9,9 @@ MAX_DISCLAIMER_LENGTH = 1500
 MIN_DISCLAIMER_LENGTH = 60
 # One cue can be the writer's own words.
 MIN_CUE_COUNT = 2
+MAX_SIGNATURE_LINE_COUNT = 25
+# A signature gives its owner's name within this many lines.
+SIGNATORY_LINE_COUNT = 4
 
 DISCLAIMER_WORDS = compile_terms(r"""
     confidential, privileged, intended (?:solely|only|recipients?|for the), addressee, prohibited
@@ -26,8 +29,23 @@ SCHEDULE_HINT = re.compile(
 )
 
 
-def remove_disclaimers(text: str) -> str:
-    return "\n\n".join(item for item in text.split("\n\n") if not _is_disclaimer(item))
+def blank_disclaimers(text: str) -> str:
+    """Replace each disclaimer with as many line breaks, so that offsets stay those of `text`."""
+    paragraphs = ("\n" * len(item) if _is_disclaimer(item) else item for item in text.split("\n\n"))
+    return "\n\n".join(paragraphs).rstrip("\n_ ")
+
+
+def cut_forwarder_signature(text: str, author: str, forwarder: str) -> str:
+    """Gmail puts the forwarder's signature below the forwarded text, like the author's."""
+    name = forwarder.partition("<")[0].strip(' "').lower()
+    if not name or name in author.lower():
+        return text
+    lines = text.split("\n")
+    for index in range(max(0, len(lines) - MAX_SIGNATURE_LINE_COUNT), len(lines)):
+        opening = " ".join(lines[index + 1 : index + 1 + SIGNATORY_LINE_COUNT])
+        if lines[index].strip() == "--" and name in opening.lower():
+            return "\n".join(lines[:index])
+    return text
 
 
 def _is_disclaimer(paragraph: str) -> bool:
