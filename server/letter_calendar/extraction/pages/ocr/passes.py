@@ -1,6 +1,5 @@
 """The OCR passes over one page, from the cheapest to the most thorough."""
 
-import math
 from collections.abc import Callable, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
@@ -41,6 +40,12 @@ from letter_calendar.extraction.pages.ocr.page import (
 )
 from letter_calendar.extraction.pages.ocr.reframing import reframe_strips
 from letter_calendar.extraction.pages.ocr.regions import TextRegion
+from letter_calendar.extraction.pages.ocr.selection import (
+    find_unsettled_strips,
+    is_covered,
+    limit_repeats,
+    list_final_lines,
+)
 from letter_calendar.extraction.pages.ocr.stamps import read_stamp
 from letter_calendar.extraction.pages.ocr.strips import Strip, StripStyle, cut_strips, read_strips
 from letter_calendar.extraction.pages.ocr.superscripts import erase_raised_suffixes
@@ -48,8 +53,6 @@ from letter_calendar.extraction.pages.ocr.tesseract import Segmentation, recogni
 from letter_calendar.extraction.pages.vocabulary import (
     DATE_PATTERN,
     TIME_PATTERN,
-    has_date_or_time,
-    has_partial_date_or_time,
 )
 
 PLAIN_STYLE = StripStyle()
@@ -72,14 +75,9 @@ MIN_DISPLAY_HEIGHT = 0.016
 MAX_REREAD_COUNT = 50
 MAX_DISPLAY_COUNT = 12
 MAX_COLOR_COUNT = 40
-MAX_STRIPS_PER_LINE = 2
-MIN_REPEAT_OVERLAP = 0.75
-# Hardly any legible line is more irregular than the first, and few need rereading above the second.
+# Hardly any legible line is more irregular than this.
 MAX_IRREGULARITY = 9
-MAX_REREAD_IRREGULARITY = 7
 
-# A strip is not read again when settled lines cover this share of it.
-MIN_SETTLED_COVERAGE = 0.7
 # Between the scales of the first pass, so that letters which merged or broke up there may not.
 COLOR_DETECTION_PIXELS = 0.63 * DETECTION_PIXELS
 # Raising darker tones to this level erases the picture and the shadows behind light type.
@@ -112,9 +110,9 @@ def read_text_page(image: Pixels, text_layer: Sequence[Line]) -> Page:
 
 def reread_doubtful_lines(page: Page) -> Page:
     """Read dates, times and doubtful lines again in other styles, to confirm or correct them."""
-    strips = _find_unsettled_strips(page.strips, _list_final_lines(page))[:MAX_REREAD_COUNT]
+    strips = find_unsettled_strips(page.strips, list_final_lines(page))[:MAX_REREAD_COUNT]
     regions = reframe_strips(strips, page.lines)
-    new_strips = _find_unsettled_strips(cut_strips(convert_to_grey(page.image), regions), [])
+    new_strips = find_unsettled_strips(cut_strips(convert_to_grey(page.image), regions), [])
     strips = erase_raised_suffixes([*strips, *new_strips], page.readings)
     page = replace(page, strips=(*page.strips, *new_strips))
     return page.add_readings(read_strips(strips, CHECK_STYLES))
@@ -132,7 +130,7 @@ def read_color_channels(page: Page) -> Page:
     darkest, brightest = cv2.min(cv2.min(red, green), blue), cv2.max(cv2.max(red, green), blue)
     highlights = np.maximum(convert_to_grey(page.image), HIGHLIGHT_LEVEL)
     redness = cv2.subtract(red, cv2.max(green, blue))
-    final_lines = _list_final_lines(page)
+    final_lines = list_final_lines(page)
     strips = [
         strip
         for channel in (darkest, brightest, highlights, redness)
@@ -141,7 +139,7 @@ def read_color_channels(page: Page) -> Page:
             (
                 region
                 for region in detect_regions(channel, COLOR_DETECTION_PIXELS)
-                if not _is_covered(region, final_lines)
+                if not is_covered(region, final_lines)
             ),
         )
     ]
@@ -152,10 +150,10 @@ def reread_display_type(page: Page) -> Page:
     """Read large doubtful lines again as script, condensed, extended and heavy type."""
     strips = [
         strip
-        for strip in _find_unsettled_strips(page.strips, page.settled_lines)
+        for strip in find_unsettled_strips(page.strips, page.settled_lines)
         if strip.region.height >= MIN_DISPLAY_HEIGHT * max(page.image.shape)
     ]
-    strips = _limit_repeats(strips)[:MAX_DISPLAY_COUNT]
+    strips = limit_repeats(strips)[:MAX_DISPLAY_COUNT]
     return page.add_readings(read_strips(strips, DISPLAY_STYLES))
 
 
@@ -207,50 +205,6 @@ def _read_regions_once(image: Pixels, regions: Sequence[TextRegion]) -> Page:
 
 
 def _add_color_strips(page: Page, strips: Sequence[Strip]) -> Page:
-    unsettled_strips = _find_unsettled_strips(strips, _list_final_lines(page))[:MAX_COLOR_COUNT]
+    unsettled_strips = find_unsettled_strips(strips, list_final_lines(page))[:MAX_COLOR_COUNT]
     strips = erase_raised_suffixes(unsettled_strips, page.readings)
     return page.add_strips(strips, (PLAIN_STYLE, CHECK_STYLES[0]))
-
-
-def _list_final_lines(page: Page) -> list[Line]:
-    """Leave out recognised dates and times, which are as confident with a digit cut off."""
-    return [
-        line
-        for line in page.settled_lines
-        if line in page.text_layer
-        or not (has_date_or_time(line.text) or has_partial_date_or_time(line.text))
-    ]
-
-
-def _find_unsettled_strips(strips: Sequence[Strip], settled_lines: Sequence[Line]) -> list[Strip]:
-    """Return the strips worth reading again, the largest and most regular first."""
-    unsettled_strips = [
-        strip
-        for strip in strips
-        if not _is_covered(strip.region, settled_lines)
-        and (strip.region.is_regular or strip.irregularity <= MAX_REREAD_IRREGULARITY)
-    ]
-    return sorted(unsettled_strips, key=_rank_strip)
-
-
-def _limit_repeats(strips: Sequence[Strip]) -> list[Strip]:
-    """Keep the first few strips of each line, which every colour channel may have detected."""
-    kept: list[Strip] = []
-    for strip in strips:
-        box = strip.region.box
-        repeat_count = sum(
-            box.measure_shared_area(other.region.box)
-            >= MIN_REPEAT_OVERLAP * max(box.area, other.region.box.area)
-            for other in kept
-        )
-        if repeat_count < MAX_STRIPS_PER_LINE:
-            kept.append(strip)
-    return kept
-
-
-def _rank_strip(strip: Strip) -> float:
-    return strip.irregularity - math.log2(strip.region.width * strip.region.height)
-
-
-def _is_covered(region: TextRegion, settled_lines: Sequence[Line]) -> bool:
-    return measure_coverage(region.box, settled_lines) >= MIN_SETTLED_COVERAGE
