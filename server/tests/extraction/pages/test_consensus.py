@@ -209,3 +209,7 @@ def test_day_that_one_detection_cut_off_is_completed_and_disputed():
     day = merge_readings(readings)[0].words[0]
 
     assert (day.text, day.is_disputed) == ("26", True)
+
+
+def test_capitals_that_end_in_a_small_letter_are_disputed():
+    assert merge_last_word(("BOOK FAIr", 0.9), ("BOOK FAIr", 0.9)).is_disputed

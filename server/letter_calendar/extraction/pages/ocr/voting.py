@@ -2,6 +2,7 @@
 
 import heapq
 import math
+import re
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
@@ -49,6 +50,8 @@ MIN_VARIANT_SHARE = 0.3
 MIN_VARIANT_LENGTH = 4
 # Agreement adds confidence only if the readings at a position mostly agree.
 MIN_AGREEMENT = 0.5
+# A capital that is cut off or distorted is read as a small letter: "FAIr", but not "DJs".
+MISCASED_WORD = re.compile(r"[A-Z]{2,}[a-rt-z]\b")
 
 
 def vote_on_line(line: Line, readings: Sequence[Line]) -> Line:
@@ -104,6 +107,7 @@ def _vote_on_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
         and not is_english(winner.text)
         and not get_temporal_value(winner.text)
     )
+    is_miscased = bool(MISCASED_WORD.match(winner.text)) and not get_temporal_value(winner.text)
     is_agreed = sum_confidence(support) >= MIN_AGREEMENT * sum_confidence(hypotheses)
     return replace(
         winner,
@@ -113,7 +117,7 @@ def _vote_on_word(word: Word, line: Line, readings: Sequence[Line]) -> Word:
         is_repaired=all(
             any(word.is_repaired for word in hypothesis.words) for hypothesis in support
         ),
-        is_disputed=is_disputed(winner, hypotheses, sum_confidence(support)),
+        is_disputed=is_miscased or is_disputed(winner, hypotheses, sum_confidence(support)),
     )
 
 
