@@ -129,3 +129,17 @@ def test_ends_a_two_day_event_with_the_hours_of_its_second_day():
     (event,) = extract_events(body)
 
     assert event.end == parse_moment("2027-02-09 16:00")
+
+
+@pytest.mark.parametrize(
+    ("words", "start", "end"),
+    [
+        ("on 18 January from 11pm until 2am on 19 January", "2027-01-18 23:00", "2027-01-19 02:00"),
+        ("on 15 January from 6pm to 8am on 18 January", "2027-01-15 18:00", "2027-01-18 08:00"),
+        ("today from 10pm to 2am tomorrow", "2027-01-11 22:00", "2027-01-12 02:00"),
+    ],
+)
+def test_joins_two_dates_around_one_range_of_times(words, start, end):
+    (event,) = extract_events(f"The maintenance takes place {words}.")
+
+    assert (event.start, event.end) == (parse_moment(start), parse_moment(end))

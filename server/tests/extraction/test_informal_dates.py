@@ -223,3 +223,9 @@ def test_reads_a_morning_time_in_an_evening_note_as_the_next_day():
     (event,) = RuleBasedExtractor().extract_email(message.as_bytes(), context).events
 
     assert event.start == parse_moment("2027-01-12 09:00")
+
+
+def test_reads_a_question_mark_between_two_moments_as_a_lost_dash():
+    event = extract_event("Hackathon\nWhen: Thu 14 Jan 7pm ? Fri 15 Jan 9pm\nWhere: Town Hall")
+
+    assert event.end == parse_moment("2027-01-15 21:00")

@@ -36,12 +36,16 @@ NON_TEMPORAL_TEXT = re.compile(
 )
 # A text without these is spared the slow search for `NON_TEMPORAL_TEXT`.
 NON_TEMPORAL_HINT = re.compile(r"@|£|\$|€|://|www\.|\.\d{3}[.-]|-\d{3}[.-]")
+# The dash of "7pm ? Fri" and "9 ? 12", which a mailing list replaced when it lost the encoding.
+LOST_DASH = re.compile(r"(?:(?<=\d )|(?<=[\d ][ap]m ))\?(?= (?:\d|mon|tue|wed|thu|fri|sat|sun))")
 MASKED_CHARACTER = re.compile(r"[^\t\n]")
 
 
 def fold_text(text: str) -> str:
     """Lower the case, unify dashes, quotes and bullets, and mask links, prices and phones."""
     folded = text.translate(CHARACTER_FOLDS).lower()
+    if " ? " in folded:
+        folded = LOST_DASH.sub("-", folded)
     if not NON_TEMPORAL_HINT.search(folded):
         return folded
     return NON_TEMPORAL_TEXT.sub(lambda match: MASK * len(match.group()), folded)

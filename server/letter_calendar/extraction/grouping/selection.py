@@ -17,6 +17,7 @@ from letter_calendar.extraction.grouping.repeats import (
     restates_last_day,
 )
 from letter_calendar.extraction.grouping.same_day_events import split_same_day_events
+from letter_calendar.extraction.grouping.spanning_times import join_spanning_times
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.roles.dates import ClassifiedDate, DateRole
 from letter_calendar.extraction.roles.times import ClassifiedTime
@@ -32,7 +33,7 @@ def select_anchors(
     dates: list[ClassifiedDate], times: list[ClassifiedTime], analysis: Analysis
 ) -> list[Anchor]:
     """Return the anchors in text order. A deadline is one only if the passage has no event."""
-    anchors = attach_ends(create_anchors(dates, times), analysis)
+    anchors = attach_ends(join_spanning_times(create_anchors(dates, times)), analysis)
     events = resolve_ranges([anchor for anchor in anchors if anchor.date.role is DateRole.EVENT])
     events = [_date_by_subject(anchor, events[0]) for anchor in events]
     day_count = len({item.mention.first_date for item in events if item.mention.is_calendar_date})
