@@ -46,3 +46,7 @@ def test_meeting_about_the_subject_is_not_named_for_the_subject():
     event = extract_event(f"There will be an information meeting on {WHEN}.", subject="Ski trip")
 
     assert "meeting" in event.title
+
+
+def test_meeting_point_is_no_other_activity():
+    assert not is_title_doubtful(f"We will meet on {WHEN} at the pier.", subject="Beach Outing")

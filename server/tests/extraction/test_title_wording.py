@@ -22,6 +22,7 @@ def extract_title(body=BODY, **message_fields):
         "Willow Workshop registration now open",
         "Willow Workshop - Call for Speakers",
         "Willow Workshop in Room 204",
+        "Willow Workshop confirmation for 5 February",
     ],
 )
 def test_announcing_words_of_a_subject_are_left_out(subject):

@@ -14,7 +14,7 @@ from letter_calendar.extraction.titles.candidates import (
 from letter_calendar.extraction.titles.evidence_groups import FLAWS
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.title_cues import ERRAND
-from letter_calendar.extraction.vocabulary.title_syntax import INDEFINITE_BEFORE
+from letter_calendar.extraction.vocabulary.title_syntax import INDEFINITE_BEFORE, OBJECT_AFTER
 
 # The points of a name that no candidate has.
 UNLISTED_POINTS = 0.0
@@ -87,7 +87,8 @@ def _is_other_activity_dated(others: list[Candidate], scope: Scope) -> bool:
     if scope.anchor.sentence.is_prose and scope.anchor.clause.search(ERRAND):
         return True
     return any(
-        Evidence.IMPLIED in item.evidence or INDEFINITE_BEFORE.search(item.name.get_text_before())
+        INDEFINITE_BEFORE.search(item.name.get_text_before())
+        or (Evidence.IMPLIED in item.evidence and item.name.match_after(OBJECT_AFTER))
         for item in others
         if item.has_event_noun and Evidence.DATE_CLAUSE in item.evidence
     )

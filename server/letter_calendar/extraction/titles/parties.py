@@ -46,7 +46,7 @@ LIST_NAME = re.compile(
     r"\[([\w -]{2,30}?)(?:[ -](?:announce|l|list|all|users?|members|dev|devel|discuss|help|\d+))?\]"
 )
 # "Keane, Ada", but not "Acme, Inc"
-INVERTED_NAME = re.compile(r"(?P<family>[\w'-]+), (?!Inc|Ltd)(?P<given>[A-Z][a-z]+)")
+INVERTED_NAME = re.compile(r"(?P<family>[\w'-]+), (?!Inc|Ltd)(?P<given>[A-Z][a-z]+)(?: [A-Z]\.?)?")
 LIST_NAME_SEPARATOR = re.compile(r"[ _-]+")
 
 

@@ -43,6 +43,7 @@ VERB_LEADS = (SENTENCE_WORDS | MODALS) - {"have", "is"}
 
 # Between a noun and its name: our webinar "Cataloging Zines"
 NAME_GAP = re.compile(r"(?:(?:[,:]| on| about)? (?=[\"'])|[,:] | (?:called|entitled) )[\"']?")
+RELATIVE_PERIOD = re.compile(r"(?:next|last|this|one|two) (?:day|night|week|weekend)s?")
 HEADING_END = re.compile(r": | - ")
 # The "lessons " of "lessons run every Tuesday"
 PLURAL_BEFORE = re.compile(r"[^']s \Z")
@@ -75,6 +76,8 @@ def _build_noun_phrase(noun: Excerpt, text: Excerpt, names: list[Candidate]) -> 
     starts_heading = core.match_after(HEADING_END) and not text.slice(end=core.start).search(WORD)
     is_introduced = bool(own_names or starts_heading)
     if _is_verb(noun, modified, is_introduced) or _is_used_as_venue(noun, core):
+        return None
+    if RELATIVE_PERIOD.fullmatch(core.text):
         return None
     if not core.search(SPECIFIC_NOUN) and not _is_generic_event(noun, core, is_introduced):
         return None

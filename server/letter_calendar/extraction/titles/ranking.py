@@ -54,7 +54,7 @@ def rank_candidates(scope: Scope, location: Location | None) -> list[Candidate]:
 def _is_decisive(best: Candidate, min_points: float) -> bool:
     """A title without a kind or a topic takes one from another candidate, whatever it scores."""
     is_complete = best.has_event_noun and not lacks_topic(best.text) and not is_broad(best.text)
-    return best.score >= min_points and is_complete
+    return best.score >= min_points and is_complete and Evidence.FAR not in best.evidence
 
 
 def _score_sentence(

@@ -7,7 +7,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.names import MAX_ACRONYM_LENGTH, restore_case
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
-from letter_calendar.extraction.vocabulary.words import FILLER_ADJECTIVES, STOP_WORDS
+from letter_calendar.extraction.vocabulary.words import FILLER_ADJECTIVES, MINOR_WORDS, STOP_WORDS
 
 # Among lower-case text, a word in capitals that is no longer than this is an acronym.
 MAX_SHORT_WORD_LENGTH = 3
@@ -22,8 +22,11 @@ def respell_title(text: str, scope: Scope) -> str:
     """Turn "Fosdem WORKSHOP" into "FOSDEM Workshop", if the item writes "at FOSDEM we"."""
     context = "\n".join(item.source.original[item.start : item.end] for item in scope.sentences)
     is_acronym = text.isupper() and len(text) <= MAX_SHORT_WORD_LENGTH and not context.isupper()
-    restored = text if is_acronym else restore_case(_balance_quotes(text))
-    return CAPITALIZED_WORD.sub(lambda word: _respell_word(word.group(), context), restored)
+    if is_acronym:
+        return text
+    restored = restore_case(_balance_quotes(text))
+    respelled = CAPITALIZED_WORD.sub(lambda word: _respell_word(word.group(), context), restored)
+    return restored[:1] + respelled[1:]
 
 
 def _balance_quotes(text: str) -> str:
@@ -35,6 +38,8 @@ def _balance_quotes(text: str) -> str:
 def _respell_word(word: str, context: str) -> str:
     if word.upper() not in context:
         return word
+    if word.isupper() and word.lower() in MINOR_WORDS:
+        return word.lower()
     if _is_common_word(word.lower()):
         return restore_case(word) if len(word) > MAX_SHORT_WORD_LENGTH else word
     if word.isupper():

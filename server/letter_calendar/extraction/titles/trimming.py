@@ -16,6 +16,8 @@ from letter_calendar.extraction.vocabulary.notices import (
 )
 from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
+# What is left of " starts at 7pm" once the date or the time is cut off.
+DATE_LINK = re.compile(r" (?:for|from|(?:starts |begins )?at)\Z")
 # The "for " of "Sign up now for Tennis Camp"
 APPEAL_LINK = re.compile(r"(?:for|to|until|till|on|about|regarding) (?=\w)")
 # After one of these, a venue noun belongs to a topic: "on the changes to the library".
@@ -31,7 +33,7 @@ def strip_notice(part: Excerpt) -> Excerpt:
     part = _strip_appeal(part)
     if prefix := part.match(NOTICE_PREFIX):
         part = part.slice(prefix.end())
-    for pattern in (NOTICE_SUFFIX, BOOKING_SUFFIX):
+    for pattern in (DATE_LINK, NOTICE_SUFFIX, BOOKING_SUFFIX):
         if suffix := part.search(pattern):
             part = part.slice(end=suffix.start())
     venue_links = (

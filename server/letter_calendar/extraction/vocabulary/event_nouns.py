@@ -34,7 +34,8 @@ STANDALONE = join_terms(r"""
 """)
 # These name an event only with a modifier: "skin check", "charity run".
 MODIFIED = join_terms(r"""
-    outing, evaluation, check, treatment, clinic, servicing, drop-?in, final, meet, meal
+    outing, evaluation, check, treatment, clinic, servicing, drop-?in, final, meal
+    (?<!google )meet, congress
     friendly, competition, contest, challenge, play, production, film, movie, discussion, panel
     forum, debate, chat, sync, kick-?off, launch, opening, celebration, series, gathering, dance
     run, ride, drive, sale, club, holiday, tea, survey, works, programme, program, group, parties

@@ -108,7 +108,8 @@ SPORT_NOUNS = r"""
     skydive, skydiving, horse riding, pony trek
 """
 CARE_NOUNS = r"""
-    check-?up, (?<!gp )(?<!vet )(?<!at the )surgery, operation, vaccination, immuni[sz]ation
+    check-?up, (?<!gp )(?<!vet )(?<!at the )surgery, operation(?!s)
+    vaccination, immuni[sz]ation
     vaccine, jab, booster, (?:flu|allergy) shot, scan, x-ray, mri, ultrasound, mammogram, biopsy
     blood (?:test|draw|work), physio, physiotherapy, therapy, counsell?ing, massage, facial
     manicure, pedicure, haircut, groom, grooming, filling, extraction, root canal, cleaning
@@ -154,7 +155,7 @@ WORK_NOUNS = r"""
     town hall meeting, offsite, stand-?up, retro, retrospective, demo, briefing, onboarding, 1:1
     1-2-1, one[ -](?:to|on)[ -]one, post-?mortem, appraisal, hearing, mediation
     jury (?:duty|service), deposition, defen[cs]e
-    webcast, livestream, teleconference, unconference, barcamp, congress
+    webcast, livestream, teleconference, unconference, barcamp
     plenary, colloquia, grand rounds, journal club, brown bag, fireside chat
     lunch (?:and|&|n) learn, townhall, (?<=s' )town hall, (?:company|staff|virtual) town hall
     town hall(?= with| meeting), (?<=q\d )town hall, off-site, away ?day, team[ -]building, huddle

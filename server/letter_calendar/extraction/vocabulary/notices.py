@@ -32,7 +32,7 @@ TIMING_WORD = re.compile(
         weeks, noon, now, sensitive, tomm?orr?ow, tonite, re-scheduled, and, please
         (?:mon|tues?|weds?|thu(?:rs?)?|fri)(?:day)?, saturday, sunday, read, reply, requested, come
         image, tentative, declined, invit\w+, announcing, attn, resend, repost
-        happening
+        happening, adv, rev, corrected
     """)
 )
 # The words of a call to act, besides stop words: "Only a few places left", "Book now".
@@ -42,7 +42,8 @@ APPEAL_WORD = re.compile(
         tickets?, places?, spots?, seats?, spaces?, few, left, remaining, available, last, chance
         hurry, late, days, weeks, hours, countdown, \d\d?, two, three, ready, who's, invited?
         invitation, reminder, notification, notice, information, details, order, update, important
-        announced, proposed, new, time, link, final, volunteers, helpers, help, needed, wanted
+        announced, proposed, corrected, revised, updated, new, time, link, final, volunteers
+        helpers, help, needed, wanted
     """)
 )
 
@@ -85,6 +86,7 @@ SUFFIX_TERMS = r"""
     (?:time|date|day) (?:and|&) (?:time|date|day|place|venue|location)
     type, cancellation, scheduling, itinerary, voucher, enquiry, sign-?up, roster, rota, tix
     (?:for |on )?(?:mon|tues?|weds?|thu(?:rs?)?|fri|tomm?orr?ow|tonite), happening, continued, soon
+    announced, re-?schedu\w+, and beyond, agenda items
     preponed, brought forward, (?:time )?(?:window|slot), [x×] ?\d\d?, (?:this|next) wk
     (?:[/&+] |and )?call for \w+s
     (?:registrations?|bookings?|tickets|sign-?ups?) (?:is |are )?(?:now )?open, location, directions
@@ -95,8 +97,8 @@ NOTICE_SUFFIX = re.compile(
 )
 # The " booking HW-558120" of "Recycling centre booking HW-558120"
 BOOKING_SUFFIX = re.compile(
-    r"(?: booking)?(?: (?:ref |no\.? |#)?(?:[a-z]{1,4}-?\d{4}[\w-]*|\d{5}[\w-]*"
-    r"|[a-z]*\d+[a-z]+\d\w*))\Z| booking\Z"
+    r"(?: booking)?(?: (?:ref |no\.? |#)?(?:[a-z]{1,4}-?[a-z]?\d{4}[\w-]*|\d{5}[\w-]*"
+    r"|[a-z]*\d+[a-z]+\d\w*))\Z| booking\Z| no\. ?\w{6,20}\Z"
 )
 
 PERIODICAL = compile_terms(

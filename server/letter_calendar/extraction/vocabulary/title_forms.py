@@ -79,11 +79,12 @@ TIME_SPAN = re.compile(
 EARLIER_OCCASION = re.compile(r"(?:last(?! (?:days?|night|chance|class)\b)|previous|recent|past) ")
 # "Two drinks", but not "2 day course"
 COUNT = re.compile(r"(?:\d\d?|two|three|four|five|six|ten|several) (?:[a-z]+ ){0,2}[a-z]+s\b")
-# A participle that reports on an order or a message: "Consent received".
+# Wording that reports on an order, a message or a step: "Consent received", "Doors open".
 STATUS_WORD = re.compile(
     r"(?<=\w )(?:received|redeemed|accepted|approved|posted|bought|paid|sent|found|sorted|shipped"
     r"|dispatched|processed|updated|needed|wanted|required|requested|attached|enclosed|available"
     r"|added|changed|modified)\b|\bcall for (?:speaker|paper|presentation|proposal|talk|abstract)s"
+    r"|\b(?:last|final) call\Z|\b(?:doors|gates) open\b"
 )
 # The " (PG-13)" after a film's name, or its line below.
 FILM_RATING = re.compile(
