@@ -110,3 +110,13 @@ def test_opponent_above_a_date_line_names_a_match():
     body = "v Otters\nSat 6 Feb, 10am, Mill Park\n\nv Herons\nSat 13 Feb, 11am, Mill Park"
 
     assert [event.title for event in extract_events(body)] == ["Match v Otters", "Match v Herons"]
+
+
+def test_list_number_is_left_out():
+    assert extract_title(f"Coming up:\n\n7. Energy Forum is on {WHEN}.") == "Energy Forum"
+
+
+def test_record_of_an_earlier_event_is_not_the_title():
+    body = f"Our next chapter meeting is on {WHEN}."
+
+    assert extract_title(body, subject="Slides from the Spring Workshop") == "Chapter meeting"

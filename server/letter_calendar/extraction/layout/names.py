@@ -57,7 +57,9 @@ def is_joined(left: Excerpt, right: Excerpt) -> bool:
     """Whether nothing between two words keeps them from being in one name."""
     gap = left.source.masked[left.end : right.start]
     if gap == ". ":
-        is_abbreviation = left.text in ABBREVIATIONS or len(left.text) == 1
+        is_abbreviation = left.text in ABBREVIATIONS or (
+            len(left.text) == 1 and left.text.isalpha()
+        )
         return is_abbreviation and not ends_location_name(left)
     return WORD_GAP.fullmatch(gap) is not None
 

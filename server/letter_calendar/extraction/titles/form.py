@@ -42,8 +42,6 @@ CODE = re.compile(
     r"\d{5}|[a-z]\d{3}|(?<!\d)(?!19|20)\d{4}|\d[a-z]+\d|[£$€@/]\d|www\.|https?:|[<>=]"
     r"|\.(?:com|org|net|edu|gov)\b|[a-z]{2}\.[a-z]+\.[a-z]{2}"
 )
-REFERENCE_BEFORE = re.compile(r"\b(?:no\.|ref\.?:?|reference:?) ?\Z")
-REFERENCE_LEAD_LENGTH = 12
 # A place after one of these completes a name: "Trip to the Science Museum".
 COMPLEMENT = re.compile(r" (?:with|to|for) ")
 PARTY_LINK = re.compile(r" (?:with |of |for |w/)")
@@ -140,7 +138,7 @@ def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Eviden
         yield Evidence.EARLIER
     elif name.match(title_forms.COUNT):
         yield Evidence.COUNTED
-    if name.search(CODE) or REFERENCE_BEFORE.search(name.get_text_before(REFERENCE_LEAD_LENGTH)):
+    if name.search(CODE):
         yield Evidence.CODE
 
 

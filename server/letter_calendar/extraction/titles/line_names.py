@@ -35,6 +35,8 @@ LIST_TAGS = re.compile(r"(?:\[[^\]\n]{1,40}\] ?|\d\d?[.)] )+(?=\S)")
 DISTANCE = re.compile(r"\d\d?k\Z")
 # A date or a recurrence between two words of a name.
 INFIX = re.compile(r" (?:\x01+|\x03{5,11}) ")
+# "2 talks"
+ITEM_COUNT = re.compile(r"\d [a-z]+s\Z")
 # What "July meeting - final" has after its joint is a remark.
 LOWER_CASE_WORD = re.compile(r"[a-z]+")
 # A part that names a person: "with Brian", "Dr Helen Pappas"
@@ -101,7 +103,11 @@ def _join_names(first: Excerpt, second: Excerpt) -> Excerpt | None:
     is_joined = first.slice(first.end, second.start).text in NAME_JOINTS
     fits = second.end - first.start <= MAX_TITLE_LENGTH
     has_organization = any(item.search(ORGANIZATION_HEAD) for item in (first, second))
-    is_remark = second.search(STATUS_WORD) or LOWER_CASE_WORD.fullmatch(second.original)
+    is_remark = (
+        second.search(STATUS_WORD)
+        or second.match(ITEM_COUNT)
+        or LOWER_CASE_WORD.fullmatch(second.original)
+    )
     is_empty = any(item.text.removeprefix("free ") == "event" for item in (first, second))
     is_one_name = is_joined and fits and not (has_organization or is_remark or is_empty)
     return first.slice(end=second.end) if is_one_name else None

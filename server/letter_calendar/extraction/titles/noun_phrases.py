@@ -33,6 +33,7 @@ MAX_MODIFIER_COUNT = 8
 MAX_MODIFIER_LENGTH = 90
 # Inside a name when capitalized words are on both sides: "Act of Remembrance".
 NAME_LINKS = {"and", "of", "the", "to", "for", "in"}
+CONJUNCTIONS = {"and", "but", "or", "so", "if"}
 # What is left of a date in "Saturday's match" and "11 October Wed meeting".
 DATE_REMAINDERS = {
     "s",
@@ -50,6 +51,8 @@ DATE_REMAINDERS = {
 NEXT_WORD = re.compile(r" ([^\W_][\w'-]{0,40})")
 INTRODUCTION_NOUN = re.compile(r"\b(?:intro|introduction|guide|approach)\Z")
 TOPIC_LINK = re.compile(" to ")
+# A notice or a field's label, which follows a name without being part of it.
+NAME_END_WORD = re.compile(r"(?:invitation|reminder|announcement|what|when|where|name)\Z")
 YEAR = re.compile(r"20\d\d")
 # The " 6" of "Year 6"
 NUMBER_AFTER = re.compile(r" \d\d?\b")
@@ -115,7 +118,11 @@ def _skip_fillers(words: list[Excerpt]) -> Excerpt:
         if duration := DURATION.match(word.source.masked, word.start):
             kept_start = duration.end()
         is_filler = word.text in FILLER_ADJECTIVES and not word.may_be_proper
-        if word.start >= kept_start and not is_filler and word.text not in DATE_REMAINDERS:
+        if (
+            word.start >= kept_start
+            and not is_filler
+            and word.text not in DATE_REMAINDERS | CONJUNCTIONS
+        ):
             return word
     return words[-1]
 
@@ -125,6 +132,8 @@ def extend_name(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
     while match := sentence.slice(phrase.end).match(NEXT_WORD):
         word = phrase.slice(*match.span(1))
         is_name = word.original.istitle() and not word.match_after(NUMBER_AFTER)
+        if word.match(NAME_END_WORD):
+            break
         if word.text in STOP_WORDS or not (is_name or YEAR.fullmatch(word.text)):
             break
         phrase = phrase.slice(end=word.end)

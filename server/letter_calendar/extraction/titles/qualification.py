@@ -37,7 +37,12 @@ SUBTITLE_GAP = re.compile(r"[\w \x01\x02]{0,40}(?::| -+| \|) ")
 
 STATED_EVIDENCE = {Evidence.LABELLED, Evidence.LOOSELY_LABELLED, Evidence.QUOTED, Evidence.FIXTURE}
 DISTANT_EVIDENCE = {Evidence.LIST_INTRODUCTION, Evidence.BELOW, Evidence.LINE_BELOW, Evidence.FAR}
-NON_TOPIC_EVIDENCE = {Evidence.PAST_SENTENCE, Evidence.NOTICE, Evidence.LOCATIVE_PREPOSITION}
+NON_TOPIC_EVIDENCE = {
+    Evidence.FIELD,
+    Evidence.PAST_SENTENCE,
+    Evidence.NOTICE,
+    Evidence.LOCATIVE_PREPOSITION,
+}
 GENERIC_EVIDENCE = {Evidence.GENERIC, Evidence.VAGUE}
 KIND_EVIDENCE = {Evidence.SPECIFIC_HEAD, Evidence.MODIFIED_HEAD, Evidence.SPECIFIC_WORD}
 

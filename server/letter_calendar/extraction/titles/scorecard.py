@@ -113,7 +113,7 @@ class Evidence(Enum):
     LOCATION = -2.75, "part of the event's location"
     SENDER = -1.25, "the sender's name"
     NOTICE = -1.25, "starts with a word that only announces"
-    EARLIER = -2.0, 'starts with "last" or "previous"'
+    EARLIER = -2.0, 'an earlier event or its record: "last meeting", "minutes of the AGM"'
     COUNTED = -0.75, 'starts with a count: "two drinks"'
     ORGANIZATION = -1.75, "a company, a school or a club"
 

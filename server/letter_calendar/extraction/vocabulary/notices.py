@@ -32,7 +32,7 @@ TIMING_WORD = re.compile(
         weeks, noon, now, sensitive, tomm?orr?ow, tonite, re-scheduled, and, please
         (?:mon|tues?|weds?|thu(?:rs?)?|fri)(?:day)?, saturday, sunday, read, reply, requested, come
         image, tentative, declined, invit\w+, announcing, attn, resend, repost
-        happening, adv, rev, corrected
+        happening, adv, rev, corrected, topics?, hold, myself, \d\d?(?:st|nd|rd|th)
     """)
 )
 # The words of a call to act, besides stop words: "Only a few places left", "Book now".
@@ -65,7 +65,8 @@ PREFIX_TERMS = r"""
     (?:place|spot|seat|space)s? (?:on|at|in|for)(?: the)?
     (?:please |remember to |(?:don't|do not) forget to )?(?:rsvp|register|sign up) (?:for|to)
     (?:the )?(?:next|upcoming)(?! (?:steps?|generation|level|week|month|to\b))(?= \w)
-    inviting (?:you )?to, come (?:and )?(?:celebrate|hear|support|watch), (?:minutes|notes) and
+    attend, read about, reg, and, event(?= '), inviting (?:you )?to
+    come (?:and )?(?:celebrate|hear|support|watch), (?:minutes|notes) and
     (?:this |next )?(?:week|month|quarter|year|term)'s, (?:this|next) (?:week|month)s
     (?:agenda|details|date|time|venue|location|directions|invite|reminder)s? (?:of|for|to)
     new (?:venue|location|room|time|date) for, (?:please )?(?:come (?:and )?)?join(?: us| me)?
@@ -90,7 +91,7 @@ SUFFIX_TERMS = r"""
     preponed, brought forward, (?:time )?(?:window|slot), [x×] ?\d\d?, (?:this|next) wk
     (?:[/&+] |and )?call for \w+s
     (?:registrations?|bookings?|tickets|sign-?ups?) (?:is |are )?(?:now )?open, location, directions
-    (?:in|at) (?:room |rm )?[a-z]{0,4}[ -]?\d[\w-]*(?<!20\d\d), recap
+    (?:in|at) (?:room |rm )?[a-z]{0,4}[ -]?\d[\w-]*(?<!20\d\d)
 """
 NOTICE_SUFFIX = re.compile(
     rf"(?: {join_terms(SUFFIX_TERMS)}){{1,3}}(?: (?:#|no\.? |ref )?\w*\d[\w-]*)?\Z"

@@ -75,8 +75,11 @@ TIME_SPAN = re.compile(
     r"(?:(?:\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|few|several|final) )?"
     r"(?:days?|nights?|weeks?|months?|years?|terms?|hours?|summer|winter|spring|autumn|fall)(?:'s)?"
 )
-# "Last chapter meeting", but not "Last day of term"
-EARLIER_OCCASION = re.compile(r"(?:last(?! (?:days?|night|chance|class)\b)|previous|recent|past) ")
+# "Last chapter meeting" and "Slides from the talk", but not "Last day of term"
+EARLIER_OCCASION = re.compile(
+    r"(?:last(?! (?:days?|night|chance|class)\b)|previous|recent|past"
+    r"|(?:minutes|notes|slides|videos?|recordings?|report|recap|summary) (?:from|of|&)) |.* recap\Z"
+)
 # "Two drinks", but not "2 day course"
 COUNT = re.compile(r"(?:\d\d?|two|three|four|five|six|ten|several) (?:[a-z]+ ){0,2}[a-z]+s\b")
 # Wording that reports on an order, a message or a step: "Consent received", "Doors open".
