@@ -6,9 +6,14 @@ from zoneinfo import ZoneInfo
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grammar.zones import match_city_zone
 from letter_calendar.extraction.hold_reasons import UNKNOWN_ZONE, check_clock_change
+from letter_calendar.extraction.layout.analysis import select_within
+from letter_calendar.extraction.roles.time_classification import TIMESTAMP
 from letter_calendar.extraction.roles.times import ClassifiedTime
-from letter_calendar.extraction.types import HoldReason
+from letter_calendar.extraction.types import HoldReason, TextSpan
 from letter_calendar.extraction.vocabulary.time_cues import ONLINE_WORDS
+
+# How many characters from a start the zone of another time can apply to it.
+ZONE_RADIUS = 600
 
 
 def find_online_zone(draft: Draft) -> ZoneInfo | None:
@@ -24,7 +29,11 @@ def check_zone(draft: Draft, start: date | datetime) -> list[HoldReason]:
     stated = draft.schedule.start
     if stated is None or not isinstance(start, datetime):
         return []
-    is_doubtful = _is_gmt_in_summer(stated, start) or _precedes_distant_city(stated, start, draft)
+    is_doubtful = (
+        _is_gmt_in_summer(stated, start)
+        or _precedes_distant_city(stated, start, draft)
+        or _has_distant_zone_nearby(stated, start, draft)
+    )
     return [*check_clock_change(start), *([UNKNOWN_ZONE] if is_doubtful else [])]
 
 
@@ -38,3 +47,18 @@ def _precedes_distant_city(stated: ClassifiedTime, start: datetime, draft: Draft
     """A city after the time is a zone or a venue; if its clock differs, the time is in doubt."""
     city = match_city_zone(draft.scope.analysis.get_text_after(stated.span))
     return city is not None and start.astimezone(ZoneInfo(city.key)).time() != start.time()
+
+
+def _has_distant_zone_nearby(stated: ClassifiedTime, start: datetime, draft: Draft) -> bool:
+    """A writer who gives the zone of one time usually means it for the others too."""
+    if stated.mention.zone or not isinstance(start.tzinfo, ZoneInfo):
+        return False
+    around = TextSpan(stated.span.start - ZONE_RADIUS, stated.span.end + ZONE_RADIUS)
+    analysis = draft.scope.analysis
+    times = [
+        item
+        for item in select_within(analysis.times, around)
+        if not (item.is_restatement or TIMESTAMP.match(analysis.get_excerpt(item.span).folded))
+    ]
+    zones = [item.zone.get_zone(start.tzinfo) for item in times if item.zone]
+    return bool(zones) and all(start.astimezone(zone).time() != start.time() for zone in zones)

@@ -11,7 +11,7 @@ NUMBERED_NOUN_WINDOW = 12
 
 # The "Room " of "Room 12"
 NUMBERED_NOUN_BEFORE = re.compile(rf"\b{NUMBERED_NOUN} \Z")
-BETWEEN_BEFORE = re.compile(r"\b(?:between|b/w|btwn?) (?:the (?:hours|dates) of )?\Z")
+BETWEEN_BEFORE = re.compile(r"\b(?:between|b/w|btwn?):? (?:the (?:hours|dates) of )?\Z")
 # "has moved from "
 MOVED_FROM_BEFORE = re.compile(
     rf"(?<!your )(?<!the )\b{MOVE_VERB}\b(?:(?!, wh)[^.\n]){{0,70}}\bfrom (?:the )?\Z"

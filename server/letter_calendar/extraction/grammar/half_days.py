@@ -27,6 +27,8 @@ AMBIGUOUS_MINUTES = range(6 * 60 + 30, 9 * 60)
 WINDOW_BEFORE, WINDOW_AFTER = 160, 60
 # Two times at most this many characters apart, with no date between them, are of one occasion.
 MAX_NEIGHBOUR_OFFSET = 120
+# A talk's abstract can stand between two adjoining slots.
+MAX_SLOT_OFFSET = 3000
 # The minutes from the time before, and from the time after, at which a time of that occasion lies.
 GAPS_FROM_PREVIOUS = range(-2 * 60, 10 * 60)
 GAPS_FROM_NEXT = range(-3 * 60, 1)
@@ -141,15 +143,22 @@ def _take_stated(item: TimeMention, stated: set[time]) -> TimeMention:
 
 def _align(item: TimeMention, neighbour: TimeMention, gaps: range, text: str) -> TimeMention:
     start, end = sorted([item.span.start, neighbour.span.start])
-    if end - start > MAX_NEIGHBOUR_OFFSET or DATE_MASK in text[start:end] or item.arrival:
-        return item
     morning = convert_to_minutes(item.start) % MINUTES_PER_HALF_DAY
+    max_offset = MAX_SLOT_OFFSET if _adjoins(item, neighbour) else MAX_NEIGHBOUR_OFFSET
+    if end - start > max_offset or DATE_MASK in text[start:end] or item.arrival:
+        return item
     for minutes in (morning, morning + MINUTES_PER_HALF_DAY):
         gap = minutes - convert_to_minutes(neighbour.start)
         if gap in gaps and minutes >= EARLIEST_MORNING_MINUTE:
             is_doubtful = neighbour.is_half_day_doubtful
             return replace(item, start=convert_to_time(minutes), is_half_day_doubtful=is_doubtful)
     return item
+
+
+def _adjoins(item: TimeMention, previous: TimeMention) -> bool:
+    """Whether `item` is like the "8-8.30" of a programme whose slot before it is "7-8"."""
+    gap = (convert_to_minutes(item.start) - previous.end_minutes) % MINUTES_PER_HALF_DAY
+    return bool(item.duration and previous.duration) and gap == 0
 
 
 def _read_late_context(morning: int, sentence: str, around: str) -> HalfDayReading:

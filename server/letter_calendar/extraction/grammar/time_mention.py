@@ -25,6 +25,12 @@ class TimeMention:
     is_restatement: bool = False
     """True for the "12pm ET" of "9am PT / 12pm ET"."""
 
+    @property
+    def end_minutes(self) -> int:
+        """The minutes from the midnight before `start` to the end of the range, or to `start`."""
+        length = self.duration or timedelta()
+        return convert_to_minutes(self.start) + length // timedelta(minutes=1)
+
 
 def convert_to_time(minutes: int) -> time:
     return time(*divmod(minutes % MINUTES_PER_DAY, 60))

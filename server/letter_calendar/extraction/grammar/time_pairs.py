@@ -31,6 +31,8 @@ MIN_UNLINKED_RANGE_MINUTES = 60
 LATEST_NIGHT_END_MINUTE = 2 * 60 + 30
 LATE_MORNING_MINUTES, AFTERNOON_MINUTES = range(8 * 60, 12 * 60), range(13 * 60, 18 * 60)
 PADDED_MINUTES = range(60, 10 * 60)
+MIDDAY_MINUTES, PADDED_ENDS = range(9 * 60, 13 * 60), range(60, 6 * 60 + 1)
+MAX_ROW_LENGTH = 150
 
 # A range that only a wrong am or pm makes longer than 12 hours is meant to last at most this long.
 MAX_CORRECTED_MINUTES = 5 * 60
@@ -43,7 +45,7 @@ END_HEDGE = join_terms(r"""
     sometime, just after, morning, afternoon, evening, night
 """)
 RANGE_LINK = re.compile(
-    rf"(?: start| sharp)? {{0,4}}\n?"
+    rf"(?: start| sharp| \([a-z ]{{1,25}}\)(?= to| until| till))? {{0,4}}\n?"
     rf"(?:-{{1,3}}>?|- -|>>|[~〜～→]|(?:- ?)?{RANGE_WORD}(?: ?-)?|up ?to|untill|unitl|'till)"
     rf"\n? {{0,4}}(?:{END_HEDGE} ){{0,2}}~?"
 )
@@ -69,7 +71,9 @@ def read_pair(first: Clock, second: Clock, text: str) -> TimeMention | None:
     is_garbled = second.form is ClockForm.EXPLICIT and GARBLED_DASH.fullmatch(link)
     if is_garbled or forms_range(text, first.span.start, link, RANGE_LINK):
         return _read_range(first, second, text) if is_time_range(first, second, text) else None
-    if LOST_DASH.fullmatch(link) and _is_lone_pair(first, second, text):
+    if LOST_DASH.fullmatch(link) and (
+        _is_lone_pair(first, second, text) or _is_timetable_row(first, second, text)
+    ):
         return _read_range(first, second, text)
     gap = (second.minutes - first.minutes) % MINUTES_PER_HALF_DAY
     if (
@@ -112,11 +116,30 @@ def _is_lone_pair(first: Clock, second: Clock, text: str) -> bool:
     )
 
 
+def _is_timetable_row(first: Clock, second: Clock, text: str) -> bool:
+    """Whether these are the start and end columns of a row that adjoins the one above or below."""
+    is_explicit = all(clock.form is ClockForm.EXPLICIT for clock in (first, second))
+    if not is_explicit or not 0 < second.minutes - first.minutes <= MAX_CORRECTED_MINUTES:
+        return False
+    start, end = (re.escape(text[clock.span.start : clock.span.end]) for clock in (first, second))
+    above = text[max(0, first.span.start - MAX_ROW_LENGTH) : first.span.start]
+    below = text[second.span.end : second.span.end + MAX_ROW_LENGTH]
+    return bool(
+        re.search(rf"[\dm][ \t]{{1,3}}{start}\b", above)
+        or re.search(rf"\b{end}[ \t]{{1,3}}\d\d?[:.]\d", below)
+    )
+
+
 def _read_range(first: Clock, second: Clock, text: str) -> TimeMention:
     """Take the shortest positive reading of the range."""
     first, second = _correct_noon(first, second)
     if meant := _correct_meridiem(first, second, text):
         return replace(_read_range(*meant, text), is_half_day_doubtful=True)
+    # After a start around noon, the zero of "01:30" is padding.
+    is_twelve = not first.is_half_day_known and first.minutes < PADDED_ENDS.start
+    is_padded_end = second.minutes in PADDED_ENDS and not second.has_meridiem
+    if is_padded_end and (is_twelve or first.minutes in MIDDAY_MINUTES):
+        second = replace(second, is_half_day_known=False)
     # Before a "pm", the zero of "04:00" is padding.
     if second.has_meridiem and not first.has_meridiem and first.minutes in PADDED_MINUTES:
         first = replace(first, is_half_day_known=False)

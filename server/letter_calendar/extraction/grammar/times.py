@@ -69,10 +69,11 @@ def _continues_programme(clock: Clock, previous: TimeMention, text: str) -> bool
     """Whether this is the 7 of a line like "7-8 talk", below one like "6.30-7 news"."""
     if previous.duration is None or not text.endswith("\n", 0, clock.span.start):
         return False
-    end = convert_to_minutes(previous.start) + previous.duration // timedelta(minutes=1)
     is_near = clock.span.start - previous.span.end <= MAX_CAPTION_LENGTH
     is_slot = text.startswith((" -", "-", " to "), clock.span.end)
-    return is_near and is_slot and (end - clock.minutes) % MINUTES_PER_HALF_DAY == 0
+    return (
+        is_near and is_slot and (previous.end_minutes - clock.minutes) % MINUTES_PER_HALF_DAY == 0
+    )
 
 
 def _mask_dates(text: str, spans: list[TextSpan]) -> str:

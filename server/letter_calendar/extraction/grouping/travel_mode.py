@@ -16,8 +16,9 @@ MAX_TEXT_LENGTH = 5_000
 CODE = re.compile(r"[A-Z]{3}\b(?<!\w{4})")
 # Acronyms in parentheses are airports only beside a route's words or its link.
 ROUTE_HINT = re.compile(r"depart|arriv|terminal|\)(?: to | ?[-→>] ?)")
-# "BA 117"
-FLIGHT_NUMBER = re.compile(r"\b(?:[A-Z][A-Z\d]|\d[A-Z])[ -]?\d{2,4}\b")
+# "BA 117", "BAW117"
+FLIGHT_NUMBER = re.compile(r"\b(?:(?:[A-Z][A-Z\d]|\d[A-Z])[ -]?\d{2,4}|[A-Z]{3}\d{3,4})\b")
+AIRLINE_OPENING = re.compile(rf"(?:\w+:? )?{travel.AIRLINE} (?:booking|reservation|confirmation)")
 
 
 def find_travel_mode(analysis: Analysis) -> str | None:
@@ -52,6 +53,7 @@ def _count_mode_words(text: Excerpt) -> dict[str, int]:
     codes = ({code.lower() for code in CODE.findall(original)} & MAJOR_CODES) - WORDS_LIKE_CODES
     enclosed = [code for code in codes if f"({code.upper()}" in original]
     is_route = len(enclosed) > 1 and ROUTE_HINT.search(masked) is not None
-    if is_route or (len(codes) > 1 and FLIGHT_NUMBER.search(original)):
+    has_airline = AIRLINE_OPENING.match(masked) and ROUTE_HINT.search(masked)
+    if is_route or ((len(codes) > 1 or has_airline) and FLIGHT_NUMBER.search(original)):
         counts[travel.FLIGHT] += 2
     return counts

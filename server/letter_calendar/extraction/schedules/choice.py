@@ -74,7 +74,7 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
         schedule = replace(schedule, end=daily_end if is_start else end or daily_end)
     else:
         schedule = add_end(schedule, start, others, scope)
-        if entries and _lacks_own_end(schedule, start, entries):
+        if entries and _lacks_own_end(schedule, start, entries, own + nearby):
             schedule = (
                 add_running_order(schedule, start, entries)
                 if is_opening(start, entries)
@@ -127,13 +127,19 @@ def _add_doubts(
 
 
 def _lacks_own_end(
-    schedule: Schedule, start: ClassifiedTime, entries: list[ClassifiedTime]
+    schedule: Schedule,
+    start: ClassifiedTime,
+    entries: list[ClassifiedTime],
+    times: list[ClassifiedTime],
 ) -> bool:
-    """A range that is that of one entry is not the event's."""
+    """A range that is that of one entry is not the event's, unless it also stands with the date."""
     if length := start.mention.duration:
-        return any(
-            item.value == start.value and item.mention.duration == length for item in entries
-        )
+
+        def is_same_range(item: ClassifiedTime) -> bool:
+            return (item.value, item.mention.duration) == (start.value, length)
+
+        is_dated = any(is_same_range(item) and item.sentence.has_date for item in times)
+        return not is_dated and any(map(is_same_range, entries))
     return schedule.end is None
 
 

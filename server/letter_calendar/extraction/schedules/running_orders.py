@@ -5,6 +5,7 @@ from datetime import timedelta
 from itertools import pairwise, takewhile
 
 from letter_calendar.extraction.grammar.folding import TIME_MASK
+from letter_calendar.extraction.grammar.time_mention import TimeMention
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.sentences import Sentence
@@ -19,6 +20,8 @@ from letter_calendar.extraction.vocabulary.time_cues import (
 )
 
 MIN_ENTRY_COUNT = 3
+# What follows this many characters of an entry is its abstract.
+MAX_CAPTION_LENGTH = 70
 # An entry can have this many sentences, such as its abstract.
 MAX_ENTRY_LENGTH = 25
 # A time inside a sentence continues a running order only this close to the entry before it.
@@ -29,6 +32,8 @@ MAX_LENGTH = 120
 MAX_PAUSE = timedelta(hours=2)
 # With a longer pause, two slots alone can be two sittings.
 MAX_PAUSE_OF_PAIR = timedelta(minutes=30)
+# An event starts at most this long before the first entry of its running order.
+MAX_LEAD = timedelta(minutes=30)
 
 
 def find_running_order(
@@ -107,7 +112,8 @@ def are_sittings(first: ClassifiedTime, second: ClassifiedTime) -> bool:
 
 
 def is_within(item: ClassifiedTime, entries: list[ClassifiedTime]) -> bool:
-    return entries[0].value <= item.value <= entries[-1].value
+    """An invitation can state a time shortly before the first entry."""
+    return measure_gap(item, entries[0]) <= MAX_LEAD and item.value <= entries[-1].value
 
 
 def is_opening(item: ClassifiedTime, entries: list[ClassifiedTime]) -> bool:
@@ -149,7 +155,12 @@ def add_running_order(
 
 
 def _gives_end(last: ClassifiedTime) -> bool:
-    return bool(last.mention.duration or last.sentence.search(CLOSING_ENTRY))
+    return last.mention.duration is not None or is_closing_entry(last.mention, last.sentence)
+
+
+def is_closing_entry(mention: TimeMention, line: Sentence) -> bool:
+    caption = line.slice(end=min(line.end, mention.span.end + MAX_CAPTION_LENGTH))
+    return caption.search(CLOSING_ENTRY) is not None
 
 
 def _has_caption_before(item: ClassifiedTime) -> bool:

@@ -44,7 +44,7 @@ OTHER_LENGTH_AFTER = compile_opening(
     before\w*, early, earlier, prior, after\w*, ahead, in advance, late, later, notice, from, away
     interval, intermission, break, or more, of (?:your|the|free|cpd|credit), each way, grace, 's?
     (?:up|down|along|across) the, at the (?:start|end|beginning), each, (?:north|south|east|west)
-    (?:\w+ )?walk(?:ing)?(?= from| to| away| distance), on foot
+    (?:\w+ )?walk(?:ing)?(?= from| to| away| distance|\)), on foot
     drive, ride, by (?:car|bus|train|foot)
     (?:a|per|each) (?:day|night|week), (?:in|with|for) each
     for (?:parking|check|security|traffic), q ?& ?a, (?:of|for) questions, cpd, cancellation

@@ -90,6 +90,7 @@ EVENT_HOURS_OPENING = compile_opening(r"""
 # With a range of times and no date, these give the hours in which somebody answers.
 CONTACT_WORDS = compile_terms(r"""
     (?:please|or|to) (?:call|phone|ring|telephone|contact), week ?days, working days, enquiries
+    (?:questions|queries|information|help)\W{1,2}(?:call|phone|ring)
 """)
 # "Registration begins" is about arriving, although its verb is that of a start.
 ARRIVAL_SUBJECT = compile_ending(r"""
@@ -171,7 +172,7 @@ START_END_CUES = tuple(
         (r"drop[ -]?off", r"pick[ -]?up, collect(?:ion)?, home"),
         (r"entry, enter", r"exit"),
         (r"start\w*, begin\w*, commenc\w+", r"end(?:s|ing)?, finish\w*, conclu\w+, complet\w+"),
-        (r"off, down, offline, unavailable", r"back (?:on|up|online), restored"),
+        (r"off, down, offline, unavailable", r"back (?:on|up|online), restored, ^\w+ on(?=:)"),
         (r"between", r"^\W*and"),
         (r"^\W*from", r"^\W*to, ^\W*until"),
     )

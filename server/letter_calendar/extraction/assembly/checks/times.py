@@ -6,9 +6,15 @@ from datetime import time, timedelta
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.checks import wording
-from letter_calendar.extraction.assembly.checks.unused_text import (
-    has_unused_time,
+from letter_calendar.extraction.assembly.checks.borrowed_times import is_time_borrowed
+from letter_calendar.extraction.assembly.checks.lengths import is_length_of_part
+from letter_calendar.extraction.assembly.checks.other_times import (
+    has_later_slot,
+    has_other_sitting,
+    has_unequal_days,
+    is_part_of_programme,
 )
+from letter_calendar.extraction.assembly.checks.unused_text import has_unused_time
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grammar.folding import TIME_MASK
 from letter_calendar.extraction.grouping.scopes import Scope
@@ -21,6 +27,8 @@ from letter_calendar.extraction.vocabulary.time_cues import ASIDE_WORDS, INVITIN
 
 # Few events start before this, so such a time is more often a misreading or a timestamp.
 EARLIEST_USUAL_START = time(5)
+# Only a deadline is set one minute before noon or midnight.
+LAST_MINUTES = {time(11, 59), time(23, 59)}
 # A longer range is more often an old and a new time than one event.
 MAX_USUAL_LENGTH = timedelta(hours=16)
 # A time more sentences from the date than this can be about another topic, whatever its words.
@@ -35,10 +43,11 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
     before = draft.scope.analysis.get_text_before(start.span)
     if start.mention.is_half_day_doubtful or wording.contradicts_day_part(start, draft):
         yield hold_reasons.AMBIGUOUS_HALF_DAY
-    if schedule.rivals or schedule.alternatives:
+    if schedule.rivals or schedule.alternatives or has_other_sitting(start, draft.scope):
         yield hold_reasons.SEVERAL_TIMES
     if (
         _has_other_role(start, draft)
+        or is_time_borrowed(draft, start)
         or _is_agenda_time(start, draft.scope)
         or doubt_cues.TIME_OFFSET_BEFORE.search(before)
         or UNREAD_START_BEFORE.search(before)
@@ -49,11 +58,19 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
     if (
         schedule.is_end_doubtful
         or has_unused_time(draft)
+        or has_later_slot(draft, start)
+        or has_unequal_days(draft)
+        or is_part_of_programme(start, draft.scope)
+        or is_length_of_part(draft)
         or (start.mention.duration or timedelta()) > MAX_USUAL_LENGTH
     ):
         yield hold_reasons.UNCERTAIN_END
     if start.value < EARLIEST_USUAL_START and not _is_meant_at_night(start, draft):
         yield hold_reasons.NIGHT_TIME
+    if start.value in LAST_MINUTES and not (
+        schedule.end or start.mention.duration or draft.is_flight
+    ):
+        yield hold_reasons.DEADLINE
     has_end = schedule.end or (anchor.mention.last_date and start.mention.duration)
     if (anchor.end or (anchor.mention.last_date and not draft.series)) and not has_end:
         yield hold_reasons.SEVERAL_DAYS

@@ -24,7 +24,8 @@ RADIUS = 2
 PERSON_BEFORE = re.compile(r"\b(?:with|dr|mr|mrs|ms|miss|year|grade)\.? (?:[\w.'-]+ ){0,2}\Z")
 # "away by 9.50am", "until 7"
 POSSIBLE_END = re.compile(
-    r"(?<!arrive )(?<!there )(?<!check in )\b(?:by|until|till|til) (?:about |around )?[\x02\d]"
+    r"(?<!arrive )(?<!there )(?<!check in )\b(?:by|until|till|til|later than) "
+    r"(?:about |around )?[\x02\d]"
 )
 VENUE_PREPOSITION = re.compile(r"\b(?:at|in|outside|(?<=[\x01\x02] )from) ")
 

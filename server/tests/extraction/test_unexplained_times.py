@@ -1,0 +1,156 @@
+from datetime import time
+
+import pytest
+
+from tests.extraction.emails import extract_event, extract_events, is_filed, list_codes
+
+MEETING = "The club meeting is on Wednesday 3 March in the Town Hall"
+DIGRESSION = "We have a fine speaker. She has written two books. She lives nearby. Bring a friend."
+ABSTRACT = f"{DIGRESSION}\n\n{DIGRESSION}"
+
+
+def list_times(event):
+    return (event.start.time(), event.end and event.end.time())
+
+
+def test_programme_that_opens_shortly_after_the_start_gives_the_end():
+    programme = "11:15-11:45 Welcome\n11:45-12:30 Pruning\n12:30-13:15 Grafting"
+
+    event = extract_event(f"{MEETING} at 11am.\n\n{programme}")
+
+    assert list_times(event) == (time(11), time(13, 15))
+
+
+def test_table_with_start_and_end_columns_gives_the_end():
+    table = "Welcome  10:00 AM 10:15 AM\nPruning  10:15 AM 11:00 AM\nGrafting  11:00 AM 11:45 AM"
+
+    event = extract_event(f"{MEETING} at 10am.\n\n{table}")
+
+    assert list_times(event) == (time(10), time(11, 45))
+
+
+def test_slot_below_an_abstract_stays_in_the_evening():
+    programme = f"6:00-6:15 Welcome\n6:15-8:15 Pruning\n\n{ABSTRACT}\n\n8:15-8:45 Questions"
+
+    event = extract_event(f"{MEETING} at 6pm.\n\n{programme}")
+
+    assert list_times(event) == (time(18), time(20, 45))
+
+
+def test_hours_beside_the_date_overrule_a_programme_that_runs_over():
+    programme = "7-8pm Main business\n8-9pm Committee\n9-10pm Tidying"
+
+    event = extract_event(f"{MEETING}, 7-8pm.\n\n{programme}")
+
+    assert list_times(event) == (time(19), time(20))
+
+
+def test_closing_word_in_an_abstract_gives_no_end():
+    talk = "Roses, with a long look at the soil that they like and at how each of their shoots ends"
+
+    event = extract_event(f"{MEETING}.\n\n6:30pm News\n6:45pm Seeds\n7:10pm {talk}")
+
+    assert list_times(event) == (time(18, 30), None)
+
+
+@pytest.mark.parametrize(
+    ("times", "start", "end"),
+    [
+        ("12:30 - 01:50", time(12, 30), time(13, 50)),
+        ("11:00 - 02:00", time(11), time(14)),
+        ("between: 9:30am and 1:30pm", time(9, 30), time(13, 30)),
+        ("18:00 (supper provided) to 21:30", time(18), time(21, 30)),
+    ],
+)
+def test_reads_an_irregular_range(times, start, end):
+    event = extract_event(f"{MEETING}, {times}")
+
+    assert list_times(event) == (start, end)
+
+
+def test_walk_from_a_station_gives_no_end():
+    event = extract_event(f"{MEETING} at 7pm.\nNearest station: Elm Cross (7-minute walk)")
+
+    assert event.end is None
+
+
+def test_off_and_on_fields_are_one_event():
+    event = extract_event("Water off: 3 March, 9am\nWater on: 3 March, 3.30pm")
+
+    assert list_times(event) == (time(9), time(15, 30))
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        f"{MEETING}.\n\nTime: 6-6.30pm Boarding; 6.30-10pm Cruise",
+        f"{MEETING} at 5pm.\n\nPruning (17:00-18:00)\n\n{ABSTRACT * 4}\n\nGrafting (18:00-19:00)",
+        f"{MEETING} at 6.30pm.\n\n6.30-7pm News\n\n{DIGRESSION}",
+        f"{MEETING} at 5pm (no later than 10pm).",
+        f"{MEETING} at 7pm.\n\nA 20 minute briefing will introduce the plan.",
+        f"{MEETING} at 3pm.\n\n{DIGRESSION}\n\nTopic: Roses\nSpeaker: Jo\nDuration: 45 mins",
+        "First aid class\n3-4 March, Town Hall\n8am-5pm (day 1)\n8am-12pm (day 2)",
+        "The Regional Water Conference is on 3 March in the Town Hall, 12.30-1pm.",
+    ],
+)
+def test_holds_an_end_that_may_be_that_of_a_part(body):
+    event = extract_event(body)
+
+    assert event.end is None or "uncertain_end" in list_codes(event)
+    assert not is_filed(event)
+
+
+@pytest.mark.parametrize(
+    "remark",
+    [
+        "For questions call 01632 960123, 9am-4.45pm.",
+        "Our office is open Monday to Friday, 9am-4.45pm.",
+        "Afterwards there is lunch, 9.30-11am.",
+    ],
+)
+def test_unrelated_range_leaves_the_end_certain(remark):
+    event = extract_event(f"{MEETING} at 8.30am.\n\n{DIGRESSION}\n\n{remark}")
+
+    assert "uncertain_end" not in list_codes(event)
+
+
+def test_holds_the_first_of_a_column_of_sittings():
+    event = extract_event(f"{MEETING} at these times:\n\n9am - 10am\n11.30am - 12.30pm")
+
+    assert not is_filed(event)
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "Coming up:\n\n- Craft fair: 20 March\n- Chess club: Thursdays 5-7pm, Town Hall",
+        "The garden festival opens on 20 March, so we must plan.\n\n"
+        "Date: Wednesday 3 March\nTime: 9.30am until 1.30pm\nVenue: Town Hall",
+        "Club meeting on 3 March, Town Hall\n\n6-6.15pm Welcome\n6.15-8pm Talks\n\n"
+        f"{DIGRESSION}\n\n8-8.30pm Questions\n8.30-9pm Coffee\n\nNext meeting: 20 March",
+    ],
+)
+def test_date_is_not_filed_with_the_time_of_another(body):
+    events = extract_events(body)
+
+    assert [event for event in events if event.start.day == 20 and is_filed(event)] == []
+
+
+def test_holds_a_time_without_a_zone_beside_one_in_a_distant_zone():
+    events = extract_events("The quiz is on 3 March at 9pm ET. The final is on 5 March at 8pm.")
+
+    assert "unknown_zone" in list_codes(events[1])
+
+
+def test_holds_the_last_minute_of_a_day_as_a_deadline():
+    event = extract_event(f"{MEETING} at 11:59pm.")
+
+    assert "deadline" in list_codes(event)
+
+
+def test_airline_booking_without_the_word_flight_has_local_times():
+    body = "London Luton to Amsterdam EZY1234\nDeparts: 3 March 18:45\nArrives: 3 March 20:55"
+
+    event = extract_event(body, subject="easyJet booking reference: K9ZZZZZ")
+
+    assert event.title == "Flight to Amsterdam"
