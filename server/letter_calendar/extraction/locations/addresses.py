@@ -18,15 +18,19 @@ from letter_calendar.extraction.layout.nouns import (
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.vocabulary import location_cues, poster_cues
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
+from letter_calendar.extraction.vocabulary.location_cues import JOB_TITLE
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 from letter_calendar.extraction.vocabulary.venue_nouns import (
     DEDICATION,
+    POSTAL_CODE,
     ROOM_CODE,
+    SERVICE_POINT,
     SHORT_ROOM_CODE,
     STREET_ADDRESS,
     US_STATE,
     WEAK_VENUE_NOUN,
 )
+from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
 # A room, a building, a street, a town and a region.
 MAX_CONTINUATION_COUNT = 5
@@ -35,21 +39,36 @@ MAX_LINES_BELOW = 5
 # A line is still only a place's name with a suffix such as " - West Campus".
 MAX_SUFFIX_LENGTH = 15
 MAX_ADDRESS_LINE_LENGTH = 80
+# Ordinary text has a capital within this many characters of any word.
+CASE_RADIUS = 250
 
 CONTINUATION_LINK = re.compile(
-    r",? on (?:the )?|, ?| {1,2}- | \(| \| | / | @ |\[\d\] of | (?:at|in|of|inside) (?:the )?"
+    r",? on (?:the )?|,? located at |[.)]?, ?| {1,2}- | \(| \| | / | @ |\[\d\] of "
+    r"| (?:at|in|of|inside) (?:the )?"
 )
 # The links that can lead to a bare name: "Corn Exchange, Ripon", "Boardroom at Acme".
 NAME_LINKS = {", ", " in ", " at ", " at the ", " in the ", " of ", " of the ", " @ "}
 # What follows a name that is complete, and is not the subject of a new clause.
 NAME_END = re.compile(r"[,.)!\n]|$| [\x01\x02(|-]| (?:on|at|from|in|for)\b")
 # The ", 40 B" of "Oak Vets, 40 Bondgate"
-HOUSE_NUMBER = re.compile(r", \d+ [A-Z]")
+HOUSE_NUMBER = re.compile(r"(?:, |\n)\d+ [A-Z]")
 # "4 The Crescent", but not the end of "John 3:16 NIV" or a date such as "22 Tishrei 5788"
 NUMBERED_NAME = re.compile(r"(?<![:$£€,])\d{1,5}[a-zA-Z]? [A-Z](?![a-z]{2,12} \d{4}\Z)")
 # "Pune - 411001", "Dublin 2", "Ripon, WI"
-TOWN_AND_POSTCODE = re.compile(rf"[a-z](?:(?: -)? \d{{3}} ?\d{{2,3}}|, {US_STATE})\.?\Z|dublin \d")
-UNNUMBERED_ROOM = re.compile(r"\b(?:room|rm|suite|hall|studio|theat(?:re|er)|building|floor)\Z")
+TOWN_AND_POSTCODE = re.compile(
+    rf"[a-z](?:(?: ?- ?| )\d{{3}} ?\d{{2,3}}| ?, {US_STATE})\.?\Z|dublin \d"
+)
+# The " #12 Ripon, WI 54971" of "4 Elm Dr #12 Ripon, WI 54971"
+ADDRESS_TAIL = re.compile(rf"[a-z\d .,#-]{{1,40}}?{POSTAL_CODE.pattern}")
+# No part of an address: "Afterwards: The Crown, 4 Mill Lane", or a job title.
+OTHER_LINE = re.compile(
+    r"(?!street|city|town|state|zip|post ?code|postal|country|plot|room|no\b|level|entrance)"
+    r"[a-z][a-z /-]{2,20}:[ -]"
+    rf"|{JOB_TITLE.pattern}"
+)
+UNNUMBERED_ROOM = re.compile(
+    r"\b(?:room|rm|suite|hall|studio|theat(?:re|er)|building|floor)(?: no)?\Z"
+)
 ROOM_DESIGNATOR = re.compile(
     r' "[\w ]{2,25}"| \(#?[a-z]?\d[\w.-]{0,5}\)|(?:[,:]| -) #?[a-z]?\d{1,4}[a-z]?(?=[,.)\n]|\Z)'
 )
@@ -66,6 +85,12 @@ def is_numbered_name(name: Excerpt) -> bool:
     return NUMBERED_NAME.match(name.source.original, name.start, name.end) is not None
 
 
+def lacks_capitals(name: Excerpt) -> bool:
+    """Whether the writer uses no capitals, so that a small letter says nothing about `name`."""
+    start = max(0, name.start - CASE_RADIUS)
+    return name.source.original[start : name.end + CASE_RADIUS].islower()
+
+
 @cache_in_source
 def has_venue_word(name: Excerpt) -> bool:
     return has_venue_noun(name) or any(map(name.search, (WEAK_VENUE_NOUN, DEDICATION)))
@@ -78,15 +103,33 @@ def extend_in_line(name: Excerpt, limit: int) -> Excerpt:
         rest = name.slice(name.end, limit)
         link = rest.match(CONTINUATION_LINK)
         following = _read_venue_name(rest.slice(link.end())) if link else None
-        if not link or not following or following.search(location_cues.NON_VENUE):
-            break
-        if following.get_text_before(4) == "our " or following.match_after(FIELD_COLON):
+        if not link or not following or _is_beyond_address(name, link.group(), following):
             break
         if not _is_address_part(following) and not _is_town(following, link.group(), limit):
             break
         name = name.slice(end=following.end)
+    name = _include_address_tail(name, limit)
     county = DANGLING_COUNTY.search(name.text)
     return name.slice(end=name.start + county.start()) if county else name
+
+
+def _is_beyond_address(name: Excerpt, link: str, following: Excerpt) -> bool:
+    """Whether `following` starts a remark or a field, whatever its words."""
+    if link.startswith(")") and "(" not in name.text:
+        return True
+    if link == " (" and SERVICE_POINT.fullmatch(following.text):
+        return True
+    is_field = following.match_after(FIELD_COLON) and not following.search(UNNUMBERED_ROOM)
+    is_owned = following.get_text_before(4) == "our "
+    return bool(is_field or is_owned or following.search(location_cues.NON_VENUE))
+
+
+def _include_address_tail(name: Excerpt, limit: int) -> Excerpt:
+    """Take in the words between a street and its postal code, whatever separates them."""
+    is_open = has_street(name) and not name.search(POSTAL_CODE)
+    tail = name.slice(name.end, limit).match(ADDRESS_TAIL) if is_open else None
+    is_plain = tail and STOP_WORDS.isdisjoint(tail.group().replace(",", " ").split()[:-2])
+    return name.slice(end=tail.end()) if tail and is_plain else name
 
 
 def _include_designator(name: Excerpt, limit: int) -> Excerpt:
@@ -111,7 +154,7 @@ def _is_address_part(name: Excerpt) -> bool:
 def _is_town(name: Excerpt, link: str, limit: int) -> bool:
     is_complete = name.slice(name.end, limit).match(NAME_END) is not None
     return (
-        link.lstrip("[]0123456789") in NAME_LINKS
+        link.lstrip(".)[]0123456789") in NAME_LINKS
         and is_complete
         and name.is_proper
         and not _is_other_name(name)
@@ -129,7 +172,7 @@ def _is_other_name(name: Excerpt) -> bool:
 def extend_over_lines(venue: Excerpt, analysis: Analysis) -> Excerpt:
     """Take in the name above an address, and the address below a name."""
     line = analysis.get_sentence(venue)
-    if venue.match(PERSON_NAME) and not has_venue_word(venue):
+    if (venue.match(PERSON_NAME) and not has_venue_word(venue)) or line.match(JOB_TITLE):
         return venue
     suffix = line.slice(min(venue.end, line.end))
     ends_line = len(suffix.text) <= MAX_SUFFIX_LENGTH and MASK not in suffix.text
@@ -146,7 +189,8 @@ def extend_over_lines(venue: Excerpt, analysis: Analysis) -> Excerpt:
 
 
 def _extend_downwards(venue: Excerpt, line: Sentence, analysis: Analysis) -> Excerpt:
-    lines_below = analysis.list_below(line, MAX_LINES_BELOW)
+    last_line = analysis.get_sentence(venue.slice(venue.end - 1))
+    lines_below = analysis.list_below(last_line, MAX_LINES_BELOW)
     block = list(
         takewhile(
             lambda item: item.block_index == line.block_index and _is_plain_line(item), lines_below
@@ -194,20 +238,20 @@ def _starts_address(line: Sentence, venue: Excerpt) -> bool:
 
 
 def _is_plain_line(line: Sentence) -> bool:
-    is_other = line.is_prose or line.is_subject or line.is_labelled or is_button(line)
-    is_short = line.end - line.start <= MAX_ADDRESS_LINE_LENGTH
-    return (
-        line.is_whole_line
-        and is_short
-        and not (is_other or line.search(VALUE) or line.search(location_cues.NON_VENUE))
-    )
+    if line.is_prose or line.is_subject or line.is_labelled or not line.is_whole_line:
+        return False
+    if len(line.text) > MAX_ADDRESS_LINE_LENGTH or line.search(VALUE) or line.match(OTHER_LINE):
+        return False
+    # A postal code of six digits has the shape of an order's number.
+    is_town = ("," in line.text or "-" in line.text) and line.search(TOWN_AND_POSTCODE)
+    return bool(is_town) or not (is_button(line) or line.search(location_cues.NON_VENUE))
 
 
 def _can_head_address(line: Sentence, venue: Excerpt, analysis: Analysis) -> bool:
     if not has_street(venue) or not _is_plain_line(line) or line.text.endswith((":", "!")):
         return False
     if is_venue(line):
-        return True
+        return line.text.count(")") <= line.text.count("(")
     is_headline = any(map(line.overlaps, analysis.passage.headline_spans[:1]))
     first_part = next(split_parts(venue.slice(end=analysis.get_sentence(venue).end)), venue)
     is_nameless = has_street(first_part) or is_numbered_name(first_part)

@@ -29,13 +29,13 @@ INELIGIBLE_COMBINATIONS = (
     # In a poster's list of dates, an entry's first name is the act's.
     (features.ENTRY_NAME, features.DOCUMENT),
     (features.HOST, features.PERSON),
-    (features.NON_VENUE, features.TOWN),
+    (features.NON_VENUE, features.BARE),
 )
 DOUBTFUL_FEATURES = (features.BELOW_PERSON, features.IN_CONTACTS, features.ABSTRACT)
 # The least score with one of those, and that of a bare name with no `PLACING_FEATURES`.
 MIN_DOUBTFUL_SCORE = 1.0
 # A venue this many points below an online candidate makes the event a hybrid one.
-MAX_HYBRID_GAP = 2.0
+MAX_HYBRID_GAP = 3.0
 # The weight of a place that no candidate has.
 UNLISTED_WEIGHT = 0.02
 # A town alone does not get a person to the door, so the item can have a venue that was not read.
@@ -51,7 +51,7 @@ def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location
         best = next((item for item in candidates if _is_hybrid_venue(item, best)), best)
     parts = list_parts(best, candidates, analysis)
     same = {item for item in candidates if any(is_same_venue(item, part) for part in parts)}
-    same.add(best)
+    same = {item for item in same if not item.has_any(features.NAMES_EVENT)} | {best}
     weight = _sum_weights(same)
     if weight < MIN_WEIGHT:
         return None
@@ -59,7 +59,7 @@ def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location
     rival_weight = NO_LOCATION_WEIGHT + _sum_weights(rivals)
     text = ", ".join(part.text for part in parts)
     score = log2(weight / rival_weight)
-    if parts == [best] and best.has_any(features.TOWN):
+    if parts == [best] and best.has_any(features.TOWN, features.POSTAL_ONLY):
         score -= TOWN_PENALTY
     return Location(text, best.excerpt.span if best.excerpt else None, score)
 

@@ -23,10 +23,27 @@ POINTING_FEATURES = (
     features.SUBJECT_VENUE,
     features.SIGNED,
 )
+# With one of these, a bare name has more than its position to show that it is a place.
+FIRM_FEATURES = (features.AT, features.CONTINUED, features.POSSESSIVE, features.DOCUMENT)
+# With one of these, another sentence of prose is likely to be about the event.
+STATING_FEATURES = (
+    features.SOLE_EVENT,
+    features.DOCUMENT,
+    features.TIME_SENTENCE,
+    features.STATED,
+    features.HELD,
+    features.NAMED_AS,
+    features.ADDRESS,
+)
 
 
 def add_combinations(item: Candidate, scope: Scope, is_timed: bool) -> Candidate:
     conditions = {
+        features.LOOSE_NAME: _is_loose_name(item, scope),
+        features.AFFILIATION: item.has_all(features.ASIDE, features.INSTITUTION)
+        and not item.has_any(features.AT, features.IN),
+        features.UNSTATED: item.has_all(features.NAME, features.PROSE)
+        and not item.has_any(*STATING_FEATURES),
         features.UNTIMED: not is_timed,
         features.ONLY_TITLE: _is_only_title(item, scope),
         features.ENTRY_NAME: item.has_all(features.FIRST_IN_ENTRY, features.BARE)
@@ -34,7 +51,9 @@ def add_combinations(item: Candidate, scope: Scope, is_timed: bool) -> Candidate
         features.JOURNEY_DETAIL: item.has_any(features.ROOM, features.ROOM_CODE)
         and scope.anchor.sentence.search(JOURNEY_WORDS),
         features.ILLEGIBLE: item.excerpt and is_illegible(item.excerpt, scope.analysis),
-        features.SUBJECT_AT: item.has_all(features.SUBJECT, features.AT) and scope.is_sole,
+        features.SUBJECT_AT: scope.is_sole
+        and item.has_any(features.SUBJECT)
+        and item.has_any(features.AT, features.ROOM_CODE),
         features.UNPLACED: item.has_all(features.NAME, features.BARE)
         and not item.has_any(*POINTING_FEATURES),
         features.DOCUMENT_BARE: item.has_all(features.DOCUMENT, features.BARE),
@@ -45,6 +64,16 @@ def add_combinations(item: Candidate, scope: Scope, is_timed: bool) -> Candidate
         and not item.has_any(features.BOOKING, features.SAME_BLOCK),
     }
     return item.add_features(select_features(conditions))
+
+
+def _is_loose_name(item: Candidate, scope: Scope) -> bool:
+    """Whether `item` is a bare name in a position where speakers and topics are as common."""
+    if not item.has_all(features.NAME, features.BARE) or item.has_any(*FIRM_FEATURES):
+        return False
+    if item.has_any(features.IN):
+        return item.has_any(features.ABSTRACT) and not item.has_any(features.TOWN)
+    is_slogan = scope.anchor.sentence.is_subject and item.has_any(features.AFTER_TITLE)
+    return is_slogan or item.has_any(features.RUN_ON, features.ASIDE)
 
 
 def _is_only_title(candidate: Candidate, scope: Scope) -> bool:

@@ -17,6 +17,7 @@ NAME = Feature(-7)  # any name in the text
 LABELLED = Feature(3.5)  # the value of a place's label
 SENDER = Feature(-5)  # the sender's display name
 ONLINE = Feature(-2)  # a platform, or wording that puts the event online
+UNCLAIMED = Feature(-2)  # a labelled place outside the event's text; the candidate's only feature
 
 # Its label.
 WHOLE_LABEL = Feature(3)  # "Where:", unlike "Room:"
@@ -62,6 +63,8 @@ OTHER_EVENT = Feature(-1)  # in a sentence about another event
 # Its position in its line.
 WHOLE_PART = Feature(1.5)  # between separators
 AFTER_TIME = Feature(3)  # directly after a date or a time
+RUN_ON = Feature(0)  # with only a space between
+LOOSE_NAME = Feature(-4)  # a bare name where a speaker's or a topic's is as likely
 BEFORE_TIME = Feature(2.5)  # "at the Crown on Friday"
 BELOW_TIME = Feature(3.5)  # starts the line below a date or a time
 BELOW_OTHER_TIME = Feature(-1.5)  # which is not the event's
@@ -90,9 +93,9 @@ BARE_STREET = Feature(0.5)  # starts with its street
 NUMBERED = Feature(3)  # "14 Beechpark"
 TOWN = Feature(-1)  # only a proper name after "in"
 PROPER = Feature(2)
-COMMON = Feature(-2.5)  # in lower case, with no venue noun
+COMMON = Feature(-3.5)  # in lower case, with no venue noun
 BARE = Feature(-0.5)  # no venue word, street or code
-CAPITALS = Feature(-1.5)  # bare, and all in capitals
+CAPITALS = Feature(-1.5)  # bare, and in one letter case
 ARTICLE = Feature(0.5)  # "the Crown"
 POSSESSIVE = Feature(1)  # "Luigi's"
 SINGLE_WORD = Feature(-1)
@@ -121,7 +124,7 @@ DISTANT = Feature(-2)
 SAME_BLOCK = Feature(1.5)
 SHARED = Feature(0.5)  # introduces or sums up a list
 SUBJECT = Feature(-1)
-SUBJECT_AT = Feature(2.5)  # after "at", in the subject of an only event
+SUBJECT_AT = Feature(2.5)  # after "at", or a room's code, in the subject of an only event
 OUT_OF_SCOPE = Feature(-1.5)  # not among the event's own sentences
 STATIONERY = Feature(-3)  # a letterhead, a signature or a footer
 DOCUMENT = Feature(1.5)  # on a scanned page
@@ -132,6 +135,7 @@ SOLE_EVENT = Feature(1.5)  # in another sentence of an item that has no other ev
 FOOTER = Feature(-2)  # in the last lines, apart from the date
 UNTIMED = Feature(-3)  # the event has no time
 PROSE = Feature(-0.5)  # in another sentence of prose
+UNSTATED = Feature(-1.5)  # which may be about another of the item's events
 
 # Its agreement with the rest of the item.
 IN_SENDER = Feature(1)  # the sender's name has its words

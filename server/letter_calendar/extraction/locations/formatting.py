@@ -11,29 +11,28 @@ from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
 MAX_LOCATION_LENGTH = 150
 MAX_ACRONYM_LENGTH = 4
+WRAPPED_LINE_LENGTHS = range(68, 80)
 # With one of these, a parenthesis is a remark and no part of the address.
 REMARK_WORDS = SENTENCE_WORDS.union(
     split_terms("for, see, if, note, click, link, not, free, tbc, nearest, map, directions")
 )
 
 WEB_ADDRESS = re.compile(r"[\w.-]+\.(?:com|org|net|uk|ie|ca|au|nz)(?:/\S*)?", re.IGNORECASE)
-LINK = re.compile(r" ?[<(\[]?(?:https?://|www\.)\S+")
+LINK = re.compile(r" ?[<(\[]?(?:https?://|www\.)[^\s>]+>?")
 PHONE_NUMBER = re.compile(r",? ?\(?(?:\+\d[\d ()-]{8,16}|\(?\d{3}\)?[ .-]\d{3}[ .-]\d{4})\)?")
+MAP_LINK_TEXT = re.compile(r"(?<=\w),? (?:map|directions|(?<=\d )link)\Z", re.IGNORECASE)
 # What a wrong charset leaves of a no-break space or a bullet.
 UNDECODED = re.compile(r"(?<!\w)[?\ufffd]+")
 PARENTHESIS = re.compile(r" ?\([^()]{0,120}(?:\)|\Z)")
 # The "Az" that `restore_case` makes of "TEMPE, AZ 85282"
 STATE_BEFORE_ZIP = re.compile(r"\b[A-Z][a-z](?= \d{5}\b)")
-LINE_OR_CELL_BREAK = re.compile(r",?[\n\t]+ *| [|•·] ")
+LINE_OR_CELL_BREAK = re.compile(r",?[\n\t]+ *| [|•·] |(?:</?|\b)br?(?: ?/)?>|<br\Z")
 
 
 def format_venue(venue: Excerpt) -> str:
     """Write `venue` on one line, with commas where it has line breaks or cells."""
-    bounds = [
-        venue.start,
-        *(edge for match in venue.find_all(LINE_OR_CELL_BREAK) for edge in match.span()),
-        venue.end,
-    ]
+    breaks = [match for match in venue.find_all(LINE_OR_CELL_BREAK) if not _is_wrap(match, venue)]
+    bounds = [venue.start, *(edge for match in breaks for edge in match.span()), venue.end]
     lines = [
         _clean_line(venue.slice(start, end).original)
         for start, end in zip(bounds[::2], bounds[1::2], strict=True)
@@ -48,11 +47,19 @@ def format_venue(venue: Excerpt) -> str:
     return text
 
 
+def _is_wrap(line_break: re.Match[str], venue: Excerpt) -> bool:
+    """Whether a mail client broke the line, which can be in the middle of "San Francisco"."""
+    original, position = venue.source.original, line_break.start()
+    line = original[original.rfind("\n", 0, position) + 1 : position]
+    is_full = len(line) in WRAPPED_LINE_LENGTHS and not original[position + 1].isdigit()
+    return line_break.group() == "\n" and (is_full or line.count("(") > line.count(")"))
+
+
 def _clean_line(line: str) -> str:
     if not line.replace(" ", "").isalpha():
         line = PHONE_NUMBER.sub("", LINK.sub("", UNDECODED.sub(" ", line)))
         line = PARENTHESIS.sub(lambda match: "" if _is_remark(match[0]) else match[0], line)
-    return " ".join(line.split()).replace(" ,", ",").strip(" ,|-")
+    return " ".join(MAP_LINK_TEXT.sub("", line).split()).replace(" ,", ",").strip(" ,|-")
 
 
 def _is_remark(text: str) -> bool:

@@ -1,16 +1,23 @@
 """Tells whether two candidates are the same place."""
 
 import re
+from difflib import get_close_matches
 
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate
-from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import NOUN_SPELLINGS, VENUE_NOUN
 
 MIN_DISTINCTIVE_LENGTH = 4
+# Two spellings of a word are at least this similar, as `difflib` measures it.
+MIN_SPELLING_SIMILARITY = 0.8
 
 # What separates a venue from its town or its street.
 CONTINUATION_GAP = re.compile(r"(?:,| -)? \(?(?:(?:in|on|at|near|by|off) )?(?:the )?")
-NEIGHBOUR_GAP = re.compile(r"(?:,| [|-])? \(?(?:(?:in|on|at|of) )?(?:the )?")
+NEIGHBOUR_GAP = re.compile(r"(?:,| [|-]| \(\w{2,6}\))? \(?(?:(?:in|on|at|of|room:) )?(?:the )?")
+# What separates "at Acme" from its address in the next line or sentence.
+ADDRESS_GAP = re.compile(r"[:.]\s{1,4}|\n{1,2}")
+ACRONYM = re.compile(r"[A-Z]{3,5}(?=,|\Z)")
+INITIAL = re.compile(r"\b[A-Z]")
 
 
 def is_same_venue(first: Candidate, second: Candidate) -> bool:
@@ -19,7 +26,14 @@ def is_same_venue(first: Candidate, second: Candidate) -> bool:
         return first.has_any(features.ONLINE) and second.has_any(features.ONLINE)
     if first.excerpt and second.excerpt and first.excerpt.overlaps(second.excerpt):
         return True
-    return has_name_of(first, second) or has_name_of(second, first) or _is_variant(first, second)
+    pairs = ((first, second), (second, first))
+    is_part = any(has_name_of(*pair) or _is_acronym_of(*pair) for pair in pairs)
+    return is_part or _is_variant(first, second)
+
+
+def _is_acronym_of(candidate: Candidate, other: Candidate) -> bool:
+    acronym = ACRONYM.match(candidate.text)
+    return acronym is not None and acronym.group() in "".join(INITIAL.findall(other.text))
 
 
 def _is_variant(first: Candidate, second: Candidate) -> bool:
@@ -29,12 +43,18 @@ def _is_variant(first: Candidate, second: Candidate) -> bool:
     nouns = [
         {word for word in item.name_words if VENUE_NOUN.fullmatch(word)} for item in (first, second)
     ]
-    if all(nouns) and nouns[0].isdisjoint(nouns[1]):
+    kinds = [{NOUN_SPELLINGS.get(word, word) for word in words} for words in nouns]
+    if all(kinds) and kinds[0].isdisjoint(kinds[1]):
         return False
     shorter, longer = sorted((first.name_words - nouns[0], second.name_words - nouns[1]), key=len)
-    return shorter <= longer and any(
-        word.isalpha() and len(word) >= MIN_DISTINCTIVE_LENGTH for word in shorter
+    return any(map(_is_distinctive, shorter)) and all(
+        _is_distinctive(word) and get_close_matches(word, longer, cutoff=MIN_SPELLING_SIMILARITY)
+        for word in shorter - longer
     )
+
+
+def _is_distinctive(word: str) -> bool:
+    return word.replace("'", "").isalpha() and len(word) >= MIN_DISTINCTIVE_LENGTH
 
 
 def is_continuation(candidate: Candidate, venue: Candidate) -> bool:
@@ -50,7 +70,10 @@ def is_neighbour(first: Candidate, second: Candidate) -> bool:
     if first.excerpt is None or second.excerpt is None:
         return False
     left, right = sorted((first.excerpt, second.excerpt), key=lambda item: item.start)
-    gap = NEIGHBOUR_GAP.match(left.source.masked, left.end)
+    name, address = (first, second) if left is first.excerpt else (second, first)
+    is_placed = name.has_any(features.AT) and not name.has_any(features.ADDRESS)
+    is_addressed = is_placed and address.has_all(features.ADDRESS, features.WHOLE_PART)
+    gap = (is_addressed and left.match_after(ADDRESS_GAP)) or left.match_after(NEIGHBOUR_GAP)
     return gap is not None and left.end < right.start <= gap.end()
 
 

@@ -105,13 +105,17 @@ def _can_join(candidate: Candidate, parts: list[Candidate], analysis: Analysis) 
 
 
 def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
-    """Whether `candidate` is `best` with its address, or with the name that it lacks."""
+    """Whether `candidate` is `best` with its address, or with the words that it lacks."""
     if PLAIN_ROOM.fullmatch(best.text.lower()) and _is_numbered_room(candidate):
         return True
     if best.has_any(features.GENERIC):
         return _names_generic_venue(candidate, best)
-    if not candidate.has_any(features.ADDRESS) or best.has_any(features.ADDRESS, features.TOWN):
+    if best.has_any(features.ADDRESS, features.TOWN):
         return False
+    if not candidate.has_any(features.ADDRESS):
+        is_longer = best.has_any(features.BARE) and candidate.text.startswith(f"{best.text} ")
+        is_place = candidate.has_any(features.AT) and not candidate.has_any(*UNJOINABLE_FEATURES)
+        return is_longer and is_place
     return has_name_of(best, candidate) and best.words <= candidate.words
 
 

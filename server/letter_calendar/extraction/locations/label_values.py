@@ -3,7 +3,13 @@
 import re
 
 from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
-from letter_calendar.extraction.layout.nouns import has_street, has_venue_noun, is_address, is_venue
+from letter_calendar.extraction.layout.nouns import (
+    DIGIT,
+    has_street,
+    has_venue_noun,
+    is_address,
+    is_venue,
+)
 from letter_calendar.extraction.locations.online import is_online
 from letter_calendar.extraction.vocabulary import location_cues, location_labels
 from letter_calendar.extraction.vocabulary.venue_nouns import ROOM_CODE
@@ -13,15 +19,24 @@ from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 OPENING_WORD_COUNT = 3
 
 # A link, a phone number, a date, a time, a button, an unknown label or a clause ends the value.
+# The link of "Acme <https://acme.example> 4 Mill Lane" does not.
 VALUE_END = re.compile(
-    r"[\x00-\x03]|\b(?:view|get|see|show) (?:on )?(?:map|directions)|\b(?:phone|tel)\b| {4,}"
-    r"|(?<=\w )[a-z]{4,15}: |\(?\b\d{3}\)?[ -]\d{3}[ -]\d{4}"
+    r"[\x01-\x03]|(?<!\x00)\x00++(?!>,? ?(?:(?:at )?\d{1,5}\b|suite|room))"
+    r"|\b(?:view|get|see|show|google|link to) (?:on )?(?:map|directions)|\b(?:phone|tel)\b"
+    r"|(?<=\w )(?<!\bthe )(?!building|centre|center|campus|hall|room)[a-z]{4,15}: "
+    r"|\(?\b\d{3}\)?[ -]\d{3}[ -]\d{4}"
     r"|[ ,.(-](?:which|where|please|not (?:at|in|the)|if you|for those"
     r"|(?:it|this|we|there) (?:is|are|will))\b"
 )
+# In the original text: a wide gap, or a line that starts a field although it was read as wrapped.
+FIELD_END = re.compile(
+    r"(?<=\S) {4,}|\n *(?:[A-Z][A-Za-z -]{1,20}:(?:[ -]|$)|(?:Why|Who|What|How|When|Cost) +- )"
+)
+# The verb of "A note with the address will be sent", before any comma or parenthesis
+LATE_VERB = re.compile(r"[^,(.;-]{1,60} (?:will|shall|has not|is not|is yet) ")
 TIME_AND_PLACE = re.compile(r"\W{0,3}[\x01\x02][\x01\x02 ,]{0,60}(?:at|in|@) ")
 # What separates a venue from the online option beside it.
-OPTION_BREAK = re.compile(r";|,? (?:or|and|&|\+|/|\||-) | \(")
+OPTION_BREAK = re.compile(r";|(?<=video conference) (?!room)|,? (?:or|and|&|\+|/|\||-) | \(")
 REMARK_BREAK = re.compile(r"[.;] | -{1,2} ")
 
 
@@ -29,7 +44,10 @@ REMARK_BREAK = re.compile(r"[.;] | -{1,2} ")
 def read_value(text: Excerpt) -> Excerpt | None:
     """Return None if `text` names no physical place, or must be read phrase by phrase."""
     value = _cut_value(text).trim()
-    if value is None or is_statement(text):
+    if value is None or is_statement(text) or value.match(location_labels.MISSING_VALUE):
+        return None
+    if text.text.endswith(":") and "," not in text.text and not text.search(DIGIT):
+        # The next label of an empty form, or the words that introduce the place.
         return None
     is_other = value.match(location_labels.NON_VENUE_VALUE) or text.match(
         location_labels.CALL_VALUE
@@ -45,12 +63,13 @@ def is_statement(text: Excerpt) -> bool:
     if not SENTENCE_WORDS.isdisjoint(text.text.split()[:OPENING_WORD_COUNT]):
         return True
     value = _cut_value(text)
-    return text.slice(value.end).match(TIME_AND_PLACE) is not None and not is_venue(value)
+    is_clause = value.match(LATE_VERB) or text.slice(value.end).match(TIME_AND_PLACE)
+    return bool(is_clause) and not is_venue(value)
 
 
 def _cut_value(text: Excerpt) -> Excerpt:
-    end = text.search(VALUE_END)
-    return text.slice(end=end.start() if end else None)
+    ends = (text.search(VALUE_END), FIELD_END.search(text.source.original, text.start, text.end))
+    return text.slice(end=min((end.start() for end in ends if end), default=text.end))
 
 
 def _cut_opening(value: Excerpt) -> Excerpt:
@@ -81,4 +100,4 @@ def _select_physical_option(value: Excerpt) -> Excerpt | None:
 
 def _is_physical(value: Excerpt) -> bool:
     has_noun = has_venue_noun(value) and not value.search(location_cues.NON_VENUE)
-    return has_noun or has_street(value) or ROOM_CODE.fullmatch(value.text) is not None
+    return has_noun or has_street(value) or bool(ROOM_CODE.fullmatch(value.text.split("/")[0]))

@@ -15,10 +15,7 @@ from letter_calendar.extraction.locations.addresses import (
     UNNUMBERED_ROOM,
     extend_over_lines,
 )
-from letter_calendar.extraction.locations.candidates import (
-    Candidate,
-    select_features,
-)
+from letter_calendar.extraction.locations.candidates import Candidate, select_features
 from letter_calendar.extraction.locations.formatting import format_venue
 from letter_calendar.extraction.locations.label_values import read_value
 from letter_calendar.extraction.locations.shapes import describe_shape
@@ -33,8 +30,10 @@ IGNORED_FEATURES = {
     features.ABSTRACT,
     features.BARE,
     features.CAPITALS,
+    features.EVENT_WORD,
     features.INSTITUTION,
     features.NAMED_VENUE,
+    features.ORGANIZATION,
     features.PROPER,
 }
 
@@ -65,7 +64,11 @@ def find_labelled(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
         )
         shape = describe_shape(next(split_parts(value), value), venue) - IGNORED_FEATURES
         text = format_venue(venue)
-        if DESIGNATOR.match(value.text) and VENUE_NOUN.fullmatch(cell.label):
+        if (
+            DESIGNATOR.match(value.text)
+            and cell.label != "venue"
+            and VENUE_NOUN.fullmatch(cell.label)
+        ):
             text, shape = f"{cell.label.capitalize()} {text}", shape | {features.ROOM}
         if cell.label in DEPARTMENT_LABELS and features.ADDRESS not in shape and "," not in text:
             shape |= select_features({features.ROOM: features.VENUE_HEAD not in shape})

@@ -122,13 +122,15 @@ def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool) -> bool:
 
 
 def _is_excluded(phrase: Phrase, sentence: Sentence) -> bool:
-    """Whether `phrase` is a label, a place's value, a platform, a list's tag or an idiom's noun."""
+    """Whether `phrase` is a label, a place's value, a platform, a tag, an action or an idiom."""
     tag = sentence.match(LIST_TAG) if sentence.is_subject else None
     if tag and phrase.name.start < tag.end():
         return True
     if has_platform(sentence) and has_platform(phrase.name):
         return True
-    if sentence.has_time and _is_time_zone(phrase.name):
+    is_link_part = "_" in phrase.name.text.strip("_")
+    is_action = sentence.slice(phrase.name.start).match(location_cues.ACTION)
+    if is_link_part or is_action or (sentence.has_time and _is_time_zone(phrase.name)):
         return True
     kind = sentence.get_label_kind(phrase.name.start)
     cell = sentence.get_cell(phrase.name.start)
@@ -147,7 +149,7 @@ def _is_no_venue(phrase: Phrase) -> bool:
 
 def _is_time_zone(name: Excerpt) -> bool:
     before = name.source.folded[max(0, name.start - ZONE_LEAD_LENGTH) : name.start]
-    is_town = " " not in name.text and name.text.isalpha() and not has_venue_word(name)
+    is_town = name.text.replace(" ", "", 1).isalpha() and not has_venue_word(name)
     return is_town and location_cues.ZONE_BEFORE.search(before) is not None
 
 
@@ -159,8 +161,13 @@ def _heads_address(phrase: Phrase, in_line: Excerpt) -> bool:
     if name.search(location_cues.NON_VENUE):
         return False
     if wording.get_lead(phrase) in LOCATIVE_FEATURES:
-        # In "at our meeting at Oak Hall", the venue is the second name.
-        return not (find_event_nouns(name) and in_line.slice(name.end).text.startswith(" at "))
+        # The venue is the second name of "at our meeting at Oak Hall" and "in Ethics in Room 4".
+        rest = in_line.slice(name.end).text
+        is_topic = phrase.preposition == "in" and name.search(location_cues.ABSTRACT_ENDING)
+        return not (
+            (find_event_nouns(name) and rest.startswith(" at "))
+            or (is_topic and rest.startswith((" in ", " at ")))
+        )
     is_person = name.match(PERSON_NAME) and not has_venue_word(name)
     is_other = is_person or find_event_nouns(name) or name.text.endswith("ing")
     is_name = name.may_be_proper or is_numbered_name(name)
@@ -186,6 +193,6 @@ def _include_lead(phrase: Phrase, venue: Excerpt) -> Excerpt:
         is_bare = VAGUE_VENUE.fullmatch(name.text) or not has_venue_noun(name)
         lead = "the " if is_proper or is_bare else ""
     else:
-        is_common = not name.is_capitalized and (determiner != "our" or " " not in name.text)
+        is_common = not name.is_proper and (determiner != "our" or " " not in name.text)
         lead = f"{determiner} " if determiner in POSSESSIVE_DETERMINERS and is_common else ""
     return venue.slice(venue.start - len(lead)) if venue.get_text_before().endswith(lead) else venue

@@ -26,6 +26,8 @@ MAX_PHRASE_WORD_COUNT = 9
 LEAD_WINDOW = 60
 LOCATIVE_WORDS = frozenset({"under", "beside", "beneath", "round", "aboard"})
 BREAK_WORDS = STOP_WORDS | LOCATIVE_WORDS | {"visit", "yourself", "yourselves", "today", "tonight"}
+# The "month" of "This month Acme will host"
+PERIOD_NOUNS = frozenset({"time", "week", "month", "term", "quarter", "year"})
 # Even with a capital, these are no part of a name.
 GRAMMAR_WORDS = SENTENCE_WORDS | PREPOSITIONS | MINOR_WORDS | DETERMINERS | {"tba", "tbc", "tbd"}
 
@@ -36,13 +38,17 @@ LINK_GAP = re.compile(r" ?<\x00{8,200}> ")
 # Inside a name when capitalized words are on both sides: "Museum of Natural History".
 NAME_LINK = re.compile(
     r" (?:of the|of|and|on the|upon|de|la|del|von|van) (?=\w)"
-    r"|(?:(?<=centre)|(?<=center)|(?<=institute)) for (?=\w)"
+    r"|(?:(?<=centre)|(?<=center)|(?<=institute)|(?<=foundation)|(?<=society)) for (?=\w)"
     r"|(?:(?<=christ)|(?<=john)|(?<=mary)) the (?=\w)"
 )
 LINK_START = re.compile(r" (?:of|and|on|upon|for|de|la|del|von|van|the) ")
 # The " of " of "the offices of Acme"
 OWNER_LINK = re.compile(
     r"(?:(?<=office)|(?<=offices)|(?<=home)|(?<=premises)|(?<=campus)|(?<=headquarters)) of (?=\w)"
+)
+# Inside a name in any letter case: "our lady of lourdes".
+DEDICATION_LINK = re.compile(
+    r"(?:(?<=our lady)|(?<=knights)|(?<=museum)|(?<=university)) of (?=\w)"
 )
 # The " The " of "4 The Crescent"
 STREET_ARTICLE = re.compile(r"(?<=\d) the (?=\w)")
@@ -57,11 +63,12 @@ NAME_PARTICLES = re.compile(
 # Stop words that open or designate a place: "All Saints", "Hall A", "12 W Elm St".
 NAME_WORD = re.compile(
     r"all (?:saints|souls|hallows)|our lady|(?<=\d )w\b|(?<=\w )a\b(?! \w)|no\. ?\d"
+    r"|(?<=\w )a(?= (?:of|in|at|on|from) )"
 )
 PREPOSITION = join_terms(sorted(PREPOSITIONS | LOCATIVE_WORDS))
 LEAD = re.compile(
     rf"(?:(?P<preposition>@|(?<![\w']){PREPOSITION}\b):? {{0,2}})?"
-    rf"(?:\b(?P<determiner>{join_terms(sorted(DETERMINERS))}) )?[\"']?\Z"
+    rf"(?:\b(?P<determiner>{join_terms(sorted(DETERMINERS))}) )?(?:[\"']|_ ?)?\Z"
 )
 LEAD_LENGTH = 22
 # The "called " of "a pub called Fabrica"
@@ -153,6 +160,8 @@ def _find_link_end(word: re.Match[str], sentence: Excerpt) -> int:
     link = NAME_LINK.match(masked, word.end(), sentence.end)
     if link and original[word.start()].isupper() and original[link.end()].isupper():
         return link.end() if link.group() == " of " or original[link.start() + 1].islower() else 0
+    if dedication := DEDICATION_LINK.match(masked, word.end(), sentence.end):
+        return dedication.end()
     owner = OWNER_LINK.match(masked, word.end(), sentence.end)
     if owner and original[owner.end()].isupper():
         return owner.end()
@@ -185,7 +194,9 @@ def _trim_common_words(phrase: Phrase, words: list[re.Match[str]], sentence: Exc
     )
     if is_trip or not has_noun:
         name = name.slice(end=tail.start) if original[proper[0].start()].isupper() else name
-    is_verb = not phrase.determiner and (not phrase.preposition or words[0].group().endswith("ing"))
+    is_verb = words[0].group() in PERIOD_NOUNS or (
+        not phrase.determiner and (not phrase.preposition or words[0].group().endswith("ing"))
+    )
     is_kind = has_venue_noun(name.slice(end=proper[0].start()))
     is_called = name.slice(end=proper[0].start()).search(CALLED_ENDING)
     if (is_called or (is_verb and not is_kind)) and original[proper[0].start()].isupper():

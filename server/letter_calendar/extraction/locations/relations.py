@@ -16,7 +16,9 @@ from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 from letter_calendar.extraction.vocabulary.location_cues import (
     CONTACT_LINE,
+    EVERY_DATE_BEFORE,
     INTRODUCTION_ENDING,
+    JOB_TITLE,
 )
 
 # A sentence further than this from the date is distant.
@@ -33,7 +35,7 @@ def describe_relation(
     anchor, analysis = scope.anchor, scope.analysis
     is_document = analysis.passage.is_document
     if sentence.index == anchor.sentence.index:
-        is_own = anchor.clause.overlaps(venue) or _leads_bare_dates(venue, anchor)
+        is_own = anchor.clause.overlaps(venue) or _is_for_every_date(venue, anchor)
         clause = features.OWN_CLAUSE if is_own else features.OTHER_CLAUSE
         return select_features({clause: True, features.DOCUMENT: is_document})
     distance = scope.measure_distance(sentence)
@@ -117,7 +119,7 @@ def _is_below_person(venue: Excerpt, analysis: Analysis) -> bool:
 
 @cache_in_source
 def _is_person_line(line: Excerpt) -> bool:
-    return line.match(PERSON_NAME) is not None and not has_venue_word(line)
+    return bool(line.match(JOB_TITLE) or (line.match(PERSON_NAME) and not has_venue_word(line)))
 
 
 def _is_in_contacts(venue: Excerpt, analysis: Analysis) -> bool:
@@ -128,8 +130,10 @@ def _is_in_contacts(venue: Excerpt, analysis: Analysis) -> bool:
     return any(item.block_index == first.block_index and item.match(CONTACT_LINE) for item in lines)
 
 
-def _leads_bare_dates(venue: Excerpt, anchor: Anchor) -> bool:
-    """Whether `venue` is the "Limani" of "Lunch at Limani on Friday at 1 or Monday at 2"."""
+def _is_for_every_date(venue: Excerpt, anchor: Anchor) -> bool:
+    """Whether `venue` is that of "Lunch at Limani on Friday or Monday", or follows "both at"."""
+    if EVERY_DATE_BEFORE.search(venue.get_text_before()):
+        return True
     is_before_dates = not anchor.sentence.slice(end=venue.start).has_date
     return is_before_dates and not anchor.clause.list_content_words()
 
@@ -143,7 +147,7 @@ def _is_footer(sentence: Sentence, scope: Scope) -> bool:
 def _is_introduced(venue: Excerpt, analysis: Analysis) -> bool:
     line = analysis.get_sentence(venue)
     above = analysis.list_above(line, 1) if venue.start == line.start and not line.is_prose else []
-    return any(item.search(INTRODUCTION_ENDING) and not item.is_labelled for item in above)
+    return not line.is_labelled and any(item.search(INTRODUCTION_ENDING) for item in above)
 
 
 def _find_time_line_above(venue: Excerpt, line: Sentence, analysis: Analysis) -> Sentence | None:

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterable, Iterator
-from itertools import takewhile
+from itertools import islice, takewhile
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.nouns import has_street
@@ -28,6 +28,10 @@ SETTLED_SCORE = 6.0
 OUTER_RADIUS = 30
 # In an item with several events, the lines this far below the date are searched.
 SECTION_RADIUS = 6
+# A place's label can be this far below the date, after abstracts and biographies.
+LABEL_RADIUS = 80
+# This bounds the work per event in a long item.
+MAX_UNCLAIMED_INDEX = 300
 # Outside the event's scope, only a candidate with one of these is considered.
 OUTER_REQUIREMENTS = (
     features.WHOLE_LABEL,
@@ -66,11 +70,21 @@ def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candid
     """Return the highest score first. `time_sentence` gives the event's start time."""
     found = _merge_address_lines(_search_scope(scope, time_sentence))
     candidates = [*found, *premises.find_sender(scope.analysis), *_find_same_venue(scope)]
-    described = (
-        add_combinations(item, scope, is_timed=time_sentence is not None)
-        for item in add_agreement(candidates, scope)
-    )
+    is_timed = time_sentence is not None
+    described = [
+        add_combinations(item, scope, is_timed) for item in add_agreement(candidates, scope)
+    ]
+    if all(item.score < features.UNCLAIMED.points for item in described):
+        described += islice(_find_unclaimed(scope), 1)
     return sorted(described, key=lambda item: -item.score)
+
+
+def _find_unclaimed(scope: Scope) -> Iterator[Candidate]:
+    """Yield the item's labelled places. They cannot win, but make "no location" doubtful."""
+    for sentence in filter(_has_location_label, scope.analysis.sentences[:MAX_UNCLAIMED_INDEX]):
+        for item in [] if sentence.is_signature else _read_sentence(sentence, False, scope):
+            if item.has_any(features.WHOLE_LABEL) and not item.has_any(features.OWN_ADDRESS):
+                yield Candidate(item.text, item.excerpt, frozenset({features.UNCLAIMED}))
 
 
 def _merge_address_lines(candidates: Iterable[Candidate]) -> Iterator[Candidate]:
@@ -127,7 +141,7 @@ def _search_scope(scope: Scope, time_sentence: Sentence | None) -> Iterator[Cand
 def _may_have_location(sentence: Sentence) -> bool:
     """A cheap test of whether a sentence near the date has any sign of a place."""
     return (
-        any(cell.kind is LabelKind.LOCATION for cell in sentence.cells)
+        _has_location_label(sentence)
         or bool(LOCATION_HINT.search(sentence.original))
         or has_venue_word(sentence)
         or has_street(sentence)
@@ -137,17 +151,15 @@ def _may_have_location(sentence: Sentence) -> bool:
 
 def _may_compete(sentence: Sentence, is_outer: bool, is_settled: bool) -> bool:
     """A cheap test of whether a sentence far from the date can have a candidate that counts."""
-    if any(cell.kind is LabelKind.LOCATION for cell in sentence.cells):
+    if _has_location_label(sentence):
         return True
     if is_settled:
         return not sentence.is_prose and has_street(sentence)
     if sentence.is_prose:
-        return (
-            bool(LOCATION_HINT.search(sentence.original))
-            or has_street(sentence)
-            or is_online(sentence)
-        )
-    return not is_outer or has_street(sentence) or has_venue_word(sentence) or is_online(sentence)
+        has_sign = LOCATION_HINT.search(sentence.original) is not None
+    else:
+        has_sign = not is_outer or has_venue_word(sentence)
+    return has_sign or has_street(sentence) or is_online(sentence)
 
 
 def _search_sentence(
@@ -183,7 +195,12 @@ def _read_sentence(sentence: Sentence, is_own: bool, scope: Scope) -> list[Candi
 def _list_outer_sentences(scope: Scope) -> list[Sentence]:
     """Return sentences that can name the event's place even when they are not in its scope."""
     analysis, dated = scope.analysis, scope.anchor.sentence
-    edges = premises.list_edge_sentences(analysis)
+    section = takewhile(
+        lambda item: not (item.has_date or item.is_signature),
+        analysis.list_below(dated, LABEL_RADIUS),
+    )
+    labelled = filter(_has_location_label, section)
+    edges = [*premises.list_edge_sentences(analysis), *islice(labelled, 1)]
     if scope.is_sole:
         return [
             *edges,
@@ -195,6 +212,10 @@ def _list_outer_sentences(scope: Scope) -> list[Sentence]:
         analysis.list_below(dated, SECTION_RADIUS),
     )
     return [*edges, *(item for item in below if not item.is_prose or has_platform(item))]
+
+
+def _has_location_label(sentence: Sentence) -> bool:
+    return any(cell.kind is LabelKind.LOCATION for cell in sentence.cells)
 
 
 def _find_same_venue(scope: Scope) -> Iterator[Candidate]:

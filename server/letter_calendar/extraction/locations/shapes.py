@@ -13,8 +13,10 @@ from letter_calendar.extraction.layout.nouns import (
 )
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.addresses import (
+    HOUSE_NUMBER,
     has_venue_word,
     is_numbered_name,
+    lacks_capitals,
 )
 from letter_calendar.extraction.locations.candidates import select_features
 from letter_calendar.extraction.locations.features import Feature
@@ -67,7 +69,8 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.PROPER: is_proper,
             features.COMMON: not (is_proper or has_head or is_code or has_address),
             features.BARE: is_bare,
-            features.CAPITALS: is_bare and name.original.isupper(),
+            features.CAPITALS: is_bare
+            and (name.original.isupper() or (is_proper and lacks_capitals(name))),
             features.POSSESSIVE: is_possessive,
             features.SINGLE_WORD: is_single_word and is_alone,
             features.CONTINUED: not is_alone,
@@ -79,7 +82,9 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.ORGANIZATION: name.match(location_cues.GROUP_OF_VENUE)
             or (not has_head and name.search(location_cues.ORGANIZATION_NOUN)),
             features.COMPANY: venue.search(location_cues.COMPANY_SUFFIX),
-            features.SERVICE_POINT: is_alone and name.search(venue_nouns.SERVICE_POINT),
+            features.SERVICE_POINT: is_alone
+            and "'s " not in name.text
+            and name.search(venue_nouns.SERVICE_POINT),
             features.NON_VENUE: name.search(location_cues.NON_VENUE),
             features.ROOM: has_head and _is_room(name),
             features.BARE_STREET: _is_street(name) and _is_street(next(split_parts(venue), name)),
@@ -91,6 +96,8 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
 def _is_proper(name: Excerpt) -> bool:
     """A capital that only starts a line or a sentence, as in "Bring snacks", marks no name."""
     words = name.original.split()
+    if lacks_capitals(name):
+        return len(words) > 1 or name.text.endswith("'s")
     capital_count = sum(word[0].isupper() for word in words)
     return (
         capital_count > 1
@@ -108,7 +115,10 @@ def _is_room(name: Excerpt) -> bool:
 
 def _has_street_or_building(venue: Excerpt) -> bool:
     patterns = (venue_nouns.STREET_ADDRESS, venue_nouns.STREET_NAME, venue_nouns.VENUE_NOUN)
-    return any(map(venue.search, patterns)) or is_numbered_name(venue)
+    is_numbered = is_numbered_name(venue) or HOUSE_NUMBER.search(
+        venue.source.original, venue.start, venue.end
+    )
+    return bool(is_numbered) or any(map(venue.search, patterns))
 
 
 def _is_street(name: Excerpt) -> bool:

@@ -59,7 +59,8 @@ def is_tied(inner: Candidate, outer: Candidate, analysis: Analysis) -> bool:
     if Level.TOWN in list_levels(outer):
         # A town adds little to a venue, but a venue is what a town lacks.
         is_placed = inner.has_any(features.AT) if distance == 0 else is_asserted(inner)
-        return outer.score >= inner.score and is_placed and inner.has_any(*STATING_FEATURES)
+        is_stated = inner.has_any(features.TIME_SENTENCE, *STATING_FEATURES)
+        return outer.score >= inner.score and is_placed and is_stated
     is_street = Level.SITE not in list_levels(outer)
     if (
         is_asserted(inner)
@@ -67,7 +68,9 @@ def is_tied(inner: Candidate, outer: Candidate, analysis: Analysis) -> bool:
         and _is_one_statement(inner, outer, inner_line, outer_line)
     ):
         return True
-    if is_street and _is_only_address(inner, outer):
+    if is_street and (
+        _is_only_address(inner, outer) or _is_explained(inner, outer, outer_line, distance)
+    ):
         return True
     # A street follows the name that it belongs to. One that comes first is another place's.
     if abs(distance) > MAX_PART_DISTANCE or (
@@ -135,6 +138,15 @@ def _is_only_address(site: Candidate, street: Candidate) -> bool:
         for item in (site, street)
     )
     return is_on_page and street.has_any(features.BARE_STREET)
+
+
+def _is_explained(site: Candidate, street: Candidate, line: Sentence, distance: int) -> bool:
+    """Whether `line` gives the street of `site`: "The library is at 4 Mill Lane"."""
+    if not (is_asserted(site) and street.has_all(features.BARE_STREET, features.ADDRESS)):
+        return False
+    if street.start < site.start or distance > 1 or street.has_any(features.STATIONERY):
+        return False
+    return not site.name_words.isdisjoint(line.slice(end=street.start).list_content_words())
 
 
 def _is_declared(candidate: Candidate) -> bool:

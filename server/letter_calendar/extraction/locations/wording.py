@@ -12,7 +12,7 @@ from letter_calendar.extraction.layout.nouns import (
 )
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
-from letter_calendar.extraction.locations.addresses import has_venue_word
+from letter_calendar.extraction.locations.addresses import has_venue_word, lacks_capitals
 from letter_calendar.extraction.locations.candidates import select_features
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.locations.phrases import Phrase
@@ -45,6 +45,7 @@ PART_END = re.compile(
 )
 ACRONYM = re.compile(r"[A-Z]{3,5}")
 TIME_BEFORE = re.compile(r"[\x01\x02][ ,|\t(/.:-]{0,4}\Z")
+RUN_ON_BEFORE = re.compile(r"[\x01\x02] \Z")
 TIME_AFTER = re.compile(r",? (?:on |at |from |this |next |for )?[\x01\x02]")
 # A cue before the last date or time is about the event, not the place.
 STRETCH_BREAK = re.compile(r"[\x01\x02;]")
@@ -80,6 +81,8 @@ def follows_title_and_time(phrase: Phrase) -> bool:
 def is_named_as_venue(phrase: Phrase) -> bool:
     if phrase.preposition == "about":
         return location_cues.SUGGESTION_BEFORE.search(phrase.before) is not None
+    if phrase.preposition == "to" and location_cues.DIRECTIONS_BEFORE.search(phrase.before):
+        return phrase.name.is_proper or phrase.determiner in {"my", "our"}
     is_named = not phrase.preposition and location_cues.NAMING_BEFORE.search(phrase.before)
     return bool(is_named) or _is_host(phrase)
 
@@ -113,15 +116,15 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             features.NAME: True,
             lead or features.OTHER_PREPOSITION: lead
             or (phrase.preposition and not (is_address(name) or is_named)),
-            features.ARTICLE: phrase.determiner == "the" and name.is_capitalized,
+            features.ARTICLE: phrase.determiner == "the"
+            and (name.is_capitalized or (" " in name.text and lacks_capitals(name))),
             features.OWNED: phrase.determiner == "our",
             features.TOWN: phrase.preposition == "in" and not phrase.determiner and _is_town(venue),
             features.BARE_OBJECT: lead in OBJECT_LEADS
             and not is_venue(name, is_expected=True)
             and not (is_held or is_trip or is_departure or DIGIT.search(name.text)),
             features.HELD: is_held,
-            features.PERSON: _is_surname_a_noun(name)
-            and not (lead or phrase.determiner or TIME_BEFORE.search(before)),
+            features.PERSON: not (lead or phrase.determiner) and _is_person(phrase),
             features.STATED: lead and not is_from and location_cues.STATEMENT_BEFORE.search(before),
             features.NAMED_AS: is_named,
             features.VERB_OBJECT: is_named
@@ -163,11 +166,14 @@ def describe_position(
             or bool(cell and cell.label.endswith(PLACE_LABEL_ENDINGS)),
             features.OTHER_SUBJECT: sentence.is_prose and not is_own and _has_other_subject(phrase),
             features.TITLE_LABEL: kind is LabelKind.TITLE,
-            features.OTHER_LABEL: kind in OTHER_KINDS,
+            features.OTHER_LABEL: kind in OTHER_KINDS
+            or (not phrase.preposition and location_cues.TALK_LABEL_BEFORE.search(phrase.before)),
             features.ROUTE_LABEL: kind in ROUTE_KINDS,
             features.IN_PASSING: not (is_part or phrase.preposition or is_named_as_venue(phrase)),
             features.WHOLE_PART: is_part,
             features.AFTER_TIME: is_own and TIME_BEFORE.search(phrase.before),
+            features.RUN_ON: not (phrase.preposition or phrase.determiner)
+            and RUN_ON_BEFORE.search(phrase.before),
             features.BEFORE_TIME: phrase.preposition and venue.match_after(TIME_AFTER),
             features.AFTER_TITLE: is_in_entry and has_words_before,
             features.FIRST_IN_ENTRY: is_in_entry and not has_words_before,
@@ -189,10 +195,12 @@ def _has_other_subject(phrase: Phrase) -> bool:
 
 
 def _names_event(phrase: Phrase, venue: Excerpt) -> bool:
-    """Whether `venue` ends in an event noun, and is "ours" or the first event before a date."""
+    """Whether `venue` is like "our fair", "the Acme meeting" or "the Spring Fair on Friday"."""
     is_event = any(noun.end() == venue.end for noun in find_event_nouns(phrase.name))
     if not is_event or is_venue(phrase.name, is_expected=True):
         return False
+    if not phrase.name.original.islower() and phrase.name.original.split()[-1].islower():
+        return True
     is_first = not EVENT_NOUN.search(phrase.before)
     return phrase.determiner == "our" or (is_first and venue.match_after(TIME_AFTER) is not None)
 
@@ -212,9 +220,14 @@ def _is_town(name: Excerpt) -> bool:
     return not (has_venue_word(name) or has_street(name) or DIGIT.search(name.text))
 
 
-def _is_surname_a_noun(name: Excerpt) -> bool:
-    """Whether `name` is like "Adam Hall"."""
-    return name.text.count(" ") == 1 and bool(name.match(PERSON_NAME) and name.search(VENUE_NOUN))
+def _is_person(phrase: Phrase) -> bool:
+    """Whether `phrase` is a speaker's name, or is like "Adam Hall"."""
+    name = phrase.name
+    is_full_name = name.text.count(" ") == 1 and name.match(PERSON_NAME) and name.search(VENUE_NOUN)
+    return bool(
+        name.match_after(location_cues.SPEAKING_AFTER)
+        or (is_full_name and not TIME_BEFORE.search(phrase.before))
+    )
 
 
 def _ends_title(name: Excerpt) -> bool:

@@ -55,6 +55,7 @@ LABEL_TERMS = {
         (?:test )?cent(?:re|er), cinema, theat(?:re|er), restaurant, hotel, branch, store, property
         school, building, campus, facility, practice, salon, studio, report to, courthouse
         (?:\w+ )?(?:location|venue) (?:and|&) (?:directions|parking|address), where is it
+        (?:location|venue|place) ?/ ?(?:location|venue|address|directions), venue (?:sponsor|host)
         go to, come to, (?:meeting|gathering) at, check[ -]in at, (?:bldg|rm)\.?, floor, ward, suite
     """,
     LabelKind.OPPONENT: r"opponents?, opposition, versus, vs?\.?, against",
@@ -71,7 +72,9 @@ LABEL_TERMS = {
         (?:billing|mailing|postal|home|e-?mail) address
         price, cost, fees?, total, amount, balance, paid, payment, deposit, qty, quantity, items?
         seats?, row, section, tickets?, guests, party size, status, notes?, phone, tel, e-?mail, web
-        (?:\w+ )?(?:ref(?:erence)?|number|no\.?|id|code|#), order, contact, dress(?: code)?, bring
+        (?:(?!room|hall|flat|plot|road|block|building)\w+ )?(?:number|no\.?|#)
+        (?:\w+ )?(?:ref(?:erence)?|id|code), order, contact, dress(?: code)?, bring
+        nearest(?: \w+){1,2}, landmarks?
         flight, train, vehicle, h/a, home/away, round, week, ages?, parking, passcode, plan, website
     """,
 }

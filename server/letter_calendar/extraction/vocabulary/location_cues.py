@@ -45,11 +45,13 @@ NAMING_BEFORE = re.compile(
     r"\b"
     + join_terms(r"""
         (?:venue|address|location|place|cent(?:re|er)|room|point|spot|site) (?:is|will be)(?: now)?
-        (?:address|post ?code|venue|location) (?:for|of) (?:\w+ ){1,3}(?:is|will be)
+        (?:address|post ?code|venue|location) (?:for|of) (?:\w+ ){1,3}(?:is|will be), location are
         (?:pub|restaurant|hotel|hall|church|bar|caf[eé]|host|destination) (?:is|will be)
         we live at, booked, reserved, chosen, leaving, departs, departing, hired, secured, rented
         let's (?:do|try), got, visit, visiting, still, we're, it's, attend
-        using, scheduled, (?:stop|drop|swing) by, (?:location|venue) (?:\w+ ){1,3}(?:is|be)
+        (?:usual|regular|normal|same|new) (?:\w+ ){0,2}(?:place|location|venue|spot)[,]
+        (?:be|are|'re) using, scheduled, (?:stop|drop|swing) by
+        (?:location|venue) (?:\w+ ){1,3}(?:is|be)
         (?:pub|bar|restaurant|place|caf[eé]|hotel|venue|club|space) (?:called|named)
     """)
     + r"[:;]? \Z"
@@ -65,6 +67,15 @@ HOSTING_BEFORE = re.compile(
     r"\b(?:hosted by|(?:venue|space|room) (?:is )?(?:\w+ly )?(?:provided|donated) by"
     r"|hosts? (?:\w+ ){0,3}(?:is|are|will be)) ?\Z"
 )
+# The words before "to" and the event's place.
+DIRECTIONS_BEFORE = re.compile(
+    r"\b(?:directions|map|how to get|(?:mov|chang)\w+ (?:the |our )?(?:location|venue)"
+    r"|(?:location|venue) (?:\w+ ){0,2}(?:moved|changed)) \Z"
+)
+# The label of a talk, whose title can read like a place: "Talk: The Long Road".
+TALK_LABEL_BEFORE = re.compile(r"\A\W{0,4}(?:talk|presentation|lecture|theme)(?: \d)? ?: \Z")
+# The ", both in " of "Monday and Friday, both in the hall"
+EVERY_DATE_BEFORE = re.compile(r"\b(?:both|all|each)(?: \w{1,10}){0,3} (?:in|at) (?:the )?\Z")
 SUGGESTION_BEFORE = re.compile(r"\b(?:how|what) \Z")
 # A line that the place on the next line completes: "It will be held at:"
 INTRODUCTION_ENDING = re.compile(
@@ -94,8 +105,8 @@ SUPPLY_BEFORE = re.compile(
 )
 # Before a place, these make it that of an earlier or a later activity.
 OTHER_PLAN_BEFORE = compile_terms(r"""
-    afterwards?, followed by, after that, then, later, beforehand, usually, normally, was, were
-    missed, overflow, after-?party, finish(?:es|ing)?, end(?:s|ing)
+    afterwards?, followed by, after that, then, later(?! than), beforehand, usually, normally
+    was, were, missed, overflow, after-?party, finish(?:es|ing)?, end(?:s|ing)
     (?:lunch|drinks|dinner|pub) after
 """)
 # Directly before a place and its preposition, these rule it out.
@@ -140,8 +151,20 @@ IDIOM_NOUN = re.compile(
     + join_terms(r"""
         latest, earliest, moment, least, most, outset, beginning, minute, ready, present
         (?:loving )?(?:memory|honou?r|aid|support|celebration|recognition|lieu)(?: of .*)?
+        (?:place|front|case|terms|light|charge|need|favou?r|view|search) of .*
         short notice, meantime, interim, future, past, advance, (?:earliest )?convenience
     """)
+)
+# The start of a phrase that names an act, not a place: "Register now", "to discuss the plan".
+ACTION = compile_terms(r"""
+    (?:register|rsvp|book|apply|reserve|enrol+|order|buy|act|reply|join) (?:now|here|today|early)
+    (?:registrations?|bookings?|tickets) (?:now )?(?:open|required|essential), save the date
+    (?<=to )(?:discuss|review|talk|hear|learn|meet|plan|share|explore|cover|consider|vote|elect)
+    (?<=to )(?:help|fix|repair|install|inspect|collect|pick|check|watch|listen|finali[sz]e|prepare)
+    \w+'s (?:number|extension|request|suggestion|invitation|expense|convenience|discretion)
+""")
+SPEAKING_AFTER = re.compile(
+    r" {1,3}(?:will(?: be)?|is|are|to) (?:present|speak|talk|giv|discuss|lead|show|demo|teach)"
 )
 # A sentence about where somebody else is.
 THIRD_PARTY = re.compile(r"\b(?:he|she|he's|she's|who|whose)\b")
@@ -154,7 +177,9 @@ AFFILIATION_BEFORE = compile_terms(r"""
     professor, prof, lecturer, researcher, scientist, fellow, director, manager, founder, president
     ceo, cto, chair, head, dean, curator, editor, graduate, student, candidate, phd, degree, faculty
     works?, worked, working, studied, teaches, taught, joined, author, speaker
+    (?:architect|engineer|consultant|analyst|developer|specialist|principal|officer) at\Z
 """)
+JOB_TITLE = re.compile(r"[a-z .,&]{0,40}\b(?:assistant|manager|director|officer|secretary)\Z")
 COMPANY_SUFFIX = compile_terms(r"""
     ltd, limited, inc, llc, llp, plc, pty, gmbh, corp, corporation, p\.?o\.? box, registered
 """)
@@ -200,7 +225,7 @@ NON_VENUE = compile_terms(r"""
     (?:end|start|days?) of school, order id, eventbrite, meetup\.com
     facebook, twitter, linkedin, instagram, paypal, whatsapp, ticketmaster, spot \d+, \w+ time\Z
     (?<=in )(?:person|full|part|cash|writing|detail|depth)\Z
-    floor plans?, european union, (?:national )?lottery, arts council
+    (?:bus|train|lift|ride|way) home, floor plans?, european union, (?:national )?lottery, arts council
     regards, sincerely, cheers, top \d+, [a-z] drive\Z, (?:e-?mail|text|name|search|form) field
     dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type
     (?<=in )(?:maths?|hr|powerpoint|excel|outlook|pdf|python|java|workday|salesforce|sap)\Z
@@ -211,6 +236,7 @@ NON_VENUE = compile_terms(r"""
     (?:chapter|module|figure|appendix|phase|page|part|item) \d+
     (?:issue|vol|version|session|day|term|series|lane|table|bus|ext|code|id) \d+
     \d+ (?:adults?|child|children|guests?|people|players?|nights?|rooms?|tickets?|holes)
+    \d+ (?:\w+ )?(?:steps|ways|tips|things|reasons|rules|lessons), stage \d+ \w+
     \d+ (?:min|mins|minutes|hours?|days?|weeks?|years?|miles?|km|gbp|usd|eur|general|standing)
     (?:standard|daylight|summer|local|eastern|central|mountain|pacific|kingdom) time, closed
     (?:(?<=my )|(?<=the )|(?<=your ))name

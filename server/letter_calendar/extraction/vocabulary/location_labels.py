@@ -20,6 +20,10 @@ NON_VENUE_VALUE = re.compile(
     r"|(?:dr|mr|mrs|ms|miss|prof)\b[^,]*\Z"
     r"|.{0,40}\b(?:\d adults?|(?:king|queen|double|twin) (?:room|bed))"
 )
+# The same, even with a venue noun: "Looking for a hall".
+MISSING_VALUE = compile_terms(r"""
+    (?:still )?looking for, seeking, need(?:ed)?, wanted, unknown, undecided, not yet, pending
+""")
 # The value of a place's label that makes the event a telephone call.
 CALL_VALUE = re.compile(
     r"(?:[\w.]+ ){0,2}(?:calls?|(?:tele)?phone|telecon\w*|dial|bridge line|audio bridge)\b"
@@ -27,8 +31,9 @@ CALL_VALUE = re.compile(
 )
 # The words before the name in a place's value: "In person at", "Hosted by".
 VALUE_OPENING = re.compile(
-    r"(?:(?:in[ -]person|hybrid|on[ -]?site|live)\W{1,3})?"
-    r"(?:(?:hosted|held|meet(?:ing)?|gather|located) (?:by|at|in) |(?:at|in) (?=the |\w))?"
+    r"(?:(?:in[ -]person|hybrid|on[ -]?site|live|new (?:location|venue|address))\W{1,3})?"
+    r"(?:(?:hosted|provided|held|meet(?:ing)?|gather|located) (?:by|at|in) "
+    r"|(?:at|in) (?!or )(?=\w))?"
 )
 # The start of a remark after a place's name: "free parking", "enter by the side door".
 VALUE_REMARK = compile_terms(r"""

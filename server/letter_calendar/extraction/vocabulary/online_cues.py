@@ -12,7 +12,7 @@ PLATFORM_TERMS = {
     "Google Meet": r"google meets?, meet\.google, (?:on|via) meet",
     "Google Hangouts": r"google\+? hangouts?",
     "Webex": "webex",
-    "Skype": "skype",
+    "Skype": "skype(?! ?:| id| name| user| handle)",
     "GoToMeeting": "go ?to ?meeting",
     "GoToWebinar": "go ?to ?webinar",
     "Jitsi": r"jitsi, meet\.jit\.si",

@@ -33,6 +33,7 @@ SENDER_SUFFIX = re.compile(
 VENUELESS_EVENT = compile_terms(r"""
     (?:conference|conf\.?|phone|video|weekly|monthly|earnings|our|a|the) call, telecon\w*, webinars?
     webcast, (?:open|community|upstream|team|status) call, dial[ -]?in, call[ -]in, passcode
+    (?:tele)?phone (?:interview|meeting|conference|appointment|consultation)
     outage, downtime, reboot(?:ed)?, unavailable
     (?:scheduled|planned|routine|system|server|network|for) maintenance, be (?:down|offline)
 """)

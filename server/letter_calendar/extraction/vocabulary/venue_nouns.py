@@ -94,6 +94,8 @@ VENUE_NOUN = re.compile(rf"(?<!\w){join_terms(VENUE_NOUNS)}(?!\w)")
 WEAK_VENUE_NOUN = re.compile(rf"(?<!\w){join_terms(WEAK_VENUE_NOUNS)}(?!\w)")
 PREMISES_NOUN = compile_terms(PREMISES_NOUNS)
 ROOM_NOUN = compile_terms(ROOM_NOUNS + "studio, theat(?:re|er), screen, level, clinic, reception")
+# The usual spelling of a venue noun that has several.
+NOUN_SPELLINGS = {"bldg": "building", "center": "centre", "ctr": "centre", "offices": "office"}
 # These make a hall or a library one room of a site: "Main Hall".
 ROOM_MODIFIER = compile_terms(r"""
     main, great, small, large, upper, lower, school, sports, dining, assembly, fellowship, parish
@@ -175,8 +177,9 @@ POSTAL_CODE = re.compile(
 # E19-202, Wean 7500, EB 5C2, 32-G449
 ROOM_CODE = re.compile(
     r"(?!(?:pass|pin|id|ref|code|ext|no|order|booking|invoice|ticket|account|case|flight|quote"
-    r"|file|job|claim|policy|box|form|rfc|iso|bug|issue)\w* |(?:mid|pre|post|late|fy)-?\d)"
-    r"(?:[a-z]{2,12}[ /][a-z]?(?!(?:19|20)\d\d)|[a-z]{1,4}-?|[a-z]{2,3} ?0)"
+    r"|file|job|claim|policy|box|form|rfc|iso|bug|issue|project|round|week)\w* "
+    r"|(?:mid|pre|post|late|fy)-?\d)"
+    r"(?:[a-z]{2,12}[ /][a-z]?(?!(?:19|20)\d\d)|[a-z]{1,4}-?|[a-z]{2,3}[ -]?0)"
     r"\d{1,4}(?:[a-z-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)"
     r"|(?:\d[a-z]{1,2} ?)?\d{1,4}[a-z]\d{1,3}|\d{1,2}[a-z]?-[a-z]?\d{3}"
 )
