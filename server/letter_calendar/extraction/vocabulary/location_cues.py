@@ -225,7 +225,7 @@ NON_VENUE = compile_terms(r"""
     (?:end|start|days?) of school, order id, eventbrite, meetup\.com
     facebook, twitter, linkedin, instagram, paypal, whatsapp, ticketmaster, spot \d+, \w+ time\Z
     (?<=in )(?:person|full|part|cash|writing|detail|depth)\Z
-    (?:bus|train|lift|ride|way) home, floor plans?, european union, (?:national )?lottery, arts council
+    (?:bus|train|lift|way) home, floor plans?, european union, (?:national )?lottery, arts council
     regards, sincerely, cheers, top \d+, [a-z] drive\Z, (?:e-?mail|text|name|search|form) field
     dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type
     (?<=in )(?:maths?|hr|powerpoint|excel|outlook|pdf|python|java|workday|salesforce|sap)\Z
@@ -253,6 +253,6 @@ ADDRESSEE = re.compile(
     r"(?:(?:mr|mrs|ms|miss)\b[^\n,]{1,40}|(?:the )?\w+ (?:family|household|residents?))\n"
 )
 HOME = compile_terms(
-    r"(?:my|our|his|her|their|the) (?:place|house|home|flat|apartment), mine, ours"
+    r"(?:my|our|his|her|their|the) (?:place|house|home|flat|apartment), mine, ours, yours"
 )
 SAME_VENUE = compile_terms(r"same (?:place|venue|location|room|address|spot)")
