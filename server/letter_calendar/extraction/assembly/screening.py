@@ -53,11 +53,9 @@ def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
         booked = [anchor for anchor in anchors if anchor.sentence.start < recommendation.start()]
         anchors, is_promotion = booked or anchors, is_promotion or not booked
     reasons = [hold_reasons.PROMOTION] if is_promotion else []
-    anchors = [
-        item for item in anchors if not item.sentence.match(date_cues.FALLBACK_OPENING)
-    ] or anchors
-    anchors = [anchor for anchor in anchors if not _is_errand(anchor)] or anchors
-    anchors = [anchor for anchor in anchors if not _is_day_of_decision(anchor)] or anchors
+    for is_incidental in (_is_fallback, _is_errand, _is_day_of_decision):
+        if len(anchors) > 1:
+            anchors = [anchor for anchor in anchors if not is_incidental(anchor)] or anchors
     anchors = _remove_upsells(anchors, analysis)
     in_subject = [item for item in anchors if _is_from_subject(item, analysis)]
     has_subject_date = any(item.mention.is_calendar_date for item in in_subject)
@@ -84,6 +82,10 @@ def _is_from_subject(anchor: Anchor, analysis: Analysis) -> bool:
     return anchor.sentence.is_subject or (is_copy and len(anchor.repeats) <= 1)
 
 
+def _is_fallback(anchor: Anchor) -> bool:
+    return anchor.sentence.match(date_cues.FALLBACK_OPENING) is not None
+
+
 def _is_errand(anchor: Anchor) -> bool:
     clause = anchor.clause
     is_errand = anchor.sentence.is_prose and clause.search(screening_cues.ERRAND_WORDS)
@@ -101,6 +103,8 @@ def _is_day_of_decision(anchor: Anchor) -> bool:
 
 def _remove_upsells(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
     first = next((item for item in anchors if not item.sentence.is_subject), anchors[0])
+    if all(anchor.sentence.start < first.sentence.end for anchor in anchors):
+        return anchors
     opening = analysis.whole.slice(end=first.sentence.end)
     upsell = analysis.whole.slice(start=first.sentence.end).search(screening_cues.UPSELL_WORDS)
     if not upsell or not opening.search(screening_cues.ORDER_WORDS):
@@ -111,7 +115,10 @@ def _remove_upsells(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
 def _is_promotion(analysis: Analysis) -> bool:
     text = analysis.whole.text
     phrase_count = len(set(doubt_cues.PROMOTION_WORDS.findall(text)))
-    if screening_cues.ORDER_WORDS.search(text):
-        return phrase_count >= MIN_ORDER_PROMOTION_PHRASE_COUNT
     is_bulk = "unsubscribe" in text and not doubt_cues.BOOKED_WORDS.search(text)
-    return phrase_count + is_bulk >= MIN_PROMOTION_PHRASE_COUNT
+    if phrase_count + is_bulk < MIN_PROMOTION_PHRASE_COUNT:
+        return False
+    return (
+        phrase_count >= MIN_ORDER_PROMOTION_PHRASE_COUNT
+        or not screening_cues.ORDER_WORDS.search(text)
+    )

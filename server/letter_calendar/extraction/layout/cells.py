@@ -11,6 +11,7 @@ from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
 # Labels are looked for only this far into a line, which bounds the work per line.
 MAX_LABELLED_LENGTH = 600
+LOCATION_PREFIXES = tuple(LOCATION_SYMBOLS)
 SEPARATORS = " \t:?|=#]-"
 
 # A line without its indentation.
@@ -32,7 +33,8 @@ LOCATION_LEAD = re.compile(
 )
 
 
-@dataclass(frozen=True)
+# Never changed, but not frozen, because a frozen one is slow to create.
+@dataclass(slots=True, unsafe_hash=True)
 class Cell:
     """A table cell, the value of a "Label: value" pair, or a whole line that has neither."""
 
@@ -72,7 +74,7 @@ def _strip_label(text: str) -> str:
 
 
 def _create_cell(value: Excerpt, label: str) -> Cell:
-    return Cell(value, label, classify_label(label))
+    return Cell(value, label, classify_label(label) if label else None)
 
 
 def _is_value(line: Excerpt) -> bool:
@@ -114,7 +116,7 @@ def _split_row(line: Excerpt, labels: list[str], column_labels: list[str]) -> li
 
 
 def _split_inline_labels(line: Excerpt, label_above: str) -> list[Cell]:
-    has_symbol = line.text.startswith(tuple(LOCATION_SYMBOLS))
+    has_symbol = line.text.startswith(LOCATION_PREFIXES)
     cells = [_create_cell(line, "where" if has_symbol else label_above)]
     if (lead := line.match(LOCATION_LEAD)) and not line.slice(lead.end()).original[:1].islower():
         cells = [_create_cell(line.slice(lead.end()), lead[1])]

@@ -1,7 +1,7 @@
 """A passage's text in three aligned forms, and the pieces of it that every later stage works on."""
 
 import re
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass, field
 from functools import wraps
 from typing import Any, TypeVar
@@ -12,7 +12,7 @@ from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
 # St, Mary's, check-up, P&C
-WORD = re.compile(r"[^\W_](?:[\w'&]{0,40}(?:-[\w'&]{1,40}){0,6}(?<=\w))?'?")
+WORD = re.compile(r"[^\W_][\w'&]{0,40}(?:-[\w'&]{1,40}){0,6}(?<=\w)'?")
 # How far on either side of a name the letter case of its line is sampled.
 CASE_WINDOW = 60
 
@@ -45,21 +45,25 @@ def cache_in_source(function: Callable[["Excerpt"], ResultT]) -> Callable[["Exce
 
 
 # Never changed, but not frozen: an email makes thousands, and a frozen one is slow to create.
-@dataclass(slots=True, unsafe_hash=True)
+@dataclass(slots=True, unsafe_hash=True, init=False)
 class Excerpt:
     """A range of a source. Patterns run on the masked text, and positions are the source's."""
 
     source: Source
     start: int
     end: int
+    text: str = field(init=False, repr=False, compare=False)
+    """The masked text of the range."""
+
+    def __init__(self, source: Source, start: int, end: int) -> None:
+        self.source = source
+        self.start = start
+        self.end = end
+        self.text = source.masked[start:end]
 
     @property
     def span(self) -> TextSpan:
         return TextSpan(self.start, self.end)
-
-    @property
-    def text(self) -> str:
-        return self.source.masked[self.start : self.end]
 
     @property
     def folded(self) -> str:
@@ -144,10 +148,18 @@ def find_words(excerpt: Excerpt) -> tuple[re.Match[str], ...]:
 
 
 @cache_in_source
-def _find_content_words(excerpt: Excerpt) -> tuple[str, ...]:
-    return tuple(list_content_words(excerpt.text))
+def find_word_texts(excerpt: Excerpt) -> Sequence[str]:
+    return WORD.findall(excerpt.text)
+
+
+@cache_in_source
+def _find_content_words(excerpt: Excerpt) -> Sequence[str]:
+    return _select_content_words(find_word_texts(excerpt))
 
 
 def list_content_words(masked_text: str) -> list[str]:
-    words = WORD.findall(masked_text)
+    return _select_content_words(WORD.findall(masked_text))
+
+
+def _select_content_words(words: Sequence[str]) -> list[str]:
     return [word for word in words if word not in STOP_WORDS and not word.isdigit()]

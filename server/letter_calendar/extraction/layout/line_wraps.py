@@ -1,7 +1,7 @@
 """Tells line breaks that a mail client inserted from those that the author typed."""
 
 import re
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from letter_calendar.extraction.grammar.vocabulary import MONTH, WEEKDAY
 from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
@@ -24,7 +24,7 @@ OPEN_ENDING_LENGTH = 10
 ENTRY_START = re.compile(r"[^\w\s(\"'\x00]|\d\d?[.)] |[a-z][\w' /&-]{0,25}: ")
 # "Sat 12 June" or "9:00"
 TEMPORAL = re.compile(rf"\b(?:{WEEKDAY}\b|{MONTH}\.? \d|\d\d?(?:\w\w)? {MONTH}|\d\d?[/:.]\d)")
-SENTENCE_END = re.compile(r"[a-z)\d]{2}[.!?](?:\s|\Z)")
+SENTENCE_END = re.compile(r"[.!?](?<=[a-z)\d]{2}.)(?:\s|\Z)")
 # "January" and "13", on two lines
 SPLIT_DATE = re.compile(rf"\b{MONTH}\n\d\d?(?![\d:.])|\d(?:st|nd|rd|th)\n{MONTH}\b")
 # One line of a date badge: "SAT", "12" or "JUNE"
@@ -32,8 +32,7 @@ BADGE_LINE = re.compile(rf"{WEEKDAY},?|{MONTH}|\d\d?(?:st|nd|rd|th)?")
 BADGE_CONTINUATION = re.compile(rf"{MONTH}\b|\d\d?(?:st|nd|rd|th)?(?: {MONTH}\b|\Z)")
 
 
-@dataclass(frozen=True)
-class Line:
+class Line(NamedTuple):
     folded: str
     original: str
 
@@ -56,13 +55,13 @@ def join_wrapped_lines(text: str, folded: str) -> str:
     position = 0
     for block in folded.split("\n\n"):
         original = text[position : position + len(block)]
-        lines = map(Line, block.split("\n"), original.split("\n"))
-        joined_blocks.append(_join_block(list(lines)) if "\n" in block else block)
+        joined_blocks.append(_join_block(block, original) if "\n" in block else block)
         position += len(block) + len("\n\n")
     return "\n\n".join(joined_blocks)
 
 
-def _join_block(lines: list[Line]) -> str:
+def _join_block(folded: str, original: str) -> str:
+    lines = list(map(Line, folded.split("\n"), original.split("\n")))
     wrap_column = _estimate_wrap_column(lines)
     pieces = [lines[0].folded]
     is_continued = False

@@ -2,10 +2,12 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
+from itertools import pairwise
+from operator import attrgetter
 
 from letter_calendar.extraction.layout.cells import Cell, split_lines
-from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
+from letter_calendar.extraction.layout.excerpts import WORD, Excerpt, find_word_texts
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.words import (
     ABBREVIATIONS,
@@ -44,8 +46,10 @@ EXCLAMATION_IN_NAME = re.compile(r"\w [A-Z]\w+! [a-z]\Z")
 ADDRESSING_WORD = re.compile(r"\b(?:[Yy]ou|[Tt]hank|[Ww]e['’]|(?:is|are|has)\b)")
 VALUE_OR_LEAD_IN = re.compile(r"[\x01-\x03\t]|:\Z")
 
+get_kind = attrgetter("kind")
 
-@dataclass(unsafe_hash=True)
+
+@dataclass(slots=True, unsafe_hash=True)
 class Sentence(Excerpt):
     """A sentence of prose, a fragment such as a heading, or a whole table row."""
 
@@ -61,9 +65,11 @@ class Sentence(Excerpt):
     is_signature: bool
     """True for a sign-off and the fragments after it."""
     is_boilerplate: bool
+    is_labelled: bool = field(init=False, compare=False)
 
     def __post_init__(self) -> None:
-        self.is_labelled = any(cell.kind for cell in self.cells)
+        self.text = self.source.masked[self.start : self.end]
+        self.is_labelled = any(map(get_kind, self.cells))
 
     def get_cell(self, position: int) -> Cell | None:
         for cell in self.cells:
@@ -85,17 +91,15 @@ def split_sentences(text: Excerpt, subject_length: int) -> list[Sentence]:
     previous_end = 0
     is_signature = False
     for line_index, (line, cells) in enumerate(split_lines(text, subject_length)):
-        block_index += "\n\n" in text.slice(previous_end, line.start).text
+        block_index += "\n\n" in text.source.masked[previous_end : line.start]
         previous_end = line.end
         is_subject = line.start < subject_length
         is_row = "\t" in line.text
         pieces = list(_split_line(line, is_one_unit=is_subject or is_row))
-        is_detail = any(cell.label in DETAIL_LABELS for cell in cells) and line.search(
-            VALUE_OR_LEAD_IN
-        )
+        is_sign_off = line_index >= MIN_SIGN_OFF_LINE_INDEX and _is_sign_off(line)
+        is_detail = is_signature and _is_detail(line, cells)
         for piece in pieces:
             is_prose = not is_row and _is_prose(piece)
-            is_sign_off = line_index >= MIN_SIGN_OFF_LINE_INDEX and _is_sign_off(line)
             is_signature = is_sign_off or (is_signature and not is_prose and not is_detail)
             has_cells = piece.start - line.start < MAX_SENTENCE_LENGTH
             sentence = Sentence(
@@ -145,11 +149,11 @@ def _ends_with_signatory(sentences: list[Sentence]) -> bool:
 def _split_line(line: Excerpt, is_one_unit: bool) -> Iterator[Excerpt]:
     marks = () if is_one_unit else line.find_all(SENTENCE_END)
     ends = [mark.end() for mark in marks if _ends_sentence(line.slice_match(mark), line)]
-    for start, end in zip([line.start, *ends], [*ends, line.end], strict=True):
+    for start, end in pairwise([line.start, *ends, line.end]):
         for piece_start in range(start, end, MAX_SENTENCE_LENGTH):
             text = line.source.masked[piece_start : min(end, piece_start + MAX_SENTENCE_LENGTH)]
-            if text.strip():
-                yield line.slice(piece_start, piece_start + len(text.rstrip()))
+            if length := len(text.rstrip()):
+                yield Excerpt(line.source, piece_start, piece_start + length)
 
 
 def _ends_sentence(mark: Excerpt, line: Excerpt) -> bool:
@@ -169,7 +173,7 @@ def _ends_sentence(mark: Excerpt, line: Excerpt) -> bool:
 
 def _is_prose(piece: Excerpt) -> bool:
     text = piece.text
-    words = WORD.findall(PARENTHESIS.sub("", text) if "(" in text else text)
+    words = WORD.findall(PARENTHESIS.sub("", text)) if "(" in text else find_word_texts(piece)
     is_imperative = text.endswith(".") and len(words) > MAX_STOPPED_WORD_COUNT and ": " not in text
     if len(words) > MAX_FRAGMENT_WORD_COUNT or is_imperative:
         return True
@@ -181,6 +185,11 @@ def _is_title_case(text: str) -> bool:
     long_words = [word for word in text.split() if len(word) > 3 and word[0].isalpha()]
     is_capitalized = len(long_words) > 1 and all(word[0].isupper() for word in long_words)
     return is_capitalized and not text.isupper() and not ADDRESSING_WORD.search(text)
+
+
+def _is_detail(line: Excerpt, cells: list[Cell]) -> bool:
+    has_label = any(cell.label in DETAIL_LABELS for cell in cells)
+    return has_label and line.search(VALUE_OR_LEAD_IN) is not None
 
 
 def _is_greeting(piece: Excerpt) -> bool:
@@ -195,8 +204,8 @@ def _is_sign_off(line: Excerpt) -> bool:
 
 
 def _clip_cells(cells: list[Cell], piece: Excerpt) -> tuple[Cell, ...]:
-    return tuple(
-        Cell(cell.value.slice(end=min(cell.value.end, piece.end)), cell.label, cell.kind)
-        for cell in cells
-        if piece.start <= cell.value.start < piece.end
-    )
+    clipped = [cell for cell in cells if piece.start <= cell.value.start < piece.end]
+    for index, cell in enumerate(clipped):
+        if cell.value.end > piece.end:
+            clipped[index] = Cell(cell.value.slice(end=piece.end), cell.label, cell.kind)
+    return tuple(clipped)

@@ -31,12 +31,15 @@ def mark_trailers(sentences: list[Sentence]) -> list[Sentence]:
     """A date in a signature is an advert or a quotation, unless a time stands with it."""
     start_index = _find_signature_start(sentences)
     has_time = any(item.has_time for item in sentences[start_index:])
-    footer_index = _find_footer_start(sentences)
+    footers = [item for item in sentences if item.search(FOOTER_WORDS)]
+    footer_indexes = {item.index for item in footers}
+    footer_index = _find_footer_start(sentences, footers)
     marked = []
     for sentence in sentences:
         is_signature = sentence.index >= start_index and not has_time
         is_trailing = is_signature or sentence.index >= footer_index
-        if _is_footer(sentence) or (is_trailing and sentence.has_date and not sentence.has_time):
+        is_footer = sentence.index in footer_indexes or _is_file_name(sentence)
+        if is_footer or (is_trailing and sentence.has_date and not sentence.has_time):
             marked.append(replace(sentence, is_boilerplate=True))
         else:
             marked.append(replace(sentence, is_signature=True) if is_signature else sentence)
@@ -49,18 +52,16 @@ def _find_signature_start(sentences: list[Sentence]) -> int:
     return next((item.index for item in last_sentences if item.text == "--"), len(sentences))
 
 
-def _find_footer_start(sentences: list[Sentence]) -> int:
+def _find_footer_start(sentences: list[Sentence], footers: list[Sentence]) -> int:
     """Return the index of a short last block that is a list's footer, or the sentence count."""
-    block = [item for item in sentences if item.block_index == sentences[-1].block_index]
-    is_footer = len(block) <= MAX_FOOTER_SENTENCE_COUNT and any(
-        item.search(FOOTER_WORDS) and item.block_index > MIN_BODY_BLOCK_INDEX for item in block
-    )
+    if not footers or footers[-1].block_index != sentences[-1].block_index:
+        return len(sentences)
+    block_index = footers[-1].block_index
+    block = [item for item in sentences if item.block_index == block_index]
+    is_footer = len(block) <= MAX_FOOTER_SENTENCE_COUNT and block_index > MIN_BODY_BLOCK_INDEX
     return block[0].index if is_footer else len(sentences)
 
 
-def _is_footer(sentence: Sentence) -> bool:
-    is_file_name = (
-        sentence.end - sentence.start <= MAX_FILE_LINE_LENGTH
-        and FILE_NAME_LINE.fullmatch(sentence.folded)
-    )
-    return bool(is_file_name or sentence.search(FOOTER_WORDS))
+def _is_file_name(sentence: Sentence) -> bool:
+    is_short = len(sentence.text) <= MAX_FILE_LINE_LENGTH
+    return is_short and FILE_NAME_LINE.fullmatch(sentence.folded) is not None

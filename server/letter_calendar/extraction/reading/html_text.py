@@ -99,9 +99,10 @@ def _render_tree(root: LexborNode, omitted_ids: set[int]) -> str:
 
 
 def _is_hidden(node: LexborNode, omitted_ids: set[int]) -> bool:
-    style = node.attributes.get("style") or ""
+    attributes = node.attributes
+    style = attributes.get("style") or ""
     is_skipped = node.tag in SKIPPED_TAGS or node.mem_id in omitted_ids
-    return is_skipped or "hidden" in node.attributes or HIDDEN_STYLE.search(style) is not None
+    return is_skipped or "hidden" in attributes or HIDDEN_STYLE.search(style) is not None
 
 
 def _is_block_span(node: LexborNode) -> bool:

@@ -38,6 +38,7 @@ NOTES_TIMESTAMP = re.compile(
     r"(?P<date>\d\d?[/.]\d\d?[/.]\d{2,4} \d\d?:\d\d(?::\d\d)?(?: [ap]m)?(?: [a-z]{2,4})?)",
     re.IGNORECASE,
 )
+CLOCK = re.compile(r":(?<=\d:)\d\d")
 WROTE = join_terms("wrote, writes, said, mentioned, a écrit, escribió, escreveu, ha scritto")
 ATTRIBUTION_PATTERNS = (
     # On Tue, 12 Jan 2027 at 09:14, Jo <jo@example.com> wrote:
@@ -128,11 +129,13 @@ def _read_header_block(lines: list[str], index: int) -> tuple[dict[str, str], in
 
 def _read_notes_block(lines: list[str], index: int) -> tuple[dict[str, str], int] | None:
     """Read a sender and a timestamp, on one line or two, with To and Subject lines below."""
-    for line_count in (1, 2) if index + 1 < len(lines) else ():
+    if index + 1 >= len(lines) or ":" not in lines[index] + lines[index + 1]:
+        return None
+    for line_count in (1, 2):
         text = " ".join(line.strip() for line in lines[index : index + line_count])
         is_candidate = ":" in text[-14:] and len(text) <= MAX_OPENING_LENGTH
-        stamp = NOTES_TIMESTAMP.fullmatch(text) if is_candidate else None
-        if stamp is None or HEADER_LINE.match(text):
+        stamp = is_candidate and CLOCK.search(text) and NOTES_TIMESTAMP.fullmatch(text)
+        if not stamp or HEADER_LINE.match(text):
             continue
         headers, body_index = read_headers(lines, index + line_count)
         is_name_above = line_count == 1 or _is_sender_line(lines, index)
@@ -148,6 +151,8 @@ def _is_sender_line(lines: list[str], index: int) -> bool:
 
 def _read_attribution(lines: list[str], index: int) -> Opening | None:
     can_wrap = WRAPPED_ATTRIBUTION_START.match(lines[index].strip()) is not None
+    if not can_wrap and not lines[index].rstrip().endswith(ATTRIBUTION_ENDINGS):
+        return None
     for line_count in range(1, (MAX_WRAPPED_LINE_COUNT if can_wrap else 1) + 1):
         pieces = [line.strip() for line in lines[index : index + line_count]]
         if line_count > 1 and (not pieces[-1] or WRAPPED_ATTRIBUTION_START.match(pieces[-1])):

@@ -65,8 +65,10 @@ def clean_text(text: str) -> str:
         text = unicodedata.normalize("NFC", TYPOGRAPHIC_SPACES.sub(" ", text))
     if "://" in text:
         text = LONG_URL.sub(r"\1/…", text)
-    text = CLIENT_PLACEHOLDER.sub("", text)
-    text = "\n".join(_tidy_spaces(line.rstrip()) for line in text.split("\n"))
+    if "[" in text or "<" in text:
+        text = CLIENT_PLACEHOLDER.sub("", text)
+    lines = map(str.rstrip, text.split("\n"))
+    text = "\n".join(map(_tidy_spaces, lines) if "  " in text else lines)
     if "?" in text or "\ufffd" in text:
         text = LOST_APOSTROPHE.sub("’", LOST_DASH.sub("–", text))
         text = LOST_BULLET.sub(r"\1• ", LOST_WORD_DASH.sub(" – ", text))
