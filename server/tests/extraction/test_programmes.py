@@ -49,13 +49,32 @@ def test_programme_of_two_days_is_one_event():
 
 @pytest.mark.parametrize(
     "days",
-    ["3-4 March, 9am-4pm", "3 and 4 March, 9am-4pm", "\n3 March, 9am-5pm\n4 March, 10am-4pm"],
+    ["3-4 March, 9am-4pm", "3 and 4 March, 9am-4pm", "\n3 March, 9am-4pm\n4 March, 9am-4pm"],
 )
-def test_course_on_consecutive_days_is_one_event(days):
+def test_same_hours_on_consecutive_days_are_a_daily_series(days):
     event = extract_event(f"Pruning course: {days}")
+
+    assert event.end == parse_moment("2027-03-03 16:00")
+    assert event.rrule == "FREQ=DAILY;UNTIL=20270304T235959Z"
+
+
+def test_course_whose_days_differ_runs_from_its_first_start_to_its_last_end():
+    event = extract_event("Pruning course:\n3 March, 9am-5pm\n4 March, 10am-4pm")
 
     assert event.start == parse_moment("2027-03-03 09:00")
     assert (event.end, event.rrule) == (parse_moment("2027-03-04 16:00"), None)
+
+
+def test_overnight_range_on_two_days_is_one_event():
+    event = extract_event("The sleepover is on 12-13 February, 6pm - 10am.")
+
+    assert (event.end, event.rrule) == (parse_moment("2027-02-13 10:00"), None)
+
+
+def test_holds_overnight_hours_on_three_days():
+    event = extract_event("The night market is on 12-14 February, 8pm-1am.")
+
+    assert "uncertain_series" in list_codes(event)
 
 
 def test_workshop_that_is_offered_on_either_day_is_two_events():
@@ -129,3 +148,67 @@ def test_attraction_that_ends_with_the_event_leaves_no_doubt_about_the_end():
     event = extract_event("Winter Fair\n3 March\n11am-4pm\nRaffle 3-4pm")
 
     assert (event.end.time(), "uncertain_end" in list_codes(event)) == (time(16), False)
+
+
+@pytest.mark.parametrize("last_entry", ["12:00 Close", "13:00 Lunch", "2:30 Awards"])
+def test_programme_that_reaches_the_afternoon_starts_in_the_morning(last_entry):
+    event = extract_event(f"{MEETING}8:30 Welcome\n9:00 Tours\n11:00 Talk\n{last_entry}")
+
+    assert event.start.time() == time(8, 30)
+
+
+def test_programme_that_opens_with_dinner_stays_in_the_evening():
+    event = extract_event(f"{MEETING}7:00 Dinner\n9:00 Dancing\n12:00 Carriages")
+
+    assert event.start.time() == time(19)
+
+
+@pytest.mark.parametrize("preparation", ["Volunteers set up", "Dress rehearsal", "Sound check"])
+def test_preparation_is_not_the_start(preparation):
+    event = extract_event(f"{MEETING}5pm {preparation}\n7pm Doors open\n7.30pm Talk\n10pm Finish")
+
+    assert event.start.time() == time(19, 30)
+
+
+def test_rehearsal_day_starts_with_its_first_rehearsal():
+    programme = "10am Sectional rehearsal\n1pm Lunch\n2pm Full rehearsal\n5pm Finish"
+
+    event = extract_event(f"The rehearsal day is on 3 March.\n\n{programme}")
+
+    assert event.start.time() == time(10)
+
+
+def test_diary_of_one_day_gives_an_event_for_each_entry():
+    diary = "09:00 Swimming lesson\n11:30 Dentist appointment\n15:00 Birthday party"
+
+    events = extract_events(f"Saturday 16 January\n\n{diary}")
+
+    assert [event.start.time() for event in events] == [time(9), time(11, 30), time(15)]
+
+
+def test_entries_of_a_diary_share_the_venue_of_its_date():
+    diary = "09:00 Blood test\n11:30 MRI scan\n15:00 Consultation"
+
+    events = extract_events(f"Your appointments on 2 February at City Hospital:\n\n{diary}")
+
+    assert [event.location for event in events] == ["City Hospital"] * 3
+
+
+def test_holds_an_event_that_is_named_after_the_first_of_several_entries():
+    diary = "09:00 Swimming lesson\n10:00 Dentist appointment\n11:00 Birthday party"
+
+    events = extract_events(f"Saturday 16 January\n\n{diary}")
+
+    assert "several_times" in list_codes(events[0])
+
+
+@pytest.mark.parametrize(
+    "slots",
+    [
+        "Available slots:\n4pm Mrs Hill\n4.20pm Mr Dale\n4.40pm Ms Moor",
+        "4pm Mrs Hill\n4.20pm Mrs Hill\n4.40pm Mrs Hill",
+    ],
+    ids=["introduction", "same caption"],
+)
+def test_captioned_slots_to_choose_from_are_not_a_programme(slots):
+    assert "several_times" in list_codes(extract_events(MEETING + slots)[0])

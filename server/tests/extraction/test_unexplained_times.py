@@ -154,3 +154,45 @@ def test_airline_booking_without_the_word_flight_has_local_times():
     event = extract_event(body, subject="easyJet booking reference: K9ZZZZZ")
 
     assert event.title == "Flight to Amsterdam"
+
+
+@pytest.mark.parametrize(
+    "times",
+    ["(Tokyo time, 2-4pm)", "at 6pm CST (GMT+09:30)", "at 11am local time (Oslo)"],
+)
+def test_holds_a_time_whose_zone_is_named_apart_from_it(times):
+    event = extract_event(f"{MEETING} {times}.")
+
+    assert "unknown_zone" in list_codes(event)
+
+
+def test_adjournment_of_an_earlier_meeting_is_no_end():
+    event = extract_event(f"Adjourned 8.10pm. {MEETING} at 7pm.")
+
+    assert event.end is None
+
+
+def test_distant_hours_that_begin_at_the_start_time_give_no_end():
+    event = extract_event(f"{MEETING} at 2pm.\n\n{DIGRESSION}\n\nCounter 10-12.30 and 2-4pm.")
+
+    assert event.end is None
+
+
+def test_holds_a_labelled_number_that_competes_with_a_nearer_start():
+    table = "Swimmer\tRace\tEntry time\nAda\tRelay\t18.15"
+
+    event = extract_event(f"{MEETING}. Warm-up is 5.30pm for a 6pm start.\n\n{table}")
+
+    assert "several_times" in list_codes(event)
+
+
+def test_weekly_meeting_with_hours_on_one_day_is_no_series():
+    event = extract_event("Tomorrow we will have our weekly study group from 12-2pm in Room 4.")
+
+    assert event.rrule is None
+
+
+def test_holds_a_timed_event_that_lasts_for_weeks():
+    event = extract_event("Club meeting\nStarts: 10 February, 7pm\nEnds: 4 March, 9pm")
+
+    assert "several_days" in list_codes(event)

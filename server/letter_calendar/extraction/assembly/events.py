@@ -67,7 +67,8 @@ def _compute_end(draft: Draft, start: date | datetime, zone: ZoneInfo) -> date |
     if not isinstance(start, datetime) or schedule.start is None:
         return last_date + ONE_DAY if last_date else None
     # The range of dates of a series is that of all its occurrences.
-    last_date = None if draft.series and not anchor.end else last_date
+    if draft.series and (not anchor.end or draft.series.recurrence.frequency == "DAILY"):
+        last_date = None
     if schedule.end:
         end_zone = _get_zone(schedule.end, zone)
         end = datetime.combine(last_date or start.date(), schedule.end.value, end_zone)
@@ -75,7 +76,9 @@ def _compute_end(draft: Draft, start: date | datetime, zone: ZoneInfo) -> date |
         return end if end > start else None
     if range_length := schedule.start.mention.duration:
         # A range gives clock times, so the sum is in wall time; a duration is elapsed time.
-        return datetime.combine(last_date or start.date(), start.timetz()) + range_length
+        is_one_night = schedule.start.mention.is_overnight and last_date == start.date() + ONE_DAY
+        day = last_date if last_date and not is_one_night else start.date()
+        return datetime.combine(day, start.timetz()) + range_length
     if schedule.duration:
         return (start.astimezone(UTC) + schedule.duration.length).astimezone(zone)
     if last_date and last_date > start.date():

@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass, replace
 from datetime import time
+from itertools import pairwise
 
 from letter_calendar.extraction.grammar.clocks import MINUTES_PER_HALF_DAY, Clock
 from letter_calendar.extraction.grammar.folding import DATE_MASK
@@ -32,7 +33,12 @@ MAX_SLOT_OFFSET = 3000
 # The minutes from the time before, and from the time after, at which a time of that occasion lies.
 GAPS_FROM_PREVIOUS = range(-2 * 60, 10 * 60)
 GAPS_FROM_NEXT = range(-3 * 60, 1)
+AFTERNOON_MINUTES = range(12 * 60, 18 * 60)
+# How many times of a list are read to tell the half of the day of its first.
+MAX_ENTRY_COUNT = 12
 
+# What stands between the times of two entries: a caption, a line break and a bullet.
+NEXT_ENTRY = re.compile(rf"[^\n{DATE_MASK}]{{1,120}}\n{{1,2}}[^\w\n]{{0,4}}")
 SENTENCE_BREAK = re.compile(r"[.!?]\s|\n")
 MORNING_WORDS = compile_terms("""
     (?<!good )mornings?, breakfast, brunch, sunrise, dawn, before (?:school|work), early start
@@ -122,6 +128,10 @@ def align_half_days(mentions: list[TimeMention], text: str) -> list[TimeMention]
         _take_stated(item, anywhere if item.is_half_day_doubtful else in_subject)
         for item in mentions
     ]
+    aligned = [
+        _read_before_noon(item, aligned[index + 1 : index + MAX_ENTRY_COUNT], text)
+        for index, item in enumerate(aligned)
+    ]
     for index in reversed(range(len(aligned) - 1)):
         item, following = aligned[index : index + 2]
         if item.is_half_day_doubtful and not following.is_half_day_doubtful:
@@ -131,6 +141,35 @@ def align_half_days(mentions: list[TimeMention], text: str) -> list[TimeMention]
         if not item.is_half_day_stated:
             aligned[index] = _align(item, previous, GAPS_FROM_PREVIOUS, text)
     return aligned
+
+
+def _read_before_noon(item: TimeMention, following: list[TimeMention], text: str) -> TimeMention:
+    """An "8:30" is in the morning if the list that it opens goes on through the afternoon."""
+    minutes = convert_to_minutes(item.start) - MINUTES_PER_HALF_DAY
+    if item.is_half_day_stated or minutes < EARLIEST_DAYTIME_MINUTE:
+        return item
+    entries = _list_next_entries(item, following, text)
+    afternoon = [each for each in entries if convert_to_minutes(each.start) in AFTERNOON_MINUTES]
+    if not afternoon:
+        return item
+    # Without am or pm, the "12:00" of an evening is midnight.
+    is_doubtful = not any(each.is_half_day_stated for each in afternoon)
+    opening = text[max(0, item.span.start - WINDOW_BEFORE) : afternoon[-1].span.end]
+    if is_doubtful and EVENING_WORDS.search(opening):
+        return item
+    return replace(item, start=convert_to_time(minutes), is_half_day_doubtful=is_doubtful)
+
+
+def _list_next_entries(
+    first: TimeMention, following: list[TimeMention], text: str
+) -> list[TimeMention]:
+    """Return the times that open the lines directly below the one that `first` opens."""
+    entries: list[TimeMention] = []
+    for previous, item in pairwise([first, *following]):
+        if not NEXT_ENTRY.fullmatch(text, previous.span.end, item.span.start):
+            break
+        entries.append(item)
+    return entries
 
 
 def _take_stated(item: TimeMention, stated: set[time]) -> TimeMention:

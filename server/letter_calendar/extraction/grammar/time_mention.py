@@ -31,6 +31,10 @@ class TimeMention:
         length = self.duration or timedelta()
         return convert_to_minutes(self.start) + length // timedelta(minutes=1)
 
+    @property
+    def is_overnight(self) -> bool:
+        return self.end_minutes > MINUTES_PER_DAY
+
 
 def convert_to_time(minutes: int) -> time:
     return time(*divmod(minutes % MINUTES_PER_DAY, 60))

@@ -6,6 +6,7 @@ from datetime import date, datetime, timedelta
 from itertools import pairwise, takewhile
 
 from letter_calendar.extraction import limits
+from letter_calendar.extraction.grammar.time_mention import convert_to_minutes
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.multi_day import has_programme
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
@@ -15,15 +16,19 @@ from letter_calendar.extraction.layout.headings import (
     is_heading,
     is_title_line,
 )
-from letter_calendar.extraction.layout.nouns import is_venue
+from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.roles.times import ClassifiedTime
+from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
+from letter_calendar.extraction.vocabulary.programme_cues import PROGRAMME_PART
 
 # More lines than one day's programme has.
 MAX_LINE_COUNT = 30
 # An entry's name is at most this many lines above its time.
 MAX_BLOCK_LINE_COUNT = 5
 MAX_APPOINTMENT_COUNT = 6
+MIN_DIARY_GAP_MINUTES = 90
+# With more sentences above it, a list is part of a longer story.
+MAX_INTRODUCTION_LENGTH = 6
 MIN_OUTING_GAP = timedelta(hours=3)
 
 # The "at L" of "dinner at Luigi's"
@@ -93,7 +98,39 @@ def _list_appointments(
     above = analysis.sentences[anchor.sentence.index : rows[0].sentence.index]
     if any(item.has_time for item in above):
         return []
-    return rows if _is_table_with_gaps(rows) or _are_separate_outings(rows, analysis) else []
+    are_separate = _is_table_with_gaps(rows) or _are_separate_outings(rows, analysis)
+    if are_separate or not _is_diary(rows, analysis):
+        return rows if are_separate else []
+    # "Tuesday at City Hospital:" gives the location of every row.
+    has_venue = VENUE_LEAD.search(anchor.sentence.original)
+    return [replace(row, repeats=(anchor,)) for row in rows] if has_venue else rows
+
+
+def _is_diary(rows: list[Anchor], analysis: Analysis) -> bool:
+    """Whether the rows leave long gaps, and nothing above them names an event that they divide."""
+    above = analysis.sentences[: rows[0].sentence.index]
+    if analysis.passage.is_document or len(above) > MAX_INTRODUCTION_LENGTH:
+        return False
+    mentions = [row.times[0].mention for row in rows]
+    has_gaps = all(
+        convert_to_minutes(second.start) - first.end_minutes >= MIN_DIARY_GAP_MINUTES
+        for first, second in pairwise(mentions)
+    )
+    are_named = all(
+        row.sentence.list_content_words()
+        and not row.sentence.is_labelled
+        and row.times[0].role is TimeRole.PLAIN
+        and not row.sentence.search(PROGRAMME_PART)
+        for row in rows
+    )
+    nouns = (noun.group() for sentence in above for noun in find_event_nouns(sentence))
+    has_own_nouns = sum(bool(find_event_nouns(row.sentence)) for row in rows) * 2 > len(rows)
+    return (
+        has_gaps
+        and are_named
+        and has_own_nouns
+        and all(noun.endswith("s") and not noun.endswith("ss") for noun in nouns)
+    )
 
 
 def _is_table_with_gaps(rows: list[Anchor]) -> bool:

@@ -10,9 +10,10 @@ from letter_calendar.extraction.grammar.vocabulary import (
     parse_number,
     parse_weekday,
 )
-from letter_calendar.extraction.grouping.multi_day import is_continuous_event
+from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.recurrence_rules import Series
 from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.schedules.schedule import Schedule
 
 # A longer range that ends on the weekday of its start is a weekly course.
@@ -36,26 +37,39 @@ WEEK_COUNT = re.compile(
 
 def infer_series(scope: Scope, schedule: Schedule) -> Series | None:
     mention, start = scope.anchor.mention, schedule.start
-    if start is None or scope.anchor.end:
+    if start is None:
         return None
+    daily = RecurrenceMention(mention.span, "DAILY")
+    if end := scope.anchor.end:
+        has_daily_hours = _share_hours(scope.anchor, end, start)
+        return Series(daily, last_date=end.mention.first_date) if has_daily_hours else None
     weekly = RecurrenceMention(mention.span, "WEEKLY", weekdays=(mention.first_date.weekday(),))
     if mention.last_date is None:
         count = _read_week_count(scope)
         return Series(weekly, count=count) if count > 1 else None
     day_count = (mention.last_date - mention.first_date).days
+    # "12-13 February, 6pm-10am" is one night.
+    if day_count == 1 and start.mention.is_overnight:
+        return None
     if weekdays := _read_weekdays(scope):
         return Series(replace(weekly, weekdays=weekdays), last_date=mention.last_date)
     if MAX_DAILY_DAY_COUNT <= day_count <= MAX_COURSE_DAY_COUNT and day_count % 7 == 0:
         return Series(weekly, last_date=mention.last_date)
-    if day_count <= MAX_CONTINUOUS_DAY_COUNT and is_continuous_event(
-        scope.anchor.sentence, scope.analysis
-    ):
-        return None
     # "5-9 April, 9am-3pm" gives the same hours on each day.
     is_performance = start.value.hour >= EARLIEST_PERFORMANCE_HOUR and schedule.end is None
     if start.mention.duration or is_performance:
-        return Series(RecurrenceMention(mention.span, "DAILY"), last_date=mention.last_date)
+        return Series(daily, last_date=mention.last_date)
     return None
+
+
+def _share_hours(first: Anchor, last: Anchor, start: ClassifiedTime) -> bool:
+    """Whether the range of `start` is given for each day, as in "3 and 4 March, 9am-4pm"."""
+    day_count = (last.mention.first_date - first.mention.first_date).days
+    length = start.mention.duration
+    if not length or start.mention.is_overnight or not 0 < day_count <= MAX_CONTINUOUS_DAY_COUNT:
+        return False
+    hours = {(item.value, item.mention.duration) for item in last.times}
+    return hours == {(start.value, length)} if hours else last.sentence is first.sentence
 
 
 def _read_weekdays(scope: Scope) -> tuple[int, ...]:

@@ -3,6 +3,7 @@
 import re
 from dataclasses import replace
 
+from letter_calendar.extraction.grammar.folding import TIME_MASK
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.roles.times import (
     MAX_ARRIVAL_LEAD,
@@ -21,6 +22,7 @@ from letter_calendar.extraction.schedules.running_orders import (
     get_opening_entry,
     is_opening,
     is_within,
+    remove_preparations,
 )
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.schedules.starts import choose_start, is_attached
@@ -42,6 +44,7 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
     own, nearby = (
         [item for item in group if item.span not in old_spans] for group in (own, nearby)
     )
+    nearby = remove_preparations(nearby, scope)
     superseded = next(iter(old), None)
     # "Moved to Friday, same time" keeps the old time.
     start = choose_start(own, nearby, scope) or superseded
@@ -65,7 +68,11 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
         superseded=superseded,
         is_start_remote=not is_tied,
         is_start_corroborated=_is_repeated(start, others)
-        or (scope.is_sole and [item.span for item in entries[:1]] == [start.span]),
+        or (
+            scope.is_sole
+            and bool(entries)
+            and start.span in {entries[0].span, get_opening_entry(entries).span}
+        ),
     )
     if scope.anchor.end:
         end = find_stated_end(scope.anchor.end, others, times, scope.analysis)
@@ -168,7 +175,8 @@ def _may_restate_hours(item: ClassifiedTime, scope: Scope) -> bool:
     is_statement = sentence.is_prose or (sentence.text.endswith(".") and not item.is_labelled)
     if not is_statement or sentence.has_date or scope.measure_distance(sentence) <= 1:
         return True
-    return refers_to_event(get_subject(scope.analysis.get_text_before(item.span)), scope)
+    lead = scope.analysis.get_text_before(item.span).partition(TIME_MASK)[0]
+    return refers_to_event(get_subject(lead) if sentence.is_prose else lead, scope)
 
 
 def _is_in_other_zone(item: ClassifiedTime, start: ClassifiedTime) -> bool:
@@ -212,5 +220,6 @@ def _is_rival(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool
         is_cued = is_start_verb or start.role is TimeRole.ARRIVAL or item.is_labelled
         return is_cued and distance <= MAX_RIVAL_DISTANCE
     if start.is_labelled:
-        return item.is_labelled
+        is_nearer = distance < scope.measure_distance(start.sentence)
+        return item.is_labelled or (item.role is TimeRole.START and is_nearer and not is_later)
     return distance < scope.measure_distance(start.sentence) + MAX_RIVAL_DISTANCE

@@ -34,6 +34,7 @@ MAX_END_DATE_DISTANCE = 6
 FROM_BEFORE = re.compile(r"\bfrom:? \Z")
 # The writer can leave before the end.
 WRITER = re.compile(r"\bi\b(?! (?:expect|think|hope|aim|plan|reckon))")
+PASSIVE_LEAD = re.compile(r"\b(?:be|is|are|get|need|have|please)\b|'re\b")
 NEXT_DAY = re.compile(r" (?:on )?(?:the )?(?:next|following) (?:morning|day)\b")
 # After a start, this opens a range whose end was not read.
 RANGE_LINK = re.compile(r"(?: [a-z]{2,4})? (?:to|thru|through) (?:about )?[\x01\x02]")
@@ -112,7 +113,15 @@ def _can_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
     is_sequel = item.sentence is not start.sentence and time_cues.SEQUEL_WORDS.search(
         scope.analysis.get_text_before(item.span)
     )
-    return bool(is_later) and not (is_routine or is_sequel) and _is_cued_as_end(item, start, scope)
+    is_unrelated = is_routine or is_sequel or _is_reported(item, start)
+    return bool(is_later) and not is_unrelated and _has_end_role(item, start, scope)
+
+
+def _is_reported(item: ClassifiedTime, start: ClassifiedTime) -> bool:
+    """Whether this is like the "adjourned at 8.10pm" of the minutes of an earlier meeting."""
+    lead = item.sentence.slice(end=item.span.start)
+    is_past = item.cue.endswith("ed") and not lead.search(PASSIVE_LEAD)
+    return is_past and item.sentence is not start.sentence
 
 
 def _has_other_subject(item: ClassifiedTime, scope: Scope) -> bool:
@@ -164,12 +173,12 @@ def _may_be_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bo
     is_other_topic = (
         is_apart and item.role is TimeRole.PLAIN and not refers_to_event(subject, scope)
     )
-    if is_sequel or is_other_day or is_other_topic:
+    if is_sequel or is_other_day or is_other_topic or _is_reported(item, start):
         return False
     return is_near and is_possible and item.move_to_range_end().value > start.value
 
 
-def _is_cued_as_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
+def _has_end_role(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
     if item.role is TimeRole.END:
         return True
     if item.cue.startswith("arriv"):

@@ -11,7 +11,12 @@ from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, measure_gap
 from letter_calendar.extraction.schedules.schedule import Schedule
-from letter_calendar.extraction.vocabulary.programme_cues import AUDIENCE, OPENING_ENTRY
+from letter_calendar.extraction.vocabulary.programme_cues import (
+    AUDIENCE,
+    CHOICE_INTRODUCTION,
+    OPENING_ENTRY,
+    PREPARATION_ENTRY,
+)
 from letter_calendar.extraction.vocabulary.time_cues import (
     CLOSING_ENTRY,
     PRELUDE_WORDS,
@@ -52,7 +57,28 @@ def find_running_order(
         below = scope.analysis.list_below(first, MAX_LENGTH)
         last = [first, *takewhile(lambda item: scope.is_sole or not item.has_date, below)][-1]
         candidates = list(filter(_opens_entry, select_within(times, first.slice(end=last.end))))
-    return _find_longest_run(candidates)
+    entries = _find_longest_run(remove_preparations(candidates, scope))
+    above = scope.analysis.list_above(entries[0].sentence, 1) if entries else []
+    return [] if any(item.search(CHOICE_INTRODUCTION) for item in above) else entries
+
+
+def remove_preparations(times: list[ClassifiedTime], scope: Scope) -> list[ClassifiedTime]:
+    """Drop entries like "5pm Volunteers set up" that come well before all the others."""
+    naming_sentences = (scope.anchor.sentence, scope.analysis.sentences[0])
+
+    def is_preparation(item: ClassifiedTime) -> bool:
+        line = item.sentence
+        is_entry = not (line.is_prose or line.has_date or line.is_subject)
+        return is_entry and line.search(PREPARATION_ENTRY) is not None
+
+    starts = [item for item in times if item.is_main and not is_preparation(item)]
+    # A message about a rehearsal, or to the volunteers, is about the preparation itself.
+    if not starts or any(item.search(PREPARATION_ENTRY) for item in naming_sentences):
+        return times
+    first = min(starts, key=lambda item: item.value)
+    return [
+        item for item in times if measure_gap(item, first) <= MAX_LEAD or not is_preparation(item)
+    ]
 
 
 def find_programme_end(
@@ -87,7 +113,11 @@ def _are_choices(entries: list[ClassifiedTime]) -> bool:
         for first, second in pairwise(entries)
     )
     audience_count = sum(item.sentence.search(AUDIENCE) is not None for item in entries)
-    return is_uncaptioned or audience_count * 2 > len(entries)
+    captions = {tuple(item.sentence.list_content_words()) for item in entries}
+    is_repeated = (
+        len(captions) == 1 and captions != {()} and entries[0].sentence is not entries[-1].sentence
+    )
+    return is_uncaptioned or is_repeated or audience_count * 2 > len(entries)
 
 
 def _are_adjoining_slots(entries: list[ClassifiedTime]) -> bool:

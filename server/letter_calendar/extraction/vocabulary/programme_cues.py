@@ -36,3 +36,15 @@ PROGRAMME_PART = compile_terms(r"""
     wrap[ -]?up, closing, close, adjourn\w*, next steps, lightning talks, session \d
     recap, overview, papers, poster session, posters
 """)
+# Entries for those who run an event, which come before it.
+PREPARATION_ENTRY = compile_terms(r"""
+    set(?:ting)?[ -]?up, rehearsals?, run[ -]?through, sound[ -]?check, (?:load|get)[ -]in, rigging
+    volunteers, helpers, performers, cast, crew, stall ?holders, exhibitors, vendors, marshals
+    stewards, organi[sz]ers
+""")
+# Above a list of times, these say that the reader takes one of them.
+CHOICE_INTRODUCTION = compile_terms(r"""
+    (?:available|free|remaining|open|spare) (?:\w+ )?(?:slots|times|appointments|sessions)
+    (?:slots|times|appointments) (?:\w+ ){0,2}(?:available|left), time ?slots, sittings
+    (?:choose|pick|select|book) (?:one|a|your|from), one of (?:the following|these)
+""")

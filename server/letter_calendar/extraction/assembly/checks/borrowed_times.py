@@ -47,9 +47,12 @@ def _is_later_entry(start: ClassifiedTime, scope: Scope) -> bool:
 def _is_dated_by_end_day(start: ClassifiedTime, scope: Scope) -> bool:
     """Whether the event's date is the one on which an overnight range ends."""
     link = start.sentence.slice(start.span.end, scope.anchor.mention.span.start)
-    is_overnight = start.move_to_range_end().value < start.value
     has_date_before = start.sentence.slice(end=start.span.start).has_date
-    return is_overnight and has_date_before and END_DAY_LINK.fullmatch(link.text) is not None
+    return (
+        start.mention.is_overnight
+        and has_date_before
+        and END_DAY_LINK.fullmatch(link.text) is not None
+    )
 
 
 def _is_of_other_weekday(start: ClassifiedTime, draft: Draft) -> bool:

@@ -63,7 +63,9 @@ def has_later_slot(draft: Draft, start: ClassifiedTime) -> bool:
         return any(item.mention.duration and item.sentence in stated for item in later)
     if not hours:
         return any(item.mention.duration or _is_entry(item) for item in later)
-    is_one_entry = length <= MAX_ENTRY_MINUTES and all(map(_is_entry, hours))
+    is_one_entry = (
+        anchor.sentence.has_date and length <= MAX_ENTRY_MINUTES and all(map(_is_entry, hours))
+    )
     return is_one_entry or any(item.mention.duration for item in later)
 
 
@@ -80,6 +82,19 @@ def is_part_of_programme(start: ClassifiedTime, scope: Scope) -> bool:
         )
         for neighbour in (*analysis.list_above(line, 1), *analysis.list_below(line, 1))
         for item in select_within(analysis.times, neighbour)
+    )
+
+
+def is_named_after_one_entry(draft: Draft) -> bool:
+    """Whether the title is the caption of one timed line among several, which can be events too."""
+    scope, excerpt = draft.scope, draft.title.excerpt
+    if excerpt is None or not scope.anchor.sentence.has_date:
+        return False
+    line = scope.analysis.get_sentence(excerpt)
+    below = scope.analysis.list_below(line, 2)
+    return len(below) == 2 and all(
+        item.text.lstrip("-* ").startswith(TIME_MASK) and not item.has_date
+        for item in (line, *below)
     )
 
 

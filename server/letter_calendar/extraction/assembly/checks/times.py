@@ -12,6 +12,7 @@ from letter_calendar.extraction.assembly.checks.other_times import (
     has_later_slot,
     has_other_sitting,
     has_unequal_days,
+    is_named_after_one_entry,
     is_part_of_programme,
 )
 from letter_calendar.extraction.assembly.checks.unused_text import has_unused_time
@@ -31,9 +32,12 @@ EARLIEST_USUAL_START = time(5)
 LAST_MINUTES = {time(11, 59), time(23, 59)}
 # A longer range is more often an old and a new time than one event.
 MAX_USUAL_LENGTH = timedelta(hours=16)
+# A timed event that lasts longer is more often a period, or a series with its last date.
+MAX_USUAL_SPAN = timedelta(days=14)
 # A time more sentences from the date than this can be about another topic, whatever its words.
 MAX_TRUSTED_DISTANCE = 12
 
+NUMBER_RANGE = re.compile(r"\d\d? ?(?:-|to) ?\d\d?")
 # The misread "11am-" of "TAM-3PM"
 UNREAD_START_BEFORE = re.compile(r"\b\w{0,2}[ap]m-\Z")
 
@@ -43,11 +47,17 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
     before = draft.scope.analysis.get_text_before(start.span)
     if start.mention.is_half_day_doubtful or wording.contradicts_day_part(start, draft):
         yield hold_reasons.AMBIGUOUS_HALF_DAY
-    if schedule.rivals or schedule.alternatives or has_other_sitting(start, draft.scope):
+    if (
+        schedule.rivals
+        or schedule.alternatives
+        or has_other_sitting(start, draft.scope)
+        or is_named_after_one_entry(draft)
+    ):
         yield hold_reasons.SEVERAL_TIMES
     if (
         _has_other_role(start, draft)
         or is_time_borrowed(draft, start)
+        or _is_distant_number_range(start, draft.scope)
         or _is_agenda_time(start, draft.scope)
         or doubt_cues.TIME_OFFSET_BEFORE.search(before)
         or UNREAD_START_BEFORE.search(before)
@@ -71,8 +81,13 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
         schedule.end or start.mention.duration or draft.is_flight
     ):
         yield hold_reasons.DEADLINE
+    # The last date of "12-14 February, 10pm-2am" can be that of a start or of an end.
+    if draft.series and anchor.mention.last_date and start.mention.is_overnight:
+        yield hold_reasons.UNCERTAIN_SERIES
     has_end = schedule.end or (anchor.mention.last_date and start.mention.duration)
     if (anchor.end or (anchor.mention.last_date and not draft.series)) and not has_end:
+        yield hold_reasons.SEVERAL_DAYS
+    if anchor.end and anchor.end.mention.first_date - anchor.mention.first_date > MAX_USUAL_SPAN:
         yield hold_reasons.SEVERAL_DAYS
     if start.mention.zone:
         return
@@ -96,6 +111,12 @@ def _has_other_role(start: ClassifiedTime, draft: Draft) -> bool:
     is_cue_in_name = bool(start.cue) and start.cue in draft.title.text.lower()
     is_meal = start.cue == "served" and start.mention.duration is not None
     return start.role in {TimeRole.END, TimeRole.UNRELATED} and not (is_cue_in_name or is_meal)
+
+
+def _is_distant_number_range(start: ClassifiedTime, scope: Scope) -> bool:
+    """Away from the date, "3 to 5" more often counts days or people."""
+    is_bare = NUMBER_RANGE.fullmatch(scope.analysis.get_excerpt(start.span).folded)
+    return bool(is_bare) and scope.measure_distance(start.sentence) > MAX_PROSE_DISTANCE
 
 
 def _is_agenda_time(start: ClassifiedTime, scope: Scope) -> bool:
