@@ -23,6 +23,10 @@ RELATIVE_DAY_CONFLICT = HoldReason("relative_day_conflict", "The day and the dat
 AMBIGUOUS_ORDER = HoldReason("ambiguous_order", "The day and month could be either way round")
 AMBIGUOUS_WEEK = HoldReason("ambiguous_week", "It isn’t clear which week is meant")
 UNKNOWN_SENT_DATE = HoldReason("unknown_sent_date", "The day depends on when this was written")
+MISSING_DAY = HoldReason("missing_day", "No day is given, so this assumes the day it was written")
+MISSING_DAY_OVERNIGHT = HoldReason(
+    "missing_day", "No day is given, so this assumes the next morning"
+)
 SUBJECT_CONFLICT = HoldReason("subject_conflict", "The subject gives a different date")
 AMBIGUOUS_HALF_DAY = HoldReason("ambiguous_half_day", "It doesn’t say morning or evening")
 SEVERAL_TIMES = HoldReason("several_times", "More than one time is mentioned")
@@ -51,8 +55,11 @@ EARLIER_MESSAGE = HoldReason("earlier_message", "This is from an earlier message
 CONFLICTING_SOURCES = HoldReason("conflicting_sources", "Another part of the email says otherwise")
 
 
-def describe_weekday_conflict(value: date, stated_weekday: int) -> HoldReason:
+def describe_weekday_conflict(
+    value: date, stated_weekday: int, has_year: bool = False
+) -> HoldReason:
     day = f"{value.day} {MONTH_NAMES[value.month - 1].title()}"
+    day += f" {value.year}" if has_year else ""
     actual, stated = (WEEKDAY_NAMES[index].title() for index in (value.weekday(), stated_weekday))
     return HoldReason("weekday_conflict", f"{day} is a {actual}, but this says {stated}")
 

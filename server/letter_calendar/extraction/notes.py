@@ -18,7 +18,6 @@ from letter_calendar.extraction.replies import (
     is_refused,
     mark_change,
     names_event,
-    release_event,
     set_start,
 )
 from letter_calendar.extraction.roles.changes import (
@@ -42,7 +41,7 @@ MAX_REMARK_COUNT = 4
 def apply_note(
     events: list[ExtractedEvent], note: Analysis, context: ExtractionContext
 ) -> list[ExtractedEvent]:
-    """Let `note` choose among, retime, cancel or confirm `events`."""
+    """Let `note` choose among, retime, cancel or hold `events`."""
     note = _omit_trailers(note)
     events = _select_accepted(events, note)
     if len(events) == 1 and is_cancellation(note, events):
@@ -54,8 +53,6 @@ def apply_note(
         if len(offered) == 1:
             events = [_retime_event(events[0], offered[0], note, context)]
     reasons = list(_check_note(note, events, new_times))
-    if not reasons and _is_reminder(note):
-        return [release_event(event, hold_reasons.EARLIER_MESSAGE) for event in events]
     return [hold_reasons.hold_event(event, reasons) for event in events]
 
 
@@ -105,16 +102,6 @@ def _check_note(
 
 def _is_relocation(sentence: Sentence) -> bool:
     return sentence.search(reply_cues.RELOCATION_WORDS) is not None and has_venue_noun(sentence)
-
-
-def _is_reminder(note: Analysis) -> bool:
-    """Whether the note sends the quoted event again, and adds nothing to it."""
-    opening = [item for item in note.sentences[:MAX_REMARK_COUNT] if not item.is_signature]
-    has_own_detail = note.times or any(
-        has_venue_noun(item) or "?" in item.text or item.search(reply_cues.RESERVATION_WORDS)
-        for item in opening
-    )
-    return not has_own_detail and any(item.search(reply_cues.REMINDER) for item in opening)
 
 
 def _select_accepted(events: list[ExtractedEvent], note: Analysis) -> list[ExtractedEvent]:

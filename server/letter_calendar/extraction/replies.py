@@ -4,6 +4,8 @@ from dataclasses import replace
 from datetime import date, datetime
 
 from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.assembly.confidence import BASE_CONFIDENCE
+from letter_calendar.extraction.confirmations import is_plain_confirmation
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns
@@ -24,7 +26,13 @@ def complete_from_earlier(
     if not same_day and not (earlier and is_answer):
         return event
     source = next((item for item in earlier if item.start == event.start), (same_day or earlier)[0])
+    is_incomplete = hold_reasons.UNCERTAIN_TITLE in event.hold_reasons or (
+        source.location and not event.location
+    )
+    is_quoted = hold_reasons.EARLIER_MESSAGE in source.hold_reasons
     event = _take_certain_names(event, source)
+    if is_incomplete and is_quoted and not is_plain_confirmation(reply, source):
+        event = hold_reasons.hold_event(event, [hold_reasons.EARLIER_MESSAGE])
     if event.is_all_day and isinstance(source.start, datetime):
         if same_day:
             timed = replace(source, title=event.title, location=event.location or source.location)
@@ -53,12 +61,12 @@ def _take_certain_names(event: ExtractedEvent, source: ExtractedEvent) -> Extrac
 
 
 def release_event(event: ExtractedEvent, reason: HoldReason) -> ExtractedEvent:
-    """Undo `hold_event` for one reason."""
+    """Remove `reason`, and compute the confidence again from `BASE_CONFIDENCE`."""
     if reason not in event.hold_reasons:
         return event
-    reasons = tuple(item for item in event.hold_reasons if item != reason)
-    confidence = round(event.confidence / hold_reasons.HOLD_FACTOR, 2)
-    return replace(event, confidence=confidence, hold_reasons=reasons)
+    remaining = (item for item in event.hold_reasons if item != reason)
+    unheld = replace(event, confidence=BASE_CONFIDENCE, hold_reasons=())
+    return hold_reasons.hold_event(unheld, remaining)
 
 
 def is_other_topic(sentence: Sentence, earlier: list[ExtractedEvent]) -> bool:

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.confirmations import is_plain_reminder
 from letter_calendar.extraction.interpretation import interpret_analysis
 from letter_calendar.extraction.layout.analysis import Analysis, analyze_passage
 from letter_calendar.extraction.layout.nouns import find_event_nouns
@@ -19,6 +20,7 @@ from letter_calendar.extraction.replies import (
     is_refused,
     is_settled,
     names_event,
+    release_event,
 )
 from letter_calendar.extraction.roles.changes import hints_at_change
 from letter_calendar.extraction.types import (
@@ -65,18 +67,30 @@ def read_thread_events(email_text: EmailText, context: ExtractionContext) -> lis
         if item.kind is not MessageKind.QUOTED
     ]
     events: list[ExtractedEvent] = []
+    previous: Message | None = None
     for section in reversed(quoted[:MAX_QUOTED_COUNT]):
+        previous = _read_section(section, context)
         events = [
             hold_reasons.hold_event(event, [hold_reasons.EARLIER_MESSAGE])
-            for event in _apply_reply(events, _read_section(section, context), context)
+            for event in _apply_reply(events, previous, context)
         ]
     for message in current:
         is_quoted = all(hold_reasons.EARLIER_MESSAGE in event.hold_reasons for event in events)
         events = (_apply_reply if is_quoted else _apply_forward)(events, message, context)
+        if previous and message is current[0]:
+            events = [_confirm_event(event, previous, message) for event in events]
     original = current[0].analysis
     return events or _locate_events(
         read_undated_events(original, context), original, current[0].offset, context
     )
+
+
+def _confirm_event(event: ExtractedEvent, quoted: Message, reply: Message) -> ExtractedEvent:
+    """Release `event` if `quoted` states it, and `reply` adds nothing to that."""
+    is_stated = any(item.start == event.start for item in quoted.events)
+    if is_stated and is_plain_reminder(reply.analysis, event):
+        return release_event(event, hold_reasons.EARLIER_MESSAGE)
+    return event
 
 
 def _read_section(section: Section, context: ExtractionContext) -> Message:
@@ -151,7 +165,7 @@ def _is_answer(event: ExtractedEvent, message: Message, earlier: list[ExtractedE
     if event.change_kind or is_restated:
         return True
     sentence = message.get_date_sentence(event)
-    if any(map(is_settled, earlier)) and _is_other_topic(event, message, earlier):
+    if any(map(is_settled, earlier)) and _is_unrelated_event(event, message, earlier):
         return False
     if not event.is_all_day or all(item.is_all_day for item in earlier):
         return True
@@ -162,7 +176,9 @@ def _is_answer(event: ExtractedEvent, message: Message, earlier: list[ExtractedE
     return is_new_day and (is_correction or (is_same_name and names_event(sentence, earlier)))
 
 
-def _is_other_topic(event: ExtractedEvent, message: Message, earlier: list[ExtractedEvent]) -> bool:
+def _is_unrelated_event(
+    event: ExtractedEvent, message: Message, earlier: list[ExtractedEvent]
+) -> bool:
     """A sentence that gives `event` a name of its own is not about `earlier`."""
     sentence = message.get_date_sentence(event)
     has_own_name = hold_reasons.UNCERTAIN_TITLE not in event.hold_reasons and names_event(
@@ -176,7 +192,7 @@ def _is_other_topic(event: ExtractedEvent, message: Message, earlier: list[Extra
 def _is_other_event(event: ExtractedEvent, message: Message, earlier: list[ExtractedEvent]) -> bool:
     """Whether `event` is a second occasion with a time and a name of its own."""
     sentence = message.get_date_sentence(event)
-    is_named = _is_other_topic(event, message, earlier) and bool(find_event_nouns(sentence))
+    is_named = _is_unrelated_event(event, message, earlier) and bool(find_event_nouns(sentence))
     is_possible = not is_refused(message.get_date_span(event), message.analysis)
     return is_named and is_possible and not event.is_all_day
 

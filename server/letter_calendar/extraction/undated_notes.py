@@ -35,10 +35,8 @@ def read_undated_events(analysis: Analysis, context: ExtractionContext) -> list[
     day = analysis.passage.reference_date + timedelta(days=day_offset)
     implied = DateMention(start.span, DateExpression(start.span, day_offset=day_offset), day)
     dated = replace(analysis, dates=sorted([*analysis.dates, implied], key=get_span_start))
-    return [
-        hold_reasons.hold_event(event, [hold_reasons.UNKNOWN_SENT_DATE])
-        for event in interpret_analysis(dated, context)
-    ]
+    reason = hold_reasons.MISSING_DAY_OVERNIGHT if day_offset else hold_reasons.MISSING_DAY
+    return [hold_reasons.hold_event(item, [reason]) for item in interpret_analysis(dated, context)]
 
 
 def _is_next_morning(start: ClassifiedTime, analysis: Analysis, context: ExtractionContext) -> bool:

@@ -11,6 +11,7 @@ from letter_calendar.extraction.grammar.date_patterns import (
     NOT_CLOCK_RANGE,
     NUMBER_START,
     SECOND_DAY_START,
+    SECOND_ORDINAL,
     WEEKDAY_PREFIX,
     YEAR_SUFFIX,
 )
@@ -40,6 +41,7 @@ TRAILING_DAY = re.compile(
     rf"(?P<link>{LINK.pattern}){WEEKDAY_PREFIX}?(?:the )?{DAY}(?![\w/]){NOT_CLOCK}{NOT_CLOCK_RANGE}"
     rf"(?! (?:{MONTH}|{UNIT_NOUN}|in the {DAY_PART}|grade)\b){YEAR_SUFFIX}?"
 )
+SECOND_DAY = re.compile(SECOND_ORDINAL)
 # The "Friday and " of "Friday and Saturday, March 5 and 6"
 LEADING_WEEKDAYS = re.compile(
     rf"\b(?P<weekday>{WEEKDAY})\.?(?:, {WEEKDAY},?){{0,2}}(?: ?[&/-] ?| and | {RANGE_WORD} )\Z"
@@ -49,6 +51,7 @@ NUMERIC_RANGE_END = re.compile(rf"-(?P<day>\d\d?)(?![\w/]){NOT_CLOCK}{NOT_CLOCK_
 # After a comma, a day is followed by more of the list; a house number is followed by its street.
 LIST_CONTINUATION = re.compile(r"[,.;)\n\t]|$| (?:and|or|at|from|&|\()")
 PART_BEFORE = re.compile(r"\b(?:day|session|part|lesson|class|module|game|match|leg) \Z")
+ORDINAL_AND = re.compile(r"\d(?:st|nd|rd|th) (?:and|&)\s\Z")
 ENDS_WITH_DAY = re.compile(r"\d(?:st|nd|rd|th)?\Z")
 
 
@@ -69,6 +72,8 @@ def complete_date_lists(expressions: list[DateExpression], text: str) -> list[Da
                 expression,
                 *_find_numeric_range_end(expression, pair, text),
             ]
+        elif expression.day and SECOND_DAY.match(text, expression.span.end):
+            days = [expression, *_find_trailing_days(expression, text)]
         else:
             completed.append(expression)
             continue
@@ -117,7 +122,8 @@ def _find_numeric_range_end(
 
 def _read_list_day(match: re.Match[str], span: TextSpan, source: DateExpression) -> DateExpression:
     stated = read_components(match)
-    return replace(stated, span=span, month_name=source.month_name, year=stated.year or source.year)
+    stated = replace(stated, span=span, is_doubtful=source.is_doubtful)
+    return replace(stated, month_name=source.month_name, year=stated.year or source.year)
 
 
 def _is_ascending(first: DateExpression, second: DateExpression) -> bool:
@@ -142,7 +148,8 @@ def _find_leading_days(expression: DateExpression, text: str, floor: int) -> lis
         day = _read_list_day(match, TextSpan(match.start(), match.end("day")), expression)
         # In "Stage 3 - Friday 5 March", only the second number has a weekday and is a day.
         is_parallel = day.weekday is not None or days[0].weekday is None
-        if not is_parallel or not _is_ascending(day, days[0]):
+        is_listed = ORDINAL_AND.search(match.group()) is not None
+        if not (is_parallel or is_listed) or not _is_ascending(day, days[0]):
             break
         days.insert(0, day)
     return days[:-1]

@@ -8,6 +8,7 @@ from letter_calendar.extraction.grammar.vocabulary import (
     MERIDIEM,
     MONTH,
     ORDINAL,
+    POSITION,
     RANGE_WORD,
     RANKED_NOUN,
     UNIT_NOUN,
@@ -76,6 +77,8 @@ MONTH_DAY = re.compile(
     rf"{MONTH_START}{WEEKDAY_PREFIX}?\b(?P<month>{MONTH})"
     rf"(?:[. /-]{{0,3}}|\?|[,:] (?={ORDINAL_DIGITS}|{DAY_DIGITS}(?:,? 20\d\d|{TIME_AFTER}))"
     rf"| (?P<inner_weekday>{WEEKDAY}) (?=\d)"
+    # After a weekday, "24." at the start of a line is no entry of a numbered list.
+    r"|(?(weekday)\n(?=\d\d?[.,] )|(?!))"
     rf"|\n(?={DAY_DIGITS},? (?:at|from) \d|{ORDINAL_DIGITS}[,.]))"
     rf"(?:the )?{DAY}"
     rf"(?!\w|/\d|,\d{{3}}\b){NOT_CLOCK}{YEAR_SUFFIX}?{WEEKDAY_SUFFIX}?"
@@ -138,10 +141,12 @@ BARE_DAY = re.compile(
     r"|works|[\d@(-]|then|with|would|will|it|after|because|though|this month|suits|we|i\b"
     r"|beginning|starting|around|between|before|until|about|could|might|should|was\b|has\b))"
 )
+# The " and 15th" of "14th and 15th", where no noun follows.
+SECOND_ORDINAL = rf" (?:and|or|&|to|-) {ORDINAL_DIGITS}(?:{TIME_AFTER}|[.,;!?\n]|$)"
 # After "on", an ordinal is a day unless a noun follows: "on the 24th starts", "on 24th (Sunday)".
 INTRODUCED_DAY = re.compile(
-    rf"(?<=\bon )(?:the (?=\d|[a-z-]{{5,14}}{TIME_AFTER})"
-    rf"|(?={ORDINAL_DIGITS}(?:{TIME_AFTER}|[ ,(]{{1,2}}{WEEKDAY}\b)))"
+    rf"(?<=\bon )(?!the {POSITION}\s{WEEKDAY})(?:the (?=\d|[a-z-]{{5,14}}{TIME_AFTER})"
+    rf"|(?={ORDINAL_DIGITS}(?:{TIME_AFTER}|[ ,(]{{1,2}}{WEEKDAY}\b|{SECOND_ORDINAL})))"
     rf"(?P<day>{ORDINAL_DIGITS}|{ORDINAL}\b)(?: of (?:this|the) month)?"
     rf"(?! of |[ -](?:\w+ )?{RANKED_NOUN}\b)"
     rf"(?:[ ,(]{{1,2}}(?P<trailing_weekday>{WEEKDAY})\b\)?)?"

@@ -11,6 +11,7 @@ from letter_calendar.extraction.grammar.date_lists import complete_date_lists
 from letter_calendar.extraction.grammar.date_resolution import (
     DateConventions,
     DateDoubt,
+    WeekdayConflict,
     infer_conventions,
     resolve_date,
 )
@@ -20,7 +21,7 @@ from letter_calendar.extraction.grammar.dependent_weekdays import (
     is_end_weekday,
     is_next_entry,
 )
-from letter_calendar.extraction.grammar.vocabulary import DAY_PART, RANGE_WORD
+from letter_calendar.extraction.grammar.vocabulary import DAY_PART, RANGE_WORD, WEEKDAY
 from letter_calendar.extraction.types import TextSpan
 
 # A school year fits. A longer "range" is two unrelated dates.
@@ -31,6 +32,8 @@ RANGE_LINK = re.compile(
 )
 # The " (" of "tomorrow (Tuesday 12 January)", which names one date twice.
 APPOSITION_LINK = re.compile(rf"(?: {DAY_PART})?[ ,(:-]{{1,3}}")
+# After "tomorrow, Wednesday", the " and Friday" that makes it a list.
+NEXT_WEEKDAY = re.compile(rf"(?:,|,? (?:and|or|&)) {WEEKDAY}\b")
 OVERNIGHT_LINK = re.compile(
     rf",? (?:at |from )?[\d:.]{{1,5}} ?pm ?(?:-|{RANGE_WORD}) ?[\d:.]{{1,5}} ?am (?:on )?"
 )
@@ -44,6 +47,7 @@ class DateMention:
     last_date: date | None = None
     """The inclusive end of a range."""
     doubt: DateDoubt | None = None
+    conflict: WeekdayConflict | None = None
 
     @property
     def is_calendar_date(self) -> bool:
@@ -91,7 +95,7 @@ def _settle_order(mention: DateMention, spelled: set[date]) -> DateMention:
         (item for item in swapped if mention.expression.year in {None, item.year}), None
     )
     return (
-        replace(mention, first_date=confirmed, doubt=None)
+        replace(mention, first_date=confirmed, doubt=None, conflict=None)
         if confirmed and not mention.is_weekday_confirmed
         else mention
     )
@@ -100,21 +104,29 @@ def _settle_order(mention: DateMention, spelled: set[date]) -> DateMention:
 def _settle_weekday_conflicts(mentions: list[DateMention], today: date) -> list[DateMention]:
     """Prefer the weekday to a day that is past, or that another mention corrects."""
     confirmed = {item.first_date for item in mentions if item.is_calendar_date and not item.doubt}
-    corrections: dict[date, date] = {}
+    corrections: dict[date, tuple[date, WeekdayConflict]] = {}
     for item in mentions:
-        weekday, stated = item.expression.weekday, item.first_date
-        if item.doubt is DateDoubt.WEEKDAY_CONFLICT and weekday is not None and not item.last_date:
-            nearest = stated + timedelta(days=(weekday - stated.weekday() + 3) % 7 - 3)
+        if item.doubt is DateDoubt.WEEKDAY_CONFLICT and item.conflict and not item.last_date:
+            stated, nearest = item.first_date, _get_nearest_date(item.conflict)
             if stated not in confirmed and (nearest in confirmed or stated <= today < nearest):
-                corrections |= {stated: nearest, nearest: nearest}
+                corrections |= dict.fromkeys((stated, nearest), (nearest, item.conflict))
     return [
-        replace(
-            item, first_date=corrections[item.first_date], doubt=DateDoubt.RELATIVE_DAY_CONFLICT
-        )
+        _correct_mention(item, *corrections[item.first_date])
         if item.first_date in corrections and item.is_calendar_date and not item.last_date
         else item
         for item in mentions
     ]
+
+
+def _get_nearest_date(conflict: WeekdayConflict) -> date:
+    """Return the date on `stated_weekday` that is at most three days from `stated_date`."""
+    offset = (conflict.stated_weekday - conflict.stated_date.weekday() + 3) % 7 - 3
+    return conflict.stated_date + timedelta(days=offset)
+
+
+def _correct_mention(mention: DateMention, value: date, conflict: WeekdayConflict) -> DateMention:
+    doubt = DateDoubt.RELATIVE_DAY_CONFLICT
+    return replace(mention, first_date=value, doubt=doubt, conflict=conflict)
 
 
 def _ends_overnight_range(previous: DateMention, expression: DateExpression, text: str) -> bool:
@@ -166,7 +178,7 @@ def _resolve_mention(
     if resolved is None:
         return None
     doubt = resolved.doubt or (DateDoubt.AMBIGUOUS_WEEK if expression.is_doubtful else None)
-    return DateMention(expression.span, expression, resolved.value, doubt=doubt)
+    return DateMention(expression.span, expression, resolved.value, None, doubt, resolved.conflict)
 
 
 def _merge_pair(
@@ -178,6 +190,8 @@ def _merge_pair(
     merged = None
     if not first.expression.has_day and APPOSITION_LINK.fullmatch(link):
         merged = _resolve_apposition(first, second, conventions)
+        if merged and merged.conflict and NEXT_WEEKDAY.match(text, second.span.end):
+            merged = merged if second.has_day else None
     if not merged and forms_range(text, first.span.start, link, RANGE_LINK):
         merged = _resolve_range(first, second, conventions)
     return merged and replace(merged, span=TextSpan(first.span.start, second.span.end))
@@ -195,14 +209,20 @@ def _resolve_apposition(
         if weekday is None and mention.first_date != relative.first_date and not mention.doubt:
             return replace(mention, doubt=DateDoubt.RELATIVE_DAY_CONFLICT)
         return mention
-    # "Tuesday (tomorrow)"
-    if restated.weekday is None:
+    # "tomorrow (Tuesday)" or "Tuesday (tomorrow)"
+    if weekday is None:
+        weekday, mention = restated.weekday, relative
+    else:
         mention = _resolve_mention(restated, None, conventions)
-        return mention if mention and mention.first_date.weekday() == weekday else None
-    # "tomorrow (Tuesday)"
-    return (
-        relative if weekday is None and relative.first_date.weekday() == restated.weekday else None
-    )
+    if weekday is None or mention is None or mention.expression.weekday is not None:
+        return None
+    if mention.first_date.weekday() == weekday:
+        return mention
+    # A message that is sent late or pasted has the wrong "tomorrow", but the right weekday.
+    conflict = WeekdayConflict(mention.first_date, weekday)
+    nearest = _get_nearest_date(conflict)
+    value = nearest if nearest >= conventions.reference_date else mention.first_date
+    return _correct_mention(mention, value, conflict)
 
 
 def _resolve_range(
@@ -211,5 +231,6 @@ def _resolve_range(
     resolved = resolve_date(last, replace(conventions, reference_date=first.first_date))
     if resolved is None or not 0 < (resolved.value - first.first_date).days <= MAX_RANGE_DAY_COUNT:
         return None
-    end_doubt = resolved.doubt if resolved.doubt is DateDoubt.WEEKDAY_CONFLICT else None
-    return replace(first, last_date=resolved.value, doubt=first.doubt or end_doubt)
+    doubt = first.doubt or (DateDoubt.WEEKDAY_CONFLICT if resolved.conflict else None)
+    conflict = first.conflict or resolved.conflict
+    return replace(first, last_date=resolved.value, doubt=doubt, conflict=conflict)

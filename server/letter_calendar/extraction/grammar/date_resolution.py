@@ -43,9 +43,18 @@ class DateConventions:
 
 
 @dataclass(frozen=True)
+class WeekdayConflict:
+    """A date as it is written, before any correction, and a weekday that it does not fall on."""
+
+    stated_date: date
+    stated_weekday: int
+
+
+@dataclass(frozen=True)
 class ResolvedDate:
     value: date
     doubt: DateDoubt | None = None
+    conflict: WeekdayConflict | None = None
 
 
 @cache
@@ -134,16 +143,18 @@ def _resolve_day_month(
         return ResolvedDate(value, DateDoubt.DISTANT_WITHOUT_YEAR if is_distant else None)
     if expression.weekday == value.weekday():
         return ResolvedDate(value)
+    conflict = WeekdayConflict(value, expression.weekday)
     if expression.year and (upcoming := _correct_year(value, expression.weekday, reference_date)):
-        return ResolvedDate(upcoming, DateDoubt.RELATIVE_DAY_CONFLICT)
+        return ResolvedDate(upcoming, DateDoubt.RELATIVE_DAY_CONFLICT, conflict)
     previous = None if expression.year else _replace_year(value, value.year - 1)
     is_recent = (value - reference_date).days > DISTANT_DAY_COUNT / 2
     if previous and is_recent and previous.weekday() == expression.weekday:
         return ResolvedDate(previous)
     is_implausible = not 0 <= (value - reference_date).days <= DISTANT_DAY_COUNT
     if is_implausible and (upcoming := _correct_month(day, expression.weekday, reference_date)):
-        return ResolvedDate(upcoming, DateDoubt.RELATIVE_DAY_CONFLICT)
-    return ResolvedDate(value, DateDoubt.WEEKDAY_CONFLICT)
+        conflict = WeekdayConflict(previous or value, expression.weekday)
+        return ResolvedDate(upcoming, DateDoubt.RELATIVE_DAY_CONFLICT, conflict)
+    return ResolvedDate(value, DateDoubt.WEEKDAY_CONFLICT, conflict)
 
 
 def _correct_month(day: int, weekday: int, reference_date: date) -> date | None:
@@ -209,7 +220,8 @@ def _resolve_day(day: int, weekday: int | None, reference_date: date) -> Resolve
     for value in candidates:
         if value.weekday() == weekday:
             return ResolvedDate(value, DateDoubt.AMBIGUOUS_WEEK)
-    return ResolvedDate(upcoming[0], DateDoubt.WEEKDAY_CONFLICT)
+    conflict = WeekdayConflict(upcoming[0], weekday)
+    return ResolvedDate(upcoming[0], DateDoubt.WEEKDAY_CONFLICT, conflict)
 
 
 def _resolve_weekday(

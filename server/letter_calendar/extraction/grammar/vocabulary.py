@@ -11,7 +11,7 @@ MONTH_ABBREVIATIONS = (*(name[:3] for name in MONTH_NAMES if name != "may"), "se
 MONTH_MISSPELLINGS = (
     "jan[uar]{2,4}y",
     "feb[rua]{2,4}y",
-    "(?:sep|nov|dec)[temb]{2,5}r",
+    "(?:sep|nov|dec)[temb]{2,6}r",
     "oct[obe]{2}r",
 )
 WEEKDAY_MISSPELLINGS = ("we[dnes]{3,5}day", "tu[es]{1,2}day", "th[urs]{2,3}day", "sat[uer]{1,2}day")

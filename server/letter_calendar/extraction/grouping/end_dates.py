@@ -40,7 +40,7 @@ def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
         if start and (
             is_next_day(start, end, analysis)
             or (_can_end(start, end) and _is_arrival(start, end, analysis))
-            or (_can_end(start, end) and _is_cued_as_end(start, end, analysis))
+            or (_can_end(start, end) and _has_end_date_cue(start, end, analysis))
         ):
             remaining[-1] = replace(start, end=end, date=replace(start.date, role=DateRole.EVENT))
         else:
@@ -93,7 +93,7 @@ def _can_end(start: Anchor, end: Anchor) -> bool:
     )
 
 
-def _is_cued_as_end(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
+def _has_end_date_cue(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
     start_lead, end_lead = (
         analysis.get_text_before(item.mention.span).rsplit(DATE_MASK, 1)[-1]
         for item in (start, end)

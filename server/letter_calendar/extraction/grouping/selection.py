@@ -35,7 +35,7 @@ def select_anchors(
     """Return the anchors in text order. A deadline is one only if the passage has no event."""
     anchors = attach_ends(join_spanning_times(create_anchors(dates, times)), analysis)
     events = resolve_ranges([anchor for anchor in anchors if anchor.date.role is DateRole.EVENT])
-    events = [_date_by_subject(anchor, events[0]) for anchor in events]
+    events = [_apply_subject_date(anchor, events[0]) for anchor in events]
     day_count = len({item.mention.first_date for item in events if item.mention.is_calendar_date})
     selected: list[Anchor] = []
     for anchor in sorted(events, key=lambda item: _rank_by_detail(item, day_count, analysis)):
@@ -68,12 +68,14 @@ def _add_repeat(original: Anchor, repeat: Anchor) -> Anchor:
     return replace(original, repeats=(*original.repeats, repeat)[:MAX_REPEAT_COUNT])
 
 
-def _date_by_subject(anchor: Anchor, first: Anchor) -> Anchor:
-    """Below a subject that says "Friday 12 March", "Friday" is that day."""
+def _apply_subject_date(anchor: Anchor, first: Anchor) -> Anchor:
+    """Below a subject that says "Friday 12 March", "Friday" or a doubtful Friday is that day."""
     stated, named = anchor.mention, first.mention
     if not first.sentence.is_subject or anchor is first or named.last_date:
         return anchor
-    if stated.expression.is_bare_weekday and named.is_calendar_date and not stated.last_date:
+    is_doubtful = stated.doubt in {DateDoubt.AMBIGUOUS_WEEK, DateDoubt.RELATIVE_DAY_CONFLICT}
+    is_open = stated.expression.is_bare_weekday or is_doubtful
+    if is_open and named.is_calendar_date and not stated.last_date:
         if stated.expression.weekday == named.first_date.weekday():
             stated = replace(stated, first_date=named.first_date)
     elif _are_near_days(stated, named) and stated.first_date != named.first_date:

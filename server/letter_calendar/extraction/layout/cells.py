@@ -18,6 +18,7 @@ SEPARATORS = " \t:?|=#]-"
 LINE = re.compile(r"[^\n ][^\n]*")
 # A word or a mask, which a rule of dashes lacks.
 CONTENT = re.compile(r"[\w\x00-\x03]")
+COMPANY_SUFFIX = re.compile(r" (?:ltd|inc|llc|llp|plc|co|corp)\.\Z")
 VALUE_CHARACTER = re.compile(r"[\x00-\x03\d]")
 # The "Venue: " of "Time: 7pm | Venue: Town Hall"
 INLINE_LABEL = re.compile(
@@ -80,7 +81,8 @@ def _create_cell(value: Excerpt, label: str) -> Cell:
 def _is_value(line: Excerpt) -> bool:
     """Whether a line can be the value of a label above it, rather than a sentence."""
     words = WORD.findall(line.text[:MAX_LABELLED_LENGTH])
-    return len(SENTENCE_WORDS.intersection(words)) < 2 and not line.text.endswith((".", "!"))
+    is_sentence = line.text.endswith((".", "!")) and not COMPANY_SUFFIX.search(line.text)
+    return len(SENTENCE_WORDS.intersection(words)) < 2 and not is_sentence
 
 
 def _is_header_row(labels: list[str]) -> bool:

@@ -60,7 +60,10 @@ def is_recent_past(mention: DateMention, analysis: Analysis) -> bool:
     if day_count <= NEAR_DAY_COUNT and date_cues.PURPOSE_BEFORE.search(before):
         return False
     if has_past_word and not date_cues.FUTURE_WORDS.search(clause):
-        is_near = mention.is_calendar_date and 0 < day_count < NEAR_DAY_COUNT
+        # The past tense rules out the correction of a past date to a coming one.
+        stated_date = mention.conflict.stated_date if mention.conflict else mention.first_date
+        is_ahead = stated_date > analysis.passage.reference_date
+        is_near = mention.is_calendar_date and is_ahead and day_count < NEAR_DAY_COUNT
         is_reported = date_cues.ATTRIBUTE_BEFORE.search(before) or date_cues.PAST_WORDS.search(rest)
         return not is_near or (TIME_MASK not in clause and bool(is_reported))
     if mention.doubt is DateDoubt.DISTANT_WITHOUT_YEAR and (

@@ -53,6 +53,7 @@ NEW_VALUE_BEFORE = compile_ending(rf"""
 # " at 7pm instead."
 NEW_VALUE_AFTER = re.compile(
     r"[^.,\x01]{0,30}\binstead(?:[.!?]|\Z| of (?:the|our) usual (?:da|ti))"
+    r"|[^.,\x01]{0,30}\x02 (?:instead of|rather than) \d\d?\b"
 )
 # "moved from", "originally scheduled for", "rather than"
 OLD_VALUE_BEFORE = compile_ending(rf"""

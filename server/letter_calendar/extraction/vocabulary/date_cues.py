@@ -74,9 +74,10 @@ DATE_LEAD_BEFORE = compile_ending(r"""
 CLOSING_SUBJECT = (
     r"(?:entries|entry|bookings?|orders?|registrations?|applications?|nominations?|survey|sales?"
     r"|poll|voting|consultation|window|form|sign-?ups?|portal|rsvps?|submissions?"
-    r"|check-?in|bag(?:gage)? drop|boarding|gate|enrol+ments?|ballot|call for \w+|ticket sales)"
+    r"|check-?in|bag(?:gage)? drop|boarding|gate|enrol+ments?|ballot|system|website"
+    r"|call for \w+|ticket sales)"
 )
-OPENING_VERB = r"(?:closes?|opens?)(?: at)?(?: \x02+)?(?: on)?"
+OPENING_VERB = r"(?:closes?|(?:re-?)?opens?|shuts?(?: down)?)(?: at)?(?: \x02+)?(?: on)?"
 UNTIL = r"(?:[\w']+ ){0,2}(?:until|till)(?: \x02+)?(?: on)?"
 START_VERB = r"(?:com\w+|arriv\w+|start\w*|begin\w*|meet\w*|get (?:in|t?here))"
 LIMIT_WORD = r"(?:by|before(?!,)|no later than|until|till|(?<!come )through|thru)"
@@ -147,6 +148,8 @@ PAST_ACTION_BEFORE = compile_ending(r"""
 # Enough only for a date that would be most of a year away: "the card you used on"
 PAST_PARTICIPLE_BEFORE = compile_ending(r"""
     (?!scheduled|planned|booked|arranged|confirmed)\w+(?:ed|old|aid)(?: [\w']+){0,3} on
+    (?:last|previous|prior) (?:visit|service|check|test|order|reading|appointment)s?(?: on)?
+    (?:refunded|credited|compensated)\b[^\x01]{0,80} on
 """)
 PAST_VERB = compile_terms(r"""
     (?:i|we|you|they|it) (?!need|book|plan|schedul|arrang|decid|agre|settl|confirm|want|invit)\w+ed
@@ -174,6 +177,8 @@ OPENING_HOURS = compile_terms(r"""
     (?:opening|office|business|store|shop|kitchen|reception|cent(?:re|er)) (?:hours|times)
     (?:our|normal|regular) (?:hours|times), (?:are|is|'re|lines|office|now|desk) open(?! for| to)
     (?<!be )open (?:daily|from|every|weekdays|mon\w*|7|seven), ^(?:\w+ )?hours(?=:), ^hours
+    (?:staffed|trading|season|summer|winter|holiday) hours, available (?:seven|7) days
+    ^(?:shop|store|depot|yard|showroom|bar|cafe|kitchen|reception) open
     weekdays, days a week, working (?:days|hours|pattern)
     (?:call|phone|ring|contact) (?:us|the|our), helpline, out of hours, box office
     customer (?:service|support|care), support is available

@@ -17,10 +17,12 @@ TENTATIVE_WORDS = compile_terms(r"""
     subject to (?:\w+ )?(?:confirmation|approval|availability|numbers), awaiting \w+
     (?<!the )(?<!patent )pending, wait[ -]?listed
     (?:are|you're|been \w+|are \w+ed) (?:on|to|in) (?:the|our|a) wait(?:ing)? ?list
-    proposed (?:date|time), (?:date|time) (?:may|might|could) (?:still )?(?:change|move|slip)
+    (?:proposed|possible|potential|suggested|candidate|likely) (?:dates?|times?|days|slots?)
+    (?:date|time) (?:may|might|could) (?:still )?(?:change|move|slip)
     placeholder, soft hold, up in the air, request (?:has been )?received
     (?:does|would|will|is) (?:that|this) (?:time |date |day )?(?:work|suit|ok|okay)[^.]{0,20}\?
     (?:would|will|is) (?:that|this) (?:time |date |day )?(?:be )?(?:ok|okay|convenient|alright)
+    is (?:that|this) (?:time |date |day )?(?:any )?(?:good|fine|suitable) (?:for|with) you
     how does (?:that|this) sound, (?:know|send(?: me| us)?|confirm) your(?: \w+'s?)? availability
     (?:objections?|concerns?|problems?) (?:to|about|with) (?:th\w+|any of these) (?:dates?|times?)
     if (?:that|this) (?:time|date|day) (?:is no good|(?:does|is)(?: not|n't) (?:work|suit|good))
@@ -36,6 +38,13 @@ TENTATIVE_WORDS = compile_terms(r"""
     know (?:if|whether) [^.]{0,50}[\x01\x02] (?:works|suits|will work|is (?:ok|okay|convenient))
     suggest (?:an?|any) (?:different|other|alternative|better) (?:times?|dates?|days?)
     weather[ -]dependent, (?<!\()(?<![a-z] )weather permitting(?=\W*$)
+""")
+# In a list's introduction, these leave all of its entries open.
+PROPOSAL_WORDS = compile_terms(r"""
+    (?:proposed|possible|potential|suggested|candidate|likely|draft)(?: \w+)? (?:dates|times|slots)
+    (?:proposed|suggested|draft|provisional|tentative) (?:schedule|calendar|timetable|programme)
+    (?:provisional|tentative)(?:ly)?(?: \w+)? (?:dates|times), propos(?:e|ing), suggest, how about
+    (?:dates|times|days|slots) (?:under consideration|to choose from|(?:that )?(?:could|might) work)
 """)
 # Only a detail is open in "Speaker: TBC" and "tentative topics", and the event stands.
 DETAIL_NOUN = compile_terms(r"""
@@ -65,20 +74,30 @@ HEDGE_WORDS = compile_terms(r"""
     (?:would|will) you be (?:able|free|available), can (?:you (?:do|make)|we (?:meet|do|talk|say))
     (?:if|whether) (?:you|s?he|they)(?: are| is|'re| would be| will be) (?:free|available)
     (?:is|are) (?:free|available) (?:to (?:meet|talk)|for an? (?:call|meeting|chat))
-    weather permitting, (?:subject|liable) to change, (?:\x01+|\x02+) (?:would|could|should) work
+    weather permitting, (?:subject|liable) to change
+    (?:\x01+|\x02+) (?:would|could|should) (?:work|suit)
+    (?:check|ask)(?:ing)? whether, (?:checking|asking) if, any chance, (?:was|were) hoping
     (?:are|is) (?:you|anyone) (?:\w+ )?(?:free|around|available), (?:would|does) .* (?:work|suit)
     (?:i|we) can (?:do|offer), (?:i'm|i am|we're|we are) (?:free|available), shall we
     (?<!are )(?<!as )(?<!is )requested, estimated, (?<!re )expected
     looking at, i (?:think|believe|guess)
-    would (?:have|be on), assuming, provided that, as long as, unless
+    (?:if|whether) (?:you|anyone)(?: would|'d| might) be, (?:first|next|earliest) available
+    would (?:have|be on|be \x01+), assuming, provided that, as long as, unless
 """)
 # "If we get enough teams, the quiz is on Friday"
 CONDITION_OPENING = compile_opening("if, should, once, supposing")
 # An auxiliary before its subject opens a question, with or without a question mark.
 QUESTION_OPENING = re.compile(
-    r"(?:is|are|was|would|could|can|will|shall|do|does|did) "
-    r"(?:it|there|this|that|i|we|you|they|anyone|anybody|everyone)\b(?! (?:please|kindly)\b)"
+    r"(?:(?:hi|hey|hello|so|and|but|also|btw|ok|sorry|quick question)(?:(?: \w+)?[,:]| -)? )?(?:"
+    r"(?:is|are|was|were|would|could|can|will|shall|do|does|did|has|have)(?:n't)? "
+    r"(?:it|there|this|that|i|we|you|they|s?he|anyone|anybody|everyone)\b(?! (?:please|kindly)\b)"
+    r"|(?:is|are|was|were|would|will|does|did|has)(?:n't)? (?:(?:the|our|your|my)\b|[\x01\x02])"
+    r"|is [\w' ]{1,30} still\b|(?:who's|who is|anyone|you) (?:up|free|in) for\b|why don't we\b"
+    r"|(?:fancy|wanna|want to) (?:an?|some|go|come|meet|grab|get|\w+ing|lunch|dinner|coffee)\b)"
 )
+QUESTION_TAG = re.compile(r", (?:right|correct|yes|yeah|(?:is|are)(?:n't)? (?:it|we|you))\W{0,3}\Z")
+# Before a coming date, this gives a former plan: "The meeting was on"
+FORMER_PLAN_BEFORE = compile_ending(r"(?:was|were|had been|used to be)(?: at \x02+)? on")
 RHETORICAL_OPENING = compile_opening("why not, did you know, have you heard")
 # "If you are free" and "if you like," leave the event open; "if you like jazz" does not.
 NO_CHOICE = r"(?![^,.]{0,30}\b(?:free|available|agree|prefer|(?:like|want|wish)(?=[,.]))\b)"
@@ -133,6 +152,10 @@ OFFSET_AFTER = compile_opening(r"""
     \w+ (?:weeks?|months?) (?:from|after|later), (?:of|in) (?:next|the following) month, after next
     (?:after|before|following) (?:the )?\x01+
 """)
+# After a weekday, the word that can be a misspelled month: ", Nobember 15th"
+MONTH_POSITION_AFTER = re.compile(
+    r"[ ,.]{1,3}(?:\d\d?(?:st|nd|rd|th)? )?(?:of )?(?P<word>[a-z]{3,11})\b(?:\.? \d)?"
+)
 # The words of "ten past 7pm" that the time's own span leaves out.
 TIME_OFFSET_BEFORE = compile_ending(r"""
     (?:five|ten|twenty|minutes?|mins?|hours?) (?:past|to|after|before)

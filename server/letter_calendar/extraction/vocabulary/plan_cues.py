@@ -22,6 +22,7 @@ OCCURRENCE_BEFORE = compile_ending(r"""
 ARRANGEMENT_WORDS = compile_terms(r"""
     agree(?:d|ing)? (?:on|upon|to|that), decided, settled, wondering, hoping, thinking, promised
     suggest(?:ed|ing), proposed, offer(?:ed|ing), wanted, if, whether, come, set(?! off)
+    were (?:free|available|around|up for|interested)
     asked (?:\w+ ){0,2}(?:to|that|for), reservations?, appointments?
     to (?:meet|see|visit|talk|speak|discuss|come|join|attend|host|present|have|get together)
 """)

@@ -6,6 +6,11 @@ EVENT = r"(?:it|this|that|the (?:\w+ )?(?:event|meeting|session|appointment|book
 ADVERB = r"(?:now |all |just |actually |really |probably |sadly |still )?"
 WRITER = rf"(?:i|we)(?:'m|'re|'ll| am| are| will| shall| may| might)? {ADVERB}"
 NOT = r"(?:not|\w+n't|cannot|no longer|never)"
+DEGREE = r"(?:a (?:bit|little) |(?:really|very|quite|rather|pretty|too) )?"
+DIFFICULT = (
+    rf"{DEGREE}(?:tricky|difficult|awkward|hard|tough|tight|bad|impossible|inconvenient|early|late"
+    r"|(?:no|not) (?:good|great|ideal|possible)|an? (?:problem|struggle|stretch|issue))"
+)
 FORCED = r"(?:had|have|having|need|going|forced) to"
 
 RETRACTION = compile_terms(rf"""
@@ -21,6 +26,8 @@ REFUSAL = compile_terms(rf"""
     {WRITER}(?:{NOT}(?: be able to)?|unable to) (?:make it|go|come|attend|be there)
     {WRITER}{NOT} (?:be )?(?:going(?! to| into| inside)|coming|attending)
     {WRITER}(?:away|abroad|busy|working|out of town) (?:then|that \w+)
+    {DIFFICULT} for (?:me|us)(?! to (?!make|come|get|do|attend)), {NOT} (?:work for|suit) (?:me|us)
+    (?:that|it|which|\x01+|\x02+) (?:clashes|conflicts), (?:i|we) have a (?:clash|conflict)
     count (?:me|us) out, (?:have to|must) (?:pass|decline)(?=[.,!]|$| on), no thanks
     giv(?:e|ing) (?:it|this|that)(?: one)? a miss, sit(?:ting)? (?:this|that)(?: one)? out
 """)
@@ -35,6 +42,8 @@ DOUBT = compile_terms(rf"""
     only (?:goes ahead |go ahead |happens? |runs? )?if (?:we|there|enough), floating (?:the|an) idea
     do(?:n't| not) (?:hold|quote) (?:me|us), (?:it |all )?depends (?:if|whether)
     \x01+ is also (?:possible|an option), (?:only|just) an? (?:maybe|possibility|idea)
+    if (?:we (?:get|have|find) |there(?:'s| is| are) )?(?:enough|sufficient) \w+
+    how (?:does|would) [^.]{{1,30}} (?:look|sound|work|suit), (?:how|what) about \x02+
     (?:trying|attempting) to (?:schedule|arrange), (?:based|depending) on availability
     know (?:if|whether) (?:this|that)(?: time| date| day)? (?:works|suits|will work|is convenient)
 """)
@@ -42,6 +51,8 @@ DOUBT = compile_terms(rf"""
 DOUBT_OPENING = compile_opening(r"""
     (?:maybe|perhaps|possibly|probably|hopefully|i think|i hope|i guess|we'll see)(?=\W*$)
     (?:any )?(?:thoughts|takers|objections)(?=\?), sounds? (?:good|ok|okay)(?=\?)
+    (?:does|would|will) (?:that|this) (?:time |date |day )?(?:work|suit)
+    is (?:that|this) (?:time |date |day )?(?:ok|okay|alright|all right|convenient|right|correct)
     or (?:the (?:week|day|weekend)|next|maybe|perhaps|we could)
 """)
 # After one of these, the same words only allow for a case: "If you can't make it".
@@ -52,7 +63,8 @@ REPORTING_FRAME = compile_terms(r"""
     (?:i|we) (?:doubt|wish|thought|assumed?|presume|suppose|heard|reckon)(?! to| i'd| we'd| you)
     apparently, supposedly, allegedly, unlikely, rumou?r\w*, let's say (?:the|that|it)
 """)
-DECLINING_VERB = compile_terms(r"""
+DECLINING_VERB = compile_terms(rf"""
+    clash(?:es)? with, conflicts with, (?:is|be|looks) {DIFFICULT}(?=[.,!]|$)
     turn(?:ed|ing) down, (?:pull|back|dropp|opt|bow)(?:ed|ing) out of, withdrew, rejected, refused
     (?:will|\w+'ll|have to|going to) (?:miss|skip), skipping the, (?:gave|given|giving) up the
 """)

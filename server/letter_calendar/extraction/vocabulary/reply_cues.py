@@ -2,7 +2,7 @@
 
 import re
 
-from letter_calendar.extraction.patterns import compile_ending, compile_terms
+from letter_calendar.extraction.patterns import compile_ending, compile_terms, split_terms
 
 ACCEPTANCE = compile_terms(r"""
     works?, suits?, fine, good, great, perfect, ideal, ok(?:ay)?, best, better, it is, see you
@@ -40,12 +40,25 @@ START_STATEMENT_BEFORE = compile_ending(r"""
     time(?: is)?
 """)
 # A reply that sends the quoted announcement again.
-REMINDER = compile_terms(
-    r"reminder, remind (?:you|everyone|all), don't forget, see you (?:all )?there"
+REMINDER = compile_terms(r"""
+    reminder, remind (?:you|everyone|all), don't forget, see you (?:all )?(?:there|then|on|at)
+""")
+# Every word of a plain confirmation, apart from its dates, its times and the event's names.
+CONFIRMATION_WORDS = frozenset(
+    split_terms("""
+        a, the, this, that, that's, it, it's, our, your, i, we, i'm, we're, i'll, we'll, me, us, you
+        all, everyone, both, and, to, of, on, at, in, for, about, is, are, am, be, will, just, so
+        reminder, remind, quick, friendly, gentle, final, don't, forget, please, see, seeing, there
+        then, below, details, look, looking, forward, hope, yes, ok, okay, fine, good, great
+        perfect, lovely, brilliant, excellent, sounds, works, suits, confirm, confirmed, confirming
+        thanks, thank, many, very, much, cheers, regards, kind, best, wishes, still, going, ahead
+    """)
 )
-# With one of these, a reminder may also say something new.
+# "Hi Ann," and "Thanks Ann!"
+SALUTATION = re.compile(r"\b(?:hi|hello|hey|dear|thanks|thank you|cheers),? \w+(?=[,.!]|$)")
+# With one of these, a subject or a signature may also say something new.
 RESERVATION_WORDS = compile_terms(
-    r"not, \w+(?<!do)n't, no, now, only, but, off, instead, been, sorry"
+    r"not, \w+(?<!do)n't, no, now, only, but, off, instead, been, sorry, new, at, p\.?s"
 )
 # The writer's own plan is what is cancelled: "my train".
 OWN_PLAN = compile_terms(r"my \w+")

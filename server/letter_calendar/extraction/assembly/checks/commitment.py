@@ -8,6 +8,7 @@ from letter_calendar.extraction.assembly.checks import wording
 from letter_calendar.extraction.assembly.checks.remarks import check_remarks
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grouping.anchors import Anchor
+from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
@@ -19,6 +20,8 @@ TENTATIVE_RADIUS = 4
 # What is unconfirmed is named within this many characters before the cue.
 TOPIC_REACH = 70
 MAX_PROPOSAL_WORD_COUNT = 2
+# A list's introduction is at most this many sentences above an entry.
+MAX_LIST_LENGTH = 20
 
 # The "?" of "7pm - ?" is an open end.
 QUESTION_MARK = re.compile(r"(?<![-?\s])(?<!\bto)(?<!til)(?<!till) ?\?{1,9}[ \"')]{0,3}\Z")
@@ -36,7 +39,7 @@ def check_commitment(draft: Draft) -> Iterator[HoldReason]:
     is_time_asked = start and start.sentence is not own and _is_question(start.sentence)
     is_question = _is_question(statement) and not own.match(doubt_cues.RHETORICAL_OPENING)
     is_subject_question = any(_is_bare_question(item) for item in subject)
-    is_tentative = any(_is_unconfirmed(item, draft) for item in around)
+    is_tentative = any(_is_unconfirmed(item, draft) for item in around) or _is_proposed(scope)
     is_hedged = statement.search(doubt_cues.HEDGE_WORDS) or (
         statement.start == own.start and statement.match(doubt_cues.CONDITION_OPENING)
     )
@@ -47,7 +50,12 @@ def check_commitment(draft: Draft) -> Iterator[HoldReason]:
         asserted = own.slice(max(clause.start, statement.start), min(clause.end, statement.end))
         if asserted.search(doubt_cues.NEGATION_WORDS):
             yield hold_reasons.NEGATED
-        if wording.has_unknown_predicate(draft) or wording.has_unconfirmed_status(draft):
+        before = scope.analysis.get_text_before(scope.anchor.mention.span)
+        if (
+            wording.has_unknown_predicate(draft)
+            or wording.has_unconfirmed_status(draft)
+            or doubt_cues.FORMER_PLAN_BEFORE.search(before)
+        ):
             yield hold_reasons.UNCLEAR_STATEMENT
         yield from check_remarks(draft)
     is_choice = not scope.is_sole and any(item.search(doubt_cues.OPTION_WORDS) for item in around)
@@ -67,7 +75,21 @@ def _get_statement(anchor: Anchor) -> Excerpt:
 
 
 def _is_question(text: Excerpt) -> bool:
-    return bool(text.search(QUESTION_MARK) or text.match(doubt_cues.QUESTION_OPENING))
+    has_ending = text.search(QUESTION_MARK) or text.search(doubt_cues.QUESTION_TAG)
+    return bool(has_ending or text.match(doubt_cues.QUESTION_OPENING))
+
+
+def _is_proposed(scope: Scope) -> bool:
+    """Whether the date is an entry of a list below words such as "Proposed dates"."""
+    own = scope.anchor.sentence
+    if own.is_prose and not own.is_whole_line:
+        return False
+    for above in scope.analysis.list_above(own, MAX_LIST_LENGTH):
+        if not above.has_date and above.search(doubt_cues.PROPOSAL_WORDS):
+            return True
+        if not above.has_date and above.is_prose:
+            break
+    return False
 
 
 def _is_bare_question(subject: Sentence) -> bool:

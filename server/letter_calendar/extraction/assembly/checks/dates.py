@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from datetime import timedelta
+from difflib import get_close_matches
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.checks import wording
@@ -11,13 +12,17 @@ from letter_calendar.extraction.assembly.checks.unused_text import (
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
+from letter_calendar.extraction.grammar.vocabulary import MONTH_NAMES
 from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
 
 # A date further ahead more often has a mistyped year.
 MAX_USUAL_LEAD_TIME = timedelta(days=3 * 365)
+# The ratio that one wrong letter in "march" gives.
+MIN_MONTH_SIMILARITY = 0.8
 
 DATE_DOUBT_REASONS = {
     DateDoubt.RELATIVE_DAY_CONFLICT: hold_reasons.RELATIVE_DAY_CONFLICT,
@@ -29,12 +34,9 @@ DATE_DOUBT_REASONS = {
 
 def check_date(draft: Draft) -> Iterator[HoldReason]:
     scope, anchor = draft.scope, draft.scope.anchor
-    mentions = [item.mention for item in (anchor, anchor.end, *anchor.repeats) if item]
-    yield from (
-        _describe_conflict(item) for item in mentions if item.doubt is DateDoubt.WEEKDAY_CONFLICT
-    )
-    if anchor.mention.doubt in DATE_DOUBT_REASONS:
-        yield DATE_DOUBT_REASONS[anchor.mention.doubt]
+    for item in filter(None, (anchor.end, *anchor.repeats)):
+        yield from _check_weekday(item.mention)
+    yield from check_mention(anchor.mention, scope.analysis)
     lead_time = anchor.mention.first_date - scope.analysis.passage.reference_date
     if lead_time > MAX_USUAL_LEAD_TIME or wording.has_other_year(draft):
         yield hold_reasons.YEAR_CONFLICT
@@ -42,10 +44,17 @@ def check_date(draft: Draft) -> Iterator[HoldReason]:
         yield hold_reasons.RELATIVE_DAY_CONFLICT
     if _is_week_unclear(scope):
         yield hold_reasons.AMBIGUOUS_WEEK
-    if not anchor.mention.is_calendar_date and not scope.analysis.passage.is_reference_date_known:
-        yield hold_reasons.UNKNOWN_SENT_DATE
     if anchor.date.role is DateRole.DEADLINE or anchor.clause.search(doubt_cues.DEADLINE_HINT):
         yield hold_reasons.DEADLINE
+
+
+def check_mention(mention: DateMention, analysis: Analysis) -> Iterator[HoldReason]:
+    """Yield the doubts that a date has whatever its event is."""
+    yield from _check_weekday(mention)
+    if mention.doubt in DATE_DOUBT_REASONS and not mention.conflict:
+        yield DATE_DOUBT_REASONS[mention.doubt]
+    if not mention.is_calendar_date and not analysis.passage.is_reference_date_known:
+        yield hold_reasons.UNKNOWN_SENT_DATE
 
 
 def check_series(draft: Draft) -> Iterator[HoldReason]:
@@ -60,12 +69,21 @@ def check_series(draft: Draft) -> Iterator[HoldReason]:
         yield hold_reasons.UNCERTAIN_SERIES
 
 
-def _describe_conflict(mention: DateMention) -> HoldReason:
-    """If the first date of a range agrees with its weekday, the conflict is at the range's end."""
-    weekday = mention.expression.weekday
-    if weekday is None or weekday == mention.first_date.weekday():
-        return hold_reasons.UNCERTAIN_END
-    return hold_reasons.describe_weekday_conflict(mention.first_date, weekday)
+def _check_weekday(mention: DateMention) -> Iterator[HoldReason]:
+    if conflict := mention.conflict:
+        has_year = conflict.stated_date.year != mention.first_date.year
+        yield hold_reasons.describe_weekday_conflict(
+            conflict.stated_date, conflict.stated_weekday, has_year
+        )
+
+
+def _has_misspelled_month(mention: DateMention, after: str) -> bool:
+    """Whether "Saturday" is all that was read of "Saturday, Nobember 15th"."""
+    stated, match = mention.expression, doubt_cues.MONTH_POSITION_AFTER.match(after)
+    if match is None or stated.month_name or stated.numeric_pair:
+        return False
+    has_day = stated.has_day or any(map(str.isdigit, match.group()))
+    return has_day and bool(get_close_matches(match["word"], MONTH_NAMES, 1, MIN_MONTH_SIMILARITY))
 
 
 def _is_week_unclear(scope: Scope) -> bool:
@@ -75,6 +93,8 @@ def _is_week_unclear(scope: Scope) -> bool:
     # In "the following Thursday, 27 January", the date spells out what the offset means.
     is_spelled_out = mention.is_weekday_confirmed and doubt_cues.ORDINAL_BEFORE.search(before)
     if has_offset and not is_spelled_out:
+        return True
+    if _has_misspelled_month(mention, after):
         return True
     if not mention.expression.is_bare_weekday:
         return False
