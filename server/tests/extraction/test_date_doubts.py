@@ -30,6 +30,12 @@ def test_weekday_conflict_names_both_days(day, expected):
     assert extract_event(CONCERT.format(day)).hold_reasons[0].message == expected
 
 
+def test_weekday_in_parentheses_after_the_time_is_compared():
+    event = extract_event("The concert is on 14 January at 6pm (Friday) in Room 4.")
+
+    assert event.hold_reasons[0].message == "14 January is a Thursday, but this says Friday"
+
+
 def test_tomorrow_can_start_a_list_of_weekdays():
     assert list_start_days(CONCERT.format("tomorrow, Wednesday and Thursday")) == [12, 13, 14]
 

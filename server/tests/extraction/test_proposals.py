@@ -7,7 +7,13 @@ DETAILS = "on Friday 5 February at 7pm at The Red Lion"
 
 @pytest.mark.parametrize(
     "introduction",
-    ["Proposed dates:", "Here are some possible dates for the term.", "Draft calendar"],
+    [
+        "Proposed dates:",
+        "Here are some possible dates for the term.",
+        "Draft calendar",
+        "We were thinking of the following:",
+        "Dates to be agreed:",
+    ],
 )
 def test_introduction_holds_every_entry_of_its_list(introduction):
     entries = (
@@ -27,6 +33,8 @@ def test_introduction_holds_every_entry_of_its_list(introduction):
         f"Hi Sam, is the concert still {DETAILS}.",
         f"So are we having dinner {DETAILS}",
         f"Dinner is {DETAILS}, right",
+        f"Anyone going to the concert {DETAILS}",
+        f"Just wanted to check the concert is still {DETAILS}.",
         f"Dinner is {DETAILS}. Does that work for you",
         f"Just checking whether the concert is {DETAILS}.",
         "I was wondering if Thursday at 3pm works",

@@ -31,7 +31,7 @@ RANGE_LINK = re.compile(
     rf" {{0,2}}(?:-{{1,2}}|~|{RANGE_WORD}|up to and including) {{0,2}}(?:the )?"
 )
 # The " (" of "tomorrow (Tuesday 12 January)", which names one date twice.
-APPOSITION_LINK = re.compile(rf"(?: {DAY_PART})?[ ,(:-]{{1,3}}")
+APPOSITION_LINK = re.compile(rf"(?: {DAY_PART})?(?:'s(?= \())?[ ,(:-]{{1,3}}")
 # After "tomorrow, Wednesday", the " and Friday" that makes it a list.
 NEXT_WEEKDAY = re.compile(rf"(?:,|,? (?:and|or|&)) {WEEKDAY}\b")
 OVERNIGHT_LINK = re.compile(

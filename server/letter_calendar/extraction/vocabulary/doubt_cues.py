@@ -7,7 +7,7 @@ from letter_calendar.extraction.patterns import compile_ending, compile_opening,
 
 # These count anywhere near the date.
 TENTATIVE_WORDS = compile_terms(r"""
-    tb[cad], to be (?:confirmed|decided|announced|determined|finali[sz]ed)
+    tb[cad], to be (?:confirmed|agreed|decided|announced|determined|finali[sz]ed)
     provisional(?:ly)?(?! licen| driv)
     tentative(?:ly)?(?! agenda| agreement), pencill?(?:ed|ing)?(?: \w+){0,2} in, unconfirmed
     (?:not|\w+n't|nothing(?: is|'s)?) (?:yet )?(?:been )?(?:confirmed|final|definite|set in stone)
@@ -43,7 +43,8 @@ TENTATIVE_WORDS = compile_terms(r"""
 PROPOSAL_WORDS = compile_terms(r"""
     (?:proposed|possible|potential|suggested|candidate|likely|draft)(?: \w+)? (?:dates|times|slots)
     (?:proposed|suggested|draft|provisional|tentative) (?:schedule|calendar|timetable|programme)
-    (?:provisional|tentative)(?:ly)?(?: \w+)? (?:dates|times), propos(?:e|ing), suggest, how about
+    (?:provisional|tentative)(?:ly)?(?: \w+)? (?:dates|times), propos(?:e|ing), how about
+    suggest(?! (?:that|you|\w+ing)\b), thinking (?:of|about), ideas(?= for|:), pencill?ed
     (?:dates|times|days|slots) (?:under consideration|to choose from|(?:that )?(?:could|might) work)
 """)
 # Only a detail is open in "Speaker: TBC" and "tentative topics", and the event stands.
@@ -76,7 +77,8 @@ HEDGE_WORDS = compile_terms(r"""
     (?:is|are) (?:free|available) (?:to (?:meet|talk)|for an? (?:call|meeting|chat))
     weather permitting, (?:subject|liable) to change
     (?:\x01+|\x02+) (?:would|could|should) (?:work|suit)
-    (?:check|ask)(?:ing)? whether, (?:checking|asking) if, any chance, (?:was|were) hoping
+    (?:check|ask|confirm)(?:ing)? whether, (?:checking|asking) if, any chance, (?:was|were) hoping
+    (?:just|to) (?:double-?)?check(?:ing)?(?= that| the| it| we| you)(?=[^.]{1,60} still\b)
     (?:are|is) (?:you|anyone) (?:\w+ )?(?:free|around|available), (?:would|does) .* (?:work|suit)
     (?:i|we) can (?:do|offer), (?:i'm|i am|we're|we are) (?:free|available), shall we
     (?<!are )(?<!as )(?<!is )requested, estimated, (?<!re )expected
@@ -93,6 +95,8 @@ QUESTION_OPENING = re.compile(
     r"(?:it|there|this|that|i|we|you|they|s?he|anyone|anybody|everyone)\b(?! (?:please|kindly)\b)"
     r"|(?:is|are|was|were|would|will|does|did|has)(?:n't)? (?:(?:the|our|your|my)\b|[\x01\x02])"
     r"|is [\w' ]{1,30} still\b|(?:who's|who is|anyone|you) (?:up|free|in) for\b|why don't we\b"
+    r"|(?:what time|when|where) (?:is|are|does|do|shall) |(?:anyone|you) (?:going|coming) to\b"
+    r"|(?:can|could|would) (?!all|every)\w+ (?:come|make|like to|join)\b"
     r"|(?:fancy|wanna|want to) (?:an?|some|go|come|meet|grab|get|\w+ing|lunch|dinner|coffee)\b)"
 )
 QUESTION_TAG = re.compile(r", (?:right|correct|yes|yeah|(?:is|are)(?:n't)? (?:it|we|you))\W{0,3}\Z")

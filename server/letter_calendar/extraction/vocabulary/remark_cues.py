@@ -28,6 +28,7 @@ REFUSAL = compile_terms(rf"""
     {WRITER}(?:away|abroad|busy|working|out of town) (?:then|that \w+)
     {DIFFICULT} for (?:me|us)(?! to (?!make|come|get|do|attend)), {NOT} (?:work for|suit) (?:me|us)
     (?:that|it|which|\x01+|\x02+) (?:clashes|conflicts), (?:i|we) have a (?:clash|conflict)
+    is when {WRITER}(?:away|abroad|busy|working|on (?:holiday|vacation|leave)|at work)
     count (?:me|us) out, (?:have to|must) (?:pass|decline)(?=[.,!]|$| on), no thanks
     giv(?:e|ing) (?:it|this|that)(?: one)? a miss, sit(?:ting)? (?:this|that)(?: one)? out
 """)

@@ -14,7 +14,7 @@ from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.grammar.vocabulary import MONTH_NAMES
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
@@ -37,6 +37,7 @@ def check_date(draft: Draft) -> Iterator[HoldReason]:
     for item in filter(None, (anchor.end, *anchor.repeats)):
         yield from _check_weekday(item.mention)
     yield from check_mention(anchor.mention, scope.analysis)
+    yield from _check_weekday_in_parentheses(scope)
     lead_time = anchor.mention.first_date - scope.analysis.passage.reference_date
     if lead_time > MAX_USUAL_LEAD_TIME or wording.has_other_year(draft):
         yield hold_reasons.YEAR_CONFLICT
@@ -75,6 +76,19 @@ def _check_weekday(mention: DateMention) -> Iterator[HoldReason]:
         yield hold_reasons.describe_weekday_conflict(
             conflict.stated_date, conflict.stated_weekday, has_year
         )
+
+
+def _check_weekday_in_parentheses(scope: Scope) -> Iterator[HoldReason]:
+    """The weekday of "14 January at 6pm (Friday)" is a mention of its own."""
+    anchor, analysis = scope.anchor, scope.analysis
+    if not scope.is_sole or anchor.end or anchor.mention.last_date:
+        return
+    day = anchor.mention.first_date
+    for item in select_within(analysis.dates, anchor.sentence):
+        is_enclosed = analysis.get_text_before(item.span).endswith("(")
+        weekday = item.first_date.weekday()
+        if is_enclosed and item.expression.is_bare_weekday and weekday != day.weekday():
+            yield hold_reasons.describe_weekday_conflict(day, weekday)
 
 
 def _has_misspelled_month(mention: DateMention, after: str) -> bool:
