@@ -52,8 +52,10 @@ SpannedT = TypeVar("SpannedT", bound=Spanned)
 
 def select_within(items: Sequence[SpannedT], bounds: Excerpt | TextSpan) -> list[SpannedT]:
     """Return the items that start inside `bounds`. `items` must be in text order."""
+    if not items:
+        return []
     first_index = bisect_left(items, bounds.start, key=get_span_start)
-    last_index = bisect_left(items, bounds.end, key=get_span_start)
+    last_index = bisect_left(items, bounds.end, first_index, key=get_span_start)
     return list(items[first_index:last_index])
 
 
@@ -71,7 +73,7 @@ class Analysis:
 
     def get_sentence(self, bounds: Excerpt | TextSpan) -> Sentence:
         index = bisect_right(self.sentences, bounds.start, key=get_start)
-        return self.sentences[max(0, index - 1)]
+        return self.sentences[index - 1 if index else 0]
 
     def list_above(self, sentence: Sentence, count: int) -> list[Sentence]:
         """Return up to `count` sentences before `sentence`, the nearest first."""
@@ -83,18 +85,19 @@ class Analysis:
     def get_text_before(self, span: TextSpan) -> str:
         """Return the text that leads up to `span`: its label, its sentence or a lead-in line."""
         sentence = self.get_sentence(span)
+        masked = self.whole.source.masked
         start = max(sentence.start, span.start - CUE_WINDOW)
         cell = sentence.get_cell(span.start)
         if cell and cell.label:
-            return f"{cell.label}: {sentence.slice(max(start, cell.value.start), span.start).text}"
+            return f"{cell.label}: {masked[max(start, cell.value.start) : span.start]}"
         if span.start == sentence.start and sentence.index:
             previous_text = self.sentences[sentence.index - 1].text[-CUE_WINDOW:]
             return f"{previous_text} " if LEAD_IN_ENDING.search(previous_text) else ""
-        return sentence.slice(start, span.start).text
+        return masked[start : span.start]
 
     def get_text_after(self, span: TextSpan) -> str:
         sentence = self.get_sentence(span)
-        return sentence.slice(span.end, min(sentence.end, span.end + CUE_WINDOW)).text
+        return self.whole.source.masked[span.end : min(sentence.end, span.end + CUE_WINDOW)]
 
 
 def analyze_passage(passage: Passage, locale: str) -> Analysis:

@@ -37,9 +37,10 @@ def cache_in_source(function: Callable[["Excerpt"], ResultT]) -> Callable[["Exce
     def get_result(excerpt: "Excerpt") -> ResultT:
         results: dict[tuple[object, int, int], ResultT] = excerpt.source.results
         key = (function, excerpt.start, excerpt.end)
-        if key not in results:
-            results[key] = function(excerpt)
-        return results[key]
+        if key in results:
+            return results[key]
+        result = results[key] = function(excerpt)
+        return result
 
     return get_result
 

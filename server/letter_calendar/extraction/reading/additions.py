@@ -52,5 +52,6 @@ def _is_disclaimer(paragraph: str) -> bool:
     if not MIN_DISCLAIMER_LENGTH <= len(paragraph) <= MAX_DISCLAIMER_LENGTH:
         return False
     text = " ".join(paragraph.lower().split())
-    cues = set(DISCLAIMER_WORDS.findall(text))
-    return len(cues) >= MIN_CUE_COUNT and not SCHEDULE_HINT.search(text)
+    if SCHEDULE_HINT.search(text):
+        return False
+    return len(set(DISCLAIMER_WORDS.findall(text))) >= MIN_CUE_COUNT

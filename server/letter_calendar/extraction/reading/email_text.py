@@ -69,7 +69,8 @@ def lay_out_email(parts: MessageParts, context: ExtractionContext) -> EmailText:
             passage = _create_passage(message, body, sent_date, context.locale, not is_wrapper)
             forwarder = sender if message is thread[-1] else ""
             own_text = passage.text.removesuffix(body) + _hide_additions(body, message, forwarder)
-            sections.append(Section(message.kind, replace(passage, text=own_text), offset))
+            own = passage if own_text == passage.text else replace(passage, text=own_text)
+            sections.append(Section(message.kind, own, offset))
             texts.append(passage.text)
             offset += len(passage.text) + len(SECTION_SEPARATOR)
             limits.TEXT_LENGTH.enforce(offset)

@@ -81,14 +81,14 @@ def _render_tree(root: LexborNode, omitted_ids: set[int]) -> str:
             preformatted_depth -= node == "pre"
             closing = _render_captured(node, buffers.pop()) if node in CAPTURED_TAGS else ""
             buffers[-1].append(closing or _get_edge(node))
-        elif node.tag == "-text":
+        elif (name := node.tag) == "-text":
             text = node.text_content or ""
             buffers[-1].append(text if preformatted_depth else WHITESPACE.sub(" ", text))
-        elif node.tag == "br":
+        elif name == "br":
             buffers[-1].append("\n")
-        elif node.is_element_node and node.tag and not _is_hidden(node, omitted_ids):
-            is_too_deep = node.tag in CAPTURED_TAGS and len(buffers) > MAX_CAPTURE_DEPTH
-            tag = "div" if is_too_deep or _is_block_span(node) else node.tag
+        elif node.is_element_node and name and not _is_hidden(node, omitted_ids):
+            is_too_deep = name in CAPTURED_TAGS and len(buffers) > MAX_CAPTURE_DEPTH
+            tag = "div" if is_too_deep or (name == "span" and _is_block(node)) else name
             preformatted_depth += tag == "pre"
             buffers[-1].append(_get_edge(tag) + ("• " if tag == "li" else ""))
             if tag in CAPTURED_TAGS:
@@ -105,8 +105,8 @@ def _is_hidden(node: LexborNode, omitted_ids: set[int]) -> bool:
     return is_skipped or "hidden" in attributes or HIDDEN_STYLE.search(style) is not None
 
 
-def _is_block_span(node: LexborNode) -> bool:
-    return node.tag == "span" and BLOCK_STYLE.search(node.attributes.get("style") or "") is not None
+def _is_block(node: LexborNode) -> bool:
+    return BLOCK_STYLE.search(node.attributes.get("style") or "") is not None
 
 
 def _repeat_spanning_cells(tree: LexborHTMLParser) -> None:

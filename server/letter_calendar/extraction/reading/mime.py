@@ -92,16 +92,17 @@ def _collect_part(part: Message, parts: MessageParts) -> None:
         if (part.is_multipart())
         else []
     )
-    if part.get_content_type() == "message/rfc822":
+    content_type = part.get_content_type()
+    if content_type == "message/rfc822":
         parts.attached_messages.extend(collect_parts(child) for child in children)
-    elif part.get_content_type() == "multipart/alternative":
+    elif content_type == "multipart/alternative":
         _collect_alternatives(children, parts)
     elif children:
         for child in children:
             _collect_part(child, parts)
     else:
         try:
-            _collect_leaf(part, parts)
+            _collect_leaf(part, content_type, parts)
         except UnreadableItemError as error:
             parts.errors.append(error)
 
@@ -115,8 +116,7 @@ def _collect_alternatives(alternatives: list[Message], parts: MessageParts) -> N
             _collect_part(alternative, parts)
 
 
-def _collect_leaf(part: Message, parts: MessageParts) -> None:
-    content_type = part.get_content_type()
+def _collect_leaf(part: Message, content_type: str, parts: MessageParts) -> None:
     filename = (part.get_filename() or "").lower()
     payload = part.get_payload(decode=True)
     if not isinstance(payload, bytes):

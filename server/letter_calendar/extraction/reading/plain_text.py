@@ -51,7 +51,9 @@ REPEATED_EMPTY_LINES = re.compile(r"\n\n\n+")
 INDENTATION = re.compile(r"^[ \t>]+", re.MULTILINE)
 # A full line that stops in mid-sentence, and an empty line after it.
 OPEN_LINE_BREAK = re.compile(r"^([^\n\t]{54,99}[\w,])\n\n", re.MULTILINE)
-SPLIT_SENTENCE = re.compile(rf"{OPEN_LINE_BREAK.pattern}(?!http|www)[a-z]", re.MULTILINE)
+CONTINUATION = r"(?!http|www)[a-z]"
+LOWER_CASE_PARAGRAPH = re.compile(rf"\n\n{CONTINUATION}")
+SPLIT_SENTENCE = re.compile(OPEN_LINE_BREAK.pattern + CONTINUATION, re.MULTILINE)
 # *Friday 5 May*
 EMPHASIS = re.compile(r"(?<![\w*])\*{1,2}([^\s*](?:[^*\n]|\n(?![\n*])){0,200})\*{1,2}(?!\*)")
 QUOTE_PREFIX = re.compile(r"(?: {0,4}>)+ ?")
@@ -104,6 +106,8 @@ def repair_paragraphs(text: str) -> str:
     """Remove the indentation of whole paragraphs, and the empty lines of double-spaced text."""
     if text.startswith((" ", "\t")) or "\n " in text or "\n\t" in text:
         text = "\n\n".join(map(textwrap.dedent, text.split("\n\n")))
+    if not LOWER_CASE_PARAGRAPH.search(text):
+        return text
     if len(SPLIT_SENTENCE.findall(text)) * DOUBLE_SPACING_RATIO <= text.count("\n\n"):
         return text
     return OPEN_LINE_BREAK.sub(r"\1\n", text)
