@@ -122,10 +122,13 @@ def _is_timetable_row(first: Clock, second: Clock, text: str) -> bool:
     if not is_explicit or not 0 < second.minutes - first.minutes <= MAX_CORRECTED_MINUTES:
         return False
     start, end = (re.escape(text[clock.span.start : clock.span.end]) for clock in (first, second))
+    # A short slot can follow a pause, so any time in the end column above will do.
+    if second.minutes - first.minutes < MIN_UNLINKED_RANGE_MINUTES:
+        start = r"\d\d?[:.]\d\d"
     above = text[max(0, first.span.start - MAX_ROW_LENGTH) : first.span.start]
     below = text[second.span.end : second.span.end + MAX_ROW_LENGTH]
     return bool(
-        re.search(rf"[\dm][ \t]{{1,3}}{start}\b", above)
+        re.search(rf"(?:\d|\d ?[ap]m)[ \t]{{1,3}}{start}\b", above)
         or re.search(rf"\b{end}[ \t]{{1,3}}\d\d?[:.]\d", below)
     )
 

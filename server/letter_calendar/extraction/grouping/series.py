@@ -41,7 +41,6 @@ DETERMINER_BEFORE = re.compile(r"\b(?:our|the|a|next|your|this) \Z")
 NOUN_AFTER = re.compile(rf" (?!{join_terms(STOP_WORDS)}\b|start|begin|commenc|thereafter)[a-z]")
 # "as every Tuesday"
 COMPARISON_BEFORE = re.compile(r"\b(?:as|like|unlike) (?:on )?\Z")
-TIME_AFTER = re.compile(r" (?:at )?\x02+(?!\x02|,? (?:on )?\x01)")
 # A frequency further from a date or time is that of something else in the sentence.
 VALUE_BEFORE = re.compile(r"[\x01\x02][^\x01\x02]{0,25}\Z")
 VALUE_AFTER = re.compile(r"[^\x01\x02]{0,40}[\x01\x02]")
@@ -112,18 +111,12 @@ def _is_schedule(recurrence: RecurrenceMention, analysis: Analysis) -> bool:
     is_adjective = DETERMINER_BEFORE.search(before) or NOUN_AFTER.match(after)
     if is_adjective and analysis.get_excerpt(recurrence.span).folded.endswith("ly"):
         return any(
-            item.has_date and _has_start_words(item)
+            item.has_date and item.search(date_cues.SERIES_START_WORDS)
             for item in [sentence, *([] if sentence.is_prose else analysis.list_below(sentence, 2))]
         )
     is_beside_value = VALUE_BEFORE.search(before) or VALUE_AFTER.match(after)
     is_line = not sentence.is_prose and (sentence.has_time or sentence.has_date)
     return bool(is_line or is_beside_value or date_cues.FREQUENCY_BEFORE.search(before))
-
-
-def _has_start_words(sentence: Sentence) -> bool:
-    """The "from" of "from 12-2pm" starts no series."""
-    cues = sentence.find_all(date_cues.SERIES_START_WORDS)
-    return any(not sentence.slice(cue.end()).match(TIME_AFTER) for cue in cues)
 
 
 def _add_series(

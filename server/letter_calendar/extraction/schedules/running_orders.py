@@ -5,7 +5,6 @@ from datetime import timedelta
 from itertools import pairwise, takewhile
 
 from letter_calendar.extraction.grammar.folding import TIME_MASK
-from letter_calendar.extraction.grammar.time_mention import TimeMention
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.sentences import Sentence
@@ -185,12 +184,8 @@ def add_running_order(
 
 
 def _gives_end(last: ClassifiedTime) -> bool:
-    return last.mention.duration is not None or is_closing_entry(last.mention, last.sentence)
-
-
-def is_closing_entry(mention: TimeMention, line: Sentence) -> bool:
-    caption = line.slice(end=min(line.end, mention.span.end + MAX_CAPTION_LENGTH))
-    return caption.search(CLOSING_ENTRY) is not None
+    caption = last.sentence.slice(end=min(last.sentence.end, last.span.end + MAX_CAPTION_LENGTH))
+    return bool(last.mention.duration or caption.search(CLOSING_ENTRY))
 
 
 def _has_caption_before(item: ClassifiedTime) -> bool:

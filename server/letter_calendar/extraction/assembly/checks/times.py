@@ -5,25 +5,18 @@ from collections.abc import Iterator
 from datetime import time, timedelta
 
 from letter_calendar.extraction import hold_reasons
-from letter_calendar.extraction.assembly.checks import wording
-from letter_calendar.extraction.assembly.checks.borrowed_times import is_time_borrowed
-from letter_calendar.extraction.assembly.checks.lengths import is_length_of_part
-from letter_calendar.extraction.assembly.checks.other_times import (
-    has_later_slot,
-    has_other_sitting,
-    has_unequal_days,
-    is_named_after_one_entry,
-    is_part_of_programme,
-)
+from letter_calendar.extraction.assembly.checks import other_times, wording
 from letter_calendar.extraction.assembly.checks.unused_text import has_unused_time
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grammar.folding import TIME_MASK
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
+from letter_calendar.extraction.schedules.lengths import DEFAULT_LENGTH
 from letter_calendar.extraction.schedules.starts import MAX_PROSE_DISTANCE
 from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
+from letter_calendar.extraction.vocabulary.length_cues import GATHERING_NOUN
 from letter_calendar.extraction.vocabulary.time_cues import ASIDE_WORDS, INVITING_WORDS
 
 # Few events start before this, so such a time is more often a misreading or a timestamp.
@@ -37,7 +30,6 @@ MAX_USUAL_SPAN = timedelta(days=14)
 # A time more sentences from the date than this can be about another topic, whatever its words.
 MAX_TRUSTED_DISTANCE = 12
 
-NUMBER_RANGE = re.compile(r"\d\d? ?(?:-|to) ?\d\d?")
 # The misread "11am-" of "TAM-3PM"
 UNREAD_START_BEFORE = re.compile(r"\b\w{0,2}[ap]m-\Z")
 
@@ -47,17 +39,11 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
     before = draft.scope.analysis.get_text_before(start.span)
     if start.mention.is_half_day_doubtful or wording.contradicts_day_part(start, draft):
         yield hold_reasons.AMBIGUOUS_HALF_DAY
-    if (
-        schedule.rivals
-        or schedule.alternatives
-        or has_other_sitting(start, draft.scope)
-        or is_named_after_one_entry(draft)
-    ):
+    if schedule.rivals or schedule.alternatives or other_times.is_named_after_one_entry(draft):
         yield hold_reasons.SEVERAL_TIMES
     if (
         _has_other_role(start, draft)
-        or is_time_borrowed(draft, start)
-        or _is_distant_number_range(start, draft.scope)
+        or other_times.is_time_of_other_day(draft.scope, start)
         or _is_agenda_time(start, draft.scope)
         or doubt_cues.TIME_OFFSET_BEFORE.search(before)
         or UNREAD_START_BEFORE.search(before)
@@ -68,18 +54,15 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
     if (
         schedule.is_end_doubtful
         or has_unused_time(draft)
-        or has_later_slot(draft, start)
-        or has_unequal_days(draft)
-        or is_part_of_programme(start, draft.scope)
-        or is_length_of_part(draft)
+        or other_times.has_later_range(draft, start)
+        or other_times.has_unequal_days(draft.scope, start)
+        or _is_length_of_part(draft)
         or (start.mention.duration or timedelta()) > MAX_USUAL_LENGTH
     ):
         yield hold_reasons.UNCERTAIN_END
     if start.value < EARLIEST_USUAL_START and not _is_meant_at_night(start, draft):
         yield hold_reasons.NIGHT_TIME
-    if start.value in LAST_MINUTES and not (
-        schedule.end or start.mention.duration or draft.is_flight
-    ):
+    if start.value in LAST_MINUTES and not draft.is_flight:
         yield hold_reasons.DEADLINE
     # The last date of "12-14 February, 10pm-2am" can be that of a start or of an end.
     if draft.series and anchor.mention.last_date and start.mention.is_overnight:
@@ -113,10 +96,15 @@ def _has_other_role(start: ClassifiedTime, draft: Draft) -> bool:
     return start.role in {TimeRole.END, TimeRole.UNRELATED} and not (is_cue_in_name or is_meal)
 
 
-def _is_distant_number_range(start: ClassifiedTime, scope: Scope) -> bool:
-    """Away from the date, "3 to 5" more often counts days or people."""
-    is_bare = NUMBER_RANGE.fullmatch(scope.analysis.get_excerpt(start.span).folded)
-    return bool(is_bare) and scope.measure_distance(start.sentence) > MAX_PROSE_DISTANCE
+def _is_length_of_part(draft: Draft) -> bool:
+    """At a meeting, a short length that stands apart from every date and time is a talk's."""
+    duration, analysis = draft.schedule.duration, draft.scope.analysis
+    if duration is None or duration.length >= DEFAULT_LENGTH:
+        return False
+    sentence = analysis.get_sentence(duration.span)
+    lines = [sentence, *analysis.list_above(sentence, 0 if sentence.is_prose else 1)]
+    is_apart = not any(item.has_date or item.has_time for item in lines)
+    return is_apart and GATHERING_NOUN.search(draft.title.text.lower()) is not None
 
 
 def _is_agenda_time(start: ClassifiedTime, scope: Scope) -> bool:
