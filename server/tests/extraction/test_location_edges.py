@@ -55,6 +55,8 @@ def test_labelled_promise_of_a_place_is_no_location(value):
         "Oak Hall, 36 Elm Dr #14 Ripon, WI 54971",
         "Keane Building (KB3), Ripon University",
         "Cedar Room A of the Larch Hotel",
+        "Room # 3907",
+        "Room 4 at the Center for River Studies",
     ],
 )
 def test_reads_an_address_in_prose_to_its_end(venue):
@@ -73,6 +75,8 @@ def test_joins_the_street_in_the_next_sentence(sentence):
     [
         " - Register Now",
         " to discuss market access",
+        " - Building Simple Websites",
+        " on Virtual Reality",
         " at Jo's request",
         " Eastern Time - New York",
         ": Lorcan Quill will be presenting",
@@ -85,6 +89,15 @@ def test_words_after_the_time_that_name_no_place_are_no_location(ending):
 def test_holds_a_bare_name_that_runs_on_from_the_time():
     event = extract_event(f"Next meeting: {WHEN} Lorcan Quill")
     assert "uncertain_location" in list_codes(event)
+
+
+def test_holds_a_thing_that_a_person_owns():
+    event = extract_event(f"{QUIZ} at Lorcan's poster.")
+    assert "uncertain_location" in list_codes(event)
+
+
+def test_holds_a_town_with_only_a_postal_code():
+    assert "uncertain_location" in list_codes(extract_event(f"{FORM} Ripon, WI 54971"))
 
 
 def test_name_of_another_event_is_no_location():
@@ -111,6 +124,7 @@ def test_skype_name_in_a_signature_is_no_location():
         "This month Fabrica will host us.",
         "We are moving the venue to Fabrica.",
         "Directions to Fabrica are attached.",
+        "Please drop by Fabrica.",
     ],
 )
 def test_reads_a_place_that_another_sentence_names(sentence):

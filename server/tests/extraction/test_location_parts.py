@@ -150,8 +150,9 @@ def test_department_is_joined_to_the_labelled_hospital():
     assert extract_location(body) == "Audiology, Larch Hospital"
 
 
-def test_town_alone_is_not_held():
-    assert not is_location_held(f"{QUIZ} in Leeds.")
+@pytest.mark.parametrize("name", ["Leeds", "Beginners", "Chemistry", "Leeds, England"])
+def test_bare_name_after_in_is_held(name):
+    assert is_location_held(f"{QUIZ} in {name}.")
 
 
 @pytest.mark.parametrize(

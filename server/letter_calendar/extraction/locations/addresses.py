@@ -44,14 +44,14 @@ CASE_RADIUS = 250
 
 CONTINUATION_LINK = re.compile(
     r",? on (?:the )?|,? located at |[.)]?, ?| {1,2}- | \(| \| | / | @ |\[\d\] of "
-    r"| (?:at|in|of|inside) (?:the )?"
+    r"| (?:at|in|of|inside) (?:the )?|(?:(?<=center)|(?<=centre)|(?<=institute)) for "
 )
 # The links that can lead to a bare name: "Corn Exchange, Ripon", "Boardroom at Acme".
-NAME_LINKS = {", ", " in ", " at ", " at the ", " in the ", " of ", " of the ", " @ "}
+NAME_LINKS = {", ", " in ", " at ", " at the ", " in the ", " of ", " of the ", " for ", " @ "}
 # What follows a name that is complete, and is not the subject of a new clause.
 NAME_END = re.compile(r"[,.)!\n]|$| [\x01\x02(|-]| (?:on|at|from|in|for)\b")
 # The ", 40 B" of "Oak Vets, 40 Bondgate"
-HOUSE_NUMBER = re.compile(r"(?:, |\n)\d+ [A-Z]")
+HOUSE_NUMBER = re.compile(r", \d+ [A-Z]")
 # "4 The Crescent", but not the end of "John 3:16 NIV" or a date such as "22 Tishrei 5788"
 NUMBERED_NAME = re.compile(r"(?<![:$£€,])\d{1,5}[a-zA-Z]? [A-Z](?![a-z]{2,12} \d{4}\Z)")
 # "Pune - 411001", "Dublin 2", "Ripon, WI"

@@ -38,8 +38,8 @@ MIN_DOUBTFUL_SCORE = 1.0
 MAX_HYBRID_GAP = 3.0
 # The weight of a place that no candidate has.
 UNLISTED_WEIGHT = 0.02
-# A town alone does not get a person to the door, so the item can have a venue that was not read.
-TOWN_PENALTY = 3.0
+# A town alone is never sure: it names no door, and "in Chemistry" has the same shape.
+MAX_TOWN_SCORE = 1.0
 
 
 def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location | None:
@@ -60,7 +60,7 @@ def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location
     text = ", ".join(part.text for part in parts)
     score = log2(weight / rival_weight)
     if parts == [best] and best.has_any(features.TOWN, features.POSTAL_ONLY):
-        score -= TOWN_PENALTY
+        score = min(score, MAX_TOWN_SCORE)
     return Location(text, best.excerpt.span if best.excerpt else None, score)
 
 

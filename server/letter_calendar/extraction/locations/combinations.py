@@ -73,7 +73,8 @@ def _is_loose_name(item: Candidate, scope: Scope) -> bool:
     if item.has_any(features.IN):
         return item.has_any(features.ABSTRACT) and not item.has_any(features.TOWN)
     is_slogan = scope.anchor.sentence.is_subject and item.has_any(features.AFTER_TITLE)
-    return is_slogan or item.has_any(features.RUN_ON, features.ASIDE)
+    is_object = item.has_all(features.ON, features.BARE_OBJECT)
+    return is_slogan or is_object or item.has_any(features.RUN_ON, features.ASIDE)
 
 
 def _is_only_title(candidate: Candidate, scope: Scope) -> bool:

@@ -32,7 +32,7 @@ PERIOD_NOUNS = frozenset({"time", "week", "month", "term", "quarter", "year"})
 GRAMMAR_WORDS = SENTENCE_WORDS | PREPOSITIONS | MINOR_WORDS | DETERMINERS | {"tba", "tbc", "tbd"}
 
 CAPITAL_OR_DIGIT = re.compile(r"[A-ZÀ-Þ\d]")
-WORD_GAP = re.compile(r" {1,2}| ?[&+] ?|[/.]| ?#")
+WORD_GAP = re.compile(r" {1,2}| ?[&+] ?|[/.]| ?# ?")
 # Plain-text mail puts a name's link after it: "the Acme <https://acme.example> building".
 LINK_GAP = re.compile(r" ?<\x00{8,200}> ")
 # Inside a name when capitalized words are on both sides: "Museum of Natural History".
@@ -192,7 +192,7 @@ def _trim_common_words(phrase: Phrase, words: list[re.Match[str]], sentence: Exc
     has_noun = tail.text and (
         tail.search(VENUE_NOUN) or tail.search(WEAK_VENUE_NOUN) or find_event_nouns(tail)
     )
-    if is_trip or not has_noun:
+    if is_trip or not (has_noun or proper[-1].group().endswith("'s")):
         name = name.slice(end=tail.start) if original[proper[0].start()].isupper() else name
     is_verb = words[0].group() in PERIOD_NOUNS or (
         not phrase.determiner and (not phrase.preposition or words[0].group().endswith("ing"))

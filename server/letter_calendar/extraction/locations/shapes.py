@@ -5,6 +5,7 @@ import re
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import (
+    DIGIT,
     find_event_nouns,
     has_street,
     has_venue_noun,
@@ -13,7 +14,6 @@ from letter_calendar.extraction.layout.nouns import (
 )
 from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.addresses import (
-    HOUSE_NUMBER,
     has_venue_word,
     is_numbered_name,
     lacks_capitals,
@@ -32,6 +32,8 @@ ROOM_OPENING = re.compile(r"(?:room|rm|suite)\.? #?[a-z]?\d")
 NAMED_SITE = re.compile(
     r" (?:hall|library|chapel|theat(?:re|er)|clinic|studio|oval|gym|rooms|labs|(?:tap|show)room)\Z"
 )
+# "Ada's request", "Ada's calendar"
+OWNED_THING = re.compile(r"['’]s [a-z]+\Z")
 STREET_ENDING = re.compile(rf"{venue_nouns.STREET_NAME.pattern}\Z")
 
 
@@ -50,7 +52,8 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
     is_bare = not (has_head or has_word or is_code or is_short_code or has_street(venue))
     is_single_word = " " not in name.text
     is_possessive = name.text.endswith(("'s", "s'"))
-    is_proper = _is_proper(name)
+    is_owned = is_bare and name.is_capitalized and OWNED_THING.search(name.original)
+    is_proper = _is_proper(name) and not is_owned
     is_alone = venue.end == name.end and "\n" not in venue.text
     return select_features(
         {
@@ -65,7 +68,7 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             features.ROOM_CODE: is_code,
             features.SHORT_CODE: is_short_code,
             features.ABSTRACT: not (has_head or has_address or is_event or has_venue_noun(name))
-            and name.search(location_cues.ABSTRACT_ENDING),
+            and (is_owned or name.search(location_cues.ABSTRACT_ENDING)),
             features.PROPER: is_proper,
             features.COMMON: not (is_proper or has_head or is_code or has_address),
             features.BARE: is_bare,
@@ -115,10 +118,8 @@ def _is_room(name: Excerpt) -> bool:
 
 def _has_street_or_building(venue: Excerpt) -> bool:
     patterns = (venue_nouns.STREET_ADDRESS, venue_nouns.STREET_NAME, venue_nouns.VENUE_NOUN)
-    is_numbered = is_numbered_name(venue) or HOUSE_NUMBER.search(
-        venue.source.original, venue.start, venue.end
-    )
-    return bool(is_numbered) or any(map(venue.search, patterns))
+    has_number = DIGIT.search(venue_nouns.POSTAL_CODE.sub("", venue.text)) is not None
+    return has_number or any(map(venue.search, patterns))
 
 
 def _is_street(name: Excerpt) -> bool:

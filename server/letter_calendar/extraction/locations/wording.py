@@ -81,7 +81,7 @@ def follows_title_and_time(phrase: Phrase) -> bool:
 def is_named_as_venue(phrase: Phrase) -> bool:
     if phrase.preposition == "about":
         return location_cues.SUGGESTION_BEFORE.search(phrase.before) is not None
-    if phrase.preposition == "to" and location_cues.DIRECTIONS_BEFORE.search(phrase.before):
+    if location_cues.DIRECTIONS_BEFORE.search(phrase.before + phrase.preposition):
         return phrase.name.is_proper or phrase.determiner in {"my", "our"}
     is_named = not phrase.preposition and location_cues.NAMING_BEFORE.search(phrase.before)
     return bool(is_named) or _is_host(phrase)

@@ -50,8 +50,7 @@ NAMING_BEFORE = re.compile(
         we live at, booked, reserved, chosen, leaving, departs, departing, hired, secured, rented
         let's (?:do|try), got, visit, visiting, still, we're, it's, attend
         (?:usual|regular|normal|same|new) (?:\w+ ){0,2}(?:place|location|venue|spot)[,]
-        (?:be|are|'re) using, scheduled, (?:stop|drop|swing) by
-        (?:location|venue) (?:\w+ ){1,3}(?:is|be)
+        (?:be|are|'re) using, scheduled, (?:location|venue) (?:\w+ ){1,3}(?:is|be)
         (?:pub|bar|restaurant|place|caf[eé]|hotel|venue|club|space) (?:called|named)
     """)
     + r"[:;]? \Z"
@@ -67,10 +66,10 @@ HOSTING_BEFORE = re.compile(
     r"\b(?:hosted by|(?:venue|space|room) (?:is )?(?:\w+ly )?(?:provided|donated) by"
     r"|hosts? (?:\w+ ){0,3}(?:is|are|will be)) ?\Z"
 )
-# The words before "to" and the event's place.
+# The words and the preposition that send the reader to the event's place.
 DIRECTIONS_BEFORE = re.compile(
-    r"\b(?:directions|map|how to get|(?:mov|chang)\w+ (?:the |our )?(?:location|venue)"
-    r"|(?:location|venue) (?:\w+ ){0,2}(?:moved|changed)) \Z"
+    r"\b(?:(?:directions|map|how to get|(?:mov|chang)\w+ (?:the |our )?(?:location|venue)"
+    r"|(?:location|venue) (?:\w+ ){0,2}(?:moved|changed)|drop it (?:in|off)) to|(?:stop|drop) by)\Z"
 )
 # The label of a talk, whose title can read like a place: "Talk: The Long Road".
 TALK_LABEL_BEFORE = re.compile(r"\A\W{0,4}(?:talk|presentation|lecture|theme)(?: \d)? ?: \Z")
@@ -161,10 +160,10 @@ ACTION = compile_terms(r"""
     (?:registrations?|bookings?|tickets) (?:now )?(?:open|required|essential), save the date
     (?<=to )(?:discuss|review|talk|hear|learn|meet|plan|share|explore|cover|consider|vote|elect)
     (?<=to )(?:help|fix|repair|install|inspect|collect|pick|check|watch|listen|finali[sz]e|prepare)
-    \w+'s (?:number|extension|request|suggestion|invitation|expense|convenience|discretion)
+    \w+'s (?:request|suggestion|invitation|expense|convenience), (?<=- )building [a-z]{3,20} [a-z]+
 """)
 SPEAKING_AFTER = re.compile(
-    r" {1,3}(?:will(?: be)?|is|are|to) (?:present|speak|talk|giv|discuss|lead|show|demo|teach)"
+    r" {1,3}(?:will(?: be)?|is|are) (?:present|speak|talk|giv|discuss|lead|show|demo|teach)"
 )
 # A sentence about where somebody else is.
 THIRD_PARTY = re.compile(r"\b(?:he|she|he's|she's|who|whose)\b")
@@ -227,7 +226,7 @@ NON_VENUE = compile_terms(r"""
     (?<=in )(?:person|full|part|cash|writing|detail|depth)\Z
     (?:bus|train|lift|way) home, floor plans?, european union, (?:national )?lottery, arts council
     regards, sincerely, cheers, top \d+, [a-z] drive\Z, (?:e-?mail|text|name|search|form) field
-    dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type
+    ta, thx, (?<=w/ )\w+, (?<=time )zone, dial, [\w-]{0,9}\d{6}[\w-]{0,9}, \w+ type
     (?<=in )(?:maths?|hr|powerpoint|excel|outlook|pdf|python|java|workday|salesforce|sap)\Z
     (?<=in )(?:english|spanish|french|german|mandarin|welsh|italian|[a-z]{4,8}ese|russian|arabic)\Z
     (?<=in )(?:hindi|urdu|polish|dutch|greek|hebrew|korean|latin|irish|gaelic|asl|bsl|auslan)\Z

@@ -9,7 +9,7 @@ PLATFORM_TERMS = {
     "Zoom": r"zoom(?! (?:in|out)\b)",
     "Microsoft Teams": r"(?:microsoft|ms) teams, (?:on|via|over) teams, teams (?:meeting|call|link)"
     r", teams\.(?:microsoft|live)",
-    "Google Meet": r"google meets?, meet\.google, (?:on|via) meet",
+    "Google Meet": r"google meets?, meet\.google, (?<!hands.)(?:on|via) meet",
     "Google Hangouts": r"google\+? hangouts?",
     "Webex": "webex",
     "Skype": "skype(?! ?:| id| name| user| handle)",
@@ -46,7 +46,7 @@ CHAT_PLATFORMS = {"IRC", "Slack", "Discord"}
 # Wording that puts the event itself online, unlike "book online".
 ONLINE_EVENT = compile_terms(r"""
     webinars?, webcast, live[ -]?stream(?:ed|ing)?, telehealth, telemedicine, video[ -]?conferenc\w+
-    virtual(?:ly)?
+    virtual(?:ly)?(?! (?:reality|machine|memory|assistant|private|all|every|no)s?\b)
     video (?:call|visit|session|appointment|consultation|meeting|interview|link|chat)
     (?:held|place|meet|meeting|live|is|be|are|us|join|attend|moved?|run) (?:online|remote(?:ly)?)
     online (?!safety|security|privacy|banking|shopping)(?:\w+ )?(?:event|meeting|session|course)s?

@@ -72,7 +72,7 @@ WEAK_VENUE_NOUNS = r"""
     counsell?ing, flat, apt, condo, upstairs, downstairs, hilton, marriott, hyatt, sheraton, westin
     radisson, novotel, ibis, travelodge, amc, vue, cineworld, hoyts, regency, starbucks, costa
     bowlo, karting, tapas, coffee, roasters, crossfit, poly, uni, umc, kitchens, brewers
-    tesco, sainsbury's, asda, waitrose, walmart, costco, bunnings, ikea
+    tesco, sainsbury's, asda, waitrose, walmart, costco, bunnings, ikea, booth, kiosk
 """
 STREET = join_terms(r"""
     street, st, road, rd, avenue, ave, av, lane, ln, drive, dr, way, close, crescent, cres, terrace
@@ -171,7 +171,7 @@ US_STATE_NAME = join_terms(r"""
 # PO Box 12, SW1A 1AA, K1A 0B1, NY 10001, NSW 2000
 POSTAL_CODE = re.compile(
     r"\b(?:p\.?o\.? box \d+|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}|[a-z]\d[a-z] \d[a-z]\d"
-    rf"|(?:{US_STATE}|{US_STATE_NAME}),? {{1,2}}\d{{5}}"
+    rf"|(?:{US_STATE}|{US_STATE_NAME}),? {{1,2}}\d{{5}}(?:-\d{{4}})?"
     r"|(?:nsw|vic|qld|wa|sa|tas|act|nt) \d{4})\b"
 )
 # E19-202, Wean 7500, EB 5C2, 32-G449
