@@ -52,7 +52,7 @@ class RuleBasedExtractor:
         documents = [document for parts in messages for document in parts.documents]
         if stated := _read_stated_events(messages, context, errors):
             completed = complete_events(
-                stated, lambda: read_thread_events(email_text, context), context
+                stated, email_text.text, lambda: read_thread_events(email_text, context), context
             )
             extraction = replace(extraction, events=tuple(completed))
         else:

@@ -21,7 +21,7 @@ from letter_calendar.extraction.roles.changes import link_moved_dates
 from letter_calendar.extraction.roles.dates import classify_dates
 from letter_calendar.extraction.roles.time_classification import classify_times
 from letter_calendar.extraction.travel.bookings import apply_bookings
-from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext
+from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext, HoldReason
 
 
 def read_events(passage: Passage, context: ExtractionContext) -> list[ExtractedEvent]:
@@ -32,18 +32,19 @@ def interpret_analysis(analysis: Analysis, context: ExtractionContext) -> list[E
     if not analysis.dates and not analysis.recurrences:
         return []
     travel_mode = find_travel_mode(analysis)
-    events = _interpret_dates(analysis, context, travel_mode)
-    return apply_bookings(events, analysis, travel_mode, context.timezone)
+    events, passage_reasons = _interpret_dates(analysis, context, travel_mode)
+    return apply_bookings(events, passage_reasons, analysis, travel_mode, context.timezone)
 
 
 def _interpret_dates(
     analysis: Analysis, context: ExtractionContext, travel_mode: str | None
-) -> list[ExtractedEvent]:
+) -> tuple[list[ExtractedEvent], list[HoldReason]]:
+    """Return the events, and the reasons to hold every event of the passage."""
     times = classify_times(analysis)
     index = find_series(link_moved_dates(classify_dates(analysis), analysis), analysis)
     anchors = select_anchors(index.list_dates(), times, analysis)
     if not anchors:
-        return []
+        return [], []
     screening = screen_anchors(anchors, analysis)
     # The lines under a ticket's date are the stops of one journey.
     anchors = (
@@ -75,4 +76,4 @@ def _interpret_dates(
         )
         for draft in drafts
     ]
-    return resolve_conflicts(remove_occurrences(drafts, events))
+    return resolve_conflicts(remove_occurrences(drafts, events)), reasons

@@ -5,7 +5,12 @@ from dataclasses import replace
 from datetime import date, datetime, timedelta
 
 from letter_calendar.extraction import hold_reasons
-from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext, TextSpan
+from letter_calendar.extraction.types import (
+    EvidenceField,
+    ExtractedEvent,
+    ExtractionContext,
+    TextSpan,
+)
 
 # An item that arrives this soon after its event may be meant to record it.
 LATE_ARRIVAL_GRACE = timedelta(hours=1)
@@ -13,6 +18,17 @@ LATE_ARRIVAL_GRACE = timedelta(hours=1)
 
 def get_day(value: date) -> date:
     return value.date() if isinstance(value, datetime) else value
+
+
+def is_same_time(first: date, second: date) -> bool:
+    """Compare clock times too, since a time without a zone is read in the account's."""
+    if isinstance(first, datetime) and isinstance(second, datetime):
+        return first == second or first.replace(tzinfo=None) == second.replace(tzinfo=None)
+    return False
+
+
+def list_spans(event: ExtractedEvent, field: EvidenceField) -> list[TextSpan]:
+    return [item.span for item in event.evidence if item.span and item.field is field]
 
 
 def select_upcoming(
@@ -23,7 +39,7 @@ def select_upcoming(
 
     def is_upcoming(event: ExtractedEvent) -> bool:
         if isinstance(end := event.end or event.start, datetime):
-            return bool(event.rrule) or end + LATE_ARRIVAL_GRACE >= context.received_at
+            return bool(event.rrule) or end >= context.received_at - LATE_ARRIVAL_GRACE
         return bool(event.rrule) or (end > today if event.end else end >= today)
 
     return list(filter(is_upcoming, events))
@@ -46,11 +62,11 @@ def remove_duplicates(events: Iterable[ExtractedEvent]) -> list[ExtractedEvent]:
         event
         for event in unique
         if event.end
-        or not ((event.start, event.title) in restated or _has_timed_twin(event, unique))
+        or not ((event.start, event.title) in restated or _has_timed_duplicate(event, unique))
     ]
 
 
-def _has_timed_twin(event: ExtractedEvent, events: list[ExtractedEvent]) -> bool:
+def _has_timed_duplicate(event: ExtractedEvent, events: list[ExtractedEvent]) -> bool:
     """Whether an all-day event is a timed one of its day again, under a part of its name."""
     return event.is_all_day and any(
         not other.is_all_day

@@ -136,7 +136,7 @@ def test_holds_a_flight_that_is_too_short_for_its_distance():
 
 def test_holds_flights_that_leave_from_one_airport_in_turn():
     events = extract_events(
-        "Flights\n\n5 March\t07:00 MAN\t09:55 LIS\n5 March\t15:00 MAN\t17:55 LIS"
+        "Your flights\n\n5 March\t07:00 MAN\t09:55 LIS\n5 March\t15:00 MAN\t17:55 LIS"
     )
 
     assert [list_codes(event) for event in events] == [["options"], ["options"]]

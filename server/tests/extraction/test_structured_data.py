@@ -178,12 +178,12 @@ def test_flight_without_a_location_is_at_the_origin_in_its_summary():
     assert event.location == "Manchester (MAN)"
 
 
-def test_flight_marked_as_utc_takes_the_local_time_of_the_body():
+def test_flight_marked_as_utc_is_held_if_the_body_gives_that_time_as_local():
     body = "Your flight\n\n5 March\t12:25 Amsterdam (AMS)\t14:40 Rome (FCO)"
 
     event = extract_calendar_event("DTSTART:20270305T122500Z", "SUMMARY:Flight to Rome", body=body)
 
-    assert event.start == parse_moment("2027-03-05 11:25")
+    assert (event.start, list_codes(event)) == (parse_moment("2027-03-05 12:25"), ["local_times"])
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,6 @@
 """Reads the events of an iCalendar part (RFC 5545, RFC 5546)."""
 
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from icalendar import Calendar, Event
@@ -11,11 +11,12 @@ from letter_calendar.extraction.structured.stated_event import (
     MAX_FIELD_LENGTH,
     STATUS_PREFIX,
     STRUCTURED_CONFIDENCE,
+    VALID_YEARS,
     StatedEvent,
     attach_zone,
     clean_field,
+    find_platform,
     finish_event,
-    name_platform,
     read_change_kind,
     select_valid_end,
 )
@@ -28,6 +29,8 @@ from letter_calendar.extraction.types import (
 
 # These answer or query an invitation, and add nothing to a calendar.
 RESPONSE_METHODS = {"REPLY", "REFRESH", "DECLINECOUNTER"}
+# Added to a start, a longer DURATION can overflow.
+MAX_DURATION = timedelta(days=100 * 365)
 # The properties in which calendars put a joining link.
 LINK_PROPERTIES = (
     "CONFERENCE",
@@ -44,21 +47,26 @@ def read_calendar_events(content: str, subject: str, account_zone: ZoneInfo) -> 
     try:
         # As bytes, because icalendar takes a one-line string for the path of a file.
         calendars = Calendar.from_ical(content.lstrip("\ufeff").encode(), multiple=True)
-        return [
+        events = [
             _read_event(component, method, subject, account_zone)
             for calendar in calendars
             if (method := str(calendar.get("METHOD", "")).upper()) not in RESPONSE_METHODS
             for component in calendar.walk("VEVENT")
             if isinstance(component, Event) and "DTSTART" in component
         ]
+        return [event for event in events if event]
     except (ValueError, TypeError, AttributeError, LookupError, OverflowError) as error:
         raise UnreadableItemError(
             f"text/calendar part is malformed: {error!r}", "The calendar attachment is damaged"
         ) from error
 
 
-def _read_event(component: Event, method: str, subject: str, account_zone: ZoneInfo) -> StatedEvent:
+def _read_event(
+    component: Event, method: str, subject: str, account_zone: ZoneInfo
+) -> StatedEvent | None:
     start = attach_zone(_read_moment(component, "DTSTART"), account_zone)
+    if start is None:
+        return None
     summary = clean_field(component.get("SUMMARY")) or subject[:MAX_FIELD_LENGTH]
     occurrence = _read_moment(component, "RECURRENCE-ID") if "RECURRENCE-ID" in component else None
     event = ExtractedEvent(
@@ -67,10 +75,14 @@ def _read_event(component: Event, method: str, subject: str, account_zone: ZoneI
         end=select_valid_end(start, _read_end(component, start, account_zone)),
         confidence=STRUCTURED_CONFIDENCE,
         location=clean_field(component.get("LOCATION")),
-        rrule=component.rrules[0].to_ical().decode() if component.rrules else None,
-        excluded_dates=tuple(_get_local_date(value, start) for value in component.exdates),
+        rrule=_read_rule(component),
+        excluded_dates=tuple(
+            _get_local_date(value, start)
+            for value in component.exdates
+            if value.year in VALID_YEARS
+        ),
         change_kind=_read_change_kind(component, method, subject),
-        previous_start=attach_zone(occurrence, account_zone) if occurrence else None,
+        previous_start=attach_zone(occurrence, account_zone),
         uid=clean_field(component.get("UID")),
     )
     links = " ".join(str(component.get(name, "")) for name in LINK_PROPERTIES)
@@ -78,7 +90,7 @@ def _read_event(component: Event, method: str, subject: str, account_zone: ZoneI
     return StatedEvent(
         finish_event(event, _list_doubts(component)),
         description,
-        name_platform(links),
+        find_platform(links),
         _is_floating(component),
     )
 
@@ -88,6 +100,16 @@ def _read_moment(component: Event, name: str) -> date:
     if not isinstance(value, date):
         raise ValueError(f"{name}={value!r} is not a date or a date-time")
     return value
+
+
+def _read_rule(component: Event) -> str | None:
+    """An UNTIL outside `VALID_YEARS` stands for no end."""
+    if not component.rrules:
+        return None
+    rule = component.rrules[0]
+    if any(value.year not in VALID_YEARS for value in rule.get("UNTIL", [])):
+        del rule["UNTIL"]
+    return str(rule.to_ical().decode())
 
 
 def _read_change_kind(component: Event, method: str, subject: str) -> ChangeKind | None:
@@ -122,7 +144,8 @@ def _list_doubts(component: Event) -> list[HoldReason]:
 
 def _read_end(component: Event, start: date, account_zone: ZoneInfo) -> date | None:
     if "DTEND" not in component:
-        return start + component.DURATION if component.DURATION else None
+        duration = component.DURATION
+        return start + duration if duration and abs(duration) < MAX_DURATION else None
     end = attach_zone(_read_moment(component, "DTEND"), account_zone)
     if isinstance(end, datetime) and isinstance(start, datetime):
         return end.astimezone(start.tzinfo)

@@ -1,113 +1,165 @@
-"""Completes the events of structured data with what only the text around them says."""
+"""Fills the empty fields of structured data from the text around it, and overwrites none."""
 
 from collections.abc import Callable
 from dataclasses import replace
-from datetime import UTC, datetime
+from datetime import timedelta
 from functools import cache
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.interpretation import read_events
 from letter_calendar.extraction.layout.analysis import analyze_passage
-from letter_calendar.extraction.merging import get_day
+from letter_calendar.extraction.layout.excerpts import list_content_words
+from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.merging import get_day, list_spans
 from letter_calendar.extraction.passage import Passage
-from letter_calendar.extraction.structured.stated_event import StatedEvent
-from letter_calendar.extraction.travel.names import read_origin
-from letter_calendar.extraction.types import ExtractedEvent, ExtractionContext
-from letter_calendar.extraction.vocabulary import travel
+from letter_calendar.extraction.patterns import compile_opening
+from letter_calendar.extraction.structured.journeys import complete_journeys, is_journey
+from letter_calendar.extraction.structured.stated_event import (
+    STRUCTURED_CONFIDENCE,
+    StatedEvent,
+    has_same_start,
+)
+from letter_calendar.extraction.types import (
+    EvidenceField,
+    ExtractedEvent,
+    ExtractionContext,
+    TextSpan,
+)
+from letter_calendar.extraction.vocabulary.doubt_cues import NEGATION_WORDS
+from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN
 
 # A description names the location within this many characters.
 MAX_DESCRIPTION_LENGTH = 2_000
+# A sentence reaches at most this many characters from a value in it.
+SENTENCE_REACH = 200
+
+REFERRING_OPENING = compile_opening(
+    "it, this, we (?:start|begin|meet), starts?, doors, join us, see you"
+)
 
 
 def complete_events(
     stated: list[StatedEvent],
+    text: str,
     read_body_events: Callable[[], list[ExtractedEvent]],
     context: ExtractionContext,
 ) -> list[ExtractedEvent]:
-    """`read_body_events` is called only if an event is a journey or lacks a field."""
+    """`read_body_events` reads `text`, and is called only for a journey or an empty field."""
     read_body_events = cache(read_body_events)
+    if any(is_journey(item.event) for item in stated):
+        stated = complete_journeys(stated, read_body_events(), context)
     events = []
     for item in stated:
         event = item.event
-        if _is_journey(event):
-            event = _complete_journey(item, read_body_events(), context)
-        if event.is_all_day and not event.rrule:
-            event = _add_times(event, read_body_events())
+        if event.is_all_day and not event.rrule and not event.change_kind:
+            event = _add_times(event, read_body_events(), text, context)
         if event.location is None:
-            described = _read_description(item, context)
-            is_sure = all(
-                hold_reasons.UNCERTAIN_LOCATION not in other.hold_reasons for other in described
-            )
-            event = _add_location(event, described) if is_sure or not item.platform else event
-            event = replace(event, location=event.location or item.platform)
+            event = _add_described_location(event, item, context)
         if event.location is None:
-            event = _add_location(event, read_body_events())
+            event = _add_location(event, read_body_events(), text, context)
         events.append(event)
-    if any(map(_is_journey, events)):
-        # The markup of a return trip often has only the outward journey.
-        starts = {_get_wall_time(event) for event in events} | {event.start for event in events}
-        legs = filter(_is_certain_leg, read_body_events())
-        events += [leg for leg in legs if starts.isdisjoint([leg.start, _get_wall_time(leg)])]
     return events
 
 
-def _is_journey(event: ExtractedEvent) -> bool:
-    return not event.is_all_day and travel.JOURNEY_TITLE.search(event.title.lower()) is not None
-
-
-def _is_certain_leg(event: ExtractedEvent) -> bool:
-    return _is_journey(event) and not event.hold_reasons
-
-
-def _get_wall_time(event: ExtractedEvent) -> datetime | None:
-    return event.start.replace(tzinfo=None) if isinstance(event.start, datetime) else None
-
-
-def _complete_journey(
-    stated: StatedEvent, body_events: list[ExtractedEvent], context: ExtractionContext
+def _add_times(
+    event: ExtractedEvent, others: list[ExtractedEvent], text: str, context: ExtractionContext
 ) -> ExtractedEvent:
-    """Carriers often state local times without a zone, or mark them as UTC."""
-    event = stated.event
-    assert isinstance(event.start, datetime)
-    wall_times = (_get_wall_time(event), event.start.astimezone(UTC).replace(tzinfo=None))
-    legs = list(filter(_is_certain_leg, body_events))
-    matches = [leg for leg in legs if leg.start == event.start]
-    if leg := next(
-        iter(matches or [leg for leg in legs if _get_wall_time(leg) in wall_times]), None
-    ):
-        return replace(event, start=leg.start, end=leg.end or event.end, location=leg.location)
-    title = analyze_passage(Passage(event.title, event.start.date()), context.locale)
-    is_flight = travel.FLIGHT_TITLE.search(title.whole.text) is not None
+    last_day = event.end - timedelta(days=1) if event.end else event.start
+    matches = [
+        other
+        for other in others
+        if not other.is_all_day and not other.rrule and get_day(other.start) == event.start
+        if last_day == event.start or get_day(other.end or other.start) == last_day
+        if _is_same_name(event.title, other.title)
+        if all(
+            not sentence.is_prose or _is_subject_of(event, sentence)
+            for sentence in _read_sentences(other, EvidenceField.TIME, text, context)
+        )
+    ]
+    if len(matches) != 1:
+        return event
+    (match,) = matches
+    # The doubts about a time that was read from text stay with it.
+    settled = (hold_reasons.UNCERTAIN_TITLE, hold_reasons.UNCERTAIN_LOCATION)
+    reasons = [
+        *(reason for reason in event.hold_reasons if reason != hold_reasons.MISSING_TIME),
+        *(reason for reason in match.hold_reasons if reason not in settled),
+    ]
+    evidence = tuple(item for item in match.evidence if item.field is EvidenceField.TIME)
+    timed = replace(event, start=match.start, end=match.end, evidence=evidence)
     return hold_reasons.hold_event(
-        replace(event, location=event.location or read_origin(title, is_flight)),
-        [hold_reasons.LOCAL_TIMES] if is_flight and stated.is_floating else [],
+        replace(timed, confidence=STRUCTURED_CONFIDENCE, hold_reasons=()), reasons
     )
 
 
-def _add_times(event: ExtractedEvent, body_events: list[ExtractedEvent]) -> ExtractedEvent:
-    timed = [item for item in body_events if not item.is_all_day]
-    matches = [item for item in timed if get_day(item.start) == event.start]
-    is_several_days = event.end is not None and (event.end - event.start).days > 1
-    if len(matches) != 1 or event.change_kind or (is_several_days and not matches[0].end):
+def _add_described_location(
+    event: ExtractedEvent, stated: StatedEvent, context: ExtractionContext
+) -> ExtractedEvent:
+    """Read the description as a message that announces the event. Review does not show it."""
+    located = event
+    if stated.description:
+        heading = f"{event.title}\n\nWhen: {event.start:%d %B %Y, %H:%M}"
+        text = f"{heading}\n{stated.description[:MAX_DESCRIPTION_LENGTH]}"
+        described = read_events(Passage(text, get_day(event.start), len(event.title)), context)
+        located = replace(_add_location(event, described, text, context), evidence=event.evidence)
+    is_certain = located.location and located.hold_reasons == event.hold_reasons
+    return (
+        replace(event, location=stated.platform) if stated.platform and not is_certain else located
+    )
+
+
+def _add_location(
+    event: ExtractedEvent, others: list[ExtractedEvent], text: str, context: ExtractionContext
+) -> ExtractedEvent:
+    matches = [other for other in others if other.location and _is_same_event(event, other)]
+    if len(matches) != 1:
         return event
-    # The doubts about a time that was read from text stay with it.
-    return replace(matches[0], title=event.title, location=event.location, uid=event.uid)
+    (match,) = matches
+    for sentence in _read_sentences(match, EvidenceField.LOCATION, text, context):
+        is_other_event = sentence.search(SPECIFIC_NOUN) and not _is_subject_of(event, sentence)
+        if sentence.is_prose and (is_other_event or sentence.search(NEGATION_WORDS)):
+            return event
+    evidence = tuple(item for item in match.evidence if item.field is EvidenceField.LOCATION)
+    return hold_reasons.hold_event(
+        replace(event, location=match.location, evidence=event.evidence + evidence),
+        {hold_reasons.UNCERTAIN_LOCATION}.intersection(match.hold_reasons),
+    )
 
 
-def _read_description(stated: StatedEvent, context: ExtractionContext) -> list[ExtractedEvent]:
-    """Read the description as a message that announces the event."""
-    event = stated.event
-    if not stated.description:
-        return []
-    heading = f"{event.title}\n\nWhen: {event.start:%d %B %Y, %H:%M}"
-    text = f"{heading}\n{stated.description[:MAX_DESCRIPTION_LENGTH]}"
-    return read_events(Passage(text, get_day(event.start), len(event.title)), context)
+def _is_same_event(event: ExtractedEvent, other: ExtractedEvent) -> bool:
+    if event.is_all_day or other.is_all_day:
+        is_same_day = get_day(event.start) == get_day(other.start)
+        return is_same_day and _is_same_name(event.title, other.title)
+    return has_same_start(event, other) and (
+        _share_word(event.title, other.title) or not SPECIFIC_NOUN.search(other.title.lower())
+    )
 
 
-def _add_location(event: ExtractedEvent, others: list[ExtractedEvent]) -> ExtractedEvent:
-    same_day = [item for item in others if get_day(item.start) == get_day(event.start)]
-    matches = [item for item in same_day if item.start == event.start] or same_day
-    if len(matches) != 1 or matches[0].location is None:
-        return event
-    doubts = {hold_reasons.UNCERTAIN_LOCATION}.intersection(matches[0].hold_reasons)
-    return hold_reasons.hold_event(replace(event, location=matches[0].location), doubts)
+def _is_same_name(first: str, second: str) -> bool:
+    """Whether one title has all words of the other, as "Pub quiz" has those of "Quiz"."""
+    shorter, longer = sorted(
+        (set(list_content_words(item.lower())) for item in (first, second)), key=len
+    )
+    return bool(shorter) and shorter <= longer
+
+
+def _is_subject_of(event: ExtractedEvent, sentence: Sentence) -> bool:
+    """Whether `sentence` names `event`, or refers to it as in "It starts at 7pm"."""
+    return _share_word(event.title, sentence.text) or bool(sentence.match(REFERRING_OPENING))
+
+
+def _share_word(first: str, second: str) -> bool:
+    return not set(list_content_words(first.lower())).isdisjoint(list_content_words(second.lower()))
+
+
+def _read_sentences(
+    event: ExtractedEvent, field: EvidenceField, text: str, context: ExtractionContext
+) -> list[Sentence]:
+    """Return the sentences of `text` in which `field` of `event` was read."""
+    sentences = []
+    for span in list_spans(event, field):
+        offset = max(0, span.start - SENTENCE_REACH)
+        passage = Passage(text[offset : span.end + SENTENCE_REACH], get_day(event.start))
+        own_span = TextSpan(span.start - offset, span.end - offset)
+        sentences.append(analyze_passage(passage, context.locale).get_sentence(own_span))
+    return sentences

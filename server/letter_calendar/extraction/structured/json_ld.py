@@ -2,6 +2,7 @@
 
 import html
 import json
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
@@ -15,8 +16,8 @@ from letter_calendar.extraction.structured.stated_event import (
     StatedEvent,
     attach_zone,
     clean_field,
+    find_platform,
     finish_event,
-    name_platform,
     read_change_kind,
     select_valid_end,
 )
@@ -24,6 +25,7 @@ from letter_calendar.extraction.travel.airports import Airport, load_airports
 from letter_calendar.extraction.types import ChangeKind, ExtractedEvent
 
 Node = dict[str, object]
+OFFSET = re.compile(r"(?:Z|[+-]\d\d:?\d\d)\Z")
 
 
 @dataclass(frozen=True)
@@ -180,7 +182,8 @@ def _read_event(node: Node, subject: str, account_zone: ZoneInfo) -> StatedEvent
     links = " ".join(_get_texts(node, LINK_PATHS))
     return StatedEvent(
         finish_event(event, [hold_reasons.TENTATIVE] if is_pending else []),
-        platform=name_platform(links) or (ONLINE_TEXT if is_online else None),
+        platform=find_platform(links) or (ONLINE_TEXT if is_online else None),
+        is_floating=origin is None and not OFFSET.search(_get_texts(node, mapping.start)[0]),
     )
 
 

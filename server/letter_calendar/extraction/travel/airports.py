@@ -34,6 +34,7 @@ class Airport:
     city: str
     name: str
     region: str
+    country: str
     zone_key: str
     latitude: float
     longitude: float
@@ -48,7 +49,14 @@ def load_airports() -> dict[str, Airport]:
     cities |= {code: area["name"] for area in areas for code in area["airports"]} | CITY_NAMES
     return {
         code.lower(): Airport(
-            code, cities[code].strip(), row["name"], row["subd"], row["tz"], row["lat"], row["lon"]
+            code,
+            cities[code].strip(),
+            row["name"],
+            row["subd"],
+            row["country"],
+            row["tz"],
+            row["lat"],
+            row["lon"],
         )
         for code, row in rows.items()
     }

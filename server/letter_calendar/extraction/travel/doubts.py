@@ -4,22 +4,18 @@ from collections.abc import Iterator
 from itertools import pairwise
 
 from letter_calendar.extraction import hold_reasons
+from letter_calendar.extraction.assembly.checks.dates import MAX_USUAL_LEAD_TIME, check_mention
 from letter_calendar.extraction.grammar.date_ranges import DateMention
-from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.travel.legs import MAX_LINES_ABOVE, Leg
 from letter_calendar.extraction.travel.lines import Side
+from letter_calendar.extraction.travel.localities import has_offset_of
 from letter_calendar.extraction.types import HoldReason, TextSpan
 from letter_calendar.extraction.vocabulary import travel
+from letter_calendar.extraction.vocabulary.localities import OPERATOR_ZONES
 
 # A date or a time this many lines from a leg's times must be explained by some leg.
 NEAR_LINE_COUNT = 2
-
-DATE_DOUBT_REASONS = {
-    DateDoubt.RELATIVE_DAY_CONFLICT: hold_reasons.RELATIVE_DAY_CONFLICT,
-    DateDoubt.AMBIGUOUS_ORDER: hold_reasons.AMBIGUOUS_ORDER,
-    DateDoubt.DISTANT_WITHOUT_YEAR: hold_reasons.MISSING_YEAR,
-}
 
 
 def list_doubts(leg: Leg, legs: list[Leg], is_flight: bool) -> list[HoldReason]:
@@ -35,22 +31,21 @@ def list_doubts(leg: Leg, legs: list[Leg], is_flight: bool) -> list[HoldReason]:
     ]
 
 
-def check_mention(mention: DateMention, analysis: Analysis) -> Iterator[HoldReason]:
-    if mention.doubt is DateDoubt.WEEKDAY_CONFLICT and mention.expression.weekday is not None:
-        yield hold_reasons.describe_weekday_conflict(mention.first_date, mention.expression.weekday)
-    if mention.doubt in DATE_DOUBT_REASONS:
-        yield DATE_DOUBT_REASONS[mention.doubt]
-    if not mention.is_calendar_date and not analysis.passage.is_reference_date_known:
-        yield hold_reasons.UNKNOWN_SENT_DATE
+def check_day(mention: DateMention, analysis: Analysis) -> Iterator[HoldReason]:
+    yield from check_mention(mention, analysis)
+    if mention.first_date - analysis.passage.reference_date > MAX_USUAL_LEAD_TIME:
+        yield hold_reasons.YEAR_CONFLICT
 
 
 def _check_date(leg: Leg, legs: list[Leg]) -> Iterator[HoldReason]:
     mention, ticket = leg.day.mention, leg.ticket
-    yield from check_mention(mention, ticket.analysis)
     travel_days = {
         moment.date() for item in legs for moment in (item.timing.start, item.timing.end) if moment
     }
     near = ticket.get_span(leg.departure.line.index - 1, leg.last_clock.line.index + 1)
+    own_days = [day for day in select_within(ticket.days, near) if day.value in travel_days]
+    for day in (leg.day, *own_days):
+        yield from check_day(day.mention, ticket.analysis)
     has_other_day = any(
         day.value not in travel_days
         and day.value > ticket.analysis.passage.reference_date
@@ -102,16 +97,20 @@ def _check_zones(leg: Leg, legs: list[Leg], is_flight: bool) -> Iterator[HoldRea
     is_stated = leg.departure.zone and leg.last_clock.zone
     # Few stations have a known zone, so one that is abroad casts doubt on all legs.
     is_certain = all(item.timing.is_zone_certain for item in ([leg] if is_flight else legs))
-    if not is_stated and (is_unknown or not is_certain):
+    is_operator_abroad = not is_flight and any(
+        leg.ticket.analysis.whole.search(operator) and not has_offset_of(leg.timing.start, keys)
+        for operator, keys in OPERATOR_ZONES.items()
+    )
+    if not is_stated and (is_unknown or not is_certain or is_operator_abroad):
         yield hold_reasons.LOCAL_TIMES
 
 
 def _check_sequence(first: Leg, second: Leg) -> Iterator[HoldReason]:
     """A traveller is on one leg at a time, and goes on from where the last one ended."""
     first_end = first.timing.end or first.timing.start
-    if second.timing.start < first_end or second.route.origin.is_same_place(first.route.origin):
+    if second.timing.start < first_end or second.route.origin.is_same_location(first.route.origin):
         yield hold_reasons.OPTIONS
-    elif not second.route.origin.is_same_place(first.route.destination):
+    elif not second.route.origin.is_same_location(first.route.destination):
         is_same_day = second.timing.start.date() == first_end.date()
         if is_same_day or not (second.route.origin.side or second.route.origin.airports):
             yield hold_reasons.UNCERTAIN_LOCATION

@@ -49,7 +49,7 @@ class Stop:
     def key(self) -> str:
         return self.name.text if self.name else self.code or ""
 
-    def is_same_place(self, other: "Stop") -> bool:
+    def is_same_location(self, other: "Stop") -> bool:
         if self.airports and other.airports:
             return any(
                 airports.measure_distance(*pair) <= MAX_CITY_DISTANCE_KM

@@ -6,11 +6,6 @@ from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.layout.analysis import Analysis
-from letter_calendar.extraction.travel.changes import (
-    find_announced_change,
-    has_later_change,
-    list_status_doubts,
-)
 from letter_calendar.extraction.travel.doubts import list_doubts
 from letter_calendar.extraction.travel.legs import (
     MAX_LINES_ABOVE,
@@ -19,6 +14,7 @@ from letter_calendar.extraction.travel.legs import (
 )
 from letter_calendar.extraction.travel.lines import Side, list_readings
 from letter_calendar.extraction.travel.names import format_name, format_origin
+from letter_calendar.extraction.travel.status import BOOKING_CONFIDENCE, Status, read_status
 from letter_calendar.extraction.travel.tickets import read_ticket
 from letter_calendar.extraction.types import (
     ChangeKind,
@@ -28,9 +24,8 @@ from letter_calendar.extraction.types import (
     TextSpan,
 )
 from letter_calendar.extraction.vocabulary import travel
+from letter_calendar.extraction.vocabulary.booking_status import CANCELLED_STATUS
 
-# A leg's date, times and stops confirm each other, as an event's weekday, year and location do.
-LEG_CONFIDENCE = 0.96
 # A text with more times is a timetable.
 MAX_CLOCK_COUNT = 120
 
@@ -56,26 +51,34 @@ def read_itinerary(analysis: Analysis, mode: str, account_zone: ZoneInfo) -> Iti
     old_legs = [leg for leg in legs if _is_old_version(leg)]
     current = _remove_repeats([leg for leg in legs if leg not in old_legs] or legs)
     first_line = legs[0].departure.line.excerpt
-    change_kind = find_announced_change(analysis, first_line.end)
+    status = read_status(analysis, TextSpan(first_line.end - 1, legs[-1].last_clock.span.end))
     if 0 < len(old_legs) < len(legs):
-        change_kind = ChangeKind.MOVED
-    shared = list_status_doubts(analysis, change_kind, legs[-1].last_clock.span.end)
-    if not change_kind and has_later_change(analysis, first_line.end):
-        shared.append(hold_reasons.POSSIBLE_CHANGE)
+        status = Status(ChangeKind.MOVED, [])
     events = []
-    for leg in current:
-        event = _create_event(leg, mode)
-        previous_start = _find_previous_start(leg, old_legs)
-        events.append(
-            hold_reasons.hold_event(
-                replace(event, change_kind=change_kind, previous_start=previous_start),
-                shared + list_doubts(leg, current, is_flight),
-            )
+    for leg, own_status in zip(current, _list_statuses(current, status), strict=True):
+        event = replace(
+            _create_event(leg, mode), previous_start=_find_previous_start(leg, old_legs)
         )
+        doubts = list_doubts(leg, current, is_flight)
+        events.append(hold_reasons.hold_event(own_status.apply_to(event), doubts))
     spans = [
         leg.ticket.get_span(leg.departure.line.index, leg.last_clock.line.index) for leg in legs
     ]
     return Itinerary(events, spans, _list_unread_spans(legs))
+
+
+def _list_statuses(legs: list[Leg], shared: Status) -> list[Status]:
+    """A cancellation in the paragraphs of only some legs is not that of the others."""
+    analysis = legs[0].ticket.analysis
+    blocks = {item.block_index for item in analysis.sentences if item.search(CANCELLED_STATUS)}
+    flags = [analysis.get_sentence(leg.departure.span).block_index in blocks for leg in legs]
+    if all(flags) or not any(flags) or shared.change_kind is ChangeKind.MOVED:
+        return [shared] * len(legs)
+    cancelled, other = (
+        Status(ChangeKind.CANCELLED, []),
+        Status(None, [hold_reasons.POSSIBLE_CHANGE]),
+    )
+    return [cancelled if is_cancelled else other for is_cancelled in flags]
 
 
 def _list_unread_spans(legs: list[Leg]) -> list[TextSpan]:
@@ -97,8 +100,8 @@ def _select_journeys(legs: list[Leg], is_flight: bool) -> list[Leg]:
     return [
         leg
         for leg in legs
-        if any(map(leg.route.origin.is_same_place, stops))
-        or any(map(leg.route.destination.is_same_place, stops))
+        if any(map(leg.route.origin.is_same_location, stops))
+        or any(map(leg.route.destination.is_same_location, stops))
     ]
 
 
@@ -144,7 +147,7 @@ def _is_old_version(leg: Leg) -> bool:
 def _remove_repeats(legs: list[Leg]) -> list[Leg]:
     """Of the legs with one departure, keep the most exact: a summary leaves out connections."""
 
-    def rank(leg: Leg) -> tuple[bool, bool, bool, datetime, bool]:
+    def compute_rank(leg: Leg) -> tuple[bool, bool, bool, datetime, bool]:
         timing = leg.timing
         end = timing.end or timing.start
         is_uncertain = not leg.route.is_certain
@@ -157,7 +160,7 @@ def _remove_repeats(legs: list[Leg]) -> list[Leg]:
         )
 
     by_departure: dict[datetime, Leg] = {}
-    for leg in sorted(legs, key=rank):
+    for leg in sorted(legs, key=compute_rank):
         by_departure.setdefault(leg.timing.start.replace(tzinfo=None), leg)
     return sorted(by_departure.values(), key=lambda leg: leg.timing.start)
 
@@ -166,7 +169,7 @@ def _find_previous_start(leg: Leg, old_legs: list[Leg]) -> date | None:
     starts = (
         old.timing.start
         for old in old_legs
-        if old is not leg and old.route.origin.is_same_place(leg.route.origin)
+        if old is not leg and old.route.origin.is_same_location(leg.route.origin)
     )
     return next(starts, None)
 
@@ -179,7 +182,7 @@ def _create_event(leg: Leg, mode: str) -> ExtractedEvent:
         title=f"{mode} to {format_name(destination)}",
         start=start,
         end=end.astimezone(start.tzinfo) if end else None,
-        confidence=LEG_CONFIDENCE,
+        confidence=BOOKING_CONFIDENCE,
         location=format_origin(origin),
         evidence=(
             Evidence(EvidenceField.TITLE, destination.span),

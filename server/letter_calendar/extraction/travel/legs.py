@@ -11,7 +11,7 @@ from letter_calendar.extraction.travel.fields import Stop
 from letter_calendar.extraction.travel.lines import Side
 from letter_calendar.extraction.travel.routes import Route, choose_route
 from letter_calendar.extraction.travel.tickets import Ticket
-from letter_calendar.extraction.travel.timing import ONE_DAY, Timing, time_leg
+from letter_calendar.extraction.travel.timing import ONE_DAY, Timing, compute_timing
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import travel
 
@@ -108,10 +108,12 @@ def _read_leg(
     if route is None:
         return None
 
-    def time_on(day: date) -> Timing:
-        return time_leg(route.origin, route.destination, departure, arrival, day, account_zone)
+    def compute_timing_on(day: date) -> Timing:
+        return compute_timing(
+            route.origin, route.destination, departure, arrival, day, account_zone
+        )
 
-    day, timing = days[0], time_on(days[0].value)
+    day, timing = days[0], compute_timing_on(days[0].value)
     if timing.end and timing.end.date() != day.value:
         # The nearest date can be that of the arrival.
         shift = timing.end.date() - day.value
@@ -119,10 +121,10 @@ def _read_leg(
         earlier = (item for item in before[-2:] if item.value == day.value - shift)
         if not is_confirmed and (day in inner or _ends_pair(day, before)):
             day = next(earlier, day)
-            timing = time_on(day.value)
+            timing = compute_timing_on(day.value)
     if previous and previous.timing.end and _is_connection(previous, route, day):
         while timing.start < previous.timing.end:
-            timing = time_on(timing.start.date() + ONE_DAY)
+            timing = compute_timing_on(timing.start.date() + ONE_DAY)
     return Leg(ticket, departure, arrival, route, day, timing)
 
 
@@ -135,7 +137,7 @@ def _is_connection(previous: Leg, route: Route, day: Day) -> bool:
     """Whether the leg goes on from the previous one, and has no date of its own."""
     is_shared = day.span.start < previous.last_clock.line.excerpt.end
     is_near = previous.timing.start.date() - day.value <= MAX_DATE_SHIFT
-    return is_shared and is_near and route.origin.is_same_place(previous.route.destination)
+    return is_shared and is_near and route.origin.is_same_location(previous.route.destination)
 
 
 def _is_new_version(ticket: Ticket, departure: Clock, previous: Leg) -> bool:
@@ -180,11 +182,11 @@ def _list_free_stops(
     start = max(window.start, _find_end(previous, ticket, departure) if previous else 0)
     stops = select_within(ticket.stops, TextSpan(start, end))
 
-    def measure_remoteness(stop: Stop) -> tuple[bool, int]:
+    def compute_line_distance(stop: Stop) -> tuple[bool, int]:
         distance = min(abs(stop.line.index - clock.line.index) for clock in (departure, last))
         return not stop.is_well_known and distance > 1, distance
 
-    nearest = sorted(stops, key=measure_remoteness)[:MAX_STOP_COUNT]
+    nearest = sorted(stops, key=compute_line_distance)[:MAX_STOP_COUNT]
     return sorted(nearest, key=lambda stop: stop.span.start)
 
 
@@ -198,8 +200,8 @@ def _find_end(leg: Leg, ticket: Ticket, next_departure: Clock) -> int:
     known = [stop for stop in below if stop.is_well_known and stop.line is not next_departure.line]
     if (
         len(known) > 1
-        and known[0].is_same_place(route.origin)
-        and known[1].is_same_place(route.destination)
+        and known[0].is_same_location(route.origin)
+        and known[1].is_same_location(route.destination)
         and known[1].side is not Side.DEPARTURE
         and not _is_new_version(ticket, next_departure, leg)
     ):

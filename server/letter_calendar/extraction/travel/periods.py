@@ -1,10 +1,12 @@
 """Reads the start and the end of a stay or a rental from the dates and times near their labels."""
 
 import re
+from bisect import bisect_left, bisect_right
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from itertools import pairwise
+from operator import attrgetter
 
 from letter_calendar.extraction.grammar.time_mention import TimeMention
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
@@ -19,6 +21,8 @@ MAX_VALUE_DISTANCE = 5
 MAX_LENGTH = timedelta(days=90)
 # A label has at most this many characters before it on its line.
 MAX_LABEL_LEAD_LENGTH = 12
+
+get_line_index = attrgetter("line.index")
 
 
 @dataclass(frozen=True)
@@ -43,7 +47,9 @@ def find_periods(
     times = _read_labelled_times(lines, analysis, cues)
     for line in lines:
         if line.excerpt.match(stays.HOTEL_SEGMENT):
-            pair = _choose_days([day for day in days if day.line.index >= line.index], line, line)
+            pair = _choose_days(
+                days[bisect_left(days, line.index, key=get_line_index) :], line, line
+            )
             yield from [Period(*pair, line)] if pair else []
         elif _has_label(line, cues[0]):
             below = lines[line.index : line.index + MAX_LABEL_DISTANCE]
@@ -60,15 +66,12 @@ def _has_label(line: Line, cue: re.Pattern[str]) -> bool:
 
 def _choose_days(days: list[Day], start_line: Line, end_line: Line) -> tuple[Bound, Bound] | None:
     """Return the range, or the two successive dates, that stand nearest to the two labels."""
-    first_index, last_index = (
-        start_line.index - MAX_VALUE_DISTANCE,
-        end_line.index + MAX_VALUE_DISTANCE,
-    )
+    first_index = bisect_left(days, start_line.index - MAX_VALUE_DISTANCE, key=get_line_index)
+    last_index = bisect_right(days, end_line.index + MAX_VALUE_DISTANCE, key=get_line_index)
     near = [
         day
-        for day in days
-        if first_index <= day.line.index <= last_index and not day.line.is_prose
-        if not day.line.is_subject
+        for day in days[first_index:last_index]
+        if not (day.line.is_prose or day.line.is_subject)
     ]
     pairs = [
         *(

@@ -7,7 +7,7 @@ from itertools import combinations
 from letter_calendar.extraction.travel.clocks import Clock
 from letter_calendar.extraction.travel.fields import Stop
 from letter_calendar.extraction.travel.lines import Side
-from letter_calendar.extraction.travel.timing import time_flight
+from letter_calendar.extraction.travel.timing import compute_flight_timing
 
 # A route's cost is in lines between each stop and its time, plus these.
 UNLABELLED_COST = 1.5
@@ -42,8 +42,8 @@ def choose_route(
     best = min(costs, key=costs.__getitem__, default=None)
     if best is None or costs[best] > MAX_COST:
         return None
-    has_rival = any(
-        cost < costs[best] + MIN_MARGIN and not all(map(Stop.is_same_place, pair, best))
+    has_alternative = any(
+        cost < costs[best] + MIN_MARGIN and not all(map(Stop.is_same_location, pair, best))
         for pair, cost in costs.items()
     )
     is_aligned = arrival and _get_offset(best[0], departure) == _get_offset(best[1], arrival)
@@ -55,14 +55,14 @@ def choose_route(
     )
     is_evident = is_evident and not (is_enclosed and best[0].line is best[1].line)
     origin, destination = (_add_code(stop, stops) for stop in best)
-    return Route(origin, destination, bool(is_evident) and not has_rival)
+    return Route(origin, destination, bool(is_evident) and not has_alternative)
 
 
 def _can_form_route(origin: Stop, destination: Stop, arrival: Clock | None) -> bool:
     if origin.side is Side.ARRIVAL or destination.side is Side.DEPARTURE:
         return False
     is_evident = arrival or all(stop.side or stop.code for stop in (origin, destination))
-    return bool(is_evident) and not origin.is_same_place(destination)
+    return bool(is_evident) and not origin.is_same_location(destination)
 
 
 def _get_offset(stop: Stop, clock: Clock) -> int:
@@ -89,9 +89,9 @@ def _compute_cost(
         stop
         for stop in stops
         if origin.span.start < stop.span.start < max(destination.span.start, last.line.excerpt.end)
-        if not any(map(stop.is_same_place, pair))
+        if not any(map(stop.is_same_location, pair))
     ]
-    timing = time_flight(origin, destination, departure, arrival, day)
+    timing = compute_flight_timing(origin, destination, departure, arrival, day)
     return (
         abs(first)
         + abs(second)

@@ -85,8 +85,8 @@ def _order_airports(stops: list[Stop]) -> list[Stop]:
     known = [stop for stop in stops if stop.is_well_known]
     if not known or any(stop.side or stop.line.is_prose for stop in known):
         return stops
-    others = [stop for stop in known if not stop.is_same_place(known[0])]
-    if not others or not all(stop.is_same_place(others[0]) for stop in others):
+    others = [stop for stop in known if not stop.is_same_location(known[0])]
+    if not others or not all(stop.is_same_location(others[0]) for stop in others):
         return stops
     sides = {stop: Side.ARRIVAL if stop in others else Side.DEPARTURE for stop in known}
     return [replace(stop, side=sides.get(stop, stop.side)) for stop in stops]
@@ -102,7 +102,7 @@ def _split_fields(line: Line, text: str) -> Iterator[tuple[Excerpt, re.Match[str
 
 def _is_route(origin: Stop, destination: Stop, link: str) -> bool:
     """A dash also links a city with its airport or its country, and a stop with a remark."""
-    if link == "origin" or origin.side is Side.ARRIVAL or origin.is_same_place(destination):
+    if link == "origin" or origin.side is Side.ARRIVAL or origin.is_same_location(destination):
         return False
     between = origin.line.excerpt.slice(origin.span.end, destination.span.start)
     # In "Ann, you're going to York", the first name is no origin.

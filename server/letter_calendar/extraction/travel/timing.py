@@ -5,11 +5,10 @@ from datetime import UTC, date, datetime, timedelta
 from itertools import product
 from zoneinfo import ZoneInfo
 
-from letter_calendar.extraction.grammar.zone_names import find_locality_key
 from letter_calendar.extraction.travel.airports import is_flight_time, measure_distance
 from letter_calendar.extraction.travel.clocks import Clock
 from letter_calendar.extraction.travel.fields import Stop
-from letter_calendar.extraction.vocabulary.travel import TERMINALS_BY_ZONE
+from letter_calendar.extraction.travel.localities import find_station_zone_keys, has_offset_of
 
 ONE_DAY = timedelta(days=1)
 # A longer leg by land or sea is more often two departures that were taken for one leg.
@@ -24,7 +23,7 @@ class Timing:
     is_length_plausible: bool
 
 
-def time_leg(
+def compute_timing(
     origin: Stop,
     destination: Stop,
     departure: Clock,
@@ -33,23 +32,24 @@ def time_leg(
     account_zone: ZoneInfo,
 ) -> Timing:
     """Give each time the zone of its stop, or else the one that it states or the account's."""
-    if timing := time_flight(origin, destination, departure, arrival, day):
+    if timing := compute_flight_timing(origin, destination, departure, arrival, day):
         return (
             timing
             if timing.is_zone_certain
-            else _prefer_home(origin, destination, timing, account_zone)
+            else _prefer_account_zone(origin, destination, timing, account_zone)
         )
-    keys = [_find_zone_key(origin), _find_zone_key(destination)]
-    zones = [ZoneInfo(key) for key in keys if key]
-    if len(zones) == 2 and len({zone.key.split("/")[0] for zone in zones}) == 1:
-        start, end = _combine(departure, arrival, day, *zones)
-        return Timing(start, end, True, end is None or end - start <= MAX_SURFACE_LENGTH)
-    start, end = _combine(departure, arrival, day, account_zone, account_zone)
-    is_at_home = not zones or any(start.astimezone(zone).hour == start.hour for zone in zones)
-    return Timing(start, end, is_at_home, end is None or end - start <= MAX_SURFACE_LENGTH)
+    local = datetime.combine(day, departure.value, account_zone)
+    keys = [key for stop in (origin, destination) if (key := _find_zone_key(stop, local))]
+    is_known = len(keys) == 2 and len({key.split("/")[0] for key in keys}) == 1
+    zones = map(ZoneInfo, keys) if is_known else (account_zone, account_zone)
+    start, end = _combine(departure, arrival, day, *zones)
+    is_certain = is_known or not keys or has_offset_of(local, keys)
+    return Timing(start, end, is_certain, end is None or end - start <= MAX_SURFACE_LENGTH)
 
 
-def _prefer_home(origin: Stop, destination: Stop, timing: Timing, account_zone: ZoneInfo) -> Timing:
+def _prefer_account_zone(
+    origin: Stop, destination: Stop, timing: Timing, account_zone: ZoneInfo
+) -> Timing:
     """The nearest of several cities with one name is certain if it is in the account's zone."""
     ends = ((origin, timing.start), (destination, timing.end))
     is_certain = origin.is_well_known and all(
@@ -61,7 +61,7 @@ def _prefer_home(origin: Stop, destination: Stop, timing: Timing, account_zone: 
     return replace(timing, is_zone_certain=is_certain)
 
 
-def time_flight(
+def compute_flight_timing(
     origin: Stop, destination: Stop, departure: Clock, arrival: Clock | None, day: date
 ) -> Timing | None:
     """Of cities with one name, those are meant that are as far apart as the flight is long."""
@@ -103,12 +103,10 @@ def _localize(clock: Clock, day: date, stop_zone: ZoneInfo) -> datetime:
     return local.replace(tzinfo=clock.zone.get_zone(stop_zone))
 
 
-def _find_zone_key(stop: Stop) -> str | None:
+def _find_zone_key(stop: Stop, local: datetime) -> str | None:
+    """Of cities with one name, the one in the zone of `local` is meant."""
     if stop.airports:
         keys = {airport.zone_key for airport in stop.airports}
         return keys.pop() if len(keys) == 1 and stop.is_well_known else None
-    words = stop.key.replace("-", " ").split()
-    # "Belfast City", then "Belfast"
-    names = (" ".join(words[:count]) for count in range(len(words), 0, -1))
-    terminals = (key for key, pattern in TERMINALS_BY_ZONE.items() if pattern.match(stop.key))
-    return next(terminals, None) or next(filter(None, map(find_locality_key, names)), None)
+    candidates = sorted(find_station_zone_keys(stop.key))
+    return min(candidates, key=lambda key: not has_offset_of(local, [key]), default=None)

@@ -134,52 +134,14 @@ PARALLEL_HEADER = re.compile(
     r"(?:^|\t)(?:your )?(?:out(?:bound|ward)|going out|departing|previous|original|old|was)\b"
     r"[^\t]{0,30}\t+(?:your )?(?:return|inbound|coming back|new|updated|revised|now)\b[^\t]{0,30}\Z"
 )
-# "Your flight has been delayed", which the general cues of a move leave out.
-RETIMING_WORDS = compile_terms(r"""
-    (?:is|been|was|are) (?:now )?(?:delayed|re-?timed|amended|modified|changed), new departure time
-    (?:flight|schedule|itinerary|reservation|time|booking) (?:change|delay)d?(?! fee| polic)
-    (?:has|have) changed, (?:will )?now (?:depart|leave)s?, re-?booked you, changes? to your
-    change of reservation, (?:updated|revised|new) (?:itinerary|schedule|flight details|booking)
-""")
-# With one of these, the journey is only on offer.
-UNBOOKED_WORDS = compile_terms(r"""
-    (?:price|fare) (?:alert|drop)s?, (?:complete|finish|continue) your (?:booking|purchase)
-    still (?:interested|thinking|looking), your (?:recent |saved )?search
-    quot(?:e|ation)(?! your| this)
-    wait-?list(?:ed)?, stand-?by, not (?:yet )?(?:been )?(?:booked|confirmed|ticketed), on hold
-    option (?:\d|[ab]|one|two), (?:not|\w+n't) (?:book|purchas|ticket)ed
-    (?:proposed|suggested|tentative|provisional|possible) (?:flight|train|itinerar|schedule|trip)\w*
-    awaiting (?:payment|approval), pending (?:payment|approval), (?:shall|should) i book
-    (?:flight|train|travel) options, which (?:one|flight|train), (?:flights|fares|prices) from \x00+
-""")
-# The ports and stations of the crossings between Britain and the Continent.
-TERMINALS_BY_ZONE = {
-    "Europe/London": compile_terms("""
-        dover, folkestone, harwich, hull, newcastle, newhaven, plymouth, poole, portsmouth
-        st.? pancras
-    """),
-    "Europe/Paris": compile_terms("""
-        caen, calais, cherbourg, dieppe, dunkirk, le havre, lille, roscoff, st.? malo
-    """),
-    "Europe/Amsterdam": compile_terms("hoek van holland, hook of holland, ijmuiden, rotterdam"),
-    "Europe/Madrid": compile_terms("bilbao, santander"),
-}
 LENGTH_WORDS = compile_terms(
     r"duration, (?:travel|journey|flight) time, \d+ ?h(?:rs?|ours?)? ?\d+ ?m\w*"
 )
-CANCELLED_STATUS = re.compile(r"(?:(?<=[\n\t|])|status:? ) ?cancell?ed(?= ?(?:[\n\t|]|\Z))")
-# A link or a condition that offers a change.
-CHANGE_OFFER = compile_terms(r"""
-    you (?:can|may), free, make, manage, request, how to, allowed, permitted, subject to, rules
-    (?<!has )(?<!have )(?:change|cancel|amend|modify)(?: or \w+)? (?:your|my|this|flights?|booking)
-""")
-STAY_WORDS = compile_terms(r"stay, hotel, car (?:hire|rental), rental car")
-# A title with one of these is about the ticket itself.
-TICKET_WORDS = compile_terms(r"""
-    flights?, trains?, ferry, sailing, coach, bus, trip, journey, travel, itinerary
-    booking, reservation, confirm\w+, check[ -]?in, boarding, depart\w*, arriv\w+, return, outbound
-    airlines?, airways, air, terminal, class, fare, receipt, payment, cancel\w*, passengers?
-    bag\w*, seats?, (?:e-?)?tickets?
+# A title with one of these is about the booking itself.
+BOOKING_TITLE = compile_terms(r"""
+    flights?, trains?, ferry, sailing, coach, bus, trip, journey, travel, itinerary, stay, hotel
+    booking, reservation, confirm\w+, check[ -]?(?:in|out), depart\w*, arriv\w+, return, outbound
+    airlines?, airways, hire, rental, (?:e-?)?tickets?
 """)
 # With one of these, the text is about a journey that someone will make.
 BOOKING_WORDS = compile_terms(rf"""
