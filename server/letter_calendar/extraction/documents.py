@@ -20,6 +20,7 @@ from letter_calendar.extraction.types import (
     ExtractedEvent,
     Extraction,
     ExtractionContext,
+    HoldReason,
 )
 
 # The furthest that "a week on Friday" reaches.
@@ -35,6 +36,9 @@ READING_CODES = {
     "unclear_title",
     "unclear_location",
 }
+UNCERTAIN_DATELINE_REASON = HoldReason(
+    "uncertain_dateline", "The date may be the letter’s own. Please check it."
+)
 
 
 def extract_documents(
@@ -69,22 +73,37 @@ def _read_document(
         ignored_spans=document.ignored_spans,
         text_lines=document.text_lines,
     )
-    if dateline := find_dateline(document.text, sent_date, context.locale):
-        passage = replace(
-            passage,
-            reference_date=dateline.reference_date,
-            is_reference_date_known=True,
-            ignored_spans=(*document.ignored_spans, dateline.head_span),
-            text_lines=tuple(
-                line
-                for line in document.text_lines
-                if not overlaps_any(line.span, [dateline.head_span])
-            ),
-        )
-    events = remove_duplicates(select_upcoming(read_events(passage, context), context))
-    if dateline:
-        events = [_cite_dateline(event, dateline) for event in events]
+    dateline = find_dateline(document.text, sent_date, context.locale)
+    if dateline is None:
+        return refine_events(_read_upcoming_events(passage, context), document)
+    events = [
+        _cite_dateline(event, dateline)
+        for event in _read_upcoming_events(_apply_dateline(passage, dateline), context)
+    ]
+    if not events and not dateline.is_certain:
+        # The page has no other date, so this one may be the event's.
+        events = [
+            hold_reasons.hold_event(event, [UNCERTAIN_DATELINE_REASON])
+            for event in _read_upcoming_events(passage, context)
+            if not event.is_all_day
+        ]
     return refine_events(events, document)
+
+
+def _read_upcoming_events(passage: Passage, context: ExtractionContext) -> list[ExtractedEvent]:
+    return remove_duplicates(select_upcoming(read_events(passage, context), context))
+
+
+def _apply_dateline(passage: Passage, dateline: Dateline) -> Passage:
+    return replace(
+        passage,
+        reference_date=dateline.reference_date,
+        is_reference_date_known=dateline.is_certain,
+        ignored_spans=(*passage.ignored_spans, dateline.head_span),
+        text_lines=tuple(
+            line for line in passage.text_lines if not overlaps_any(line.span, [dateline.head_span])
+        ),
+    )
 
 
 def _cite_dateline(event: ExtractedEvent, dateline: Dateline) -> ExtractedEvent:

@@ -31,5 +31,9 @@ TEXT_LENGTH = Limit("text_length", 2_000_000, "This is too long to read")
 MENTION_COUNT = Limit("mention_count", 30_000, "This has too many dates and times to read")
 # Each PDF or image can take seconds of OCR.
 DOCUMENT_COUNT = Limit("document_count", 20, "This email has too many PDFs and images to read")
+# A page of terms in the smallest print has about 20,000.
+PAGE_CHARACTER_COUNT = Limit("page_character_count", 50_000, "A page has too much text to read")
+# Layout takes time in the square of a page's lines and cells. A year planner has about 750.
+PAGE_SEGMENT_COUNT = Limit("page_segment_count", 1_500, "A page has too much text to read")
 # A school's calendar for a whole year has about 150 entries.
 EVENT_COUNT = Limit("event_count", 400, "This has too many events to add at once")

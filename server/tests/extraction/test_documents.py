@@ -57,6 +57,30 @@ def test_relative_date_on_an_undated_page_is_held():
     ]
 
 
+def extract_letter(*lines):
+    page = "".join(show_text(72, 100 + 30 * row, 12, line) for row, line in enumerate(lines))
+    return RuleBasedExtractor().extract_files([write_pdf(page)], create_context()).events
+
+
+@pytest.mark.parametrize("head", [("18 January 2027", "Dear Parents,"), ("Week of January 18",)])
+def test_date_relative_to_a_future_dateline_is_held(head):
+    (event,) = extract_letter(*head, "The concert is tomorrow at 7pm in the Town Hall.")
+
+    assert "unknown_sent_date" in list_codes(event)
+
+
+def test_future_dateline_is_the_date_of_an_event_that_has_no_other():
+    (event,) = extract_letter(
+        "Winter Wonderland", "22 January 2027", "Dear Parents,", "Join us at 6pm in the Town Hall."
+    )
+
+    assert (event.start, is_filed(event)) == (parse_moment("2027-01-22 18:00"), False)
+
+
+def test_future_dateline_of_a_letter_without_a_time_is_no_event():
+    assert extract_letter("18 January 2027", "Dear Parents,", "Please label all uniform.") == ()
+
+
 def test_attachment_gives_its_event_with_boxes_on_its_page():
     extraction = extract_attachment(write_page(ANNOUNCEMENT))
 

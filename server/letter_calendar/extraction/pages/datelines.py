@@ -6,6 +6,7 @@ from datetime import date, timedelta
 
 from letter_calendar.extraction.grammar.date_ranges import DateMention, find_dates
 from letter_calendar.extraction.grammar.folding import fold_text
+from letter_calendar.extraction.pages.vocabulary import has_date_or_time
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 
@@ -16,6 +17,8 @@ MAX_MASTHEAD_LENGTH = 120
 MAX_WEEK_END_LENGTH = 20
 # A letter older than this is not being scanned for its events; the date is something else.
 MAX_AGE_DAY_COUNT = 180
+# An older date without a year is more likely the coming one.
+MAX_YEARLESS_AGE_DAY_COUNT = 90
 # A letter or a newsletter can be dated for the day on which it is to go out.
 MAX_POSTDATED_DAY_COUNT = 14
 # An older date that follows another cell is in a calendar's first row.
@@ -44,26 +47,36 @@ class Dateline:
     """The day from which the page's relative dates count."""
     head_span: TextSpan
     """The text that describes no event: the date, with a newsletter's name above it."""
+    is_certain: bool
+    """False for a week's heading, and for a future date, which can also be an event's."""
 
 
 def find_dateline(text: str, sent_date: date, locale: str) -> Dateline | None:
     head = fold_text(text[:HEAD_LENGTH])
     # From the earliest day that a page can have, a date without a year resolves to a recent one.
-    earliest_date = sent_date - timedelta(days=MAX_AGE_DAY_COUNT)
-    mentions = [item for item in find_dates(head, earliest_date, locale) if item.is_calendar_date]
+    earliest_date = sent_date - timedelta(days=MAX_YEARLESS_AGE_DAY_COUNT)
+    mentions = find_dates(head, earliest_date, locale)
     for mention in mentions:
-        if _is_issue_date(mention, head, sent_date):
-            before = head[: mention.span.start]
-            is_masthead = MASTHEAD_LEAD.search(before) and len(before) <= MAX_MASTHEAD_LENGTH
+        if mention.is_calendar_date and _is_issue_date(mention, head, sent_date):
+            is_masthead = _is_masthead(head[: mention.span.start])
             head_span = TextSpan(0, mention.span.end) if is_masthead else mention.span
-            return Dateline(mention.span, mention.first_date, head_span)
-    for mention in mentions:
-        line = _extend_to_line_end(mention.span, head)
-        is_heading = line.end - mention.span.end <= MAX_WEEK_END_LENGTH
-        if is_heading and WEEK_LEAD.search(head, endpos=mention.span.start):
-            # A bare weekday is the next one after the reference date.
-            return Dateline(mention.span, mention.first_date - timedelta(days=1), line)
-    return None
+            is_certain = mention.first_date <= sent_date
+            return Dateline(mention.span, mention.first_date, head_span, is_certain)
+    return _read_week_heading(mentions[0], head) if mentions else None
+
+
+def _is_masthead(text: str) -> bool:
+    is_short = len(text) <= MAX_MASTHEAD_LENGTH
+    return is_short and bool(MASTHEAD_LEAD.search(text)) and not has_date_or_time(text)
+
+
+def _read_week_heading(mention: DateMention, head: str) -> Dateline | None:
+    line = _extend_to_line_end(mention.span, head)
+    is_heading = mention.is_calendar_date and line.end - mention.span.end <= MAX_WEEK_END_LENGTH
+    if not is_heading or not WEEK_LEAD.search(head, endpos=mention.span.start):
+        return None
+    # A bare weekday is the next one after the reference date.
+    return Dateline(mention.span, mention.first_date - timedelta(days=1), line, is_certain=False)
 
 
 def _extend_to_line_end(span: TextSpan, head: str) -> TextSpan:
@@ -78,13 +91,16 @@ def _is_issue_date(mention: DateMention, head: str, sent_date: date) -> bool:
         return False
     if MASTHEAD_LEAD.search(before):
         return True
-    if not LETTER_DATE_LEAD.search(before):
+    lead = LETTER_DATE_LEAD.search(before)
+    if lead is None:
         return False
     has_year = mention.expression.year is not None
     if DIRECT_SALUTATION.match(after):
         # Under a heading such as "Book Fair", a coming date is the event's.
-        heading = before.rstrip().rpartition("\n")[2]
-        return age >= 0 or (has_year and not EVENT_NOUN.search(heading))
+        is_under_event = EVENT_NOUN.search(before[: lead.start()].rstrip().rpartition("\n")[2])
+        if age < 0:
+            return has_year and not is_under_event
+        return age > 0 or has_year or not is_under_event
     if age < 0 or not has_year:
         return False
     # A flyer on the day of its event and a calendar's first row look the same, but greet nobody.

@@ -13,6 +13,7 @@ import numpy as np
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
+from letter_calendar.extraction import limits
 from letter_calendar.extraction.pages.geometry import MAX_SIDE_LENGTH, Box, Pixels, enclose_boxes
 from letter_calendar.extraction.pages.lines import Line, Word, estimate_font_size
 from letter_calendar.extraction.pages.strokes import measure_stroke_width
@@ -29,6 +30,8 @@ MIN_GARBLED_SYMBOL_SHARE = 0.4
 # Text at a steeper angle is left to OCR, which levels each line.
 MAX_TILT_DEGREES = 3
 MIN_OVERPRINT_OVERLAP = 0.6
+# In pixels. Only words in adjacent rows of this height are compared, which keeps the time linear.
+OVERPRINT_ROW_HEIGHT = 50
 # PDFium reports the hyphen at the end of a line as this control character.
 LINE_END_HYPHEN = "\x02"
 
@@ -79,6 +82,7 @@ def _read_characters(page: pdfium.PdfPage, converter: pdfium.PdfPosConv) -> Iter
 
     rotation = page.get_rotation()
     with closing(page.get_textpage()) as text_page:
+        limits.PAGE_CHARACTER_COUNT.enforce(text_page.count_chars())
         for index in range(text_page.count_chars()):
             text = chr(pdfium_c.FPDFText_GetUnicode(text_page, index))
             is_skipped = _is_invisible(text_page, index) or _is_tilted(text_page, index, rotation)
@@ -124,12 +128,13 @@ def _create_word(characters: list[Character], image: Pixels) -> Word:
 
 def _remove_overprinted(words: list[Word]) -> list[Word]:
     """Keep one copy of a word that is drawn again as its shadow, its outline or to look bold."""
-    boxes_by_text: defaultdict[str, list[Box]] = defaultdict(list)
+    kept_boxes: defaultdict[tuple[str, int], list[Box]] = defaultdict(list)
     kept = []
     for word in words:
-        boxes = boxes_by_text[word.text]
+        row = int(word.box.top // OVERPRINT_ROW_HEIGHT)
+        boxes = (box for index in (row - 1, row, row + 1) for box in kept_boxes[word.text, index])
         if all(word.box.measure_overlap_ratio(box) < MIN_OVERPRINT_OVERLAP for box in boxes):
-            boxes.append(word.box)
+            kept_boxes[word.text, row].append(word.box)
             kept.append(word)
     return kept
 

@@ -43,6 +43,8 @@ def read_pages(
     # An event seems complete when a caption stands in for a headline that was not detected.
     is_illustrated = any(has_artwork(page.image, page.lines) for page in pages)
     for index, run_pass in enumerate(FURTHER_PASSES):
+        if time.monotonic() >= deadline:
+            break
         is_required = is_illustrated and index < ARTWORK_PASS_COUNT
         if not is_required and is_sufficient(document := _compose_pages(pages)):
             return document

@@ -6,6 +6,7 @@ from itertools import chain, pairwise
 from statistics import median_low
 
 from letter_calendar.extraction.pages.geometry import Box
+from letter_calendar.extraction.pages.vocabulary import has_date_or_time
 
 # A character further than this from the previous one, in line heights, starts another word.
 MAX_CHARACTER_GAP = 0.5
@@ -61,10 +62,9 @@ def _group_pieces(pieces: Sequence[list[Character]]) -> Iterator[list[list[Chara
 
 def _join_run(run: list[list[Character]]) -> list[list[Character]]:
     """Return the words of "B A K E  S A L E", or `run` itself if it is not spaced text."""
-    characters = list(chain(*run))
-    letters = {character.text for character in characters if character.text.isalpha()}
-    if len(run) == 1 or len(letters) < MIN_SPACED_LETTER_COUNT:
+    if len(run) == 1:
         return run
+    characters = list(chain(*run))
     gaps = sorted(_measure_gap(*pair) for pair in pairwise(characters))
     spacing = median_low(gaps)
     # "at 7 pm" is a run too, in which many of the gaps are closed.
@@ -76,7 +76,9 @@ def _join_run(run: list[list[Character]]) -> list[list[Character]]:
             words[-1] += piece
         else:
             words.append(list(piece))
-    return words
+    text = " ".join("".join(character.text for character in word) for word in words)
+    letter_count = len(set(filter(str.isalpha, text)))
+    return words if letter_count >= MIN_SPACED_LETTER_COUNT or has_date_or_time(text) else run
 
 
 def _may_be_spaced(piece: Sequence[Character]) -> bool:

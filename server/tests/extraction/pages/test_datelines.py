@@ -40,3 +40,26 @@ def test_week_in_a_sentence_is_no_heading():
 
 def test_coming_date_under_a_kind_of_event_is_not_the_letters():
     assert find_reference_date("Book Fair\n26 February 2027\n\nDear Parents,") is None
+
+
+def test_labelled_coming_date_under_a_kind_of_event_is_not_the_letters():
+    assert find_reference_date("Book Fair\nDate: 26 February 2027\nDear Parents,") is None
+
+
+def test_todays_date_without_a_year_under_a_kind_of_event_is_not_the_letters():
+    assert find_reference_date("Book Fair\n22 February\n\nDear Parents,") is None
+
+
+def test_date_without_a_year_months_ahead_is_not_last_years_letter():
+    assert find_reference_date("Harvest\n12 September\n\nDear Parents,") is None
+
+
+def test_week_after_another_date_is_not_the_pages():
+    assert find_reference_date("Choir is on Thursday.\nBook Fair\nWeek of March 8") is None
+
+
+def test_event_above_the_date_of_an_issue_is_no_masthead():
+    text = "Book Fair, 6 March at 11am\nNewsletter 19 February 2027"
+    dateline = find_dateline(text, SENT_DATE, "en-GB")
+
+    assert dateline.head_span == dateline.span

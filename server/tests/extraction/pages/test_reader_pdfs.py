@@ -1,8 +1,10 @@
 from io import BytesIO
+from unittest.mock import Mock
 
 import pytest
 from pypdf import PdfWriter
 
+from letter_calendar.extraction.pages import reader
 from letter_calendar.extraction.pages.pdf import read_pdf
 from letter_calendar.extraction.pages.reader import read_pages
 from letter_calendar.extraction.pages.validation import OversizedFileError
@@ -105,3 +107,12 @@ def test_line_in_a_font_without_a_character_map_is_not_taken_from_the_text_layer
     (page,) = read_pdf(write_pdf(TEXT_PAGE + show_text(72, 400, 12, "!#$%#&'*&$+,#&$*-./&012")))
 
     assert [line.text for line in page.lines] == [SENTENCE]
+
+
+def test_page_is_composed_only_once_after_the_deadline(monkeypatch):
+    monkeypatch.setattr(reader, "FURTHER_PASS_DEADLINE_SECONDS", 0)
+    is_sufficient = Mock(return_value=False)
+
+    read_pages([write_pdf(show_text(50, 100, 20, "Book Fair"))], is_sufficient)
+
+    is_sufficient.assert_not_called()

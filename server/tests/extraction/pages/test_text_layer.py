@@ -1,4 +1,7 @@
+import pytest
+
 from letter_calendar.extraction.pages.pdf import read_pdf
+from letter_calendar.extraction.types import UnreadableItemError
 from tests.extraction.pages.samples import show_text, write_pdf
 
 
@@ -32,3 +35,15 @@ def test_shadow_of_a_headline_is_no_second_line():
 
 def test_short_words_stay_apart():
     assert read_texts(show_text(50, 100, 20, "Q & A is at 7 pm")) == ["Q & A is at 7 pm"]
+
+
+@pytest.mark.parametrize(("text", "expected"), [("1 1 P M", "11PM"), ("1 2   M A Y", "12 MAY")])
+def test_spaced_date_or_time_with_few_letters_is_joined(text, expected):
+    assert read_texts(show_text(50, 100, 20, text)) == [expected]
+
+
+def test_page_with_too_many_characters_is_refused():
+    content = "".join(show_text(10, 10 + 8 * row, 1, "a" * 600) for row in range(100))
+
+    with pytest.raises(UnreadableItemError, match="page_character_count"):
+        read_texts(content)

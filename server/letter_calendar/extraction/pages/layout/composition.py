@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from itertools import islice
 
+from letter_calendar.extraction import limits
 from letter_calendar.extraction.document import LayoutWord, PagedDocument, TextLine
 from letter_calendar.extraction.pages.geometry import Box
 from letter_calendar.extraction.pages.layout.badges import join_date_badges, join_time_badges
@@ -50,8 +51,10 @@ def compose_document(pages: Sequence[PageContent]) -> PagedDocument:
     for page_index, page in enumerate(pages):
         if page.stamp:
             writer.write_line(page.stamp, BLOCK_SEPARATOR, page_index, page.bounds)
+        limits.PAGE_SEGMENT_COUNT.enforce(len(page.lines))
         lines = [close_letter_spacing(line) for line in attach_superscripts(page.lines)]
         if segments := list(map(remove_leading_rule, split_at_gaps(lines))):
+            limits.PAGE_SEGMENT_COUNT.enforce(len(segments))
             _write_page(writer, segments, page_index, page.bounds)
     return PagedDocument(
         text=writer.text,

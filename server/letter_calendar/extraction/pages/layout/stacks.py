@@ -6,7 +6,12 @@ from collections.abc import Sequence
 from letter_calendar.extraction.grammar.folding import fold_text
 from letter_calendar.extraction.pages.layout.headlines import BodyStyle
 from letter_calendar.extraction.pages.lines import Line, join_lines
-from letter_calendar.extraction.pages.vocabulary import WEEKDAY_PATTERN, has_date_or_time
+from letter_calendar.extraction.pages.vocabulary import (
+    MONTH,
+    WEEKDAY_PATTERN,
+    YEAR,
+    has_date_or_time,
+)
 from letter_calendar.extraction.vocabulary import poster_cues
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.venue_nouns import STREET_ADDRESS
@@ -36,6 +41,7 @@ IMPERATIVE = re.compile(
     r"(?:bring|come|join|enjoy|discover|explore|learn|meet|step|get|help|celebrate|find|see|hear"
     r"|try|grab|take|make|support|experience|win|dress|wear|share) "
 )
+MONTH_HEADING = re.compile(rf"{MONTH} {YEAR}", re.IGNORECASE)
 SENTENCE_END = re.compile(r"[!?]\Z")
 
 
@@ -72,7 +78,7 @@ def _continues_headline(stack: Sequence[Line], line: Line, body: BodyStyle) -> b
     gap = (line.box.top - stack[-1].box.bottom) / max(stack[-1].font_size, line.font_size)
     if not parts or gap > MAX_SAME_SIZE_GAP or not any(map(body.is_display, parts)):
         return False
-    if any(has_date_or_time(part.text) for part in parts):
+    if MONTH_HEADING.fullmatch(line.text) or any(has_date_or_time(part.text) for part in parts):
         return False
     size_ratio = max(part.measure_size_ratio(parts[-1]) for part in parts)
     word_count = len(join_lines(parts).words)
