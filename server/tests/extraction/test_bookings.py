@@ -101,6 +101,7 @@ def test_rental_is_named_after_its_vehicle():
     [
         ("Rua Nova 8, Porto, Portugal", "Europe/London"),
         ("Via Lata 8, Siena, Italy", "Europe/Rome"),
+        ("Via Lata 8, Milano MI 20121, Italy", "Europe/Rome"),
         ("8 Lake Street, Evanston, IL 60201", "America/Chicago"),
         ("8 Quay Street, Perth PH1 5AA", "Europe/London"),
     ],
@@ -112,7 +113,9 @@ def test_stay_is_in_the_zone_of_its_address(address, expected_zone):
     assert is_filed(event)
 
 
-@pytest.mark.parametrize("address", ["8 Quay Street, Boston", "8 Quay Street, Belmere, Canada"])
+@pytest.mark.parametrize(
+    "address", ["8 Quay Street, Boston", "8 Quay Street, Belmere, Canada", "Tel +49 30 5550100"]
+)
 def test_stay_in_an_uncertain_zone_is_held(address):
     (event,) = extract_confirmation(f"Heron Inn\n{address}\n{PERIOD}")
 
@@ -162,6 +165,12 @@ def test_each_of_two_stays_has_its_own_hotel():
     events = extract_confirmation(f"{STAY}\n\n{second}")
 
     assert [event.location for event in events] == ["Heron Inn", "Bay View Hotel"]
+
+
+def test_address_after_the_name_is_kept_in_any_format():
+    (event,) = extract_confirmation(f"Hotel Luna, Calle Nueva 8, Toledo\n{PERIOD}")
+
+    assert event.location == "Hotel Luna, Calle Nueva 8, Toledo"
 
 
 def test_york_is_not_new_york():

@@ -3,7 +3,6 @@
 import re
 from collections.abc import Iterable
 from datetime import datetime
-from itertools import chain
 from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction.grammar.zone_names import find_locality_key
@@ -33,6 +32,11 @@ def choose_address_zone(address: str, local: datetime) -> ZoneInfo | None:
         keys = {item.zone_key for item in _select_airports(country, address, parts)}
     else:
         keys = {key for city in _list_cities(parts) for key in _find_city_zone_keys(city)}
+        # A telephone number can be that of an agency, so it only casts doubt.
+        keys = keys or {
+            localities.ZONES_BY_CALLING_CODE[code]
+            for code in localities.CALLING_CODE.findall(address)
+        }
     is_uniform = _share_offset(local, keys)
     if not keys or (has_offset_of(local, keys) and (is_uniform or not country)):
         return local.tzinfo
@@ -78,10 +82,7 @@ def _find_country(address: str, parts: list[str]) -> str | None:
     by_code = (code for code, pattern in localities.POSTAL_CODES.items() if pattern.search(address))
     names = [localities.CONTACT_LABEL.sub("", part) for part in reversed(parts)]
     by_name = filter(None, map(localities.COUNTRY_CODES.get, names))
-    by_phone = map(
-        localities.COUNTRY_CODES_BY_CALLING_CODE.get, localities.CALLING_CODE.findall(address)
-    )
-    return next(chain(by_code, by_name, by_phone), None)
+    return next(by_name, None) or next(by_code, None)
 
 
 def _select_airports(country: str, address: str, parts: list[str]) -> frozenset[Airport]:

@@ -22,6 +22,8 @@ MAX_EVIDENCE_COUNT = 30
 NAME = re.compile(r"(?:(?! -+ | (?:is|has|was|on|in|from) |\. | {2})[^\t\n|,!:\x00-\x03])+")
 # "the Grand", "ibis Leeds"
 LOWER_CASE_OPENING = re.compile(rf"the |{stays.LODGING_NOUN.pattern}")
+# The rest of "Hotel Sol, Calle Mayor 4, Madrid"
+ADDRESS_PARTS = re.compile(r"(?:, [^,\x00-\x03]{2,40}){2,5}\Z")
 MOMENT = re.compile(r"(?:[\x01\x02]+[\s,-]{0,3}(?:(?:at|from) )?){1,3}")
 FIELD_LABEL = re.compile(r"[^:\t]{1,20}[:\t]")
 CELL = re.compile(r"\w(?:[^\t|\x00]*[\w)])?")
@@ -89,6 +91,8 @@ def find_address(name: Excerpt | None, lines: list[Line]) -> Excerpt | None:
             for text in (rest, below.excerpt):
                 if street := text.search(STREET_ADDRESS):
                     return _read_address(text.slice(street.start()))
+            if rest.match(ADDRESS_PARTS) and not rest.search(stays.NON_NAME_WORDS):
+                return _read_address(rest)
     return None
 
 

@@ -9,6 +9,7 @@ from letter_calendar.extraction import hold_reasons, limits
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import restore_case
+from letter_calendar.extraction.merging import list_spans
 from letter_calendar.extraction.travel.clocks import find_days
 from letter_calendar.extraction.travel.doubts import check_day
 from letter_calendar.extraction.travel.lines import Line, split_lines
@@ -57,18 +58,22 @@ def read_stays(analysis: Analysis, zone: ZoneInfo, has_legs: bool) -> list[Extra
     def list_periods(*cues: re.Pattern[str]) -> list[Period]:
         return list(find_periods(lines, days, analysis, cues))
 
+    events: list[ExtractedEvent] = []
     if is_parking:
         parts = [car_park] if (car_park := find_car_park(lines)) else []
         periods = list_periods(stays.ENTRY, stays.EXIT)[:1]
-        return [_create_event("Parking", parts, item, lines, analysis, zone) for item in periods]
-    events: list[ExtractedEvent] = []
-    if is_stay or is_labelled:
+        events += [_create_event("Parking", parts, item, lines, analysis, zone) for item in periods]
+    elif is_stay or is_labelled:
         cues = (stays.CHECK_IN, stays.CHECK_OUT) if has_legs else (stays.ARRIVAL, stays.DEPARTURE)
         events += _create_stays(list_periods(*cues), lines, analysis, zone)
     if is_rental:
         periods = [item for item in list_periods(stays.PICK_UP, stays.DROP_OFF) if item.start.clock]
         events += [_create_rental(periods, lines, analysis, zone)] if periods else []
-    return events
+    spans = [span for event in events for span in list_spans(event, EvidenceField.TIME)]
+    if not spans:
+        return []
+    status = read_status(analysis, TextSpan(spans[0].start, max(span.end for span in spans)))
+    return list(map(status.apply_to, events))
 
 
 def _overlaps(first: Period, second: Period) -> bool:
@@ -154,5 +159,4 @@ def _create_event(
             *(Evidence(EvidenceField.LOCATION, part.span) for part in location_parts),
         ),
     )
-    status = read_status(analysis, TextSpan(first.day.span.start, last.day.span.end))
-    return hold_reasons.hold_event(status.apply_to(event), reasons)
+    return hold_reasons.hold_event(event, reasons)

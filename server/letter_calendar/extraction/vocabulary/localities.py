@@ -5,7 +5,7 @@ import re
 from letter_calendar.extraction.patterns import compile_terms, join_terms, split_terms
 from letter_calendar.extraction.vocabulary.venue_nouns import US_STATE
 
-# ISO 3166 codes by name. "Georgia" and "Jersey" are left out, since they are also US states.
+# ISO 3166 codes by name. "Georgia", "Jersey" and "Jordan" more often name something else.
 COUNTRY_CODES = {
     name.replace("_", " "): code
     for entry in split_terms("""
@@ -13,11 +13,11 @@ COUNTRY_CODES = {
         ES spain espana, PT portugal, IT italy italia, DE germany deutschland, AT austria osterreich
         NL netherlands the_netherlands nederland, BE belgium, LU luxembourg, CH switzerland schweiz
         DK denmark, SE sweden, NO norway, FI finland, IS iceland, PL poland, HU hungary
-        CZ czechia czech_republic
-        SK slovakia, SI slovenia, HR croatia, ME montenegro, RS serbia, AL albania
+        CZ czechia czech_republic, SK slovakia
+        SI slovenia, HR croatia, ME montenegro, RS serbia, AL albania
         GR greece, BG bulgaria, RO romania, EE estonia, LV latvia, LT lithuania, MT malta, CY cyprus
         TR turkey turkiye, MA morocco, TN tunisia, EG egypt, KE kenya, TZ tanzania, ZA south_africa
-        MU mauritius, IL israel, JO jordan, AE uae united_arab_emirates, QA qatar, OM oman, IN india
+        MU mauritius, IL israel, AE uae united_arab_emirates, QA qatar, OM oman, IN india
         SA saudi_arabia, LK sri_lanka, MV maldives, NP nepal, TH thailand, VN vietnam, KH cambodia
         MY malaysia, SG singapore, ID indonesia, PH philippines, CN china, HK hong_kong, TW taiwan
         JP japan, KR south_korea, AU australia, NZ new_zealand, FJ fiji, CA canada, MX mexico
@@ -28,15 +28,21 @@ COUNTRY_CODES = {
     for code, *names in [entry.split()]
     for name in names
 }
-COUNTRY_CODES_BY_CALLING_CODE = dict(
-    entry.split()
-    for entry in split_terms("""
-        44 GB, 353 IE, 33 FR, 34 ES, 351 PT, 39 IT, 49 DE, 43 AT, 31 NL, 32 BE, 41 CH, 45 DK, 46 SE
-        47 NO, 358 FI, 48 PL, 420 CZ, 36 HU, 385 HR, 30 GR, 90 TR, 971 AE, 91 IN, 66 TH, 81 JP
-        61 AU, 64 NZ, 27 ZA, 52 MX
-    """)
-)
-CALLING_CODE = re.compile(rf"\+({join_terms(COUNTRY_CODES_BY_CALLING_CODE)})")
+ZONES_BY_CALLING_CODE = {
+    code: key
+    for key, codes in {
+        "Europe/London": "44 351 353",
+        "Europe/Paris": "31 32 33 34 36 39 41 43 45 46 47 48 49 385 420",
+        "Europe/Athens": "30 357 358",
+        "Europe/Istanbul": "90",
+        "Asia/Dubai": "971",
+        "Asia/Kolkata": "91",
+        "Asia/Bangkok": "66",
+        "Asia/Tokyo": "81",
+    }.items()
+    for code in codes.split()
+}
+CALLING_CODE = re.compile(rf"\+({join_terms(ZONES_BY_CALLING_CODE)})")
 POSTAL_CODES = {
     "US": re.compile(rf"\b({US_STATE}),? {{1,2}}\d{{5}}\b"),
     "CA": re.compile(r"\b[a-z]\d[a-z] \d[a-z]\d\b"),
