@@ -29,6 +29,8 @@ CAPITALIZED_NAME = re.compile(
 DATE_OR_TIME = re.compile(r"[\x01\x02]")
 # The " of your pension" that ends "You are registered for Making sense of your pension."
 NAME_ENDING = re.compile(r" (?:of|your|about|without|and)(?: [\w'-]{1,20}){1,5}(?=[.!]?\Z)")
+# The "Lanterns in the " of "Lanterns in the Lanes"
+NAME_OPENING = re.compile(r"\b[A-Z][a-z]{2,15} (?:in|of|on|under|by) the \Z")
 NAME_CONTINUATION = re.compile(r" (?:to|for|in the) ")
 
 
@@ -141,4 +143,8 @@ def _read_subject(text: Excerpt, verb_start: int) -> Excerpt | None:
     if not words or words[-1].end != verb_start or words[-1].text in STOP_WORDS:
         return None
     modified = read_modifiers(words[-1], text)
-    return None if modified.word_before in OBJECT_LEADS else modified.phrase
+    subject = modified.phrase
+    if subject.is_proper and modified.word_before == "the":
+        opening = NAME_OPENING.search(text.source.original, words[0].start, subject.start)
+        return subject.slice(opening.start()) if opening else subject
+    return None if modified.word_before in OBJECT_LEADS else subject

@@ -22,6 +22,9 @@ FLAWS = {
     Evidence.PROMOTED,
     Evidence.SENDER,
     Evidence.SUBJECT_OF_SEVERAL,
+    Evidence.SUPERSEDED,
     Evidence.VENUE,
 }
+# A candidate with one of these is about the whole item, like a newsletter's name.
+SHARED_EVIDENCE = {Evidence.LIST_INTRODUCTION, Evidence.SUBJECT, Evidence.SUBJECT_OF_SEVERAL}
 BODY_ECHOES = {Evidence.ECHOES_DATE_SENTENCE, Evidence.ECHOES_HEADING, Evidence.ECHOES_PROSE}

@@ -7,6 +7,7 @@ from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
+from letter_calendar.extraction.titles.noun_phrases import starts_enumeration
 from letter_calendar.extraction.titles.trimming import is_notice, shorten_name, strip_notice
 from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN
 from letter_calendar.extraction.vocabulary.title_forms import ORGANIZATION_HEAD, STATUS_WORD
@@ -33,14 +34,17 @@ STATEMENT_WORDS = SENTENCE_WORDS - NAME_ENDINGS
 LIST_TAGS = re.compile(r"(?:\[[^\]\n]{1,40}\] ?|\d\d?[.)] )+(?=\S)")
 # The "8km" of "Harbour Dash, 8km" is a detail.
 DISTANCE = re.compile(r"\d\d?k\Z")
-# A date or a recurrence between two words of a name.
-INFIX = re.compile(r" (?:\x01+|\x03{5,11}) ")
+# A date, a recurrence or the exclamation mark of a show's name, between two words of a name.
+INFIX = re.compile(r" (?:\x01+|\x03{5,11}) |! ")
 # "2 talks"
 ITEM_COUNT = re.compile(r"\d [a-z]+s\Z")
 # What "July meeting - final" has after its joint is a remark.
 LOWER_CASE_WORD = re.compile(r"[a-z]+")
-# A part that names a person: "with Brian", "Dr Helen Pappas"
-COMPANION = re.compile(r"with |w/|(?:dr|mr|mrs|ms|miss|prof)\.? [\w'-]+(?: [\w-]+)?\Z")
+# A part that names a person: "with Brian", "plus support", "Dr Helen Pappas"
+COMPANION = re.compile(
+    r"(?:booked |confirmed )?with |w/|(?:plus|\+) (?:support|special guest|guest)"
+    r"|(?:dr|mr|mrs|ms|miss|prof)\.? [\w'-]+(?: [\w-]+)?\Z"
+)
 
 
 def read_line_name(line: Excerpt, is_prose: bool = False) -> Excerpt | None:
@@ -67,7 +71,7 @@ def list_line_names(line: Excerpt, is_prose: bool) -> list[Excerpt]:
     """Return each part of `line` that could be a name."""
     if tags := line.match(LIST_TAGS):
         line = line.slice(tags.end())
-    parts = _join_across_dates(list(split_parts(line)))
+    parts = _join_parts(list(split_parts(line)))
     # In "You're all set, Helen", what follows the comma is the reader's name.
     if (
         is_prose
@@ -82,21 +86,25 @@ def list_line_names(line: Excerpt, is_prose: bool) -> list[Excerpt]:
     return [name for name in stripped if name and not is_venue(name)]
 
 
-def _join_across_dates(parts: list[Excerpt]) -> list[Excerpt]:
-    """Keep "Rotary 22 May lunch" and "Reading group monthly meeting" in one piece."""
+def _join_parts(parts: list[Excerpt]) -> list[Excerpt]:
     joined = parts[:1]
     for part in parts[1:]:
         owner = joined[-1]
-        is_one_name = (
-            INFIX.fullmatch(part.source.masked, owner.end, part.start)
-            and len(part.list_words()) <= MAX_KIND_WORD_COUNT
-            and find_event_nouns(part)
-            and part.list_words()[0].text not in STOP_WORDS
-            and owner.list_words()[-1].text not in STOP_WORDS
-            and not (find_event_nouns(owner) or owner.has_date)
-        )
+        is_one_name = _is_kind_of(part, owner) or starts_enumeration(owner)
         joined[-1:] = [owner.slice(end=part.end)] if is_one_name else [owner, part]
     return joined
+
+
+def _is_kind_of(part: Excerpt, owner: Excerpt) -> bool:
+    """Whether `part` ends "Rotary 22 May lunch", "Choir monthly meeting" or "Oliver! auditions"."""
+    return bool(
+        INFIX.fullmatch(part.source.masked, owner.end, part.start)
+        and len(part.list_words()) <= MAX_KIND_WORD_COUNT
+        and find_event_nouns(part)
+        and part.list_words()[0].text not in STOP_WORDS
+        and owner.list_words()[-1].text not in STOP_WORDS
+        and not (find_event_nouns(owner) or owner.has_date or is_notice(owner))
+    )
 
 
 def _join_names(first: Excerpt, second: Excerpt) -> Excerpt | None:

@@ -12,7 +12,8 @@ from letter_calendar.extraction.vocabulary.event_nouns import (
     SPECIFIC_NOUN,
     TOPICAL_NOUN,
 )
-from letter_calendar.extraction.vocabulary.title_cues import COMPLEMENT_LINK
+from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
+from letter_calendar.extraction.vocabulary.title_cues import COMPLEMENT_LINK, REASON_HEAD
 from letter_calendar.extraction.vocabulary.title_forms import PAPERWORK_HEAD
 from letter_calendar.extraction.vocabulary.title_syntax import (
     AUXILIARIES,
@@ -53,6 +54,8 @@ INTRODUCTION_NOUN = re.compile(r"\b(?:intro|introduction|guide|approach)\Z")
 TOPIC_LINK = re.compile(" to ")
 # A notice or a field's label, which follows a name without being part of it.
 NAME_END_WORD = re.compile(r"(?:invitation|reminder|announcement|what|when|where|name)\Z")
+ENUMERATION_ITEM = re.compile(r"[a-z]{3,15}|(?:[a-z]{3,15} )?\d\d?")
+ENUMERATION_REST = re.compile(r", (\w{1,15}),? (?:and|&) \w")
 YEAR = re.compile(r"20\d\d")
 # The " 6" of "Year 6"
 NUMBER_AFTER = re.compile(r" \d\d?\b")
@@ -92,9 +95,24 @@ def is_verb(word: Excerpt, word_before: str) -> bool:
     return word_before in INFINITIVE_LEADS and word.text in COMMON_VERBS
 
 
+def starts_enumeration(name: Excerpt) -> bool:
+    """Whether `name` is the "Wine" of "Wine, Cheese and Jazz Night" or of "Years 3, 4 and 5"."""
+    rest = name.match_after(ENUMERATION_REST)
+    if rest is None or not ENUMERATION_ITEM.fullmatch(name.text) or name.text in STOP_WORDS:
+        return False
+    if name.text[-1].isdigit():
+        return rest[1].isdigit()
+    is_addressee = PERSON_NAME.match(f"{name.text} {rest[1]}")
+    return name.is_capitalized and name.slice(*rest.span(1)).is_proper and not is_addressee
+
+
 def _is_modifier(words: list[Excerpt], index: int) -> bool:
     word, following = words[index], words[index + 1]
-    if not is_joined(word, following) or (word.text in NON_MODIFIERS and word.original.islower()):
+    if not is_joined(word, following):
+        # "the Mamma Mia! rehearsal"
+        is_exclaimed = word.slice(word.end, following.start).text == "! " and word.is_proper
+        return (is_exclaimed and following.original.islower()) or starts_enumeration(word)
+    if word.text in NON_MODIFIERS and word.original.islower():
         return False
     # The "A" of "A/C service" is no article.
     if word.text not in STOP_WORDS or word.slice(word.end, following.start).text == "/":
@@ -154,6 +172,8 @@ def extend_complement(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
         nouns = [noun for noun in find_event_nouns(name) if noun["specific"]]
         return phrase.slice(end=nouns[-1].end()) if nouns and not has_determiner else phrase
     if link[1] in {"on", "about"} and is_venue(name):
+        return phrase
+    if link[1] == "for" and name.search(REASON_HEAD):
         return phrase
     is_generic = GENERIC_NOUN.fullmatch(phrase.text) and not name.search(PAPERWORK_HEAD)
     is_topic = (

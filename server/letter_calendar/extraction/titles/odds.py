@@ -7,11 +7,12 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.titles.candidates import (
     Candidate,
     Title,
+    is_broad,
     is_vague,
     lacks_topic,
     list_stems,
 )
-from letter_calendar.extraction.titles.evidence_groups import FLAWS
+from letter_calendar.extraction.titles.evidence_groups import FLAWS, SHARED_EVIDENCE
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.title_cues import ERRAND
 from letter_calendar.extraction.vocabulary.title_syntax import INDEFINITE_BEFORE, OBJECT_AFTER
@@ -22,6 +23,7 @@ UNLISTED_POINTS = 0.0
 DESCRIPTION_DISCOUNT = 2.0
 # However often an item names an event, its date can be for something that leads up to the event.
 MAX_UNDATED_LOG_ODDS = 2.0
+MAX_SHORT_SENTENCE_COUNT = 11
 
 # A candidate with one of these is what the item itself says takes place on the date.
 DATED_EVIDENCE = {
@@ -33,6 +35,23 @@ DATED_EVIDENCE = {
     Evidence.LABELLED,
     Evidence.OPPONENT,
 }
+# With one of these, the wording or the layout presents a candidate as an event's name.
+PRESENTED_EVIDENCE = {
+    Evidence.BEFORE_LOCATION,
+    Evidence.DATE_LINE,
+    Evidence.ECHOES_SENDER,
+    Evidence.ENTRY,
+    Evidence.INVITED,
+    Evidence.LABELLED,
+    Evidence.OPPONENT,
+    Evidence.SCHEDULED,
+    Evidence.SENTENCE_OPENING,
+}
+# A candidate with one of these is a remark, a participant or a circumstance, whatever the title is.
+REMARK_EVIDENCE = {Evidence.AGENT, Evidence.BACKGROUND, Evidence.CLAUSE, Evidence.ISOLATED_SUBJECT}
+# Beside a dated title, a candidate with one of these is a verb, a detail or a programme item.
+DETAIL_EVIDENCE = {Evidence.AFTER_TIME, Evidence.CHUNK, Evidence.IMPLIED, Evidence.TIME_SENTENCE}
+INCIDENTAL_EVIDENCE = {Evidence.COMPLEMENT, Evidence.ISOLATED_SUBJECT}
 
 
 class Relation(Enum):
@@ -52,6 +71,10 @@ class Adjustment(Enum):
 
     SOLE_TOPIC = 0.5, "the item has no other event to confuse it with"
     EVENT_NOUN = 0.25, "says what kind of event it is"
+    SHORT_EMAIL = 0.75, "an email has few sentences, and so few other things to name"
+    PRESENTED = 1.0, "presented as an event, and not only mentioned"
+    INCIDENTAL = -1.0, "only completes another noun, or is a subject that the body does not echo"
+    BROAD_KIND = -1.0, 'probably stands for a narrower name: "Ceremony"'
     BARE_KIND = -3.25, 'says nothing else: "Meeting"'
     UNDATED_TASK = -2.5, "a task that the date's clause does not mention"
 
@@ -112,9 +135,13 @@ def _relate(
 ) -> Relation:
     """Relate a candidate to a title that has none of its words."""
     is_title_dated = title.has_event_noun and not title_evidence.isdisjoint(DATED_EVIDENCE)
+    is_detail = is_title_dated and candidate.evidence & DETAIL_EVIDENCE
+    if is_detail or candidate.evidence & REMARK_EVIDENCE:
+        return Relation.DESCRIPTION
     if not scope.is_sole_topic:
-        is_introduction = is_title_dated and Evidence.LIST_INTRODUCTION in candidate.evidence
-        return Relation.DESCRIPTION if is_introduction else Relation.RIVAL
+        is_context = is_title_dated and candidate.evidence & SHARED_EVIDENCE
+        is_superseded = Evidence.SUPERSEDED in candidate.evidence
+        return Relation.DESCRIPTION if is_context and not is_superseded else Relation.RIVAL
     if is_vague(candidate.text):
         return Relation.DESCRIPTION
     is_title_stated = is_title_dated or Evidence.SUBJECT_EVENT in title_evidence
@@ -131,9 +158,14 @@ def _relate(
 
 def _list_adjustments(title: Title, best: Candidate, scope: Scope) -> list[Adjustment]:
     is_dated = not best.evidence.isdisjoint(DATED_EVIDENCE)
+    is_short = len(scope.analysis.sentences) <= MAX_SHORT_SENTENCE_COUNT
     conditions = {
         Adjustment.SOLE_TOPIC: scope.is_sole_topic,
         Adjustment.EVENT_NOUN: title.has_event_noun,
+        Adjustment.SHORT_EMAIL: is_short and not scope.analysis.passage.is_document,
+        Adjustment.PRESENTED: title.has_event_noun and bool(best.evidence & PRESENTED_EVIDENCE),
+        Adjustment.INCIDENTAL: bool(best.evidence & INCIDENTAL_EVIDENCE),
+        Adjustment.BROAD_KIND: is_broad(title.text),
         Adjustment.BARE_KIND: is_vague(title.text),
         Adjustment.UNDATED_TASK: Evidence.ACTION in best.evidence and not is_dated,
     }

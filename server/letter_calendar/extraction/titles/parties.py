@@ -56,7 +56,7 @@ def name_stay(location: Location | None, scope: Scope) -> Title | None:
         return None
     if venue := _get_venue_name(location):
         return Title(f"Stay at {venue}", None, COMPLETE_SCORE, has_event_noun=True)
-    sender = _get_sender_name(scope)
+    sender = _format_sender_name(scope)
     return Title(f"Stay – {sender}", None, CONFIDENT_SCORE, has_event_noun=True) if sender else None
 
 
@@ -85,7 +85,7 @@ def _mark_complete(title: Title) -> Title:
 
 def _find_companion(title: Title, scope: Scope) -> str | None:
     """Return the writer, if "Lunch" is something that the writer arranges with the reader."""
-    sender = _get_sender_name(scope)
+    sender = _format_sender_name(scope)
     if not (sender and SOCIAL_NOUN.fullmatch(title.text.lower())):
         return None
     is_business = BUSINESS_WORD.search(sender.lower()) or ORGANIZATION_HEAD.search(sender.lower())
@@ -108,7 +108,11 @@ def _add_goods(title: Title, scope: Scope) -> Title:
 
 def _add_sport(title: Title, scope: Scope) -> Title:
     subject = scope.analysis.sentences[0]
-    texts = [subject.text, *(item.text for item in scope.sentences), _get_sender_name(scope) or ""]
+    texts = [
+        subject.text,
+        *(item.text for item in scope.sentences),
+        _format_sender_name(scope) or "",
+    ]
     sport = next(filter(None, (TEAM_SPORT.search(text.lower()) for text in texts)), None)
     return (
         replace(title, text=f"{sport.group()} {title.text[0].lower()}{title.text[1:]}")
@@ -126,7 +130,7 @@ def _complete_vague_title(title: Title, location: Location | None, scope: Scope)
     specialty = next(filter(None, (item.search(SPECIALTY) for item in scope.sentences)), None)
     if specialty and "appointment" in kind:
         return replace(complete, text=f"{specialty.group()} appointment")
-    venue, sender = _get_venue_name(location), _get_sender_name(scope)
+    venue, sender = _get_venue_name(location), _format_sender_name(scope)
     business = _describe_business(venue, sender)
     if business:
         return _append(complete if title.has_event_noun else title, business)
@@ -137,7 +141,7 @@ def _complete_vague_title(title: Title, location: Location | None, scope: Scope)
 
 def _add_business(title: Title, location: Location | None, scope: Scope) -> Title:
     """Add the business that sends a booking to a short kind of event."""
-    sender = _get_sender_name(scope)
+    sender = _format_sender_name(scope)
     business = _describe_business(_get_venue_name(location), sender)
     if sender and not business and VISIT_NOUN.search(title.text.lower()):
         business = f" – {sender}"
@@ -172,7 +176,8 @@ def _get_venue_name(location: Location | None) -> str | None:
     return None if is_common_noun or UNNAMED_VENUE.search(name.lower()) else name
 
 
-def _get_sender_name(scope: Scope) -> str | None:
+def _format_sender_name(scope: Scope) -> str | None:
+    """Return the sender's whole name for a title, with "Keane, Ada" as "Ada Keane"."""
     sender = scope.analysis.passage.sender
     if not sender or "@" in sender:
         return None

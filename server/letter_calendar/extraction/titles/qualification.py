@@ -20,6 +20,7 @@ from letter_calendar.extraction.vocabulary.event_nouns import (
     BOOKING_KIND,
     OUTING_NOUN,
     TITLED_NOUN,
+    TOPICAL_NOUN,
     TRANSACTION_NOUN,
 )
 
@@ -63,6 +64,7 @@ def qualify_title(title: Title, candidates: list[Candidate]) -> Title:
             _add_destination(title, sound)
             or _add_name(title, sound)
             or _name_booking(title, sound)
+            or _add_subject(title, sound)
             or title
         )
     if Evidence.SPECIFIC_HEAD in best.evidence or is_derived:
@@ -141,6 +143,25 @@ def _add_name(title: Title, others: list[Candidate]) -> Title | None:
         if joined := _join_parts(title, title.text, name.text):
             return joined
     return None
+
+
+def _add_subject(title: Title, others: list[Candidate]) -> Title | None:
+    """Give a kind with no topic the name that its subject has: "Workshop: Beekeeping"."""
+    if not (lacks_topic(title.text) or is_broad(title.text)) or " " in title.text:
+        return None
+    name = next((item for item in others if _is_topic(item, title)), None)
+    return _join_parts(title, title.text, name.text) if name else None
+
+
+def _is_topic(candidate: Candidate, title: Title) -> bool:
+    evidence = candidate.evidence
+    if lacks_topic(candidate.text) or Evidence.NOTICE in evidence:
+        return False
+    if {Evidence.SUBJECT, Evidence.LINE_NAME} <= evidence:
+        # A workshop always has a topic, but a meeting can be arranged under any subject.
+        has_topic = TOPICAL_NOUN.fullmatch(title.text.lower()) and not is_vague(title.text)
+        return bool(has_topic or evidence & BODY_ECHOES)
+    return {Evidence.ECHOES_SUBJECT, Evidence.PROPER_NAME} <= evidence
 
 
 def _is_subtitle(candidate: Candidate, title: Title) -> bool:

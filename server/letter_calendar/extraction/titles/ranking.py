@@ -13,9 +13,10 @@ from letter_calendar.extraction.titles.candidates import (
     PLAIN_TEMPLATE,
     Candidate,
     is_broad,
+    is_vague,
     lacks_topic,
 )
-from letter_calendar.extraction.titles.evidence_groups import BODY_ECHOES
+from letter_calendar.extraction.titles.evidence_groups import BODY_ECHOES, FLAWS, SHARED_EVIDENCE
 from letter_calendar.extraction.titles.form import list_form_evidence
 from letter_calendar.extraction.titles.lines import find_line_candidates
 from letter_calendar.extraction.titles.position import (
@@ -26,10 +27,13 @@ from letter_calendar.extraction.titles.prose import find_prose_candidates
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.titles.sources import group_sources
 from letter_calendar.extraction.titles.syntax import list_syntax_evidence
+from letter_calendar.extraction.vocabulary.title_cues import ADDITION
+from letter_calendar.extraction.vocabulary.title_syntax import INDEFINITE_BEFORE
 
 # The search ends when a candidate has this many points after the primary sources, or after the
 # sentences above the date. A candidate from a later group almost never comes close to it.
 DECISIVE_POINTS = (6.0, 4.0)
+MIN_SEPARATE_EVENT_POINTS = 4.0
 # More candidates than a real sentence gives. Comparing them takes quadratic time.
 MAX_CANDIDATES_PER_SENTENCE = 20
 # With one of these, a subject is a name even without an event noun.
@@ -45,10 +49,44 @@ def rank_candidates(scope: Scope, location: Location | None) -> list[Candidate]:
     for sentences, decisive_points in zip(sources, (*DECISIVE_POINTS, None), strict=True):
         for sentence in sentences:
             candidates += _score_sentence(sentence, sentence_stems, location, scope)
-        candidates.sort(key=lambda item: (-item.score, -len(item.text)))
+        candidates = _mark_superseded(candidates, scope)
+        candidates.sort(
+            key=lambda item: (Evidence.SUPERSEDED in item.evidence, -item.score, -len(item.text))
+        )
         if candidates and decisive_points and _is_decisive(candidates[0], decisive_points):
             break
     return candidates
+
+
+def _mark_superseded(candidates: list[Candidate], scope: Scope) -> list[Candidate]:
+    own = next((item for item in candidates if _is_separate_event(item, scope)), None)
+    if own is None:
+        return candidates
+    return [
+        item.add_evidence([Evidence.SUPERSEDED])
+        if item.evidence & SHARED_EVIDENCE
+        and Evidence.SECTION_HEADING not in item.evidence
+        and item.score >= own.score
+        and own.stems - item.stems
+        else item
+        for item in candidates
+    ]
+
+
+def _is_separate_event(candidate: Candidate, scope: Scope) -> bool:
+    """Whether `candidate` is a named entry of a list, or is introduced as a further event."""
+    evidence = candidate.evidence
+    if evidence & FLAWS or candidate.score < MIN_SEPARATE_EVENT_POINTS:
+        return False
+    if Evidence.ENTRY in evidence:
+        is_named = {Evidence.LINE_NAME, Evidence.PROPER_NAME} <= evidence
+        follows_date = candidate.name.start > scope.anchor.mention.span.start
+        return is_named and follows_date and not is_vague(candidate.text)
+    if not {Evidence.DATE_CLAUSE, Evidence.SPECIFIC_HEAD} <= evidence:
+        return False
+    lead = scope.anchor.clause.slice(end=candidate.name.start)
+    is_new_topic = not scope.is_sole_topic and lead.search(INDEFINITE_BEFORE)
+    return bool(is_new_topic or lead.search(ADDITION))
 
 
 def _is_decisive(best: Candidate, min_points: float) -> bool:

@@ -43,6 +43,7 @@ class Evidence(Enum):
     ANNOUNCED_KIND = 1.25, 'only a kind, in such a subject: "Meeting on Friday"'
     ISOLATED_SUBJECT = -1.0, 'such a name with no event noun, no capital and no echo: "big ask"'
     SUBJECT_OF_SEVERAL = -1.25, "in the subject or headline of an item with several topics"
+    SUPERSEDED = 0.0, "names the whole item, and ranks last because the date has its own event"
     DATE_CLAUSE = 2.75, "in the date's clause, in prose"
     BEFORE_ELLIPSIS = 1.25, 'before a clause such as "and Thursday at 4pm"'
     OTHER_CLAUSE = 0.0, "in the date's sentence, outside its clause"

@@ -18,6 +18,8 @@ from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
 # What is left of " starts at 7pm" once the date or the time is cut off.
 DATE_LINK = re.compile(r" (?:for|from|(?:starts |begins )?at)\Z")
+DETAIL_PREFIX = re.compile(r"(?:date|time|place) (?:and|&) (?:time|place) of (?:the |your )?")
+DAY_FRACTION = re.compile(r"\A(?:all|half|full)[ -]")
 # The "for " of "Sign up now for Tennis Camp"
 APPEAL_LINK = re.compile(r"(?:for|to|until|till|on|about|regarding) (?=\w)")
 # After one of these, a venue noun belongs to a topic: "on the changes to the library".
@@ -31,7 +33,7 @@ VENUE_LINK = re.compile(r" (?:at|in|@|on|from) ")
 
 def strip_notice(part: Excerpt) -> Excerpt:
     part = _strip_appeal(part)
-    if prefix := part.match(NOTICE_PREFIX):
+    if prefix := part.match(DETAIL_PREFIX) or part.match(NOTICE_PREFIX):
         part = part.slice(prefix.end())
     for pattern in (DATE_LINK, NOTICE_SUFFIX, BOOKING_SUFFIX):
         if suffix := part.search(pattern):
@@ -67,7 +69,7 @@ def is_notice(name: Excerpt) -> bool:
     return (
         all(NOTICE_WORD.fullmatch(word) or TIMING_WORD.fullmatch(word) for word in words)
         or all(APPEAL_WORD.fullmatch(word) or word in STOP_WORDS for word in words)
-        or PERIOD_NOUN.fullmatch(name.text) is not None
+        or PERIOD_NOUN.fullmatch(DAY_FRACTION.sub("", name.text)) is not None
     )
 
 

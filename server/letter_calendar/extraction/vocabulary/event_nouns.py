@@ -151,7 +151,10 @@ GOODS = re.compile(
     rf"({join_terms(GOODS_TERMS)})s?\b(?! park)"
 )
 # One of these alone can stand for any narrower kind of event.
-BROAD_NOUN = compile_terms("ceremony, party, fundraiser, festival, tournament, social, outing")
+BROAD_NOUN = compile_terms(r"""
+    ceremony, party, fundraiser, festival, tournament, social, outing
+    (?:breakfast|lunch|dinner|evening|charity|fundraising|networking) (?:event|function)
+""")
 # The opening of a title that only says that something is booked.
 BOOKING_KIND = re.compile(r"(?:appointment|booking|reservation|event)s?(?= at | for | with |\Z)")
 # One of these alone is an occasion to see the writer.

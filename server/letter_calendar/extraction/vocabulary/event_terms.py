@@ -18,6 +18,7 @@ SCHOOL_NOUNS = r"""
     (?:spring|winter|fall|autumn|summer|mid-?term|easter|christmas|thanksgiving) (?:break|holiday)
     detention, grading, tuition, stay-and-play, settling-in, show-and-tell, mock trial, model un
     (?:results|careers?|curriculum|options|enrichment|jumper|p[ay]jama) (?:day|evening|night)
+    (?<=\d\d )formal, (?:school|winter|spring|semi)[ -]formal
     study group, fieldwork, work experience, (?:prize|awards|grad) night
 """
 ARTS_NOUNS = r"""
@@ -70,7 +71,7 @@ FAMILY_NOUNS = r"""
     (?:morning|afternoon|high) tea, feast, vacation, flight, ferry, cruise
     bachelorette, bucks night, hens night, gender reveal, vow renewal, nuptials, sangeet, mehndi
     haldi, baraat, naming day, sweet (?:16|sixteen), burial, interment, cremation, committal
-    visitation, tangi, homegoing, house-warming, sendoff, night out, day out, date night, hangout
+    visitation, tangi, homegoing, house[ -]warming, sendoff, night out, day out, date night, hangout
     soir[eé]e, shindig, bash, braai, tailgate, (?:crawfish|crab|shrimp) boil, hog roast, clambake
     pot-luck, friendsgiving, cream tea, dim sum, yum cha, (?:fishing|boat) charter
     pub (?:night|meet), bar night, cocktail, nomikai, poker, mahjong, bunco, board game, babysitting
@@ -115,7 +116,7 @@ CARE_NOUNS = r"""
     manicure, pedicure, haircut, groom, grooming, filling, extraction, root canal, cleaning
     physical, eye test, follow-up, donation, scale (?:and|&) polish
     cut (?:and|&) (?:colou?r|blow ?dry|finish), driving test, dentist(?!s), orthodontist
-    optician(?!s), hygienist, doctor's(?! office| surgery), midwife
+    optician(?!s), hygienist, doctor's(?! office| surgery| orders| note| advice), midwife
     (?:echo|electro)?cardiogram, angiogram, sonogram, ecg, ekg, eeg, dexa, smear, bloodwork, bloods
     phlebotomy, injection, infusion, transfusion, dialysis, chemo, acupuncture
     chiropractic, chiropractor, osteopath, osteopathy, chiropody, podiatrist, reflexology, reiki
@@ -131,13 +132,13 @@ CARE_NOUNS = r"""
     med(?:ication)? review, contact lens (?:fitting|check), retainer check, invisalign
     hygiene visit, sealants?, veneers, deep clean, wellness exam, dermaplaning, microneedling
     spray tan, laser hair removal, brow (?:shape|tint), gel nails, perm, keratin, cornrows
-    puppy class
+    puppy (?:class|school|preschool)
 """
 HOME_NOUNS = r"""
     mot, wof, nct, inspection, installation, install, repair, tune-up, fitting, fumigation
     maintenance
     oil change, testing, valuation, viewing, walk-?through, outage, shut-?off, shutdown, closure
-    interruption, power cut, removal, delivery
+    interruption, power (?:cut|off), removal, delivery
     tuning, chimney sweep, pest control, (?:tire|tyre) (?:rotation|change), alignment, smog check
     warrant of fitness, test drive, valet, detailing, meter (?:reading|exchange), resurfacing
     repaving, paving, roadworks, flushing, (?:power|pressure) washing, mowing, pruning

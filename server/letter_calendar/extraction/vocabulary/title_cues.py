@@ -51,6 +51,10 @@ APPOSITION = re.compile(
 COMPLEMENT_LINK = re.compile(
     r" (with|w/|against|vs?\.?|versus|to|for|of|on|about|regarding|by|and|&) "
 )
+# "For safety reasons" and "for your convenience" say why, and not what an event is about.
+REASON_HEAD = compile_ending(r"""
+    purposes?, reasons?, sake, convenience, information, reference, records?, attention, approval
+""")
 # "Concert tickets" is about the concert.
 NON_TITLE_HEAD = compile_terms(r"""
     ticket, date, time, reminder, confirmation, booking, venue, slot, day, forward, back, today
@@ -97,6 +101,11 @@ SPEAKS = re.compile(
 ERRAND = compile_terms(r"""
     bring, drop(?:ped)? (?:\w+ ){0,2}off, hand(?:ed)? in, deliver(?:ed)?, return(?:ed)?, pay, paid
     collect(?:ed)?, set(?:ting)?[ -]up, prepare, decorate, rehearse, submit(?:ted)?, on sale
+""")
+# Wording that turns from a message's topic to a further event.
+ADDITION = compile_terms(r"""
+    also, additionally, in addition, separately, by the way, btw, unrelated, in other news
+    on (?:another|a (?:different|separate)) (?:note|matter|topic|subject), while i remember
 """)
 # "Ava is turning 5"
 BIRTHDAY = re.compile(

@@ -74,6 +74,7 @@ ROLE_LABEL = re.compile(r"[a-z][a-z ]{1,20}: ")
 TIME_SPAN = re.compile(
     r"(?:(?:\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|few|several|final) )?"
     r"(?:days?|nights?|weeks?|months?|years?|terms?|hours?|summer|winter|spring|autumn|fall)(?:'s)?"
+    r"(?: running| straight)?"
 )
 # "Last chapter meeting" and "Slides from the talk", but not "Last day of term"
 EARLIER_OCCASION = re.compile(
