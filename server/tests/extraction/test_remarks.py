@@ -55,3 +55,23 @@ def test_does_not_file_the_place_of_another_activity(remark):
 
 def test_holds_a_date_many_years_ahead():
     assert "year_conflict" in list_codes(extract_event("The gala is on 5 February 2072 at 7pm."))
+
+
+@pytest.mark.parametrize("remark", ["It is fully booked.", "All the places have gone."])
+def test_holds_an_event_that_is_full(remark):
+    assert "negated" in list_codes(extract_event(f"{FAIR} {remark}"))
+
+
+@pytest.mark.parametrize("remark", ["We haven't found a driver.", "Sadly we are in Wales."])
+def test_holds_a_short_message_that_follows_its_date_with_a_reservation(remark):
+    assert "tentative" in list_codes(extract_event(f"{FAIR} {remark}"))
+
+
+@pytest.mark.parametrize("remark", ["Dogs are not allowed.", "Do not bring bags."])
+def test_files_a_short_message_that_follows_its_date_with_a_rule(remark):
+    assert is_filed(extract_event(f"{FAIR} {remark}"))
+
+
+def test_holds_a_slot_that_is_only_offered():
+    body = "We can fit you in for an eye test on Friday 5 February at 4pm in the Town Hall."
+    assert "tentative" in list_codes(extract_event(body))

@@ -1,10 +1,11 @@
 """Reads a city after an event's start as its zone, and finds the reasons to doubt a zone."""
 
+import re
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction.assembly.drafts import Draft
-from letter_calendar.extraction.grammar.zones import match_city_zone
+from letter_calendar.extraction.grammar.zones import match_city_zone, match_zone
 from letter_calendar.extraction.hold_reasons import UNKNOWN_ZONE, check_clock_change
 from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.roles.time_classification import TIMESTAMP
@@ -14,6 +15,13 @@ from letter_calendar.extraction.vocabulary.time_cues import ONLINE_WORDS
 
 # How many characters from a start the zone of another time can apply to it.
 ZONE_RADIUS = 600
+# How many sentences from the date a remark can give the zone.
+REMARK_RADIUS = 3
+
+# What precedes a zone that stands apart from its time: "That's Sydney time", "CST (GMT+09:30)"
+ZONE_LEAD = re.compile(r"(?:'s| is| are| in| follows?)(?= (?:\w+ ){1,3}time\b)|(?=\((?:gmt|utc))")
+# A person's zone, which the text does not name.
+UNNAMED_ZONE = re.compile(r"(?:'s| is| in) (?:my|our|his|her|their) (?:local )?time[.,!)]")
 
 
 def find_online_zone(draft: Draft) -> ZoneInfo | None:
@@ -33,6 +41,7 @@ def check_zone(draft: Draft, start: date | datetime) -> list[HoldReason]:
         _is_gmt_in_summer(stated, start)
         or _precedes_distant_city(stated, start, draft)
         or _has_distant_zone_nearby(stated, start, draft)
+        or _has_distant_zone_apart(stated, start, draft)
     )
     return [*check_clock_change(start), *([UNKNOWN_ZONE] if is_doubtful else [])]
 
@@ -61,3 +70,17 @@ def _has_distant_zone_nearby(stated: ClassifiedTime, start: datetime, draft: Dra
         if item.zone and not TIMESTAMP.match(analysis.get_excerpt(item.span).folded)
     ]
     return bool(zones) and all(start.astimezone(zone).time() != start.time() for zone in zones)
+
+
+def _has_distant_zone_apart(stated: ClassifiedTime, start: datetime, draft: Draft) -> bool:
+    """Whether a zone that no time has, and whose clock differs, is named near the date."""
+    if not isinstance(start.tzinfo, ZoneInfo):
+        return False
+    for sentence in draft.scope.list_close(REMARK_RADIUS):
+        if not stated.mention.zone and sentence.search(UNNAMED_ZONE):
+            return True
+        for lead in sentence.find_all(ZONE_LEAD):
+            zone = match_zone(sentence.source.masked, lead.end())
+            if zone and start.astimezone(zone.get_zone(start.tzinfo)).time() != start.time():
+                return True
+    return False

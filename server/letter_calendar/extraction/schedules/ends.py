@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import replace
-from datetime import time
+from datetime import time, timedelta
 
 from letter_calendar.extraction.grammar.folding import RECURRENCE_MASK, TIME_MASK
 from letter_calendar.extraction.grammar.time_mention import NOON_HOUR
@@ -26,6 +26,7 @@ from letter_calendar.extraction.vocabulary import time_cues
 LATEST_OVERNIGHT_END = time(3)
 # What starts this late, such as maintenance, can last until this time of the morning.
 EARLIEST_NIGHT_START, LATEST_NIGHT_END = time(21), time(8)
+MAX_ENTRY_WINDOW = timedelta(minutes=30)
 # How many sentences from the start an unexplained time, or date, leaves the end in doubt.
 MAX_END_DISTANCE = 2
 MAX_END_DATE_DISTANCE = 6
@@ -63,8 +64,10 @@ def find_stated_end(
 def add_end(
     schedule: Schedule, start: ClassifiedTime, others: list[ClassifiedTime], scope: Scope
 ) -> Schedule:
-    if start.mention.duration:
-        return schedule
+    if hours := start.mention.duration:
+        # "Entry 11.00-11.15" is no more than the time to arrive if the visit takes two hours.
+        length = add_length(schedule, scope).duration if hours <= MAX_ENTRY_WINDOW else None
+        return replace(schedule, is_end_doubtful=bool(length and length.length > hours))
     candidates = (_move_after(item, start) for item in others)
     if ends := [item for item in candidates if _can_end(item, start, scope)]:
         own_ends = [item for item in ends if not _has_other_subject(item, scope)]
@@ -127,7 +130,8 @@ def _is_reported(item: ClassifiedTime, start: ClassifiedTime) -> bool:
 def _has_other_subject(item: ClassifiedTime, scope: Scope) -> bool:
     """Tell "Sam returns at 4pm" and "dancing until midnight" from "we return at 4pm"."""
     lead = scope.analysis.get_text_before(item.span)
-    if item.is_labelled or item.sentence.has_date or TIME_MASK in lead:
+    is_aside = item.sentence.search(time_cues.FACILITY_WORDS)
+    if item.is_labelled or item.sentence.has_date or (TIME_MASK in lead and not is_aside):
         return False
     subject = lead.rsplit(item.cue, 1)[0] if item.cue else ""
     return WRITER.search(subject) is not None or not refers_to_event(subject, scope)

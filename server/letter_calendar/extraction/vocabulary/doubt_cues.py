@@ -138,6 +138,7 @@ OPTION_WORDS = compile_terms(r"""
     (?:one|any) of (?:these|the (?:\w+ )?(?:following|dates|times|slots|sessions))
     which (?:\w+ )?(?:suits?|works?|is best|you(?:'d| would)), available (?:slots|times|dates)
     (?:slots|times|dates) (?:are )?available, prefer(?:red)?, (?:have|has|our|my) availability
+    (?:book|attend|come to) (?:just |only )?one, (?:come|attend) once, same (?:content|material)
 """)
 # "Tuesday at 10am or Thursday"
 ALTERNATIVE_LINK = re.compile(
@@ -171,12 +172,19 @@ SERIES_HINT = compile_terms(rf"""
     \w+[ -]week (?:\w+ )?(?:course|block|term|programme|program|series), for \w+ weeks
     repeats(?= every| each| weekly| monthly| on|:)
     (?<!year )(?<!grade )(?:\d+|{CARDINAL})(?<!one) (?:\w+ )?(?:sessions|classes|lessons)
-    (?:\x03|weeks?|months?) thereafter, recurring
+    (?:\x03|weeks?|months?) thereafter, recurring, \x03+ after that
+    same time (?:\x03+|each|every|until|the following|the week), rest of (?:the )?term
+    there (?:are|will be) \w+ (?:in (?:total|all)|altogether), (?:days|weeks) (?:later|apart)
+    (?:continues?|carr(?:y|ies) on) (?:\w+ )?(?:to|until|till) (?:the end|easter|christmas|half)
     first (?:session|class|lesson|meeting(?= of))(?! of the (?:new )?year)
+""")
+# A series has breaks whose dates these do not give.
+UNDATED_BREAK = compile_terms(r"""
+    term[ -]time only, (?:no|not|except|excluding|apart from)(?: \w+){0,4} (?:half.term|holidays)
 """)
 # "British Summer Time", "3pm my time"
 ZONE_WORDS = compile_terms(r"""
-    times are local, time ?zone, utc
+    times are local, time ?zone, utc, local time in, timings are \w{1,3}t
     (?:summer|standard|daylight|eastern|pacific|central|mountain) time
     \x02+ \(?(?!start|finish|lunch|tea|local|arrival|end|on|in|this|same|any)\w+ time
 """)

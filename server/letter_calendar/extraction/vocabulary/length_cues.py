@@ -72,3 +72,13 @@ ABSTRACT_OPENING = compile_opening(r"abstract, bio, biography, synopsis, about t
 PROGRAMME_WORDS = compile_terms(
     r"followed by, and then, there(?: will be|'ll be| is|'s), includ\w+"
 )
+# An event with such a name consists of parts, whose lengths are not its own.
+COMPOSITE_EVENT = compile_terms(r"""
+    tournament, competition, championships?, gala, festival, fair, day, party, camp, retreat, trip
+""")
+EACH_WORDS = compile_terms("each, every")
+# After a length, these show that more follows: "1 hour, then lunch", "2 hours out and 2 back"
+PART_LENGTH_AFTER = re.compile(
+    r"(?: \w+){0,2},? (?:.{0,20}\b(?:then|another) |(?:and|plus) \d)| per "
+)
+LENGTH_IN_DAYS = compile_terms(r"(?:takes?|lasts?|it's an?) (?:[2-9]|two|three|four|five) days?")

@@ -188,3 +188,22 @@ REPETITION_WORDS = compile_terms(r"""
     repeats?, recurs?, recurring, recurrence, occurs, thereafter, then, onwards?, going forward
     from now on, will (?:now )?(?:be|meet|run), standing, ongoing
 """)
+
+# Before a time, these make it the reader's own within a longer session.
+OWN_SLOT_BEFORE = compile_ending(r"""
+    (?:your|\w+'s) (?:\w+ )?(?:appointment|interview|slot|time|sitting|wave|heat)(?: [\w.]+){0,6}
+    you(?:'re| are| have been) (?:booked|scheduled|down|invited)(?: \w+){0,5}
+    (?:only )?(?:needed|required) (?:from|at|until), evening guests(?: \w+){0,4}
+""")
+# Before a later time, these make it that of another sitting.
+OTHER_SITTING_WORDS = compile_terms(r"""
+    (?:second|another|repeat|later|extra|further) (?:\w+ )?(?:performance|show|showing|sitting)
+    (?:second|repeat|later) (?:session|service|tour|group), repeated, again at
+    (?:evening|afternoon) (?:\w+'s )?(?:performance|showing|sitting|session) is
+""")
+RELATIVE_TIME = compile_terms(r"(?:hours?|minutes|mins) later, stay\w* on for an extra")
+# With one of these, the reader is needed at the end.
+COLLECTION_WORDS = compile_terms(r"""
+    collect(?:ed|ion)?(?! your| the| tickets), pick(?:ed|ing)?(?: \w+)?[ -]?up
+    (?:drop|bring|come|get|be|head)(?: \w+)? (?:home|back), check out(?= on| by| at)
+""")

@@ -66,7 +66,10 @@ def check_series(draft: Draft) -> Iterator[HoldReason]:
             yield hold_reasons.UNCERTAIN_SERIES
     elif not series.has_end:
         yield hold_reasons.OPEN_ENDED_SERIES
-    elif not series.is_start_stated:
+    elif not series.is_start_stated or (
+        not series.excluded_dates
+        and any(item.search(doubt_cues.UNDATED_BREAK) for item in draft.scope.list_close(2))
+    ):
         yield hold_reasons.UNCERTAIN_SERIES
 
 

@@ -5,18 +5,16 @@ from collections.abc import Iterator
 from datetime import time, timedelta
 
 from letter_calendar.extraction import hold_reasons
-from letter_calendar.extraction.assembly.checks import other_times, wording
+from letter_calendar.extraction.assembly.checks import other_times, parts, wording
 from letter_calendar.extraction.assembly.checks.unused_text import has_unused_time
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grammar.folding import TIME_MASK
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
-from letter_calendar.extraction.schedules.lengths import DEFAULT_LENGTH
 from letter_calendar.extraction.schedules.starts import MAX_PROSE_DISTANCE
 from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
-from letter_calendar.extraction.vocabulary.length_cues import GATHERING_NOUN
 from letter_calendar.extraction.vocabulary.time_cues import ASIDE_WORDS, INVITING_WORDS
 
 # Few events start before this, so such a time is more often a misreading or a timestamp.
@@ -39,7 +37,12 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
     before = draft.scope.analysis.get_text_before(start.span)
     if start.mention.is_half_day_doubtful or wording.contradicts_day_part(start, draft):
         yield hold_reasons.AMBIGUOUS_HALF_DAY
-    if schedule.rivals or schedule.alternatives or other_times.is_named_after_one_entry(draft):
+    if (
+        schedule.rivals
+        or schedule.alternatives
+        or other_times.is_named_after_one_entry(draft)
+        or parts.has_other_sitting(draft, start)
+    ):
         yield hold_reasons.SEVERAL_TIMES
     if (
         _has_other_role(start, draft)
@@ -56,7 +59,8 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
         or has_unused_time(draft)
         or other_times.has_later_range(draft, start)
         or other_times.has_unequal_days(draft.scope, start)
-        or _is_length_of_part(draft)
+        or parts.is_length_of_part(draft)
+        or parts.has_unread_end(draft, start)
         or (start.mention.duration or timedelta()) > MAX_USUAL_LENGTH
     ):
         yield hold_reasons.UNCERTAIN_END
@@ -94,17 +98,6 @@ def _has_other_role(start: ClassifiedTime, draft: Draft) -> bool:
     is_cue_in_name = bool(start.cue) and start.cue in draft.title.text.lower()
     is_meal = start.cue == "served" and start.mention.duration is not None
     return start.role in {TimeRole.END, TimeRole.UNRELATED} and not (is_cue_in_name or is_meal)
-
-
-def _is_length_of_part(draft: Draft) -> bool:
-    """At a meeting, a short length that stands apart from every date and time is a talk's."""
-    duration, analysis = draft.schedule.duration, draft.scope.analysis
-    if duration is None or duration.length >= DEFAULT_LENGTH:
-        return False
-    sentence = analysis.get_sentence(duration.span)
-    lines = [sentence, *analysis.list_above(sentence, 0 if sentence.is_prose else 1)]
-    is_apart = not any(item.has_date or item.has_time for item in lines)
-    return is_apart and GATHERING_NOUN.search(draft.title.text.lower()) is not None
 
 
 def _is_agenda_time(start: ClassifiedTime, scope: Scope) -> bool:
