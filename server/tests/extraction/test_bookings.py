@@ -110,7 +110,19 @@ def test_stay_is_in_the_zone_of_its_address(address, expected_zone):
     (event,) = extract_confirmation(f"Heron Inn\n{address}\n{PERIOD}")
 
     assert event.start == parse_moment("2027-03-05 15:00", ZoneInfo(expected_zone))
+
+
+@pytest.mark.parametrize("address", ["Rua Nova 8, Porto, Portugal", "8 Quay Street, Perth PH1 5AA"])
+def test_stay_at_the_accounts_offset_is_filed(address):
+    (event,) = extract_confirmation(f"Heron Inn\n{address}\n{PERIOD}")
+
     assert is_filed(event)
+
+
+def test_stay_in_another_zone_is_held():
+    (event,) = extract_confirmation(f"Heron Inn\nVia Lata 8, Siena, Italy\n{PERIOD}")
+
+    assert list_codes(event) == ["local_times"]
 
 
 @pytest.mark.parametrize(

@@ -145,7 +145,8 @@ def _create_event(
         zone = choose_address_zone(find_surroundings(location_parts, lines), local)
         start = local.replace(tzinfo=zone or account_zone)
         end = datetime.combine(last.value, last.clock, zone or account_zone)
-        reasons += [] if zone else [hold_reasons.LOCAL_TIMES]
+        # An address only suggests its zone, unlike an airport's code.
+        reasons += [] if zone == account_zone else [hold_reasons.LOCAL_TIMES]
         reasons += hold_reasons.check_clock_change(start)
     time_spans = dict.fromkeys([first.day.span, first.clock_span, last.day.span, last.clock_span])
     event = ExtractedEvent(
