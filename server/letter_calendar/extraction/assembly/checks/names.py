@@ -8,8 +8,8 @@ from letter_calendar.extraction.assembly.checks.unused_text import has_unused_lo
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.types import ChangeKind, HoldReason
 
-# On unseen mail, about 1 in 100 names is wrong from these scores up, and 1 in 12 just below them.
-MIN_TITLE_LOG_ODDS = 3.75
+# On unseen real mail, a quarter or more of the events just below either score have a wrong field.
+MIN_TITLE_LOG_ODDS = 4.5
 MIN_LOCATION_SCORE = 3.0
 
 
