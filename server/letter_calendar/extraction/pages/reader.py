@@ -42,14 +42,20 @@ def read_pages(
             validate_page_count(len(pages))
     # An event seems complete when a caption stands in for a headline that was not detected.
     is_illustrated = any(has_artwork(page.image, page.lines) for page in pages)
+    document = None
     for index, run_pass in enumerate(FURTHER_PASSES):
         if time.monotonic() >= deadline:
             break
-        is_required = is_illustrated and index < ARTWORK_PASS_COUNT
-        if not is_required and is_sufficient(document := _compose_pages(pages)):
-            return document
+        if not is_illustrated or index >= ARTWORK_PASS_COUNT:
+            document = document or _compose_pages(pages)
+            if is_sufficient(document):
+                return document
+        previous_pages = pages
         pages = [run_pass(page) if time.monotonic() < deadline else page for page in pages]
-    return _compose_pages(pages)
+        # A pass that reads nothing returns its page, whose layout still holds.
+        if any(page is not previous for page, previous in zip(pages, previous_pages, strict=True)):
+            document = None
+    return document or _compose_pages(pages)
 
 
 def _read_file(content: bytes) -> Iterator[Page]:
