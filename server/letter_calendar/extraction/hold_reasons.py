@@ -76,4 +76,6 @@ def check_clock_change(value: date | None) -> list[HoldReason]:
 def hold_event(event: ExtractedEvent, reasons: Iterable[HoldReason]) -> ExtractedEvent:
     added = tuple(reason for reason in dict.fromkeys(reasons) if reason not in event.hold_reasons)
     confidence = round(event.confidence * HOLD_FACTOR ** len(added), 2)
+    if not added and confidence == event.confidence:
+        return event
     return replace(event, confidence=confidence, hold_reasons=event.hold_reasons + added)

@@ -98,6 +98,8 @@ def _is_duplicate(first: ExtractedEvent, second: ExtractedEvent) -> bool:
 
 
 def shift_evidence(event: ExtractedEvent, offset: int, page_offset: int = 0) -> ExtractedEvent:
+    if not offset and not page_offset:
+        return event
     evidence = tuple(
         replace(
             item,

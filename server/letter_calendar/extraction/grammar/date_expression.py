@@ -35,4 +35,5 @@ class DateExpression:
 
     @property
     def is_bare_weekday(self) -> bool:
-        return self.weekday is not None and self == DateExpression(self.span, self.weekday)
+        is_weekday = self.weekday is not None and self.day is None
+        return is_weekday and self == DateExpression(self.span, self.weekday)

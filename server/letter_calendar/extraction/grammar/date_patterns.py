@@ -14,6 +14,7 @@ from letter_calendar.extraction.grammar.vocabulary import (
     UNIT_NOUN,
     WEEKDAY,
 )
+from letter_calendar.extraction.patterns import start_with_word
 
 # Parts
 
@@ -136,7 +137,7 @@ WEEKDAY_DAY = re.compile(
 )
 # "the 24th", but not "the 24th annual"
 BARE_DAY = re.compile(
-    rf"\bthe (?P<day>{ORDINAL_DIGITS})"
+    rf"{start_with_word('the')} (?P<day>{ORDINAL_DIGITS})"
     r"(?=[.,;!?)\n\t]|$| {2,8}\d| (?:at|from|and|or|to|is|for|in|if|as|so|but|instead|please"
     r"|works|[\d@(-]|then|with|would|will|it|after|because|though|this month|suits|we|i\b"
     r"|beginning|starting|around|between|before|until|about|could|might|should|was\b|has\b))"

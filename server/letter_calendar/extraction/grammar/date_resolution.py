@@ -1,7 +1,7 @@
 """Turns the stated components of a date into a calendar date, and records what is doubtful."""
 
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import UTC, date, datetime, timedelta
 from enum import Enum, auto
 from functools import cache
 from typing import TYPE_CHECKING
@@ -105,7 +105,13 @@ def _create_parser() -> "DateDataParser":
     # Importing dateparser takes half a second, which an item without a calendar date is spared.
     from dateparser.date import DateDataParser
 
-    settings = {"PARSERS": ["absolute-time"], "STRICT_PARSING": True, "TIMEZONE": "UTC"}
+    settings = {
+        "PARSERS": ["absolute-time"],
+        "STRICT_PARSING": True,
+        "TIMEZONE": "UTC",
+        # Without this, each call looks up the time zone to read the clock.
+        "RELATIVE_BASE": datetime(LEAP_YEAR, 1, 1, tzinfo=UTC),
+    }
     return DateDataParser(languages=["en"], settings=settings)
 
 

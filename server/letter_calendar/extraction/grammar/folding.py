@@ -12,23 +12,23 @@ DATE_MASK = "\x01"
 TIME_MASK = "\x02"
 RECURRENCE_MASK = "\x03"
 
-CHARACTER_FOLDS = str.maketrans(
-    {
-        **dict.fromkeys("‐‑‒–—―−\x96\x97", "-"),
-        **dict.fromkeys("‘’ʼ`´", "'"),
-        **dict.fromkeys("“”„", '"'),
-        **dict.fromkeys("\xa0\u2009\u202f*_", " "),
-        **dict.fromkeys("•·∙●▪◦│", "|"),
-        **dict(zip("ˢᵗⁿᵈʳʰ", "stndrh", strict=True)),
-        # The only capital whose lower case is two code points.
-        "İ": "i",
-    }
-)
+CHARACTER_FOLDS = {
+    **dict.fromkeys("‐‑‒–—―−\x96\x97", "-"),
+    **dict.fromkeys("‘’ʼ`´", "'"),
+    **dict.fromkeys("“”„", '"'),
+    **dict.fromkeys("\xa0\u2009\u202f*_", " "),
+    **dict.fromkeys("•·∙●▪◦│", "|"),
+    **dict(zip("ˢᵗⁿᵈʳʰ", "stndrh", strict=True)),
+    # The only capital whose lower case is two code points.
+    "İ": "i",
+}
+# Unless a text is all ASCII, `str.translate` is several times slower than a search for these.
+FOLDED_CHARACTER = re.compile(f"[{''.join(CHARACTER_FOLDS)}]")
 NON_TEMPORAL_TEXT = re.compile(
     # https://example.com/2027/03/04
     r"(?:https?://|www\.)[^\s<>]+"
     # jo.may12@example.com
-    r"|(?<![\w.+-])[\w.+-]{1,64}@[a-z][\w-]{0,63}\.[\w.-]{1,100}"
+    r"|(?<![\w.+-])[\w.+-]{1,64}+@[a-z][\w-]{0,63}\.[\w.-]{1,100}"
     # £12.50
     r"|[£$€] ?\d[\d,]{0,12}(?:\.\d{1,3})?[km]?"
     # 555-123-4567
@@ -43,12 +43,18 @@ MASKED_CHARACTER = re.compile(r"[^\t\n]")
 
 def fold_text(text: str) -> str:
     """Lower the case, unify dashes, quotes and bullets, and mask links, prices and phones."""
-    folded = text.translate(CHARACTER_FOLDS).lower()
+    folded = FOLDED_CHARACTER.sub(lambda match: CHARACTER_FOLDS[match.group()], text).lower()
     if " ? " in folded:
         folded = LOST_DASH.sub("-", folded)
     if not NON_TEMPORAL_HINT.search(folded):
         return folded
-    return NON_TEMPORAL_TEXT.sub(lambda match: MASK * len(match.group()), folded)
+    return "\n".join(map(_mask_non_temporal, folded.split("\n")))
+
+
+def _mask_non_temporal(line: str) -> str:
+    if not NON_TEMPORAL_HINT.search(line):
+        return line
+    return NON_TEMPORAL_TEXT.sub(lambda match: MASK * len(match.group()), line)
 
 
 def mask_spans(text: str, masks: Sequence[tuple[TextSpan, str]]) -> str:

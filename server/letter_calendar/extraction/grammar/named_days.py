@@ -23,7 +23,12 @@ from letter_calendar.extraction.grammar.vocabulary import (
     parse_position,
     parse_weekday,
 )
-from letter_calendar.extraction.patterns import compile_ending, join_terms, search_before
+from letter_calendar.extraction.patterns import (
+    compile_ending,
+    join_terms,
+    search_before,
+    start_with_word,
+)
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 
@@ -42,7 +47,8 @@ WEEKDAY_OFFSET = re.compile(
 )
 # the first Saturday in March
 NTH_WEEKDAY = re.compile(
-    rf"\bthe (?P<position>{POSITION}) (?P<weekday>{WEEKDAY}) (?:of|in) (?P<month>{MONTH})\b{YEAR}"
+    rf"{start_with_word('the')} (?P<position>{POSITION}) (?P<weekday>{WEEKDAY}) "
+    rf"(?:of|in) (?P<month>{MONTH})\b{YEAR}"
 )
 DAY_LEAD = compile_ending(r"on, this, when(?=:), date(?=:)")
 # "Christmas Eve at 4pm", or the name on a line above a time

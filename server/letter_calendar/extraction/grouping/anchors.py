@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from functools import cached_property
 from itertools import groupby, pairwise
 
 from letter_calendar.extraction.grammar.date_ranges import DateMention
@@ -46,11 +47,11 @@ class Anchor:
     repeats: tuple["Anchor", ...] = ()
     """Other mentions of the same event."""
 
-    @property
+    @cached_property
     def mention(self) -> DateMention:
         return self.date.mention
 
-    @property
+    @cached_property
     def sentence(self) -> Sentence:
         return self.date.sentence
 

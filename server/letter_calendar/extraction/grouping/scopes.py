@@ -42,12 +42,11 @@ class Scope:
 
     def measure_distance(self, sentence: Sentence) -> int:
         """Count the sentences from the date, or one more from a repeated mention of it."""
-        from_repeats = [
-            abs(sentence.index - repeat.sentence.index) + 1
-            for repeat in self.anchor.repeats
-            if not repeat.sentence.is_subject
-        ]
-        return min([abs(sentence.index - self.anchor.sentence.index), *from_repeats])
+        distance = abs(sentence.index - self.anchor.sentence.index)
+        for repeat in self.anchor.repeats:
+            if not repeat.sentence.is_subject:
+                distance = min(distance, abs(sentence.index - repeat.sentence.index) + 1)
+        return distance
 
     def list_close(self, radius: int) -> list[Sentence]:
         """Return the date's own sentence and those of `nearby` within `radius` of it."""
@@ -55,10 +54,11 @@ class Scope:
         return [self.anchor.sentence, *close]
 
     def is_shared(self, sentence: Sentence) -> bool:
-        return any(item is sentence for item in self.shared)
+        return bool(self.shared) and any(item is sentence for item in self.shared)
 
     def is_repeat(self, sentence: Sentence) -> bool:
-        return any(repeat.sentence is sentence for repeat in self.anchor.repeats)
+        repeats = self.anchor.repeats
+        return bool(repeats) and any(repeat.sentence is sentence for repeat in repeats)
 
 
 def build_scopes(anchors: list[Anchor], analysis: Analysis) -> list[Scope]:

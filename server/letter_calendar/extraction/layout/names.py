@@ -56,6 +56,8 @@ def split_parts(excerpt: Excerpt) -> Iterator[Excerpt]:
 def is_joined(left: Excerpt, right: Excerpt) -> bool:
     """Whether nothing between two words keeps them from being in one name."""
     gap = left.source.masked[left.end : right.start]
+    if gap == " ":
+        return True
     if gap == ". ":
         is_abbreviation = left.text in ABBREVIATIONS or (
             len(left.text) == 1 and left.text.isalpha()

@@ -30,7 +30,9 @@ DIGIT = re.compile(r"\d")
 def find_event_nouns(excerpt: Excerpt) -> Sequence[re.Match[str]]:
     """The "Run" of "10 Fox Run Circle" and the "lunch" of "lunch money" do not count."""
     matches = list(excerpt.find_all(EVENT_NOUN))
-    addresses = _find_street_addresses(excerpt) if matches and is_address(excerpt) else []
+    if not matches:
+        return matches
+    addresses = _find_street_addresses(excerpt) if is_address(excerpt) else []
     return [
         match
         for match in matches

@@ -4,12 +4,15 @@ from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from functools import cached_property
 from itertools import compress
+from operator import attrgetter
 
 from letter_calendar.extraction.grammar.folding import fold_text
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary.words import STOP_WORDS
+
+get_points = attrgetter("points")
 
 
 @dataclass(frozen=True)
@@ -34,7 +37,7 @@ class Candidate:
     features: frozenset[Feature]
 
     def __post_init__(self) -> None:
-        self.score = sum(feature.points for feature in self.features)
+        self.score = sum(map(get_points, self.features))
 
     @property
     def start(self) -> int:

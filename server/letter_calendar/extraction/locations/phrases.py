@@ -113,19 +113,20 @@ def _group_words(sentence: Excerpt, is_mixed_case: bool) -> Iterator[list[re.Mat
     group: list[re.Match[str]] = []
     link_end = 0
     for word in find_words(sentence):
-        if word.start() < link_end:
+        start = word.start()
+        if start < link_end:
             continue
-        is_proper = is_mixed_case and original[word.start()].isupper()
+        is_proper = is_mixed_case and original[start].isupper()
         is_name_word = (
             word.group() not in BREAK_WORDS
-            or NAME_WORD.match(masked, word.start())
+            or NAME_WORD.match(masked, start)
             or (
                 is_proper and word.group() not in GRAMMAR_WORDS and _is_mid_sentence(word, sentence)
             )
-            or (is_proper and group and NAME_PARTICLES.match(original, word.start() - 1))
+            or (is_proper and group and NAME_PARTICLES.match(original, start - 1))
         )
         if group and not (
-            is_name_word and (word.start() == link_end or _is_joined(group[-1], word, sentence))
+            is_name_word and (start == link_end or _is_joined(group[-1], word, sentence))
         ):
             yield group
             group = []
@@ -187,6 +188,8 @@ def _trim_common_words(phrase: Phrase, words: list[re.Match[str]], sentence: Exc
     if not proper or (len(proper) == 1 and proper[0].start() == sentence.start):
         return phrase
     name = phrase.name
+    if proper[0].start() == name.start and proper[-1].end() == name.end:
+        return phrase
     tail = name.slice(proper[-1].end())
     is_trip = tail.match(TRIP_NOUN) and name.slice(end=tail.start).search(VENUE_NOUN)
     has_noun = tail.text and (
@@ -197,8 +200,10 @@ def _trim_common_words(phrase: Phrase, words: list[re.Match[str]], sentence: Exc
     is_verb = words[0].group() in PERIOD_NOUNS or (
         not phrase.determiner and (not phrase.preposition or words[0].group().endswith("ing"))
     )
-    is_kind = has_venue_noun(name.slice(end=proper[0].start()))
-    is_called = name.slice(end=proper[0].start()).search(CALLED_ENDING)
-    if (is_called or (is_verb and not is_kind)) and original[proper[0].start()].isupper():
+    head = name.slice(end=proper[0].start())
+    is_outside = head.text and (
+        head.search(CALLED_ENDING) or (is_verb and not has_venue_noun(head))
+    )
+    if is_outside and original[proper[0].start()].isupper():
         name = name.slice(proper[0].start())
     return phrase if name == phrase.name else _read_lead(name, sentence)

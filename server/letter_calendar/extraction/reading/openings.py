@@ -38,7 +38,6 @@ NOTES_TIMESTAMP = re.compile(
     r"(?P<date>\d\d?[/.]\d\d?[/.]\d{2,4} \d\d?:\d\d(?::\d\d)?(?: [ap]m)?(?: [a-z]{2,4})?)",
     re.IGNORECASE,
 )
-CLOCK = re.compile(r":(?<=\d:)\d\d")
 WROTE = join_terms("wrote, writes, said, mentioned, a écrit, escribió, escreveu, ha scritto")
 ATTRIBUTION_PATTERNS = (
     # On Tue, 12 Jan 2027 at 09:14, Jo <jo@example.com> wrote:
@@ -134,8 +133,8 @@ def _read_notes_block(lines: list[str], index: int) -> tuple[dict[str, str], int
     for line_count in (1, 2):
         text = " ".join(line.strip() for line in lines[index : index + line_count])
         is_candidate = ":" in text[-14:] and len(text) <= MAX_OPENING_LENGTH
-        stamp = is_candidate and CLOCK.search(text) and NOTES_TIMESTAMP.fullmatch(text)
-        if not stamp or HEADER_LINE.match(text):
+        stamp = NOTES_TIMESTAMP.fullmatch(text) if is_candidate else None
+        if stamp is None or HEADER_LINE.match(text):
             continue
         headers, body_index = read_headers(lines, index + line_count)
         is_name_above = line_count == 1 or _is_sender_line(lines, index)

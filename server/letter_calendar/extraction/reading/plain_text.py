@@ -67,8 +67,7 @@ def clean_text(text: str) -> str:
         text = unicodedata.normalize("NFC", TYPOGRAPHIC_SPACES.sub(" ", text))
     if "://" in text:
         text = LONG_URL.sub(r"\1/…", text)
-    if "[" in text or "<" in text:
-        text = CLIENT_PLACEHOLDER.sub("", text)
+    text = CLIENT_PLACEHOLDER.sub("", text)
     lines = map(str.rstrip, text.split("\n"))
     text = "\n".join(map(_tidy_spaces, lines) if "  " in text else lines)
     if "?" in text or "\ufffd" in text:

@@ -16,6 +16,9 @@ MAX_ARRIVAL_LEAD = timedelta(hours=2, minutes=30)
 
 
 class TimeRole(Enum):
+    # Members are singletons, and the hash of `Enum` is many times slower.
+    __hash__ = object.__hash__
+
     PLAIN = auto()
     START = auto()
     ARRIVAL = auto()

@@ -1,7 +1,7 @@
 """Collects the evidence that other parts of an item use a candidate title's words."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
@@ -13,8 +13,7 @@ from letter_calendar.extraction.vocabulary.event_nouns import STANDALONE_NOUN
 MIN_FREQUENT_ECHO_COUNT = 3
 
 
-@dataclass(frozen=True)
-class SentenceStems:
+class SentenceStems(NamedTuple):
     sentence: Sentence
     stems: frozenset[str]
     evidence: Evidence

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.excerpts import Excerpt
+from letter_calendar.extraction.layout.excerpts import Excerpt, find_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.locations.online import ONLINE_TEXT
@@ -114,18 +114,20 @@ def _names_only_a_party(name: Excerpt) -> bool:
 
 
 def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Evidence]:
-    words = name.list_words()
-    major_words = [
-        word for word in words if word.text not in MINOR_WORDS and word.text[0].isalpha()
+    words = find_words(name)
+    initials = [
+        name.source.original[word.start()]
+        for word in words
+        if word[0] not in MINOR_WORDS and word[0][0].isalpha()
     ]
-    is_proper_name = len(major_words) > 1 and all(word.is_capitalized for word in major_words)
+    is_proper_name = len(initials) > 1 and all(map(str.isupper, initials))
     if (is_proper_name or COINED_NAME.fullmatch(name.original)) and name.is_in_mixed_case:
         yield Evidence.PROPER_NAME
     if len(words) == 1:
         yield Evidence.ONE_WORD
     elif len(words) > MAX_SHORT_WORD_COUNT:
         yield Evidence.LONG
-    is_statement = not is_proper_name and any(word.text in STATEMENT_WORDS for word in words)
+    is_statement = not is_proper_name and any(word[0] in STATEMENT_WORDS for word in words)
     is_exclamation = not has_event_noun and not is_proper_name and name.match_after(EXCLAMATION)
     if (
         is_statement

@@ -1,7 +1,7 @@
 """Finds the edges of a noun phrase: the modifiers before its noun and the complement after it."""
 
 import re
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from letter_calendar.extraction.grammar.durations import DURATION
 from letter_calendar.extraction.layout.excerpts import Excerpt
@@ -48,6 +48,9 @@ DATE_REMAINDERS = {
     "thu",
     "fri",
 }
+SKIPPED_WORDS = DATE_REMAINDERS | CONJUNCTIONS
+ADVERB_LEADS = AUXILIARIES | INFINITIVE_LEADS
+FUNCTION_WORDS = DETERMINERS | SENTENCE_WORDS
 
 NEXT_WORD = re.compile(r" ([^\W_][\w'-]{0,40})")
 INTRODUCTION_NOUN = re.compile(r"\b(?:intro|introduction|guide|approach)\Z")
@@ -61,8 +64,7 @@ YEAR = re.compile(r"20\d\d")
 NUMBER_AFTER = re.compile(r" \d\d?\b")
 
 
-@dataclass(frozen=True)
-class ModifiedNoun:
+class ModifiedNoun(NamedTuple):
     phrase: Excerpt
     """The noun with its modifiers."""
     word_before: str
@@ -88,7 +90,7 @@ def is_verb(word: Excerpt, word_before: str) -> bool:
         return False
     if word_before in SUBJECT_PRONOUNS or word_before in MODALS:
         return True
-    if word.text.endswith("ly") and word_before in AUXILIARIES | INFINITIVE_LEADS:
+    if word.text.endswith("ly") and word_before in ADVERB_LEADS:
         return True
     if word.text.endswith(("ing", "ed")) and word_before in AUXILIARIES:
         return not word.match(SPECIFIC_NOUN)
@@ -126,7 +128,7 @@ def _is_modifier(words: list[Excerpt], index: int) -> bool:
         previous = words[index - 1]
         is_name_before = previous.is_capitalized and previous.text not in STOP_WORDS
         return is_name_before and is_joined(previous, word) and following.is_capitalized
-    return word.original.istitle() and word.text not in DETERMINERS | SENTENCE_WORDS
+    return word.original.istitle() and word.text not in FUNCTION_WORDS
 
 
 def _skip_fillers(words: list[Excerpt]) -> Excerpt:
@@ -136,11 +138,7 @@ def _skip_fillers(words: list[Excerpt]) -> Excerpt:
         if duration := DURATION.match(word.source.masked, word.start):
             kept_start = duration.end()
         is_filler = word.text in FILLER_ADJECTIVES and not word.may_be_proper
-        if (
-            word.start >= kept_start
-            and not is_filler
-            and word.text not in DATE_REMAINDERS | CONJUNCTIONS
-        ):
+        if word.start >= kept_start and not is_filler and word.text not in SKIPPED_WORDS:
             return word
     return words[-1]
 

@@ -17,7 +17,7 @@ def list_syntax_evidence(
     candidate: Candidate, sentence: Sentence, scope: Scope
 ) -> Iterator[Evidence]:
     name = candidate.name
-    lead = name.slice(max(sentence.start, name.start - LEAD_LENGTH), name.start).text
+    lead = name.source.masked[max(sentence.start, name.start - LEAD_LENGTH) : name.start]
     is_included = sentence is not scope.anchor.sentence and title_syntax.EXISTENTIAL_BEFORE.search(
         lead
     )

@@ -7,6 +7,9 @@ from letter_calendar.extraction.patterns import join_terms
 
 
 class LabelKind(Enum):
+    # Members are singletons, and the hash of `Enum` is many times slower.
+    __hash__ = object.__hash__
+
     TITLE = auto()
     DATE = auto()
     TIME = auto()
