@@ -2,7 +2,6 @@
 
 import math
 from collections.abc import Sequence
-from concurrent.futures import ThreadPoolExecutor
 
 import cv2
 import numpy as np
@@ -38,11 +37,9 @@ MIN_ORIENTATION_GAIN = 1.5
 def crop_to_sheet(image: Pixels) -> Pixels:
     """Return the sheet seen from straight above, or `image` if no sheet holds all of its text."""
     corners = find_sheet(image)
-    if corners is None:
+    if corners is None or _has_text_outside(image, corners):
         return image
-    with ThreadPoolExecutor() as executor:
-        sheet = executor.submit(rectify_sheet, image, corners)
-        return image if _has_text_outside(image, corners) else sheet.result()
+    return rectify_sheet(image, corners)
 
 
 def remove_skew(image: Pixels) -> tuple[Pixels, list[TextRegion]]:
