@@ -10,11 +10,8 @@ from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features
-from letter_calendar.extraction.locations.addresses import (
-    MAX_LINES_BELOW,
-    UNNUMBERED_ROOM,
-    extend_over_lines,
-)
+from letter_calendar.extraction.locations.address_lines import MAX_LINES_BELOW, extend_over_lines
+from letter_calendar.extraction.locations.addresses import UNNUMBERED_ROOM
 from letter_calendar.extraction.locations.candidates import Candidate, select_features
 from letter_calendar.extraction.locations.formatting import format_venue
 from letter_calendar.extraction.locations.label_values import read_value

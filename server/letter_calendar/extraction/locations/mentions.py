@@ -16,10 +16,10 @@ from letter_calendar.extraction.layout.nouns import (
 )
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import features, wording
+from letter_calendar.extraction.locations.address_lines import extend_over_lines
 from letter_calendar.extraction.locations.addresses import (
     HOUSE_NUMBER,
     extend_in_line,
-    extend_over_lines,
     has_venue_word,
     is_numbered_name,
 )
