@@ -11,10 +11,15 @@ from letter_calendar.extraction.locations.candidates import (
     list_name_words,
     select_features,
 )
-from letter_calendar.extraction.vocabulary.premises_cues import BOOKING_WORDS, VENUELESS_EVENT
+from letter_calendar.extraction.vocabulary.premises_cues import (
+    BOOKING_WORDS,
+    VENUE_LIKE_EVENT,
+    VENUELESS_EVENT,
+)
 from letter_calendar.extraction.vocabulary.venue_nouns import PREMISES_NOUN
 
 ORGANIZER_FEATURES = (features.SENDER, features.STATIONERY, features.FOOTER, features.OUT_OF_SCOPE)
+PLACED_FEATURES = (features.AT, features.IN, features.LABELLED, features.ADDRESS)
 # The "Limani" of "Your reservation at Limani is confirmed"
 BOOKED_NAME = re.compile(
     r"(?:\b(?:booking|reservation|table(?: for \w+)?|appointment|stay|visit|confirmed|booked) "
@@ -34,6 +39,7 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
     visit = premises.describe_visit(scope)
     is_booking_subject = first.is_subject and first.search(BOOKING_WORDS)
     is_venueless = _is_venueless(candidates, scope)
+    has_platform = any(item.has_all(features.PLATFORM, features.OWN_CLAUSE) for item in candidates)
     name_counts = Counter(item.name_words for item in candidates)
     for candidate in candidates:
         words = candidate.name_words
@@ -53,6 +59,7 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
             features.SIGNATORY: is_bare and words <= sender_words and visit is not features.BOOKING,
             features.VENUELESS: is_venueless
             and not candidate.has_all(features.OWN_CLAUSE, features.VENUE_HEAD),
+            features.NAMES_EVENT: has_platform and _is_unplaced_event_name(candidate),
             features.REPEATED: name_counts[words] > 1,
             features.PREMISES: is_organizer and PREMISES_NOUN.search(candidate.text.lower()),
             features.BOOKING: is_premises and visit is features.BOOKING,
@@ -66,6 +73,14 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
             and candidate.has_any(features.ADDRESS),
         }
         yield candidate.add_features(select_features(conditions))
+
+
+def _is_unplaced_event_name(candidate: Candidate) -> bool:
+    """Tell "join us for the Staff Town Hall" from "join us at the Town Hall"."""
+    name = candidate.excerpt
+    if name is None or candidate.has_any(*PLACED_FEATURES):
+        return False
+    return name.search(VENUE_LIKE_EVENT) is not None
 
 
 def _is_venueless(candidates: list[Candidate], scope: Scope) -> bool:

@@ -49,6 +49,7 @@ ERRAND = Feature(-1.5)  # "return the form to"
 SUPPLY = Feature(-3)  # "tickets are available at"
 OTHER_PLAN = Feature(-3.5)  # "afterwards"
 REJECTED = Feature(-6)  # "instead of", "moved from"
+DISPATCH_POINT = Feature(-15)  # below "Ships from:", which outweighs a full address
 FALLBACK = Feature(-6)  # "if it rains"
 TOPIC = Feature(-6)  # "a meeting about the trip to"
 OTHER_SUBJECT = Feature(-2.5)  # "childcare will be in", "next month we meet at"

@@ -18,9 +18,10 @@ ONLINE_TEXT = "Online"
 CALL_TEXT = "Phone call"
 CALL_FEATURES = frozenset({features.ONLINE, features.WHOLE_LABEL, features.ONLINE_ALONE})
 PLATFORMS = {name: compile_terms(terms) for name, terms in online_cues.PLATFORM_TERMS.items()}
-# Searches the original text, because the masked text has no links.
+# Searches the original text, because the masked text has no links. Its lines can be wrapped.
 ANY_PLATFORM = re.compile(
-    compile_terms("\n".join(online_cues.PLATFORM_TERMS.values())).pattern, re.IGNORECASE
+    compile_terms("\n".join(online_cues.PLATFORM_TERMS.values())).pattern.replace(" ", r"\s"),
+    re.IGNORECASE,
 )
 # A place's label whose value is only a link or a platform's short name.
 REMOTE_VALUE = re.compile(r" ?(?:\x00{12,}|teams|meet|remote)\W*\Z")
@@ -80,5 +81,6 @@ def _find_wording(text: Excerpt) -> re.Match[str] | None:
 
 def _get_platform_name(match: re.Match[str]) -> str:
     text = match.string[max(0, match.start() - len("in ")) : match.end()].lower()
+    text = " ".join(text.split())
     names = (name for name, pattern in PLATFORMS.items() if pattern.search(text))
     return next(names, ONLINE_TEXT)

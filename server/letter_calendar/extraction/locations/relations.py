@@ -20,6 +20,7 @@ from letter_calendar.extraction.vocabulary.location_cues import (
     INTRODUCTION_ENDING,
     JOB_TITLE,
 )
+from letter_calendar.extraction.vocabulary.location_labels import DISPATCH_HEADING
 
 # A sentence further than this from the date is distant.
 NEAR_RADIUS = 5
@@ -69,6 +70,7 @@ def describe_relation(
             features.DOCUMENT: is_document,
             features.HEADING: sentence is scope.heading or is_headline,
             features.INTRODUCED: is_introduced,
+            features.DISPATCH_POINT: _is_dispatch_point(sentence, analysis),
             features.BELOW_TIME: time_line,
             features.BELOW_OTHER_TIME: time_line
             and time_line.index != anchor.sentence.index
@@ -148,6 +150,14 @@ def _is_introduced(venue: Excerpt, analysis: Analysis) -> bool:
     line = analysis.get_sentence(venue)
     above = analysis.list_above(line, 1) if venue.start == line.start and not line.is_prose else []
     return not line.is_labelled and any(item.search(INTRODUCTION_ENDING) for item in above)
+
+
+def _is_dispatch_point(line: Sentence, analysis: Analysis) -> bool:
+    """Whether the nearest heading or label of `line` is like "Ships from:"."""
+    lines = [line, *analysis.list_above(line, CONTACT_LINE_COUNT)]
+    headings = (item for item in lines if ":" in item.text or item.is_prose or item.is_labelled)
+    heading = next(headings, None)
+    return heading is not None and heading.match(DISPATCH_HEADING) is not None
 
 
 def _find_time_line_above(venue: Excerpt, line: Sentence, analysis: Analysis) -> Sentence | None:

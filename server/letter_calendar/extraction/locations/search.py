@@ -47,6 +47,7 @@ OUTER_FEATURES = {
     features.FOOTER,
     features.SOLE_EVENT,
     features.INTRODUCED,
+    features.DISPATCH_POINT,
     features.OTHER_DATE,
     features.BELOW_PERSON,
     features.IN_CONTACTS,

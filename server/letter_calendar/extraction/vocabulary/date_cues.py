@@ -203,7 +203,7 @@ TERM_WORDS = compile_terms("term, semester, school")
 # Series
 
 SERIES_START_WORDS = compile_terms(r"""
-    from, start\w*, begin\w*, commenc\w+, first, resum\w+, back, kicks? off, effective
+    from, start\w*, begin\w*, commenc\w+, first, resum\w+, back, kicks? off, effective, launch\w*
 """)
 WEEK_START_BEFORE = compile_ending(r"week (?:of|commencing|beginning|starting), w/[cb]")
 SESSION = r"(?:class|session|lesson|training|practice|club|rehearsal|meeting)"

@@ -140,6 +140,8 @@ OPTION_WORDS = compile_terms(r"""
     (?:slots|times|dates) (?:are )?available, prefer(?:red)?, (?:have|has|our|my) availability
     (?:book|attend|come to) (?:just |only )?one, (?:come|attend) once, same (?:content|material)
 """)
+# A sentence that opens with one of these offers its date in place of the previous one.
+ALTERNATIVE_OPENING = compile_opening("otherwise, alternatively, failing that, if not, or")
 # "Tuesday at 10am or Thursday"
 ALTERNATIVE_LINK = re.compile(
     r"[\x01\x02],? or\b(?! (?:watch|join|view|listen|dial|call|tune|follow|online|via)\b)"

@@ -8,9 +8,14 @@ ROUGHLY = (
     r"(?:[ :(]{0,2}(?:about|around|approx\w*\.?|roughly|up to|(?:no |any )?(?:more|longer) than"
     r"|just|only|(?:just )?(?:under|over)|at (?:most|least)|a good|an?|the full|~)){0,2}"
 )
+# The "have been allotted" of "Thirty minutes have been allotted"
+ALLOTTED = (
+    r"(?:(?:has|have) been|is|are|will be) "
+    r"(?:allott?ed|allocated|allowed|set aside|reserved|scheduled|booked)"
+)
 LENGTH_BEFORE = compile_ending(rf"""
     (?<!the )(?:lasts?|lasting|runs?|running|goes)(?: for)?{ROUGHLY}
-    (?:takes?|taking|allow(?:ed)?)(?: you| us)?(?: for)?{ROUGHLY}
+    (?:takes?|taking|allow(?:ed)?|allott?ed|allocated)(?: you| us)?(?: for)?{ROUGHLY}
     (?:duration|length|run(?:ning)? ?time|time estimate)(?: is| of| will be)?:?{ROUGHLY}
     (?:be|all) (?:over|done|finished) (?:in|within){ROUGHLY}
     (?:keep|limit\w*) (?:it |this |things |the \w+ )?(?:to|under){ROUGHLY}
@@ -27,11 +32,12 @@ WEAK_LENGTH_BEFORE = compile_ending(rf"""
     (?:to|will|\w+'ll|should)(?: only)? (?:be|go)(?: for)?{ROUGHLY}
     (?:i|we)(?:'ve got| have| have got){ROUGHLY}
 """)
-LENGTH_AFTER = compile_opening(r"""
+LENGTH_AFTER = compile_opening(rf"""
     long, in (?:total|length|duration), total, max(?:imum)?, tops, should (?:do|be)
+    {ALLOTTED}(?! (?:for|to) each| per)
 """)
 # "for boot fitting" names what the length is for.
-PURPOSE_AFTER = re.compile(r" for (?P<purpose>[^,.;]{1,40})")
+PURPOSE_AFTER = re.compile(rf" (?:{ALLOTTED} (?:for|to)|for) (?P<purpose>[^,.;]{{1,40}})")
 # A length of time that is not the event's: "within 48 hours", "15 minutes early".
 OTHER_LENGTH_BEFORE = compile_ending(r"""
     (?:in|within) (?:about|around|just|under|roughly)
@@ -46,7 +52,7 @@ OTHER_LENGTH_AFTER = compile_opening(
     (?:up|down|along|across) the, at the (?:start|end|beginning), each, (?:north|south|east|west)
     (?:\w+ )?walk(?:ing)?(?= from| to| away| distance|\)), on foot
     drive, ride, by (?:car|bus|train|foot)
-    (?:a|per|each) (?:day|night|week), (?:in|with|for) each
+    (?:a|per|each) (?:day|night|week), (?:in|with|for) each, at a time, apiece
     for (?:parking|check|security|traffic), q ?& ?a, (?:of|for) questions, cpd, cancellation
     to (?:park|walk|get|drive|find|reach|check|clear|fill|complete (?:the|a|our) (?:form|survey))
 """,

@@ -12,6 +12,10 @@ OTHER_VENUE_LABEL = compile_terms(r"""
     old, previous, original, former, usual, rain, alternate, alternative, back-?up, return
     drop-?off
 """)
+# The heading of the address that a delivery comes from.
+DISPATCH_HEADING = re.compile(
+    r"(?:(?:deliver|ship|dispatch|despatch|order)\w* from|sent from|(?:sold|shipped) by|seller):"
+)
 # Values of a place's label that name no place: "TBC", "Dr Malik", "King room, 2 adults".
 NON_VENUE_VALUE = re.compile(
     r"(?:location |venue )?(?:tb[acd]\b|to (?:be|follow))|(?:n/a|none|home|away|various|usual)\Z"
@@ -23,6 +27,8 @@ NON_VENUE_VALUE = re.compile(
 # The same, even with a venue noun: "Looking for a hall".
 MISSING_VALUE = compile_terms(r"""
     (?:still )?looking for, seeking, need(?:ed)?, wanted, unknown, undecided, not yet, pending
+    (?:yet|still) to, not (?:decided|known|confirmed|fixed|finali[sz]ed), unconfirmed, undetermined
+    awaiting, under discussion, coming soon
 """)
 # The value of a place's label that makes the event a telephone call.
 CALL_VALUE = re.compile(

@@ -2,7 +2,7 @@
 
 import re
 
-from letter_calendar.extraction.patterns import compile_terms
+from letter_calendar.extraction.patterns import compile_ending, compile_terms
 
 BOOKING_WORDS = compile_terms(r"""
     appointments?, appt, booked, booking, reservations?, reserved, table, check-in, check-?up
@@ -29,6 +29,10 @@ SENDER_SUFFIX = re.compile(
     re.IGNORECASE,
 )
 
+# The last word of a name that can be a place's or an event's.
+VENUE_LIKE_EVENT = compile_ending(
+    "town ?hall, forum, clinic, surgery, workshop, caf[eé], lab, school"
+)
 # An event that has no venue: a call, or work on a service.
 VENUELESS_EVENT = compile_terms(r"""
     (?:conference|conf\.?|phone|video|weekly|monthly|earnings|our|a|the) call, telecon\w*, webinars?

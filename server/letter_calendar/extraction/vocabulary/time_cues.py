@@ -103,10 +103,16 @@ SOCIAL_TERMS = r"""
 """
 SOCIAL_WORDS = compile_terms(SOCIAL_TERMS)
 MEAL_WORDS = compile_terms("dinner, lunch(?:eon)?, supper, banquet, meal")
+# Those who take part, and are called in before the audience.
+PERFORMERS = (
+    r"(?:students|pupils|children|kids|performers|players|dancers|singers|musicians|cast|choir"
+    r"|graduates|competitors|helpers|volunteers)"
+)
 # What comes before the main part of an event, when a later time follows.
 PRELUDE_WORDS = compile_terms(rf"""
     teas?, coffee, refreshments?, snacks?, nibbles, canap[eé]s, biscuits, cookies, pastries, bagels
     do(?:ugh)?nuts, pizzas?, sandwiches, food, continental breakfast, pre-?show{SOCIAL_TERMS}
+    {PERFORMERS} (?:\w+ ){{0,2}}(?:comes?(?! back| home| out| on)|needed|expected|wanted|called)
 """)
 ONLINE_WORDS = compile_terms(r"""
     zoom, webex, google meet, (?:microsoft|ms) teams, webinar, webcast, livestream, meeting id

@@ -59,8 +59,17 @@ def check_commitment(draft: Draft) -> Iterator[HoldReason]:
             yield hold_reasons.UNCLEAR_STATEMENT
         yield from check_remarks(draft)
     is_choice = not scope.is_sole and any(item.search(doubt_cues.OPTION_WORDS) for item in around)
-    if is_choice or doubt_cues.ALTERNATIVE_LINK.search(own.text):
+    if is_choice or doubt_cues.ALTERNATIVE_LINK.search(own.text) or _has_alternative_below(scope):
         yield hold_reasons.OPTIONS
+
+
+def _has_alternative_below(scope: Scope) -> bool:
+    """Whether the next sentence is like "Otherwise there is one on Friday at 4pm"."""
+    return any(
+        item.has_date and item.has_time and item.match(doubt_cues.ALTERNATIVE_OPENING)
+        for item in scope.analysis.list_below(scope.anchor.sentence, 1)
+        if not scope.is_repeat(item)
+    )
 
 
 def _get_statement(anchor: Anchor) -> Excerpt:

@@ -8,6 +8,7 @@ from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.checks import wording
 from letter_calendar.extraction.assembly.checks.unused_text import (
     has_unused_recurrence,
+    has_unused_rule_line,
 )
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grammar.date_ranges import DateMention
@@ -62,7 +63,7 @@ def check_series(draft: Draft) -> Iterator[HoldReason]:
     series = draft.series
     if series is None:
         is_hinted = any(item.search(doubt_cues.SERIES_HINT) for item in draft.scope.list_close(1))
-        if is_hinted or has_unused_recurrence(draft):
+        if is_hinted or has_unused_recurrence(draft) or has_unused_rule_line(draft):
             yield hold_reasons.UNCERTAIN_SERIES
     elif not series.has_end:
         yield hold_reasons.OPEN_ENDED_SERIES

@@ -6,6 +6,9 @@ A name that nothing accounts for may be the real title or place, so the event is
 import re
 
 from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.grammar.recurrences import WORKING_WEEKDAYS
+from letter_calendar.extraction.grouping.recurrence_rules import find_first_occurrence
+from letter_calendar.extraction.grouping.series_starts import SERIES_RADIUS
 from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
 from letter_calendar.extraction.layout.names import read_name, split_parts
@@ -45,6 +48,18 @@ def has_unused_recurrence(draft: Draft) -> bool:
     start, weekday = draft.schedule.start, draft.scope.anchor.mention.first_date.weekday()
     recurrences = select_within(draft.scope.analysis.recurrences, start.sentence) if start else []
     return any(weekday in item.weekdays for item in recurrences)
+
+
+def has_unused_rule_line(draft: Draft) -> bool:
+    """Whether a line such as "First Saturday of every month" fits the event's date."""
+    scope, first_date = draft.scope, draft.scope.anchor.mention.first_date
+    return any(
+        find_first_occurrence(item, first_date) == first_date
+        for line in scope.list_close(SERIES_RADIUS)
+        if not (line.is_prose or line.is_signature or line.is_boilerplate)
+        for item in select_within(scope.analysis.recurrences, line)
+        if 0 < len(item.weekdays) < len(WORKING_WEEKDAYS)
+    )
 
 
 def has_unused_location(draft: Draft) -> bool:
