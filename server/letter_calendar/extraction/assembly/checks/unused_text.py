@@ -59,6 +59,8 @@ def has_unused_rule_line(draft: Draft) -> bool:
         if not (line.is_prose or line.is_signature or line.is_boilerplate)
         for item in select_within(scope.analysis.recurrences, line)
         if 0 < len(item.weekdays) < len(WORKING_WEEKDAYS)
+        # Words before the recurrence, as in "Late opening Thursdays", name another routine.
+        and not line.slice(end=item.span.start).list_content_words()
     )
 
 
