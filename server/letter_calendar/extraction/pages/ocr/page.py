@@ -8,6 +8,7 @@ from letter_calendar.extraction.pages.geometry import Box, Pixels
 from letter_calendar.extraction.pages.lexicon import is_english
 from letter_calendar.extraction.pages.lines import Line, Word
 from letter_calendar.extraction.pages.ocr.consensus import merge_readings
+from letter_calendar.extraction.pages.ocr.faint_digits import doubt_lone_digits
 from letter_calendar.extraction.pages.ocr.regions import TextRegion
 from letter_calendar.extraction.pages.ocr.strips import Strip, StripStyle, read_strips
 from letter_calendar.extraction.pages.strokes import measure_stroke_width
@@ -73,7 +74,7 @@ class Page:
     @cached_property
     def _recognized_lines(self) -> list[Line]:
         return [
-            line
+            doubt_lone_digits(line, self.image)
             for line in merge_readings(self.readings)
             if measure_coverage(line.box, self.text_layer) < MIN_TEXT_LAYER_COVERAGE
         ]
