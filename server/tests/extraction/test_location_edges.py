@@ -44,7 +44,7 @@ def test_drops_the_text_of_a_map_link():
 @pytest.mark.parametrize(
     "value", ["Looking for a hall", "A note with the address will be sent nearer the day"]
 )
-def test_labelled_promise_of_a_place_is_no_location(value):
+def test_labelled_promise_of_a_location_is_no_location(value):
     assert extract_location(f"{FORM} {value}") is None
 
 
@@ -82,7 +82,7 @@ def test_joins_the_street_in_the_next_sentence(sentence):
         ": Lorcan Quill will be presenting",
     ],
 )
-def test_words_after_the_time_that_name_no_place_are_no_location(ending):
+def test_words_after_the_time_that_name_no_venue_are_no_location(ending):
     assert extract_location(f"Chapter meeting on {WHEN}{ending}") is None
 
 
@@ -127,7 +127,7 @@ def test_skype_name_in_a_signature_is_no_location():
         "Please drop by Fabrica.",
     ],
 )
-def test_reads_a_place_that_another_sentence_names(sentence):
+def test_reads_a_location_that_another_sentence_names(sentence):
     assert extract_location(f"{QUIZ}. {sentence}") == "Fabrica"
 
 
@@ -135,7 +135,7 @@ def test_reads_a_label_far_below_the_date():
     assert extract_location(f"{QUIZ}.\n\n{ABSTRACT}Venue: Oak Hall") == "Oak Hall"
 
 
-def test_holds_an_event_without_location_when_a_labelled_place_is_unused():
+def test_holds_an_event_without_location_when_a_labelled_location_is_unused():
     event = extract_event(f"{ABSTRACT}Venue: Oak Hall\n\n{ABSTRACT}{QUIZ}.")
     assert "uncertain_location" in list_codes(event)
 

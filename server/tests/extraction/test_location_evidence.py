@@ -25,7 +25,7 @@ def test_cuts_the_venue_out_of_a_labelled_value(value):
 
 
 @pytest.mark.parametrize("value", ["See below for details", "To be announced soon", "Same as ever"])
-def test_labelled_value_that_names_no_place_is_no_location(value):
+def test_labelled_value_that_names_no_venue_is_no_location(value):
     assert extract_location(f"{FORM} {value}") is None
 
 
@@ -61,7 +61,7 @@ def test_name_keeps_its_capitalized_particles():
     assert extract_location(f"{QUIZ} at Jump It Up.") == "Jump It Up"
 
 
-def test_name_before_a_postal_code_is_a_place():
+def test_name_before_a_postal_code_is_a_location():
     assert extract_location(f"Quiz\n{WHEN}\nRobot Retreat, HG4 1AB") == "Robot Retreat, HG4 1AB"
 
 

@@ -41,7 +41,7 @@ def test_reads_an_address_below_a_name(address):
         ("The location for the quiz will be the following:\n\nFabrica", "Fabrica"),
     ],
 )
-def test_reads_a_name_that_a_kind_of_place_introduces(sentence, location):
+def test_reads_a_name_that_a_kind_of_location_introduces(sentence, location):
     assert extract_location(f"{QUIZ}. {sentence}") == location
 
 
@@ -63,7 +63,7 @@ def test_phone_number_is_no_location():
     assert extract_location(f"{QUIZ}.\n\nOffice: (503) 555-0142") is None
 
 
-def test_takes_the_place_after_a_time_in_a_labelled_value():
+def test_takes_the_location_after_a_time_in_a_labelled_value():
     assert extract_location(f"{FORM} Table booked 7pm at Fabrica") == "Fabrica"
 
 
@@ -93,7 +93,7 @@ def test_name_is_joined_to_its_address_across_a_link():
     assert extract_location(body) == "Oak Hall, 14 Alder Street, Ripon"
 
 
-def test_address_is_not_joined_to_a_place_in_the_sentence_before():
+def test_address_is_not_joined_to_a_location_in_the_sentence_before():
     body = f"We had fun at Alder Beach. {QUIZ} at 14 Mill Lane."
 
     assert extract_location(body) == "14 Mill Lane"
@@ -117,7 +117,7 @@ def test_prefers_the_meeting_platform_to_the_chat():
     assert extract_location(body) == "Zoom"
 
 
-def test_place_of_another_date_is_not_the_events():
+def test_location_of_another_date_is_not_the_events():
     body = (
         "Exam: Sunday 21 March at 11am, Larch Studios.\n\n"
         "There is a rehearsal the Sunday before, 14th March, 2pm, at the Scout Hut."
@@ -163,7 +163,7 @@ def test_bare_name_after_in_is_held(name):
         "Next month we will meet in Room 9.",
     ],
 )
-def test_place_of_another_subject_is_not_joined(sentence):
+def test_location_of_another_subject_is_not_joined(sentence):
     assert extract_location(f"{QUIZ} at Oak Hall. {sentence}") == "Oak Hall"
 
 

@@ -21,7 +21,7 @@ def extract_location(body, sender="Sam Reed", **options):
         (f"The walk is on {WHEN}. We will meet by the clock tower.", "Clock tower"),
     ],
 )
-def test_finds_a_place_that_another_sentence_states(body, location):
+def test_finds_a_location_that_another_sentence_states(body, location):
     assert extract_location(body) == location
 
 
@@ -55,7 +55,7 @@ def test_room_number_keeps_its_label():
     assert extract_location(f"Quiz\n\nWhen: {WHEN}\nRoom: 114") == "Room 114"
 
 
-def test_same_place_is_that_of_the_entry_above():
+def test_same_location_is_that_of_the_entry_above():
     body = "Rehearsal - 5 February, 4pm, Oak Church\nWedding - 6 February, 2pm, same place"
 
     assert [event.location for event in extract_events(body)] == ["Oak Church"] * 2
@@ -72,7 +72,7 @@ def test_same_place_is_that_of_the_entry_above():
         f"Quiz in the Park, {WHEN}, Scout Hut",
     ],
 )
-def test_prefers_the_events_own_place(body):
+def test_prefers_the_events_own_location(body):
     assert extract_location(body) == "Scout Hut"
 
 
@@ -148,7 +148,7 @@ def test_holds_an_event_with_two_equally_likely_places():
 
 
 @pytest.mark.parametrize("idiom", ["at the latest", "at the earliest", "at the moment"])
-def test_reads_no_place_in_an_idiom(idiom):
+def test_reads_no_location_in_an_idiom(idiom):
     assert extract_location(f"{QUIZ} {idiom}.") is None
 
 

@@ -95,7 +95,7 @@ def test_event_name_is_not_the_location_when_a_platform_is_named():
     assert event.location == "Zoom"
 
 
-def test_town_hall_after_a_preposition_of_place_stays_the_location():
+def test_town_hall_after_a_preposition_of_location_stays_the_location():
     event = extract_event("The meeting is at Ripon Town Hall on 5 February at 1pm and on Zoom.")
     assert event.location == "Ripon Town Hall"
 

@@ -52,7 +52,7 @@ def test_invitation_is_no_part_of_the_title():
     assert extract_poster(("Join us for our Apple Day", 36)).title == "Apple Day"
 
 
-def test_place_is_no_part_of_the_title():
+def test_location_is_no_part_of_the_title():
     assert extract_poster(("Jazz at Oakmere Village Hall", 36)).title == "Jazz"
 
 
@@ -110,7 +110,7 @@ def test_weekday_stays_in_a_name():
     assert extract_poster(("Friday Night Lights", 40)).title == "Friday Night Lights"
 
 
-def test_common_noun_of_a_place_stays_in_a_name():
+def test_common_noun_of_a_location_stays_in_a_name():
     assert extract_poster(("Picnic in the Park", 40)).title == "Picnic in the Park"
 
 
@@ -249,7 +249,7 @@ def test_sentence_that_starts_in_the_greeting_line_keeps_its_title():
     assert event.title.lower().startswith("dental appointment")
 
 
-def test_largest_line_with_a_venue_noun_is_the_title_when_the_place_is_elsewhere():
+def test_largest_line_with_a_venue_noun_is_the_title_when_the_location_is_elsewhere():
     assert extract_poster(("Memory Lounge", 40)).title == "Memory Lounge"
 
 

@@ -183,7 +183,7 @@ def _take_stated(item: TimeMention, stated: set[time]) -> TimeMention:
 def _align(item: TimeMention, neighbour: TimeMention, gaps: range, text: str) -> TimeMention:
     start, end = sorted([item.span.start, neighbour.span.start])
     morning = convert_to_minutes(item.start) % MINUTES_PER_HALF_DAY
-    max_offset = MAX_SLOT_OFFSET if _adjoins(item, neighbour) else MAX_NEIGHBOUR_OFFSET
+    max_offset = MAX_SLOT_OFFSET if _is_adjacent(item, neighbour) else MAX_NEIGHBOUR_OFFSET
     if end - start > max_offset or DATE_MASK in text[start:end] or item.arrival:
         return item
     for minutes in (morning, morning + MINUTES_PER_HALF_DAY):
@@ -194,7 +194,7 @@ def _align(item: TimeMention, neighbour: TimeMention, gaps: range, text: str) ->
     return item
 
 
-def _adjoins(item: TimeMention, previous: TimeMention) -> bool:
+def _is_adjacent(item: TimeMention, previous: TimeMention) -> bool:
     """Whether `item` is like the "8-8.30" of a programme whose slot before it is "7-8"."""
     gap = (convert_to_minutes(item.start) - previous.end_minutes) % MINUTES_PER_HALF_DAY
     return bool(item.duration and previous.duration) and gap == 0

@@ -14,7 +14,13 @@ from letter_calendar.extraction.locations.levels import is_asserted
 NO_LOCATION_WEIGHT = 1.0
 # A place with less weight is more likely something else that the item mentions.
 MIN_WEIGHT = 0.4
-PLACING_FEATURES = (features.AT, features.IN, features.NAMED_AS, features.TRIP, features.INTRODUCED)
+LOCATIVE_FEATURES = (
+    features.AT,
+    features.IN,
+    features.NAMED_AS,
+    features.TRIP,
+    features.INTRODUCED,
+)
 # With one of these, a candidate is certainly a place.
 DEFINITE_FEATURES = (
     features.LABELLED,
@@ -32,7 +38,7 @@ INELIGIBLE_COMBINATIONS = (
     (features.NON_VENUE, features.BARE),
 )
 DOUBTFUL_FEATURES = (features.BELOW_PERSON, features.IN_CONTACTS, features.ABSTRACT)
-# The least score with one of those, and that of a bare name with no `PLACING_FEATURES`.
+# The least score with one of those, and that of a bare name with no `LOCATIVE_FEATURES`.
 MIN_DOUBTFUL_SCORE = 1.0
 # A venue this many points below an online candidate makes the event a hybrid one.
 MAX_HYBRID_GAP = 3.0
@@ -105,9 +111,9 @@ def _is_eligible(candidate: Candidate) -> bool:
     """Whether `candidate` can be the location. One that cannot is still a rival."""
     if any(candidate.has_all(*combination) for combination in INELIGIBLE_COMBINATIONS):
         return False
-    is_placed = candidate.has_any(features.SENDER, *PLACING_FEATURES)
+    has_locative_cue = candidate.has_any(features.SENDER, *LOCATIVE_FEATURES)
     is_doubtful = candidate.has_any(*DOUBTFUL_FEATURES) or (
-        candidate.has_any(features.BARE) and not is_placed
+        candidate.has_any(features.BARE) and not has_locative_cue
     )
     return not is_doubtful or candidate.score >= MIN_DOUBTFUL_SCORE
 

@@ -54,7 +54,7 @@ def add_combinations(item: Candidate, scope: Scope, is_timed: bool) -> Candidate
         features.SUBJECT_AT: scope.is_sole
         and item.has_any(features.SUBJECT)
         and item.has_any(features.AT, features.ROOM_CODE),
-        features.UNPLACED: item.has_all(features.NAME, features.BARE)
+        features.UNCUED: item.has_all(features.NAME, features.BARE)
         and not item.has_any(*POINTING_FEATURES),
         features.DOCUMENT_BARE: item.has_all(features.DOCUMENT, features.BARE),
         features.DOCUMENT_ENTRY: item.has_all(features.DOCUMENT, features.BARE, features.BELOW_TIME)

@@ -71,8 +71,8 @@ def is_neighbour(first: Candidate, second: Candidate) -> bool:
         return False
     left, right = sorted((first.excerpt, second.excerpt), key=lambda item: item.start)
     name, address = (first, second) if left is first.excerpt else (second, first)
-    is_placed = name.has_any(features.AT) and not name.has_any(features.ADDRESS)
-    is_addressed = is_placed and address.has_all(features.ADDRESS, features.WHOLE_PART)
+    has_locative_cue = name.has_any(features.AT) and not name.has_any(features.ADDRESS)
+    is_addressed = has_locative_cue and address.has_all(features.ADDRESS, features.WHOLE_PART)
     gap = (is_addressed and left.match_after(ADDRESS_GAP)) or left.match_after(NEIGHBOUR_GAP)
     return gap is not None and left.end < right.start <= gap.end()
 

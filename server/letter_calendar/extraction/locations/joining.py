@@ -17,7 +17,7 @@ from letter_calendar.extraction.vocabulary.venue_nouns import INSTITUTION_KINDS
 MIN_PART_SCORE = -1.0
 MIN_NEIGHBOUR_SCORE = 3.0
 # With one of these, a candidate is not where the event is.
-OTHER_PLACE_FEATURES = (
+OTHER_LOCATION_FEATURES = (
     features.ONLINE,
     features.OTHER_PLAN,
     features.EVENT_NAME,
@@ -27,7 +27,7 @@ OTHER_PLACE_FEATURES = (
     features.HOST,
 )
 UNJOINABLE_FEATURES = (
-    *OTHER_PLACE_FEATURES,
+    *OTHER_LOCATION_FEATURES,
     features.POSTAL_ONLY,
     features.COMPANY,
     features.VAGUE,
@@ -78,7 +78,7 @@ def _is_next_part(candidate: Candidate, parts: list[Candidate]) -> bool:
         return False
     is_place = candidate.has_any(features.VENUE_HEAD, features.ADDRESS, features.AT)
     is_short = len(f"{part.text}, {candidate.text}") <= MAX_LOCATION_LENGTH
-    is_other = candidate.has_any(*OTHER_PLACE_FEATURES) or is_same_venue(candidate, part)
+    is_other = candidate.has_any(*OTHER_LOCATION_FEATURES) or is_same_venue(candidate, part)
     return is_place and is_short and not is_other
 
 
@@ -121,7 +121,7 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
 
 def _is_numbered_room(candidate: Candidate) -> bool:
     is_room = candidate.has_any(features.ROOM, features.ROOM_CODE) and DIGIT.search(candidate.text)
-    is_other = candidate.has_any(features.STATIONERY, *OTHER_PLACE_FEATURES, *UNTIED_FEATURES)
+    is_other = candidate.has_any(features.STATIONERY, *OTHER_LOCATION_FEATURES, *UNTIED_FEATURES)
     return bool(is_room) and candidate.score >= MIN_PART_SCORE and not is_other
 
 

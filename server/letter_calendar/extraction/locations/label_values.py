@@ -34,7 +34,7 @@ FIELD_END = re.compile(
 )
 # The verb of "A note with the address will be sent", before any comma or parenthesis
 LATE_VERB = re.compile(r"[^,(.;-]{1,60} (?:will|shall|has not|is not|is yet) ")
-TIME_AND_PLACE = re.compile(r"\W{0,3}[\x01\x02][\x01\x02 ,]{0,60}(?:at|in|@) ")
+TIME_AND_LOCATION = re.compile(r"\W{0,3}[\x01\x02][\x01\x02 ,]{0,60}(?:at|in|@) ")
 # What separates a venue from the online option beside it.
 OPTION_BREAK = re.compile(r";|(?<=video conference) (?!room)|,? (?:or|and|&|\+|/|\||-) | \(")
 REMARK_BREAK = re.compile(r"[.;] | -{1,2} ")
@@ -63,7 +63,7 @@ def is_statement(text: Excerpt) -> bool:
     if not SENTENCE_WORDS.isdisjoint(text.text.split()[:OPENING_WORD_COUNT]):
         return True
     value = _cut_value(text)
-    is_clause = value.match(LATE_VERB) or text.slice(value.end).match(TIME_AND_PLACE)
+    is_clause = value.match(LATE_VERB) or text.slice(value.end).match(TIME_AND_LOCATION)
     return bool(is_clause) and not is_venue(value)
 
 

@@ -171,7 +171,7 @@ def _heads_address(phrase: Phrase, in_line: Excerpt) -> bool:
     is_person = name.match(PERSON_NAME) and not has_venue_word(name)
     is_other = is_person or find_event_nouns(name) or name.text.endswith("ing")
     is_name = name.may_be_proper or is_numbered_name(name)
-    is_placed = (
+    has_locative_cue = (
         has_street(in_line)
         or HOUSE_NUMBER.search(in_line.original) is not None
         or (has_venue_word(name) and name.list_words()[-1].is_capitalized)
@@ -180,7 +180,7 @@ def _heads_address(phrase: Phrase, in_line: Excerpt) -> bool:
     # In "hosted by Acme in the Oak Room", the room is a candidate of its own.
     if phrase.preposition == "by" and in_line.slice(name.end).text.startswith((" in ", " at the ")):
         return False
-    return wording.is_named_as_venue(phrase) or (is_placed and is_name and not is_other)
+    return wording.is_named_as_venue(phrase) or (has_locative_cue and is_name and not is_other)
 
 
 def _include_lead(phrase: Phrase, venue: Excerpt) -> Excerpt:

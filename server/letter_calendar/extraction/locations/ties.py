@@ -58,9 +58,9 @@ def is_tied(inner: Candidate, outer: Candidate, analysis: Analysis) -> bool:
     distance = outer_line.index - inner_line.index
     if Level.TOWN in list_levels(outer):
         # A town adds little to a venue, but a venue is what a town lacks.
-        is_placed = inner.has_any(features.AT) if distance == 0 else is_asserted(inner)
+        has_locative_cue = inner.has_any(features.AT) if distance == 0 else is_asserted(inner)
         is_stated = inner.has_any(features.TIME_SENTENCE, *STATING_FEATURES)
-        return outer.score >= inner.score and is_placed and is_stated
+        return outer.score >= inner.score and has_locative_cue and is_stated
     is_street = Level.SITE not in list_levels(outer)
     if (
         is_asserted(inner)

@@ -34,7 +34,7 @@ PROXIMITY_PREPOSITIONS = {"by", "near", "beside", "behind", "opposite", "under",
 # These lead to a topic or a source more often than to a place.
 OBJECT_LEADS = {features.ON, features.TO, features.FROM}
 # The label of a date can be that of the place too: "Time and place".
-PLACE_LABEL_ENDINGS = ("where", "place", "venue", "location")
+LOCATION_LABEL_ENDINGS = ("where", "place", "venue", "location")
 GENERAL_VERBS = ("using ", "attend ", "got ", "scheduled ")
 OTHER_KINDS = {LabelKind.OTHER, LabelKind.PERSON, LabelKind.OPPONENT, LabelKind.DURATION}
 
@@ -163,7 +163,7 @@ def describe_position(
     return select_features(
         {
             features.INSIDE_LABEL: kind is LabelKind.LOCATION
-            or bool(cell and cell.label.endswith(PLACE_LABEL_ENDINGS)),
+            or bool(cell and cell.label.endswith(LOCATION_LABEL_ENDINGS)),
             features.OTHER_SUBJECT: sentence.is_prose and not is_own and _has_other_subject(phrase),
             features.TITLE_LABEL: kind is LabelKind.TITLE,
             features.OTHER_LABEL: kind in OTHER_KINDS

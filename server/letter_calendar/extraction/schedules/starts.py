@@ -41,7 +41,7 @@ def choose_start(
         return next(daily, None) or next(check_ins, None)
     by_preference = [
         *(item for item in attached if item.is_labelled),
-        *(item for item in attached[1:] if _encloses(item, attached[0])),
+        *(item for item in attached[1:] if _encloses_time(item, attached[0])),
         *attached,
         *(item for item in nearby if item.role is TimeRole.ARRIVAL),
         *(item for item in nearby if scope.anchor.end and _is_below_date(item, scope)),
@@ -66,7 +66,7 @@ def _is_below_date(item: ClassifiedTime, scope: Scope) -> bool:
     return not item.sentence.is_prose and item.sentence.index == scope.anchor.sentence.index + 1
 
 
-def _encloses(whole: ClassifiedTime, part: ClassifiedTime) -> bool:
+def _encloses_time(whole: ClassifiedTime, part: ClassifiedTime) -> bool:
     """Whether a line such as "Open 11-3" gives the hours that include "Santa 12-2"."""
     is_bare = len(whole.sentence.list_content_words()) <= 1
     is_named = not part.sentence.is_prose and len(part.sentence.list_content_words()) > 1

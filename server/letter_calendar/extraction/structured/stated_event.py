@@ -63,7 +63,7 @@ def find_platform(text: str) -> str | None:
     return next((name for name, pattern in PLATFORMS.items() if pattern.search(links)), None)
 
 
-def _shorten(text: str, max_length: int) -> str:
+def _truncate_text(text: str, max_length: int) -> str:
     if len(text) <= max_length:
         return text
     ends = [match.start() for match in PART_END.finditer(text, max_length // 3, max_length)]
@@ -77,7 +77,7 @@ def _shorten_location(text: str) -> str:
     return (
         (find_platform(text) or ONLINE_TEXT)
         if is_long_link
-        else _shorten(text, MAX_LOCATION_LENGTH)
+        else _truncate_text(text, MAX_LOCATION_LENGTH)
     )
 
 
@@ -120,7 +120,7 @@ def select_valid_end(start: date, end: date | None) -> date | None:
 def finish_event(event: ExtractedEvent, reasons: list[HoldReason]) -> ExtractedEvent:
     event = replace(
         event,
-        title=_shorten(event.title, MAX_TITLE_LENGTH),
+        title=_truncate_text(event.title, MAX_TITLE_LENGTH),
         location=_shorten_location(event.location or "") or None,
     )
     rule = event.rrule or ""

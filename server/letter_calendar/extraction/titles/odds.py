@@ -91,7 +91,7 @@ def estimate_log_odds(
     evidence = best.evidence.union(*(item.evidence for item in wordings if item.has_event_noun))
     support, rivals = [own_points, *(item.score for item in wordings)], [UNLISTED_POINTS]
     for candidate in others:
-        match _relate(candidate, title, evidence, scope):
+        match _classify_relation(candidate, title, evidence, scope):
             case Relation.SUPPORT:
                 support.append(candidate.score)
             case Relation.DESCRIPTION:
@@ -130,7 +130,7 @@ def _list_kinds(candidate: Candidate) -> set[str]:
     return {noun.group().removesuffix("s") for noun in candidate.nouns}
 
 
-def _relate(
+def _classify_relation(
     candidate: Candidate, title: Title, title_evidence: frozenset[Evidence], scope: Scope
 ) -> Relation:
     """Relate a candidate to a title that has none of its words."""

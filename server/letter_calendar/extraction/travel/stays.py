@@ -76,7 +76,7 @@ def read_stays(analysis: Analysis, zone: ZoneInfo, has_legs: bool) -> list[Extra
     return list(map(status.apply_to, events))
 
 
-def _overlaps(first: Period, second: Period) -> bool:
+def _are_overlapping(first: Period, second: Period) -> bool:
     return first.start.value < second.end.value and second.start.value < first.end.value
 
 
@@ -86,7 +86,7 @@ def _create_stays(
     limits.EVENT_COUNT.enforce(len(periods))
     distinct: list[Period] = []
     for period in periods:
-        if not any(_overlaps(period, item) for item in distinct):
+        if not any(_are_overlapping(period, item) for item in distinct):
             distinct.append(period)
     night_counts = {int(match[1]) for match in analysis.whole.find_all(stays.NIGHT_COUNT)}
     first_index = 0
@@ -122,7 +122,9 @@ def _create_rental(
 
 
 def _check_versions(period: Period, periods: list[Period]) -> list[HoldReason]:
-    versions = {(item.start.value, item.end.value) for item in periods if _overlaps(item, period)}
+    versions = {
+        (item.start.value, item.end.value) for item in periods if _are_overlapping(item, period)
+    }
     return [hold_reasons.CONFLICTING_SOURCES] if len(versions) > 1 else []
 
 

@@ -42,7 +42,7 @@ def compute_timing(
     keys = [key for stop in (origin, destination) if (key := _find_zone_key(stop, local))]
     is_known = len(keys) == 2 and len({key.split("/")[0] for key in keys}) == 1
     zones = map(ZoneInfo, keys) if is_known else (account_zone, account_zone)
-    start, end = _combine(departure, arrival, day, *zones)
+    start, end = _compute_interval(departure, arrival, day, *zones)
     is_certain = is_known or not keys or has_offset_of(local, keys)
     return Timing(start, end, is_certain, end is None or end - start <= MAX_SURFACE_LENGTH)
 
@@ -69,7 +69,10 @@ def compute_flight_timing(
         product(origin.airports, destination.airports), key=lambda pair: measure_distance(*pair)
     )
     readings = [
-        (pair, _combine(departure, arrival, day, *(ZoneInfo(item.zone_key) for item in pair)))
+        (
+            pair,
+            _compute_interval(departure, arrival, day, *(ZoneInfo(item.zone_key) for item in pair)),
+        )
         for pair in pairs
     ]
     plausible = [
@@ -84,18 +87,18 @@ def compute_flight_timing(
     return Timing(*moments[0], is_known and len(set(moments)) == 1, bool(plausible))
 
 
-def _combine(
+def _compute_interval(
     departure: Clock, arrival: Clock | None, day: date, origin: ZoneInfo, destination: ZoneInfo
 ) -> tuple[datetime, datetime | None]:
     """The arrival is the first moment after the departure that has its clock time."""
-    start = _localize(departure, day, origin)
+    start = _localize_clock(departure, day, origin)
     if arrival is None:
         return start, None
-    ends = (_localize(arrival, day + ONE_DAY * count, destination) for count in range(-1, 3))
+    ends = (_localize_clock(arrival, day + ONE_DAY * count, destination) for count in range(-1, 3))
     return start, next(end for end in ends if end > start)
 
 
-def _localize(clock: Clock, day: date, stop_zone: ZoneInfo) -> datetime:
+def _localize_clock(clock: Clock, day: date, stop_zone: ZoneInfo) -> datetime:
     """A stated zone counts, unless it is the stop's own: "MST" in Phoenix."""
     local = datetime.combine(day, clock.value, stop_zone)
     if clock.zone is None or clock.zone.name == (local.tzname() or "").lower():

@@ -35,16 +35,16 @@ SCHEDULED = join_terms(r"""
 # The "now" of "book now at" is no change.
 NOT_IMPERATIVE = r"(?<!up )(?<!rsvp )(?<!register )(?<!book )(?<!buy )(?<!apply )(?<!tickets )"
 # "Is now on the website" gives no new date.
-NOT_AT_PLACE = r"(?!(?:on|at|in) (?:the|our|your) (?!new|later|earlier|following)[a-z])"
+NOT_AT_LOCATION = r"(?!(?:on|at|in) (?:the|our|your) (?!new|later|earlier|following)[a-z])"
 VALUE_NOUN = r"(?:\w+ )?(?:date|time|day|appointment|booking|slot|details|delivery|departure)"
 
 # "has been moved to", "rebooked your install for", "New date:"
 NEW_VALUE_BEFORE = compile_ending(rf"""
     {STATED_MOVE}\b[^.]{{0,80}}\b(?:to|for|until|till)(?: the)?(?: \x02+)?(?: on)?
     (?:will|we'll) now\b(?! (?:be )?(?:able|available|taking|accepting)){GAP}
-    (?:is|are|it's) now(?: (?:{NOT_AT_PLACE}{SCHEDULED}\b|[\x01\x02]){GAP}| the| this| an?)?
+    (?:is|are|it's) now(?: (?:{NOT_AT_LOCATION}{SCHEDULED}\b|[\x01\x02]){GAP}| the| this| an?)?
     {STATED_MOVE}\b[^.]{{0,60}}\bnow
-    {NOT_IMPERATIVE}now {NOT_AT_PLACE}(?:be|on(?! to| sale| for)|at|takes?|starts?)\b{GAP}
+    {NOT_IMPERATIVE}now {NOT_AT_LOCATION}(?:be|on(?! to| sale| for)|at|takes?|starts?)\b{GAP}
     ^\W{{0,3}}(?:new|now)[:\t]{GAP}
     ^\W{{0,3}}now(?= \Z)
     (?:later|earlier) than (?:\w+ )?(?:planned|advertised|announced|scheduled),?(?: on| at)?

@@ -123,8 +123,12 @@ def _find_timestamp_start(line: Line, lines: Sequence[Line], body: BodyStyle) ->
 
 def _is_day_separator(line: Line, page: Box, body: BodyStyle) -> bool:
     is_centered = abs(line.box.center_x - page.center_x) <= MAX_OFF_CENTER_SHARE * page.width
-    is_placed = is_centered or line.text.lower().startswith("last seen")
-    return is_placed and _is_small(line, body) and DAY_SEPARATOR.fullmatch(line.text) is not None
+    has_locative_cue = is_centered or line.text.lower().startswith("last seen")
+    return (
+        has_locative_cue
+        and _is_small(line, body)
+        and DAY_SEPARATOR.fullmatch(line.text) is not None
+    )
 
 
 def _find_letterhead(lines: Sequence[Line], page: Box, body: BodyStyle) -> list[Line]:
