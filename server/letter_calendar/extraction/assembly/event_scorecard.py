@@ -3,20 +3,13 @@
 A date's score is the sum of its points. One point multiplies the odds of an event by about 2.7.
 """
 
-from enum import Enum
+from letter_calendar.extraction.scorecards import Scorecard
 
 # A missed event is worse than one more card in Review, so this is below even odds.
 MIN_EVENT_SCORE = 0.25
 
 
-class EventEvidence(Enum):
-    def __init__(self, points: float, description: str) -> None:
-        self.points = points
-        self.description = description
-
-    # Members are singletons, and the hash of `Enum` is many times slower.
-    __hash__ = object.__hash__
-
+class EventEvidence(Scorecard):
     # The details that were found.
     TIMED = 1.5, "has a start time"
     LOCATED = 1.5, "has a likely location"

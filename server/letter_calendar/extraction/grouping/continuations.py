@@ -9,9 +9,8 @@ from letter_calendar.extraction.grouping.sections import Section
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.headings import is_date_line, is_title_line
 from letter_calendar.extraction.layout.nouns import find_event_nouns
-from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.layout.sentences import Sentence, has_location_label
 from letter_calendar.extraction.vocabulary import article_cues
-from letter_calendar.extraction.vocabulary.labels import LabelKind
 
 # An article has at most this many sentences after its section.
 MAX_CONTINUATION_LENGTH = 25
@@ -43,7 +42,7 @@ def list_continuation(section: Section, next_start: int, analysis: Analysis) -> 
     details: list[Sentence] = []
     if not any(item.has_time for item in own):
         details += _list_timed(article)
-    if not any(map(_is_location_field, own)):
+    if not any(map(has_location_label, own)):
         details += _list_locations(article, analysis)
     return details
 
@@ -87,7 +86,7 @@ def _list_locations(article: list[Sentence], analysis: Analysis) -> list[Sentenc
         (
             item
             for item in article
-            if _is_location_field(item) or item.search(article_cues.LOCATION_STATEMENT)
+            if has_location_label(item) or item.search(article_cues.LOCATION_STATEMENT)
         ),
         None,
     )
@@ -102,7 +101,3 @@ def _list_locations(article: list[Sentence], analysis: Analysis) -> list[Sentenc
             below,
         ),
     ]
-
-
-def _is_location_field(sentence: Sentence) -> bool:
-    return any(cell.kind is LabelKind.LOCATION for cell in sentence.cells)

@@ -85,6 +85,10 @@ class Sentence(Excerpt):
         return cell.kind if cell else None
 
 
+def has_location_label(sentence: Sentence) -> bool:
+    return any(cell.kind is LabelKind.LOCATION for cell in sentence.cells)
+
+
 def split_sentences(text: Excerpt, subject_length: int) -> list[Sentence]:
     sentences: list[Sentence] = []
     block_index = 0
@@ -132,8 +136,7 @@ def mark_trailing_signature(sentences: list[Sentence]) -> list[Sentence]:
                 replace(item, is_signature=True) if item.line_index > last.line_index else item
                 for item in sentences
             ]
-        has_location = any(cell.kind is LabelKind.LOCATION for cell in last.cells)
-        if has_location or last.search(VALUE_OR_LEAD_IN):
+        if has_location_label(last) or last.search(VALUE_OR_LEAD_IN):
             break
     return sentences
 

@@ -6,7 +6,7 @@ from itertools import islice, takewhile
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.nouns import has_street
-from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.layout.sentences import Sentence, has_location_label
 from letter_calendar.extraction.locations import features, premises
 from letter_calendar.extraction.locations.addresses import has_venue_word
 from letter_calendar.extraction.locations.agreement import add_agreement
@@ -16,7 +16,6 @@ from letter_calendar.extraction.locations.labels import find_labelled
 from letter_calendar.extraction.locations.mentions import find_mentions
 from letter_calendar.extraction.locations.online import find_online, has_platform, is_online
 from letter_calendar.extraction.locations.relations import describe_relation
-from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.location_cues import SAME_VENUE
 
 # Every sentence this near to the date is searched.
@@ -82,7 +81,7 @@ def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candid
 
 def _find_unclaimed(scope: Scope) -> Iterator[Candidate]:
     """Yield the item's labelled places. They cannot win, but make "no location" doubtful."""
-    for sentence in filter(_has_location_label, scope.analysis.sentences[:MAX_UNCLAIMED_INDEX]):
+    for sentence in filter(has_location_label, scope.analysis.sentences[:MAX_UNCLAIMED_INDEX]):
         for item in [] if sentence.is_signature else _read_sentence(sentence, False, scope):
             if item.has_any(features.WHOLE_LABEL) and not item.has_any(features.OWN_ADDRESS):
                 yield Candidate(item.text, item.excerpt, frozenset({features.UNCLAIMED}))
@@ -142,7 +141,7 @@ def _search_scope(scope: Scope, time_sentence: Sentence | None) -> Iterator[Cand
 def _may_have_location(sentence: Sentence) -> bool:
     """A cheap test of whether a sentence near the date has any sign of a place."""
     return (
-        _has_location_label(sentence)
+        has_location_label(sentence)
         or bool(LOCATION_HINT.search(sentence.original))
         or has_venue_word(sentence)
         or has_street(sentence)
@@ -152,7 +151,7 @@ def _may_have_location(sentence: Sentence) -> bool:
 
 def _may_compete(sentence: Sentence, is_outer: bool, is_settled: bool) -> bool:
     """A cheap test of whether a sentence far from the date can have a candidate that counts."""
-    if _has_location_label(sentence):
+    if has_location_label(sentence):
         return True
     if is_settled:
         return not sentence.is_prose and has_street(sentence)
@@ -200,7 +199,7 @@ def _list_outer_sentences(scope: Scope) -> list[Sentence]:
         lambda item: not (item.has_date or item.is_signature),
         analysis.list_below(dated, LABEL_RADIUS),
     )
-    labelled = filter(_has_location_label, section)
+    labelled = filter(has_location_label, section)
     edges = [*premises.list_edge_sentences(analysis), *islice(labelled, 1)]
     if scope.is_sole:
         return [
@@ -213,10 +212,6 @@ def _list_outer_sentences(scope: Scope) -> list[Sentence]:
         analysis.list_below(dated, SECTION_RADIUS),
     )
     return [*edges, *(item for item in below if not item.is_prose or has_platform(item))]
-
-
-def _has_location_label(sentence: Sentence) -> bool:
-    return any(cell.kind is LabelKind.LOCATION for cell in sentence.cells)
 
 
 def _find_same_venue(scope: Scope) -> Iterator[Candidate]:

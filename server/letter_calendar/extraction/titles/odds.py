@@ -4,6 +4,7 @@ import math
 from enum import Enum, auto
 
 from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.scorecards import Scorecard
 from letter_calendar.extraction.titles.candidates import (
     Candidate,
     Title,
@@ -62,12 +63,8 @@ class Relation(Enum):
     RIVAL = auto()
 
 
-class Adjustment(Enum):
+class Adjustment(Scorecard):
     """What changes the log odds of the finished title, whichever candidates it has beaten."""
-
-    def __init__(self, points: float, description: str) -> None:
-        self.points = points
-        self.description = description
 
     SOLE_TOPIC = 0.5, "the item has no other event to confuse it with"
     EVENT_NOUN = 0.25, "says what kind of event it is"

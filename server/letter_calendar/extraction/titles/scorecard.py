@@ -3,17 +3,10 @@
 A candidate's score is the sum of its points. One point multiplies its odds by about 2.7.
 """
 
-from enum import Enum
+from letter_calendar.extraction.scorecards import Scorecard
 
 
-class Evidence(Enum):
-    def __init__(self, points: float, description: str) -> None:
-        self.points = points
-        self.description = description
-
-    # Members are singletons, and the hash of `Enum` is many times slower.
-    __hash__ = object.__hash__
-
+class Evidence(Scorecard):
     # How the name was found.
     LABELLED = 4.25, 'the value of a label such as "Event:"'
     LOOSELY_LABELLED = 1.0, 'the value of a label such as "Type:"'
