@@ -4,34 +4,20 @@ from collections.abc import Iterator
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.checks import wording
+from letter_calendar.extraction.assembly.checks.titles import is_title_doubtful
 from letter_calendar.extraction.assembly.checks.unused_text import has_unused_location
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.types import ChangeKind, HoldReason
 
-# On unseen real mail, a quarter or more of the events just below either score have a wrong field.
-MIN_TITLE_LOG_ODDS = 4.5
+# On unseen real mail, a quarter or more of the events just below this score have a wrong field.
 MIN_LOCATION_SCORE = 3.0
 
 
 def check_names(draft: Draft) -> Iterator[HoldReason]:
-    if _is_title_doubtful(draft):
+    if is_title_doubtful(draft):
         yield hold_reasons.UNCERTAIN_TITLE
     if draft.change_kind is not ChangeKind.CANCELLED and _is_location_doubtful(draft):
         yield hold_reasons.UNCERTAIN_LOCATION
-
-
-def _is_title_doubtful(draft: Draft) -> bool:
-    title, passage = draft.title, draft.scope.analysis.passage
-    if not title.is_confident:
-        return True
-    if title.excerpt and any(map(title.excerpt.overlaps, passage.headline_spans)):
-        return False
-    # A printed page sets its title apart, so rival phrases say less than they do in an email.
-    return (
-        (title.log_odds < MIN_TITLE_LOG_ODDS and not passage.is_document)
-        or wording.is_from_other_clause(title.excerpt, draft.scope)
-        or wording.is_title_a_complement(draft)
-    )
 
 
 def _is_location_doubtful(draft: Draft) -> bool:
