@@ -1,5 +1,6 @@
 """The date that an event hangs on, with the clause that describes it."""
 
+import datetime
 import re
 from dataclasses import dataclass
 from functools import cached_property
@@ -54,6 +55,11 @@ class Anchor:
     @cached_property
     def sentence(self) -> Sentence:
         return self.date.sentence
+
+    @property
+    def last_date(self) -> datetime.date | None:
+        """The last day of an event that has a range of dates or a separately stated end."""
+        return self.end.mention.first_date if self.end else self.mention.last_date
 
 
 def create_anchors(dates: list[ClassifiedDate], times: list[ClassifiedTime]) -> list[Anchor]:

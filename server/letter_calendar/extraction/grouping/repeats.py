@@ -73,8 +73,8 @@ def _are_two_legs(first: Anchor, second: Anchor) -> bool:
 
 def restates_last_day(anchor: Anchor, original: Anchor) -> bool:
     """Whether one sentence names both days of an event that runs over them."""
-    is_last_day = original.end and original.end.mention.first_date == anchor.mention.first_date
-    return bool(is_last_day) and any(item.sentence is anchor.sentence for item in original.repeats)
+    is_last_day = original.last_date == anchor.mention.first_date
+    return is_last_day and any(item.sentence is anchor.sentence for item in original.repeats)
 
 
 def _is_weekday_of(anchor: Anchor, original: Anchor) -> bool:
@@ -82,9 +82,8 @@ def _is_weekday_of(anchor: Anchor, original: Anchor) -> bool:
     if not anchor.mention.expression.is_bare_weekday or not original.mention.is_calendar_date:
         return False
     first_date = original.mention.first_date
-    last_date = original.end.mention.first_date if original.end else original.mention.last_date
     offset = (anchor.mention.first_date - first_date).days % 7
-    return offset <= ((last_date or first_date) - first_date).days
+    return offset <= ((original.last_date or first_date) - first_date).days
 
 
 def _is_distinct(first: Anchor, second: Anchor, analysis: Analysis) -> bool:

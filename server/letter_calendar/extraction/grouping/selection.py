@@ -8,6 +8,7 @@ from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.grouping.anchors import Anchor, create_anchors
 from letter_calendar.extraction.grouping.end_dates import attach_ends
+from letter_calendar.extraction.grouping.multi_day import is_day_list, join_listed_days
 from letter_calendar.extraction.grouping.ranges import resolve_ranges
 from letter_calendar.extraction.grouping.relative_days import MAX_TIME_DISTANCE, is_relative_event
 from letter_calendar.extraction.grouping.repeats import (
@@ -33,7 +34,8 @@ def select_anchors(
     dates: list[ClassifiedDate], times: list[ClassifiedTime], analysis: Analysis
 ) -> list[Anchor]:
     """Return the anchors in text order. A deadline is one only if the passage has no event."""
-    anchors = attach_ends(join_spanning_times(create_anchors(dates, times)), analysis)
+    anchors = join_listed_days(create_anchors(dates, times), analysis)
+    anchors = attach_ends(join_spanning_times(anchors), analysis)
     events = resolve_ranges([anchor for anchor in anchors if anchor.date.role is DateRole.EVENT])
     events = [_apply_subject_date(anchor, events[0]) for anchor in events]
     day_count = len({item.mention.first_date for item in events if item.mention.is_calendar_date})
@@ -62,8 +64,8 @@ def select_anchors(
 
 def _add_repeat(original: Anchor, repeat: Anchor) -> Anchor:
     """A mention of the last day that has its hours gives the event's end."""
-    end = original.end
-    if end and not end.times and repeat.times and restates_last_day(repeat, original):
+    has_end_time = original.end and original.end.times
+    if repeat.times and not has_end_time and restates_last_day(repeat, original):
         return replace(original, end=repeat)
     return replace(original, repeats=(*original.repeats, repeat)[:MAX_REPEAT_COUNT])
 
@@ -94,7 +96,7 @@ def _rank_by_detail(anchor: Anchor, day_count: int, analysis: Analysis) -> tuple
         not anchor.date.is_new_value,
         anchor.sentence.is_subject,
         not anchor.mention.is_calendar_date,
-        anchor.end is None,
+        anchor.end is None and not is_day_list(anchor.mention, analysis),
         day_count > 1 and not is_in_own_article(anchor, analysis),
         get_start_time(anchor) is None,
         not _precedes_time(anchor, MAX_TIME_DISTANCE, analysis),

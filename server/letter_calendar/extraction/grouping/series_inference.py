@@ -11,6 +11,7 @@ from letter_calendar.extraction.grammar.vocabulary import (
     parse_weekday,
 )
 from letter_calendar.extraction.grouping.anchors import Anchor
+from letter_calendar.extraction.grouping.multi_day import is_day_list
 from letter_calendar.extraction.grouping.recurrence_rules import Series
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.roles.times import ClassifiedTime
@@ -51,13 +52,15 @@ def infer_series(scope: Scope, schedule: Schedule) -> Series | None:
     # "12-13 February, 6pm-10am" is one night.
     if day_count == 1 and start.mention.is_overnight:
         return None
-    if weekdays := _read_weekdays(scope):
+    if day_count > MAX_CONTINUOUS_DAY_COUNT and (weekdays := _read_weekdays(scope)):
         return Series(replace(weekly, weekdays=weekdays), last_date=mention.last_date)
     if MAX_DAILY_DAY_COUNT <= day_count <= MAX_COURSE_DAY_COUNT and day_count % 7 == 0:
         return Series(weekly, last_date=mention.last_date)
     # "5-9 April, 9am-3pm" gives the same hours on each day.
     is_performance = start.value.hour >= EARLIEST_PERFORMANCE_HOUR and schedule.end is None
-    if start.mention.duration or is_performance:
+    is_listed = is_day_list(mention, scope.analysis)
+    has_dated_end = schedule.end and schedule.end.sentence.has_date
+    if start.mention.duration or is_performance or (is_listed and not has_dated_end):
         return Series(daily, last_date=mention.last_date)
     return None
 
