@@ -13,6 +13,7 @@ from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import (
     ACTIVITY_NOUN,
     BROAD_NOUN,
+    CALL_FORMAT,
     EVENT_NOUN,
     GENERIC_NOUN,
     SPECIFIC_NOUN,
@@ -35,7 +36,8 @@ TEXT_CACHE_SIZE = 256
 WORD_CACHE_SIZE = 4096
 PLAIN_TEMPLATE = "{}"
 
-INNER_DATE = re.compile(r" \x01+ ")
+# The date of "Rotary 22 May lunch", or the status of "Appointment confirmed with Dr Shah".
+INFIX = re.compile(r" (?:\x01+|(?:confirmed|booked|scheduled)(?= with | at )) ")
 # What follows this says where or with whom, and not what.
 PARTY_LINK = re.compile(r" at | with (?=(?:dr|mr|mrs|ms|miss)\b)")
 
@@ -81,18 +83,17 @@ class Candidate:
         return Candidate(self.name, self.template, self.text, self.stems, self.nouns, union)
 
 
-def _omit_date(name: Excerpt) -> str:
-    """Turn "Rotary 22 May lunch" into "Rotary lunch"."""
-    date = name.search(INNER_DATE)
-    if date is None:
+def _omit_infix(name: Excerpt) -> str:
+    infix = name.search(INFIX)
+    if infix is None:
         return name.original
-    return f"{name.slice(end=date.start()).original} {name.slice(date.end()).original}"
+    return f"{name.slice(end=infix.start()).original} {name.slice(infix.end()).original}"
 
 
 def create_candidate(
     name: Excerpt, *evidence: Evidence, template: str = PLAIN_TEMPLATE
 ) -> Candidate:
-    text = template.format(_omit_date(name))
+    text = template.format(_omit_infix(name))
     return Candidate(
         name, template, text, list_stems(text), find_event_nouns(name), frozenset(evidence)
     )
@@ -136,7 +137,8 @@ def get_stem(word: str) -> str:
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def is_vague(text: str) -> bool:
     """Whether no word says what the event is about: "Appointment", "Two performances"."""
-    return not SPECIFIC_NOUN.search(text.lower()) and all(
+    text = CALL_FORMAT.sub("call", text.lower())
+    return not SPECIFIC_NOUN.search(text) and all(
         VAGUE_MODIFIER.fullmatch(word) or GENERIC_NOUN.fullmatch(word)
         for word in list_distinctive_words(text)
     )
@@ -146,7 +148,7 @@ def is_vague(text: str) -> bool:
 def lacks_topic(text: str) -> bool:
     """Like `is_vague`, but also true for a kind that usually has a name: "Live webinar"."""
     kind = PARTY_LINK.split(text.lower())[0]
-    return is_vague(TITLED_NOUN.sub("", kind)) and bool(
+    return (is_vague(kind) or is_vague(TITLED_NOUN.sub("", kind))) and bool(
         EVENT_NOUN.search(kind) or kind == text.lower()
     )
 

@@ -12,7 +12,7 @@ from letter_calendar.extraction.titles.candidates import (
     Candidate,
     create_candidate,
 )
-from letter_calendar.extraction.titles.noun_phrases import read_modifiers
+from letter_calendar.extraction.titles.noun_phrases import extend_topic, read_modifiers
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary import title_cues
 from letter_calendar.extraction.vocabulary.words import STOP_WORDS
@@ -43,14 +43,23 @@ def find_introduced_names(text: Excerpt) -> Iterator[Candidate]:
         if name := _read_capitalized_name(text.slice(match.end())):
             yield create_candidate(name, Evidence.QUOTED)
     for match in text.find_all(title_cues.INTRODUCTION):
-        name = read_name(text.slice(match.end()))
+        name = None if _is_in_name(match, text) else read_name(text.slice(match.end()))
         if name and not title_cues.NON_EVENT_SUBJECT.search(name.text):
             yield create_candidate(_extend_invited_name(name, text), Evidence.INVITED)
+    for match in text.find_all(title_cues.TOPIC_LEAD):
+        if name := read_name(text.slice(match.end())):
+            yield create_candidate(extend_topic(name, text), Evidence.TOPIC)
     for match in text.find_all(title_cues.PREDICATE):
         is_in_name = text.slice(match.start() + 1).is_proper
         subject = None if is_in_name else _read_subject(text, match.start())
         if subject and not title_cues.NON_EVENT_SUBJECT.search(subject.text):
             yield create_candidate(subject, Evidence.SCHEDULED)
+
+
+def _is_in_name(cue: re.Match[str], text: Excerpt) -> bool:
+    """Whether `cue` is the "Planning" of "the Planning Committee"."""
+    word = text.slice_match(cue)
+    return word.is_proper and word.get_text_before(len("the ")) == "the "
 
 
 def find_closures(text: Excerpt) -> Iterator[Candidate]:

@@ -39,8 +39,8 @@ HEAD_END = re.compile(
 )
 # 7HK4TT29, 558120, £12, lists.example.org
 CODE = re.compile(
-    r"\d{5}|[a-z]\d{3}|(?<!\d)(?!19|20)\d{4}|\d[a-z]+\d|[£$€@/]\d|www\.|https?:|[<>=]"
-    r"|\.(?:com|org|net|edu|gov)\b|[a-z]{2}\.[a-z]+\.[a-z]{2}"
+    r"\d{5}|[a-z]\d{3}|(?<!\d)(?!19|20)\d{4}|\d[a-z]+\d|[£$€@]\d|/(?!20)\d|www\."
+    r"|https?:|[<>=]|\.(?:com|org|net|edu|gov)\b|[a-z]{2}\.[a-z]+\.[a-z]{2}|[a-z]\d?\.\d\d"
 )
 # A place after one of these completes a name: "Trip to the Science Museum".
 COMPLEMENT = re.compile(r" (?:with|to|for) ")
@@ -49,7 +49,7 @@ PARTY_LINK = re.compile(r" (?:with |of |for |w/)")
 COINED_NAME = re.compile(r"[A-Za-z]*[a-z][A-Z][A-Za-z]*|[A-Z]{3,6}")
 HEAD_LINK = re.compile(r" (?:with|to|for|on|about|re) ")
 VENUE_LINK = re.compile(r" (?:at|in|@) (?:the |our )?")
-INITIAL_AND_SURNAME = re.compile(r"[b-hj-z]\.? [a-z'-]+")
+INITIAL_AND_SURNAME = re.compile(r"(?:[a-z]\. ?|[b-hj-z] )(?:st |de |van )?[a-z'-]+")
 INITIAL = re.compile(r" [a-z]\. \w")
 EXCLAMATION = re.compile(r"[!?]")
 
@@ -69,8 +69,8 @@ def list_form_evidence(
         yield Evidence.RATED
     if AMENITY.fullmatch(name.text):
         yield Evidence.AMENITY
-    is_stated = noun_evidence is Evidence.SPECIFIC_HEAD or Evidence.LABELLED in candidate.evidence
-    if not is_stated and _is_paperwork(name):
+    is_stated = candidate.evidence & {Evidence.LABELLED, Evidence.TOPIC}
+    if not is_stated and noun_evidence is not Evidence.SPECIFIC_HEAD and _is_paperwork(name):
         yield Evidence.PAPERWORK
     first_word = name.text.removeprefix("the ").split()[0]
     if NOTICE_WORD.fullmatch(first_word) and not candidate.has_event_noun:

@@ -10,7 +10,11 @@ from letter_calendar.extraction.titles.candidates import MAX_TITLE_LENGTH
 from letter_calendar.extraction.titles.noun_phrases import starts_enumeration
 from letter_calendar.extraction.titles.trimming import is_notice, shorten_name, strip_notice
 from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN
-from letter_calendar.extraction.vocabulary.title_forms import ORGANIZATION_HEAD, STATUS_WORD
+from letter_calendar.extraction.vocabulary.title_forms import (
+    ORGANIZATION_HEAD,
+    PAPERWORK_HEAD,
+    STATUS_WORD,
+)
 from letter_calendar.extraction.vocabulary.words import (
     MINOR_WORDS,
     NAME_ENDINGS,
@@ -114,6 +118,7 @@ def _join_names(first: Excerpt, second: Excerpt) -> Excerpt | None:
     is_remark = (
         second.search(STATUS_WORD)
         or second.match(ITEM_COUNT)
+        or (second.search(PAPERWORK_HEAD) and not second.is_capitalized)
         or LOWER_CASE_WORD.fullmatch(second.original)
     )
     is_empty = any(item.text.removeprefix("free ") == "event" for item in (first, second))

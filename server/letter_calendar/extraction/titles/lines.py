@@ -17,6 +17,7 @@ from letter_calendar.extraction.titles.candidates import (
     create_candidate,
 )
 from letter_calendar.extraction.titles.line_names import (
+    COMPANION,
     list_line_names,
     read_line_name,
     select_line_name,
@@ -35,8 +36,9 @@ ITEM_LABELS = {"item", "items"}
 
 # "21 March - ": what follows is the event's name.
 DATED_ENTRY = re.compile(r"\W{0,3}\x01+(?: -|:) ")
+ITEM_END = re.compile(r"[,.!\n\t]|\Z")
 # "Slot type: "
-FIELD_LABEL = re.compile(r"([a-z][a-z ]{1,30})(?::? ?\t|: )")
+FIELD_LABEL = re.compile(r"([a-z][a-z. ]{0,29}[a-z.]) ?(?::? ?\t|: +)")
 
 
 def find_line_candidates(sentence: Sentence, scope: Scope) -> Iterator[Candidate]:
@@ -81,7 +83,20 @@ def _read_title_cell(cell: Cell, is_prose: bool, is_own: bool) -> Iterator[Candi
         first_part if is_stated and is_venue(cell.value) else read_line_name(cell.value, is_prose)
     )
     if name:
-        yield create_candidate(name, evidence, template=_get_template(cell.label, name))
+        name = _extend_over_commas(name, cell.value)
+        topic = [Evidence.TOPIC] if cell.label == "topic" else []
+        yield create_candidate(name, evidence, *topic, template=_get_template(cell.label, name))
+
+
+def _extend_over_commas(name: Excerpt, value: Excerpt) -> Excerpt:
+    """Take in the rest of "Beer, Pizza, Geeks", up to a place, a person or a number."""
+    for part in split_parts(value.slice(name.end)):
+        is_detail = is_venue(part) or part.match(COMPANION) or not part.text[0].isalpha()
+        is_next = name.slice(name.end, part.start).text == ", " and part.match_after(ITEM_END)
+        if is_detail or not is_next or part.end - name.start > MAX_TITLE_LENGTH:
+            break
+        name = name.slice(end=part.end)
+    return name
 
 
 def _get_template(label: str, name: Excerpt) -> str:
@@ -99,12 +114,17 @@ def _get_template(label: str, name: Excerpt) -> str:
 def _find_unknown_field(sentence: Sentence) -> Iterator[Candidate]:
     """Read "Slot type: Asthma review", whose label the layout does not know."""
     is_field = not (sentence.is_prose or sentence.is_subject or sentence.is_labelled)
-    field = sentence.match(FIELD_LABEL) if is_field else None
-    name = read_line_name(sentence.slice(field.end())) if field else None
-    if field and name and KIND_LABEL.fullmatch(field[1]):
-        yield create_candidate(name, Evidence.LOOSELY_LABELLED, Evidence.FIELD_VALUE)
-    elif name and "\t" in sentence.text and find_event_nouns(name):
-        yield create_candidate(name, Evidence.FIELD_VALUE)
+    field = _match_kind_label(sentence) if is_field else None
+    if field and (name := read_line_name(sentence.slice(field.end()))):
+        yield create_candidate(name, Evidence.LOOSELY_LABELLED, Evidence.LINE_NAME)
+
+
+def _match_kind_label(sentence: Sentence) -> re.Match[str] | None:
+    field = sentence.match(FIELD_LABEL)
+    if field is None or KIND_LABEL.fullmatch(field[1]):
+        return field
+    is_event_name = field[1].endswith(" name") and find_event_nouns(sentence.slice_match(field))
+    return field if is_event_name else None
 
 
 def _find_opponent(line: Excerpt) -> Iterator[Candidate]:
@@ -137,7 +157,7 @@ def _list_entry(scope: Scope) -> Iterator[Excerpt]:
 
 def _list_lines(sentence: Sentence, scope: Scope) -> Iterator[Excerpt]:
     """Yield the ranges of `sentence` that are a name as a whole."""
-    if sentence.is_subject or sentence is scope.heading or _is_name_line(sentence, scope):
+    if sentence.is_subject or _is_name_line(sentence, scope):
         yield sentence
     elif sentence is scope.anchor.sentence:
         yield from _list_entry(scope)
@@ -150,7 +170,8 @@ def _list_lines(sentence: Sentence, scope: Scope) -> Iterator[Excerpt]:
 
 
 def _is_name_line(sentence: Sentence, scope: Scope) -> bool:
-    field = sentence.match(FIELD_LABEL)
-    if sentence.is_labelled or (field and KIND_LABEL.fullmatch(field[1])):
+    if _match_kind_label(sentence):
         return False
+    if sentence is scope.heading or sentence.is_labelled:
+        return sentence is scope.heading
     return is_heading(sentence) or (not sentence.is_prose and sentence is find_time_sentence(scope))

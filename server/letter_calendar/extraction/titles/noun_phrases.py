@@ -30,8 +30,9 @@ from letter_calendar.extraction.vocabulary.words import (
     STOP_WORDS,
 )
 
-MAX_MODIFIER_COUNT = 8
+MAX_MODIFIER_COUNT = 10
 MAX_MODIFIER_LENGTH = 90
+MAX_TOPIC_LENGTH = 55
 # Inside a name when capitalized words are on both sides: "Act of Remembrance".
 NAME_LINKS = {"and", "of", "the", "to", "for", "in"}
 CONJUNCTIONS = {"and", "but", "or", "so", "if"}
@@ -54,7 +55,7 @@ FUNCTION_WORDS = DETERMINERS | SENTENCE_WORDS
 
 NEXT_WORD = re.compile(r" ([^\W_][\w'-]{0,40})")
 INTRODUCTION_NOUN = re.compile(r"\b(?:intro|introduction|guide|approach)\Z")
-TOPIC_LINK = re.compile(" to ")
+TOPIC_LINK = re.compile(r" (?:of|for|and|to|from|in) ")
 # A notice or a field's label, which follows a name without being part of it.
 NAME_END_WORD = re.compile(r"(?:invitation|reminder|announcement|what|when|where|name)\Z")
 ENUMERATION_ITEM = re.compile(r"[a-z]{3,15}|(?:[a-z]{3,15} )?\d\d?")
@@ -163,9 +164,8 @@ def extend_complement(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
     if not link or not name:
         return phrase
     has_determiner = name.start > link.end()
-    if (opening := name.search(INTRODUCTION_NOUN)) and name.match_after(TOPIC_LINK):
-        topic = read_name(sentence.slice(opening.end() + len(" to ")))
-        name = name.slice(end=topic.end) if topic else name
+    if link[1] in {"on", "about", "regarding"} or name.search(INTRODUCTION_NOUN):
+        name = extend_topic(name, sentence)
     if link[1] in {"and", "&"}:
         nouns = [noun for noun in find_event_nouns(name) if noun["specific"]]
         return phrase.slice(end=nouns[-1].end()) if nouns and not has_determiner else phrase
@@ -183,6 +183,20 @@ def extend_complement(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
         or (link[1] == "for" and is_generic and not name.text[0].isdigit())
     )
     return phrase.slice(end=name.end) if is_topic or name.is_capitalized else phrase
+
+
+def extend_topic(topic: Excerpt, sentence: Excerpt) -> Excerpt:
+    """Take in the rest of "selection of outside counsel" or "Switching from Java to Go"."""
+    while link := topic.match_after(TOPIC_LINK):
+        rest = read_name(sentence.slice(link.end()))
+        if rest is None or is_venue(rest) or rest.end - topic.start > MAX_TOPIC_LENGTH:
+            break
+        # "to" and "and" also start a further clause.
+        is_noun = rest.start > link.end() or rest.is_capitalized or topic.search(INTRODUCTION_NOUN)
+        if link.group() in {" to ", " and "} and not is_noun:
+            break
+        topic = topic.slice(end=rest.end)
+    return topic
 
 
 def is_followed_by_noun(phrase: Excerpt) -> bool:

@@ -13,6 +13,7 @@ from letter_calendar.extraction.titles.candidates import (
     Title,
     is_vague,
     lacks_topic,
+    list_distinctive_words,
     list_stems,
 )
 from letter_calendar.extraction.vocabulary.event_nouns import (
@@ -157,10 +158,12 @@ def _add_business(title: Title, location: Location | None, scope: Scope) -> Titl
 def _describe_business(venue: str | None, sender: str | None) -> str | None:
     if sender is None:
         return None
-    if venue and list_stems(venue) & list_stems(sender):
+    venue_words, sender_words = map(list_distinctive_words, (venue or "", sender))
+    if venue and venue_words and (venue_words <= sender_words or sender_words <= venue_words):
         is_branch = venue.lower().removeprefix("the ").startswith(sender.lower())
         return f" at {venue if is_branch else sender}"
-    return f" – {sender}" if BUSINESS_WORD.search(sender.lower()) else None
+    is_business = venue_words & sender_words or BUSINESS_WORD.search(sender.lower())
+    return f" – {sender}" if is_business else None
 
 
 def _append(title: Title, suffix: str) -> Title:
@@ -179,7 +182,7 @@ def _get_venue_name(location: Location | None) -> str | None:
 def _format_sender_name(scope: Scope) -> str | None:
     """Return the sender's whole name for a title, with "Keane, Ada" as "Ada Keane"."""
     sender = scope.analysis.passage.sender
-    if not sender or "@" in sender:
+    if not sender or "@" in sender or " at " in sender:
         return None
     name = INVERTED_NAME.fullmatch(sender)
     return f"{name['given']} {name['family']}" if name else sender

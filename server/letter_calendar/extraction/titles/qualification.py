@@ -1,6 +1,5 @@
 """Adds to a title that says too little: "Webinar" becomes "Webinar: Closing Month-End"."""
 
-import re
 from dataclasses import replace
 
 from letter_calendar.extraction.layout.names import restore_case
@@ -18,11 +17,13 @@ from letter_calendar.extraction.titles.form import DERIVED_EVIDENCE
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import (
     BOOKING_KIND,
+    DISCUSSION_NOUN,
     OUTING_NOUN,
     TITLED_NOUN,
     TOPICAL_NOUN,
     TRANSACTION_NOUN,
 )
+from letter_calendar.extraction.vocabulary.title_cues import GROUP_NOUN
 
 # A longer name with all of the title's words replaces it, unless it has this many points less.
 MAX_FULLER_NAME_DEFICIT = 4.0
@@ -33,10 +34,13 @@ MIN_TOPIC_POINTS = 1.0
 MAX_KIND_WORD_COUNT = 4
 MAX_SHORT_WORD_COUNT = 2
 
-# The " reminder: " or " on 3 May - " between a kind and its topic.
-SUBTITLE_GAP = re.compile(r"[\w \x01\x02]{0,40}(?::| -+| \|) ")
-
-STATED_EVIDENCE = {Evidence.LABELLED, Evidence.LOOSELY_LABELLED, Evidence.QUOTED, Evidence.FIXTURE}
+STATED_EVIDENCE = {
+    Evidence.LABELLED,
+    Evidence.LOOSELY_LABELLED,
+    Evidence.QUOTED,
+    Evidence.FIXTURE,
+    Evidence.TOPIC,
+}
 DISTANT_EVIDENCE = {Evidence.LIST_INTRODUCTION, Evidence.BELOW, Evidence.LINE_BELOW, Evidence.FAR}
 NON_TOPIC_EVIDENCE = {
     Evidence.FIELD,
@@ -64,9 +68,12 @@ def qualify_title(title: Title, candidates: list[Candidate]) -> Title:
             _add_destination(title, sound)
             or _add_name(title, sound)
             or _name_booking(title, sound)
-            or _add_subject(title, sound)
             or title
         )
+    if {Evidence.LABELLED, Evidence.TOPIC} <= best.evidence:
+        occasions = [item for item in sound if Evidence.SUBJECT_EVENT in item.evidence]
+        if joined := _add_kind(title, False, occasions):
+            return joined
     if Evidence.SPECIFIC_HEAD in best.evidence or is_derived:
         return title
     has_kind = title.text != best.text or bool(best.evidence & (KIND_EVIDENCE | GENERIC_EVIDENCE))
@@ -84,7 +91,10 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
         return kind in words and candidate.score >= MIN_TOPIC_POINTS
     if Evidence.SUBJECT_OF_SEVERAL in candidate.evidence and " and " in candidate.name.text:
         return False
-    if Evidence.SPECIFIC_HEAD in best.evidence and not candidate.has_event_noun:
+    is_name = candidate.evidence & {Evidence.SPECIFIC_HEAD, Evidence.MODIFIED_HEAD} or (
+        candidate.has_event_noun and Evidence.LINE_NAME in candidate.evidence
+    )
+    if Evidence.SPECIFIC_HEAD in best.evidence and not is_name:
         return False
     return is_close and candidate.stems > best.stems and words > _list_singular_words(best)
 
@@ -127,13 +137,14 @@ def _add_destination(title: Title, others: list[Candidate]) -> Title | None:
 
 def _add_name(title: Title, others: list[Candidate]) -> Title | None:
     """Say which one an event of some kind is: "Webinar: Closing Month-End"."""
-    min_points = MIN_TOPIC_POINTS if lacks_topic(title.text) else MIN_PART_POINTS
-    names = [item for item in others if item.score >= min_points and _is_name(item, title)]
-    if lacks_topic(title.text) or " " not in title.text:
-        names += [item for item in others if _is_subtitle(item, title)]
+    is_named = not (lacks_topic(title.text) or is_broad(title.text))
     is_booking = BOOKING_KIND.match(title.text.lower()) is not None
     is_bare = is_vague(title.text) or TITLED_NOUN.fullmatch(title.text.lower())
-    for name in names:
+    for name in others:
+        if lacks_topic(name.text) or name.evidence & NON_TOPIC_EVIDENCE:
+            continue
+        if not (_is_subtitle(name, title) if is_named else _is_topic(name, title)):
+            continue
         # "Booking" adds nothing to a name, and "Meeting" nothing to a name with a kind.
         is_superseded = is_booking or (is_bare and name.evidence & KIND_EVIDENCE)
         if is_superseded and (is_bare or name.evidence & STATED_EVIDENCE):
@@ -145,55 +156,42 @@ def _add_name(title: Title, others: list[Candidate]) -> Title | None:
     return None
 
 
-def _add_subject(title: Title, others: list[Candidate]) -> Title | None:
-    """Give a kind with no topic the name that its subject has: "Workshop: Beekeeping"."""
-    if not (lacks_topic(title.text) or is_broad(title.text)) or " " in title.text:
-        return None
-    name = next((item for item in others if _is_topic(item, title)), None)
-    return _join_parts(title, title.text, name.text) if name else None
-
-
 def _is_topic(candidate: Candidate, title: Title) -> bool:
+    """Whether `candidate` says what a title that is only a kind is about."""
     evidence = candidate.evidence
-    if lacks_topic(candidate.text) or Evidence.NOTICE in evidence:
+    is_evident = candidate.score >= MIN_TOPIC_POINTS
+    if Evidence.TOPIC in evidence and evidence & {Evidence.DATE_CLAUSE, Evidence.SUBJECT}:
+        return True
+    is_part = Evidence.LINE_PART in evidence and candidate.name.may_be_proper
+    if Evidence.SUBJECT in evidence and (Evidence.LINE_NAME in evidence or is_part):
+        kind = title.text.lower()
+        has_topic = DISCUSSION_NOUN.search(kind) or TOPICAL_NOUN.search(kind)
+        is_proper = is_evident and Evidence.PROPER_NAME in evidence
+        return bool(has_topic or is_proper or evidence & BODY_ECHOES)
+    if not is_evident or Evidence.LIST_INTRODUCTION in evidence:
         return False
-    if {Evidence.SUBJECT, Evidence.LINE_NAME} <= evidence:
-        # A workshop always has a topic, but a meeting can be arranged under any subject.
-        has_topic = TOPICAL_NOUN.fullmatch(title.text.lower()) and not is_vague(title.text)
-        return bool(has_topic or evidence & BODY_ECHOES)
-    return {Evidence.ECHOES_SUBJECT, Evidence.PROPER_NAME} <= evidence
+    signs = {Evidence.LINE_NAME, Evidence.ECHOES_SUBJECT, Evidence.PROPER_NAME}
+    is_heading = Evidence.OWN_HEADING in evidence and Evidence.ONE_WORD not in evidence
+    return bool(evidence & STATED_EVIDENCE) or is_heading or len(evidence & signs) > 1
 
 
 def _is_subtitle(candidate: Candidate, title: Title) -> bool:
-    """Whether `candidate` is the "Tax for charities" of "Webinar reminder: Tax for charities"."""
-    kind = title.excerpt
-    return (
-        {Evidence.SUBJECT, Evidence.LINE_PART} <= candidate.evidence
-        and candidate.evidence.isdisjoint(NON_TOPIC_EVIDENCE)
-        and kind is not None
-        and SUBTITLE_GAP.fullmatch(kind.source.masked, kind.end, candidate.name.start) is not None
-    )
-
-
-def _is_name(candidate: Candidate, title: Title) -> bool:
+    """Whether `candidate` adds to a title that has a topic: "Algebra Seminar: Knots"."""
     evidence = candidate.evidence
-    if lacks_topic(candidate.text) or evidence & NON_TOPIC_EVIDENCE:
+    if candidate.score < MIN_PART_POINTS or evidence & KIND_EVIDENCE:
         return False
     if evidence & STATED_EVIDENCE:
-        return lacks_topic(title.text) or not evidence & KIND_EVIDENCE
-    if Evidence.LINE_NAME not in evidence or Evidence.LIST_INTRODUCTION in evidence:
+        is_aside = Evidence.TOPIC in evidence and Evidence.LABELLED not in evidence
+        return not is_aside or " with " in title.text
+    is_line = {Evidence.LINE_NAME, Evidence.PROPER_NAME} <= evidence
+    if not is_line or Evidence.LIST_INTRODUCTION in evidence:
         return False
     is_confirmed = Evidence.ECHOES_SUBJECT in evidence or (
         Evidence.SUBJECT in evidence and bool(evidence & BODY_ECHOES)
     )
-    is_proper = Evidence.PROPER_NAME in evidence
-    if lacks_topic(title.text):
-        return is_confirmed or is_proper or Evidence.OWN_HEADING in evidence
-    if evidence & KIND_EVIDENCE:
-        return is_confirmed and "'s " in candidate.name.text
     if TITLED_NOUN.search(title.text.lower()):
-        return is_proper and (is_confirmed or Evidence.HEADING_ABOVE in evidence)
-    return is_confirmed and is_proper and len(title.text.split()) <= MAX_SHORT_WORD_COUNT
+        return is_confirmed or Evidence.HEADING_ABOVE in evidence
+    return is_confirmed and len(title.text.split()) <= MAX_SHORT_WORD_COUNT
 
 
 def _add_kind(title: Title, has_kind: bool, others: list[Candidate]) -> Title | None:
@@ -214,7 +212,8 @@ def _is_kind_evident(kind: Candidate, has_kind: bool) -> bool:
         return False
     if {Evidence.DATE_CLAUSE, Evidence.NEXT_TO_DATE} <= kind.evidence:
         return True
-    if kind.evidence & DISTANT_EVIDENCE and not TITLED_NOUN.search(kind.name.text):
+    is_passing = kind.evidence & {*DISTANT_EVIDENCE, Evidence.COMPLEMENT}
+    if is_passing and not TITLED_NOUN.search(kind.name.text):
         return False
     min_points = MIN_TOPIC_POINTS if is_vague(kind.text) else MIN_PART_POINTS
     return kind.score >= min_points
@@ -222,6 +221,9 @@ def _is_kind_evident(kind: Candidate, has_kind: bool) -> bool:
 
 def _join_parts(title: Title, kind: str, name: str) -> Title | None:
     """Return "kind: name", unless it is too long or one part repeats the other."""
+    if kind.lower() == "meeting" and GROUP_NOUN.search(name.lower()):
+        return replace(title, text=f"{name} meeting", has_event_noun=True)
+    kind = _shorten_kind(kind, MAX_TITLE_LENGTH - len(f": {name}"))
     joined = f"{restore_case(kind)}: {restore_case(name)}"
     fits = len(joined) <= MAX_TITLE_LENGTH and len(kind.split()) <= MAX_KIND_WORD_COUNT
     is_repetitive = (
@@ -232,3 +234,13 @@ def _join_parts(title: Title, kind: str, name: str) -> Title | None:
     if not fits or is_repetitive or joined.count(": ") > 1:
         return None
     return replace(title, text=joined, has_event_noun=True)
+
+
+def _shorten_kind(kind: str, max_length: int) -> str:
+    """Drop the first words of "Leeds Alumni Networking Breakfast" until it fits."""
+    words = kind.split()
+    while len(words) > MAX_SHORT_WORD_COUNT and len(" ".join(words)) > max_length:
+        if words[1].islower():
+            break
+        del words[0]
+    return " ".join(words)

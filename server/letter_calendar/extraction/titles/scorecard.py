@@ -10,7 +10,6 @@ class Evidence(Scorecard):
     # How the name was found.
     LABELLED = 4.25, 'the value of a label such as "Event:"'
     LOOSELY_LABELLED = 1.0, 'the value of a label such as "Type:"'
-    FIELD_VALUE = 0.75, "has an event noun, in a field whose label is unknown"
     DATE_LABEL = 2.5, 'the label of the date: "Delivery: 3 May"'
     OPPONENT = 6.0, "the other team of a fixture"
     LINE_NAME = 1.25, "the main name of a heading, a subject or a list entry"
@@ -23,6 +22,7 @@ class Evidence(Scorecard):
     CLOSURE = 2.0, "a place with its closing or reopening"
     DESTINATION = 1.75, "the place that a group visits"
     ACTION = 1.75, "a task or a change of state: fix the boiler"
+    TOPIC = 0.5, 'after wording such as "to discuss" or "regarding"'
     FIXTURE = 3.0, "two teams: Rovers v United"
     IMPLIED = 0.75, 'the noun that a verb stands for: "we rehearse"'
     FRAGMENT = -1.25, "only a piece of its line's main name"

@@ -1,5 +1,6 @@
 """Selects the sentences that can name an event, in the order in which they are searched."""
 
+import re
 from typing import NamedTuple
 
 from letter_calendar.extraction.grouping.scopes import Scope
@@ -13,6 +14,9 @@ MAX_OTHER_DATE_DISTANCE = 8
 # Further below the date, only a labelled field can name the event.
 MAX_DISTANCE_BELOW = 5
 TITLE_KINDS = {LabelKind.TITLE, LabelKind.OPPONENT}
+
+# "2 x Junior Disco" names what is booked.
+ORDER_LINE = re.compile(r"\d+ ?x ")
 
 
 class Sources(NamedTuple):
@@ -78,5 +82,5 @@ def _is_formula(sentence: Sentence) -> bool:
         sentence.is_greeting
         or sentence.is_signature
         or sentence.is_boilerplate
-        or is_button(sentence)
+        or (is_button(sentence) and not sentence.match(ORDER_LINE))
     )

@@ -9,7 +9,7 @@ AMBIGUOUS_NOUNS = r"""
     orchestra, chorus, ensemble, quartet, live, jam, craft, art, painting, drawing, writing, sewing
     baking, cooking, gardening, dancing, singing, drama, piano, violin, cello, guitar, flute, drum
     ukulele, cup, trophy, shield, classic, open, relay, heat, qualifier, round, nets, circuit, spin
-    fitness, gym, paddle, row, sail, climb, dip, trail, hunt, shoot, fishing, riding, booth, stall
+    fitness, gym, paddle, row, sail, climb, dip, trail, hunt, shoot, riding, booth, stall
     swap, exchange, duty, march, strike, vote, poll, council, committee, board, circle, fellowship
     study, prayer, confirmation class, tribute, toast, roast, pizza, beer, wine, pub, cinema
     theatre, sleeper, train, taxi, transfer, parking, rental, hire, pick up, drop-?off, check-in

@@ -66,6 +66,12 @@ TOPICAL_NOUN = re.compile(
     r"(?:talk|workshop|seminar|session|lecture|presentation|meeting|webinar|briefing|discussion"
     r"|course|class|conference|training|hearing|forum|panel|tutorial|symposium|debate)\Z"
 )
+# One of these is arranged to talk about something, which the email's subject names.
+DISCUSSION_NOUN = compile_ending(r"meeting, mtg, call, telecon, interview, session, chat")
+# These say only how people meet.
+CALL_FORMAT = compile_terms(r"""
+    (?:conf(?:erence|\.)?|con)[ -]?call, conference bridge, telecon, (?:tele|video ?)conference
+""")
 # With no other name for the event, one of these stands for a visit from that person.
 TRADE_NOUN = re.compile(r"\b(?:engineer|technician|plumber|electrician|surveyor)\b")
 # These add nothing to an event's name.
@@ -92,7 +98,7 @@ NON_EVENT_AFTER = compile_opening(
     reference, address, policy, forms?, link, id, code, office, desk, area, charges?, manager, lead
     coordinator, secretary, committee, leader, teachers?, provider, notes, results?, suite, studio
     theat(?:re|er), house, hours, times, size, fields, proposals?, minutes, recordings?, slides
-    (?<=call )for (?:speaker|paper|presentation|proposal|talk|abstract|volunteer)s
+    (?<=call )for (?:speaker|paper|present\w+|proposal|talk|abstract|volunteer)s
     (?<=party )of (?:two|three|four|five|six|seven|eight|ten|\d\d?)
     (?:will be |is |are )?(?:not )?(?:provided|included|served), (?:is|are) available
 """,
@@ -101,7 +107,8 @@ NON_EVENT_AFTER = compile_opening(
 # Before a generic noun, these do not say what the event is about.
 VAGUE_MODIFIER = re.compile(
     join_terms(r"""
-        one, two, three, four, five, six, both, few, several, \d+(?:st|nd|rd|th), fourth, fifth
+        one, two, three, four, five, six, seven, eight, nine, ten, twelve, \w+teen, twenty
+        both, few, several, \d+(?:st|nd|rd|th), fourth, fifth
         annual, monthly, weekly, regular, usual, extra, additional, special, general, group, public
         private, spring, summer, autumn, fall, winter, festive, initial, standard, routine, long
         short, full, half, main, big, live, virtual, in-person, video, phone, telephone, daytime

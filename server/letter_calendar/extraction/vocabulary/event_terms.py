@@ -34,7 +34,8 @@ ARTS_NOUNS = r"""
     quilting, watercolou?r, handbell, bell ?ringing
     come and sing, songs of praise, open-mic, songwriter night, battle of the bands, listening party
     album launch, dj set, stand-up comedy, drag (?:show|brunch|bingo), murder mystery
-    paint (?:and|&|n) sip, craft night, sewing bee, tech run, sitzprobe, get-in, load-in, table read
+    paint (?:and|&|n) sip, craft night, sewing bee, tech run, sitzprobe, sectional, get-in, load-in
+    table read
     art (?:walk|trail|crawl), zine fair, cosplay, hafla, arangetram, kutcheri
 """
 COMMUNITY_NOUNS = r"""
@@ -64,7 +65,7 @@ FAMILY_NOUNS = r"""
     party, cook-?off, wedding, marriage, engagement, anniversary, birthday, bday
     (?:baby|bridal) shower
     (?<='s )\d\d?(?:st|nd|rd|th)(?! \w), christening, baptism, communion, ba[rt] mitzvah, wake
-    quincea[nñ]era, funeral, memorial, celebration of life, reunion, housewarming, send-off
+    quincea[nñ]era, funeral, memorial, celebration of life, reunion, housewarming, send[ -]off
     (?:hen|stag) (?:do|night), leaving do, farewell, retirement, sleepover, play ?date, lock-in
     get-together, catch[ -]?up, barbecue, bbq, barbie, picnic, potluck, cookout, breakfast, brunch
     lunch, luncheon, dinner, supper, coffee, drinks, pint, curry, happy hour, fish fry, tasting
@@ -106,7 +107,7 @@ SPORT_NOUNS = r"""
     batting cage, ice time, open (?:swim|skate|gym), skills clinic, scramble, stableford, foursomes
     clay shoot, petanque, bocce, lawn bowls, table tennis, ping pong, ultimate frisbee, disc golf
     touch (?:rugby|footy), oztag, nippers, lifesaving, paddleboarding, rafting, caving, canyoning
-    skydive, skydiving, horse riding, pony trek
+    fishing, skydive, skydiving, horse riding, pony trek
 """
 CARE_NOUNS = r"""
     check-?up, (?<!gp )(?<!vet )(?<!at the )surgery, operation(?!s)
@@ -118,7 +119,7 @@ CARE_NOUNS = r"""
     cut (?:and|&) (?:colou?r|blow ?dry|finish), driving test, dentist(?!s), orthodontist
     optician(?!s), hygienist, doctor's(?! office| surgery| orders| note| advice), midwife
     (?:echo|electro)?cardiogram, angiogram, sonogram, ecg, ekg, eeg, dexa, smear, bloodwork, bloods
-    phlebotomy, injection, infusion, transfusion, dialysis, chemo, acupuncture
+    phlebotom(?:y|ist), injection, infusion, transfusion, dialysis, chemo, acupuncture
     chiropractic, chiropractor, osteopath, osteopathy, chiropody, podiatrist, reflexology, reiki
     rehab, pre-?op, post-?op, telehealth
     (?:health|skin|wellness|well[ -]child|hearing|sight) (?:check|visit|test), sleep study
@@ -159,7 +160,8 @@ WORK_NOUNS = r"""
     webcast, livestream, teleconference, unconference, barcamp
     plenary, colloquia, grand rounds, journal club, brown bag, fireside chat
     lunch (?:and|&|n) learn, townhall, (?<=s' )town hall, (?:company|staff|virtual) town hall
-    town hall(?= with| meeting), (?<=q\d )town hall, off-site, away ?day, team[ -]building, huddle
+    town hall(?= with| meeting), (?<=q\d )town hall, off-site, away ?day, team[ -]build(?:ing|er)
+    huddle
     debrief, brainstorm, scrum, kickoff, stocktake, audit, phone screen, coaching, mentoring
     supervision session, sgm, (?:annual|special|extraordinary) general meeting, trade ?show
     teach-in, ama, cpr, first aid, arraignment, sentencing, tribunal, arbitration, inquest

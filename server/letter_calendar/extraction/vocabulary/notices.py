@@ -22,6 +22,7 @@ NOTICE_TERMS = r"""
     sad, sorry, congratulations, success, last, chance, tonight, today, tomorrow, received, revised
     amended, correspondence, circular, memo, external, pls, availability, needed, wanted, depart
     subject, sub, product, item, steps?, opportunity, type, ready, perfect, sure, yes, works
+    issues, things, matters, few, bits, pieces, sh+, appear
     one, part, pg(?:-13)?, (?=[a-z\d]{6}\Z)[a-z]*\d+[a-z]+\d\w*
 """
 NOTICE_WORD = re.compile(f"{join_terms(NOTICE_TERMS)}|{MONTH}")
@@ -65,6 +66,7 @@ PREFIX_TERMS = r"""
     (?:place|spot|seat|space)s? (?:on|at|in|for)(?: the)?
     (?:please |remember to |(?:don't|do not) forget to )?(?:rsvp|register|sign up) (?:for|to)
     (?:the )?(?:next|upcoming)(?! (?:steps?|generation|level|week|month|to\b))(?= \w)
+    call for \w+s for, (?:a )?(?:message|note|greetings|hello) from
     attend, read about, reg, and, event(?= '), inviting (?:you )?to
     come (?:and )?(?:celebrate|hear|support|watch), (?:minutes|notes) and
     (?:this |next )?(?:week|month|quarter|year|term)'s, (?:this|next) (?:week|month)s
@@ -88,7 +90,8 @@ SUFFIX_TERMS = r"""
     type, cancellation, scheduling, itinerary, voucher, enquiry, sign-?up, roster, rota, tix
     (?:for |on )?(?:mon|tues?|weds?|thu(?:rs?)?|fri|tomm?orr?ow|tonite), happening, continued, soon
     announced, re-?schedu\w+, and beyond, agenda items
-    preponed, brought forward, (?:time )?(?:window|slot), [x×] ?\d\d?, (?:this|next) wk
+    (?:\+|plus) (?:support|special guests?), preponed, brought forward
+    (?:time )?(?:window|slot), [x×] ?\d\d?, (?:this|next) wk
     (?:[/&+] |and )?call for \w+s
     (?:registrations?|bookings?|tickets|sign-?ups?) (?:is |are )?(?:now )?open, location, directions
     (?:in|at) (?:room |rm )?[a-z]{0,4}[ -]?\d[\w-]*(?<!20\d\d)

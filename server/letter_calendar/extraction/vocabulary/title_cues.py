@@ -11,7 +11,8 @@ from letter_calendar.extraction.patterns import (
 # "you are invited to Sports Day"
 INTRODUCTION_TERMS = r"""
     invited? (?:\w+ )?to(?: attend| join us (?:for|at))?, join(?:ing)? (?:us|me) (?:\w+ )?(?:for|at)
-    (?:booked|down|you|set)(?: in)? for, tickets? (?:for|to), calendars? for, date for, forward to
+    (?:booked|down|you|set)(?: in)? for, tickets? (?:for \w+ (?:all )?to see|for|to(?: see)?)
+    calendars? for, date for, forward to
     (?:place|spot|seat|space)s? (?:on|at|in|for), you're (?:going|coming) to(?: see)?
     (?:register\w*|registration|sign(?:ed|ing)? up|enroll?(?:ed|ment)|booking|entry) (?:for|in|on)
     carry(?:ing)? out, conduct(?:ing)?, perform(?:ing)?, hold(?:ing)?, host(?:ing)?, having, running
@@ -58,7 +59,7 @@ REASON_HEAD = compile_ending(r"""
 # "Concert tickets" is about the concert.
 NON_TITLE_HEAD = compile_terms(r"""
     ticket, date, time, reminder, confirmation, booking, venue, slot, day, forward, back, today
-    window
+    window, name, number
 """)
 # "at the Bowling Club"
 VENUE_BEFORE = re.compile(r"\b(?:at|in|outside) (?:the |our )?\Z")
@@ -66,7 +67,8 @@ VENUE_BEFORE = re.compile(r"\b(?:at|in|outside) (?:the |our )?\Z")
 TIME_AND_VENUE_BEFORE = re.compile(r"\x02,? (?:at|in) (?:the|our) \Z")
 # "will be visiting Brackwell Roman Villa"
 VISIT_VERB = re.compile(
-    r"\b(?:visiting|will visit|going to|off to|travell?ing to|taking (?:\w+ ){1,3}to) "
+    r"\b(?:visiting|will visit|going to|(?<!shut )(?<!ed )off to|travell?ing to"
+    r"|taking (?:\w+ ){1,3}to) "
 )
 # The " will be closed" of "school will be closed"
 AUXILIARY = r"(?: (?:is|are|will be|will))?"
@@ -82,17 +84,23 @@ STATE_CHANGE = re.compile(
 # "to fix the water heater"
 TASK_TERMS = r"""
     fix, repair, install, fit, replace, service, inspect, measure(?: up)?, clean, collect, deliver
-    discuss, review, look at, check, survey, sweep, paint, view, submit, return, pay, complete
-    renew, sign, tune, go (?:over|through), talk (?:about|through), assess, value, test, trim
+    review, look at, check, survey, sweep, paint, view, submit, return, pay, complete
+    renew, sign, tune, go (?:over|through), register, assess, value, test, trim
     remove, read, treat, examine, pick up, drop off, unblock, connect, quote (?:for|on), plan
     finali[sz]e, repot, prune, mow, wash, polish, rewire, reseal, dismantle, assemble, set up
 """
 TASK_VERB = re.compile(rf"\b{join_terms(TASK_TERMS)} (?=(?:the|your|our|my|his|her) )")
-# The " will meet" of "the finance committee will meet"
-GROUP_MEETS = re.compile(
-    r"\b(?:committee|group|club|board|council|society|team|chapter|commission|association|circle)"
-    r"( (?:meets|will (?:next )?meet|(?:is|will be) meeting))\b"
+# The "to discuss " of "a meeting to discuss the budget"
+TOPIC_LEAD = re.compile(
+    r"\b(?:discuss(?:ing)?|(?:talk|chat) (?:about|through)|regarding|concerning|re(?<!'re)):? "
 )
+GROUP = join_terms("""
+    committee, subcommittee, cttee, group, club, board, council, society, team, chapter, commission
+    association, circle
+""")
+GROUP_NOUN = re.compile(rf"\b{GROUP}\Z")
+# The " will meet" of "the finance committee will meet"
+GROUP_MEETS = re.compile(rf"\b{GROUP}( (?:meets|will (?:next )?meet|(?:is|will be) meeting))\b")
 # The " will be speaking" of "Ada Keane will be speaking"
 SPEAKS = re.compile(
     r" (?:will (?:speak|talk|lecture)|(?:is|will be) (?:speaking|talking)|speaks)\b"

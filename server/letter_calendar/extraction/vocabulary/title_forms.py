@@ -7,6 +7,7 @@ from letter_calendar.extraction.patterns import compile_ending, compile_opening,
 # The verb of a heading such as "Start your engines" or "Get those bikes ready".
 COMMAND = compile_opening(r"""
     [a-z]+(?<!ing) (?:your|yours|those|these|us|me|it|you), (?:add|skip|(?:pre-)?order|find) [a-z]+
+    (?:manage|view) [a-z]+
     get(?![ -]together), forgot, remember, hoping, looking, let's, please, enjoy, don't
     come (?!and|&)\w+, join, thanks?, welcome (?:to|back|aboard)
     hello, how, why, what, need, want
@@ -24,7 +25,7 @@ PAPERWORK_HEAD = compile_ending(r"""
     enrol+ment, route, equipment, weather, address, contact, status, availability, deadline
     abstract, bio, biography, (?:description|location|venue|objective|suggestion|invitee)s?
     background, audience, timings, quer(?:y|ies), attendees, prerequisites, announcements?, id
-    notification
+    notification, name, arrival, application, timing, estimate
 """)
 # The last word of a name for the people who attend or run an event.
 AUDIENCE_HEAD = compile_ending(r"""
@@ -35,7 +36,7 @@ AUDIENCE_HEAD = compile_ending(r"""
     president, chairman, chairwoman, \w+ologist, engineer, technician, supervisor, headteacher
     head teacher, coordinator, clerk, administrator, secretary, treasurer, officer, principal, chair
     (?:\d(?:st|nd|rd|th)|[a-z]+s) (?:class|grade), (?:year|grade|room|level) \d\d?, nurses
-    \d(?:st|nd|rd|th) (?:years|graders), (?:age|year) group
+    \d(?:st|nd|rd|th) (?:years|graders), (?:age|year) group, ladies, gentlemen, guys, advis[eo]r
 """)
 # "Parent/carer of Ada Keane"
 ADDRESSEE = re.compile(r"(?:the )?(?:parent|carer|guardian|family|occupier|owner)[\w/()]{0,14} of ")
@@ -87,8 +88,8 @@ COUNT = re.compile(r"(?:\d\d?|two|three|four|five|six|ten|several) (?:[a-z]+ ){0
 STATUS_WORD = re.compile(
     r"(?<=\w )(?:received|redeemed|accepted|approved|posted|bought|paid|sent|found|sorted|shipped"
     r"|dispatched|processed|updated|needed|wanted|required|requested|attached|enclosed|available"
-    r"|added|changed|modified)\b|\bcall for (?:speaker|paper|presentation|proposal|talk|abstract)s"
-    r"|\b(?:last|final) call\Z|\b(?:doors|gates) open\b"
+    r"|added|changed|modified)\b|\bcall for (?:speaker|paper|present\w+|proposal|talk|abstract)s"
+    r"|\bsold out\b|\b(?:last|final) call\Z|\b(?:doors|gates) open\b"
 )
 # The " (PG-13)" after a film's name, or its line below.
 FILM_RATING = re.compile(

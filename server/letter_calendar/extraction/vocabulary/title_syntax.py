@@ -71,7 +71,7 @@ NON_MODIFIERS = frozenset(
         itself, themselves, even, ever, yet, quite, rather, somewhat, together, anytime, overall
         came, went, gave, took, began, became, brought, fell, felt, found, grew, kept, knew, left
         meant, means, met, paid, ran, saw, seems, seemed, told, thought, won, wrote, sounds, looks
-        lets, yours, ours, wanna, gonna
+        lets, yours, ours, wanna, gonna, x, back, forward, im, ill, able
     """)
 )
 INFINITIVE_LEADS = frozenset(

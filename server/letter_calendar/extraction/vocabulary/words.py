@@ -40,6 +40,7 @@ OTHER_FUNCTION_WORDS = frozenset(
         above, attached, onwards, later, earlier, shortly, directly, afterwards, successfully
         warmly, cordially, etc, same, either, neither, nearly, almost, maybe, perhaps, probably
         hopefully, definitely, actually, anyway, otherwise, hereby, kindly, formally, officially
+        hence
     """)
 )
 VERBS = frozenset(
@@ -97,7 +98,7 @@ ACRONYMS = frozenset(
 )
 
 GREETING = compile_opening(r"""
-    dear, hi, hello, hey, hiya, g'day, good (?:morning|afternoon|evening), greetings, to all
+    dear, hi+, hello, hey, hiya, g'day, good (?:morning|afternoon|evening|day), greetings, to all
     alright, howdy, kia ora, t[eē]n[aā] (?:koe|koutou), salaam, shalom, namaste, bonjour, a chara
 """)
 SIGN_OFF = compile_opening(r"""

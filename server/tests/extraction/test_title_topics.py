@@ -1,0 +1,96 @@
+import pytest
+
+from tests.extraction.emails import extract_event
+
+WHEN = "Friday 5 February at 2pm"
+
+
+def extract_title(body, subject="Hello", **message_fields):
+    return extract_event(body, subject=subject, **message_fields).title
+
+
+@pytest.mark.parametrize("lead", ["to discuss", "regarding", "to talk about"])
+def test_bare_kind_takes_the_topic_in_its_sentence(lead):
+    body = f"There is a meeting on {WHEN} {lead} the seating plan."
+
+    assert extract_title(body) == "Meeting: Seating plan"
+
+
+def test_conference_call_takes_its_topic_from_the_subject():
+    body = f"A conference call has been arranged for {WHEN}."
+
+    assert extract_title(body, subject="Harbour dredging") == "Conference call: Harbour dredging"
+
+
+def test_kind_takes_the_topic_after_the_date_in_the_subject():
+    title = extract_title(f"It is on {WHEN}.", subject="Meeting 5 February - Alder Merger")
+
+    assert title == "Meeting: Alder Merger"
+
+
+def test_topic_runs_over_its_prepositions():
+    body = f"We are offering a workshop on Moving from Film to Digital on {WHEN}."
+
+    assert extract_title(body) == "Workshop on Moving from Film to Digital"
+
+
+def test_labelled_topic_takes_the_occasion_in_the_subject():
+    body = f"Topic: The Future of the County Show\nDate: {WHEN}"
+
+    title = extract_title(body, subject="Networking Breakfast")
+
+    assert title == "Networking Breakfast: The Future of the County Show"
+
+
+def test_group_with_a_bare_meeting_is_one_phrase():
+    body = f"It goes before the Planning Committee at its meeting on {WHEN}."
+
+    assert extract_title(body) == "Planning Committee meeting"
+
+
+def test_labelled_name_keeps_its_commas():
+    assert extract_title(f"What: Soup, Bread, Songs\nWhen: {WHEN}") == "Soup, Bread, Songs"
+
+
+def test_labelled_name_ends_before_its_venue():
+    assert extract_title(f"What: Quiz night, Town Hall\nWhen: {WHEN}") == "Quiz night"
+
+
+def test_name_of_a_field_is_not_the_title():
+    body = f"Conference call name: Alder Pipeline\nDate: {WHEN}"
+
+    assert extract_title(body, subject="Conference call") == "Conference call: Alder Pipeline"
+
+
+def test_order_line_names_the_event():
+    body = f"Thanks for your order.\n\n2 x Junior Disco\n\n{WHEN}"
+
+    assert extract_title(body, subject="Your order") == "Junior Disco"
+
+
+@pytest.mark.parametrize(
+    "subject",
+    ["Scout camp - packing list", "Scout camp - SOLD OUT", "Call for helpers for Scout camp"],
+)
+def test_remark_in_a_subject_is_left_out(subject):
+    assert extract_title(f"It is on {WHEN}.", subject) == "Scout camp"
+
+
+def test_status_inside_a_subject_is_left_out():
+    title = extract_title(f"Date: {WHEN}", subject="Eye test confirmed with Dr Shah")
+
+    assert title == "Eye test with Dr Shah"
+
+
+def test_supply_that_is_shut_off_to_a_building_is_no_visit():
+    body = f"The gas will be shut off to the whole building on {WHEN}."
+
+    assert extract_title(body) == "Gas will be shut off"
+
+
+def test_sender_is_no_venue_for_one_shared_word():
+    body = f"The fish fry is on {WHEN} at St Kevin Hall."
+
+    title = extract_title(body, sender="St Kevin Parish <office@example.com>")
+
+    assert title == "Fish fry – St Kevin Parish"
