@@ -23,9 +23,9 @@ def test_conference_call_takes_its_topic_from_the_subject():
 
 
 def test_kind_takes_the_topic_after_the_date_in_the_subject():
-    title = extract_title(f"It is on {WHEN}.", subject="Meeting 5 February - Alder Merger")
+    title = extract_title(f"It is on {WHEN}.", subject="Meeting 5 February - Budget cuts")
 
-    assert title == "Meeting: Alder Merger"
+    assert title == "Meeting: Budget cuts"
 
 
 def test_topic_runs_over_its_prepositions():
