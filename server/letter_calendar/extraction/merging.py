@@ -71,12 +71,12 @@ def _has_timed_duplicate(event: ExtractedEvent, events: list[ExtractedEvent]) ->
     return event.is_all_day and any(
         not other.is_all_day
         and (get_day(other.start), other.change_kind) == (event.start, event.change_kind)
-        and _share_name(event, other)
+        and share_name(event, other)
         for other in events
     )
 
 
-def _share_name(first: ExtractedEvent, second: ExtractedEvent) -> bool:
+def share_name(first: ExtractedEvent, second: ExtractedEvent) -> bool:
     first_words, second_words = (set(event.title.casefold().split()) for event in (first, second))
     return first_words <= second_words or second_words <= first_words
 
@@ -94,7 +94,7 @@ def _is_duplicate(first: ExtractedEvent, second: ExtractedEvent) -> bool:
         return True
     first_words, second_words = (set(event.title.casefold().split()) for event in (first, second))
     is_same_location = not first.is_all_day and first.location and first.location == second.location
-    return _share_name(first, second) or bool(is_same_location and first_words & second_words)
+    return share_name(first, second) or bool(is_same_location and first_words & second_words)
 
 
 def shift_evidence(event: ExtractedEvent, offset: int, page_offset: int = 0) -> ExtractedEvent:

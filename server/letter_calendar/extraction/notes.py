@@ -32,7 +32,7 @@ from letter_calendar.extraction.types import (
     HoldReason,
     TextSpan,
 )
-from letter_calendar.extraction.vocabulary import change_cues, reply_cues
+from letter_calendar.extraction.vocabulary import change_cues, doubt_cues, reply_cues
 
 # A note says what it thinks of the event within this many sentences.
 MAX_REMARK_COUNT = 4
@@ -96,6 +96,8 @@ def _check_note(
         yield hold_reasons.CONFLICTING_SOURCES
     for sentence in note.sentences[:MAX_REMARK_COUNT]:
         yield from check_remark(sentence)
+        if sentence.search(doubt_cues.TENTATIVE_WORDS) and not sentence.is_subject:
+            yield hold_reasons.TENTATIVE
         if not has_change and (hints_at_change(sentence) or _is_relocation(sentence)):
             yield hold_reasons.POSSIBLE_CHANGE
 

@@ -5,12 +5,11 @@ from datetime import date, datetime
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.confidence import BASE_CONFIDENCE
-from letter_calendar.extraction.confirmations import is_plain_confirmation
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.merging import get_day
+from letter_calendar.extraction.merging import get_day, share_name
 from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, HoldReason, TextSpan
 from letter_calendar.extraction.vocabulary import reply_cues
 
@@ -25,38 +24,59 @@ def complete_from_earlier(
     is_answer = event.change_kind or len(earlier) == 1 or all(map(is_proposal, earlier))
     if not same_day and not (earlier and is_answer):
         return event
-    source = next((item for item in earlier if item.start == event.start), (same_day or earlier)[0])
+    source = _select_source(event, same_day or earlier)
     is_incomplete = hold_reasons.UNCERTAIN_TITLE in event.hold_reasons or (
         source.location and not event.location
     )
-    is_quoted = hold_reasons.EARLIER_MESSAGE in source.hold_reasons
-    event = _take_certain_names(event, source)
-    if is_incomplete and is_quoted and not is_plain_confirmation(reply, source):
+    event = take_missing_fields(event, source)
+    if is_incomplete and hold_reasons.EARLIER_MESSAGE in source.hold_reasons:
         event = hold_reasons.hold_event(event, [hold_reasons.EARLIER_MESSAGE])
     if event.is_all_day and isinstance(source.start, datetime):
         if same_day:
-            timed = replace(source, title=event.title, location=event.location or source.location)
+            timed = take_missing_fields(source, event)
             timed = mark_change(timed, event.change_kind) if event.change_kind else timed
             return hold_reasons.hold_event(timed, [hold_reasons.EARLIER_MESSAGE])
         if reply.whole.search(reply_cues.SAME_TIME) or _is_moved_from(event, source):
             event = set_start(event, datetime.combine(event.start, source.start.timetz()))
+            event = replace(event, end=source.end and source.end + (event.start - source.start))
     if _is_moved_from(event, source):
-        event = mark_change(event, ChangeKind.MOVED, event.previous_start or source.start)
-    end = event.end or (source.end if source.start == event.start else None)
-    return replace(event, end=end, location=event.location or source.location)
+        return mark_change(event, ChangeKind.MOVED, event.previous_start or source.start)
+    if event.start != source.start and is_settled(source) and share_name(event, source):
+        return hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES])
+    return event
 
 
-def _take_certain_names(event: ExtractedEvent, source: ExtractedEvent) -> ExtractedEvent:
-    """Replace a doubtful title or location. With the same start, that also settles the doubt."""
+def _select_source(event: ExtractedEvent, candidates: list[ExtractedEvent]) -> ExtractedEvent:
+    """Prefer the candidate with the same start, then the former day, then the most of the title."""
+    previous_day = event.previous_start and get_day(event.previous_start)
+    words = set(list_content_words(event.title.lower()))
+    return max(
+        candidates,
+        key=lambda item: (
+            item.start == event.start,
+            get_day(item.start) == previous_day,
+            len(words.intersection(list_content_words(item.title.lower()))),
+        ),
+    )
+
+
+def take_missing_fields(event: ExtractedEvent, source: ExtractedEvent) -> ExtractedEvent:
+    """Fill or replace what `event` lacks or doubts. With the same start, that settles the doubt."""
     doubts = set(event.hold_reasons) - set(source.hold_reasons)
     is_restated = event.start == source.start
-    if hold_reasons.UNCERTAIN_TITLE in doubts:
+    if hold_reasons.UNCERTAIN_TITLE in doubts and is_restated:
+        event = release_event(replace(event, title=source.title), hold_reasons.UNCERTAIN_TITLE)
+    elif hold_reasons.UNCERTAIN_TITLE in doubts:
         event = replace(event, title=source.title)
-        event = release_event(event, hold_reasons.UNCERTAIN_TITLE) if is_restated else event
-    if hold_reasons.UNCERTAIN_LOCATION in doubts and is_restated and source.location:
+    if source.location and not event.location:
+        event = release_event(event, hold_reasons.UNCERTAIN_LOCATION) if is_restated else event
+        reasons = {hold_reasons.UNCERTAIN_LOCATION}.intersection(source.hold_reasons)
+        event = hold_reasons.hold_event(replace(event, location=source.location), reasons)
+    elif source.location and is_restated and hold_reasons.UNCERTAIN_LOCATION in doubts:
         event = replace(event, location=source.location)
-    if not event.location and hold_reasons.UNCERTAIN_LOCATION in source.hold_reasons:
-        event = hold_reasons.hold_event(event, [hold_reasons.UNCERTAIN_LOCATION])
+    if is_restated and source.end and not event.end:
+        reasons = {hold_reasons.UNCERTAIN_END}.intersection(source.hold_reasons)
+        event = hold_reasons.hold_event(replace(event, end=source.end), reasons)
     return event
 
 

@@ -1,9 +1,10 @@
 """Decides which messages of a thread give the email's events."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from datetime import datetime
 
 from letter_calendar.extraction import hold_reasons
-from letter_calendar.extraction.confirmations import is_plain_reminder
+from letter_calendar.extraction.confirmations import is_acceptance, is_harmless
 from letter_calendar.extraction.interpretation import interpret_analysis
 from letter_calendar.extraction.layout.analysis import Analysis, analyze_passage
 from letter_calendar.extraction.layout.nouns import find_event_nouns
@@ -21,6 +22,8 @@ from letter_calendar.extraction.replies import (
     is_settled,
     names_event,
     release_event,
+    set_start,
+    take_missing_fields,
 )
 from letter_calendar.extraction.roles.changes import hints_at_change
 from letter_calendar.extraction.types import (
@@ -30,6 +33,7 @@ from letter_calendar.extraction.types import (
     TextSpan,
 )
 from letter_calendar.extraction.undated_notes import read_undated_events
+from letter_calendar.extraction.vocabulary import doubt_cues
 
 # Replies further down a thread than this have been overtaken.
 MAX_QUOTED_COUNT = 5
@@ -61,36 +65,80 @@ class Message:
 def read_thread_events(email_text: EmailText, context: ExtractionContext) -> list[ExtractedEvent]:
     """Read the messages from the oldest, and let each update the events of those before it."""
     quoted = [item for item in email_text.sections if item.kind is MessageKind.QUOTED]
-    current = [
-        _read_section(item, context)
-        for item in reversed(email_text.sections)
-        if item.kind is not MessageKind.QUOTED
-    ]
+    overtaken_offsets = {item.offset for item in quoted[MAX_QUOTED_COUNT:]}
+    messages: list[Message] = []
     events: list[ExtractedEvent] = []
-    previous: Message | None = None
-    for section in reversed(quoted[:MAX_QUOTED_COUNT]):
-        previous = _read_section(section, context)
+    for section in reversed(email_text.sections):
+        if section.offset in overtaken_offsets:
+            continue
+        message = _read_section(section, context)
+        messages.append(message)
+        is_quoted = section.kind is MessageKind.QUOTED
+        apply_message = _apply_reply if is_quoted or _is_reply(message, events) else _apply_forward
+        reasons = [hold_reasons.EARLIER_MESSAGE] if is_quoted else []
         events = [
-            hold_reasons.hold_event(event, [hold_reasons.EARLIER_MESSAGE])
-            for event in _apply_reply(events, previous, context)
+            hold_reasons.hold_event(item, reasons)
+            for item in apply_message(events, message, context)
         ]
-    for message in current:
-        is_quoted = all(hold_reasons.EARLIER_MESSAGE in event.hold_reasons for event in events)
-        events = (_apply_reply if is_quoted else _apply_forward)(events, message, context)
-        if previous and message is current[0]:
-            events = [_confirm_event(event, previous, message) for event in events]
-    original = current[0].analysis
-    return events or _locate_events(
-        read_undated_events(original, context), original, current[0].offset, context
-    )
+    if events:
+        if len(events) == 1:
+            events = [_take_undated_time(events[0], messages[:-1], context)]
+        return [_confirm_event(item, messages) for item in events]
+    original = next(item for item in messages if item.offset == email_text.original.offset)
+    undated = read_undated_events(original.analysis, context)
+    return _locate_events(undated, original.analysis, original.offset, context)
 
 
-def _confirm_event(event: ExtractedEvent, quoted: Message, reply: Message) -> ExtractedEvent:
-    """Release `event` if `quoted` states it, and `reply` adds nothing to that."""
-    is_stated = any(item.start == event.start for item in quoted.events)
-    if is_stated and is_plain_reminder(reply.analysis, event):
-        return release_event(event, hold_reasons.EARLIER_MESSAGE)
+def _is_reply(message: Message, earlier: list[ExtractedEvent]) -> bool:
+    """Whether `earlier` are quoted, or are forwarded proposals that `message` settles."""
+    if all(hold_reasons.EARLIER_MESSAGE in item.hold_reasons for item in earlier):
+        return True
+    firm_days = {
+        get_day(item.start)
+        for item in message.events
+        if set(item.hold_reasons) <= {hold_reasons.UNCERTAIN_TITLE, hold_reasons.UNCERTAIN_LOCATION}
+    }
+    is_settling = any(get_day(item.start) in firm_days for item in earlier)
+    return is_settling and all(map(is_proposal, earlier))
+
+
+def _take_undated_time(
+    event: ExtractedEvent, earlier: list[Message], context: ExtractionContext
+) -> ExtractedEvent:
+    """Take the start or the end from a message such as "The room is yours from 2 to 4pm"."""
+    undated = [item.analysis for item in earlier if not item.analysis.dates]
+    times = [mention for analysis in undated for mention in analysis.times]
+    if len(times) != 1 or event.end:
+        return event
+    zone = times[0].zone.get_zone(context.timezone) if times[0].zone else context.timezone
+    start = datetime.combine(get_day(event.start), times[0].start, zone)
+    event = set_start(event, start) if event.is_all_day else event
+    if event.start == start and times[0].duration:
+        return replace(event, end=start + times[0].duration)
     return event
+
+
+def _confirm_event(event: ExtractedEvent, messages: list[Message]) -> ExtractedEvent:
+    """Release a quoted event that no message after its first statement puts in doubt."""
+    if hold_reasons.EARLIER_MESSAGE not in event.hold_reasons:
+        return event
+    statements = (
+        (index, item)
+        for index, message in enumerate(messages)
+        for item in message.events
+        if item.start == event.start
+    )
+    index, stated = next(statements, (None, event))
+    if index is None:
+        return event
+    announcement, replies = messages[index], [item.analysis for item in messages[index + 1 :]]
+    if not all(is_harmless(item, event, announcement.analysis) for item in replies):
+        return event
+    is_asked = announcement.get_date_sentence(stated).text.endswith("?")
+    is_provisional = announcement.analysis.whole.search(doubt_cues.TENTATIVE_WORDS)
+    if is_asked and not is_provisional and any(map(is_acceptance, replies)):
+        event = release_event(event, hold_reasons.TENTATIVE)
+    return release_event(event, hold_reasons.EARLIER_MESSAGE)
 
 
 def _read_section(section: Section, context: ExtractionContext) -> Message:
@@ -207,16 +255,18 @@ def _apply_forward(
         old_days = {get_day(event.previous_start or event.start) for event in changed}
         return changed + [event for event in forwarded if get_day(event.start) not in old_days]
     days = {get_day(event.start) for event in forwarded}
-    if note.passage.subject_length and events:
+    restated = {event.start: event for event in events}
+    forwarded = [take_missing_fields(item, restated.pop(item.start, item)) for item in forwarded]
+    events = list(restated.values())
+    if note.passage.subject_length and message.events:
         return forwarded + [
             event for event in events if not (event.is_all_day and event.start in days)
         ]
-    starts = {event.start for event in forwarded}
     titles = {event.title for event in forwarded}
     added = [
         hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES])
         for event in events
-        if not event.is_all_day and event.start not in starts and event.title not in titles
+        if not event.is_all_day and event.title not in titles
         if hold_reasons.UNCERTAIN_TITLE not in event.hold_reasons
     ]
     has_new_day = any(

@@ -15,9 +15,13 @@ def extract_reply(reply):
     [
         "Hi Ann,\n\nJust a quick reminder about dinner. See you there!\n\nBest wishes,\nSam",
         "Saturday at 7pm is great, see you then.",
+        "",
+        "Sounds good.",
+        "Count us in! We'll bring a cake.",
+        "Dinner includes a glass of wine.",
     ],
 )
-def test_plain_confirmation_files_the_quoted_event(reply):
+def test_harmless_reply_files_the_quoted_event(reply):
     assert is_filed(extract_reply(reply))
 
 
@@ -29,9 +33,12 @@ def test_plain_confirmation_files_the_quoted_event(reply):
         "See you there! It was full so I booked The Crown.",
         "See you on Sunday!",
         "Saturday at 7pm is Mia's bath time.",
+        "Thanks Jo, we have visitors.",
+        "Count us in if the trains are running.",
+        "Perfect, see you at the bistro next door.",
     ],
 )
-def test_reply_with_other_words_holds_the_quoted_event(reply):
+def test_reply_with_a_reservation_holds_the_quoted_event(reply):
     assert "earlier_message" in list_codes(extract_reply(reply))
 
 
@@ -41,3 +48,17 @@ def test_reminder_does_not_file_an_event_from_before_the_last_message():
     event = extract_event(f"See you there!{ATTRIBUTION}I chose The Crown.{older}", subject="Re: Hi")
 
     assert not is_filed(event)
+
+
+def test_acceptance_files_a_proposal():
+    proposal = "Shall we have dinner on Saturday 16 January at 7pm at The Red Lion?"
+
+    assert is_filed(extract_event(f"Works for us!{ATTRIBUTION}{proposal}", subject="Re: Dinner"))
+
+
+def test_acceptance_leaves_a_provisional_event_held():
+    proposal = "Dinner on Saturday 16 January at 7pm at The Red Lion? The date is to be confirmed."
+
+    event = extract_event(f"Works for us!{ATTRIBUTION}{proposal}", subject="Re: Dinner")
+
+    assert list_codes(event) == ["tentative"]

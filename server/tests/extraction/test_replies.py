@@ -123,3 +123,32 @@ def test_reminder_with_news_leaves_the_quoted_event_held():
 @pytest.mark.parametrize("reply", ["Is this cancelled?", "My bus was cancelled, but I'll walk."])
 def test_reply_cancels_nothing(reply):
     assert extract_event(reply + BOOKING, subject="Re: Coffee").change_kind is None
+
+
+def test_reply_takes_its_end_from_a_quote_without_a_date():
+    body = f"The workshop is on Friday at 2pm.{ATTRIBUTION}The room is yours from 2 to 4pm."
+
+    assert extract_event(body, subject="Re: Room").end == parse_moment("2027-01-15 16:00")
+
+
+def test_reply_takes_its_time_from_a_quote_without_a_date():
+    body = f"Dinner on Friday is fine.{ATTRIBUTION}We could eat at 7pm."
+
+    assert extract_event(body, subject="Re: Dinner").start == parse_moment("2027-01-15 19:00")
+
+
+def test_move_takes_the_location_of_the_event_that_it_names():
+    quote = (
+        f"{ATTRIBUTION}The quiz is on 5 February at 7pm in the Town Hall.\n>\n"
+        "> The concert is on 9 February at 6pm in the Scout Hut."
+    )
+
+    events = extract_events(f"The concert has moved to 16 February at 6pm.{quote}")
+
+    assert events[0].location == "Scout Hut"
+
+
+def test_note_settles_a_forwarded_proposal():
+    body = "The concert is on 20 January at 7pm.\n\n" + format_forward(8, "How about 20 January?")
+
+    assert extract_event(body, subject="Fwd: Concert").start == parse_moment("2027-01-20 19:00")

@@ -90,8 +90,18 @@ def test_reply_without_a_date_cancels_the_quoted_event():
     )
 
 
-def test_event_found_only_in_a_quote_is_held():
-    assert not is_filed(extract_event(f"Sounds good.{QUOTE}", subject="Re: dinner"))
+def test_note_gives_the_forwarded_event_its_end():
+    note = "The concert is on Wednesday from 7 to 9pm."
+
+    event = extract_event(f"{note}\n\n{FORWARDS['gmail']}", subject="Fwd: News")
+
+    assert event.end == parse_moment("2027-01-13 21:00")
+
+
+def test_note_that_calls_the_forwarded_event_provisional_holds_it():
+    event = extract_event(f"Pencil this in.\n\n{FORWARDS['gmail']}", subject="Fwd: News")
+
+    assert list_codes(event) == ["tentative"]
 
 
 def test_ticket_with_from_and_to_lines_is_not_a_forward():
