@@ -39,11 +39,13 @@ NAME_END = re.compile(r"[,.)!\n]|$| [\x01\x02(|-]| (?:on|at|from|in|for)\b")
 # The ", 40 B" of "Oak Vets, 40 Bondgate"
 HOUSE_NUMBER = re.compile(r", \d+ [A-Z]")
 # "4 The Crescent", but not the end of "John 3:16 NIV" or a date such as "22 Tishrei 5788"
-NUMBERED_NAME = re.compile(r"(?<![:$£€,])\d{1,5}[a-zA-Z]? [A-Z](?![a-z]{2,12} \d{4}\Z)")
+NUMBERED_NAME = re.compile(
+    r"(?<![:$£€,])\d{1,5}[a-z]? (?=[a-z](?![a-z]{2,12} \d{4}\Z))", re.IGNORECASE
+)
 # The " #12 Ripon, WI 54971" of "4 Elm Dr #12 Ripon, WI 54971"
 ADDRESS_TAIL = re.compile(rf"[a-z\d .,#-]{{1,40}}?{POSTAL_CODE.pattern}")
 UNNUMBERED_ROOM = re.compile(
-    r"\b(?:room|rm|suite|hall|studio|theat(?:re|er)|building|floor)(?: no)?\Z"
+    r"\b(?:room|rm|suite|hall|studio|theat(?:re|er)|building|floor|office)(?: no)?\Z"
 )
 ROOM_DESIGNATOR = re.compile(
     r' "[\w ]{2,25}"| \(#?[a-z]?\d[\w.-]{0,5}\)|(?:[,:]| -) #?[a-z]?\d{1,4}[a-z]?(?=[,.)\n]|\Z)'
@@ -54,7 +56,8 @@ DANGLING_COUNTY = re.compile(r", co\Z")
 
 
 def is_numbered_name(name: Excerpt) -> bool:
-    return NUMBERED_NAME.match(name.source.original, name.start, name.end) is not None
+    number = NUMBERED_NAME.match(name.source.original, name.start, name.end)
+    return number is not None and name.slice(number.end()).may_be_proper
 
 
 def lacks_capitals(name: Excerpt) -> bool:
@@ -92,7 +95,7 @@ def _is_beyond_address(name: Excerpt, link: str, following: Excerpt) -> bool:
     if link == " (" and SERVICE_POINT.fullmatch(following.text):
         return True
     is_field = following.match_after(FIELD_COLON) and not following.search(UNNUMBERED_ROOM)
-    is_owned = following.get_text_before(4) == "our "
+    is_owned = following.get_text_before(4).endswith(("our ", ", a "))
     return bool(is_field or is_owned or following.search(location_cues.NON_VENUE))
 
 
@@ -107,7 +110,9 @@ def _include_address_tail(name: Excerpt, limit: int) -> Excerpt:
 def _include_designator(name: Excerpt, limit: int) -> Excerpt:
     """Take in the number or the quoted name of "Conference Room (4B)"."""
     designator = name.slice(name.end, limit).match(ROOM_DESIGNATOR)
-    is_room = designator and " " in name.text and name.search(UNNUMBERED_ROOM)
+    is_room = (
+        designator and (" " in name.text or "(" in designator[0]) and name.search(UNNUMBERED_ROOM)
+    )
     return name.slice(end=designator.end()) if designator and is_room else name
 
 
@@ -128,7 +133,10 @@ def _is_town(name: Excerpt, link: str, limit: int) -> bool:
     return (
         link.lstrip(".)[]0123456789") in NAME_LINKS
         and is_complete
-        and name.is_proper
+        and (
+            name.is_proper
+            or (link != " for " and name.may_be_proper and len(name.list_words()) <= 2)
+        )
         and not is_other_name(name)
     )
 

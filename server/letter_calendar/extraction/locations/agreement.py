@@ -3,14 +3,17 @@
 import re
 from collections import Counter
 from collections.abc import Iterator
+from functools import cache, partial
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.locations import features, premises
+from letter_calendar.extraction.locations import premises
 from letter_calendar.extraction.locations.candidates import (
     Candidate,
     list_name_words,
     select_features,
 )
+from letter_calendar.extraction.locations.features import Feature
+from letter_calendar.extraction.locations.levels import is_definite
 from letter_calendar.extraction.vocabulary.premises_cues import (
     BOOKING_WORDS,
     VENUE_LIKE_EVENT,
@@ -18,8 +21,9 @@ from letter_calendar.extraction.vocabulary.premises_cues import (
 )
 from letter_calendar.extraction.vocabulary.venue_nouns import PREMISES_NOUN
 
-ORGANIZER_FEATURES = (features.SENDER, features.STATIONERY, features.FOOTER, features.OUT_OF_SCOPE)
-PLACED_FEATURES = (features.AT, features.IN, features.LABELLED, features.ADDRESS)
+ORGANIZER_FEATURES = (Feature.SENDER, Feature.STATIONERY, Feature.FOOTER, Feature.OUT_OF_SCOPE)
+PLACED_FEATURES = (Feature.AT, Feature.IN, Feature.LABELLED, Feature.ADDRESS)
+CUED_FEATURES = (*PLACED_FEATURES, Feature.NUMBERED, Feature.NAMED_AS, Feature.TRIP)
 # The "Limani" of "Your reservation at Limani is confirmed"
 BOOKED_NAME = re.compile(
     r"(?:\b(?:booking|reservation|table(?: for \w+)?|appointment|stay|visit|confirmed|booked) "
@@ -36,43 +40,55 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
     booked = BOOKED_NAME.search(first.original) if first.is_subject else None
     booked_words = list_name_words(booked["name"]) if booked else frozenset()
     sender_words = list_name_words(premises.get_sender_name(scope.analysis))
-    visit = premises.describe_visit(scope)
-    is_booking_subject = first.is_subject and first.search(BOOKING_WORDS)
+    get_visit = cache(partial(premises.describe_visit, scope))
     is_venueless = _is_venueless(candidates, scope)
-    has_platform = any(item.has_all(features.PLATFORM, features.OWN_CLAUSE) for item in candidates)
+    has_platform = any(item.has_all(Feature.PLATFORM, Feature.OWN_CLAUSE) for item in candidates)
+    has_venue = any(map(is_definite, candidates))
     name_counts = Counter(item.name_words for item in candidates)
     for candidate in candidates:
         words = candidate.name_words
-        if not words or candidate.has_any(features.ONLINE):
+        if not words or candidate.has_any(Feature.ONLINE):
             yield candidate
             continue
-        is_from_text = not candidate.has_any(features.SENDER)
-        is_organizer = candidate.has_any(*ORGANIZER_FEATURES)
-        is_bare = candidate.has_any(features.BARE) and not candidate.has_any(
-            features.AT, features.IN
-        )
-        is_premises = is_organizer or words <= sender_words
-        conditions = {
-            features.SUBJECT_VENUE: words == booked_words,
-            features.IN_SENDER: is_from_text and words <= sender_words,
-            features.SIGNED: is_from_text and words == sender_words and visit is features.BOOKING,
-            features.SIGNATORY: is_bare and words <= sender_words and visit is not features.BOOKING,
-            features.VENUELESS: is_venueless
-            and not candidate.has_all(features.OWN_CLAUSE, features.VENUE_HEAD),
-            features.NAMES_EVENT: has_platform and _is_unplaced_event_name(candidate),
-            features.REPEATED: name_counts[words] > 1,
-            features.PREMISES: is_organizer and PREMISES_NOUN.search(candidate.text.lower()),
-            features.BOOKING: is_premises and visit is features.BOOKING,
-            features.BOOKING_SUBJECT: is_premises
-            and visit is features.BOOKING
-            and is_booking_subject,
-            features.OFF_PREMISES: is_premises and visit is features.OFF_PREMISES,
-            features.OFF_PREMISES_EVENT: is_premises and premises.is_off_premises_event(scope),
-            features.HOME_VISIT: not is_premises
-            and visit is features.OFF_PREMISES
-            and candidate.has_any(features.ADDRESS),
+        is_bare = candidate.has_any(Feature.BARE) and not candidate.has_any(*CUED_FEATURES)
+        conditions: dict[Feature, object] = {
+            Feature.SUBJECT_VENUE: words == booked_words,
+            Feature.VENUELESS: is_venueless
+            and not candidate.has_all(Feature.OWN_CLAUSE, Feature.VENUE_HEAD),
+            Feature.NAMES_EVENT: has_platform and _is_unplaced_event_name(candidate),
+            Feature.OUTRANKED: has_venue and is_bare,
+            Feature.REPEATED: name_counts[words] > 1,
         }
+        if words <= sender_words or candidate.has_any(*ORGANIZER_FEATURES):
+            conditions |= _describe_premises(candidate, sender_words, get_visit(), scope)
+        elif (
+            candidate.has_any(Feature.ADDRESS, Feature.TRIP) and get_visit() is Feature.OFF_PREMISES
+        ):
+            conditions |= {
+                Feature.HOME_VISIT: candidate.has_any(Feature.ADDRESS),
+                # A taxi or a removal starts at the reader's address, and not at its destination.
+                Feature.OTHER_PLAN: candidate.has_all(Feature.LABELLED, Feature.TRIP),
+            }
         yield candidate.add_features(select_features(conditions))
+
+
+def _describe_premises(
+    candidate: Candidate, sender_words: frozenset[str], visit: Feature | None, scope: Scope
+) -> dict[Feature, object]:
+    """Tell whether the event is at `candidate`, which is the sender or its stationery."""
+    first, is_booking = scope.analysis.sentences[0], visit is Feature.BOOKING
+    is_in_sender = candidate.name_words <= sender_words and not candidate.has_any(Feature.SENDER)
+    return {
+        Feature.IN_SENDER: is_in_sender,
+        Feature.SIGNED: is_in_sender and candidate.name_words == sender_words and is_booking,
+        Feature.PREMISES: candidate.has_any(*ORGANIZER_FEATURES)
+        and PREMISES_NOUN.search(candidate.text.lower()),
+        Feature.BOOKING: is_booking,
+        Feature.BOOKING_SUBJECT: is_booking and first.is_subject and first.search(BOOKING_WORDS),
+        Feature.OFF_PREMISES: visit is Feature.OFF_PREMISES,
+        Feature.OFF_PREMISES_EVENT: visit is Feature.OFF_PREMISES
+        and premises.is_off_premises_event(scope),
+    }
 
 
 def _is_unplaced_event_name(candidate: Candidate) -> bool:
@@ -88,8 +104,8 @@ def _is_venueless(candidates: list[Candidate], scope: Scope) -> bool:
     first = scope.analysis.sentences[0]
     naming = [scope.anchor.clause, *([first] if scope.is_sole and first.is_subject else [])]
     return any(item.search(VENUELESS_EVENT) for item in naming) or any(
-        item.has_any(features.PLATFORM, features.ONLINE_EVENT)
-        and item.has_any(features.OWN_CLAUSE)
-        and not item.has_any(features.ONLINE_OPTION)
+        item.has_any(Feature.PLATFORM, Feature.ONLINE_EVENT)
+        and item.has_any(Feature.OWN_CLAUSE)
+        and not item.has_any(Feature.ONLINE_OPTION)
         for item in candidates
     )

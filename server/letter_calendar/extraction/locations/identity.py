@@ -3,8 +3,8 @@
 import re
 from difflib import get_close_matches
 
-from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate
+from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.vocabulary.venue_nouns import NOUN_SPELLINGS, VENUE_NOUN
 
 MIN_DISTINCTIVE_LENGTH = 4
@@ -17,14 +17,17 @@ NEIGHBOUR_GAP = re.compile(r"(?:,| [|-]| \(\w{2,6}\))? \(?(?:(?:in|on|at|of|room
 # What separates "at Acme" from its address in the next line or sentence.
 ADDRESS_GAP = re.compile(r"[:.]\s{1,4}|\n{1,2}")
 ACRONYM = re.compile(r"[A-Z]{3,5}(?=,|\Z)")
+ROOM_NUMBER = re.compile(r"\d{3,5}[a-z]?")
 INITIAL = re.compile(r"\b[A-Z]")
 
 
 def is_same_venue(first: Candidate, second: Candidate) -> bool:
     """Whether the two overlap, or the text of one has the whole name of the other."""
-    if first.has_any(features.ONLINE) or second.has_any(features.ONLINE):
-        return first.has_any(features.ONLINE) and second.has_any(features.ONLINE)
     if first.excerpt and second.excerpt and first.excerpt.overlaps(second.excerpt):
+        return True
+    if first.has_any(Feature.ONLINE) or second.has_any(Feature.ONLINE):
+        return first.has_any(Feature.ONLINE) and second.has_any(Feature.ONLINE)
+    if any(map(ROOM_NUMBER.fullmatch, first.name_words & second.name_words)):
         return True
     pairs = ((first, second), (second, first))
     is_part = any(has_name_of(*pair) or _is_acronym_of(*pair) for pair in pairs)
@@ -59,7 +62,7 @@ def _is_distinctive(word: str) -> bool:
 
 def is_continuation(candidate: Candidate, venue: Candidate) -> bool:
     """Whether `candidate` directly follows `venue` on its line, as a town follows a theatre."""
-    if candidate.excerpt is None or venue.excerpt is None or candidate.has_any(features.ONLINE):
+    if candidate.excerpt is None or venue.excerpt is None or candidate.has_any(Feature.ONLINE):
         return False
     gap = CONTINUATION_GAP.match(venue.excerpt.source.masked, venue.excerpt.end)
     return gap is not None and gap.end() == candidate.excerpt.start
@@ -71,8 +74,8 @@ def is_neighbour(first: Candidate, second: Candidate) -> bool:
         return False
     left, right = sorted((first.excerpt, second.excerpt), key=lambda item: item.start)
     name, address = (first, second) if left is first.excerpt else (second, first)
-    has_locative_cue = name.has_any(features.AT) and not name.has_any(features.ADDRESS)
-    is_addressed = has_locative_cue and address.has_all(features.ADDRESS, features.WHOLE_PART)
+    has_locative_cue = name.has_any(Feature.AT) and not name.has_any(Feature.ADDRESS)
+    is_addressed = has_locative_cue and address.has_all(Feature.ADDRESS, Feature.WHOLE_PART)
     gap = (is_addressed and left.match_after(ADDRESS_GAP)) or left.match_after(NEIGHBOUR_GAP)
     return gap is not None and left.end < right.start <= gap.end()
 
@@ -80,8 +83,8 @@ def is_neighbour(first: Candidate, second: Candidate) -> bool:
 def is_anaphor(candidate: Candidate) -> bool:
     """Whether `candidate` can refer to a place with any name: "their offices", "the museum"."""
     is_owned = candidate.text.lower().startswith(("our ", "their ", "your ", "its "))
-    is_unnamed = candidate.has_any(features.GENERIC, features.HOME) or is_owned
-    return is_unnamed and not candidate.has_any(features.ADDRESS, features.ROOM)
+    is_unnamed = candidate.has_any(Feature.GENERIC, Feature.HOME) or is_owned
+    return is_unnamed and not candidate.has_any(Feature.ADDRESS, Feature.ROOM)
 
 
 def has_name_of(candidate: Candidate, other: Candidate) -> bool:

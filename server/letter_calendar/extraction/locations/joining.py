@@ -4,13 +4,12 @@ import re
 
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.nouns import DIGIT
-from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate
+from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.locations.formatting import MAX_LOCATION_LENGTH
 from letter_calendar.extraction.locations.identity import has_name_of, is_neighbour, is_same_venue
 from letter_calendar.extraction.locations.levels import Level, list_levels
 from letter_calendar.extraction.locations.ties import is_senders_site, is_stacked, is_tied
-from letter_calendar.extraction.vocabulary.online_cues import CHAT_PLATFORMS
 from letter_calendar.extraction.vocabulary.venue_nouns import INSTITUTION_KINDS
 
 # A candidate that scores less is no part of the location, unless it is the sender.
@@ -18,38 +17,38 @@ MIN_PART_SCORE = -1.0
 MIN_NEIGHBOUR_SCORE = 3.0
 # With one of these, a candidate is not where the event is.
 OTHER_LOCATION_FEATURES = (
-    features.ONLINE,
-    features.OTHER_PLAN,
-    features.EVENT_NAME,
-    features.REJECTED,
-    features.FALLBACK,
-    features.TOPIC,
-    features.HOST,
+    Feature.ONLINE,
+    Feature.OTHER_PLAN,
+    Feature.EVENT_NAME,
+    Feature.REJECTED,
+    Feature.FALLBACK,
+    Feature.TOPIC,
+    Feature.HOST,
 )
 UNJOINABLE_FEATURES = (
     *OTHER_LOCATION_FEATURES,
-    features.POSTAL_ONLY,
-    features.COMPANY,
-    features.VAGUE,
-    features.COMMON,
-    features.IN_PASSING,
-    features.NON_VENUE,
-    features.PERSON,
-    features.AFFILIATION,
-    features.INSTITUTION,
-    features.ORGANIZATION,
-    features.TITLE_LABEL,
-    features.OTHER_LABEL,
-    features.SHORT_CODE,
+    Feature.POSTAL_ONLY,
+    Feature.VAGUE,
+    Feature.COMMON,
+    Feature.IN_PASSING,
+    Feature.NON_VENUE,
+    Feature.PERSON,
+    Feature.AFFILIATION,
+    Feature.INSTITUTION,
+    Feature.ORGANIZATION,
+    Feature.TITLE_LABEL,
+    Feature.OTHER_LABEL,
+    Feature.SHORT_CODE,
 )
 # With one of these, a candidate is joined only as the sender's own site.
 UNTIED_FEATURES = (
-    features.ERRAND,
-    features.OUT_OF_SCOPE,
-    features.OTHER_EVENT,
-    features.OTHER_DATE,
-    features.OTHER_SUBJECT,
-    features.BELOW_PERSON,
+    Feature.COMPANY,
+    Feature.ERRAND,
+    Feature.OUT_OF_SCOPE,
+    Feature.OTHER_EVENT,
+    Feature.OTHER_DATE,
+    Feature.OTHER_SUBJECT,
+    Feature.BELOW_PERSON,
 )
 
 # A room that any building has several of.
@@ -58,9 +57,9 @@ PLAIN_ROOM = re.compile(r"(?:the )?(?:(?:conference|meeting|seminar|training|boa
 
 def list_parts(best: Candidate, candidates: list[Candidate], analysis: Analysis) -> list[Candidate]:
     """Return the candidates to write, from room to street. `candidates` is ordered by score."""
-    if best.has_any(features.ONLINE):
-        platforms = [item for item in candidates if item.has_any(features.PLATFORM)]
-        return [min(platforms, key=lambda item: item.text in CHAT_PLATFORMS, default=best)]
+    if best.has_any(Feature.ONLINE):
+        platforms = [item for item in candidates if item.has_any(Feature.PLATFORM)]
+        return [min(platforms, key=lambda item: item.has_any(Feature.CHAT), default=best)]
     parts = [next((item for item in candidates if _is_fuller(item, best)), best)]
     if list_levels(parts[0]):
         for item in candidates:
@@ -76,7 +75,9 @@ def _is_next_part(candidate: Candidate, parts: list[Candidate]) -> bool:
     part, *others = parts
     if others or candidate.score < MIN_NEIGHBOUR_SCORE or not is_neighbour(candidate, part):
         return False
-    is_place = candidate.has_any(features.VENUE_HEAD, features.ADDRESS, features.AT)
+    is_place = candidate.has_any(
+        Feature.VENUE_HEAD, Feature.ADDRESS, Feature.AT, Feature.SHORT_CODE
+    )
     is_short = len(f"{part.text}, {candidate.text}") <= MAX_LOCATION_LENGTH
     is_other = candidate.has_any(*OTHER_LOCATION_FEATURES) or is_same_venue(candidate, part)
     return is_place and is_short and not is_other
@@ -108,20 +109,20 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
     """Whether `candidate` is `best` with its address, or with the words that it lacks."""
     if PLAIN_ROOM.fullmatch(best.text.lower()) and _is_numbered_room(candidate):
         return True
-    if best.has_any(features.GENERIC):
+    if best.has_any(Feature.GENERIC):
         return _names_generic_venue(candidate, best)
-    if best.has_any(features.ADDRESS, features.TOWN):
+    if best.has_any(Feature.ADDRESS, Feature.TOWN):
         return False
-    if not candidate.has_any(features.ADDRESS):
-        is_longer = best.has_any(features.BARE) and candidate.text.startswith(f"{best.text} ")
-        is_place = candidate.has_any(features.AT) and not candidate.has_any(*UNJOINABLE_FEATURES)
+    if not candidate.has_any(Feature.ADDRESS):
+        is_longer = best.has_any(Feature.BARE) and candidate.text.startswith(f"{best.text} ")
+        is_place = candidate.has_any(Feature.AT) and not candidate.has_any(*UNJOINABLE_FEATURES)
         return is_longer and is_place
     return has_name_of(best, candidate) and best.words <= candidate.words
 
 
 def _is_numbered_room(candidate: Candidate) -> bool:
-    is_room = candidate.has_any(features.ROOM, features.ROOM_CODE) and DIGIT.search(candidate.text)
-    is_other = candidate.has_any(features.STATIONERY, *OTHER_LOCATION_FEATURES, *UNTIED_FEATURES)
+    is_room = candidate.has_any(Feature.ROOM, Feature.ROOM_CODE) and DIGIT.search(candidate.text)
+    is_other = candidate.has_any(Feature.STATIONERY, *OTHER_LOCATION_FEATURES, *UNTIED_FEATURES)
     return bool(is_room) and candidate.score >= MIN_PART_SCORE and not is_other
 
 
@@ -129,8 +130,8 @@ def _names_generic_venue(candidate: Candidate, generic: Candidate) -> bool:
     """Whether `candidate` is the "Oak Park" of "the park", or the "Oak Primary" of "school"."""
     if candidate.has_any(*UNJOINABLE_FEATURES):
         return False
-    if candidate.has_any(features.SENDER):
+    if candidate.has_any(Feature.SENDER):
         kind = INSTITUTION_KINDS.get(generic.text.lower().split()[-1])
         return bool(kind and kind.search(candidate.text.lower())) or has_name_of(candidate, generic)
-    is_named = candidate.has_any(features.NAMED_VENUE) and candidate.score >= MIN_PART_SCORE
+    is_named = candidate.has_any(Feature.NAMED_VENUE) and candidate.score >= MIN_PART_SCORE
     return is_named and has_name_of(candidate, generic)

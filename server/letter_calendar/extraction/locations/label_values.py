@@ -22,7 +22,7 @@ OPENING_WORD_COUNT = 3
 # The link of "Acme <https://acme.example> 4 Mill Lane" does not.
 VALUE_END = re.compile(
     r"[\x01-\x03]|(?<!\x00)\x00++(?!>,? ?(?:(?:at )?\d{1,5}\b|suite|room))"
-    r"|\b(?:view|get|see|show|google|link to) (?:on )?(?:map|directions)|\b(?:phone|tel)\b"
+    r"|\b(?:view|get|see|show|google|link to)\s(?:on )?(?:map|directions)|\b(?:phone|tel)\b"
     r"|(?<=\w )(?<!\bthe )(?!building|centre|center|campus|hall|room)[a-z]{4,15}: "
     r"|\(?\b\d{3}\)?[ -]\d{3}[ -]\d{4}"
     r"|[ ,.(-](?:which|where|please|not (?:at|in|the)|if you|for those"

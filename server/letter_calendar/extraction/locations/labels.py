@@ -9,10 +9,10 @@ from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.nouns import is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.address_lines import MAX_LINES_BELOW, extend_over_lines
 from letter_calendar.extraction.locations.addresses import UNNUMBERED_ROOM
 from letter_calendar.extraction.locations.candidates import Candidate, select_features
+from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.locations.formatting import format_venue
 from letter_calendar.extraction.locations.label_values import read_value
 from letter_calendar.extraction.locations.shapes import describe_shape
@@ -24,18 +24,19 @@ from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
 FORM_RADIUS = 4
 # A label says that its value is a place, so the lack of a venue noun or a capital is no evidence.
 IGNORED_FEATURES = {
-    features.ABSTRACT,
-    features.BARE,
-    features.CAPITALS,
-    features.EVENT_WORD,
-    features.INSTITUTION,
-    features.NAMED_VENUE,
-    features.ORGANIZATION,
-    features.PROPER,
+    Feature.ABSTRACT,
+    Feature.BARE,
+    Feature.CAPITALS,
+    Feature.CASELESS,
+    Feature.EVENT_WORD,
+    Feature.INSTITUTION,
+    Feature.NAMED_VENUE,
+    Feature.ORGANIZATION,
+    Feature.PROPER,
 }
 
 # Unless it names a building, the value of one of these is a part of a site: "Clinic: Audiology".
-DEPARTMENT_LABELS = {"clinic", "department", "room", "ward", "classroom"}
+DEPARTMENT_LABELS = {"clinic", "department", "room", "ward", "classroom", "court", "pitch"}
 
 # The "114" of "Room: 114"
 DESIGNATOR = re.compile(r"[a-z]?\d[\w.-]{0,5}(?:\Z|,)|[a-z]\Z")
@@ -51,12 +52,12 @@ def find_labelled(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
         venue = extend_over_lines(_extend_after_commas(value, analysis), analysis)
         label_features = select_features(
             {
-                features.LABELLED: True,
-                features.REJECTED: location_labels.OTHER_VENUE_LABEL.match(cell.label),
-                features.TRIP: cell.label == "destination",
-                features.OWN_ADDRESS: location_labels.READER_LABEL.search(cell.label),
-                features.ADDRESS_LABEL: "addr" in cell.label,
-                features.WHOLE_LABEL: location_labels.WHOLE_VENUE_LABEL.search(cell.label),
+                Feature.LABELLED: True,
+                Feature.REJECTED: location_labels.OTHER_VENUE_LABEL.match(cell.label),
+                Feature.TRIP: cell.label == "destination",
+                Feature.OWN_ADDRESS: location_labels.READER_LABEL.search(cell.label),
+                Feature.ADDRESS_LABEL: "addr" in cell.label,
+                Feature.WHOLE_LABEL: location_labels.WHOLE_VENUE_LABEL.search(cell.label),
             }
         )
         shape = describe_shape(next(split_parts(value), value), venue) - IGNORED_FEATURES
@@ -66,10 +67,10 @@ def find_labelled(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
             and cell.label != "venue"
             and VENUE_NOUN.fullmatch(cell.label)
         ):
-            text, shape = f"{cell.label.capitalize()} {text}", shape | {features.ROOM}
-        if cell.label in DEPARTMENT_LABELS and features.ADDRESS not in shape and "," not in text:
-            shape |= select_features({features.ROOM: features.VENUE_HEAD not in shape})
-            shape -= {features.CONTINUED}
+            text, shape = f"{cell.label.capitalize()} {text}", shape | {Feature.ROOM}
+        if cell.label in DEPARTMENT_LABELS and Feature.ADDRESS not in shape and "," not in text:
+            shape |= select_features({Feature.ROOM: Feature.VENUE_HEAD not in shape})
+            shape -= {Feature.CONTINUED}
         if text:
             yield Candidate(text, venue, label_features | shape)
 

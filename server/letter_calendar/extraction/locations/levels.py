@@ -3,48 +3,61 @@
 import re
 from enum import IntEnum, auto
 
-from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.addresses import HOUSE_NUMBER
 from letter_calendar.extraction.locations.candidates import Candidate
+from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.vocabulary.venue_nouns import BRANCH_NOUN
 
-ROOM_FEATURES = (features.ROOM, features.ROOM_CODE, features.SHORT_CODE)
+ROOM_FEATURES = (Feature.ROOM, Feature.ROOM_CODE, Feature.SHORT_CODE)
 # With one of these, a name that is no room and no street is a site's.
 SITE_FEATURES = (
-    features.SENDER,
-    features.NAMED_VENUE,
-    features.LABELLED,
-    features.SUBJECT_VENUE,
-    features.SIGNED,
-    features.POSSESSIVE,
+    Feature.SENDER,
+    Feature.NAMED_VENUE,
+    Feature.LABELLED,
+    Feature.SUBJECT_VENUE,
+    Feature.SIGNED,
+    Feature.POSSESSIVE,
+    Feature.POSSESSED,
 )
-STREET_FEATURES = (features.ADDRESS, features.STREET, features.NUMBERED, features.ADDRESS_LABEL)
+STREET_FEATURES = (Feature.ADDRESS, Feature.STREET, Feature.NUMBERED, Feature.ADDRESS_LABEL)
 # With one of these and `MIN_ASSERTED_SCORE`, the text says that the event is at a candidate.
 ASSERTING_FEATURES = (
-    features.AT,
-    features.IN,
-    features.NAMED_AS,
-    features.LABELLED,
-    features.INTRODUCED,
-    features.BELOW_TIME,
-    features.AFTER_TIME,
-    features.ADDRESS,
-    features.STATED,
+    Feature.AT,
+    Feature.IN,
+    Feature.NAMED_AS,
+    Feature.LABELLED,
+    Feature.INTRODUCED,
+    Feature.BELOW_TIME,
+    Feature.AFTER_TIME,
+    Feature.ADDRESS,
+    Feature.STATED,
 )
 MIN_ASSERTED_SCORE = 2.5
+# With one of these, a candidate is certainly a place.
+DEFINITE_FEATURES = (
+    Feature.LABELLED,
+    Feature.ADDRESS,
+    Feature.NAMED_VENUE,
+    Feature.ROOM,
+    Feature.ROOM_CODE,
+    Feature.HELD,
+    Feature.NAMED_AS,
+)
 # With one of these, the text gives a candidate for another purpose.
 INCIDENTAL_FEATURES = (
-    features.STATIONERY,
-    features.BELOW_PERSON,
-    features.CONTACT_ADDRESS,
-    features.OTHER_TIME,
-    features.OTHER_SUBJECT,
+    Feature.STATIONERY,
+    Feature.BELOW_PERSON,
+    Feature.CONTACT_ADDRESS,
+    Feature.OTHER_TIME,
+    Feature.OTHER_SUBJECT,
 )
 
 DETAIL_BREAK = re.compile(r", | \(| - | (?:on|in|at|of) ")
 ROOM_DETAIL = re.compile(r"\b(?:room|rm|floor|level|suite|upstairs|downstairs)\b")
 # "Ripon office", but not "Front office"
-TOWN_BRANCH = re.compile(r"(?!Front|Main|School|Box|Back)[A-Z][a-z]{3,20} (?:office|branch)")
+TOWN_BRANCH = re.compile(
+    r"(?!Front|Main|School|Box|Back|Your|Their)[A-Z][a-z]{3,20} (?:office|branch)"
+)
 # "Wean 5403", "Porter Hall 125C"
 BUILDING_AND_ROOM = re.compile(
     r"(?!Room|Suite|Unit|Rm)[A-Za-z]{2,12}(?: Hall \w| [A-Z]?\d{3,4}[A-Z]?\Z)"
@@ -59,9 +72,9 @@ class Level(IntEnum):
 
 
 def list_levels(candidate: Candidate) -> set[Level]:
-    if candidate.has_any(features.HOME) or BUILDING_AND_ROOM.match(candidate.text):
+    if candidate.has_any(Feature.HOME) or BUILDING_AND_ROOM.match(candidate.text):
         return {Level.ROOM, Level.SITE}
-    if candidate.has_any(features.TOWN) and not candidate.has_any(features.CONTINUED):
+    if candidate.has_any(Feature.TOWN) and not candidate.has_any(Feature.CONTINUED):
         return {Level.TOWN}
     is_room = candidate.has_any(*ROOM_FEATURES) or is_branch(candidate)
     conditions = {
@@ -80,25 +93,29 @@ def is_asserted(candidate: Candidate) -> bool:
     )
 
 
+def is_definite(candidate: Candidate) -> bool:
+    return is_asserted(candidate) and candidate.has_any(*DEFINITE_FEATURES)
+
+
 def is_branch(candidate: Candidate) -> bool:
-    is_owned = candidate.has_any(features.OWNED) and BRANCH_NOUN.search(candidate.text.lower())
+    is_owned = candidate.has_any(Feature.OWNED) and BRANCH_NOUN.search(candidate.text.lower())
     return bool(is_owned or TOWN_BRANCH.fullmatch(candidate.text))
 
 
 def _is_site(candidate: Candidate) -> bool:
-    if candidate.has_any(features.BARE_STREET):
+    if candidate.has_any(Feature.BARE_STREET):
         return False
-    if candidate.has_any(features.ADDRESS_LABEL):
-        return candidate.has_any(features.VENUE_HEAD)
-    if candidate.has_any(*SITE_FEATURES) or candidate.has_all(features.ADDRESS, features.CONTINUED):
+    if candidate.has_any(Feature.ADDRESS_LABEL):
+        return candidate.has_any(Feature.VENUE_HEAD)
+    if candidate.has_any(*SITE_FEATURES) or candidate.has_all(Feature.ADDRESS, Feature.CONTINUED):
         return True
-    is_name = candidate.has_any(features.PROPER) and not candidate.has_any(features.EVENT_WORD)
-    is_entry = candidate.has_any(features.BELOW_TIME) and is_asserted(candidate)
-    return is_name and (is_entry or candidate.has_any(features.AT, features.VENUE_WORD))
+    is_name = candidate.has_any(Feature.PROPER) and not candidate.has_any(Feature.EVENT_WORD)
+    is_entry = candidate.has_any(Feature.BELOW_TIME) and is_asserted(candidate)
+    return is_name and (is_entry or candidate.has_any(Feature.AT, Feature.VENUE_WORD))
 
 
 def _continues_to_site(room: Candidate) -> bool:
     """Whether `room` is like "Room 4, Oak School", and not like "Oak Suite (room 4)"."""
     details = DETAIL_BREAK.split(room.text.lower())[1:]
     is_only_rooms = bool(details) and all(map(ROOM_DETAIL.search, details))
-    return room.has_any(features.CONTINUED) and not is_only_rooms
+    return room.has_any(Feature.CONTINUED) and not is_only_rooms

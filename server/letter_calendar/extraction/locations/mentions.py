@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator
 
-from letter_calendar.extraction.grammar.vocabulary import WEEKDAY_ABBREVIATIONS
+from letter_calendar.extraction.grammar.vocabulary import WEEKDAY
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_button
@@ -15,7 +15,7 @@ from letter_calendar.extraction.layout.nouns import (
     is_venue,
 )
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.locations import features, wording
+from letter_calendar.extraction.locations import wording
 from letter_calendar.extraction.locations.address_lines import extend_over_lines
 from letter_calendar.extraction.locations.addresses import (
     HOUSE_NUMBER,
@@ -24,10 +24,11 @@ from letter_calendar.extraction.locations.addresses import (
     is_numbered_name,
 )
 from letter_calendar.extraction.locations.candidates import Candidate
+from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.locations.formatting import format_venue
 from letter_calendar.extraction.locations.label_values import is_statement
 from letter_calendar.extraction.locations.online import has_platform
-from letter_calendar.extraction.locations.phrases import Phrase, split_phrases
+from letter_calendar.extraction.locations.phrases import FAMILIAR_LEADS, Phrase, split_phrases
 from letter_calendar.extraction.locations.shapes import ROOM_DIGITS, describe_shape
 from letter_calendar.extraction.vocabulary import location_cues
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
@@ -38,15 +39,20 @@ from letter_calendar.extraction.vocabulary.venue_nouns import (
     ROOM_CODE,
     SHORT_ROOM_CODE,
     VAGUE_VENUE,
+    VENUE_NOUN,
 )
+from letter_calendar.extraction.vocabulary.words import STOP_WORDS
 
-LOCATIVE_FEATURES = {features.AT, features.IN}
+LOCATIVE_FEATURES = {Feature.AT, Feature.IN}
 POSSESSIVE_DETERMINERS = {"our", "my", "your", "his", "her", "their"}
 # The words that are part of a location: "outside the library".
 KEPT_PREPOSITIONS = {"outside", "behind", "opposite"}
+# Alone, these head a column or a field.
+LABEL_WORDS = {"place", "venue", "site", "area", "room"}
 
 ZONE_LEAD_LENGTH = 15
 
+WEEKDAY_NAME = re.compile(WEEKDAY)
 # Whatever its words, a name before a postal code is a place.
 POSTAL_CODE_AFTER = re.compile(rf", {POSTAL_CODE.pattern}")
 # The name of a mailing list before a subject: "[oak-parents]"
@@ -58,9 +64,12 @@ def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
     if is_button(sentence) and not is_own and not is_address(sentence):
         return
     covered_end = 0
+    is_entry = is_own or is_beside_details(sentence, analysis)
     for phrase in split_phrases(sentence, is_own):
         name = phrase.name
-        if name.start < covered_end or not _may_name_venue(phrase, sentence, is_own):
+        if name.start < covered_end or not _may_name_venue(phrase, sentence, is_own, is_entry):
+            continue
+        if _is_excluded(phrase, sentence):
             continue
         in_line = extend_in_line(name, sentence.end)
         rest = in_line.slice(name.end)
@@ -83,21 +92,23 @@ def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
             )
 
 
-def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool) -> bool:
+def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool, is_entry: bool) -> bool:
+    """`is_entry` says that a name in `sentence` can be a place by its position alone."""
     name, lead = phrase.name, wording.get_lead(phrase)
-    is_common = not (lead or is_own) and name.original.islower() and name.is_in_mixed_case
-    if is_common and not (has_venue_noun(name) or name.text[0].isdigit()):
-        return False
-    if _is_excluded(phrase, sentence) or name.text in WEEKDAY_ABBREVIATIONS:
-        return False
-    is_numbered = lead is features.IN or (lead is features.AT and phrase.determiner == "the")
+    is_numbered = lead is Feature.IN or (lead is Feature.AT and phrase.determiner == "the")
     if ROOM_CODE.fullmatch(name.text) or (is_numbered and ROOM_DIGITS.fullmatch(name.text)):
         return True
-    if SHORT_ROOM_CODE.fullmatch(name.text) and is_own:
+    if is_own and SHORT_ROOM_CODE.fullmatch(name.text):
         return True
     if all(map(NOTICE_WORD.fullmatch, name.text.split())) and not (lead and name.text == "home"):
         return False
+    is_opening = sentence.is_prose and name.start == sentence.start
+    is_part = is_entry and not is_opening and wording.is_whole_part(phrase, name, sentence)
     if has_venue_noun(name) or is_address(name) or (has_street(name) and name.may_be_proper):
+        is_placed = is_part or (lead and (phrase.determiner or lead is not Feature.TO))
+        if not is_placed and VENUE_NOUN.fullmatch(name.text):
+            # "Reserve", "Wood" and "to park" are verbs and surnames as often as places.
+            return is_own and not lead
         return bool(lead) or is_venue(name, is_expected=True) or not find_event_nouns(name)
     if name.may_be_proper and name.match_after(POSTAL_CODE_AFTER):
         return True
@@ -105,24 +116,39 @@ def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool) -> bool:
         return not find_event_nouns(name)
     may_be_proper = name.may_be_proper or any(map(str.isupper, name.original))
     if lead in LOCATIVE_FEATURES:
-        is_familiar = is_own and (phrase.determiner or phrase.preposition == "@")
-        return may_be_proper or has_venue_word(name) or bool(is_familiar)
+        is_familiar = is_own and name.get_text_before().endswith(FAMILIAR_LEADS)
+        return may_be_proper or has_venue_word(name) or is_familiar
     if find_event_nouns(name) and not has_venue_word(name):
         return name.is_proper and wording.follows_title_and_time(phrase) and " " in name.text
     if may_be_proper and wording.is_named_as_venue(phrase):
         return True
     if phrase.preposition:
-        is_stated = lead is features.TO and location_cues.STATEMENT_BEFORE.search(phrase.before)
-        is_name = may_be_proper or (has_venue_word(name) and lead is not features.ON)
-        return bool(lead and (is_own or is_stated)) and is_name
-    is_part = wording.is_whole_part(phrase, name, sentence) and (is_own or not sentence.is_prose)
-    if not may_be_proper:
-        return is_own and is_part and has_venue_word(name)
-    return is_part or has_venue_word(name)
+        is_stated = lead is Feature.TO and location_cues.STATEMENT_BEFORE.search(phrase.before)
+        return bool(lead and (is_own or is_stated)) and may_be_proper
+    if is_part:
+        return may_be_proper or (is_own and has_venue_word(name))
+    # A weak venue noun counts inside a longer phrase only if a capital supports it.
+    return " " in name.text and name.is_proper and has_venue_word(name)
+
+
+def is_beside_details(line: Sentence, analysis: Analysis) -> bool:
+    """Whether a bare name in `line`, which has no date of the event, can be its place."""
+    if line.is_prose:
+        return False
+    if line.is_subject or line.has_time or has_street(line) or analysis.passage.is_document:
+        return True
+    above = analysis.list_above(line, 1)
+    return any(item.has_date or item.has_time for item in above + analysis.list_below(line, 1)) or (
+        any(item.search(location_cues.INTRODUCTION_ENDING) for item in above)
+    )
 
 
 def _is_excluded(phrase: Phrase, sentence: Sentence) -> bool:
     """Whether `phrase` is a label, a place's value, a platform, a tag, an action or an idiom."""
+    if phrase.name.text in LABEL_WORDS and not phrase.determiner:
+        return True
+    if phrase.name.text in STOP_WORDS or WEEKDAY_NAME.fullmatch(phrase.name.text):
+        return True
     tag = sentence.match(LIST_TAG) if sentence.is_subject else None
     if tag and phrase.name.start < tag.end():
         return True
@@ -173,6 +199,7 @@ def _heads_address(phrase: Phrase, in_line: Excerpt) -> bool:
     is_name = name.may_be_proper or is_numbered_name(name)
     has_locative_cue = (
         has_street(in_line)
+        or is_numbered_name(name)
         or HOUSE_NUMBER.search(in_line.original) is not None
         or (has_venue_word(name) and name.list_words()[-1].is_capitalized)
         or wording.follows_title_and_time(phrase)
@@ -194,5 +221,7 @@ def _include_lead(phrase: Phrase, venue: Excerpt) -> Excerpt:
         lead = "the " if is_proper or is_bare else ""
     else:
         is_common = not name.is_proper and (determiner != "our" or " " not in name.text)
-        lead = f"{determiner} " if determiner in POSSESSIVE_DETERMINERS and is_common else ""
+        is_name = phrase.preposition and venue.source.original.endswith("Our ", 0, venue.start)
+        is_kept = determiner in POSSESSIVE_DETERMINERS and (is_common or is_name)
+        lead = f"{determiner} " if is_kept else ""
     return venue.slice(venue.start - len(lead)) if venue.get_text_before().endswith(lead) else venue

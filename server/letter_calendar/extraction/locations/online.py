@@ -7,8 +7,8 @@ from letter_calendar.extraction.grammar.folding import MASK
 from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.names import split_parts
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate, select_features
+from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.patterns import compile_terms
 from letter_calendar.extraction.vocabulary import online_cues
 from letter_calendar.extraction.vocabulary.labels import LabelKind
@@ -16,7 +16,7 @@ from letter_calendar.extraction.vocabulary.location_labels import CALL_VALUE
 
 ONLINE_TEXT = "Online"
 CALL_TEXT = "Phone call"
-CALL_FEATURES = frozenset({features.ONLINE, features.WHOLE_LABEL, features.ONLINE_ALONE})
+CALL_FEATURES = frozenset({Feature.ONLINE, Feature.WHOLE_LABEL, Feature.ONLINE_ALONE})
 PLATFORMS = {name: compile_terms(terms) for name, terms in online_cues.PLATFORM_TERMS.items()}
 # Searches the original text, because the masked text has no links. Its lines can be wrapped.
 ANY_PLATFORM = re.compile(
@@ -44,18 +44,19 @@ def find_online(sentence: Sentence) -> Iterator[Candidate]:
         yield from _find_calls(sentence)
         return
     mention = sentence.slice_match(match)
-    conditions = {
-        features.ONLINE: True,
-        features.PLATFORM: platform,
-        features.ONLINE_EVENT: sentence.search(online_cues.ONLINE_EVENT)
-        or sentence.search(online_cues.JOINING_LINK),
-        features.ONLINE_ALONE: mention in split_parts(sentence),
-        features.WHOLE_LABEL: any(map(mention.overlaps, values)),
-        features.MEETING_LINK: platform and mention.text.startswith(MASK),
-        features.JOINING: sentence.search(online_cues.JOINING_WORDS),
-        features.ONLINE_OPTION: sentence.search(online_cues.ONLINE_OPTION),
-    }
     text = _get_platform_name(platform) if platform else ONLINE_TEXT
+    conditions = {
+        Feature.ONLINE: True,
+        Feature.PLATFORM: platform,
+        Feature.CHAT: text in online_cues.CHAT_PLATFORMS,
+        Feature.ONLINE_EVENT: sentence.search(online_cues.ONLINE_EVENT)
+        or sentence.search(online_cues.JOINING_LINK),
+        Feature.ONLINE_ALONE: mention in split_parts(sentence),
+        Feature.WHOLE_LABEL: any(map(mention.overlaps, values)),
+        Feature.MEETING_LINK: platform and mention.text.startswith(MASK),
+        Feature.JOINING: sentence.search(online_cues.JOINING_WORDS),
+        Feature.ONLINE_OPTION: sentence.search(online_cues.ONLINE_OPTION),
+    }
     yield Candidate(text, mention, select_features(conditions))
 
 

@@ -31,6 +31,9 @@ PERIOD_NOUNS = frozenset({"time", "week", "month", "term", "quarter", "year"})
 # Even with a capital, these are no part of a name.
 GRAMMAR_WORDS = SENTENCE_WORDS | PREPOSITIONS | MINOR_WORDS | DETERMINERS | {"tba", "tbc", "tbd"}
 
+# After these, in the date's sentence, a name needs no capital and no venue word: "at the plough".
+FAMILIAR_LEADS = ("at the ", "at my ", "at our ", "@ ", "@")
+
 CAPITAL_OR_DIGIT = re.compile(r"[A-ZÀ-Þ\d]")
 WORD_GAP = re.compile(r" {1,2}| ?[&+] ?|[/.]| ?# ?")
 # Plain-text mail puts a name's link after it: "the Acme <https://acme.example> building".
@@ -86,15 +89,16 @@ class Phrase(NamedTuple):
 
 
 def split_phrases(sentence: Excerpt, is_own: bool) -> Iterator[Phrase]:
-    """Unless `is_own`, skip the phrases that have no capital, no digit and no venue word."""
+    """`is_own` says that `sentence` has the event's date or time."""
     original = sentence.source.original
     is_mixed_case = sentence.is_in_mixed_case and not sentence.original.isupper()
     for words in _group_words(sentence, is_mixed_case):
         if len(words) > MAX_PHRASE_WORD_COUNT:
             words = _select_street_address(words) or words
         start, end = words[0].start(), words[-1].end()
-        is_common = (
-            is_mixed_case and not is_own and not CAPITAL_OR_DIGIT.search(original, start, end)
+        is_familiar = is_own and original.endswith(FAMILIAR_LEADS, 0, start)
+        is_common = is_mixed_case and not (
+            is_familiar or CAPITAL_OR_DIGIT.search(original, start, end)
         )
         name = sentence.slice(start, end)
         if len(words) > MAX_PHRASE_WORD_COUNT or (is_common and not has_venue_word(name)):
@@ -123,6 +127,7 @@ def _group_words(sentence: Excerpt, is_mixed_case: bool) -> Iterator[list[re.Mat
             or (
                 is_proper and word.group() not in GRAMMAR_WORDS and _is_mid_sentence(word, sentence)
             )
+            or (is_proper and original.startswith("US ", start))
             or (is_proper and group and NAME_PARTICLES.match(original, start - 1))
         )
         if group and not (
@@ -195,7 +200,8 @@ def _trim_common_words(phrase: Phrase, words: list[re.Match[str]], sentence: Exc
     has_noun = tail.text and (
         tail.search(VENUE_NOUN) or tail.search(WEAK_VENUE_NOUN) or find_event_nouns(tail)
     )
-    if is_trip or not (has_noun or proper[-1].group().endswith("'s")):
+    is_domain = tail.text.startswith(".") and tail.text[1].isalpha()
+    if is_trip or not (has_noun or is_domain or proper[-1].group().endswith("'s")):
         name = name.slice(end=tail.start) if original[proper[0].start()].isupper() else name
     is_verb = words[0].group() in PERIOD_NOUNS or (
         not phrase.determiner and (not phrase.preposition or words[0].group().endswith("ing"))
@@ -204,6 +210,9 @@ def _trim_common_words(phrase: Phrase, words: list[re.Match[str]], sentence: Exc
     is_outside = head.text and (
         head.search(CALLED_ENDING) or (is_verb and not has_venue_noun(head))
     )
-    if is_outside and original[proper[0].start()].isupper():
+    is_before_street = name.slice(proper[0].start()).match(STREET_ADDRESS) and not has_venue_word(
+        head
+    )
+    if is_before_street or (is_outside and original[proper[0].start()].isupper()):
         name = name.slice(proper[0].start())
     return phrase if name == phrase.name else _read_lead(name, sentence)

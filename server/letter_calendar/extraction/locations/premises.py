@@ -7,7 +7,6 @@ from itertools import takewhile
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.candidates import Candidate, select_features
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.vocabulary import location_cues, premises_cues, venue_nouns
@@ -47,9 +46,9 @@ def describe_visit(scope: Scope) -> Feature | None:
     """Tell whether the reader goes to the sender, or the event is elsewhere."""
     sentences = [item for item in scope.sentences if not item.is_signature]
     if any(item.search(premises_cues.OFF_PREMISES_WORDS) for item in sentences):
-        return features.OFF_PREMISES
+        return Feature.OFF_PREMISES
     is_booking = any(item.search(premises_cues.BOOKING_WORDS) for item in sentences)
-    return features.BOOKING if is_booking else None
+    return Feature.BOOKING if is_booking else None
 
 
 def is_off_premises_event(scope: Scope) -> bool:
@@ -62,19 +61,29 @@ def get_sender_name(analysis: Analysis) -> str:
     return "" if "@" in sender else premises_cues.SENDER_SUFFIX.sub("", sender)
 
 
-def find_sender(analysis: Analysis) -> Iterator[Candidate]:
-    name = get_sender_name(analysis)
+def find_sender(scope: Scope, is_settled: bool) -> Iterator[Candidate]:
+    """`is_settled` says that the text has a likely place."""
+    name = get_sender_name(scope.analysis)
     text = name.lower()
     has_noun = venue_nouns.VENUE_NOUN.search(text)
     has_word = venue_nouns.WEAK_VENUE_NOUN.search(text) or venue_nouns.DEDICATION.search(text)
-    is_person = PERSON_NAME.match(text) and not (has_noun or has_word)
-    if name and not is_person and not INVERTED_NAME.fullmatch(text):
+    # With no venue word, only a booking shows that the name is that of a business.
+    is_business = (
+        has_noun
+        or has_word
+        or (
+            name
+            and not (is_settled or PERSON_NAME.match(text))
+            and describe_visit(scope) is Feature.BOOKING
+        )
+    )
+    if is_business and not INVERTED_NAME.fullmatch(text):
         conditions = {
-            features.SENDER: True,
-            features.VENUE_HEAD: has_noun,
-            features.VENUE_WORD: has_word and not has_noun,
-            features.BARE: not (has_noun or has_word),
-            features.PERSON: name.count(" ") == 1 and PERSON_NAME.match(text),
-            features.ORGANIZATION: location_cues.ORGANIZATION_NOUN.search(text),
+            Feature.SENDER: True,
+            Feature.VENUE_HEAD: has_noun,
+            Feature.VENUE_WORD: has_word and not has_noun,
+            Feature.BARE: not (has_noun or has_word),
+            Feature.PERSON: name.count(" ") == 1 and PERSON_NAME.match(text),
+            Feature.ORGANIZATION: location_cues.ORGANIZATION_NOUN.search(text),
         }
         yield Candidate(name, None, select_features(conditions))

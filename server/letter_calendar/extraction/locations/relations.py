@@ -9,7 +9,7 @@ from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.locations import features, premises
+from letter_calendar.extraction.locations import premises
 from letter_calendar.extraction.locations.addresses import has_venue_word
 from letter_calendar.extraction.locations.candidates import select_features
 from letter_calendar.extraction.locations.features import Feature
@@ -37,8 +37,8 @@ def describe_relation(
     is_document = analysis.passage.is_document
     if sentence.index == anchor.sentence.index:
         is_own = anchor.clause.overlaps(venue) or _is_for_every_date(venue, anchor)
-        clause = features.OWN_CLAUSE if is_own else features.OTHER_CLAUSE
-        return select_features({clause: True, features.DOCUMENT: is_document})
+        clause = Feature.OWN_CLAUSE if is_own else Feature.OTHER_CLAUSE
+        return select_features({clause: True, Feature.DOCUMENT: is_document})
     distance = scope.measure_distance(sentence)
     is_shared = scope.is_shared(sentence)
     has_other_date = _has_other_date(sentence, scope)
@@ -49,33 +49,33 @@ def describe_relation(
     is_headline = any(map(venue.overlaps, analysis.passage.headline_spans[:1]))
     return select_features(
         {
-            features.TIME_SENTENCE: is_timed,
-            features.OTHER_DATE: has_other_date,
-            features.OTHER_TIME: sentence.has_time and not is_timed,
-            features.BELOW_PERSON: not (time_line or is_introduced or sentence.is_labelled)
+            Feature.TIME_SENTENCE: is_timed,
+            Feature.OTHER_DATE: has_other_date,
+            Feature.OTHER_TIME: sentence.has_time and not is_timed,
+            Feature.BELOW_PERSON: not (time_line or is_introduced or sentence.is_labelled)
             and _is_below_person(venue, analysis),
-            features.IN_CONTACTS: sentence.block_index != anchor.sentence.block_index
+            Feature.IN_CONTACTS: sentence.block_index != anchor.sentence.block_index
             and not (is_introduced or is_stationery)
             and _is_in_contacts(venue, analysis),
-            features.ADJACENT: distance == 1 and not sentence.is_subject,
-            features.DISTANT: distance > NEAR_RADIUS and not (is_shared or sentence.is_subject),
-            features.SAME_BLOCK: sentence.block_index == anchor.sentence.block_index,
-            features.SHARED: is_shared,
-            features.SOLE_EVENT: scope.is_sole_topic,
-            features.PROSE: sentence.is_prose,
-            features.FOOTER: not (is_document or is_introduced or time_line)
+            Feature.ADJACENT: distance == 1 and not sentence.is_subject,
+            Feature.DISTANT: distance > NEAR_RADIUS and not (is_shared or sentence.is_subject),
+            Feature.SAME_BLOCK: sentence.block_index == anchor.sentence.block_index,
+            Feature.SHARED: is_shared,
+            Feature.SOLE_EVENT: scope.is_sole_topic,
+            Feature.PROSE: sentence.is_prose,
+            Feature.FOOTER: not (is_document or is_introduced or time_line)
             and _is_footer(sentence, scope),
-            features.SUBJECT: sentence.is_subject,
-            features.STATIONERY: is_stationery,
-            features.DOCUMENT: is_document,
-            features.HEADING: sentence is scope.heading or is_headline,
-            features.INTRODUCED: is_introduced,
-            features.DISPATCH_POINT: _is_dispatch_point(sentence, analysis),
-            features.BELOW_TIME: time_line,
-            features.BELOW_OTHER_TIME: time_line
+            Feature.SUBJECT: sentence.is_subject,
+            Feature.STATIONERY: is_stationery,
+            Feature.DOCUMENT: is_document,
+            Feature.HEADING: sentence is scope.heading or is_headline,
+            Feature.INTRODUCED: is_introduced,
+            Feature.DISPATCH_POINT: _is_dispatch_point(sentence, analysis),
+            Feature.BELOW_TIME: time_line,
+            Feature.BELOW_OTHER_TIME: time_line
             and time_line.index != anchor.sentence.index
             and not _restates_start(time_line, scope, time_sentence),
-            features.OTHER_EVENT: not is_timed and _follows_other_event(venue, sentence, scope),
+            Feature.OTHER_EVENT: not is_timed and _follows_other_event(venue, sentence, scope),
         }
     )
 

@@ -5,15 +5,16 @@ from collections.abc import Iterable, Iterator
 from itertools import islice, takewhile
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.nouns import has_street
+from letter_calendar.extraction.layout.nouns import DIGIT, has_street, has_venue_noun
 from letter_calendar.extraction.layout.sentences import Sentence, has_location_label
-from letter_calendar.extraction.locations import features, premises
+from letter_calendar.extraction.locations import premises
 from letter_calendar.extraction.locations.addresses import has_venue_word
 from letter_calendar.extraction.locations.agreement import add_agreement
 from letter_calendar.extraction.locations.candidates import Candidate
 from letter_calendar.extraction.locations.combinations import add_combinations
+from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.locations.labels import find_labelled
-from letter_calendar.extraction.locations.mentions import find_mentions
+from letter_calendar.extraction.locations.mentions import find_mentions, is_beside_details
 from letter_calendar.extraction.locations.online import find_online, has_platform, is_online
 from letter_calendar.extraction.locations.relations import describe_relation
 from letter_calendar.extraction.vocabulary.location_cues import SAME_VENUE
@@ -33,48 +34,49 @@ LABEL_RADIUS = 80
 MAX_UNCLAIMED_INDEX = 300
 # Outside the event's scope, only a candidate with one of these is considered.
 OUTER_REQUIREMENTS = (
-    features.WHOLE_LABEL,
-    features.ADDRESS,
-    features.STREET,
-    features.NAMED_VENUE,
-    features.ONLINE,
+    Feature.WHOLE_LABEL,
+    Feature.ADDRESS,
+    Feature.STREET,
+    Feature.NAMED_VENUE,
+    Feature.ONLINE,
 )
 # The relations that still count there.
 OUTER_FEATURES = {
-    features.STATIONERY,
-    features.SUBJECT,
-    features.FOOTER,
-    features.SOLE_EVENT,
-    features.INTRODUCED,
-    features.DISPATCH_POINT,
-    features.OTHER_DATE,
-    features.BELOW_PERSON,
-    features.IN_CONTACTS,
-    features.ADJACENT,
+    Feature.STATIONERY,
+    Feature.SUBJECT,
+    Feature.FOOTER,
+    Feature.SOLE_EVENT,
+    Feature.INTRODUCED,
+    Feature.DISPATCH_POINT,
+    Feature.OTHER_DATE,
+    Feature.BELOW_PERSON,
+    Feature.IN_CONTACTS,
+    Feature.ADJACENT,
 }
 # A line above an address is its name with one of the first, and none of the second.
-NAME_FEATURES = (features.VENUE_HEAD, features.VENUE_WORD, features.LABELLED, features.NUMBERED)
-OTHER_NAME_FEATURES = (features.EVENT_NAME, features.PERSON, features.IN_PASSING, features.COMMON)
+NAME_FEATURES = (Feature.VENUE_HEAD, Feature.VENUE_WORD, Feature.LABELLED, Feature.NUMBERED)
+OTHER_NAME_FEATURES = (Feature.EVENT_NAME, Feature.PERSON, Feature.IN_PASSING, Feature.COMMON)
 # A joining link counts wherever it stands.
 PHYSICAL_FEATURES = {
-    features.STATIONERY,
-    features.FOOTER,
-    features.HEADING,
-    features.OTHER_EVENT,
+    Feature.STATIONERY,
+    Feature.FOOTER,
+    Feature.HEADING,
+    Feature.OTHER_EVENT,
 }
 # Far from the date, prose names a place only by its street, or after a locative word.
-LOCATION_HINT = re.compile(r"(?:\b(?:at|in|to|is|be|re)|@) (?:[Tt]he |our |(?=[A-Z\d]))")
+LOCATIVE = re.compile(r"(?:\b(?:at|in|to|is|be|re)|@) (?:the |our )?(?=(?P<digit>\d)|\w)")
 
 
 def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candidate]:
     """Return the highest score first. `time_sentence` gives the event's start time."""
-    found = _merge_address_lines(_search_scope(scope, time_sentence))
-    candidates = [*found, *premises.find_sender(scope.analysis), *_find_same_venue(scope)]
+    found = list(_merge_address_lines(_search_scope(scope, time_sentence)))
+    is_settled = any(item.score >= SETTLED_SCORE for item in found)
+    candidates = [*found, *premises.find_sender(scope, is_settled), *_find_same_venue(scope)]
     is_timed = time_sentence is not None
     described = [
         add_combinations(item, scope, is_timed) for item in add_agreement(candidates, scope)
     ]
-    if all(item.score < features.UNCLAIMED.points for item in described):
+    if all(item.score < Feature.UNCLAIMED.points for item in described):
         described += islice(_find_unclaimed(scope), 1)
     return sorted(described, key=lambda item: -item.score)
 
@@ -83,8 +85,8 @@ def _find_unclaimed(scope: Scope) -> Iterator[Candidate]:
     """Yield the item's labelled places. They cannot win, but make "no location" doubtful."""
     for sentence in filter(has_location_label, scope.analysis.sentences[:MAX_UNCLAIMED_INDEX]):
         for item in [] if sentence.is_signature else _read_sentence(sentence, False, scope):
-            if item.has_any(features.WHOLE_LABEL) and not item.has_any(features.OWN_ADDRESS):
-                yield Candidate(item.text, item.excerpt, frozenset({features.UNCLAIMED}))
+            if item.has_any(Feature.WHOLE_LABEL) and not item.has_any(Feature.OWN_ADDRESS):
+                yield Candidate(item.text, item.excerpt, frozenset({Feature.UNCLAIMED}))
 
 
 def _merge_address_lines(candidates: Iterable[Candidate]) -> Iterator[Candidate]:
@@ -100,66 +102,83 @@ def _merge_address_lines(candidates: Iterable[Candidate]) -> Iterator[Candidate]
             if item.has_any(*NAME_FEATURES) and not item.has_any(*OTHER_NAME_FEATURES)
         )
         whole = max([best, *names], key=lambda item: len(item.text))
-        if whole is best or not best.has_any(features.ADDRESS, features.STREET):
+        if whole is best or not best.has_any(Feature.ADDRESS, Feature.STREET):
             yield best
         else:
             yield Candidate(
                 whole.text,
                 whole.excerpt,
-                best.features - {features.BARE_STREET} | {features.CONTINUED},
+                best.features - {Feature.BARE_STREET} | {Feature.CONTINUED},
             )
 
 
 def _search_scope(scope: Scope, time_sentence: Sentence | None) -> Iterator[Candidate]:
-    """Search the nearest sentences first, and the others only for what could still matter."""
-    in_scope = {item.index: item for item in scope.sentences}
+    """Search labels and near sentences first, and the others for what could still matter."""
+    in_scope = {item.index: item for item in sorted(scope.sentences, key=_lacks_label)}
     outer = {item.index: item for item in _list_outer_sentences(scope)}
     best_score = 0.0
     for index, sentence in (in_scope | outer).items():
         is_outer = index not in in_scope
-        is_own = sentence is time_sentence or sentence is scope.anchor.sentence
-        is_near = not is_outer and (
-            is_own
-            or sentence.is_subject
-            or scope.measure_distance(sentence) <= NEAR_RADIUS
-            or scope.is_shared(sentence)
-        )
-        is_settled = best_score >= SETTLED_SCORE
-        if is_outer and not scope.is_sole and sentence.is_labelled and best_score > 0:
-            # The event has a place of its own, so this field is another event's.
-            continue
-        if is_near:
-            is_searched = is_own or not is_settled or _may_have_location(sentence)
+        if sentence is time_sentence or sentence is scope.anchor.sentence:
+            is_searched = True
+        elif has_location_label(sentence):
+            # If the event has a place of its own, a field outside its scope is another event's.
+            is_searched = not is_outer or scope.is_sole or best_score <= 0
+        elif best_score >= SETTLED_SCORE:
+            is_searched = _may_complete(sentence, scope, is_outer)
         else:
-            is_searched = _may_compete(sentence, is_outer, is_settled)
+            is_searched = _may_compete(sentence, scope, is_outer)
         if is_searched:
             for candidate in _search_sentence(sentence, scope, time_sentence, is_outer):
                 best_score = max(best_score, candidate.score)
                 yield candidate
 
 
-def _may_have_location(sentence: Sentence) -> bool:
-    """A cheap test of whether a sentence near the date has any sign of a place."""
-    return (
-        has_location_label(sentence)
-        or bool(LOCATION_HINT.search(sentence.original))
-        or has_venue_word(sentence)
-        or has_street(sentence)
-        or is_online(sentence)
+def _lacks_label(sentence: Sentence) -> bool:
+    return not (sentence.is_labelled and has_location_label(sentence))
+
+
+def _is_near(sentence: Sentence, scope: Scope) -> bool:
+    is_general = sentence.is_subject or scope.is_shared(sentence)
+    return is_general or scope.measure_distance(sentence) <= NEAR_RADIUS
+
+
+def _may_complete(sentence: Sentence, scope: Scope, is_outer: bool) -> bool:
+    """A cheap test of whether `sentence` can add to a likely place, or contradict it."""
+    if is_outer or not _is_near(sentence, scope):
+        return not sentence.is_prose and has_street(sentence)
+    if has_street(sentence) or has_platform(sentence) or _has_locative_name(sentence):
+        return True
+    is_line = not (sentence.is_prose or sentence.is_subject)
+    return (is_line or _has_locative(sentence) or bool(sentence.search(DIGIT))) and has_venue_noun(
+        sentence
     )
 
 
-def _may_compete(sentence: Sentence, is_outer: bool, is_settled: bool) -> bool:
-    """A cheap test of whether a sentence far from the date can have a candidate that counts."""
-    if has_location_label(sentence):
+def _may_compete(sentence: Sentence, scope: Scope, is_outer: bool) -> bool:
+    """A cheap test of whether `sentence` can have a candidate, while none is likely."""
+    if not is_outer and (_is_near(sentence, scope) or _has_locative_name(sentence)):
         return True
-    if is_settled:
-        return not sentence.is_prose and has_street(sentence)
     if sentence.is_prose:
-        has_sign = LOCATION_HINT.search(sentence.original) is not None
+        has_sign = _has_locative(sentence) and has_venue_noun(sentence)
     else:
-        has_sign = not is_outer or has_venue_word(sentence)
+        has_sign = has_venue_word(sentence) or (
+            not is_outer
+            and (bool(sentence.search(DIGIT)) or is_beside_details(sentence, scope.analysis))
+        )
     return has_sign or has_street(sentence) or is_online(sentence)
+
+
+def _has_locative(sentence: Sentence) -> bool:
+    return sentence.search(LOCATIVE) is not None
+
+
+def _has_locative_name(sentence: Sentence) -> bool:
+    """Whether a locative word stands before a number or a possible name."""
+    return any(
+        match["digit"] or sentence.slice(match.end()).may_be_proper
+        for match in sentence.find_all(LOCATIVE)
+    )
 
 
 def _search_sentence(
@@ -172,8 +191,8 @@ def _search_sentence(
         if candidate.excerpt and (not is_outer or candidate.has_any(*OUTER_REQUIREMENTS)):
             relation = describe_relation(candidate.excerpt, sentence, scope, time_sentence)
             if is_outer:
-                relation = relation & OUTER_FEATURES | {features.OUT_OF_SCOPE}
-            if candidate.has_any(features.ONLINE):
+                relation = relation & OUTER_FEATURES | {Feature.OUT_OF_SCOPE}
+            if candidate.has_any(Feature.MEETING_LINK, Feature.JOINING, Feature.ONLINE_EVENT):
                 relation -= PHYSICAL_FEATURES
             yield candidate.add_features(relation)
 
@@ -219,4 +238,4 @@ def _find_same_venue(scope: Scope) -> Iterator[Candidate]:
     if scope.anchor.sentence.search(SAME_VENUE):
         for above in scope.analysis.list_above(scope.anchor.sentence, 1):
             for candidate in find_mentions(above, is_own=True, analysis=scope.analysis):
-                yield candidate.add_features({features.OWN_CLAUSE})
+                yield candidate.add_features({Feature.OWN_CLAUSE})

@@ -12,7 +12,6 @@ from letter_calendar.extraction.layout.nouns import (
     is_address,
     is_venue,
 )
-from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.addresses import (
     has_venue_word,
     is_numbered_name,
@@ -34,6 +33,7 @@ NAMED_SITE = re.compile(
 )
 # "Ada's request", "Ada's calendar"
 OWNED_THING = re.compile(r"['’]s [a-z]+\Z")
+POSSESSIVE_OPENING = re.compile(r"(?:my|y?our|his|her|their) ")
 STREET_ENDING = re.compile(rf"{venue_nouns.STREET_NAME.pattern}\Z")
 
 
@@ -54,44 +54,48 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
     is_possessive = name.text.endswith(("'s", "s'"))
     is_owned = is_bare and name.is_capitalized and OWNED_THING.search(name.original)
     is_proper = _is_proper(name) and not is_owned
+    is_caseless = lacks_capitals(name) or (not name.is_in_mixed_case and name.original.isupper())
     is_alone = venue.end == name.end and "\n" not in venue.text
     return select_features(
         {
-            features.VENUE_HEAD: has_head,
-            features.NAMED_VENUE: has_head and is_proper and not is_single_word,
-            features.VENUE_WORD: has_word,
-            features.VAGUE: is_alone and venue_nouns.VAGUE_VENUE.fullmatch(name.text),
-            features.GENERIC: is_alone and venue_nouns.VENUE_NOUN.fullmatch(name.text),
-            features.ADDRESS: has_address,
-            features.POSTAL_ONLY: has_address and not _has_street_or_building(venue),
-            features.STREET: not has_address and venue.search(venue_nouns.STREET_NAME),
-            features.ROOM_CODE: is_code,
-            features.SHORT_CODE: is_short_code,
-            features.ABSTRACT: not (has_head or has_address or is_event or has_venue_noun(name))
+            Feature.VENUE_HEAD: has_head,
+            Feature.NAMED_VENUE: has_head and is_proper and not is_single_word,
+            Feature.VENUE_WORD: has_word,
+            Feature.VAGUE: is_alone and venue_nouns.VAGUE_VENUE.fullmatch(name.text),
+            Feature.GENERIC: is_alone and venue_nouns.VENUE_NOUN.fullmatch(name.text),
+            Feature.ADDRESS: has_address,
+            Feature.POSTAL_ONLY: has_address and not _has_street_or_building(venue),
+            Feature.STREET: not has_address and venue.search(venue_nouns.STREET_NAME),
+            Feature.ROOM_CODE: is_code,
+            Feature.SHORT_CODE: is_short_code,
+            Feature.ABSTRACT: not (has_head or has_address or is_event or has_venue_noun(name))
             and (is_owned or name.search(location_cues.ABSTRACT_ENDING)),
-            features.PROPER: is_proper,
-            features.COMMON: not (is_proper or has_head or is_code or has_address),
-            features.BARE: is_bare,
-            features.CAPITALS: is_bare
-            and (name.original.isupper() or (is_proper and lacks_capitals(name))),
-            features.POSSESSIVE: is_possessive,
-            features.SINGLE_WORD: is_single_word and is_alone,
-            features.CONTINUED: not is_alone,
-            features.HOME: venue.match(location_cues.HOME) and is_alone,
-            features.EVENT_WORD: nouns and not is_event and not is_venue(name),
-            features.EVENT_NAME: is_event and not has_address,
-            features.PERSON: not (has_head or is_possessive) and name.match(PERSON_NAME),
-            features.INSTITUTION: _is_bare_institution(venue) and not has_address,
-            features.ORGANIZATION: name.match(location_cues.GROUP_OF_VENUE)
+            Feature.PROPER: is_proper,
+            Feature.COMMON: not (
+                is_proper or has_head or is_code or has_address or (is_caseless and is_bare)
+            ),
+            Feature.CASELESS: is_caseless and not (has_address or is_code),
+            Feature.POSSESSED: venue.match(POSSESSIVE_OPENING),
+            Feature.BARE: is_bare,
+            Feature.CAPITALS: is_bare and name.original.isupper() and not is_caseless,
+            Feature.POSSESSIVE: is_possessive,
+            Feature.SINGLE_WORD: is_single_word and is_alone,
+            Feature.CONTINUED: not is_alone,
+            Feature.HOME: venue.match(location_cues.HOME) and is_alone,
+            Feature.EVENT_WORD: nouns and not is_event and not is_venue(name),
+            Feature.EVENT_NAME: is_event and not has_address,
+            Feature.PERSON: not (has_head or is_possessive) and name.match(PERSON_NAME),
+            Feature.INSTITUTION: _is_bare_institution(venue) and not has_address,
+            Feature.ORGANIZATION: name.match(location_cues.GROUP_OF_VENUE)
             or (not has_head and name.search(location_cues.ORGANIZATION_NOUN)),
-            features.COMPANY: venue.search(location_cues.COMPANY_SUFFIX),
-            features.SERVICE_POINT: is_alone
+            Feature.COMPANY: venue.search(location_cues.COMPANY_SUFFIX),
+            Feature.SERVICE_POINT: is_alone
             and "'s " not in name.text
             and name.search(venue_nouns.SERVICE_POINT),
-            features.NON_VENUE: name.search(location_cues.NON_VENUE),
-            features.ROOM: has_head and _is_room(name),
-            features.BARE_STREET: _is_street(name) and _is_street(next(split_parts(venue), name)),
-            features.NUMBERED: is_numbered_name(name) and not has_address,
+            Feature.NON_VENUE: name.search(location_cues.NON_VENUE),
+            Feature.ROOM: has_head and _is_room(name),
+            Feature.BARE_STREET: _is_street(name) and _is_street(next(split_parts(venue), name)),
+            Feature.NUMBERED: is_numbered_name(name) and not has_address,
         }
     )
 

@@ -11,7 +11,6 @@ from letter_calendar.extraction.layout.nouns import (
     is_venue,
 )
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.locations import features
 from letter_calendar.extraction.locations.addresses import has_venue_word, lacks_capitals
 from letter_calendar.extraction.locations.candidates import select_features
 from letter_calendar.extraction.locations.features import Feature
@@ -23,16 +22,16 @@ from letter_calendar.extraction.vocabulary.labels import ROUTE_KINDS, LabelKind
 from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
 
 PREPOSITION_FEATURES = {
-    **dict.fromkeys(["at", "@"], features.AT),
-    **dict.fromkeys(["in", "inside", "outside", "round", "aboard"], features.IN),
-    "on": features.ON,
-    **dict.fromkeys(["to", "into"], features.TO),
-    "from": features.FROM,
+    **dict.fromkeys(["at", "@"], Feature.AT),
+    **dict.fromkeys(["in", "inside", "outside", "round", "aboard"], Feature.IN),
+    "on": Feature.ON,
+    **dict.fromkeys(["to", "into"], Feature.TO),
+    "from": Feature.FROM,
 }
 # After "meet" or a time, these say where as plainly as "in" does.
 PROXIMITY_PREPOSITIONS = {"by", "near", "beside", "behind", "opposite", "under", "beneath"}
 # These lead to a topic or a source more often than to a place.
-OBJECT_LEADS = {features.ON, features.TO, features.FROM}
+OBJECT_LEADS = {Feature.ON, Feature.TO, Feature.FROM}
 # The label of a date can be that of the place too: "Time and place".
 LOCATION_LABEL_ENDINGS = ("where", "place", "venue", "location")
 GENERAL_VERBS = ("using ", "attend ", "got ", "scheduled ")
@@ -47,6 +46,7 @@ ACRONYM = re.compile(r"[A-Z]{3,5}")
 TIME_BEFORE = re.compile(r"[\x01\x02][ ,|\t(/.:-]{0,4}\Z")
 RUN_ON_BEFORE = re.compile(r"[\x01\x02] \Z")
 TIME_AFTER = re.compile(r",? (?:on |at |from |this |next |for )?[\x01\x02]")
+CLOCK_AFTER = re.compile(r" at \x02")
 # A cue before the last date or time is about the event, not the place.
 STRETCH_BREAK = re.compile(r"[\x01\x02;]")
 # The "Carols in the " of "Carols in the Park"
@@ -59,11 +59,9 @@ def get_lead(phrase: Phrase) -> Feature | None:
     if phrase.preposition in PROXIMITY_PREPOSITIONS:
         is_meeting = location_cues.MEETING_BEFORE.search(phrase.before)
         is_timed = TIME_BEFORE.search(phrase.before) and phrase.determiner
-        return (
-            features.IN if is_meeting or is_timed else features.NEAR if phrase.determiner else None
-        )
+        return Feature.IN if is_meeting or is_timed else Feature.NEAR if phrase.determiner else None
     if phrase.preposition == "over" and phrase.before.endswith(("take ", "takes ", "taking ")):
-        return features.IN
+        return Feature.IN
     return PREPOSITION_FEATURES.get(phrase.preposition)
 
 
@@ -105,48 +103,53 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
     """`venue` is the phrase's name with the rest of its address on the same line."""
     before, name, lead = phrase.before, phrase.name, get_lead(phrase)
     stretch = STRETCH_BREAK.split(before)[-1] + phrase.preposition
-    is_to, is_from = lead is features.TO, lead is features.FROM
+    is_to, is_from = lead is Feature.TO, lead is Feature.FROM
     is_named = is_named_as_venue(phrase)
     is_trip = is_to and location_cues.TRIP_BEFORE.search(before)
-    is_departure = is_from and location_cues.DEPARTURE_BEFORE.search(before)
+    is_departure = is_from and (
+        location_cues.DEPARTURE_BEFORE.search(before) or venue.match_after(CLOCK_AFTER)
+    )
     holding = location_cues.INVITATION_BEFORE if is_to else location_cues.HOLDING_BEFORE
     is_held = lead and not is_from and holding.search(before)
     return select_features(
         {
-            features.NAME: True,
-            lead or features.OTHER_PREPOSITION: lead
+            Feature.NAME: True,
+            lead or Feature.OTHER_PREPOSITION: lead
             or (phrase.preposition and not (is_address(name) or is_named)),
-            features.ARTICLE: phrase.determiner == "the"
+            Feature.ARTICLE: phrase.determiner == "the"
             and (name.is_capitalized or (" " in name.text and lacks_capitals(name))),
-            features.OWNED: phrase.determiner == "our",
-            features.TOWN: phrase.preposition == "in" and not phrase.determiner and _is_town(venue),
-            features.BARE_OBJECT: lead in OBJECT_LEADS
+            Feature.OWNED: phrase.determiner == "our",
+            Feature.TOWN: phrase.preposition == "in" and not phrase.determiner and _is_town(venue),
+            Feature.BARE_OBJECT: lead in OBJECT_LEADS
             and not is_venue(name, is_expected=True)
             and not (is_held or is_trip or is_departure or DIGIT.search(name.text)),
-            features.HELD: is_held,
-            features.PERSON: not (lead or phrase.determiner) and _is_person(phrase),
-            features.STATED: lead and not is_from and location_cues.STATEMENT_BEFORE.search(before),
-            features.NAMED_AS: is_named,
-            features.VERB_OBJECT: is_named
+            Feature.HELD: is_held,
+            Feature.PERSON: not (lead or phrase.determiner) and _is_person(phrase),
+            Feature.STATED: lead and not is_from and location_cues.STATEMENT_BEFORE.search(before),
+            Feature.FOR_ALL: lead and location_cues.UNIVERSAL_BEFORE.search(before),
+            Feature.NAMED_AS: is_named,
+            Feature.VERB_OBJECT: is_named
             and (phrase.preposition in {"about", "by"} or before.endswith(GENERAL_VERBS)),
-            features.HOST: _is_host(phrase),
-            features.TRIP: is_trip,
-            features.DEPARTURE: is_departure,
-            features.ERRAND: not (is_held or is_named)
-            and location_cues.SIDE_ERRAND.search(stretch),
-            features.SUPPLY: lead and location_cues.SUPPLY_BEFORE.search(before),
-            features.OTHER_PLAN: location_cues.OTHER_PLAN_BEFORE.search(stretch)
+            Feature.HOST: _is_host(phrase),
+            Feature.TRIP: is_trip,
+            Feature.DEPARTURE: is_departure,
+            Feature.ERRAND: not (is_held or is_named) and location_cues.SIDE_ERRAND.search(stretch),
+            Feature.OTHER_ACTIVITY: location_cues.OTHER_ACTIVITY_BEFORE.search(
+                before + phrase.preposition
+            )
+            or (not before and venue.match(location_cues.PARKING_INSTRUCTION)),
+            Feature.SUPPLY: lead and location_cues.SUPPLY_BEFORE.search(before),
+            Feature.OTHER_PLAN: location_cues.OTHER_PLAN_BEFORE.search(stretch)
             or venue.match_after(location_cues.OTHER_PLAN_AFTER),
-            features.REJECTED: location_cues.REJECTION_BEFORE.search(before)
+            Feature.REJECTED: location_cues.REJECTION_BEFORE.search(before)
             or (is_from and location_cues.MOVE_BEFORE.search(before)),
-            features.TOPIC: location_cues.TOPIC_BEFORE.search(stretch)
-            or _is_subject_taught(phrase),
-            features.FALLBACK: location_cues.FALLBACK_BEFORE.search(stretch),
-            features.THIRD_PARTY: location_cues.THIRD_PARTY.search(stretch),
-            features.AFFILIATION: location_cues.AFFILIATION_BEFORE.search(stretch),
-            features.NAMES_EVENT: _names_event(phrase, venue),
-            features.IN_TITLE: _ends_title(venue),
-            features.ASIDE: before.count("(") > before.count(")"),
+            Feature.TOPIC: location_cues.TOPIC_BEFORE.search(stretch) or _is_subject_taught(phrase),
+            Feature.FALLBACK: location_cues.FALLBACK_BEFORE.search(stretch),
+            Feature.THIRD_PARTY: location_cues.THIRD_PARTY.search(stretch),
+            Feature.AFFILIATION: location_cues.AFFILIATION_BEFORE.search(stretch),
+            Feature.NAMES_EVENT: _names_event(phrase, venue),
+            Feature.IN_TITLE: _ends_title(venue),
+            Feature.ASIDE: before.count("(") > before.count(")"),
         }
     )
 
@@ -162,21 +165,26 @@ def describe_position(
     is_in_entry = is_own and is_part and not phrase.preposition
     return select_features(
         {
-            features.INSIDE_LABEL: kind is LabelKind.LOCATION
+            Feature.INSIDE_LABEL: kind is LabelKind.LOCATION
             or bool(cell and cell.label.endswith(LOCATION_LABEL_ENDINGS)),
-            features.OTHER_SUBJECT: sentence.is_prose and not is_own and _has_other_subject(phrase),
-            features.TITLE_LABEL: kind is LabelKind.TITLE,
-            features.OTHER_LABEL: kind in OTHER_KINDS
+            Feature.OTHER_SUBJECT: sentence.is_prose and not is_own and _has_other_subject(phrase),
+            Feature.TITLE_LABEL: kind is LabelKind.TITLE,
+            Feature.OTHER_LABEL: kind in OTHER_KINDS
             or (not phrase.preposition and location_cues.TALK_LABEL_BEFORE.search(phrase.before)),
-            features.ROUTE_LABEL: kind in ROUTE_KINDS,
-            features.IN_PASSING: not (is_part or phrase.preposition or is_named_as_venue(phrase)),
-            features.WHOLE_PART: is_part,
-            features.AFTER_TIME: is_own and TIME_BEFORE.search(phrase.before),
-            features.RUN_ON: not (phrase.preposition or phrase.determiner)
+            Feature.ROUTE_LABEL: kind in ROUTE_KINDS,
+            Feature.IN_PASSING: not (
+                is_part
+                or phrase.preposition
+                or is_address(phrase.name)
+                or is_named_as_venue(phrase)
+            ),
+            Feature.WHOLE_PART: is_part,
+            Feature.AFTER_TIME: is_own and TIME_BEFORE.search(phrase.before),
+            Feature.RUN_ON: not (phrase.preposition or phrase.determiner)
             and RUN_ON_BEFORE.search(phrase.before),
-            features.BEFORE_TIME: phrase.preposition and venue.match_after(TIME_AFTER),
-            features.AFTER_TITLE: is_in_entry and has_words_before,
-            features.FIRST_IN_ENTRY: is_in_entry and not has_words_before,
+            Feature.BEFORE_TIME: phrase.preposition and venue.match_after(TIME_AFTER),
+            Feature.AFTER_TITLE: is_in_entry and has_words_before,
+            Feature.FIRST_IN_ENTRY: is_in_entry and not has_words_before,
         }
     )
 
@@ -197,7 +205,7 @@ def _has_other_subject(phrase: Phrase) -> bool:
 def _names_event(phrase: Phrase, venue: Excerpt) -> bool:
     """Whether `venue` is like "our fair", "the Acme meeting" or "the Spring Fair on Friday"."""
     is_event = any(noun.end() == venue.end for noun in find_event_nouns(phrase.name))
-    if not is_event or is_venue(phrase.name, is_expected=True):
+    if not is_event or is_venue(phrase.name, is_expected=True) or has_street(phrase.name):
         return False
     if not phrase.name.original.islower() and phrase.name.original.split()[-1].islower():
         return True

@@ -45,6 +45,7 @@ NAMING_BEFORE = re.compile(
     r"\b"
     + join_terms(r"""
         (?:venue|address|location|place|cent(?:re|er)|room|point|spot|site) (?:is|will be)(?: now)?
+        (?:venue|address|location) remains
         (?:address|post ?code|venue|location) (?:for|of) (?:\w+ ){1,3}(?:is|will be), location are
         (?:pub|restaurant|hotel|hall|church|bar|caf[eé]|host|destination) (?:is|will be)
         we live at, booked, reserved, chosen, leaving, departs, departing, hired, secured, rented
@@ -53,7 +54,7 @@ NAMING_BEFORE = re.compile(
         (?:be|are|'re) using, scheduled, (?:location|venue) (?:\w+ ){1,3}(?:is|be)
         (?:pub|bar|restaurant|place|caf[eé]|hotel|venue|club|space) (?:called|named)
     """)
-    + r"[:;]? \Z"
+    + r"[:;]? \Z|📍 ?\[?\Z"
 )
 HOSTING_AFTER = re.compile(
     r" (?:(?:is|are|will be) (?:kindly )?hosting|will host|hosts|for hosting|is (?:our|the) venue"
@@ -75,6 +76,10 @@ DIRECTIONS_BEFORE = re.compile(
 TALK_LABEL_BEFORE = re.compile(r"\A\W{0,4}(?:talk|presentation|lecture|theme)(?: \d)? ?: \Z")
 # The ", both in " of "Monday and Friday, both in the hall"
 EVERY_DATE_BEFORE = re.compile(r"\b(?:both|all|each)(?: \w{1,10}){0,3} (?:in|at) (?:the )?\Z")
+# The words before the preposition of the place of a whole list: "all services are"
+UNIVERSAL_BEFORE = re.compile(
+    r"\b(?:all|both|each|every) (?:[\w'-]+ ){0,3}(?:are|is|be|held|takes? place|meets?) \Z"
+)
 SUGGESTION_BEFORE = re.compile(r"\b(?:how|what) \Z")
 # A line that the place on the next line completes: "It will be held at:"
 INTRODUCTION_ENDING = re.compile(
@@ -83,7 +88,7 @@ INTRODUCTION_ENDING = re.compile(
 )
 MEETING_BEFORE = re.compile(r"\b(?:meet|meeting|gather|assemble|wait|start)(?: up| us| me)? \Z")
 TRIP_BEFORE = re.compile(
-    r"\b(?:trip|visit|excursion|going|go|outing|off|directions|(?:travel|walk|head)\w*"
+    r"\b(?:trip|visit|residential|excursion|going|go|outing|off|directions|(?:travel|walk|head)\w*"
     r"|taking [\w ]{1,20}) \Z"
 )
 DEPARTURE_BEFORE = re.compile(
@@ -102,6 +107,15 @@ SUPPLY_BEFORE = re.compile(
     r"\b(?:available|on sale|sold|purchased|bought|obtained|handed in|returned|posted|displayed"
     r"|parking(?: is| will be)?|park|tickets|donations|entries|proceeds) \Z"
 )
+# The words and the preposition before the place of something else: "I work at", "proceeds go to".
+OTHER_ACTIVITY_BEFORE = re.compile(
+    r"(?:\b(?:(?:i|he|she|they) (?:live|work|stay|teach|study)s?|(?:i'm|i am)(?: staying| working)?"
+    r"|used to be(?: held)?|(?:proceeds|profits|funds|money|donations)(?: \w+){0,3}|in aid"
+    r"|(?:drop|leave|send|post|hand|return) (?:[\w']+ ){0,2}\w+s(?: off| in| back)?)"
+    r"|\Athe \w+ (?:rehears|practi[cs]|train|liv|work|teach)e?s) (?:at|in|to|of|on)\Z"
+)
+# The start of an instruction that reads like a venue's name: "Park in the Rugby Ground"
+PARKING_INSTRUCTION = re.compile(r"park (?:at|in|on|by|behind|outside) ")
 # Before a place, these make it that of an earlier or a later activity.
 OTHER_PLAN_BEFORE = compile_terms(r"""
     afterwards?, followed by, after that, then, later(?! than), beforehand, usually, normally
@@ -215,6 +229,7 @@ CONTACT_LINE = re.compile(
 # Phrases in the shape of a place that name none: "Double room", "Row F", "Grade 5".
 NON_VENUE = compile_terms(r"""
     (?:king|queen|double|twin|single|family|standard|deluxe|superior|guest|club) (?:room|bed|suite)
+    (?:conference|call|audio|phone) bridge, (?:gift|cookie|book|data) exchange, cost cent(?:re|er)
     seats?, row \w\w?, sec(?:tion)? \w+, coach \w, berth, stalls, balcony, first pitch
     gates? (?:open|close)s?, (?:\d|two|three|four|five)[ -]course
     (?:shared|google|hard|flash|test|food|blood|toy|coat|book) drive, a lot, of course
@@ -234,16 +249,17 @@ NON_VENUE = compile_terms(r"""
     (?:ages?|years?|grades?|class|bike|clause|district|train|flight|order|ref|week|round|step) \d+
     (?:chapter|module|figure|appendix|phase|page|part|item) \d+
     (?:issue|vol|version|session|day|term|series|lane|table|bus|ext|code|id) \d+
-    \d+ (?:adults?|child|children|guests?|people|players?|nights?|rooms?|tickets?|holes)
+    \d+ (?:adults?|child|children|guests?|people|players?|nights?|rooms?|tickets?|holes|beds?)
     \d+ (?:\w+ )?(?:steps|ways|tips|things|reasons|rules|lessons), stage \d+ \w+
-    \d+ (?:min|mins|minutes|hours?|days?|weeks?|years?|miles?|km|gbp|usd|eur|general|standing)
+    \d+ (?:min|mins|minutes?|hours?|days?|weeks?|years?|miles?|km|gbp|usd|eur|general|standing)
     (?:standard|daylight|summer|local|eastern|central|mountain|pacific|kingdom) time, closed
     (?:(?<=my )|(?<=the )|(?<=your ))name
 """)
 
 # An event that needs no location.
 REMOTE_EVENT = compile_terms(r"""
-    (?<!please )(?<!or )calls?(?! (?:us|the|\d|\x00|me|our)), webinar, virtual(?:ly)?, video
+    (?<!please )(?<!or )(?<!per our phone )calls?(?! (?:us|the|\d|\x00|me|our))
+    webinar, virtual(?:ly)?, video
     online (?:event|meeting|session|course), livestream, dial[ -]in, (?:the|join|joining) link
 """)
 

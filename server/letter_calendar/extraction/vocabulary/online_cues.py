@@ -7,8 +7,8 @@ from letter_calendar.extraction.patterns import compile_terms
 # Each platform's name, with its spellings in text and its host names.
 PLATFORM_TERMS = {
     "Zoom": r"zoom(?! (?:in|out)\b)",
-    "Microsoft Teams": r"(?:microsoft|ms) teams, (?:on|via|over) teams, teams (?:meeting|call|link)"
-    r", teams\.(?:microsoft|live)",
+    "Microsoft Teams": r"(?:microsoft|ms) teams, (?:on|via|over|do) teams"
+    r", teams (?:meeting|call|link), teams\.(?:microsoft|live)",
     "Google Meet": r"google meets?, meet\.google, (?<!hands.)(?:on|via) meet",
     "Google Hangouts": r"google\+? hangouts?",
     "Webex": "webex",
@@ -45,8 +45,9 @@ PLATFORM_TERMS = {
 CHAT_PLATFORMS = {"IRC", "Slack", "Discord"}
 # Wording that puts the event itself online, unlike "book online".
 ONLINE_EVENT = compile_terms(r"""
-    webinars?, webcast, live[ -]?stream(?:ed|ing)?, telehealth, telemedicine, video[ -]?conferenc\w+
-    virtual(?:ly)?(?! (?:reality|machine|memory|assistant|private|all|every|no)s?\b)
+    webinars?, webcast, live[ -]?stream(?:ed|ing)?, telehealth, telemedicine
+    video[ -]?conferenc(?:e|es|ing)(?! room), virtually(?! (?:all|every|no)\b)
+    (?<!on )(?<!about )(?<!of )virtual(?! (?:reality|machine|memory|assistant|private)s?\b)
     video (?:call|visit|session|appointment|consultation|meeting|interview|link|chat)
     (?:held|place|meet|meeting|live|is|be|are|us|join|attend|moved?|run) (?:online|remote(?:ly)?)
     online (?!safety|security|privacy|banking|shopping)(?:\w+ )?(?:event|meeting|session|course)s?

@@ -14,9 +14,10 @@ OFF_PREMISES_WORDS = compile_terms(r"""
     engineer, technician, installer, surveyor, plumber, electrician, driver, courier, crew, parcel
     deliver(?:y|ed|ing)?, your (?:home|property|address|apartment|flat|unit|house), outage, meter
     viewing, valuation, shut[ -]?off, power cut, the property
-    (?:video|phone|telephone|conference) (?:call|consultation|appointment|visit|session|interview)
-    (?:your|our) call, webinar, flight, airlines?, airways, trains?, boarding
-    (?:will|we'll) (?:call|ring|phone) you
+    (?:video|phone|telephone|conference) (?:consultation|appointment|visit|session|interview)
+    (?<!per )(?<!per our )(?:video|phone|telephone|conference|your|our) call
+    webinar, flight, airlines?, airways, trains?, boarding
+    (?:will|we'll) (?:call|ring|phone) you(?! (?:when|once|if|as soon))
 """)
 # In a journey's details, a room is a cabin and a code is a flight's number.
 JOURNEY_WORDS = compile_terms("flights?, sleeper, departs, departing, boarding, ferry, e-?tickets?")
@@ -35,7 +36,8 @@ VENUE_LIKE_EVENT = compile_ending(
 )
 # An event that has no venue: a call, or work on a service.
 VENUELESS_EVENT = compile_terms(r"""
-    (?:conference|conf\.?|phone|video|weekly|monthly|earnings|our|a|the) call, telecon\w*, webinars?
+    (?<!per )(?<!per our )(?:conference|conf\.?|phone|video|weekly|monthly|earnings|our|a|the) call
+    telecon\w*, webinars?
     webcast, (?:open|community|upstream|team|status) call, dial[ -]?in, call[ -]in, passcode
     (?:tele)?phone (?:interview|meeting|conference|appointment|consultation)
     outage, downtime, reboot(?:ed)?, unavailable

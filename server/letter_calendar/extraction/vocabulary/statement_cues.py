@@ -54,27 +54,6 @@ TRANSPARENT_HEAD = compile_terms(r"""
     diary, diaries, calendars?
 """)
 
-# The "Shah from " of "Dr Shah from Leeds University"
-ORIGIN_BEFORE = re.compile(r"\w (?:from|of) (?:the )?\Z")
-
-# "rather than in", "drinks afterwards at"
-OTHER_VENUE_BEFORE = compile_ending(r"""
-    (?:rather than|instead of|not|later|afterwards)(?: at| in)?(?: the)?
-""")
-# "I work at", "proceeds go to", "drop prizes off at"
-OTHER_ACTIVITY_BEFORE = re.compile(
-    r"\b(?:(?:i|he|she|they) (?:live|work|stay|teach|study)s?|(?:i'm|i am)(?: staying| working)?"
-    r"|used to be(?: held)?|(?:proceeds|profits|funds|money|donations)(?: \w+){0,3}|in aid"
-    r"|(?:drop|leave|send|post|hand|return) (?:[\w']+ ){0,2}\w+s(?: off| in| back)?)"
-    r" (?:at|in|to|of|on) (?:the )?\Z"
-)
-PARKING_INSTRUCTION = re.compile(r"park (?:at|in|on|by|behind|outside) ")
-# With one of these, a sentence that has neither the date nor the title gives the event's place.
-VENUE_STATEMENT_WORDS = compile_terms(r"""
-    it, it's, we, we'll, we're, us, you, you'll, i, i'll, i've, i'm, held, takes? place, venue, come
-    location, address, meet\w*, go, report, attend, arrive, gather, entrance, enter, check in, room
-""")
-
 # The words that can lead up to an event's time in a sentence that has no subject of its own.
 TIME_LEAD_WORD = re.compile(
     join_terms(

@@ -45,7 +45,7 @@ BUILDING_NOUNS = r"""
     dorms?, dormitor(?:y|ies), creamery, cidery, biergarten, bierhalle, coworking
 """
 OUTDOOR_NOUNS = r"""
-    yard, backyard, patio, rooftop, lawns?, terrace, cemetery, churchyard, estate, farm, parks?
+    yard, backyard, patio, rooftop, lawns?, terrace, cemetery, churchyard, estate, farms?, parks?
     gardens?, green, common, fields?, grounds?, rec, pitch, pitches, courts?
     (?<!trading )(?<!fast )(?<!on )track, lido, course, diamond, astro, astroturf, turf, stadium
     amphitheat(?:re|er), bowl, beach, lake, pier, jetty, harbou?r, marina, quay, wharf, docks?
@@ -60,7 +60,8 @@ OUTDOOR_NOUNS = r"""
 """
 # Often the last word of a venue's name, but as often that of something else.
 WEAK_VENUE_NOUNS = r"""
-    high, middle, junior, juniors, infants, grammar, prep, montessori, kindergarten, daycare, hs, ms
+    high, middle, junior, juniors, infants, grammar, prep, kindergarten, daycare, hs
+    (?<=\w )ms, montessori
     methodist, baptist, lutheran, presbyterian, episcopal, anglican, catholic, uniting, reformed
     rfc, fc, cc, afc, gaa, post, union, guild, forum, space, place, point, corner, stage, deck, area
     zone, site, base, camp, village, island, bay, river, creek, falls, springs, valley, canyon, peak
@@ -140,9 +141,10 @@ VAGUE_VENUE = re.compile(
         classrooms?, surgery, clinic, bar, hospital, primary, secondary, apartments?, residence
     """)
 )
-# St Anne's, All Saints, Our Lady of Lourdes
+# St Anne's, All Saints, Our Lady of Lourdes, Mt Eden
 DEDICATION = compile_terms(r"""
     (?:st\.?|saint) [a-z']+, all (?:saints|souls|hallows), holy \w+, sacred heart, lady of, trinity
+    (?:mt\.?|mount) [a-z']+
 """)
 # 18 Mercer Row, 1910 Route 9, 135 SW Alder, Seestrasse 4
 STREET_ADDRESS = re.compile(
@@ -177,7 +179,7 @@ POSTAL_CODE = re.compile(
 # E19-202, Wean 7500, EB 5C2, 32-G449
 ROOM_CODE = re.compile(
     r"(?!(?:pass|pin|id|ref|code|ext|no|order|booking|invoice|ticket|account|case|flight|quote"
-    r"|file|job|claim|policy|box|form|rfc|iso|bug|issue|project|round|week)\w* "
+    r"|file|job|claim|policy|box|form|rfc|iso|bug|issue|project|contract|round|week)\w* "
     r"|(?:mid|pre|post|late|fy)-?\d)"
     r"(?:[a-z]{2,12}[ /][a-z]?(?!(?:19|20)\d\d)|[a-z]{1,4}-?|[a-z]{2,3}[ -]?0)"
     r"\d{1,4}(?:[a-z-]\d{1,4}[a-z]?|(?<=\d\d\d)[a-z]?)"

@@ -7,23 +7,18 @@ these checks list the verbs that state one, and hold the rest.
 import re
 
 from letter_calendar.extraction.assembly.drafts import Draft
-from letter_calendar.extraction.grammar.folding import TIME_MASK
 from letter_calendar.extraction.grammar.time_mention import NOON_HOUR
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.layout.excerpts import Excerpt, list_content_words
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_address, is_venue
+from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
 from letter_calendar.extraction.titles.prose import MAX_ELLIPTICAL_WORD_COUNT
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import statement_cues
-from letter_calendar.extraction.vocabulary.date_cues import PAST_WORDS
-from letter_calendar.extraction.vocabulary.time_cues import DEPARTURE_CUE, EVENT_SUBJECT, TIME_CUE
-from letter_calendar.extraction.vocabulary.venue_nouns import CAMPUS_SITE, INSTITUTION
+from letter_calendar.extraction.vocabulary.time_cues import EVENT_SUBJECT, TIME_CUE
 
 EVENING_HOUR = 18
-# The "at the " of "at the Oak Institute"
-VENUE_PREPOSITION_BEFORE = re.compile(r"(?:\bat|\bin|@) (?:the )?\Z")
 
 YEAR = re.compile(r"(?<![\w#/-])(?:19|20)\d\d(?![\w/-])")
 # Where a second statement starts within a sentence: ", and the raffle is"
@@ -93,39 +88,6 @@ def is_title_a_complement(draft: Draft) -> bool:
         return False
     link = anchor.clause.slice(end=name.start).search(statement_cues.COMPLEMENT_LEAD)
     return link is not None and not statement_cues.TRANSPARENT_HEAD.fullmatch(link["head"])
-
-
-def is_location_incidental(draft: Draft) -> bool:
-    """Whether the place is that of a person, a time zone or another activity."""
-    analysis, span = draft.scope.analysis, draft.location.span if draft.location else None
-    if span is None:
-        return False
-    sentence, venue = analysis.get_sentence(span), analysis.get_excerpt(span)
-    before = analysis.get_text_before(span)
-    if statement_cues.OTHER_VENUE_BEFORE.search(before):
-        return True
-    if sentence.is_labelled:
-        return False
-    is_parking = not before and sentence.match(statement_cues.PARKING_INSTRUCTION)
-    if is_parking or statement_cues.OTHER_ACTIVITY_BEFORE.search(before):
-        return True
-    if is_address(venue):
-        return False
-    if venue.search(INSTITUTION) and not venue.search(CAMPUS_SITE) and not sentence.is_prose:
-        return not VENUE_PREPOSITION_BEFORE.search(before)
-    if sentence.is_prose and before.endswith(f"{TIME_MASK} ("):
-        return not is_venue(venue)
-    if sentence.is_prose and statement_cues.ORIGIN_BEFORE.search(before):
-        return not DEPARTURE_CUE.search(before)
-    lead = _find_separate_lead(span, draft)
-    if lead is None or _get_statement(sentence, span.start).has_time:
-        return False
-    is_about_event = (
-        lead.search(statement_cues.VENUE_STATEMENT_WORDS)
-        or not lead.list_content_words()
-        or _is_bare_event_noun(lead, lead.list_content_words())
-    )
-    return bool(lead.search(PAST_WORDS)) or not is_about_event
 
 
 def is_time_incidental(start: ClassifiedTime, draft: Draft) -> bool:

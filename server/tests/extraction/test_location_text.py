@@ -1,0 +1,50 @@
+import pytest
+
+from tests.extraction.emails import extract_event
+
+WHEN = "Friday 5 February at 7pm"
+QUIZ = f"The quiz is on {WHEN}"
+FORM = f"Quiz\n\nWhen: {WHEN}\nWhere:"
+
+
+def extract_location(body, **options):
+    return extract_event(body, **options).location
+
+
+def test_acronym_in_mixed_case_text_keeps_its_capitals():
+    assert extract_location(f"{QUIZ} at ORLAB.") == "ORLAB"
+
+
+@pytest.mark.parametrize(("written", "expected"), [("kb2140", "KB2140"), ("EK 4 B2", "EK 4 B2")])
+def test_room_code_is_in_capitals(written, expected):
+    assert extract_location(f"{FORM} {written}") == expected
+
+
+def test_drops_a_quotation_mark_that_has_no_partner():
+    assert extract_location(f'{FORM} Cedar Suite "B"') == "Cedar Suite B"
+
+
+def test_drops_the_preposition_of_a_time_after_a_labelled_value():
+    assert extract_location(f"{FORM} Oak Hall at 7pm") == "Oak Hall"
+
+
+def test_comma_is_followed_by_a_space():
+    assert extract_location(f"{FORM} Oak Hall,Ripon") == "Oak Hall, Ripon"
+
+
+@pytest.mark.parametrize("name", ["Fabrica.com", "US Grain Hall", "Our Redeemer's"])
+def test_name_keeps_a_word_that_is_usually_no_part_of_one(name):
+    assert extract_location(f"{QUIZ} at {name}.") == name
+
+
+def test_street_with_no_street_noun_stays_before_its_suite():
+    assert extract_location(f"Quiz, {WHEN}, 40 Larch Bank, Suite 12") == "40 Larch Bank, Suite 12"
+
+
+def test_home_is_joined_with_the_address_in_another_sentence():
+    body = f"{QUIZ} at our place. If you are new, that means 14 Mill Lane."
+    assert extract_location(body) == "Our place, 14 Mill Lane"
+
+
+def test_heading_below_a_room_is_no_part_of_it():
+    assert extract_location(f"Quiz, {WHEN}, B204\n\nBright Minds\n\nBring a pen.") == "B204"
