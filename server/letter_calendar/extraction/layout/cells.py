@@ -6,18 +6,24 @@ from dataclasses import dataclass
 
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
-from letter_calendar.extraction.vocabulary.labels import LOCATION_SYMBOLS, LabelKind, classify_label
+from letter_calendar.extraction.vocabulary.labels import (
+    LOCATION_SYMBOLS,
+    MEETING_LABEL,
+    LabelKind,
+    classify_label,
+)
 from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
 # Labels are looked for only this far into a line, which bounds the work per line.
 MAX_LABELLED_LENGTH = 600
-LOCATION_PREFIXES = tuple(LOCATION_SYMBOLS)
 SEPARATORS = " \t:?|=#]-"
 
 # A line without its indentation.
 LINE = re.compile(r"[^\n ][^\n]*")
+LOCATION_SYMBOL = re.compile(f"[{LOCATION_SYMBOLS}](?= {{0,2}}\\w)")
 # A word or a mask, which a rule of dashes lacks.
 CONTENT = re.compile(r"[\w\x00-\x03]")
+LEADING_MENTION = re.compile(r"[\x01\x02]")
 COMPANY_SUFFIX = re.compile(r" (?:ltd|inc|llc|llp|plc|co|corp)\.\Z")
 VALUE_CHARACTER = re.compile(r"[\x00-\x03\d]")
 # The "Venue: " of "Time: 7pm | Venue: Town Hall"
@@ -75,7 +81,13 @@ def _strip_label(text: str) -> str:
 
 
 def _create_cell(value: Excerpt, label: str) -> Cell:
-    return Cell(value, label, classify_label(label) if label else None)
+    """The value decides what "Pick-up" is, and a date or a time is no title."""
+    kind = classify_label(label) if label else None
+    if label and MEETING_LABEL.fullmatch(label) and not (value.has_date or value.has_time):
+        return Cell(value, label, LabelKind.LOCATION)
+    if kind is LabelKind.TITLE and value.match(LEADING_MENTION):
+        return Cell(value)
+    return Cell(value, label, kind)
 
 
 def _is_value(line: Excerpt) -> bool:
@@ -118,8 +130,11 @@ def _split_row(line: Excerpt, labels: list[str], column_labels: list[str]) -> li
 
 
 def _split_inline_labels(line: Excerpt, label_above: str) -> list[Cell]:
-    has_symbol = line.text.startswith(LOCATION_PREFIXES)
-    cells = [_create_cell(line, "where" if has_symbol else label_above)]
+    cells = [_create_cell(line, label_above)]
+    if symbol := line.search(LOCATION_SYMBOL):
+        before = line.slice(end=symbol.start())
+        cells = [_create_cell(before, label_above)] if before.search(CONTENT) else []
+        cells.append(_create_cell(line.slice(symbol.start()), "where"))
     if (lead := line.match(LOCATION_LEAD)) and not line.slice(lead.end()).original[:1].islower():
         cells = [_create_cell(line.slice(lead.end()), lead[1])]
     head = line.slice(end=min(line.end, line.start + MAX_LABELLED_LENGTH))

@@ -75,8 +75,8 @@ def _is_continuation(lines: list[str], index: int, field: str, headers: dict[str
     next_match = HEADER_LINE.match(lines[index + 1]) if index + 1 < len(lines) else None
     if next_match is None:
         return field == "other" and lines[index].startswith(" ")
-    is_address = next_match["from"] or next_match["recipients"]
-    return field != "subject" or bool(is_address or SENT_CLOCK.search(next_match.group()))
+    is_mail_field = next_match["from"] or next_match["recipients"] or next_match["other"]
+    return field != "subject" or bool(is_mail_field or SENT_CLOCK.search(next_match.group()))
 
 
 def _precedes_header(lines: list[str], index: int) -> bool:

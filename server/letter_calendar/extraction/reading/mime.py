@@ -9,13 +9,10 @@ from itertools import count
 from typing import Any
 
 from letter_calendar.extraction import limits
+from letter_calendar.extraction.reading.columns import separate_columns
 from letter_calendar.extraction.reading.html_text import convert_html
-from letter_calendar.extraction.reading.plain_text import (
-    clean_text,
-    expand_indentation,
-    remove_emphasis,
-    unwrap_flowed_text,
-)
+from letter_calendar.extraction.reading.markup import remove_markup
+from letter_calendar.extraction.reading.plain_text import clean_text, unwrap_flowed_text
 from letter_calendar.extraction.types import UnreadableItemError
 
 CALENDAR_TYPES = {"text/calendar", "text/x-vcalendar", "application/ics"}
@@ -135,7 +132,7 @@ def _collect_leaf(part: Message, content_type: str, parts: MessageParts) -> None
         text = _decode_text(part, payload)
         if str(part.get_param("format")).lower() == "flowed":
             text = unwrap_flowed_text(text, str(part.get_param("delsp")).lower() == "yes")
-        _append_text(remove_emphasis(expand_indentation(text)), parts)
+        _append_text(separate_columns(remove_markup(text)), parts)
 
 
 def _append_text(text: str, parts: MessageParts) -> None:

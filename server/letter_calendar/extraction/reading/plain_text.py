@@ -22,7 +22,10 @@ LINE_BREAKS = ("\r\n", "\r", "\u2028", "\u2029")
 # https://click.example.com/track?id=...
 LONG_URL = re.compile(rf"(https?://[^\s/<>]{{1,100}})/[^\s<>]{{{MAX_URL_LENGTH},}}")
 # [image: Logo], [cid:image001.png@01D9] and <mailto:jo@example.com>
-CLIENT_PLACEHOLDER = re.compile(r"\[(?:image|cid):[^\]\n]{0,200}\]|<(?:mailto|tel):[^>\n]{0,200}>")
+CLIENT_PLACEHOLDER = re.compile(
+    r"\[(?:(?:image|cid):[^\]\n]{0,200}|IMAGE)\]|<(?:mailto|tel):[^>\n]{0,200}>"
+    r"|<< ?(?:\.\.\.)?OLE.Obj[^>\n]{0,100}>>"
+)
 # What a mailing list's archive leaves in place of an attachment.
 SCRUBBED_ATTACHMENT = re.compile(
     r"^[> ]{0,20}-{5,20} next part -{5,20}\n.{0,80}(?:scrubbed|removed)\.{0,3}$"
@@ -48,14 +51,11 @@ PGP_FRAME = re.compile(
 )
 DOUBLE_SPACE = re.compile(r"  (?<=[\w,]  )(?=\w)")
 REPEATED_EMPTY_LINES = re.compile(r"\n\n\n+")
-INDENTATION = re.compile(r"^[ \t>]+", re.MULTILINE)
 # A full line that stops in mid-sentence, and an empty line after it.
 OPEN_LINE_BREAK = re.compile(r"^([^\n\t]{54,99}[\w,])\n\n", re.MULTILINE)
 CONTINUATION = r"(?!http|www)[a-z]"
 LOWER_CASE_PARAGRAPH = re.compile(rf"\n\n{CONTINUATION}")
 SPLIT_SENTENCE = re.compile(OPEN_LINE_BREAK.pattern + CONTINUATION, re.MULTILINE)
-# *Friday 5 May*
-EMPHASIS = re.compile(r"(?<![\w*])\*{1,2}([^\s*](?:[^*\n]|\n(?![\n*])){0,200})\*{1,2}(?!\*)")
 QUOTE_PREFIX = re.compile(r"(?: {0,4}>)+ ?")
 
 
@@ -87,18 +87,6 @@ def _unify_line_breaks(text: str) -> str:
 def _tidy_spaces(line: str) -> str:
     """Two spaces between words are a slip, unless the line aligns columns with more."""
     return line if "  " not in line or "   " in line.lstrip() else DOUBLE_SPACE.sub(" ", line)
-
-
-def expand_indentation(text: str) -> str:
-    """In plain text, a tab at the start of a line indents it and does not end a table cell."""
-    if "\t" not in text:
-        return text
-    return INDENTATION.sub(lambda match: match.group().replace("\t", "  "), text)
-
-
-def remove_emphasis(text: str) -> str:
-    """Drop the asterisks with which plain text marks bold words."""
-    return EMPHASIS.sub(r"\1", text) if "*" in text else text
 
 
 def repair_paragraphs(text: str) -> str:

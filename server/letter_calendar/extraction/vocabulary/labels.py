@@ -22,6 +22,10 @@ class LabelKind(Enum):
     OTHER = auto()
 
 
+WHEN_AND_WHERE = (
+    r"(?:(?:when|date|time) ?(?:and|&|/) ?(?:where|place|venue|location)"
+    r"|(?:where|place|venue|location) ?(?:and|&|/) ?(?:when|date|time))"
+)
 LABEL_TERMS = {
     LabelKind.TITLE: r"""
         what, what's on, title, topic, subject, re, occasion, activity, purpose, details of event
@@ -31,9 +35,9 @@ LABEL_TERMS = {
         movie, production, programme, program, workshop, lesson, tour, trip, experience, fixture
         match, game, work, description, specialty, speciality, paper, holiday
     """,
-    LabelKind.DATE: r"""
-        when, days?, appt, (?:\w+ )?dates?, (?:\w+ ){0,2}(?:date|day) ?(?:and|&|/) ?time
-        (?:when|date|time) ?(?:and|&|/) ?(?:where|place|venue|location)
+    LabelKind.DATE: rf"""
+        when, days?, appt, (?:\w+ )?dates?, (?:\w+ ){{0,2}}(?:date|day) ?(?:and|&|/) ?time
+        {WHEN_AND_WHERE}
         date of \w+, check[ -]?in, check[ -]?out, pick[ -]?up, drop[ -]?off, return, starts?, ends?
         begins, original(?:ly)?, previous(?:ly)?, new, was, now, deadline, due, rsvp(?: by)?
     """,
@@ -91,6 +95,8 @@ MAX_LABEL_LENGTH = 30
 ROUTE_KINDS = {LabelKind.ORIGIN, LabelKind.DESTINATION}
 # Labels of kind TITLE whose value is often something else.
 LOOSE_LABELS = {"type", "description", "reason", "purpose"}
+# Labels of a date or a time that can also have a location as their value.
+MEETING_LABEL = re.compile(rf"pick[ -]?up|meet|start|{WHEN_AND_WHERE}")
 LOCATION_SYMBOLS = "📍🏠🏢🏫📌"
 
 

@@ -12,7 +12,7 @@ DEPARTURE = compile_terms(r"check(?:ing)?[ -]?out, depart(?:s|ure|ing)?, leaving
 PICK_UP = compile_terms(r"pick(?:ing)?[ -]?up, collect(?:ion)?, (?:rental|hire|trip) start")
 DROP_OFF = compile_terms(r"drop(?:ping)?[ -]?off, return(?:ing)?, (?:rental|hire|trip) end")
 # An agency's "HOTEL   05MAR OAK INN", which has the last day on the next line
-HOTEL_SEGMENT = re.compile(r" {0,8}hotel {2,}\x01+ ")
+HOTEL_SEGMENT = re.compile(r" {0,8}hotel(?: {2,}|\t)\x01+ ")
 
 # One of these opens a confirmation.
 BOOKING_WORDS = compile_terms(r"""
