@@ -29,19 +29,22 @@ MAX_GREETING_WORD_COUNT = 8
 MAX_SIGN_OFF_LENGTH = 25
 # A "Thanks!" nearer the top than this opens the message rather than closing it.
 MIN_SIGN_OFF_LINE_INDEX = 3
+MAX_ABBREVIATION_LENGTH = 8
 
+# A word always follows these.
+LEADING_ABBREVIATIONS = {"vs", "v", "e.g", "i.e", "approx", "incl"}
 # The dots between a date and its entry in a list.
 DOT_LEADER = "...."
 # Below a sign-off, these start the details of the event and end the signature.
-DETAIL_LABELS = {"date", "time", "when"}
+DETAIL_KINDS = {LabelKind.DATE, LabelKind.TIME}
 # After a period, these start a sentence even if the period ends an abbreviation.
 OPENING_WORDS = (SENTENCE_WORDS | DETERMINERS) - {"a"}
 
 SENTENCE_END = re.compile(r"[.!?](?<![.!?].)[.!?]{0,8}[\"')]? +")
 WORD_SEPARATOR = re.compile(r"[\s(]")
 PARENTHESIS = re.compile(r"(?<= )\([^()]{1,80}\)")
-# The " Oliver! i" of "Performances of Oliver! include"
-EXCLAMATION_IN_NAME = re.compile(r"\w [A-Z]\w+! [a-z]\Z")
+# The "j" of "J. Smith", and the "u.s" of "U.S. Bank"
+INITIALS = re.compile(r"(?![ap]\.m)(?:[a-z]\.){0,3}[a-z]")
 # "Thank You For Booking" is in title case, but is no title.
 ADDRESSING_WORD = re.compile(r"\b(?:[Yy]ou|[Tt]hank|[Ww]e['’]|(?:is|are|has)\b)")
 VALUE_OR_LEAD_IN = re.compile(r"[\x01-\x03\t]|:\Z")
@@ -119,7 +122,7 @@ def split_sentences(text: Excerpt, subject_length: int) -> list[Sentence]:
                 is_subject=is_subject,
                 is_greeting=_is_greeting(piece),
                 is_signature=is_signature,
-                is_boilerplate="©" in piece.text or piece.search(BOILERPLATE) is not None,
+                is_boilerplate=_is_boilerplate(piece),
             )
             sentences.append(sentence)
     return sentences
@@ -160,18 +163,22 @@ def _split_line(line: Excerpt, is_one_unit: bool) -> Iterator[Excerpt]:
 
 
 def _ends_sentence(mark: Excerpt, line: Excerpt) -> bool:
-    if not mark.text.startswith("."):
-        around = mark.source.original[max(0, mark.start - 20) : mark.end + 1]
-        return not EXCLAMATION_IN_NAME.search(around)
-    if mark.text.startswith(DOT_LEADER):
-        return False
+    original = mark.source.original
+    word = WORD_SEPARATOR.split(mark.get_text_before(MAX_ABBREVIATION_LENGTH))[-1]
     next_word = mark.match_after(WORD)
+    if next_word and original[mark.end].islower():
+        # "Acme Corp. will host", "Performances of Oliver! include" and "(with a view!) on Friday"
+        is_name = original[mark.start - len(word)].isupper() and mark.start - len(word) > line.start
+        if is_name or ")" in mark.text or "." in word:
+            return False
+    if not mark.text.startswith("."):
+        return True
+    if mark.text.startswith(DOT_LEADER) or word in LEADING_ABBREVIATIONS:
+        return False
     if next_word and next_word.group() in OPENING_WORDS:
         return True
-    word = WORD_SEPARATOR.split(mark.get_text_before(8))[-1]
-    is_initial = len(word) == 1 and word.isalpha()
     is_list_number = word.isdigit() and mark.start - len(word) == line.start
-    return not (word in ABBREVIATIONS or is_initial or is_list_number)
+    return not (word in ABBREVIATIONS or INITIALS.fullmatch(word) or is_list_number)
 
 
 def _is_prose(piece: Excerpt) -> bool:
@@ -191,8 +198,15 @@ def _is_title_case(text: str) -> bool:
 
 
 def _is_detail(line: Excerpt, cells: list[Cell]) -> bool:
-    has_label = any(cell.label in DETAIL_LABELS for cell in cells)
+    has_label = any(cell.kind in DETAIL_KINDS and cell.label != "hours" for cell in cells)
     return has_label and line.search(VALUE_OR_LEAD_IN) is not None
+
+
+def _is_boilerplate(piece: Excerpt) -> bool:
+    """The reason why the reader receives a reminder can state the event."""
+    match = piece.search(BOILERPLATE)
+    is_reminder = match and "receiv" in match.group() and piece.has_date and piece.has_time
+    return "©" in piece.text or bool(match and not is_reminder)
 
 
 def _is_greeting(piece: Excerpt) -> bool:

@@ -19,8 +19,9 @@ FILE_NAME_LINE = re.compile(
     r"\.(?:docx?|xlsx?|pptx?|pdf|rtf|txt|html?|jpe?g|png|gif|zip|vcf|dat|wpd)(?: ?>>|\))?"
 )
 FOOTER_WORDS = compile_terms(r"""
-    mailing list(?= ?$), to (?:post to|be removed from|remove yourself|leave|stop receiving) th\w+
-    you are (?:currently )?subscribed, yahoo! groups, do you yahoo, list (?:archives?|info)(?=:)
+    mailing list(?= ?$), to (?:post to|be removed from|remove yourself|stop receiving) th\w+
+    to leave th\w+ (?:list|group), you are (?:currently )?subscribed
+    yahoo! groups, do you yahoo, list (?:archives?|info)(?=:)
     (?:checked|scanned) (?:by|for) (?:avg|virus\w*), virus (?:database|signature), no virus found
     (?:e-?mail|message|communication) (?:and any \w+ )?(?:is|are|may be) (?:\w+ )?confidential
     received this (?:e-?mail|message|communication) in error, begin pgp
