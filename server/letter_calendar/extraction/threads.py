@@ -33,7 +33,7 @@ from letter_calendar.extraction.types import (
     TextSpan,
 )
 from letter_calendar.extraction.undated_notes import read_undated_events
-from letter_calendar.extraction.vocabulary import doubt_cues
+from letter_calendar.extraction.vocabulary import doubt_cues, reply_cues
 
 # Replies further down a thread than this have been overtaken.
 MAX_QUOTED_COUNT = 5
@@ -219,9 +219,9 @@ def _is_answer(event: ExtractedEvent, message: Message, earlier: list[ExtractedE
         return True
     is_same_name = event.end is None and any(item.title == event.title for item in earlier)
     is_new_day = all(get_day(item.start) != event.start for item in earlier)
-    nearby = [sentence, *message.analysis.list_above(sentence, 1)]
-    is_correction = any(map(hints_at_change, nearby))
-    return is_new_day and (is_correction or (is_same_name and names_event(sentence, earlier)))
+    nearby = message.analysis.sentences[max(0, sentence.index - 1) : sentence.index + 2]
+    is_correction = sentence.search(reply_cues.SAME_TIME) or any(map(hints_at_change, nearby))
+    return is_new_day and bool(is_correction or (is_same_name and names_event(sentence, earlier)))
 
 
 def _is_unrelated_event(
@@ -267,7 +267,6 @@ def _apply_forward(
         hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES])
         for event in events
         if not event.is_all_day and event.title not in titles
-        if hold_reasons.UNCERTAIN_TITLE not in event.hold_reasons
     ]
     has_new_day = any(
         get_day(event.start) not in days

@@ -1,7 +1,7 @@
 import pytest
 
 from letter_calendar.extraction.types import ChangeKind
-from tests.extraction.emails import extract_event, list_codes, parse_moment
+from tests.extraction.emails import extract_event, extract_events, list_codes, parse_moment
 
 
 @pytest.mark.parametrize(
@@ -142,3 +142,40 @@ def test_misspelled_subject_cancels():
 def test_change_of_venue_is_held_but_moves_no_start():
     event = extract_event("Note the change of venue. The quiz is on 5 February at 7pm in Room 4.")
     assert (event.change_kind, list_codes(event)) == (None, ["possible_change"])
+
+
+@pytest.mark.parametrize(
+    "remark",
+    [
+        "Your son is moving up to the next group.",
+        "We got a table because someone must have cancelled.",
+        "There is a chance that it will be postponed.",
+        "It will be cancelled and you will be charged if you are late.",
+    ],
+)
+def test_change_verb_with_another_sense_changes_nothing(remark):
+    assert extract_event(f"The quiz is on 5 February at 7pm. {remark}").change_kind is None
+
+
+@pytest.mark.parametrize(
+    "remark", ["Note the time adjustment.", "I moved the date.", "We had to change the quiz."]
+)
+def test_remark_announces_a_move(remark):
+    event = extract_event(f"The quiz is on 5 February at 7pm. {remark}")
+    assert event.change_kind is ChangeKind.MOVED
+
+
+def test_decision_not_to_go_ahead_cancels():
+    event = extract_event("We have decided not to go ahead with the quiz on 5 February at 7pm.")
+    assert event.change_kind is ChangeKind.CANCELLED
+
+
+def test_new_date_of_a_cancelled_event_is_a_move():
+    event = extract_event("The quiz has been cancelled. It will be on 12 February at 7pm.")
+    assert event.change_kind is ChangeKind.MOVED
+
+
+def test_resumption_is_not_held_for_the_subjects_cancellation():
+    body = "The class on 20 January is cancelled. Classes resume on 27 January at 7pm."
+    _, resumption = extract_events(body, subject="Class cancelled")
+    assert "possible_change" not in list_codes(resumption)

@@ -61,3 +61,34 @@ def test_holds_an_event_whose_subject_asks_about_it():
 )
 def test_holds_a_question(body):
     assert "tentative" in list_codes(extract_event(body))
+
+
+@pytest.mark.parametrize("verb", ["would start", "may be able to run"])
+def test_holds_a_conditional_statement(verb):
+    assert "tentative" in list_codes(extract_event(WALK.replace("is", verb)))
+
+
+@pytest.mark.parametrize(
+    "lead",
+    [
+        "If you are interested come to",
+        "We would be glad if your family could attend",
+        "This will confirm",
+        "Your child will be applauded at",
+    ],
+)
+def test_files_a_polite_announcement(lead):
+    assert is_filed(extract_event(f"{lead} the bat walk on Friday 5 February at 4pm in Oak Park."))
+
+
+def test_files_an_event_whose_body_answers_the_subjects_question():
+    assert is_filed(extract_event(f"Yes, {WALK.replace('The', 'the')}.", subject="Bat walk?"))
+
+
+def test_files_an_updated_invitation():
+    assert is_filed(extract_event(f"{WALK}.", subject="Updated: Bat walk"))
+
+
+def test_holds_a_labelled_time_that_depends_on_availability():
+    body = "Bat walk\n\nWhen: Friday 5 February at 4pm (depending on availability)"
+    assert "tentative" in list_codes(extract_event(body))

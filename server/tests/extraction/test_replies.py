@@ -152,3 +152,9 @@ def test_note_settles_a_forwarded_proposal():
     body = "The concert is on 20 January at 7pm.\n\n" + format_forward(8, "How about 20 January?")
 
     assert extract_event(body, subject="Fwd: Concert").start == parse_moment("2027-01-20 19:00")
+
+
+def test_reply_with_another_day_at_the_same_time_moves_a_booking():
+    event = extract_event(f"How about 22 January, same time?{BOOKING}", subject="Re: Coffee")
+
+    assert event.start == parse_moment("2027-01-22 15:00")

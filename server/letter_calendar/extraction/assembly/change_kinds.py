@@ -36,7 +36,7 @@ def find_change_kind(scope: Scope, schedule: Schedule, title: Title) -> ChangeKi
         return ChangeKind.MOVED
     if _follows_postponement(scope):
         return ChangeKind.MOVED
-    if _stands_after_cancellation(scope):
+    if stands_after_cancellation(scope):
         return None
     radius = SOLE_CHANGE_RADIUS if scope.is_sole else CHANGE_RADIUS
     introduction = [
@@ -62,12 +62,13 @@ def _follows_postponement(scope: Scope) -> bool:
     """Whether the date is that of "The class is postponed. It will be on 8 May"."""
     sentence = scope.anchor.sentence
     return sentence.match(change_cues.SAME_EVENT_OPENING) is not None and any(
-        find_change(above) and above.search(change_cues.POSTPONEMENT_WORDS)
+        find_change(above)
+        and (sentence.text.startswith("it") or above.search(change_cues.POSTPONEMENT_WORDS))
         for above in scope.analysis.list_above(sentence, 1)
     )
 
 
-def _stands_after_cancellation(scope: Scope) -> bool:
+def stands_after_cancellation(scope: Scope) -> bool:
     """Whether the date is that of "This week is off. We resume on 8 May"."""
     anchor = scope.anchor
     above = scope.analysis.list_above(anchor.sentence, SOLE_CHANGE_RADIUS)
@@ -86,6 +87,13 @@ def _may_refer_to(sentence: Sentence, anchor: Anchor, title: Title) -> bool:
     title_words = set(list_content_words(title.text.lower()))
     if title_words.intersection(context.list_content_words()):
         return True
+    has_value = context.has_date or context.has_time
+    if (
+        has_value
+        and find_event_nouns(context)
+        and sentence.block_index != anchor.sentence.block_index
+    ):
+        return False
     if context.has_date and find_event_nouns(context) and find_event_nouns(anchor.sentence):
         return False
     if context.search(change_cues.CHANGED_THING):

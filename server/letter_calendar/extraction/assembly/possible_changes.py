@@ -1,6 +1,9 @@
 """Finds wording of a change that was assigned to no event, but may be about one."""
 
-from letter_calendar.extraction.assembly.change_kinds import is_about_other_occurrence
+from letter_calendar.extraction.assembly.change_kinds import (
+    is_about_other_occurrence,
+    stands_after_cancellation,
+)
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import list_content_words
@@ -11,7 +14,12 @@ from letter_calendar.extraction.vocabulary import change_cues, change_hints
 
 
 def has_possible_change(drafts: list[Draft], analysis: Analysis) -> bool:
-    is_unchanged = drafts and not any(draft.change_kind for draft in drafts)
+    unchanged = [draft for draft in drafts if not draft.change_kind]
+    is_unchanged = len(unchanged) == len(drafts)
+    if not unchanged:
+        return False
+    if not is_unchanged and all(stands_after_cancellation(draft.scope) for draft in unchanged):
+        return False
     title_words = {
         word for draft in drafts for word in list_content_words(draft.title.text.lower())
     }

@@ -23,7 +23,7 @@ CLAUSE_BREAK = re.compile(
     r"[;(]|, (?:and|but|so|nor)\b|\b(?:since|because|while|although|how|why|where|who)\b"
 )
 CONTRAST = re.compile(r"\b(?:but|please note|be aware|be advised)\b")
-NEXT_CLAUSE = re.compile(r"[,;](?! if| unless)| (?:and|so|-) ")
+NEXT_CLAUSE = re.compile(r"[,;](?! if| unless)| (?:and(?! you will)|so|-) ")
 
 
 def find_change(sentence: Sentence, clause: Excerpt | None = None) -> ChangeKind | None:
@@ -124,7 +124,14 @@ def _list_neighbours(dates: list[ClassifiedDate], index: int, role: DateRole) ->
         if other != index and dates[other].role is role
     }
     nearby = [other for other, distance in distances.items() if distance <= MAX_SENTENCE_DISTANCE]
-    return sorted(nearby, key=lambda other: (distances[other], abs(other - index)))
+    return sorted(
+        nearby,
+        key=lambda other: (
+            distances[other],
+            not dates[other].mention.is_calendar_date,
+            abs(other - index),
+        ),
+    )
 
 
 def _link_from_new_dates(dates: list[ClassifiedDate]) -> None:
@@ -203,5 +210,5 @@ def _link_from_old_dates(dates: list[ClassifiedDate], analysis: Analysis) -> Non
             dates[index] = replace(old, role=DateRole.EVENT)
         elif nearest and not nearest.superseded and _is_move_evident(old, nearest, analysis):
             _link_pair(dates, index, neighbours[0])
-        elif not neighbours and find_change(old.sentence):
+        elif not neighbours and any(map(find_change, (old.sentence, analysis.sentences[0]))):
             dates[index] = replace(old, role=DateRole.EVENT)

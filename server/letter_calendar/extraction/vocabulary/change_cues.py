@@ -22,10 +22,14 @@ NOT_TO_PLACE = (
     r"(?!(?:the|an?|our|morning|afternoon|evening|following|next|later|earlier|start|begin)\b"
     r"|(?:new|different|another) (?:date|day|time|slot))[a-z])"
 )
+# "Moved her up" and "moving up to Level 4" are about a pupil, and "moved upstairs" about a room.
+NOT_PROMOTION = (
+    r"(?!(?: him| her| them| you)? up\b(?! to [\x01\x02]| by| from)| \w{2,4}stairs| house)"
+)
 # "We are moving" and "Moving Friday's class" state a move; "a talk on moving house" does not.
 STATED_MOVE = (
     rf"(?<!your )(?<!the )(?:(?!\w+ing\b)|^|(?<=is )|(?<=[a']re )|(?<=[a']m )|(?<=be )){MOVE}"
-    rf"(?! \w+ minds?| on\b| in\b| house){NOT_TO_PLACE}"
+    rf"(?! \w+ minds?| on\b| in\b){NOT_PROMOTION}{NOT_TO_PLACE}"
 )
 SCHEDULED = join_terms(r"""
     on(?! sale| for), at, set, scheduled, planned, due, expected, going, happening, being
@@ -74,19 +78,26 @@ VERSION_HEADING = re.compile(
     r":?|(?:[\w/]+ ){0,3}(?:dates?|times?)\b[\w/& ]{0,25}:)"
 )
 AUXILIARY = r"(?:been|be|is|are|was|has|have|\w+'ve|\w+'s|had to|having to) (?:now |being )?"
+OUR_EVENT = (
+    rf"(?:the|our|your) (?:\w+ ){{0,2}}(?:date|day|time|meeting|appointment|{SPECIFIC})"
+    r"(?! location| room| venue)"
+)
+SHIFT_AFTER = r"(?= ?[.!]| an? | by | to | half| one| two)"
 MOVE_WORDS = compile_terms(rf"""
-    {AUXILIARY}(?:moved?|moving)(?! since| house| premises| on to| in| up a| away){NOT_TO_PLACE}
-    {AUXILIARY}(?:re-?scheduled?|re-?arranged?|re-?booked)
+    {AUXILIARY}mov(?:ed?|ing)(?! since| premises| on to| in| away){NOT_PROMOTION}{NOT_TO_PLACE}
+    {AUXILIARY}(?:re-?schedul(?:ed?|ing)|re-?arranged?|re-?booked)
     {AUXILIARY}(?:brought forward|put back|pushed back), rescheduled, rearranged
-    (?:time|date|schedule) (?:change|has changed), changed: (?:time|date)
-    (?:had|have|having|decided|forced) to (?:change|move|alter|adjust) the (?:date|day|time)
+    (?:time|date|schedule) (?:changes?|has changed|adjustment), changed: (?:time|date)
+    (?:had|have|having|decided|forced) to (?:\w+ly )?(?:change|move|alter|adjust) {OUR_EVENT}
+    (?:i|we|\w+'ve|have) (?:moved|changed) the (?:date|day|time)
     (?:date|time|day)\b[^.]{{0,50}} (?:has|have|been) changed
-    (?:appointment|booking|reservation|flight|meeting|this event)\b[^.]{{0,50}} (?:has|been) changed
+    (?:appointment|booking|reservation|flight|this event)\b[^.]{{0,50}} (?:has|been) changed
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|flight)
     change (?:of|to|in) (?:the |your )?(?:schedule|plans?)
-    (?:push|mov)(?:e|ed|ing) (?:it|this) (?:back|forward)(?= ?[.!]| an? | by | to | half| one| two)
+    (?:push|mov)(?:e|ed|ing) (?:it|this|the \w+) (?:back|forward){SHIFT_AFTER}
     (?:bringing|brought) (?:it|this) forward, putt?(?:ing)? (?:it|this) back(?= an? | by | until)
-    (?:the|an?) (?:earlier|later) (?:start |kick-?off )?time, the postponed(?=[^.]{{1,40}} will)
+    (?:the|(?<!at )an?) (?:earlier|later) (?:start |kick-?off )?time
+    the postponed(?=[^.]{{1,40}} will)
     (?:date|time|day) changed, ^\W?re-?scheduling, (?<=\w )moved(?=[!.]?$), moved(?=:)
     (?:starts?|begins?|be) (?:\w+ ){{1,3}}(?:later|earlier)(?=,? at)
     (?<!is the )new (?:date|time|start time), (?<=- )new day
@@ -109,9 +120,11 @@ OCCASION = rf"(?:{ROUTINE_NOUN}|{SPECIFIC}|talk|event|show|call)(?= (?:on )?\x01
 NO_NEW_VALUE = r"(?![^.]{0,80}\b(?:to|for|until) (?:the )?[\x01\x02]| on \x01)"
 # "The cancelled class" and "the class that was cancelled" name an earlier occasion.
 NOT_ATTRIBUTE = r"(?<!the )(?<!\ba )(?<!for )(?<!only )(?<!that was )(?<!which was )"
+# In "someone must have cancelled" and "our speaker just cancelled", a person withdrew.
+NOT_PERSON = r"(?<!\bhas )(?<!must have )(?<!someone )(?<!speaker )(?<!speaker just )"
 BOOKINGS = join_terms("rsvps, tickets, orders, seats, bookings, appointments, registrations")
 CANCELLATION_WORDS = compile_terms(rf"""
-    {NOT_ATTRIBUTE}(?<!\bhas )cancell?ed(?! {BOOKINGS})
+    {NOT_ATTRIBUTE}{NOT_PERSON}cancell?ed(?! {BOOKINGS})
     has cancell?ed(?![,.]| on| due| so), put on hold
     {NOT_ATTRIBUTE}postponed(?! from)
     (?:let's|will|\w+'ll|please) (?:cancel|postpone|scrap)(?: (?:the|our|my|this|\x01+)|(?=[.,!]|$))
@@ -121,7 +134,8 @@ CANCELLATION_WORDS = compile_terms(rf"""
     (?:remove|delete|take|strike)\b[^.]{{1,80}} (?:from|off) your (?:calendars?|diar(?:y|ies))
     (?<=[\x01\x02] )is no longer (?:needed|necessary|required), {NOT} occur(?:ring)?
     no longer available for your, can(?:no|')t go ahead(?! without)
-    (?:unable|not (?:be )?able) to (?:hold|run|host|stage) (?:the|our|this|\x01+)
+    (?:unable|(?:not|won't) (?:be )?able) to (?:hold|run|host|stage|have) (?:the|our|this|\x01+)
+    decided (?:not to (?:go ahead|hold|run|proceed)|against (?:holding|running))
     there (?:will not|won't) be (?:an?|any) (?:\w+ )?{OCCASION}
     (?:are|\w+'re) skipping
     {NOT} (?:have|having|hold|holding) (?:an? |the |our )?(?:\w+ )?{OCCASION}
@@ -172,7 +186,7 @@ THIS_WEEK = compile_terms("this week")
 CONDITION_WORDS = compile_terms(r"""
     if, unless, should (?:you|the|it|we), in (?:the )?(?:\w+ )?(?:event|case) (?:of|that), in case
     otherwise
-    (?:cancell?ation|refund|booking|our|the) policy
+    (?:cancell?ation|refund|booking|our|the) policy, (?:chance|possibility|possible|risk) that
     (?:may|might|can|could|cannot|can't|must) be, less than, fees?, charged?, within \d+ \w+
     (?<!\bi )(?<!\bwe )(?:need|wish|want|like) to (?:cancel|reschedule|change)
     hours'? notice, after \x02+

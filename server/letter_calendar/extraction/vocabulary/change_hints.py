@@ -7,14 +7,16 @@ CHANGE_HINT = compile_terms(r"""
     we regret, regret to, with regret, we(?:'re| are) (?:very |so |really )?sorry to
     can(?:no|')t go ahead, no longer(?! (?:enough|just|only|an?|the|valid|accept\w*|suffic\w+)\b)
     (?:cancell?ing|postponing|re-?scheduling|cancels|postpones)(?=[^.]{0,60}\x01)
-    apologies for (?:the|any) (?:change|confusion), (?:sorry|apolog\w+)[^.]* (?:wrong|error)
-    (?:has|have|\w+'ve|been) moved to
-    (?:have|\w+'ve) changed(?! over| since), scrapped, abandoned, suspended
+    (?:sorry|apologies) for (?:the|any) (?:change|confusion|mix-?up)
+    (?:sorry|apolog\w+)[^.]{0,100} (?:wrong|error), speaker(?: \w+)? cancell?ed
+    (?:has|have|\w+'ve|been) moved to, (?:meeting|event)\b[^.]{0,50} (?:has|been) changed
+    (?:(?:we|i|dates|times|plans|details) have|\w+'ve) changed(?! over| since| my)
+    scrapped, abandoned, suspended
     (?<!by )(?<!not a )mistake, (?:sent|booked|invited)(?: \w+){0,3} by mistake
     make that(?! clear| happen| work| possible), i meant(?! what| it), scratch that, edit(?=:)
     (?:ignore|disregard) (?:my|our|the)(?: \w+){0,2} (?:e-?mail|message|letter|note|date|time)
     (?:ignore|disregard) (?:my|our|the) (?:last|previous|earlier|above|below|invit\w+)
-    (?:start|begin|be)s? (?!\w+ed |sent |given )(?:\w+ ){1,3}(?:later|earlier)(?! in the)
+    (?:start|begin|be)s? (?!\w+ed |sent |given )(?:\w+ ){1,3}(?<!no )(?:later|earlier)(?! in the)
     (?:later|earlier) than \w+ed
     (?:have|\w+'ve|been) (?:refunded|removed), typo, oops, or rather
     \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold
@@ -23,11 +25,12 @@ CHANGE_HINT = compile_terms(r"""
     (?:venue|room|location) (?:change|has changed), change (?:of|to|in) (?:the )?(?:venue|location)
     (?:venue|room|location)\b[^.]{0,50} (?:has|have|been) changed
     canc(?:le|al+e|el+)d, post(?:[ -]po|pho)ned, re-?s[ch]{1,2}e?d(?!ul)\w{1,4}ed
+    be (?:shelved|pulled|withdrawn|deleted|dropped)(?=[.,!]|$)
     will instead, (?:whether to|option of|consider(?:ing)?|we (?:may|might)|should we) cancel\w*
     had (?:planned|hoped|intended|meant) to, no-go, ha(?:s|ve) (?:had to )?(?:withdrawn?|pulled out)
     (?<!someone )(?<!someone has )(?<!someone has just )(?:dropped|backed|pull|pulled) out
     try again (?:in|next|later|another), (?:closed|shut|off) until further notice
-    (?:lack of|not enough|insufficient|low) (?:interest|numbers|sign-?ups)
+    (?:lack of|not enough|insufficient|(?:to|of) low) (?:interest|numbers|sign-?ups)
     different (?:venue|room|location|time|day|date)(?=:| from| to), double-booked
 """)
 # These are about a plan whatever their subject. Other cues, such as "is off", have other senses.

@@ -12,10 +12,11 @@ TENTATIVE_WORDS = compile_terms(r"""
     tentative(?:ly)?(?! agenda| agreement), pencill?(?:ed|ing)?(?: \w+){0,2} in, unconfirmed
     (?:not|\w+n't|nothing(?: is|'s)?) (?:yet )?(?:been )?(?:confirmed|final|definite|set in stone)
     (?:not|\w+n't|nothing(?: is|'s)?) (?:yet )?(?:been )?(?:locked in|firm|certain|settled|100%)
-    (?:\w+'ll|will) confirm(?! that)
-    (?:yet|still|has|have|needs?|waiting (?:for|on)[^.]{1,40}) to confirm
+    (?:\w+'ll|(?<!this )will) confirm(?! that), (?:not|\w+n't) (?:yet booked|booked yet)
+    (?:yet|still|has|have|needs?|waiting (?:for|on)[^.]{1,40}) to confirm(?! your)
     subject to (?:\w+ )?(?:confirmation|approval|availability|numbers), awaiting \w+
-    (?<!the )(?<!patent )pending, wait[ -]?listed
+    (?<!the )(?<!patent )(?<!their )(?<!'s )pending(?! at| before| in)
+    wait[ -]?listed
     (?:are|you're|been \w+|are \w+ed) (?:on|to|in) (?:the|our|a) wait(?:ing)? ?list
     (?:proposed|possible|potential|suggested|candidate|likely) (?:dates?|times?|days|slots?)
     (?:date|time) (?:may|might|could) (?:still )?(?:change|move|slip)
@@ -23,14 +24,14 @@ TENTATIVE_WORDS = compile_terms(r"""
     (?:does|would|will|is) (?:that|this) (?:time |date |day )?(?:work|suit|ok|okay)[^.]{0,20}\?
     (?:would|will|is) (?:that|this) (?:time |date |day )?(?:be )?(?:ok|okay|convenient|alright)
     is (?:that|this) (?:time |date |day )?(?:any )?(?:good|fine|suitable) (?:for|with) you
-    how does (?:that|this) sound, (?:know|send(?: me| us)?|confirm) your(?: \w+'s?)? availability
+    how does (?:that|this) sound, (?:know|send(?: me| us)?|confirm|with) your(?: \w+'s?)? availab\w+
     (?:objections?|concerns?|problems?) (?:to|about|with) (?:th\w+|any of these) (?:dates?|times?)
     if (?:that|this) (?:time|date|day) (?:is no good|(?:does|is)(?: not|n't) (?:work|suit|good))
     (?:\w+'ll|will|about to) finali[sz]e (?:this|it|the (?:dates?|times?)), all but confirmed
     (?:this|it|(?:date|time)(?: and \w+)?) (?:is|are) (?:still )?(?:subject|liable) to change
     doodle(?:\.\w+| poll), when2meet
     vote (?:for|on) (?:an? |the |all |your )?(?:\w+ )?(?:dates?|times?)
-    (?:this|that|it|which) (?:may|might|could) (?:well |still |yet )?(?:change|move|slip)
+    (?:this|that|it|which) (?:may|might|could) (?:\w+ )?(?:change|move|slip)(?! for| in)
     waiting (?:to hear|for (?:\w+ ){1,3}(?:approval|confirmation|answer|go-ahead))
     for (?:it|this|the \w+) to go ahead, that(?:'s| is) (?:only )?(?:if|assuming|provided)
     (?:received|reviewing) your (?:\w+ )?request, in touch to confirm, in your (?:basket|cart)
@@ -44,7 +45,8 @@ PROPOSAL_WORDS = compile_terms(r"""
     (?:proposed|possible|potential|suggested|candidate|likely|draft)(?: \w+)? (?:dates|times|slots)
     (?:proposed|suggested|draft|provisional|tentative) (?:schedule|calendar|timetable|programme)
     (?:provisional|tentative)(?:ly)?(?: \w+)? (?:dates|times), propos(?:e|ing), how about
-    suggest(?! (?:that|you|\w+ing)\b), thinking (?:of|about), ideas(?= for|:), pencill?ed
+    (?:i|we|\w+'d|would) suggest(?! (?:that|you|\w+ing)\b)
+    thinking (?:of|about), ideas(?= for|:), pencill?ed
     (?:dates|times|days|slots) (?:under consideration|to choose from|(?:that )?(?:could|might) work)
 """)
 # Only a detail is open in "Speaker: TBC" and "tentative topics", and the event stands.
@@ -55,20 +57,25 @@ DETAIL_NOUN = compile_terms(r"""
     sponsors?, prizes?, another, others?
     (?:second|third|other|more|further|additional|lightning) talks?, talk \d, films?, opponents?
     links?, dial-in, rsvp, your (?:participation|attendance)
+    location, venue, room, (?<!your )place, space, where
 """)
-VENUE_DETAIL_NOUN = compile_terms("location, venue, room, place, where")
 SCHEDULE_NOUN = compile_terms("dates?, times?, days?, when")
 # These count only in the date's own sentence.
 HEDGE_WORDS = compile_terms(r"""
     maybe, perhaps, possibly, probably, (?<!you )might, may be(?= on| at| held| \x01), hopefully
     (?:\w+'m|\w+'re|am|are|was) thinking
-    thinking (?:of|about), leaning
-    hop(?:e|ing) to(?! see| have you| welcome), (?<!if you )could, likely, depend(?:s|ing)
-    (?:aim|shoot|try)(?:ing)? for, aiming to, targeting, considering, wonder(?:ing)? (?:if|whether)
+    (?<!after )thinking (?:of|about), leaning
+    hop(?:e|ing) to(?! see| have you| welcome), likely, depend(?:s|ing)
+    could(?! (?:use|attend|join us|come|not)\b)(?<!if you could), like to target
+    (?<!you )may be able
+    (?<!we )(?<!\bi )(?<!you )would (?:go|run|start|begin|last|take place|be (?:held|from|at))
+    (?:aim|shoot|try)(?:ing)? for, aiming to, targeting, (?<=\w )considering
+    wonder(?:ing)? (?:if|whether)
     (?:my|our|one) (?:suggestion|proposal|preference)
     should be(?= on| at| \x01), any(?:one|body) up for
     (?:i'd|i would) like to (?:meet|schedule|set up|arrange|book), (?:open|free|clear) (?:on|in) my
-    how about, what about, propos(?:es?|ing), (?<!the )proposed, suggest(?:s|ed|ing)?, let's say
+    how about, what about, propos(?:es?|ing), (?<!the )proposed(?! by)
+    suggest(?:s|ed|ing)?, let's say
     (?:trying|attempting) to (?:set|schedul|arrang|organi|get|put|find)\w*, if (?:at all )?possible
     looks like (?:it|the \w+) (?:will|is), looking to be, possible (?:meeting|call|date|time)
     (?:your|\w+'s?) availability
@@ -88,6 +95,10 @@ HEDGE_WORDS = compile_terms(r"""
 """)
 # "If we get enough teams, the quiz is on Friday"
 CONDITION_OPENING = compile_opening("if, should, once, supposing")
+# "If you are interested" is a condition on the reader's attendance, and not on the event.
+INVITATION_OPENING = compile_opening(r"""
+    if (?:you|anyone)(?:'re|'d| are| is| would)? (?:interested|plan\w*|(?:like|want|wish) to)
+""")
 # An auxiliary before its subject opens a question, with or without a question mark.
 QUESTION_OPENING = re.compile(
     r"(?:(?:hi|hey|hello|so|and|but|also|btw|ok|sorry|quick question)(?:(?: \w+)?[,:]| -)? )?(?:"
@@ -102,6 +113,7 @@ QUESTION_OPENING = re.compile(
 QUESTION_TAG = re.compile(r", (?:right|correct|yes|yeah|(?:is|are)(?:n't)? (?:it|we|you))\W{0,3}\Z")
 # Before a coming date, this gives a former plan: "The meeting was on"
 FORMER_PLAN_BEFORE = compile_ending(r"(?:was|were|had been|used to be)(?: at \x02+)? on")
+CONFIRMING_OPENING = compile_opening("yes, yep, sure, great, perfect, booked, confirmed")
 RHETORICAL_OPENING = compile_opening("why not, did you know, have you heard")
 # "If you are free" and "if you like," leave the event open; "if you like jazz" does not.
 NO_CHOICE = r"(?![^,.]{0,30}\b(?:free|available|agree|prefer|(?:like|want|wish)(?=[,.]))\b)"
@@ -121,7 +133,8 @@ DIGRESSION = re.compile(
 )
 # Any negation in the date's own clause counts, except that of "don't forget".
 NEGATION_WORDS = compile_terms(r"""
-    (?:not|cannot|\w+n't)(?! (?:forget|miss|wait|to be missed|be late)), sorry, unfortunately, sadly
+    (?:not|cannot|\w+n't)(?! (?:forget|miss|wait|to be missed|be late|sure who))(?<!who can't)
+    sorry(?! for| about|\)), unfortunately, sadly
     unable, declined, unsuccessful, for example, e\.g, missed, no need, sold out
     cancel, postpone, fully booked, scrapped, nobody, no[ -]one, withdraw\w*
     (?:(?<!drop )(?<!kick )(?<!-)(?<!signed )off|full)(?=[.,!]|$), unavailable, (?:is|be|there's) no

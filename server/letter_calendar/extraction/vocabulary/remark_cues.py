@@ -21,7 +21,7 @@ RETRACTION = compile_terms(rf"""
     {FORCED} (?:shelve|scrap|drop|pull|release|abandon|rebook|withdraw)
     (?:push|pushed|pushing|bring|brought|bringing|put|putting) {EVENT} (?:back|forward|off)
     {NOT} (?:see|take|accommodate|fit) you, sent (?:\w+ )?(?:in error|by mistake), never mind
-    please (?:ignore|disregard)(?=[.,!]|$), so no \w+(?=[.!]$)
+    please (?:ignore|disregard)(?=[.,!]|$), so no (?!presents|gifts)\w+(?=[.!]$)
     so there(?:'s| is| will be) no (?!charge|cost|parking)\w+(?=[.!]$), at (?:full )?capacity
     (?:is|are|'s|has|have) {ADVERB}(?:fully booked|sold out(?! so)|full(?=[.,!]|$)|reached capacity)
     (?:places|spaces|spots|tickets|slots) (?:are|have) (?:\w+ ){{0,2}}(?:taken|gone|filled)
@@ -59,7 +59,8 @@ DOUBT = compile_terms(rf"""
     do(?:n't| not) (?:hold|quote) (?:me|us), (?:it |all )?depends (?:if|whether)
     \x01+ is also (?:possible|an option), (?:only|just) an? (?:maybe|possibility|idea)
     if (?:we (?:get|have|find) |there(?:'s| is| are) )?(?:enough|sufficient) \w+
-    how (?:does|would) [^.]{{1,30}} (?:look|sound|work|suit), (?:how|what) about \x02+
+    how (?:does|would) (?!it work)[^.]{{1,30}} (?:look|sound|work|suit)
+    (?:how|what) about \x02+
     (?:trying|attempting) to (?:schedule|arrange), (?:based|depending) on availability
     know (?:if|whether) (?:this|that)(?: time| date| day)? (?:works|suits|will work|is convenient)
     to (?:accept|claim|take) (?:this|the|that) (?:slot|offer|place|appointment|time)
@@ -76,7 +77,7 @@ DOUBT_OPENING = compile_opening(r"""
     or (?:the (?:week|day|weekend)|next|maybe|perhaps|we could)
 """)
 # After one of these, the same words only allow for a case: "If you can't make it".
-CONDITION = compile_terms("if, unless, should you, in case, when, whether, anyone, those, who")
+CONDITION = compile_terms("if, unless, should you, in case, when(?!:), whether, anyone, those, who")
 
 # In the date's own clause: the writer reports or declines the event, and does not announce it.
 REPORTING_FRAME = compile_terms(r"""

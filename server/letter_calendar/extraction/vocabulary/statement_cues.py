@@ -5,8 +5,8 @@ import re
 from letter_calendar.extraction.patterns import compile_ending, compile_terms, join_terms
 
 PARTICIPLE = r"(?:now |just |\w{2,15}ly )?(?P<verb>\w{2,20}[^e\W]ed|\w{0,8}drawn|shut|put|taken)\b"
-# "has been shelved", "will be deleted"
-PASSIVE_PREDICATE = re.compile(rf"\b(?:is|are|was|were|be|been|being) {PARTICIPLE}")
+# "has been shelved", "is withdrawn". What "will be" done to a thing is usually the event itself.
+PASSIVE_PREDICATE = re.compile(rf"\b(?<!you have )(?:is|are|was|were|been|being) {PARTICIPLE}")
 # The "are pulling the " before a title
 PROGRESSIVE_BEFORE = re.compile(r"(?:\bare|\bam|'re|'m) (?P<verb>\w{2,20}ing) (?:the|our|my) \Z")
 # "This event has been pulled" and "we have dropped it", within this many sentences of the date.
@@ -38,7 +38,7 @@ UNCONFIRMED_STATUS = re.compile(
     r"(?!confirmed|booked|paid|accepted|approved|scheduled|active|ok|on time|going)\w"
 )
 SUBJECT_STATUS = compile_terms(r"""
-    refund\w*, failed, unsuccessful, declined, expired, (?:updated|revised|hold)(?=:)
+    refund\w*, failed, unsuccessful, declined, expired, (?:revised|hold)(?=:)
     (?:draft|proposed)(?=:|\]|\)| (?:\w+ )?(?:timetable|schedule|programme|dates?|times?|itinerary))
 """)
 FAREWELL_BEFORE = compile_ending(r"see you(?: all| there)?(?: on)?")

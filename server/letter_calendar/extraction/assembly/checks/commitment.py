@@ -38,11 +38,10 @@ def check_commitment(draft: Draft) -> Iterator[HoldReason]:
     start = draft.schedule.start
     is_time_asked = start and start.sentence is not own and _is_question(start.sentence)
     is_question = _is_question(statement) and not own.match(doubt_cues.RHETORICAL_OPENING)
-    is_subject_question = any(_is_bare_question(item) for item in subject)
+    is_answered = own.match(doubt_cues.CONFIRMING_OPENING)
+    is_subject_question = not is_answered and any(map(_is_bare_question, subject))
     is_tentative = any(_is_unconfirmed(item, draft) for item in around) or _is_proposed(scope)
-    is_hedged = statement.search(doubt_cues.HEDGE_WORDS) or (
-        statement.start == own.start and statement.match(doubt_cues.CONDITION_OPENING)
-    )
+    is_hedged = statement.search(doubt_cues.HEDGE_WORDS) or _is_conditional(statement, own)
     if is_question or is_time_asked or is_subject_question or is_tentative or is_hedged:
         yield hold_reasons.TENTATIVE
     if not draft.change_kind:
@@ -83,6 +82,13 @@ def _get_statement(anchor: Anchor) -> Excerpt:
     )
 
 
+def _is_conditional(statement: Excerpt, sentence: Sentence) -> bool:
+    has_condition = statement.start == sentence.start and sentence.match(
+        doubt_cues.CONDITION_OPENING
+    )
+    return bool(has_condition) and not sentence.match(doubt_cues.INVITATION_OPENING)
+
+
 def _is_question(text: Excerpt) -> bool:
     has_ending = text.search(QUESTION_MARK) or text.search(doubt_cues.QUESTION_TAG)
     return bool(has_ending or text.match(doubt_cues.QUESTION_OPENING))
@@ -119,5 +125,4 @@ def _is_about_detail(cue: re.Match[str], sentence: Sentence, draft: Draft) -> bo
     topic = " ".join([TOPIC_BREAK.split(before)[-1], *after.split()[:1]])
     if doubt_cues.SCHEDULE_NOUN.search(f"{topic} {cue.group()} {after}") or "?" in cue.group():
         return False
-    is_open_venue = draft.location is None and doubt_cues.VENUE_DETAIL_NOUN.search(topic)
-    return bool(is_open_venue or doubt_cues.DETAIL_NOUN.search(topic))
+    return doubt_cues.DETAIL_NOUN.search(topic) is not None

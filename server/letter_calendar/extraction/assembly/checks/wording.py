@@ -5,6 +5,7 @@ these checks list the verbs that state one, and hold the rest.
 """
 
 import re
+from itertools import islice
 
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grammar.time_mention import NOON_HOUR
@@ -36,7 +37,7 @@ def has_unknown_predicate(draft: Draft) -> bool:
     ]
     if anchor.sentence.is_prose:
         statement = _get_statement(anchor.clause, anchor.mention.span.start)
-        matches += statement.find_all(statement_cues.PASSIVE_PREDICATE)
+        matches += islice(statement.find_all(statement_cues.PASSIVE_PREDICATE), 1)
         if name and statement.overlaps(name):
             matches += statement.slice(end=name.start).find_all(statement_cues.PROGRESSIVE_BEFORE)
     return any(
