@@ -51,7 +51,10 @@ def is_item_date(draft: Draft) -> bool:
     if mention.first_date != scope.analysis.passage.reference_date:
         return False
     # A subject such as "Workshop tonight" announces an event.
-    is_announcement = sentence.is_subject and not mention.is_calendar_date
+    is_announcement = any(
+        item.sentence.is_subject and not item.mention.is_calendar_date
+        for item in (scope.anchor, *scope.anchor.repeats)
+    )
     if is_announcement or draft.change_kind or not _is_one_day(draft):
         return False
     if start is None:

@@ -1,6 +1,7 @@
 """Drops the dates that are advertised or mentioned in passing, and are not the reader's events."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.drafts import Draft
@@ -19,6 +20,8 @@ MIN_PROMOTION_PHRASE_COUNT = 2
 MIN_ORDER_PROMOTION_PHRASE_COUNT = 5
 # A printed page with this many dates is a programme, even if it carries a sponsor's advert.
 MIN_PROGRAMME_LENGTH = 4
+# A date in the body can correct the subject's by a month.
+MAX_CORRECTION = timedelta(days=31)
 
 
 @dataclass(frozen=True)
@@ -57,7 +60,11 @@ def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
         if len(anchors) > 1:
             anchors = [anchor for anchor in anchors if not is_incidental(anchor)] or anchors
     anchors = _remove_upsells(anchors, analysis)
-    in_subject = [item for item in anchors if _is_from_subject(item, analysis)]
+    in_subject = [
+        item
+        for item in anchors
+        if _is_from_subject(item, analysis) and not _is_own_topic(item, anchors)
+    ]
     has_subject_date = any(item.mention.is_calendar_date for item in in_subject)
     in_body = [
         anchor
@@ -68,9 +75,23 @@ def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:
         or anchor.times
         or anchor.date.is_new_value
     ]
-    if has_subject_date and len(in_body) == 1 and not in_body[0].date.is_new_value:
+    # An untimed date in a subject that is the day of writing dates the issue.
+    today = analysis.passage.reference_date
+    is_rival = any(item.times or item.mention.first_date > today for item in in_subject)
+    if has_subject_date and is_rival and len(in_body) == 1 and not in_body[0].date.is_new_value:
         reasons.append(hold_reasons.SUBJECT_CONFLICT)
     return Screening(in_body or anchors, reasons)
+
+
+def _is_own_topic(subject: Anchor, anchors: list[Anchor]) -> bool:
+    """Whether a subject states an event, and every other date is too late to be a correction."""
+    limit = subject.mention.first_date + MAX_CORRECTION
+    is_stated = subject.times or find_event_nouns(subject.sentence)
+    return bool(is_stated) and all(
+        item.mention.first_date > limit and not item.date.is_new_value
+        for item in anchors
+        if item is not subject
+    )
 
 
 def _is_from_subject(anchor: Anchor, analysis: Analysis) -> bool:

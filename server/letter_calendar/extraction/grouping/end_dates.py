@@ -28,8 +28,11 @@ MAX_LABEL_DISTANCE = 2
 # More words than "Event end date" before a date describe an event of its own.
 MAX_LEAD_WORD_COUNT = 3
 
-# A line that has only the link between the lines of two dates
-LINK_LINE = re.compile(r"\A\s{1,4}(?:(?:- )?to(?: -)?|until|through|-)\s{1,4}\Z")
+# The " 9am until the afternoon of " between two dates, which can be on lines of their own
+RANGE_LINK = re.compile(
+    rf"(?:,? (?:at )?{TIME_MASK}+)?\s{{1,4}}(?:(?:- )?to(?: -)?|until|through|(?<=\n)-)\s{{1,4}}"
+    r"(?:the \w+ of )?"
+)
 
 
 def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
@@ -100,7 +103,8 @@ def _has_end_date_cue(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
     )
     if _are_in_paired_columns(start, end, analysis) or _follow_paired_header(start, end, analysis):
         return True
-    if LINK_LINE.search(analysis.whole.slice(start.sentence.end, end.sentence.start).text):
+    link = analysis.whole.slice(start.mention.span.end, end.mention.span.start)
+    if RANGE_LINK.fullmatch(link.text):
         return True
     if any(
         _are_paired(start_label, end_label)
@@ -114,7 +118,7 @@ def _has_end_date_cue(start: Anchor, end: Anchor, analysis: Analysis) -> bool:
     is_paired = _are_paired(start_lead, end_lead)
     if time_mask and not start.times and _are_paired(earlier_lead, later_lead):
         return _count_days(start, end) <= MAX_PROSE_DAY_COUNT
-    if end.sentence.is_prose:
+    if end.sentence.is_prose and end.sentence is not start.sentence:
         is_paired = is_paired and _count_days(start, end) <= MAX_PROSE_DAY_COUNT
     if is_paired and (
         end.sentence.is_prose or _is_bare_label(end_lead) or _share_subject(start_lead, end_lead)

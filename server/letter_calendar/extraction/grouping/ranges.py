@@ -1,6 +1,7 @@
 """Chooses between a range of days and the dates inside it, where both describe the same thing."""
 
 from letter_calendar.extraction.grouping.anchors import Anchor
+from letter_calendar.extraction.layout.headings import is_entry
 from letter_calendar.extraction.vocabulary import date_cues, screening_cues
 
 # A longer range is a term or a season, and the dates inside it are events of their own.
@@ -25,7 +26,7 @@ def resolve_ranges(anchors: list[Anchor]) -> list[Anchor]:
         if _summarizes_journeys(whole, days):
             dropped.add(whole)
         else:
-            dropped.update(part for part in parts if _is_part(part, whole))
+            dropped.update(part for part in parts if _is_inside(part, whole) and _is_detail(part))
     return [anchor for anchor in anchors if anchor not in dropped]
 
 
@@ -36,13 +37,18 @@ def _summarizes_journeys(whole: Anchor, days: list[Anchor]) -> bool:
     return bounds <= stated and date_cues.DEPARTURE_WORDS.search(text) is not None
 
 
-def _is_part(day: Anchor, whole: Anchor) -> bool:
+def _is_inside(day: Anchor, whole: Anchor) -> bool:
     first_date, last_date = whole.mention.first_date, whole.mention.last_date
     if last_date is None or (last_date - first_date).days > MAX_EVENT_DAY_COUNT:
         return False
     bounds = (day.mention.first_date, day.mention.last_date or day.mention.first_date)
     is_same = bounds[0] == first_date and day.mention.last_date in {None, last_date}
-    is_inside = first_date <= bounds[0] and bounds[1] <= last_date and not is_same
+    return first_date <= bounds[0] and bounds[1] <= last_date and not is_same
+
+
+def _is_detail(day: Anchor) -> bool:
+    """Whether a date inside a range lacks a start time or a name that would make it an event."""
+    sentence = day.sentence
     has_start = any(item.is_main for item in day.times)
-    is_detail = (day.sentence.is_prose or bool(day.times)) and not has_start
-    return is_inside and (is_detail or day.sentence.search(screening_cues.DAY_NUMBER) is not None)
+    is_detail = (day.times or day.mention.last_date or not is_entry(sentence)) and not has_start
+    return bool(is_detail or sentence.search(screening_cues.DAY_NUMBER))

@@ -42,11 +42,10 @@ def is_relative_event(
         return True
     if not _has_event_time(anchor.times + (anchor.end.times if anchor.end else [])):
         return _is_untimed_event(anchor, selected, times, analysis)
-    if stated.is_bare_weekday and _is_habit(anchor):
-        return False
-    is_arranged = _is_named(anchor, analysis) or anchor.clause.search(plan_cues.MEETING_VERB)
-    is_stated = stated.has_day or _is_announced(anchor, analysis)
-    return bool(is_arranged) or is_stated or not _has_calendar_date(selected)
+    is_only_end = (
+        selected and not anchor.end and all(item.role is TimeRole.END for item in anchor.times)
+    )
+    return not (is_only_end or (stated.is_bare_weekday and _is_habit(anchor)))
 
 
 def _is_untimed_event(
@@ -55,10 +54,13 @@ def _is_untimed_event(
     """A day without a time in its clause needs a time below it, or an event that is ahead."""
     sentence = anchor.sentence
     is_attached = _is_beside_event_noun(anchor, analysis)
-    is_imminent = is_attached and anchor.mention.expression.day_offset in {0, 1}
+    is_near = anchor.mention.expression.day_offset in {0, 1}
+    is_imminent = is_near and (is_attached or _is_in_subject(anchor, analysis))
     is_ahead = anchor.clause.search(date_cues.FUTURE_WORDS) is not None
     is_one_day = anchor.mention.expression.modifier and not anchor.mention.last_date
-    if is_one_day and is_ahead and find_event_nouns(anchor.clause):
+    is_arranged = not selected and anchor.clause.search(plan_cues.MEETING_VERB)
+    is_today = _is_plain_today(anchor, analysis)
+    if (is_one_day and find_event_nouns(anchor.clause)) or (is_arranged and not is_today):
         return True
     if (_has_calendar_date(selected) and not is_imminent) or _is_part_of_name(anchor, analysis):
         return False
@@ -67,7 +69,7 @@ def _is_untimed_event(
         return True
     if sentence.is_subject and not selected and sentence.search(EVENT_NOUN):
         return _is_looked_ahead_to(anchor, analysis)
-    if _is_plain_today(anchor, analysis) and not is_attached:
+    if is_today and not is_attached:
         fields = analysis.list_below(sentence, MAX_NAMED_TIME_DISTANCE)
         return any(item.is_labelled and _gives_time(item, times) for item in fields)
     following = analysis.list_below(
@@ -84,8 +86,11 @@ def _has_calendar_date(anchors: list[Anchor]) -> bool:
 
 def _is_named(anchor: Anchor, analysis: Analysis) -> bool:
     """Whether a modifier, an event noun or the subject shows that one particular day is meant."""
-    if anchor.mention.expression.modifier or anchor.sentence.search(EVENT_NOUN):
-        return True
+    is_named = anchor.mention.expression.modifier or anchor.sentence.search(EVENT_NOUN)
+    return bool(is_named) or _is_in_subject(anchor, analysis)
+
+
+def _is_in_subject(anchor: Anchor, analysis: Analysis) -> bool:
     in_subject = select_within(analysis.dates, TextSpan(0, analysis.passage.subject_length))
     return any(item.first_date == anchor.mention.first_date for item in in_subject)
 

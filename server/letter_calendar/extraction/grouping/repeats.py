@@ -3,6 +3,8 @@
 from datetime import time
 from itertools import takewhile
 
+from letter_calendar.extraction.grammar.date_resolution import DateDoubt
+from letter_calendar.extraction.grammar.time_mention import TimeMention, convert_to_minutes
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.heading_order import names_entry
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
@@ -13,6 +15,8 @@ from letter_calendar.extraction.patterns import compile_opening
 MAX_ENTRY_DISTANCE = 2
 # An article gives its time within this many sentences of its date.
 MAX_TIME_DISTANCE = 6
+# A range of times further below a date can be that of a part of its event.
+MAX_HOURS_DISTANCE = 3
 
 OUTWARD_HEADING = compile_opening("out, outward, outbound")
 RETURN_HEADING = compile_opening("return, inbound")
@@ -22,10 +26,37 @@ def get_start_time(anchor: Anchor) -> time | None:
     return next((item.value for item in anchor.times if item.is_main), None)
 
 
-def is_repeat(anchor: Anchor, original: Anchor, day_count: int, analysis: Analysis) -> bool:
-    """`day_count` is the number of different days on which the passage has events."""
-    if _is_weekday_of(anchor, original) or restates_last_day(anchor, original):
+def find_original(
+    anchor: Anchor, selected: list[Anchor], day_count: int, analysis: Analysis
+) -> int | None:
+    """Return the index in `selected` of the event that `anchor` mentions again.
+
+    `day_count` is the number of different days on which the passage has events.
+    """
+
+    def rank_match(index: int) -> tuple[bool, int]:
+        original = selected[index]
+        is_other_day = original.mention.first_date != anchor.mention.first_date
+        return is_other_day, _measure_distance(anchor, original) if is_other_day else index
+
+    matches = (
+        index
+        for index, item in enumerate(selected)
+        if _is_repeat(anchor, item, day_count, analysis)
+    )
+    return min(matches, key=rank_match, default=None)
+
+
+def _measure_distance(anchor: Anchor, original: Anchor) -> int:
+    mentions = (original, *original.repeats)
+    return min(abs(item.sentence.index - anchor.sentence.index) for item in mentions)
+
+
+def _is_repeat(anchor: Anchor, original: Anchor, day_count: int, analysis: Analysis) -> bool:
+    if restates_last_day(anchor, original):
         return True
+    if _is_weekday_of(anchor, original):
+        return not _is_other_article(anchor, original, day_count, analysis)
     mention, original_mention = anchor.mention, original.mention
     if mention.first_date != original_mention.first_date:
         return False
@@ -33,7 +64,7 @@ def is_repeat(anchor: Anchor, original: Anchor, day_count: int, analysis: Analys
         return False
     if anchor.sentence.is_subject or original.date.is_new_value:
         return True
-    if _are_two_legs(anchor, original):
+    if _are_two_legs(anchor, original) or _have_separate_hours(anchor, original, analysis):
         return False
     timed = next(filter(get_start_time, (original, *original.repeats)), original)
     start_times = {get_start_time(anchor), get_start_time(timed)} - {None}
@@ -61,6 +92,24 @@ def is_in_own_article(anchor: Anchor, analysis: Analysis) -> bool:
     return sentence.has_time or any(item.has_time for item in below)
 
 
+def _have_separate_hours(first: Anchor, second: Anchor, analysis: Analysis) -> bool:
+    """Whether two paragraphs each give the day a range of times, and the ranges do not overlap."""
+    if first.sentence.block_index == second.sentence.block_index:
+        return False
+    hours = [item for anchor in (first, second) for item in _list_times(anchor, analysis)[:1]]
+    if len(hours) < 2 or not all(item.duration for item in hours):
+        return False
+    earlier, later = sorted(hours, key=lambda item: item.start)
+    return convert_to_minutes(later.start) >= earlier.end_minutes
+
+
+def _list_times(anchor: Anchor, analysis: Analysis) -> list[TimeMention]:
+    """Return the times of the anchor's clause and of the undated sentences below it."""
+    below = analysis.list_below(anchor.sentence, MAX_HOURS_DISTANCE)
+    parts = (anchor.clause, *takewhile(lambda item: not item.has_date, below))
+    return [item for part in parts for item in select_within(analysis.times, part)]
+
+
 def _are_two_legs(first: Anchor, second: Anchor) -> bool:
     """Whether two lines head the outward and the return journey of a day trip."""
     earlier, later = sorted((first.sentence, second.sentence), key=lambda item: item.index)
@@ -79,11 +128,29 @@ def restates_last_day(anchor: Anchor, original: Anchor) -> bool:
 
 def _is_weekday_of(anchor: Anchor, original: Anchor) -> bool:
     """Whether a bare "Wednesday" falls on one of the days that `original` names in full."""
-    if not anchor.mention.expression.is_bare_weekday or not original.mention.is_calendar_date:
+    mention = anchor.mention
+    is_open = mention.expression.is_bare_weekday or (
+        mention.doubt is DateDoubt.AMBIGUOUS_WEEK
+        and abs((mention.first_date - original.mention.first_date).days) <= 7
+    )
+    if not is_open or not original.mention.is_calendar_date:
         return False
     first_date = original.mention.first_date
     offset = (anchor.mention.first_date - first_date).days % 7
     return offset <= ((original.last_date or first_date) - first_date).days
+
+
+def _is_other_article(anchor: Anchor, original: Anchor, day_count: int, analysis: Analysis) -> bool:
+    """Whether a weekday with a time of its own is a further event of a newsletter."""
+    start_time = get_start_time(anchor)
+    if day_count < 2 or start_time in {None, get_start_time(original)}:
+        return False
+    is_same_day = anchor.mention.first_date == original.mention.first_date
+    if is_same_day and get_start_time(original) is None:
+        return False
+    is_near = _measure_distance(anchor, original) <= MAX_ENTRY_DISTANCE
+    is_same_block = anchor.sentence.block_index == original.sentence.block_index
+    return not (is_near or is_same_block or anchor.sentence.is_subject)
 
 
 def _is_distinct(first: Anchor, second: Anchor, analysis: Analysis) -> bool:

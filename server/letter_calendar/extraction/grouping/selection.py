@@ -12,9 +12,9 @@ from letter_calendar.extraction.grouping.multi_day import is_day_list, join_list
 from letter_calendar.extraction.grouping.ranges import resolve_ranges
 from letter_calendar.extraction.grouping.relative_days import MAX_TIME_DISTANCE, is_relative_event
 from letter_calendar.extraction.grouping.repeats import (
+    find_original,
     get_start_time,
     is_in_own_article,
-    is_repeat,
     restates_last_day,
 )
 from letter_calendar.extraction.grouping.same_day_events import split_same_day_events
@@ -36,17 +36,12 @@ def select_anchors(
     """Return the anchors in text order. A deadline is one only if the passage has no event."""
     anchors = join_listed_days(create_anchors(dates, times), analysis)
     anchors = attach_ends(join_spanning_times(anchors), analysis)
-    events = resolve_ranges([anchor for anchor in anchors if anchor.date.role is DateRole.EVENT])
+    events = resolve_ranges([item for item in anchors if item.date.role is DateRole.EVENT])
     events = [_apply_subject_date(anchor, events[0]) for anchor in events]
     day_count = len({item.mention.first_date for item in events if item.mention.is_calendar_date})
     selected: list[Anchor] = []
     for anchor in sorted(events, key=lambda item: _rank_by_detail(item, day_count, analysis)):
-        matches = (
-            index
-            for index, item in enumerate(selected)
-            if is_repeat(anchor, item, day_count, analysis)
-        )
-        if (index := next(matches, None)) is not None:
+        if (index := find_original(anchor, selected, day_count, analysis)) is not None:
             selected[index] = _add_repeat(selected[index], anchor)
         elif anchor.mention.is_calendar_date or is_relative_event(
             anchor, selected, times, analysis

@@ -101,9 +101,10 @@ def _decide_role(mention: DateMention, sentence: Sentence, analysis: Analysis) -
         return DateRole.OPENING_HOURS
     if _is_limit(before, sentence) or date_cues.DEADLINE_AFTER.match(after):
         return DateRole.DEADLINE
-    if date_cues.PERIOD_START_BEFORE.search(before) and not (
-        mention.last_date or sentence.has_time
-    ):
+    is_timed = sentence.has_time or any(
+        item.has_time and item.is_labelled for item in analysis.list_below(sentence, 1)
+    )
+    if date_cues.PERIOD_START_BEFORE.search(before) and not (mention.last_date or is_timed):
         return DateRole.PERIOD_START
     return DateRole.EVENT
 
@@ -196,6 +197,7 @@ def _is_opening_day(mention: DateMention, sentence: Sentence, analysis: Analysis
     if mention.is_calendar_date or mention.expression.modifier:
         # "From 2 August our opening hours will be 9am to 6pm"
         is_period = date_cues.PERIOD_START_BEFORE.search(analysis.get_text_before(mention.span))
-        return bool(is_period and sentence.search(date_cues.OPENING_HOURS))
+        is_season = mention.last_date and "hours" in sentence.text
+        return bool((is_period or is_season) and sentence.search(date_cues.OPENING_HOURS))
     is_closed_day = sentence.text.endswith((": closed", "\tclosed"))
     return bool(mention.last_date) or is_closed_day or is_about_opening_hours(sentence, analysis)

@@ -28,8 +28,13 @@ def is_about_opening_hours(sentence: Sentence, analysis: Analysis) -> bool:
         return False
     if WEEKDAY_RANGE.search(sentence.folded) or OPENING_HOURS.search(sentence.text):
         return True
-    return not sentence.is_prose and any(
-        OPENING_HOURS.search(above.text)
-        for above in analysis.list_above(sentence, MAX_LIST_LENGTH)
-        if not above.is_prose and above.block_index >= sentence.block_index - 1
+    if sentence.is_prose:
+        return False
+    lines = analysis.list_above(sentence, MAX_LIST_LENGTH)
+    is_next_row = any(line.has_time and WEEKDAY_RANGE.match(line.folded) for line in lines[:1])
+    return is_next_row or any(
+        OPENING_HOURS.search(line.text)
+        for line in lines
+        if not line.is_prose or line.text.endswith(":")
+        if line.block_index >= sentence.block_index - 1
     )

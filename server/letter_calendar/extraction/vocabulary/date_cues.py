@@ -29,11 +29,11 @@ STAMP_BEFORE = compile_ending(r"""
     i(?:'m| am| will be) (?:out|away|off), out of (?:the )?office, on (?:annual )?leave
     (?:cover|tariff|contract|policy|warranty) (?:starts?|begins?|ends?)(?: at)?(?: \x02+)?(?: on)?
     (?:year|period|quarter|accounts|paid(?: up)?) (?:to|ending|ended)
-    after(?: \x02+ on)?, prior to, ahead of, version, (?:take|takes|into) effect(?: on| from)?
+    after(?!,), prior to, ahead of, version, (?:take|takes|into) effect(?: on| from)?
 """)
 # The day from which goods can be had. With a time, it is usually when a person can meet.
 AVAILABLE_BEFORE = compile_ending(r"available(?: from| on)?")
-PERSON_AVAILABLE = compile_terms(r"(?:i|we|you|he|she)(?:'m|'re| am| are| is| be)? available")
+PERSON_AVAILABLE = compile_terms(r"(?:i|we|you|he|she|all)(?:'m|'re| am| are| is| be)? available")
 # "Booked on", which with today's date is a record and otherwise can be an appointment.
 RECORD_BEFORE = compile_ending(r"\w+ed (?:on|at)")
 # A postage mark or a rubber stamp, on a line of its own.
@@ -43,9 +43,9 @@ ACCOUNT_WORDS = compile_terms(r"""
     direct debit, auto-?pay, (?:will|to) be (?:charged|billed|debited|taken from|collected from)
     subscription, auto-?renew\w*, will renew, renews, your (?:free )?(?:bill|statement|plan|trial)
     interest rate, prices? (?:will )?(?:rise|increase|change|go up|begin|start|apply)
-    terms of (?:service|use), your password, sign-?in, log-?in attempt, next (?:payment|billing)
+    terms of (?:service|use), your password, (?:new|recent) sign-?in, (?:sign|log)-?in attempt
     (?:rewards?|bonus|loyalty|your|\d+) points, cancellation (?:costs?|fees?|charges?|penalty)
-    minimum payment, your balance
+    minimum payment, your balance, next (?:payment|billing)
 """)
 # Before a date, these say when the writer is absent or when something can be bought or fetched.
 AVAILABILITY_WORDS = compile_terms(r"""
@@ -174,7 +174,8 @@ HABIT_WORDS = compile_terms(r"""
 """)
 CONTRAST_WORDS = compile_terms("but, however, instead, this (?:week|month|time)")
 OPENING_HOURS = compile_terms(r"""
-    (?:opening|office|business|store|shop|kitchen|reception|cent(?:re|er)) (?:hours|times)
+    (?:opening|office|business|store|shop|kitchen|reception|cent(?:re|er)) (?:hours|times|timings)
+    (?:service|building|showroom|their|new) (?:hours|timings), we open
     (?:our|normal|regular) (?:hours|times), (?:are|is|'re|lines|office|now|desk) open(?! for| to)
     (?<!be )open (?:daily|from|every|weekdays|mon\w*|7|seven), ^(?:\w+ )?hours(?=:), ^hours
     (?:staffed|trading|season|summer|winter|holiday) hours, available (?:seven|7) days

@@ -173,9 +173,10 @@ START_END_CUES = tuple(
     (compile_terms(start_terms), compile_terms(end_terms))
     for start_terms, end_terms in (
         (r"arriv\w+, check[ -]?in", r"depart\w*, check[ -]?out, leav\w+, home, collect\w*"),
+        (r"(?:get|getting|come|coming) (?:in|down|up)", r"leav\w+, home"),
         (r"depart\w*, leav\w+", r"arriv\w+, lands?"),
         (r"pick[ -]?up, collect(?:ion)?", r"drop[ -]?off, return"),
-        (r"drop[ -]?off", r"pick[ -]?up, collect(?:ion)?, home"),
+        (r"drop(?: \w+)?[ -]?off", r"pick(?: \w+)?[ -]?up, collect(?:ion)?, home"),
         (r"entry, enter", r"exit"),
         (r"start\w*, begin\w*, commenc\w+", r"end(?:s|ing)?, finish\w*, conclu\w+, complet\w+"),
         (r"off, down, offline, unavailable", r"back (?:on|up|online), restored, ^\w+ on(?=:)"),
