@@ -83,7 +83,7 @@ def test_off_and_on_fields_are_one_event():
 @pytest.mark.parametrize(
     "body",
     [
-        f"{MEETING}.\n\nTime: 6-6.30pm Boarding; 6.30-10pm Cruise",
+        f"{MEETING}.\n\nTime: 6-6.30pm Minutes; 6.30-10pm Games",
         f"{MEETING} at 5pm.\n\nPruning (17:00-18:00)\n\n{ABSTRACT * 4}\n\nGrafting (18:00-19:00)",
         f"{MEETING} at 5pm (no later than 10pm).",
         f"{MEETING} at 7pm.\n\nA 20 minute briefing will introduce the plan.",

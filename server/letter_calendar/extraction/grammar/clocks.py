@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import IntEnum
 
 from letter_calendar.extraction.grammar.vocabulary import (
@@ -49,7 +49,7 @@ class Clock:
 
 SUFFIX = (
     r"(?P<oclock>[ ']{0,2}o'? ?clock|-?ish| uhr)?"
-    rf"(?:(?: |\n(?=[ap]\.?m))?(?P<meridiem>{MERIDIEM}|[ap]m(?=[ecmp][sd]?t\b)"
+    rf"(?:(?: |(?:\n|: ?| \.)(?=[ap]\.?m\b))?(?P<meridiem>{MERIDIEM}|[ap]m(?=[ecmp][sd]?t\b)"
     r"|noon\b|midday\b|midnight\b"
     r"|(?:(?<=12)|(?<=12 ))(?:n|nn)\b(?![.'] ?\w| [a-z]{4}))"
     r"|(?P<letter>[ap])\b|(?P<hours> ?(?:hrs|hours|h)\b)"
@@ -88,9 +88,21 @@ def find_clocks(text: str) -> list[Clock]:
     )
     clocks: list[Clock] = []
     for candidate in candidates:
-        if not clocks or candidate.span.start >= clocks[-1].span.end:
+        if clocks and _is_respelling(candidate, clocks[-1], text):
+            span = TextSpan(clocks[-1].span.start, candidate.span.end + len(")"))
+            clocks[-1] = replace(candidate, span=span)
+        elif not clocks or candidate.span.start >= clocks[-1].span.end:
             clocks.append(candidate)
     return clocks
+
+
+def _is_respelling(clock: Clock, previous: Clock, text: str) -> bool:
+    """Whether `clock` is the second half of "16:45 (4:45 PM)" or "12 (noon)"."""
+    is_enclosed = text[previous.span.end : clock.span.start] == " (" and text.startswith(
+        ")", clock.span.end
+    )
+    is_same = (clock.minutes - previous.minutes) % MINUTES_PER_HALF_DAY == 0
+    return is_enclosed and is_same and clock.is_half_day_known
 
 
 def _find_digit_clocks(text: str) -> Iterator[Clock]:

@@ -11,7 +11,7 @@ NUMBERED_NOUN_WINDOW = 12
 
 # The "Room " of "Room 12"
 NUMBERED_NOUN_BEFORE = re.compile(rf"\b{NUMBERED_NOUN} \Z")
-BETWEEN_BEFORE = re.compile(r"\b(?:between|b/w|btwn?):? (?:the (?:hours|dates) of )?\Z")
+BETWEEN_BEFORE = re.compile(r"\b(?:between|b/w|btwn?):? (?:the \w+ of |about |around )?\Z")
 # "has moved from "
 MOVED_FROM_BEFORE = re.compile(
     rf"(?<!your )(?<!the )\b{MOVE_VERB}\b(?:(?!, wh)[^.\n]){{0,70}}\bfrom (?:the )?\Z"
@@ -19,7 +19,9 @@ MOVED_FROM_BEFORE = re.compile(
 # Only after these does "until" lead to a new value.
 DELAY_VERB = re.compile(r"postpon|defer|delay|adjourn|push|put|re-?schedul")
 # The move of "moved to 3 May, from 10am to noon" is complete before the range.
-NEW_DATE_BEFORE = re.compile(rf"\b(?:to|for)\b[^.\n]{{1,30}}{DATE_MASK}[^.\n]{{0,30}} from \Z")
+NEW_DATE_BEFORE = re.compile(
+    rf"\b(?:to|for|until)\b[^.\n]{{1,30}}{DATE_MASK}[^.\n]{{0,30}} from \Z"
+)
 
 
 def is_identifier(text: str, position: int) -> bool:

@@ -25,7 +25,7 @@ class DateExpression:
     """Days after the reference date, or after the weekday if there is one."""
     annual_day: AnnualDay | None = None
     shift: relativedelta | None = None
-    """From `annual_day`: the "the Sunday after" of "the Sunday after Easter"."""
+    """From `annual_day` ("the Sunday after Easter"), or else from the reference date."""
     is_doubtful: bool = False
     """True when the words can also be something other than this date."""
 

@@ -34,7 +34,8 @@ MAX_LEADING_DAY_LENGTH = 40
 LINK = re.compile(rf" ?(?:--?|~) ?| {RANGE_WORD} |,? (?:and|or|&|\+)[ \n]|, ?| ?[&/] ?")
 # The "Mon 12 - " of "Mon 12 - Fri 16 April"
 LEADING_DAY = re.compile(
-    rf"{WEEKDAY_PREFIX}?(?:the )?(?:{NUMBER_START}|{SECOND_DAY_START}){DAY}(?:{LINK.pattern})\Z"
+    rf"{WEEKDAY_PREFIX}?(?:the )?(?:{NUMBER_START}|{SECOND_DAY_START}){DAY}"
+    rf"(?: ?\((?P<trailing_weekday>{WEEKDAY})\))?(?P<link>{LINK.pattern})\Z"
 )
 # The "-13, 2027" of "May 11-13, 2027"
 TRAILING_DAY = re.compile(
@@ -145,7 +146,7 @@ def _find_leading_days(expression: DateExpression, text: str, floor: int) -> lis
         match = LEADING_DAY.search(text, max(floor, end - MAX_LEADING_DAY_LENGTH), end)
         if not match or is_identifier(text, match.start()) or _numbers_part(match, text):
             break
-        day = _read_list_day(match, TextSpan(match.start(), match.end("day")), expression)
+        day = _read_list_day(match, TextSpan(match.start(), match.start("link")), expression)
         # In "Stage 3 - Friday 5 March", only the second number has a weekday and is a day.
         is_parallel = day.weekday is not None or days[0].weekday is None
         is_listed = ORDINAL_AND.search(match.group()) is not None

@@ -68,6 +68,7 @@ JOINED_YEAR = (
 # Wednesday the 3rd of February 2027
 DAY_MONTH = re.compile(
     rf"{DAY_START}{WEEKDAY_PREFIX}?(?:\bthe )?(?:{NUMBER_START}|{SECOND_DAY_START}){DAY}"
+    rf"(?: ?\((?P<inner_weekday>{WEEKDAY})\))?"
     r"(?:(?: day)? of |[ /-]{0,2}|(?:, ?| - |\. ?)(?=\w{3,9}[,. -]{1,3}20\d\d)"
     rf"|(?:(?<=st|nd|rd|th),|\.) (?=\w{{3,9}}{TIME_AFTER}))"
     rf"(?P<month>{MONTH})(?![a-z]|'\D)(?:\.(?= \d))?"

@@ -21,7 +21,9 @@ from letter_calendar.extraction.grammar.dependent_weekdays import (
     is_end_weekday,
     is_next_entry,
 )
-from letter_calendar.extraction.grammar.vocabulary import DAY_PART, RANGE_WORD, WEEKDAY
+from letter_calendar.extraction.grammar.relative_dates import count_days
+from letter_calendar.extraction.grammar.vocabulary import CARDINAL, DAY_PART, RANGE_WORD, WEEKDAY
+from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
 
 # A school year fits. A longer "range" is two unrelated dates.
@@ -34,6 +36,9 @@ RANGE_LINK = re.compile(
 APPOSITION_LINK = re.compile(rf"(?: {DAY_PART})?(?:'s(?= \())?[ ,(:-]{{1,3}}")
 # After "tomorrow, Wednesday", the " and Friday" that makes it a list.
 NEXT_WEEKDAY = re.compile(rf"(?:,|,? (?:and|or|&)) {WEEKDAY}\b")
+OFFSET_BEFORE = re.compile(
+    rf"\b(?P<count>\d\d?|a|{CARDINAL}) (?P<unit>day|week)s? (?P<direction>after|before) \Z"
+)
 OVERNIGHT_LINK = re.compile(
     rf",? (?:at |from )?[\d:.]{{1,5}} ?pm ?(?:-|{RANGE_WORD}) ?[\d:.]{{1,5}} ?am (?:on )?"
 )
@@ -81,8 +86,20 @@ def find_dates(text: str, reference_date: date, locale: str) -> list[DateMention
         if len(mentions) > 1 and _restates_range(mentions[-2], mentions[-1]):
             mentions.pop()
     spelled = {item.first_date for item in mentions if item.expression.month_name}
-    mentions = [_settle_order(item, spelled) for item in mentions]
+    mentions = [_apply_offset(_settle_order(item, spelled), text) for item in mentions]
     return _settle_weekday_conflicts(mentions, reference_date)
+
+
+def _apply_offset(mention: DateMention, text: str) -> DateMention:
+    """Count "three days after 12 January". The reading is doubtful, as it is often a limit."""
+    if not text.endswith(("after ", "before "), 0, mention.span.start) or mention.last_date:
+        return mention
+    match = search_before(OFFSET_BEFORE, text, mention.span.start)
+    if match is None:
+        return mention
+    offset = timedelta(days=count_days(match)) * (1 if match["direction"] == "after" else -1)
+    span, value = TextSpan(match.start(), mention.span.end), mention.first_date + offset
+    return DateMention(span, mention.expression, value, doubt=DateDoubt.AMBIGUOUS_WEEK)
 
 
 def _settle_order(mention: DateMention, spelled: set[date]) -> DateMention:

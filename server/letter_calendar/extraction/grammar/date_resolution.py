@@ -97,7 +97,8 @@ def resolve_date(expression: DateExpression, conventions: DateConventions) -> Re
         return _resolve_day(expression.day, expression.weekday, reference_date)
     if expression.weekday is not None:
         return _resolve_weekday(expression, expression.weekday, reference_date)
-    return ResolvedDate(reference_date + timedelta(days=expression.day_offset or 0))
+    offset = expression.shift or timedelta(days=expression.day_offset or 0)
+    return ResolvedDate(reference_date + offset)
 
 
 @cache

@@ -13,6 +13,7 @@ NAMED_MINUTES = {
     "a half hour": 30,
     "half hour": 30,
     "half-hour": 30,
+    "1/2 hour": 30,
     "quarter of an hour": 15,
     "a quarter of an hour": 15,
     "three quarters of an hour": 45,

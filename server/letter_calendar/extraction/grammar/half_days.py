@@ -75,6 +75,7 @@ DAYTIME_WORDS = compile_terms(r"""
     appointments?, dentist, dental, doctor, gp, clinic, surgery, hospital, scan, blood tests?
     assembly, classroom, drop[ -]?off, school (?:starts|day|trip), interview, exams?, hearing, mot
     conference, coffee, stand-?up, tee (?:time|off), parkrun, engineer, technician, inspection
+    boiler, plumber, electrician, first job, on site, deliver\w+, garage, removals
     (?:5|10)k, marathon, triathlon, fun run, shotgun
 """)
 

@@ -3,6 +3,8 @@
 import re
 from collections.abc import Iterator
 
+from dateutil.relativedelta import relativedelta
+
 from letter_calendar.extraction.grammar.date_expression import DateExpression
 from letter_calendar.extraction.grammar.vocabulary import (
     CARDINAL,
@@ -37,8 +39,8 @@ ORIGIN = rf" (?:from |after )?(?:today|{TOMORROW}|now)"
 RELATIVE_DAY = re.compile(
     rf"\b(?:(?P<day_after>(?:the )?day after )?(?P<tomorrow>{TOMORROW})(?: night|(?P<week> week))?"
     rf"|today|tonights?|(?:to|2)nite|yesterday|this (?:{DAY_PART}|eve|[ap]\.?m)"
-    rf"|(?:in |(?=\w++ [dwf]\w+{ORIGIN}))(?P<count>\d\d?|a|{CARDINAL}) "
-    rf"(?P<unit>day|week|fortnight)s?(?:'? time|(?P<origin>{ORIGIN}))?)\b"
+    rf"|(?:in |(?=\w++ [dwfm]\w+{ORIGIN}))(?P<count>\d\d?|a|{CARDINAL}) "
+    rf"(?P<unit>day|week|fortnight|month)s?(?:'? time|(?P<origin>{ORIGIN}))?)\b"
 )
 # What makes "sat" or "sun" a weekday: "Sat 7pm", "Sat. night", "7pm Sat".
 ABBREVIATION_AFTER = re.compile(rf"\.?,? (?:(?:at |@ ?|from )?\d|{DAY_PART}|{MERIDIEM}|at noon)")
@@ -71,7 +73,7 @@ def _read_relative_weekday(match: re.Match[str]) -> DateExpression:
     modifier = match["leading_week"] or match["trailing_week"] or match["modifier"]
     if modifier == "nxt" or match["week_after"] == "after next":
         modifier = "next"
-    day_offset = 7 * bool(match["week_after"]) + _count_days(match)
+    day_offset = 7 * bool(match["week_after"]) + count_days(match)
     start = match.start("weekday") if match["modifier"] == "on" else match.start()
     return DateExpression(
         span=TextSpan(start, match.end()),
@@ -82,15 +84,18 @@ def _read_relative_weekday(match: re.Match[str]) -> DateExpression:
 
 
 def _read_relative_day(match: re.Match[str]) -> DateExpression:
+    if match["unit"] == "month":
+        shift = relativedelta(months=parse_number(match["count"]))
+        return DateExpression(TextSpan(*match.span()), shift=shift, is_doubtful=True)
     if match.group() == "yesterday":
         offset = -1
     elif match["tomorrow"]:
         offset = 1 + bool(match["day_after"]) + 7 * bool(match["week"])
     else:
         is_from_tomorrow = re.search(TOMORROW, match["origin"] or "") is not None
-        offset = _count_days(match) + is_from_tomorrow
+        offset = count_days(match) + is_from_tomorrow
     return DateExpression(TextSpan(*match.span()), day_offset=offset)
 
 
-def _count_days(match: re.Match[str]) -> int:
+def count_days(match: re.Match[str]) -> int:
     return parse_number(match["count"]) * DAYS_PER_UNIT[match["unit"]] if match["count"] else 0

@@ -2,7 +2,7 @@
 
 import re
 
-from letter_calendar.extraction.grammar.clocks import Clock, ClockForm
+from letter_calendar.extraction.grammar.clocks import MINUTES_PER_HALF_DAY, Clock, ClockForm
 from letter_calendar.extraction.grammar.context import is_identifier
 from letter_calendar.extraction.grammar.folding import DATE_MASK
 from letter_calendar.extraction.grammar.vocabulary import DAY_PART, UNIT_NOUN
@@ -26,13 +26,22 @@ TIME_LEAD = compile_ending(rf"""
 # A bare number needs more: "table for 4" is no time.
 HOUR_LEAD = compile_ending(rf"""
     at, @, around, (?:at|from|until|till|til|by) about, until, till, til, say, time(?=:), make it
-    (?:come|over|round|there) for, (?<!won )(?<!lost )(?<!ed )by, (?:finished|collected) by
+    (?:come|over|round|t?here|mine|ours|yours|you) for, time of
+    (?<!won )(?<!lost )(?<!ed )by, (?:finished|collected) by
     at (?:like|around|approx\.?|approximately), (?:any ?time|come|arrive|arriving) after
     (?:finish\w*|end\w*|done|back|home|(?:runs?|go|goes) to|{DATE_MASK},?) about
     (?:{DATE_MASK}|time|doors|open|welcome|drinks|over|round),? from, doors(?: open)?
     (?:start|begin)\w* about, kick[ -]?off, ko, (?<=[,|/] )(?:show|music|starts?)
 """)
-LENGTH_LABEL = compile_ending("duration, length, (?:travel|journey|running) time(?=:)")
+# "the 2.30 matinee", "first dart 8.15"
+DOTTED_LEAD = compile_ending(r"the(?= \Z), your, our, \w+'s, first \w+")
+# What introduces a range of bare hours at the end of a phrase: "3 May at the lake, 11 to 3."
+RANGE_LEAD = re.compile(rf"(?:{DATE_MASK}[^.\n\d]{{0,60}},|\bit's|\b(?:slot|window|[ap]m)) \(?\Z")
+# Bare numbers that are further apart are more often a score than a range of hours.
+MAX_BARE_RANGE_MINUTES = 7 * 60
+LENGTH_LABEL = compile_ending(
+    "duration, length, (?:travel|journey|running|predicted|target) time(?=:), pace"
+)
 DATE_BEFORE = re.compile(rf"(?:{DATE_MASK}|days?|{DAY_PART})(?:'?s)?[ \t\n,|:()/-]{{0,4}}\Z")
 TIME_AFTER = re.compile(rf",? (?:(?:on )?{DATE_MASK}|(?:ko|kick[ -]?off|start|sharp)\b)")
 PHRASE_START = re.compile(r"(?:^|[\t\n]|[,|] ?|[.!?] )\Z")
@@ -40,8 +49,8 @@ PHRASE_START = re.compile(r"(?:^|[\t\n]|[,|] ?|[.!?] )\Z")
 HOUR_CONTINUATION = re.compile(
     rf"[.,;!?)\n\t]|$| [(|{DATE_MASK}-]| (?:on|at|in|and|or|for|if|so|then|sharp|with|as|but|to"
     r"|please|this|next|outside|instead|works|is|start|every|each|though|ok|okay|onwards?"
-    r"|when|after|before|until|till|til|ish|tops|latest|pls|by|near|over|from"
-    r"|[ecmp][sd]?t|gmt|bst|utc|ces?t|ae[sd]t|eastern|central|pacific)\b"
+    r"|when|after|before|until|till|til|ish|tops|latest|pls|by|near|over|from|that"
+    r"|[ecmp][sd]?t|gmt|bst|utc|ces?t|ae[sd]t|eastern|central|pacific|\w+ time)\b"
 )
 COMPACT_CELL_END = re.compile(r"(?!20[1-4]\d)\d{4}(?:[\t\n]|$)")
 DATED_ROW_BEFORE = re.compile(rf"{DATE_MASK}\t(?:[^\n]{{0,80}}(?:\t|, ))?\Z")
@@ -51,7 +60,7 @@ OPEN_END = re.compile(r" (?:'?till?|until) (?:late|whenever|close|\?)")
 SCRIPTURE_BOOK = compile_ending("""
     genesis, exodus, leviticus, deuteronomy, psalms, proverbs, ecclesiastes, isaiah, jeremiah, acts
     ezekiel, romans, corinthians, galatians, ephesians, philippians, colossians, thessalonians
-    hebrews, revelation
+    hebrews, revelation, psalm, john, luke, matthew
 """)
 UNIT_AFTER = re.compile(rf"(?<=\d) ?(?:{UNIT_NOUN}|m|k|x)\b")
 
@@ -68,13 +77,14 @@ def is_time(clock: Clock, text: str) -> bool:
         return False
     if text.startswith(" duration", end) and text[end - 1].isdigit():
         return False
-    if UNIT_AFTER.match(text, end) or (text[end - 1].isdigit() and is_identifier(text, start)):
+    if UNIT_AFTER.match(text, end):
         return False
+    if clock.form is ClockForm.EXPLICIT:
+        return True
+    is_named = clock.minutes % 5 == 0 and search_before(DOTTED_LEAD, text, start, LEAD_WINDOW)
     starts_phrase = search_before(PHRASE_START, text, start, LEAD_WINDOW)
-    return (
-        clock.form is ClockForm.EXPLICIT
-        or bool(starts_phrase)
-        or _has_time_context(clock, clock, text)
+    return not (text[end - 1].isdigit() and is_identifier(text, start)) and bool(
+        is_named or starts_phrase or _has_time_context(clock, clock, text)
     )
 
 
@@ -90,7 +100,8 @@ def is_time_range(first: Clock, second: Clock, text: str) -> bool:
         return True
     if _is_daytime_line(first, second, text) or "til" in text[first.span.end : second.span.start]:
         return True
-    if text.startswith("0", first.span.start) and first.minutes < second.minutes:
+    is_padded = text.startswith("0", first.span.start) and first.minutes < second.minutes
+    if is_padded or (second.has_meridiem and first.minutes % 60 == 0):
         return True
     # "6:30 - 7 networking"
     is_slot = first.form is ClockForm.EXPLICIT and not first.has_meridiem
@@ -99,8 +110,11 @@ def is_time_range(first: Clock, second: Clock, text: str) -> bool:
     is_complete = second.form is not ClockForm.BARE or HOUR_CONTINUATION.match(
         text, second.span.end
     )
-    return bool(is_complete) and (
-        first.form is not ClockForm.BARE or _has_time_context(first, second, text)
+    is_short = (second.minutes - first.minutes) % MINUTES_PER_HALF_DAY <= MAX_BARE_RANGE_MINUTES
+    return bool(is_complete) and bool(
+        first.form is not ClockForm.BARE
+        or _has_time_context(first, second, text)
+        or (is_short and search_before(RANGE_LEAD, text, first.span.start))
     )
 
 

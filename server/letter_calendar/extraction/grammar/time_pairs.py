@@ -45,7 +45,7 @@ END_HEDGE = join_terms(r"""
     sometime, just after, morning, afternoon, evening, night
 """)
 RANGE_LINK = re.compile(
-    rf"(?: start| sharp| \([a-z ]{{1,25}}\)(?= to| until| till))? {{0,4}}\n?"
+    rf"(?:\.(?= -)| start| sharp| \([a-z ]{{1,25}}\)(?= to| until| till))? {{0,4}}\n?"
     rf"(?:-{{1,3}}>?|- -|>>|[~〜～→]|(?:- ?)?{RANGE_WORD}(?: ?-)?|up ?to|untill|unitl|'till)"
     rf"\n? {{0,4}}(?:{END_HEDGE} ){{0,2}}~?"
 )
@@ -55,7 +55,7 @@ LOST_DASH = re.compile(r" {1,3}|\t")
 # 7 for 7.30pm
 ARRIVAL_LINK = re.compile(r" for (?:an? )?")
 # 2 or 3pm
-ALTERNATIVE_LINK = re.compile(r",? (?:or|and|&) ")
+ALTERNATIVE_LINK = re.compile(r",? (?:or|and|&) |/")
 PHRASE_END = re.compile(r"[.,;)\n]|$| (?:start|sharp)")
 LINE_START = re.compile(r"(?:\n|^|time:|\||\x01,?) {0,4}\Z")
 LINE_END = re.compile(r" {0,4}(?:[\n|]|$)")

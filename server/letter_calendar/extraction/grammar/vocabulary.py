@@ -64,7 +64,7 @@ NUMBERED_NOUN = join_terms(r"""
     years?, yrs?, grades?, rooms?, rm, week, term, round, level, floor, ages?, aged, pitch
     field, court, gate, platform, seats?, row, table, unit, suite, stage, chapters?, pages?, no\.
     number, version, release, section, clause, size, under, lot, ref, order, invoice, flight, route
-    scored?, won, lost, drew, issue, volume, vol\.?, psalm, john, luke, matthew, extension, ext\.?
+    scored?, won, lost, drew, issue, volume, vol\.?, extension, ext\.?, flat, apartment, apt
 """)
 # Words before which an ordinal is a rank and not a day.
 RANKED_NOUN = join_terms(r"""

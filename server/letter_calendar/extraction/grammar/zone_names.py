@@ -8,7 +8,7 @@ from letter_calendar.extraction.patterns import split_terms
 # These name a zone by themselves. People write "EST" in July too, so an abbreviation names a
 # region and not a fixed offset.
 ZONE_SPELLINGS = {
-    "UTC": "utc, gmt, z, zulu, greenwich mean time, coordinated universal time",
+    "UTC": "utc, gmt, z, zulu, greenwich mean time, coordinated universal time, universal time",
     "Europe/London": "bst, uk, british summer time",
     "Europe/Paris": "cet, cest, mest, mez, mesz, central european, central europe",
     "Europe/Athens": "eet, eest, eastern european",

@@ -14,6 +14,12 @@ from letter_calendar.extraction.grammar.zone_names import (
     map_identifiers_to_keys,
 )
 from letter_calendar.extraction.patterns import join_terms
+from letter_calendar.extraction.vocabulary.words import (
+    DETERMINERS,
+    OTHER_FUNCTION_WORDS,
+    PREPOSITIONS,
+    SENTENCE_WORDS,
+)
 
 # Without "UTC" or seconds before it, the "-10:00" of "9:00-10:00" is the end of a range.
 OFFSET_LEAD = (
@@ -43,7 +49,7 @@ REGION_AFTER_OFFSET = re.compile(
 BREAK_BEFORE_ZONE = r"\n(?=[a-z]{3}\b(?![:\t])|\w{1,8} (?:\w{1,8} )?time\b(?![:\t]))"
 # " Eastern Standard Time"
 NAMED_ZONE = re.compile(
-    rf"(?:[ \t,|(\[]{{0,3}}| - |{BREAK_BEFORE_ZONE})(?:u\.?s\.? )?"
+    rf"(?:[ \t,|(\[]{{0,3}}| - |[/-](?=[a-z]{{3}}\b)|{BREAK_BEFORE_ZONE})(?:u\.?s\.? )?"
     rf"(?P<name>{join_terms(map(re.escape, ZONE_KEYS))})"
     rf"(?P<suffix>{SEASON} time)?(?![\w']){US_AND_CANADA}[)\]]?"
 )
@@ -57,10 +63,11 @@ IDENTIFIER = re.compile(
     r"[ \t,(\[]{1,3}(?P<long>(?P<short>[a-z]{2,10}/[a-z]{2,15})(?: [a-z]{2,10})?)"
 )
 # "7pm, Central Library" and "2pm Mt Eden" name a venue and no zone.
-VENUE_CONTINUATION = re.compile(
-    r"(?:(?<=mt)\.)? "
-    r"(?!(?:on|in|at|to|for|and|via|with|or|until|if|so|today|tonight|tomorrow)\b)[a-z]"
-)
+VENUE_CONTINUATION = re.compile(r"(?:(?<=mt)\.)? (?P<word>[a-z][a-z']{0,20})")
+ZONE_FOLLOWERS = (
+    PREPOSITIONS | SENTENCE_WORDS | OTHER_FUNCTION_WORDS | DETERMINERS
+    | {"today", "tonight", "tomorrow", "works", "sounds"}
+)  # fmt: skip
 # The " 1990" of "Est. 1990"
 FOUNDING_YEAR = re.compile(r"\.? ?\d{4}")
 # "All times are", "Time zone:"
@@ -135,7 +142,8 @@ def _match_name(text: str, position: int) -> ZoneMention | None:
         return None
     is_detached = match.group().startswith(("\n", " - "))
     may_be_word = (is_detached or match["name"] in VENUE_WORDS) and not match["suffix"]
-    if may_be_word and VENUE_CONTINUATION.match(text, match.end()):
+    following = VENUE_CONTINUATION.match(text, match.end()) if may_be_word else None
+    if following and following["word"] not in ZONE_FOLLOWERS:
         return None
     if is_detached and FOUNDING_YEAR.match(text, match.end()):
         return None

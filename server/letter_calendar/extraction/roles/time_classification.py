@@ -7,6 +7,7 @@ from datetime import timedelta
 from letter_calendar.extraction.grammar.context import NEW_DATE_BEFORE
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
 from letter_calendar.extraction.grammar.time_mention import TimeMention
+from letter_calendar.extraction.grammar.vocabulary import MOVE_VERB
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.layout.sentences import Sentence
@@ -32,6 +33,10 @@ PHRASE_BREAK = re.compile(rf"[,;(|{DATE_MASK}{TIME_MASK}]")
 NEXT_TIME = re.compile(rf"(?! for )[^,]{{0,12}}{TIME_MASK}")
 # The " (doors 7pm)" of "8pm (doors 7pm)"
 TIMED_ASIDE = re.compile(rf" ?\([^(){TIME_MASK}]{{1,25}}{TIME_MASK}")
+# The rest of "your 9.15 has moved to 3 June at 10.45"
+MOVE_AFTER = re.compile(
+    rf"[^,;{TIME_MASK}]{{0,50}} {MOVE_VERB} (?:to|for) {DATE_MASK}+,? (?:at )?{TIME_MASK}"
+)
 # Only a machine's clock or a stopwatch gives the seconds.
 TIMESTAMP = re.compile(r"\d\d?:\d\d:(?!00|01|59)")
 ROLES_AFTER = (
@@ -153,6 +158,8 @@ def _is_superseded(mention: TimeMention, before: str, after: str) -> bool:
         is_replaced = after.startswith(f" to {TIME_MASK}")
         if is_replaced or " to " not in after:
             return is_replaced
+    if MOVE_AFTER.match(after):
+        return True
     return bool(change_cues.OLD_VALUE_BEFORE.search(before)) and not NEW_DATE_BEFORE.search(before)
 
 

@@ -34,7 +34,7 @@ MAX_RIVAL_DISTANCE = 3
 
 READER_ZONE = re.compile(r" (?:(?:your|my|our|their) time|for you)\b")
 # The " and " of "2pm and 6pm"
-TIME_LIST_LINK = re.compile(r",? ?(?:and|or|&|,|/) (?:again )?(?:at )?")
+TIME_LIST_LINK = re.compile(r",? ?(?:and|&|,) (?:again )?(?:at )?")
 
 
 def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
@@ -205,7 +205,10 @@ def _is_rival(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool
         return False
     clause = scope.anchor.clause
     is_later = item.value > start.value
+    is_stated_start = start.role is TimeRole.START and item.role is TimeRole.PLAIN
     if is_later and SEQUEL_WORDS.search(scope.analysis.get_text_before(item.span)):
+        return False
+    if is_later and item.sentence is start.sentence and is_stated_start:
         return False
     if clause.overlaps(item.span) or item.sentence.is_subject:
         return True

@@ -85,8 +85,9 @@ def list_superseded(times: list[ClassifiedTime], scope: Scope) -> list[Classifie
             to_old = _measure_offset(item.span, old_date.span)
             to_new = _measure_offset(item.span, scope.anchor.mention.span)
             return old_sentence is not scope.anchor.sentence or to_old <= to_new
-        is_earlier = first_new is not None and item.span.start < first_new.span.start
-        return is_earlier and item.is_main and not item.sentence.is_subject
+        if first_new is None or item.value == first_new.value or item.sentence.is_subject:
+            return False
+        return item.is_main and item.span.start < first_new.span.start
 
     return list(filter(is_superseded, times))
 

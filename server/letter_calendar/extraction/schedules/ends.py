@@ -34,9 +34,9 @@ MAX_END_DATE_DISTANCE = 6
 # The words before the two times of "from 7pm in the hall to 9pm", or of a form's two fields.
 FROM_BEFORE = re.compile(r"\bfrom:? \Z")
 # The writer can leave before the end.
-WRITER = re.compile(r"\bi\b(?! (?:expect|think|hope|aim|plan|reckon))")
+WRITER = re.compile(r"\bi\b(?! (?:expect|think|hope|aim|plan|reckon)|.{1,100}\bwe\b)")
 PASSIVE_LEAD = re.compile(r"\b(?:be|is|are|get|need|have|please)\b|'re\b")
-NEXT_DAY = re.compile(r" (?:on )?(?:the )?(?:next|following) (?:morning|day)\b")
+NEXT_DAY = re.compile(r" (?:on )?(?:the )?(?:next|following) (?:(?P<morning>morning)|day)\b")
 # After a start, this opens a range whose end was not read.
 RANGE_LINK = re.compile(r"(?: [a-z]{2,4})? (?:to|thru|through) (?:about )?[\x01\x02]")
 TO_BEFORE = re.compile(r"\b(?:to|through):? \Z")
@@ -95,10 +95,13 @@ def _is_last_part(item: ClassifiedTime, start: ClassifiedTime) -> bool:
 def _move_after(item: ClassifiedTime, start: ClassifiedTime) -> ClassifiedTime:
     """An end without am or pm is the first such time after the start."""
     value = item.value
-    if item.mention.is_half_day_stated or value > start.value or value.hour >= NOON_HOUR:
+    if item.mention.is_half_day_stated:
         return item
-    later = value.replace(hour=value.hour + NOON_HOUR)
-    return replace(item, mention=replace(item.mention, start=later))
+    if next_day := item.sentence.slice(item.span.end).match(NEXT_DAY):
+        value = value.replace(hour=value.hour % NOON_HOUR) if next_day["morning"] else value
+    elif value <= start.value and value.hour < NOON_HOUR:
+        value = value.replace(hour=value.hour + NOON_HOUR)
+    return replace(item, mention=replace(item.mention, start=value))
 
 
 def _can_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
@@ -188,7 +191,8 @@ def _has_end_role(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> 
     if item.cue.startswith("arriv"):
         return time_cues.DEPARTURE_CUE.match(start.cue) is not None
     if item.cue.startswith("clos"):
-        return has_event_as_subject(item, scope)
+        lead = scope.analysis.get_text_before(item.span)
+        return has_event_as_subject(item, scope) or lead.endswith("to close by ")
     start_lead, lead = (scope.analysis.get_text_before(each.span) for each in (start, item))
     is_next = 0 <= item.sentence.index - start.sentence.index <= 1
     return bool(is_next and FROM_BEFORE.search(start_lead) and TO_BEFORE.search(lead))

@@ -22,6 +22,8 @@ from letter_calendar.extraction.vocabulary.time_cues import EVENT_SUBJECT
 DEFAULT_LENGTH = timedelta(hours=1)
 MIN_LENGTH = timedelta(minutes=5)
 MAX_LENGTH = timedelta(hours=12)
+# A walk of up to this length is the way to an event, and not the event.
+MAX_WALK_LENGTH = timedelta(minutes=25)
 # How many sentences from the date a length without a strong cue is trusted.
 MAX_CLOSE_DISTANCE = 3
 MAX_ABSTRACT_LENGTH = 15
@@ -66,7 +68,8 @@ def _may_be_event_length(duration: DurationMention, analysis: Analysis) -> bool:
     if sentence.get_label_kind(duration.span.start) is LabelKind.LOCATION:
         return False
     is_errand = length_cues.ERRAND_WORDS.search(get_subject(before))
-    if is_errand or length_cues.OTHER_LENGTH_AFTER.match(after):
+    is_way_there = duration.length <= MAX_WALK_LENGTH and after.startswith(" walk")
+    if is_errand or is_way_there or length_cues.OTHER_LENGTH_AFTER.match(after):
         return False
     is_cued = length_cues.LENGTH_BEFORE.search(before) or length_cues.WEAK_LENGTH_BEFORE.search(
         before

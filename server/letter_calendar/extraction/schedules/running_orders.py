@@ -18,7 +18,6 @@ from letter_calendar.extraction.vocabulary.programme_cues import (
 )
 from letter_calendar.extraction.vocabulary.time_cues import (
     CLOSING_ENTRY,
-    PRELUDE_WORDS,
     SEQUEL_WORDS,
     SOCIAL_WORDS,
 )
@@ -154,14 +153,13 @@ def is_opening(item: ClassifiedTime, entries: list[ClassifiedTime]) -> bool:
 
 
 def get_opening_entry(entries: list[ClassifiedTime]) -> ClassifiedTime:
-    """The event starts with its first entry, unless that only says when the doors open."""
-    first = entries[0]
-    is_arrival = first.role is TimeRole.ARRIVAL and not (
-        first.mention.duration or PRELUDE_WORDS.match(first.cue)
+    """The event starts with its first entry that is not registration or refreshments."""
+    main_entries = (
+        item
+        for item in entries
+        if item.role is not TimeRole.ARRIVAL or SOCIAL_WORDS.match(item.cue)
     )
-    # Refreshments and a talk are too few entries for the refreshments to count as a part.
-    is_prelude = first.role is TimeRole.ARRIVAL and not SOCIAL_WORDS.match(first.cue)
-    return entries[1] if is_arrival or (is_prelude and len(entries) < MIN_ENTRY_COUNT) else first
+    return next(main_entries, entries[0])
 
 
 def add_running_order(

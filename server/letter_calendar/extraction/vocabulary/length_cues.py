@@ -23,7 +23,7 @@ LENGTH_BEFORE = compile_ending(rf"""
     (?:scheduled|booked|blocked?(?: out| off)?|set aside|reserved?|listed|budget)(?: for)?{ROUGHLY}
     (?:yours|(?:table|room|court|lane|hall|pitch)(?: back)?) for{ROUGHLY}
     (?:be|are) (?:out|there|here|with us|down|offline|unavailable) for{ROUGHLY}
-    (?:be|are) (?:in|at) (?:the )?\w+ for{ROUGHLY}
+    (?:be|are) (?:in|at) (?:the )?\w+ for{ROUGHLY}, stay(?: for)?{ROUGHLY}
     \x02+\W?(?: \(?for| and (?:will )?\w+ for)?{ROUGHLY}
 """)
 # These give the event's length only close to its date, and after a subject that is the event.

@@ -10,16 +10,18 @@ from letter_calendar.extraction.patterns import (
 )
 
 ARRIVAL_TERMS = r"""
-    (?<!the )(?<!school )(?:doors?|gates?), (?:doors?|gates?)(?= (?:will )?open)
+    (?<!the )(?<!school )(?:doors?|gates?), (?:doors?|gates?)(?=(?: \w+){0,4} open)
     arrive, arrivals?, arriving, check[ -]?in, registration, register, sign[ -]?in
     meet(?! the| and| &), (?:(?<=are )|(?<='re ))meeting at, gather\w*, assemble, warm[ -]?ups?
     (?<!will )(?<!'ll )(?<!going to )be (?:at|in), be (?:there|here)
-    report(?:ing)?(?= (?:to|at|by|for|in|time)\b|:| \Z), (?:show|turn)(?:ing)? up, there(?= by)
+    report(?:ing)?(?= (?:to|at|by|for|in|time)\b|:| \Z), (?:show|turn)(?:ing)? up, there(?= by| for)
     (?:building|venue|museum|hall|room|house|grounds?) (?:will )?opens?, come (?:early|along from)
-    drop(?:ped)?[ -]?off, lobby(?= opens?|:), boarding, refreshments, seated, call time
+    drop(?:ped)?(?:(?: \w+){1,2} |[ -])?off, lobby(?= opens?|:), boarding, refreshments, seated
+    call time
     get (?:there|here), meet(?:ing|[ -]?up)? point, rendezvous
     (?<!been )(?<!have )(?<!'ve )(?<!has )(?<!is )set[ -]?up(?! an? )
-    sign[ -]?on, packet pick[ -]?up, muster, admission from, seating, weigh[ -]?in
+    (?:^|race |safety )briefing, sign[ -]?on, packet pick[ -]?up, muster, admission from, seating
+    weigh[ -]?in
     rooms? (?:is|are|will be) (?:available|ready)
 """
 START_TERMS = r"""
@@ -41,7 +43,9 @@ END_TERMS = r"""
     check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away|out of (?:there|here))(?= by), hard stop
     vacated?, stop(?= at| by| around), call it a (?:day|night), breaks? up, lets? out
     (?:through|packed up|on your way|out of the \w+|clear the \w+)(?= by)
-    restored, (?:go|goes|going|runs?|running|continu\w+|last\w*) (?:on )?(?:to|through)(?= \Z)
+    restored
+    (?:go|goes|going|runs?|running|continu\w+|last\w*) (?:on |through )?(?:to|through)(?= \Z)
+    (?:last|run|go) no later than
 """
 UNRELATED_TERMS = r"""
     clocks?, deadline, clos(?:es?|ing), last (?:entry|orders|admission), interval, nothing to eat
@@ -63,14 +67,19 @@ DATE_SPANNING_CUE = compile_terms(r"finish\w*, ends?, deadline, clocks?")
 START_AFTER = compile_opening(r"""
     (?:race |shotgun )?start, ko, k\.o, kick[ -]?off, show, sharp, prompt, departure, tip[ -]?off
 """)
-ARRIVAL_AFTER = compile_opening(r"arrival, doors, meet, registration, check[ -]?in, warm[ -]?up")
+ARRIVAL_AFTER = compile_opening(r"""
+    arrivals?, doors, meet, registration, (?:check|sign)[ -]?in, warm[ -]?ups?, boarding, briefing
+    (?:room|building|venue) opens, open(?=,|\Z)
+""")
 END_AFTER = compile_opening(
     r"finish, ends?, close, pick[ -]?up, collection, adjourn\w*, curfew, carriages",
     separators=" \t(",
 )
 # "Not until 8pm" gives no end.
 NOT_UNTIL = re.compile(r"(?:\bnot|n't)\b[^,;]{0,30}\b(?:until|till|til) \Z")
-LIMIT_BEFORE = compile_ending("by, before, (?<!time )(?<!come )(?<!shortly )after, no later than")
+LIMIT_BEFORE = compile_ending(
+    "by, before, (?<!time )(?<!time: )(?<!come )(?<!shortly )after, no later than"
+)
 # "Collect as normal at 3.15" gives the end of the school day and not of the event.
 ROUTINE_END_WORDS = compile_terms("as (?:usual|normal|always), (?:usual|normal) time, day before")
 # What keeps hours of its own beside an event: "the bar is open until 11pm".
@@ -98,7 +107,7 @@ ARRIVAL_SUBJECT = compile_ending(r"""
 """)
 # People disagree about whether an event starts with these or after them.
 SOCIAL_TERMS = r"""
-    networking, mingl\w+, sociali[sz]ing, social (?:hour|time), (?:cocktail|happy) hour, cocktails?
+    networking, mingl\w+, sociali[sz]ing, social (?:hour|time), happy hour
     reception, (?:welcome|pre-\w+) drinks, appetizers, hors d'oeuvres, fizz, meet (?:and|&) greet
 """
 SOCIAL_WORDS = compile_terms(SOCIAL_TERMS)
@@ -133,6 +142,8 @@ INVITING_WORDS = compile_terms(r"""
     we(?:'re| are|'ll be| will be) (?:at|in|meeting)
     (?:will be|is) held, takes? place, scheduled, (?:it|this) (?:is|will be) at, it's at
 """)
+# With these, a sentence is an arrangement between the writer and the reader.
+PERSONAL_WORDS = compile_terms("you, yours?, we'll, i'll, our, booked, appointment, timings?")
 # With these, a time is the writer's own or a past one.
 ASIDE_WORDS = compile_terms("i, was, were, started, began, last (?:time|week|month|year)")
 # Who else can finish, leave or be collected at an event's end.

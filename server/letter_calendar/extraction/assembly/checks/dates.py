@@ -17,6 +17,7 @@ from letter_calendar.extraction.grammar.vocabulary import MONTH_NAMES
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.roles.dates import DateRole
+from letter_calendar.extraction.roles.opening_hours import MAX_LIST_LENGTH
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
 
@@ -116,8 +117,11 @@ def _is_week_unclear(scope: Scope) -> bool:
         return True
     if not mention.expression.is_bare_weekday:
         return False
-    # A list of weekdays can be a timetable for any week.
-    is_timetable = not scope.is_sole and not scope.anchor.sentence.is_prose
+    # A list of weekdays can be a timetable for any week, unless its heading names this one.
+    line = scope.anchor.sentence
+    is_timetable = not (scope.is_sole or line.is_prose) and not any(
+        "this week" in item.folded for item in [line, *analysis.list_above(line, MAX_LIST_LENGTH)]
+    )
     return is_timetable or any(
         doubt_cues.OTHER_WEEK.search(item.folded) for item in scope.sentences
     )

@@ -15,7 +15,11 @@ from letter_calendar.extraction.schedules.starts import MAX_PROSE_DISTANCE
 from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
 from letter_calendar.extraction.types import HoldReason
 from letter_calendar.extraction.vocabulary import doubt_cues
-from letter_calendar.extraction.vocabulary.time_cues import ASIDE_WORDS, INVITING_WORDS
+from letter_calendar.extraction.vocabulary.time_cues import (
+    ASIDE_WORDS,
+    INVITING_WORDS,
+    PERSONAL_WORDS,
+)
 
 # Few events start before this, so such a time is more often a misreading or a timestamp.
 EARLIEST_USUAL_START = time(5)
@@ -27,6 +31,8 @@ MAX_USUAL_LENGTH = timedelta(hours=16)
 MAX_USUAL_SPAN = timedelta(days=14)
 # A time more sentences from the date than this can be about another topic, whatever its words.
 MAX_TRUSTED_DISTANCE = 12
+# The only time of a personal note is trusted within this many sentences of the date.
+MAX_NOTE_DISTANCE = 3
 
 # The misread "11am-" of "TAM-3PM"
 UNREAD_START_BEFORE = re.compile(r"\b\w{0,2}[ap]m-\Z")
@@ -115,6 +121,8 @@ def _is_agenda_time(start: ClassifiedTime, scope: Scope) -> bool:
 def _is_about_event(start: ClassifiedTime, draft: Draft) -> bool:
     """The further a time is from the date, the more its own words must tie it to the event."""
     scope, sentence = draft.scope, start.sentence
+    if _is_only_time_of_note(start, draft):
+        return True
     if wording.is_time_incidental(start, draft) and not start.mention.arrival:
         return False
     if not draft.schedule.is_start_remote and _is_beside_date(start, scope):
@@ -128,6 +136,16 @@ def _is_about_event(start: ClassifiedTime, draft: Draft) -> bool:
     if not scope.is_sole:
         return is_stated and sentence.block_index == scope.anchor.sentence.block_index
     return is_stated or sentence.search(INVITING_WORDS) is not None
+
+
+def _is_only_time_of_note(start: ClassifiedTime, draft: Draft) -> bool:
+    """With one event and one time, "I'll fetch them at 9.30" needs no word of the event's name."""
+    scope, schedule = draft.scope, draft.schedule
+    used_spans = {item.span for item in (start, schedule.end, schedule.arrival) if item}
+    is_only = len(scope.analysis.times) == len(used_spans) and scope.is_sole
+    if not is_only or scope.measure_distance(start.sentence) > MAX_NOTE_DISTANCE:
+        return False
+    return start.is_main and start.sentence.search(PERSONAL_WORDS) is not None
 
 
 def _is_beside_date(start: ClassifiedTime, scope: Scope) -> bool:

@@ -1,0 +1,83 @@
+from datetime import UTC, date, datetime, time
+
+import pytest
+
+from tests.extraction.emails import extract_event, list_codes, parse_moment
+
+PICNIC = "The choir picnic is on 6 February"
+
+
+def read_hours(detail):
+    event = extract_event(f"{PICNIC}{detail}")
+    return event.start.time(), event.end and event.end.time()
+
+
+@pytest.mark.parametrize(
+    "detail",
+    [
+        " at Birch Lake, 11 to 3.",
+        ". It's 11-3 at the lake.",
+        " between about 11:00 and 15:00.",
+        ", 11am. - 3pm",
+        " from 11:00 (11am) to 15:00 (3pm).",
+        " from 11-3 our time.",
+    ],
+)
+def test_reads_a_range_in(detail):
+    assert read_hours(detail) == (time(11), time(15))
+
+
+def test_score_after_a_date_is_no_range():
+    assert extract_event(f"{PICNIC}, weather permitting, 3-2.").is_all_day
+
+
+@pytest.mark.parametrize(
+    "detail",
+    [
+        ", the 10.30 sitting.",
+        ". First pitch 10:30.",
+        " at 10:30 .am",
+        "\nTime: after 10.30am",
+    ],
+)
+def test_reads_a_start_in(detail):
+    assert read_hours(detail) == (time(10, 30), None)
+
+
+def test_predicted_race_time_is_no_time_of_day():
+    event = extract_event("Predicted time: 1:50\nRace date: 6 February\nStart time: 9:30am")
+
+    assert "several_times" not in list_codes(event)
+
+
+@pytest.mark.parametrize(
+    "detail", ["11am/cst", "5pm-GMT", "5pm Universal Time", "11am Central because of the clinic"]
+)
+def test_reads_a_zone_in(detail):
+    event = extract_event(f"The planning call is on 3 February at {detail}.", locale="en-US")
+
+    assert event.start == datetime(2027, 2, 3, 17, tzinfo=UTC)
+
+
+def test_reads_weekdays_inside_a_range_of_dates():
+    event = extract_event("The book fair runs from 6th (Sat) to 8th (Mon) Feb 2027.")
+
+    assert (event.start, event.end) == (date(2027, 2, 6), date(2027, 2, 9))
+
+
+@pytest.mark.parametrize(
+    ("offset", "expected"),
+    [
+        ("in two months", "2027-03-11"),
+        ("three days after 12 February", "2027-02-15"),
+        ("a week before 12 February", "2027-02-05"),
+    ],
+)
+def test_counts_an_offset(offset, expected):
+    event = extract_event(f"Your check-up is {offset} at 10am.")
+
+    assert event.start == parse_moment(f"{expected} 10:00")
+
+
+def test_holds_an_offset_in_months():
+    assert "ambiguous_week" in list_codes(extract_event("Your check-up is in two months at 10am."))
