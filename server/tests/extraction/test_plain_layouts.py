@@ -4,7 +4,7 @@ import pytest
 
 from letter_calendar.extraction.reading.columns import separate_columns
 from letter_calendar.extraction.reading.markup import remove_markup
-from tests.extraction.emails import extract_event, parse_moment
+from tests.extraction.emails import extract_event, extract_events, parse_moment
 
 
 @pytest.mark.parametrize(
@@ -61,3 +61,8 @@ def test_wrapped_subject_of_a_quoted_header_is_not_body_text():
     )
     event = extract_event(body, subject="FW: Budget meeting")
     assert (event.start, event.location) == (parse_moment("2027-02-05 14:00"), None)
+
+
+def test_last_cell_of_an_away_fixture_is_its_venue():
+    body = "6 Feb\t9am\tvs Otters\tElm Park\n13 Feb\t9am\tat Ashby\tKiln Meadow"
+    assert extract_events(body)[1].location == "Kiln Meadow"

@@ -44,3 +44,12 @@ def test_wrapped_line_is_joined(text):
 def test_timed_entry_that_ends_like_a_phrase_is_not_joined():
     text = "9:00 Welcome and coffee in the Garden Room\n9:30 Tour"
     assert list_sentences(text) == text.split("\n")
+
+
+def test_letter_of_a_room_can_end_a_sentence():
+    assert list_sentences("Meet in Room B. Bring a pen.") == ["Meet in Room B.", "Bring a pen."]
+
+
+def test_timed_entry_below_a_sign_off_is_no_signature():
+    text = "Hello,\nSee you on Friday.\nIt will be fun.\nThanks\n\n6:00pm - Welcome"
+    assert not analyze_passage(Passage(text, TODAY), "en-GB").sentences[-1].is_signature

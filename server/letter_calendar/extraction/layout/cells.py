@@ -24,6 +24,7 @@ LOCATION_SYMBOL = re.compile(f"[{LOCATION_SYMBOLS}](?= {{0,2}}\\w)")
 # A word or a mask, which a rule of dashes lacks.
 CONTENT = re.compile(r"[\w\x00-\x03]")
 LEADING_MENTION = re.compile(r"[\x01\x02]")
+FIXTURE_SIDE = re.compile(r"(?:vs\.?|at|@) (?=\w)")
 COMPANY_SUFFIX = re.compile(r" (?:ltd|inc|llc|llp|plc|co|corp)\.\Z")
 VALUE_CHARACTER = re.compile(r"[\x00-\x03\d]")
 # The "Venue: " of "Time: 7pm | Venue: Town Hall"
@@ -124,9 +125,18 @@ def _split_row(line: Excerpt, labels: list[str], column_labels: list[str]) -> li
         and not values[1].search(VALUE_CHARACTER)
     ):
         return [Cell(values[1], labels[0], LabelKind.TITLE)]
+    if len(values) > 2 and (side := values[-2].match(FIXTURE_SIDE)) and _is_fixture(line):
+        opponent = Cell(values[-2].slice(side.end()), "vs", LabelKind.OPPONENT)
+        return [*map(Cell, values[:-2]), opponent, _create_cell(values[-1], "venue")]
     if line.text[0] in LOCATION_SYMBOLS:
         return [_create_cell(line.slice(values[1].start), "where")]
     return [cell for value in values for cell in _split_inline_labels(value, "")]
+
+
+def _is_fixture(row: Excerpt) -> bool:
+    """In a list of fixtures, "at Norwood" is an away match, and the last cell is its venue."""
+    near = row.slice(max(0, row.start - MAX_LABELLED_LENGTH), row.end + MAX_LABELLED_LENGTH)
+    return "\tvs" in near.text and not row.text.endswith(("\x01", "\x02"))
 
 
 def _split_inline_labels(line: Excerpt, label_above: str) -> list[Cell]:

@@ -29,7 +29,7 @@ MAX_GREETING_WORD_COUNT = 8
 MAX_SIGN_OFF_LENGTH = 25
 # A "Thanks!" nearer the top than this opens the message rather than closing it.
 MIN_SIGN_OFF_LINE_INDEX = 3
-MAX_ABBREVIATION_LENGTH = 8
+MAX_ABBREVIATION_LENGTH = 12
 
 # A word always follows these.
 LEADING_ABBREVIATIONS = {"vs", "v", "e.g", "i.e", "approx", "incl"}
@@ -45,8 +45,15 @@ WORD_SEPARATOR = re.compile(r"[\s(]")
 PARENTHESIS = re.compile(r"(?<= )\([^()]{1,80}\)")
 # The "j" of "J. Smith", and the "u.s" of "U.S. Bank"
 INITIALS = re.compile(r"(?![ap]\.m)(?:[a-z]\.){0,3}[a-z]")
+# The letter of "Room B." is no initial.
+LETTERED_NAME = re.compile(
+    r"\b(?:room|hall|building|block|wing|gym|court|field|pitch|rink|pad|lot|gate|entrance|suite"
+    r"|studio|pavilion|clinic|group|plan) [a-z]\Z"
+)
 # "Thank You For Booking" is in title case, but is no title.
 ADDRESSING_WORD = re.compile(r"\b(?:[Yy]ou|[Tt]hank|[Ww]e['’]|(?:is|are|has)\b)")
+# "6:15 - Talks"
+TIMED_ENTRY = re.compile(r"\x02+\W{1,3}[a-z]")
 VALUE_OR_LEAD_IN = re.compile(r"[\x01-\x03\t]|:\Z")
 
 get_kind = attrgetter("kind")
@@ -164,7 +171,8 @@ def _split_line(line: Excerpt, is_one_unit: bool) -> Iterator[Excerpt]:
 
 def _ends_sentence(mark: Excerpt, line: Excerpt) -> bool:
     original = mark.source.original
-    word = WORD_SEPARATOR.split(mark.get_text_before(MAX_ABBREVIATION_LENGTH))[-1]
+    before = mark.get_text_before(MAX_ABBREVIATION_LENGTH)
+    word = WORD_SEPARATOR.split(before)[-1]
     next_word = mark.match_after(WORD)
     if next_word and original[mark.end].islower():
         # "Acme Corp. will host", "Performances of Oliver! include" and "(with a view!) on Friday"
@@ -175,7 +183,7 @@ def _ends_sentence(mark: Excerpt, line: Excerpt) -> bool:
         return True
     if mark.text.startswith(DOT_LEADER) or word in LEADING_ABBREVIATIONS:
         return False
-    if next_word and next_word.group() in OPENING_WORDS:
+    if (next_word and next_word.group() in OPENING_WORDS) or LETTERED_NAME.search(before):
         return True
     is_list_number = word.isdigit() and mark.start - len(word) == line.start
     return not (word in ABBREVIATIONS or INITIALS.fullmatch(word) or is_list_number)
@@ -199,7 +207,7 @@ def _is_title_case(text: str) -> bool:
 
 def _is_detail(line: Excerpt, cells: list[Cell]) -> bool:
     has_label = any(cell.kind in DETAIL_KINDS and cell.label != "hours" for cell in cells)
-    return has_label and line.search(VALUE_OR_LEAD_IN) is not None
+    return bool(line.match(TIMED_ENTRY) or (has_label and line.search(VALUE_OR_LEAD_IN)))
 
 
 def _is_boilerplate(piece: Excerpt) -> bool:

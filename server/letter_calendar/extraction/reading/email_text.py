@@ -113,8 +113,7 @@ def _create_passage(
         reference_date=quoted_date or outer_date,
         subject_length=len(subject),
         sender=_read_sender_name(message.sender),
-        is_reference_date_known=bool(quoted_date)
-        or (message.quote_depth == 0 and not message.sent_date_text and not is_bare_forward),
+        is_reference_date_known=bool(quoted_date) or (message.is_outermost and not is_bare_forward),
     )
 
 
@@ -125,7 +124,7 @@ def _read_quoted_date(text: str, outer_date: date, locale: str) -> date | None:
     for candidate_locale in (locale, "en-US", "en-GB"):
         for mention in find_dates(fold_text(text), outer_date, candidate_locale)[:1]:
             # The forwarder's zone can be a day ahead of the account's.
-            if mention.expression.year and (mention.first_date - outer_date).days <= 1:
+            if mention.is_calendar_date and (mention.first_date - outer_date).days <= 1:
                 return mention.first_date
     return None
 

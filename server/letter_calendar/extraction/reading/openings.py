@@ -9,6 +9,7 @@ from letter_calendar.extraction.reading.header_blocks import HEADER_LINE, read_h
 # A marker or an attribution wraps over at most this many lines.
 MAX_WRAPPED_LINE_COUNT = 3
 MAX_OPENING_LENGTH = 300
+MAX_TABLE_LINE_COUNT = 25
 
 FORWARD_TERMS = r"""
     (?:begin |start of )?forwarded (?:message|e-?mail|mail)(?: follows| begins| from .{1,200})?
@@ -38,6 +39,14 @@ NOTES_TIMESTAMP = re.compile(
     r"(?P<date>\d\d?[/.]\d\d?[/.]\d{2,4} \d\d?:\d\d(?::\d\d)?(?: [ap]m)?(?: [a-z]{2,4})?)",
     re.IGNORECASE,
 )
+# Lotus Notes also sets those fields in a table, whose cells a plain text interleaves.
+NOTES_TABLE = re.compile(
+    r"(?:.{0,80}\s)?to[:\n](?s:.{0,1500}?)\scc[:\n](?s:.{0,600}?)\ssubject[:\n](?P<subject>.*)"
+    r"(?:\s{1,80}(?:[\d/]{8,10}|\d\d:\d\d|[ap]m)\b){0,3}",
+    re.IGNORECASE,
+)
+# "03/04/27" or "4 Mar 2027"
+STAMP_DATE = re.compile(r"\b\d\d?(?:/\d\d?/\d{2,4}| [a-z]{3} \d{4})", re.IGNORECASE)
 WROTE = join_terms("wrote, writes, said, mentioned, a écrit, escribió, escreveu, ha scritto")
 ATTRIBUTION_PATTERNS = (
     # On Tue, 12 Jan 2027 at 09:14, Jo <jo@example.com> wrote:
@@ -93,9 +102,10 @@ def read_opening(lines: list[str], index: int) -> Opening | None:
         return Opening(block[1], block[0])
     if HEADER_LINE.match(line):
         headers, body_index = _read_header_block(lines, index)
-        is_sent = "from" in headers and any(map(SENT_LINE.match, lines[index:body_index]))
-        return Opening(body_index, headers) if is_sent or _is_mail_header(headers) else None
-    return _read_attribution(lines, index)
+        is_sent = len(headers) > 1 and any(map(SENT_LINE.match, lines[index:body_index]))
+        if is_sent or _is_mail_header(headers):
+            return Opening(body_index, headers)
+    return _read_notes_table(lines, index) or _read_attribution(lines, index)
 
 
 def _starts_digest_entry(lines: list[str], index: int) -> bool:
@@ -141,6 +151,18 @@ def _read_notes_block(lines: list[str], index: int) -> tuple[dict[str, str], int
         if is_name_above and {"recipients", "subject"} <= headers.keys():
             return headers | {"from": stamp["sender"] or "", "date": stamp["date"]}, body_index
     return None
+
+
+def _read_notes_table(lines: list[str], index: int) -> Opening | None:
+    """Read To, cc and Subject fields that have the sender and the timestamp beside or above."""
+    if "to:" not in lines[index].lower() and lines[index].lower() != "to":
+        return None
+    table = NOTES_TABLE.match("\n".join(lines[index : index + MAX_TABLE_LINE_COUNT]))
+    if table is None:
+        return None
+    stamp = STAMP_DATE.search("\n".join([*lines[max(0, index - 3) : index], table.group()]))
+    headers = {"subject": table["subject"].strip(), "date": stamp.group() if stamp else ""}
+    return Opening(index + table.group().count("\n") + 1, headers)
 
 
 def _is_sender_line(lines: list[str], index: int) -> bool:

@@ -16,8 +16,8 @@ MAX_NOTE_LENGTH = 120
 
 # ----- Forwarded Message ----- From: Jo <jo@example.com>To: Al <al@example.com>Sent: Monday
 # Jo Bloggs 03/04/2027 09:14 AM   To: Al   Subject: Plans
-RUN_ON_HEADERS = re.compile(r"-- ?From: |:\d\d [ap]m\s{1,10}To: ", re.IGNORECASE)
-RUN_ON_HEADER_NAME = re.compile(r"(?=(?:From|To|Cc|Sent|Subject): )", re.IGNORECASE)
+RUN_ON_HEADERS = re.compile(r"-- ?From: |:\d\d [ap]m\s{0,10}To: ", re.IGNORECASE)
+RUN_ON_HEADER_NAME = re.compile(r"(?=(?:From|To|Cc|Sent|Date|Subject): )", re.IGNORECASE)
 # What a list or a gateway puts before a subject: "[Parents] ", "EXTERNAL: "
 SUBJECT_TAGS = r"(?:\[[^\]]{1,30}\]:? ?|\W{0,3}ext(?:ernal)?\b\W{1,4}){0,3}"
 # FW: Sports day
@@ -46,6 +46,8 @@ class ThreadMessage:
     lines: list[str] = field(default_factory=list)
     quote_depth: int | None = None
     """The depth of the first line of text, or None while there is none."""
+    is_outermost: bool = False
+    """True for the message that the MIME headers describe."""
 
     def join_body(self) -> str:
         text = REPEATED_EMPTY_LINES.sub("\n\n", "\n".join(self.lines))
@@ -57,7 +59,7 @@ def split_thread(body: str, subject: str, sender: str) -> list[ThreadMessage]:
     lines = [split_quote_prefix(line) for line in _split_lines(body)]
     is_quotation = False
     texts = [text for _, text in lines]
-    current = ThreadMessage(MessageKind.OWN, subject, sender, quote_depth=0)
+    current = ThreadMessage(MessageKind.OWN, subject, sender, quote_depth=0, is_outermost=True)
     messages = [current]
     latest_by_depth = {0: current}
     index = 0

@@ -30,21 +30,24 @@ LABEL_TERMS = {
     LabelKind.TITLE: r"""
         what, what's on, title, topic, subject, re, occasion, activity, purpose, details of event
         (?:event|meeting|course|class|session|webinar|appointment)(?: name| title| type)?
-        (?:visit|service|job)(?: name| title| type)?, type(?: of \w+)?, reason(?: for \w+)?
+        (?:visit|service|job|test|talk|conference)(?: name| title| type)?
+        type(?: of \w+)?, reason(?: for \w+)?
         services?(?: booked)?, treatment, procedure, exam(?:ination)?, test, performance, show, film
         movie, production, programme, program, workshop, lesson, tour, trip, experience, fixture
         match, game, work, description, specialty, speciality, paper, holiday
     """,
     LabelKind.DATE: rf"""
-        when, days?, appt, (?:\w+ )?dates?, (?:\w+ ){{0,2}}(?:date|day) ?(?:and|&|/) ?time
+        when, days?, appt, scheduled(?: for)?
+        (?:\w+ )?dates?, (?:\w+ ){{0,2}}(?:date|day) ?(?:and|&|/) ?time
         {WHEN_AND_WHERE}
-        date of \w+, check[ -]?in, check[ -]?out, pick[ -]?up, drop[ -]?off, return, starts?, ends?
+        time (?:and|&) date, date of \w+
+        check[ -]?in, check[ -]?out, pick[ -]?up, drop[ -]?off, return, starts?, ends?
         begins, original(?:ly)?, previous(?:ly)?, new, was, now, deadline, due, rsvp(?: by)?
     """,
     LabelKind.TIME: r"""
         (?:\w+ )?(?:show)?times?, (?:\w+ )?(?:window|slot)(?: \(\w+\))?, ko, k\.o\.?, kick[ -]?off
         finish(?:es)?, meet, depart(?:s|ure|ing)?, arriv(?:es?|al|ing), doors(?: open)?, hours
-        boarding, leaves?
+        boarding, leaves?, timing, eta, starts at, kick[ -]off time
     """,
     LabelKind.DURATION: r"duration, length, run(?:ning)? ?time",
     LabelKind.LOCATION: r"""
@@ -54,6 +57,7 @@ LABEL_TERMS = {
         (?:service|delivery|property|site|venue|clinic|job|installation|collection) addr(?:ess)?
         (?:shipping|pick-?up|event|hotel|office|street|meeting|practice|party|supply) addr(?:ess)?
         address, ship(?:ping)? to, (?:start(?:ing)?|assembly|pick-?up|departure) (?:point|place)
+        (?:boarding|collection) point, outlet, car park, park name, space, departs from
         meeting (?:spot|room), start(?:ing)? line
         (?:hotel|restaurant|property|resort|hotel/resort|clinic) name, hall, auditorium, classroom
         courtroom, library, church, stadium, arena, pool, gym, park, surgery, pharmacy

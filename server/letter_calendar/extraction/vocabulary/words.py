@@ -86,7 +86,7 @@ ABBREVIATIONS = frozenset(
         mr, mrs, ms, mx, dr, prof, rev, revd, fr, st, mt, ft, jr, sr, no, vs, v, approx, e.g, i.e
         rd, ste, apt, rm, dept, bldg, inc, incl, ext, tel, ref, appt, est, k.o, gen, sgt, capt, hon
         conf, flr, univ, ctr, mtg, assoc, intl, natl, pvt, pte, pty, gov, rep, sen, smt, flt, hwy
-        asst, mgr, cllr, opp, nr
+        corp, asst, mgr, cllr, opp, nr
     """)
 )
 ACRONYMS = frozenset(
