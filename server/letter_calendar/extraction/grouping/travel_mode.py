@@ -52,8 +52,9 @@ def _count_mode_words(text: Excerpt) -> dict[str, int]:
     original = original.upper() if original.islower() else original
     codes = ({code.lower() for code in CODE.findall(original)} & MAJOR_CODES) - WORDS_LIKE_CODES
     enclosed = [code for code in codes if f"({code.upper()}" in original]
-    is_route = len(enclosed) > 1 and ROUTE_HINT.search(masked) is not None
-    has_airline = AIRLINE_OPENING.match(masked) and ROUTE_HINT.search(masked)
+    is_route = len(enclosed) > 1 and (counts[travel.FLIGHT] or ROUTE_HINT.search(masked))
+    is_booking = AIRLINE_OPENING.match(masked) or ("booking ref" in masked and "depart" in masked)
+    has_airline = is_booking and ROUTE_HINT.search(masked)
     if is_route or ((len(codes) > 1 or has_airline) and FLIGHT_NUMBER.search(original)):
         counts[travel.FLIGHT] += 2
     return counts

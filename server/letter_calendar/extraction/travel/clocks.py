@@ -12,6 +12,7 @@ from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.travel.lines import VALUE, Line, Side, find_side
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import travel
+from letter_calendar.extraction.vocabulary.venue_nouns import STREET_ADDRESS
 
 # A stop and a date can stand between a label and its time.
 MAX_LABEL_LINE_COUNT = 3
@@ -20,7 +21,7 @@ MAX_LABEL_WORD_COUNT = 4
 
 # 18:35, 6.35pm, 7 pm, and the 635P and 1835 of reservation systems
 CLOCK = re.compile(
-    r"(?<![\w#$£€+])(?<!\d[:.,/])(?P<hour>2[0-3]|[01]?\d)"
+    r"(?<![\w#$£€+])(?<!\d[:.,/])(?<!gmt-)(?<!utc-)(?P<hour>2[0-3]|[01]?\d)"
     r"(?:(?P<separator>[:.h]?)(?P<minute>[0-5]\d)(?::00)?)?"
     r"(?: ?(?P<meridiem>[ap])\.?m\b\.?|(?<=\d\d)(?P<letter>[apn])\b|(?= ?h(?:rs)?\b)|(?![\w%]))"
     r"(?![:.,]\d)"
@@ -141,7 +142,8 @@ def _has_time_context(match: re.Match[str], line: Line) -> bool:
     excerpt, heading = line.excerpt, line.get_heading(match.start())
     if travel.JOURNEY_NOUN.fullmatch(heading) and not travel.DEPARTURE_WORD.match(heading):
         return False
-    if excerpt.search(PRICE) and match["separator"]:
+    is_house_number = STREET_ADDRESS.match(match.string, match.start(), excerpt.end)
+    if is_house_number or (excerpt.search(PRICE) and match["separator"]):
         return False
     pairs = DIGITS_PAIR.finditer(match.string, excerpt.start, excerpt.end)
     return excerpt.slice_match(match).has_time or (

@@ -59,6 +59,8 @@ def read_itinerary(analysis: Analysis, mode: str, account_zone: ZoneInfo) -> Iti
         event = replace(
             _create_event(leg, mode), previous_start=_find_previous_start(leg, old_legs)
         )
+        if len(current) == 1 and (point := analysis.whole.search(travel.BOARDING_POINT)):
+            event = replace(event, location=analysis.whole.slice(*point.span(1)).original)
         doubts = list_doubts(leg, current, is_flight)
         events.append(hold_reasons.hold_event(own_status.apply_to(event), doubts))
     spans = [

@@ -77,6 +77,8 @@ def _list_hotel_evidence(
             continue
         if name.search(stays.LODGING_NOUN):
             yield name, Support.LODGING_NOUN
+        if below and below.excerpt.match(stays.HOST_LINE):
+            yield line.excerpt, Support.INTRODUCTION
         if below and _is_address(below) and name.end == line.excerpt.end:
             yield name, Support.ADDRESS_BELOW
 

@@ -56,6 +56,7 @@ ALIASES = {
     "milano": "mxp lin", "lisboa": "lis", "wien": "vie", "munchen": "muc", "duesseldorf": "dus",
     "saigon": "sgn", "kiev": "kbp", "bombay": "bom", "tegel": "ber", "crete": "her chq",
     "cuzco": "cuz", "mexico": "mex", "salt lake": "slc", "funchal": "fnc", "denpasar": "dps",
+    "kochi": "cok",
 }  # fmt: skip
 # On a ticket, these are a word, a currency or a label, unless they are in parentheses.
 WORDS_LIKE_CODES = frozenset(

@@ -8,8 +8,9 @@ from letter_calendar.extraction.patterns import compile_terms
 AFFIRMATION_WORDS = compile_terms(r"""
     confirmed, (?:booking|reservation|flight|travel|ticket|purchase|order|trip|hotel) confirmation
     (?:is|are|'re|'ve|have|been) (?:now |all )?(?:booked|reserved|ticketed), all set, receipt
-    thank(?:s| you) for (?:your )?(?:booking|reservation|purchase|order|choosing)
-    e-?tickets?, boarding pass, check[ -]in (?:now|online|for|is open), here (?:is|are) (?:my|your)
+    thank(?:s| you) for (?:your )?(?:booking|reservation|purchase|order|choosing|paying)
+    e-?tickets?, boarding pass, check[ -]in (?:now|online|for|is open)
+    (?:here|below) (?:is|are) (?:my|our|your), paid in full
 """)
 # Where nothing affirms a booking, these suggest that a step is still to be taken, or went wrong.
 OBSTACLE_WORDS = compile_terms(r"""
@@ -28,7 +29,8 @@ UNBOOKED_WORDS = compile_terms(r"""
     (?:price|fare) (?:alert|drop)s?, (?:complete|finish|continue) your (?:booking|purchase)
     still (?:interested|thinking|looking), your (?:recent |saved )?search
     (?<!please )quot(?:e|ation)(?! your| this| the| it| when), your (?:\w+ )?[ei]nquiry
-    wait(?:ing)?[ -]?list(?:ed)?, stand-?by, on hold, in your (?:basket|cart)
+    wait(?:ing)?[ -]?list(?:ed)?, (?:on|status:?) stand-?by, on hold, stand-?by (?:list|tickets?)
+    in your (?:basket|cart)
     (?:not|\w+n't|nothing(?: is| has)?) (?:yet )?(?:been |an? )?(?:booked|confirmed|ticketed)
     (?:not|\w+n't) (?:yet )?(?:purchased|paid for|finali[sz]ed), option (?:\d|[ab]|one|two)
     (?:proposed|suggested|possible|draft) (?:flight|train|itinerar|schedule|trip|hotel)\w*

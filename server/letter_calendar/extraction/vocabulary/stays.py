@@ -51,7 +51,8 @@ NON_NAME_WORDS = compile_terms(r"""
     your?, our, my, we, dear, hi, hello, mrs?, ms, miss, thanks?, please, book\w+, reserv\w+
     confirm\w+, cancel\w+
     details?, overview, summary, information, info, policy, policies, number, total, rates?, price
-    rooms?, nights?, adults?, guests?, check[ -]?(?:in|out), dates?, time, hours, phone, tel, fax
+    room, (?:^|\d )rooms, nights?
+    adults?, guests?, check[ -]?(?:in|out), dates?, time, hours, phone, tel, fax
     e-?mail, address, location, directions, map, ^view, manage, contact, website, similar, entire
     hosted, payment, tax(?:es)?, fees?, itinerary, receipt, welcome, \w+\.com, hotels
     pick[ -]?up, drop[ -]?off, return, same, find, need, add, offers?, deals?
@@ -63,6 +64,8 @@ NAME_LEAD = re.compile(
     r"(?: #? ?\w*\d\w*)? (?:at|(?P<weak>for|about)) (?=\w)"
     r"|(?<![^\n\t])(?:hotel|property|accommodation)(?: name)?(?::\s{1,3}|\t))"
 )
+# The line below the name of a private home.
+HOST_LINE = re.compile(r"(?:entire|private|shared) [\w /]{3,25} hosted by")
 ADDRESS_LABEL = re.compile(r"(?:hotel |property )?(?:address|location)(?::\s{0,3}|\t| (?=\d)|$)")
 # The start of a rental desk's line: "Pick-up location:", "Address"
 DESK_LABEL = re.compile(

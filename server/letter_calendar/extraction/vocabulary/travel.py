@@ -17,8 +17,8 @@ MODE_WORDS = {
     """),
     "Train": compile_terms(r"""
         your (?:trains?|sleeper), train (?:tickets?|to|from|journey|booking|number|no|operator)
-        travel by train, train:? #?\d+, train(?=:), national rail
-        rail (?:tickets?|journey|booking), railcard
+        travel by train, booked train, train:? #?\d+, train(?=:), national rail
+        rail (?:tickets?|journey|booking|fare), railcard
         railways?, amtrak
         (?:coach|carriage) \w{1,2}\W{1,3}(?:seats?|room|berth), eurostar, trainline, lner, gwr
         avanti, crosscountry, transpennine, thameslink, scotrail, sncf, trenitalia, renfe
@@ -27,7 +27,7 @@ MODE_WORDS = {
     "Ferry": compile_terms(r"ferry, ferries, sailings?, your crossing, foot passengers?"),
     "Coach": compile_terms(r"""
         (?:coach|bus) (?:tickets?|booking|journey|trip to), your (?:bus|coach (?:to|from))
-        (?:flix|mega)bus
+        (?:flix|mega)bus, (?:coach|bus) (?:station|stand|number)(?!.{0,30}\bwalk)
     """),
 }
 # Each term of `MODE_WORDS` contains one of these, and a search for them is much faster.
@@ -74,13 +74,14 @@ RETURN_WORD = compile_terms(r"return(?:ing)?, inbound, inward, homebound, coming
 # A time with one of these labels is neither a departure nor an arrival.
 OTHER_TIME_LABEL = compile_terms(r"""
     board(?:ing|s)?(?! pass| point| at [a-z]| station), gates? (?:clos|open)\w+
-    check[ -]?(?:in|out)
+    check(?:ing)?[ -]?(?:in|out)
     bag(?:gage)? drop, clos(?:es?|ing), open(?:s|ing)?, until, (?<!operated )by, before, after
     latest, no later, duration, (?:travel|journey|flight|flying|elapsed|transfer|total) time
     (?<!\()hours
     layover, stopover, connection time, wait\w*, issued?, booked, purchased?, printed, sent, paid
     created, generated, (?:booking|reservation|transaction|order|payment) date, expires?, valid
-    pick[ -]?up, drop[ -]?off, was, mon(?:day)? ?(?:-|to) ?\w+, daily, call, report
+    pick[ -]?up, drop[ -]?off, was, mon(?:day)? ?(?:-|to) ?\w+, daily, call, report(?:ing)?
+    assistance, support
 """)
 # A date with one of these labels is not a day of travel.
 OTHER_DATE_LABEL = compile_terms(r"""
@@ -95,7 +96,7 @@ STOP_DETAIL = join_terms(r"""
     (?:gate|platform|plat|track|bay|stand|concourse):? \w?\d+\w?, local(?: time)?, time, hrs, h
     (?:flight|flt|train|service)(?: number| no)?[ :#.]{0,3}(?:[a-z]{2} ?)?\d{1,5}
     (?:[a-z]{2}|[a-z]\d|\d[a-z]) ?\d{2,4}, outward, outbound, inbound, return, route, next day
-    (?<=to )station
+    (?<=to )station, \d of \d, [a-z]{3}\d{3,4}
 """)
 # No stop has one of these in its name: "Welcome to Leeds", "Add to Calendar", "Seat 12A".
 NON_STOP_WORDS = compile_terms(r"""
@@ -150,6 +151,8 @@ BOOKING_WORDS = compile_terms(rf"""
     (?:booking|reservation|order|ticket) (?:confirm\w+|ref\w*|number|no|details), passengers?
     (?:flight|flt|train)[ :#]{{1,3}}(?:[a-z]{{2}} ?)?\d+, {AIRLINE} \d+, seats?:? \d+[a-k]?
 """)
+# The stop within the town of departure.
+BOARDING_POINT = re.compile(r"\n(?:boarding|pick-?up) point(?:: |\t)([^\n\t,\x00-\x03]{3,80})")
 VENUE_LABEL = re.compile(r"\n(?:venue|where|location|speaker|topic)[:\t]")
 # A change of the reader's own journey, unlike one in the conditions of carriage.
 OWN_JOURNEY = re.compile(
