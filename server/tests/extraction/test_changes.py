@@ -179,3 +179,18 @@ def test_resumption_is_not_held_for_the_subjects_cancellation():
     body = "The class on 20 January is cancelled. Classes resume on 27 January at 7pm."
     _, resumption = extract_events(body, subject="Class cancelled")
     assert "possible_change" not in list_codes(resumption)
+
+
+def test_move_of_something_else_in_another_paragraph_changes_nothing():
+    body = "Ann has moved across from the art room.\n\nThe quiz is on 5 February at 7pm."
+    assert extract_event(body).change_kind is None
+
+
+def test_move_up_to_an_earlier_date_is_a_move():
+    event = extract_event("The quiz on 12 February has been moved up to 5 February at 7pm.")
+    assert event.previous_start == parse_moment("2027-02-12")
+
+
+def test_cancellation_without_a_repeated_subject_cancels():
+    event = extract_event("I am unwell and need to cancel the lesson on 5 February at 7pm.")
+    assert event.change_kind is ChangeKind.CANCELLED

@@ -166,3 +166,7 @@ def test_files_an_event_whose_wording_only_resembles_a_doubt(body):
 )
 def test_holds_an_event_that_a_remark_leaves_unsettled(remark):
     assert "tentative" in list_codes(extract_event(f"{STATED_QUIZ} {remark}"))
+
+
+def test_files_a_time_that_the_writer_arranged():
+    assert is_filed(extract_event(f"{UNTIMED_FAIR} I have reserved our stall for 10am."))

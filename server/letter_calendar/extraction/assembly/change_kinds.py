@@ -14,7 +14,7 @@ from letter_calendar.extraction.roles.changes import find_change, get_change_con
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.titles.candidates import Title
 from letter_calendar.extraction.types import ChangeKind
-from letter_calendar.extraction.vocabulary import change_cues
+from letter_calendar.extraction.vocabulary import change_cues, change_hints
 
 # How many sentences from its date a change is announced: for an only event, and among several.
 SOLE_CHANGE_RADIUS = 12
@@ -87,13 +87,10 @@ def _may_refer_to(sentence: Sentence, anchor: Anchor, title: Title) -> bool:
     title_words = set(list_content_words(title.text.lower()))
     if title_words.intersection(context.list_content_words()):
         return True
-    has_value = context.has_date or context.has_time
-    if (
-        has_value
-        and find_event_nouns(context)
-        and sentence.block_index != anchor.sentence.block_index
-    ):
-        return False
+    is_elsewhere = sentence.block_index != anchor.sentence.block_index
+    if is_elsewhere and not sentence.search(change_hints.UNAMBIGUOUS_CHANGE_WORDS):
+        # In another paragraph, "has moved" and "is not running" are usually other news.
+        return context.search(change_cues.SCHEDULE_REFERENCE) is not None
     if context.has_date and find_event_nouns(context) and find_event_nouns(anchor.sentence):
         return False
     if context.search(change_cues.CHANGED_THING):

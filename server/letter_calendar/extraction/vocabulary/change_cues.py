@@ -24,7 +24,7 @@ NOT_TO_PLACE = (
 )
 # "Moved her up" and "moving up to Level 4" are about a pupil, and "moved upstairs" about a room.
 NOT_PROMOTION = (
-    r"(?!(?: him| her| them| you)? up\b(?! to [\x01\x02]| by| from)| \w{2,4}stairs| house)"
+    r"(?!(?: him| her| them| you)? up\b(?! to (?![a-z])| by| from)| \w{2,4}stairs| house)"
 )
 # "We are moving" and "Moving Friday's class" state a move; "a talk on moving house" does not.
 STATED_MOVE = (
@@ -56,7 +56,7 @@ NEW_VALUE_BEFORE = compile_ending(rf"""
 """)
 # " at 7pm instead."
 NEW_VALUE_AFTER = re.compile(
-    r"[^.,\x01]{0,30}\binstead(?:[.!?]|\Z| of (?:the|our) usual (?:da|ti))"
+    r"[^.,\x01]{0,30}\binstead(?:[.!?]|\Z| to | of (?:the|our) usual (?:da|ti))"
     r"|[^.,\x01]{0,30}\x02 (?:instead of|rather than) \d\d?\b"
 )
 # "moved from", "originally scheduled for", "rather than"
@@ -188,7 +188,7 @@ CONDITION_WORDS = compile_terms(r"""
     otherwise
     (?:cancell?ation|refund|booking|our|the) policy, (?:chance|possibility|possible|risk) that
     (?:may|might|can|could|cannot|can't|must) be, less than, fees?, charged?, within \d+ \w+
-    (?<!\bi )(?<!\bwe )(?:need|wish|want|like) to (?:cancel|reschedule|change)
+    (?<!\bi )(?<!\bwe )(?<!\band )(?<!\bso )(?:need|wish|want|like) to (?:cancel|reschedule|change)
     hours'? notice, after \x02+
     (?:not|\w+n't) (?:been )?(?:cancell?ed|changed|moved), never(?! mind), rain date
     reserves? the right, unclaimed, unpaid, automatically, deadline
@@ -204,6 +204,10 @@ STANDING_WORDS = compile_terms(r"""
 BACK_REFERENCE = compile_terms(r"""
     it, this, that(?! day| morning| afternoon| evening| night| week), we, event, appointment
     booking, session, meeting, trip, tour, performance
+""")
+SCHEDULE_REFERENCE = compile_terms(r"""
+    it, (?<!at )this, dates?, (?<!this )times?, day, plans?, schedule, \x01+, event, meeting
+    appointment, booking, session
 """)
 # Beside the verb of a change, these stand for the event or for one of its details.
 CHANGED_THING = compile_terms(r"""

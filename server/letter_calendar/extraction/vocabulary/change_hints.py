@@ -4,7 +4,7 @@ from letter_calendar.extraction.patterns import compile_terms
 
 # Anywhere in an item, these hint at a change that the precise cues may have missed.
 CHANGE_HINT = compile_terms(r"""
-    we regret, regret to, with regret, we(?:'re| are) (?:very |so |really )?sorry to
+    we regret(?! the| any), regret to, with regret, we(?:'re| are) (?:very |so |really )?sorry to
     can(?:no|')t go ahead, no longer(?! (?:enough|just|only|an?|the|valid|accept\w*|suffic\w+)\b)
     (?:cancell?ing|postponing|re-?scheduling|cancels|postpones)(?=[^.]{0,60}\x01)
     (?:sorry|apologies) for (?:the|any) (?:change|confusion|mix-?up)

@@ -19,7 +19,7 @@ RETRACTION = compile_terms(rf"""
     {NOT} (?:be )?(?:happen(?:ing)?|go(?:ing)? ahead)(?! without), f[ea]ll(?:en|s)? through
     decided (?:against|not to), do(?:n't| not) (?:attend|come|turn up)(?=[.!]|$)
     {FORCED} (?:shelve|scrap|drop|pull|release|abandon|rebook|withdraw)
-    (?:push|pushed|pushing|bring|brought|bringing|put|putting) {EVENT} (?:back|forward|off)
+    (?:push|pushed|pushing|put|putting) {EVENT} (?:back|off), br(?:ing|inging|ought) {EVENT} forward
     {NOT} (?:see|take|accommodate|fit) you, sent (?:\w+ )?(?:in error|by mistake), never mind
     please (?:ignore|disregard)(?=[.,!]|$), so no (?!presents|gifts)\w+(?=[.!]$)
     so there(?:'s| is| will be) no (?!charge|cost|parking)\w+(?=[.!]$), at (?:full )?capacity
@@ -85,7 +85,8 @@ REPORTING_FRAME = compile_terms(r"""
     apparently, supposedly, allegedly, unlikely, rumou?r\w*, let's say (?:the|that|it)
     can (?:fit|squeeze) \w+ in, (?:become|come) (?:available|free), (?:is|was|been) requested for
     (?:we|i)(?: have|'ve got) an? (?:space|slot|gap|opening|cancellation), was the (?:plan|idea)
-    you(?:'ve| have)? (?:asked|applied) for, (?:quote|estimate) for, or (?:we|i) (?:can|could)
+    (?<!of )you(?:'ve| have)? (?:asked|applied) for
+    (?:quote|estimate) for, or (?:we|i) (?:can|could)
     if (?:that|this|it)(?:'s| is| stays) (?:ok|okay|alright|all right|convenient|dry|fine)
     if (?:\w+ ){1,3}(?:agrees|approves|allows|permits|suits|works|holds|qualify|win)
 """)

@@ -44,16 +44,18 @@ SUBJECT_STATUS = compile_terms(r"""
 FAREWELL_BEFORE = compile_ending(r"see you(?: all| there)?(?: on)?")
 NEXT_YEAR = compile_terms(r"next year(?!'s)")
 
-# The "costumes for the " of "costumes for the school play"
-COMPLEMENT_LEAD = re.compile(r"(?P<head>[\w'-]{1,30}) (?:for|about) (?:the|our|this \w+'s) \Z")
 # A head whose date is that of its complement: "your tickets for the concert".
-TRANSPARENT_HEAD = compile_terms(r"""
-    tickets?, seats?, places?, spots?, spaces?, bookings?, reservations?, registrations?, tables?
-    dates?, times?, details, reminder, invitation, venue, us, you, me, them, in, up, out, on, set
-    \w+ed, registering, ready, down, left, all, along, together, forget, free
-    diary, diaries, calendars?
+TRANSPARENT_HEAD = join_terms(r"""
+    tickets?, seats?, places?, bookings?, reservations?, tables?, dates?, times?, details, reminder
+    invitation, venue, thanks
 """)
+# The "The costumes for the " of "The costumes for the school play"
+COMPLEMENT_LEAD = re.compile(
+    rf"(?:the |our |your )?(?!{TRANSPARENT_HEAD} )[\w'-]{{1,30}} (?:for|about) (?:the|our) \Z"
+)
 
+# With one of these, a time is that of the writer or the reader: "I'll collect you at"
+PARTICIPANT_WORDS = compile_terms("i, we, us, our, you, yours")
 # The words that can lead up to an event's time in a sentence that has no subject of its own.
 TIME_LEAD_WORD = re.compile(
     join_terms(

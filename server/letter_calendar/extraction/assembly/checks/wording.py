@@ -17,6 +17,7 @@ from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
 from letter_calendar.extraction.titles.prose import MAX_ELLIPTICAL_WORD_COUNT
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import statement_cues
+from letter_calendar.extraction.vocabulary.date_cues import PAST_WORDS
 from letter_calendar.extraction.vocabulary.time_cues import EVENT_SUBJECT, TIME_CUE
 
 EVENING_HOUR = 18
@@ -83,12 +84,11 @@ def has_other_weekday(draft: Draft) -> bool:
 
 
 def is_title_a_complement(draft: Draft) -> bool:
-    """Whether the date is that of the "costumes" in "costumes for the school play"."""
+    """Whether the date is that of the "costumes" in "The costumes for the play arrive on"."""
     name, anchor = draft.title.excerpt, draft.scope.anchor
     if name is None or not anchor.clause.overlaps(name) or name.start > anchor.mention.span.start:
         return False
-    link = anchor.clause.slice(end=name.start).search(statement_cues.COMPLEMENT_LEAD)
-    return link is not None and not statement_cues.TRANSPARENT_HEAD.fullmatch(link["head"])
+    return anchor.clause.slice(end=name.start).match(statement_cues.COMPLEMENT_LEAD) is not None
 
 
 def is_time_incidental(start: ClassifiedTime, draft: Draft) -> bool:
@@ -103,7 +103,8 @@ def is_time_incidental(start: ClassifiedTime, draft: Draft) -> bool:
         for word in list_content_words(TIME_CUE.sub("", lead.text))
         if not statement_cues.TIME_LEAD_WORD.fullmatch(word)
     ]
-    if not subject_words or lead.match(EVENT_SUBJECT):
+    is_personal = lead.search(statement_cues.PARTICIPANT_WORDS) and not lead.search(PAST_WORDS)
+    if not subject_words or lead.match(EVENT_SUBJECT) or is_personal:
         return False
     if start.role is TimeRole.START:
         is_main_time = draft.schedule.arrival is not None
