@@ -69,3 +69,8 @@ def test_earlier_call_does_not_put_a_booking_off_the_premises():
     body = f"As per our phone call, your appointment is on {WHEN}."
     event = extract_event(body, sender="Larch Dental <a@example.com>", subject="Your appointment")
     assert event.location == "Larch Dental"
+
+
+def test_venue_on_its_own_line_above_the_date_is_certain():
+    body = f"Your tickets\n\nThe Larch Quartet\nRipon Opera House\n{WHEN}"
+    assert extract_certain_location(body) == "Ripon Opera House"

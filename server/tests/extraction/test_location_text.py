@@ -48,3 +48,14 @@ def test_home_is_joined_with_the_address_in_another_sentence():
 
 def test_heading_below_a_room_is_no_part_of_it():
     assert extract_location(f"Quiz, {WHEN}, B204\n\nBright Minds\n\nBring a pen.") == "B204"
+
+
+def test_event_before_its_venue_is_no_part_of_the_location():
+    body = f"Medals are given out at our awards night in the Larch Hotel on {WHEN}."
+    assert extract_location(body) == "Larch Hotel"
+
+
+def test_reads_a_venue_whose_name_has_an_event_noun():
+    assert extract_location(f"Skating, {WHEN}, Festival Arena Rink North") == (
+        "Festival Arena Rink North"
+    )

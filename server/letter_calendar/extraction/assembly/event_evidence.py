@@ -22,7 +22,7 @@ from letter_calendar.extraction.vocabulary.event_nouns import (
 # "Save the date" is at most this many sentences from an item's only date.
 MAX_CUE_DISTANCE = 10
 ATTENDANCE_RADIUS = 6
-LIKELY_LOCATION_SCORE = 3
+LIKELY_LOCATION_SCORE = 2
 MONTHS_AHEAD_DAY_COUNT = 150
 YEARS_AHEAD_DAY_COUNT = 730
 MAX_SHORT_SENTENCE_COUNT = 7

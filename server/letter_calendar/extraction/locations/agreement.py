@@ -44,6 +44,7 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
     is_venueless = _is_venueless(candidates, scope)
     has_platform = any(item.has_all(Feature.PLATFORM, Feature.OWN_CLAUSE) for item in candidates)
     has_venue = any(map(is_definite, candidates))
+    has_label = any(item.has_any(Feature.WHOLE_LABEL) for item in candidates)
     name_counts = Counter(item.name_words for item in candidates)
     for candidate in candidates:
         words = candidate.name_words
@@ -51,24 +52,22 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
             yield candidate
             continue
         is_bare = candidate.has_any(Feature.BARE) and not candidate.has_any(*CUED_FEATURES)
+        is_detail = candidate.has_any(Feature.LABELLED) and not candidate.has_any(
+            Feature.WHOLE_LABEL
+        )
         conditions: dict[Feature, object] = {
             Feature.SUBJECT_VENUE: words == booked_words,
             Feature.VENUELESS: is_venueless
             and not candidate.has_all(Feature.OWN_CLAUSE, Feature.VENUE_HEAD),
             Feature.NAMES_EVENT: has_platform and _is_unplaced_event_name(candidate),
-            Feature.OUTRANKED: has_venue and is_bare,
+            Feature.OUTRANKED: (has_venue and is_bare) or (has_label and is_detail),
             Feature.REPEATED: name_counts[words] > 1,
         }
         if words <= sender_words or candidate.has_any(*ORGANIZER_FEATURES):
             conditions |= _describe_premises(candidate, sender_words, get_visit(), scope)
-        elif (
-            candidate.has_any(Feature.ADDRESS, Feature.TRIP) and get_visit() is Feature.OFF_PREMISES
-        ):
-            conditions |= {
-                Feature.HOME_VISIT: candidate.has_any(Feature.ADDRESS),
-                # A taxi or a removal starts at the reader's address, and not at its destination.
-                Feature.OTHER_PLAN: candidate.has_all(Feature.LABELLED, Feature.TRIP),
-            }
+        elif candidate.has_all(Feature.LABELLED, Feature.TRIP):
+            # A taxi or a removal starts at the reader's address, and not at its destination.
+            conditions[Feature.OTHER_PLAN] = get_visit() is Feature.OFF_PREMISES
         yield candidate.add_features(select_features(conditions))
 
 

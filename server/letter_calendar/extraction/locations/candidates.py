@@ -20,7 +20,7 @@ class Location:
     text: str
     span: TextSpan | None
     score: float
-    """The margin over all other candidates together, as the base-2 logarithm of the odds."""
+    """The margin over all other candidates together, as log odds."""
 
     @property
     def name(self) -> str:

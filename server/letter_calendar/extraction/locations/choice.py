@@ -1,7 +1,7 @@
 """Chooses an event's location, or none, and measures the margin of that choice."""
 
 from collections.abc import Iterable
-from math import log2
+from math import exp, log
 
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.locations.candidates import Candidate, Location
@@ -30,16 +30,16 @@ INELIGIBLE_COMBINATIONS = (
 )
 DOUBTFUL_FEATURES = (Feature.BELOW_PERSON, Feature.IN_CONTACTS, Feature.ABSTRACT)
 # The least score with one of those, and that of a bare name with no `LOCATIVE_FEATURES`.
-MIN_DOUBTFUL_SCORE = 1.0
+MIN_DOUBTFUL_SCORE = 0.5
 # A venue this many points below an online candidate makes the event a hybrid one.
-MAX_HYBRID_GAP = 3.5
+MAX_HYBRID_GAP = 2.5
 # The share of its weight with which a street competes against a site, or a site against a room.
 OTHER_LEVEL_SHARE = 0.25
 # The weight of a place that no candidate has.
 UNLISTED_WEIGHT = 0.02
 # The most for the place of another activity, or for a town alone with no verb such as "held":
 # "in Chemistry" has the same shape.
-MAX_UNSURE_SCORE = 1.0
+MAX_UNSURE_SCORE = 0.75
 
 
 def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location | None:
@@ -58,7 +58,7 @@ def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location
     rivals = [item for item in candidates if item not in same and _is_rival(item, parts)]
     rival_weight = NO_LOCATION_WEIGHT + sum(_weigh_rival(item, parts) for item in rivals)
     text = ", ".join(part.text for part in parts)
-    score = log2(weight / rival_weight)
+    score = log(weight / rival_weight)
     is_town = parts == [best] and best.has_any(Feature.TOWN, Feature.POSTAL_ONLY)
     is_held = best.has_all(Feature.OWN_CLAUSE, Feature.HELD)
     if (is_town and not is_held) or best.has_any(Feature.OTHER_ACTIVITY):
@@ -68,7 +68,9 @@ def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location
 
 def measure_absence(candidates: list[Candidate]) -> float:
     """Return the margin of "the item names no place" over all candidates, like `Location.score`."""
-    return -log2(UNLISTED_WEIGHT + _sum_weights(candidates))
+    # An event that is not at its usual place is at another one.
+    has_moved = any(item.has_any(Feature.REJECTED) for item in candidates)
+    return -log((NO_LOCATION_WEIGHT if has_moved else UNLISTED_WEIGHT) + _sum_weights(candidates))
 
 
 def _is_hybrid_venue(candidate: Candidate, online: Candidate) -> bool:
@@ -109,7 +111,7 @@ def _weigh_rival(rival: Candidate, parts: list[Candidate]) -> float:
     is_other_level = levels and all(
         is_asserted(part) and levels.isdisjoint(list_levels(part) or levels) for part in parts
     )
-    return 2.0**rival.score * (OTHER_LEVEL_SHARE if is_other_level else 1)
+    return exp(rival.score) * (OTHER_LEVEL_SHARE if is_other_level else 1)
 
 
 def _is_eligible(candidate: Candidate) -> bool:
@@ -124,4 +126,4 @@ def _is_eligible(candidate: Candidate) -> bool:
 
 
 def _sum_weights(candidates: Iterable[Candidate]) -> float:
-    return sum(sorted(2.0**item.score for item in candidates))
+    return sum(sorted(exp(item.score) for item in candidates))

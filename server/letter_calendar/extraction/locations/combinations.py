@@ -7,34 +7,8 @@ from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.locations.relations import is_illegible
 from letter_calendar.extraction.vocabulary.premises_cues import JOURNEY_WORDS
 
-# With one of these, the text around a name suggests a place.
-POINTING_FEATURES = (
-    Feature.AT,
-    Feature.IN,
-    Feature.NAMED_AS,
-    Feature.HELD,
-    Feature.TRIP,
-    Feature.DEPARTURE,
-    Feature.INTRODUCED,
-    Feature.INSIDE_LABEL,
-    Feature.AFTER_TIME,
-    Feature.AFTER_TITLE,
-    Feature.BELOW_TIME,
-    Feature.SUBJECT_VENUE,
-    Feature.SIGNED,
-)
 # With one of these, a bare name has more than its position to show that it is a place.
 FIRM_FEATURES = (Feature.AT, Feature.CONTINUED, Feature.POSSESSIVE, Feature.DOCUMENT)
-# With one of these, another sentence of prose is likely to be about the event.
-STATING_FEATURES = (
-    Feature.SOLE_EVENT,
-    Feature.DOCUMENT,
-    Feature.TIME_SENTENCE,
-    Feature.STATED,
-    Feature.HELD,
-    Feature.NAMED_AS,
-    Feature.ADDRESS,
-)
 
 
 def add_combinations(item: Candidate, scope: Scope, is_timed: bool) -> Candidate:
@@ -42,10 +16,8 @@ def add_combinations(item: Candidate, scope: Scope, is_timed: bool) -> Candidate
         Feature.LOOSE_NAME: _is_loose_name(item, scope),
         Feature.AFFILIATION: item.has_all(Feature.ASIDE, Feature.INSTITUTION)
         and not item.has_any(Feature.AT, Feature.IN),
-        Feature.UNSTATED: item.has_all(Feature.NAME, Feature.PROSE)
-        and not item.has_any(*STATING_FEATURES),
-        Feature.CASELESS_BARE: item.has_all(Feature.CASELESS, Feature.BARE),
-        Feature.CASELESS_PLACED: item.has_all(Feature.CASELESS, Feature.AT),
+        Feature.VENUE_LINE: item.has_all(Feature.NAMED_VENUE, Feature.WHOLE_PART)
+        and not item.has_any(Feature.PROSE, Feature.STATIONERY, Feature.SUBJECT),
         Feature.UNTIMED: not is_timed,
         Feature.ONLY_TITLE: _is_only_title(item, scope),
         Feature.ENTRY_NAME: item.has_all(Feature.FIRST_IN_ENTRY, Feature.BARE)
@@ -56,8 +28,6 @@ def add_combinations(item: Candidate, scope: Scope, is_timed: bool) -> Candidate
         Feature.SUBJECT_AT: scope.is_sole
         and item.has_any(Feature.SUBJECT)
         and item.has_any(Feature.AT, Feature.ROOM_CODE),
-        Feature.UNCUED: item.has_all(Feature.NAME, Feature.BARE)
-        and not item.has_any(*POINTING_FEATURES),
         Feature.DOCUMENT_BARE: item.has_all(Feature.DOCUMENT, Feature.BARE),
         Feature.DOCUMENT_ENTRY: item.has_all(Feature.DOCUMENT, Feature.BARE, Feature.BELOW_TIME)
         and not item.has_any(Feature.HEADING, Feature.BELOW_OTHER_TIME),
@@ -75,8 +45,7 @@ def _is_loose_name(item: Candidate, scope: Scope) -> bool:
     if item.has_any(Feature.IN):
         return item.has_any(Feature.ABSTRACT) and not item.has_any(Feature.TOWN)
     is_slogan = scope.anchor.sentence.is_subject and item.has_any(Feature.AFTER_TITLE)
-    is_object = item.has_all(Feature.ON, Feature.BARE_OBJECT)
-    return is_slogan or is_object or item.has_any(Feature.RUN_ON, Feature.ASIDE)
+    return is_slogan or item.has_any(Feature.ON, Feature.RUN_ON, Feature.ASIDE)
 
 
 def _is_only_title(candidate: Candidate, scope: Scope) -> bool:

@@ -13,8 +13,8 @@ from letter_calendar.extraction.locations.ties import is_senders_site, is_stacke
 from letter_calendar.extraction.vocabulary.venue_nouns import INSTITUTION_KINDS
 
 # A candidate that scores less is no part of the location, unless it is the sender.
-MIN_PART_SCORE = -1.0
-MIN_NEIGHBOUR_SCORE = 3.0
+MIN_PART_SCORE = -0.75
+MIN_NEIGHBOUR_SCORE = 2.0
 # With one of these, a candidate is not where the event is.
 OTHER_LOCATION_FEATURES = (
     Feature.ONLINE,
@@ -45,7 +45,6 @@ UNTIED_FEATURES = (
     Feature.COMPANY,
     Feature.ERRAND,
     Feature.OUT_OF_SCOPE,
-    Feature.OTHER_EVENT,
     Feature.OTHER_DATE,
     Feature.OTHER_SUBJECT,
     Feature.BELOW_PERSON,
@@ -73,7 +72,8 @@ def list_parts(best: Candidate, candidates: list[Candidate], analysis: Analysis)
 def _is_next_part(candidate: Candidate, parts: list[Candidate]) -> bool:
     """Whether the text lists `candidate` with the only part, whatever the levels of the two."""
     part, *others = parts
-    if others or candidate.score < MIN_NEIGHBOUR_SCORE or not is_neighbour(candidate, part):
+    is_likely = candidate.score >= min(MIN_NEIGHBOUR_SCORE, part.score - 1)
+    if others or not is_likely or not is_neighbour(candidate, part):
         return False
     is_place = candidate.has_any(
         Feature.VENUE_HEAD, Feature.ADDRESS, Feature.AT, Feature.SHORT_CODE
@@ -114,9 +114,9 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
     if best.has_any(Feature.ADDRESS, Feature.TOWN):
         return False
     if not candidate.has_any(Feature.ADDRESS):
-        is_longer = best.has_any(Feature.BARE) and candidate.text.startswith(f"{best.text} ")
-        is_place = candidate.has_any(Feature.AT) and not candidate.has_any(*UNJOINABLE_FEATURES)
-        return is_longer and is_place
+        is_stated = candidate.has_any(Feature.AT, Feature.WHOLE_LABEL, Feature.OWN_CLAUSE)
+        is_place = is_stated and not candidate.has_any(*UNJOINABLE_FEATURES)
+        return is_place and candidate.text.startswith((f"{best.text} ", f"{best.text},"))
     return has_name_of(best, candidate) and best.words <= candidate.words
 
 

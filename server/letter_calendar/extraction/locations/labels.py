@@ -27,7 +27,7 @@ IGNORED_FEATURES = {
     Feature.ABSTRACT,
     Feature.BARE,
     Feature.CAPITALS,
-    Feature.CASELESS,
+    Feature.CASELESS_BARE,
     Feature.EVENT_WORD,
     Feature.INSTITUTION,
     Feature.NAMED_VENUE,

@@ -32,7 +32,7 @@ ASSERTING_FEATURES = (
     Feature.ADDRESS,
     Feature.STATED,
 )
-MIN_ASSERTED_SCORE = 2.5
+MIN_ASSERTED_SCORE = 1.5
 # With one of these, a candidate is certainly a place.
 DEFINITE_FEATURES = (
     Feature.LABELLED,

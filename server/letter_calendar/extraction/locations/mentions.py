@@ -109,7 +109,9 @@ def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool, is_entry: 
         if not is_placed and VENUE_NOUN.fullmatch(name.text):
             # "Reserve", "Wood" and "to park" are verbs and surnames as often as places.
             return is_own and not lead
-        return bool(lead) or is_venue(name, is_expected=True) or not find_event_nouns(name)
+        nouns = find_event_nouns(name)
+        is_event = nouns and (nouns[-1].end() == name.end or not is_part)
+        return bool(lead) or not is_event or is_venue(name, is_expected=True)
     if name.may_be_proper and name.match_after(POSTAL_CODE_AFTER):
         return True
     if is_numbered_name(name):
@@ -145,7 +147,7 @@ def is_beside_details(line: Sentence, analysis: Analysis) -> bool:
 
 def _is_excluded(phrase: Phrase, sentence: Sentence) -> bool:
     """Whether `phrase` is a label, a place's value, a platform, a tag, an action or an idiom."""
-    if phrase.name.text in LABEL_WORDS and not phrase.determiner:
+    if len(phrase.name.text) == 1 or (phrase.name.text in LABEL_WORDS and not phrase.determiner):
         return True
     if phrase.name.text in STOP_WORDS or WEEKDAY_NAME.fullmatch(phrase.name.text):
         return True
@@ -190,10 +192,7 @@ def _heads_address(phrase: Phrase, in_line: Excerpt) -> bool:
         # The venue is the second name of "at our meeting at Oak Hall" and "in Ethics in Room 4".
         rest = in_line.slice(name.end).text
         is_topic = phrase.preposition == "in" and name.search(location_cues.ABSTRACT_ENDING)
-        return not (
-            (find_event_nouns(name) and rest.startswith(" at "))
-            or (is_topic and rest.startswith((" in ", " at ")))
-        )
+        return not ((is_topic or find_event_nouns(name)) and rest.startswith((" in ", " at ")))
     is_person = name.match(PERSON_NAME) and not has_venue_word(name)
     is_other = is_person or find_event_nouns(name) or name.text.endswith("ing")
     is_name = name.may_be_proper or is_numbered_name(name)

@@ -7,7 +7,6 @@ from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
-from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import premises
 from letter_calendar.extraction.locations.addresses import has_venue_word
@@ -75,7 +74,6 @@ def describe_relation(
             Feature.BELOW_OTHER_TIME: time_line
             and time_line.index != anchor.sentence.index
             and not _restates_start(time_line, scope, time_sentence),
-            Feature.OTHER_EVENT: not is_timed and _follows_other_event(venue, sentence, scope),
         }
     )
 
@@ -168,11 +166,3 @@ def _find_time_line_above(venue: Excerpt, line: Sentence, analysis: Analysis) ->
         item for item in analysis.list_above(line, 1) if not (item.is_prose or item.is_subject)
     )
     return next((item for item in lines if item.has_date or item.has_time), None)
-
-
-def _follows_other_event(venue: Excerpt, sentence: Sentence, scope: Scope) -> bool:
-    """Whether the words before `venue` name an event that the date and the subject do not."""
-    nouns = find_event_nouns(sentence.slice(end=max(sentence.start, venue.start)))
-    known = f"{scope.anchor.sentence.text} {scope.analysis.sentences[0].text}"
-    specific = [noun.group() for noun in nouns if noun["specific"]]
-    return bool(specific) and not any(noun in known for noun in specific)

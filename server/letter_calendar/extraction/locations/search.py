@@ -23,7 +23,7 @@ from letter_calendar.extraction.vocabulary.location_cues import SAME_VENUE
 NEAR_RADIUS = 2
 # Once a candidate has this score, a near sentence counts only with a sign of a place, and one
 # further away only for a label or an address.
-SETTLED_SCORE = 6.0
+SETTLED_SCORE = 4.0
 # An item's only event can have its place in any sentence this near, even one with another date.
 OUTER_RADIUS = 30
 # In an item with several events, the lines this far below the date are searched.
@@ -57,12 +57,7 @@ OUTER_FEATURES = {
 NAME_FEATURES = (Feature.VENUE_HEAD, Feature.VENUE_WORD, Feature.LABELLED, Feature.NUMBERED)
 OTHER_NAME_FEATURES = (Feature.EVENT_NAME, Feature.PERSON, Feature.IN_PASSING, Feature.COMMON)
 # A joining link counts wherever it stands.
-PHYSICAL_FEATURES = {
-    Feature.STATIONERY,
-    Feature.FOOTER,
-    Feature.HEADING,
-    Feature.OTHER_EVENT,
-}
+PHYSICAL_FEATURES = {Feature.STATIONERY, Feature.FOOTER}
 # Far from the date, prose names a place only by its street, or after a locative word.
 LOCATIVE = re.compile(r"(?:\b(?:at|in|to|is|be|re)|@) (?:the |our )?(?=(?P<digit>\d)|\w)")
 

@@ -74,12 +74,11 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             Feature.COMMON: not (
                 is_proper or has_head or is_code or has_address or (is_caseless and is_bare)
             ),
-            Feature.CASELESS: is_caseless and not (has_address or is_code),
+            Feature.CASELESS_BARE: is_caseless and is_bare,
             Feature.POSSESSED: venue.match(POSSESSIVE_OPENING),
             Feature.BARE: is_bare,
             Feature.CAPITALS: is_bare and name.original.isupper() and not is_caseless,
             Feature.POSSESSIVE: is_possessive,
-            Feature.SINGLE_WORD: is_single_word and is_alone,
             Feature.CONTINUED: not is_alone,
             Feature.HOME: venue.match(location_cues.HOME) and is_alone,
             Feature.EVENT_WORD: nouns and not is_event and not is_venue(name),

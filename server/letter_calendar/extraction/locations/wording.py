@@ -11,7 +11,7 @@ from letter_calendar.extraction.layout.nouns import (
     is_venue,
 )
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.locations.addresses import has_venue_word, lacks_capitals
+from letter_calendar.extraction.locations.addresses import has_venue_word
 from letter_calendar.extraction.locations.candidates import select_features
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.locations.phrases import Phrase
@@ -30,8 +30,6 @@ PREPOSITION_FEATURES = {
 }
 # After "meet" or a time, these say where as plainly as "in" does.
 PROXIMITY_PREPOSITIONS = {"by", "near", "beside", "behind", "opposite", "under", "beneath"}
-# These lead to a topic or a source more often than to a place.
-OBJECT_LEADS = {Feature.ON, Feature.TO, Feature.FROM}
 # The label of a date can be that of the place too: "Time and place".
 LOCATION_LABEL_ENDINGS = ("where", "place", "venue", "location")
 GENERAL_VERBS = ("using ", "attend ", "got ", "scheduled ")
@@ -46,11 +44,14 @@ ACRONYM = re.compile(r"[A-Z]{3,5}")
 TIME_BEFORE = re.compile(r"[\x01\x02][ ,|\t(/.:-]{0,4}\Z")
 RUN_ON_BEFORE = re.compile(r"[\x01\x02] \Z")
 TIME_AFTER = re.compile(r",? (?:on |at |from |this |next |for )?[\x01\x02]")
+LIST_OPENING = re.compile(r":\n")
 CLOCK_AFTER = re.compile(r" at \x02")
 # A cue before the last date or time is about the event, not the place.
 STRETCH_BREAK = re.compile(r"[\x01\x02;]")
 # The "Carols in the " of "Carols in the Park"
-TITLE_LEAD = re.compile(r"(?:\A|[\n\t]|[:,|-] )(?:[A-Z][\w'’]+ ){1,3}(?:in|at|on) the \Z")
+TITLE_LEAD = re.compile(
+    r"(?:\A|[\n\t]|[:,|-] )(?P<article>An? )?(?:[A-Z][\w'’]+ ){1,3}(?:in|at|on) the \Z"
+)
 TITLE_LEAD_LENGTH = 50
 
 
@@ -103,7 +104,7 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
     """`venue` is the phrase's name with the rest of its address on the same line."""
     before, name, lead = phrase.before, phrase.name, get_lead(phrase)
     stretch = STRETCH_BREAK.split(before)[-1] + phrase.preposition
-    is_to, is_from = lead is Feature.TO, lead is Feature.FROM
+    is_at, is_to, is_from = lead is Feature.AT, lead is Feature.TO, lead is Feature.FROM
     is_named = is_named_as_venue(phrase)
     is_trip = is_to and location_cues.TRIP_BEFORE.search(before)
     is_departure = is_from and (
@@ -116,17 +117,14 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             Feature.NAME: True,
             lead or Feature.OTHER_PREPOSITION: lead
             or (phrase.preposition and not (is_address(name) or is_named)),
-            Feature.ARTICLE: phrase.determiner == "the"
-            and (name.is_capitalized or (" " in name.text and lacks_capitals(name))),
             Feature.OWNED: phrase.determiner == "our",
             Feature.TOWN: phrase.preposition == "in" and not phrase.determiner and _is_town(venue),
-            Feature.BARE_OBJECT: lead in OBJECT_LEADS
-            and not is_venue(name, is_expected=True)
-            and not (is_held or is_trip or is_departure or DIGIT.search(name.text)),
             Feature.HELD: is_held,
             Feature.PERSON: not (lead or phrase.determiner) and _is_person(phrase),
             Feature.STATED: lead and not is_from and location_cues.STATEMENT_BEFORE.search(before),
-            Feature.FOR_ALL: lead and location_cues.UNIVERSAL_BEFORE.search(before),
+            Feature.FOR_ALL: (lead and location_cues.UNIVERSAL_BEFORE.search(before))
+            or (is_at and venue.match_after(LIST_OPENING)),
+            Feature.FAMILIAR: is_at and phrase.determiner == "the" and name.may_be_proper,
             Feature.NAMED_AS: is_named,
             Feature.VERB_OBJECT: is_named
             and (phrase.preposition in {"about", "by"} or before.endswith(GENERAL_VERBS)),
@@ -239,7 +237,7 @@ def _is_person(phrase: Phrase) -> bool:
 
 
 def _ends_title(name: Excerpt) -> bool:
+    """Tell "Carols in the Park" and "A Night at the Races" from "Quiz at the Crown"."""
     before = name.source.original[max(0, name.start - TITLE_LEAD_LENGTH) : name.start]
-    return name.is_capitalized and bool(
-        VENUE_NOUN.fullmatch(name.text) and TITLE_LEAD.search(before)
-    )
+    lead = TITLE_LEAD.search(before) if name.is_capitalized else None
+    return bool(lead and (VENUE_NOUN.fullmatch(name.text) or lead["article"]))

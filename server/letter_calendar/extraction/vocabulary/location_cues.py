@@ -49,6 +49,7 @@ NAMING_BEFORE = re.compile(
         (?:address|post ?code|venue|location) (?:for|of) (?:\w+ ){1,3}(?:is|will be), location are
         (?:pub|restaurant|hotel|hall|church|bar|caf[eé]|host|destination) (?:is|will be)
         we live at, booked, reserved, chosen, leaving, departs, departing, hired, secured, rented
+        borrowed, taken
         let's (?:do|try), got, visit, visiting, still, we're, it's, attend
         (?:usual|regular|normal|same|new) (?:\w+ ){0,2}(?:place|location|venue|spot)[,]
         (?:be|are|'re) using, scheduled, (?:location|venue) (?:\w+ ){1,3}(?:is|be)
@@ -78,7 +79,7 @@ TALK_LABEL_BEFORE = re.compile(r"\A\W{0,4}(?:talk|presentation|lecture|theme)(?:
 EVERY_DATE_BEFORE = re.compile(r"\b(?:both|all|each)(?: \w{1,10}){0,3} (?:in|at) (?:the )?\Z")
 # The words before the preposition of the place of a whole list: "all services are"
 UNIVERSAL_BEFORE = re.compile(
-    r"\b(?:all|both|each|every) (?:[\w'-]+ ){0,3}(?:are|is|be|held|takes? place|meets?) \Z"
+    r"\b(?:all|both|each|every) (?:(?:[\w'-]+ ){0,3}(?:are|is|be|held|takes? place|meets?) )?\Z"
 )
 SUGGESTION_BEFORE = re.compile(r"\b(?:how|what) \Z")
 # A line that the place on the next line completes: "It will be held at:"
@@ -189,7 +190,8 @@ OTHER_PLAN_AFTER = re.compile(
 AFFILIATION_BEFORE = compile_terms(r"""
     professor, prof, lecturer, researcher, scientist, fellow, director, manager, founder, president
     ceo, cto, chair, head, dean, curator, editor, graduate, student, candidate, phd, degree, faculty
-    works?, worked, working, studied, teaches, taught, joined, author, speaker
+    work(?:s|ed|ing)?(?= (?:at|for|in|with|as)\b)
+    studied, teaches, taught, joined, author, speaker
     (?:architect|engineer|consultant|analyst|developer|specialist|principal|officer) at\Z
 """)
 JOB_TITLE = re.compile(r"[a-z .,&]{0,40}\b(?:assistant|manager|director|officer|secretary)\Z")
@@ -247,7 +249,7 @@ NON_VENUE = compile_terms(r"""
     (?<=in )(?:hindi|urdu|polish|dutch|greek|hebrew|korean|latin|irish|gaelic|asl|bsl|auslan)\Z
     (?:right|wrong|good|great|safe) place, mezzanine \w \d+
     (?:ages?|years?|grades?|class|bike|clause|district|train|flight|order|ref|week|round|step) \d+
-    (?:chapter|module|figure|appendix|phase|page|part|item) \d+
+    (?:chapter|module|figure|appendix|bay|phase|page|part|item) \d+
     (?:issue|vol|version|session|day|term|series|lane|table|bus|ext|code|id) \d+
     \d+ (?:adults?|child|children|guests?|people|players?|nights?|rooms?|tickets?|holes|beds?)
     \d+ (?:\w+ )?(?:steps|ways|tips|things|reasons|rules|lessons), stage \d+ \w+

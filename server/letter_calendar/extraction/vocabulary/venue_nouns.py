@@ -42,7 +42,7 @@ BUILDING_NOUNS = r"""
     meetinghouse, lighthouse, greenhouse, roundhouse, nightclub, picturehouse, odeon, palladium
     dome, casino, embassy, consulate, capitol, seminary, polytechnic, barracks, loft, marquee
     apartments?, residence, students?'? union, laborator(?:y|ies), penthouse, glasshouse, archives
-    dorms?, dormitor(?:y|ies), creamery, cidery, biergarten, bierhalle, coworking
+    dorms?, dormitor(?:y|ies), creamery, cidery, fellowship, biergarten, bierhalle, coworking
 """
 OUTDOOR_NOUNS = r"""
     yard, backyard, patio, rooftop, lawns?, terrace, cemetery, churchyard, estate, farms?, parks?

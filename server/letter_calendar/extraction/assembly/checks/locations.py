@@ -8,9 +8,11 @@ from letter_calendar.extraction.vocabulary.location_cues import REMOTE_EVENT
 from letter_calendar.extraction.vocabulary.travel import DEPARTURE_WORD
 
 # On unseen real mail, a quarter or more of the events just below this score have a wrong field.
-MIN_LOCATION_SCORE = 3.0
-# The same for having no location, if the event is a call or comes to the reader's home.
-MIN_VENUELESS_SCORE = 2.0
+MIN_LOCATION_SCORE = 1.75
+# The same for having no location.
+MIN_ABSENCE_SCORE = 2.25
+# The same, if the event is a call or comes to the reader's home.
+MIN_VENUELESS_SCORE = 1.25
 # How many sentences on either side of the date can make the event a call.
 REMOTE_RADIUS = 2
 MAX_SHORT_SENTENCE_COUNT = 15
@@ -30,7 +32,7 @@ def is_location_doubtful(draft: Draft) -> bool:
     is_unread = (start and is_large and has_venue_noun(scope.analysis.whole)) or any(
         map(has_street, scope.sentences)
     )
-    return bool(is_unread) or draft.absence_score < MIN_LOCATION_SCORE
+    return bool(is_unread) or draft.absence_score < MIN_ABSENCE_SCORE
 
 
 def _needs_no_venue(draft: Draft) -> bool:
