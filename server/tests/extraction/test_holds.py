@@ -20,7 +20,7 @@ def test_clear_event_is_filed():
         (f"{QUIZ} Friday 5 February at 7pm (TBC).", "tentative"),
         ("Could we do lunch on 5 February at 1pm at Luigi's?", "tentative"),
         ("I won't be at the quiz on 5 February at 7pm in the Town Hall.", "negated"),
-        ("The match in Oak Park is on 5 February at 7.30.", "ambiguous_half_day"),
+        ("The training in Oak Park is on 5 February at 7.30.", "ambiguous_half_day"),
         (f"{QUIZ} 5 February at 2am.", "night_time"),
         (f"{QUIZ} 5 June at 7pm GMT.", "unknown_zone"),
         ("The call is on 5 February at 3pm my time.", "unknown_zone"),

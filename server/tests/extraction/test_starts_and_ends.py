@@ -87,3 +87,37 @@ def test_range_after_a_postponed_date_is_no_move():
     event = extract_event("The staff meeting is postponed until 3 March from 4:00 to 5:00.")
 
     assert (event.start.time(), event.end.time()) == (time(16), time(17))
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        f"The new safety form is online and it takes about 90 minutes.\n\n{MEETING} at 6pm.",
+        f"Hoses are banned between 10am and 8pm under city rules.\n\n{MEETING} at 6pm.",
+        f"{MEETING} at 6pm. Last month's meeting ran until 8.",
+        f"{MEETING} at 6pm.\n\nA reminder that we close at 9pm in winter.",
+        f"{MEETING} at 6pm. Open daily 10am to 9pm.",
+    ],
+)
+def test_other_topic_gives_no_end_and_no_doubt(body):
+    event = extract_event(body)
+
+    assert (event.end, "uncertain_end" in list_codes(event)) == (None, False)
+
+
+def test_latest_of_several_ends_is_the_events():
+    event = extract_event("Zoo trip on 3 March\nDepart: 8am\nArrive at zoo: 10am\nReturn: 5pm")
+
+    assert event.end.time() == time(17)
+
+
+def test_time_by_which_helpers_are_needed_is_the_start():
+    event = extract_event("The barn raising is on 3 March. We need everyone at the farm by 10am.")
+
+    assert event.start.time() == time(10)
+
+
+def test_weekday_hours_below_a_range_of_dates_are_the_events():
+    event = extract_event("Activity\tDay camp\nDates\t12-16 July\nTimes\tMon-Fri 9am to 4pm")
+
+    assert event.start == parse_moment("2027-07-12 09:00")

@@ -21,6 +21,9 @@ def read_hours(detail):
         ", 11am. - 3pm",
         " from 11:00 (11am) to 15:00 (3pm).",
         " from 11-3 our time.",
+        ", 11:00 to 3:00 each day.",
+        ". Drop off 11, pick up 3.",
+        ", with an 11.00 start and a 3.00 finish.",
     ],
 )
 def test_reads_a_range_in(detail):
@@ -38,6 +41,8 @@ def test_score_after_a_date_is_no_range():
         ". First pitch 10:30.",
         " at 10:30 .am",
         "\nTime: after 10.30am",
+        " 1030",
+        ", gates 9.30, singing 10.30.",
     ],
 )
 def test_reads_a_start_in(detail):
@@ -57,6 +62,35 @@ def test_reads_a_zone_in(detail):
     event = extract_event(f"The planning call is on 3 February at {detail}.", locale="en-US")
 
     assert event.start == datetime(2027, 2, 3, 17, tzinfo=UTC)
+
+
+@pytest.mark.parametrize(
+    "detail", [" on Zoom (EST).", ", that's Eastern.", "\nEastern Time - US & Canada"]
+)
+def test_reads_a_zone_that_stands_apart(detail):
+    event = extract_event(f"The planning call is on 3 February at 12pm{detail}")
+
+    assert event.start == datetime(2027, 2, 3, 17, tzinfo=UTC)
+
+
+def test_greeting_does_not_give_the_half_of_the_day():
+    assert extract_event("Morning all, the quiz is on 3 March at 8.").start.time() == time(20)
+
+
+def test_evening_event_nearby_does_not_move_an_assembly():
+    event = extract_event("The assembly is on 3 March at 9.30, a week ahead of the disco.")
+
+    assert event.start.time() == time(9, 30)
+
+
+def test_half_past_seven_is_the_evenings_if_nothing_suggests_the_morning():
+    assert "ambiguous_half_day" not in list_codes(extract_event(f"{PICNIC} at 7.30."))
+
+
+def test_holds_an_airport_taxi_without_am_or_pm():
+    event = extract_event("Your airport taxi is booked for 3 March at 5.30.")
+
+    assert "ambiguous_half_day" in list_codes(event)
 
 
 def test_reads_weekdays_inside_a_range_of_dates():

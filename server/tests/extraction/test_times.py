@@ -80,7 +80,7 @@ def test_venue_after_a_time_is_not_a_zone():
     assert read_times("7pm, Central Library")[0].zone is None
 
 
-@pytest.mark.parametrize(("text", "is_doubtful"), [("at 7.30", True), ("at 3.15", False)])
+@pytest.mark.parametrize(("text", "is_doubtful"), [("meeting at 7.30", True), ("at 3.15", False)])
 def test_time_without_am_or_pm_is_doubtful_only_if_both_are_usual(text, is_doubtful):
     assert read_times(text)[0].is_half_day_doubtful is is_doubtful
 

@@ -39,6 +39,9 @@ MAX_ENTRY_COUNT = 12
 
 # What stands between the times of two entries: a caption, a line break and a bullet.
 NEXT_ENTRY = re.compile(rf"[^\n{DATE_MASK}]{{1,120}}\n{{1,2}}[^\w\n]{{0,4}}")
+GREETING = re.compile(
+    r"(?m)^(?:morning|evening)(?=[,.!]| (?:all|everyone|both|folks|team|guys|ladies)\b)"
+)
 SENTENCE_BREAK = re.compile(r"[.!?]\s|\n")
 MORNING_WORDS = compile_terms("""
     (?<!good )mornings?, breakfast, brunch, sunrise, dawn, before (?:school|work), early start
@@ -64,10 +67,11 @@ LEISURE_WORDS = compile_terms(r"""
 WORK_WORDS = compile_terms("""
     meeting, meet, review, training, course, class, workshop, seminar, session, lecture, talk, call
 """)
-# Only these start before seven in the morning.
+# Only these start before half past six in the morning, and the next ones before seven.
+DAWN_WORDS = compile_terms("taxi, cab, flight, airport, fishing, long run")
 EARLY_WORDS = compile_terms(r"""
-    leav\w+, depart\w*, pick\w*, collect\w*, taxi, cab, flight, airport, train, bus, coach, shift
-    run, ride, swim\w*, gym, workout, rowing, fishing, hike, golf, yoga, practice, training, prayer
+    leav\w+, depart\w*, pick\w*, collect\w*, train, bus, coach, shift
+    run, ride, swim\w*, gym, workout, rowing, hike, golf, yoga, practice, training, prayer
     call, mornings?, early, surgery, hospital
 """)
 # Nobody holds these after eight in the evening.
@@ -96,6 +100,7 @@ def infer_half_day(clock: Clock, text: str) -> HalfDayReading:
         return HalfDayReading(afternoon)
     start, end = clock.span.start, clock.span.end
     before, after = text[max(0, start - WINDOW_BEFORE) : start], text[end : end + WINDOW_AFTER]
+    before = GREETING.sub("", before)
     contexts = (
         f"{SENTENCE_BREAK.split(before)[-1]} {SENTENCE_BREAK.split(after)[0]}",
         f"{before} {after}",
@@ -105,10 +110,17 @@ def infer_half_day(clock: Clock, text: str) -> HalfDayReading:
         return _read_late_context(morning, contexts[0], " ".join(contexts[1:]))
     readings = (_read_context(morning, context) for context in contexts)
     usual = afternoon if morning < USUAL_MORNING_MINUTE else morning
-    is_doubtful = morning in AMBIGUOUS_MINUTES and (
-        morning >= EARLIEST_DAYTIME_MINUTE or EARLY_WORDS.search(contexts[1]) is not None
-    )
-    return next(filter(None, readings), HalfDayReading(usual, is_doubtful))
+    return next(filter(None, readings), HalfDayReading(usual, _is_doubtful(morning, contexts[1])))
+
+
+def _is_doubtful(morning: int, context: str) -> bool:
+    """Before eight, a time is the evening's unless `context` names what can start that early."""
+    if morning >= USUAL_MORNING_MINUTE:
+        return morning < EARLIEST_SCHOOL_MINUTE
+    cues = [DAWN_WORDS]
+    cues += [EARLY_WORDS] if morning in AMBIGUOUS_MINUTES else []
+    cues += [WORK_WORDS] if morning >= EARLIEST_DAYTIME_MINUTE else []
+    return any(cue.search(context) for cue in cues)
 
 
 def is_working_time(clock: Clock, text: str) -> bool:
@@ -208,7 +220,7 @@ def _read_late_context(morning: int, sentence: str, around: str) -> HalfDayReadi
         or LATE_WORDS.search(sentence)
         or NIGHTLIFE_WORDS.search(around)
     )
-    if is_night and not MORNING_WORDS.search(sentence):
+    if is_night and not (MORNING_WORDS.search(sentence) or DAYTIME_WORDS.search(sentence)):
         is_doubtful = not NIGHT_DAY.search(sentence)
         return HalfDayReading(morning + MINUTES_PER_HALF_DAY, is_doubtful)
     return HalfDayReading(morning)

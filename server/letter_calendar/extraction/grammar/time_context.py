@@ -19,14 +19,15 @@ MAX_24_HOUR_RANGE_MINUTES = 9 * 60
 MAX_SLOT_MINUTES = 60
 
 TIME_LEAD = compile_ending(rf"""
-    at, @, from, between, around, about, until, till, til, by, is, say, for(?: an?)?, times?
+    at, @, from, between, around, about, until, till, til, by, is, say, for(?: an?)?, times?(?: of)?
     doors open, (?<=\d )to, approx\.?, approximately
     clos(?:es?|ing){START_TERMS}{ARRIVAL_TERMS}{END_TERMS}
 """)
 # A bare number needs more: "table for 4" is no time.
 HOUR_LEAD = compile_ending(rf"""
     at, @, around, (?:at|from|until|till|til|by) about, until, till, til, say, time(?=:), make it
-    (?:come|over|round|t?here|mine|ours|yours|you) for, time of
+    (?:come|over|round|t?here|mine|ours|yours|you|aim) for, time of, (?:back|forward|moved) to
+    drop[ -]?off, pick[ -]?up
     (?<!won )(?<!lost )(?<!ed )by, (?:finished|collected) by
     at (?:like|around|approx\.?|approximately), (?:any ?time|come|arrive|arriving) after
     (?:finish\w*|end\w*|done|back|home|(?:runs?|go|goes) to|{DATE_MASK},?) about
@@ -43,7 +44,7 @@ LENGTH_LABEL = compile_ending(
     "duration, length, (?:travel|journey|running|predicted|target) time(?=:), pace"
 )
 DATE_BEFORE = re.compile(rf"(?:{DATE_MASK}|days?|{DAY_PART})(?:'?s)?[ \t\n,|:()/-]{{0,4}}\Z")
-TIME_AFTER = re.compile(rf",? (?:(?:on )?{DATE_MASK}|(?:ko|kick[ -]?off|start|sharp)\b)")
+TIME_AFTER = re.compile(rf",? (?:(?:on )?{DATE_MASK}|(?:ko|kick[ -]?off|start|finish|sharp)\b)")
 PHRASE_START = re.compile(r"(?:^|[\t\n]|[,|] ?|[.!?] )\Z")
 # What follows an hour, where a quantity would be followed by its noun: "at 3." or "at 3 in the".
 HOUR_CONTINUATION = re.compile(
@@ -52,8 +53,8 @@ HOUR_CONTINUATION = re.compile(
     r"|when|after|before|until|till|til|ish|tops|latest|pls|by|near|over|from|that"
     r"|[ecmp][sd]?t|gmt|bst|utc|ces?t|ae[sd]t|eastern|central|pacific|\w+ time)\b"
 )
-COMPACT_CELL_END = re.compile(r"(?!20[1-4]\d)\d{4}(?:[\t\n]|$)")
-DATED_ROW_BEFORE = re.compile(rf"{DATE_MASK}\t(?:[^\n]{{0,80}}(?:\t|, ))?\Z")
+COMPACT_CELL_END = re.compile(r"(?!20[1-4]\d)\d{4}(?:[\t\n.]|$)")
+DATED_ROW_BEFORE = re.compile(rf"{DATE_MASK}(?:,? |\t(?:[^\n]{{0,80}}(?:\t|, ))?)\Z")
 # "8 till late"
 OPEN_END = re.compile(r" (?:'?till?|until) (?:late|whenever|close|\?)")
 # Chapter and verse follow these: "Romans 8:28"
@@ -62,7 +63,11 @@ SCRIPTURE_BOOK = compile_ending("""
     ezekiel, romans, corinthians, galatians, ephesians, philippians, colossians, thessalonians
     hebrews, revelation, psalm, john, luke, matthew
 """)
-UNIT_AFTER = re.compile(rf"(?<=\d) ?(?:{UNIT_NOUN}|m|k|x)\b")
+# "5.30 each" is a price, unlike "5.30 each day". Only a length is written like "5:30".
+UNIT_AFTER = re.compile(
+    rf"(?<=\d)(?<!:\d\d) ?(?!each (?:\w{{0,6}}day|week|{DAY_PART}))(?:{UNIT_NOUN}|m|k|x)\b"
+    r"|(?<=\d) ?(?:hours?|minutes?|mins?|seconds?|per|k|km)\b"
+)
 
 
 def is_time(clock: Clock, text: str) -> bool:
@@ -139,7 +144,7 @@ def _is_24_hour_range(first: Clock, second: Clock, text: str) -> bool:
 
 
 def _is_timetable_cell(clock: Clock, text: str) -> bool:
-    """Whether this is like the "1730" that ends a cell of a dated row, and is not like a year."""
+    """Whether this is like the "1730" that follows a date or ends a cell of its row."""
     start = clock.span.start
     return bool(
         COMPACT_CELL_END.match(text, start) and search_before(DATED_ROW_BEFORE, text, start)

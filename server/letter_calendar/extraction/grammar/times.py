@@ -11,7 +11,7 @@ from letter_calendar.extraction.grammar.clocks import (
     ClockForm,
     find_clocks,
 )
-from letter_calendar.extraction.grammar.context import forms_range
+from letter_calendar.extraction.grammar.context import forms_range, is_identifier
 from letter_calendar.extraction.grammar.folding import DATE_MASK, mask_spans
 from letter_calendar.extraction.grammar.half_days import align_half_days
 from letter_calendar.extraction.grammar.restatements import link_restatements
@@ -27,6 +27,9 @@ from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
 
 MAX_CAPTION_LENGTH = 200
+MAX_PART_MINUTES = 3 * 60
+# The ", band " between two times of one sentence
+NEXT_PART_LINK = re.compile(r"(?:,| and| then)(?: [a-z'-]{1,15}){1,3}(?<! in) ")
 # A date stays visible up to one of these, since it gives the half of the day.
 DAY_PART = re.compile("night|evening|morning")
 
@@ -58,7 +61,8 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
             mentions[-1] = joined
         else:
             mentions.append(mention)
-    general_zone = find_general_zone(text) if mentions else None
+    has_zoned_time = any(item.zone for item in mentions)
+    general_zone = find_general_zone(text, has_zoned_time) if mentions else None
     return [
         replace(item, zone=general_zone) if general_zone and not item.zone else item
         for item in link_restatements(align_half_days(mentions, text), text)
@@ -66,7 +70,12 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
 
 
 def _continues_programme(clock: Clock, previous: TimeMention, text: str) -> bool:
-    """Whether this is the 7 of a line like "7-8 talk", below one like "6.30-7 news"."""
+    """Whether this is the 6.30 of "gates 5.30, band 6.30", or a "7-8" below a "6.30-7"."""
+    if clock.form is ClockForm.DOTTED and clock.minutes % 5 == 0:
+        gap = (clock.minutes - previous.end_minutes) % MINUTES_PER_HALF_DAY
+        link = NEXT_PART_LINK.fullmatch(text, previous.span.end, clock.span.start)
+        if link and gap <= MAX_PART_MINUTES and not is_identifier(text, clock.span.start):
+            return True
     if previous.duration is None or not text.endswith("\n", 0, clock.span.start):
         return False
     is_near = clock.span.start - previous.span.end <= MAX_CAPTION_LENGTH

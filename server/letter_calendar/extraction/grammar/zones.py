@@ -75,6 +75,11 @@ GENERAL_ZONE_LEAD = re.compile(
     r"\b(?:(?:all times?|times(?= are| shown| in))(?: (?:are|shown|listed|given|below|in)){0,4}:?"
     r"|time ?zone(?: is)?:?)(?=[ \t])|\b(?:time|start|end)s?(?= \([a-z]{2,8}\))"
 )
+# What precedes a zone that is a line, an aside or a remark of its own: "(EST)", "that's Eastern"
+LONE_ZONE_LEAD = re.compile(
+    r"\n(?=\(?(?:eastern|central|mountain|pacific)(?: \w+)? time\b)| (?=\([ecmp][sd]t\))"
+    r"|that's(?= (?:eastern|central|mountain|pacific)[.,!)])"
+)
 # The " London" or " (Hong Kong)" after a time, when no word follows it
 LONE_NAME = re.compile(r"[ (]{1,3}(?P<name>[a-z]{2,15}(?: [a-z]{2,15})?)(?! ?[\w'])")
 VENUE_WORDS = {"central", "eastern", "mountain", "pacific", "mt", "pt", "ct", "uk"}
@@ -91,9 +96,10 @@ class ZoneMention:
         return account_zone if is_local else ZoneInfo(self.key)
 
 
-def find_general_zone(text: str) -> ZoneMention | None:
+def find_general_zone(text: str, has_zoned_time: bool) -> ZoneMention | None:
     """Find the zone that a remark such as "All times are Eastern" gives to every time."""
-    zones = (match_zone(text, lead.end()) for lead in GENERAL_ZONE_LEAD.finditer(text))
+    leads = [GENERAL_ZONE_LEAD] if has_zoned_time else [GENERAL_ZONE_LEAD, LONE_ZONE_LEAD]
+    zones = (match_zone(text, match.end()) for lead in leads for match in lead.finditer(text))
     return next(filter(None, zones), None)
 
 

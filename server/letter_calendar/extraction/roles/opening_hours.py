@@ -11,12 +11,12 @@ MAX_LIST_LENGTH = 7
 
 def _qualifies_date_above(sentence: Sentence, analysis: Analysis) -> bool:
     """Whether this is "Hours: 9-3" below a date, or "Mon-Fri 9-3" below a range of dates."""
-    if sentence.has_date:
+    if any(item.is_calendar_date for item in select_within(analysis.dates, sentence)):
         return False
     lines = analysis.list_above(sentence, 1)
     dates = [item for line in lines for item in select_within(analysis.dates, line)]
     is_field = sentence.match(EVENT_HOURS_OPENING) is not None
-    is_weekdays = WEEKDAY_RANGE.match(sentence.folded) is not None
+    is_weekdays = WEEKDAY_RANGE.search(sentence.folded) is not None and not sentence.is_prose
     return any(
         item.is_calendar_date and (is_field or (is_weekdays and item.last_date)) for item in dates
     )
@@ -26,7 +26,7 @@ def is_about_opening_hours(sentence: Sentence, analysis: Analysis) -> bool:
     """Whether the sentence, or the heading of the list that it is in, gives opening hours."""
     if _qualifies_date_above(sentence, analysis):
         return False
-    if WEEKDAY_RANGE.search(sentence.folded) or OPENING_HOURS.search(sentence.text):
+    if WEEKDAY_RANGE.search(sentence.folded) or OPENING_HOURS.search(sentence.folded):
         return True
     if sentence.is_prose:
         return False

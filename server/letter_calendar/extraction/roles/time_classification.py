@@ -30,7 +30,7 @@ ASSEMBLY_RADIUS = 4
 
 PHRASE_BREAK = re.compile(rf"[,;(|{DATE_MASK}{TIME_MASK}]")
 # The " 8pm" after the "show" of "Doors 7pm show 8pm", which shows that the cue is not the 7pm's.
-NEXT_TIME = re.compile(rf"(?! for )[^,]{{0,12}}{TIME_MASK}")
+NEXT_TIME = re.compile(rf"(?! for | and )[^,]{{0,12}}{TIME_MASK}")
 # The " (doors 7pm)" of "8pm (doors 7pm)"
 TIMED_ASIDE = re.compile(rf" ?\([^(){TIME_MASK}]{{1,25}}{TIME_MASK}")
 # The rest of "your 9.15 has moved to 3 June at 10.45"
@@ -144,7 +144,7 @@ def _classify_time(mention: TimeMention, analysis: Analysis) -> ClassifiedTime:
         return ClassifiedTime(mention, sentence, role, cue, is_new_value=True)
     if sentence.is_boilerplate or _is_opening_time(mention, before, analysis):
         return ClassifiedTime(mention, sentence, TimeRole.UNRELATED)
-    phrase = f"{before} {after.partition(',')[0]}"
+    phrase = f"{before.rpartition(TIME_MASK)[2]} {after.partition(',')[0]}"
     if role is TimeRole.END and time_cues.ROUTINE_END_WORDS.search(phrase):
         role = TimeRole.UNRELATED
     elif mention.duration and (role is TimeRole.END or cue == "rsvp"):

@@ -7,7 +7,11 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
-from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
+from letter_calendar.extraction.schedules.subjects import (
+    get_subject,
+    is_other_topic,
+    refers_to_event,
+)
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS
 
@@ -38,6 +42,8 @@ def collect_times(
         own = anchor.end.times[:-1]
     sentences = [item for item in scope.nearby if item.is_labelled or not item.is_signature]
     nearby = list_times(list(dict.fromkeys([*sentences, *_list_fields_of_repeats(scope)])))
+    on_topic = [item for item in nearby if not is_other_topic(item.sentence, scope)]
+    nearby = on_topic if any(item.is_main for item in own + on_topic) else nearby
     if all(item.role is TimeRole.UNRELATED for item in own + nearby):
         nearby = list_times([item for item in scope.shared if not item.is_subject]) or nearby
     if not (own or nearby or scope.is_sole):

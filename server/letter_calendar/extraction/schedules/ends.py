@@ -26,6 +26,7 @@ from letter_calendar.extraction.vocabulary import time_cues
 LATEST_OVERNIGHT_END = time(3)
 # What starts this late, such as maintenance, can last until this time of the morning.
 EARLIEST_NIGHT_START, LATEST_NIGHT_END = time(21), time(8)
+ONE_DAY = timedelta(days=1)
 MAX_ENTRY_WINDOW = timedelta(minutes=30)
 # How many sentences from the start an unexplained time, or date, leaves the end in doubt.
 MAX_END_DISTANCE = 2
@@ -36,6 +37,7 @@ FROM_BEFORE = re.compile(r"\bfrom:? \Z")
 # The writer can leave before the end.
 WRITER = re.compile(r"\bi\b(?! (?:expect|think|hope|aim|plan|reckon)|.{1,100}\bwe\b)")
 PASSIVE_LEAD = re.compile(r"\b(?:be|is|are|get|need|have|please)\b|'re\b")
+PAST_VERB = re.compile(r"\b(?:ran|went|lasted|was|were)\b")
 NEXT_DAY = re.compile(r" (?:on )?(?:the )?(?:next|following) (?:(?P<morning>morning)|day)\b")
 # After a start, this opens a range whose end was not read.
 RANGE_LINK = re.compile(r"(?: [a-z]{2,4})? (?:to|thru|through) (?:about )?[\x01\x02]")
@@ -72,7 +74,8 @@ def add_end(
     if ends := [item for item in candidates if _can_end(item, start, scope)]:
         own_ends = [item for item in ends if not _has_other_subject(item, scope)]
         is_doubtful = len({item.value for item in own_ends}) != 1
-        return replace(schedule, end=next(iter(own_ends), None), is_end_doubtful=is_doubtful)
+        end = max(own_ends, key=lambda item: measure_gap(start, item) % ONE_DAY, default=None)
+        return replace(schedule, end=end, is_end_doubtful=is_doubtful)
     schedule = add_length(schedule, scope)
     last_part = next((item for item in others if _is_last_part(item, start)), None)
     if last_part and not schedule.duration:
@@ -126,8 +129,8 @@ def _can_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
 def _is_reported(item: ClassifiedTime, start: ClassifiedTime) -> bool:
     """Whether this is like the "adjourned at 8.10pm" of the minutes of an earlier meeting."""
     lead = item.sentence.slice(end=item.span.start)
-    is_past = item.cue.endswith("ed") and not lead.search(PASSIVE_LEAD)
-    return is_past and item.sentence is not start.sentence
+    is_past = (item.cue.endswith("ed") or lead.search(PAST_VERB)) and not lead.search(PASSIVE_LEAD)
+    return bool(is_past) and item.sentence is not start.sentence
 
 
 def _has_other_subject(item: ClassifiedTime, scope: Scope) -> bool:
@@ -192,7 +195,9 @@ def _has_end_role(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> 
         return time_cues.DEPARTURE_CUE.match(start.cue) is not None
     if item.cue.startswith("clos"):
         lead = scope.analysis.get_text_before(item.span)
-        return has_event_as_subject(item, scope) or lead.endswith("to close by ")
+        is_near = item.sentence.block_index == start.sentence.block_index
+        is_event = has_event_as_subject(item, scope) or lead.endswith("to close by ")
+        return is_event and (is_near or time_cues.GENERIC_EVENT_WORDS.search(lead) is not None)
     start_lead, lead = (scope.analysis.get_text_before(each.span) for each in (start, item))
     is_next = 0 <= item.sentence.index - start.sentence.index <= 1
     return bool(is_next and FROM_BEFORE.search(start_lead) and TO_BEFORE.search(lead))

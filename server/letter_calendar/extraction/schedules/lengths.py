@@ -11,7 +11,11 @@ from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.names import read_name
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.schedules.schedule import Schedule
-from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
+from letter_calendar.extraction.schedules.subjects import (
+    get_subject,
+    is_other_topic,
+    refers_to_event,
+)
 from letter_calendar.extraction.vocabulary import length_cues
 from letter_calendar.extraction.vocabulary.date_cues import PAST_WORDS
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
@@ -45,6 +49,7 @@ def add_length(schedule: Schedule, scope: Scope) -> Schedule:
         duration
         for excerpt in [scope.anchor.clause, *scope.nearby, *scope.shared]
         for duration in find_durations(excerpt.source.masked, excerpt.span)
+        if not is_other_topic(analysis.get_sentence(duration.span), scope)
         if _may_be_event_length(duration, analysis) and not _is_of_part(duration, scope)
     ]
     stated = [item for item in durations if _is_stated(item, scope)]
@@ -160,7 +165,8 @@ def _is_attribute(duration: DurationMention, scope: Scope) -> bool:
     sentence = analysis.get_sentence(duration.span)
     is_agenda_item = sentence.text.startswith(("-", "|"))
     is_aside = sentence.has_date and ASIDE_START.search(before) and after.startswith(")")
-    is_field = not sentence.is_prose and FIELD_START.search(before) and FIELD_END.match(after)
+    is_delimited = FIELD_START.search(before) or (sentence.cells and not after)
+    is_field = not sentence.is_prose and is_delimited and FIELD_END.match(after)
     # "Green wave (55-65 min)" is a category.
     is_range = LENGTH_RANGE.match(analysis.get_excerpt(duration.span).text)
     return bool(is_aside or (is_field and not is_range)) and not is_agenda_item

@@ -9,6 +9,7 @@ from letter_calendar.extraction.vocabulary.time_cues import (
     CHECK_IN_CUE,
     EVENT_SUBJECT,
     SHARED_DETAIL_WORDS,
+    SUMMONING_WORDS,
 )
 
 # How many sentences from the date a time is trusted: in prose, on a line, and with a start verb.
@@ -84,7 +85,9 @@ def _heads_list(item: ClassifiedTime, scope: Scope) -> bool:
 
 def _is_last_resort(item: ClassifiedTime, scope: Scope) -> bool:
     """With no other time, "lunch is served at noon" or "we usually meet at 7" gives the start."""
-    return item.cue.startswith(("served", "normally", "usually")) and is_attached(item, scope)
+    is_summons = item.cue == "by" and item.sentence.search(SUMMONING_WORDS)
+    is_usable = is_summons or item.cue.startswith(("served", "normally", "usually"))
+    return bool(is_usable) and is_attached(item, scope)
 
 
 def _is_closing_time(item: ClassifiedTime) -> bool:

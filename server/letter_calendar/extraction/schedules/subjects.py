@@ -4,6 +4,7 @@ import re
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import list_content_words
+from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.vocabulary import time_cues
 
 CLAUSE_BREAK = re.compile(r"[,;(\x01\x02]|\b(?:and|but|so|which)\b")
@@ -21,3 +22,15 @@ def refers_to_event(subject: str, scope: Scope) -> bool:
     naming_sentences = (scope.anchor.sentence, scope.analysis.sentences[0])
     is_named = any(words.intersection(item.list_content_words()) for item in naming_sentences)
     return not words or is_named or any(cue.search(subject) for cue in SUBJECT_CUES)
+
+
+def is_other_topic(sentence: Sentence, scope: Scope) -> bool:
+    """Whether `sentence` is prose in a paragraph above the date's, and does not name the event."""
+    dated = [item.sentence for item in (scope.anchor, *scope.anchor.repeats)]
+    first_block = min((item.block_index for item in dated if not item.is_subject), default=0)
+    if not sentence.is_prose or sentence.is_subject or sentence.block_index >= first_block:
+        return False
+    words = set(sentence.list_content_words())
+    naming_sentences = (scope.anchor.sentence, scope.analysis.sentences[0])
+    is_named = any(words.intersection(item.list_content_words()) for item in naming_sentences)
+    return not (is_named or sentence.search(time_cues.GENERIC_EVENT_WORDS))

@@ -201,7 +201,7 @@ UNDATED_BREAK = compile_terms(r"""
 ZONE_WORDS = compile_terms(r"""
     times are local, time ?zone, utc, local time in, timings are \w{1,3}t
     (?:summer|standard|daylight|eastern|pacific|central|mountain) time
-    \x02+ \(?(?!start|finish|lunch|tea|local|arrival|end|on|in|this|same|any)\w+ time
+    \x02+ \(?(?!start|finish|lunch|te[ae]|game|local|arrival|end|on|in|this|same|any)\w+ time
 """)
 
 PROMOTION_WORDS = compile_terms(r"""

@@ -48,6 +48,7 @@ OTHER_LENGTH_BEFORE = compile_ending(r"""
 OTHER_LENGTH_AFTER = compile_opening(
     r"""
     before\w*, early, earlier, prior, after\w*, ahead, in advance, late, later, notice, from, away
+    was, were, ago
     interval, intermission, break, or more, of (?:your|the|free|cpd|credit), each way, grace, 's?
     (?:up|down|along|across) the, at the (?:start|end|beginning), each, (?:north|south|east|west)
     (?:\w+ )?walk(?:ing)?(?= from| to| away| distance|\)), on foot

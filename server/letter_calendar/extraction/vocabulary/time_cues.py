@@ -22,7 +22,7 @@ ARRIVAL_TERMS = r"""
     (?<!been )(?<!have )(?<!'ve )(?<!has )(?<!is )set[ -]?up(?! an? )
     (?:^|race |safety )briefing, sign[ -]?on, packet pick[ -]?up, muster, admission from, seating
     weigh[ -]?in
-    rooms? (?:is|are|will be) (?:available|ready)
+    rooms? (?:is|are|will be) (?:available|ready), guests from, players on the \w+
 """
 START_TERMS = r"""
     start\w*, begin\w*, commenc\w+, kick(?:s|ing)?[ -]?off, ko, k\.o, depart\w*, leav(?:es?|ing)
@@ -34,14 +34,15 @@ END_TERMS = r"""
     finish(?:es|ing)?, (?:(?<=be )|(?<=are ))finished, return\w*, done, adjourn\w*
     (?<!west )(?<!east )(?<!far )end(?:s|ing)?(?! of)
     (?:until|till|til)(?=:?[ \t](?:about |around |approx\w*\.? |at least |\w+ after )?(?:\x01|\Z))
-    (?<!push )(?<!pushed )(?<!put )(?<!moved )(?<!the )(?<!welcome )back
+    (?<!push )(?<!pushed )(?<!put )(?<!moved )(?<!the )(?<!welcome )back(?! to \Z)
     (?<=be )home, home(?= by), home ?time
     collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back
     over(?= by), (?<=be )over, (?<=all )over, wind\w* up
     wrap(?:s|ping|ped)?(?: things| it)?[ -]up, (?<=be )completed?, completion, ended
     (?:available|online|open|up|running) again, (?:service|power|access) (?:\w+ )?resumes?
     check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away|out of (?:there|here))(?= by), hard stop
-    vacated?, stop(?= at| by| around), call it a (?:day|night), breaks? up, lets? out
+    vacated?, (?:we|will|\w+'ll) stop(?= at| by| around), call it a (?:day|night), breaks? up
+    lets? out
     (?:through|packed up|on your way|out of the \w+|clear the \w+)(?= by)
     restored
     (?:go|goes|going|runs?|running|continu\w+|last\w*) (?:on |through )?(?:to|through)(?= \Z)
@@ -52,6 +53,7 @@ UNRELATED_TERMS = r"""
     not eat, no food, fasting, fast from, served, parking(?! lot| area| garage), bell(?! time)
     (?:sunset|sunrise|dusk|sun sets|(?:high|low) (?:tide|water))(?= is| will| at|:)
     (?:normally|usually) (?:start|begin|meet)s?, last (?:time|week|month|year)(?= we| it)
+    ^was, (?:i|we) (?:was|were)(?! think| hop| wonder| plan| going), last night
     cancel\w*, rsvp, announced, (?:sent|posted|updated|printed|generated)(?= from| on| at|:)
     (?:prior to|before|after|following|ahead of) (?:the|our|his|her|their|my|your)(?= \Z)
 """
@@ -142,14 +144,18 @@ INVITING_WORDS = compile_terms(r"""
     we(?:'re| are|'ll be| will be) (?:at|in|meeting)
     (?:will be|is) held, takes? place, scheduled, (?:it|this) (?:is|will be) at, it's at
 """)
+# With these, "by 10am" is when to come, and no deadline.
+SUMMONING_WORDS = compile_terms("(?:need|want|like) (?:you|everyone|everybody) (?:at|in|t?here)")
 # With these, a sentence is an arrangement between the writer and the reader.
-PERSONAL_WORDS = compile_terms("you, yours?, we'll, i'll, our, booked, appointment, timings?")
+PERSONAL_WORDS = compile_terms(
+    "you, yours?, we'll, i'll, i need, our, booked, appointment, timings?"
+)
 # With these, a time is the writer's own or a past one.
 ASIDE_WORDS = compile_terms("i, was, were, started, began, last (?:time|week|month|year)")
 # Who else can finish, leave or be collected at an event's end.
 PARTICIPANT_WORDS = compile_terms(r"""
     you, your, they, everyone, everybody, parents, guests, kids, girls, boys, campers, players, this
-    expected, estimated, approx\w*, should, plan\w*, aim\w*, hop\w+, please, day, service
+    expected, estimated, eta, approx\w*, should, plan\w*, aim\w*, hop\w+, please, day, service
 """)
 # Nouns that refer back to an event of any kind.
 GENERIC_EVENT_WORDS = compile_terms(r"""
@@ -184,10 +190,10 @@ START_END_CUES = tuple(
     (compile_terms(start_terms), compile_terms(end_terms))
     for start_terms, end_terms in (
         (r"arriv\w+, check[ -]?in", r"depart\w*, check[ -]?out, leav\w+, home, collect\w*"),
-        (r"(?:get|getting|come|coming) (?:in|down|up)", r"leav\w+, home"),
+        (r"(?:get|getting|come|coming) (?:in|down|up), yours from", r"leav\w+, home"),
         (r"depart\w*, leav\w+", r"arriv\w+, lands?"),
         (r"pick[ -]?up, collect(?:ion)?", r"drop[ -]?off, return"),
-        (r"drop(?: \w+)?[ -]?off", r"pick(?: \w+)?[ -]?up, collect(?:ion)?, home"),
+        (r"drop(?: \w+)?[ -]?off, dropped", r"pick(?: \w+)?[ -]?up, collect\w*, home"),
         (r"entry, enter", r"exit"),
         (r"start\w*, begin\w*, commenc\w+", r"end(?:s|ing)?, finish\w*, conclu\w+, complet\w+"),
         (r"off, down, offline, unavailable", r"back (?:on|up|online), restored, ^\w+ on(?=:)"),

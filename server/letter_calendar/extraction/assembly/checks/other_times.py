@@ -11,6 +11,7 @@ from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.opening_hours import is_about_opening_hours
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, measure_gap
 from letter_calendar.extraction.schedules.lengths import DEFAULT_LENGTH
+from letter_calendar.extraction.schedules.subjects import is_other_topic
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary import time_cues
 
@@ -116,7 +117,7 @@ def _list_times_of_day(scope: Scope) -> Iterator[ClassifiedTime]:
         if (
             sentence.has_time
             and (is_own or sentence is dated)
-            and not _is_routine(sentence, analysis)
+            and not (_is_routine(sentence, analysis) or is_other_topic(sentence, scope))
         ):
             text = anchor.clause if sentence is dated else sentence
             for item in select_within(analysis.times, text):

@@ -145,7 +145,8 @@ def _is_only_time_of_note(start: ClassifiedTime, draft: Draft) -> bool:
     is_only = len(scope.analysis.times) == len(used_spans) and scope.is_sole
     if not is_only or scope.measure_distance(start.sentence) > MAX_NOTE_DISTANCE:
         return False
-    return start.is_main and start.sentence.search(PERSONAL_WORDS) is not None
+    follows_arrival = schedule.arrival and schedule.arrival.sentence is not start.sentence
+    return start.is_main and bool(follows_arrival or start.sentence.search(PERSONAL_WORDS))
 
 
 def _is_beside_date(start: ClassifiedTime, scope: Scope) -> bool:
