@@ -1,5 +1,6 @@
 """Combines the events that different parts of one item give."""
 
+import re
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
 from datetime import date, datetime, timedelta
@@ -14,6 +15,7 @@ from letter_calendar.extraction.types import (
 
 # An item that arrives this soon after its event may be meant to record it.
 LATE_ARRIVAL_GRACE = timedelta(hours=1)
+RULE_END = re.compile(r"UNTIL=(\d{8})")
 
 
 def get_day(value: date) -> date:
@@ -38,9 +40,12 @@ def select_upcoming(
     today = context.received_at.astimezone(context.timezone).date()
 
     def is_upcoming(event: ExtractedEvent) -> bool:
+        if event.rrule:
+            until = RULE_END.search(event.rrule)
+            return until is None or date.fromisoformat(until[1]) >= today
         if isinstance(end := event.end or event.start, datetime):
-            return bool(event.rrule) or end >= context.received_at - LATE_ARRIVAL_GRACE
-        return bool(event.rrule) or (end > today if event.end else end >= today)
+            return end >= context.received_at - LATE_ARRIVAL_GRACE
+        return end > today if event.end else end >= today
 
     return list(filter(is_upcoming, events))
 
@@ -71,12 +76,12 @@ def _has_timed_duplicate(event: ExtractedEvent, events: list[ExtractedEvent]) ->
     return event.is_all_day and any(
         not other.is_all_day
         and (get_day(other.start), other.change_kind) == (event.start, event.change_kind)
-        and share_name(event, other)
+        and _share_name(event, other)
         for other in events
     )
 
 
-def share_name(first: ExtractedEvent, second: ExtractedEvent) -> bool:
+def _share_name(first: ExtractedEvent, second: ExtractedEvent) -> bool:
     first_words, second_words = (set(event.title.casefold().split()) for event in (first, second))
     return first_words <= second_words or second_words <= first_words
 
@@ -94,7 +99,7 @@ def _is_duplicate(first: ExtractedEvent, second: ExtractedEvent) -> bool:
         return True
     first_words, second_words = (set(event.title.casefold().split()) for event in (first, second))
     is_same_location = not first.is_all_day and first.location and first.location == second.location
-    return share_name(first, second) or bool(is_same_location and first_words & second_words)
+    return _share_name(first, second) or bool(is_same_location and first_words & second_words)
 
 
 def shift_evidence(event: ExtractedEvent, offset: int, page_offset: int = 0) -> ExtractedEvent:

@@ -6,6 +6,7 @@ from datetime import datetime, time
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.checks.remarks import check_remark
+from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.time_mention import TimeMention
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.nouns import has_venue_noun
@@ -82,15 +83,8 @@ def _omit_trailers(note: Analysis) -> Analysis:
 def _check_note(
     note: Analysis, events: list[ExtractedEvent], new_times: list[TimeMention]
 ) -> Iterator[HoldReason]:
-    days = {get_day(event.start) for event in events}
-    new_spans = [
-        *(item.span for item in new_times),
-        *(
-            item.span
-            for item in note.dates
-            if item.expression.has_day and item.first_date not in days
-        ),
-    ]
+    new_dates = [item for item in note.dates if _is_new_day(item, events)]
+    new_spans = [item.span for item in new_times] + [item.span for item in new_dates]
     has_change = any(map(find_change, note.sentences))
     if has_change or any(not is_other_topic(note.get_sentence(span), events) for span in new_spans):
         yield hold_reasons.CONFLICTING_SOURCES
@@ -100,6 +94,16 @@ def _check_note(
             yield hold_reasons.TENTATIVE
         if not has_change and (hints_at_change(sentence) or _is_relocation(sentence)):
             yield hold_reasons.POSSIBLE_CHANGE
+
+
+def _is_new_day(mention: DateMention, events: list[ExtractedEvent]) -> bool:
+    """A bare weekday, as in "Can you drive on Friday?", is that of an event in any week."""
+    if mention.expression.weekday is not None and not (
+        mention.is_calendar_date or mention.expression.modifier
+    ):
+        return all(event.start.weekday() != mention.expression.weekday for event in events)
+    days = {get_day(event.start) for event in events}
+    return mention.expression.has_day and mention.first_date not in days
 
 
 def _is_relocation(sentence: Sentence) -> bool:

@@ -9,7 +9,7 @@ from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.merging import get_day, share_name
+from letter_calendar.extraction.merging import get_day
 from letter_calendar.extraction.types import ChangeKind, ExtractedEvent, HoldReason, TextSpan
 from letter_calendar.extraction.vocabulary import reply_cues
 
@@ -41,7 +41,7 @@ def complete_from_earlier(
             event = replace(event, end=source.end and source.end + (event.start - source.start))
     if _is_moved_from(event, source):
         return mark_change(event, ChangeKind.MOVED, event.previous_start or source.start)
-    if event.start != source.start and is_settled(source) and share_name(event, source):
+    if event.start != source.start and is_settled(source) and not event.change_kind:
         return hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES])
     return event
 

@@ -262,17 +262,11 @@ def _apply_forward(
         return forwarded + [
             event for event in events if not (event.is_all_day and event.start in days)
         ]
-    titles = {event.title for event in forwarded}
+    kept = apply_note(forwarded, note, context)
     added = [
         hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES])
         for event in events
-        if not event.is_all_day and event.title not in titles
+        if not event.is_all_day
+        and not any(event.title == item.title or event.start == item.start for item in kept)
     ]
-    has_new_day = any(
-        get_day(event.start) not in days
-        and not is_other_topic(message.get_date_sentence(event), forwarded)
-        for event in events
-    )
-    reasons = [hold_reasons.CONFLICTING_SOURCES] if has_new_day else []
-    kept = [hold_reasons.hold_event(event, reasons) for event in forwarded]
-    return kept + added if added else apply_note(kept, note, context)
+    return kept + added

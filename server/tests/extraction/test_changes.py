@@ -194,3 +194,8 @@ def test_move_up_to_an_earlier_date_is_a_move():
 def test_cancellation_without_a_repeated_subject_cancels():
     event = extract_event("I am unwell and need to cancel the lesson on 5 February at 7pm.")
     assert event.change_kind is ChangeKind.CANCELLED
+
+
+def test_intention_to_move_the_time_is_a_move():
+    event = extract_event("Quiz\n\nWhen: 5 February, 8pm\n\nWe will move the quiz to 8pm.")
+    assert event.change_kind is ChangeKind.MOVED

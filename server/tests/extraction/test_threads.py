@@ -113,3 +113,16 @@ def test_ticket_with_from_and_to_lines_is_not_a_forward():
 @pytest.mark.parametrize("subject", ["EXTERNAL: FW: News", "One for you"])
 def test_forward_is_recognized_under_an_altered_subject(subject):
     assert is_filed(extract_event(f"FYI\n\n{FORWARDS['outlook']}", subject=subject))
+
+
+def test_note_that_names_the_events_weekday_leaves_it_filed():
+    forward = FORWARDS["gmail"].replace("on Wednesday", "on Wednesday 27 January")
+
+    assert is_filed(extract_event(f"Can you drive on Wednesday?\n\n{forward}", subject="Fwd: News"))
+
+
+def test_forwarded_series_that_has_ended_is_dropped():
+    series = "every day from 8 January until 9 January"
+    message = create_message(FORWARDS["gmail"].replace("on Wednesday", series), subject="Fwd: News")
+
+    assert extract_message(message).events == ()

@@ -89,7 +89,8 @@ MOVE_WORDS = compile_terms(rf"""
     {AUXILIARY}(?:brought forward|put back|pushed back), rescheduled, rearranged
     (?:time|date|schedule) (?:changes?|has changed|adjustment), changed: (?:time|date)
     (?:had|have|having|decided|forced) to (?:\w+ly )?(?:change|move|alter|adjust) {OUR_EVENT}
-    (?:i|we|\w+'ve|have) (?:moved|changed) the (?:date|day|time)
+    (?:i|we|\w+'ve|have) (?:moved|changed) the (?:date|day|time), moving it up
+    (?:will|\w+'ll|let's) (?:move|push|shift) (?:it|this|{OUR_EVENT}) (?:back )?to [\x01\x02]+
     (?:date|time|day)\b[^.]{{0,50}} (?:has|have|been) changed
     (?:appointment|booking|reservation|flight|this event)\b[^.]{{0,50}} (?:has|been) changed
     change (?:of|to|in) (?:the |your )?(?:\w+ )?(?:date|time|appointment|booking|flight)
@@ -143,7 +144,7 @@ CANCELLATION_WORDS = compile_terms(rf"""
     been (?:withdrawn|scrubbed|scrapped|axed|canned), call(?:ed|ing)? (?:it )?off
     (?:rained|snowed|washed) (?:out|off), rain ?check
     removed from (?:the|our|your) (?:diary|calendar)
-    can(?:no|')t (?:make|come|host)\b[^.]{{0,60}} (?:after all|any ?more)
+    can(?:no|')t (?:make|come|host)\b[^.]{{0,60}} (?:after all|any ?more(?! \w+s\b))
     pull(?:ed|ing)? the plug, the postponement of, ^\W?cancell?ation(?=:| -| notice)
     cancellation (?:of|confirm\w+)
     (?:is|are|\w+'s)(?: now| all)? off(?= ?[.!,]| ?$| \x01| due| because| as| and| now| after all)

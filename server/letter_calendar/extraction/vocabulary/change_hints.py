@@ -16,7 +16,7 @@ CHANGE_HINT = compile_terms(r"""
     make that(?! clear| happen| work| possible), i meant(?! what| it), scratch that, edit(?=:)
     (?:ignore|disregard) (?:my|our|the)(?: \w+){0,2} (?:e-?mail|message|letter|note|date|time)
     (?:ignore|disregard) (?:my|our|the) (?:last|previous|earlier|above|below|invit\w+)
-    (?:start|begin|be)s? (?!\w+ed |sent |given )(?:\w+ ){1,3}(?<!no )(?:later|earlier)(?! in the)
+    (?:start|begin|be)s? (?!\w+(?:ed|ing) |sent )(?:\w+ ){1,3}(?<!no )(?:later|earlier)(?! in the)
     (?:later|earlier) than \w+ed
     (?:have|\w+'ve|been) (?:refunded|removed), typo, oops, or rather
     \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold

@@ -67,5 +67,6 @@ RESERVATION_WORDS = compile_terms(r"""
 OWN_PLAN = compile_terms(r"my \w+")
 # With a word for a place, these correct the event's location.
 RELOCATION_WORDS = compile_terms(r"""
-    now, not (?:in|at|the), instead, new, moved?, changed?, correct\w*, actually
+    now, not (?:in|at), instead, new (?:room|venue|address|location)
+    moved?, changed?, correct\w*, actually
 """)
