@@ -50,3 +50,9 @@ def test_meeting_about_the_subject_is_not_named_for_the_subject():
 
 def test_meeting_point_is_no_other_activity():
     assert not is_title_doubtful(f"We will meet on {WHEN} at the pier.", subject="Beach Outing")
+
+
+def test_drop_off_with_a_pick_up_is_no_errand():
+    body = f"Drop off is on {WHEN} and pick up is at 5pm."
+
+    assert not is_title_doubtful(body, subject="Scout Camp")

@@ -94,3 +94,28 @@ def test_sender_is_no_venue_for_one_shared_word():
     title = extract_title(body, sender="St Kevin Parish <office@example.com>")
 
     assert title == "Fish fry – St Kevin Parish"
+
+
+def test_holiday_is_not_the_title_of_a_timed_event():
+    body = f"Ada's filling is on {WHEN}."
+
+    assert extract_title(body, subject="Ada - winter break") == "Ada's filling"
+
+
+def test_team_in_the_subject_says_whose_call_it_is():
+    title = extract_title(f"The conference call is on {WHEN}.", subject="Harbour Legal Team")
+
+    assert title == "Conference call: Harbour Legal Team"
+
+
+def test_meal_gives_way_to_the_occasion_that_it_is_for():
+    body = f"We are throwing a bridal shower. It will be a brunch on {WHEN}."
+
+    assert extract_title(body) == "Bridal shower"
+
+
+@pytest.mark.parametrize("change_case", [str.lower, str.upper])
+def test_complement_is_kept_in_one_letter_case(change_case):
+    body = change_case(f"Your haircut with Tasha is on {WHEN}.")
+
+    assert extract_title(body, subject=change_case("Hello")).lower() == "haircut with tasha"

@@ -10,8 +10,6 @@ from letter_calendar.extraction.titles.candidates import Candidate, get_stem, li
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import STANDALONE_NOUN
 
-MIN_FREQUENT_ECHO_COUNT = 3
-
 
 class SentenceStems(NamedTuple):
     sentence: Sentence
@@ -52,19 +50,9 @@ def list_agreement_evidence(
         yield Evidence.ECHOES_SENDER
     if _shares_kind(candidate, scope):
         yield Evidence.ECHOES_KIND
-    echoes = [
-        item
-        for item in sentence_stems
-        if not stems.isdisjoint(item.stems) and not item.sentence.overlaps(candidate.name)
-    ]
-    if len(echoes) >= MIN_FREQUENT_ECHO_COUNT:
-        yield Evidence.ECHOES_OFTEN
-    for item in echoes:
-        yield item.evidence
-        if item.sentence.is_subject and not scope.is_sole_topic:
-            yield Evidence.ECHOES_SUBJECT_OF_SEVERAL
-        elif item.sentence.is_subject and len(stems & item.stems) > 1:
-            yield Evidence.RESTATES_SUBJECT
+    for item in sentence_stems:
+        if not stems.isdisjoint(item.stems) and not item.sentence.overlaps(candidate.name):
+            yield item.evidence
 
 
 def _shares_kind(candidate: Candidate, scope: Scope) -> bool:

@@ -20,7 +20,7 @@ from letter_calendar.extraction.titles.spelling import respell_title
 
 # A candidate with this many points makes a title with `CONFIDENT_SCORE`.
 CONFIDENT_POINTS = 3.5
-CONFIDENT_LOG_ODDS = 2.5
+CONFIDENT_LOG_ODDS = 1.5
 # A rival makes a title doubtful, but does not make the event nameless.
 DOUBTFUL_SCORE = CONFIDENT_SCORE - 1.5
 

@@ -26,6 +26,7 @@ QUOTED_NAME = re.compile(r"\"[^\"\x00-\x03]{4,70}\"|(?<!\w)'[^'\x00-\x03]{4,70}'
 CAPITALIZED_NAME = re.compile(
     r"[A-Z][\w'’-]{1,20}(?: (?:(?:of|the|and|in|to|for|a|with) ){0,2}[A-Z\d][\w'’-]{0,20}){1,7}"
 )
+GERUND = re.compile(r"[a-z]+ing")
 DATE_OR_TIME = re.compile(r"[\x01\x02]")
 # The " of your pension" that ends "You are registered for Making sense of your pension."
 NAME_ENDING = re.compile(r" (?:of|your|about|without|and)(?: [\w'-]{1,20}){1,5}(?=[.!]?\Z)")
@@ -37,14 +38,15 @@ NAME_CONTINUATION = re.compile(r" (?:to|for|in the) ")
 def find_introduced_names(text: Excerpt) -> Iterator[Candidate]:
     has_quotes = '"' in text.text or "'" in text.text
     for match in text.find_all(QUOTED_NAME) if has_quotes else ():
-        if (name := text.slice(match.start() + 1, match.end() - 1).trim()) and name.is_capitalized:
+        if (name := text.slice(match.start() + 1, match.end() - 1).trim()) and name.may_be_proper:
             yield create_candidate(name, Evidence.QUOTED)
     for match in text.find_all(title_cues.APPOSITION):
         if name := _read_capitalized_name(text.slice(match.end())):
             yield create_candidate(name, Evidence.QUOTED)
     for match in text.find_all(title_cues.INTRODUCTION):
         name = None if _is_in_name(match, text) else read_name(text.slice(match.end()))
-        if name and not title_cues.NON_EVENT_SUBJECT.search(name.text):
+        is_verb = name and GERUND.fullmatch(name.text) and not find_event_nouns(name)
+        if name and not is_verb and not title_cues.NON_EVENT_SUBJECT.search(name.text):
             yield create_candidate(_extend_invited_name(name, text), Evidence.INVITED)
     for match in text.find_all(title_cues.TOPIC_LEAD):
         if name := read_name(text.slice(match.end())):
@@ -88,7 +90,7 @@ def find_actions(text: Excerpt) -> Iterator[Candidate]:
             yield create_candidate(speaker, Evidence.ACTION, template="Talk by {}")
     for match in text.find_all(title_cues.VISIT_VERB):
         name = read_name(text.slice(match.end()))
-        if name and (name.is_capitalized or is_venue(name)):
+        if name and (name.is_proper or is_venue(name)):
             yield create_candidate(name, Evidence.DESTINATION, template="Visit to {}")
     for match in text.find_all(title_cues.STATE_CHANGE):
         if subject := _read_subject(text, match.start()):
@@ -109,15 +111,17 @@ def find_fixtures(text: Excerpt) -> Iterator[Candidate]:
         words = text.slice(
             max(text.start, match.start() - MAX_TITLE_LENGTH), match.start()
         ).list_words()
-        home = list(
-            takewhile(lambda word: word.is_proper and word.text not in STOP_WORDS, reversed(words))
-        )
+        home = list(takewhile(_is_team_word, reversed(words)))
         away = read_name(text.slice(match.end()))
-        if home and away and away.is_capitalized:
+        if home and away and away.may_be_proper:
             yield create_candidate(away.slice(home[-1].start), Evidence.FIXTURE)
     for match in text.find_all(title_cues.OPPONENT_VERB):
-        if (opponent := read_name(text.slice(match.end()))) and opponent.is_capitalized:
+        if (opponent := read_name(text.slice(match.end()))) and opponent.may_be_proper:
             yield create_candidate(opponent, Evidence.FIXTURE, template="Match v {}")
+
+
+def _is_team_word(word: Excerpt) -> bool:
+    return word.may_be_proper and word.text not in STOP_WORDS
 
 
 def find_implied_nouns(text: Excerpt) -> Iterator[Candidate]:

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt, find_words
-from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
+from letter_calendar.extraction.layout.nouns import is_venue
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.locations.online import ONLINE_TEXT
 from letter_calendar.extraction.titles.candidates import Candidate, is_vague, list_stems
@@ -18,7 +18,7 @@ from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
 from letter_calendar.extraction.vocabulary.words import MINOR_WORDS
 
-MAX_SHORT_WORD_COUNT = 7
+MAX_TIME_DISTANCE = 2
 # A greeting is in this many sentences from the top.
 GREETING_SENTENCE_COUNT = 4
 # These name a place or an action on purpose.
@@ -50,7 +50,6 @@ COINED_NAME = re.compile(r"[A-Za-z]*[a-z][A-Z][A-Za-z]*|[A-Z]{3,6}")
 HEAD_LINK = re.compile(r" (?:with|to|for|on|about|re) ")
 VENUE_LINK = re.compile(r" (?:at|in|@) (?:the |our )?")
 INITIAL_AND_SURNAME = re.compile(r"(?:[a-z]\. ?|[b-hj-z] )(?:st |de |van )?[a-z'-]+")
-INITIAL = re.compile(r" [a-z]\. \w")
 EXCLAMATION = re.compile(r"[!?]")
 
 
@@ -67,8 +66,9 @@ def list_form_evidence(
     yield from _list_shape_evidence(name, candidate.has_event_noun)
     if name.match_after(title_forms.FILM_RATING):
         yield Evidence.RATED
-    if AMENITY.fullmatch(name.text):
-        yield Evidence.AMENITY
+    is_period = name.search(title_forms.HOLIDAY_PERIOD)
+    if is_period and any(item.has_time for item in scope.list_close(MAX_TIME_DISTANCE)):
+        yield Evidence.PERIOD
     is_stated = candidate.evidence & {Evidence.LABELLED, Evidence.TOPIC}
     if not is_stated and noun_evidence is not Evidence.SPECIFIC_HEAD and _is_paperwork(name):
         yield Evidence.PAPERWORK
@@ -121,12 +121,13 @@ def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Eviden
         if word[0] not in MINOR_WORDS and word[0][0].isalpha()
     ]
     is_proper_name = len(initials) > 1 and all(map(str.isupper, initials))
-    if (is_proper_name or COINED_NAME.fullmatch(name.original)) and name.is_in_mixed_case:
+    if not name.is_in_mixed_case:
+        if len(initials) > 1:
+            yield Evidence.UNCASED_NAME
+    elif is_proper_name or COINED_NAME.fullmatch(name.original):
         yield Evidence.PROPER_NAME
     if len(words) == 1:
         yield Evidence.ONE_WORD
-    elif len(words) > MAX_SHORT_WORD_COUNT:
-        yield Evidence.LONG
     is_statement = not is_proper_name and any(word[0] in STATEMENT_WORDS for word in words)
     is_exclamation = not has_event_noun and not is_proper_name and name.match_after(EXCLAMATION)
     if (
@@ -138,8 +139,6 @@ def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Eviden
         yield Evidence.CLAUSE
     if name.match(title_forms.EARLIER_OCCASION):
         yield Evidence.EARLIER
-    elif name.match(title_forms.COUNT):
-        yield Evidence.COUNTED
     if name.search(CODE):
         yield Evidence.CODE
 
@@ -166,13 +165,6 @@ def _list_party_evidence(candidate: Candidate, scope: Scope) -> Iterator[Evidenc
         yield Evidence.AUDIENCE
     elif name.search(title_forms.ORGANIZATION_HEAD):
         yield Evidence.ORGANIZATION
-    role = name.match(title_forms.ROLE_LABEL)
-    if (
-        role
-        and not find_event_nouns(name.slice_match(role))
-        and (name.slice(role.end()).match(PERSON_NAME) or name.search(INITIAL))
-    ):
-        yield Evidence.CREDIT
     if candidate.has_event_noun:
         return
     if candidate.stems <= list_stems(sender) or name.text.replace(" ", "") in sender.lower():

@@ -138,7 +138,9 @@ def _skip_fillers(words: list[Excerpt]) -> Excerpt:
     for word in words[:-1]:
         if duration := DURATION.match(word.source.masked, word.start):
             kept_start = duration.end()
-        is_filler = word.text in FILLER_ADJECTIVES and not word.may_be_proper
+        is_filler = (word.text in FILLER_ADJECTIVES and not word.may_be_proper) or (
+            word.text == "next" and word is words[-2]
+        )
         if word.start >= kept_start and not is_filler and word.text not in SKIPPED_WORDS:
             return word
     return words[-1]
@@ -182,7 +184,14 @@ def extend_complement(phrase: Excerpt, sentence: Excerpt) -> Excerpt:
         or (link[1] in {"with", "of"} and has_determiner and is_generic)
         or (link[1] == "for" and is_generic and not name.text[0].isdigit())
     )
-    return phrase.slice(end=name.end) if is_topic or name.is_capitalized else phrase
+    return phrase.slice(end=name.end) if is_topic or _is_named_complement(name, link[1]) else phrase
+
+
+def _is_named_complement(name: Excerpt, link: str) -> bool:
+    """Without mixed case, only what follows "with", "of" or "v" is taken for a proper name."""
+    if name.is_in_mixed_case:
+        return name.is_capitalized
+    return link not in {"to", "for", "on", "by"}
 
 
 def extend_topic(topic: Excerpt, sentence: Excerpt) -> Excerpt:

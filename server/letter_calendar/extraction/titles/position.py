@@ -29,8 +29,6 @@ DATE_LINK = re.compile(
 )
 # "we raised", but not "we need"
 SIMPLE_PAST = re.compile(r"\b(?:we|i|they) [a-z]{2,12}(?<!e)ed\b")
-# A line that is a price, a count or a code.
-FIELD_VALUE = re.compile(r"[£$€#]|\d[\d ,.-]*\Z")
 
 
 def list_sentence_evidence(sentence: Sentence, scope: Scope) -> Iterator[Evidence]:
@@ -55,8 +53,8 @@ def list_position_evidence(
             yield Evidence.SUBJECT_EVENT
         if sentence.has_date or sentence.has_time:
             yield Evidence.ANNOUNCING_SUBJECT
-            if candidate.has_event_noun and not candidate.stems:
-                yield Evidence.ANNOUNCED_KIND
+        if name.original.islower() and not scope.anchor.sentence.original.islower():
+            yield Evidence.INFORMAL_SUBJECT
     if sentence is scope.anchor.sentence and not sentence.is_subject:
         yield from _list_clause_evidence(name, scope)
     elif scope.is_repeat(sentence) and not sentence.is_subject and name.match_after(DATE_LINK):
@@ -76,8 +74,8 @@ def _classify_headline(headline: Sentence, scope: Scope) -> Evidence:
 def _list_clause_evidence(name: Excerpt, scope: Scope) -> Iterator[Evidence]:
     anchor = scope.anchor
     if not anchor.clause.overlaps(name):
-        is_elliptical = len(anchor.clause.list_content_words()) <= MAX_ELLIPTICAL_WORD_COUNT
-        yield Evidence.BEFORE_ELLIPSIS if is_elliptical else Evidence.OTHER_CLAUSE
+        if len(anchor.clause.list_content_words()) <= MAX_ELLIPTICAL_WORD_COUNT:
+            yield Evidence.BEFORE_ELLIPSIS
         return
     is_after_date = name.start > anchor.mention.span.start
     if anchor.sentence.is_prose and not is_dated_entry(scope):
@@ -90,8 +88,6 @@ def _list_clause_evidence(name: Excerpt, scope: Scope) -> Iterator[Evidence]:
             yield Evidence.ENTRY_UNDER_HEADING
     if is_after_date and anchor.clause.slice(end=name.start).has_time:
         yield Evidence.AFTER_TIME
-    if anchor.sentence.slice(end=name.start).text in {"", "the ", "our "}:
-        yield Evidence.SENTENCE_OPENING
     if not is_after_date and name.match_after(DATE_LINK):
         yield Evidence.NEXT_TO_DATE
 
@@ -99,7 +95,7 @@ def _list_clause_evidence(name: Excerpt, scope: Scope) -> Iterator[Evidence]:
 def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Evidence]:
     dated, distance = scope.anchor.sentence, scope.measure_distance(sentence)
     if scope.is_repeat(sentence):
-        yield Evidence.REPEAT if sentence.is_prose else Evidence.REPEATED_ENTRY
+        yield Evidence.REPEAT
         return
     if sentence is find_time_sentence(scope):
         yield Evidence.TIME_SENTENCE
@@ -107,12 +103,8 @@ def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Eviden
     if _is_under_date(sentence, scope):
         yield Evidence.UNDER_DATE
         return
-    if sentence.has_date and not any(item is sentence for item in scope.sentences):
-        yield Evidence.OTHER_DATE
     if scope.is_shared(sentence):
         yield Evidence.LIST_INTRODUCTION
-        if not scope.is_sole_topic:
-            yield Evidence.NEWSLETTER_INTRODUCTION
     elif distance > MAX_NEAR_DISTANCE:
         yield Evidence.FAR
     if sentence.index > dated.index:
@@ -156,16 +148,9 @@ def _list_heading_evidence(heading: Sentence, scope: Scope) -> Iterator[Evidence
         yield Evidence.OWN_HEADING if scope.is_sole_topic else Evidence.SECTION_HEADING
     if heading.index < scope.anchor.sentence.index:
         yield Evidence.HEADING_ABOVE
-    if heading.text.endswith(":"):
-        yield Evidence.LIST_HEADING
     above = scope.analysis.list_above(heading, LIST_LINE_COUNT)
     if (
         all(item.block_index == heading.block_index and not item.is_prose for item in above)
         and above
     ):
         yield Evidence.IN_LIST
-    below = scope.analysis.list_below(heading, 1)
-    is_field_name = any(item.match(FIELD_VALUE) for item in below)
-    is_field_value = any(item.text.endswith(":") and not item.is_prose for item in above[:1])
-    if is_field_name or is_field_value:
-        yield Evidence.FIELD

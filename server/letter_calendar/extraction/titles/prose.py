@@ -12,6 +12,7 @@ from letter_calendar.extraction.titles.candidates import Candidate, create_candi
 from letter_calendar.extraction.titles.noun_phrases import is_verb
 from letter_calendar.extraction.titles.phrases import find_phrases
 from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.vocabulary.ambiguous_nouns import AMBIGUOUS_NOUN
 from letter_calendar.extraction.vocabulary.labels import LabelKind
 from letter_calendar.extraction.vocabulary.title_syntax import NON_MODIFIERS
 from letter_calendar.extraction.vocabulary.words import FILLER_ADJECTIVES, STOP_WORDS
@@ -36,9 +37,11 @@ def find_prose_candidates(sentence: Sentence, scope: Scope) -> list[Candidate]:
         return []
     phrases = list(find_phrases(sentence))
     if _has_chunks(sentence, scope):
+        is_own = sentence is scope.anchor.sentence or sentence.is_subject
         phrases += [
             create_candidate(chunk, Evidence.CHUNK)
             for chunk in _find_chunks(sentence)
+            if is_own or _is_notable(chunk, sentence)
             if not any(chunk.overlaps(item.name) for item in phrases)
         ]
     return [item for item in phrases if sentence.get_label_kind(item.name.start) in PHRASE_KINDS]
@@ -53,6 +56,12 @@ def _is_remote(sentence: Sentence, scope: Scope) -> bool:
 def _has_chunks(sentence: Sentence, scope: Scope) -> bool:
     distance = scope.anchor.sentence.index - sentence.index
     return sentence.is_prose and (sentence.is_subject or 0 <= distance <= MAX_CHUNK_DISTANCE)
+
+
+def _is_notable(chunk: Excerpt, sentence: Sentence) -> bool:
+    """Away from the date, a run of words counts if it is a proper name or can be an event."""
+    is_proper = chunk.start > sentence.start and chunk.is_proper
+    return is_proper or chunk.search(AMBIGUOUS_NOUN) is not None
 
 
 @cache_in_source

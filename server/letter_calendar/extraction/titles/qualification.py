@@ -31,7 +31,7 @@ MAX_FULLER_NAME_DEFICIT = 4.0
 MIN_PART_POINTS = 2.5
 # A title that has no topic, or no kind, takes one with this many points.
 MIN_TOPIC_POINTS = 1.0
-MAX_KIND_WORD_COUNT = 4
+MAX_KIND_WORD_COUNT = 5
 MAX_SHORT_WORD_COUNT = 2
 
 STATED_EVIDENCE = {
@@ -43,7 +43,6 @@ STATED_EVIDENCE = {
 }
 DISTANT_EVIDENCE = {Evidence.LIST_INTRODUCTION, Evidence.BELOW, Evidence.LINE_BELOW, Evidence.FAR}
 NON_TOPIC_EVIDENCE = {
-    Evidence.FIELD,
     Evidence.PAST_SENTENCE,
     Evidence.NOTICE,
     Evidence.LOCATIVE_PREPOSITION,
@@ -55,7 +54,7 @@ KIND_EVIDENCE = {Evidence.SPECIFIC_HEAD, Evidence.MODIFIED_HEAD, Evidence.SPECIF
 def qualify_title(title: Title, candidates: list[Candidate]) -> Title:
     """`title` is made from the first of `candidates`, and takes words from the others."""
     best, *others = candidates
-    sound = [item for item in others if FLAWS.isdisjoint(item.evidence)]
+    sound = [item for item in others if FLAWS.isdisjoint(item.evidence) or _is_group(item)]
     is_derived = not DERIVED_EVIDENCE.isdisjoint(best.evidence)
     # The subject of an item with several events still names the one whose kind it has.
     wordings = [item for item in others if item.evidence & FLAWS <= {Evidence.SUBJECT_OF_SEVERAL}]
@@ -78,6 +77,12 @@ def qualify_title(title: Title, candidates: list[Candidate]) -> Title:
         return title
     has_kind = title.text != best.text or bool(best.evidence & (KIND_EVIDENCE | GENERIC_EVIDENCE))
     return _add_kind(title, has_kind and title.has_event_noun, sound) or title
+
+
+def _is_group(candidate: Candidate) -> bool:
+    """Whether the subject says who meets: "Litigation Team - weekly call"."""
+    is_named = {Evidence.SUBJECT, Evidence.PROPER_NAME} <= candidate.evidence
+    return is_named and candidate.evidence & FLAWS == {Evidence.AUDIENCE}
 
 
 def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
@@ -146,11 +151,11 @@ def _add_name(title: Title, others: list[Candidate]) -> Title | None:
         if not (_is_subtitle(name, title) if is_named else _is_topic(name, title)):
             continue
         # "Booking" adds nothing to a name, and "Meeting" nothing to a name with a kind.
-        is_superseded = is_booking or (is_bare and name.evidence & KIND_EVIDENCE)
-        if is_superseded and (is_bare or name.evidence & STATED_EVIDENCE):
+        if is_booking and Evidence.TOPIC not in name.evidence:
+            is_name = is_bare or name.evidence & STATED_EVIDENCE
+            return replace(title, text=name.text) if is_name else None
+        if is_bare and name.evidence & KIND_EVIDENCE:
             return replace(title, text=name.text)
-        if is_booking:
-            return None
         if joined := _join_parts(title, title.text, name.text):
             return joined
     return None

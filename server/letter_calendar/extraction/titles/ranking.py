@@ -32,7 +32,7 @@ from letter_calendar.extraction.vocabulary.title_syntax import INDEFINITE_BEFORE
 
 # The search ends when a candidate has this many points after the primary sources, or after the
 # sentences above the date. A candidate from a later group almost never comes close to it.
-DECISIVE_POINTS = (6.0, 4.0)
+DECISIVE_POINTS = (6.0, 3.5)
 MIN_SEPARATE_EVENT_POINTS = 4.0
 # More candidates than a real sentence gives. Comparing them takes quadratic time.
 MAX_CANDIDATES_PER_SENTENCE = 20
@@ -111,6 +111,8 @@ def _score_sentence(
         if any(_is_fragment(candidate, item) for item in scored):
             evidence.append(Evidence.FRAGMENT)
         evidence += list_form_evidence(candidate, Evidence.AGENT in evidence, location, scope)
+        if Evidence.GENERIC in evidence and Evidence.NEXT_TO_DATE in evidence:
+            evidence.append(Evidence.STATED_KIND)
         if _is_isolated_subject(candidate, evidence):
             evidence.append(Evidence.ISOLATED_SUBJECT)
         scored.append(candidate.add_evidence(evidence))

@@ -6,7 +6,6 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.titles.candidates import Candidate
-from letter_calendar.extraction.titles.noun_phrases import is_followed_by_noun
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary import title_syntax
 
@@ -23,20 +22,12 @@ def list_syntax_evidence(
     )
     if is_included or title_syntax.BACKGROUND_BEFORE.search(lead):
         yield Evidence.BACKGROUND
-    elif title_syntax.ACCOMPANIMENT_BEFORE.search(lead):
-        yield Evidence.ACCOMPANIMENT
-    elif title_syntax.POSSESSIVE_BEFORE.search(lead):
-        yield Evidence.POSSESSED
     if title_syntax.LOCATIVE_PREPOSITION_BEFORE.search(lead):
         yield Evidence.LOCATIVE_PREPOSITION
-    elif title_syntax.PURPOSE_BEFORE.search(lead):
-        yield Evidence.PURPOSE
     elif title_syntax.COMPLEMENT_BEFORE.search(lead) and Evidence.INVITED not in candidate.evidence:
         yield Evidence.COMPLEMENT
     if title_syntax.HYPOTHESIS_BEFORE.search(lead):
         yield Evidence.HYPOTHETICAL
-    if Evidence.NOUN_PHRASE in candidate.evidence and is_followed_by_noun(name):
-        yield Evidence.MODIFIER
     if name.match_after(title_syntax.ACTION_AFTER):
         yield Evidence.AGENT
     if sentence.is_prose and _is_in_cause(name, sentence, scope):

@@ -115,7 +115,8 @@ VAGUE_MODIFIER = re.compile(
         lunchtime, opening, closing, make-?up, race, game, match, event, moving, day, night, weekend
         original, previous, shared, individual, trial, scheduled, booked, next, last, hour, minute
         outpatients?, preliminary, informal, guest, departmental, community, members, end, sale
-        quarterly, bi-?(?:weekly|monthly), normal, mandatory, brief, formal, q[1-4], \w+-day
+        quarterly, bi-?(?:weekly|monthly), normal, mandatory, brief, formal, return, different
+        branch, q[1-4], \w+-day
     """)
 )
 # An event of one of these kinds usually has a name, a topic or a performer as well.
@@ -159,7 +160,8 @@ GOODS = re.compile(
 )
 # One of these alone can stand for any narrower kind of event.
 BROAD_NOUN = compile_terms(r"""
-    ceremony, party, fundraiser, festival, tournament, social, outing
+    ceremony, party, fundraiser, festival, tournament, social, outing, brunch, matinee
+    afternoon tea
     (?:breakfast|lunch|dinner|evening|charity|fundraising|networking) (?:event|function)
 """)
 # The opening of a title that only says that something is booked.

@@ -68,7 +68,8 @@ FAMILY_NOUNS = r"""
     quincea[nñ]era, funeral, memorial, celebration of life, reunion, housewarming, send[ -]off
     (?:hen|stag) (?:do|night), leaving do, farewell, retirement, sleepover, play ?date, lock-in
     get-together, catch[ -]?up, barbecue, bbq, barbie, picnic, potluck, cookout, breakfast, brunch
-    lunch, luncheon, dinner, supper, coffee, drinks, pint, curry, happy hour, fish fry, tasting
+    (?<!packed )lunch, luncheon, dinner, supper, coffee, drinks, pint, curry, happy hour, fish fry
+    tasting
     (?:morning|afternoon|high) tea, feast, vacation, flight, ferry, cruise
     bachelorette, bucks night, hens night, gender reveal, vow renewal, nuptials, sangeet, mehndi
     haldi, baraat, naming day, sweet (?:16|sixteen), burial, interment, cremation, committal

@@ -101,13 +101,14 @@ NOTICE_SUFFIX = re.compile(
 )
 # The " booking HW-558120" of "Recycling centre booking HW-558120"
 BOOKING_SUFFIX = re.compile(
-    r"(?: booking)?(?: (?:ref |no\.? |#)?(?:[a-z]{1,4}-?[a-z]?\d{4}[\w-]*|\d{5}[\w-]*"
-    r"|[a-z]*\d+[a-z]+\d\w*))\Z| booking\Z| no\. ?\w{6,20}\Z"
+    r"(?: booking)?(?: (?:ref(?:erence)? |no\.? |#)?(?:[a-z]{1,4}-?[a-z]?\d{4}[\w-]*|\d{5}[\w-]*"
+    r"|(?:[a-z]{1,4}-)?[a-z]*\d+[a-z]+\d\w*|(?<=booking )\d+))\Z| booking\Z| no\. ?\w{6,20}\Z"
 )
 
-PERIODICAL = compile_terms(
-    r"newsletter, bulletin, digest, notes, notices, news, round-?up, this week"
-)
+PERIODICAL = compile_terms(r"""
+    newsletter, bulletin, digest, notes, notices, news, round-?up, this week, dispatch, gazette
+    jottings, updates? from, \w+'s desk
+""")
 # How buttons, credits and order lines start.
 BUTTON_LABEL = compile_opening(r"""
     track, view, manage, add to, get (?:directions|tickets|the), download, reserve, confirm, click

@@ -17,7 +17,7 @@ INTRODUCTION_TERMS = r"""
     (?:register\w*|registration|sign(?:ed|ing)? up|enroll?(?:ed|ment)|booking|entry) (?:for|in|on)
     carry(?:ing)? out, conduct(?:ing)?, perform(?:ing)?, hold(?:ing)?, host(?:ing)?, having, running
     showing, screening, watching, organi[sz]ing, throwing, celebrating, presents?
-    (?:come|welcome you) (?:along )?to
+    (?:come|welcom(?:e|ing) you) (?:along )?to
     (?:don't|do not) (?:forget|miss), reminder (?:of|about|for), tak(?:e|ing) part in
     (?:cancel|postpone|reschedule|move|rearrange|book|schedule|arrange|confirm|attend|announce)
     (?:cancell?|postpon|reschedul|mov|rearrang|book|schedul|arrang|confirm|attend|plann)(?:ed|ing)
@@ -71,7 +71,7 @@ VISIT_VERB = re.compile(
     r"|taking (?:\w+ ){1,3}to) "
 )
 # The " will be closed" of "school will be closed"
-AUXILIARY = r"(?: (?:is|are|will be|will))?"
+AUXILIARY = r"(?: (?:is|are|will (?:have to |need to )?be|will))?"
 CLOSURE = re.compile(
     rf"{AUXILIARY} (?:clos(?:e[ds]?|ing)|shut(?: off| down)?|re-?opens?|(?:turned|switched) off"
     r"|unavailable|(?<=be )down|offline)\b"
@@ -107,7 +107,8 @@ SPEAKS = re.compile(
 )
 # Something to do for an event, usually on another day.
 ERRAND = compile_terms(r"""
-    bring, drop(?:ped)? (?:\w+ ){0,2}off, hand(?:ed)? in, deliver(?:ed)?, return(?:ed)?, pay, paid
+    bring(?! (?:the whole|your|a) (?:family|friend)), drop(?:ped)? (?:\w+ ){0,2}off(?!.{0,90}pick)
+    hand(?:ed)? in, deliver(?:ed)?, return(?:ed)?, pay, paid
     collect(?:ed)?, set(?:ting)?[ -]up, prepare, decorate, rehearse, submit(?:ted)?, on sale
 """)
 # Wording that turns from a message's topic to a further event.
@@ -151,6 +152,7 @@ IMPLIED_NOUNS = {
     "Graduation": r"graduates|be graduating",
     "Interview": r"interview(?:ed|ing)",
     "Flight": r"(?:we|i|they|he|she)(?:'re|'m|'s)? (?:fly|flies|flying|lands?)",
+    "Babysitting": r"babysit",
     "Reopening": r"(?:we|will) re-?open",
 }
 # An empty group after each pattern tells which one matched. A group around it is much slower.

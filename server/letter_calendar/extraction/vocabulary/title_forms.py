@@ -69,8 +69,11 @@ UNNAMED_VENUE = re.compile(
     r"\d\d|\A(?:\W*\d|(?:my|our|your|room|unit|suite|flat|level|floor)\b)"
     r"|\b(?:street|st|road|rd|lane|avenue|ave|close|drive|way|room|office|block|wing|floor)\Z"
 )
-# The "Speaker: " of "Speaker: Ada Keane"
-ROLE_LABEL = re.compile(r"[a-z][a-z ]{1,20}: ")
+# Beside a time of day, one of these says when an event is, and not what.
+HOLIDAY_PERIOD = compile_ending(r"""
+    half[ -]term, (?:spring|winter|fall|summer|bank|public|school) (?:break|holiday)s?
+    (?:holiday|long|easter|thanksgiving) weekend
+""")
 # "eight weeks", "the next few days"
 TIME_SPAN = re.compile(
     r"(?:(?:\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|few|several|final) )?"
@@ -82,8 +85,6 @@ EARLIER_OCCASION = re.compile(
     r"(?:last(?! (?:days?|night|chance|class)\b)|previous|recent|past"
     r"|(?:minutes|notes|slides|videos?|recordings?|report|recap|summary) (?:from|of|&)) |.* recap\Z"
 )
-# "Two drinks", but not "2 day course"
-COUNT = re.compile(r"(?:\d\d?|two|three|four|five|six|ten|several) (?:[a-z]+ ){0,2}[a-z]+s\b")
 # Wording that reports on an order, a message or a step: "Consent received", "Doors open".
 STATUS_WORD = re.compile(
     r"(?<=\w )(?:received|redeemed|accepted|approved|posted|bought|paid|sent|found|sorted|shipped"

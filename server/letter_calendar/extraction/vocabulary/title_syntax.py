@@ -21,12 +21,9 @@ BACKGROUND_BEFORE = re.compile(
 
 # Away from the date, "there will be" lists what an event includes.
 EXISTENTIAL_BEFORE = re.compile(r"\bthere(?: will|'ll) (?:also )?be (?:the |our |an? )?\Z")
-ACCOMPANIMENT_BEFORE = re.compile(r"\bwith (?:the |our |your |an? )?\Z")
-POSSESSIVE_BEFORE = re.compile(r"\b(?:your|our|my|their|his|her) (?:next |annual )?\Z")
 LOCATIVE_PREPOSITION_BEFORE = re.compile(r"\b(?:at|in|outside|near|from) (?:the |our )?\Z")
 INDEFINITE_BEFORE = re.compile(r"\ban? \Z")
 OBJECT_AFTER = re.compile(r" (?:with )?(?:the|an?|our|my) ")
-PURPOSE_BEFORE = re.compile(r"\bfor (?:your|his|her|their|an?) \Z")
 COMPLEMENT_BEFORE = re.compile(r"\w (?:of|for|on|about|to|over|via|by) (?:the |our |this )?\Z")
 HYPOTHESIS_BEFORE = re.compile(
     r"\b(?:if|unless|once|whether|nobody|no one|never|not looking|in case)\b[^,;:\x01-\x03]{0,30}\Z"

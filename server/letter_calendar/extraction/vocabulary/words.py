@@ -40,7 +40,7 @@ OTHER_FUNCTION_WORDS = frozenset(
         above, attached, onwards, later, earlier, shortly, directly, afterwards, successfully
         warmly, cordially, etc, same, either, neither, nearly, almost, maybe, perhaps, probably
         hopefully, definitely, actually, anyway, otherwise, hereby, kindly, formally, officially
-        hence
+        hence, thus
     """)
 )
 VERBS = frozenset(

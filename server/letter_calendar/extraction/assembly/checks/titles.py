@@ -3,8 +3,8 @@
 from letter_calendar.extraction.assembly.checks import wording
 from letter_calendar.extraction.assembly.drafts import Draft
 
-# On unseen real mail, a quarter or more of the events just below this have a wrong field.
-MIN_TITLE_LOG_ODDS = 4.5
+# About one title in eight just below this is wrong, and one in a hundred of all above it.
+MIN_TITLE_LOG_ODDS = 2.25
 
 
 def is_title_doubtful(draft: Draft) -> bool:
