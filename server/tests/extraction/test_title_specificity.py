@@ -74,3 +74,24 @@ def test_plain_words_in_the_dates_clause_are_no_rivals():
     event = extract_event(f"I booked skating for all the cousins on {WHEN}.", subject="Hi")
 
     assert "uncertain_title" not in list_codes(event)
+
+
+def test_own_paragraph_beats_another_paragraph():
+    body = (
+        "Many of you asked about the spring concert.\n\n"
+        f"We are planning a quiz. Bring a pencil. It is on {WHEN}."
+    )
+
+    assert extract_title(body, subject="Hello") == "Quiz"
+
+
+def test_name_after_because_is_the_title_when_the_date_is_in_its_clause():
+    body = f"Find your boots, because the Barn Dance is coming on {WHEN}."
+
+    assert extract_title(body, subject="Otter Tracks") == "Barn Dance"
+
+
+def test_paragraph_that_opens_like_a_field_is_read():
+    body = f"Parking: The tarmac repairs will be carried out on {WHEN}, so please move your car."
+
+    assert extract_title(body, subject="Resident news") == "Tarmac repairs"

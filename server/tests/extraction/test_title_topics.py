@@ -43,7 +43,7 @@ def test_labelled_topic_takes_the_occasion_in_the_subject():
 
 
 def test_group_with_a_bare_meeting_is_one_phrase():
-    body = f"It goes before the Planning Committee at its meeting on {WHEN}."
+    body = f"It will be heard by the Planning Committee at its meeting on {WHEN}."
 
     assert extract_title(body) == "Planning Committee meeting"
 

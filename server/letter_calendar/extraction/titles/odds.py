@@ -54,7 +54,7 @@ class Adjustment(Scorecard):
     SHORT_ITEM = 0.75, "the item has few sentences, and so few other things to name"
     PRESENTED = 0.75, "presented as an event, and not only mentioned"
     BROAD_KIND = -1.0, 'probably stands for a narrower name: "Ceremony"'
-    BARE_KIND = -2.5, 'says nothing else: "Meeting"'
+    BARE_KIND = -3.0, 'says nothing else: "Meeting"'
 
 
 def estimate_log_odds(

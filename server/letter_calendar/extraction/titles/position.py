@@ -11,7 +11,7 @@ from letter_calendar.extraction.titles.candidates import Candidate
 from letter_calendar.extraction.titles.lines import is_dated_entry
 from letter_calendar.extraction.titles.prose import MAX_ELLIPTICAL_WORD_COUNT
 from letter_calendar.extraction.titles.scorecard import Evidence
-from letter_calendar.extraction.titles.sources import find_time_sentence, list_headlines
+from letter_calendar.extraction.titles.sources import find_lead, find_time_sentence, list_headlines
 from letter_calendar.extraction.vocabulary import title_cues
 from letter_calendar.extraction.vocabulary.date_cues import FUTURE_WORDS, PAST_WORDS
 from letter_calendar.extraction.vocabulary.notices import PERIODICAL
@@ -51,7 +51,7 @@ def list_position_evidence(
     if sentence.is_subject and scope.is_sole_topic and Evidence.LINE_NAME in candidate.evidence:
         if candidate.has_event_noun:
             yield Evidence.SUBJECT_EVENT
-        if sentence.has_date or sentence.has_time:
+        if sentence.has_time or sentence is scope.anchor.sentence or scope.is_repeat(sentence):
             yield Evidence.ANNOUNCING_SUBJECT
         if name.original.islower() and not scope.anchor.sentence.original.islower():
             yield Evidence.INFORMAL_SUBJECT
@@ -105,8 +105,12 @@ def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Eviden
         return
     if scope.is_shared(sentence):
         yield Evidence.LIST_INTRODUCTION
+    elif _is_in_lead(sentence, scope):
+        yield Evidence.SAME_PARAGRAPH
     elif distance > MAX_NEAR_DISTANCE:
         yield Evidence.FAR
+    if sentence.is_prose and sentence.block_index < dated.block_index and find_lead(scope):
+        yield Evidence.OTHER_PARAGRAPH
     if sentence.index > dated.index:
         yield Evidence.BELOW if sentence.is_prose else Evidence.LINE_BELOW
         between = dated.slice(dated.end, sentence.end)
@@ -118,6 +122,12 @@ def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Eviden
         yield Evidence.PAST_SENTENCE
     if scope.is_sole_topic and _is_first_line(sentence, scope):
         yield Evidence.FIRST_LINE
+
+
+def _is_in_lead(sentence: Sentence, scope: Scope) -> bool:
+    dated = scope.anchor.sentence
+    is_above = sentence.block_index == dated.block_index and sentence.index < dated.index
+    return is_above and sentence.is_prose and dated.is_prose
 
 
 def _is_under_date(sentence: Sentence, scope: Scope) -> bool:

@@ -31,7 +31,10 @@ PHRASE_KINDS = {*NAMING_KINDS, LabelKind.DATE}
 def find_prose_candidates(sentence: Sentence, scope: Scope) -> list[Candidate]:
     if sentence.is_subject and not (scope.is_sole_topic or sentence is scope.anchor.sentence):
         return []
-    if not any(cell.kind in PHRASE_KINDS for cell in sentence.cells) and sentence.is_labelled:
+    # The "Parking:" that opens the date's sentence in a newsletter is a heading, and no label.
+    is_dated_prose = sentence is scope.anchor.sentence and sentence.is_prose
+    has_fields = sentence.is_labelled and not is_dated_prose
+    if has_fields and not any(cell.kind in PHRASE_KINDS for cell in sentence.cells):
         return []
     if _is_remote(sentence, scope) and not find_event_nouns(sentence):
         return []
@@ -44,6 +47,8 @@ def find_prose_candidates(sentence: Sentence, scope: Scope) -> list[Candidate]:
             if is_own or _is_notable(chunk, sentence)
             if not any(chunk.overlaps(item.name) for item in phrases)
         ]
+    if not has_fields:
+        return phrases
     return [item for item in phrases if sentence.get_label_kind(item.name.start) in PHRASE_KINDS]
 
 

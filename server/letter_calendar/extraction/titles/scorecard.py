@@ -32,7 +32,7 @@ class Evidence(Scorecard):
     # Where it stands.
     SUBJECT = 1.25, "in the subject of an item with one topic"
     SUBJECT_EVENT = 0.75, "the main name of such a subject, with an event noun"
-    ANNOUNCING_SUBJECT = 0.75, "the main name of such a subject, which has a date or a time"
+    ANNOUNCING_SUBJECT = 1.25, "the main name of such a subject, which has a date or a time"
     ISOLATED_SUBJECT = -0.75, 'such a name with no event noun, no capital and no echo: "big ask"'
     INFORMAL_SUBJECT = -1.0, 'such a name in lower case, as people write a remark: "long overdue"'
     SUBJECT_OF_SEVERAL = -1.25, "in the subject or headline of an item with several topics"
@@ -57,6 +57,8 @@ class Evidence(Scorecard):
     TIME_SENTENCE = 1.25, "in the sentence that has the time of an untimed date"
     UNDER_DATE = 1.25, "directly under a date that heads one of several events"
     LEAD_IN = 1.0, "in prose that leads up to a date line, or to a sentence with a pronoun"
+    SAME_PARAGRAPH = 1.0, "earlier in the date's paragraph"
+    OTHER_PARAGRAPH = -1.0, "in another paragraph, where the date's has a lead of its own"
     LIST_INTRODUCTION = -1.0, "in a sentence that several events share"
     BELOW = -3.0, "in prose after the date's sentence"
     LINE_BELOW = -2.5, "in a line or a field after the date"

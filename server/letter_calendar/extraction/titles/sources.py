@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.headings import is_button
+from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary.labels import LabelKind
@@ -29,6 +30,8 @@ class Sources(NamedTuple):
 def group_sources(scope: Scope) -> Sources:
     sources = Sources([], [], [])
     own = [scope.anchor.sentence, scope.heading, find_time_sentence(scope)]
+    if not find_event_nouns(scope.anchor.sentence):
+        own.append(find_lead(scope))
     own_indexes = {item.index for item in own if item}
     for sentence in _list_related(scope):
         if sentence.index in own_indexes or _is_title_source(sentence, scope):
@@ -51,6 +54,15 @@ def find_time_sentence(scope: Scope) -> Sentence | None:
     dated = scope.anchor.sentence
     below = () if dated.has_time else scope.analysis.list_below(dated, 1)
     return next((item for item in below if item.has_time and not item.has_date), None)
+
+
+def find_lead(scope: Scope) -> Sentence | None:
+    """Return the sentence before the date's, if both are prose of one paragraph."""
+    dated = scope.anchor.sentence
+    above = scope.analysis.list_above(dated, 1) if dated.is_prose else ()
+    return next(
+        (item for item in above if item.is_prose and item.block_index == dated.block_index), None
+    )
 
 
 def _list_related(scope: Scope) -> list[Sentence]:

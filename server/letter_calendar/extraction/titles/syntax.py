@@ -37,8 +37,7 @@ def list_syntax_evidence(
 def _is_in_cause(name: Excerpt, sentence: Sentence, scope: Scope) -> bool:
     """Whether `name` is in a clause of reason, and the event's date is not."""
     if sentence.slice(end=name.start).search(title_syntax.CAUSE_OPENING):
-        return True
-    ending = sentence.slice(name.end).match(title_syntax.CAUSE_ENDING)
-    return ending is not None and not sentence.slice_match(ending).overlaps(
-        scope.anchor.mention.span
-    )
+        rest = name.match_after(title_syntax.CLAUSE_REST)
+    else:
+        rest = sentence.slice(name.end).match(title_syntax.CAUSE_ENDING)
+    return rest is not None and not sentence.slice_match(rest).overlaps(scope.anchor.mention.span)

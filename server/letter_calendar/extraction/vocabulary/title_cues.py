@@ -134,8 +134,8 @@ CROSS_SELLING = compile_terms(r"""
 # Wording that stands for an event noun.
 IMPLIED_NOUNS = {
     "Rehearsal": r"rehears(?:e|ing)",
-    "Training": r"(?:we|will|they) train",
-    "Practice": r"(?:we|will|they) practi[sc]e",
+    "Training": r"(?:we|we'll|will|they) train",
+    "Practice": r"(?:we|we'll|will|they) practi[sc]e",
     "Delivery": r"deliver(?:ed|ing)?|on its way",
     "Collection": r"(?:be|to|can) collect(?:ed)?",
     "Installation": r"install(?:ed|ing)",

@@ -43,6 +43,7 @@ ACTION_AFTER = re.compile(rf" {join_terms(ACTION_TERMS)}\b")
 CAUSE_OPENING = re.compile(
     r"\b(?:because|due to|owing to|so that|as (?:i|we|the|our|there))\b[^,;]{0,60}\Z"
 )
+CLAUSE_REST = re.compile(r"[^,;.]{0,60}")
 CAUSE_ENDING = re.compile(
     r"[^.;]{0,90}?\b(?:so|which means|therefore|hence) (?:i|we|the|our|your)\b"
 )
