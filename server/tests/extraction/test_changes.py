@@ -199,3 +199,15 @@ def test_cancellation_without_a_repeated_subject_cancels():
 def test_intention_to_move_the_time_is_a_move():
     event = extract_event("Quiz\n\nWhen: 5 February, 8pm\n\nWe will move the quiz to 8pm.")
     assert event.change_kind is ChangeKind.MOVED
+
+
+@pytest.mark.parametrize("remark", ["Note the earlier start.", "Do update your diaries."])
+def test_holds_an_event_whose_remark_implies_a_change(remark):
+    event = extract_event(f"The quiz is on 5 February at 7pm. {remark}")
+    assert "possible_change" in list_codes(event)
+
+
+@pytest.mark.parametrize("subject", ["Quiz: holiday change", "Possible quiz"])
+def test_holds_an_event_whose_subject_qualifies_it(subject):
+    event = extract_event("The quiz is on 5 February at 7pm.", subject=subject)
+    assert "unclear_statement" in list_codes(event)

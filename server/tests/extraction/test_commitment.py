@@ -29,6 +29,7 @@ def test_files_an_event_whose_side_activity_depends_on_the_weather():
     [
         "Tell me your availability for",
         "I am considering",
+        "We are hoping for",
         "We are trying to arrange",
         "Would you be able to join",
     ],

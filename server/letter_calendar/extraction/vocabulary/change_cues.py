@@ -170,7 +170,7 @@ SUBJECT_CANCELLATION = compile_terms(r"""
 """)
 SUBJECT_MOVE = compile_terms(r"""
     re-?s[ch]{1,2}e?d\w{1,4}ed, (?:moved|changed|pushed|switched|put back) to (?:the )?[\x01\x02]+
-    (?:revised|amended|corrected|updated) (?:date|time|start time)
+    (?:revised|amended|corrected|updated) (?:date|time|start time), brought forward, pushed back
 """)
 # With one of these, a sentence reports the change of an earlier occasion.
 HISTORY_WORDS = compile_terms(r"""

@@ -25,6 +25,8 @@ CHANGE_HINT = compile_terms(r"""
     (?:venue|room|location) (?:change|has changed), change (?:of|to|in) (?:the )?(?:venue|location)
     (?:venue|room|location)\b[^.]{0,50} (?:has|have|been) changed
     canc(?:le|al+e|el+)d, post(?:[ -]po|pho)ned, re-?s[ch]{1,2}e?d(?!ul)\w{1,4}ed
+    note (?:the|this is an?) (?:change|different|earlier|later|revised), update your (?:cal|diar)\w+
+    (?:weeks?|days?|hours?|minutes) (?:later|earlier) than
     be (?:shelved|pulled|withdrawn|deleted|dropped)(?=[.,!]|$)
     will instead, (?:whether to|option of|consider(?:ing)?|we (?:may|might)|should we) cancel\w*
     had (?:planned|hoped|intended|meant) to, no-go, ha(?:s|ve) (?:had to )?(?:withdrawn?|pulled out)

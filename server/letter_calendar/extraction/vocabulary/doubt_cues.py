@@ -67,7 +67,9 @@ HEDGE_WORDS = compile_terms(r"""
     (?<!after )thinking (?:of|about), leaning
     hop(?:e|ing) to(?! see| have you| welcome), likely, depend(?:s|ing)
     could(?! (?:use|attend|join us|come|not)\b)(?<!if you could), like to target
-    (?<!you )may be able
+    (?<!you )may be able, ideally, hoping for, one option, preferred (?:date|day|time), plan would
+    (?:have|has) availability, if you want it, until (?:i|we) hear, subject to the \w+ \w+ing
+    is any good
     (?<!we )(?<!\bi )(?<!you )would (?:go|run|start|begin|last|take place|be (?:held|from|at))
     (?:aim|shoot|try)(?:ing)? for, aiming to, targeting, (?<=\w )considering
     wonder(?:ing)? (?:if|whether)

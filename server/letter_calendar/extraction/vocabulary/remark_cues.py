@@ -93,7 +93,7 @@ REPORTING_FRAME = compile_terms(r"""
 DECLINING_VERB = compile_terms(rf"""
     clash(?:es)? with, conflicts with, (?:is|be|looks) {DIFFICULT}(?=[.,!]|$)
     turn(?:ed|ing) down, (?:pull|back|dropp|opt|bow)(?:ed|ing) out of, withdrew, rejected, refused
-    declined, prior (?:engagement|commitment), giv(?:e|ing) [\w ]{{1,20}} a miss
+    declined, (?:prior|another) (?:engagement|commitment), giv(?:e|ing) [\w ]{{1,20}} a miss
     (?:will|\w+'ll|have to|going to) (?:miss|skip), skipping the, (?:gave|given|giving) up the
 """)
 

@@ -38,7 +38,8 @@ UNCONFIRMED_STATUS = re.compile(
     r"(?!confirmed|booked|paid|accepted|approved|scheduled|active|ok|on time|going)\w"
 )
 SUBJECT_STATUS = compile_terms(r"""
-    refund\w*, failed, unsuccessful, declined, expired, (?:revised|hold)(?=:)
+    refund\w*, failed, unsuccessful, declined, expired, (?:revised|hold|changed|request)(?=:)
+    ^(?:proposed|possible), (?:(?<!climate )change|amended|delayed)(?=$)
     (?:draft|proposed)(?=:|\]|\)| (?:\w+ )?(?:timetable|schedule|programme|dates?|times?|itinerary))
 """)
 FAREWELL_BEFORE = compile_ending(r"see you(?: all| there)?(?: on)?")
