@@ -26,7 +26,10 @@ MAX_SPANNED_ROW_COUNT = 20
 
 # Marks of a block's edge. Adjacent marks collapse into one break, unlike <br>.
 LINE_EDGE, PARAGRAPH_EDGE, CELL_EDGE = "\x01", "\x02", "\x03"
-BREAK_CHARACTERS = f" \n{LINE_EDGE}{PARAGRAPH_EDGE}"
+NO_BREAK_SPACE = "\xa0"
+# The content of a block that is an empty line: "<div><br></div>" or "<p>&nbsp;</p>"
+EMPTY_LINES = (f"{LINE_EDGE}\n", f"{LINE_EDGE}{NO_BREAK_SPACE}{LINE_EDGE}")
+BREAK_CHARACTERS = f" \n{LINE_EDGE}{PARAGRAPH_EDGE}{NO_BREAK_SPACE}"
 # Any run of these, except the single space between two words.
 BREAK_RUN = re.compile(f"[{BREAK_CHARACTERS}]+(?<![^{BREAK_CHARACTERS}] )")
 WHITESPACE = re.compile(r"[\s\x01-\x03]+")
@@ -83,12 +86,13 @@ def _render_tree(root: LexborNode, omitted_ids: set[int]) -> str:
             buffers[-1].append(closing or _get_edge(node))
         elif (name := node.tag) == "-text":
             text = node.text_content or ""
-            buffers[-1].append(text if preformatted_depth else WHITESPACE.sub(" ", text))
+            is_verbatim = preformatted_depth or text == NO_BREAK_SPACE
+            buffers[-1].append(text if is_verbatim else WHITESPACE.sub(" ", text))
         elif name == "br":
             buffers[-1].append("\n")
         elif node.is_element_node and name and not _is_hidden(node, omitted_ids):
             is_too_deep = name in CAPTURED_TAGS and len(buffers) > MAX_CAPTURE_DEPTH
-            tag = "div" if is_too_deep or (name == "span" and _is_block(node)) else name
+            tag = "div" if is_too_deep or (name in {"span", "p"} and _is_line(node)) else name
             preformatted_depth += tag == "pre"
             buffers[-1].append(_get_edge(tag) + ("• " if tag == "li" else ""))
             if tag in CAPTURED_TAGS:
@@ -105,8 +109,12 @@ def _is_hidden(node: LexborNode, omitted_ids: set[int]) -> bool:
     return is_skipped or "hidden" in attributes or HIDDEN_STYLE.search(style) is not None
 
 
-def _is_block(node: LexborNode) -> bool:
-    return BLOCK_STYLE.search(node.attributes.get("style") or "") is not None
+def _is_line(node: LexborNode) -> bool:
+    """Whether `node` is set like a <div>. Outlook makes each line a paragraph without margins."""
+    attributes = node.attributes
+    if node.tag == "p":
+        return "msonormal" in (attributes.get("class") or "").lower()
+    return BLOCK_STYLE.search(attributes.get("style") or "") is not None
 
 
 def _repeat_spanning_cells(tree: LexborHTMLParser) -> None:
@@ -161,6 +169,6 @@ def _collapse_breaks(text: str) -> str:
 
 def _render_break(match: re.Match[str]) -> str:
     run = match.group().replace(" ", "")
-    if PARAGRAPH_EDGE in run or run.count("\n") > 1 or f"{LINE_EDGE}\n" in run:
+    if PARAGRAPH_EDGE in run or run.count("\n") > 1 or any(item in run for item in EMPTY_LINES):
         return "\n\n"
-    return "\n" if run else " "
+    return "\n" if run.strip(NO_BREAK_SPACE) else " "
