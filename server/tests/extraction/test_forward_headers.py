@@ -2,6 +2,7 @@
 
 import pytest
 
+from letter_calendar.extraction.reading.thread import split_thread
 from tests.extraction.emails import extract_event, list_codes, parse_moment
 
 BODY = "\n\nThe quiz night is tomorrow at 7pm at Oak Hall."
@@ -27,3 +28,9 @@ def test_relative_date_counts_from_the_forwarded_header(headers):
 def test_relative_date_below_a_marker_without_a_date_is_held():
     event = extract_event("Begin forwarded message:" + BODY, subject="Quiz")
     assert "unknown_sent_date" in list_codes(event)
+
+
+def test_unmarked_overflow_of_a_quoted_line_stays_in_the_quotation():
+    body = "Fine.\n\n> I am away on Monday, but I could come over to yours on any day\nafter that."
+    reply, quoted = split_thread(body, "Re: Visit", "Jo")
+    assert (reply.join_body(), quoted.lines[-1]) == ("Fine.", "after that.")

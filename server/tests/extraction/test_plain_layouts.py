@@ -66,3 +66,11 @@ def test_wrapped_subject_of_a_quoted_header_is_not_body_text():
 def test_last_cell_of_an_away_fixture_is_its_venue():
     body = "6 Feb\t9am\tvs Otters\tElm Park\n13 Feb\t9am\tat Ashby\tKiln Meadow"
     assert extract_events(body)[1].location == "Kiln Meadow"
+
+
+def test_label_before_a_dash_starts_a_field():
+    body = (
+        "When - Friday 5 February 2027, 2:00 PM-3:00 PM, with time for questions after.\n"
+        "Where - 724"
+    )
+    assert extract_event(body, subject="Budget meeting").location == "724"

@@ -40,6 +40,8 @@ LOCATION_LEAD = re.compile(
     r"(?!(?:is|are|do|can|will|to|and|hire|change|update|details|info\w*|map|tb[acd])\b|[^:]{0,12}:)(?=\w)"
 )
 
+TIME_LEAD = re.compile(r"(when|dates?|time) {0,4}-+ {0,4}(?=[\x01\x02])")
+
 
 # Never changed, but not frozen, because a frozen one is slow to create.
 @dataclass(slots=True, unsafe_hash=True)
@@ -145,7 +147,8 @@ def _split_inline_labels(line: Excerpt, label_above: str) -> list[Cell]:
         before = line.slice(end=symbol.start())
         cells = [_create_cell(before, label_above)] if before.search(CONTENT) else []
         cells.append(_create_cell(line.slice(symbol.start()), "where"))
-    if (lead := line.match(LOCATION_LEAD)) and not line.slice(lead.end()).original[:1].islower():
+    lead = line.match(LOCATION_LEAD) or line.match(TIME_LEAD)
+    if lead and not line.slice(lead.end()).original[:1].islower():
         cells = [_create_cell(line.slice(lead.end()), lead[1])]
     head = line.slice(end=min(line.end, line.start + MAX_LABELLED_LENGTH))
     if not head.search(LABEL_END):

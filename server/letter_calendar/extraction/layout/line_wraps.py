@@ -26,7 +26,9 @@ OPEN_ENDING = re.compile(
 )
 OPEN_ENDING_LENGTH = 12
 # "- item", "2. item" or "Venue: "
-ENTRY_START = re.compile(r"[^\w\s(<@&\"'\x00]|\d\d?[.)] |[a-z][\w' /&-]{0,25}: ")
+ENTRY_START = re.compile(
+    r"[^\w\s(<@&\"'\x00]|\d\d?[.)] |[a-z][\w' /&-]{0,25}: |(?:when|where|date|time|venue) - "
+)
 # "Sat 12 June" or "9:00"
 TEMPORAL = re.compile(rf"\b(?:{WEEKDAY}\b|{MONTH}\.? \d|\d\d?(?:\w\w)? {MONTH}|\d\d?[/:.]\d)")
 SENTENCE_END = re.compile(r"[.!?](?<=[a-z)\d]{2}.)(?:\s|\Z)")

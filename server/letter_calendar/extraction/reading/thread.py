@@ -13,6 +13,7 @@ from letter_calendar.extraction.reading.plain_text import (
 
 # A longer text above a block of headers is a message of its own.
 MAX_NOTE_LENGTH = 120
+MIN_WRAPPED_LENGTH = 60
 
 # ----- Forwarded Message ----- From: Jo <jo@example.com>To: Al <al@example.com>Sent: Monday
 # Jo Bloggs 03/04/2027 09:14 AM   To: Al   Subject: Plans
@@ -56,7 +57,7 @@ class ThreadMessage:
 
 def split_thread(body: str, subject: str, sender: str) -> list[ThreadMessage]:
     """Return the messages in the order in which they start, which is newest first."""
-    lines = [split_quote_prefix(line) for line in _split_lines(body)]
+    lines = _read_quote_depths(_split_lines(body))
     is_quotation = False
     texts = [text for _, text in lines]
     current = ThreadMessage(MessageKind.OWN, subject, sender, quote_depth=0, is_outermost=True)
@@ -98,6 +99,17 @@ def _split_lines(body: str) -> list[str]:
         for line in body.split("\n")
         for piece in (RUN_ON_HEADER_NAME.split(line) if _has_run_on_headers(line) else [line])
     ]
+
+
+def _read_quote_depths(lines: list[str]) -> list[tuple[int, str]]:
+    """The overflow of a quoted line that was wrapped again has lost its ">" marks."""
+    result: list[tuple[int, str]] = []
+    open_depth = 0
+    for depth, text in map(split_quote_prefix, lines):
+        result.append((max(depth, open_depth) if text else depth, text))
+        is_open = len(text) >= MIN_WRAPPED_LENGTH and (text[-1].isalnum() or text[-1] == ",")
+        open_depth = result[-1][0] if is_open and " " in text else 0
+    return result
 
 
 def _has_run_on_headers(line: str) -> bool:
