@@ -51,4 +51,5 @@ UNAMBIGUOUS_CHANGE_WORDS = compile_terms(r"""
 ARRANGEMENT_WORDS = compile_terms(r"""
     we(?:'ve| have| had), everything, whole thing, tickets?, seats?, places?
     bookings?, reservations?, slots?, invitations?, arrangements?, details, start, address, hall
+    calendars?, diar(?:y|ies)
 """)
