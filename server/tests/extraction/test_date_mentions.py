@@ -102,3 +102,21 @@ def test_first_day_above_a_time_field_is_an_event():
 )
 def test_opening_hours_are_no_event(body):
     assert extract_events(body) == ()
+
+
+@pytest.mark.parametrize(
+    ("body", "expected"),
+    [
+        ("Hard luck last week. This Saturday we've got Elm Rovers, 9:20am.", "2027-01-16 09:20"),
+        ("We just had a cancellation for Thursday at 2pm.", "2027-01-14 14:00"),
+        ("Club news\n\nPizza\nMonday 11 January 7pm-9pm, The Otter", "2027-01-11 19:00"),
+    ],
+)
+def test_timed_event_is_kept_despite_one_sign_of_a_passing_mention(body, expected):
+    assert list_starts(body) == [expected]
+
+
+def test_day_of_a_conversation_is_no_event():
+    body = "As discussed this morning, your fitting is on Thursday 21 January at 2pm."
+
+    assert list_starts(body) == ["2027-01-21 14:00"]

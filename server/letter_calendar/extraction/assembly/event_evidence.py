@@ -66,14 +66,22 @@ def is_item_date(draft: Draft) -> bool:
 
 
 def _examine_details(draft: Draft) -> Findings:
-    title, location = draft.title, draft.location
+    title, location, scope = draft.title, draft.location, draft.scope
+    anchor = scope.anchor
+    is_from_subject = title.excerpt and title.excerpt.start < scope.analysis.passage.subject_length
+    is_in_subject = any(item.sentence.is_subject for item in anchor.repeats)
+    is_aside = not scope.is_sole and anchor.sentence.is_prose and not is_in_subject
     return {
         EventEvidence.TIMED: draft.schedule.start,
+        EventEvidence.TIME_RANGE: any(item.mention.duration for item in anchor.times),
         EventEvidence.LOCATED: location and location.score >= LIKELY_LOCATION_SCORE,
         EventEvidence.EVENT_NOUN_TITLE: title.has_event_noun,
-        EventEvidence.CONFIDENT_TITLE: title.is_confident,
         EventEvidence.EVIDENT_TITLE: title.score >= LABELLED_SCORE,
-        EventEvidence.SEVERAL_DAYS: not _is_one_day(draft),
+        EventEvidence.BORROWED_TITLE: is_aside and is_from_subject,
+        EventEvidence.IN_SUBJECT: is_in_subject,
+        EventEvidence.FEW_DAYS: (
+            anchor.last_date and (anchor.last_date - anchor.mention.first_date).days <= 7
+        ),
     }
 
 
@@ -83,14 +91,17 @@ def _examine_date(scope: Scope) -> Findings:
     day_count = (mention.first_date - scope.analysis.passage.reference_date).days
     has_weekday = stated.weekday is not None
     is_bare_line = not (sentence.is_prose or sentence.is_labelled or find_event_nouns(sentence))
+    is_masthead = is_bare_line and not any(item.mention.duration for item in scope.anchor.times)
     return {
         EventEvidence.WEEKDAY_AND_DAY: mention.is_calendar_date and has_weekday,
         EventEvidence.BARE_WEEKDAY: stated.is_bare_weekday,
-        EventEvidence.IN_SUBJECT: any(item.sentence.is_subject for item in scope.anchor.repeats),
+        EventEvidence.DOUBTFUL: mention.doubt,
+        EventEvidence.DIGITS_ONLY: stated.numeric_pair and not has_weekday,
+        EventEvidence.TOMORROW: stated.day_offset == 1,
         EventEvidence.DATE_LINE: is_date_line(sentence),
         EventEvidence.ANNOUNCED: _is_announced(scope),
         EventEvidence.TODAY: day_count == 0 and not stated.is_bare_weekday,
-        EventEvidence.MASTHEAD: day_count == 0 and mention.is_calendar_date and is_bare_line,
+        EventEvidence.MASTHEAD: day_count == 0 and mention.is_calendar_date and is_masthead,
         EventEvidence.ISSUE_DATE: day_count in {0, 1} and stated.year and not has_weekday,
         EventEvidence.MONTHS_AHEAD: (
             day_count > MONTHS_AHEAD_DAY_COUNT and not has_weekday and not stated.year
@@ -102,6 +113,7 @@ def _examine_date(scope: Scope) -> Findings:
 
 def _examine_context(scope: Scope) -> Findings:
     analysis, mention, sentence = scope.analysis, scope.anchor.mention, scope.anchor.sentence
+    first = analysis.sentences[0]
     close = scope.list_close(ATTENDANCE_RADIUS)
     is_addressed = any(item.search(screening_cues.ATTENDANCE_WORDS) for item in close)
     is_long = len(analysis.sentences) > MIN_LONG_SENTENCE_COUNT and not analysis.passage.is_document
@@ -112,7 +124,7 @@ def _examine_context(scope: Scope) -> Findings:
     is_plan = scope.anchor.times and any(map(scope.anchor.clause.search, PLAN_CUES))
     return {
         EventEvidence.PROSE: sentence.is_prose,
-        EventEvidence.EVENT_NOUN_SENTENCE: find_event_nouns(sentence),
+        EventEvidence.OCCASION: _has_occasion(scope),
         EventEvidence.PLAN: is_plan,
         EventEvidence.PAST_TENSE: not is_plan
         and (governed.search(date_cues.PAST_WORDS) or governed.search(date_cues.PAST_VERB)),
@@ -122,6 +134,7 @@ def _examine_context(scope: Scope) -> Findings:
             and not scope.anchor.times
             and screening_cues.REASON_BEFORE.search(before)
         ),
+        EventEvidence.SUBJECT_EVENT: scope.is_sole and first.is_subject and find_event_nouns(first),
         EventEvidence.ATTENDANCE: is_addressed,
         EventEvidence.SHORT_ITEM: _is_short(analysis),
         EventEvidence.LONG_ARTICLE: is_long and not (is_addressed or mention.is_weekday_confirmed),
@@ -138,11 +151,9 @@ def _examine_untimed(draft: Draft) -> Findings:
     is_stated = (scope.is_sole and has_occasion) or _has_dated_neighbour(scope)
     is_named = find_event_nouns(sentence) or sentence.search(screening_cues.OCCURRENCE_WORDS)
     return {
-        EventEvidence.SOLE_UNTIMED: scope.is_sole,
         EventEvidence.DIARY_ENTRY: not scope.is_sole and _is_diary_entry(scope),
         EventEvidence.OBLIGATION: scope.anchor.date.role is DateRole.DEADLINE,
-        EventEvidence.ASIDE: is_aside,
-        EventEvidence.UNNAMED: is_aside and not is_named,
+        EventEvidence.UNNAMED: is_aside and not is_named and _is_one_day(draft),
         EventEvidence.BUSINESS: not has_occasion and sentence.search(screening_cues.BUSINESS_WORDS),
         EventEvidence.NO_OCCASION: (
             (_is_one_day(draft) and date_cues.PERIOD_START_BEFORE.search(before))

@@ -41,7 +41,8 @@ class Screening:
             )
             if is_listed and is_concrete:
                 return True
-            is_named = title.is_confident or (title.has_event_noun and draft.location is not None)
+            is_specific = title.has_event_noun or draft.scope.anchor.mention.is_weekday_confirmed
+            is_named = title.is_confident or (is_specific and draft.location is not None)
             return draft.schedule.start is not None and is_named and is_concrete
         anchor = draft.scope.anchor
         is_own_change = draft.change_kind and (

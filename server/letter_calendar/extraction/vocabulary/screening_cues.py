@@ -58,7 +58,7 @@ ERRAND_WORDS = compile_terms(r"""
     (?:registration|booking|voting|sign-?up) ends
     tablets?, give (?:\w+ )?numbers, final numbers, head ?count, hand(?:ed)? in, submit\w*
 """)
-DECISION_WORDS = compile_terms("decided, decision, learned, learnt, heard, told, informed, voted")
+DECISION_WORDS = compile_terms("decided, decision, learn(?:ed|t), heard, told, informed, discussed")
 # After a booking, what follows one of these is advertised.
 UPSELL_WORDS = compile_terms(r"""
     coming (?:soon|up), what(?:'s| else is) on, why not (?:join|try|book)
