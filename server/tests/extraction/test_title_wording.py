@@ -120,3 +120,7 @@ def test_record_of_an_earlier_event_is_not_the_title():
     body = f"Our next chapter meeting is on {WHEN}."
 
     assert extract_title(body, subject="Slides from the Spring Workshop") == "Chapter meeting"
+
+
+def test_acronym_in_lower_case_takes_its_capitals():
+    assert extract_title(f"the club agm is on {WHEN}.") == "Club AGM"

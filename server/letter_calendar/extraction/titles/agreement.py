@@ -1,14 +1,18 @@
 """Collects the evidence that other parts of an item use a candidate title's words."""
 
+import re
 from collections.abc import Iterator
 from typing import NamedTuple
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.titles.candidates import Candidate, get_stem, list_stems
+from letter_calendar.extraction.titles.candidates import STEM_LENGTH, Candidate, list_stems
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.vocabulary.event_nouns import STANDALONE_NOUN
+
+# What `get_stem` leaves of a word.
+STEM = re.compile(rf"\b(?:\w{{1,{STEM_LENGTH}}}?(?=s?\b)|\w{{{STEM_LENGTH}}})")
 
 
 class SentenceStems(NamedTuple):
@@ -28,7 +32,7 @@ def list_sentence_stems(sentences: list[Sentence], scope: Scope) -> list[Sentenc
 @cache_in_source
 def _list_all_stems(sentence: Excerpt) -> frozenset[str]:
     """A candidate has only distinctive stems, so a sentence's need no such selection."""
-    return frozenset(map(get_stem, sentence.list_content_words()))
+    return frozenset(STEM.findall(sentence.text.replace("-", "")))
 
 
 def _classify_sentence(sentence: Sentence, scope: Scope) -> Evidence:

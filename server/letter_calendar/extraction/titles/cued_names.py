@@ -90,7 +90,9 @@ def find_actions(text: Excerpt) -> Iterator[Candidate]:
             yield create_candidate(speaker, Evidence.ACTION, template="Talk by {}")
     for match in text.find_all(title_cues.VISIT_VERB):
         name = read_name(text.slice(match.end()))
-        if name and (name.is_proper or is_venue(name)):
+        # "going to" also precedes a verb, which only its letter case tells from a name.
+        is_name = name and (name.may_be_proper if "visit" in match.group() else name.is_proper)
+        if name and (is_name or is_venue(name)):
             yield create_candidate(name, Evidence.DESTINATION, template="Visit to {}")
     for match in text.find_all(title_cues.STATE_CHANGE):
         if subject := _read_subject(text, match.start()):

@@ -1,5 +1,6 @@
 """Finds the candidate titles that stand inside sentences."""
 
+import re
 from collections.abc import Sequence
 
 from letter_calendar.extraction.grouping.scopes import Scope
@@ -24,6 +25,7 @@ MAX_CHUNK_DISTANCE = 3
 # Further from the date, a name in prose counts only with an event noun or in quotation marks.
 MAX_NEAR_DISTANCE_BELOW = 1
 
+INNER_CAPITAL = re.compile(r"\s[A-Z][A-Za-z]")
 # Fields whose value can name the event.
 PHRASE_KINDS = {*NAMING_KINDS, LabelKind.DATE}
 
@@ -43,8 +45,7 @@ def find_prose_candidates(sentence: Sentence, scope: Scope) -> list[Candidate]:
         is_own = sentence is scope.anchor.sentence or sentence.is_subject
         phrases += [
             create_candidate(chunk, Evidence.CHUNK)
-            for chunk in _find_chunks(sentence)
-            if is_own or _is_notable(chunk, sentence)
+            for chunk in (_find_chunks(sentence) if is_own else _find_notable_chunks(sentence))
             if not any(chunk.overlaps(item.name) for item in phrases)
         ]
     if not has_fields:
@@ -63,10 +64,17 @@ def _has_chunks(sentence: Sentence, scope: Scope) -> bool:
     return sentence.is_prose and (sentence.is_subject or 0 <= distance <= MAX_CHUNK_DISTANCE)
 
 
-def _is_notable(chunk: Excerpt, sentence: Sentence) -> bool:
+def _find_notable_chunks(sentence: Sentence) -> list[Excerpt]:
     """Away from the date, a run of words counts if it is a proper name or can be an event."""
-    is_proper = chunk.start > sentence.start and chunk.is_proper
-    return is_proper or chunk.search(AMBIGUOUS_NOUN) is not None
+    original = sentence.source.original
+    has_capital = INNER_CAPITAL.search(original, sentence.start, sentence.end) is not None
+    if not has_capital and not sentence.search(AMBIGUOUS_NOUN):
+        return []
+    return [
+        chunk
+        for chunk in _find_chunks(sentence)
+        if (chunk.start > sentence.start and chunk.is_proper) or chunk.search(AMBIGUOUS_NOUN)
+    ]
 
 
 @cache_in_source

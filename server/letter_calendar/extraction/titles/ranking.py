@@ -1,6 +1,8 @@
 """Gathers the candidate titles with all of their evidence, the best first."""
 
 from letter_calendar.extraction.grouping.scopes import Scope
+from letter_calendar.extraction.layout.excerpts import find_words
+from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations.candidates import Location
 from letter_calendar.extraction.titles.agreement import (
@@ -33,9 +35,12 @@ from letter_calendar.extraction.vocabulary.title_syntax import INDEFINITE_BEFORE
 # The search ends when a candidate has this many points after the primary sources, or after the
 # sentences above the date. A candidate from a later group almost never comes close to it.
 DECISIVE_POINTS = (6.0, 3.5)
+# A name without a kind needs this many more, since a later sentence can give its kind.
+KINDLESS_EXTRA_POINTS = 2.5
 MIN_SEPARATE_EVENT_POINTS = 4.0
 # More candidates than a real sentence gives. Comparing them takes quadratic time.
 MAX_CANDIDATES_PER_SENTENCE = 20
+MAX_PLAIN_NAME_WORD_COUNT = 5
 # With one of these, a subject is a name even without an event noun.
 NAME_EVIDENCE = {*BODY_ECHOES, Evidence.ANNOUNCING_SUBJECT, Evidence.PROPER_NAME}
 # A line with one of these can contain a name, but is none as a whole.
@@ -90,9 +95,11 @@ def _is_separate_event(candidate: Candidate, scope: Scope) -> bool:
 
 
 def _is_decisive(best: Candidate, min_points: float) -> bool:
-    """A title without a kind or a topic takes one from another candidate, whatever it scores."""
-    is_complete = best.has_event_noun and not lacks_topic(best.text) and not is_broad(best.text)
-    return best.score >= min_points and is_complete and Evidence.FAR not in best.evidence
+    """A title without a topic takes one from another candidate, whatever it scores."""
+    min_points += 0 if best.has_event_noun else KINDLESS_EXTRA_POINTS
+    if best.score < min_points or Evidence.FAR in best.evidence:
+        return False
+    return not lacks_topic(best.text) and not is_broad(best.text)
 
 
 def _score_sentence(
@@ -135,9 +142,22 @@ def _is_fragment(candidate: Candidate, whole: Candidate) -> bool:
     )
 
 
+def _is_whole_name(candidate: Candidate, line: Sentence) -> bool:
+    """Whether `candidate` ends with its line's last event noun, so that no phrase can beat it."""
+    nouns = find_event_nouns(line)
+    return (
+        bool(nouns)
+        and candidate.name.start <= nouns[0].start()
+        and candidate.name.end == nouns[-1].end()
+        and len(find_words(candidate.name)) <= MAX_PLAIN_NAME_WORD_COUNT
+    )
+
+
 def _find_candidates(sentence: Sentence, scope: Scope) -> list[Candidate]:
     """A name that is found in two ways is one candidate, with the evidence of both."""
-    found = [*find_line_candidates(sentence, scope), *find_prose_candidates(sentence, scope)]
+    found = list(find_line_candidates(sentence, scope))
+    if sentence.is_prose or not (found and _is_whole_name(found[0], sentence)):
+        found += find_prose_candidates(sentence, scope)
     by_position: dict[tuple[int, int, str], Candidate] = {}
     for candidate in found[:MAX_CANDIDATES_PER_SENTENCE]:
         key = (candidate.name.start, candidate.name.end, candidate.template)

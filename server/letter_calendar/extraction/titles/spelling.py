@@ -7,7 +7,12 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.names import MAX_ACRONYM_LENGTH, restore_case
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.notices import NOTICE_WORD
-from letter_calendar.extraction.vocabulary.words import FILLER_ADJECTIVES, MINOR_WORDS, STOP_WORDS
+from letter_calendar.extraction.vocabulary.words import (
+    ACRONYMS,
+    FILLER_ADJECTIVES,
+    MINOR_WORDS,
+    STOP_WORDS,
+)
 
 # Among lower-case text, a word in capitals that is no longer than this is an acronym.
 MAX_SHORT_WORD_LENGTH = 3
@@ -24,9 +29,13 @@ def respell_title(text: str, scope: Scope) -> str:
     is_acronym = text.isupper() and len(text) <= MAX_SHORT_WORD_LENGTH and not context.isupper()
     if is_acronym:
         return text
-    restored = restore_case(_balance_quotes(text))
+    restored = restore_case(EVENT_NOUN.sub(_restore_acronym, _balance_quotes(text)))
     respelled = CAPITALIZED_WORD.sub(lambda word: _respell_word(word.group(), context), restored)
     return restored[:1] + respelled[1:]
+
+
+def _restore_acronym(noun: re.Match[str]) -> str:
+    return noun.group().upper() if noun.group() in ACRONYMS else noun.group()
 
 
 def _balance_quotes(text: str) -> str:

@@ -43,6 +43,7 @@ PREDICATE = re.compile(
 NON_EVENT_SUBJECT = compile_ending(r"""
     date, time, details?, children, students, pupils, parents, families, doors, tickets, people
     staff, place, deadline, coach, bus, weather, cost, year, term, team, information, \A\d+
+    ref(?:erence)? \S+
 """)
 # "our webinar, Closing Month-End"
 APPOSITION = re.compile(

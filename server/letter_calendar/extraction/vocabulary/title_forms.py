@@ -9,7 +9,7 @@ COMMAND = compile_opening(r"""
     [a-z]+(?<!ing) (?:your|yours|those|these|us|me|it|you), (?:add|skip|(?:pre-)?order|find) [a-z]+
     (?:manage|view) [a-z]+
     get(?![ -]together), forgot, remember, hoping, looking, let's, please, enjoy, don't
-    come (?!and|&)\w+, join, thanks?, welcome (?:to|back|aboard)
+    click, come (?!and|&)\w+, join, thanks?, welcome (?:to|back|aboard)
     hello, how, why, what, need, want
 """)
 # The last word of a name for a document, a detail or a facility of an event.
