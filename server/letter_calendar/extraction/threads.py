@@ -259,9 +259,8 @@ def _apply_forward(
     forwarded = [take_missing_fields(item, restated.pop(item.start, item)) for item in forwarded]
     events = list(restated.values())
     if note.passage.subject_length and message.events:
-        return forwarded + [
-            event for event in events if not (event.is_all_day and event.start in days)
-        ]
+        added = [event for event in events if not (event.is_all_day and event.start in days)]
+        return [_hold_if_replaced(item, message) for item in forwarded] + added
     kept = apply_note(forwarded, note, context)
     added = [
         hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES])
@@ -270,3 +269,11 @@ def _apply_forward(
         and not any(event.title == item.title or event.start == item.start for item in kept)
     ]
     return kept + added
+
+
+def _hold_if_replaced(event: ExtractedEvent, later: Message) -> ExtractedEvent:
+    """A later message whose subject names `event`, and that gives other times, may replace it."""
+    starts = {item.start for item in later.events if not item.is_all_day}
+    if starts and event.start not in starts and names_event(later.analysis.sentences[0], [event]):
+        return hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES])
+    return event

@@ -158,3 +158,13 @@ def test_reply_with_another_day_at_the_same_time_moves_a_booking():
     event = extract_event(f"How about 22 January, same time?{BOOKING}", subject="Re: Coffee")
 
     assert event.start == parse_moment("2027-01-22 15:00")
+
+
+def test_later_forwarded_message_with_another_time_holds_the_earlier_one():
+    body = format_forward(10, "The concert is on 21 January at 8pm.") + format_forward(
+        8, "The concert is on 20 January at 7pm."
+    )
+
+    earlier, _ = extract_events(body, subject="Fwd: Concert")
+
+    assert not is_filed(earlier)
