@@ -59,3 +59,20 @@ def test_reads_a_venue_whose_name_has_an_event_noun():
     assert extract_location(f"Skating, {WHEN}, Festival Arena Rink North") == (
         "Festival Arena Rink North"
     )
+
+
+@pytest.mark.parametrize("change_case", [str.lower, str.upper])
+def test_name_is_the_same_in_either_letter_case(change_case):
+    body = change_case(f"{QUIZ} at Saffron Door.")
+    assert extract_location(body, subject=change_case("Quiz")) == "Saffron Door"
+
+
+def test_verb_after_to_is_no_location_in_a_message_in_capitals():
+    body = f"I will come on {WHEN} to mend the fence.".upper()
+    assert extract_location(body, subject="FENCE") is None
+
+
+def test_period_after_an_abbreviated_road_ends_the_location():
+    assert extract_location(f"{QUIZ} at Oak Hall on Mill Rd. Pens provided.") == (
+        "Oak Hall on Mill Rd"
+    )

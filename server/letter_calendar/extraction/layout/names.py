@@ -30,7 +30,7 @@ PART_BREAK = re.compile(
     r"|\.{3,}|…"
 )
 LOCATION_NAME_END = re.compile(
-    r"(?:\d (?:[\w.']+ ){1,3}(?:st|rd|dr)|\b(?:room|studio|hall|building|block|court|suite) \w)\Z"
+    r"(?:\d (?:[\w.']+ ){1,3}(?:st|dr)| rd|\b(?:room|studio|hall|building|block|court|suite) \w)\Z"
 )
 # 5C2, but not 41st
 CODE = re.compile(r"(?!\d+(?:st|nd|rd|th)\Z).*\d")

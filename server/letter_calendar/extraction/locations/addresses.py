@@ -60,10 +60,10 @@ def is_numbered_name(name: Excerpt) -> bool:
     return number is not None and name.slice(number.end()).may_be_proper
 
 
-def lacks_capitals(name: Excerpt) -> bool:
-    """Whether the writer uses no capitals, so that a small letter says nothing about `name`."""
-    start = max(0, name.start - CASE_RADIUS)
-    return name.source.original[start : name.end + CASE_RADIUS].islower()
+def is_caseless(name: Excerpt) -> bool:
+    """Whether the writer uses one letter case, so that it says nothing about `name`."""
+    around = name.source.original[max(0, name.start - CASE_RADIUS) : name.end + CASE_RADIUS]
+    return around.islower() or around.isupper()
 
 
 @cache_in_source

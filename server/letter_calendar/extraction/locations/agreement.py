@@ -3,7 +3,6 @@
 import re
 from collections import Counter
 from collections.abc import Iterator
-from functools import cache, partial
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.locations import premises
@@ -40,7 +39,6 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
     booked = BOOKED_NAME.search(first.original) if first.is_subject else None
     booked_words = list_name_words(booked["name"]) if booked else frozenset()
     sender_words = list_name_words(premises.get_sender_name(scope.analysis))
-    get_visit = cache(partial(premises.describe_visit, scope))
     is_venueless = _is_venueless(candidates, scope)
     has_platform = any(item.has_all(Feature.PLATFORM, Feature.OWN_CLAUSE) for item in candidates)
     has_venue = any(map(is_definite, candidates))
@@ -64,18 +62,19 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
             Feature.REPEATED: name_counts[words] > 1,
         }
         if words <= sender_words or candidate.has_any(*ORGANIZER_FEATURES):
-            conditions |= _describe_premises(candidate, sender_words, get_visit(), scope)
+            conditions |= _describe_premises(candidate, sender_words, scope)
         elif candidate.has_all(Feature.LABELLED, Feature.TRIP):
             # A taxi or a removal starts at the reader's address, and not at its destination.
-            conditions[Feature.OTHER_PLAN] = get_visit() is Feature.OFF_PREMISES
+            conditions[Feature.OTHER_PLAN] = premises.describe_visit(scope) is Feature.OFF_PREMISES
         yield candidate.add_features(select_features(conditions))
 
 
 def _describe_premises(
-    candidate: Candidate, sender_words: frozenset[str], visit: Feature | None, scope: Scope
+    candidate: Candidate, sender_words: frozenset[str], scope: Scope
 ) -> dict[Feature, object]:
     """Tell whether the event is at `candidate`, which is the sender or its stationery."""
-    first, is_booking = scope.analysis.sentences[0], visit is Feature.BOOKING
+    first, visit = scope.analysis.sentences[0], premises.describe_visit(scope)
+    is_booking = visit is Feature.BOOKING
     is_in_sender = candidate.name_words <= sender_words and not candidate.has_any(Feature.SENDER)
     return {
         Feature.IN_SENDER: is_in_sender,

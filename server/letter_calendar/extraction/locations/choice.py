@@ -13,7 +13,7 @@ from letter_calendar.extraction.locations.levels import is_asserted, is_definite
 # The weight of "no location", whose score is 0.
 NO_LOCATION_WEIGHT = 1.0
 # A place with less weight is more likely something else that the item mentions.
-MIN_WEIGHT = 0.4
+MIN_WEIGHT = 0.5
 LOCATIVE_FEATURES = (
     Feature.AT,
     Feature.IN,
@@ -49,9 +49,8 @@ def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location
         return None
     if best.has_any(Feature.ONLINE):
         best = next((item for item in candidates if _is_hybrid_venue(item, best)), best)
-    parts = list_parts(best, candidates, analysis)
-    same = {item for item in candidates if any(is_same_venue(item, part) for part in parts)}
-    same = {item for item in same if not item.has_any(Feature.NAMES_EVENT)} | {best}
+    parts = list_parts(best, candidates, analysis) if len(candidates) > 1 else [best]
+    same = {item for item in candidates if item is best or _supports(item, parts)}
     weight = _sum_weights(same)
     if weight < MIN_WEIGHT:
         return None
@@ -68,9 +67,15 @@ def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location
 
 def measure_absence(candidates: list[Candidate]) -> float:
     """Return the margin of "the item names no place" over all candidates, like `Location.score`."""
+    names = (item for item in candidates if not item.has_any(Feature.NAMES_EVENT))
     # An event that is not at its usual place is at another one.
     has_moved = any(item.has_any(Feature.REJECTED) for item in candidates)
-    return -log((NO_LOCATION_WEIGHT if has_moved else UNLISTED_WEIGHT) + _sum_weights(candidates))
+    return -log((NO_LOCATION_WEIGHT if has_moved else UNLISTED_WEIGHT) + _sum_weights(names))
+
+
+def _supports(candidate: Candidate, parts: list[Candidate]) -> bool:
+    is_same = any(is_same_venue(candidate, part) for part in parts)
+    return is_same and not candidate.has_any(Feature.NAMES_EVENT)
 
 
 def _is_hybrid_venue(candidate: Candidate, online: Candidate) -> bool:

@@ -16,7 +16,8 @@ def add_combinations(item: Candidate, scope: Scope, is_timed: bool) -> Candidate
         Feature.LOOSE_NAME: _is_loose_name(item, scope),
         Feature.AFFILIATION: item.has_all(Feature.ASIDE, Feature.INSTITUTION)
         and not item.has_any(Feature.AT, Feature.IN),
-        Feature.VENUE_LINE: item.has_all(Feature.NAMED_VENUE, Feature.WHOLE_PART)
+        Feature.VENUE_LINE: is_timed
+        and item.has_all(Feature.NAMED_VENUE, Feature.WHOLE_PART)
         and not item.has_any(Feature.PROSE, Feature.STATIONERY, Feature.SUBJECT),
         Feature.UNTIMED: not is_timed,
         Feature.ONLY_TITLE: _is_only_title(item, scope),

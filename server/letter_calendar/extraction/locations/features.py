@@ -78,7 +78,7 @@ class Feature(Scorecard):
     # Its words.
     VENUE_HEAD = 0.5, "ends in a venue noun"
     NAMED_VENUE = 1.5, 'and has a proper name: "Oak Hall"'
-    VENUE_LINE = 1.0, "and stands between separators, outside prose and stationery"
+    VENUE_LINE = 1.0, "and stands between separators, outside prose, and the event has a time"
     VENUE_WORD = 0.5, "a venue noun elsewhere, a weak one or a saint's name"
     VAGUE = -2.0, '"school", "the office"'
     ADDRESS = 3.5, "has a numbered street or a postal code"
@@ -94,7 +94,7 @@ class Feature(Scorecard):
     COMMON = -1.5, "in lower case, with no venue noun"
     BARE = -0.5, "no venue word, street or code"
     CAPITALS = -0.5, "bare, and in capitals"
-    CASELESS_BARE = -1.0, "a bare name in a text that has one letter case"
+    CASELESS_BARE = -1.0, 'a bare name with no "at", in a text that has one letter case'
     POSSESSED = 0.5, '"my office"'
     POSSESSIVE = 1.5, '"Luigi\'s"'
     ABSTRACT = -2.0, 'ends like a topic: "Risk Assessment"'

@@ -5,6 +5,7 @@ import re
 from letter_calendar.extraction.grammar.folding import fold_text
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.layout.names import MAX_ACRONYM_LENGTH, restore_case
+from letter_calendar.extraction.locations.addresses import is_caseless
 from letter_calendar.extraction.patterns import split_terms
 from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
 from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
@@ -85,4 +86,4 @@ def _restore_line_case(line: str, venue: Excerpt) -> str:
     is_acronym = line.isupper() and len(line) <= max_length
     if (is_acronym or CODE.fullmatch(line)) and not VENUE_NOUN.match(line.lower()):
         return line.upper()
-    return restore_case(line)
+    return restore_case(line.upper() if is_caseless(venue) else line)

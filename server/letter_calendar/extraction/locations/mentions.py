@@ -8,6 +8,7 @@ from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_button
 from letter_calendar.extraction.layout.nouns import (
+    DIGIT,
     find_event_nouns,
     has_street,
     has_venue_noun,
@@ -21,6 +22,7 @@ from letter_calendar.extraction.locations.addresses import (
     HOUSE_NUMBER,
     extend_in_line,
     has_venue_word,
+    is_caseless,
     is_numbered_name,
 )
 from letter_calendar.extraction.locations.candidates import Candidate
@@ -95,42 +97,77 @@ def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
 def _may_name_venue(phrase: Phrase, sentence: Sentence, is_own: bool, is_entry: bool) -> bool:
     """`is_entry` says that a name in `sentence` can be a place by its position alone."""
     name, lead = phrase.name, wording.get_lead(phrase)
-    is_numbered = lead is Feature.IN or (lead is Feature.AT and phrase.determiner == "the")
-    if ROOM_CODE.fullmatch(name.text) or (is_numbered and ROOM_DIGITS.fullmatch(name.text)):
+    has_digit = name.search(DIGIT) is not None
+    if has_digit and _is_room_code(phrase, is_own):
         return True
-    if is_own and SHORT_ROOM_CODE.fullmatch(name.text):
-        return True
-    if all(map(NOTICE_WORD.fullmatch, name.text.split())) and not (lead and name.text == "home"):
-        return False
     is_opening = sentence.is_prose and name.start == sentence.start
     is_part = is_entry and not is_opening and wording.is_whole_part(phrase, name, sentence)
-    if has_venue_noun(name) or is_address(name) or (has_street(name) and name.may_be_proper):
-        is_placed = is_part or (lead and (phrase.determiner or lead is not Feature.TO))
-        if not is_placed and VENUE_NOUN.fullmatch(name.text):
-            # "Reserve", "Wood" and "to park" are verbs and surnames as often as places.
-            return is_own and not lead
-        nouns = find_event_nouns(name)
-        is_event = nouns and (nouns[-1].end() == name.end or not is_part)
-        return bool(lead) or not is_event or is_venue(name, is_expected=True)
-    if name.may_be_proper and name.match_after(POSTAL_CODE_AFTER):
-        return True
-    if is_numbered_name(name):
-        return not find_event_nouns(name)
+    if has_venue_noun(name) or (has_street(name) and (name.may_be_proper or is_address(name))):
+        is_possible = _may_be_venue(phrase, is_own, is_part)
+    elif has_digit and is_numbered_name(name):
+        is_possible = not find_event_nouns(name)
+    else:
+        is_possible = _may_be_bare_name(phrase, is_own, is_part)
+    if not is_possible or (lead and name.text == "home"):
+        return is_possible
+    return not all(map(NOTICE_WORD.fullmatch, name.text.split()))
+
+
+def _is_room_code(phrase: Phrase, is_own: bool) -> bool:
+    text, lead = phrase.name.text, wording.get_lead(phrase)
+    is_numbered = lead is Feature.IN or (lead is Feature.AT and phrase.determiner == "the")
+    return bool(
+        ROOM_CODE.fullmatch(text)
+        or (is_numbered and ROOM_DIGITS.fullmatch(text))
+        or (is_own and SHORT_ROOM_CODE.fullmatch(text))
+    )
+
+
+def _may_be_venue(phrase: Phrase, is_own: bool, is_part: bool) -> bool:
+    """`phrase` has a venue noun or a street. `is_part` says that it stands between separators."""
+    name, lead = phrase.name, wording.get_lead(phrase)
+    is_placed = is_part or (lead and (phrase.determiner or lead is not Feature.TO))
+    if not is_placed and VENUE_NOUN.fullmatch(name.text):
+        # "Reserve", "Wood" and "to park" are verbs and surnames as often as places.
+        return is_own and not lead
+    nouns = () if lead else find_event_nouns(name)
+    is_event = nouns and (nouns[-1].end() == name.end or not is_part)
+    return not is_event or is_venue(name, is_expected=True)
+
+
+def _may_be_bare_name(phrase: Phrase, is_own: bool, is_part: bool) -> bool:
+    """`phrase` has no venue noun and no street."""
+    name, lead = phrase.name, wording.get_lead(phrase)
     may_be_proper = name.may_be_proper or any(map(str.isupper, name.original))
+    if may_be_proper and name.match_after(POSTAL_CODE_AFTER):
+        return True
     if lead in LOCATIVE_FEATURES:
         is_familiar = is_own and name.get_text_before().endswith(FAMILIAR_LEADS)
-        return may_be_proper or has_venue_word(name) or is_familiar
-    if find_event_nouns(name) and not has_venue_word(name):
-        return name.is_proper and wording.follows_title_and_time(phrase) and " " in name.text
+        return may_be_proper or is_familiar or has_venue_word(name)
     if may_be_proper and wording.is_named_as_venue(phrase):
+        is_possible = True
+    elif phrase.preposition:
+        is_possible = may_be_proper and _may_be_object(phrase, is_own)
+    elif is_part:
+        is_possible = may_be_proper or (is_own and has_venue_word(name))
+    else:
+        # A weak venue noun counts inside a longer phrase only if a capital supports it.
+        is_possible = " " in name.text and has_venue_word(name) and name.is_proper
+    if is_possible and find_event_nouns(name) and not has_venue_word(name):
+        return name.is_proper and " " in name.text and wording.follows_title_and_time(phrase)
+    return is_possible
+
+
+def _may_be_object(phrase: Phrase, is_own: bool) -> bool:
+    """Whether a bare name after a preposition such as "on" or "to" can be a place."""
+    lead = wording.get_lead(phrase)
+    if lead is not Feature.TO:
+        return is_own and lead is not None
+    if location_cues.TRIP_BEFORE.search(phrase.before):
         return True
-    if phrase.preposition:
-        is_stated = lead is Feature.TO and location_cues.STATEMENT_BEFORE.search(phrase.before)
-        return bool(lead and (is_own or is_stated)) and may_be_proper
-    if is_part:
-        return may_be_proper or (is_own and has_venue_word(name))
-    # A weak venue noun counts inside a longer phrase only if a capital supports it.
-    return " " in name.text and name.is_proper and has_venue_word(name)
+    # In a text with one letter case, nothing else tells a name from a verb.
+    is_name = "'s" in phrase.name.text or not is_caseless(phrase.name)
+    return is_name and (is_own or location_cues.STATEMENT_BEFORE.search(phrase.before) is not None)
 
 
 def is_beside_details(line: Sentence, analysis: Analysis) -> bool:
@@ -139,10 +176,9 @@ def is_beside_details(line: Sentence, analysis: Analysis) -> bool:
         return False
     if line.is_subject or line.has_time or has_street(line) or analysis.passage.is_document:
         return True
-    above = analysis.list_above(line, 1)
-    return any(item.has_date or item.has_time for item in above + analysis.list_below(line, 1)) or (
-        any(item.search(location_cues.INTRODUCTION_ENDING) for item in above)
-    )
+    above, below = analysis.list_above(line, 1), analysis.list_below(line, 1)
+    is_introduced = any(item.search(location_cues.INTRODUCTION_ENDING) for item in above)
+    return is_introduced or any(item.has_date or item.has_time for item in (*above, *below))
 
 
 def _is_excluded(phrase: Phrase, sentence: Sentence) -> bool:
@@ -151,7 +187,7 @@ def _is_excluded(phrase: Phrase, sentence: Sentence) -> bool:
         return True
     if phrase.name.text in STOP_WORDS or WEEKDAY_NAME.fullmatch(phrase.name.text):
         return True
-    tag = sentence.match(LIST_TAG) if sentence.is_subject else None
+    tag = sentence.is_subject and LIST_TAG.match(sentence.source.original, sentence.start)
     if tag and phrase.name.start < tag.end():
         return True
     if has_platform(sentence) and has_platform(phrase.name):

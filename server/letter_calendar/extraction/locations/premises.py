@@ -6,6 +6,7 @@ from itertools import takewhile
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations.candidates import Candidate, select_features
 from letter_calendar.extraction.locations.features import Feature
@@ -44,11 +45,15 @@ def is_stationery(sentence: Sentence, analysis: Analysis) -> bool:
 
 def describe_visit(scope: Scope) -> Feature | None:
     """Tell whether the reader goes to the sender, or the event is elsewhere."""
-    sentences = [item for item in scope.sentences if not item.is_signature]
-    if any(item.search(premises_cues.OFF_PREMISES_WORDS) for item in sentences):
+    visits = {_describe_sentence(item) for item in scope.sentences if not item.is_signature}
+    return next((item for item in (Feature.OFF_PREMISES, Feature.BOOKING) if item in visits), None)
+
+
+@cache_in_source
+def _describe_sentence(sentence: Excerpt) -> Feature | None:
+    if sentence.search(premises_cues.OFF_PREMISES_WORDS):
         return Feature.OFF_PREMISES
-    is_booking = any(item.search(premises_cues.BOOKING_WORDS) for item in sentences)
-    return Feature.BOOKING if is_booking else None
+    return Feature.BOOKING if sentence.search(premises_cues.BOOKING_WORDS) else None
 
 
 def is_off_premises_event(scope: Scope) -> bool:

@@ -23,7 +23,7 @@ from letter_calendar.extraction.vocabulary.location_cues import SAME_VENUE
 NEAR_RADIUS = 2
 # Once a candidate has this score, a near sentence counts only with a sign of a place, and one
 # further away only for a label or an address.
-SETTLED_SCORE = 4.0
+SETTLED_SCORE = 3.5
 # An item's only event can have its place in any sentence this near, even one with another date.
 OUTER_RADIUS = 30
 # In an item with several events, the lines this far below the date are searched.

@@ -14,8 +14,8 @@ from letter_calendar.extraction.layout.nouns import (
 )
 from letter_calendar.extraction.locations.addresses import (
     has_venue_word,
+    is_caseless,
     is_numbered_name,
-    lacks_capitals,
 )
 from letter_calendar.extraction.locations.candidates import select_features
 from letter_calendar.extraction.locations.features import Feature
@@ -54,7 +54,9 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
     is_possessive = name.text.endswith(("'s", "s'"))
     is_owned = is_bare and name.is_capitalized and OWNED_THING.search(name.original)
     is_proper = _is_proper(name) and not is_owned
-    is_caseless = lacks_capitals(name) or (not name.is_in_mixed_case and name.original.isupper())
+    is_unmarked = is_bare and (
+        is_caseless(name) or (name.original.isupper() and not name.is_in_mixed_case)
+    )
     is_alone = venue.end == name.end and "\n" not in venue.text
     return select_features(
         {
@@ -71,13 +73,11 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
             Feature.ABSTRACT: not (has_head or has_address or is_event or has_venue_noun(name))
             and (is_owned or name.search(location_cues.ABSTRACT_ENDING)),
             Feature.PROPER: is_proper,
-            Feature.COMMON: not (
-                is_proper or has_head or is_code or has_address or (is_caseless and is_bare)
-            ),
-            Feature.CASELESS_BARE: is_caseless and is_bare,
+            Feature.COMMON: not (is_proper or has_head or is_code or has_address or is_unmarked),
+            Feature.CASELESS_BARE: is_unmarked and not _follows_at(name),
             Feature.POSSESSED: venue.match(POSSESSIVE_OPENING),
             Feature.BARE: is_bare,
-            Feature.CAPITALS: is_bare and name.original.isupper() and not is_caseless,
+            Feature.CAPITALS: is_bare and name.original.isupper() and not is_unmarked,
             Feature.POSSESSIVE: is_possessive,
             Feature.CONTINUED: not is_alone,
             Feature.HOME: venue.match(location_cues.HOME) and is_alone,
@@ -102,14 +102,18 @@ def describe_shape(name: Excerpt, venue: Excerpt) -> frozenset[Feature]:
 def _is_proper(name: Excerpt) -> bool:
     """A capital that only starts a line or a sentence, as in "Bring snacks", marks no name."""
     words = name.original.split()
-    if lacks_capitals(name):
-        return len(words) > 1 or name.text.endswith("'s")
+    if is_caseless(name):
+        return len(words) > 1 or name.text.endswith("'s") or _follows_at(name)
     capital_count = sum(word[0].isupper() for word in words)
     return (
         capital_count > 1
         or not words[-1][0].islower()
         or (capital_count == 1 and name.get_text_before(2)[:1].isalpha())
     )
+
+
+def _follows_at(name: Excerpt) -> bool:
+    return name.get_text_before().endswith((" at ", " at the "))
 
 
 def _is_room(name: Excerpt) -> bool:

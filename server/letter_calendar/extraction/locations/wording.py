@@ -82,7 +82,8 @@ def is_named_as_venue(phrase: Phrase) -> bool:
         return location_cues.SUGGESTION_BEFORE.search(phrase.before) is not None
     if location_cues.DIRECTIONS_BEFORE.search(phrase.before + phrase.preposition):
         return phrase.name.is_proper or phrase.determiner in {"my", "our"}
-    is_named = not phrase.preposition and location_cues.NAMING_BEFORE.search(phrase.before)
+    is_direct = not phrase.preposition and (phrase.determiner != "a" or "it's" not in phrase.before)
+    is_named = is_direct and location_cues.NAMING_BEFORE.search(phrase.before)
     return bool(is_named) or _is_host(phrase)
 
 

@@ -10,9 +10,9 @@ from letter_calendar.extraction.vocabulary.travel import DEPARTURE_WORD
 # On unseen real mail, a quarter or more of the events just below this score have a wrong field.
 MIN_LOCATION_SCORE = 1.75
 # The same for having no location.
-MIN_ABSENCE_SCORE = 2.25
+MIN_ABSENCE_SCORE = 2.75
 # The same, if the event is a call or comes to the reader's home.
-MIN_VENUELESS_SCORE = 1.25
+MIN_VENUELESS_SCORE = 1.75
 # How many sentences on either side of the date can make the event a call.
 REMOTE_RADIUS = 2
 MAX_SHORT_SENTENCE_COUNT = 15
