@@ -74,3 +74,11 @@ def test_earlier_call_does_not_put_a_booking_off_the_premises():
 def test_venue_on_its_own_line_above_the_date_is_certain():
     body = f"Your tickets\n\nThe Larch Quartet\nRipon Opera House\n{WHEN}"
     assert extract_certain_location(body) == "Ripon Opera House"
+
+
+def test_topic_in_the_subject_does_not_make_the_lack_of_a_location_doubtful():
+    assert extract_certain_location(f"The trim is on {WHEN}.", subject="Biscuit") is None
+
+
+def test_reads_the_destination_of_a_trip_in_the_next_sentence():
+    assert extract_event(f"The outing is on {WHEN}. We are going to Fabrica.").location == "Fabrica"

@@ -76,3 +76,8 @@ def test_period_after_an_abbreviated_road_ends_the_location():
     assert extract_location(f"{QUIZ} at Oak Hall on Mill Rd. Pens provided.") == (
         "Oak Hall on Mill Rd"
     )
+
+
+def test_opponent_before_the_ground_is_no_location():
+    body = "Fixtures\n\n5 February  7pm  at Ripon    Larch Park"
+    assert "Larch Park" in extract_location(body)

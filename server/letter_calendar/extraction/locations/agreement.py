@@ -58,7 +58,9 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
             Feature.VENUELESS: is_venueless
             and not candidate.has_all(Feature.OWN_CLAUSE, Feature.VENUE_HEAD),
             Feature.NAMES_EVENT: has_platform and _is_unplaced_event_name(candidate),
-            Feature.OUTRANKED: (has_venue and is_bare) or (has_label and is_detail),
+            Feature.OUTRANKED: (has_venue and is_bare)
+            or (has_label and is_detail)
+            or _precedes_venue(candidate, candidates),
             Feature.REPEATED: name_counts[words] > 1,
         }
         if words <= sender_words or candidate.has_any(*ORGANIZER_FEATURES):
@@ -87,6 +89,16 @@ def _describe_premises(
         Feature.OFF_PREMISES_EVENT: visit is Feature.OFF_PREMISES
         and premises.is_off_premises_event(scope),
     }
+
+
+def _precedes_venue(name: Candidate, candidates: list[Candidate]) -> bool:
+    """Whether `name` is the title or the opponent of "7pm - Spring Relays - Oak Pool"."""
+    return name.has_all(Feature.BARE, Feature.OWN_CLAUSE, Feature.WHOLE_PART) and any(
+        item.has_all(Feature.OWN_CLAUSE, Feature.AFTER_TITLE)
+        and item.start > name.start
+        and item.score >= 0
+        for item in candidates
+    )
 
 
 def _is_unplaced_event_name(candidate: Candidate) -> bool:

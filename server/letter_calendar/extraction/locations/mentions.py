@@ -129,7 +129,11 @@ def _may_be_venue(phrase: Phrase, is_own: bool, is_part: bool) -> bool:
     is_placed = is_part or (lead and (phrase.determiner or lead is not Feature.TO))
     if not is_placed and VENUE_NOUN.fullmatch(name.text):
         # "Reserve", "Wood" and "to park" are verbs and surnames as often as places.
-        return is_own and not lead
+        return is_own and not lead and not VAGUE_VENUE.fullmatch(name.text)
+    is_common = name.original.islower() and name.is_in_mixed_case
+    if is_common and not (is_placed or is_venue(name, is_expected=True)):
+        # The venue noun of "both garage door springs" is only a modifier.
+        return False
     nouns = () if lead else find_event_nouns(name)
     is_event = nouns and (nouns[-1].end() == name.end or not is_part)
     return not is_event or is_venue(name, is_expected=True)
@@ -174,8 +178,10 @@ def is_beside_details(line: Sentence, analysis: Analysis) -> bool:
     """Whether a bare name in `line`, which has no date of the event, can be its place."""
     if line.is_prose:
         return False
-    if line.is_subject or line.has_time or has_street(line) or analysis.passage.is_document:
+    if line.has_time or has_street(line) or analysis.passage.is_document:
         return True
+    if line.is_subject:
+        return line.has_date
     above, below = analysis.list_above(line, 1), analysis.list_below(line, 1)
     is_introduced = any(item.search(location_cues.INTRODUCTION_ENDING) for item in above)
     return is_introduced or any(item.has_date or item.has_time for item in (*above, *below))

@@ -17,6 +17,7 @@ OFF_PREMISES_WORDS = compile_terms(r"""
     (?:video|phone|telephone|conference) (?:consultation|appointment|visit|session|interview)
     (?<!per )(?<!per our )(?:video|phone|telephone|conference|your|our) call
     webinar, flight, airlines?, airways, trains?, boarding
+    (?:i|we)(?:'ll| will| shall) (?:be|come|call|pop|swing) (?:round|by|with you)
     (?:will|we'll) (?:call|ring|phone) you(?! (?:when|once|if|as soon))
 """)
 # In a journey's details, a room is a cabin and a code is a flight's number.
