@@ -41,7 +41,7 @@ def complete_from_earlier(
             event = replace(event, end=source.end and source.end + (event.start - source.start))
     if _is_moved_from(event, source):
         return mark_change(event, ChangeKind.MOVED, event.previous_start or source.start)
-    if event.start != source.start and is_settled(source) and not event.change_kind:
+    if event.start != source.start and _is_fixed(source) and not event.change_kind:
         return hold_reasons.hold_event(event, [hold_reasons.CONFLICTING_SOURCES])
     return event
 
@@ -132,13 +132,16 @@ def is_proposal(event: ExtractedEvent) -> bool:
 
 
 def is_settled(event: ExtractedEvent) -> bool:
-    is_vague = event.is_all_day or hold_reasons.UNCERTAIN_TITLE in event.hold_reasons
-    return not is_vague and not is_proposal(event)
+    return _is_fixed(event) and hold_reasons.UNCERTAIN_TITLE not in event.hold_reasons
+
+
+def _is_fixed(event: ExtractedEvent) -> bool:
+    return not event.is_all_day and not is_proposal(event)
 
 
 def _is_moved_from(event: ExtractedEvent, earlier: ExtractedEvent) -> bool:
-    """A reply that gives a settled event another start moves it."""
+    """A reply that gives a fixed event another start moves it."""
     if event.start == earlier.start or event.change_kind is ChangeKind.CANCELLED:
         return False
     is_same_event = event.title.casefold() == earlier.title.casefold()
-    return event.change_kind is ChangeKind.MOVED or (is_settled(earlier) and is_same_event)
+    return event.change_kind is ChangeKind.MOVED or (_is_fixed(earlier) and is_same_event)

@@ -168,3 +168,11 @@ def test_later_forwarded_message_with_another_time_holds_the_earlier_one():
     earlier, _ = extract_events(body, subject="Fwd: Concert")
 
     assert not is_filed(earlier)
+
+
+def test_reply_with_another_time_moves_an_event_with_a_doubtful_title():
+    body = f"We'll do Thursday at 4pm.{ATTRIBUTION}Confirmed for Thursday at 11am."
+
+    event = extract_event(body, subject="Re: Paperwork")
+
+    assert event.previous_start == parse_moment("2027-01-14 11:00")

@@ -126,7 +126,7 @@ NOT_PERSON = r"(?<!\bhas )(?<!must have )(?<!someone )(?<!speaker )(?<!speaker j
 BOOKINGS = join_terms("rsvps, tickets, orders, seats, bookings, appointments, registrations")
 CANCELLATION_WORDS = compile_terms(rf"""
     {NOT_ATTRIBUTE}{NOT_PERSON}cancell?ed(?! {BOOKINGS})
-    has cancell?ed(?![,.]| on| due| so), put on hold
+    has cancell?ed(?![,.]| on| due| so), put on hold, (?:is|been) vacated
     {NOT_ATTRIBUTE}postponed(?! from)
     (?:let's|will|\w+'ll|please) (?:cancel|postpone|scrap)(?: (?:the|our|my|this|\x01+)|(?=[.,!]|$))
     (?:be|been|is|are) (?:suspended|deferred|shelved) (?:until further notice|indefinitely)
@@ -144,7 +144,7 @@ CANCELLATION_WORDS = compile_terms(rf"""
     been (?:withdrawn|scrubbed|scrapped|axed|canned), call(?:ed|ing)? (?:it )?off
     (?:rained|snowed|washed) (?:out|off), rain ?check
     removed from (?:the|our|your) (?:diary|calendar)
-    can(?:no|')t (?:make|come|host)\b[^.]{{0,60}} (?:after all|any ?more(?! \w+s\b))
+    can(?:no|')t (?:make|come|host)\b[^.]{{0,60}} (?:after all|any ?more(?!\?| \w+s\b))
     pull(?:ed|ing)? the plug, the postponement of, ^\W?cancell?ation(?=:| -| notice)
     cancellation (?:of|confirm\w+)
     (?:is|are|\w+'s)(?: now| all)? off(?= ?[.!,]| ?$| \x01| due| because| as| and| now| after all)
