@@ -61,6 +61,7 @@ def test_weekdays_below_this_week_are_certain():
         ". I booked the hall, we have it till 8.",
         " and will go through to 8pm.",
         ". We'll stay for two hours.",
+        ". It is over at about 8.",
     ],
 )
 def test_reads_the_end_in(detail):
@@ -121,3 +122,9 @@ def test_weekday_hours_below_a_range_of_dates_are_the_events():
     event = extract_event("Activity\tDay camp\nDates\t12-16 July\nTimes\tMon-Fri 9am to 4pm")
 
     assert event.start == parse_moment("2027-07-12 09:00")
+
+
+def test_holds_a_range_that_a_stated_end_contradicts():
+    event = extract_event(f"{MEETING}, 6-7pm. Bring a pen. The meeting will end at 7.30pm.")
+
+    assert "uncertain_end" in list_codes(event)

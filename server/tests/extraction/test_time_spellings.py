@@ -42,6 +42,8 @@ def test_score_after_a_date_is_no_range():
         " at 10:30 .am",
         "\nTime: after 10.30am",
         " 1030",
+        " at 10-30am",
+        "\nTime: 10:30 Duration: unknown",
         ", gates 9.30, singing 10.30.",
     ],
 )
@@ -91,6 +93,32 @@ def test_holds_an_airport_taxi_without_am_or_pm():
     event = extract_event("Your airport taxi is booked for 3 March at 5.30.")
 
     assert "ambiguous_half_day" in list_codes(event)
+
+
+def test_utc_is_on_the_24_hour_clock():
+    assert read_hours(" at 2:00 UTC.") == (time(2), None)
+
+
+def test_short_range_after_around_gives_no_end():
+    assert read_hours(" around 5-5.30pm.") == (time(17), None)
+
+
+def test_ordinal_before_a_name_is_no_day():
+    assert extract_event("Come to the 5th International Fair on 3 May.").start == date(2027, 5, 3)
+
+
+def test_day_takes_the_month_of_the_sentence_before():
+    event = extract_event("The reunion is in March. Dinner is on the 20th at 7pm.")
+
+    assert event.start == parse_moment("2027-03-20 19:00")
+
+
+@pytest.mark.parametrize(
+    "day",
+    ["the Saturday of half term", "the Saturday after this one", "next weekend, on Saturday"],
+)
+def test_holds_a_weekday_of_another_week(day):
+    assert "ambiguous_week" in list_codes(extract_event(f"Dinner is {day} at 7pm."))
 
 
 def test_reads_weekdays_inside_a_range_of_dates():

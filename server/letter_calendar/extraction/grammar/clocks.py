@@ -20,6 +20,8 @@ MINUTES_PER_HALF_DAY = 12 * 60
 WHOLE_HOURS = range(13, 24)
 # "17 UTC"
 ZONES_OF_BARE_HOURS = (" utc", " cet", " cest")
+# Before these, "5:00" is on the 24-hour clock.
+UNIVERSAL_ZONES = (" utc", "z")
 
 
 class ClockForm(IntEnum):
@@ -56,7 +58,7 @@ SUFFIX = (
     r"| (?:in the |at |(?=tonight))(?P<day_part>morning|afternoon|arvo|evening|night|(?=tonight)))?"
 )
 # The "," of "7,30pm"
-LOOSE_SEPARATOR = rf"(?:[ ;,]| ?: ?)(?=\d\d ?(?:{MERIDIEM}|noon))(?<!,(?=1[0-2]))"
+LOOSE_SEPARATOR = rf"(?:[ ;,]| ?: ?|-(?=15|30|45))(?=\d\d ?(?:{MERIDIEM}|noon))(?<!,(?=1[0-2]))"
 # "Twenty to" can only be minutes. "Ten to" is more often the start of a range.
 MINUTES_TO = (
     r"(?:(?<=quarter.)|(?<=minutes )|(?<=twenty.)|(?<=y.five.)|(?<=at ten )|(?<=at five ))to"
@@ -132,6 +134,7 @@ def _find_digit_clocks(text: str) -> Iterator[Clock]:
         else:
             form = ClockForm.DOTTED if separator or match["letter"] else ClockForm.BARE
         is_24_hour = hour > 12 or match["hour"].startswith("0") or is_compact or separator == "h"
+        is_24_hour = is_24_hour or text.startswith(UNIVERSAL_ZONES, match.end())
         yield _create_clock(match, form, hour * 60 + int(minute or 0), bool(is_24_hour))
 
 

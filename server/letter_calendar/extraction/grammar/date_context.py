@@ -32,7 +32,7 @@ LONE_MONTH = (
     rf"(?<!\d )(?<!\dth )\b(?P<month>{join_terms(name for name in MONTH_NAMES if name != 'may')}"
     r"|may(?= meet|'s)|(?<=in )may|(?<=our )may)\b(?! \d\d?(?!\d))"
 )
-MONTH_BEFORE = re.compile(rf"{LONE_MONTH}[^.\n\d]{{0,60}}\Z")
+MONTH_BEFORE = re.compile(rf"{LONE_MONTH}(?:[^.\n\d]{{0,60}}|\. [^\n]{{0,60}})\Z")
 # A first line such as "February meeting"
 MONTH_HEADING = re.compile(rf"[^.\n]{{0,60}}?{LONE_MONTH}[^.\n]{{0,60}}\n")
 

@@ -139,9 +139,9 @@ WEEKDAY_DAY = re.compile(
 # "the 24th", but not "the 24th annual"
 BARE_DAY = re.compile(
     rf"{start_with_word('the')} (?P<day>{ORDINAL_DIGITS})"
-    r"(?=[.,;!?)\n\t]|$| {2,8}\d| (?:at|from|and|or|to|is|for|in|if|as|so|but|instead|please"
-    r"|works|[\d@(-]|then|with|would|will|it|after|because|though|this month|suits|we|i\b"
-    r"|beginning|starting|around|between|before|until|about|could|might|should|was\b|has\b))"
+    r"(?=[.,;!?)\n\t]|$| {2,8}\d| [\d@(-]| (?:at|from|and|or|to|is|for|in|if|as|so|but|instead"
+    r"|please|works|then|with|would|will|its?|after|because|though|this month|suits|we|i"
+    r"|beginning|starting|around|between|before|until|about|could|might|should|was|has)\b)"
 )
 # The " and 15th" of "14th and 15th", where no noun follows.
 SECOND_ORDINAL = rf" (?:and|or|&|to|-) {ORDINAL_DIGITS}(?:{TIME_AFTER}|[.,;!?\n]|$)"

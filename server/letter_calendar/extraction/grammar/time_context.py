@@ -19,7 +19,8 @@ MAX_24_HOUR_RANGE_MINUTES = 9 * 60
 MAX_SLOT_MINUTES = 60
 
 TIME_LEAD = compile_ending(rf"""
-    at, @, from, between, around, about, until, till, til, by, is, say, for(?: an?)?, times?(?: of)?
+    at, @, from, between, around, about, until, till, til, by, is, say, for(?: an?)?
+    times?(?: of)?, start of
     doors open, (?<=\d )to, approx\.?, approximately
     clos(?:es?|ing){START_TERMS}{ARRIVAL_TERMS}{END_TERMS}
 """)
@@ -43,12 +44,13 @@ MAX_BARE_RANGE_MINUTES = 7 * 60
 LENGTH_LABEL = compile_ending(
     "duration, length, (?:travel|journey|running|predicted|target) time(?=:), pace"
 )
+DURATION_AFTER = re.compile(r"(?<=\d) duration(?!:)")
 DATE_BEFORE = re.compile(rf"(?:{DATE_MASK}|days?|{DAY_PART})(?:'?s)?[ \t\n,|:()/-]{{0,4}}\Z")
 TIME_AFTER = re.compile(rf",? (?:(?:on )?{DATE_MASK}|(?:ko|kick[ -]?off|start|finish|sharp)\b)")
 PHRASE_START = re.compile(r"(?:^|[\t\n]|[,|] ?|[.!?] )\Z")
 # What follows an hour, where a quantity would be followed by its noun: "at 3." or "at 3 in the".
 HOUR_CONTINUATION = re.compile(
-    rf"[.,;!?)\n\t]|$| [(|{DATE_MASK}-]| (?:on|at|in|and|or|for|if|so|then|sharp|with|as|but|to"
+    rf"[.,;!?)\n\t]|$| [(|@{DATE_MASK}-]| (?:on|at|in|and|or|for|if|so|then|sharp|with|as|but|to"
     r"|please|this|next|outside|instead|works|is|start|every|each|though|ok|okay|onwards?"
     r"|when|after|before|until|till|til|ish|tops|latest|pls|by|near|over|from|that"
     r"|[ecmp][sd]?t|gmt|bst|utc|ces?t|ae[sd]t|eastern|central|pacific|\w+ time)\b"
@@ -80,7 +82,7 @@ def is_time(clock: Clock, text: str) -> bool:
         )
     if search_before(LENGTH_LABEL, text, start, LEAD_WINDOW) or _is_verse(clock, text):
         return False
-    if text.startswith(" duration", end) and text[end - 1].isdigit():
+    if DURATION_AFTER.match(text, end):
         return False
     if UNIT_AFTER.match(text, end):
         return False

@@ -27,6 +27,7 @@ from letter_calendar.extraction.patterns import search_before
 from letter_calendar.extraction.types import TextSpan
 
 MAX_CAPTION_LENGTH = 200
+MAX_VAGUE_START = timedelta(minutes=30)
 MAX_PART_MINUTES = 3 * 60
 # The ", band " between two times of one sentence
 NEXT_PART_LINK = re.compile(r"(?:,| and| then)(?: [a-z'-]{1,15}){1,3}(?<! in) ")
@@ -55,6 +56,8 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
         mention = read_pair(clock, following, text) if following else None
         if mention is None and not is_time(clock, text):
             continue
+        if mention and _is_vague_start(mention, text):
+            mention = replace(mention, duration=None)
         previous_end = mentions[-1].span.end if mentions else 0
         mention = _attach_zone(mention or read_clock(clock, text), text, previous_end)
         if mentions and (joined := _join_range(mentions[-1], mention, text)):
@@ -83,6 +86,12 @@ def _continues_programme(clock: Clock, previous: TimeMention, text: str) -> bool
     return (
         is_near and is_slot and (previous.end_minutes - clock.minutes) % MINUTES_PER_HALF_DAY == 0
     )
+
+
+def _is_vague_start(mention: TimeMention, text: str) -> bool:
+    """Whether this is like "around 7-7.30", which gives no end."""
+    is_short = mention.duration is not None and mention.duration <= MAX_VAGUE_START
+    return is_short and text.endswith(("around ", "about ", "later than "), 0, mention.span.start)
 
 
 def _mask_dates(text: str, spans: list[TextSpan]) -> str:

@@ -14,12 +14,7 @@ from letter_calendar.extraction.grammar.zone_names import (
     map_identifiers_to_keys,
 )
 from letter_calendar.extraction.patterns import join_terms
-from letter_calendar.extraction.vocabulary.words import (
-    DETERMINERS,
-    OTHER_FUNCTION_WORDS,
-    PREPOSITIONS,
-    SENTENCE_WORDS,
-)
+from letter_calendar.extraction.vocabulary.words import STOP_WORDS, VERBS
 
 # Without "UTC" or seconds before it, the "-10:00" of "9:00-10:00" is the end of a range.
 OFFSET_LEAD = (
@@ -64,10 +59,7 @@ IDENTIFIER = re.compile(
 )
 # "7pm, Central Library" and "2pm Mt Eden" name a venue and no zone.
 VENUE_CONTINUATION = re.compile(r"(?:(?<=mt)\.)? (?P<word>[a-z][a-z']{0,20})")
-ZONE_FOLLOWERS = (
-    PREPOSITIONS | SENTENCE_WORDS | OTHER_FUNCTION_WORDS | DETERMINERS
-    | {"today", "tonight", "tomorrow", "works", "sounds"}
-)  # fmt: skip
+ZONE_FOLLOWERS = (STOP_WORDS - VERBS) | {"today", "tonight", "tomorrow", "works", "sounds"}
 # The " 1990" of "Est. 1990"
 FOUNDING_YEAR = re.compile(r"\.? ?\d{4}")
 # "All times are", "Time zone:"

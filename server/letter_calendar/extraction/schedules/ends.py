@@ -10,7 +10,6 @@ from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.roles.times import (
-    MAX_PRELUDE_LENGTH,
     ClassifiedTime,
     TimeRole,
     measure_gap,
@@ -76,23 +75,7 @@ def add_end(
         is_doubtful = len({item.value for item in own_ends}) != 1
         end = max(own_ends, key=lambda item: measure_gap(start, item) % ONE_DAY, default=None)
         return replace(schedule, end=end, is_end_doubtful=is_doubtful)
-    schedule = add_length(schedule, scope)
-    last_part = next((item for item in others if _is_last_part(item, start)), None)
-    if last_part and not schedule.duration:
-        return replace(schedule, end=last_part.move_to_range_end(), is_end_doubtful=True)
-    return schedule
-
-
-def _is_last_part(item: ClassifiedTime, start: ClassifiedTime) -> bool:
-    """Whether this is the range of "band 6pm, jam session 6.30-8pm"."""
-    return (
-        item.sentence is start.sentence
-        and item.is_main
-        and item.mention.duration is not None
-        and item.move_to_range_end().value > start.value
-        and measure_gap(start, item) <= MAX_PRELUDE_LENGTH
-        and not item.sentence.search(time_cues.SEQUEL_WORDS)
-    )
+    return add_length(schedule, scope)
 
 
 def _move_after(item: ClassifiedTime, start: ClassifiedTime) -> ClassifiedTime:
@@ -146,9 +129,16 @@ def _has_other_subject(item: ClassifiedTime, scope: Scope) -> bool:
 def may_have_missed_end(
     schedule: Schedule, start: ClassifiedTime, unexplained: list[ClassifiedTime], scope: Scope
 ) -> bool:
-    """Whether an event that was given no end has a later time or an end date near its start."""
-    if schedule.end or schedule.duration or start.mention.duration or scope.anchor.end:
+    """Whether a later time or an end date near the start can be the event's real end."""
+    if scope.anchor.end or schedule.duration:
         return False
+    if schedule.end or start.mention.duration:
+        end = schedule.end or start.move_to_range_end()
+        later = [item for item in unexplained if start.value < end.value < item.value]
+        return any(
+            item.cue.startswith(("end", "finish")) and not _has_other_subject(item, scope)
+            for item in later
+        )
     below = scope.analysis.list_below(scope.anchor.sentence, MAX_END_DATE_DISTANCE)
     has_end_date = any(
         item.has_date and not item.is_prose and item.search(time_cues.END_DATE_WORDS)

@@ -19,9 +19,13 @@ def get_subject(lead: str) -> str:
 def refers_to_event(subject: str, scope: Scope) -> bool:
     """Whether `subject` is empty, is like "we" or "the evening", or has a word of the event's."""
     words = set(list_content_words(subject))
-    naming_sentences = (scope.anchor.sentence, scope.analysis.sentences[0])
-    is_named = any(words.intersection(item.list_content_words()) for item in naming_sentences)
+    is_named = _has_event_word(words, scope)
     return not words or is_named or any(cue.search(subject) for cue in SUBJECT_CUES)
+
+
+def _has_event_word(words: set[str], scope: Scope) -> bool:
+    naming_sentences = (scope.anchor.sentence, scope.analysis.sentences[0])
+    return any(words.intersection(item.list_content_words()) for item in naming_sentences)
 
 
 def is_other_topic(sentence: Sentence, scope: Scope) -> bool:
@@ -30,7 +34,5 @@ def is_other_topic(sentence: Sentence, scope: Scope) -> bool:
     first_block = min((item.block_index for item in dated if not item.is_subject), default=0)
     if not sentence.is_prose or sentence.is_subject or sentence.block_index >= first_block:
         return False
-    words = set(sentence.list_content_words())
-    naming_sentences = (scope.anchor.sentence, scope.analysis.sentences[0])
-    is_named = any(words.intersection(item.list_content_words()) for item in naming_sentences)
+    is_named = _has_event_word(set(sentence.list_content_words()), scope)
     return not (is_named or sentence.search(time_cues.GENERIC_EVENT_WORDS))

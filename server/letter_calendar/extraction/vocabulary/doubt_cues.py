@@ -172,7 +172,7 @@ OFFSET_BEFORE = compile_ending(rf"""
 """)
 OFFSET_AFTER = compile_opening(r"""
     \w+ (?:weeks?|months?) (?:from|after|later), (?:of|in) (?:next|the following) month, after next
-    (?:after|before|following) (?:the )?\x01+
+    (?:after|before|following) (?:the )?\x01+, after this one, of (?:half[ -]term|the long weekend)
 """)
 # After a weekday, the word that can be a misspelled month: ", Nobember 15th"
 MONTH_POSITION_AFTER = re.compile(
@@ -183,7 +183,7 @@ TIME_OFFSET_BEFORE = compile_ending(r"""
     (?:five|ten|twenty|minutes?|mins?|hours?) (?:past|to|after|before)
 """)
 OTHER_WEEK = compile_terms(r"""
-    (?:next|following|that) week, week (?:of|after|beginning|commencing|starting), w/[cb]
+    (?:next|following|that) week(?:end)?, week (?:of|after|beginning|commencing|starting), w/[cb]
 """)
 SERIES_HINT = compile_terms(rf"""
     \w+[ -]week (?:\w+ )?(?:course|block|term|programme|program|series), for \w+ weeks

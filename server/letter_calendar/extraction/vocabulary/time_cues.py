@@ -35,9 +35,9 @@ END_TERMS = r"""
     (?<!west )(?<!east )(?<!far )end(?:s|ing)?(?! of)
     (?:until|till|til)(?=:?[ \t](?:about |around |approx\w*\.? |at least |\w+ after )?(?:\x01|\Z))
     (?<!push )(?<!pushed )(?<!put )(?<!moved )(?<!the )(?<!welcome )back(?! to \Z)
-    (?<=be )home, home(?= by), home ?time
+    (?<=be )home, home(?= by), home ?time, (?:drop|bring) \w+ home
     collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back
-    over(?= by), (?<=be )over, (?<=all )over, wind\w* up
+    over(?= by), (?<=be )over, (?<=is )over(?= at), (?<=all )over, wind\w* up
     wrap(?:s|ping|ped)?(?: things| it)?[ -]up, (?<=be )completed?, completion, ended
     (?:available|online|open|up|running) again, (?:service|power|access) (?:\w+ )?resumes?
     check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away|out of (?:there|here))(?= by), hard stop
