@@ -82,3 +82,9 @@ def test_topic_in_the_subject_does_not_make_the_lack_of_a_location_doubtful():
 
 def test_reads_the_destination_of_a_trip_in_the_next_sentence():
     assert extract_event(f"The outing is on {WHEN}. We are going to Fabrica.").location == "Fabrica"
+
+
+def test_holds_the_address_of_an_employer_in_a_signature():
+    signature = "Ada Keane\nOffice Manager\nSuite 40, 14 Mill Lane, Ripon, WI 54971"
+    event = extract_event(f"Your appointment is on {WHEN}\n{signature}")
+    assert "uncertain_location" in list_codes(event)

@@ -81,3 +81,12 @@ def test_period_after_an_abbreviated_road_ends_the_location():
 def test_opponent_before_the_ground_is_no_location():
     body = "Fixtures\n\n5 February  7pm  at Ripon    Larch Park"
     assert "Larch Park" in extract_location(body)
+
+
+def test_name_keeps_a_noun_that_wrapped_to_its_own_line():
+    body = f"Quiz: {WHEN}, Larch Methodist\nChurch\n\nBring a pen."
+    assert extract_location(body) == "Larch Methodist Church"
+
+
+def test_landmark_is_part_of_the_location():
+    assert extract_location(f"{QUIZ} at the hut behind Oak Hall.") == "Hut behind Oak Hall"

@@ -26,6 +26,7 @@ from letter_calendar.extraction.vocabulary.location_cues import JOB_TITLE
 from letter_calendar.extraction.vocabulary.venue_nouns import (
     STREET_ADDRESS,
     US_STATE,
+    WRAPPED_NOUN,
 )
 
 MAX_LINES_ABOVE = 2
@@ -55,6 +56,8 @@ def extend_over_lines(venue: Excerpt, analysis: Analysis) -> Excerpt:
     line = analysis.get_sentence(venue)
     if (venue.match(PERSON_NAME) and not has_venue_word(venue)) or line.match(JOB_TITLE):
         return venue
+    if last_word := venue.match_after(WRAPPED_NOUN):
+        return venue.slice(end=last_word.end())
     suffix = line.slice(min(venue.end, line.end))
     ends_line = len(suffix.text) <= MAX_SUFFIX_LENGTH and MASK not in suffix.text
     if line.is_prose or line.is_subject or not ends_line or line.has_date or line.has_time:

@@ -37,9 +37,11 @@ MAX_HYBRID_GAP = 2.5
 OTHER_LEVEL_SHARE = 0.25
 # The weight of a place that no candidate has.
 UNLISTED_WEIGHT = 0.02
-# The most for the place of another activity, or for a town alone with no verb such as "held":
-# "in Chemistry" has the same shape.
+# The highest margin of a location that rests on a weak cue.
 MAX_UNSURE_SCORE = 0.75
+# With one of the first and none of the second, an address is only that of the writer's employer.
+SIGNATURE_FEATURES = (Feature.STATIONERY, Feature.BELOW_PERSON, Feature.IN_CONTACTS)
+VISITED_FEATURES = (Feature.PREMISES, Feature.IN_SENDER, Feature.LABELLED, Feature.ONLINE)
 
 
 def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location | None:
@@ -58,9 +60,7 @@ def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location
     rival_weight = NO_LOCATION_WEIGHT + sum(_weigh_rival(item, parts) for item in rivals)
     text = ", ".join(part.text for part in parts)
     score = log(weight / rival_weight)
-    is_town = parts == [best] and best.has_any(Feature.TOWN, Feature.POSTAL_ONLY)
-    is_held = best.has_all(Feature.OWN_CLAUSE, Feature.HELD)
-    if (is_town and not is_held) or best.has_any(Feature.OTHER_ACTIVITY):
+    if _has_weak_cue(best, parts):
         score = min(score, MAX_UNSURE_SCORE)
     return Location(text, best.excerpt.span if best.excerpt else None, score)
 
@@ -71,6 +71,17 @@ def measure_absence(candidates: list[Candidate]) -> float:
     # An event that is not at its usual place is at another one.
     has_moved = any(item.has_any(Feature.REJECTED) for item in candidates)
     return -log((NO_LOCATION_WEIGHT if has_moved else UNLISTED_WEIGHT) + _sum_weights(names))
+
+
+def _has_weak_cue(best: Candidate, parts: list[Candidate]) -> bool:
+    if best.has_any(Feature.OTHER_ACTIVITY, Feature.LOOSE_NAME):
+        return True
+    if len(parts) > 1:
+        return False
+    if best.has_any(Feature.TOWN, Feature.POSTAL_ONLY):
+        # Without a verb such as "held", "in Chemistry" has the same shape.
+        return not best.has_all(Feature.OWN_CLAUSE, Feature.HELD)
+    return best.has_any(*SIGNATURE_FEATURES) and not best.has_any(*VISITED_FEATURES)
 
 
 def _supports(candidate: Candidate, parts: list[Candidate]) -> bool:

@@ -7,7 +7,7 @@ from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.layout.names import MAX_ACRONYM_LENGTH, restore_case
 from letter_calendar.extraction.locations.addresses import is_caseless
 from letter_calendar.extraction.patterns import split_terms
-from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN, WRAPPED_NOUN
 from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
 MAX_LOCATION_LENGTH = 150
@@ -65,7 +65,8 @@ def _is_wrap(line_break: re.Match[str], venue: Excerpt) -> bool:
     original, position = venue.source.original, line_break.start()
     line = original[original.rfind("\n", 0, position) + 1 : position]
     is_full = len(line) in WRAPPED_LINE_LENGTHS and not original[position + 1].isdigit()
-    return line_break.group() == "\n" and (is_full or line.count("(") > line.count(")"))
+    is_open = line.count("(") > line.count(")") or WRAPPED_NOUN.match(venue.source.masked, position)
+    return line_break.group() == "\n" and bool(is_full or is_open)
 
 
 def _clean_line(line: str) -> str:

@@ -57,6 +57,8 @@ ZONE_LEAD_LENGTH = 15
 WEEKDAY_NAME = re.compile(WEEKDAY)
 # Whatever its words, a name before a postal code is a place.
 POSTAL_CODE_AFTER = re.compile(rf", {POSTAL_CODE.pattern}")
+# The name before this is that of a field: "Test Centre: Oak Hall"
+FIELD_VALUE_AFTER = re.compile(r": \w")
 # The name of a mailing list before a subject: "[oak-parents]"
 LIST_TAG = re.compile(r"(?:\w{2,3}: ){0,3}\[[^\]\s]{1,40}\]")
 
@@ -192,6 +194,11 @@ def _is_excluded(phrase: Phrase, sentence: Sentence) -> bool:
     if len(phrase.name.text) == 1 or (phrase.name.text in LABEL_WORDS and not phrase.determiner):
         return True
     if phrase.name.text in STOP_WORDS or WEEKDAY_NAME.fullmatch(phrase.name.text):
+        return True
+    is_opening = phrase.name.start == sentence.start and not (
+        sentence.has_date or sentence.has_time
+    )
+    if is_opening and not sentence.is_subject and phrase.name.match_after(FIELD_VALUE_AFTER):
         return True
     tag = sentence.is_subject and LIST_TAG.match(sentence.source.original, sentence.start)
     if tag and phrase.name.start < tag.end():

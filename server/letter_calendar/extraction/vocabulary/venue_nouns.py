@@ -95,6 +95,8 @@ VENUE_NOUN = re.compile(rf"(?<!\w){join_terms(VENUE_NOUNS)}(?!\w)")
 WEAK_VENUE_NOUN = re.compile(rf"(?<!\w){join_terms(WEAK_VENUE_NOUNS)}(?!\w)")
 PREMISES_NOUN = compile_terms(PREMISES_NOUNS)
 ROOM_NOUN = compile_terms(ROOM_NOUNS + "studio, theat(?:re|er), screen, level, clinic, reception")
+# The last word of a name, which a mail client moved to a line of its own.
+WRAPPED_NOUN = re.compile(r"\n(?:hall|cent(?:re|er)|church|school|club|hotel|library)(?=\n)")
 # The usual spelling of a venue noun that has several.
 NOUN_SPELLINGS = {"bldg": "building", "center": "centre", "ctr": "centre", "offices": "office"}
 # These make a hall or a library one room of a site: "Main Hall".
