@@ -29,7 +29,8 @@ MAX_CONTINUATION_COUNT = 5
 CASE_RADIUS = 250
 
 CONTINUATION_LINK = re.compile(
-    r",? (?:on|behind|opposite|next to) (?:the )?|,? located at |[.)]?, ?| {1,2}- | \(| \| | / | @ |\[\d\] of "
+    r",? (?:on|behind|opposite|next to) (?:the )?|,? located at "
+    r"|[.)]?, ?| {1,2}- | \(| \| | / | @ |\[\d\] of "
     r"| (?:at|in|of|inside) (?:the )?|(?:(?<=center)|(?<=centre)|(?<=institute)) for "
 )
 # The links that can lead to a bare name: "Corn Exchange, Ripon", "Boardroom at Acme".

@@ -8,7 +8,13 @@ from letter_calendar.extraction.locations.relations import is_illegible
 from letter_calendar.extraction.vocabulary.premises_cues import JOURNEY_WORDS
 
 # With one of these, a bare name has more than its position to show that it is a place.
-FIRM_FEATURES = (Feature.AT, Feature.CONTINUED, Feature.POSSESSIVE, Feature.DOCUMENT)
+FIRM_FEATURES = (
+    Feature.AT,
+    Feature.CONTINUED,
+    Feature.POSSESSIVE,
+    Feature.NUMBERED,
+    Feature.DOCUMENT,
+)
 
 
 def add_combinations(item: Candidate, scope: Scope, is_timed: bool) -> Candidate:

@@ -80,7 +80,9 @@ def find_mentions(sentence: Sentence, is_own: bool, analysis: Analysis) -> Itera
         if _heads_address(phrase, in_line):
             # In "a court at Green Lake", the site is a candidate of its own.
             is_object = not wording.get_lead(phrase) and not name.is_capitalized
-            covered_end = 0 if is_object and rest.text.startswith(" at ") else in_line.end
+            covered_end = (
+                0 if is_object and rest.text.startswith((" at ", " behind ")) else in_line.end
+            )
         elif has_street(rest) or has_venue_noun(rest) or _is_no_venue(phrase):
             # A title, a speaker or a host, which the venue follows.
             in_line = name
