@@ -28,8 +28,8 @@ def separate_columns(text: str) -> str:
 def _separate_cells(line: str, columns: set[int], adjacent_columns: set[int]) -> str:
     """`columns` are the offsets in `line` at which text follows a gap."""
     if framed := FRAMED_ROW.fullmatch(line.rstrip()):
-        line = framed[1].strip().replace("|", "\t")
-    elif columns and (columns <= adjacent_columns or _is_field(line, columns)):
+        return "\t".join(cell.strip() for cell in framed[1].split("|"))
+    if columns and (columns <= adjacent_columns or _is_field(line, columns)):
         line = SPACE_GAP.sub("\t", line)
     if "\t" not in line:
         return line

@@ -5,7 +5,7 @@ import re
 # *Friday 5 May*
 EMPHASIS = re.compile(r"(?<![\w*])\*{1,2}([^\s*](?:[^*\n]|\n(?![\n*])){0,200})\*{1,2}(?!\*)")
 # "[Town Hall](https://example.com/map)", or the same after "!" for an image
-MARKDOWN_LINK = re.compile(r"(!?)\[([^\[\]\n]{0,200})\]\(https?://[^\s)]{1,2000}\)")
+MARKDOWN_LINK = re.compile(r"(!?)\[([^\[\]\n]{0,200})\]\(https?://[^\s)\]]{1,2000}\)")
 # "## Quiz night"
 MARKDOWN_HEADING = re.compile(r"^#{1,6} (\D.{0,200})$", re.MULTILINE)
 # "\- Monday" and "See you\!"

@@ -41,8 +41,8 @@ NOTES_TIMESTAMP = re.compile(
 )
 # Lotus Notes also sets those fields in a table, whose cells a plain text interleaves.
 NOTES_TABLE = re.compile(
-    r"(?:.{0,80}\s)?to[:\n](?s:.{0,1500}?)\scc[:\n](?s:.{0,600}?)\ssubject[:\n](?P<subject>.*)"
-    r"(?:\s{1,80}(?:[\d/]{8,10}|\d\d:\d\d|[ap]m)\b){0,3}",
+    r"(?>(?:.{0,80}\s)?to[:\n])(?>(?s:.{0,1500}?)\scc[:\n])(?s:.{0,600}?)\ssubject[:\n]"
+    r"(?P<subject>.*)(?:\s{1,80}(?:[\d/]{8,10}|\d\d:\d\d|[ap]m)\b){0,3}",
     re.IGNORECASE,
 )
 # "03/04/27" or "4 Mar 2027"
