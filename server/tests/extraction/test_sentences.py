@@ -53,3 +53,10 @@ def test_letter_of_a_room_can_end_a_sentence():
 def test_timed_entry_below_a_sign_off_is_no_signature():
     text = "Hello,\nSee you on Friday.\nIt will be fun.\nThanks\n\n6:00pm - Welcome"
     assert not analyze_passage(Passage(text, TODAY), "en-GB").sentences[-1].is_signature
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"), [("Evening Mr Vale", True), ("Evening class", False)]
+)
+def test_time_of_day_before_a_person_is_a_greeting(text, expected):
+    assert analyze_passage(Passage(text, TODAY), "en-GB").sentences[0].is_greeting is expected

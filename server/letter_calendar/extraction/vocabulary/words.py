@@ -3,6 +3,7 @@
 import re
 
 from letter_calendar.extraction.patterns import compile_opening, compile_terms, split_terms
+from letter_calendar.extraction.vocabulary.given_names import GIVEN_NAME
 
 DETERMINERS = frozenset(
     split_terms(
@@ -98,9 +99,11 @@ ACRONYMS = frozenset(
     """)
 )
 
-GREETING = compile_opening(r"""
+GREETING = compile_opening(rf"""
     dear, hi+, hello, hey, hiya, g'day, good (?:morning|afternoon|evening|day), greetings, to all
     alright, howdy, kia ora, t[eē]n[aā] (?:koe|koutou), salaam, shalom, namaste, bonjour, a chara
+    (?:lads|gents|guys|folks|ladies|everyone)(?=[,!]?$)
+    (?:morning|afternoon|evening) (?:all|everyone|folks|both|mrs?|ms|miss|dr|{GIVEN_NAME}(?=,|$))
 """)
 SIGN_OFF = compile_opening(r"""
     (?:with )?(?:kind|kindest|best|warm|warmest)? ?(?:regards|wishes), yours \w+, sincerely, cheers
