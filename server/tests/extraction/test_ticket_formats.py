@@ -1,6 +1,6 @@
 """Details of tickets and stays that can be taken for a time, a stop or a doubt."""
 
-from tests.extraction.emails import extract_event, is_filed, parse_moment
+from tests.extraction.emails import extract_event, extract_events, is_filed, parse_moment
 
 FLIGHT = "Your flight is confirmed.\n\nFriday 5 February 2027\n"
 COACH = "Your coach ticket is confirmed.\n\nLeeds to York\nDate: 5 February 2027\n"
@@ -37,3 +37,16 @@ def test_private_home_is_named_above_its_host():
         "Check-in: 5 February 2027\nCheck-out: 7 February 2027\n2 guests"
     )
     assert extract_event(body).title == "Stay at Barn by the weir"
+
+
+def test_label_between_a_stop_and_its_time_is_that_of_the_stop():
+    body = (
+        "Your train ticket is confirmed.\n\nDate: 5 February 2027\n\n"
+        "Outward\tLeeds dep 09:20\tYork arr 09:50\nReturn\tYork dep 16:30\tLeeds arr 17:00"
+    )
+    assert [event.title for event in extract_events(body)] == ["Train to York", "Train to Leeds"]
+
+
+def test_first_word_of_a_truncated_city_is_no_airport_code():
+    body = FLIGHT + "From: DALLAS TX  To: SAN ANT TX\nDeparts: 3:30 PM\nArrives: 4:30 PM"
+    assert "San Diego" not in extract_event(body).title

@@ -37,7 +37,10 @@ DIGITS_PAIR = re.compile(
 LETTER = re.compile(r"[a-z]")
 RANGE_LINK = re.compile(r" ?(?:-|to) ?\d")
 PRICE = re.compile(r"[$£€\x00]|\b(?:usd|gbp|eur|total|fares?|fees?|tax(?:es)?|price|rate)\b")
-LENGTH_AFTER = re.compile(r" ?(?:duration|hours?|layover|(?:flight|travel) time)\b(?!:| +\d)")
+# What follows a length, or a hotel's deadline: "6PM day of arrival"
+REMARK_AFTER = re.compile(
+    r" ?(?:duration|hours?|layover|(?:flight|travel) time|day of)\b(?!:| +\d)"
+)
 
 
 @dataclass(frozen=True)
@@ -165,7 +168,7 @@ def _read_clock(
     worded = [text for text in labels_above if LETTER.search(text)]
     label_above = worded[-1] if worded and not lead.search(LETTER) else ""
     label = own_label or (_select_last_label(label_above) if _is_lone_label(label_above) else "")
-    if travel.OTHER_TIME_LABEL.match(label) or LENGTH_AFTER.match(match.string, match.end()):
+    if travel.OTHER_TIME_LABEL.match(label) or REMARK_AFTER.match(match.string, match.end()):
         return None
     cues = (travel.DEPARTURE_WORD, travel.ARRIVAL_WORD)
     side = find_side(own_label or "\n".join(labels_above), *cues)

@@ -29,6 +29,8 @@ THREE_LETTERS = re.compile(r"(?<![\w'])[a-z]{3}(?![\w'])")
 STATE = re.compile(rf" {{1,12}}{US_STATE}\b")
 # "LHRJFK"
 CODE_PAIR = re.compile(r"\b([a-z]{3})([a-z]{3})\b")
+# The first word of a name that was cut short: "SAN FRA"
+NAME_OPENING = re.compile(r"\b(?:san|los|las) [a-z]")
 WORD_AFTER = re.compile(r" [a-z]")
 DETAIL = re.compile(r" ?\([^\W\d][\w .'-]{2,30}\)")
 
@@ -124,7 +126,8 @@ def _find_codes(field: Excerpt, text: str, has_case: bool) -> list[Excerpt]:
     if enclosed or not words:
         return enclosed
     named_codes = {item.code.lower() for item in airports.find_major_airports(field.folded)}
-    is_alone = not PART.search(THREE_LETTERS.sub("", text[field.start : field.end]))
+    rest = THREE_LETTERS.sub("", text[field.start : field.end])
+    is_alone = not PART.search(rest) and not NAME_OPENING.search(field.folded)
     is_in_capitals = field.original.isupper() or not has_case
     return [
         word

@@ -24,6 +24,8 @@ FIELD_BREAK = re.compile(
     rf"|(?P<origin>{travel.ORIGIN_WORD.pattern})|(?P<destination>{travel.DESTINATION_WORD.pattern})"
     rf"|(?<!\w)(?:{travel.STOP_DETAIL}|at|(?<!-)(?:on|in|is|has|for|with|and)(?!-))(?!\w)"
 )
+# After this, the label is that of the stop before it: "York dep 09:20"
+CELL_TIME = re.compile(rf" {TIME_MASK}+(?:[\t\n]|$)")
 CLAUSE_WORDS = re.compile(r"\b(?:you|your|we|i|is|are|has|will|going|welcome)\b")
 
 
@@ -77,6 +79,8 @@ def _read_line(
             link = field_break.lastgroup if found or link is None else link
             sides = {"origin": Side.DEPARTURE, "destination": Side.ARRIVAL}
             side = sides.get(field_break.lastgroup, side)
+            if found and not stops[-1].side and CELL_TIME.match(text, field_break.end()):
+                stops[-1], side, link = replace(stops[-1], side=side), None, None
     return stops
 
 

@@ -104,7 +104,7 @@ NON_STOP_WORDS = compile_terms(r"""
     seats?, seating, fares?, class, economy, business, premium, standard, first, saver, flex\w*
     adults?, child(?:ren)?, bookings?, reserv\w+, reference, ref, non-?stop, direct, stops?, single
     board(?:ing)?, check[ -]?in, dates?, total, doors, coach(?! station), carriage, itinerary
-    previous
+    previous, mcdonnell, bombardier
     ^new$, ^old$, original, duration, travel\w*, passengers?, sailing, airbus, boeing, embraer
     aircraft, equipment, bag(?:s|gage)?, luggage, operat\w+, airways, airlines?, air, status, ship
     vessel, cabin, meals?, snack, lunch, dinner, breakfast, confirm\w*, cancel\w*, details?, summary
