@@ -28,6 +28,7 @@ from letter_calendar.extraction.vocabulary.event_nouns import (
 )
 from letter_calendar.extraction.vocabulary.title_cues import PERSONAL_ARRANGEMENT, STAY_START
 from letter_calendar.extraction.vocabulary.title_forms import (
+    AUDIENCE_HEAD,
     BUSINESS_WORD,
     ORGANIZATION_HEAD,
     UNNAMED_VENUE,
@@ -162,7 +163,8 @@ def _describe_business(venue: str | None, sender: str | None) -> str | None:
     if venue and venue_words and (venue_words <= sender_words or sender_words <= venue_words):
         is_branch = venue.lower().removeprefix("the ").startswith(sender.lower())
         return f" at {venue if is_branch else sender}"
-    is_business = venue_words & sender_words or BUSINESS_WORD.search(sender.lower())
+    is_related = venue_words & sender_words and not AUDIENCE_HEAD.search(sender.lower())
+    is_business = is_related or BUSINESS_WORD.search(sender.lower())
     return f" – {sender}" if is_business else None
 
 

@@ -198,7 +198,9 @@ def _is_subtitle(candidate: Candidate, title: Title) -> bool:
     )
     if TITLED_NOUN.search(title.text.lower()):
         return is_confirmed or Evidence.HEADING_ABOVE in evidence
-    return is_confirmed and len(title.text.split()) <= MAX_SHORT_WORD_COUNT
+    # A newsletter's name is also both its subject and its first line, but no sentence uses it.
+    is_used = bool(evidence & {Evidence.ECHOES_PROSE, Evidence.ECHOES_DATE_SENTENCE})
+    return is_confirmed and is_used and len(title.text.split()) <= MAX_SHORT_WORD_COUNT
 
 
 def _add_kind(title: Title, has_kind: bool, others: list[Candidate]) -> Title | None:

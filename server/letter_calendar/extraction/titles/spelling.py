@@ -29,7 +29,7 @@ def respell_title(text: str, scope: Scope) -> str:
     is_acronym = text.isupper() and len(text) <= MAX_SHORT_WORD_LENGTH and not context.isupper()
     if is_acronym:
         return text
-    restored = restore_case(EVENT_NOUN.sub(_restore_acronym, _balance_quotes(text)))
+    restored = restore_case(EVENT_NOUN.sub(_restore_acronym, _balance_marks(text)))
     respelled = CAPITALIZED_WORD.sub(lambda word: _respell_word(word.group(), context), restored)
     return restored[:1] + respelled[1:]
 
@@ -38,8 +38,10 @@ def _restore_acronym(noun: re.Match[str]) -> str:
     return noun.group().upper() if noun.group() in ACRONYMS else noun.group()
 
 
-def _balance_quotes(text: str) -> str:
-    """Drop the quotation marks of a name that was cut inside them."""
+def _balance_marks(text: str) -> str:
+    """Drop the quotation marks, or the remark in brackets, that a name was cut inside of."""
+    if text.count(" (") > text.count(")"):
+        text = text.rpartition(" (")[0]
     marks = QUOTATION_MARK.findall(text)
     return QUOTATION_MARK.sub("", text).rstrip(", ") if len(marks) % 2 else text
 

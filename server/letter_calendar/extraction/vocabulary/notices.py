@@ -22,7 +22,7 @@ NOTICE_TERMS = r"""
     sad, sorry, congratulations, success, last, chance, tonight, today, tomorrow, received, revised
     amended, correspondence, circular, memo, external, pls, availability, needed, wanted, depart
     subject, sub, product, item, steps?, opportunity, type, ready, perfect, sure, yes, works
-    issues, things, matters, few, bits, pieces, sh+, appear
+    issues, things, matters, few, bits, pieces, sh+, appear, reason, purpose, selected, local
     one, part, pg(?:-13)?, (?=[a-z\d]{6}\Z)[a-z]*\d+[a-z]+\d\w*
 """
 NOTICE_WORD = re.compile(f"{join_terms(NOTICE_TERMS)}|{MONTH}")
