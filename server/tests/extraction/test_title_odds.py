@@ -56,3 +56,7 @@ def test_drop_off_with_a_pick_up_is_no_errand():
     body = f"Drop off is on {WHEN} and pick up is at 5pm."
 
     assert not is_title_doubtful(body, subject="Scout Camp")
+
+
+def test_generic_name_is_doubtful_against_an_event_in_the_subject():
+    assert is_title_doubtful(f"The county panel will sit on {WHEN}.", subject="Tribunal")

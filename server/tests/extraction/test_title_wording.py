@@ -124,3 +124,21 @@ def test_record_of_an_earlier_event_is_not_the_title():
 
 def test_acronym_in_lower_case_takes_its_capitals():
     assert extract_title(f"the club agm is on {WHEN}.") == "Club AGM"
+
+
+def test_greeting_with_a_part_of_the_day_is_not_the_title():
+    body = f"Evening Mrs Keane\n\nI have you down for {WHEN}."
+
+    assert extract_title(body, subject="gutters") == "Gutters"
+
+
+def test_remark_in_brackets_is_not_cut_in_half():
+    body = "Sat 6 Feb, 10am, v Otters (H)\nSat 13 Feb, 11am, v Herons (A, cup)"
+
+    assert [event.title for event in extract_events(body)] == ["Match v Otters", "Match v Herons"]
+
+
+def test_end_of_the_location_is_not_the_title():
+    body = f"We meet on {WHEN} at Copper Kettle, Harbour Market."
+
+    assert "Market" not in extract_title(body, subject="Readers Circle")

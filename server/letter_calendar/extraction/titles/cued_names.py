@@ -79,8 +79,8 @@ def find_closures(text: Excerpt) -> Iterator[Candidate]:
 def find_meetings(text: Excerpt) -> Iterator[Candidate]:
     for match in text.find_all(title_cues.GROUP_MEETS) if "meet" in text.text else ():
         if group := _read_subject(text, match.start(1)):
-            evidence = (Evidence.ACTION, Evidence.MODIFIED_HEAD)
-            yield create_candidate(group, *evidence, template="{} meeting")
+            head = Evidence.MODIFIED_HEAD if " " in group.text else Evidence.VAGUE
+            yield create_candidate(group, Evidence.ACTION, head, template="{} meeting")
 
 
 def find_actions(text: Excerpt) -> Iterator[Candidate]:

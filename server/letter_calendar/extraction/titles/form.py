@@ -49,6 +49,7 @@ PARTY_LINK = re.compile(r" (?:with |of |for |w/)")
 COINED_NAME = re.compile(r"[A-Za-z]*[a-z][A-Z][A-Za-z]*|[A-Z]{3,6}")
 HEAD_LINK = re.compile(r" (?:with|to|for|on|about|re) ")
 VENUE_LINK = re.compile(r" (?:at|in|@) (?:the |our )?")
+LOCATION_BEFORE = re.compile(r"\bat(?: [a-z'&]{1,20}){1,4}, \Z")
 INITIAL_AND_SURNAME = re.compile(r"(?:[a-z]\. ?|[b-hj-z] )(?:st |de |van )?[a-z'-]+")
 EXCLAMATION = re.compile(r"[!?]")
 
@@ -63,7 +64,7 @@ def list_form_evidence(
     # The "choir" of "the choir will sing" is people, whatever the noun can mean elsewhere.
     if noun_evidence and not is_agent:
         yield noun_evidence
-    yield from _list_shape_evidence(name, candidate.has_event_noun)
+    yield from _list_shape_evidence(name, candidate.has_event_noun, scope)
     if name.match_after(title_forms.FILM_RATING):
         yield Evidence.RATED
     is_period = name.search(title_forms.HOLIDAY_PERIOD)
@@ -113,7 +114,7 @@ def _names_only_a_party(name: Excerpt) -> bool:
     return bool(is_booking) or is_vague(VENUE_LINK.split(name.text)[0])
 
 
-def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Evidence]:
+def _list_shape_evidence(name: Excerpt, has_event_noun: bool, scope: Scope) -> Iterator[Evidence]:
     words = find_words(name)
     initials = [
         name.source.original[word.start()]
@@ -122,7 +123,7 @@ def _list_shape_evidence(name: Excerpt, has_event_noun: bool) -> Iterator[Eviden
     ]
     is_proper_name = len(initials) > 1 and all(map(str.isupper, initials))
     if not name.is_in_mixed_case:
-        if len(initials) > 1:
+        if len(initials) > 1 and (name.is_capitalized or scope.anchor.sentence.original.islower()):
             yield Evidence.UNCASED_NAME
     elif is_proper_name or COINED_NAME.fullmatch(name.original):
         yield Evidence.PROPER_NAME
@@ -152,10 +153,15 @@ def _list_location_evidence(
         # "At the Summer Fete" can pass for a location, but the fete is still the event.
         if not is_event or name.search(AMENITY) or is_venue(name, is_expected=True):
             yield Evidence.LOCATION
-    elif is_venue(name) and not name.search(COMPLEMENT):
+    elif (is_venue(name) and not name.search(COMPLEMENT)) or _continues_location(name):
         yield Evidence.VENUE
     if span and VENUE_LINK.fullmatch(name.source.masked, name.end, span.start):
         yield Evidence.BEFORE_LOCATION
+
+
+def _continues_location(name: Excerpt) -> bool:
+    """Whether `name` is the "Harbour Market" of "at Copper Kettle, Harbour Market"."""
+    return name.is_proper and LOCATION_BEFORE.search(name.get_text_before()) is not None
 
 
 def _list_party_evidence(candidate: Candidate, scope: Scope) -> Iterator[Evidence]:

@@ -1,6 +1,7 @@
 """Estimates the odds that a title names its event, and not something else in the item."""
 
 import math
+from collections.abc import Iterator
 
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.scorecards import Scorecard
@@ -78,17 +79,19 @@ def estimate_log_odds(
 
 def _list_rival_points(
     others: list[Candidate], title: Title, title_evidence: frozenset[Evidence], scope: Scope
-) -> list[float]:
+) -> Iterator[float]:
     is_dated = title.has_event_noun and not title_evidence.isdisjoint(DATED_EVIDENCE)
-    if not scope.is_sole_topic or not (is_dated or Evidence.SUBJECT_EVENT in title_evidence):
-        return [item.score for item in others]
-    # The subject "Send-off" is another name for the dated barbecue. The reverse does not hold: a
-    # message with the subject "Ski trip" can date a meeting about the trip.
-    return [
-        item.score - DESCRIPTION_DISCOUNT
-        for item in others
-        if not (is_dated and Evidence.SUBJECT in item.evidence)
-    ]
+    is_stated = scope.is_sole_topic and (is_dated or Evidence.SUBJECT_EVENT in title_evidence)
+    for item in others:
+        # The subject "Send-off" is another name for the dated barbecue. The reverse does not
+        # hold: a message with the subject "Ski trip" can date a meeting about the trip.
+        is_other_name = Evidence.SUBJECT in item.evidence and (
+            Evidence.SPECIFIC_HEAD in title_evidence or Evidence.SPECIFIC_HEAD not in item.evidence
+        )
+        if is_stated and is_dated and is_other_name:
+            continue
+        has_date = not is_dated and Evidence.NEXT_TO_DATE in item.evidence and bool(item.stems)
+        yield item.score - (DESCRIPTION_DISCOUNT if is_stated and not has_date else 0)
 
 
 def _is_other_activity_dated(others: list[Candidate], scope: Scope) -> bool:

@@ -167,7 +167,8 @@ def _is_topic(candidate: Candidate, title: Title) -> bool:
     is_evident = candidate.score >= MIN_TOPIC_POINTS
     if Evidence.TOPIC in evidence and evidence & {Evidence.DATE_CLAUSE, Evidence.SUBJECT}:
         return True
-    if Evidence.DATE_CLAUSE in evidence and GROUP_NOUN.search(candidate.name.text):
+    is_named_group = " " in candidate.text and GROUP_NOUN.search(candidate.name.text)
+    if is_named_group and Evidence.DATE_CLAUSE in evidence:
         return True
     is_part = Evidence.LINE_PART in evidence and candidate.name.may_be_proper
     if Evidence.SUBJECT in evidence and (Evidence.LINE_NAME in evidence or is_part):

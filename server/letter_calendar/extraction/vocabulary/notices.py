@@ -67,6 +67,7 @@ PREFIX_TERMS = r"""
     (?:please |remember to |(?:don't|do not) forget to )?(?:rsvp|register|sign up) (?:for|to)
     (?:the )?(?:next|upcoming)(?! (?:steps?|generation|level|week|month|to\b))(?= \w)
     call for \w+s for, (?:a )?(?:message|note|greetings|hello) from
+    (?:contact|dial-in|call-in|joining) (?:info|information|details) for
     attend, read about, reg, and, event(?= '), inviting (?:you )?to
     come (?:and )?(?:celebrate|hear|support|watch), (?:minutes|notes) and
     (?:this |next )?(?:week|month|quarter|year|term)'s, (?:this|next) (?:week|month)s
@@ -106,7 +107,8 @@ BOOKING_SUFFIX = re.compile(
 )
 
 PERIODICAL = compile_terms(r"""
-    newsletter, bulletin, digest, notes, notices, news, round-?up, this week, dispatch, gazette
+    newsletter, bulletin, digest, notes, notices, news, \w+ly round-?up, this week, dispatch
+    gazette
     jottings, updates? from, \w+'s desk
 """)
 # How buttons, credits and order lines start.

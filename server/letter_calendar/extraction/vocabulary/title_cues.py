@@ -89,6 +89,7 @@ TASK_TERMS = r"""
     renew, sign, tune, go (?:over|through), register, assess, value, test, trim
     remove, read, treat, examine, pick up, drop off, unblock, connect, quote (?:for|on), plan
     finali[sz]e, repot, prune, mow, wash, polish, rewire, reseal, dismantle, assemble, set up
+    (?:turn|shut|switch) off
 """
 TASK_VERB = re.compile(rf"\b{join_terms(TASK_TERMS)} (?=(?:the|your|our|my|his|her) )")
 # The "to discuss " of "a meeting to discuss the budget"

@@ -101,6 +101,7 @@ ACRONYMS = frozenset(
 
 GREETING = compile_opening(rf"""
     dear, hi+, hello, hey, hiya, g'day, good (?:morning|afternoon|evening|day), greetings, to all
+    (?:morning|afternoon|evening)(?= (?:mrs?|ms|miss|all|everyone|both)\b)
     alright, howdy, kia ora, t[eē]n[aā] (?:koe|koutou), salaam, shalom, namaste, bonjour, a chara
     (?:lads|gents|guys|folks|ladies|everyone)(?=[,!]?$)
     (?:morning|afternoon|evening) (?:all|everyone|folks|both|mrs?|ms|miss|dr|{GIVEN_NAME}(?=,|$))

@@ -4,7 +4,7 @@ from letter_calendar.extraction.assembly.checks import wording
 from letter_calendar.extraction.assembly.drafts import Draft
 
 # About one title in eight just below this is wrong, and one in a hundred of all above it.
-MIN_TITLE_LOG_ODDS = 2.25
+MIN_TITLE_LOG_ODDS = 2.35
 
 
 def is_title_doubtful(draft: Draft) -> bool:
