@@ -7,15 +7,13 @@ from datetime import timedelta
 from letter_calendar.extraction.grammar.folding import DATE_MASK, TIME_MASK
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.multi_day import is_next_day
-from letter_calendar.extraction.grouping.travel_mode import find_travel_mode
-from letter_calendar.extraction.layout.analysis import Analysis, select_within
+from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.roles.changes import find_change
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.vocabulary import date_cues
 from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN
 from letter_calendar.extraction.vocabulary.time_cues import START_END_CUES
-from letter_calendar.extraction.vocabulary.travel import NEXT_LEG_WORDS
 
 # A stay lasts at most this long; one that is told in prose, at most a week.
 MAX_DAY_COUNT = 31
@@ -42,7 +40,6 @@ def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
         end = _move_weekday_after(anchor, start) if start else anchor
         if start and (
             is_next_day(start, end, analysis)
-            or (_can_end(start, end) and _is_arrival(start, end, analysis))
             or (_can_end(start, end) and _has_end_date_cue(start, end, analysis))
         ):
             remaining[-1] = replace(start, end=end, date=replace(start.date, role=DateRole.EVENT))
@@ -62,20 +59,6 @@ def _move_weekday_after(anchor: Anchor, start: Anchor) -> Anchor:
 
 def _count_days(start: Anchor, end: Anchor) -> int:
     return (end.mention.first_date - start.mention.first_date).days
-
-
-def _is_arrival(start: Anchor, anchor: Anchor, analysis: Analysis) -> bool:
-    """Whether a ticket gives a second date and time within a day of a departure that has one."""
-    if start.sentence.is_prose or anchor.sentence.is_prose or start.sentence.is_subject:
-        return False
-    between = analysis.whole.slice(start.mention.span.end, anchor.mention.span.start)
-    return (
-        _count_days(start, anchor) <= 1
-        and len(select_within(analysis.times, between)) == 1
-        and anchor.sentence.index - start.sentence.index <= MAX_SENTENCE_DISTANCE
-        and not between.search(NEXT_LEG_WORDS)
-        and find_travel_mode(analysis) is not None
-    )
 
 
 def _can_end(start: Anchor, end: Anchor) -> bool:

@@ -1,8 +1,8 @@
-"""Chooses between a range of days and the dates inside it, where both describe the same thing."""
+"""Drops the dates inside a range of days that are parts of its event."""
 
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.headings import is_entry
-from letter_calendar.extraction.vocabulary import date_cues, screening_cues
+from letter_calendar.extraction.vocabulary import screening_cues
 
 # A longer range is a term or a season, and the dates inside it are events of their own.
 MAX_EVENT_DAY_COUNT = 6
@@ -11,30 +11,20 @@ MAX_RANGE_COUNT = 20
 
 
 def resolve_ranges(anchors: list[Anchor]) -> list[Anchor]:
-    """Drop a trip's summary in favour of its journeys, and a conference's days in its favour."""
+    """Drop the dates that only describe a part of a short range, such as a conference's."""
     ranges = [anchor for anchor in anchors if anchor.mention.last_date][:MAX_RANGE_COUNT]
-    days = [anchor for anchor in anchors if not anchor.mention.last_date]
     # A day that the subject names is an event, even while a longer one runs.
+    days = (item for item in anchors if not item.mention.last_date)
     subject_days = {day.mention.first_date for day in days if day.sentence.is_subject}
     parts = [
         item
         for item in anchors
         if item.mention.last_date or item.mention.first_date not in subject_days
     ]
-    dropped: set[Anchor] = set()
-    for whole in ranges:
-        if _summarizes_journeys(whole, days):
-            dropped.add(whole)
-        else:
-            dropped.update(part for part in parts if _is_inside(part, whole) and _is_detail(part))
+    dropped = {
+        part for whole in ranges for part in parts if _is_inside(part, whole) and _is_detail(part)
+    }
     return [anchor for anchor in anchors if anchor not in dropped]
-
-
-def _summarizes_journeys(whole: Anchor, days: list[Anchor]) -> bool:
-    bounds = {whole.mention.first_date, whole.mention.last_date}
-    stated = {day.mention.first_date for day in days if not day.sentence.is_prose}
-    text = whole.sentence.source.masked
-    return bounds <= stated and date_cues.DEPARTURE_WORDS.search(text) is not None
 
 
 def _is_inside(day: Anchor, whole: Anchor) -> bool:

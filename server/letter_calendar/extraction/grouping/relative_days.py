@@ -32,9 +32,7 @@ def is_relative_event(
     is_indefinite = analysis.get_text_before(anchor.mention.span).endswith(" a ")
     # A signature can list working days, but "tomorrow 7pm" below a sign-off is a postscript.
     is_postscript = not stated.is_bare_weekday and _has_event_time(anchor.times)
-    if sentence.is_signature and not is_postscript:
-        return False
-    if is_indefinite and not _precedes_noun(anchor, analysis):
+    if is_indefinite or (sentence.is_signature and not is_postscript):
         return False
     if anchor.date.is_new_value or find_change(sentence, anchor.clause):
         return True
@@ -144,12 +142,6 @@ def _is_looked_ahead_to(anchor: Anchor, analysis: Analysis) -> bool:
     return not (is_possessive or is_attribute) and not any(
         item.search(date_cues.REPORT_WORDS) for item in opening
     )
-
-
-def _precedes_noun(anchor: Anchor, analysis: Analysis) -> bool:
-    """Tell "a Friday lunch" from "on a Friday"."""
-    next_words = analysis.get_text_after(anchor.mention.span).split()[:NOUN_WORD_DISTANCE]
-    return EVENT_NOUN.search(" ".join(next_words)) is not None
 
 
 def _is_plain_today(anchor: Anchor, analysis: Analysis) -> bool:

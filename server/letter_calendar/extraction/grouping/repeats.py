@@ -9,7 +9,6 @@ from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.heading_order import names_entry
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.headings import is_heading
-from letter_calendar.extraction.patterns import compile_opening
 
 # Two entries of one list are at most this many sentences apart.
 MAX_ENTRY_DISTANCE = 2
@@ -17,9 +16,6 @@ MAX_ENTRY_DISTANCE = 2
 MAX_TIME_DISTANCE = 6
 # A range of times further below a date can be that of a part of its event.
 MAX_HOURS_DISTANCE = 3
-
-OUTWARD_HEADING = compile_opening("out, outward, outbound")
-RETURN_HEADING = compile_opening("return, inbound")
 
 
 def get_start_time(anchor: Anchor) -> time | None:
@@ -64,7 +60,7 @@ def _is_repeat(anchor: Anchor, original: Anchor, day_count: int, analysis: Analy
         return False
     if anchor.sentence.is_subject or original.date.is_new_value:
         return True
-    if _are_two_legs(anchor, original) or _have_separate_hours(anchor, original, analysis):
+    if _have_separate_hours(anchor, original, analysis):
         return False
     timed = next(filter(get_start_time, (original, *original.repeats)), original)
     start_times = {get_start_time(anchor), get_start_time(timed)} - {None}
@@ -108,16 +104,6 @@ def _list_times(anchor: Anchor, analysis: Analysis) -> list[TimeMention]:
     below = analysis.list_below(anchor.sentence, MAX_HOURS_DISTANCE)
     parts = (anchor.clause, *takewhile(lambda item: not item.has_date, below))
     return [item for part in parts for item in select_within(analysis.times, part)]
-
-
-def _are_two_legs(first: Anchor, second: Anchor) -> bool:
-    """Whether two lines head the outward and the return journey of a day trip."""
-    earlier, later = sorted((first.sentence, second.sentence), key=lambda item: item.index)
-    return (
-        not (earlier.is_prose or later.is_prose)
-        and earlier.match(OUTWARD_HEADING) is not None
-        and later.match(RETURN_HEADING) is not None
-    )
 
 
 def restates_last_day(anchor: Anchor, original: Anchor) -> bool:

@@ -198,7 +198,6 @@ END_DATE_BEFORE = compile_ending(rf"""
 """)
 # After one of these, "return" is a second journey and not the end of the first.
 OUTWARD_LEG = compile_terms("outward, outbound, out, departing flight, flight, train")
-DEPARTURE_WORDS = compile_terms("outward, outbound, flight, departs")
 TERM_WORDS = compile_terms("term, semester, school")
 
 # Series

@@ -69,7 +69,6 @@ DEPARTURE_WORD = compile_terms(DEPARTURE_TERMS)
 ARRIVAL_WORD = compile_terms(ARRIVAL_TERMS)
 ORIGIN_WORD = compile_terms(f"{DEPARTURE_TERMS}, from, origin")
 DESTINATION_WORD = compile_terms(f"{ARRIVAL_TERMS}, to, into, destination")
-NEXT_LEG_WORDS = compile_terms(r"return\w*, inbound, depart\w*, flight, train, new, previous, old")
 RETURN_WORD = compile_terms(r"return(?:ing)?, inbound, inward, homebound, coming back")
 # A time with one of these labels is neither a departure nor an arrival.
 OTHER_TIME_LABEL = compile_terms(r"""
