@@ -8,7 +8,7 @@ from letter_calendar.extraction.assembly.events import assemble_event
 from letter_calendar.extraction.assembly.journeys import mark_flight
 from letter_calendar.extraction.assembly.occurrences import remove_occurrences
 from letter_calendar.extraction.assembly.possible_changes import has_possible_change
-from letter_calendar.extraction.assembly.screening import screen_anchors
+from letter_calendar.extraction.assembly.screening import hold_marginal_event, screen_anchors
 from letter_calendar.extraction.grouping.agendas import expand_agendas
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import build_scopes
@@ -72,7 +72,8 @@ def _interpret_dates(
     doubts = [hold_reasons.POSSIBLE_CHANGE] if has_possible_change(drafts, analysis) else []
     events = [
         hold_reasons.hold_event(
-            assemble_event(draft, context.timezone), reasons + ([] if draft.change_kind else doubts)
+            hold_marginal_event(assemble_event(draft, context.timezone), draft),
+            reasons + ([] if draft.change_kind else doubts),
         )
         for draft in drafts
     ]

@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.extraction.emails import extract_event, extract_events, parse_moment
+from tests.extraction.emails import extract_event, extract_events, list_codes, parse_moment
 
 FILLER = "The roof is mended. The hall is warm. The car park is full. Thank you for your patience."
 
@@ -120,3 +120,27 @@ def test_day_of_a_conversation_is_no_event():
     body = "As discussed this morning, your fitting is on Thursday 21 January at 2pm."
 
     assert list_starts(body) == ["2027-01-21 14:00"]
+
+
+def test_rows_of_a_table_of_games_are_separate_events():
+    body = (
+        "Here are our games for Saturday 6 March:\n\n"
+        "9:00am\tv Elm Rovers\tPitch 1\n10:00am\tv Ash United\tPitch 3"
+    )
+
+    assert list_starts(body) == ["2027-03-06 09:00", "2027-03-06 10:00"]
+
+
+def test_programme_below_a_date_field_is_one_event():
+    body = (
+        "Bee talk\nWhen: 9 February\n6pm-6.30pm Hive news\n6.30pm-8pm Winter feeding\n\n"
+        "Wax workshop\nWhen: 9 March\n6pm-7pm Melting\n7pm-8pm Candles"
+    )
+
+    assert list_starts(body) == ["2027-02-09 18:00", "2027-03-09 18:00"]
+
+
+def test_event_with_little_evidence_is_held():
+    event = extract_event("I have a call with Brightwell at 5pm on Thursday.")
+
+    assert "unclear_statement" in list_codes(event)

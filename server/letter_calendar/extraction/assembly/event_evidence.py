@@ -117,6 +117,7 @@ def _examine_context(scope: Scope) -> Findings:
     close = scope.list_close(ATTENDANCE_RADIUS)
     is_addressed = any(item.search(screening_cues.ATTENDANCE_WORDS) for item in close)
     is_long = len(analysis.sentences) > MIN_LONG_SENTENCE_COUNT and not analysis.passage.is_document
+    is_formal = mention.is_weekday_confirmed or sentence.is_labelled
     before = analysis.get_text_before(mention.span)
     # In "she said it will be on", the verb nearest to the date decides.
     future_words = sentence.slice(end=mention.span.start).find_all(date_cues.FUTURE_WORDS)
@@ -137,7 +138,7 @@ def _examine_context(scope: Scope) -> Findings:
         EventEvidence.SUBJECT_EVENT: scope.is_sole and first.is_subject and find_event_nouns(first),
         EventEvidence.ATTENDANCE: is_addressed,
         EventEvidence.SHORT_ITEM: _is_short(analysis),
-        EventEvidence.LONG_ARTICLE: is_long and not (is_addressed or mention.is_weekday_confirmed),
+        EventEvidence.LONG_ARTICLE: is_long and not (is_addressed or is_formal),
         EventEvidence.DOCUMENT: analysis.passage.is_document,
     }
 

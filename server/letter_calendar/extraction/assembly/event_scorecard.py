@@ -7,6 +7,8 @@ from letter_calendar.extraction.scorecards import Scorecard
 
 # A missed event is worse than one more card in Review, so this is below even odds.
 MIN_EVENT_SCORE = 0.25
+# An event with a lower score is often someone else's or misread, and is held.
+MIN_FILING_SCORE = 2.0
 
 
 class EventEvidence(Scorecard):
@@ -54,5 +56,5 @@ class EventEvidence(Scorecard):
     SUBJECT_EVENT = 0.75, "is the only date, and the subject has an event noun"
     ATTENDANCE = 0.75, 'is near wording such as "join us" or "RSVP"'
     SHORT_ITEM = 1.0, "is in an item of a few sentences"
-    LONG_ARTICLE = -1.25, "is in a long email, with no weekday and no such wording near"
+    LONG_ARTICLE = -1.25, "is in a long email, with no weekday, label or such wording near"
     DOCUMENT = 0.5, "is on a page that someone scanned"

@@ -6,12 +6,12 @@ from datetime import timedelta
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.assembly.event_evidence import score_event
-from letter_calendar.extraction.assembly.event_scorecard import MIN_EVENT_SCORE
+from letter_calendar.extraction.assembly.event_scorecard import MIN_EVENT_SCORE, MIN_FILING_SCORE
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.roles.changes import find_change
-from letter_calendar.extraction.types import HoldReason
+from letter_calendar.extraction.types import ExtractedEvent, HoldReason
 from letter_calendar.extraction.vocabulary import date_cues, doubt_cues, screening_cues
 
 # This many different sales phrases, counting an unsubscribe link as one, make an item an advert.
@@ -49,6 +49,12 @@ class Screening:
             draft.scope.is_sole or anchor.date.is_new_value or find_change(anchor.sentence)
         )
         return bool(is_own_change) or score_event(draft) >= MIN_EVENT_SCORE
+
+
+def hold_marginal_event(event: ExtractedEvent, draft: Draft) -> ExtractedEvent:
+    """Hold an event that has no hold reason and only just scores as an event."""
+    is_marginal = not event.hold_reasons and score_event(draft) < MIN_FILING_SCORE
+    return hold_reasons.hold_event(event, [hold_reasons.UNCLEAR_STATEMENT] if is_marginal else [])
 
 
 def screen_anchors(anchors: list[Anchor], analysis: Analysis) -> Screening:

@@ -18,6 +18,7 @@ from letter_calendar.extraction.layout.headings import (
 )
 from letter_calendar.extraction.layout.nouns import find_event_nouns, is_venue
 from letter_calendar.extraction.layout.sentences import Sentence
+from letter_calendar.extraction.patterns import compile_terms
 from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole
 from letter_calendar.extraction.vocabulary.programme_cues import PROGRAMME_PART
 
@@ -33,6 +34,7 @@ MIN_OUTING_GAP = timedelta(hours=3)
 
 # The "at L" of "dinner at Luigi's"
 VENUE_LEAD = re.compile(r"\bat (?:the )?[A-Z]")
+SEVERAL_APPOINTMENTS = compile_terms("games, matches, fixtures, bookings, appointments")
 
 
 def expand_agendas(
@@ -66,7 +68,9 @@ def _list_timed_lines(
 
 
 def _list_entries(anchor: Anchor, times: list[ClassifiedTime], analysis: Analysis) -> list[Anchor]:
-    if not is_date_line(anchor.sentence) or anchor.end or has_programme(anchor.sentence, analysis):
+    # A field such as "When: 3 May" dates one event, whose programme follows.
+    is_day_heading = is_date_line(anchor.sentence) and not anchor.sentence.is_labelled
+    if not is_day_heading or anchor.end or has_programme(anchor.sentence, analysis):
         return []
     return [
         line
@@ -98,7 +102,9 @@ def _list_appointments(
     above = analysis.sentences[anchor.sentence.index : rows[0].sentence.index]
     if any(item.has_time for item in above):
         return []
-    are_separate = _is_table_with_gaps(rows) or _are_separate_outings(rows, analysis)
+    are_separate = _is_table_of_events(rows, anchor, analysis) or _are_separate_outings(
+        rows, analysis
+    )
     if are_separate or not _is_diary(rows, analysis):
         return rows if are_separate else []
     # "Tuesday at City Hospital:" gives the location of every row.
@@ -133,7 +139,10 @@ def _is_diary(rows: list[Anchor], analysis: Analysis) -> bool:
     )
 
 
-def _is_table_with_gaps(rows: list[Anchor]) -> bool:
+def _is_table_of_events(rows: list[Anchor], anchor: Anchor, analysis: Analysis) -> bool:
+    """Whether a table's rows leave gaps, or are introduced as "games" or "bookings"."""
+    introduction = [anchor.sentence, *analysis.list_above(anchor.sentence, 1)]
+    is_plural = any(line.search(SEVERAL_APPOINTMENTS) for line in introduction)
     is_table = all(row.sentence.text.count("\t") >= 2 for row in rows)
     mentions = [row.times[0].mention for row in rows]
     ends = {
@@ -142,7 +151,7 @@ def _is_table_with_gaps(rows: list[Anchor]) -> bool:
         if item.duration
     }
     has_gaps = bool(ends) and ends.isdisjoint(item.start for item in mentions)
-    return is_table and has_gaps
+    return is_table and (has_gaps or is_plural)
 
 
 def _are_separate_outings(rows: list[Anchor], analysis: Analysis) -> bool:
