@@ -128,3 +128,33 @@ def test_holds_a_range_that_a_stated_end_contradicts():
     event = extract_event(f"{MEETING}, 6-7pm. Bring a pen. The meeting will end at 7.30pm.")
 
     assert "uncertain_end" in list_codes(event)
+
+
+def test_day_does_not_take_its_month_from_a_bare_ordinal():
+    event = extract_event("Busy since the flood on the 4th. I'll fix it on Monday 25th at 9am.")
+
+    assert event.start == parse_moment("2027-01-25 09:00")
+
+
+def test_collection_on_a_weekdays_morning_is_before_noon():
+    body = "The sleepover is on Sat 6 March. Drop off at 6pm and collect at 9.30 on Sunday morning."
+
+    assert extract_event(body).end == parse_moment("2027-03-07 09:30")
+
+
+def test_rehearsal_after_registration_is_a_part_of_the_day():
+    programme = "9.30 Registration\n10.00 Rehearsal\n12.45 Lunch\n4.30 Concert\n5.30 Done"
+    event = extract_event(f"The singing day is on 6 March.\n\n{programme}")
+
+    assert (event.start.time(), event.end.time()) == (time(10), time(17, 30))
+
+
+def test_five_minutes_are_not_the_events_length():
+    assert extract_event(f"{MEETING} at 6pm. Speakers will be limited to five minutes.").end is None
+
+
+def test_holds_a_camp_whose_collection_is_further_down():
+    kit = "Pack boots. Pack a torch. Pack a mug. Pack a hat."
+    body = f"Camp starts on Friday 5 March at 6pm. {kit} Pick up is on the Sunday at 2pm."
+
+    assert any("uncertain_end" in list_codes(event) for event in extract_events(body))

@@ -188,7 +188,7 @@ def _resolve_mention(
 ) -> DateMention | None:
     resolved = resolve_date(expression, conventions)
     # "Thursday 18th" is in the month of the date before it, if the weekday allows.
-    if previous and expression.day and not expression.month_name:
+    if previous and previous.is_calendar_date and expression.day and not expression.month_name:
         month_start = max(previous.first_date.replace(day=1), conventions.reference_date)
         in_month = resolve_date(expression, replace(conventions, reference_date=month_start))
         resolved = in_month if in_month and not in_month.doubt else resolved

@@ -42,6 +42,7 @@ NEXT_ENTRY = re.compile(rf"[^\n{DATE_MASK}]{{1,120}}\n{{1,2}}[^\w\n]{{0,4}}")
 GREETING = re.compile(
     r"(?m)^(?:morning|evening)(?=[,.!]| (?:all|everyone|both|folks|team|guys|ladies)\b)"
 )
+MORNING_AFTER = re.compile(rf" (?:on )?{DATE_MASK}+ morning")
 SENTENCE_BREAK = re.compile(r"[.!?]\s|\n")
 MORNING_WORDS = compile_terms("""
     (?<!good )mornings?, breakfast, brunch, sunrise, dawn, before (?:school|work), early start
@@ -80,7 +81,7 @@ DAYTIME_WORDS = compile_terms(r"""
     assembly, classroom, drop[ -]?off, school (?:starts|day|trip), interview, exams?, hearing, mot
     conference, coffee, stand-?up, tee (?:time|off), parkrun, engineer, technician, inspection
     boiler, plumber, electrician, first job, on site, deliver\w+, garage, removals
-    (?:5|10)k, marathon, triathlon, fun run, shotgun
+    (?:5|10)k, marathon, triathlon, fun run, shotgun, tournament
 """)
 
 
@@ -151,7 +152,7 @@ def align_half_days(mentions: list[TimeMention], text: str) -> list[TimeMention]
             aligned[index] = _align(item, following, GAPS_FROM_NEXT, text)
     for index in range(1, len(aligned)):
         previous, item = aligned[index - 1 : index + 1]
-        if not item.is_half_day_stated:
+        if not (item.is_half_day_stated or MORNING_AFTER.match(text, item.span.end)):
             aligned[index] = _align(item, previous, GAPS_FROM_PREVIOUS, text)
     return aligned
 

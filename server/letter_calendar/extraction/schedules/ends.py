@@ -103,7 +103,7 @@ def _can_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
         and item.sentence.block_index != start.sentence.block_index
     )
     is_sequel = item.sentence is not start.sentence and time_cues.SEQUEL_WORDS.search(
-        scope.analysis.get_text_before(item.span)
+        scope.analysis.get_text_before(item.span).rpartition(", and ")[2]
     )
     is_unrelated = is_routine or is_sequel or _is_reported(item, start)
     return bool(is_later) and not is_unrelated and _has_end_role(item, start, scope)
@@ -120,8 +120,10 @@ def _has_other_subject(item: ClassifiedTime, scope: Scope) -> bool:
     """Tell "Sam returns at 4pm" and "dancing until midnight" from "we return at 4pm"."""
     lead = scope.analysis.get_text_before(item.span)
     is_aside = item.sentence.search(time_cues.FACILITY_WORDS)
-    if item.is_labelled or item.sentence.has_date or (TIME_MASK in lead and not is_aside):
+    is_near_main = not is_aside and scope.measure_distance(item.sentence) <= MAX_END_DATE_DISTANCE
+    if item.is_labelled or item.sentence.has_date or (TIME_MASK in lead and is_near_main):
         return False
+    lead = lead if is_aside else lead.rpartition(TIME_MASK)[2]
     subject = lead.rsplit(item.cue, 1)[0] if item.cue else ""
     return WRITER.search(subject) is not None or not refers_to_event(subject, scope)
 

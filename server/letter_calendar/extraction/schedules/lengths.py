@@ -54,8 +54,9 @@ def add_length(schedule: Schedule, scope: Scope) -> Schedule:
     ]
     stated = [item for item in durations if _is_stated(item, scope)]
     evident = stated or [item for item in durations if _is_attribute(item, scope)]
-    # Several lengths are those of the event's parts.
-    chosen = evident[0] if len({item.length for item in evident}) == 1 else None
+    # Several lengths, or the shortest one, are those of the event's parts.
+    lengths = {item.length for item in evident}
+    chosen = evident[0] if len(lengths) == 1 and MIN_LENGTH not in lengths else None
     length = chosen.length if chosen else DEFAULT_LENGTH
     possible = stated or [item for item in durations if _is_near_event(item, scope)]
     is_doubtful = any(item.length != length for item in possible)

@@ -70,6 +70,8 @@ def remove_preparations(times: list[ClassifiedTime], scope: Scope) -> list[Class
         return is_entry and line.search(PREPARATION_ENTRY) is not None
 
     starts = [item for item in times if item.is_main and not is_preparation(item)]
+    # What follows the registration is a part of the event.
+    starts += [item for item in times if item.cue == "registration" and starts]
     # A message about a rehearsal, or to the volunteers, is about the preparation itself.
     if not starts or any(item.search(PREPARATION_ENTRY) for item in naming_sentences):
         return times

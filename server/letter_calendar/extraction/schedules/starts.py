@@ -40,11 +40,13 @@ def choose_start(
         daily = (item for item in nearby_main if _applies_to_each_day(item, scope))
         check_ins = (item for item in nearby if CHECK_IN_CUE.match(item.cue))
         return next(daily, None) or next(check_ins, None)
+    arrivals = [item for item in nearby if item.role is TimeRole.ARRIVAL]
     by_preference = [
         *(item for item in attached if item.is_labelled),
         *(item for item in attached[1:] if _encloses_time(item, attached[0])),
         *attached,
-        *(item for item in nearby if item.role is TimeRole.ARRIVAL),
+        *(item for item in nearby if _follows_arrival(item, arrivals)),
+        *arrivals,
         *(item for item in nearby if scope.anchor.end and _is_below_date(item, scope)),
         *(item for item in nearby if item.cue == "arrives" and is_attached(item, scope)),
         *(item for item in own if _is_closing_time(item) and not scope.anchor.end),
@@ -53,6 +55,10 @@ def choose_start(
         *(item for item in own + nearby if _is_last_resort(item, scope)),
     ]
     return next(iter(by_preference), None)
+
+
+def _follows_arrival(item: ClassifiedTime, arrivals: list[ClassifiedTime]) -> bool:
+    return item.role is TimeRole.START and any(is_shortly_before(each, item) for each in arrivals)
 
 
 def _applies_to_each_day(item: ClassifiedTime, scope: Scope) -> bool:

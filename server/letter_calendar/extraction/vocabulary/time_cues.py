@@ -15,7 +15,8 @@ ARRIVAL_TERMS = r"""
     meet(?! the| and| &), (?:(?<=are )|(?<='re ))meeting at, gather\w*, assemble, warm[ -]?ups?
     (?<!will )(?<!'ll )(?<!going to )be (?:at|in), be (?:there|here)
     report(?:ing)?(?= (?:to|at|by|for|in|time)\b|:| \Z), (?:show|turn)(?:ing)? up, there(?= by| for)
-    (?:building|venue|museum|hall|room|house|grounds?) (?:will )?opens?, come (?:early|along from)
+    (?:building|venue|museum|hall|room|house|grounds?|check|desk) (?:will )?opens?
+    come (?:early|along from)
     drop(?:ped)?(?:(?: \w+){1,2} |[ -])?off, lobby(?= opens?|:), boarding, refreshments, seated
     call time
     get (?:there|here), meet(?:ing|[ -]?up)? point, rendezvous
@@ -34,7 +35,7 @@ END_TERMS = r"""
     finish(?:es|ing)?, (?:(?<=be )|(?<=are ))finished, return\w*, done, adjourn\w*
     (?<!west )(?<!east )(?<!far )end(?:s|ing)?(?! of)
     (?:until|till|til)(?=:?[ \t](?:about |around |approx\w*\.? |at least |\w+ after )?(?:\x01|\Z))
-    (?<!push )(?<!pushed )(?<!put )(?<!moved )(?<!the )(?<!welcome )back(?! to \Z)
+    (?<!push )(?<!pushed )(?<!put )(?<!moved )(?<!the )(?<!welcome )back(?! to \Z|\t)
     (?<=be )home, home(?= by), home ?time, (?:drop|bring) \w+ home
     collect(?:ed|ion)?, pick(?:ed)?[ -]?up, conclud\w+, carriages, arrives, arriv\w+ back
     over(?= by), (?<=be )over, (?<=is )over(?= at), (?<=all )over, wind\w* up
@@ -136,7 +137,7 @@ CHECK_IN_CUE = compile_terms("check[ -]?in, rooms?")
 DEPARTURE_CUE = compile_terms(r"depart\w*, leav\w+")
 # What can start or leave at an event's start time, besides the event itself.
 EVENT_SUBJECT = compile_terms(r"""
-    it, we, coach(?:es)?, bus(?:es)?, children, students, pupils, fun, action, things
+    it, we, coach(?:es)?, bus(?:es)?, children, students, pupils, fun, action, things, everything
 """)
 # With these, a time is the one at which the reader is expected.
 INVITING_WORDS = compile_terms(r"""
@@ -162,7 +163,7 @@ GENERIC_EVENT_WORDS = compile_terms(r"""
     event, evening, afternoon, morning, night, session, meeting, programme, program, proceedings
     show, performance, concert, class, trip, visit, outing, party, appointment, work, maintenance
     outage, downtime, course, workshop, seminar, talks?, presentations?, lecture, call, meetup, game
-    table, room, court, lane, booking, slot, stay, tour, whole thing
+    table, room, court, lane, booking, slot, stay, tour, whole thing, everything
 """)
 # These label the date on which an event ends.
 END_DATE_WORDS = compile_terms(r"check[ -]?out, (?<!term )ends, end (?:date|time), restored")
@@ -173,7 +174,7 @@ SEQUEL_WORDS = compile_terms(r"""
 """)
 # The last entry of a running order, whose time is the event's end.
 CLOSING_ENTRY = compile_terms(r"""
-    close, closing, adjourn\w*, ends?, finish\w*, wrap[ -]?up, carriages, depart\w*, conclu\w+
+    close, closing, adjourn\w*, ends?, finish\w*, wrap[ -]?up, carriages, depart\w*, conclu\w+, done
 """)
 PLURAL_EVENT_NOUN = join_terms("""
     sessions, workshops, meetings, classes, lessons, talks, lectures, seminars, webinars, games
@@ -229,5 +230,5 @@ RELATIVE_TIME = compile_terms(r"(?:hours?|minutes|mins) later, stay\w* on for an
 # With one of these, the reader is needed at the end.
 COLLECTION_WORDS = compile_terms(r"""
     collect(?:ed|ion)?(?! your| the| tickets), pick(?:ed|ing)?(?: \w+)?[ -]?up
-    (?:drop|bring|come|get|be|head)(?: \w+)? (?:home|back), check out(?= on| by| at)
+    (?:drop|bring|come|get|be|head)(?: \w+)? (?:home|back), check out(?= on| by| at), finish(?:es)?
 """)

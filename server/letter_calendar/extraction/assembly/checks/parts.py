@@ -13,6 +13,8 @@ from letter_calendar.extraction.vocabulary import length_cues, time_cues
 
 # How many sentences from the date are examined.
 RADIUS = 3
+# A kit list can stand between a camp's start and its collection.
+COLLECTION_RADIUS = 12
 # A collection more days after the start belongs to another event.
 MAX_NIGHT_COUNT = 2
 # The "at 4" of "Lucy is at 4", which is no time on its own.
@@ -56,7 +58,7 @@ def has_unread_end(draft: Draft, start: ClassifiedTime) -> bool:
     day = scope.anchor.mention.first_date
     return any(
         sentence.search(time_cues.COLLECTION_WORDS)
-        for sentence in analysis.list_below(scope.anchor.sentence, RADIUS)
+        for sentence in analysis.list_below(scope.anchor.sentence, COLLECTION_RADIUS)
         for item in select_within(analysis.dates, sentence)
         if item.expression.is_bare_weekday or day < item.first_date < day + timedelta(weeks=1)
         if 0 < (item.first_date.weekday() - day.weekday()) % 7 <= MAX_NIGHT_COUNT
