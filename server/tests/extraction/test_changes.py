@@ -212,3 +212,17 @@ def test_holds_an_event_whose_remark_implies_a_change(remark):
 def test_holds_an_event_whose_subject_qualifies_it(subject):
     event = extract_event("The quiz is on 5 February at 7pm.", subject=subject)
     assert "unclear_statement" in list_codes(event)
+
+
+@pytest.mark.parametrize(
+    "rule",
+    [
+        "Late arrivals will be rescheduled.",
+        "Quizzes are rarely cancelled.",
+        "Seats can no longer be exchanged.",
+        "The quiz is not held at the school.",
+    ],
+)
+def test_standing_rule_casts_no_doubt(rule):
+    event = extract_event(f"The quiz is on 5 February at 7pm in the Town Hall.\n\n{rule}")
+    assert not {"cancelled", "possible_change"} & set(list_codes(event))

@@ -93,3 +93,7 @@ def test_files_an_updated_invitation():
 def test_holds_a_labelled_time_that_depends_on_availability():
     body = "Bat walk\n\nWhen: Friday 5 February at 4pm (depending on availability)"
     assert "tentative" in list_codes(extract_event(body))
+
+
+def test_files_an_event_whose_subject_is_an_appeal():
+    assert is_filed(extract_event(f"{WALK}.", subject="Could you spare an evening?"))

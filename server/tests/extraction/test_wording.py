@@ -170,3 +170,7 @@ def test_holds_an_event_that_a_remark_leaves_unsettled(remark):
 
 def test_files_a_time_that_the_writer_arranged():
     assert is_filed(extract_event(f"{UNTIMED_FAIR} I have reserved our stall for 10am."))
+
+
+def test_files_the_time_at_which_a_person_starts():
+    assert is_filed(extract_event(f"{UNTIMED_FAIR} Mrs Patel will start at 10am."))

@@ -128,7 +128,8 @@ CANCELLATION_WORDS = compile_terms(rf"""
     {NOT_ATTRIBUTE}{NOT_PERSON}cancell?ed(?! {BOOKINGS})
     has cancell?ed(?![,.]| on| due| so), put on hold, (?:is|been) vacated
     {NOT_ATTRIBUTE}postponed(?! from)
-    (?:let's|will|\w+'ll|please) (?:cancel|postpone|scrap)(?: (?:the|our|my|this|\x01+)|(?=[.,!]|$))
+    (?:let's|will|\w+'ll|please) (?:cancel|postpone|scrap) (?:the|our|my|this|\x01+)
+    (?:let's|will|\w+'ll) (?:cancel|postpone)(?=[.,!]|$)
     (?:be|been|is|are) (?:suspended|deferred|shelved) (?:until further notice|indefinitely)
     (?:will|to|must) be re-?scheduled{NO_NEW_VALUE}
     (?:had|has|have|having|needs?) to re-?schedule{NO_NEW_VALUE}(?=[^.]{{0,60}}\x01)
@@ -151,7 +152,7 @@ CANCELLATION_WORDS = compile_terms(rf"""
     (?:not|\w+n't) on (?:any ?more|after all), ^\W?off(?=:)
     (?:had|has|have|having|decided|needs?|forced|decision|call|going) to (?:cancel|postpone|scrap)
     (?:must|are|is|be|\w+'re|am|i'm) (?:cancel|cancell?ing|postponing|scrapping|canning|axing)
-    {NOT} (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held|meet(?:ing)?)
+    {NOT} (?:tak\w+ place|go(?:ing)? ahead|run(?:ning)?|happening|held(?! at| in)|meet(?:ing)?)
     {NOT} (?:given(?=[,.]| on| as| this| due| \x01)|proceed(?:ing)?)
 """)
 NOT_REQUIREMENT = r"(?! fee| experience|(?: is| are)? (?:needed|required|necessary))"
@@ -186,7 +187,7 @@ THIS_WEEK = compile_terms("this week")
 # With one of these, a sentence only allows for a change.
 CONDITION_WORDS = compile_terms(r"""
     if, unless, should (?:you|the|it|we), in (?:the )?(?:\w+ )?(?:event|case) (?:of|that), in case
-    otherwise
+    otherwise, rarely, late (?:\w+s|arrival)
     (?:cancell?ation|refund|booking|our|the) policy, (?:chance|possibility|possible|risk) that
     (?:may|might|can|could|cannot|can't|must) be, less than, fees?, charged?, within \d+ \w+
     (?<!\bi )(?<!\bwe )(?<!\band )(?<!\bso )(?:need|wish|want|like) to (?:cancel|reschedule|change)

@@ -5,7 +5,8 @@ from letter_calendar.extraction.patterns import compile_terms
 # Anywhere in an item, these hint at a change that the precise cues may have missed.
 CHANGE_HINT = compile_terms(r"""
     we regret(?! the| any), regret to, with regret, we(?:'re| are) (?:very |so |really )?sorry to
-    can(?:no|')t go ahead, no longer(?! (?:enough|just|only|an?|the|valid|accept\w*|suffic\w+)\b)
+    no longer(?! (?:enough|just|only|an?|the|than|valid|offer|accept\w*|suffic\w+)\b| be \w+ed\b)
+    can(?:no|')t go ahead, no longer be (?:need|requir|host|offer)ed
     (?:cancell?ing|postponing|re-?scheduling|cancels|postpones)(?=[^.]{0,60}\x01)
     (?:sorry|apologies) for (?:the|any) (?:change|confusion|mix-?up)
     (?:sorry|apolog\w+)[^.]{0,100} (?:wrong|error), speaker(?: \w+)? cancell?ed
@@ -13,7 +14,7 @@ CHANGE_HINT = compile_terms(r"""
     (?:(?:we|i|dates|times|plans|details) have|\w+'ve) changed(?! over| since| my)
     scrapped, abandoned, suspended
     (?<!by )(?<!not a )mistake, (?:sent|booked|invited)(?: \w+){0,3} by mistake
-    make that(?! clear| happen| work| possible), i meant(?! what| it), scratch that, edit(?=:)
+    make that(?=[,:]| [\x01\x02\d]), i meant(?! what| it), scratch that, edit(?=:)
     (?:ignore|disregard) (?:my|our|the)(?: \w+){0,2} (?:e-?mail|message|letter|note|date|time)
     (?:ignore|disregard) (?:my|our|the) (?:last|previous|earlier|above|below|invit\w+)
     (?:start|begin|be)s? (?!\w+(?:ed|ing) |sent )(?:\w+ ){1,3}(?<!no )(?:later|earlier)(?! in the)

@@ -100,6 +100,7 @@ CONDITION_OPENING = compile_opening("if, should, once, supposing")
 # "If you are interested" is a condition on the reader's attendance, and not on the event.
 INVITATION_OPENING = compile_opening(r"""
     if (?:you|anyone)(?:'re|'d| are| is| would)? (?:interested|plan\w*|(?:like|want|wish) to)
+    if your (?:child|son|daughter)
 """)
 # An auxiliary before its subject opens a question, with or without a question mark.
 QUESTION_OPENING = re.compile(

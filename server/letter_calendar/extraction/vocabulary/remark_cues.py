@@ -77,7 +77,9 @@ DOUBT_OPENING = compile_opening(r"""
     or (?:the (?:week|day|weekend)|next|maybe|perhaps|we could)
 """)
 # After one of these, the same words only allow for a case: "If you can't make it".
-CONDITION = compile_terms("if, unless, should you, in case, when(?!:), whether, anyone, those, who")
+CONDITION = compile_terms(
+    "if, unless, should you, in case, when(?!:), why, whether, anyone, those, who"
+)
 
 # In the date's own clause: the writer reports or declines the event, and does not announce it.
 REPORTING_FRAME = compile_terms(r"""

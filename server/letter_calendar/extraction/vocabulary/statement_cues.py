@@ -39,7 +39,7 @@ UNCONFIRMED_STATUS = re.compile(
 )
 SUBJECT_STATUS = compile_terms(r"""
     refund\w*, failed, unsuccessful, declined, expired, (?:revised|hold|changed|request)(?=:)
-    ^(?:proposed|possible), (?:(?<!climate )change|amended|delayed)(?=$)
+    ^(?:proposed|possible)(?=(?: \w+){1,2}$), (?:(?<!climate )change|amended|delayed)(?=$)
     (?:draft|proposed)(?=:|\]|\)| (?:\w+ )?(?:timetable|schedule|programme|dates?|times?|itinerary))
 """)
 FAREWELL_BEFORE = compile_ending(r"see you(?: all| there)?(?: on)?")

@@ -110,7 +110,8 @@ def _is_proposed(scope: Scope) -> bool:
 def _is_bare_question(subject: Sentence) -> bool:
     """Whether the subject is a proposal such as "Lunch on Friday?", and no talk's title."""
     is_short = len(subject.list_content_words()) <= MAX_PROPOSAL_WORD_COUNT
-    return is_short and subject.text.endswith("?") and bool(find_event_nouns(subject))
+    is_bare = is_short and not subject.text.startswith(("can you ", "could you "))
+    return is_bare and subject.text.endswith("?") and bool(find_event_nouns(subject))
 
 
 def _is_unconfirmed(sentence: Sentence, draft: Draft) -> bool:

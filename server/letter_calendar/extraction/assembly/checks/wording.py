@@ -109,7 +109,7 @@ def is_time_incidental(start: ClassifiedTime, draft: Draft) -> bool:
     if start.role is TimeRole.START:
         is_main_time = draft.schedule.arrival is not None
         is_about_event = _is_bare_event_noun(lead, subject_words) or lead.search(EVENT_SUBJECT)
-        return not (is_main_time or is_about_event)
+        return bool(find_event_nouns(lead)) and not (is_main_time or is_about_event)
     return all(noun["specific"] for noun in find_event_nouns(lead))
 
 
