@@ -63,11 +63,12 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
             or _precedes_venue(candidate, candidates),
             Feature.REPEATED: name_counts[words] > 1,
         }
-        if words <= sender_words or candidate.has_any(*ORGANIZER_FEATURES):
+        is_organizer = words <= sender_words or candidate.has_any(*ORGANIZER_FEATURES)
+        if is_organizer and not _is_labelled_address(candidate):
             conditions |= _describe_premises(candidate, sender_words, scope)
         elif candidate.has_all(Feature.LABELLED, Feature.TRIP):
             # A taxi or a removal starts at the reader's address, and not at its destination.
-            conditions[Feature.OTHER_PLAN] = premises.describe_visit(scope) is Feature.OFF_PREMISES
+            conditions[Feature.REJECTED] = premises.describe_visit(scope) is Feature.OFF_PREMISES
         yield candidate.add_features(select_features(conditions))
 
 
@@ -89,6 +90,12 @@ def _describe_premises(
         Feature.OFF_PREMISES_EVENT: visit is Feature.OFF_PREMISES
         and premises.is_off_premises_event(scope),
     }
+
+
+def _is_labelled_address(candidate: Candidate) -> bool:
+    """Whether `candidate` is like "Service location: 4 Mill Lane", even above the greeting."""
+    is_labelled = candidate.has_all(Feature.WHOLE_LABEL, Feature.ADDRESS)
+    return is_labelled and not candidate.has_any(Feature.OWN_ADDRESS, Feature.FOOTER)
 
 
 def _precedes_venue(name: Candidate, candidates: list[Candidate]) -> bool:

@@ -5,6 +5,7 @@ from math import exp, log
 
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.locations.candidates import Candidate, Location
+from letter_calendar.extraction.locations.fallbacks import is_senders_address, measure_other_venue
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.locations.identity import is_anaphor, is_continuation, is_same_venue
 from letter_calendar.extraction.locations.joining import list_parts
@@ -37,6 +38,10 @@ MAX_HYBRID_GAP = 2.5
 OTHER_LEVEL_SHARE = 0.25
 # The weight of a place that no candidate has.
 UNLISTED_WEIGHT = 0.02
+# A place in the body replaces the sender's address with the first score, and makes it doubtful
+# with the second.
+MIN_DISPLACING_SCORE = 0.75
+MIN_CONTESTING_SCORE = -1.5
 # The highest margin of a location that rests on a weak cue.
 MAX_UNSURE_SCORE = 0.75
 # With one of the first and none of the second, an address is only that of the writer's employer.
@@ -46,7 +51,11 @@ VISITED_FEATURES = (Feature.PREMISES, Feature.IN_SENDER, Feature.LABELLED, Featu
 
 def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location | None:
     """`candidates` must have the highest score first."""
-    best = next(filter(_is_eligible, candidates), None)
+    displaced = {
+        item for item in candidates if _is_contested(item, candidates, MIN_DISPLACING_SCORE)
+    }
+    contenders = [item for item in candidates if item not in displaced]
+    best = next(filter(_is_eligible, contenders), None)
     if best is None:
         return None
     if best.has_any(Feature.ONLINE):
@@ -56,11 +65,13 @@ def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location
     weight = _sum_weights(same)
     if weight < MIN_WEIGHT:
         return None
-    rivals = [item for item in candidates if item not in same and _is_rival(item, parts)]
+    rivals = [item for item in contenders if item not in same and _is_rival(item, parts)]
     rival_weight = NO_LOCATION_WEIGHT + sum(_weigh_rival(item, parts) for item in rivals)
     text = ", ".join(part.text for part in parts)
     score = log(weight / rival_weight)
-    if _has_weak_cue(best, parts):
+    if _has_weak_cue(best, parts) or (
+        len(parts) == 1 and _is_contested(best, candidates, MIN_CONTESTING_SCORE)
+    ):
         score = min(score, MAX_UNSURE_SCORE)
     return Location(text, best.excerpt.span if best.excerpt else None, score)
 
@@ -71,6 +82,11 @@ def measure_absence(candidates: list[Candidate]) -> float:
     # An event that is not at its usual place is at another one.
     has_moved = any(item.has_any(Feature.REJECTED) for item in candidates)
     return -log((NO_LOCATION_WEIGHT if has_moved else UNLISTED_WEIGHT) + _sum_weights(names))
+
+
+def _is_contested(candidate: Candidate, candidates: list[Candidate], min_score: float) -> bool:
+    """Whether `candidate` is the sender's address, and the body has another place."""
+    return is_senders_address(candidate) and measure_other_venue(candidate, candidates) >= min_score
 
 
 def _has_weak_cue(best: Candidate, parts: list[Candidate]) -> bool:

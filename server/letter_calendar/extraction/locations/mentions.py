@@ -50,7 +50,7 @@ POSSESSIVE_DETERMINERS = {"our", "my", "your", "his", "her", "their"}
 # The words that are part of a location: "outside the library".
 KEPT_PREPOSITIONS = {"outside", "behind", "opposite"}
 # Alone, these head a column or a field.
-LABEL_WORDS = {"place", "venue", "site", "area", "room"}
+LABEL_WORDS = {"place", "venue", "site", "area", "room", "level", "base"}
 
 ZONE_LEAD_LENGTH = 15
 

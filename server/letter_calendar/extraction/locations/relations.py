@@ -7,6 +7,7 @@ from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import Excerpt, cache_in_source
+from letter_calendar.extraction.layout.nouns import has_street
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.locations import premises
 from letter_calendar.extraction.locations.addresses import has_venue_word
@@ -43,6 +44,9 @@ def describe_relation(
     has_other_date = _has_other_date(sentence, scope)
     is_timed = not has_other_date and _restates_start(sentence, scope, time_sentence)
     time_line = _find_time_line_above(venue, sentence, analysis)
+    is_below_start = time_line and (
+        time_line.index == anchor.sentence.index or _restates_start(time_line, scope, time_sentence)
+    )
     is_introduced = _is_introduced(venue, analysis)
     is_stationery = not is_introduced and premises.is_stationery(sentence, analysis)
     is_headline = any(map(venue.overlaps, analysis.passage.headline_spans[:1]))
@@ -62,8 +66,8 @@ def describe_relation(
             Feature.SHARED: is_shared,
             Feature.SOLE_EVENT: scope.is_sole_topic,
             Feature.PROSE: sentence.is_prose,
-            Feature.FOOTER: not (is_document or is_introduced or time_line)
-            and _is_footer(sentence, scope),
+            Feature.FOOTER: not (is_document or is_introduced or is_below_start)
+            and _is_footer(venue, sentence, scope),
             Feature.SUBJECT: sentence.is_subject,
             Feature.STATIONERY: is_stationery,
             Feature.DOCUMENT: is_document,
@@ -71,9 +75,7 @@ def describe_relation(
             Feature.INTRODUCED: is_introduced,
             Feature.DISPATCH_POINT: _is_dispatch_point(sentence, analysis),
             Feature.BELOW_TIME: time_line,
-            Feature.BELOW_OTHER_TIME: time_line
-            and time_line.index != anchor.sentence.index
-            and not _restates_start(time_line, scope, time_sentence),
+            Feature.BELOW_OTHER_TIME: time_line and not is_below_start,
         }
     )
 
@@ -138,10 +140,12 @@ def _is_for_every_date(venue: Excerpt, anchor: Anchor) -> bool:
     return is_before_dates and not anchor.clause.list_content_words()
 
 
-def _is_footer(sentence: Sentence, scope: Scope) -> bool:
+def _is_footer(venue: Excerpt, sentence: Sentence, scope: Scope) -> bool:
+    """Whether `venue` is in the last block, in a fragment or as the opening of its line."""
     last = scope.analysis.sentences[-1]
     is_apart = sentence.block_index > scope.anchor.sentence.block_index
-    return is_apart and sentence.block_index == last.block_index and not sentence.is_prose
+    is_opening = not sentence.is_prose or (venue.start == sentence.start and has_street(venue))
+    return is_apart and sentence.block_index == last.block_index and is_opening
 
 
 def _is_introduced(venue: Excerpt, analysis: Analysis) -> bool:

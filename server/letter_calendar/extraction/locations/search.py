@@ -12,6 +12,7 @@ from letter_calendar.extraction.locations.addresses import has_venue_word
 from letter_calendar.extraction.locations.agreement import add_agreement
 from letter_calendar.extraction.locations.candidates import Candidate
 from letter_calendar.extraction.locations.combinations import add_combinations
+from letter_calendar.extraction.locations.fallbacks import is_senders_address
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.locations.labels import find_labelled
 from letter_calendar.extraction.locations.mentions import find_mentions, is_beside_details
@@ -125,7 +126,8 @@ def _search_scope(scope: Scope, time_sentence: Sentence | None) -> Iterator[Cand
             is_searched = _may_compete(sentence, scope, is_outer)
         if is_searched:
             for candidate in _search_sentence(sentence, scope, time_sentence, is_outer):
-                best_score = max(best_score, candidate.score)
+                if not is_senders_address(candidate):
+                    best_score = max(best_score, candidate.score)
                 yield candidate
 
 

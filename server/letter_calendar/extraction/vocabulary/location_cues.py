@@ -38,7 +38,8 @@ EVENT_SUBJECT = compile_terms(r"""
 OTHER_OCCASION = compile_terms("(?:next|following|last) (?:month|year|term|time), in future")
 # The same before "to".
 INVITATION_BEFORE = re.compile(
-    r"\b(?:com(?:e|ing)(?: on)?|head|report|make your way)(?: along| over| round| down| out)? \Z"
+    r"\b(?:com(?:e|ing)(?: on)?|head|report|make your way|bring \w+(?: \w+)?)"
+    r"(?: along| over| round| down| out)? \Z"
 )
 # The words before a place that has no preposition: "the venue is", "I have booked".
 NAMING_BEFORE = re.compile(
@@ -49,7 +50,7 @@ NAMING_BEFORE = re.compile(
         (?:address|post ?code|venue|location) (?:for|of) (?:\w+ ){1,3}(?:is|will be), location are
         (?:pub|restaurant|hotel|hall|church|bar|caf[eé]|host|destination) (?:is|will be)
         we live at, booked, reserved, chosen, leaving, departs, departing, hired, secured, rented
-        borrowed, taken
+        borrowed, taken, we (?:hire|borrow|rent), (?:hq|assignment|yours) is
         let's (?:do|try), got, visit, visiting, still, we're, it's, attend
         (?:usual|regular|normal|same|new) (?:\w+ ){0,2}(?:place|location|venue|spot)[,]
         (?:be|are|'re) using, scheduled, (?:location|venue) (?:\w+ ){1,3}(?:is|be)
@@ -70,7 +71,7 @@ HOSTING_BEFORE = re.compile(
 )
 # The words and the preposition that send the reader to the event's place.
 DIRECTIONS_BEFORE = re.compile(
-    r"\b(?:(?:directions|map|how to get|(?:mov|chang)\w+ (?:the |our )?(?:location|venue)"
+    r"\b(?:(?:directions|map|how to get|getting|(?:mov|chang)\w+ (?:the |our )?(?:location|venue)"
     r"|(?:location|venue) (?:\w+ ){0,2}(?:moved|changed)|drop it (?:in|off)) to|(?:stop|drop) by)\Z"
 )
 # The label of a talk, whose title can read like a place: "Talk: The Long Road".
@@ -85,7 +86,7 @@ SUGGESTION_BEFORE = re.compile(r"\b(?:how|what) \Z")
 # A line that the place on the next line completes: "It will be held at:"
 INTRODUCTION_ENDING = re.compile(
     r"(?:\b(?:meet|held|deliver\w*|sent|report)\b.{0,20}:|\b(?:at|in):?"
-    r"|\b(?:address|venue|location|place|offices?)\b[^:]{0,60}:)\Z"
+    r"|\b(?:address|venue|location|place|offices?|yours)\b[^:]{0,60}:)\Z"
 )
 MEETING_BEFORE = re.compile(r"\b(?:meet|meeting|gather|assemble|wait|start)(?: up| us| me)? \Z")
 TRIP_BEFORE = re.compile(
@@ -130,6 +131,7 @@ REJECTION_BEFORE = re.compile(
         (?:rather than|instead of)(?: [\x01\x02]+){0,2}, not(?: be)?(?: held)?, no longer(?: be)?
         (?:was|were) (?:\w+ )?, (?:previously|originally|formerly)(?: \w+){0,2}
         last (?:year|time|week|month)(?: \w+){0,3}
+        (?:not|don't|never) (?:go|come|report|drive), nothing (?:is|will be|can be) \w+
     """)
     + r" ?\Z"
 )
