@@ -22,6 +22,7 @@ from letter_calendar.extraction.grammar.time_mention import TimeMention
 from letter_calendar.extraction.grammar.times import find_times
 from letter_calendar.extraction.grammar.vocabulary import WEEKDAY_ABBREVIATIONS
 from letter_calendar.extraction.layout.excerpts import Excerpt, Source
+from letter_calendar.extraction.layout.letterheads import mark_letterhead
 from letter_calendar.extraction.layout.line_wraps import join_wrapped_lines
 from letter_calendar.extraction.layout.sentences import (
     Sentence,
@@ -119,7 +120,7 @@ def analyze_passage(passage: Passage, locale: str) -> Analysis:
     whole = Excerpt(Source(passage.text, folded, mask_spans(folded, masks)), 0, len(folded))
     sentences = split_sentences(whole, passage.subject_length)
     if not passage.is_document:
-        sentences = mark_trailers(mark_trailing_signature(sentences))
+        sentences = mark_letterhead(mark_trailers(mark_trailing_signature(sentences)), dates)
     return Analysis(passage, whole, sentences, dates, times, recurrences)
 
 
