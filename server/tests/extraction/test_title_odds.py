@@ -60,3 +60,8 @@ def test_drop_off_with_a_pick_up_is_no_errand():
 
 def test_generic_name_is_doubtful_against_an_event_in_the_subject():
     assert is_title_doubtful(f"The county panel will sit on {WHEN}.", subject="Tribunal")
+
+
+@pytest.mark.parametrize("opening", ["An engineer will come", "We have made an appointment"])
+def test_generic_noun_is_no_other_activity(opening):
+    assert not is_title_doubtful(f"{opening} on {WHEN}.", subject="Boiler Installation")

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.extraction.emails import extract_event
+from tests.extraction.emails import extract_event, extract_events
 
 WHEN = "Friday 5 February at 2pm"
 
@@ -119,3 +119,18 @@ def test_complement_is_kept_in_one_letter_case(change_case):
     body = change_case(f"Your haircut with Tasha is on {WHEN}.")
 
     assert extract_title(body, subject=change_case("Hello")).lower() == "haircut with tasha"
+
+
+def test_numbered_session_takes_the_topic_in_its_heading():
+    body = "Session 1, Knots\nTuesday 2 February, 7pm\n\nSession 2, Tides\nTuesday 9 February, 7pm"
+
+    assert [event.title for event in extract_events(body)] == [
+        "Session 1: Knots",
+        "Session 2: Tides",
+    ]
+
+
+def test_planned_work_takes_the_task_of_its_date():
+    body = f"We need to turn off the gas on {WHEN}."
+
+    assert extract_title(body, subject="Planned work") == "Planned work: Turn off the gas"

@@ -13,6 +13,7 @@ from letter_calendar.extraction.titles.candidates import (
     list_stems,
 )
 from letter_calendar.extraction.titles.scorecard import Evidence
+from letter_calendar.extraction.vocabulary.event_nouns import DISCUSSION_NOUN, SPECIFIC_NOUN
 from letter_calendar.extraction.vocabulary.title_cues import ERRAND
 from letter_calendar.extraction.vocabulary.title_syntax import INDEFINITE_BEFORE, OBJECT_AFTER
 
@@ -41,9 +42,13 @@ PRESENTED_EVIDENCE = {
     Evidence.BEFORE_LOCATION,
     Evidence.DATE_LINE,
     Evidence.ENTRY,
+    Evidence.FIRST_LINE,
     Evidence.INVITED,
     Evidence.LABELLED,
+    Evidence.LEAD_IN,
+    Evidence.OWN_HEADING,
     Evidence.SCHEDULED,
+    Evidence.SECTION_HEADING,
     Evidence.SUBJECT,
 }
 
@@ -54,6 +59,7 @@ class Adjustment(Scorecard):
     SOLE_EVENT = 0.5, "the item has no other event to confuse it with"
     SHORT_ITEM = 0.75, "the item has few sentences, and so few other things to name"
     PRESENTED = 0.75, "presented as an event, and not only mentioned"
+    BUSINESS = 1.25, 'names whom the event is with: "Eye test – Lakeview Eye"'
     BROAD_KIND = -1.0, 'probably stands for a narrower name: "Ceremony"'
     BARE_KIND = -3.0, 'says nothing else: "Meeting"'
 
@@ -99,11 +105,18 @@ def _is_other_activity_dated(others: list[Candidate], scope: Scope) -> bool:
     if scope.anchor.sentence.is_prose and scope.anchor.clause.search(ERRAND):
         return True
     return any(
-        INDEFINITE_BEFORE.search(item.name.get_text_before())
+        _is_new_event(item)
         or (Evidence.IMPLIED in item.evidence and item.name.match_after(OBJECT_AFTER))
         for item in others
         if item.has_event_noun and Evidence.DATE_CLAUSE in item.evidence
     )
+
+
+def _is_new_event(candidate: Candidate) -> bool:
+    """Tell "a fitting" or "a call" from "an appointment", which stands for any named event."""
+    name = candidate.name
+    is_event = name.search(SPECIFIC_NOUN) or name.search(DISCUSSION_NOUN)
+    return bool(is_event and INDEFINITE_BEFORE.search(name.get_text_before()))
 
 
 def _is_same_name(candidate: Candidate, title: Title, best: Candidate) -> bool:
@@ -124,6 +137,7 @@ def _list_adjustments(title: Title, best: Candidate, scope: Scope) -> list[Adjus
         Adjustment.SOLE_EVENT: scope.is_sole,
         Adjustment.SHORT_ITEM: len(scope.analysis.sentences) <= MAX_SHORT_SENTENCE_COUNT,
         Adjustment.PRESENTED: bool(best.evidence & PRESENTED_EVIDENCE),
+        Adjustment.BUSINESS: " – " in title.text and " – " not in best.text,
         Adjustment.BROAD_KIND: is_broad(title.text),
         Adjustment.BARE_KIND: is_vague(title.text),
     }

@@ -6,6 +6,7 @@ from collections.abc import Iterator
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.headings import is_heading
+from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.titles.candidates import Candidate
 from letter_calendar.extraction.titles.lines import is_dated_entry
@@ -14,7 +15,9 @@ from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.titles.sources import find_lead, find_time_sentence, list_headlines
 from letter_calendar.extraction.vocabulary import title_cues
 from letter_calendar.extraction.vocabulary.date_cues import FUTURE_WORDS, PAST_WORDS
+from letter_calendar.extraction.vocabulary.event_nouns import TRADE_NOUN
 from letter_calendar.extraction.vocabulary.notices import PERIODICAL
+from letter_calendar.extraction.vocabulary.title_syntax import INDEFINITE_BEFORE
 
 MAX_LEAD_IN_DISTANCE = 2
 MAX_NEAR_DISTANCE = 4
@@ -127,7 +130,16 @@ def _list_distance_evidence(sentence: Sentence, scope: Scope) -> Iterator[Eviden
 def _is_in_lead(sentence: Sentence, scope: Scope) -> bool:
     dated = scope.anchor.sentence
     is_above = sentence.block_index == dated.block_index and sentence.index < dated.index
-    return is_above and sentence.is_prose and dated.is_prose
+    return is_above and sentence.is_prose and dated.is_prose and not _introduces_event(dated)
+
+
+def _introduces_event(dated: Sentence) -> bool:
+    """Whether the date is for "a closing", which no earlier sentence can have named."""
+    return any(
+        INDEFINITE_BEFORE.search(dated.slice_match(noun).get_text_before())
+        for noun in find_event_nouns(dated)
+        if not TRADE_NOUN.fullmatch(noun.group())
+    )
 
 
 def _is_under_date(sentence: Sentence, scope: Scope) -> bool:

@@ -168,7 +168,8 @@ def _is_topic(candidate: Candidate, title: Title) -> bool:
     if Evidence.TOPIC in evidence and evidence & {Evidence.DATE_CLAUSE, Evidence.SUBJECT}:
         return True
     is_named_group = " " in candidate.text and GROUP_NOUN.search(candidate.name.text)
-    if is_named_group and Evidence.DATE_CLAUSE in evidence:
+    is_task = is_evident and Evidence.ACTION in evidence
+    if (is_named_group or is_task) and Evidence.DATE_CLAUSE in evidence:
         return True
     is_part = Evidence.LINE_PART in evidence and candidate.name.may_be_proper
     if Evidence.SUBJECT in evidence and (Evidence.LINE_NAME in evidence or is_part):
@@ -179,7 +180,9 @@ def _is_topic(candidate: Candidate, title: Title) -> bool:
     if not is_evident or Evidence.LIST_INTRODUCTION in evidence:
         return False
     signs = {Evidence.LINE_NAME, Evidence.ECHOES_SUBJECT, Evidence.PROPER_NAME}
-    is_heading = Evidence.OWN_HEADING in evidence and Evidence.ONE_WORD not in evidence
+    is_heading = bool(evidence & {Evidence.OWN_HEADING, Evidence.SECTION_HEADING}) and (
+        Evidence.ONE_WORD not in evidence or is_part
+    )
     return bool(evidence & STATED_EVIDENCE) or is_heading or len(evidence & signs) > 1
 
 

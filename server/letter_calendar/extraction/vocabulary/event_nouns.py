@@ -162,10 +162,13 @@ GOODS = re.compile(
 BROAD_NOUN = compile_terms(r"""
     ceremony, party, fundraiser, festival, tournament, social, outing, brunch, matinee
     afternoon tea
+    planned works?
     (?:breakfast|lunch|dinner|evening|charity|fundraising|networking) (?:event|function)
 """)
 # The opening of a title that only says that something is booked.
-BOOKING_KIND = re.compile(r"(?:appointment|booking|reservation|event)s?(?= at | for | with |\Z)")
+BOOKING_KIND = re.compile(
+    r"(?:new )?(?:appointment|booking|reservation|event)s?(?= at | for | with |\Z)"
+)
 # One of these alone is an occasion to see the writer.
 SOCIAL_NOUN = compile_terms(r"""
     breakfast, brunch, lunch, dinner, supper, coffee, drinks?, beers, pint, curry, catch[ -]?up

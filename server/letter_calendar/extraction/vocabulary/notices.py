@@ -90,7 +90,7 @@ SUFFIX_TERMS = r"""
     (?:time|date|day) (?:and|&) (?:time|date|day|place|venue|location)
     type, cancellation, scheduling, itinerary, voucher, enquiry, sign-?up, roster, rota, tix
     (?:for |on )?(?:mon|tues?|weds?|thu(?:rs?)?|fri|tomm?orr?ow|tonite), happening, continued, soon
-    announced, re-?schedu\w+, and beyond, agenda items
+    in your area, announced, re-?schedu\w+, and beyond, agenda items
     (?:\+|plus) (?:support|special guests?), preponed, brought forward
     (?:time )?(?:window|slot), [x×] ?\d\d?, (?:this|next) wk
     (?:[/&+] |and )?call for \w+s

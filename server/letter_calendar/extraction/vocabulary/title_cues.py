@@ -21,8 +21,9 @@ INTRODUCTION_TERMS = r"""
     (?:don't|do not) (?:forget|miss), reminder (?:of|about|for), tak(?:e|ing) part in
     (?:cancel|postpone|reschedule|move|rearrange|book|schedule|arrange|confirm|attend|announce)
     (?:cancell?|postpon|reschedul|mov|rearrang|book|schedul|arrang|confirm|attend|plann)(?:ed|ing)
-    pencill?ed in(?: for)?, time for, see you (?:\w+ )?(?:at|for), welcome to, registered to attend
+    pencill?ed in(?: for)?, time for, welcome to, registered to attend
     (?:put|popped|added|signed) you (?:\w+ ){0,3}(?:on|to|for), in for, off to see, ready for
+    booked into, trip to see, see(?:ing)? you (?:\w+ )?(?:at|for)
     (?:company|presence) at, (?:fancy|up for), (?:compete|competing|participate|entered) in
 """
 INTRODUCTION = re.compile(rf"\b{join_terms(INTRODUCTION_TERMS)}:? ")

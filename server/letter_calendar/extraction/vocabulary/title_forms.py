@@ -25,7 +25,7 @@ PAPERWORK_HEAD = compile_ending(r"""
     enrol+ment, route, equipment, weather, address, contact, status, availability, deadline
     abstract, bio, biography, (?:description|location|venue|objective|suggestion|invitee)s?
     background, audience, timings, quer(?:y|ies), attendees, prerequisites, announcements?, id
-    notification, name, arrival, application, timing, estimate
+    (?:guide|packet|window|passe)s?, notification, name, arrival, application, timing, estimate
 """)
 # The last word of a name for the people who attend or run an event.
 AUDIENCE_HEAD = compile_ending(r"""

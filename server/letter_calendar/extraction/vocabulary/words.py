@@ -23,7 +23,8 @@ SENTENCE_WORDS = frozenset(
     split_terms("""
         i, we, you, he, she, it, they, me, us, him, them, i'm, i've, i'll, i'd, we're, we've, we'll
         we'd, you're, you've, you'll, you'd, he's, she's, it's, they're, they'll, he'll, she'll
-        that's, there's, here's, let's, it'll, am, is, are, was, were, be, been, being, has, have
+        thats, that's, there's, here's, let's, it'll, am, is, are, was, were, be, been, being, has
+        have
         had, do, does, did, will, would, shall, should, can, could, must, might, won't, can't
         don't, doesn't, isn't, aren't, haven't, hasn't, didn't, cannot, please, thank, thanks
         takes, starts, begins, runs, meets, returns
