@@ -148,7 +148,8 @@ def align_half_days(mentions: list[TimeMention], text: str) -> list[TimeMention]
     ]
     for index in reversed(range(len(aligned) - 1)):
         item, following = aligned[index : index + 2]
-        if item.is_half_day_doubtful and not following.is_half_day_doubtful:
+        is_guess = following.is_half_day_stated and not item.is_half_day_stated
+        if is_guess or (item.is_half_day_doubtful and not following.is_half_day_doubtful):
             aligned[index] = _align(item, following, GAPS_FROM_NEXT, text)
     for index in range(1, len(aligned)):
         previous, item = aligned[index - 1 : index + 1]

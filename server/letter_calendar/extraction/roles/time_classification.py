@@ -29,6 +29,7 @@ MAX_PRELUDE_DISTANCE = 2
 ASSEMBLY_RADIUS = 4
 
 PHRASE_BREAK = re.compile(rf"[,;(|{DATE_MASK}{TIME_MASK}]")
+SUBJECT_BREAK = re.compile(r"[;(]|, (?:the|and|we)\b| and (?:the|we)\b| (?:then|but|so) ")
 # The " 8pm" after the "show" of "Doors 7pm show 8pm", which shows that the cue is not the 7pm's.
 NEXT_TIME = re.compile(rf"(?! for | and )[^,]{{0,12}}{TIME_MASK}")
 # The " (doors 7pm)" of "8pm (doors 7pm)"
@@ -209,7 +210,8 @@ def _read_cue_before(lead: str) -> tuple[TimeRole, str]:
     role = TimeRole[str(cue.lastgroup)]
     if role is TimeRole.END and time_cues.NOT_UNTIL.search(lead):
         return TimeRole.PLAIN, ""
-    if role is TimeRole.START and time_cues.ARRIVAL_SUBJECT.search(lead[: cue.start()]):
+    subject = SUBJECT_BREAK.split(lead[: cue.start()])[-1]
+    if role is TimeRole.START and time_cues.ARRIVAL_SUBJECT.search(subject):
         return TimeRole.ARRIVAL, cue.group()
     # In "the fair returns on Friday at 6pm", the cue is about the day and not the time.
     spans_date = role in {TimeRole.START, TimeRole.ARRIVAL} or time_cues.DATE_SPANNING_CUE.match(

@@ -8,6 +8,7 @@ from letter_calendar.extraction.grammar.time_mention import TimeMention
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.types import TextSpan
 from letter_calendar.extraction.vocabulary.labels import LabelKind
+from letter_calendar.extraction.vocabulary.time_cues import START_VERB
 
 # Refreshments begin at most this long before the main part of an event.
 MAX_PRELUDE_LENGTH = timedelta(minutes=90)
@@ -48,6 +49,10 @@ class ClassifiedTime:
     def is_main(self) -> bool:
         """Whether this can be the time at which an event itself starts."""
         return self.role in {TimeRole.PLAIN, TimeRole.START}
+
+    @property
+    def has_start_verb(self) -> bool:
+        return self.role is TimeRole.START and START_VERB.match(self.cue) is not None
 
     def move_to_range_end(self) -> "ClassifiedTime":
         """Return the time at which the range ends, or this time if it is no range."""

@@ -25,7 +25,7 @@ from letter_calendar.extraction.schedules.running_orders import (
     remove_preparations,
 )
 from letter_calendar.extraction.schedules.schedule import Schedule
-from letter_calendar.extraction.schedules.starts import choose_start, is_attached
+from letter_calendar.extraction.schedules.starts import choose_start, find_stated_start, is_attached
 from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
 from letter_calendar.extraction.vocabulary.time_cues import SEQUEL_WORDS, SOCIAL_WORDS
 
@@ -68,6 +68,7 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
         superseded=superseded,
         is_start_remote=not is_tied,
         is_start_corroborated=_is_repeated(start, others)
+        or _is_stated_in_letter(start, others, scope)
         or (
             scope.is_sole
             and bool(entries)
@@ -95,6 +96,17 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
     return _add_doubts(schedule, start, unexplained, scope)
 
 
+def _is_stated_in_letter(start: ClassifiedTime, others: list[ClassifiedTime], scope: Scope) -> bool:
+    """Whether `start` is the only "begins at", and an arrival or an end shows whose it is."""
+    has_frame = any(
+        is_shortly_before(item, start) or (item.role is TimeRole.END and item.value > start.value)
+        for item in others
+        if item.sentence.index > scope.anchor.sentence.index
+    )
+    stated = find_stated_start([start, *others], scope)
+    return stated is start and scope.is_sole and has_frame
+
+
 def _is_repeated(start: ClassifiedTime, others: list[ClassifiedTime]) -> bool:
     return any(
         item.is_main and item.value == start.value and item.sentence is not start.sentence
@@ -120,6 +132,10 @@ def _add_doubts(
         for item in unexplained
         if item.is_main and not start.value <= item.value < end and _is_rival(item, start, scope)
     ]
+    if _is_stated_in_letter(start, unexplained, scope) or (start.has_start_verb and schedule.end):
+        rivals = [
+            item for item in rivals if item.role is TimeRole.START or not item.sentence.is_prose
+        ]
     is_only_own_time = [item.span for item in scope.anchor.times] == [start.span]
     if schedule.arrival and SOCIAL_WORDS.match(schedule.arrival.cue) and not is_only_own_time:
         rivals.append(schedule.arrival)

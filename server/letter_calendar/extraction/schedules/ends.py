@@ -18,7 +18,11 @@ from letter_calendar.extraction.schedules.lengths import add_length
 from letter_calendar.extraction.schedules.running_orders import find_programme_end
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.schedules.starts import has_event_as_subject
-from letter_calendar.extraction.schedules.subjects import get_subject, refers_to_event
+from letter_calendar.extraction.schedules.subjects import (
+    get_subject,
+    is_bare_event_noun,
+    refers_to_event,
+)
 from letter_calendar.extraction.vocabulary import time_cues
 
 # An end up to this time is on the night after an evening's start.
@@ -103,7 +107,7 @@ def _can_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
         and item.sentence.block_index != start.sentence.block_index
     )
     is_sequel = item.sentence is not start.sentence and time_cues.SEQUEL_WORDS.search(
-        scope.analysis.get_text_before(item.span).rpartition(", and ")[2]
+        scope.analysis.get_text_before(item.span).rpartition(" and ")[2]
     )
     is_unrelated = is_routine or is_sequel or _is_reported(item, start)
     return bool(is_later) and not is_unrelated and _has_end_role(item, start, scope)
@@ -125,7 +129,8 @@ def _has_other_subject(item: ClassifiedTime, scope: Scope) -> bool:
         return False
     lead = lead if is_aside else lead.rpartition(TIME_MASK)[2]
     subject = lead.rsplit(item.cue, 1)[0] if item.cue else ""
-    return WRITER.search(subject) is not None or not refers_to_event(subject, scope)
+    is_event = refers_to_event(subject, scope) or is_bare_event_noun(get_subject(subject))
+    return WRITER.search(subject) is not None or not is_event
 
 
 def may_have_missed_end(
@@ -163,7 +168,11 @@ def _is_range_around(item: ClassifiedTime, start: ClassifiedTime) -> bool:
 
 
 def _may_be_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
-    is_near = abs(item.sentence.index - start.sentence.index) <= MAX_END_DISTANCE
+    distance = item.sentence.index - start.sentence.index
+    is_near = abs(distance) <= MAX_END_DISTANCE
+    # A letter about one event can give its end in any later paragraph.
+    if scope.is_sole and distance > 0 and item.value > start.value and item.cue.startswith("clos"):
+        return item.sentence.search(time_cues.EVENT_SUBJECT) is not None
     is_limit = item.role is TimeRole.UNRELATED and item.cue == "by"
     is_possible = (
         is_limit or item.role in {TimeRole.PLAIN, TimeRole.END}

@@ -13,6 +13,7 @@ from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.schedules.subjects import (
     get_subject,
+    is_bare_event_noun,
     is_other_topic,
     refers_to_event,
 )
@@ -35,6 +36,7 @@ MAX_ABSTRACT_LENGTH = 15
 # What surrounds the length in "Haircut (45 min)" and "Haircut, 1h with Sam".
 FIELD_START = re.compile(r"(?:^|[(|,\t:-] ?)(?:~|about |approx\.? )?\Z")
 FIELD_END = re.compile(r"[ ).]*(?:[^a-z ]|\Z|with |approx|at )")
+TAKING_BEFORE = re.compile(r"\btakes? (?:about |around )?\Z")
 ITEM_NUMBER = re.compile(r"\d\d?[.)] ")
 PLURAL_ENDING = re.compile(r"[^su']s\Z")
 LENGTH_RANGE = re.compile(r"\d+ ?- ?\d")
@@ -62,6 +64,9 @@ def add_length(schedule: Schedule, scope: Scope) -> Schedule:
     is_doubtful = any(item.length != length for item in possible)
     # A possible length that equals the default cannot make the event worse.
     chosen = chosen or (possible[0] if possible and not is_doubtful else None)
+    # The only length that something "takes" is the best guess, although it stays doubtful.
+    taken = [item for item in possible if TAKING_BEFORE.search(analysis.get_text_before(item.span))]
+    chosen = chosen or (taken[0] if len(taken) == 1 and taken[0].length > MIN_LENGTH else None)
     return replace(schedule, duration=chosen, is_end_doubtful=is_doubtful)
 
 
@@ -115,13 +120,17 @@ def _is_stated(duration: DurationMention, scope: Scope) -> bool:
             get_subject(before[: cue.start()]), scope
         )
     cue = length_cues.WEAK_LENGTH_BEFORE.search(before)
-    if not (cue or length_cues.LENGTH_AFTER.match(after)) or not _is_close(duration, scope):
+    if not (cue or length_cues.LENGTH_AFTER.match(after)):
         return False
-    return _names_event(get_subject(before[: cue.start()] if cue else before), scope)
+    subject = get_subject(before[: cue.start()] if cue else before)
+    if is_bare_event_noun(subject) or length_cues.BOOKED_UNIT.search(subject):
+        return True
+    return _is_close(duration, scope) and _names_event(subject, scope)
 
 
 def _names_event(words: str, scope: Scope) -> bool:
-    return refers_to_event(words, scope) or EVENT_NOUN.search(words) is not None
+    is_noun = EVENT_NOUN.search(words) or length_cues.BOOKED_UNIT.search(words)
+    return refers_to_event(words, scope) or is_noun is not None
 
 
 def _is_close(duration: DurationMention, scope: Scope) -> bool:

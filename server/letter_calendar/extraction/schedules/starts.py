@@ -1,9 +1,16 @@
 """Chooses an event's start time."""
 
+from datetime import timedelta
+
 from letter_calendar.extraction.grammar.folding import RECURRENCE_MASK, TIME_MASK
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import list_content_words
-from letter_calendar.extraction.roles.times import ClassifiedTime, TimeRole, is_shortly_before
+from letter_calendar.extraction.roles.times import (
+    ClassifiedTime,
+    TimeRole,
+    is_shortly_before,
+    measure_gap,
+)
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.time_cues import (
     CHECK_IN_CUE,
@@ -16,6 +23,8 @@ from letter_calendar.extraction.vocabulary.time_cues import (
 MAX_PROSE_DISTANCE = 2
 MAX_LINE_DISTANCE = 4
 MAX_CUED_DISTANCE = 6
+MAX_STATED_DISTANCE = 9
+MAX_PRELUDE_LEAD = timedelta(hours=3)
 
 
 def choose_start(
@@ -54,7 +63,24 @@ def choose_start(
         *(item for item in nearby_main if _heads_list(item, scope)),
         *(item for item in own + nearby if _is_last_resort(item, scope)),
     ]
-    return next(iter(by_preference), None)
+    first = next(iter(by_preference), None)
+    stated = find_stated_start(nearby, scope)
+    # In a letter, "maps are on show from 5.30" comes before "the forum starts at 6".
+    is_prelude = first and first.sentence.is_prose and not first.is_labelled
+    if first and stated and is_prelude and first.role is TimeRole.PLAIN:
+        return stated if timedelta() < measure_gap(first, stated) <= MAX_PRELUDE_LEAD else first
+    return first
+
+
+def find_stated_start(times: list[ClassifiedTime], scope: Scope) -> ClassifiedTime | None:
+    """Return the one time shortly below the date that has a verb such as "begins"."""
+    stated = [
+        item
+        for item in times
+        if item.has_start_verb
+        and 0 <= item.sentence.index - scope.anchor.sentence.index <= MAX_STATED_DISTANCE
+    ]
+    return stated[0] if len({item.value for item in stated}) == 1 else None
 
 
 def _follows_arrival(item: ClassifiedTime, arrivals: list[ClassifiedTime]) -> bool:
@@ -92,7 +118,7 @@ def _heads_list(item: ClassifiedTime, scope: Scope) -> bool:
 def _is_last_resort(item: ClassifiedTime, scope: Scope) -> bool:
     """With no other time, "lunch is served at noon" or "we usually meet at 7" gives the start."""
     is_summons = item.cue == "by" and item.sentence.search(SUMMONING_WORDS)
-    is_usable = is_summons or item.cue.startswith(("served", "normally", "usually"))
+    is_usable = is_summons or item.cue.startswith(("served", "normally", "usually", "dismiss"))
     return bool(is_usable) and is_attached(item, scope)
 
 

@@ -6,6 +6,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.vocabulary import time_cues
+from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 
 CLAUSE_BREAK = re.compile(r"[,;(\x01\x02]|\b(?:and|but|so|which)\b")
 SUBJECT_CUES = (time_cues.EVENT_SUBJECT, time_cues.PARTICIPANT_WORDS, time_cues.GENERIC_EVENT_WORDS)
@@ -36,3 +37,9 @@ def is_other_topic(sentence: Sentence, scope: Scope) -> bool:
         return False
     is_named = _has_event_word(set(sentence.list_content_words()), scope)
     return not (is_named or sentence.search(time_cues.GENERIC_EVENT_WORDS))
+
+
+def is_bare_event_noun(subject: str) -> bool:
+    """Tell "the lesson" and "tours", which refer back to the event, from "breakfast club"."""
+    words = list_content_words(subject)
+    return len(words) == 1 and any(map(EVENT_NOUN.match, (words[0], words[0].removesuffix("s"))))

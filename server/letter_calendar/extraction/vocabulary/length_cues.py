@@ -23,14 +23,15 @@ LENGTH_BEFORE = compile_ending(rf"""
     (?:scheduled|booked|blocked?(?: out| off)?|set aside|reserved?|listed|budget)(?: for)?{ROUGHLY}
     (?:yours|(?:table|room|court|lane|hall|pitch)(?: back)?) for{ROUGHLY}
     (?:be|are) (?:out|there|here|with us|down|offline|unavailable) for{ROUGHLY}
-    (?:be|are) (?:in|at) (?:the )?\w+ for{ROUGHLY}, stay(?: for)?{ROUGHLY}
+    (?:be|being|are) (?:in|at) (?:the )?\w+ for{ROUGHLY}, stay(?: for)?{ROUGHLY}
     \x02+\W?(?: \(?for| and (?:will )?\w+ for)?{ROUGHLY}
 """)
 # These give the event's length only close to its date, and after a subject that is the event.
 WEAK_LENGTH_BEFORE = compile_ending(rf"""
     (?:it's|that's|its|is|are){ROUGHLY}, put(?: in| aside)?{ROUGHLY}, needs?{ROUGHLY}
     (?:to|will|\w+'ll|should)(?: only)? (?:be|go)(?: for)?{ROUGHLY}
-    (?:i|we)(?:'ve got| have| have got){ROUGHLY}
+    (?:i|we|you)(?:'ve got| have| have got){ROUGHLY}, is the usual
+    (?:is|are)(?: good| valid)? for{ROUGHLY}, (?:with you|to yourselves) for{ROUGHLY}
 """)
 LENGTH_AFTER = compile_opening(rf"""
     long, in (?:total|length|duration), total, max(?:imum)?, tops, should (?:do|be)
@@ -59,6 +60,8 @@ OTHER_LENGTH_AFTER = compile_opening(
 """,
     separators=" -",
 )
+# What a booking is for, whatever its event is called.
+BOOKED_UNIT = compile_terms("yours, (?:slot|sitting|shift|table|reservation|session|test|exam)s?")
 # What takes time before, after or beside an event.
 ERRAND_WORDS = compile_terms(r"""
     drive, journey, commute, ride (?:there|over), walk (?:from|to|there|back), transfer, travel time

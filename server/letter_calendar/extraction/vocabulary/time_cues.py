@@ -23,6 +23,7 @@ ARRIVAL_TERMS = r"""
     (?<!been )(?<!have )(?<!'ve )(?<!has )(?<!is )set[ -]?up(?! an? )
     (?:^|race |safety )briefing, sign[ -]?on, packet pick[ -]?up, muster, admission from, seating
     weigh[ -]?in
+    unlock\w*, admitted, (?:signed|checked) in, sign \w+ in, (?<!will )(?<!'ll )come(?= at)
     rooms? (?:is|are|will be) (?:available|ready), guests from, players on the \w+
 """
 START_TERMS = r"""
@@ -44,7 +45,8 @@ END_TERMS = r"""
     check[ -]?out, curfew, lands?, dismiss\w+, (?:out|away|out of (?:there|here))(?= by), hard stop
     vacated?, (?:we|will|\w+'ll) stop(?= at| by| around), call it a (?:day|night), breaks? up
     lets? out
-    (?:through|packed up|on your way|out of the \w+|clear the \w+)(?= by)
+    (?:through|packed up|on your way(?: home)?|out(?: of)? the \w+|clear the \w+)(?= by| at)
+    (?<=be )(?:away|off the \w+)(?= by| at), let (?:us|you|them) go, (?:play|\w+ing) stops
     restored
     (?:go|goes|going|runs?|running|continu\w+|last\w*) (?:on |through )?(?:to|through)(?= \Z)
     (?:last|run|go) no later than
@@ -105,9 +107,12 @@ CONTACT_WORDS = compile_terms(r"""
     (?:questions|queries|information|help)\W{1,2}(?:call|phone|ring)
 """)
 # "Registration begins" is about arriving, although its verb is that of a start.
-ARRIVAL_SUBJECT = compile_ending(r"""
-    (?:registration|check[ -]?in|sign[ -]?in|boarding|seating|warm[ -]?ups?|set[ -]?up)(?: will)?
+ARRIVAL_SUBJECT = compile_terms(r"""
+    (?<!after )(?:registration|check[ -]?in|sign[ -]?in|boarding|seating|warm[ -]?ups?|set[ -]?up)
+    (?:may|can) enter
 """)
+# These state the start of their subject, where "leaves" and "show" only suggest one.
+START_VERB = compile_terms(r"start\w*, begin\w*, commenc\w+, kick\w*[ -]?off, under ?way")
 # People disagree about whether an event starts with these or after them.
 SOCIAL_TERMS = r"""
     networking, mingl\w+, sociali[sz]ing, social (?:hour|time), happy hour
@@ -131,7 +136,7 @@ ONLINE_WORDS = compile_terms(r"""
     (?:conference|video|phone) call, virtual (?:event|meeting), dial[ -]in
 """)
 # These give the start itself, unless a later time does.
-ASSEMBLY_CUE = compile_terms(r"meet\w*, gather\w*, (?:show|turn)\w* up, \w+ (?:will )?opens?")
+ASSEMBLY_CUE = compile_terms(r"come, meet\w*, gather\w*, (?:show|turn)\w* up, \w+ (?:will )?opens?")
 DOORS_CUE = compile_terms("doors?, gates?, lobby")
 CHECK_IN_CUE = compile_terms("check[ -]?in, rooms?")
 DEPARTURE_CUE = compile_terms(r"depart\w*, leav\w+")
