@@ -1,6 +1,6 @@
 import pytest
 
-from tests.extraction.emails import extract_event, is_filed, list_codes
+from tests.extraction.emails import extract_event, extract_events, is_filed, list_codes
 
 BOOKING = "You are booked for the lantern workshop on Friday 5 February at 7pm."
 FOOTER = "Larch Studio, 14 Mill Lane, Ripon HG4 1AB"
@@ -37,3 +37,23 @@ def test_venue_with_a_weak_cue_makes_the_senders_address_doubtful():
 
 def test_car_park_does_not_replace_the_senders_address():
     assert extract_booking("Parking is available at Fenwick Market.").location == FOOTER
+
+
+def test_holds_the_address_of_a_head_office():
+    body = f"{BOOKING}\n\nBest wishes,\nAda\n\nLarch Studio Ltd, 14 Mill Lane, Ripon HG4 1AB"
+    event = extract_event(body, subject="Your booking", sender="Larch Studio <a@example.com>")
+    assert "uncertain_location" in list_codes(event)
+
+
+def test_address_below_another_date_makes_the_senders_address_doubtful():
+    body = (
+        f"{BOOKING}\n\nThe parade is on 12 February at 6pm.\n\n"
+        f"We now work at Fenwick Barn, 3 Kiln Road.\n\nBest wishes,\nAda\n\n{FOOTER}"
+    )
+    events = extract_events(body, subject="Your booking", sender="Larch Studio <a@example.com>")
+    assert "uncertain_location" in list_codes(events[0])
+
+
+def test_branch_with_the_senders_name_replaces_the_senders_address():
+    event = extract_booking("It is at Larch Studio, 3 Kiln Road.")
+    assert event.location == "Larch Studio, 3 Kiln Road"

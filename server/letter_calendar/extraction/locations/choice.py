@@ -80,7 +80,10 @@ def measure_absence(candidates: list[Candidate]) -> float:
     """Return the margin of "the item names no place" over all candidates, like `Location.score`."""
     names = (item for item in candidates if not item.has_any(Feature.NAMES_EVENT))
     # An event that is not at its usual place is at another one.
-    has_moved = any(item.has_any(Feature.REJECTED) for item in candidates)
+    has_moved = any(
+        item.has_any(Feature.REJECTED) and not item.has_any(Feature.VENUELESS)
+        for item in candidates
+    )
     return -log((NO_LOCATION_WEIGHT if has_moved else UNLISTED_WEIGHT) + _sum_weights(names))
 
 
@@ -90,7 +93,11 @@ def _is_contested(candidate: Candidate, candidates: list[Candidate], min_score: 
 
 
 def _has_weak_cue(best: Candidate, parts: list[Candidate]) -> bool:
-    if best.has_any(Feature.OTHER_ACTIVITY, Feature.LOOSE_NAME):
+    # A footer with "Ltd" or a post box gives the head office.
+    is_head_office = is_senders_address(best) and best.has_any(Feature.COMPANY)
+    if is_head_office or best.has_any(
+        Feature.OTHER_ACTIVITY, Feature.LOOSE_NAME, Feature.UNCLAIMED
+    ):
         return True
     if len(parts) > 1:
         return False

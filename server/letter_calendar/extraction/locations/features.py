@@ -13,7 +13,7 @@ class Feature(Scorecard):
     LABELLED = 1.5, "the value of a place's label"
     SENDER = -3.5, "the sender's display name"
     ONLINE = -2.0, "a platform, or wording that puts the event online"
-    UNCLAIMED = -1.5, "a labelled place outside the event's text; the candidate's only feature"
+    UNCLAIMED = -1.5, "a labelled place or an address outside the event's own text"
 
     # Its label.
     WHOLE_LABEL = 2.0, '"Where:", unlike "Room:"'

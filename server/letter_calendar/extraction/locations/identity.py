@@ -5,7 +5,11 @@ from difflib import get_close_matches
 
 from letter_calendar.extraction.locations.candidates import Candidate
 from letter_calendar.extraction.locations.features import Feature
-from letter_calendar.extraction.vocabulary.venue_nouns import NOUN_SPELLINGS, VENUE_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import (
+    NOUN_SPELLINGS,
+    STREET_ADDRESS,
+    VENUE_NOUN,
+)
 
 MIN_DISTINCTIVE_LENGTH = 4
 # Two spellings of a word are at least this similar, as `difflib` measures it.
@@ -27,11 +31,21 @@ def is_same_venue(first: Candidate, second: Candidate) -> bool:
         return True
     if first.has_any(Feature.ONLINE) or second.has_any(Feature.ONLINE):
         return first.has_any(Feature.ONLINE) and second.has_any(Feature.ONLINE)
+    if _has_other_street(first, second):
+        return False
     if any(map(ROOM_NUMBER.fullmatch, first.name_words & second.name_words)):
         return True
     pairs = ((first, second), (second, first))
     is_part = any(has_name_of(*pair) or _is_acronym_of(*pair) for pair in pairs)
     return is_part or _is_variant(first, second)
+
+
+def _has_other_street(first: Candidate, second: Candidate) -> bool:
+    """Whether the house numbers differ, as those of a branch and of its head office do."""
+    if not (first.has_any(Feature.ADDRESS) and second.has_any(Feature.ADDRESS)):
+        return False
+    streets = [STREET_ADDRESS.search(item.text.lower()) for item in (first, second)]
+    return len({street.group().split()[0] for street in streets if street}) > 1
 
 
 def _is_acronym_of(candidate: Candidate, other: Candidate) -> bool:

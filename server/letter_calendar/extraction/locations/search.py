@@ -5,7 +5,7 @@ from collections.abc import Iterable, Iterator
 from itertools import islice, takewhile
 
 from letter_calendar.extraction.grouping.scopes import Scope
-from letter_calendar.extraction.layout.nouns import DIGIT, has_street, has_venue_noun
+from letter_calendar.extraction.layout.nouns import DIGIT, has_street, has_venue_noun, is_address
 from letter_calendar.extraction.layout.sentences import Sentence, has_location_label
 from letter_calendar.extraction.locations import premises
 from letter_calendar.extraction.locations.addresses import has_venue_word
@@ -72,6 +72,9 @@ def list_candidates(scope: Scope, time_sentence: Sentence | None) -> list[Candid
     described = [
         add_combinations(item, scope, is_timed) for item in add_agreement(candidates, scope)
     ]
+    best = max(described, key=lambda item: item.score, default=None)
+    if best and best.score > 0 and is_senders_address(best) and not scope.is_sole:
+        described += _find_unclaimed_addresses(scope)
     if all(item.score < Feature.UNCLAIMED.points for item in described):
         described += islice(_find_unclaimed(scope), 1)
     return sorted(described, key=lambda item: -item.score)
@@ -83,6 +86,17 @@ def _find_unclaimed(scope: Scope) -> Iterator[Candidate]:
         for item in [] if sentence.is_signature else _read_sentence(sentence, False, scope):
             if item.has_any(Feature.WHOLE_LABEL) and not item.has_any(Feature.OWN_ADDRESS):
                 yield Candidate(item.text, item.excerpt, frozenset({Feature.UNCLAIMED}))
+
+
+def _find_unclaimed_addresses(scope: Scope) -> Iterator[Candidate]:
+    """Yield the addresses in prose that went to another date, and can be this event's too."""
+    own_indexes = {item.index for item in scope.sentences}
+    for sentence in scope.analysis.list_below(scope.anchor.sentence, OUTER_RADIUS):
+        is_undated = sentence.is_prose and not (sentence.has_date or sentence.index in own_indexes)
+        if is_undated and is_address(sentence):
+            for item in _read_sentence(sentence, False, scope):
+                if item.has_any(Feature.ADDRESS):
+                    yield item.add_features({Feature.UNCLAIMED})
 
 
 def _merge_address_lines(candidates: Iterable[Candidate]) -> Iterator[Candidate]:
