@@ -18,7 +18,13 @@ PLACING_FEATURES = (
     Feature.OWN_CLAUSE,
 )
 # With one of these, a candidate is a place of its own, and not "the back" or a town.
-VENUE_FEATURES = (Feature.NAMED_VENUE, Feature.ADDRESS, Feature.STREET, Feature.CONTINUED)
+VENUE_FEATURES = (
+    Feature.NAMED_VENUE,
+    Feature.ADDRESS,
+    Feature.STREET,
+    Feature.CONTINUED,
+    Feature.FAMILIAR,
+)
 # A room is usually one of the sender's. With one of these, it is still where the event is.
 ROOM_FEATURES = (Feature.OWN_CLAUSE, Feature.TIME_SENTENCE, Feature.HELD)
 # With one of these, the text names a candidate for another purpose.
