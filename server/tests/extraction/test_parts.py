@@ -1,6 +1,6 @@
 import pytest
 
-from tests.extraction.emails import extract_event, is_filed, list_codes
+from tests.extraction.emails import extract_event, is_filed, list_codes, parse_moment
 
 FAIR = "The book fair is on Friday 5 February at 4pm in the Town Hall."
 CLINIC = "The flu clinic is on Friday 5 February from 9am to 1pm in the Town Hall."
@@ -42,9 +42,9 @@ def test_holds_an_entry_window_that_is_shorter_than_the_visit():
     assert "uncertain_end" in list_codes(extract_event(body))
 
 
-def test_holds_an_event_with_a_collection_on_the_next_day():
+def test_collection_on_the_next_day_ends_the_event():
     body = "The sleepover is on Friday 5 February at 6pm in the Town Hall. Pick up is 9am Saturday."
-    assert "uncertain_end" in list_codes(extract_event(body))
+    assert extract_event(body).end == parse_moment("2027-02-06 09:00")
 
 
 def test_holds_an_event_that_takes_several_days():

@@ -10,12 +10,18 @@ PARAGRAPH_RADIUS = 3
 
 
 def list_asides(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
-    """Return the untimed dates in prose, if the subject gives the date of one other event."""
+    """Return the untimed dates in prose, if the message is about one other event.
+
+    That event has its date in the subject, or is first and timed while all others are asides.
+    """
     topics = [
         anchor
         for anchor in anchors
         if any(item.sentence.is_subject for item in (anchor, *anchor.repeats))
     ]
+    is_first_timed = any(anchor.times for anchor in anchors[:1])
+    if not topics and is_first_timed and all(_is_aside(item, analysis) for item in anchors[1:]):
+        return anchors[1:]
     if len(topics) != 1:
         return []
     return [item for item in anchors if item is not topics[0] and _is_aside(item, analysis)]

@@ -19,6 +19,10 @@ from letter_calendar.extraction.vocabulary.time_cues import START_END_CUES
 MAX_DAY_COUNT = 31
 MAX_PROSE_DAY_COUNT = 7
 MAX_SENTENCE_DISTANCE = 4
+# A letter can close with the end of its event.
+MAX_LETTER_DISTANCE = 20
+# A bare weekday ends an event of at most this many nights.
+MAX_WEEKEND_DAY_COUNT = 4
 # In a booking's form, an address and notes can stand between the two dates.
 MAX_FIELD_DISTANCE = 9
 # The label of a date is at most this many lines above it.
@@ -26,6 +30,7 @@ MAX_LABEL_DISTANCE = 2
 # More words than "Event end date" before a date describe an event of its own.
 MAX_LEAD_WORD_COUNT = 3
 
+CONJUNCTION = re.compile(r", | and | but ")
 # The " 9am until the afternoon of " between two dates, which can be on lines of their own
 RANGE_LINK = re.compile(
     rf"(?:,? (?:at )?{TIME_MASK}+)?\s{{1,4}}(?:(?:- )?to(?: -)?|until|through|(?<=\n)-)\s{{1,4}}"
@@ -35,23 +40,52 @@ RANGE_LINK = re.compile(
 
 def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
     remaining: list[Anchor] = []
+    event_index: int | None = None
     for anchor in anchors:
-        start = remaining[-1] if remaining else None
-        end = _move_weekday_after(anchor, start) if start else anchor
-        if start and (
-            is_next_day(start, end, analysis)
-            or (_can_end(start, end) and _has_end_date_cue(start, end, analysis))
-        ):
+        if remaining and (end := _read_end(remaining[-1], anchor, analysis)):
+            start = remaining[-1]
             remaining[-1] = replace(start, end=end, date=replace(start.date, role=DateRole.EVENT))
+        elif event_index is not None and (end := _read_closing(remaining[event_index], anchor)):
+            remaining[event_index] = replace(remaining[event_index], end=end)
         else:
+            if anchor.date.role is DateRole.EVENT and anchor.mention.is_calendar_date:
+                event_index = len(remaining)
             remaining.append(anchor)
     return remaining
 
 
-def _move_weekday_after(anchor: Anchor, start: Anchor) -> Anchor:
+def _read_end(start: Anchor, anchor: Anchor, analysis: Analysis) -> Anchor | None:
+    """Read `anchor` as the end of `start`, which is the date directly before it."""
+    is_open = anchor.mention.expression.is_bare_weekday and anchor.sentence is start.sentence
+    end = _move_weekday(anchor, start) if is_open else anchor
+    is_cued = _can_end(start, end) and _has_end_date_cue(start, end, analysis)
+    return end if is_cued or is_next_day(start, end, analysis) else None
+
+
+def _read_closing(start: Anchor, anchor: Anchor) -> Anchor | None:
+    """Read a later paragraph's "Pick up is on the Sunday at 2pm" as the end of `start`."""
+    sentence = anchor.sentence
+    distance = sentence.index - start.sentence.index
+    if start.last_date or not (anchor.times and 0 < distance <= MAX_LETTER_DISTANCE):
+        return None
+    lead = anchor.clause.slice(end=anchor.mention.span.start)
+    cue = lead.search(date_cues.CLOSING_WORDS)
+    if not cue or anchor.date.role is not DateRole.EVENT or anchor.date.is_new_value:
+        return None
+    # "The session ends" has the subject of "Session 2 begins", and "prizes are collected" has not.
+    subject = CONJUNCTION.split(lead.slice(end=cue.start()).text)[-1]
+    subject_words = set(list_content_words(subject))
+    if not subject_words <= set(start.clause.list_content_words()):
+        return None
+    if anchor.mention.expression.is_bare_weekday:
+        end = _move_weekday(anchor, start)
+        return end if 0 < _count_days(start, end) <= MAX_WEEKEND_DAY_COUNT else None
+    is_stay = subject_words and not lead.search(date_cues.TERM_WORDS)
+    return anchor if is_stay and 0 < _count_days(start, anchor) <= MAX_DAY_COUNT else None
+
+
+def _move_weekday(anchor: Anchor, start: Anchor) -> Anchor:
     """In "drop off on 23 October, pick up on Sunday", the Sunday is the one after the 23rd."""
-    if not anchor.mention.expression.is_bare_weekday or anchor.sentence is not start.sentence:
-        return anchor
     day = start.mention.first_date + timedelta(days=_count_days(start, anchor) % 7)
     mention = replace(anchor.mention, first_date=day)
     return replace(anchor, date=replace(anchor.date, mention=mention))

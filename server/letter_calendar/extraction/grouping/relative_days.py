@@ -1,5 +1,7 @@
 """Decides whether a word such as "Friday" or "today" dates an event."""
 
+import re
+
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.names import read_name
@@ -22,6 +24,11 @@ MAX_BODY_TIME_DISTANCE = 15
 OPENING_SENTENCE_COUNT = 3
 # In "the seminar is today", the noun is among this many words before the date.
 NOUN_WORD_DISTANCE = 3
+# A footer's opening hours are at most this many lines below its address.
+MAX_ADDRESS_DISTANCE = 2
+
+# The "14 Oak S" of "14 Oak Street"
+STREET_NUMBER = re.compile(r"\b\d{1,5} [A-Z]\w{1,20} [A-Z]")
 
 
 def is_relative_event(
@@ -33,6 +40,9 @@ def is_relative_event(
     # A signature can list working days, but "tomorrow 7pm" below a sign-off is a postscript.
     is_postscript = not stated.is_bare_weekday and _has_event_time(anchor.times)
     if is_indefinite or (sentence.is_signature and not is_postscript):
+        return False
+    is_weekday = stated.weekday is not None and not stated.has_day
+    if is_weekday and _has_calendar_date(selected) and _is_in_footer(sentence, analysis):
         return False
     if anchor.date.is_new_value or find_change(sentence, anchor.clause):
         return True
@@ -76,6 +86,17 @@ def _is_untimed_event(
     if any(_gives_time(item, times) for item in following):
         return True
     return is_ahead and not selected and _is_named(anchor, analysis)
+
+
+def _is_in_footer(sentence: Sentence, analysis: Analysis) -> bool:
+    """Whether this line is in the last block, with or below the sender's street address."""
+    if sentence.is_prose or sentence.block_index != analysis.sentences[-1].block_index:
+        return False
+    lines = [sentence, *analysis.list_above(sentence, MAX_ADDRESS_DISTANCE)]
+    return any(
+        line.block_index == sentence.block_index and STREET_NUMBER.search(line.original)
+        for line in lines
+    )
 
 
 def _has_calendar_date(anchors: list[Anchor]) -> bool:

@@ -17,7 +17,7 @@ STAMP_BEFORE = compile_ending(r"""
     born(?: on)?(?: or \w+)?, d\.?o\.?b\.?, as (?:of|at)
     since(?: about| around)?(?: \x02+)?, (?:posted|sent|submitted|created) ?by\b[^\x01)]{0,40} on
     (?<!\x03 )effective(?: from| on| date)?
-    (?:billing|statement|cover|policy|service|the) period, lapses(?: on)?
+    (?:billing|statement|cover|policy|service|the) period, (?:lapses|runs out)(?: on)?
     expir\w+(?: on)?, renews?(?: on)?
     valid (?:until|till|to|through|thru|from|on \w+)
     week (?:of|commencing|beginning|ending|starting), w/[ceb], on sale(?: from| on)?
@@ -41,7 +41,8 @@ RUBBER_STAMP_BEFORE = compile_ending("paid, posted, received, printed")
 # A sentence about money or an account, whose date nobody attends.
 ACCOUNT_WORDS = compile_terms(r"""
     direct debit, auto-?pay, (?:will|to) be (?:charged|billed|debited|taken from|collected from)
-    subscription, auto-?renew\w*, will renew, renews, your (?:free )?(?:bill|statement|plan|trial)
+    subscription, auto-?renew\w*, will renew, renews(?! th)
+    your (?:free )?(?:bill|statement|plan|trial)
     interest rate, prices? (?:will )?(?:rise|increase|change|go up|begin|start|apply)
     terms of (?:service|use), your password, (?:new|recent) sign-?in, (?:sign|log)-?in attempt
     (?:rewards?|bonus|loyalty|your|\d+) points, cancellation (?:costs?|fees?|charges?|penalty)
@@ -195,6 +196,11 @@ END_VERB = r"(?:finish\w*|ends?|ending|return\w*|re-?open\w*|back|check(?:ing)?[
 END_DATE_BEFORE = compile_ending(rf"""
     (?:to|until|till|through|thru|-)(?: \x02+)?(?: on)?
     {END_VERB}(?: date| time)?(?: to \w+)?(?: is| at| by| around)?(?: \x02+)?(?: on)?
+""")
+# Before a date and a time, these tell when a stay or a camp is over.
+CLOSING_WORDS = compile_terms(r"""
+    finish\w*, ends?, concludes?, check[ -]?out
+    (?:pick(?:ed)?[ -]?up|collect\w*)(?= (?:is|will|at|on|from|by)\b|:)
 """)
 # After one of these, "return" is a second journey and not the end of the first.
 OUTWARD_LEG = compile_terms("outward, outbound, out, departing flight, flight, train")

@@ -81,6 +81,7 @@ ATTENDANCE_WORDS = compile_terms(r"""
 # The date explains why something else happens: "because of the holiday on".
 REASON_BEFORE = compile_ending(r"""
     (?:because|due to|owing to|since|now that|in observance of)\b[^,.\x01]{0,60}
+    (?:won't|will not) be (?:in|here|available)(?: on)?
     (?:is|am|i'm|be) (?:away|travell?ing|on (?:an? )?(?:leave|course|holiday))\b[^,.]{0,30}
 """)
 # A third party's words or deeds, as the news tells them.
