@@ -63,8 +63,7 @@ def add_agreement(candidates: list[Candidate], scope: Scope) -> Iterator[Candida
             or _precedes_venue(candidate, candidates),
             Feature.REPEATED: name_counts[words] > 1,
         }
-        is_organizer = words <= sender_words or candidate.has_any(*ORGANIZER_FEATURES)
-        if is_organizer and not _is_labelled_address(candidate):
+        if words <= sender_words or candidate.has_any(*ORGANIZER_FEATURES):
             conditions |= _describe_premises(candidate, sender_words, scope)
         elif candidate.has_all(Feature.LABELLED, Feature.TRIP):
             # A taxi or a removal starts at the reader's address, and not at its destination.
@@ -78,6 +77,7 @@ def _describe_premises(
     """Tell whether the event is at `candidate`, which is the sender or its stationery."""
     first, visit = scope.analysis.sentences[0], premises.describe_visit(scope)
     is_booking = visit is Feature.BOOKING
+    is_elsewhere = visit is Feature.OFF_PREMISES and not _is_labelled_address(candidate)
     is_in_sender = candidate.name_words <= sender_words and not candidate.has_any(Feature.SENDER)
     return {
         Feature.IN_SENDER: is_in_sender,
@@ -86,9 +86,8 @@ def _describe_premises(
         and PREMISES_NOUN.search(candidate.text.lower()),
         Feature.BOOKING: is_booking,
         Feature.BOOKING_SUBJECT: is_booking and first.is_subject and first.search(BOOKING_WORDS),
-        Feature.OFF_PREMISES: visit is Feature.OFF_PREMISES,
-        Feature.OFF_PREMISES_EVENT: visit is Feature.OFF_PREMISES
-        and premises.is_off_premises_event(scope),
+        Feature.OFF_PREMISES: is_elsewhere,
+        Feature.OFF_PREMISES_EVENT: is_elsewhere and premises.is_off_premises_event(scope),
     }
 
 
