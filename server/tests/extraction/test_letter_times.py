@@ -34,6 +34,7 @@ def test_only_stated_start_between_an_arrival_and_an_end_is_certain():
         "Lessons end at 11.30.",
         "You'll be on your way home at 11.30.",
         "Lessons are 90 minutes.",
+        "Lessons are one hour and thirty minutes.",
         "Each slot is an hour and a half.",
     ],
 )
@@ -53,3 +54,22 @@ def test_dismissal_is_the_time_of_an_early_release():
     event = extract_event("3 March is an early release day. Pupils are dismissed at 12:15pm.")
 
     assert event.start.time() == time(12, 15)
+
+
+def test_close_in_an_address_is_no_verb():
+    event = extract_event("The survey is on 3 March. We come to 4 Ash Close between 8am and 1pm.")
+
+    assert event.start.time() == time(8)
+
+
+def test_parking_hours_in_a_later_paragraph_are_not_the_end():
+    parking = "Our yard is small, and the street is metered until 6.30pm."
+    event = extract_event(f"{LESSON} It starts at 10am.\n\n{FILLER} {FILLER}\n\n{parking}")
+
+    assert event.end is None
+
+
+def test_doors_that_open_from_a_time_are_no_opening_hours():
+    event = extract_event(f"{LESSON} It will begin at 2pm, with doors open from 1:30.")
+
+    assert event.start.time() == time(14)

@@ -31,7 +31,7 @@ FRACTION = join_terms(FRACTION_MINUTES)
 # The "60-" of "60-90 minutes", of which the calendar takes the longer
 LOWER_BOUND = rf"(?:(?:\d\d?(?:\.\d)?|{CARDINAL})(?: ?- ?(?=\d)| to | or ))"
 # The "15" of "2 hrs 15 min" or "2 hrs 15"
-EXTRA_MINUTES = rf"(?P<extra>\d\d?)(?: ?(?:{MINUTE_UNIT}|m)|(?<=[1-5][05])(?![:.]\d))"
+EXTRA_MINUTES = rf"(?P<extra>\d\d?|{CARDINAL})(?: ?(?:{MINUTE_UNIT}|m)|(?<=[1-5][05])(?![:.]\d))"
 # Only after a label are "01:30" and "90m" lengths.
 LABELLED_LENGTH = (
     r"(?:(?<=duration:[ \t])|(?<=duration[ \t])|(?<=length: ))"
@@ -71,5 +71,5 @@ def _read_length(match: re.Match[str]) -> timedelta:
     hours, fraction = match["hours"], match["fraction"] or match["trailing_fraction"]
     return timedelta(
         hours=float(hours) if hours[0].isdigit() else parse_number(hours),
-        minutes=FRACTION_MINUTES.get(fraction, 0) + int(match["extra"] or 0),
+        minutes=FRACTION_MINUTES.get(fraction, 0) + parse_number(match["extra"] or "0"),
     )

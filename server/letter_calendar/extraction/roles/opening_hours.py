@@ -3,7 +3,7 @@
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.vocabulary.date_cues import OPENING_HOURS, WEEKDAY_RANGE
-from letter_calendar.extraction.vocabulary.time_cues import EVENT_HOURS_OPENING
+from letter_calendar.extraction.vocabulary.time_cues import EVENT_HOURS_OPENING, EVENT_OPENING
 
 # One line for each day of the week.
 MAX_LIST_LENGTH = 7
@@ -24,7 +24,7 @@ def _qualifies_date_above(sentence: Sentence, analysis: Analysis) -> bool:
 
 def is_about_opening_hours(sentence: Sentence, analysis: Analysis) -> bool:
     """Whether the sentence, or the heading of the list that it is in, gives opening hours."""
-    if _qualifies_date_above(sentence, analysis):
+    if _qualifies_date_above(sentence, analysis) or sentence.search(EVENT_OPENING):
         return False
     if WEEKDAY_RANGE.search(sentence.folded) or OPENING_HOURS.search(sentence.folded):
         return True

@@ -29,6 +29,8 @@ MAX_PRELUDE_DISTANCE = 2
 ASSEMBLY_RADIUS = 4
 
 PHRASE_BREAK = re.compile(rf"[,;(|{DATE_MASK}{TIME_MASK}]")
+# The "close" of "27 Larch Close" is no verb.
+STREET_CLOSE = re.compile(r"\d[a-z]?,? (?!we |will )[a-z']{3,15} close\b")
 SUBJECT_BREAK = re.compile(r"[;(]|, (?:the|and|we)\b| and (?:the|we)\b| (?:then|but|so) ")
 # The " 8pm" after the "show" of "Doors 7pm show 8pm", which shows that the cue is not the 7pm's.
 NEXT_TIME = re.compile(rf"(?! for | and )[^,]{{0,12}}{TIME_MASK}")
@@ -202,6 +204,7 @@ def _has_end_cue(before: str) -> bool:
 
 
 def _read_cue_before(lead: str) -> tuple[TimeRole, str]:
+    lead = STREET_CLOSE.sub("", lead)
     cues = list(time_cues.TIME_CUE.finditer(lead))
     if not cues:
         limit = time_cues.LIMIT_BEFORE.search(lead)

@@ -97,11 +97,12 @@ def choose_schedule(scope: Scope, times: list[ClassifiedTime]) -> Schedule:
 
 
 def _is_stated_in_letter(start: ClassifiedTime, others: list[ClassifiedTime], scope: Scope) -> bool:
-    """Whether `start` is the only "begins at", and an arrival or an end shows whose it is."""
+    """Whether `start` is the only stated start, and an arrival or an end shows whose it is."""
     has_frame = any(
         is_shortly_before(item, start) or (item.role is TimeRole.END and item.value > start.value)
         for item in others
         if item.sentence.index > scope.anchor.sentence.index
+        if start.role is TimeRole.START or item.sentence is not start.sentence
     )
     stated = find_stated_start([start, *others], scope)
     return stated is start and scope.is_sole and has_frame

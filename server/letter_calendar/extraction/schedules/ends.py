@@ -129,6 +129,7 @@ def _has_other_subject(item: ClassifiedTime, scope: Scope) -> bool:
         return False
     lead = lead if is_aside else lead.rpartition(TIME_MASK)[2]
     subject = lead.rsplit(item.cue, 1)[0] if item.cue else ""
+    subject = subject if is_near_main or is_aside else get_subject(subject)
     is_event = refers_to_event(subject, scope) or is_bare_event_noun(get_subject(subject))
     return WRITER.search(subject) is not None or not is_event
 
@@ -171,8 +172,13 @@ def _may_be_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bo
     distance = item.sentence.index - start.sentence.index
     is_near = abs(distance) <= MAX_END_DISTANCE
     # A letter about one event can give its end in any later paragraph.
-    if scope.is_sole and distance > 0 and item.value > start.value and item.cue.startswith("clos"):
-        return item.sentence.search(time_cues.EVENT_SUBJECT) is not None
+    is_later = distance > 0 and _move_after(item, start).value > start.value
+    if scope.is_sole and is_later and item.role is TimeRole.UNRELATED and item.cue:
+        subjects = (time_cues.EVENT_SUBJECT, time_cues.GENERIC_EVENT_WORDS)
+        if item.sentence.search(time_cues.CLOSING_ENTRY) and any(
+            map(item.sentence.search, subjects)
+        ):
+            return True
     is_limit = item.role is TimeRole.UNRELATED and item.cue == "by"
     is_possible = (
         is_limit or item.role in {TimeRole.PLAIN, TimeRole.END}

@@ -63,23 +63,26 @@ def choose_start(
         *(item for item in nearby_main if _heads_list(item, scope)),
         *(item for item in own + nearby if _is_last_resort(item, scope)),
     ]
-    first = next(iter(by_preference), None)
-    stated = find_stated_start(nearby, scope)
-    # In a letter, "maps are on show from 5.30" comes before "the forum starts at 6".
-    is_prelude = first and first.sentence.is_prose and not first.is_labelled
-    if first and stated and is_prelude and first.role is TimeRole.PLAIN:
-        return stated if timedelta() < measure_gap(first, stated) <= MAX_PRELUDE_LEAD else first
+    if not by_preference:
+        return None
+    first, stated = by_preference[0], find_stated_start(nearby, scope)
+    # In a letter, "maps are on display from 5.30" comes before "the forum starts at 6".
+    is_prelude = first.sentence.is_prose and not first.is_labelled and first.role is TimeRole.PLAIN
+    if stated and is_prelude and timedelta() < measure_gap(first, stated) <= MAX_PRELUDE_LEAD:
+        return stated if stated.has_start_verb else first
     return first
 
 
 def find_stated_start(times: list[ClassifiedTime], scope: Scope) -> ClassifiedTime | None:
     """Return the one time shortly below the date that has a verb such as "begins"."""
-    stated = [
+    below = [
         item
         for item in times
-        if item.has_start_verb
-        and 0 <= item.sentence.index - scope.anchor.sentence.index <= MAX_STATED_DISTANCE
+        if 0 <= item.sentence.index - scope.anchor.sentence.index <= MAX_STATED_DISTANCE
     ]
+    stated = [item for item in below if item.has_start_verb]
+    # With no such verb, one time that can be a start is enough.
+    stated = stated or [item for item in below if item.is_main]
     return stated[0] if len({item.value for item in stated}) == 1 else None
 
 

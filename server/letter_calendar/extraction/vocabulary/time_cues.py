@@ -28,7 +28,7 @@ ARRIVAL_TERMS = r"""
 """
 START_TERMS = r"""
     start\w*, begin\w*, commenc\w+, kick(?:s|ing)?[ -]?off, ko, k\.o, depart\w*, leav(?:es?|ing)
-    show ?time, show, under ?way, curtain, first (?:pitch|whistle|race|question), tee
+    show ?time, (?<!on )show, under ?way, curtain, first (?:pitch|whistle|race|question|heat), tee
     tip[ -]?off, face[ -]?off, throw[ -]?in, appointment, performance, ceremony, on stage
     push[ -]?back, set(?:s|ting)? (?:off|out), call(?:ed)? to order, convenes?, shotgun, bell time
 """
@@ -101,6 +101,8 @@ EVENT_HOURS_OPENING = compile_opening(r"""
     hours
     (?:the )?(?:stalls|polls|polling stations?|gardens?|fair|show|market|sale) (?:is|are) open
 """)
+# With these, "open" is about an event.
+EVENT_OPENING = compile_terms("(?:doors|gates) open from, opens? with")
 # With a range of times and no date, these give the hours in which somebody answers.
 CONTACT_WORDS = compile_terms(r"""
     (?:please|or|to) (?:call|phone|ring|telephone|contact), week ?days, working days, enquiries
