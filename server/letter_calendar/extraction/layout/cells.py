@@ -7,11 +7,13 @@ from dataclasses import dataclass
 from letter_calendar.extraction.layout.excerpts import WORD, Excerpt
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.labels import (
+    AMBIGUOUS_LOCATION_LABELS,
     LOCATION_SYMBOLS,
     MEETING_LABEL,
     LabelKind,
     classify_label,
 )
+from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
 from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
 # Labels are looked for only this far into a line, which bounds the work per line.
@@ -20,7 +22,9 @@ SEPARATORS = " \t:?|=#]-"
 
 # A line without its indentation.
 LINE = re.compile(r"[^\n ][^\n]*")
-LOCATION_SYMBOL = re.compile(f"[{LOCATION_SYMBOLS}](?= {{0,2}}\\w)")
+# Within a line, a symbol other than the map pin is decoration.
+LOCATION_SYMBOL = re.compile(rf"(?:📍|(?<![^\n\t])[{LOCATION_SYMBOLS}])(?= {{0,2}}\w)")
+DIGIT = re.compile(r"\d")
 # A word or a mask, which a rule of dashes lacks.
 CONTENT = re.compile(r"[\w\x00-\x03]")
 LEADING_MENTION = re.compile(r"[\x01\x02]")
@@ -86,11 +90,20 @@ def _strip_label(text: str) -> str:
 def _create_cell(value: Excerpt, label: str) -> Cell:
     """The value decides what "Pick-up" is, and a date or a time is no title."""
     kind = classify_label(label) if label else None
-    if label and MEETING_LABEL.fullmatch(label) and not (value.has_date or value.has_time):
+    if label and MEETING_LABEL.fullmatch(label) and _can_be_location(value):
         return Cell(value, label, LabelKind.LOCATION)
+    if label in AMBIGUOUS_LOCATION_LABELS and not _can_be_location(value):
+        return Cell(value, label, LabelKind.OTHER)
     if kind is LabelKind.TITLE and value.match(LEADING_MENTION):
         return Cell(value)
     return Cell(value, label, kind)
+
+
+def _can_be_location(value: Excerpt) -> bool:
+    """Unlike "parents only", a location has a capital, a number or a venue noun."""
+    if value.has_date or value.has_time:
+        return False
+    return not value.original.islower() or bool(value.search(VENUE_NOUN) or value.search(DIGIT))
 
 
 def _is_value(line: Excerpt) -> bool:

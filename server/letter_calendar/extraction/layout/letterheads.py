@@ -1,8 +1,10 @@
 """Marks the sender's name, address and opening hours at the end of a letter."""
 
+import re
 from dataclasses import replace
 
 from letter_calendar.extraction.grammar.date_ranges import DateMention
+from letter_calendar.extraction.grammar.vocabulary import WEEKDAY
 from letter_calendar.extraction.layout.excerpts import find_word_texts
 from letter_calendar.extraction.layout.sentences import Sentence, has_location_label
 from letter_calendar.extraction.patterns import compile_terms
@@ -14,6 +16,7 @@ MAX_SENTENCE_COUNT = 8
 MIN_PROSE_COUNT = 4
 
 HOURS_WORDS = compile_terms(r"hours, (?<!doors )open(?:ing)?, daily, weekdays, office, reception")
+WEEKDAY_NAME = re.compile(rf"\b{WEEKDAY}s?\b")
 
 
 def mark_letterhead(sentences: list[Sentence], dates: list[DateMention]) -> list[Sentence]:
@@ -42,8 +45,14 @@ def _find_start(sentences: list[Sentence], dates: list[DateMention]) -> int:
         item.block_index > address.block_index and item.is_prose and not item.is_boilerplate
         for item in sentences[address.index :]
     )
-    is_timed = first.has_time and not first.search(HOURS_WORDS)
+    timed = next((item for item in sentences[first.index :] if item.has_time), None)
+    is_timed = timed is not None and not _states_opening_hours(timed)
     return len(sentences) if is_detail or has_later_text or is_timed else first.index
+
+
+def _states_opening_hours(sentence: Sentence) -> bool:
+    """Unlike "Doors 6pm", opening hours have a label or their weekdays."""
+    return bool(sentence.search(HOURS_WORDS) or WEEKDAY_NAME.search(sentence.folded))
 
 
 def _is_address_line(sentence: Sentence) -> bool:

@@ -161,6 +161,9 @@ def _read_notes_table(lines: list[str], index: int) -> Opening | None:
     if table is None:
         return None
     stamp = STAMP_DATE.search("\n".join([*lines[max(0, index - 3) : index], table.group()]))
+    # Without a timestamp, text before "to:" is prose: "Reply to: Jo, cc: Al, subject: Quiz".
+    if stamp is None and not HEADER_LINE.match(lines[index]) and lines[index].lower() != "to":
+        return None
     headers = {"subject": table["subject"].strip(), "date": stamp.group() if stamp else ""}
     return Opening(index + table.group().count("\n") + 1, headers)
 

@@ -10,6 +10,7 @@ from letter_calendar.extraction.reading.plain_text import (
     repair_paragraphs,
     split_quote_prefix,
 )
+from letter_calendar.extraction.vocabulary.words import SENTENCE_WORDS
 
 # A longer text above a block of headers is a message of its own.
 MAX_NOTE_LENGTH = 120
@@ -106,10 +107,16 @@ def _read_quote_depths(lines: list[str]) -> list[tuple[int, str]]:
     result: list[tuple[int, str]] = []
     open_depth = 0
     for depth, text in map(split_quote_prefix, lines):
-        result.append((max(depth, open_depth) if text else depth, text))
+        is_overflow = bool(text) and not _starts_sentence(text)
+        result.append((max(depth, open_depth) if is_overflow else depth, text))
         is_open = len(text) >= MIN_WRAPPED_LENGTH and (text[-1].isalnum() or text[-1] == ",")
         open_depth = result[-1][0] if is_open and " " in text else 0
     return result
+
+
+def _starts_sentence(line: str) -> bool:
+    """Whether `line` opens like an inline answer: "We are away"."""
+    return line[0].isupper() and line.partition(" ")[0].lower() in SENTENCE_WORDS
 
 
 def _has_run_on_headers(line: str) -> bool:

@@ -30,7 +30,7 @@ UNBOOKED_WORDS = compile_terms(r"""
     still (?:interested|thinking|looking), your (?:recent |saved )?search
     (?<!please )quot(?:e|ation)(?! your| this| the| it| when), your (?:\w+ )?[ei]nquiry
     wait(?:ing)?[ -]?list(?:ed)?, (?:on|status:?) stand-?by, on hold, stand-?by (?:list|tickets?)
-    in your (?:basket|cart)
+    (?:travell?ing|flying) stand-?by, in your (?:basket|cart)
     (?:not|\w+n't|nothing(?: is| has)?) (?:yet )?(?:been |an? )?(?:booked|confirmed|ticketed)
     (?:not|\w+n't) (?:yet )?(?:purchased|paid for|finali[sz]ed), option (?:\d|[ab]|one|two)
     (?:proposed|suggested|possible|draft) (?:flight|train|itinerar|schedule|trip|hotel)\w*

@@ -101,6 +101,8 @@ ROUTE_KINDS = {LabelKind.ORIGIN, LabelKind.DESTINATION}
 LOOSE_LABELS = {"type", "description", "reason", "purpose"}
 # Labels of a date or a time that can also have a location as their value.
 MEETING_LABEL = re.compile(rf"pick[ -]?up|meet|start|{WHEN_AND_WHERE}")
+# Labels of kind LOCATION whose value can be a remark: "Car park: free after six".
+AMBIGUOUS_LOCATION_LABELS = {"car park", "space"}
 LOCATION_SYMBOLS = "📍🏠🏢🏫📌"
 
 
