@@ -88,3 +88,19 @@ def test_holds_the_address_of_an_employer_in_a_signature():
     signature = "Ada Keane\nOffice Manager\nSuite 40, 14 Mill Lane, Ripon, WI 54971"
     event = extract_event(f"Your appointment is on {WHEN}\n{signature}")
     assert "uncertain_location" in list_codes(event)
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        f"{QUIZ}. I bought the prizes at Elm Bakery.",
+        f"{QUIZ}. Our host trained at Larch College Hospital.",
+        f"Talk by Ada Keane, Ripon University, on {WHEN}.",
+        f"The review is on {WHEN} with Jo Hall.",
+        f"The match is on {WHEN} against Elm Park Rangers.",
+        f"The review is on {WHEN} about the Elm Street lease.",
+    ],
+)
+def test_does_not_file_a_place_that_is_named_for_another_reason(body):
+    event = extract_event(body)
+    assert event.location is None or "uncertain_location" in list_codes(event)

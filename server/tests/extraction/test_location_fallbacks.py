@@ -57,3 +57,15 @@ def test_address_below_another_date_makes_the_senders_address_doubtful():
 def test_branch_with_the_senders_name_replaces_the_senders_address():
     event = extract_booking("It is at Larch Studio, 3 Kiln Road.")
     assert event.location == "Larch Studio, 3 Kiln Road"
+
+
+def test_footer_of_a_letter_with_no_empty_lines_is_only_a_fallback():
+    body = f"{BOOKING}\nWe meet at Fenwick Barn.\nWe will provide all materials.\n{FOOTER}"
+    event = extract_event(body, subject="Your booking", sender="Larch Studio <a@example.com>")
+    assert event.location == "Fenwick Barn"
+
+
+def test_room_of_the_sender_is_joined_with_its_address():
+    body = f"You are booked for 5 February at 7pm in the garden room.\n\nAda\n\n{FOOTER}"
+    event = extract_event(body, subject="Your booking", sender="Larch Studio <a@example.com>")
+    assert event.location.startswith("Garden room, Larch Studio")

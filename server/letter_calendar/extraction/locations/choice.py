@@ -5,7 +5,11 @@ from math import exp, log
 
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.locations.candidates import Candidate, Location
-from letter_calendar.extraction.locations.fallbacks import is_senders_address, measure_other_venue
+from letter_calendar.extraction.locations.fallbacks import (
+    find_site,
+    is_senders_address,
+    measure_other_venue,
+)
 from letter_calendar.extraction.locations.features import Feature
 from letter_calendar.extraction.locations.identity import is_anaphor, is_continuation, is_same_venue
 from letter_calendar.extraction.locations.joining import list_parts
@@ -51,9 +55,9 @@ VISITED_FEATURES = (Feature.PREMISES, Feature.IN_SENDER, Feature.LABELLED, Featu
 
 def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location | None:
     """`candidates` must have the highest score first."""
-    displaced = {
+    displaced = [
         item for item in candidates if _is_contested(item, candidates, MIN_DISPLACING_SCORE)
-    }
+    ]
     contenders = [item for item in candidates if item not in displaced]
     best = next(filter(_is_eligible, contenders), None)
     if best is None:
@@ -61,6 +65,8 @@ def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location
     if best.has_any(Feature.ONLINE):
         best = next((item for item in candidates if _is_hybrid_venue(item, best)), best)
     parts = list_parts(best, candidates, analysis) if len(candidates) > 1 else [best]
+    if parts == [best] and (site := find_site(best, displaced)):
+        parts.append(site)
     same = {item for item in candidates if item is best or _supports(item, parts)}
     weight = _sum_weights(same)
     if weight < MIN_WEIGHT:
@@ -101,6 +107,11 @@ def _has_weak_cue(best: Candidate, parts: list[Candidate]) -> bool:
         return True
     if len(parts) > 1:
         return False
+    if best.has_any(Feature.OTHER_PREPOSITION):
+        # "with Jo Hall", unlike "a tour of Fire Station 4, 9 Mill Lane"
+        return not best.has_any(
+            Feature.ADDRESS, Feature.CONTINUED, Feature.ROOM_CODE, Feature.BEFORE_TIME
+        )
     if best.has_any(Feature.TOWN, Feature.POSTAL_ONLY):
         # Without a verb such as "held", "in Chemistry" has the same shape.
         return not best.has_all(Feature.OWN_CLAUSE, Feature.HELD)

@@ -50,11 +50,24 @@ def is_senders_address(candidate: Candidate) -> bool:
 def measure_other_venue(address: Candidate, candidates: list[Candidate]) -> float:
     """Return the best score of a place in the body that is not the sender's `address`."""
     scores = (
-        item.score
+        min(item.score, 0) if _is_unstated_room(item) else item.score
         for item in candidates
         if _is_body_venue(item) and not is_same_venue(item, address)
     )
     return max(scores, default=float("-inf"))
+
+
+def _is_unstated_room(candidate: Candidate) -> bool:
+    """Whether `candidate` is like "at Unit 9", which can be on the sender's site or elsewhere."""
+    return list_levels(candidate) == {Level.ROOM} and not candidate.has_any(*ROOM_FEATURES)
+
+
+def find_site(room: Candidate, addresses: list[Candidate]) -> Candidate | None:
+    """Return the sender's address, if `room` has no site and is one of the sender's rooms."""
+    if list_levels(room) != {Level.ROOM} or not room.has_any(Feature.IN) or "church" in room.words:
+        return None
+    sites = (item for item in addresses if item.has_all(Feature.SIGNED, Feature.ADDRESS))
+    return next(sites, None)
 
 
 def _is_body_venue(candidate: Candidate) -> bool:
@@ -63,9 +76,11 @@ def _is_body_venue(candidate: Candidate) -> bool:
     if candidate.has_any(Feature.ONLINE):
         return candidate.has_any(Feature.OWN_CLAUSE, Feature.WHOLE_LABEL)
     if list_levels(candidate) == {Level.ROOM}:
-        return candidate.has_any(*ROOM_FEATURES)
+        return candidate.has_any(Feature.AT, *ROOM_FEATURES)
     is_named = candidate.has_any(*VENUE_FEATURES)
-    if not is_named or (is_anaphor(candidate) and not candidate.has_any(Feature.CONTINUED)):
+    if not is_named or (
+        is_anaphor(candidate) and not candidate.has_any(Feature.CONTINUED, Feature.PROPER)
+    ):
         return False
     has_cue = candidate.has_any(Feature.ADDRESS, Feature.CONTINUED, Feature.TO)
     return has_cue or candidate.has_any(*PLACING_FEATURES)

@@ -27,6 +27,8 @@ NEAR_RADIUS = 5
 MIN_LEGIBILITY = 0.6
 # A name heads at most this many lines of contact details.
 CONTACT_LINE_COUNT = 4
+FOOTER_SENTENCE_COUNT = 4
+MIN_BODY_SENTENCE_COUNT = 2
 
 
 def describe_relation(
@@ -141,11 +143,16 @@ def _is_for_every_date(venue: Excerpt, anchor: Anchor) -> bool:
 
 
 def _is_footer(venue: Excerpt, sentence: Sentence, scope: Scope) -> bool:
-    """Whether `venue` is in the last block, in a fragment or as the opening of its line."""
-    last = scope.analysis.sentences[-1]
-    is_apart = sentence.block_index > scope.anchor.sentence.block_index
-    is_opening = not sentence.is_prose or (venue.start == sentence.start and has_street(venue))
-    return is_apart and sentence.block_index == last.block_index and is_opening
+    """Whether `venue` closes the item, in a fragment or as the opening of its line."""
+    sentences, dated = scope.analysis.sentences, scope.anchor.sentence
+    if sentence.is_prose and not (venue.start == sentence.start and has_street(venue)):
+        return False
+    if dated.block_index < sentence.block_index == sentences[-1].block_index:
+        return True
+    # A letter can have no empty lines. Its footer is still apart from the date, by prose.
+    is_last = len(sentences) - sentence.index <= FOOTER_SENTENCE_COUNT and has_street(sentence)
+    between = sentences[dated.index + 1 : sentence.index] if is_last else []
+    return sum(item.is_prose for item in between) >= MIN_BODY_SENTENCE_COUNT
 
 
 def _is_introduced(venue: Excerpt, analysis: Analysis) -> bool:

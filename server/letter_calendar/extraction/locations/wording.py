@@ -19,7 +19,7 @@ from letter_calendar.extraction.vocabulary import location_cues
 from letter_calendar.extraction.vocabulary.event_nouns import EVENT_NOUN
 from letter_calendar.extraction.vocabulary.given_names import PERSON_NAME
 from letter_calendar.extraction.vocabulary.labels import ROUTE_KINDS, LabelKind
-from letter_calendar.extraction.vocabulary.venue_nouns import VENUE_NOUN
+from letter_calendar.extraction.vocabulary.venue_nouns import INSTITUTION, VENUE_NOUN
 
 PREPOSITION_FEATURES = {
     **dict.fromkeys(["at", "@"], Feature.AT),
@@ -145,7 +145,8 @@ def describe_wording(phrase: Phrase, venue: Excerpt) -> frozenset[Feature]:
             Feature.TOPIC: location_cues.TOPIC_BEFORE.search(stretch) or _is_subject_taught(phrase),
             Feature.FALLBACK: location_cues.FALLBACK_BEFORE.search(stretch),
             Feature.THIRD_PARTY: location_cues.THIRD_PARTY.search(stretch),
-            Feature.AFFILIATION: location_cues.AFFILIATION_BEFORE.search(stretch),
+            Feature.AFFILIATION: location_cues.AFFILIATION_BEFORE.search(stretch)
+            or (location_cues.SPEAKER_BEFORE.search(stretch) and name.search(INSTITUTION)),
             Feature.NAMES_EVENT: _names_event(phrase, venue),
             Feature.IN_TITLE: _ends_title(venue),
             Feature.ASIDE: before.count("(") > before.count(")"),

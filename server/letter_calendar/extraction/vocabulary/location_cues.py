@@ -112,6 +112,7 @@ SUPPLY_BEFORE = re.compile(
 # The words and the preposition before the place of something else: "I work at", "proceeds go to".
 OTHER_ACTIVITY_BEFORE = re.compile(
     r"(?:\b(?:(?:i|he|she|they) (?:live|work|stay|teach|study)s?|(?:i'm|i am)(?: staying| working)?"
+    r"|(?:bought|ordered|ate|met|saw|went|lived|trained|studied|qualified|worked)(?: \w+){0,3}"
     r"|used to be(?: held)?|(?:proceeds|profits|funds|money|donations)(?: \w+){0,3}|in aid"
     r"|(?:drop|leave|send|post|hand|return) (?:[\w']+ ){0,2}\w+s(?: off| in| back)?)"
     r"|\Athe \w+ (?:rehears|practi[cs]|train|liv|work|teach)e?s) (?:at|in|to|of|on)\Z"
@@ -196,6 +197,8 @@ AFFILIATION_BEFORE = compile_terms(r"""
     studied, teaches, taught, joined, author, speaker
     (?:architect|engineer|consultant|analyst|developer|specialist|principal|officer) at\Z
 """)
+# The "by Ada Keane, " of "a talk by Ada Keane, Larch University"
+SPEAKER_BEFORE = re.compile(r"\b(?:by|with|from|dr|prof)\.? (?:[\w.'-]+ ){0,2}[\w'-]+(?:, | \()\Z")
 JOB_TITLE = re.compile(r"[a-z .,&]{0,40}\b(?:assistant|manager|director|officer|secretary)\Z")
 COMPANY_SUFFIX = compile_terms(r"""
     ltd, limited, inc, llc, llp, plc, pty, gmbh, corp, corporation, p\.?o\.? box, registered

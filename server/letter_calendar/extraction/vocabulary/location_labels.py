@@ -21,7 +21,7 @@ NON_VENUE_VALUE = re.compile(
     r"(?:location |venue )?(?:tb[acd]\b|to (?:be|follow))|(?:n/a|none|home|away|various|usual)\Z"
     r"|(?:see|same as|as (?:above|below|before|usual)|click|check|details|link|ask|log ?in|rsvp)\b"
     r"|(?:online|virtual|remote)\Z|[a-z ]{1,40} (?:location|details|later|soon|shortly)\Z"
-    r"|(?:dr|mr|mrs|ms|miss|prof)\b[^,]*\Z"
+    r"|(?:dr|mr|mrs|ms|miss|prof)\b[^,]*\Z|vs?\.? "
     r"|.{0,40}\b(?:\d adults?|(?:king|queen|double|twin) (?:room|bed))"
 )
 # The same, even with a venue noun: "Looking for a hall".

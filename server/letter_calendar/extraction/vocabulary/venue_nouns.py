@@ -181,6 +181,7 @@ POSTAL_CODE = re.compile(
 # E19-202, Wean 7500, EB 5C2, 32-G449
 ROOM_CODE = re.compile(
     r"(?!(?:pass|pin|id|ref|code|ext|no|order|booking|invoice|ticket|account|case|flight|quote"
+    r"|visa|mastercard|amex|card|call|open"
     r"|file|job|claim|policy|box|form|rfc|iso|bug|issue|project|contract|round|week)\w* "
     r"|(?:mid|pre|post|late|fy)-?\d)"
     r"(?:[a-z]{2,12}[ /][a-z]?(?!(?:19|20)\d\d)|[a-z]{1,4}-?|[a-z]{2,3}[ -]?0)"
