@@ -38,10 +38,20 @@ def test_paragraphs_with_separate_hours_on_one_day_are_two_events():
     assert list_starts(body) == ["2027-02-09 09:00", "2027-02-09 14:00"]
 
 
-def test_later_event_with_its_own_venue_shares_the_date():
-    body = "The ceremony is on 6 March at 1pm at Elm Chapel. Dinner is at 6pm at Casa Verde."
+def test_lunch_during_an_outing_is_no_further_event():
+    body = "The trip is on 6 March at 9am from Elm School. Lunch is at 1pm at Casa Verde."
 
-    assert list_starts(body) == ["2027-03-06 13:00", "2027-03-06 18:00"]
+    assert list_starts(body) == ["2027-03-06 09:00"]
+
+
+def test_next_friday_with_another_time_is_its_own_event():
+    body = "Board meeting on Friday 15 January at 10am. Next Friday we have drinks at 6pm."
+
+    assert len(extract_events(body)) == 2
+
+
+def test_parting_words_alone_are_no_event():
+    assert extract_events("Thanks for the figures. I will see you on Thursday.") == ()
 
 
 def test_plan_for_bad_weather_is_no_further_event():

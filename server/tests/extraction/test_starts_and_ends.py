@@ -152,8 +152,8 @@ def test_five_minutes_are_not_the_events_length():
     assert extract_event(f"{MEETING} at 6pm. Speakers will be limited to five minutes.").end is None
 
 
-def test_holds_a_camp_whose_collection_is_further_down():
+def test_collection_further_down_ends_a_camp():
     kit = "Pack boots. Pack a torch. Pack a mug. Pack a hat."
     body = f"Camp starts on Friday 5 March at 6pm. {kit} Pick up is on the Sunday at 2pm."
 
-    assert any("uncertain_end" in list_codes(event) for event in extract_events(body))
+    assert extract_event(body).end == parse_moment("2027-03-07 14:00")

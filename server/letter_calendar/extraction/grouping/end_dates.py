@@ -13,6 +13,7 @@ from letter_calendar.extraction.roles.changes import find_change
 from letter_calendar.extraction.roles.dates import DateRole
 from letter_calendar.extraction.vocabulary import date_cues
 from letter_calendar.extraction.vocabulary.event_nouns import SPECIFIC_NOUN
+from letter_calendar.extraction.vocabulary.programme_cues import STAY
 from letter_calendar.extraction.vocabulary.time_cues import START_END_CUES
 
 # A stay lasts at most this long; one that is told in prose, at most a week.
@@ -45,7 +46,9 @@ def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
         if remaining and (end := _read_end(remaining[-1], anchor, analysis)):
             start = remaining[-1]
             remaining[-1] = replace(start, end=end, date=replace(start.date, role=DateRole.EVENT))
-        elif event_index is not None and (end := _read_closing(remaining[event_index], anchor)):
+        elif event_index is not None and (
+            end := _read_closing(remaining[event_index], anchor, analysis)
+        ):
             remaining[event_index] = replace(remaining[event_index], end=end)
         else:
             if anchor.date.role is DateRole.EVENT and anchor.mention.is_calendar_date:
@@ -57,12 +60,12 @@ def attach_ends(anchors: list[Anchor], analysis: Analysis) -> list[Anchor]:
 def _read_end(start: Anchor, anchor: Anchor, analysis: Analysis) -> Anchor | None:
     """Read `anchor` as the end of `start`, which is the date directly before it."""
     is_open = anchor.mention.expression.is_bare_weekday and anchor.sentence is start.sentence
-    end = _move_weekday(anchor, start) if is_open else anchor
+    end = move_weekday(anchor, start) if is_open else anchor
     is_cued = _can_end(start, end) and _has_end_date_cue(start, end, analysis)
     return end if is_cued or is_next_day(start, end, analysis) else None
 
 
-def _read_closing(start: Anchor, anchor: Anchor) -> Anchor | None:
+def _read_closing(start: Anchor, anchor: Anchor, analysis: Analysis) -> Anchor | None:
     """Read a later paragraph's "Pick up is on the Sunday at 2pm" as the end of `start`."""
     sentence = anchor.sentence
     distance = sentence.index - start.sentence.index
@@ -78,13 +81,15 @@ def _read_closing(start: Anchor, anchor: Anchor) -> Anchor | None:
     if not subject_words <= set(start.clause.list_content_words()):
         return None
     if anchor.mention.expression.is_bare_weekday:
-        end = _move_weekday(anchor, start)
+        end = move_weekday(anchor, start)
         return end if 0 < _count_days(start, end) <= MAX_WEEKEND_DAY_COUNT else None
-    is_stay = subject_words and not lead.search(date_cues.TERM_WORDS)
+    opening = [start.sentence, *analysis.list_above(start.sentence, MAX_SENTENCE_DISTANCE)]
+    is_overnight = any(item.search(STAY) for item in opening)
+    is_stay = (subject_words or is_overnight) and not lead.search(date_cues.TERM_WORDS)
     return anchor if is_stay and 0 < _count_days(start, anchor) <= MAX_DAY_COUNT else None
 
 
-def _move_weekday(anchor: Anchor, start: Anchor) -> Anchor:
+def move_weekday(anchor: Anchor, start: Anchor) -> Anchor:
     """In "drop off on 23 October, pick up on Sunday", the Sunday is the one after the 23rd."""
     day = start.mention.first_date + timedelta(days=_count_days(start, anchor) % 7)
     mention = replace(anchor.mention, first_date=day)

@@ -57,7 +57,9 @@ def _is_next_in_list(first: Anchor, anchor: Anchor, analysis: Analysis) -> bool:
     if not (_is_day_after(first, anchor) and DAY_LIST_LINK.fullmatch(link.text)):
         return False
     has_own_hours = len(_list_hours(first) | _list_hours(anchor)) > 1
-    is_separate = has_own_hours or anchor.sentence.search(programme_cues.SEPARATE_DAYS)
+    is_separate = has_own_hours or (
+        anchor.times and anchor.sentence.search(programme_cues.SEPARATE_DAYS)
+    )
     return not is_separate and first.mention.is_calendar_date == anchor.mention.is_calendar_date
 
 

@@ -66,7 +66,8 @@ def _is_untimed_event(
     is_imminent = is_near and (is_attached or _is_in_subject(anchor, analysis))
     is_ahead = anchor.clause.search(date_cues.FUTURE_WORDS) is not None
     is_one_day = anchor.mention.expression.modifier and not anchor.mention.last_date
-    is_arranged = not selected and anchor.clause.search(plan_cues.MEETING_VERB)
+    has_details = times or find_event_nouns(analysis.sentences[0])
+    is_arranged = has_details and not selected and anchor.clause.search(plan_cues.MEETING_VERB)
     is_today = _is_plain_today(anchor, analysis)
     if (is_one_day and find_event_nouns(anchor.clause)) or (is_arranged and not is_today):
         return True

@@ -7,6 +7,7 @@ from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.grammar.time_mention import TimeMention, convert_to_minutes
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.grouping.heading_order import names_entry
+from letter_calendar.extraction.grouping.multi_day import is_day_list
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.headings import is_heading
 
@@ -60,6 +61,8 @@ def _is_repeat(anchor: Anchor, original: Anchor, day_count: int, analysis: Analy
         return False
     if anchor.sentence.is_subject or original.date.is_new_value:
         return True
+    if _is_appointment_within(anchor, original, analysis):
+        return False
     if _have_separate_hours(anchor, original, analysis):
         return False
     timed = next(filter(get_start_time, (original, *original.repeats)), original)
@@ -86,6 +89,14 @@ def is_in_own_article(anchor: Anchor, analysis: Analysis) -> bool:
         lambda item: not item.has_date, analysis.list_below(sentence, MAX_TIME_DISTANCE)
     )
     return sentence.has_time or any(item.has_time for item in below)
+
+
+def _is_appointment_within(anchor: Anchor, original: Anchor, analysis: Analysis) -> bool:
+    """Whether `anchor` gives a time on only one of the untimed days that `original` lists."""
+    if anchor.last_date or original.times or get_start_time(anchor) is None:
+        return False
+    is_only_date = len(select_within(analysis.dates, anchor.sentence)) == 1
+    return is_only_date and is_day_list(original.mention, analysis)
 
 
 def _have_separate_hours(first: Anchor, second: Anchor, analysis: Analysis) -> bool:
@@ -117,6 +128,7 @@ def _is_weekday_of(anchor: Anchor, original: Anchor) -> bool:
     mention = anchor.mention
     is_open = mention.expression.is_bare_weekday or (
         mention.doubt is DateDoubt.AMBIGUOUS_WEEK
+        and get_start_time(anchor) == get_start_time(original)
         and abs((mention.first_date - original.mention.first_date).days) <= 7
     )
     if not is_open or not original.mention.is_calendar_date:

@@ -5,12 +5,10 @@ from dataclasses import replace
 from datetime import timedelta
 from itertools import takewhile
 
-from letter_calendar.extraction.grouping.agendas import VENUE_LEAD
 from letter_calendar.extraction.grouping.anchors import Anchor
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.excerpts import Excerpt
 from letter_calendar.extraction.layout.nouns import find_event_nouns
-from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.roles.times import ClassifiedTime, measure_gap
 from letter_calendar.extraction.vocabulary import date_cues, plan_cues
 from letter_calendar.extraction.vocabulary.event_nouns import AMENITY
@@ -66,22 +64,14 @@ def _find_later_event(
     for sentence in takewhile(lambda item: not item.has_date, below):
         own = select_within(times, sentence)
         is_later = own and earlier and own[0].is_main and _is_apart(earlier[-1], own[0])
-        if is_later and _is_further_event(sentence, own[0]):
+        is_fallback = sentence.search(date_cues.BACKUP_DATE_WORDS)
+        if is_later and sentence.search(plan_cues.SAME_DAY_WORDS) and not is_fallback:
             is_named = find_event_nouns(sentence) or sentence.search(plan_cues.BOOKING_VERB)
             return (
                 [Anchor(replace(anchor.date, sentence=sentence), sentence, own)] if is_named else []
             )
         earlier += own
     return []
-
-
-def _is_further_event(sentence: Sentence, start: ClassifiedTime) -> bool:
-    """Whether the sentence says "that evening", or is like "Dinner at 7pm at Luigi's"."""
-    if sentence.search(date_cues.BACKUP_DATE_WORDS):
-        return False
-    is_named = find_event_nouns(sentence.slice(end=start.span.start))
-    has_venue = VENUE_LEAD.search(sentence.slice(start.span.end).original)
-    return bool(sentence.search(plan_cues.SAME_DAY_WORDS) or (is_named and has_venue))
 
 
 def _is_apart(first: ClassifiedTime, second: ClassifiedTime) -> bool:

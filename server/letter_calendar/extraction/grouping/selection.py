@@ -7,7 +7,7 @@ from letter_calendar.extraction import limits
 from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.grammar.date_resolution import DateDoubt
 from letter_calendar.extraction.grouping.anchors import Anchor, create_anchors
-from letter_calendar.extraction.grouping.end_dates import attach_ends
+from letter_calendar.extraction.grouping.end_dates import attach_ends, move_weekday
 from letter_calendar.extraction.grouping.multi_day import is_day_list, join_listed_days
 from letter_calendar.extraction.grouping.ranges import resolve_ranges
 from letter_calendar.extraction.grouping.relative_days import MAX_TIME_DISTANCE, is_relative_event
@@ -60,6 +60,12 @@ def select_anchors(
 def _add_repeat(original: Anchor, repeat: Anchor) -> Anchor:
     """A mention of the last day that has its hours gives the event's end."""
     has_end_time = original.end and original.end.times
+    if repeat.end and repeat.end.times and original.mention.last_date and not original.times:
+        # "Drop off on Saturday at 10am and collect on Sunday at 2pm" times a range of those days.
+        end = move_weekday(repeat.end, original)
+        if end.mention.first_date == original.last_date:
+            first_day = replace(original.date, mention=replace(original.mention, last_date=None))
+            original = replace(original, date=first_day, times=repeat.times, end=end)
     if repeat.times and not has_end_time and restates_last_day(repeat, original):
         return replace(original, end=repeat)
     return replace(original, repeats=(*original.repeats, repeat)[:MAX_REPEAT_COUNT])

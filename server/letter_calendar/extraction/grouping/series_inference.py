@@ -16,6 +16,7 @@ from letter_calendar.extraction.grouping.recurrence_rules import Series
 from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.schedules.schedule import Schedule
+from letter_calendar.extraction.vocabulary.programme_cues import STAY
 
 # A longer range that ends on the weekday of its start is a weekly course.
 MAX_DAILY_DAY_COUNT = 14
@@ -50,7 +51,8 @@ def infer_series(scope: Scope, schedule: Schedule) -> Series | None:
         return Series(weekly, count=count) if count > 1 else None
     day_count = (mention.last_date - mention.first_date).days
     # "12-13 February, 6pm-10am" is one night.
-    if day_count == 1 and start.mention.is_overnight:
+    is_listed = is_day_list(mention, scope.analysis)
+    if day_count == 1 and start.mention.is_overnight and not is_listed:
         return None
     if day_count > MAX_CONTINUOUS_DAY_COUNT and (weekdays := _read_weekdays(scope)):
         return Series(replace(weekly, weekdays=weekdays), last_date=mention.last_date)
@@ -58,11 +60,16 @@ def infer_series(scope: Scope, schedule: Schedule) -> Series | None:
         return Series(weekly, last_date=mention.last_date)
     # "5-9 April, 9am-3pm" gives the same hours on each day.
     is_performance = start.value.hour >= EARLIEST_PERFORMANCE_HOUR and schedule.end is None
-    is_listed = is_day_list(mention, scope.analysis)
-    has_dated_end = schedule.end and schedule.end.sentence.has_date
-    if start.mention.duration or is_performance or (is_listed and not has_dated_end):
+    if start.mention.duration or is_performance or (is_listed and _is_daily(scope, schedule)):
         return Series(daily, last_date=mention.last_date)
     return None
+
+
+def _is_daily(scope: Scope, schedule: Schedule) -> bool:
+    """Whether listed days each have the start of `schedule`, unlike those of a stay."""
+    if scope.anchor.sentence.search(STAY):
+        return False
+    return not (schedule.end and schedule.end.sentence.has_date)
 
 
 def _share_hours(first: Anchor, last: Anchor, start: ClassifiedTime) -> bool:

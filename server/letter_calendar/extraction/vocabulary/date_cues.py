@@ -199,7 +199,7 @@ END_DATE_BEFORE = compile_ending(rf"""
 """)
 # Before a date and a time, these tell when a stay or a camp is over.
 CLOSING_WORDS = compile_terms(r"""
-    finish\w*, ends?, concludes?, check[ -]?out
+    finish\w*, ends?, concludes?, check[ -]?out, (?<=we )return
     (?:pick(?:ed)?[ -]?up|collect\w*)(?= (?:is|will|at|on|from|by)\b|:)
 """)
 # After one of these, "return" is a second journey and not the end of the first.

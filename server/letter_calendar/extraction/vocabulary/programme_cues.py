@@ -13,6 +13,8 @@ CONTINUOUS_EVENT = compile_terms(rf"""
     hack(?:athon|fest), (?:code|dev|doc) sprint, (?:summer|winter|spring) school
     (?:[2-5]|two|three|four|five)[ -]days? (?:\w+ )?(?:{TAUGHT_NOUN}|meeting|event|session|class)
 """)
+# People stay overnight at one of these.
+STAY = compile_terms("(?<!day )camp, residential, retreat, sleepover, stay(?:ing)?, check[ -]?in")
 TAUGHT_EVENT = compile_terms(TAUGHT_NOUN)
 # These say that each day is complete in itself.
 SEPARATE_DAYS = compile_terms(r"""
