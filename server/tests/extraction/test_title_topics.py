@@ -134,3 +134,10 @@ def test_planned_work_takes_the_task_of_its_date():
     body = f"We need to turn off the gas on {WHEN}."
 
     assert extract_title(body, subject="Planned work") == "Planned work: Turn off the gas"
+
+
+@pytest.mark.parametrize(
+    ("value", "title"), [("Spring Gala, Black Tie", "Spring Gala"), ("Elijah, Paid", "Elijah")]
+)
+def test_labelled_name_ends_before_a_detail(value, title):
+    assert extract_title(f"Event: {value}\nWhen: {WHEN}") == title

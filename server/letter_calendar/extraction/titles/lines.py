@@ -25,6 +25,7 @@ from letter_calendar.extraction.titles.line_names import (
 )
 from letter_calendar.extraction.titles.scorecard import Evidence
 from letter_calendar.extraction.titles.sources import find_time_sentence, list_headlines
+from letter_calendar.extraction.titles.trimming import is_notice
 from letter_calendar.extraction.vocabulary.event_nouns import SERVICE_NOUN, TITLED_NOUN
 from letter_calendar.extraction.vocabulary.labels import LOOSE_LABELS, LabelKind, classify_label
 from letter_calendar.extraction.vocabulary.notices import BUTTON_LABEL
@@ -36,6 +37,7 @@ ITEM_LABELS = {"item", "items"}
 
 # "21 March - ": what follows is the event's name.
 DATED_ENTRY = re.compile(r"\W{0,3}\x01+(?: -|:) ")
+STATUS = re.compile(r"(?:\w+ )?(?:paid|booked|required)\Z")
 ITEM_END = re.compile(r"[,.!\n\t]|\Z")
 # "Slot type: "
 FIELD_LABEL = re.compile(r"([a-z][a-z. ]{0,29}[a-z.]) ?(?::? ?\t|: +)")
@@ -89,11 +91,12 @@ def _read_title_cell(cell: Cell, is_prose: bool, is_own: bool) -> Iterator[Candi
 
 
 def _extend_over_commas(name: Excerpt, value: Excerpt) -> Excerpt:
-    """Take in the rest of "Beer, Pizza, Geeks", up to a place, a person or a number."""
-    for part in split_parts(value.slice(name.end)):
+    """Take in the rest of "Beer, Pizza, Geeks". What follows an event noun is a detail."""
+    for part in () if find_event_nouns(name) else split_parts(value.slice(name.end)):
+        is_status = is_notice(part) or part.match(STATUS)
         is_detail = is_venue(part) or part.match(COMPANION) or not part.text[0].isalpha()
         is_next = name.slice(name.end, part.start).text == ", " and part.match_after(ITEM_END)
-        if is_detail or not is_next or part.end - name.start > MAX_TITLE_LENGTH:
+        if is_status or is_detail or not is_next or part.end - name.start > MAX_TITLE_LENGTH:
             break
         name = name.slice(end=part.end)
     return name

@@ -161,8 +161,7 @@ GOODS = re.compile(
 # One of these alone can stand for any narrower kind of event.
 BROAD_NOUN = compile_terms(r"""
     ceremony, party, fundraiser, festival, tournament, social, outing, brunch, matinee
-    afternoon tea
-    planned works?
+    afternoon tea, planned works?
     (?:breakfast|lunch|dinner|evening|charity|fundraising|networking) (?:event|function)
 """)
 # The opening of a title that only says that something is booked.

@@ -108,8 +108,7 @@ BOOKING_SUFFIX = re.compile(
 
 PERIODICAL = compile_terms(r"""
     newsletter, bulletin, digest, notes, notices, news, \w+ly round-?up, this week, dispatch
-    gazette
-    jottings, updates? from, \w+'s desk
+    gazette, jottings, updates? from, \w+'s desk
 """)
 # How buttons, credits and order lines start.
 BUTTON_LABEL = compile_opening(r"""
