@@ -65,3 +65,7 @@ def test_generic_name_is_doubtful_against_an_event_in_the_subject():
 @pytest.mark.parametrize("opening", ["An engineer will come", "We have made an appointment"])
 def test_generic_noun_is_no_other_activity(opening):
     assert not is_title_doubtful(f"{opening} on {WHEN}.", subject="Boiler Installation")
+
+
+def test_name_of_a_document_is_doubtful():
+    assert is_title_doubtful(f"Your vehicle pass\n\nDate: {WHEN}", subject="Vehicle pass")

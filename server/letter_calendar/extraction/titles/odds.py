@@ -60,6 +60,7 @@ class Adjustment(Scorecard):
     SHORT_ITEM = 0.75, "the item has few sentences, and so few other things to name"
     PRESENTED = 0.75, "presented as an event, and not only mentioned"
     BUSINESS = 1.25, 'names whom the event is with: "Eye test – Lakeview Eye"'
+    PAPERWORK = -1.5, 'names a document about the event: "Parent guide"'
     BROAD_KIND = -1.0, 'probably stands for a narrower name: "Ceremony"'
     BARE_KIND = -3.0, 'says nothing else: "Meeting"'
 
@@ -133,11 +134,13 @@ def _list_kinds(candidate: Candidate) -> set[str]:
 
 
 def _list_adjustments(title: Title, best: Candidate, scope: Scope) -> list[Adjustment]:
+    has_business = " – " in title.text and " – " not in best.text
     conditions = {
         Adjustment.SOLE_EVENT: scope.is_sole,
         Adjustment.SHORT_ITEM: len(scope.analysis.sentences) <= MAX_SHORT_SENTENCE_COUNT,
         Adjustment.PRESENTED: bool(best.evidence & PRESENTED_EVIDENCE),
-        Adjustment.BUSINESS: " – " in title.text and " – " not in best.text,
+        Adjustment.BUSINESS: has_business and not is_vague(best.text),
+        Adjustment.PAPERWORK: Evidence.PAPERWORK in best.evidence,
         Adjustment.BROAD_KIND: is_broad(title.text),
         Adjustment.BARE_KIND: is_vague(title.text),
     }
