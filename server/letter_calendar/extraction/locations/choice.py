@@ -45,7 +45,7 @@ UNLISTED_WEIGHT = 0.02
 # A place in the body replaces the sender's address with the first score, and makes it doubtful
 # with the second.
 MIN_DISPLACING_SCORE = 0.75
-MIN_CONTESTING_SCORE = -1.5
+MIN_CONTESTING_SCORE = -3.5
 # The highest margin of a location that rests on a weak cue.
 MAX_UNSURE_SCORE = 0.75
 # With one of the first and none of the second, an address is only that of the writer's employer.
