@@ -73,3 +73,15 @@ def test_doors_that_open_from_a_time_are_no_opening_hours():
     event = extract_event(f"{LESSON} It will begin at 2pm, with doors open from 1:30.")
 
     assert event.start.time() == time(14)
+
+
+def test_later_time_for_the_reader_holds_an_event_without_an_end():
+    event = extract_event(f"{LESSON} It starts at 10am. {FILLER} You are free to go at 1pm.")
+
+    assert "uncertain_end" in list_codes(event)
+
+
+def test_closing_time_of_a_shop_is_no_start():
+    event = extract_event("The fair is on 13 March at Elm Hall. Our shop shuts at 5pm.")
+
+    assert event.is_all_day

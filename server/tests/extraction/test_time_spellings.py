@@ -143,3 +143,26 @@ def test_counts_an_offset(offset, expected):
 
 def test_holds_an_offset_in_months():
     assert "ambiguous_week" in list_codes(extract_event("Your check-up is in two months at 10am."))
+
+
+@pytest.mark.parametrize(
+    "remark", ["Bring your 2.50!", "I've booked you for 4.", "I'm on the 5.30 from Leeds."]
+)
+def test_reads_no_start_in(remark):
+    assert extract_event(f"{PICNIC}. {remark}").is_all_day
+
+
+def test_price_after_a_time_is_no_time():
+    assert read_hours(", doors 7pm, entry 7.50.") == (time(19), None)
+
+
+def test_zone_in_a_signature_is_not_the_events():
+    event = extract_event(f"{PICNIC} at 2pm.\n\nMountain Time Catering")
+
+    assert event.start == parse_moment("2027-02-06 14:00")
+
+
+def test_small_hour_of_a_weekdays_morning_is_at_night():
+    event = extract_event("The party is on Sat 6 March at 8pm. It finishes at 1 on Sunday morning.")
+
+    assert event.end == parse_moment("2027-03-07 01:00")

@@ -44,6 +44,11 @@ class Clock:
     has_meridiem: bool = False
 
     @property
+    def has_usual_minutes(self) -> bool:
+        """Whether this is like "2.30", and unlike the price "2.50"."""
+        return self.minutes % 60 in {10, 15, 20, 30, 40, 45}
+
+    @property
     def is_twelve_am(self) -> bool:
         """People write this for noon as well as for midnight."""
         return self.has_meridiem and self.minutes < 60

@@ -80,8 +80,8 @@ DAYTIME_WORDS = compile_terms(r"""
     appointments?, dentist, dental, doctor, gp, clinic, surgery, hospital, scan, blood tests?
     assembly, classroom, drop[ -]?off, school (?:starts|day|trip), interview, exams?, hearing, mot
     conference, coffee, stand-?up, tee (?:time|off), parkrun, engineer, technician, inspection
-    boiler, plumber, electrician, first job, on site, deliver\w+, garage, removals
-    (?:5|10)k, marathon, triathlon, fun run, shotgun, tournament
+    boiler (?:service|repair), plumber, electrician, first job, on site, removals
+    (?:5|10)k, marathon, triathlon, fun run, shotgun
 """)
 
 
@@ -97,6 +97,8 @@ def infer_half_day(clock: Clock, text: str) -> HalfDayReading:
     if clock.is_half_day_known:
         return HalfDayReading(clock.minutes)
     morning, afternoon = clock.minutes, clock.minutes + MINUTES_PER_HALF_DAY
+    if MORNING_AFTER.match(text, clock.span.end):
+        return HalfDayReading(morning)
     if morning < EARLIEST_MORNING_MINUTE:
         return HalfDayReading(afternoon)
     start, end = clock.span.start, clock.span.end

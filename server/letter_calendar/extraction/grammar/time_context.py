@@ -27,7 +27,7 @@ TIME_LEAD = compile_ending(rf"""
 # A bare number needs more: "table for 4" is no time.
 HOUR_LEAD = compile_ending(rf"""
     at, @, around, (?:at|from|until|till|til|by) about, until, till, til, say, time(?=:), make it
-    (?:come|over|round|t?here|mine|ours|yours|you|aim) for, time of, (?:back|forward|moved) to
+    (?:come|over|round|t?here|mine|ours|yours|aim) for, time of, (?:back|forward|moved) to
     drop[ -]?off, pick[ -]?up
     (?<!won )(?<!lost )(?<!ed )by, (?:finished|collected) by
     at (?:like|around|approx\.?|approximately), (?:any ?time|come|arrive|arriving) after
@@ -36,7 +36,7 @@ HOUR_LEAD = compile_ending(rf"""
     (?:start|begin)\w* about, kick[ -]?off, ko, (?<=[,|/] )(?:show|music|starts?)
 """)
 # "the 2.30 matinee", "first dart 8.15"
-DOTTED_LEAD = compile_ending(r"the(?= \Z), your, our, \w+'s, first \w+")
+DOTTED_LEAD = compile_ending(r"(?<!on )the(?= \Z), your, our, first \w+")
 # What introduces a range of bare hours at the end of a phrase: "3 May at the lake, 11 to 3."
 RANGE_LEAD = re.compile(rf"(?:{DATE_MASK}[^.\n\d]{{0,60}},|\bit's|\b(?:slot|window|[ap]m)) \(?\Z")
 # Bare numbers that are further apart are more often a score than a range of hours.
@@ -88,7 +88,7 @@ def is_time(clock: Clock, text: str) -> bool:
         return False
     if clock.form is ClockForm.EXPLICIT:
         return True
-    is_named = clock.minutes % 5 == 0 and search_before(DOTTED_LEAD, text, start, LEAD_WINDOW)
+    is_named = clock.has_usual_minutes and search_before(DOTTED_LEAD, text, start, LEAD_WINDOW)
     starts_phrase = search_before(PHRASE_START, text, start, LEAD_WINDOW)
     return not (text[end - 1].isdigit() and is_identifier(text, start)) and bool(
         is_named or starts_phrase or _has_time_context(clock, clock, text)

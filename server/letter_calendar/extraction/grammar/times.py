@@ -64,8 +64,7 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
             mentions[-1] = joined
         else:
             mentions.append(mention)
-    has_zoned_time = any(item.zone for item in mentions)
-    general_zone = find_general_zone(text, has_zoned_time) if mentions else None
+    general_zone = find_general_zone(text, has_one_time=len(mentions) == 1) if mentions else None
     return [
         replace(item, zone=general_zone) if general_zone and not item.zone else item
         for item in link_restatements(align_half_days(mentions, text), text)
@@ -74,7 +73,7 @@ def find_times(text: str, date_spans: list[TextSpan]) -> list[TimeMention]:
 
 def _continues_programme(clock: Clock, previous: TimeMention, text: str) -> bool:
     """Whether this is the 6.30 of "gates 5.30, band 6.30", or a "7-8" below a "6.30-7"."""
-    if clock.form is ClockForm.DOTTED and clock.minutes % 5 == 0:
+    if clock.form is ClockForm.DOTTED and clock.has_usual_minutes:
         gap = (clock.minutes - previous.end_minutes) % MINUTES_PER_HALF_DAY
         link = NEXT_PART_LINK.fullmatch(text, previous.span.end, clock.span.start)
         if link and gap <= MAX_PART_MINUTES and not is_identifier(text, clock.span.start):

@@ -69,7 +69,7 @@ GENERAL_ZONE_LEAD = re.compile(
 )
 # What precedes a zone that is a line, an aside or a remark of its own: "(EST)", "that's Eastern"
 LONE_ZONE_LEAD = re.compile(
-    r"\n(?=\(?(?:eastern|central|mountain|pacific)(?: \w+)? time\b)| (?=\([ecmp][sd]t\))"
+    r"(?:(?<=\x01)|(?<=[ap]m))\n(?=\(?\w+(?: \w+)? time(?:\n|\Z|\)| - | \())| (?=\([ecmp][sd]t\))"
     r"|that's(?= (?:eastern|central|mountain|pacific)[.,!)])"
 )
 # The " London" or " (Hong Kong)" after a time, when no word follows it
@@ -88,9 +88,9 @@ class ZoneMention:
         return account_zone if is_local else ZoneInfo(self.key)
 
 
-def find_general_zone(text: str, has_zoned_time: bool) -> ZoneMention | None:
+def find_general_zone(text: str, has_one_time: bool) -> ZoneMention | None:
     """Find the zone that a remark such as "All times are Eastern" gives to every time."""
-    leads = [GENERAL_ZONE_LEAD] if has_zoned_time else [GENERAL_ZONE_LEAD, LONE_ZONE_LEAD]
+    leads = [GENERAL_ZONE_LEAD, LONE_ZONE_LEAD] if has_one_time else [GENERAL_ZONE_LEAD]
     zones = (match_zone(text, match.end()) for lead in leads for match in lead.finditer(text))
     return next(filter(None, zones), None)
 

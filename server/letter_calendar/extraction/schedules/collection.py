@@ -19,7 +19,7 @@ from letter_calendar.extraction.vocabulary.time_cues import SHARED_DETAIL_WORDS
 MAX_FIELD_DISTANCE = 3
 # An item with more sentences is about more than one list.
 MAX_LIST_LENGTH = 25
-MAX_CONTINUATION_LENGTH = 6
+MAX_CONTINUATION_LENGTH = 8
 
 
 def collect_times(
@@ -46,8 +46,10 @@ def collect_times(
     nearby = on_topic if any(item.is_main for item in own + on_topic) else nearby
     if all(item.role is TimeRole.UNRELATED for item in own + nearby):
         nearby = list_times([item for item in scope.shared if not item.is_subject]) or nearby
-    if not (own or nearby or scope.is_sole):
-        nearby = [item for item in list_times(_list_continuation(scope)) if _is_stated(item, scope)]
+    below = [] if scope.is_sole else list_times(list_continuation(scope))
+    if not (own or nearby):
+        nearby = [item for item in below if _is_stated(item, scope)]
+    nearby += [item for item in below if item.role is TimeRole.END and item not in nearby]
     # The heading of a short list can be further up than its introduction.
     is_short_list = (
         len(scope.analysis.sentences) <= MAX_LIST_LENGTH and not anchor.sentence.is_prose
@@ -58,10 +60,10 @@ def collect_times(
     return own, nearby
 
 
-def _list_continuation(scope: Scope) -> list[Sentence]:
+def list_continuation(scope: Scope) -> list[Sentence]:
     """Return the prose below the date's section, down to the next date or heading."""
     below = scope.analysis.list_below(scope.anchor.sentence, MAX_CONTINUATION_LENGTH)
-    return list(takewhile(lambda item: item.is_prose and not item.has_date, below))
+    return list(takewhile(lambda item: item.text.endswith((".", "!")) and not item.has_date, below))
 
 
 def _is_stated(item: ClassifiedTime, scope: Scope) -> bool:

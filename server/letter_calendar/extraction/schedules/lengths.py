@@ -10,6 +10,7 @@ from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.names import read_name
 from letter_calendar.extraction.layout.nouns import find_event_nouns
+from letter_calendar.extraction.schedules.collection import list_continuation
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.schedules.subjects import (
     get_subject,
@@ -49,7 +50,12 @@ def add_length(schedule: Schedule, scope: Scope) -> Schedule:
     analysis = scope.analysis
     durations = [
         duration
-        for excerpt in [scope.anchor.clause, *scope.nearby, *scope.shared]
+        for excerpt in [
+            scope.anchor.clause,
+            *scope.nearby,
+            *scope.shared,
+            *list_continuation(scope),
+        ]
         for duration in find_durations(excerpt.source.masked, excerpt.span)
         if not is_other_topic(analysis.get_sentence(duration.span), scope)
         if _may_be_event_length(duration, analysis) and not _is_of_part(duration, scope)
@@ -66,7 +72,7 @@ def add_length(schedule: Schedule, scope: Scope) -> Schedule:
     chosen = chosen or (possible[0] if possible and not is_doubtful else None)
     # The only length that something "takes" is the best guess, although it stays doubtful.
     taken = [item for item in possible if TAKING_BEFORE.search(analysis.get_text_before(item.span))]
-    chosen = chosen or (taken[0] if len(taken) == 1 and taken[0].length > MIN_LENGTH else None)
+    chosen = chosen or (taken[0] if len(set(taken)) == 1 and taken[0].length > MIN_LENGTH else None)
     return replace(schedule, duration=chosen, is_end_doubtful=is_doubtful)
 
 

@@ -6,7 +6,7 @@ from letter_calendar.extraction.patterns import compile_ending, compile_opening,
 
 ROUGHLY = (
     r"(?:[ :(]{0,2}(?:about|around|approx\w*\.?|roughly|up to|(?:no |any )?(?:more|longer) than"
-    r"|just|only|(?:just )?(?:under|over)|at (?:most|least)|a good|an?|the full|~)){0,2}"
+    r"|just|exactly|only|(?:just )?(?:under|over)|at (?:most|least)|a good|an?|the full|~)){0,2}"
 )
 # The "have been allotted" of "Thirty minutes have been allotted"
 ALLOTTED = (
@@ -21,7 +21,7 @@ LENGTH_BEFORE = compile_ending(rf"""
     (?:keep|limit\w*) (?:it |this |things |the \w+ )?(?:to|under){ROUGHLY}
     (?:plan|count|figure) (?:on|for){ROUGHLY}
     (?:scheduled|booked|blocked?(?: out| off)?|set aside|reserved?|listed|budget)(?: for)?{ROUGHLY}
-    (?:yours|(?:table|room|court|lane|hall|pitch)(?: back)?) for{ROUGHLY}
+    (?:yours|(?:table|room|court|lane|hall|pitch|chapel)(?: back)?) for{ROUGHLY}
     (?:be|are) (?:out|there|here|with us|down|offline|unavailable) for{ROUGHLY}
     (?:be|being|are) (?:in|at) (?:the )?\w+ for{ROUGHLY}, stay(?: for)?{ROUGHLY}
     \x02+\W?(?: \(?for| and (?:will )?\w+ for)?{ROUGHLY}

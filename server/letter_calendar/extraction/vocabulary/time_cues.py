@@ -21,7 +21,7 @@ ARRIVAL_TERMS = r"""
     call time
     get (?:there|here), meet(?:ing|[ -]?up)? point, rendezvous
     (?<!been )(?<!have )(?<!'ve )(?<!has )(?<!is )set[ -]?up(?! an? )
-    (?:^|race |safety )briefing, sign[ -]?on, packet pick[ -]?up, muster, admission from, seating
+    sign[ -]?on, packet pick[ -]?up, muster, admission from, seating
     weigh[ -]?in
     unlock\w*, admitted, (?:signed|checked) in, sign \w+ in, (?<!will )(?<!'ll )come(?= at)
     rooms? (?:is|are|will be) (?:available|ready), guests from, players on the \w+
@@ -52,11 +52,11 @@ END_TERMS = r"""
     (?:last|run|go) no later than
 """
 UNRELATED_TERMS = r"""
-    clocks?, deadline, clos(?:es?|ing), last (?:entry|orders|admission), interval, nothing to eat
+    clocks?, deadline, clos(?:es?|ing), shuts?(?= at), last (?:entry|orders|admission), interval
+    nothing to eat
     not eat, no food, fasting, fast from, served, parking(?! lot| area| garage), bell(?! time)
     (?:sunset|sunrise|dusk|sun sets|(?:high|low) (?:tide|water))(?= is| will| at|:)
     (?:normally|usually) (?:start|begin|meet)s?, last (?:time|week|month|year)(?= we| it)
-    ^was, (?:i|we) (?:was|were)(?! think| hop| wonder| plan| going), last night
     cancel\w*, rsvp, announced, (?:sent|posted|updated|printed|generated)(?= from| on| at|:)
     (?:prior to|before|after|following|ahead of) (?:the|our|his|her|their|my|your)(?= \Z)
 """
@@ -73,7 +73,7 @@ START_AFTER = compile_opening(r"""
     (?:race |shotgun )?start, ko, k\.o, kick[ -]?off, show, sharp, prompt, departure, tip[ -]?off
 """)
 ARRIVAL_AFTER = compile_opening(r"""
-    arrivals?, doors, meet, registration, (?:check|sign)[ -]?in, warm[ -]?ups?, boarding, briefing
+    arrivals?, doors, meet, registration, (?:check|sign)[ -]?in, warm[ -]?ups?, boarding
     (?:room|building|venue) opens, open(?=,|\Z)
 """)
 END_AFTER = compile_opening(
@@ -93,7 +93,7 @@ FACILITY_WORDS = compile_terms(r"""
     (?:the )?car ?parks? (?:is|are|will|opens?|stays?)
     parking (?:lots? )?(?:is|will|opens?), on sale
     bar (?:until|till|from), shuttle, box office
-    last (?:train|bus|tram|tube|ferry), (?:trains|buses|shuttles|trams) (?:run|leave|depart)
+    last (?:train|bus|tram|tube|ferry), (?:trains|shuttles|trams) (?:run|leave|depart), buses run
     (?:breakfast|after[ -]school) club, supervision, (?:bookings?|entries) opens?
 """)
 # Below a date, these give the hours of that day.
@@ -155,9 +155,7 @@ INVITING_WORDS = compile_terms(r"""
 # With these, "by 10am" is when to come, and no deadline.
 SUMMONING_WORDS = compile_terms("(?:need|want|like) (?:you|everyone|everybody) (?:at|in|t?here)")
 # With these, a sentence is an arrangement between the writer and the reader.
-PERSONAL_WORDS = compile_terms(
-    "you, yours?, we'll, i'll, i need, our, booked, appointment, timings?"
-)
+PERSONAL_WORDS = compile_terms("you, yours, we'll, i'll, i need, booked, appointment, timings?")
 # With these, a time is the writer's own or a past one.
 ASIDE_WORDS = compile_terms("i, was, were, started, began, last (?:time|week|month|year)")
 # Who else can finish, leave or be collected at an event's end.
@@ -237,5 +235,6 @@ RELATIVE_TIME = compile_terms(r"(?:hours?|minutes|mins) later, stay\w* on for an
 # With one of these, the reader is needed at the end.
 COLLECTION_WORDS = compile_terms(r"""
     collect(?:ed|ion)?(?! your| the| tickets), pick(?:ed|ing)?(?: \w+)?[ -]?up
-    (?:drop|bring|come|get|be|head)(?: \w+)? (?:home|back), check out(?= on| by| at), finish(?:es)?
+    (?:drop|bring|come|get|be|head)(?: \w+)? (?:home|back), check out(?= on| by| at)
+    finish(?:es)?, (?<!term )ends, we return
 """)

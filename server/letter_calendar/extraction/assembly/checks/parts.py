@@ -16,7 +16,7 @@ RADIUS = 3
 # A kit list can stand between a camp's start and its collection.
 COLLECTION_RADIUS = 12
 # A collection more days after the start belongs to another event.
-MAX_NIGHT_COUNT = 2
+MAX_NIGHT_COUNT = 6
 # The "at 4" of "Lucy is at 4", which is no time on its own.
 UNREAD_HOUR = re.compile(r" (?:at|around|till?|until) 1?\d(?:[.:]\d\d)?(?=[.!]?$|[,)]| the next)")
 # The end of a range, in "followed by food until 4pm".
