@@ -4,8 +4,9 @@ import re
 
 from letter_calendar.extraction.assembly.checks.remarks import check_remark
 from letter_calendar.extraction.layout.analysis import Analysis
+from letter_calendar.extraction.layout.excerpts import WORD
 from letter_calendar.extraction.layout.sentences import Sentence
-from letter_calendar.extraction.replies import names_event
+from letter_calendar.extraction.replies import names_day
 from letter_calendar.extraction.roles.changes import hints_at_change
 from letter_calendar.extraction.types import ExtractedEvent
 from letter_calendar.extraction.vocabulary import reply_cues
@@ -14,21 +15,27 @@ from letter_calendar.extraction.vocabulary import reply_cues
 LOCATION_NAME = re.compile(
     r"(?:\b(?:at|in|booked) (?:the )?(?=[A-Z])|\w The |(?:you|meet) at (?:the )?)([A-Za-z]{3,30})"
 )
+CONFIRMATION_PATTERNS = (reply_cues.SALUTATION, reply_cues.COMMITMENT, reply_cues.ACKNOWLEDGEMENT)
 
 
-def is_harmless(reply: Analysis, event: ExtractedEvent, announcement: Analysis) -> bool:
-    """Whether `reply` is empty, or agrees with or adds to `announcement` without a reservation."""
-    body = _list_body(reply)
+def is_confirmation(reply: Analysis, event: ExtractedEvent, announcement: Analysis) -> bool:
+    """Whether `reply` reminds of `event`, or has only wording that is known to leave it standing.
+
+    A refusal can have any wording ("Thanks. Working late."), so an unknown word counts as one.
+    """
+    subjects, body = [item for item in reply.sentences if item.is_subject], _list_body(reply)
+    if any(item.search(reply_cues.RESERVATION_WORDS) for item in subjects):
+        return False
     if any(_has_reservation(item) or _has_new_name(item, announcement) for item in body):
         return False
-    if _names_other_day(reply, event):
-        return False
-    if not body or is_acceptance(reply):
-        return True
-    # A writer's statement about themselves can decline in any words: "Thanks, I have the kids."
-    return not any(item.search(reply_cues.FIRST_PERSON) for item in body) and any(
-        item.search(reply_cues.ACKNOWLEDGEMENT) or names_event(item, [event]) for item in body
-    )
+    other_dates = [item for item in reply.dates if not names_day(item, event)]
+    if any(item.search(reply_cues.REMINDER) for item in body):
+        # A reminder can have a deadline for replies.
+        return all(item.expression.weekday is None or item.is_calendar_date for item in other_dates)
+    names = (event.title, event.location, reply.passage.sender, announcement.passage.sender)
+    name_words = WORD.findall(" ".join(filter(None, names)).lower().replace("’", "'"))
+    allowed_words = reply_cues.CONFIRMATION_WORDS.union(name_words)
+    return not other_dates and all(_is_confirming_sentence(item, allowed_words) for item in body)
 
 
 def is_acceptance(reply: Analysis) -> bool:
@@ -50,15 +57,16 @@ def _has_reservation(sentence: Sentence) -> bool:
     return hints_at_change(sentence) or any(check_remark(sentence))
 
 
-def _names_other_day(reply: Analysis, event: ExtractedEvent) -> bool:
-    weekday = event.start.weekday()
-    return any(
-        item.expression.weekday not in (None, weekday) and not item.is_calendar_date
-        for item in reply.dates
-    )
-
-
 def _has_new_name(sentence: Sentence, announcement: Analysis) -> bool:
     """A name that `announcement` lacks may be another location."""
     names = LOCATION_NAME.findall(sentence.original)
     return any(name.lower() not in announcement.whole.folded for name in names)
+
+
+def _is_confirming_sentence(sentence: Sentence, allowed_words: frozenset[str]) -> bool:
+    if sentence.search(reply_cues.PRACTICAL_DETAIL):
+        return True
+    remainder = sentence.text
+    for pattern in CONFIRMATION_PATTERNS:
+        remainder = pattern.sub("", remainder)
+    return allowed_words.issuperset(WORD.findall(remainder))

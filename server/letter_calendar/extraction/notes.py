@@ -18,6 +18,7 @@ from letter_calendar.extraction.replies import (
     is_proposal,
     is_refused,
     mark_change,
+    names_day,
     names_event,
     set_start,
 )
@@ -97,13 +98,9 @@ def _check_note(
 
 
 def _is_new_day(mention: DateMention, events: list[ExtractedEvent]) -> bool:
-    """A bare weekday, as in "Can you drive on Friday?", is that of an event in any week."""
-    if mention.expression.weekday is not None and not (
-        mention.is_calendar_date or mention.expression.modifier
-    ):
-        return all(event.start.weekday() != mention.expression.weekday for event in events)
-    days = {get_day(event.start) for event in events}
-    return mention.expression.has_day and mention.first_date not in days
+    """A note's "today" or "tomorrow" is usually about the writer, and does not count."""
+    is_named = mention.expression.has_day or mention.expression.is_bare_weekday
+    return is_named and not any(names_day(mention, event) for event in events)
 
 
 def _is_relocation(sentence: Sentence) -> bool:

@@ -5,6 +5,7 @@ from datetime import date, datetime
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.confidence import BASE_CONFIDENCE
+from letter_calendar.extraction.grammar.date_ranges import DateMention
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.layout.nouns import find_event_nouns
@@ -102,6 +103,13 @@ def is_other_topic(sentence: Sentence, earlier: list[ExtractedEvent]) -> bool:
 def names_event(sentence: Sentence, events: list[ExtractedEvent]) -> bool:
     title_words = {word for event in events for word in list_content_words(event.title.lower())}
     return not title_words.isdisjoint(sentence.list_content_words())
+
+
+def names_day(mention: DateMention, event: ExtractedEvent) -> bool:
+    """A bare weekday, as in "Can you drive on Friday?", is that of an event in any week."""
+    if mention.expression.is_bare_weekday:
+        return mention.expression.weekday == event.start.weekday()
+    return mention.first_date == get_day(event.start)
 
 
 def get_clause(span: TextSpan, note: Analysis) -> str:

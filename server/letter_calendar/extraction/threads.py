@@ -4,9 +4,10 @@ from dataclasses import dataclass, replace
 from datetime import datetime
 
 from letter_calendar.extraction import hold_reasons
-from letter_calendar.extraction.confirmations import is_acceptance, is_harmless
+from letter_calendar.extraction.confirmations import is_acceptance, is_confirmation
 from letter_calendar.extraction.interpretation import interpret_analysis
 from letter_calendar.extraction.layout.analysis import Analysis, analyze_passage
+from letter_calendar.extraction.layout.letterheads import HOURS_WORDS
 from letter_calendar.extraction.layout.nouns import find_event_nouns
 from letter_calendar.extraction.layout.sentences import Sentence
 from letter_calendar.extraction.merging import get_day, select_upcoming, shift_evidence
@@ -107,7 +108,13 @@ def _take_undated_time(
 ) -> ExtractedEvent:
     """Take the start or the end from a message such as "The room is yours from 2 to 4pm"."""
     undated = [item.analysis for item in earlier if not item.analysis.dates]
-    times = [mention for analysis in undated for mention in analysis.times]
+    times = [
+        mention
+        for analysis in undated
+        for mention in analysis.times
+        if not is_refused(mention.span, analysis)
+        if not analysis.get_sentence(mention.span).search(HOURS_WORDS)
+    ]
     if len(times) != 1 or event.end:
         return event
     zone = times[0].zone.get_zone(context.timezone) if times[0].zone else context.timezone
@@ -132,7 +139,7 @@ def _confirm_event(event: ExtractedEvent, messages: list[Message]) -> ExtractedE
     if index is None:
         return event
     announcement, replies = messages[index], [item.analysis for item in messages[index + 1 :]]
-    if not all(is_harmless(item, event, announcement.analysis) for item in replies):
+    if not all(is_confirmation(item, event, announcement.analysis) for item in replies):
         return event
     is_asked = announcement.get_date_sentence(stated).text.endswith("?")
     is_provisional = announcement.analysis.whole.search(doubt_cues.TENTATIVE_WORDS)

@@ -62,3 +62,30 @@ def test_acceptance_leaves_a_provisional_event_held():
     event = extract_event(f"Works for us!{ATTRIBUTION}{proposal}", subject="Re: Dinner")
 
     assert list_codes(event) == ["tentative"]
+
+
+@pytest.mark.parametrize(
+    "reply",
+    [
+        "Thanks. Working late.",
+        "Nope, thanks.",
+        "I doubt I'll be there.",
+        "I was looking forward to it. Broke my leg.",
+        "Sounds good, let's do the week after.",
+        "See you tomorrow.",
+        "See you in the village hall.",
+        "The details below are wrong.",
+        "Thanks for the reminder. I have to pass.",
+    ],
+)
+def test_reply_with_unknown_wording_holds_the_quoted_event(reply):
+    assert "earlier_message" in list_codes(extract_reply(reply))
+
+
+def test_refusal_in_the_subject_holds_the_quoted_event():
+    assert not is_filed(extract_event(ATTRIBUTION + DINNER, subject="Re: Dinner - can't come"))
+
+
+@pytest.mark.parametrize("quote", ["I am busy from 7pm to 8pm.", "Office hours 7pm-11pm"])
+def test_quoted_hours_of_the_writer_give_no_end(quote):
+    assert extract_event(DINNER + ATTRIBUTION + quote, subject="Re: Dinner").end is None

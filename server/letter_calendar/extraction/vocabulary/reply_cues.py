@@ -2,7 +2,7 @@
 
 import re
 
-from letter_calendar.extraction.patterns import compile_ending, compile_terms
+from letter_calendar.extraction.patterns import compile_ending, compile_terms, split_terms
 
 ACCEPTANCE = compile_terms(r"""
     works?, suits?, fine, good, great, perfect, ideal, ok(?:ay)?, best, better, it is, see you
@@ -41,24 +41,42 @@ START_STATEMENT_BEFORE = compile_ending(r"""
 """)
 # These say that the event stands and that someone is going.
 COMMITMENT = compile_terms(r"""
-    see (?:you|ya), count \w+ in, be there, (?:i'm|we're) (?:in|there), forward to
+    see (?:you|ya), count \w+ in, be there, (?:i'm|we're) (?:in|there), look(?:ing)? forward to
     (?:works?|fine|good|great) (?:for|with|by) (?:me|us), (?:that|\x01+|\x02+) (?:works|suits|it is)
     (?:love|plan|planning) to (?:come|attend), sounds (?:good|great|fine), confirmed, yes please
-    remind\w*, (?:don't|do not) forget, can(?:no|')t wait
+    can(?:no|')t wait
 """)
+# The announcement is sent again, unlike in "Thanks for the reminder" and "Remind me".
+REMINDER = compile_terms(r"""
+    (?<!the )(?<!your )reminder, remind (?:you|everyone|all), (?:don't|do not) forget
+""")
+# "We'll bring a cake" and "The price includes tea" presuppose the event.
+PRACTICAL_DETAIL = compile_terms(r"bring(?:ing)? (?:an?|some|your), includes")
 # These acknowledge an announcement or pass it on, but can also open a refusal.
 ACKNOWLEDGEMENT = compile_terms(r"""
     yes, yeah, sure, ok(?:ay)?, perfect, thanks?, great, lovely, brilliant, excellent, noted, got it
-    fyi, below, attached, details, calendar, diary, adding, sign up, rsvp
+    fyi, (?:see )?(?:below|attached|details)
+    (?:in|on|to) (?:the|my|our|your) (?:calendar|diary), adding, sign up, rsvp
 """)
-FIRST_PERSON = compile_terms("i, we, me, us, my, ours?, let's")
+# The other words of a confirmation, apart from its dates, its times and the event's names.
+CONFIRMATION_WORDS = frozenset(
+    split_terms("""
+        a, the, this, that, that's, it, it's, our, your, i, we, i'm, we're, i'll, we'll, me, us, you
+        all, everyone, both, and, to, of, on, at, in, for, is, are, am, will, just, so, i'd, we'd
+        would, please, put, seeing, there, then, fine, good, works, suits, confirm, confirming
+        many, very, much, cheers, regards, kind, best, wishes, still, going, ahead, reminder, invite
+    """)
+)
+# "Hi Ann," and "Thanks Ann!"
+SALUTATION = re.compile(r"\b(?:hi|hello|hey|dear|thanks|thank you|cheers) \w+(?=[,.!]|$)")
 # Negation, contrast, regret, doubt and words for another time. Most refusals and changes have one.
 RESERVATION_WORDS = compile_terms(r"""
     (?:not|cannot|\w+n't|cant|wont)(?! (?:forget|wait|already|miss)), no(?! prob| worr)
     never, unable, but, however, (?:al)?though, instead, rather, actually, anyway, only, except
     sorry, apolog\w+, unfortunately, sadly, afraid, shame, pity, regret\w*, wish, maybe, might
     (?:would|\w+'d) have, perhaps, probably, hopefully, if(?! you| any), provided(?= \w), try
-    (?:is|are|it's|we're) now, (?:was|were|is|be) (?:full|closed), off, away, busy, ill, sick
+    (?:is|are|it's|we're) now, now (?:at|in|on), (?:was|were|is|be) (?:full|closed)
+    off, away, busy, ill, sick
     next (?:time|one|week|month|year), that (?:day|night|evening|week|weekend), another, different
     later, earlier, mov(?:e|ed|ing), chang\w+, switch\w*, swap\w*, online
     check, depend\w*, miss, clash\w*, declin\w+, enjoy, have (?:fun|a \w+ time)
@@ -67,6 +85,6 @@ RESERVATION_WORDS = compile_terms(r"""
 OWN_PLAN = compile_terms(r"my \w+")
 # With a word for a place, these correct the event's location.
 RELOCATION_WORDS = compile_terms(r"""
-    now, not (?:in|at), instead, new (?:room|venue|address|location)
+    now, not (?:in|at|the), instead, new (?:room|venue|address|location|hall|pub|place)
     moved?, changed?, correct\w*, actually
 """)
