@@ -3,9 +3,13 @@
 import pytest
 
 from letter_calendar.extraction.reading.markup import remove_markup
-from tests.extraction.emails import extract_event, is_filed, parse_moment
+from tests.extraction.emails import extract_event, extract_events, is_filed, parse_moment
 
 QUIZ = "The quiz is on 5 February at 7pm."
+COACH_TICKET = (
+    "Booking reference: AB123\nYour coach ticket is confirmed.\nFrom: Leeds\nTo: York\n"
+    "Departs: 5 February 09:00\nArrives: 5 February 10:00"
+)
 
 
 def test_words_in_angle_brackets_are_no_tag():
@@ -48,3 +52,24 @@ def test_flight_on_standby_is_held():
         "Arrives: 5 February 12:30\nBooking reference: ABC123\nYou are travelling standby."
     )
     assert not is_filed(extract_event(body))
+
+
+def test_coach_ticket_with_a_reference_like_a_flight_number_is_no_flight():
+    assert extract_event(COACH_TICKET).title == "Coach to York"
+
+
+def test_instruction_after_a_boarding_label_is_no_stop():
+    assert extract_event(f"{COACH_TICKET}\nBoarding point: see your ticket").location == "Leeds"
+
+
+def test_last_cell_of_a_fixture_can_be_a_remark():
+    body = "6 Feb\t9am\tvs Otters\tBlue kit\n13 Feb\t9am\tvs Ashby\tWhite kit"
+    assert extract_events(body)[0].location is None
+
+
+def test_month_at_the_end_of_a_line_does_not_take_the_next_entrys_day():
+    body = (
+        "Parents are invited to the book fair in the library in February\n"
+        "12 March - School play, 6pm\n19 March - Disco, 5pm"
+    )
+    assert extract_events(body)[0].start == parse_moment("2027-03-12 18:00")

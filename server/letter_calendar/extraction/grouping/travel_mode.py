@@ -53,7 +53,9 @@ def _count_mode_words(text: Excerpt) -> dict[str, int]:
     codes = ({code.lower() for code in CODE.findall(original)} & MAJOR_CODES) - WORDS_LIKE_CODES
     enclosed = [code for code in codes if f"({code.upper()}" in original]
     is_route = len(enclosed) > 1 and (counts[travel.FLIGHT] or ROUTE_HINT.search(masked))
-    is_booking = AIRLINE_OPENING.match(masked) or ("booking ref" in masked and "depart" in masked)
+    has_other_mode = any(count for mode, count in counts.items() if mode != travel.FLIGHT)
+    is_ticket = "booking ref" in masked and "depart" in masked and not has_other_mode
+    is_booking = AIRLINE_OPENING.match(masked) or is_ticket
     has_airline = is_booking and ROUTE_HINT.search(masked)
     if is_route or ((len(codes) > 1 or has_airline) and FLIGHT_NUMBER.search(original)):
         counts[travel.FLIGHT] += 2

@@ -141,11 +141,18 @@ def _split_row(line: Excerpt, labels: list[str], column_labels: list[str]) -> li
     ):
         return [Cell(values[1], labels[0], LabelKind.TITLE)]
     if len(values) > 2 and (side := values[-2].match(FIXTURE_SIDE)) and _is_fixture(line):
+        label = "venue" if _is_venue_name(values[-1]) else ""
         opponent = Cell(values[-2].slice(side.end()), "vs", LabelKind.OPPONENT)
-        return [*map(Cell, values[:-2]), opponent, _create_cell(values[-1], "venue")]
+        return [*map(Cell, values[:-2]), opponent, _create_cell(values[-1], label)]
     if line.text[0] in LOCATION_SYMBOLS:
         return [_create_cell(line.slice(values[1].start), "where")]
     return [cell for value in values for cell in _split_inline_labels(value, "")]
+
+
+def _is_venue_name(cell: Excerpt) -> bool:
+    """Tell "Kiln Meadow" from the "Blue kit" or the "Cup" of other columns."""
+    is_proper_name = " " in cell.original and cell.original.istitle()
+    return is_proper_name or bool(cell.search(VENUE_NOUN) or cell.search(DIGIT))
 
 
 def _is_fixture(row: Excerpt) -> bool:

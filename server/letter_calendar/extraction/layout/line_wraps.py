@@ -34,7 +34,8 @@ TEMPORAL = re.compile(rf"\b(?:{WEEKDAY}\b|{MONTH}\.? \d|\d\d?(?:\w\w)? {MONTH}|\
 SENTENCE_END = re.compile(r"[.!?](?<=[a-z)\d]{2}.)(?:\s|\Z)")
 # "January" and "13", on two lines
 SPLIT_DATE = re.compile(
-    rf"\b{MONTH}\n\d\d?(?!\d|[:.]\d)|\b\d\d?(?:st|nd|rd|th)?\n{MONTH}\b(?!\.? \d\d?\b)"
+    rf"\b{MONTH}\n\d\d?(?!\d|[:.]\d|(?:st|nd|rd|th)? {MONTH}\b)"
+    rf"|\b\d\d?(?:st|nd|rd|th)?\n{MONTH}\b(?!\.? \d\d?\b)"
     rf"|\b{MONTH},\n\d|\b{WEEKDAY},?\n\(?(?:{MONTH}\.? \d|\d\d?(?:st|nd|rd|th)? {MONTH})"
 )
 # One line of a date badge: "SAT", "12" or "JUNE"
@@ -83,6 +84,8 @@ def _join_block(folded: str, original: str, text_column: int) -> str:
     longest = max(len(line.folded) for line in lines)
     column = max(MIN_WRAP_COLUMN, longest, text_column if len(lines) == 2 else 0)
     has_sentences = any(SENTENCE_END.search(line.folded) for line in lines)
+    # Without sentences, the longest line of a block does not show where the block is wrapped.
+    column = column if has_sentences else max(column, text_column)
     pieces = [lines[0].folded]
     is_wrapped = False
     for index, (line, following) in enumerate(pairwise(lines)):

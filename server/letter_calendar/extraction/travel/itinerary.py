@@ -59,14 +59,21 @@ def read_itinerary(analysis: Analysis, mode: str, account_zone: ZoneInfo) -> Iti
         event = replace(
             _create_event(leg, mode), previous_start=_find_previous_start(leg, old_legs)
         )
-        if len(current) == 1 and (point := analysis.whole.search(travel.BOARDING_POINT)):
-            event = replace(event, location=analysis.whole.slice(*point.span(1)).original)
+        if len(current) == 1 and (point := _find_boarding_point(analysis)):
+            event = replace(event, location=point)
         doubts = list_doubts(leg, current, is_flight)
         events.append(hold_reasons.hold_event(own_status.apply_to(event), doubts))
     spans = [
         leg.ticket.get_span(leg.departure.line.index, leg.last_clock.line.index) for leg in legs
     ]
     return Itinerary(events, spans, _list_unread_spans(legs))
+
+
+def _find_boarding_point(analysis: Analysis) -> str | None:
+    """A value such as "see your ticket" is no stop."""
+    match = analysis.whole.search(travel.BOARDING_POINT)
+    point = analysis.whole.slice(*match.span(1)) if match else None
+    return point.original if point and not point.search(travel.NON_STOP_WORDS) else None
 
 
 def _list_statuses(legs: list[Leg], shared: Status) -> list[Status]:
