@@ -18,7 +18,7 @@ def has_possible_change(drafts: list[Draft], analysis: Analysis) -> bool:
     is_unchanged = len(unchanged) == len(drafts)
     if not unchanged:
         return False
-    if not is_unchanged and all(stands_after_cancellation(draft.scope) for draft in unchanged):
+    if not is_unchanged and all(map(_is_resumption, unchanged)):
         return False
     title_words = {
         word for draft in drafts for word in list_content_words(draft.title.text.lower())
@@ -31,6 +31,11 @@ def has_possible_change(drafts: list[Draft], analysis: Analysis) -> bool:
         for sentence in analysis.sentences
         if is_unchanged or sentence.is_subject
     )
+
+
+def _is_resumption(draft: Draft) -> bool:
+    is_included = draft.scope.anchor.sentence.search(change_hints.INCLUSION_WORDS)
+    return stands_after_cancellation(draft.scope) and not is_included
 
 
 def _may_concern_event(sentence: Sentence, title_words: set[str]) -> bool:

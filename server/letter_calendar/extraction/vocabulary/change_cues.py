@@ -187,8 +187,8 @@ THIS_WEEK = compile_terms("this week")
 # With one of these, a sentence only allows for a change.
 CONDITION_WORDS = compile_terms(r"""
     if, unless, should (?:you|the|it|we), in (?:the )?(?:\w+ )?(?:event|case) (?:of|that), in case
-    otherwise, rarely, late (?:\w+s|arrival)
-    (?:cancell?ation|refund|booking|our|the) policy, (?:chance|possibility|possible|risk) that
+    otherwise, rarely, late (?:arrivals?|\w+s (?:will|may|are))
+    (?:cancell?ation|refund|booking|our|the) policy, (?:chance|possibility|possible) that
     (?:may|might|can|could|cannot|can't|must) be, less than, fees?, charged?, within \d+ \w+
     (?<!\bi )(?<!\bwe )(?<!\band )(?<!\bso )(?:need|wish|want|like) to (?:cancel|reschedule|change)
     hours'? notice, after \x02+

@@ -4,21 +4,23 @@ from letter_calendar.extraction.patterns import compile_terms
 
 # Anywhere in an item, these hint at a change that the precise cues may have missed.
 CHANGE_HINT = compile_terms(r"""
-    we regret(?! the| any), regret to, with regret, we(?:'re| are) (?:very |so |really )?sorry to
+    we regret(?! (?:the|any) (?!cancel|postpon|change)), (?:will not|won't) be held
+    regret to, with regret, we(?:'re| are) (?:very |so |really )?sorry to
     no longer(?! (?:enough|just|only|an?|the|than|valid|offer|accept\w*|suffic\w+)\b| be \w+ed\b)
-    can(?:no|')t go ahead, no longer be (?:need|requir|host|offer)ed
+    can(?:no|')t go ahead, no longer be (?:need|requir|host|offer|stag)ed
     (?:cancell?ing|postponing|re-?scheduling|cancels|postpones)(?=[^.]{0,60}\x01)
     (?:sorry|apologies) for (?:the|any) (?:change|confusion|mix-?up)
     (?:sorry|apolog\w+)[^.]{0,100} (?:wrong|error), speaker(?: \w+)? cancell?ed
+    someone cancell?ed (?:it|the|our)
     (?:has|have|\w+'ve|been) moved to, (?:meeting|event)\b[^.]{0,50} (?:has|been) changed
-    (?:(?:we|i|dates|times|plans|details) have|\w+'ve) changed(?! over| since| my)
+    (?:(?:we|i|dates|times|plans|details|arrangements) have|\w+'ve) changed(?! over| since| my)
     scrapped, abandoned, suspended
     (?<!by )(?<!not a )mistake, (?:sent|booked|invited)(?: \w+){0,3} by mistake
-    make that(?=[,:]| [\x01\x02\d]), i meant(?! what| it), scratch that, edit(?=:)
+    make that(?=[,:]| [\x01\x02\d]| the ), i meant(?! what| it), scratch that, edit(?=:)
     (?:ignore|disregard) (?:my|our|the)(?: \w+){0,2} (?:e-?mail|message|letter|note|date|time)
     (?:ignore|disregard) (?:my|our|the) (?:last|previous|earlier|above|below|invit\w+)
     (?:start|begin|be)s? (?!\w+(?:ed|ing) |sent )(?:\w+ ){1,3}(?<!no )(?:later|earlier)(?! in the)
-    (?:later|earlier) than \w+ed
+    (?:later|earlier) than \w+ed, be starting (?:\w+ ){1,3}(?<!no )(?:later|earlier)(?! in the)
     (?:have|\w+'ve|been) (?:refunded|removed), typo, oops, or rather
     \x02+ instead(?! of), (?:this|it) (?:replaces|supersedes), on hold
     (?:slot|place|seat|table|booking|appointment) (?:\w+ ){1,2}released, amendment(?= to| of|:)
@@ -29,6 +31,7 @@ CHANGE_HINT = compile_terms(r"""
     note (?:the|this is an?) (?:change|different|earlier|later|revised), update your (?:cal|diar)\w+
     (?:weeks?|days?|hours?|minutes) (?:later|earlier) than
     be (?:shelved|pulled|withdrawn|deleted|dropped)(?=[.,!]|$)
+    moved (?:up|down)stairs to
     will instead, (?:whether to|option of|consider(?:ing)?|we (?:may|might)|should we) cancel\w*
     had (?:planned|hoped|intended|meant) to, no-go, ha(?:s|ve) (?:had to )?(?:withdrawn?|pulled out)
     (?<!someone )(?<!someone has )(?<!someone has just )(?:dropped|backed|pull|pulled) out
@@ -54,3 +57,5 @@ ARRANGEMENT_WORDS = compile_terms(r"""
     bookings?, reservations?, slots?, invitations?, arrangements?, details, start, address, hall
     calendars?, diar(?:y|ies)
 """)
+# After a cancellation, these extend it to the sentence's date: "So is the next class".
+INCLUSION_WORDS = compile_terms("also, too, as well, so is, affected")

@@ -15,7 +15,8 @@ TENTATIVE_WORDS = compile_terms(r"""
     (?:\w+'ll|(?<!this )will) confirm(?! that), (?:not|\w+n't) (?:yet booked|booked yet)
     (?:yet|still|has|have|needs?|waiting (?:for|on)[^.]{1,40}) to confirm(?! your)
     subject to (?:\w+ )?(?:confirmation|approval|availability|numbers), awaiting \w+
-    (?<!the )(?<!patent )(?<!their )(?<!'s )pending(?! at| before| in)
+    (?<!the )(?<!patent )(?<!their )(?<!'s )pending(?! at (?!the moment|present)| before| in)
+    (?:chance|possibility|possible) that [\w ]{1,40} (?:cancell?ed|postponed|moved|rescheduled)
     wait[ -]?listed
     (?:are|you're|been \w+|are \w+ed) (?:on|to|in) (?:the|our|a) wait(?:ing)? ?list
     (?:proposed|possible|potential|suggested|candidate|likely) (?:dates?|times?|days|slots?)
@@ -57,8 +58,9 @@ DETAIL_NOUN = compile_terms(r"""
     sponsors?, prizes?, another, others?
     (?:second|third|other|more|further|additional|lightning) talks?, talk \d, films?, opponents?
     links?, dial-in, rsvp, your (?:participation|attendance)
-    location, venue, room, (?<!your )place, space, where
 """)
+# "Your place" and "your room" are the reader's booking.
+VENUE_DETAIL_NOUN = compile_terms("location, venue, where, (?<!your )(?:room|place|space)")
 SCHEDULE_NOUN = compile_terms("dates?, times?, days?, when")
 # These count only in the date's own sentence.
 HEDGE_WORDS = compile_terms(r"""
@@ -67,6 +69,7 @@ HEDGE_WORDS = compile_terms(r"""
     (?<!after )thinking (?:of|about), leaning
     hop(?:e|ing) to(?! see| have you| welcome), likely, depend(?:s|ing)
     could(?! (?:use|attend|join us|come|not)\b)(?<!if you could), like to target
+    (?:i|we) could (?:attend|come)
     (?<!you )may be able, ideally, hoping for, one option, preferred (?:date|day|time), plan would
     (?:have|has) availability, if you want it, until (?:i|we) hear, subject to the \w+ \w+ing
     is any good
@@ -116,7 +119,9 @@ QUESTION_OPENING = re.compile(
 QUESTION_TAG = re.compile(r", (?:right|correct|yes|yeah|(?:is|are)(?:n't)? (?:it|we|you))\W{0,3}\Z")
 # Before a coming date, this gives a former plan: "The meeting was on"
 FORMER_PLAN_BEFORE = compile_ending(r"(?:was|were|had been|used to be)(?: at \x02+)? on")
-CONFIRMING_OPENING = compile_opening("yes, yep, sure, great, perfect, booked, confirmed")
+CONFIRMING_OPENING = compile_opening(r"yes, yep, (?:sure|great|perfect)(?! \w), booked, confirmed")
+# "Can you help?" is an appeal, and "Can you do lunch?" a proposal.
+APPEAL_OPENING = compile_opening("(?:can|could) you(?! do| make| meet)")
 RHETORICAL_OPENING = compile_opening("why not, did you know, have you heard")
 # "If you are free" and "if you like," leave the event open; "if you like jazz" does not.
 NO_CHOICE = r"(?![^,.]{0,30}\b(?:free|available|agree|prefer|(?:like|want|wish)(?=[,.]))\b)"
@@ -137,7 +142,7 @@ DIGRESSION = re.compile(
 # Any negation in the date's own clause counts, except that of "don't forget".
 NEGATION_WORDS = compile_terms(r"""
     (?:not|cannot|\w+n't)(?! (?:forget|miss|wait|to be missed|be late|sure who))(?<!who can't)
-    sorry(?! for| about|\)), unfortunately, sadly
+    sorry(?! (?:for|about) (?!\w+ing )|\)), unfortunately, sadly
     unable, declined, unsuccessful, for example, e\.g, missed, no need, sold out
     cancel, postpone, fully booked, scrapped, nobody, no[ -]one, withdraw\w*
     (?:(?<!drop )(?<!kick )(?<!-)(?<!signed )off|full)(?=[.,!]|$), unavailable, (?:is|be|there's) no

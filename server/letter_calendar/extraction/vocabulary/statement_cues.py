@@ -5,8 +5,12 @@ import re
 from letter_calendar.extraction.patterns import compile_ending, compile_terms, join_terms
 
 PARTICIPLE = r"(?:now |just |\w{2,15}ly )?(?P<verb>\w{2,20}[^e\W]ed|\w{0,8}drawn|shut|put|taken)\b"
-# "has been shelved", "is withdrawn". What "will be" done to a thing is usually the event itself.
+# "has been shelved", "is withdrawn"
 PASSIVE_PREDICATE = re.compile(rf"\b(?<!you have )(?:is|are|was|were|been|being) {PARTICIPLE}")
+# The "you have been dropped from the " before a title
+REMOVAL_BEFORE = re.compile(rf"\bbeen {PARTICIPLE} from (?:the |our |your )?\Z")
+# The " on Friday will be discontinued" after a title
+FUTURE_PASSIVE_AFTER = re.compile(rf"(?: on| at|[ ,\x01\x02]){{1,60}}will be {PARTICIPLE}")
 # The "are pulling the " before a title
 PROGRESSIVE_BEFORE = re.compile(r"(?:\bare|\bam|'re|'m) (?P<verb>\w{2,20}ing) (?:the|our|my) \Z")
 # "This event has been pulled" and "we have dropped it", within this many sentences of the date.
@@ -52,11 +56,12 @@ TRANSPARENT_HEAD = join_terms(r"""
 """)
 # The "The costumes for the " of "The costumes for the school play"
 COMPLEMENT_LEAD = re.compile(
-    rf"(?:the |our |your )?(?!{TRANSPARENT_HEAD} )[\w'-]{{1,30}} (?:for|about) (?:the|our) \Z"
+    r"(?:please note (?:that )?)?(?:(?:the|our|your) (?:\w{1,20} )?)?"
+    rf"(?!{TRANSPARENT_HEAD} )[\w'-]{{1,30}} (?:for|about) (?:the|our) \Z"
 )
 
 # With one of these, a time is that of the writer or the reader: "I'll collect you at"
-PARTICIPANT_WORDS = compile_terms("i, we, us, our, you, yours")
+PARTICIPANT_WORDS = compile_terms("i, we, us, you, yours")
 # The words that can lead up to an event's time in a sentence that has no subject of its own.
 TIME_LEAD_WORD = re.compile(
     join_terms(

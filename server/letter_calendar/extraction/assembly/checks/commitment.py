@@ -110,7 +110,7 @@ def _is_proposed(scope: Scope) -> bool:
 def _is_bare_question(subject: Sentence) -> bool:
     """Whether the subject is a proposal such as "Lunch on Friday?", and no talk's title."""
     is_short = len(subject.list_content_words()) <= MAX_PROPOSAL_WORD_COUNT
-    is_bare = is_short and not subject.text.startswith(("can you ", "could you "))
+    is_bare = is_short and not subject.match(doubt_cues.APPEAL_OPENING)
     return is_bare and subject.text.endswith("?") and bool(find_event_nouns(subject))
 
 
@@ -126,4 +126,5 @@ def _is_about_detail(cue: re.Match[str], sentence: Sentence, draft: Draft) -> bo
     topic = " ".join([TOPIC_BREAK.split(before)[-1], *after.split()[:1]])
     if doubt_cues.SCHEDULE_NOUN.search(f"{topic} {cue.group()} {after}") or "?" in cue.group():
         return False
-    return doubt_cues.DETAIL_NOUN.search(topic) is not None
+    is_open_venue = draft.location is None and doubt_cues.VENUE_DETAIL_NOUN.search(topic)
+    return bool(is_open_venue or doubt_cues.DETAIL_NOUN.search(topic))

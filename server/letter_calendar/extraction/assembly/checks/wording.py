@@ -40,7 +40,11 @@ def has_unknown_predicate(draft: Draft) -> bool:
         statement = _get_statement(anchor.clause, anchor.mention.span.start)
         matches += islice(statement.find_all(statement_cues.PASSIVE_PREDICATE), 1)
         if name and statement.overlaps(name):
-            matches += statement.slice(end=name.start).find_all(statement_cues.PROGRESSIVE_BEFORE)
+            before = statement.slice(end=name.start)
+            matches += before.find_all(statement_cues.PROGRESSIVE_BEFORE)
+            matches += before.find_all(statement_cues.REMOVAL_BEFORE)
+            if future := statement.slice(name.end).match(statement_cues.FUTURE_PASSIVE_AFTER):
+                matches.append(future)
     return any(
         not statement_cues.SCHEDULING_VERB.fullmatch(match["verb"])
         for match in matches
