@@ -176,3 +176,18 @@ def test_holds_a_timed_event_that_lasts_for_weeks():
     event = extract_event("Club meeting\nStarts: 10 February, 7pm\nEnds: 4 March, 9pm")
 
     assert "several_days" in list_codes(event)
+
+
+@pytest.mark.parametrize(
+    "remark", ["The caretaker throws us out at 9.30pm.", "The lights are put out at 10."]
+)
+def test_later_time_in_any_wording_holds_an_event_without_an_end(remark):
+    event = extract_event(f"{MEETING} at 7pm.\n\n{ABSTRACT}\n\n{remark}")
+
+    assert "uncertain_end" in list_codes(event)
+
+
+def test_earlier_time_in_a_later_paragraph_is_no_possible_end():
+    remark = "In case of snow we will send a text by 2pm."
+
+    assert is_filed(extract_event(f"{MEETING} at 7pm.\n\n{ABSTRACT}\n\n{remark}"))

@@ -34,14 +34,12 @@ MAX_ENTRY_WINDOW = timedelta(minutes=30)
 # How many sentences from the start an unexplained time, or date, leaves the end in doubt.
 MAX_END_DISTANCE = 2
 MAX_END_DATE_DISTANCE = 6
-MAX_LETTER_DISTANCE = 12
 
 # The words before the two times of "from 7pm in the hall to 9pm", or of a form's two fields.
 FROM_BEFORE = re.compile(r"\bfrom:? \Z")
 # The writer can leave before the end.
 WRITER = re.compile(r"\bi\b(?! (?:expect|think|hope|aim|plan|reckon)|.{1,100}\bwe\b)")
 PASSIVE_LEAD = re.compile(r"\b(?:be|is|are|get|need|have|please)\b|'re\b")
-READER_FUTURE = re.compile(r"\b(?:you|we)(?:'ll| will| are free| should)\b")
 PAST_VERB = re.compile(r"\b(?:ran|went|lasted)\b")
 NEXT_DAY = re.compile(r" (?:on )?(?:the )?(?:next|following) (?:(?P<morning>morning)|day)\b")
 # After a start, this opens a range whose end was not read.
@@ -171,12 +169,7 @@ def _is_range_around(item: ClassifiedTime, start: ClassifiedTime) -> bool:
 
 
 def _may_be_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:
-    distance = item.sentence.index - start.sentence.index
-    is_near = abs(distance) <= MAX_END_DISTANCE
-    # A letter about one event can give its end in any later paragraph.
-    is_later = distance > 0 and _move_after(item, start).value > start.value
-    if is_later and distance <= MAX_LETTER_DISTANCE and _may_close_letter(item, scope):
-        return True
+    is_near = abs(item.sentence.index - start.sentence.index) <= MAX_END_DISTANCE
     is_limit = item.role is TimeRole.UNRELATED and item.cue == "by"
     is_possible = (
         is_limit or item.role in {TimeRole.PLAIN, TimeRole.END}
@@ -191,18 +184,6 @@ def _may_be_end(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bo
     if is_sequel or is_other_day or is_other_topic or _is_reported(item, start):
         return False
     return is_near and is_possible and item.move_to_range_end().value > start.value
-
-
-def _may_close_letter(item: ClassifiedTime, scope: Scope) -> bool:
-    """Whether a later time is the reader's or the event's, and no deadline or opening time."""
-    if item.mention.duration or (item.role is TimeRole.UNRELATED and not item.cue):
-        return False
-    cues = (time_cues.EVENT_SUBJECT, time_cues.GENERIC_EVENT_WORDS, time_cues.PERSONAL_WORDS)
-    is_readers = not item.cue and item.sentence.search(READER_FUTURE)
-    is_closing = (
-        is_readers or item.cue == "interval" or item.sentence.search(time_cues.CLOSING_ENTRY)
-    )
-    return bool(scope.is_sole and is_closing and any(map(item.sentence.search, cues)))
 
 
 def _has_end_role(item: ClassifiedTime, start: ClassifiedTime, scope: Scope) -> bool:

@@ -6,7 +6,7 @@ from datetime import time, timedelta
 
 from letter_calendar.extraction import hold_reasons
 from letter_calendar.extraction.assembly.checks import other_times, parts, wording
-from letter_calendar.extraction.assembly.checks.unused_text import has_unused_time
+from letter_calendar.extraction.assembly.checks.unused_text import has_later_time, has_unused_time
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.grammar.folding import TIME_MASK
 from letter_calendar.extraction.grouping.scopes import Scope
@@ -63,6 +63,7 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
     if (
         schedule.is_end_doubtful
         or has_unused_time(draft)
+        or has_later_time(draft)
         or other_times.has_later_range(draft, start)
         or other_times.has_unequal_days(draft.scope, start)
         or parts.is_length_of_part(draft)
