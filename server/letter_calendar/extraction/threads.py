@@ -45,6 +45,7 @@ ROUTINE_REASONS = {
     hold_reasons.LOCAL_TIMES,
     hold_reasons.UNCERTAIN_LOCATION,
 }
+REFUSAL_REASONS = {hold_reasons.NEGATED, hold_reasons.DECLINED}
 
 
 @dataclass(frozen=True)
@@ -263,7 +264,7 @@ def _apply_forward(
         return changed + [event for event in forwarded if get_day(event.start) not in old_days]
     days = {get_day(event.start) for event in forwarded}
     restated = {event.start: event for event in events}
-    forwarded = [take_missing_fields(item, restated.pop(item.start, item)) for item in forwarded]
+    forwarded = [_merge_restatement(item, restated.pop(item.start, item)) for item in forwarded]
     events = list(restated.values())
     if note.passage.subject_length and message.events:
         added = [event for event in events if not (event.is_all_day and event.start in days)]
@@ -276,6 +277,12 @@ def _apply_forward(
         and not any(event.title == item.title or event.start == item.start for item in kept)
     ]
     return kept + added
+
+
+def _merge_restatement(event: ExtractedEvent, restated: ExtractedEvent) -> ExtractedEvent:
+    """A note such as "We can't make the quiz on Friday at 7pm" passes its refusal on to `event`."""
+    reasons = [reason for reason in restated.hold_reasons if reason in REFUSAL_REASONS]
+    return hold_reasons.hold_event(take_missing_fields(event, restated), reasons)
 
 
 def _hold_if_replaced(event: ExtractedEvent, later: Message) -> ExtractedEvent:

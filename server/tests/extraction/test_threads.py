@@ -126,3 +126,9 @@ def test_forwarded_series_that_has_ended_is_dropped():
     message = create_message(FORWARDS["gmail"].replace("on Wednesday", series), subject="Fwd: News")
 
     assert extract_message(message).events == ()
+
+
+def test_note_that_declines_the_forwarded_event_holds_it():
+    note = "We can't make the concert on Wednesday at 7pm."
+
+    assert not is_filed(extract_event(f"{note}\n\n{FORWARDS['gmail']}", subject="Fwd: News"))
