@@ -1,14 +1,16 @@
 """Turns a draft into an `ExtractedEvent`."""
 
 from collections.abc import Iterator
-from datetime import UTC, date, datetime, timedelta
+from dataclasses import replace
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+from letter_calendar.extraction.assembly.checks.parts import has_unrelated_end_date
 from letter_calendar.extraction.assembly.confidence import compute_confidence, list_hold_reasons
 from letter_calendar.extraction.assembly.drafts import Draft
 from letter_calendar.extraction.assembly.journeys import MAX_TRAVEL_TIME
 from letter_calendar.extraction.assembly.zones import check_zone, find_online_zone
-from letter_calendar.extraction.hold_reasons import UNCERTAIN_END, hold_event
+from letter_calendar.extraction.hold_reasons import NIGHT_TIME, UNCERTAIN_END, hold_event
 from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.schedules.schedule import Schedule
 from letter_calendar.extraction.types import (
@@ -41,13 +43,28 @@ def assemble_event(draft: Draft, account_zone: ZoneInfo) -> ExtractedEvent:
         evidence=tuple(_list_evidence(draft)),
     )
     reasons = [*list_hold_reasons(draft), *check_zone(draft, start)]
-    return hold_event(event, reasons + ([UNCERTAIN_END] if _is_too_long(event, draft) else []))
+    if _is_too_long(event, draft):
+        reasons.append(UNCERTAIN_END)
+    if not series and (all_day_event := _convert_to_all_day(event, account_zone)):
+        return hold_event(all_day_event, [reason for reason in reasons if reason != NIGHT_TIME])
+    return hold_event(event, reasons)
+
+
+def _convert_to_all_day(event: ExtractedEvent, account_zone: ZoneInfo) -> ExtractedEvent | None:
+    """A calendar program writes an all-day event as one from midnight to midnight."""
+    if not (isinstance(event.start, datetime) and isinstance(event.end, datetime)):
+        return None
+    start, end = event.start.astimezone(account_zone), event.end.astimezone(account_zone)
+    is_all_day = start.time() == end.time() == time.min
+    return replace(event, start=start.date(), end=end.date()) if is_all_day else None
 
 
 def _is_too_long(event: ExtractedEvent, draft: Draft) -> bool:
-    """An end that was moved to the next day only to follow the start is often a misreading."""
+    """An end on a later day is often a misreading, unless the text gives the event that day."""
     anchor, start, end = draft.scope.anchor, event.start, event.end
-    if event.is_all_day or end is None or anchor.end or anchor.mention.last_date:
+    if event.is_all_day or end is None or anchor.mention.last_date:
+        return False
+    if anchor.end and not has_unrelated_end_date(draft.scope):
         return False
     max_length = MAX_TRAVEL_TIME if draft.is_flight else MAX_OVERNIGHT_LENGTH
     return end.day != start.day and end - start > max_length

@@ -97,7 +97,8 @@ def infer_half_day(clock: Clock, text: str) -> HalfDayReading:
     if clock.is_half_day_known:
         return HalfDayReading(clock.minutes)
     morning, afternoon = clock.minutes, clock.minutes + MINUTES_PER_HALF_DAY
-    if MORNING_AFTER.match(text, clock.span.end):
+    # "12.30 on Saturday morning" is more often just after noon than just after midnight.
+    if morning >= 60 and MORNING_AFTER.match(text, clock.span.end):
         return HalfDayReading(morning)
     if morning < EARLIEST_MORNING_MINUTE:
         return HalfDayReading(afternoon)

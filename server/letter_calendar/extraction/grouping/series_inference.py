@@ -60,16 +60,11 @@ def infer_series(scope: Scope, schedule: Schedule) -> Series | None:
         return Series(weekly, last_date=mention.last_date)
     # "5-9 April, 9am-3pm" gives the same hours on each day.
     is_performance = start.value.hour >= EARLIEST_PERFORMANCE_HOUR and schedule.end is None
-    if start.mention.duration or is_performance or (is_listed and _is_daily(scope, schedule)):
+    has_dated_end = schedule.end and schedule.end.sentence.has_date
+    has_daily_start = is_performance or (is_listed and not has_dated_end)
+    if start.mention.duration or (has_daily_start and not scope.anchor.sentence.search(STAY)):
         return Series(daily, last_date=mention.last_date)
     return None
-
-
-def _is_daily(scope: Scope, schedule: Schedule) -> bool:
-    """Whether listed days each have the start of `schedule`, unlike those of a stay."""
-    if scope.anchor.sentence.search(STAY):
-        return False
-    return not (schedule.end and schedule.end.sentence.has_date)
 
 
 def _share_hours(first: Anchor, last: Anchor, start: ClassifiedTime) -> bool:

@@ -15,6 +15,11 @@ CONTINUOUS_EVENT = compile_terms(rf"""
 """)
 # People stay overnight at one of these.
 STAY = compile_terms("(?<!day )camp, residential, retreat, sleepover, stay(?:ing)?, check[ -]?in")
+# One of these can run past the end of its first day.
+LONG_EVENT = compile_terms(r"""
+    trip, tour, expedition, weekend, overnight, nights, festival, hire, rental, boarding, camp\w*
+    maintenance, outage, closure, closed, works
+""")
 TAUGHT_EVENT = compile_terms(TAUGHT_NOUN)
 # These say that each day is complete in itself.
 SEPARATE_DAYS = compile_terms(r"""

@@ -4,12 +4,13 @@ import re
 from datetime import timedelta
 
 from letter_calendar.extraction.assembly.drafts import Draft
+from letter_calendar.extraction.grouping.scopes import Scope
 from letter_calendar.extraction.layout.analysis import select_within
 from letter_calendar.extraction.layout.excerpts import list_content_words
 from letter_calendar.extraction.roles.times import ClassifiedTime
 from letter_calendar.extraction.schedules.lengths import DEFAULT_LENGTH
 from letter_calendar.extraction.schedules.subjects import get_subject
-from letter_calendar.extraction.vocabulary import length_cues, time_cues
+from letter_calendar.extraction.vocabulary import length_cues, programme_cues, time_cues
 
 # How many sentences from the date are examined.
 RADIUS = 3
@@ -17,6 +18,7 @@ RADIUS = 3
 COLLECTION_RADIUS = 12
 # A collection more days after the start belongs to another event.
 MAX_NIGHT_COUNT = 6
+MULTI_DAY_CUES = (programme_cues.STAY, programme_cues.CONTINUOUS_EVENT, programme_cues.LONG_EVENT)
 # The "at 4" of "Lucy is at 4", which is no time on its own.
 UNREAD_HOUR = re.compile(r" (?:at|around|till?|until) 1?\d(?:[.:]\d\d)?(?=[.!]?$|[,)]| the next)")
 # The end of a range, in "followed by food until 4pm".
@@ -63,6 +65,15 @@ def has_unread_end(draft: Draft, start: ClassifiedTime) -> bool:
         if item.expression.is_bare_weekday or day < item.first_date < day + timedelta(weeks=1)
         if 0 < (item.first_date.weekday() - day.weekday()) % 7 <= MAX_NIGHT_COUNT
     )
+
+
+def has_unrelated_end_date(scope: Scope) -> bool:
+    """Whether a later "I'm back on Monday" ends an event of a kind that lasts less than a day."""
+    start, end = scope.anchor, scope.anchor.end
+    if end is None or end.sentence is start.sentence or not end.sentence.is_prose:
+        return False
+    sentences = [scope.analysis.sentences[0], *scope.list_close(RADIUS)]
+    return not any(item.search(cue) for item in sentences for cue in MULTI_DAY_CUES)
 
 
 def is_length_of_part(draft: Draft) -> bool:

@@ -1,0 +1,58 @@
+from datetime import date, time
+
+import pytest
+
+from tests.extraction.emails import extract_event, list_codes
+
+RECITAL = "The recital is on Friday 12 March at 7pm at Elm Hall."
+OFFSITE = "When: 12 March 2027 12:00 AM to 13 March 2027 12:00 AM{zone}\nWhere: Elm Hotel"
+
+
+@pytest.mark.parametrize(
+    "remark",
+    [
+        "I'm back on 15 March at 9am if you have questions.",
+        "Also, pick up on Monday is at 3pm.",
+    ],
+)
+def test_remark_about_a_later_day_holds_a_short_event(remark):
+    assert "uncertain_end" in list_codes(extract_event(f"{RECITAL}\n\n{remark}"))
+
+
+def test_collection_on_a_later_day_does_not_hold_a_stay():
+    event = extract_event("Camp starts on Friday 12 March at 7pm.\n\nPick up on Sunday is at 3pm.")
+
+    assert "uncertain_end" not in list_codes(event)
+
+
+def test_evening_arrival_for_a_stay_is_no_series():
+    assert extract_event("The sleepover is on 12 and 13 March, arriving 6pm.").rrule is None
+
+
+def test_midnight_to_midnight_is_all_day():
+    event = extract_event(OFFSITE.format(zone=""), subject="Team offsite")
+
+    assert (event.start, event.end) == (date(2027, 3, 12), date(2027, 3, 13))
+
+
+def test_midnight_to_midnight_in_another_zone_keeps_its_times():
+    assert not extract_event(OFFSITE.format(zone=" JST"), subject="Team offsite").is_all_day
+
+
+@pytest.mark.parametrize(
+    ("body", "expected"),
+    [
+        ("The walk is at 12.30 on Saturday morning.", time(12, 30)),
+        ("Safety briefing on 12 March at 10am. Lunch starts at 11:30am.", time(10)),
+        ("Gig on 12 March at 9 at The Boiler Room.", time(21)),
+        ("The poker tournament is on 12 March at 8.", time(20)),
+        ("Last night of the Proms 7pm, 13 March, Elm Hall.", time(19)),
+        ("The party is on 13 March. We were able to book it for 7pm.", time(19)),
+    ],
+)
+def test_start_is_read_beside_a_misleading_word(body, expected):
+    assert extract_event(body).start.time() == expected
+
+
+def test_reported_end_in_the_present_tense_holds_the_event():
+    assert "uncertain_end" in list_codes(extract_event(f"{RECITAL} I was told it finishes at 9pm."))
