@@ -2,7 +2,7 @@ from datetime import date, time
 
 import pytest
 
-from tests.extraction.emails import extract_event, list_codes
+from tests.extraction.emails import extract_event, extract_events, list_codes
 
 RECITAL = "The recital is on Friday 12 March at 7pm at Elm Hall."
 OFFSITE = "When: 12 March 2027 12:00 AM to 13 March 2027 12:00 AM{zone}\nWhere: Elm Hotel"
@@ -56,3 +56,13 @@ def test_start_is_read_beside_a_misleading_word(body, expected):
 
 def test_reported_end_in_the_present_tense_holds_the_event():
     assert "uncertain_end" in list_codes(extract_event(f"{RECITAL} I was told it finishes at 9pm."))
+
+
+def test_price_after_the_doors_time_is_no_start():
+    assert extract_event("Concert on 12 March, doors 7pm, entry 7.20.").start.time() == time(19)
+
+
+def test_other_event_on_next_friday_does_not_time_a_dated_event():
+    concert, _ = extract_events("The concert is on 22 January.\n\nDentist next Friday at 3pm.")
+
+    assert concert.start == date(2027, 1, 22)

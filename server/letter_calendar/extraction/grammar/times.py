@@ -31,6 +31,10 @@ MAX_VAGUE_START = timedelta(minutes=30)
 MAX_PART_MINUTES = 3 * 60
 # The ", band " between two times of one sentence
 NEXT_PART_LINK = re.compile(r"(?:,| and| then)(?: [a-z'-]{1,15}){1,3}(?<! in) ")
+# The ", tickets " before a price that has the shape of a time
+PRICE_LINK = re.compile(
+    r"\b(?:tickets?|(?<!last )(?:entry|admission)|adults?|concessions?|costs?|price|fee|only)\b"
+)
 # A date stays visible up to one of these, since it gives the half of the day.
 DAY_PART = re.compile("night|evening|morning")
 
@@ -76,7 +80,8 @@ def _continues_programme(clock: Clock, previous: TimeMention, text: str) -> bool
     if clock.form is ClockForm.DOTTED and clock.has_usual_minutes:
         gap = (clock.minutes - previous.end_minutes) % MINUTES_PER_HALF_DAY
         link = NEXT_PART_LINK.fullmatch(text, previous.span.end, clock.span.start)
-        if link and gap <= MAX_PART_MINUTES and not is_identifier(text, clock.span.start):
+        is_next_part = link and not PRICE_LINK.search(link.group())
+        if is_next_part and gap <= MAX_PART_MINUTES and not is_identifier(text, clock.span.start):
             return True
     if previous.duration is None or not text.endswith("\n", 0, clock.span.start):
         return False

@@ -10,6 +10,7 @@ from letter_calendar.extraction.grouping.heading_order import names_entry
 from letter_calendar.extraction.grouping.multi_day import is_day_list
 from letter_calendar.extraction.layout.analysis import Analysis, select_within
 from letter_calendar.extraction.layout.headings import is_heading
+from letter_calendar.extraction.layout.nouns import find_event_nouns
 
 # Two entries of one list are at most this many sentences apart.
 MAX_ENTRY_DISTANCE = 2
@@ -61,7 +62,7 @@ def _is_repeat(anchor: Anchor, original: Anchor, day_count: int, analysis: Analy
         return False
     if anchor.sentence.is_subject or original.date.is_new_value:
         return True
-    if _is_appointment_within(anchor, original, analysis):
+    if _is_appointment_within(anchor, original, analysis) or _names_other_event(anchor, original):
         return False
     if _have_separate_hours(anchor, original, analysis):
         return False
@@ -97,6 +98,17 @@ def _is_appointment_within(anchor: Anchor, original: Anchor, analysis: Analysis)
         return False
     is_only_date = len(select_within(analysis.dates, anchor.sentence)) == 1
     return is_only_date and is_day_list(original.mention, analysis)
+
+
+def _names_other_event(anchor: Anchor, original: Anchor) -> bool:
+    """Whether `anchor` is like "dentist next Friday at 3pm", and `original` is a concert."""
+    is_timed_weekday = anchor.mention.doubt is DateDoubt.AMBIGUOUS_WEEK and get_start_time(anchor)
+    if not is_timed_weekday or get_start_time(original):
+        return False
+    nouns, original_nouns = (
+        {noun.group() for noun in find_event_nouns(item.clause)} for item in (anchor, original)
+    )
+    return bool(nouns and original_nouns) and nouns.isdisjoint(original_nouns)
 
 
 def _have_separate_hours(first: Anchor, second: Anchor, analysis: Analysis) -> bool:
