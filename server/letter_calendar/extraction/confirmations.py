@@ -1,7 +1,5 @@
 """Recognizes a reply that leaves the event that it quotes as it is."""
 
-import re
-
 from letter_calendar.extraction.assembly.checks.remarks import check_remark
 from letter_calendar.extraction.layout.analysis import Analysis
 from letter_calendar.extraction.layout.excerpts import WORD
@@ -11,10 +9,6 @@ from letter_calendar.extraction.roles.changes import hints_at_change
 from letter_calendar.extraction.types import ExtractedEvent
 from letter_calendar.extraction.vocabulary import reply_cues
 
-# The "Crown" of "at Crown House" and "booked The Crown", and the "pub" of "see you at the pub"
-LOCATION_NAME = re.compile(
-    r"(?:\b(?:at|in|booked) (?:the )?(?=[A-Z])|\w The |(?:you|meet) at (?:the )?)([A-Za-z]{3,30})"
-)
 CONFIRMATION_PATTERNS = (reply_cues.SALUTATION, reply_cues.COMMITMENT, reply_cues.ACKNOWLEDGEMENT)
 
 
@@ -25,6 +19,8 @@ def is_confirmation(reply: Analysis, event: ExtractedEvent, announcement: Analys
     """
     subjects, body = [item for item in reply.sentences if item.is_subject], _list_body(reply)
     if any(item.search(reply_cues.RESERVATION_WORDS) for item in subjects):
+        return False
+    if reply_cues.NEGATIVE_EMOJI.search(reply.passage.text):
         return False
     if any(_has_reservation(item) or _has_new_name(item, announcement) for item in body):
         return False
@@ -59,7 +55,7 @@ def _has_reservation(sentence: Sentence) -> bool:
 
 def _has_new_name(sentence: Sentence, announcement: Analysis) -> bool:
     """A name that `announcement` lacks may be another location."""
-    names = LOCATION_NAME.findall(sentence.original)
+    names = reply_cues.LOCATION_NAME.findall(sentence.original)
     return any(name.lower() not in announcement.whole.folded for name in names)
 
 

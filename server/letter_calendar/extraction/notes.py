@@ -93,7 +93,8 @@ def _check_note(
         yield from check_remark(sentence)
         if sentence.search(doubt_cues.TENTATIVE_WORDS) and not sentence.is_subject:
             yield hold_reasons.TENTATIVE
-        if not has_change and (hints_at_change(sentence) or _is_relocation(sentence)):
+        is_correction = _is_relocation(sentence) or sentence.search(reply_cues.SHIFT_STATEMENT)
+        if not has_change and (hints_at_change(sentence) or is_correction):
             yield hold_reasons.POSSIBLE_CHANGE
 
 
@@ -104,7 +105,8 @@ def _is_new_day(mention: DateMention, events: list[ExtractedEvent]) -> bool:
 
 
 def _is_relocation(sentence: Sentence) -> bool:
-    return sentence.search(reply_cues.RELOCATION_WORDS) is not None and has_venue_noun(sentence)
+    has_location = has_venue_noun(sentence) or reply_cues.LOCATION_NAME.search(sentence.original)
+    return bool(has_location and sentence.search(reply_cues.RELOCATION_WORDS))
 
 
 def _select_accepted(events: list[ExtractedEvent], note: Analysis) -> list[ExtractedEvent]:

@@ -144,7 +144,8 @@ def _confirm_event(event: ExtractedEvent, messages: list[Message]) -> ExtractedE
         return event
     is_asked = announcement.get_date_sentence(stated).text.endswith("?")
     is_provisional = announcement.analysis.whole.search(doubt_cues.TENTATIVE_WORDS)
-    if is_asked and not is_provisional and any(map(is_acceptance, replies)):
+    has_alternative = any(item.text.startswith("or ") for item in announcement.analysis.sentences)
+    if is_asked and not (is_provisional or has_alternative) and any(map(is_acceptance, replies)):
         event = release_event(event, hold_reasons.TENTATIVE)
     return release_event(event, hold_reasons.EARLIER_MESSAGE)
 

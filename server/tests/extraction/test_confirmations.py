@@ -89,3 +89,25 @@ def test_refusal_in_the_subject_holds_the_quoted_event():
 @pytest.mark.parametrize("quote", ["I am busy from 7pm to 8pm.", "Office hours 7pm-11pm"])
 def test_quoted_hours_of_the_writer_give_no_end(quote):
     assert extract_event(DINNER + ATTRIBUTION + quote, subject="Re: Dinner").end is None
+
+
+def test_negative_emoji_holds_the_quoted_event():
+    assert not is_filed(extract_reply("👎"))
+
+
+def test_acceptance_does_not_choose_between_a_proposal_and_its_alternative():
+    proposal = "Dinner at The Red Lion on Saturday 16 January at 7pm? Or we could wait for spring."
+
+    event = extract_event("Sounds good." + ATTRIBUTION + proposal, subject="Re: Dinner")
+
+    assert not is_filed(event)
+
+
+@pytest.mark.parametrize(
+    "note", ["It's the following Saturday", "It's a week later", "Now at the Crown"]
+)
+def test_forwarding_note_that_corrects_the_event_holds_it(note):
+    headers = "From: Jo <jo@example.com>\nDate: Sun, 10 Jan 2027 at 09:00\nSubject: Dinner"
+    body = f"{note}\n\n---------- Forwarded message ---------\n{headers}\n\n{DINNER}"
+
+    assert list_codes(extract_event(body, subject="Fwd: Dinner")) == ["possible_change"]

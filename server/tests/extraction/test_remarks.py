@@ -15,6 +15,8 @@ FAIR = "The book fair is on Friday 5 February at 4pm in the Town Hall."
         ("That should read March.", "possible_change"),
         ("I'm not certain it will run.", "tentative"),
         ("Probably.", "tentative"),
+        ("The host has cancelled.", "possible_change"),
+        ("Sorry for the cancellation.", "possible_change"),
     ],
 )
 def test_holds_an_event_that_a_remark_takes_back(remark, code):

@@ -9,9 +9,9 @@ CHANGE_HINT = compile_terms(r"""
     no longer(?! (?:enough|just|only|an?|the|than|valid|offer|accept\w*|suffic\w+)\b| be \w+ed\b)
     can(?:no|')t go ahead, no longer be (?:need|requir|host|offer|stag)ed
     (?:cancell?ing|postponing|re-?scheduling|cancels|postpones)(?=[^.]{0,60}\x01)
-    (?:sorry|apologies) for (?:the|any) (?:change|confusion|mix-?up)
+    (?:sorry|apologies) for (?:the|any|this) (?:change|confusion|mix-?up|cancell?ation|postponement)
     (?:sorry|apolog\w+)[^.]{0,100} (?:wrong|error), speaker(?: \w+)? cancell?ed
-    someone cancell?ed (?:it|the|our)
+    someone cancell?ed (?:it|the|our), (?:the|our|your) \w+ ha(?:s|ve) cancell?ed(?=[.!]|$| on)
     (?:has|have|\w+'ve|been) moved to, (?:meeting|event)\b[^.]{0,50} (?:has|been) changed
     (?:(?:we|i|dates|times|plans|details|arrangements) have|\w+'ve) changed(?! over| since| my)
     scrapped, abandoned, suspended

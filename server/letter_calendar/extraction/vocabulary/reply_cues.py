@@ -88,3 +88,13 @@ RELOCATION_WORDS = compile_terms(r"""
     now, not (?:in|at|the), instead, new (?:room|venue|address|location|hall|pub|place)
     moved?, changed?, correct\w*, actually
 """)
+# The "Crown" of "at Crown House" and "booked The Crown", and the "pub" of "see you at the pub"
+LOCATION_NAME = re.compile(
+    r"(?:\b(?:at|in|booked) (?:the )?(?=[A-Z])|\w The |(?:you|meet) at (?:the )?)([A-Za-z]{3,30})"
+)
+# "It's the following Friday" and "now a week later" give another day or time without a date.
+SHIFT_STATEMENT = re.compile(
+    r"\b(?:it's|it is|now|actually|be) (?:on )?(?:the (?:following|previous)"
+    r"|(?:the|an?|half an|\w+) (?:hour|day|week|month|\x01+)s? (?:later|earlier|after|before))\b"
+)
+NEGATIVE_EMOJI = re.compile("[👎❌🚫⛔🙁☹😞😔😢😭🤒]")
