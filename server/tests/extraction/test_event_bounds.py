@@ -2,7 +2,7 @@ from datetime import date, time
 
 import pytest
 
-from tests.extraction.emails import extract_event, extract_events, list_codes
+from tests.extraction.emails import extract_event, extract_events, is_filed, list_codes
 
 RECITAL = "The recital is on Friday 12 March at 7pm at Elm Hall."
 OFFSITE = "When: 12 March 2027 12:00 AM to 13 March 2027 12:00 AM{zone}\nWhere: Elm Hotel"
@@ -66,3 +66,26 @@ def test_other_event_on_next_friday_does_not_time_a_dated_event():
     concert, _ = extract_events("The concert is on 22 January.\n\nDentist next Friday at 3pm.")
 
     assert concert.start == date(2027, 1, 22)
+
+
+@pytest.mark.parametrize("plan", ["I'll call you at 8pm.", "I can pick you up at 6pm."])
+def test_time_of_the_writers_own_plan_holds_the_event(plan):
+    event = extract_event(f"Sports day is on Friday 22 January at Oak Park. {plan}")
+
+    assert "uncertain_time" in list_codes(event)
+
+
+def test_start_long_after_the_meeting_time_is_held():
+    walk = "Our walk is on Saturday 23 January from Oak Park. Meet at 10am."
+
+    assert "several_times" in list_codes(extract_event(f"{walk} The rugby starts at 12."))
+
+
+def test_ages_after_a_word_for_children_are_no_hours():
+    event = extract_event("The party is on Saturday 23 January at Oak Hall for the children, 5-7.")
+
+    assert event.is_all_day
+
+
+def test_weekday_a_month_away_is_held():
+    assert not is_filed(extract_event("The quiz is a month on Friday at 7pm at the Red Lion."))

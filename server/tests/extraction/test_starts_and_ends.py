@@ -43,7 +43,9 @@ def test_later_part_is_no_rival_of_a_stated_start():
 
 
 def test_only_time_of_a_personal_note_is_certain():
-    event = extract_event("The dance contest is on 3 March. I'll fetch the twins at 9am.")
+    outing = "I'm taking the twins to the dance contest on 3 March."
+
+    event = extract_event(f"{outing} I'll fetch them at 9am.")
 
     assert "uncertain_time" not in list_codes(event)
 

@@ -38,7 +38,10 @@ HOUR_LEAD = compile_ending(rf"""
 # "the 2.30 matinee", "first dart 8.15"
 DOTTED_LEAD = compile_ending(r"(?<!on )the(?= \Z), your, our, first \w+")
 # What introduces a range of bare hours at the end of a phrase: "3 May at the lake, 11 to 3."
-RANGE_LEAD = re.compile(rf"(?:{DATE_MASK}[^.\n\d]{{0,60}},|\bit's|\b(?:slot|window|[ap]m)) \(?\Z")
+RANGE_LEAD = re.compile(
+    rf"(?:{DATE_MASK}[^.\n\d]{{0,60}}(?<!children)(?<!kids)(?<!girls)(?<!boys),"
+    r"|\bit's|\b(?:slot|window|[ap]m)) \(?\Z"
+)
 # Bare numbers that are further apart are more often a score than a range of hours.
 MAX_BARE_RANGE_MINUTES = 7 * 60
 LENGTH_LABEL = compile_ending(

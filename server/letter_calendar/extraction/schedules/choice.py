@@ -141,7 +141,7 @@ def _add_doubts(
     if schedule.arrival and SOCIAL_WORDS.match(schedule.arrival.cue) and not is_only_own_time:
         rivals.append(schedule.arrival)
     # "Arrive 12pm" and "depart 2.30pm" can be the start and the end of a visit.
-    if schedule.arrival and schedule.arrival.cue.startswith("arriv"):
+    if schedule.arrival and schedule.arrival.cue.startswith(("arriv", "meet")):
         is_long_wait = measure_gap(schedule.arrival, start) > MAX_PRELUDE_LENGTH
         rivals += [schedule.arrival] if is_long_wait else []
     is_end_doubtful = schedule.is_end_doubtful or may_have_missed_end(

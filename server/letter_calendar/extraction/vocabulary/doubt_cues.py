@@ -173,7 +173,7 @@ ORDINAL_TERMS = "following, first, second, third"
 ORDINAL_BEFORE = compile_ending(ORDINAL_TERMS)
 OFFSET_BEFORE = compile_ending(rf"""
     (?:days?|weeks?|months?|night|evening) (?:from|after|before), {ORDINAL_TERMS}
-    eve of
+    eve of, (?:a|one|two|three) months? on
     (?:days?|weeks?|months?|night|evening) (?:after|before) (?:the|our|your)(?: \w+){{1,3}} on
 """)
 OFFSET_AFTER = compile_opening(r"""

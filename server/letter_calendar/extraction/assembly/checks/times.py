@@ -36,6 +36,8 @@ MAX_NOTE_DISTANCE = 3
 
 # The misread "11am-" of "TAM-3PM"
 UNREAD_START_BEFORE = re.compile(r"\b\w{0,2}[ap]m-\Z")
+FIRST_PERSON = re.compile(r"\b(?:i|me|my|we|us)\b")
+WRITERS_PLAN = re.compile(r"\bi(?:'ll| will| can| shall|'m| am) (?!see |be (?:there|with)|meet)")
 
 
 def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
@@ -54,6 +56,7 @@ def check_time(draft: Draft, start: ClassifiedTime) -> Iterator[HoldReason]:
         _has_other_role(start, draft)
         or other_times.is_time_of_other_day(draft.scope, start)
         or _is_agenda_time(start, draft.scope)
+        or _is_writers_time(start, draft.scope)
         or doubt_cues.TIME_OFFSET_BEFORE.search(before)
         or UNREAD_START_BEFORE.search(before)
         or (wording.is_from_other_clause(start.span, draft.scope) and not anchor.repeats)
@@ -117,6 +120,15 @@ def _is_agenda_time(start: ClassifiedTime, scope: Scope) -> bool:
     return bool(topic.list_content_words()) and any(
         item.text.startswith(TIME_MASK) and not item.has_date for item in neighbours
     )
+
+
+def _is_writers_time(start: ClassifiedTime, scope: Scope) -> bool:
+    """Whether this is like the "I'll call you at 8pm" after "Sports day is on Friday"."""
+    dated = scope.anchor.sentence
+    if start.role is TimeRole.START or start.sentence.has_date or dated.search(FIRST_PERSON):
+        return False
+    subject = get_subject(scope.analysis.get_text_before(start.span))
+    return dated.is_prose and WRITERS_PLAN.search(subject) is not None
 
 
 def _is_about_event(start: ClassifiedTime, draft: Draft) -> bool:
