@@ -89,3 +89,9 @@ def test_ages_after_a_word_for_children_are_no_hours():
 
 def test_weekday_a_month_away_is_held():
     assert not is_filed(extract_event("The quiz is a month on Friday at 7pm at the Red Lion."))
+
+
+def test_end_after_a_mistyped_start_is_held():
+    event = extract_event("The recital is on Friday 12 March from 10:300 to 12:00 at Elm Hall.")
+
+    assert "uncertain_time" in list_codes(event)

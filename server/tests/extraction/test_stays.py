@@ -89,3 +89,20 @@ def test_rental_is_located_at_its_pick_up():
     event = extract_stay(body)
 
     assert (event.title, event.location) == ("Car rental", "Leeds Airport")
+
+
+@pytest.mark.parametrize("label", ["Campground\t", "Property: "])
+def test_kind_of_lodging_labels_the_name(label):
+    event = extract_stay(f"{label}Alder Lake State Park\n{PERIOD}")
+
+    assert event.title == "Stay at Alder Lake State Park"
+
+
+def test_name_follows_the_booked_unit():
+    event = extract_stay(f"We confirm one chalet at Heron Lodge for two nights.\n\n{PERIOD}")
+
+    assert event.title == "Stay at Heron Lodge"
+
+
+def test_single_name_above_an_address_may_be_the_writers():
+    assert not is_filed(extract_stay(f"{PERIOD}\nRegards\nThandi\n4 Quay Street, Whitby"))

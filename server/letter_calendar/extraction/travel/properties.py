@@ -19,7 +19,7 @@ ADDRESS_LINE_COUNT = 5
 MAX_EVIDENCE_COUNT = 30
 
 # A name ends at a separator, or where its sentence goes on.
-NAME = re.compile(r"(?:(?! -+ | (?:is|has|was|on|in|from) |\. | {2})[^\t\n|,!:\x00-\x03])+")
+NAME = re.compile(r"(?:(?! -+ | (?:is|has|was|on|in|from|for) |\. | {2})[^\t\n|,!:\x00-\x03])+")
 # "the Grand", "ibis Leeds"
 LOWER_CASE_OPENING = re.compile(rf"the |{stays.LODGING_NOUN.pattern}")
 # The rest of "Hotel Sol, Calle Mayor 4, Madrid"
@@ -57,9 +57,10 @@ def find_hotel(
         return None, False
     kinds = {kind for name, kind in evidence if name.folded in best.folded}
     is_only = all(name.folded in best.folded for name, _ in evidence)
-    # The guest's name also stands above an address.
-    is_guest = re.fullmatch(GIVEN_NAME, best.text.split()[0])
-    return best, kinds != {Support.ADDRESS_BELOW} or (is_only and not is_guest)
+    # The names of the guest and of the writer also stand above an address.
+    words = best.text.split()
+    is_person = len(words) == 1 or re.fullmatch(GIVEN_NAME, words[0])
+    return best, kinds != {Support.ADDRESS_BELOW} or (is_only and not is_person)
 
 
 def _list_hotel_evidence(
@@ -143,9 +144,7 @@ def _read_name(text: Excerpt) -> Excerpt | None:
     name = text.slice(end=match.start() + len(match.group().rstrip(" .")))
     is_name = name.text[:1].isalpha() and (name.may_be_proper or name.match(LOWER_CASE_OPENING))
     is_short = 0 < len(name.text.split()) <= MAX_NAME_WORD_COUNT
-    is_label = name.text in {"hotel", "property", "accommodation"} or name.search(
-        stays.NON_NAME_WORDS
-    )
+    is_label = stays.PROPERTY_LABEL.fullmatch(name.text) or name.search(stays.NON_NAME_WORDS)
     return name if is_name and is_short and not is_label else None
 
 

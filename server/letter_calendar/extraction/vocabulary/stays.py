@@ -57,12 +57,16 @@ NON_NAME_WORDS = compile_terms(r"""
     hosted, payment, tax(?:es)?, fees?, itinerary, receipt, welcome, \w+\.com, hotels
     pick[ -]?up, drop[ -]?off, return, same, find, need, add, offers?, deals?
 """)
+# Alone, these are the label of a hotel's name.
+PROPERTY_LABEL = compile_terms(
+    "hotel, property, accommodation, campground, campsite, hostel, resort, lodge, cottage"
+)
 # The words before a hotel's name: "your stay at", "Hotel:"
 NAME_LEAD = re.compile(
     r"(?:\b(?:stay(?:ing)?|booking|reservation|booked|confirmed|confirmation|cancell?ed|room"
-    r"|[ei]nquiry|request)"
+    r"|chalet|cabin|suite|pitch|nights?|[ei]nquiry|request)"
     r"(?: #? ?\w*\d\w*)? (?:at|(?P<weak>for|about)) (?=\w)"
-    r"|(?<![^\n\t])(?:hotel|property|accommodation)(?: name)?(?::\s{1,3}|\t))"
+    rf"|(?<![^\n\t]){PROPERTY_LABEL.pattern}(?: name)?(?::\s{1, 3}|\t))"
 )
 # The line below the name of a private home.
 HOST_LINE = re.compile(r"(?:entire|private|shared) [\w /]{3,25} hosted by")

@@ -34,8 +34,8 @@ MAX_TRUSTED_DISTANCE = 12
 # The only time of a personal note is trusted within this many sentences of the date.
 MAX_NOTE_DISTANCE = 3
 
-# The misread "11am-" of "TAM-3PM"
-UNREAD_START_BEFORE = re.compile(r"\b\w{0,2}[ap]m-\Z")
+# The misread "11am-" of "TAM-3PM", or the mistyped start of "from 10:300 to 12:00"
+UNREAD_START_BEFORE = re.compile(r"(?:\b\w{0,2}[ap]m-|\bfrom \d[\w:;.,]{0,8} ?(?:to|-) ?)\Z")
 FIRST_PERSON = re.compile(r"\b(?:i|me|my|we|us)\b")
 WRITERS_PLAN = re.compile(r"\bi(?:'ll| will| can| shall|'m| am) (?!see |be (?:there|with)|meet)")
 
