@@ -93,7 +93,7 @@ def test_rental_is_located_at_its_pick_up():
 
 @pytest.mark.parametrize("label", ["Campground\t", "Property: "])
 def test_kind_of_lodging_labels_the_name(label):
-    event = extract_stay(f"{label}Alder Lake State Park\n{PERIOD}")
+    event = extract_stay(f"{label}Alder Lake State Park\n{PERIOD}Room: Double Tent")
 
     assert event.title == "Stay at Alder Lake State Park"
 

@@ -66,7 +66,7 @@ NAME_LEAD = re.compile(
     r"(?:\b(?:stay(?:ing)?|booking|reservation|booked|confirmed|confirmation|cancell?ed|room"
     r"|chalet|cabin|suite|pitch|nights?|[ei]nquiry|request)"
     r"(?: #? ?\w*\d\w*)? (?:at|(?P<weak>for|about)) (?=\w)"
-    rf"|(?<![^\n\t]){PROPERTY_LABEL.pattern}(?: name)?(?::\s{1, 3}|\t))"
+    rf"|(?<![^\n\t]){PROPERTY_LABEL.pattern}(?: name)?(?::\s{{1,3}}|\t))"
 )
 # The line below the name of a private home.
 HOST_LINE = re.compile(r"(?:entire|private|shared) [\w /]{3,25} hosted by")
