@@ -39,7 +39,7 @@ def test_name_after_a_pin_symbol_is_certain():
     assert extract_certain_location(f"Quiz\n{WHEN} 📍 Saffron Door") == "Saffron Door"
 
 
-def test_place_of_all_events_applies_to_each():
+def test_location_of_all_events_applies_to_each():
     body = "All talks are at St Anne's.\n\n5 February, 7pm: Bees\n12 February, 7pm: Owls"
     assert [event.location for event in extract_events(body)] == ["St Anne's", "St Anne's"]
 
@@ -101,6 +101,6 @@ def test_holds_the_address_of_an_employer_in_a_signature():
         f"The review is on {WHEN} about the Elm Street lease.",
     ],
 )
-def test_does_not_file_a_place_that_is_named_for_another_reason(body):
+def test_does_not_file_a_location_that_is_named_for_another_reason(body):
     event = extract_event(body)
     assert event.location is None or "uncertain_location" in list_codes(event)

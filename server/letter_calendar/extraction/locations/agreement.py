@@ -21,8 +21,8 @@ from letter_calendar.extraction.vocabulary.premises_cues import (
 from letter_calendar.extraction.vocabulary.venue_nouns import PREMISES_NOUN
 
 ORGANIZER_FEATURES = (Feature.SENDER, Feature.STATIONERY, Feature.FOOTER, Feature.OUT_OF_SCOPE)
-PLACED_FEATURES = (Feature.AT, Feature.IN, Feature.LABELLED, Feature.ADDRESS)
-CUED_FEATURES = (*PLACED_FEATURES, Feature.NUMBERED, Feature.NAMED_AS, Feature.TRIP)
+STATED_FEATURES = (Feature.AT, Feature.IN, Feature.LABELLED, Feature.ADDRESS)
+CUED_FEATURES = (*STATED_FEATURES, Feature.NUMBERED, Feature.NAMED_AS, Feature.TRIP)
 # The "Limani" of "Your reservation at Limani is confirmed"
 BOOKED_NAME = re.compile(
     r"(?:\b(?:booking|reservation|table(?: for \w+)?|appointment|stay|visit|confirmed|booked) "
@@ -110,7 +110,7 @@ def _precedes_venue(name: Candidate, candidates: list[Candidate]) -> bool:
 def _is_unplaced_event_name(candidate: Candidate) -> bool:
     """Tell "join us for the Staff Town Hall" from "join us at the Town Hall"."""
     name = candidate.excerpt
-    if name is None or candidate.has_any(*PLACED_FEATURES):
+    if name is None or candidate.has_any(*STATED_FEATURES):
         return False
     return name.search(VENUE_LIKE_EVENT) is not None
 

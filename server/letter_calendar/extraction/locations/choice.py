@@ -67,7 +67,7 @@ def choose_location(candidates: list[Candidate], analysis: Analysis) -> Location
     parts = list_parts(best, candidates, analysis) if len(candidates) > 1 else [best]
     if parts == [best] and (site := find_site(best, displaced)):
         parts.append(site)
-    same = {item for item in candidates if item is best or _supports(item, parts)}
+    same = {item for item in candidates if item is best or _is_supporting_candidate(item, parts)}
     weight = _sum_weights(same)
     if weight < MIN_WEIGHT:
         return None
@@ -118,7 +118,7 @@ def _has_weak_cue(best: Candidate, parts: list[Candidate]) -> bool:
     return best.has_any(*SIGNATURE_FEATURES) and not best.has_any(*VISITED_FEATURES)
 
 
-def _supports(candidate: Candidate, parts: list[Candidate]) -> bool:
+def _is_supporting_candidate(candidate: Candidate, parts: list[Candidate]) -> bool:
     is_same = any(is_same_venue(candidate, part) for part in parts)
     return is_same and not candidate.has_any(Feature.NAMES_EVENT)
 

@@ -75,12 +75,12 @@ def _is_next_part(candidate: Candidate, parts: list[Candidate]) -> bool:
     is_likely = candidate.score >= min(MIN_NEIGHBOUR_SCORE, part.score - 1)
     if others or not is_likely or not is_neighbour(candidate, part):
         return False
-    is_place = candidate.has_any(
+    is_location = candidate.has_any(
         Feature.VENUE_HEAD, Feature.ADDRESS, Feature.AT, Feature.SHORT_CODE
     )
     is_short = len(f"{part.text}, {candidate.text}") <= MAX_LOCATION_LENGTH
     is_other = candidate.has_any(*OTHER_LOCATION_FEATURES) or is_same_venue(candidate, part)
-    return is_place and is_short and not is_other
+    return is_location and is_short and not is_other
 
 
 def _get_first_level(candidate: Candidate) -> Level:
@@ -115,8 +115,8 @@ def _is_fuller(candidate: Candidate, best: Candidate) -> bool:
         return False
     if not candidate.has_any(Feature.ADDRESS):
         is_stated = candidate.has_any(Feature.AT, Feature.WHOLE_LABEL, Feature.OWN_CLAUSE)
-        is_place = is_stated and not candidate.has_any(*UNJOINABLE_FEATURES)
-        return is_place and candidate.text.startswith((f"{best.text} ", f"{best.text},"))
+        is_location = is_stated and not candidate.has_any(*UNJOINABLE_FEATURES)
+        return is_location and candidate.text.startswith((f"{best.text} ", f"{best.text},"))
     return has_name_of(best, candidate) and best.words <= candidate.words
 
 

@@ -130,12 +130,12 @@ def _is_room_code(phrase: Phrase, is_own: bool) -> bool:
 def _may_be_venue(phrase: Phrase, is_own: bool, is_part: bool) -> bool:
     """`phrase` has a venue noun or a street. `is_part` says that it stands between separators."""
     name, lead = phrase.name, wording.get_lead(phrase)
-    is_placed = is_part or (lead and (phrase.determiner or lead is not Feature.TO))
-    if not is_placed and VENUE_NOUN.fullmatch(name.text):
+    is_located = is_part or (lead and (phrase.determiner or lead is not Feature.TO))
+    if not is_located and VENUE_NOUN.fullmatch(name.text):
         # "Reserve", "Wood" and "to park" are verbs and surnames as often as places.
         return is_own and not lead and not VAGUE_VENUE.fullmatch(name.text)
     is_common = name.original.islower() and name.is_in_mixed_case
-    if is_common and not (is_placed or is_venue(name, is_expected=True)):
+    if is_common and not (is_located or is_venue(name, is_expected=True)):
         # The venue noun of "both garage door springs" is only a modifier.
         return False
     nouns = () if lead else find_event_nouns(name)
