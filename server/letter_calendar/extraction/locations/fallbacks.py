@@ -7,7 +7,7 @@ from letter_calendar.extraction.locations.levels import Level, list_levels
 
 SENDER_FEATURES = (Feature.SENDER, Feature.STATIONERY, Feature.FOOTER)
 # With one of these, the text says that something is at a candidate.
-PLACING_FEATURES = (
+LOCATING_FEATURES = (
     Feature.AT,
     Feature.IN,
     Feature.HELD,
@@ -83,4 +83,4 @@ def _is_body_venue(candidate: Candidate) -> bool:
     ):
         return False
     has_cue = candidate.has_any(Feature.ADDRESS, Feature.CONTINUED, Feature.TO)
-    return has_cue or candidate.has_any(*PLACING_FEATURES)
+    return has_cue or candidate.has_any(*LOCATING_FEATURES)
