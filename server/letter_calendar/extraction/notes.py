@@ -158,7 +158,7 @@ def _retime_event(
     )
     if not is_requested and not is_open:
         return event
-    zone = mention.zone.get_zone(context.timezone) if mention.zone else context.timezone
+    zone = mention.get_zone(context.timezone)
     start = datetime.combine(get_day(event.start), mention.start, zone)
     retimed = set_start(event, start)
     retimed = replace(retimed, end=start + mention.duration if mention.duration else None)

@@ -118,7 +118,7 @@ def _take_undated_time(
     ]
     if len(times) != 1 or event.end:
         return event
-    zone = times[0].zone.get_zone(context.timezone) if times[0].zone else context.timezone
+    zone = times[0].get_zone(context.timezone)
     start = datetime.combine(get_day(event.start), times[0].start, zone)
     event = set_start(event, start) if event.is_all_day else event
     if event.start == start and times[0].duration:

@@ -71,7 +71,7 @@ def _is_too_long(event: ExtractedEvent, draft: Draft) -> bool:
 
 
 def _get_zone(item: ClassifiedTime | None, default: ZoneInfo) -> ZoneInfo:
-    return item.mention.zone.get_zone(default) if item and item.mention.zone else default
+    return item.mention.get_zone(default) if item else default
 
 
 def _combine(day: date, item: ClassifiedTime | None, zone: ZoneInfo) -> date | datetime:
@@ -80,7 +80,7 @@ def _combine(day: date, item: ClassifiedTime | None, zone: ZoneInfo) -> date | d
 
 def _compute_end(draft: Draft, start: date | datetime, zone: ZoneInfo) -> date | datetime | None:
     anchor, schedule = draft.scope.anchor, draft.schedule
-    last_date = anchor.end.mention.first_date if anchor.end else anchor.mention.last_date
+    last_date = anchor.last_date
     if not isinstance(start, datetime) or schedule.start is None:
         return last_date + ONE_DAY if last_date else None
     # The range of dates of a series is that of all its occurrences.

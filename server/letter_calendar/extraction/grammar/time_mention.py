@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import time, timedelta
+from zoneinfo import ZoneInfo
 
 from letter_calendar.extraction.grammar.clocks import MINUTES_PER_HALF_DAY
 from letter_calendar.extraction.grammar.zones import ZoneMention
@@ -34,6 +35,9 @@ class TimeMention:
     @property
     def is_overnight(self) -> bool:
         return self.end_minutes > MINUTES_PER_DAY
+
+    def get_zone(self, default: ZoneInfo) -> ZoneInfo:
+        return self.zone.get_zone(default) if self.zone else default
 
 
 def convert_to_time(minutes: int) -> time:

@@ -7,7 +7,7 @@ from letter_calendar.extraction.locations.premises import describe_visit
 from letter_calendar.extraction.vocabulary.location_cues import REMOTE_EVENT
 from letter_calendar.extraction.vocabulary.travel import DEPARTURE_WORD
 
-# On unseen real mail, a quarter or more of the events just below this score have a wrong field.
+# A location with lower log odds is held.
 MIN_LOCATION_SCORE = 1.75
 # The same for having no location.
 MIN_ABSENCE_SCORE = 2.75
